@@ -1,0 +1,65 @@
+import type { EditableEntity, EntityRecord, RecordByEntity } from '../records/entities.ts';
+
+export interface Change {
+  id: string;
+  entity: EditableEntity;
+  recordId: string;
+  op: 'upsert' | 'delete';
+  payload: RecordByEntity[EditableEntity];
+  baseChangeId?: string | null;
+  groupId?: string | null;
+}
+
+export interface ChangeResult {
+  id: string;
+  status: 'applied' | 'overwritten' | 'rejected';
+  /** The server's version of the record; null when it has none. */
+  record: RecordByEntity[EditableEntity] | null;
+  message?: string;
+}
+
+export interface OverwriteNotice {
+  id: string;
+  entity: EditableEntity;
+  recordId: string;
+  overwrittenRecord: RecordByEntity[EditableEntity];
+  /** Author of the version that won. */
+  editorName: string;
+  createdAt: string;
+  expiresAt: string;
+}
+
+export interface PushResponse {
+  results: ChangeResult[];
+  overwriteNotices: OverwriteNotice[];
+}
+
+export interface PullResponse {
+  records: EntityRecord[];
+  overwriteNotices: OverwriteNotice[];
+  nextSince: string;
+  hasMore: boolean;
+  serverTime: string;
+  databaseEpoch: string;
+}
+
+export type ClientMessage =
+  | { type: 'auth'; token: string }
+  | { type: 'editing'; entity: EditableEntity; recordId: string; isEditing: boolean }
+  | { type: 'heartbeat' };
+
+export type ServerMessage =
+  | { type: 'authenticated' }
+  | ({ type: 'change'; editorName: string | null } & EntityRecord)
+  | { type: 'editing'; entity: EditableEntity; recordId: string; isEditing: boolean; editorName: string }
+  | { type: 'overwriteNotice'; overwriteNotice: OverwriteNotice }
+  | { type: 'teamChanged' }
+  | { type: 'heartbeat' };
+
+/** The server sends a heartbeat at this interval. */
+export const HEARTBEAT_INTERVAL_MS = 15_000;
+
+/** A lock hint expires unless its `editing` message is repeated within this time. */
+export const EDITING_HINT_TTL_MS = 30_000;
+
+export const SOCKET_CLOSE_CODES = { unauthenticated: 4401, notTeamMember: 4403 } as const;

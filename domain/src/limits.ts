@@ -1,0 +1,13 @@
+const MEBIBYTE = 1024 * 1024;
+
+export const MAX_VERTEX_COUNT = 20_000;
+export const MAX_COMPARTMENTS_PER_PROPERTY = 5_000;
+export const MAX_NAME_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 10_000;
+export const MAX_PHOTO_BYTES = 50 * MEBIBYTE;
+export const MAX_IMPORT_BYTES = 200 * MEBIBYTE;
+export const MAX_UNPACKED_IMPORT_BYTES = 1024 * MEBIBYTE;
+export const MIN_MISSION_PHOTO_COUNT = 20;
+export const MAX_MISSION_PHOTO_COUNT = 3_000;
+export const MAX_PUSH_CHANGE_COUNT = 500;
+export const MAX_PUSH_BYTES = 16 * MEBIBYTE;

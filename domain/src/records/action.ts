@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+import { MAX_COMPARTMENTS_PER_PROPERTY } from '../limits.ts';
+import {
+  allowEmpty,
+  createIntegerSchema,
+  createRangeSchema,
+  idSchema,
+  noteSchema,
+  recordMetadataShape,
+  timestampSchema,
+} from './fieldSchemas.ts';
+
+export const ACTION_TYPES = ['finalFelling', 'thinning', 'cleaning', 'planting', 'salvageCutting', 'other'] as const;
+export type ActionType = (typeof ACTION_TYPES)[number];
+
+export const ACTION_TYPE_LABELS: Record<ActionType, string> = {
+  finalFelling: 'Final felling',
+  thinning: 'Thinning',
+  cleaning: 'Cleaning',
+  planting: 'Planting',
+  salvageCutting: 'Salvage cutting',
+  other: 'Other',
+};
+
+export const ACTION_STATUSES = ['proposed', 'planned', 'done', 'cancelled'] as const;
+export type ActionStatus = (typeof ACTION_STATUSES)[number];
+
+export const ACTION_STATUS_LABELS: Record<ActionStatus, string> = {
+  proposed: 'Proposed',
+  planned: 'Planned',
+  done: 'Done',
+  cancelled: 'Cancelled',
+};
+
+export const actionSchema = z.object({
+  ...recordMetadataShape,
+  propertyId: idSchema,
+  compartmentIds: z.array(idSchema, 'Compartments must be a list.').max(MAX_COMPARTMENTS_PER_PROPERTY).default([]),
+  type: z.enum(ACTION_TYPES, 'Choose an action type.'),
+  plannedYear: createIntegerSchema('Planned year', 1900, 2200),
+  status: z.enum(ACTION_STATUSES, 'Status must be proposed, planned, done or cancelled.').default('proposed'),
+  volumeM3: createRangeSchema('Volume', 0, 10_000_000, ' m³').default(0),
+  pricePerM3: createRangeSchema('Price', 0, 1_000_000).default(0),
+  note: noteSchema,
+  completedAt: allowEmpty(timestampSchema),
+});
+
+export type Action = z.output<typeof actionSchema>;

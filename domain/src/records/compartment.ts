@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import {
+  allowEmpty,
+  createIntegerSchema,
+  createRangeSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  noteSchema,
+  recordMetadataShape,
+  timestampSchema,
+} from './fieldSchemas.ts';
+import { areaGeometrySchema } from './geometrySchemas.ts';
+
+export const SPECIES = ['pine', 'spruce', 'birch', 'mixed', 'other'] as const;
+export type Species = (typeof SPECIES)[number];
+
+export const SPECIES_LABELS: Record<Species, string> = {
+  pine: 'Pine',
+  spruce: 'Spruce',
+  birch: 'Birch',
+  mixed: 'Mixed',
+  other: 'Other',
+};
+
+export const compartmentSchema = z.object({
+  ...recordMetadataShape,
+  propertyId: idSchema,
+  number: createRequiredTextSchema('Number', 40),
+  geometry: areaGeometrySchema,
+  /** Computed, rounded to 0.01. */
+  areaHa: z.number().catch(0),
+  /** Computed and unrounded. Totals sum this field. */
+  areaM2: z.number().catch(0),
+  ageYears: allowEmpty(createIntegerSchema('Age', 0, 2000, ' years')),
+  species: allowEmpty(z.enum(SPECIES, 'Species must be pine, spruce, birch, mixed or other.')),
+  meanHeightM: allowEmpty(createRangeSchema('Mean height', 0, 120, ' m')),
+  volumeM3Ha: allowEmpty(createRangeSchema('Volume', 0, 5000, ' m³/ha')),
+  siteClass: allowEmpty(createIntegerSchema('Site class', 1, 6)),
+  note: noteSchema,
+  isProtected: z.boolean('Protected must be true or false.').default(false),
+  inventoryYear: allowEmpty(createIntegerSchema('Inventory year', 1900, 2200)),
+  /** The stand's id in the file that it was imported from. */
+  sourceId: allowEmpty(createTextSchema('Source id')),
+  /** Server-owned: mean of the tree height raster. */
+  rasterHeightM: allowEmpty(z.number()),
+  /** Server-owned: dataVersion of the raster behind rasterHeightM. */
+  rasterDataVersion: allowEmpty(createTextSchema('Raster version')),
+  /** Server-owned: scan date of the raster behind rasterHeightM. */
+  rasterAcquiredAt: allowEmpty(timestampSchema),
+});
+
+export type Compartment = z.output<typeof compartmentSchema>;

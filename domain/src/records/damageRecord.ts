@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+import {
+  allowEmpty,
+  createIntegerSchema,
+  createRangeSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  noteSchema,
+  recordMetadataShape,
+  timestampSchema,
+} from './fieldSchemas.ts';
+import { damageGeometrySchema } from './geometrySchemas.ts';
+
+export const DAMAGE_TYPES = ['storm', 'insect', 'fire', 'other'] as const;
+export type DamageType = (typeof DAMAGE_TYPES)[number];
+
+export const DAMAGE_TYPE_LABELS: Record<DamageType, string> = {
+  storm: 'Storm',
+  insect: 'Insect',
+  fire: 'Fire',
+  other: 'Other',
+};
+
+export const MAX_DAMAGE_PHOTO_COUNT = 50;
+
+export const damageRecordSchema = z.object({
+  ...recordMetadataShape,
+  propertyId: idSchema,
+  compartmentId: allowEmpty(idSchema),
+  type: z.enum(DAMAGE_TYPES, 'Damage type must be storm, insect, fire or other.'),
+  severity: createIntegerSchema('Severity', 1, 3),
+  geometry: damageGeometrySchema,
+  /** Computed and unrounded; 0 for a point or a line. */
+  areaM2: z.number().catch(0),
+  accuracyM: allowEmpty(createRangeSchema('GPS accuracy', 0, 1_000_000, ' m')),
+  damagedVolumeM3: allowEmpty(createRangeSchema('Damaged volume', 0, 10_000_000, ' m³')),
+  note: noteSchema,
+  photoKeys: z
+    .array(createRequiredTextSchema('Photo key'), 'Photos must be a list.')
+    .max(MAX_DAMAGE_PHOTO_COUNT, `A damage record can have at most ${MAX_DAMAGE_PHOTO_COUNT} photos.`)
+    .default([]),
+  observedAt: timestampSchema,
+  /** User id of the first author. Server-owned. */
+  createdBy: allowEmpty(createTextSchema('Author')),
+});
+
+export type DamageRecord = z.output<typeof damageRecordSchema>;

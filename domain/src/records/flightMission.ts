@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import {
+  allowEmpty,
+  createIntegerSchema,
+  createRangeSchema,
+  createTextSchema,
+  idSchema,
+  recordMetadataShape,
+} from './fieldSchemas.ts';
+import { areaGeometrySchema, lineStringSchema } from './geometrySchemas.ts';
+import { processingReportSchema } from './processingReport.ts';
+
+export const MISSION_STATES = ['planned', 'exported', 'uploading', 'processing', 'ready', 'failed'] as const;
+export type MissionState = (typeof MISSION_STATES)[number];
+
+export const flightMissionSchema = z.object({
+  ...recordMetadataShape,
+  propertyId: idSchema,
+  name: createTextSchema('Name').trim().default(''),
+  area: areaGeometrySchema,
+  altitudeM: createRangeSchema('Altitude', 30, 120, ' m'),
+  frontOverlapPct: createIntegerSchema('Front overlap', 60, 90, '%'),
+  sideOverlapPct: createIntegerSchema('Side overlap', 50, 85, '%'),
+  path: allowEmpty(lineStringSchema),
+  photoCount: createIntegerSchema('Photo count', 0, 10_000_000).default(0),
+  /** Server-owned from `uploading` on. */
+  state: z.enum(MISSION_STATES, 'The flight state is not known.').default('planned'),
+  /** Server-owned: id of the mission's MapLayer. */
+  orthophotoKey: allowEmpty(z.string()),
+  /** Server-owned. */
+  errorMessage: allowEmpty(z.string()),
+  /** Server-owned. */
+  uploadedPhotoCount: z.number().catch(0),
+  /** Server-owned. */
+  progressPct: z.number().catch(0),
+  /** Server-owned. */
+  processingReport: processingReportSchema.nullable().catch(null),
+});
+
+export type FlightMission = z.output<typeof flightMissionSchema>;

@@ -1,0 +1,28 @@
+import type { Bounds } from './geometrySchemas.ts';
+
+export type LayerKind = 'basemap' | 'satellite' | 'treeHeight' | 'orthophoto';
+
+/** A complete tile set. Only the server writes this record. */
+export interface MapLayer {
+  id: string;
+  kind: LayerKind;
+  name: string;
+  /** Tile URL template relative to the API address: `/tiles/<id>/<dataVersion>/{z}/{x}/{y}`. */
+  url: string;
+  dataVersion: string;
+  bounds: Bounds;
+  minZoom: number;
+  maxZoom: number;
+  attribution: string;
+  /** Scan or flight date. */
+  acquiredAt: string | null;
+  /** Basis of download size estimates. */
+  meanTileBytes: number;
+  /** Set on orthophotos only. */
+  propertyId: string | null;
+  /** True when an operator imported the layer for all teams. */
+  isShared: boolean;
+  updatedAt: string;
+  serverUpdatedAt: string | null;
+  deleted: boolean;
+}

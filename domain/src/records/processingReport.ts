@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+export const processingReportSchema = z.object({
+  quality: z.enum(['aligned', 'approximate']),
+  photoCount: z.number(),
+  usedPhotoCount: z.number(),
+  /** Ground size of one orthophoto pixel. */
+  resolutionM: z.number(),
+  /** Median distance between the adjusted camera positions and their GPS tags; null when approximate. */
+  gpsResidualM: z.number().nullable(),
+  /** For the pilot: why the photos could not be aligned, and how to fly again. Null when aligned. */
+  qualityMessage: z.string().nullable(),
+});
+
+export type ProcessingReport = z.output<typeof processingReportSchema>;

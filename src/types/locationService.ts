@@ -1,0 +1,15 @@
+import type { LocationFix } from '@latvus/domain/tracks/locationFix.ts';
+
+export type LocationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface LocationService {
+  getPermission(): Promise<LocationPermission>;
+  requestPermission(): Promise<LocationPermission>;
+  /** Foreground updates. Returns the function that stops them. */
+  watchPosition(listener: (fix: LocationFix) => void): () => void;
+  /** Sets the receiver of track fixes, which may arrive with no view mounted. Call it while the entry module is evaluated. */
+  registerTrackHandler(trackHandler: (fixes: LocationFix[]) => Promise<void>): void;
+  /** Starts updates that continue with the screen locked. */
+  startTrackUpdates(): Promise<void>;
+  stopTrackUpdates(): Promise<void>;
+}
