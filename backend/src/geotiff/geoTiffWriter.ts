@@ -1,0 +1,89 @@
+import { open } from 'node:fs/promises';
+import { constants, deflateSync } from 'node:zlib';
+
+import { createGeoTiffFields, GEOTIFF_TILE_SIZE_PX, type GeoTiffLayout } from './geoTiffFields.ts';
+import { encodeTiffDirectory, encodeTiffHeader, TIFF_HEADER_BYTES } from './tiffDirectory.ts';
+
+/** RGBA bytes or one band of floats: 4 bytes a pixel in both formats, row by row from the top left. */
+type Pixels = Uint8Array | Uint8ClampedArray | Float32Array;
+
+/** Appends a result of `encodeGeoTiffTile`. Calls may overlap and come in any order. */
+export type GeoTiffTileWriter = (column: number, row: number, encodedTile: Uint8Array) => Promise<void>;
+
+const TILE_ROW_BYTES = GEOTIFF_TILE_SIZE_PX * 4;
+const TILE_BYTES = GEOTIFF_TILE_SIZE_PX * TILE_ROW_BYTES;
+// Under the 2^32 limit of classic offsets, with room for the directory and for incompressible tiles.
+const MAX_CLASSIC_PIXEL_BYTES = 4e9;
+
+/** Compresses one 256 × 256 tile. It is separate from the writer so that worker threads can call it. */
+export function encodeGeoTiffTile(pixels: Pixels): Uint8Array {
+  if (pixels instanceof Float32Array) return deflateSync(pixels, { level: 1 });
+  const differences = new Uint8Array(pixels);
+  for (let rowOffset = 0; rowOffset < TILE_BYTES; rowOffset += TILE_ROW_BYTES) {
+    for (let offset = rowOffset + 4; offset < rowOffset + TILE_ROW_BYTES; offset++) {
+      differences[offset] -= pixels[offset - 4];
+    }
+  }
+  // Differenced photographs contain few repeated strings, so searching for them only costs time.
+  return deflateSync(differences, { strategy: constants.Z_RLE, chunkSize: TILE_BYTES });
+}
+
+function createEmptyTile({ pixelFormat, noDataValue = 0 }: GeoTiffLayout): Pixels {
+  return pixelFormat === 'rgba' ? new Uint8Array(TILE_BYTES) : new Float32Array(TILE_BYTES / 4).fill(noDataValue);
+}
+
+/** Streams a tiled GeoTIFF to `filePath`. Tiles that `writeTiles` omits are transparent or `noDataValue`. */
+export async function streamGeoTiff(
+  filePath: string,
+  layout: GeoTiffLayout,
+  writeTiles: (writeTile: GeoTiffTileWriter) => Promise<void>,
+): Promise<void> {
+  const columnCount = Math.ceil(layout.widthPx / GEOTIFF_TILE_SIZE_PX);
+  const tileCount = columnCount * Math.ceil(layout.heightPx / GEOTIFF_TILE_SIZE_PX);
+  const isBigTiff = tileCount * TILE_BYTES > MAX_CLASSIC_PIXEL_BYTES;
+  const emptyTile = encodeGeoTiffTile(createEmptyTile(layout));
+  const tileOffsets = new Float64Array(tileCount).fill(TIFF_HEADER_BYTES);
+  const tileByteCounts = new Uint32Array(tileCount).fill(emptyTile.length);
+  let endOffset = TIFF_HEADER_BYTES + emptyTile.length;
+
+  const file = await open(filePath, 'w');
+  const writeBytes = async (bytes: Uint8Array, offset: number): Promise<void> => {
+    const { bytesWritten } = await file.write(bytes, 0, bytes.length, offset);
+    if (bytesWritten < bytes.length) await writeBytes(bytes.subarray(bytesWritten), offset + bytesWritten);
+  };
+  try {
+    await writeBytes(emptyTile, TIFF_HEADER_BYTES);
+    await writeTiles((column, row, encodedTile) => {
+      const tileIndex = row * columnCount + column;
+      tileOffsets[tileIndex] = endOffset;
+      tileByteCounts[tileIndex] = encodedTile.length;
+      endOffset += encodedTile.length;
+      return writeBytes(encodedTile, tileOffsets[tileIndex]);
+    });
+    const directoryOffset = endOffset + (endOffset % 2);
+    const fields = createGeoTiffFields(layout, tileOffsets, tileByteCounts, isBigTiff);
+    await writeBytes(encodeTiffDirectory(fields, directoryOffset, isBigTiff), directoryOffset);
+    await writeBytes(encodeTiffHeader(directoryOffset, isBigTiff), 0);
+  } finally {
+    await file.close();
+  }
+}
+
+/** Writes a raster that is wholly in memory. */
+export function writeGeoTiff(filePath: string, layout: GeoTiffLayout, pixels: Pixels): Promise<void> {
+  const bytes = new Uint8Array(pixels.buffer, pixels.byteOffset, pixels.byteLength);
+  return streamGeoTiff(filePath, layout, async (writeTile) => {
+    for (let top = 0; top < layout.heightPx; top += GEOTIFF_TILE_SIZE_PX) {
+      for (let left = 0; left < layout.widthPx; left += GEOTIFF_TILE_SIZE_PX) {
+        const tile = createEmptyTile(layout);
+        const tileBytes = new Uint8Array(tile.buffer);
+        const rowBytes = Math.min(GEOTIFF_TILE_SIZE_PX, layout.widthPx - left) * 4;
+        for (let row = 0; row < Math.min(GEOTIFF_TILE_SIZE_PX, layout.heightPx - top); row++) {
+          const offset = ((top + row) * layout.widthPx + left) * 4;
+          tileBytes.set(bytes.subarray(offset, offset + rowBytes), row * TILE_ROW_BYTES);
+        }
+        await writeTile(left / GEOTIFF_TILE_SIZE_PX, top / GEOTIFF_TILE_SIZE_PX, encodeGeoTiffTile(tile));
+      }
+    }
+  });
+}
