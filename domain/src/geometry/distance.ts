@@ -1,0 +1,22 @@
+import geographiclib from 'geographiclib-geodesic';
+import type { Position } from 'geojson';
+
+const { WGS84, DISTANCE } = geographiclib.Geodesic;
+
+export function calculateDistanceM(from: Position, to: Position): number {
+  return WGS84.Inverse(from[1], from[0], to[1], to[0], DISTANCE).s12 as number;
+}
+
+export function calculateLengthM(positions: readonly Position[]): number {
+  let lengthM = 0;
+  for (let index = 1; index < positions.length; index++) {
+    lengthM += calculateDistanceM(positions[index - 1], positions[index]);
+  }
+  return lengthM;
+}
+
+/** `azimuthDeg` is clockwise from north. */
+export function offsetPosition(position: Position, azimuthDeg: number, distanceM: number): Position {
+  const { lon2, lat2 } = WGS84.Direct(position[1], position[0], azimuthDeg, distanceM);
+  return [lon2 as number, lat2 as number];
+}

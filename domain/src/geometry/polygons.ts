@@ -1,0 +1,55 @@
+import type { Position } from 'geojson';
+
+import type { AreaGeometry } from '../records/geometrySchemas.ts';
+
+/** A closed ring: the last position repeats the first. */
+export type Ring = Position[];
+
+/** The outer ring, then the holes. */
+export type PolygonRings = Ring[];
+
+export function getPolygons(geometry: AreaGeometry): PolygonRings[] {
+  return geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
+}
+
+export function getRings(geometry: AreaGeometry): Ring[] {
+  return geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat();
+}
+
+export function createAreaGeometry(polygons: PolygonRings[]): AreaGeometry {
+  return polygons.length === 1
+    ? { type: 'Polygon', coordinates: polygons[0] }
+    : { type: 'MultiPolygon', coordinates: polygons };
+}
+
+/** `ringIndex` counts across polygons, as in getRings. Returns `geometry` itself when no ring is replaced. */
+export function mapRings(
+  geometry: AreaGeometry,
+  mapRing: (ring: Ring, ringIndex: number, isHole: boolean) => Ring,
+): AreaGeometry {
+  let ringIndex = 0;
+  let isChanged = false;
+  const polygons = getPolygons(geometry).map((rings) =>
+    rings.map((ring, indexInPolygon) => {
+      const mappedRing = mapRing(ring, ringIndex++, indexInPolygon > 0);
+      isChanged ||= mappedRing !== ring;
+      return mappedRing;
+    }),
+  );
+  return isChanged ? createAreaGeometry(polygons) : geometry;
+}
+
+export function arePositionsEqual(first: Position, second: Position): boolean {
+  return first[0] === second[0] && first[1] === second[1];
+}
+
+/** Planar area in square degrees; positive for a counterclockwise ring. */
+export function calculateSignedArea(ring: Ring): number {
+  let doubledArea = 0;
+  for (let index = 1; index < ring.length; index++) {
+    const start = ring[index - 1];
+    const end = ring[index];
+    doubledArea += (start[0] - end[0]) * (start[1] - ring[0][1] + (end[1] - ring[0][1]));
+  }
+  return doubledArea / 2;
+}

@@ -1,0 +1,59 @@
+import type { Position } from 'geojson';
+
+import { MAX_VERTEX_COUNT } from '../limits.ts';
+import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import { calculateAreaM2 } from './area.ts';
+import { calculateBounds } from './bounds.ts';
+import { normalizeAreaGeometry } from './normalization.ts';
+import { getPolygons, getRings } from './polygons.ts';
+import { findMisplacedRing } from './ringNesting.ts';
+import { findSelfIntersections } from './selfIntersections.ts';
+
+export const MIN_AREA_M2 = 100;
+
+// A true 10 m square computes to within 0.001 m² of MIN_AREA_M2, on either side.
+const AREA_TOLERANCE_M2 = 0.001;
+
+const PROBLEM_MESSAGES = {
+  tooFewVertices: 'A boundary needs at least 3 points.',
+  tooManyVertices: `A boundary can have at most ${MAX_VERTEX_COUNT.toLocaleString('en-US')} points.`,
+  extentTooLarge: 'A boundary cannot cross the 180th meridian or span more than half the globe.',
+  selfIntersection: 'The boundary crosses itself.',
+  invalidNesting: 'A hole lies outside the boundary, or one part lies inside another.',
+  areaTooSmall: 'The area must be at least 0.01 ha.',
+};
+
+export interface GeometryProblem {
+  code: keyof typeof PROBLEM_MESSAGES;
+  /** For the user. */
+  message: string;
+  /** Where to mark the problem on the map; empty when it concerns the whole geometry. */
+  positions: Position[];
+}
+
+function createProblem(code: GeometryProblem['code'], positions: Position[] = []): GeometryProblem {
+  return { code, message: PROBLEM_MESSAGES[code], positions };
+}
+
+/** findGeometryProblem for a result of normalizeAreaGeometry. */
+export function findNormalizedGeometryProblem(geometry: AreaGeometry): GeometryProblem | null {
+  const polygons = getPolygons(geometry);
+  const rings = getRings(geometry);
+  const isEmpty = polygons.length === 0 || polygons.some((polygon) => polygon.length === 0);
+  if (isEmpty || rings.some((ring) => ring.length < 4)) return createProblem('tooFewVertices');
+  const vertexCount = rings.reduce((count, ring) => count + ring.length - 1, 0);
+  if (vertexCount > MAX_VERTEX_COUNT) return createProblem('tooManyVertices');
+  const [west, , east] = calculateBounds(geometry);
+  if (east - west >= 180) return createProblem('extentTooLarge');
+  // The lobes of a bow tie cancel in the area, so this check precedes the minimum area.
+  const intersections = findSelfIntersections(rings);
+  if (intersections.length > 0) return createProblem('selfIntersection', intersections);
+  const misplacedRing = findMisplacedRing(polygons);
+  if (misplacedRing) return createProblem('invalidNesting', [misplacedRing[0]]);
+  return calculateAreaM2(geometry) < MIN_AREA_M2 - AREA_TOLERANCE_M2 ? createProblem('areaTooSmall') : null;
+}
+
+/** Returns the first violated rule, or null. Winding, open rings and repeated vertices are not violations. */
+export function findGeometryProblem(geometry: AreaGeometry): GeometryProblem | null {
+  return findNormalizedGeometryProblem(normalizeAreaGeometry(geometry));
+}
