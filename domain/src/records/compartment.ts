@@ -41,6 +41,8 @@ export const compartmentSchema = z.object({
   note: noteSchema,
   isProtected: z.boolean('Protected must be true or false.').default(false),
   inventoryYear: allowEmpty(createIntegerSchema('Inventory year', 1900, 2200)),
+  /** When volumeM3Ha was last typed in. Shows whether the figures postdate a final felling. */
+  volumeEnteredAt: allowEmpty(timestampSchema),
   /** The stand's id in the file that it was imported from. */
   sourceId: allowEmpty(createTextSchema('Source id')),
   /** Server-owned: mean of the tree height raster. */

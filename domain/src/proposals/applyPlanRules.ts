@@ -1,0 +1,108 @@
+import type { Action } from '../records/action.ts';
+import type { EntityRecord } from '../records/entities.ts';
+import type { Proposal, ProposalLine } from '../records/proposal.ts';
+import { RuleError } from '../RuleError.ts';
+import { createActionLines, getProposalLines, isProposalActive, type PlanLookup } from './proposalLines.ts';
+import { assertProposalTransition } from './proposalTransitions.ts';
+import { calculateTotals } from './totals.ts';
+
+export type PlanEdit = EntityRecord<'action' | 'proposal'>;
+
+/** The property's records before the edit. Deleted records may be included. */
+export interface PlanState extends PlanLookup {
+  proposals: readonly Proposal[];
+}
+
+export interface PlanOutcome {
+  /** The version to store in place of the given one. */
+  edit: PlanEdit;
+  /** Other records that change as a consequence. They keep their updatedAt and changeId, and so cause no conflict. */
+  derivedEdits: PlanEdit[];
+}
+
+/** Applies the rules that span actions and proposals to one schema-valid edit. Throws RuleError. */
+export function applyPlanRules(edit: PlanEdit, state: PlanState): PlanOutcome {
+  return edit.entity === 'action' ? applyActionRules(edit.record, state) : applyProposalRules(edit.record, state);
+}
+
+function applyActionRules(edited: Action, state: PlanState): PlanOutcome {
+  const previous = state.getAction(edited.id);
+  const proposals = state.proposals.filter(
+    ({ deleted, propertyId, actionIds }) =>
+      !deleted && propertyId === edited.propertyId && actionIds.includes(edited.id),
+  );
+  const isAccepted = proposals.some(({ status }) => status === 'accepted');
+  const action: Action = {
+    ...edited,
+    compartmentIds: [...new Set(edited.compartmentIds)],
+    status: isAccepted && edited.status === 'proposed' ? 'planned' : edited.status,
+    completedAt: edited.status === 'done' ? (edited.completedAt ?? previous?.completedAt ?? edited.updatedAt) : null,
+  };
+
+  const getAction: PlanLookup['getAction'] = (id) => (id === action.id ? action : state.getAction(id));
+  const derivedEdits = proposals.flatMap((proposal): PlanEdit[] => {
+    if (proposal.lines === null) {
+      const totals = calculateTotals(getProposalLines(proposal, { ...state, getAction }));
+      const isUnchanged = totals.totalValue === proposal.totalValue && totals.totalVolumeM3 === proposal.totalVolumeM3;
+      return isUnchanged ? [] : [{ entity: 'proposal', record: { ...proposal, ...totals } }];
+    }
+    if (previous || proposal.lines.some(({ actionId }) => actionId === action.id)) return [];
+    // The proposal was frozen before this action arrived, so the action's first version supplies the missing line.
+    const lines = [...proposal.lines, ...createActionLines(action, state.getCompartment)];
+    return [{ entity: 'proposal', record: { ...proposal, lines, ...calculateTotals(lines) } }];
+  });
+  return { edit: { entity: 'action', record: action }, derivedEdits };
+}
+
+function applyProposalRules(edited: Proposal, state: PlanState): PlanOutcome {
+  const next = { ...edited, actionIds: [...new Set(edited.actionIds)] };
+  const previous = state.proposals.find(({ id }) => id === next.id);
+  if (previous) assertProposalTransition(previous, next);
+  if (isProposalActive(next)) assertActionsUnreserved(next, state.proposals);
+
+  const proposal = next.status === 'draft' ? resolveDraft(next) : resolveFrozen(next, previous, state);
+  const record = { ...proposal, ...calculateTotals(getProposalLines(proposal, state)) };
+  const acceptedActionIds = record.status === 'accepted' && !record.deleted ? record.actionIds : [];
+  const derivedEdits = acceptedActionIds
+    .flatMap((actionId) => state.getAction(actionId) ?? [])
+    .filter(({ deleted, propertyId, status }) => !deleted && propertyId === record.propertyId && status === 'proposed')
+    .map((action): PlanEdit => ({ entity: 'action', record: { ...action, status: 'planned' } }));
+  return { edit: { entity: 'proposal', record }, derivedEdits };
+}
+
+function assertActionsUnreserved(proposal: Proposal, proposals: readonly Proposal[]): void {
+  const actionIds = new Set(proposal.actionIds);
+  const isReserved = proposals.some(
+    (other) => other.id !== proposal.id && isProposalActive(other) && other.actionIds.some((id) => actionIds.has(id)),
+  );
+  if (isReserved) {
+    throw new RuleError('actionReserved', 'One of these actions is already in another proposal.', 'actionIds');
+  }
+}
+
+function resolveDraft(next: Proposal): Proposal {
+  return { ...next, lines: null, sentAt: null, decidedAt: null, signature: null };
+}
+
+function resolveFrozen(next: Proposal, previous: Proposal | undefined, state: PlanState): Proposal {
+  const sent = previous && previous.status !== 'draft' ? previous : next;
+  const { actionIds, note, buyerName, ownerName, currency } = sent;
+  return {
+    ...next,
+    actionIds,
+    note,
+    buyerName,
+    ownerName,
+    currency,
+    lines: freezeLines(sent, state),
+    sentAt: sent.sentAt ?? next.updatedAt,
+    decidedAt: next.status === 'sent' ? null : (previous?.decidedAt ?? next.decidedAt ?? next.updatedAt),
+    signature: next.status === 'accepted' ? (previous?.signature ?? next.signature) : null,
+  };
+}
+
+// Lines from the client take precedence over the current actions: they are what the owner was shown.
+function freezeLines(proposal: Proposal, state: PlanState): ProposalLine[] {
+  const linesByActionId = new Map(getProposalLines(proposal, state).map((line) => [line.actionId, line]));
+  return proposal.actionIds.flatMap((actionId) => linesByActionId.get(actionId) ?? []);
+}

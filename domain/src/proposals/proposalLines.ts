@@ -1,0 +1,35 @@
+import type { Action } from '../records/action.ts';
+import type { Compartment } from '../records/compartment.ts';
+import type { Proposal, ProposalLine } from '../records/proposal.ts';
+
+/** Either lookup may return a deleted record. */
+export interface PlanLookup {
+  getAction: (actionId: string) => Action | undefined;
+  getCompartment: (compartmentId: string) => Pick<Compartment, 'number' | 'areaM2' | 'deleted'> | undefined;
+}
+
+/** Returns no line for a deleted or cancelled action, and otherwise one. */
+export function createActionLines(action: Action, getCompartment: PlanLookup['getCompartment']): ProposalLine[] {
+  if (action.deleted || action.status === 'cancelled') return [];
+  const { id: actionId, type, plannedYear, volumeM3, pricePerM3, compartmentIds } = action;
+  const compartments = compartmentIds.flatMap((id) => getCompartment(id) ?? []).filter(({ deleted }) => !deleted);
+  const compartmentNumbers = compartments.map(({ number }) => number);
+  const areaM2 = compartments.reduce((sum, compartment) => sum + compartment.areaM2, 0);
+  return [{ actionId, type, plannedYear, volumeM3, pricePerM3, compartmentIds, compartmentNumbers, areaM2 }];
+}
+
+/** The frozen lines if `proposal` has them, otherwise lines from the current actions. */
+export function getProposalLines(proposal: Proposal, { getAction, getCompartment }: PlanLookup): ProposalLine[] {
+  return (
+    proposal.lines ??
+    proposal.actionIds.flatMap((actionId) => {
+      const action = getAction(actionId);
+      return action?.propertyId === proposal.propertyId ? createActionLines(action, getCompartment) : [];
+    })
+  );
+}
+
+/** An active proposal reserves its actions: no other active proposal may contain them. */
+export function isProposalActive(proposal: Proposal): boolean {
+  return !proposal.deleted && proposal.status !== 'rejected';
+}

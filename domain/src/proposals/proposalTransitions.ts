@@ -1,0 +1,40 @@
+import type { Proposal, ProposalLine } from '../records/proposal.ts';
+import { RuleError } from '../RuleError.ts';
+
+function serializeTerms(lines: readonly ProposalLine[]): string {
+  return lines
+    .map((line) => [line.actionId, line.type, line.plannedYear, line.volumeM3, line.pricePerM3].join())
+    .sort()
+    .join(';');
+}
+
+// A client that does not know `lines` and `note` sends their defaults, which are not changes.
+function hasChangedTerms(previous: Proposal, next: Proposal): boolean {
+  return (
+    [...previous.actionIds].sort().join() !== [...next.actionIds].sort().join() ||
+    (next.note !== '' && next.note !== previous.note) ||
+    (next.lines !== null && serializeTerms(next.lines) !== serializeTerms(previous.lines ?? []))
+  );
+}
+
+/** Throws RuleError unless `next` may replace `previous`: draft → sent → accepted or rejected, edited only in draft. */
+export function assertProposalTransition(previous: Proposal, next: Proposal): void {
+  if (previous.status === 'draft') {
+    // sentAt shows that the sent version existed on the client, though it never replaced `previous`.
+    if (next.status === 'draft' || next.status === 'sent' || next.sentAt !== null) return;
+    throw new RuleError('proposalNotSent', `A proposal must be sent before it is ${next.status}.`, 'status');
+  }
+  if (previous.status !== 'sent' && next.status !== previous.status) {
+    throw new RuleError(
+      'proposalDecided',
+      `This proposal was already ${previous.status}, and that is final.`,
+      'status',
+    );
+  }
+  if (next.status === 'draft' || hasChangedTerms(previous, next)) {
+    throw new RuleError('proposalFrozen', `This proposal was already ${previous.status}. Only a draft can be edited.`);
+  }
+  if (next.deleted && next.status !== 'rejected') {
+    throw new RuleError('proposalFrozen', `This proposal was already ${previous.status}, so it cannot be deleted.`);
+  }
+}

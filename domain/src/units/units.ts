@@ -1,0 +1,33 @@
+export type UnitSystem = 'metric' | 'imperial';
+
+/** Stored values are metric: ha, m, m³, m³/ha and currency per m³. */
+export type Quantity = 'area' | 'length' | 'volume' | 'volumePerArea' | 'pricePerVolume';
+
+const METRES_PER_FOOT = 0.3048;
+const CUBIC_METRES_PER_CUBIC_FOOT = METRES_PER_FOOT ** 3;
+const HECTARES_PER_ACRE = 0.40468564224;
+
+const METRIC_PER_IMPERIAL_UNIT: Record<Quantity, number> = {
+  area: HECTARES_PER_ACRE,
+  length: METRES_PER_FOOT,
+  volume: CUBIC_METRES_PER_CUBIC_FOOT,
+  volumePerArea: CUBIC_METRES_PER_CUBIC_FOOT / HECTARES_PER_ACRE,
+  pricePerVolume: 1 / CUBIC_METRES_PER_CUBIC_FOOT,
+};
+
+const UNIT_LABELS: Record<UnitSystem, Record<Quantity, string>> = {
+  metric: { area: 'ha', length: 'm', volume: 'm³', volumePerArea: 'm³/ha', pricePerVolume: 'per m³' },
+  imperial: { area: 'ac', length: 'ft', volume: 'ft³', volumePerArea: 'ft³/ac', pricePerVolume: 'per ft³' },
+};
+
+export function convertToDisplay(value: number, quantity: Quantity, unitSystem: UnitSystem): number {
+  return unitSystem === 'metric' ? value : value / METRIC_PER_IMPERIAL_UNIT[quantity];
+}
+
+export function convertFromDisplay(value: number, quantity: Quantity, unitSystem: UnitSystem): number {
+  return unitSystem === 'metric' ? value : value * METRIC_PER_IMPERIAL_UNIT[quantity];
+}
+
+export function getUnitLabel(quantity: Quantity, unitSystem: UnitSystem): string {
+  return UNIT_LABELS[unitSystem][quantity];
+}
