@@ -1,0 +1,26 @@
+export type LocationRejection = 'missing' | 'zeroed' | 'outOfRange';
+
+export type PhotoLocation =
+  | { isValid: true; latitude: number; longitude: number }
+  | { isValid: false; reason: LocationRejection; message: string };
+
+const REJECTION_MESSAGES: Record<LocationRejection, string> = {
+  missing: 'The photo has no GPS position.',
+  zeroed: 'The photo’s GPS position is blank: the drone had no fix, or the phone hid the location.',
+  outOfRange: 'The photo’s GPS position is not a place on Earth.',
+};
+
+function rejectLocation(reason: LocationRejection): PhotoLocation {
+  return { isValid: false, reason, message: REJECTION_MESSAGES[reason] };
+}
+
+/** Checks the decimal degrees that exifr reports. Android redacts a tag to 0/0 rationals, which parse as NaN. */
+export function checkPhotoLocation(tags: { latitude?: unknown; longitude?: unknown } | null | undefined): PhotoLocation {
+  const { latitude, longitude } = tags ?? {};
+  if (typeof latitude !== 'number' || typeof longitude !== 'number') return rejectLocation('missing');
+  if (Number.isNaN(latitude) || Number.isNaN(longitude) || (latitude === 0 && longitude === 0)) {
+    return rejectLocation('zeroed');
+  }
+  if (Math.abs(latitude) > 90 || Math.abs(longitude) > 180) return rejectLocation('outOfRange');
+  return { isValid: true, latitude, longitude };
+}
