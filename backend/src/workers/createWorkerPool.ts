@@ -1,0 +1,42 @@
+import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
+import { fileURLToPath } from 'node:url';
+
+import { Piscina } from 'piscina';
+
+type TaskInput<Task> = Task extends (input: infer Input) => unknown ? Input : never;
+type TaskOutput<Task> = Task extends (input: never) => infer Output ? Awaited<Output> : never;
+
+export interface WorkerPool<Tasks> {
+  threadCount: number;
+  /** Calls the worker module's export `name`. A thread runs one task at a time. */
+  runTask<Name extends keyof Tasks & string>(
+    name: Name,
+    input: TaskInput<Tasks[Name]>,
+  ): Promise<TaskOutput<Tasks[Name]>>;
+  /** Terminates the threads and rejects unfinished tasks. */
+  destroy(): Promise<void>;
+}
+
+/**
+ * Starts up to `threadCount` threads, on demand, for the TypeScript module at `moduleUrl`. They load it through tsx's
+ * CommonJS hook, because tsx's ESM hook is inactive in Node 20's worker threads: the module cannot use top-level await.
+ */
+export function createWorkerPool<Tasks>(moduleUrl: URL, threadCount = availableParallelism()): WorkerPool<Tasks> {
+  const filename = fileURLToPath(moduleUrl);
+  const piscina = new Piscina({
+    // Preloading `filename` reports its load errors, which Piscina's own require call discards.
+    execArgv: ['--require', createRequire(import.meta.url).resolve('tsx/cjs'), '--require', filename],
+    minThreads: 0,
+    maxThreads: threadCount,
+    idleTimeout: 60_000,
+    recordTiming: false,
+    // A thread that blocks in Atomics.wait between tasks never runs the finalizers that free native buffers.
+    atomics: 'disabled',
+  });
+  return {
+    threadCount,
+    runTask: (name, input) => piscina.run(input, { filename, name }),
+    destroy: () => piscina.destroy(),
+  };
+}
