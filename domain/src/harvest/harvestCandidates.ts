@@ -24,11 +24,12 @@ export interface HarvestCandidate {
 /** Returns null when `compartment` does not meet the harvest rule. An unknown species has the higher age threshold. */
 export function assessHarvest(
   compartment: Compartment,
-  { openFelling, felledAt }: FellingHistory,
+  getHistory: (compartmentId: string) => FellingHistory,
   currentYear: number,
 ): HarvestCandidate | null {
   const { volumeM3Ha, species, isProtected, deleted } = compartment;
   if (deleted || volumeM3Ha === null || volumeM3Ha < MIN_HARVEST_VOLUME_M3_HA) return null;
+  const { openFelling, felledAt } = getHistory(compartment.id);
   if (doFiguresPredateFelling(compartment, felledAt)) return null;
 
   const ageYears = calculateCurrentAge(compartment, currentYear);
@@ -59,7 +60,7 @@ export function findHarvestCandidates(
 ): HarvestCandidate[] {
   const getHistory = indexFellingHistory(actions);
   const candidates = compartments
-    .map((compartment) => assessHarvest(compartment, getHistory(compartment.id), currentYear))
+    .map((compartment) => assessHarvest(compartment, getHistory, currentYear))
     .filter((candidate) => candidate !== null);
   return sortHarvestCandidates(candidates, 'totalVolumeM3');
 }

@@ -24,7 +24,7 @@ const FRACTION_DIGITS: Record<Quantity, [number, number]> = {
   length: [0, 1],
   volume: [0, 2],
   volumePerArea: [0, 1],
-  pricePerVolume: [2, 2],
+  pricePerVolume: [2, 4],
 };
 
 export function formatNumber(value: number, maxFractionDigits = 0): string {
