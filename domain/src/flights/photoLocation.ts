@@ -15,7 +15,9 @@ function rejectLocation(reason: LocationRejection): PhotoLocation {
 }
 
 /** Checks the decimal degrees that exifr reports. Android redacts a tag to 0/0 rationals, which parse as NaN. */
-export function checkPhotoLocation(tags: { latitude?: unknown; longitude?: unknown } | null | undefined): PhotoLocation {
+export function checkPhotoLocation(
+  tags: { latitude?: unknown; longitude?: unknown } | null | undefined,
+): PhotoLocation {
   const { latitude, longitude } = tags ?? {};
   if (typeof latitude !== 'number' || typeof longitude !== 'number') return rejectLocation('missing');
   if (Number.isNaN(latitude) || Number.isNaN(longitude) || (latitude === 0 && longitude === 0)) {
