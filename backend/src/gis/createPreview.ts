@@ -1,0 +1,91 @@
+import type { Position } from 'geojson';
+
+import { CRS_REQUIRED_CODE, type ImportPreview, type TableFeature } from '@latvus/domain/imports/importPreview.ts';
+import { suggestColumnMapping } from '@latvus/domain/imports/suggestColumnMapping.ts';
+import { MAX_VERTEX_COUNT } from '@latvus/domain/limits.ts';
+import { RuleError } from '@latvus/domain/RuleError.ts';
+import { formatNumber } from '@latvus/domain/units/format.ts';
+
+import { isWgs84Position, listColumns, listPositions, parseFeature } from './featureParsing.ts';
+import { checkVertexCount } from './importLimits.ts';
+import { listSourceLayers } from './readers/listSourceLayers.ts';
+import type { SourceFile, SourceLayer } from './readers/sourceLayer.ts';
+import { reprojectToWgs84 } from './reprojection.ts';
+
+export interface PreviewOptions {
+  sourceLayerName?: string;
+  /** "EPSG:" and a code. Replaces the file's own coordinate system. */
+  crs?: string;
+  /** A WHATWG encoding name. Replaces the file's own encoding. */
+  encoding?: string;
+}
+
+// Closing and repeated vertices do not count toward MAX_VERTEX_COUNT, so the exact check is left to the import plan.
+const MAX_SENT_VERTEX_COUNT = 2 * MAX_VERTEX_COUNT;
+
+function selectLayer(layers: SourceLayer[], layerName: string | undefined): SourceLayer {
+  if (layerName === undefined) return layers.find(({ hasAreas }) => hasAreas) ?? layers[0];
+  const layer = layers.find(({ name }) => name === layerName);
+  if (layer) return layer;
+  const layerNames = layers.map(({ name }) => name).join(', ');
+  throw new RuleError('unknownLayer', `The file has no layer “${layerName}”. It has: ${layerNames}.`);
+}
+
+/** Converts the geometries of `features` to WGS84, removing unusable ones and adding the reason to `rowErrors`. */
+async function convertGeometries(
+  features: TableFeature[],
+  crs: string | null,
+  rowErrors: ImportPreview['rowErrors'],
+): Promise<void> {
+  const positionLists = features.map(({ geometry }) => listPositions(geometry));
+  const positions = ([] as Position[]).concat(...positionLists);
+  if (positions.length === 0) return;
+  checkVertexCount(positions.length);
+  if (crs === null) {
+    throw new RuleError(
+      CRS_REQUIRED_CODE,
+      'The file does not name its coordinate system. Choose the one that it uses.',
+    );
+  }
+  await reprojectToWgs84(positions, crs);
+  if (!positions.some(isWgs84Position)) {
+    const message = 'The coordinates do not fit the coordinate system. Choose the one that the file uses.';
+    throw new RuleError(CRS_REQUIRED_CODE, message);
+  }
+  positionLists.forEach((featurePositions, featureIndex) => {
+    const isTooLarge = featurePositions.length > MAX_SENT_VERTEX_COUNT;
+    if (!isTooLarge && featurePositions.every(isWgs84Position)) return;
+    features[featureIndex].geometry = null;
+    rowErrors[featureIndex] = isTooLarge
+      ? `A boundary can have at most ${formatNumber(MAX_VERTEX_COUNT)} points.`
+      : 'The coordinates are outside the coordinate system.';
+  });
+}
+
+export async function createPreview(file: SourceFile, options: PreviewOptions): Promise<ImportPreview> {
+  const layers = await listSourceLayers(file);
+  const layer = selectLayer(layers, options.sourceLayerName);
+  const content = await layer.readContent(options.encoding);
+  if (content.features.length === 0) throw new RuleError('emptyFile', `“${layer.name}” contains no rows.`);
+
+  const features = content.features.map(parseFeature);
+  const rowErrors = { ...content.table?.rowErrors };
+  features.forEach(({ geometry }, featureIndex) => {
+    if (!geometry && content.features[featureIndex].geometry) rowErrors[featureIndex] = 'The boundary cannot be read.';
+  });
+  await convertGeometries(features, options.crs ?? content.crs, rowErrors);
+
+  const columns = listColumns(features);
+  const isDefaultLayer = layers.length > 1 && options.sourceLayerName === undefined;
+  return {
+    features,
+    columns,
+    suggestedMapping: suggestColumnMapping(columns),
+    warnings: isDefaultLayer ? [`The file has ${layers.length} layers. This is “${layer.name}”.`] : [],
+    layerName: layer.name,
+    layerNames: layers.map(({ name }) => name),
+    isAttributeTable: content.table !== undefined,
+    rowNumbers: content.table?.rowNumbers ?? features.map((_, featureIndex) => featureIndex + 1),
+    rowErrors,
+  };
+}

@@ -1,0 +1,38 @@
+import type { ChildProcess } from 'node:child_process';
+import pLimit from 'p-limit';
+import type { Logger } from 'pino';
+
+import { HttpError } from '../../HttpError.ts';
+import type { GisTask } from './gisMessages.ts';
+import { sendTask, startGisProcess } from './gisProcess.ts';
+
+const MAX_PROCESS_COUNT = 2;
+const MAX_WAITING_TASK_COUNT = 50;
+const TASK_TIMEOUT_MS = 45_000;
+/** WebAssembly memory never shrinks, so a process that has grown past this is replaced. */
+const MAX_IDLE_MEMORY_BYTES = 768 * 1024 * 1024;
+
+const limitConcurrency = pLimit(MAX_PROCESS_COUNT);
+let idleProcess: ChildProcess | undefined;
+
+/** Starts a process ahead of the first request, which then does not wait for GDAL to load. */
+export function preloadGisProcess(): void {
+  idleProcess ??= startGisProcess(true);
+}
+
+/** Resolves when `task.outputPath` is written. Throws HttpError. */
+export async function runGisTask(task: GisTask, logger: Logger, timeoutMs = TASK_TIMEOUT_MS): Promise<void> {
+  if (limitConcurrency.pendingCount >= MAX_WAITING_TASK_COUNT) {
+    throw new HttpError(503, 'unavailable', 'The server is converting other files. Try again in a minute.');
+  }
+  await limitConcurrency(async () => {
+    const child = idleProcess?.connected ? idleProcess : startGisProcess(false);
+    idleProcess = undefined;
+    const { error, memoryBytes } = await sendTask(child, task, timeoutMs);
+    // After an unexpected error, which has a detail, the state of GDAL is unknown.
+    if (idleProcess || error?.detail || memoryBytes > MAX_IDLE_MEMORY_BYTES) child.kill('SIGKILL');
+    else idleProcess = child;
+    if (error?.detail) logger.warn({ taskType: task.type, detail: error.detail }, 'GIS task failed');
+    if (error) throw new HttpError(error.status, error.code, error.message);
+  });
+}

@@ -1,0 +1,52 @@
+import { createWriteStream } from 'node:fs';
+import { dirname, extname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import yauzl from 'yauzl';
+
+import { MAX_UNPACKED_IMPORT_BYTES } from '@latvus/domain/limits.ts';
+
+import { createLimitError } from '../importLimits.ts';
+import { createFileError, type SourceFile } from './sourceLayer.ts';
+
+const MAX_ENTRY_COUNT = 10_000;
+const DATASET_PATTERN = /\.(shp|gpkg|kml|geojson|json|xml|csv)$/i;
+const SIDECAR_PATTERN = /\.(shx|dbf|prj|cpg)$/i;
+const METADATA_PATTERN = /(^|\/)(__MACOSX\/|\._)|\.(shp|aux)\.xml$/i;
+
+async function listEntries(archive: yauzl.ZipFile): Promise<yauzl.Entry[]> {
+  if (archive.entryCount > MAX_ENTRY_COUNT) throw createLimitError('The archive has more than 10,000 files.');
+  const entries = [];
+  for await (const entry of archive.eachEntry()) entries.push(entry);
+  // yauzl fails an entry that inflates past its uncompressedSize, so the sum is a true bound.
+  if (entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0) > MAX_UNPACKED_IMPORT_BYTES) {
+    throw createLimitError('The archive is larger than 1 GB when unpacked.');
+  }
+  if (entries.some((entry) => entry.isEncrypted())) throw createFileError('The archive is protected by a password.');
+  return entries.filter(
+    ({ fileName }) =>
+      (DATASET_PATTERN.test(fileName) || SIDECAR_PATTERN.test(fileName)) && !METADATA_PATTERN.test(fileName),
+  );
+}
+
+/**
+ * Unpacks the datasets of a zip archive beside it. Their paths are numbered, so no name in the archive reaches the
+ * file system, and the parts of one Shapefile share a number.
+ */
+export async function extractArchive(archivePath: string): Promise<SourceFile[]> {
+  const archive = await yauzl.openPromise(archivePath, { autoClose: false });
+  try {
+    const stems: string[] = [];
+    const files: SourceFile[] = [];
+    for (const entry of await listEntries(archive)) {
+      const extension = extname(entry.fileName).toLowerCase();
+      const stem = entry.fileName.slice(0, -extension.length).toLowerCase();
+      if (!stems.includes(stem)) stems.push(stem);
+      const path = join(dirname(archivePath), `entry${stems.indexOf(stem)}${extension}`);
+      await pipeline(await archive.openReadStreamPromise(entry), createWriteStream(path));
+      if (DATASET_PATTERN.test(path)) files.push({ path, fileName: entry.fileName });
+    }
+    return files;
+  } finally {
+    archive.close();
+  }
+}

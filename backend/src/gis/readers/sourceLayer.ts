@@ -1,0 +1,46 @@
+import { parse } from 'node:path';
+
+import type { ImportPreview } from '@latvus/domain/imports/importPreview.ts';
+import { RuleError } from '@latvus/domain/RuleError.ts';
+
+export interface SourceFile {
+  /** Inside a directory that is private to the request, in which readers may create files. */
+  path: string;
+  fileName: string;
+}
+
+/** `geometry` is unvalidated GeoJSON in the layer's coordinate system. */
+export interface SourceFeature {
+  properties: Record<string, unknown>;
+  geometry: unknown;
+}
+
+export interface LayerContent {
+  features: SourceFeature[];
+  /** An EPSG code or WKT; null when the file names none. */
+  crs: string | null;
+  /** Set for an attribute table, which has no geometries. */
+  table?: Pick<ImportPreview, 'rowNumbers' | 'rowErrors'>;
+}
+
+export interface SourceLayer {
+  name: string;
+  /** False when the layer is known to hold no polygons. */
+  hasAreas: boolean;
+  readContent(encoding: string | undefined): Promise<LayerContent>;
+}
+
+export function getLayerName({ fileName }: SourceFile): string {
+  return parse(fileName).name;
+}
+
+export function createFileError(message: string): RuleError {
+  return new RuleError('invalidFile', message);
+}
+
+/** Reads "EPSG:3067", an OGC URN or an OGC URL. Returns null for any other name. */
+export function parseCrsName(name: string): string | null {
+  if (/CRS:?84$/i.test(name)) return 'EPSG:4326';
+  const code = /EPSG.*?(\d+)$/i.exec(name.trim())?.[1];
+  return code ? `EPSG:${code}` : null;
+}

@@ -1,0 +1,45 @@
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
+
+import { ENCODING_REQUIRED_CODE } from '@latvus/domain/imports/importPreview.ts';
+import { MAX_IMPORT_BYTES } from '@latvus/domain/limits.ts';
+import { RuleError } from '@latvus/domain/RuleError.ts';
+
+import { createLimitError } from '../importLimits.ts';
+
+const HEAD_BYTE_COUNT = 4096;
+
+export function readHead(path: string): Promise<Buffer> {
+  return buffer(createReadStream(path, { end: HEAD_BYTE_COUNT - 1 }));
+}
+
+/** Yields the text from byte `start` on. Throws RuleError at the first byte sequence that `encoding` does not have. */
+export async function* readTextChunks(path: string, encoding = 'utf-8', start = 0): AsyncGenerator<string> {
+  try {
+    const decoder = new TextDecoder(encoding, { fatal: true });
+    for await (const chunk of createReadStream(path, { start })) yield decoder.decode(chunk, { stream: true });
+    yield decoder.decode();
+  } catch (error) {
+    if (!(error as NodeJS.ErrnoException).code?.startsWith('ERR_ENCODING')) throw error;
+    const message = `The file's text cannot be read as ${encoding.toUpperCase()}. Choose its encoding.`;
+    throw new RuleError(ENCODING_REQUIRED_CODE, message);
+  }
+}
+
+/** `inspectChunk` may throw to stop reading. */
+export async function readText(
+  path: string,
+  encoding: string | undefined,
+  inspectChunk?: (chunk: string) => void,
+): Promise<string> {
+  if ((await stat(path)).size > MAX_IMPORT_BYTES) {
+    throw createLimitError('A GeoJSON or CSV file can be at most 200 MB, also inside an archive.');
+  }
+  const chunks = [];
+  for await (const chunk of readTextChunks(path, encoding)) {
+    inspectChunk?.(chunk);
+    chunks.push(chunk);
+  }
+  return chunks.join('');
+}

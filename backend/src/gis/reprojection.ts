@@ -1,0 +1,58 @@
+import type { Position } from 'geojson';
+
+import { CRS_REQUIRED_CODE } from '@latvus/domain/imports/importPreview.ts';
+import { RuleError } from '@latvus/domain/RuleError.ts';
+
+import { callGdal, type Gdal, loadGdal } from './gdal.ts';
+
+export const WGS84 = 'EPSG:4326';
+
+const OAMS_TRADITIONAL_GIS_ORDER = 0;
+
+/** Returns 0 when PROJ does not know `crs` or has no operation from it to WGS84. */
+function createTransformation(gdal: Gdal, crs: string): number {
+  const references = [crs, WGS84].map((definition) => {
+    const pointer = callGdal(gdal, 'OSRNewSpatialReference', 0);
+    const isValid = callGdal(gdal, 'OSRSetFromUserInput', pointer, definition) === 0;
+    callGdal(gdal, 'OSRSetAxisMappingStrategy', pointer, OAMS_TRADITIONAL_GIS_ORDER);
+    return { pointer, isValid };
+  });
+  const [source, target] = references;
+  const transformation = source.isValid
+    ? callGdal(gdal, 'OCTNewCoordinateTransformation', source.pointer, target.pointer)
+    : 0;
+  for (const { pointer } of references) callGdal(gdal, 'OSRDestroySpatialReference', pointer);
+  return transformation;
+}
+
+/**
+ * Overwrites `positions` with their WGS84 coordinates; one that cannot be transformed becomes infinite. The C API is
+ * used because gdaltransform() in gdal3.js passes a null `panSuccess` array, which corrupts memory on large inputs.
+ */
+export async function reprojectToWgs84(positions: readonly Position[], crs: string): Promise<void> {
+  if (crs === WGS84) return;
+  const gdal = await loadGdal();
+  const transformation = createTransformation(gdal, crs);
+  if (transformation === 0) {
+    throw new RuleError(
+      CRS_REQUIRED_CODE,
+      'The coordinate system is not recognised. Choose the one that the file uses.',
+    );
+  }
+
+  const pointer = callGdal(gdal, 'malloc', 2 * positions.length * Float64Array.BYTES_PER_ELEMENT);
+  const xOffset = pointer / Float64Array.BYTES_PER_ELEMENT;
+  const yOffset = xOffset + positions.length;
+  positions.forEach((position, index) => {
+    gdal.Module.HEAPF64[xOffset + index] = position[0];
+    gdal.Module.HEAPF64[yOffset + index] = position[1];
+  });
+  const yPointer = yOffset * Float64Array.BYTES_PER_ELEMENT;
+  callGdal(gdal, 'OCTTransform', transformation, positions.length, pointer, yPointer, 0);
+  positions.forEach((position, index) => {
+    position[0] = gdal.Module.HEAPF64[xOffset + index];
+    position[1] = gdal.Module.HEAPF64[yOffset + index];
+  });
+  callGdal(gdal, 'free', pointer);
+  callGdal(gdal, 'OCTDestroyCoordinateTransformation', transformation);
+}

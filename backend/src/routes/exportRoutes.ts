@@ -1,0 +1,43 @@
+import { type Request, Router } from 'express';
+import { rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { z } from 'zod';
+
+import { EXPORT_FORMATS, SERVER_EXPORT_FORMATS } from '@latvus/domain/exports/exportFormats.ts';
+import { MAX_IMPORT_BYTES } from '@latvus/domain/limits.ts';
+
+import { createTemporaryDirectory } from '../dataDirectories.ts';
+import { runGisTask } from '../gis/process/gisProcessPool.ts';
+import { sendOutputFile } from '../gis/sendOutputFile.ts';
+import { HttpError } from '../HttpError.ts';
+import type { ServerContext } from '../serverContext.ts';
+
+const formatSchema = z.enum(SERVER_EXPORT_FORMATS, 'The format must be gpkg, shp or kml.');
+
+/** The body goes to disk unparsed, so that a large one neither blocks nor fills the API process. */
+async function* readBodyChunks(request: Request): AsyncGenerator<Buffer> {
+  const sizeError = new HttpError(413, 'requestTooLarge', 'An export can be at most 200 MB.');
+  if (Number(request.headers['content-length']) > MAX_IMPORT_BYTES) throw sizeError;
+  let byteCount = 0;
+  for await (const chunk of request.iterator({ destroyOnReturn: false })) {
+    byteCount += chunk.length;
+    if (byteCount > MAX_IMPORT_BYTES) throw sizeError;
+    yield chunk;
+  }
+}
+
+export function createExportRoutes({ settings, logger }: ServerContext): Router {
+  return Router().post('/exports', async (request, response) => {
+    const format = formatSchema.parse(request.query.format);
+    const { extension, mimeType } = EXPORT_FORMATS[format];
+    const directory = await createTemporaryDirectory(settings.dataDirectory);
+    try {
+      const [sourcePath, outputPath] = [join(directory, 'source'), join(directory, 'output')];
+      await writeFile(sourcePath, readBodyChunks(request));
+      await runGisTask({ type: 'export', sourcePath, outputPath, format }, logger);
+      await sendOutputFile(response.attachment(`latvus-export.${extension}`).type(mimeType), outputPath);
+    } finally {
+      await rm(directory, { recursive: true, force: true });
+    }
+  });
+}

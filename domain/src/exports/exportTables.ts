@@ -1,0 +1,109 @@
+import type { Position } from 'geojson';
+
+import { roundAreaHa } from '../geometry/area.ts';
+import { findLabelPosition } from '../geometry/labelPosition.ts';
+import { createAreaGeometry, getPolygons } from '../geometry/polygons.ts';
+import type { CellValue, SimpleGeometry, TableFeature } from '../imports/importPreview.ts';
+import { calculateActionValue } from '../proposals/totals.ts';
+import type { Action } from '../records/action.ts';
+import type { Compartment } from '../records/compartment.ts';
+import type { DamageRecord } from '../records/damageRecord.ts';
+import type { DamageGeometry } from '../records/geometrySchemas.ts';
+
+export type ExportContent = 'compartments' | 'damage' | 'actions';
+
+/** One property's records, without deleted ones. */
+export interface ExportRecords {
+  compartments: readonly Compartment[];
+  damage: readonly DamageRecord[];
+  actions: readonly Action[];
+}
+
+/** A GeoJSON FeatureCollection. `name` becomes the layer name. */
+export interface ExportTable {
+  type: 'FeatureCollection';
+  name: string;
+  features: TableFeature[];
+}
+
+const NUMBER_COLLATOR = new Intl.Collator('en', { numeric: true });
+
+function createFeature(geometry: SimpleGeometry | null, properties: Record<string, CellValue>): TableFeature {
+  return { type: 'Feature', properties, geometry };
+}
+
+function createCompartmentFeature(compartment: Compartment): TableFeature {
+  const { number, areaHa, species, ageYears, inventoryYear, meanHeightM, volumeM3Ha, siteClass } = compartment;
+  const { isProtected, rasterHeightM, note, sourceId, id } = compartment;
+  const figures = { number, areaHa, species, ageYears, inventoryYear, meanHeightM, volumeM3Ha, siteClass };
+  return createFeature(compartment.geometry, { ...figures, isProtected, rasterHeightM, note, sourceId, id });
+}
+
+function findDamagePosition(geometry: DamageGeometry): Position {
+  if (geometry.type === 'Point') return geometry.coordinates;
+  if (geometry.type === 'LineString') return geometry.coordinates[Math.floor(geometry.coordinates.length / 2)];
+  return findLabelPosition(geometry);
+}
+
+function createDamageFeature(damage: DamageRecord, compartment: Compartment | undefined): TableFeature {
+  const [longitude, latitude] = findDamagePosition(damage.geometry).map((degrees) => Number(degrees.toFixed(6)));
+  return createFeature(damage.geometry, {
+    type: damage.type,
+    severity: damage.severity,
+    compartment: compartment?.number ?? null,
+    areaHa: damage.areaM2 > 0 ? roundAreaHa(damage.areaM2) : null,
+    damagedVolumeM3: damage.damagedVolumeM3,
+    observedAt: damage.observedAt,
+    latitude,
+    longitude,
+    accuracyM: damage.accuracyM,
+    photoCount: damage.photoKeys.length,
+    note: damage.note,
+    id: damage.id,
+  });
+}
+
+function createActionFeature(action: Action, compartments: Compartment[]): TableFeature {
+  const polygons = compartments.flatMap(({ geometry }) => getPolygons(geometry));
+  return createFeature(polygons.length > 0 ? createAreaGeometry(polygons) : null, {
+    type: action.type,
+    status: action.status,
+    plannedYear: action.plannedYear,
+    compartments: compartments
+      .map(({ number }) => number)
+      .sort(NUMBER_COLLATOR.compare)
+      .join(', '),
+    areaHa: roundAreaHa(compartments.reduce((sumM2, { areaM2 }) => sumM2 + areaM2, 0)),
+    volumeM3: action.volumeM3,
+    pricePerM3: action.pricePerM3,
+    value: calculateActionValue(action),
+    completedAt: action.completedAt,
+    note: action.note,
+    id: action.id,
+  });
+}
+
+/** Values are metric and use the API's field names, whatever units the app displays. */
+export function createExportTable(content: ExportContent, records: ExportRecords): ExportTable {
+  const compartmentsById = new Map(records.compartments.map((compartment) => [compartment.id, compartment]));
+  const createFeatures = {
+    compartments: () =>
+      [...records.compartments]
+        .sort((first, second) => NUMBER_COLLATOR.compare(first.number, second.number))
+        .map(createCompartmentFeature),
+    damage: () =>
+      [...records.damage]
+        .sort((first, second) => Date.parse(first.observedAt) - Date.parse(second.observedAt))
+        .map((damage) => createDamageFeature(damage, compartmentsById.get(damage.compartmentId ?? ''))),
+    actions: () =>
+      [...records.actions]
+        .sort((first, second) => first.plannedYear - second.plannedYear)
+        .map((action) =>
+          createActionFeature(
+            action,
+            action.compartmentIds.flatMap((id) => compartmentsById.get(id) ?? []),
+          ),
+        ),
+  } satisfies Record<ExportContent, () => TableFeature[]>;
+  return { type: 'FeatureCollection', name: content, features: createFeatures[content]() };
+}

@@ -1,0 +1,45 @@
+import { MAX_NOTE_LENGTH } from '../limits.ts';
+import type { Compartment } from '../records/compartment.ts';
+import { sanitizeText } from '../records/fieldSchemas.ts';
+import { formatNumber } from '../units/format.ts';
+import type { RowAttributes } from './readAttributes.ts';
+
+function containsLines(text: string, lines: string): boolean {
+  const wrapLines = (value: string): string => `\n${value.trim().replaceAll('\r\n', '\n')}\n`;
+  return wrapLines(text).includes(wrapLines(lines));
+}
+
+/** Never drops text from `note`, which may have been written in the field, and never repeats `addition`. */
+function mergeNote(note: string, addition: string): string {
+  if (addition === '' || containsLines(note, addition)) return note;
+  return addition.includes(note.trim()) ? addition : `${note}\n${addition}`;
+}
+
+/** Empty cells change nothing, and figures from an older inventory do not replace newer ones. */
+export function applyAttributes(
+  compartment: Compartment,
+  { values, noteParts, warnings }: RowAttributes,
+  currentYear: number,
+): { record: Compartment; warnings: string[] } {
+  const { ageYears, meanHeightM, volumeM3Ha, species, inventoryYear, ...undatedValues } = values;
+  const allWarnings = [...warnings];
+
+  // An equal age means the same inventory, whose year the file corrects.
+  const isOutdated =
+    (inventoryYear ?? Infinity) < (compartment.inventoryYear ?? 0) && ageYears !== compartment.ageYears;
+  const record = { ...compartment, ...(isOutdated ? undatedValues : values) };
+  if (isOutdated) {
+    allWarnings.push(
+      `The file's figures are from ${inventoryYear}, so the newer ones from ${compartment.inventoryYear} are kept.`,
+    );
+  } else if (inventoryYear === undefined && record.ageYears !== compartment.ageYears) {
+    record.inventoryYear = currentYear;
+  }
+
+  const note = noteParts.map(sanitizeText).reduce(mergeNote, compartment.note);
+  if (note.length > MAX_NOTE_LENGTH) {
+    allWarnings.push(`The note is shortened to ${formatNumber(MAX_NOTE_LENGTH)} characters.`);
+  }
+  record.note = note.slice(0, MAX_NOTE_LENGTH);
+  return { record, warnings: allWarnings };
+}

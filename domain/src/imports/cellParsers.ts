@@ -1,0 +1,76 @@
+import { parseDecimal } from '../input/parseDecimal.ts';
+import type { FilledCellValue } from './cellValues.ts';
+import type { CellValue, TableFeature } from './importPreview.ts';
+import { normalizeName } from './normalizeName.ts';
+import type { SpeciesMapping } from './speciesMapping.ts';
+
+export interface CellParserOptions {
+  speciesMapping: SpeciesMapping;
+  /** What a comma means in the file's numbers; null when the file does not show it. */
+  commaRole: 'decimal' | 'grouping' | null;
+}
+
+/** `error` completes a sentence that starts with the field's label. */
+type ParsedCell = { value: CellValue } | { error: string };
+type CellParser = (value: FilledCellValue, options: CellParserOptions) => ParsedCell;
+
+const ROMAN_NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI'];
+const TRUE_WORDS = ['true', 't', 'yes', 'y', '1', 'x', 'kylla', 'k', 'tosi', 'ja', 'j', 'sant', 'sann', 'sand', 'jah'];
+const FALSE_WORDS = ['false', 'f', 'no', 'n', '0', 'ei', 'e', 'epatosi', 'nej', 'nei', 'falskt', 'usann', 'falsk'];
+
+/** "1,250" alone is ambiguous, but a "28,06" or a "28.06" elsewhere in the file settles it. */
+export function detectCommaRole(features: readonly TableFeature[], columns: string[]): CellParserOptions['commaRole'] {
+  const hasMatch = (pattern: RegExp): boolean =>
+    features.some(({ properties }) =>
+      columns.some((column) => typeof properties[column] === 'string' && pattern.test(properties[column])),
+    );
+  const hasDecimalComma = hasMatch(/\d,(\d{1,2}|\d{4,})$/);
+  if (hasDecimalComma === hasMatch(/\d\.(\d{1,2}|\d{4,})$/)) return null;
+  return hasDecimalComma ? 'decimal' : 'grouping';
+}
+
+function parseNumber(value: FilledCellValue, { commaRole }: CellParserOptions, unitPattern = /$/): ParsedCell {
+  if (typeof value === 'number') return { value };
+  const text = String(value).replace(unitPattern, '');
+  const parsed = parseDecimal(text);
+  if ('value' in parsed || commaRole === null) return parsed;
+  return parseDecimal(text.replace(/^(\d+),(\d{3})$/, commaRole === 'decimal' ? '$1.$2' : '$1$2'));
+}
+
+/** A stand's mean age is often a weighted average with decimals. */
+function parseAge(value: FilledCellValue, options: CellParserOptions): ParsedCell {
+  const parsed = parseNumber(value, options, /\s*(years?|yrs?|v|år)\.?$/i);
+  return 'value' in parsed && typeof parsed.value === 'number' ? { value: Math.round(parsed.value) } : parsed;
+}
+
+function parseSiteClass(value: FilledCellValue, options: CellParserOptions): ParsedCell {
+  const numeralIndex = ROMAN_NUMERALS.indexOf(String(value).toUpperCase());
+  return numeralIndex >= 0 ? { value: numeralIndex + 1 } : parseNumber(value, options);
+}
+
+function parseBoolean(value: FilledCellValue): ParsedCell {
+  const word = normalizeName(String(value));
+  if (TRUE_WORDS.includes(word)) return { value: true };
+  return FALSE_WORDS.includes(word) ? { value: false } : { error: 'must be yes or no.' };
+}
+
+/** Accepts a year, or a date with a four-digit year in any position. */
+function parseYear(value: FilledCellValue, options: CellParserOptions): ParsedCell {
+  const year = /\b\d{4}\b/.exec(String(value));
+  return year ? { value: Number(year[0]) } : parseNumber(value, { ...options, commaRole: 'grouping' });
+}
+
+function parseSpecies(value: FilledCellValue, { speciesMapping }: CellParserOptions): ParsedCell {
+  const species = speciesMapping.get(String(value).toLowerCase());
+  return species ? { value: species } : { error: 'is not matched to a species.' };
+}
+
+export const CELL_PARSERS = {
+  species: parseSpecies,
+  ageYears: parseAge,
+  meanHeightM: (value, options) => parseNumber(value, options, /\s*m$/i),
+  volumeM3Ha: (value, options) => parseNumber(value, options, /\s*m[3³]\/ha$/i),
+  siteClass: parseSiteClass,
+  isProtected: parseBoolean,
+  inventoryYear: parseYear,
+} satisfies Record<string, CellParser>;

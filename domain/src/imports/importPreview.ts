@@ -1,0 +1,45 @@
+import type { Feature, Geometry, GeometryCollection } from 'geojson';
+
+export const IMPORT_FIELD_LABELS = {
+  number: 'Number',
+  species: 'Main species',
+  ageYears: 'Age',
+  meanHeightM: 'Mean height',
+  volumeM3Ha: 'Volume',
+  siteClass: 'Site class',
+  isProtected: 'Protected',
+  inventoryYear: 'Inventory year',
+  note: 'Note',
+  sourceId: 'Stand id',
+} as const;
+
+export type ImportField = keyof typeof IMPORT_FIELD_LABELS;
+export const IMPORT_FIELDS = Object.keys(IMPORT_FIELD_LABELS) as ImportField[];
+
+/** The source column of each field that is imported. */
+export type ColumnMapping = Partial<Record<ImportField, string>>;
+
+export type CellValue = string | number | boolean | null;
+export type SimpleGeometry = Exclude<Geometry, GeometryCollection>;
+export type TableFeature = Feature<SimpleGeometry | null, Record<string, CellValue>>;
+
+/** The reply of POST /imports/preview. */
+export interface ImportPreview {
+  /** In WGS84 and in source order. */
+  features: TableFeature[];
+  columns: string[];
+  suggestedMapping: ColumnMapping;
+  warnings: string[];
+  layerName: string;
+  layerNames: string[];
+  /** True for a CSV, which only updates existing compartments. */
+  isAttributeTable: boolean;
+  /** Each feature's row in the source, counted from 1. */
+  rowNumbers: number[];
+  /** By feature index, the reason why a row could not be read. */
+  rowErrors: Record<number, string>;
+}
+
+/** Error codes that the client resolves by repeating the request with `crs` or `encoding`. */
+export const CRS_REQUIRED_CODE = 'crsRequired';
+export const ENCODING_REQUIRED_CODE = 'encodingRequired';

@@ -1,0 +1,72 @@
+import { containsPosition } from '../geometry/containment.ts';
+import { findLabelPosition } from '../geometry/labelPosition.ts';
+import type { Compartment } from '../records/compartment.ts';
+import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import { areBoundariesIdentical, createBoundaryIndex } from './boundaryIndex.ts';
+import { groupByKey } from './groupByKey.ts';
+import type { ImportRow } from './importRows.ts';
+import { readBoundary } from './readBoundary.ts';
+import type { RowMatch } from './rowMatch.ts';
+
+type ValidMatch = Extract<RowMatch, { geometry: AreaGeometry }>;
+
+/** Unrelated files both count their stands from 1, so such an id does not identify a stand by itself. */
+const COUNTER_PATTERN = /^\d{1,4}$/;
+
+function doBoundariesCoincide(first: AreaGeometry, second: AreaGeometry): boolean {
+  return containsPosition(first, findLabelPosition(second)) || containsPosition(second, findLabelPosition(first));
+}
+
+function readDistinctBoundaries(rows: readonly ImportRow[]): RowMatch[] {
+  const matches = rows.map((row) => ({
+    row,
+    ...(row.readError ? { error: row.readError } : readBoundary(row.feature)),
+  }));
+  const findIdenticalRows = createBoundaryIndex(matches.filter((match) => 'geometry' in match));
+  return matches.map((match) => {
+    const [firstMatch] = 'geometry' in match ? findIdenticalRows(match.geometry) : [match];
+    if (firstMatch === match) return match;
+    return { row: match.row, error: `Row ${firstMatch.row.rowNumber} has the same boundary.` };
+  });
+}
+
+/** Matches on a unique id, else on an identical boundary, else on a repeated or counter id at the same location. */
+export function matchBoundaryRows(rows: readonly ImportRow[], compartments: readonly Compartment[]): RowMatch[] {
+  const matches = readDistinctBoundaries(rows);
+  const rowsByRecordId = groupByKey(rows, (row) => row.recordId);
+  const rowsBySourceId = groupByKey(rows, (row) => row.values.sourceId);
+  const compartmentsById = groupByKey(compartments, (compartment) => compartment.id);
+  const compartmentsBySourceId = groupByKey(compartments, (compartment) => compartment.sourceId || null);
+  const findIdenticalCompartments = createBoundaryIndex(compartments);
+  const findByRecordId = (row: ImportRow): Compartment[] => compartmentsById.get(row.recordId) ?? [];
+  const findBySourceId = (row: ImportRow): Compartment[] => compartmentsBySourceId.get(row.values.sourceId ?? '') ?? [];
+
+  function findByUniqueSourceId({ row }: ValidMatch): Compartment[] {
+    const sourceId = row.values.sourceId ?? '';
+    const candidates = findBySourceId(row);
+    const isUnique = candidates.length === 1 && rowsBySourceId.get(sourceId)?.length === 1;
+    return isUnique && !COUNTER_PATTERN.test(sourceId) ? candidates : [];
+  }
+
+  const candidateFinders: ((match: ValidMatch) => Compartment[])[] = [
+    ({ row }) => (rowsByRecordId.get(row.recordId)?.length === 1 ? findByRecordId(row) : []),
+    findByUniqueSourceId,
+    ({ geometry }) => findIdenticalCompartments(geometry),
+    ({ row, geometry }) =>
+      [...findByRecordId(row), ...findBySourceId(row)].filter((other) =>
+        doBoundariesCoincide(geometry, other.geometry),
+      ),
+  ];
+
+  const matchedCompartments = new Set<Compartment>();
+  for (const findCandidates of candidateFinders) {
+    for (const match of matches) {
+      if ('error' in match || match.existing) continue;
+      match.existing = findCandidates(match).find((candidate) => !matchedCompartments.has(candidate));
+      if (!match.existing) continue;
+      matchedCompartments.add(match.existing);
+      if (areBoundariesIdentical(match.existing.geometry, match.geometry)) match.geometry = match.existing.geometry;
+    }
+  }
+  return matches;
+}

@@ -1,0 +1,86 @@
+import { calculateAreaM2, roundAreaHa } from '../geometry/area.ts';
+import { MAX_COMPARTMENTS_PER_PROPERTY } from '../limits.ts';
+import type { Compartment } from '../records/compartment.ts';
+import { createRecord } from '../records/createRecord.ts';
+import type { EntityRecord } from '../records/entities.ts';
+import { formatNumber } from '../units/format.ts';
+import { applyAttributes } from './applyAttributes.ts';
+import { IMPORT_FIELDS, type ImportPreview } from './importPreview.ts';
+import { type ImportRow, type ImportSettings, readImportRows } from './importRows.ts';
+import { matchAttributeRows } from './matchAttributeRows.ts';
+import { matchBoundaryRows } from './matchBoundaryRows.ts';
+
+export interface ImportTarget {
+  propertyId: string;
+  /** The property's compartments, without deleted ones. */
+  compartments: readonly Compartment[];
+  now: Date;
+  createId: () => string;
+}
+
+export interface ImportProblem {
+  rowNumber: number;
+  compartmentNumber: string | undefined;
+  /** False when the row is imported in spite of the problem. */
+  isSkipped: boolean;
+  message: string;
+}
+
+export interface ImportPlan {
+  additions: EntityRecord<'compartment'>[];
+  updates: EntityRecord<'compartment'>[];
+  unchangedCount: number;
+  /** In row order. */
+  problems: ImportProblem[];
+}
+
+const LIMIT_MESSAGE = `A property can have at most ${formatNumber(MAX_COMPARTMENTS_PER_PROPERTY)} compartments.`;
+
+function findHighestNumber(numbers: readonly (string | undefined)[]): number {
+  return numbers.reduce((highest, number) => Math.max(highest, Number(number?.match(/^\d{1,9}/)?.[0] ?? 0)), 0);
+}
+
+function hasChanges(existing: Compartment, record: Compartment): boolean {
+  return existing.geometry !== record.geometry || IMPORT_FIELDS.some((field) => existing[field] !== record[field]);
+}
+
+/** Decides what each row of `preview` does to the property. Applying the plan and planning again gives no edits. */
+export function planImport(preview: ImportPreview, settings: ImportSettings, target: ImportTarget): ImportPlan {
+  const { propertyId, compartments, now, createId } = target;
+  const rows = readImportRows(preview, settings);
+  const plan: ImportPlan = { additions: [], updates: [], unchangedCount: 0, problems: [] };
+  const emptyRecord = createRecord('compartment', {
+    id: propertyId,
+    propertyId,
+    number: '0',
+    geometry: { type: 'Polygon', coordinates: [] },
+    updatedAt: now.toISOString(),
+  });
+  let highestNumber = findHighestNumber([...compartments, ...rows.map((row) => row.values)].map((item) => item.number));
+
+  function addProblem({ rowNumber, values }: ImportRow, isSkipped: boolean, message: string): void {
+    plan.problems.push({ rowNumber, compartmentNumber: values.number, isSkipped, message });
+  }
+
+  const matchRows = preview.isAttributeTable ? matchAttributeRows : matchBoundaryRows;
+  for (const [rowIndex, match] of matchRows(rows, compartments).entries()) {
+    if ('error' in match) {
+      addProblem(rows[rowIndex], true, match.error);
+      continue;
+    }
+    const { row, geometry, existing } = match;
+    if (!existing && compartments.length + plan.additions.length >= MAX_COMPARTMENTS_PER_PROPERTY) {
+      addProblem(row, true, LIMIT_MESSAGE);
+      continue;
+    }
+    const base = existing ?? { ...emptyRecord, id: createId(), number: row.values.number ?? String(++highestNumber) };
+    const areaM2 = calculateAreaM2(geometry);
+    const compartment = { ...base, geometry, areaM2, areaHa: roundAreaHa(areaM2) };
+    const { record, warnings } = applyAttributes(compartment, row, now.getFullYear());
+    if (warnings.length > 0) addProblem(rows[rowIndex], false, warnings.join(' '));
+
+    if (existing && !hasChanges(existing, record)) plan.unchangedCount++;
+    else (existing ? plan.updates : plan.additions).push({ entity: 'compartment', record });
+  }
+  return plan;
+}
