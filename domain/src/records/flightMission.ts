@@ -14,14 +14,32 @@ import { processingReportSchema } from './processingReport.ts';
 export const MISSION_STATES = ['planned', 'exported', 'uploading', 'processing', 'ready', 'failed'] as const;
 export type MissionState = (typeof MISSION_STATES)[number];
 
+export const MISSION_STATE_LABELS: Record<MissionState, string> = {
+  planned: 'Planned',
+  exported: 'Exported',
+  uploading: 'Uploading',
+  processing: 'Processing',
+  ready: 'Ready',
+  failed: 'Failed',
+};
+
+export const flightSettingsSchema = z.object({
+  altitudeM: createRangeSchema('Altitude', 30, 120, ' m'),
+  frontOverlapPct: createIntegerSchema('Front overlap', 60, 90, '%'),
+  sideOverlapPct: createIntegerSchema('Side overlap', 50, 85, '%'),
+});
+
+export type FlightSettings = z.output<typeof flightSettingsSchema>;
+
+/** High enough that overlap at the treetops still lets closed canopy be matched. */
+export const DEFAULT_FLIGHT_SETTINGS: FlightSettings = { altitudeM: 110, frontOverlapPct: 85, sideOverlapPct: 75 };
+
 export const flightMissionSchema = z.object({
   ...recordMetadataShape,
   propertyId: idSchema,
   name: createTextSchema('Name').trim().default(''),
   area: areaGeometrySchema,
-  altitudeM: createRangeSchema('Altitude', 30, 120, ' m'),
-  frontOverlapPct: createIntegerSchema('Front overlap', 60, 90, '%'),
-  sideOverlapPct: createIntegerSchema('Side overlap', 50, 85, '%'),
+  ...flightSettingsSchema.shape,
   path: allowEmpty(lineStringSchema),
   photoCount: createIntegerSchema('Photo count', 0, 10_000_000).default(0),
   /** Server-owned from `uploading` on. */
