@@ -1,0 +1,30 @@
+import type { ErrorResponse } from '@latvus/domain/api/accounts.ts';
+
+/** A failed API call. `message` is shown to the user; `status` is null when no reply arrived. */
+export class ApiError extends Error {
+  readonly status: number | null;
+  readonly code: string;
+
+  constructor(status: number | null, code: string, message: string) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+  }
+}
+
+export function createConnectionError(): ApiError {
+  return new ApiError(null, 'connectionFailed', 'Cannot reach the server. Check your connection and try again.');
+}
+
+/** A `body` that is not an ErrorResponse comes from a proxy or a captive portal, or is that of a download. */
+export function createResponseError(status: number, body?: unknown): ApiError {
+  const { code, message } = (body ?? {}) as Partial<ErrorResponse>;
+  if (typeof code === 'string' && typeof message === 'string') return new ApiError(status, code, message);
+  if (status === 413) return new ApiError(status, 'payloadTooLarge', 'This is larger than the server accepts.');
+  return new ApiError(status, 'unexpectedReply', `The server gave an unexpected answer (${status}). Try again later.`);
+}
+
+export function hasStatus(error: unknown, status: number | null): boolean {
+  return error instanceof ApiError && error.status === status;
+}

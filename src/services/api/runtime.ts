@@ -1,0 +1,20 @@
+import type { AxiosAdapter } from 'axios';
+
+/** The JavaScript globals on which the data layer's timing and transport depend. */
+export interface Runtime {
+  getTimeMs(): number;
+  /** Returns a function that cancels the timer. */
+  startTimer(delayMs: number, callback: () => void): () => void;
+  createSocket(url: string): WebSocket;
+  /** Defaults to the adapter that axios selects for the platform. */
+  httpAdapter?: AxiosAdapter;
+}
+
+export const systemRuntime: Runtime = {
+  getTimeMs: () => Date.now(),
+  startTimer(delayMs, callback) {
+    const timer = setTimeout(callback, delayMs);
+    return () => clearTimeout(timer);
+  },
+  createSocket: (url) => new WebSocket(url),
+};

@@ -1,0 +1,34 @@
+import type { TeamResponse } from '@latvus/domain/api/accounts.ts';
+
+import type { DeviceServices } from '../../types/deviceServices.ts';
+import { StorageError, throwWriteError } from './StorageError.ts';
+import { STORAGE_FORMAT_VERSION } from './storageFormat.ts';
+import { getServerKey } from './storagePaths.ts';
+
+const FORMAT_VERSION_KEY = 'formatVersion';
+
+/** Marks new storage with the current format version, and refuses storage that a later release has written. */
+export async function checkFormatVersion({ keyValueStore }: DeviceServices): Promise<void> {
+  const storedVersion = await keyValueStore.getItem(FORMAT_VERSION_KEY);
+  if (storedVersion === null) {
+    await keyValueStore.setItem(FORMAT_VERSION_KEY, String(STORAGE_FORMAT_VERSION)).catch(throwWriteError);
+  } else if (Number(storedVersion) > STORAGE_FORMAT_VERSION) {
+    throw new StorageError('The data on this phone was saved by a newer version of Latvus. Update the app to open it.');
+  }
+}
+
+function getProfileKey(apiUrl: string): string {
+  return `profiles/${getServerKey(apiUrl)}`;
+}
+
+/** The last reply of GET /team for the signed-in user; null after a sign-out. */
+export async function readProfile({ keyValueStore, apiUrl }: DeviceServices): Promise<TeamResponse | null> {
+  return JSON.parse((await keyValueStore.getItem(getProfileKey(apiUrl))) ?? 'null') as TeamResponse | null;
+}
+
+export async function writeProfile(
+  { keyValueStore, apiUrl }: DeviceServices,
+  profile: TeamResponse | null,
+): Promise<void> {
+  await keyValueStore.setItem(getProfileKey(apiUrl), JSON.stringify(profile)).catch(throwWriteError);
+}

@@ -1,0 +1,50 @@
+import type { EntityRecord, RecordEdit } from '@latvus/domain/records/entities.ts';
+
+import type { ChangeGroup, Entry } from '../../services/storage/storageFormat.ts';
+import { getPhotoPath } from '../../services/storage/storagePaths.ts';
+import { getChangedRecord, getRecordKey } from '../../services/sync/recordKeys.ts';
+import { createRecoveryGroup } from '../../services/sync/recoveryGroups.ts';
+import type { EngineContext } from './engineTypes.ts';
+import { writeGroups } from './writeGroups.ts';
+
+/** The backup may lack the photos of the damage records that it lacks. Uploading a known key again is harmless. */
+async function requeuePhotos({ account, services }: EngineContext, groups: readonly ChangeGroup[]): Promise<void> {
+  const entries: Entry<'photos'>[] = [];
+  for (const { entity, record } of groups.flatMap(({ changes }) => changes.map(getChangedRecord))) {
+    for (const key of entity === 'damageRecord' ? record.photoKeys : []) {
+      if (!(await services.files.hasFile(getPhotoPath(account.directory, key)))) continue;
+      entries.push([
+        key,
+        { key, mimeType: 'image/jpeg', storedAt: record.updatedAt, recordId: record.id, rejectionMessage: null },
+      ]);
+    }
+  }
+  await account.writeEntries('photos', entries);
+}
+
+/**
+ * Queues the cached versions that a restored database lacks, and then replaces the cache by `restoredRecords`.
+ * Idempotent, because it is repeated if the app restarts before the new epoch is stored.
+ */
+export function recoverFromRestore(context: EngineContext, restoredRecords: readonly EntityRecord[]): Promise<void> {
+  const { account } = context;
+  return account.enqueueMerge(async () => {
+    const { records, groups } = account.getData();
+    const restoredByKey = new Map(restoredRecords.map((item) => [getRecordKey(item.entity, item.record.id), item]));
+    const queuedChangeIds = new Set([...groups.values()].flatMap(({ changes }) => changes.map(({ id }) => id)));
+    const recoveryGroups = [...records]
+      .flatMap(([recordKey, cached]) => {
+        if (cached.entity === 'mapLayer') return [];
+        return createRecoveryGroup(cached, restoredByKey.get(recordKey) as RecordEdit | undefined) ?? [];
+      })
+      .filter(({ id }) => !queuedChangeIds.has(id));
+
+    await requeuePhotos(context, recoveryGroups);
+    await writeGroups(account, recoveryGroups);
+    await account.removeEntries(
+      'records',
+      [...records.keys()].filter((recordKey) => !restoredByKey.has(recordKey)),
+    );
+    await account.writeEntries('records', [...restoredByKey]);
+  });
+}

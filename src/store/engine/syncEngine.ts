@@ -1,0 +1,163 @@
+import { ApiError, hasStatus } from '../../services/api/ApiError.ts';
+import { isEpochError } from '../../services/api/refusals.ts';
+import { createRetryingTask, type RetryingTask, type TaskAttempt } from '../../services/sync/retryingTask.ts';
+import { connectionChanged, syncStopped, type TaskName, taskStatusChanged } from '../syncSlice.ts';
+import { getCursor } from './cursor.ts';
+import type { EngineContext, SyncEngine } from './engineTypes.ts';
+import { createLiveFeed } from './liveFeed.ts';
+import { pullChanges } from './pullChanges.ts';
+import { pushChanges } from './pushChanges.ts';
+import { findUploadStep } from './uploadPhotos.ts';
+
+// Advances the cursor past what the socket delivered, renews the token in time, and serves networks that block sockets.
+const POLL_INTERVAL_MS = 60_000;
+
+/** Runs push, pull and photo upload as independent tasks, so that a failure of one does not delay the others. */
+export function startSyncEngine(context: EngineContext): SyncEngine {
+  const { account, services, runtime, dispatch } = context;
+  let isStopped = false;
+  let isConnected = false;
+  let isPullNeeded = true;
+  let isTeamStale = true;
+  let cancelPoll: (() => void) | undefined;
+
+  function createTask(
+    name: TaskName,
+    hasWork: () => boolean,
+    runStep: (attempt: TaskAttempt) => Promise<void>,
+  ): RetryingTask {
+    return createRetryingTask({
+      runtime,
+      canRun: () => isConnected && hasWork(),
+      onStatusChange: (status) => isStopped || dispatch(taskStatusChanged({ name, status })),
+      async runStep(attempt) {
+        try {
+          await runStep(attempt);
+        } catch (error) {
+          if (hasStatus(error, 403)) await context.refreshTeam(attempt.signal);
+          if (!(error instanceof ApiError) && !attempt.signal.aborted) services.crashReporter.recordError(error);
+          throw error;
+        }
+      },
+    });
+  }
+
+  const hasPendingGroups = (): boolean => account.getData().queueIndex.totalCounts.pending > 0;
+
+  const pushTask = createTask('push', hasPendingGroups, async (attempt) => {
+    const databaseEpoch = getCursor(account)?.databaseEpoch;
+    try {
+      await pushChanges(context, attempt);
+    } catch (error) {
+      if (!isEpochError(error)) throw error;
+      await pullNow();
+      if (getCursor(account)?.databaseEpoch === databaseEpoch) throw error;
+    }
+    void uploadTask.request();
+    if (!liveFeed.isSubscribed() && !hasPendingGroups()) void pullNow();
+  });
+
+  const uploadTask = createTask(
+    'upload',
+    () => !hasPendingGroups() && findUploadStep(context) !== undefined,
+    async (attempt) => findUploadStep(context)?.(attempt),
+  );
+
+  const pullTask = createTask(
+    'pull',
+    () => isPullNeeded,
+    async ({ signal }) => {
+      const endCatchUp = liveFeed.beginCatchUp();
+      const needsTeam = isTeamStale || !liveFeed.isSubscribed();
+      // Cleared before the requests, so that a trigger that fires during them causes another run.
+      isPullNeeded = isTeamStale = false;
+      let isComplete = false;
+      try {
+        if ((await pullChanges(context, signal)).hasMore) return;
+        endCatchUp();
+        requestSend();
+        if (needsTeam) await context.refreshTeam(signal);
+        isComplete = true;
+      } finally {
+        isPullNeeded ||= !isComplete;
+        isTeamStale ||= needsTeam && !isComplete;
+      }
+    },
+  );
+
+  function pullNow(): Promise<void> {
+    isPullNeeded = true;
+    return pullTask.resume();
+  }
+
+  function requestSend(): void {
+    void pushTask.request();
+    void uploadTask.request();
+  }
+
+  function recheckMembership(): void {
+    isTeamStale = true;
+    void pullNow();
+  }
+
+  async function resumeTasks(): Promise<void> {
+    await Promise.all([pushTask.resume(), uploadTask.resume(), pullNow()]);
+    // Waits for the runs that the tasks have requested of each other.
+    for (const task of [pushTask, uploadTask, pullTask]) await task.request();
+  }
+
+  const liveFeed = createLiveFeed(context, {
+    onConnect() {
+      isTeamStale = true;
+      void resumeTasks();
+    },
+    onDisconnect: recheckMembership,
+    onTeamChange: recheckMembership,
+  });
+
+  function suspendTasks(): void {
+    isConnected = false;
+    for (const task of [pushTask, uploadTask, pullTask]) task.interrupt();
+    liveFeed.disconnect();
+  }
+
+  async function setConnection(hasNetwork: boolean): Promise<void> {
+    if (isStopped) return;
+    dispatch(connectionChanged(hasNetwork));
+    if (!hasNetwork) return suspendTasks();
+    isConnected = true;
+    liveFeed.connect();
+    await resumeTasks();
+  }
+
+  // The state is queried, because a suspended app misses network events.
+  async function syncNow(): Promise<void> {
+    await setConnection(await services.network.isConnected().catch(() => true));
+  }
+
+  function schedulePoll(): void {
+    cancelPoll = runtime.startTimer(POLL_INTERVAL_MS, () => {
+      schedulePoll();
+      void (isConnected ? pullNow() : syncNow());
+    });
+  }
+
+  const removeNetworkListener = services.network.addListener((hasNetwork) => void setConnection(hasNetwork));
+  const removeForegroundListener = services.appLifecycle.addForegroundListener(() => void syncNow());
+  schedulePoll();
+  void syncNow();
+
+  return {
+    requestSend,
+    syncNow,
+    announceEditing: liveFeed.announceEditing,
+    stop() {
+      isStopped = true;
+      removeNetworkListener();
+      removeForegroundListener();
+      cancelPoll?.();
+      suspendTasks();
+      dispatch(syncStopped());
+    },
+  };
+}

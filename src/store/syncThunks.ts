@@ -1,0 +1,85 @@
+import type { EditableEntity, RecordEdit } from '@latvus/domain/records/entities.ts';
+
+import type { ChangeGroup, StoredNotice } from '../services/storage/storageFormat.ts';
+import { createChangeGroup, rebaseEdit } from '../services/sync/changeGroups.ts';
+import { compareBySequence } from '../services/sync/queueIndex.ts';
+import { getChangedRecord } from '../services/sync/recordKeys.ts';
+import { type Account, requireAccount } from './account.ts';
+import { writeGroups } from './engine/writeGroups.ts';
+import { selectRecordVersion } from './recordSelectors.ts';
+import { saveRecords } from './recordThunks.ts';
+import type { AppThunk } from './storeTypes.ts';
+
+/** Ends a pause. Resolves when everything is sent and received, or an attempt has failed; never rejects. */
+export function syncNow(): AppThunk {
+  return async (_dispatch, _getState, { session }) => session.engine?.syncNow();
+}
+
+/** Shows the user's name on the record to colleagues, until the returned function is called. */
+export function announceEditing(entity: EditableEntity, recordId: string): AppThunk<(() => void) | undefined> {
+  return (_dispatch, _getState, { session }) => session.engine?.announceEditing(entity, recordId);
+}
+
+// Pending groups are excluded: they may have been sent, and so are never altered or discarded.
+function getRejectedGroups(account: Account, groupIds: readonly string[]): ChangeGroup[] {
+  const { groups } = account.getData();
+  return groupIds.flatMap((id) => groups.get(id) ?? []).filter(({ rejectionMessage }) => rejectionMessage !== null);
+}
+
+/** Queues the groups again under new change ids, since the server repeats its stored outcome for a known id. */
+export function retryRejectedGroups(groupIds: readonly string[]): AppThunk {
+  return async (_dispatch, _getState, { session, services }) => {
+    const account = requireAccount(session);
+    await account.enqueueSave(async () => {
+      const rejectedGroups = getRejectedGroups(account, groupIds).sort(compareBySequence);
+      const newChangeIds = new Map<string | null | undefined, string>();
+      const newGroups = rejectedGroups.map(({ changes, derivedEdits }) => {
+        const edits = changes.map((change) =>
+          rebaseEdit(getChangedRecord(change), newChangeIds.get(change.baseChangeId) ?? change.baseChangeId),
+        );
+        const group = createChangeGroup({ edits, derivedEdits }, account.allocateSequence(), services.createId);
+        changes.forEach(({ id }, index) => newChangeIds.set(id, group.changes[index].id));
+        return group;
+      });
+      await writeGroups(account, newGroups);
+      await account.removeEntries(
+        'groups',
+        rejectedGroups.map(({ id }) => id),
+      );
+    });
+    session.engine?.requestSend();
+  };
+}
+
+export function discardRejectedGroups(groupIds: readonly string[]): AppThunk {
+  return async (_dispatch, _getState, { session }) => {
+    const account = requireAccount(session);
+    await account.removeEntries(
+      'groups',
+      getRejectedGroups(account, groupIds).map(({ id }) => id),
+    );
+  };
+}
+
+export function markNoticesRead(notices: readonly StoredNotice[]): AppThunk {
+  return async (_dispatch, _getState, { session }) => {
+    const unreadNotices = notices.filter(({ isRead }) => !isRead);
+    await requireAccount(session).writeEntries(
+      'notices',
+      unreadNotices.map((notice) => [notice.id, { ...notice, isRead: true }]),
+    );
+  };
+}
+
+/** Saves the overwritten versions as one new edit of the current versions. */
+export function restoreOverwrittenVersions(notices: readonly StoredNotice[]): AppThunk {
+  return async (dispatch, getState) => {
+    const edits = notices.map(({ entity, recordId, overwrittenRecord }) =>
+      rebaseEdit(
+        { entity, record: overwrittenRecord } as RecordEdit,
+        selectRecordVersion(getState(), entity, recordId)?.changeId,
+      ),
+    );
+    await dispatch(saveRecords(edits));
+  };
+}

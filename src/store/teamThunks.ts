@@ -1,0 +1,48 @@
+import type { AxiosRequestConfig } from 'axios';
+import type { z } from 'zod';
+
+import type { Invitation, Role, teamSchema } from '@latvus/domain/api/accounts.ts';
+
+import { refreshTeam } from './sessionLifecycle.ts';
+import type { AppThunk } from './storeTypes.ts';
+
+function changeTeam<Reply = void>(request: AxiosRequestConfig): AppThunk<Promise<Reply>> {
+  return async (dispatch, _getState, { apiClient }) => {
+    const { data } = await apiClient.request<Reply>(request).catch((error: unknown) => {
+      // The change may have been committed although its reply was lost.
+      dispatch(refreshTeam()).catch(() => undefined);
+      throw error;
+    });
+    await dispatch(refreshTeam());
+    return data;
+  };
+}
+
+export function createTeam(data: z.input<typeof teamSchema>): AppThunk {
+  return changeTeam({ method: 'POST', url: '/team', data });
+}
+
+export function updateTeam(data: z.input<typeof teamSchema>): AppThunk {
+  return changeTeam({ method: 'PATCH', url: '/team', data });
+}
+
+export function joinTeam(invitationCode: string): AppThunk {
+  return changeTeam({ method: 'POST', url: '/team/join', data: { invitationCode } });
+}
+
+export function inviteMember(email: string): AppThunk<Promise<{ invitation: Invitation }>> {
+  return changeTeam({ method: 'POST', url: '/team/members', data: { email } });
+}
+
+export function revokeInvitation(invitationId: string): AppThunk {
+  return changeTeam({ method: 'DELETE', url: `/team/invitations/${invitationId}` });
+}
+
+export function setMemberRole(userId: string, role: Role): AppThunk {
+  return changeTeam({ method: 'PATCH', url: `/team/members/${userId}`, data: { role } });
+}
+
+/** With the user's own id, this leaves the team. */
+export function removeMember(userId: string): AppThunk {
+  return changeTeam({ method: 'DELETE', url: `/team/members/${userId}` });
+}

@@ -1,0 +1,5 @@
+export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
+  const batches = [];
+  for (let index = 0; index < items.length; index += batchSize) batches.push(items.slice(index, index + batchSize));
+  return batches;
+}
