@@ -4,6 +4,7 @@ import { MAX_VERTEX_COUNT } from '../limits.ts';
 import type { AreaGeometry } from '../records/geometrySchemas.ts';
 import { calculateAreaM2 } from './area.ts';
 import { calculateBounds } from './bounds.ts';
+import { GeometryError } from './GeometryError.ts';
 import { normalizeAreaGeometry } from './normalization.ts';
 import { getPolygons, getRings } from './polygons.ts';
 import { findMisplacedRing } from './ringNesting.ts';
@@ -56,4 +57,12 @@ export function findNormalizedGeometryProblem(geometry: AreaGeometry): GeometryP
 /** Returns the first violated rule, or null. Winding, open rings and repeated vertices are not violations. */
 export function findGeometryProblem(geometry: AreaGeometry): GeometryProblem | null {
   return findNormalizedGeometryProblem(normalizeAreaGeometry(geometry));
+}
+
+/** Returns `geometry` normalised. Throws GeometryError when it is invalid. */
+export function requireValidGeometry(geometry: AreaGeometry): AreaGeometry {
+  const normalized = normalizeAreaGeometry(geometry);
+  const problem = findNormalizedGeometryProblem(normalized);
+  if (problem) throw new GeometryError(problem.code, problem.message, problem.positions);
+  return normalized;
 }

@@ -1,0 +1,78 @@
+import { expect, test } from 'vitest';
+
+import { createCompartment, createTestRecord } from '../geometry/test/records.ts';
+import { createRectangle } from '../geometry/test/shapes.ts';
+import { createMergedCompartment, createMergeEdits } from './mergeCompartments.ts';
+
+const small = createCompartment('1', createRectangle(0, 0, 100, 100), {
+  species: 'birch',
+  siteClass: 2,
+  ageYears: 40,
+  meanHeightM: 12,
+  volumeM3Ha: 100,
+  inventoryYear: 2020,
+  isProtected: true,
+  note: 'Spring',
+});
+const large = createCompartment('2', createRectangle(100, 0, 400, 100), {
+  species: 'pine',
+  siteClass: 4,
+  ageYears: 80,
+  meanHeightM: 22,
+  volumeM3Ha: 300,
+  inventoryYear: 2020,
+  note: 'Rocky',
+});
+
+test('weights figures by area, takes the rest from the larger part, and keeps protection and notes', () => {
+  expect(createMergedCompartment([small, large], 2027)).toMatchObject({
+    id: large.id,
+    number: '2',
+    areaHa: 4,
+    species: 'pine',
+    siteClass: 4,
+    ageYears: 70,
+    inventoryYear: 2020,
+    meanHeightM: 19.5,
+    volumeM3Ha: 250,
+    isProtected: true,
+    note: 'Rocky\nSpring',
+  });
+});
+
+test('advances ages of different inventories to the current year', () => {
+  expect(createMergedCompartment([{ ...small, inventoryYear: 2000 }, large], 2027)).toMatchObject({
+    ageYears: 82,
+    inventoryYear: 2027,
+  });
+});
+
+test('an unknown figure does not count as 0', () => {
+  const parts = [
+    { ...small, volumeM3Ha: null, meanHeightM: null },
+    { ...large, meanHeightM: null },
+  ];
+  expect(createMergedCompartment(parts, 2027)).toMatchObject({ volumeM3Ha: 300, meanHeightM: null });
+});
+
+test('deletes the smaller part and relinks its actions and damage', () => {
+  const actions = [[small.id], [small.id, large.id], [large.id]].map((compartmentIds) =>
+    createTestRecord('action', { compartmentIds }),
+  );
+  const damageRecords = [small, large].map(({ id, geometry }) =>
+    createTestRecord('damageRecord', { compartmentId: id, geometry }),
+  );
+  const compartments = [small, large];
+  const edits = createMergeEdits(createMergedCompartment(compartments, 2027), compartments, {
+    compartments,
+    actions,
+    damageRecords,
+  });
+  expect(edits.map(({ record }) => record)).toMatchObject([
+    { id: large.id, deleted: false },
+    { id: small.id, deleted: true },
+    { id: actions[0].id, compartmentIds: [large.id] },
+    { id: actions[1].id, compartmentIds: [large.id] },
+    { id: damageRecords[0].id, compartmentId: large.id },
+  ]);
+});

@@ -1,0 +1,62 @@
+import type { Position } from 'geojson';
+
+import { findDamageCompartmentId } from '../damage/compartmentLink.ts';
+import { calculateAreaM2 } from '../geometry/area.ts';
+import { GeometryError } from '../geometry/GeometryError.ts';
+import { findLabelPosition } from '../geometry/labelPosition.ts';
+import { splitGeometry } from '../geometry/split.ts';
+import { MIN_AREA_M2 } from '../geometry/validation.ts';
+import { MAX_COMPARTMENTS_PER_PROPERTY } from '../limits.ts';
+import type { Compartment } from '../records/compartment.ts';
+import type { RecordEdit } from '../records/entities.ts';
+import { prepareRecord } from '../records/prepareRecord.ts';
+import { RuleError } from '../RuleError.ts';
+import { findNextNumbers } from './numbering.ts';
+import type { PropertyRecords } from './propertyRecords.ts';
+
+/** Throws RuleError when a property cannot hold `compartmentCount` compartments. */
+export function assertCompartmentCount(compartmentCount: number): void {
+  if (compartmentCount <= MAX_COMPARTMENTS_PER_PROPERTY) return;
+  const message = `A property can have at most ${MAX_COMPARTMENTS_PER_PROPERTY.toLocaleString('en-US')} compartments.`;
+  throw new RuleError('tooManyCompartments', message);
+}
+
+/**
+ * Returns the change group of a split. The largest part keeps the id and number; the others get the next free numbers
+ * and the same attributes. Actions cover all parts, and damage follows its location. Throws RuleError.
+ */
+export function splitCompartment(
+  compartment: Compartment,
+  line: Position[],
+  { compartments, actions, damageRecords }: PropertyRecords,
+  createId: () => string,
+): RecordEdit[] {
+  const geometries = splitGeometry(compartment.geometry, line);
+  const smallParts = geometries.filter((geometry) => calculateAreaM2(geometry) < MIN_AREA_M2);
+  if (smallParts.length > 0) {
+    throw new GeometryError('areaTooSmall', 'Each part must be at least 0.01 ha.', smallParts.map(findLabelPosition));
+  }
+  assertCompartmentCount(compartments.length + geometries.length - 1);
+  const newParts = findNextNumbers(compartments, geometries.length - 1).map((number, index) =>
+    prepareRecord('compartment', {
+      ...compartment,
+      id: createId(),
+      number,
+      geometry: geometries[index + 1],
+      sourceId: null,
+      changeId: null,
+      serverUpdatedAt: null,
+    }),
+  );
+  const parts = [prepareRecord('compartment', { ...compartment, geometry: geometries[0] }), ...newParts];
+  const edits = parts.map((record): RecordEdit => ({ entity: 'compartment', record }));
+  for (const action of actions.filter(({ compartmentIds }) => compartmentIds.includes(compartment.id))) {
+    const compartmentIds = [...action.compartmentIds, ...newParts.map(({ id }) => id)];
+    edits.push({ entity: 'action', record: { ...action, compartmentIds } });
+  }
+  for (const damage of damageRecords.filter(({ compartmentId }) => compartmentId === compartment.id)) {
+    const compartmentId = findDamageCompartmentId(damage.geometry, parts) ?? compartment.id;
+    if (compartmentId !== compartment.id) edits.push({ entity: 'damageRecord', record: { ...damage, compartmentId } });
+  }
+  return edits;
+}

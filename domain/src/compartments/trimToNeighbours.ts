@@ -1,0 +1,35 @@
+import { calculatePolygonAreaM2 } from '../geometry/area.ts';
+import { calculateBounds } from '../geometry/bounds.ts';
+import { clipGeometries } from '../geometry/clipping.ts';
+import type { AreaFeature, FeatureSearch } from '../geometry/features.ts';
+import { GeometryError } from '../geometry/GeometryError.ts';
+import { calculateIntersectionAreaM2 } from '../geometry/intersectionArea.ts';
+import { createAreaGeometry, getPolygons } from '../geometry/polygons.ts';
+import { MIN_AREA_M2, requireValidGeometry } from '../geometry/validation.ts';
+import type { AreaGeometry } from '../records/geometrySchemas.ts';
+
+const MIN_TRIMMED_OVERLAP_M2 = 0.1;
+
+/**
+ * Removes from a valid `compartment` all that its neighbours cover. Where that cuts it apart, only its largest parts
+ * remain, as many as it had. Throws GeometryError when nothing remains.
+ */
+export function trimToNeighbours({ id, geometry }: AreaFeature, searchCompartments: FeatureSearch): AreaGeometry {
+  const neighbourGeometries = searchCompartments(calculateBounds(geometry))
+    .filter(
+      (neighbour) =>
+        neighbour.id !== id && calculateIntersectionAreaM2(geometry, neighbour.geometry) > MIN_TRIMMED_OVERLAP_M2,
+    )
+    .map((neighbour) => neighbour.geometry);
+  if (neighbourGeometries.length === 0) return geometry;
+  const polygons = clipGeometries('difference', [geometry, ...neighbourGeometries])
+    .filter((polygon) => calculatePolygonAreaM2(polygon) >= MIN_AREA_M2)
+    .slice(0, getPolygons(geometry).length);
+  if (polygons.length === 0) {
+    throw new GeometryError(
+      'fullyCovered',
+      'Other compartments already cover this area. To divide one, use Edit boundary and Split.',
+    );
+  }
+  return requireValidGeometry(createAreaGeometry(polygons));
+}

@@ -1,0 +1,42 @@
+import { expect, test } from 'vitest';
+
+import { createCompartment } from '../geometry/test/records.ts';
+import { createPosition, createRectangle, parsePath, parsePolygon } from '../geometry/test/shapes.ts';
+import { findDamageCompartmentId } from './compartmentLink.ts';
+import { calculateCoveredVolumeM3 } from './coveredVolume.ts';
+import { isSalvageSuggested } from './salvage.ts';
+
+const west = createCompartment('1', parsePolygon('0,0 100,0 100,100 0,100', '10,70 30,70 30,90 10,90'), {
+  volumeM3Ha: 200,
+});
+const east = createCompartment('2', createRectangle(100, 0, 200, 100), { volumeM3Ha: 100 });
+const unmeasured = createCompartment('3', createRectangle(200, 0, 300, 100));
+const compartments = [west, east, unmeasured];
+
+test.each([
+  ['a point', { type: 'Point', coordinates: createPosition(150, 50) }, east.id],
+  ['a point in a hole', { type: 'Point', coordinates: createPosition(20, 80) }, null],
+  [
+    'a track by length, not by vertex count',
+    { type: 'LineString', coordinates: parsePath('90,5 91,5 92,5 93,5 130,5') },
+    east.id,
+  ],
+  ['an area', createRectangle(60, -50, 130, 50), west.id],
+  ['an area that only touches', createRectangle(0, -50, 200, 0), null],
+])('links %s', (_name, geometry, expectedId) => {
+  expect(findDamageCompartmentId(geometry, compartments)).toBe(expectedId);
+});
+
+test('sums the known volume under an area', () => {
+  expect(calculateCoveredVolumeM3(createRectangle(50, -50, 250, 50), compartments)).toBe(100);
+  expect(calculateCoveredVolumeM3(unmeasured.geometry, compartments)).toBeNull();
+  expect(calculateCoveredVolumeM3({ type: 'Point', coordinates: createPosition(50, 50) }, compartments)).toBeNull();
+});
+
+test('suggests salvage for severe storm or fire damage only', () => {
+  expect(['storm', 'insect', 'fire', 'other'].filter((type) => isSalvageSuggested({ type, severity: 3 }))).toEqual([
+    'storm',
+    'fire',
+  ]);
+  expect(isSalvageSuggested({ type: 'storm', severity: 2 })).toBe(false);
+});

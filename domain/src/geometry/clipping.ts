@@ -1,0 +1,36 @@
+import { difference } from '@turf/difference';
+import { intersect } from '@turf/intersect';
+import { union } from '@turf/union';
+import type { Feature, FeatureCollection } from 'geojson';
+
+import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import { calculatePolygonAreaM2, calculateRingAreaM2 } from './area.ts';
+import { calculateLengthM } from './distance.ts';
+import { getPolygons, type PolygonRings, type Ring } from './polygons.ts';
+import { alignBoundaries } from './topology.ts';
+
+/** A ring whose mean width is under this is a digitising gap between neighbours, not land. */
+const MAX_SLIVER_WIDTH_M = 0.1;
+
+function isSliver(ring: Ring): boolean {
+  return (2 * calculateRingAreaM2(ring)) / calculateLengthM(ring) < MAX_SLIVER_WIDTH_M;
+}
+
+const CLIP_OPERATIONS = { difference, intersect, union };
+
+/** Applies a Boolean operation to two or more geometries. Returns the polygons, largest first, without slivers. */
+export function clipGeometries(
+  operation: keyof typeof CLIP_OPERATIONS,
+  geometries: readonly AreaGeometry[],
+): PolygonRings[] {
+  const collection: FeatureCollection<AreaGeometry> = {
+    type: 'FeatureCollection',
+    features: alignBoundaries(geometries).map((geometry) => ({ type: 'Feature', properties: {}, geometry })),
+  };
+  const clipCollection: (features: typeof collection) => Feature<AreaGeometry> | null = CLIP_OPERATIONS[operation];
+  const result = clipCollection(collection);
+  return (result ? getPolygons(result.geometry) : [])
+    .filter(([outerRing]) => !isSliver(outerRing))
+    .map(([outerRing, ...holes]) => [outerRing, ...holes.filter((hole) => !isSliver(hole))])
+    .sort((first, second) => calculatePolygonAreaM2(second) - calculatePolygonAreaM2(first));
+}

@@ -1,0 +1,58 @@
+import type { Position } from 'geojson';
+
+import type { Bounds } from '../records/geometrySchemas.ts';
+import type { LocalScale } from './ellipsoid.ts';
+
+/** Planar distance, for positions within a few kilometres of the latitude of `scale`. */
+export function calculateLocalDistanceM(from: Position, to: Position, scale: LocalScale): number {
+  const deltaXM = (to[0] - from[0]) * scale.x;
+  const deltaYM = (to[1] - from[1]) * scale.y;
+  return Math.sqrt(deltaXM * deltaXM + deltaYM * deltaYM);
+}
+
+/** The point of the segment that is nearest to `position`, as a fraction in [0, 1], and its distance. */
+export function projectOntoSegment(
+  position: Position,
+  start: Position,
+  end: Position,
+  scale: LocalScale,
+): { fraction: number; distanceM: number } {
+  const segmentXM = (end[0] - start[0]) * scale.x;
+  const segmentYM = (end[1] - start[1]) * scale.y;
+  const offsetXM = (position[0] - start[0]) * scale.x;
+  const offsetYM = (position[1] - start[1]) * scale.y;
+  const ratio = (offsetXM * segmentXM + offsetYM * segmentYM) / (segmentXM * segmentXM + segmentYM * segmentYM);
+  const fraction = ratio > 0 ? Math.min(ratio, 1) : 0;
+  return { fraction, distanceM: Math.hypot(offsetXM - fraction * segmentXM, offsetYM - fraction * segmentYM) };
+}
+
+/** The bounding box of a segment, grown by `marginM` on every side. */
+export function calculatePaddedBounds(start: Position, end: Position, marginM: number, scale: LocalScale): Bounds {
+  return [
+    Math.min(start[0], end[0]) - marginM / scale.x,
+    Math.min(start[1], end[1]) - marginM / scale.y,
+    Math.max(start[0], end[0]) + marginM / scale.x,
+    Math.max(start[1], end[1]) + marginM / scale.y,
+  ];
+}
+
+/** The edges of `paths` whose bounding boxes intersect `bounds`. */
+export function findEdgesInBounds(
+  paths: readonly (readonly Position[])[],
+  [west, south, east, north]: Bounds,
+): [Position, Position][] {
+  const edges: [Position, Position][] = [];
+  for (const path of paths) {
+    for (let index = 1; index < path.length; index++) {
+      const start = path[index - 1];
+      const end = path[index];
+      const isOutside =
+        (start[0] < west && end[0] < west) ||
+        (start[0] > east && end[0] > east) ||
+        (start[1] < south && end[1] < south) ||
+        (start[1] > north && end[1] > north);
+      if (!isOutside) edges.push([start, end]);
+    }
+  }
+  return edges;
+}

@@ -1,0 +1,15 @@
+import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import { clipGeometries } from './clipping.ts';
+import { GeometryError } from './GeometryError.ts';
+import { createAreaGeometry, getPolygons } from './polygons.ts';
+import { requireValidGeometry } from './validation.ts';
+
+/** The union of two or more geometries. Throws GeometryError unless they adjoin along an edge or overlap. */
+export function mergeGeometries(geometries: readonly AreaGeometry[]): AreaGeometry {
+  const polygons = clipGeometries('union', geometries);
+  // Connecting n geometries takes at least n - 1 joins, each of which removes one polygon.
+  if (polygons.length > geometries.flatMap(getPolygons).length - (geometries.length - 1)) {
+    throw new GeometryError('notAdjacent', 'Only compartments that share a boundary can be merged.');
+  }
+  return requireValidGeometry(createAreaGeometry(polygons));
+}
