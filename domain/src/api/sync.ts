@@ -23,14 +23,24 @@ export interface OverwriteNotice {
   entity: EditableEntity;
   recordId: string;
   overwrittenRecord: RecordByEntity[EditableEntity];
+  /** Shared by the notices of a change group that lost as a whole. */
+  groupId: string | null;
   /** Author of the version that won. */
   editorName: string;
   createdAt: string;
   expiresAt: string;
 }
 
+export interface PushRequest {
+  changes: Change[];
+  /** When this is not the server's epoch, the push is refused with 409 `databaseEpochChanged`. */
+  databaseEpoch?: string | null;
+}
+
 export interface PushResponse {
   results: ChangeResult[];
+  /** Other records that the push changed, such as the actions of an accepted proposal. Empty for repeated changes. */
+  derivedRecords: EntityRecord[];
   overwriteNotices: OverwriteNotice[];
 }
 
@@ -44,7 +54,7 @@ export interface PullResponse {
 }
 
 export type ClientMessage =
-  | { type: 'auth'; token: string }
+  | { type: 'auth'; token: string; teamId?: string }
   | { type: 'editing'; entity: EditableEntity; recordId: string; isEditing: boolean }
   | { type: 'heartbeat' };
 
@@ -61,5 +71,8 @@ export const HEARTBEAT_INTERVAL_MS = 15_000;
 
 /** A lock hint expires unless its `editing` message is repeated within this time. */
 export const EDITING_HINT_TTL_MS = 30_000;
+
+/** A request with this header gets 403 `notTeamMember` unless the header names the user's current team. */
+export const TEAM_ID_HEADER = 'X-Team-Id';
 
 export const SOCKET_CLOSE_CODES = { unauthenticated: 4401, notTeamMember: 4403 } as const;

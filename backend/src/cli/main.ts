@@ -1,0 +1,19 @@
+import { createLogger } from '../createLogger.ts';
+import { createPostgresContext } from '../postgresContext.ts';
+import { exitWithError, loadSettings } from '../processSetup.ts';
+import { importLayerCommand } from './importLayerCommand.ts';
+import { resetPasswordCommand } from './resetPasswordCommand.ts';
+import { listLayersCommand, removeLayerCommand } from './sharedLayerCommands.ts';
+
+const COMMANDS = [importLayerCommand, listLayersCommand, removeLayerCommand, resetPasswordCommand];
+
+async function runCommand([commandName = '--help', ...commandArguments]: string[]): Promise<void> {
+  const command = COMMANDS.find(({ name }) => name === commandName);
+  const usageText = (command ? [command] : COMMANDS).map(({ usage }) => `npm run admin -- ${usage}`).join('\n');
+  if ([commandName, ...commandArguments].includes('--help')) return console.log(usageText);
+  if (!command) throw new Error(`Unknown command "${commandName}". Usage:\n${usageText}`);
+  const context = await createPostgresContext(loadSettings(), createLogger('warn'));
+  await command.run(context, commandArguments).finally(context.close);
+}
+
+await runCommand(process.argv.slice(2)).catch(exitWithError);

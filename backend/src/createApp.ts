@@ -1,0 +1,47 @@
+import cors from 'cors';
+import express, { type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+
+import { createAuthentication, requireMember } from './middleware/authentication.ts';
+import { createErrorHandler, rejectUnknownRoute } from './middleware/errorHandling.ts';
+import { createRequestLogger } from './middleware/requestLogging.ts';
+import { createAuthRoutes } from './routes/authRoutes.ts';
+import { createExportRoutes } from './routes/exportRoutes.ts';
+import { createHealthRoutes } from './routes/healthRoutes.ts';
+import { createImportRoutes } from './routes/importRoutes.ts';
+import { createLayerRoutes } from './routes/layerRoutes.ts';
+import { createMediaRoutes } from './routes/mediaRoutes.ts';
+import { createMissionRoutes } from './routes/missionRoutes.ts';
+import { createSyncRoutes } from './routes/syncRoutes.ts';
+import { createTeamRoutes } from './routes/teamRoutes.ts';
+import { createTileRoutes } from './routes/tileRoutes.ts';
+import type { ServerContext } from './serverContext.ts';
+
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+/** `middleware` runs before every route. */
+export function createApp(context: ServerContext, middleware: RequestHandler[] = []): Express {
+  return (
+    express()
+      .set('trust proxy', context.settings.trustProxy)
+      .set('etag', false)
+      .use(createRequestLogger(context.logger))
+      .use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }))
+      // Any origin is safe to allow, because requests are authorised by a bearer token and never by a cookie.
+      .use(cors({ maxAge: PREFLIGHT_MAX_AGE_SECONDS, exposedHeaders: ['Content-Disposition', 'Retry-After', 'Date'] }))
+      .use(...middleware, createHealthRoutes(context), createAuthRoutes(context))
+      .use(createAuthentication(context), createTeamRoutes(context))
+      .use(
+        requireMember,
+        createTileRoutes(context),
+        createSyncRoutes(context),
+        createMediaRoutes(context),
+        createLayerRoutes(context),
+        createMissionRoutes(context),
+        createImportRoutes(context),
+        createExportRoutes(context),
+      )
+      .use(rejectUnknownRoute)
+      .use(createErrorHandler(context.logger))
+  );
+}

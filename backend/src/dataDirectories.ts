@@ -1,0 +1,31 @@
+import { existsSync } from 'node:fs';
+import { mkdir, mkdtemp, readdir, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+
+/** The directory is removed when the team is deleted. */
+export function getTeamDirectory(dataDirectory: string, teamId: string): string {
+  return join(dataDirectory, 'teams', teamId);
+}
+
+export function getTemporaryRoot(dataDirectory: string): string {
+  return join(dataDirectory, 'temporary');
+}
+
+/** The directory is on the file system of `dataDirectory`, so its files can be renamed into their final location. */
+export async function createTemporaryDirectory(dataDirectory: string): Promise<string> {
+  const temporaryRoot = getTemporaryRoot(dataDirectory);
+  await mkdir(temporaryRoot, { recursive: true });
+  return mkdtemp(join(temporaryRoot, 'work-'));
+}
+
+/** Returns the names in `directory`, which may not exist, that were last modified before the ISO time `cutoff`. */
+export async function listEntriesModifiedBefore(directory: string, cutoff: string): Promise<string[]> {
+  if (!existsSync(directory)) return [];
+  const names = [];
+  for (const name of await readdir(directory)) {
+    // Another process may remove an entry at any time.
+    const stats = await stat(join(directory, name)).catch(() => null);
+    if (stats && stats.mtime.toISOString() < cutoff) names.push(name);
+  }
+  return names;
+}

@@ -1,0 +1,21 @@
+import { rm } from 'node:fs/promises';
+
+import { getTeamDirectory } from '../dataDirectories.ts';
+import type { ServerContext } from '../serverContext.ts';
+import { deleteExpiredData } from '../services/deleteExpiredData.ts';
+import { createJobHandler, type JobHandler } from './jobHandler.ts';
+import { createLayerJobHandlers } from './layerJobs.ts';
+import { cleanUpJob, deleteTeamFilesJob } from './maintenanceJobTypes.ts';
+import { createMissionJobHandlers } from './missionJobs.ts';
+
+export function createJobHandlers(context: ServerContext): JobHandler[] {
+  const { dataDirectory } = context.settings;
+  return [
+    createJobHandler(cleanUpJob, { run: () => deleteExpiredData(context) }),
+    createJobHandler(deleteTeamFilesJob, {
+      run: ({ teamId }) => rm(getTeamDirectory(dataDirectory, teamId), { recursive: true, force: true }),
+    }),
+    ...createLayerJobHandlers(context),
+    ...createMissionJobHandlers(context),
+  ];
+}

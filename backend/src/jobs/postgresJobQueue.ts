@@ -1,0 +1,19 @@
+import { sql } from 'kysely';
+
+import type { Database } from '../database/databaseSchema.ts';
+import type { JobQueue } from './jobQueue.ts';
+
+/** graphile-worker's own limit of 25 attempts stays, because JobHandler.execute enforces maxAttempts. */
+export function createPostgresJobQueue(database: Database): JobQueue {
+  return {
+    async enqueue({ name }, payload, { jobKey = null, queueName = null, priority = 0, delayMs = 0 } = {}) {
+      await sql`
+        select id from graphile_worker.add_job(
+          ${name}, ${JSON.stringify(payload)}::json,
+          job_key => ${jobKey}, queue_name => ${queueName}, priority => ${priority},
+          run_at => now() + ${delayMs} * interval '1 millisecond'
+        )
+      `.execute(database);
+    },
+  };
+}

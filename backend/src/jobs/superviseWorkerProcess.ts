@@ -1,0 +1,33 @@
+import { type ChildProcess, fork } from 'node:child_process';
+import { once } from 'node:events';
+import { constants, getPriority, setPriority } from 'node:os';
+import { clearTimeout, setTimeout } from 'node:timers';
+import type { Logger } from 'pino';
+
+const RESTART_DELAY_MS = 1_000;
+
+/** Runs `entryPath worker` as a child process, and restarts it when it exits. Returns the function that stops it. */
+export function superviseWorkerProcess(entryPath: string, logger: Logger): () => Promise<void> {
+  let child: ChildProcess | undefined;
+  let restartTimer: NodeJS.Timeout | undefined;
+
+  function scheduleRestart(exitCode: number | null, signal: string | null): void {
+    logger.warn({ exitCode, signal }, 'worker process exited; restarting');
+    child = undefined;
+    restartTimer = setTimeout(startChild, RESTART_DELAY_MS);
+  }
+
+  function startChild(): void {
+    child = fork(entryPath, ['worker']).once('exit', scheduleRestart);
+    // Jobs use every core. Threads inherit the priority, so it is lowered before the child has started any.
+    if (child.pid) setPriority(child.pid, Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+  }
+
+  startChild();
+  return async () => {
+    clearTimeout(restartTimer);
+    if (!child) return;
+    child.off('exit', scheduleRestart).kill();
+    await once(child, 'exit');
+  };
+}

@@ -1,0 +1,58 @@
+import type { ErrorRequestHandler } from 'express';
+import type { Logger } from 'pino';
+import { ZodError } from 'zod';
+
+import type { ErrorResponse } from '@latvus/domain/api/accounts.ts';
+import { RuleError } from '@latvus/domain/RuleError.ts';
+
+import { HttpError } from '../HttpError.ts';
+
+// SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention.
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)\w{3}$/;
+
+/** The properties that Node.js, pg, Express and body-parser set on their errors. */
+interface LibraryError extends NodeJS.ErrnoException {
+  status?: number;
+  type?: string;
+  limit?: number;
+}
+
+function convertLibraryError({ status, type, limit = 0, syscall, code, message }: LibraryError): HttpError {
+  if (syscall || TRANSIENT_SQLSTATE_PATTERN.test(String(code))) {
+    return new HttpError(503, 'unavailable', 'The server is temporarily unavailable. Try again in a moment.');
+  }
+  if (type === 'entity.parse.failed') return new HttpError(400, 'invalidJson', 'The request body is not valid JSON.');
+  if (type === 'entity.too.large') {
+    const size = limit >= 2 ** 20 ? `${Math.floor(limit / 2 ** 20)} MB` : `${Math.floor(limit / 2 ** 10)} kB`;
+    return new HttpError(413, 'requestTooLarge', `The request is too large. The limit is ${size}.`);
+  }
+  if (status && status >= 400 && status < 500) {
+    return new HttpError(status, 'invalidRequest', `The request could not be read: ${message}.`);
+  }
+  return new HttpError(500, 'internalError', 'Something went wrong on the server. Try again in a moment.');
+}
+
+function convertError(error: unknown): HttpError {
+  if (error instanceof HttpError) return error;
+  if (error instanceof RuleError) return new HttpError(422, error.code, error.message);
+  if (error instanceof ZodError) return new HttpError(400, 'invalidRequest', error.issues[0].message);
+  return convertLibraryError(error as LibraryError);
+}
+
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error, request, response, _next) => {
+    const { status, code, message, headers } = convertError(error);
+    if (status >= 500) logger.error({ err: error, method: request.method, path: request.path }, 'request failed');
+    if (response.headersSent) {
+      response.destroy();
+      return;
+    }
+    // The failed handler may have set the headers of a cacheable file.
+    response.status(status).set({ ...headers, 'Cache-Control': 'no-store', 'Content-Type': 'application/json' });
+    response.json({ code, message } satisfies ErrorResponse);
+  };
+}
+
+export function rejectUnknownRoute(): never {
+  throw new HttpError(404, 'notFound', 'There is nothing at this address.');
+}

@@ -1,0 +1,61 @@
+import type { Request, Response } from 'express';
+import multer from 'multer';
+import { rm } from 'node:fs/promises';
+import { promisify } from 'node:util';
+
+import { sanitizeText } from '@latvus/domain/records/fieldSchemas.ts';
+
+import { createTemporaryDirectory } from '../dataDirectories.ts';
+import { HttpError } from '../HttpError.ts';
+
+export interface UploadedFile {
+  /** Inside a directory that is private to the request. */
+  path: string;
+  /** The file's name on the client. */
+  fileName: string;
+  byteCount: number;
+}
+
+interface UploadOptions {
+  dataDirectory: string;
+  maxBytes: number;
+  tooLargeMessage: string;
+}
+
+const MAX_FIELD_COUNT = 20;
+const MAX_FIELD_BYTES = 16 * 1024;
+const MAX_FORM_OVERHEAD_BYTES = 2 * MAX_FIELD_COUNT * MAX_FIELD_BYTES;
+
+/**
+ * Streams the multipart part `file` to disk, puts the text fields in `request.body` and calls `handleFile`. The file's
+ * directory is removed afterwards, so `handleFile` must move a file that it keeps.
+ */
+export async function receiveUpload<Result>(
+  request: Request,
+  response: Response,
+  { dataDirectory, maxBytes, tooLargeMessage }: UploadOptions,
+  handleFile: (file: UploadedFile) => Promise<Result>,
+): Promise<Result> {
+  const sizeError = new HttpError(413, 'fileTooLarge', tooLargeMessage);
+  if (Number(request.headers['content-length']) > maxBytes + MAX_FORM_OVERHEAD_BYTES) throw sizeError;
+
+  const directory = await createTemporaryDirectory(dataDirectory);
+  try {
+    const parseForm = multer({
+      dest: directory,
+      defParamCharset: 'utf8',
+      limits: { fileSize: maxBytes, files: 1, fields: MAX_FIELD_COUNT, fieldSize: MAX_FIELD_BYTES },
+    }).single('file');
+    await promisify(parseForm)(request, response).catch((error: NodeJS.ErrnoException) => {
+      if (error.code === 'LIMIT_FILE_SIZE') throw sizeError;
+      // A failed system call, such as a write to a full disk, is not the client's fault.
+      if (error.syscall) throw error;
+      throw new HttpError(400, 'invalidUpload', `The upload could not be read: ${error.message}.`);
+    });
+    if (!request.file) throw new HttpError(400, 'missingFile', 'Send the file as the multipart field "file".');
+    const { path, originalname, size } = request.file;
+    return await handleFile({ path, fileName: sanitizeText(originalname), byteCount: size });
+  } finally {
+    await rm(directory, { recursive: true, force: true });
+  }
+}

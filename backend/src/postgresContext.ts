@@ -1,0 +1,63 @@
+import type { Logger } from 'pino';
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
+
+import { createLogger } from './createLogger.ts';
+import { createDatabase } from './database/createDatabase.ts';
+import type { Database } from './database/databaseSchema.ts';
+import { migrateDatabase } from './database/migrateDatabase.ts';
+import { createPostgresEventPublisher, subscribeToPostgresEvents } from './events/postgresEventBus.ts';
+import { createPostgresJobQueue } from './jobs/postgresJobQueue.ts';
+import { createDiskMediaStore } from './media/mediaStore.ts';
+import { createPostgresRepositories } from './repositories/postgres/postgresRepositories.ts';
+import type { ServerContext, Transaction } from './serverContext.ts';
+import { createRateLimiters } from './services/accounts/rateLimits.ts';
+import type { Settings } from './settings.ts';
+
+export interface PostgresContext extends ServerContext {
+  close: () => Promise<void>;
+}
+
+function createStores(database: Database): Transaction {
+  return {
+    repositories: createPostgresRepositories(database),
+    jobQueue: createPostgresJobQueue(database),
+    eventBus: createPostgresEventPublisher(database),
+  };
+}
+
+/** Connects to the database and applies pending migrations. */
+export async function createPostgresContext(
+  settings: Settings,
+  logger: Logger = createLogger(settings.logLevel),
+): Promise<PostgresContext> {
+  const { database, pool } = createDatabase(settings.databaseUrl, settings.databasePoolSize, logger);
+  await migrateDatabase(database, pool, logger).catch(async (error: unknown) => {
+    await pool.end();
+    throw error;
+  });
+  const stores = createStores(database);
+  return {
+    ...stores,
+    eventBus: {
+      ...stores.eventBus,
+      subscribe: (subscriber) => subscribeToPostgresEvents(settings.databaseUrl, logger, subscriber),
+    },
+    runTransaction: (operation) =>
+      database.transaction().execute((transaction) => operation(createStores(transaction))),
+    mediaStore: createDiskMediaStore(settings.dataDirectory),
+    rateLimiters: createRateLimiters(
+      (limit) =>
+        new RateLimiterPostgres({
+          ...limit,
+          storeClient: pool,
+          storeType: 'pool',
+          tableName: 'rate_limits',
+          tableCreated: true,
+        }),
+    ),
+    clock: { now: () => new Date() },
+    logger,
+    settings,
+    close: () => pool.end(),
+  };
+}

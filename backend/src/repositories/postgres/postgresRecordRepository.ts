@@ -1,0 +1,109 @@
+import { sql } from 'kysely';
+
+import type { Entity, EntityRecord, RecordByEntity } from '@latvus/domain/records/entities.ts';
+
+import type { Database } from '../../database/databaseSchema.ts';
+import type { CompartmentTotals, OwnedRecord, PageLimits, RecordRepository } from '../recordRepository.ts';
+import { matchAny } from './sqlExpressions.ts';
+
+// Keeps a statement under PostgreSQL's limit of 65,535 parameters.
+const UPSERT_BATCH_SIZE = 2_000;
+
+/** Returns the serverUpdatedAt at which the page reaches one of `limits`, or undefined if it reaches neither. */
+async function findPageEnd(
+  database: Database,
+  teamId: string,
+  since: string,
+  limits: PageLimits,
+): Promise<string | undefined> {
+  const { rows } = await sql<{ serverUpdatedAt: string }>`
+    select server_updated_at from (
+      select server_updated_at, row_number() over page as record_count, sum(byte_count) over page as byte_count
+      from records
+      where team_id = ${teamId} and server_updated_at > ${since}
+      window page as (order by server_updated_at rows unbounded preceding)
+    ) as running_totals
+    where record_count >= ${limits.recordCount} or byte_count >= ${limits.byteCount}
+    order by server_updated_at
+    limit 1
+  `.execute(database);
+  return rows.at(0)?.serverUpdatedAt;
+}
+
+async function upsertBatch(database: Database, teamId: string, records: EntityRecord[]): Promise<void> {
+  const rows = records.map(({ entity, record }) => {
+    const json = JSON.stringify(record);
+    return {
+      id: record.id,
+      entity,
+      teamId,
+      propertyId: entity === 'property' ? null : record.propertyId,
+      deleted: record.deleted,
+      areaM2: entity === 'compartment' ? record.areaM2 : null,
+      serverUpdatedAt: record.serverUpdatedAt as string,
+      byteCount: Buffer.byteLength(json),
+      record: json,
+    };
+  });
+  await database
+    .insertInto('records')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.columns(['id', 'entity', 'teamId']).doUpdateSet(({ ref }) => ({
+        propertyId: ref('excluded.propertyId'),
+        deleted: ref('excluded.deleted'),
+        areaM2: ref('excluded.areaM2'),
+        serverUpdatedAt: ref('excluded.serverUpdatedAt'),
+        byteCount: ref('excluded.byteCount'),
+        record: ref('excluded.record'),
+      })),
+    )
+    .execute();
+}
+
+export function createPostgresRecordRepository(database: Database): RecordRepository {
+  const recordQuery = database.selectFrom('records').select(['entity', 'record']);
+  return {
+    async findById<Name extends Entity>(teamId: string, entity: Name, id: string) {
+      const row = await recordQuery.where(({ and }) => and({ teamId, entity, id })).executeTakeFirst();
+      return row?.record as RecordByEntity[Name] | undefined;
+    },
+    findAcrossTeams: (ids) =>
+      recordQuery.select('teamId').where('id', '=', matchAny(ids)).$castTo<OwnedRecord>().execute(),
+    async listByEntity(teamId, entity, { propertyId, includeDeleted } = {}) {
+      const deleted = includeDeleted ? undefined : false;
+      const rows = await recordQuery.where(({ and }) => and({ teamId, entity, propertyId, deleted })).execute();
+      return rows.map(({ record }) => record as RecordByEntity[typeof entity]);
+    },
+    listByCommit: (teamId, serverUpdatedAt) =>
+      recordQuery
+        .where(({ and }) => and({ teamId, serverUpdatedAt }))
+        .$castTo<EntityRecord>()
+        .execute(),
+    async listPage(teamId, since, limits) {
+      const pageEnd = await findPageEnd(database, teamId, since, limits);
+      const records = await recordQuery
+        .where('teamId', '=', teamId)
+        .where('serverUpdatedAt', '>', since)
+        .where('serverUpdatedAt', '<=', pageEnd ?? 'infinity')
+        .orderBy('serverUpdatedAt')
+        .$castTo<EntityRecord>()
+        .execute();
+      return { records, pageEnd };
+    },
+    sumCompartments: (teamId, propertyIds) =>
+      database
+        .selectFrom('records')
+        .select(({ fn }) => ['propertyId', fn.countAll().as('compartmentCount'), fn.sum('areaM2').as('areaM2')])
+        .where(({ and }) => and({ teamId, entity: 'compartment', deleted: false }))
+        .where('propertyId', '=', matchAny(propertyIds))
+        .groupBy('propertyId')
+        .$castTo<CompartmentTotals>()
+        .execute(),
+    async upsert(teamId, records) {
+      for (let startIndex = 0; startIndex < records.length; startIndex += UPSERT_BATCH_SIZE) {
+        await upsertBatch(database, teamId, records.slice(startIndex, startIndex + UPSERT_BATCH_SIZE));
+      }
+    },
+  };
+}

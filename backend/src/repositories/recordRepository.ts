@@ -1,0 +1,45 @@
+import type { Entity, EntityRecord, RecordByEntity } from '@latvus/domain/records/entities.ts';
+
+export type OwnedRecord = EntityRecord & { teamId: string };
+
+export interface CompartmentTotals {
+  propertyId: string;
+  compartmentCount: number;
+  areaM2: number;
+}
+
+export interface PageLimits {
+  recordCount: number;
+  byteCount: number;
+}
+
+export interface RecordRepository {
+  /** Includes soft-deleted records. */
+  findById: <Name extends Entity>(
+    teamId: string,
+    entity: Name,
+    id: string,
+  ) => Promise<RecordByEntity[Name] | undefined>;
+  /** Returns the records of every team and entity that have one of `ids`, soft-deleted ones included. */
+  findAcrossTeams: (ids: string[]) => Promise<OwnedRecord[]>;
+  listByEntity: <Name extends Entity>(
+    teamId: string,
+    entity: Name,
+    filter?: { propertyId?: string; includeDeleted?: boolean },
+  ) => Promise<RecordByEntity[Name][]>;
+  /** Records written by the transaction that was assigned `serverUpdatedAt`, unless rewritten since. */
+  listByCommit: (teamId: string, serverUpdatedAt: string) => Promise<EntityRecord[]>;
+  /**
+   * Records with serverUpdatedAt > `since`, in that order. `pageEnd` is the serverUpdatedAt at which one of `limits`
+   * was reached, if one was; the page includes every record with that value.
+   */
+  listPage: (
+    teamId: string,
+    since: string,
+    limits: PageLimits,
+  ) => Promise<{ records: EntityRecord[]; pageEnd?: string }>;
+  /** Omits deleted compartments, and properties that have no others. */
+  sumCompartments: (teamId: string, propertyIds: string[]) => Promise<CompartmentTotals[]>;
+  /** Services call TeamTransaction.saveRecords, which assigns serverUpdatedAt. */
+  upsert: (teamId: string, records: EntityRecord[]) => Promise<void>;
+}

@@ -1,0 +1,44 @@
+import compression from 'compression';
+import { Router } from 'express';
+import { constants } from 'node:zlib';
+import { z } from 'zod';
+
+import { MAX_PUSH_BYTES } from '@latvus/domain/limits.ts';
+
+import { getMember } from '../middleware/authentication.ts';
+import { createJsonBodyParser } from '../middleware/jsonBody.ts';
+import type { ServerContext } from '../serverContext.ts';
+import { pullChanges } from '../services/sync/pullChanges.ts';
+import { pushChanges } from '../services/sync/pushChanges.ts';
+
+const SINCE_MESSAGE = 'since must be a time in ISO 8601 format.';
+const MAX_TIME_MS = Date.parse('9999-01-01');
+
+const sinceSchema = z
+  .string(SINCE_MESSAGE)
+  // An unescaped "+" in a query string arrives as a space.
+  .overwrite((text) => text.replace(/ (?=\d\d:\d\d$)/, '+'))
+  .pipe(z.union([z.iso.datetime({ offset: true, local: true }), z.iso.date()], SINCE_MESSAGE))
+  .transform((text) => Date.parse(/T[\d:.]+$/.test(text) ? `${text}Z` : text))
+  .transform((timeMs) => new Date(Math.min(Math.max(timeMs, 0), MAX_TIME_MS)).toISOString())
+  .optional();
+
+export function createSyncRoutes(context: ServerContext): Router {
+  const router = Router();
+  // Coordinates compress little better at higher levels, which take several times as long.
+  const compressReply = compression({
+    level: constants.Z_BEST_SPEED,
+    brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+  });
+
+  router.post('/sync/push', createJsonBodyParser(MAX_PUSH_BYTES), compressReply, async (request, response) => {
+    response.json(await pushChanges(context, getMember(request), request.body));
+  });
+
+  router.get('/sync/pull', compressReply, async (request, response) => {
+    const since = sinceSchema.parse(request.query.since || undefined);
+    response.set('Cache-Control', 'no-store').json(await pullChanges(context, getMember(request), since));
+  });
+
+  return router;
+}

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+
+import { MAX_PUSH_CHANGE_COUNT } from '@latvus/domain/limits.ts';
+import { EDITABLE_ENTITIES } from '@latvus/domain/records/entities.ts';
+import { createRequiredTextSchema } from '@latvus/domain/records/fieldSchemas.ts';
+
+function createOptionalIdSchema(label: string): z.ZodType<string | null> {
+  return z
+    .preprocess((value) => (typeof value === 'number' ? String(value) : value), createRequiredTextSchema(label))
+    .nullable()
+    .default(null);
+}
+
+const changeIdSchema = createOptionalIdSchema('id');
+const groupIdSchema = createOptionalIdSchema('groupId');
+
+const requestSchema = z.object({
+  changes: z
+    .array(z.record(z.string(), z.unknown(), 'Each change must be an object.'), 'changes must be a list.')
+    .max(MAX_PUSH_CHANGE_COUNT, `A push can have at most ${MAX_PUSH_CHANGE_COUNT} changes.`),
+  databaseEpoch: z.string('databaseEpoch must be text.').nullish(),
+});
+
+const changeSchema = z.object({
+  id: changeIdSchema.transform((id) => id ?? randomUUID()),
+  groupId: groupIdSchema,
+  baseChangeId: createOptionalIdSchema('baseChangeId'),
+  entity: z.enum(EDITABLE_ENTITIES, `entity must be one of ${EDITABLE_ENTITIES.join(', ')}.`),
+  recordId: z.guid('recordId must be a UUID.').toLowerCase(),
+  op: z.enum(['upsert', 'delete'], 'op must be upsert or delete.'),
+  payload: z
+    .custom<Record<string, unknown>>(
+      (value) => typeof value === 'object' && !Array.isArray(value),
+      'payload must be an object.',
+    )
+    .nullish()
+    .transform((payload) => payload ?? {}),
+});
+
+export type ValidChange = z.output<typeof changeSchema>;
+
+interface MalformedChange {
+  id: string;
+  groupId: string | null;
+  errorMessage: string;
+}
+
+export type ParsedChange = ValidChange | MalformedChange;
+
+export function isValidChange(change: ParsedChange): change is ValidChange {
+  return !('errorMessage' in change);
+}
+
+function parseChange(fields: Record<string, unknown>): ParsedChange {
+  const result = changeSchema.safeParse(fields);
+  if (result.success) return result.data;
+  return {
+    id: changeIdSchema.safeParse(fields.id).data ?? randomUUID(),
+    groupId: groupIdSchema.safeParse(fields.groupId).data ?? null,
+    errorMessage: result.error.issues[0].message,
+  };
+}
+
+/** Throws ZodError for a malformed request. A malformed change is returned, so that it blocks no other change. */
+export function parsePushRequest(body: unknown): { changes: ParsedChange[]; databaseEpoch?: string | null } {
+  const { changes, databaseEpoch } = requestSchema.parse(body);
+  return { changes: changes.map(parseChange), databaseEpoch };
+}

@@ -1,0 +1,35 @@
+import type { PullResponse } from '@latvus/domain/api/sync.ts';
+
+import type { PageLimits } from '../../repositories/recordRepository.ts';
+import type { Member } from '../../repositories/userRepository.ts';
+import type { StorageContext } from '../../serverContext.ts';
+import { TeamNotFoundError } from '../teamTransaction.ts';
+import { selectOpenNotices } from './overwriteNotices.ts';
+
+const INITIAL_CURSOR = new Date(0).toISOString();
+const PAGE_LIMITS: PageLimits = { recordCount: 1_000, byteCount: 2 * 1024 * 1024 };
+
+/** Returns one page of the records, and of `member`'s notices, with serverUpdatedAt > `since`. */
+export async function pullChanges(
+  { repositories, clock }: StorageContext,
+  { id: userId, teamId }: Member,
+  since: string = INITIAL_CURSOR,
+  limits: PageLimits = PAGE_LIMITS,
+): Promise<PullResponse> {
+  const databaseEpoch = await repositories.getDatabaseEpoch();
+  // The cursor is read before the records, so every commit up to it is visible to the queries that follow.
+  const teamCursor = await repositories.teams.findCursor(teamId);
+  if (teamCursor === undefined) throw new TeamNotFoundError();
+  const { records, pageEnd } = await repositories.records.listPage(teamId, since, limits);
+  const nextSince = pageEnd ?? teamCursor;
+  const notices = await repositories.notices.listByUser(teamId, userId, since, nextSince);
+  const serverTime = clock.now().toISOString();
+  return {
+    records,
+    overwriteNotices: selectOpenNotices(notices, userId, serverTime),
+    nextSince,
+    hasMore: pageEnd !== undefined,
+    serverTime,
+    databaseEpoch,
+  };
+}

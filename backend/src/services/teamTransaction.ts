@@ -1,0 +1,76 @@
+import type { EntityRecord } from '@latvus/domain/records/entities.ts';
+
+import { HttpError } from '../HttpError.ts';
+import type { AddressedNotice } from '../repositories/noticeRepository.ts';
+import type { StorageContext, Transaction } from '../serverContext.ts';
+
+export interface TeamTransaction extends Transaction {
+  teamId: string;
+  /** ISO time at which the team's lock was acquired. */
+  now: string;
+  /** Greater than that of every earlier transaction of the team. */
+  serverUpdatedAt: string;
+  /** Stores and returns `records` with this transaction's serverUpdatedAt. They reach the live feed on commit. */
+  saveRecords: (records: EntityRecord[]) => Promise<EntityRecord[]>;
+  saveNotices: (notices: AddressedNotice[]) => Promise<void>;
+}
+
+export class TeamNotFoundError extends HttpError {
+  constructor() {
+    super(403, 'notTeamMember', 'Create or join a team first.');
+  }
+}
+
+type TeamOperation<Result> = (transaction: TeamTransaction) => Promise<Result>;
+
+/** Locks the team within `transaction`. Throws TeamNotFoundError if the team has been deleted. */
+export async function runWithTeamLock<Result>(
+  transaction: Transaction,
+  { clock, teamId, editorName }: Pick<StorageContext, 'clock'> & { teamId: string; editorName?: string },
+  operation: TeamOperation<Result>,
+): Promise<Result> {
+  const { repositories, eventBus } = transaction;
+  // Locking the team row makes serverUpdatedAt order equal commit order.
+  const previousUpdatedAt = await repositories.teams.lockCursor(teamId);
+  if (previousUpdatedAt === undefined) throw new TeamNotFoundError();
+  const now = clock.now();
+  const serverUpdatedAt = new Date(Math.max(now.getTime(), Date.parse(previousUpdatedAt) + 1)).toISOString();
+  let hasRecords = false;
+  let hasNotices = false;
+
+  const result = await operation({
+    ...transaction,
+    teamId,
+    now: now.toISOString(),
+    serverUpdatedAt,
+    async saveRecords(records) {
+      const versions = records.map(
+        ({ entity, record }) => ({ entity, record: { ...record, serverUpdatedAt } }) as EntityRecord,
+      );
+      hasRecords ||= versions.length > 0;
+      await repositories.records.upsert(teamId, versions);
+      return versions;
+    },
+    async saveNotices(notices) {
+      if (notices.length === 0) return;
+      hasNotices = true;
+      await repositories.notices.insert(notices.map((notice) => ({ ...notice, teamId, serverUpdatedAt })));
+    },
+  });
+
+  if (hasRecords || hasNotices) {
+    await repositories.teams.update(teamId, { serverUpdatedAt });
+    await eventBus.publish({ type: 'commit', teamId, serverUpdatedAt, editorName: editorName ?? null, hasNotices });
+  }
+  return result;
+}
+
+/** Runs `operation` in a new transaction that excludes all other writers of the team. */
+export function runTeamTransaction<Result>(
+  { runTransaction, clock }: StorageContext,
+  teamId: string,
+  operation: TeamOperation<Result>,
+  editorName?: string,
+): Promise<Result> {
+  return runTransaction((transaction) => runWithTeamLock(transaction, { clock, teamId, editorName }, operation));
+}

@@ -1,0 +1,75 @@
+import type { RecordRepository } from '@latvus/backend/repositories/recordRepository.ts';
+import type { Entity, EntityRecord, RecordByEntity } from '@latvus/domain/records/entities.ts';
+
+import type { MemoryTable } from './MemoryTable.ts';
+
+interface RecordRow {
+  teamId: string;
+  entity: Entity;
+  id: string;
+  propertyId: string | null;
+  deleted: boolean;
+  serverUpdatedAt: string;
+  /** Text, so that callers share no objects with the table. */
+  json: string;
+}
+
+function parseRecord<Name extends Entity>({ json }: RecordRow): RecordByEntity[Name] {
+  return JSON.parse(json) as RecordByEntity[Name];
+}
+
+function toEntityRecord(row: RecordRow): EntityRecord {
+  return { entity: row.entity, record: parseRecord(row) } as EntityRecord;
+}
+
+export function createMemoryRecordRepository(table: MemoryTable<RecordRow>): RecordRepository {
+  return {
+    async findById(teamId, entity, id) {
+      const row = table.findRow({ id, teamId, entity });
+      return row && parseRecord<typeof entity>(row);
+    },
+    async findAcrossTeams(ids) {
+      const idSet = new Set(ids);
+      return table
+        .listRows()
+        .flatMap((row) => (idSet.has(row.id) ? [{ ...toEntityRecord(row), teamId: row.teamId }] : []));
+    },
+    listByEntity: async (teamId, entity, { propertyId, includeDeleted } = {}) =>
+      table
+        .listRows({ teamId, entity, propertyId, deleted: includeDeleted ? undefined : false })
+        .map(parseRecord<typeof entity>),
+    listByCommit: async (teamId, serverUpdatedAt) => table.listRows({ serverUpdatedAt, teamId }).map(toEntityRecord),
+    async listPage(teamId, since, limits) {
+      // An upsert appends its rows, so a team's rows are in serverUpdatedAt order.
+      const rows = table.listRows({ teamId }).filter(({ serverUpdatedAt }) => serverUpdatedAt > since);
+      let byteCount = 0;
+      const pageEnd = rows.find(({ json }, index) => {
+        byteCount += Buffer.byteLength(json);
+        return index + 1 >= limits.recordCount || byteCount >= limits.byteCount;
+      })?.serverUpdatedAt;
+      const pageRows = pageEnd ? rows.filter(({ serverUpdatedAt }) => serverUpdatedAt <= pageEnd) : rows;
+      return { records: pageRows.map(toEntityRecord), pageEnd };
+    },
+    sumCompartments: async (teamId, propertyIds) =>
+      [...new Set(propertyIds)].flatMap((propertyId) => {
+        const rows = table.listRows({ teamId, entity: 'compartment', propertyId, deleted: false });
+        const areaM2 = rows.reduce((sum, row) => sum + parseRecord<'compartment'>(row).areaM2, 0);
+        return rows.length > 0 ? [{ propertyId, compartmentCount: rows.length, areaM2 }] : [];
+      }),
+    async upsert(teamId, records) {
+      const keys = new Set(records.map(({ entity, record }) => entity + record.id));
+      table.deleteRows((row) => row.teamId === teamId && keys.has(row.entity + row.id));
+      table.insertRows(
+        records.map(({ entity, record }) => ({
+          teamId,
+          entity,
+          id: record.id,
+          propertyId: entity === 'property' ? null : record.propertyId,
+          deleted: record.deleted,
+          serverUpdatedAt: record.serverUpdatedAt as string,
+          json: JSON.stringify(record),
+        })),
+      );
+    },
+  };
+}

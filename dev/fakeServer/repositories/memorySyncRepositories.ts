@@ -1,0 +1,39 @@
+import type { NoticeRepository, StoredNotice } from '@latvus/backend/repositories/noticeRepository.ts';
+import type { ChangeOutcome, OutcomeRepository } from '@latvus/backend/repositories/outcomeRepository.ts';
+
+import type { MemoryTable } from './MemoryTable.ts';
+
+export function createMemoryNoticeRepository(notices: MemoryTable<StoredNotice>): NoticeRepository {
+  return {
+    listByIds: async (teamId, ids) => notices.listRows({ teamId }).filter(({ notice }) => ids.includes(notice.id)),
+    listByCommit: async (teamId, serverUpdatedAt) => notices.listRows({ teamId, serverUpdatedAt }),
+    listByUser: async (teamId, userId, since, until) =>
+      notices
+        .listRows({ teamId, userId })
+        .filter(({ serverUpdatedAt }) => serverUpdatedAt > since && serverUpdatedAt <= until),
+    listPhotoKeys: async (teamId) =>
+      notices
+        .listRows({ teamId })
+        .flatMap(({ notice: { overwrittenRecord } }) =>
+          'photoKeys' in overwrittenRecord ? overwrittenRecord.photoKeys : [],
+        ),
+    insert: async (rows) => notices.insertRows(rows),
+    deleteExpired: async (now) => void notices.deleteRows(({ notice }) => notice.expiresAt <= now),
+  };
+}
+
+export function createMemoryOutcomeRepository(
+  outcomes: MemoryTable<{ teamId: string; expiresAt: string; outcome: ChangeOutcome }>,
+): OutcomeRepository {
+  return {
+    async listByChangeIds(teamId, changeIds) {
+      const changeIdSet = new Set(changeIds);
+      return outcomes
+        .listRows({ teamId })
+        .flatMap(({ outcome }) => (changeIdSet.has(outcome.changeId) ? [outcome] : []));
+    },
+    insert: async (teamId, rows, expiresAt) =>
+      outcomes.insertRows(rows.map((outcome) => ({ teamId, expiresAt, outcome }))),
+    deleteExpired: async (now) => void outcomes.deleteRows(({ expiresAt }) => expiresAt <= now),
+  };
+}

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import type { Polygon } from 'geojson';
+
+import type { EditableEntity } from '@latvus/domain/records/entities.ts';
+
+export type Payload = { id: string; changeId?: string | null } & Record<string, unknown>;
+
+/** A rectangle of about `widthRatio` hectares at 60°N. Consecutive values of `index` give neighbours. */
+export function createRectangle(index = 0, widthRatio = 1): Polygon {
+  const west = 24 + (index % 100) * 0.0018;
+  const south = 60 + Math.floor(index / 100) * 0.0009;
+  const [east, north] = [west + 0.0018 * widthRatio, south + 0.0009];
+  return {
+    type: 'Polygon',
+    coordinates: [
+      [
+        [west, south],
+        [east, south],
+        [east, north],
+        [west, north],
+        [west, south],
+      ],
+    ],
+  };
+}
+
+function createPayload(defaults: object, fields?: object): Payload {
+  return { id: randomUUID(), updatedAt: new Date().toISOString(), ...defaults, ...fields };
+}
+
+export function createPropertyPayload(fields?: object) {
+  return createPayload({ name: 'Kuusela', ownerName: 'Aino Virtanen' }, fields);
+}
+
+export function createCompartmentPayload(propertyId: string, fields?: object) {
+  const attributes = { number: '1', species: 'spruce', ageYears: 70, volumeM3Ha: 200 };
+  return createPayload({ propertyId, geometry: createRectangle(), ...attributes }, fields);
+}
+
+export function createDamagePayload(propertyId: string, fields?: object) {
+  const geometry = { type: 'Point', coordinates: [24.001, 60.0005] };
+  return createPayload(
+    { propertyId, type: 'storm', severity: 2, geometry, observedAt: new Date().toISOString() },
+    fields,
+  );
+}
+
+export function createActionPayload(propertyId: string, fields?: object) {
+  return createPayload({ propertyId, type: 'finalFelling', plannedYear: 2030, volumeM3: 100, pricePerM3: 50 }, fields);
+}
+
+export function createProposalPayload(propertyId: string, fields?: object) {
+  return createPayload({ propertyId, actionIds: [], status: 'draft', createdAt: new Date().toISOString() }, fields);
+}
+
+export function createMissionPayload(propertyId: string, fields?: object) {
+  const plan = { altitudeM: 80, frontOverlapPct: 75, sideOverlapPct: 65, photoCount: 25, state: 'planned' };
+  return createPayload({ propertyId, area: createRectangle(), ...plan }, fields);
+}
+
+/** An upsert based on the version that `payload.changeId` names. */
+export function createChange(entity: EditableEntity, payload: Payload, fields?: object) {
+  const baseChangeId = payload.changeId ?? null;
+  return { id: randomUUID(), entity, recordId: payload.id, op: 'upsert', payload, baseChangeId, ...fields };
+}

@@ -1,0 +1,27 @@
+interface Version {
+  changeId: string | null;
+  /** UTC, as written by toISOString, so that string order is time order. */
+  updatedAt: string;
+  updatedBy: string | null;
+}
+
+/** With `incomingWins` and `storedWins`, the author of the other version gets an overwrite notice. */
+export type ConflictResolution = 'noConflict' | 'incomingWins' | 'storedWins';
+
+/** Last write wins by (updatedAt, changeId), except that an edit of the stored version applies whatever its clock says. */
+export function resolveConflict(
+  incoming: Version & { baseChangeId: string | null },
+  stored: Version,
+): ConflictResolution {
+  if (incoming.baseChangeId === null) {
+    // A client that tracks no base is assumed to have seen its own user's earlier version.
+    if (incoming.updatedBy === stored.updatedBy && incoming.updatedAt >= stored.updatedAt) return 'noConflict';
+  } else if (incoming.baseChangeId === stored.changeId) {
+    return 'noConflict';
+  }
+  const isIncomingLater =
+    incoming.updatedAt === stored.updatedAt
+      ? (incoming.changeId ?? '') > (stored.changeId ?? '')
+      : incoming.updatedAt > stored.updatedAt;
+  return isIncomingLater ? 'incomingWins' : 'storedWins';
+}
