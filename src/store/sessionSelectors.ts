@@ -26,6 +26,11 @@ export function selectInvitations({ session }: RootState): Invitation[] {
   return session.profile?.invitations ?? NO_ITEMS;
 }
 
+/** Whether an open invitation names the user's address. */
+export function selectIsInvited({ session }: RootState): boolean {
+  return session.profile?.isInvited ?? false;
+}
+
 export function selectAccessToken({ session }: RootState): string | null {
   return session.accessToken;
 }

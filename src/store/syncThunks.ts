@@ -71,14 +71,11 @@ export function markNoticesRead(notices: readonly StoredNotice[]): AppThunk {
   };
 }
 
-/** Saves the overwritten versions as one new edit of the current versions. */
-export function restoreOverwrittenVersions(notices: readonly StoredNotice[]): AppThunk {
+/** Saves overwritten `versions` as one new edit of the current versions. */
+export function restoreVersions(versions: readonly RecordEdit[]): AppThunk {
   return async (dispatch, getState) => {
-    const edits = notices.map(({ entity, recordId, overwrittenRecord }) =>
-      rebaseEdit(
-        { entity, record: overwrittenRecord } as RecordEdit,
-        selectRecordVersion(getState(), entity, recordId)?.changeId,
-      ),
+    const edits = versions.map((version) =>
+      rebaseEdit(version, selectRecordVersion(getState(), version.entity, version.record.id)?.changeId),
     );
     await dispatch(saveRecords(edits));
   };

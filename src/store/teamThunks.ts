@@ -1,20 +1,19 @@
 import type { AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 
-import type { Invitation, Role, teamSchema } from '@latvus/domain/api/accounts.ts';
+import type { Role, teamSchema } from '@latvus/domain/api/accounts.ts';
 
 import { refreshTeam } from './sessionLifecycle.ts';
 import type { AppThunk } from './storeTypes.ts';
 
-function changeTeam<Reply = void>(request: AxiosRequestConfig): AppThunk<Promise<Reply>> {
+function changeTeam(request: AxiosRequestConfig): AppThunk {
   return async (dispatch, _getState, { apiClient }) => {
-    const { data } = await apiClient.request<Reply>(request).catch((error: unknown) => {
+    await apiClient.request(request).catch((error: unknown) => {
       // The change may have been committed although its reply was lost.
       dispatch(refreshTeam()).catch(() => undefined);
       throw error;
     });
     await dispatch(refreshTeam());
-    return data;
   };
 }
 
@@ -30,7 +29,7 @@ export function joinTeam(invitationCode: string): AppThunk {
   return changeTeam({ method: 'POST', url: '/team/join', data: { invitationCode } });
 }
 
-export function inviteMember(email: string): AppThunk<Promise<{ invitation: Invitation }>> {
+export function inviteMember(email: string): AppThunk {
   return changeTeam({ method: 'POST', url: '/team/members', data: { email } });
 }
 

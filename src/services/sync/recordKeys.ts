@@ -1,4 +1,4 @@
-import type { Change } from '@latvus/domain/api/sync.ts';
+import type { Change, OverwriteNotice } from '@latvus/domain/api/sync.ts';
 import type { Entity, EntityRecord, RecordEdit } from '@latvus/domain/records/entities.ts';
 
 export function getRecordKey(entity: Entity, recordId: string): string {
@@ -12,4 +12,8 @@ export function getPropertyId({ entity, record }: EntityRecord): string | null {
 
 export function getChangedRecord({ entity, payload }: Change): RecordEdit {
   return { entity, record: payload } as RecordEdit;
+}
+
+export function getOverwrittenRecord({ entity, overwrittenRecord }: OverwriteNotice): RecordEdit {
+  return { entity, record: overwrittenRecord } as RecordEdit;
 }

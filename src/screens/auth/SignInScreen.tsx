@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { loginSchema } from '@latvus/domain/api/accounts.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
+import { TextField } from '../../components/forms/TextField.tsx';
+import { InlineMessage } from '../../components/InlineMessage.tsx';
+import { useSchemaForm } from '../../hooks/useSchemaForm.ts';
+import type { ScreenProps } from '../../navigation/types.ts';
+import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
+import { selectUser } from '../../store/sessionSelectors.ts';
+import { signIn } from '../../store/sessionThunks.ts';
+import { AuthLayout } from './AuthLayout.tsx';
+import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './credentialInputs.ts';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const dispatch = useAppDispatch();
+  // Only an expired session still has its user.
+  const expiredUser = useAppSelector(selectUser);
+  const form = useSchemaForm(loginSchema, { email: expiredUser?.email ?? '', password: '' });
+  return (
+    <AuthLayout title="Welcome">
+      {expiredUser && (
+        <InlineMessage
+          tone="information"
+          message="Your session has ended. Your work is safe on this phone, and is sent when you sign in again."
+        />
+      )}
+      <TextField
+        control={form.control}
+        name="email"
+        label="E-mail"
+        {...EMAIL_INPUT_PROPS}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <TextField control={form.control} name="password" label="Password" {...PASSWORD_INPUT_PROPS} />
+      <SubmitButton form={form} label="Sign in" onSubmit={(credentials) => dispatch(signIn(credentials))} />
+      <AppButton label="Create an account" variant="text" onPress={() => navigation.navigate('SignUp')} />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { signupSchema } from '@latvus/domain/api/accounts.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
+import { TextField } from '../../components/forms/TextField.tsx';
+import { useSchemaForm } from '../../hooks/useSchemaForm.ts';
+import type { ScreenProps } from '../../navigation/types.ts';
+import { useAppDispatch } from '../../store/hooks.ts';
+import { signUp } from '../../store/sessionThunks.ts';
+import { AuthLayout } from './AuthLayout.tsx';
+import { EMAIL_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from './credentialInputs.ts';
+
+export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const form = useSchemaForm(signupSchema, { displayName: '', email: '', password: '' });
+  return (
+    <AuthLayout title="New account">
+      <TextField
+        control={form.control}
+        name="displayName"
+        label="Name"
+        autoCapitalize="words"
+        autoComplete="name"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <TextField
+        control={form.control}
+        name="email"
+        label="E-mail"
+        {...EMAIL_INPUT_PROPS}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <TextField control={form.control} name="password" label="Password" {...NEW_PASSWORD_INPUT_PROPS} />
+      <SubmitButton form={form} label="Sign up" onSubmit={(values) => dispatch(signUp(values))} />
+      <AppButton label="I already have an account" variant="text" onPress={navigation.goBack} />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import type { z } from 'zod';
+
+import { passwordChangeSchema } from '@latvus/domain/api/accounts.ts';
+
+import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
+import { TextField } from '../../components/forms/TextField.tsx';
+import { InlineMessage } from '../../components/InlineMessage.tsx';
+import { Screen } from '../../components/Screen.tsx';
+import { useFeedback } from '../../hooks/useFeedback.ts';
+import { useSchemaForm } from '../../hooks/useSchemaForm.ts';
+import type { ScreenProps } from '../../navigation/types.ts';
+import { useAppDispatch } from '../../store/hooks.ts';
+import { changePassword } from '../../store/sessionThunks.ts';
+import { NEW_PASSWORD_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '../auth/credentialInputs.ts';
+
+export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const { showMessage } = useFeedback();
+  const form = useSchemaForm(passwordChangeSchema, { currentPassword: '', newPassword: '' });
+
+  async function savePassword(passwords: z.output<typeof passwordChangeSchema>): Promise<void> {
+    await dispatch(changePassword(passwords));
+    showMessage('Password changed.');
+    navigation.goBack();
+  }
+
+  return (
+    <Screen footer={<SubmitButton form={form} label="Save new password" onSubmit={savePassword} />}>
+      <TextField control={form.control} name="currentPassword" label="Current password" {...PASSWORD_INPUT_PROPS} />
+      <TextField control={form.control} name="newPassword" label="New password" {...NEW_PASSWORD_INPUT_PROPS} />
+      <InlineMessage
+        tone="information"
+        message="Your other phones will ask for the new password. They keep their unsent work."
+      />
+    </Screen>
+  );
+}

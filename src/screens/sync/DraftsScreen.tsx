@@ -1,0 +1,86 @@
+import { StackActions } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { AppText } from '../../components/AppText.tsx';
+import { CardList } from '../../components/CardList.tsx';
+import { EmptyState } from '../../components/EmptyState.tsx';
+import { IconButton } from '../../components/IconButton.tsx';
+import { ListCard } from '../../components/ListCard.tsx';
+import { Screen } from '../../components/Screen.tsx';
+import { StatusPill } from '../../components/StatusPill.tsx';
+import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { useFeedback } from '../../hooks/useFeedback.ts';
+import type { Draft } from '../../services/storage/storageFormat.ts';
+import { deleteDraft, selectDrafts } from '../../store/drafts.ts';
+import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
+import { selectRecordVersion } from '../../store/recordSelectors.ts';
+import { colors } from '../../theme/theme.ts';
+import { formatDateTime } from '../../utils/formatDate.ts';
+
+function DraftCard({ draft: { key, title, route, updatedAt } }: { draft: Draft }): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { requestConfirmation } = useFeedback();
+  const { propertyId = '' }: { propertyId?: string } = route.params ?? {};
+  const property = useAppSelector((state) => selectRecordVersion(state, 'property', propertyId));
+
+  async function confirmDiscard(): Promise<void> {
+    const message = 'What you entered and did not save is lost.';
+    const isConfirmed = await requestConfirmation({
+      title: 'Discard this draft?',
+      message,
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (isConfirmed) await dispatch(deleteDraft(key));
+  }
+
+  return (
+    <ListCard
+      testID="draft-card"
+      icon="file-edit-outline"
+      tone="amber"
+      title={title}
+      subtitle={[property?.name, formatDateTime(updatedAt)].filter(Boolean).join(' · ')}
+      pills={property?.deleted && <StatusPill tone="neutral" label="Restore its property first" />}
+      onPress={() =>
+        property?.deleted
+          ? navigation.navigate('DeletedProperties')
+          : navigation.dispatch(StackActions.replace(route.name, route.params))
+      }
+      trailing={
+        <IconButton
+          icon="delete-outline"
+          label={`Discard draft: ${title}`}
+          color={colors.error}
+          onPress={confirmDiscard}
+        />
+      }
+    />
+  );
+}
+
+export function DraftsScreen(): ReactElement {
+  const drafts = useAppSelector(selectDrafts);
+  return (
+    <Screen isScrollable={false}>
+      <CardList
+        data={drafts}
+        keyExtractor={({ key }) => key}
+        renderItem={({ item }) => <DraftCard draft={item} />}
+        header={
+          drafts.length > 0 && (
+            <AppText variant="secondary">Drafts are only on this phone. Open one to finish and save it.</AppText>
+          )
+        }
+        emptyState={
+          <EmptyState
+            icon="file-check-outline"
+            title="No unfinished drafts"
+            message="A form or drawing that you leave without saving waits here."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { type ReactElement, useEffect, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import type { RecordEdit } from '@latvus/domain/records/entities.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { ButtonRow } from '../../components/ButtonRow.tsx';
+import { EmptyState } from '../../components/EmptyState.tsx';
+import { InlineMessage } from '../../components/InlineMessage.tsx';
+import { Screen } from '../../components/Screen.tsx';
+import { useFeedback } from '../../hooks/useFeedback.ts';
+import type { ScreenProps } from '../../navigation/types.ts';
+import { getOverwrittenRecord } from '../../services/sync/recordKeys.ts';
+import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
+import { selectRecordVersion } from '../../store/recordSelectors.ts';
+import { reportFailure } from '../../store/reportFailure.ts';
+import { selectNoticeGroups } from '../../store/syncSelectors.ts';
+import { markNoticesRead, restoreVersions } from '../../store/syncThunks.ts';
+import { formatDate, formatDateTime } from '../../utils/formatDate.ts';
+import { VersionComparison } from './VersionComparison.tsx';
+
+export function OverwrittenVersionScreen({ route, navigation }: ScreenProps<'OverwrittenVersion'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const { showMessage } = useFeedback();
+  const notices = useAppSelector((state) =>
+    selectNoticeGroups(state).find((group) => group.some(({ id }) => id === route.params.noticeId)),
+  );
+  const ownVersions = useMemo(() => notices?.map(getOverwrittenRecord) ?? [], [notices]);
+  const currentRecords = useAppSelector(
+    (state) => ownVersions.map(({ entity, record }) => selectRecordVersion(state, entity, record.id)),
+    shallowEqual,
+  );
+  const currentVersions = useMemo(
+    () =>
+      currentRecords.flatMap((record, index) =>
+        record ? ({ entity: ownVersions[index].entity, record } as RecordEdit) : [],
+      ),
+    [currentRecords, ownVersions],
+  );
+
+  useEffect(() => {
+    if (notices) void dispatch(reportFailure(markNoticesRead(notices)));
+  }, [dispatch, notices]);
+
+  async function restoreOwnVersions(): Promise<void> {
+    await dispatch(restoreVersions(ownVersions));
+    showMessage('Your version has been restored.');
+    navigation.goBack();
+  }
+
+  if (!notices)
+    return (
+      <EmptyState
+        icon="history"
+        title="This version is no longer kept"
+        message="Overwritten versions are kept for 30 days."
+      />
+    );
+  const [{ editorName, createdAt, expiresAt }] = notices;
+  const footer = (
+    <ButtonRow>
+      <AppButton label="Keep current" variant="secondary" onPress={navigation.goBack} />
+      <AppButton label="Restore" icon="history" onPress={restoreOwnVersions} />
+    </ButtonRow>
+  );
+  return (
+    <Screen footer={footer}>
+      <InlineMessage
+        tone="information"
+        message={`A later edit by ${editorName} replaced yours on ${formatDateTime(createdAt)}. You can restore yours until ${formatDate(expiresAt)}.`}
+      />
+      <VersionComparison ownVersions={ownVersions} currentVersions={currentVersions} />
+    </Screen>
+  );
+}

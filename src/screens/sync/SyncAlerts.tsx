@@ -1,0 +1,69 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { formatCount } from '@latvus/domain/units/format.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { IconButton } from '../../components/IconButton.tsx';
+import { ListCard } from '../../components/ListCard.tsx';
+import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { getOverwrittenRecord } from '../../services/sync/recordKeys.ts';
+import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
+import { selectUnreadNoticeGroups } from '../../store/syncSelectors.ts';
+import { markNoticesRead } from '../../store/syncThunks.ts';
+import { colors, contentColumn, radii, shadows, sizes, spacing } from '../../theme/theme.ts';
+import { describeRecords } from './recordDescriptions.ts';
+import { useSyncMessages } from './useSyncMessages.ts';
+
+/** An overwrite notice stays above every screen until it is viewed or dismissed: it often arrives in a pocket. */
+export function SyncAlerts(): ReactElement | null {
+  useSyncMessages();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { top } = useSafeAreaInsets();
+  const unreadGroups = useAppSelector(selectUnreadNoticeGroups);
+  // After one of several notices is opened, the others wait on the Sync screen instead of covering it.
+  const [deferredNoticeIds, setDeferredNoticeIds] = useState<string[]>([]);
+  const notices = unreadGroups.find(([{ id }]) => !deferredNoticeIds.includes(id));
+  if (!notices) return null;
+
+  function viewNotice(noticeId: string): void {
+    setDeferredNoticeIds(unreadGroups.flat().map(({ id }) => id));
+    if (unreadGroups.length > 1) navigation.navigate('Sync');
+    navigation.navigate('OverwrittenVersion', { noticeId });
+  }
+
+  const othersText =
+    unreadGroups.length > 1
+      ? ` ${formatCount(unreadGroups.length - 1, 'other edit was', 'other edits were')} replaced too.`
+      : '';
+  return (
+    <View style={[styles.wrapper, { top: top + sizes.mapControl + spacing.sm }]}>
+      <View role="alert" aria-live="polite" style={styles.alert}>
+        <ListCard
+          testID="overwrite-notice"
+          icon="history"
+          tone="warning"
+          title="Your edit was overwritten"
+          subtitle={`${notices[0].editorName} made a later change to ${describeRecords(notices.map(getOverwrittenRecord))}.${othersText}`}
+          trailing={
+            <IconButton
+              icon="close"
+              label="Dismiss notice"
+              color={colors.textMuted}
+              onPress={() => dispatch(markNoticesRead(unreadGroups.flat()))}
+            />
+          }
+        >
+          <AppButton label="View overwritten version" onPress={() => viewNotice(notices[0].id)} />
+        </ListCard>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { position: 'absolute', left: spacing.sm, right: spacing.sm, pointerEvents: 'box-none' },
+  alert: { borderRadius: radii.md, ...contentColumn, ...shadows.high },
+});

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { CardList } from '../../components/CardList.tsx';
+import { EmptyState } from '../../components/EmptyState.tsx';
+import { InlineMessage } from '../../components/InlineMessage.tsx';
+import { Screen } from '../../components/Screen.tsx';
+import { useAppSelector } from '../../store/hooks.ts';
+import { selectSyncItems } from '../../store/syncItemSelectors.ts';
+import { SyncItemCard } from './SyncItemCard.tsx';
+import { SyncStatusCard } from './SyncStatusCard.tsx';
+
+export function SyncScreen(): ReactElement {
+  const items = useAppSelector(selectSyncItems);
+  const lastError = useAppSelector(
+    ({ sync: { tasks } }) => tasks.push.lastError ?? tasks.upload.lastError ?? tasks.pull.lastError,
+  );
+  const header = (
+    <>
+      <SyncStatusCard />
+      {lastError && <InlineMessage tone="warning" message={`${lastError.message} Your work is safe on this phone.`} />}
+    </>
+  );
+  return (
+    <Screen isScrollable={false}>
+      <CardList
+        header={header}
+        data={items}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        renderItem={({ item }) => <SyncItemCard item={item} />}
+        emptyState={
+          <EmptyState
+            icon="cloud-check-outline"
+            title="Nothing is waiting"
+            message="Your team has everything that you have saved. Work done offline waits here until it is sent."
+          />
+        }
+      />
+    </Screen>
+  );
+}

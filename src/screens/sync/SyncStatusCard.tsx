@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { formatNumber } from '@latvus/domain/units/format.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { ListCard } from '../../components/ListCard.tsx';
+import { StatusPill } from '../../components/StatusPill.tsx';
+import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
+import { selectSyncStatus } from '../../store/syncSelectors.ts';
+import { syncNow } from '../../store/syncThunks.ts';
+import { summarizeSyncStatus } from './syncSummary.ts';
+
+export function SyncStatusCard({ onPress }: { onPress?: () => void }): ReactElement {
+  const dispatch = useAppDispatch();
+  const status = useAppSelector(selectSyncStatus);
+  const hasPullError = useAppSelector(({ sync }) => sync.tasks.pull.lastError !== null);
+  const { pendingCount, rejectedCount, noticeCount } = status;
+  const pills = pendingCount + rejectedCount + noticeCount > 0 && (
+    <>
+      {pendingCount > 0 && <StatusPill tone="amber" label={`${formatNumber(pendingCount)} pending`} />}
+      {rejectedCount > 0 && <StatusPill tone="error" label={`${formatNumber(rejectedCount)} rejected`} />}
+      {noticeCount > 0 && <StatusPill tone="warning" label={`${formatNumber(noticeCount)} overwritten`} />}
+    </>
+  );
+  return (
+    <ListCard
+      {...summarizeSyncStatus(status, hasPullError)}
+      testID="sync-card"
+      pills={pills}
+      onPress={onPress}
+      trailing={<AppButton label="Sync now" variant="text" onPress={() => dispatch(syncNow())} />}
+    />
+  );
+}

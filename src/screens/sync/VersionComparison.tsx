@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { RecordEdit } from '@latvus/domain/records/entities.ts';
+
+import { AppText } from '../../components/AppText.tsx';
+import { Card } from '../../components/Card.tsx';
+import { SectionTitle } from '../../components/SectionTitle.tsx';
+import { useUnits } from '../../hooks/useUnits.ts';
+import { colors, spacing, tones } from '../../theme/theme.ts';
+import { describeRecord } from './recordDescriptions.ts';
+import { findVersionDifferences } from './versionDifferences.ts';
+import { VersionMap } from './VersionMap.tsx';
+
+function DifferenceCard({ own, current }: { own: RecordEdit; current: RecordEdit | undefined }): ReactElement {
+  const differences = findVersionDifferences(own, current, useUnits());
+  return (
+    <Card tone={differences.length > 0 ? 'warning' : 'neutral'}>
+      <SectionTitle>{describeRecord(own)}</SectionTitle>
+      {differences.length === 0 ? (
+        <AppText variant="secondary">Both versions are the same.</AppText>
+      ) : (
+        <View style={styles.row} aria-hidden>
+          <View style={styles.labelCell} />
+          <AppText variant="label" color={tones.warning.text} style={styles.valueCell}>
+            Yours
+          </AppText>
+          <AppText variant="label" color={tones.information.text} style={styles.valueCell}>
+            Current
+          </AppText>
+        </View>
+      )}
+      {differences.map(({ label, ownText, currentText }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: yours ${ownText}, current ${currentText}`}
+          style={[styles.row, styles.fieldRow]}
+        >
+          <AppText variant="secondary" style={styles.labelCell}>
+            {label}
+          </AppText>
+          <AppText selectable style={styles.valueCell}>
+            {ownText}
+          </AppText>
+          <AppText selectable style={styles.valueCell}>
+            {currentText}
+          </AppText>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+interface VersionComparisonProps {
+  /** The records of one change group. */
+  ownVersions: readonly RecordEdit[];
+  currentVersions: readonly RecordEdit[];
+}
+
+export function VersionComparison({ ownVersions, currentVersions }: VersionComparisonProps): ReactElement {
+  return (
+    <>
+      <VersionMap ownVersions={ownVersions} currentVersions={currentVersions} />
+      {ownVersions.map((own) => (
+        <DifferenceCard
+          key={own.record.id}
+          own={own}
+          current={currentVersions.find(({ record }) => record.id === own.record.id)}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  fieldRow: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.separator },
+  labelCell: { flex: 2 },
+  valueCell: { flex: 3 },
+});

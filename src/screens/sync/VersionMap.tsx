@@ -1,0 +1,50 @@
+import type { GeometryCollection } from 'geojson';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { calculateBounds, mergeBounds } from '@latvus/domain/geometry/bounds.ts';
+import type { RecordEdit } from '@latvus/domain/records/entities.ts';
+import type { DamageGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+
+import { GeometryLayer } from '../../components/map/GeometryLayer.tsx';
+import { MapCanvas } from '../../components/map/MapCanvas.tsx';
+import { RasterLayers } from '../../components/map/RasterLayers.tsx';
+import { StatusPill } from '../../components/StatusPill.tsx';
+import { getPropertyId } from '../../services/sync/recordKeys.ts';
+import { radii, spacing, tones } from '../../theme/theme.ts';
+import { getRecordGeometry } from './recordDescriptions.ts';
+
+interface VersionMapProps {
+  ownVersions: readonly RecordEdit[];
+  currentVersions: readonly RecordEdit[];
+}
+
+function collectGeometries(versions: readonly RecordEdit[]): GeometryCollection<DamageGeometry> {
+  return { type: 'GeometryCollection', geometries: versions.flatMap((version) => getRecordGeometry(version) ?? []) };
+}
+
+/** Renders nothing for records without a geometry. */
+export function VersionMap({ ownVersions, currentVersions }: VersionMapProps): ReactElement | null {
+  const own = useMemo(() => collectGeometries(ownVersions), [ownVersions]);
+  const current = useMemo(() => collectGeometries(currentVersions), [currentVersions]);
+  const bounds = mergeBounds([...own.geometries, ...current.geometries].map(calculateBounds));
+  if (!bounds) return null;
+  return (
+    <>
+      <MapCanvas initialView={bounds} style={styles.map}>
+        <RasterLayers propertyId={getPropertyId(ownVersions[0]) ?? ''} />
+        <GeometryLayer id="current-version" data={current} color={tones.information.edge} pointRadiusDp={12} />
+        <GeometryLayer id="own-version" data={own} color={tones.warning.edge} pointRadiusDp={6} isDashed />
+      </MapCanvas>
+      <View style={styles.legend}>
+        <StatusPill tone="warning" icon="dots-horizontal" label="Your version" />
+        <StatusPill tone="information" icon="minus-thick" label="Current version" />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 260, borderRadius: radii.md },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -1,0 +1,61 @@
+import { ACTION_TYPE_LABELS } from '@latvus/domain/records/action.ts';
+import { DAMAGE_TYPE_LABELS } from '@latvus/domain/records/damageRecord.ts';
+import type { EditableEntity, RecordEdit } from '@latvus/domain/records/entities.ts';
+import type { DamageGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+
+import type { IconName } from '../../components/Icon.tsx';
+import type { StackParams } from '../../navigation/types.ts';
+import { formatDate } from '../../utils/formatDate.ts';
+
+export const ENTITY_ICONS: Record<EditableEntity, IconName> = {
+  property: 'forest',
+  compartment: 'vector-polygon',
+  damageRecord: 'alert-outline',
+  action: 'axe',
+  proposal: 'file-document-outline',
+  flightMission: 'quadcopter',
+};
+
+export function describeRecord({ entity, record }: RecordEdit): string {
+  switch (entity) {
+    case 'property':
+      return record.name;
+    case 'compartment':
+      return `Compartment ${record.number}`;
+    case 'damageRecord':
+      return `${DAMAGE_TYPE_LABELS[record.type]} damage`;
+    case 'action':
+      return `${ACTION_TYPE_LABELS[record.type]} ${record.plannedYear}`;
+    case 'proposal':
+      return `Proposal of ${formatDate(record.createdAt)}`;
+    case 'flightMission':
+      return record.name || 'Flight';
+  }
+}
+
+/** Names the first of `edits`, which is not empty, and counts the others. */
+export function describeRecords(edits: readonly RecordEdit[]): string {
+  return describeRecord(edits[0]) + (edits.length > 1 ? ` and ${edits.length - 1} more` : '');
+}
+
+export function getRecordGeometry({ entity, record }: RecordEdit): DamageGeometry | null {
+  if (record.deleted) return null;
+  if (entity === 'property') return record.boundary;
+  if (entity === 'flightMission') return record.area;
+  return 'geometry' in record ? record.geometry : null;
+}
+
+type EditorRoute = { [Name in keyof StackParams]: [name: Name, params: StackParams[Name]] }[keyof StackParams];
+
+export function getEditorRoute({ entity, record }: RecordEdit): EditorRoute {
+  if (entity === 'property') return ['PropertyEditor', { propertyId: record.id }];
+  const { id, propertyId } = record;
+  const routesByEntity: Record<typeof entity, EditorRoute> = {
+    compartment: ['CompartmentEditor', { propertyId, compartmentId: id }],
+    damageRecord: ['DamageEditor', { propertyId, damageId: id }],
+    action: ['ActionEditor', { propertyId, actionId: id }],
+    proposal: ['Proposal', { propertyId, proposalId: id }],
+    flightMission: ['Mission', { propertyId, missionId: id }],
+  };
+  return routesByEntity[entity];
+}

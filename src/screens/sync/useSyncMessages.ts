@@ -1,0 +1,51 @@
+import { useEffect, useRef } from 'react';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { useFeedback } from '../../hooks/useFeedback.ts';
+import { useAppSelector } from '../../store/hooks.ts';
+import { selectDeletedProperties, selectRecords } from '../../store/recordSelectors.ts';
+import { selectIsInvited, selectMembers, selectUser } from '../../store/sessionSelectors.ts';
+import { selectSyncStatus } from '../../store/syncSelectors.ts';
+
+/** Tells the user, on any screen, of a rejection, an invitation, and a property that a colleague deleted. */
+export function useSyncMessages(): void {
+  const navigation = useAppNavigation();
+  const { showMessage } = useFeedback();
+  const rejectedCount = useAppSelector((state) => selectSyncStatus(state).rejectedCount);
+  const isInvitedAlone = useAppSelector((state) => selectIsInvited(state) && selectMembers(state).length === 1);
+  const previousRejectedCountRef = useRef(rejectedCount);
+
+  useEffect(() => {
+    if (rejectedCount > previousRejectedCountRef.current) {
+      showMessage('A change was rejected. It is kept on this phone.', {
+        label: 'See why',
+        onPress: () => navigation.navigate('Sync'),
+      });
+    }
+    previousRejectedCountRef.current = rejectedCount;
+  }, [rejectedCount, navigation, showMessage]);
+
+  useEffect(() => {
+    if (!isInvitedAlone) return;
+    showMessage('You have been invited to a team.', {
+      label: 'Enter code',
+      onPress: () => navigation.navigate('Tabs', { screen: 'Team' }, { pop: true }),
+    });
+  }, [isInvitedAlone, navigation, showMessage]);
+
+  const userId = useAppSelector((state) => selectUser(state)?.id);
+  const properties = useAppSelector((state) => selectRecords(state, 'property'));
+  const deletedProperties = useAppSelector(selectDeletedProperties);
+  const previousPropertiesRef = useRef(properties);
+
+  useEffect(() => {
+    const previousIds = new Set(previousPropertiesRef.current.map(({ id }) => id));
+    previousPropertiesRef.current = properties;
+    const deleted = deletedProperties.find(({ id, updatedBy }) => previousIds.has(id) && updatedBy !== userId);
+    if (!deleted) return;
+    showMessage(`A colleague deleted ${deleted.name}. It can be restored with all the work on it.`, {
+      label: 'Show',
+      onPress: () => navigation.navigate('DeletedProperties'),
+    });
+  }, [properties, deletedProperties, userId, navigation, showMessage]);
+}

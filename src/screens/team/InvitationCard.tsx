@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Invitation } from '@latvus/domain/api/accounts.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { AppText } from '../../components/AppText.tsx';
+import { ButtonRow } from '../../components/ButtonRow.tsx';
+import { ListCard } from '../../components/ListCard.tsx';
+import { StatusPill } from '../../components/StatusPill.tsx';
+import { useFeedback } from '../../hooks/useFeedback.ts';
+import { useServices } from '../../hooks/useServices.ts';
+import { useAppDispatch } from '../../store/hooks.ts';
+import { revokeInvitation } from '../../store/teamThunks.ts';
+import { colors, radii, spacing } from '../../theme/theme.ts';
+import { formatDate } from '../../utils/formatDate.ts';
+
+export function InvitationCard({ invitation, teamName }: { invitation: Invitation; teamName: string }): ReactElement {
+  const { id, email, invitationCode, expiresAt } = invitation;
+  const dispatch = useAppDispatch();
+  const { documents } = useServices();
+  const { requestConfirmation } = useFeedback();
+  const invitationText = `Join ${teamName} in Latvus: sign up as ${email} and enter the invitation code ${invitationCode} by ${formatDate(expiresAt)}.`;
+
+  async function confirmRevocation(): Promise<void> {
+    const message = `${email} can no longer join with this code.`;
+    const isConfirmed = await requestConfirmation({
+      title: 'Revoke the invitation?',
+      message,
+      confirmLabel: 'Revoke invitation',
+      isDestructive: true,
+    });
+    if (isConfirmed) await dispatch(revokeInvitation(id));
+  }
+
+  return (
+    <ListCard
+      testID="invitation-card"
+      icon="email-outline"
+      tone="amber"
+      title={email}
+      subtitle={`Code valid until ${formatDate(expiresAt)}`}
+      pills={<StatusPill label="Invited" tone="amber" />}
+    >
+      <AppText variant="title" selectable style={styles.code} testID="invitation-code">
+        {invitationCode}
+      </AppText>
+      <ButtonRow>
+        <AppButton
+          label="Share code"
+          icon="share-variant"
+          variant="secondary"
+          onPress={() => documents.shareText(invitationText)}
+        />
+        <AppButton label="Revoke" variant="destructive" onPress={confirmRevocation} />
+      </ButtonRow>
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: {
+    padding: spacing.sm,
+    borderRadius: radii.sm,
+    backgroundColor: colors.page,
+    letterSpacing: 3,
+    textAlign: 'center',
+  },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import type { z } from 'zod';
+
+import { type Team, teamSchema } from '@latvus/domain/api/accounts.ts';
+
+import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
+import { TextField } from '../../components/forms/TextField.tsx';
+import { useSchemaForm } from '../../hooks/useSchemaForm.ts';
+
+interface TeamFormProps {
+  team: Team | null;
+  submitLabel: string;
+  onSubmit: (values: z.output<typeof teamSchema>) => Promise<void>;
+}
+
+export function TeamForm({ team, submitLabel, onSubmit }: TeamFormProps): ReactElement {
+  const form = useSchemaForm(teamSchema, { name: team?.name ?? '', currency: team?.currency ?? 'EUR' });
+  const currencyHint = team
+    ? 'Existing prices are not converted.'
+    : 'For prices and proposals, such as EUR, SEK or USD.';
+  return (
+    <>
+      <TextField control={form.control} name="name" label="Team name" autoCapitalize="words" />
+      <TextField
+        control={form.control}
+        name="currency"
+        label="Currency"
+        hint={currencyHint}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <SubmitButton form={form} label={submitLabel} onSubmit={onSubmit} />
+    </>
+  );
+}

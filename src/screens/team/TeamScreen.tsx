@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '../../components/Card.tsx';
+import { CardList } from '../../components/CardList.tsx';
+import { InlineMessage } from '../../components/InlineMessage.tsx';
+import { Screen } from '../../components/Screen.tsx';
+import { SectionTitle } from '../../components/SectionTitle.tsx';
+import { useAppSelector } from '../../store/hooks.ts';
+import {
+  selectInvitations,
+  selectIsInvited,
+  selectMembers,
+  selectTeam,
+  selectUser,
+} from '../../store/sessionSelectors.ts';
+import { selectSyncStatus } from '../../store/syncSelectors.ts';
+import { InvitationCard } from './InvitationCard.tsx';
+import { InviteForm } from './InviteForm.tsx';
+import { JoinTeamForm } from './JoinTeamForm.tsx';
+import { MemberCard } from './MemberCard.tsx';
+import { TeamCard } from './TeamCard.tsx';
+
+export function TeamScreen(): ReactElement | null {
+  const team = useAppSelector(selectTeam);
+  const members = useAppSelector(selectMembers);
+  const invitations = useAppSelector(selectInvitations);
+  const isInvited = useAppSelector(selectIsInvited);
+  const isAdmin = useAppSelector((state) => selectUser(state)?.role === 'admin');
+  const isOnline = useAppSelector((state) => selectSyncStatus(state).isOnline);
+  if (!team) return null;
+
+  const header = (
+    <>
+      {!isOnline && (
+        <InlineMessage
+          tone="amber"
+          icon="cloud-off-outline"
+          message="You are offline. Changing the team needs a connection."
+        />
+      )}
+      <TeamCard team={team} memberCount={members.length} isAdmin={isAdmin} />
+      {isInvited && (
+        <Card tone="information">
+          <SectionTitle>Another team has invited you</SectionTitle>
+          <JoinTeamForm />
+        </Card>
+      )}
+      {isAdmin && <InviteForm />}
+      <SectionTitle>Members</SectionTitle>
+    </>
+  );
+  return (
+    <Screen isScrollable={false}>
+      <CardList
+        header={header}
+        data={[...invitations, ...members]}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) =>
+          'invitationCode' in item ? (
+            <InvitationCard invitation={item} teamName={team.name} />
+          ) : (
+            <MemberCard member={item} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
