@@ -61,6 +61,8 @@ export type PickResult = { isDenied: false; files: PickedFile[] } | { isDenied: 
 
 export interface PickerService {
   takePhoto(): Promise<PickResult>;
+  /** The result of a picker during which the system ended the app. It is returned once. */
+  recoverPhotos(): Promise<PickedFile[]>;
   /** Library photos as compressed JPEG; EXIF may be lost. */
   pickPhotos(): Promise<PickResult>;
   /** Unmodified JPEG files with their EXIF. `directory` includes subdirectories. */

@@ -1,0 +1,56 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ComponentType, ReactElement } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { ErrorBoundary } from './src/components/ErrorBoundary.tsx';
+import { FeedbackProvider } from './src/components/feedback/FeedbackProvider.tsx';
+import { PositionContext } from './src/hooks/usePosition.ts';
+import { ServicesContext } from './src/hooks/useServices.ts';
+import { RootNavigator } from './src/navigation/RootNavigator.tsx';
+import { PositionMonitor } from './src/services/location/PositionMonitor.ts';
+import { installGlyphs } from './src/services/map/glyphs.ts';
+import { createAppStore } from './src/store/createAppStore.ts';
+import { runBackgroundSync, startApp } from './src/store/startApp.ts';
+import { paperTheme } from './src/theme/libraryThemes.ts';
+import type { DeviceServices } from './src/types/deviceServices.ts';
+
+/** Called while the entry module is evaluated, so that background handlers exist even when no view is mounted. */
+export function createApp(services: DeviceServices): ComponentType {
+  const store = createAppStore(services);
+  const positionMonitor = new PositionMonitor(services.location);
+
+  services.backgroundTasks.registerSyncHandler(() => store.dispatch(runBackgroundSync()));
+  services.appLifecycle.addForegroundListener(() => void positionMonitor.restartWatch());
+  Promise.all([store.dispatch(startApp()), installGlyphs(services.files)]).catch(services.crashReporter.recordError);
+
+  return function App(): ReactElement {
+    return (
+      <GestureHandlerRootView style={styles.root}>
+        <ServicesContext value={services}>
+          <PositionContext value={positionMonitor}>
+            <StoreProvider store={store}>
+              <SafeAreaProvider>
+                <PaperProvider theme={paperTheme}>
+                  <KeyboardAvoidingView behavior="padding" style={styles.root}>
+                    <FeedbackProvider>
+                      <StatusBar style="dark" />
+                      <ErrorBoundary crashReporter={services.crashReporter}>
+                        <RootNavigator />
+                      </ErrorBoundary>
+                    </FeedbackProvider>
+                  </KeyboardAvoidingView>
+                </PaperProvider>
+              </SafeAreaProvider>
+            </StoreProvider>
+          </PositionContext>
+        </ServicesContext>
+      </GestureHandlerRootView>
+    );
+  };
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,79 @@
+import type { ExpoConfig } from 'expo/config';
+import configPlugins from 'expo/config-plugins.js';
+
+import crashlytics from './crashlytics.config.cjs';
+
+const APPLICATION_ID = 'app.latvus';
+const FOREST_GREEN = '#1B5E20';
+
+// Android's default of 6 MB holds about 2,000 compartments.
+const ASYNC_STORAGE_SIZE_MB = '2048';
+
+const crashlyticsPlugins: ExpoConfig['plugins'] = [
+  ...crashlytics.packageNames,
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+];
+
+const config: ExpoConfig = {
+  name: 'Latvus',
+  slug: 'latvus',
+  version: '1.0.0',
+  platforms: ['android', 'ios'],
+  orientation: 'portrait',
+  icon: './assets/images/icon.png',
+  primaryColor: FOREST_GREEN,
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    userInterfaceStyle: 'light',
+    googleServicesFile: crashlytics.isEnabled ? crashlytics.serviceFiles.ios : undefined,
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: FOREST_GREEN },
+    googleServicesFile: crashlytics.isEnabled ? crashlytics.serviceFiles.android : undefined,
+    // The first keeps GPS tags in picked photos. The location task persists its job, which crashes without the second.
+    permissions: ['android.permission.ACCESS_MEDIA_LOCATION', 'android.permission.RECEIVE_BOOT_COMPLETED'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.VIBRATE'],
+  },
+  plugins: [
+    '@maplibre/maplibre-react-native',
+    'expo-background-task',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/images/adaptive-icon.png', imageWidth: 240, backgroundColor: FOREST_GREEN },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Latvus shows your position on the map and records the damage and tracks that you mark.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Latvus uses the camera to photograph forest damage.',
+        photosPermission: 'Latvus attaches the photos that you choose to damage records and drone flights.',
+        microphonePermission: false,
+      },
+    ],
+    ...(crashlytics.isEnabled ? crashlyticsPlugins : []),
+  ],
+  extra: { isCrashlyticsEnabled: crashlytics.isEnabled },
+};
+
+export default configPlugins.withGradleProperties(config, (gradleConfig) => {
+  configPlugins.AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+    gradleConfig.modResults,
+    'AsyncStorage_db_size_in_MB',
+    ASYNC_STORAGE_SIZE_MB,
+  );
+  return gradleConfig;
+});

@@ -1,0 +1,18 @@
+import { join } from 'node:path';
+import sharp from 'sharp';
+
+import { createForestLandscapeSvg } from '../artwork/forestLandscape.ts';
+import { createLogoSvg } from '../artwork/logo.ts';
+import { PROJECT_DIRECTORY } from './expoCli.ts';
+
+const SVG_BY_FILE_NAME = {
+  'icon.png': createLogoSvg(1024, 'square', 1.6),
+  // Android may crop an adaptive icon to its central 61%.
+  'adaptive-icon.png': createLogoSvg(1024, 'none', 1.1),
+  'logo.png': createLogoSvg(512, 'circle', 1.6),
+  'sign-in-forest.jpg': createForestLandscapeSvg(),
+};
+
+for (const [fileName, svg] of Object.entries(SVG_BY_FILE_NAME)) {
+  await sharp(Buffer.from(svg)).toFile(join(PROJECT_DIRECTORY, 'assets', 'images', fileName));
+}

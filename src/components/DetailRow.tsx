@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme/theme.ts';
+import { AppText } from './AppText.tsx';
+
+export function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <View accessible style={styles.row} testID={`detail:${label}`}>
+      <AppText variant="secondary" style={styles.label}>
+        {label}
+      </AppText>
+      <AppText style={styles.value}>{value}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
+  label: { maxWidth: '55%' },
+  value: { flex: 1, fontWeight: '500', textAlign: 'right' },
+});

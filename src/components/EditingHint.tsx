@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import { useAppSelector } from '../store/hooks.ts';
+import { selectEditorName } from '../store/syncSelectors.ts';
+import { InlineMessage } from './InlineMessage.tsx';
+
+/** The lock hint: names the colleague who has the record open. It blocks nothing. */
+export function EditingHint({ recordId }: { recordId: string }): ReactElement | null {
+  const editorName = useAppSelector((state) => selectEditorName(state, recordId));
+  return editorName ? (
+    <InlineMessage tone="amber" icon="account-lock-outline" message={`${editorName} is editing this`} />
+  ) : null;
+}

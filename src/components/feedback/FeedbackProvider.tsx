@@ -1,0 +1,48 @@
+import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { type ChoiceRequest, type Feedback, FeedbackContext } from '../../hooks/useFeedback.ts';
+import { getErrorMessage } from '../../services/api/getErrorMessage.ts';
+import { ChoiceDialog } from './ChoiceDialog.tsx';
+import { type Message, MessageBar } from './MessageBar.tsx';
+
+interface OpenDialog {
+  request: ChoiceRequest<string>;
+  resolve: (value: string | null) => void;
+}
+
+export function FeedbackProvider({ children }: { children: ReactNode }): ReactElement {
+  const [message, setMessage] = useState<Message | null>(null);
+  const [[dialog], setDialogQueue] = useState<OpenDialog[]>([]);
+  const dismissMessage = useCallback(() => setMessage(null), []);
+
+  const feedback = useMemo((): Feedback => {
+    const requestChoice = <Value extends string>(request: ChoiceRequest<Value>): Promise<Value | null> =>
+      new Promise((resolve) =>
+        setDialogQueue((queue) => [...queue, { request, resolve: (value) => resolve(value as Value | null) }]),
+      );
+    return {
+      showMessage: (text, action) => setMessage({ text, action, isError: false }),
+      showError: (error) => setMessage({ text: getErrorMessage(error), isError: true }),
+      requestChoice,
+      requestConfirmation: async ({ confirmLabel, isDestructive, ...request }) =>
+        (await requestChoice({ ...request, choices: [{ value: 'confirm', label: confirmLabel, isDestructive }] })) !==
+        null,
+    };
+  }, []);
+
+  function closeDialog(value: string | null): void {
+    setDialogQueue((queue) => queue.filter((queuedDialog) => queuedDialog !== dialog));
+    dialog.resolve(value);
+  }
+
+  return (
+    <FeedbackContext value={feedback}>
+      <Portal.Host>
+        {children}
+        {dialog && <ChoiceDialog request={dialog.request} onClose={closeDialog} />}
+      </Portal.Host>
+      {message && <MessageBar message={message} onDismiss={dismissMessage} />}
+    </FeedbackContext>
+  );
+}

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+
+import type { FormDraft } from '../../hooks/useDraftForm.ts';
+import { AppButton } from '../AppButton.tsx';
+import { InlineMessage } from '../InlineMessage.tsx';
+
+export function DraftNotice({ draft }: { draft: FormDraft }): ReactElement | null {
+  if (!draft.isRestored) return null;
+  return (
+    <InlineMessage tone="information" icon="history" message="Your unsaved changes were restored.">
+      <AppButton label="Discard" variant="text" onPress={draft.discardChanges} />
+    </InlineMessage>
+  );
+}

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import { parseDecimal } from '@latvus/domain/input/parseDecimal.ts';
+import { convertFromDisplay, convertToDisplay, type Quantity, type UnitSystem } from '@latvus/domain/units/units.ts';
+
+interface InputUnit {
+  quantity: Quantity;
+  unitSystem: UnitSystem;
+}
+
+/** Parses typed text, converts it from `unit` to metric, then checks it with `valueSchema`. Empty text is null. */
+export function createNumberInputSchema<Output>(
+  label: string,
+  valueSchema: z.ZodType<Output>,
+  unit?: InputUnit,
+): z.ZodType<Output, string> {
+  return z
+    .string()
+    .transform((text, context): unknown => {
+      const result = parseDecimal(text);
+      if ('error' in result) {
+        context.addIssue(`${label} ${result.error}`);
+        return z.NEVER;
+      }
+      return unit && result.value !== null
+        ? convertFromDisplay(result.value, unit.quantity, unit.unitSystem)
+        : result.value;
+    })
+    .pipe(valueSchema);
+}
+
+/** The initial text of a number field, with at most two decimals. */
+export function formatNumberInput(value: number | null | undefined, unit?: InputUnit): string {
+  if (value === null || value === undefined) return '';
+  const displayValue = unit ? convertToDisplay(value, unit.quantity, unit.unitSystem) : value;
+  return String(Number(displayValue.toFixed(2)));
+}

@@ -1,0 +1,87 @@
+import type { FeatureCollection } from 'geojson';
+import { memo, type ReactElement, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { findLabelPosition } from '@latvus/domain/geometry/labelPosition.ts';
+import type { Compartment } from '@latvus/domain/records/compartment.ts';
+
+import { replaceMissingGlyphs } from '../../services/map/glyphs.ts';
+import { useAppSelector } from '../../store/hooks.ts';
+import type { CompartmentColoring } from '../../store/preferences.ts';
+import { selectPropertyRecords } from '../../store/recordSelectors.ts';
+import { colors, mapColors } from '../../theme/theme.ts';
+import type { OverlayLayer } from '../../types/mapView.ts';
+import { getCompartmentColor } from '../../utils/compartmentColors.ts';
+import { createFeatureCollection } from '../../utils/geoJson.ts';
+import { createLabelLayer } from './layerStyles.ts';
+import { GeoJsonOverlay } from './MapOverlay.tsx';
+
+const AREA_LAYERS: OverlayLayer[] = [
+  {
+    id: 'compartments-fill',
+    type: 'fill',
+    paint: { 'fill-color': ['to-color', ['get', 'color']], 'fill-opacity': ['get', 'opacity'] },
+  },
+  {
+    id: 'compartments-casing',
+    type: 'line',
+    minzoom: 11.5,
+    paint: {
+      'line-color': mapColors.casing,
+      'line-opacity': 0.85,
+      'line-width': ['interpolate', ['linear'], ['zoom'], 11, 1, 16, 4],
+    },
+  },
+  {
+    id: 'compartments-line',
+    type: 'line',
+    paint: { 'line-color': mapColors.compartment, 'line-width': ['interpolate', ['linear'], ['zoom'], 11, 0.5, 16, 2] },
+  },
+];
+const LABEL_LAYERS = [createLabelLayer('compartments')];
+
+/** Keeps its identity until one of the values changes, so that an edit of another field sends nothing to the map. */
+function useCompartmentValues<Value>(propertyId: string, getValue: (compartment: Compartment) => Value): Value[] {
+  return useAppSelector((state) => selectPropertyRecords(state, 'compartment', propertyId).map(getValue), shallowEqual);
+}
+
+interface CompartmentLayerProps {
+  propertyId: string;
+  coloring?: CompartmentColoring;
+}
+
+export const CompartmentLayer = memo(function CompartmentLayer({
+  propertyId,
+  coloring = 'none',
+}: CompartmentLayerProps): ReactElement {
+  const currentYear = new Date().getFullYear();
+  const geometries = useCompartmentValues(propertyId, ({ geometry }) => geometry);
+  const numbers = useCompartmentValues(propertyId, ({ number }) => number);
+  const fillColors = useCompartmentValues(propertyId, (compartment) =>
+    coloring === 'none' ? colors.greenLight : getCompartmentColor(compartment, coloring, currentYear),
+  );
+  const opacity = coloring === 'none' ? 0.08 : 0.65;
+
+  const areas = useMemo(
+    (): FeatureCollection =>
+      createFeatureCollection(geometries.map((geometry, index) => ({ geometry, color: fillColors[index], opacity }))),
+    [geometries, fillColors, opacity],
+  );
+  const labels = useMemo(
+    (): FeatureCollection =>
+      createFeatureCollection(
+        geometries.map((geometry, index) => ({
+          geometry: { type: 'Point', coordinates: findLabelPosition(geometry) },
+          label: replaceMissingGlyphs(numbers[index]),
+        })),
+      ),
+    [geometries, numbers],
+  );
+
+  return (
+    <>
+      <GeoJsonOverlay id="compartments" slot="compartments" data={areas} layers={AREA_LAYERS} />
+      <GeoJsonOverlay id="compartment-labels" slot="labels" data={labels} layers={LABEL_LAYERS} />
+    </>
+  );
+});

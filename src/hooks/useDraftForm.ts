@@ -1,0 +1,74 @@
+import { useEffect, useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { applyFormChanges, findChangedFields, type FormBase } from '../utils/formChanges.ts';
+import { useDraft } from './useDraft.ts';
+import { useFeedback } from './useFeedback.ts';
+import { useLatestCallback } from './useLatestCallback.ts';
+import { useSchemaForm } from './useSchemaForm.ts';
+
+interface DraftFormOptions<Values extends FieldValues, Output> {
+  schema: z.ZodType<Output, Values>;
+  /** The form values of the record as it is now, or the initial values of a new one. */
+  recordValues: NoInfer<Values>;
+  /** The changeId of the record as it is now. */
+  changeId?: string | null;
+  draftKey: string;
+  draftTitle: string;
+}
+
+export interface FormDraft {
+  isRestored: boolean;
+  /** Removes the draft and resets the form. */
+  discardChanges: () => Promise<void>;
+  /** Removes the draft. Call it after the save has resolved. */
+  clearDraft: () => Promise<void>;
+}
+
+interface DraftForm<Values extends FieldValues, Output> {
+  form: UseFormReturn<Values, unknown, Output>;
+  draft: FormDraft;
+  /** Returns the current `record` with the fields that the user changed, and the base that the edit must send. */
+  applyChanges: <Record extends { changeId: string | null }>(record: Record, output: Output) => Record;
+}
+
+/** A form that saves its draft on every change and restores it when it is opened again. */
+export function useDraftForm<Values extends FieldValues, Output extends FieldValues>({
+  schema,
+  recordValues,
+  changeId = null,
+  draftKey,
+  draftTitle,
+}: DraftFormOptions<Values, Output>): DraftForm<Values, Output> {
+  const { showError } = useFeedback();
+  const { draft, saveDraft, clearDraft } = useDraft<{ values: Values; base: FormBase }>({
+    key: draftKey,
+    title: draftTitle,
+  });
+  const [base, setBase] = useState<FormBase>(draft?.base ?? { values: recordValues, changeId });
+  const form = useSchemaForm(schema, draft?.values ?? recordValues);
+
+  const persistValues = useLatestCallback((values: Values) => {
+    const isChanged = findChangedFields(values, recordValues).length > 0;
+    (isChanged ? saveDraft({ values: { ...values }, base }) : clearDraft()).catch(showError);
+  });
+  const { subscribe } = form;
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => persistValues(values) }),
+    [subscribe, persistValues],
+  );
+
+  async function discardChanges(): Promise<void> {
+    setBase({ values: recordValues, changeId });
+    form.reset(recordValues);
+    await clearDraft();
+  }
+
+  return {
+    form,
+    draft: { isRestored: base === draft?.base, discardChanges, clearDraft },
+    applyChanges: (record, output) =>
+      applyFormChanges({ record, recordValues, base, formValues: form.getValues(), output }),
+  };
+}

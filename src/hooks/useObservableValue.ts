@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from 'react';
+
+import type { ObservableValue } from '../utils/ObservableValue.ts';
+
+export function useObservableValue<Value>(observable: ObservableValue<Value>): Value {
+  return useSyncExternalStore(observable.addListener, observable.getValue);
+}

@@ -1,0 +1,15 @@
+import type { Property } from '@latvus/domain/records/property.ts';
+import { formatCount } from '@latvus/domain/units/format.ts';
+
+import { useAppSelector } from '../store/hooks.ts';
+import { selectPropertyAreaHa } from '../store/propertySelectors.ts';
+import { selectPropertyRecords } from '../store/recordSelectors.ts';
+import { useUnits } from './useUnits.ts';
+
+/** For example "120 compartments · 97.08 ha". */
+export function usePropertySummary(property: Property): string {
+  const { formatQuantity } = useUnits();
+  const compartmentCount = useAppSelector((state) => selectPropertyRecords(state, 'compartment', property.id).length);
+  const areaHa = useAppSelector((state) => selectPropertyAreaHa(state, property));
+  return `${formatCount(compartmentCount, 'compartment')} · ${formatQuantity(areaHa, 'area')}`;
+}

@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+
+import { formatMoney, formatQuantity } from '@latvus/domain/units/format.ts';
+import { getUnitLabel, type Quantity, type UnitSystem } from '@latvus/domain/units/units.ts';
+
+import { useAppSelector } from '../store/hooks.ts';
+import { unitSystemPreference } from '../store/preferences.ts';
+import { selectTeam } from '../store/sessionSelectors.ts';
+import { useStoredValue } from './useStoredValue.ts';
+
+export interface Units {
+  unitSystem: UnitSystem;
+  currency: string;
+  /** Takes a metric `value`, with areas in hectares. */
+  formatQuantity: (value: number, quantity: Quantity) => string;
+  formatMoney: (value: number) => string;
+  getUnitLabel: (quantity: Quantity) => string;
+}
+
+/** Formatters bound to the user's unit system and the team's currency. */
+export function useUnits(): Units {
+  const [unitSystem] = useStoredValue(unitSystemPreference);
+  const currency = useAppSelector((state) => selectTeam(state)?.currency ?? 'EUR');
+  return useMemo(
+    () => ({
+      unitSystem,
+      currency,
+      formatQuantity: (value, quantity) => formatQuantity(value, quantity, unitSystem),
+      formatMoney: (value) => formatMoney(value, currency),
+      getUnitLabel: (quantity) => getUnitLabel(quantity, unitSystem),
+    }),
+    [unitSystem, currency],
+  );
+}

@@ -1,0 +1,58 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator, type NativeStackHeaderProps } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+
+import { SyncAlerts } from '../screens/sync/SyncAlerts.tsx';
+import { TeamSetupScreen } from '../screens/team/TeamSetupScreen.tsx';
+import { useAppSelector } from '../store/hooks.ts';
+import { selectSessionStatus } from '../store/sessionSelectors.ts';
+import { navigationTheme } from '../theme/libraryThemes.ts';
+import { AppHeader } from './AppHeader.tsx';
+import { accountRoutes, signedOutRoutes } from './routes/accountRoutes.ts';
+import { exchangeRoutes } from './routes/exchangeRoutes.ts';
+import { layerRoutes } from './routes/layerRoutes.ts';
+import { missionRoutes } from './routes/missionRoutes.ts';
+import { planRoutes } from './routes/planRoutes.ts';
+import { propertyRoutes } from './routes/propertyRoutes.ts';
+import { StartupScreen } from './StartupScreen.tsx';
+import { TabNavigator } from './TabNavigator.tsx';
+import type { RouteTable } from './types.ts';
+
+const Stack = createNativeStackNavigator();
+
+const ROUTES_BY_STATUS: Record<'signedOut' | 'needsTeam' | 'ready', RouteTable> = {
+  signedOut: signedOutRoutes,
+  needsTeam: { TeamSetup: { component: TeamSetupScreen, title: 'Your team' } },
+  ready: {
+    Tabs: { component: TabNavigator, headerShown: false },
+    ...propertyRoutes,
+    ...planRoutes,
+    ...accountRoutes,
+    ...layerRoutes,
+    ...exchangeRoutes,
+    ...missionRoutes,
+  },
+};
+
+function renderHeader({ options, route, back, navigation }: NativeStackHeaderProps): ReactElement {
+  return (
+    <AppHeader title={options.title ?? route.name} onBack={back && navigation.goBack}>
+      {options.headerRight?.({})}
+    </AppHeader>
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const status = useAppSelector(selectSessionStatus);
+  if (status === 'loading') return <StartupScreen />;
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ header: renderHeader }}>
+        {Object.entries(ROUTES_BY_STATUS[status]).map(([name, { component, ...options }]) => (
+          <Stack.Screen key={name} name={name} component={component as ComponentType} options={options} />
+        ))}
+      </Stack.Navigator>
+      {status === 'ready' && <SyncAlerts />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,47 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconName } from '../components/Icon.tsx';
+import { PropertiesScreen } from '../screens/properties/PropertiesScreen.tsx';
+import { SettingsScreen } from '../screens/settings/SettingsScreen.tsx';
+import { TeamScreen } from '../screens/team/TeamScreen.tsx';
+import { WorkScreen } from '../screens/work/WorkScreen.tsx';
+import { colors } from '../theme/theme.ts';
+import { AppHeader } from './AppHeader.tsx';
+import type { TabParams } from './types.ts';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const TAB_BAR_HEIGHT = 60;
+
+const TAB_ICONS: Record<keyof TabParams, { active: IconName; inactive: IconName }> = {
+  Properties: { active: 'pine-tree-variant', inactive: 'pine-tree-variant-outline' },
+  Work: { active: 'clipboard-text', inactive: 'clipboard-text-outline' },
+  Team: { active: 'account-group', inactive: 'account-group-outline' },
+  Settings: { active: 'cog', inactive: 'cog-outline' },
+};
+
+export function TabNavigator(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={({ route }) => ({
+        header: () => <AppHeader title={route.name} />,
+        tabBarAccessibilityLabel: route.name,
+        tabBarActiveTintColor: colors.green,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarLabelStyle: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        tabBarIcon: ({ focused, color }) => (
+          <Icon name={TAB_ICONS[route.name][focused ? 'active' : 'inactive']} color={color} />
+        ),
+      })}
+    >
+      <Tabs.Screen name="Properties" component={PropertiesScreen} options={{ headerShown: false }} />
+      <Tabs.Screen name="Work" component={WorkScreen} />
+      <Tabs.Screen name="Team" component={TeamScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}

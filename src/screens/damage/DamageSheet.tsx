@@ -1,0 +1,3 @@
+export function DamageSheet(_props: { damage: unknown; onClose: () => void }): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { MapModeProps } from '../map/mapModeProps.ts';
+
+export function MarkDamageMode(_props: MapModeProps): null {
+  return null;
+}

@@ -1,0 +1,73 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../../components/IconButton.tsx';
+import { useFeedback } from '../../hooks/useFeedback.ts';
+import { useMap } from '../../hooks/useMap.ts';
+import { usePosition } from '../../hooks/usePosition.ts';
+import { useServices } from '../../hooks/useServices.ts';
+import { colors, radii, shadows, sizes, spacing } from '../../theme/theme.ts';
+import { DRAWING_ZOOM } from '../../utils/mapProjection.ts';
+
+function MapControlButton(props: ComponentProps<typeof IconButton>): ReactElement {
+  return <IconButton {...props} style={styles.button} />;
+}
+
+function LocateButton(): ReactElement {
+  const map = useMap();
+  const { permission, fix } = usePosition();
+  const { appLifecycle } = useServices();
+  const { showMessage } = useFeedback();
+
+  function showPosition(): void {
+    if (fix) map.moveCamera({ center: fix.position, zoom: Math.max(map.viewport.getValue().zoom, DRAWING_ZOOM) });
+    else if (permission === 'granted') showMessage('Waiting for a GPS position. Check that location is on.');
+    else
+      showMessage('Location access is off for Latvus.', {
+        label: 'Open settings',
+        onPress: appLifecycle.openSystemSettings,
+      });
+  }
+
+  return (
+    <MapControlButton
+      icon={fix ? 'crosshairs-gps' : 'crosshairs-question'}
+      label="Show my position"
+      onPress={showPosition}
+    />
+  );
+}
+
+interface MapControlsProps {
+  onOpenLayers: () => void;
+  /** Undefined while a mode is active. */
+  onMeasure?: () => void;
+}
+
+export function MapControls({ onOpenLayers, onMeasure }: MapControlsProps): ReactElement {
+  const map = useMap();
+  const changeZoom = (step: number): void => map.moveCamera({ zoom: map.viewport.getValue().zoom + step });
+  return (
+    <View style={styles.column}>
+      <View style={styles.group}>
+        <MapControlButton icon="layers-outline" label="Layers" onPress={onOpenLayers} />
+        <LocateButton />
+      </View>
+      <View style={styles.group}>
+        <MapControlButton icon="plus" label="Zoom in" onPress={() => changeZoom(1)} />
+        <MapControlButton icon="minus" label="Zoom out" onPress={() => changeZoom(-1)} />
+      </View>
+      {onMeasure && (
+        <View style={styles.group}>
+          <MapControlButton icon="ruler" label="Measure" onPress={onMeasure} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { position: 'absolute', top: spacing.sm, right: spacing.sm, gap: spacing.sm, pointerEvents: 'box-none' },
+  group: { borderRadius: radii.md, backgroundColor: colors.card, ...shadows.medium },
+  button: { width: sizes.mapControl, height: sizes.mapControl },
+});

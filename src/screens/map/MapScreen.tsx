@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Property } from '@latvus/domain/records/property.ts';
+
+import { ToolButton } from '../../components/map/ToolButton.tsx';
+import { MissingRecord } from '../../components/MissingRecord.tsx';
+import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { usePropertySummary } from '../../hooks/usePropertySummary.ts';
+import { AppHeader } from '../../navigation/AppHeader.tsx';
+import type { MapMode } from '../../navigation/params/propertyParams.ts';
+import type { ScreenProps } from '../../navigation/types.ts';
+import { useAppSelector } from '../../store/hooks.ts';
+import { selectRecord } from '../../store/recordSelectors.ts';
+import { ModeStrip } from './ModeStrip.tsx';
+import { PropertyMap } from './PropertyMap.tsx';
+
+function MapHeader({ property }: { property: Property }): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <AppHeader title={property.name} subtitle={usePropertySummary(property)} onBack={navigation.goBack}>
+      <View>
+        <ToolButton
+          icon="view-dashboard-outline"
+          label="Overview"
+          onPress={() => navigation.navigate('PropertyOverview', { propertyId: property.id })}
+        />
+      </View>
+    </AppHeader>
+  );
+}
+
+export function MapScreen({ route, navigation }: ScreenProps<'Map'>): ReactElement {
+  const { propertyId, mode, recordId, focusBounds } = route.params;
+  const property = useAppSelector((state) => selectRecord(state, 'property', propertyId));
+  const changeMode = (nextMode?: MapMode, nextRecordId?: string): void =>
+    navigation.setParams({ mode: nextMode, recordId: nextRecordId, focusBounds: undefined });
+
+  if (!property) {
+    return (
+      <>
+        <AppHeader title="Map" onBack={navigation.goBack} />
+        <MissingRecord recordLabel="property" />
+      </>
+    );
+  }
+  return (
+    <>
+      <MapHeader property={property} />
+      <PropertyMap
+        key={propertyId}
+        property={property}
+        mode={mode}
+        recordId={recordId}
+        focusBounds={focusBounds}
+        onChangeMode={changeMode}
+      />
+      <ModeStrip activeMode={mode} onChange={(nextMode) => changeMode(nextMode, mode ? undefined : recordId)} />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { IconName } from '../../components/Icon.tsx';
+import { MapToolbar } from '../../components/map/MapToolbar.tsx';
+import { ToolButton } from '../../components/map/ToolButton.tsx';
+import type { MapMode } from '../../navigation/params/propertyParams.ts';
+import { colors } from '../../theme/theme.ts';
+
+const MODES: { mode: MapMode; label: string; icon: IconName }[] = [
+  { mode: 'drawCompartment', label: 'Draw\ncompartment', icon: 'shape-polygon-plus' },
+  { mode: 'editBoundary', label: 'Edit\nboundary', icon: 'vector-square-edit' },
+  { mode: 'markDamage', label: 'Mark\ndamage', icon: 'map-marker-alert-outline' },
+  { mode: 'newAction', label: 'New\naction', icon: 'axe' },
+  { mode: 'planFlight', label: 'Plan\nflight', icon: 'quadcopter' },
+  { mode: 'harvestFilter', label: 'Harvest\nfilter', icon: 'filter-check-outline' },
+];
+
+interface ModeStripProps {
+  activeMode: MapMode | undefined;
+  /** Pressing the active mode passes undefined. */
+  onChange: (mode: MapMode | undefined) => void;
+}
+
+export function ModeStrip({ activeMode, onChange }: ModeStripProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.strip, { paddingBottom: bottom }]} testID="mode-strip">
+      <MapToolbar>
+        {MODES.map(({ mode, label, icon }) => (
+          <ToolButton
+            key={mode}
+            icon={icon}
+            label={label}
+            isActive={mode === activeMode}
+            onPress={() => onChange(mode === activeMode ? undefined : mode)}
+          />
+        ))}
+      </MapToolbar>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ strip: { backgroundColor: colors.card } });

@@ -1,0 +1,84 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import type { Bounds } from '@latvus/domain/records/geometrySchemas.ts';
+import type { Property } from '@latvus/domain/records/property.ts';
+
+import { MapCanvas } from '../../components/map/MapCanvas.tsx';
+import type { MapMode } from '../../navigation/params/propertyParams.ts';
+import { useAppSelector, useAppStore } from '../../store/hooks.ts';
+import { lastCameraPreference } from '../../store/preferences.ts';
+import { selectContentBounds } from '../../store/propertySelectors.ts';
+import { selectStoredValue } from '../../store/storedValues.ts';
+import { sizes, spacing } from '../../theme/theme.ts';
+import { DRAWING_ZOOM, type MapPadding } from '../../utils/mapProjection.ts';
+import { LayerPanel } from '../layers/LayerPanel.tsx';
+import { MapCoverageNotice } from '../layers/MapCoverageNotice.tsx';
+import { BrowseMode } from './BrowseMode.tsx';
+import { CameraTracker } from './CameraTracker.tsx';
+import { CoordinatesCard } from './CoordinatesCard.tsx';
+import { MapControls } from './MapControls.tsx';
+import { MODE_COMPONENTS } from './mapModes.ts';
+import { PropertyLayers } from './PropertyLayers.tsx';
+import { SyncBanner } from './SyncBanner.tsx';
+
+const CONTROL_COLUMN_WIDTH = sizes.mapControl + spacing.md;
+const PADDING: MapPadding = { top: 72, right: CONTROL_COLUMN_WIDTH, bottom: 72, left: spacing.md };
+
+/** Central Finland, until there is a GPS position or an earlier view. */
+const DEFAULT_CENTER = [25, 62];
+
+interface PropertyMapProps {
+  property: Property;
+  mode: MapMode | undefined;
+  recordId: string | undefined;
+  focusBounds: Bounds | undefined;
+  onChangeMode: (mode?: MapMode, recordId?: string) => void;
+}
+
+export function PropertyMap({ property, mode, recordId, focusBounds, onChangeMode }: PropertyMapProps): ReactElement {
+  const store = useAppStore();
+  const [isLayerPanelOpen, setIsLayerPanelOpen] = useState(false);
+  const contentBounds = useAppSelector((state) => selectContentBounds(state, property.id), shallowEqual);
+  const lastCenter = selectStoredValue(store.getState(), lastCameraPreference)?.center ?? DEFAULT_CENTER;
+  const selectFeature = (selectedRecordId?: string): void => onChangeMode(undefined, selectedRecordId);
+  const ActiveMode = mode && MODE_COMPONENTS[mode];
+
+  return (
+    <MapCanvas
+      initialView={focusBounds ?? contentBounds ?? { center: lastCenter, zoom: DRAWING_ZOOM }}
+      padding={PADDING}
+    >
+      <PropertyLayers property={property} />
+      <CameraTracker contentBounds={contentBounds} focusBounds={focusBounds} />
+      <View style={styles.statusColumn}>
+        <CoordinatesCard />
+        <SyncBanner />
+        <MapCoverageNotice propertyId={property.id} />
+      </View>
+      <MapControls
+        onOpenLayers={() => setIsLayerPanelOpen(!isLayerPanelOpen)}
+        onMeasure={mode ? undefined : () => onChangeMode('measure')}
+      />
+      {ActiveMode ? (
+        <ActiveMode key={recordId} propertyId={property.id} recordId={recordId} onExit={selectFeature} />
+      ) : (
+        <BrowseMode propertyId={property.id} selectedRecordId={recordId} onSelect={selectFeature} />
+      )}
+      {isLayerPanelOpen && <LayerPanel propertyId={property.id} onClose={() => setIsLayerPanelOpen(false)} />}
+    </MapCanvas>
+  );
+}
+
+const styles = StyleSheet.create({
+  statusColumn: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    right: CONTROL_COLUMN_WIDTH,
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+});

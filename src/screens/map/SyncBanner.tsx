@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText.tsx';
+import { Icon } from '../../components/Icon.tsx';
+import { Touchable } from '../../components/Touchable.tsx';
+import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { useAppSelector } from '../../store/hooks.ts';
+import { selectSyncStatus } from '../../store/syncSelectors.ts';
+import { radii, shadows, spacing, tones } from '../../theme/theme.ts';
+
+export function SyncBanner(): ReactElement | null {
+  const navigation = useAppNavigation();
+  const { isOnline, isPaused, pendingCount, rejectedCount } = useAppSelector(selectSyncStatus);
+  const parts = [
+    !isOnline && 'Offline',
+    isOnline && isPaused && 'Upload paused',
+    (!isOnline || pendingCount > 0) && `${pendingCount} pending`,
+    rejectedCount > 0 && `${rejectedCount} rejected`,
+  ].filter(Boolean);
+  if (parts.length === 0) return null;
+
+  const tone = tones[rejectedCount > 0 ? 'error' : isOnline && !isPaused ? 'information' : 'amber'];
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Sync')}
+      hitSlop={spacing.sm}
+      style={[styles.banner, { backgroundColor: tone.fill }]}
+      testID="sync-banner"
+    >
+      <Icon name={isOnline ? 'cloud-upload-outline' : 'cloud-off-outline'} size={20} color={tone.text} />
+      <AppText variant="label" color={tone.text} style={styles.text}>
+        {parts.join(' · ')}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderRadius: radii.sm,
+    ...shadows.low,
+  },
+  text: { flexShrink: 1 },
+});

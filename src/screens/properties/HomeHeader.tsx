@@ -1,0 +1,45 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../../components/AppText.tsx';
+import { Avatar } from '../../components/Avatar.tsx';
+import { StatusPill } from '../../components/StatusPill.tsx';
+import { useAppSelector } from '../../store/hooks.ts';
+import { selectTeam, selectUser } from '../../store/sessionSelectors.ts';
+import { colors, contentColumn, spacing } from '../../theme/theme.ts';
+
+export function HomeHeader(): ReactElement | null {
+  const { top } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const user = useAppSelector(selectUser);
+  const team = useAppSelector(selectTeam);
+  if (!user) return null;
+  return (
+    <View style={[styles.header, { paddingTop: top }]}>
+      {isFocused && <StatusBar style="light" />}
+      <View style={styles.row}>
+        <Avatar name={user.displayName} size={52} />
+        <View style={styles.names}>
+          <AppText variant="title" role="heading" color={colors.textInverse} numberOfLines={1}>
+            {user.displayName}
+          </AppText>
+          <AppText variant="secondary" color={colors.tint} numberOfLines={1}>
+            {team?.name}
+          </AppText>
+        </View>
+        <View>
+          <StatusPill label={user.role === 'admin' ? 'Admin' : 'Member'} tone="green" />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { backgroundColor: colors.green },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: spacing.md, ...contentColumn },
+  names: { flex: 1 },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import type { Property } from '@latvus/domain/records/property.ts';
+
+import { ListCard } from '../../components/ListCard.tsx';
+import { StatusPill, type StatusPillProps } from '../../components/StatusPill.tsx';
+import { useOpenMap } from '../../hooks/useAppNavigation.ts';
+import { usePropertySummary } from '../../hooks/usePropertySummary.ts';
+import { useAppSelector } from '../../store/hooks.ts';
+import { selectPropertySyncState } from '../../store/recordSelectors.ts';
+import { OfflineMapPill } from '../layers/OfflineMapPill.tsx';
+
+const SYNC_PILLS: Record<ReturnType<typeof selectPropertySyncState>, StatusPillProps> = {
+  synced: { label: 'Synced', tone: 'green', icon: 'cloud-check-outline' },
+  pending: { label: 'Waiting to sync', tone: 'amber', icon: 'cloud-upload-outline' },
+  rejected: { label: 'Needs attention', tone: 'error', icon: 'cloud-alert' },
+};
+
+export function PropertyCard({ property }: { property: Property }): ReactElement {
+  const openMap = useOpenMap();
+  const summary = usePropertySummary(property);
+  const syncPill = useAppSelector((state) => SYNC_PILLS[selectPropertySyncState(state, property.id)]);
+  return (
+    <ListCard
+      icon="forest"
+      tone={syncPill.tone}
+      title={property.name}
+      subtitle={[property.ownerName, summary].filter(Boolean).join('\n')}
+      pills={
+        <>
+          <StatusPill {...syncPill} />
+          <OfflineMapPill propertyId={property.id} />
+        </>
+      }
+      onPress={() => openMap({ propertyId: property.id })}
+      testID="property-card"
+    />
+  );
+}

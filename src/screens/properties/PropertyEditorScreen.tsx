@@ -1,0 +1,81 @@
+import { type ReactElement, useLayoutEffect } from 'react';
+
+import { createRecord } from '@latvus/domain/records/createRecord.ts';
+import { type Property, propertySchema } from '@latvus/domain/records/property.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { EditingHint } from '../../components/EditingHint.tsx';
+import { DraftNotice } from '../../components/forms/DraftNotice.tsx';
+import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
+import { TextField } from '../../components/forms/TextField.tsx';
+import { MissingRecord } from '../../components/MissingRecord.tsx';
+import { Screen } from '../../components/Screen.tsx';
+import { useDeleteRecord } from '../../hooks/useDeleteRecord.ts';
+import { useDraftForm } from '../../hooks/useDraftForm.ts';
+import { useEditingHint } from '../../hooks/useEditingHint.ts';
+import { useServices } from '../../hooks/useServices.ts';
+import type { ScreenProps } from '../../navigation/types.ts';
+import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
+import { selectRecord } from '../../store/recordSelectors.ts';
+import { saveRecords } from '../../store/recordThunks.ts';
+
+const formSchema = propertySchema.pick({ name: true, ownerName: true });
+
+export function PropertyEditorScreen({ route, navigation }: ScreenProps<'PropertyEditor'>): ReactElement {
+  const { propertyId } = route.params;
+  const dispatch = useAppDispatch();
+  const deleteRecord = useDeleteRecord();
+  const { createId } = useServices();
+  const property = useAppSelector((state) => selectRecord(state, 'property', propertyId ?? ''));
+  const title = propertyId ? 'Edit property' : 'New property';
+  const { form, draft, applyChanges } = useDraftForm({
+    schema: formSchema,
+    recordValues: { name: property?.name ?? '', ownerName: property?.ownerName ?? '' },
+    changeId: property?.changeId,
+    draftKey: `property/${propertyId ?? 'new'}`,
+    draftTitle: title,
+  });
+  useEditingHint('property', propertyId ?? null);
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  async function saveProperty(values: Pick<Property, 'name' | 'ownerName'>): Promise<void> {
+    const record = property
+      ? applyChanges(property, values)
+      : createRecord('property', { ...values, id: createId(), updatedAt: new Date().toISOString() });
+    await dispatch(saveRecords([{ entity: 'property', record }]));
+    await draft.clearDraft();
+    if (property) navigation.goBack();
+    else navigation.replace('Map', { propertyId: record.id });
+  }
+
+  async function deleteProperty(record: Property): Promise<void> {
+    const consequence = 'Its compartments, damage, actions, proposals and flights disappear for the whole team.';
+    if (!(await deleteRecord({ entity: 'property', record }, record.name, consequence))) return;
+    navigation.popToTop();
+    await draft.clearDraft();
+  }
+
+  if (propertyId && !property) return <MissingRecord recordLabel="property" />;
+  return (
+    <Screen footer={<SubmitButton form={form} label={property ? 'Save' : 'Create property'} onSubmit={saveProperty} />}>
+      <DraftNotice draft={draft} />
+      {property && <EditingHint recordId={property.id} />}
+      <TextField control={form.control} name="name" label="Name" autoCapitalize="words" autoFocus={!property} />
+      <TextField
+        control={form.control}
+        name="ownerName"
+        label="Owner"
+        hint="Shown on proposals and damage reports."
+        autoCapitalize="words"
+      />
+      {property && (
+        <AppButton
+          label="Delete property"
+          variant="destructive"
+          icon="delete-outline"
+          onPress={() => deleteProperty(property)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+
+import { mapColors } from '../../theme/theme.ts';
+
+/** Drawing order, from the bottom. Each slot is a hidden style layer below which overlays are inserted. */
+const MAP_SLOTS = [
+  'grid',
+  'basemap',
+  'satellite',
+  'orthophoto',
+  'treeHeight',
+  'compartments',
+  'highlight',
+  'actions',
+  'damage',
+  'selection',
+  'labels',
+  'sketch',
+  'markers',
+  'position',
+] as const;
+
+export type MapSlot = (typeof MAP_SLOTS)[number];
+
+export function getSlotLayerId(slot: MapSlot): string {
+  return `slot-${slot}`;
+}
+
+export function createMapStyle(glyphsUrl: string): StyleSpecification {
+  return {
+    version: 8,
+    glyphs: glyphsUrl,
+    sources: {},
+    layers: [
+      { id: 'background', type: 'background', paint: { 'background-color': mapColors.background } },
+      ...MAP_SLOTS.map(
+        (slot) => ({ id: getSlotLayerId(slot), type: 'background', layout: { visibility: 'none' } }) as const,
+      ),
+    ],
+  };
+}

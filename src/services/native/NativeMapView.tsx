@@ -1,0 +1,115 @@
+import {
+  Camera,
+  type CameraRef,
+  GeoJSONSource,
+  Layer,
+  type LngLat,
+  Map as MapLibreMap,
+  RasterSource,
+  TransformRequestManager,
+  type ViewStateChangeEvent,
+} from '@maplibre/maplibre-react-native';
+import { memo, type ReactElement, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { type NativeSyntheticEvent, StyleSheet } from 'react-native';
+
+import type { MapCamera, MapViewProps, OverlayDefinition } from '../../types/mapView.ts';
+
+const HEADER_ID = 'authorization';
+
+// GeoJSONSource serialises its data on every render.
+const Overlay = memo(function Overlay({
+  overlay: { id, beforeId, source, layers },
+}: {
+  overlay: OverlayDefinition;
+}): ReactElement {
+  const children = layers.map((layer) => <Layer key={layer.id} {...layer} beforeId={beforeId} />);
+  if (source.type === 'geojson')
+    return (
+      <GeoJSONSource id={id} data={source.data}>
+        {children}
+      </GeoJSONSource>
+    );
+  return (
+    <RasterSource
+      id={id}
+      tiles={source.tiles}
+      tileSize={source.tileSize}
+      minzoom={source.minzoom}
+      maxzoom={source.maxzoom}
+    >
+      {children}
+    </RasterSource>
+  );
+});
+
+export function NativeMapView({
+  ref,
+  mapStyle,
+  overlays,
+  initialCamera,
+  maxZoom,
+  isPanEnabled,
+  authorization: { urlPrefix, token },
+  onPress,
+  onCameraChange,
+}: MapViewProps): ReactElement {
+  const cameraRef = useRef<CameraRef>(null);
+  const startCameraRef = useRef(initialCamera);
+  const [isStyleLoaded, setIsStyleLoaded] = useState(false);
+
+  useLayoutEffect(() => {
+    // Without `match`, the header would go to every host. \Q…\E quotes the prefix in both Java and ICU patterns.
+    TransformRequestManager.addHeader({
+      id: HEADER_ID,
+      name: 'Authorization',
+      value: `Bearer ${token}`,
+      match: `^\\Q${urlPrefix}\\E`,
+    });
+  }, [urlPrefix, token]);
+
+  useImperativeHandle(ref, () => ({
+    moveCamera(camera: MapCamera, duration: number): void {
+      // The camera throws until its native view exists.
+      if (isStyleLoaded) cameraRef.current?.easeTo({ center: camera.center as LngLat, zoom: camera.zoom, duration });
+      else startCameraRef.current = camera;
+    },
+  }));
+
+  function handleStyleLoad(): void {
+    setIsStyleLoaded(true);
+    cameraRef.current?.jumpTo({ center: startCameraRef.current.center as LngLat, zoom: startCameraRef.current.zoom });
+  }
+
+  function handleRegionChange({ nativeEvent: { center, zoom } }: NativeSyntheticEvent<ViewStateChangeEvent>): void {
+    onCameraChange({ center, zoom });
+  }
+
+  return (
+    <MapLibreMap
+      style={StyleSheet.absoluteFill}
+      mapStyle={mapStyle}
+      dragPan={isPanEnabled}
+      // A double-tap recogniser delays every single tap and swallows two quick vertex taps.
+      doubleTapZoom={false}
+      doubleTapHoldZoom={false}
+      touchRotate={false}
+      touchPitch={false}
+      attribution={false}
+      logo={false}
+      compass={false}
+      onDidFinishLoadingStyle={handleStyleLoad}
+      onPress={({ nativeEvent }) => onPress(nativeEvent.lngLat)}
+      onRegionIsChanging={handleRegionChange}
+      onRegionDidChange={handleRegionChange}
+    >
+      <Camera
+        ref={cameraRef}
+        initialViewState={{ center: initialCamera.center as LngLat, zoom: initialCamera.zoom }}
+        maxZoom={maxZoom}
+      />
+      {overlays.map((overlay) => (
+        <Overlay key={overlay.id} overlay={overlay} />
+      ))}
+    </MapLibreMap>
+  );
+}

@@ -1,0 +1,84 @@
+import { type DocumentPickerOptions, getDocumentAsync } from 'expo-document-picker';
+import { Directory, File } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+import { PermissionsAndroid, Platform } from 'react-native';
+
+import type { PickedFile, PickerService, PickResult } from '../../types/fileServices.ts';
+
+const JPEG_TYPE = 'image/jpeg';
+const { Compatible, Current } = ImagePicker.UIImagePickerPreferredAssetRepresentationMode;
+
+// Compatible turns HEIC into JPEG. iOS keeps EXIF only at quality 1.
+const COMPRESSED_OPTIONS: ImagePicker.ImagePickerOptions = {
+  quality: 0.8,
+  preferredAssetRepresentationMode: Compatible,
+};
+const ORIGINAL_OPTIONS: ImagePicker.ImagePickerOptions = { quality: 1, preferredAssetRepresentationMode: Current };
+
+function describeFile(uri: string, name?: string | null, mimeType: string = JPEG_TYPE): PickedFile {
+  // The last segment of an Android content URI is a percent-encoded document path.
+  return { uri, name: name ?? decodeURIComponent(uri).replace(/.*[/:]/, ''), sizeBytes: new File(uri).size, mimeType };
+}
+
+function describeAssets({ assets }: ImagePicker.ImagePickerResult): PickedFile[] {
+  return (assets ?? []).map(({ uri, fileName, mimeType }) => describeFile(uri, fileName, mimeType));
+}
+
+async function pickFromLibrary(options: ImagePicker.ImagePickerOptions): Promise<PickResult> {
+  if (!(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted) return { isDenied: true };
+  return {
+    isDenied: false,
+    files: describeAssets(await ImagePicker.launchImageLibraryAsync({ ...options, allowsMultipleSelection: true })),
+  };
+}
+
+async function pickDocuments(options: DocumentPickerOptions): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync(options);
+  return (assets ?? []).map(({ uri, name, mimeType }) =>
+    describeFile(uri, name, mimeType ?? 'application/octet-stream'),
+  );
+}
+
+function listJpegFiles(directory: Directory): PickedFile[] {
+  return directory.list().flatMap((entry) => {
+    if (entry instanceof Directory) return listJpegFiles(entry);
+    return /\.jpe?g$/i.test(entry.uri) ? [describeFile(entry.uri)] : [];
+  });
+}
+
+async function pickJpegDirectory(): Promise<PickedFile[]> {
+  try {
+    return listJpegFiles(await Directory.pickDirectoryAsync());
+  } catch (error) {
+    if (/cancell?ed/i.test(String(error))) return [];
+    throw error;
+  }
+}
+
+export const nativePickers: PickerService = {
+  async takePhoto() {
+    if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return { isDenied: true };
+    return { isDenied: false, files: describeAssets(await ImagePicker.launchCameraAsync(COMPRESSED_OPTIONS)) };
+  },
+
+  async recoverPhotos() {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result && 'assets' in result ? describeAssets(result) : [];
+  },
+
+  pickPhotos: () => pickFromLibrary(COMPRESSED_OPTIONS),
+
+  async pickOriginalPhotos(source) {
+    // Without this permission Android zeroes the GPS tags of every photo that it hands over.
+    if (Platform.OS === 'android')
+      await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.ACCESS_MEDIA_LOCATION);
+    if (source === 'library') return pickFromLibrary(ORIGINAL_OPTIONS);
+    const files =
+      source === 'directory'
+        ? await pickJpegDirectory()
+        : await pickDocuments({ type: JPEG_TYPE, multiple: true, copyToCacheDirectory: false });
+    return { isDenied: false, files };
+  },
+
+  pickFile: async () => (await pickDocuments({})).at(0) ?? null,
+};

@@ -1,0 +1,14 @@
+declare module '*.pbf' {
+  const assetModule: number | string;
+  export default assetModule;
+}
+
+declare module '*.png' {
+  const imageSource: import('react-native').ImageSourcePropType;
+  export default imageSource;
+}
+
+declare module '*.jpg' {
+  const imageSource: import('react-native').ImageSourcePropType;
+  export default imageSource;
+}

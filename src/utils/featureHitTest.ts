@@ -1,0 +1,79 @@
+import type { Position } from 'geojson';
+
+import { containsPosition } from '@latvus/domain/geometry/containment.ts';
+import { findLabelPosition } from '@latvus/domain/geometry/labelPosition.ts';
+import { getPolygons } from '@latvus/domain/geometry/polygons.ts';
+import type { Action } from '@latvus/domain/records/action.ts';
+import type { Compartment } from '@latvus/domain/records/compartment.ts';
+import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
+import type { EntityRecord } from '@latvus/domain/records/entities.ts';
+import type { DamageGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+
+import { projectToScreen, type Viewport } from './mapProjection.ts';
+
+const MARKER_RADIUS_DP = 22;
+const LINE_RADIUS_DP = 10;
+
+export interface VisibleFeatures {
+  compartments: readonly Compartment[];
+  damageRecords: readonly DamageRecord[];
+  outlinedActions: readonly Action[];
+}
+
+export function findMarkerPosition(geometry: DamageGeometry): Position {
+  if (geometry.type === 'Point') return geometry.coordinates;
+  if (geometry.type === 'LineString') return geometry.coordinates[geometry.coordinates.length >> 1];
+  return findLabelPosition(geometry);
+}
+
+function measureLineDistanceDp(viewport: Viewport, position: Position, line: Position[]): number {
+  const { x, y } = projectToScreen(viewport, position);
+  const points = line.map((vertex) => projectToScreen(viewport, vertex));
+  return points.reduce((minimumDp, end, index) => {
+    const start = points[Math.max(0, index - 1)];
+    const [deltaX, deltaY] = [end.x - start.x, end.y - start.y];
+    const fraction = Math.max(
+      0,
+      Math.min(1, ((x - start.x) * deltaX + (y - start.y) * deltaY) / (deltaX ** 2 + deltaY ** 2 || 1)),
+    );
+    return Math.min(minimumDp, Math.hypot(x - start.x - fraction * deltaX, y - start.y - fraction * deltaY));
+  }, Infinity);
+}
+
+/**
+ * Priority: a damage marker, a compartment's number, a damage track or area, an action's outline, the compartment.
+ * The number comes early so that a compartment stays reachable when damage covers it.
+ */
+export function findFeatureAt(
+  viewport: Viewport,
+  position: Position,
+  { compartments, damageRecords, outlinedActions }: VisibleFeatures,
+): EntityRecord<'compartment' | 'damageRecord' | 'action'> | null {
+  const measureMarkerDistanceDp = ({ geometry }: DamageRecord | Compartment): number =>
+    measureLineDistanceDp(viewport, position, [findMarkerPosition(geometry)]);
+  const isNearLine = (line: Position[]): boolean => measureLineDistanceDp(viewport, position, line) <= LINE_RADIUS_DP;
+
+  const compartment = compartments
+    .filter(({ geometry }) => containsPosition(geometry, position))
+    .sort((first, second) => first.areaM2 - second.areaM2)
+    .at(0);
+  const markedDamage = damageRecords
+    .filter((damage) => measureMarkerDistanceDp(damage) <= MARKER_RADIUS_DP)
+    .sort((first, second) => measureMarkerDistanceDp(first) - measureMarkerDistanceDp(second))
+    .at(0);
+  if (markedDamage) return { entity: 'damageRecord', record: markedDamage };
+  if (compartment && measureMarkerDistanceDp(compartment) <= MARKER_RADIUS_DP)
+    return { entity: 'compartment', record: compartment };
+
+  const damage = damageRecords.find(({ geometry }) =>
+    geometry.type === 'LineString'
+      ? isNearLine(geometry.coordinates)
+      : geometry.type !== 'Point' && containsPosition(geometry, position),
+  );
+  if (damage) return { entity: 'damageRecord', record: damage };
+  if (!compartment) return null;
+
+  const action = outlinedActions.find(({ compartmentIds }) => compartmentIds.includes(compartment.id));
+  const isOnOutline = action && getPolygons(compartment.geometry).flat().some(isNearLine);
+  return isOnOutline ? { entity: 'action', record: action } : { entity: 'compartment', record: compartment };
+}
