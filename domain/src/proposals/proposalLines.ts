@@ -11,8 +11,9 @@ export interface PlanLookup {
 /** Returns no line for a deleted or cancelled action, and otherwise one. */
 export function createActionLines(action: Action, getCompartment: PlanLookup['getCompartment']): ProposalLine[] {
   if (action.deleted || action.status === 'cancelled') return [];
-  const { id: actionId, type, plannedYear, volumeM3, pricePerM3, compartmentIds } = action;
-  const compartments = compartmentIds.flatMap((id) => getCompartment(id) ?? []).filter(({ deleted }) => !deleted);
+  const { id: actionId, type, plannedYear, volumeM3, pricePerM3 } = action;
+  const compartmentIds = action.compartmentIds.filter((id) => getCompartment(id)?.deleted === false);
+  const compartments = compartmentIds.flatMap((id) => getCompartment(id) ?? []);
   const compartmentNumbers = compartments.map(({ number }) => number);
   const areaM2 = compartments.reduce((sum, compartment) => sum + compartment.areaM2, 0);
   return [{ actionId, type, plannedYear, volumeM3, pricePerM3, compartmentIds, compartmentNumbers, areaM2 }];

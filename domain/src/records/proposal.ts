@@ -4,6 +4,7 @@ import { MAX_COMPARTMENTS_PER_PROPERTY } from '../limits.ts';
 import { actionSchema } from './action.ts';
 import {
   allowEmpty,
+  createRequiredTextSchema,
   createTextSchema,
   idSchema,
   noteSchema,
@@ -25,11 +26,12 @@ export const PROPOSAL_STATUS_LABELS: Record<ProposalStatus, string> = {
 export const SIGNATURE_SIZE = { width: 600, height: 300 } as const;
 const MAX_SIGNATURE_PATH_LENGTH = 100_000;
 
-const signatureSchema = z.object({
-  signerName: createTextSchema('Name').trim(),
+export const signatureSchema = z.object({
+  signerName: createRequiredTextSchema('Name'),
   /** SVG path data with M and L commands only. */
   path: z
     .string('The signature is not valid.')
+    .min(1, 'Sign in the box first.')
     .max(MAX_SIGNATURE_PATH_LENGTH, 'The signature is too long. Clear it and sign again.')
     .regex(/^M[ML\d ]+$/, 'The signature is not valid.'),
 });
@@ -40,6 +42,7 @@ const proposalLineSchema = actionSchema
   .pick({ type: true, plannedYear: true, volumeM3: true, pricePerM3: true, compartmentIds: true })
   .extend({
     actionId: idSchema,
+    /** In the order of compartmentIds. */
     compartmentNumbers: z.array(createTextSchema('Number', 40)).max(MAX_COMPARTMENTS_PER_PROPERTY),
     areaM2: z.number().nonnegative(),
   });

@@ -27,8 +27,8 @@ const FRACTION_DIGITS: Record<Quantity, [number, number]> = {
   pricePerVolume: [2, 4],
 };
 
-export function formatNumber(value: number, maxFractionDigits = 0): string {
-  return getFormatter(0, maxFractionDigits).format(value);
+export function formatNumber(value: number, maxFractionDigits = 0, minFractionDigits = 0): string {
+  return getFormatter(minFractionDigits, maxFractionDigits).format(value);
 }
 
 /** Formats the metric `value` in `unitSystem`, without the unit. */

@@ -1,0 +1,34 @@
+import { findOverlappingPairs } from '../compartments/overlap.ts';
+import { sortByNumber } from '../compartments/sortByNumber.ts';
+import type { Action, ActionType } from '../records/action.ts';
+import type { Compartment } from '../records/compartment.ts';
+import { formatCompartmentNumbers } from './proposalText.ts';
+
+const CUTTING_TYPES: readonly ActionType[] = ['finalFelling', 'thinning', 'salvageCutting'];
+
+/** Messages about timber in `lines` that may be counted twice or may not be cut. `compartments` are the property's. */
+export function findProposalWarnings(
+  lines: readonly Pick<Action, 'type' | 'compartmentIds'>[],
+  compartments: readonly Compartment[],
+): string[] {
+  const fellingCounts = new Map<string, number>();
+  for (const { type, compartmentIds } of lines.filter((line) => CUTTING_TYPES.includes(line.type))) {
+    for (const id of compartmentIds)
+      fellingCounts.set(id, (fellingCounts.get(id) ?? 0) + Number(type === 'finalFelling'));
+  }
+  const cutCompartments = compartments.filter(({ id }) => fellingCounts.has(id));
+  const overlapping = findOverlappingPairs(compartments, cutCompartments).flatMap(({ first, second }) => [
+    first,
+    second,
+  ]);
+  const problems: [Compartment[], string][] = [
+    [[...new Set(overlapping)], 'the boundaries overlap, so some timber may be counted twice.'],
+    [cutCompartments.filter(({ id }) => (fellingCounts.get(id) ?? 0) > 1), 'in more than one final felling.'],
+    [cutCompartments.filter(({ isProtected }) => isProtected), 'protected. Check that cutting is allowed.'],
+  ];
+  return problems
+    .filter(([subjects]) => subjects.length > 0)
+    .map(
+      ([subjects, text]) => `${formatCompartmentNumbers(sortByNumber(subjects).map(({ number }) => number))}: ${text}`,
+    );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal } from 'react-native';
+
+import { AppHeader } from '../navigation/AppHeader.tsx';
+import { AppButton } from './AppButton.tsx';
+import { Screen } from './Screen.tsx';
+
+interface SelectionModalProps {
+  title: string;
+  selectedCount: number;
+  confirmLabel: string;
+  onConfirm: () => unknown;
+  onClose: () => void;
+  /** A CardList of checkbox rows. */
+  children: ReactNode;
+}
+
+export function SelectionModal({
+  title,
+  selectedCount,
+  confirmLabel,
+  onConfirm,
+  onClose,
+  children,
+}: SelectionModalProps): ReactElement {
+  return (
+    <Modal aria-label={title} statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      <AppHeader title={title} subtitle={`${selectedCount} selected`} onBack={onClose} />
+      <Screen
+        isScrollable={false}
+        footer={<AppButton label={confirmLabel} isDisabled={selectedCount === 0} onPress={onConfirm} />}
+      >
+        {children}
+      </Screen>
+    </Modal>
+  );
+}

@@ -1,0 +1,121 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { isActionOpen } from '@latvus/domain/actions/actionStatus.ts';
+import { isProposalActive } from '@latvus/domain/proposals/proposalLines.ts';
+import { calculateActionValue } from '@latvus/domain/proposals/totals.ts';
+import { type Action, ACTION_TYPE_LABELS } from '@latvus/domain/records/action.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { DetailRow } from '../../components/DetailRow.tsx';
+import { EditingHint } from '../../components/EditingHint.tsx';
+import { DraftNotice } from '../../components/forms/DraftNotice.tsx';
+import { FieldFrame } from '../../components/forms/FieldFrame.tsx';
+import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
+import { Screen } from '../../components/Screen.tsx';
+import { useDeleteRecord } from '../../hooks/useDeleteRecord.ts';
+import { useDraftForm } from '../../hooks/useDraftForm.ts';
+import { useEditingHint } from '../../hooks/useEditingHint.ts';
+import { useFeedback } from '../../hooks/useFeedback.ts';
+import { useUnits } from '../../hooks/useUnits.ts';
+import { useAppSelector } from '../../store/hooks.ts';
+import { selectProposals } from '../../store/planSelectors.ts';
+import { ProposalCard } from '../proposals/ProposalCard.tsx';
+import { useCreateProposal } from '../proposals/useCreateProposal.ts';
+import { type ActionFields, createActionFormSchema, createActionFormValues } from './actionForm.ts';
+import { ActionFormFields } from './ActionFormFields.tsx';
+import { useSaveAction } from './useSaveAction.ts';
+
+interface ActionEditorProps {
+  action: Action;
+  isNew: boolean;
+  /** A proposal is already being assembled, so the editor does not offer to create one. */
+  isForProposal: boolean;
+  draftKey: string;
+  damagedVolumeM3: number;
+  onClose: () => void;
+}
+
+export function ActionEditor({
+  action,
+  isNew,
+  isForProposal,
+  draftKey,
+  damagedVolumeM3,
+  onClose,
+}: ActionEditorProps): ReactElement {
+  const { unitSystem, formatMoney } = useUnits();
+  const { showMessage } = useFeedback();
+  const { proposeActions } = useCreateProposal();
+  const saveAction = useSaveAction();
+  const deleteRecord = useDeleteRecord();
+  const proposal = useAppSelector((state) =>
+    selectProposals(state, action.propertyId).find(
+      (candidate) => isProposalActive(candidate) && candidate.actionIds.includes(action.id),
+    ),
+  );
+  const schema = createActionFormSchema(unitSystem);
+  const { form, draft, applyChanges } = useDraftForm({
+    schema,
+    recordValues: createActionFormValues(action, unitSystem),
+    changeId: action.changeId,
+    draftKey: `${draftKey}/${unitSystem}`,
+    draftTitle: isNew ? 'New action' : ACTION_TYPE_LABELS[action.type],
+  });
+  const validFields = schema.safeParse(useWatch({ control: form.control })).data;
+  useEditingHint('action', isNew ? null : action.id);
+
+  // A new action takes every field, because its prefill may have changed since a restored draft was begun.
+  const applyFields = (fields: ActionFields): Action =>
+    isNew ? { ...action, ...fields } : applyChanges(action, fields);
+
+  async function submitFields(fields: ActionFields): Promise<void> {
+    const edited = applyFields(fields);
+    if (!(await saveAction(edited))) return;
+    await draft.clearDraft();
+    onClose();
+    const canPropose = !proposal && !isForProposal && isActionOpen(edited);
+    showMessage(
+      'Action saved',
+      canPropose ? { label: 'Create proposal', onPress: () => proposeActions([edited]) } : undefined,
+    );
+  }
+
+  async function deleteAction(): Promise<void> {
+    if (!(await deleteRecord({ entity: 'action', record: action }, 'the action'))) return;
+    onClose();
+    await draft.clearDraft();
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          <DetailRow
+            label="Value"
+            value={validFields ? formatMoney(calculateActionValue(applyFields(validFields))) : '–'}
+          />
+          <SubmitButton form={form} label="Save" onSubmit={submitFields} />
+        </>
+      }
+    >
+      <DraftNotice draft={draft} />
+      <EditingHint recordId={action.id} />
+      <ActionFormFields
+        form={form}
+        propertyId={action.propertyId}
+        damagedVolumeM3={damagedVolumeM3}
+        isAccepted={proposal?.status === 'accepted'}
+      />
+      {proposal && (
+        <FieldFrame
+          label="Proposal"
+          hint={proposal.status === 'draft' ? undefined : 'The proposal keeps the figures that it was sent with.'}
+        >
+          <ProposalCard proposal={proposal} />
+        </FieldFrame>
+      )}
+      {!isNew && <AppButton label="Delete action" variant="destructive" icon="delete-outline" onPress={deleteAction} />}
+    </Screen>
+  );
+}

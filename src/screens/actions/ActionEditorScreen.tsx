@@ -1,0 +1,59 @@
+import { type ReactElement, useLayoutEffect, useState } from 'react';
+
+import { calculateDamageTotals } from '@latvus/domain/damage/damageTotals.ts';
+import type { Action } from '@latvus/domain/records/action.ts';
+
+import { MissingRecord } from '../../components/MissingRecord.tsx';
+import { useServices } from '../../hooks/useServices.ts';
+import type { ScreenProps, StackParams } from '../../navigation/types.ts';
+import { createPrefilledAction } from '../../store/actionThunks.ts';
+import { useAppSelector, useAppStore } from '../../store/hooks.ts';
+import { selectCompartments } from '../../store/planSelectors.ts';
+import { selectRecord } from '../../store/recordSelectors.ts';
+import type { RootState } from '../../store/storeTypes.ts';
+import { ActionEditor } from './ActionEditor.tsx';
+
+function createNewAction(
+  state: RootState,
+  id: string,
+  { propertyId, compartmentIds = [], salvageDamageId = '' }: StackParams['ActionEditor'],
+): Action {
+  const damage = selectRecord(state, 'damageRecord', salvageDamageId);
+  if (!damage) return createPrefilledAction(state, { id, propertyId, compartmentIds, type: 'finalFelling' });
+  const damagedIds = calculateDamageTotals([damage], selectCompartments(state, propertyId)).flatMap(
+    ({ compartmentId }) => compartmentId ?? [],
+  );
+  return createPrefilledAction(state, {
+    id,
+    propertyId,
+    compartmentIds: damagedIds,
+    type: 'salvageCutting',
+    volumeM3: damage.damagedVolumeM3 ?? 0,
+  });
+}
+
+export function ActionEditorScreen({ route, navigation }: ScreenProps<'ActionEditor'>): ReactElement {
+  const { propertyId, actionId, compartmentIds = [], salvageDamageId, isForProposal = false } = route.params;
+  const store = useAppStore();
+  const { createId } = useServices();
+  const [newAction] = useState(() => createNewAction(store.getState(), createId(), route.params));
+  const action = useAppSelector((state) => (actionId ? selectRecord(state, 'action', actionId) : newAction));
+  const damage = useAppSelector((state) => selectRecord(state, 'damageRecord', salvageDamageId ?? ''));
+  useLayoutEffect(
+    () => navigation.setOptions({ title: actionId ? 'Edit action' : 'New action' }),
+    [navigation, actionId],
+  );
+
+  if (!action) return <MissingRecord recordLabel="action" />;
+  return (
+    <ActionEditor
+      key={action.id}
+      action={action}
+      isNew={!actionId}
+      isForProposal={isForProposal}
+      draftKey={`action/${actionId ?? salvageDamageId ?? `${compartmentIds[0] ?? propertyId}+${compartmentIds.length}`}`}
+      damagedVolumeM3={damage?.damagedVolumeM3 ?? 0}
+      onClose={navigation.goBack}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
+
+import { estimateActionVolumeM3 } from '@latvus/domain/actions/volumeEstimate.ts';
+import { findProposalWarnings } from '@latvus/domain/proposals/proposalWarnings.ts';
+import { ACTION_STATUS_LABELS, ACTION_TYPE_LABELS } from '@latvus/domain/records/action.ts';
+
+import { createChipOptions, FilterChips } from '../../components/FilterChips.tsx';
+import { ChoiceField } from '../../components/forms/ChoiceField.tsx';
+import { FieldFrame } from '../../components/forms/FieldFrame.tsx';
+import { FieldRow } from '../../components/forms/FieldRow.tsx';
+import { NumberField, TextField } from '../../components/forms/TextField.tsx';
+import { InlineMessage } from '../../components/InlineMessage.tsx';
+import { useStoredValue } from '../../hooks/useStoredValue.ts';
+import { useUnits } from '../../hooks/useUnits.ts';
+import { rememberedPrices } from '../../store/actionThunks.ts';
+import { useAppSelector } from '../../store/hooks.ts';
+import { selectCompartments } from '../../store/planSelectors.ts';
+import { type ActionFormValues, formatPriceInput, formatVolumeInput } from './actionForm.ts';
+import { CompartmentsField } from './CompartmentsField.tsx';
+
+const TYPE_OPTIONS = createChipOptions(ACTION_TYPE_LABELS);
+const STATUS_OPTIONS = createChipOptions(ACTION_STATUS_LABELS);
+
+type ActionScope = Pick<ActionFormValues, 'type' | 'compartmentIds'>;
+
+interface ActionFormFieldsProps<Output> {
+  form: UseFormReturn<ActionFormValues, unknown, Output>;
+  propertyId: string;
+  damagedVolumeM3: number;
+  /** The action of an accepted proposal cannot return to proposed. */
+  isAccepted: boolean;
+}
+
+export function ActionFormFields<Output>({
+  form,
+  propertyId,
+  damagedVolumeM3,
+  isAccepted,
+}: ActionFormFieldsProps<Output>): ReactElement {
+  const { control } = form;
+  const { unitSystem, currency, getUnitLabel } = useUnits();
+  const [prices] = useStoredValue(rememberedPrices);
+  const compartments = useAppSelector((state) => selectCompartments(state, propertyId));
+  const [type, compartmentIds] = useWatch({ control, name: ['type', 'compartmentIds'] });
+  const { errors, isSubmitted } = useFormState({ control });
+  const statusOptions = STATUS_OPTIONS.map((option) => ({
+    ...option,
+    isDisabled: isAccepted && option.value === 'proposed',
+  }));
+
+  function getPrefill(scope: ActionScope): Pick<ActionFormValues, 'volumeM3' | 'pricePerM3'> {
+    const covered = compartments.filter(({ id }) => scope.compartmentIds.includes(id));
+    return {
+      volumeM3: formatVolumeInput(estimateActionVolumeM3(scope.type, covered, damagedVolumeM3), unitSystem),
+      pricePerM3: formatPriceInput(prices[scope.type], unitSystem),
+    };
+  }
+
+  /** A field that still holds its prefilled text follows the new scope; typed text is kept. */
+  function changeScope(scope: ActionScope): void {
+    const [previousPrefill, nextPrefill] = [{ type, compartmentIds }, scope].map(getPrefill);
+    for (const name of ['volumeM3', 'pricePerM3'] as const) {
+      if (form.getValues(name) === previousPrefill[name]) form.setValue(name, nextPrefill[name]);
+    }
+    form.setValue('type', scope.type);
+    form.setValue('compartmentIds', scope.compartmentIds, { shouldValidate: isSubmitted });
+  }
+
+  return (
+    <>
+      <FieldFrame label="Type">
+        <FilterChips
+          isWrapped
+          label="Type"
+          options={TYPE_OPTIONS}
+          value={type}
+          onChange={(nextType) => changeScope({ type: nextType, compartmentIds })}
+        />
+      </FieldFrame>
+      <CompartmentsField
+        propertyId={propertyId}
+        compartmentIds={compartmentIds}
+        errorMessage={errors.compartmentIds?.message}
+        onChange={(nextIds) => changeScope({ type, compartmentIds: nextIds })}
+      />
+      {findProposalWarnings([{ type, compartmentIds }], compartments).map((warning) => (
+        <InlineMessage key={warning} tone="amber" message={warning} />
+      ))}
+      <FieldRow>
+        <NumberField
+          control={control}
+          name="volumeM3"
+          label="Estimated volume"
+          unit={getUnitLabel('volume')}
+          selectTextOnFocus
+        />
+        <NumberField
+          control={control}
+          name="pricePerM3"
+          label={`Price ${getUnitLabel('pricePerVolume')}`}
+          unit={currency}
+          selectTextOnFocus
+        />
+      </FieldRow>
+      <ChoiceField control={control} name="status" label="Status" options={statusOptions} />
+      <NumberField control={control} name="plannedYear" label="Planned year" inputMode="numeric" />
+      <TextField control={control} name="note" label="Note" hint="For the team. The owner does not see it." multiline />
+    </>
+  );
+}

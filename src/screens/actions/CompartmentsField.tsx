@@ -1,0 +1,60 @@
+import { type ReactElement, useState } from 'react';
+
+import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
+
+import { FieldFrame } from '../../components/forms/FieldFrame.tsx';
+import { ListCard } from '../../components/ListCard.tsx';
+import { SelectionModal } from '../../components/SelectionModal.tsx';
+import { useCompartments } from '../../hooks/useCompartments.ts';
+import { useUnits } from '../../hooks/useUnits.ts';
+import { toggleItem } from '../../utils/toggleItem.ts';
+import { CompartmentSearchList } from '../compartments/CompartmentSearchList.tsx';
+import { formatStandTotals } from '../harvest/harvestText.ts';
+
+interface CompartmentsFieldProps {
+  propertyId: string;
+  compartmentIds: readonly string[];
+  errorMessage: string | undefined;
+  onChange: (compartmentIds: string[]) => void;
+}
+
+export function CompartmentsField({
+  propertyId,
+  compartmentIds,
+  errorMessage,
+  onChange,
+}: CompartmentsFieldProps): ReactElement {
+  const units = useUnits();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const compartments = useCompartments(compartmentIds);
+  const hasSelection = compartments.length > 0;
+  const closePicker = (): void => setIsPickerOpen(false);
+  return (
+    <FieldFrame label="Compartments" errorMessage={errorMessage}>
+      <ListCard
+        title={
+          hasSelection ? formatCompartmentNumbers(compartments.map(({ number }) => number)) : 'Choose compartments'
+        }
+        subtitle={hasSelection ? `${formatStandTotals(compartments, units)} standing` : undefined}
+        icon="vector-polygon"
+        onPress={() => setIsPickerOpen(true)}
+        testID="action-compartments"
+      />
+      {isPickerOpen && (
+        <SelectionModal
+          title="Choose compartments"
+          selectedCount={compartments.length}
+          confirmLabel="Done"
+          onConfirm={closePicker}
+          onClose={closePicker}
+        >
+          <CompartmentSearchList
+            propertyId={propertyId}
+            selectedIds={compartmentIds}
+            onPress={({ id }) => onChange(toggleItem(compartmentIds, id))}
+          />
+        </SelectionModal>
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,49 @@
+import { type ReactElement, useState } from 'react';
+
+import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { CompartmentHighlight } from '../../components/map/CompartmentHighlight.tsx';
+import { MapResultCard } from '../../components/map/MapResultCard.tsx';
+import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { useCompartmentPress } from '../../hooks/useCompartmentPress.ts';
+import { useCompartments } from '../../hooks/useCompartments.ts';
+import { useUnits } from '../../hooks/useUnits.ts';
+import { mapColors } from '../../theme/theme.ts';
+import { toggleItem } from '../../utils/toggleItem.ts';
+import { formatStandTotals } from '../harvest/harvestText.ts';
+import type { MapModeProps } from '../map/mapModeProps.ts';
+
+export function NewActionMode({ propertyId, recordId, onExit }: MapModeProps): ReactElement {
+  const units = useUnits();
+  const navigation = useAppNavigation();
+  const [selectedIds, setSelectedIds] = useState(recordId ? [recordId] : []);
+  const compartments = useCompartments(selectedIds);
+  const hasSelection = compartments.length > 0;
+  useCompartmentPress(propertyId, ({ id }) => setSelectedIds(toggleItem(selectedIds, id)));
+
+  function openEditor(): void {
+    onExit();
+    navigation.navigate('ActionEditor', { propertyId, compartmentIds: compartments.map(({ id }) => id) });
+  }
+
+  return (
+    <>
+      <CompartmentHighlight
+        id="action-selection"
+        compartments={compartments}
+        color={mapColors.selection}
+        casingColor={mapColors.darkCasing}
+        fillOpacity={0.4}
+      />
+      <MapResultCard
+        tone="information"
+        title={hasSelection ? formatCompartmentNumbers(compartments.map(({ number }) => number)) : 'New action'}
+        message={hasSelection ? formatStandTotals(compartments, units) : 'Tap the compartments that the action covers.'}
+        onClose={() => onExit()}
+      >
+        <AppButton label="Continue" isDisabled={!hasSelection} onPress={openEditor} />
+      </MapResultCard>
+    </>
+  );
+}

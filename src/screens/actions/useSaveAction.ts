@@ -1,0 +1,92 @@
+import {
+  calculateCompletionUpdates,
+  type CompartmentUpdate,
+  findUnplantedCompartmentIds,
+} from '@latvus/domain/actions/completion.ts';
+import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
+import type { Action } from '@latvus/domain/records/action.ts';
+
+import { useFeedback } from '../../hooks/useFeedback.ts';
+import { type Units, useUnits } from '../../hooks/useUnits.ts';
+import { useServices } from '../../hooks/useServices.ts';
+import { completeAction, createPrefilledAction, saveActions } from '../../store/actionThunks.ts';
+import { useAppDispatch, useAppStore } from '../../store/hooks.ts';
+import { selectActions, selectCompartmentsByIds } from '../../store/planSelectors.ts';
+import { selectRecord } from '../../store/recordSelectors.ts';
+import { formatStandFigures } from '../compartments/compartmentText.ts';
+
+const PREVIEW_FIGURES = [
+  ['volumePerArea', 'Volume'],
+  ['age', 'Age'],
+  ['enteredHeight', 'Height'],
+] as const;
+
+function formatUpdate({ before, after }: CompartmentUpdate, units: Units): string {
+  const [previous, next] = [before, after].map((compartment) => formatStandFigures(compartment, units));
+  const changes = PREVIEW_FIGURES.filter(([name]) => previous[name] !== next[name]).map(
+    ([name, label]) => `${label}: ${previous[name] ?? 'unknown'} → ${next[name]}`,
+  );
+  return [`Compartment ${before.number}`, ...changes].join('\n');
+}
+
+/**
+ * Returns a function that saves an action and, when it becomes done, offers to update its compartments and to plan
+ * planting. The function resolves to false when the user cancels the save.
+ */
+export function useSaveAction(): (action: Action) => Promise<boolean> {
+  const units = useUnits();
+  const store = useAppStore();
+  const dispatch = useAppDispatch();
+  const { createId } = useServices();
+  const { requestChoice, requestConfirmation } = useFeedback();
+
+  async function offerPlanting(felling: Action): Promise<void> {
+    const { propertyId } = felling;
+    const compartmentIds = findUnplantedCompartmentIds(felling, selectActions(store.getState(), propertyId));
+    const numbers = selectCompartmentsByIds(store.getState(), compartmentIds).map(({ number }) => number);
+    if (numbers.length === 0) return;
+    const plannedYear = new Date().getFullYear() + 1;
+    const isConfirmed = await requestConfirmation({
+      title: `Plan planting for ${plannedYear}?`,
+      message: `${formatCompartmentNumbers(numbers)} can now be regenerated.`,
+      confirmLabel: 'Add planting',
+      cancelLabel: 'Not now',
+    });
+    if (!isConfirmed) return;
+    await dispatch(
+      saveActions([
+        createPrefilledAction(store.getState(), {
+          id: createId(),
+          propertyId,
+          compartmentIds,
+          type: 'planting',
+          plannedYear,
+        }),
+      ]),
+    );
+  }
+
+  async function requestUpdateChoice(action: Action): Promise<'update' | 'keep' | null> {
+    const compartments = selectCompartmentsByIds(store.getState(), action.compartmentIds);
+    const updates = calculateCompletionUpdates(action, compartments, new Date().getFullYear());
+    if (updates.length === 0) return 'keep';
+    return requestChoice({
+      title: 'Update the stand figures?',
+      message: updates.map((update) => formatUpdate(update, units)).join('\n\n'),
+      choices: [
+        { value: 'update', label: 'Update figures' },
+        { value: 'keep', label: 'Keep the old figures' },
+      ],
+    });
+  }
+
+  return async (action) => {
+    const isCompleted =
+      action.status === 'done' && selectRecord(store.getState(), 'action', action.id)?.status !== 'done';
+    const choice = isCompleted ? await requestUpdateChoice(action) : 'keep';
+    if (choice === null) return false;
+    await dispatch(choice === 'update' ? completeAction(action) : saveActions([action]));
+    if (isCompleted) await offerPlanting(action);
+    return true;
+  };
+}

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+
+import { applyEnteredFigures, type EnteredFigures } from '@latvus/domain/harvest/enteredFigures.ts';
+import { calculateCurrentAge } from '@latvus/domain/harvest/standFigures.ts';
+import { type Compartment, SPECIES_LABELS } from '@latvus/domain/records/compartment.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { EditingHint } from '../../components/EditingHint.tsx';
+import { createChipOptions } from '../../components/FilterChips.tsx';
+import { ChoiceField } from '../../components/forms/ChoiceField.tsx';
+import { DraftNotice } from '../../components/forms/DraftNotice.tsx';
+import { FieldRow } from '../../components/forms/FieldRow.tsx';
+import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
+import { SwitchField } from '../../components/forms/SwitchField.tsx';
+import { NumberField, TextField } from '../../components/forms/TextField.tsx';
+import { MissingRecord } from '../../components/MissingRecord.tsx';
+import { Screen } from '../../components/Screen.tsx';
+import { useDeleteRecord } from '../../hooks/useDeleteRecord.ts';
+import { useDraftForm } from '../../hooks/useDraftForm.ts';
+import { useEditingHint } from '../../hooks/useEditingHint.ts';
+import { useUnits } from '../../hooks/useUnits.ts';
+import type { ScreenProps } from '../../navigation/types.ts';
+import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
+import { selectRecord } from '../../store/recordSelectors.ts';
+import { saveRecords } from '../../store/recordThunks.ts';
+import { createCompartmentFormSchema, createCompartmentFormValues } from './compartmentForm.ts';
+
+const SPECIES_OPTIONS = createChipOptions(SPECIES_LABELS);
+const SITE_CLASS_OPTIONS = [1, 2, 3, 4, 5, 6].map((value) => ({ value, label: String(value) }));
+
+function CompartmentEditor({ compartment, onClose }: { compartment: Compartment; onClose: () => void }): ReactElement {
+  const dispatch = useAppDispatch();
+  const deleteRecord = useDeleteRecord();
+  const { unitSystem, getUnitLabel, formatQuantity } = useUnits();
+  const agedCompartment = { ...compartment, ageYears: calculateCurrentAge(compartment, new Date().getFullYear()) };
+  const { form, draft, applyChanges } = useDraftForm({
+    schema: createCompartmentFormSchema(unitSystem),
+    recordValues: createCompartmentFormValues(agedCompartment, unitSystem),
+    changeId: compartment.changeId,
+    // The draft holds text in display units, so it must not be restored under the other unitSystem.
+    draftKey: `compartment/${compartment.id}/${unitSystem}`,
+    draftTitle: `Compartment ${compartment.number}`,
+  });
+  const { control } = form;
+  useEditingHint('compartment', compartment.id);
+
+  async function saveCompartment(figures: EnteredFigures): Promise<void> {
+    const record = applyEnteredFigures(compartment, applyChanges(agedCompartment, figures), new Date());
+    await dispatch(saveRecords([{ entity: 'compartment', record }]));
+    await draft.clearDraft();
+    onClose();
+  }
+
+  async function deleteCompartment(): Promise<void> {
+    if (!(await deleteRecord({ entity: 'compartment', record: compartment }, `compartment ${compartment.number}`)))
+      return;
+    onClose();
+    await draft.clearDraft();
+  }
+
+  return (
+    <Screen footer={<SubmitButton form={form} label="Save" onSubmit={saveCompartment} />}>
+      <DraftNotice draft={draft} />
+      <EditingHint recordId={compartment.id} />
+      <FieldRow>
+        <TextField
+          control={control}
+          name="number"
+          label="Number"
+          autoCapitalize="none"
+          hint={`Area ${formatQuantity(compartment.areaHa, 'area')}`}
+        />
+        <NumberField control={control} name="ageYears" label="Age" unit="years" inputMode="numeric" />
+      </FieldRow>
+      <ChoiceField control={control} name="species" label="Main species" options={SPECIES_OPTIONS} isOptional />
+      <FieldRow>
+        <NumberField control={control} name="volumeM3Ha" label="Volume" unit={getUnitLabel('volumePerArea')} />
+        <NumberField control={control} name="meanHeightM" label="Mean height" unit={getUnitLabel('length')} />
+      </FieldRow>
+      <ChoiceField control={control} name="siteClass" label="Site class" options={SITE_CLASS_OPTIONS} isOptional />
+      <SwitchField control={control} name="isProtected" label="Protected" hint="Never offered for harvest." />
+      <TextField control={control} name="note" label="Note" multiline />
+      <AppButton label="Delete compartment" variant="destructive" icon="delete-outline" onPress={deleteCompartment} />
+    </Screen>
+  );
+}
+
+export function CompartmentEditorScreen({ route, navigation }: ScreenProps<'CompartmentEditor'>): ReactElement {
+  const compartment = useAppSelector((state) => selectRecord(state, 'compartment', route.params.compartmentId));
+  if (!compartment) return <MissingRecord recordLabel="compartment" />;
+  return <CompartmentEditor key={compartment.id} compartment={compartment} onClose={navigation.goBack} />;
+}

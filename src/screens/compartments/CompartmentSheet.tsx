@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+
+import { doFiguresPredateFelling } from '@latvus/domain/harvest/fellingHistory.ts';
+import { assessHarvest } from '@latvus/domain/harvest/harvestCandidates.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { AppText } from '../../components/AppText.tsx';
+import { ButtonRow } from '../../components/ButtonRow.tsx';
+import { EditingHint } from '../../components/EditingHint.tsx';
+import { InlineMessage } from '../../components/InlineMessage.tsx';
+import { SectionTitle } from '../../components/SectionTitle.tsx';
+import { Sheet } from '../../components/Sheet.tsx';
+import { useAppNavigation, useOpenMap } from '../../hooks/useAppNavigation.ts';
+import { useAppSelector } from '../../store/hooks.ts';
+import { selectActions, selectFellingHistory } from '../../store/planSelectors.ts';
+import { selectRecord } from '../../store/recordSelectors.ts';
+import { ActionCard } from '../actions/ActionCard.tsx';
+import { HarvestPill, ProtectedPill } from '../harvest/HarvestPill.tsx';
+import { useCreateProposal } from '../proposals/useCreateProposal.ts';
+import { CompartmentDetails } from './CompartmentDetails.tsx';
+
+interface CompartmentSheetProps {
+  compartmentId: string;
+  onClose: () => void;
+}
+
+export function CompartmentSheet({ compartmentId, onClose }: CompartmentSheetProps): ReactElement | null {
+  const navigation = useAppNavigation();
+  const openMap = useOpenMap();
+  const { proposeHarvest } = useCreateProposal();
+  const compartment = useAppSelector((state) => selectRecord(state, 'compartment', compartmentId));
+  const actions = useAppSelector((state) => selectActions(state, compartment?.propertyId));
+  const getHistory = useAppSelector((state) => selectFellingHistory(state, compartment?.propertyId));
+  if (!compartment) return null;
+
+  const { propertyId } = compartment;
+  const { felledAt } = getHistory(compartmentId);
+  const candidate = assessHarvest(compartment, getHistory, new Date().getFullYear());
+  const linkedActions = actions
+    .filter(({ compartmentIds }) => compartmentIds.includes(compartmentId))
+    .sort((first, second) => second.plannedYear - first.plannedYear);
+
+  return (
+    <Sheet title={`Compartment ${compartment.number}`} onClose={onClose}>
+      <EditingHint recordId={compartmentId} />
+      {candidate ? <HarvestPill candidate={candidate} /> : compartment.isProtected && <ProtectedPill />}
+      {Boolean(compartment.volumeM3Ha) && doFiguresPredateFelling(compartment, felledAt) && (
+        <InlineMessage
+          tone="amber"
+          message="These figures are from before the final felling. Edit them to keep the plan current."
+        />
+      )}
+      <ButtonRow>
+        {candidate?.availability === 'ready' && (
+          <AppButton label="Create proposal" icon="file-sign" onPress={() => proposeHarvest([compartment])} />
+        )}
+        <AppButton
+          label="Edit details"
+          variant="secondary"
+          icon="pencil-outline"
+          onPress={() => navigation.navigate('CompartmentEditor', { propertyId, compartmentId })}
+        />
+      </ButtonRow>
+      <CompartmentDetails compartment={compartment} felledAt={felledAt} />
+      <SectionTitle>Actions</SectionTitle>
+      {linkedActions.map((action) => (
+        <ActionCard key={action.id} action={action} />
+      ))}
+      {linkedActions.length === 0 && <AppText variant="secondary">Nothing is planned here yet.</AppText>}
+      <ButtonRow>
+        <AppButton
+          label="Add action"
+          variant="secondary"
+          icon="plus"
+          onPress={() => navigation.navigate('ActionEditor', { propertyId, compartmentIds: [compartmentId] })}
+        />
+        <AppButton
+          label="Reshape or split"
+          variant="secondary"
+          icon="vector-square-edit"
+          onPress={() => openMap({ propertyId, mode: 'editBoundary', recordId: compartmentId })}
+        />
+      </ButtonRow>
+    </Sheet>
+  );
+}

@@ -1,0 +1,28 @@
+import { calculateCurrentAge } from '@latvus/domain/harvest/standFigures.ts';
+import { type Compartment, SPECIES_LABELS } from '@latvus/domain/records/compartment.ts';
+import { formatCount } from '@latvus/domain/units/format.ts';
+import type { Quantity } from '@latvus/domain/units/units.ts';
+
+import type { Units } from '../../hooks/useUnits.ts';
+import { joinDetails } from '../../utils/joinDetails.ts';
+
+type FigureName = 'species' | 'age' | 'enteredHeight' | 'rasterHeight' | 'volumePerArea';
+
+/** An unknown figure is null. */
+export function formatStandFigures(compartment: Compartment, units: Units): Record<FigureName, string | null> {
+  const formatKnown = (value: number | null, quantity: Quantity): string | null =>
+    value === null ? null : units.formatQuantity(value, quantity);
+  const ageYears = calculateCurrentAge(compartment, new Date().getFullYear());
+  return {
+    species: compartment.species && SPECIES_LABELS[compartment.species],
+    age: ageYears === null ? null : formatCount(ageYears, 'year'),
+    enteredHeight: formatKnown(compartment.meanHeightM, 'length'),
+    rasterHeight: formatKnown(compartment.rasterHeightM, 'length'),
+    volumePerArea: formatKnown(compartment.volumeM3Ha, 'volumePerArea'),
+  };
+}
+
+export function formatStandSummary(compartment: Compartment, units: Units): string {
+  const { species, age, volumePerArea } = formatStandFigures(compartment, units);
+  return joinDetails(species, units.formatQuantity(compartment.areaHa, 'area'), age, volumePerArea);
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+
+import type { HarvestCandidate } from '@latvus/domain/harvest/harvestCandidates.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { ListCard } from '../../components/ListCard.tsx';
+import { StatusPill } from '../../components/StatusPill.tsx';
+import { usePropertyName } from '../../hooks/usePropertyName.ts';
+import { useUnits } from '../../hooks/useUnits.ts';
+import { joinDetails } from '../../utils/joinDetails.ts';
+import { formatStandSummary } from '../compartments/compartmentText.ts';
+import { useShowCompartment } from '../compartments/useShowCompartment.ts';
+import { useCreateProposal } from '../proposals/useCreateProposal.ts';
+import { HarvestPill } from './HarvestPill.tsx';
+import { formatHarvestReasons } from './harvestText.ts';
+
+interface HarvestCardProps {
+  candidate: HarvestCandidate;
+  hasPropertyName: boolean;
+  /** Undefined unless several stands are being selected. */
+  isSelected: boolean | undefined;
+  onToggle: () => void;
+}
+
+export function HarvestCard({ candidate, hasPropertyName, isSelected, onToggle }: HarvestCardProps): ReactElement {
+  const { compartment, availability, totalVolumeM3 } = candidate;
+  const units = useUnits();
+  const showCompartment = useShowCompartment();
+  const { proposeHarvest } = useCreateProposal();
+  const propertyName = usePropertyName(compartment.propertyId);
+  const isReady = availability === 'ready';
+  const isSelecting = isSelected !== undefined;
+  const selectionProps = isReady ? { isChecked: isSelected, onPress: onToggle } : {};
+  return (
+    <ListCard
+      title={joinDetails(
+        `Compartment ${compartment.number}`,
+        units.formatQuantity(Math.round(totalVolumeM3), 'volume'),
+      )}
+      subtitle={`${hasPropertyName ? `${propertyName}\n` : ''}${formatStandSummary(compartment, units)}`}
+      tone="amber"
+      isGreyed={!isReady}
+      pills={
+        <>
+          {!isReady && <HarvestPill candidate={candidate} />}
+          {formatHarvestReasons(candidate, units).map((reason) => (
+            <StatusPill key={reason} label={reason} tone={isReady ? 'green' : 'neutral'} />
+          ))}
+        </>
+      }
+      testID={`harvest:${compartment.number}`}
+      {...(isSelecting ? selectionProps : { onPress: () => showCompartment(compartment) })}
+    >
+      {isReady && !isSelecting && (
+        <AppButton
+          label="Create proposal"
+          variant="secondary"
+          icon="file-sign"
+          onPress={() => proposeHarvest([compartment])}
+        />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from 'react';
+
+import type { HarvestAvailability } from '@latvus/domain/harvest/harvestCandidates.ts';
+import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
+import { formatNumber } from '@latvus/domain/units/format.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { AppText } from '../../components/AppText.tsx';
+import { ButtonRow } from '../../components/ButtonRow.tsx';
+import { CompartmentHighlight } from '../../components/map/CompartmentHighlight.tsx';
+import { MapResultCard } from '../../components/map/MapResultCard.tsx';
+import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { useCompartmentPress } from '../../hooks/useCompartmentPress.ts';
+import { useFeedback } from '../../hooks/useFeedback.ts';
+import { useUnits } from '../../hooks/useUnits.ts';
+import { colors } from '../../theme/theme.ts';
+import { toggleItem } from '../../utils/toggleItem.ts';
+import type { MapModeProps } from '../map/mapModeProps.ts';
+import { useCreateProposal } from '../proposals/useCreateProposal.ts';
+import { HarvestLayer } from './HarvestLayer.tsx';
+import { formatHarvestRule, formatStandTotals } from './harvestText.ts';
+import { useHarvestCandidates } from './useHarvestCandidates.ts';
+
+const REFUSAL_TEXTS: Record<Exclude<HarvestAvailability, 'ready'>, string> = {
+  protected: 'is protected',
+  fellingOpen: 'already has a final felling',
+};
+
+export function HarvestFilterMode({ propertyId, recordId, onExit }: MapModeProps): ReactElement {
+  const units = useUnits();
+  const navigation = useAppNavigation();
+  const { showMessage } = useFeedback();
+  const { proposeHarvest } = useCreateProposal();
+  const [selectedIds, setSelectedIds] = useState(recordId ? [recordId] : []);
+  const { candidates, readyCompartments, selectedCompartments } = useHarvestCandidates(propertyId, selectedIds);
+  const hasSelection = selectedCompartments.length > 0;
+
+  useCompartmentPress(propertyId, ({ id, number }) => {
+    const availability = candidates.find(({ compartment }) => compartment.id === id)?.availability;
+    if (availability === 'ready') setSelectedIds(toggleItem(selectedIds, id));
+    else showMessage(`Compartment ${number} ${availability ? REFUSAL_TEXTS[availability] : 'is not harvest-ready'}.`);
+  });
+
+  return (
+    <>
+      <HarvestLayer candidates={candidates} />
+      <CompartmentHighlight
+        id="harvest-selection"
+        compartments={selectedCompartments}
+        color={colors.green}
+        fillOpacity={0.6}
+      />
+      <MapResultCard
+        tone="amber"
+        title={
+          hasSelection
+            ? formatCompartmentNumbers(selectedCompartments.map(({ number }) => number))
+            : `${formatNumber(readyCompartments.length)} harvest-ready`
+        }
+        message={
+          candidates.length === 0
+            ? formatHarvestRule(units)
+            : formatStandTotals(hasSelection ? selectedCompartments : readyCompartments, units)
+        }
+        onClose={() => onExit()}
+      >
+        {!hasSelection && candidates.length > 0 && (
+          <AppText variant="secondary">
+            Tap amber stands to propose them. Grey ones are protected or already have a felling.
+          </AppText>
+        )}
+        <ButtonRow>
+          <AppButton
+            label="Show list"
+            variant="secondary"
+            icon="format-list-bulleted"
+            onPress={() => navigation.navigate('HarvestList', { propertyId })}
+          />
+          {hasSelection && (
+            <AppButton label="Create proposal" icon="file-sign" onPress={() => proposeHarvest(selectedCompartments)} />
+          )}
+        </ButtonRow>
+      </MapResultCard>
+    </>
+  );
+}

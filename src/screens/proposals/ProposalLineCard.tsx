@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
+import { calculateActionValue } from '@latvus/domain/proposals/totals.ts';
+import { ACTION_STATUS_LABELS, ACTION_TYPE_LABELS } from '@latvus/domain/records/action.ts';
+import type { Proposal } from '@latvus/domain/records/proposal.ts';
+import { formatMoney } from '@latvus/domain/units/format.ts';
+
+import { AppText } from '../../components/AppText.tsx';
+import { DetailRow } from '../../components/DetailRow.tsx';
+import { FieldRow } from '../../components/forms/FieldRow.tsx';
+import { LabeledInput } from '../../components/forms/LabeledInput.tsx';
+import { IconButton } from '../../components/IconButton.tsx';
+import { ListCard } from '../../components/ListCard.tsx';
+import { StatusPill } from '../../components/StatusPill.tsx';
+import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { useFeedback } from '../../hooks/useFeedback.ts';
+import { usePressHandler } from '../../hooks/usePressHandler.ts';
+import { useUnits } from '../../hooks/useUnits.ts';
+import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
+import { updateProposal } from '../../store/proposalThunks.ts';
+import { selectRecord } from '../../store/recordSelectors.ts';
+import { spacing } from '../../theme/theme.ts';
+import { joinDetails } from '../../utils/joinDetails.ts';
+import { ACTION_STATUS_TONES, ACTION_TYPE_ICONS } from '../actions/actionAppearance.ts';
+import type { DraftInputs, EditableLine } from './useDraftInputs.ts';
+
+interface ProposalLineCardProps {
+  proposal: Proposal;
+  line: EditableLine;
+  inputs: DraftInputs;
+}
+
+export function ProposalLineCard({ proposal, line, inputs }: ProposalLineCardProps): ReactElement {
+  const { actionId } = line;
+  const units = useUnits();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { showMessage } = useFeedback();
+  const status = useAppSelector((state) => selectRecord(state, 'action', actionId)?.status);
+  const { handlePress: openAction } = usePressHandler(async () => {
+    await inputs.commitInputs();
+    navigation.navigate('ActionEditor', { propertyId: proposal.propertyId, actionId });
+  });
+  const isDraft = proposal.status === 'draft';
+  const tone = status ? ACTION_STATUS_TONES[status] : 'neutral';
+  const currency = proposal.currency ?? units.currency;
+  const value = formatMoney(calculateActionValue(line), currency);
+
+  async function removeLine(): Promise<void> {
+    await dispatch(
+      updateProposal(proposal.id, ({ actionIds }) => ({ actionIds: actionIds.filter((id) => id !== actionId) })),
+    );
+    const restoreLine = updateProposal(proposal.id, ({ actionIds }) => ({ actionIds: [...actionIds, actionId] }));
+    showMessage('Removed. The action stays in the plan.', { label: 'Undo', onPress: () => dispatch(restoreLine) });
+  }
+
+  return (
+    <ListCard
+      title={formatCompartmentNumbers(line.compartmentNumbers)}
+      subtitle={joinDetails(
+        ACTION_TYPE_LABELS[line.type],
+        String(line.plannedYear),
+        units.formatQuantity(line.volumeM3, 'volume'),
+      )}
+      icon={ACTION_TYPE_ICONS[line.type]}
+      tone={tone}
+      pills={
+        !(isDraft && status === 'proposed') && (
+          <StatusPill label={status ? ACTION_STATUS_LABELS[status] : 'Action deleted'} tone={tone} />
+        )
+      }
+      onPress={status && openAction}
+      trailing={isDraft && <IconButton icon="close" label="Remove from proposal" onPress={removeLine} />}
+      testID="proposal-line"
+    >
+      {isDraft ? (
+        <FieldRow>
+          <LabeledInput
+            // A recycled row must not pass its focus on to another action's price.
+            key={actionId}
+            label={`Price ${units.getUnitLabel('pricePerVolume')}`}
+            unit={currency}
+            inputMode="decimal"
+            selectTextOnFocus
+            value={line.priceText}
+            errorMessage={line.priceError}
+            onChangeText={(text) => inputs.setPriceText([line], text)}
+            onBlur={inputs.handleBlur}
+          />
+          <View accessible style={styles.value}>
+            <AppText variant="label">Value</AppText>
+            <AppText variant="heading">{value}</AppText>
+          </View>
+        </FieldRow>
+      ) : (
+        <DetailRow label={`${currency} ${units.formatQuantity(line.pricePerM3, 'pricePerVolume')}`} value={value} />
+      )}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({ value: { alignItems: 'flex-end', gap: spacing.md } });

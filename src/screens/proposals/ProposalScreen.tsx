@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import type { Proposal } from '@latvus/domain/records/proposal.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { CardList } from '../../components/CardList.tsx';
+import { MissingRecord } from '../../components/MissingRecord.tsx';
+import { Screen } from '../../components/Screen.tsx';
+import { useEditingHint } from '../../hooks/useEditingHint.ts';
+import type { ScreenProps } from '../../navigation/types.ts';
+import { shareProposal } from '../../store/documentThunks.ts';
+import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
+import { selectRecord } from '../../store/recordSelectors.ts';
+import { DraftControls } from './DraftControls.tsx';
+import { ProposalHeader } from './ProposalHeader.tsx';
+import { ProposalLineCard } from './ProposalLineCard.tsx';
+import { SentDetails } from './SentDetails.tsx';
+import { useDraftInputs } from './useDraftInputs.ts';
+
+function ProposalDetails({ proposal }: { proposal: Proposal }): ReactElement {
+  const dispatch = useAppDispatch();
+  const inputs = useDraftInputs(proposal);
+  const isDraft = proposal.status === 'draft';
+  useEditingHint('proposal', isDraft ? proposal.id : null);
+
+  async function sharePdf(): Promise<void> {
+    await inputs.commitInputs();
+    await dispatch(shareProposal(proposal.id));
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      footer={
+        <AppButton label="Share PDF" icon="share-variant" isDisabled={inputs.lines.length === 0} onPress={sharePdf} />
+      }
+    >
+      <CardList
+        data={[...inputs.lines, 'footer' as const]}
+        keyExtractor={(row) => (row === 'footer' ? row : row.actionId)}
+        getItemType={(row) => typeof row}
+        header={<ProposalHeader proposal={proposal} inputs={inputs} />}
+        renderItem={({ item }) => {
+          if (item !== 'footer') return <ProposalLineCard proposal={proposal} line={item} inputs={inputs} />;
+          return isDraft ? <DraftControls proposal={proposal} inputs={inputs} /> : <SentDetails proposal={proposal} />;
+        }}
+      />
+    </Screen>
+  );
+}
+
+export function ProposalScreen({ route }: ScreenProps<'Proposal'>): ReactElement {
+  const proposal = useAppSelector((state) => selectRecord(state, 'proposal', route.params.proposalId));
+  return proposal ? (
+    <ProposalDetails key={proposal.id} proposal={proposal} />
+  ) : (
+    <MissingRecord recordLabel="proposal" />
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { formatProposalReference } from '@latvus/domain/proposals/proposalText.ts';
+import type { Proposal } from '@latvus/domain/records/proposal.ts';
+import { formatMoney } from '@latvus/domain/units/format.ts';
+
+import { AppText } from '../../components/AppText.tsx';
+import { FigureGrid, FigureTile } from '../../components/FigureTile.tsx';
+import { usePropertyName } from '../../hooks/usePropertyName.ts';
+import { useUnits } from '../../hooks/useUnits.ts';
+import { useAppSelector } from '../../store/hooks.ts';
+import { selectProposalParties } from '../../store/planSelectors.ts';
+import { formatDate } from '../../utils/formatDate.ts';
+import { joinDetails } from '../../utils/joinDetails.ts';
+
+export function ProposalSummary({ proposal }: { proposal: Proposal }): ReactElement {
+  const { formatQuantity } = useUnits();
+  const propertyName = usePropertyName(proposal.propertyId);
+  const { ownerName, currency } = useAppSelector((state) => selectProposalParties(state, proposal), shallowEqual);
+  return (
+    <>
+      <View>
+        <AppText variant="title">{propertyName}</AppText>
+        <AppText variant="secondary">
+          {joinDetails(
+            ownerName,
+            `No. ${formatProposalReference(proposal)}`,
+            formatDate(proposal.sentAt ?? proposal.createdAt),
+          )}
+        </AppText>
+      </View>
+      <FigureGrid>
+        <FigureTile caption="Total volume" value={formatQuantity(proposal.totalVolumeM3, 'volume')} />
+        <FigureTile caption="Total value" value={formatMoney(proposal.totalValue, currency)} tone="amber" />
+      </FigureGrid>
+    </>
+  );
+}

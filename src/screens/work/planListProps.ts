@@ -1,0 +1,4 @@
+export interface PlanListProps {
+  /** Undefined lists the records of all properties. */
+  propertyId?: string;
+}

@@ -1,0 +1,43 @@
+import { colors, tones } from '../../theme/theme.ts';
+import type { Html } from './html.ts';
+
+export const DOCUMENT_STYLES: Html = {
+  markup: `<style>
+@page {
+  size: A4; margin: 15mm;
+  @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 8pt Arial, sans-serif; color: ${colors.textMuted}; }
+}
+* { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+body { font: 10pt/1.4 'Helvetica Neue', Roboto, Arial, sans-serif; color: ${colors.text}; overflow-wrap: anywhere; }
+header { display: flex; justify-content: space-between; align-items: flex-end; gap: 24pt; padding-bottom: 8pt; border-bottom: 2.5pt solid ${colors.green}; }
+header > :first-child { flex: none; }
+header > :last-child { text-align: right; }
+h1 { font-size: 22pt; line-height: 1.2; color: ${colors.green}; }
+h2 { margin: 16pt 0 6pt; font-size: 12pt; color: ${colors.green}; break-after: avoid; }
+strong { font-size: 11pt; }
+.muted, figcaption { font-size: 8.5pt; color: ${colors.textMuted}; }
+.caption, thead th { font-size: 7.5pt; font-weight: 700; letter-spacing: 0.4pt; color: ${colors.textMuted}; }
+.caption { text-transform: uppercase; }
+.columns { display: flex; gap: 12pt; margin-top: 12pt; break-inside: avoid; }
+.columns > * { flex: 1; min-width: 0; }
+.tiles > * { padding: 7pt 10pt; border-left: 3pt solid ${colors.green}; border-radius: 4pt; background: ${colors.tint}; }
+.tiles strong { font-size: 15pt; color: ${colors.green}; }
+.notice { margin-top: 10pt; padding: 6pt 10pt; border-left: 3pt solid ${tones.amber.edge}; border-radius: 4pt; background: ${tones.amber.fill}; }
+.footnote { margin-top: 4pt; }
+.note { white-space: pre-wrap; }
+figure { margin-top: 12pt; break-inside: avoid; }
+figure svg { display: block; width: 100%; margin-bottom: 3pt; border: 0.75pt solid ${colors.separator}; border-radius: 4pt; }
+table { width: 100%; border-collapse: collapse; }
+tr { break-inside: avoid; }
+th, td { padding: 4pt 6pt; border-bottom: 0.5pt solid ${colors.separator}; text-align: left; vertical-align: top; }
+thead th { border-bottom: 1pt solid ${colors.green}; font-size: 8.5pt; letter-spacing: 0; white-space: nowrap; }
+.number { text-align: right; }
+.number, .unbroken { white-space: nowrap; }
+.total { font-weight: 700; background: ${colors.tint}; break-before: avoid; }
+.signatures { gap: 32pt; }
+.signature-space { height: 60pt; margin-bottom: 3pt; border-bottom: 0.75pt solid ${colors.text}; }
+.signature-space svg { height: 100%; }
+.record { padding: 7pt 0; border-bottom: 0.5pt solid ${colors.separator}; break-inside: avoid; }
+.record img { max-width: 32%; max-height: 150pt; margin: 5pt 1% 0 0; border-radius: 3pt; vertical-align: top; }
+</style>`,
+};

@@ -1,0 +1,44 @@
+import type { Position } from 'geojson';
+
+import { calculateWorldWidthM, projectToWorld, unprojectFromWorld } from '@latvus/domain/geometry/webMercator.ts';
+import type { Bounds } from '@latvus/domain/records/geometrySchemas.ts';
+
+/** In SVG units, which print at about one CSS pixel each. */
+export const MAP_SIZE = { width: 680, height: 340 } as const;
+
+const PADDING = 34;
+const MIN_METRES_PER_UNIT = 0.8;
+
+export interface MapProjection {
+  projectPosition: (position: Position) => [number, number];
+  center: Position;
+  visibleBounds: Bounds;
+  metresPerUnit: number;
+}
+
+/** Fits `bounds` into MAP_SIZE with north up. */
+export function createMapProjection([west, south, east, north]: Bounds): MapProjection {
+  const { width, height } = MAP_SIZE;
+  const [minX, minY] = projectToWorld([west, north]);
+  const [maxX, maxY] = projectToWorld([east, south]);
+  const center = unprojectFromWorld((minX + maxX) / 2, (minY + maxY) / 2);
+  const worldWidthM = calculateWorldWidthM(center[1]);
+  const scale = Math.min(
+    (width - 2 * PADDING) / (maxX - minX),
+    (height - 2 * PADDING) / (maxY - minY),
+    worldWidthM / MIN_METRES_PER_UNIT,
+  );
+  const left = (minX + maxX - width / scale) / 2;
+  const top = (minY + maxY - height / scale) / 2;
+  const northWest = unprojectFromWorld(left, top);
+  const southEast = unprojectFromWorld(left + width / scale, top + height / scale);
+  return {
+    center,
+    visibleBounds: [northWest[0], southEast[1], southEast[0], northWest[1]],
+    metresPerUnit: worldWidthM / scale,
+    projectPosition: (position) => {
+      const [x, y] = projectToWorld(position);
+      return [Math.round((x - left) * scale * 10) / 10, Math.round((y - top) * scale * 10) / 10];
+    },
+  };
+}

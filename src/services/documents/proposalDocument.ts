@@ -1,0 +1,128 @@
+import { SQUARE_METRES_PER_HECTARE } from '@latvus/domain/geometry/area.ts';
+import { formatProposalReference } from '@latvus/domain/proposals/proposalText.ts';
+import { findProposalWarnings } from '@latvus/domain/proposals/proposalWarnings.ts';
+import { calculateActionValue, calculateTotals } from '@latvus/domain/proposals/totals.ts';
+import { ACTION_TYPE_LABELS } from '@latvus/domain/records/action.ts';
+import {
+  type Proposal,
+  PROPOSAL_STATUS_LABELS,
+  type ProposalLine,
+  SIGNATURE_SIZE,
+} from '@latvus/domain/records/proposal.ts';
+import { formatMoney, formatNumber, formatQuantity, formatQuantityValue } from '@latvus/domain/units/format.ts';
+import { getUnitLabel } from '@latvus/domain/units/units.ts';
+
+import { colors } from '../../theme/theme.ts';
+import { formatDateTime } from '../../utils/formatDate.ts';
+import { type DocumentContext, renderDocumentPage, renderFacts, renderTable } from './documentLayout.ts';
+import { renderDocumentMap } from './documentMap.ts';
+import { html, type Html } from './html.ts';
+import { createQuantityColumn } from './quantityColumn.ts';
+
+interface ProposalDocument extends DocumentContext {
+  proposal: Proposal;
+  lines: readonly ProposalLine[];
+  buyerName: string;
+  ownerName: string;
+  currency: string;
+}
+
+function renderMap({ lines, compartments, unitSystem }: ProposalDocument): Html | null {
+  const numbersById = new Map(
+    lines.flatMap((line) => line.compartmentIds.map((id, index) => [id, line.compartmentNumbers[index]])),
+  );
+  const features = compartments
+    .filter(({ id }) => numbersById.has(id))
+    .map(({ id, number, geometry }) => ({ geometry, label: numbersById.get(id) ?? number }));
+  const caption = 'The numbered compartments are in this proposal.';
+  return renderDocumentMap({ features, featureColor: colors.amber, compartments, caption, unitSystem });
+}
+
+function renderLines({ lines, currency, unitSystem }: ProposalDocument): Html {
+  return renderTable<ProposalLine>(
+    'Actions',
+    [
+      {
+        heading: 'Compartment',
+        kind: 'text',
+        formatCell: (line) => line.compartmentNumbers.join(', ') || '–',
+        formatTotal: () => 'Total',
+      },
+      { heading: 'Action', kind: 'unbroken', formatCell: (line) => ACTION_TYPE_LABELS[line.type] },
+      { heading: 'Year', kind: 'unbroken', formatCell: (line) => line.plannedYear },
+      createQuantityColumn('area', unitSystem, (line) => line.areaM2 / SQUARE_METRES_PER_HECTARE),
+      createQuantityColumn('volume', unitSystem, (line) => line.volumeM3),
+      {
+        heading: `${currency} ${getUnitLabel('pricePerVolume', unitSystem)}`,
+        kind: 'number',
+        formatCell: (line) => formatQuantityValue(line.pricePerM3, 'pricePerVolume', unitSystem),
+      },
+      {
+        heading: `Value, ${currency}`,
+        kind: 'number',
+        formatCell: (line) => formatNumber(calculateActionValue(line), 2, 2),
+        formatTotal: () => formatNumber(calculateTotals(lines).totalValue, 2, 2),
+      },
+    ],
+    lines,
+  );
+}
+
+function renderSignatures({ proposal, buyerName, ownerName, teamName }: ProposalDocument): Html {
+  const { signature, decidedAt } = proposal;
+  return html`<div class="columns signatures">
+    <div>
+      <div class="signature-space">
+        ${
+          signature &&
+          html`<svg viewBox="0 0 ${SIGNATURE_SIZE.width} ${SIGNATURE_SIZE.height}">
+            <path
+              d="${signature.path}"
+              fill="none"
+              stroke="${colors.text}"
+              stroke-width="5"
+              stroke-linecap="round"
+              stroke-linejoin="round"
+            />
+          </svg>`
+        }
+      </div>
+      <p>${signature?.signerName || ownerName}</p>
+      <p class="muted">
+        ${signature && decidedAt ? `Owner, signed on screen ${formatDateTime(decidedAt)}` : 'Owner’s signature and date'}
+      </p>
+    </div>
+    <div>
+      <div class="signature-space"></div>
+      <p>${buyerName}, ${teamName}</p>
+      <p class="muted">Buyer’s signature and date</p>
+    </div>
+  </div>`;
+}
+
+export function renderProposalDocument(content: ProposalDocument): string {
+  const { proposal, lines, compartments, currency, unitSystem } = content;
+  const { totalVolumeM3, totalValue } = calculateTotals(lines);
+  const totals = {
+    Actions: formatNumber(lines.length),
+    'Total volume': formatQuantity(totalVolumeM3, 'volume', unitSystem),
+    'Total value': formatMoney(totalValue, currency),
+  };
+  return renderDocumentPage({
+    title: 'Proposal',
+    subtitle: `No. ${formatProposalReference(proposal)} · ${PROPOSAL_STATUS_LABELS[proposal.status]}`,
+    teamName: content.teamName,
+    issuedAt: proposal.sentAt ?? content.printedAt,
+    body: [
+      renderFacts({ Property: content.propertyName, Owner: content.ownerName, Buyer: content.buyerName }, 'plain'),
+      renderFacts(totals, 'tiles'),
+      renderMap(content),
+      renderLines(content),
+      findProposalWarnings(lines, compartments).map((warning) => html`<p class="notice">${warning}</p>`),
+      proposal.note &&
+        html`<h2>Terms</h2>
+          <p class="note">${proposal.note}</p>`,
+      renderSignatures(content),
+    ],
+  });
+}
