@@ -3,7 +3,8 @@ import { calculateBounds } from '../geometry/bounds.ts';
 import { type AreaFeature, createFeatureSearch, searchFeatures } from '../geometry/features.ts';
 import { calculateIntersectionAreaM2 } from '../geometry/intersectionArea.ts';
 import { MIN_AREA_M2 } from '../geometry/validation.ts';
-import type { AreaGeometry, Bounds } from '../records/geometrySchemas.ts';
+import type { Bounds } from '../records/geometrySchemas.ts';
+import { memoizePair } from './memoizePair.ts';
 
 const MAX_OVERLAP_RATIO = 0.01;
 
@@ -18,16 +19,7 @@ export interface OverlappingPair<Feature extends AreaFeature = AreaFeature> {
   ratio: number;
 }
 
-const overlapAreaCache = new WeakMap<AreaGeometry, WeakMap<AreaGeometry, number>>();
-
-function getOverlapAreaM2(first: AreaGeometry, second: AreaGeometry): number {
-  let areaM2 = overlapAreaCache.get(first)?.get(second) ?? overlapAreaCache.get(second)?.get(first);
-  if (areaM2 === undefined) {
-    areaM2 = calculateIntersectionAreaM2(first, second);
-    overlapAreaCache.set(first, (overlapAreaCache.get(first) ?? new WeakMap()).set(second, areaM2));
-  }
-  return areaM2;
-}
+const getOverlapAreaM2 = memoizePair(calculateIntersectionAreaM2);
 
 function findExcessOverlap<Feature extends AreaFeature>(
   first: Feature,

@@ -6,20 +6,12 @@ import { GeometryError } from '../geometry/GeometryError.ts';
 import { findLabelPosition } from '../geometry/labelPosition.ts';
 import { splitGeometry } from '../geometry/split.ts';
 import { MIN_AREA_M2 } from '../geometry/validation.ts';
-import { MAX_COMPARTMENTS_PER_PROPERTY } from '../limits.ts';
 import type { Compartment } from '../records/compartment.ts';
 import type { RecordEdit } from '../records/entities.ts';
 import { prepareRecord } from '../records/prepareRecord.ts';
-import { RuleError } from '../RuleError.ts';
+import { assertCompartmentCount } from './compartmentCount.ts';
 import { findNextNumbers } from './numbering.ts';
 import type { PropertyRecords } from './propertyRecords.ts';
-
-/** Throws RuleError when a property cannot hold `compartmentCount` compartments. */
-export function assertCompartmentCount(compartmentCount: number): void {
-  if (compartmentCount <= MAX_COMPARTMENTS_PER_PROPERTY) return;
-  const message = `A property can have at most ${MAX_COMPARTMENTS_PER_PROPERTY.toLocaleString('en-US')} compartments.`;
-  throw new RuleError('tooManyCompartments', message);
-}
 
 /**
  * Returns the change group of a split. The largest part keeps the id and number; the others get the next free numbers

@@ -1,12 +1,13 @@
 import { calculatePolygonAreaM2 } from '../geometry/area.ts';
 import { calculateBounds } from '../geometry/bounds.ts';
 import { clipGeometries } from '../geometry/clipping.ts';
-import type { AreaFeature, FeatureSearch } from '../geometry/features.ts';
+import { type AreaFeature, createFeatureSearch, type FeatureSearch } from '../geometry/features.ts';
 import { GeometryError } from '../geometry/GeometryError.ts';
 import { calculateIntersectionAreaM2 } from '../geometry/intersectionArea.ts';
 import { createAreaGeometry, getPolygons } from '../geometry/polygons.ts';
 import { MIN_AREA_M2, requireValidGeometry } from '../geometry/validation.ts';
 import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import { findBlockingOverlaps } from './overlap.ts';
 
 const MIN_TRIMMED_OVERLAP_M2 = 0.1;
 
@@ -32,4 +33,17 @@ export function trimToNeighbours({ id, geometry }: AreaFeature, searchCompartmen
     );
   }
   return requireValidGeometry(createAreaGeometry(polygons));
+}
+
+/** Trims, in order, those of `changes` that are in a blocking overlap. */
+export function trimChanges(compartments: readonly AreaFeature[], changes: readonly AreaFeature[]): AreaFeature[] {
+  const trimmedChanges = [...changes];
+  changes.forEach((change, index) => {
+    if (!findBlockingOverlaps(compartments, trimmedChanges).some(({ first }) => first === change)) return;
+    trimmedChanges[index] = {
+      id: change.id,
+      geometry: trimToNeighbours(change, createFeatureSearch(compartments, trimmedChanges)),
+    };
+  });
+  return trimmedChanges;
 }

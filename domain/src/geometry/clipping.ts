@@ -6,6 +6,7 @@ import type { Feature, FeatureCollection } from 'geojson';
 import type { AreaGeometry } from '../records/geometrySchemas.ts';
 import { calculatePolygonAreaM2, calculateRingAreaM2 } from './area.ts';
 import { calculateLengthM } from './distance.ts';
+import { GeometryError } from './GeometryError.ts';
 import { getPolygons, type PolygonRings, type Ring } from './polygons.ts';
 import { alignBoundaries } from './topology.ts';
 
@@ -18,18 +19,29 @@ function isSliver(ring: Ring): boolean {
 
 const CLIP_OPERATIONS = { difference, intersect, union };
 
+type ClipOperation = keyof typeof CLIP_OPERATIONS;
+
+function runTurf(operation: ClipOperation, geometries: readonly AreaGeometry[]): PolygonRings[] {
+  const clipFeatures: (features: FeatureCollection<AreaGeometry>) => Feature<AreaGeometry> | null =
+    CLIP_OPERATIONS[operation];
+  try {
+    const result = clipFeatures({
+      type: 'FeatureCollection',
+      features: geometries.map((geometry) => ({ type: 'Feature', properties: {}, geometry })),
+    });
+    return result ? getPolygons(result.geometry) : [];
+  } catch {
+    // Turf's sweep throws when rounding leaves a ring that it cannot close.
+    throw new GeometryError(
+      'clippingFailed',
+      'These boundaries could not be combined. Move one of their common points slightly and try again.',
+    );
+  }
+}
+
 /** Applies a Boolean operation to two or more geometries. Returns the polygons, largest first, without slivers. */
-export function clipGeometries(
-  operation: keyof typeof CLIP_OPERATIONS,
-  geometries: readonly AreaGeometry[],
-): PolygonRings[] {
-  const collection: FeatureCollection<AreaGeometry> = {
-    type: 'FeatureCollection',
-    features: alignBoundaries(geometries).map((geometry) => ({ type: 'Feature', properties: {}, geometry })),
-  };
-  const clipCollection: (features: typeof collection) => Feature<AreaGeometry> | null = CLIP_OPERATIONS[operation];
-  const result = clipCollection(collection);
-  return (result ? getPolygons(result.geometry) : [])
+export function clipGeometries(operation: ClipOperation, geometries: readonly AreaGeometry[]): PolygonRings[] {
+  return runTurf(operation, alignBoundaries(geometries))
     .filter(([outerRing]) => !isSliver(outerRing))
     .map(([outerRing, ...holes]) => [outerRing, ...holes.filter((hole) => !isSliver(hole))])
     .sort((first, second) => calculatePolygonAreaM2(second) - calculatePolygonAreaM2(first));

@@ -4,7 +4,7 @@ import { mergeBounds } from './bounds.ts';
 import { calculateLocalScale } from './ellipsoid.ts';
 import type { AreaFeature, FeatureSearch } from './features.ts';
 import { calculateLocalDistanceM, calculatePaddedBounds, findEdgesInBounds } from './localPlane.ts';
-import { getRings, mapRings } from './polygons.ts';
+import { createAreaGeometry, getPolygons, getRings, mapRings, type Ring } from './polygons.ts';
 import { listAdjacentNodes, matchVertices, type NodedVertex, TOPOLOGY_TOLERANCE_M } from './topology.ts';
 
 /** A junction joins the selection only within this fraction of the radius, where it looks like the same point. */
@@ -109,7 +109,15 @@ export function moveSharedVertex(vertex: SharedVertex, position: Position): Area
   return fillTemplates(vertex, (template) => template.map((fixedPosition) => fixedPosition ?? position));
 }
 
-/** Returns the changed features, in which a ring may be left with fewer than 3 vertices. */
+/** Returns the changed features. A hole or a part that is left with fewer than 3 vertices is dropped. */
 export function removeSharedVertex(vertex: SharedVertex): AreaFeature[] {
-  return fillTemplates(vertex, (template) => template.filter((position) => position !== null));
+  const hasArea = (ring: Ring): boolean => ring.length >= 4;
+  return fillTemplates(vertex, (template) => template.filter((position) => position !== null)).map(
+    ({ id, geometry }) => ({
+      id,
+      geometry: createAreaGeometry(
+        getPolygons(geometry).flatMap((rings) => (hasArea(rings[0]) ? [rings.filter(hasArea)] : [])),
+      ),
+    }),
+  );
 }

@@ -76,15 +76,19 @@ export function matchVertices(paths: Paths, toleranceM: number): NodedVertex[][]
   const searchVertices = createVertexSearch(paths.flat(), toleranceM);
   const nodePaths = assignNodes(paths, searchVertices);
   const adjacency = listAdjacentNodes(nodePaths);
-  const isShared = (start: Position, end: Position): boolean =>
-    (adjacency.get(start) ?? []).filter((node) => node === end).length > 1;
+  const isJunction = (vertex: Position, start: Position, end: Position): boolean => {
+    const isSharedEdge = (adjacency.get(start) ?? []).filter((node) => node === end).length > 1;
+    // A connected vertex beside an already shared edge is the far side of a sharp corner.
+    return isSharedEdge ? adjacency.get(vertex)?.length === 0 : adjacency.has(vertex);
+  };
   return nodePaths.map((nodes, pathIndex) => {
     const ownNodes = new Set(nodes);
     return nodes.flatMap((node, index): NodedVertex[] => {
-      const junctions = (index === 0 || isShared(nodes[index - 1], node) ? [] : searchVertices(nodes[index - 1], node))
-        .filter(({ vertex }) => adjacency.has(vertex) && !ownNodes.has(vertex) && ownNodes.add(vertex))
+      const junctions = (index === 0 ? [] : searchVertices(nodes[index - 1], node))
+        .filter(({ vertex }) => !ownNodes.has(vertex) && isJunction(vertex, nodes[index - 1], node))
         .sort((first, second) => first.fraction - second.fraction)
         .map(({ vertex }) => ({ node: vertex, original: null }));
+      for (const junction of junctions) ownNodes.add(junction.node);
       return [...junctions, { node, original: paths[pathIndex][index] }];
     });
   });

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { findCompartmentAt } from '@latvus/domain/compartments/findCompartmentAt.ts';
+import type { Compartment } from '@latvus/domain/records/compartment.ts';
+import type { Property } from '@latvus/domain/records/property.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { MapResultCard } from '../../components/map/MapResultCard.tsx';
+import { useMapPress } from '../../hooks/useMap.ts';
+
+interface BoundaryPickerProps {
+  property: Property;
+  compartments: readonly Compartment[];
+  /** Receives the id of a compartment or of the property. */
+  onSelect: (recordId: string) => void;
+  onExit: () => void;
+}
+
+export function BoundaryPicker({ property, compartments, onSelect, onExit }: BoundaryPickerProps): ReactElement {
+  useMapPress((position) => {
+    const compartment = findCompartmentAt(compartments, position);
+    if (compartment) onSelect(compartment.id);
+  });
+  return (
+    <MapResultCard
+      title="Edit boundary"
+      message={
+        compartments.length > 0
+          ? 'Tap a compartment to reshape, split or merge it.'
+          : 'There are no compartments to edit yet.'
+      }
+      tone="amber"
+      onClose={onExit}
+    >
+      <AppButton
+        variant="secondary"
+        icon="vector-polygon"
+        label={property.boundary ? 'Edit property boundary' : 'Draw property boundary'}
+        onPress={() => onSelect(property.id)}
+      />
+    </MapResultCard>
+  );
+}

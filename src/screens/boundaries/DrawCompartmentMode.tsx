@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+
+import { findBoundaryProblem } from '@latvus/domain/compartments/boundaryProblem.ts';
+import { trimToNeighbours } from '@latvus/domain/compartments/trimToNeighbours.ts';
+import { createFeatureSearch } from '@latvus/domain/geometry/features.ts';
+
+import { ToolButton } from '../../components/map/ToolButton.tsx';
+import { SketchCard } from '../../components/sketch/SketchCard.tsx';
+import { SketchLayer } from '../../components/sketch/SketchLayer.tsx';
+import { SketchToolbar } from '../../components/sketch/SketchToolbar.tsx';
+import { useSketch } from '../../components/sketch/useSketch.ts';
+import { saveNewCompartment } from '../../store/boundaryThunks.ts';
+import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
+import { selectPropertyRecords } from '../../store/recordSelectors.ts';
+import type { MapModeProps } from '../map/mapModeProps.ts';
+import { TrimButton } from './TrimButton.tsx';
+
+const UNSAVED_ID = 'unsaved';
+
+export function DrawCompartmentMode({ propertyId, onExit }: MapModeProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const compartments = useAppSelector((state) => selectPropertyRecords(state, 'compartment', propertyId));
+  const sketch = useSketch({
+    propertyId,
+    shape: 'area',
+    draft: { key: `compartmentDrawing/${propertyId}`, title: 'New compartment' },
+  });
+  const { area } = sketch;
+
+  async function saveDrawing(): Promise<void> {
+    const geometry = sketch.validateArea();
+    if (!geometry) return;
+    const problem = findBoundaryProblem(compartments, [{ id: UNSAVED_ID, geometry }]);
+    if (problem) return sketch.setProblem(problem);
+    const compartmentId = await dispatch(saveNewCompartment(propertyId, geometry));
+    await sketch.clearSketch();
+    onExit(compartmentId);
+  }
+
+  return (
+    <>
+      <SketchLayer sketch={sketch} />
+      <SketchCard sketch={sketch} title="New compartment" onExit={onExit}>
+        {area && (
+          <TrimButton
+            editor={sketch}
+            trimValue={() => trimToNeighbours({ id: UNSAVED_ID, geometry: area }, createFeatureSearch(compartments))}
+          />
+        )}
+      </SketchCard>
+      <SketchToolbar sketch={sketch}>
+        <ToolButton isPrimary icon="check" label="Save" onPress={saveDrawing} />
+      </SketchToolbar>
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { type ReactElement, useState } from 'react';
+
+import { calculateLengthM } from '@latvus/domain/geometry/distance.ts';
+import { getRings } from '@latvus/domain/geometry/polygons.ts';
+import { findGeometryProblem } from '@latvus/domain/geometry/validation.ts';
+
+import { type ChipOption, FilterChips } from '../../components/FilterChips.tsx';
+import { ToolButton } from '../../components/map/ToolButton.tsx';
+import { SketchCard } from '../../components/sketch/SketchCard.tsx';
+import { SketchLayer } from '../../components/sketch/SketchLayer.tsx';
+import { SketchToolbar } from '../../components/sketch/SketchToolbar.tsx';
+import { type Sketch, useSketch } from '../../components/sketch/useSketch.ts';
+import { useUnits } from '../../hooks/useUnits.ts';
+import type { MapModeProps } from '../map/mapModeProps.ts';
+
+const SHAPE_OPTIONS: ChipOption<Sketch['shape']>[] = [
+  { value: 'line', label: 'Distance', icon: 'ruler' },
+  { value: 'area', label: 'Area', icon: 'vector-polygon' },
+];
+
+export function MeasureMode({ propertyId, onExit }: MapModeProps): ReactElement {
+  const { formatQuantity } = useUnits();
+  const [shape, setShape] = useState<Sketch['shape']>('line');
+  const sketch = useSketch({ propertyId, shape });
+
+  function describeArea({ displayedGeometry: geometry }: Sketch): string | undefined {
+    if (geometry.type === 'LineString') return undefined;
+    return findGeometryProblem(geometry)?.code === 'selfIntersection'
+      ? 'The outline crosses itself, so this area is wrong.'
+      : `Perimeter ${formatQuantity(calculateLengthM(getRings(geometry)[0]), 'length')}`;
+  }
+
+  return (
+    <>
+      <SketchLayer sketch={sketch} />
+      <SketchCard sketch={sketch} title="Measure" message={describeArea(sketch)} isDisposable onExit={onExit}>
+        <FilterChips label="What to measure" options={SHAPE_OPTIONS} value={shape} onChange={setShape} isWrapped />
+      </SketchCard>
+      <SketchToolbar sketch={sketch}>
+        <ToolButton
+          icon="eraser"
+          label="Clear"
+          isDisabled={sketch.geometry.coordinates.length === 0}
+          onPress={() => sketch.commitValue([])}
+        />
+      </SketchToolbar>
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { findCompartmentAt } from '@latvus/domain/compartments/findCompartmentAt.ts';
+import { createMergedCompartment, createMergeEdits } from '@latvus/domain/compartments/mergeCompartments.ts';
+import { roundAreaHa } from '@latvus/domain/geometry/area.ts';
+import { calculateCurrentAge } from '@latvus/domain/harvest/standFigures.ts';
+import { type Compartment, SPECIES_LABELS } from '@latvus/domain/records/compartment.ts';
+import { formatCount } from '@latvus/domain/units/format.ts';
+
+import { GeometryLayer } from '../../components/map/GeometryLayer.tsx';
+import { MapToolbar } from '../../components/map/MapToolbar.tsx';
+import { ToolButton } from '../../components/map/ToolButton.tsx';
+import { useFeedback } from '../../hooks/useFeedback.ts';
+import { useMapPress } from '../../hooks/useMap.ts';
+import { type Units, useUnits } from '../../hooks/useUnits.ts';
+import { selectRelinkableRecords } from '../../store/boundaryThunks.ts';
+import { useAppStore } from '../../store/hooks.ts';
+import { saveRecords } from '../../store/recordThunks.ts';
+import { mapColors } from '../../theme/theme.ts';
+import { createFeatureCollection } from '../../utils/geoJson.ts';
+import { BoundaryToolCard } from './BoundaryToolCard.tsx';
+import type { BoundaryToolProps } from './boundaryToolProps.ts';
+
+function describeMerge(merged: Compartment, currentYear: number, { formatQuantity }: Units): string {
+  const ageYears = calculateCurrentAge(merged, currentYear);
+  const figures = [
+    formatQuantity(merged.areaHa, 'area'),
+    merged.species && SPECIES_LABELS[merged.species].toLowerCase(),
+    ageYears !== null && formatCount(ageYears, 'year'),
+    merged.meanHeightM !== null && formatQuantity(merged.meanHeightM, 'length'),
+    merged.volumeM3Ha !== null && formatQuantity(merged.volumeM3Ha, 'volumePerArea'),
+    merged.isProtected && 'protected',
+  ];
+  return `They become compartment ${merged.number}: ${figures.filter(Boolean).join(', ')}. Their actions and damage records move to it.`;
+}
+
+export function MergeTool({ compartment, compartments, onChangeTool, onExit }: BoundaryToolProps): ReactElement {
+  const store = useAppStore();
+  const units = useUnits();
+  const { requestConfirmation } = useFeedback();
+  const [otherIds, setOtherIds] = useState<string[]>([]);
+  const parts = useMemo(
+    () => [compartment, ...compartments.filter(({ id }) => otherIds.includes(id))],
+    [compartment, compartments, otherIds],
+  );
+  const shapes = useMemo(() => createFeatureCollection(parts.map(({ geometry }) => ({ geometry }))), [parts]);
+  const totalAreaHa = roundAreaHa(parts.reduce((sumM2, { areaM2 }) => sumM2 + areaM2, 0));
+  const numberList = parts.map(({ number }) => number).join(', ');
+
+  useMapPress((position) => {
+    const tappedId = findCompartmentAt(compartments, position)?.id;
+    if (!tappedId || tappedId === compartment.id) return;
+    setOtherIds(otherIds.includes(tappedId) ? otherIds.filter((id) => id !== tappedId) : [...otherIds, tappedId]);
+  });
+
+  async function saveMerge(): Promise<void> {
+    const currentYear = new Date().getFullYear();
+    const merged = createMergedCompartment(parts, currentYear);
+    const isConfirmed = await requestConfirmation({
+      title: `Merge compartments ${numberList}?`,
+      message: describeMerge(merged, currentYear, units),
+      confirmLabel: 'Merge',
+    });
+    if (!isConfirmed) return;
+    await store.dispatch(
+      saveRecords(createMergeEdits(merged, parts, selectRelinkableRecords(store.getState(), merged.propertyId))),
+    );
+    onExit(merged.id);
+  }
+
+  return (
+    <>
+      <GeometryLayer
+        id="merged-compartments"
+        data={shapes}
+        color={mapColors.selection}
+        casingColor={mapColors.darkCasing}
+        fillOpacity={0.35}
+      />
+      <BoundaryToolCard
+        compartmentId={compartment.id}
+        tool="merge"
+        title={`Merge ${numberList} · ${units.formatQuantity(totalAreaHa, 'area')}`}
+        message="Tap neighbours to add or remove them."
+        onChangeTool={onChangeTool}
+        onClose={onExit}
+      />
+      <MapToolbar>
+        <ToolButton
+          isPrimary
+          icon="vector-union"
+          label="Merge compartments"
+          isDisabled={parts.length < 2}
+          onPress={saveMerge}
+        />
+      </MapToolbar>
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { findBoundaryProblem } from '@latvus/domain/compartments/boundaryProblem.ts';
+import { findCompartmentAt } from '@latvus/domain/compartments/findCompartmentAt.ts';
+import { calculateAreaM2, roundAreaHa } from '@latvus/domain/geometry/area.ts';
+import type { AreaFeature } from '@latvus/domain/geometry/features.ts';
+import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+import { formatCount } from '@latvus/domain/units/format.ts';
+
+import { GeometryLayer } from '../../components/map/GeometryLayer.tsx';
+import { ToolButton } from '../../components/map/ToolButton.tsx';
+import { EditableShape } from '../../components/sketch/SketchLayer.tsx';
+import { SketchToolbar } from '../../components/sketch/SketchToolbar.tsx';
+import { useDiscardConfirmation } from '../../components/sketch/useDiscardConfirmation.ts';
+import { useMapPress } from '../../hooks/useMap.ts';
+import { useUnits } from '../../hooks/useUnits.ts';
+import { saveBoundaryChanges } from '../../store/boundaryThunks.ts';
+import { useAppDispatch } from '../../store/hooks.ts';
+import { mapColors } from '../../theme/theme.ts';
+import { createFeatureCollection } from '../../utils/geoJson.ts';
+import { BoundaryToolCard } from './BoundaryToolCard.tsx';
+import type { BoundaryToolProps } from './boundaryToolProps.ts';
+import { TrimButton } from './TrimButton.tsx';
+import { usePointEditor } from './usePointEditor.ts';
+
+export function PointTool({
+  compartment,
+  compartments,
+  onChangeTool,
+  onSelectCompartment,
+  onExit,
+}: BoundaryToolProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { formatQuantity } = useUnits();
+  const [isLinked, setIsLinked] = useState(true);
+  const editor = usePointEditor(compartment, compartments, isLinked);
+  const { changes, displayedValue } = editor;
+  const hasChanges = changes.length > 0;
+  const confirmDiscard = useDiscardConfirmation(hasChanges, editor.clearDraft);
+  const getGeometry = (features: readonly AreaFeature[]): AreaGeometry =>
+    (features.find(({ id }) => id === compartment.id) ?? compartment).geometry;
+  const neighbours = useMemo(
+    () =>
+      createFeatureCollection(
+        displayedValue.filter(({ id }) => id !== compartment.id).map(({ geometry }) => ({ geometry })),
+      ),
+    [displayedValue, compartment.id],
+  );
+  const neighbourCount = neighbours.features.length;
+
+  useMapPress((position) => {
+    const tappedCompartment = findCompartmentAt(compartments, position);
+    if (editor.selectedHandle) editor.pressHandle(editor.selectedHandle);
+    else if (tappedCompartment && !hasChanges) onSelectCompartment(tappedCompartment.id);
+  });
+
+  async function saveChanges(): Promise<void> {
+    const problem = findBoundaryProblem(compartments, changes);
+    if (problem) return editor.setProblem(problem);
+    await dispatch(saveBoundaryChanges(changes));
+    await editor.clearDraft();
+    onExit(compartment.id);
+  }
+
+  return (
+    <>
+      <GeometryLayer
+        id="changed-neighbours"
+        data={neighbours}
+        color={mapColors.selection}
+        casingColor={mapColors.darkCasing}
+        fillOpacity={0}
+        isDashed
+      />
+      <EditableShape editor={editor} geometry={getGeometry(changes)} displayedGeometry={getGeometry(displayedValue)} />
+      <BoundaryToolCard
+        compartmentId={compartment.id}
+        tool="points"
+        title={`Compartment ${compartment.number} · ${formatQuantity(roundAreaHa(calculateAreaM2(getGeometry(displayedValue))), 'area')}`}
+        message={
+          neighbourCount > 0
+            ? `This also changes ${formatCount(neighbourCount, 'neighbour')}.`
+            : 'Drag a point, or a small dot to add one.'
+        }
+        problemMessage={editor.problem?.message}
+        onChangeTool={(tool) => confirmDiscard(() => onChangeTool(tool))}
+        onClose={() => confirmDiscard(onExit)}
+        option={
+          <ToolButton
+            icon={isLinked ? 'link-variant' : 'link-variant-off'}
+            label={isLinked ? 'Neighbours\nfollow' : 'Neighbours\nstay'}
+            onPress={() => setIsLinked(!isLinked)}
+          />
+        }
+      >
+        <TrimButton editor={editor} trimValue={editor.trimValue} />
+      </BoundaryToolCard>
+      <SketchToolbar sketch={editor}>
+        <ToolButton isPrimary icon="check" label="Save" isDisabled={!hasChanges} onPress={saveChanges} />
+      </SketchToolbar>
+    </>
+  );
+}

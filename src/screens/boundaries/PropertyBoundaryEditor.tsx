@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+
+import { createBoundaryBase, resolveBaseChangeId } from '@latvus/domain/compartments/boundaryChanges.ts';
+import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+import type { Property } from '@latvus/domain/records/property.ts';
+
+import { EditingHint } from '../../components/EditingHint.tsx';
+import { ToolButton } from '../../components/map/ToolButton.tsx';
+import { SketchCard } from '../../components/sketch/SketchCard.tsx';
+import { SketchLayer } from '../../components/sketch/SketchLayer.tsx';
+import { SketchToolbar } from '../../components/sketch/SketchToolbar.tsx';
+import { useSketch } from '../../components/sketch/useSketch.ts';
+import { useEditingHint } from '../../hooks/useEditingHint.ts';
+import { useFeedback } from '../../hooks/useFeedback.ts';
+import { useAppDispatch } from '../../store/hooks.ts';
+import { saveRecords } from '../../store/recordThunks.ts';
+import { useFitOnOpen } from './useFitOnOpen.ts';
+
+export function PropertyBoundaryEditor({ property, onExit }: { property: Property; onExit: () => void }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { requestConfirmation } = useFeedback();
+  const currentBase = createBoundaryBase(property.changeId, property.boundary);
+  const sketch = useSketch({
+    propertyId: property.id,
+    shape: 'area',
+    draft: { key: `propertyBoundary/${property.id}`, title: 'Property boundary' },
+    initialArea: property.boundary,
+    record: { id: property.id, base: currentBase },
+  });
+  useEditingHint('property', property.id);
+  useFitOnOpen(sketch.area);
+
+  async function saveBoundary(boundary: AreaGeometry | null): Promise<void> {
+    const changeId = resolveBaseChangeId(sketch.base ?? currentBase, currentBase);
+    await dispatch(saveRecords([{ entity: 'property', record: { ...property, boundary, changeId } }]));
+    await sketch.clearSketch();
+    onExit();
+  }
+
+  async function saveDrawing(): Promise<void> {
+    const boundary = sketch.validateArea();
+    if (boundary) await saveBoundary(boundary);
+  }
+
+  async function removeBoundary(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Remove the property boundary?',
+      message: "The compartments stay, and the property's area becomes their sum.",
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) await saveBoundary(null);
+  }
+
+  return (
+    <>
+      <SketchLayer sketch={sketch} />
+      <SketchCard sketch={sketch} title="Property boundary" onExit={onExit}>
+        <EditingHint recordId={property.id} />
+      </SketchCard>
+      <SketchToolbar sketch={sketch}>
+        {property.boundary && !sketch.canUndo ? (
+          <ToolButton icon="delete-outline" label={'Remove\nboundary'} onPress={removeBoundary} />
+        ) : (
+          <ToolButton isPrimary icon="check" label="Save" onPress={saveDrawing} />
+        )}
+      </SketchToolbar>
+    </>
+  );
+}

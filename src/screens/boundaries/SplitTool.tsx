@@ -1,0 +1,92 @@
+import type { Position } from 'geojson';
+import { type ReactElement, useMemo } from 'react';
+
+import { splitCompartment } from '@latvus/domain/compartments/splitCompartment.ts';
+import { calculateAreaM2, roundAreaHa } from '@latvus/domain/geometry/area.ts';
+import { GeometryError } from '@latvus/domain/geometry/GeometryError.ts';
+import { splitGeometry } from '@latvus/domain/geometry/split.ts';
+import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+
+import { GeometryLayer } from '../../components/map/GeometryLayer.tsx';
+import { ToolButton } from '../../components/map/ToolButton.tsx';
+import { SketchLayer } from '../../components/sketch/SketchLayer.tsx';
+import { SketchToolbar } from '../../components/sketch/SketchToolbar.tsx';
+import { useDiscardConfirmation } from '../../components/sketch/useDiscardConfirmation.ts';
+import { useSketch } from '../../components/sketch/useSketch.ts';
+import { useFeedback } from '../../hooks/useFeedback.ts';
+import { useServices } from '../../hooks/useServices.ts';
+import { useUnits } from '../../hooks/useUnits.ts';
+import { selectRelinkableRecords } from '../../store/boundaryThunks.ts';
+import { useAppStore } from '../../store/hooks.ts';
+import { saveRecords } from '../../store/recordThunks.ts';
+import { mapColors } from '../../theme/theme.ts';
+import { BoundaryToolCard } from './BoundaryToolCard.tsx';
+import type { BoundaryToolProps } from './boundaryToolProps.ts';
+
+export function getSplitDraftKey(compartmentId: string): string {
+  return `compartmentSplit/${compartmentId}`;
+}
+
+/** Empty while `line` does not yet cross `geometry`. */
+function previewPartAreasHa(geometry: AreaGeometry, line: Position[]): number[] {
+  try {
+    return splitGeometry(geometry, line).map((part) => roundAreaHa(calculateAreaM2(part)));
+  } catch (error) {
+    if (error instanceof GeometryError) return [];
+    throw error;
+  }
+}
+
+export function SplitTool({ compartment, onChangeTool, onExit }: BoundaryToolProps): ReactElement {
+  const store = useAppStore();
+  const { createId } = useServices();
+  const { showMessage } = useFeedback();
+  const { formatQuantity } = useUnits();
+  const { id, propertyId, number, geometry } = compartment;
+  const sketch = useSketch({
+    propertyId,
+    shape: 'line',
+    draft: { key: getSplitDraftKey(id), title: `Split of compartment ${number}` },
+  });
+  const confirmDiscard = useDiscardConfirmation(sketch.canUndo, sketch.clearSketch);
+  const line = sketch.geometry.coordinates as Position[];
+  const partAreasHa = useMemo(() => previewPartAreasHa(geometry, line), [geometry, line]);
+
+  async function saveSplit(): Promise<void> {
+    const records = selectRelinkableRecords(store.getState(), propertyId);
+    const edits = sketch.catchProblem(() => splitCompartment(compartment, line, records, createId));
+    if (!edits) return;
+    await store.dispatch(saveRecords(edits));
+    await sketch.clearSketch();
+    const numbers = edits.flatMap((edit) => (edit.entity === 'compartment' ? [edit.record.number] : []));
+    showMessage(`Split into compartments ${numbers.join(', ')}.`);
+    onExit(id);
+  }
+
+  return (
+    <>
+      <GeometryLayer
+        id="split-compartment"
+        data={geometry}
+        color={mapColors.selection}
+        casingColor={mapColors.darkCasing}
+      />
+      <SketchLayer sketch={sketch} color={mapColors.compartment} />
+      <BoundaryToolCard
+        compartmentId={id}
+        tool="split"
+        title={`Split compartment ${number}`}
+        message={
+          partAreasHa.map((areaHa) => formatQuantity(areaHa, 'area')).join(' + ') ||
+          'Tap to draw a line right across it.'
+        }
+        problemMessage={sketch.problem?.message}
+        onChangeTool={(tool) => confirmDiscard(() => onChangeTool(tool))}
+        onClose={() => confirmDiscard(onExit)}
+      />
+      <SketchToolbar sketch={sketch}>
+        <ToolButton isPrimary icon="check" label="Split" onPress={saveSplit} />
+      </SketchToolbar>
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+
+import { calculateBounds, doBoundsIntersect } from '@latvus/domain/geometry/bounds.ts';
+import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+
+import { TOOL_PANEL_HEIGHT_DP } from '../../components/sketch/revealPositions.ts';
+import { useMap } from '../../hooks/useMap.ts';
+import { sizes, spacing } from '../../theme/theme.ts';
+import { calculateFitCamera, calculateVisibleBounds } from '../../utils/mapProjection.ts';
+
+/** Leaves room to drag the outermost vertices outward, clear of the map's controls. */
+const PADDING = {
+  top: 120,
+  right: sizes.mapControl + spacing.xl,
+  bottom: TOOL_PANEL_HEIGHT_DP + spacing.lg,
+  left: spacing.xxl,
+};
+
+/** Fits `geometry` on the map once, unless the user has already zoomed in on a part of it. */
+export function useFitOnOpen(geometry: AreaGeometry | null): void {
+  const map = useMap();
+  const [bounds] = useState(geometry && calculateBounds(geometry));
+  useEffect(() => {
+    if (!bounds) return;
+    const viewport = map.viewport.getValue();
+    const camera = calculateFitCamera(bounds, viewport, PADDING);
+    const isZoomedIn = viewport.zoom > camera.zoom + 1 && doBoundsIntersect(bounds, calculateVisibleBounds(viewport));
+    if (!isZoomedIn) map.moveCamera(camera);
+  }, [map, bounds]);
+}
