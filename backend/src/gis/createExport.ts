@@ -1,5 +1,6 @@
-import { readFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
 import { dirname } from 'node:path';
+import { json } from 'node:stream/consumers';
 
 import type { ServerExportFormat } from '@latvus/domain/exports/exportFormats.ts';
 import type { ExportTable } from '@latvus/domain/exports/exportTables.ts';
@@ -32,6 +33,6 @@ function parseExportTable(document: unknown): ExportTable {
 
 /** Converts the GeoJSON file at `sourcePath`, whose directory is private to the request. */
 export async function createExport(sourcePath: string, format: ServerExportFormat): Promise<Uint8Array | string> {
-  const table = parseExportTable(JSON.parse(await readFile(sourcePath, 'utf8')));
+  const table = parseExportTable(await json(createReadStream(sourcePath)).catch(() => null));
   return WRITERS[format](table, dirname(sourcePath));
 }

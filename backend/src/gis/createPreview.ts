@@ -1,6 +1,11 @@
 import type { Position } from 'geojson';
 
-import { CRS_REQUIRED_CODE, type ImportPreview, type TableFeature } from '@latvus/domain/imports/importPreview.ts';
+import {
+  CRS_REQUIRED_CODE,
+  type ImportPreview,
+  type PreviewOptions,
+  type TableFeature,
+} from '@latvus/domain/imports/importPreview.ts';
 import { suggestColumnMapping } from '@latvus/domain/imports/suggestColumnMapping.ts';
 import { MAX_VERTEX_COUNT } from '@latvus/domain/limits.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
@@ -10,15 +15,7 @@ import { isWgs84Position, listColumns, listPositions, parseFeature } from './fea
 import { checkVertexCount } from './importLimits.ts';
 import { listSourceLayers } from './readers/listSourceLayers.ts';
 import type { SourceFile, SourceLayer } from './readers/sourceLayer.ts';
-import { reprojectToWgs84 } from './reprojection.ts';
-
-export interface PreviewOptions {
-  sourceLayerName?: string;
-  /** "EPSG:" and a code. Replaces the file's own coordinate system. */
-  crs?: string;
-  /** A WHATWG encoding name. Replaces the file's own encoding. */
-  encoding?: string;
-}
+import { reprojectPositions, WGS84 } from './reprojection.ts';
 
 // Closing and repeated vertices do not count toward MAX_VERTEX_COUNT, so the exact check is left to the import plan.
 const MAX_SENT_VERTEX_COUNT = 2 * MAX_VERTEX_COUNT;
@@ -47,7 +44,7 @@ async function convertGeometries(
       'The file does not name its coordinate system. Choose the one that it uses.',
     );
   }
-  await reprojectToWgs84(positions, crs);
+  await reprojectPositions(positions, crs, WGS84);
   if (!positions.some(isWgs84Position)) {
     const message = 'The coordinates do not fit the coordinate system. Choose the one that the file uses.';
     throw new RuleError(CRS_REQUIRED_CODE, message);

@@ -8,9 +8,9 @@ export interface Gdal {
   ogr2ogr(dataset: object, options: string[], outputName: string): Promise<unknown>;
   getOutputFiles(): Promise<{ path: string }[]>;
   getFileBytes(path: string): Promise<Uint8Array>;
-  drivers: Record<'raster' | 'vector', object>;
   Module: {
     ccall(name: string, returnType: 'number', argumentTypes: string[], values: (string | number)[]): number;
+    UTF8ToString(pointer: number): string;
     HEAPF64: Float64Array;
     FS: { unlink(path: string): void };
   };
@@ -35,21 +35,24 @@ export function callGdal(gdal: Gdal, functionName: string, ...values: (string | 
   return gdal.Module.ccall(functionName, 'number', argumentTypes, values);
 }
 
-async function initializeGdal(): Promise<Gdal> {
+async function initializeGdal(allowedDrivers: string[]): Promise<Gdal> {
   const gdal: Gdal = await require('gdal3.js/node')({
     // gdal3.js accepts only a path that is relative to the working directory.
     path: relative(process.cwd(), dirname(require.resolve('gdal3.js'))),
     errorHandler: () => {},
   });
-  const driverNames = Object.keys({ ...gdal.drivers.raster, ...gdal.drivers.vector });
-  const skippedNames = driverNames.filter((name) => !ALLOWED_DRIVERS.includes(name));
+  const driverNames = Array.from({ length: callGdal(gdal, 'GDALGetDriverCount') }, (_, driverIndex) =>
+    gdal.Module.UTF8ToString(callGdal(gdal, 'GDALGetDriverShortName', callGdal(gdal, 'GDALGetDriver', driverIndex))),
+  );
+  const skippedNames = driverNames.filter((name) => !allowedDrivers.includes(name));
   callGdal(gdal, 'CPLSetConfigOption', 'GDAL_SKIP', skippedNames.join(','));
   callGdal(gdal, 'GDALAllRegister');
   return gdal;
 }
 
-export function loadGdal(): Promise<Gdal> {
-  return (gdalPromise ??= initializeGdal());
+/** The first call in a thread decides `allowedDrivers`. */
+export function loadGdal(allowedDrivers = ALLOWED_DRIVERS): Promise<Gdal> {
+  return (gdalPromise ??= initializeGdal(allowedDrivers));
 }
 
 /** Runs ogr2ogr once for each conversion, all into `outputName`, and returns the created files by name. */

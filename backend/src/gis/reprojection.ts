@@ -9,30 +9,35 @@ export const WGS84 = 'EPSG:4326';
 
 const OAMS_TRADITIONAL_GIS_ORDER = 0;
 
-/** Returns 0 when PROJ does not know `crs` or has no operation from it to WGS84. */
-function createTransformation(gdal: Gdal, crs: string): number {
-  const references = [crs, WGS84].map((definition) => {
+/** Returns 0 when PROJ does not know one of the systems or has no operation between them. */
+function createTransformation(gdal: Gdal, sourceCrs: string, targetCrs: string): number {
+  const references = [sourceCrs, targetCrs].map((definition) => {
     const pointer = callGdal(gdal, 'OSRNewSpatialReference', 0);
     const isValid = callGdal(gdal, 'OSRSetFromUserInput', pointer, definition) === 0;
     callGdal(gdal, 'OSRSetAxisMappingStrategy', pointer, OAMS_TRADITIONAL_GIS_ORDER);
     return { pointer, isValid };
   });
   const [source, target] = references;
-  const transformation = source.isValid
-    ? callGdal(gdal, 'OCTNewCoordinateTransformation', source.pointer, target.pointer)
-    : 0;
+  const transformation =
+    source.isValid && target.isValid
+      ? callGdal(gdal, 'OCTNewCoordinateTransformation', source.pointer, target.pointer)
+      : 0;
   for (const { pointer } of references) callGdal(gdal, 'OSRDestroySpatialReference', pointer);
   return transformation;
 }
 
 /**
- * Overwrites `positions` with their WGS84 coordinates; one that cannot be transformed becomes infinite. The C API is
- * used because gdaltransform() in gdal3.js passes a null `panSuccess` array, which corrupts memory on large inputs.
+ * Overwrites `positions` with their coordinates in `targetCrs`; one that cannot be transformed becomes infinite.
+ * gdaltransform() of gdal3.js is avoided: it passes a null `panSuccess` array, which corrupts memory on large inputs.
  */
-export async function reprojectToWgs84(positions: readonly Position[], crs: string): Promise<void> {
-  if (crs === WGS84) return;
+export async function reprojectPositions(
+  positions: readonly Position[],
+  sourceCrs: string,
+  targetCrs: string,
+): Promise<void> {
+  if (sourceCrs === targetCrs) return;
   const gdal = await loadGdal();
-  const transformation = createTransformation(gdal, crs);
+  const transformation = createTransformation(gdal, sourceCrs, targetCrs);
   if (transformation === 0) {
     throw new RuleError(
       CRS_REQUIRED_CODE,

@@ -1,12 +1,12 @@
-import compression from 'compression';
 import { Router } from 'express';
-import { constants } from 'node:zlib';
 import { z } from 'zod';
 
+import { IMPORT_SIZE_MESSAGE } from '@latvus/domain/imports/importPreview.ts';
 import { MAX_IMPORT_BYTES } from '@latvus/domain/limits.ts';
 
 import { runGisTask } from '../gis/process/gisProcessPool.ts';
 import { sendOutputFile } from '../gis/sendOutputFile.ts';
+import { compressReply } from '../middleware/compressReply.ts';
 import { receiveUpload } from '../middleware/receiveUpload.ts';
 import type { ServerContext } from '../serverContext.ts';
 
@@ -27,6 +27,7 @@ const CRS_MESSAGE = 'The coordinate system must be an EPSG code, such as EPSG:30
 const ENCODING_MESSAGE = 'The encoding is not known. Use a name such as utf-8 or windows-1252.';
 
 const optionsSchema = z.object({
+  fileName: allowBlank(z.string('The file name must be text.')),
   sourceLayerName: allowBlank(z.string('The layer name must be text.')),
   crs: allowBlank(
     z
@@ -41,14 +42,12 @@ export function createImportRoutes({ settings, logger }: ServerContext): Router 
   const uploadOptions = {
     dataDirectory: settings.dataDirectory,
     maxBytes: MAX_IMPORT_BYTES,
-    tooLargeMessage: 'An import file can be at most 200 MB.',
+    tooLargeMessage: IMPORT_SIZE_MESSAGE,
   };
-  // Coordinates have few repeats, so higher levels take several times as long for almost the same size.
-  const compressReply = compression({ level: 1, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } });
 
   return Router().post('/imports/preview', compressReply, async (request, response) => {
-    await receiveUpload(request, response, uploadOptions, async ({ path, fileName }) => {
-      const options = optionsSchema.parse(request.body);
+    await receiveUpload(request, response, uploadOptions, async ({ path, fileName: uploadName }) => {
+      const { fileName = uploadName, ...options } = optionsSchema.parse(request.body);
       const outputPath = `${path}.preview.json`;
       await runGisTask({ type: 'preview', sourcePath: path, outputPath, fileName, options }, logger);
       await sendOutputFile(response.type('json'), outputPath);

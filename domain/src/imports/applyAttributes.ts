@@ -4,6 +4,9 @@ import { sanitizeText } from '../records/fieldSchemas.ts';
 import { formatNumber } from '../units/format.ts';
 import type { RowAttributes } from './readAttributes.ts';
 
+/** Spreadsheets keep 15 digits and Shapefiles 15 decimals, which is not a change of the figure. */
+const ROUNDING_TOLERANCE = 1e-10;
+
 function containsLines(text: string, lines: string): boolean {
   const wrapLines = (value: string): string => `\n${value.trim().replaceAll('\r\n', '\n')}\n`;
   return wrapLines(text).includes(wrapLines(lines));
@@ -34,6 +37,11 @@ export function applyAttributes(
     );
   } else if (inventoryYear === undefined && record.ageYears !== compartment.ageYears) {
     record.inventoryYear = currentYear;
+  }
+
+  for (const field of ['meanHeightM', 'volumeM3Ha'] as const) {
+    const difference = Math.abs((record[field] ?? NaN) - (compartment[field] ?? NaN));
+    if (difference < ROUNDING_TOLERANCE) record[field] = compartment[field];
   }
 
   const note = noteParts.map(sanitizeText).reduce(mergeNote, compartment.note);

@@ -23,6 +23,15 @@ export type CellValue = string | number | boolean | null;
 export type SimpleGeometry = Exclude<Geometry, GeometryCollection>;
 export type TableFeature = Feature<SimpleGeometry | null, Record<string, CellValue>>;
 
+/** The optional fields of POST /imports/preview. */
+export interface PreviewOptions {
+  sourceLayerName?: string;
+  /** An EPSG code. Replaces the file's own coordinate system. */
+  crs?: string;
+  /** A WHATWG encoding name. Replaces the file's own encoding. */
+  encoding?: string;
+}
+
 /** The reply of POST /imports/preview. */
 export interface ImportPreview {
   /** In WGS84 and in source order. */
@@ -43,3 +52,5 @@ export interface ImportPreview {
 /** Error codes that the client resolves by repeating the request with `crs` or `encoding`. */
 export const CRS_REQUIRED_CODE = 'crsRequired';
 export const ENCODING_REQUIRED_CODE = 'encodingRequired';
+
+export const IMPORT_SIZE_MESSAGE = 'An import file can be at most 200 MB.';

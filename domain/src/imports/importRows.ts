@@ -15,6 +15,8 @@ export interface ImportSettings {
 export interface ImportRow extends RowAttributes {
   rowNumber: number;
   feature: TableFeature;
+  /** The file gives an age but no inventory year. */
+  isUndated: boolean;
   /** The `id` column, which holds the compartment's id in a file that Latvus exported. */
   recordId: string;
   readError: string | undefined;
@@ -32,13 +34,13 @@ export function readImportRows(preview: ImportPreview, settings: ImportSettings)
 
   return features.map((feature, featureIndex) => {
     const attributes = readAttributes(feature, columnMapping, parserOptions);
-    if (defaultInventoryYear !== undefined && attributes.values.ageYears !== undefined) {
-      attributes.values.inventoryYear ??= defaultInventoryYear;
-    }
+    const isUndated = attributes.values.ageYears !== undefined && attributes.values.inventoryYear === undefined;
+    if (isUndated && defaultInventoryYear !== undefined) attributes.values.inventoryYear = defaultInventoryYear;
     return {
       ...attributes,
       rowNumber: rowNumbers[featureIndex],
       feature,
+      isUndated,
       recordId: getCellText(feature, idColumn).toLowerCase(),
       readError: rowErrors[featureIndex],
     };

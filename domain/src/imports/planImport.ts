@@ -1,3 +1,4 @@
+import { findNextNumbers } from '../compartments/numbering.ts';
 import { calculateAreaM2, roundAreaHa } from '../geometry/area.ts';
 import { MAX_COMPARTMENTS_PER_PROPERTY } from '../limits.ts';
 import type { Compartment } from '../records/compartment.ts';
@@ -30,15 +31,13 @@ export interface ImportPlan {
   additions: EntityRecord<'compartment'>[];
   updates: EntityRecord<'compartment'>[];
   unchangedCount: number;
+  /** Rows to which defaultInventoryYear applies. */
+  undatedRowCount: number;
   /** In row order. */
   problems: ImportProblem[];
 }
 
 const LIMIT_MESSAGE = `A property can have at most ${formatNumber(MAX_COMPARTMENTS_PER_PROPERTY)} compartments.`;
-
-function findHighestNumber(numbers: readonly (string | undefined)[]): number {
-  return numbers.reduce((highest, number) => Math.max(highest, Number(number?.match(/^\d{1,9}/)?.[0] ?? 0)), 0);
-}
 
 function hasChanges(existing: Compartment, record: Compartment): boolean {
   return existing.geometry !== record.geometry || IMPORT_FIELDS.some((field) => existing[field] !== record[field]);
@@ -48,7 +47,8 @@ function hasChanges(existing: Compartment, record: Compartment): boolean {
 export function planImport(preview: ImportPreview, settings: ImportSettings, target: ImportTarget): ImportPlan {
   const { propertyId, compartments, now, createId } = target;
   const rows = readImportRows(preview, settings);
-  const plan: ImportPlan = { additions: [], updates: [], unchangedCount: 0, problems: [] };
+  const undatedRowCount = rows.filter((row) => row.isUndated).length;
+  const plan: ImportPlan = { additions: [], updates: [], unchangedCount: 0, undatedRowCount, problems: [] };
   const emptyRecord = createRecord('compartment', {
     id: propertyId,
     propertyId,
@@ -56,7 +56,9 @@ export function planImport(preview: ImportPreview, settings: ImportSettings, tar
     geometry: { type: 'Polygon', coordinates: [] },
     updatedAt: now.toISOString(),
   });
-  let highestNumber = findHighestNumber([...compartments, ...rows.map((row) => row.values)].map((item) => item.number));
+  const numberedRows = rows.flatMap(({ values: { number } }) => (number ? [{ number }] : []));
+  const freeNumbers = findNextNumbers([...compartments, ...numberedRows], rows.length - numberedRows.length);
+  let freeNumberIndex = 0;
 
   function addProblem({ rowNumber, values }: ImportRow, isSkipped: boolean, message: string): void {
     plan.problems.push({ rowNumber, compartmentNumber: values.number, isSkipped, message });
@@ -73,7 +75,11 @@ export function planImport(preview: ImportPreview, settings: ImportSettings, tar
       addProblem(row, true, LIMIT_MESSAGE);
       continue;
     }
-    const base = existing ?? { ...emptyRecord, id: createId(), number: row.values.number ?? String(++highestNumber) };
+    const base = existing ?? {
+      ...emptyRecord,
+      id: createId(),
+      number: row.values.number ?? freeNumbers[freeNumberIndex++],
+    };
     const areaM2 = calculateAreaM2(geometry);
     const compartment = { ...base, geometry, areaM2, areaHa: roundAreaHa(areaM2) };
     const { record, warnings } = applyAttributes(compartment, row, now.getFullYear());

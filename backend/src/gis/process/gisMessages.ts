@@ -1,6 +1,5 @@
 import type { ServerExportFormat } from '@latvus/domain/exports/exportFormats.ts';
-
-import type { PreviewOptions } from '../createPreview.ts';
+import type { PreviewOptions } from '@latvus/domain/imports/importPreview.ts';
 
 /** The result goes to the file at `outputPath`, so the API process never parses or serialises it. */
 export type GisTask = { sourcePath: string; outputPath: string } & (
@@ -8,8 +7,8 @@ export type GisTask = { sourcePath: string; outputPath: string } & (
 );
 
 export interface GisReply {
-  /** The process's resident set size after the task. */
-  memoryBytes: number;
+  /** Whether the process may be given another task. */
+  isReusable: boolean;
   /** `detail` is for the log. */
   error?: { status: number; code: string; message: string; detail?: string };
 }

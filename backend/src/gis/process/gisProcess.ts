@@ -39,7 +39,7 @@ export function sendTask(child: ChildProcess, task: GisTask, timeoutMs: number):
 
     function handleExit(cause: unknown): void {
       finishTask({
-        memoryBytes: 0,
+        isReusable: false,
         error: { ...ABORTED_ERROR, detail: `GIS process ended with ${cause ?? child.signalCode}` },
       });
     }

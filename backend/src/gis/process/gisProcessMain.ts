@@ -6,8 +6,11 @@ import { RuleError } from '@latvus/domain/RuleError.ts';
 import { HttpError } from '../../HttpError.ts';
 import { createExport } from '../createExport.ts';
 import { createPreview } from '../createPreview.ts';
-import { reprojectToWgs84 } from '../reprojection.ts';
+import { reprojectPositions, WGS84 } from '../reprojection.ts';
 import type { GisReply, GisTask } from './gisMessages.ts';
+
+/** WebAssembly memory never shrinks, so a process that has grown past this is replaced. */
+const MAX_IDLE_MEMORY_BYTES = 768 * 1024 * 1024;
 
 async function createOutput(task: GisTask): Promise<Uint8Array | string> {
   if (task.type === 'export') return createExport(task.sourcePath, task.format);
@@ -29,19 +32,29 @@ function describeError(error: unknown, task: GisTask): GisReply['error'] {
   const message =
     task.type === 'preview'
       ? 'The file is damaged or incomplete. Save or download it again.'
-      : 'The request body is not GeoJSON that this format can hold.';
+      : 'The data cannot be written in this format. Choose another format.';
   return { status: 422, code: 'invalidFile', message, detail };
 }
 
-process.on('message', async (task: GisTask) => {
-  let error: GisReply['error'];
+/** After a WebAssembly trap, a stack overflow or an uncaught C++ exception (a number), GDAL's state is unknown. */
+function isFatalError(error: unknown): boolean {
+  return typeof error === 'number' || ['RuntimeError', 'RangeError'].includes((error as Error).name);
+}
+
+async function runTask(task: GisTask): Promise<GisReply> {
+  const hasSpareMemory = (): boolean => process.memoryUsage.rss() <= MAX_IDLE_MEMORY_BYTES;
   try {
     await writeFile(task.outputPath, await createOutput(task));
-  } catch (cause) {
-    error = describeError(cause, task);
+    return { isReusable: hasSpareMemory() };
+  } catch (error) {
+    return { isReusable: hasSpareMemory() && !isFatalError(error), error: describeError(error, task) };
   }
-  process.send?.({ memoryBytes: process.memoryUsage.rss(), error } satisfies GisReply);
+}
+
+process.on('message', async (task: GisTask) => {
+  const reply = await runTask(task);
+  if (process.connected) process.send?.(reply);
 });
 
 // Compiles GDAL and opens the PROJ database before the first task needs them.
-if (process.argv.includes('--preload')) await reprojectToWgs84([[500_000, 0]], 'EPSG:25835');
+if (process.argv.includes('--preload')) await reprojectPositions([[500_000, 0]], 'EPSG:25835', WGS84);

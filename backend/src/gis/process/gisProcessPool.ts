@@ -9,8 +9,6 @@ import { sendTask, startGisProcess } from './gisProcess.ts';
 const MAX_PROCESS_COUNT = 2;
 const MAX_WAITING_TASK_COUNT = 50;
 const TASK_TIMEOUT_MS = 45_000;
-/** WebAssembly memory never shrinks, so a process that has grown past this is replaced. */
-const MAX_IDLE_MEMORY_BYTES = 768 * 1024 * 1024;
 
 const limitConcurrency = pLimit(MAX_PROCESS_COUNT);
 let idleProcess: ChildProcess | undefined;
@@ -28,9 +26,8 @@ export async function runGisTask(task: GisTask, logger: Logger, timeoutMs = TASK
   await limitConcurrency(async () => {
     const child = idleProcess?.connected ? idleProcess : startGisProcess(false);
     idleProcess = undefined;
-    const { error, memoryBytes } = await sendTask(child, task, timeoutMs);
-    // After an unexpected error, which has a detail, the state of GDAL is unknown.
-    if (idleProcess || error?.detail || memoryBytes > MAX_IDLE_MEMORY_BYTES) child.kill('SIGKILL');
+    const { error, isReusable } = await sendTask(child, task, timeoutMs);
+    if (idleProcess || !isReusable) child.kill('SIGKILL');
     else idleProcess = child;
     if (error?.detail) logger.warn({ taskType: task.type, detail: error.detail }, 'GIS task failed');
     if (error) throw new HttpError(error.status, error.code, error.message);

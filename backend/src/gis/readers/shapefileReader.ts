@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { createReadStream, existsSync } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
@@ -7,14 +7,17 @@ import { checkRowCount, checkVertexCount } from '../importLimits.ts';
 import { joinLongText } from '../shapefileText.ts';
 import { MAX_VERTEX_BYTES, readWithGdal } from './geoPackageReader.ts';
 import { createFileError, getLayerName, type LayerContent, type SourceFile, type SourceLayer } from './sourceLayer.ts';
-import { readHead, readTextChunks } from './textDecoding.ts';
+import { decodeChunks, readHead } from './textDecoding.ts';
 
 const FILE_CODE = 9994;
 const HEADER_BYTES = 100;
+const WORD_COUNT_OFFSET = 24;
 const SHAPE_TYPE_OFFSET = 32;
 const POLYGON_SHAPE_TYPES = [5, 15, 25];
 const INDEX_RECORD_BYTES = 8;
 const DBF_HEADER_LENGTH_OFFSET = 8;
+const DBF_DESCRIPTOR_BYTES = 32;
+const DBF_MAX_NAME_BYTES = 10;
 const DBF_LANGUAGE_OFFSET = 29;
 
 function getSidecarPath(shapePath: string, extension: string): string {
@@ -27,6 +30,23 @@ async function resolveEncoding(path: string, tableHeader: Buffer): Promise<strin
   const codePage = existsSync(codePagePath) ? (await readHead(codePagePath)).toString().trim() : '';
   const isUtf8 = codePage === '' ? tableHeader[DBF_LANGUAGE_OFFSET] === 0 : /utf-?8|65001/i.test(codePage);
   return isUtf8 ? 'utf-8' : undefined;
+}
+
+/** GDAL drops or passes on bytes that are invalid in `encoding` without an error, so the text is decoded here first. */
+async function checkTableEncoding(tablePath: string, tableHeader: Buffer, encoding: string): Promise<void> {
+  const recordOffset = tableHeader.readUInt16LE(DBF_HEADER_LENGTH_OFFSET);
+  const columnNames = [];
+  for (
+    let offset = DBF_DESCRIPTOR_BYTES;
+    offset < recordOffset - DBF_DESCRIPTOR_BYTES;
+    offset += DBF_DESCRIPTOR_BYTES
+  ) {
+    // A name without a NUL terminator yields no bytes, because it may be truncated in the middle of a character.
+    const name = tableHeader.subarray(offset, offset + DBF_MAX_NAME_BYTES);
+    columnNames.push(name.subarray(0, name.indexOf(0) + 1));
+  }
+  await finished(Readable.from(decodeChunks(columnNames, encoding)).resume());
+  await finished(Readable.from(decodeChunks(createReadStream(tablePath, { start: recordOffset }), encoding)).resume());
 }
 
 async function readShapefile(
@@ -42,11 +62,7 @@ async function readShapefile(
   const tablePath = getSidecarPath(path, 'dbf');
   const tableHeader = await readHead(tablePath);
   const encoding = chosenEncoding ?? (await resolveEncoding(path, tableHeader));
-  if (encoding) {
-    // GDAL drops bytes that are invalid in `encoding` without an error, so the records are decoded once to check them.
-    const recordOffset = tableHeader.readUInt16LE(DBF_HEADER_LENGTH_OFFSET);
-    await finished(Readable.from(readTextChunks(tablePath, encoding, recordOffset)).resume());
-  }
+  if (encoding) await checkTableEncoding(tablePath, tableHeader, encoding);
 
   const openOptions = encoding ? [`ENCODING=${encoding.toUpperCase()}`] : [];
   const content = await readWithGdal({ sourcePath: path, openOptions, options: ['-nlt', 'GEOMETRY'] });
@@ -58,6 +74,9 @@ export async function openShapefile(file: SourceFile): Promise<SourceLayer> {
   const header = await readHead(file.path);
   if (header.length < HEADER_BYTES || header.readInt32BE(0) !== FILE_CODE) {
     throw createFileError(`${file.fileName} is not a Shapefile.`);
+  }
+  if ((await stat(file.path)).size < 2 * header.readInt32BE(WORD_COUNT_OFFSET)) {
+    throw createFileError(`${file.fileName} is incomplete. Save or download it again.`);
   }
   return {
     name: getLayerName(file),

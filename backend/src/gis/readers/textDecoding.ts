@@ -14,11 +14,14 @@ export function readHead(path: string): Promise<Buffer> {
   return buffer(createReadStream(path, { end: HEAD_BYTE_COUNT - 1 }));
 }
 
-/** Yields the text from byte `start` on. Throws RuleError at the first byte sequence that `encoding` does not have. */
-export async function* readTextChunks(path: string, encoding = 'utf-8', start = 0): AsyncGenerator<string> {
+/** Throws RuleError at the first byte sequence that `encoding` does not have. */
+export async function* decodeChunks(
+  chunks: AsyncIterable<Buffer> | Buffer[],
+  encoding = 'utf-8',
+): AsyncGenerator<string> {
   try {
     const decoder = new TextDecoder(encoding, { fatal: true });
-    for await (const chunk of createReadStream(path, { start })) yield decoder.decode(chunk, { stream: true });
+    for await (const chunk of chunks) yield decoder.decode(chunk, { stream: true });
     yield decoder.decode();
   } catch (error) {
     if (!(error as NodeJS.ErrnoException).code?.startsWith('ERR_ENCODING')) throw error;
@@ -37,7 +40,7 @@ export async function readText(
     throw createLimitError('A GeoJSON or CSV file can be at most 200 MB, also inside an archive.');
   }
   const chunks = [];
-  for await (const chunk of readTextChunks(path, encoding)) {
+  for await (const chunk of decodeChunks(createReadStream(path), encoding)) {
     inspectChunk?.(chunk);
     chunks.push(chunk);
   }

@@ -1,9 +1,10 @@
 import type { Position } from 'geojson';
+import { createReadStream } from 'node:fs';
 import { SaxesParser } from 'saxes';
 
 import { checkRowCount } from '../importLimits.ts';
 import { createFileError } from './sourceLayer.ts';
-import { readHead, readTextChunks } from './textDecoding.ts';
+import { decodeChunks, readHead } from './textDecoding.ts';
 
 export interface XmlElement {
   /** Without a namespace prefix. */
@@ -46,7 +47,7 @@ export async function readXmlRows<Row>(
   });
 
   const declaredEncoding = /^<\?xml[^>]+encoding=["']([\w-]+)/.exec((await readHead(path)).toString('latin1'))?.[1];
-  for await (const chunk of readTextChunks(path, encoding ?? declaredEncoding)) parser.write(chunk);
+  for await (const chunk of decodeChunks(createReadStream(path), encoding ?? declaredEncoding)) parser.write(chunk);
   parser.close();
   return rows;
 }

@@ -1,0 +1,24 @@
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pino } from 'pino';
+import { expect, it, onTestFinished } from 'vitest';
+
+import { runGisTask } from './gisProcessPool.ts';
+
+it('ends a task at its timeout, then runs concurrent tasks in new processes', async () => {
+  const directory = mkdtempSync(join(tmpdir(), 'latvus-gis-'));
+  onTestFinished(() => rmSync(directory, { recursive: true }));
+
+  async function previewNumber(number, timeoutMs?) {
+    const [sourcePath, outputPath] = [join(directory, number), join(directory, `${number}.json`)];
+    writeFileSync(sourcePath, `number,age\n${number},5`);
+    const task = { type: 'preview', sourcePath, outputPath, fileName: 'a.csv', options: {} };
+    await runGisTask(task, pino({ enabled: false }), timeoutMs);
+    return JSON.parse(readFileSync(outputPath, 'utf8')).features[0].properties.number;
+  }
+
+  await expect(previewNumber('0', 1)).rejects.toMatchObject({ status: 422, code: 'fileTooComplex' });
+  const numbers = ['1', '2', '3', '4', '5'];
+  expect(await Promise.all(numbers.map((number) => previewNumber(number)))).toEqual(numbers);
+});

@@ -1,0 +1,40 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { expect, it } from 'vitest';
+
+import { createExportTable } from './exportTables.ts';
+import { unescapeFormula } from './formulaEscaping.ts';
+import { serializeCsv } from './serializeCsv.ts';
+import { createExportRecords } from './test/exportFixtures.ts';
+
+const records = createExportRecords();
+
+function readCsvRows(table) {
+  return Papa.parse(serializeCsv(table), { header: true, delimiter: ',', newline: '\r\n', skipEmptyLines: true }).data;
+}
+
+it("gives an action its compartments' boundaries and its value", () => {
+  const [thinning, other] = createExportTable('actions', records).features;
+  expect(thinning.properties).toMatchObject({ compartments: '007, 12.10', areaHa: 1.75, value: 5010 });
+  expect(thinning.geometry.coordinates).toHaveLength(3);
+  expect(other.geometry).toBeNull();
+});
+
+it('writes damage positions to CSV as numbers', () => {
+  const rows = readCsvRows(createExportTable('damage', records));
+  expect(rows).toMatchObject([
+    { longitude: '-122.5', latitude: '49.25', compartment: '007', areaHa: '' },
+    {},
+    { areaHa: '0.58' },
+  ]);
+});
+
+it('writes no CSV cell that starts a formula, and the escaping is reversible', () => {
+  const textArbitrary = fc.string({ unit: fc.constantFrom(...'=+-@\t\r\n \'",;1a') });
+  const property = fc.property(textArbitrary, (note) => {
+    const [row] = readCsvRows({ features: [{ properties: { number: '1', note } }] });
+    expect(row.note).not.toMatch(/^\s*[=+\-@]/);
+    expect(unescapeFormula(row.note)).toBe(note);
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});

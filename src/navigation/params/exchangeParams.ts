@@ -1,0 +1,4 @@
+export type ExchangeParams = {
+  Import: { propertyId: string };
+  Export: { propertyId: string };
+};

@@ -1,0 +1,8 @@
+import { ExportScreen } from '../../screens/exchange/ExportScreen.tsx';
+import { ImportScreen } from '../../screens/exchange/ImportScreen.tsx';
+import type { RouteTable } from '../types.ts';
+
+export const exchangeRoutes: RouteTable = {
+  Import: { component: ImportScreen, title: 'Import compartments' },
+  Export: { component: ExportScreen, title: 'Export' },
+};

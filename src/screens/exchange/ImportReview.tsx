@@ -1,0 +1,115 @@
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { ImportPreview } from '@latvus/domain/imports/importPreview.ts';
+import { RuleError } from '@latvus/domain/RuleError.ts';
+import { formatCount, formatNumber } from '@latvus/domain/units/format.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { createChipOptions, FilterChips } from '../../components/FilterChips.tsx';
+import { LabeledInput } from '../../components/forms/LabeledInput.tsx';
+import { InlineMessage } from '../../components/InlineMessage.tsx';
+import { ProgressRow } from '../../components/ProgressRow.tsx';
+import { Screen } from '../../components/Screen.tsx';
+import { contentColumn, spacing } from '../../theme/theme.ts';
+import { ColumnMappingCard } from './ColumnMappingCard.tsx';
+import { ImportMap } from './ImportMap.tsx';
+import { ImportSummary } from './ImportSummary.tsx';
+import { ProblemList } from './ProblemList.tsx';
+import { type ImportSource, SourceCard } from './SourceCard.tsx';
+import { SourceChoice } from './SourceChoice.tsx';
+import type { SourceSetting } from './sourceSettings.ts';
+import { SpeciesMappingCard } from './SpeciesMappingCard.tsx';
+import { useImportPlan } from './useImportPlan.ts';
+import { useImportSettings } from './useImportSettings.ts';
+
+type Section = 'preview' | 'columns' | 'problems';
+
+interface ImportReviewProps {
+  propertyId: string;
+  preview: ImportPreview;
+  source: ImportSource;
+}
+
+export function ImportReview({ propertyId, preview, source }: ImportReviewProps): ReactElement {
+  const [section, setSection] = useState<Section>('preview');
+  const [openSetting, setOpenSetting] = useState<SourceSetting | null>(null);
+  const [shouldUpdate, setShouldUpdate] = useState(true);
+  const { settings, setColumnMapping, setSpeciesOverrides, yearInput } = useImportSettings(preview);
+  const { plan, isStale, savedCount, saveEdits } = useImportPlan(propertyId, preview, settings);
+  const edits = shouldUpdate ? [...plan.updates, ...plan.additions] : plan.additions;
+
+  if (openSetting) return <SourceChoice {...source} setting={openSetting} onCancel={() => setOpenSetting(null)} />;
+
+  async function startImport(): Promise<void> {
+    if (plan.undatedRowCount > 0 && yearInput.errorMessage) throw new RuleError('invalidField', yearInput.errorMessage);
+    await saveEdits(edits);
+  }
+
+  const sectionOptions = createChipOptions<Section>({
+    preview: 'Preview',
+    columns: 'Columns',
+    problems: `Problems (${formatNumber(plan.problems.length)})`,
+  });
+  const footer =
+    savedCount === null ? (
+      <AppButton
+        label={edits.length > 0 ? `Import ${formatCount(edits.length, 'compartment')}` : 'Nothing to import'}
+        isDisabled={edits.length === 0 || isStale}
+        onPress={startImport}
+      />
+    ) : (
+      <ProgressRow
+        label={`Saved ${formatNumber(savedCount)} of ${formatNumber(edits.length)}`}
+        fraction={savedCount / edits.length}
+      />
+    );
+
+  return (
+    <Screen isScrollable={false} footer={footer}>
+      <View style={[styles.body, savedCount !== null && styles.locked]}>
+        <View style={styles.sections}>
+          <FilterChips label="Import review" options={sectionOptions} value={section} onChange={setSection} />
+        </View>
+        {section === 'problems' ? (
+          <ProblemList problems={plan.problems} />
+        ) : (
+          <ScrollView key={section} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            {section === 'preview' ? (
+              <>
+                {preview.warnings.map((warning) => (
+                  <InlineMessage key={warning} tone="information" message={warning} />
+                ))}
+                {!preview.isAttributeTable && <ImportMap propertyId={propertyId} features={preview.features} />}
+                <ImportSummary plan={plan} shouldUpdate={shouldUpdate} onChangeShouldUpdate={setShouldUpdate} />
+                {plan.undatedRowCount > 0 && (
+                  <LabeledInput
+                    {...yearInput}
+                    label="Inventory year"
+                    hint={`The file does not say when ${formatCount(plan.undatedRowCount, 'age was', 'ages were')} recorded. Ages advance from this year.`}
+                    placeholder={String(new Date().getFullYear())}
+                    inputMode="numeric"
+                    maxLength={4}
+                  />
+                )}
+                <SourceCard preview={preview} source={source} onOpenSetting={setOpenSetting} />
+              </>
+            ) : (
+              <>
+                <ColumnMappingCard preview={preview} mapping={settings.columnMapping} onChange={setColumnMapping} />
+                <SpeciesMappingCard features={preview.features} settings={settings} onChange={setSpeciesOverrides} />
+              </>
+            )}
+          </ScrollView>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  locked: { pointerEvents: 'none' },
+  sections: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, ...contentColumn },
+  content: { gap: spacing.md, padding: spacing.md, paddingTop: spacing.xs, ...contentColumn },
+});

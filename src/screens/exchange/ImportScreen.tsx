@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+
+import {
+  CRS_REQUIRED_CODE,
+  ENCODING_REQUIRED_CODE,
+  type PreviewOptions,
+} from '@latvus/domain/imports/importPreview.ts';
+
+import { MissingRecord } from '../../components/MissingRecord.tsx';
+import { useServices } from '../../hooks/useServices.ts';
+import type { ScreenProps } from '../../navigation/types.ts';
+import { ApiError } from '../../services/api/ApiError.ts';
+import { useAppSelector } from '../../store/hooks.ts';
+import { selectRecord } from '../../store/recordSelectors.ts';
+import { FileChooser } from './FileChooser.tsx';
+import { ImportReview } from './ImportReview.tsx';
+import { PreviewFailure } from './PreviewFailure.tsx';
+import { PreviewLoading } from './PreviewLoading.tsx';
+import { SourceChoice } from './SourceChoice.tsx';
+import type { SourceSetting } from './sourceSettings.ts';
+import { useImportPreview } from './useImportPreview.ts';
+
+const SETTING_BY_ERROR_CODE: Record<string, SourceSetting> = {
+  [CRS_REQUIRED_CODE]: 'crs',
+  [ENCODING_REQUIRED_CODE]: 'encoding',
+};
+
+export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
+  const { propertyId } = route.params;
+  const { pickers } = useServices();
+  const hasProperty = useAppSelector((state) => selectRecord(state, 'property', propertyId) !== undefined);
+  const { state, loadPreview, clearPreview } = useImportPreview();
+
+  async function chooseFile(): Promise<void> {
+    const pickedFile = await pickers.pickFile();
+    if (pickedFile) loadPreview({ file: pickedFile, options: {} });
+  }
+
+  if (!hasProperty) return <MissingRecord recordLabel="property" />;
+  if (!state) return <FileChooser onChooseFile={chooseFile} />;
+
+  const { file, options } = state;
+  const changeOptions = (changes: PreviewOptions): void => loadPreview({ file, options: { ...options, ...changes } });
+  if ('progress' in state)
+    return <PreviewLoading fileName={file.name} progress={state.progress} onCancel={clearPreview} />;
+  if ('preview' in state) {
+    const source = { fileName: file.name, options, onChangeOptions: changeOptions, onChooseFile: chooseFile };
+    return <ImportReview propertyId={propertyId} preview={state.preview} source={source} />;
+  }
+
+  const { error } = state;
+  if (error instanceof ApiError && error.code in SETTING_BY_ERROR_CODE) {
+    return (
+      <SourceChoice
+        setting={SETTING_BY_ERROR_CODE[error.code]}
+        options={options}
+        message={error.message}
+        onChangeOptions={changeOptions}
+        onCancel={clearPreview}
+      />
+    );
+  }
+  return (
+    <PreviewFailure
+      fileName={file.name}
+      error={error}
+      onRetry={() => loadPreview({ file, options })}
+      onChooseFile={chooseFile}
+    />
+  );
+}

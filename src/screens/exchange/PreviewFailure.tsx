@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { InlineMessage } from '../../components/InlineMessage.tsx';
+import { ListCard } from '../../components/ListCard.tsx';
+import { Screen } from '../../components/Screen.tsx';
+import { ApiError } from '../../services/api/ApiError.ts';
+import { getErrorMessage } from '../../services/api/getErrorMessage.ts';
+
+interface PreviewFailureProps {
+  fileName: string;
+  error: unknown;
+  onRetry: () => void;
+  onChooseFile: () => Promise<void>;
+}
+
+export function PreviewFailure({ fileName, error, onRetry, onChooseFile }: PreviewFailureProps): ReactElement {
+  const isTemporary = error instanceof ApiError && (error.status === null || error.status >= 429);
+  const footer = (
+    <>
+      {isTemporary && <AppButton label="Try again" onPress={onRetry} />}
+      <AppButton label="Choose another file" variant={isTemporary ? 'secondary' : 'primary'} onPress={onChooseFile} />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <ListCard icon="file-alert-outline" tone="error" title={fileName} subtitle="Nothing was imported">
+        <InlineMessage tone="error" message={getErrorMessage(error)} />
+      </ListCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { AppText } from '../../components/AppText.tsx';
+import { radii, spacing } from '../../theme/theme.ts';
+import { OptionList, type OptionListProps } from './OptionList.tsx';
+import { SettingRow } from './SettingRow.tsx';
+
+interface SelectRowProps<Value> extends OptionListProps<Value> {
+  detail?: string;
+}
+
+/** Shows the selected option and opens the others in a dialog. */
+export function SelectRow<Value>({ detail, onChange, ...listProps }: SelectRowProps<Value>): ReactElement {
+  const { label, options, value } = listProps;
+  const [isOpen, setIsOpen] = useState(false);
+  const closeDialog = (): void => setIsOpen(false);
+  const valueLabel = options.find((option) => option.value === value)?.label ?? '';
+
+  function selectValue(nextValue: Value): void {
+    closeDialog();
+    if (nextValue !== value) onChange(nextValue);
+  }
+
+  return (
+    <>
+      <SettingRow
+        label={label}
+        detail={detail}
+        valueLabel={valueLabel}
+        isUnset={!value}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Portal>
+          <Dialog visible onDismiss={closeDialog} style={styles.dialog}>
+            <AppText variant="title" role="heading">
+              {label}
+            </AppText>
+            <ScrollView role="dialog" aria-label={label}>
+              <OptionList {...listProps} onChange={selectValue} />
+            </ScrollView>
+            <AppButton label="Cancel" variant="text" onPress={closeDialog} />
+          </Dialog>
+        </Portal>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    width: '88%',
+    maxWidth: 440,
+    maxHeight: '85%',
+    alignSelf: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+    borderRadius: radii.lg,
+  },
+});
