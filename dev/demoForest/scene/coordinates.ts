@@ -1,4 +1,4 @@
-import type { Position } from 'geojson';
+import type { Polygon, Position } from 'geojson';
 import proj4 from 'proj4';
 
 /** Metres east and north of the scene's origin. */
@@ -26,4 +26,15 @@ export function convertToPosition([x, y]: ScenePoint): Position {
 
 export function expandExtent({ west, south, east, north }: Extent, marginM: number): Extent {
   return { west: west - marginM, south: south - marginM, east: east + marginM, north: north + marginM };
+}
+
+export function convertToPolygon({ west, south, east, north }: Extent): Polygon {
+  const ring: ScenePoint[] = [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
+  return { type: 'Polygon', coordinates: [ring.map(convertToPosition)] };
 }

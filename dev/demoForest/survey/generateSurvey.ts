@@ -5,7 +5,7 @@ import { randomNormal } from 'd3-random';
 import type { Polygon } from 'geojson';
 import sharp from 'sharp';
 
-import { convertToPosition, expandExtent, type Extent, type ScenePoint } from '../scene/coordinates.ts';
+import { convertToPolygon, convertToPosition, expandExtent, type ScenePoint } from '../scene/coordinates.ts';
 import { createRandomSource } from '../scene/random.ts';
 import { createSceneWindow } from '../scene/shading.ts';
 import { type Checkpoint, createCheckpoints, observeCheckpoint } from './checkpoints.ts';
@@ -35,22 +35,11 @@ const EXPOSURE_SIGMA = 0.09;
 const START_TIME_MS = Date.UTC(2026, 7, 18, 10, 30);
 const PHOTO_PERIOD_MS = 3000;
 
-function createRectangle({ west, south, east, north }: Extent): Polygon {
-  const ring: ScenePoint[] = [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
-  return { type: 'Polygon', coordinates: [ring.map(convertToPosition)] };
-}
-
 /** Writes geotagged photos of the synthetic forest and returns their ground truth. Equal options give equal files. */
 export async function generateSurvey({
   outputDirectory,
   photoCount,
-  widthPx = 1600,
+  widthPx,
   center = [-70, 90],
 }: SurveyOptions): Promise<Survey> {
   await mkdir(outputDirectory, { recursive: true });
@@ -58,7 +47,7 @@ export async function generateSurvey({
   const sceneWindow = createSceneWindow(expandExtent(extent, FOOTPRINT_MARGIN_M));
   const checkpoints = createCheckpoints(sceneWindow, extent);
   const drawNormal = randomNormal.source(createRandomSource(31))();
-  const survey: Survey = { photoPaths: [], area: createRectangle(extent), checkpoints, cameras: [] };
+  const survey: Survey = { photoPaths: [], area: convertToPolygon(extent), checkpoints, cameras: [] };
 
   for (const [photoIndex, camera] of cameras.entries()) {
     const image = `DEMO_${String(photoIndex + 1).padStart(4, '0')}.JPG`;

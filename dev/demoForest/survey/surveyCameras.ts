@@ -25,7 +25,7 @@ function chooseLineCount(photoCount: number, intervalToSpacingRatio: number): nu
 export function createSurveyCameras(
   center: ScenePoint,
   photoCount: number,
-  widthPx: number,
+  widthPx = 1600,
 ): { cameras: Camera[]; extent: Extent } {
   const { altitudeM, frontOverlapPct, sideOverlapPct } = SURVEY_SETTINGS;
   const spacingM = calculateLineSpacingM(altitudeM, sideOverlapPct);

@@ -14,7 +14,7 @@ import { createSweepLines, type PhotoSpacing } from './sweepLines.ts';
 
 export const FLIGHT_SPEED_M_S = 8;
 
-const BATTERY_DURATION_S = 20 * 60;
+export const BATTERY_DURATION_S = 20 * 60;
 // Absorbs the rounding of a pass that was padded to exactly one photo interval.
 const LENGTH_TOLERANCE_M = 1e-6;
 

@@ -57,3 +57,12 @@ export const flightMissionSchema = z.object({
 });
 
 export type FlightMission = z.output<typeof flightMissionSchema>;
+
+export function getMissionName({ name }: FlightMission): string {
+  return name || 'Flight';
+}
+
+/** True until the first photo is uploaded. Only then can the plan be edited. */
+export function isAwaitingPhotos({ state }: FlightMission): boolean {
+  return state === 'planned' || state === 'exported';
+}

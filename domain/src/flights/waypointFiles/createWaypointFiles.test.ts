@@ -118,7 +118,7 @@ test.each([3000, 35_000])('keeps lines of %d m within the limits of Litchi', (le
 test('numbers the files of a split flight', () => {
   const plan = planFlight(createSquare(200), DENSEST_SETTINGS);
   const files = createWaypointFiles(plan, { formatId: 'qGroundControl', aircraftId: 'mavic3E' });
-  expect(files.map(({ nameSuffix }) => nameSuffix)).toEqual(['-1-of-2.plan', '-2-of-2.plan']);
+  expect(files.map(({ partLabel }) => partLabel)).toEqual(['1 of 2', '2 of 2']);
 });
 
 test('both documents of a KMZ name the aircraft, return on signal loss and point the camera down', () => {

@@ -25,8 +25,9 @@ interface WaypointFormat {
 }
 
 export interface WaypointFile {
-  /** The end of the file name: a part number if there are several files, and the extension. */
-  nameSuffix: string;
+  /** "2 of 3", or empty when the flight fits one file. */
+  partLabel: string;
+  extension: string;
   mimeType: string;
   encodeContent: (createdAt: Date) => Uint8Array;
 }
@@ -67,7 +68,8 @@ export function createWaypointFiles(plan: FlightPlan, { formatId, aircraftId }: 
   const { extension, mimeType, limits, encodeRoute } = WAYPOINT_FORMATS[formatId];
   const routes = splitIntoRoutes(plan.path, limits);
   return routes.map((route, index) => ({
-    nameSuffix: routes.length > 1 ? `-${index + 1}-of-${routes.length}.${extension}` : `.${extension}`,
+    partLabel: routes.length > 1 ? `${index + 1} of ${routes.length}` : '',
+    extension,
     mimeType,
     encodeContent: (createdAt) => encodeRoute(route, plan, aircraftId, createdAt),
   }));

@@ -1,0 +1,31 @@
+import { openAsBlob } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { type DemoLayer, writeDemoLayer } from '../layers/demoLayers.ts';
+import { generateOnce } from './generatedFiles.ts';
+import { allowStatus } from './seedClient.ts';
+import type { SeedContext } from './seedContext.ts';
+
+/** Starts the layer's import unless an earlier run has, and returns the path of its state. */
+export async function seedLayer({ admin }: SeedContext, layer: DemoLayer, outputDirectory: string): Promise<string> {
+  const { kind, name } = layer;
+  // The server chooses a layer's id and lists the layer only when it is ready, so the id is kept in a file.
+  const idPath = join(outputDirectory, `${kind}.id`);
+  const previousId = await readFile(idPath, 'utf8').catch(() => null);
+  const previousImport =
+    previousId && (await allowStatus(404, admin.request<{ state: string }>(`/layers/${previousId}`)));
+  if (previousImport && previousImport.state !== 'failed') return `/layers/${previousId}`;
+
+  const fileName = `${kind}.tif`;
+  const filePath = await generateOnce(join(outputDirectory, fileName), (path) => writeDemoLayer(layer, path));
+  const fields = {
+    kind,
+    name,
+    attribution: 'Synthetic demo data',
+    acquiredAt: `${new Date().getFullYear() - 1}-06-15`,
+  };
+  const { layerId } = await admin.upload<{ layerId: string }>('/layers', fields, await openAsBlob(filePath), fileName);
+  await writeFile(idPath, layerId);
+  return `/layers/${layerId}`;
+}

@@ -1,0 +1,62 @@
+import { openAsBlob } from 'node:fs';
+import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { planFlight } from '@latvus/domain/flights/planFlight.ts';
+import { createRecord } from '@latvus/domain/records/createRecord.ts';
+import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
+
+import { convertToPolygon, type ScenePoint } from '../scene/coordinates.ts';
+import { generateSurvey } from '../survey/generateSurvey.ts';
+import { createSurveyCameras, SURVEY_SETTINGS } from '../survey/surveyCameras.ts';
+import { generateOnce } from './generatedFiles.ts';
+import type { SeedContext } from './seedContext.ts';
+
+interface DemoFlight {
+  name: string;
+  center: ScenePoint;
+  directoryName: string;
+}
+
+const PHOTO_COUNT = 25;
+const FINISHED_FLIGHT: DemoFlight = {
+  name: 'Regeneration check',
+  center: [-110, 150],
+  directoryName: 'finished-flight',
+};
+/** Left in the planned state, for a newcomer to import its photos. */
+export const SAMPLE_FLIGHT: DemoFlight = { name: 'Thinning survey', center: [-200, 560], directoryName: 'photos' };
+
+export function generateFlightPhotos({ center, directoryName }: DemoFlight, outputDirectory: string): Promise<string> {
+  return generateOnce(join(outputDirectory, directoryName), (path) =>
+    generateSurvey({ outputDirectory: path, photoCount: PHOTO_COUNT, center }),
+  );
+}
+
+/** Plans both flights and starts the finished one's processing. Returns the path of that mission's state. */
+export async function seedMissions(
+  { colleague, createId, saveMissing }: SeedContext,
+  propertyId: string,
+  outputDirectory: string,
+): Promise<string> {
+  const missions = [FINISHED_FLIGHT, SAMPLE_FLIGHT].map(({ name, center }) => {
+    const area = convertToPolygon(createSurveyCameras(center, PHOTO_COUNT).extent);
+    const fields = { id: createId(name), propertyId, name, area, updatedAt: new Date().toISOString() };
+    return createRecord('flightMission', { ...planFlight(area, SURVEY_SETTINGS), ...fields });
+  });
+  await saveMissing(
+    colleague,
+    missions.map((record) => ({ entity: 'flightMission', record })),
+  );
+
+  const [{ id: recordId }] = missions;
+  const missionPath = `/missions/${recordId}`;
+  const { state } = await colleague.request<FlightMission>(missionPath);
+  if (state === 'processing' || state === 'ready') return missionPath;
+  const photoDirectory = await generateFlightPhotos(FINISHED_FLIGHT, outputDirectory);
+  for (const fileName of await readdir(photoDirectory)) {
+    await colleague.upload('/media', { recordId }, await openAsBlob(join(photoDirectory, fileName)), fileName);
+  }
+  await colleague.request(`${missionPath}/process`, {});
+  return missionPath;
+}

@@ -1,0 +1,10 @@
+import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+
+export type MissionParams = {
+  MissionList: { propertyId: string };
+  Mission: { propertyId: string; missionId: string };
+  /** With `missionId`, edits that mission's plan. */
+  FlightPlanner: { propertyId: string; area: AreaGeometry; missionId?: string };
+  FlightExport: { propertyId: string; missionId: string };
+  MissionImport: { propertyId: string; missionId: string };
+};

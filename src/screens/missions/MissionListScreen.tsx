@@ -1,0 +1,57 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { getMissionName } from '@latvus/domain/records/flightMission.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { CardList } from '../../components/CardList.tsx';
+import { EmptyState } from '../../components/EmptyState.tsx';
+import { ListCard } from '../../components/ListCard.tsx';
+import { Screen } from '../../components/Screen.tsx';
+import { StatusPill } from '../../components/StatusPill.tsx';
+import { useOpenMap } from '../../hooks/useAppNavigation.ts';
+import { useUnits } from '../../hooks/useUnits.ts';
+import type { ScreenProps } from '../../navigation/types.ts';
+import { useAppSelector } from '../../store/hooks.ts';
+import { selectPropertyRecords } from '../../store/recordSelectors.ts';
+import { describeMission, getMissionStatus } from './missionLabels.ts';
+
+export function MissionListScreen({ route, navigation }: ScreenProps<'MissionList'>): ReactElement {
+  const { propertyId } = route.params;
+  const openMap = useOpenMap();
+  const units = useUnits();
+  const missions = useAppSelector((state) => selectPropertyRecords(state, 'flightMission', propertyId));
+  const sortedMissions = useMemo(
+    () => [...missions].sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt)),
+    [missions],
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      footer={<AppButton label="Plan flight" icon="plus" onPress={() => openMap({ propertyId, mode: 'planFlight' })} />}
+    >
+      <CardList
+        data={sortedMissions}
+        keyExtractor={({ id }) => id}
+        emptyState={
+          <EmptyState
+            icon="quadcopter"
+            title="No flights yet"
+            message="Plan a flight, then import its photos to get an orthophoto of the forest."
+          />
+        }
+        renderItem={({ item: mission }) => (
+          <ListCard
+            testID="mission-card"
+            icon="quadcopter"
+            title={getMissionName(mission)}
+            subtitle={describeMission(mission, units)}
+            tone={getMissionStatus(mission).tone}
+            pills={<StatusPill {...getMissionStatus(mission)} />}
+            onPress={() => navigation.navigate('Mission', { propertyId, missionId: mission.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+
+import { getMissionName, isAwaitingPhotos } from '@latvus/domain/records/flightMission.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { AppText } from '../../components/AppText.tsx';
+import { ButtonRow } from '../../components/ButtonRow.tsx';
+import { Card } from '../../components/Card.tsx';
+import { InlineMessage } from '../../components/InlineMessage.tsx';
+import { Screen } from '../../components/Screen.tsx';
+import { StatusPill } from '../../components/StatusPill.tsx';
+import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { useDeleteRecord } from '../../hooks/useDeleteRecord.ts';
+import { useUnits } from '../../hooks/useUnits.ts';
+import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
+import { selectMissionUpload } from '../../store/missionUploadSelectors.ts';
+import { discardMissionUpload } from '../../store/missionUploadThunks.ts';
+import type { MissionProps } from './createMissionScreen.tsx';
+import { describeMission, getMissionStatus } from './missionLabels.ts';
+import { MissionProgress } from './photos/MissionProgress.tsx';
+import { RejectedFiles } from './photos/RejectedFiles.tsx';
+import { UploadCard } from './photos/UploadCard.tsx';
+import { useRevealFinishedOrthophoto } from './photos/useRevealFinishedOrthophoto.ts';
+import { useShowOrthophoto } from './photos/useShowOrthophoto.ts';
+import { FlightPlanSection } from './planner/FlightPlanSection.tsx';
+
+function MissionActions({ mission }: MissionProps): ReactElement {
+  const navigation = useAppNavigation();
+  const showOrthophoto = useShowOrthophoto(mission);
+  const params = { propertyId: mission.propertyId, missionId: mission.id };
+  const isImportNext = mission.state === 'exported' || mission.state === 'uploading';
+  return (
+    <ButtonRow>
+      {isAwaitingPhotos(mission) && (
+        <AppButton
+          label="Export"
+          icon="export-variant"
+          variant={isImportNext ? 'secondary' : 'primary'}
+          onPress={() => navigation.navigate('FlightExport', params)}
+        />
+      )}
+      <AppButton
+        label={isAwaitingPhotos(mission) ? 'Import photos' : 'Add photos'}
+        icon="image-plus"
+        variant={isImportNext ? 'primary' : 'secondary'}
+        onPress={() => navigation.navigate('MissionImport', params)}
+      />
+      {showOrthophoto && <AppButton label="Show on map" icon="map-outline" onPress={showOrthophoto} />}
+    </ButtonRow>
+  );
+}
+
+export function MissionScreen({ mission }: MissionProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const deleteRecord = useDeleteRecord();
+  const units = useUnits();
+  const upload = useAppSelector((state) => selectMissionUpload(state, mission.id));
+  const isUploading = upload?.isFinished === false;
+  const status = getMissionStatus(mission);
+  useRevealFinishedOrthophoto(mission, upload !== undefined || mission.processingReport?.quality === 'approximate');
+
+  async function deleteMission(): Promise<void> {
+    if (await deleteRecord({ entity: 'flightMission', record: mission }, getMissionName(mission))) navigation.goBack();
+  }
+
+  return (
+    <Screen footer={!isUploading && mission.state !== 'processing' && <MissionActions mission={mission} />}>
+      <Card tone={status.tone} testID="mission-summary">
+        <AppText variant="title">{getMissionName(mission)}</AppText>
+        <AppText variant="secondary">{describeMission(mission, units)}</AppText>
+        <StatusPill {...status} />
+      </Card>
+      {upload?.errorMessage ? <InlineMessage tone="error" message={upload.errorMessage} /> : null}
+      {isUploading ? <UploadCard missionId={mission.id} upload={upload} /> : <MissionProgress mission={mission} />}
+      {upload && <RejectedFiles files={upload.refusedFiles} />}
+      {upload?.isFinished && (
+        <AppButton
+          label="Dismiss upload messages"
+          variant="text"
+          onPress={() => dispatch(discardMissionUpload(mission.id))}
+        />
+      )}
+      <FlightPlanSection mission={mission} />
+      <AppButton label="Delete flight" variant="destructive" icon="delete-outline" onPress={deleteMission} />
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+
+import { GeometryLayer } from '../../../components/map/GeometryLayer.tsx';
+import { mapColors } from '../../../theme/theme.ts';
+
+export function FlightAreaLayer({ area }: { area: AreaGeometry }): ReactElement {
+  return (
+    <GeometryLayer
+      id="flight-area"
+      slot="highlight"
+      data={area}
+      color={mapColors.selection}
+      casingColor={mapColors.darkCasing}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+
+import { DEFAULT_FLIGHT_SETTINGS } from '@latvus/domain/records/flightMission.ts';
+
+import { FilterChips } from '../../../components/FilterChips.tsx';
+import { MapResultCard } from '../../../components/map/MapResultCard.tsx';
+import { MapToolbar } from '../../../components/map/MapToolbar.tsx';
+import { ToolButton } from '../../../components/map/ToolButton.tsx';
+import { SketchCard } from '../../../components/sketch/SketchCard.tsx';
+import { SketchLayer } from '../../../components/sketch/SketchLayer.tsx';
+import { SketchToolbar } from '../../../components/sketch/SketchToolbar.tsx';
+import { useSketch } from '../../../components/sketch/useSketch.ts';
+import { useAppNavigation } from '../../../hooks/useAppNavigation.ts';
+import { useUnits } from '../../../hooks/useUnits.ts';
+import type { MapModeProps } from '../../map/mapModeProps.ts';
+import { describePlan, formatFlightArea } from '../missionLabels.ts';
+import { useFlightPlan } from '../planner/useFlightPlan.ts';
+import { getAreaDraftKey } from './areaDraft.ts';
+import { FlightAreaLayer } from './FlightAreaLayer.tsx';
+import { FlightPathLayer } from './FlightPathLayer.tsx';
+import { useFlightArea } from './useFlightArea.ts';
+
+const TITLE = 'Flight area';
+
+export function NewFlightTools({ propertyId, recordId, onExit }: MapModeProps): ReactElement {
+  const navigation = useAppNavigation();
+  const units = useUnits();
+  const sketch = useSketch({ propertyId, shape: 'area', draft: { key: getAreaDraftKey(propertyId), title: TITLE } });
+  const {
+    source,
+    sourceOptions,
+    setSource,
+    area: { value: area, errorMessage },
+  } = useFlightArea(propertyId, recordId, sketch.area);
+  const plan = useFlightPlan(area, DEFAULT_FLIGHT_SETTINGS).value;
+
+  function openPlanner(): void {
+    if (area) navigation.navigate('FlightPlanner', { propertyId, area });
+    else if (sketch.validateArea() && errorMessage) sketch.setProblem({ message: errorMessage, positions: [] });
+  }
+
+  const message = errorMessage ?? (plan && describePlan(plan));
+  const sourceChips = (
+    <FilterChips isWrapped label="Area source" options={sourceOptions} value={source} onChange={setSource} />
+  );
+  const nextButton = (
+    <ToolButton
+      isPrimary
+      icon="arrow-right"
+      label="Next"
+      isDisabled={source !== 'sketch' && !area}
+      onPress={openPlanner}
+    />
+  );
+  return (
+    <>
+      {plan && <FlightPathLayer path={plan.path} />}
+      {source === 'sketch' ? (
+        <>
+          <SketchLayer sketch={sketch} />
+          <SketchCard sketch={sketch} title={TITLE} message={message} onExit={onExit}>
+            {sourceChips}
+          </SketchCard>
+          <SketchToolbar sketch={sketch}>{nextButton}</SketchToolbar>
+        </>
+      ) : (
+        <>
+          {area && <FlightAreaLayer area={area} />}
+          <MapResultCard
+            title={area ? `${TITLE} · ${formatFlightArea(area, units)}` : TITLE}
+            message={message ?? 'Tap the compartments to fly over.'}
+            tone={errorMessage ? 'error' : 'amber'}
+            onClose={onExit}
+          >
+            {sourceChips}
+          </MapResultCard>
+          <MapToolbar>{nextButton}</MapToolbar>
+        </>
+      )}
+    </>
+  );
+}

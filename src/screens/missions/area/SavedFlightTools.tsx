@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { getMissionName } from '@latvus/domain/records/flightMission.ts';
+
+import { MapResultCard } from '../../../components/map/MapResultCard.tsx';
+import { MapToolbar } from '../../../components/map/MapToolbar.tsx';
+import { ToolButton } from '../../../components/map/ToolButton.tsx';
+import { useAppNavigation, useOpenMap } from '../../../hooks/useAppNavigation.ts';
+import type { MissionProps } from '../createMissionScreen.tsx';
+import { describePlan, getMissionStatus } from '../missionLabels.ts';
+import { useFlightPlan } from '../planner/useFlightPlan.ts';
+import { FlightAreaLayer } from './FlightAreaLayer.tsx';
+import { FlightPathLayer } from './FlightPathLayer.tsx';
+
+export function SavedFlightTools({ mission, onExit }: MissionProps & { onExit: () => void }): ReactElement {
+  const { id: missionId, propertyId, area } = mission;
+  const navigation = useAppNavigation();
+  const openMap = useOpenMap();
+  const plan = useFlightPlan(area, mission).value;
+  const { label, tone } = getMissionStatus(mission);
+  return (
+    <>
+      <FlightAreaLayer area={area} />
+      {plan && <FlightPathLayer path={plan.path} />}
+      <MapResultCard
+        title={getMissionName(mission)}
+        message={plan ? `${label} · ${describePlan(plan)}` : label}
+        tone={tone}
+        onClose={onExit}
+      />
+      <MapToolbar>
+        <ToolButton icon="plus" label="New flight" onPress={() => openMap({ propertyId, mode: 'planFlight' })} />
+        <ToolButton
+          isPrimary
+          icon="quadcopter"
+          label="Open flight"
+          onPress={() => navigation.navigate('Mission', { propertyId, missionId })}
+        />
+      </MapToolbar>
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type { Position } from 'geojson';
+import { useMemo, useState } from 'react';
+
+import { createFlightArea } from '@latvus/domain/flights/flightArea.ts';
+import { containsPosition } from '@latvus/domain/geometry/containment.ts';
+import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+
+import type { ChipOption } from '../../../components/FilterChips.tsx';
+import { useMapPress } from '../../../hooks/useMap.ts';
+import { useAppSelector } from '../../../store/hooks.ts';
+import { selectPropertyRecords, selectRecord } from '../../../store/recordSelectors.ts';
+import { evaluateRule, type RuleResult } from '../planner/evaluateRule.ts';
+
+type AreaSource = 'sketch' | 'compartments' | 'property';
+
+interface FlightAreaChoice {
+  source: AreaSource;
+  sourceOptions: ChipOption<AreaSource>[];
+  setSource: (source: AreaSource) => void;
+  area: RuleResult<AreaGeometry>;
+}
+
+/** The area of the chosen source. While that is `compartments`, a tap on the map adds or removes one. */
+export function useFlightArea(
+  propertyId: string,
+  initialRecordId: string | undefined,
+  sketchArea: AreaGeometry | null,
+): FlightAreaChoice {
+  const boundary = useAppSelector((state) => selectRecord(state, 'property', propertyId)?.boundary);
+  const compartments = useAppSelector((state) => selectPropertyRecords(state, 'compartment', propertyId));
+  const [selectedIds, setSelectedIds] = useState(() =>
+    compartments.flatMap(({ id }) => (id === initialRecordId ? id : [])),
+  );
+  const [source, setSource] = useState<AreaSource>(selectedIds.length > 0 ? 'compartments' : 'sketch');
+
+  function toggleCompartment(position: Position): void {
+    const tappedId = compartments.find(({ geometry }) => containsPosition(geometry, position))?.id;
+    if (tappedId)
+      setSelectedIds((ids) => (ids.includes(tappedId) ? ids.filter((id) => id !== tappedId) : [...ids, tappedId]));
+  }
+  useMapPress(source === 'compartments' ? toggleCompartment : null);
+
+  const area = useMemo(() => {
+    const wholeArea = { sketch: sketchArea, property: boundary, compartments: null }[source];
+    const parts = compartments.filter(
+      ({ id }) => source === 'property' || (source === 'compartments' && selectedIds.includes(id)),
+    );
+    const geometries = wholeArea ? [wholeArea] : parts.map(({ geometry }) => geometry);
+    return geometries.length > 0 ? evaluateRule(() => createFlightArea(geometries)) : {};
+  }, [source, sketchArea, boundary, compartments, selectedIds]);
+
+  const sourceOptions: ChipOption<AreaSource>[] = [
+    { value: 'sketch', label: 'Draw' },
+    { value: 'compartments', label: 'Compartments', isDisabled: compartments.length === 0 },
+    { value: 'property', label: 'Property', isDisabled: compartments.length === 0 && !boundary },
+  ];
+  return { source, sourceOptions, setSource, area };
+}

@@ -1,0 +1,113 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { MIN_MISSION_PHOTO_COUNT } from '@latvus/domain/limits.ts';
+import { formatCount, formatNumber } from '@latvus/domain/units/format.ts';
+
+import { AppButton } from '../../../components/AppButton.tsx';
+import { AppText } from '../../../components/AppText.tsx';
+import { ButtonRow } from '../../../components/ButtonRow.tsx';
+import { Card } from '../../../components/Card.tsx';
+import { FigureGrid, FigureTile } from '../../../components/FigureTile.tsx';
+import { InlineMessage } from '../../../components/InlineMessage.tsx';
+import { ProgressRow } from '../../../components/ProgressRow.tsx';
+import { Screen } from '../../../components/Screen.tsx';
+import { useAppNavigation } from '../../../hooks/useAppNavigation.ts';
+import { usePhotoPicker } from '../../../hooks/usePhotoPicker.ts';
+import { useServices } from '../../../hooks/useServices.ts';
+import { type InspectedPhoto, inspectPhotos } from '../../../services/missions/inspectPhotos.ts';
+import { summarizeSelection } from '../../../services/missions/photoSelection.ts';
+import { useAppDispatch } from '../../../store/hooks.ts';
+import { queueMissionPhotos } from '../../../store/missionUploadThunks.ts';
+import type { MissionProps } from '../createMissionScreen.tsx';
+import { RejectedFiles } from './RejectedFiles.tsx';
+
+const PHOTO_SOURCES = [
+  { source: 'directory', label: 'Folder or card', icon: 'micro-sd' },
+  { source: 'files', label: 'Files', icon: 'file-multiple-outline' },
+  { source: 'library', label: 'Photo library', icon: 'image-multiple-outline' },
+] as const;
+
+export function MissionImportScreen({ mission }: MissionProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const pickFiles = usePhotoPicker();
+  const { files: fileStore } = useServices();
+  const [photos, setPhotos] = useState<InspectedPhoto[]>([]);
+  const [inspectedPct, setInspectedPct] = useState<number | null>(null);
+  const { validFiles, rejectedFiles, distantCount, blockingMessage } = useMemo(
+    () => summarizeSelection(photos, mission),
+    [photos, mission],
+  );
+  const isInspecting = inspectedPct !== null;
+
+  async function addPhotos(source: (typeof PHOTO_SOURCES)[number]['source']): Promise<void> {
+    const files = await pickFiles((pickers) => pickers.pickOriginalPhotos(source));
+    setPhotos(await inspectPhotos(fileStore, files, photos, (fraction) => setInspectedPct(Math.floor(fraction * 100))));
+    setInspectedPct(null);
+  }
+
+  async function uploadPhotos(): Promise<void> {
+    // The mission screen shows the progress from the first copied photo on; an earlier error leaves the selection here.
+    const closeScreen = (): void => {
+      if (navigation.isFocused()) navigation.goBack();
+    };
+    await dispatch(queueMissionPhotos(mission.id, validFiles, closeScreen));
+    closeScreen();
+  }
+
+  return (
+    <Screen
+      footer={
+        <AppButton
+          label={validFiles.length > 0 ? `Upload ${formatCount(validFiles.length, 'photo')}` : 'Upload photos'}
+          icon="cloud-upload-outline"
+          isDisabled={isInspecting || validFiles.length === 0 || blockingMessage !== null}
+          onPress={uploadPhotos}
+        />
+      }
+    >
+      <Card>
+        <AppText variant="heading">{photos.length > 0 ? 'Add more photos' : 'Pick the flight’s photos'}</AppText>
+        <AppText variant="secondary">
+          {mission.uploadedPhotoCount > 0
+            ? `The flight already has ${formatCount(mission.uploadedPhotoCount, 'photo')}. A photo picked again counts once.`
+            : `At least ${MIN_MISSION_PHOTO_COUNT} original JPEG photos with a GPS position. Without a network they upload later.`}
+        </AppText>
+        <ButtonRow>
+          {PHOTO_SOURCES.map(({ source, label, icon }) => (
+            <AppButton
+              key={source}
+              label={label}
+              icon={icon}
+              variant="secondary"
+              isDisabled={isInspecting}
+              onPress={() => addPhotos(source)}
+            />
+          ))}
+        </ButtonRow>
+        {isInspecting && <ProgressRow label="Checking GPS positions" fraction={inspectedPct / 100} />}
+      </Card>
+      {photos.length > 0 && (
+        <>
+          <FigureGrid>
+            <FigureTile caption="Valid" value={formatNumber(validFiles.length)} />
+            <FigureTile
+              caption="Rejected"
+              value={formatNumber(rejectedFiles.length)}
+              tone={rejectedFiles.length > 0 ? 'error' : 'neutral'}
+            />
+          </FigureGrid>
+          {blockingMessage !== null && <InlineMessage tone="error" message={blockingMessage} />}
+          <RejectedFiles files={rejectedFiles} />
+          {distantCount > 0 && (
+            <InlineMessage
+              tone="information"
+              message={`${formatCount(distantCount, 'photo was', 'photos were')} taken far from the planned area. The orthophoto appears where the photos were taken.`}
+            />
+          )}
+          <AppButton label="Clear selection" variant="text" isDisabled={isInspecting} onPress={() => setPhotos([])} />
+        </>
+      )}
+    </Screen>
+  );
+}

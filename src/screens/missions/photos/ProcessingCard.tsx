@@ -1,0 +1,38 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
+
+import { formatCount } from '@latvus/domain/units/format.ts';
+
+import { useAppDispatch, useAppSelector } from '../../../store/hooks.ts';
+import { refreshMission } from '../../../store/missionThunks.ts';
+import { selectSyncStatus } from '../../../store/syncSelectors.ts';
+import type { MissionProps } from '../createMissionScreen.tsx';
+import { ProgressCard } from './ProgressCard.tsx';
+
+const POLL_INTERVAL_MS = 4000;
+
+export function ProcessingCard({ mission }: MissionProps): ReactElement {
+  const { id, progressPct, uploadedPhotoCount } = mission;
+  const dispatch = useAppDispatch();
+  const isOnline = useAppSelector((state) => selectSyncStatus(state).isOnline);
+  const isPolling = useIsFocused() && isOnline;
+
+  // Progress normally arrives over /live. Each change of progressPct restarts the timer, so only silence causes a poll.
+  useEffect(() => {
+    if (!isPolling) return undefined;
+    const timer = setInterval(() => void dispatch(refreshMission(id)), POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [dispatch, id, isPolling, progressPct]);
+
+  return (
+    <ProgressCard
+      title={`Processing ${formatCount(uploadedPhotoCount, 'photo')}`}
+      message={
+        isOnline
+          ? 'The server is making the orthophoto. You can leave this screen.'
+          : 'The server continues while you are offline.'
+      }
+      progressPct={progressPct}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
+
+import { useOpenMap } from '../../../hooks/useAppNavigation.ts';
+import { useAppSelector } from '../../../store/hooks.ts';
+import { selectRecord } from '../../../store/recordSelectors.ts';
+
+/** Returns a function that opens the Map on the mission's orthophoto, or null while there is none. */
+export function useShowOrthophoto({
+  propertyId,
+  orthophotoKey,
+  state: missionState,
+}: FlightMission): (() => void) | null {
+  const openMap = useOpenMap();
+  const layer = useAppSelector((state) => selectRecord(state, 'mapLayer', orthophotoKey ?? ''));
+  if (!layer || missionState !== 'ready') return null;
+  return () => {
+    // The Map moves its camera when the identity of focusBounds changes.
+    openMap({ propertyId, focusBounds: [...layer.bounds] });
+  };
+}

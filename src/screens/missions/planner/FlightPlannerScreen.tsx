@@ -1,0 +1,111 @@
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { createRecord } from '@latvus/domain/records/createRecord.ts';
+import { DEFAULT_FLIGHT_SETTINGS } from '@latvus/domain/records/flightMission.ts';
+
+import { AppButton } from '../../../components/AppButton.tsx';
+import { ButtonRow } from '../../../components/ButtonRow.tsx';
+import { EditingHint } from '../../../components/EditingHint.tsx';
+import { DraftNotice } from '../../../components/forms/DraftNotice.tsx';
+import { FieldRow } from '../../../components/forms/FieldRow.tsx';
+import { NumberField, TextField } from '../../../components/forms/TextField.tsx';
+import { InlineMessage } from '../../../components/InlineMessage.tsx';
+import { MissingRecord } from '../../../components/MissingRecord.tsx';
+import { Screen } from '../../../components/Screen.tsx';
+import { useOpenMap } from '../../../hooks/useAppNavigation.ts';
+import { useDraftForm } from '../../../hooks/useDraftForm.ts';
+import { useEditingHint } from '../../../hooks/useEditingHint.ts';
+import { useServices } from '../../../hooks/useServices.ts';
+import { useUnits } from '../../../hooks/useUnits.ts';
+import type { ScreenProps } from '../../../navigation/types.ts';
+import { deleteDraft } from '../../../store/drafts.ts';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks.ts';
+import { saveFlightPlan } from '../../../store/missionThunks.ts';
+import { selectRecord } from '../../../store/recordSelectors.ts';
+import { formatDate } from '../../../utils/formatDate.ts';
+import { getAreaDraftKey } from '../area/areaDraft.ts';
+import { FlightFigures } from './FlightFigures.tsx';
+import { createFlightFormSchema, type FlightFields, formatFlightForm } from './flightForm.ts';
+import { FlightPreview } from './FlightPreview.tsx';
+import { useFlightPlan } from './useFlightPlan.ts';
+
+export function FlightPlannerScreen({ route, navigation }: ScreenProps<'FlightPlanner'>): ReactElement {
+  const { propertyId, area, missionId } = route.params;
+  const dispatch = useAppDispatch();
+  const openMap = useOpenMap();
+  const { createId } = useServices();
+  const { unitSystem, getUnitLabel } = useUnits();
+  const mission = useAppSelector((state) => selectRecord(state, 'flightMission', missionId ?? ''));
+  const [defaultFields] = useState(() => ({ ...DEFAULT_FLIGHT_SETTINGS, name: `Flight ${formatDate(Date.now())}` }));
+  const schema = useMemo(() => createFlightFormSchema(unitSystem), [unitSystem]);
+  const { form, draft, applyChanges } = useDraftForm({
+    schema,
+    recordValues: formatFlightForm(mission ?? defaultFields, unitSystem),
+    changeId: mission?.changeId,
+    draftKey: `flight/${missionId ?? propertyId}/${unitSystem}`,
+    draftTitle: 'Flight plan',
+  });
+  useEditingHint('flightMission', missionId ?? null);
+  const formValues = useDeferredValue(useWatch({ control: form.control }));
+  const { value: plan, errorMessage } = useFlightPlan(area, schema.safeParse(formValues).data);
+  const settingProps = { control: form.control, onChangeText: () => void form.trigger() };
+
+  async function saveFlight(fields: FlightFields, isExportNext: boolean): Promise<void> {
+    const record = mission
+      ? applyChanges(mission, fields)
+      : createRecord('flightMission', {
+          ...fields,
+          id: createId(),
+          propertyId,
+          area,
+          updatedAt: new Date().toISOString(),
+        });
+    await dispatch(saveFlightPlan(record));
+    await draft.clearDraft();
+    if (!mission) {
+      await dispatch(deleteDraft(getAreaDraftKey(propertyId)));
+      openMap({ propertyId, mode: 'planFlight', recordId: record.id });
+    }
+    navigation.navigate('Mission', { propertyId, missionId: record.id }, { pop: mission !== undefined });
+    if (isExportNext) navigation.navigate('FlightExport', { propertyId, missionId: record.id });
+  }
+
+  if (missionId && !mission) return <MissingRecord recordLabel="flight" />;
+  return (
+    <Screen
+      footer={
+        <ButtonRow>
+          <AppButton
+            label="Save"
+            variant="secondary"
+            onPress={form.handleSubmit((fields) => saveFlight(fields, false))}
+          />
+          <AppButton
+            label="Save and export"
+            icon="export-variant"
+            onPress={form.handleSubmit((fields) => saveFlight(fields, true))}
+          />
+        </ButtonRow>
+      }
+    >
+      <DraftNotice draft={draft} />
+      {mission && <EditingHint recordId={mission.id} />}
+      <FlightPreview area={area} path={plan?.path} />
+      <NumberField
+        {...settingProps}
+        name="altitudeM"
+        label="Altitude"
+        unit={getUnitLabel('length')}
+        hint="Above the take-off point."
+      />
+      <FieldRow>
+        <NumberField {...settingProps} name="frontOverlapPct" label="Front overlap" unit="%" inputMode="numeric" />
+        <NumberField {...settingProps} name="sideOverlapPct" label="Side overlap" unit="%" inputMode="numeric" />
+      </FieldRow>
+      {errorMessage ? <InlineMessage tone="error" message={errorMessage} /> : null}
+      {plan && <FlightFigures propertyId={propertyId} area={area} plan={plan} />}
+      <TextField control={form.control} name="name" label="Name" />
+    </Screen>
+  );
+}
