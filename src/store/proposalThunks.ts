@@ -1,4 +1,5 @@
 import { sortByNumber } from '@latvus/domain/compartments/sortByNumber.ts';
+import { MAX_PUSH_CHANGE_COUNT } from '@latvus/domain/limits.ts';
 import { getProposalLines } from '@latvus/domain/proposals/proposalLines.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
@@ -13,9 +14,15 @@ import { selectRecord } from './recordSelectors.ts';
 import { saveRecords } from './recordThunks.ts';
 import type { AppThunk, RootState } from './storeTypes.ts';
 
+/** A proposal and all its actions must fit in one change group. */
+const MAX_ACTION_COUNT = MAX_PUSH_CHANGE_COUNT - 1;
+
 /** Saves a draft of `actions`, which belong to one property, together with those of them that are new. */
 export function createProposal(actions: readonly Action[], note = ''): AppThunk<Promise<Proposal>> {
   return async (dispatch, getState, { services }) => {
+    if (actions.length > MAX_ACTION_COUNT) {
+      throw new RuleError('tooManyActions', `Choose at most ${MAX_ACTION_COUNT} stands or actions for one proposal.`);
+    }
     const createdAt = new Date().toISOString();
     const proposal = createRecord('proposal', {
       id: services.createId(),

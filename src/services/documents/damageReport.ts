@@ -7,6 +7,7 @@ import { formatCount, formatNumber, formatQuantity } from '@latvus/domain/units/
 import { colors } from '../../theme/theme.ts';
 import { findMarkerPosition } from '../../utils/featureHitTest.ts';
 import { formatPosition } from '../../utils/formatPosition.ts';
+import { joinDetails } from '../../utils/joinDetails.ts';
 import { formatDateTime } from '../../utils/formatDate.ts';
 import {
   type DocumentContext,
@@ -17,7 +18,7 @@ import {
 } from './documentLayout.ts';
 import { renderDocumentMap } from './documentMap.ts';
 import { html, type Html } from './html.ts';
-import { createQuantityColumn } from './quantityColumn.ts';
+import { createExtentColumns } from './extentColumns.ts';
 
 interface DamageReport extends DocumentContext {
   /** Numbered from 1 in this order. */
@@ -44,10 +45,6 @@ function renderTotals(totals: readonly DamageTotal[], { compartments, unitSystem
     kind: 'text',
     formatCell: (row) => DAMAGE_TYPE_LABELS[row.type],
   };
-  const extentColumns: TableColumn<Row>[] = [
-    createQuantityColumn('area', unitSystem, (row) => row.areaM2 / SQUARE_METRES_PER_HECTARE),
-    createQuantityColumn('volume', unitSystem, (row) => row.volumeM3),
-  ];
   const typeRows = [...new Set(totals.map(({ type }) => type))].map((type) => ({
     type,
     ...sumExtents(totals.filter((total) => total.type === type)),
@@ -58,13 +55,13 @@ function renderTotals(totals: readonly DamageTotal[], { compartments, unitSystem
     number: numbersById.get(total.compartmentId) ?? 'Outside compartments',
   }));
   return [
-    renderTable('By type', [{ ...typeColumn, formatTotal: () => 'Total' }, ...extentColumns], typeRows),
+    renderTable('By type', [{ ...typeColumn, total: 'Total' }, ...createExtentColumns(typeRows, unitSystem)], typeRows),
     renderTable<Row & { number: string }>(
       'By compartment',
       [
-        { heading: 'Compartment', kind: 'text', formatCell: (row) => row.number, formatTotal: () => 'Total' },
+        { heading: 'Compartment', kind: 'text', formatCell: (row) => row.number, total: 'Total' },
         typeColumn,
-        ...extentColumns,
+        ...createExtentColumns(compartmentRows, unitSystem),
       ],
       sortByNumber(compartmentRows),
     ),
@@ -81,19 +78,19 @@ function renderRecord(
   { compartments, photoUris, unitSystem }: DamageReport,
 ): Html {
   const compartment = compartments.find(({ id }) => id === record.compartmentId);
-  const figures = [
+  const figures = joinDetails(
     `severity ${record.severity} of 3`,
     compartment && `compartment ${compartment.number}`,
     record.areaM2 > 0 && formatQuantity(record.areaM2 / SQUARE_METRES_PER_HECTARE, 'area', unitSystem),
     record.damagedVolumeM3 === null
       ? 'volume not estimated'
       : formatQuantity(record.damagedVolumeM3, 'volume', unitSystem),
-  ];
+  );
   const accuracy = record.accuracyM !== null && `± ${formatQuantity(record.accuracyM, 'length', unitSystem)}`;
   const uris = record.photoKeys.flatMap((key) => photoUris.get(key) ?? []);
   const missingCount = record.photoKeys.length - uris.length;
   return html`<div class="record">
-    <p><b>${index + 1}. ${DAMAGE_TYPE_LABELS[record.type]}</b> · ${figures.filter(Boolean).join(' · ')}</p>
+    <p><b>${index + 1}. ${DAMAGE_TYPE_LABELS[record.type]}</b> · ${figures}</p>
     <p class="muted">
       ${formatPosition(findMarkerPosition(record.geometry))} ${accuracy} · observed ${formatDateTime(record.observedAt)}
     </p>
@@ -113,7 +110,7 @@ export function renderDamageReport(report: DamageReport): string {
     'Damaged volume': formatQuantity(volumeM3, 'volume', unitSystem),
   };
   const features = records.map(({ geometry }, index) => ({ geometry, label: String(index + 1) }));
-  const caption = 'The numbers refer to the observations below.';
+  const caption = 'Bold numbers are observations, and grey ones are compartments.';
   return renderDocumentPage({
     title: 'Damage report',
     subtitle: 'Field inventory of forest damage',

@@ -63,8 +63,8 @@ export interface TableColumn<Row> {
   heading: string;
   /** `text` wraps, `unbroken` does not, and `number` is also right-aligned. */
   kind: 'text' | 'unbroken' | 'number';
-  formatCell: (row: Row) => string | number;
-  formatTotal?: (rows: readonly Row[]) => string | number;
+  formatCell: (row: Row, rowIndex: number) => string | number;
+  total?: string;
 }
 
 // The total is a body row, because a tfoot would repeat on every page.
@@ -80,13 +80,13 @@ export function renderTable<Row>(heading: string, columns: readonly TableColumn<
       </thead>
       <tbody>
         ${rows.map(
-          (row) =>
+          (row, rowIndex) =>
             html`<tr>
-              ${renderCells(({ formatCell }) => formatCell(row))}
+              ${renderCells(({ formatCell }) => formatCell(row, rowIndex))}
             </tr>`,
         )}
         <tr class="total">
-          ${renderCells(({ formatTotal }) => formatTotal?.(rows))}
+          ${renderCells(({ total }) => total)}
         </tr>
       </tbody>
     </table>`;

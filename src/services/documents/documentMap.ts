@@ -1,6 +1,7 @@
 import type { Position } from 'geojson';
 
-import { calculateBounds, doBoundsIntersect, mergeBounds } from '@latvus/domain/geometry/bounds.ts';
+import { calculateBounds, mergeBounds } from '@latvus/domain/geometry/bounds.ts';
+import { searchFeatures } from '@latvus/domain/geometry/features.ts';
 import { getPolygons } from '@latvus/domain/geometry/polygons.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { DamageGeometry } from '@latvus/domain/records/geometrySchemas.ts';
@@ -12,10 +13,17 @@ import { findMarkerPosition } from '../../utils/featureHitTest.ts';
 import { formatPosition } from '../../utils/formatPosition.ts';
 import { calculateScaleBar } from '../../utils/scaleBar.ts';
 import { html, type Html } from './html.ts';
-import { renderMapLabels } from './mapLabels.ts';
-import { createMapProjection, MAP_SIZE, type MapProjection } from './mapProjection.ts';
+import { type MapLabel, renderMapLabels } from './mapLabels.ts';
+import { createMapProjection, type MapProjection } from './mapProjection.ts';
 
+const MAP_WIDTH = 680;
+const MIN_MAP_HEIGHT = 320;
+const MAX_MAP_HEIGHT = 620;
+const HEIGHT_PER_FEATURE = 20;
 const MAX_SCALE_BAR_WIDTH = 120;
+
+/** In square SVG units. A smaller background compartment has no room for its number. */
+const MIN_LABELLED_AREA = 600;
 
 interface DocumentMap {
   /** The subject of the document: coloured, labelled and fitted into view. */
@@ -40,9 +48,9 @@ function renderGeometry(geometry: DamageGeometry, { projectPosition }: MapProjec
   return html`<path d="${rings.map((ring) => `${formatLine(ring)}Z`)}" />`;
 }
 
-function renderScaleBar(metresPerUnit: number, unitSystem: UnitSystem): Html {
+function renderScaleBar({ metresPerUnit, height }: MapProjection, unitSystem: UnitSystem): Html {
   const { label, fraction } = calculateScaleBar(MAX_SCALE_BAR_WIDTH * metresPerUnit, unitSystem);
-  return html`<g transform="translate(12 ${MAP_SIZE.height - 12})">
+  return html`<g transform="translate(12 ${height - 12})">
     <path d="M0 -4v4h${fraction * MAX_SCALE_BAR_WIDTH}v-4" fill="none" stroke="${colors.text}" stroke-width="1.2" />
     <text x="5" y="-5">${label}</text>
   </g>`;
@@ -58,27 +66,39 @@ export function renderDocumentMap({
 }: DocumentMap): Html | null {
   const bounds = mergeBounds(features.map(({ geometry }) => calculateBounds(geometry)));
   if (!bounds) return null;
-  const projection = createMapProjection(bounds);
+  const height = Math.max(MIN_MAP_HEIGHT, Math.min(MAX_MAP_HEIGHT, features.length * HEIGHT_PER_FEATURE));
+  const projection = createMapProjection(bounds, MAP_WIDTH, height);
+  const featureGeometries = new Set(features.map(({ geometry }) => geometry));
+  const background = searchFeatures(compartments, projection.visibleBounds).filter(
+    ({ geometry }) => !featureGeometries.has(geometry),
+  );
   const renderShapes = (items: readonly { geometry: DamageGeometry }[]): Html[] =>
-    items
-      .filter(({ geometry }) => doBoundsIntersect(calculateBounds(geometry), projection.visibleBounds))
-      .map(({ geometry }) => renderGeometry(geometry, projection));
+    items.map(({ geometry }) => renderGeometry(geometry, projection));
+  const createLabel = (text: string, geometry: DamageGeometry, kind: MapLabel['kind']): MapLabel => ({
+    text,
+    kind,
+    anchor: projection.projectPosition(findMarkerPosition(geometry)),
+  });
   const labels = renderMapLabels(
-    features.map(({ geometry, label }) => ({
-      text: label,
-      anchor: projection.projectPosition(findMarkerPosition(geometry)),
-      hasMarker: geometry.type === 'Point',
-    })),
+    [
+      ...features.map(({ label, geometry }) =>
+        createLabel(label, geometry, geometry.type === 'Point' ? 'marker' : 'shape'),
+      ),
+      ...background
+        .filter(({ areaM2 }) => areaM2 / projection.metresPerUnit ** 2 >= MIN_LABELLED_AREA)
+        .map(({ number, geometry }) => createLabel(number, geometry, 'background')),
+    ],
+    projection,
   );
   return html`<figure>
-    <svg viewBox="0 0 ${MAP_SIZE.width} ${MAP_SIZE.height}" fill-rule="evenodd" stroke-linejoin="round">
+    <svg viewBox="0 0 ${MAP_WIDTH} ${height}" fill-rule="evenodd" stroke-linejoin="round">
       <g fill="${colors.tint}" stroke="${colors.outline}" stroke-width="0.4">${renderShapes(compartments)}</g>
       <g color="${featureColor}" fill="currentColor" fill-opacity="0.55" stroke="${colors.text}">
         ${renderShapes(features)}
       </g>
       <g font-size="10" fill="${colors.text}" stroke="${colors.card}" stroke-width="2.5" paint-order="stroke">
-        ${labels.content} ${renderScaleBar(projection.metresPerUnit, unitSystem)}
-        <g transform="translate(${MAP_SIZE.width - 18} 10)">
+        ${labels.content} ${renderScaleBar(projection, unitSystem)}
+        <g transform="translate(${MAP_WIDTH - 18} 10)">
           <path d="M0 0l6 17l-6 -4l-6 4Z" />
           <text y="29" text-anchor="middle">N</text>
         </g>

@@ -1,6 +1,6 @@
 import { colors } from '../../theme/theme.ts';
 import { html, type Html } from './html.ts';
-import { MAP_SIZE } from './mapProjection.ts';
+import type { MapProjection } from './mapProjection.ts';
 
 const FONT_SIZE = 11;
 const CHARACTER_WIDTH = FONT_SIZE * 0.6;
@@ -20,8 +20,8 @@ const LABEL_OFFSETS = [
 export interface MapLabel {
   text: string;
   anchor: [number, number];
-  /** A point's marker occupies the anchor, so its label goes beside it. */
-  hasMarker: boolean;
+  /** A `marker` occupies its anchor, so its label goes beside it. A `background` label is dropped, never moved. */
+  kind: 'shape' | 'marker' | 'background';
 }
 
 interface LabelBox {
@@ -30,8 +30,9 @@ interface LabelBox {
   width: number;
 }
 
-function isBoxFree({ x, y, width }: LabelBox, occupiedBoxes: readonly LabelBox[]): boolean {
-  const isInside = x > width / 2 && x < MAP_SIZE.width - width / 2 && y > FONT_SIZE && y < MAP_SIZE.height - FONT_SIZE;
+function isBoxFree({ x, y, width }: LabelBox, occupiedBoxes: readonly LabelBox[], projection: MapProjection): boolean {
+  const isInside =
+    x > width / 2 && x < projection.width - width / 2 && y > FONT_SIZE && y < projection.height - FONT_SIZE;
   return (
     isInside &&
     occupiedBoxes.every(
@@ -40,23 +41,31 @@ function isBoxFree({ x, y, width }: LabelBox, occupiedBoxes: readonly LabelBox[]
   );
 }
 
-/** Moves a colliding label aside on a leader line. `omittedCount` labels found no free position. */
-export function renderMapLabels(labels: readonly MapLabel[]): { content: Html; omittedCount: number } {
+/** Moves a label that collides with an earlier one aside, on a leader line. `omittedCount` found no free position. */
+export function renderMapLabels(
+  labels: readonly MapLabel[],
+  projection: MapProjection,
+): { content: Html; omittedCount: number } {
   const occupiedBoxes = labels
-    .filter(({ hasMarker }) => hasMarker)
+    .filter(({ kind }) => kind === 'marker')
     .map(({ anchor: [x, y] }) => ({ x, y, width: FONT_SIZE }));
   const leaderPaths = [];
   const texts = [];
-  for (const { text, anchor } of labels) {
+  let omittedCount = 0;
+  for (const { text, anchor, kind } of labels) {
     const width = text.length * CHARACTER_WIDTH + LABEL_GAP;
-    const boxes = LABEL_OFFSETS.map((offset) => ({ x: anchor[0] + offset[0], y: anchor[1] + offset[1], width }));
-    const box = boxes.find((candidate) => isBoxFree(candidate, occupiedBoxes));
-    if (!box) continue;
-    occupiedBoxes.push(box);
-    leaderPaths.push(`M${anchor.join(' ')}L${box.x} ${box.y}`);
-    texts.push(html`<text x="${box.x}" y="${box.y}" dy="0.35em">${text}</text>`);
+    const box = (kind === 'background' ? LABEL_OFFSETS.slice(0, 1) : LABEL_OFFSETS)
+      .map((offset) => ({ x: anchor[0] + offset[0], y: anchor[1] + offset[1], width }))
+      .find((candidate) => isBoxFree(candidate, occupiedBoxes, projection));
+    if (box) {
+      occupiedBoxes.push(box);
+      leaderPaths.push(`M${anchor.join(' ')}L${box.x} ${box.y}`);
+      texts.push(html`<text class="${kind}" x="${box.x}" y="${box.y}" dy="0.35em">${text}</text>`);
+    } else if (kind !== 'background') {
+      omittedCount++;
+    }
   }
-  const content = html`<path d="${leaderPaths.join('')}" stroke="${colors.text}" stroke-width="0.6" />
+  const content = html`<path d="${leaderPaths}" stroke="${colors.text}" stroke-width="0.6" />
     <g font-size="${FONT_SIZE}" font-weight="700" text-anchor="middle">${texts}</g>`;
-  return { content, omittedCount: labels.length - texts.length };
+  return { content, omittedCount };
 }

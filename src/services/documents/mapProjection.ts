@@ -3,22 +3,21 @@ import type { Position } from 'geojson';
 import { calculateWorldWidthM, projectToWorld, unprojectFromWorld } from '@latvus/domain/geometry/webMercator.ts';
 import type { Bounds } from '@latvus/domain/records/geometrySchemas.ts';
 
-/** In SVG units, which print at about one CSS pixel each. */
-export const MAP_SIZE = { width: 680, height: 340 } as const;
-
 const PADDING = 34;
 const MIN_METRES_PER_UNIT = 0.8;
 
+/** Sizes are in SVG units, which print at about one CSS pixel each. */
 export interface MapProjection {
+  width: number;
+  height: number;
   projectPosition: (position: Position) => [number, number];
   center: Position;
   visibleBounds: Bounds;
   metresPerUnit: number;
 }
 
-/** Fits `bounds` into MAP_SIZE with north up. */
-export function createMapProjection([west, south, east, north]: Bounds): MapProjection {
-  const { width, height } = MAP_SIZE;
+/** Fits `bounds` into `width` × `height` with north up. */
+export function createMapProjection([west, south, east, north]: Bounds, width: number, height: number): MapProjection {
   const [minX, minY] = projectToWorld([west, north]);
   const [maxX, maxY] = projectToWorld([east, south]);
   const center = unprojectFromWorld((minX + maxX) / 2, (minY + maxY) / 2);
@@ -33,6 +32,8 @@ export function createMapProjection([west, south, east, north]: Bounds): MapProj
   const northWest = unprojectFromWorld(left, top);
   const southEast = unprojectFromWorld(left + width / scale, top + height / scale);
   return {
+    width,
+    height,
     center,
     visibleBounds: [northWest[0], southEast[1], southEast[0], northWest[1]],
     metresPerUnit: worldWidthM / scale,

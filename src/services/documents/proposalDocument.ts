@@ -1,4 +1,3 @@
-import { SQUARE_METRES_PER_HECTARE } from '@latvus/domain/geometry/area.ts';
 import { formatProposalReference } from '@latvus/domain/proposals/proposalText.ts';
 import { findProposalWarnings } from '@latvus/domain/proposals/proposalWarnings.ts';
 import { calculateActionValue, calculateTotals } from '@latvus/domain/proposals/totals.ts';
@@ -17,7 +16,7 @@ import { formatDateTime } from '../../utils/formatDate.ts';
 import { type DocumentContext, renderDocumentPage, renderFacts, renderTable } from './documentLayout.ts';
 import { renderDocumentMap } from './documentMap.ts';
 import { html, type Html } from './html.ts';
-import { createQuantityColumn } from './quantityColumn.ts';
+import { createExtentColumns } from './extentColumns.ts';
 
 interface ProposalDocument extends DocumentContext {
   proposal: Proposal;
@@ -34,7 +33,7 @@ function renderMap({ lines, compartments, unitSystem }: ProposalDocument): Html 
   const features = compartments
     .filter(({ id }) => numbersById.has(id))
     .map(({ id, number, geometry }) => ({ geometry, label: numbersById.get(id) ?? number }));
-  const caption = 'The numbered compartments are in this proposal.';
+  const caption = 'The amber compartments are in this proposal.';
   return renderDocumentMap({ features, featureColor: colors.amber, compartments, caption, unitSystem });
 }
 
@@ -46,12 +45,11 @@ function renderLines({ lines, currency, unitSystem }: ProposalDocument): Html {
         heading: 'Compartment',
         kind: 'text',
         formatCell: (line) => line.compartmentNumbers.join(', ') || '–',
-        formatTotal: () => 'Total',
+        total: 'Total',
       },
       { heading: 'Action', kind: 'unbroken', formatCell: (line) => ACTION_TYPE_LABELS[line.type] },
       { heading: 'Year', kind: 'unbroken', formatCell: (line) => line.plannedYear },
-      createQuantityColumn('area', unitSystem, (line) => line.areaM2 / SQUARE_METRES_PER_HECTARE),
-      createQuantityColumn('volume', unitSystem, (line) => line.volumeM3),
+      ...createExtentColumns(lines, unitSystem),
       {
         heading: `${currency} ${getUnitLabel('pricePerVolume', unitSystem)}`,
         kind: 'number',
@@ -61,7 +59,7 @@ function renderLines({ lines, currency, unitSystem }: ProposalDocument): Html {
         heading: `Value, ${currency}`,
         kind: 'number',
         formatCell: (line) => formatNumber(calculateActionValue(line), 2, 2),
-        formatTotal: () => formatNumber(calculateTotals(lines).totalValue, 2, 2),
+        total: formatNumber(calculateTotals(lines).totalValue, 2, 2),
       },
     ],
     lines,

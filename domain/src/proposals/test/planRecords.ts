@@ -1,6 +1,7 @@
 import type { Action } from '../../records/action.ts';
 import type { Compartment } from '../../records/compartment.ts';
 import { parseRecord } from '../../records/createRecord.ts';
+import type { DamageRecord } from '../../records/damageRecord.ts';
 import type { Proposal } from '../../records/proposal.ts';
 
 const commonFields = { propertyId: crypto.randomUUID(), updatedAt: '2026-05-04T09:00:00.000Z' };
@@ -50,4 +51,9 @@ export function createProposal(actions: Action[], fields: Partial<Proposal> = {}
     actionIds,
     ...fields,
   });
+}
+
+export function createDamage(fields: Partial<DamageRecord> = {}) {
+  const observation = { type: 'storm', severity: 3, geometry: createGridSquare(), observedAt: commonFields.updatedAt };
+  return parseRecord('damageRecord', { ...commonFields, id: crypto.randomUUID(), ...observation, ...fields });
 }

@@ -1,0 +1,111 @@
+import { describe, expect, it } from 'vitest';
+
+import { createActionLines } from '@latvus/domain/proposals/proposalLines.ts';
+import {
+  createAction,
+  createDamage,
+  createGridSquare,
+  createProposal,
+  createStand,
+} from '@latvus/domain/proposals/test/planRecords.ts';
+
+import { renderDamageReport } from './damageReport.ts';
+import { renderProposalDocument } from './proposalDocument.ts';
+
+const MARKUP_TEXT = '=1+1 <script>"&';
+const ESCAPED_TEXT = '=1+1 &#60;script&#62;&#34;&#38;';
+
+function createContext(compartments, name = 'Kuusela') {
+  const names = { propertyName: name, teamName: name, ownerName: name, buyerName: name, authorName: name };
+  return { ...names, compartments, currency: 'EUR', unitSystem: 'metric' as const, printedAt: '2026-05-04T12:00:00Z' };
+}
+
+function renderProposal(context, actions, fields = {}) {
+  const lines = actions.flatMap((action) =>
+    createActionLines(action, (id) => context.compartments.find((stand) => stand.id === id)),
+  );
+  return renderProposalDocument({ ...context, lines, proposal: createProposal(actions, fields) });
+}
+
+function extractText(page) {
+  return page.replace(/<[^>]*>/g, ' ').replace(/\s+/g, ' ');
+}
+
+describe('the proposal document', () => {
+  it('shows each line and the totals', () => {
+    const stand = createStand({ number: '12' });
+    const actions = [
+      createAction({ compartmentIds: [stand.id], volumeM3: 100, pricePerM3: 50 }),
+      createAction({ type: 'thinning', volumeM3: 200, pricePerM3: 40 }),
+    ];
+    const text = extractText(renderProposal(createContext([stand]), actions));
+    expect(text).toContain('Total volume 300 m³ Total value €13,000');
+    expect(text).toContain(
+      '12 Final felling 2026 1.00 100 50.00 5,000.00 – Thinning 2026 – 200 40.00 8,000.00 Total 1.00 300 13,000.00',
+    );
+  });
+
+  it('numbers all of 60 compartments on the map', () => {
+    const stands = Array.from({ length: 60 }, (_, index) =>
+      createStand({ number: String(index + 1), geometry: createGridSquare(index) }),
+    );
+    const page = renderProposal(
+      createContext(stands),
+      stands.map(({ id }) => createAction({ compartmentIds: [id] })),
+    );
+    expect(page.match(/<text class="shape"/g)).toHaveLength(60);
+  });
+
+  it('flags overlapping, repeated and protected compartments', () => {
+    const stands = [createStand({ isProtected: true }), createStand({ number: '2' })];
+    const compartmentIds = [stands[0].id];
+    const text = extractText(
+      renderProposal(createContext(stands), [createAction({ compartmentIds }), createAction({ compartmentIds })]),
+    );
+    expect(text).toMatch(
+      /Compartments 1, 2: the boundaries overlap.*Compartment 1: in more than one final felling.*Compartment 1: protected/,
+    );
+  });
+});
+
+describe('the damage report', () => {
+  it('shows totals, the position and the photos of a single point', () => {
+    const stand = createStand({ number: '7' });
+    const records = [
+      createDamage({
+        compartmentId: stand.id,
+        geometry: { type: 'Point', coordinates: [24.501, 60.0005] },
+        damagedVolumeM3: 12,
+        photoKeys: ['loaded', 'missing'],
+      }),
+    ];
+    const page = renderDamageReport({
+      ...createContext([stand]),
+      records,
+      photoUris: new Map([['loaded', 'data:image/jpeg;base64,AA==']]),
+    });
+    expect(extractText(page)).toMatch(/7 Storm – 12 .*60\.00050.*24\.50100.*1 photo not included/);
+    expect(page).toContain('<img src="data:image/jpeg;base64,AA=="');
+    expect(page).not.toMatch(/NaN|Infinity/);
+  });
+});
+
+it('keeps markup in names and notes as text', () => {
+  const stand = createStand({ number: MARKUP_TEXT });
+  const context = createContext([stand], MARKUP_TEXT);
+  const pages = [
+    renderProposal(context, [createAction({ compartmentIds: [stand.id] })], {
+      note: MARKUP_TEXT,
+      signature: { signerName: MARKUP_TEXT, path: 'M1 1L2 2' },
+    }),
+    renderDamageReport({
+      ...context,
+      records: [createDamage({ compartmentId: stand.id, note: MARKUP_TEXT })],
+      photoUris: new Map(),
+    }),
+  ];
+  for (const page of pages) {
+    expect(page).toContain(ESCAPED_TEXT);
+    expect(page.replaceAll(ESCAPED_TEXT, '')).not.toContain('=1+1');
+  }
+});
