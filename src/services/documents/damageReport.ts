@@ -18,7 +18,7 @@ import {
 } from './documentLayout.ts';
 import { renderDocumentMap } from './documentMap.ts';
 import { html, type Html } from './html.ts';
-import { createExtentColumns } from './extentColumns.ts';
+import { createExtentColumns, type Extent } from './extentColumns.ts';
 
 interface DamageReport extends DocumentContext {
   /** Numbered from 1 in this order. */
@@ -29,9 +29,7 @@ interface DamageReport extends DocumentContext {
   authorName: string;
 }
 
-type DamageExtent = Pick<DamageTotal, 'areaM2' | 'volumeM3'>;
-
-function sumExtents(extents: readonly DamageExtent[]): DamageExtent {
+function sumExtents(extents: readonly Extent[]): Extent {
   return {
     areaM2: extents.reduce((sum, { areaM2 }) => sum + areaM2, 0),
     volumeM3: extents.reduce((sum, { volumeM3 }) => sum + volumeM3, 0),

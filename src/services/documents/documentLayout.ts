@@ -59,11 +59,14 @@ export function renderFacts(valuesByCaption: Record<string, string>, variant: 'p
   return html`<div class="columns ${variant}">${facts}</div>`;
 }
 
+/** A table of up to this many rows is kept on one page. */
+const MAX_UNBROKEN_ROW_COUNT = 5;
+
 export interface TableColumn<Row> {
   heading: string;
   /** `text` wraps, `unbroken` does not, and `number` is also right-aligned. */
   kind: 'text' | 'unbroken' | 'number';
-  formatCell: (row: Row, rowIndex: number) => string | number;
+  formatCell: (row: Row) => string | number;
   total?: string;
 }
 
@@ -72,7 +75,7 @@ export function renderTable<Row>(heading: string, columns: readonly TableColumn<
   const renderCells = (getText: (column: TableColumn<Row>) => HtmlValue): Html[] =>
     columns.map((column) => html`<td class="${column.kind}">${getText(column)}</td>`);
   return html`<h2>${heading}</h2>
-    <table>
+    <table class="${rows.length <= MAX_UNBROKEN_ROW_COUNT && 'short'}">
       <thead>
         <tr>
           ${columns.map((column) => html`<th class="${column.kind}">${column.heading}</th>`)}
@@ -80,9 +83,9 @@ export function renderTable<Row>(heading: string, columns: readonly TableColumn<
       </thead>
       <tbody>
         ${rows.map(
-          (row, rowIndex) =>
+          (row) =>
             html`<tr>
-              ${renderCells(({ formatCell }) => formatCell(row, rowIndex))}
+              ${renderCells(({ formatCell }) => formatCell(row))}
             </tr>`,
         )}
         <tr class="total">

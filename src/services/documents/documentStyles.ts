@@ -29,7 +29,7 @@ figure { margin-top: 12pt; break-inside: avoid; }
 figure svg { display: block; width: 100%; margin-bottom: 3pt; border: 0.75pt solid ${colors.separator}; border-radius: 4pt; }
 text.background { font-size: 9px; font-weight: 400; fill: ${colors.textMuted}; stroke: none; }
 table { width: 100%; border-collapse: collapse; }
-tr { break-inside: avoid; }
+tr, table.short { break-inside: avoid; }
 th, td { padding: 3pt 6pt; border-bottom: 0.5pt solid ${colors.separator}; text-align: left; vertical-align: top; }
 thead th { border-bottom: 1pt solid ${colors.green}; font-size: 8.5pt; letter-spacing: 0; white-space: nowrap; }
 .number { text-align: right; }

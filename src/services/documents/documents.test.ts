@@ -69,6 +69,13 @@ describe('the proposal document', () => {
 });
 
 describe('the damage report', () => {
+  it('lists compartments in number order, each with its own figures', () => {
+    const stands = ['10', '2'].map((number, column) => createStand({ number, geometry: createGridSquare(column) }));
+    const records = [createDamage({ geometry: createGridSquare(0.25), damagedVolumeM3: 100 })];
+    const page = renderDamageReport({ ...createContext(stands), records, photoUris: new Map() });
+    expect(extractText(page)).toContain('2 Storm 0.25 25 10 Storm 0.75 75 Total 1.00 100');
+  });
+
   it('shows totals, the position and the photos of a single point', () => {
     const stand = createStand({ number: '7' });
     const records = [

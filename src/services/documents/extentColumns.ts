@@ -4,29 +4,24 @@ import { convertToDisplay, getUnitLabel, type UnitSystem } from '@latvus/domain/
 
 import type { TableColumn } from './documentLayout.ts';
 
-/** A column of metric `values`, one for each row, with their sum. All cells have the same number of decimals. */
-function createQuantityColumn(
-  quantity: 'area' | 'volume',
-  values: readonly number[],
-  unitSystem: UnitSystem,
-): TableColumn<unknown> {
-  const displayValues = values.map((value) => convertToDisplay(value, quantity, unitSystem));
-  const digitCount = quantity === 'volume' && displayValues.every((value) => value.toFixed(2).endsWith('.00')) ? 0 : 2;
-  const formatValue = (value: number): string => (value === 0 ? '–' : formatNumber(value, digitCount, digitCount));
-  return {
-    heading: `${quantity === 'area' ? 'Area' : 'Volume'}, ${getUnitLabel(quantity, unitSystem)}`,
-    kind: 'number',
-    formatCell: (_row, rowIndex) => formatValue(displayValues[rowIndex]),
-    total: formatValue(displayValues.reduce((sum, value) => sum + value, 0)),
-  };
+export interface Extent {
+  areaM2: number;
+  volumeM3: number;
 }
 
-/** The area and volume columns of `rows`. */
-export function createExtentColumns(
-  rows: readonly { areaM2: number; volumeM3: number }[],
-  unitSystem: UnitSystem,
-): TableColumn<unknown>[] {
-  const areasHa = rows.map(({ areaM2 }) => areaM2 / SQUARE_METRES_PER_HECTARE);
-  const volumesM3 = rows.map(({ volumeM3 }) => volumeM3);
-  return [createQuantityColumn('area', areasHa, unitSystem), createQuantityColumn('volume', volumesM3, unitSystem)];
+/** The area and volume columns, with the sums of `rows`. A column's cells all have the same number of decimals. */
+export function createExtentColumns(rows: readonly Extent[], unitSystem: UnitSystem): TableColumn<Extent>[] {
+  return (['area', 'volume'] as const).map((quantity) => {
+    const isArea = quantity === 'area';
+    const getValue = (row: Extent): number =>
+      convertToDisplay(isArea ? row.areaM2 / SQUARE_METRES_PER_HECTARE : row.volumeM3, quantity, unitSystem);
+    const digitCount = !isArea && rows.every((row) => getValue(row).toFixed(2).endsWith('.00')) ? 0 : 2;
+    const formatValue = (value: number): string => (value === 0 ? '–' : formatNumber(value, digitCount, digitCount));
+    return {
+      heading: `${isArea ? 'Area' : 'Volume'}, ${getUnitLabel(quantity, unitSystem)}`,
+      kind: 'number',
+      formatCell: (row) => formatValue(getValue(row)),
+      total: formatValue(rows.reduce((sum, row) => sum + getValue(row), 0)),
+    };
+  });
 }
