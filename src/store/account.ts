@@ -2,7 +2,12 @@ import type { Dispatch } from '@reduxjs/toolkit';
 
 import { createJsonStore } from '../services/storage/jsonStore.ts';
 import { StorageError, throwWriteError } from '../services/storage/StorageError.ts';
-import type { Collection, Entry, EntryByCollection, StoredEntries } from '../services/storage/storageFormat.ts';
+import {
+  type Collection,
+  type Entry,
+  type EntryByCollection,
+  groupByCollection,
+} from '../services/storage/storageFormat.ts';
 import type { DeviceServices } from '../types/deviceServices.ts';
 import { createSerialQueue, type SerialQueue } from '../utils/createSerialQueue.ts';
 import { splitIntoBatches } from '../utils/splitIntoBatches.ts';
@@ -41,28 +46,14 @@ export function requireAccount({ account }: { account: Account | null }): Accoun
   return account;
 }
 
-function groupByCollection(keyedValues: readonly [string, unknown][]): StoredEntries {
-  const entriesByCollection: Record<string, [string, unknown][]> = {};
-  for (const [key, value] of keyedValues) {
-    const separatorIndex = key.indexOf('/');
-    (entriesByCollection[key.slice(0, separatorIndex)] ??= []).push([key.slice(separatorIndex + 1), value]);
-  }
-  return entriesByCollection;
-}
-
 /** Loads the account stored under `directory` into the `data` state. */
 export async function openAccount(
   directory: string,
-  { keyValueStore, createId, crashReporter }: DeviceServices,
+  services: DeviceServices,
   dispatch: Dispatch,
   getData: () => DataState,
 ): Promise<Account> {
-  const jsonStore = createJsonStore({
-    keyValueStore,
-    createId,
-    prefix: `${directory}/`,
-    onUnreadableValue: (key) => crashReporter.recordError(new Error(`Invalid JSON in collection ${key.split('/')[0]}`)),
-  });
+  const jsonStore = createJsonStore(services, `${directory}/`);
   dispatch(dataLoaded(groupByCollection(await jsonStore.readAll())));
 
   const enqueueWrite = createSerialQueue();

@@ -8,6 +8,8 @@ export interface MissionUploadProgress {
   refusedFiles: { name: string; message: string }[];
   /** Share of the photos that are uploaded or refused. */
   progressFraction: number;
+  /** True while the picked files are still being read. */
+  isCopying: boolean;
   /** True when nothing remains to be sent. */
   isFinished: boolean;
   /** Why processing did not start. */
@@ -33,6 +35,7 @@ export const selectMissionUpload = createSelector(
       uploadedCount,
       refusedFiles,
       progressFraction: settledCount / Math.max(upload.totalCount, 1),
+      isCopying: upload.state === 'copying',
       isFinished: upload.state === 'finished' || (upload.state === 'interrupted' && settledCount === photos.length),
       errorMessage: upload.errorMessage,
     };

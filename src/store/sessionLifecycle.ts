@@ -1,7 +1,7 @@
 import type { TeamResponse } from '@latvus/domain/api/accounts.ts';
 
 import { createAuthenticatedClients } from '../services/api/authenticatedClients.ts';
-import { deleteSyncedData } from '../services/storage/accountCleanup.ts';
+import { deleteFormerTeamData } from '../services/storage/accountCleanup.ts';
 import { writeProfile } from '../services/storage/profileStorage.ts';
 import { getAccountDirectory } from '../services/storage/storagePaths.ts';
 import { openAccount } from './account.ts';
@@ -38,25 +38,26 @@ export function expireSession(): AppThunk<void> {
   };
 }
 
-function leaveTeam(previous: TeamResponse): AppThunk {
-  return async (dispatch, getState, { services }) => {
-    const state = getState();
-    const formerTeam = previous.team && { name: previous.team.name, unsentCount: selectUnsentCount(state) };
+/** Leaves the team's screens before its data is unloaded. */
+function announceMembershipEnd(previous: TeamResponse): AppThunk<void> {
+  return (dispatch, getState) => {
+    const formerTeam = previous.team && { name: previous.team.name, unsentCount: selectUnsentCount(getState()) };
     const profile = { ...previous, team: null, members: [], invitations: [] };
     dispatch(sessionChanged({ profile, accountDirectory: '', formerTeam }));
-    await dispatch(closeAccount());
-    await deleteSyncedData(services, state.session.accountDirectory, [...state.data.photos.keys()]);
   };
 }
 
 /** Opens the account of `profile` in place of the open one. Call it inside session.enqueueTransition. */
 export function activateProfile(profile: TeamResponse, phase: 'signedIn' | 'expired' = 'signedIn'): AppThunk {
   return async (dispatch, getState, { services, session, runtime, tokenManager }) => {
-    const previous = getState().session.profile;
+    const previous = getState().session;
     const accountDirectory = profile.team ? getAccountDirectory(services.apiUrl, profile.user.id, profile.team.id) : '';
     if (session.account && session.account.directory !== accountDirectory) {
-      await dispatch(previous?.user.id === profile.user.id ? leaveTeam(previous) : closeAccount());
+      if (previous.profile?.user.id === profile.user.id) dispatch(announceMembershipEnd(previous.profile));
+      await dispatch(closeAccount());
     }
+    const isSignInOrMove = previous.phase !== 'signedIn' || previous.accountDirectory !== accountDirectory;
+    if (isSignInOrMove && previous.phase !== 'loading') await deleteFormerTeamData(services, profile);
     if (profile.team && !session.account) {
       session.account = await openAccount(accountDirectory, services, dispatch, () => getState().data);
       await runMaintenance(session.account, services, runtime).catch(services.crashReporter.recordError);
@@ -71,6 +72,7 @@ export function activateProfile(profile: TeamResponse, phase: 'signedIn' | 'expi
         tokenManager,
         teamId,
         dispatch,
+        userId: profile.user.id,
         account: session.account,
         refreshTeam: (signal) => dispatch(refreshTeam(signal)),
       });

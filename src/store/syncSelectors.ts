@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { PULL_CURSOR_ID, type StoredNotice } from '../services/storage/storageFormat.ts';
 import { getRecordKey } from '../services/sync/recordKeys.ts';
@@ -73,6 +73,8 @@ export const selectSyncStatus: (state: RootState) => SyncStatus = createSelector
     noticeCount,
     lastSyncedAt,
   }),
+  // The default cache would keep an entry for every combination of these primitive values.
+  { memoize: lruMemoize },
 );
 
 /** The name of a colleague who is editing the record now. */

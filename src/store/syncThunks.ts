@@ -52,12 +52,23 @@ export function retryRejectedGroups(groupIds: readonly string[]): AppThunk {
 }
 
 export function discardRejectedGroups(groupIds: readonly string[]): AppThunk {
-  return async (_dispatch, _getState, { session }) => {
+  return async (_dispatch, getState, { session }) => {
     const account = requireAccount(session);
+    const groups = getRejectedGroups(account, groupIds);
     await account.removeEntries(
       'groups',
-      getRejectedGroups(account, groupIds).map(({ id }) => id),
+      groups.map(({ id }) => id),
     );
+
+    // Without their record the photos are unused, and the clean-up deletes them in time.
+    const recordIds = new Set(groups.flatMap(({ changes }) => changes.map(({ recordId }) => recordId)));
+    const orphanedPhotos = account
+      .getData()
+      .photos.filter(
+        ({ recordId }) =>
+          recordId !== null && recordIds.has(recordId) && !selectRecordVersion(getState(), 'damageRecord', recordId),
+      );
+    await account.writeEntries('photos', [...orphanedPhotos.map((photo) => ({ ...photo, recordId: null }))]);
   };
 }
 

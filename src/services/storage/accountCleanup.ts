@@ -1,5 +1,8 @@
+import type { TeamResponse } from '@latvus/domain/api/accounts.ts';
+
 import type { DeviceServices } from '../../types/deviceServices.ts';
-import type { Collection } from './storageFormat.ts';
+import { createJsonStore } from './jsonStore.ts';
+import { type Collection, groupByCollection } from './storageFormat.ts';
 import { getPhotoFileName, getUserDirectory, MISSION_DIRECTORY, PHOTO_DIRECTORY } from './storagePaths.ts';
 
 // The cursor is removed first: with a cursor and without its records, a later pull would skip them.
@@ -23,18 +26,29 @@ async function deleteFilesExcept(
   }
 }
 
-/** Deletes what a closed account received from its team. Unsent changes, photos and drafts are kept. */
-export async function deleteSyncedData(
-  services: DeviceServices,
-  accountDirectory: string,
-  unsentPhotoKeys: readonly string[],
-): Promise<void> {
+async function deleteSyncedData(services: DeviceServices, directory: string): Promise<void> {
+  const prefix = `${directory}/`;
   await removeKeys(
     services,
-    SYNCED_COLLECTIONS.map((collection) => `${accountDirectory}/${collection}/`),
+    SYNCED_COLLECTIONS.map((collection) => `${prefix}${collection}/`),
   );
-  await deleteFilesExcept(services, accountDirectory, [PHOTO_DIRECTORY, MISSION_DIRECTORY]);
-  await deleteFilesExcept(services, `${accountDirectory}/${PHOTO_DIRECTORY}`, unsentPhotoKeys.map(getPhotoFileName));
+  // Reading the remaining values also deletes the parts of the large values that were just removed.
+  const { photos = [] } = groupByCollection(await createJsonStore(services, prefix).readAll());
+  await deleteFilesExcept(services, directory, [PHOTO_DIRECTORY, MISSION_DIRECTORY]);
+  await deleteFilesExcept(
+    services,
+    `${directory}/${PHOTO_DIRECTORY}`,
+    photos.map(([key]) => getPhotoFileName(key)),
+  );
+}
+
+/** Deletes what the user received from teams other than the current one. Unsent changes, photos and drafts are kept. */
+export async function deleteFormerTeamData(services: DeviceServices, { user, team }: TeamResponse): Promise<void> {
+  const prefix = `${getUserDirectory(services.apiUrl, user.id)}/`;
+  const userKeys = (await services.keyValueStore.getAllKeys()).filter((key) => key.startsWith(prefix));
+  for (const teamId of new Set(userKeys.map((key) => key.slice(prefix.length, key.indexOf('/', prefix.length))))) {
+    if (teamId !== team?.id) await deleteSyncedData(services, prefix + teamId);
+  }
 }
 
 /** Deletes all keys and files of `userId`, in every team. */

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '../../types/deviceServices.ts';
+import type { DeviceServices } from '../../types/deviceServices.ts';
 import { parseJson } from '../../utils/parseJson.ts';
 import { splitIntoBatches } from '../../utils/splitIntoBatches.ts';
 
@@ -18,15 +18,8 @@ interface JsonStore {
   removeValues(keys: readonly string[]): Promise<void>;
 }
 
-interface JsonStoreOptions {
-  keyValueStore: KeyValueStore;
-  prefix: string;
-  createId: () => string;
-  onUnreadableValue: (key: string) => void;
-}
-
 /** A value longer than MAX_ROW_LENGTH is written as parts, and then committed by a row that lists them. */
-export function createJsonStore({ keyValueStore, prefix, createId, onUnreadableValue }: JsonStoreOptions): JsonStore {
+export function createJsonStore({ keyValueStore, createId, crashReporter }: DeviceServices, prefix: string): JsonStore {
   const partKeysByKey = new Map<string, string[]>();
 
   async function removeRows(keys: readonly string[]): Promise<void> {
@@ -57,7 +50,7 @@ export function createJsonStore({ keyValueStore, prefix, createId, onUnreadableV
       const parts = new Map<string, unknown>();
       const addEntry = (key: string, text: string): void => {
         const value = parseJson(text);
-        if (value === undefined) onUnreadableValue(key);
+        if (value === undefined) crashReporter.recordError(new Error(`Invalid JSON under ${key.split('/')[0]}/`));
         else entries.push([key, value]);
       };
       for (const batch of splitIntoBatches(rowKeys, READ_BATCH_SIZE)) {

@@ -99,3 +99,13 @@ export type StoredEntries = { [Name in Collection]?: Entry<Name>[] };
 
 /** Id of the only entry in `cursors`. */
 export const PULL_CURSOR_ID = 'pull';
+
+/** A key is `<collection>/<id>`. */
+export function groupByCollection(keyedValues: readonly [string, unknown][]): StoredEntries {
+  const entriesByCollection: Record<string, [string, unknown][]> = {};
+  for (const [key, value] of keyedValues) {
+    const separatorIndex = key.indexOf('/');
+    (entriesByCollection[key.slice(0, separatorIndex)] ??= []).push([key.slice(separatorIndex + 1), value]);
+  }
+  return entriesByCollection;
+}

@@ -8,16 +8,21 @@ export function isNewerOnServer(first: EntityRecord, second: EntityRecord): bool
 }
 
 /**
- * Returns the group that pushes `cached` again after a database restore, or null if `restored` is at least as recent.
+ * Returns the group that pushes `cached` again after a database restore, or null if `restored` makes that unnecessary.
  * The change keeps its original id, so that pending edits still match their base and a repeated recovery is idempotent.
  */
-export function createRecoveryGroup(cached: RecordEdit, restored: RecordEdit | undefined): ChangeGroup | null {
-  const { changeId, updatedAt } = cached.record;
+export function createRecoveryGroup(
+  cached: RecordEdit,
+  restored: RecordEdit | undefined,
+  userId: string,
+): ChangeGroup | null {
+  const { changeId, updatedAt, updatedBy } = cached.record;
   if (changeId === null || restored?.record.changeId === changeId) return null;
   const isAncestor = restored !== undefined && isNewerOnServer(cached, restored);
-  if (restored && !isAncestor && restored.record.updatedAt > updatedAt) return null;
-  // A version that was written after the restore is not the base, so its author gets an overwrite notice.
-  const edit = rebaseEdit(cached, isAncestor ? restored.record.changeId : null);
+  // A later version may have been made without seeing `cached`. Its author still pushes it, to get it back in a notice.
+  if (restored && !isAncestor && restored.record.updatedAt > updatedAt && updatedBy !== userId) return null;
+  // A version written after the restore gets a base that cannot match, so that its author receives an overwrite notice.
+  const edit = rebaseEdit(cached, isAncestor ? restored.record.changeId : changeId);
   return {
     id: changeId,
     // Negative, to precede all unsent work; properties precede their children.

@@ -10,6 +10,7 @@ import type { Account } from '../account.ts';
 
 export interface EngineContext extends AuthenticatedClients {
   account: Account;
+  userId: string;
   teamId: string;
   services: DeviceServices;
   runtime: Runtime;

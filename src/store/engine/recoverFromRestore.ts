@@ -1,16 +1,16 @@
 import type { EntityRecord, RecordEdit } from '@latvus/domain/records/entities.ts';
 
-import type { ChangeGroup, Entry } from '../../services/storage/storageFormat.ts';
+import type { Entry } from '../../services/storage/storageFormat.ts';
 import { getPhotoPath } from '../../services/storage/storagePaths.ts';
-import { getChangedRecord, getRecordKey } from '../../services/sync/recordKeys.ts';
+import { getRecordKey } from '../../services/sync/recordKeys.ts';
 import { createRecoveryGroup } from '../../services/sync/recoveryGroups.ts';
 import type { EngineContext } from './engineTypes.ts';
 import { writeGroups } from './writeGroups.ts';
 
-/** The backup may lack the photos of the damage records that it lacks. Uploading a known key again is harmless. */
-async function requeuePhotos({ account, services }: EngineContext, groups: readonly ChangeGroup[]): Promise<void> {
+/** The backup may lack the photos of `records`. Uploading a key that the server knows is harmless. */
+async function requeuePhotos({ account, services }: EngineContext, records: Iterable<EntityRecord>): Promise<void> {
   const entries: Entry<'photos'>[] = [];
-  for (const { entity, record } of groups.flatMap(({ changes }) => changes.map(getChangedRecord))) {
+  for (const { entity, record } of records) {
     for (const key of entity === 'damageRecord' ? record.photoKeys : []) {
       if (!(await services.files.hasFile(getPhotoPath(account.directory, key)))) continue;
       entries.push([
@@ -27,19 +27,22 @@ async function requeuePhotos({ account, services }: EngineContext, groups: reado
  * Idempotent, because it is repeated if the app restarts before the new epoch is stored.
  */
 export function recoverFromRestore(context: EngineContext, restoredRecords: readonly EntityRecord[]): Promise<void> {
-  const { account } = context;
+  const { account, userId } = context;
   return account.enqueueMerge(async () => {
     const { records, groups } = account.getData();
     const restoredByKey = new Map(restoredRecords.map((item) => [getRecordKey(item.entity, item.record.id), item]));
     const queuedChangeIds = new Set([...groups.values()].flatMap(({ changes }) => changes.map(({ id }) => id)));
-    const recoveryGroups = [...records]
+    const changedRecords = records.filter(
+      ({ record }, recordKey) => record.serverUpdatedAt !== restoredByKey.get(recordKey)?.record.serverUpdatedAt,
+    );
+    const recoveryGroups = [...changedRecords]
       .flatMap(([recordKey, cached]) => {
         if (cached.entity === 'mapLayer') return [];
-        return createRecoveryGroup(cached, restoredByKey.get(recordKey) as RecordEdit | undefined) ?? [];
+        return createRecoveryGroup(cached, restoredByKey.get(recordKey) as RecordEdit | undefined, userId) ?? [];
       })
       .filter(({ id }) => !queuedChangeIds.has(id));
 
-    await requeuePhotos(context, recoveryGroups);
+    await requeuePhotos(context, changedRecords.values());
     await writeGroups(account, recoveryGroups);
     await account.removeEntries(
       'records',

@@ -1,0 +1,98 @@
+import { AxiosError } from 'axios';
+
+import { pullChanges } from '@latvus/backend/services/sync/pullChanges.ts';
+import { pushChanges } from '@latvus/backend/services/sync/pushChanges.ts';
+
+const PAGE_LIMITS = { recordCount: 3, byteCount: 1e6 };
+const NO_LIMITS = { recordCount: 1e6, byteCount: 1e9 };
+
+function createTokens(userId) {
+  const claims = Buffer.from(JSON.stringify({ iat: 0, exp: 900 })).toString('base64url');
+  return { token: `${userId}.${claims}.signature`, refreshToken: userId };
+}
+
+/** The backend's real push and pull services, behind a network that loses and reorders messages. */
+export class SimulatedServer {
+  sockets = new Set();
+  /** Notes of the edits that are made invalid on their next delivery, as if the server had a stricter rule. */
+  notesToReject = new Set();
+  notesByChangeId = new Map();
+  appliedNotes = new Set();
+
+  constructor({ scheduler, context, members, statistics, pullPage = pullChanges }) {
+    Object.assign(this, { scheduler, context, members, statistics, pullPage });
+  }
+
+  readEverything(member = this.members[0]) {
+    return pullChanges(this.context, member, undefined, NO_LIMITS);
+  }
+
+  async applyPush(member, body) {
+    const { records, notices, teams } = this.context.repositories;
+    for (const { id, payload } of body.changes) {
+      this.notesByChangeId.set(id, payload.note);
+      if (this.notesToReject.delete(payload.note)) payload.number = '';
+    }
+    const previousCursor = await teams.findCursor(member.teamId);
+    const response = await pushChanges(this.context, member, body);
+    for (const { id, status } of response.results) {
+      this.statistics[status]++;
+      if (status === 'applied') this.appliedNotes.add(this.notesByChangeId.get(id));
+    }
+
+    const cursor = await teams.findCursor(member.teamId);
+    if (cursor === previousCursor) return response;
+    for (const entityRecord of await records.listByCommit(member.teamId, cursor)) {
+      for (const socket of this.sockets) socket.deliverMessage({ type: 'change', ...entityRecord });
+    }
+    for (const { userId, notice } of await notices.listByCommit(member.teamId, cursor)) {
+      const recipients = [...this.sockets].filter((socket) => socket.userId === userId);
+      for (const socket of recipients) socket.deliverMessage({ type: 'overwriteNotice', overwriteNotice: notice });
+    }
+    return response;
+  }
+
+  handleRequest(member, { url, data, params }) {
+    if (url === '/sync/push') return this.applyPush(member, JSON.parse(data));
+    if (url === '/sync/pull') return this.pullPage(this.context, member, params.since, PAGE_LIMITS);
+    if (url === '/team') return { team: { id: member.teamId }, members: this.members, invitations: [], user: member };
+    return { ...createTokens(member.id), user: member };
+  }
+
+  /** An axios adapter. A request that the client has aborted may still arrive, after later ones. */
+  sendRequest(member, config) {
+    const { scheduler } = this;
+    return new Promise((resolve, reject) => {
+      const failRequest = () => reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
+      config.signal?.addEventListener('abort', failRequest);
+      scheduler.addEvent(async () => {
+        if (scheduler.drawFault(8)) return failRequest();
+        const data = JSON.stringify(await this.handleRequest(member, config));
+        const isReplyLost = scheduler.drawFault(15);
+        if (isReplyLost && config.url === '/sync/push') this.statistics.lostPushReplies++;
+        scheduler.addEvent(isReplyLost ? failRequest : () => resolve({ status: 200, data, headers: {}, config }));
+      });
+    });
+  }
+
+  createSocket(member) {
+    const undeliveredMessages = [];
+    const socket = {
+      userId: member.id,
+      close: () => this.sockets.delete(socket),
+      send: () => {
+        this.sockets.add(socket);
+        socket.deliverMessage({ type: 'authenticated' });
+      },
+      deliverMessage: (message) => {
+        undeliveredMessages.push(JSON.stringify(message));
+        this.scheduler.addEvent(() => {
+          if (this.scheduler.drawFault(8)) socket.onclose?.({ code: 1006 });
+          else socket.onmessage?.({ data: undeliveredMessages.shift() });
+        });
+      },
+    };
+    this.scheduler.addEvent(() => socket.onopen?.());
+    return socket;
+  }
+}

@@ -1,0 +1,77 @@
+import { createRecord } from '@latvus/domain/records/createRecord.ts';
+
+import { createCompartmentPayload } from '../../../../dev/test/recordPayloads.ts';
+import { saveRecords } from '../../recordThunks.ts';
+import { retryRejectedGroups, syncNow } from '../../syncThunks.ts';
+
+const YEAR_MS = 365 * 24 * 3600 * 1000;
+
+export function listVisibleVersions(device) {
+  const versions = [...(device.store.getState().data.view.get('compartment')?.values() ?? [])];
+  return versions.sort((first, second) => (first.id < second.id ? -1 : 1));
+}
+
+export function listGroupIds(device) {
+  return [...device.store.getState().data.groups.keys()];
+}
+
+function createCompartment({ scheduler, propertyId }) {
+  return createRecord('compartment', createCompartmentPayload(propertyId, { id: scheduler.createId() }));
+}
+
+/** Every edit gets a unique note, by which it is recognised on the server and on all devices. */
+function saveEdits({ scheduler, server, ledger }, device, baseVersions, isDelete = false) {
+  const groupIndex = ledger.length;
+  const entries = baseVersions.map(({ changeId }, index) => ({
+    note: `edit ${groupIndex + index}`,
+    baseNote: server.notesByChangeId.get(changeId) ?? baseVersions[index].note,
+    groupIndex,
+    isSaved: false,
+  }));
+  ledger.push(...entries);
+  if (!isDelete && scheduler.drawFault(10)) server.notesToReject.add(entries[0].note);
+  const edits = baseVersions.map((version, index) => ({
+    entity: 'compartment',
+    record: { ...version, note: entries[index].note, deleted: isDelete && index === 0 },
+  }));
+  device.store.dispatch(saveRecords(edits)).then(() => entries.forEach((entry) => (entry.isSaved = true)));
+}
+
+function drawVersion(world, device) {
+  return world.scheduler.drawItem(listVisibleVersions(device)) ?? createCompartment(world);
+}
+
+const ACTIONS = [
+  { weight: 5, run: (world, device) => saveEdits(world, device, [drawVersion(world, device)]) },
+  { weight: 2, run: (world, device) => saveEdits(world, device, [drawVersion(world, device)], true) },
+  // An editor that stays open, or a draft, is saved on the version that it was opened with.
+  {
+    weight: 3,
+    run(world, device) {
+      if (device.openedVersion) saveEdits(world, device, [device.openedVersion]);
+      device.openedVersion = device.openedVersion ? undefined : drawVersion(world, device);
+    },
+  },
+  // Split.
+  {
+    weight: 1,
+    run: (world, device) => saveEdits(world, device, [drawVersion(world, device), createCompartment(world)]),
+  },
+  // Merge, or an edit of a shared boundary.
+  {
+    weight: 3,
+    run(world, device) {
+      const versions = [...new Set([drawVersion(world, device), drawVersion(world, device)])];
+      saveEdits(world, device, versions, world.scheduler.drawInteger(2) === 0);
+    },
+  },
+  { weight: 3, run: ({ scheduler }, { services }) => services.network.setConnected(scheduler.drawInteger(5) < 3) },
+  { weight: 1, run: ({ scheduler }, device) => (device.clockErrorMs = (scheduler.drawInteger(3) - 1) * YEAR_MS) },
+  { weight: 3, run: ({ scheduler }, device) => (device.writesUntilRestart = scheduler.drawInteger(6)) },
+  { weight: 2, run: (_world, { store }) => void store.dispatch(syncNow()) },
+  { weight: 1, run: (_world, device) => void device.store.dispatch(retryRejectedGroups(listGroupIds(device))) },
+].flatMap(({ weight, run }) => Array(weight).fill(run));
+
+export function runUserAction(world, device) {
+  world.scheduler.drawItem(ACTIONS)(world, device);
+}
