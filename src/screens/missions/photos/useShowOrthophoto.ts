@@ -1,7 +1,8 @@
 import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 
 import { useOpenMap } from '../../../hooks/useAppNavigation.ts';
-import { useAppSelector } from '../../../store/hooks.ts';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks.ts';
+import { showLayer } from '../../../store/layerSettings.ts';
 import { selectRecord } from '../../../store/recordSelectors.ts';
 
 /** Returns a function that opens the Map on the mission's orthophoto, or null while there is none. */
@@ -10,10 +11,12 @@ export function useShowOrthophoto({
   orthophotoKey,
   state: missionState,
 }: FlightMission): (() => void) | null {
+  const dispatch = useAppDispatch();
   const openMap = useOpenMap();
   const layer = useAppSelector((state) => selectRecord(state, 'mapLayer', orthophotoKey ?? ''));
   if (!layer || missionState !== 'ready') return null;
   return () => {
+    void dispatch(showLayer(layer.id));
     // The Map moves its camera when the identity of focusBounds changes.
     openMap({ propertyId, focusBounds: [...layer.bounds] });
   };
