@@ -3,7 +3,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 
 import { createAuthentication, requireMember } from './middleware/authentication.ts';
-import { createErrorHandler, rejectUnknownRoute } from './middleware/errorHandling.ts';
+import { createErrorHandler, rejectNulInUrl, rejectUnknownRoute } from './middleware/errorHandling.ts';
 import { createRequestLogger } from './middleware/requestLogging.ts';
 import { createAuthRoutes } from './routes/authRoutes.ts';
 import { createExportRoutes } from './routes/exportRoutes.ts';
@@ -29,7 +29,7 @@ export function createApp(context: ServerContext, middleware: RequestHandler[] =
       .use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }))
       // Any origin is safe to allow, because requests are authorised by a bearer token and never by a cookie.
       .use(cors({ maxAge: PREFLIGHT_MAX_AGE_SECONDS, exposedHeaders: ['Content-Disposition', 'Retry-After', 'Date'] }))
-      .use(...middleware, createHealthRoutes(context), createAuthRoutes(context))
+      .use(...middleware, rejectNulInUrl, createHealthRoutes(context), createAuthRoutes(context))
       .use(createAuthentication(context), createTeamRoutes(context))
       .use(
         requireMember,

@@ -1,4 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
 import { setImmediate } from 'node:timers/promises';
 
 import type { JobHandler } from '@latvus/backend/jobs/jobHandler.ts';

@@ -19,13 +19,20 @@ export interface SpawnOptions {
   handleLogLine?: (line: string) => void;
 }
 
+interface LogEntry {
+  level: number;
+  pid: number;
+  msg: string;
+  url: string;
+}
+
 export interface ServerProcess {
   /** Empty for the worker role. */
   url: string;
   pid: number;
   /** Sends SIGTERM and resolves with the exit code. */
   stop: () => Promise<number | null>;
-  /** Sends SIGKILL. */
+  /** Sends SIGKILL, also to the process that runs the jobs. */
   kill: () => Promise<number | null>;
 }
 
@@ -48,6 +55,7 @@ export async function spawnServer(options: SpawnOptions): Promise<ServerProcess>
     },
   });
   const exitCode = once(child, 'exit').then(([code]) => code as number | null);
+  let workerPid: number | undefined;
 
   const url = await new Promise<string>((resolve, reject) => {
     exitCode.then(
@@ -55,15 +63,18 @@ export async function spawnServer(options: SpawnOptions): Promise<ServerProcess>
       reject,
     );
     createInterface(child.stdout as Readable).on('line', (line) => {
-      const entry: { level?: number; msg?: string; url?: string } = line.startsWith('{"level"') ? JSON.parse(line) : {};
+      const entry: Partial<LogEntry> = line.startsWith('{"level"') ? JSON.parse(line) : {};
       if (entry.msg === 'started' && (entry.url || role === 'worker')) resolve(entry.url ?? '');
+      if (entry.msg === 'started' && !entry.url) workerPid = entry.pid;
+      if (entry.msg?.startsWith('worker process exited')) workerPid = undefined;
       if (handleLogLine) handleLogLine(line);
       else if ((entry.level ?? PINO_WARNING_LEVEL) >= PINO_WARNING_LEVEL) console.error(line);
     });
   });
 
   function sendSignal(signal: NodeJS.Signals): Promise<number | null> {
-    child.kill(signal);
+    const isDelivered = child.kill(signal);
+    if (isDelivered && signal === 'SIGKILL' && workerPid) process.kill(workerPid, signal);
     return exitCode;
   }
 

@@ -3,7 +3,7 @@ import type { JobType } from './jobQueue.ts';
 interface JobExecution {
   /** Starts at 1. */
   attemptNumber: number;
-  /** Aborted when the worker shuts down; a job that then throws runs again. */
+  /** Aborted when the worker shuts down. */
   signal: AbortSignal;
 }
 
@@ -32,7 +32,7 @@ export function createJobHandler<Payload>(
         await run(payload, execution);
         return null;
       } catch (error) {
-        if (execution.attemptNumber < maxAttempts || execution.signal.aborted) throw error;
+        if (execution.attemptNumber < maxAttempts) throw error;
         await handleFailure?.(payload, error);
         return { error };
       }

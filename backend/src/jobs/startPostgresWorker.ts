@@ -30,6 +30,8 @@ export async function startPostgresWorker(context: ServerContext, settings: Sett
   const { logger } = context;
   const pool = createPool({ connectionString: settings.databaseUrl, max: settings.workerConcurrency + 1 }, logger);
   const events: WorkerEvents = new EventEmitter();
+  let isRunning = true;
+  events.once('stop', () => (isRunning = false));
   let stopHeartbeat = (): void => {};
   events.once('pool:create', ({ workerPool }) => {
     stopHeartbeat = startWorkerHeartbeat(pool, workerPool.id, settings.workerTimeoutSeconds, logger);
@@ -54,7 +56,7 @@ export async function startPostgresWorker(context: ServerContext, settings: Sett
   return {
     completion: runner.promise,
     async stop() {
-      await runner.stop();
+      await (isRunning ? runner.stop() : runner.promise);
       stopHeartbeat();
       await pool.end();
     },

@@ -1,13 +1,15 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
 import { constants, getPriority, setPriority } from 'node:os';
-import { clearTimeout, setTimeout } from 'node:timers';
 import type { Logger } from 'pino';
 
 const RESTART_DELAY_MS = 1_000;
 
-/** Runs `entryPath worker` as a child process, and restarts it when it exits. Returns the function that stops it. */
-export function superviseWorkerProcess(entryPath: string, logger: Logger): () => Promise<void> {
+/**
+ * Runs the jobs in a child process and restarts it when it exits: a job can exhaust memory, and graphile-worker ends the
+ * process when it cannot record a job's result. Returns the function that stops the child.
+ */
+export function superviseWorkerProcess(logger: Logger): () => Promise<void> {
   let child: ChildProcess | undefined;
   let restartTimer: NodeJS.Timeout | undefined;
 
@@ -18,7 +20,7 @@ export function superviseWorkerProcess(entryPath: string, logger: Logger): () =>
   }
 
   function startChild(): void {
-    child = fork(entryPath, ['worker']).once('exit', scheduleRestart);
+    child = fork(new URL('../workerMain.ts', import.meta.url)).once('exit', scheduleRestart);
     // Jobs use every core. Threads inherit the priority, so it is lowered before the child has started any.
     if (child.pid) setPriority(child.pid, Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
   }

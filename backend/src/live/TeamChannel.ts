@@ -1,5 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
-
 import { EDITING_HINT_TTL_MS, SOCKET_CLOSE_CODES } from '@latvus/domain/api/sync.ts';
 
 import type { TeamEvent } from '../events/eventBus.ts';

@@ -1,5 +1,4 @@
 import type { Server } from 'node:http';
-import { clearTimeout, setTimeout } from 'node:timers';
 import { type WebSocket, WebSocketServer } from 'ws';
 
 import { HEARTBEAT_INTERVAL_MS } from '@latvus/domain/api/sync.ts';

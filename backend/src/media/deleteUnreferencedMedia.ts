@@ -23,6 +23,9 @@ export async function deleteUnreferencedMedia(context: ServerContext, teamId: st
   const cutoff = addDays(context.clock.now(), -RETENTION_DAYS);
   const getKeys = (files: MediaFile[]): string[] => files.map(({ key }) => key);
 
+  const oldFileIds = await context.mediaStore.listFileIds(teamId, cutoff);
+  if (oldFileIds.length === 0 && (await context.repositories.media.listByTeam(teamId)).length === 0) return;
+
   const retainedFileIds = await runTeamTransaction(context, teamId, async (transaction) => {
     const { media } = transaction.repositories;
     const isReferenced = await createReferenceCheck(transaction);
@@ -33,7 +36,7 @@ export async function deleteUnreferencedMedia(context: ServerContext, teamId: st
     return new Set(files.filter(isRetained).map(({ fileId }) => fileId));
   });
 
-  for (const fileId of await context.mediaStore.listFileIds(teamId, cutoff)) {
+  for (const fileId of oldFileIds) {
     if (!retainedFileIds.has(fileId)) await context.mediaStore.deleteFile({ teamId, fileId });
   }
 }

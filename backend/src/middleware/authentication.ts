@@ -47,8 +47,3 @@ export function requireMember(request: IncomingMessage, _response: unknown, next
   getMember(request);
   next();
 }
-
-export function requireAdmin(request: IncomingMessage, _response: unknown, next: NextFunction): void {
-  getAdmin(request);
-  next();
-}

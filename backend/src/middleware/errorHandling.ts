@@ -1,4 +1,4 @@
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, NextFunction, Request } from 'express';
 import type { Logger } from 'pino';
 import { ZodError } from 'zod';
 
@@ -51,6 +51,12 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     response.status(status).set({ ...headers, 'Cache-Control': 'no-store', 'Content-Type': 'application/json' });
     response.json({ code, message } satisfies ErrorResponse);
   };
+}
+
+/** PostgreSQL cannot compare a text that contains NUL, so no route may receive one as a parameter. */
+export function rejectNulInUrl({ url }: Request, _response: unknown, next: NextFunction): void {
+  if (url.includes('%00')) throw new HttpError(400, 'invalidRequest', 'The address must not contain a NUL character.');
+  next();
 }
 
 export function rejectUnknownRoute(): never {

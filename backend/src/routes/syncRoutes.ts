@@ -1,11 +1,10 @@
-import compression from 'compression';
 import { Router } from 'express';
-import { constants } from 'node:zlib';
 import { z } from 'zod';
 
 import { MAX_PUSH_BYTES } from '@latvus/domain/limits.ts';
 
 import { getMember } from '../middleware/authentication.ts';
+import { compressReply } from '../middleware/compressReply.ts';
 import { createJsonBodyParser } from '../middleware/jsonBody.ts';
 import type { ServerContext } from '../serverContext.ts';
 import { pullChanges } from '../services/sync/pullChanges.ts';
@@ -25,11 +24,6 @@ const sinceSchema = z
 
 export function createSyncRoutes(context: ServerContext): Router {
   const router = Router();
-  // Coordinates compress little better at higher levels, which take several times as long.
-  const compressReply = compression({
-    level: constants.Z_BEST_SPEED,
-    brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
-  });
 
   router.post('/sync/push', createJsonBodyParser(MAX_PUSH_BYTES), compressReply, async (request, response) => {
     response.json(await pushChanges(context, getMember(request), request.body));

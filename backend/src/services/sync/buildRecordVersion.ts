@@ -32,9 +32,14 @@ function getRasterFields(compartment?: Compartment): Partial<Compartment> {
 /** Fields that the server owns or fills in. An undefined value takes the schema's default. */
 const FIELD_RULES: { [Name in EditableEntity]: FieldRule<Name> } = {
   property: (_stored, { member }) => ({ teamId: member.teamId }),
-  compartment(stored, { payload: { ageYears, inventoryYear }, now }) {
-    const hasUndatedAge = inventoryYear === undefined && typeof ageYears === 'number' && ageYears !== stored?.ageYears;
-    return { ...getRasterFields(stored), ...(hasUndatedAge && { inventoryYear: new Date(now).getUTCFullYear() }) };
+  compartment(stored, { payload, now }) {
+    const isUndated = (figure: 'ageYears' | 'volumeM3Ha', dateField: string): boolean =>
+      typeof payload[figure] === 'number' && payload[figure] !== stored?.[figure] && !(dateField in payload);
+    return {
+      ...getRasterFields(stored),
+      ...(isUndated('ageYears', 'inventoryYear') && { inventoryYear: new Date(now).getUTCFullYear() }),
+      ...(stored && isUndated('volumeM3Ha', 'volumeEnteredAt') && { volumeEnteredAt: now }),
+    };
   },
   damageRecord: (stored, { payload, member, now }) => ({
     createdBy: stored?.createdBy ?? member.id,

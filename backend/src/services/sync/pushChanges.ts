@@ -2,6 +2,7 @@ import type { ChangeResult, PushResponse } from '@latvus/domain/api/sync.ts';
 
 import { addDays } from '../../durations.ts';
 import { HttpError } from '../../HttpError.ts';
+import { updateMissionLayers } from '../../orthophoto/missions/missionLayer.ts';
 import { handleCompartmentGeometryChanges } from '../../raster/layerHooks.ts';
 import type { ChangeOutcome } from '../../repositories/outcomeRepository.ts';
 import type { Member } from '../../repositories/userRepository.ts';
@@ -40,6 +41,7 @@ async function saveEdits(transaction: TeamTransaction, { snapshot, overlay }: Pu
     return !hasSameGeometry(compartment, stored) || compartment.rasterDataVersion !== stored.rasterDataVersion;
   });
   if (reshapedCompartments.length > 0) await handleCompartmentGeometryChanges(transaction, reshapedCompartments);
+  await updateMissionLayers(transaction, overlay.listOwnRecords('flightMission'));
 }
 
 /** Applies each change that has no stored outcome. Returns the outcomes of all `changes`, in their order. */

@@ -1,0 +1,44 @@
+import { existsSync } from 'node:fs';
+import type { Logger } from 'pino';
+
+import { parseSettings, type Settings } from './settings.ts';
+
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+export interface Service {
+  logger: Logger;
+  /** Resolves if the service stops by itself. */
+  completion?: Promise<void>;
+  stop: () => Promise<unknown>;
+}
+
+/** Reads the environment, and `.env` in the working directory for variables that it lacks. */
+export function loadSettings(): Settings {
+  if (existsSync('.env')) process.loadEnvFile();
+  return parseSettings(process.env);
+}
+
+export function exitWithError(error: unknown): never {
+  // A refused connection to a host with several addresses is an AggregateError without a message.
+  const errors: unknown[] = error instanceof AggregateError ? error.errors : [error];
+  for (const cause of errors) console.error(cause instanceof Error ? cause.message : cause);
+  process.exit(1);
+}
+
+/** Runs the service until SIGINT, SIGTERM or the death of the process that forked this one, then stops it and exits. */
+export async function runUntilStopped(startService: () => Promise<Service>): Promise<never> {
+  const stopRequest = new Promise<string>((resolve) => {
+    for (const event of ['SIGINT', 'SIGTERM', 'disconnect']) process.on(event, () => resolve(event));
+    if (process.send && !process.connected) resolve('disconnect');
+  });
+  try {
+    const { logger, completion = stopRequest, stop } = await startService();
+    logger.info({ reason: await Promise.race([stopRequest, completion]) }, 'stopping');
+    setTimeout(() => exitWithError(`shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`), SHUTDOWN_TIMEOUT_MS);
+    await stop();
+    logger.info('stopped');
+  } catch (error) {
+    exitWithError(error);
+  }
+  process.exit(0);
+}

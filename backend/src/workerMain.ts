@@ -1,0 +1,13 @@
+import { createLogger } from './createLogger.ts';
+import { startPostgresWorker } from './jobs/startPostgresWorker.ts';
+import { createPostgresContext } from './postgresContext.ts';
+import { loadSettings, runUntilStopped } from './processLifecycle.ts';
+
+await runUntilStopped(async () => {
+  const settings = loadSettings();
+  const logger = createLogger(settings.logLevel).child({ role: 'worker' });
+  const context = await createPostgresContext(settings, logger);
+  const { completion, stop } = await startPostgresWorker(context, settings);
+  logger.info('started');
+  return { logger, completion, stop: () => stop().then(context.close) };
+});
