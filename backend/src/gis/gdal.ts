@@ -12,7 +12,7 @@ export interface Gdal {
     ccall(name: string, returnType: 'number', argumentTypes: string[], values: (string | number)[]): number;
     UTF8ToString(pointer: number): string;
     HEAPF64: Float64Array;
-    FS: { unlink(path: string): void };
+    FS: { unlink(path: string): void; writeFile(path: string, bytes: Uint8Array): void };
   };
 }
 

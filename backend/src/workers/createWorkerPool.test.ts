@@ -14,3 +14,10 @@ test('runs a named export of a TypeScript module in a worker thread', async () =
     directory: join(import.meta.dirname, 'test'),
   });
 });
+
+test('rejects a task with the error that kept its module from loading', async () => {
+  const pool = createWorkerPool(new URL('./test/missingWorker.ts', import.meta.url));
+  onTestFinished(() => pool.destroy());
+
+  await expect(pool.runTask('projectPosition', [0, 0])).rejects.toThrow('Cannot find module');
+});

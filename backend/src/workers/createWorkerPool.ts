@@ -9,10 +9,11 @@ type TaskOutput<Task> = Task extends (input: never) => infer Output ? Awaited<Ou
 
 export interface WorkerPool<Tasks> {
   threadCount: number;
-  /** Calls the worker module's export `name`. A thread runs one task at a time. */
+  /** Calls the worker module's export `name`. A thread runs one task at a time; `signal` terminates that thread. */
   runTask<Name extends keyof Tasks & string>(
     name: Name,
     input: TaskInput<Tasks[Name]>,
+    signal?: AbortSignal,
   ): Promise<TaskOutput<Tasks[Name]>>;
   /** Terminates the threads and rejects unfinished tasks. */
   destroy(): Promise<void>;
@@ -27,6 +28,8 @@ export function createWorkerPool<Tasks>(moduleUrl: URL, threadCount = availableP
   const piscina = new Piscina({
     // Preloading `filename` reports its load errors, which Piscina's own require call discards.
     execArgv: ['--require', createRequire(import.meta.url).resolve('tsx/cjs'), '--require', filename],
+    // geotiff's web-worker dependency destructures workerData when it loads in a thread.
+    workerData: {},
     minThreads: 0,
     maxThreads: threadCount,
     idleTimeout: 60_000,
@@ -34,9 +37,16 @@ export function createWorkerPool<Tasks>(moduleUrl: URL, threadCount = availableP
     // A thread that blocks in Atomics.wait between tasks never runs the finalizers that free native buffers.
     atomics: 'disabled',
   });
+  // Piscina emits the errors that belong to no task, and would restart a thread that cannot load indefinitely.
+  let threadError: unknown;
+  piscina.on('error', (error) => {
+    threadError ??= error;
+    void piscina.destroy();
+  });
   return {
     threadCount,
-    runTask: (name, input) => piscina.run(input, { filename, name }),
+    runTask: (name, input, signal) =>
+      piscina.run(input, { filename, name, signal }).catch((error) => Promise.reject(threadError ?? error)),
     destroy: () => piscina.destroy(),
   };
 }

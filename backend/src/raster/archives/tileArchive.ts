@@ -1,0 +1,20 @@
+import type { TileAddress } from '@latvus/domain/layers/tileAddress.ts';
+
+import { createLayerFileError } from '../layerFileError.ts';
+
+export interface ArchiveTile {
+  tile: TileAddress;
+  bytes: Uint8Array;
+}
+
+export interface TileArchive {
+  /** 0 when the archive does not declare it. */
+  tileCount: number;
+  /** May contain HTML. */
+  attribution: string;
+  tiles: Iterator<ArchiveTile> | AsyncIterator<ArchiveTile>;
+}
+
+export function createVectorArchiveError(): Error {
+  return createLayerFileError('This archive holds vector tiles. Use one with raster tiles: PNG, JPEG or WebP.');
+}

@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import sqlite from 'node-sqlite3-wasm';
+import { Compression, type TileType } from 'pmtiles';
+import sharp from 'sharp';
+
+export function createSolidPng([r, g, b]: number[], sizePx = 256) {
+  return sharp({ create: { width: sizePx, height: sizePx, channels: 3, background: { r, g, b } } })
+    .png()
+    .toBuffer();
+}
+
+/** Each of `rows` is zoom, column, row counted from the south, and tile data. */
+export function writeMbtiles(directory: string, metadata: object, rows: [number, number, number, Uint8Array][]) {
+  const path = join(directory, `${randomUUID()}.mbtiles`);
+  const database = new sqlite.Database(path);
+  database.exec(
+    'create table metadata (name, value); create table tiles (zoom_level, tile_column, tile_row, tile_data)',
+  );
+  for (const entry of Object.entries(metadata)) database.run('insert into metadata values (?, ?)', entry);
+  for (const row of rows) database.run('insert into tiles values (?, ?, ?, ?)', row);
+  database.close();
+  return path;
+}
+
+function encodeVarint(value: number): number[] {
+  return value < 128 ? [value] : [(value & 127) | 128, ...encodeVarint(value >> 7)];
+}
+
+/** Stores `tileBytes` as the two western tiles of zoom 1 (tile ids 1 and 2), as one run in a leaf directory. */
+export function writePmtiles(directory: string, tileType: TileType, tileBytes: Uint8Array) {
+  const encodeDirectory = (runLength: number, length: number) =>
+    Buffer.from([1, 1, runLength, length, 1].flatMap(encodeVarint));
+  const leafDirectory = encodeDirectory(2, tileBytes.length);
+  const sections = [encodeDirectory(0, leafDirectory.length), Buffer.from('{}'), leafDirectory, tileBytes];
+  const header = Buffer.alloc(127);
+  header.write('PMTiles\x03');
+  let offset = header.length;
+  sections.forEach((section, index) => {
+    header.writeUInt32LE(offset, 8 + 16 * index);
+    header.writeUInt32LE(section.length, 16 + 16 * index);
+    offset += section.length;
+  });
+  header.set([Compression.None, Compression.None, tileType, 1, 1], 97);
+  const path = join(directory, `${randomUUID()}.pmtiles`);
+  writeFileSync(path, Buffer.concat([header, ...sections]));
+  return path;
+}

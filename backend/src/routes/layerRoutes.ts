@@ -1,0 +1,68 @@
+import { Router } from 'express';
+import { z } from 'zod';
+
+import {
+  LAYER_FILE_TOO_LARGE_MESSAGE,
+  layerFieldsSchema,
+  type LayerImportStatus,
+  MAX_LAYER_FILE_BYTES,
+} from '@latvus/domain/layers/layerImport.ts';
+
+import { getAdmin, getMember } from '../middleware/authentication.ts';
+import { receiveUpload } from '../middleware/receiveUpload.ts';
+import { createLayerNotFoundError, queueLayerImport, removeTeamLayer } from '../raster/teamLayers.ts';
+import type { LayerImport } from '../repositories/layerRepository.ts';
+import type { ServerContext } from '../serverContext.ts';
+
+const replacedIdSchema = z.string('Send layerId once.').trim().toLowerCase().optional();
+
+function formatStatus({ teamId, uploadId, ...status }: LayerImport): LayerImportStatus {
+  return status;
+}
+
+export function createLayerRoutes(context: ServerContext): Router {
+  const router = Router();
+  const { layers, records } = context.repositories;
+  const uploadOptions = {
+    dataDirectory: context.settings.dataDirectory,
+    maxBytes: MAX_LAYER_FILE_BYTES,
+    tooLargeMessage: LAYER_FILE_TOO_LARGE_MESSAGE,
+  };
+
+  router.post('/layers', async (request, response) => {
+    const { teamId } = getAdmin(request);
+    const layerId = await receiveUpload(request, response, uploadOptions, ({ path }) =>
+      queueLayerImport(context, teamId, {
+        path,
+        fields: layerFieldsSchema.parse(request.body),
+        replacedLayerId: replacedIdSchema.parse(request.body.layerId) || undefined,
+      }),
+    );
+    response.status(202).json({ layerId });
+  });
+
+  router.get('/layers', async (request, response) => {
+    response.json({ imports: (await layers.listImports(getMember(request).teamId)).map(formatStatus) });
+  });
+
+  router.get('/layers/:id', async (request, response) => {
+    const { teamId } = getMember(request);
+    const layerImport = await layers.findImport(teamId, request.params.id);
+    if (layerImport) {
+      response.json(formatStatus(layerImport));
+      return;
+    }
+    // Shared layers and orthophotos have a record but no import.
+    const layer = await records.findById(teamId, 'mapLayer', request.params.id);
+    if (!layer || layer.deleted) throw createLayerNotFoundError();
+    const { id: layerId, kind, name } = layer;
+    response.json({ layerId, kind, name, state: 'ready', progressPct: 100, errorMessage: null });
+  });
+
+  router.delete('/layers/:id', async (request, response) => {
+    await removeTeamLayer(context, getAdmin(request).teamId, request.params.id);
+    response.status(204).end();
+  });
+
+  return router;
+}
