@@ -18,6 +18,7 @@ import { selectUser } from '../../store/sessionSelectors.ts';
 import { signOut } from '../../store/sessionThunks.ts';
 import { selectUnsentCount } from '../../store/syncSelectors.ts';
 import { spacing } from '../../theme/theme.ts';
+import { OfflineMapsSection } from '../layers/OfflineMapsSection.tsx';
 
 const UNIT_OPTIONS = createChipOptions({ metric: 'Metric (ha, m³)', imperial: 'Imperial (ac, ft³)' });
 
@@ -42,6 +43,7 @@ export function SettingsScreen(): ReactElement | null {
     <Screen>
       <SectionTitle>Units</SectionTitle>
       <FilterChips isWrapped label="Units" options={UNIT_OPTIONS} value={unitSystem} onChange={setUnitSystem} />
+      <OfflineMapsSection />
       <SectionTitle>Your work</SectionTitle>
       <View style={styles.cards}>
         <ListCard

@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { LayerKind, MapLayer } from '@latvus/domain/records/mapLayer.ts';
+import { formatCount } from '@latvus/domain/units/format.ts';
+
+import { AppText } from '../../components/AppText.tsx';
+import { Card } from '../../components/Card.tsx';
+import { FilterChips } from '../../components/FilterChips.tsx';
+import { SwitchRow } from '../../components/SwitchRow.tsx';
+import { useStoredValue } from '../../hooks/useStoredValue.ts';
+import { useAppDispatch } from '../../store/hooks.ts';
+import { type LayerDisplay, layerDisplayPreference, updateLayerDisplay } from '../../store/layerSettings.ts';
+import { reportFailure } from '../../store/reportFailure.ts';
+import { spacing } from '../../theme/theme.ts';
+import { formatLayerDate, LAYER_KINDS } from './layerText.ts';
+
+const OPACITY_OPTIONS = [0.25, 0.5, 0.75, 1].map((value) => ({ value, label: `${100 * value}%` }));
+
+interface LayerKindCardProps {
+  kind: LayerKind;
+  /** The layers of `kind` that reach the visible area, oldest first. */
+  layers: readonly MapLayer[];
+  /** Shown while the kind is switched on. */
+  children?: ReactNode;
+}
+
+function formatLayerSummary(kind: LayerKind, layers: readonly MapLayer[]): string {
+  if (layers.length === 0) return kind === 'orthophoto' ? 'Import a drone flight to make one' : 'None for this area';
+  if (kind === 'orthophoto') return formatCount(layers.length, 'flight');
+  if (kind !== 'treeHeight') return layers.length === 1 ? layers[0].name : formatCount(layers.length, 'sheet');
+  const dates = layers.flatMap(({ acquiredAt }) => (acquiredAt ? [formatLayerDate(acquiredAt)] : []));
+  return `Scanned ${[...new Set([dates[0], dates[dates.length - 1]])].join(' – ')}`;
+}
+
+export function LayerKindCard({ kind, layers, children }: LayerKindCardProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const [display] = useStoredValue(layerDisplayPreference);
+  const { isVisible, opacity } = display[kind];
+  const isDrawn = isVisible && layers.length > 0;
+  const updateDisplay = (change: Partial<LayerDisplay[LayerKind]>): void =>
+    void dispatch(reportFailure(updateLayerDisplay(kind, change)));
+
+  return (
+    <Card tone={isDrawn ? 'green' : 'neutral'} style={styles.card}>
+      <SwitchRow
+        {...LAYER_KINDS[kind]}
+        hint={formatLayerSummary(kind, layers)}
+        value={isVisible}
+        onChange={(value) => updateDisplay({ isVisible: value })}
+      />
+      {isDrawn && kind !== 'basemap' && (
+        <View style={styles.details}>
+          {children}
+          <AppText variant="secondary">Opacity</AppText>
+          <FilterChips
+            isWrapped
+            label={`${LAYER_KINDS[kind].label} opacity`}
+            options={OPACITY_OPTIONS}
+            value={opacity}
+            onChange={(value) => updateDisplay({ opacity: value })}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: spacing.xs },
+  details: { gap: spacing.xs, paddingVertical: spacing.sm },
+});

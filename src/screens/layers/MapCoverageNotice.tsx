@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { listCoveredRanges } from '@latvus/domain/layers/tileCoverage.ts';
+
+import { AppText } from '../../components/AppText.tsx';
+import { StatusPill } from '../../components/StatusPill.tsx';
+import { useLayersInView } from '../../hooks/useLayersInView.ts';
+import { useDebouncedViewport } from '../../hooks/useMap.ts';
+import { useAppSelector } from '../../store/hooks.ts';
+import { selectPropertyLayers } from '../../store/layerSettings.ts';
+import { selectOfflineMap } from '../../store/offlineMapSelectors.ts';
+import { selectPropertyRecords } from '../../store/recordSelectors.ts';
+import { selectSyncStatus } from '../../store/syncSelectors.ts';
+import { colors, radii, spacing } from '../../theme/theme.ts';
+import { calculateVisibleBounds } from '../../utils/mapProjection.ts';
+
+/** Says where the visible tiles come from, or that there are none offline. */
+export function MapCoverageNotice({ propertyId }: { propertyId: string }): ReactElement {
+  const viewport = useDebouncedViewport();
+  const layersInView = useLayersInView(propertyId, viewport);
+  const layers = useAppSelector((state) => selectPropertyLayers(state, propertyId));
+  const missions = useAppSelector((state) => selectPropertyRecords(state, 'flightMission', propertyId));
+  const { regions } = useAppSelector((state) => selectOfflineMap(state, propertyId));
+  const isOnline = useAppSelector((state) => selectSyncStatus(state).isOnline);
+
+  const visibleBounds = calculateVisibleBounds(viewport);
+  const hasDownloadedTiles = regions.some(
+    ({ layer, coverage }) =>
+      layers.some(({ id }) => id === layer.id) && listCoveredRanges(coverage, visibleBounds, coverage.zoom).length > 0,
+  );
+  const approximateLayer = layersInView.find(({ id }) =>
+    missions.some(
+      ({ orthophotoKey, processingReport }) => orthophotoKey === id && processingReport?.quality === 'approximate',
+    ),
+  );
+  const attribution = [...new Set(layersInView.map((layer) => layer.attribution))].filter(Boolean).join(' · ');
+
+  return (
+    <View style={styles.column}>
+      {!isOnline && !hasDownloadedTiles && (
+        <StatusPill label="Map not available offline" tone="warning" icon="map-marker-off-outline" />
+      )}
+      {approximateLayer && <StatusPill label={approximateLayer.name} tone="amber" icon="alert-outline" />}
+      {attribution !== '' && (
+        <AppText variant="secondary" numberOfLines={2} style={styles.attribution}>
+          {attribution}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { maxWidth: '100%', alignItems: 'flex-start', gap: spacing.xs, pointerEvents: 'none' },
+  attribution: { paddingHorizontal: spacing.sm, borderRadius: radii.xs, backgroundColor: colors.card },
+});

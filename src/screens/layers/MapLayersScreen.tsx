@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { CardList } from '../../components/CardList.tsx';
+import { EmptyState } from '../../components/EmptyState.tsx';
+import { InlineMessage } from '../../components/InlineMessage.tsx';
+import { LoadingState } from '../../components/LoadingState.tsx';
+import { Screen } from '../../components/Screen.tsx';
+import type { ScreenProps } from '../../navigation/types.ts';
+import { useAppSelector } from '../../store/hooks.ts';
+import { selectUser } from '../../store/sessionSelectors.ts';
+import { selectSyncStatus } from '../../store/syncSelectors.ts';
+import { LayerEntryCard } from './LayerEntryCard.tsx';
+import { useLayerEntries } from './useLayerEntries.ts';
+
+export function MapLayersScreen({ navigation }: ScreenProps<'MapLayers'>): ReactElement {
+  const isAdmin = useAppSelector((state) => selectUser(state)?.role === 'admin');
+  const isOnline = useAppSelector((state) => selectSyncStatus(state).isOnline);
+  const { entries, isLoading, errorMessage, reloadImports } = useLayerEntries(isOnline);
+  const warning = isOnline ? errorMessage : 'You are offline. Connect to change the layers.';
+
+  const footer = isAdmin ? (
+    <>
+      {warning !== null && <InlineMessage tone="warning" message={warning} />}
+      <AppButton
+        label="Add layer"
+        icon="plus"
+        isDisabled={!isOnline}
+        onPress={() => navigation.navigate('LayerEditor', {})}
+      />
+    </>
+  ) : (
+    <InlineMessage tone="neutral" message="Only a team admin can add, replace or remove layers." />
+  );
+  const emptyState = (
+    <EmptyState
+      icon="layers-outline"
+      title="No map layers yet"
+      message="National mapping agencies publish maps, aerial photos and canopy height models. Download the sheets of your area as GeoTIFF files and add them here."
+    />
+  );
+
+  return (
+    <Screen isScrollable={false} footer={footer}>
+      <CardList
+        data={entries}
+        renderItem={({ item }) => (
+          <LayerEntryCard entry={item} canEdit={isAdmin && isOnline} onRemoved={reloadImports} />
+        )}
+        keyExtractor={({ id }) => id}
+        emptyState={isLoading ? <LoadingState label="Loading layers" /> : emptyState}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import { StatusPill } from '../../components/StatusPill.tsx';
+import { useAppSelector } from '../../store/hooks.ts';
+import { selectOfflineMapStatus } from '../../store/offlineMapSelectors.ts';
+import { OFFLINE_STATUS_PILLS } from './layerText.ts';
+
+export function OfflineMapPill({ propertyId }: { propertyId: string }): ReactElement | null {
+  const status = useAppSelector((state) => selectOfflineMapStatus(state, propertyId));
+  return status === 'none' ? null : <StatusPill {...OFFLINE_STATUS_PILLS[status]} />;
+}

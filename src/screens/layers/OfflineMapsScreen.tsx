@@ -1,0 +1,67 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { CardList } from '../../components/CardList.tsx';
+import { EmptyState } from '../../components/EmptyState.tsx';
+import { ListCard } from '../../components/ListCard.tsx';
+import { Screen } from '../../components/Screen.tsx';
+import { StatusPill } from '../../components/StatusPill.tsx';
+import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { useByteCount } from '../../hooks/useByteCount.ts';
+import { useStoredValue } from '../../hooks/useStoredValue.ts';
+import { useAppSelector } from '../../store/hooks.ts';
+import {
+  offlinePropertyIdsValue,
+  selectOfflineMapStatus,
+  selectTileDirectory,
+} from '../../store/offlineMapSelectors.ts';
+import { selectRecords } from '../../store/recordSelectors.ts';
+import { formatBytes } from '../../utils/formatBytes.ts';
+import { OFFLINE_STATUS_PILLS } from './layerText.ts';
+
+function OfflineMapCard({ propertyId, name }: { propertyId: string; name: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const status = useAppSelector((state) => selectOfflineMapStatus(state, propertyId));
+  const directory = useAppSelector((state) => selectTileDirectory(state, propertyId));
+  const storedBytes = useByteCount(directory, status);
+  const pill = OFFLINE_STATUS_PILLS[status];
+  return (
+    <ListCard
+      icon={pill.icon}
+      tone={pill.tone}
+      title={name}
+      subtitle={storedBytes ? `${formatBytes(storedBytes)} on this phone` : 'Download map for this property'}
+      pills={status !== 'none' && <StatusPill label={pill.label} tone={pill.tone} />}
+      onPress={() => navigation.navigate('OfflineMap', { propertyId })}
+    />
+  );
+}
+
+export function OfflineMapsScreen(): ReactElement {
+  const properties = useAppSelector((state) => selectRecords(state, 'property'));
+  const [offlineIds] = useStoredValue(offlinePropertyIdsValue);
+  const items = useMemo((): { id: string; name: string }[] => {
+    // A deleted property stays listed until its tiles are deleted.
+    const deletedIds = offlineIds.filter((offlineId) => !properties.some(({ id }) => id === offlineId));
+    return [
+      ...[...properties].sort((first, second) => first.name.localeCompare(second.name)),
+      ...deletedIds.map((id) => ({ id, name: 'Deleted property' })),
+    ];
+  }, [properties, offlineIds]);
+
+  return (
+    <Screen isScrollable={false}>
+      <CardList
+        data={items}
+        renderItem={({ item }) => <OfflineMapCard propertyId={item.id} name={item.name} />}
+        keyExtractor={({ id }) => id}
+        emptyState={
+          <EmptyState
+            icon="download-outline"
+            title="No properties yet"
+            message="Create a property, then download its map here."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useReducer, useState } from 'react';
+
+import type { ImportedLayerKind, LayerImportStatus } from '@latvus/domain/layers/layerImport.ts';
+import type { MapLayer } from '@latvus/domain/records/mapLayer.ts';
+
+import { getErrorMessage } from '../../services/api/getErrorMessage.ts';
+import { requestJson } from '../../store/apiThunks.ts';
+import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
+import { selectRecords } from '../../store/recordSelectors.ts';
+
+/** A layer has no record until its first import succeeds, and a shared layer has no import. */
+export interface LayerEntry {
+  id: string;
+  kind: ImportedLayerKind;
+  name: string;
+  layer?: MapLayer;
+  latestImport?: LayerImportStatus;
+}
+
+const POLL_INTERVAL_MS = 1000;
+const RETRY_INTERVAL_MS = 5000;
+
+function mergeEntries(layers: readonly MapLayer[], imports: LayerImportStatus[]): LayerEntry[] {
+  const entryById = new Map<string, LayerEntry>();
+  for (const latestImport of imports) {
+    const { layerId: id, kind, name } = latestImport;
+    if (latestImport.state !== 'ready') entryById.set(id, { id, kind, name, latestImport });
+  }
+  for (const layer of layers) {
+    const { id, kind, name } = layer;
+    if (kind !== 'orthophoto') entryById.set(id, { ...entryById.get(id), id, kind, name, layer });
+  }
+  return [...entryById.values()].sort(
+    (first, second) => first.kind.localeCompare(second.kind) || first.name.localeCompare(second.name),
+  );
+}
+
+/** The team's layers with their unfinished and failed imports, which are polled while one is processing. */
+export function useLayerEntries(isOnline: boolean): {
+  entries: LayerEntry[];
+  isLoading: boolean;
+  errorMessage: string | null;
+  reloadImports: () => void;
+} {
+  const dispatch = useAppDispatch();
+  const isActive = useIsFocused() && isOnline;
+  const layers = useAppSelector((state) => selectRecords(state, 'mapLayer'));
+  const [imports, setImports] = useState<LayerImportStatus[] | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [reloadCount, reloadImports] = useReducer((count: number) => count + 1, 0);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
+    let timer: ReturnType<typeof setTimeout>;
+    async function loadImports(): Promise<void> {
+      try {
+        const reply = await dispatch(requestJson<{ imports: LayerImportStatus[] }>({ url: '/layers', signal }));
+        setImports(reply.imports);
+        setErrorMessage(null);
+        if (reply.imports.some(({ state }) => state === 'processing'))
+          timer = setTimeout(loadImports, POLL_INTERVAL_MS);
+      } catch (error) {
+        if (signal.aborted) return;
+        setErrorMessage(getErrorMessage(error));
+        timer = setTimeout(loadImports, RETRY_INTERVAL_MS);
+      }
+    }
+    if (isActive) void loadImports();
+    return () => {
+      controller.abort();
+      clearTimeout(timer);
+    };
+  }, [dispatch, isActive, reloadCount]);
+
+  const entries = useMemo(() => mergeEntries(layers, imports ?? []), [layers, imports]);
+  return { entries, isLoading: isOnline && !imports && !errorMessage, errorMessage, reloadImports };
+}
