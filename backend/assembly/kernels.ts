@@ -1,0 +1,8 @@
+// Entry point of the WebAssembly module. The caller owns all memory above the static data; nothing here allocates.
+export { describeKeypoint } from './descriptor';
+export { detectExtrema } from './extrema';
+export { calculateSignatures, searchBySignature, searchByWindow, widenBytes } from './matching';
+export { findOrientations } from './orientation';
+export { blurImage, convertToLuminance, downsampleImage } from './scaleSpace';
+export { factorizeSkyline } from './skyline';
+export { accumulateWarpedImage } from './warp';

@@ -1,0 +1,33 @@
+function multiplyRows(first: usize, second: usize, length: i32): f64 {
+  let lowSums = f64x2.splat(0);
+  let highSums = f64x2.splat(0);
+  for (; length >= 4; length -= 4, first += 32, second += 32) {
+    lowSums = f64x2.add(lowSums, f64x2.mul(v128.load(first), v128.load(second)));
+    highSums = f64x2.add(highSums, f64x2.mul(v128.load(first, 16), v128.load(second, 16)));
+  }
+  const sums = f64x2.add(lowSums, highSums);
+  let sum = f64x2.extract_lane(sums, 0) + f64x2.extract_lane(sums, 1);
+  for (; length > 0; length--, first += 8, second += 8) sum += load<f64>(first) * load<f64>(second);
+  return sum;
+}
+
+/**
+ * In-place Cholesky factorisation. Entry (row, column) is the f64 at index rowOffsets[row] + column, for columns
+ * from firstColumns[row] to row. Returns false when the matrix is not positive definite.
+ */
+export function factorizeSkyline(values: usize, rowOffsets: usize, firstColumns: usize, size: i32): bool {
+  for (let row = 0; row < size; row++) {
+    const rowValues = values + (load<i32>(rowOffsets + (row << 2)) << 3);
+    const firstColumn = load<i32>(firstColumns + (row << 2));
+    for (let column = firstColumn; column <= row; column++) {
+      const columnValues = values + (load<i32>(rowOffsets + (column << 2)) << 3);
+      const start = max(firstColumn, load<i32>(firstColumns + (column << 2)));
+      const product = multiplyRows(rowValues + (start << 3), columnValues + (start << 3), column - start);
+      const remainder = load<f64>(rowValues + (column << 3)) - product;
+      if (column === row && !(remainder > 0)) return false;
+      const entry = column === row ? sqrt(remainder) : remainder / load<f64>(columnValues + (column << 3));
+      store<f64>(rowValues + (column << 3), entry);
+    }
+  }
+  return true;
+}

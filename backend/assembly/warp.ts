@@ -1,0 +1,80 @@
+import { interpolateLanes } from './lanes';
+
+/** f32 source (x, y), two unused lanes, and one factor for each RGBA channel. */
+const VERTEX_BYTES = 32;
+
+function convertLowPixel(bytes: v128): v128 {
+  return f32x4.convert_i32x4_s(
+    i8x16.swizzle(bytes, i8x16(0, -1, -1, -1, 1, -1, -1, -1, 2, -1, -1, -1, -1, -1, -1, -1)),
+  );
+}
+
+function interpolatePixelPair(pixel: usize, fraction: v128): v128 {
+  const bytes = v128.load64_zero(pixel);
+  return interpolateLanes(convertLowPixel(bytes), convertLowPixel(i64x2.shr_u(bytes, 24)), fraction);
+}
+
+/** Bilinear RGB sample at lanes 0 and 1 of `position`, with an alpha of 255. */
+function samplePixel(source: usize, width: i32, position: v128): v128 {
+  const corner = f32x4.floor(position);
+  const fractions = f32x4.sub(position, corner);
+  const indices = i32x4.trunc_sat_f32x4_s(corner);
+  const pixel = source + 3 * (i32x4.extract_lane(indices, 1) * width + i32x4.extract_lane(indices, 0));
+  const fractionX = v128.shuffle<f32>(fractions, fractions, 0, 0, 0, 0);
+  const upper = inline.always(interpolatePixelPair(pixel, fractionX));
+  const lower = inline.always(interpolatePixelPair(pixel + 3 * width, fractionX));
+  const color = interpolateLanes(upper, lower, v128.shuffle<f32>(fractions, fractions, 1, 1, 1, 1));
+  return f32x4.replace_lane(color, 3, 255);
+}
+
+function interpolateVertices(upper: usize, meshRowBytes: i32, fraction: v128): v128 {
+  return interpolateLanes(v128.load(upper), v128.load(upper + meshRowBytes), fraction);
+}
+
+/**
+ * Adds the RGB image `source`, resampled through a square mesh of `cellCount` cells a side and multiplied by the
+ * vertices' factors, to the RGBA image `output`. `source` is the region of a photo that starts at (left, top), and
+ * needs one row and 8 bytes of padding.
+ */
+export function accumulateWarpedImage(
+  source: usize,
+  left: f32,
+  top: f32,
+  width: i32,
+  height: i32,
+  mesh: usize,
+  cellCount: i32,
+  cellSize: i32,
+  output: usize,
+): void {
+  const meshRowBytes = (cellCount + 1) * VERTEX_BYTES;
+  const origin = f32x4(left, top, 0, 0);
+  const maxPosition = f32x4(f32(width - 1), f32(height - 1), 0, 0);
+  const step: f32 = 1 / f32(cellSize);
+  for (let cellY = 0; cellY < cellCount; cellY++) {
+    for (let cellX = 0; cellX < cellCount; cellX++) {
+      const vertex = mesh + cellY * meshRowBytes + cellX * VERTEX_BYTES;
+      const upperFactors = v128.or(v128.load(vertex, 16), v128.load(vertex, 48));
+      const lowerFactors = v128.or(v128.load(vertex + meshRowBytes, 16), v128.load(vertex + meshRowBytes, 48));
+      if (!v128.any_true(v128.or(upperFactors, lowerFactors))) continue;
+
+      for (let y = 0; y < cellSize; y++) {
+        const fractionY = f32x4.splat((f32(y) + 0.5) * step);
+        const leftPosition = f32x4.sub(interpolateVertices(vertex, meshRowBytes, fractionY), origin);
+        const leftFactors = interpolateVertices(vertex + 16, meshRowBytes, fractionY);
+        const rightPosition = f32x4.sub(interpolateVertices(vertex + 32, meshRowBytes, fractionY), origin);
+        const rightFactors = interpolateVertices(vertex + 48, meshRowBytes, fractionY);
+        let pixel = output + ((((cellY * cellSize + y) * cellCount + cellX) * cellSize) << 2);
+        for (let x = 0; x < cellSize; x++, pixel += 4) {
+          const fractionX = f32x4.splat((f32(x) + 0.5) * step);
+          const position = interpolateLanes(leftPosition, rightPosition, fractionX);
+          const color = samplePixel(source, width, f32x4.pmin(f32x4.pmax(position, f32x4.splat(0)), maxPosition));
+          const weighted = f32x4.mul(color, interpolateLanes(leftFactors, rightFactors, fractionX));
+          const integers = i32x4.trunc_sat_f32x4_s(f32x4.nearest(weighted));
+          const words = i16x8.narrow_i32x4_s(integers, integers);
+          v128.store32_lane(pixel, i8x16.add_sat_u(v128.load32_zero(pixel), i8x16.narrow_i16x8_u(words, words)), 0);
+        }
+      }
+    }
+  }
+}

@@ -1,0 +1,48 @@
+import { allocateArray, copyToKernelMemory, getKernels, withKernelMemory } from '../kernels/kernels.ts';
+
+/**
+ * Lower triangle of a sparse symmetric matrix. Entry (row, column) is `values[rowOffsets[row] + column]` for columns
+ * from `firstColumns[row]` to `row`, and 0 before them. Cholesky factorisation adds no entries outside this profile.
+ */
+export interface SkylineMatrix {
+  firstColumns: Int32Array;
+  rowOffsets: Int32Array;
+  values: Float64Array;
+}
+
+/** The matrix is zero, and valid until the enclosing `withKernelMemory` returns. */
+export function allocateSkylineMatrix(firstColumns: Int32Array): SkylineMatrix {
+  let valueCount = 0;
+  const rowOffsets = firstColumns.map((firstColumn, row) => {
+    valueCount += row + 1 - firstColumn;
+    return valueCount - row - 1;
+  });
+  return { firstColumns, rowOffsets, values: allocateArray(Float64Array, valueCount).fill(0) };
+}
+
+/** Replaces `vector` with the solution and `matrix` with its factor. Returns false unless it is positive definite. */
+export function solveSkylineSystem({ firstColumns, rowOffsets, values }: SkylineMatrix, vector: Float64Array): boolean {
+  const size = firstColumns.length;
+  const isPositiveDefinite = withKernelMemory(() =>
+    getKernels().factorizeSkyline(
+      values.byteOffset,
+      copyToKernelMemory(rowOffsets),
+      copyToKernelMemory(firstColumns),
+      size,
+    ),
+  );
+  if (!isPositiveDefinite) return false;
+  for (let row = 0; row < size; row++) {
+    for (let column = firstColumns[row]; column < row; column++) {
+      vector[row] -= values[rowOffsets[row] + column] * vector[column];
+    }
+    vector[row] /= values[rowOffsets[row] + row];
+  }
+  for (let row = size - 1; row >= 0; row--) {
+    vector[row] /= values[rowOffsets[row] + row];
+    for (let column = firstColumns[row]; column < row; column++) {
+      vector[column] -= values[rowOffsets[row] + column] * vector[row];
+    }
+  }
+  return true;
+}

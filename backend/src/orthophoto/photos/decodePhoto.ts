@@ -1,0 +1,31 @@
+import sharp, { type Region } from 'sharp';
+
+export interface ImageSize {
+  widthPx: number;
+  heightPx: number;
+}
+
+export interface RgbImage extends ImageSize {
+  pixels: Uint8Array;
+}
+
+/** Returns `size` reduced, never enlarged, to a longer side of `maxSidePx`. */
+export function limitSize({ widthPx, heightPx }: ImageSize, maxSidePx: number): ImageSize {
+  const scale = Math.min(1, maxSidePx / Math.max(widthPx, heightPx));
+  return { widthPx: Math.max(1, Math.round(widthPx * scale)), heightPx: Math.max(1, Math.round(heightPx * scale)) };
+}
+
+/** Decodes the upright photo at `size`, or only its `region` at that size. */
+export async function decodePhoto(filePath: string, size: ImageSize, region?: Region): Promise<RgbImage> {
+  const resized = sharp(filePath, { autoOrient: true, failOn: 'error' }).resize(size.widthPx, size.heightPx, {
+    fit: 'fill',
+  });
+  const { data, info } = await (region ? resized.extract(region) : resized).raw().toBuffer({ resolveWithObject: true });
+  return { widthPx: info.width, heightPx: info.height, pixels: data };
+}
+
+export async function resizeImage(image: RgbImage, size: ImageSize): Promise<RgbImage> {
+  const raw = { width: image.widthPx, height: image.heightPx, channels: 3 } as const;
+  const resized = sharp(image.pixels, { raw }).resize(size.widthPx, size.heightPx, { fit: 'fill', kernel: 'linear' });
+  return { ...size, pixels: await resized.raw().toBuffer() };
+}

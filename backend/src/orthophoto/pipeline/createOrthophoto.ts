@@ -1,0 +1,49 @@
+import type { ProcessingReport } from '@latvus/domain/records/processingReport.ts';
+import { RuleError } from '@latvus/domain/RuleError.ts';
+
+import type { TileSet } from '../../raster/tiles/tileSet.ts';
+import { planMosaic } from '../mosaic/planMosaic.ts';
+import type { Photo } from '../photos/photoMetadata.ts';
+import { createSurvey } from '../photos/survey.ts';
+import { createReport } from './createReport.ts';
+import { matchSurvey } from './matchSurvey.ts';
+import { getOrthophotoPool, type PipelineContext } from './pipelineContext.ts';
+import { renderMosaic } from './renderMosaic.ts';
+
+interface OrthophotoRequest {
+  photos: Photo[];
+  /** Scales an approximate mosaic when neither the matches nor the tags give the flight height. */
+  plannedAltitudeM: number;
+  outputDirectory: string;
+}
+
+export interface Orthophoto {
+  tileSet: TileSet;
+  report: ProcessingReport;
+  /** Camera clock of the last photo. */
+  takenAt: string | null;
+}
+
+/** Runs the whole pipeline. Throws a RuleError when the photos are not of one site. */
+export async function createOrthophoto(
+  context: PipelineContext,
+  { photos, plannedAltitudeM, outputDirectory }: OrthophotoRequest,
+): Promise<Orthophoto> {
+  const survey = createSurvey(photos);
+  if (survey.photos.length <= photos.length / 2) {
+    throw new RuleError(
+      'scatteredPhotos',
+      'The photos’ GPS positions are too far apart to be from one flight. Import each flight’s photos into a flight of its own.',
+    );
+  }
+  const pairs = await matchSurvey(context, survey);
+  const input = { cacheDirectory: context.cacheDirectory, survey, pairs, plannedAltitudeM };
+  const reconstruction = await getOrthophotoPool().runTask('reconstructSurvey', input, context.signal);
+  await context.reportProgress?.(60);
+  const plan = planMosaic(reconstruction.scene);
+  return {
+    tileSet: await renderMosaic(context, reconstruction.scene, plan, outputDirectory),
+    report: createReport(reconstruction, photos.length, plan.resolutionM),
+    takenAt: survey.photos[survey.photos.length - 1].takenAt,
+  };
+}

@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { deserialize, serialize } from 'node:v8';
+
+import type { Features } from '../features/extractFeatures.ts';
+import type { PairMatches } from '../matching/matchPair.ts';
+import type { RgbImage } from '../photos/decodePhoto.ts';
+import type { Photo } from '../photos/photoMetadata.ts';
+
+interface StageOutputs {
+  features: Features;
+  /** What reconstruction needs of a photo, without its megabyte of descriptors. */
+  summary: { points: Float32Array; thumbnail: RgbImage };
+  matches: PairMatches | null;
+}
+
+export function getCacheFileName(stage: keyof StageOutputs, photos: Photo[]): string {
+  return `${photos.map((photo) => photo.id).join('+')}.${stage}`;
+}
+
+export function readCacheEntry<Stage extends keyof StageOutputs>(
+  cacheDirectory: string,
+  stage: Stage,
+  photos: Photo[],
+): StageOutputs[Stage] {
+  return deserialize(readFileSync(join(cacheDirectory, getCacheFileName(stage, photos))));
+}
+
+/** The entry appears atomically, so a killed worker leaves no partial one. */
+export function writeCacheEntry<Stage extends keyof StageOutputs>(
+  cacheDirectory: string,
+  stage: Stage,
+  photos: Photo[],
+  output: StageOutputs[Stage],
+): void {
+  const temporaryPath = join(cacheDirectory, randomUUID());
+  writeFileSync(temporaryPath, serialize(output));
+  renameSync(temporaryPath, join(cacheDirectory, getCacheFileName(stage, photos)));
+}

@@ -1,0 +1,48 @@
+import { FEATURE_IMAGE_SIDE_PX } from '../features/extractFeatures.ts';
+import { type ImageSize, limitSize } from '../photos/decodePhoto.ts';
+import type { Survey } from '../photos/survey.ts';
+
+/** A 25 mm equivalent lens. In vertical photos an error in this value scales heights, not positions. */
+const DEFAULT_FOCAL_RATIO = 0.7;
+const MAX_LENS_COUNT = 16;
+
+/** What the tags say about a camera. The size is in feature pixels. */
+export interface CameraPrior extends ImageSize {
+  x: number;
+  y: number;
+  z: number | null;
+  headingRad: number;
+  focalPx: number;
+  /** Cameras with the same index share their focal length correction and distortion. */
+  lensIndex: number;
+}
+
+/** Direction of the straighter of the legs before and after the photo, so that line ends ignore the turn. */
+function calculateFlightHeading({ positions }: Survey, index: number): number {
+  const calculateLegHeading = (start: number): number => {
+    const [from, to] = [positions[start], positions[start + 1]];
+    return from && to ? Math.atan2(to[0] - from[0], from[1] - to[1]) : NaN;
+  };
+  const [earlier, before, after] = [-2, -1, 0].map((offset) => calculateLegHeading(index + offset));
+  return Math.cos(earlier - before) > 0.9 || Number.isNaN(after) ? before : after;
+}
+
+export function createCameraPriors(survey: Survey): CameraPrior[] {
+  const lensIndices = new Map<string, number>();
+  return survey.photos.map((photo, index) => {
+    const size = limitSize(photo, FEATURE_IMAGE_SIDE_PX);
+    const lensKey = `${photo.cameraModel} ${photo.focalRatio}`;
+    const lensIndex = lensIndices.get(lensKey) ?? Math.min(lensIndices.size, MAX_LENS_COUNT - 1);
+    lensIndices.set(lensKey, lensIndex);
+    return {
+      ...size,
+      x: survey.positions[index][0],
+      y: survey.positions[index][1],
+      z: photo.altitudeM === null ? null : -photo.altitudeM,
+      headingRad:
+        photo.headingDeg === null ? calculateFlightHeading(survey, index) : (photo.headingDeg * Math.PI) / 180,
+      focalPx: (photo.focalRatio ?? DEFAULT_FOCAL_RATIO) * Math.max(size.widthPx, size.heightPx),
+      lensIndex,
+    };
+  });
+}

@@ -1,0 +1,42 @@
+import { type Request, Router } from 'express';
+
+import { HttpError } from '../HttpError.ts';
+import { getMember } from '../middleware/authentication.ts';
+import { GEOTIFF_FILE_NAME } from '../orthophoto/missions/missionFiles.ts';
+import type { MissionKey } from '../orthophoto/missions/missionJobTypes.ts';
+import { getMission, startProcessing } from '../orthophoto/missions/missionStates.ts';
+import { getVersionDirectory } from '../raster/layerFiles.ts';
+import type { ServerContext } from '../serverContext.ts';
+
+function getMissionKey(request: Request<{ id: string }>): MissionKey {
+  return { teamId: getMember(request).teamId, missionId: request.params.id.toLowerCase() };
+}
+
+export function createMissionRoutes(context: ServerContext): Router {
+  const router = Router();
+  const { repositories, settings } = context;
+
+  router.get('/missions/:id', async (request, response) => {
+    response.json(await getMission(repositories, getMissionKey(request)));
+  });
+
+  router.post('/missions/:id/process', async (request, response) => {
+    response.status(202).json(await startProcessing(context, getMissionKey(request)));
+  });
+
+  router.get('/missions/:id/orthophoto', async (request, response) => {
+    const { teamId } = getMember(request);
+    const { orthophotoKey, processingReport } = await getMission(repositories, getMissionKey(request));
+    const layer = orthophotoKey && (await repositories.records.findById(teamId, 'mapLayer', orthophotoKey));
+    if (!layer) throw new HttpError(404, 'notFound', 'This flight has no orthophoto yet.');
+    const root = getVersionDirectory(settings.dataDirectory, {
+      teamId,
+      layerId: layer.id,
+      dataVersion: layer.dataVersion,
+    });
+    const downloadName = processingReport?.quality === 'aligned' ? 'orthophoto.tif' : 'approximate-photo-mosaic.tif';
+    response.set('Cache-Control', 'private, no-cache').download(GEOTIFF_FILE_NAME, downloadName, { root });
+  });
+
+  return router;
+}
