@@ -6,7 +6,7 @@ import { TILE_SIZE_PX } from '@latvus/domain/geometry/webMercator.ts';
 import type { TileAddress } from '@latvus/domain/layers/tileAddress.ts';
 
 const RAW_TILE = { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 4 } as const;
-const WEBP_OPTIONS = { quality: 85, effort: 1 };
+const WEBP_OPTIONS = { quality: 85, effort: 2 };
 
 export function getTilePath(directory: string, { zoom, x, y }: TileAddress): string {
   return join(directory, `${zoom}/${x}/${y}`);
