@@ -1,10 +1,11 @@
 import { useRoute } from '@react-navigation/native';
-import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import type { DraftRoute } from '../services/storage/storageFormat.ts';
 import { deleteDraft, selectDraft, writeDraft } from '../store/drafts.ts';
 import { useAppStore } from '../store/hooks.ts';
-import { reportFailure } from '../store/reportFailure.ts';
+import { useFeedback } from './useFeedback.ts';
+import { useLatestCallback } from './useLatestCallback.ts';
 
 interface DraftOptions {
   key: string;
@@ -26,17 +27,15 @@ export function useDraft<Value>({ key, title, route }: DraftOptions): DraftContr
   const store = useAppStore();
   const currentRoute = useRoute();
   const { name, params } = route ?? currentRoute;
-  // The ref keeps saveDraft's identity stable when `title` or `route` changes.
-  const descriptionRef = useRef({ title, route: { name, params } });
-  useLayoutEffect(() => {
-    descriptionRef.current = { title, route: { name, params } };
-  });
+  const { showError } = useFeedback();
+  // Keeps saveDraft's identity stable when `title` or `route` changes.
+  const getDescription = useLatestCallback(() => ({ title, route: { name, params } }));
 
   const draft = useMemo(() => selectDraft<Value>(store.getState(), key)?.value, [store, key]);
   const saveDraft = useCallback(
-    (value: Value) => store.dispatch(reportFailure(writeDraft({ key, value, ...descriptionRef.current }))),
-    [store, key],
+    (value: Value) => store.dispatch(writeDraft({ key, value, ...getDescription() })).catch(showError),
+    [store, key, getDescription, showError],
   );
-  const clearDraft = useCallback(() => store.dispatch(reportFailure(deleteDraft(key))), [store, key]);
+  const clearDraft = useCallback(() => store.dispatch(deleteDraft(key)).catch(showError), [store, key, showError]);
   return { draft, saveDraft, clearDraft };
 }

@@ -47,7 +47,11 @@ export const selectNoticeGroups = createSelector([({ data }: RootState) => data.
       .values(),
   ]
     .map((group) => group.toArray())
-    .sort(([first], [second]) => Date.parse(second.createdAt) - Date.parse(first.createdAt)),
+    .sort(
+      ([first], [second]) =>
+        Date.parse(second.createdAt) - Date.parse(first.createdAt) ||
+        Date.parse(second.overwrittenRecord.updatedAt) - Date.parse(first.overwrittenRecord.updatedAt),
+    ),
 );
 
 export const selectUnreadNoticeGroups = createSelector([selectNoticeGroups], (groups) =>

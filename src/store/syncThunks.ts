@@ -5,6 +5,7 @@ import { createChangeGroup, rebaseEdit } from '../services/sync/changeGroups.ts'
 import { compareBySequence } from '../services/sync/queueIndex.ts';
 import { getChangedRecord } from '../services/sync/recordKeys.ts';
 import { type Account, requireAccount } from './account.ts';
+import { deleteMissionUpload } from './engine/uploadMissions.ts';
 import { writeGroups } from './engine/writeGroups.ts';
 import { selectRecordVersion } from './recordSelectors.ts';
 import { saveRecords } from './recordThunks.ts';
@@ -51,8 +52,9 @@ export function retryRejectedGroups(groupIds: readonly string[]): AppThunk {
   };
 }
 
+/** Also releases the photos of the records that existed only in the discarded groups. */
 export function discardRejectedGroups(groupIds: readonly string[]): AppThunk {
-  return async (_dispatch, getState, { session }) => {
+  return async (_dispatch, getState, { session, services }) => {
     const account = requireAccount(session);
     const groups = getRejectedGroups(account, groupIds);
     await account.removeEntries(
@@ -60,15 +62,15 @@ export function discardRejectedGroups(groupIds: readonly string[]): AppThunk {
       groups.map(({ id }) => id),
     );
 
-    // Without their record the photos are unused, and the clean-up deletes them in time.
-    const recordIds = new Set(groups.flatMap(({ changes }) => changes.map(({ recordId }) => recordId)));
-    const orphanedPhotos = account
-      .getData()
-      .photos.filter(
-        ({ recordId }) =>
-          recordId !== null && recordIds.has(recordId) && !selectRecordVersion(getState(), 'damageRecord', recordId),
-      );
-    await account.writeEntries('photos', [...orphanedPhotos.map((photo) => ({ ...photo, recordId: null }))]);
+    const { photos, missionUploads } = account.getData();
+    const removedRecordIds = new Set<string | null>();
+    for (const { entity, recordId } of groups.flatMap(({ changes }) => changes)) {
+      if (selectRecordVersion(getState(), entity, recordId)) continue;
+      removedRecordIds.add(recordId);
+      if (missionUploads.has(recordId)) await deleteMissionUpload(account, services.files, recordId);
+    }
+    const releasedPhotos = photos.filter(({ recordId }) => removedRecordIds.has(recordId));
+    await account.writeEntries('photos', [...releasedPhotos.map((photo) => ({ ...photo, recordId: null }))]);
   };
 }
 

@@ -31,7 +31,7 @@ export function RejectedChangeScreen({ route, navigation }: ScreenProps<'Rejecte
 
   if (!group?.rejectionMessage) return null;
   return (
-    <Screen footer={<RejectedGroupActions group={group} />}>
+    <Screen footer={<RejectedGroupActions groups={[group]} />}>
       <InlineMessage tone="error" message={group.rejectionMessage} />
       <VersionComparison ownVersions={ownVersions} currentVersions={serverVersions} />
     </Screen>

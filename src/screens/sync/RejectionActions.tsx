@@ -2,6 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
+import { formatCount } from '@latvus/domain/units/format.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { ButtonRow } from '../../components/ButtonRow.tsx';
@@ -17,12 +18,20 @@ import { getEditorRoute } from './recordDescriptions.ts';
 interface RejectionActionsProps {
   /** The record whose editor "Fix" opens. */
   edit?: RecordEdit;
+  /** Appended to the Retry and Discard labels. */
+  labelSuffix?: string;
   discardMessage: string;
   onRetry: () => Promise<void>;
   onDiscard: () => Promise<void>;
 }
 
-export function RejectionActions({ edit, discardMessage, onRetry, onDiscard }: RejectionActionsProps): ReactElement {
+export function RejectionActions({
+  edit,
+  labelSuffix = '',
+  discardMessage,
+  onRetry,
+  onDiscard,
+}: RejectionActionsProps): ReactElement {
   const navigation = useAppNavigation();
   const { requestConfirmation } = useFeedback();
   const isEditable = useAppSelector(
@@ -47,20 +56,21 @@ export function RejectionActions({ edit, discardMessage, onRetry, onDiscard }: R
   return (
     <ButtonRow>
       {edit && isEditable && <AppButton label="Fix" onPress={() => openEditor(edit)} />}
-      <AppButton label="Retry" variant="secondary" onPress={onRetry} />
-      <AppButton label="Discard" variant="destructive" onPress={confirmDiscard} />
+      <AppButton label={`Retry${labelSuffix}`} variant="secondary" onPress={onRetry} />
+      <AppButton label={`Discard${labelSuffix}`} variant="destructive" onPress={confirmDiscard} />
     </ButtonRow>
   );
 }
 
-export function RejectedGroupActions({ group }: { group: ChangeGroup }): ReactElement {
+export function RejectedGroupActions({ groups }: { groups: readonly ChangeGroup[] }): ReactElement {
   const dispatch = useAppDispatch();
+  const groupIds = groups.map(({ id }) => id);
   return (
     <RejectionActions
-      edit={getChangedRecord(group.changes[0])}
-      discardMessage="Your change is deleted from this phone. The team never received it."
-      onRetry={() => dispatch(retryRejectedGroups([group.id]))}
-      onDiscard={() => dispatch(discardRejectedGroups([group.id]))}
+      {...(groups.length === 1 ? { edit: getChangedRecord(groups[0].changes[0]) } : { labelSuffix: ' all' })}
+      discardMessage={`This deletes ${formatCount(groups.length, 'change')} that the team has never received.`}
+      onRetry={() => dispatch(retryRejectedGroups(groupIds))}
+      onDiscard={() => dispatch(discardRejectedGroups(groupIds))}
     />
   );
 }

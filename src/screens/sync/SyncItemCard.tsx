@@ -59,7 +59,7 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
           onPress={() => navigation.navigate('RejectedChange', { groupId: item.group.id })}
         >
           <InlineMessage tone="error" message={item.message} />
-          <RejectedGroupActions group={item.group} />
+          <RejectedGroupActions groups={[item.group]} />
         </ListCard>
       );
     case 'rejectedPhotos':

@@ -6,6 +6,7 @@ import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useAppSelector } from '../../store/hooks.ts';
 import { selectSyncItems } from '../../store/syncItemSelectors.ts';
+import { RejectedGroupActions } from './RejectionActions.tsx';
 import { SyncItemCard } from './SyncItemCard.tsx';
 import { SyncStatusCard } from './SyncStatusCard.tsx';
 
@@ -14,10 +15,12 @@ export function SyncScreen(): ReactElement {
   const lastError = useAppSelector(
     ({ sync: { tasks } }) => tasks.push.lastError ?? tasks.upload.lastError ?? tasks.pull.lastError,
   );
+  const rejectedGroups = items.flatMap((item) => (item.type === 'rejectedGroup' ? item.group : []));
   const header = (
     <>
       <SyncStatusCard />
       {lastError && <InlineMessage tone="warning" message={`${lastError.message} Your work is safe on this phone.`} />}
+      {rejectedGroups.length > 1 && <RejectedGroupActions groups={rejectedGroups} />}
     </>
   );
   return (

@@ -37,6 +37,11 @@ test.for([200, 403, 404, 502])(
   },
 );
 
+test('a proxy’s size limit is a refusal, so that it cannot block the queue', async () => {
+  const error = await captureError((response) => response.writeHead(413).end('<html>Too large</html>'));
+  expect(getRefusalMessage(error)).toBe('This is larger than the server accepts.');
+});
+
 test('a timeout reads as a connection problem', async () => {
   const error = await captureError(() => undefined, { timeout: 20 });
   expect(getErrorMessage(error)).toBe('Cannot reach the server. Check your connection and try again.');

@@ -16,7 +16,9 @@ export function rebaseEdit({ entity, record }: RecordEdit, baseChangeId: string 
 export function createChange({ entity, record }: RecordEdit, id: string, groupId: string | null): Change {
   const op = record.deleted ? 'delete' : 'upsert';
   const payload = { ...record, changeId: id };
-  return { id, entity, recordId: record.id, op, payload, baseChangeId: record.changeId, groupId };
+  // Without a base the server would replace the user's own stored version silently. `id` matches no stored version.
+  const baseChangeId = record.changeId ?? id;
+  return { id, entity, recordId: record.id, op, payload, baseChangeId, groupId };
 }
 
 export function createChangeGroup(
@@ -45,7 +47,8 @@ export function mergeRejectedGroups(
 ): { edits: RecordEdit[]; mergedGroupIds: string[] } {
   const mergedEdits = [...edits];
   const recordKeys = new Set(edits.map(({ entity, record }) => getRecordKey(entity, record.id)));
-  const mergedGroupIds = new Set<string>();
+  const fixedGroups = new Set<ChangeGroup>();
+  const supersededChanges = new Set<Change>();
 
   for (let editIndex = 0; editIndex < mergedEdits.length; editIndex++) {
     const { entity, record } = mergedEdits[editIndex];
@@ -54,7 +57,8 @@ export function mergeRejectedGroups(
       const baseChange = group.changes.find(({ id }) => id === mergedEdits[editIndex].record.changeId);
       if (group.rejectionMessage === null || !baseChange) continue;
       mergedEdits[editIndex] = rebaseEdit(mergedEdits[editIndex], baseChange.baseChangeId);
-      mergedGroupIds.add(group.id);
+      fixedGroups.add(group);
+      supersededChanges.add(baseChange);
       for (const change of group.changes) {
         const recordKey = getRecordKey(change.entity, change.recordId);
         if (!recordKeys.has(recordKey)) mergedEdits.push(getChangedRecord(change));
@@ -62,5 +66,9 @@ export function mergeRejectedGroups(
       }
     }
   }
-  return { edits: mergedEdits, mergedGroupIds: [...mergedGroupIds] };
+  // A group stays in the rejected list if one of its records was edited from another version than the group's.
+  const mergedGroups = [...fixedGroups].filter(({ changes }) =>
+    changes.every((change) => supersededChanges.has(change)),
+  );
+  return { edits: mergedEdits, mergedGroupIds: mergedGroups.map(({ id }) => id) };
 }

@@ -21,8 +21,8 @@ export function createRecoveryGroup(
   const isAncestor = restored !== undefined && isNewerOnServer(cached, restored);
   // A later version may have been made without seeing `cached`. Its author still pushes it, to get it back in a notice.
   if (restored && !isAncestor && restored.record.updatedAt > updatedAt && updatedBy !== userId) return null;
-  // A version written after the restore gets a base that cannot match, so that its author receives an overwrite notice.
-  const edit = rebaseEdit(cached, isAncestor ? restored.record.changeId : changeId);
+  // A version that was written after the restore is not the base, so the loser of the two gets an overwrite notice.
+  const edit = rebaseEdit(cached, isAncestor ? restored.record.changeId : null);
   return {
     id: changeId,
     // Negative, to precede all unsent work; properties precede their children.

@@ -100,6 +100,22 @@ test('fixing one record of a rejected split sends the whole split, without a con
   expect(await anna.findRecord('compartment', newPart.id)).toMatchObject({ number: '3' });
 });
 
+test('retrying a rejected creation does not silently replace a later edit of the record', async ({
+  server,
+  anna,
+  property,
+  device,
+}) => {
+  server.faults.add({ type: 'refuse' }, { ...PUSH_PATH, count: 1 });
+  const damage = await device.saveRecord('damageRecord', createDamagePayload(property.id));
+  await waitFor(() => expect(device.status.rejectedCount).toBe(1));
+  await anna.save('damageRecord', { ...damage, note: 'Later' });
+
+  await device.dispatch(retryRejectedGroups([...device.state.data.groups.keys()]));
+  await device.syncFully();
+  expect(device.status).toMatchObject({ rejectedCount: 0, noticeCount: 1 });
+});
+
 test('discarding a rejected edit shows the server version again', async ({ server, compartment, device }) => {
   server.faults.add({ type: 'refuse' }, PUSH_PATH);
   await device.saveRecord('compartment', { ...compartment, ageYears: 5 });

@@ -1,12 +1,11 @@
 import { expect, onTestFinished, test } from 'vitest';
 
-import { pullChanges } from '@latvus/backend/services/sync/pullChanges.ts';
-
+import { pullChanges } from '../../../dev/test/pullChanges.ts';
 import { startTestServer } from '../../../dev/test/testServer.ts';
 import { createStatistics, runSimulation } from '../test/simulation/runSimulation.ts';
 
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
-const RUN_COUNT = Number(process.env.SIMULATION_RUN_COUNT ?? 200);
+const RUN_COUNT = Number(process.env.SIMULATION_RUN_COUNT ?? 300);
 const POSTGRES_RUN_COUNT = 10;
 
 async function runSeeds(runCount, options) {

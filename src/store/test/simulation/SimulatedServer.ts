@@ -1,7 +1,8 @@
 import { AxiosError } from 'axios';
 
-import { pullChanges } from '@latvus/backend/services/sync/pullChanges.ts';
 import { pushChanges } from '@latvus/backend/services/sync/pushChanges.ts';
+
+import { pullChanges } from '../../../../dev/test/pullChanges.ts';
 
 const PAGE_LIMITS = { recordCount: 3, byteCount: 1e6 };
 const NO_LIMITS = { recordCount: 1e6, byteCount: 1e9 };

@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+
+import { addTeamMember, signUpUser } from '../dev/test/apiClient.ts';
+import { createPropertyPayload } from '../dev/test/recordPayloads.ts';
+import {
+  fillFields,
+  getButton,
+  getByTestId,
+  getField,
+  getText,
+  openTab,
+  pressButton,
+  receiveSharedFile,
+  signIn,
+} from './support/appActions.ts';
+import { expect, test } from './support/fixtures.ts';
+import { checkScreen } from './support/screenCheck.ts';
+
+const SMALL_PHONE = { viewport: { width: 360, height: 740 } };
+
+test('acceptance check 1: a new account creates a team and sees the empty properties state', async ({ openDevice }) => {
+  const page = await openDevice(SMALL_PHONE);
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await checkScreen(page, 'sign-in');
+  await pressButton(page, 'Create an account');
+  await fillFields(page, { Name: 'Aino Mäkelä', 'E-mail': ` ${randomUUID()}@Example.com`, Password: 'short' });
+  await pressButton(page, 'Sign up');
+  await expect(getText(page, 'Password must have at least 8 characters.')).toBeVisible();
+  await checkScreen(page, 'sign-up');
+  await fillFields(page, { Password: 'a long password' });
+  await pressButton(page, 'Sign up');
+
+  await fillFields(page, { 'Team name': 'Pohjolan Puu' });
+  await checkScreen(page, 'team-setup');
+  await pressButton(page, 'Create team');
+  await expect(getText(page, 'No properties yet — create one')).toBeVisible();
+  await expect(getByTestId(page, 'sync-card')).toContainText('Up to date');
+  await checkScreen(page, 'new-account');
+});
+
+test('an admin invites, promotes and removes a colleague', async ({ admin, apiUrl, openDevice }) => {
+  await admin.save('property', createPropertyPayload());
+  const colleague = await signUpUser(apiUrl, {
+    displayName: 'Ben',
+    email: `ben.${randomUUID().slice(0, 6)}@example.com`,
+  });
+  const page = await openDevice({ account: admin, ...SMALL_PHONE });
+  await openTab(page, 'Team');
+
+  await fillFields(page, { 'Colleague’s e-mail': 'mistyped@example.com' });
+  await pressButton(page, 'Add member');
+  await pressButton(page, 'Revoke');
+  await pressButton(page, 'Revoke invitation');
+  await expect(getByTestId(page, 'invitation-card')).toHaveCount(0);
+
+  await fillFields(page, { 'Colleague’s e-mail': colleague.user.email });
+  await pressButton(page, 'Add member');
+  const invitationCode = await getByTestId(page, 'invitation-code').innerText();
+  expect((await receiveSharedFile(page, 'Share code')).bytes.toString()).toContain(invitationCode);
+  await checkScreen(page, 'team-invitation');
+
+  const colleaguePage = await openDevice({ account: colleague });
+  await fillFields(colleaguePage, { 'Invitation code': invitationCode.toLowerCase() });
+  await checkScreen(colleaguePage, 'team-join');
+  await pressButton(colleaguePage, 'Join team');
+  await expect(getText(colleaguePage, 'Kuusela')).toBeVisible();
+
+  await pressButton(page, 'Manage Ben');
+  await pressButton(page, 'Make admin');
+  await expect(getText(colleaguePage, 'Admin')).toBeVisible();
+  await checkScreen(page, 'team');
+  await pressButton(page, 'Manage Ben');
+  await pressButton(page, 'Remove from team');
+  await pressButton(page, 'Remove');
+  await expect(getText(colleaguePage, 'You are no longer in Metsätiimi.')).toBeVisible();
+  await expect(getByTestId(page, 'member-card')).toHaveCount(1);
+});
+
+test('a member changes the password, signs out and in, leaves the team and deletes the account', async ({
+  admin,
+  openDevice,
+}) => {
+  const member = await addTeamMember(admin);
+  const page = await openDevice({ account: member });
+  await openTab(page, 'Settings');
+  await checkScreen(page, 'settings');
+  await pressButton(page, 'Change password');
+  await fillFields(page, { 'Current password': member.password, 'New password': 'a new password' });
+  await checkScreen(page, 'change-password');
+  await pressButton(page, 'Save new password');
+
+  await pressButton(page, 'Sign out');
+  await pressButton(page, 'Yes, sign out');
+  await fillFields(page, { 'E-mail': member.user.email, Password: member.password });
+  await pressButton(page, 'Sign in');
+  await expect(page.getByRole('alert').filter({ hasText: /e-mail.*password/i })).toBeVisible();
+  await signIn(page, { user: member.user, password: 'a new password' });
+
+  await openTab(page, 'Team');
+  await expect(getButton(page, 'Add member')).toHaveCount(0);
+  await pressButton(page, 'Leave team');
+  await pressButton(page, 'Leave');
+  await pressButton(page, 'Delete account');
+  await fillFields(page, { Password: 'a new password' });
+  await checkScreen(page, 'delete-account');
+  await pressButton(page, 'Delete my account');
+  await pressButton(page, 'Delete for good');
+  await expect(getField(page, 'E-mail')).toHaveValue('');
+  expect(
+    (await member.request('POST', '/auth/login', { email: member.user.email, password: 'a new password' })).status,
+  ).toBe(401);
+});
