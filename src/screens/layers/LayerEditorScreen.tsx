@@ -93,7 +93,7 @@ export function LayerEditorScreen({ route, navigation }: ScreenProps<'LayerEdito
         control={control}
         name="acquiredAt"
         label={isTreeHeight ? 'Scan date' : 'Date (optional)'}
-        placeholder="2024-06-15"
+        placeholder="YYYY-MM-DD"
         keyboardType="numbers-and-punctuation"
         hint={isTreeHeight ? 'A scan from before a final felling is not used for that compartment.' : undefined}
       />

@@ -22,8 +22,8 @@ interface RasterCrs {
 }
 
 const EDGE_POINT_COUNT = 32;
-/** Cells of this width (600 m at the equator) keep the interpolation error of a national grid under 1 cm. */
-const CELLS_PER_WORLD = 2 ** 16;
+/** Cells of this width (150 m at the equator) keep the interpolation error of a national grid under 1 mm. */
+const CELLS_PER_WORLD = 2 ** 18;
 const MAX_CELL_COUNT = 256;
 /** The top zoom is the first whose pixel is at most this many source pixels wide. The next has 4 times the tiles. */
 const MAX_PIXEL_SIZE_RATIO = 1.2;
