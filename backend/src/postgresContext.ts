@@ -33,7 +33,7 @@ export async function createPostgresContext(
   const { database, pool } = createDatabase(settings.databaseUrl, settings.databasePoolSize, logger);
   await migrateDatabase(database, pool, logger).catch(async (error: unknown) => {
     await pool.end();
-    throw error;
+    throw new Error('could not open or migrate the database that DATABASE_URL names', { cause: error });
   });
   const stores = createStores(database);
   return {

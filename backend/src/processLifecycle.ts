@@ -18,10 +18,15 @@ export function loadSettings(): Settings {
   return parseSettings(process.env);
 }
 
-export function exitWithError(error: unknown): never {
+function listErrorMessages(error: unknown): string[] {
   // A refused connection to a host with several addresses is an AggregateError without a message.
-  const errors: unknown[] = error instanceof AggregateError ? error.errors : [error];
-  for (const cause of errors) console.error(cause instanceof Error ? cause.message : cause);
+  if (error instanceof AggregateError) return error.errors.flatMap(listErrorMessages);
+  if (!(error instanceof Error)) return [String(error)];
+  return error.cause ? [error.message, ...listErrorMessages(error.cause)] : [error.message];
+}
+
+export function exitWithError(error: unknown): never {
+  console.error(listErrorMessages(error).join('\n'));
   process.exit(1);
 }
 

@@ -30,6 +30,7 @@ function applyFault(fault: Fault, response: ServerResponse, next: () => void): v
     case 'refuse':
       return sendError(response, fault.status ?? 400, 'refused', fault.message ?? 'The server refused the request.');
     case 'dropReply':
+      response.write = () => true;
       response.end = () => response.destroy();
       return next();
   }

@@ -7,6 +7,7 @@ import { sanitizeText } from '@latvus/domain/records/fieldSchemas.ts';
 
 import { createTemporaryDirectory } from '../dataDirectories.ts';
 import { HttpError } from '../HttpError.ts';
+import { recheckAuthentication } from './authentication.ts';
 
 export interface UploadedFile {
   /** Inside a directory that is private to the request. */
@@ -53,6 +54,7 @@ export async function receiveUpload<Result>(
       throw new HttpError(400, 'invalidUpload', `The upload could not be read: ${error.message}.`);
     });
     if (!request.file) throw new HttpError(400, 'missingFile', 'Send the file as the multipart field "file".');
+    await recheckAuthentication(request);
     const { path, originalname, size } = request.file;
     return await handleFile({ path, fileName: sanitizeText(originalname), byteCount: size });
   } finally {

@@ -35,6 +35,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       team_id uuid not null references teams on delete cascade,
       email text not null,
       invitation_code text not null,
+      invited_by uuid not null,
       expires_at timestamptz not null
     );
     create index on invitations (team_id);

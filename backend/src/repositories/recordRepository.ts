@@ -37,7 +37,7 @@ export interface RecordRepository {
     teamId: string,
     since: string,
     limits: PageLimits,
-  ) => Promise<{ records: EntityRecord[]; pageEnd?: string }>;
+  ) => Promise<{ records: { entity: Entity; json: string }[]; pageEnd?: string }>;
   /** Omits deleted compartments, and properties that have no others. */
   sumCompartments: (teamId: string, propertyIds: string[]) => Promise<CompartmentTotals[]>;
   /** Services call TeamTransaction.saveRecords, which assigns serverUpdatedAt. */

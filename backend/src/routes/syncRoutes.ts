@@ -1,14 +1,16 @@
 import { Router } from 'express';
 import { z } from 'zod';
 
+import type { PushResponse } from '@latvus/domain/api/sync.ts';
 import { MAX_PUSH_BYTES } from '@latvus/domain/limits.ts';
 
 import { getMember } from '../middleware/authentication.ts';
 import { compressReply } from '../middleware/compressReply.ts';
 import { createJsonBodyParser } from '../middleware/jsonBody.ts';
+import { serializeRecord, serializeWithMember } from '../repositories/recordJson.ts';
 import type { ServerContext } from '../serverContext.ts';
-import { pullChanges } from '../services/sync/pullChanges.ts';
 import { pushChanges } from '../services/sync/pushChanges.ts';
+import { readPullPage } from '../services/sync/readPullPage.ts';
 
 const SINCE_MESSAGE = 'since must be a time in ISO 8601 format.';
 const MAX_TIME_MS = Date.parse('9999-01-01');
@@ -22,16 +24,26 @@ const sinceSchema = z
   .transform((timeMs) => new Date(Math.min(Math.max(timeMs, 0), MAX_TIME_MS)).toISOString())
   .optional();
 
+function serializePushResponse({ results, ...fields }: PushResponse): string {
+  const entries = results.map(({ record, ...result }) =>
+    serializeWithMember(result, 'record', record ? serializeRecord(record) : 'null'),
+  );
+  return serializeWithMember(fields, 'results', `[${entries.join()}]`);
+}
+
 export function createSyncRoutes(context: ServerContext): Router {
   const router = Router();
 
   router.post('/sync/push', createJsonBodyParser(MAX_PUSH_BYTES), compressReply, async (request, response) => {
-    response.json(await pushChanges(context, getMember(request), request.body));
+    response.type('json').send(serializePushResponse(await pushChanges(context, getMember(request), request.body)));
   });
 
   router.get('/sync/pull', compressReply, async (request, response) => {
     const since = sinceSchema.parse(request.query.since || undefined);
-    response.set('Cache-Control', 'no-store').json(await pullChanges(context, getMember(request), since));
+    response
+      .set('Cache-Control', 'no-store')
+      .type('json')
+      .send(await readPullPage(context, getMember(request), since));
   });
 
   return router;

@@ -31,9 +31,11 @@ export function createTeamRoutes(context: ServerContext): Router {
   });
 
   router.post('/team/members', parseBody, async (request, response) => {
-    const { teamId } = getAdmin(request);
+    const { teamId, id: adminId } = getAdmin(request);
     const { email } = invitationSchema.parse(request.body);
-    const invitation = await runTeamTransaction(context, teamId, (transaction) => createInvitation(transaction, email));
+    const invitation = await runTeamTransaction(context, teamId, (transaction) =>
+      createInvitation(transaction, email, adminId),
+    );
     response.json({ invitation });
   });
 

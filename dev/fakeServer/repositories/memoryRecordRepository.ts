@@ -48,7 +48,7 @@ export function createMemoryRecordRepository(table: MemoryTable<RecordRow>): Rec
         return index + 1 >= limits.recordCount || byteCount >= limits.byteCount;
       })?.serverUpdatedAt;
       const pageRows = pageEnd ? rows.filter(({ serverUpdatedAt }) => serverUpdatedAt <= pageEnd) : rows;
-      return { records: pageRows.map(toEntityRecord), pageEnd };
+      return { records: pageRows, pageEnd };
     },
     sumCompartments: async (teamId, propertyIds) =>
       [...new Set(propertyIds)].flatMap((propertyId) => {

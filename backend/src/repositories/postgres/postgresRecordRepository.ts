@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Entity, EntityRecord, RecordByEntity } from '@latvus/domain/records/entities.ts';
 
 import type { Database } from '../../database/databaseSchema.ts';
+import { serializeRecord } from '../recordJson.ts';
 import type { CompartmentTotals, OwnedRecord, PageLimits, RecordRepository } from '../recordRepository.ts';
 import { matchAny } from './sqlExpressions.ts';
 
@@ -32,7 +33,7 @@ async function findPageEnd(
 
 async function upsertBatch(database: Database, teamId: string, records: EntityRecord[]): Promise<void> {
   const rows = records.map(({ entity, record }) => {
-    const json = JSON.stringify(record);
+    const json = serializeRecord(record);
     return {
       id: record.id,
       entity,
@@ -82,12 +83,13 @@ export function createPostgresRecordRepository(database: Database): RecordReposi
         .execute(),
     async listPage(teamId, since, limits) {
       const pageEnd = await findPageEnd(database, teamId, since, limits);
-      const records = await recordQuery
+      const records = await database
+        .selectFrom('records')
+        .select(['entity', sql<string>`record::text`.as('json')])
         .where('teamId', '=', teamId)
         .where('serverUpdatedAt', '>', since)
         .where('serverUpdatedAt', '<=', pageEnd ?? 'infinity')
         .orderBy('serverUpdatedAt')
-        .$castTo<EntityRecord>()
         .execute();
       return { records, pageEnd };
     },

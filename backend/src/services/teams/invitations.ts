@@ -23,13 +23,21 @@ function generateInvitationCode(): string {
 export async function createInvitation(
   { repositories, eventBus, teamId, now }: TeamTransaction,
   email: string,
+  invitedBy: string,
 ): Promise<Invitation> {
   const account = await repositories.users.findAccountByEmail(email);
   if (account?.user.teamId === teamId) throw new HttpError(409, 'alreadyMember', `${email} is already in your team.`);
   const openInvitation = (await repositories.invitations.listOpen({ teamId, email }, now)).at(0);
   if (openInvitation) return openInvitation;
   const expiresAt = addDays(now, INVITATION_LIFETIME_DAYS);
-  const invitation = { id: randomUUID(), teamId, email, invitationCode: generateInvitationCode(), expiresAt };
+  const invitation = {
+    id: randomUUID(),
+    teamId,
+    email,
+    invitedBy,
+    invitationCode: generateInvitationCode(),
+    expiresAt,
+  };
   await repositories.invitations.insert(invitation);
   await eventBus.publish({ type: 'teamChanged', teamId });
   return invitation;

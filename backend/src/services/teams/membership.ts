@@ -52,7 +52,7 @@ export async function endMembership(
   userId: string,
   { canDeleteData = false } = {},
 ): Promise<void> {
-  const { repositories, eventBus, jobQueue, teamId } = transaction;
+  const { repositories, eventBus, jobQueue, teamId, now } = transaction;
   const { member, colleagues } = await loadMembers(transaction, userId);
   if (colleagues.length > 0) {
     assertAdminRemains(colleagues);
@@ -61,6 +61,10 @@ export async function endMembership(
     throw new HttpError(409, 'teamNotEmpty', message);
   }
   await repositories.users.updateMembership(member, { teamId: null, role: null });
+  // An admin could otherwise return through an invitation to a second address.
+  for (const { id } of await repositories.invitations.listOpen({ teamId, invitedBy: userId }, now)) {
+    await repositories.invitations.deleteById(teamId, id);
+  }
   await eventBus.publish({ type: 'teamChanged', teamId });
   if (colleagues.length > 0) return;
   await repositories.teams.deleteById(teamId);

@@ -1,6 +1,8 @@
+import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
+import { request as createRequest } from 'node:http';
 import { join } from 'node:path';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { SOCKET_CLOSE_CODES } from '@latvus/domain/api/sync.ts';
 
@@ -152,6 +154,22 @@ export function defineIsolationContract(fixture: ContractFixture) {
     expect(reply.results[4].record).toMatchObject({ totalVolumeM3: 1 });
     expect(JSON.stringify(reply)).not.toContain(SECRET_TEXT);
     expect(await fixture.anna.findRecord('action', action.id)).toEqual(action);
+  });
+
+  it('refuses a push that a member holds open until after the removal', async () => {
+    const { anna, ben, property, server } = fixture;
+    const sessionLookup = vi.spyOn(server.context.repositories.sessions, 'listUsers');
+    const headers = { Authorization: `Bearer ${ben.token}`, 'Content-Type': 'application/json' };
+    const request = createRequest(`${server.url}/sync/push`, { method: 'POST', headers });
+    request.write(' ');
+    await vi.waitFor(() => expect(sessionLookup).toHaveResolved(), { timeout: 30_000 });
+    sessionLookup.mockRestore();
+    await anna.requestBody('DELETE', `/team/members/${ben.user.id}`);
+    fixture.clockOffsetDays = 1;
+    request.end(JSON.stringify({ changes: [{ entity: 'property', recordId: property.id, op: 'delete' }] }));
+    const [response] = await once(request, 'response');
+    expect(response.resume().statusCode).toBe(401);
+    expect(await anna.findRecord('property', property.id)).toEqual(property);
   });
 
   it('sends nothing to the socket of another team or of a removed member', async () => {

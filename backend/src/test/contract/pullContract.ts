@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 
+import { pullChanges } from '../../../../dev/test/pullChanges.ts';
 import { createChange, createDamagePayload } from '../../../../dev/test/recordPayloads.ts';
 import type { Member } from '../../repositories/userRepository.ts';
-import { pullChanges } from '../../services/sync/pullChanges.ts';
 import { type ContractFixture, getTimeMinutesAgo } from './contractFixture.ts';
 
 export function definePullContract(fixture: ContractFixture) {

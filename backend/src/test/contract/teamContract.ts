@@ -103,6 +103,15 @@ export function defineTeamContract(fixture: ContractFixture) {
     expect((await getTeam(anna)).members).toEqual([anna.user]);
   });
 
+  it("revokes a removed admin's invitations, and no others", async () => {
+    const { anna, ben } = fixture;
+    await setRole(anna, ben, 'admin');
+    await anna.requestBody('POST', '/team/members', { email: 'cecilia@example.com' });
+    await ben.requestBody('POST', '/team/members', { email: 'ben.again@example.com' });
+    await removeMember(anna, ben);
+    expect((await getTeam(anna)).invitations).toMatchObject([{ email: 'cecilia@example.com' }]);
+  });
+
   it('keeps the last admin, also when two admins step down at once', async () => {
     const { anna, ben } = fixture;
     expect((await setRole(anna, anna, 'member')).body.code).toBe('lastAdmin');

@@ -1,5 +1,6 @@
 import type { PullResponse } from '@latvus/domain/api/sync.ts';
 
+import { serializeWithMember } from '../../repositories/recordJson.ts';
 import type { PageLimits } from '../../repositories/recordRepository.ts';
 import type { Member } from '../../repositories/userRepository.ts';
 import type { StorageContext } from '../../serverContext.ts';
@@ -9,13 +10,16 @@ import { selectOpenNotices } from './overwriteNotices.ts';
 const INITIAL_CURSOR = new Date(0).toISOString();
 const PAGE_LIMITS: PageLimits = { recordCount: 1_000, byteCount: 2 * 1024 * 1024 };
 
-/** Returns one page of the records, and of `member`'s notices, with serverUpdatedAt > `since`. */
-export async function pullChanges(
+/**
+ * Returns one page of the records, and of `member`'s notices, with serverUpdatedAt > `since`. The result is the JSON
+ * text of a PullResponse, into which the stored records are copied without being parsed.
+ */
+export async function readPullPage(
   { repositories, clock }: StorageContext,
   { id: userId, teamId }: Member,
   since: string = INITIAL_CURSOR,
   limits: PageLimits = PAGE_LIMITS,
-): Promise<PullResponse> {
+): Promise<string> {
   const databaseEpoch = await repositories.getDatabaseEpoch();
   // The cursor is read before the records, so every commit up to it is visible to the queries that follow.
   const teamCursor = await repositories.teams.findCursor(teamId);
@@ -24,12 +28,13 @@ export async function pullChanges(
   const nextSince = pageEnd ?? teamCursor;
   const notices = await repositories.notices.listByUser(teamId, userId, since, nextSince);
   const serverTime = clock.now().toISOString();
-  return {
-    records,
+  const fields: Omit<PullResponse, 'records'> = {
     overwriteNotices: selectOpenNotices(notices, userId, serverTime),
     nextSince,
     hasMore: pageEnd !== undefined,
     serverTime,
     databaseEpoch,
   };
+  const entries = records.map(({ entity, json }) => serializeWithMember({ entity }, 'record', json));
+  return serializeWithMember(fields, 'records', `[${entries.join()}]`);
 }
