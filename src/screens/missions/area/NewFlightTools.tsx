@@ -40,7 +40,7 @@ export function NewFlightTools({ propertyId, recordId, onExit }: MapModeProps): 
   }
 
   const message = errorMessage ?? (plan && describePlan(plan));
-  const sourceChips = (
+  const sourceChips = sourceOptions.length > 1 && (
     <FilterChips isWrapped label="Area source" options={sourceOptions} value={source} onChange={setSource} />
   );
   const nextButton = (

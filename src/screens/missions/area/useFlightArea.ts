@@ -54,5 +54,5 @@ export function useFlightArea(
     { value: 'compartments', label: 'Compartments', isDisabled: compartments.length === 0 },
     { value: 'property', label: 'Property', isDisabled: compartments.length === 0 && !boundary },
   ];
-  return { source, sourceOptions, setSource, area };
+  return { source, sourceOptions: sourceOptions.filter(({ isDisabled }) => !isDisabled), setSource, area };
 }

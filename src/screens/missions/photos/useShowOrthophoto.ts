@@ -4,6 +4,7 @@ import { useOpenMap } from '../../../hooks/useAppNavigation.ts';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks.ts';
 import { showLayer } from '../../../store/layerSettings.ts';
 import { selectRecord } from '../../../store/recordSelectors.ts';
+import { reportFailure } from '../../../store/reportFailure.ts';
 
 /** Returns a function that opens the Map on the mission's orthophoto, or null while there is none. */
 export function useShowOrthophoto({
@@ -16,7 +17,7 @@ export function useShowOrthophoto({
   const layer = useAppSelector((state) => selectRecord(state, 'mapLayer', orthophotoKey ?? ''));
   if (!layer || missionState !== 'ready') return null;
   return () => {
-    void dispatch(showLayer(layer.id));
+    void dispatch(reportFailure(showLayer(layer.id)));
     // The Map moves its camera when the identity of focusBounds changes.
     openMap({ propertyId, focusBounds: [...layer.bounds] });
   };

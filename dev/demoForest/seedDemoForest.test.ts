@@ -1,0 +1,50 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { expect, onTestFinished, test } from 'vitest';
+
+import type { TeamResponse } from '@latvus/domain/api/accounts.ts';
+import type { PullResponse } from '@latvus/domain/api/sync.ts';
+
+import { startFakeServer } from '../fakeServer/startFakeServer.ts';
+import { createStandCollection, DEMO_PROPERTIES } from './demoProperties.ts';
+import { createSeedClient } from './seed/seedClient.ts';
+import { authenticate } from './seed/seedContext.ts';
+import { seedDemoForest } from './seedDemoForest.ts';
+import { TEST_LOGINS } from './testLogins.ts';
+
+test('interrupted runs continue without duplicating or rewriting records', async () => {
+  const server = await startFakeServer({ hasWorker: false });
+  const outputDirectory = await mkdtemp(join(tmpdir(), 'latvus-demo-'));
+  onTestFinished(async () => {
+    await server.stop();
+    await rm(outputDirectory, { recursive: true });
+  });
+  async function seedUntil(pathPrefix: string) {
+    server.faults.add({ type: 'fail' }, { pathPrefix });
+    await expect(seedDemoForest({ apiUrl: server.url, outputDirectory })).rejects.toThrow(pathPrefix);
+    server.faults.clear();
+  }
+
+  await seedUntil('/team/join');
+  await seedUntil('/media');
+  // All records exist before the first mission request; the rendering and processing after it take a minute.
+  await seedUntil('/missions');
+  const client = createSeedClient(server.url, (await authenticate(server.url, TEST_LOGINS[1]))?.token);
+  const { records } = await client.request<PullResponse>('/sync/pull');
+  await seedUntil('/missions');
+
+  expect((await client.request<PullResponse>('/sync/pull')).records).toEqual(records);
+  expect((await client.request<TeamResponse>('/team')).members).toHaveLength(2);
+  const recordCounts: Record<string, number> = {};
+  for (const { entity } of records) recordCounts[entity] = (recordCounts[entity] ?? 0) + 1;
+  expect(recordCounts).toEqual({
+    property: 3,
+    compartment: DEMO_PROPERTIES.flatMap((property) => createStandCollection(property).features).length,
+    action: 9,
+    proposal: 3,
+    damageRecord: 4,
+    flightMission: 2,
+  });
+});
