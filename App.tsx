@@ -15,6 +15,7 @@ import { PositionMonitor } from './src/services/location/PositionMonitor.ts';
 import { installGlyphs } from './src/services/map/glyphs.ts';
 import { createAppStore } from './src/store/createAppStore.ts';
 import { runBackgroundSync, startApp } from './src/store/startApp.ts';
+import { appendTrackFixes } from './src/store/trackRecording.ts';
 import { paperTheme } from './src/theme/libraryThemes.ts';
 import type { DeviceServices } from './src/types/deviceServices.ts';
 
@@ -24,6 +25,7 @@ export function createApp(services: DeviceServices): ComponentType {
   const positionMonitor = new PositionMonitor(services.location);
 
   services.backgroundTasks.registerSyncHandler(() => store.dispatch(runBackgroundSync()));
+  services.location.registerTrackHandler((fixes) => store.dispatch(appendTrackFixes(fixes)));
   services.appLifecycle.addForegroundListener(() => void positionMonitor.restartWatch());
   Promise.all([store.dispatch(startApp()), installGlyphs(services.files)]).catch(services.crashReporter.recordError);
 

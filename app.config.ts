@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import configPlugins from 'expo/config-plugins.js';
+import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 
 import crashlytics from './crashlytics.config.cjs';
 
@@ -69,8 +69,8 @@ const config: ExpoConfig = {
   extra: { isCrashlyticsEnabled: crashlytics.isEnabled },
 };
 
-export default configPlugins.withGradleProperties(config, (gradleConfig) => {
-  configPlugins.AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+export default withGradleProperties(config, (gradleConfig) => {
+  AndroidConfig.BuildProperties.updateAndroidBuildProperty(
     gradleConfig.modResults,
     'AsyncStorage_db_size_in_MB',
     ASYNC_STORAGE_SIZE_MB,

@@ -2,11 +2,11 @@ import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetScrollView } f
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, radii, shadows, sizes, spacing } from '../theme/theme.ts';
+import { colors, radii, shadows, sizes, spacing, zIndices } from '../theme/theme.ts';
 import { AppText } from './AppText.tsx';
 import { IconButton } from './IconButton.tsx';
 
-const MAX_HEIGHT_FRACTION = 0.56;
+const MAX_HEIGHT_FRACTION = 0.54;
 
 interface SheetProps {
   title: string;
@@ -40,7 +40,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
       maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
-      containerStyle={{ marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2) }}
+      containerStyle={{ zIndex: zIndices.sheet, marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2) }}
       onClose={onClose}
     >
       <BottomSheetScrollView contentContainerStyle={styles.content} testID="sheet">

@@ -4,7 +4,6 @@ import type { z } from 'zod';
 
 import { applyFormChanges, findChangedFields, type FormBase } from '../utils/formChanges.ts';
 import { useDraft } from './useDraft.ts';
-import { useFeedback } from './useFeedback.ts';
 import { useLatestCallback } from './useLatestCallback.ts';
 import { useSchemaForm } from './useSchemaForm.ts';
 
@@ -16,10 +15,14 @@ interface DraftFormOptions<Values extends FieldValues, Output> {
   changeId?: string | null;
   draftKey: string;
   draftTitle: string;
+  /** The route holds work of its own, so the draft stays even when the values are back at `recordValues`. */
+  hasUnsavedRouteParams?: boolean;
 }
 
 export interface FormDraft {
   isRestored: boolean;
+  /** Resolves when the current values are stored. */
+  saveDraft: () => Promise<void>;
   /** Removes the draft and resets the form. */
   discardChanges: () => Promise<void>;
   /** Removes the draft. Call it after the save has resolved. */
@@ -40,8 +43,8 @@ export function useDraftForm<Values extends FieldValues, Output extends FieldVal
   changeId = null,
   draftKey,
   draftTitle,
+  hasUnsavedRouteParams,
 }: DraftFormOptions<Values, Output>): DraftForm<Values, Output> {
-  const { showError } = useFeedback();
   const { draft, saveDraft, clearDraft } = useDraft<{ values: Values; base: FormBase }>({
     key: draftKey,
     title: draftTitle,
@@ -50,12 +53,12 @@ export function useDraftForm<Values extends FieldValues, Output extends FieldVal
   const form = useSchemaForm(schema, draft?.values ?? recordValues);
 
   const persistValues = useLatestCallback((values: Values) => {
-    const isChanged = findChangedFields(values, recordValues).length > 0;
-    (isChanged ? saveDraft({ values: { ...values }, base }) : clearDraft()).catch(showError);
+    const isChanged = hasUnsavedRouteParams || findChangedFields(values, recordValues).length > 0;
+    return isChanged ? saveDraft({ values: { ...values }, base }) : clearDraft();
   });
   const { subscribe } = form;
   useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ values }) => persistValues(values) }),
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => void persistValues(values) }),
     [subscribe, persistValues],
   );
 
@@ -67,7 +70,12 @@ export function useDraftForm<Values extends FieldValues, Output extends FieldVal
 
   return {
     form,
-    draft: { isRestored: base === draft?.base, discardChanges, clearDraft },
+    draft: {
+      isRestored: base === draft?.base,
+      saveDraft: () => persistValues(form.getValues()),
+      discardChanges,
+      clearDraft,
+    },
     applyChanges: (record, output) =>
       applyFormChanges({ record, recordValues, base, formValues: form.getValues(), output }),
   };

@@ -1,14 +1,15 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackHeaderProps } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, type ReactElement, useEffect } from 'react';
 
 import { SyncAlerts } from '../screens/sync/SyncAlerts.tsx';
-import { TeamSetupScreen } from '../screens/team/TeamSetupScreen.tsx';
-import { useAppSelector } from '../store/hooks.ts';
+import { useAppDispatch, useAppSelector } from '../store/hooks.ts';
+import { reportFailure } from '../store/reportFailure.ts';
 import { selectSessionStatus } from '../store/sessionSelectors.ts';
+import { resumeTrack } from '../store/trackRecording.ts';
 import { navigationTheme } from '../theme/libraryThemes.ts';
 import { AppHeader } from './AppHeader.tsx';
-import { accountRoutes, signedOutRoutes } from './routes/accountRoutes.ts';
+import { accountRoutes, signedOutRoutes, teamSetupRoutes } from './routes/accountRoutes.ts';
 import { exchangeRoutes } from './routes/exchangeRoutes.ts';
 import { layerRoutes } from './routes/layerRoutes.ts';
 import { missionRoutes } from './routes/missionRoutes.ts';
@@ -22,7 +23,7 @@ const Stack = createNativeStackNavigator();
 
 const ROUTES_BY_STATUS: Record<'signedOut' | 'needsTeam' | 'ready', RouteTable> = {
   signedOut: signedOutRoutes,
-  needsTeam: { TeamSetup: { component: TeamSetupScreen, title: 'Your team' } },
+  needsTeam: teamSetupRoutes,
   ready: {
     Tabs: { component: TabNavigator, headerShown: false },
     ...propertyRoutes,
@@ -44,6 +45,13 @@ function renderHeader({ options, route, back, navigation }: NativeStackHeaderPro
 
 export function RootNavigator(): ReactElement {
   const status = useAppSelector(selectSessionStatus);
+  const dispatch = useAppDispatch();
+
+  // Android lets the location service start only while the app is visible, so createApp cannot do this.
+  useEffect(() => {
+    if (status === 'ready') void dispatch(reportFailure(resumeTrack()));
+  }, [dispatch, status]);
+
   if (status === 'loading') return <StartupScreen />;
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>

@@ -1,5 +1,3 @@
-import type { TextStyle, ViewStyle } from 'react-native';
-
 export const colors = {
   green: '#1B5E20',
   greenLight: '#388E3C',
@@ -56,11 +54,14 @@ export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as cons
 export const radii = { xs: 4, sm: 8, md: 12, lg: 16, pill: 999 } as const;
 export const sizes = { touchTarget: 48, mapControl: 56, cardEdge: 4, maxContentWidth: 720 } as const;
 
+/** Above the map's vertex handles, which are at 0. */
+export const zIndices = { mapControl: 1, mapCard: 2, sheet: 3 } as const;
+
 export const shadows = {
   low: { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.12)' },
   medium: { boxShadow: '0 2px 6px rgba(0, 0, 0, 0.18)' },
   high: { boxShadow: '0 4px 14px rgba(0, 0, 0, 0.24)' },
-} satisfies Record<string, ViewStyle>;
+} as const;
 
 export const typography = {
   title: { fontSize: 22, lineHeight: 28, fontWeight: '700', color: colors.text },
@@ -76,11 +77,11 @@ export const typography = {
     textTransform: 'uppercase',
     color: colors.textMuted,
   },
-} satisfies Record<string, TextStyle>;
+} as const;
 
 /** Centres a screen's content and limits its width on a tablet. */
 export const contentColumn = {
   width: '100%',
   maxWidth: sizes.maxContentWidth,
   alignSelf: 'center',
-} satisfies ViewStyle;
+} as const;

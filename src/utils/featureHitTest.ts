@@ -1,5 +1,6 @@
 import type { Position } from 'geojson';
 
+import { findCompartmentAt } from '@latvus/domain/compartments/findCompartmentAt.ts';
 import { containsPosition } from '@latvus/domain/geometry/containment.ts';
 import { findLabelPosition } from '@latvus/domain/geometry/labelPosition.ts';
 import { getPolygons } from '@latvus/domain/geometry/polygons.ts';
@@ -53,10 +54,7 @@ export function findFeatureAt(
     measureLineDistanceDp(viewport, position, [findMarkerPosition(geometry)]);
   const isNearLine = (line: Position[]): boolean => measureLineDistanceDp(viewport, position, line) <= LINE_RADIUS_DP;
 
-  const compartment = compartments
-    .filter(({ geometry }) => containsPosition(geometry, position))
-    .sort((first, second) => first.areaM2 - second.areaM2)
-    .at(0);
+  const compartment = findCompartmentAt(compartments, position);
   const markedDamage = damageRecords
     .filter((damage) => measureMarkerDistanceDp(damage) <= MARKER_RADIUS_DP)
     .sort((first, second) => measureMarkerDistanceDp(first) - measureMarkerDistanceDp(second))

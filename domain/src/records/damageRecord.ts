@@ -47,3 +47,5 @@ export const damageRecordSchema = z.object({
 });
 
 export type DamageRecord = z.output<typeof damageRecordSchema>;
+
+export const SEVERITY_LABELS: Record<number, string> = { 1: 'Light', 2: 'Moderate', 3: 'Severe' };

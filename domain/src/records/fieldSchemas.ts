@@ -44,7 +44,8 @@ export const idSchema = z.guid('An id must be a UUID.').toLowerCase();
 
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true, error: 'A time must be in ISO 8601 format.' })
-  .overwrite((timestamp) => new Date(timestamp).toISOString());
+  .overwrite((timestamp) => new Date(timestamp).toISOString())
+  .regex(/^\d{4}-/, 'A time must be within the years 0 to 9999.');
 
 export const noteSchema = createTextSchema('Note', MAX_NOTE_LENGTH).default('');
 

@@ -10,6 +10,7 @@ import { InlineMessage } from '../InlineMessage.tsx';
 interface SubmitButtonProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   label: string;
+  isDisabled?: boolean;
   /** Receives the parsed values. An error that it throws is shown at its field, or above the button. */
   onSubmit: (values: Output) => Promise<unknown>;
 }
@@ -17,6 +18,7 @@ interface SubmitButtonProps<Values extends FieldValues, Output> {
 export function SubmitButton<Values extends FieldValues, Output>({
   form,
   label,
+  isDisabled,
   onSubmit,
 }: SubmitButtonProps<Values, Output>): ReactElement {
   const { errors } = useFormState({ control: form.control });
@@ -37,7 +39,7 @@ export function SubmitButton<Values extends FieldValues, Output>({
   return (
     <>
       {errors.root?.message ? <InlineMessage tone="error" message={errors.root.message} /> : null}
-      <AppButton label={label} onPress={() => form.handleSubmit(submitValues)()} />
+      <AppButton label={label} isDisabled={isDisabled} onPress={() => form.handleSubmit(submitValues)()} />
     </>
   );
 }

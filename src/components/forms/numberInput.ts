@@ -29,9 +29,9 @@ export function createNumberInputSchema<Output>(
     .pipe(valueSchema);
 }
 
-/** The initial text of a number field, with at most two decimals. */
+/** The initial text of a number field, with at most two decimals; a price per ft³ needs four. */
 export function formatNumberInput(value: number | null | undefined, unit?: InputUnit): string {
   if (value === null || value === undefined) return '';
   const displayValue = unit ? convertToDisplay(value, unit.quantity, unit.unitSystem) : value;
-  return String(Number(displayValue.toFixed(2)));
+  return String(Number(displayValue.toFixed(unit?.quantity === 'pricePerVolume' ? 4 : 2)));
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, contentColumn, shadows, spacing, type Tone } from '../../theme/theme.ts';
+import { colors, contentColumn, shadows, spacing, type Tone, zIndices } from '../../theme/theme.ts';
 import { AppText } from '../AppText.tsx';
 import { Card } from '../Card.tsx';
 import { IconButton } from '../IconButton.tsx';
@@ -51,7 +51,7 @@ export function MapResultCard({ title, message, tone, onClose, children }: MapRe
 }
 
 const styles = StyleSheet.create({
-  wrapper: { padding: spacing.sm, pointerEvents: 'box-none', ...contentColumn },
+  wrapper: { zIndex: zIndices.mapCard, padding: spacing.sm, pointerEvents: 'box-none', ...contentColumn },
   card: { paddingHorizontal: 12, paddingVertical: spacing.sm, ...shadows.medium },
   header: { flexDirection: 'row', alignItems: 'center' },
   textColumn: { flex: 1 },

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, contentColumn, spacing } from '../../theme/theme.ts';
+import { colors, contentColumn, spacing, zIndices } from '../../theme/theme.ts';
 
 /** A row of ToolButtons. It wraps when large text makes them too wide. */
 export function MapToolbar({ children }: { children: ReactNode }): ReactElement {
@@ -13,6 +13,6 @@ export function MapToolbar({ children }: { children: ReactNode }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  bar: { borderTopWidth: 1, borderTopColor: colors.separator, backgroundColor: colors.card },
+  bar: { zIndex: zIndices.mapCard, borderTopWidth: 1, borderTopColor: colors.separator, backgroundColor: colors.card },
   row: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.xs, ...contentColumn },
 });

@@ -1,4 +1,6 @@
-import type { Bounds, DamageGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+import type { Bounds } from '@latvus/domain/records/geometrySchemas.ts';
+
+import type { DamageObservation } from '../../store/damageThunks.ts';
 
 export type MapMode =
   'drawCompartment' | 'editBoundary' | 'markDamage' | 'newAction' | 'planFlight' | 'harvestFilter' | 'measure';
@@ -15,10 +17,11 @@ export type PropertyParams = {
     focusBounds?: Bounds;
   };
   DamageList: { propertyId: string };
+  DamagePhoto: { uri: string };
   DamageEditor: {
     propertyId: string;
     damageId: string;
     /** Set for a new record. */
-    observation?: { geometry: DamageGeometry; accuracyM: number | null; observedAt: string };
+    observation?: DamageObservation;
   };
 };

@@ -1,3 +1,6 @@
+import { DamageEditorScreen } from '../../screens/damage/DamageEditorScreen.tsx';
+import { DamageListScreen } from '../../screens/damage/DamageListScreen.tsx';
+import { DamagePhotoScreen } from '../../screens/damage/DamagePhotoScreen.tsx';
 import { MapScreen } from '../../screens/map/MapScreen.tsx';
 import { PropertyEditorScreen } from '../../screens/properties/PropertyEditorScreen.tsx';
 import { PropertyOverviewScreen } from '../../screens/properties/PropertyOverviewScreen.tsx';
@@ -8,4 +11,7 @@ export const propertyRoutes: RouteTable = {
   Map: { component: MapScreen, headerShown: false, gestureEnabled: false },
   PropertyEditor: { component: PropertyEditorScreen },
   PropertyOverview: { component: PropertyOverviewScreen, title: 'Overview' },
+  DamageList: { component: DamageListScreen, title: 'Damage' },
+  DamageEditor: { component: DamageEditorScreen },
+  DamagePhoto: { component: DamagePhotoScreen, title: 'Photo' },
 };

@@ -1,3 +1,58 @@
-export function DamageSheet(_props: { damage: unknown; onClose: () => void }): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { isSalvageSuggested } from '@latvus/domain/damage/salvage.ts';
+import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { AppText } from '../../components/AppText.tsx';
+import { ButtonRow } from '../../components/ButtonRow.tsx';
+import { EditingHint } from '../../components/EditingHint.tsx';
+import { FigureGrid, FigureTile } from '../../components/FigureTile.tsx';
+import { Sheet } from '../../components/Sheet.tsx';
+import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { useUnits } from '../../hooks/useUnits.ts';
+import { useAppSelector } from '../../store/hooks.ts';
+import { selectMembers } from '../../store/sessionSelectors.ts';
+import { formatDateTime } from '../../utils/formatDate.ts';
+import { formatSeverity, getDamageTitle, SEVERITY_TONES } from './damageLabels.ts';
+import { PhotoGrid } from './PhotoGrid.tsx';
+import { useDamageLocation } from './useDamageLocation.ts';
+
+export function DamageSheet({ damage, onClose }: { damage: DamageRecord; onClose: () => void }): ReactElement {
+  const { id, propertyId, damagedVolumeM3 } = damage;
+  const navigation = useAppNavigation();
+  const { formatQuantity } = useUnits();
+  const { extentText, positionText } = useDamageLocation(damage);
+  const author = useAppSelector((state) => selectMembers(state).find((member) => member.id === damage.createdBy));
+  return (
+    <Sheet title={getDamageTitle(damage.type)} subtitle={extentText} onClose={onClose}>
+      <EditingHint recordId={id} />
+      <ButtonRow>
+        <AppButton
+          label="Edit"
+          accessibilityLabel="Edit damage"
+          variant="secondary"
+          icon="pencil-outline"
+          onPress={() => navigation.navigate('DamageEditor', { propertyId, damageId: id })}
+        />
+        {isSalvageSuggested(damage) && (
+          <AppButton
+            label="Create salvage action"
+            onPress={() => navigation.navigate('ActionEditor', { propertyId, salvageDamageId: id })}
+          />
+        )}
+      </ButtonRow>
+      <FigureGrid>
+        <FigureTile caption="Severity" value={formatSeverity(damage.severity)} tone={SEVERITY_TONES[damage.severity]} />
+        <FigureTile
+          caption="Damaged volume"
+          value={damagedVolumeM3 === null ? '–' : formatQuantity(damagedVolumeM3, 'volume')}
+          tone="information"
+        />
+      </FigureGrid>
+      <PhotoGrid photoKeys={damage.photoKeys} />
+      {damage.note ? <AppText>{damage.note}</AppText> : null}
+      <AppText variant="secondary">{`${positionText}\nObserved ${formatDateTime(damage.observedAt)}${author ? ` by ${author.displayName}` : ''}`}</AppText>
+    </Sheet>
+  );
 }

@@ -1,5 +1,16 @@
-import type { MapModeProps } from '../map/mapModeProps.ts';
+import { type ReactElement, useState } from 'react';
 
-export function MarkDamageMode(_props: MapModeProps): null {
-  return null;
+import { selectDraft } from '../../store/drafts.ts';
+import { useAppStore } from '../../store/hooks.ts';
+import type { MapModeProps } from '../map/mapModeProps.ts';
+import { DamageAreaTools, getAreaDraftKey } from './DamageAreaTools.tsx';
+import { DamagePointTools } from './DamagePointTools.tsx';
+
+export function MarkDamageMode({ propertyId, onExit }: MapModeProps): ReactElement {
+  const store = useAppStore();
+  const [isDrawingArea, setIsDrawingArea] = useState(
+    () => selectDraft(store.getState(), getAreaDraftKey(propertyId)) !== undefined,
+  );
+  if (isDrawingArea) return <DamageAreaTools propertyId={propertyId} onExit={() => setIsDrawingArea(false)} />;
+  return <DamagePointTools propertyId={propertyId} onDrawArea={() => setIsDrawingArea(true)} onExit={() => onExit()} />;
 }

@@ -9,10 +9,12 @@ import { useStoredValue } from '../../hooks/useStoredValue.ts';
 import { useAppSelector, useAppStore } from '../../store/hooks.ts';
 import { featureVisibilityPreference } from '../../store/preferences.ts';
 import { selectPropertyRecords, selectRecord } from '../../store/recordSelectors.ts';
+import { selectActiveTrack } from '../../store/trackRecording.ts';
 import { mapColors } from '../../theme/theme.ts';
 import { findFeatureAt } from '../../utils/featureHitTest.ts';
 import { CompartmentSheet } from '../compartments/CompartmentSheet.tsx';
 import { DamageSheet } from '../damage/DamageSheet.tsx';
+import { WalkingTools } from '../damage/WalkingTools.tsx';
 import { ColorLegend } from './ColorLegend.tsx';
 import { EmptyPropertyCard } from './EmptyPropertyCard.tsx';
 import { useRevealGeometry } from './useRevealGeometry.ts';
@@ -31,6 +33,7 @@ export function BrowseMode({ propertyId, selectedRecordId = '', onSelect }: Brow
   const [visibility] = useStoredValue(featureVisibilityPreference);
   const compartment = useAppSelector((state) => selectRecord(state, 'compartment', selectedRecordId));
   const damage = useAppSelector((state) => selectRecord(state, 'damageRecord', selectedRecordId));
+  const track = useAppSelector(selectActiveTrack);
   const selectedGeometry = (compartment ?? damage)?.geometry;
   useRevealGeometry(selectedGeometry);
 
@@ -50,7 +53,7 @@ export function BrowseMode({ propertyId, selectedRecordId = '', onSelect }: Brow
   return (
     <>
       {visibility.compartments && <ColorLegend />}
-      <EmptyPropertyCard propertyId={propertyId} />
+      {track ? <WalkingTools track={track} /> : <EmptyPropertyCard propertyId={propertyId} />}
       {selectedGeometry && (
         <GeometryLayer
           id="selection"

@@ -6,7 +6,7 @@ import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useMap } from '../../hooks/useMap.ts';
 import { usePosition } from '../../hooks/usePosition.ts';
 import { useServices } from '../../hooks/useServices.ts';
-import { colors, radii, shadows, sizes, spacing } from '../../theme/theme.ts';
+import { colors, radii, shadows, sizes, spacing, zIndices } from '../../theme/theme.ts';
 import { DRAWING_ZOOM } from '../../utils/mapProjection.ts';
 
 function MapControlButton(props: ComponentProps<typeof IconButton>): ReactElement {
@@ -67,7 +67,14 @@ export function MapControls({ onOpenLayers, onMeasure }: MapControlsProps): Reac
 }
 
 const styles = StyleSheet.create({
-  column: { position: 'absolute', top: spacing.sm, right: spacing.sm, gap: spacing.sm, pointerEvents: 'box-none' },
+  column: {
+    position: 'absolute',
+    zIndex: zIndices.mapControl,
+    top: spacing.sm,
+    right: spacing.sm,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
   group: { borderRadius: radii.md, backgroundColor: colors.card, ...shadows.medium },
   button: { width: sizes.mapControl, height: sizes.mapControl },
 });

@@ -10,6 +10,7 @@ import { GeoJsonOverlay } from '../../components/map/MapOverlay.tsx';
 import { OverlapLayer } from '../../components/map/OverlapLayer.tsx';
 import { PositionLayer } from '../../components/map/PositionLayer.tsx';
 import { RasterLayers } from '../../components/map/RasterLayers.tsx';
+import { TrackLayer } from '../../components/map/TrackLayer.tsx';
 import { useStoredValue } from '../../hooks/useStoredValue.ts';
 import { compartmentColoringPreference, featureVisibilityPreference } from '../../store/preferences.ts';
 import { mapColors } from '../../theme/theme.ts';
@@ -27,6 +28,7 @@ export function PropertyLayers({ property: { id, boundary } }: { property: Prope
       {boundary && <GeoJsonOverlay id="property-boundary" slot="highlight" data={boundary} layers={BOUNDARY_LAYERS} />}
       {visibility.actions && <ActionLayer propertyId={id} />}
       {visibility.damage && <DamageLayer propertyId={id} />}
+      <TrackLayer />
       <PositionLayer />
     </>
   );

@@ -11,7 +11,7 @@ import { useAppSelector, useAppStore } from '../../store/hooks.ts';
 import { lastCameraPreference } from '../../store/preferences.ts';
 import { selectContentBounds } from '../../store/propertySelectors.ts';
 import { selectStoredValue } from '../../store/storedValues.ts';
-import { sizes, spacing } from '../../theme/theme.ts';
+import { sizes, spacing, zIndices } from '../../theme/theme.ts';
 import { DRAWING_ZOOM, type MapPadding } from '../../utils/mapProjection.ts';
 import { LayerPanel } from '../layers/LayerPanel.tsx';
 import { MapCoverageNotice } from '../layers/MapCoverageNotice.tsx';
@@ -74,6 +74,7 @@ export function PropertyMap({ property, mode, recordId, focusBounds, onChangeMod
 const styles = StyleSheet.create({
   statusColumn: {
     position: 'absolute',
+    zIndex: zIndices.mapControl,
     top: spacing.sm,
     left: spacing.sm,
     right: CONTROL_COLUMN_WIDTH,

@@ -7,7 +7,7 @@ import { findMarkerPosition } from '../../utils/featureHitTest.ts';
 import { projectToScreen, unprojectFromScreen } from '../../utils/mapProjection.ts';
 
 /** The share of the map's height, from the top, at which a feature is clear of an open sheet. */
-const UNCOVERED_HEIGHT_FRACTION = 0.2;
+const UNCOVERED_HEIGHT_FRACTION = 0.25;
 
 /** Pans the map so that `geometry` shows above its sheet. */
 export function useRevealGeometry(geometry: DamageGeometry | undefined): void {

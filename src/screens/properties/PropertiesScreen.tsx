@@ -34,7 +34,7 @@ function NoProperties({ isSearching }: { isSearching: boolean }): ReactElement {
     <EmptyState
       icon="forest"
       title="No properties yet — create one"
-      message="A property holds one owner’s compartments, damage, actions and flights."
+      message="A property holds an owner’s compartments, damage, actions and flights."
     />
   );
 }

@@ -1,13 +1,13 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
-import { SQUARE_METRES_PER_HECTARE } from '@latvus/domain/geometry/area.ts';
-import { findHarvestCandidates } from '@latvus/domain/harvest/harvestCandidates.ts';
+import { calculateStandingVolumeM3 } from '@latvus/domain/harvest/standFigures.ts';
 import type { Property } from '@latvus/domain/records/property.ts';
 import { formatNumber } from '@latvus/domain/units/format.ts';
 
 import { FigureGrid, FigureTile } from '../../components/FigureTile.tsx';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { useAppSelector } from '../../store/hooks.ts';
+import { selectHarvestCandidates } from '../../store/planSelectors.ts';
 import { selectPropertyAreaHa } from '../../store/propertySelectors.ts';
 import { selectPropertyRecords } from '../../store/recordSelectors.ts';
 
@@ -15,17 +15,10 @@ export function PropertyFigures({ property }: { property: Property }): ReactElem
   const { formatQuantity } = useUnits();
   const areaHa = useAppSelector((state) => selectPropertyAreaHa(state, property));
   const compartments = useAppSelector((state) => selectPropertyRecords(state, 'compartment', property.id));
-  const actions = useAppSelector((state) => selectPropertyRecords(state, 'action', property.id));
-  const standingVolumeM3 = compartments.reduce(
-    (totalM3, { areaM2, volumeM3Ha }) => totalM3 + (areaM2 / SQUARE_METRES_PER_HECTARE) * (volumeM3Ha ?? 0),
-    0,
-  );
-  const readyVolumeM3 = useMemo(
-    () =>
-      findHarvestCandidates(compartments, actions, new Date().getFullYear())
-        .filter(({ availability }) => availability === 'ready')
-        .reduce((totalM3, { totalVolumeM3 }) => totalM3 + totalVolumeM3, 0),
-    [compartments, actions],
+  const candidates = useAppSelector((state) => selectHarvestCandidates(state, property.id));
+  const standingVolumeM3 = calculateStandingVolumeM3(compartments);
+  const readyVolumeM3 = calculateStandingVolumeM3(
+    candidates.filter(({ availability }) => availability === 'ready').map(({ compartment }) => compartment),
   );
   return (
     <FigureGrid>

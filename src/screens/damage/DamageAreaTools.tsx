@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { ToolButton } from '../../components/map/ToolButton.tsx';
+import { SketchCard } from '../../components/sketch/SketchCard.tsx';
+import { SketchLayer } from '../../components/sketch/SketchLayer.tsx';
+import { SketchToolbar } from '../../components/sketch/SketchToolbar.tsx';
+import { useSketch } from '../../components/sketch/useSketch.ts';
+import { mapColors } from '../../theme/theme.ts';
+import { useOpenDamageForm } from './useOpenDamageForm.ts';
+
+const TITLE = 'Damage area';
+
+export function getAreaDraftKey(propertyId: string): string {
+  return `damageArea/${propertyId}`;
+}
+
+export function DamageAreaTools({ propertyId, onExit }: { propertyId: string; onExit: () => void }): ReactElement {
+  const openDamageForm = useOpenDamageForm(propertyId);
+  const sketch = useSketch({ propertyId, shape: 'area', draft: { key: getAreaDraftKey(propertyId), title: TITLE } });
+
+  async function finishArea(): Promise<void> {
+    const area = sketch.validateArea();
+    if (!area) return;
+    await openDamageForm(area);
+    await sketch.clearSketch();
+  }
+
+  return (
+    <>
+      <SketchLayer sketch={sketch} color={mapColors.damage} />
+      <SketchCard sketch={sketch} title={TITLE} onExit={onExit} />
+      <SketchToolbar sketch={sketch}>
+        <ToolButton isPrimary icon="arrow-right" label="Next" onPress={finishArea} />
+      </SketchToolbar>
+    </>
+  );
+}

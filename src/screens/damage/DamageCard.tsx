@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
+import { formatCount } from '@latvus/domain/units/format.ts';
+
+import { ListCard } from '../../components/ListCard.tsx';
+import { StatusPill } from '../../components/StatusPill.tsx';
+import { useOpenMap } from '../../hooks/useAppNavigation.ts';
+import { useUnits } from '../../hooks/useUnits.ts';
+import { formatDateTime } from '../../utils/formatDate.ts';
+import { DAMAGE_ICONS, formatSeverity, getDamageTitle, SEVERITY_TONES } from './damageLabels.ts';
+import { useDamageLocation } from './useDamageLocation.ts';
+
+export function DamageCard({ damage }: { damage: DamageRecord }): ReactElement {
+  const { id, propertyId, type, severity, damagedVolumeM3, photoKeys } = damage;
+  const openMap = useOpenMap();
+  const { formatQuantity } = useUnits();
+  const { extentText } = useDamageLocation(damage);
+  return (
+    <ListCard
+      icon={DAMAGE_ICONS[type]}
+      tone={SEVERITY_TONES[severity]}
+      title={getDamageTitle(type)}
+      subtitle={`${extentText}\n${formatDateTime(damage.observedAt)}`}
+      pills={
+        <>
+          <StatusPill label={formatSeverity(severity)} tone={SEVERITY_TONES[severity]} />
+          {damagedVolumeM3 !== null && <StatusPill label={formatQuantity(damagedVolumeM3, 'volume')} tone="neutral" />}
+          {photoKeys.length > 0 && <StatusPill label={formatCount(photoKeys.length, 'photo')} tone="neutral" />}
+        </>
+      }
+      onPress={() => openMap({ propertyId, recordId: id })}
+      testID="damage-card"
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { type ReactElement, useLayoutEffect, useMemo } from 'react';
+
+import { MissingRecord } from '../../components/MissingRecord.tsx';
+import type { ScreenProps } from '../../navigation/types.ts';
+import { createDamageRecord } from '../../store/damageThunks.ts';
+import { useAppSelector, useAppStore } from '../../store/hooks.ts';
+import { selectRecord } from '../../store/recordSelectors.ts';
+import { DamageForm } from './DamageForm.tsx';
+
+export function DamageEditorScreen({ route, navigation }: ScreenProps<'DamageEditor'>): ReactElement {
+  const { propertyId, damageId, observation } = route.params;
+  const store = useAppStore();
+  const savedDamage = useAppSelector((state) => selectRecord(state, 'damageRecord', damageId));
+  const newDamage = useMemo(
+    () => observation && createDamageRecord(store.getState(), damageId, propertyId, observation),
+    [store, damageId, propertyId, observation],
+  );
+  const damage = savedDamage ?? newDamage;
+  const isNew = observation !== undefined;
+  useLayoutEffect(() => navigation.setOptions({ title: isNew ? 'New damage' : 'Edit damage' }), [navigation, isNew]);
+
+  if (!damage) return <MissingRecord recordLabel="damage record" />;
+  return <DamageForm key={damageId} damage={damage} isNew={isNew} />;
+}

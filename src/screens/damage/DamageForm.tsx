@@ -1,0 +1,122 @@
+import { type ReactElement, useState } from 'react';
+import { Controller } from 'react-hook-form';
+
+import { isSalvageSuggested } from '@latvus/domain/damage/salvage.ts';
+import { type DamageRecord, damageRecordSchema } from '@latvus/domain/records/damageRecord.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { EditingHint } from '../../components/EditingHint.tsx';
+import { ChoiceField } from '../../components/forms/ChoiceField.tsx';
+import { DraftNotice } from '../../components/forms/DraftNotice.tsx';
+import { createNumberInputSchema, formatNumberInput } from '../../components/forms/numberInput.ts';
+import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
+import { NumberField, TextField } from '../../components/forms/TextField.tsx';
+import { Screen } from '../../components/Screen.tsx';
+import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { useDeleteRecord } from '../../hooks/useDeleteRecord.ts';
+import { useDraftForm } from '../../hooks/useDraftForm.ts';
+import { useEditingHint } from '../../hooks/useEditingHint.ts';
+import { useFeedback } from '../../hooks/useFeedback.ts';
+import { useUnits } from '../../hooks/useUnits.ts';
+import { saveDamageRecord } from '../../store/damageThunks.ts';
+import { useAppDispatch } from '../../store/hooks.ts';
+import { getDamageTitle, SEVERITY_OPTIONS, TYPE_OPTIONS } from './damageLabels.ts';
+import { DamageLocationCard } from './DamageLocationCard.tsx';
+import { PhotoInput } from './PhotoInput.tsx';
+import { DAMAGE_DRAFT_TITLE, getDamageDraftKey } from './useOpenDamageForm.ts';
+import { VolumeSuggestion } from './VolumeSuggestion.tsx';
+
+type DamageFields = Pick<DamageRecord, 'type' | 'severity' | 'photoKeys' | 'damagedVolumeM3' | 'note'>;
+
+const unitlessSchema = damageRecordSchema.pick({ type: true, severity: true, photoKeys: true, note: true });
+
+export function DamageForm({ damage, isNew }: { damage: DamageRecord; isNew: boolean }): ReactElement {
+  const { id, propertyId } = damage;
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const deleteRecord = useDeleteRecord();
+  const { showMessage, requestConfirmation } = useFeedback();
+  const { unitSystem, getUnitLabel } = useUnits();
+  const [isStoringPhotos, setIsStoringPhotos] = useState(false);
+  const volumeUnit = { quantity: 'volume', unitSystem } as const;
+  const { form, draft, applyChanges } = useDraftForm({
+    schema: unitlessSchema.extend({
+      damagedVolumeM3: createNumberInputSchema('Damaged volume', damageRecordSchema.shape.damagedVolumeM3, volumeUnit),
+    }),
+    recordValues: {
+      ...unitlessSchema.parse(damage),
+      damagedVolumeM3: formatNumberInput(damage.damagedVolumeM3, volumeUnit),
+    },
+    changeId: damage.changeId,
+    draftKey: getDamageDraftKey(propertyId, id),
+    draftTitle: DAMAGE_DRAFT_TITLE,
+    hasUnsavedRouteParams: isNew,
+  });
+  useEditingHint('damageRecord', isNew ? null : id);
+
+  async function saveDamage(fields: DamageFields): Promise<void> {
+    const record = isNew ? { ...damage, ...fields } : applyChanges(damage, fields);
+    await dispatch(saveDamageRecord(record, isNew));
+    await draft.clearDraft();
+    navigation.goBack();
+    const salvageAction = {
+      label: 'Create salvage action',
+      onPress: () => navigation.navigate('ActionEditor', { propertyId, salvageDamageId: id }),
+    };
+    showMessage(
+      `${getDamageTitle(record.type)} saved`,
+      isNew && isSalvageSuggested(record) ? salvageAction : undefined,
+    );
+  }
+
+  async function removeDamage(): Promise<void> {
+    const isRemoved = isNew
+      ? await requestConfirmation({
+          title: 'Discard this record?',
+          message: 'Its location and photos have not been saved.',
+          confirmLabel: 'Discard',
+          isDestructive: true,
+        })
+      : await deleteRecord({ entity: 'damageRecord', record: damage }, 'the damage record');
+    if (!isRemoved) return;
+    navigation.goBack();
+    await draft.clearDraft();
+  }
+
+  return (
+    <Screen footer={<SubmitButton form={form} label="Save" isDisabled={isStoringPhotos} onSubmit={saveDamage} />}>
+      {!isNew && <DraftNotice draft={draft} />}
+      <EditingHint recordId={id} />
+      <DamageLocationCard damage={damage} />
+      <ChoiceField control={form.control} name="type" label="Type" options={TYPE_OPTIONS} />
+      <ChoiceField control={form.control} name="severity" label="Severity" options={SEVERITY_OPTIONS} />
+      <Controller
+        control={form.control}
+        name="photoKeys"
+        render={({ field, fieldState }) => (
+          <PhotoInput
+            photoKeys={field.value ?? []}
+            errorMessage={fieldState.error?.message}
+            onUpdate={(updateKeys) => field.onChange(updateKeys(form.getValues('photoKeys') ?? []))}
+            onBeforePick={draft.saveDraft}
+            onBusyChange={setIsStoringPhotos}
+          />
+        )}
+      />
+      <NumberField control={form.control} name="damagedVolumeM3" label="Damaged volume" unit={getUnitLabel('volume')} />
+      <VolumeSuggestion
+        damage={damage}
+        onAccept={(volumeM3) =>
+          form.setValue('damagedVolumeM3', formatNumberInput(volumeM3, volumeUnit), { shouldValidate: true })
+        }
+      />
+      <TextField control={form.control} name="note" label="Note" multiline />
+      <AppButton
+        label={isNew ? 'Discard record' : 'Delete record'}
+        variant="destructive"
+        icon="delete-outline"
+        onPress={removeDamage}
+      />
+    </Screen>
+  );
+}

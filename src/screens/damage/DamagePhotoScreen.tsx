@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+
+import type { ScreenProps } from '../../navigation/types.ts';
+import { colors } from '../../theme/theme.ts';
+
+const MAX_SCALE = 6;
+
+export function DamagePhotoScreen({ route }: ScreenProps<'DamagePhoto'>): ReactElement {
+  const view = useSharedValue({ scale: 1, x: 0, y: 0 });
+  const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
+    const { scale: previousScale, x, y } = view.get();
+    const scale = clamp(previousScale * scaleChange, 1, MAX_SCALE);
+    view.set(scale === 1 ? { scale, x: 0, y: 0 } : { scale, x, y });
+  });
+  const pan = Gesture.Pan().onChange(({ changeX, changeY }) => {
+    const { scale, x, y } = view.get();
+    if (scale > 1) view.set({ scale, x: x + changeX / scale, y: y + changeY / scale });
+  });
+  const transformStyle = useAnimatedStyle(() => {
+    const { scale, x, y } = view.get();
+    return { transform: [{ scale }, { translateX: x }, { translateY: y }] };
+  });
+  return (
+    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan)}>
+      <View style={styles.screen}>
+        <Animated.Image
+          source={{ uri: route.params.uri }}
+          aria-label="Damage photo"
+          resizeMode="contain"
+          style={[styles.image, transformStyle]}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.text },
+  image: { flex: 1 },
+});

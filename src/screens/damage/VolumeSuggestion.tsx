@@ -1,0 +1,33 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { calculateCoveredVolumeM3 } from '@latvus/domain/damage/coveredVolume.ts';
+import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { InlineMessage } from '../../components/InlineMessage.tsx';
+import { useUnits } from '../../hooks/useUnits.ts';
+import { useAppSelector } from '../../store/hooks.ts';
+import { selectPropertyRecords } from '../../store/recordSelectors.ts';
+
+interface VolumeSuggestionProps {
+  damage: DamageRecord;
+  onAccept: (volumeM3: number) => void;
+}
+
+export function VolumeSuggestion({
+  damage: { geometry, propertyId },
+  onAccept,
+}: VolumeSuggestionProps): ReactElement | null {
+  const { formatQuantity } = useUnits();
+  const compartments = useAppSelector((state) => selectPropertyRecords(state, 'compartment', propertyId));
+  const volumeM3 = useMemo(() => calculateCoveredVolumeM3(geometry, compartments), [geometry, compartments]);
+  if (volumeM3 === null) return null;
+  return (
+    <InlineMessage
+      tone="information"
+      message={`The area covers ${formatQuantity(volumeM3, 'volume')} of standing timber.`}
+    >
+      <AppButton label="Use" accessibilityLabel="Use this volume" variant="text" onPress={() => onAccept(volumeM3)} />
+    </InlineMessage>
+  );
+}

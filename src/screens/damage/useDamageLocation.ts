@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+
+import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
+
+import { useUnits } from '../../hooks/useUnits.ts';
+import { useAppSelector } from '../../store/hooks.ts';
+import { selectRecord } from '../../store/recordSelectors.ts';
+import { findMarkerPosition } from '../../utils/featureHitTest.ts';
+import { formatPosition } from '../../utils/formatPosition.ts';
+import { describeExtent } from './damageLabels.ts';
+
+/** For example "Area of 0.42 ha · Compartment 7" and "60.28661° N, 24.58706° E · GPS ±4 m". */
+export function useDamageLocation({ geometry, compartmentId, accuracyM }: DamageRecord): {
+  extentText: string;
+  positionText: string;
+} {
+  const units = useUnits();
+  const number = useAppSelector((state) => selectRecord(state, 'compartment', compartmentId ?? '')?.number);
+  return useMemo(() => {
+    const accuracyText = accuracyM === null ? '' : ` · GPS ±${units.formatQuantity(Math.ceil(accuracyM), 'length')}`;
+    return {
+      extentText: `${describeExtent(geometry, units)} · ${number ? `Compartment ${number}` : 'No compartment'}`,
+      positionText: `${formatPosition(findMarkerPosition(geometry))}${accuracyText}`,
+    };
+  }, [geometry, number, accuracyM, units]);
+}

@@ -1,0 +1,29 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from '../../hooks/useServices.ts';
+import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
+import { loadPhotoPath } from '../../store/photoThunks.ts';
+import { selectSyncStatus } from '../../store/syncSelectors.ts';
+
+const MAX_RETRY_DELAY_MS = 30_000;
+
+/** A record reaches colleagues before its photos do, so a failed download is retried while the photo is on screen. */
+export function usePhotoUri(photoKey: string): { uri: string | null; statusText: string } {
+  const dispatch = useAppDispatch();
+  const { files } = useServices();
+  const isOnline = useAppSelector((state) => selectSyncStatus(state).isOnline);
+  const [uri, setUri] = useState<string | null>(null);
+  const [failureCount, setFailureCount] = useState(0);
+
+  useEffect(() => {
+    if (uri || (failureCount > 0 && !isOnline)) return undefined;
+    const loadUri = (): void =>
+      void dispatch(loadPhotoPath(photoKey))
+        .then(files.getImageUri)
+        .then(setUri, () => setFailureCount(failureCount + 1));
+    const timer = setTimeout(loadUri, Math.min(MAX_RETRY_DELAY_MS, 500 * (2 ** failureCount - 1)));
+    return () => clearTimeout(timer);
+  }, [dispatch, files, photoKey, uri, failureCount, isOnline]);
+
+  return { uri, statusText: failureCount === 0 ? 'Loading' : isOnline ? 'Not uploaded yet' : 'Needs a connection' };
+}
