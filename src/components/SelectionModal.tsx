@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 
 import { AppHeader } from '../navigation/AppHeader.tsx';
 import { AppButton } from './AppButton.tsx';
@@ -25,13 +25,15 @@ export function SelectionModal({
 }: SelectionModalProps): ReactElement {
   return (
     <Modal aria-label={title} statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <AppHeader title={title} subtitle={`${selectedCount} selected`} onBack={onClose} />
-      <Screen
-        isScrollable={false}
-        footer={<AppButton label={confirmLabel} isDisabled={selectedCount === 0} onPress={onConfirm} />}
-      >
-        {children}
-      </Screen>
+      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+        <AppHeader title={title} subtitle={`${selectedCount} selected`} onBack={onClose} />
+        <Screen
+          isScrollable={false}
+          footer={<AppButton label={confirmLabel} isDisabled={selectedCount === 0} onPress={onConfirm} />}
+        >
+          {children}
+        </Screen>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

@@ -48,8 +48,17 @@ export const selectPlanLookup = createSelector(
 );
 
 export const selectProposalWarnings = createSelector(
-  [selectCompartments, selectPlanLookup, (_state: RootState, _propertyId: string, proposal: Proposal) => proposal],
-  (compartments, lookup, proposal) => findProposalWarnings(getProposalLines(proposal, lookup), compartments),
+  [
+    selectCompartments,
+    selectActions,
+    selectPlanLookup,
+    (_state: RootState, _propertyId: string, proposal: Proposal) => proposal,
+  ],
+  (compartments, actions, lookup, proposal) => {
+    if (!isProposalActive(proposal)) return [];
+    const otherActions = actions.filter(({ id }) => !proposal.actionIds.includes(id));
+    return findProposalWarnings(getProposalLines(proposal, lookup), compartments, otherActions);
+  },
 );
 
 /** The open actions that a proposal may still take. */

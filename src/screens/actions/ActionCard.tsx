@@ -28,15 +28,12 @@ export function ActionCard({ action, hasPropertyName, isChecked, onPress }: Acti
   const propertyName = usePropertyName(propertyId);
   const numbers = useCompartments(action.compartmentIds).map(({ number }) => number);
   const value = calculateActionValue(action);
+  const location = joinDetails(hasPropertyName && propertyName, formatCompartmentNumbers(numbers));
+  const figures = joinDetails(volumeM3 > 0 && formatQuantity(volumeM3, 'volume'), value > 0 && formatMoney(value));
   return (
     <ListCard
       title={`${ACTION_TYPE_LABELS[type]} · ${action.plannedYear}`}
-      subtitle={joinDetails(
-        hasPropertyName && propertyName,
-        formatCompartmentNumbers(numbers),
-        volumeM3 > 0 && formatQuantity(volumeM3, 'volume'),
-        value > 0 && formatMoney(value),
-      )}
+      subtitle={figures ? `${location}\n${figures}` : location}
       icon={ACTION_TYPE_ICONS[type]}
       tone={ACTION_STATUS_TONES[status]}
       pills={<StatusPill label={ACTION_STATUS_LABELS[status]} tone={ACTION_STATUS_TONES[status]} />}

@@ -74,7 +74,8 @@ export function ActionEditor({
     if (!(await saveAction(edited))) return;
     await draft.clearDraft();
     onClose();
-    const canPropose = !proposal && !isForProposal && isActionOpen(edited);
+    if (isForProposal) return;
+    const canPropose = !proposal && isActionOpen(edited);
     showMessage(
       'Action saved',
       canPropose ? { label: 'Create proposal', onPress: () => proposeActions([edited]) } : undefined,
@@ -104,6 +105,7 @@ export function ActionEditor({
       <ActionFormFields
         form={form}
         propertyId={action.propertyId}
+        actionId={action.id}
         damagedVolumeM3={damagedVolumeM3}
         isAccepted={proposal?.status === 'accepted'}
       />

@@ -15,7 +15,7 @@ import { useStoredValue } from '../../hooks/useStoredValue.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { rememberedPrices } from '../../store/actionThunks.ts';
 import { useAppSelector } from '../../store/hooks.ts';
-import { selectCompartments } from '../../store/planSelectors.ts';
+import { selectActions, selectCompartments } from '../../store/planSelectors.ts';
 import { type ActionFormValues, formatPriceInput, formatVolumeInput } from './actionForm.ts';
 import { CompartmentsField } from './CompartmentsField.tsx';
 
@@ -27,6 +27,7 @@ type ActionScope = Pick<ActionFormValues, 'type' | 'compartmentIds'>;
 interface ActionFormFieldsProps<Output> {
   form: UseFormReturn<ActionFormValues, unknown, Output>;
   propertyId: string;
+  actionId: string;
   damagedVolumeM3: number;
   /** The action of an accepted proposal cannot return to proposed. */
   isAccepted: boolean;
@@ -35,6 +36,7 @@ interface ActionFormFieldsProps<Output> {
 export function ActionFormFields<Output>({
   form,
   propertyId,
+  actionId,
   damagedVolumeM3,
   isAccepted,
 }: ActionFormFieldsProps<Output>): ReactElement {
@@ -42,6 +44,7 @@ export function ActionFormFields<Output>({
   const { unitSystem, currency, getUnitLabel } = useUnits();
   const [prices] = useStoredValue(rememberedPrices);
   const compartments = useAppSelector((state) => selectCompartments(state, propertyId));
+  const otherActions = useAppSelector((state) => selectActions(state, propertyId)).filter(({ id }) => id !== actionId);
   const [type, compartmentIds] = useWatch({ control, name: ['type', 'compartmentIds'] });
   const { errors, isSubmitted } = useFormState({ control });
   const statusOptions = STATUS_OPTIONS.map((option) => ({
@@ -84,23 +87,16 @@ export function ActionFormFields<Output>({
         errorMessage={errors.compartmentIds?.message}
         onChange={(nextIds) => changeScope({ type, compartmentIds: nextIds })}
       />
-      {findProposalWarnings([{ type, compartmentIds }], compartments).map((warning) => (
+      {findProposalWarnings([{ type, compartmentIds }], compartments, otherActions).map((warning) => (
         <InlineMessage key={warning} tone="amber" message={warning} />
       ))}
       <FieldRow>
-        <NumberField
-          control={control}
-          name="volumeM3"
-          label="Estimated volume"
-          unit={getUnitLabel('volume')}
-          selectTextOnFocus
-        />
+        <NumberField control={control} name="volumeM3" label="Estimated volume" unit={getUnitLabel('volume')} />
         <NumberField
           control={control}
           name="pricePerM3"
           label={`Price ${getUnitLabel('pricePerVolume')}`}
           unit={currency}
-          selectTextOnFocus
         />
       </FieldRow>
       <ChoiceField control={control} name="status" label="Status" options={statusOptions} />

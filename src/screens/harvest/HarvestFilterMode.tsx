@@ -77,7 +77,11 @@ export function HarvestFilterMode({ propertyId, recordId, onExit }: MapModeProps
             onPress={() => navigation.navigate('HarvestList', { propertyId })}
           />
           {hasSelection && (
-            <AppButton label="Create proposal" icon="file-sign" onPress={() => proposeHarvest(selectedCompartments)} />
+            <AppButton
+              label="Create proposal"
+              icon="file-sign"
+              onPress={() => proposeHarvest(selectedCompartments).then(() => setSelectedIds([]))}
+            />
           )}
         </ButtonRow>
       </MapResultCard>

@@ -41,7 +41,6 @@ export function ProposalHeader({ proposal, inputs }: { proposal: Proposal; input
           label={`Same price for all ${lines.length} actions`}
           unit={`${currency} ${getUnitLabel('pricePerVolume')}`}
           inputMode="decimal"
-          selectTextOnFocus
           value={lines.every(({ priceText }) => priceText === lines[0].priceText) ? lines[0].priceText : ''}
           onChangeText={(text) => inputs.setPriceText(lines, text)}
           onBlur={inputs.handleBlur}

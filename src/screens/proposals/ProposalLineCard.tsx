@@ -83,7 +83,6 @@ export function ProposalLineCard({ proposal, line, inputs }: ProposalLineCardPro
             label={`Price ${units.getUnitLabel('pricePerVolume')}`}
             unit={currency}
             inputMode="decimal"
-            selectTextOnFocus
             value={line.priceText}
             errorMessage={line.priceError}
             onChangeText={(text) => inputs.setPriceText([line], text)}

@@ -7,9 +7,11 @@ import { CardList } from '../../components/CardList.tsx';
 import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useEditingHint } from '../../hooks/useEditingHint.ts';
+import { useFeedback } from '../../hooks/useFeedback.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { shareProposal } from '../../store/documentThunks.ts';
 import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
+import { advanceProposal } from '../../store/proposalThunks.ts';
 import { selectRecord } from '../../store/recordSelectors.ts';
 import { DraftControls } from './DraftControls.tsx';
 import { ProposalHeader } from './ProposalHeader.tsx';
@@ -19,6 +21,7 @@ import { useDraftInputs } from './useDraftInputs.ts';
 
 function ProposalDetails({ proposal }: { proposal: Proposal }): ReactElement {
   const dispatch = useAppDispatch();
+  const { showMessage } = useFeedback();
   const inputs = useDraftInputs(proposal);
   const isDraft = proposal.status === 'draft';
   useEditingHint('proposal', isDraft ? proposal.id : null);
@@ -26,6 +29,12 @@ function ProposalDetails({ proposal }: { proposal: Proposal }): ReactElement {
   async function sharePdf(): Promise<void> {
     await inputs.commitInputs();
     await dispatch(shareProposal(proposal.id));
+    // The share sheet does not report whether anything was sent, so the status is left to the user.
+    if (isDraft)
+      showMessage('This proposal is still a draft.', {
+        label: 'Mark as sent',
+        onPress: () => dispatch(advanceProposal(proposal.id, 'sent')),
+      });
   }
 
   return (
