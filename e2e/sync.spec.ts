@@ -12,6 +12,7 @@ import {
   signIn,
 } from './support/appActions.ts';
 import { expect, test } from './support/fixtures.ts';
+import { getRenderedFeatures } from './support/mapActions.ts';
 import { checkScreen } from './support/screenCheck.ts';
 
 const SMALL_PHONE = { viewport: { width: 360, height: 740 } };
@@ -83,6 +84,9 @@ test('an overwritten version is announced, compared and restored', async ({ admi
   await checkScreen(page, 'overwrite-notice');
   await pressButton(page, 'View overwritten version');
   await expect(getField(page, 'Volume: yours 200 m³/ha, current 240 m³/ha')).toBeVisible();
+  for (const layerId of ['own-version-line', 'current-version-line']) {
+    await expect.poll(() => getRenderedFeatures(page, layerId)).not.toEqual([]);
+  }
   await checkScreen(page, 'overwritten-version');
   await pressButton(page, 'Restore');
   await expect

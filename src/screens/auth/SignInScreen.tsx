@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
 import { selectUser } from '../../store/sessionSelectors.ts';
 import { signIn } from '../../store/sessionThunks.ts';
 import { AuthLayout } from './AuthLayout.tsx';
-import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './credentialInputs.ts';
+import { ACCOUNT_EMAIL_FIELD_PROPS, PASSWORD_INPUT_PROPS } from './credentialInputs.ts';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const dispatch = useAppDispatch();
@@ -29,10 +29,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       )}
       <TextField
         control={form.control}
-        name="email"
-        label="E-mail"
-        {...EMAIL_INPUT_PROPS}
-        returnKeyType="next"
+        {...ACCOUNT_EMAIL_FIELD_PROPS}
         onSubmitEditing={() => form.setFocus('password')}
       />
       <TextField control={form.control} name="password" label="Password" {...PASSWORD_INPUT_PROPS} />

@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../navigation/types.ts';
 import { useAppDispatch } from '../../store/hooks.ts';
 import { signUp } from '../../store/sessionThunks.ts';
 import { AuthLayout } from './AuthLayout.tsx';
-import { EMAIL_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from './credentialInputs.ts';
+import { ACCOUNT_EMAIL_FIELD_PROPS, NEW_PASSWORD_INPUT_PROPS } from './credentialInputs.ts';
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
   const dispatch = useAppDispatch();
@@ -28,10 +28,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
       />
       <TextField
         control={form.control}
-        name="email"
-        label="E-mail"
-        {...EMAIL_INPUT_PROPS}
-        returnKeyType="next"
+        {...ACCOUNT_EMAIL_FIELD_PROPS}
         onSubmitEditing={() => form.setFocus('password')}
       />
       <TextField control={form.control} name="password" label="Password" {...NEW_PASSWORD_INPUT_PROPS} />

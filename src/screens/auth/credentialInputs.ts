@@ -8,6 +8,13 @@ export const EMAIL_INPUT_PROPS = {
   autoComplete: 'email',
 } satisfies TextInputProps;
 
+export const ACCOUNT_EMAIL_FIELD_PROPS = {
+  ...EMAIL_INPUT_PROPS,
+  name: 'email',
+  label: 'E-mail',
+  returnKeyType: 'next',
+} as const;
+
 export const PASSWORD_INPUT_PROPS = {
   ...VERBATIM_INPUT_PROPS,
   secureTextEntry: true,

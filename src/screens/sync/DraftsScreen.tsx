@@ -69,9 +69,7 @@ export function DraftsScreen(): ReactElement {
         keyExtractor={({ key }) => key}
         renderItem={({ item }) => <DraftCard draft={item} />}
         header={
-          drafts.length > 0 && (
-            <AppText variant="secondary">Drafts are only on this phone. Open one to finish and save it.</AppText>
-          )
+          drafts.length > 0 && <AppText variant="secondary">Drafts stay on this phone until you save them.</AppText>
         }
         emptyState={
           <EmptyState

@@ -1,4 +1,3 @@
-import type { GeometryCollection } from 'geojson';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +11,7 @@ import { RasterLayers } from '../../components/map/RasterLayers.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
 import { getPropertyId } from '../../services/sync/recordKeys.ts';
 import { radii, spacing, tones } from '../../theme/theme.ts';
+import { createFeatureCollection } from '../../utils/geoJson.ts';
 import { getRecordGeometry } from './recordDescriptions.ts';
 
 interface VersionMapProps {
@@ -19,15 +19,17 @@ interface VersionMapProps {
   currentVersions: readonly RecordEdit[];
 }
 
-function collectGeometries(versions: readonly RecordEdit[]): GeometryCollection<DamageGeometry> {
-  return { type: 'GeometryCollection', geometries: versions.flatMap((version) => getRecordGeometry(version) ?? []) };
+function listGeometries(versions: readonly RecordEdit[]): { geometry: DamageGeometry }[] {
+  return versions.flatMap((version) => getRecordGeometry(version) ?? []).map((geometry) => ({ geometry }));
 }
 
 /** Renders nothing for records without a geometry. */
 export function VersionMap({ ownVersions, currentVersions }: VersionMapProps): ReactElement | null {
-  const own = useMemo(() => collectGeometries(ownVersions), [ownVersions]);
-  const current = useMemo(() => collectGeometries(currentVersions), [currentVersions]);
-  const bounds = mergeBounds([...own.geometries, ...current.geometries].map(calculateBounds));
+  const own = useMemo(() => createFeatureCollection(listGeometries(ownVersions)), [ownVersions]);
+  const current = useMemo(() => createFeatureCollection(listGeometries(currentVersions)), [currentVersions]);
+  const bounds = mergeBounds(
+    listGeometries([...ownVersions, ...currentVersions]).map(({ geometry }) => calculateBounds(geometry)),
+  );
   if (!bounds) return null;
   return (
     <>

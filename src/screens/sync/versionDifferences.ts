@@ -111,12 +111,12 @@ export function findVersionDifferences(
   units: Units,
 ): FieldDifference[] {
   const getFields = (version: RecordEdit): Record<string, DisplayField> => ({
-    Record: createField(version.record.deleted ? 'Deleted' : 'In use'),
+    Record: createField(version.record.deleted ? 'Deleted' : 'Saved'),
     ...getDisplayFields(version, units),
   });
   const currentFields: Partial<Record<string, DisplayField>> = current
     ? getFields(current)
-    : { Record: createField('Not created') };
+    : { Record: createField('Not received') };
   return Object.entries(getFields(own)).flatMap(([label, ownField]) => {
     const { value, text: currentText } = currentFields[label] ?? createField(null);
     const isSameText = ownField.text === currentText;

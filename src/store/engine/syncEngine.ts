@@ -142,7 +142,10 @@ export function startSyncEngine(context: EngineContext): SyncEngine {
     });
   }
 
-  const removeNetworkListener = services.network.addListener((hasNetwork) => void setConnection(hasNetwork));
+  const removeNetworkListener = services.network.addListener((hasNetwork) => {
+    // Android repeats the event whenever the signal strength changes.
+    if (!hasNetwork || !isConnected) void setConnection(hasNetwork);
+  });
   const removeForegroundListener = services.appLifecycle.addForegroundListener(() => void syncNow());
   schedulePoll();
   void syncNow();
