@@ -2,7 +2,15 @@ import { createPosition, createRectangle, createStar, parsePath } from '@latvus/
 
 import { addTeamMember } from '../dev/test/apiClient.ts';
 import { createActionPayload, createDamagePayload } from '../dev/test/recordPayloads.ts';
-import { chooseChip, getByTestId, goOffline, goOnline, openProperty, pressButton } from './support/appActions.ts';
+import {
+  chooseChip,
+  getByTestId,
+  getText,
+  goOffline,
+  goOnline,
+  openProperty,
+  pressButton,
+} from './support/appActions.ts';
 import {
   dragVertex,
   drawPath,
@@ -123,13 +131,16 @@ test('splits after a line that fell short, then merges the parts', async ({ admi
   expect(await pullLinks()).toEqual([[id], id]);
 });
 
-test('edits the hole of a 900-vertex stand, and trims an overlap that was flagged', async ({ admin, openDevice }) => {
+test('repairs a flagged overlap at the hole of a 900-vertex stand, which is deleted meanwhile', async ({
+  admin,
+  openDevice,
+}) => {
   const outline = createStar(Array.from({ length: 900 }, (_, index) => 100 + 6 * Math.sin((index * Math.PI) / 50)));
   const stand = {
     type: 'Polygon',
     coordinates: [outline, createRectangle(-20, -20, 20, 20)].flatMap(({ coordinates }) => coordinates),
   };
-  await seedBoundaries(admin, [stand, createRectangle(-25, -20, 20, 20)]);
+  const { compartments } = await seedBoundaries(admin, [stand, createRectangle(-25, -20, 20, 20)]);
   const page = await openEditor(openDevice, admin);
   await expect.poll(() => getRenderedFeatures(page, 'overlaps-fill')).not.toEqual([]);
   await checkScreen(page, 'edit-dense-stand');
@@ -137,6 +148,8 @@ test('edits the hole of a 900-vertex stand, and trims an overlap that was flagge
   await dragVertex(page, ...parsePath('20,20 5,5'));
   await pressButton(page, 'Save');
   await expect(getResultCard(page)).toContainText('overlaps compartment 2');
+  await admin.save('compartment', { ...compartments[0], deleted: true, updatedAt: new Date().toISOString() });
+  await expect(getText(page, /^1 compartment/)).toBeVisible();
   await pressButton(page, 'Trim to neighbours');
   await pressButton(page, 'Save');
   await expectAreasHa(admin, { 1: 2.967, 2: 0.18 });

@@ -61,6 +61,7 @@ test('acceptance check 3: a self-intersecting polygon is blocked, and the drawin
   await pressButton(page, 'Save');
   await expect(getResultCard(page).getByRole('alert')).toHaveText('The boundary crosses itself.');
   await expect.poll(() => getRenderedFeatures(page, 'problem-point')).not.toEqual([]);
+  expect(await getRenderedFeatures(page, 'sketch-line')).not.toEqual([]);
   await checkScreen(page, 'draw-crossing');
   expect(await pullCompartments(admin)).toEqual({});
 

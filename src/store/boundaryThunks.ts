@@ -7,11 +7,13 @@ import {
 import { assertCompartmentCount } from '@latvus/domain/compartments/compartmentCount.ts';
 import { findNextNumbers } from '@latvus/domain/compartments/numbering.ts';
 import type { PropertyRecords } from '@latvus/domain/compartments/propertyRecords.ts';
+import { relinkDamage } from '@latvus/domain/damage/compartmentLink.ts';
+import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { createRecord } from '@latvus/domain/records/createRecord.ts';
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
 
-import { selectPropertyRecords, selectRecord } from './recordSelectors.ts';
+import { selectPropertyRecords, selectRecord, selectRecordVersion } from './recordSelectors.ts';
 import { saveRecords } from './recordThunks.ts';
 import type { AppThunk, RootState } from './storeTypes.ts';
 
@@ -28,6 +30,14 @@ export function selectBoundaryBase(state: RootState, compartmentId: string): Bou
   return createBoundaryBase(compartment?.changeId ?? null, compartment?.geometry ?? null);
 }
 
+function saveWithDamageLinks(propertyId: string, records: readonly Compartment[]): AppThunk {
+  return async (dispatch, getState) => {
+    const { compartments, damageRecords } = selectRelinkableRecords(getState(), propertyId);
+    const edits = records.map((record): RecordEdit => ({ entity: 'compartment', record }));
+    await dispatch(saveRecords([...edits, ...relinkDamage(damageRecords, compartments, records)]));
+  };
+}
+
 /** Saves a compartment with the next free number and no stand data. Resolves to its id. */
 export function saveNewCompartment(propertyId: string, geometry: AreaGeometry): AppThunk<Promise<string>> {
   return async (dispatch, getState, { services }) => {
@@ -41,19 +51,19 @@ export function saveNewCompartment(propertyId: string, geometry: AreaGeometry): 
       geometry,
       updatedAt: new Date().toISOString(),
     });
-    await dispatch(saveRecords([{ entity: 'compartment', record }]));
+    await dispatch(saveWithDamageLinks(propertyId, [record]));
     return record.id;
   };
 }
 
-/** Saves `changes` as one group, onto the current versions of their compartments. */
-export function saveBoundaryChanges(changes: readonly BoundaryChange[]): AppThunk {
-  return async (dispatch, getState) => {
-    const edits = changes.flatMap(({ id, geometry, base }): RecordEdit[] => {
-      const compartment = selectRecord(getState(), 'compartment', id);
+/** Saves `changes` as one group, onto the current versions of their compartments. A deleted one is restored. */
+export function saveBoundaryChanges(propertyId: string, changes: readonly BoundaryChange[]): AppThunk {
+  return (dispatch, getState) => {
+    const records = changes.flatMap(({ id, geometry, base }) => {
+      const compartment = selectRecordVersion(getState(), 'compartment', id);
       const changeId = resolveBaseChangeId(base, selectBoundaryBase(getState(), id));
-      return compartment ? [{ entity: 'compartment', record: { ...compartment, geometry, changeId } }] : [];
+      return compartment ? [{ ...compartment, geometry, changeId, deleted: false }] : [];
     });
-    await dispatch(saveRecords(edits));
+    return dispatch(saveWithDamageLinks(propertyId, records));
   };
 }

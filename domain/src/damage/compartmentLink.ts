@@ -1,13 +1,15 @@
 import type { Position } from 'geojson';
 
 import { calculateAreaM2 } from '../geometry/area.ts';
-import { calculateBounds } from '../geometry/bounds.ts';
+import { calculateBounds, doBoundsIntersect } from '../geometry/bounds.ts';
 import { containsPosition } from '../geometry/containment.ts';
 import { calculateLocalScale } from '../geometry/ellipsoid.ts';
-import { type AreaFeature, searchFeatures } from '../geometry/features.ts';
+import { type AreaFeature, createFeatureSearch, searchFeatures } from '../geometry/features.ts';
 import { calculateIntersectionAreaM2 } from '../geometry/intersectionArea.ts';
 import { calculateLocalDistanceM } from '../geometry/localPlane.ts';
 import { interpolatePosition } from '../geometry/segments.ts';
+import type { DamageRecord } from '../records/damageRecord.ts';
+import type { RecordEdit } from '../records/entities.ts';
 import type { AreaGeometry, DamageGeometry } from '../records/geometrySchemas.ts';
 
 const TRACK_SAMPLE_COUNT = 500;
@@ -54,4 +56,24 @@ export function findDamageCompartmentId(geometry: DamageGeometry, compartments: 
         second.coverage - first.coverage || calculateAreaM2(first.boundary) - calculateAreaM2(second.boundary),
     );
   return best?.id ?? null;
+}
+
+/** The edits of the damage records that lie in another compartment once the boundary `changes` are saved. */
+export function relinkDamage(
+  damageRecords: readonly DamageRecord[],
+  compartments: readonly AreaFeature[],
+  changes: readonly AreaFeature[],
+): RecordEdit[] {
+  const searchCompartments = createFeatureSearch(compartments, changes);
+  return damageRecords.flatMap((damage): RecordEdit[] => {
+    const bounds = calculateBounds(damage.geometry);
+    const isAffected = changes.some(
+      ({ id, geometry }) => id === damage.compartmentId || doBoundsIntersect(bounds, calculateBounds(geometry)),
+    );
+    if (!isAffected) return [];
+    const compartmentId = findDamageCompartmentId(damage.geometry, searchCompartments(bounds));
+    return compartmentId === damage.compartmentId
+      ? []
+      : [{ entity: 'damageRecord', record: { ...damage, compartmentId } }];
+  });
 }

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
-import { createCompartment } from '../geometry/test/records.ts';
+import { createCompartment, createTestRecord } from '../geometry/test/records.ts';
 import { createPosition, createRectangle, parsePath, parsePolygon } from '../geometry/test/shapes.ts';
-import { findDamageCompartmentId } from './compartmentLink.ts';
+import { findDamageCompartmentId, relinkDamage } from './compartmentLink.ts';
 import { calculateCoveredVolumeM3 } from './coveredVolume.ts';
 import { isSalvageSuggested } from './salvage.ts';
 
@@ -25,6 +25,24 @@ test.each([
   ['an area that only touches', createRectangle(0, -50, 200, 0), null],
 ])('links %s', (_name, geometry, expectedId) => {
   expect(findDamageCompartmentId(geometry, compartments)).toBe(expectedId);
+});
+
+test('relinks only the damage that a moved or a new boundary puts in another compartment', () => {
+  const damageRecords = parsePath('10,10 90,10 50,95 50,150').map((coordinates) => {
+    const geometry = { type: 'Point', coordinates };
+    return createTestRecord('damageRecord', {
+      geometry,
+      compartmentId: findDamageCompartmentId(geometry, compartments),
+    });
+  });
+  const changes = [
+    { id: west.id, geometry: createRectangle(0, 0, 80, 90) },
+    { id: east.id, geometry: createRectangle(80, 0, 200, 100) },
+    { id: 'new', geometry: createRectangle(0, 100, 100, 200) },
+  ];
+  expect(relinkDamage(damageRecords, compartments, changes).map(({ record }) => record)).toEqual(
+    [east.id, null, 'new'].map((compartmentId, index) => ({ ...damageRecords[index + 1], compartmentId })),
+  );
 });
 
 test('sums the known volume under an area', () => {

@@ -4,7 +4,7 @@ import { normalizePositions } from './normalization.ts';
 import type { Ring } from './polygons.ts';
 import { visitContacts } from './segments.ts';
 
-type DirectedEdge = [from: Position, to: Position];
+export type DirectedEdge = [from: Position, to: Position];
 
 interface GraphNode {
   position: Position;

@@ -15,12 +15,14 @@ export interface Segment {
   north: number;
 }
 
-export interface SegmentContact {
+interface SegmentContact {
   /** `crossing`: both interiors. `touch`: an end of either segment. `overlap`: a common collinear stretch. */
   kind: 'crossing' | 'touch' | 'overlap';
   /** One position, or both ends of an overlap. */
   positions: Position[];
 }
+
+export type ContactVisitor = (contact: SegmentContact, first: Segment, second: Segment) => boolean | void;
 
 /** Exact sign: 1 when `position` is left of the line from `start` to `end`, -1 when right, 0 when on it. */
 export function calculateSide(start: Position, end: Position, position: Position): number {
@@ -32,7 +34,7 @@ export function interpolatePosition(start: Position, end: Position, fraction: nu
   return [start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction];
 }
 
-function createSegments(paths: readonly (readonly Position[])[]): Segment[] {
+export function createSegments(paths: readonly (readonly Position[])[]): Segment[] {
   const segments: Segment[] = [];
   paths.forEach((path, pathIndex) => {
     for (let index = 0; index < path.length - 1; index++) {
@@ -65,7 +67,20 @@ function calculateCrossing({ start, end }: Segment, other: Segment): Position {
   return interpolatePosition(start, end, startOffset / (startOffset - endOffset));
 }
 
-function findContact(first: Segment, second: Segment): SegmentContact | null {
+/** Whether `next` follows `previous` in the same path without doubling back over it. */
+function isContinuation(previous: Segment, next: Segment, segmentCount: number): boolean {
+  if (next.index !== (previous.index + 1) % segmentCount || !arePositionsEqual(previous.end, next.start)) return false;
+  const { start, end } = previous;
+  const dotProduct = (end[0] - start[0]) * (next.end[0] - end[0]) + (end[1] - start[1]) * (next.end[1] - end[1]);
+  return dotProduct > 0 || calculateSide(start, end, next.end) !== 0;
+}
+
+/** Ignores the common vertex of consecutive segments. `segmentCount` is that of the path of `first`. */
+export function findContact(first: Segment, second: Segment, segmentCount: number): SegmentContact | null {
+  const isConsecutive =
+    first.pathIndex === second.pathIndex &&
+    (isContinuation(first, second, segmentCount) || isContinuation(second, first, segmentCount));
+  if (isConsecutive) return null;
   const secondStartSide = calculateSide(first.start, first.end, second.start);
   const secondEndSide = calculateSide(first.start, first.end, second.end);
   if (secondStartSide * secondEndSide > 0) return null;
@@ -84,22 +99,11 @@ function findContact(first: Segment, second: Segment): SegmentContact | null {
   return overlapEnd ? { kind: 'overlap', positions: [position, overlapEnd] } : { kind: 'touch', positions: [position] };
 }
 
-/** Whether `next` follows `previous` in the same path without doubling back over it. */
-function isContinuation(previous: Segment, next: Segment, segmentCount: number): boolean {
-  if (next.index !== (previous.index + 1) % segmentCount || !arePositionsEqual(previous.end, next.start)) return false;
-  const { start, end } = previous;
-  const dotProduct = (end[0] - start[0]) * (next.end[0] - end[0]) + (end[1] - start[1]) * (next.end[1] - end[1]);
-  return dotProduct > 0 || calculateSide(start, end, next.end) !== 0;
-}
-
 /**
  * Sweeps west to east and reports every contact between two segments of `paths`, except the common vertex of
  * consecutive segments. Stops when `visitContact` returns true.
  */
-export function visitContacts(
-  paths: readonly (readonly Position[])[],
-  visitContact: (contact: SegmentContact, first: Segment, second: Segment) => boolean | void,
-): void {
+export function visitContacts(paths: readonly (readonly Position[])[], visitContact: ContactVisitor): void {
   const segments = createSegments(paths).sort((first, second) =>
     first.west < second.west ? -1 : first.west > second.west ? 1 : 0,
   );
@@ -111,10 +115,7 @@ export function visitContacts(
       const second = segments[secondIndex];
       if (second.west > east) break;
       if (second.south > north || second.north < south) continue;
-      const isConsecutive =
-        second.pathIndex === pathIndex &&
-        (isContinuation(first, second, segmentCount) || isContinuation(second, first, segmentCount));
-      const contact = isConsecutive ? null : findContact(first, second);
+      const contact = findContact(first, second, segmentCount);
       if (contact && visitContact(contact, first, second)) return;
     }
   }

@@ -1,9 +1,13 @@
 import type { Position } from 'geojson';
 
 import { arePositionsEqual, type Ring } from './polygons.ts';
-import { calculateSide, type Segment, visitContacts } from './segments.ts';
+import { calculateSide, type ContactVisitor, type Segment, visitContacts } from './segments.ts';
+import { findFirstIntersection } from './sweepLine.ts';
 
 const MAX_REPORTED_POSITION_COUNT = 20;
+
+/** visitContacts is faster on real boundaries and finds every crossing, but is quadratic on a star or a comb. */
+const MIN_SWEEP_LINE_VERTEX_COUNT = 1_000;
 
 /** The vertices before and after `position`, which lies on `segment` of `ring`. */
 function getAdjacentVertices(ring: Ring, { start, end, index }: Segment, position: Position): [Position, Position] {
@@ -32,11 +36,17 @@ function doRingsCrossAt(rings: readonly Ring[], first: Segment, second: Segment,
  * point. `rings` must have no repeated vertices.
  */
 export function findSelfIntersections(rings: readonly Ring[]): Position[] {
+  const isIntersection: ContactVisitor = ({ kind, positions }, first, second) =>
+    kind !== 'touch' || first.pathIndex === second.pathIndex || doRingsCrossAt(rings, first, second, positions[0]);
+  if (rings.reduce((vertexCount, ring) => vertexCount + ring.length, 0) >= MIN_SWEEP_LINE_VERTEX_COUNT) {
+    const position = findFirstIntersection(rings, isIntersection);
+    return position ? [position] : [];
+  }
   const intersections: Position[] = [];
-  visitContacts(rings, ({ kind, positions: [position] }, first, second) => {
-    const isAllowed =
-      kind === 'touch' && first.pathIndex !== second.pathIndex && !doRingsCrossAt(rings, first, second, position);
-    if (!isAllowed && !intersections.some((other) => arePositionsEqual(other, position))) intersections.push(position);
+  visitContacts(rings, (contact, first, second) => {
+    const [position] = contact.positions;
+    if (isIntersection(contact, first, second) && !intersections.some((other) => arePositionsEqual(other, position)))
+      intersections.push(position);
     return intersections.length === MAX_REPORTED_POSITION_COUNT;
   });
   return intersections;

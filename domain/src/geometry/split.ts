@@ -13,10 +13,7 @@ import { containsRing } from './ringNesting.ts';
 import { interpolatePosition } from './segments.ts';
 import { findSelfIntersections } from './selfIntersections.ts';
 import { findSnapPosition } from './snapping.ts';
-import { alignPaths, TOPOLOGY_TOLERANCE_M } from './topology.ts';
-
-/** Well above the rounding error of a position on an edge (about 1e-9 m), and too small to change an area. */
-const ROUNDING_TOLERANCE_M = 1e-5;
+import { alignPaths, ROUNDING_TOLERANCE_M, TOPOLOGY_TOLERANCE_M } from './topology.ts';
 
 const INCOMPLETE_SPLIT_MESSAGE = 'The split line must cross the compartment fully.';
 

@@ -10,6 +10,9 @@ import { arePositionsEqual, getRings, mapRings } from './polygons.ts';
 /** Neighbours in official stand data miss each other by up to a centimetre, so exact equality would not join them. */
 export const TOPOLOGY_TOLERANCE_M = 0.01;
 
+/** Well above the rounding error of a position on an edge (about 1e-9 m), and too small to change an area. */
+export const ROUNDING_TOLERANCE_M = 1e-5;
+
 export interface NodedVertex {
   /** One object for all vertices that coincide within the tolerance. */
   node: Position;

@@ -28,7 +28,7 @@ test.each([
   ['a hole that touches the outer ring at a point', parsePolygon(SQUARE, '50,0 70,40 30,40')],
   ['parts that touch at a corner', combinePolygons(parsePolygon(SQUARE), createRectangle(100, 100, 200, 200))],
   ['an island in a hole', combinePolygons(parsePolygon(SQUARE, HOLE), createRectangle(40, 40, 60, 60))],
-  ['20,000 vertices', createStar(Array.from({ length: 20_000 }, (_, index) => 1000 + (index % 2)))],
+  ['a star of 20,000 vertices', createStar(Array.from({ length: 20_000 }, (_, index) => (index % 2 ? 1000 : 20)))],
 ])('accepts %s', (_name, geometry) => {
   expect(findGeometryProblem(geometry)).toBeNull();
 });
@@ -105,6 +105,23 @@ test('matches a brute-force test of all edge pairs on degenerate rings', () => {
       expect(findGeometryProblem(createPolygon(path))?.code).toBe(isSimple ? undefined : 'selfIntersection');
     }),
     { ...PROPERTY_OPTIONS, numRuns: 2000 },
+  );
+});
+
+test('the sweep line for large geometries gives the same verdicts on degenerate rings and parts', () => {
+  const distantPart = createStar(Array(1000).fill(100), 5000);
+  const polygonsArbitrary = fc.oneof(
+    fc.tuple(gridPathArbitrary(7)),
+    fc.tuple(gridPathArbitrary(3), gridPathArbitrary(3)),
+  );
+  fc.assert(
+    fc.property(polygonsArbitrary, (paths) => {
+      const parts = paths.map((path) => createPolygon(path));
+      expect(findGeometryProblem(combinePolygons(...parts, distantPart))?.code).toBe(
+        findGeometryProblem(combinePolygons(...parts))?.code,
+      );
+    }),
+    { ...PROPERTY_OPTIONS, numRuns: 600 },
   );
 });
 

@@ -51,6 +51,17 @@ test('any tangled track closes into a valid area that covers what it winds aroun
   );
 });
 
+test('a tangled track with decimal coordinates, collinear only to within rounding, closes into a valid area', () => {
+  const cellsArbitrary = fc.array(fc.noBias(fc.tuple(fc.nat(6), fc.nat(6))), { minLength: 30 });
+  fc.assert(
+    fc.property(cellsArbitrary, (cells) => {
+      const path = cells.map(([column, row]) => [24.5 + column / 1000, 60 + row / 1000]);
+      expect(findGeometryProblem(closeTrack(path))).toBeNull();
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
 function readLongestTrack(fileName) {
   const tracks = readFileSync(getReferencePath(`tracks/${fileName}`), 'utf8').split('<trk>');
   return tracks

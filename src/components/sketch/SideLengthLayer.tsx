@@ -17,6 +17,7 @@ import { GeoJsonOverlay } from '../map/MapOverlay.tsx';
 const MIN_LABELED_SIDE_DP = 64;
 
 const LABEL_LAYER = createLabelLayer('side-lengths');
+// The map's own collision detection would fade the labels out and in on every step of a drag.
 const LAYERS = [
   {
     ...LABEL_LAYER,
@@ -36,11 +37,16 @@ export function SideLengthLayer({ paths }: { paths: readonly (readonly Position[
   const labels = useMemo(() => {
     const scale = calculateLocalScale(viewport.center[1]);
     const minLengthM = MIN_LABELED_SIDE_DP * calculateMetresPerDp(viewport);
+    const sides = findEdgesInBounds(paths, calculateVisibleBounds(viewport))
+      .filter(([start, end]) => calculateLocalDistanceM(start, end, scale) >= minLengthM)
+      .map(([start, end]) => ({ start, end, midpoint: interpolatePosition(start, end, 0.5) }));
+    const areColliding = (first: Position, second: Position): boolean =>
+      calculateLocalDistanceM(first, second, scale) < minLengthM / 2;
     return createFeatureCollection(
-      findEdgesInBounds(paths, calculateVisibleBounds(viewport))
-        .filter(([start, end]) => calculateLocalDistanceM(start, end, scale) >= minLengthM)
-        .map(([start, end]) => ({
-          geometry: { type: 'Point', coordinates: interpolatePosition(start, end, 0.5) },
+      sides
+        .filter((side) => sides.find(({ midpoint }) => areColliding(midpoint, side.midpoint)) === side)
+        .map(({ start, end, midpoint }) => ({
+          geometry: { type: 'Point', coordinates: midpoint },
           label: formatQuantity(calculateDistanceM(start, end), 'length'),
           angleDeg: -Math.atan(((end[1] - start[1]) * scale.y) / ((end[0] - start[0]) * scale.x)) / RADIANS_PER_DEGREE,
         })),

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { isAccuracyPoor } from '@latvus/domain/tracks/locationFix.ts';
+
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useMap } from '../../hooks/useMap.ts';
 import { usePosition } from '../../hooks/usePosition.ts';
@@ -9,8 +11,6 @@ import { MapToolbar } from '../map/MapToolbar.tsx';
 import { ToolButton } from '../map/ToolButton.tsx';
 import { revealPositions } from './revealPositions.ts';
 import { snappingPreference, type VertexEditor } from './useVertexEditor.ts';
-
-const POOR_ACCURACY_M = 15;
 
 function GpsPointButton<Value>({ editor }: { editor: VertexEditor<Value> }): ReactElement {
   const map = useMap();
@@ -22,7 +22,7 @@ function GpsPointButton<Value>({ editor }: { editor: VertexEditor<Value> }): Rea
     if (!fix) return;
     editor.applyGpsPosition(fix.position);
     revealPositions(map, [fix.position]);
-    if (fix.accuracyM !== null && fix.accuracyM > POOR_ACCURACY_M) {
+    if (isAccuracyPoor(fix.accuracyM)) {
       showMessage(`GPS accuracy is poor (±${formatQuantity(Math.ceil(fix.accuracyM), 'length')}). Check the point.`);
     }
   }

@@ -1,5 +1,8 @@
 import { useState } from 'react';
 
+import { useObservableValue } from '../../hooks/useObservableValue.ts';
+import { ObservableValue } from '../../utils/ObservableValue.ts';
+
 const MAX_UNDO_COUNT = 200;
 
 export interface EditHistory<Value> {
@@ -22,12 +25,18 @@ export function useEditHistory<Value>(
   draftValue: Value | undefined,
   onChange: (value: Value) => unknown,
 ): EditHistory<Value> {
-  const [{ values, index, preview }, setState] = useState<{ values: Value[]; index: number; preview?: Value }>(
-    draftValue === undefined ? { values: [initialValue], index: 0 } : { values: [initialValue, draftValue], index: 1 },
-  );
+  // An external store renders before the next event, so the second of two quick taps never builds on a stale value.
+  const [state] = useState(() => {
+    const initialValues = draftValue === undefined ? [initialValue] : [initialValue, draftValue];
+    return new ObservableValue<{ values: Value[]; index: number; preview?: Value }>({
+      values: initialValues,
+      index: initialValues.length - 1,
+    });
+  });
+  const { values, index, preview } = useObservableValue(state);
 
   function selectValue(nextValues: Value[], nextIndex: number): void {
-    setState({ values: nextValues, index: nextIndex });
+    state.setValue({ values: nextValues, index: nextIndex });
     onChange(nextValues[nextIndex]);
   }
 
@@ -36,12 +45,12 @@ export function useEditHistory<Value>(
     displayedValue: preview ?? values[index],
     canUndo: index > 0,
     canRedo: index < values.length - 1,
-    previewValue: (value) => setState((state) => ({ ...state, preview: value })),
+    previewValue: (value) => state.setValue({ ...state.getValue(), preview: value }),
     commitValue: (value) => {
       const earlierValues = values.slice(0, index + 1).slice(-MAX_UNDO_COUNT);
       selectValue([...earlierValues, value], earlierValues.length);
     },
-    resetValue: (value) => setState({ values: [value], index: 0 }),
+    resetValue: (value) => state.setValue({ values: [value], index: 0 }),
     undo: () => selectValue(values, index - 1),
     redo: () => selectValue(values, index + 1),
   };

@@ -4,14 +4,15 @@ import { useOpenMap } from '../../hooks/useAppNavigation.ts';
 import { useEditingHint } from '../../hooks/useEditingHint.ts';
 import { selectDraft } from '../../store/drafts.ts';
 import { useAppSelector, useAppStore } from '../../store/hooks.ts';
-import { selectPropertyRecords, selectRecord } from '../../store/recordSelectors.ts';
+import { selectPropertyRecords, selectRecord, selectRecordVersion } from '../../store/recordSelectors.ts';
 import type { MapModeProps } from '../map/mapModeProps.ts';
 import { BoundaryPicker } from './BoundaryPicker.tsx';
 import type { BoundaryTool, BoundaryToolProps } from './boundaryToolProps.ts';
+import { getPointDraftKey, getSplitDraftKey } from './draftKeys.ts';
 import { MergeTool } from './MergeTool.tsx';
 import { PointTool } from './PointTool.tsx';
 import { PropertyBoundaryEditor } from './PropertyBoundaryEditor.tsx';
-import { getSplitDraftKey, SplitTool } from './SplitTool.tsx';
+import { SplitTool } from './SplitTool.tsx';
 import { useFitOnOpen } from './useFitOnOpen.ts';
 
 const TOOL_COMPONENTS: Record<BoundaryTool, ComponentType<BoundaryToolProps>> = {
@@ -36,7 +37,12 @@ function CompartmentBoundaryEditor(toolProps: Omit<BoundaryToolProps, 'onChangeT
 export function EditBoundaryMode({ propertyId, recordId = '', onExit }: MapModeProps): ReactElement | null {
   const openMap = useOpenMap();
   const property = useAppSelector((state) => selectRecord(state, 'property', propertyId));
-  const compartment = useAppSelector((state) => selectRecord(state, 'compartment', recordId));
+  // Unsaved points keep the editor open when a colleague deletes the compartment.
+  const compartment = useAppSelector((state) =>
+    selectDraft(state, getPointDraftKey(recordId))
+      ? selectRecordVersion(state, 'compartment', recordId)
+      : selectRecord(state, 'compartment', recordId),
+  );
   const compartments = useAppSelector((state) => selectPropertyRecords(state, 'compartment', propertyId));
   const openRecord = (selectedId: string): void => openMap({ propertyId, mode: 'editBoundary', recordId: selectedId });
 

@@ -9,7 +9,7 @@ import { formatCount } from '@latvus/domain/units/format.ts';
 
 import { GeometryLayer } from '../../components/map/GeometryLayer.tsx';
 import { ToolButton } from '../../components/map/ToolButton.tsx';
-import { EditableShape } from '../../components/sketch/SketchLayer.tsx';
+import { EditableShape } from '../../components/sketch/EditableShape.tsx';
 import { SketchToolbar } from '../../components/sketch/SketchToolbar.tsx';
 import { useDiscardConfirmation } from '../../components/sketch/useDiscardConfirmation.ts';
 import { useMapPress } from '../../hooks/useMap.ts';
@@ -57,7 +57,7 @@ export function PointTool({
   async function saveChanges(): Promise<void> {
     const problem = findBoundaryProblem(compartments, changes);
     if (problem) return editor.setProblem(problem);
-    await dispatch(saveBoundaryChanges(changes));
+    await dispatch(saveBoundaryChanges(compartment.propertyId, changes));
     await editor.clearDraft();
     onExit(compartment.id);
   }

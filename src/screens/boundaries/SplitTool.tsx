@@ -22,10 +22,7 @@ import { saveRecords } from '../../store/recordThunks.ts';
 import { mapColors } from '../../theme/theme.ts';
 import { BoundaryToolCard } from './BoundaryToolCard.tsx';
 import type { BoundaryToolProps } from './boundaryToolProps.ts';
-
-export function getSplitDraftKey(compartmentId: string): string {
-  return `compartmentSplit/${compartmentId}`;
-}
+import { getSplitDraftKey } from './draftKeys.ts';
 
 /** Empty while `line` does not yet cross `geometry`. */
 function previewPartAreasHa(geometry: AreaGeometry, line: Position[]): number[] {

@@ -11,11 +11,12 @@ import { useVertexEditor, type VertexEditor } from '../../components/sketch/useV
 import { useDraft } from '../../hooks/useDraft.ts';
 import { selectBoundaryBase } from '../../store/boundaryThunks.ts';
 import { useAppStore } from '../../store/hooks.ts';
+import { getPointDraftKey } from './draftKeys.ts';
 
 const NO_CHANGES: BoundaryChange[] = [];
 
 interface PointEditor extends VertexEditor<BoundaryChange[]> {
-  /** The committed changes of the compartments that still exist, the edited one first. */
+  /** The committed changes of the edited compartment, then of the neighbours that still exist. */
   changes: BoundaryChange[];
   trimValue: () => BoundaryChange[];
   clearDraft: () => Promise<void>;
@@ -30,14 +31,14 @@ export function usePointEditor(
   const store = useAppStore();
   const { id: compartmentId, propertyId, number } = compartment;
   const { draft, saveDraft, clearDraft } = useDraft<BoundaryChange[]>({
-    key: `compartmentBoundary/${compartmentId}`,
+    key: getPointDraftKey(compartmentId),
     title: `Boundary of compartment ${number}`,
   });
   const history = useEditHistory(NO_CHANGES, draft, (value) => (value.length > 0 ? saveDraft(value) : clearDraft()));
   const changes = useMemo(
     () =>
       history.value
-        .filter((change) => compartments.some(({ id }) => id === change.id))
+        .filter((change) => change.id === compartmentId || compartments.some(({ id }) => id === change.id))
         .sort((first, second) => Number(second.id === compartmentId) - Number(first.id === compartmentId)),
     [history.value, compartments, compartmentId],
   );
