@@ -48,8 +48,12 @@ export function selectTileDirectory(state: RootState, propertyId?: string): stri
   return `${selectAccountDirectory(state)}/tiles${propertyId ? `/${propertyId}` : ''}`;
 }
 
-export function getTilePathTemplate(propertyDirectory: string, { id, dataVersion }: MapLayer): string {
-  return `${propertyDirectory}/${id}/${dataVersion}/{z}/{x}/{y}`;
+export function getVersionPath(propertyDirectory: string, { id, dataVersion }: MapLayer): string {
+  return `${propertyDirectory}/${id}/${dataVersion}`;
+}
+
+export function getTilePathTemplate(propertyDirectory: string, layer: MapLayer): string {
+  return `${getVersionPath(propertyDirectory, layer)}/{z}/{x}/{y}`;
 }
 
 type Features = readonly { geometry: DamageGeometry }[];

@@ -11,6 +11,7 @@ import {
   defineMapDownload,
   defineOfflineMap,
   getTilePathTemplate,
+  getVersionPath,
   IDLE_DOWNLOAD,
   type MapDownload,
   offlinePropertyIdsValue,
@@ -95,6 +96,20 @@ function completeDownload(run: DownloadRun): AppThunk {
   };
 }
 
+function assertFreeSpace({ directory }: DownloadRun, regions: readonly OfflineRegion[]): AppThunk {
+  return async (_dispatch, _getState, { services: { files } }) => {
+    let missingBytes = estimateDownloadBytes(regions);
+    for (const { layer } of regions)
+      missingBytes -= await files.getDirectorySizeBytes(getVersionPath(directory, layer));
+    const requiredBytes = missingBytes + RESERVED_BYTES;
+    if (missingBytes <= 0 || requiredBytes <= (await files.getFreeSpaceBytes())) return;
+    throw new RuleError(
+      'storageFull',
+      `This map needs about ${formatBytes(requiredBytes)} of free space on the phone.`,
+    );
+  };
+}
+
 function downloadMissingRegions(run: DownloadRun): AppThunk {
   return async (dispatch, getState, { services: { files }, runtime }) => {
     const { propertyId, directory } = run;
@@ -110,13 +125,8 @@ function downloadMissingRegions(run: DownloadRun): AppThunk {
     }
 
     await reportProgress();
-    const requiredBytes = estimateDownloadBytes(regions) + RESERVED_BYTES;
-    if (totalCount > 0 && requiredBytes > (await files.getFreeSpaceBytes())) {
-      throw new RuleError(
-        'storageFull',
-        `This map needs about ${formatBytes(requiredBytes)} of free space on the phone.`,
-      );
-    }
+    await dispatch(assertFreeSpace(run, regions));
+    dispatch(assertActive(run));
     await dispatch(
       setStoredValue(offlinePropertyIdsValue, (ids) => (ids.includes(propertyId) ? ids : [...ids, propertyId])),
     );

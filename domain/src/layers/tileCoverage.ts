@@ -20,11 +20,17 @@ export function padBounds([west, south, east, north]: Bounds, marginM: number): 
   return [west - longitudeMargin, south - latitudeMargin, east + longitudeMargin, north + latitudeMargin];
 }
 
+/** The sum is the tighter bound for scattered areas, and the merged bounds for adjoining ones. */
+function calculateMaxCellCount(areas: readonly Bounds[], zoom: number): number {
+  const countCells = (bounds: Bounds | null): number => (bounds ? countTiles(calculateTileRange(bounds, zoom)) : 0);
+  const summedCount = areas.reduce((total, area) => total + countCells(area), 0);
+  return Math.min(summedCount, countCells(mergeBounds(areas)));
+}
+
 /** The cells that touch any of `areas`. */
 export function createTileCoverage(areas: readonly Bounds[]): TileCoverage {
-  const bounds = mergeBounds(areas);
   let zoom = MAX_CELL_ZOOM;
-  while (bounds && countTiles(calculateTileRange(bounds, zoom)) > MAX_CELL_COUNT) zoom--;
+  while (calculateMaxCellCount(areas, zoom) > MAX_CELL_COUNT) zoom--;
   const cells = new Set<number>();
   for (const area of areas) {
     for (const { x, y } of iterateTiles(calculateTileRange(area, zoom), zoom)) cells.add(y * 2 ** zoom + x);

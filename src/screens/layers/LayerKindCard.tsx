@@ -26,7 +26,7 @@ interface LayerKindCardProps {
 }
 
 function formatLayerSummary(kind: LayerKind, layers: readonly MapLayer[]): string {
-  if (layers.length === 0) return kind === 'orthophoto' ? 'Import a drone flight to make one' : 'None for this area';
+  if (layers.length === 0) return kind === 'orthophoto' ? 'Made from drone flights' : 'None for this area';
   if (kind === 'orthophoto') return formatCount(layers.length, 'flight');
   if (kind !== 'treeHeight') return layers.length === 1 ? layers[0].name : formatCount(layers.length, 'sheet');
   const dates = layers.flatMap(({ acquiredAt }) => (acquiredAt ? [formatLayerDate(acquiredAt)] : []));

@@ -104,7 +104,7 @@ export function OfflineMapScreen({ route, navigation }: ScreenProps<'OfflineMap'
       />
       <FigureGrid>
         <FigureTile
-          caption="To download"
+          caption="Download size"
           tone="information"
           value={formatBytes(estimateDownloadBytes(missingRegions))}
         />

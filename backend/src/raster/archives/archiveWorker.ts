@@ -57,8 +57,14 @@ async function storeTile(directory: string, { tile, bytes }: ArchiveTile): Promi
 }
 
 /** Opens the archive that this thread's later extractTileBatch calls read. */
-export async function openArchive({ path, format }: ArchiveSource): Promise<Omit<TileArchive, 'tiles'>> {
-  archive = await parseLayerFile(() => (format === 'mbtiles' ? openMbtiles(path) : openPmtiles(path)));
+export async function openArchive({
+  path,
+  format,
+  scratchDirectory,
+}: ArchiveSource & { scratchDirectory: string }): Promise<Omit<TileArchive, 'tiles'>> {
+  archive = await parseLayerFile(() =>
+    format === 'mbtiles' ? openMbtiles(path, scratchDirectory) : openPmtiles(path),
+  );
   return { tileCount: archive.tileCount, attribution: archive.attribution };
 }
 

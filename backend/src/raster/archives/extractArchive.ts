@@ -1,3 +1,6 @@
+import { mkdtemp } from 'node:fs/promises';
+import { join } from 'node:path';
+
 import { mergeBounds } from '@latvus/domain/geometry/bounds.ts';
 import { calculateTileRange, unprojectFromWorld } from '@latvus/domain/geometry/webMercator.ts';
 import { MAX_ATTRIBUTION_LENGTH } from '@latvus/domain/layers/layerImport.ts';
@@ -7,6 +10,7 @@ import type { Bounds } from '@latvus/domain/records/geometrySchemas.ts';
 
 import { assertFreeSpace, assertTileCount } from '../importLimits.ts';
 import { createLayerFileError } from '../layerFileError.ts';
+import { removeDirectory } from '../layerFiles.ts';
 import { runInParserThread } from '../parserThread.ts';
 import { buildTilePyramid } from '../tiles/buildTilePyramid.ts';
 import { iterateStoredTiles, listStoredZooms } from '../tiles/tileFiles.ts';
@@ -49,9 +53,10 @@ export async function extractArchive(
   directory: string,
   { signal, onProgress }: TilingControl,
 ): Promise<TileSet & { attribution: string }> {
+  const scratchDirectory = await mkdtemp(join(directory, 'scratch-'));
   const workerUrl = new URL('./archiveWorker.ts', import.meta.url);
   const attributionHtml = await runInParserThread<typeof Archive, string>(workerUrl, async (runTask) => {
-    const { tileCount, attribution } = await runTask('openArchive', source);
+    const { tileCount, attribution } = await runTask('openArchive', { ...source, scratchDirectory });
     for (let extractedCount = 0; ;) {
       signal?.throwIfAborted();
       assertTileCount(Math.max(tileCount, extractedCount));
@@ -62,6 +67,7 @@ export async function extractArchive(
       if (extractedCount <= tileCount) onProgress?.(extractedCount / tileCount);
     }
   });
+  await removeDirectory(scratchDirectory);
   const zooms = listStoredZooms(directory);
   const bounds = measureStoredBounds(directory, zooms);
   if (!bounds) throw createLayerFileError('The archive has no tiles.');

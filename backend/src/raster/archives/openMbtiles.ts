@@ -1,4 +1,5 @@
-import { statSync } from 'node:fs';
+import { statSync, symlinkSync } from 'node:fs';
+import { join, resolve } from 'node:path';
 import sqlite, { type Database } from 'node-sqlite3-wasm';
 
 import { createDamagedFileError, createLayerFileError } from '../layerFileError.ts';
@@ -15,8 +16,13 @@ function* iterateMbtiles(database: Database): Generator<ArchiveTile> {
 }
 
 /** The file stays open until the thread ends. */
-export function openMbtiles(path: string): TileArchive {
-  const database = new sqlite.Database(path, { readOnly: true });
+export function openMbtiles(path: string, scratchDirectory: string): TileArchive {
+  // SQLite creates lock and WAL files beside the database, and an operator's directory may be read-only.
+  const linkPath = join(scratchDirectory, 'archive');
+  symlinkSync(resolve(path), linkPath);
+  const database = new sqlite.Database(linkPath, { readOnly: true });
+  // This SQLite build opens a file in WAL mode only with an exclusive lock.
+  database.exec('pragma locking_mode = exclusive');
   // SQLite reads the missing end of a partial last page as zeros.
   if (statSync(path).size % Number(database.get('pragma page_size')?.page_size) !== 0) throw createDamagedFileError();
   const tableNames = database.all('select name from sqlite_master').map(({ name }) => name);

@@ -54,7 +54,8 @@ export async function tileGeoTiff(
     Inspection.GeoTiffDescription
   >(new URL('./inspectionWorker.ts', import.meta.url), (runTask) => runTask('inspectGeoTiff', source));
   const { widthPx, heightPx } = image;
-  assertTileCount(countTiles(calculateTileRange(bounds, maxZoom)));
+  const tileCount = countTiles(calculateTileRange(bounds, maxZoom));
+  assertTileCount(tileCount);
   assertFreeSpace(directory, (widthPx + STRIPE_WIDTH_PX) * heightPx * BYTES_PER_PIXEL);
   const pixelFile = { path: getPixelFilePath(directory), widthPx, heightPx, hasHeights };
   await writeFile(pixelFile.path, '');
@@ -75,7 +76,7 @@ export async function tileGeoTiff(
     );
     if (listStoredZooms(directory).length === 0) throw createLayerFileError('Every pixel of the file is empty.');
     return buildMissingZooms(pool, directory, { bounds, maxZoom, signal: control.signal });
-  });
+  }, tileCount);
 
   if (hasHeights) await saveHeightRaster(directory, { widthPx, heightPx, grid });
   else await rm(pixelFile.path);

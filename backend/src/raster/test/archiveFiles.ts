@@ -15,6 +15,7 @@ export function createSolidPng([r, g, b]: number[], sizePx = 256) {
 export function writeMbtiles(directory: string, metadata: object, rows: [number, number, number, Uint8Array][]) {
   const path = join(directory, `${randomUUID()}.mbtiles`);
   const database = new sqlite.Database(path);
+  database.exec('pragma locking_mode = exclusive; pragma journal_mode = wal');
   database.exec(
     'create table metadata (name, value); create table tiles (zoom_level, tile_column, tile_row, tile_data)',
   );

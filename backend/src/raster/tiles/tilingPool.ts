@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { runConcurrently } from '@latvus/domain/runConcurrently.ts';
 
 import { createWorkerPool, type WorkerPool } from '../../workers/createWorkerPool.ts';
@@ -8,9 +10,15 @@ type TilingPool = WorkerPool<typeof TilingTasks>;
 
 /** One task covers 4 × 4 leaf tiles, which keeps the threads evenly loaded. */
 export const TILE_TREE_DEPTH = 2;
+/** Starting a thread costs as much as rendering about this many tiles. */
+const MIN_TILES_PER_THREAD = 32;
 
-export async function runWithTilingPool<Result>(operation: (pool: TilingPool) => Promise<Result>): Promise<Result> {
-  const pool = createWorkerPool<typeof TilingTasks>(new URL('./tilingWorker.ts', import.meta.url));
+export async function runWithTilingPool<Result>(
+  operation: (pool: TilingPool) => Promise<Result>,
+  tileCount = Infinity,
+): Promise<Result> {
+  const threadCount = Math.min(availableParallelism(), Math.ceil(tileCount / MIN_TILES_PER_THREAD));
+  const pool = createWorkerPool<typeof TilingTasks>(new URL('./tilingWorker.ts', import.meta.url), threadCount);
   try {
     return await operation(pool);
   } finally {
