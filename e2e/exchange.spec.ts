@@ -1,6 +1,7 @@
-import { createCell, createFeatures } from '@latvus/domain/imports/test/importFixtures.ts';
+import { createCell, createFeatures, UNIT_RING } from '@latvus/domain/imports/test/importFixtures.ts';
 
 import { createCompartmentPayload, createPropertyPayload } from '../dev/test/recordPayloads.ts';
+import { getReferencePath, hasReferenceData } from '../dev/test/referenceData.ts';
 import {
   chooseChip,
   fillFields,
@@ -31,13 +32,7 @@ function createStandFile() {
     { Kuvio: 4 },
   ].map((row, rowIndex) => {
     const widthM = rowIndex < 3 ? 100 : 0.5;
-    const ring = [
-      [0, 0],
-      [widthM, 0],
-      [widthM, 100],
-      [0, 100],
-      [0, 0],
-    ].map(([x, y]) => [500_000 + 100 * rowIndex + x, 6_900_000 + y]);
+    const ring = UNIT_RING.map(([x, y]) => [500_000 + 100 * rowIndex + widthM * x, 6_900_000 + 100 * y]);
     return { ...row, geometry: { type: 'Polygon', coordinates: [ring] } };
   });
   return createUpload('kuviot.geojson', JSON.stringify({ type: 'FeatureCollection', features: createFeatures(rows) }));
@@ -73,11 +68,11 @@ test('imports a stand file with corrected mappings, imports it again and updates
   await fillFields(page, { 'Inventory year': '2015' });
 
   await chooseChip(page, 'Columns');
-  await pressButton(page, 'Volume: Not imported');
+  await pressButton(page, /Volume Not imported/);
   await checkScreen(page, 'import-column-dialog');
   await chooseChip(page, /PUUSTO/);
   await checkScreen(page, 'import-columns');
-  await pressButton(page, 'RaKo: Keep in the note');
+  await pressButton(page, /RaKo.*Keep in the note/);
   await chooseChip(page, 'Birch');
   await chooseChip(page, 'Problems (2)');
   await expect(getByTestId(page, 'import-problem')).toHaveText([/Row 4.*0\.01 ha.*Left out/, /Row 2.*Site class/]);
@@ -143,4 +138,21 @@ test('exports CSV and GeoJSON offline, and online a GeoPackage that imports back
   await pickFiles(page, 'Choose file', createUpload(fileName, bytes));
   await expect(getByTestId(page, 'figure:Unchanged')).toContainText('1');
   await expect(getButton(page, 'Nothing to import')).toBeDisabled();
+});
+
+test("imports the Forest Centre's 1,840 stands", async ({ admin, openDevice }) => {
+  test.skip(!hasReferenceData, 'REFERENCE_DATA_DIRECTORY is not set');
+  await admin.save('property', createPropertyPayload({ name: 'Nuuksio' }));
+  const page = await openDevice({ account: admin });
+  await openProperty(page, 'Nuuksio');
+  await pressButton(page, 'Import compartments');
+  await pickFiles(page, 'Choose file', getReferencePath('nuuksio/MV_L4132D.gpkg'));
+  await expect(getByTestId(page, 'figure:New')).toContainText('2,166.03 ha');
+  await checkScreen(page, 'import-sheet');
+  await chooseChip(page, 'Problems (205)');
+  await expect(getByTestId(page, 'import-problem').first()).toContainText('“7” is kept in the note');
+  await pressButton(page, 'Import 1,840 compartments');
+  await expect(getText(page, '1,840 compartments · 2,166.03 ha')).toBeVisible();
+  await expect(getByTestId(page, 'sync-banner')).toBeHidden({ timeout: 120_000 });
+  expect(await listCompartments(admin)).toHaveLength(1840);
 });

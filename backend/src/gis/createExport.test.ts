@@ -44,6 +44,7 @@ describe.each(Object.entries(EXPORT_FORMATS))('%s', (format, { extension }) => {
       expect(output.match(/^OGRFeature/gm)).toHaveLength(records[content].length);
       for (const { id } of records[content]) expect(output).toContain(id);
       if (content === 'compartments') expect(output).toContain('<b>Mänty</b> & "kuusi"; ŠŽ 🌲');
+      if (content === 'compartments') expect(output).toMatch(/isProtecte.* = (1|true)$/m);
       if (format !== 'csv') expect(output).toMatch(/WGS 84[^]*POLYGON \(+25\.12/);
     },
   );

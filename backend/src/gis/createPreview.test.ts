@@ -3,20 +3,14 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 
-import { applyImport, createCell, createFeatures } from '@latvus/domain/imports/test/importFixtures.ts';
+import { applyImport, createCell, createFeatures, UNIT_RING } from '@latvus/domain/imports/test/importFixtures.ts';
 
 import { getTemporaryRoot } from '../dataDirectories.ts';
 import { hasNativeGdal, runNativeGdal, startGisTestServer } from './test/gisTestServer.ts';
 
 const { server, requestPreview, previewFile, exportTable } = await startGisTestServer();
 
-const GRID_RING = [
-  [0, 0],
-  [100, 0],
-  [100, 100],
-  [0, 100],
-  [0, 0],
-].map(([x, y]) => [500_000 + x, 6_900_000 + y]);
+const GRID_RING = UNIT_RING.map(([x, y]) => [500_000 + 100 * x, 6_900_000 + 100 * y]);
 
 function createCollection(rows, members = {}) {
   return { type: 'FeatureCollection', name: 'stands', ...members, features: createFeatures(rows) };
@@ -255,6 +249,14 @@ describe('bad input', () => {
     const archive = Buffer.from(zipSync({ 'a.csv': new Uint8Array(100_000) }));
     archive.writeUInt32LE(declaredByteCount, archive.lastIndexOf('PK\x01\x02') + 24);
     await expectRefusal(requestPreview('a.zip', archive), status, code);
+  });
+
+  it.each([
+    ['a.geojson', '{"coordinates":[[', '[1,2],', '20,000 points'],
+    ['a.csv', '"', '1\n2\n3\n4\n', '5,000 rows'],
+  ])('refuses a very long %s before parsing it', async (fileName, prefix, repeatedText, expectedMessage) => {
+    const responsePromise = requestPreview(fileName, prefix + repeatedText.repeat(600_000));
+    await expectRefusal(responsePromise, 413, 'fileTooLarge', expectedMessage);
   });
 
   it('does not send a geometry that is far past the vertex limit', async () => {

@@ -9,10 +9,9 @@ import {
 import { suggestColumnMapping } from '@latvus/domain/imports/suggestColumnMapping.ts';
 import { MAX_VERTEX_COUNT } from '@latvus/domain/limits.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
-import { formatNumber } from '@latvus/domain/units/format.ts';
 
 import { isWgs84Position, listColumns, listPositions, parseFeature } from './featureParsing.ts';
-import { checkVertexCount } from './importLimits.ts';
+import { checkVertexCount, VERTEX_LIMIT_MESSAGE } from './importLimits.ts';
 import { listSourceLayers } from './readers/listSourceLayers.ts';
 import type { SourceFile, SourceLayer } from './readers/sourceLayer.ts';
 import { reprojectPositions, WGS84 } from './reprojection.ts';
@@ -53,9 +52,7 @@ async function convertGeometries(
     const isTooLarge = featurePositions.length > MAX_SENT_VERTEX_COUNT;
     if (!isTooLarge && featurePositions.every(isWgs84Position)) return;
     features[featureIndex].geometry = null;
-    rowErrors[featureIndex] = isTooLarge
-      ? `A boundary can have at most ${formatNumber(MAX_VERTEX_COUNT)} points.`
-      : 'The coordinates are outside the coordinate system.';
+    rowErrors[featureIndex] = isTooLarge ? VERTEX_LIMIT_MESSAGE : 'The coordinates are outside the coordinate system.';
   });
 }
 
@@ -68,7 +65,8 @@ export async function createPreview(file: SourceFile, options: PreviewOptions): 
   const features = content.features.map(parseFeature);
   const rowErrors = { ...content.table?.rowErrors };
   features.forEach(({ geometry }, featureIndex) => {
-    if (!geometry && content.features[featureIndex].geometry) rowErrors[featureIndex] = 'The boundary cannot be read.';
+    if (!geometry && content.features[featureIndex].geometry)
+      rowErrors[featureIndex] = 'The boundary is incomplete, or its coordinates are not numbers.';
   });
   await convertGeometries(features, options.crs ?? content.crs, rowErrors);
 

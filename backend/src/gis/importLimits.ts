@@ -1,10 +1,14 @@
-import { MAX_COMPARTMENTS_PER_PROPERTY } from '@latvus/domain/limits.ts';
+import { MAX_COMPARTMENTS_PER_PROPERTY, MAX_VERTEX_COUNT } from '@latvus/domain/limits.ts';
 import { formatNumber } from '@latvus/domain/units/format.ts';
 
 import { HttpError } from '../HttpError.ts';
 
 /** As many as a GeoJSON file of MAX_IMPORT_BYTES holds at full precision, which also bounds the reply. */
-export const MAX_FILE_VERTEX_COUNT = 5_000_000;
+const MAX_FILE_VERTEX_COUNT = 5_000_000;
+/** A smaller geometry past MAX_VERTEX_COUNT is cheap to parse, so only its row is refused. */
+const MAX_PARSED_VERTEX_COUNT = 500_000;
+
+export const VERTEX_LIMIT_MESSAGE = `A boundary can have at most ${formatNumber(MAX_VERTEX_COUNT)} points.`;
 
 export function createLimitError(message: string): HttpError {
   return new HttpError(413, 'fileTooLarge', message);
@@ -21,4 +25,8 @@ export function checkRowCount(rowCount: number): void {
 export function checkVertexCount(vertexCount: number): void {
   if (vertexCount <= MAX_FILE_VERTEX_COUNT) return;
   throw createLimitError(`The file has more than ${formatNumber(MAX_FILE_VERTEX_COUNT)} boundary points. Split it.`);
+}
+
+export function checkRowVertexCount(vertexCount: number): void {
+  if (vertexCount > MAX_PARSED_VERTEX_COUNT) throw createLimitError(VERTEX_LIMIT_MESSAGE);
 }

@@ -43,6 +43,8 @@ export function applyAttributes(
     const difference = Math.abs((record[field] ?? NaN) - (compartment[field] ?? NaN));
     if (difference < ROUNDING_TOLERANCE) record[field] = compartment[field];
   }
+  // A date left from a typed volume would make an old file's volume count as newer than a final felling.
+  if (record.volumeM3Ha !== compartment.volumeM3Ha) record.volumeEnteredAt = null;
 
   const note = noteParts.map(sanitizeText).reduce(mergeNote, compartment.note);
   if (note.length > MAX_NOTE_LENGTH) {

@@ -14,6 +14,8 @@ export interface CellParserOptions {
 type ParsedCell = { value: CellValue } | { error: string };
 type CellParser = (value: FilledCellValue, options: CellParserOptions) => ParsedCell;
 
+const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const EXPONENT_PATTERN = /^\d+([.,]\d+)?e[+-]?\d+$/i;
 const ROMAN_NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI'];
 const TRUE_WORDS = ['true', 't', 'yes', 'y', '1', 'x', 'kylla', 'k', 'tosi', 'ja', 'j', 'sant', 'sann', 'sand', 'jah'];
 const FALSE_WORDS = ['false', 'f', 'no', 'n', '0', 'ei', 'e', 'epatosi', 'nej', 'nei', 'falskt', 'usann', 'falsk'];
@@ -32,9 +34,10 @@ export function detectCommaRole(features: readonly TableFeature[], columns: stri
 function parseNumber(value: FilledCellValue, { commaRole }: CellParserOptions, unitPattern = /$/): ParsedCell {
   if (typeof value === 'number') return { value };
   const text = String(value).replace(unitPattern, '');
-  const parsed = parseDecimal(text);
-  if ('value' in parsed || commaRole === null) return parsed;
-  return parseDecimal(text.replace(/^(\d+),(\d{3})$/, commaRole === 'decimal' ? '$1.$2' : '$1$2'));
+  if (EXPONENT_PATTERN.test(text)) return { value: Number(text.replace(',', '.')) };
+  if (commaRole === null || !AMBIGUOUS_PATTERN.test(text)) return parseDecimal(text);
+  const isDecimalSeparator = text.includes(commaRole === 'decimal' ? ',' : '.');
+  return { value: Number(text.replace(/[.,]/, isDecimalSeparator ? '.' : '')) };
 }
 
 /** A stand's mean age is often a weighted average with decimals. */
@@ -54,10 +57,13 @@ function parseBoolean(value: FilledCellValue): ParsedCell {
   return FALSE_WORDS.includes(word) ? { value: false } : { error: 'must be yes or no.' };
 }
 
-/** Accepts a year, or a date with a four-digit year in any position. */
+/** Accepts a year, a date with a four-digit year in any position, or a spreadsheet's date serial number. */
 function parseYear(value: FilledCellValue, options: CellParserOptions): ParsedCell {
-  const year = /\b\d{4}\b/.exec(String(value));
-  return year ? { value: Number(year[0]) } : parseNumber(value, { ...options, commaRole: 'grouping' });
+  const text = String(value);
+  // Five-digit serial numbers from 30000 (1982) on; a lower one is more likely a mistyped year.
+  if (/^[3-6]\d{4}$/.test(text)) return { value: new Date(1899, 11, 30 + Number(text)).getFullYear() };
+  const year = /\b\d{4}(?=([01]\d[0-3]\d)?\b)/.exec(text);
+  return year ? { value: Number(year[0]) } : parseNumber(value, options);
 }
 
 function parseSpecies(value: FilledCellValue, { speciesMapping }: CellParserOptions): ParsedCell {

@@ -22,11 +22,18 @@ function readDistinctBoundaries(rows: readonly ImportRow[]): RowMatch[] {
     row,
     ...(row.readError ? { error: row.readError } : readBoundary(row.feature)),
   }));
-  const findIdenticalRows = createBoundaryIndex(matches.filter((match) => 'geometry' in match));
+  const validMatches = matches.filter((match) => 'geometry' in match);
+  const findIdenticalRows = createBoundaryIndex(validMatches);
+  const firstRows = new Map<ImportRow, ImportRow>();
+  for (const { row, geometry } of validMatches) {
+    if (firstRows.has(row)) continue;
+    for (const other of findIdenticalRows(geometry)) firstRows.set(other.row, row);
+  }
   return matches.map((match) => {
-    const [firstMatch] = 'geometry' in match ? findIdenticalRows(match.geometry) : [match];
-    if (firstMatch === match) return match;
-    return { row: match.row, error: `Row ${firstMatch.row.rowNumber} has the same boundary.` };
+    const firstRow = firstRows.get(match.row) ?? match.row;
+    return firstRow === match.row
+      ? match
+      : { row: match.row, error: `Row ${firstRow.rowNumber} has the same boundary.` };
   });
 }
 

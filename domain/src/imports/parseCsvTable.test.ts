@@ -12,6 +12,8 @@ it.each([
   ['tabs', CLEAN_TEXT.replaceAll(',', '\t')],
   ['quoted decimal commas', CLEAN_TEXT.replace(/(\d+)\.(\d+)/g, '"$1,$2"')],
   ['a byte order mark and CRLF', `\uFEFF${CLEAN_TEXT.replaceAll('\n', '\r\n')}`],
+  ['mixed line endings', CLEAN_TEXT.replace('\n', '\r\n').replace('25\n', '25\r')],
+  ['exponents', CLEAN_TEXT.replace('22.5', '2.25E+01')],
   ['upper case', CLEAN_TEXT.toUpperCase()],
   ['empty rows', `\n${CLEAN_TEXT.replaceAll('\n', '\n\n,,,\n')}`],
   ['spaces and trailing delimiters', CLEAN_TEXT.replaceAll(',', ' , ').replaceAll('\n', ',,\n')],

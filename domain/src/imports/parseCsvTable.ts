@@ -47,7 +47,9 @@ function createColumnNames(headerCells: string[]): string[] {
 }
 
 /** Stops after `maxRowCount` data rows. Cell values stay text. Throws RuleError. */
-export function parseCsvTable(text: string, maxRowCount: number): CsvTable {
+export function parseCsvTable(fileText: string, maxRowCount: number): CsvTable {
+  // Papa Parse accepts one kind of line ending in a file.
+  const text = fileText.replace(/\r\n?/g, '\n');
   const header = findHeader(text);
   const table: CsvTable = { features: [], rowNumbers: [], rowErrors: {} };
   let columns: string[] = [];

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { doFiguresPredateFelling } from '../harvest/fellingHistory.ts';
 import {
   applyImport,
   createBoundaryPreview,
@@ -64,6 +65,10 @@ describe('first import', () => {
     expect(importRows(rows).undatedRowCount).toBe(1);
   });
 
+  it.each([2019, '2019-05-14', '5/14/2019', '20190514', '43599'])('reads the inventory date %s', (inventoryDate) => {
+    expect(importRows([{ inventoryDate }]).compartments).toMatchObject([{ inventoryYear: 2019 }]);
+  });
+
   it('stops adding at 5,000 compartments and still updates', () => {
     const existing = createCompartments(Array.from({ length: 4999 }, () => ({})));
     const plan = importRows([{ geometry: createCell(6000) }, { geometry: createCell(6001) }, { age: 5 }], existing);
@@ -109,6 +114,15 @@ describe('second import', () => {
       createCompartments([{}]),
     );
     expect(plan).toMatchObject({ additions: [], updates: [], unchangedCount: 1 });
+  });
+
+  it('does not make an undated file count as newer than a felling', () => {
+    const [felled] = createCompartments([{ age: 0, volume: 0 }]);
+    const { compartments } = importRows(
+      [{ age: 90, volume: 300 }],
+      [{ ...felled, volumeEnteredAt: '2027-03-02T00:00:00.000Z' }],
+    );
+    expect(doFiguresPredateFelling(compartments[0], '2027-03-01T00:00:00.000Z')).toBe(true);
   });
 
   it('keeps notes and newer figures that were entered in the field', () => {
@@ -159,11 +173,13 @@ describe('CSV import', () => {
   });
 
   it.each([
-    ['22,5', 1.25],
-    ['22.5', 1250],
-    ['22', null],
-  ])('reads "1,250" beside %s as %s', (height, expectedVolume) => {
-    const preview = createCsvPreview(`number;height;volume\n1;${height};1,250`);
+    ['1,250', '22,5', 1.25],
+    ['1,250', '22.5', 1250],
+    ['1,250', '22', null],
+    ['1.250', '22,5', 1250],
+    ['1.250', '22.5', 1.25],
+  ])('reads %s beside %s as %s', (volume, height, expectedVolume) => {
+    const preview = createCsvPreview(`number;height;volume\n1;${height};${volume}`);
     const { compartments, problems } = applyImport(preview, createCompartments([{ number: '1' }]));
     expect(compartments[0].volumeM3Ha).toBe(expectedVolume);
     expect(problems).toHaveLength(expectedVolume === null ? 1 : 0);

@@ -8,13 +8,13 @@ import { formatCount, formatNumber } from '@latvus/domain/units/format.ts';
 import { AppButton } from '../../components/AppButton.tsx';
 import { createChipOptions, FilterChips } from '../../components/FilterChips.tsx';
 import { LabeledInput } from '../../components/forms/LabeledInput.tsx';
-import { InlineMessage } from '../../components/InlineMessage.tsx';
-import { ProgressRow } from '../../components/ProgressRow.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { contentColumn, spacing } from '../../theme/theme.ts';
 import { ColumnMappingCard } from './ColumnMappingCard.tsx';
 import { ImportMap } from './ImportMap.tsx';
+import { ImportProgress } from './ImportProgress.tsx';
 import { ImportSummary } from './ImportSummary.tsx';
+import { PreviewNotices } from './PreviewNotices.tsx';
 import { ProblemList } from './ProblemList.tsx';
 import { type ImportSource, SourceCard } from './SourceCard.tsx';
 import { SourceChoice } from './SourceChoice.tsx';
@@ -39,6 +39,10 @@ export function ImportReview({ propertyId, preview, source }: ImportReviewProps)
   const { plan, isStale, savedCount, saveEdits } = useImportPlan(propertyId, preview, settings);
   const edits = shouldUpdate ? [...plan.updates, ...plan.additions] : plan.additions;
 
+  if (savedCount !== null) {
+    const label = `Saved ${formatNumber(savedCount)} of ${formatCount(edits.length, 'compartment')}`;
+    return <ImportProgress fileName={source.fileName} label={label} fraction={savedCount / edits.length} />;
+  }
   if (openSetting) return <SourceChoice {...source} setting={openSetting} onCancel={() => setOpenSetting(null)} />;
 
   async function startImport(): Promise<void> {
@@ -51,65 +55,53 @@ export function ImportReview({ propertyId, preview, source }: ImportReviewProps)
     columns: 'Columns',
     problems: `Problems (${formatNumber(plan.problems.length)})`,
   });
-  const footer =
-    savedCount === null ? (
-      <AppButton
-        label={edits.length > 0 ? `Import ${formatCount(edits.length, 'compartment')}` : 'Nothing to import'}
-        isDisabled={edits.length === 0 || isStale}
-        onPress={startImport}
-      />
-    ) : (
-      <ProgressRow
-        label={`Saved ${formatNumber(savedCount)} of ${formatNumber(edits.length)}`}
-        fraction={savedCount / edits.length}
-      />
-    );
+  const footer = (
+    <AppButton
+      label={edits.length > 0 ? `Import ${formatCount(edits.length, 'compartment')}` : 'Nothing to import'}
+      isDisabled={edits.length === 0 || isStale}
+      onPress={startImport}
+    />
+  );
 
   return (
     <Screen isScrollable={false} footer={footer}>
-      <View style={[styles.body, savedCount !== null && styles.locked]}>
-        <View style={styles.sections}>
-          <FilterChips label="Import review" options={sectionOptions} value={section} onChange={setSection} />
-        </View>
-        {section === 'problems' ? (
-          <ProblemList problems={plan.problems} />
-        ) : (
-          <ScrollView key={section} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-            {section === 'preview' ? (
-              <>
-                {preview.warnings.map((warning) => (
-                  <InlineMessage key={warning} tone="information" message={warning} />
-                ))}
-                {!preview.isAttributeTable && <ImportMap propertyId={propertyId} features={preview.features} />}
-                <ImportSummary plan={plan} shouldUpdate={shouldUpdate} onChangeShouldUpdate={setShouldUpdate} />
-                {plan.undatedRowCount > 0 && (
-                  <LabeledInput
-                    {...yearInput}
-                    label="Inventory year"
-                    hint={`The file does not say when ${formatCount(plan.undatedRowCount, 'age was', 'ages were')} recorded. Ages advance from this year.`}
-                    placeholder={String(new Date().getFullYear())}
-                    inputMode="numeric"
-                    maxLength={4}
-                  />
-                )}
-                <SourceCard preview={preview} source={source} onOpenSetting={setOpenSetting} />
-              </>
-            ) : (
-              <>
-                <ColumnMappingCard preview={preview} mapping={settings.columnMapping} onChange={setColumnMapping} />
-                <SpeciesMappingCard features={preview.features} settings={settings} onChange={setSpeciesOverrides} />
-              </>
-            )}
-          </ScrollView>
-        )}
+      <View style={styles.sections}>
+        <FilterChips label="Import review" options={sectionOptions} value={section} onChange={setSection} />
       </View>
+      {section === 'problems' ? (
+        <ProblemList problems={plan.problems} />
+      ) : (
+        <ScrollView key={section} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          {section === 'preview' ? (
+            <>
+              <PreviewNotices preview={preview} mapping={settings.columnMapping} />
+              {!preview.isAttributeTable && <ImportMap propertyId={propertyId} features={preview.features} />}
+              <ImportSummary plan={plan} shouldUpdate={shouldUpdate} onChangeShouldUpdate={setShouldUpdate} />
+              {plan.undatedRowCount > 0 && (
+                <LabeledInput
+                  {...yearInput}
+                  label="Inventory year"
+                  hint={`The file does not say when ${formatCount(plan.undatedRowCount, 'age was', 'ages were')} recorded. Ages advance from this year.`}
+                  placeholder={String(new Date().getFullYear())}
+                  inputMode="numeric"
+                  maxLength={4}
+                />
+              )}
+              <SourceCard preview={preview} source={source} onOpenSetting={setOpenSetting} />
+            </>
+          ) : (
+            <>
+              <ColumnMappingCard preview={preview} mapping={settings.columnMapping} onChange={setColumnMapping} />
+              <SpeciesMappingCard features={preview.features} settings={settings} onChange={setSpeciesOverrides} />
+            </>
+          )}
+        </ScrollView>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
-  locked: { pointerEvents: 'none' },
   sections: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, ...contentColumn },
   content: { gap: spacing.md, padding: spacing.md, paddingTop: spacing.xs, ...contentColumn },
 });

@@ -11,14 +11,21 @@ import { useServices } from '../../hooks/useServices.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { ApiError } from '../../services/api/ApiError.ts';
 import { useAppSelector } from '../../store/hooks.ts';
+import type { PreviewProgress } from '../../store/importThunks.ts';
 import { selectRecord } from '../../store/recordSelectors.ts';
 import { FileChooser } from './FileChooser.tsx';
+import { ImportProgress } from './ImportProgress.tsx';
 import { ImportReview } from './ImportReview.tsx';
 import { PreviewFailure } from './PreviewFailure.tsx';
-import { PreviewLoading } from './PreviewLoading.tsx';
 import { SourceChoice } from './SourceChoice.tsx';
 import type { SourceSetting } from './sourceSettings.ts';
 import { useImportPreview } from './useImportPreview.ts';
+
+const PHASE_LABELS: Record<PreviewProgress['phase'], string> = {
+  uploading: 'Sending the file…',
+  reading: 'Reading the file…',
+  checking: 'Checking the rows…',
+};
 
 const SETTING_BY_ERROR_CODE: Record<string, SourceSetting> = {
   [CRS_REQUIRED_CODE]: 'crs',
@@ -41,8 +48,12 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
 
   const { file, options } = state;
   const changeOptions = (changes: PreviewOptions): void => loadPreview({ file, options: { ...options, ...changes } });
-  if ('progress' in state)
-    return <PreviewLoading fileName={file.name} progress={state.progress} onCancel={clearPreview} />;
+  if ('progress' in state) {
+    const { phase, fraction } = state.progress;
+    return (
+      <ImportProgress fileName={file.name} label={PHASE_LABELS[phase]} fraction={fraction} onCancel={clearPreview} />
+    );
+  }
   if ('preview' in state) {
     const source = { fileName: file.name, options, onChangeOptions: changeOptions, onChooseFile: chooseFile };
     return <ImportReview propertyId={propertyId} preview={state.preview} source={source} />;

@@ -16,7 +16,7 @@ interface SettingRowProps {
 
 export function SettingRow({ label, detail, valueLabel, isUnset, onPress }: SettingRowProps): ReactElement {
   return (
-    <Touchable aria-label={`${label}: ${valueLabel}`} onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={styles.row}>
       <View style={styles.textColumn}>
         <AppText>{label}</AppText>
         {detail ? (

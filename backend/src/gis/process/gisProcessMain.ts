@@ -56,5 +56,11 @@ process.on('message', async (task: GisTask) => {
   if (process.connected) process.send?.(reply);
 });
 
-// Compiles GDAL and opens the PROJ database before the first task needs them.
-if (process.argv.includes('--preload')) await reprojectPositions([[500_000, 0]], 'EPSG:25835', WGS84);
+// Loads GDAL, opens the PROJ database and makes V8 optimise the projection code before the first task needs them.
+if (process.argv.includes('--preload')) {
+  await reprojectPositions(
+    Array.from({ length: 20_000 }, () => [400_000, 6_000_000]),
+    'EPSG:25835',
+    WGS84,
+  );
+}

@@ -29,7 +29,7 @@ function readProperties(stand: XmlElement, basicData: XmlElement | undefined): R
 
 export async function readFinnishXml(path: string, encoding: string | undefined): Promise<LayerContent> {
   const crsCodes = new Set<string | null>();
-  const features = await readXmlRows(path, encoding, 'Stand', (stand) => {
+  const features = await readXmlRows(path, encoding, ['Stand'], (stand) => {
     const [basicData] = findElements(stand, 'StandBasicData');
     const polygons = findElements(basicData, 'Polygon');
     for (const { attributes } of [...findElements(basicData, 'MultiPolygon', 'MultiSurface'), ...polygons]) {

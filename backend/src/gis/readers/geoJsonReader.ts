@@ -1,5 +1,5 @@
 import { isObject } from '../featureParsing.ts';
-import { checkRowCount, checkVertexCount } from '../importLimits.ts';
+import { checkRowCount, checkRowVertexCount, checkVertexCount } from '../importLimits.ts';
 import { WGS84 } from '../reprojection.ts';
 import { createFileError, type LayerContent, parseCrsName, type SourceFeature } from './sourceLayer.ts';
 import { readText } from './textDecoding.ts';
@@ -8,9 +8,14 @@ import { readText } from './textDecoding.ts';
 function createLimitCheck(): (chunk: string) => void {
   let rowCount = 0;
   let vertexCount = 0;
+  let rowVertexCount = 0;
   return (chunk) => {
-    checkRowCount((rowCount += chunk.match(/"type"\s*:\s*"Feature"/g)?.length ?? 0));
-    checkVertexCount((vertexCount += chunk.match(/\[\s*[-\d]/g)?.length ?? 0));
+    const chunkRowCount = chunk.match(/"type"\s*:\s*"Feature"/g)?.length ?? 0;
+    const chunkVertexCount = chunk.match(/\[\s*[-\d]/g)?.length ?? 0;
+    rowVertexCount = chunkRowCount > 0 ? 0 : rowVertexCount + chunkVertexCount;
+    checkRowCount((rowCount += chunkRowCount));
+    checkVertexCount((vertexCount += chunkVertexCount));
+    checkRowVertexCount(rowVertexCount);
   };
 }
 
@@ -18,7 +23,7 @@ function parseDocument(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw createFileError(`The file is not valid JSON: ${(error as Error).message}.`);
+    throw createFileError(`The file is not valid JSON: ${(error as Error).message.replace(/\s+/g, ' ')}.`);
   }
 }
 

@@ -1,5 +1,5 @@
 import { createAreaGeometry } from '@latvus/domain/geometry/polygons.ts';
-import type { SimpleGeometry } from '@latvus/domain/imports/importPreview.ts';
+import type { CellValue, SimpleGeometry } from '@latvus/domain/imports/importPreview.ts';
 
 import { WGS84 } from '../reprojection.ts';
 import type { LayerContent, SourceFeature } from './sourceLayer.ts';
@@ -11,6 +11,8 @@ import {
   readXmlRows,
   type XmlElement,
 } from './xmlElements.ts';
+
+type FieldTypes = Map<string | undefined, string | undefined>;
 
 function readGeometry(placemark: XmlElement): SimpleGeometry | null {
   const polygons = findElements(placemark, 'Polygon');
@@ -24,12 +26,18 @@ function readGeometry(placemark: XmlElement): SimpleGeometry | null {
     : { type: 'LineString', coordinates: positions };
 }
 
-function readPlacemark(placemark: XmlElement): SourceFeature {
+function parseFieldText(text: string, fieldType = 'string'): CellValue {
+  if (fieldType === 'bool' && /^(true|false|1|0)$/.test(text)) return text === 'true' || text === '1';
+  const isNumber = /int|short|float|double/.test(fieldType) && text !== '' && Number.isFinite(Number(text));
+  return isNumber ? Number(text) : text;
+}
+
+function readPlacemark(placemark: XmlElement, fieldTypes: FieldTypes): SourceFeature {
   const entries = [
     ...['name', 'description'].map((name) => [name, getChildText(placemark, name)]),
     ...findElements(placemark, 'Data', 'SimpleData').map((data) => [
       data.attributes.name,
-      getChildText(data, 'value') ?? data.text.trim(),
+      getChildText(data, 'value') ?? parseFieldText(data.text.trim(), fieldTypes.get(data.attributes.name)),
     ]),
   ];
   const properties = Object.fromEntries(entries.filter((entry) => !entry.includes(undefined)));
@@ -38,5 +46,15 @@ function readPlacemark(placemark: XmlElement): SourceFeature {
 
 /** The KML driver in gdal3.js is not used because it ignores ExtendedData, which holds the attributes. */
 export async function readKml(path: string, encoding: string | undefined): Promise<LayerContent> {
-  return { features: await readXmlRows(path, encoding, 'Placemark', readPlacemark), crs: WGS84 };
+  const fieldTypes: FieldTypes = new Map();
+  const features = await readXmlRows(path, encoding, ['SimpleField', 'Placemark'], (element) => {
+    if (element.name === 'Placemark') return readPlacemark(element, fieldTypes);
+    fieldTypes.set(element.attributes.name, element.attributes.type);
+    return null;
+  });
+  // An empty field has no SimpleData element, but it is still a column.
+  for (const fieldName of fieldTypes.keys()) {
+    if (fieldName) for (const { properties } of features) properties[fieldName] ??= null;
+  }
+  return { features, crs: WGS84 };
 }

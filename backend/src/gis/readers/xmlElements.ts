@@ -2,7 +2,7 @@ import type { Position } from 'geojson';
 import { createReadStream } from 'node:fs';
 import { SaxesParser } from 'saxes';
 
-import { checkRowCount } from '../importLimits.ts';
+import { checkRowCount, checkRowVertexCount } from '../importLimits.ts';
 import { createFileError } from './sourceLayer.ts';
 import { decodeChunks, readHead } from './textDecoding.ts';
 
@@ -14,12 +14,18 @@ export interface XmlElement {
   text: string;
 }
 
-/** Streams the file and converts each element named `rowName`. Only one such element is in memory at a time. */
+/** Three full-precision numbers with their separators and indentation. */
+const MAX_TUPLE_LENGTH = 80;
+
+/**
+ * Streams the file and converts each element that has one of `elementNames`, of which only one is in memory at a time.
+ * `convertElement` returns null for an element that is not a row.
+ */
 export async function readXmlRows<Row>(
   path: string,
   encoding: string | undefined,
-  rowName: string,
-  convertRow: (element: XmlElement) => Row,
+  elementNames: string[],
+  convertElement: (element: XmlElement) => Row | null,
 ): Promise<Row[]> {
   const rows: Row[] = [];
   const openElements: XmlElement[] = [];
@@ -34,13 +40,14 @@ export async function readXmlRows<Row>(
   parser.on('cdata', appendText);
   parser.on('opentag', ({ name, attributes }) => {
     const element = { name: name.slice(name.indexOf(':') + 1), attributes, children: [], text: '' };
-    if (openElements.length === 0 && element.name !== rowName) return;
+    if (openElements.length === 0 && !elementNames.includes(element.name)) return;
     openElements.at(-1)?.children.push(element);
     openElements.push(element);
   });
   parser.on('closetag', () => {
     const element = openElements.pop();
-    if (element && openElements.length === 0) checkRowCount(rows.push(convertRow(element)));
+    const row = element && openElements.length === 0 ? convertElement(element) : null;
+    if (row) checkRowCount(rows.push(row));
   });
   parser.on('error', (error) => {
     throw createFileError(`The file is not valid XML at line ${error.message}`);
@@ -70,6 +77,7 @@ export function getChildText(element: XmlElement | undefined, name: string): str
 /** Reads the `coordinates` of KML and GML 2, or the `posList` of GML 3. Altitudes are dropped. */
 export function readPositions(element: XmlElement): Position[] {
   const [list] = findElements(element, 'coordinates', 'posList');
+  checkRowVertexCount((list?.text.length ?? 0) / MAX_TUPLE_LENGTH);
   const tokens = list?.text.replace(/,\s+/g, ',').match(/\S+/g) ?? [];
   if (list?.name !== 'posList') return tokens.map((tuple) => tuple.split(',', 2).map((text) => Number(text || NaN)));
   const dimension = list.attributes.srsDimension === '3' ? 3 : 2;

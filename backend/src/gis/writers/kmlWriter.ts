@@ -1,7 +1,9 @@
 import type { Position } from 'geojson';
 
 import type { ExportTable } from '@latvus/domain/exports/exportTables.ts';
-import type { SimpleGeometry, TableFeature } from '@latvus/domain/imports/importPreview.ts';
+import type { CellValue, SimpleGeometry, TableFeature } from '@latvus/domain/imports/importPreview.ts';
+
+import { listColumns } from '../featureParsing.ts';
 
 // Colours are aabbggrr: an amber outline and a translucent green fill.
 const STYLE =
@@ -50,15 +52,34 @@ function serializeGeometry(geometry: SimpleGeometry): string {
   }
 }
 
+/** GDAL, and therefore QGIS, reads the text "true" in a bool field as 0. */
+function serializeValue(value: CellValue): string {
+  return escapeXml(String(typeof value === 'boolean' ? Number(value) : value));
+}
+
+function inferFieldType(features: TableFeature[], column: string): string {
+  const values = features.flatMap(({ properties }) => properties[column] ?? []);
+  if (values.length === 0) return 'string';
+  if (values.every((value) => typeof value === 'number')) return 'double';
+  return values.every((value) => typeof value === 'boolean') ? 'bool' : 'string';
+}
+
+function serializeSchema(name: string, features: TableFeature[]): string {
+  const fields = listColumns(features).map(
+    (column) => `<SimpleField name="${escapeXml(column)}" type="${inferFieldType(features, column)}"/>`,
+  );
+  return `<Schema name="${escapeXml(name)}" id="fields">${fields.join('')}</Schema>`;
+}
+
 function serializePlacemark({ properties, geometry }: TableFeature): string {
   const name = escapeXml(String(properties.name ?? properties.number ?? properties.type ?? ''));
-  const dataElements = Object.entries(properties).map(
-    ([column, value]) => `<Data name="${escapeXml(column)}"><value>${escapeXml(String(value ?? ''))}</value></Data>`,
-  );
+  const dataElements = Object.entries(properties)
+    .filter(([, value]) => value !== null)
+    .map(([column, value]) => `<SimpleData name="${escapeXml(column)}">${serializeValue(value)}</SimpleData>`);
   const children = [
     wrapElement('name', name),
     wrapElement('styleUrl', '#default'),
-    wrapElement('ExtendedData', dataElements.join('')),
+    wrapElement('ExtendedData', `<SchemaData schemaUrl="#fields">${dataElements.join('')}</SchemaData>`),
     geometry ? serializeGeometry(geometry) : '',
   ];
   return wrapElement('Placemark', children.join(''));
@@ -71,6 +92,7 @@ export function serializeKml({ name, features }: ExportTable): string {
     '<kml xmlns="http://www.opengis.net/kml/2.2"><Document>',
     wrapElement('name', escapeXml(name)),
     STYLE,
+    serializeSchema(name, features),
     ...features.map(serializePlacemark),
     '</Document></kml>\n',
   ].join('\n');

@@ -8,18 +8,19 @@ import { suggestColumnMapping } from '../suggestColumnMapping.ts';
 export const PROPERTY_ID = randomUUID();
 export const NOW = new Date('2027-06-01T12:00:00Z');
 
+export const UNIT_RING = [
+  [0, 0],
+  [1, 0],
+  [1, 1],
+  [0, 1],
+  [0, 0],
+];
+
 /** A rectangle of about 0.6 ha in a grid that is 100 cells wide. */
 export function createCell(cellIndex, widthFraction = 1) {
   const west = 25.123456789012344 + (cellIndex % 100) * 0.001;
   const south = 61.98765432109876 + Math.floor(cellIndex / 100) * 0.001;
-  const [east, north] = [west + 0.001 * widthFraction, south + 0.001];
-  const ring = [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
+  const ring = UNIT_RING.map(([x, y]) => [west + 0.001 * widthFraction * x, south + 0.001 * y]);
   return { type: 'Polygon', coordinates: [ring] };
 }
 
