@@ -44,7 +44,9 @@ export function ActionFormFields<Output>({
   const { unitSystem, currency, getUnitLabel } = useUnits();
   const [prices] = useStoredValue(rememberedPrices);
   const compartments = useAppSelector((state) => selectCompartments(state, propertyId));
-  const otherActions = useAppSelector((state) => selectActions(state, propertyId)).filter(({ id }) => id !== actionId);
+  const actions = useAppSelector((state) => selectActions(state, propertyId));
+  const otherActions = actions.filter(({ id }) => id !== actionId);
+  const savedPrice = actions.find(({ id }) => id === actionId)?.pricePerM3;
   const [type, compartmentIds] = useWatch({ control, name: ['type', 'compartmentIds'] });
   const { errors, isSubmitted } = useFormState({ control });
   const statusOptions = STATUS_OPTIONS.map((option) => ({
@@ -56,11 +58,11 @@ export function ActionFormFields<Output>({
     const covered = compartments.filter(({ id }) => scope.compartmentIds.includes(id));
     return {
       volumeM3: formatVolumeInput(estimateActionVolumeM3(scope.type, covered, damagedVolumeM3), unitSystem),
-      pricePerM3: formatPriceInput(prices[scope.type], unitSystem),
+      pricePerM3: formatPriceInput(savedPrice ?? prices[scope.type], unitSystem),
     };
   }
 
-  /** A field that still holds its prefilled text follows the new scope; typed text is kept. */
+  /** A field that still holds its prefilled text follows the new scope; typed text and a saved price are kept. */
   function changeScope(scope: ActionScope): void {
     const [previousPrefill, nextPrefill] = [{ type, compartmentIds }, scope].map(getPrefill);
     for (const name of ['volumeM3', 'pricePerM3'] as const) {
