@@ -31,7 +31,7 @@ export function TabNavigator(): ReactElement {
         tabBarAccessibilityLabel: route.name,
         tabBarActiveTintColor: colors.green,
         tabBarInactiveTintColor: colors.textMuted,
-        tabBarLabelStyle: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+        tabBarLabelStyle: { fontFamily: 'System', fontSize: 13, lineHeight: 18, fontWeight: '600' },
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
         tabBarIcon: ({ focused, color }) => (
           <Icon name={TAB_ICONS[route.name][focused ? 'active' : 'inactive']} color={color} />

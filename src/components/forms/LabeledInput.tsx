@@ -24,16 +24,30 @@ export function LabeledInput({
   ...inputProps
 }: LabeledInputProps): ReactElement {
   const [isRevealed, setIsRevealed] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
       <View
-        style={[styles.box, errorMessage !== undefined && styles.invalidBox, inputProps.readOnly && styles.readOnlyBox]}
+        style={[
+          styles.box,
+          isFocused && styles.focusedBox,
+          errorMessage !== undefined && styles.invalidBox,
+          inputProps.readOnly && styles.readOnlyBox,
+        ]}
       >
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textMuted}
           secureTextEntry={secureTextEntry && !isRevealed}
           {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            inputProps.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            inputProps.onBlur?.(event);
+          }}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
         />
         {unit ? (
@@ -65,6 +79,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
     backgroundColor: colors.card,
   },
+  focusedBox: { margin: -1, borderWidth: 2, borderColor: colors.green },
   invalidBox: { borderColor: colors.error },
   readOnlyBox: { borderColor: colors.separator, backgroundColor: colors.page },
   input: {
@@ -72,8 +87,8 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: sizes.touchTarget,
     paddingHorizontal: INPUT_PADDING,
-    borderRadius: radii.sm,
-    outlineColor: colors.green,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     fontSize: typography.body.fontSize,
     color: colors.text,
   },

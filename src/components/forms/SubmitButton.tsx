@@ -10,6 +10,7 @@ import { InlineMessage } from '../InlineMessage.tsx';
 interface SubmitButtonProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   label: string;
+  variant?: 'primary' | 'destructive';
   isDisabled?: boolean;
   /** Receives the parsed values. An error that it throws is shown at its field, or above the button. */
   onSubmit: (values: Output) => Promise<unknown>;
@@ -18,6 +19,7 @@ interface SubmitButtonProps<Values extends FieldValues, Output> {
 export function SubmitButton<Values extends FieldValues, Output>({
   form,
   label,
+  variant,
   isDisabled,
   onSubmit,
 }: SubmitButtonProps<Values, Output>): ReactElement {
@@ -39,7 +41,12 @@ export function SubmitButton<Values extends FieldValues, Output>({
   return (
     <>
       {errors.root?.message ? <InlineMessage tone="error" message={errors.root.message} /> : null}
-      <AppButton label={label} isDisabled={isDisabled} onPress={() => form.handleSubmit(submitValues)()} />
+      <AppButton
+        label={label}
+        variant={variant}
+        isDisabled={isDisabled}
+        onPress={() => form.handleSubmit(submitValues)()}
+      />
     </>
   );
 }
