@@ -1,0 +1,30 @@
+const ES_MODULE_PACKAGES = [
+  'expo',
+  '@expo',
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'uuid',
+  'exifr',
+  'flatbush',
+  'flatqueue',
+  'robust-predicates',
+  'clipper2-ts',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/src'],
+  testMatch: ['<rootDir>/src/services/native/*.test.ts', '<rootDir>/src/**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/src/services/native/test/nativeModuleMocks.tsx'],
+  transform: { '\\.pbf$': 'jest-expo/src/preset/assetFileTransformer.js' },
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+  testTimeout: 300_000,
+};

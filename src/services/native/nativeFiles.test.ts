@@ -1,0 +1,88 @@
+import { expect, jest, test } from '@jest/globals';
+import { File, Paths, UploadType } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import { nativeDocuments } from './nativeDocuments.ts';
+import { nativeFileStore as files } from './nativeFileStore.ts';
+import { nativeFileTransfer } from './nativeFileTransfer.ts';
+
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const request = { url: 'https://latvus.example.com/media', headers: { Authorization: 'Bearer token' } };
+
+function createCachedFile(name, content) {
+  const file = new File(Paths.cache, name);
+  file.write(content);
+  return file;
+}
+
+test('files are imported, listed, measured and deleted by relative path', async () => {
+  const { uri } = createCachedFile('picked.jpg', 'abcdef');
+  await files.importFile({ uri }, 'account/photos/first');
+  await files.writeBytes('account/tiles/1/2', new Uint8Array(4));
+
+  expect(await files.readHead({ uri }, 2)).toEqual(new Uint8Array([97, 98]));
+  expect((await files.listDirectory('account')).sort()).toEqual(['photos', 'tiles']);
+  expect(await files.getDirectorySizeBytes('account')).toBe(10);
+
+  await files.deletePath('account/photos/first');
+  expect(await files.hasFile('account/photos/first')).toBe(false);
+  await files.deletePath('account');
+  await files.deletePath('account');
+  expect(await files.listDirectory('account')).toEqual([]);
+});
+
+test.each([
+  { content: 'tile', failure: null, expectedStatus: 200 },
+  { content: '', failure: null, expectedStatus: 204 },
+  { content: '', failure: 'Unable to download a file: response has status: 401', expectedStatus: 401 },
+  { content: '', failure: 'Unable to download a file: response has status 404', expectedStatus: 404 },
+  { content: 'ti', failure: 'Connection reset', expectedStatus: null },
+])(
+  'a download with status $expectedStatus leaves a file only when it is complete',
+  async ({ content, failure, expectedStatus }) => {
+    jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, destination) => {
+      destination.write(content);
+      if (failure) throw new Error(failure);
+      return destination;
+    });
+    const path = `downloads/${expectedStatus}`;
+    const { status } = await nativeFileTransfer.downloadFile({ ...request, path }).catch(() => ({ status: null }));
+
+    expect(status).toBe(expectedStatus);
+    expect(await files.hasFile(path)).toBe(expectedStatus === 200);
+    expect(Paths.cache.list().filter(({ name }) => name.endsWith('.partial'))).toEqual([]);
+  },
+);
+
+test('an upload is multipart and reports a refusal by its status', async () => {
+  const upload = jest.spyOn(File.prototype, 'upload').mockResolvedValue({ status: 401, body: '{}' });
+  const result = await nativeFileTransfer.uploadFile({
+    ...request,
+    source: 'photo',
+    mimeType: 'image/jpeg',
+    fields: { key: 'a' },
+  });
+
+  expect(result.status).toBe(401);
+  expect(upload).toHaveBeenCalledWith(
+    request.url,
+    expect.objectContaining({
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      parameters: { key: 'a' },
+      headers: request.headers,
+    }),
+  );
+});
+
+test('a PDF is printed on A4 and shared under its own name', async () => {
+  printToFileAsync.mockResolvedValue({ uri: createCachedFile('random.pdf', '%PDF').uri });
+  await nativeDocuments.sharePdf('<p>Proposal</p>', 'Proposal.pdf');
+
+  expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 595, height: 842 }));
+  const sharedFile = new File(shareAsync.mock.lastCall[0]);
+  expect([sharedFile.name, await sharedFile.text()]).toEqual(['Proposal.pdf', '%PDF']);
+});

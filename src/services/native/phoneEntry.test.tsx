@@ -1,0 +1,120 @@
+import { expect, jest, test } from '@jest/globals';
+import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
+import { TransformRequestManager } from '@maplibre/maplibre-react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import axios, { AxiosError } from 'axios';
+import { registerTaskAsync } from 'expo-background-task';
+import { startLocationUpdatesAsync, stopLocationUpdatesAsync, watchPositionAsync } from 'expo-location';
+import { tasks } from 'expo-task-manager';
+import { AppRegistry } from 'react-native';
+
+import { offsetPosition } from '@latvus/domain/geometry/distance.ts';
+
+import { MapCanvas } from '../../components/map/MapCanvas.tsx';
+
+const team = { id: 'team-1', name: 'Metsätiimi', currency: 'EUR', createdAt: '2026-01-01T00:00:00.000Z' };
+const user = { id: 'user-1', email: 'anna@example.com', displayName: 'Anna', teamId: team.id, role: 'admin' };
+const token = `header.${btoa(JSON.stringify({ iat: 0, exp: 3600 }))}.access-token`;
+const REPLIES = {
+  '/auth/login': { token, refreshToken: 'refresh-token', user },
+  '/team': { team, user, members: [user], invitations: [], isInvited: false },
+};
+
+/** Answers the sign-in; the server is unreachable for everything else. */
+async function answerSignIn(config) {
+  if (!(config.url in REPLIES)) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  return { status: 200, data: JSON.stringify(REPLIES[config.url]), headers: {}, config };
+}
+
+function createLocation([longitude, latitude], timestamp = Date.now()) {
+  return { coords: { longitude, latitude, accuracy: 3 }, timestamp };
+}
+
+async function pressButton(label) {
+  const button = await screen.findByLabelText(label);
+  await act(async () => fireEvent.press(button));
+}
+
+function collectMapStyle() {
+  const { mapStyle } = screen.UNSAFE_getByType('Map').props;
+  const sources = screen.UNSAFE_getAllByType('GeoJSONSource');
+  const layers = sources.flatMap((source) =>
+    source.findAllByType('Layer').map(({ props: { beforeId, ...layer } }) => ({ ...layer, source: source.props.id })),
+  );
+  return {
+    ...mapStyle,
+    sources: Object.fromEntries(sources.map(({ props }) => [props.id, { type: 'geojson', data: props.data }])),
+    layers: [...mapStyle.layers, ...layers],
+  };
+}
+
+test('the phone entry mounts on the native adapters, and field work is saved without a server', async () => {
+  jest.useFakeTimers();
+  process.env.EXPO_PUBLIC_API_URL = 'https://latvus.example.com/';
+  axios.defaults.adapter = answerSignIn;
+  globalThis.WebSocket = class {
+    close() {}
+  };
+  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+  jest.requireActual('../../../index.ts');
+
+  // A background launch mounts no view, so both tasks must exist by now.
+  expect([...tasks.keys()].sort()).toEqual(['latvus-sync', 'latvus-track']);
+  expect(registerTaskAsync).toHaveBeenCalledWith('latvus-sync', { minimumInterval: 15 });
+  expect(NetInfo.configure).toHaveBeenCalledWith(
+    expect.objectContaining({ reachabilityUrl: 'https://latvus.example.com/health' }),
+  );
+
+  const App = registerComponent.mock.lastCall[1]();
+  render(<App />);
+  fireEvent.changeText(await screen.findByLabelText('E-mail'), user.email);
+  fireEvent.changeText(screen.getByLabelText('Password'), 'correct horse');
+  await pressButton('Sign in');
+  await pressButton('New property');
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Name'), 'Kuusela'));
+  await pressButton('Create property');
+  await screen.findByLabelText('Overview');
+  await act(async () =>
+    fireEvent(screen.UNSAFE_getByType(MapCanvas).children[0], 'layout', {
+      nativeEvent: { layout: { width: 390, height: 700 } },
+    }),
+  );
+
+  const corners = [[24, 60]];
+  for (const azimuthDeg of [90, 0, 270]) corners.push(offsetPosition(corners.at(-1), azimuthDeg, 100));
+  await pressButton('Draw compartment');
+  for (const corner of corners) {
+    act(() => watchPositionAsync.mock.lastCall[1](createLocation(corner)));
+    await pressButton('Add at my position');
+  }
+  expect(validateStyleMin(collectMapStyle())).toEqual([]);
+  await pressButton('Save');
+  expect(await screen.findByText('1 compartment · 1.00 ha')).toBeOnTheScreen();
+
+  await pressButton('Mark damage');
+  await pressButton('Walk a track');
+  expect(startLocationUpdatesAsync).toHaveBeenCalledWith(
+    'latvus-track',
+    expect.objectContaining({ pausesUpdatesAutomatically: false }),
+  );
+  await act(() =>
+    tasks.get('latvus-track')({
+      data: { locations: corners.map((corner, index) => createLocation(corner, index * 90_000)) },
+    }),
+  );
+  await pressButton('Close into area');
+  expect(await screen.findByText('Area of 1.00 ha · Compartment 1')).toBeOnTheScreen();
+  expect(stopLocationUpdatesAsync).toHaveBeenCalled();
+  await pressButton('Save');
+
+  expect(await screen.findByText(/3 pending/)).toBeOnTheScreen();
+  expect(collectMapStyle().glyphs).toBe('file:///mock/document/glyphs/{fontstack}/{range}.pbf');
+  expect(TransformRequestManager.addHeader).toHaveBeenLastCalledWith(
+    expect.objectContaining({ value: `Bearer ${token}`, match: '^\\Qhttps://latvus.example.com/tiles/\\E' }),
+  );
+  const storedText = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  expect(storedText).toContain('Kuusela');
+  expect(storedText).not.toContain('-token');
+});

@@ -1,0 +1,83 @@
+import { jest } from '@jest/globals';
+
+// Each mock enforces a limit that the module has on a phone and not in Node.
+
+// Hermes has no global crypto.
+delete globalThis.crypto;
+jest.mock('expo-crypto', () => {
+  const { randomBytes, randomUUID } = jest.requireActual('node:crypto');
+  return { getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)), randomUUID };
+});
+
+jest.mock('@react-native-async-storage/async-storage', () => {
+  const storage = jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock');
+  const { multiGet } = storage;
+  storage.multiGet = async (keys) => {
+    const entries = await multiGet(keys);
+    if (entries.some(([, value]) => value?.length > 2_000_000)) throw new Error('Row too big to fit into CursorWindow');
+    return entries;
+  };
+  return storage;
+});
+
+// Behaves like a locked iPhone.
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  const accessibleWhenLocked = 1;
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: accessibleWhenLocked,
+    async setItemAsync(key, value, options) {
+      if (!/^[\w.-]+$/.test(key)) throw new Error(`Invalid key ${key}`);
+      items.set(key, { value, isReadable: options?.keychainAccessible === accessibleWhenLocked });
+    },
+    async getItemAsync(key) {
+      if (items.get(key)?.isReadable === false) throw new Error('User interaction is not allowed');
+      return items.get(key)?.value ?? null;
+    },
+    deleteItemAsync: async (key) => void items.delete(key),
+  };
+});
+
+jest.mock('expo-task-manager', () => {
+  const tasks = new Map();
+  return { tasks, defineTask: (name, task) => tasks.set(name, task) };
+});
+
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async (name) => {
+    if (!jest.requireMock('expo-task-manager').tasks.has(name)) throw new Error(`Task ${name} is not defined`);
+  }),
+}));
+
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  getForegroundPermissionsAsync: async () => ({ status: 'granted' }),
+  watchPositionAsync: jest.fn(async () => ({ remove() {} })),
+  startLocationUpdatesAsync: jest.fn(async (_name, options) => {
+    if (!options.foregroundService) throw new Error('Not authorized to use background location services');
+  }),
+  hasStartedLocationUpdatesAsync: async () => true,
+  stopLocationUpdatesAsync: jest.fn(),
+}));
+
+jest.mock('@maplibre/maplibre-react-native', () => ({
+  Map: 'Map',
+  Camera: () => null,
+  GeoJSONSource: 'GeoJSONSource',
+  RasterSource: 'RasterSource',
+  Layer: 'Layer',
+  TransformRequestManager: { addHeader: jest.fn() },
+}));
+
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock.js'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('@react-native-firebase/crashlytics', () => {
+  throw new Error('Native module RNFBAppModule not found');
+});
