@@ -75,12 +75,16 @@ export function adjustBundle(
     let cost = calculateCost(problem, bundle);
     let damping = MIN_DAMPING;
     for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
-      const candidate = takeStep(problem, bundle, damping);
-      const candidateCost = calculateCost(problem, candidate);
+      let candidate = takeStep(problem, bundle, damping);
+      let candidateCost = calculateCost(problem, candidate);
+      if (candidateCost > cost) {
+        // A step that rotates the whole block leaves second-order errors, which one more step removes.
+        candidate = takeStep(problem, candidate, damping);
+        candidateCost = calculateCost(problem, candidate);
+      }
       const hasConverged = Math.abs(candidateCost - cost) < MIN_COST_REDUCTION * cost && candidate !== bundle;
-      if (candidateCost < cost)
-        [bundle, cost, damping] = [candidate, candidateCost, Math.max(MIN_DAMPING, damping / 10)];
-      else damping *= 100;
+      damping = candidateCost < cost ? Math.max(MIN_DAMPING, damping / 30) : damping * 300;
+      if (candidateCost < cost) [bundle, cost] = [candidate, candidateCost];
       if (hasConverged) break;
     }
     return bundle;

@@ -31,9 +31,10 @@ export function listPriorResiduals({ priors, sigmas, layout }: PriorModel, camer
     residuals.push(
       [pose, -rotation[5], sigmas.tiltRad, QUADRATIC_LOSS_SCALE],
       [pose + 1, rotation[2], sigmas.tiltRad, QUADRATIC_LOSS_SCALE],
+      // A zero error leaves the solution unchanged, but keeps the system regular for a photo without matches or altitude.
+      [pose + 2, 0, 1, QUADRATIC_LOSS_SCALE],
       [pose + 3, center[0] - prior.x, GPS_HORIZONTAL_SIGMA_M, GPS_LOSS_SCALE],
       [pose + 4, center[1] - prior.y, GPS_HORIZONTAL_SIGMA_M, GPS_LOSS_SCALE],
-      // Without an altitude tag, a zero error keeps the system regular and leaves the solution unchanged.
       [pose + 5, center[2] - (prior.z ?? center[2]), prior.z === null ? 100 : sigmas.altitudeM, GPS_LOSS_SCALE],
     );
     if (visitedLenses.has(lens)) return;

@@ -4,6 +4,7 @@ import { sampleGrid, smoothGrid } from '../math/grid.ts';
 import type { Point } from '../math/pointIndex.ts';
 import { calculateMedian, clampValue } from '../math/statistics.ts';
 import type { Survey } from '../photos/survey.ts';
+import { removeImplausibleHeights } from '../surface/heightFilter.ts';
 import { limitSlopes } from '../surface/limitSlopes.ts';
 import { buildSurfaceModel } from '../surface/surfaceModel.ts';
 import { calculateFootprint, type Scene, type View } from './scene.ts';
@@ -31,7 +32,8 @@ export function createAlignedScene({ frame, photos }: Survey, bundle: Bundle, re
     bundle.cameras[index].center[1],
   ]);
   const surfaceBounds = calculatePointBounds(expandPoints(nadirs, SURFACE_MARGIN * flightHeightM));
-  const { surface, hull } = buildSurfaceModel(bundle, surfaceBounds, SURFACE_CELL_SIZE * flightHeightM);
+  const tiePoints = removeImplausibleHeights(bundle, bundle.cameras.length);
+  const { surface, hull } = buildSurfaceModel(tiePoints, surfaceBounds, SURFACE_CELL_SIZE * flightHeightM);
   limitSlopes(surface, nadirs, flightHeightM);
   smoothGrid(surface);
 

@@ -7,8 +7,8 @@ import type { Scene } from './scene.ts';
 
 /** A thumbnail pixel averages about 5 m of ground, which hides parallax within a tree crown. */
 export const THUMBNAIL_SIDE_PX = 32;
-/** Added before the logarithm, so that noise in black shadows does not dominate. */
-const BLACK_LEVEL = 4;
+/** Added before the logarithm, which is undefined for black. */
+const BLACK_LEVEL = 1;
 const LATTICE_ROW_STRIDE = 2 ** 20;
 
 /** One photo's colours at the nodes of a ground lattice that all photos share. */

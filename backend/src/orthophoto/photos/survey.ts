@@ -5,6 +5,7 @@ import { calculateMedian } from '../math/statistics.ts';
 import { convertWorldToLocal, createLocalFrame, type LocalFrame } from './localFrame.ts';
 import type { Photo } from './photoMetadata.ts';
 
+const MAX_MAP_LATITUDE = 85;
 const MAX_RADIUS_M = 10_000;
 const MAX_NEIGHBOR_DISTANCE_M = 500;
 
@@ -21,7 +22,7 @@ function compareCaptureOrder(first: Photo, second: Photo): number {
   return compareText(first.takenAt ?? '', second.takenAt ?? '') || compareText(first.fileName, second.fileName);
 }
 
-/** Excludes photos that are far from the median position or from every other photo. `allPhotos` must not be empty. */
+/** Excludes photos that are off the map, or far from the median or all others. `allPhotos` must not be empty. */
 export function createSurvey(allPhotos: Photo[]): Survey {
   const frame = createLocalFrame([
     calculateMedian(allPhotos.map((photo) => photo.longitude)),
@@ -31,6 +32,7 @@ export function createSurvey(allPhotos: Photo[]): Survey {
     convertWorldToLocal(frame, projectToWorld([photo.longitude, photo.latitude]));
   const pointIndex = createPointIndex(allPhotos.map(locatePhoto));
   const photos = allPhotos.toSorted(compareCaptureOrder).filter((photo) => {
+    if (Math.abs(photo.latitude) > MAX_MAP_LATITUDE) return false;
     const [x, y] = locatePhoto(photo);
     return Math.hypot(x, y) < MAX_RADIUS_M && pointIndex.neighbors(x, y, 2, MAX_NEIGHBOR_DISTANCE_M).length === 2;
   });

@@ -33,7 +33,7 @@ export async function createOrthophoto(
   if (survey.photos.length <= photos.length / 2) {
     throw new RuleError(
       'scatteredPhotos',
-      'The photos’ GPS positions are too far apart to be from one flight. Import each flight’s photos into a flight of its own.',
+      'The photos’ GPS positions are wrong, or too far apart to be from one flight. Import each flight’s photos into a flight of its own.',
     );
   }
   const pairs = await matchSurvey(context, survey);

@@ -6,14 +6,13 @@ import type { Reconstruction } from '../reconstruction/reconstructScene.ts';
 const QUALITY_MESSAGES: Record<AlignmentFailure, string> = {
   tooFewMatches:
     'Too few photos share recognisable detail, which is common over closed canopy, water and snow. ' +
-    'Fly again at 110–120 m with at least 85% front and 75% side overlap, in calm weather and even light.',
+    'Fly again at 110–120 m in calm weather, with the camera straight down and 85% front and 75% side overlap.',
   inconsistentGeometry:
     'The photos overlap but do not fit together. Fast flight, camera shake and swaying trees cause this. ' +
     'Fly again more slowly, at 110–120 m and in calm weather.',
   inconsistentGps:
     'The photos’ GPS positions do not agree with what the photos show. ' +
-    'Wait for a good satellite fix before take-off, and import the original files from the drone’s card.',
-  obliquePhotos: 'Too many photos were taken at an angle. Fly again with the camera pointing straight down.',
+    'Wait for a good satellite fix before take-off, point the camera straight down, and import the original files.',
 };
 
 export function createReport(

@@ -1,6 +1,7 @@
 import { adjustBundle } from '../adjustment/adjustBundle.ts';
 import { estimatePriorSigmas, INITIAL_PRIOR_SIGMAS } from '../adjustment/priorSigmas.ts';
 import type { Bundle } from '../adjustment/schurComplement.ts';
+import { removeAltitudeJumps } from './altitudeJumps.ts';
 import { type Camera, intersectGround } from './camera.ts';
 import type { CameraPrior } from './cameraPriors.ts';
 import { selectTracks } from './selectTracks.ts';
@@ -34,14 +35,17 @@ function placePointsOnGround(cameras: Camera[], tracks: Tracks, flightHeightM: n
   return { tracks, positions };
 }
 
-/** Adjusts the cameras from coarse to fine on subsets of `tracks`, then triangulates all tracks that agree. */
+/**
+ * Adjusts the cameras from coarse to fine on subsets of `tracks`, then triangulates all tracks that agree.
+ * The returned priors lack the altitudes that were found to be wrong.
+ */
 export function alignCameras(
   initialCameras: Camera[],
-  priors: CameraPrior[],
+  taggedPriors: CameraPrior[],
   tracks: Tracks,
   flightHeightM: number,
-): Bundle {
-  let cameras = initialCameras;
+): Bundle & { priors: CameraPrior[] } {
+  let [cameras, priors] = [initialCameras, taggedPriors];
   const adjustCameras = (
     { tracks, positions }: TiePoints,
     lossScalePx: number,
@@ -50,10 +54,15 @@ export function alignCameras(
     cameras = adjustBundle({ tracks, positions, cameras }, priors, sigmas, lossScalePx).cameras;
   };
   const coarseTracks = selectTracks(tracks, priors, COARSE_OBSERVATIONS_PER_CELL);
+  const linkedIndices = new Set(coarseTracks.cameraIndices);
+  // The initial cameras reveal only large jumps, and the adjusted ones reveal the rest.
+  priors = removeAltitudeJumps(priors, cameras, linkedIndices);
   adjustCameras(placePointsOnGround(cameras, coarseTracks, flightHeightM), INITIAL_LOSS_SCALE_PX);
+  priors = removeAltitudeJumps(priors, cameras, linkedIndices);
   adjustCameras(triangulateTracks(cameras, coarseTracks, INITIAL_LOSS_SCALE_PX), COARSE_LOSS_SCALE_PX);
+
   const fineTracks = selectTracks(tracks, priors, FINE_OBSERVATIONS_PER_CELL);
   const sigmas = estimatePriorSigmas(cameras, priors);
   adjustCameras(triangulateTracks(cameras, fineTracks, 3 * COARSE_LOSS_SCALE_PX), FINE_LOSS_SCALE_PX, sigmas);
-  return { ...triangulateTracks(cameras, tracks, MAX_REPROJECTION_ERROR_PX), cameras };
+  return { ...triangulateTracks(cameras, tracks, MAX_REPROJECTION_ERROR_PX), cameras, priors };
 }

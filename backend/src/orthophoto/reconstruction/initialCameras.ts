@@ -10,7 +10,7 @@ export interface PairMotion {
 }
 
 /** GPS altitude steps that differ from the change of image scale by more than this share of the height are ignored. */
-const MAX_ALTITUDE_DISAGREEMENT = 0.2;
+const MAX_ALTITUDE_DISAGREEMENT = 0.35;
 
 /** Height of the second camera above the matched points, from the GPS baseline and its length in the image. */
 export function estimateFlightHeight(

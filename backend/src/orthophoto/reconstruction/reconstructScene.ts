@@ -51,12 +51,17 @@ export function reconstructScene(
     failure,
     scene: createApproximateScene(survey, initialCameras, flightHeightM),
   });
-  if (!isLinked)
-    return placeByGps(plausiblePairs.length < matchedPairs.length / 2 ? 'inconsistentGps' : 'tooFewMatches');
+  if (!isLinked) {
+    const hasMatches = hasEnoughPhotos(
+      countLinkedPhotos(removeSmallComponents(matchedPairs, priors.length)),
+      priors.length,
+    );
+    return placeByGps(hasMatches ? 'inconsistentGps' : 'tooFewMatches');
+  }
 
   const tracks = buildTracks(featurePoints, pairs);
   const bundle = alignCameras(initialCameras, priors, tracks, flightHeightM);
-  const { failure, registeredIndices, gpsResidualM } = assessAlignment(bundle, tracks, priors);
+  const { failure, registeredIndices, gpsResidualM } = assessAlignment(bundle, tracks, bundle.priors);
   if (failure) return placeByGps(failure);
   return { failure, gpsResidualM, scene: createAlignedScene(survey, bundle, registeredIndices) };
 }

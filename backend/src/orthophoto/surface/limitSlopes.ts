@@ -2,7 +2,7 @@ import { findNearestNode, type Grid } from '../math/grid.ts';
 import type { Point } from '../math/pointIndex.ts';
 
 /** A slope s seen at θ from the vertical stretches the photo by 1 / (1 − s·tan θ). This bounds s·tan θ. */
-const MAX_SLOPE_PARALLAX = 0.4;
+const MAX_SLOPE_PARALLAX = 0.5;
 
 /** Chamfer sweeps: raises values until none is lower than a neighbour by more than its `getMaxStep` for each cell. */
 function dilateGrid({ columnCount, rowCount, values }: Grid, getMaxStep: (node: number) => number): void {

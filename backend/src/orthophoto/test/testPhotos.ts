@@ -2,6 +2,7 @@ import sharp from 'sharp';
 
 import { createExifTags } from '../../../../dev/demoForest/survey/exifTags.ts';
 import { createRandom } from '../math/statistics.ts';
+import type { Photo } from '../photos/photoMetadata.ts';
 
 export function createGpsTags(longitude: number, latitude: number) {
   const { GPSAltitude, ...IFD3 } =
@@ -16,7 +17,7 @@ export function getGridPosition(index: number): [number, number] {
 
 /** Blobs of about 8 px, which are different for each `seed`. */
 export function createTexture(seed: number, widthPx = 480, heightPx = 320) {
-  const getRandom = createRandom(seed + 1);
+  const getRandom = createRandom(1_000_003 + 7919 * seed);
   const raw = { width: widthPx / 8, height: heightPx / 8, channels: 3 } as const;
   const pixels = Uint8Array.from({ length: raw.width * raw.height * 3 }, () => 256 * getRandom());
   return sharp(pixels, { raw }).resize(widthPx, heightPx);
@@ -31,4 +32,28 @@ export function createFlatPhoto(position: [number, number], width?: number, heig
     .withExif(createGpsTags(...position))
     .jpeg()
     .toBuffer();
+}
+
+/** Metadata of a photo at a grid position that has no other tags. */
+export function createPhoto(index: number, fields?: Partial<Photo>): Photo {
+  const [longitude, latitude] = getGridPosition(index);
+  const tags = {
+    altitudeM: null,
+    relativeAltitudeM: null,
+    focalRatio: null,
+    headingDeg: null,
+    takenAt: null,
+    cameraModel: '',
+  };
+  return {
+    ...tags,
+    id: `${index}`,
+    fileName: `${index}.jpg`,
+    filePath: '',
+    widthPx: 1600,
+    heightPx: 1200,
+    longitude,
+    latitude,
+    ...fields,
+  };
 }
