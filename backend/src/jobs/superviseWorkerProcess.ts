@@ -1,6 +1,6 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
-import { constants, getPriority, setPriority } from 'node:os';
+import { availableParallelism, constants, getPriority, setPriority } from 'node:os';
 import type { Logger } from 'pino';
 
 const RESTART_DELAY_MS = 1_000;
@@ -20,7 +20,9 @@ export function superviseWorkerProcess(logger: Logger): () => Promise<void> {
   }
 
   function startChild(): void {
-    child = fork(new URL('../workerMain.ts', import.meta.url)).once('exit', scheduleRestart);
+    // sharp runs on libuv's thread pool, which has 4 threads by default.
+    const env = { UV_THREADPOOL_SIZE: String(availableParallelism() + 2), ...process.env };
+    child = fork(new URL('../workerMain.ts', import.meta.url), { env }).once('exit', scheduleRestart);
     // Jobs use every core. Threads inherit the priority, so it is lowered before the child has started any.
     if (child.pid) setPriority(child.pid, Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
   }
