@@ -29,7 +29,7 @@ function mergeGeometries(geometries: (SimpleGeometry | null)[]): SimpleGeometry 
 }
 
 /** Returns null when `value` is not a GeoJSON geometry. */
-export function parseGeometry(value: unknown): SimpleGeometry | null {
+function parseGeometry(value: unknown): SimpleGeometry | null {
   if (!isObject(value)) return null;
   const { type, coordinates, geometries } = value;
   if (type === 'GeometryCollection' && Array.isArray(geometries)) return mergeGeometries(geometries.map(parseGeometry));

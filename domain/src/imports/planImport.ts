@@ -11,7 +11,7 @@ import { type ImportRow, type ImportSettings, readImportRows } from './importRow
 import { matchAttributeRows } from './matchAttributeRows.ts';
 import { matchBoundaryRows } from './matchBoundaryRows.ts';
 
-export interface ImportTarget {
+interface ImportTarget {
   propertyId: string;
   /** The property's compartments, without deleted ones. */
   compartments: readonly Compartment[];

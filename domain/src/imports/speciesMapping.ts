@@ -6,7 +6,7 @@ import { normalizeName } from './normalizeName.ts';
 /** By lower-case cell text. A value that maps to null is kept in the note. */
 export type SpeciesMapping = ReadonlyMap<string, Species | null>;
 
-export interface SpeciesValue {
+interface SpeciesValue {
   key: string;
   text: string;
   rowCount: number;
