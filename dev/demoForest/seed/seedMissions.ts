@@ -19,6 +19,7 @@ interface DemoFlight {
 }
 
 const PHOTO_COUNT = 25;
+const PHOTO_WIDTH_PX = 1200;
 const FINISHED_FLIGHT: DemoFlight = {
   name: 'Regeneration check',
   center: [-110, 150],
@@ -29,7 +30,7 @@ export const SAMPLE_FLIGHT: DemoFlight = { name: 'Thinning survey', center: [-20
 
 export function generateFlightPhotos({ center, directoryName }: DemoFlight, outputDirectory: string): Promise<string> {
   return generateOnce(join(outputDirectory, directoryName), (path) =>
-    generateSurvey({ outputDirectory: path, photoCount: PHOTO_COUNT, center }),
+    generateSurvey({ outputDirectory: path, photoCount: PHOTO_COUNT, widthPx: PHOTO_WIDTH_PX, center }),
   );
 }
 

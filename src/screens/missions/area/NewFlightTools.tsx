@@ -15,7 +15,6 @@ import { useUnits } from '../../../hooks/useUnits.ts';
 import type { MapModeProps } from '../../map/mapModeProps.ts';
 import { describePlan, formatFlightArea } from '../missionLabels.ts';
 import { useFlightPlan } from '../planner/useFlightPlan.ts';
-import { getAreaDraftKey } from './areaDraft.ts';
 import { FlightAreaLayer } from './FlightAreaLayer.tsx';
 import { FlightPathLayer } from './FlightPathLayer.tsx';
 import { useFlightArea } from './useFlightArea.ts';
@@ -25,7 +24,8 @@ const TITLE = 'Flight area';
 export function NewFlightTools({ propertyId, recordId, onExit }: MapModeProps): ReactElement {
   const navigation = useAppNavigation();
   const units = useUnits();
-  const sketch = useSketch({ propertyId, shape: 'area', draft: { key: getAreaDraftKey(propertyId), title: TITLE } });
+  const draftKey = `flightArea/${propertyId}`;
+  const sketch = useSketch({ propertyId, shape: 'area', draft: { key: draftKey, title: TITLE } });
   const {
     source,
     sourceOptions,
@@ -35,7 +35,8 @@ export function NewFlightTools({ propertyId, recordId, onExit }: MapModeProps): 
   const plan = useFlightPlan(area, DEFAULT_FLIGHT_SETTINGS).value;
 
   function openPlanner(): void {
-    if (area) navigation.navigate('FlightPlanner', { propertyId, area });
+    const sketchDraftKey = source === 'sketch' ? draftKey : undefined;
+    if (area) navigation.navigate('FlightPlanner', { propertyId, area, sketchDraftKey });
     else if (sketch.validateArea() && errorMessage) sketch.setProblem({ message: errorMessage, positions: [] });
   }
 

@@ -24,14 +24,13 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks.ts';
 import { saveFlightPlan } from '../../../store/missionThunks.ts';
 import { selectRecord } from '../../../store/recordSelectors.ts';
 import { formatDate } from '../../../utils/formatDate.ts';
-import { getAreaDraftKey } from '../area/areaDraft.ts';
 import { FlightFigures } from './FlightFigures.tsx';
 import { createFlightFormSchema, type FlightFields, formatFlightForm } from './flightForm.ts';
 import { FlightPreview } from './FlightPreview.tsx';
 import { useFlightPlan } from './useFlightPlan.ts';
 
 export function FlightPlannerScreen({ route, navigation }: ScreenProps<'FlightPlanner'>): ReactElement {
-  const { propertyId, area, missionId } = route.params;
+  const { propertyId, area, missionId, sketchDraftKey } = route.params;
   const dispatch = useAppDispatch();
   const openMap = useOpenMap();
   const { createId } = useServices();
@@ -63,10 +62,8 @@ export function FlightPlannerScreen({ route, navigation }: ScreenProps<'FlightPl
         });
     await dispatch(saveFlightPlan(record));
     await draft.clearDraft();
-    if (!mission) {
-      await dispatch(deleteDraft(getAreaDraftKey(propertyId)));
-      openMap({ propertyId, mode: 'planFlight', recordId: record.id });
-    }
+    if (sketchDraftKey) await dispatch(deleteDraft(sketchDraftKey));
+    if (!mission) openMap({ propertyId, mode: 'planFlight', recordId: record.id });
     navigation.navigate('Mission', { propertyId, missionId: record.id }, { pop: mission !== undefined });
     if (isExportNext) navigation.navigate('FlightExport', { propertyId, missionId: record.id });
   }
