@@ -39,7 +39,9 @@ export function DeleteAccountScreen(): ReactElement {
   }
 
   return (
-    <Screen footer={<SubmitButton form={form} label="Delete my account" onSubmit={confirmDeletion} />}>
+    <Screen
+      footer={<SubmitButton form={form} label="Delete my account" variant="destructive" onSubmit={confirmDeletion} />}
+    >
       <InlineMessage tone="warning" message={consequence} />
       <TextField control={form.control} name="password" label="Password" {...PASSWORD_INPUT_PROPS} />
     </Screen>

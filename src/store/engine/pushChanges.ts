@@ -1,4 +1,4 @@
-import type { PushResponse } from '@latvus/domain/api/sync.ts';
+import type { PushRequest, PushResponse } from '@latvus/domain/api/sync.ts';
 import type { EntityRecord } from '@latvus/domain/records/entities.ts';
 
 import { REQUEST_TIMEOUT_MS } from '../../services/api/apiClient.ts';
@@ -51,7 +51,10 @@ export async function pushChanges(
 ): Promise<void> {
   const { account, apiClient } = context;
   const { groups, bodyLength } = createPushBatch(account.getData().groups.values(), maxBodyLength);
-  const body = { changes: groups.flatMap(({ changes }) => changes), databaseEpoch: getCursor(account)?.databaseEpoch };
+  const body: PushRequest = {
+    changes: groups.flatMap(({ changes }) => changes),
+    databaseEpoch: getCursor(account)?.databaseEpoch,
+  };
   const timeout = REQUEST_TIMEOUT_MS + Math.round(bodyLength / MIN_BYTES_PER_MS);
   try {
     const { data } = await apiClient.post<PushResponse>('/sync/push', body, { signal: attempt.signal, timeout });

@@ -102,6 +102,7 @@ export class TestDevice {
   /** Connects, and resolves when the socket is subscribed and no task is running. */
   async syncFully() {
     this.setConnected(true);
+    this.services.appLifecycle.enterForeground();
     await waitFor(() =>
       expect(this.sockets.some(({ hasMessage, readyState }) => hasMessage && readyState === WebSocket.OPEN)).toBe(true),
     );
