@@ -1,6 +1,4 @@
-import { difference } from '@turf/difference';
-import { intersect } from '@turf/intersect';
-import { union } from '@turf/union';
+import { difference, intersect, union } from '@turf/turf';
 import type { Feature, FeatureCollection } from 'geojson';
 
 import type { AreaGeometry } from '../records/geometrySchemas.ts';

@@ -14,7 +14,7 @@ const JUNCTION_RADIUS_RATIO = 0.25;
 type RingTemplate = (Position | null)[];
 
 /** One boundary point, in every feature that has it. */
-export interface SharedVertex {
+interface SharedVertex {
   /** `ringTemplates` is in getRings order, with null for a ring that lacks the vertex. */
   members: { feature: AreaFeature; ringTemplates: (RingTemplate | null)[] }[];
   /** The fixed ends of the edges that meet at the vertex. More than two make it a junction. */

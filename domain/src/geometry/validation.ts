@@ -24,7 +24,7 @@ const PROBLEM_MESSAGES = {
   areaTooSmall: 'The area must be at least 0.01 ha.',
 };
 
-export interface GeometryProblem {
+interface GeometryProblem {
   code: keyof typeof PROBLEM_MESSAGES;
   /** For the user. */
   message: string;
