@@ -4,6 +4,7 @@ import { availableParallelism, constants, getPriority, setPriority } from 'node:
 import type { Logger } from 'pino';
 
 const RESTART_DELAY_MS = 1_000;
+const NICENESS_INCREMENT = 10;
 
 /**
  * Runs the jobs in a child process and restarts it when it exits: a job can exhaust memory, and graphile-worker ends the
@@ -24,7 +25,8 @@ export function superviseWorkerProcess(logger: Logger): () => Promise<void> {
     const env = { UV_THREADPOOL_SIZE: String(availableParallelism() + 2), ...process.env };
     child = fork(new URL('../workerMain.ts', import.meta.url), { env }).once('exit', scheduleRestart);
     // Jobs use every core. Threads inherit the priority, so it is lowered before the child has started any.
-    if (child.pid) setPriority(child.pid, Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+    if (child.pid)
+      setPriority(child.pid, Math.min(getPriority() + NICENESS_INCREMENT, constants.priority.PRIORITY_LOW));
   }
 
   startChild();
