@@ -70,7 +70,8 @@ test('acceptance check 9: 25 geotagged photos go from uploading through processi
     await route.continue();
   });
   await pressButton(page, 'Upload 25 photos');
-  await expect(summary).toContainText('Processing');
+  // Checked on every frame, because processing can end within one polling interval of expect.
+  await page.waitForFunction(() => document.body.innerText.includes('Processing 25 photos'), null, PROCESSING_TIMEOUT);
   await expect(getText(page, 'The orthophoto is ready.')).toBeVisible(PROCESSING_TIMEOUT);
   await expect(getByTestId(page, 'map')).toBeVisible();
   await pressButton(page, 'Report');

@@ -14,7 +14,7 @@ export interface Terrain {
   layoutV: Grid;
 }
 
-export const WATER_LEVEL_M = 121;
+const WATER_LEVEL_M = 121;
 export const ROAD_HALF_WIDTH_M = 3;
 
 const CELL_SIZE_M = 8;

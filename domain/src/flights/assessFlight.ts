@@ -8,7 +8,7 @@ import { FLIGHT_SPEED_M_S, type FlightPlan } from './planFlight.ts';
 
 type WarningCode = 'lowClearance' | 'lowTreetopOverlap' | 'tooFewPhotos' | 'tooManyPhotos' | 'cameraTooSlow';
 
-export interface FlightAssessment {
+interface FlightAssessment {
   treeHeightM: number;
   /** Above the treetops, on ground level with the take-off point. */
   clearanceM: number;

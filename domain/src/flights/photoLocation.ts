@@ -1,6 +1,6 @@
 export type LocationRejection = 'missing' | 'zeroed' | 'outOfRange';
 
-export type PhotoLocation =
+type PhotoLocation =
   | { isValid: true; latitude: number; longitude: number }
   | { isValid: false; reason: LocationRejection; message: string };
 

@@ -1,7 +1,7 @@
 import type { PlanePoint } from './flightPlane.ts';
 
 /** A stretch of a flight line on which the camera runs, in metres along the heading. */
-export interface Interval {
+interface Interval {
   startM: number;
   endM: number;
 }

@@ -11,7 +11,7 @@ import {
 import { areaGeometrySchema, lineStringSchema } from './geometrySchemas.ts';
 import { processingReportSchema } from './processingReport.ts';
 
-export const MISSION_STATES = ['planned', 'exported', 'uploading', 'processing', 'ready', 'failed'] as const;
+const MISSION_STATES = ['planned', 'exported', 'uploading', 'processing', 'ready', 'failed'] as const;
 export type MissionState = (typeof MISSION_STATES)[number];
 
 export const MISSION_STATE_LABELS: Record<MissionState, string> = {
