@@ -1,6 +1,6 @@
 import { interpolateLanes } from './lanes';
 
-/** f32 source (x, y), two unused lanes, and one factor for each RGBA channel. */
+/** f32 source (x, y), blend weight, one unused lane, and weight × gain for each RGBA channel. */
 const VERTEX_BYTES = 32;
 
 function convertLowPixel(bytes: v128): v128 {
@@ -27,6 +27,12 @@ function samplePixel(source: usize, width: i32, position: v128): v128 {
   return f32x4.replace_lane(color, 3, 255);
 }
 
+/** A gain multiplies color / (white − color), so highlights are compressed and not clipped. Alpha is just scaled. */
+function applyGains(color: v128, weight: v128, factors: v128, inverseWhite: v128): v128 {
+  const divisor = f32x4.add(interpolateLanes(weight, factors, f32x4.mul(color, inverseWhite)), f32x4.splat(1e-9));
+  return f32x4.div(f32x4.mul(f32x4.mul(weight, factors), color), divisor);
+}
+
 function interpolateVertices(upper: usize, meshRowBytes: i32, fraction: v128): v128 {
   return interpolateLanes(v128.load(upper), v128.load(upper + meshRowBytes), fraction);
 }
@@ -45,11 +51,13 @@ export function accumulateWarpedImage(
   mesh: usize,
   cellCount: i32,
   cellSize: i32,
+  whiteLevel: f32,
   output: usize,
 ): void {
   const meshRowBytes = (cellCount + 1) * VERTEX_BYTES;
   const origin = f32x4(left, top, 0, 0);
   const maxPosition = f32x4(f32(width - 1), f32(height - 1), 0, 0);
+  const inverseWhite = f32x4.replace_lane(f32x4.splat(1 / whiteLevel), 3, 0);
   const step: f32 = 1 / f32(cellSize);
   for (let cellY = 0; cellY < cellCount; cellY++) {
     for (let cellX = 0; cellX < cellCount; cellX++) {
@@ -69,7 +77,13 @@ export function accumulateWarpedImage(
           const fractionX = f32x4.splat((f32(x) + 0.5) * step);
           const position = interpolateLanes(leftPosition, rightPosition, fractionX);
           const color = samplePixel(source, width, f32x4.pmin(f32x4.pmax(position, f32x4.splat(0)), maxPosition));
-          const weighted = f32x4.mul(color, interpolateLanes(leftFactors, rightFactors, fractionX));
+          const weight = v128.shuffle<f32>(position, position, 2, 2, 2, 2);
+          const weighted = applyGains(
+            color,
+            weight,
+            interpolateLanes(leftFactors, rightFactors, fractionX),
+            inverseWhite,
+          );
           const integers = i32x4.trunc_sat_f32x4_s(f32x4.nearest(weighted));
           const words = i16x8.narrow_i32x4_s(integers, integers);
           v128.store32_lane(pixel, i8x16.add_sat_u(v128.load32_zero(pixel), i8x16.narrow_i16x8_u(words, words)), 0);

@@ -8,7 +8,7 @@ import { encodeTiffDirectory, encodeTiffHeader, TIFF_HEADER_BYTES } from './tiff
 type Pixels = Uint8Array | Uint8ClampedArray | Float32Array;
 
 /** Appends a result of `encodeGeoTiffTile`. Calls may overlap and come in any order. */
-export type GeoTiffTileWriter = (column: number, row: number, encodedTile: Uint8Array) => Promise<void>;
+type GeoTiffTileWriter = (column: number, row: number, encodedTile: Uint8Array) => Promise<void>;
 
 const TILE_ROW_BYTES = GEOTIFF_TILE_SIZE_PX * 4;
 const TILE_BYTES = GEOTIFF_TILE_SIZE_PX * TILE_ROW_BYTES;

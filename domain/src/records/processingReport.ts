@@ -4,7 +4,7 @@ export const processingReportSchema = z.object({
   quality: z.enum(['aligned', 'approximate']),
   photoCount: z.number(),
   usedPhotoCount: z.number(),
-  /** Ground size of one orthophoto pixel. */
+  /** Ground size of a photo pixel or of a tile pixel, whichever is larger. */
   resolutionM: z.number(),
   /** Median distance between the adjusted camera positions and their GPS tags; null when approximate. */
   gpsResidualM: z.number().nullable(),

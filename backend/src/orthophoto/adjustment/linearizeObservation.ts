@@ -2,7 +2,7 @@ import { calculateDistortion, type Camera, MIN_DEPTH_M } from '../reconstruction
 import { calculateCauchyWeight } from './cauchyLoss.ts';
 import { LENS_SIZE, POSE_SIZE } from './parameters.ts';
 
-export interface JacobianRow {
+interface JacobianRow {
   residual: number;
   /** Derivatives by the pose and then the lens. */
   byCamera: Float64Array;

@@ -3,7 +3,7 @@ import type { Point } from '../math/pointIndex.ts';
 import { calculateMedian } from '../math/statistics.ts';
 import type { RgbImage } from '../photos/decodePhoto.ts';
 import { calculateEdgeDistance, type Camera, projectPoint } from '../reconstruction/camera.ts';
-import type { Scene } from './scene.ts';
+import { type Scene, WHITE_LEVEL } from './scene.ts';
 
 /** A thumbnail pixel averages about 5 m of ground, which hides parallax within a tree crown. */
 export const THUMBNAIL_SIDE_PX = 32;
@@ -18,13 +18,14 @@ export interface ColorSamples {
   imagePoints: Float32Array;
   /** 1 at the image centre, falling to 0 at its edges. */
   weights: Float32Array;
-  /** Logarithms of red, green and blue. */
+  /** Red, green and blue on a scale where a gain adds its logarithm. */
   channels: Float32Array[];
 }
 
 function createChannelGrid({ widthPx, heightPx, pixels }: RgbImage, channel: number): Grid {
   const grid = createGrid([0.5, 0.5, widthPx - 0.5, heightPx - 0.5], 1);
-  return { ...grid, values: grid.values.map((_, index) => Math.log(pixels[3 * index + channel] + BLACK_LEVEL)) };
+  const values = grid.values.map((_, index) => pixels[3 * index + channel]);
+  return { ...grid, values: values.map((value) => Math.log((value + BLACK_LEVEL) / (WHITE_LEVEL - value))) };
 }
 
 function readSamples(camera: Camera, thumbnail: RgbImage, nodeIndices: number[], points: Point[]): ColorSamples {

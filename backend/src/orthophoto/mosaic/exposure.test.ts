@@ -4,6 +4,7 @@ import { sampleGrid } from '../math/grid.ts';
 import { createCamera, createExactSurvey } from '../test/simulatedFlight.ts';
 import { createApproximateScene } from './approximateScene.ts';
 import { compensateExposure } from './exposure.ts';
+import { WHITE_LEVEL } from './scene.ts';
 
 test('removes steps of exposure, white balance and a brightness gradient at the seams', () => {
   const cameras = [0, 40, 80].map((x) => createCamera([x, 0, -100]));
@@ -24,7 +25,10 @@ test('removes steps of exposure, white balance and a brightness gradient at the 
 
   const views = compensateExposure(createApproximateScene(createExactSurvey(cameras), cameras, 100), thumbnails);
   const getColor = (viewIndex: number, x: number) =>
-    views[viewIndex].gains.map((gain, channel) => sampleGrid(gain, x, 0) * getBrightness(viewIndex, channel, x));
+    views[viewIndex].gains.map(
+      (gain, channel) =>
+        WHITE_LEVEL / (1 + (WHITE_LEVEL / getBrightness(viewIndex, channel, x) - 1) / sampleGrid(gain, x, 0)),
+    );
   // A seam is 20 m, or 224 px, from each camera.
   for (const viewIndex of [0, 1]) {
     getColor(viewIndex, 224).forEach((value, channel) => {

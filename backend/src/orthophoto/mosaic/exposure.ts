@@ -4,12 +4,12 @@ import type { ImageSize, RgbImage } from '../photos/decodePhoto.ts';
 import { type ColorSamples, sampleColors } from './colorSamples.ts';
 import type { Scene, View } from './scene.ts';
 
-const ITERATION_COUNT = 30;
+const ITERATION_COUNT = 20;
 /** Pulls each offset towards 0, so that view-dependent brightness cannot add up to a gradient across the mosaic. */
-const OFFSET_RETENTION = 0.97;
+const OFFSET_RETENTION = 0.93;
 const GAIN_CELL_COUNT = 12;
 /** Local differences beyond this logarithm are different content, such as a tree in front of a road. */
-const MAX_LOCAL_DIFFERENCE = 0.4;
+const MAX_LOCAL_DIFFERENCE = 0.6;
 
 /** Mean logarithmic colour of each ground node, over the photos that show it, with their `offsets` applied. */
 function calculateConsensus(

@@ -21,7 +21,7 @@ async function renderPixel(scene: Scene, point: Point) {
   return [...pixels.subarray(offset, offset + 4)];
 }
 
-test('draws a treetop above its stem, and nothing outside the photo', async () => {
+test('draws a treetop above its stem and nothing outside the photo, and applies gains without clipping', async () => {
   // The top edge faces east. At 75 m below the camera, 448 px above the image centre is 30 m east.
   const cameras = [createCamera([0, 0, -100], { rotation: createNadirRotation(Math.PI / 2) })];
   const survey = createExactSurvey(cameras);
@@ -34,4 +34,7 @@ test('draws a treetop above its stem, and nothing outside the photo', async () =
   expect(await renderPixel(scene, [30, 0])).toEqual([255, 0, 0, 255]);
   expect(await renderPixel(scene, [30.4, 0])).toEqual([60, 120, 60, 255]);
   expect((await renderPixel(scene, [41, 0]))[3]).toBe(0);
+
+  scene.views[0].gains = [2, 4, 0.5].map((gain) => ({ ...scene.surface, values: new Float32Array(4).fill(gain) }));
+  expect(await renderPixel(scene, [0, 0])).toEqual([98, 206, 34, 255]);
 });

@@ -11,11 +11,11 @@ import { convertWorldToLocal } from '../photos/localFrame.ts';
 import { projectPoint } from '../reconstruction/camera.ts';
 import { calculateBlendWeights, type ViewWeights } from './blendWeights.ts';
 import type { Block } from './planMosaic.ts';
-import { calculatePhotoResolutionM, type View } from './scene.ts';
+import { calculatePhotoResolutionM, type View, WHITE_LEVEL } from './scene.ts';
 
 /** Projections and weights are exact at the vertices of a mesh with this spacing, and interpolated between them. */
 const CELL_SIZE_PX = 8;
-/** Floats in a vertex of the warp kernel: source (x, y) at 0, and RGBA factors at 4. */
+/** Floats in a vertex of the warp kernel: source (x, y) at 0, weight at 2, and RGBA factors at 4. */
 const VERTEX_LENGTH = 8;
 /** Source pixels around the weighted vertices, for the cells in which a photo fades out. */
 const REGION_MARGIN_PX = 48;
@@ -64,6 +64,7 @@ function createWarpVertices(
     if (weightIndex === weights.length || vertexIndices[weightIndex] !== vertex) continue;
 
     const weight = weights[weightIndex++];
+    warpVertices[offset + 2] = weight;
     for (let channel = 0; channel < 3; channel++) {
       warpVertices[offset + 4 + channel] = weight * (gains ? sampleGrid(gains[channel], point[0], point[1]) : 1);
     }
@@ -113,6 +114,7 @@ export async function renderBlock(block: Block): Promise<Uint8Array> {
         copyToKernelMemory(warpVertices),
         mesh.cellCount,
         CELL_SIZE_PX,
+        WHITE_LEVEL,
         output.byteOffset,
       );
       pixels.set(output);

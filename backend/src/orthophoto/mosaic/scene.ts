@@ -7,12 +7,15 @@ import type { LocalFrame } from '../photos/localFrame.ts';
 import type { Photo } from '../photos/photoMetadata.ts';
 import { type Camera, intersectGround } from '../reconstruction/camera.ts';
 
+/** An exposure gain multiplies value / (WHITE_LEVEL − value), which follows the shoulder of a camera's tone curve. */
+export const WHITE_LEVEL = 270;
+
 export interface View {
   photo: Photo;
   camera: Camera;
   /** Encloses the ground that the photo shows, in the local frame. */
   footprint: Bounds;
-  /** Red, green and blue exposure factors over the image in feature pixels; null leaves the photo unchanged. */
+  /** Red, green and blue exposure gains over the image in feature pixels; null leaves the photo unchanged. */
   gains: Grid[] | null;
 }
 

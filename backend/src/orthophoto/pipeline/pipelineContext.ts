@@ -29,8 +29,7 @@ export async function runStage<Item>(
   processItem: (item: Item) => Promise<void>,
 ): Promise<void> {
   let completedCount = 0;
-  // Two tasks a thread keep it busy while this thread handles a result.
-  await runConcurrently(items, 2 * getOrthophotoPool().threadCount, async (item) => {
+  await runConcurrently(items, getOrthophotoPool().threadCount, async (item) => {
     signal?.throwIfAborted();
     await processItem(item);
     await reportProgress?.(startPct + (++completedCount / items.length) * (endPct - startPct));

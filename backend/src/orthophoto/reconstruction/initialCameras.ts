@@ -3,7 +3,7 @@ import { calculateMedian } from '../math/statistics.ts';
 import { type Camera, createNadirRotation } from './camera.ts';
 import type { CameraPrior } from './cameraPriors.ts';
 
-export interface PairMotion {
+interface PairMotion {
   firstIndex: number;
   secondIndex: number;
   similarity: Similarity;

@@ -16,7 +16,7 @@ const MAX_GPS_RESIDUAL_M = 10;
 const MAX_RELATIVE_GPS_RESIDUAL = 0.2;
 const MIN_TILT_COSINE = Math.cos((40 * Math.PI) / 180);
 
-export interface Assessment {
+interface Assessment {
   failure: AlignmentFailure | null;
   /** Cameras with a reliable, downward-looking pose. */
   registeredIndices: number[];

@@ -8,8 +8,6 @@ import { createMissionPayload, createPropertyPayload } from '../../../../dev/tes
 
 const POLL_INTERVAL_MS = 100;
 
-export type MissionClient = Awaited<ReturnType<typeof createMission>>;
-
 /** Pushes a planned mission on a new property, and returns its API calls. */
 export async function createMission(client: ApiClient, fields?: object) {
   const property = await client.save('property', createPropertyPayload());
