@@ -17,6 +17,7 @@ import { createAppStore } from './src/store/createAppStore.ts';
 import { runBackgroundSync, startApp } from './src/store/startApp.ts';
 import { appendTrackFixes } from './src/store/trackRecording.ts';
 import { paperTheme } from './src/theme/libraryThemes.ts';
+import { colors } from './src/theme/theme.ts';
 import type { DeviceServices } from './src/types/deviceServices.ts';
 
 /** Called while the entry module is evaluated, so that background handlers exist even when no view is mounted. */
@@ -55,4 +56,5 @@ export function createApp(services: DeviceServices): ComponentType {
   };
 }
 
-const styles = StyleSheet.create({ root: { flex: 1 } });
+// Android's window background is dark when the system is in dark mode.
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.page } });

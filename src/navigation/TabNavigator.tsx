@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/Icon.tsx';
@@ -14,6 +15,8 @@ import type { TabParams } from './types.ts';
 const Tabs = createBottomTabNavigator<TabParams>();
 
 const TAB_BAR_HEIGHT = 60;
+/** A larger label does not fit under its icon in TAB_BAR_HEIGHT. */
+const MAX_LABEL_SCALE = 1.25;
 
 const TAB_ICONS: Record<keyof TabParams, { active: IconName; inactive: IconName }> = {
   Properties: { active: 'pine-tree-variant', inactive: 'pine-tree-variant-outline' },
@@ -24,6 +27,7 @@ const TAB_ICONS: Record<keyof TabParams, { active: IconName; inactive: IconName 
 
 export function TabNavigator(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const fontSize = 13 * Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
   return (
     <Tabs.Navigator
       screenOptions={({ route }) => ({
@@ -31,7 +35,8 @@ export function TabNavigator(): ReactElement {
         tabBarAccessibilityLabel: route.name,
         tabBarActiveTintColor: colors.green,
         tabBarInactiveTintColor: colors.textMuted,
-        tabBarLabelStyle: { fontFamily: 'System', fontSize: 13, lineHeight: 18, fontWeight: '600' },
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { fontFamily: 'System', fontSize, lineHeight: fontSize + 5, fontWeight: '600' },
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
         tabBarIcon: ({ focused, color }) => (
           <Icon name={TAB_ICONS[route.name][focused ? 'active' : 'inactive']} color={color} />

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MessageAction } from '../../hooks/useFeedback.ts';
@@ -27,6 +27,8 @@ export function MessageBar({ message, onDismiss }: { message: Message; onDismiss
   });
 
   useEffect(() => {
+    // iOS ignores aria-live.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(message.text, { queue: true });
     const durationMs =
       BASE_DURATION_MS + message.text.length * DURATION_PER_CHARACTER_MS + (message.action ? ACTION_DURATION_MS : 0);
     const timer = setTimeout(onDismiss, durationMs);

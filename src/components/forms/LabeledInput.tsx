@@ -39,6 +39,8 @@ export function LabeledInput({
           aria-label={label}
           placeholderTextColor={colors.textMuted}
           secureTextEntry={secureTextEntry && !isRevealed}
+          // iOS reveals a focused input by scrolling its innermost scroll view, which must be the screen's.
+          scrollEnabled={inputProps.multiline ? false : undefined}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

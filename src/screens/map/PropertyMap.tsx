@@ -7,6 +7,7 @@ import type { Property } from '@latvus/domain/records/property.ts';
 
 import { MapCanvas } from '../../components/map/MapCanvas.tsx';
 import type { MapMode } from '../../navigation/params/propertyParams.ts';
+import { useHardwareBack } from '../../hooks/useHardwareBack.ts';
 import { useAppSelector, useAppStore } from '../../store/hooks.ts';
 import { lastCameraPreference } from '../../store/preferences.ts';
 import { selectContentBounds } from '../../store/propertySelectors.ts';
@@ -43,7 +44,9 @@ export function PropertyMap({ property, mode, recordId, focusBounds, onChangeMod
   const contentBounds = useAppSelector((state) => selectContentBounds(state, property.id), shallowEqual);
   const lastCenter = selectStoredValue(store.getState(), lastCameraPreference)?.center ?? DEFAULT_CENTER;
   const selectFeature = (selectedRecordId?: string): void => onChangeMode(undefined, selectedRecordId);
+  const closeLayerPanel = (): void => setIsLayerPanelOpen(false);
   const ActiveMode = mode && MODE_COMPONENTS[mode];
+  useHardwareBack(isLayerPanelOpen ? closeLayerPanel : mode || recordId ? selectFeature : null);
 
   return (
     <MapCanvas
@@ -66,7 +69,7 @@ export function PropertyMap({ property, mode, recordId, focusBounds, onChangeMod
       ) : (
         <BrowseMode propertyId={property.id} selectedRecordId={recordId} onSelect={selectFeature} />
       )}
-      {isLayerPanelOpen && <LayerPanel propertyId={property.id} onClose={() => setIsLayerPanelOpen(false)} />}
+      {isLayerPanelOpen && <LayerPanel propertyId={property.id} onClose={closeLayerPanel} />}
     </MapCanvas>
   );
 }
