@@ -1,13 +1,21 @@
 import type { Position } from 'geojson';
 
 import type { Bounds } from '../records/geometrySchemas.ts';
-import type { LocalScale } from './ellipsoid.ts';
+import { calculateLocalScale, type LocalScale } from './ellipsoid.ts';
 
 /** Planar distance, for positions within a few kilometres of the latitude of `scale`. */
 export function calculateLocalDistanceM(from: Position, to: Position, scale: LocalScale): number {
   const deltaXM = (to[0] - from[0]) * scale.x;
   const deltaYM = (to[1] - from[1]) * scale.y;
   return Math.sqrt(deltaXM * deltaXM + deltaYM * deltaYM);
+}
+
+/** For a path of a few kilometres. Cheap enough for every GPS fix of a long track, unlike calculateLengthM. */
+export function estimateLengthM(positions: readonly Position[]): number {
+  const scale = calculateLocalScale(positions[positions.length >> 1]?.[1] ?? 0);
+  return positions
+    .slice(1)
+    .reduce((sumM, end, index) => sumM + calculateLocalDistanceM(positions[index], end, scale), 0);
 }
 
 /** The point of the segment that is nearest to `position`, as a fraction in [0, 1], and its distance. */

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 
-import { calculateLengthM } from '@latvus/domain/geometry/distance.ts';
+import { estimateLengthM } from '@latvus/domain/geometry/localPlane.ts';
 import type { DamageGeometry } from '@latvus/domain/records/geometrySchemas.ts';
 import { closeTrack } from '@latvus/domain/tracks/closeTrack.ts';
 
@@ -39,7 +39,7 @@ export function WalkingTools({ track }: { track: ActiveTrack }): ReactElement {
   const { formatQuantity } = useUnits();
   const { permission } = usePosition();
   const positions = useAppSelector(selectTrackPositions);
-  const lengthM = useMemo(() => calculateLengthM(positions), [positions]);
+  const lengthM = useMemo(() => estimateLengthM(positions), [positions]);
 
   async function finishTrack(geometry: DamageGeometry): Promise<void> {
     await openDamageForm(geometry);

@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useAppSelector } from '../../store/hooks.ts';
 import { selectRecords } from '../../store/recordSelectors.ts';
 import { selectSyncStatus } from '../../store/syncSelectors.ts';
+import { compareNames } from '../../utils/compareNames.ts';
 import { SyncCard } from '../sync/SyncCard.tsx';
 import { HomeHeader } from './HomeHeader.tsx';
 import { PropertyCard } from './PropertyCard.tsx';
@@ -49,7 +50,7 @@ export function PropertiesScreen(): ReactElement {
         .filter(({ name, ownerName }) =>
           normalizeSearchText(`${name} ${ownerName}`).includes(normalizeSearchText(query)),
         )
-        .sort((first, second) => first.name.localeCompare(second.name)),
+        .sort(compareNames),
     [properties, query],
   );
 

@@ -92,7 +92,7 @@ export function renderDocumentMap({
   );
   return html`<figure>
     <svg viewBox="0 0 ${MAP_WIDTH} ${height}" fill-rule="evenodd" stroke-linejoin="round">
-      <g fill="${colors.tint}" stroke="${colors.outline}" stroke-width="0.4">${renderShapes(compartments)}</g>
+      <g fill="${colors.tint}" stroke="${colors.outline}" stroke-width="0.4">${renderShapes(background)}</g>
       <g color="${featureColor}" fill="currentColor" fill-opacity="0.55" stroke="${colors.text}">
         ${renderShapes(features)}
       </g>
