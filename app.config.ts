@@ -1,5 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  CodeGenerator,
+  type ConfigPlugin,
+  withAppDelegate,
+  withGradleProperties,
+} from 'expo/config-plugins';
 
 import crashlytics from './crashlytics.config.cjs';
 
@@ -8,6 +14,14 @@ const FOREST_GREEN = '#1B5E20';
 
 // Android's default of 6 MB holds about 2,000 compartments.
 const ASYNC_STORAGE_SIZE_MB = '2048';
+
+// iCloud backups omit AsyncStorage, so restored tiles and photos would take space and belong to no record.
+const BACKUP_EXCLUSION_SWIFT = `    var accountsUrl = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+      .appendingPathComponent("accounts", isDirectory: true)
+    var resourceValues = URLResourceValues()
+    resourceValues.isExcludedFromBackup = true
+    try? FileManager.default.createDirectory(at: accountsUrl, withIntermediateDirectories: true)
+    try? accountsUrl.setResourceValues(resourceValues)`;
 
 const crashlyticsPlugins: ExpoConfig['plugins'] = [
   ...crashlytics.packageNames,
@@ -69,11 +83,27 @@ const config: ExpoConfig = {
   extra: { isCrashlyticsEnabled: crashlytics.isEnabled },
 };
 
-export default withGradleProperties(config, (gradleConfig) => {
-  AndroidConfig.BuildProperties.updateAndroidBuildProperty(
-    gradleConfig.modResults,
-    'AsyncStorage_db_size_in_MB',
-    ASYNC_STORAGE_SIZE_MB,
-  );
-  return gradleConfig;
-});
+const withStorageSize: ConfigPlugin = (baseConfig) =>
+  withGradleProperties(baseConfig, (gradleConfig) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      ASYNC_STORAGE_SIZE_MB,
+    );
+    return gradleConfig;
+  });
+
+const withBackupExclusion: ConfigPlugin = (baseConfig) =>
+  withAppDelegate(baseConfig, (delegateConfig) => {
+    delegateConfig.modResults.contents = CodeGenerator.mergeContents({
+      src: delegateConfig.modResults.contents,
+      newSrc: BACKUP_EXCLUSION_SWIFT,
+      tag: 'latvus-backup-exclusion',
+      anchor: /let delegate = ReactNativeDelegate\(\)/,
+      offset: 0,
+      comment: '//',
+    }).contents;
+    return delegateConfig;
+  });
+
+export default withBackupExclusion(withStorageSize(config));

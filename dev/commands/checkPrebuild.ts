@@ -70,7 +70,9 @@ export async function checkPrebuild(directory: string, hasCrashlytics: boolean):
     (await readOutput('android/app/build.gradle')).includes('com.google.firebase.crashlytics'),
     hasCrashlytics,
   );
-  assert.equal((await readOutput('ios/Latvus/AppDelegate.swift')).includes('FirebaseApp.configure()'), hasCrashlytics);
+  const appDelegate = await readOutput('ios/Latvus/AppDelegate.swift');
+  assert.match(appDelegate, /isExcludedFromBackup = true/);
+  assert.equal(appDelegate.includes('FirebaseApp.configure()'), hasCrashlytics);
   for (const platform of ['android', 'ios']) {
     const packageNames = listLinkedPackages(directory, platform);
     assert.ok(packageNames.includes('@maplibre/maplibre-react-native'), `MapLibre is not linked on ${platform}`);

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackHeaderProps } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useEffect } from 'react';
 
+import { useServices } from '../hooks/useServices.ts';
 import { SyncAlerts } from '../screens/sync/SyncAlerts.tsx';
 import { useAppDispatch, useAppSelector } from '../store/hooks.ts';
 import { reportFailure } from '../store/reportFailure.ts';
@@ -46,11 +47,16 @@ function renderHeader({ options, route, back, navigation }: NativeStackHeaderPro
 export function RootNavigator(): ReactElement {
   const status = useAppSelector(selectSessionStatus);
   const dispatch = useAppDispatch();
+  const { appLifecycle } = useServices();
 
   // Android lets the location service start only while the app is visible, so createApp cannot do this.
   useEffect(() => {
-    if (status === 'ready') void dispatch(reportFailure(resumeTrack()));
-  }, [dispatch, status]);
+    if (status !== 'ready') return undefined;
+    const resumeRecording = (): void => void dispatch(reportFailure(resumeTrack()));
+    resumeRecording();
+    // The user may return from the settings with location switched on or its permission granted.
+    return appLifecycle.addForegroundListener(resumeRecording);
+  }, [dispatch, appLifecycle, status]);
 
   if (status === 'loading') return <StartupScreen />;
   return (

@@ -57,6 +57,8 @@ export interface DeviceServices {
   /** Returns a random UUID. */
   createId: () => string;
   MapView: ComponentType<MapViewProps>;
+  /** Deletes the tiles that MapView has cached, if it has a cache of its own. Never rejects. */
+  clearMapCache?: () => Promise<void>;
   keyValueStore: KeyValueStore;
   tokenStore: TokenStore;
   files: FileStore;

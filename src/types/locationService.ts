@@ -9,7 +9,7 @@ export interface LocationService {
   watchPosition(listener: (fix: LocationFix) => void): () => void;
   /** Sets the receiver of track fixes, which may arrive with no view mounted. Call it while the entry module is evaluated. */
   registerTrackHandler(trackHandler: (fixes: LocationFix[]) => Promise<void>): void;
-  /** Starts updates that continue with the screen locked. */
+  /** Starts updates that continue with the screen locked. Rejects with RuleError while location is switched off. */
   startTrackUpdates(): Promise<void>;
   stopTrackUpdates(): Promise<void>;
 }

@@ -9,7 +9,7 @@ import {
   TransformRequestManager,
   type ViewStateChangeEvent,
 } from '@maplibre/maplibre-react-native';
-import { memo, type ReactElement, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { memo, type ReactElement, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { type NativeSyntheticEvent, StyleSheet } from 'react-native';
 
 import type { MapCamera, MapViewProps, OverlayDefinition } from '../../types/mapView.ts';
@@ -55,7 +55,7 @@ export function NativeMapView({
 }: MapViewProps): ReactElement {
   const cameraRef = useRef<CameraRef>(null);
   const startCameraRef = useRef(initialCamera);
-  const [isStyleLoaded, setIsStyleLoaded] = useState(false);
+  const isStyleLoadedRef = useRef(false);
 
   useLayoutEffect(() => {
     // Without `match`, the header would go to every host. \Q…\E quotes the prefix in both Java and ICU patterns.
@@ -70,18 +70,20 @@ export function NativeMapView({
   useImperativeHandle(ref, () => ({
     moveCamera(camera: MapCamera, duration: number): void {
       // The camera throws until its native view exists.
-      if (isStyleLoaded) cameraRef.current?.easeTo({ center: camera.center as LngLat, zoom: camera.zoom, duration });
+      if (isStyleLoadedRef.current)
+        cameraRef.current?.easeTo({ center: camera.center as LngLat, zoom: camera.zoom, duration });
       else startCameraRef.current = camera;
     },
   }));
 
   function handleStyleLoad(): void {
-    setIsStyleLoaded(true);
+    isStyleLoadedRef.current = true;
     cameraRef.current?.jumpTo({ center: startCameraRef.current.center as LngLat, zoom: startCameraRef.current.zoom });
   }
 
   function handleRegionChange({ nativeEvent: { center, zoom } }: NativeSyntheticEvent<ViewStateChangeEvent>): void {
-    onCameraChange({ center, zoom });
+    // Until the style has loaded, the map may report its default camera instead of initialCamera.
+    if (isStyleLoadedRef.current) onCameraChange({ center, zoom });
   }
 
   return (
@@ -89,7 +91,7 @@ export function NativeMapView({
       style={StyleSheet.absoluteFill}
       mapStyle={mapStyle}
       dragPan={isPanEnabled}
-      // A double-tap recogniser delays every single tap and swallows two quick vertex taps.
+      // On iOS a double-tap recogniser delays every tap and swallows two quick ones. Android's cannot be removed.
       doubleTapZoom={false}
       doubleTapHoldZoom={false}
       touchRotate={false}

@@ -1,17 +1,19 @@
 import { Asset } from 'expo-asset';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { deleteAsync, getInfoAsync } from 'expo-file-system/legacy';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import type { FileStore } from '../../types/fileServices.ts';
 
 /** Resolved on every call, because iOS moves the app's container when the app is updated. */
-export function getStoredFile(path: string): File {
-  return new File(Paths.document, path);
+function getStoredUri(path: string): string {
+  // Paths.join leaves these characters unescaped, and java.net.URI rejects them.
+  return Paths.join(Paths.document, path).replace(/[[\]^|]/g, encodeURIComponent);
 }
 
-function getStoredDirectory(path: string): Directory {
-  return new Directory(Paths.document, path);
+export function getStoredFile(path: string): File {
+  return new File(getStoredUri(path));
 }
 
 /** Lets `writeFile` fill a temporary file, and moves that to `path` unless `writeFile` deleted it. */
@@ -53,7 +55,7 @@ export const nativeFileStore: FileStore = {
   },
 
   async readImageDataUri(path, widthPx) {
-    const context = ImageManipulator.manipulate(getStoredFile(path).uri).resize({ width: widthPx });
+    const context = ImageManipulator.manipulate(getStoredUri(path)).resize({ width: widthPx });
     const image = await context.renderAsync();
     const { base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8, base64: true });
     context.release();
@@ -64,19 +66,20 @@ export const nativeFileStore: FileStore = {
   hasFile: async (path) => getStoredFile(path).exists,
 
   async listDirectory(path) {
-    const directory = getStoredDirectory(path);
+    const directory = new Directory(getStoredUri(path));
     return directory.exists ? directory.list().map(({ name }) => name) : [];
   },
 
-  deletePath: async (path) => [getStoredDirectory(path), getStoredFile(path)].find(({ exists }) => exists)?.delete(),
+  // Directory.delete() and Directory.size would visit every tile of an offline map on the JavaScript thread.
+  deletePath: (path) => deleteAsync(getStoredUri(path), { idempotent: true }),
 
   async getDirectorySizeBytes(path) {
-    const directory = getStoredDirectory(path);
-    return directory.exists ? (directory.size ?? 0) : 0;
+    const info = await getInfoAsync(getStoredUri(path));
+    return info.exists ? info.size : 0;
   },
 
   getFreeSpaceBytes: async () => Paths.availableDiskSpace,
-  getImageUri: async (path) => getStoredFile(path).uri,
+  getImageUri: async (path) => getStoredUri(path),
   // Paths.join would percent-encode the braces of the placeholders.
   getMapUrl: (pathTemplate) => `${Paths.document.uri}${pathTemplate}`,
 };

@@ -1,5 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { File, Paths, UploadType } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
@@ -9,6 +10,8 @@ import { nativeFileTransfer } from './nativeFileTransfer.ts';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+jest.useFakeTimers();
 
 const request = { url: 'https://latvus.example.com/media', headers: { Authorization: 'Bearer token' } };
 
@@ -32,6 +35,12 @@ test('files are imported, listed, measured and deleted by relative path', async 
   await files.deletePath('account');
   await files.deletePath('account');
   expect(await files.listDirectory('account')).toEqual([]);
+});
+
+test('a stored URI has no character that java.net.URI rejects', async () => {
+  expect(await files.getImageUri('missions/DJI [1]^ä.JPG')).toBe(
+    'file:///mock/document/missions/DJI%20%5B1%5D%5E%C3%A4.JPG',
+  );
 });
 
 test.each([
@@ -71,11 +80,27 @@ test('an upload is multipart and reports a refusal by its status', async () => {
     request.url,
     expect.objectContaining({
       uploadType: UploadType.MULTIPART,
+      sessionType: 'foreground',
       fieldName: 'file',
       parameters: { key: 'a' },
       headers: request.headers,
     }),
   );
+});
+
+test('auto-lock is disabled during a transfer, and enabled again after a failed one', async () => {
+  let rejectUpload;
+  jest.clearAllMocks();
+  jest.spyOn(File.prototype, 'upload').mockReturnValue(new Promise((_resolve, reject) => (rejectUpload = reject)));
+  const upload = nativeFileTransfer.uploadFile({ ...request, source: 'photo' });
+  jest.runAllTimers();
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+
+  rejectUpload(new Error('Connection reset'));
+  await expect(upload).rejects.toThrow('Connection reset');
+  jest.runAllTimers();
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });
 
 test('a PDF is printed on A4 and shared under its own name', async () => {

@@ -1,17 +1,30 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 
+import { RuleError } from '@latvus/domain/RuleError.ts';
 import type { LocationFix } from '@latvus/domain/tracks/locationFix.ts';
 
 import { colors } from '../../theme/theme.ts';
 import type { LocationService } from '../../types/locationService.ts';
 
 const TRACK_TASK_NAME = 'latvus-track';
+const MAX_FIX_AGE_MS = 10_000;
 const WATCH_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.BestForNavigation,
   timeInterval: 1000,
   distanceInterval: 0,
 };
+
+/** iOS marks invalid coordinates with a negative accuracy. */
+function hasValidPosition({ coords }: Location.LocationObject): boolean {
+  return (coords.accuracy ?? 0) >= 0;
+}
+
+/** iOS starts a watch with its cached location. Android's `timestamp` is not comparable with the device clock. */
+function isStaleLocation({ timestamp }: Location.LocationObject): boolean {
+  return Platform.OS === 'ios' && Date.now() - timestamp > MAX_FIX_AGE_MS;
+}
 
 function convertToFix({ coords, timestamp }: Location.LocationObject): LocationFix {
   return { position: [coords.longitude, coords.latitude], accuracyM: coords.accuracy, timestampMs: timestamp };
@@ -25,19 +38,24 @@ export const nativeLocation: LocationService = {
     // The call rejects when location is switched off; the map then shows that it has no fix.
     const subscription = Location.watchPositionAsync(
       { ...WATCH_OPTIONS, mayShowUserSettingsDialog: false },
-      (location) => listener(convertToFix(location)),
+      (location) => {
+        if (hasValidPosition(location) && !isStaleLocation(location)) listener(convertToFix(location));
+      },
     ).catch(() => null);
     return () => void subscription.then((activeSubscription) => activeSubscription?.remove());
   },
 
   registerTrackHandler(trackHandler) {
     defineTask<{ locations: Location.LocationObject[] }>(TRACK_TASK_NAME, async ({ data, error }) => {
-      if (!error) await trackHandler(data.locations.map(convertToFix));
+      if (!error) await trackHandler(data.locations.filter(hasValidPosition).map(convertToFix));
     });
   },
 
-  startTrackUpdates: () =>
-    Location.startLocationUpdatesAsync(TRACK_TASK_NAME, {
+  async startTrackUpdates() {
+    // Android would register the task without requesting updates, and record nothing even after location is switched on.
+    if (!(await Location.hasServicesEnabledAsync()))
+      throw new RuleError('locationDisabled', 'Location is switched off on this phone. Switch it on to walk a track.');
+    await Location.startLocationUpdatesAsync(TRACK_TASK_NAME, {
       ...WATCH_OPTIONS,
       distanceInterval: 2,
       activityType: Location.ActivityType.Fitness,
@@ -48,7 +66,8 @@ export const nativeLocation: LocationService = {
         notificationBody: 'Open Latvus to finish it.',
         notificationColor: colors.green,
       },
-    }),
+    });
+  },
 
   async stopTrackUpdates() {
     if (await Location.hasStartedLocationUpdatesAsync(TRACK_TASK_NAME))

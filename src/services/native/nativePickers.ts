@@ -39,16 +39,25 @@ async function pickDocuments(options: DocumentPickerOptions): Promise<PickedFile
   );
 }
 
-function listJpegFiles(directory: Directory): PickedFile[] {
-  return directory.list().flatMap((entry) => {
-    if (entry instanceof Directory) return listJpegFiles(entry);
-    return /\.jpe?g$/i.test(entry.uri) ? [describeFile(entry.uri)] : [];
-  });
+/** Some Android providers, such as that of a drone on USB, put an opaque id in the URI instead of the name. */
+function isJpegFile(file: File): boolean {
+  return /\.jpe?g$/i.test(file.uri) || file.type === JPEG_TYPE;
+}
+
+async function listJpegFiles(directory: Directory): Promise<PickedFile[]> {
+  let files: PickedFile[] = [];
+  for (const entry of directory.list()) {
+    if (entry instanceof Directory) files = files.concat(await listJpegFiles(entry));
+    else if (isJpegFile(entry)) files.push(describeFile(entry.uri));
+    // On Android a file's type and size are synchronous queries to another process, so the loop yields to input events.
+    await new Promise((resolve) => setTimeout(resolve, 0));
+  }
+  return files;
 }
 
 async function pickJpegDirectory(): Promise<PickedFile[]> {
   try {
-    return listJpegFiles(await Directory.pickDirectoryAsync());
+    return await listJpegFiles(await Directory.pickDirectoryAsync());
   } catch (error) {
     if (/cancell?ed/i.test(String(error))) return [];
     throw error;
@@ -73,10 +82,12 @@ export const nativePickers: PickerService = {
     if (Platform.OS === 'android')
       await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.ACCESS_MEDIA_LOCATION);
     if (source === 'library') return pickFromLibrary(ORIGINAL_OPTIONS);
+    // iOS deletes a picked file after about a minute. Android's URI stays readable, and a copy would double the space.
+    const copyToCacheDirectory = Platform.OS === 'ios';
     const files =
       source === 'directory'
         ? await pickJpegDirectory()
-        : await pickDocuments({ type: JPEG_TYPE, multiple: true, copyToCacheDirectory: false });
+        : await pickDocuments({ type: JPEG_TYPE, multiple: true, copyToCacheDirectory });
     return { isDenied: false, files };
   },
 

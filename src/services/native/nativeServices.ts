@@ -1,3 +1,4 @@
+import { OfflineManager } from '@maplibre/maplibre-react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomBytes } from 'expo-crypto';
 import { AppState, Linking } from 'react-native';
@@ -19,11 +20,13 @@ export function createNativeServices(configuredApiUrl: string | undefined): Devi
   if (!configuredApiUrl)
     throw new Error('EXPO_PUBLIC_API_URL must be set to the backend address when the app is bundled');
   const apiUrl = configuredApiUrl.replace(/\/+$/, '');
+  const crashReporter = createNativeCrashReporter();
   return {
     apiUrl,
     // Hermes has no global crypto for uuid to read.
     createId: () => createUuid({ random: getRandomBytes(16) }),
     MapView: NativeMapView,
+    clearMapCache: () => OfflineManager.clearAmbientCache().catch(crashReporter.recordError),
     keyValueStore: AsyncStorage,
     tokenStore: nativeTokenStore,
     files: nativeFileStore,
@@ -40,6 +43,6 @@ export function createNativeServices(configuredApiUrl: string | undefined): Devi
       openSystemSettings: () => Linking.openSettings(),
     },
     backgroundTasks: nativeBackgroundTasks,
-    crashReporter: createNativeCrashReporter(),
+    crashReporter,
   };
 }

@@ -1,18 +1,15 @@
-import { expect, jest, test } from '@jest/globals';
-import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
+import { expect, test } from '@jest/globals';
 import { TransformRequestManager } from '@maplibre/maplibre-react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import axios, { AxiosError } from 'axios';
 import { registerTaskAsync } from 'expo-background-task';
 import { startLocationUpdatesAsync, stopLocationUpdatesAsync, watchPositionAsync } from 'expo-location';
 import { tasks } from 'expo-task-manager';
-import { AppRegistry } from 'react-native';
 
 import { offsetPosition } from '@latvus/domain/geometry/distance.ts';
 
-import { MapCanvas } from '../../components/map/MapCanvas.tsx';
+import { createLocation, layOutMaps, loadPhoneApp, pressButton, validateMapStyle } from './test/phoneApp.tsx';
 
 const team = { id: 'team-1', name: 'Metsätiimi', currency: 'EUR', createdAt: '2026-01-01T00:00:00.000Z' };
 const user = { id: 'user-1', email: 'anna@example.com', displayName: 'Anna', teamId: team.id, role: 'admin' };
@@ -22,43 +19,8 @@ const REPLIES = {
   '/team': { team, user, members: [user], invitations: [], isInvited: false },
 };
 
-/** Answers the sign-in; the server is unreachable for everything else. */
-async function answerSignIn(config) {
-  if (!(config.url in REPLIES)) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-  return { status: 200, data: JSON.stringify(REPLIES[config.url]), headers: {}, config };
-}
-
-function createLocation([longitude, latitude], timestamp = Date.now()) {
-  return { coords: { longitude, latitude, accuracy: 3 }, timestamp };
-}
-
-async function pressButton(label) {
-  const button = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(button));
-}
-
-function collectMapStyle() {
-  const { mapStyle } = screen.UNSAFE_getByType('Map').props;
-  const sources = screen.UNSAFE_getAllByType('GeoJSONSource');
-  const layers = sources.flatMap((source) =>
-    source.findAllByType('Layer').map(({ props: { beforeId, ...layer } }) => ({ ...layer, source: source.props.id })),
-  );
-  return {
-    ...mapStyle,
-    sources: Object.fromEntries(sources.map(({ props }) => [props.id, { type: 'geojson', data: props.data }])),
-    layers: [...mapStyle.layers, ...layers],
-  };
-}
-
 test('the phone entry mounts on the native adapters, and field work is saved without a server', async () => {
-  jest.useFakeTimers();
-  process.env.EXPO_PUBLIC_API_URL = 'https://latvus.example.com/';
-  axios.defaults.adapter = answerSignIn;
-  globalThis.WebSocket = class {
-    close() {}
-  };
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  jest.requireActual('../../../index.ts');
+  const App = loadPhoneApp('https://latvus.example.com/', REPLIES);
 
   // A background launch mounts no view, so both tasks must exist by now.
   expect([...tasks.keys()].sort()).toEqual(['latvus-sync', 'latvus-track']);
@@ -67,7 +29,6 @@ test('the phone entry mounts on the native adapters, and field work is saved wit
     expect.objectContaining({ reachabilityUrl: 'https://latvus.example.com/health' }),
   );
 
-  const App = registerComponent.mock.lastCall[1]();
   render(<App />);
   fireEvent.changeText(await screen.findByLabelText('E-mail'), user.email);
   fireEvent.changeText(screen.getByLabelText('Password'), 'correct horse');
@@ -76,11 +37,7 @@ test('the phone entry mounts on the native adapters, and field work is saved wit
   await act(async () => fireEvent.changeText(screen.getByLabelText('Name'), 'Kuusela'));
   await pressButton('Create property');
   await screen.findByLabelText('Overview');
-  await act(async () =>
-    fireEvent(screen.UNSAFE_getByType(MapCanvas).children[0], 'layout', {
-      nativeEvent: { layout: { width: 390, height: 700 } },
-    }),
-  );
+  await layOutMaps();
 
   const corners = [[24, 60]];
   for (const azimuthDeg of [90, 0, 270]) corners.push(offsetPosition(corners.at(-1), azimuthDeg, 100));
@@ -89,7 +46,7 @@ test('the phone entry mounts on the native adapters, and field work is saved wit
     act(() => watchPositionAsync.mock.lastCall[1](createLocation(corner)));
     await pressButton('Add at my position');
   }
-  expect(validateStyleMin(collectMapStyle())).toEqual([]);
+  validateMapStyle();
   await pressButton('Save');
   expect(await screen.findByText('1 compartment · 1.00 ha')).toBeOnTheScreen();
 
@@ -110,7 +67,7 @@ test('the phone entry mounts on the native adapters, and field work is saved wit
   await pressButton('Save');
 
   expect(await screen.findByText(/3 pending/)).toBeOnTheScreen();
-  expect(collectMapStyle().glyphs).toBe('file:///mock/document/glyphs/{fontstack}/{range}.pbf');
+  expect(validateMapStyle().glyphs).toBe('file:///mock/document/glyphs/{fontstack}/{range}.pbf');
   expect(TransformRequestManager.addHeader).toHaveBeenLastCalledWith(
     expect.objectContaining({ value: `Bearer ${token}`, match: '^\\Qhttps://latvus.example.com/tiles/\\E' }),
   );

@@ -20,6 +20,22 @@ jest.mock('@react-native-async-storage/async-storage', () => {
   return storage;
 });
 
+// The preset's mock of this module does not share the in-memory files of its expo-file-system mock.
+jest.mock('expo-file-system/legacy', () => {
+  const { Directory, File } = jest.requireActual('expo-file-system');
+  const findEntry = (uri) => [new Directory(uri), new File(uri)].find(({ exists }) => exists);
+  return {
+    getInfoAsync: async (uri) => ({ exists: findEntry(uri) !== undefined, size: findEntry(uri)?.size }),
+    deleteAsync: async (uri, options) => (options?.idempotent ? findEntry(uri)?.delete() : findEntry(uri).delete()),
+  };
+});
+
+jest.mock('expo-keep-awake', () => ({
+  ...jest.requireActual('expo-keep-awake'),
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+
 // Behaves like a locked iPhone.
 jest.mock('expo-secure-store', () => {
   const items = new Map();
@@ -57,6 +73,7 @@ jest.mock('expo-location', () => ({
   startLocationUpdatesAsync: jest.fn(async (_name, options) => {
     if (!options.foregroundService) throw new Error('Not authorized to use background location services');
   }),
+  hasServicesEnabledAsync: jest.fn(async () => true),
   hasStartedLocationUpdatesAsync: async () => true,
   stopLocationUpdatesAsync: jest.fn(),
 }));
@@ -67,8 +84,12 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
   GeoJSONSource: 'GeoJSONSource',
   RasterSource: 'RasterSource',
   Layer: 'Layer',
+  OfflineManager: { clearAmbientCache: async () => {} },
   TransformRequestManager: { addHeader: jest.fn() },
 }));
+
+// Metro bundles this package's source. In its CommonJS build the worklets capture the whole react-native module.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock.js'),

@@ -1,0 +1,177 @@
+import { afterAll, afterEach, beforeAll, expect, jest, test } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { BaseNavigationContainer } from '@react-navigation/native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { calculateBounds } from '@latvus/domain/geometry/bounds.ts';
+import { offsetPosition } from '@latvus/domain/geometry/distance.ts';
+import { findLabelPosition } from '@latvus/domain/geometry/labelPosition.ts';
+
+import { MissingRecord } from '../../components/MissingRecord.tsx';
+import { Sheet } from '../../components/Sheet.tsx';
+import { MODE_COMPONENTS } from '../../screens/map/mapModes.ts';
+import { sessionChanged } from '../../store/sessionSlice.ts';
+import storageFixture from '../../store/test/storageVersion1.json';
+import { nativeTokenStore } from './nativeTokenStore.ts';
+import { layOutMaps, loadPhoneApp, pressButton, validateMapStyle } from './test/phoneApp.tsx';
+
+const fixtureEntries = Object.entries(storageFixture.rows);
+
+function listFixtureValues(collection) {
+  return fixtureEntries.filter(([key]) => key.includes(`/${collection}/`)).map(([, text]) => JSON.parse(text));
+}
+
+const [{ record: compartment }] = listFixtureValues('records/compartment');
+const { propertyId, geometry } = compartment;
+const groups = listFixtureValues('groups');
+/** The union of all routes' parameters. */
+const routeParams = {
+  propertyId,
+  compartmentId: compartment.id,
+  actionId: listFixtureValues('records/action')[0].record.id,
+  proposalId: listFixtureValues('records/proposal')[0].record.id,
+  missionId: listFixtureValues('records/flightMission')[0].record.id,
+  damageId: groups.flatMap(({ changes }) => changes).find(({ entity }) => entity === 'damageRecord').recordId,
+  groupId: groups.find(({ rejectionMessage }) => rejectionMessage !== null).id,
+  noticeId: listFixtureValues('notices')[0].id,
+  area: geometry,
+  uri: 'file:///mock/document/photo.jpg',
+};
+const basemap = {
+  id: 'basemap',
+  kind: 'basemap',
+  name: 'Topographic map',
+  url: '/tiles/basemap/1/{z}/{x}/{y}',
+  dataVersion: '1',
+  bounds: calculateBounds(geometry),
+  minZoom: 8,
+  maxZoom: 16,
+  attribution: '',
+  acquiredAt: null,
+  meanTileBytes: 10_000,
+  propertyId: null,
+};
+
+let store;
+let navigation;
+
+/** A phone does not draw a string outside Text, which the test renderer and a browser accept. */
+function listUnwrappedStrings(node) {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : node.children.flatMap(listUnwrappedStrings);
+}
+
+async function openRoute(name, params) {
+  await act(async () => navigation.reset({ routes: [{ name, params }] }));
+  await layOutMaps();
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  const routeNames = screen.UNSAFE_root.findAll(({ props }) => props.route).map(({ props }) => props.route.name);
+  expect(routeNames).toContain(params?.screen ?? name);
+  expect({ name, isMissing: screen.UNSAFE_queryByType(MissingRecord) !== null }).toEqual({ name, isMissing: false });
+  expect(listUnwrappedStrings(screen.root)).toEqual([]);
+  if (screen.UNSAFE_queryByType('Map')) validateMapStyle();
+}
+
+async function openAllRoutes() {
+  const { routeNames } = navigation.getRootState();
+  for (const name of routeNames) await openRoute(name, routeParams);
+  return routeNames;
+}
+
+function findNavigation() {
+  return screen.UNSAFE_getByType(BaseNavigationContainer).props.ref.current;
+}
+
+beforeAll(async () => {
+  const layerKey = fixtureEntries.find(([key]) => key.includes('/records/'))[0].replace(/records\/.*/, 'records/');
+  await AsyncStorage.multiSet([
+    ...fixtureEntries,
+    [`${layerKey}mapLayer/${basemap.id}`, JSON.stringify({ entity: 'mapLayer', record: basemap })],
+  ]);
+  await nativeTokenStore.setItem(...Object.entries(storageFixture.tokens)[0]);
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const App = loadPhoneApp('https://latvus.invalid');
+  render(<App />);
+  await screen.findByLabelText('New property');
+  store = screen.UNSAFE_getByType(StoreProvider).props.store;
+  navigation = findNavigation();
+});
+
+// React logs every rendering error, including one that the error boundary catches.
+afterEach(() => {
+  const loggedErrors = console.error.mock.calls.map((logArguments) => logArguments.join(' '));
+  console.error.mockClear();
+  expect(loggedErrors).toEqual([]);
+});
+
+afterAll(cleanup);
+
+test('every screen of a team member mounts', async () => {
+  expect(await openAllRoutes()).toEqual(expect.arrayContaining(['Map', 'Proposal', 'MissionImport']));
+});
+
+test.each(['Properties', 'Work', 'Team', 'Settings'])('the %s tab mounts', (name) =>
+  openRoute('Tabs', { screen: name }),
+);
+
+test.each(Object.keys(MODE_COMPONENTS))(
+  'the %s mode gives the native map a valid style after each tap',
+  async (mode) => {
+    await openRoute('Map', { propertyId, mode });
+    expect(screen.UNSAFE_queryByType(MODE_COMPONENTS[mode])).not.toBeNull();
+    for (const azimuthDeg of [0, 120, 240]) {
+      const lngLat = offsetPosition(findLabelPosition(geometry), azimuthDeg, 20);
+      await act(async () => screen.UNSAFE_getByType('Map').props.onPress({ nativeEvent: { lngLat } }));
+      expect(Object.values(validateMapStyle().sources)).toContainEqual(expect.objectContaining({ type: 'raster' }));
+    }
+  },
+);
+
+test.each([{ recordId: compartment.id }, { recordId: routeParams.damageId }, { mode: 'measure' }])(
+  "Android's Back closes the layer panel, then clears %j, and only then leaves the map",
+  async (params) => {
+    const backListeners = new Set();
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
+      backListeners.add(listener);
+      return { remove: () => backListeners.delete(listener) };
+    });
+    const pressBack = () => act(async () => [...backListeners].some((listener) => listener()));
+    await openRoute('Map', { propertyId, ...params });
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    await pressButton('Layers');
+
+    expect(await pressBack()).toBe(true);
+    expect(screen.UNSAFE_queryAllByType(Sheet)).toHaveLength(params.recordId ? 1 : 0);
+    expect(navigation.getCurrentRoute().params).toEqual({ propertyId, ...params });
+    expect(await pressBack()).toBe(true);
+    expect(navigation.getCurrentRoute().params).toEqual({ propertyId });
+    expect(await pressBack()).toBe(false);
+    platform.restore();
+  },
+);
+
+test('a draft outlives a rendering error', async () => {
+  await openRoute('CompartmentEditor', routeParams);
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Note'), 'Windfall by the road'));
+  // The screen throws without its params.
+  await act(async () => navigation.navigate('PropertyOverview'));
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  console.error.mockClear();
+
+  await pressButton('Continue');
+  navigation = findNavigation();
+  await openRoute('Drafts');
+  await act(async () => fireEvent.press(screen.getByText(`Compartment ${compartment.number}`)));
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Windfall by the road');
+});
+
+test('every screen of a user without a team, and of a signed-out user, mounts', async () => {
+  const profile = { ...store.getState().session.profile, team: null };
+  await act(async () => store.dispatch(sessionChanged({ profile })));
+  expect(await openAllRoutes()).toContain('TeamSetup');
+  await act(async () => store.dispatch(sessionChanged({ phase: 'signedOut' })));
+  expect(await openAllRoutes()).toEqual(['SignIn', 'SignUp']);
+});
