@@ -1,5 +1,7 @@
 import { closeSync, openSync, readSync, writeSync } from 'node:fs';
 
+import { createPixelBuffer } from './pixelBuffers.ts';
+
 export interface RasterSize {
   widthPx: number;
   heightPx: number;
@@ -19,9 +21,10 @@ export interface PixelFile extends RasterSize {
   hasHeights: boolean;
 }
 
-export interface PixelReader {
-  /** `window` may extend beyond the raster, where its pixels are empty. */
+interface PixelReader {
+  /** `window` may extend beyond the raster, where its pixels are empty. The next call overwrites the result. */
   readWindow: (window: PixelWindow) => Int32Array;
+  readStripeRows: (stripeLeft: number, firstRow: number, output: Float32Array) => void;
   close: () => void;
 }
 
@@ -29,6 +32,9 @@ export const STRIPE_WIDTH_PX = 256;
 export const BYTES_PER_PIXEL = 4;
 
 const FLOAT32_NAN_BITS = 0x7fc00000;
+
+const getStripeBuffer = createPixelBuffer();
+const getWindowBuffer = createPixelBuffer();
 
 export function getEmptyPixel(hasHeights: boolean): number {
   return hasHeights ? FLOAT32_NAN_BITS : 0;
@@ -40,7 +46,7 @@ function getByteOffset({ heightPx }: PixelFile, stripeLeft: number, row: number)
 
 /** `window` must start at a stripe's left edge, and end at a stripe's or the raster's right edge. */
 export function writePixelWindow(file: PixelFile, window: PixelWindow, pixels: Int32Array): void {
-  const stripe = new Int32Array(STRIPE_WIDTH_PX * window.heightPx);
+  const stripe = getStripeBuffer(STRIPE_WIDTH_PX * window.heightPx);
   const descriptor = openSync(file.path, 'r+');
   try {
     for (let column = 0; column < window.widthPx; column += STRIPE_WIDTH_PX) {
@@ -61,20 +67,22 @@ export function writePixelWindow(file: PixelFile, window: PixelWindow, pixels: I
 
 export function openPixelFile(file: PixelFile): PixelReader {
   const descriptor = openSync(file.path, 'r');
-  let stripe = new Int32Array(0);
+
+  function readStripeRows(stripeLeft: number, firstRow: number, output: Int32Array | Float32Array): void {
+    readSync(descriptor, output, 0, output.byteLength, getByteOffset(file, stripeLeft, firstRow));
+  }
 
   function readWindow({ left, top, widthPx, heightPx }: PixelWindow): Int32Array {
-    const pixels = new Int32Array(widthPx * heightPx).fill(getEmptyPixel(file.hasHeights));
+    const pixels = getWindowBuffer(widthPx * heightPx, getEmptyPixel(file.hasHeights));
     const firstRow = Math.max(0, top);
     const rowCount = Math.min(file.heightPx, top + heightPx) - firstRow;
     if (rowCount <= 0) return pixels;
-    if (stripe.length < rowCount * STRIPE_WIDTH_PX) stripe = new Int32Array(rowCount * STRIPE_WIDTH_PX);
+    const stripe = getStripeBuffer(rowCount * STRIPE_WIDTH_PX);
     const endColumn = Math.min(file.widthPx, left + widthPx);
     for (let column = Math.max(0, left); column < endColumn;) {
       const stripeLeft = column - (column % STRIPE_WIDTH_PX);
       const columnCount = Math.min(endColumn, stripeLeft + STRIPE_WIDTH_PX) - column;
-      const position = getByteOffset(file, stripeLeft, firstRow);
-      readSync(descriptor, stripe, 0, rowCount * STRIPE_WIDTH_PX * BYTES_PER_PIXEL, position);
+      readStripeRows(stripeLeft, firstRow, stripe);
       for (let row = 0; row < rowCount; row++) {
         const start = row * STRIPE_WIDTH_PX + column - stripeLeft;
         pixels.set(stripe.subarray(start, start + columnCount), (firstRow - top + row) * widthPx + column - left);
@@ -84,5 +92,5 @@ export function openPixelFile(file: PixelFile): PixelReader {
     return pixels;
   }
 
-  return { readWindow, close: () => closeSync(descriptor) };
+  return { readStripeRows, readWindow, close: () => closeSync(descriptor) };
 }

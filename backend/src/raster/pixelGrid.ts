@@ -10,7 +10,7 @@ export interface PixelGrid {
   /** Cells along each axis. */
   cellCount: number;
   /** Column and row of each of the (cellCount + 1)² nodes, in row order. */
-  nodes: number[];
+  nodes: ArrayLike<number>;
 }
 
 /** Writes the column and row of (`worldX`, `worldY`) to `output` at `outputIndex`. Extrapolates outside the grid. */

@@ -15,6 +15,7 @@ import {
   selectTileDirectory,
 } from '../../store/offlineMapSelectors.ts';
 import { selectRecords } from '../../store/recordSelectors.ts';
+import { compareNames } from '../../utils/compareNames.ts';
 import { formatBytes } from '../../utils/formatBytes.ts';
 import { OFFLINE_STATUS_PILLS } from './layerText.ts';
 
@@ -42,10 +43,7 @@ export function OfflineMapsScreen(): ReactElement {
   const items = useMemo((): { id: string; name: string }[] => {
     // A deleted property stays listed until its tiles are deleted.
     const deletedIds = offlineIds.filter((offlineId) => !properties.some(({ id }) => id === offlineId));
-    return [
-      ...[...properties].sort((first, second) => first.name.localeCompare(second.name)),
-      ...deletedIds.map((id) => ({ id, name: 'Deleted property' })),
-    ];
+    return [...[...properties].sort(compareNames), ...deletedIds.map((id) => ({ id, name: 'Deleted property' }))];
   }, [properties, offlineIds]);
 
   return (

@@ -1,13 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useReducer, useState } from 'react';
 
-import type { ImportedLayerKind, LayerImportStatus } from '@latvus/domain/layers/layerImport.ts';
+import {
+  IMPORTED_LAYER_KINDS,
+  type ImportedLayerKind,
+  type LayerImportStatus,
+} from '@latvus/domain/layers/layerImport.ts';
 import type { MapLayer } from '@latvus/domain/records/mapLayer.ts';
 
 import { getErrorMessage } from '../../services/api/getErrorMessage.ts';
 import { requestJson } from '../../store/apiThunks.ts';
 import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
 import { selectRecords } from '../../store/recordSelectors.ts';
+import { compareNames } from '../../utils/compareNames.ts';
 
 /** A layer has no record until its first import succeeds, and a shared layer has no import. */
 export interface LayerEntry {
@@ -32,7 +37,9 @@ function mergeEntries(layers: readonly MapLayer[], imports: LayerImportStatus[])
     if (kind !== 'orthophoto') entryById.set(id, { ...entryById.get(id), id, kind, name, layer });
   }
   return [...entryById.values()].sort(
-    (first, second) => first.kind.localeCompare(second.kind) || first.name.localeCompare(second.name),
+    (first, second) =>
+      IMPORTED_LAYER_KINDS.indexOf(first.kind) - IMPORTED_LAYER_KINDS.indexOf(second.kind) ||
+      compareNames(first, second),
   );
 }
 

@@ -1,3 +1,4 @@
+import { createPixelBuffer, viewHeights } from '../pixelBuffers.ts';
 import { getEmptyPixel, type PixelWindow } from '../pixelFile.ts';
 import type { ColorModel, HeightModel, PaletteModel, PixelModel } from './pixelModel.ts';
 import type { TiffImages } from './readTiffImages.ts';
@@ -8,6 +9,9 @@ export interface DecodeTask extends TiffImages {
   model: PixelModel;
   window: PixelWindow;
 }
+
+const getWindowBuffer = createPixelBuffer();
+const getMaskedBuffer = createPixelBuffer();
 
 function convertHeights(run: PixelRun, model: HeightModel, heightsM: Float32Array): void {
   const { bands, stride, startIndex, endIndex } = run;
@@ -51,10 +55,10 @@ function convertColors(run: PixelRun, model: ColorModel, pixels: Int32Array): vo
   }
 }
 
-/** Returns the pixels of `window` as packed RGBA or, for a HeightModel, as the bits of float32 metres. */
+/** Returns `window` as packed RGBA or, for a HeightModel, as float32 metres. The next call overwrites the result. */
 export async function decodeWindow({ path, image, mask, model, window }: DecodeTask): Promise<Int32Array> {
-  const pixels = new Int32Array(window.widthPx * window.heightPx);
-  const heightsM = new Float32Array(pixels.buffer);
+  const pixels = getWindowBuffer(window.widthPx * window.heightPx);
+  const heightsM = viewHeights(pixels);
   // A sparse block stands for the nodata value, or for 0 when the file declares none.
   if (model.type === 'height' && model.noDataValue !== null) heightsM.fill(NaN);
   await readWindowRows(path, image, window, (run) => {
@@ -64,7 +68,7 @@ export async function decodeWindow({ path, image, mask, model, window }: DecodeT
   });
   if (!mask) return pixels;
 
-  const maskedPixels = new Int32Array(pixels.length).fill(getEmptyPixel(model.type === 'height'));
+  const maskedPixels = getMaskedBuffer(pixels.length, getEmptyPixel(model.type === 'height'));
   await readWindowRows(path, mask, window, ({ bands: [values], sampleIndex, stride, startIndex, endIndex }) => {
     for (let index = startIndex; index < endIndex; index++) {
       if (values[sampleIndex + (index - startIndex) * stride] !== 0) maskedPixels[index] = pixels[index];

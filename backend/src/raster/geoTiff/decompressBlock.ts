@@ -5,8 +5,6 @@ import { decompressLzw } from './decompressLzw.ts';
 import { COMPRESSION, getRowByteCount, getSampleStride, type TiffImage } from './tiffImage.ts';
 
 const JPEG_MARKER_BYTES = 2;
-/** zlib's smallest chunk. An output buffer that is larger than the block makes inflateSync allocate only once. */
-const INFLATE_MARGIN_BYTES = 64;
 
 function decodePicture(image: TiffImage, bytes: Uint8Array): Promise<Uint8Array> {
   const picture = sharp(bytes, { ignoreIcc: true, limitInputPixels: image.blockWidthPx * image.blockHeightPx });
@@ -47,7 +45,7 @@ export function decompressBlock(image: TiffImage, bytes: Uint8Array): Uint8Array
       return decompressLzw(bytes, blockByteCount);
     case COMPRESSION.deflate:
     case COMPRESSION.legacyDeflate:
-      return inflateSync(bytes, { chunkSize: blockByteCount + INFLATE_MARGIN_BYTES, maxOutputLength: blockByteCount });
+      return inflateSync(bytes, { maxOutputLength: blockByteCount });
     case COMPRESSION.webp:
       return decodePicture(image, bytes);
     case COMPRESSION.jpeg:

@@ -1,6 +1,7 @@
 import { fromFile, type GeoTIFF, type GeoTIFFImage, globals } from 'geotiff';
 import { stat } from 'node:fs/promises';
 
+import { copyToSharedMemory } from '../copyToSharedMemory.ts';
 import { createDamagedFileError, createLayerFileError, parseLayerFile } from '../layerFileError.ts';
 import { createMetadataTiff } from './createMetadataTiff.ts';
 import { COMPRESSION, getRowByteCount, type TiffImage } from './tiffImage.ts';
@@ -22,24 +23,18 @@ const MASK_SUBFILE_TYPE = 4;
 /** A mask follows the image, directly or after its overviews. The bound also ends a cyclic directory chain. */
 const MAX_IMAGE_COUNT = 32;
 
-function createSharedArray(length: number): Float64Array {
-  return new Float64Array(new SharedArrayBuffer(length * Float64Array.BYTES_PER_ELEMENT));
-}
-
 async function readBlockTag(source: GeoTIFFImage, tag: BlockTag, blockCount: number): Promise<Float64Array> {
   const storedValues = (await source.getFileDirectory().loadValue(tag)) ?? [];
   if (storedValues.length < blockCount) throw createDamagedFileError();
-  const values = createSharedArray(blockCount);
-  values.set(storedValues.slice(0, blockCount));
-  return values;
+  return copyToSharedMemory(storedValues.slice(0, blockCount));
 }
 
 /** Describes each row of uncompressed strips as a block, so that a file with one huge strip is read by window too. */
 function splitStripsIntoRows(image: TiffImage): TiffImage {
   const { heightPx, blockHeightPx } = image;
   const rowByteCount = getRowByteCount(image);
-  const blockOffsets = createSharedArray(heightPx * (image.isPlanar ? image.bandCount : 1));
-  const blockByteCounts = createSharedArray(blockOffsets.length);
+  const blockOffsets = new Float64Array(heightPx * (image.isPlanar ? image.bandCount : 1));
+  const blockByteCounts = new Float64Array(blockOffsets.length);
   for (let index = 0; index < blockOffsets.length; index++) {
     const row = index % heightPx;
     const strip = Math.floor(index / heightPx) * Math.ceil(heightPx / blockHeightPx) + Math.floor(row / blockHeightPx);
@@ -47,7 +42,12 @@ function splitStripsIntoRows(image: TiffImage): TiffImage {
     blockOffsets[index] = image.blockOffsets[strip] + (row % blockHeightPx) * rowByteCount;
     blockByteCounts[index] = rowByteCount;
   }
-  return { ...image, blockHeightPx: 1, blockOffsets, blockByteCounts };
+  return {
+    ...image,
+    blockHeightPx: 1,
+    blockOffsets: copyToSharedMemory(blockOffsets),
+    blockByteCounts: copyToSharedMemory(blockByteCounts),
+  };
 }
 
 function assertDecodable(image: TiffImage, fileByteCount: number): void {

@@ -3,6 +3,7 @@ import { rm, writeFile } from 'node:fs/promises';
 import { calculateTileRange } from '@latvus/domain/geometry/webMercator.ts';
 import { countTiles, iterateTiles } from '@latvus/domain/layers/tileAddress.ts';
 
+import { copyToSharedMemory } from '../copyToSharedMemory.ts';
 import { assertCanopyHeights, type HeightStatistics } from '../heights/heightStatistics.ts';
 import { getPixelFilePath, saveHeightRaster } from '../heights/heightRaster.ts';
 import { assertFreeSpace, assertTileCount } from '../importLimits.ts';
@@ -69,10 +70,11 @@ export async function tileGeoTiff(
     });
     if (hasHeights) assertCanopyHeights(windowStatistics);
 
+    const sharedGrid = { ...grid, nodes: copyToSharedMemory(grid.nodes) };
     const rootZoom = Math.max(0, maxZoom - TILE_TREE_DEPTH);
     const roots = [...iterateTiles(calculateTileRange(bounds, rootZoom), rootZoom)];
     await runTilingStage(pool, roots, createStageControl(control, UNPACKED_PROGRESS, RENDERED_PROGRESS), (root) =>
-      pool.runTask('renderTileTree', { directory, root, leafZoom: maxZoom, pixelFile, grid }),
+      pool.runTask('renderTileTree', { directory, root, leafZoom: maxZoom, pixelFile, grid: sharedGrid }),
     );
     if (listStoredZooms(directory).length === 0) throw createLayerFileError('Every pixel of the file is empty.');
     return buildMissingZooms(pool, directory, { bounds, maxZoom, signal: control.signal });

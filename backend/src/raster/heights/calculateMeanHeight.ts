@@ -23,6 +23,14 @@ interface SheetMean {
 
 type PixelTest = (column: number, row: number) => boolean;
 
+interface SheetTotals {
+  raster: HeightRaster;
+  /** One for each newer sheet that has contributed pixels. */
+  coverageTests: PixelTest[];
+  heightM: number;
+  pixelCount: number;
+}
+
 const MIN_COVERAGE = 0.5;
 /** About 4 m at the equator. */
 const WORLD_STEP = 1e-7;
@@ -56,26 +64,39 @@ function createCoverageTest(older: HeightRaster, newer: HeightRaster, bounds: Bo
   };
 }
 
+function isCovered(coverageTests: PixelTest[], column: number, row: number): boolean {
+  return coverageTests.some((hasHeight) => hasHeight(column, row));
+}
+
+function addSpan(totals: SheetTotals, row: number, startColumn: number, endColumn: number): void {
+  const { raster, coverageTests } = totals;
+  const hasNewerSheets = coverageTests.length > 0;
+  let sumM = 0;
+  let pixelCount = 0;
+  for (let column = startColumn; column < endColumn;) {
+    const block = raster.getBlock(column, row);
+    const blockLeft = column - (column % BLOCK_WIDTH_PX);
+    const rowOffset = (row % BLOCK_HEIGHT_PX) * BLOCK_WIDTH_PX - blockLeft;
+    for (const blockEnd = Math.min(endColumn, blockLeft + BLOCK_WIDTH_PX); column < blockEnd; column++) {
+      const heightM = block[rowOffset + column];
+      if (Number.isNaN(heightM) || (hasNewerSheets && isCovered(coverageTests, column, row))) continue;
+      sumM += heightM;
+      pixelCount++;
+    }
+  }
+  totals.heightM += sumM;
+  totals.pixelCount += pixelCount;
+}
+
 function measureSheet(geometry: AreaGeometry, sheet: HeightSheet, newerMeans: SheetMean[]): SheetMean | null {
   const raster = sheet.getRaster();
   const coverageTests = newerMeans.map((newer) =>
     createCoverageTest(raster, newer.sheet.getRaster(), calculateBounds(geometry)),
   );
-  const isCovered: PixelTest = (column, row) => coverageTests.some((hasHeight) => hasHeight(column, row));
-  const totals = { heightM: 0, pixelCount: 0 };
-  const sizePx = scanPolygon(geometry, raster, (row, startColumn, endColumn) => {
-    for (let column = startColumn; column < endColumn;) {
-      const block = raster.getBlock(column, row);
-      const blockLeft = column - (column % BLOCK_WIDTH_PX);
-      const rowOffset = (row % BLOCK_HEIGHT_PX) * BLOCK_WIDTH_PX - blockLeft;
-      for (const blockEnd = Math.min(endColumn, blockLeft + BLOCK_WIDTH_PX); column < blockEnd; column++) {
-        const heightM = block[rowOffset + column];
-        if (Number.isNaN(heightM) || (coverageTests.length > 0 && isCovered(column, row))) continue;
-        totals.heightM += heightM;
-        totals.pixelCount++;
-      }
-    }
-  });
+  const totals = { raster, coverageTests, heightM: 0, pixelCount: 0 };
+  const sizePx = scanPolygon(geometry, raster, (row, startColumn, endColumn) =>
+    addSpan(totals, row, startColumn, endColumn),
+  );
   if (totals.pixelCount === 0) return null;
   return { sheet, meanHeightM: totals.heightM / totals.pixelCount, coverage: totals.pixelCount / sizePx };
 }

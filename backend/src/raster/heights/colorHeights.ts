@@ -1,5 +1,6 @@
 import { HEIGHT_RAMP } from '@latvus/domain/layers/heightRamp.ts';
 
+import { viewHeights } from '../pixelBuffers.ts';
 import { packPixel } from '../tiles/packedPixels.ts';
 
 const STEPS_PER_METRE = 10;
@@ -17,7 +18,7 @@ const COLOR_BY_STEP = Int32Array.from({ length: MAX_STEP + 1 }, (_, step) => int
 
 /** Replaces the float32 heights in `pixels` with ramp colours, and NaN with transparency. Returns `pixels`. */
 export function colorHeights(pixels: Int32Array): Int32Array {
-  const heightsM = new Float32Array(pixels.buffer, pixels.byteOffset, pixels.length);
+  const heightsM = viewHeights(pixels);
   for (let index = 0; index < pixels.length; index++) {
     const step = Math.max(0, Math.min(MAX_STEP, heightsM[index] * STEPS_PER_METRE + 0.5));
     pixels[index] = Number.isNaN(step) ? 0 : COLOR_BY_STEP[step | 0];

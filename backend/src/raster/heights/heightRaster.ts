@@ -48,8 +48,8 @@ export function openHeightRaster(directory: string, cache: BlockCache): HeightRa
     // Opening the file for each block lets a team have more sheets than the process has file descriptors.
     const reader = openPixelFile(pixelFile);
     try {
-      const { buffer } = reader.readWindow({ left, top, widthPx: BLOCK_WIDTH_PX, heightPx: BLOCK_HEIGHT_PX });
-      const block = new Float32Array(buffer);
+      const block = new Float32Array(BLOCK_WIDTH_PX * Math.min(BLOCK_HEIGHT_PX, layout.heightPx - top));
+      reader.readStripeRows(left, top, block);
       if (cache.size >= MAX_CACHED_BLOCK_COUNT) cache.clear();
       cache.set(key, block);
       return block;

@@ -51,7 +51,8 @@ export function scanPolygon(
     }
   }
 
-  const sortedCrossings = new Float64Array(crossings).sort();
+  // Integers sort much faster than floats, and the import's limit of 4e9 pixels keeps the values under 2^32.
+  const sortedCrossings = new Uint32Array(crossings).sort();
   let pixelCount = 0;
   for (let index = 0; index < sortedCrossings.length; index += 2) {
     const row = Math.floor(sortedCrossings[index] / rowStride);

@@ -1,6 +1,7 @@
 import { TILE_SIZE_PX } from '@latvus/domain/geometry/webMercator.ts';
 import type { TileAddress } from '@latvus/domain/layers/tileAddress.ts';
 
+import { createPixelBuffer } from '../pixelBuffers.ts';
 import { blendTranslucentPixels, CHANNEL_PAIR_MASK } from './packedPixels.ts';
 import { writeTile } from './tileFiles.ts';
 
@@ -9,6 +10,8 @@ export interface TileTree {
   root: TileAddress;
   leafZoom: number;
 }
+
+const bufferByDepth: ReturnType<typeof createPixelBuffer>[] = [];
 
 /** Averages 2 × 2 pixels of `child` into one quadrant of `parent`. */
 function downsampleTile(child: Int32Array, parent: Int32Array, quadrantX: number, quadrantY: number): void {
@@ -38,20 +41,21 @@ function downsampleTile(child: Int32Array, parent: Int32Array, quadrantX: number
 
 /**
  * Writes `root` and its descendants above `leafZoom`, depth first, from the pixels that `loadLeaf` returns (null for an
- * empty tile). Returns the pixels of `root`.
+ * empty tile). Returns the pixels of `root` in a reused buffer, so a thread builds one tree at a time.
  */
 export async function buildTileTree(
   { directory, root, leafZoom }: TileTree,
   loadLeaf: (tile: TileAddress) => Promise<Int32Array | null>,
 ): Promise<Int32Array | null> {
   if (root.zoom === leafZoom) return loadLeaf(root);
+  const getBuffer = (bufferByDepth[leafZoom - root.zoom] ??= createPixelBuffer());
   let pixels: Int32Array | null = null;
   for (let quadrant = 0; quadrant < 4; quadrant++) {
     const [quadrantX, quadrantY] = [quadrant & 1, quadrant >> 1];
     const child = { zoom: root.zoom + 1, x: 2 * root.x + quadrantX, y: 2 * root.y + quadrantY };
     const childPixels = await buildTileTree({ directory, root: child, leafZoom }, loadLeaf);
     if (!childPixels) continue;
-    pixels ??= new Int32Array(TILE_SIZE_PX * TILE_SIZE_PX);
+    pixels ??= getBuffer(TILE_SIZE_PX * TILE_SIZE_PX);
     downsampleTile(childPixels, pixels, quadrantX, quadrantY);
   }
   if (pixels) await writeTile(directory, root, new Uint8Array(pixels.buffer));

@@ -1,6 +1,7 @@
 import { type DecodeTask, decodeWindow } from '../geoTiff/decodeWindow.ts';
 import { colorHeights } from '../heights/colorHeights.ts';
 import { type HeightStatistics, removeImplausibleHeights } from '../heights/heightStatistics.ts';
+import { viewHeights } from '../pixelBuffers.ts';
 import { openPixelFile, type PixelFile, writePixelWindow } from '../pixelFile.ts';
 import type { PixelGrid } from '../pixelGrid.ts';
 import { buildTileTree, type TileTree } from './buildTileTree.ts';
@@ -12,7 +13,7 @@ export { downsampleTileTree } from './downsampleTileTree.ts';
 /** Decodes one window of a GeoTIFF into `pixelFile`. Returns statistics for heights only. */
 export async function unpackWindow(task: DecodeTask & { pixelFile: PixelFile }): Promise<HeightStatistics | null> {
   const pixels = await decodeWindow(task);
-  const statistics = task.pixelFile.hasHeights ? removeImplausibleHeights(new Float32Array(pixels.buffer)) : null;
+  const statistics = task.pixelFile.hasHeights ? removeImplausibleHeights(viewHeights(pixels)) : null;
   writePixelWindow(task.pixelFile, task.window, pixels);
   return statistics;
 }

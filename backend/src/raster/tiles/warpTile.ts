@@ -1,6 +1,7 @@
 import { TILE_SIZE_PX } from '@latvus/domain/geometry/webMercator.ts';
 import type { TileAddress } from '@latvus/domain/layers/tileAddress.ts';
 
+import { createPixelBuffer } from '../pixelBuffers.ts';
 import type { PixelWindow, RasterSize } from '../pixelFile.ts';
 import { locatePixel, type PixelGrid } from '../pixelGrid.ts';
 import { blendTranslucentPixels, CHANNEL_PAIR_MASK } from './packedPixels.ts';
@@ -11,8 +12,11 @@ const SPANS_PER_ROW = TILE_SIZE_PX / SPAN_LENGTH_PX;
 // Worker threads read an imported binding through a getter, which is too slow for a per-pixel loop.
 const PAIR_MASK = CHANNEL_PAIR_MASK;
 
-function locateSpanEnds({ zoom, x, y }: TileAddress, grid: PixelGrid): Float64Array {
-  const spanEnds = new Float64Array(2 * TILE_SIZE_PX * (SPANS_PER_ROW + 1));
+const getTileBuffer = createPixelBuffer();
+/** The source column and row at each span end of the current tile. */
+const spanEnds = new Float64Array(2 * TILE_SIZE_PX * (SPANS_PER_ROW + 1));
+
+function locateSpanEnds({ zoom, x, y }: TileAddress, grid: PixelGrid): void {
   const pixelSize = 1 / (TILE_SIZE_PX * 2 ** zoom);
   const [firstX, firstY] = [x * TILE_SIZE_PX + 0.5, y * TILE_SIZE_PX + 0.5];
   for (let row = 0, index = 0; index < spanEnds.length; row++) {
@@ -20,11 +24,10 @@ function locateSpanEnds({ zoom, x, y }: TileAddress, grid: PixelGrid): Float64Ar
       locatePixel(grid, (firstX + span * SPAN_LENGTH_PX) * pixelSize, (firstY + row) * pixelSize, spanEnds, index);
     }
   }
-  return spanEnds;
 }
 
 /** The pixels that interpolation at `spanEnds` reads, within the raster and a one-pixel border. */
-function findSourceWindow(spanEnds: Float64Array, raster: RasterSize): PixelWindow | null {
+function findSourceWindow(raster: RasterSize): PixelWindow | null {
   let [minColumn, minRow, maxColumn, maxRow] = [Infinity, Infinity, -Infinity, -Infinity];
   for (let index = 0; index < spanEnds.length; index += 2) {
     if (spanEnds[index] < minColumn) minColumn = spanEnds[index];
@@ -71,9 +74,9 @@ function samplePixel(source: Int32Array, sourceWidth: number, column: number, ro
   return blendTranslucentPixels(topLeft, topRight, bottomLeft, bottomRight, weightX / 256, weightY / 256, alpha);
 }
 
-function resampleWindow(source: Int32Array, window: PixelWindow, spanEnds: Float64Array): Int32Array {
+function resampleWindow(source: Int32Array, window: PixelWindow): Int32Array {
   const { left, top, widthPx, heightPx } = window;
-  const pixels = new Int32Array(TILE_SIZE_PX * TILE_SIZE_PX);
+  const pixels = getTileBuffer(TILE_SIZE_PX * TILE_SIZE_PX);
   for (let pixelIndex = 0, endIndex = 0; pixelIndex < pixels.length; endIndex += 2) {
     for (let span = 0; span < SPANS_PER_ROW; span++, endIndex += 2) {
       let column = spanEnds[endIndex] - left - 0.5;
@@ -90,14 +93,14 @@ function resampleWindow(source: Int32Array, window: PixelWindow, spanEnds: Float
   return pixels;
 }
 
-/** Resamples a raster bilinearly into one Web Mercator tile. Returns null for a tile outside the raster. */
+/** Resamples a raster bilinearly into one tile, or null outside the raster. The next call overwrites the result. */
 export function warpTile(
   tile: TileAddress,
   grid: PixelGrid,
   raster: RasterSize,
   readWindow: (window: PixelWindow) => Int32Array,
 ): Int32Array | null {
-  const spanEnds = locateSpanEnds(tile, grid);
-  const window = findSourceWindow(spanEnds, raster);
-  return window && resampleWindow(readWindow(window), window, spanEnds);
+  locateSpanEnds(tile, grid);
+  const window = findSourceWindow(raster);
+  return window && resampleWindow(readWindow(window), window);
 }
