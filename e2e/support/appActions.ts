@@ -38,7 +38,7 @@ export async function fillFields(scope: Page | Locator, valuesByLabel: Record<st
 export async function signIn(page: Page, { user, password }: Pick<Account, 'password'> & { user: { email: string } }) {
   await fillFields(page, { 'E-mail': user.email, Password: password });
   await pressButton(page, 'Sign in');
-  await expect(getField(page, 'Password')).toBeHidden();
+  await getField(page, 'Password').waitFor({ state: 'hidden' });
 }
 
 export async function openTab(page: Page, name: 'Properties' | 'Work' | 'Team' | 'Settings') {
@@ -47,7 +47,7 @@ export async function openTab(page: Page, name: 'Properties' | 'Work' | 'Team' |
 
 export async function openProperty(page: Page, name: string) {
   await getByTestId(page, 'property-card').filter({ hasText: name }).getByRole('button').click();
-  await expect(getByTestId(page, 'map')).toBeVisible();
+  await getByTestId(page, 'map').waitFor();
 }
 
 /** From the Map, opens the overview's entry `title`. */

@@ -6,7 +6,12 @@ const CAMERA_SETTLE_MS = 300;
 
 /** Waits until the camera is still and every source is drawn. */
 export async function waitForMap(page: Page) {
-  await expect.poll(() => getByTestId(page, 'map').evaluate(({ map }) => map?.loaded() && !map.isMoving())).toBe(true);
+  await expect
+    .poll(() => getByTestId(page, 'map').evaluate(({ map }) => map?.loaded() && !map.isMoving()), {
+      intervals: [50],
+      timeout: 60_000,
+    })
+    .toBe(true);
 }
 
 /** Stands in for the pans and pinches that bring a position into view. */
