@@ -188,7 +188,9 @@ test('a removal that happened while signed out clears the team’s data at the n
 }) => {
   await benDevice.dispatch(signOut());
   await anna.requestBody('DELETE', `/team/members/${ben.user.id}`);
+  benDevice.services.clearMapCache = vi.fn();
   await benDevice.signIn(ben);
+  expect(benDevice.services.clearMapCache).toHaveBeenCalledOnce();
   expect([...benDevice.deviceState.rows.values()].join()).not.toContain(property.ownerName);
 });
 

@@ -4,12 +4,15 @@ import { requireAccount } from './account.ts';
 import type { DataState } from './dataSlice.ts';
 import type { AppThunk, RootState } from './storeTypes.ts';
 
+// AsyncStorage on iOS rewrites its whole key manifest for each new key, so one key for each item would not scale.
+const MAX_CHUNK_ITEM_COUNT = 100;
+
 export interface StoredList<Item> {
   key: string;
   emptyItems: readonly Item[];
 }
 
-/** An append-only list of JSON items. An append writes only the new items, under a storage key of their own. */
+/** An append-only list of JSON items. An append rewrites only the last chunk. */
 export function defineStoredList<Item>(key: string): StoredList<Item> {
   return { key, emptyItems: [] };
 }
@@ -34,8 +37,12 @@ export function appendToStoredList<Item>({ key }: StoredList<Item>, items: Item[
     if (items.length === 0) return;
     const account = requireAccount(session);
     await account.enqueueSave(() => {
-      const index = account.getData().listChunks.reduce((next, chunk) => Math.max(next, chunk.index + 1), 0);
-      return account.writeEntries('listChunks', [[`${key}/${index}`, { listKey: key, index, items }]]);
+      const lastChunk = getChunks(account.getData().listChunks, key).maxBy(({ index }) => index);
+      const chunk =
+        lastChunk && lastChunk.items.length < MAX_CHUNK_ITEM_COUNT
+          ? { ...lastChunk, items: [...lastChunk.items, ...items] }
+          : { listKey: key, index: (lastChunk?.index ?? -1) + 1, items };
+      return account.writeEntries('listChunks', [[`${key}/${chunk.index}`, chunk]]);
     });
   };
 }

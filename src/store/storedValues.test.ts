@@ -32,10 +32,11 @@ test('rapid draft changes are written once, and a deletion is not overtaken by t
 
 test('a stored list keeps the order of concurrent appends across a restart', async ({ device }) => {
   const list = defineStoredList('track');
-  const items = Array.from({ length: 30 }, (_, index) => index);
+  const items = Array.from({ length: 1050 }, (_, index) => index);
   await Promise.all(items.map((item) => device.dispatch(appendToStoredList(list, [item]))));
   await device.restartApp();
   expect(selectStoredList(device.state, list)).toEqual(items);
+  expect(device.state.data.listChunks.size).toBe(11);
 
   await device.dispatch(clearStoredList(list));
   await device.restartApp();

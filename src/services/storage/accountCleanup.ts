@@ -47,7 +47,10 @@ export async function deleteFormerTeamData(services: DeviceServices, { user, tea
   const prefix = `${getUserDirectory(services.apiUrl, user.id)}/`;
   const userKeys = (await services.keyValueStore.getAllKeys()).filter((key) => key.startsWith(prefix));
   for (const teamId of new Set(userKeys.map((key) => key.slice(prefix.length, key.indexOf('/', prefix.length))))) {
-    if (teamId !== team?.id) await deleteSyncedData(services, prefix + teamId);
+    if (teamId === team?.id) continue;
+    // The map view keeps viewed tiles in a cache of its own, which all teams share.
+    if (userKeys.some((key) => key.startsWith(`${prefix}${teamId}/records/`))) await services.clearMapCache?.();
+    await deleteSyncedData(services, prefix + teamId);
   }
 }
 
@@ -56,4 +59,5 @@ export async function deleteUserData(services: DeviceServices, userId: string): 
   const userDirectory = getUserDirectory(services.apiUrl, userId);
   await removeKeys(services, [`${userDirectory}/`]);
   await services.files.deletePath(userDirectory);
+  await services.clearMapCache?.();
 }
