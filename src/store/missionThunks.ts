@@ -8,7 +8,7 @@ import { selectRecord } from './recordSelectors.ts';
 import { saveRecords } from './recordThunks.ts';
 import { selectAccountDirectory } from './sessionSelectors.ts';
 import type { AppThunk } from './storeTypes.ts';
-import { syncNow } from './syncThunks.ts';
+import { syncImmediately } from './syncThunks.ts';
 
 // The GeoTIFF of a large flight is hundreds of megabytes.
 const ORTHOPHOTO_DOWNLOAD_TIMEOUT_MS = 30 * 60_000;
@@ -64,6 +64,6 @@ export function refreshMission(missionId: string): AppThunk {
     const remote = await dispatch(requestJson<FlightMission>({ url: `/missions/${missionId}` })).catch(() => null);
     const cached = selectRecord(getState(), 'flightMission', missionId);
     if (remote && (remote.state !== cached?.state || remote.progressPct !== cached.progressPct))
-      await dispatch(syncNow());
+      await dispatch(syncImmediately());
   };
 }

@@ -8,7 +8,7 @@ import { selectRecords } from './recordSelectors.ts';
 import { selectAccessToken, selectAccountDirectory, selectSessionStatus, selectTeam } from './sessionSelectors.ts';
 import { deleteAccount, signOut } from './sessionThunks.ts';
 import { runBackgroundSync, startApp } from './startApp.ts';
-import { syncNow } from './syncThunks.ts';
+import { syncImmediately } from './syncThunks.ts';
 import { joinTeam } from './teamThunks.ts';
 import { createPhotoFile, test } from './test/teamFixture.ts';
 import { waitFor } from './test/TestDevice.ts';
@@ -140,7 +140,7 @@ test('an unreadable token store is not a sign-out', async ({ anna, property, dev
   const readToken = vi.spyOn(device.services.tokenStore, 'getItem').mockRejectedValue(new Error('Keychain is locked'));
   await device.dispatch(startApp());
   const damage = await device.saveRecord('damageRecord', createDamagePayload(property.id));
-  await device.dispatch(syncNow());
+  await device.dispatch(syncImmediately());
   expect(selectSessionStatus(device.state)).toBe('ready');
 
   readToken.mockRestore();

@@ -2,9 +2,9 @@ import { checkFormatVersion, readProfile } from '../services/storage/profileStor
 import { activateProfile } from './sessionLifecycle.ts';
 import { signedOut } from './sessionSlice.ts';
 import type { AppThunk } from './storeTypes.ts';
-import { syncNow } from './syncThunks.ts';
+import { syncImmediately } from './syncThunks.ts';
 
-function restoreSession(): AppThunk {
+function loadStoredSession(): AppThunk {
   return async (dispatch, _getState, { services, tokenManager }) => {
     await checkFormatVersion(services);
     const profile = await readProfile(services);
@@ -24,7 +24,7 @@ function restoreSession(): AppThunk {
 export function startApp(): AppThunk {
   return (dispatch, _getState, { session }) =>
     (session.startup ??= session
-      .enqueueTransition(() => dispatch(restoreSession()))
+      .enqueueTransition(() => dispatch(loadStoredSession()))
       .catch((error: unknown) => {
         session.startup = null;
         throw error;
@@ -35,6 +35,6 @@ export function startApp(): AppThunk {
 export function runBackgroundSync(): AppThunk {
   return async (dispatch) => {
     await dispatch(startApp());
-    await dispatch(syncNow());
+    await dispatch(syncImmediately());
   };
 }

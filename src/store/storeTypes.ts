@@ -10,11 +10,11 @@ import type { Account } from './account.ts';
 import type { DataState } from './dataSlice.ts';
 import type { SyncEngine } from './engine/engineTypes.ts';
 import type { SessionState } from './sessionSlice.ts';
-import type { SyncState } from './syncSlice.ts';
+import type { SyncSliceState } from './syncSlice.ts';
 
 export interface RootState {
   session: SessionState;
-  sync: SyncState;
+  sync: SyncSliceState;
   data: DataState;
 }
 

@@ -4,14 +4,14 @@ import { IDLE_TASK_STATUS, type TaskStatus } from '../services/sync/retryingTask
 
 export type TaskName = 'push' | 'pull' | 'upload';
 
-export interface SyncState {
+export interface SyncSliceState {
   /** Whether the device has a network. */
   isConnected: boolean;
   tasks: Record<TaskName, TaskStatus>;
   editorNamesByRecordId: Record<string, string | undefined>;
 }
 
-const initialState: SyncState = {
+const initialState: SyncSliceState = {
   isConnected: true,
   tasks: { push: IDLE_TASK_STATUS, pull: IDLE_TASK_STATUS, upload: IDLE_TASK_STATUS },
   editorNamesByRecordId: {},

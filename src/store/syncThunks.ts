@@ -12,8 +12,8 @@ import { saveRecords } from './recordThunks.ts';
 import type { AppThunk } from './storeTypes.ts';
 
 /** Ends a pause. Resolves when everything is sent and received, or an attempt has failed; never rejects. */
-export function syncNow(): AppThunk {
-  return async (_dispatch, _getState, { session }) => session.engine?.syncNow();
+export function syncImmediately(): AppThunk {
+  return async (_dispatch, _getState, { session }) => session.engine?.syncImmediately();
 }
 
 /** Shows the user's name on the record to colleagues, until the returned function is called. */

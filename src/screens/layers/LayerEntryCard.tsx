@@ -10,7 +10,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { requestJson } from '../../store/apiThunks.ts';
 import { useAppDispatch } from '../../store/hooks.ts';
-import { syncNow } from '../../store/syncThunks.ts';
+import { syncImmediately } from '../../store/syncThunks.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 import { formatLayerDate, LAYER_KINDS } from './layerText.ts';
 import type { LayerEntry } from './useLayerEntries.ts';
@@ -42,7 +42,7 @@ export function LayerEntryCard({ entry, canEdit, onRemoved }: LayerEntryCardProp
     if (layer && !(await requestConfirmation(request))) return;
     await dispatch(requestJson({ method: 'DELETE', url: `/layers/${id}` }));
     onRemoved();
-    void dispatch(syncNow());
+    void dispatch(syncImmediately());
   }
 
   return (

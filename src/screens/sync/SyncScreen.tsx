@@ -13,7 +13,8 @@ import { SyncStatusCard } from './SyncStatusCard.tsx';
 export function SyncScreen(): ReactElement {
   const items = useAppSelector(selectSyncItems);
   const lastError = useAppSelector(
-    ({ sync: { tasks } }) => tasks.push.lastError ?? tasks.upload.lastError ?? tasks.pull.lastError,
+    ({ sync: { isConnected, tasks } }) =>
+      isConnected && (tasks.push.lastError ?? tasks.upload.lastError ?? tasks.pull.lastError),
   );
   const rejectedGroups = items.flatMap((item) => (item.type === 'rejectedGroup' ? item.group : []));
   const header = (

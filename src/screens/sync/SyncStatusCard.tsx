@@ -7,7 +7,7 @@ import { ListCard } from '../../components/ListCard.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
 import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
 import { selectSyncStatus } from '../../store/syncSelectors.ts';
-import { syncNow } from '../../store/syncThunks.ts';
+import { syncImmediately } from '../../store/syncThunks.ts';
 import { summarizeSyncStatus } from './syncSummary.ts';
 
 export function SyncStatusCard({ onPress }: { onPress?: () => void }): ReactElement {
@@ -28,7 +28,7 @@ export function SyncStatusCard({ onPress }: { onPress?: () => void }): ReactElem
       testID="sync-card"
       pills={pills}
       onPress={onPress}
-      trailing={<AppButton label="Sync now" variant="text" onPress={() => dispatch(syncNow())} />}
+      trailing={<AppButton label="Sync now" variant="text" onPress={() => dispatch(syncImmediately())} />}
     />
   );
 }

@@ -16,7 +16,8 @@ export function useSyncMessages(): void {
   const previousRejectedCountRef = useRef(rejectedCount);
 
   useEffect(() => {
-    if (rejectedCount > previousRejectedCountRef.current && navigation.getState().routes.at(-1)?.name !== 'Sync') {
+    // Outside the navigator, the state is undefined until the first navigation.
+    if (rejectedCount > previousRejectedCountRef.current && navigation.getState()?.routes.at(-1)?.name !== 'Sync') {
       showMessage('A change was rejected. It is kept on this phone.', {
         label: 'See why',
         onPress: () => navigation.navigate('Sync'),

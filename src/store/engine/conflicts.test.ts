@@ -14,7 +14,7 @@ import { selectDeletedProperties, selectRecords } from '../recordSelectors.ts';
 import { restoreRecord, saveRecords } from '../recordThunks.ts';
 import { selectSyncItems } from '../syncItemSelectors.ts';
 import { selectNoticeGroups } from '../syncSelectors.ts';
-import { markNoticesRead, restoreVersions, syncNow } from '../syncThunks.ts';
+import { markNoticesRead, restoreVersions, syncImmediately } from '../syncThunks.ts';
 import { test } from '../test/teamFixture.ts';
 
 const MINUTE_MS = 60_000;
@@ -84,7 +84,7 @@ test('a notice stays read across restarts and is kept for 30 days of server time
   expect(selectNoticeGroups(device.state)).toMatchObject([[{ isRead: true }]]);
 
   advanceClocks(server, [device], 2 * DAY_MS);
-  await device.dispatch(syncNow());
+  await device.dispatch(syncImmediately());
   expect(selectNoticeGroups(device.state)).toEqual([]);
 });
 

@@ -23,7 +23,7 @@ export interface EngineContext extends AuthenticatedClients {
 export interface SyncEngine {
   /** Sends queued records and then photos, unless sending is paused or waits for a retry. */
   requestSend(): void;
-  syncNow(): Promise<void>;
+  syncImmediately(): Promise<void>;
   /** Returns a function that ends the announcement. */
   announceEditing(entity: EditableEntity, recordId: string): () => void;
   stop(): void;

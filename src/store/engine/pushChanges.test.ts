@@ -13,7 +13,7 @@ import {
 import { selectPropertySyncState } from '../recordSelectors.ts';
 import { saveRecords } from '../recordThunks.ts';
 import { selectSyncItems } from '../syncItemSelectors.ts';
-import { discardRejectedGroups, retryRejectedGroups, syncNow } from '../syncThunks.ts';
+import { discardRejectedGroups, retryRejectedGroups, syncImmediately } from '../syncThunks.ts';
 import { test } from '../test/teamFixture.ts';
 import { waitFor } from '../test/TestDevice.ts';
 
@@ -135,7 +135,7 @@ test('a batch that is refused for its size is split until it passes', async ({ s
 });
 
 test.for([
-  { trigger: 'a tap', resume: (device) => device.dispatch(syncNow()) },
+  { trigger: 'a tap', resume: (device) => device.dispatch(syncImmediately()) },
   { trigger: 'foreground', resume: (device) => device.services.appLifecycle.enterForeground() },
   {
     trigger: 'reconnect',
@@ -167,7 +167,7 @@ test('time without a network uses up no retries', async ({ property, device }) =
   device.setConnected(false);
   await device.saveRecord('damageRecord', createDamagePayload(property.id));
   for (let tapCount = 0; tapCount < 10; tapCount++) {
-    await device.dispatch(syncNow());
+    await device.dispatch(syncImmediately());
     device.advanceTime(60_000);
   }
   expect(device.state.sync.tasks.push.failureCount).toBe(0);

@@ -131,14 +131,14 @@ export function startSyncEngine(context: EngineContext): SyncEngine {
   }
 
   // The state is queried, because a suspended app misses network events.
-  async function syncNow(): Promise<void> {
+  async function syncImmediately(): Promise<void> {
     await setConnection(await services.network.isConnected().catch(() => true));
   }
 
   function schedulePoll(): void {
     cancelPoll = runtime.startTimer(POLL_INTERVAL_MS, () => {
       schedulePoll();
-      void (isConnected ? pullNow() : syncNow());
+      void (isConnected ? pullNow() : syncImmediately());
     });
   }
 
@@ -146,13 +146,13 @@ export function startSyncEngine(context: EngineContext): SyncEngine {
     // Android repeats the event whenever the signal strength changes.
     if (!hasNetwork || !isConnected) void setConnection(hasNetwork);
   });
-  const removeForegroundListener = services.appLifecycle.addForegroundListener(() => void syncNow());
+  const removeForegroundListener = services.appLifecycle.addForegroundListener(() => void syncImmediately());
   schedulePoll();
-  void syncNow();
+  void syncImmediately();
 
   return {
     requestSend,
-    syncNow,
+    syncImmediately,
     announceEditing: liveFeed.announceEditing,
     stop() {
       isStopped = true;

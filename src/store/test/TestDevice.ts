@@ -10,7 +10,7 @@ import { saveRecords } from '../recordThunks.ts';
 import { signIn } from '../sessionThunks.ts';
 import { startApp } from '../startApp.ts';
 import { selectSyncStatus } from '../syncSelectors.ts';
-import { syncNow } from '../syncThunks.ts';
+import { syncImmediately } from '../syncThunks.ts';
 import { createDeviceState, createTestServices } from './createTestServices.ts';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore.ts';
 
@@ -106,7 +106,7 @@ export class TestDevice {
     await waitFor(() =>
       expect(this.sockets.some(({ hasMessage, readyState }) => hasMessage && readyState === WebSocket.OPEN)).toBe(true),
     );
-    await this.dispatch(syncNow());
+    await this.dispatch(syncImmediately());
     await waitFor(() => expect(this.status.isSyncing).toBe(false));
   }
 

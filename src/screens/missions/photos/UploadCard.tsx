@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks.ts';
 import type { MissionUploadProgress } from '../../../store/missionUploadSelectors.ts';
 import { discardMissionUpload } from '../../../store/missionUploadThunks.ts';
 import { selectSyncStatus } from '../../../store/syncSelectors.ts';
-import { syncNow } from '../../../store/syncThunks.ts';
+import { syncImmediately } from '../../../store/syncThunks.ts';
 import { ProgressCard } from './ProgressCard.tsx';
 
 export function UploadCard({ missionId, upload }: { missionId: string; upload: MissionUploadProgress }): ReactElement {
@@ -44,7 +44,7 @@ export function UploadCard({ missionId, upload }: { missionId: string; upload: M
         />
       )}
       <ButtonRow>
-        {isPaused && <AppButton label="Resume" icon="play" onPress={() => void dispatch(syncNow())} />}
+        {isPaused && <AppButton label="Resume" icon="play" onPress={() => void dispatch(syncImmediately())} />}
         <AppButton label="Stop uploading" variant="text" onPress={cancelUpload} />
       </ButtonRow>
     </ProgressCard>

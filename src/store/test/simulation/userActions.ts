@@ -2,7 +2,7 @@ import { createRecord } from '@latvus/domain/records/createRecord.ts';
 
 import { createCompartmentPayload } from '../../../../dev/test/recordPayloads.ts';
 import { saveRecords } from '../../recordThunks.ts';
-import { retryRejectedGroups, syncNow } from '../../syncThunks.ts';
+import { retryRejectedGroups, syncImmediately } from '../../syncThunks.ts';
 
 const YEAR_MS = 365 * 24 * 3600 * 1000;
 
@@ -68,7 +68,7 @@ const ACTIONS = [
   { weight: 3, run: ({ scheduler }, { services }) => services.network.setConnected(scheduler.drawInteger(5) < 3) },
   { weight: 1, run: ({ scheduler }, device) => (device.clockErrorMs = (scheduler.drawInteger(3) - 1) * YEAR_MS) },
   { weight: 3, run: ({ scheduler }, device) => (device.writesUntilRestart = scheduler.drawInteger(6)) },
-  { weight: 2, run: (_world, { store }) => void store.dispatch(syncNow()) },
+  { weight: 2, run: (_world, { store }) => void store.dispatch(syncImmediately()) },
   { weight: 1, run: (_world, device) => void device.store.dispatch(retryRejectedGroups(listGroupIds(device))) },
 ].flatMap(({ weight, run }) => Array(weight).fill(run));
 
