@@ -28,8 +28,7 @@ const AREA_LAYERS: OverlayLayer[] = [
     minzoom: 11.5,
     paint: {
       'line-color': mapColors.casing,
-      'line-opacity': 0.85,
-      'line-width': ['interpolate', ['linear'], ['zoom'], 11, 1, 16, 4],
+      'line-width': ['interpolate', ['linear'], ['zoom'], 11, 1, 13.5, 3.5, 16, 5],
     },
   },
   {
