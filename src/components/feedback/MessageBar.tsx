@@ -39,13 +39,13 @@ export function MessageBar({ message, onDismiss }: { message: Message; onDismiss
     <View style={[styles.wrapper, { top: top + sizes.mapControl + spacing.sm }]}>
       <View style={[styles.bar, message.isError && styles.errorBar]} testID="message">
         <View style={styles.textBox}>
-          <AppText role="alert" aria-live="polite" color={colors.textInverse}>
+          <AppText variant="secondary" role="alert" aria-live="polite" color={colors.textInverse}>
             {message.text}
           </AppText>
         </View>
         {message.action && (
           <Touchable onPress={handlePress} style={styles.action}>
-            <AppText variant="heading" color={colors.amber}>
+            <AppText variant="label" color={colors.amber}>
               {message.action.label}
             </AppText>
           </Touchable>
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   textBox: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 180,
+    flexBasis: 160,
     paddingHorizontal: spacing.md,
     paddingVertical: 12,
     pointerEvents: 'none',
