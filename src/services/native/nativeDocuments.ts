@@ -23,7 +23,8 @@ export const nativeDocuments: DocumentService = {
   },
 
   async sharePdf(html, fileName) {
-    const { uri } = await printToFileAsync({ html, ...A4_PAGE });
+    // Without textZoom, Android's WebView scales the document's text by the system font size.
+    const { uri } = await printToFileAsync({ html, ...A4_PAGE, textZoom: 100 });
     const namedFile = new File(Paths.cache, fileName);
     await new File(uri).move(namedFile, { overwrite: true });
     await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
