@@ -1,5 +1,6 @@
 import type { Position } from 'geojson';
 
+import { sortByNumber } from '../compartments/sortByNumber.ts';
 import { roundAreaHa } from '../geometry/area.ts';
 import { findLabelPosition } from '../geometry/labelPosition.ts';
 import { createAreaGeometry, getPolygons } from '../geometry/polygons.ts';
@@ -25,8 +26,6 @@ export interface ExportTable {
   name: string;
   features: TableFeature[];
 }
-
-const NUMBER_COLLATOR = new Intl.Collator('en', { numeric: true });
 
 function createFeature(geometry: SimpleGeometry | null, properties: Record<string, CellValue>): TableFeature {
   return { type: 'Feature', properties, geometry };
@@ -69,9 +68,8 @@ function createActionFeature(action: Action, compartments: Compartment[]): Table
     type: action.type,
     status: action.status,
     plannedYear: action.plannedYear,
-    compartments: compartments
+    compartments: sortByNumber(compartments)
       .map(({ number }) => number)
-      .sort(NUMBER_COLLATOR.compare)
       .join(', '),
     areaHa: roundAreaHa(compartments.reduce((sumM2, { areaM2 }) => sumM2 + areaM2, 0)),
     volumeM3: action.volumeM3,
@@ -87,10 +85,7 @@ function createActionFeature(action: Action, compartments: Compartment[]): Table
 export function createExportTable(content: ExportContent, records: ExportRecords): ExportTable {
   const compartmentsById = new Map(records.compartments.map((compartment) => [compartment.id, compartment]));
   const createFeatures = {
-    compartments: () =>
-      [...records.compartments]
-        .sort((first, second) => NUMBER_COLLATOR.compare(first.number, second.number))
-        .map(createCompartmentFeature),
+    compartments: () => sortByNumber(records.compartments).map(createCompartmentFeature),
     damage: () =>
       [...records.damage]
         .sort((first, second) => Date.parse(first.observedAt) - Date.parse(second.observedAt))

@@ -9,11 +9,14 @@ import { EmptyState } from '../../components/EmptyState.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { Screen } from '../../components/Screen.tsx';
+import { usePressHandler } from '../../hooks/usePressHandler.ts';
 import { useAppSelector } from '../../store/hooks.ts';
 import { selectSyncStatus } from '../../store/syncSelectors.ts';
 
 export function FileChooser({ onChooseFile }: { onChooseFile: () => Promise<void> }): ReactElement {
   const isOnline = useAppSelector((state) => selectSyncStatus(state).isOnline);
+  const { handlePress } = usePressHandler(onChooseFile);
+  const handleCardPress = isOnline ? handlePress : undefined;
   const footer = (
     <>
       {!isOnline && (
@@ -35,16 +38,19 @@ export function FileChooser({ onChooseFile }: { onChooseFile: () => Promise<void
         message="You check everything before it is saved. Importing a file again makes no duplicates."
       />
       <ListCard
+        onPress={handleCardPress}
         icon="vector-polygon"
         title="Stand boundaries"
         subtitle="GeoJSON, zipped Shapefile, GeoPackage, KML or KMZ, in any coordinate system"
       />
       <ListCard
+        onPress={handleCardPress}
         icon="pine-tree"
         title="Finnish Forest Centre data"
         subtitle="GeoPackage or standard XML, with the stand figures"
       />
       <ListCard
+        onPress={handleCardPress}
         icon="table"
         tone="amber"
         title="Spreadsheet"

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
 
 import { AppButton } from '../../components/AppButton.tsx';
+import { AppDialog } from '../../components/AppDialog.tsx';
 import { AppText } from '../../components/AppText.tsx';
-import { radii, spacing } from '../../theme/theme.ts';
+import { spacing } from '../../theme/theme.ts';
 import { OptionList, type OptionListProps } from './OptionList.tsx';
 import { SettingRow } from './SettingRow.tsx';
 
@@ -34,31 +34,20 @@ export function SelectRow<Value>({ detail, onChange, ...listProps }: SelectRowPr
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Portal>
-          <Dialog visible onDismiss={closeDialog} style={styles.dialog}>
-            <AppText variant="title" role="heading">
-              {label}
-            </AppText>
-            <ScrollView role="dialog" aria-label={label}>
-              <OptionList {...listProps} onChange={selectValue} />
-            </ScrollView>
-            <AppButton label="Cancel" variant="text" onPress={closeDialog} />
-          </Dialog>
-        </Portal>
+        <AppDialog onDismiss={closeDialog} style={styles.dialog}>
+          <AppText variant="title" role="heading">
+            {label}
+          </AppText>
+          <ScrollView role="dialog" aria-label={label}>
+            <OptionList {...listProps} onChange={selectValue} />
+          </ScrollView>
+          <AppButton label="Cancel" variant="text" onPress={closeDialog} />
+        </AppDialog>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    width: '88%',
-    maxWidth: 440,
-    maxHeight: '85%',
-    alignSelf: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
-    borderRadius: radii.lg,
-  },
+  dialog: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });
