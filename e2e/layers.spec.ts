@@ -91,7 +91,7 @@ test('a downloaded map draws after a cold start offline with an expired token', 
 
   await openTab(page, 'Settings');
   await pressButton(page, /Offline maps/);
-  await pressButton(page, /Kuusela/);
+  await pressButton(page, /^Kuusela/);
   await expect(getByTestId(page, 'figure:Download size')).toContainText(/[1-9]\d* kB/);
   await checkScreen(page, 'offline-map');
   await pressButton(page, 'Download map for this property');

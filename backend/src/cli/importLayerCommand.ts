@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { layerFieldsSchema } from '@latvus/domain/layers/layerImport.ts';
 
+import { isLayerFileError } from '../raster/layerFileError.ts';
 import { importSharedLayer } from '../raster/sharedLayers.ts';
 import type { Command } from './command.ts';
 
@@ -49,7 +50,11 @@ export const importLayerCommand: Command = {
       });
       if (error) throw new Error(`${error.issues[0].message}\nUsage: ${USAGE}`);
       const source = { path: resolve(path), fields, replacedLayerId };
-      const layer = await importSharedLayer(context, source, { onProgress: createProgressPrinter(name) });
+      const layer = await importSharedLayer(context, source, { onProgress: createProgressPrinter(name) }).catch(
+        (error) => {
+          throw isLayerFileError(error) ? new Error(`${path}: ${error.message}`) : error;
+        },
+      );
       console.log(
         `Imported "${layer.name}" for all teams as layer ${layer.id}, zooms ${layer.minZoom}-${layer.maxZoom}.`,
       );

@@ -2,7 +2,7 @@ import { statfsSync } from 'node:fs';
 
 import { createLayerFileError } from './layerFileError.ts';
 
-export const MAX_TILE_COUNT = 2_000_000;
+const MAX_TILE_COUNT = 2_000_000;
 
 const RESERVED_DISK_BYTES = 256 * 1024 ** 2;
 

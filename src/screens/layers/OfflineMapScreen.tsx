@@ -103,11 +103,13 @@ export function OfflineMapScreen({ route, navigation }: ScreenProps<'OfflineMap'
         pills={<StatusPill {...OFFLINE_STATUS_PILLS[status]} />}
       />
       <FigureGrid>
-        <FigureTile
-          caption="Download size"
-          tone="information"
-          value={formatBytes(estimateDownloadBytes(missingRegions))}
-        />
+        {missingRegions.length > 0 && (
+          <FigureTile
+            caption="Download size"
+            tone="information"
+            value={formatBytes(estimateDownloadBytes(missingRegions))}
+          />
+        )}
         <FigureTile caption="Storage used" value={formatMeasuredBytes(storedBytes)} />
       </FigureGrid>
       <OfflineRegionList plannedRegions={plannedRegions} missingRegions={missingRegions} />

@@ -18,6 +18,7 @@ import { selectRecords } from '../../store/recordSelectors.ts';
 import { compareNames } from '../../utils/compareNames.ts';
 import { formatBytes } from '../../utils/formatBytes.ts';
 import { OFFLINE_STATUS_PILLS } from './layerText.ts';
+import { MapDownloadButton } from './MapDownloadButton.tsx';
 
 function OfflineMapCard({ propertyId, name }: { propertyId: string; name: string }): ReactElement {
   const navigation = useAppNavigation();
@@ -27,11 +28,11 @@ function OfflineMapCard({ propertyId, name }: { propertyId: string; name: string
   const pill = OFFLINE_STATUS_PILLS[status];
   return (
     <ListCard
-      icon={pill.icon}
       tone={pill.tone}
       title={name}
       subtitle={storedBytes ? `${formatBytes(storedBytes)} on this phone` : 'Download map for this property'}
       pills={status !== 'none' && <StatusPill label={pill.label} tone={pill.tone} />}
+      trailing={status !== 'ready' && <MapDownloadButton propertyId={propertyId} name={name} />}
       onPress={() => navigation.navigate('OfflineMap', { propertyId })}
     />
   );

@@ -5,7 +5,7 @@ import { clipCoverage } from '@latvus/domain/layers/tileCoverage.ts';
 import type { MapLayer } from '@latvus/domain/records/mapLayer.ts';
 
 /** One tile source of a layer: the server's, or the downloaded copy. */
-export interface RasterOverlay {
+interface RasterOverlay {
   layer: MapLayer;
   isDownloaded: boolean;
   maxZoom: number;

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { estimateDownloadBytes } from '@latvus/domain/layers/offlineRegion.ts';
+
+import { AppButton } from '../../components/AppButton.tsx';
+import { useFeedback } from '../../hooks/useFeedback.ts';
+import { useAppSelector, useAppStore } from '../../store/hooks.ts';
+import { defineMapDownload, selectMissingRegions } from '../../store/offlineMapSelectors.ts';
+import { downloadOfflineMap } from '../../store/offlineMapThunks.ts';
+import { selectStoredValue } from '../../store/storedValues.ts';
+import { formatBytes } from '../../utils/formatBytes.ts';
+
+/** Shows the size of the property's missing tiles, and downloads them. Renders nothing when none are missing. */
+export function MapDownloadButton({ propertyId, name }: { propertyId: string; name: string }): ReactElement | null {
+  const store = useAppStore();
+  const { showMessage } = useFeedback();
+  const missingRegions = useAppSelector((state) => selectMissingRegions(state, propertyId));
+  if (missingRegions.length === 0) return null;
+  const sizeText = formatBytes(estimateDownloadBytes(missingRegions));
+
+  async function downloadMap(): Promise<void> {
+    await store.dispatch(downloadOfflineMap(propertyId));
+    const download = selectStoredValue(store.getState(), defineMapDownload(propertyId));
+    if (!download.isRunning && download.errorMessage) showMessage(`${name}: ${download.errorMessage}`);
+  }
+
+  return (
+    <AppButton
+      label={sizeText}
+      accessibilityLabel={`Download ${sizeText} for ${name}`}
+      icon="download"
+      variant="text"
+      onPress={downloadMap}
+    />
+  );
+}
