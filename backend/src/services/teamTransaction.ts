@@ -1,8 +1,15 @@
+import pLimit, { type LimitFunction } from 'p-limit';
+
 import type { EntityRecord } from '@latvus/domain/records/entities.ts';
 
 import { HttpError } from '../HttpError.ts';
 import type { AddressedNotice } from '../repositories/noticeRepository.ts';
 import type { StorageContext, Transaction } from '../serverContext.ts';
+
+// One transaction holds a team's lock and one waits for it. More would only take connections from other requests.
+const MAX_TRANSACTIONS_PER_TEAM = 2;
+
+const limitersByTeamId = new Map<string, LimitFunction>();
 
 export interface TeamTransaction extends Transaction {
   teamId: string;
@@ -72,5 +79,9 @@ export function runTeamTransaction<Result>(
   operation: TeamOperation<Result>,
   editorName?: string,
 ): Promise<Result> {
-  return runTransaction((transaction) => runWithTeamLock(transaction, { clock, teamId, editorName }, operation));
+  const limitConcurrency = limitersByTeamId.get(teamId) ?? pLimit(MAX_TRANSACTIONS_PER_TEAM);
+  limitersByTeamId.set(teamId, limitConcurrency);
+  return limitConcurrency(() =>
+    runTransaction((transaction) => runWithTeamLock(transaction, { clock, teamId, editorName }, operation)),
+  );
 }
