@@ -14,7 +14,7 @@ import {
   receiveSharedFile,
 } from './support/appActions.ts';
 import { expect, test } from './support/fixtures.ts';
-import { openCard, openFirstProposal, seedDraft, seedStands, tapStand } from './support/planActions.ts';
+import { drawSignature, openCard, openFirstProposal, seedDraft, seedStands, tapStand } from './support/planActions.ts';
 import { checkScreen } from './support/screenCheck.ts';
 
 test('acceptance check 6: an accepted proposal of 300 m³ and 13,000 plans its actions', async ({
@@ -96,12 +96,7 @@ test('the owner signs offline, and the signed price survives a colleague’s edi
   await pressButton(page, 'Accept proposal');
   await expect(getText(page, 'Sign in the box first.')).toBeVisible();
 
-  const { x, y } = (await getByTestId(page, 'signature-pad').boundingBox())!;
-  await page.mouse.move(x + 40, y + 120);
-  await page.mouse.down();
-  for (let index = 1; index <= 5; index++)
-    await page.mouse.move(x + 40 + index * 50, y + 120 - (index % 2) * 70, { steps: 3 });
-  await page.mouse.up();
+  await drawSignature(page);
   await checkScreen(page, 'signature');
   await pressButton(page, 'Accept proposal');
   await expect(getByTestId(page, 'detail:Signed by')).toContainText('Aino Virtanen');

@@ -44,3 +44,12 @@ export async function openFirstProposal(page: Page) {
   await chooseChip(page, 'Proposals');
   await openCard(page, 'proposal');
 }
+
+export async function drawSignature(page: Page) {
+  const { x, y } = (await getByTestId(page, 'signature-input').boundingBox())!;
+  await page.mouse.move(x + 40, y + 120);
+  await page.mouse.down();
+  for (let index = 1; index <= 5; index++)
+    await page.mouse.move(x + 40 + index * 50, y + 120 - (index % 2) * 70, { steps: 3 });
+  await page.mouse.up();
+}

@@ -19,7 +19,7 @@ interface DraftFormOptions<Values extends FieldValues, Output> {
   hasUnsavedRouteParams?: boolean;
 }
 
-export interface FormDraft {
+export interface FormDraftControls {
   isRestored: boolean;
   /** Resolves when the current values are stored. */
   saveDraft: () => Promise<void>;
@@ -31,7 +31,7 @@ export interface FormDraft {
 
 interface DraftForm<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
-  draft: FormDraft;
+  draft: FormDraftControls;
   /** Returns the current `record` with the fields that the user changed, and the base that the edit must send. */
   applyChanges: <Record extends { changeId: string | null }>(record: Record, output: Output) => Record;
 }

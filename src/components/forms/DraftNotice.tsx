@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import type { FormDraft } from '../../hooks/useDraftForm.ts';
+import type { FormDraftControls } from '../../hooks/useDraftForm.ts';
 import { AppButton } from '../AppButton.tsx';
 import { InlineMessage } from '../InlineMessage.tsx';
 
-export function DraftNotice({ draft }: { draft: FormDraft }): ReactElement | null {
+export function DraftNotice({ draft }: { draft: FormDraftControls }): ReactElement | null {
   if (!draft.isRestored) return null;
   return (
     <InlineMessage tone="information" icon="history" message="Your unsaved changes were restored.">

@@ -17,7 +17,7 @@ import { selectProposalParties } from '../../store/planSelectors.ts';
 import { advanceProposal } from '../../store/proposalThunks.ts';
 import { selectRecord } from '../../store/recordSelectors.ts';
 import { ProposalSummary } from './ProposalSummary.tsx';
-import { SignaturePad } from './SignaturePad.tsx';
+import { SignatureInput } from './SignatureInput.tsx';
 
 function SignatureForm({ proposal, onClose }: { proposal: Proposal; onClose: () => void }): ReactElement {
   const dispatch = useAppDispatch();
@@ -42,7 +42,7 @@ function SignatureForm({ proposal, onClose }: { proposal: Proposal; onClose: () 
         hint="By signing, I accept this proposal."
         errorMessage={fieldState.error?.message}
       >
-        <SignaturePad path={path} onDraw={(commands) => setPath(form.getValues('path') + commands)} />
+        <SignatureInput path={path} onDraw={(commands) => setPath(form.getValues('path') + commands)} />
       </FieldFrame>
       <AppButton
         label="Clear signature"

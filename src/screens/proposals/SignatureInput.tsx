@@ -9,7 +9,7 @@ import { colors, radii } from '../../theme/theme.ts';
 import type { ScreenPoint } from '../../types/mapView.ts';
 import { SignatureImage } from './SignatureImage.tsx';
 
-interface SignaturePadProps {
+interface SignatureInputProps {
   path: string;
   /** Receives the path commands to append to `path`. */
   onDraw: (commands: string) => void;
@@ -21,7 +21,7 @@ function formatPoint({ x, y }: ScreenPoint, padWidthDp: number): string {
   return `${scaleCoordinate(x, SIGNATURE_SIZE.width)} ${scaleCoordinate(y, SIGNATURE_SIZE.height)}`;
 }
 
-export function SignaturePad({ path, onDraw }: SignaturePadProps): ReactElement {
+export function SignatureInput({ path, onDraw }: SignatureInputProps): ReactElement {
   const [widthDp, setWidthDp] = useState<number>(SIGNATURE_SIZE.width);
   const appendCommands = useLatestCallback(onDraw);
   const gesture = useMemo(
@@ -40,7 +40,7 @@ export function SignaturePad({ path, onDraw }: SignaturePadProps): ReactElement 
         collapsable={false}
         onLayout={({ nativeEvent }) => setWidthDp(nativeEvent.layout.width)}
         style={styles.pad}
-        testID="signature-pad"
+        testID="signature-input"
       >
         <SignatureImage path={path} />
       </View>
