@@ -175,7 +175,7 @@ test('a damage area suggests its volume and a salvage action, and is totalled in
   await chooseChip(page, 'Insect');
   await expect(getByTestId(page, 'damage-card')).toHaveText([/Insect damage/]);
   await expect(getByTestId(page, 'figure:Damaged volume')).toContainText('7 m³');
-  expect(String((await receiveSharedFile(page, 'Share damage report')).bytes)).toContain('108 m³');
+  expect(String((await receiveSharedFile(page, 'Share report of all damage')).bytes)).toContain('108 m³');
 });
 
 test('a walked track survives a restart, drops a GPS jump and closes into an area', async ({ admin, openDevice }) => {

@@ -5,8 +5,8 @@ import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
 
 import { type Account, pickFiles } from './appActions.ts';
 
-export async function takePhoto(page: Page) {
-  const buffer = await sharp({ create: { width: 320, height: 240, channels: 3, background: '#5a7d42' } })
+export async function takePhoto(page: Page, widthPx = 320) {
+  const buffer = await sharp({ create: { width: widthPx, height: 240, channels: 3, background: '#5a7d42' } })
     .jpeg()
     .toBuffer();
   await pickFiles(page, 'Take photo', { name: 'windthrow.jpg', mimeType: 'image/jpeg', buffer });

@@ -32,9 +32,12 @@ export function CompartmentSearchList({
   const compartments = useAppSelector((state) => selectSortedCompartments(state, propertyId));
   const matches = useMemo(() => {
     const searchText = query.trim().toLowerCase();
-    return compartments.filter(({ number, species, note }) =>
-      [number, species, note].some((text) => text?.toLowerCase().includes(searchText)),
-    );
+    const hasExactNumber = ({ number }: Compartment): boolean => number.toLowerCase() === searchText;
+    return compartments
+      .filter(({ number, species, note }) =>
+        [number, species, note].some((text) => text?.toLowerCase().includes(searchText)),
+      )
+      .sort((first, second) => Number(hasExactNumber(second)) - Number(hasExactNumber(first)));
   }, [compartments, query]);
 
   if (compartments.length === 0) {

@@ -84,7 +84,13 @@ export function DamageListScreen({ route }: ScreenProps<'DamageList'>): ReactEle
   return (
     <Screen
       isScrollable={false}
-      footer={<AppButton label="Share damage report" icon="file-pdf-box" onPress={shareReport} />}
+      footer={
+        <AppButton
+          label={matches.length < records.length ? 'Share report of all damage' : 'Share damage report'}
+          icon="file-pdf-box"
+          onPress={shareReport}
+        />
+      }
     >
       <CardList
         data={matches}

@@ -8,6 +8,7 @@ import { MapResultCard } from '../../components/map/MapResultCard.tsx';
 import { MapToolbar } from '../../components/map/MapToolbar.tsx';
 import { ToolButton } from '../../components/map/ToolButton.tsx';
 import { Crosshair } from '../../components/sketch/Crosshair.tsx';
+import { revealPositions } from '../../components/sketch/revealPositions.ts';
 import { useAppNavigation, useOpenMap } from '../../hooks/useAppNavigation.ts';
 import { useMap, useMapPress } from '../../hooks/useMap.ts';
 import { usePosition } from '../../hooks/usePosition.ts';
@@ -39,6 +40,12 @@ export function DamagePointTools({ propertyId, onDrawArea, onExit }: DamagePoint
   const markPoint = (coordinates: Position, accuracyM?: number | null): void =>
     void openDamageForm({ type: 'Point', coordinates }, accuracyM);
   useMapPress(markPoint);
+
+  function markGpsPosition(): void {
+    if (!fix) return;
+    revealPositions(map, [fix.position]);
+    markPoint(fix.position, fix.accuracyM);
+  }
 
   async function showTrack(): Promise<void> {
     if (!activeTrack) await dispatch(startTrack(propertyId));
@@ -95,7 +102,7 @@ export function DamagePointTools({ propertyId, onDrawArea, onExit }: DamagePoint
           icon="crosshairs-gps"
           label="At my position"
           isDisabled={!fix}
-          onPress={() => fix && markPoint(fix.position, fix.accuracyM)}
+          onPress={markGpsPosition}
         />
       </MapToolbar>
     </>

@@ -13,7 +13,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useCompartmentPress } from '../../hooks/useCompartmentPress.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
-import { colors } from '../../theme/theme.ts';
+import { mapColors } from '../../theme/theme.ts';
 import { toggleItem } from '../../utils/toggleItem.ts';
 import type { MapModeProps } from '../map/mapModeProps.ts';
 import { useCreateProposal } from '../proposals/useCreateProposal.ts';
@@ -47,8 +47,8 @@ export function HarvestFilterMode({ propertyId, recordId, onExit }: MapModeProps
       <CompartmentHighlight
         id="harvest-selection"
         compartments={selectedCompartments}
-        color={colors.green}
-        fillOpacity={0.6}
+        color={mapColors.action}
+        fillOpacity={0.8}
       />
       <MapResultCard
         tone="amber"

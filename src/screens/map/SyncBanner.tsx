@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { formatNumber } from '@latvus/domain/units/format.ts';
+
 import { AppText } from '../../components/AppText.tsx';
 import { Icon } from '../../components/Icon.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
@@ -15,8 +17,8 @@ export function SyncBanner(): ReactElement | null {
   const parts = [
     !isOnline && 'Offline',
     isOnline && isPaused && 'Upload paused',
-    (!isOnline || pendingCount > 0) && `${pendingCount} pending`,
-    rejectedCount > 0 && `${rejectedCount} rejected`,
+    (!isOnline || pendingCount > 0) && `${formatNumber(pendingCount)} pending`,
+    rejectedCount > 0 && `${formatNumber(rejectedCount)} rejected`,
   ].filter(Boolean);
   if (parts.length === 0) return null;
 
