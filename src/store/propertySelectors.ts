@@ -26,7 +26,7 @@ export function selectPropertyAreaHa(state: RootState, property: Property): numb
 }
 
 /** Null for a property with neither a boundary nor compartments. */
-export function selectPropertyBounds(state: RootState, propertyId: string): Bounds | null {
+function selectPropertyBounds(state: RootState, propertyId: string): Bounds | null {
   return calculatePropertyBounds(
     selectRecord(state, 'property', propertyId)?.boundary ?? null,
     selectPropertyRecords(state, 'compartment', propertyId),

@@ -23,7 +23,7 @@ export const DAMAGE_TYPE_LABELS: Record<DamageType, string> = {
   other: 'Other',
 };
 
-export const MAX_DAMAGE_PHOTO_COUNT = 50;
+const MAX_DAMAGE_PHOTO_COUNT = 50;
 
 export const damageRecordSchema = z.object({
   ...recordMetadataShape,
