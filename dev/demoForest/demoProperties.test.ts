@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { calculateAreaM2 } from '@latvus/domain/geometry/area.ts';
 import { calculateDistanceM, calculateLengthM } from '@latvus/domain/geometry/distance.ts';
 import { mergeGeometries } from '@latvus/domain/geometry/merge.ts';
-import { getPolygons } from '@latvus/domain/geometry/polygons.ts';
+import { getRings } from '@latvus/domain/geometry/polygons.ts';
 import { findGeometryProblem } from '@latvus/domain/geometry/validation.ts';
 
 import { createStandCollection, DEMO_PROPERTIES } from './demoProperties.ts';
@@ -14,7 +14,7 @@ test.each(DEMO_PROPERTIES)('the stands of $name tile one area and share their in
   expect(geometries.map((geometry) => findGeometryProblem(geometry)).filter(Boolean)).toEqual([]);
 
   const boundary = mergeGeometries(geometries);
-  const boundaryRings = getPolygons(boundary).flat();
+  const boundaryRings = getRings(boundary);
   expect(boundaryRings).toHaveLength(1);
   expect(geometries.reduce((sum, geometry) => sum + calculateAreaM2(geometry), 0)).toBeCloseTo(
     calculateAreaM2(boundary),

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { DEFAULT_CURRENCY } from '@latvus/domain/api/accounts.ts';
 import { formatMoney, formatQuantity } from '@latvus/domain/units/format.ts';
 import { getUnitLabel, type Quantity, type UnitSystem } from '@latvus/domain/units/units.ts';
 
@@ -20,7 +21,7 @@ export interface Units {
 /** Formatters bound to the user's unit system and the team's currency. */
 export function useUnits(): Units {
   const [unitSystem] = useStoredValue(unitSystemPreference);
-  const currency = useAppSelector((state) => selectTeam(state)?.currency ?? 'EUR');
+  const currency = useAppSelector((state) => selectTeam(state)?.currency ?? DEFAULT_CURRENCY);
   return useMemo(
     () => ({
       unitSystem,

@@ -1,5 +1,7 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 
+import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
+
 import { createJsonStore } from '../services/storage/jsonStore.ts';
 import { StorageError, throwWriteError } from '../services/storage/StorageError.ts';
 import {
@@ -10,7 +12,6 @@ import {
 } from '../services/storage/storageFormat.ts';
 import type { DeviceServices } from '../types/deviceServices.ts';
 import { createSerialQueue, type SerialQueue } from '../utils/createSerialQueue.ts';
-import { splitIntoBatches } from '../utils/splitIntoBatches.ts';
 import { dataLoaded, type DataState, entriesChanged } from './dataSlice.ts';
 
 // A save waits for at most one batch of a large pull.

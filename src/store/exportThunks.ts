@@ -7,6 +7,7 @@ import {
 } from '@latvus/domain/exports/exportTables.ts';
 import { serializeCsv } from '@latvus/domain/exports/serializeCsv.ts';
 
+import { getExportDirectory } from '../services/storage/storagePaths.ts';
 import { createFileName } from '../utils/fileName.ts';
 import { requestJson } from './apiThunks.ts';
 import { selectPropertyRecords, selectRecord } from './recordSelectors.ts';
@@ -41,7 +42,7 @@ export function shareExport(propertyId: string, content: ExportContent, format: 
     const table = createExportTable(content, selectExportRecords(state, propertyId));
     const bytes = await dispatch(serializeTable(table, format));
     const { extension, mimeType } = EXPORT_FORMATS[format];
-    const directory = `${selectAccountDirectory(state)}/exports`;
+    const directory = getExportDirectory(selectAccountDirectory(state));
     const propertyName = selectRecord(state, 'property', propertyId)?.name ?? '';
     const path = `${directory}/${createFileName(`${propertyName} ${content}`, extension)}`;
     // The receiving app may read a file after the share sheet has closed, so it is kept until the next export.

@@ -2,9 +2,10 @@ import { IMPORT_SIZE_MESSAGE, type ImportPreview, type PreviewOptions } from '@l
 import { readBoundary } from '@latvus/domain/imports/readBoundary.ts';
 import { MAX_IMPORT_BYTES } from '@latvus/domain/limits.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
+import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 
 import type { PickedFile } from '../types/fileServices.ts';
-import { splitIntoBatches } from '../utils/splitIntoBatches.ts';
+import { yieldToEventLoop } from '../utils/yieldToEventLoop.ts';
 import { uploadFile } from './apiThunks.ts';
 import type { AppThunk } from './storeTypes.ts';
 
@@ -51,7 +52,7 @@ export function loadImportPreview(
         phase: 'checking',
         fraction: UPLOAD_FRACTION + ((1 - UPLOAD_FRACTION) * batchIndex) / batches.length,
       });
-      await new Promise((resolve) => setTimeout(resolve));
+      await yieldToEventLoop();
       features.forEach(readBoundary);
     }
     return preview;

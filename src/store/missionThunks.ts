@@ -1,7 +1,9 @@
 import { planFlight } from '@latvus/domain/flights/planFlight.ts';
 import type { WaypointFile } from '@latvus/domain/flights/waypointFiles/createWaypointFiles.ts';
 import { type FlightMission, getMissionName, isAwaitingPhotos } from '@latvus/domain/records/flightMission.ts';
+import { APPROXIMATE_MOSAIC_LABEL } from '@latvus/domain/records/processingReport.ts';
 
+import { getExportDirectory } from '../services/storage/storagePaths.ts';
 import { createFileName } from '../utils/fileName.ts';
 import { downloadFile, requestJson } from './apiThunks.ts';
 import { selectRecord } from './recordSelectors.ts';
@@ -29,7 +31,7 @@ export function saveFlightPlan(mission: FlightMission): AppThunk {
 export function shareWaypointFile(mission: FlightMission, file: WaypointFile): AppThunk {
   return async (dispatch, getState, { services }) => {
     const fileName = createFileName(`${file.partLabel} ${getMissionName(mission)}`, file.extension);
-    const path = `${selectAccountDirectory(getState())}/exports/${fileName}`;
+    const path = `${getExportDirectory(selectAccountDirectory(getState()))}/${fileName}`;
     await services.files.writeBytes(path, file.encodeContent(new Date()));
     await services.documents.shareFile(path, file.mimeType);
     const current = selectRecord(getState(), 'flightMission', mission.id);
@@ -40,8 +42,8 @@ export function shareWaypointFile(mission: FlightMission, file: WaypointFile): A
 
 export function shareOrthophoto(mission: FlightMission): AppThunk {
   return async (dispatch, getState, { services }) => {
-    const directory = `${selectAccountDirectory(getState())}/exports`;
-    const title = mission.processingReport?.quality === 'approximate' ? 'Approximate photo mosaic' : 'Orthophoto';
+    const directory = getExportDirectory(selectAccountDirectory(getState()));
+    const title = mission.processingReport?.quality === 'approximate' ? APPROXIMATE_MOSAIC_LABEL : 'Orthophoto';
     const path = `${directory}/${createFileName(`${title} ${getMissionName(mission)}`, 'tif')}`;
     await services.files.deletePath(directory);
     await dispatch(

@@ -4,15 +4,13 @@ import { formatNumber } from '@latvus/domain/units/format.ts';
 
 import { StorageError } from '../services/storage/StorageError.ts';
 import type { MissionPhoto, MissionUpload } from '../services/storage/storageFormat.ts';
+import { RESERVED_BYTES } from '../services/storage/storageLimits.ts';
 import { getMissionPhotoPath } from '../services/storage/storagePaths.ts';
 import type { FileStore, PickedFile } from '../types/fileServices.ts';
 import { getFileIdentity } from '../utils/fileIdentity.ts';
 import { type Account, requireAccount } from './account.ts';
 import { deleteMissionUpload, getMissionPhotos } from './engine/uploadMissions.ts';
 import type { AppThunk } from './storeTypes.ts';
-
-// Kept free, so that a large flight cannot make saves of field work fail.
-const RESERVED_BYTES = 100_000_000;
 
 async function assertCapacity(
   fileStore: FileStore,

@@ -4,6 +4,8 @@ import { runConcurrently } from '@latvus/domain/runConcurrently.ts';
 
 import { ApiError, hasStatus } from '../services/api/ApiError.ts';
 import { getErrorMessage } from '../services/api/getErrorMessage.ts';
+import { waitForDelay } from '../services/api/runtime.ts';
+import { RESERVED_BYTES } from '../services/storage/storageLimits.ts';
 import { formatBytes } from '../utils/formatBytes.ts';
 import { downloadFile } from './apiThunks.ts';
 import { selectPropertyLayers } from './layerSettings.ts';
@@ -31,8 +33,6 @@ interface DownloadRun {
 const CONCURRENT_REQUEST_COUNT = 6;
 const RETRY_DELAYS_MS = [500, 2000];
 const PROGRESS_INTERVAL_MS = 200;
-/** Left free for records and photos. */
-const RESERVED_BYTES = 100e6;
 
 const activeRunByDirectory = new Map<string, { controller: AbortController; completion: Promise<void> }>();
 
@@ -58,7 +58,7 @@ function downloadTile(run: DownloadRun, url: string, path: string, retryCount = 
       if (hasStatus(error, 404)) throw new RuleError('layerChanged', 'A layer changed during the download. Try again.');
       const isTransient = error instanceof ApiError && (error.status ?? 500) >= 500 && !run.signal.aborted;
       if (!isTransient || retryCount === RETRY_DELAYS_MS.length) throw error;
-      await new Promise<void>((resolve) => runtime.startTimer(RETRY_DELAYS_MS[retryCount], resolve));
+      await waitForDelay(runtime, RETRY_DELAYS_MS[retryCount]);
       await dispatch(downloadTile(run, url, path, retryCount + 1));
     }
   };

@@ -1,4 +1,4 @@
-import { MAX_PHOTO_BYTES } from '@latvus/domain/limits.ts';
+import { MAX_PHOTO_BYTES, MAX_PHOTO_MEBIBYTES } from '@latvus/domain/limits.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
 import { ApiError, hasStatus } from '../services/api/ApiError.ts';
@@ -16,7 +16,7 @@ import type { AppThunk } from './storeTypes.ts';
 export function storePhoto(file: PickedFile): AppThunk<Promise<string>> {
   return async (_dispatch, _getState, { session, services, runtime }) => {
     if (file.sizeBytes > MAX_PHOTO_BYTES) {
-      throw new RuleError('photoTooLarge', `A photo can be at most ${MAX_PHOTO_BYTES / 2 ** 20} MB.`, 'photoKeys');
+      throw new RuleError('photoTooLarge', `A photo can be at most ${MAX_PHOTO_MEBIBYTES} MB.`, 'photoKeys');
     }
     const account = requireAccount(session);
     const key = services.createId();

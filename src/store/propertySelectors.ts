@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { roundAreaHa } from '@latvus/domain/geometry/area.ts';
+import { roundAreaHa, sumAreaM2 } from '@latvus/domain/geometry/area.ts';
 import { calculateBounds, mergeBounds } from '@latvus/domain/geometry/bounds.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { Bounds } from '@latvus/domain/records/geometrySchemas.ts';
@@ -10,7 +10,7 @@ import { selectPropertyRecords, selectRecord } from './recordSelectors.ts';
 import type { RootState } from './storeTypes.ts';
 
 const sumAreaHa = weakMapMemoize((compartments: readonly Compartment[]): number =>
-  roundAreaHa(compartments.reduce((totalM2, { areaM2 }) => totalM2 + areaM2, 0)),
+  roundAreaHa(sumAreaM2(compartments)),
 );
 
 const calculatePropertyBounds = weakMapMemoize(

@@ -1,11 +1,11 @@
 import type { EditableEntity, RecordEdit } from '@latvus/domain/records/entities.ts';
+import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 
-import type { Runtime } from '../services/api/runtime.ts';
+import { waitForDelay } from '../services/api/runtime.ts';
 import type { ChangeGroup, Entry } from '../services/storage/storageFormat.ts';
 import { createChangeGroup, mergeRejectedGroups } from '../services/sync/changeGroups.ts';
 import { prepareEdits } from '../services/sync/prepareEdits.ts';
 import { getChangedRecord } from '../services/sync/recordKeys.ts';
-import { splitIntoBatches } from '../utils/splitIntoBatches.ts';
 import { type Account, requireAccount } from './account.ts';
 import { getServerTimeMs } from './engine/cursor.ts';
 import { writeGroups } from './engine/writeGroups.ts';
@@ -63,10 +63,6 @@ export function saveRecords(edits: readonly RecordEdit[]): AppThunk<Promise<Reco
   };
 }
 
-function yieldToEventLoop(runtime: Runtime): Promise<void> {
-  return new Promise((resolve) => runtime.startTimer(0, resolve));
-}
-
 /** Saves each of `edits` as its own group. Nothing is saved unless all are valid. */
 export function importRecords(
   edits: readonly RecordEdit[],
@@ -78,7 +74,7 @@ export function importRecords(
       const groupBatches = [];
       for (const batch of splitIntoBatches(edits, IMPORT_BATCH_SIZE)) {
         groupBatches.push(batch.map((edit) => dispatch(prepareGroup(account, [edit]))));
-        await yieldToEventLoop(runtime);
+        await waitForDelay(runtime, 0);
       }
       let savedCount = 0;
       for (const groups of groupBatches) {

@@ -2,18 +2,20 @@ import type { Position } from 'geojson';
 
 import { findCompartmentAt } from '@latvus/domain/compartments/findCompartmentAt.ts';
 import { containsPosition } from '@latvus/domain/geometry/containment.ts';
-import { findLabelPosition } from '@latvus/domain/geometry/labelPosition.ts';
-import { getPolygons } from '@latvus/domain/geometry/polygons.ts';
+import { findMarkerPosition } from '@latvus/domain/geometry/labelPosition.ts';
+import { projectOntoSegment } from '@latvus/domain/geometry/localPlane.ts';
+import { getRings } from '@latvus/domain/geometry/polygons.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
 import type { EntityRecord } from '@latvus/domain/records/entities.ts';
-import type { DamageGeometry } from '@latvus/domain/records/geometrySchemas.ts';
 
 import { projectToScreen, type Viewport } from './mapProjection.ts';
 
 const MARKER_RADIUS_DP = 22;
 const LINE_RADIUS_DP = 10;
+/** Makes projectOntoSegment measure in the unit of its coordinates. */
+const UNIT_SCALE = { x: 1, y: 1 };
 
 export interface VisibleFeatures {
   compartments: readonly Compartment[];
@@ -21,23 +23,15 @@ export interface VisibleFeatures {
   outlinedActions: readonly Action[];
 }
 
-export function findMarkerPosition(geometry: DamageGeometry): Position {
-  if (geometry.type === 'Point') return geometry.coordinates;
-  if (geometry.type === 'LineString') return geometry.coordinates[geometry.coordinates.length >> 1];
-  return findLabelPosition(geometry);
-}
-
 function measureLineDistanceDp(viewport: Viewport, position: Position, line: Position[]): number {
-  const { x, y } = projectToScreen(viewport, position);
-  const points = line.map((vertex) => projectToScreen(viewport, vertex));
-  return points.reduce((minimumDp, end, index) => {
-    const start = points[Math.max(0, index - 1)];
-    const [deltaX, deltaY] = [end.x - start.x, end.y - start.y];
-    const fraction = Math.max(
-      0,
-      Math.min(1, ((x - start.x) * deltaX + (y - start.y) * deltaY) / (deltaX ** 2 + deltaY ** 2 || 1)),
-    );
-    return Math.min(minimumDp, Math.hypot(x - start.x - fraction * deltaX, y - start.y - fraction * deltaY));
+  const projectVertex = (vertex: Position): Position => {
+    const { x, y } = projectToScreen(viewport, vertex);
+    return [x, y];
+  };
+  const point = projectVertex(position);
+  return line.map(projectVertex).reduce((minimumDp, end, index, points) => {
+    const { distanceM: distanceDp } = projectOntoSegment(point, points[index - 1] ?? end, end, UNIT_SCALE);
+    return Math.min(minimumDp, distanceDp);
   }, Infinity);
 }
 
@@ -72,6 +66,6 @@ export function findFeatureAt(
   if (!compartment) return null;
 
   const action = outlinedActions.find(({ compartmentIds }) => compartmentIds.includes(compartment.id));
-  const isOnOutline = action && getPolygons(compartment.geometry).flat().some(isNearLine);
+  const isOnOutline = action && getRings(compartment.geometry).some(isNearLine);
   return isOnOutline ? { entity: 'action', record: action } : { entity: 'compartment', record: compartment };
 }

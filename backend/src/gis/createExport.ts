@@ -5,9 +5,10 @@ import { json } from 'node:stream/consumers';
 import type { ServerExportFormat } from '@latvus/domain/exports/exportFormats.ts';
 import type { ExportTable } from '@latvus/domain/exports/exportTables.ts';
 import type { TableFeature } from '@latvus/domain/imports/importPreview.ts';
+import { isWgs84Position } from '@latvus/domain/records/geometrySchemas.ts';
 
 import { HttpError } from '../HttpError.ts';
-import { isObject, isWgs84Position, listPositions, parseFeature } from './featureParsing.ts';
+import { isObject, listPositions, parseFeature } from './featureParsing.ts';
 import { createGeoPackage, createShapefileArchive } from './writers/gdalWriters.ts';
 import { serializeKml } from './writers/kmlWriter.ts';
 

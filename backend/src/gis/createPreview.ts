@@ -1,5 +1,6 @@
 import type { Position } from 'geojson';
 
+import { GEOMETRY_PROBLEM_MESSAGES } from '@latvus/domain/geometry/validation.ts';
 import {
   CRS_REQUIRED_CODE,
   type ImportPreview,
@@ -8,10 +9,11 @@ import {
 } from '@latvus/domain/imports/importPreview.ts';
 import { suggestColumnMapping } from '@latvus/domain/imports/suggestColumnMapping.ts';
 import { MAX_VERTEX_COUNT } from '@latvus/domain/limits.ts';
+import { isWgs84Position } from '@latvus/domain/records/geometrySchemas.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
-import { isWgs84Position, listColumns, listPositions, parseFeature } from './featureParsing.ts';
-import { checkVertexCount, VERTEX_LIMIT_MESSAGE } from './importLimits.ts';
+import { listColumns, listPositions, parseFeature } from './featureParsing.ts';
+import { checkVertexCount } from './importLimits.ts';
 import { listSourceLayers } from './readers/listSourceLayers.ts';
 import type { SourceFile, SourceLayer } from './readers/sourceLayer.ts';
 import { reprojectPositions, WGS84 } from './reprojection.ts';
@@ -52,7 +54,9 @@ async function convertGeometries(
     const isTooLarge = featurePositions.length > MAX_SENT_VERTEX_COUNT;
     if (!isTooLarge && featurePositions.every(isWgs84Position)) return;
     features[featureIndex].geometry = null;
-    rowErrors[featureIndex] = isTooLarge ? VERTEX_LIMIT_MESSAGE : 'The coordinates are outside the coordinate system.';
+    rowErrors[featureIndex] = isTooLarge
+      ? GEOMETRY_PROBLEM_MESSAGES.tooManyVertices
+      : 'The coordinates are outside the coordinate system.';
   });
 }
 

@@ -50,10 +50,6 @@ export function listPositions(geometry: SimpleGeometry | null): Position[] {
   return positions;
 }
 
-export function isWgs84Position(position: Position): boolean {
-  return Math.abs(position[0]) <= 180 && Math.abs(position[1]) <= 90;
-}
-
 function parseCellValue(value: unknown): CellValue {
   if (value === null || value === undefined || value instanceof Uint8Array) return null;
   if (typeof value === 'object') return JSON.stringify(value);

@@ -1,4 +1,5 @@
-import { MAX_COMPARTMENTS_PER_PROPERTY, MAX_VERTEX_COUNT } from '@latvus/domain/limits.ts';
+import { GEOMETRY_PROBLEM_MESSAGES } from '@latvus/domain/geometry/validation.ts';
+import { MAX_COMPARTMENTS_PER_PROPERTY } from '@latvus/domain/limits.ts';
 import { formatNumber } from '@latvus/domain/units/format.ts';
 
 import { HttpError } from '../HttpError.ts';
@@ -7,8 +8,6 @@ import { HttpError } from '../HttpError.ts';
 const MAX_FILE_VERTEX_COUNT = 5_000_000;
 /** A smaller geometry past MAX_VERTEX_COUNT is cheap to parse, so only its row is refused. */
 const MAX_PARSED_VERTEX_COUNT = 500_000;
-
-export const VERTEX_LIMIT_MESSAGE = `A boundary can have at most ${formatNumber(MAX_VERTEX_COUNT)} points.`;
 
 export function createLimitError(message: string): HttpError {
   return new HttpError(413, 'fileTooLarge', message);
@@ -28,5 +27,5 @@ export function checkVertexCount(vertexCount: number): void {
 }
 
 export function checkRowVertexCount(vertexCount: number): void {
-  if (vertexCount > MAX_PARSED_VERTEX_COUNT) throw createLimitError(VERTEX_LIMIT_MESSAGE);
+  if (vertexCount > MAX_PARSED_VERTEX_COUNT) throw createLimitError(GEOMETRY_PROBLEM_MESSAGES.tooManyVertices);
 }

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { z } from 'zod';
 
 import { EXPORT_FORMATS, SERVER_EXPORT_FORMATS } from '@latvus/domain/exports/exportFormats.ts';
-import { MAX_IMPORT_BYTES } from '@latvus/domain/limits.ts';
+import { MAX_IMPORT_BYTES, MAX_IMPORT_MEBIBYTES } from '@latvus/domain/limits.ts';
 
 import { createTemporaryDirectory } from '../dataDirectories.ts';
 import { runGisTask } from '../gis/process/gisProcessPool.ts';
@@ -16,7 +16,7 @@ const formatSchema = z.enum(SERVER_EXPORT_FORMATS, 'The format must be gpkg, shp
 
 /** The body goes to disk unparsed, so that a large one neither blocks nor fills the API process. */
 async function* readBodyChunks(request: Request): AsyncGenerator<Buffer> {
-  const sizeError = new HttpError(413, 'requestTooLarge', 'An export can be at most 200 MB.');
+  const sizeError = new HttpError(413, 'requestTooLarge', `An export can be at most ${MAX_IMPORT_MEBIBYTES} MB.`);
   if (Number(request.headers['content-length']) > MAX_IMPORT_BYTES) throw sizeError;
   let byteCount = 0;
   for await (const chunk of request.iterator({ destroyOnReturn: false })) {

@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import { z } from 'zod';
 
-import { MAX_NAME_LENGTH, MAX_PHOTO_BYTES } from '@latvus/domain/limits.ts';
+import { MAX_NAME_LENGTH, MAX_PHOTO_BYTES, MAX_PHOTO_MEBIBYTES } from '@latvus/domain/limits.ts';
 
 import { HttpError } from '../HttpError.ts';
 import { createThumbnail } from '../media/images.ts';
@@ -30,7 +30,7 @@ export function createMediaRoutes(context: ServerContext): Router {
   const uploadOptions = {
     dataDirectory: context.settings.dataDirectory,
     maxBytes: MAX_PHOTO_BYTES,
-    tooLargeMessage: `This photo is too large. The limit is ${MAX_PHOTO_BYTES / 2 ** 20} MB.`,
+    tooLargeMessage: `This photo is too large. The limit is ${MAX_PHOTO_MEBIBYTES} MB.`,
   };
 
   router.post('/media', async (request, response) => {

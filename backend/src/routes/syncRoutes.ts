@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { PushResponse } from '@latvus/domain/api/sync.ts';
 import { MAX_PUSH_BYTES } from '@latvus/domain/limits.ts';
+import { clampValue } from '@latvus/domain/utils/clampValue.ts';
 
 import { getMember } from '../middleware/authentication.ts';
 import { compressReply } from '../middleware/compressReply.ts';
@@ -21,7 +22,7 @@ const sinceSchema = z
   .overwrite((text) => text.replace(/ (?=\d\d:\d\d$)/, '+'))
   .pipe(z.union([z.iso.datetime({ offset: true, local: true }), z.iso.date()], SINCE_MESSAGE))
   .transform((text) => Date.parse(/T[\d:.]+$/.test(text) ? `${text}Z` : text))
-  .transform((timeMs) => new Date(Math.min(Math.max(timeMs, 0), MAX_TIME_MS)).toISOString())
+  .transform((timeMs) => new Date(clampValue(timeMs, 0, MAX_TIME_MS)).toISOString())
   .optional();
 
 function serializePushResponse({ results, ...fields }: PushResponse): string {

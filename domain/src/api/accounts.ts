@@ -12,6 +12,8 @@ export interface User {
   role: Role | null;
 }
 
+export const DEFAULT_CURRENCY = 'EUR';
+
 export interface Team {
   id: string;
   name: string;

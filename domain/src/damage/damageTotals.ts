@@ -1,5 +1,5 @@
 import { findOverlappingPairs } from '../compartments/overlap.ts';
-import { calculateAreaM2 } from '../geometry/area.ts';
+import { calculateAreaM2, sumAreaM2 } from '../geometry/area.ts';
 import { calculateBounds } from '../geometry/bounds.ts';
 import { clipGeometries } from '../geometry/clipping.ts';
 import { searchFeatures } from '../geometry/features.ts';
@@ -74,7 +74,7 @@ export function calculateDamageTotals(
       const volumeM3 = record.damagedVolumeM3 ?? 0;
       if (isAreaDamage(record)) {
         const parts = divideByCompartment(record.geometry, compartments);
-        const areaM2 = parts.reduce((sum, part) => sum + part.areaM2, 0);
+        const areaM2 = sumAreaM2(parts);
         for (const part of parts) addToTotal(part.compartmentId, 0, (volumeM3 * part.areaM2) / areaM2);
       } else {
         addToTotal(compartmentIds.has(record.compartmentId) ? record.compartmentId : null, 0, volumeM3);

@@ -1,15 +1,12 @@
-import type { Position } from 'geojson';
-
 import { sortByNumber } from '../compartments/sortByNumber.ts';
-import { roundAreaHa } from '../geometry/area.ts';
-import { findLabelPosition } from '../geometry/labelPosition.ts';
+import { roundAreaHa, sumAreaM2 } from '../geometry/area.ts';
+import { findMarkerPosition } from '../geometry/labelPosition.ts';
 import { createAreaGeometry, getPolygons } from '../geometry/polygons.ts';
 import type { CellValue, SimpleGeometry, TableFeature } from '../imports/importPreview.ts';
 import { calculateActionValue } from '../proposals/totals.ts';
 import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
 import type { DamageRecord } from '../records/damageRecord.ts';
-import type { DamageGeometry } from '../records/geometrySchemas.ts';
 
 export type ExportContent = 'compartments' | 'damage' | 'actions';
 
@@ -38,14 +35,8 @@ function createCompartmentFeature(compartment: Compartment): TableFeature {
   return createFeature(compartment.geometry, { ...figures, isProtected, rasterHeightM, note, sourceId, id });
 }
 
-function findDamagePosition(geometry: DamageGeometry): Position {
-  if (geometry.type === 'Point') return geometry.coordinates;
-  if (geometry.type === 'LineString') return geometry.coordinates[Math.floor(geometry.coordinates.length / 2)];
-  return findLabelPosition(geometry);
-}
-
 function createDamageFeature(damage: DamageRecord, compartment: Compartment | undefined): TableFeature {
-  const [longitude, latitude] = findDamagePosition(damage.geometry).map((degrees) => Number(degrees.toFixed(6)));
+  const [longitude, latitude] = findMarkerPosition(damage.geometry).map((degrees) => Number(degrees.toFixed(6)));
   return createFeature(damage.geometry, {
     type: damage.type,
     severity: damage.severity,
@@ -71,7 +62,7 @@ function createActionFeature(action: Action, compartments: Compartment[]): Table
     compartments: sortByNumber(compartments)
       .map(({ number }) => number)
       .join(', '),
-    areaHa: roundAreaHa(compartments.reduce((sumM2, { areaM2 }) => sumM2 + areaM2, 0)),
+    areaHa: roundAreaHa(sumAreaM2(compartments)),
     volumeM3: action.volumeM3,
     pricePerM3: action.pricePerM3,
     value: calculateActionValue(action),

@@ -1,3 +1,5 @@
+import { isWgs84Position } from '../records/geometrySchemas.ts';
+
 export type LocationRejection = 'missing' | 'zeroed' | 'outOfRange';
 
 type PhotoLocation =
@@ -23,6 +25,6 @@ export function checkPhotoLocation(
   if (Number.isNaN(latitude) || Number.isNaN(longitude) || (latitude === 0 && longitude === 0)) {
     return rejectLocation('zeroed');
   }
-  if (Math.abs(latitude) > 90 || Math.abs(longitude) > 180) return rejectLocation('outOfRange');
+  if (!isWgs84Position([longitude, latitude])) return rejectLocation('outOfRange');
   return { isValid: true, latitude, longitude };
 }

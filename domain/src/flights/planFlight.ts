@@ -1,7 +1,7 @@
 import type { LineString, Position } from 'geojson';
 
 import { calculateBounds } from '../geometry/bounds.ts';
-import { getPolygons } from '../geometry/polygons.ts';
+import { getRings } from '../geometry/polygons.ts';
 import { MAX_VERTEX_COUNT } from '../limits.ts';
 import type { FlightSettings } from '../records/flightMission.ts';
 import type { AreaGeometry } from '../records/geometrySchemas.ts';
@@ -40,7 +40,7 @@ export function planFlight(
     photoIntervalM: calculatePhotoIntervalM(altitudeM, frontOverlapPct),
   };
   const plane = createFlightPlane(calculateBounds(area));
-  const rings = getPolygons(area).flatMap((polygon) => polygon.map((ring) => ring.map(plane.project)));
+  const rings = getRings(area).map((ring) => ring.map(plane.project));
   const heading = findShortestHeading(rings, spacing);
   const { passes, lengthM } = orderPasses(createSweepLines(rings, heading, spacing));
   if (passes.length * 2 > MAX_VERTEX_COUNT) {

@@ -61,3 +61,11 @@ export function calculateAreaM2(geometry: DamageGeometry): number {
 export function roundAreaHa(areaM2: number): number {
   return Math.round(areaM2 / 100) / 100;
 }
+
+export function calculateAreaHa(geometry: DamageGeometry): number {
+  return roundAreaHa(calculateAreaM2(geometry));
+}
+
+export function sumAreaM2(items: readonly { areaM2: number }[]): number {
+  return items.reduce((sumM2, { areaM2 }) => sumM2 + areaM2, 0);
+}

@@ -1,6 +1,7 @@
 import type { Position } from 'geojson';
 
 import type { Bounds, DamageGeometry } from '../records/geometrySchemas.ts';
+import { clampValue } from '../utils/clampValue.ts';
 
 const boundsCache = new WeakMap<DamageGeometry, Bounds>();
 
@@ -45,4 +46,9 @@ export function mergeBounds(boundsList: readonly Bounds[]): Bounds | null {
 
 export function doBoundsIntersect(first: Bounds, second: Bounds): boolean {
   return first[0] <= second[2] && second[0] <= first[2] && first[1] <= second[3] && second[1] <= first[3];
+}
+
+/** The position within the bounds that is nearest to `position`. */
+export function clampToBounds(position: Position, [west, south, east, north]: Bounds): Position {
+  return [clampValue(position[0], west, east), clampValue(position[1], south, north)];
 }

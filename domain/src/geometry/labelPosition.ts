@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
 
-import type { AreaGeometry, Bounds } from '../records/geometrySchemas.ts';
+import type { AreaGeometry, Bounds, DamageGeometry } from '../records/geometrySchemas.ts';
 import { calculateBounds } from './bounds.ts';
 import { RADIANS_PER_DEGREE } from './ellipsoid.ts';
 import { calculateSignedArea, createAreaGeometry, getRings, type Ring } from './polygons.ts';
@@ -75,4 +75,10 @@ export function findLabelPosition(geometry: AreaGeometry): Position {
     labelPositionCache.set(geometry, position);
   }
   return position;
+}
+
+export function findMarkerPosition(geometry: DamageGeometry): Position {
+  if (geometry.type === 'Point') return geometry.coordinates;
+  if (geometry.type === 'LineString') return geometry.coordinates[geometry.coordinates.length >> 1];
+  return findLabelPosition(geometry);
 }

@@ -2,6 +2,7 @@ import type { Position } from 'geojson';
 
 import { MAX_VERTEX_COUNT } from '../limits.ts';
 import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import { formatNumber } from '../units/format.ts';
 import { calculateAreaM2 } from './area.ts';
 import { calculateBounds } from './bounds.ts';
 import { GeometryError } from './GeometryError.ts';
@@ -15,9 +16,9 @@ export const MIN_AREA_M2 = 100;
 // A true 10 m square computes to within 0.001 m² of MIN_AREA_M2, on either side.
 const AREA_TOLERANCE_M2 = 0.001;
 
-const PROBLEM_MESSAGES = {
+export const GEOMETRY_PROBLEM_MESSAGES = {
   tooFewVertices: 'A boundary needs at least 3 points.',
-  tooManyVertices: `A boundary can have at most ${MAX_VERTEX_COUNT.toLocaleString('en-US')} points.`,
+  tooManyVertices: `A boundary can have at most ${formatNumber(MAX_VERTEX_COUNT)} points.`,
   extentTooLarge: 'A boundary cannot cross the 180th meridian or span more than half the globe.',
   selfIntersection: 'The boundary crosses itself.',
   invalidNesting: 'A hole lies outside the boundary, or one part lies inside another.',
@@ -25,7 +26,7 @@ const PROBLEM_MESSAGES = {
 };
 
 interface GeometryProblem {
-  code: keyof typeof PROBLEM_MESSAGES;
+  code: keyof typeof GEOMETRY_PROBLEM_MESSAGES;
   /** For the user. */
   message: string;
   /** Where to mark the problem on the map; empty when it concerns the whole geometry. */
@@ -33,7 +34,7 @@ interface GeometryProblem {
 }
 
 function createProblem(code: GeometryProblem['code'], positions: Position[] = []): GeometryProblem {
-  return { code, message: PROBLEM_MESSAGES[code], positions };
+  return { code, message: GEOMETRY_PROBLEM_MESSAGES[code], positions };
 }
 
 /** findGeometryProblem for a result of normalizeAreaGeometry. */

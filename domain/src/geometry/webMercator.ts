@@ -1,12 +1,13 @@
 import type { Position } from 'geojson';
 
 import type { Bounds } from '../records/geometrySchemas.ts';
+import { clampValue } from '../utils/clampValue.ts';
+import { RADIANS_PER_DEGREE, SEMI_MAJOR_AXIS_M } from './ellipsoid.ts';
 
 export const TILE_SIZE_PX = 256;
-export const EQUATOR_LENGTH_M = 2 * Math.PI * 6_378_137;
+export const EQUATOR_LENGTH_M = 2 * Math.PI * SEMI_MAJOR_AXIS_M;
 
 const MAX_LATITUDE = 85.051128779807;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Inclusive XYZ tile indices at one zoom. */
 export interface TileRange {
@@ -18,7 +19,7 @@ export interface TileRange {
 
 /** Projects to the unit square: x grows east and y south. */
 export function projectToWorld([longitude, latitude]: Position): [number, number] {
-  const clampedLatitude = Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, latitude));
+  const clampedLatitude = clampValue(latitude, -MAX_LATITUDE, MAX_LATITUDE);
   return [longitude / 360 + 0.5, 0.5 - Math.atanh(Math.sin(clampedLatitude * RADIANS_PER_DEGREE)) / (2 * Math.PI)];
 }
 
@@ -33,8 +34,7 @@ export function calculateWorldWidthM(latitude: number): number {
 
 export function calculateTileRange([west, south, east, north]: Bounds, zoom: number): TileRange {
   const tileCount = 2 ** zoom;
-  const getTileIndex = (coordinate: number): number =>
-    Math.max(0, Math.min(tileCount - 1, Math.floor(coordinate * tileCount)));
+  const getTileIndex = (coordinate: number): number => clampValue(Math.floor(coordinate * tileCount), 0, tileCount - 1);
   const [minX, minY] = projectToWorld([west, north]).map(getTileIndex);
   const [maxX, maxY] = projectToWorld([east, south]).map(getTileIndex);
   return { minX, minY, maxX, maxY };

@@ -1,5 +1,7 @@
 import type { Feature, Geometry, GeometryCollection } from 'geojson';
 
+import { MAX_IMPORT_MEBIBYTES } from '../limits.ts';
+
 export const IMPORT_FIELD_LABELS = {
   number: 'Number',
   species: 'Main species',
@@ -53,4 +55,4 @@ export interface ImportPreview {
 export const CRS_REQUIRED_CODE = 'crsRequired';
 export const ENCODING_REQUIRED_CODE = 'encodingRequired';
 
-export const IMPORT_SIZE_MESSAGE = 'An import file can be at most 200 MB.';
+export const IMPORT_SIZE_MESSAGE = `An import file can be at most ${MAX_IMPORT_MEBIBYTES} MB.`;

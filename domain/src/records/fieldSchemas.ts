@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../limits.ts';
+import { formatNumber } from '../units/format.ts';
 
 const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
 
@@ -13,7 +14,7 @@ export function createTextSchema(label: string, maxLength: number = MAX_NAME_LEN
   return z
     .string({ error: ({ input }) => (input === undefined ? `${label} is required.` : `${label} must be text.`) })
     .overwrite(sanitizeText)
-    .max(maxLength, `${label} can have at most ${maxLength.toLocaleString('en-US')} characters.`);
+    .max(maxLength, `${label} can have at most ${formatNumber(maxLength)} characters.`);
 }
 
 export function createRequiredTextSchema(label: string, maxLength: number = MAX_NAME_LENGTH): z.ZodString {

@@ -9,13 +9,16 @@ export type Bounds = [number, number, number, number];
 
 const COORDINATE_MESSAGE = 'Coordinates must be WGS84 longitude and latitude.';
 
+export function isWgs84Position(position: Position): boolean {
+  return Math.abs(position[0]) <= 180 && Math.abs(position[1]) <= 90;
+}
+
 function isPosition(value: unknown): boolean {
   return (
     Array.isArray(value) &&
     (value.length === 2 || value.length === 3) &&
     value.every(Number.isFinite) &&
-    Math.abs(value[0] as number) <= 180 &&
-    Math.abs(value[1] as number) <= 90
+    isWgs84Position(value)
   );
 }
 

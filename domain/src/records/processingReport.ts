@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+export const APPROXIMATE_MOSAIC_LABEL = 'Approximate photo mosaic';
+
 export const processingReportSchema = z.object({
   quality: z.enum(['aligned', 'approximate']),
   photoCount: z.number(),

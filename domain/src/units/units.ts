@@ -3,7 +3,7 @@ export type UnitSystem = 'metric' | 'imperial';
 /** Stored values are metric: ha, m, m³, m³/ha and currency per m³. */
 export type Quantity = 'area' | 'length' | 'volume' | 'volumePerArea' | 'pricePerVolume';
 
-const METRES_PER_FOOT = 0.3048;
+export const METRES_PER_FOOT = 0.3048;
 const CUBIC_METRES_PER_CUBIC_FOOT = METRES_PER_FOOT ** 3;
 const HECTARES_PER_ACRE = 0.40468564224;
 

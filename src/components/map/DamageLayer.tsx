@@ -1,5 +1,6 @@
 import { memo, type ReactElement, useMemo } from 'react';
 
+import { findMarkerPosition } from '@latvus/domain/geometry/labelPosition.ts';
 import { DAMAGE_TYPE_LABELS } from '@latvus/domain/records/damageRecord.ts';
 
 import { LABEL_FONT } from '../../services/map/glyphs.ts';
@@ -7,7 +8,6 @@ import { useAppSelector } from '../../store/hooks.ts';
 import { selectPropertyRecords } from '../../store/recordSelectors.ts';
 import { colors, mapColors } from '../../theme/theme.ts';
 import type { OverlayLayer } from '../../types/mapView.ts';
-import { findMarkerPosition } from '../../utils/featureHitTest.ts';
 import { createFeatureCollection } from '../../utils/geoJson.ts';
 import { createFillLayer, createLineLayers, createPointLayer } from './layerStyles.ts';
 import { GeoJsonOverlay } from './MapOverlay.tsx';

@@ -2,12 +2,12 @@ import { type ReactElement, useEffect, useMemo } from 'react';
 
 import type { BoundaryProblem } from '@latvus/domain/compartments/boundaryProblem.ts';
 import { findOverlapGeometry } from '@latvus/domain/compartments/overlapGeometry.ts';
+import { findMarkerPosition } from '@latvus/domain/geometry/labelPosition.ts';
 import type { DamageGeometry } from '@latvus/domain/records/geometrySchemas.ts';
 
 import { useMap } from '../../hooks/useMap.ts';
 import { colors } from '../../theme/theme.ts';
 import type { OverlayLayer } from '../../types/mapView.ts';
-import { findMarkerPosition } from '../../utils/featureHitTest.ts';
 import { createFeatureCollection } from '../../utils/geoJson.ts';
 import { createFillLayer, createLineLayers, POINT_FILTER } from '../map/layerStyles.ts';
 import { GeoJsonOverlay } from '../map/MapOverlay.tsx';

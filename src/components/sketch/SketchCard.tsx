@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { calculateAreaM2, roundAreaHa } from '@latvus/domain/geometry/area.ts';
+import { calculateAreaHa } from '@latvus/domain/geometry/area.ts';
 import { calculateLengthM } from '@latvus/domain/geometry/distance.ts';
 
 import { usePosition } from '../../hooks/usePosition.ts';
@@ -37,7 +37,7 @@ export function SketchCard({ sketch, title, message, onExit, isDisposable, child
   const measurement =
     geometry.type === 'LineString'
       ? geometry.coordinates.length >= 2 && formatQuantity(calculateLengthM(geometry.coordinates), 'length')
-      : formatQuantity(roundAreaHa(calculateAreaM2(geometry)), 'area');
+      : formatQuantity(calculateAreaHa(geometry), 'area');
   return (
     <MapResultCard
       title={measurement ? `${title} · ${measurement}` : title}

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { findCompartmentAt } from '@latvus/domain/compartments/findCompartmentAt.ts';
 import { createMergedCompartment, createMergeEdits } from '@latvus/domain/compartments/mergeCompartments.ts';
-import { roundAreaHa } from '@latvus/domain/geometry/area.ts';
+import { roundAreaHa, sumAreaM2 } from '@latvus/domain/geometry/area.ts';
 import { calculateCurrentAge } from '@latvus/domain/harvest/standFigures.ts';
 import { type Compartment, SPECIES_LABELS } from '@latvus/domain/records/compartment.ts';
 import { formatCount } from '@latvus/domain/units/format.ts';
@@ -18,6 +18,7 @@ import { useAppStore } from '../../store/hooks.ts';
 import { saveRecords } from '../../store/recordThunks.ts';
 import { mapColors } from '../../theme/theme.ts';
 import { createFeatureCollection } from '../../utils/geoJson.ts';
+import { toggleItem } from '../../utils/toggleItem.ts';
 import { BoundaryToolCard } from './BoundaryToolCard.tsx';
 import type { BoundaryToolProps } from './boundaryToolProps.ts';
 
@@ -44,13 +45,13 @@ export function MergeTool({ compartment, compartments, onChangeTool, onExit }: B
     [compartment, compartments, otherIds],
   );
   const shapes = useMemo(() => createFeatureCollection(parts.map(({ geometry }) => ({ geometry }))), [parts]);
-  const totalAreaHa = roundAreaHa(parts.reduce((sumM2, { areaM2 }) => sumM2 + areaM2, 0));
+  const totalAreaHa = roundAreaHa(sumAreaM2(parts));
   const numberList = parts.map(({ number }) => number).join(', ');
 
   useMapPress((position) => {
     const tappedId = findCompartmentAt(compartments, position)?.id;
     if (!tappedId || tappedId === compartment.id) return;
-    setOtherIds(otherIds.includes(tappedId) ? otherIds.filter((id) => id !== tappedId) : [...otherIds, tappedId]);
+    setOtherIds(toggleItem(otherIds, tappedId));
   });
 
   async function saveMerge(): Promise<void> {

@@ -2,7 +2,7 @@ import type { Position } from 'geojson';
 import { type ReactElement, useMemo } from 'react';
 
 import { splitCompartment } from '@latvus/domain/compartments/splitCompartment.ts';
-import { calculateAreaM2, roundAreaHa } from '@latvus/domain/geometry/area.ts';
+import { calculateAreaHa } from '@latvus/domain/geometry/area.ts';
 import { GeometryError } from '@latvus/domain/geometry/GeometryError.ts';
 import { splitGeometry } from '@latvus/domain/geometry/split.ts';
 import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
@@ -27,7 +27,7 @@ import { getSplitDraftKey } from './draftKeys.ts';
 /** Empty while `line` does not yet cross `geometry`. */
 function previewPartAreasHa(geometry: AreaGeometry, line: Position[]): number[] {
   try {
-    return splitGeometry(geometry, line).map((part) => roundAreaHa(calculateAreaM2(part)));
+    return splitGeometry(geometry, line).map((part) => calculateAreaHa(part));
   } catch (error) {
     if (error instanceof GeometryError) return [];
     throw error;

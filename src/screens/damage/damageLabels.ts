@@ -1,4 +1,4 @@
-import { calculateAreaM2, roundAreaHa } from '@latvus/domain/geometry/area.ts';
+import { calculateAreaHa } from '@latvus/domain/geometry/area.ts';
 import { calculateLengthM } from '@latvus/domain/geometry/distance.ts';
 import {
   DAMAGE_TYPE_LABELS,
@@ -35,5 +35,5 @@ export function describeExtent(geometry: DamageGeometry, { formatQuantity }: Uni
   if (geometry.type === 'Point') return 'Point';
   if (geometry.type === 'LineString')
     return `Track of ${formatQuantity(Math.round(calculateLengthM(geometry.coordinates)), 'length')}`;
-  return `Area of ${formatQuantity(roundAreaHa(calculateAreaM2(geometry)), 'area')}`;
+  return `Area of ${formatQuantity(calculateAreaHa(geometry), 'area')}`;
 }

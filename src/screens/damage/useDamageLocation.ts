@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
+import { findMarkerPosition } from '@latvus/domain/geometry/labelPosition.ts';
 import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
 
 import { useUnits } from '../../hooks/useUnits.ts';
 import { useAppSelector } from '../../store/hooks.ts';
 import { selectRecord } from '../../store/recordSelectors.ts';
-import { findMarkerPosition } from '../../utils/featureHitTest.ts';
 import { formatPosition } from '../../utils/formatPosition.ts';
 import { describeExtent } from './damageLabels.ts';
 

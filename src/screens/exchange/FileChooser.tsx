@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { MAX_COMPARTMENTS_PER_PROPERTY } from '@latvus/domain/limits.ts';
+import { MAX_COMPARTMENTS_PER_PROPERTY, MAX_IMPORT_MEBIBYTES } from '@latvus/domain/limits.ts';
 import { formatNumber } from '@latvus/domain/units/format.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
@@ -57,7 +57,7 @@ export function FileChooser({ onChooseFile }: { onChooseFile: () => Promise<void
         subtitle="A CSV updates existing compartments by number"
       />
       <AppText variant="secondary">
-        Up to 200 MB and {formatNumber(MAX_COMPARTMENTS_PER_PROPERTY)} compartments.
+        Up to {MAX_IMPORT_MEBIBYTES} MB and {formatNumber(MAX_COMPARTMENTS_PER_PROPERTY)} compartments.
       </AppText>
     </Screen>
   );

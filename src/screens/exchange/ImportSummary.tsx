@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { roundAreaHa } from '@latvus/domain/geometry/area.ts';
+import { roundAreaHa, sumAreaM2 } from '@latvus/domain/geometry/area.ts';
 import type { ImportPlan } from '@latvus/domain/imports/planImport.ts';
 import { formatNumber } from '@latvus/domain/units/format.ts';
 
@@ -18,7 +18,7 @@ interface ImportSummaryProps {
 export function ImportSummary({ plan, shouldUpdate, onChangeShouldUpdate }: ImportSummaryProps): ReactElement {
   const { formatQuantity } = useUnits();
   const { additions, updates, unchangedCount, problems } = plan;
-  const addedAreaHa = roundAreaHa(additions.reduce((sumM2, { record }) => sumM2 + record.areaM2, 0));
+  const addedAreaHa = roundAreaHa(sumAreaM2(additions.map(({ record }) => record)));
   const updatedCount = shouldUpdate ? updates.length : 0;
   const skippedCount = problems.filter(({ isSkipped }) => isSkipped).length;
 

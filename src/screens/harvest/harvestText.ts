@@ -4,7 +4,7 @@ import {
   MIN_HARVEST_HEIGHT_M,
   MIN_HARVEST_VOLUME_M3_HA,
 } from '@latvus/domain/harvest/harvestCandidates.ts';
-import { roundAreaHa } from '@latvus/domain/geometry/area.ts';
+import { roundAreaHa, sumAreaM2 } from '@latvus/domain/geometry/area.ts';
 import { calculateStandingVolumeM3 } from '@latvus/domain/harvest/standFigures.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 
@@ -35,7 +35,7 @@ export function formatHarvestReasons(
 /** Total area and standing volume. */
 export function formatStandTotals(compartments: readonly Compartment[], { formatQuantity }: Units): string {
   return joinDetails(
-    formatQuantity(roundAreaHa(compartments.reduce((sum, { areaM2 }) => sum + areaM2, 0)), 'area'),
+    formatQuantity(roundAreaHa(sumAreaM2(compartments)), 'area'),
     formatQuantity(Math.round(calculateStandingVolumeM3(compartments)), 'volume'),
   );
 }

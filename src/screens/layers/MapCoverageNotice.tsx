@@ -13,6 +13,7 @@ import { selectOfflineMap } from '../../store/offlineMapSelectors.ts';
 import { selectPropertyRecords } from '../../store/recordSelectors.ts';
 import { selectSyncStatus } from '../../store/syncSelectors.ts';
 import { colors, radii, spacing } from '../../theme/theme.ts';
+import { joinDetails } from '../../utils/joinDetails.ts';
 import { calculateVisibleBounds } from '../../utils/mapProjection.ts';
 
 /** Says where the visible tiles come from, or that there are none offline. */
@@ -34,7 +35,7 @@ export function MapCoverageNotice({ propertyId }: { propertyId: string }): React
       ({ orthophotoKey, processingReport }) => orthophotoKey === id && processingReport?.quality === 'approximate',
     ),
   );
-  const attribution = [...new Set(layersInView.map((layer) => layer.attribution))].filter(Boolean).join(' · ');
+  const attribution = joinDetails(...new Set(layersInView.map((layer) => layer.attribution)));
 
   return (
     <View style={styles.column}>

@@ -1,12 +1,12 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { findMarkerPosition } from '@latvus/domain/geometry/labelPosition.ts';
 import type { DamageGeometry } from '@latvus/domain/records/geometrySchemas.ts';
 
 import { useMap } from '../../hooks/useMap.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { spacing } from '../../theme/theme.ts';
-import { findMarkerPosition } from '../../utils/featureHitTest.ts';
 import { projectToScreen, unprojectFromScreen } from '../../utils/mapProjection.ts';
 
 /** The share of the map's height, from the top, at which a feature is clear of an open sheet. */

@@ -1,7 +1,8 @@
 import type { FlightPlan } from '@latvus/domain/flights/planFlight.ts';
-import { calculateAreaM2, roundAreaHa } from '@latvus/domain/geometry/area.ts';
+import { calculateAreaHa } from '@latvus/domain/geometry/area.ts';
 import { type FlightMission, MISSION_STATE_LABELS, type MissionState } from '@latvus/domain/records/flightMission.ts';
 import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+import { APPROXIMATE_MOSAIC_LABEL } from '@latvus/domain/records/processingReport.ts';
 import { formatCount } from '@latvus/domain/units/format.ts';
 
 import type { StatusPillProps } from '../../components/StatusPill.tsx';
@@ -18,13 +19,13 @@ const STATE_STYLES: Record<MissionState, Omit<StatusPillProps, 'label'>> = {
 
 export function getMissionStatus({ state, processingReport }: FlightMission): StatusPillProps {
   if (state === 'ready' && processingReport?.quality === 'approximate') {
-    return { label: 'Approximate photo mosaic', tone: 'warning', icon: 'alert-outline' };
+    return { label: APPROXIMATE_MOSAIC_LABEL, tone: 'warning', icon: 'alert-outline' };
   }
   return { label: MISSION_STATE_LABELS[state], ...STATE_STYLES[state] };
 }
 
 export function formatFlightArea(area: AreaGeometry, { formatQuantity }: Pick<Units, 'formatQuantity'>): string {
-  return formatQuantity(roundAreaHa(calculateAreaM2(area)), 'area');
+  return formatQuantity(calculateAreaHa(area), 'area');
 }
 
 export function describeMission(

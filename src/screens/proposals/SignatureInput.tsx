@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { SIGNATURE_SIZE } from '@latvus/domain/records/proposal.ts';
+import { clampValue } from '@latvus/domain/utils/clampValue.ts';
 
 import { useLatestCallback } from '../../hooks/useLatestCallback.ts';
 import { colors, radii } from '../../theme/theme.ts';
@@ -17,7 +18,7 @@ interface SignatureInputProps {
 
 function formatPoint({ x, y }: ScreenPoint, padWidthDp: number): string {
   const scaleCoordinate = (valueDp: number, maximum: number): number =>
-    Math.max(0, Math.min(maximum, Math.round((valueDp * SIGNATURE_SIZE.width) / padWidthDp)));
+    clampValue(Math.round((valueDp * SIGNATURE_SIZE.width) / padWidthDp), 0, maximum);
   return `${scaleCoordinate(x, SIGNATURE_SIZE.width)} ${scaleCoordinate(y, SIGNATURE_SIZE.height)}`;
 }
 

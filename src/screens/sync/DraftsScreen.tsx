@@ -16,6 +16,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
 import { selectRecordVersion } from '../../store/recordSelectors.ts';
 import { colors } from '../../theme/theme.ts';
 import { formatDateTime } from '../../utils/formatDate.ts';
+import { joinDetails } from '../../utils/joinDetails.ts';
 
 function DraftCard({ draft: { key, title, route, updatedAt } }: { draft: Draft }): ReactElement {
   const dispatch = useAppDispatch();
@@ -41,7 +42,7 @@ function DraftCard({ draft: { key, title, route, updatedAt } }: { draft: Draft }
       icon="file-edit-outline"
       tone="amber"
       title={title}
-      subtitle={[property?.name, formatDateTime(updatedAt)].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(property?.name, formatDateTime(updatedAt))}
       pills={property?.deleted && <StatusPill tone="neutral" label="Restore its property first" />}
       onPress={() =>
         property?.deleted

@@ -1,4 +1,4 @@
-import { calculateAreaM2, roundAreaHa } from '@latvus/domain/geometry/area.ts';
+import { calculateAreaHa } from '@latvus/domain/geometry/area.ts';
 import { calculateLengthM } from '@latvus/domain/geometry/distance.ts';
 import { ACTION_STATUS_LABELS, ACTION_TYPE_LABELS } from '@latvus/domain/records/action.ts';
 import { SPECIES_LABELS } from '@latvus/domain/records/compartment.ts';
@@ -39,7 +39,7 @@ function getDisplayFields({ entity, record }: RecordEdit, units: Units): Record<
     ...createField(geometry, (shape) => {
       if (shape.type === 'Point') return formatPosition(shape.coordinates);
       if (shape.type === 'LineString') return units.formatQuantity(calculateLengthM(shape.coordinates), 'length');
-      return units.formatQuantity(roundAreaHa(calculateAreaM2(shape)), 'area');
+      return units.formatQuantity(calculateAreaHa(shape), 'area');
     }),
     value: geometry?.coordinates,
   });

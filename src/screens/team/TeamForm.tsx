@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { z } from 'zod';
 
-import { type Team, teamSchema } from '@latvus/domain/api/accounts.ts';
+import { DEFAULT_CURRENCY, type Team, teamSchema } from '@latvus/domain/api/accounts.ts';
 
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
 import { TextField } from '../../components/forms/TextField.tsx';
@@ -14,7 +14,7 @@ interface TeamFormProps {
 }
 
 export function TeamForm({ team, submitLabel, onSubmit }: TeamFormProps): ReactElement {
-  const form = useSchemaForm(teamSchema, { name: team?.name ?? '', currency: team?.currency ?? 'EUR' });
+  const form = useSchemaForm(teamSchema, { name: team?.name ?? '', currency: team?.currency ?? DEFAULT_CURRENCY });
   const currencyHint = team
     ? 'Existing prices are not converted.'
     : 'For prices and proposals, such as EUR, SEK or USD.';

@@ -18,3 +18,7 @@ export const systemRuntime: Runtime = {
   },
   createSocket: (url) => new WebSocket(url),
 };
+
+export function waitForDelay(runtime: Runtime, delayMs: number): Promise<void> {
+  return new Promise((resolve) => runtime.startTimer(delayMs, resolve));
+}

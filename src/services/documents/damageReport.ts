@@ -1,11 +1,11 @@
 import { sortByNumber } from '@latvus/domain/compartments/sortByNumber.ts';
 import { calculateDamageTotals, type DamageTotal } from '@latvus/domain/damage/damageTotals.ts';
-import { SQUARE_METRES_PER_HECTARE } from '@latvus/domain/geometry/area.ts';
+import { SQUARE_METRES_PER_HECTARE, sumAreaM2 } from '@latvus/domain/geometry/area.ts';
+import { findMarkerPosition } from '@latvus/domain/geometry/labelPosition.ts';
 import { DAMAGE_TYPE_LABELS, type DamageRecord } from '@latvus/domain/records/damageRecord.ts';
 import { formatCount, formatNumber, formatQuantity } from '@latvus/domain/units/format.ts';
 
 import { colors } from '../../theme/theme.ts';
-import { findMarkerPosition } from '../../utils/featureHitTest.ts';
 import { formatPosition } from '../../utils/formatPosition.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 import { formatDateTime } from '../../utils/formatDate.ts';
@@ -31,7 +31,7 @@ interface DamageReport extends DocumentContext {
 
 function sumExtents(extents: readonly Extent[]): Extent {
   return {
-    areaM2: extents.reduce((sum, { areaM2 }) => sum + areaM2, 0),
+    areaM2: sumAreaM2(extents),
     volumeM3: extents.reduce((sum, { volumeM3 }) => sum + volumeM3, 0),
   };
 }

@@ -2,14 +2,15 @@ import type { Position } from 'geojson';
 
 import { calculateBounds, mergeBounds } from '@latvus/domain/geometry/bounds.ts';
 import { searchFeatures } from '@latvus/domain/geometry/features.ts';
-import { getPolygons } from '@latvus/domain/geometry/polygons.ts';
+import { findMarkerPosition } from '@latvus/domain/geometry/labelPosition.ts';
+import { getRings } from '@latvus/domain/geometry/polygons.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { DamageGeometry } from '@latvus/domain/records/geometrySchemas.ts';
 import { formatCount } from '@latvus/domain/units/format.ts';
 import type { UnitSystem } from '@latvus/domain/units/units.ts';
+import { clampValue } from '@latvus/domain/utils/clampValue.ts';
 
 import { colors } from '../../theme/theme.ts';
-import { findMarkerPosition } from '../../utils/featureHitTest.ts';
 import { formatPosition } from '../../utils/formatPosition.ts';
 import { calculateScaleBar } from '../../utils/scaleBar.ts';
 import { html, type Html } from './html.ts';
@@ -44,7 +45,7 @@ function renderGeometry(geometry: DamageGeometry, { projectPosition }: MapProjec
   if (geometry.type === 'LineString') {
     return html`<path d="${formatLine(geometry.coordinates)}" fill="none" stroke="currentColor" stroke-width="2.5" />`;
   }
-  const rings = getPolygons(geometry).flat();
+  const rings = getRings(geometry);
   return html`<path d="${rings.map((ring) => `${formatLine(ring)}Z`)}" />`;
 }
 
@@ -66,7 +67,7 @@ export function renderDocumentMap({
 }: DocumentMap): Html | null {
   const bounds = mergeBounds(features.map(({ geometry }) => calculateBounds(geometry)));
   if (!bounds) return null;
-  const height = Math.max(MIN_MAP_HEIGHT, Math.min(MAX_MAP_HEIGHT, features.length * HEIGHT_PER_FEATURE));
+  const height = clampValue(features.length * HEIGHT_PER_FEATURE, MIN_MAP_HEIGHT, MAX_MAP_HEIGHT);
   const projection = createMapProjection(bounds, MAP_WIDTH, height);
   const featureGeometries = new Set(features.map(({ geometry }) => geometry));
   const background = searchFeatures(compartments, projection.visibleBounds).filter(

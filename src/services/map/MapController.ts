@@ -1,6 +1,7 @@
 import type { Position } from 'geojson';
 
 import type { Bounds } from '@latvus/domain/records/geometrySchemas.ts';
+import { clampValue } from '@latvus/domain/utils/clampValue.ts';
 
 import type { MapCamera, MapViewHandle, OverlayDefinition } from '../../types/mapView.ts';
 import {
@@ -65,7 +66,7 @@ export class MapController {
 
   moveCamera(change: Partial<MapCamera>, durationMs: number = CAMERA_DURATION_MS): void {
     const { center, zoom } = { ...this.viewport.getValue(), ...change };
-    this.mapView?.moveCamera({ center, zoom: Math.max(0, Math.min(MAX_ZOOM, zoom)) }, durationMs);
+    this.mapView?.moveCamera({ center, zoom: clampValue(zoom, 0, MAX_ZOOM) }, durationMs);
   }
 
   fitBounds(bounds: Bounds, padding?: Partial<MapPadding>): void {

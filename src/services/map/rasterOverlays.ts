@@ -1,5 +1,6 @@
 import type { Position } from 'geojson';
 
+import { clampToBounds } from '@latvus/domain/geometry/bounds.ts';
 import type { OfflineRegion } from '@latvus/domain/layers/offlineRegion.ts';
 import { clipCoverage } from '@latvus/domain/layers/tileCoverage.ts';
 import type { MapLayer } from '@latvus/domain/records/mapLayer.ts';
@@ -20,9 +21,7 @@ interface OverlayConditions {
 
 /** Whether `region` holds the point of its layer that is nearest to `center`. */
 function isRegionNear({ layer, coverage }: OfflineRegion, center: Position): boolean {
-  const [west, south, east, north] = layer.bounds;
-  const longitude = Math.max(west, Math.min(east, center[0]));
-  const latitude = Math.max(south, Math.min(north, center[1]));
+  const [longitude, latitude] = clampToBounds(center, layer.bounds);
   return clipCoverage(coverage, [longitude, latitude, longitude, latitude]).cells.length > 0;
 }
 

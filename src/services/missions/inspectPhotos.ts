@@ -10,6 +10,7 @@ import { runConcurrently } from '@latvus/domain/runConcurrently.ts';
 
 import type { FileStore, PickedFile } from '../../types/fileServices.ts';
 import { getFileIdentity } from '../../utils/fileIdentity.ts';
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop.ts';
 
 export type PhotoRejection = LocationRejection | 'tooLarge' | 'notJpeg' | 'unreadable';
 
@@ -50,7 +51,7 @@ export async function inspectPhotos(
     if (photos.get(getFileIdentity(file))?.rejection !== null) photos.set(getFileIdentity(file), photo);
     onProgress(++inspectedCount / files.length);
     // A phone reads the head synchronously; a macrotask lets the progress render between files.
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
   });
   return [...photos.values()];
 }

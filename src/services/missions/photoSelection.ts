@@ -1,6 +1,6 @@
-import { calculateBounds } from '@latvus/domain/geometry/bounds.ts';
+import { calculateBounds, clampToBounds } from '@latvus/domain/geometry/bounds.ts';
 import { calculateDistanceM } from '@latvus/domain/geometry/distance.ts';
-import { MAX_MISSION_PHOTO_COUNT, MIN_MISSION_PHOTO_COUNT } from '@latvus/domain/limits.ts';
+import { MAX_MISSION_PHOTO_COUNT, MAX_PHOTO_MEBIBYTES, MIN_MISSION_PHOTO_COUNT } from '@latvus/domain/limits.ts';
 import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 import { formatNumber } from '@latvus/domain/units/format.ts';
 
@@ -27,7 +27,7 @@ const REJECTION_MESSAGES: Record<PhotoRejection, string> = {
   missing: 'No GPS position. Use the originals from the drone’s card: messaging apps and editors remove it.',
   zeroed: 'The GPS position is blank. The phone may have hidden it: use Files or “Folder or card” instead.',
   outOfRange: 'The GPS position is not valid.',
-  tooLarge: 'Larger than 50 MB.',
+  tooLarge: `Larger than ${MAX_PHOTO_MEBIBYTES} MB.`,
   notJpeg: 'Not a JPEG photo.',
   unreadable: 'Damaged, or could not be read.',
 };
@@ -47,14 +47,10 @@ export function summarizeSelection(
   mission: Pick<FlightMission, 'area' | 'uploadedPhotoCount'>,
 ): PhotoSelection {
   const validPhotos = photos.filter((photo) => photo.rejection === null);
-  const [west, south, east, north] = calculateBounds(mission.area);
-  const distantPhotos = validPhotos.filter(({ position }) => {
-    const nearestPosition = [
-      Math.min(east, Math.max(west, position[0])),
-      Math.min(north, Math.max(south, position[1])),
-    ];
-    return calculateDistanceM(position, nearestPosition) > DISTANT_PHOTO_THRESHOLD_M;
-  });
+  const bounds = calculateBounds(mission.area);
+  const distantPhotos = validPhotos.filter(
+    ({ position }) => calculateDistanceM(position, clampToBounds(position, bounds)) > DISTANT_PHOTO_THRESHOLD_M,
+  );
   return {
     validFiles: validPhotos.map(({ file }) => file),
     rejectedFiles: photos.flatMap(({ file, rejection }) =>

@@ -4,6 +4,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { PermissionsAndroid, Platform } from 'react-native';
 
 import type { PickedFile, PickerService, PickResult } from '../../types/fileServices.ts';
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop.ts';
 
 const JPEG_TYPE = 'image/jpeg';
 const { Compatible, Current } = ImagePicker.UIImagePickerPreferredAssetRepresentationMode;
@@ -50,7 +51,7 @@ async function listJpegFiles(directory: Directory): Promise<PickedFile[]> {
     if (entry instanceof Directory) files = files.concat(await listJpegFiles(entry));
     else if (isJpegFile(entry)) files.push(describeFile(entry.uri));
     // On Android a file's type and size are synchronous queries to another process, so the loop yields to input events.
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
   }
   return files;
 }

@@ -1,6 +1,7 @@
+import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
+
 import type { DeviceServices } from '../../types/deviceServices.ts';
 import { parseJson } from '../../utils/parseJson.ts';
-import { splitIntoBatches } from '../../utils/splitIntoBatches.ts';
 
 // A UTF-16 code unit takes at most 3 bytes, so a row stays under 1.5 MB. Android cannot read a row over about 2 MB.
 const MAX_ROW_LENGTH = 480_000;

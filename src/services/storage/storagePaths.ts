@@ -28,6 +28,10 @@ export function getPhotoPath(accountDirectory: string, key: string): string {
   return `${accountDirectory}/${PHOTO_DIRECTORY}/${getPhotoFileName(key)}`;
 }
 
+export function getExportDirectory(accountDirectory: string): string {
+  return `${accountDirectory}/exports`;
+}
+
 export function getMissionDirectory(accountDirectory: string, missionId: string): string {
   return `${accountDirectory}/${MISSION_DIRECTORY}/${missionId}`;
 }

@@ -3,6 +3,8 @@ import { parse } from 'node:path';
 import type { ImportPreview } from '@latvus/domain/imports/importPreview.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
+import { WGS84 } from '../reprojection.ts';
+
 export interface SourceFile {
   /** Inside a directory that is private to the request, in which readers may create files. */
   path: string;
@@ -40,7 +42,7 @@ export function createFileError(message: string): RuleError {
 
 /** Reads "EPSG:3067", an OGC URN or an OGC URL. Returns null for any other name. */
 export function parseCrsName(name: string): string | null {
-  if (/CRS:?84$/i.test(name)) return 'EPSG:4326';
+  if (/CRS:?84$/i.test(name)) return WGS84;
   const code = /EPSG.*?(\d+)$/i.exec(name.trim())?.[1];
   return code ? `EPSG:${code}` : null;
 }

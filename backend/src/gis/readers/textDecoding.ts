@@ -3,7 +3,7 @@ import { stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 
 import { ENCODING_REQUIRED_CODE } from '@latvus/domain/imports/importPreview.ts';
-import { MAX_IMPORT_BYTES } from '@latvus/domain/limits.ts';
+import { MAX_IMPORT_BYTES, MAX_IMPORT_MEBIBYTES } from '@latvus/domain/limits.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
 import { createLimitError } from '../importLimits.ts';
@@ -37,7 +37,7 @@ export async function readText(
   inspectChunk?: (chunk: string) => void,
 ): Promise<string> {
   if ((await stat(path)).size > MAX_IMPORT_BYTES) {
-    throw createLimitError('A GeoJSON or CSV file can be at most 200 MB, also inside an archive.');
+    throw createLimitError(`A GeoJSON or CSV file can be at most ${MAX_IMPORT_MEBIBYTES} MB, also inside an archive.`);
   }
   const chunks = [];
   for await (const chunk of decodeChunks(createReadStream(path), encoding)) {

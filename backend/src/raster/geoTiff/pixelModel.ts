@@ -1,3 +1,5 @@
+import { METRES_PER_FOOT } from '@latvus/domain/units/units.ts';
+
 import { createLayerFileError } from '../layerFileError.ts';
 import { packPixel } from '../tiles/packedPixels.ts';
 import type { GdalBand } from './gdalInfo.ts';
@@ -32,7 +34,7 @@ export interface PaletteModel {
 export type PixelModel = HeightModel | ColorModel | PaletteModel;
 
 const METRES_BY_UNIT_PATTERN: [RegExp, number][] = [
-  [/\b(ft|foot|feet)\b/i, 0.3048],
+  [/\b(ft|foot|feet)\b/i, METRES_PER_FOOT],
   [/^(dm|decimet)/i, 0.1],
   [/^(cm|centimet)/i, 0.01],
   [/^(mm|millimet)/i, 0.001],

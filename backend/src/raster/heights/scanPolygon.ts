@@ -1,5 +1,6 @@
 import type { Position } from 'geojson';
 
+import { getPolygons } from '@latvus/domain/geometry/polygons.ts';
 import { projectToWorld } from '@latvus/domain/geometry/webMercator.ts';
 import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
 
@@ -30,7 +31,7 @@ export function scanPolygon(
   const rowStride = widthPx + 1;
   let areaPx = 0;
   let isInsideRaster = true;
-  for (const rings of geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates) {
+  for (const rings of getPolygons(geometry)) {
     for (const ring of rings) {
       const vertices = convertRingToPixels(ring, grid);
       let signedAreaPx = 0;

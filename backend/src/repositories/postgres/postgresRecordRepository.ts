@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Entity, EntityRecord, RecordByEntity } from '@latvus/domain/records/entities.ts';
+import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 
 import type { Database } from '../../database/databaseSchema.ts';
 import { serializeRecord } from '../recordJson.ts';
@@ -103,9 +104,7 @@ export function createPostgresRecordRepository(database: Database): RecordReposi
         .$castTo<CompartmentTotals>()
         .execute(),
     async upsert(teamId, records) {
-      for (let startIndex = 0; startIndex < records.length; startIndex += UPSERT_BATCH_SIZE) {
-        await upsertBatch(database, teamId, records.slice(startIndex, startIndex + UPSERT_BATCH_SIZE));
-      }
+      for (const batch of splitIntoBatches(records, UPSERT_BATCH_SIZE)) await upsertBatch(database, teamId, batch);
     },
   };
 }

@@ -1,6 +1,6 @@
+import { assertCompartmentCount } from '@latvus/domain/compartments/compartmentCount.ts';
 import { roundAreaHa } from '@latvus/domain/geometry/area.ts';
 import { MAX_COMPARTMENTS_PER_PROPERTY, MAX_PUSH_CHANGE_COUNT } from '@latvus/domain/limits.ts';
-import { RuleError } from '@latvus/domain/RuleError.ts';
 
 import type { CompartmentTotals } from '../../repositories/recordRepository.ts';
 import type { PushSnapshot } from './loadPushSnapshot.ts';
@@ -25,9 +25,7 @@ export function assertCompartmentLimit(snapshot: PushSnapshot, overlay: RecordOv
   for (const propertyId of new Set(overlay.listOwnRecords('compartment').map((record) => record.propertyId))) {
     const storedCount = snapshot.totalsByPropertyId.get(propertyId)?.compartmentCount ?? 0;
     if (storedCount + MAX_PUSH_CHANGE_COUNT <= MAX_COMPARTMENTS_PER_PROPERTY) continue;
-    if (calculateTotals(snapshot, overlay, propertyId).compartmentCount <= MAX_COMPARTMENTS_PER_PROPERTY) continue;
-    const limit = MAX_COMPARTMENTS_PER_PROPERTY.toLocaleString('en-US');
-    throw new RuleError('tooManyCompartments', `A property can have at most ${limit} compartments.`);
+    assertCompartmentCount(calculateTotals(snapshot, overlay, propertyId).compartmentCount);
   }
 }
 

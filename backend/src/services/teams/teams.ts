@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import type { z } from 'zod';
 
-import type { Team, TeamResponse, teamSchema, User } from '@latvus/domain/api/accounts.ts';
+import {
+  DEFAULT_CURRENCY,
+  type Team,
+  type TeamResponse,
+  type teamSchema,
+  type User,
+} from '@latvus/domain/api/accounts.ts';
 
 import { handleTeamCreation } from '../../raster/layerHooks.ts';
 import type { StorageContext } from '../../serverContext.ts';
 import { runWithTeamLock, type TeamTransaction } from '../teamTransaction.ts';
 import { AlreadyInTeamError, startMembership } from './membership.ts';
-
-const DEFAULT_CURRENCY = 'EUR';
 
 type TeamFields = z.output<typeof teamSchema>;
 

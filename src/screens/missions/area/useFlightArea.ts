@@ -9,6 +9,7 @@ import type { ChipOption } from '../../../components/FilterChips.tsx';
 import { useMapPress } from '../../../hooks/useMap.ts';
 import { useAppSelector } from '../../../store/hooks.ts';
 import { selectPropertyRecords, selectRecord } from '../../../store/recordSelectors.ts';
+import { toggleItem } from '../../../utils/toggleItem.ts';
 import { evaluateRule, type RuleResult } from '../planner/evaluateRule.ts';
 
 type AreaSource = 'sketch' | 'compartments' | 'property';
@@ -35,8 +36,7 @@ export function useFlightArea(
 
   function toggleCompartment(position: Position): void {
     const tappedId = compartments.find(({ geometry }) => containsPosition(geometry, position))?.id;
-    if (tappedId)
-      setSelectedIds((ids) => (ids.includes(tappedId) ? ids.filter((id) => id !== tappedId) : [...ids, tappedId]));
+    if (tappedId) setSelectedIds((ids) => toggleItem(ids, tappedId));
   }
   useMapPress(source === 'compartments' ? toggleCompartment : null);
 

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { calculateBounds, mergeBounds } from '@latvus/domain/geometry/bounds.ts';
-import { getPolygons } from '@latvus/domain/geometry/polygons.ts';
+import { getRings } from '@latvus/domain/geometry/polygons.ts';
 import type { AreaGeometry, Bounds } from '@latvus/domain/records/geometrySchemas.ts';
 import { formatCount } from '@latvus/domain/units/format.ts';
+import { clampValue } from '@latvus/domain/utils/clampValue.ts';
 
 import { AppText } from '../../../components/AppText.tsx';
 import { Card } from '../../../components/Card.tsx';
@@ -29,7 +30,7 @@ function FlightPath({ viewport, path }: { viewport: Viewport; path: LineString }
   const { photoLegs, transitLegs } = splitFlightLegs(path);
   const start = projectToScreen(viewport, path.coordinates[0]);
   // Thinner strokes keep the lines of a dense plan apart.
-  const strokeWidth = Math.max(0.4, Math.min(2, 70 / photoLegs.coordinates.length));
+  const strokeWidth = clampValue(70 / photoLegs.coordinates.length, 0.4, 2);
   const lineStyle = { fill: 'none', stroke: colors.information, strokeWidth };
   return (
     <>
@@ -55,7 +56,7 @@ export const FlightPreview = memo(function FlightPreview({
       <View accessible role="img" aria-label={path ? 'Flight path over the area, north up' : 'Flight area, north up'}>
         <Svg width="100%" height={PREVIEW_SIZE.height} viewBox={`0 0 ${PREVIEW_SIZE.width} ${PREVIEW_SIZE.height}`}>
           <Path
-            d={formatSvgPath(viewport, getPolygons(area).flat())}
+            d={formatSvgPath(viewport, getRings(area))}
             fill={colors.tint}
             fillRule="evenodd"
             stroke={colors.greenLight}
