@@ -33,7 +33,7 @@ function openSyncScreen(page) {
   return pressButton(getByTestId(page, 'sync-card'), /synced/);
 }
 
-function answerPushes(page, status, message) {
+function stubPushResponses(page, status, message) {
   const headers = { 'Access-Control-Allow-Origin': '*' };
   return page
     .context()
@@ -122,7 +122,7 @@ test('a failing upload pauses, a refused one is listed with its reason, and a fi
   const page = await openDevice(SMALL_PHONE);
   await page.clock.install();
   await signIn(page, admin);
-  await answerPushes(page, 503, 'The server is temporarily unavailable.');
+  await stubPushResponses(page, 503, 'The server is temporarily unavailable.');
   await createProperty(page, 'Koivula');
   await openSyncScreen(page);
   for (let retryCount = 1; retryCount <= 5; retryCount++) {
@@ -132,7 +132,7 @@ test('a failing upload pauses, a refused one is listed with its reason, and a fi
   await expect(getByTestId(page, 'sync-card')).toContainText('Upload paused');
   await checkScreen(page, 'sync-paused');
 
-  await answerPushes(page, 400, 'This name is not allowed.');
+  await stubPushResponses(page, 400, 'This name is not allowed.');
   await pressButton(page, 'Sync now');
   await expect(getByTestId(page, 'sync-item')).toContainText('This name is not allowed.');
   await checkScreen(page, 'sync-rejected');

@@ -36,8 +36,8 @@ async function startBlockedPush(client: ApiClient) {
   );
   const changes = [createChange('property', property), ...damageChanges];
   const outcome = client.push(changes).catch((error: Error) => error);
-  const waiterQuery = "select pid from pg_locks where not granted and relation = 'change_outcomes'::regclass";
-  await expect.poll(() => queryDatabase(server.databaseUrl, waiterQuery), POLL_OPTIONS).toHaveLength(1);
+  const blockedSessionQuery = "select pid from pg_locks where not granted and relation = 'change_outcomes'::regclass";
+  await expect.poll(() => queryDatabase(server.databaseUrl, blockedSessionQuery), POLL_OPTIONS).toHaveLength(1);
   const expectedReply = { results: changes.map(() => ({ status: 'applied' })), overwriteNotices: [] };
   return { changes, outcome, expectedReply, releaseLock: () => lockHolder.end() };
 }

@@ -1,6 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -8,19 +5,17 @@ import type { TeamResponse } from '@latvus/domain/api/accounts.ts';
 import type { PullResponse } from '@latvus/domain/api/sync.ts';
 
 import { startFakeServer } from '../fakeServer/startFakeServer.ts';
+import { createTestDirectory } from '../test/scratchDirectories.ts';
 import { createStandCollection, DEMO_PROPERTIES } from './demoProperties.ts';
 import { createSeedClient } from './seed/seedClient.ts';
-import { authenticate } from './seed/seedContext.ts';
+import { authenticateLogin } from './seed/seedContext.ts';
 import { seedDemoForest } from './seedDemoForest.ts';
 import { TEST_LOGINS } from './testLogins.ts';
 
 test('interrupted runs continue without duplicating or rewriting records', async () => {
   const server = await startFakeServer({ hasWorker: false });
-  const outputDirectory = await mkdtemp(join(tmpdir(), 'latvus-demo-'));
-  onTestFinished(async () => {
-    await server.stop();
-    await rm(outputDirectory, { recursive: true });
-  });
+  const outputDirectory = createTestDirectory();
+  onTestFinished(() => server.stop());
   async function seedUntil(pathPrefix: string) {
     server.faults.add({ type: 'fail' }, { pathPrefix });
     await expect(seedDemoForest({ apiUrl: server.url, outputDirectory })).rejects.toThrow(pathPrefix);
@@ -31,7 +26,7 @@ test('interrupted runs continue without duplicating or rewriting records', async
   await seedUntil('/media');
   // All records exist before the first mission request; the rendering and processing after it take a minute.
   await seedUntil('/missions');
-  const client = createSeedClient(server.url, (await authenticate(server.url, TEST_LOGINS[1]))?.token);
+  const client = createSeedClient(server.url, (await authenticateLogin(server.url, TEST_LOGINS[1]))?.token);
   const { records } = await client.request<PullResponse>('/sync/pull');
   await seedUntil('/missions');
 

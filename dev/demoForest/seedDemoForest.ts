@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { DEMO_PROPERTIES } from './demoProperties.ts';
 import { DEMO_LAYERS } from './layers/demoLayers.ts';
 import { waitUntilReady } from './seed/seedClient.ts';
-import { authenticate, createSeedContext, type SeedContext } from './seed/seedContext.ts';
+import { authenticateLogin, createSeedContext, type SeedContext } from './seed/seedContext.ts';
 import { seedDamage } from './seed/seedDamage.ts';
 import { seedLayer } from './seed/seedLayer.ts';
 import { generateFlightPhotos, SAMPLE_FLIGHT, seedMissions } from './seed/seedMissions.ts';
@@ -43,7 +43,7 @@ export async function seedDemoForest({
   outputDirectory,
 }: SeedOptions): Promise<{ logins: TestLogin[]; photoDirectory: string }> {
   await mkdir(outputDirectory, { recursive: true });
-  const session = await authenticate(apiUrl, TEST_LOGINS[0]);
+  const session = await authenticateLogin(apiUrl, TEST_LOGINS[0]);
   const completionMarkerPath = join(outputDirectory, `${session?.user.id}.seeded`);
   if (session && !existsSync(completionMarkerPath)) {
     const context = await createSeedContext(apiUrl, session);

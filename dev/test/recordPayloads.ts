@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Polygon } from 'geojson';
 
+import { createBoundsPolygon } from '@latvus/domain/geometry/test/createBoundsPolygon.ts';
 import type { EditableEntity } from '@latvus/domain/records/entities.ts';
 
 export type Payload = { id: string; changeId?: string | null } & Record<string, unknown>;
@@ -9,19 +10,7 @@ export type Payload = { id: string; changeId?: string | null } & Record<string, 
 export function createRectangle(index = 0, widthRatio = 1): Polygon {
   const west = 24 + (index % 100) * 0.0018;
   const south = 60 + Math.floor(index / 100) * 0.0009;
-  const [east, north] = [west + 0.0018 * widthRatio, south + 0.0009];
-  return {
-    type: 'Polygon',
-    coordinates: [
-      [
-        [west, south],
-        [east, south],
-        [east, north],
-        [west, north],
-        [west, south],
-      ],
-    ],
-  };
+  return createBoundsPolygon([west, south, west + 0.0018 * widthRatio, south + 0.0009]);
 }
 
 function createPayload(defaults: object, fields?: object): Payload {

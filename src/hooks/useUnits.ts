@@ -14,6 +14,8 @@ export interface Units {
   currency: string;
   /** Takes a metric `value`, with areas in hectares. */
   formatQuantity: (value: number, quantity: Quantity) => string;
+  /** For example "±4 m". */
+  formatAccuracy: (accuracyM: number) => string;
   formatMoney: (value: number) => string;
   getUnitLabel: (quantity: Quantity) => string;
 }
@@ -27,6 +29,7 @@ export function useUnits(): Units {
       unitSystem,
       currency,
       formatQuantity: (value, quantity) => formatQuantity(value, quantity, unitSystem),
+      formatAccuracy: (accuracyM) => `±${formatQuantity(Math.ceil(accuracyM), 'length', unitSystem)}`,
       formatMoney: (value) => formatMoney(value, currency),
       getUnitLabel: (quantity) => getUnitLabel(quantity, unitSystem),
     }),

@@ -21,7 +21,7 @@ async function createOfflineMission(device, property) {
 }
 
 /** Makes every call of the method after the first `callCount` hang, as if the app had been killed. */
-function hangAfter(object, methodName, callCount) {
+function blockCallsAfter(object, methodName, callCount) {
   const method = object[methodName];
   const spy = vi.spyOn(object, methodName);
   return spy.mockImplementation((...values) =>
@@ -37,7 +37,7 @@ test('an upload resumes after a restart without resending, and then requests pro
   const missionId = await createOfflineMission(device, property);
   await device.dispatch(queueMissionPhotos(missionId, files));
   expect(device.status.pendingCount).toBe(1);
-  hangAfter(device.services.fileTransfer, 'uploadFile', 9);
+  blockCallsAfter(device.services.fileTransfer, 'uploadFile', 9);
   device.setConnected(true);
   await waitFor(() =>
     expect(selectMissionUpload(device.state, missionId)).toMatchObject({ totalCount: 21, uploadedCount: 9 }),
@@ -82,7 +82,7 @@ test('an import that was killed while copying is not processed until the rest is
   device,
 }) => {
   const missionId = await createOfflineMission(device, property);
-  const importFile = hangAfter(device.services.files, 'importFile', 20);
+  const importFile = blockCallsAfter(device.services.files, 'importFile', 20);
   device.dispatch(queueMissionPhotos(missionId, files));
   await waitFor(() => expect(importFile).toHaveBeenCalledTimes(21));
   await device.restartApp();

@@ -1,13 +1,11 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fromFile } from 'geotiff';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
+import { createSuiteDirectory } from '../../../dev/test/scratchDirectories.ts';
 import { encodeGeoTiffTile, streamGeoTiff, writeGeoTiff } from './geoTiffWriter.ts';
 
-const directory = await mkdtemp(join(tmpdir(), 'latvus-geotiff-'));
-afterAll(() => rm(directory, { recursive: true }));
+const directory = createSuiteDirectory();
 
 const grid = { widthPx: 300, heightPx: 270, epsgCode: 3067, originX: 360_000, originY: 6_690_000, pixelSize: 0.5 };
 

@@ -11,12 +11,12 @@ import type { ImportedLayerKind } from '@latvus/domain/layers/layerImport.ts';
 
 import { writeRaster } from '../../../dev/test/layerFixtures.ts';
 import { getReferencePath, hasReferenceData } from '../../../dev/test/referenceData.ts';
+import { createSuiteDirectory } from '../../../dev/test/scratchDirectories.ts';
 import { createSolidPng, writeMbtiles, writePmtiles } from './test/archiveFiles.ts';
-import { createScratchDirectory } from './test/scratchDirectory.ts';
 import { matchColor, readTilePixel } from './test/tilePixels.ts';
 import { tileLayerFile } from './tileLayerFile.ts';
 
-const scratchDirectory = createScratchDirectory();
+const scratchDirectory = createSuiteDirectory();
 const RED = [200, 30, 30, 255];
 const BLUE = [30, 30, 200, 255];
 

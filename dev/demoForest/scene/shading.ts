@@ -14,7 +14,7 @@ export interface SceneWindow {
 
 const MAX_SHADOW_LENGTH_M = 22;
 
-const CROWN_COLOURS: Record<TreeSpecies, [number, number, number]> = {
+const CROWN_COLORS: Record<TreeSpecies, [number, number, number]> = {
   pine: [84, 105, 62],
   spruce: [58, 86, 52],
   birch: [98, 124, 60],
@@ -46,8 +46,8 @@ export function shadeCrown(
   const unrolledLengthM = 0.4 * tree.crownDepthM * depthFraction;
   const detail = 1 + 0.8 * sampleTexture(x + offsetX * unrolledLengthM + 97 * tree.tint, y + offsetY * unrolledLengthM);
   const brightness = gain * Math.max(0.3, sunlight) * detail * (0.86 + 0.28 * tree.tint);
-  const colour = CROWN_COLOURS[tree.species];
-  pixels[offset] = 4 + (colour[0] + 14 * tree.tint - 7) * brightness;
-  pixels[offset + 1] = 8 + colour[1] * brightness;
-  pixels[offset + 2] = 10 + colour[2] * brightness;
+  const color = CROWN_COLORS[tree.species];
+  pixels[offset] = 4 + (color[0] + 14 * tree.tint - 7) * brightness;
+  pixels[offset + 1] = 8 + color[1] * brightness;
+  pixels[offset + 2] = 10 + color[2] * brightness;
 }

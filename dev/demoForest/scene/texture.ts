@@ -8,14 +8,19 @@ const TEXELS_PER_METRE = 4;
 const TEXEL_OFFSET = 16 * TEXTURE_SIZE;
 
 function createTexture(): Float32Array {
-  const random = createRandomSource(20);
+  const getRandom = createRandomSource(20);
   const paddedExtent = { west: -32, south: -32, east: TEXTURE_SIZE + 32, north: TEXTURE_SIZE + 32 };
-  const [fine, medium, coarse] = [2, 4, 16].map((cellSize) => createGrid(paddedExtent, cellSize, () => random() - 0.5));
+  const [fine, medium, coarse] = [2, 4, 16].map((cellSize) =>
+    createGrid(paddedExtent, cellSize, () => getRandom() - 0.5),
+  );
   return createGrid(
     { west: 0, south: 0, east: TEXTURE_SIZE, north: TEXTURE_SIZE },
     1,
     (x, y) =>
-      0.5 * (random() - 0.5) + sampleGrid(fine, x, y) + 0.8 * sampleGrid(medium, x, y) + 0.4 * sampleGrid(coarse, x, y),
+      0.5 * (getRandom() - 0.5) +
+      sampleGrid(fine, x, y) +
+      0.8 * sampleGrid(medium, x, y) +
+      0.4 * sampleGrid(coarse, x, y),
   ).values;
 }
 

@@ -34,8 +34,8 @@ export function listTrees(extent: Extent): Tree[] {
     for (let column = Math.floor(extent.west / TREE_SPACING_M); column * TREE_SPACING_M < extent.east; column++) {
       const x = (column + hashCell(column, row, 10)) * TREE_SPACING_M;
       const y = (row + hashCell(column, row, 11)) * TREE_SPACING_M;
-      const vigour = 0.6 * sampleNoise(x / 26, y / 26) + 0.4 * sampleNoise(x / 90 + 3, y / 90);
-      if (hashCell(column, row, 12) > 1.02 + 0.7 * vigour) continue;
+      const growthOffset = 0.6 * sampleNoise(x / 26, y / 26) + 0.4 * sampleNoise(x / 90 + 3, y / 90);
+      if (hashCell(column, row, 12) > 1.02 + 0.7 * growthOffset) continue;
       if (sampleRoadDistanceM(terrain, x, y) < ROAD_HALF_WIDTH_M + 4) continue;
       if (sampleGrid(terrain.waterFraction, x, y) > 0.43) continue;
 
@@ -44,7 +44,7 @@ export function listTrees(extent: Extent): Tree[] {
         stand.species === 'mixed' || hashCell(column, row, 13) < 0.22
           ? TREE_SPECIES[Math.floor(hashCell(column, row, 14) * TREE_SPECIES.length)]
           : stand.species;
-      const heightM = stand.meanHeightM * (0.86 + 0.3 * hashCell(column, row, 15) + 0.1 * vigour);
+      const heightM = stand.meanHeightM * (0.86 + 0.3 * hashCell(column, row, 15) + 0.1 * growthOffset);
       trees.push({
         x,
         y,

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { rename } from 'node:fs/promises';
 
 /** Creates the file or directory `path` unless it exists. The rename keeps an interrupted run's output from being reused. */
-export async function generateOnce(
+export async function generateMissingPath(
   path: string,
   generate: (temporaryPath: string) => Promise<unknown>,
 ): Promise<string> {

@@ -17,7 +17,7 @@ export interface SeedContext {
 }
 
 /** Signs in, or signs up on the first run. Resolves to null when the account's password has been changed. */
-export async function authenticate(apiUrl: string, login: TestLogin): Promise<AuthResponse | null> {
+export async function authenticateLogin(apiUrl: string, login: TestLogin): Promise<AuthResponse | null> {
   const { request } = createSeedClient(apiUrl);
   return (
     (await allowStatus(401, request<AuthResponse>('/auth/login', login))) ??
@@ -39,7 +39,7 @@ export async function createSeedContext(apiUrl: string, adminSession: AuthRespon
   const teamId =
     adminSession.user.teamId ??
     (await admin.request<{ team: Team }>('/team', { name: 'Synthetic demo forest', currency: 'EUR' })).team.id;
-  const colleagueSession = await authenticate(apiUrl, TEST_LOGINS[1]);
+  const colleagueSession = await authenticateLogin(apiUrl, TEST_LOGINS[1]);
   if (colleagueSession?.user.teamId === null) {
     const { invitation } = await admin.request<{ invitation: Invitation }>('/team/members', {
       email: colleagueSession.user.email,

@@ -3,7 +3,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { type DemoLayer, writeDemoLayer } from '../layers/demoLayers.ts';
-import { generateOnce } from './generatedFiles.ts';
+import { generateMissingPath } from './generatedFiles.ts';
 import { allowStatus } from './seedClient.ts';
 import type { SeedContext } from './seedContext.ts';
 
@@ -18,7 +18,7 @@ export async function seedLayer({ admin }: SeedContext, layer: DemoLayer, output
   if (previousImport && previousImport.state !== 'failed') return `/layers/${previousId}`;
 
   const fileName = `${kind}.tif`;
-  const filePath = await generateOnce(join(outputDirectory, fileName), (path) => writeDemoLayer(layer, path));
+  const filePath = await generateMissingPath(join(outputDirectory, fileName), (path) => writeDemoLayer(layer, path));
   const fields = {
     kind,
     name,

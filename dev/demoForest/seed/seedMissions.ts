@@ -9,7 +9,7 @@ import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 import { convertToPolygon, type ScenePoint } from '../scene/coordinates.ts';
 import { generateSurvey } from '../survey/generateSurvey.ts';
 import { createSurveyCameras, SURVEY_SETTINGS } from '../survey/surveyCameras.ts';
-import { generateOnce } from './generatedFiles.ts';
+import { generateMissingPath } from './generatedFiles.ts';
 import type { SeedContext } from './seedContext.ts';
 
 interface DemoFlight {
@@ -29,7 +29,7 @@ const FINISHED_FLIGHT: DemoFlight = {
 export const SAMPLE_FLIGHT: DemoFlight = { name: 'Thinning survey', center: [-200, 560], directoryName: 'photos' };
 
 export function generateFlightPhotos({ center, directoryName }: DemoFlight, outputDirectory: string): Promise<string> {
-  return generateOnce(join(outputDirectory, directoryName), (path) =>
+  return generateMissingPath(join(outputDirectory, directoryName), (path) =>
     generateSurvey({ outputDirectory: path, photoCount: PHOTO_COUNT, widthPx: PHOTO_WIDTH_PX, center }),
   );
 }

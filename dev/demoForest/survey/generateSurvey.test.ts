@@ -1,20 +1,19 @@
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import exifr from 'exifr';
 import sharp from 'sharp';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { calculateDistanceM } from '@latvus/domain/geometry/distance.ts';
 
+import { createSuiteDirectory } from '../../test/scratchDirectories.ts';
 import { calculateRaySlopes, projectPoint } from './cameraModel.ts';
 import { generateSurvey } from './generateSurvey.ts';
 import { createSurveyCameras } from './surveyCameras.ts';
 
-const outputDirectory = await mkdtemp(join(tmpdir(), 'latvus-survey-'));
+const outputDirectory = createSuiteDirectory();
 const survey = await generateSurvey({ outputDirectory, photoCount: 9 });
-afterAll(() => rm(outputDirectory, { recursive: true }));
 
 test('a point on a pixel’s ray projects to that pixel’s centre', () => {
   const [camera] = createSurveyCameras([0, 0], 1, 300).cameras;

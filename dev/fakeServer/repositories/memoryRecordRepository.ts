@@ -18,7 +18,7 @@ function parseRecord<Name extends Entity>({ json }: RecordRow): RecordByEntity[N
   return JSON.parse(json) as RecordByEntity[Name];
 }
 
-function toEntityRecord(row: RecordRow): EntityRecord {
+function createEntityRecord(row: RecordRow): EntityRecord {
   return { entity: row.entity, record: parseRecord(row) } as EntityRecord;
 }
 
@@ -32,13 +32,14 @@ export function createMemoryRecordRepository(table: MemoryTable<RecordRow>): Rec
       const idSet = new Set(ids);
       return table
         .listRows()
-        .flatMap((row) => (idSet.has(row.id) ? [{ ...toEntityRecord(row), teamId: row.teamId }] : []));
+        .flatMap((row) => (idSet.has(row.id) ? [{ ...createEntityRecord(row), teamId: row.teamId }] : []));
     },
     listByEntity: async (teamId, entity, { propertyId, includeDeleted } = {}) =>
       table
         .listRows({ teamId, entity, propertyId, deleted: includeDeleted ? undefined : false })
         .map(parseRecord<typeof entity>),
-    listByCommit: async (teamId, serverUpdatedAt) => table.listRows({ serverUpdatedAt, teamId }).map(toEntityRecord),
+    listByCommit: async (teamId, serverUpdatedAt) =>
+      table.listRows({ serverUpdatedAt, teamId }).map(createEntityRecord),
     async listPage(teamId, since, limits) {
       // An upsert appends its rows, so a team's rows are in serverUpdatedAt order.
       const rows = table.listRows({ teamId }).filter(({ serverUpdatedAt }) => serverUpdatedAt > since);

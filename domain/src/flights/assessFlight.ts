@@ -4,7 +4,7 @@ import type { Compartment } from '../records/compartment.ts';
 import type { AreaGeometry } from '../records/geometrySchemas.ts';
 import { formatCount, formatNumber } from '../units/format.ts';
 import { calculateOverlapAtHeightPct } from './photoSpacing.ts';
-import { FLIGHT_SPEED_M_S, type FlightPlan } from './planFlight.ts';
+import { FLIGHT_SPEED_M_PER_S, type FlightPlan } from './planFlight.ts';
 
 type WarningCode = 'lowClearance' | 'lowTreetopOverlap' | 'tooFewPhotos' | 'tooManyPhotos' | 'cameraTooSlow';
 
@@ -41,7 +41,7 @@ export function assessFlight(plan: FlightPlan, treeHeightM: number): FlightAsses
   const clearanceM = plan.altitudeM - treeHeightM;
   const treetopFrontOverlapPct = calculateOverlapAtHeightPct(plan.frontOverlapPct, plan.altitudeM, treeHeightM);
   const treetopSideOverlapPct = calculateOverlapAtHeightPct(plan.sideOverlapPct, plan.altitudeM, treeHeightM);
-  const photoPeriodS = plan.photoIntervalM / FLIGHT_SPEED_M_S;
+  const photoPeriodS = plan.photoIntervalM / FLIGHT_SPEED_M_PER_S;
   const warnings: FlightAssessment['warnings'] = [];
   const addWarning = (code: WarningCode, message: string): void => {
     warnings.push({ code, message });

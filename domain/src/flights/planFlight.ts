@@ -12,7 +12,7 @@ import { calculateLineSpacingM, calculatePhotoIntervalM } from './photoSpacing.t
 import { orderPasses } from './routeOrder.ts';
 import { createSweepLines, type PhotoSpacing } from './sweepLines.ts';
 
-export const FLIGHT_SPEED_M_S = 8;
+export const FLIGHT_SPEED_M_PER_S = 8;
 
 export const BATTERY_DURATION_S = 20 * 60;
 // Absorbs the rounding of a pass that was padded to exactly one photo interval.
@@ -52,7 +52,7 @@ export function planFlight(
       alongM * Math.sin(heading) + offsetM * Math.cos(heading),
       alongM * Math.cos(heading) - offsetM * Math.sin(heading),
     ]);
-  const durationS = lengthM / FLIGHT_SPEED_M_S;
+  const durationS = lengthM / FLIGHT_SPEED_M_PER_S;
   return {
     altitudeM,
     frontOverlapPct,

@@ -23,12 +23,12 @@ test('a true 100 m square at 60°N is 1.00 ha with a 400 m perimeter', () => {
 });
 
 test('agrees with GeographicLib within 1e-6 at any latitude, up to 10 km across', () => {
-  const radiiArbitrary = fc.array(fc.integer({ min: 10, max: 50 }), { minLength: 3 });
+  const createRadiiArbitrary = fc.array(fc.integer({ min: 10, max: 50 }), { minLength: 3 });
   fc.assert(
     fc.property(
       fc.integer({ min: -170, max: 170 }),
       fc.integer({ min: -80, max: 80 }),
-      radiiArbitrary,
+      createRadiiArbitrary,
       fc.integer({ min: 1, max: 100 }),
       (longitude, latitude, radii, unitM) => {
         const path = radii.map((radius, index) =>

@@ -4,10 +4,10 @@ import { expect, test } from 'vitest';
 
 import { calculateAreaM2 } from './area.ts';
 import { calculateIntersectionAreaM2 } from './intersectionArea.ts';
-import { createPolygon, gridPathArbitrary, polygonArbitrary, PROPERTY_OPTIONS } from './test/shapes.ts';
+import { createPolygon, createGridPathArbitrary, polygonArbitrary, PROPERTY_OPTIONS } from './test/shapes.ts';
 import { findGeometryProblem } from './validation.ts';
 
-const gridPolygonArbitrary = gridPathArbitrary(5)
+const gridPolygonArbitrary = createGridPathArbitrary(5)
   .map((path) => createPolygon(path))
   .filter((polygon) => !findGeometryProblem(polygon));
 

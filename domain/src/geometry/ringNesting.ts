@@ -18,7 +18,7 @@ function containsBounds(outer: Bounds, inner: Bounds): boolean {
 }
 
 /** Finds a hole that is not directly inside its outer ring, or a part inside another part. No rings may cross. */
-export function findMisplacedRing(polygons: readonly PolygonRings[]): Ring | null {
+export function findMisnestedRing(polygons: readonly PolygonRings[]): Ring | null {
   if (polygons.length === 1 && polygons[0].length === 1) return null;
   const rings = polygons.flat();
   const ringBounds = rings.map((ring) => calculateBounds({ type: 'LineString', coordinates: ring }));

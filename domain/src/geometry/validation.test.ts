@@ -10,7 +10,7 @@ import {
   createPosition,
   createRectangle,
   createStar,
-  gridPathArbitrary,
+  createGridPathArbitrary,
   parsePath,
   parsePolygon,
   polygonArbitrary,
@@ -90,7 +90,7 @@ function countCommonPoints([a, b], [c, d]) {
 
 test('matches a brute-force test of all edge pairs on degenerate rings', () => {
   fc.assert(
-    fc.property(gridPathArbitrary(7), (path) => {
+    fc.property(createGridPathArbitrary(7), (path) => {
       const [ring] = normalizeAreaGeometry(createPolygon(path)).coordinates;
       fc.pre(ring.length >= 4);
       const edges = ring.slice(1).map((end, index) => [ring[index], end]);
@@ -111,8 +111,8 @@ test('matches a brute-force test of all edge pairs on degenerate rings', () => {
 test('the sweep line for large geometries gives the same verdicts on degenerate rings and parts', () => {
   const distantPart = createStar(Array(1000).fill(100), 5000);
   const polygonsArbitrary = fc.oneof(
-    fc.tuple(gridPathArbitrary(7)),
-    fc.tuple(gridPathArbitrary(3), gridPathArbitrary(3)),
+    fc.tuple(createGridPathArbitrary(7)),
+    fc.tuple(createGridPathArbitrary(3), createGridPathArbitrary(3)),
   );
   fc.assert(
     fc.property(polygonsArbitrary, (paths) => {

@@ -8,7 +8,7 @@ import { calculateBounds } from './bounds.ts';
 import { GeometryError } from './GeometryError.ts';
 import { normalizeAreaGeometry } from './normalization.ts';
 import { getPolygons, getRings } from './polygons.ts';
-import { findMisplacedRing } from './ringNesting.ts';
+import { findMisnestedRing } from './ringNesting.ts';
 import { findSelfIntersections } from './selfIntersections.ts';
 
 export const MIN_AREA_M2 = 100;
@@ -50,8 +50,8 @@ export function findNormalizedGeometryProblem(geometry: AreaGeometry): GeometryP
   // The lobes of a bow tie cancel in the area, so this check precedes the minimum area.
   const intersections = findSelfIntersections(rings);
   if (intersections.length > 0) return createProblem('selfIntersection', intersections);
-  const misplacedRing = findMisplacedRing(polygons);
-  if (misplacedRing) return createProblem('invalidNesting', [misplacedRing[0]]);
+  const misnestedRing = findMisnestedRing(polygons);
+  if (misnestedRing) return createProblem('invalidNesting', [misnestedRing[0]]);
   return calculateAreaM2(geometry) < MIN_AREA_M2 - AREA_TOLERANCE_M2 ? createProblem('areaTooSmall') : null;
 }
 

@@ -40,7 +40,7 @@ export function readAttributes(
 ): RowAttributes {
   const attributes: RowAttributes = { values: {}, noteParts: [getCellText(feature, mapping.note)], warnings: [] };
 
-  function keepInNote(field: AttributeField, reason: string): void {
+  function appendToNote(field: AttributeField, reason: string): void {
     const text = getCellText(feature, mapping[field]);
     attributes.noteParts.push(`${IMPORT_FIELD_LABELS[field]} in the imported file: ${text}`);
     attributes.warnings.push(`${reason} “${text.slice(0, MAX_QUOTED_LENGTH)}” is kept in the note.`);
@@ -51,11 +51,11 @@ export function readAttributes(
     if (field === 'note' || column === undefined) continue;
     const parsed = parseCell(feature, field, column, options);
     if ('error' in parsed) {
-      keepInNote(field, `${IMPORT_FIELD_LABELS[field]} ${parsed.error}`);
+      appendToNote(field, `${IMPORT_FIELD_LABELS[field]} ${parsed.error}`);
     } else if (parsed.value !== null) {
       const result = compartmentSchema.shape[field].safeParse(parsed.value);
       if (result.success) Object.assign(attributes.values, { [field]: result.data });
-      else keepInNote(field, result.error.issues[0].message);
+      else appendToNote(field, result.error.issues[0].message);
     }
   }
   return attributes;

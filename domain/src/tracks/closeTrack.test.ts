@@ -10,7 +10,7 @@ import { calculateSignedArea } from '../geometry/polygons.ts';
 import {
   createPolygon,
   createPosition,
-  gridPathArbitrary,
+  createGridPathArbitrary,
   parsePath,
   PROPERTY_OPTIONS,
   roundAreaM2,
@@ -40,7 +40,7 @@ test('refuses a track that encloses nothing', () => {
 test('any tangled track closes into a valid area that covers what it winds around', () => {
   const probe = createPosition(263.7, 291.3);
   fc.assert(
-    fc.property(gridPathArbitrary(25), (path) => {
+    fc.property(createGridPathArbitrary(25), (path) => {
       const { coordinates: rings } = createPolygon(path);
       fc.pre(calculateSignedArea(rings[0]) !== 0);
       const area = closeTrack(path);

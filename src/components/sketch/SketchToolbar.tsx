@@ -16,14 +16,14 @@ function GpsPointButton<Value>({ editor }: { editor: VertexEditor<Value> }): Rea
   const map = useMap();
   const { fix } = usePosition();
   const { showMessage } = useFeedback();
-  const { formatQuantity } = useUnits();
+  const { formatAccuracy } = useUnits();
 
   function applyFix(): void {
     if (!fix) return;
     editor.applyGpsPosition(fix.position);
     revealPositions(map, [fix.position]);
     if (isAccuracyPoor(fix.accuracyM)) {
-      showMessage(`GPS accuracy is poor (±${formatQuantity(Math.ceil(fix.accuracyM), 'length')}). Check the point.`);
+      showMessage(`GPS accuracy is poor (${formatAccuracy(fix.accuracyM)}). Check the point.`);
     }
   }
 

@@ -17,7 +17,7 @@ export function useDamageLocation({ geometry, compartmentId, accuracyM }: Damage
   const units = useUnits();
   const number = useAppSelector((state) => selectRecord(state, 'compartment', compartmentId ?? '')?.number);
   return useMemo(() => {
-    const accuracyText = accuracyM === null ? '' : ` · GPS ±${units.formatQuantity(Math.ceil(accuracyM), 'length')}`;
+    const accuracyText = accuracyM === null ? '' : ` · GPS ${units.formatAccuracy(accuracyM)}`;
     return {
       extentText: `${describeExtent(geometry, units)} · ${number ? `Compartment ${number}` : 'No compartment'}`,
       positionText: `${formatPosition(findMarkerPosition(geometry))}${accuracyText}`,

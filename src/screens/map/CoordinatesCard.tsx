@@ -13,9 +13,9 @@ import { calculateScaleBar } from '../../utils/scaleBar.ts';
 const MAX_SCALE_BAR_WIDTH_DP = 72;
 
 function GpsStatus(): ReactElement {
-  const { formatQuantity } = useUnits();
+  const { formatAccuracy } = useUnits();
   const { permission, fix } = usePosition();
-  const accuracyLabel = fix?.accuracyM ? `GPS ±${formatQuantity(Math.ceil(fix.accuracyM), 'length')}` : 'GPS on';
+  const accuracyLabel = fix?.accuracyM ? `GPS ${formatAccuracy(fix.accuracyM)}` : 'GPS on';
   return (
     <AppText variant="secondary">{fix ? accuracyLabel : permission === 'granted' ? 'No GPS yet' : 'GPS off'}</AppText>
   );

@@ -12,7 +12,7 @@ export function useSyncMessages(): void {
   const navigation = useAppNavigation();
   const { showMessage } = useFeedback();
   const rejectedCount = useAppSelector((state) => selectSyncStatus(state).rejectedCount);
-  const isInvitedAlone = useAppSelector((state) => selectIsInvited(state) && selectMembers(state).length === 1);
+  const isInvitedSoleMember = useAppSelector((state) => selectIsInvited(state) && selectMembers(state).length === 1);
   const previousRejectedCountRef = useRef(rejectedCount);
 
   useEffect(() => {
@@ -27,12 +27,12 @@ export function useSyncMessages(): void {
   }, [rejectedCount, navigation, showMessage]);
 
   useEffect(() => {
-    if (!isInvitedAlone) return;
+    if (!isInvitedSoleMember) return;
     showMessage('You have been invited to a team.', {
       label: 'Enter code',
       onPress: () => navigation.navigate('Tabs', { screen: 'Team' }, { pop: true }),
     });
-  }, [isInvitedAlone, navigation, showMessage]);
+  }, [isInvitedSoleMember, navigation, showMessage]);
 
   const userId = useAppSelector((state) => selectUser(state)?.id);
   const properties = useAppSelector((state) => selectRecords(state, 'property'));

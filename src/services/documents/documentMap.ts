@@ -24,7 +24,7 @@ const HEIGHT_PER_FEATURE = 20;
 const MAX_SCALE_BAR_WIDTH = 120;
 
 /** In square SVG units. A smaller background compartment has no room for its number. */
-const MIN_LABELLED_AREA = 600;
+const MIN_LABELED_AREA = 600;
 
 interface DocumentMap {
   /** The subject of the document: coloured, labelled and fitted into view. */
@@ -86,7 +86,7 @@ export function renderDocumentMap({
         createLabel(label, geometry, geometry.type === 'Point' ? 'marker' : 'shape'),
       ),
       ...background
-        .filter(({ areaM2 }) => areaM2 / projection.metresPerUnit ** 2 >= MIN_LABELLED_AREA)
+        .filter(({ areaM2 }) => areaM2 / projection.metresPerUnit ** 2 >= MIN_LABELED_AREA)
         .map(({ number, geometry }) => createLabel(number, geometry, 'background')),
     ],
     projection,

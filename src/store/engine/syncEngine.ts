@@ -50,11 +50,11 @@ export function startSyncEngine(context: EngineContext): SyncEngine {
       await pushChanges(context, attempt);
     } catch (error) {
       if (!isEpochError(error)) throw error;
-      await pullNow();
+      await requestPull();
       if (getCursor(account)?.databaseEpoch === databaseEpoch) throw error;
     }
     void uploadTask.request();
-    if (!liveFeed.isSubscribed() && !hasPendingGroups()) void pullNow();
+    if (!liveFeed.isSubscribed() && !hasPendingGroups()) void requestPull();
   });
 
   const uploadTask = createTask(
@@ -85,7 +85,7 @@ export function startSyncEngine(context: EngineContext): SyncEngine {
     },
   );
 
-  function pullNow(): Promise<void> {
+  function requestPull(): Promise<void> {
     isPullNeeded = true;
     return pullTask.resume();
   }
@@ -97,11 +97,11 @@ export function startSyncEngine(context: EngineContext): SyncEngine {
 
   function recheckMembership(): void {
     isTeamStale = true;
-    void pullNow();
+    void requestPull();
   }
 
   async function resumeTasks(): Promise<void> {
-    await Promise.all([pushTask.resume(), uploadTask.resume(), pullNow()]);
+    await Promise.all([pushTask.resume(), uploadTask.resume(), requestPull()]);
     // Waits for the runs that the tasks have requested of each other.
     for (const task of [pushTask, uploadTask, pullTask]) await task.request();
   }
@@ -138,7 +138,7 @@ export function startSyncEngine(context: EngineContext): SyncEngine {
   function schedulePoll(): void {
     cancelPoll = runtime.startTimer(POLL_INTERVAL_MS, () => {
       schedulePoll();
-      void (isConnected ? pullNow() : syncImmediately());
+      void (isConnected ? requestPull() : syncImmediately());
     });
   }
 

@@ -1,14 +1,13 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pino } from 'pino';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 
+import { createTestDirectory } from '../../../../dev/test/scratchDirectories.ts';
 import { runGisTask } from './gisProcessPool.ts';
 
 it('ends a task at its timeout, then runs concurrent tasks in new processes', async () => {
-  const directory = mkdtempSync(join(tmpdir(), 'latvus-gis-'));
-  onTestFinished(() => rmSync(directory, { recursive: true }));
+  const directory = createTestDirectory();
 
   async function previewNumber(number, timeoutMs?) {
     const [sourcePath, outputPath] = [join(directory, number), join(directory, `${number}.json`)];

@@ -1,10 +1,10 @@
 import { execFileSync, spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { afterAll, expect, onTestFinished } from 'vitest';
+import { afterAll, expect } from 'vitest';
 
 import { createTeamAdmin } from '../../../../dev/test/apiClient.ts';
+import { createTestDirectory } from '../../../../dev/test/scratchDirectories.ts';
 import { startTestServer } from '../../../../dev/test/testServer.ts';
 
 export const hasNativeGdal = spawnSync('ogrinfo', ['--version']).status === 0;
@@ -36,8 +36,7 @@ export async function startGisTestServer() {
 
 /** Runs a native GDAL command in a temporary directory that holds `files`. */
 export function runNativeGdal(command, commandArguments, files) {
-  const directory = mkdtempSync(join(tmpdir(), 'latvus-gdal-'));
-  onTestFinished(() => rmSync(directory, { recursive: true }));
+  const directory = createTestDirectory();
   for (const [fileName, content] of Object.entries(files)) writeFileSync(join(directory, fileName), content);
   return { directory, output: execFileSync(command, commandArguments, { cwd: directory, encoding: 'utf8' }) };
 }

@@ -29,7 +29,7 @@ const MAX_CELL_COUNT = 256;
 const MAX_PIXEL_SIZE_RATIO = 1.2;
 const MAX_ZOOM = 24;
 
-function createPlacementError(): Error {
+function createGeoreferenceError(): Error {
   return createLayerFileError(
     "The file's coordinates do not fit its coordinate system. Assign the correct system in a GIS program.",
   );
@@ -48,7 +48,7 @@ async function convertPixelsToWgs84({ wkt, geoTransform }: RasterCrs, pixels: Po
   });
   // The margin admits world maps whose outer pixels are centred on ±180° and ±90°.
   if (!positions.every(([longitude, latitude]) => Math.abs(longitude) < 181 && Math.abs(latitude) < 91)) {
-    throw createPlacementError();
+    throw createGeoreferenceError();
   }
   return positions;
 }
@@ -88,7 +88,7 @@ async function createPixelGrid(crs: RasterCrs, [west, south, east, north]: Bound
     unprojectFromWorld(left + (index % rowLength) * cellWidth, top + Math.floor(index / rowLength) * cellHeight),
   );
   const nodes = await convertWgs84ToPixels(crs, positions);
-  if (!(cellWidth * cellHeight > 0) || !nodes.every(Number.isFinite)) throw createPlacementError();
+  if (!(cellWidth * cellHeight > 0) || !nodes.every(Number.isFinite)) throw createGeoreferenceError();
   return { left, top, cellWidth, cellHeight, cellCount, nodes };
 }
 
@@ -99,8 +99,8 @@ async function calculateMaxZoom(crs: RasterCrs, { widthPx, heightPx }: RasterSiz
     [column + 1, row],
     [column, row + 1],
   ]);
-  const [origin, ...neighbors] = corners.map(projectToWorld);
-  const [pixelWidth, pixelHeight] = neighbors.map(([x, y]) => Math.hypot(x - origin[0], y - origin[1]));
+  const [origin, ...neighbours] = corners.map(projectToWorld);
+  const [pixelWidth, pixelHeight] = neighbours.map(([x, y]) => Math.hypot(x - origin[0], y - origin[1]));
   const tileSize = Math.sqrt(pixelWidth * pixelHeight) * MAX_PIXEL_SIZE_RATIO * TILE_SIZE_PX;
   const zoom = Math.max(0, Math.ceil(-Math.log2(tileSize)));
   if (zoom <= MAX_ZOOM) return zoom;

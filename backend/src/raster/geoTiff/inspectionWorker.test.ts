@@ -6,8 +6,8 @@ import { describe, expect, test } from 'vitest';
 import { projectToWorld } from '@latvus/domain/geometry/webMercator.ts';
 
 import { writeRaster } from '../../../../dev/test/layerFixtures.ts';
+import { createSuiteDirectory } from '../../../../dev/test/scratchDirectories.ts';
 import { locatePixel } from '../pixelGrid.ts';
-import { createScratchDirectory } from '../test/scratchDirectory.ts';
 import { translateRaster } from '../test/translateRaster.ts';
 import { decodeWindow } from './decodeWindow.ts';
 import { readGdalInfo } from './gdalInfo.ts';
@@ -15,7 +15,7 @@ import { inspectGeoTiff } from './inspectionWorker.ts';
 import { createPictureModel } from './pixelModel.ts';
 import { readTiffImages } from './readTiffImages.ts';
 
-const directory = createScratchDirectory();
+const directory = createSuiteDirectory();
 const SIZE = { widthPx: 203, heightPx: 151 };
 const WINDOW = { left: 30, top: 21, widthPx: 173, heightPx: 130 };
 

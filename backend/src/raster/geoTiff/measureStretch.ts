@@ -5,7 +5,7 @@ import { SAMPLE_FORMAT, type TiffImage } from './tiffImage.ts';
 const SAMPLED_ROW_COUNT = 8;
 const SAMPLES_PER_ROW = 4000;
 /** The share of samples that saturates at each end, so that clouds and shadows do not flatten the picture. */
-const CLIPPED_SHARE = 0.01;
+const CLIPPED_FRACTION = 0.01;
 
 /** Chooses the sample values that become black and white in a picture whose samples are not 8-bit. */
 export async function measureStretch(
@@ -30,6 +30,6 @@ export async function measureStretch(
   const sorted = Float64Array.from(
     values.filter((value) => Number.isFinite(value) && value !== model.noDataValue),
   ).sort();
-  const clippedCount = Math.floor(sorted.length * CLIPPED_SHARE);
+  const clippedCount = Math.floor(sorted.length * CLIPPED_FRACTION);
   return { blackValue: sorted.at(clippedCount) ?? 0, whiteValue: sorted.at(-1 - clippedCount) ?? 1 };
 }

@@ -5,11 +5,11 @@ import { describe, expect, test } from 'vitest';
 
 import { writeRaster } from '../../../../dev/test/layerFixtures.ts';
 import { getReferencePath, hasReferenceData } from '../../../../dev/test/referenceData.ts';
+import { createSuiteDirectory } from '../../../../dev/test/scratchDirectories.ts';
 import { createHeightSheet } from '../test/createHeightSheet.ts';
-import { createScratchDirectory } from '../test/scratchDirectory.ts';
 import { calculateMeanHeight } from './calculateMeanHeight.ts';
 
-const directory = createScratchDirectory();
+const directory = createSuiteDirectory();
 const DEGREES_PER_UNIT = 1e-5;
 const NO_DATA = -9999;
 const EMPTY_FIELDS = { rasterHeightM: null, rasterDataVersion: null, rasterAcquiredAt: null };
@@ -20,8 +20,8 @@ async function createSheet(
   { left = 0, pixelUnits = 1, year = 2020 } = {},
 ) {
   const layout = { widthPx: 300, heightPx: 100, epsgCode: 4326, originY: 0, noDataValue: NO_DATA };
-  const placement = { originX: left * DEGREES_PER_UNIT, pixelSize: pixelUnits * DEGREES_PER_UNIT };
-  return createHeightSheet(directory, await writeRaster(directory, getHeight, { ...layout, ...placement }), year);
+  const georeference = { originX: left * DEGREES_PER_UNIT, pixelSize: pixelUnits * DEGREES_PER_UNIT };
+  return createHeightSheet(directory, await writeRaster(directory, getHeight, { ...layout, ...georeference }), year);
 }
 
 const getPosition = ([x, y]: number[]) => [x * DEGREES_PER_UNIT, -y * DEGREES_PER_UNIT];

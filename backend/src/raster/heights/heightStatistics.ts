@@ -3,7 +3,7 @@ import { createLayerFileError } from '../layerFileError.ts';
 const MIN_PLAUSIBLE_HEIGHT_M = -50;
 const MAX_PLAUSIBLE_HEIGHT_M = 120;
 /** Birds and sensor noise stay below this share of a scan. */
-const MAX_OUTLIER_SHARE = 0.02;
+const MAX_OUTLIER_FRACTION = 0.02;
 
 export interface HeightStatistics {
   validCount: number;
@@ -41,7 +41,7 @@ export function assertCanopyHeights(windowStatistics: readonly HeightStatistics[
     maxOutlier: Math.max(total.maxOutlier, statistics.maxOutlier),
   }));
   const isUndeclaredNoData = minOutlier === maxOutlier && validCount > 0;
-  if (isUndeclaredNoData || outlierCount <= MAX_OUTLIER_SHARE * (validCount + outlierCount)) return;
+  if (isUndeclaredNoData || outlierCount <= MAX_OUTLIER_FRACTION * (validCount + outlierCount)) return;
   throw createLayerFileError(
     `The file has values up to ${Math.round(maxOutlier)}, which are not tree heights in metres. ` +
       'Use a canopy height model in metres above the ground, not elevations, decimetres or centimetres.',

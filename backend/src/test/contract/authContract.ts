@@ -8,7 +8,7 @@ import { type ContractFixture, TOKEN_LIFETIME_DAYS } from './contractFixture.ts'
 export function defineAuthContract(fixture: ContractFixture) {
   const postAnonymously = (path: string, body: object, headers?: Record<string, string>) =>
     new ApiClient(fixture.server.url).request('POST', path, body, headers);
-  const logIn = (email: string, password: string, clientAddress = '192.0.2.1') =>
+  const requestLogin = (email: string, password: string, clientAddress = '192.0.2.1') =>
     postAnonymously('/auth/login', { email, password }, { 'X-Forwarded-For': clientAddress });
   const refreshTokens = (refreshToken: string) => postAnonymously('/auth/refresh', { refreshToken });
   const getTokenStatus = async (token: string) =>
@@ -22,7 +22,7 @@ export function defineAuthContract(fixture: ContractFixture) {
     const password = 'metsä ja järvi';
     const { user } = await signUpUser(fixture.server.url, { email: ' Aino@Example.com ', password });
     expect(user).toEqual({ id: user.id, email: 'aino@example.com', displayName: 'aino', teamId: null, role: null });
-    expect((await logIn('AINO@example.com', password.normalize('NFD'))).body.user).toEqual(user);
+    expect((await requestLogin('AINO@example.com', password.normalize('NFD'))).body.user).toEqual(user);
     const repeat = await postAnonymously('/auth/signup', { email: 'aino@EXAMPLE.com', password });
     expect(repeat).toMatchObject({ status: 409, body: { code: 'emailTaken' } });
   });
@@ -34,24 +34,27 @@ export function defineAuthContract(fixture: ContractFixture) {
 
   it('gives the same reply for a wrong password and an unknown address', async () => {
     const { user } = await signUpUser(fixture.server.url);
-    const { status, body } = await logIn(user.email, 'wrong');
+    const { status, body } = await requestLogin(user.email, 'wrong');
     expect(status).toBe(401);
-    expect(await logIn(`${randomUUID()}@example.com`, 'wrong')).toMatchObject({ status, body });
+    expect(await requestLogin(`${randomUUID()}@example.com`, 'wrong')).toMatchObject({ status, body });
   });
 
   it('limits parallel password guesses from one address, but not the owner elsewhere', async () => {
     const { user, password } = await signUpUser(fixture.server.url);
-    const replies = await Promise.all(Array.from({ length: 13 }, (_, index) => logIn(user.email, `guess ${index}`)));
+    const replies = await Promise.all(
+      Array.from({ length: 13 }, (_, index) => requestLogin(user.email, `guess ${index}`)),
+    );
     expect(replies.filter(({ status }) => status === 401)).toHaveLength(10);
-    const blocked = await logIn(user.email, password);
+    const blocked = await requestLogin(user.email, password);
     expect(blocked).toMatchObject({ status: 429, body: { code: 'rateLimited' } });
     expect(Number(blocked.headers.get('Retry-After'))).toBeGreaterThan(0);
-    expect((await logIn(user.email, password, '192.0.2.2')).status).toBe(200);
+    expect((await requestLogin(user.email, password, '192.0.2.2')).status).toBe(200);
   });
 
   it('does not count successful sign-ins toward any limit', async () => {
     const { user, password } = await signUpUser(fixture.server.url);
-    for (let index = 0; index < 11; index++) expect((await logIn(user.email, password, '192.0.2.3')).status).toBe(200);
+    for (let index = 0; index < 11; index++)
+      expect((await requestLogin(user.email, password, '192.0.2.3')).status).toBe(200);
     expect((await fixture.server.context.rateLimiters.passwordByAddress.get('192.0.2.3'))?.consumedPoints).toBe(0);
   });
 
@@ -86,7 +89,7 @@ export function defineAuthContract(fixture: ContractFixture) {
 
   it('ends only the session that logs out', async () => {
     const { user, password, token, refreshToken } = await signUpUser(fixture.server.url);
-    const otherSession = (await logIn(user.email, password)).body;
+    const otherSession = (await requestLogin(user.email, password)).body;
     expect((await postAnonymously('/auth/logout', { refreshToken })).status).toBe(204);
     expect((await postAnonymously('/auth/logout', { refreshToken })).status).toBe(204);
     expect((await refreshTokens(refreshToken)).status).toBe(401);
@@ -95,14 +98,14 @@ export function defineAuthContract(fixture: ContractFixture) {
 
   it('changes the password and ends the other sessions', async () => {
     const client = await signUpUser(fixture.server.url);
-    const otherSession = (await logIn(client.user.email, client.password)).body;
+    const otherSession = (await requestLogin(client.user.email, client.password)).body;
     const changePassword = (currentPassword: string) =>
       client.request('POST', '/auth/password', { currentPassword, newPassword: 'new password' });
     expect(await changePassword('wrong')).toMatchObject({ status: 403, body: { code: 'wrongPassword' } });
     expect((await changePassword(client.password)).status).toBe(204);
     expect([await getTokenStatus(client.token), await getTokenStatus(otherSession.token)]).toEqual([200, 401]);
-    expect((await logIn(client.user.email, client.password)).status).toBe(401);
-    expect((await logIn(client.user.email, 'new password')).status).toBe(200);
+    expect((await requestLogin(client.user.email, client.password)).status).toBe(401);
+    expect((await requestLogin(client.user.email, 'new password')).status).toBe(200);
   });
 
   it("deletes an account and leaves the user's records with the team", async () => {
@@ -111,7 +114,7 @@ export function defineAuthContract(fixture: ContractFixture) {
     expect((await member.request('DELETE', '/auth/account', { password: 'wrong' })).status).toBe(403);
     expect((await member.request('DELETE', '/auth/account', { password: member.password })).status).toBe(204);
     expect(await getTokenStatus(member.token)).toBe(401);
-    expect((await logIn(member.user.email, member.password)).status).toBe(401);
+    expect((await requestLogin(member.user.email, member.password)).status).toBe(401);
     expect(await fixture.anna.findRecord('damageRecord', damage.id)).toEqual(damage);
   });
 

@@ -109,18 +109,18 @@ export function defineIsolationContract(fixture: ContractFixture) {
     const { anna, ben, server } = fixture;
     const probes = await createProbes(fixture);
     expect([...PUBLIC_ROUTES, ...Object.keys(probes)].sort()).toEqual(listRoutes(server.context).sort());
-    const [outsider] = await seedTeamClients(server, ['Olli']);
+    const [nonMember] = await seedTeamClients(server, ['Olli']);
     await anna.requestBody('DELETE', `/team/members/${ben.user.id}`);
     const readTeamState = async () => [await anna.requestBody('GET', '/team'), (await anna.pullAll()).records];
     const initialState = await readTeamState();
     const secretPattern = new RegExp([SECRET_TEXT, anna.user.id, anna.user.teamId, fixture.property.id].join('|'));
 
-    for (const [route, [outsiderStatus, removedStatus, sendRequest]] of Object.entries(probes)) {
-      const replies = await Promise.all([outsider, ben, new ApiClient(server.url)].map(sendRequest));
+    for (const [route, [nonMemberStatus, removedStatus, sendRequest]] of Object.entries(probes)) {
+      const replies = await Promise.all([nonMember, ben, new ApiClient(server.url)].map(sendRequest));
       expect(
         replies.map(({ status }) => status),
         route,
-      ).toEqual([outsiderStatus, removedStatus, 401]);
+      ).toEqual([nonMemberStatus, removedStatus, 401]);
       for (const { bytes } of replies) expect(bytes.toString(), route).not.toMatch(secretPattern);
       // The owner's request shows that the probe addresses something that exists.
       if (route.startsWith('GET')) expect((await sendRequest(anna)).status, route).toBe(200);
@@ -130,14 +130,14 @@ export function defineIsolationContract(fixture: ContractFixture) {
 
   it("lets no push read another team's records through a reference or a repeated change id", async () => {
     const { compartment, action } = await createTeamData(fixture);
-    const [outsider] = await seedTeamClients(fixture.server, ['Olli']);
-    const { id: propertyId } = await outsider.save('property', payloads.createPropertyPayload());
+    const [nonMember] = await seedTeamClients(fixture.server, ['Olli']);
+    const { id: propertyId } = await nonMember.save('property', payloads.createPropertyPayload());
     const ownAction = payloads.createActionPayload(propertyId, { compartmentIds: [compartment.id], volumeM3: 1 });
     const proposal = payloads.createProposalPayload(propertyId, {
       actionIds: [action.id, ownAction.id],
       status: 'accepted',
     });
-    const reply = await outsider.push([
+    const reply = await nonMember.push([
       {
         id: compartment.changeId,
         entity: 'compartment',
@@ -174,8 +174,8 @@ export function defineIsolationContract(fixture: ContractFixture) {
 
   it('sends nothing to the socket of another team or of a removed member', async () => {
     const { anna, ben, property, server } = fixture;
-    const [outsider] = await seedTeamClients(server, ['Olli']);
-    const [annaSocket, benSocket, outsiderSocket] = await Promise.all([anna, ben, outsider].map(openLiveSocket));
+    const [nonMember] = await seedTeamClients(server, ['Olli']);
+    const [annaSocket, benSocket, nonMemberSocket] = await Promise.all([anna, ben, nonMember].map(openLiveSocket));
     await anna.requestBody('DELETE', `/team/members/${ben.user.id}`);
     const hint = {
       type: 'editing',
@@ -184,19 +184,19 @@ export function defineIsolationContract(fixture: ContractFixture) {
       isEditing: true,
       teamId: anna.user.teamId,
     };
-    for (const socket of [annaSocket, outsiderSocket]) socket.send(hint);
+    for (const socket of [annaSocket, nonMemberSocket]) socket.send(hint);
     await createTeamData(fixture);
     await annaSocket.waitForMessage((message) => message.type === 'change' && message.entity === 'mapLayer');
-    await outsider.requestBody('PATCH', '/team', { name: 'Renamed' });
-    await outsiderSocket.waitForMessage(({ type }) => type === 'teamChanged');
+    await nonMember.requestBody('PATCH', '/team', { name: 'Renamed' });
+    await nonMemberSocket.waitForMessage(({ type }) => type === 'teamChanged');
 
-    expect(outsiderSocket.messages).toEqual([{ type: 'authenticated' }, { type: 'teamChanged' }]);
+    expect(nonMemberSocket.messages).toEqual([{ type: 'authenticated' }, { type: 'teamChanged' }]);
     expect(annaSocket.messages.map(({ type }) => type)).not.toContain('editing');
     expect([await benSocket.closeCode, benSocket.messages]).toEqual([
       SOCKET_CLOSE_CODES.notTeamMember,
       [{ type: 'authenticated' }],
     ]);
-    for (const { token } of [ben, outsider]) {
+    for (const { token } of [ben, nonMember]) {
       const socket = await connectLiveSocket(server.url);
       socket.send({ type: 'auth', token, teamId: anna.user.teamId });
       expect([await socket.closeCode, socket.messages]).toEqual([SOCKET_CLOSE_CODES.notTeamMember, []]);

@@ -38,7 +38,7 @@ export function defineTeamContract(fixture: ContractFixture) {
   });
 
   it('requires both the invited address and the code, and accepts them once', async () => {
-    const [invitee, stranger] = [await signUpUser(fixture.server.url), await signUpUser(fixture.server.url)];
+    const [invitee, uninvitedUser] = [await signUpUser(fixture.server.url), await signUpUser(fixture.server.url)];
     const invitation = await inviteUser(invitee);
     const { invitationCode } = invitation;
     expect(await inviteUser(invitee)).toEqual(invitation);
@@ -46,7 +46,7 @@ export function defineTeamContract(fixture: ContractFixture) {
     expect((await getTeam(fixture.ben)).invitations).toEqual([]);
     expect(await getTeam(invitee)).toMatchObject({ isInvited: true, invitations: [] });
 
-    expect((await joinTeam(stranger, invitationCode)).status).toBe(404);
+    expect((await joinTeam(uninvitedUser, invitationCode)).status).toBe(404);
     expect((await joinTeam(invitee, 'AAAAAAAA')).status).toBe(404);
     const typedCode = ` ${invitationCode.slice(0, 4)}-${invitationCode.slice(4)} `.toLowerCase();
     expect((await joinTeam(invitee, typedCode)).body).toMatchObject({
@@ -71,15 +71,17 @@ export function defineTeamContract(fixture: ContractFixture) {
   });
 
   it('lets the sole member of a team join another only while the team is empty', async () => {
-    const [founder] = await seedTeamClients(fixture.server, ['Cecilia']);
-    const { invitationCode } = await inviteUser(founder);
-    const property = await founder.save('property', createPropertyPayload());
-    expect(await joinTeam(founder, invitationCode)).toMatchObject({ status: 409, body: { code: 'teamNotEmpty' } });
-    expect((await removeMember(founder, founder)).status).toBe(409);
-    await founder.save('property', { ...property, deleted: true });
-    expect((await joinTeam(founder, invitationCode)).status).toBe(200);
-    expect(await fixture.server.context.repositories.teams.findById(founder.user.teamId)).toBeUndefined();
-    const staleRequest = await founder.request('GET', '/sync/pull', undefined, { 'X-Team-Id': founder.user.teamId });
+    const [teamCreator] = await seedTeamClients(fixture.server, ['Cecilia']);
+    const { invitationCode } = await inviteUser(teamCreator);
+    const property = await teamCreator.save('property', createPropertyPayload());
+    expect(await joinTeam(teamCreator, invitationCode)).toMatchObject({ status: 409, body: { code: 'teamNotEmpty' } });
+    expect((await removeMember(teamCreator, teamCreator)).status).toBe(409);
+    await teamCreator.save('property', { ...property, deleted: true });
+    expect((await joinTeam(teamCreator, invitationCode)).status).toBe(200);
+    expect(await fixture.server.context.repositories.teams.findById(teamCreator.user.teamId)).toBeUndefined();
+    const staleRequest = await teamCreator.request('GET', '/sync/pull', undefined, {
+      'X-Team-Id': teamCreator.user.teamId,
+    });
     expect(staleRequest).toMatchObject({ status: 403, body: { code: 'notTeamMember' } });
   });
 

@@ -1,7 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 
 import { calculateLengthM } from '../../geometry/distance.ts';
-import { FLIGHT_SPEED_M_S, type FlightPlan } from '../planFlight.ts';
+import { FLIGHT_SPEED_M_PER_S, type FlightPlan } from '../planFlight.ts';
 import type { DjiAircraft } from './djiAircraft.ts';
 import type { Waypoint } from './waypoints.ts';
 import { createCaptureGroups } from './wpmlActions.ts';
@@ -26,7 +26,7 @@ function createMissionConfig(altitudeM: number, aircraft: DjiAircraft): WpmlElem
     exitOnRCLost: 'executeLostAction',
     executeRCLostAction: 'goBack',
     takeOffSecurityHeight: altitudeM,
-    globalTransitionalSpeed: FLIGHT_SPEED_M_S,
+    globalTransitionalSpeed: FLIGHT_SPEED_M_PER_S,
     globalRTHHeight: Math.max(altitudeM, MIN_RETURN_HEIGHT_M),
     droneInfo: { droneEnumValue: aircraft.droneEnumValue, droneSubEnumValue: aircraft.droneSubEnumValue },
     payloadInfo: { payloadEnumValue: aircraft.payloadEnumValue, payloadSubEnumValue: 0, payloadPositionIndex: 0 },
@@ -59,7 +59,7 @@ export function createDjiKmz(
       templateType: 'waypoint',
       templateId: 0,
       waylineCoordinateSysParam: { coordinateMode: 'WGS84', heightMode: HEIGHT_MODE, positioningType: 'GPS' },
-      autoFlightSpeed: FLIGHT_SPEED_M_S,
+      autoFlightSpeed: FLIGHT_SPEED_M_PER_S,
       globalHeight: altitudeM,
       caliFlightEnable: 0,
       gimbalPitchMode: 'manual',
@@ -84,11 +84,11 @@ export function createDjiKmz(
       executeHeightMode: HEIGHT_MODE,
       waylineId: 0,
       distance: lengthM,
-      duration: lengthM / FLIGHT_SPEED_M_S,
-      autoFlightSpeed: FLIGHT_SPEED_M_S,
+      duration: lengthM / FLIGHT_SPEED_M_PER_S,
+      autoFlightSpeed: FLIGHT_SPEED_M_PER_S,
       Placemark: createPlacemarks({
         executeHeight: altitudeM,
-        waypointSpeed: FLIGHT_SPEED_M_S,
+        waypointSpeed: FLIGHT_SPEED_M_PER_S,
         waypointHeadingParam: { ...HEADING_PARAMETERS, waypointHeadingAngleEnable: 0 },
         waypointTurnParam: { waypointTurnMode: TURN_MODE, waypointTurnDampingDist: 0 },
         waypointGimbalHeadingParam: { waypointGimbalPitchAngle: 0, waypointGimbalYawAngle: 0 },

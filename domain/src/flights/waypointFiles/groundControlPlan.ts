@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
 
-import { FLIGHT_SPEED_M_S, type FlightPlan } from '../planFlight.ts';
+import { FLIGHT_SPEED_M_PER_S, type FlightPlan } from '../planFlight.ts';
 import type { Waypoint } from './waypoints.ts';
 
 const MAV_CMD = { waypoint: 16, returnToLaunch: 20, takeoff: 22, changeSpeed: 178, setCameraTriggerDistance: 206 };
@@ -32,7 +32,7 @@ export function formatGroundControlPlan(route: Waypoint[], { altitudeM, photoInt
   const homePosition = route[0].position;
   const items = [
     createPositionItem(MAV_CMD.takeoff, homePosition, altitudeM),
-    createCommandItem(MAV_CMD.changeSpeed, [1, FLIGHT_SPEED_M_S, -1]),
+    createCommandItem(MAV_CMD.changeSpeed, [1, FLIGHT_SPEED_M_PER_S, -1]),
     ...route.flatMap(({ position, isCapturing }) => [
       createPositionItem(MAV_CMD.waypoint, position, altitudeM),
       createCommandItem(MAV_CMD.setCameraTriggerDistance, isCapturing ? [photoIntervalM, 0, 1] : []),
@@ -48,8 +48,8 @@ export function formatGroundControlPlan(route: Waypoint[], { altitudeM, photoInt
       firmwareType: MAV_AUTOPILOT_PX4,
       vehicleType: MAV_TYPE_QUADROTOR,
       globalPlanAltitudeMode: ALTITUDE_MODE_RELATIVE,
-      cruiseSpeed: FLIGHT_SPEED_M_S,
-      hoverSpeed: FLIGHT_SPEED_M_S,
+      cruiseSpeed: FLIGHT_SPEED_M_PER_S,
+      hoverSpeed: FLIGHT_SPEED_M_PER_S,
       plannedHomePosition: [homePosition[1], homePosition[0], 0],
       items: items.map((item, index) => ({ type: 'SimpleItem', autoContinue: true, doJumpId: index + 1, ...item })),
     },

@@ -1,7 +1,7 @@
 import type { Position } from 'geojson';
 
 import { calculateLocalScale } from '../../geometry/ellipsoid.ts';
-import { FLIGHT_SPEED_M_S, type FlightPlan } from '../planFlight.ts';
+import { FLIGHT_SPEED_M_PER_S, type FlightPlan } from '../planFlight.ts';
 import type { Waypoint } from './waypoints.ts';
 
 const ACTION_SLOT_COUNT = 15;
@@ -36,7 +36,7 @@ export function formatLitchiCsv(route: Waypoint[], plan: FlightPlan): string {
       gimbalpitchangle: -90,
       ...UNUSED_ACTIONS,
       altitudemode: ALTITUDE_MODE_ABOVE_TAKEOFF,
-      'speed(m/s)': FLIGHT_SPEED_M_S,
+      'speed(m/s)': FLIGHT_SPEED_M_PER_S,
       poi_latitude: 0,
       poi_longitude: 0,
       'poi_altitude(m)': 0,

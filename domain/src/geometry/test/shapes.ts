@@ -46,19 +46,23 @@ export function createStar(radiiM: number[], eastM = 0): Polygon {
   );
 }
 
-const radiiArbitrary = (min: number, max: number) =>
+const createRadiiArbitrary = (min: number, max: number) =>
   fc.array(fc.integer({ min, max }), { minLength: 5, maxLength: 30, size: 'max' });
 
 /** Concave polygons within 250 m of the origin, half of them with a hole. */
 export const polygonArbitrary = fc
-  .tuple(radiiArbitrary(60, 200), fc.option(radiiArbitrary(10, 40), { freq: 2 }), fc.integer({ min: -40, max: 40 }))
+  .tuple(
+    createRadiiArbitrary(60, 200),
+    fc.option(createRadiiArbitrary(10, 40), { freq: 2 }),
+    fc.integer({ min: -40, max: 40 }),
+  )
   .map(([outerRadiiM, holeRadiiM, eastM]): Polygon => ({
     type: 'Polygon',
     coordinates: [outerRadiiM, holeRadiiM].flatMap((radiiM) => (radiiM ? createStar(radiiM, eastM).coordinates : [])),
   }));
 
 /** Paths on a grid that doubles represent exactly, so that collinear edges and touching vertices are common. */
-export const gridPathArbitrary = (maxLength: number) =>
+export const createGridPathArbitrary = (maxLength: number) =>
   fc
     .array(fc.tuple(fc.nat(5), fc.nat(5)), { minLength: 3, maxLength, size: 'max' })
     .map((cells) => cells.map(([column, row]) => [ORIGIN[0] + column / 512, ORIGIN[1] + row / 1024]));

@@ -1,3 +1,4 @@
+import { createBoundsPolygon } from '../../geometry/test/createBoundsPolygon.ts';
 import type { Action } from '../../records/action.ts';
 import type { Compartment } from '../../records/compartment.ts';
 import { parseRecord } from '../../records/createRecord.ts';
@@ -10,14 +11,7 @@ const commonFields = { propertyId: crypto.randomUUID(), updatedAt: '2026-05-04T0
 export function createGridSquare(column = 0, row = 0) {
   const [west, east] = [column, column + 1].map((index) => 24.5 + index * 0.001792);
   const [south, north] = [row, row + 1].map((index) => 60 + index * 0.0008976);
-  const ring = [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
-  return { type: 'Polygon' as const, coordinates: [ring] };
+  return createBoundsPolygon([west, south, east, north]);
 }
 
 /** A harvest-ready hectare of spruce. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { assessFlight, estimateTreeHeightM } from '@latvus/domain/flights/assessFlight.ts';
-import { BATTERY_DURATION_S, FLIGHT_SPEED_M_S, type FlightPlan } from '@latvus/domain/flights/planFlight.ts';
+import { BATTERY_DURATION_S, FLIGHT_SPEED_M_PER_S, type FlightPlan } from '@latvus/domain/flights/planFlight.ts';
 import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
 import { formatNumber } from '@latvus/domain/units/format.ts';
 
@@ -44,7 +44,7 @@ export function FlightFigures({ propertyId, area, plan }: FlightFiguresProps): R
         <FigureTile
           caption="Flight time"
           value={formatFlightTime(plan.durationS)}
-          detail={`At ${formatLength(FLIGHT_SPEED_M_S)}/s`}
+          detail={`At ${formatLength(FLIGHT_SPEED_M_PER_S)}/s`}
         />
         <FigureTile
           caption="Area"

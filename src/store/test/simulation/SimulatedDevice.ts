@@ -7,7 +7,7 @@ import { createMemoryKeyValueStore } from '../memoryKeyValueStore.ts';
 // Backoff has unseeded jitter, so every delay above this threshold is replaced by a seeded one.
 const SHORT_DELAY_MS = 100;
 
-function waitForever() {
+function createPendingPromise() {
   return new Promise(() => undefined);
 }
 
@@ -38,7 +38,7 @@ export class SimulatedDevice {
         server.statistics.restarts++;
         this.restartApp();
       }
-      if (!isAlive()) await waitForever();
+      if (!isAlive()) await createPendingPromise();
     };
     this.services = {
       ...createTestServices({ apiUrl: 'http://simulation.invalid', deviceState }),
@@ -54,7 +54,7 @@ export class SimulatedDevice {
           delayMs < SHORT_DELAY_MS ? 0 : 1 + scheduler.drawInteger(20_000),
         ),
       createSocket: () => (isAlive() ? server.createSocket(member) : { close() {} }),
-      httpAdapter: (config) => (isAlive() ? server.sendRequest(member, config) : waitForever()),
+      httpAdapter: (config) => (isAlive() ? server.sendRequest(member, config) : createPendingPromise()),
     });
     this.store = store;
     this.writesUntilRestart = Infinity;

@@ -24,7 +24,7 @@ export class SimulatedServer {
     Object.assign(this, { scheduler, context, members, statistics, pullPage });
   }
 
-  readEverything(member = this.members[0]) {
+  pullAllRecords(member = this.members[0]) {
     return pullChanges(this.context, member, undefined, NO_LIMITS);
   }
 

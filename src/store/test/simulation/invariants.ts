@@ -11,7 +11,7 @@ function sortById(items) {
 }
 
 async function readServerCompartments(server) {
-  const { records } = await server.readEverything();
+  const { records } = await server.pullAllRecords();
   return sortById(records.flatMap(({ entity, record }) => (entity === 'compartment' ? record : [])));
 }
 
@@ -19,7 +19,7 @@ async function readServerCompartments(server) {
 export async function assertConvergence({ server, devices }) {
   const expectedRecords = await readServerCompartments(server);
   for (const device of devices) {
-    const { overwriteNotices } = await server.readEverything(device.member);
+    const { overwriteNotices } = await server.pullAllRecords(device.member);
     assert.deepEqual(device.recordedErrors, []);
     assert.equal(getData(device).groups.size, 0, 'The queue did not drain');
     assert.deepEqual(listVisibleVersions(device), expectedRecords, 'A device diverged from the server');
@@ -32,7 +32,7 @@ export async function assertConvergence({ server, devices }) {
 }
 
 /** Every saved edit is current, in a notice, in a rejected list, or the base of an edit for which this holds. */
-export async function assertNoLostEdits({ server, devices, ledger }) {
+export async function assertNoLostEdits({ server, devices, editLog }) {
   const getNote = ({ changeId }) => server.notesByChangeId.get(changeId);
   const retainedNotes = new Set((await readServerCompartments(server)).map(getNote));
   for (const { notices, groups } of devices.map(getData)) {
@@ -41,19 +41,19 @@ export async function assertNoLostEdits({ server, devices, ledger }) {
       if (rejectionMessage) for (const { payload } of changes) retainedNotes.add(payload.note);
     }
   }
-  for (const { note, baseNote } of ledger.toReversed()) if (retainedNotes.has(note)) retainedNotes.add(baseNote);
-  const lostEdit = ledger.find(({ note, isSaved }) => isSaved && !retainedNotes.has(note));
+  for (const { note, baseNote } of editLog.toReversed()) if (retainedNotes.has(note)) retainedNotes.add(baseNote);
+  const lostEdit = editLog.find(({ note, isSaved }) => isSaved && !retainedNotes.has(note));
   assert.equal(lostEdit, undefined, `${lostEdit?.note} was lost`);
 }
 
 /** If one edit of a group was applied, then so was each of the others, or a later version of it. */
-export function assertAtomicGroups({ server, ledger }) {
+export function assertAtomicGroups({ server, editLog }) {
   const committedNotes = new Set(server.appliedNotes);
-  for (const { note, baseNote } of ledger.toReversed()) if (committedNotes.has(note)) committedNotes.add(baseNote);
+  for (const { note, baseNote } of editLog.toReversed()) if (committedNotes.has(note)) committedNotes.add(baseNote);
   const appliedGroupIndexes = new Set(
-    ledger.filter(({ note }) => server.appliedNotes.has(note)).map(({ groupIndex }) => groupIndex),
+    editLog.filter(({ note }) => server.appliedNotes.has(note)).map(({ groupIndex }) => groupIndex),
   );
-  const omittedEdit = ledger.find(
+  const omittedEdit = editLog.find(
     ({ note, groupIndex }) => appliedGroupIndexes.has(groupIndex) && !committedNotes.has(note),
   );
   assert.equal(omittedEdit, undefined, `${omittedEdit?.note} was left out of its group`);

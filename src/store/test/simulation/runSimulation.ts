@@ -38,7 +38,7 @@ async function createWorld(seed, { createContext = createMemoryStorage, statisti
   for (const { store, member } of devices) store.dispatch(signIn({ email: member.email, password: '' }));
   await scheduler.runDueEvents();
   scheduler.hasFaults = true;
-  return { scheduler, server, devices, statistics, propertyId: property.id, ledger: [] };
+  return { scheduler, server, devices, statistics, propertyId: property.id, editLog: [] };
 }
 
 /** Ends all faults and lets time pass. Nobody presses anything: the engine must catch up by itself. */
@@ -57,25 +57,25 @@ async function settleWorld({ scheduler, devices }) {
 
 /** Runs one scenario, which `seed` determines, and throws if an invariant is violated. */
 export async function runSimulation(seed, options = {}) {
-  const world = await createWorld(seed, options);
-  const { scheduler, devices, statistics, ledger } = world;
+  const simulation = await createWorld(seed, options);
+  const { scheduler, devices, statistics, editLog } = simulation;
   for (let actionIndex = 0; actionIndex < ACTION_COUNT; actionIndex++) {
     // A step of 0 ms produces ties in updatedAt.
     scheduler.timeMs += scheduler.drawInteger(3) * 1000;
     const device = scheduler.drawItem(devices);
-    if (device.isReady) runUserAction(world, device);
+    if (device.isReady) runUserAction(simulation, device);
     let eventCount = 1 + scheduler.drawInteger(MAX_EVENTS_PER_ACTION);
     while (eventCount > 0 && (await scheduler.runNextEvent())) eventCount--;
   }
 
   try {
-    await settleWorld(world);
-    await assertNoLostEdits(world);
-    assertAtomicGroups(world);
+    await settleWorld(simulation);
+    await assertNoLostEdits(simulation);
+    assertAtomicGroups(simulation);
     for (const device of devices) await device.store.dispatch(discardRejectedGroups(listGroupIds(device)));
-    await assertConvergence(world);
+    await assertConvergence(simulation);
   } catch (error) {
     throw new Error(`seed ${seed}: ${error.message}`, { cause: error });
   }
-  statistics.savedEdits += ledger.filter(({ isSaved }) => isSaved).length;
+  statistics.savedEdits += editLog.filter(({ isSaved }) => isSaved).length;
 }

@@ -20,15 +20,15 @@ function createCompartment({ scheduler, propertyId }) {
 }
 
 /** Every edit gets a unique note, by which it is recognised on the server and on all devices. */
-function saveEdits({ scheduler, server, ledger }, device, baseVersions, isDelete = false) {
-  const groupIndex = ledger.length;
+function saveEdits({ scheduler, server, editLog }, device, baseVersions, isDelete = false) {
+  const groupIndex = editLog.length;
   const entries = baseVersions.map(({ changeId }, index) => ({
     note: `edit ${groupIndex + index}`,
     baseNote: server.notesByChangeId.get(changeId) ?? baseVersions[index].note,
     groupIndex,
     isSaved: false,
   }));
-  ledger.push(...entries);
+  editLog.push(...entries);
   if (!isDelete && scheduler.drawFault(10)) server.notesToReject.add(entries[0].note);
   const edits = baseVersions.map((version, index) => ({
     entity: 'compartment',
@@ -37,32 +37,33 @@ function saveEdits({ scheduler, server, ledger }, device, baseVersions, isDelete
   device.store.dispatch(saveRecords(edits)).then(() => entries.forEach((entry) => (entry.isSaved = true)));
 }
 
-function drawVersion(world, device) {
-  return world.scheduler.drawItem(listVisibleVersions(device)) ?? createCompartment(world);
+function drawVersion(simulation, device) {
+  return simulation.scheduler.drawItem(listVisibleVersions(device)) ?? createCompartment(simulation);
 }
 
 const ACTIONS = [
-  { weight: 5, run: (world, device) => saveEdits(world, device, [drawVersion(world, device)]) },
-  { weight: 2, run: (world, device) => saveEdits(world, device, [drawVersion(world, device)], true) },
+  { weight: 5, run: (simulation, device) => saveEdits(simulation, device, [drawVersion(simulation, device)]) },
+  { weight: 2, run: (simulation, device) => saveEdits(simulation, device, [drawVersion(simulation, device)], true) },
   // An editor that stays open, or a draft, is saved on the version that it was opened with.
   {
     weight: 3,
-    run(world, device) {
-      if (device.openedVersion) saveEdits(world, device, [device.openedVersion]);
-      device.openedVersion = device.openedVersion ? undefined : drawVersion(world, device);
+    run(simulation, device) {
+      if (device.openedVersion) saveEdits(simulation, device, [device.openedVersion]);
+      device.openedVersion = device.openedVersion ? undefined : drawVersion(simulation, device);
     },
   },
   // Split.
   {
     weight: 1,
-    run: (world, device) => saveEdits(world, device, [drawVersion(world, device), createCompartment(world)]),
+    run: (simulation, device) =>
+      saveEdits(simulation, device, [drawVersion(simulation, device), createCompartment(simulation)]),
   },
   // Merge, or an edit of a shared boundary.
   {
     weight: 3,
-    run(world, device) {
-      const versions = [...new Set([drawVersion(world, device), drawVersion(world, device)])];
-      saveEdits(world, device, versions, world.scheduler.drawInteger(2) === 0);
+    run(simulation, device) {
+      const versions = [...new Set([drawVersion(simulation, device), drawVersion(simulation, device)])];
+      saveEdits(simulation, device, versions, simulation.scheduler.drawInteger(2) === 0);
     },
   },
   { weight: 3, run: ({ scheduler }, { services }) => services.network.setConnected(scheduler.drawInteger(5) < 3) },
@@ -72,6 +73,6 @@ const ACTIONS = [
   { weight: 1, run: (_world, device) => void device.store.dispatch(retryRejectedGroups(listGroupIds(device))) },
 ].flatMap(({ weight, run }) => Array(weight).fill(run));
 
-export function runUserAction(world, device) {
-  world.scheduler.drawItem(ACTIONS)(world, device);
+export function runUserAction(simulation, device) {
+  simulation.scheduler.drawItem(ACTIONS)(simulation, device);
 }
