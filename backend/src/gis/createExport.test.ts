@@ -30,8 +30,8 @@ describe.each(Object.entries(EXPORT_FORMATS))('%s', (format, { extension }) => {
     });
     if (format === 'csv') return;
 
-    const omitIds = (compartments) => new Set(compartments.map(({ id, ...fields }) => fields));
-    expect(omitIds(applyImport(preview).compartments)).toEqual(omitIds(records.compartments));
+    const omitProvenance = (compartments) => new Set(compartments.map(({ id, importSnapshot, ...fields }) => fields));
+    expect(omitProvenance(applyImport(preview).compartments)).toEqual(omitProvenance(records.compartments));
   });
 
   it.skipIf(!hasNativeGdal).each(['compartments', 'damage', 'actions'])(

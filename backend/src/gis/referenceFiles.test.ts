@@ -85,8 +85,8 @@ describe.skipIf(!hasReferenceData)('reference stand files', () => {
       'export',
       await exportTable(format, createExportTable('compartments', { compartments })),
     );
-    const omitId = ({ id, ...fields }) => fields;
-    expect(applyImport(preview).compartments.map(omitId)).toEqual(compartments.map(omitId));
+    const omitProvenance = ({ id, importSnapshot, ...fields }) => fields;
+    expect(applyImport(preview).compartments.map(omitProvenance)).toEqual(compartments.map(omitProvenance));
   });
 
   it("updates Evo's stands from its CSV", async () => {

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { createCompartment, createTestRecord } from '../geometry/test/records.ts';
 import { createRectangle } from '../geometry/test/shapes.ts';
+import { findHarvestCandidates } from '../harvest/harvestCandidates.ts';
 import { createMergedCompartment, createMergeEdits } from './mergeCompartments.ts';
 
 const small = createCompartment('1', createRectangle(0, 0, 100, 100), {
@@ -75,4 +76,26 @@ test('deletes the smaller part and relinks its actions and damage', () => {
     { id: actions[1].id, compartmentIds: [large.id] },
     { id: damageRecords[0].id, compartmentId: large.id },
   ]);
+});
+
+test.each([
+  ['were reset', 0, 1],
+  ['predate the felling', 300, 0],
+])('merging a felled part whose figures %s', (_label, volumeM3Ha, expectedCandidateCount) => {
+  const compartments = [
+    { ...small, volumeM3Ha },
+    { ...large, volumeEnteredAt: volumeM3Ha > 0 ? '2026-12-01T00:00:00.000Z' : null },
+  ];
+  const felling = createTestRecord('action', {
+    type: 'finalFelling',
+    status: 'done',
+    completedAt: '2026-06-01T00:00:00.000Z',
+    compartmentIds: [small.id],
+  });
+  const [{ record: merged }, , { record: relinkedFelling }] = createMergeEdits(
+    createMergedCompartment(compartments, 2027),
+    compartments,
+    { compartments, actions: [felling], damageRecords: [] },
+  );
+  expect(findHarvestCandidates([merged], [relinkedFelling], 2027)).toHaveLength(expectedCandidateCount);
 });

@@ -1,5 +1,7 @@
 import { mergeGeometries } from '../geometry/merge.ts';
+import { doFiguresPredateFelling, indexFellingHistory } from '../harvest/fellingHistory.ts';
 import { calculateCurrentAge } from '../harvest/standFigures.ts';
+import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
 import type { RecordEdit } from '../records/entities.ts';
 import { prepareRecord } from '../records/prepareRecord.ts';
@@ -47,9 +49,27 @@ export function createMergedCompartment(compartments: readonly Compartment[], cu
     volumeM3Ha: calculateWeightedMean(parts, (part) => part.volumeM3Ha, 2),
     species: parts.find(({ species }) => species !== null)?.species,
     siteClass: parts.find(({ siteClass }) => siteClass !== null)?.siteClass,
+    importSnapshot: parts.find(({ importSnapshot }) => importSnapshot)?.importSnapshot,
     isProtected: parts.some(({ isProtected }) => isProtected),
     note: [...new Set(parts.map(({ note }) => note).filter(Boolean))].join('\n'),
   });
+}
+
+/**
+ * `merged` inherits the final fellings of all `parts`. Its volume postdates the last of them, unless a part still has
+ * the volume of its felled stand.
+ */
+function dateMergedVolume(merged: Compartment, parts: readonly Compartment[], actions: readonly Action[]): Compartment {
+  const getHistory = indexFellingHistory(actions);
+  const lastFelledAt = parts
+    .flatMap(({ id }) => getHistory(id).felledAt ?? [])
+    .sort()
+    .at(-1);
+  if (!lastFelledAt) return merged;
+  const isOutdated = parts.some(
+    (part) => part.volumeM3Ha && doFiguresPredateFelling(part, getHistory(part.id).felledAt),
+  );
+  return { ...merged, volumeEnteredAt: isOutdated ? null : new Date(Date.parse(lastFelledAt) + 1).toISOString() };
 }
 
 /** Returns the change group that replaces `parts` with `merged` and relinks their actions and damage to it. */
@@ -60,7 +80,7 @@ export function createMergeEdits(
 ): RecordEdit[] {
   const removedParts = parts.filter(({ id }) => id !== merged.id);
   const isRemoved = (compartmentId: string | null): boolean => removedParts.some(({ id }) => id === compartmentId);
-  const edits: RecordEdit[] = [{ entity: 'compartment', record: merged }];
+  const edits: RecordEdit[] = [{ entity: 'compartment', record: dateMergedVolume(merged, parts, actions) }];
   for (const part of removedParts) edits.push({ entity: 'compartment', record: { ...part, deleted: true } });
   for (const action of actions.filter(({ compartmentIds }) => compartmentIds.some(isRemoved))) {
     const compartmentIds = [...new Set(action.compartmentIds.map((id) => (isRemoved(id) ? merged.id : id)))];

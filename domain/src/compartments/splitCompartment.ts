@@ -36,6 +36,7 @@ export function splitCompartment(
       number,
       geometry: geometries[index + 1],
       sourceId: null,
+      importSnapshot: null,
       changeId: null,
       serverUpdatedAt: null,
     }),

@@ -1,3 +1,4 @@
+import { findCompartmentAt } from '../compartments/findCompartmentAt.ts';
 import { containsPosition } from '../geometry/containment.ts';
 import { findLabelPosition } from '../geometry/labelPosition.ts';
 import type { Compartment } from '../records/compartment.ts';
@@ -5,10 +6,9 @@ import type { AreaGeometry } from '../records/geometrySchemas.ts';
 import { areBoundariesIdentical, createBoundaryIndex } from './boundaryIndex.ts';
 import { groupByKey } from './groupByKey.ts';
 import type { ImportRow } from './importRows.ts';
+import { createBoundaryFingerprint } from './importSnapshot.ts';
 import { readBoundary } from './readBoundary.ts';
-import type { RowMatch } from './rowMatch.ts';
-
-type ValidMatch = Extract<RowMatch, { geometry: AreaGeometry }>;
+import type { RowMatch, ValidMatch } from './rowMatch.ts';
 
 /** Unrelated files both count their stands from 1, so such an id does not identify a stand by itself. */
 const COUNTER_PATTERN = /^\d{1,4}$/;
@@ -37,13 +37,31 @@ function readDistinctBoundaries(rows: readonly ImportRow[]): RowMatch[] {
   });
 }
 
-/** Matches on a unique id, else on an identical boundary, else on a repeated or counter id at the same location. */
+/** An unmatched row inside a reshaped compartment has been merged into it, and would be counted twice. */
+function excludeMergedRows(matches: RowMatch[]): RowMatch[] {
+  const reshaped = matches.flatMap((match) => (!('error' in match) && match.isReshaped && match.existing) || []);
+  if (reshaped.length === 0) return matches;
+  return matches.map((match) => {
+    if ('error' in match || match.existing) return match;
+    const merged = findCompartmentAt(reshaped, findLabelPosition(match.geometry));
+    return merged ? { row: match.row, error: `This stand is now a part of compartment ${merged.number}.` } : match;
+  });
+}
+
+/**
+ * Matches on a unique id, else on a boundary that is identical or was so when it was imported, else on a repeated or
+ * counter id at the same location.
+ */
 export function matchBoundaryRows(rows: readonly ImportRow[], compartments: readonly Compartment[]): RowMatch[] {
   const matches = readDistinctBoundaries(rows);
   const rowsByRecordId = groupByKey(rows, (row) => row.recordId);
   const rowsBySourceId = groupByKey(rows, (row) => row.values.sourceId);
   const compartmentsById = groupByKey(compartments, (compartment) => compartment.id);
   const compartmentsBySourceId = groupByKey(compartments, (compartment) => compartment.sourceId || null);
+  const compartmentsByFingerprint = groupByKey(
+    compartments,
+    ({ importSnapshot }) => importSnapshot?.boundaryFingerprint,
+  );
   const findIdenticalCompartments = createBoundaryIndex(compartments);
   const findByRecordId = (row: ImportRow): Compartment[] => compartmentsById.get(row.recordId) ?? [];
   const findBySourceId = (row: ImportRow): Compartment[] => compartmentsBySourceId.get(row.values.sourceId ?? '') ?? [];
@@ -59,6 +77,7 @@ export function matchBoundaryRows(rows: readonly ImportRow[], compartments: read
     ({ row }) => (rowsByRecordId.get(row.recordId)?.length === 1 ? findByRecordId(row) : []),
     findByUniqueSourceId,
     ({ geometry }) => findIdenticalCompartments(geometry),
+    ({ geometry }) => compartmentsByFingerprint.get(createBoundaryFingerprint(geometry)) ?? [],
     ({ row, geometry }) =>
       [...findByRecordId(row), ...findBySourceId(row)].filter((other) =>
         doBoundariesCoincide(geometry, other.geometry),
@@ -73,7 +92,11 @@ export function matchBoundaryRows(rows: readonly ImportRow[], compartments: read
       if (!match.existing) continue;
       matchedCompartments.add(match.existing);
       if (areBoundariesIdentical(match.existing.geometry, match.geometry)) match.geometry = match.existing.geometry;
+      else
+        match.isReshaped =
+          match.existing.id !== match.row.recordId &&
+          match.existing.importSnapshot?.boundaryFingerprint === createBoundaryFingerprint(match.geometry);
     }
   }
-  return matches;
+  return excludeMergedRows(matches);
 }

@@ -1,11 +1,10 @@
 import { findNextNumbers } from '../compartments/numbering.ts';
-import { calculateAreaM2, roundAreaHa } from '../geometry/area.ts';
 import { MAX_COMPARTMENTS_PER_PROPERTY } from '../limits.ts';
 import type { Compartment } from '../records/compartment.ts';
 import { createRecord } from '../records/createRecord.ts';
 import type { EntityRecord } from '../records/entities.ts';
 import { formatNumber } from '../units/format.ts';
-import { applyAttributes } from './applyAttributes.ts';
+import { applyRow } from './applyRow.ts';
 import { IMPORT_FIELDS, type ImportPreview } from './importPreview.ts';
 import { type ImportRow, type ImportSettings, readImportRows } from './importRows.ts';
 import { matchAttributeRows } from './matchAttributeRows.ts';
@@ -70,7 +69,7 @@ export function planImport(preview: ImportPreview, settings: ImportSettings, tar
       addProblem(rows[rowIndex], true, match.error);
       continue;
     }
-    const { row, geometry, existing } = match;
+    const { row, existing } = match;
     if (!existing && compartments.length + plan.additions.length >= MAX_COMPARTMENTS_PER_PROPERTY) {
       addProblem(row, true, LIMIT_MESSAGE);
       continue;
@@ -80,9 +79,7 @@ export function planImport(preview: ImportPreview, settings: ImportSettings, tar
       id: createId(),
       number: row.values.number ?? freeNumbers[freeNumberIndex++],
     };
-    const areaM2 = calculateAreaM2(geometry);
-    const compartment = { ...base, geometry, areaM2, areaHa: roundAreaHa(areaM2) };
-    const { record, warnings } = applyAttributes(compartment, row, now.getFullYear());
+    const { record, warnings } = applyRow(base, match, now.getFullYear());
     if (warnings.length > 0) addProblem(rows[rowIndex], false, warnings.join(' '));
 
     if (existing && !hasChanges(existing, record)) plan.unchangedCount++;

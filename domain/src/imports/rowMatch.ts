@@ -2,6 +2,12 @@ import type { Compartment } from '../records/compartment.ts';
 import type { AreaGeometry } from '../records/geometrySchemas.ts';
 import type { ImportRow } from './importRows.ts';
 
-/** `existing` is the compartment that the row updates; without it the row creates one. */
+/**
+ * `existing` is the compartment that the row updates; without it the row creates one. `isReshaped` is true when the
+ * row repeats the boundary that `existing` was imported with, which has been edited since.
+ */
 export type RowMatch =
-  { row: ImportRow; error: string } | { row: ImportRow; geometry: AreaGeometry; existing?: Compartment };
+  | { row: ImportRow; error: string }
+  | { row: ImportRow; geometry: AreaGeometry; existing?: Compartment; isReshaped?: boolean };
+
+export type ValidMatch = Extract<RowMatch, { geometry: AreaGeometry }>;

@@ -24,6 +24,14 @@ export const SPECIES_LABELS: Record<Species, string> = {
   other: 'Other',
 };
 
+const importSnapshotSchema = z.object({
+  boundaryFingerprint: createTextSchema('Boundary fingerprint'),
+  values: z.record(
+    z.string().regex(/^\w{1,40}$/),
+    z.union([z.number(), z.boolean(), createTextSchema('Value')]).nullable(),
+  ),
+});
+
 export const compartmentSchema = z.object({
   ...recordMetadataShape,
   propertyId: idSchema,
@@ -45,6 +53,8 @@ export const compartmentSchema = z.object({
   volumeEnteredAt: allowEmpty(timestampSchema),
   /** The stand's id in the file that it was imported from. */
   sourceId: allowEmpty(createTextSchema('Source id')),
+  /** The row that it was last imported from, so that importing the row again undoes no later edit. */
+  importSnapshot: allowEmpty(importSnapshotSchema),
   /** Server-owned: mean of the tree height raster. */
   rasterHeightM: allowEmpty(z.number()),
   /** Server-owned: dataVersion of the raster behind rasterHeightM. */

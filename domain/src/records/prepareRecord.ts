@@ -59,7 +59,10 @@ const GEOMETRY_RULES: {
   compartment(record, payload) {
     const geometry = prepareAreaGeometry(record.geometry, payload, 'geometry');
     const areaM2 = calculateAreaM2(geometry);
-    return { ...record, geometry, areaM2, areaHa: roundAreaHa(areaM2) };
+    // A time from a clock that runs ahead would make the volume look newer than a later final felling.
+    const volumeEnteredAt =
+      (record.volumeEnteredAt ?? '') > record.updatedAt ? record.updatedAt : record.volumeEnteredAt;
+    return { ...record, geometry, areaM2, areaHa: roundAreaHa(areaM2), volumeEnteredAt };
   },
   damageRecord(record, payload) {
     const geometry = prepareDamageGeometry(record.geometry, payload);
