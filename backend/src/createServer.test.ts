@@ -4,6 +4,7 @@ import { defineAuthContract } from './test/contract/authContract.ts';
 import { defineCleanUpContract } from './test/contract/cleanUpContract.ts';
 import { defineConflictContract } from './test/contract/conflictContract.ts';
 import { setUpContractFixture } from './test/contract/contractFixture.ts';
+import { defineDerivedFieldContract } from './test/contract/derivedFieldContract.ts';
 import { defineIsolationContract } from './test/contract/isolationContract.ts';
 import { defineLiveContract } from './test/contract/liveContract.ts';
 import { defineMalformedRequestContract } from './test/contract/malformedRequestContract.ts';
@@ -19,6 +20,7 @@ describe.each(['postgres', 'memory'] as const)('API on %s storage', (storage) =>
   describe('teams', () => defineTeamContract(fixture));
   describe('push', () => definePushContract(fixture));
   describe('record rules', () => defineRecordRuleContract(fixture));
+  describe('derived fields', () => defineDerivedFieldContract(fixture));
   describe('conflicts', () => defineConflictContract(fixture));
   describe('pull', () => definePullContract(fixture));
   describe('live feed', () => defineLiveContract(fixture));

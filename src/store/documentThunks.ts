@@ -35,8 +35,14 @@ export function shareProposal(proposalId: string): AppThunk {
     const proposal = selectRecord(state, 'proposal', proposalId);
     if (!proposal) return;
     const context = readDocumentContext(state, proposal.propertyId);
-    const lines = getProposalLines(proposal, selectPlanLookup(state, proposal.propertyId));
-    const page = renderProposalDocument({ ...context, ...selectProposalParties(state, proposal), proposal, lines });
+    const lookup = selectPlanLookup(state, proposal.propertyId);
+    const page = renderProposalDocument({
+      ...context,
+      ...selectProposalParties(state, proposal),
+      proposal,
+      lines: getProposalLines(proposal, lookup),
+      getAction: lookup.getAction,
+    });
     await services.documents.sharePdf(
       page,
       createFileName(`Proposal ${formatProposalReference(proposal)} ${context.propertyName}`, 'pdf'),

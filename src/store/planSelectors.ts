@@ -4,7 +4,12 @@ import { sortByNumber } from '@latvus/domain/compartments/sortByNumber.ts';
 import { indexFellingHistory } from '@latvus/domain/harvest/fellingHistory.ts';
 import { findHarvestCandidates } from '@latvus/domain/harvest/harvestCandidates.ts';
 import { isActionOpen } from '@latvus/domain/actions/actionStatus.ts';
-import { getProposalLines, isProposalActive, type PlanLookup } from '@latvus/domain/proposals/proposalLines.ts';
+import {
+  getCurrentCoverage,
+  getProposalLines,
+  isProposalActive,
+  type PlanLookup,
+} from '@latvus/domain/proposals/proposalLines.ts';
 import { findProposalWarnings } from '@latvus/domain/proposals/proposalWarnings.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
@@ -57,7 +62,8 @@ export const selectProposalWarnings = createSelector(
   (compartments, actions, lookup, proposal) => {
     if (!isProposalActive(proposal)) return [];
     const otherActions = actions.filter(({ id }) => !proposal.actionIds.includes(id));
-    return findProposalWarnings(getProposalLines(proposal, lookup), compartments, otherActions);
+    const coverage = getCurrentCoverage(getProposalLines(proposal, lookup), lookup.getAction);
+    return findProposalWarnings(coverage, compartments, otherActions);
   },
 );
 

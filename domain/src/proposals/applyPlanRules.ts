@@ -62,12 +62,19 @@ function applyProposalRules(edited: Proposal, state: PlanState): PlanOutcome {
 
   const proposal = next.status === 'draft' ? resolveDraft(next) : resolveFrozen(next, previous, state);
   const record = { ...proposal, ...calculateTotals(getProposalLines(proposal, state)) };
-  const acceptedActionIds = record.status === 'accepted' && !record.deleted ? record.actionIds : [];
-  const derivedEdits = acceptedActionIds
-    .flatMap((actionId) => state.getAction(actionId) ?? [])
-    .filter(({ deleted, propertyId, status }) => !deleted && propertyId === record.propertyId && status === 'proposed')
-    .map((action): PlanEdit => ({ entity: 'action', record: { ...action, status: 'planned' } }));
-  return { edit: { entity: 'proposal', record }, derivedEdits };
+  return { edit: { entity: 'proposal', record }, derivedEdits: deriveActionEdits(record, previous, state) };
+}
+
+/** Plans the actions of an accepted proposal, and restores those of a draft that was sent while a colleague deleted it. */
+function deriveActionEdits(proposal: Proposal, previous: Proposal | undefined, state: PlanState): PlanEdit[] {
+  if (!isProposalActive(proposal) || proposal.status === 'draft') return [];
+  return proposal.actionIds.flatMap((actionId): PlanEdit[] => {
+    const action = state.getAction(actionId);
+    if (action?.propertyId !== proposal.propertyId || (action.deleted && !previous?.deleted)) return [];
+    const status = proposal.status === 'accepted' && action.status === 'proposed' ? 'planned' : action.status;
+    if (status === action.status && !action.deleted) return [];
+    return [{ entity: 'action', record: { ...action, status, deleted: false } }];
+  });
 }
 
 function assertActionsUnreserved(proposal: Proposal, proposals: readonly Proposal[]): void {

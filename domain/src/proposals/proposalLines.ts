@@ -30,6 +30,14 @@ export function getProposalLines(proposal: Proposal, { getAction, getCompartment
   );
 }
 
+/** For each of `lines`, the compartments that its action covers now: a split or a merge relinks no frozen line. */
+export function getCurrentCoverage(
+  lines: readonly ProposalLine[],
+  getAction: PlanLookup['getAction'],
+): Pick<ProposalLine, 'type' | 'compartmentIds'>[] {
+  return lines.map((line) => ({ type: line.type, compartmentIds: (getAction(line.actionId) ?? line).compartmentIds }));
+}
+
 /** An active proposal reserves its actions: no other active proposal may contain them. */
 export function isProposalActive(proposal: Proposal): boolean {
   return !proposal.deleted && proposal.status !== 'rejected';

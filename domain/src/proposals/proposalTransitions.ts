@@ -1,5 +1,11 @@
-import type { Proposal, ProposalLine } from '../records/proposal.ts';
+import type { Proposal, ProposalLine, ProposalStatus } from '../records/proposal.ts';
 import { RuleError } from '../RuleError.ts';
+
+const STAGE_BY_STATUS: Record<ProposalStatus, number> = { draft: 0, sent: 1, accepted: 2, rejected: 2 };
+
+export function isStatusAdvance(previous: Proposal, next: Proposal): boolean {
+  return STAGE_BY_STATUS[next.status] > STAGE_BY_STATUS[previous.status];
+}
 
 function serializeTerms(lines: readonly ProposalLine[]): string {
   return lines

@@ -6,6 +6,7 @@ import type { Compartment } from '../records/compartment.ts';
 import { formatCompartmentNumbers } from './proposalText.ts';
 
 const CUTTING_TYPES: readonly ActionType[] = ['finalFelling', 'thinning', 'salvageCutting'];
+const DELETED_COMPARTMENT_WARNING = 'A compartment to be cut has been deleted, but its timber may still be counted.';
 
 /**
  * Messages about timber in `lines` that may be counted twice or may not be cut. `compartments` are the property's,
@@ -36,9 +37,10 @@ export function findProposalWarnings(
     [cutCompartments.filter(({ id }) => (fellingCounts.get(id) ?? 0) > 1), 'in more than one final felling.'],
     [cutCompartments.filter(({ isProtected }) => isProtected), 'protected. Check that cutting is allowed.'],
   ];
-  return problems
+  const warnings = problems
     .filter(([subjects]) => subjects.length > 0)
     .map(
       ([subjects, text]) => `${formatCompartmentNumbers(sortByNumber(subjects).map(({ number }) => number))}: ${text}`,
     );
+  return cutCompartments.length < fellingCounts.size ? [...warnings, DELETED_COMPARTMENT_WARNING] : warnings;
 }

@@ -27,6 +27,7 @@ export function CompartmentsField({
   const units = useUnits();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const compartments = useCompartments(compartmentIds);
+  const existingIds = compartments.map(({ id }) => id);
   const hasSelection = compartments.length > 0;
   const closePicker = (): void => setIsPickerOpen(false);
   return (
@@ -51,7 +52,7 @@ export function CompartmentsField({
           <CompartmentSearchList
             propertyId={propertyId}
             selectedIds={compartmentIds}
-            onPress={({ id }) => onChange(toggleItem(compartmentIds, id))}
+            onPress={({ id }) => onChange(toggleItem(existingIds, id))}
           />
         </SelectionModal>
       )}

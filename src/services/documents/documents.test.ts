@@ -24,7 +24,12 @@ function renderProposal(context, actions, fields = {}) {
   const lines = actions.flatMap((action) =>
     createActionLines(action, (id) => context.compartments.find((stand) => stand.id === id)),
   );
-  return renderProposalDocument({ ...context, lines, proposal: createProposal(actions, fields) });
+  return renderProposalDocument({
+    ...context,
+    lines,
+    getAction: () => undefined,
+    proposal: createProposal(actions, fields),
+  });
 }
 
 function extractText(page) {

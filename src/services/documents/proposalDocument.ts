@@ -1,3 +1,4 @@
+import { getCurrentCoverage, type PlanLookup } from '@latvus/domain/proposals/proposalLines.ts';
 import { formatProposalReference } from '@latvus/domain/proposals/proposalText.ts';
 import { findProposalWarnings } from '@latvus/domain/proposals/proposalWarnings.ts';
 import { calculateActionValue, calculateTotals } from '@latvus/domain/proposals/totals.ts';
@@ -18,22 +19,37 @@ import { renderDocumentMap } from './documentMap.ts';
 import { html, type Html } from './html.ts';
 import { createExtentColumns } from './extentColumns.ts';
 
+/** Half of the 0.01 ha to which areas are printed. */
+const AREA_TOLERANCE_M2 = 50;
+
 interface ProposalDocument extends DocumentContext {
   proposal: Proposal;
   lines: readonly ProposalLine[];
+  getAction: PlanLookup['getAction'];
   buyerName: string;
   ownerName: string;
   currency: string;
 }
 
-function renderMap({ lines, compartments, unitSystem }: ProposalDocument): Html | null {
+function renderMap({ lines, getAction, compartments, unitSystem }: ProposalDocument): Html | null {
   const numbersById = new Map(
     lines.flatMap((line) => line.compartmentIds.map((id, index) => [id, line.compartmentNumbers[index]])),
   );
-  const features = compartments
-    .filter(({ id }) => numbersById.has(id))
-    .map(({ id, number, geometry }) => ({ geometry, label: numbersById.get(id) ?? number }));
-  const caption = 'The amber compartments are in this proposal.';
+  const compartmentsById = new Map(compartments.map((compartment) => [compartment.id, compartment]));
+  const compartmentsByLine = getCurrentCoverage(lines, getAction).map(({ compartmentIds }) =>
+    compartmentIds.flatMap((id) => compartmentsById.get(id) ?? []),
+  );
+  const hasChangedArea = lines.some((line, index) => {
+    const currentAreaM2 = compartmentsByLine[index].reduce((sumM2, { areaM2 }) => sumM2 + areaM2, 0);
+    return Math.abs(currentAreaM2 - line.areaM2) > AREA_TOLERANCE_M2;
+  });
+  const features = [...new Set(compartmentsByLine.flat())].map(({ id, number, geometry }) => ({
+    geometry,
+    label: numbersById.get(id) ?? number,
+  }));
+  const caption = hasChangedArea
+    ? 'The amber compartments have changed since this proposal was sent. The table gives the areas that it covers.'
+    : 'The amber compartments are in this proposal.';
   return renderDocumentMap({ features, featureColor: colors.amber, compartments, caption, unitSystem });
 }
 
@@ -116,7 +132,9 @@ export function renderProposalDocument(content: ProposalDocument): string {
       renderFacts(totals, 'tiles'),
       renderMap(content),
       renderLines(content),
-      findProposalWarnings(lines, compartments).map((warning) => html`<p class="notice">${warning}</p>`),
+      findProposalWarnings(getCurrentCoverage(lines, content.getAction), compartments).map(
+        (warning) => html`<p class="notice">${warning}</p>`,
+      ),
       proposal.note &&
         html`<h2>Terms</h2>
           <p class="note">${proposal.note}</p>`,

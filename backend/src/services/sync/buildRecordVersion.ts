@@ -3,10 +3,12 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { EditableEntity, RecordByEntity, RecordEdit } from '@latvus/domain/records/entities.ts';
 import { timestampSchema } from '@latvus/domain/records/fieldSchemas.ts';
+import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 import { prepareRecord } from '@latvus/domain/records/prepareRecord.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
 import type { Member } from '../../repositories/userRepository.ts';
+import { completeFlightPlan } from './completeFlightPlan.ts';
 import type { ValidChange } from './parsePushRequest.ts';
 
 export type EditableRecord = RecordEdit['record'];
@@ -33,17 +35,17 @@ function getRasterFields(compartment?: Compartment): Partial<Compartment> {
 const FIELD_RULES: { [Name in EditableEntity]: FieldRule<Name> } = {
   property: (_stored, { member }) => ({ teamId: member.teamId }),
   compartment(stored, { payload, now }) {
-    const isUndated = (figure: 'ageYears' | 'volumeM3Ha', dateField: string): boolean =>
-      typeof payload[figure] === 'number' && payload[figure] !== stored?.[figure] && !(dateField in payload);
+    const isChanged = (figure: 'ageYears' | 'volumeM3Ha'): boolean =>
+      typeof payload[figure] === 'number' && payload[figure] !== stored?.[figure];
     return {
       ...getRasterFields(stored),
-      ...(isUndated('ageYears', 'inventoryYear') && { inventoryYear: new Date(now).getUTCFullYear() }),
-      ...(stored && isUndated('volumeM3Ha', 'volumeEnteredAt') && { volumeEnteredAt: now }),
+      ...(isChanged('ageYears') && !payload.inventoryYear && { inventoryYear: new Date(now).getUTCFullYear() }),
+      ...(stored && isChanged('volumeM3Ha') && !('volumeEnteredAt' in payload) && { volumeEnteredAt: now }),
     };
   },
   damageRecord: (stored, { payload, member, now }) => ({
     createdBy: stored?.createdBy ?? member.id,
-    observedAt: payload.observedAt ?? stored?.observedAt ?? payload.updatedAt ?? now,
+    observedAt: stored?.observedAt ?? payload.observedAt ?? payload.updatedAt ?? now,
   }),
   action: () => ({}),
   proposal: (stored, { payload, now }) => ({
@@ -83,11 +85,15 @@ export function buildRecordVersion(
     // A field that the payload omits keeps its value, so a client that does not know the field cannot erase it.
     ...stored,
     ...payload,
+    ...(payload.note === null && { note: '' }),
+    ...(payload.ownerName === null && { ownerName: '' }),
     ...(FIELD_RULES[entity] as FieldRule<EditableEntity>)(stored, { member, now, payload }),
     ...metadata,
     deleted: op === 'delete' || (payload.deleted ?? false),
     serverUpdatedAt: null,
   });
+  if (entity === 'flightMission')
+    return completeFlightPlan(record as FlightMission, stored as FlightMission | undefined);
   const isReshaped =
     entity === 'compartment' && stored && !hasSameGeometry(record as Compartment, stored as Compartment);
   return isReshaped ? ({ ...record, ...getRasterFields() } as Compartment) : record;

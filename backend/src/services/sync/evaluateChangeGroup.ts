@@ -1,5 +1,7 @@
 import { applyPlanRules } from '@latvus/domain/proposals/applyPlanRules.ts';
+import { isStatusAdvance } from '@latvus/domain/proposals/proposalTransitions.ts';
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
+import type { Proposal } from '@latvus/domain/records/proposal.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 import { type ConflictResolution, resolveConflict } from '@latvus/domain/sync/resolveConflict.ts';
 
@@ -33,12 +35,22 @@ interface Candidate {
   conflict?: { stored: EditableRecord; resolution: ConflictResolution };
 }
 
+/** What the owner was sent, or has decided, outranks a later edit of an earlier status, whichever arrives first. */
+function resolveRecordConflict(
+  change: ValidChange,
+  record: EditableRecord,
+  stored: EditableRecord,
+): ConflictResolution {
+  const resolution = resolveConflict({ ...record, baseChangeId: change.baseChangeId }, stored);
+  const hasPrecedence = change.entity === 'proposal' && isStatusAdvance(stored as Proposal, record as Proposal);
+  return resolution === 'storedWins' && hasPrecedence ? 'incomingWins' : resolution;
+}
+
 /** Returns undefined for a delete that has neither a stored version nor a complete payload to keep. */
 function buildCandidate(state: PushState, change: ValidChange, stored?: EditableRecord): Candidate | undefined {
   if (stored) {
     const record = buildRecordVersion(change, stored, state);
-    const resolution = resolveConflict({ ...record, baseChangeId: change.baseChangeId }, stored);
-    return { change, record, conflict: { stored, resolution } };
+    return { change, record, conflict: { stored, resolution: resolveRecordConflict(change, record, stored) } };
   }
   if (state.snapshot.foreignIds.has(change.recordId)) throw new RuleError('notFound', 'The record was not found.');
   try {

@@ -51,6 +51,7 @@ export async function loadPushSnapshot(
   await loadRecords(changes.map(getRecordId).concat(listReferencedIds(records, changes, 'propertyId')));
   // A delete without a payload reveals its property only through the stored version.
   await loadRecords(listReferencedIds(records, changes, 'propertyId'));
+  await loadRecords(listReferencedIds(records, selectChanges('damageRecord'), 'compartmentId'));
 
   const planChanges = selectChanges('action', 'proposal');
   for (const propertyId of listReferencedIds(records, planChanges, 'propertyId')) {
