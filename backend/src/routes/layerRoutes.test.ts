@@ -9,13 +9,13 @@ import { importLayer, uploadLayer, writeRaster } from '../../../dev/test/layerFi
 import { openLiveSocket } from '../../../dev/test/liveSocket.ts';
 import { createCompartmentPayload, createPropertyPayload, createRectangle } from '../../../dev/test/recordPayloads.ts';
 import { getReferencePath, hasReferenceData } from '../../../dev/test/referenceData.ts';
+import { createSuiteDirectory } from '../../../dev/test/scratchDirectories.ts';
 import { startTestServer } from '../../../dev/test/testServer.ts';
 import { importLayerCommand } from '../cli/importLayerCommand.ts';
 import { removeLayerCommand } from '../cli/sharedLayerCommands.ts';
 import { getTeamDirectory, getTemporaryRoot } from '../dataDirectories.ts';
-import { createScratchDirectory } from '../raster/test/scratchDirectory.ts';
 
-const directory = createScratchDirectory();
+const directory = createSuiteDirectory();
 const server = await startTestServer({ hasWorker: true });
 const { dataDirectory } = server.context.settings;
 afterAll(() => server.stop());
@@ -34,10 +34,11 @@ async function findSettledCompartment(admin: ApiClient, id: string) {
   return (await admin.findRecord('compartment', id))!;
 }
 
-async function getTileUrl(admin: ApiClient, layerId: string) {
+async function getTileUrl(admin: ApiClient, layerId: string, zoomOffset = 0) {
   const { url, maxZoom } = (await admin.findRecord('mapLayer', layerId))!;
-  const { minX, minY } = calculateTileRange([24, 60, 24, 60], maxZoom);
-  return url.replace('{z}/{x}/{y}', `${maxZoom}/${minX}/${minY}`);
+  const zoom = maxZoom + zoomOffset;
+  const { minX, minY } = calculateTileRange([24, 60, 24, 60], zoom);
+  return url.replace('{z}/{x}/{y}', `${zoom}/${minX}/${minY}`);
 }
 
 describe('a tree height layer from import to removal', async () => {
@@ -73,17 +74,23 @@ describe('a tree height layer from import to removal', async () => {
     expect((await admin.request('GET', firstTileUrl.replace(/\d+$/, '0'))).status).toBe(204);
     expect((await new ApiClient(server.url).request('GET', firstTileUrl)).status).toBe(401);
 
-    const outsider = await createTeamAdmin(server.url);
+    const nonMember = await createTeamAdmin(server.url);
     const relativeId = encodeURIComponent(`../../${admin.user.teamId}/layers/${layerId}`);
     const replies = await Promise.all([
-      outsider.request('GET', firstTileUrl),
-      outsider.request('GET', firstTileUrl.replace(layerId, relativeId)),
-      outsider.request('GET', `/layers/${layerId}`),
-      outsider.request('DELETE', `/layers/${layerId}`),
-      outsider.request('DELETE', `/layers/${relativeId}`),
-      uploadLayer(outsider, secondScanPath, { layerId }),
+      nonMember.request('GET', firstTileUrl),
+      nonMember.request('GET', firstTileUrl.replace(layerId, relativeId)),
+      nonMember.request('GET', `/layers/${layerId}`),
+      nonMember.request('DELETE', `/layers/${layerId}`),
+      nonMember.request('DELETE', `/layers/${relativeId}`),
+      uploadLayer(nonMember, secondScanPath, { layerId }),
     ]);
     expect(replies.map((reply) => reply.status)).toEqual(Array(6).fill(404));
+  });
+
+  test.each([2, 10])('serves a tile %i zooms past the stored ones', async (zoomOffset) => {
+    const url = await getTileUrl(admin, layerId, zoomOffset);
+    expect((await admin.request('GET', url)).status).toBe(200);
+    expect((await admin.request('GET', url.replace(/\d+$/, '0'))).status).toBe(204);
   });
 
   test('lets a member read but not change it', async () => {

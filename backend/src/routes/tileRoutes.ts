@@ -1,11 +1,14 @@
 import { Router } from 'express';
 import { readFile as readFileWithCallback } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 import { promisify } from 'node:util';
+
+import type { TileAddress } from '@latvus/domain/layers/tileAddress.ts';
 
 import { getMember } from '../middleware/authentication.ts';
 import { getVersionDirectory } from '../raster/layerFiles.ts';
 import { createLayerNotFoundError } from '../raster/teamLayers.ts';
+import { findStoredAncestor, overzoomTile } from '../raster/tiles/overzoomTile.ts';
 import { getTilePath } from '../raster/tiles/tileFiles.ts';
 import type { ServerContext } from '../serverContext.ts';
 
@@ -27,6 +30,17 @@ function ignoreMissingFile(error: NodeJS.ErrnoException): null {
   return null;
 }
 
+/** Resolves to null where the layer is empty, and to undefined when `directory` does not exist. */
+async function readTile(directory: string, tile: TileAddress): Promise<Buffer | null | undefined> {
+  const bytes = await readFile(getTilePath(directory, tile)).catch(ignoreMissingFile);
+  if (bytes) return bytes;
+  const entries = await readdir(directory).catch(ignoreMissingFile);
+  if (!entries) return undefined;
+  const ancestor = findStoredAncestor(tile, entries);
+  const ancestorBytes = ancestor && (await readFile(getTilePath(directory, ancestor)).catch(ignoreMissingFile));
+  return ancestor && ancestorBytes && overzoomTile(tile, ancestor, ancestorBytes);
+}
+
 export function createTileRoutes({ settings }: ServerContext): Router {
   return Router().get('/tiles/:layerId/:dataVersion/:zoom/:x/:y', async (request, response) => {
     const { layerId, dataVersion, zoom, x, y } = request.params;
@@ -37,9 +51,8 @@ export function createTileRoutes({ settings }: ServerContext): Router {
 
     for (const teamId of [getMember(request).teamId, null]) {
       const directory = getVersionDirectory(settings.dataDirectory, { teamId, layerId, dataVersion });
-      const tilePath = getTilePath(directory, { zoom: Number(zoom), x: Number(x), y: Number(y) });
-      const bytes = await readFile(tilePath).catch(ignoreMissingFile);
-      if (!bytes && !(await stat(directory).catch(ignoreMissingFile))) continue;
+      const bytes = await readTile(directory, { zoom: Number(zoom), x: Number(x), y: Number(y) });
+      if (bytes === undefined) continue;
       response.setHeader('Cache-Control', 'private, max-age=31536000, immutable');
       if (bytes) response.setHeader('Content-Type', CONTENT_TYPE_BY_FIRST_BYTE[bytes[0]]).end(bytes);
       else response.status(204).end();
