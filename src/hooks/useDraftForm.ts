@@ -2,10 +2,12 @@ import { useEffect, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { convertDraftUnits, type FormDraft, type QuantityByField } from '../components/forms/draftUnits.ts';
 import { applyFormChanges, findChangedFields, type FormBase } from '../utils/formChanges.ts';
 import { useDraft } from './useDraft.ts';
 import { useLatestCallback } from './useLatestCallback.ts';
 import { useSchemaForm } from './useSchemaForm.ts';
+import { useUnits } from './useUnits.ts';
 
 interface DraftFormOptions<Values extends FieldValues, Output> {
   schema: z.ZodType<Output, Values>;
@@ -13,6 +15,8 @@ interface DraftFormOptions<Values extends FieldValues, Output> {
   recordValues: NoInfer<Values>;
   /** The changeId of the record as it is now. */
   changeId?: string | null;
+  /** The fields whose text is in the user's units. */
+  quantityByField?: QuantityByField<NoInfer<Values>>;
   draftKey: string;
   draftTitle: string;
   /** The route holds work of its own, so the draft stays even when the values are back at `recordValues`. */
@@ -41,20 +45,26 @@ export function useDraftForm<Values extends FieldValues, Output extends FieldVal
   schema,
   recordValues,
   changeId = null,
+  quantityByField = {},
   draftKey,
   draftTitle,
   hasUnsavedRouteParams,
 }: DraftFormOptions<Values, Output>): DraftForm<Values, Output> {
-  const { draft, saveDraft, clearDraft } = useDraft<{ values: Values; base: FormBase }>({
-    key: draftKey,
-    title: draftTitle,
-  });
+  const { unitSystem } = useUnits();
+  const {
+    draft: storedDraft,
+    saveDraft,
+    clearDraft,
+  } = useDraft<FormDraft<Values>>({ key: draftKey, title: draftTitle });
+  const [draft] = useState(
+    () => storedDraft && convertDraftUnits(storedDraft, unitSystem, quantityByField, recordValues),
+  );
   const [base, setBase] = useState<FormBase>(draft?.base ?? { values: recordValues, changeId });
   const form = useSchemaForm(schema, draft?.values ?? recordValues);
 
   const persistValues = useLatestCallback((values: Values) => {
     const isChanged = hasUnsavedRouteParams || findChangedFields(values, recordValues).length > 0;
-    return isChanged ? saveDraft({ values: { ...values }, base }) : clearDraft();
+    return isChanged ? saveDraft({ values: { ...values }, base, unitSystem }) : clearDraft();
   });
   const { subscribe } = form;
   useEffect(

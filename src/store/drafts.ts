@@ -1,10 +1,23 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import type { EditableEntity, RecordByEntity } from '@latvus/domain/records/entities.ts';
+
 import type { Draft } from '../services/storage/storageFormat.ts';
+import { selectRecord, selectRecordVersion } from './recordSelectors.ts';
 import type { AppThunk, RootState } from './storeTypes.ts';
 
 export function selectDraft<Value>({ data }: RootState, key: string): Draft<Value> | undefined {
   return data.drafts.get(key) as Draft<Value> | undefined;
+}
+
+/** Like selectRecord, but a draft under `draftKey` keeps the record in its editor when a colleague deletes it. */
+export function selectEditedRecord<Name extends EditableEntity>(
+  state: RootState,
+  entity: Name,
+  id: string,
+  draftKey: string,
+): RecordByEntity[Name] | undefined {
+  return selectDraft(state, draftKey) ? selectRecordVersion(state, entity, id) : selectRecord(state, entity, id);
 }
 
 /** Latest first. */

@@ -9,7 +9,7 @@ import { deleteMissionUpload } from './engine/uploadMissions.ts';
 import { writeGroups } from './engine/writeGroups.ts';
 import { selectRecordVersion } from './recordSelectors.ts';
 import { saveRecords } from './recordThunks.ts';
-import type { AppThunk } from './storeTypes.ts';
+import type { AppThunk, RootState } from './storeTypes.ts';
 
 /** Ends a pause. Resolves when everything is sent and received, or an attempt has failed; never rejects. */
 export function syncImmediately(): AppThunk {
@@ -84,11 +84,22 @@ export function markNoticesRead(notices: readonly StoredNotice[]): AppThunk {
   };
 }
 
+/** Keeps the photos that `version` lacks: their author gets no notice of a restore, and clean-up would delete them. */
+function addCurrentPhotos(state: RootState, version: RecordEdit): RecordEdit {
+  if (version.entity !== 'damageRecord') return version;
+  const currentKeys = selectRecordVersion(state, 'damageRecord', version.record.id)?.photoKeys ?? [];
+  const photoKeys = [...new Set([...version.record.photoKeys, ...currentKeys])];
+  return { ...version, record: { ...version.record, photoKeys } };
+}
+
 /** Saves overwritten `versions` as one new edit of the current versions. */
 export function restoreVersions(versions: readonly RecordEdit[]): AppThunk {
   return async (dispatch, getState) => {
     const edits = versions.map((version) =>
-      rebaseEdit(version, selectRecordVersion(getState(), version.entity, version.record.id)?.changeId),
+      rebaseEdit(
+        addCurrentPhotos(getState(), version),
+        selectRecordVersion(getState(), version.entity, version.record.id)?.changeId,
+      ),
     );
     await dispatch(saveRecords(edits));
   };

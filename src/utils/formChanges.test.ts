@@ -30,3 +30,11 @@ test('an edit of the same field is based on the version that the form opened', (
     changeId: 'opened',
   });
 });
+
+test('an edit restores a record that a colleague has deleted', () => {
+  const record = { note: '', heightM: 21.46, changeId: 'colleague', deleted: true };
+  expect(applyFormChanges({ ...edit, record, recordValues: base.values })).toMatchObject({
+    note: 'Wet ground',
+    deleted: false,
+  });
+});

@@ -26,6 +26,7 @@ export function findChangedFields(values: FormValues, previousValues: FormValues
 /**
  * Applies only the changed fields, so that untouched numbers keep their precision and a colleague's edit of another
  * field survives. When both changed one field, the result carries `base.changeId`, and the server reports the conflict.
+ * A deleted `record` is restored.
  */
 export function applyFormChanges<StoredRecord extends { changeId: string | null }>({
   record,
@@ -39,6 +40,7 @@ export function applyFormChanges<StoredRecord extends { changeId: string | null 
   return {
     ...record,
     ...Object.fromEntries(changedFields.map((name) => [name, output[name]])),
+    ...('deleted' in record && { deleted: false }),
     changeId: hasConflict ? base.changeId : record.changeId,
   };
 }

@@ -9,6 +9,7 @@ import { type Action, ACTION_TYPE_LABELS } from '@latvus/domain/records/action.t
 import { AppButton } from '../../components/AppButton.tsx';
 import { DetailRow } from '../../components/DetailRow.tsx';
 import { EditingHint } from '../../components/EditingHint.tsx';
+import { DeletionNotice } from '../../components/forms/DeletionNotice.tsx';
 import { DraftNotice } from '../../components/forms/DraftNotice.tsx';
 import { FieldFrame } from '../../components/forms/FieldFrame.tsx';
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
@@ -59,7 +60,8 @@ export function ActionEditor({
     schema,
     recordValues: createActionFormValues(action, unitSystem),
     changeId: action.changeId,
-    draftKey: `${draftKey}/${unitSystem}`,
+    quantityByField: { volumeM3: 'volume', pricePerM3: 'pricePerVolume' },
+    draftKey,
     draftTitle: isNew ? 'New action' : ACTION_TYPE_LABELS[action.type],
   });
   const validFields = schema.safeParse(useWatch({ control: form.control })).data;
@@ -100,6 +102,7 @@ export function ActionEditor({
         </>
       }
     >
+      {action.deleted && <DeletionNotice />}
       <DraftNotice draft={draft} />
       <EditingHint recordId={action.id} />
       <ActionFormFields

@@ -7,6 +7,7 @@ import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { useServices } from '../../hooks/useServices.ts';
 import type { ScreenProps, StackParams } from '../../navigation/types.ts';
 import { createPrefilledAction } from '../../store/actionThunks.ts';
+import { selectEditedRecord } from '../../store/drafts.ts';
 import { useAppSelector, useAppStore } from '../../store/hooks.ts';
 import { selectCompartments } from '../../store/planSelectors.ts';
 import { selectRecord } from '../../store/recordSelectors.ts';
@@ -37,7 +38,10 @@ export function ActionEditorScreen({ route, navigation }: ScreenProps<'ActionEdi
   const store = useAppStore();
   const { createId } = useServices();
   const [newAction] = useState(() => createNewAction(store.getState(), createId(), route.params));
-  const action = useAppSelector((state) => (actionId ? selectRecord(state, 'action', actionId) : newAction));
+  const draftKey = `action/${actionId ?? salvageDamageId ?? `${compartmentIds[0] ?? propertyId}+${compartmentIds.length}`}`;
+  const action = useAppSelector((state) =>
+    actionId ? selectEditedRecord(state, 'action', actionId, draftKey) : newAction,
+  );
   const damage = useAppSelector((state) => selectRecord(state, 'damageRecord', salvageDamageId ?? ''));
   useLayoutEffect(
     () => navigation.setOptions({ title: actionId ? 'Edit action' : 'New action' }),
@@ -51,7 +55,7 @@ export function ActionEditorScreen({ route, navigation }: ScreenProps<'ActionEdi
       action={action}
       isNew={!actionId}
       isForProposal={isForProposal}
-      draftKey={`action/${actionId ?? salvageDamageId ?? `${compartmentIds[0] ?? propertyId}+${compartmentIds.length}`}`}
+      draftKey={draftKey}
       damagedVolumeM3={damage?.damagedVolumeM3 ?? 0}
       onClose={navigation.goBack}
     />

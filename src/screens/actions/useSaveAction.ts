@@ -12,7 +12,7 @@ import { useServices } from '../../hooks/useServices.ts';
 import { completeAction, createPrefilledAction, saveActions } from '../../store/actionThunks.ts';
 import { useAppDispatch, useAppStore } from '../../store/hooks.ts';
 import { selectActions, selectCompartmentsByIds } from '../../store/planSelectors.ts';
-import { selectRecord } from '../../store/recordSelectors.ts';
+import { selectRecordVersion } from '../../store/recordSelectors.ts';
 import { formatStandFigures } from '../compartments/compartmentText.ts';
 
 const PREVIEW_FIGURES = [
@@ -82,7 +82,7 @@ export function useSaveAction(): (action: Action) => Promise<boolean> {
 
   return async (action) => {
     const isCompleted =
-      action.status === 'done' && selectRecord(store.getState(), 'action', action.id)?.status !== 'done';
+      action.status === 'done' && selectRecordVersion(store.getState(), 'action', action.id)?.status !== 'done';
     const choice = isCompleted ? await requestUpdateChoice(action) : 'keep';
     if (choice === null) return false;
     await dispatch(choice === 'update' ? completeAction(action) : saveActions([action]));

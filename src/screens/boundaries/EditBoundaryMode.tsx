@@ -2,9 +2,9 @@ import { type ComponentType, type ReactElement, useState } from 'react';
 
 import { useOpenMap } from '../../hooks/useAppNavigation.ts';
 import { useEditingHint } from '../../hooks/useEditingHint.ts';
-import { selectDraft } from '../../store/drafts.ts';
+import { selectDraft, selectEditedRecord } from '../../store/drafts.ts';
 import { useAppSelector, useAppStore } from '../../store/hooks.ts';
-import { selectPropertyRecords, selectRecord, selectRecordVersion } from '../../store/recordSelectors.ts';
+import { selectPropertyRecords, selectRecord } from '../../store/recordSelectors.ts';
 import type { MapModeProps } from '../map/mapModeProps.ts';
 import { BoundaryPicker } from './BoundaryPicker.tsx';
 import type { BoundaryTool, BoundaryToolProps } from './boundaryToolProps.ts';
@@ -37,11 +37,8 @@ function CompartmentBoundaryEditor(toolProps: Omit<BoundaryToolProps, 'onChangeT
 export function EditBoundaryMode({ propertyId, recordId = '', onExit }: MapModeProps): ReactElement | null {
   const openMap = useOpenMap();
   const property = useAppSelector((state) => selectRecord(state, 'property', propertyId));
-  // Unsaved points keep the editor open when a colleague deletes the compartment.
   const compartment = useAppSelector((state) =>
-    selectDraft(state, getPointDraftKey(recordId))
-      ? selectRecordVersion(state, 'compartment', recordId)
-      : selectRecord(state, 'compartment', recordId),
+    selectEditedRecord(state, 'compartment', recordId, getPointDraftKey(recordId)),
   );
   const compartments = useAppSelector((state) => selectPropertyRecords(state, 'compartment', propertyId));
   const openRecord = (selectedId: string): void => openMap({ propertyId, mode: 'editBoundary', recordId: selectedId });

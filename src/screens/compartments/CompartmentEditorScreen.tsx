@@ -8,6 +8,7 @@ import { AppButton } from '../../components/AppButton.tsx';
 import { EditingHint } from '../../components/EditingHint.tsx';
 import { createChipOptions } from '../../components/FilterChips.tsx';
 import { ChoiceField } from '../../components/forms/ChoiceField.tsx';
+import { DeletionNotice } from '../../components/forms/DeletionNotice.tsx';
 import { DraftNotice } from '../../components/forms/DraftNotice.tsx';
 import { FieldRow } from '../../components/forms/FieldRow.tsx';
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
@@ -20,13 +21,17 @@ import { useDraftForm } from '../../hooks/useDraftForm.ts';
 import { useEditingHint } from '../../hooks/useEditingHint.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
+import { selectEditedRecord } from '../../store/drafts.ts';
 import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectRecord } from '../../store/recordSelectors.ts';
 import { saveRecords } from '../../store/recordThunks.ts';
 import { createCompartmentFormSchema, createCompartmentFormValues } from './compartmentForm.ts';
 
 const SPECIES_OPTIONS = createChipOptions(SPECIES_LABELS);
 const SITE_CLASS_OPTIONS = [1, 2, 3, 4, 5, 6].map((value) => ({ value, label: String(value) }));
+
+function getDraftKey(compartmentId: string): string {
+  return `compartment/${compartmentId}`;
+}
 
 function CompartmentEditor({ compartment, onClose }: { compartment: Compartment; onClose: () => void }): ReactElement {
   const dispatch = useAppDispatch();
@@ -37,8 +42,8 @@ function CompartmentEditor({ compartment, onClose }: { compartment: Compartment;
     schema: createCompartmentFormSchema(unitSystem),
     recordValues: createCompartmentFormValues(agedCompartment, unitSystem),
     changeId: compartment.changeId,
-    // The draft holds text in display units, so it must not be restored under the other unitSystem.
-    draftKey: `compartment/${compartment.id}/${unitSystem}`,
+    quantityByField: { meanHeightM: 'length', volumeM3Ha: 'volumePerArea' },
+    draftKey: getDraftKey(compartment.id),
     draftTitle: `Compartment ${compartment.number}`,
   });
   const { control } = form;
@@ -60,6 +65,7 @@ function CompartmentEditor({ compartment, onClose }: { compartment: Compartment;
 
   return (
     <Screen footer={<SubmitButton form={form} label="Save" onSubmit={saveCompartment} />}>
+      {compartment.deleted && <DeletionNotice />}
       <DraftNotice draft={draft} />
       <EditingHint recordId={compartment.id} />
       <FieldRow>
@@ -86,7 +92,10 @@ function CompartmentEditor({ compartment, onClose }: { compartment: Compartment;
 }
 
 export function CompartmentEditorScreen({ route, navigation }: ScreenProps<'CompartmentEditor'>): ReactElement {
-  const compartment = useAppSelector((state) => selectRecord(state, 'compartment', route.params.compartmentId));
+  const { compartmentId } = route.params;
+  const compartment = useAppSelector((state) =>
+    selectEditedRecord(state, 'compartment', compartmentId, getDraftKey(compartmentId)),
+  );
   if (!compartment) return <MissingRecord recordLabel="compartment" />;
   return <CompartmentEditor key={compartment.id} compartment={compartment} onClose={navigation.goBack} />;
 }

@@ -3,14 +3,17 @@ import { type ReactElement, useLayoutEffect, useMemo } from 'react';
 import { MissingRecord } from '../../components/MissingRecord.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { createDamageRecord } from '../../store/damageThunks.ts';
+import { selectEditedRecord } from '../../store/drafts.ts';
 import { useAppSelector, useAppStore } from '../../store/hooks.ts';
-import { selectRecord } from '../../store/recordSelectors.ts';
 import { DamageForm } from './DamageForm.tsx';
+import { getDamageDraftKey } from './useOpenDamageForm.ts';
 
 export function DamageEditorScreen({ route, navigation }: ScreenProps<'DamageEditor'>): ReactElement {
   const { propertyId, damageId, observation } = route.params;
   const store = useAppStore();
-  const savedDamage = useAppSelector((state) => selectRecord(state, 'damageRecord', damageId));
+  const savedDamage = useAppSelector((state) =>
+    selectEditedRecord(state, 'damageRecord', damageId, getDamageDraftKey(propertyId, damageId)),
+  );
   const newDamage = useMemo(
     () => observation && createDamageRecord(store.getState(), damageId, propertyId, observation),
     [store, damageId, propertyId, observation],

@@ -7,6 +7,7 @@ import { type DamageRecord, damageRecordSchema } from '@latvus/domain/records/da
 import { AppButton } from '../../components/AppButton.tsx';
 import { EditingHint } from '../../components/EditingHint.tsx';
 import { ChoiceField } from '../../components/forms/ChoiceField.tsx';
+import { DeletionNotice } from '../../components/forms/DeletionNotice.tsx';
 import { DraftNotice } from '../../components/forms/DraftNotice.tsx';
 import { createNumberInputSchema, formatNumberInput } from '../../components/forms/numberInput.ts';
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
@@ -48,6 +49,7 @@ export function DamageForm({ damage, isNew }: { damage: DamageRecord; isNew: boo
       damagedVolumeM3: formatNumberInput(damage.damagedVolumeM3, volumeUnit),
     },
     changeId: damage.changeId,
+    quantityByField: { damagedVolumeM3: volumeUnit.quantity },
     draftKey: getDamageDraftKey(propertyId, id),
     draftTitle: DAMAGE_DRAFT_TITLE,
     hasUnsavedRouteParams: isNew,
@@ -85,6 +87,7 @@ export function DamageForm({ damage, isNew }: { damage: DamageRecord; isNew: boo
 
   return (
     <Screen footer={<SubmitButton form={form} label="Save" isDisabled={isStoringPhotos} onSubmit={saveDamage} />}>
+      {damage.deleted && <DeletionNotice />}
       {!isNew && <DraftNotice draft={draft} />}
       <EditingHint recordId={id} />
       <DamageLocationCard damage={damage} />

@@ -7,6 +7,7 @@ import { DEFAULT_FLIGHT_SETTINGS } from '@latvus/domain/records/flightMission.ts
 import { AppButton } from '../../../components/AppButton.tsx';
 import { ButtonRow } from '../../../components/ButtonRow.tsx';
 import { EditingHint } from '../../../components/EditingHint.tsx';
+import { DeletionNotice } from '../../../components/forms/DeletionNotice.tsx';
 import { DraftNotice } from '../../../components/forms/DraftNotice.tsx';
 import { FieldRow } from '../../../components/forms/FieldRow.tsx';
 import { NumberField, TextField } from '../../../components/forms/TextField.tsx';
@@ -19,10 +20,9 @@ import { useEditingHint } from '../../../hooks/useEditingHint.ts';
 import { useServices } from '../../../hooks/useServices.ts';
 import { useUnits } from '../../../hooks/useUnits.ts';
 import type { ScreenProps } from '../../../navigation/types.ts';
-import { deleteDraft } from '../../../store/drafts.ts';
+import { deleteDraft, selectEditedRecord } from '../../../store/drafts.ts';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks.ts';
 import { saveFlightPlan } from '../../../store/missionThunks.ts';
-import { selectRecord } from '../../../store/recordSelectors.ts';
 import { formatDate } from '../../../utils/formatDate.ts';
 import { FlightFigures } from './FlightFigures.tsx';
 import { createFlightFormSchema, type FlightFields, formatFlightForm } from './flightForm.ts';
@@ -35,14 +35,16 @@ export function FlightPlannerScreen({ route, navigation }: ScreenProps<'FlightPl
   const openMap = useOpenMap();
   const { createId } = useServices();
   const { unitSystem, getUnitLabel } = useUnits();
-  const mission = useAppSelector((state) => selectRecord(state, 'flightMission', missionId ?? ''));
+  const draftKey = `flight/${missionId ?? propertyId}`;
+  const mission = useAppSelector((state) => selectEditedRecord(state, 'flightMission', missionId ?? '', draftKey));
   const [defaultFields] = useState(() => ({ ...DEFAULT_FLIGHT_SETTINGS, name: `Flight ${formatDate(Date.now())}` }));
   const schema = useMemo(() => createFlightFormSchema(unitSystem), [unitSystem]);
   const { form, draft, applyChanges } = useDraftForm({
     schema,
     recordValues: formatFlightForm(mission ?? defaultFields, unitSystem),
     changeId: mission?.changeId,
-    draftKey: `flight/${missionId ?? propertyId}/${unitSystem}`,
+    quantityByField: { altitudeM: 'length' },
+    draftKey,
     draftTitle: 'Flight plan',
   });
   useEditingHint('flightMission', missionId ?? null);
@@ -86,6 +88,7 @@ export function FlightPlannerScreen({ route, navigation }: ScreenProps<'FlightPl
         </ButtonRow>
       }
     >
+      {mission?.deleted && <DeletionNotice />}
       <DraftNotice draft={draft} />
       {mission && <EditingHint recordId={mission.id} />}
       <FlightPreview area={area} path={plan?.path} />
