@@ -23,9 +23,9 @@ export class MemoryJobQueue implements JobQueue {
   private wakeTimer: NodeJS.Timeout | undefined;
 
   async enqueue<Payload>({ name }: JobType<Payload>, payload: Payload, options: JobOptions = {}): Promise<void> {
-    const { jobKey, delayMs = 0 } = options;
+    const { jobKey } = options;
     this.waitingJobs = this.waitingJobs.filter((job) => jobKey === undefined || job.jobKey !== jobKey);
-    const runTimeMs = performance.now() + delayMs;
+    const runTimeMs = performance.now();
     this.waitingJobs.push({ ...options, name, payloadJson: JSON.stringify(payload), runTimeMs, attemptCount: 0 });
     this.startDueJobs();
   }

@@ -3,9 +3,9 @@ import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
 import type { GeoTiffLayout } from '@latvus/backend/geotiff/geoTiffFields.ts';
-import { writeGeoTiff } from '@latvus/backend/geotiff/geoTiffWriter.ts';
 import type { LayerImportStatus } from '@latvus/domain/layers/layerImport.ts';
 
+import { writeGeoTiff } from '../support/writeGeoTiff.ts';
 import type { ApiClient } from './apiClient.ts';
 
 /** 1.2 × 0.8 km in ETRS-TM35FIN, around the first rectangles of createRectangle. */

@@ -5,12 +5,12 @@ import { createGeoTiffFields, GEOTIFF_TILE_SIZE_PX, type GeoTiffLayout } from '.
 import { encodeTiffDirectory, encodeTiffHeader, TIFF_HEADER_BYTES } from './tiffDirectory.ts';
 
 /** RGBA bytes or one band of floats: 4 bytes a pixel in both formats, row by row from the top left. */
-type Pixels = Uint8Array | Uint8ClampedArray | Float32Array;
+export type Pixels = Uint8Array | Uint8ClampedArray | Float32Array;
 
 /** Appends a result of `encodeGeoTiffTile`. Calls may overlap and come in any order. */
 type GeoTiffTileWriter = (column: number, row: number, encodedTile: Uint8Array) => Promise<void>;
 
-const TILE_ROW_BYTES = GEOTIFF_TILE_SIZE_PX * 4;
+export const TILE_ROW_BYTES = GEOTIFF_TILE_SIZE_PX * 4;
 const TILE_BYTES = GEOTIFF_TILE_SIZE_PX * TILE_ROW_BYTES;
 // Under the 2^32 limit of classic offsets, with room for the directory and for incompressible tiles.
 const MAX_CLASSIC_PIXEL_BYTES = 4e9;
@@ -28,7 +28,7 @@ export function encodeGeoTiffTile(pixels: Pixels): Uint8Array {
   return deflateSync(differences, { strategy: constants.Z_RLE, chunkSize: TILE_BYTES });
 }
 
-function createEmptyTile({ pixelFormat, noDataValue = 0 }: GeoTiffLayout): Pixels {
+export function createEmptyTile({ pixelFormat, noDataValue = 0 }: GeoTiffLayout): Pixels {
   return pixelFormat === 'rgba' ? new Uint8Array(TILE_BYTES) : new Float32Array(TILE_BYTES / 4).fill(noDataValue);
 }
 
@@ -67,23 +67,4 @@ export async function streamGeoTiff(
   } finally {
     await file.close();
   }
-}
-
-/** Writes a raster that is wholly in memory. */
-export function writeGeoTiff(filePath: string, layout: GeoTiffLayout, pixels: Pixels): Promise<void> {
-  const bytes = new Uint8Array(pixels.buffer, pixels.byteOffset, pixels.byteLength);
-  return streamGeoTiff(filePath, layout, async (writeTile) => {
-    for (let top = 0; top < layout.heightPx; top += GEOTIFF_TILE_SIZE_PX) {
-      for (let left = 0; left < layout.widthPx; left += GEOTIFF_TILE_SIZE_PX) {
-        const tile = createEmptyTile(layout);
-        const tileBytes = new Uint8Array(tile.buffer);
-        const rowBytes = Math.min(GEOTIFF_TILE_SIZE_PX, layout.widthPx - left) * 4;
-        for (let row = 0; row < Math.min(GEOTIFF_TILE_SIZE_PX, layout.heightPx - top); row++) {
-          const offset = ((top + row) * layout.widthPx + left) * 4;
-          tileBytes.set(bytes.subarray(offset, offset + rowBytes), row * TILE_ROW_BYTES);
-        }
-        await writeTile(left / GEOTIFF_TILE_SIZE_PX, top / GEOTIFF_TILE_SIZE_PX, encodeGeoTiffTile(tile));
-      }
-    }
-  });
 }

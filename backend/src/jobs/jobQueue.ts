@@ -14,7 +14,6 @@ export interface JobOptions {
   queueName?: string;
   /** Lower values run first. Defaults to 0. */
   priority?: number;
-  delayMs?: number;
 }
 
 export interface JobQueue {

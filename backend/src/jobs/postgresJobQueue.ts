@@ -6,12 +6,11 @@ import type { JobQueue } from './jobQueue.ts';
 /** graphile-worker's own limit of 25 attempts stays, because JobHandler.execute enforces maxAttempts. */
 export function createPostgresJobQueue(database: Database): JobQueue {
   return {
-    async enqueue({ name }, payload, { jobKey = null, queueName = null, priority = 0, delayMs = 0 } = {}) {
+    async enqueue({ name }, payload, { jobKey = null, queueName = null, priority = 0 } = {}) {
       await sql`
         select id from graphile_worker.add_job(
           ${name}, ${JSON.stringify(payload)}::json,
-          job_key => ${jobKey}, queue_name => ${queueName}, priority => ${priority},
-          run_at => now() + ${delayMs} * interval '1 millisecond'
+          job_key => ${jobKey}, queue_name => ${queueName}, priority => ${priority}
         )
       `.execute(database);
     },

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 
-import { writeGeoTiff } from '@latvus/backend/geotiff/geoTiffWriter.ts';
 import type { LayerKind } from '@latvus/domain/records/mapLayer.ts';
 
+import { writeGeoTiff } from '../../support/writeGeoTiff.ts';
 import { expandExtent, type Extent, SCENE_ORIGIN } from '../scene/coordinates.ts';
 import { rasterizeCanopy, renderOverheadView } from '../scene/overheadView.ts';
 import { listTrees } from '../scene/trees.ts';
