@@ -7,7 +7,7 @@ import { selectPropertyLayers } from '../store/layerSettings.ts';
 import { selectMissingRegions, selectOfflineMap } from '../store/offlineMapSelectors.ts';
 import { downloadOfflineMap } from '../store/offlineMapThunks.ts';
 import type { RootState } from '../store/storeTypes.ts';
-import { selectSyncStatus } from '../store/syncSelectors.ts';
+import { selectIsOnline } from '../store/syncSelectors.ts';
 
 /** A larger update waits for the user, who may be on metered data. */
 const MAX_AUTOMATIC_BYTES = 25e6;
@@ -24,7 +24,7 @@ function selectUpdateKey(state: RootState, propertyId: string): string {
 /** Keeps the property's offline map, if it has one, up to date with its layers and its area. */
 export function useOfflineMapRefresh(propertyId: string): void {
   const store = useAppStore();
-  const isOnline = useAppSelector((state) => selectSyncStatus(state).isOnline);
+  const isOnline = useAppSelector(selectIsOnline);
   const updateKey = useAppSelector((state) => selectUpdateKey(state, propertyId));
   useEffect(() => {
     if (!isOnline || updateKey === '') return;

@@ -24,11 +24,11 @@ test('a scan from before a final felling does not make the stand harvest-ready a
 
   const felling = await device.saveRecord('action', createActionPayload(property.id, { compartmentIds: [id] }));
   await device.dispatch(completeAction({ ...felling, status: 'done' }));
-  await device.syncFully();
+  await device.completeSync();
   expect(listCandidates()).toEqual([]);
 
   const felled = device.getRecord('compartment', id);
   await device.saveRecord('compartment', applyEnteredFigures(felled, { ...felled, volumeM3Ha: 160 }, new Date()));
-  await device.syncFully();
+  await device.completeSync();
   expect([device.getRecord('compartment', id).rasterHeightM, listCandidates()]).toEqual([25, []]);
 });

@@ -46,7 +46,7 @@ test('an upload resumes after a restart without resending, and then requests pro
   device.setConnected(false);
   await device.restartApp();
   const uploadFile = vi.spyOn(device.services.fileTransfer, 'uploadFile');
-  await device.syncFully();
+  await device.completeSync();
 
   expect(uploadFile).toHaveBeenCalledTimes(12);
   expect(await anna.findRecord('flightMission', missionId)).toMatchObject({
@@ -63,7 +63,7 @@ test('a refused file and a refused processing request are reported with the serv
 }) => {
   const missionId = await createOfflineMission(device, property);
   await device.dispatch(queueMissionPhotos(missionId, [files[0], await createPhotoFile('no-gps.jpg')]));
-  await device.syncFully();
+  await device.completeSync();
   expect(selectMissionUpload(device.state, missionId)).toMatchObject({
     isFinished: true,
     uploadedCount: 1,
@@ -86,7 +86,7 @@ test('an import that was killed while copying is not processed until the rest is
   device.dispatch(queueMissionPhotos(missionId, files));
   await waitFor(() => expect(importFile).toHaveBeenCalledTimes(21));
   await device.restartApp();
-  await device.syncFully();
+  await device.completeSync();
   expect(await anna.findRecord('flightMission', missionId)).toMatchObject({
     state: 'uploading',
     uploadedPhotoCount: 20,
@@ -95,7 +95,7 @@ test('an import that was killed while copying is not processed until the rest is
 
   const uploadFile = vi.spyOn(device.services.fileTransfer, 'uploadFile');
   await device.dispatch(queueMissionPhotos(missionId, files));
-  await device.syncFully();
+  await device.completeSync();
   expect(uploadFile).toHaveBeenCalledOnce();
   expect(await anna.findRecord('flightMission', missionId)).toMatchObject({ state: 'processing' });
 });

@@ -36,7 +36,7 @@ const test = teamTest.extend({
         const layer = { ...createLayerRecord(version, CONTENT), ...fields };
         await runTeamTransaction(context, anna.user.teamId, (transaction) => saveMapLayer(transaction, layer));
         await removeOtherVersions(version);
-        await device.syncFully();
+        await device.completeSync();
         return version.dataVersion;
       },
       download: () => device.dispatch(downloadOfflineMap(property.id)),

@@ -25,13 +25,13 @@ test('a record and its photos are one item, which is pending until the last phot
   expect(selectSyncItems(device.state)).toMatchObject([{ type: 'pending', photoCount: 2 }]);
 
   server.faults.add({ type: 'fail' }, { pathPrefix: '/media' });
-  await device.syncFully();
+  await device.completeSync();
   expect(await anna.findRecord('damageRecord', damage.id)).toBeDefined();
   expect([device.status.pendingCount, selectPropertySyncState(device.state, property.id)]).toEqual([1, 'pending']);
 
   server.faults.clear();
   await device.restartApp();
-  await device.syncFully();
+  await device.completeSync();
   expect([device.status.pendingCount, selectPropertySyncState(device.state, property.id)]).toEqual([0, 'synced']);
 });
 
@@ -40,7 +40,7 @@ test('a colleague downloads a photo once, and then has it offline', async ({ pro
   const {
     photoKeys: [key],
   } = await saveDamageWithPhotos(device, property.id, [file]);
-  await device.syncFully();
+  await device.completeSync();
 
   const downloadFile = vi.spyOn(benDevice.services.fileTransfer, 'downloadFile');
   await Promise.all([benDevice.dispatch(loadPhotoPath(key)), benDevice.dispatch(loadPhotoPath(key))]);
@@ -56,14 +56,14 @@ test('a refused photo is listed with the reason, blocks no other, and can be dis
 }) => {
   const files = [createPickedFile('text.jpg', Buffer.from('not an image')), await createPhotoFile()];
   const { id, photoKeys } = await saveDamageWithPhotos(device, property.id, files);
-  await device.syncFully();
+  await device.completeSync();
   expect(device.status).toMatchObject({ pendingCount: 0, rejectedCount: 1 });
   expect(selectSyncItems(device.state)).toMatchObject([
     { type: 'rejectedPhotos', photoCount: 1, message: expect.stringMatching(/photo|image/) },
   ]);
 
   await device.dispatch(discardRejectedPhotos(id));
-  await device.syncFully();
+  await device.completeSync();
   expect(await anna.findRecord('damageRecord', id)).toMatchObject({ photoKeys: [photoKeys[1]] });
   expect(selectSyncItems(device.state)).toEqual([]);
 });

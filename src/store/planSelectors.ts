@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { DEFAULT_CURRENCY } from '@latvus/domain/api/accounts.ts';
 import { sortByNumber } from '@latvus/domain/compartments/sortByNumber.ts';
 import { indexFellingHistory } from '@latvus/domain/harvest/fellingHistory.ts';
 import { findHarvestCandidates } from '@latvus/domain/harvest/harvestCandidates.ts';
@@ -89,6 +90,6 @@ export function selectProposalParties(
   return {
     buyerName: proposal.buyerName ?? selectUser(state)?.displayName ?? '',
     ownerName: proposal.ownerName || (selectRecord(state, 'property', proposal.propertyId)?.ownerName ?? ''),
-    currency: proposal.currency ?? selectTeam(state)?.currency ?? 'EUR',
+    currency: proposal.currency ?? selectTeam(state)?.currency ?? DEFAULT_CURRENCY,
   };
 }

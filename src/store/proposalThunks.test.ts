@@ -15,7 +15,7 @@ const SIGNATURE = { signerName: 'Aino Virtanen', path: 'M1 1L9 9' };
 const test = teamTest.extend({
   draft: async ({ device, compartment }, provide) => {
     const draft = await device.dispatch(createHarvestProposal([compartment]));
-    await device.syncFully();
+    await device.completeSync();
     await provide(draft);
   },
 });
@@ -29,13 +29,13 @@ const DRAFT_CHANGES = {
 test.for(Object.keys(DRAFT_CHANGES).flatMap((changeName) => [true, false].map((isFirst) => [changeName, isFirst])))(
   "a signed offline acceptance outranks a colleague's later %s of the draft (pushed first: %s)",
   async ([changeName, isFirst], { anna, device, draft, benDevice }) => {
-    await benDevice.syncFully();
+    await benDevice.completeSync();
     const devices = isFirst ? [device, benDevice] : [benDevice, device];
     for (const offlineDevice of devices) offlineDevice.setConnected(false);
     await device.dispatch(advanceProposal(draft.id, 'accepted', SIGNATURE));
     benDevice.clockErrorMs = 60_000;
     await benDevice.dispatch(DRAFT_CHANGES[changeName](draft));
-    for (const offlineDevice of devices) await offlineDevice.syncFully();
+    for (const offlineDevice of devices) await offlineDevice.completeSync();
 
     expect(await anna.findRecord('proposal', draft.id)).toMatchObject({
       status: 'accepted',
@@ -44,7 +44,7 @@ test.for(Object.keys(DRAFT_CHANGES).flatMap((changeName) => [true, false].map((i
       deleted: false,
     });
     expect(await anna.findRecord('action', draft.actionIds[0])).toMatchObject({ status: 'planned', deleted: false });
-    await benDevice.syncFully();
+    await benDevice.completeSync();
     expect(benDevice.status.noticeCount + benDevice.status.rejectedCount).toBe(1);
   },
 );

@@ -56,7 +56,7 @@ test('a group that is larger than an AsyncStorage row survives a restart and is 
   expect(JSON.stringify(device.getRecord('compartment', savedEdits[2].record.id))).toBe(
     JSON.stringify(savedEdits[2].record),
   );
-  await device.syncFully();
+  await device.completeSync();
   expect(device.status).toMatchObject({ pendingCount: 0, rejectedCount: 0 });
 });
 
@@ -66,12 +66,12 @@ test('lists keep their identity through changes elsewhere and repeated deliverie
   device,
 }) => {
   await device.saveRecord('compartment', { ...compartment, ageYears: 1 });
-  await device.syncFully();
+  await device.completeSync();
   const compartments = selectPropertyRecords(device.state, 'compartment', property.id);
 
   const otherProperty = await device.saveRecord('property', createPropertyPayload());
   await device.dispatch(importRecords(createEdits(otherProperty.id, [createRectangle(1)])));
-  await device.syncFully();
+  await device.completeSync();
   expect(selectPropertyRecords(device.state, 'compartment', property.id)).toBe(compartments);
 
   const allCompartments = selectRecords(device.state, 'compartment');

@@ -66,14 +66,14 @@ test('unsent work is neither shown to nor sent as the next user, and its author 
   expect(device.deviceState.tokens.size).toBe(0);
 
   await device.signIn(ben);
-  await device.syncFully();
+  await device.completeSync();
   expect(device.getRecord('damageRecord', damage.id)).toBeUndefined();
   expect(selectDrafts(device.state)).toEqual([]);
   expect(await anna.findRecord('damageRecord', damage.id)).toBeUndefined();
 
   await device.dispatch(signOut());
   await device.signIn(anna);
-  await device.syncFully();
+  await device.completeSync();
   expect(await anna.findRecord('damageRecord', damage.id)).toMatchObject({ createdBy: anna.user.id });
   expect(selectDrafts(device.state)).toHaveLength(1);
 });
@@ -89,12 +89,12 @@ test('a reply that is in flight at sign-out does not reach the next user’s dat
   const damage = await device.saveRecord('damageRecord', createDamagePayload(property.id));
   await device.dispatch(signOut());
   await device.signIn(ben);
-  await device.syncFully();
+  await device.completeSync();
   expect(device.state.data.groups.size).toBe(0);
 
   await device.dispatch(signOut());
   await device.signIn(anna);
-  await device.syncFully();
+  await device.completeSync();
   expect(await anna.findRecord('damageRecord', damage.id)).toMatchObject({ createdBy: anna.user.id });
   expect(device.status).toMatchObject({ pendingCount: 0, noticeCount: 0 });
 });
@@ -144,7 +144,7 @@ test('an unreadable token store is not a sign-out', async ({ anna, property, dev
   expect(selectSessionStatus(device.state)).toBe('ready');
 
   readToken.mockRestore();
-  await device.syncFully();
+  await device.completeSync();
   expect(await anna.findRecord('damageRecord', damage.id)).toBeDefined();
 });
 
@@ -168,7 +168,7 @@ test('removal clears the team’s data but keeps unsent work, which is sent afte
 
   const { invitation } = await anna.requestBody('POST', '/team/members', { email: ben.user.email });
   await benDevice.dispatch(joinTeam(invitation.invitationCode));
-  await benDevice.syncFully();
+  await benDevice.completeSync();
   expect(benDevice.getRecord('property', property.id)).toBeDefined();
   expect((await anna.request('GET', `/media/${damage.photoKeys[0]}`)).status).toBe(200);
   expect(benDevice.services.crashReporter.recordedErrors).toEqual([]);
@@ -206,7 +206,7 @@ test('work queued for one team is not sent to the team that the user has moved t
 
   benDevice.setConnected(true);
   await waitFor(() => expect(selectTeam(benDevice.state)?.name).toBe('Competitor'));
-  await benDevice.syncFully();
+  await benDevice.completeSync();
   expect((await ben.pullAll()).records).toEqual([]);
   expect(selectRecords(benDevice.state, 'property')).toEqual([]);
 });

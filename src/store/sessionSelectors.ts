@@ -14,6 +14,10 @@ export function selectUser({ session }: RootState): User | null {
   return session.profile?.user ?? null;
 }
 
+export function selectIsAdmin(state: RootState): boolean {
+  return selectUser(state)?.role === 'admin';
+}
+
 export function selectTeam({ session }: RootState): Team | null {
   return session.profile?.team ?? null;
 }

@@ -58,9 +58,13 @@ export const selectUnreadNoticeGroups = createSelector([selectNoticeGroups], (gr
   groups.filter((notices) => notices.some(({ isRead }) => !isRead)),
 );
 
+export function selectIsOnline({ sync }: RootState): boolean {
+  return sync.isConnected && !sync.tasks.pull.lastError?.isConnectionError;
+}
+
 export const selectSyncStatus: (state: RootState) => SyncStatus = createSelector(
   [
-    ({ sync }: RootState) => sync.isConnected && !sync.tasks.pull.lastError?.isConnectionError,
+    selectIsOnline,
     ({ sync }: RootState) => Object.values(sync.tasks).some(({ state }) => state === 'running'),
     ({ sync }: RootState) => sync.tasks.push.state === 'paused' || sync.tasks.upload.state === 'paused',
     selectPendingCount,

@@ -16,11 +16,11 @@ test("restoring a damage record keeps both authors' photos", async ({ anna, prop
     photoKeys.push(await offlineDevice.dispatch(storePhoto(await createPhotoFile())));
     await offlineDevice.saveRecord('damageRecord', { ...damage, note: `Note ${index}`, photoKeys: [photoKeys[index]] });
   }
-  await benDevice.syncFully();
-  await device.syncFully();
+  await benDevice.completeSync();
+  await device.completeSync();
 
   await device.dispatch(restoreVersions(selectNoticeGroups(device.state)[0].map(getOverwrittenRecord)));
-  await device.syncFully();
+  await device.completeSync();
   expect(await anna.findRecord('damageRecord', damage.id)).toMatchObject({ note: 'Note 0', photoKeys });
   for (const key of photoKeys) expect((await anna.request('GET', `/media/${key}`)).status).toBe(200);
 });

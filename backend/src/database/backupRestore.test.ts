@@ -42,7 +42,7 @@ it('after the documented backup and restore, phones resend later work and keep u
   const laterProperty = await phones[0].saveRecord('property', createPropertyPayload({ name: 'After the backup' }));
   await phones[0].saveRecord('damageRecord', { ...damage, note: 'After the backup' });
   for (const phone of phones) {
-    await phone.syncFully();
+    await phone.completeSync();
     phone.setConnected(false);
   }
   const unsentDamage = await phones[1].saveRecord(
@@ -60,7 +60,7 @@ it('after the documented backup and restore, phones resend later work and keep u
   expect((await anna.request('GET', '/media/photo')).bytes.equals(photo)).toBe(true);
 
   for (const phone of phones.toReversed()) {
-    await phone.syncFully();
+    await phone.completeSync();
     expect(phone.status).toMatchObject({ pendingCount: 0, rejectedCount: 0, noticeCount: 0 });
     expect(phone.getRecord('damageRecord', unsentDamage.id)).toMatchObject({ note: 'Unsent' });
   }

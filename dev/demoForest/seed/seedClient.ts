@@ -2,14 +2,14 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 export interface SeedClient {
   /** Sends a GET without `body` and a POST with it. Rejects with an Error whose `cause` is the HTTP status. */
-  request: <Reply>(path: string, body?: object) => Promise<Reply>;
-  upload: <Reply>(path: string, fields: Record<string, string>, content: Blob, fileName: string) => Promise<Reply>;
+  sendRequest: <Reply>(path: string, body?: object) => Promise<Reply>;
+  uploadFile: <Reply>(path: string, fields: Record<string, string>, content: Blob, fileName: string) => Promise<Reply>;
 }
 
 const POLL_INTERVAL_MS = 500;
 
 export function createSeedClient(apiUrl: string, token = ''): SeedClient {
-  async function request<Reply>(path: string, body?: object): Promise<Reply> {
+  async function sendRequest<Reply>(path: string, body?: object): Promise<Reply> {
     const isMultipart = body instanceof FormData;
     const response = await fetch(apiUrl + path, {
       method: body ? 'POST' : 'GET',
@@ -27,12 +27,12 @@ export function createSeedClient(apiUrl: string, token = ''): SeedClient {
   }
 
   return {
-    request,
-    upload(path, fields, content, fileName) {
+    sendRequest,
+    uploadFile(path, fields, content, fileName) {
       const form = new FormData();
       for (const [name, value] of Object.entries(fields)) form.append(name, value);
       form.append('file', content, fileName);
-      return request(path, form);
+      return sendRequest(path, form);
     },
   };
 }
@@ -45,7 +45,7 @@ export function allowStatus<Reply>(status: number, reply: Promise<Reply>): Promi
 /** Polls the layer or mission at `path` until its job has ended. */
 export async function waitUntilReady(client: SeedClient, path: string): Promise<void> {
   for (;;) {
-    const { state, errorMessage } = await client.request<{ state: string; errorMessage: string | null }>(path);
+    const { state, errorMessage } = await client.sendRequest<{ state: string; errorMessage: string | null }>(path);
     if (state === 'ready') return;
     if (state === 'failed') throw new Error(`${path} failed: ${errorMessage}`);
     await sleep(POLL_INTERVAL_MS);

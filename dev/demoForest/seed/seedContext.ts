@@ -18,15 +18,15 @@ export interface SeedContext {
 
 /** Signs in, or signs up on the first run. Resolves to null when the account's password has been changed. */
 export async function authenticateLogin(apiUrl: string, login: TestLogin): Promise<AuthResponse | null> {
-  const { request } = createSeedClient(apiUrl);
+  const { sendRequest } = createSeedClient(apiUrl);
   return (
-    (await allowStatus(401, request<AuthResponse>('/auth/login', login))) ??
-    allowStatus(409, request<AuthResponse>('/auth/signup', login))
+    (await allowStatus(401, sendRequest<AuthResponse>('/auth/login', login))) ??
+    allowStatus(409, sendRequest<AuthResponse>('/auth/signup', login))
   );
 }
 
 async function pullRecordIds(client: SeedClient, since?: string): Promise<string[]> {
-  const page = await client.request<PullResponse>(
+  const page = await client.sendRequest<PullResponse>(
     since ? `/sync/pull?since=${encodeURIComponent(since)}` : '/sync/pull',
   );
   const ids = page.records.map(({ record }) => record.id);
@@ -38,13 +38,13 @@ export async function createSeedContext(apiUrl: string, adminSession: AuthRespon
   const admin = createSeedClient(apiUrl, adminSession.token);
   const teamId =
     adminSession.user.teamId ??
-    (await admin.request<{ team: Team }>('/team', { name: 'Synthetic demo forest', currency: 'EUR' })).team.id;
+    (await admin.sendRequest<{ team: Team }>('/team', { name: 'Synthetic demo forest', currency: 'EUR' })).team.id;
   const colleagueSession = await authenticateLogin(apiUrl, TEST_LOGINS[1]);
   if (colleagueSession?.user.teamId === null) {
-    const { invitation } = await admin.request<{ invitation: Invitation }>('/team/members', {
+    const { invitation } = await admin.sendRequest<{ invitation: Invitation }>('/team/members', {
       email: colleagueSession.user.email,
     });
-    await createSeedClient(apiUrl, colleagueSession.token).request('/team/join', {
+    await createSeedClient(apiUrl, colleagueSession.token).sendRequest('/team/join', {
       invitationCode: invitation.invitationCode,
     });
   }
@@ -59,7 +59,7 @@ export async function createSeedContext(apiUrl: string, adminSession: AuthRespon
       const changes = edits
         .filter(({ record }) => !existingIds.has(record.id))
         .map(({ entity, record }) => ({ entity, recordId: record.id, op: 'upsert', payload: record }));
-      const { results } = await author.request<PushResponse>('/sync/push', { changes });
+      const { results } = await author.sendRequest<PushResponse>('/sync/push', { changes });
       const failure = results.find(({ status }) => status !== 'applied');
       if (failure) throw new Error(`A demo record was ${failure.status}: ${failure.message}`);
     },

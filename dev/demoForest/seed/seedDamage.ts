@@ -57,7 +57,7 @@ export async function seedDamage(
     damagedVolumeM3: 6,
     note: 'Bore dust and resin flow on about ten spruces.',
   });
-  await colleague.upload(
+  await colleague.uploadFile(
     '/media',
     { recordId: storm.id, key: photoKey },
     new Blob([await renderDamagePhoto()]),

@@ -14,7 +14,7 @@ export async function seedLayer({ admin }: SeedContext, layer: DemoLayer, output
   const idPath = join(outputDirectory, `${kind}.id`);
   const previousId = await readFile(idPath, 'utf8').catch(() => null);
   const previousImport =
-    previousId && (await allowStatus(404, admin.request<{ state: string }>(`/layers/${previousId}`)));
+    previousId && (await allowStatus(404, admin.sendRequest<{ state: string }>(`/layers/${previousId}`)));
   if (previousImport && previousImport.state !== 'failed') return `/layers/${previousId}`;
 
   const fileName = `${kind}.tif`;
@@ -25,7 +25,12 @@ export async function seedLayer({ admin }: SeedContext, layer: DemoLayer, output
     attribution: 'Synthetic demo data',
     acquiredAt: `${new Date().getFullYear() - 1}-06-15`,
   };
-  const { layerId } = await admin.upload<{ layerId: string }>('/layers', fields, await openAsBlob(filePath), fileName);
+  const { layerId } = await admin.uploadFile<{ layerId: string }>(
+    '/layers',
+    fields,
+    await openAsBlob(filePath),
+    fileName,
+  );
   await writeFile(idPath, layerId);
   return `/layers/${layerId}`;
 }

@@ -52,12 +52,12 @@ export async function seedMissions(
 
   const [{ id: recordId }] = missions;
   const missionPath = `/missions/${recordId}`;
-  const { state } = await colleague.request<FlightMission>(missionPath);
+  const { state } = await colleague.sendRequest<FlightMission>(missionPath);
   if (state === 'processing' || state === 'ready') return missionPath;
   const photoDirectory = await generateFlightPhotos(FINISHED_FLIGHT, outputDirectory);
   for (const fileName of await readdir(photoDirectory)) {
-    await colleague.upload('/media', { recordId }, await openAsBlob(join(photoDirectory, fileName)), fileName);
+    await colleague.uploadFile('/media', { recordId }, await openAsBlob(join(photoDirectory, fileName)), fileName);
   }
-  await colleague.request(`${missionPath}/process`, {});
+  await colleague.sendRequest(`${missionPath}/process`, {});
   return missionPath;
 }

@@ -25,7 +25,7 @@ export async function seedProperty(
     updatedAt: now.toISOString(),
   });
 
-  const preview = await admin.upload<ImportPreview>(
+  const preview = await admin.uploadFile<ImportPreview>(
     '/imports/preview',
     {},
     new Blob([JSON.stringify(stands)]),

@@ -31,9 +31,11 @@ export interface OverwriteNotice {
   expiresAt: string;
 }
 
+export const EPOCH_CHANGED_CODE = 'databaseEpochChanged';
+
 export interface PushRequest {
   changes: Change[];
-  /** When this is not the server's epoch, the push is refused with 409 `databaseEpochChanged`. */
+  /** When this is not the server's epoch, the push is refused with 409 and EPOCH_CHANGED_CODE. */
   databaseEpoch?: string | null;
 }
 

@@ -1,9 +1,11 @@
 import { MAX_COMPARTMENTS_PER_PROPERTY } from '../limits.ts';
 import { RuleError } from '../RuleError.ts';
+import { formatNumber } from '../units/format.ts';
+
+export const COMPARTMENT_LIMIT_MESSAGE = `A property can have at most ${formatNumber(MAX_COMPARTMENTS_PER_PROPERTY)} compartments.`;
 
 /** Throws RuleError when a property cannot hold `compartmentCount` compartments. */
 export function assertCompartmentCount(compartmentCount: number): void {
   if (compartmentCount <= MAX_COMPARTMENTS_PER_PROPERTY) return;
-  const message = `A property can have at most ${MAX_COMPARTMENTS_PER_PROPERTY.toLocaleString('en-US')} compartments.`;
-  throw new RuleError('tooManyCompartments', message);
+  throw new RuleError('tooManyCompartments', COMPARTMENT_LIMIT_MESSAGE);
 }

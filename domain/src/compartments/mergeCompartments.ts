@@ -59,7 +59,11 @@ export function createMergedCompartment(compartments: readonly Compartment[], cu
  * `merged` inherits the final fellings of all `parts`. Its volume postdates the last of them, unless a part still has
  * the volume of its felled stand.
  */
-function dateMergedVolume(merged: Compartment, parts: readonly Compartment[], actions: readonly Action[]): Compartment {
+function assignMergedVolumeDate(
+  merged: Compartment,
+  parts: readonly Compartment[],
+  actions: readonly Action[],
+): Compartment {
   const getHistory = indexFellingHistory(actions);
   const lastFelledAt = parts
     .flatMap(({ id }) => getHistory(id).felledAt ?? [])
@@ -80,7 +84,7 @@ export function createMergeEdits(
 ): RecordEdit[] {
   const removedParts = parts.filter(({ id }) => id !== merged.id);
   const isRemoved = (compartmentId: string | null): boolean => removedParts.some(({ id }) => id === compartmentId);
-  const edits: RecordEdit[] = [{ entity: 'compartment', record: dateMergedVolume(merged, parts, actions) }];
+  const edits: RecordEdit[] = [{ entity: 'compartment', record: assignMergedVolumeDate(merged, parts, actions) }];
   for (const part of removedParts) edits.push({ entity: 'compartment', record: { ...part, deleted: true } });
   for (const action of actions.filter(({ compartmentIds }) => compartmentIds.some(isRemoved))) {
     const compartmentIds = [...new Set(action.compartmentIds.map((id) => (isRemoved(id) ? merged.id : id)))];

@@ -64,3 +64,7 @@ export function findHarvestCandidates(
     .filter((candidate) => candidate !== null);
   return sortHarvestCandidates(candidates, 'totalVolumeM3');
 }
+
+export function listReadyCompartments(candidates: readonly HarvestCandidate[]): Compartment[] {
+  return candidates.filter(({ availability }) => availability === 'ready').map(({ compartment }) => compartment);
+}

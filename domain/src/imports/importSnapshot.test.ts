@@ -22,42 +22,42 @@ describe.each([
   }));
   const [first, second] = createCompartments(rows);
   const reshaped = prepareRecord('compartment', { ...first, geometry: createCell(0, 0.8) });
-  const importAgain = (compartments, firstRowChanges = {}) =>
+  const repeatImport = (compartments, firstRowChanges = {}) =>
     applyImport(createBoundaryPreview([{ ...rows[0], ...firstRowChanges }, rows[1]]), compartments);
 
   it('keeps figures that were edited since, and says so', () => {
-    const plan = importAgain([{ ...first, ...FIELD_FIGURES }, second]);
+    const plan = repeatImport([{ ...first, ...FIELD_FIGURES }, second]);
     expect(plan).toMatchObject({ ...NO_EDITS, problems: [{ rowNumber: 1, isSkipped: false }] });
   });
 
   it('keeps a reshaped boundary', () => {
-    expect(importAgain([reshaped, second])).toMatchObject(NO_EDITS);
+    expect(repeatImport([reshaped, second])).toMatchObject(NO_EDITS);
   });
 
   it('keeps a split', () => {
     const line = [61.9, 62.1].map((latitude) => [25.1238, latitude]);
     const records = { compartments: [first, second], actions: [], damageRecords: [] };
     const parts = splitCompartment(first, line, records, randomUUID).map(({ record }) => record);
-    expect(importAgain([...parts, second])).toMatchObject(NO_EDITS);
+    expect(repeatImport([...parts, second])).toMatchObject(NO_EDITS);
   });
 
   it('keeps a merge', () => {
-    const plan = importAgain([createMergedCompartment([first, second], 2027)]);
+    const plan = repeatImport([createMergedCompartment([first, second], 2027)]);
     expect(plan).toMatchObject(NO_EDITS);
     expect(plan.problems.filter(({ isSkipped }) => isSkipped)).toHaveLength(1);
   });
 
   it('adds a deleted neighbour of a reshaped compartment back', () => {
-    expect(importAgain([reshaped]).additions).toMatchObject([{ record: { number: '2' } }]);
+    expect(repeatImport([reshaped]).additions).toMatchObject([{ record: { number: '2' } }]);
   });
 
   it('applies only the cells that changed in the file', () => {
-    const { updates } = importAgain([{ ...reshaped, ...FIELD_FIGURES }, second], { volume: 5 });
+    const { updates } = repeatImport([{ ...reshaped, ...FIELD_FIGURES }, second], { volume: 5 });
     expect(updates).toMatchObject([{ record: { ...FIELD_FIGURES, volumeM3Ha: 5, geometry: reshaped.geometry } }]);
   });
 
   it('applies every cell of an exported row, also one that returns to its imported value', () => {
-    const { updates } = importAgain([{ ...first, volumeM3Ha: 100 }, second], { id: first.id });
+    const { updates } = repeatImport([{ ...first, volumeM3Ha: 100 }, second], { id: first.id });
     expect(updates).toMatchObject([{ record: { volumeM3Ha: 300 } }]);
   });
 });

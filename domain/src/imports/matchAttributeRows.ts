@@ -1,5 +1,5 @@
 import type { Compartment } from '../records/compartment.ts';
-import { groupByKey } from './groupByKey.ts';
+import { groupByKey } from '../utils/groupByKey.ts';
 import type { ImportRow } from './importRows.ts';
 import type { RowMatch } from './rowMatch.ts';
 

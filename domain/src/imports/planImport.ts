@@ -1,9 +1,9 @@
+import { COMPARTMENT_LIMIT_MESSAGE } from '../compartments/compartmentCount.ts';
 import { findNextNumbers } from '../compartments/numbering.ts';
 import { MAX_COMPARTMENTS_PER_PROPERTY } from '../limits.ts';
 import type { Compartment } from '../records/compartment.ts';
 import { createRecord } from '../records/createRecord.ts';
 import type { EntityRecord } from '../records/entities.ts';
-import { formatNumber } from '../units/format.ts';
 import { applyRow } from './applyRow.ts';
 import { IMPORT_FIELDS, type ImportPreview } from './importPreview.ts';
 import { type ImportRow, type ImportSettings, readImportRows } from './importRows.ts';
@@ -35,8 +35,6 @@ export interface ImportPlan {
   /** In row order. */
   problems: ImportProblem[];
 }
-
-const LIMIT_MESSAGE = `A property can have at most ${formatNumber(MAX_COMPARTMENTS_PER_PROPERTY)} compartments.`;
 
 function hasChanges(existing: Compartment, record: Compartment): boolean {
   return existing.geometry !== record.geometry || IMPORT_FIELDS.some((field) => existing[field] !== record[field]);
@@ -71,7 +69,7 @@ export function planImport(preview: ImportPreview, settings: ImportSettings, tar
     }
     const { row, existing } = match;
     if (!existing && compartments.length + plan.additions.length >= MAX_COMPARTMENTS_PER_PROPERTY) {
-      addProblem(row, true, LIMIT_MESSAGE);
+      addProblem(row, true, COMPARTMENT_LIMIT_MESSAGE);
       continue;
     }
     const base = existing ?? {

@@ -1,3 +1,4 @@
+import { sumAreaM2 } from '../geometry/area.ts';
 import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
 import type { Proposal, ProposalLine } from '../records/proposal.ts';
@@ -15,7 +16,7 @@ export function createActionLines(action: Action, getCompartment: PlanLookup['ge
   const compartmentIds = action.compartmentIds.filter((id) => getCompartment(id)?.deleted === false);
   const compartments = compartmentIds.flatMap((id) => getCompartment(id) ?? []);
   const compartmentNumbers = compartments.map(({ number }) => number);
-  const areaM2 = compartments.reduce((sum, compartment) => sum + compartment.areaM2, 0);
+  const areaM2 = sumAreaM2(compartments);
   return [{ actionId, type, plannedYear, volumeM3, pricePerM3, compartmentIds, compartmentNumbers, areaM2 }];
 }
 

@@ -3,7 +3,7 @@ import { RuleError } from '../RuleError.ts';
 
 const STAGE_BY_STATUS: Record<ProposalStatus, number> = { draft: 0, sent: 1, accepted: 2, rejected: 2 };
 
-export function isStatusAdvance(previous: Proposal, next: Proposal): boolean {
+export function isStatusAdvance(previous: Pick<Proposal, 'status'>, next: Pick<Proposal, 'status'>): boolean {
   return STAGE_BY_STATUS[next.status] > STAGE_BY_STATUS[previous.status];
 }
 

@@ -14,6 +14,9 @@ import { processingReportSchema } from './processingReport.ts';
 const MISSION_STATES = ['planned', 'exported', 'uploading', 'processing', 'ready', 'failed'] as const;
 export type MissionState = (typeof MISSION_STATES)[number];
 
+/** The states that a client may set. The server owns the others. */
+export const CLIENT_MISSION_STATES: readonly unknown[] = ['planned', 'exported'] satisfies MissionState[];
+
 export const MISSION_STATE_LABELS: Record<MissionState, string> = {
   planned: 'Planned',
   exported: 'Exported',
@@ -64,5 +67,5 @@ export function getMissionName({ name }: FlightMission): string {
 
 /** True until the first photo is uploaded. Only then can the plan be edited. */
 export function isAwaitingPhotos({ state }: FlightMission): boolean {
-  return state === 'planned' || state === 'exported';
+  return CLIENT_MISSION_STATES.includes(state);
 }

@@ -1,10 +1,11 @@
 import type { LineString } from 'geojson';
 
-import { calculateAreaM2, roundAreaHa } from '../geometry/area.ts';
+import { calculateAreaHa, calculateAreaM2, roundAreaHa } from '../geometry/area.ts';
 import { normalizeAreaGeometry, normalizePositions } from '../geometry/normalization.ts';
 import { findNormalizedGeometryProblem } from '../geometry/validation.ts';
 import { MAX_VERTEX_COUNT } from '../limits.ts';
 import { RuleError } from '../RuleError.ts';
+import { formatNumber } from '../units/format.ts';
 import { parseRecord } from './createRecord.ts';
 import type { EditableEntity, RecordByEntity } from './entities.ts';
 import type { AreaGeometry, DamageGeometry } from './geometrySchemas.ts';
@@ -29,7 +30,7 @@ function prepareTrack(track: LineString): LineString {
   const coordinates = normalizePositions(track.coordinates);
   if (coordinates.length < 2) throw new RuleError('tooFewVertices', 'A track needs at least 2 points.', 'geometry');
   if (coordinates.length > MAX_VERTEX_COUNT) {
-    const message = `A track can have at most ${MAX_VERTEX_COUNT.toLocaleString('en-US')} points.`;
+    const message = `A track can have at most ${formatNumber(MAX_VERTEX_COUNT)} points.`;
     throw new RuleError('tooManyVertices', message, 'geometry');
   }
   return coordinates === track.coordinates ? track : { type: 'LineString', coordinates };
@@ -54,7 +55,7 @@ const GEOMETRY_RULES: {
   property(record, payload) {
     if (!record.boundary) return record;
     const boundary = prepareAreaGeometry(record.boundary, payload, 'boundary');
-    return { ...record, boundary, areaHa: roundAreaHa(calculateAreaM2(boundary)) };
+    return { ...record, boundary, areaHa: calculateAreaHa(boundary) };
   },
   compartment(record, payload) {
     const geometry = prepareAreaGeometry(record.geometry, payload, 'geometry');
@@ -70,7 +71,7 @@ const GEOMETRY_RULES: {
   },
   flightMission(record, payload) {
     const area = prepareAreaGeometry(record.area, payload, 'area');
-    if (roundAreaHa(calculateAreaM2(area)) > MAX_FLIGHT_AREA_HA) {
+    if (calculateAreaHa(area) > MAX_FLIGHT_AREA_HA) {
       throw new RuleError('areaTooLarge', `The flight area can be at most ${MAX_FLIGHT_AREA_HA} ha.`, 'area');
     }
     return { ...record, area };

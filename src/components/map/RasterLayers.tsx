@@ -12,7 +12,7 @@ import { useAppSelector } from '../../store/hooks.ts';
 import { layerDisplayPreference } from '../../store/layerSettings.ts';
 import { getTilePathTemplate, selectOfflineMap, selectTileDirectory } from '../../store/offlineMapSelectors.ts';
 import { useConnectionRevision } from '../../hooks/useConnectionRevision.ts';
-import { selectSyncStatus } from '../../store/syncSelectors.ts';
+import { selectIsOnline } from '../../store/syncSelectors.ts';
 import { GridLayer } from './GridLayer.tsx';
 import { RasterLayer } from './RasterLayer.tsx';
 
@@ -37,7 +37,7 @@ export const RasterLayers = memo(function RasterLayers({ propertyId }: { propert
   const [display] = useStoredValue(layerDisplayPreference);
   const { regions } = useAppSelector((state) => selectOfflineMap(state, propertyId));
   const directory = useAppSelector((state) => selectTileDirectory(state, propertyId));
-  const isOnline = useAppSelector((state) => selectSyncStatus(state).isOnline);
+  const isOnline = useAppSelector(selectIsOnline);
   const connectionRevision = useConnectionRevision();
   useOfflineMapRefresh(propertyId);
 

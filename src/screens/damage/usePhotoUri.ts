@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '../../hooks/useServices.ts';
 import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
 import { loadPhotoPath } from '../../store/photoThunks.ts';
-import { selectSyncStatus } from '../../store/syncSelectors.ts';
+import { selectIsOnline } from '../../store/syncSelectors.ts';
 
 const MAX_RETRY_DELAY_MS = 30_000;
 
@@ -11,7 +11,7 @@ const MAX_RETRY_DELAY_MS = 30_000;
 export function usePhotoUri(photoKey: string): { uri: string | null; statusText: string } {
   const dispatch = useAppDispatch();
   const { files } = useServices();
-  const isOnline = useAppSelector((state) => selectSyncStatus(state).isOnline);
+  const isOnline = useAppSelector(selectIsOnline);
   const [uri, setUri] = useState<string | null>(null);
   const [failureCount, setFailureCount] = useState(0);
 

@@ -14,7 +14,7 @@ import { SectionTitle } from '../../components/SectionTitle.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { selectExportRecords, shareExport } from '../../store/exportThunks.ts';
 import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectSyncStatus } from '../../store/syncSelectors.ts';
+import { selectIsOnline } from '../../store/syncSelectors.ts';
 import { OptionList } from './OptionList.tsx';
 
 const CONTENT_OPTIONS = createChipOptions<ExportContent>({
@@ -42,7 +42,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
   const [content, setContent] = useState<ExportContent>('compartments');
   const [format, setFormat] = useState<ExportFormat>('geojson');
   const recordCount = useAppSelector((state) => selectExportRecords(state, propertyId)[content].length);
-  const isOnline = useAppSelector((state) => selectSyncStatus(state).isOnline);
+  const isOnline = useAppSelector(selectIsOnline);
   const isUnavailable = (value: ExportFormat): boolean => !isOnline && isServerExportFormat(value);
 
   const formatOptions = FORMAT_DETAILS.map(([value, detail]) => ({

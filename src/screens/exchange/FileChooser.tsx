@@ -11,10 +11,10 @@ import { ListCard } from '../../components/ListCard.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { usePressHandler } from '../../hooks/usePressHandler.ts';
 import { useAppSelector } from '../../store/hooks.ts';
-import { selectSyncStatus } from '../../store/syncSelectors.ts';
+import { selectIsOnline } from '../../store/syncSelectors.ts';
 
 export function FileChooser({ onChooseFile }: { onChooseFile: () => Promise<void> }): ReactElement {
-  const isOnline = useAppSelector((state) => selectSyncStatus(state).isOnline);
+  const isOnline = useAppSelector(selectIsOnline);
   const { handlePress } = usePressHandler(onChooseFile);
   const handleCardPress = isOnline ? handlePress : undefined;
   const footer = (

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { HarvestCandidate } from '@latvus/domain/harvest/harvestCandidates.ts';
+import { type HarvestCandidate, listReadyCompartments } from '@latvus/domain/harvest/harvestCandidates.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 
 import { useAppSelector } from '../../store/hooks.ts';
@@ -18,10 +18,7 @@ export function useHarvestCandidates(
   selectedIds: readonly string[] | null,
 ): HarvestCandidates {
   const candidates = useAppSelector((state) => selectHarvestCandidates(state, propertyId));
-  const readyCompartments = useMemo(
-    () => candidates.filter(({ availability }) => availability === 'ready').map(({ compartment }) => compartment),
-    [candidates],
-  );
+  const readyCompartments = useMemo(() => listReadyCompartments(candidates), [candidates]);
   const selectedCompartments = useMemo(
     () => readyCompartments.filter(({ id }) => selectedIds?.includes(id)),
     [readyCompartments, selectedIds],

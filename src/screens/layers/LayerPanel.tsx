@@ -11,7 +11,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useDebouncedViewport } from '../../hooks/useMap.ts';
 import { useAppSelector } from '../../store/hooks.ts';
 import { selectPropertyLayers } from '../../store/layerSettings.ts';
-import { selectUser } from '../../store/sessionSelectors.ts';
+import { selectIsAdmin } from '../../store/sessionSelectors.ts';
 import { calculateVisibleBounds } from '../../utils/mapProjection.ts';
 import { FeatureLayersCard } from './FeatureLayersCard.tsx';
 import { HeightLegend } from './HeightLegend.tsx';
@@ -20,7 +20,7 @@ import { OrthophotoSwitch } from './OrthophotoSwitch.tsx';
 
 export function LayerPanel({ propertyId, onClose }: { propertyId: string; onClose: () => void }): ReactElement {
   const navigation = useAppNavigation();
-  const isAdmin = useAppSelector((state) => selectUser(state)?.role === 'admin');
+  const isAdmin = useAppSelector(selectIsAdmin);
   const layers = useAppSelector((state) => selectPropertyLayers(state, propertyId));
   const visibleBounds = calculateVisibleBounds(useDebouncedViewport());
   const sheets = layers.filter(({ kind, bounds }) => kind !== 'orthophoto' && doBoundsIntersect(bounds, visibleBounds));

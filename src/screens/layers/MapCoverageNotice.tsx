@@ -11,7 +11,7 @@ import { useAppSelector } from '../../store/hooks.ts';
 import { selectPropertyLayers } from '../../store/layerSettings.ts';
 import { selectOfflineMap } from '../../store/offlineMapSelectors.ts';
 import { selectPropertyRecords } from '../../store/recordSelectors.ts';
-import { selectSyncStatus } from '../../store/syncSelectors.ts';
+import { selectIsOnline } from '../../store/syncSelectors.ts';
 import { colors, radii, spacing } from '../../theme/theme.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 import { calculateVisibleBounds } from '../../utils/mapProjection.ts';
@@ -23,7 +23,7 @@ export function MapCoverageNotice({ propertyId }: { propertyId: string }): React
   const layers = useAppSelector((state) => selectPropertyLayers(state, propertyId));
   const missions = useAppSelector((state) => selectPropertyRecords(state, 'flightMission', propertyId));
   const { regions } = useAppSelector((state) => selectOfflineMap(state, propertyId));
-  const isOnline = useAppSelector((state) => selectSyncStatus(state).isOnline);
+  const isOnline = useAppSelector(selectIsOnline);
 
   const visibleBounds = calculateVisibleBounds(viewport);
   const hasDownloadedTiles = regions.some(

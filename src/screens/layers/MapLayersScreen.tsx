@@ -8,14 +8,14 @@ import { LoadingState } from '../../components/LoadingState.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useAppSelector } from '../../store/hooks.ts';
-import { selectUser } from '../../store/sessionSelectors.ts';
-import { selectSyncStatus } from '../../store/syncSelectors.ts';
+import { selectIsAdmin } from '../../store/sessionSelectors.ts';
+import { selectIsOnline } from '../../store/syncSelectors.ts';
 import { LayerEntryCard } from './LayerEntryCard.tsx';
 import { useLayerEntries } from './useLayerEntries.ts';
 
 export function MapLayersScreen({ navigation }: ScreenProps<'MapLayers'>): ReactElement {
-  const isAdmin = useAppSelector((state) => selectUser(state)?.role === 'admin');
-  const isOnline = useAppSelector((state) => selectSyncStatus(state).isOnline);
+  const isAdmin = useAppSelector(selectIsAdmin);
+  const isOnline = useAppSelector(selectIsOnline);
   const { entries, isLoading, errorMessage, reloadImports } = useLayerEntries(isOnline);
   const warning = isOnline ? errorMessage : 'You are offline. Connect to change the layers.';
 

@@ -29,7 +29,7 @@ import {
 import { cancelMapDownload, deleteOfflineMap, downloadOfflineMap } from '../../store/offlineMapThunks.ts';
 import { selectContentBounds } from '../../store/propertySelectors.ts';
 import { selectRecord } from '../../store/recordSelectors.ts';
-import { selectSyncStatus } from '../../store/syncSelectors.ts';
+import { selectIsOnline } from '../../store/syncSelectors.ts';
 import { formatBytes } from '../../utils/formatBytes.ts';
 import { formatMeasuredBytes, OFFLINE_STATUS_PILLS } from './layerText.ts';
 import { OfflineRegionList } from './OfflineRegionList.tsx';
@@ -50,7 +50,7 @@ export function OfflineMapScreen({ route, navigation }: ScreenProps<'OfflineMap'
   const status = useAppSelector((state) => selectOfflineMapStatus(state, propertyId));
   const plannedRegions = useAppSelector((state) => selectPlannedRegions(state, propertyId));
   const missingRegions = useAppSelector((state) => selectMissingRegions(state, propertyId));
-  const isOnline = useAppSelector((state) => selectSyncStatus(state).isOnline);
+  const isOnline = useAppSelector(selectIsOnline);
   const directory = useAppSelector((state) => selectTileDirectory(state, propertyId));
   const [download] = useStoredValue(defineMapDownload(propertyId));
   const isStored = useStoredValue(offlinePropertyIdsValue)[0].includes(propertyId);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { listReadyCompartments } from '@latvus/domain/harvest/harvestCandidates.ts';
 import { calculateStandingVolumeM3 } from '@latvus/domain/harvest/standFigures.ts';
 import type { Property } from '@latvus/domain/records/property.ts';
 import { formatNumber } from '@latvus/domain/units/format.ts';
@@ -17,9 +18,7 @@ export function PropertyFigures({ property }: { property: Property }): ReactElem
   const compartments = useAppSelector((state) => selectPropertyRecords(state, 'compartment', property.id));
   const candidates = useAppSelector((state) => selectHarvestCandidates(state, property.id));
   const standingVolumeM3 = calculateStandingVolumeM3(compartments);
-  const readyVolumeM3 = calculateStandingVolumeM3(
-    candidates.filter(({ availability }) => availability === 'ready').map(({ compartment }) => compartment),
-  );
+  const readyVolumeM3 = calculateStandingVolumeM3(listReadyCompartments(candidates));
   return (
     <FigureGrid>
       <FigureTile caption="Area" value={formatQuantity(areaHa, 'area')} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { isStatusAdvance } from '@latvus/domain/proposals/proposalTransitions.ts';
 import { PROPOSAL_STATUS_LABELS, PROPOSAL_STATUSES, type ProposalStatus } from '@latvus/domain/records/proposal.ts';
 
 import { AppText } from '../../components/AppText.tsx';
@@ -21,7 +22,7 @@ function StatusButton({
   onChange,
 }: StatusButtonsProps & { status: ProposalStatus }): ReactElement {
   const isCurrent = status === currentStatus;
-  const isReachable = status !== 'draft' && !isCurrent && (currentStatus === 'draft' || currentStatus === 'sent');
+  const isReachable = status !== 'draft' && isStatusAdvance({ status: currentStatus }, { status });
   const { handlePress } = usePressHandler(() => isReachable && onChange(status));
   const { tone, icon } = PROPOSAL_APPEARANCE[status];
   const label = PROPOSAL_STATUS_LABELS[status];

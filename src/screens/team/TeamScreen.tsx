@@ -8,12 +8,12 @@ import { SectionTitle } from '../../components/SectionTitle.tsx';
 import { useAppSelector } from '../../store/hooks.ts';
 import {
   selectInvitations,
+  selectIsAdmin,
   selectIsInvited,
   selectMembers,
   selectTeam,
-  selectUser,
 } from '../../store/sessionSelectors.ts';
-import { selectSyncStatus } from '../../store/syncSelectors.ts';
+import { selectIsOnline } from '../../store/syncSelectors.ts';
 import { InvitationCard } from './InvitationCard.tsx';
 import { InviteForm } from './InviteForm.tsx';
 import { JoinTeamForm } from './JoinTeamForm.tsx';
@@ -25,8 +25,8 @@ export function TeamScreen(): ReactElement | null {
   const members = useAppSelector(selectMembers);
   const invitations = useAppSelector(selectInvitations);
   const isInvited = useAppSelector(selectIsInvited);
-  const isAdmin = useAppSelector((state) => selectUser(state)?.role === 'admin');
-  const isOnline = useAppSelector((state) => selectSyncStatus(state).isOnline);
+  const isAdmin = useAppSelector(selectIsAdmin);
+  const isOnline = useAppSelector(selectIsOnline);
   if (!team) return null;
 
   const header = (

@@ -1,3 +1,4 @@
+import { sumAreaM2 } from '@latvus/domain/geometry/area.ts';
 import { getCurrentCoverage, type PlanLookup } from '@latvus/domain/proposals/proposalLines.ts';
 import { formatProposalReference } from '@latvus/domain/proposals/proposalText.ts';
 import { findProposalWarnings } from '@latvus/domain/proposals/proposalWarnings.ts';
@@ -40,7 +41,7 @@ function renderMap({ lines, getAction, compartments, unitSystem }: ProposalDocum
     compartmentIds.flatMap((id) => compartmentsById.get(id) ?? []),
   );
   const hasChangedArea = lines.some((line, index) => {
-    const currentAreaM2 = compartmentsByLine[index].reduce((sumM2, { areaM2 }) => sumM2 + areaM2, 0);
+    const currentAreaM2 = sumAreaM2(compartmentsByLine[index]);
     return Math.abs(currentAreaM2 - line.areaM2) > AREA_TOLERANCE_M2;
   });
   const features = [...new Set(compartmentsByLine.flat())].map(({ id, number, geometry }) => ({

@@ -27,8 +27,8 @@ interface LiveSocketOptions {
 
 interface LiveSocket {
   /** Connects at once unless a connection exists, and then keeps reconnecting with backoff. */
-  connect(): void;
-  disconnect(): void;
+  openConnection(): void;
+  closeConnection(): void;
   /** Drops `message` unless the connection is authenticated. */
   sendMessage(message: ClientMessage): void;
 }
@@ -61,7 +61,7 @@ export function createLiveSocket({
     if (connection?.isAuthenticated) connection.socket?.send(JSON.stringify(message));
   }
 
-  function disconnect(): void {
+  function closeConnection(): void {
     const previous = connection;
     connection = null;
     cancelTimer?.();
@@ -73,8 +73,8 @@ export function createLiveSocket({
   }
 
   function scheduleReconnect(): void {
-    disconnect();
-    replaceTimer(calculateBackoffMs(++failureCount, BASE_RECONNECT_DELAY_MS, MAX_RECONNECT_DELAY_MS), connect);
+    closeConnection();
+    replaceTimer(calculateBackoffMs(++failureCount, BASE_RECONNECT_DELAY_MS, MAX_RECONNECT_DELAY_MS), openConnection);
   }
 
   async function openSocket(attempt: Connection): Promise<void> {
@@ -101,12 +101,12 @@ export function createLiveSocket({
     };
   }
 
-  function connect(): void {
+  function openConnection(): void {
     if (connection) return;
     const attempt = (connection = { isAuthenticated: false });
     replaceTimer(CONNECT_TIMEOUT_MS, scheduleReconnect);
     openSocket(attempt).catch(() => connection === attempt && scheduleReconnect());
   }
 
-  return { connect, disconnect, sendMessage };
+  return { openConnection, closeConnection, sendMessage };
 }

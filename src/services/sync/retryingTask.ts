@@ -32,11 +32,11 @@ interface TaskOptions {
 
 export interface RetryingTask {
   /** Starts the task if it is idle. Resolves when it stops running; never rejects. */
-  request(): Promise<void>;
-  /** Like request, but also ends a backoff or a pause and resets the retry count. */
-  resume(): Promise<void>;
+  requestRun(): Promise<void>;
+  /** Like requestRun, but also ends a backoff or a pause and resets the retry count. */
+  resumeRun(): Promise<void>;
   /** Aborts the running attempt and the scheduled retry. Neither counts as a failure. */
-  interrupt(): void;
+  interruptRun(): void;
 }
 
 /** A background loop that retries MAX_RETRY_COUNT times with backoff and then pauses. */
@@ -78,7 +78,7 @@ export function createRetryingTask({ runtime, canRun, runStep, onStatusChange }:
     updateStatus(IDLE_TASK_STATUS);
   }
 
-  function request(): Promise<void> {
+  function requestRun(): Promise<void> {
     if (status.state === 'idle') currentRun = runSteps();
     return currentRun;
   }
@@ -89,12 +89,12 @@ export function createRetryingTask({ runtime, canRun, runStep, onStatusChange }:
   }
 
   return {
-    request,
-    resume() {
+    requestRun,
+    resumeRun() {
       resetRetries();
-      return request();
+      return requestRun();
     },
-    interrupt() {
+    interruptRun() {
       controller?.abort();
       resetRetries();
     },

@@ -26,7 +26,7 @@ function advanceClocks(server, devices, durationMs) {
 }
 
 async function syncInOrder(devices) {
-  for (const device of [...devices, ...devices]) await device.syncFully();
+  for (const device of [...devices, ...devices]) await device.completeSync();
 }
 
 test.for(['earlier', 'later'])(
@@ -74,13 +74,13 @@ test('a notice stays read across restarts and is kept for 30 days of server time
 }) => {
   await device.saveRecord('compartment', { ...compartment, ageYears: 1 });
   await device.saveRecord('compartment', { ...compartment, ageYears: 2 });
-  await device.syncFully();
+  await device.completeSync();
   await device.dispatch(markNoticesRead(selectNoticeGroups(device.state)[0]));
 
   device.clockErrorMs = 365 * DAY_MS;
   advanceClocks(server, [device], 29 * DAY_MS);
   await device.restartApp();
-  await device.syncFully();
+  await device.completeSync();
   expect(selectNoticeGroups(device.state)).toMatchObject([[{ isRead: true }]]);
 
   advanceClocks(server, [device], 2 * DAY_MS);
@@ -101,7 +101,7 @@ test('a stale edit that arrives after a split keeps the new part and tells the a
   );
   const keptPart = { ...compartment, geometry: createRectangle(0, 0.5) };
   await device.dispatch(saveRecords([keptPart, newPart].map((record) => ({ entity: 'compartment', record }))));
-  await device.syncFully();
+  await device.completeSync();
   advanceClocks(server, [device, benDevice], MINUTE_MS);
   await benDevice.saveRecord('compartment', { ...compartment, note: 'Stale' });
   await syncInOrder([benDevice, device]);

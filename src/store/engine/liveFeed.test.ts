@@ -13,7 +13,7 @@ test('a colleague’s change arrives over the socket and does not advance the cu
   benDevice,
   device,
 }) => {
-  await device.syncFully();
+  await device.completeSync();
   const { cursors } = device.state.data;
   await benDevice.saveRecord('compartment', { ...compartment, ageYears: 71 });
   await waitFor(() => expect(device.getRecord('compartment', compartment.id).ageYears).toBe(71));

@@ -16,8 +16,8 @@ interface LiveFeedListeners {
 }
 
 interface LiveFeed {
-  connect(): void;
-  disconnect(): void;
+  openConnection(): void;
+  closeConnection(): void;
   isSubscribed(): boolean;
   /** Call it before a pull, and call the returned function when that pull has reached the last page. */
   beginCatchUp(): () => void;
@@ -80,8 +80,8 @@ export function createLiveFeed(context: EngineContext, listeners: LiveFeedListen
   const editingHints = createEditingHints(context, socket.sendMessage);
 
   return {
-    connect: socket.connect,
-    disconnect: socket.disconnect,
+    openConnection: socket.openConnection,
+    closeConnection: socket.closeConnection,
     announceEditing: editingHints.announceEditing,
     isSubscribed: () => subscription !== null,
     beginCatchUp() {

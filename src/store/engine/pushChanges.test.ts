@@ -36,7 +36,7 @@ test('a reply lost after commit makes no duplicate and no self-conflict', async 
 
   await device.saveRecord('damageRecord', { ...damage, note: 'Second edit' });
   await device.restartApp();
-  await device.syncFully();
+  await device.completeSync();
 
   expect(device.status).toMatchObject({ pendingCount: 0, noticeCount: 0 });
   expect(await countServerRecords(anna, 'damageRecord')).toBe(1);
@@ -56,9 +56,9 @@ test('one invalid change among 50 lets 49 through, survives a pull, and can be r
       await device.saveRecord('damageRecord', createDamagePayload(index === 20 ? unknownProperty.id : property.id)),
     );
   }
-  await device.syncFully();
+  await device.completeSync();
   await device.restartApp();
-  await device.syncFully();
+  await device.completeSync();
 
   expect(await countServerRecords(anna, 'damageRecord')).toBe(49);
   expect(device.status).toMatchObject({ pendingCount: 0, rejectedCount: 1 });
@@ -69,14 +69,14 @@ test('one invalid change among 50 lets 49 through, survives a pull, and can be r
 
   await anna.save('property', unknownProperty);
   await device.dispatch(retryRejectedGroups([item.group.id]));
-  await device.syncFully();
+  await device.completeSync();
   expect(await countServerRecords(anna, 'damageRecord')).toBe(50);
   expect(selectSyncItems(device.state)).toEqual([]);
 });
 
 test('a note keeps emoji and åäö, and NUL does not block it', async ({ anna, compartment, device }) => {
   await device.saveRecord('compartment', { ...compartment, note: 'Tuulenkaato\0 🌲 åäö' });
-  await device.syncFully();
+  await device.completeSync();
   expect(await anna.findRecord('compartment', compartment.id)).toMatchObject({ note: 'Tuulenkaato 🌲 åäö' });
 });
 
@@ -93,7 +93,7 @@ test('fixing one record of a rejected split sends the whole split, without a con
   await waitFor(() => expect(device.status.rejectedCount).toBe(1));
 
   await device.saveRecord('compartment', { ...device.getRecord('compartment', newPart.id), number: '3' });
-  await device.syncFully();
+  await device.completeSync();
 
   expect(device.status).toMatchObject({ pendingCount: 0, rejectedCount: 0, noticeCount: 0 });
   expect(await anna.findRecord('compartment', compartment.id)).toMatchObject({ areaHa: 0.5 });
@@ -112,7 +112,7 @@ test('retrying a rejected creation does not silently replace a later edit of the
   await anna.save('damageRecord', { ...damage, note: 'Later' });
 
   await device.dispatch(retryRejectedGroups([...device.state.data.groups.keys()]));
-  await device.syncFully();
+  await device.completeSync();
   expect(device.status).toMatchObject({ rejectedCount: 0, noticeCount: 1 });
 });
 
@@ -130,7 +130,7 @@ test('a batch that is refused for its size is split until it passes', async ({ s
   device.setConnected(false);
   for (let index = 0; index < 8; index++) await device.saveRecord('damageRecord', createDamagePayload(property.id));
   server.faults.add({ type: 'refuse', status: 413 }, { ...PUSH_PATH, count: 2 });
-  await device.syncFully();
+  await device.completeSync();
   expect(await countServerRecords(anna, 'damageRecord')).toBe(8);
 });
 

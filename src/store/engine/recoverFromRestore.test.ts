@@ -26,15 +26,15 @@ test('after a restore the phones resend what the backup lacks, before their unse
   const damage = await device.saveRecord('damageRecord', createDamagePayload(property.id, { photoKeys: [photoKey] }));
   await device.saveRecord('compartment', { ...compartment, ageYears: 90 });
   for (const phone of [device, benDevice]) {
-    await phone.syncFully();
+    await phone.completeSync();
     phone.setConnected(false);
   }
   await benDevice.saveRecord('damageRecord', { ...damage, note: 'Unsent' });
 
   restoreBackup();
   expect(await anna.findRecord('property', property.id)).toBeUndefined();
-  await device.syncFully();
-  await benDevice.syncFully();
+  await device.completeSync();
+  await benDevice.completeSync();
 
   expect(await anna.findRecord('compartment', compartment.id)).toMatchObject({ ageYears: 90 });
   expect(await anna.findRecord('damageRecord', damage.id)).toMatchObject({ note: 'Unsent' });
@@ -54,13 +54,13 @@ test('a photo is resent although a colleague’s phone has already resent its re
   const photoKey = await device.dispatch(storePhoto(await createPhotoFile()));
   await device.saveRecord('damageRecord', createDamagePayload(property.id, { photoKeys: [photoKey] }));
   for (const phone of [device, benDevice]) {
-    await phone.syncFully();
+    await phone.completeSync();
     phone.setConnected(false);
   }
 
   restoreBackup();
-  await benDevice.syncFully();
-  await device.syncFully();
+  await benDevice.completeSync();
+  await device.completeSync();
   expect((await anna.request('GET', `/media/${photoKey}`)).status).toBe(200);
 });
 
@@ -72,13 +72,13 @@ test('an edit made after the restore wins, and the author of the version that th
 }) => {
   const restoreBackup = createBackup(server);
   await device.saveRecord('compartment', { ...compartment, ageYears: 90 });
-  await device.syncFully();
+  await device.completeSync();
   device.setConnected(false);
 
   restoreBackup();
   server.context.clock.offsetMs = 60_000;
   await ben.save('compartment', { ...compartment, updatedAt: undefined, ageYears: 10 });
-  await device.syncFully();
+  await device.completeSync();
 
   expect(device.getRecord('compartment', compartment.id).ageYears).toBe(10);
   expect(selectNoticeGroups(device.state)).toMatchObject([[{ overwrittenRecord: { ageYears: 90 } }]]);

@@ -53,7 +53,7 @@ export function startSyncEngine(context: EngineContext): SyncEngine {
       await requestPull();
       if (getCursor(account)?.databaseEpoch === databaseEpoch) throw error;
     }
-    void uploadTask.request();
+    void uploadTask.requestRun();
     if (!liveFeed.isSubscribed() && !hasPendingGroups()) void requestPull();
   });
 
@@ -87,12 +87,12 @@ export function startSyncEngine(context: EngineContext): SyncEngine {
 
   function requestPull(): Promise<void> {
     isPullNeeded = true;
-    return pullTask.resume();
+    return pullTask.resumeRun();
   }
 
   function requestSend(): void {
-    void pushTask.request();
-    void uploadTask.request();
+    void pushTask.requestRun();
+    void uploadTask.requestRun();
   }
 
   function recheckMembership(): void {
@@ -101,9 +101,9 @@ export function startSyncEngine(context: EngineContext): SyncEngine {
   }
 
   async function resumeTasks(): Promise<void> {
-    await Promise.all([pushTask.resume(), uploadTask.resume(), requestPull()]);
+    await Promise.all([pushTask.resumeRun(), uploadTask.resumeRun(), requestPull()]);
     // Waits for the runs that the tasks have requested of each other.
-    for (const task of [pushTask, uploadTask, pullTask]) await task.request();
+    for (const task of [pushTask, uploadTask, pullTask]) await task.requestRun();
   }
 
   const liveFeed = createLiveFeed(context, {
@@ -117,8 +117,8 @@ export function startSyncEngine(context: EngineContext): SyncEngine {
 
   function suspendTasks(): void {
     isConnected = false;
-    for (const task of [pushTask, uploadTask, pullTask]) task.interrupt();
-    liveFeed.disconnect();
+    for (const task of [pushTask, uploadTask, pullTask]) task.interruptRun();
+    liveFeed.closeConnection();
   }
 
   async function setConnection(hasNetwork: boolean): Promise<void> {
@@ -126,7 +126,7 @@ export function startSyncEngine(context: EngineContext): SyncEngine {
     dispatch(connectionChanged(hasNetwork));
     if (!hasNetwork) return suspendTasks();
     isConnected = true;
-    liveFeed.connect();
+    liveFeed.openConnection();
     await resumeTasks();
   }
 

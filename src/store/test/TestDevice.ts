@@ -100,7 +100,7 @@ export class TestDevice {
   }
 
   /** Connects, and resolves when the socket is subscribed and no task is running. */
-  async syncFully() {
+  async completeSync() {
     this.setConnected(true);
     this.services.appLifecycle.enterForeground();
     await waitFor(() =>
@@ -125,6 +125,6 @@ export async function openDevice(account) {
   const device = new TestDevice(account.url);
   await device.restartApp();
   await device.signIn(account);
-  await device.syncFully();
+  await device.completeSync();
   return device;
 }

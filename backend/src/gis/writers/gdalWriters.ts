@@ -3,8 +3,8 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { ExportTable } from '@latvus/domain/exports/exportTables.ts';
-import { groupByKey } from '@latvus/domain/imports/groupByKey.ts';
 import type { TableFeature } from '@latvus/domain/imports/importPreview.ts';
+import { groupByKey } from '@latvus/domain/utils/groupByKey.ts';
 
 import { type Conversion, convertVectorFiles } from '../gdal.ts';
 import { splitLongText } from '../shapefileText.ts';

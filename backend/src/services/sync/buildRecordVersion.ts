@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { EditableEntity, RecordByEntity, RecordEdit } from '@latvus/domain/records/entities.ts';
 import { timestampSchema } from '@latvus/domain/records/fieldSchemas.ts';
-import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
+import { CLIENT_MISSION_STATES, type FlightMission } from '@latvus/domain/records/flightMission.ts';
 import { prepareRecord } from '@latvus/domain/records/prepareRecord.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
@@ -23,8 +23,6 @@ type FieldRule<Name extends EditableEntity> = (
   stored: RecordByEntity[Name] | undefined,
   input: Authorship & Pick<ValidChange, 'payload'>,
 ) => Record<string, unknown>;
-
-const CLIENT_MISSION_STATES: unknown[] = ['planned', 'exported'];
 
 function getRasterFields(compartment?: Compartment): Partial<Compartment> {
   const { rasterHeightM = null, rasterDataVersion = null, rasterAcquiredAt = null } = compartment ?? {};

@@ -61,7 +61,7 @@ function buildCandidate(state: PushState, change: ValidChange, stored?: Editable
   }
 }
 
-function toRecordEdit({ change, record }: Candidate): RecordEdit {
+function createRecordEdit({ change, record }: Candidate): RecordEdit {
   return { entity: change.entity, record } as RecordEdit;
 }
 
@@ -70,7 +70,7 @@ function buildCandidates(state: PushState, changes: ParsedChange[]): Candidate[]
   const candidates = changes.flatMap((change) => {
     if (!isValidChange(change)) throw new RuleError('invalidChange', change.errorMessage);
     const candidate = buildCandidate(state, change, overlay.getRecord(change.entity, change.recordId));
-    if (candidate) overlay.setRecords([toRecordEdit(candidate)]);
+    if (candidate) overlay.setRecords([createRecordEdit(candidate)]);
     return candidate ?? [];
   });
   // A soft-deleted property still accepts work, which returns when the property is restored.
@@ -103,7 +103,7 @@ function applyCandidates(state: PushState, candidates: Candidate[]): Overwrite[]
     // updatedAt never decreases, or an edit from a slow clock would lose to edits older than the version it replaced.
     const isClockBehind = conflict && conflict.stored.updatedAt > record.updatedAt;
     const version = isClockBehind ? { ...record, updatedAt: conflict.stored.updatedAt } : record;
-    overlay.setRecords(applyCrossRecordRules(overlay, toRecordEdit({ change, record: version })));
+    overlay.setRecords(applyCrossRecordRules(overlay, createRecordEdit({ change, record: version })));
     if (conflict?.resolution === 'incomingWins') {
       overwrites.push({ change, losingRecord: conflict.stored, winningRecord: version });
     }

@@ -1,4 +1,4 @@
-import type { ChangeResult, PushResponse } from '@latvus/domain/api/sync.ts';
+import { type ChangeResult, EPOCH_CHANGED_CODE, type PushResponse } from '@latvus/domain/api/sync.ts';
 
 import { addDays } from '../../durations.ts';
 import { HttpError } from '../../HttpError.ts';
@@ -97,7 +97,7 @@ export async function pushChanges(context: StorageContext, member: Member, body:
   async function runPush(transaction: TeamTransaction): Promise<PushResponse> {
     const { repositories, teamId, now } = transaction;
     if (databaseEpoch && databaseEpoch !== (await repositories.getDatabaseEpoch())) {
-      throw new HttpError(409, 'databaseEpochChanged', 'The server has been restored from a backup. Sync again.');
+      throw new HttpError(409, EPOCH_CHANGED_CODE, 'The server has been restored from a backup. Sync again.');
     }
     const snapshot = await loadPushSnapshot(transaction, changes.filter(isValidChange));
     const overlay = new RecordOverlay(snapshot.records);

@@ -5,7 +5,7 @@ import { formatCount } from '@latvus/domain/units/format.ts';
 
 import { useAppDispatch, useAppSelector } from '../../../store/hooks.ts';
 import { refreshMission } from '../../../store/missionThunks.ts';
-import { selectSyncStatus } from '../../../store/syncSelectors.ts';
+import { selectIsOnline } from '../../../store/syncSelectors.ts';
 import type { MissionProps } from '../createMissionScreen.tsx';
 import { ProgressCard } from './ProgressCard.tsx';
 
@@ -14,7 +14,7 @@ const POLL_INTERVAL_MS = 4000;
 export function ProcessingCard({ mission }: MissionProps): ReactElement {
   const { id, progressPct, uploadedPhotoCount } = mission;
   const dispatch = useAppDispatch();
-  const isOnline = useAppSelector((state) => selectSyncStatus(state).isOnline);
+  const isOnline = useAppSelector(selectIsOnline);
   const isPolling = useIsFocused() && isOnline;
 
   // Progress normally arrives over /live. Each change of progressPct restarts the timer, so only silence causes a poll.
