@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, readdir, stat } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
 /** The directory is removed when the team is deleted. */
@@ -16,6 +16,11 @@ export async function createTemporaryDirectory(dataDirectory: string): Promise<s
   const temporaryRoot = getTemporaryRoot(dataDirectory);
   await mkdir(temporaryRoot, { recursive: true });
   return mkdtemp(join(temporaryRoot, 'work-'));
+}
+
+export function removeDirectory(directory: string): Promise<void> {
+  // Retries cover ENOTEMPTY, which occurs while a cancelled import writes its last tiles.
+  return rm(directory, { recursive: true, force: true, maxRetries: 5 });
 }
 
 /** Returns the names in `directory`, which may not exist, that were last modified before the ISO time `cutoff`. */

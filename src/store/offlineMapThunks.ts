@@ -1,6 +1,6 @@
 import { estimateDownloadBytes, iterateRegionTiles, type OfflineRegion } from '@latvus/domain/layers/offlineRegion.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
-import { runConcurrently } from '@latvus/domain/runConcurrently.ts';
+import { runConcurrently } from '@latvus/domain/utils/runConcurrently.ts';
 
 import { ApiError, hasStatus } from '../services/api/ApiError.ts';
 import { getErrorMessage } from '../services/api/getErrorMessage.ts';

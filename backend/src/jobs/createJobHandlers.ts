@@ -1,6 +1,4 @@
-import { rm } from 'node:fs/promises';
-
-import { getTeamDirectory } from '../dataDirectories.ts';
+import { getTeamDirectory, removeDirectory } from '../dataDirectories.ts';
 import type { ServerContext } from '../serverContext.ts';
 import { deleteExpiredData } from '../services/deleteExpiredData.ts';
 import { createJobHandler, type JobHandler } from './jobHandler.ts';
@@ -13,7 +11,7 @@ export function createJobHandlers(context: ServerContext): JobHandler[] {
   return [
     createJobHandler(cleanUpJob, { run: () => deleteExpiredData(context) }),
     createJobHandler(deleteTeamFilesJob, {
-      run: ({ teamId }) => rm(getTeamDirectory(dataDirectory, teamId), { recursive: true, force: true }),
+      run: ({ teamId }) => removeDirectory(getTeamDirectory(dataDirectory, teamId)),
     }),
     ...createLayerJobHandlers(context),
     ...createMissionJobHandlers(context),

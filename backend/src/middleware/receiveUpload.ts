@@ -1,11 +1,10 @@
 import type { Request, Response } from 'express';
 import multer from 'multer';
-import { rm } from 'node:fs/promises';
 import { promisify } from 'node:util';
 
 import { sanitizeText } from '@latvus/domain/records/fieldSchemas.ts';
 
-import { createTemporaryDirectory } from '../dataDirectories.ts';
+import { createTemporaryDirectory, removeDirectory } from '../dataDirectories.ts';
 import { HttpError } from '../HttpError.ts';
 import { recheckAuthentication } from './authentication.ts';
 
@@ -58,6 +57,6 @@ export async function receiveUpload<Result>(
     const { path, originalname, size } = request.file;
     return await handleFile({ path, fileName: sanitizeText(originalname), byteCount: size });
   } finally {
-    await rm(directory, { recursive: true, force: true });
+    await removeDirectory(directory);
   }
 }

@@ -1,6 +1,7 @@
 import { MAX_MISSION_PHOTO_COUNT } from '@latvus/domain/limits.ts';
 import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
+import { formatNumber } from '@latvus/domain/units/format.ts';
 
 import { HttpError } from '../HttpError.ts';
 import type { UploadedFile } from '../middleware/receiveUpload.ts';
@@ -25,7 +26,7 @@ function assertMissionAcceptsPhotos(mission: FlightMission): void {
     );
   }
   if (mission.uploadedPhotoCount >= MAX_MISSION_PHOTO_COUNT) {
-    const limit = MAX_MISSION_PHOTO_COUNT.toLocaleString('en');
+    const limit = formatNumber(MAX_MISSION_PHOTO_COUNT);
     throw new RuleError(
       'tooManyPhotos',
       `A flight can have at most ${limit} photos. Import the rest into another flight.`,

@@ -1,11 +1,12 @@
 import { dirname } from 'node:path';
 
+import { removeDirectory } from '../dataDirectories.ts';
 import type { LayerRecord } from '../repositories/layerRepository.ts';
 import type { ServerContext } from '../serverContext.ts';
 import { runTeamTransaction } from '../services/teamTransaction.ts';
 import { buildLayerVersion } from './buildLayerVersion.ts';
 import { isLayerFileError } from './layerFileError.ts';
-import { createLayerVersion, removeDirectory, removeLayerFiles, removeOtherVersions } from './layerFiles.ts';
+import { createLayerVersion, removeLayerFiles, removeOtherVersions } from './layerFiles.ts';
 import { saveLayerRecord } from './publishLayer.ts';
 import { createLayerNotFoundError, getUploadPath, type LayerImportRequest } from './teamLayers.ts';
 import type { TilingControl } from './tiles/tileSet.ts';

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { readdir, rm } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
-import { getTeamDirectory } from '../dataDirectories.ts';
+import { getTeamDirectory, removeDirectory } from '../dataDirectories.ts';
 
 interface LayerKey {
   /** Null for a layer that all teams share. */
@@ -29,11 +29,6 @@ export function createLayerVersion(dataDirectory: string, teamId: string | null,
   const dataVersion = Date.now().toString(36) + randomBytes(4).toString('hex');
   const version = { teamId, layerId, dataVersion };
   return { ...version, directory: getVersionDirectory(dataDirectory, version) };
-}
-
-export function removeDirectory(directory: string): Promise<void> {
-  // Retries cover ENOTEMPTY, which occurs while a cancelled import writes its last tiles.
-  return rm(directory, { recursive: true, force: true, maxRetries: 5 });
 }
 
 export function removeLayerVersion({ directory }: LayerVersion): Promise<void> {

@@ -5,13 +5,13 @@ import { z } from 'zod';
 
 import { IMPORTED_LAYER_KINDS, type LayerFields } from '@latvus/domain/layers/layerImport.ts';
 
-import { createTemporaryDirectory, getTemporaryRoot } from '../dataDirectories.ts';
+import { createTemporaryDirectory, getTemporaryRoot, removeDirectory } from '../dataDirectories.ts';
 import { HttpError } from '../HttpError.ts';
 import type { JobType } from '../jobs/jobQueue.ts';
 import type { LayerImport } from '../repositories/layerRepository.ts';
 import type { ServerContext } from '../serverContext.ts';
 import { runTeamTransaction, type TeamTransaction } from '../services/teamTransaction.ts';
-import { removeDirectory, removeLayerFiles } from './layerFiles.ts';
+import { removeLayerFiles } from './layerFiles.ts';
 import { saveLayerRecord } from './publishLayer.ts';
 
 const payloadSchema = z.object({

@@ -1,12 +1,12 @@
 import { type Request, Router } from 'express';
-import { rm, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { z } from 'zod';
 
 import { EXPORT_FORMATS, SERVER_EXPORT_FORMATS } from '@latvus/domain/exports/exportFormats.ts';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MEBIBYTES } from '@latvus/domain/limits.ts';
 
-import { createTemporaryDirectory } from '../dataDirectories.ts';
+import { createTemporaryDirectory, removeDirectory } from '../dataDirectories.ts';
 import { runGisTask } from '../gis/process/gisProcessPool.ts';
 import { sendOutputFile } from '../gis/sendOutputFile.ts';
 import { HttpError } from '../HttpError.ts';
@@ -37,7 +37,7 @@ export function createExportRoutes({ settings, logger }: ServerContext): Router 
       await runGisTask({ type: 'export', sourcePath, outputPath, format }, logger);
       await sendOutputFile(response.attachment(`latvus-export.${extension}`).type(mimeType), outputPath);
     } finally {
-      await rm(directory, { recursive: true, force: true });
+      await removeDirectory(directory);
     }
   });
 }

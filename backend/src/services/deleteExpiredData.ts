@@ -1,7 +1,6 @@
-import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { getTemporaryRoot, listEntriesModifiedBefore } from '../dataDirectories.ts';
+import { getTemporaryRoot, listEntriesModifiedBefore, removeDirectory } from '../dataDirectories.ts';
 import { addDays } from '../durations.ts';
 import { deleteUnreferencedMedia } from '../media/deleteUnreferencedMedia.ts';
 import type { ServerContext } from '../serverContext.ts';
@@ -13,7 +12,7 @@ export async function deleteExpiredData(context: ServerContext): Promise<void> {
 
   const temporaryRoot = getTemporaryRoot(context.settings.dataDirectory);
   for (const name of await listEntriesModifiedBefore(temporaryRoot, addDays(now, -1))) {
-    await rm(join(temporaryRoot, name), { recursive: true, force: true });
+    await removeDirectory(join(temporaryRoot, name));
   }
 
   for (const teamId of await teams.listIds()) await deleteUnreferencedMedia(context, teamId);

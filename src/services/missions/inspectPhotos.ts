@@ -6,7 +6,7 @@ import type { Position } from 'geojson';
 
 import { checkPhotoLocation, type LocationRejection } from '@latvus/domain/flights/photoLocation.ts';
 import { MAX_PHOTO_BYTES } from '@latvus/domain/limits.ts';
-import { runConcurrently } from '@latvus/domain/runConcurrently.ts';
+import { runConcurrently } from '@latvus/domain/utils/runConcurrently.ts';
 
 import type { FileStore, PickedFile } from '../../types/fileServices.ts';
 import { getFileIdentity } from '../../utils/fileIdentity.ts';

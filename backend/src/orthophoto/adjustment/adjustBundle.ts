@@ -1,4 +1,4 @@
-import { withKernelMemory } from '../kernels/kernels.ts';
+import { runWithKernelMemory } from '../kernels/kernels.ts';
 import type { Point } from '../math/pointIndex.ts';
 import { allocateSkylineMatrix, solveSkylineSystem } from '../math/skylineMatrix.ts';
 import { projectPoint } from '../reconstruction/camera.ts';
@@ -66,7 +66,7 @@ export function adjustBundle(
   sigmas: PriorSigmas,
   lossScalePx: number,
 ): Bundle {
-  return withKernelMemory(() => {
+  return runWithKernelMemory(() => {
     const layout = createParameterLayout(priors, initialBundle.tracks);
     const matrix = allocateSkylineMatrix(layout.firstColumns);
     const vector = new Float64Array(layout.firstColumns.length);

@@ -1,4 +1,7 @@
-import { calculateMedian, clampValue } from '../math/statistics.ts';
+import { RADIANS_PER_DEGREE } from '@latvus/domain/geometry/ellipsoid.ts';
+import { clampValue } from '@latvus/domain/utils/clampValue.ts';
+
+import { calculateMedian } from '../math/statistics.ts';
 import type { Camera } from '../reconstruction/camera.ts';
 import type { CameraPrior } from '../reconstruction/cameraPriors.ts';
 
@@ -11,7 +14,6 @@ export interface PriorSigmas {
 /** The tilt prior is negligible, except that it fixes the roll of a single flight line, on which GPS is silent. */
 export const INITIAL_PRIOR_SIGMAS: PriorSigmas = { altitudeM: 3, tiltRad: 1 };
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 /** Error of the mean direction of a levelled gimbal. It does not shrink with more photos. */
 const GIMBAL_SIGMA_RAD = 0.3 * RADIANS_PER_DEGREE;
 const MAX_GIMBAL_MEAN_TILT_RAD = RADIANS_PER_DEGREE;

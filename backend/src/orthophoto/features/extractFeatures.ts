@@ -1,4 +1,4 @@
-import { allocateArray, getKernels, withKernelMemory } from '../kernels/kernels.ts';
+import { allocateArray, getKernels, runWithKernelMemory } from '../kernels/kernels.ts';
 import { sortIndices } from '../math/statistics.ts';
 import type { ImageSize, RgbImage } from '../photos/decodePhoto.ts';
 import { detectKeypoints, type Keypoint, selectKeypoints } from './detectKeypoints.ts';
@@ -62,7 +62,7 @@ function describeKeypoints(keypoints: Keypoint[], { widthPx, heightPx }: ImageSi
 
 /** Extracts RootSIFT features that are spread over the whole image. */
 export function extractFeatures(image: RgbImage): Features {
-  return withKernelMemory(() =>
+  return runWithKernelMemory(() =>
     describeKeypoints(selectKeypoints(detectKeypoints(buildScaleSpace(image)), MAX_KEYPOINT_COUNT), image),
   );
 }

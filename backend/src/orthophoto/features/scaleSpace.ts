@@ -1,4 +1,4 @@
-import { allocateArray, copyToKernelMemory, getKernels, withKernelMemory } from '../kernels/kernels.ts';
+import { allocateArray, copyToKernelMemory, getKernels, runWithKernelMemory } from '../kernels/kernels.ts';
 import type { ImageSize, RgbImage } from '../photos/decodePhoto.ts';
 
 const LEVELS_PER_OCTAVE = 3;
@@ -29,7 +29,7 @@ function blurLevel(octave: Octave, sourceLevel: number, sourceSigma: number, lev
   const radius = Math.ceil(3 * Math.sqrt(variance));
   const weights = Float32Array.from({ length: radius + 1 }, (_, tap) => Math.exp(-(tap * tap) / (2 * variance)));
   const weightSum = 2 * weights.reduce((sum, weight) => sum + weight) - 1;
-  withKernelMemory(() =>
+  runWithKernelMemory(() =>
     getKernels().blurImage(
       getLevelPointer(octave, sourceLevel),
       getLevelPointer(octave, level),
@@ -49,7 +49,7 @@ function allocateOctave(size: ImageSize, stepPx: number): Octave {
   return { widthPx, heightPx, stepPx, levelBytes, pointer };
 }
 
-/** Builds the Gaussian pyramid of `image`. It is valid until the enclosing `withKernelMemory` returns. */
+/** Builds the Gaussian pyramid of `image`. It is valid until the enclosing `runWithKernelMemory` returns. */
 export function buildScaleSpace(image: RgbImage): Octave[] {
   const kernels = getKernels();
   const octaves: Octave[] = [];

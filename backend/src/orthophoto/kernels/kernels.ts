@@ -43,7 +43,7 @@ export function getKernels(): Kernels {
 }
 
 /** Runs the synchronous `operation` and then releases the arrays that it allocated. */
-export function withKernelMemory<T>(operation: () => T): T {
+export function runWithKernelMemory<T>(operation: () => T): T {
   const startOffset = freeOffset;
   try {
     return operation();

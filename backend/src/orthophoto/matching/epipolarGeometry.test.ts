@@ -1,7 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
 
 import { buildKernels } from '../kernels/buildKernels.ts';
-import { createRandom } from '../math/statistics.ts';
+import { createRandom } from '../math/createRandom.ts';
 import { simulateFlight } from '../test/simulatedFlight.ts';
 import { findEpipolarInliers } from './epipolarGeometry.ts';
 

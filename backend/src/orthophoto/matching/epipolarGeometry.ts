@@ -1,6 +1,6 @@
-import { withKernelMemory } from '../kernels/kernels.ts';
+import { runWithKernelMemory } from '../kernels/kernels.ts';
+import { createRandom } from '../math/createRandom.ts';
 import { allocateSkylineMatrix, type SkylineMatrix, solveSkylineSystem } from '../math/skylineMatrix.ts';
-import { createRandom } from '../math/statistics.ts';
 import type { Match } from './similarity.ts';
 
 /** Dividing pixel coordinates by this keeps the normal equations well conditioned. */
@@ -75,7 +75,7 @@ export function findEpipolarInliers(matches: Match[], firstPoints: Float32Array,
     }
   });
 
-  return withKernelMemory(() => {
+  return runWithKernelMemory(() => {
     const getRandom = createRandom();
     const normalMatrix = allocateSkylineMatrix(new Int32Array(9));
     const initialEstimate = Float64Array.from({ length: 9 }, getRandom);

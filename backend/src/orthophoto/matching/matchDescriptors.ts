@@ -1,5 +1,5 @@
 import { DESCRIPTOR_LENGTH, type Features } from '../features/extractFeatures.ts';
-import { allocateArray, copyToKernelMemory, getKernels, withKernelMemory } from '../kernels/kernels.ts';
+import { allocateArray, copyToKernelMemory, getKernels, runWithKernelMemory } from '../kernels/kernels.ts';
 import { ANGLE_TOLERANCE_RAD, type Match, type Similarity } from './similarity.ts';
 
 const SQUARED_DESCRIPTOR_NORM = 512 ** 2;
@@ -31,7 +31,7 @@ function selectMatches(results: Int32Array, maxRatio: number): Match[] {
 
 function loadDescriptors(descriptors: Uint8Array): number {
   const { byteOffset } = allocateArray(Int16Array, descriptors.length);
-  withKernelMemory(() => getKernels().widenBytes(copyToKernelMemory(descriptors), byteOffset, descriptors.length));
+  runWithKernelMemory(() => getKernels().widenBytes(copyToKernelMemory(descriptors), byteOffset, descriptors.length));
   return byteOffset;
 }
 
@@ -51,7 +51,7 @@ function loadStrongestFeatures(features: Features, maxRank: number): { indices: 
 
 /** Matches the features below `maxRank` with no assumption about the motion between the photos. */
 export function matchStrongestFeatures(first: Features, second: Features, maxRank: number): Match[] {
-  return withKernelMemory(() => {
+  return runWithKernelMemory(() => {
     const queries = loadStrongestFeatures(first, maxRank);
     const targets = loadStrongestFeatures(second, maxRank);
     const results = allocateArray(Int32Array, 3 * queries.indices.length);
@@ -106,7 +106,7 @@ function loadRepeatedCoordinates(points: Float32Array, axis: number): number {
 
 /** Matches all features, each against those with about the position and orientation that `similarity` predicts. */
 export function matchNearPrediction(first: Features, second: Features, similarity: Similarity): Match[] {
-  return withKernelMemory(() => {
+  return runWithKernelMemory(() => {
     const radiusPx = WINDOW_RADIUS * Math.max(second.widthPx, second.heightPx);
     const results = allocateArray(Int32Array, 3 * first.angles.length);
     getKernels().searchByWindow(

@@ -6,7 +6,7 @@ import { estimateSimilarity, fitSimilarity, type Similarity } from './similarity
 /** Keypoints in the coarse search. Only pairs that fail with the first count pay for the second. */
 const COARSE_KEYPOINT_COUNTS = [1000, 2500];
 const MIN_INLIER_COUNT = 20;
-const MIN_INLIER_SHARE = 0.3;
+const MIN_INLIER_FRACTION = 0.3;
 
 export interface PairMatches {
   /** (first, second) feature indices of each match. */
@@ -22,7 +22,7 @@ export function matchPair(first: Features, second: Features): PairMatches | null
     const matches = matchNearPrediction(first, second, prediction);
     if (matches.length < MIN_INLIER_COUNT) continue;
     const inliers = findEpipolarInliers(matches, first.points, second.points);
-    if (inliers.length < Math.max(MIN_INLIER_COUNT, MIN_INLIER_SHARE * matches.length)) continue;
+    if (inliers.length < Math.max(MIN_INLIER_COUNT, MIN_INLIER_FRACTION * matches.length)) continue;
 
     const featureIndices = new Uint16Array(2 * inliers.length);
     inliers.forEach(({ firstIndex, secondIndex }, index) => {

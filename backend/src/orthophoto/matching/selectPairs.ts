@@ -1,6 +1,6 @@
 import { createPointIndex, type Point } from '../math/pointIndex.ts';
 
-const NEAREST_NEIGHBOR_COUNT = 8;
+const NEAREST_NEIGHBOUR_COUNT = 8;
 const CANDIDATE_COUNT = 24;
 const SECTOR_COUNT = 6;
 
@@ -13,14 +13,14 @@ export function selectPairs(positions: Point[]): [number, number][] {
   const pairKeys = new Set<number>();
   positions.forEach(([x, y], index) => {
     const directions: number[] = [];
-    for (const neighborIndex of pointIndex.neighbors(x, y, CANDIDATE_COUNT, Infinity, (other) => other !== index)) {
-      const direction = Math.atan2(positions[neighborIndex][1] - y, positions[neighborIndex][0] - x);
+    for (const neighbourIndex of pointIndex.neighbors(x, y, CANDIDATE_COUNT, Infinity, (other) => other !== index)) {
+      const direction = Math.atan2(positions[neighbourIndex][1] - y, positions[neighbourIndex][0] - x);
       const isNewDirection = directions.every(
         (other) => Math.cos(other - direction) < Math.cos((2 * Math.PI) / SECTOR_COUNT),
       );
-      if (directions.length >= NEAREST_NEIGHBOR_COUNT && !isNewDirection) continue;
+      if (directions.length >= NEAREST_NEIGHBOUR_COUNT && !isNewDirection) continue;
       directions.push(direction);
-      pairKeys.add(Math.min(index, neighborIndex) * positions.length + Math.max(index, neighborIndex));
+      pairKeys.add(Math.min(index, neighbourIndex) * positions.length + Math.max(index, neighbourIndex));
     }
   });
   return [...pairKeys]

@@ -1,5 +1,5 @@
 import type { Features } from '../features/extractFeatures.ts';
-import { wrapAngle } from '../math/statistics.ts';
+import { wrapAngle } from '../math/wrapAngle.ts';
 
 /** Indices of corresponding features in two photos. */
 export interface Match {

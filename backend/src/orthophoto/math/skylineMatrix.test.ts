@@ -1,8 +1,8 @@
 import { beforeAll, expect, test } from 'vitest';
 
 import { buildKernels } from '../kernels/buildKernels.ts';
+import { createRandom } from './createRandom.ts';
 import { allocateSkylineMatrix, solveSkylineSystem } from './skylineMatrix.ts';
-import { createRandom } from './statistics.ts';
 
 beforeAll(buildKernels);
 

@@ -1,4 +1,4 @@
-import { allocateArray, copyToKernelMemory, getKernels, withKernelMemory } from '../kernels/kernels.ts';
+import { allocateArray, copyToKernelMemory, getKernels, runWithKernelMemory } from '../kernels/kernels.ts';
 
 /**
  * Lower triangle of a sparse symmetric matrix. Entry (row, column) is `values[rowOffsets[row] + column]` for columns
@@ -10,7 +10,7 @@ export interface SkylineMatrix {
   values: Float64Array;
 }
 
-/** The matrix is zero, and valid until the enclosing `withKernelMemory` returns. */
+/** The matrix is zero, and valid until the enclosing `runWithKernelMemory` returns. */
 export function allocateSkylineMatrix(firstColumns: Int32Array): SkylineMatrix {
   let valueCount = 0;
   const rowOffsets = firstColumns.map((firstColumn, row) => {
@@ -23,7 +23,7 @@ export function allocateSkylineMatrix(firstColumns: Int32Array): SkylineMatrix {
 /** Replaces `vector` with the solution and `matrix` with its factor. Returns false unless it is positive definite. */
 export function solveSkylineSystem({ firstColumns, rowOffsets, values }: SkylineMatrix, vector: Float64Array): boolean {
   const size = firstColumns.length;
-  const isPositiveDefinite = withKernelMemory(() =>
+  const isPositiveDefinite = runWithKernelMemory(() =>
     getKernels().factorizeSkyline(
       values.byteOffset,
       copyToKernelMemory(rowOffsets),

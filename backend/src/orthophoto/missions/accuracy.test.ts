@@ -4,12 +4,12 @@ import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { generateSurvey } from '../../../../dev/demoForest/survey/generateSurvey.ts';
 import { createTeamAdmin } from '../../../../dev/test/apiClient.ts';
 import { hasReferenceData } from '../../../../dev/test/referenceData.ts';
+import { createTestDirectory } from '../../../../dev/test/scratchDirectories.ts';
 import { startTestServer, type TestServer } from '../../../../dev/test/testServer.ts';
 import { calculateQuantile } from '../math/statistics.ts';
 import { measureMarkerErrorsM, paintMarkers, selectVisibleCheckpoints } from '../test/markers.ts';
 import { createMission } from '../test/missionClient.ts';
 import { listReferencePhotos, readZooCheckpoints } from '../test/referenceSurveys.ts';
-import { createTestDirectory } from '../test/testDirectory.ts';
 
 vi.setConfig({ testTimeout: 400_000 });
 
@@ -29,9 +29,9 @@ async function processSurvey(photos: (string | Promise<Uint8Array>)[], checkpoin
 }
 
 test('matches the truth of the generated survey, with one photo rotated by EXIF and two resized', async () => {
-  const survey = await generateSurvey({ outputDirectory: await createTestDirectory(), photoCount: 25 });
+  const survey = await generateSurvey({ outputDirectory: createTestDirectory(), photoCount: 25 });
   const checkpoints = selectVisibleCheckpoints(survey);
-  const photos = await paintMarkers(survey.photoPaths, checkpoints, await createTestDirectory());
+  const photos = await paintMarkers(survey.photoPaths, checkpoints, createTestDirectory());
   const [rotated, enlarged, reduced] = photos.splice(11, 3).map((path) => sharp(path).keepExif());
   const variants = [rotated.rotate(270).withMetadata({ orientation: 6 }), enlarged.resize(4000), reduced.resize(1000)];
 
@@ -44,7 +44,7 @@ test('matches the truth of the generated survey, with one photo rotated by EXIF 
 
 test.skipIf(!hasReferenceData)('agrees with the reference model of the zoo survey', async () => {
   const checkpoints = readZooCheckpoints();
-  const photoPaths = await paintMarkers(listReferencePhotos('zoo'), checkpoints, await createTestDirectory());
+  const photoPaths = await paintMarkers(listReferencePhotos('zoo'), checkpoints, createTestDirectory());
   const result = await processSurvey(photoPaths, checkpoints);
   expect(result).toMatchObject({ quality: 'aligned', layer: { maxZoom: 20, acquiredAt: '2016-10-25T12:00:00.000Z' } });
   expect(result.usedPhotoCount).toBeGreaterThanOrEqual(34);

@@ -1,11 +1,12 @@
 import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
+import { APPROXIMATE_MOSAIC_LABEL } from '@latvus/domain/records/processingReport.ts';
 
 import { saveMapLayer } from '../../services/serverWrites.ts';
 import type { TeamTransaction } from '../../services/teamTransaction.ts';
 
 /** An approximate layer has a fixed name, so that no flight name can make it look like an orthophoto. */
 export function getLayerName({ name, processingReport }: FlightMission): string {
-  if (processingReport?.quality !== 'aligned') return 'Approximate photo mosaic';
+  if (processingReport?.quality !== 'aligned') return APPROXIMATE_MOSAIC_LABEL;
   return name ? `Orthophoto: ${name}` : 'Orthophoto';
 }
 

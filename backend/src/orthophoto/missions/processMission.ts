@@ -1,9 +1,9 @@
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
+import { removeDirectory } from '../../dataDirectories.ts';
 import {
   createLayerVersion,
   type LayerVersion,
-  removeDirectory,
   removeLayerVersion,
   removeOtherVersions,
 } from '../../raster/layerFiles.ts';

@@ -1,8 +1,10 @@
+import { clampValue } from '@latvus/domain/utils/clampValue.ts';
+
 import type { Bundle } from '../adjustment/schurComplement.ts';
 import { calculateConvexHull, calculatePointBounds, expandPoints } from '../math/convexPolygon.ts';
 import { sampleGrid, smoothGrid } from '../math/grid.ts';
 import type { Point } from '../math/pointIndex.ts';
-import { calculateMedian, clampValue } from '../math/statistics.ts';
+import { calculateMedian } from '../math/statistics.ts';
 import type { Survey } from '../photos/survey.ts';
 import { removeImplausibleHeights } from '../surface/heightFilter.ts';
 import { limitSlopes } from '../surface/limitSlopes.ts';

@@ -1,5 +1,6 @@
+import { clampValue } from '@latvus/domain/utils/clampValue.ts';
+
 import { createGrid, findNearestNode, type Grid, smoothGrid } from '../math/grid.ts';
-import { clampValue } from '../math/statistics.ts';
 import type { ImageSize, RgbImage } from '../photos/decodePhoto.ts';
 import { type ColorSamples, sampleColors } from './colorSamples.ts';
 import type { Scene, View } from './scene.ts';

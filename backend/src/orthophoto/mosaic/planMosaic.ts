@@ -42,7 +42,7 @@ function calculateTileBounds({ frame, extent }: Scene, bounds: Bounds, zoom: num
 /** Chooses the top zoom and divides the ground that the photos show into blocks. */
 export function planMosaic(scene: Scene): MosaicPlan {
   const { frame, views, extent, flightHeightM } = scene;
-  const worldWidthM = frame.metersPerWorldUnit[0];
+  const worldWidthM = frame.metresPerWorldUnit[0];
   const photoResolutionM = calculateMedian(views.map((view) => calculatePhotoResolutionM(view, flightHeightM)));
   const photoZoom = Math.ceil(Math.log2(worldWidthM / (TILE_SIZE_PX * MAX_PIXEL_RATIO * photoResolutionM)));
   const minTileSizeM = Math.sqrt(((extent[2] - extent[0]) * (extent[3] - extent[1])) / MAX_EXTENT_TILE_COUNT);

@@ -1,12 +1,12 @@
 import { join } from 'node:path';
 import { beforeAll, expect, test } from 'vitest';
 
+import { createTestDirectory } from '../../../../dev/test/scratchDirectories.ts';
 import { buildKernels } from '../kernels/buildKernels.ts';
 import type { Point } from '../math/pointIndex.ts';
 import { convertLocalToWorld } from '../photos/localFrame.ts';
 import { createNadirRotation } from '../reconstruction/camera.ts';
 import { createCamera, createExactSurvey } from '../test/simulatedFlight.ts';
-import { createTestDirectory } from '../test/testDirectory.ts';
 import { createFlatImage } from '../test/testPhotos.ts';
 import { createApproximateScene } from './approximateScene.ts';
 import { renderBlock } from './renderBlock.ts';
@@ -25,7 +25,7 @@ test('draws a treetop above its stem and nothing outside the photo, and applies 
   // The top edge faces east. At 75 m below the camera, 448 px above the image centre is 30 m east.
   const cameras = [createCamera([0, 0, -100], { rotation: createNadirRotation(Math.PI / 2) })];
   const survey = createExactSurvey(cameras);
-  survey.photos[0].filePath = join(await createTestDirectory(), 'photo.png');
+  survey.photos[0].filePath = join(createTestDirectory(), 'photo.png');
   const treetop = { input: await createFlatImage(4, 4, '#f00').png().toBuffer(), left: 798, top: 150 };
   await createFlatImage(1600, 1200).composite([treetop]).removeAlpha().toFile(survey.photos[0].filePath);
   const scene = createApproximateScene(survey, cameras, 100);

@@ -1,11 +1,11 @@
 import type { Region } from 'sharp';
 
 import { TILE_SIZE_PX } from '@latvus/domain/geometry/webMercator.ts';
+import { clampValue } from '@latvus/domain/utils/clampValue.ts';
 
-import { allocateArray, copyToKernelMemory, getKernels, withKernelMemory } from '../kernels/kernels.ts';
+import { allocateArray, copyToKernelMemory, getKernels, runWithKernelMemory } from '../kernels/kernels.ts';
 import { sampleGrid } from '../math/grid.ts';
 import type { Point } from '../math/pointIndex.ts';
-import { clampValue } from '../math/statistics.ts';
 import { decodePhoto, type ImageSize, limitSize } from '../photos/decodePhoto.ts';
 import { convertWorldToLocal } from '../photos/localFrame.ts';
 import { projectPoint } from '../reconstruction/camera.ts';
@@ -32,7 +32,7 @@ interface Mesh {
 function createMesh({ scene, zoom, x, y, sizeTiles }: Block): Mesh {
   const cellCount = (sizeTiles * TILE_SIZE_PX) / CELL_SIZE_PX;
   const [left, top] = convertWorldToLocal(scene.frame, [x / 2 ** zoom, y / 2 ** zoom]);
-  const [pixelWidthM, pixelHeightM] = scene.frame.metersPerWorldUnit.map((scale) => scale / 2 ** zoom / TILE_SIZE_PX);
+  const [pixelWidthM, pixelHeightM] = scene.frame.metresPerWorldUnit.map((scale) => scale / 2 ** zoom / TILE_SIZE_PX);
   const vertices = new Float64Array(3 * (cellCount + 1) ** 2);
   for (let row = 0, offset = 0; row <= cellCount; row++) {
     for (let column = 0; column <= cellCount; column++, offset += 3) {
@@ -102,7 +102,7 @@ export async function renderBlock(block: Block): Promise<Uint8Array> {
     const warpVertices = createWarpVertices(mesh, view, size, viewWeights[index], edgeDistancesM);
     const region = findSourceRegion(warpVertices, viewWeights[index].vertexIndices, size);
     const source = await decodePhoto(view.photo.filePath, size, region);
-    withKernelMemory(() => {
+    runWithKernelMemory(() => {
       const output = allocateArray(Uint8Array, pixels.length);
       output.set(pixels);
       getKernels().accumulateWarpedImage(

@@ -1,9 +1,9 @@
 import { TILE_SIZE_PX } from '@latvus/domain/geometry/webMercator.ts';
 import type { TileAddress } from '@latvus/domain/layers/tileAddress.ts';
 
-import { encodeGeoTiffTile } from '../../geotiff/geoTiffWriter.ts';
+import { encodeGeoTiffTile } from '../../raster/geoTiff/geoTiffWriter.ts';
 import { buildTileTree } from '../../raster/tiles/buildTileTree.ts';
-import { writeTile } from '../../raster/tiles/tileFiles.ts';
+import { isTransparent, writeTile } from '../../raster/tiles/tileFiles.ts';
 import type { Block } from './planMosaic.ts';
 import { renderBlock } from './renderBlock.ts';
 
@@ -20,8 +20,7 @@ function extractTile(block: Block, blockPixels: Uint8Array, tile: TileAddress): 
     const offset = (((tile.y - block.y) * TILE_SIZE_PX + row) * block.sizeTiles + tile.x - block.x) * TILE_ROW_BYTES;
     pixels.set(blockPixels.subarray(offset, offset + TILE_ROW_BYTES), row * TILE_ROW_BYTES);
   }
-  for (let offset = 3; offset < pixels.length; offset += 4) if (pixels[offset] > 0) return pixels;
-  return null;
+  return isTransparent(pixels) ? null : pixels;
 }
 
 /**

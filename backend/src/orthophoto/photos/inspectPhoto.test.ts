@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 
 import { getReferencePath, hasReferenceData } from '../../../../dev/test/referenceData.ts';
-import { createTestDirectory } from '../test/testDirectory.ts';
+import { createTestDirectory } from '../../../../dev/test/scratchDirectories.ts';
 import { createGpsTags, createTexture } from '../test/testPhotos.ts';
 import { decodePhoto } from './decodePhoto.ts';
 import { inspectPhoto } from './inspectPhoto.ts';
@@ -12,7 +12,7 @@ const gpsTags = createGpsTags(-70.5, -33.25);
 const createImage = () => createTexture(1).withExif(gpsTags);
 
 async function writePhoto(bytes: Promise<Uint8Array> | Uint8Array) {
-  const filePath = join(await createTestDirectory(), 'upload');
+  const filePath = join(createTestDirectory(), 'upload');
   await writeFile(filePath, await bytes);
   return filePath;
 }

@@ -7,7 +7,7 @@ import type { Photo } from './photoMetadata.ts';
 
 const MAX_MAP_LATITUDE = 85;
 const MAX_RADIUS_M = 10_000;
-const MAX_NEIGHBOR_DISTANCE_M = 500;
+const MAX_NEIGHBOUR_DISTANCE_M = 500;
 
 /** The photos of one site in capture order, with their GPS positions in `frame`. */
 export interface Survey {
@@ -34,7 +34,7 @@ export function createSurvey(allPhotos: Photo[]): Survey {
   const photos = allPhotos.toSorted(compareCaptureOrder).filter((photo) => {
     if (Math.abs(photo.latitude) > MAX_MAP_LATITUDE) return false;
     const [x, y] = locatePhoto(photo);
-    return Math.hypot(x, y) < MAX_RADIUS_M && pointIndex.neighbors(x, y, 2, MAX_NEIGHBOR_DISTANCE_M).length === 2;
+    return Math.hypot(x, y) < MAX_RADIUS_M && pointIndex.neighbors(x, y, 2, MAX_NEIGHBOUR_DISTANCE_M).length === 2;
   });
   return { frame, photos, positions: photos.map(locatePhoto) };
 }

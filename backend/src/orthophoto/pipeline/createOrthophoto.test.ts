@@ -6,8 +6,8 @@ import type { Sharp } from 'sharp';
 import { expect, test } from 'vitest';
 
 import { getReferencePath, hasReferenceData } from '../../../../dev/test/referenceData.ts';
+import { createTestDirectory } from '../../../../dev/test/scratchDirectories.ts';
 import { inspectPhoto } from '../photos/inspectPhoto.ts';
-import { createTestDirectory } from '../test/testDirectory.ts';
 import { createFlatImage, createGpsTags, createPhoto, createTexture, getGridPosition } from '../test/testPhotos.ts';
 import { createOrthophoto } from './createOrthophoto.ts';
 
@@ -16,7 +16,7 @@ async function processDirectory(photoDirectory: string) {
   const photos = await Promise.all(
     filePaths.map(async (filePath, index) => createPhoto(index, { ...(await inspectPhoto(filePath)), filePath })),
   );
-  const [cacheDirectory, outputDirectory] = [await createTestDirectory(), await createTestDirectory()];
+  const [cacheDirectory, outputDirectory] = [createTestDirectory(), createTestDirectory()];
   return {
     ...(await createOrthophoto({ cacheDirectory }, { photos, plannedAltitudeM: 80, outputDirectory })),
     outputDirectory,
@@ -24,7 +24,7 @@ async function processDirectory(photoDirectory: string) {
 }
 
 async function processImages(createImage: (index: number) => Sharp, getPosition = getGridPosition) {
-  const directory = await createTestDirectory();
+  const directory = createTestDirectory();
   for (let index = 0; index < 25; index++) {
     await createImage(index)
       .withExifMerge(createGpsTags(...getPosition(index)))

@@ -1,4 +1,4 @@
-import { runConcurrently } from '@latvus/domain/runConcurrently.ts';
+import { runConcurrently } from '@latvus/domain/utils/runConcurrently.ts';
 
 import { createWorkerPool, type WorkerPool } from '../../workers/createWorkerPool.ts';
 import type * as OrthophotoTasks from './orthophotoWorker.ts';

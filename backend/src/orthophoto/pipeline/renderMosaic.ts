@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { EQUATOR_LENGTH_M, TILE_SIZE_PX, unprojectFromWorld } from '@latvus/domain/geometry/webMercator.ts';
 import type { Bounds } from '@latvus/domain/records/geometrySchemas.ts';
 
-import type { GeoTiffLayout } from '../../geotiff/geoTiffFields.ts';
-import { streamGeoTiff } from '../../geotiff/geoTiffWriter.ts';
+import type { GeoTiffLayout } from '../../raster/geoTiff/geoTiffFields.ts';
+import { streamGeoTiff } from '../../raster/geoTiff/geoTiffWriter.ts';
 import { buildMissingZooms } from '../../raster/tiles/buildTilePyramid.ts';
 import type { TileSet } from '../../raster/tiles/tileSet.ts';
 import { GEOTIFF_FILE_NAME } from '../missions/missionFiles.ts';

@@ -17,7 +17,7 @@ const FINE_OBSERVATIONS_PER_CELL = 6;
 const MAX_REPROJECTION_ERROR_PX = 2;
 
 /** Triangulation is unreliable while tilts are unknown, so the first estimate of each point is on level ground. */
-function placePointsOnGround(cameras: Camera[], tracks: Tracks, flightHeightM: number): TiePoints {
+function initializePointsOnGround(cameras: Camera[], tracks: Tracks, flightHeightM: number): TiePoints {
   const { offsets, cameraIndices, imagePoints } = tracks;
   const positions = new Float64Array(3 * (offsets.length - 1));
   for (let trackIndex = 0; trackIndex < offsets.length - 1; trackIndex++) {
@@ -57,7 +57,7 @@ export function alignCameras(
   const linkedIndices = new Set(coarseTracks.cameraIndices);
   // The initial cameras reveal only large jumps, and the adjusted ones reveal the rest.
   priors = removeAltitudeJumps(priors, cameras, linkedIndices);
-  adjustCameras(placePointsOnGround(cameras, coarseTracks, flightHeightM), INITIAL_LOSS_SCALE_PX);
+  adjustCameras(initializePointsOnGround(cameras, coarseTracks, flightHeightM), INITIAL_LOSS_SCALE_PX);
   priors = removeAltitudeJumps(priors, cameras, linkedIndices);
   adjustCameras(triangulateTracks(cameras, coarseTracks, INITIAL_LOSS_SCALE_PX), COARSE_LOSS_SCALE_PX);
 

@@ -5,7 +5,7 @@ import type { CameraPrior } from './cameraPriors.ts';
 const MIN_JUMP_M = 5;
 const MIN_JUMP_TO_NOISE_RATIO = 6;
 /** A real climb shows in the photos too. A jump does not, although the block may have tilted to absorb part of it. */
-const MIN_UNEXPLAINED_SHARE = 0.4;
+const MIN_UNEXPLAINED_FRACTION = 0.4;
 
 function calculateSteps(values: number[]): number[] {
   return values.map((value, index) => value - values[Math.max(0, index - 1)]);
@@ -27,7 +27,7 @@ export function removeAltitudeJumps(
   const minJumpM = Math.max(MIN_JUMP_M, MIN_JUMP_TO_NOISE_RATIO * calculateMedian(tagStepsM.map(Math.abs)));
   let datumM = 0;
   const datumsM = tagStepsM.map((stepM, index) => {
-    if (Math.abs(stepM) > minJumpM && residualStepsM[index] / stepM > MIN_UNEXPLAINED_SHARE) datumM += stepM;
+    if (Math.abs(stepM) > minJumpM && residualStepsM[index] / stepM > MIN_UNEXPLAINED_FRACTION) datumM += stepM;
     return datumM;
   });
 

@@ -1,3 +1,5 @@
+import { RADIANS_PER_DEGREE } from '@latvus/domain/geometry/ellipsoid.ts';
+
 import { FEATURE_IMAGE_SIDE_PX } from '../features/extractFeatures.ts';
 import { type ImageSize, limitSize } from '../photos/decodePhoto.ts';
 import type { Survey } from '../photos/survey.ts';
@@ -40,7 +42,7 @@ export function createCameraPriors(survey: Survey): CameraPrior[] {
       y: survey.positions[index][1],
       z: photo.altitudeM === null ? null : -photo.altitudeM,
       headingRad:
-        photo.headingDeg === null ? calculateFlightHeading(survey, index) : (photo.headingDeg * Math.PI) / 180,
+        photo.headingDeg === null ? calculateFlightHeading(survey, index) : photo.headingDeg * RADIANS_PER_DEGREE,
       focalPx: (photo.focalRatio ?? DEFAULT_FOCAL_RATIO) * Math.max(size.widthPx, size.heightPx),
       lensIndex,
     };

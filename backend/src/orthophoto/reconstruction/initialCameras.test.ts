@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { wrapAngle } from '../math/statistics.ts';
+import { wrapAngle } from '../math/wrapAngle.ts';
 import { simulateFlight } from '../test/simulatedFlight.ts';
 import type { Camera } from './camera.ts';
 import { createCameraPriors } from './cameraPriors.ts';

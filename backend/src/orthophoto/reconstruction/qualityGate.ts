@@ -1,3 +1,5 @@
+import { RADIANS_PER_DEGREE } from '@latvus/domain/geometry/ellipsoid.ts';
+
 import type { Bundle } from '../adjustment/schurComplement.ts';
 import { calculateMedian } from '../math/statistics.ts';
 import type { Camera } from './camera.ts';
@@ -7,14 +9,14 @@ import type { Tracks } from './tracks.ts';
 export type AlignmentFailure = 'tooFewMatches' | 'inconsistentGeometry' | 'inconsistentGps';
 
 /** Sound surveys keep over 90% of their observations; one with rolling-shutter distortion keeps about 20%. */
-const MIN_INLIER_SHARE = 0.6;
-const MIN_PHOTO_INLIER_SHARE = 0.4;
+const MIN_INLIER_FRACTION = 0.6;
+const MIN_PHOTO_INLIER_FRACTION = 0.4;
 const MIN_PHOTO_INLIER_COUNT = 30;
-const MIN_USABLE_PHOTO_SHARE = 0.75;
+const MIN_USABLE_PHOTO_FRACTION = 0.75;
 const MAX_GPS_RESIDUAL_M = 10;
 /** Beyond this ratio of GPS error to survey radius, GPS fixes neither the scale nor the rotation of the block. */
 const MAX_RELATIVE_GPS_RESIDUAL = 0.2;
-const MIN_TILT_COSINE = Math.cos((40 * Math.PI) / 180);
+const MIN_TILT_COSINE = Math.cos(40 * RADIANS_PER_DEGREE);
 
 interface Assessment {
   failure: AlignmentFailure | null;
@@ -39,8 +41,8 @@ function calculateSurveyRadiusM(priors: CameraPrior[]): number {
   return calculateMedian(priors.map(({ x, y }) => Math.hypot(x - centerX, y - centerY)));
 }
 
-export function hasEnoughPhotos(usableCount: number, photoCount: number): boolean {
-  return usableCount >= MIN_USABLE_PHOTO_SHARE * photoCount;
+export function meetsUsablePhotoThreshold(usableCount: number, photoCount: number): boolean {
+  return usableCount >= MIN_USABLE_PHOTO_FRACTION * photoCount;
 }
 
 /** Decides whether `bundle`, which holds the inliers among `matchedTracks`, is fit for an orthophoto. */
@@ -49,18 +51,19 @@ export function assessAlignment({ cameras, tracks }: Bundle, matchedTracks: Trac
   const matchedCounts = countObservations(matchedTracks, cameras.length);
   const registeredIndices = [...cameras.keys()]
     .filter(
-      (index) => inlierCounts[index] >= Math.max(MIN_PHOTO_INLIER_COUNT, MIN_PHOTO_INLIER_SHARE * matchedCounts[index]),
+      (index) =>
+        inlierCounts[index] >= Math.max(MIN_PHOTO_INLIER_COUNT, MIN_PHOTO_INLIER_FRACTION * matchedCounts[index]),
     )
     .filter((index) => cameras[index].rotation[8] > MIN_TILT_COSINE);
   const residualsM = registeredIndices.map((index) => calculateGpsResidualM(cameras[index], priors[index]));
   const maxResidualM = Math.min(MAX_GPS_RESIDUAL_M, MAX_RELATIVE_GPS_RESIDUAL * calculateSurveyRadiusM(priors));
 
   const checks: [AlignmentFailure, boolean][] = [
-    ['inconsistentGeometry', tracks.cameraIndices.length >= MIN_INLIER_SHARE * matchedTracks.cameraIndices.length],
-    ['tooFewMatches', hasEnoughPhotos(registeredIndices.length, cameras.length)],
+    ['inconsistentGeometry', tracks.cameraIndices.length >= MIN_INLIER_FRACTION * matchedTracks.cameraIndices.length],
+    ['tooFewMatches', meetsUsablePhotoThreshold(registeredIndices.length, cameras.length)],
     [
       'inconsistentGps',
-      hasEnoughPhotos(residualsM.filter((residualM) => residualM < maxResidualM).length, residualsM.length),
+      meetsUsablePhotoThreshold(residualsM.filter((residualM) => residualM < maxResidualM).length, residualsM.length),
     ],
   ];
   const failure = checks.find(([, isPassed]) => !isPassed)?.[0] ?? null;

@@ -1,8 +1,8 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { buildKernels } from '../kernels/buildKernels.ts';
+import { createRandom } from '../math/createRandom.ts';
 import type { Point } from '../math/pointIndex.ts';
-import { createRandom } from '../math/statistics.ts';
 import { sampleGrid } from '../math/grid.ts';
 import { getTerrainZ, simulateFlight } from '../test/simulatedFlight.ts';
 import { intersectGround, projectPoint } from './camera.ts';

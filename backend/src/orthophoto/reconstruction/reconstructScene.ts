@@ -7,7 +7,7 @@ import type { Survey } from '../photos/survey.ts';
 import { alignCameras } from './alignCameras.ts';
 import { createCameraPriors } from './cameraPriors.ts';
 import { estimateFlightHeight, initializeCameras } from './initialCameras.ts';
-import { type AlignmentFailure, assessAlignment, hasEnoughPhotos } from './qualityGate.ts';
+import { type AlignmentFailure, assessAlignment, meetsUsablePhotoThreshold } from './qualityGate.ts';
 import { buildTracks, type MatchedPair } from './tracks.ts';
 
 // A pair that implies a height outside this range has a wrong GPS tag, or is the same picture twice.
@@ -44,24 +44,24 @@ export function reconstructScene(
     .sort((first, second) => second.featureIndices.length - first.featureIndices.length);
   const pairs = removeSmallComponents(plausiblePairs, priors.length);
   const taggedHeightM = calculateMedian(survey.photos.flatMap((photo) => photo.relativeAltitudeM ?? []));
-  const isLinked = hasEnoughPhotos(countLinkedPhotos(pairs), priors.length);
+  const isLinked = meetsUsablePhotoThreshold(countLinkedPhotos(pairs), priors.length);
   const flightHeightM = isLinked ? calculateMedian(pairs.map(getHeightM)) : taggedHeightM || plannedAltitudeM;
   const initialCameras = initializeCameras(priors, pairs, flightHeightM);
-  const placeByGps = (failure: AlignmentFailure): Reconstruction => ({
+  const createApproximateResult = (failure: AlignmentFailure): Reconstruction => ({
     failure,
     scene: createApproximateScene(survey, initialCameras, flightHeightM),
   });
   if (!isLinked) {
-    const hasMatches = hasEnoughPhotos(
+    const hasMatches = meetsUsablePhotoThreshold(
       countLinkedPhotos(removeSmallComponents(matchedPairs, priors.length)),
       priors.length,
     );
-    return placeByGps(hasMatches ? 'inconsistentGps' : 'tooFewMatches');
+    return createApproximateResult(hasMatches ? 'inconsistentGps' : 'tooFewMatches');
   }
 
   const tracks = buildTracks(featurePoints, pairs);
   const bundle = alignCameras(initialCameras, priors, tracks, flightHeightM);
   const { failure, registeredIndices, gpsResidualM } = assessAlignment(bundle, tracks, bundle.priors);
-  if (failure) return placeByGps(failure);
+  if (failure) return createApproximateResult(failure);
   return { failure, gpsResidualM, scene: createAlignedScene(survey, bundle, registeredIndices) };
 }

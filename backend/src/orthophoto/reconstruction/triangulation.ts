@@ -1,10 +1,12 @@
+import { RADIANS_PER_DEGREE } from '@latvus/domain/geometry/ellipsoid.ts';
+
 import type { Point } from '../math/pointIndex.ts';
 import { factorizeMatrix3, substituteBackward, substituteForward, type Vector3 } from '../math/vector3.ts';
 import { calculateRay, type Camera, projectPoint } from './camera.ts';
 import { filterTracks, listObservations, type Tracks } from './tracks.ts';
 
 /** Rays that are closer to parallel than 2° give no usable height. */
-const MAX_RAY_COSINE = Math.cos((2 * Math.PI) / 180);
+const MAX_RAY_COSINE = Math.cos(2 * RADIANS_PER_DEGREE);
 const MAX_REMOVED_OBSERVATION_COUNT = 3;
 
 export interface TiePoints {

@@ -1,7 +1,7 @@
 import { selectPairs } from '../matching/selectPairs.ts';
 import { fitSimilarity } from '../matching/similarity.ts';
+import { createRandom } from '../math/createRandom.ts';
 import type { Point } from '../math/pointIndex.ts';
-import { createRandom } from '../math/statistics.ts';
 import { rotateMatrix, type Vector3 } from '../math/vector3.ts';
 import { createLocalFrame } from '../photos/localFrame.ts';
 import { calculateEdgeDistance, type Camera, createNadirRotation, projectPoint } from '../reconstruction/camera.ts';

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 import { createExifTags } from '../../../../dev/demoForest/survey/exifTags.ts';
-import { createRandom } from '../math/statistics.ts';
+import { createRandom } from '../math/createRandom.ts';
 import type { Photo } from '../photos/photoMetadata.ts';
 
 export function createGpsTags(longitude: number, latitude: number) {

@@ -8,9 +8,9 @@ import type { TileAddress } from '@latvus/domain/layers/tileAddress.ts';
 import { sanitizeText } from '@latvus/domain/records/fieldSchemas.ts';
 import type { Bounds } from '@latvus/domain/records/geometrySchemas.ts';
 
+import { removeDirectory } from '../../dataDirectories.ts';
 import { assertFreeSpace, assertTileCount } from '../importLimits.ts';
 import { createLayerFileError } from '../layerFileError.ts';
-import { removeDirectory } from '../layerFiles.ts';
 import { runInParserThread } from '../parserThread.ts';
 import { buildTilePyramid } from '../tiles/buildTilePyramid.ts';
 import { iterateStoredTiles, listStoredZooms } from '../tiles/tileFiles.ts';

@@ -1,11 +1,6 @@
 import { globals, type ImageFileDirectory } from 'geotiff';
 
-import {
-  encodeTiffDirectory,
-  encodeTiffHeader,
-  TIFF_HEADER_BYTES,
-  type TiffField,
-} from '../../geotiff/tiffDirectory.ts';
+import { encodeTiffDirectory, encodeTiffHeader, TIFF_HEADER_BYTES, type TiffField } from './tiffDirectory.ts';
 
 type TagName = keyof typeof globals.tagDictionary;
 

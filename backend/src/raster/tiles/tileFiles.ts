@@ -18,7 +18,7 @@ export function writeEncodedTile(directory: string, tile: TileAddress, imageByte
   writeFileSync(path, imageBytes);
 }
 
-function isTransparent(rgba: Uint8Array): boolean {
+export function isTransparent(rgba: Uint8Array): boolean {
   for (let index = 3; index < rgba.length; index += 4) if (rgba[index] !== 0) return false;
   return true;
 }

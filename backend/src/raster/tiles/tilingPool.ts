@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 
-import { runConcurrently } from '@latvus/domain/runConcurrently.ts';
+import { runConcurrently } from '@latvus/domain/utils/runConcurrently.ts';
 
 import { createWorkerPool, type WorkerPool } from '../../workers/createWorkerPool.ts';
 import type { TilingControl } from './tileSet.ts';

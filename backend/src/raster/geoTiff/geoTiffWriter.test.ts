@@ -2,8 +2,8 @@ import { join } from 'node:path';
 import { fromFile } from 'geotiff';
 import { expect, test } from 'vitest';
 
-import { writeGeoTiff } from '../../../dev/support/writeGeoTiff.ts';
-import { createSuiteDirectory } from '../../../dev/test/scratchDirectories.ts';
+import { writeGeoTiff } from '../../../../dev/support/writeGeoTiff.ts';
+import { createSuiteDirectory } from '../../../../dev/test/scratchDirectories.ts';
 import { encodeGeoTiffTile, streamGeoTiff } from './geoTiffWriter.ts';
 
 const directory = createSuiteDirectory();
