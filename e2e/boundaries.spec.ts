@@ -50,7 +50,8 @@ for (const firstToSync of ['earlier', 'later']) {
       await goOffline(page);
       await dragVertex(page, ...parsePath(dragText));
       await pressButton(page, 'Save');
-      await expect(getByTestId(page, 'sheet')).toContainText(expectedArea);
+      await expect(getText(page, 'Compartment 1 saved')).toBeVisible();
+      await expect(getResultCard(page)).toContainText(expectedArea);
       await expect(getByTestId(page, 'sync-banner')).toContainText('1 pending');
     }
     for (const page of firstToSync === 'earlier' ? [earlierPage, laterPage] : [laterPage, earlierPage]) {
@@ -59,7 +60,7 @@ for (const firstToSync of ['earlier', 'later']) {
     }
 
     await expectAreasHa(admin, { 1: 0.7 });
-    for (const page of [earlierPage, laterPage]) await expect(getByTestId(page, 'sheet')).toContainText(/0\.70\s*ha/);
+    for (const page of [earlierPage, laterPage]) await expect(getResultCard(page)).toContainText(/0\.70\s*ha/);
     await expect(getByTestId(earlierPage, 'overwrite-notice')).toContainText('View overwritten version');
     await expect(getByTestId(laterPage, 'overwrite-notice')).toBeHidden();
   });

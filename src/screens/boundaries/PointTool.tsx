@@ -12,6 +12,7 @@ import { ToolButton } from '../../components/map/ToolButton.tsx';
 import { EditableShape } from '../../components/sketch/EditableShape.tsx';
 import { SketchToolbar } from '../../components/sketch/SketchToolbar.tsx';
 import { useDiscardConfirmation } from '../../components/sketch/useDiscardConfirmation.ts';
+import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useMapPress } from '../../hooks/useMap.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { saveBoundaryChanges } from '../../store/boundaryThunks.ts';
@@ -31,12 +32,13 @@ export function PointTool({
   onExit,
 }: BoundaryToolProps): ReactElement {
   const dispatch = useAppDispatch();
+  const { showMessage } = useFeedback();
   const { formatQuantity } = useUnits();
   const [isLinked, setIsLinked] = useState(true);
   const editor = usePointEditor(compartment, compartments, isLinked);
   const { changes, displayedValue } = editor;
   const hasChanges = changes.length > 0;
-  const confirmDiscard = useDiscardConfirmation(hasChanges, editor.clearDraft);
+  const confirmDiscard = useDiscardConfirmation(hasChanges, editor.clearChanges);
   const getGeometry = (features: readonly AreaFeature[]): AreaGeometry =>
     (features.find(({ id }) => id === compartment.id) ?? compartment).geometry;
   const neighbours = useMemo(
@@ -58,8 +60,8 @@ export function PointTool({
     const problem = findBoundaryProblem(compartments, changes);
     if (problem) return editor.setProblem(problem);
     await dispatch(saveBoundaryChanges(compartment.propertyId, changes));
-    await editor.clearDraft();
-    onExit(compartment.id);
+    await editor.clearChanges();
+    showMessage(`Compartment ${compartment.number} saved. Tap another to edit it.`);
   }
 
   return (

@@ -19,7 +19,8 @@ interface PointEditor extends VertexEditor<BoundaryChange[]> {
   /** The committed changes of the edited compartment, then of the neighbours that still exist. */
   changes: BoundaryChange[];
   trimValue: () => BoundaryChange[];
-  clearDraft: () => Promise<void>;
+  /** Clears the edit history and the draft. */
+  clearChanges: () => Promise<void>;
 }
 
 /** Edits the vertices of `compartment` and, if `isLinked`, those that its neighbours share with it. */
@@ -51,5 +52,10 @@ export function usePointEditor(
     addChanges,
   );
   const editor = useVertexEditor(propertyId, history, operations, changes);
-  return { ...editor, changes, trimValue: () => addChanges(trimChanges(compartments, changes)), clearDraft };
+  function clearChanges(): Promise<void> {
+    history.resetValue(NO_CHANGES);
+    return clearDraft();
+  }
+
+  return { ...editor, changes, trimValue: () => addChanges(trimChanges(compartments, changes)), clearChanges };
 }
