@@ -14,13 +14,16 @@ interface OpenDialog {
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactElement {
   const [message, setMessage] = useState<Message | null>(null);
   const [[dialog], setDialogQueue] = useState<OpenDialog[]>([]);
-  const dismissMessage = useCallback(() => setMessage(null), []);
+  // The timer of `message` can fire after its successor was set but before that is rendered.
+  const dismissMessage = useCallback(() => setMessage((latest) => (latest === message ? null : latest)), [message]);
 
   const feedback = useMemo((): Feedback => {
     const requestChoice = <Value extends string>(request: ChoiceRequest<Value>): Promise<Value | null> =>
-      new Promise((resolve) =>
-        setDialogQueue((queue) => [...queue, { request, resolve: (value) => resolve(value as Value | null) }]),
-      );
+      new Promise((resolve) => {
+        // A message is drawn above the dialog, whose outcome may make its action stale.
+        setMessage((openMessage) => (openMessage?.action ? null : openMessage));
+        setDialogQueue((queue) => [...queue, { request, resolve: (value) => resolve(value as Value | null) }]);
+      });
     return {
       showMessage: (text, action) => setMessage({ text, action, isError: false }),
       showError: (error) => setMessage({ text: getErrorMessage(error), isError: true }),
