@@ -1,7 +1,10 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { typography } from '../theme/theme.ts';
+
+/** The default maxFontSizeMultiplier of the AppText elements below it. */
+export const MaxFontScaleContext = createContext<number | undefined>(undefined);
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -9,5 +12,12 @@ interface AppTextProps extends TextProps {
 }
 
 export function AppText({ variant = 'body', color, style, ...textProps }: AppTextProps): ReactElement {
-  return <Text {...textProps} style={[typography[variant], color !== undefined && { color }, style]} />;
+  const maxFontScale = useContext(MaxFontScaleContext);
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScale}
+      {...textProps}
+      style={[typography[variant], color !== undefined && { color }, style]}
+    />
+  );
 }

@@ -15,9 +15,10 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }): Re
     <PaperAvatar.Text
       label={initials}
       size={size}
+      maxFontSizeMultiplier={1}
       color={colors.greenDark}
       style={styles.avatar}
-      labelStyle={[styles.label, { fontSize: size * 0.4 }]}
+      labelStyle={[styles.label, { fontSize: size * 0.4, lineHeight: size }]}
       aria-hidden
     />
   );

@@ -26,6 +26,8 @@ export function CardList<Item>({ header, emptyState, ...listProps }: CardListPro
         ItemSeparatorComponent={CardSeparator}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
         ListEmptyComponent={emptyState}
+        // A keyboard can then scroll a list whose rows have no controls.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         // The default keeps the first visible row in position, which hides rows that are added or sorted above it.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing, type Tone, tones } from '../theme/theme.ts';
 import { AppText } from './AppText.tsx';
 import { Card } from './Card.tsx';
+
+const MIN_TILE_WIDTH = 140;
 
 interface FigureTileProps {
   caption: string;
@@ -13,8 +15,9 @@ interface FigureTileProps {
 }
 
 export function FigureTile({ caption, value, detail, tone = 'green' }: FigureTileProps): ReactElement {
+  const flexBasis = MIN_TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale);
   return (
-    <Card accessible tone={tone} style={styles.tile} testID={`figure:${caption}`}>
+    <Card accessible tone={tone} style={[styles.tile, { flexBasis }]} testID={`figure:${caption}`}>
       <AppText variant="caption">{caption}</AppText>
       <AppText variant="title" color={tones[tone].text} style={styles.value}>
         {value}
@@ -24,13 +27,13 @@ export function FigureTile({ caption, value, detail, tone = 'green' }: FigureTil
   );
 }
 
-/** Two tiles a row on a phone, more on a tablet. */
+/** Two tiles a row on a phone, one with large text, more on a tablet. */
 export function FigureGrid({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.grid}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, flexBasis: 140, gap: 0, paddingHorizontal: 12, paddingVertical: 10 },
+  tile: { flexGrow: 1, flexShrink: 1, gap: 0, paddingHorizontal: 12, paddingVertical: 10 },
   value: { fontSize: 20 },
 });

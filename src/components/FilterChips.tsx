@@ -73,7 +73,7 @@ export function FilterChips<Value>({
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', gap: 6 },
   wrapped: { flexWrap: 'wrap' },
   chip: {
     minWidth: sizes.touchTarget,
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 14,
+    paddingHorizontal: 10,
     borderWidth: 1,
     borderColor: colors.separator,
     borderRadius: radii.pill,

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '../hooks/useIsTextLarge.ts';
 import { colors, radii, spacing, type Tone, tones } from '../theme/theme.ts';
 import { AppText } from './AppText.tsx';
 import { Card } from './Card.tsx';
@@ -41,12 +42,13 @@ export function ListCard({
   children,
   testID,
 }: ListCardProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const cardTone = isGreyed ? 'neutral' : tone;
   const isCheckbox = isChecked !== undefined;
   const rowContent = (
     <>
       {leading}
-      {icon && (
+      {icon && !isTextLarge && (
         <View style={[styles.iconBox, { backgroundColor: tones[cardTone].fill }]}>
           <Icon name={icon} color={tones[cardTone].text} />
         </View>

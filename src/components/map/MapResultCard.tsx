@@ -5,6 +5,7 @@ import { colors, contentColumn, shadows, spacing, type Tone, zIndices } from '..
 import { AppText } from '../AppText.tsx';
 import { Card } from '../Card.tsx';
 import { IconButton } from '../IconButton.tsx';
+import { MapFontScale } from './MapFontScale.tsx';
 
 interface MapResultCardProps {
   title: string;
@@ -20,32 +21,34 @@ export function MapResultCard({ title, message, tone, onClose, children }: MapRe
   const isError = tone === 'error';
   return (
     <View style={styles.wrapper}>
-      <Card tone={tone} style={styles.card} testID="result-card">
-        <View style={styles.header}>
-          <View style={styles.textColumn}>
-            <AppText variant="heading">{title}</AppText>
-            {message ? (
-              <AppText
-                variant="secondary"
-                role={isError ? 'alert' : undefined}
-                color={isError ? colors.error : undefined}
-              >
-                {message}
-              </AppText>
-            ) : null}
+      <MapFontScale>
+        <Card tone={tone} style={styles.card} testID="result-card">
+          <View style={styles.header}>
+            <View style={styles.textColumn}>
+              <AppText variant="heading">{title}</AppText>
+              {message ? (
+                <AppText
+                  variant="secondary"
+                  role={isError ? 'alert' : undefined}
+                  color={isError ? colors.error : undefined}
+                >
+                  {message}
+                </AppText>
+              ) : null}
+            </View>
+            {onClose && (
+              <IconButton
+                icon="close"
+                label="Close"
+                color={colors.textMuted}
+                onPress={onClose}
+                style={styles.closeButton}
+              />
+            )}
           </View>
-          {onClose && (
-            <IconButton
-              icon="close"
-              label="Close"
-              color={colors.textMuted}
-              onPress={onClose}
-              style={styles.closeButton}
-            />
-          )}
-        </View>
-        {children}
-      </Card>
+          {children}
+        </Card>
+      </MapFontScale>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText.tsx';
+import { MapFontScale } from '../../components/map/MapFontScale.tsx';
 import { useViewport } from '../../hooks/useMap.ts';
 import { usePosition } from '../../hooks/usePosition.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
@@ -17,7 +18,9 @@ function GpsStatus(): ReactElement {
   const { permission, fix } = usePosition();
   const accuracyLabel = fix?.accuracyM ? `GPS ${formatAccuracy(fix.accuracyM)}` : 'GPS on';
   return (
-    <AppText variant="secondary">{fix ? accuracyLabel : permission === 'granted' ? 'No GPS yet' : 'GPS off'}</AppText>
+    <MapFontScale>
+      <AppText variant="secondary">{fix ? accuracyLabel : permission === 'granted' ? 'No GPS yet' : 'GPS off'}</AppText>
+    </MapFontScale>
   );
 }
 
@@ -27,18 +30,20 @@ export function CoordinatesCard(): ReactElement {
   const { unitSystem } = useUnits();
   const { label, fraction } = calculateScaleBar(calculateMetresPerDp(viewport) * MAX_SCALE_BAR_WIDTH_DP, unitSystem);
   return (
-    <View style={styles.card}>
-      <AppText variant="label" style={styles.coordinates}>
-        {formatPosition(viewport.center)}
-      </AppText>
-      <View style={styles.row}>
-        <View style={[styles.scaleBar, { width: fraction * MAX_SCALE_BAR_WIDTH_DP }]} />
-        <AppText variant="secondary" color={colors.text} style={styles.scaleLabel} testID="scale">
-          {label}
+    <MapFontScale>
+      <View style={styles.card}>
+        <AppText variant="label" style={styles.coordinates}>
+          {formatPosition(viewport.center)}
         </AppText>
-        <GpsStatus />
+        <View style={styles.row}>
+          <View style={[styles.scaleBar, { width: fraction * MAX_SCALE_BAR_WIDTH_DP }]} />
+          <AppText variant="secondary" color={colors.text} style={styles.scaleLabel} testID="scale">
+            {label}
+          </AppText>
+          <GpsStatus />
+        </View>
       </View>
-    </View>
+    </MapFontScale>
   );
 }
 
