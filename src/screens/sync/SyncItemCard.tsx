@@ -15,7 +15,7 @@ import { selectRecordVersion } from '../../store/recordSelectors.ts';
 import type { SyncItem } from '../../store/syncItemSelectors.ts';
 import type { TaskName } from '../../store/syncSlice.ts';
 import { formatDateTime } from '../../utils/formatDate.ts';
-import { describeRecords, ENTITY_ICONS } from './recordDescriptions.ts';
+import { describeRecords, ENTITY_ICONS, findMainEdit } from './recordDescriptions.ts';
 import { RejectedGroupActions, RejectionActions } from './RejectionActions.tsx';
 
 function PendingPill({ taskName }: { taskName: TaskName }): ReactElement {
@@ -30,7 +30,7 @@ function PendingPill({ taskName }: { taskName: TaskName }): ReactElement {
 export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const [{ entity, record }] = item.records;
+  const { entity, record } = findMainEdit(item.records);
   const property = useAppSelector((state) =>
     selectRecordVersion(state, 'property', getPropertyId(item.records[0]) ?? ''),
   );

@@ -33,9 +33,14 @@ export function describeRecord({ entity, record }: RecordEdit): string {
   }
 }
 
-/** Names the first of `edits`, which is not empty, and counts the others. */
+/** The proposal among `edits`, whose actions are saved with it, or else the first. */
+export function findMainEdit(edits: readonly RecordEdit[]): RecordEdit {
+  return edits.find(({ entity }) => entity === 'proposal') ?? edits[0];
+}
+
+/** Names the main one of `edits`, which is not empty, and counts the others. */
 export function describeRecords(edits: readonly RecordEdit[]): string {
-  return describeRecord(edits[0]) + (edits.length > 1 ? ` and ${edits.length - 1} more` : '');
+  return describeRecord(findMainEdit(edits)) + (edits.length > 1 ? ` and ${edits.length - 1} more` : '');
 }
 
 export function getRecordGeometry({ entity, record }: RecordEdit): DamageGeometry | null {
