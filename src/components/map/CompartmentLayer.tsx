@@ -9,34 +9,13 @@ import { replaceMissingGlyphs } from '../../services/map/glyphs.ts';
 import { useAppSelector } from '../../store/hooks.ts';
 import type { CompartmentColoring } from '../../store/preferences.ts';
 import { selectPropertyRecords } from '../../store/recordSelectors.ts';
-import { colors, mapColors } from '../../theme/theme.ts';
-import type { OverlayLayer } from '../../types/mapView.ts';
+import { colors } from '../../theme/theme.ts';
 import { getCompartmentColor } from '../../utils/compartmentColors.ts';
 import { createFeatureCollection } from '../../utils/geoJson.ts';
+import { CompartmentAreas } from './CompartmentAreas.tsx';
 import { createLabelLayer } from './layerStyles.ts';
 import { GeoJsonOverlay } from './MapOverlay.tsx';
 
-const AREA_LAYERS: OverlayLayer[] = [
-  {
-    id: 'compartments-fill',
-    type: 'fill',
-    paint: { 'fill-color': ['to-color', ['get', 'color']], 'fill-opacity': ['get', 'opacity'] },
-  },
-  {
-    id: 'compartments-casing',
-    type: 'line',
-    minzoom: 11.5,
-    paint: {
-      'line-color': mapColors.casing,
-      'line-width': ['interpolate', ['linear'], ['zoom'], 11, 1, 13.5, 3.5, 16, 5],
-    },
-  },
-  {
-    id: 'compartments-line',
-    type: 'line',
-    paint: { 'line-color': mapColors.compartment, 'line-width': ['interpolate', ['linear'], ['zoom'], 11, 0.5, 16, 2] },
-  },
-];
 const LABEL_LAYERS = [createLabelLayer('compartments')];
 
 /** Keeps its identity until one of the values changes, so that an edit of another field sends nothing to the map. */
@@ -54,6 +33,7 @@ export const CompartmentLayer = memo(function CompartmentLayer({
   coloring = 'none',
 }: CompartmentLayerProps): ReactElement {
   const currentYear = new Date().getFullYear();
+  const ids = useCompartmentValues(propertyId, ({ id }) => id);
   const geometries = useCompartmentValues(propertyId, ({ geometry }) => geometry);
   const numbers = useCompartmentValues(propertyId, ({ number }) => number);
   const fillColors = useCompartmentValues(propertyId, (compartment) =>
@@ -62,9 +42,8 @@ export const CompartmentLayer = memo(function CompartmentLayer({
   const opacity = coloring === 'none' ? 0.08 : 0.65;
 
   const areas = useMemo(
-    (): FeatureCollection =>
-      createFeatureCollection(geometries.map((geometry, index) => ({ geometry, color: fillColors[index], opacity }))),
-    [geometries, fillColors, opacity],
+    () => geometries.map((geometry, index) => ({ id: ids[index], geometry, color: fillColors[index] })),
+    [ids, geometries, fillColors],
   );
   const labels = useMemo(
     (): FeatureCollection =>
@@ -79,7 +58,7 @@ export const CompartmentLayer = memo(function CompartmentLayer({
 
   return (
     <>
-      <GeoJsonOverlay id="compartments" slot="compartments" data={areas} layers={AREA_LAYERS} />
+      <CompartmentAreas areas={areas} opacity={opacity} />
       <GeoJsonOverlay id="compartment-labels" slot="labels" data={labels} layers={LABEL_LAYERS} />
     </>
   );
