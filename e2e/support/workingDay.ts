@@ -14,10 +14,11 @@ type DeviceKind = keyof typeof VIEWPORTS;
 export const DAY_TIMEOUT_MS = 600_000;
 
 /** E2E_DAY_DEVICE (phone or tablet) overrides `defaultDevice`. */
-export function getDayViewport(defaultDevice: DeviceKind) {
+export function getDayDevice(defaultDevice: DeviceKind) {
   const device = process.env.E2E_DAY_DEVICE ?? defaultDevice;
   if (!(device in VIEWPORTS)) throw new Error(`E2E_DAY_DEVICE must be phone or tablet, got ${device}`);
-  return VIEWPORTS[device as DeviceKind];
+  // Software rendering costs CPU time by the pixel, and only screenshots need full resolution.
+  return { viewport: VIEWPORTS[device as DeviceKind], deviceScaleFactor: process.env.SCREENSHOT_DIRECTORY ? 1 : 0.5 };
 }
 
 /** `checkScreen` once any visible map is drawn, with the viewport's width in the screenshot's name. */
