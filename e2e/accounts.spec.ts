@@ -15,8 +15,9 @@ import {
 } from './support/appActions.ts';
 import { expect, test } from './support/fixtures.ts';
 import { checkScreen } from './support/screenCheck.ts';
+import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
 
-const SMALL_PHONE = { viewport: { width: 360, height: 740 } };
+const SMALL_PHONE = { viewport: SMALL_PHONE_VIEWPORT };
 
 test('acceptance check 1: a new account creates a team and sees the empty properties state', async ({ openDevice }) => {
   const page = await openDevice(SMALL_PHONE);

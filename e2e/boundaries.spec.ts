@@ -1,3 +1,4 @@
+import { sumAreaM2 } from '@latvus/domain/geometry/area.ts';
 import { createPosition, createRectangle, createStar, parsePath } from '@latvus/domain/geometry/test/shapes.ts';
 
 import { addTeamMember } from '../dev/test/apiClient.ts';
@@ -23,6 +24,7 @@ import {
 import { expect, test } from './support/fixtures.ts';
 import { getRenderedFeatures, tapMap } from './support/mapActions.ts';
 import { checkScreen } from './support/screenCheck.ts';
+import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
 
 const SQUARE = createRectangle(0, 0, 100, 100);
 
@@ -75,7 +77,7 @@ test("a shared vertex moves in three compartments, and a colleague's attribute e
     createRectangle(100, 0, 200, 40),
     createRectangle(100, 40, 200, 100),
   ]);
-  const page = await openEditor(openDevice, admin, { viewport: { width: 360, height: 740 } });
+  const page = await openEditor(openDevice, admin, { viewport: SMALL_PHONE_VIEWPORT });
   await tapMap(page, createPosition(125, 20));
   await expect(getResultCard(page)).toContainText('Compartment 2');
   await dragVertex(page, ...parsePath('100,40 130,50'));
@@ -89,8 +91,7 @@ test("a shared vertex moves in three compartments, and a colleague's attribute e
   await pressButton(page, 'Save');
   await expectAreasHa(admin, { 1: 1.15, 2: 0.39, 3: 0.46 });
   const saved = await pullCompartments(admin);
-  const sumAreasM2 = (records) => records.reduce((sumM2, { areaM2 }) => sumM2 + areaM2, 0);
-  expect(sumAreasM2(Object.values(saved))).toBeCloseTo(sumAreasM2(compartments), 3);
+  expect(sumAreaM2(Object.values(saved))).toBeCloseTo(sumAreaM2(compartments), 3);
   expect(saved[1].note).toBe('Wet ground');
   expect((await admin.pullAll()).overwriteNotices).toEqual([]);
 });

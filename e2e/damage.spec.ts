@@ -21,10 +21,11 @@ import { pullDamageRecords, setGpsPosition, takePhoto } from './support/damageAc
 import { expect, test } from './support/fixtures.ts';
 import { getRenderedFeatures, tapMap, waitForMap } from './support/mapActions.ts';
 import { checkScreen } from './support/screenCheck.ts';
+import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
 
 const POSITION = [24.0004, 60.0006];
 
-test.use({ viewport: { width: 360, height: 740 } });
+test.use({ viewport: SMALL_PHONE_VIEWPORT });
 
 async function seedCompartment(admin: Account) {
   const property = await admin.save('property', createPropertyPayload());

@@ -13,6 +13,7 @@ import {
 import { expect, test } from './support/fixtures.ts';
 import { getRenderedFeatures, setMapCamera } from './support/mapActions.ts';
 import { checkScreen } from './support/screenCheck.ts';
+import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
 
 /** At 60°N, 100 m is 160 dp at this zoom, so that the test shapes' corners fall on whole pixels. */
 const ZOOM = 15.9367;
@@ -53,7 +54,7 @@ test('acceptance check 3: a self-intersecting polygon is blocked, and the drawin
   openDevice,
 }) => {
   await seedBoundaries(admin, []);
-  const page = await openDevice({ account: admin, viewport: { width: 360, height: 740 } });
+  const page = await openDevice({ account: admin, viewport: SMALL_PHONE_VIEWPORT });
   await openMode(page, 'Draw compartment');
   await expect(getButton(page, 'Add at my position')).toBeDisabled();
   await expect(getResultCard(page)).toContainText('GPS points need location access.');

@@ -17,6 +17,7 @@ import {
 } from './support/appActions.ts';
 import { expect, test } from './support/fixtures.ts';
 import { checkScreen } from './support/screenCheck.ts';
+import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
 
 function createUpload(name, content) {
   return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
@@ -48,7 +49,7 @@ test('imports a stand file with corrected mappings, imports it again and updates
   openDevice,
 }) => {
   await admin.save('property', createPropertyPayload({ name: 'Koivula' }));
-  const page = await openDevice({ account: admin, viewport: { width: 360, height: 740 } });
+  const page = await openDevice({ account: admin, viewport: SMALL_PHONE_VIEWPORT });
   await openProperty(page, 'Koivula');
   await pressButton(page, 'Import compartments');
   await checkScreen(page, 'import-start');

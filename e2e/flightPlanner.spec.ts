@@ -21,6 +21,7 @@ import { expect, test } from './support/fixtures.ts';
 import { getRenderedFeatures, setMapCamera, tapMap } from './support/mapActions.ts';
 import { openMission } from './support/missionActions.ts';
 import { checkScreen } from './support/screenCheck.ts';
+import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
 
 const CENTER = [24, 60];
 
@@ -91,7 +92,7 @@ test('takes the area from compartments, and refuses a property over 200 ha', asy
       createCompartmentPayload(property.id, { number: String(index), geometry: createRectangle(index) }),
     );
   }
-  const page = await openDevice({ account: admin, viewport: { width: 360, height: 740 } });
+  const page = await openDevice({ account: admin, viewport: SMALL_PHONE_VIEWPORT });
   await openProperty(page, 'Kuusela');
   await pressButton(page, 'Plan flight');
   await chooseChip(page, 'Property');

@@ -15,6 +15,7 @@ import { expect, test } from './support/fixtures.ts';
 import { getRenderedFeatures } from './support/mapActions.ts';
 import { openCard, seedStands, tapStand } from './support/planActions.ts';
 import { checkScreen } from './support/screenCheck.ts';
+import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
 
 test('acceptance check 4: spruce of 70 years and 200 m³/ha is harvest-ready', async ({ admin, openDevice }) => {
   await seedStands(admin, [
@@ -117,7 +118,7 @@ test('the Work tab spans properties and proposes several stands at once', async 
       compartmentIds: other.standIds,
     }),
   );
-  const page = await openDevice({ account: admin, viewport: { width: 360, height: 740 } });
+  const page = await openDevice({ account: admin, viewport: SMALL_PHONE_VIEWPORT });
   await openTab(page, 'Work');
   await expect(getByTestId(page, 'figure:Harvest-ready')).toContainText('3 stands');
   await pressButton(page, 'Select several');

@@ -24,6 +24,7 @@ import { expectMapColor, readMapColor, toggleLayer } from './support/layerAction
 import { getRenderedFeatures, setMapCamera } from './support/mapActions.ts';
 import { seedStands } from './support/planActions.ts';
 import { checkScreen } from './support/screenCheck.ts';
+import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
 
 const STAND_CENTER = [24.0009, 60.00045];
 /** Inside stand 1 and clear of its label. */
@@ -135,7 +136,7 @@ test('a downloaded map draws after a cold start offline with an expired token', 
 
 test('the empty panel leads to adding a layer, and a bad file is explained', async ({ admin, openDevice }) => {
   await seedStands(admin, [{}]);
-  const page = await openDevice({ account: admin, viewport: { width: 360, height: 740 } });
+  const page = await openDevice({ account: admin, viewport: SMALL_PHONE_VIEWPORT });
   await openProperty(page, 'Kuusela');
   await pressButton(page, 'Layers');
   await expect(getText(page, 'No map covers this area')).toBeVisible();

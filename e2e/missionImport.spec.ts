@@ -23,6 +23,7 @@ import { expect, test } from './support/fixtures.ts';
 import { waitForMap } from './support/mapActions.ts';
 import { openMission } from './support/missionActions.ts';
 import { checkScreen } from './support/screenCheck.ts';
+import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
 
 const PROCESSING_TIMEOUT = { timeout: 180_000 };
 
@@ -95,7 +96,7 @@ test('acceptance check 10: 15 photos, 5 without GPS, give 5 rejected and block p
   openDevice,
 }) => {
   await createMission(admin);
-  const page = await openDevice({ account: admin, viewport: { width: 360, height: 740 } });
+  const page = await openDevice({ account: admin, viewport: SMALL_PHONE_VIEWPORT });
   await openImport(page);
   await page.evaluate(() => localStorage.setItem('photoPermission', 'denied'));
   await pressButton(page, 'Photo library');

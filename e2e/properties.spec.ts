@@ -13,10 +13,11 @@ import {
 import { expect, test } from './support/fixtures.ts';
 import { getRenderedFeatures, tapMap, waitForMap } from './support/mapActions.ts';
 import { checkScreen } from './support/screenCheck.ts';
+import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
 
 test('a property is created, edited, found, deleted and restored', async ({ admin, openDevice }) => {
   await admin.save('property', createPropertyPayload());
-  const page = await openDevice({ account: admin, position: [24.5, 60.25], viewport: { width: 360, height: 740 } });
+  const page = await openDevice({ account: admin, position: [24.5, 60.25], viewport: SMALL_PHONE_VIEWPORT });
   await pressButton(page, 'New property');
   await fillFields(page, { Owner: 'Ilmari Mäkelä' });
   await pressButton(page, 'Create property');

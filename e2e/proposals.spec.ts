@@ -16,6 +16,7 @@ import {
 import { expect, test } from './support/fixtures.ts';
 import { drawSignature, openCard, openFirstProposal, seedDraft, seedStands, tapStand } from './support/planActions.ts';
 import { checkScreen } from './support/screenCheck.ts';
+import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
 
 test('acceptance check 6: an accepted proposal of 300 m³ and 13,000 plans its actions', async ({
   admin,
@@ -59,7 +60,7 @@ test('a priced proposal is shared in five taps from the map, and its price is re
   openDevice,
 }) => {
   await seedStands(admin, [{}, {}, { isProtected: true }, { ageYears: 20 }]);
-  const page = await openDevice({ account: admin, viewport: { width: 360, height: 740 } });
+  const page = await openDevice({ account: admin, viewport: SMALL_PHONE_VIEWPORT });
   await openProperty(page, 'Kuusela');
   await pressButton(page, 'Harvest filter');
   await checkScreen(page, 'harvest-filter');

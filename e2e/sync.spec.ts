@@ -14,8 +14,9 @@ import {
 import { expect, test } from './support/fixtures.ts';
 import { getRenderedFeatures } from './support/mapActions.ts';
 import { checkScreen } from './support/screenCheck.ts';
+import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
 
-const SMALL_PHONE = { viewport: { width: 360, height: 740 } };
+const SMALL_PHONE = { viewport: SMALL_PHONE_VIEWPORT };
 
 async function createProperty(page, name) {
   await pressButton(page, 'New property');

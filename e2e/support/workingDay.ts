@@ -6,8 +6,9 @@ import { getReferencePath } from '../../dev/test/referenceData.ts';
 import { type Account, getByTestId } from './appActions.ts';
 import { waitForMap } from './mapActions.ts';
 import { checkScreen } from './screenCheck.ts';
+import { SMALL_PHONE_VIEWPORT, TABLET_VIEWPORT } from './viewports.ts';
 
-const VIEWPORTS = { phone: { width: 360, height: 740 }, tablet: { width: 820, height: 1180 } };
+const VIEWPORTS = { phone: SMALL_PHONE_VIEWPORT, tablet: TABLET_VIEWPORT };
 
 type DeviceKind = keyof typeof VIEWPORTS;
 

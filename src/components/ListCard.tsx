@@ -17,7 +17,7 @@ interface ListCardProps {
   tone?: Tone;
   /** StatusPill elements, shown under the subtitle. */
   pills?: ReactNode;
-  isGreyed?: boolean;
+  isMuted?: boolean;
   /** When defined, the row is a checkbox. */
   isChecked?: boolean;
   onPress?: () => void;
@@ -35,7 +35,7 @@ export function ListCard({
   leading,
   tone = 'green',
   pills,
-  isGreyed,
+  isMuted,
   isChecked,
   onPress,
   trailing,
@@ -43,7 +43,7 @@ export function ListCard({
   testID,
 }: ListCardProps): ReactElement {
   const isTextLarge = useIsTextLarge();
-  const cardTone = isGreyed ? 'neutral' : tone;
+  const cardTone = isMuted ? 'neutral' : tone;
   const isCheckbox = isChecked !== undefined;
   const rowContent = (
     <>
@@ -54,7 +54,7 @@ export function ListCard({
         </View>
       )}
       <View style={styles.textColumn}>
-        <AppText variant="heading" color={isGreyed ? colors.textMuted : undefined}>
+        <AppText variant="heading" color={isMuted ? colors.textMuted : undefined}>
           {title}
         </AppText>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
@@ -67,7 +67,7 @@ export function ListCard({
     </>
   );
   return (
-    <Card tone={cardTone} style={[styles.card, isGreyed && styles.greyed]} testID={testID}>
+    <Card tone={cardTone} style={[styles.card, isMuted && styles.greyed]} testID={testID}>
       <View style={styles.header}>
         {onPress ? (
           <Touchable

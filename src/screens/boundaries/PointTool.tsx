@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { findBoundaryProblem } from '@latvus/domain/compartments/boundaryProblem.ts';
 import { findCompartmentAt } from '@latvus/domain/compartments/findCompartmentAt.ts';
-import { calculateAreaM2, roundAreaHa } from '@latvus/domain/geometry/area.ts';
+import { calculateAreaHa } from '@latvus/domain/geometry/area.ts';
 import type { AreaFeature } from '@latvus/domain/geometry/features.ts';
 import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
 import { formatCount } from '@latvus/domain/units/format.ts';
@@ -78,7 +78,7 @@ export function PointTool({
       <BoundaryToolCard
         compartmentId={compartment.id}
         tool="points"
-        title={`Compartment ${compartment.number} · ${formatQuantity(roundAreaHa(calculateAreaM2(getGeometry(displayedValue))), 'area')}`}
+        title={`Compartment ${compartment.number} · ${formatQuantity(calculateAreaHa(getGeometry(displayedValue)), 'area')}`}
         message={
           neighbourCount > 0
             ? `This also changes ${formatCount(neighbourCount, 'neighbour')}.`

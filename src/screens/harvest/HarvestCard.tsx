@@ -39,7 +39,7 @@ export function HarvestCard({ candidate, hasPropertyName, isSelected, onToggle }
       )}
       subtitle={`${hasPropertyName ? `${propertyName}\n` : ''}${formatStandSummary(compartment, units)}`}
       tone="amber"
-      isGreyed={!isReady}
+      isMuted={!isReady}
       pills={
         <>
           {!isReady && <HarvestPill candidate={candidate} />}

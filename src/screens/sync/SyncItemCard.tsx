@@ -15,6 +15,7 @@ import { selectRecordVersion } from '../../store/recordSelectors.ts';
 import type { SyncItem } from '../../store/syncItemSelectors.ts';
 import type { TaskName } from '../../store/syncSlice.ts';
 import { formatDateTime } from '../../utils/formatDate.ts';
+import { joinDetails } from '../../utils/joinDetails.ts';
 import { describeRecords, ENTITY_ICONS, findMainEdit } from './recordDescriptions.ts';
 import { RejectedGroupActions, RejectionActions } from './RejectionActions.tsx';
 
@@ -44,7 +45,7 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
     testID: 'sync-item',
     icon: ENTITY_ICONS[entity],
     title: describeRecords(item.records),
-    subtitle: details.filter(Boolean).join(' · '),
+    subtitle: joinDetails(...details),
   };
 
   switch (item.type) {

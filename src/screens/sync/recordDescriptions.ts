@@ -1,11 +1,12 @@
 import { ACTION_TYPE_LABELS } from '@latvus/domain/records/action.ts';
-import { DAMAGE_TYPE_LABELS } from '@latvus/domain/records/damageRecord.ts';
 import type { EditableEntity, RecordEdit } from '@latvus/domain/records/entities.ts';
+import { getMissionName } from '@latvus/domain/records/flightMission.ts';
 import type { DamageGeometry } from '@latvus/domain/records/geometrySchemas.ts';
 
 import type { IconName } from '../../components/Icon.tsx';
 import type { StackParams } from '../../navigation/types.ts';
 import { formatDate } from '../../utils/formatDate.ts';
+import { getDamageTitle } from '../damage/damageLabels.ts';
 
 export const ENTITY_ICONS: Record<EditableEntity, IconName> = {
   property: 'forest',
@@ -23,13 +24,13 @@ export function describeRecord({ entity, record }: RecordEdit): string {
     case 'compartment':
       return `Compartment ${record.number}`;
     case 'damageRecord':
-      return `${DAMAGE_TYPE_LABELS[record.type]} damage`;
+      return getDamageTitle(record.type);
     case 'action':
       return `${ACTION_TYPE_LABELS[record.type]} ${record.plannedYear}`;
     case 'proposal':
       return `Proposal of ${formatDate(record.createdAt)}`;
     case 'flightMission':
-      return record.name || 'Flight';
+      return getMissionName(record);
   }
 }
 

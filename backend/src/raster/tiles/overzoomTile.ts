@@ -3,9 +3,11 @@ import sharp from 'sharp';
 import { TILE_SIZE_PX } from '@latvus/domain/geometry/webMercator.ts';
 import type { TileAddress } from '@latvus/domain/layers/tileAddress.ts';
 
+import { parseIndices } from './tileFiles.ts';
+
 /** The tile that contains `tile` at the highest stored zoom; null unless `tile` is past that zoom. */
 export function findStoredAncestor(tile: TileAddress, directoryEntries: readonly string[]): TileAddress | null {
-  const zoom = Math.max(0, ...directoryEntries.map(Number).filter(Number.isInteger));
+  const zoom = Math.max(0, ...parseIndices(directoryEntries));
   const scale = 2 ** (tile.zoom - zoom);
   return scale > 1 ? { zoom, x: Math.floor(tile.x / scale), y: Math.floor(tile.y / scale) } : null;
 }

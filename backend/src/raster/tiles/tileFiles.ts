@@ -29,8 +29,13 @@ export async function writeTile(directory: string, tile: TileAddress, rgba: Uint
   writeEncodedTile(directory, tile, await sharp(rgba, { raw: RAW_TILE }).webp(WEBP_OPTIONS).toBuffer());
 }
 
+/** Omits the entries that are not named by a zoom, column or row, such as the pixel file. */
+export function parseIndices(directoryEntries: readonly string[]): number[] {
+  return directoryEntries.map(Number).filter(Number.isInteger);
+}
+
 function listIndices(directory: string): number[] {
-  return readdirSync(directory).map(Number).filter(Number.isInteger);
+  return parseIndices(readdirSync(directory));
 }
 
 export function listStoredZooms(directory: string): number[] {
