@@ -37,14 +37,12 @@ export function rankHandles(paths: readonly (readonly Position[])[]): VertexHand
       const significancesM = calculateSignificancesM(path, calculateLocalScale(path[0][1]));
       return [
         ...path.map((position, index) => ({ position, index, isMidpoint: false, rank: significancesM[index] })),
-        ...path
-          .slice(1)
-          .map((end, index) => ({
-            position: interpolatePosition(path[index], end, 0.5),
-            index,
-            isMidpoint: true,
-            rank: -1,
-          })),
+        ...path.slice(1).map((end, index) => ({
+          position: interpolatePosition(path[index], end, 0.5),
+          index,
+          isMidpoint: true,
+          rank: -1,
+        })),
       ];
     })
     .sort((first, second) => second.rank - first.rank || first.index - second.index);
