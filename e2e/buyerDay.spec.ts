@@ -18,11 +18,11 @@ import {
 } from './support/appActions.ts';
 import { pullCompartments } from './support/boundaryActions.ts';
 import { pullDamageRecords, takePhoto } from './support/damageActions.ts';
-import { expect, test } from './support/fixtures.ts';
+import { expect } from './support/fixtures.ts';
 import { toggleLayer } from './support/layerActions.ts';
 import { tapMap } from './support/mapActions.ts';
 import { drawSignature, openCard } from './support/planActions.ts';
-import { checkDayScreen, DAY_TIMEOUT_MS, getDayDevice, pullRecords, seedEstate } from './support/workingDay.ts';
+import { checkDayScreen, getDayDevice, pullRecords, seedEstate, test } from './support/workingDay.ts';
 
 const PROPERTIES = [
   { name: 'Haukkalampi', ownerName: 'Aino Virtanen' },
@@ -46,7 +46,6 @@ async function shareProposal(page) {
 }
 
 test('a timber buyer visits four properties offline', async ({ admin, openDevice }) => {
-  test.setTimeout(DAY_TIMEOUT_MS);
   await seedEstate(admin, PROPERTIES);
   const stands = await pullCompartments(admin);
   const [page] = await Promise.all([

@@ -8,13 +8,14 @@ import { interpolatePosition } from '@latvus/domain/geometry/segments.ts';
 import { getReferencePath, hasReferenceData } from '../dev/test/referenceData.ts';
 import { chooseChip, fillFields, getByTestId, getText, pickFiles, pressButton } from './support/appActions.ts';
 import { drawPath, getResultCard } from './support/boundaryActions.ts';
-import { expect, test } from './support/fixtures.ts';
+import { expect } from './support/fixtures.ts';
 import { dragOnMap, getRenderedFeatures, setMapCamera, tapMap } from './support/mapActions.ts';
 import { openCard } from './support/planActions.ts';
-import { checkDayScreen, DAY_TIMEOUT_MS, getDayDevice, pullRecords } from './support/workingDay.ts';
+import { checkDayScreen, getDayDevice, pullRecords, test } from './support/workingDay.ts';
 
 const STAND_COUNT = 1840;
 const EDIT_COUNT = 20;
+const DRAG_STEP_COUNT = 2;
 /** About two pixels when a stand fills a phone's map. */
 const POINTER_TOLERANCE_M = 3;
 
@@ -93,12 +94,11 @@ async function dragBoundaryInward(page, stand) {
     (first, second) => calculateDistanceM(center, first) - calculateDistanceM(center, second),
   );
   const end = interpolatePosition(start, center, 0.5);
-  await dragOnMap(page, start, end);
+  await dragOnMap(page, start, end, DRAG_STEP_COUNT);
   return end;
 }
 
 test('a planner imports 1,840 stands and reshapes twenty', async ({ admin, openDevice }) => {
-  test.setTimeout(DAY_TIMEOUT_MS);
   const page = await openDevice({ account: admin });
   const pullSyncedStands = async () => {
     await expect(getByTestId(page, 'sync-banner')).toBeHidden({ timeout: 120_000 });

@@ -19,10 +19,10 @@ import {
 } from './support/appActions.ts';
 import { drawPath, pullCompartments } from './support/boundaryActions.ts';
 import { pullDamageRecords, setGpsPosition, takePhoto } from './support/damageActions.ts';
-import { expect, test } from './support/fixtures.ts';
+import { expect } from './support/fixtures.ts';
 import { setMapCamera } from './support/mapActions.ts';
 import { openCard } from './support/planActions.ts';
-import { checkDayScreen, DAY_TIMEOUT_MS, getDayDevice, seedEstate } from './support/workingDay.ts';
+import { checkDayScreen, getDayDevice, seedEstate, test } from './support/workingDay.ts';
 
 const PATCH_COUNT = 60;
 /** The connection is down for the second half of each cycle, whose last patch is drawn as an area. */
@@ -86,7 +86,6 @@ test('a surveyor maps 60 storm patches with photos on a connection that keeps dr
   admin,
   openDevice,
 }) => {
-  test.setTimeout(DAY_TIMEOUT_MS);
   await seedEstate(admin, [{ name: 'Nuuksio' }]);
   const stands = Object.values(await pullCompartments(admin)).slice(0, PATCH_COUNT);
   const positions = stands.map(({ geometry }) => findLabelPosition(geometry));

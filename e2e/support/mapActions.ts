@@ -36,11 +36,13 @@ export async function tapMap(page: Page, position: number[]) {
   await page.mouse.click(Math.round(x), Math.round(y));
 }
 
-export async function dragOnMap(page: Page, from: number[], to: number[]) {
+export async function dragOnMap(page: Page, from: number[], to: number[], stepCount = 6) {
   const [start, end] = [await projectPosition(page, from), await projectPosition(page, to)];
   await page.mouse.move(start.x, start.y);
   await page.mouse.down();
-  await page.mouse.move(end.x, end.y, { steps: 6 });
+  await page.mouse.move(end.x, end.y, { steps: stepCount });
+  // Gesture Handler's web build drops the move that leaves the touch target, which may have been the last.
+  await page.mouse.move(end.x, end.y);
   await page.mouse.up();
 }
 

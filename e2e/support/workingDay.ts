@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { createChange, createPropertyPayload, createCompartmentPayload } from '../../dev/test/recordPayloads.ts';
 import { getReferencePath } from '../../dev/test/referenceData.ts';
 import { type Account, getByTestId } from './appActions.ts';
+import { test as baseTest } from './fixtures.ts';
 import { waitForMap } from './mapActions.ts';
 import { checkScreen } from './screenCheck.ts';
 import { SMALL_PHONE_VIEWPORT, TABLET_VIEWPORT } from './viewports.ts';
@@ -12,14 +13,32 @@ const VIEWPORTS = { phone: SMALL_PHONE_VIEWPORT, tablet: TABLET_VIEWPORT };
 
 type DeviceKind = keyof typeof VIEWPORTS;
 
-export const DAY_TIMEOUT_MS = 600_000;
+const DAY_TIMEOUT_MS = 600_000;
+
+/** Software rendering takes much of a day's CPU time, and only screenshots need its pixels. */
+const needsPixels = Boolean(process.env.SCREENSHOT_DIRECTORY);
+
+/** MapLibre still loads, tiles and places every feature, so its feature queries are unaffected. */
+function disableMapDrawing() {
+  WebGL2RenderingContext.prototype.drawElements = () => undefined;
+}
+
+export const test = baseTest.extend({
+  openDevice: async ({ openDevice }, provide, testInfo) => {
+    testInfo.setTimeout(DAY_TIMEOUT_MS);
+    await provide(async (options) => {
+      const page = await openDevice(options);
+      if (!needsPixels) await Promise.all([page.evaluate(disableMapDrawing), page.addInitScript(disableMapDrawing)]);
+      return page;
+    });
+  },
+});
 
 /** E2E_DAY_DEVICE (phone or tablet) overrides `defaultDevice`. */
 export function getDayDevice(defaultDevice: DeviceKind) {
   const device = process.env.E2E_DAY_DEVICE ?? defaultDevice;
   if (!(device in VIEWPORTS)) throw new Error(`E2E_DAY_DEVICE must be phone or tablet, got ${device}`);
-  // Software rendering costs CPU time by the pixel, and only screenshots need full resolution.
-  return { viewport: VIEWPORTS[device as DeviceKind], deviceScaleFactor: process.env.SCREENSHOT_DIRECTORY ? 1 : 0.5 };
+  return { viewport: VIEWPORTS[device as DeviceKind], deviceScaleFactor: needsPixels ? 1 : 0.5 };
 }
 
 /** `checkScreen` once any visible map is drawn, with the viewport's width in the screenshot's name. */

@@ -68,7 +68,7 @@ export function SplitTool({ compartment, onChangeTool, onExit }: BoundaryToolPro
         color={mapColors.selection}
         casingColor={mapColors.darkCasing}
       />
-      <SketchLayer sketch={sketch} color={mapColors.compartment} />
+      <SketchLayer sketch={sketch} color={mapColors.action} />
       <BoundaryToolCard
         compartmentId={id}
         tool="split"
