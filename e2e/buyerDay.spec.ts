@@ -22,7 +22,8 @@ import { expect } from './support/fixtures.ts';
 import { toggleLayer } from './support/layerActions.ts';
 import { tapMap } from './support/mapActions.ts';
 import { drawSignature, openCard } from './support/planActions.ts';
-import { checkDayScreen, getDayDevice, pullRecords, seedEstate, test } from './support/workingDay.ts';
+import { pullRecords } from './support/pullRecords.ts';
+import { checkDayScreen, getDayDevice, seedEstate, test } from './support/workingDay.ts';
 
 const PROPERTIES = [
   { name: 'Haukkalampi', ownerName: 'Aino Virtanen' },

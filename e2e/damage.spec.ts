@@ -1,5 +1,4 @@
-import { offsetPosition } from '@latvus/domain/geometry/distance.ts';
-
+import { offsetPosition } from '../dev/support/offsetPosition.ts';
 import { addTeamMember } from '../dev/test/apiClient.ts';
 import { createCompartmentPayload, createDamagePayload, createPropertyPayload } from '../dev/test/recordPayloads.ts';
 import {

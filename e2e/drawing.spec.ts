@@ -1,6 +1,7 @@
-import { calculateDistanceM, offsetPosition } from '@latvus/domain/geometry/distance.ts';
+import { calculateDistanceM } from '@latvus/domain/geometry/distance.ts';
 import { createPosition, createRectangle, parsePath } from '@latvus/domain/geometry/test/shapes.ts';
 
+import { offsetPosition } from '../dev/support/offsetPosition.ts';
 import { chooseChip, getButton, getByTestId, openProperty, pressButton } from './support/appActions.ts';
 import {
   dragVertex,

@@ -1,5 +1,4 @@
-import { offsetPosition } from '@latvus/domain/geometry/distance.ts';
-
+import { offsetPosition } from '../dev/support/offsetPosition.ts';
 import {
   createCompartmentPayload,
   createMissionPayload,

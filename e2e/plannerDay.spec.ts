@@ -1,17 +1,20 @@
 import { findOverlappingPairs } from '@latvus/domain/compartments/overlap.ts';
+import { sumAreaM2 } from '@latvus/domain/geometry/area.ts';
 import { calculateBounds, doBoundsIntersect } from '@latvus/domain/geometry/bounds.ts';
-import { calculateDistanceM, offsetPosition } from '@latvus/domain/geometry/distance.ts';
+import { calculateDistanceM } from '@latvus/domain/geometry/distance.ts';
 import { findLabelPosition } from '@latvus/domain/geometry/labelPosition.ts';
 import { getRings } from '@latvus/domain/geometry/polygons.ts';
 import { interpolatePosition } from '@latvus/domain/geometry/segments.ts';
 
+import { offsetPosition } from '../dev/support/offsetPosition.ts';
 import { getReferencePath, hasReferenceData } from '../dev/test/referenceData.ts';
 import { chooseChip, fillFields, getByTestId, getText, pickFiles, pressButton } from './support/appActions.ts';
 import { drawPath, getResultCard } from './support/boundaryActions.ts';
 import { expect } from './support/fixtures.ts';
 import { dragOnMap, getRenderedFeatures, setMapCamera, tapMap } from './support/mapActions.ts';
 import { openCard } from './support/planActions.ts';
-import { checkDayScreen, getDayDevice, pullRecords, test } from './support/workingDay.ts';
+import { pullRecords } from './support/pullRecords.ts';
+import { checkDayScreen, getDayDevice, test } from './support/workingDay.ts';
 
 const STAND_COUNT = 1840;
 const EDIT_COUNT = 20;
@@ -24,7 +27,6 @@ test.use(getDayDevice('tablet'));
 
 const listVertices = ({ geometry }) => getRings(geometry).flat();
 const findVersions = (versions, ...stands) => versions.filter(({ id }) => stands.some((stand) => stand.id === id));
-const sumAreasM2 = (stands) => stands.reduce((sumM2, { areaM2 }) => sumM2 + areaM2, 0);
 const areNearby = (first, second) =>
   doBoundsIntersect(calculateBounds(first.geometry), calculateBounds(second.geometry));
 const includesPosition = (positions, position) =>
@@ -185,12 +187,12 @@ test('a planner imports 1,840 stands and reshapes twenty', async ({ admin, openD
 
   const newParts = savedStands.filter(({ id }) => !importedById.has(id));
   expect(newParts).not.toEqual([]);
-  expect(sumAreasM2([...findVersions(savedStands, splitStand), ...newParts])).toBeCloseTo(
-    sumAreasM2(findVersions(reshapedStands, splitStand)),
+  expect(sumAreaM2([...findVersions(savedStands, splitStand), ...newParts])).toBeCloseTo(
+    sumAreaM2(findVersions(reshapedStands, splitStand)),
     0,
   );
   expect(findVersions(savedStands, mergedStand, mergedNeighbour)).toMatchObject([
-    { areaM2: expect.closeTo(sumAreasM2(findVersions(reshapedStands, mergedStand, mergedNeighbour)), 0) },
+    { areaM2: expect.closeTo(sumAreaM2(findVersions(reshapedStands, mergedStand, mergedNeighbour)), 0) },
   ]);
   expect(savedStands).toHaveLength(STAND_COUNT - 1 + newParts.length);
 

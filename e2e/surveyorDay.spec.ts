@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 
-import { offsetPosition } from '@latvus/domain/geometry/distance.ts';
 import { findLabelPosition } from '@latvus/domain/geometry/labelPosition.ts';
 
+import { offsetPosition } from '../dev/support/offsetPosition.ts';
 import { hasReferenceData } from '../dev/test/referenceData.ts';
 import {
   chooseChip,

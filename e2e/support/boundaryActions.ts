@@ -6,6 +6,7 @@ import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
 import { createCompartmentPayload, createPropertyPayload } from '../../dev/test/recordPayloads.ts';
 import { type Account, getByTestId, pressButton } from './appActions.ts';
 import { dragOnMap, projectPosition, tapMap } from './mapActions.ts';
+import { pullRecords } from './pullRecords.ts';
 
 /** Touch targets follow the camera after a short delay. */
 async function waitForHandle(page: Page, position: number[]) {
@@ -48,12 +49,7 @@ export async function seedBoundaries(admin: Account, geometries: AreaGeometry[])
 
 /** The server's undeleted compartments, by number. */
 export async function pullCompartments(admin: Account): Promise<Record<string, Compartment>> {
-  const { records } = await admin.pullAll();
-  return Object.fromEntries(
-    records.flatMap(({ entity, record }) =>
-      entity === 'compartment' && !record.deleted ? [[record.number, record]] : [],
-    ),
-  );
+  return Object.fromEntries((await pullRecords(admin, 'compartment')).map((record) => [record.number, record]));
 }
 
 /** Waits until the server has exactly these compartment numbers, with areas within a finger's precision. */

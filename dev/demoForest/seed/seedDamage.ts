@@ -1,10 +1,10 @@
 import type { Polygon, Position } from 'geojson';
 
-import { offsetPosition } from '@latvus/domain/geometry/distance.ts';
 import { findLabelPosition } from '@latvus/domain/geometry/labelPosition.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { createRecord } from '@latvus/domain/records/createRecord.ts';
 
+import { offsetPosition } from '../../support/offsetPosition.ts';
 import { renderDamagePhoto } from '../damagePhoto.ts';
 import type { SeedContext } from './seedContext.ts';
 

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import geographiclib from 'geographiclib-geodesic';
 import { expect, test } from 'vitest';
 
+import { offsetPosition } from '../../../dev/support/offsetPosition.ts';
 import { calculateAreaM2, roundAreaHa } from './area.ts';
-import { calculateLengthM, offsetPosition } from './distance.ts';
+import { calculateLengthM } from './distance.ts';
 import {
   combinePolygons,
   createPolygon,

@@ -14,9 +14,3 @@ export function calculateLengthM(positions: readonly Position[]): number {
   }
   return lengthM;
 }
-
-/** `azimuthDeg` is clockwise from north. */
-export function offsetPosition(position: Position, azimuthDeg: number, distanceM: number): Position {
-  const { lon2, lat2 } = WGS84.Direct(position[1], position[0], azimuthDeg, distanceM);
-  return [lon2 as number, lat2 as number];
-}

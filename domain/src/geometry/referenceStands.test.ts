@@ -5,11 +5,12 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { beforeAll, describe, expect, test } from 'vitest';
 
+import { offsetPosition } from '../../../dev/support/offsetPosition.ts';
 import { getReferencePath, hasReferenceData } from '../../../dev/test/referenceData.ts';
 import { findOverlappingPairs } from '../compartments/overlap.ts';
 import { calculateAreaM2, roundAreaHa } from './area.ts';
 import { locatePosition } from './containment.ts';
-import { calculateDistanceM, offsetPosition } from './distance.ts';
+import { calculateDistanceM } from './distance.ts';
 import { createFeatureSearch } from './features.ts';
 import { calculateIntersectionAreaM2 } from './intersectionArea.ts';
 import { findLabelPosition } from './labelPosition.ts';

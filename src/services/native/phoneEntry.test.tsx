@@ -7,8 +7,7 @@ import { registerTaskAsync } from 'expo-background-task';
 import { startLocationUpdatesAsync, stopLocationUpdatesAsync, watchPositionAsync } from 'expo-location';
 import { tasks } from 'expo-task-manager';
 
-import { offsetPosition } from '@latvus/domain/geometry/distance.ts';
-
+import { offsetPosition } from '../../../dev/support/offsetPosition.ts';
 import { createLocation, layOutMaps, loadPhoneApp, pressButton, validateMapStyle } from './test/phoneApp.tsx';
 
 const team = { id: 'team-1', name: 'Metsätiimi', currency: 'EUR', createdAt: '2026-01-01T00:00:00.000Z' };

@@ -7,9 +7,9 @@ import { BackHandler, Platform } from 'react-native';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { calculateBounds } from '@latvus/domain/geometry/bounds.ts';
-import { offsetPosition } from '@latvus/domain/geometry/distance.ts';
 import { findLabelPosition } from '@latvus/domain/geometry/labelPosition.ts';
 
+import { offsetPosition } from '../../../dev/support/offsetPosition.ts';
 import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { Sheet } from '../../components/Sheet.tsx';
 import { MODE_COMPONENTS } from '../../screens/map/mapModes.ts';
