@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { convertDraftUnits, type FormDraft, type QuantityByField } from '../components/forms/draftUnits.ts';
+import { convertDraftUnits, type StoredFormDraft, type QuantityByField } from '../components/forms/draftUnits.ts';
 import { applyFormChanges, findChangedFields, type FormBase } from '../utils/formChanges.ts';
 import { useDraft } from './useDraft.ts';
 import { useLatestCallback } from './useLatestCallback.ts';
@@ -55,7 +55,7 @@ export function useDraftForm<Values extends FieldValues, Output extends FieldVal
     draft: storedDraft,
     saveDraft,
     clearDraft,
-  } = useDraft<FormDraft<Values>>({ key: draftKey, title: draftTitle });
+  } = useDraft<StoredFormDraft<Values>>({ key: draftKey, title: draftTitle });
   const [draft] = useState(
     () => storedDraft && convertDraftUnits(storedDraft, unitSystem, quantityByField, recordValues),
   );

@@ -4,7 +4,7 @@ import { convertFromDisplay, type Quantity, type UnitSystem } from '@latvus/doma
 import type { FormBase } from '../../utils/formChanges.ts';
 import { formatNumberInput } from './numberInput.ts';
 
-export interface FormDraft<Values> {
+export interface StoredFormDraft<Values> {
   values: Values;
   base: FormBase;
   /** The units of the number texts in `values` and `base`. */
@@ -15,11 +15,11 @@ export type QuantityByField<Values> = Partial<Record<keyof Values, Quantity>>;
 
 /** Returns `draft` in `unitSystem`, which is that of `recordValues`. Text that is no number stays as it was typed. */
 export function convertDraftUnits<Values extends Record<string, unknown>>(
-  draft: FormDraft<Values>,
+  draft: StoredFormDraft<Values>,
   unitSystem: UnitSystem,
   quantityByField: QuantityByField<Values>,
   recordValues: Values,
-): FormDraft<Values> {
+): StoredFormDraft<Values> {
   if (draft.unitSystem === unitSystem) return draft;
   const values: Record<string, unknown> = { ...draft.values };
   const baseValues = { ...draft.base.values };
