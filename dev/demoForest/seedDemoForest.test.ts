@@ -26,11 +26,11 @@ test('interrupted runs continue without duplicating or rewriting records', async
   // All records exist before the first mission request; the rendering and processing after it take a minute.
   await seedUntil('/missions');
   const client = createSeedClient(server.url, (await authenticateLogin(server.url, TEST_LOGINS[1]))?.token);
-  const { records } = await client.request<PullResponse>('/sync/pull');
+  const { records } = await client.sendRequest<PullResponse>('/sync/pull');
   await seedUntil('/missions');
 
-  expect((await client.request<PullResponse>('/sync/pull')).records).toEqual(records);
-  expect((await client.request<TeamResponse>('/team')).members).toHaveLength(2);
+  expect((await client.sendRequest<PullResponse>('/sync/pull')).records).toEqual(records);
+  expect((await client.sendRequest<TeamResponse>('/team')).members).toHaveLength(2);
   const recordCounts: Record<string, number> = {};
   for (const { entity } of records) recordCounts[entity] = (recordCounts[entity] ?? 0) + 1;
   expect(recordCounts).toEqual({
