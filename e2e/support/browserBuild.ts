@@ -10,7 +10,7 @@ import { copyMapWorker, runExpo } from '../../dev/commands/expoCli.ts';
 export async function serveBrowserBuild() {
   const outputDirectory = await mkdtemp(join(tmpdir(), 'latvus-web-'));
   await copyMapWorker();
-  await runExpo(['export', 'dev', '--platform', 'web', '--output-dir', outputDirectory]);
+  await runExpo(['export', '--platform', 'web', '--output-dir', outputDirectory, 'dev']);
   const server = express().use(express.static(outputDirectory)).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {
