@@ -1,4 +1,9 @@
-import { createCompartmentPayload, createPropertyPayload, createRectangle } from '../dev/test/recordPayloads.ts';
+import {
+  createChange,
+  createCompartmentPayload,
+  createPropertyPayload,
+  createRectangle,
+} from '../dev/test/recordPayloads.ts';
 import {
   chooseChip,
   fillFields,
@@ -8,6 +13,7 @@ import {
   goOffline,
   goOnline,
   openProperty,
+  openTab,
   pressButton,
 } from './support/appActions.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -87,4 +93,22 @@ test('the map draws numbered compartments after an offline cold start', async ({
   await pressButton(page, 'Overview');
   await expect(getByTestId(page, 'figure:Area')).toContainText('3.02 ha');
   await checkScreen(page, 'overview');
+});
+
+test('a long list stays virtualised behind another screen or tab', async ({ admin, openDevice }) => {
+  const names = Array.from({ length: 100 }, (_, index) => `Estate ${100 + index}`);
+  await admin.push(names.map((name) => createChange('property', createPropertyPayload({ name }))));
+  const page = await openDevice({ account: admin });
+  await openProperty(page, names[0]);
+  await waitForMap(page);
+  expect(await page.getByTestId('property-card').count()).toBeLessThan(30);
+
+  await pressButton(page, 'Back');
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Sync/);
+  await pressButton(page, 'Back');
+  expect(await page.getByTestId('property-card').count()).toBeLessThan(30);
+
+  await openTab(page, 'Properties');
+  await expect(getText(page, names[1])).toBeInViewport();
 });

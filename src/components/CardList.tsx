@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { contentColumn, spacing } from '../theme/theme.ts';
+import { FreezeWhileHidden } from './FreezeWhileHidden.tsx';
 
 interface CardListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -19,7 +20,8 @@ function CardSeparator(): ReactElement {
 
 export function CardList<Item>({ header, emptyState, ...listProps }: CardListProps<Item>): ReactElement {
   return (
-    <View style={styles.list}>
+    // In a hidden screen every row measures 0 dp, so FlashList would mount all of them.
+    <FreezeWhileHidden style={styles.list}>
       <FlashList
         {...listProps}
         contentContainerStyle={styles.content}
@@ -32,7 +34,7 @@ export function CardList<Item>({ header, emptyState, ...listProps }: CardListPro
         // The default keeps the first visible row in position, which hides rows that are added or sorted above it.
         maintainVisibleContentPosition={{ disabled: true }}
       />
-    </View>
+    </FreezeWhileHidden>
   );
 }
 
