@@ -71,6 +71,7 @@ await saveScreenshot('edit-boundary');
 await pressButtons('Mark damage', 'At my position');
 await saveScreenshot('damage-form');
 await pressButtons('Back', 'Close', 'Layers');
+await toggleLayer(page, 'Satellite');
 await toggleLayer(page, 'Tree height');
 await saveScreenshot('tree-height');
 await toggleLayer(page, 'Tree height');
