@@ -37,6 +37,8 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
       accessibilityRole="none"
       accessibilityLabel={null}
       enablePanDownToClose
+      // Over-drag pads the sheet below its container, which a focused control can then scroll into view.
+      overDragResistanceFactor={0}
       maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
