@@ -21,8 +21,7 @@ export function DamageAreaTools({ propertyId, onExit }: { propertyId: string; on
   async function finishArea(): Promise<void> {
     const area = sketch.validateArea();
     if (!area) return;
-    await openDamageForm(area);
-    await sketch.clearSketch();
+    await openDamageForm(area, null, sketch.clearSketch);
   }
 
   return (

@@ -42,8 +42,7 @@ export function WalkingTools({ track }: { track: ActiveTrack }): ReactElement {
   const lengthM = useMemo(() => estimateLengthM(positions), [positions]);
 
   async function finishTrack(geometry: DamageGeometry): Promise<void> {
-    await openDamageForm(geometry);
-    await dispatch(clearTrack());
+    await openDamageForm(geometry, null, () => dispatch(clearTrack()));
   }
 
   async function discardTrack(): Promise<void> {

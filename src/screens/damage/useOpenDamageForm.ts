@@ -11,15 +11,18 @@ export function getDamageDraftKey(propertyId: string, damageId: string): string 
   return `damage/${propertyId}/${damageId}`;
 }
 
-/** Returns a function that opens the form for a new record. An area or a track is in a draft when it resolves. */
+/**
+ * Returns a function that opens the form for a new record. `clearSource` removes the drawing or track after the form's
+ * draft holds its geometry and before the form opens, so that a restart from the form offers the geometry once.
+ */
 export function useOpenDamageForm(
   propertyId: string,
-): (geometry: DamageGeometry, accuracyM?: number | null) => Promise<void> {
+): (geometry: DamageGeometry, accuracyM?: number | null, clearSource?: () => Promise<void>) => Promise<void> {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { createId } = useServices();
 
-  return async (geometry, accuracyM = null) => {
+  return async (geometry, accuracyM = null, clearSource) => {
     const params = {
       propertyId,
       damageId: createId(),
@@ -35,6 +38,7 @@ export function useOpenDamageForm(
         }),
       );
     }
+    await clearSource?.();
     navigation.navigate('DamageEditor', params);
   };
 }
