@@ -26,14 +26,14 @@ const ANIMATION_TIMEOUT_MS = 1000;
 const [{ email, password }] = TEST_LOGINS;
 const [property] = DEMO_PROPERTIES;
 const { features } = createStandCollection(property);
-const standPosition = findLabelPosition(features[features.length >> 1].geometry);
+const compartmentPosition = findLabelPosition(features[features.length >> 1].geometry);
 
 const browser = await chromium.launch(LAUNCH_OPTIONS);
 const page = await browser.newPage({
   ...PHONE_CONTEXT_OPTIONS,
   deviceScaleFactor: 1.5,
   permissions: ['geolocation'],
-  geolocation: { longitude: standPosition[0], latitude: standPosition[1] - 0.0004, accuracy: 4 },
+  geolocation: { longitude: compartmentPosition[0], latitude: compartmentPosition[1] - 0.0004, accuracy: 4 },
 });
 page.setDefaultTimeout(120_000);
 page.on('console', (message) => message.type() === 'error' && console.error(message.text()));
@@ -63,10 +63,10 @@ await saveScreenshot('properties');
 
 await openProperty(page, property.name);
 await saveScreenshot('map');
-await tapMap(page, standPosition);
+await tapMap(page, compartmentPosition);
 await saveScreenshot('compartment');
 await pressButton(page, 'Edit boundary');
-await setMapCamera(page, standPosition, 15.4);
+await setMapCamera(page, compartmentPosition, 15.4);
 await saveScreenshot('edit-boundary');
 await pressButtons('Mark damage', 'At my position');
 await saveScreenshot('damage-form');

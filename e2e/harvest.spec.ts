@@ -13,12 +13,12 @@ import {
 } from './support/appActions.ts';
 import { expect, test } from './support/fixtures.ts';
 import { getRenderedFeatures } from './support/mapActions.ts';
-import { openCard, seedStands, tapStand } from './support/planActions.ts';
+import { openCard, seedCompartments, tapCompartment } from './support/planActions.ts';
 import { checkScreen } from './support/screenCheck.ts';
 import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
 
 test('acceptance check 4: spruce of 70 years and 200 m³/ha is harvest-ready', async ({ admin, openDevice }) => {
-  await seedStands(admin, [
+  await seedCompartments(admin, [
     { species: null, ageYears: null, volumeM3Ha: null },
     { species: 'pine', ageYears: 30 },
   ]);
@@ -47,11 +47,11 @@ test('acceptance check 4: spruce of 70 years and 200 m³/ha is harvest-ready', a
 });
 
 test('acceptance check 5: a final felling greys the stand', async ({ admin, openDevice }) => {
-  await seedStands(admin, [{}, { volumeM3Ha: 320, meanHeightM: 24 }, { isProtected: true }]);
+  await seedCompartments(admin, [{}, { volumeM3Ha: 320, meanHeightM: 24 }, { isProtected: true }]);
   const page = await openDevice({ account: admin });
   await openProperty(page, 'Kuusela');
   await pressButton(page, 'New action');
-  await tapStand(page, 1);
+  await tapCompartment(page, 1);
   await checkScreen(page, 'new-action-mode');
   await pressButton(page, 'Continue');
   await chooseChip(page, 'Thinning');
@@ -74,20 +74,20 @@ test('acceptance check 5: a final felling greys the stand', async ({ admin, open
 });
 
 test('a felled stand is reset, replanted and stays off the list', async ({ admin, openDevice }) => {
-  const { propertyId, standIds } = await seedStands(admin, [{ meanHeightM: 24 }, {}]);
-  for (const id of standIds)
+  const { propertyId, compartmentIds } = await seedCompartments(admin, [{ meanHeightM: 24 }, {}]);
+  for (const id of compartmentIds)
     await admin.save('action', createActionPayload(propertyId, { compartmentIds: [id], status: 'planned' }));
   const page = await openDevice({ account: admin });
   await openProperty(page, 'Kuusela');
   await expect.poll(() => getRenderedFeatures(page, 'actions-line')).not.toEqual([]);
 
-  await tapStand(page, 2, 0.02);
+  await tapCompartment(page, 2, 0.02);
   await chooseChip(page, 'Done');
   await pressButton(page, 'Save');
   await pressButton(page, 'Keep the old figures');
   await pressButton(page, 'Not now');
 
-  await tapStand(page, 1, 0.02);
+  await tapCompartment(page, 1, 0.02);
   await chooseChip(page, 'Done');
   await pressButton(page, 'Save');
   await expect(page.getByRole('dialog')).toContainText('Volume: 200 m³/ha → 0 m³/ha');
@@ -95,7 +95,7 @@ test('a felled stand is reset, replanted and stays off the list', async ({ admin
   await pressButton(page, 'Update figures');
   await pressButton(page, 'Add planting');
 
-  await tapStand(page, 1);
+  await tapCompartment(page, 1);
   await expect(getByTestId(page, 'detail:Age')).toHaveText('Age0 years');
   await expect(getByTestId(page, 'action').filter({ hasText: 'Planting' })).toContainText('Proposed');
   await openOverviewEntry(page, 'Compartments');
@@ -106,8 +106,8 @@ test('a felled stand is reset, replanted and stays off the list', async ({ admin
 });
 
 test('the Work tab spans properties and proposes several stands at once', async ({ admin, openDevice }) => {
-  await seedStands(admin, [{ volumeM3Ha: 400 }, { volumeM3Ha: 300 }]);
-  const other = await seedStands(admin, [{ number: '9' }], { name: 'Mäntyharju' });
+  await seedCompartments(admin, [{ volumeM3Ha: 400 }, { volumeM3Ha: 300 }]);
+  const other = await seedCompartments(admin, [{ number: '9' }], { name: 'Mäntyharju' });
   await admin.save(
     'action',
     createActionPayload(other.propertyId, {
@@ -115,7 +115,7 @@ test('the Work tab spans properties and proposes several stands at once', async 
       status: 'planned',
       plannedYear: 2099,
       volumeM3: 250,
-      compartmentIds: other.standIds,
+      compartmentIds: other.compartmentIds,
     }),
   );
   const page = await openDevice({ account: admin, viewport: SMALL_PHONE_VIEWPORT });

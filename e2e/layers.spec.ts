@@ -22,7 +22,7 @@ import {
 import { expect, test as baseTest } from './support/fixtures.ts';
 import { expectMapColor, readMapColor, toggleLayer } from './support/layerActions.ts';
 import { getRenderedFeatures, setMapCamera } from './support/mapActions.ts';
-import { seedStands } from './support/planActions.ts';
+import { seedCompartments } from './support/planActions.ts';
 import { checkScreen } from './support/screenCheck.ts';
 import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
 
@@ -44,7 +44,7 @@ const test = baseTest.extend({
 
 test('a newer raster changes the mean height and the harvest list, with no conflict', async ({ admin, openDevice }) => {
   const directory = test.info().outputPath();
-  await seedStands(admin, [{ ageYears: 45, meanHeightM: 17 }]);
+  await seedCompartments(admin, [{ ageYears: 45, meanHeightM: 17 }]);
   await importLayer(admin, await writeRaster(directory, () => 15), { attribution: '© Land Survey' });
   const page = await openDevice({ account: admin });
   await openProperty(page, 'Kuusela');
@@ -83,7 +83,7 @@ test('a newer raster changes the mean height and the harvest list, with no confl
 
 test('a downloaded map draws after a cold start offline with an expired token', async ({ timedServer, openDevice }) => {
   const admin = await createTeamAdmin(timedServer.url);
-  await seedStands(admin, [{}, {}]);
+  await seedCompartments(admin, [{}, {}]);
   const path = await writeRaster(test.info().outputPath(), () => [...BASEMAP_RGB, 255]);
   await importLayer(admin, path, { kind: 'basemap', name: 'Topographic map' });
   const page = await openDevice({ account: admin, apiUrl: timedServer.url });
@@ -135,7 +135,7 @@ test('a downloaded map draws after a cold start offline with an expired token', 
 });
 
 test('the empty panel leads to adding a layer, and a bad file is explained', async ({ admin, openDevice }) => {
-  await seedStands(admin, [{}]);
+  await seedCompartments(admin, [{}]);
   const page = await openDevice({ account: admin, viewport: SMALL_PHONE_VIEWPORT });
   await openProperty(page, 'Kuusela');
   await pressButton(page, 'Layers');
@@ -167,7 +167,7 @@ test('published rasters and tile archives draw under their stands', async ({ adm
   const [nuuksioPosition, evoPosition] = [stands[0], stands.at(-1)].map(({ geometry }) =>
     geometry.coordinates.flat(3).slice(0, 2),
   );
-  await seedStands(admin, stands);
+  await seedCompartments(admin, stands);
   const page = await openDevice({ account: admin });
   await openProperty(page, 'Kuusela');
   await pressButton(page, 'Layers');

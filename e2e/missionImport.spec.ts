@@ -1,7 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { failMission } from '@latvus/backend/orthophoto/missions/missionStates.ts';
-import { createGpsTags, createTexture, getGridPosition } from '@latvus/backend/orthophoto/test/testPhotos.ts';
+import { failMission } from '@latvus/backend/services/missions/missionStates.ts';
+import {
+  createGpsTags,
+  createTexture,
+  getGridPosition,
+} from '@latvus/backend/processing/orthophoto/test/testPhotos.ts';
 import { containsPosition } from '@latvus/domain/geometry/containment.ts';
 
 import { generateSurvey } from '../dev/demoForest/survey/generateSurvey.ts';

@@ -14,7 +14,14 @@ import {
   receiveSharedFile,
 } from './support/appActions.ts';
 import { expect, test } from './support/fixtures.ts';
-import { drawSignature, openCard, openFirstProposal, seedDraft, seedStands, tapStand } from './support/planActions.ts';
+import {
+  drawSignature,
+  openCard,
+  openFirstProposal,
+  seedDraft,
+  seedCompartments,
+  tapCompartment,
+} from './support/planActions.ts';
 import { checkScreen } from './support/screenCheck.ts';
 import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
 
@@ -22,7 +29,7 @@ test('acceptance check 6: an accepted proposal of 300 m³ and 13,000 plans its a
   admin,
   openDevice,
 }) => {
-  await seedStands(admin, [{}, {}]);
+  await seedCompartments(admin, [{}, {}]);
   const page = await openDevice({ account: admin });
   await openProperty(page, 'Kuusela');
   await openOverviewEntry(page, 'Proposals');
@@ -59,12 +66,12 @@ test('a priced proposal is shared in five taps from the map, and its price is re
   admin,
   openDevice,
 }) => {
-  await seedStands(admin, [{}, {}, { isProtected: true }, { ageYears: 20 }]);
+  await seedCompartments(admin, [{}, {}, { isProtected: true }, { ageYears: 20 }]);
   const page = await openDevice({ account: admin, viewport: SMALL_PHONE_VIEWPORT });
   await openProperty(page, 'Kuusela');
   await pressButton(page, 'Harvest filter');
   await checkScreen(page, 'harvest-filter');
-  await tapStand(page, 1);
+  await tapCompartment(page, 1);
   await checkScreen(page, 'harvest-filter-selection');
   await pressButton(page, 'Create proposal');
   await getField(page, 'Price per m³').click();
@@ -75,7 +82,7 @@ test('a priced proposal is shared in five taps from the map, and its price is re
   await checkScreen(page, 'proposal-draft');
 
   await pressButton(page, 'Back');
-  await tapStand(page, 2);
+  await tapCompartment(page, 2);
   await pressButton(page, 'Create proposal');
   await expect(getField(page, 'Price per m³')).toHaveValue('62.5');
   await fillFields(page, { 'Price per m³': 'sixty' });

@@ -15,7 +15,7 @@ import { createMissionRoutes } from './routes/missionRoutes.ts';
 import { createSyncRoutes } from './routes/syncRoutes.ts';
 import { createTeamRoutes } from './routes/teamRoutes.ts';
 import { createTileRoutes } from './routes/tileRoutes.ts';
-import type { ServerContext } from './serverContext.ts';
+import type { ServerContext } from './services/serverContext.ts';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 

@@ -4,8 +4,8 @@ import { createServer as createHttpServer } from 'node:http';
 import { type AddressInfo, isIPv6 } from 'node:net';
 
 import { createApp } from './createApp.ts';
-import { startLiveFeed } from './live/startLiveFeed.ts';
-import type { ServerContext } from './serverContext.ts';
+import { startLiveFeed } from './services/live/startLiveFeed.ts';
+import type { ServerContext } from './services/serverContext.ts';
 
 const INACTIVITY_TIMEOUT_MS = 300_000;
 // Longer than the 60 s after which common proxies close an idle connection.

@@ -1,9 +1,9 @@
 import type { Logger } from 'pino';
 
-import { createLogger } from './createLogger.ts';
-import { superviseWorkerProcess } from './jobs/superviseWorkerProcess.ts';
-import { loadSettings, runUntilStopped, type Service } from './processLifecycle.ts';
-import type { Settings } from './settings.ts';
+import { createLogger } from './platform/createLogger.ts';
+import { superviseWorkerProcess } from './platform/jobs/superviseWorkerProcess.ts';
+import { loadSettings, runUntilStopped, type Service } from './platform/processLifecycle.ts';
+import type { Settings } from './platform/settings.ts';
 
 const ROLES = ['all', 'api', 'worker'];
 
@@ -12,7 +12,7 @@ async function startApi(settings: Settings, logger: Logger): Promise<() => Promi
   const [{ createPostgresContext }, { createServer }, { preloadGisProcess }] = await Promise.all([
     import('./postgresContext.ts'),
     import('./createServer.ts'),
-    import('./gis/process/gisProcessPool.ts'),
+    import('./services/exchange/gisProcessPool.ts'),
   ]);
   const context = await createPostgresContext(settings, logger);
   const server = createServer(context);

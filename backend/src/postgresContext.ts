@@ -1,17 +1,17 @@
 import type { Logger } from 'pino';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
-import { createLogger } from './createLogger.ts';
-import { createDatabase } from './database/createDatabase.ts';
-import type { Database } from './database/databaseSchema.ts';
-import { migrateDatabase } from './database/migrateDatabase.ts';
-import { createPostgresEventPublisher, subscribeToPostgresEvents } from './events/postgresEventBus.ts';
-import { createPostgresJobQueue } from './jobs/postgresJobQueue.ts';
-import { createDiskMediaStore } from './media/mediaStore.ts';
+import { createLogger } from './platform/createLogger.ts';
+import { createDatabase } from './platform/database/createDatabase.ts';
+import type { Database } from './platform/database/databaseSchema.ts';
+import { migrateDatabase } from './platform/database/migrateDatabase.ts';
+import { createPostgresEventPublisher, subscribeToPostgresEvents } from './platform/events/postgresEventBus.ts';
+import { createPostgresJobQueue } from './platform/jobs/postgresJobQueue.ts';
+import { createDiskMediaStore } from './platform/mediaStore.ts';
 import { createPostgresRepositories } from './repositories/postgres/postgresRepositories.ts';
-import type { ServerContext, Transaction } from './serverContext.ts';
-import { createRateLimiters } from './services/accounts/rateLimits.ts';
-import type { Settings } from './settings.ts';
+import type { ServerContext, Transaction } from './services/serverContext.ts';
+import { createRateLimiters } from './platform/rateLimits.ts';
+import type { Settings } from './platform/settings.ts';
 
 export interface PostgresContext extends ServerContext {
   close: () => Promise<void>;

@@ -1,7 +1,7 @@
-import { createLogger } from './createLogger.ts';
-import { startPostgresWorker } from './jobs/startPostgresWorker.ts';
+import { createLogger } from './platform/createLogger.ts';
+import { startPostgresWorker } from './startPostgresWorker.ts';
 import { createPostgresContext } from './postgresContext.ts';
-import { loadSettings, runUntilStopped } from './processLifecycle.ts';
+import { loadSettings, runUntilStopped } from './platform/processLifecycle.ts';
 
 await runUntilStopped(async () => {
   const settings = loadSettings();

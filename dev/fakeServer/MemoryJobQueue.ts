@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 
-import type { JobHandler } from '@latvus/backend/jobs/jobHandler.ts';
-import type { JobOptions, JobQueue, JobType } from '@latvus/backend/jobs/jobQueue.ts';
-import type { ServerContext } from '@latvus/backend/serverContext.ts';
+import type { JobHandler } from '@latvus/backend/platform/jobs/jobHandler.ts';
+import type { JobOptions, JobQueue, JobType } from '@latvus/backend/platform/jobs/jobQueue.ts';
+import type { ServerContext } from '@latvus/backend/services/serverContext.ts';
 
 const CONCURRENCY = 3;
 const RETRY_DELAY_MS = 50;

@@ -1,5 +1,5 @@
-import type { EventBus, EventSubscriber } from '@latvus/backend/events/eventBus.ts';
-import type { Clock, StorageContext, Transaction } from '@latvus/backend/serverContext.ts';
+import type { EventBus, EventSubscriber } from '@latvus/backend/platform/events/eventBus.ts';
+import type { Clock, StorageContext, Transaction } from '@latvus/backend/services/serverContext.ts';
 
 import { MemoryJobQueue } from './MemoryJobQueue.ts';
 import { createMemoryRepositories } from './repositories/memoryRepositories.ts';

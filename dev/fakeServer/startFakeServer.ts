@@ -1,8 +1,8 @@
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 
-import { createLogger } from '@latvus/backend/createLogger.ts';
-import { createDiskMediaStore } from '@latvus/backend/media/mediaStore.ts';
-import { createRateLimiters } from '@latvus/backend/services/accounts/rateLimits.ts';
+import { createLogger } from '@latvus/backend/platform/createLogger.ts';
+import { createDiskMediaStore } from '@latvus/backend/platform/mediaStore.ts';
+import { createRateLimiters } from '@latvus/backend/platform/rateLimits.ts';
 
 import {
   createLocalSettings,
@@ -26,7 +26,7 @@ export async function startFakeServer(options: LocalServerOptions = {}): Promise
   const { jobQueue } = context;
   if (hasWorker) {
     // The job handlers' modules take longer to load than the rest of the server.
-    const { createJobHandlers } = await import('@latvus/backend/jobs/createJobHandlers.ts');
+    const { createJobHandlers } = await import('@latvus/backend/createJobHandlers.ts');
     jobQueue.startWorker(createJobHandlers(context), context.logger);
   }
   return startLocalServer(

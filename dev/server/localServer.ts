@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createServer } from '@latvus/backend/createServer.ts';
-import type { Clock, ServerContext } from '@latvus/backend/serverContext.ts';
-import { parseSettings, type Settings } from '@latvus/backend/settings.ts';
+import type { Clock, ServerContext } from '@latvus/backend/services/serverContext.ts';
+import { parseSettings, type Settings } from '@latvus/backend/platform/settings.ts';
 
 import { createFaultInjector, type FaultInjector } from '../fakeServer/faultInjection.ts';
 import { DEVELOPMENT_DATABASE_URL, DEVELOPMENT_JWT_SECRET } from './developmentSettings.ts';

@@ -1,11 +1,11 @@
-import { GEOTIFF_TILE_SIZE_PX, type GeoTiffLayout } from '@latvus/backend/raster/geoTiff/geoTiffFields.ts';
+import { GEOTIFF_TILE_SIZE_PX, type GeoTiffLayout } from '@latvus/backend/processing/raster/geoTiff/geoTiffFields.ts';
 import {
   createEmptyTile,
   encodeGeoTiffTile,
   type Pixels,
   streamGeoTiff,
   TILE_ROW_BYTES,
-} from '@latvus/backend/raster/geoTiff/geoTiffWriter.ts';
+} from '@latvus/backend/processing/raster/geoTiff/geoTiffWriter.ts';
 
 /** Writes a raster that is wholly in memory. */
 export function writeGeoTiff(filePath: string, layout: GeoTiffLayout, pixels: Pixels): Promise<void> {

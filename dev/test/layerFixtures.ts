@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
-import type { GeoTiffLayout } from '@latvus/backend/raster/geoTiff/geoTiffFields.ts';
+import type { GeoTiffLayout } from '@latvus/backend/processing/raster/geoTiff/geoTiffFields.ts';
 import type { LayerImportStatus } from '@latvus/domain/layers/layerImport.ts';
 
 import { writeGeoTiff } from '../support/writeGeoTiff.ts';

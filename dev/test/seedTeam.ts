@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Member } from '@latvus/backend/repositories/userRepository.ts';
-import type { StorageContext } from '@latvus/backend/serverContext.ts';
+import type { StorageContext } from '@latvus/backend/services/serverContext.ts';
 
 /** Inserts a team whose first member is its admin. The members have no usable password. */
 export function seedTeam({ runTransaction, clock }: StorageContext, displayNames: string[]): Promise<Member[]> {

@@ -1,4 +1,4 @@
-import type { ServerContext } from '@latvus/backend/serverContext.ts';
+import type { ServerContext } from '@latvus/backend/services/serverContext.ts';
 import { createSession } from '@latvus/backend/services/accounts/sessions.ts';
 
 import { ApiClient } from './apiClient.ts';

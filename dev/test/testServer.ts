@@ -28,7 +28,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const { databaseUrl, drop } = options.database ?? (await createTemporaryDatabase());
   const settings = await createLocalSettings(options, databaseUrl);
   const context = { ...(await createPostgresContext(settings, logger)), ...(clock && { clock }) };
-  const workerModule = hasWorker ? await import('@latvus/backend/jobs/startPostgresWorker.ts') : undefined;
+  const workerModule = hasWorker ? await import('@latvus/backend/startPostgresWorker.ts') : undefined;
   const worker = await workerModule?.startPostgresWorker(context, settings);
   const backend = {
     context,

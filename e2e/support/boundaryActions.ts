@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
-import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 
 import { createCompartmentPayload, createPropertyPayload } from '../../dev/test/recordPayloads.ts';
 import { type Account, getByTestId, pressButton } from './appActions.ts';

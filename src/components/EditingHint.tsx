@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useAppSelector } from '../store/hooks.ts';
-import { selectEditorName } from '../store/syncSelectors.ts';
+import { useAppSelector } from '../store/core/hooks.ts';
+import { selectEditorName } from '../store/records/syncSelectors.ts';
 import { InlineMessage } from './InlineMessage.tsx';
 
 /** The lock hint: names the colleague who has the record open. It blocks nothing. */

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 
-import { AppHeader } from '../navigation/AppHeader.tsx';
+import { AppHeader } from './AppHeader.tsx';
 import { AppButton } from './AppButton.tsx';
 import { Screen } from './Screen.tsx';
 

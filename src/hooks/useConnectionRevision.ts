@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { useAppSelector } from '../store/hooks.ts';
-import { selectAccessToken } from '../store/sessionSelectors.ts';
-import { selectIsOnline } from '../store/syncSelectors.ts';
+import { useAppSelector } from '../store/core/hooks.ts';
+import { selectAccessToken } from '../store/core/sessionSelectors.ts';
+import { selectIsOnline } from '../store/records/syncSelectors.ts';
 
 /** Increases when requests that have failed may succeed: on reconnection, and with a new access token. */
 export function useConnectionRevision(): number {

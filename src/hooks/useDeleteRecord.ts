@@ -1,7 +1,7 @@
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 
-import { useAppDispatch } from '../store/hooks.ts';
-import { restoreRecord, saveRecords } from '../store/recordThunks.ts';
+import { useAppDispatch } from '../store/core/hooks.ts';
+import { restoreRecord, saveRecords } from '../store/records/recordThunks.ts';
 import { useFeedback } from './useFeedback.ts';
 
 /** Returns a function that asks first, deletes softly, offers Undo, and resolves to whether it deleted. */

@@ -1,5 +1,5 @@
-import { useAppSelector } from '../store/hooks.ts';
-import { selectRecord } from '../store/recordSelectors.ts';
+import { useAppSelector } from '../store/core/hooks.ts';
+import { selectRecord } from '../store/records/recordSelectors.ts';
 
 export function usePropertyName(propertyId: string): string {
   return useAppSelector((state) => selectRecord(state, 'property', propertyId)?.name ?? '');

@@ -1,9 +1,9 @@
 import type { Property } from '@latvus/domain/records/property.ts';
 import { formatCount } from '@latvus/domain/units/format.ts';
 
-import { useAppSelector } from '../store/hooks.ts';
-import { selectPropertyAreaHa } from '../store/propertySelectors.ts';
-import { selectPropertyRecords } from '../store/recordSelectors.ts';
+import { useAppSelector } from '../store/core/hooks.ts';
+import { selectPropertyAreaHa } from '../store/compartments/propertySelectors.ts';
+import { selectPropertyRecords } from '../store/records/recordSelectors.ts';
 import { useUnits } from './useUnits.ts';
 
 /** For example "120 compartments · 97.08 ha". */

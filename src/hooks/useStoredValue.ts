@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 
-import { useAppDispatch, useAppSelector } from '../store/hooks.ts';
-import { reportFailure } from '../store/reportFailure.ts';
-import { selectStoredValue, setStoredValue, type StoredValue, type ValueUpdate } from '../store/storedValues.ts';
+import { useAppDispatch, useAppSelector } from '../store/core/hooks.ts';
+import { reportFailure } from '../store/core/reportFailure.ts';
+import { selectStoredValue, setStoredValue, type StoredValue, type ValueUpdate } from '../store/core/storedValues.ts';
 
 export function useStoredValue<Value>(definition: StoredValue<Value>): [Value, (update: ValueUpdate<Value>) => void] {
   const { key, defaultValue, isPersistent } = definition;

@@ -4,9 +4,9 @@ import { DEFAULT_CURRENCY } from '@latvus/domain/api/accounts.ts';
 import { formatMoney, formatQuantity } from '@latvus/domain/units/format.ts';
 import { getUnitLabel, type Quantity, type UnitSystem } from '@latvus/domain/units/units.ts';
 
-import { useAppSelector } from '../store/hooks.ts';
-import { unitSystemPreference } from '../store/preferences.ts';
-import { selectTeam } from '../store/sessionSelectors.ts';
+import { useAppSelector } from '../store/core/hooks.ts';
+import { unitSystemPreference } from '../store/core/preferences.ts';
+import { selectTeam } from '../store/core/sessionSelectors.ts';
 import { useStoredValue } from './useStoredValue.ts';
 
 export interface Units {

@@ -4,12 +4,12 @@ import { type ComponentType, type ReactElement, useEffect } from 'react';
 
 import { useServices } from '../hooks/useServices.ts';
 import { SyncAlerts } from '../screens/sync/SyncAlerts.tsx';
-import { useAppDispatch, useAppSelector } from '../store/hooks.ts';
-import { reportFailure } from '../store/reportFailure.ts';
-import { selectSessionStatus } from '../store/sessionSelectors.ts';
-import { resumeTrack } from '../store/trackRecording.ts';
+import { useAppDispatch, useAppSelector } from '../store/core/hooks.ts';
+import { reportFailure } from '../store/core/reportFailure.ts';
+import { selectSessionStatus } from '../store/core/sessionSelectors.ts';
+import { resumeTrack } from '../store/damage/trackRecording.ts';
 import { navigationTheme } from '../theme/libraryThemes.ts';
-import { AppHeader } from './AppHeader.tsx';
+import { AppHeader } from '../components/AppHeader.tsx';
 import { accountRoutes, signedOutRoutes, teamSetupRoutes } from './routes/accountRoutes.ts';
 import { exchangeRoutes } from './routes/exchangeRoutes.ts';
 import { layerRoutes } from './routes/layerRoutes.ts';

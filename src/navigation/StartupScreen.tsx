@@ -5,8 +5,8 @@ import { AppButton } from '../components/AppButton.tsx';
 import { EmptyState } from '../components/EmptyState.tsx';
 import { LoadingState } from '../components/LoadingState.tsx';
 import { getErrorMessage } from '../services/api/getErrorMessage.ts';
-import { useAppDispatch } from '../store/hooks.ts';
-import { startApp } from '../store/startApp.ts';
+import { useAppDispatch } from '../store/core/hooks.ts';
+import { startApp } from '../store/session/startApp.ts';
 
 /** Shown until the cached session and records are loaded. */
 export function StartupScreen(): ReactElement {

@@ -9,7 +9,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen.tsx';
 import { TeamScreen } from '../screens/team/TeamScreen.tsx';
 import { WorkScreen } from '../screens/work/WorkScreen.tsx';
 import { colors } from '../theme/theme.ts';
-import { AppHeader } from './AppHeader.tsx';
+import { AppHeader } from '../components/AppHeader.tsx';
 import type { TabParams } from './types.ts';
 
 const Tabs = createBottomTabNavigator<TabParams>();

@@ -9,11 +9,11 @@ import { createTokenManager } from '../services/api/tokenManager.ts';
 import { getServerKey } from '../services/storage/storagePaths.ts';
 import type { DeviceServices } from '../types/deviceServices.ts';
 import { createSerialQueue } from '../utils/createSerialQueue.ts';
-import { dataReducer } from './dataSlice.ts';
-import { expireSession } from './sessionLifecycle.ts';
-import { sessionChanged, sessionSlice } from './sessionSlice.ts';
-import type { AppStore, ThunkExtra } from './storeTypes.ts';
-import { syncSlice } from './syncSlice.ts';
+import { dataReducer } from '../services/sync/state/dataSlice.ts';
+import { expireSession } from './session/sessionLifecycle.ts';
+import { sessionChanged, sessionSlice } from './core/sessionSlice.ts';
+import type { AppStore, ThunkExtra } from './core/storeTypes.ts';
+import { syncSlice } from '../services/sync/state/syncSlice.ts';
 
 export function createAppStore(services: DeviceServices, runtime: Runtime = systemRuntime): AppStore {
   const { apiUrl, tokenStore } = services;

@@ -9,7 +9,7 @@ import type {
 import type { GeoJSON, Position } from 'geojson';
 import type { Ref } from 'react';
 
-import type { Bounds } from '@latvus/domain/records/geometrySchemas.ts';
+import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 
 /** North is always up and pitch is 0. At `zoom` the world is 512 × 2^zoom dp wide. */
 export interface MapCamera {

@@ -1,4 +1,4 @@
-import type { ServerContext } from '../serverContext.ts';
+import type { ServerContext } from '../services/serverContext.ts';
 
 export interface Command {
   name: string;

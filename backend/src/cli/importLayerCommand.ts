@@ -3,8 +3,8 @@ import { parseArgs } from 'node:util';
 
 import { layerFieldsSchema } from '@latvus/domain/layers/layerImport.ts';
 
-import { isLayerFileError } from '../raster/layerFileError.ts';
-import { importSharedLayer } from '../raster/sharedLayers.ts';
+import { isLayerFileError } from '../processing/raster/layerFileError.ts';
+import { importSharedLayer } from '../services/layers/sharedLayers.ts';
 import type { Command } from './command.ts';
 
 const USAGE =

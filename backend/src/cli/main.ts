@@ -1,6 +1,6 @@
-import { createLogger } from '../createLogger.ts';
+import { createLogger } from '../platform/createLogger.ts';
 import { createPostgresContext } from '../postgresContext.ts';
-import { exitWithError, loadSettings } from '../processLifecycle.ts';
+import { exitWithError, loadSettings } from '../platform/processLifecycle.ts';
 import { importLayerCommand } from './importLayerCommand.ts';
 import { resetPasswordCommand } from './resetPasswordCommand.ts';
 import { listLayersCommand, removeLayerCommand } from './sharedLayerCommands.ts';

@@ -1,4 +1,4 @@
-import { removeSharedLayer } from '../raster/sharedLayers.ts';
+import { removeSharedLayer } from '../services/layers/sharedLayers.ts';
 import type { Command } from './command.ts';
 
 export const listLayersCommand: Command = {

@@ -3,10 +3,10 @@ import type { IncomingMessage } from 'node:http';
 
 import { TEAM_ID_HEADER } from '@latvus/domain/api/sync.ts';
 
-import { HttpError } from '../HttpError.ts';
+import { HttpError } from '../platform/HttpError.ts';
 import type { SessionUser } from '../repositories/sessionRepository.ts';
 import type { Member } from '../repositories/userRepository.ts';
-import type { ServerContext } from '../serverContext.ts';
+import type { ServerContext } from '../services/serverContext.ts';
 import { findSessionUser } from '../services/accounts/sessions.ts';
 import { TeamNotFoundError } from '../services/teamTransaction.ts';
 

@@ -5,7 +5,7 @@ import { ZodError } from 'zod';
 import type { ErrorResponse } from '@latvus/domain/api/accounts.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
-import { HttpError } from '../HttpError.ts';
+import { HttpError } from '../platform/HttpError.ts';
 
 // SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention.
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)\w{3}$/;

@@ -2,7 +2,7 @@ import express, { type NextFunction } from 'express';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { promisify } from 'node:util';
 
-import { HttpError } from '../HttpError.ts';
+import { HttpError } from '../platform/HttpError.ts';
 import { recheckAuthentication } from './authentication.ts';
 
 const DEFAULT_MAX_BYTES = 100 * 1024;

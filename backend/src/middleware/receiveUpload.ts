@@ -4,17 +4,10 @@ import { promisify } from 'node:util';
 
 import { sanitizeText } from '@latvus/domain/records/fieldSchemas.ts';
 
-import { createTemporaryDirectory, removeDirectory } from '../dataDirectories.ts';
-import { HttpError } from '../HttpError.ts';
+import { createTemporaryDirectory, removeDirectory } from '../platform/dataDirectories.ts';
+import { HttpError } from '../platform/HttpError.ts';
+import type { UploadedFile } from '../platform/uploadedFile.ts';
 import { recheckAuthentication } from './authentication.ts';
-
-export interface UploadedFile {
-  /** Inside a directory that is private to the request. */
-  path: string;
-  /** The file's name on the client. */
-  fileName: string;
-  byteCount: number;
-}
 
 interface UploadOptions {
   dataDirectory: string;

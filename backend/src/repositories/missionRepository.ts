@@ -1,4 +1,4 @@
-import type { PhotoMetadata } from '../orthophoto/photos/photoMetadata.ts';
+import type { PhotoMetadata } from '../processing/orthophoto/photos/photoMetadata.ts';
 import type { MediaFile } from './mediaRepository.ts';
 
 export interface MissionRepository {

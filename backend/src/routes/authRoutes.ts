@@ -3,13 +3,13 @@ import { z } from 'zod';
 
 import { accountDeletionSchema, loginSchema, passwordChangeSchema, signupSchema } from '@latvus/domain/api/accounts.ts';
 
-import { HttpError } from '../HttpError.ts';
+import { HttpError } from '../platform/HttpError.ts';
 import { createAuthentication, getSession } from '../middleware/authentication.ts';
 import { createJsonBodyParser } from '../middleware/jsonBody.ts';
-import type { ServerContext } from '../serverContext.ts';
+import type { ServerContext } from '../services/serverContext.ts';
 import { createAccount, deleteAccount } from '../services/accounts/accounts.ts';
 import { findUserByPassword, setPassword } from '../services/accounts/passwords.ts';
-import { consumeAttempt } from '../services/accounts/rateLimits.ts';
+import { consumeAttempt } from '../platform/rateLimits.ts';
 import { createSession, endSession, refreshSession } from '../services/accounts/sessions.ts';
 
 const MAX_IP_ADDRESS_LENGTH = 45;

@@ -6,11 +6,11 @@ import { z } from 'zod';
 import { EXPORT_FORMATS, SERVER_EXPORT_FORMATS } from '@latvus/domain/exports/exportFormats.ts';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MEBIBYTES } from '@latvus/domain/limits.ts';
 
-import { createTemporaryDirectory, removeDirectory } from '../dataDirectories.ts';
-import { runGisTask } from '../gis/process/gisProcessPool.ts';
-import { sendOutputFile } from '../gis/sendOutputFile.ts';
-import { HttpError } from '../HttpError.ts';
-import type { ServerContext } from '../serverContext.ts';
+import { createTemporaryDirectory, removeDirectory } from '../platform/dataDirectories.ts';
+import { runGisTask } from '../services/exchange/gisProcessPool.ts';
+import { sendOutputFile } from '../services/exchange/sendOutputFile.ts';
+import { HttpError } from '../platform/HttpError.ts';
+import type { ServerContext } from '../services/serverContext.ts';
 
 const formatSchema = z.enum(SERVER_EXPORT_FORMATS, 'The format must be gpkg, shp or kml.');
 

@@ -1,7 +1,7 @@
 import { Router } from 'express';
 
-import { HttpError } from '../HttpError.ts';
-import type { ServerContext } from '../serverContext.ts';
+import { HttpError } from '../platform/HttpError.ts';
+import type { ServerContext } from '../services/serverContext.ts';
 
 export function createHealthRoutes({ repositories, logger }: ServerContext): Router {
   return Router().get('/health', async (_request, response) => {

@@ -4,11 +4,11 @@ import { z } from 'zod';
 import { IMPORT_SIZE_MESSAGE } from '@latvus/domain/imports/importPreview.ts';
 import { MAX_IMPORT_BYTES } from '@latvus/domain/limits.ts';
 
-import { runGisTask } from '../gis/process/gisProcessPool.ts';
-import { sendOutputFile } from '../gis/sendOutputFile.ts';
+import { runGisTask } from '../services/exchange/gisProcessPool.ts';
+import { sendOutputFile } from '../services/exchange/sendOutputFile.ts';
 import { compressReply } from '../middleware/compressReply.ts';
 import { receiveUpload } from '../middleware/receiveUpload.ts';
-import type { ServerContext } from '../serverContext.ts';
+import type { ServerContext } from '../services/serverContext.ts';
 
 function findEncodingName(label: string): string | null {
   try {

@@ -13,7 +13,7 @@ import { createSuiteDirectory } from '../../../dev/test/scratchDirectories.ts';
 import { startTestServer } from '../../../dev/test/testServer.ts';
 import { importLayerCommand } from '../cli/importLayerCommand.ts';
 import { removeLayerCommand } from '../cli/sharedLayerCommands.ts';
-import { getTeamDirectory, getTemporaryRoot } from '../dataDirectories.ts';
+import { getTeamDirectory, getTemporaryRoot } from '../platform/dataDirectories.ts';
 
 const directory = createSuiteDirectory();
 const server = await startTestServer({ hasWorker: true });

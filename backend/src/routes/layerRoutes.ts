@@ -10,9 +10,9 @@ import {
 
 import { getAdmin, getMember } from '../middleware/authentication.ts';
 import { receiveUpload } from '../middleware/receiveUpload.ts';
-import { createLayerNotFoundError, queueLayerImport, removeTeamLayer } from '../raster/teamLayers.ts';
+import { createLayerNotFoundError, queueLayerImport, removeTeamLayer } from '../services/layers/teamLayers.ts';
 import type { LayerImport } from '../repositories/layerRepository.ts';
-import type { ServerContext } from '../serverContext.ts';
+import type { ServerContext } from '../services/serverContext.ts';
 
 const replacedIdSchema = z.string('Send layerId once.').trim().toLowerCase().optional();
 

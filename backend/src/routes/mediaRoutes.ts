@@ -3,12 +3,12 @@ import { z } from 'zod';
 
 import { MAX_NAME_LENGTH, MAX_PHOTO_BYTES, MAX_PHOTO_MEBIBYTES } from '@latvus/domain/limits.ts';
 
-import { HttpError } from '../HttpError.ts';
-import { createThumbnail } from '../media/images.ts';
-import { savePhoto } from '../media/savePhoto.ts';
+import { HttpError } from '../platform/HttpError.ts';
+import { createThumbnail } from '../services/media/images.ts';
+import { savePhoto } from '../services/media/savePhoto.ts';
 import { getMember } from '../middleware/authentication.ts';
 import { receiveUpload } from '../middleware/receiveUpload.ts';
-import type { ServerContext } from '../serverContext.ts';
+import type { ServerContext } from '../services/serverContext.ts';
 
 const KEY_MESSAGE = `key can have at most ${MAX_NAME_LENGTH} letters, digits, dots, hyphens and underscores.`;
 const WIDTH_MESSAGE = 'width must be a positive whole number.';

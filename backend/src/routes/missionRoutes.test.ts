@@ -9,16 +9,16 @@ import { projectToWorld } from '@latvus/domain/geometry/webMercator.ts';
 import { type ApiClient, createTeamAdmin } from '../../../dev/test/apiClient.ts';
 import { openLiveSocket } from '../../../dev/test/liveSocket.ts';
 import { startTestServer, type TestServer } from '../../../dev/test/testServer.ts';
-import { getCacheDirectory } from '../orthophoto/missions/missionFiles.ts';
-import { updateMission } from '../orthophoto/missions/missionStates.ts';
-import { createMission } from '../orthophoto/test/missionClient.ts';
+import { getCacheDirectory } from '../services/missions/missionFiles.ts';
+import { updateMission } from '../services/missions/missionStates.ts';
+import { createMission } from '../processing/orthophoto/test/missionClient.ts';
 import {
   createFlatImage,
   createFlatPhoto,
   createGpsTags,
   createTexture,
   getGridPosition,
-} from '../orthophoto/test/testPhotos.ts';
+} from '../processing/orthophoto/test/testPhotos.ts';
 import { runTeamTransaction } from '../services/teamTransaction.ts';
 
 const photos = Array.from({ length: 20 }, (_, index) => createFlatPhoto(getGridPosition(index)));

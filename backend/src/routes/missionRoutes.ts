@@ -1,12 +1,12 @@
 import { type Request, Router } from 'express';
 
-import { HttpError } from '../HttpError.ts';
+import { HttpError } from '../platform/HttpError.ts';
 import { getMember } from '../middleware/authentication.ts';
-import { GEOTIFF_FILE_NAME } from '../orthophoto/missions/missionFiles.ts';
-import type { MissionKey } from '../orthophoto/missions/missionJobTypes.ts';
-import { getMission, startProcessing } from '../orthophoto/missions/missionStates.ts';
-import { getVersionDirectory } from '../raster/layerFiles.ts';
-import type { ServerContext } from '../serverContext.ts';
+import { GEOTIFF_FILE_NAME } from '../processing/orthophoto/outputFiles.ts';
+import type { MissionKey } from '../services/missions/missionJobTypes.ts';
+import { getMission, startProcessing } from '../services/missions/missionStates.ts';
+import { getVersionDirectory } from '../services/layers/layerFiles.ts';
+import type { ServerContext } from '../services/serverContext.ts';
 
 function getMissionKey(request: Request<{ id: string }>): MissionKey {
   return { teamId: getMember(request).teamId, missionId: request.params.id.toLowerCase() };

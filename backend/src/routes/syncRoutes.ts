@@ -9,7 +9,7 @@ import { getMember } from '../middleware/authentication.ts';
 import { compressReply } from '../middleware/compressReply.ts';
 import { createJsonBodyParser } from '../middleware/jsonBody.ts';
 import { serializeRecord, serializeWithMember } from '../repositories/recordJson.ts';
-import type { ServerContext } from '../serverContext.ts';
+import type { ServerContext } from '../services/serverContext.ts';
 import { pushChanges } from '../services/sync/pushChanges.ts';
 import { readPullPage } from '../services/sync/readPullPage.ts';
 

@@ -4,8 +4,8 @@ import { invitationSchema, joinTeamSchema, roleChangeSchema, teamSchema } from '
 
 import { getAdmin, getMember, getSession } from '../middleware/authentication.ts';
 import { createJsonBodyParser } from '../middleware/jsonBody.ts';
-import type { ServerContext } from '../serverContext.ts';
-import { consumeAttempt } from '../services/accounts/rateLimits.ts';
+import type { ServerContext } from '../services/serverContext.ts';
+import { consumeAttempt } from '../platform/rateLimits.ts';
 import { acceptInvitation, createInvitation, deleteInvitation } from '../services/teams/invitations.ts';
 import { changeRole, endMembership } from '../services/teams/membership.ts';
 import { createTeam, getTeamOverview, updateTeam } from '../services/teams/teams.ts';

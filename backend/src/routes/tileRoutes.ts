@@ -6,11 +6,11 @@ import { promisify } from 'node:util';
 import type { TileAddress } from '@latvus/domain/layers/tileAddress.ts';
 
 import { getMember } from '../middleware/authentication.ts';
-import { getVersionDirectory } from '../raster/layerFiles.ts';
-import { createLayerNotFoundError } from '../raster/teamLayers.ts';
-import { findStoredAncestor, overzoomTile } from '../raster/tiles/overzoomTile.ts';
-import { getTilePath } from '../raster/tiles/tileFiles.ts';
-import type { ServerContext } from '../serverContext.ts';
+import { getVersionDirectory } from '../services/layers/layerFiles.ts';
+import { createLayerNotFoundError } from '../services/layers/teamLayers.ts';
+import { findStoredAncestor, overzoomTile } from '../processing/raster/tiles/overzoomTile.ts';
+import { getTilePath } from '../processing/raster/tiles/tileFiles.ts';
+import type { ServerContext } from '../services/serverContext.ts';
 
 // The patterns keep the parameters, which become path segments, inside the team's directory.
 const NAME_PATTERN = /^[\w-]{1,64}$/;

@@ -2,9 +2,9 @@ import pLimit, { type LimitFunction } from 'p-limit';
 
 import type { EntityRecord } from '@latvus/domain/records/entities.ts';
 
-import { HttpError } from '../HttpError.ts';
+import { HttpError } from '../platform/HttpError.ts';
 import type { AddressedNotice } from '../repositories/noticeRepository.ts';
-import type { StorageContext, Transaction } from '../serverContext.ts';
+import type { StorageContext, Transaction } from './serverContext.ts';
 
 // One transaction holds a team's lock and one waits for it. More would only take connections from other requests.
 const MAX_TRANSACTIONS_PER_TEAM = 2;

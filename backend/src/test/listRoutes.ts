@@ -1,7 +1,7 @@
 import type { Router } from 'express';
 
 import { createApp } from '../createApp.ts';
-import type { ServerContext } from '../serverContext.ts';
+import type { ServerContext } from '../services/serverContext.ts';
 
 function listRouterRoutes({ stack = [] }: Router): string[] {
   return stack.flatMap(({ route, handle }) =>

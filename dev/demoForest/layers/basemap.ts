@@ -29,7 +29,7 @@ function traceContour({ values, width, height, extent, cellSizeM }: Grid, thresh
     .join('');
 }
 
-function drawStand(stand: Stand): string {
+function drawCompartment(stand: Stand): string {
   const fill =
     stand.ageYears < 10 ? '#f6efc8' : stand.ageYears < 26 ? '#e2eec6' : stand.ageYears < 60 ? '#cde4b8' : '#bcdaa9';
   return `<path d="${formatPath(traceOutline(stand))}" fill="${fill}" stroke="${fill}"/>`;
@@ -79,7 +79,7 @@ export async function renderBasemap(radiusM: number, sizePx: number): Promise<Ui
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${sizePx}" height="${sizePx}" fill="none" stroke-linejoin="round"
       stroke-linecap="round" viewBox="${-radiusM} ${-radiusM} ${2 * radiusM} ${2 * radiusM}">
     <rect x="${-radiusM}" y="${-radiusM}" width="100%" height="100%" fill="#cde4b8"/>
-    ${forestStands.map(drawStand).join('')}
+    ${forestStands.map(drawCompartment).join('')}
     ${await drawHillshade(elevationM)}
     <g stroke="#a9824f" stroke-opacity="0.7">${contourLines.join('')}</g>
     <g stroke="#5c8a58" stroke-width="1.6">${forestStands

@@ -1,4 +1,4 @@
-import type { PhotoMetadata } from '@latvus/backend/orthophoto/photos/photoMetadata.ts';
+import type { PhotoMetadata } from '@latvus/backend/processing/orthophoto/photos/photoMetadata.ts';
 import type { MediaFile } from '@latvus/backend/repositories/mediaRepository.ts';
 import type { MissionRepository } from '@latvus/backend/repositories/missionRepository.ts';
 

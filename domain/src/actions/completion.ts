@@ -1,7 +1,7 @@
-import { calculateStandingVolumeM3 } from '../harvest/standFigures.ts';
+import { calculateStandingVolumeM3 } from '../compartments/compartmentAttributes.ts';
 import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
-import { isActionOpen } from './actionStatus.ts';
+import { isActionOpen } from '../records/actionStatus.ts';
 
 export interface CompartmentUpdate {
   before: Compartment;

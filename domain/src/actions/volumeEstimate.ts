@@ -1,4 +1,4 @@
-import { calculateStandingVolumeM3 } from '../harvest/standFigures.ts';
+import { calculateStandingVolumeM3 } from '../compartments/compartmentAttributes.ts';
 import type { ActionType } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
 

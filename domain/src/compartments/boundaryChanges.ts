@@ -1,6 +1,6 @@
 import { calculateAreaM2 } from '../geometry/area.ts';
 import type { AreaFeature } from '../geometry/features.ts';
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 
 /** The version of a record whose boundary the user began to edit. */
 export interface BoundaryBase {

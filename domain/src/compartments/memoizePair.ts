@@ -1,4 +1,4 @@
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 
 type PairFunction<Result> = (first: AreaGeometry, second: AreaGeometry) => Result;
 

@@ -1,6 +1,6 @@
 import { mergeGeometries } from '../geometry/merge.ts';
-import { doFiguresPredateFelling, indexFellingHistory } from '../harvest/fellingHistory.ts';
-import { calculateCurrentAge } from '../harvest/standFigures.ts';
+import { doAttributesPredateFelling, indexFellingHistory } from './fellingHistory.ts';
+import { calculateCurrentAge } from './compartmentAttributes.ts';
 import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
 import type { RecordEdit } from '../records/entities.ts';
@@ -71,7 +71,7 @@ function assignMergedVolumeDate(
     .at(-1);
   if (!lastFelledAt) return merged;
   const isOutdated = parts.some(
-    (part) => part.volumeM3Ha && doFiguresPredateFelling(part, getHistory(part.id).felledAt),
+    (part) => part.volumeM3Ha && doAttributesPredateFelling(part, getHistory(part.id).felledAt),
   );
   return { ...merged, volumeEnteredAt: isOutdated ? null : new Date(Date.parse(lastFelledAt) + 1).toISOString() };
 }

@@ -3,7 +3,7 @@ import { calculateBounds } from '../geometry/bounds.ts';
 import { type AreaFeature, createFeatureSearch, searchFeatures } from '../geometry/features.ts';
 import { calculateIntersectionAreaM2 } from '../geometry/intersectionArea.ts';
 import { MIN_AREA_M2 } from '../geometry/validation.ts';
-import type { Bounds } from '../records/geometrySchemas.ts';
+import type { Bounds } from '../geometry/geometrySchemas.ts';
 import { memoizePair } from './memoizePair.ts';
 
 const MAX_OVERLAP_RATIO = 0.01;

@@ -2,7 +2,7 @@ import { calculateAreaM2 } from '../geometry/area.ts';
 import { clipGeometries } from '../geometry/clipping.ts';
 import { GeometryError } from '../geometry/GeometryError.ts';
 import { createAreaGeometry } from '../geometry/polygons.ts';
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 import { memoizePair } from './memoizePair.ts';
 import type { OverlappingPair } from './overlap.ts';
 

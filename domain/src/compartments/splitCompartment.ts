@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
 
-import { findDamageCompartmentId } from '../damage/compartmentLink.ts';
+import { findDamageCompartmentId } from './compartmentLink.ts';
 import { calculateAreaM2 } from '../geometry/area.ts';
 import { GeometryError } from '../geometry/GeometryError.ts';
 import { findLabelPosition } from '../geometry/labelPosition.ts';

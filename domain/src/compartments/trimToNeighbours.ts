@@ -6,7 +6,7 @@ import { GeometryError } from '../geometry/GeometryError.ts';
 import { calculateIntersectionAreaM2 } from '../geometry/intersectionArea.ts';
 import { createAreaGeometry, getPolygons } from '../geometry/polygons.ts';
 import { MIN_AREA_M2, requireValidGeometry } from '../geometry/validation.ts';
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 import { findBlockingOverlaps } from './overlap.ts';
 
 const MIN_TRIMMED_OVERLAP_M2 = 0.1;

@@ -3,7 +3,7 @@ import { calculateBounds } from '../geometry/bounds.ts';
 import { searchFeatures } from '../geometry/features.ts';
 import { calculateIntersectionAreaM2 } from '../geometry/intersectionArea.ts';
 import type { Compartment } from '../records/compartment.ts';
-import type { DamageGeometry } from '../records/geometrySchemas.ts';
+import type { DamageGeometry } from '../geometry/geometrySchemas.ts';
 
 const MIN_COVERED_AREA_M2 = 1;
 

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { createCompartment, createTestRecord } from '../geometry/test/records.ts';
 import { createPosition, createRectangle, parsePath, parsePolygon } from '../geometry/test/shapes.ts';
-import { findDamageCompartmentId, relinkDamage } from './compartmentLink.ts';
+import { findDamageCompartmentId, relinkDamage } from '../compartments/compartmentLink.ts';
 import { calculateCoveredVolumeM3 } from './coveredVolume.ts';
 import { isSalvageSuggested } from './salvage.ts';
 

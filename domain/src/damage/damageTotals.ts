@@ -6,7 +6,7 @@ import { searchFeatures } from '../geometry/features.ts';
 import { calculateIntersectionAreaM2 } from '../geometry/intersectionArea.ts';
 import type { Compartment } from '../records/compartment.ts';
 import { DAMAGE_TYPES, type DamageRecord, type DamageType } from '../records/damageRecord.ts';
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 
 /** A smaller part would be printed as 0.00 ha. */
 const MIN_PART_AREA_M2 = 50;

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { expect, it } from 'vitest';
 
 import { createExportTable } from './exportTables.ts';
-import { unescapeFormula } from './formulaEscaping.ts';
+import { unescapeFormula } from '../input/formulaEscaping.ts';
 import { serializeCsv } from './serializeCsv.ts';
 import { createExportRecords } from './test/exportFixtures.ts';
 

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import type { ExportTable } from './exportTables.ts';
-import { FORMULA_PATTERN } from './formulaEscaping.ts';
+import { FORMULA_PATTERN } from '../input/formulaEscaping.ts';
 
 /** Excel needs the byte order mark to read the file as UTF-8. */
 export function serializeCsv({ features }: ExportTable): string {

@@ -36,13 +36,17 @@ test('reports no overlap when the trees are taller than the altitude', () => {
 
 test('tree height is that of the tallest compartment under the flight, and at least 25 m', () => {
   const area = createSquare(1);
-  const distantStand = {
+  const distantCompartment = {
     geometry: createPolygon(createRectangleRing(100, 100, 0, 900)),
     meanHeightM: 40,
     rasterHeightM: null,
   };
-  expect(estimateTreeHeightM(area, [distantStand, { geometry: area, meanHeightM: 4, rasterHeightM: null }])).toBe(25);
-  expect(estimateTreeHeightM(area, [distantStand, { geometry: area, meanHeightM: 31, rasterHeightM: 27 }])).toBe(31);
+  expect(estimateTreeHeightM(area, [distantCompartment, { geometry: area, meanHeightM: 4, rasterHeightM: null }])).toBe(
+    25,
+  );
+  expect(estimateTreeHeightM(area, [distantCompartment, { geometry: area, meanHeightM: 31, rasterHeightM: 27 }])).toBe(
+    31,
+  );
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import { calculateBounds, doBoundsIntersect } from '../geometry/bounds.ts';
 import { MAX_MISSION_PHOTO_COUNT, MIN_MISSION_PHOTO_COUNT } from '../limits.ts';
 import type { Compartment } from '../records/compartment.ts';
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 import { formatCount, formatNumber } from '../units/format.ts';
 import { calculateOverlapAtHeightPct } from './photoSpacing.ts';
 import { FLIGHT_SPEED_M_PER_S, type FlightPlan } from './planFlight.ts';

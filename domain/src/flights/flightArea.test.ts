@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 import { getReferencePath, hasReferenceData } from '../../../dev/test/referenceData.ts';
 import { calculateAreaM2 } from '../geometry/area.ts';
 import { DEFAULT_FLIGHT_SETTINGS } from '../records/flightMission.ts';
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 import { createFlightArea } from './flightArea.ts';
 import { planFlight } from './planFlight.ts';
 import { createPolygon, createRectangleRing, createSquare } from './test/flightAreas.ts';

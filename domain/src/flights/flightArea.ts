@@ -5,7 +5,7 @@ import { calculateAreaM2, calculateRingAreaM2, roundAreaHa } from '../geometry/a
 import { calculateBounds } from '../geometry/bounds.ts';
 import { createAreaGeometry, getRings } from '../geometry/polygons.ts';
 import { requireValidGeometry } from '../geometry/validation.ts';
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 import { MAX_FLIGHT_AREA_HA } from '../records/prepareRecord.ts';
 import { RuleError } from '../RuleError.ts';
 import { createFlightPlane } from './flightPlane.ts';

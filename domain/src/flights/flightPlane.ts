@@ -1,7 +1,7 @@
 import type { Position } from 'geojson';
 
 import { calculateLocalScale } from '../geometry/ellipsoid.ts';
-import type { Bounds } from '../records/geometrySchemas.ts';
+import type { Bounds } from '../geometry/geometrySchemas.ts';
 
 /** Metres east and north of a plane's origin. */
 export type PlanePoint = [number, number];

@@ -1,4 +1,4 @@
-import { isWgs84Position } from '../records/geometrySchemas.ts';
+import { isWgs84Position } from '../geometry/geometrySchemas.ts';
 
 export type LocationRejection = 'missing' | 'zeroed' | 'outOfRange';
 

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { containsPosition } from '../geometry/containment.ts';
 import { calculateLengthM } from '../geometry/distance.ts';
 import { findGeometryProblem } from '../geometry/validation.ts';
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 import { type FlightPlan, planFlight } from './planFlight.ts';
 import {
   createPolygon,

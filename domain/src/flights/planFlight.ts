@@ -4,7 +4,7 @@ import { calculateBounds } from '../geometry/bounds.ts';
 import { getRings } from '../geometry/polygons.ts';
 import { MAX_VERTEX_COUNT } from '../limits.ts';
 import type { FlightSettings } from '../records/flightMission.ts';
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 import { RuleError } from '../RuleError.ts';
 import { findShortestHeading } from './headingSearch.ts';
 import { createFlightPlane } from './flightPlane.ts';

@@ -1,4 +1,4 @@
-import type { DamageGeometry } from '../records/geometrySchemas.ts';
+import type { DamageGeometry } from './geometrySchemas.ts';
 import { ECCENTRICITY_SQUARED, RADIANS_PER_DEGREE, SEMI_MAJOR_AXIS_M } from './ellipsoid.ts';
 import { getPolygons, type PolygonRings, type Ring } from './polygons.ts';
 

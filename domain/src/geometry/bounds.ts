@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
 
-import type { Bounds, DamageGeometry } from '../records/geometrySchemas.ts';
+import type { Bounds, DamageGeometry } from './geometrySchemas.ts';
 import { clampValue } from '../utils/clampValue.ts';
 
 const boundsCache = new WeakMap<DamageGeometry, Bounds>();

@@ -1,7 +1,7 @@
 import { difference, intersect, union } from '@turf/turf';
 import type { Feature, FeatureCollection } from 'geojson';
 
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from './geometrySchemas.ts';
 import { calculatePolygonAreaM2, calculateRingAreaM2 } from './area.ts';
 import { calculateLengthM } from './distance.ts';
 import { GeometryError } from './GeometryError.ts';

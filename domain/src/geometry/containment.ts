@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
 
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from './geometrySchemas.ts';
 import { calculateBounds } from './bounds.ts';
 import { arePositionsEqual, getRings, type Ring } from './polygons.ts';
 import { calculateSide } from './segments.ts';

@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 
-import type { AreaGeometry, Bounds } from '../records/geometrySchemas.ts';
+import type { AreaGeometry, Bounds } from './geometrySchemas.ts';
 import { calculateBounds, doBoundsIntersect } from './bounds.ts';
 
 export interface AreaFeature {

@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
 
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from './geometrySchemas.ts';
 import { calculateBounds, doBoundsIntersect } from './bounds.ts';
 import { calculateLocalScale } from './ellipsoid.ts';
 import { calculateSignedArea, getPolygons, type Ring } from './polygons.ts';

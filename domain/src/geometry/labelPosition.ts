@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
 
-import type { AreaGeometry, Bounds, DamageGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry, Bounds, DamageGeometry } from './geometrySchemas.ts';
 import { calculateBounds } from './bounds.ts';
 import { RADIANS_PER_DEGREE } from './ellipsoid.ts';
 import { calculateSignedArea, createAreaGeometry, getRings, type Ring } from './polygons.ts';

@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
 
-import type { Bounds } from '../records/geometrySchemas.ts';
+import type { Bounds } from './geometrySchemas.ts';
 import { calculateLocalScale, type LocalScale } from './ellipsoid.ts';
 
 /** Planar distance, for positions within a few kilometres of the latitude of `scale`. */

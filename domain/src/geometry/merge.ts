@@ -1,4 +1,4 @@
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from './geometrySchemas.ts';
 import { clipGeometries } from './clipping.ts';
 import { GeometryError } from './GeometryError.ts';
 import { createAreaGeometry, getPolygons } from './polygons.ts';

@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
 
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from './geometrySchemas.ts';
 import { arePositionsEqual, calculateSignedArea, createAreaGeometry, mapRings, type Ring } from './polygons.ts';
 
 function isRepeated(position: Position, index: number, positions: readonly Position[]): boolean {

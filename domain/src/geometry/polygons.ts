@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
 
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from './geometrySchemas.ts';
 
 /** A closed ring: the last position repeats the first. */
 export type Ring = Position[];

@@ -87,10 +87,10 @@ describe.skipIf(!hasReferenceData)('1,840 official stands', () => {
         useCounts.set(key, (useCounts.get(key) ?? 0) + 1);
     }
     const junctions = [...useCounts].filter(([, count]) => count === 3).map(([key]) => key.split(',').map(Number));
-    const searchStands = createFeatureSearch(stands);
+    const searchCompartments = createFeatureSearch(stands);
     let checkedCount = 0;
     sampleAzimuthsDeg(junctions.length).forEach((azimuthDeg, index) => {
-      const vertex = findSharedVertex(junctions[index], searchStands);
+      const vertex = findSharedVertex(junctions[index], searchCompartments);
       // With more edges than stands, the vertex is on the outline of the union.
       if (vertex.anchors.length > vertex.members.length) return;
       const clearanceM = Math.min(...vertex.anchors.map((anchor) => calculateDistanceM(anchor, junctions[index])));

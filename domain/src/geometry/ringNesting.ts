@@ -1,4 +1,4 @@
-import type { Bounds } from '../records/geometrySchemas.ts';
+import type { Bounds } from './geometrySchemas.ts';
 import { calculateBounds } from './bounds.ts';
 import { locatePosition } from './containment.ts';
 import type { PolygonRings, Ring } from './polygons.ts';

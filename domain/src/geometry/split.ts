@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
 
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from './geometrySchemas.ts';
 import { calculateAreaM2 } from './area.ts';
 import { locatePosition } from './containment.ts';
 import { calculateDistanceM } from './distance.ts';

@@ -1,7 +1,7 @@
 import Flatbush from 'flatbush';
 import type { Position } from 'geojson';
 
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from './geometrySchemas.ts';
 import { calculateLocalScale } from './ellipsoid.ts';
 import { calculatePaddedBounds, projectOntoSegment } from './localPlane.ts';
 import { normalizePositions } from './normalization.ts';

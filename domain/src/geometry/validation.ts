@@ -1,7 +1,7 @@
 import type { Position } from 'geojson';
 
 import { MAX_VERTEX_COUNT } from '../limits.ts';
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from './geometrySchemas.ts';
 import { formatNumber } from '../units/format.ts';
 import { calculateAreaM2 } from './area.ts';
 import { calculateBounds } from './bounds.ts';

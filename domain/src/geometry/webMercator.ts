@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
 
-import type { Bounds } from '../records/geometrySchemas.ts';
+import type { Bounds } from './geometrySchemas.ts';
 import { clampValue } from '../utils/clampValue.ts';
 import { RADIANS_PER_DEGREE, SEMI_MAJOR_AXIS_M } from './ellipsoid.ts';
 

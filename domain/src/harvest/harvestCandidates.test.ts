@@ -7,9 +7,9 @@ import { getReferencePath, hasReferenceData } from '../../../dev/test/referenceD
 import { createAction, createStand } from '../proposals/test/planRecords.ts';
 import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
-import { applyEnteredFigures } from './enteredFigures.ts';
+import { applyEnteredAttributes } from '../compartments/enteredAttributes.ts';
 import { findHarvestCandidates, sortHarvestCandidates } from './harvestCandidates.ts';
-import { getMeanHeight } from './standFigures.ts';
+import { getMeanHeight } from '../compartments/compartmentAttributes.ts';
 
 function getAvailability(standFields: Partial<Compartment>, actionFields?: Partial<Action>, currentYear = 2026) {
   const stand = createStand(standFields);
@@ -70,9 +70,10 @@ describe('a felled stand', () => {
 
   it('returns after a new volume is typed, but not after a note', () => {
     const stand = createStand();
-    const editStand = (fields: object) => applyEnteredFigures(stand, { ...stand, ...fields }, new Date('2026-04-01'));
-    expect(getAvailability(editStand({ note: 'Ruts by the road' }), felling)).toBeUndefined();
-    expect(getAvailability(editStand({ volumeM3Ha: 160 }), felling)).toBe('ready');
+    const editCompartment = (fields: object) =>
+      applyEnteredAttributes(stand, { ...stand, ...fields }, new Date('2026-04-01'));
+    expect(getAvailability(editCompartment({ note: 'Ruts by the road' }), felling)).toBeUndefined();
+    expect(getAvailability(editCompartment({ volumeM3Ha: 160 }), felling)).toBe('ready');
   });
 
   it('returns when the next generation is inventoried', () => {
@@ -84,9 +85,9 @@ describe.skipIf(!hasReferenceData)('the Nuuksio stands', () => {
   const readText = (name: string) => readFileSync(getReferencePath(`nuuksio/${name}`), 'utf8');
   const readCandidates = (name: string) => {
     const { features } = JSON.parse(readText(name)) as FeatureCollection;
-    const emptyFigures = { ageYears: null, species: null, volumeM3Ha: null };
+    const emptyAttributes = { ageYears: null, species: null, volumeM3Ha: null };
     return findHarvestCandidates(
-      features.map(({ properties }) => createStand({ ...emptyFigures, ...properties })),
+      features.map(({ properties }) => createStand({ ...emptyAttributes, ...properties })),
       [],
       2026,
     );

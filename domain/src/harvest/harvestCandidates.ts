@@ -1,7 +1,16 @@
 import type { Action } from '../records/action.ts';
 import type { Compartment, Species } from '../records/compartment.ts';
-import { doFiguresPredateFelling, type FellingHistory, indexFellingHistory } from './fellingHistory.ts';
-import { calculateCurrentAge, calculateStandingVolumeM3, getMeanHeight, type MeanHeight } from './standFigures.ts';
+import {
+  doAttributesPredateFelling,
+  type FellingHistory,
+  indexFellingHistory,
+} from '../compartments/fellingHistory.ts';
+import {
+  calculateCurrentAge,
+  calculateStandingVolumeM3,
+  getMeanHeight,
+  type MeanHeight,
+} from '../compartments/compartmentAttributes.ts';
 
 export const MIN_HARVEST_VOLUME_M3_HA = 150;
 export const MIN_HARVEST_HEIGHT_M = 20;
@@ -30,7 +39,7 @@ export function assessHarvest(
   const { volumeM3Ha, species, isProtected, deleted } = compartment;
   if (deleted || volumeM3Ha === null || volumeM3Ha < MIN_HARVEST_VOLUME_M3_HA) return null;
   const { openFelling, felledAt } = getHistory(compartment.id);
-  if (doFiguresPredateFelling(compartment, felledAt)) return null;
+  if (doAttributesPredateFelling(compartment, felledAt)) return null;
 
   const ageYears = calculateCurrentAge(compartment, currentYear);
   const minimumAgeYears = MIN_HARVEST_AGE_YEARS[species ?? 'mixed'];

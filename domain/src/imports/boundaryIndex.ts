@@ -3,7 +3,7 @@ import type { Position } from 'geojson';
 
 import { calculateBounds } from '../geometry/bounds.ts';
 import { getRings, type Ring } from '../geometry/polygons.ts';
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 
 /** About 1 cm: covers reprojection noise and the 7 decimals that GIS software writes to GeoJSON. */
 const TOLERANCE_DEG = 1e-7;

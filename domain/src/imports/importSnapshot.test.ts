@@ -6,7 +6,7 @@ import { splitCompartment } from '../compartments/splitCompartment.ts';
 import { prepareRecord } from '../records/prepareRecord.ts';
 import { applyImport, createBoundaryPreview, createCell, createCompartments } from './test/importFixtures.ts';
 
-const FIELD_FIGURES = { number: '1a', ageYears: 0, inventoryYear: 2028, volumeM3Ha: 0, isProtected: true };
+const FIELD_ATTRIBUTES = { number: '1a', ageYears: 0, inventoryYear: 2028, volumeM3Ha: 0, isProtected: true };
 const NO_EDITS = { additions: [], updates: [] };
 
 describe.each([
@@ -26,7 +26,7 @@ describe.each([
     applyImport(createBoundaryPreview([{ ...rows[0], ...firstRowChanges }, rows[1]]), compartments);
 
   it('keeps figures that were edited since, and says so', () => {
-    const plan = repeatImport([{ ...first, ...FIELD_FIGURES }, second]);
+    const plan = repeatImport([{ ...first, ...FIELD_ATTRIBUTES }, second]);
     expect(plan).toMatchObject({ ...NO_EDITS, problems: [{ rowNumber: 1, isSkipped: false }] });
   });
 
@@ -52,8 +52,8 @@ describe.each([
   });
 
   it('applies only the cells that changed in the file', () => {
-    const { updates } = repeatImport([{ ...reshaped, ...FIELD_FIGURES }, second], { volume: 5 });
-    expect(updates).toMatchObject([{ record: { ...FIELD_FIGURES, volumeM3Ha: 5, geometry: reshaped.geometry } }]);
+    const { updates } = repeatImport([{ ...reshaped, ...FIELD_ATTRIBUTES }, second], { volume: 5 });
+    expect(updates).toMatchObject([{ record: { ...FIELD_ATTRIBUTES, volumeM3Ha: 5, geometry: reshaped.geometry } }]);
   });
 
   it('applies every cell of an exported row, also one that returns to its imported value', () => {

@@ -1,7 +1,7 @@
 import { calculateAreaM2 } from '../geometry/area.ts';
 import { calculateBounds } from '../geometry/bounds.ts';
 import type { Compartment } from '../records/compartment.ts';
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 import type { RowAttributes } from './readAttributes.ts';
 
 type RowValues = RowAttributes['values'];

@@ -2,7 +2,7 @@ import { findCompartmentAt } from '../compartments/findCompartmentAt.ts';
 import { containsPosition } from '../geometry/containment.ts';
 import { findLabelPosition } from '../geometry/labelPosition.ts';
 import type { Compartment } from '../records/compartment.ts';
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 import { groupByKey } from '../utils/groupByKey.ts';
 import { areBoundariesIdentical, createBoundaryIndex } from './boundaryIndex.ts';
 import type { ImportRow } from './importRows.ts';

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { unescapeFormula } from '../exports/formulaEscaping.ts';
+import { unescapeFormula } from '../input/formulaEscaping.ts';
 import { RuleError } from '../RuleError.ts';
 import type { ImportPreview, TableFeature } from './importPreview.ts';
 import { suggestColumnMapping } from './suggestColumnMapping.ts';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { doFiguresPredateFelling } from '../harvest/fellingHistory.ts';
+import { doAttributesPredateFelling } from '../compartments/fellingHistory.ts';
 import {
   applyImport,
   createBoundaryPreview,
@@ -122,7 +122,7 @@ describe('second import', () => {
       [{ age: 90, volume: 300 }],
       [{ ...felled, volumeEnteredAt: '2027-03-02T00:00:00.000Z' }],
     );
-    expect(doFiguresPredateFelling(compartments[0], '2027-03-01T00:00:00.000Z')).toBe(true);
+    expect(doAttributesPredateFelling(compartments[0], '2027-03-01T00:00:00.000Z')).toBe(true);
   });
 
   it('keeps notes and newer figures that were entered in the field', () => {

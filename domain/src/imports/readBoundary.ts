@@ -1,6 +1,6 @@
 import { normalizeAreaGeometry } from '../geometry/normalization.ts';
 import { findNormalizedGeometryProblem } from '../geometry/validation.ts';
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 import type { TableFeature } from './importPreview.ts';
 
 type BoundaryResult = { geometry: AreaGeometry } | { error: string };

@@ -1,5 +1,5 @@
 import type { Compartment } from '../records/compartment.ts';
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 import type { ImportRow } from './importRows.ts';
 
 /**

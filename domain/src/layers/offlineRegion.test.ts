@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { calculateTileRange } from '../geometry/webMercator.ts';
-import type { Bounds } from '../records/geometrySchemas.ts';
+import type { Bounds } from '../geometry/geometrySchemas.ts';
 import type { MapLayer } from '../records/mapLayer.ts';
 import { isRegionStored, iterateRegionTiles, planOfflineRegion } from './offlineRegion.ts';
 import { iterateTiles, type TileAddress } from './tileAddress.ts';

@@ -1,6 +1,6 @@
 import { mergeBounds } from '../geometry/bounds.ts';
 import { calculateTileRange, calculateWorldWidthM, EQUATOR_LENGTH_M, type TileRange } from '../geometry/webMercator.ts';
-import type { Bounds } from '../records/geometrySchemas.ts';
+import type { Bounds } from '../geometry/geometrySchemas.ts';
 import { countTiles, iterateTiles } from './tileAddress.ts';
 
 /** An area as a set of cells, which are the tiles of one zoom. Unlike bounds, it omits the land between parcels. */

@@ -1,4 +1,4 @@
-import { isActionOpen } from '../actions/actionStatus.ts';
+import { isActionOpen } from '../records/actionStatus.ts';
 import { findOverlappingPairs } from '../compartments/overlap.ts';
 import { sortByNumber } from '../compartments/sortByNumber.ts';
 import type { Action, ActionType } from '../records/action.ts';

@@ -11,7 +11,7 @@ import {
   recordMetadataShape,
   timestampSchema,
 } from './fieldSchemas.ts';
-import { areaGeometrySchema } from './geometrySchemas.ts';
+import { areaGeometrySchema } from '../geometry/geometrySchemas.ts';
 
 export const SPECIES = ['pine', 'spruce', 'birch', 'mixed', 'other'] as const;
 export type Species = (typeof SPECIES)[number];

@@ -11,7 +11,7 @@ import {
   recordMetadataShape,
   timestampSchema,
 } from './fieldSchemas.ts';
-import { damageGeometrySchema } from './geometrySchemas.ts';
+import { damageGeometrySchema } from '../geometry/geometrySchemas.ts';
 
 export const DAMAGE_TYPES = ['storm', 'insect', 'fire', 'other'] as const;
 export type DamageType = (typeof DAMAGE_TYPES)[number];

@@ -8,7 +8,7 @@ import {
   idSchema,
   recordMetadataShape,
 } from './fieldSchemas.ts';
-import { areaGeometrySchema, lineStringSchema } from './geometrySchemas.ts';
+import { areaGeometrySchema, lineStringSchema } from '../geometry/geometrySchemas.ts';
 import { processingReportSchema } from './processingReport.ts';
 
 const MISSION_STATES = ['planned', 'exported', 'uploading', 'processing', 'ready', 'failed'] as const;

@@ -1,4 +1,4 @@
-import type { Bounds } from './geometrySchemas.ts';
+import type { Bounds } from '../geometry/geometrySchemas.ts';
 
 export type LayerKind = 'basemap' | 'satellite' | 'treeHeight' | 'orthophoto';
 

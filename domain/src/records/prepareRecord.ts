@@ -8,7 +8,7 @@ import { RuleError } from '../RuleError.ts';
 import { formatNumber } from '../units/format.ts';
 import { parseRecord } from './createRecord.ts';
 import type { EditableEntity, RecordByEntity } from './entities.ts';
-import type { AreaGeometry, DamageGeometry } from './geometrySchemas.ts';
+import type { AreaGeometry, DamageGeometry } from '../geometry/geometrySchemas.ts';
 
 export const MAX_FLIGHT_AREA_HA = 200;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { allowEmpty, createRequiredTextSchema, createTextSchema, recordMetadataShape } from './fieldSchemas.ts';
-import { areaGeometrySchema } from './geometrySchemas.ts';
+import { areaGeometrySchema } from '../geometry/geometrySchemas.ts';
 
 export const propertySchema = z.object({
   ...recordMetadataShape,

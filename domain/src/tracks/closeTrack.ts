@@ -14,7 +14,7 @@ import {
 import { calculateSignedArea, createAreaGeometry, type Ring } from '../geometry/polygons.ts';
 import { alignPaths, ROUNDING_TOLERANCE_M } from '../geometry/topology.ts';
 import { MIN_AREA_M2, requireValidGeometry } from '../geometry/validation.ts';
-import type { AreaGeometry } from '../records/geometrySchemas.ts';
+import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 
 function sumSignedAreas(rings: readonly Ring[]): number {
   return rings.reduce((sum, ring) => sum + calculateSignedArea(ring), 0);

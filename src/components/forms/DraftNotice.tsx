@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { FormDraftControls } from '../../hooks/useDraftForm.ts';
+import type { FormDraftControls } from '../../hooks/forms/useDraftForm.ts';
 import { AppButton } from '../AppButton.tsx';
 import { InlineMessage } from '../InlineMessage.tsx';
 

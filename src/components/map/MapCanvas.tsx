@@ -1,19 +1,19 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { type LayoutChangeEvent, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import type { Bounds } from '@latvus/domain/records/geometrySchemas.ts';
+import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 
-import { MapContext, useMap } from '../../hooks/useMap.ts';
+import { MapContext, useMap } from '../../hooks/map/useMap.ts';
 import { useObservableValue } from '../../hooks/useObservableValue.ts';
 import { useServices } from '../../hooks/useServices.ts';
 import { GLYPH_PATH_TEMPLATE } from '../../services/map/glyphs.ts';
 import { MapController } from '../../services/map/MapController.ts';
 import { createMapStyle } from '../../services/map/mapStyle.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectAccessToken } from '../../store/sessionSelectors.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectAccessToken } from '../../store/core/sessionSelectors.ts';
 import { mapColors } from '../../theme/theme.ts';
 import type { MapCamera } from '../../types/mapView.ts';
-import { type MapPadding, MAX_ZOOM } from '../../utils/mapProjection.ts';
+import { type MapPadding, MAX_ZOOM } from '../../utils/map/mapProjection.ts';
 
 function ControlledMapView(): ReactElement {
   const { MapView, files, apiUrl } = useServices();

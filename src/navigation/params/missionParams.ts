@@ -1,4 +1,4 @@
-import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 
 export type MissionParams = {
   MissionList: { propertyId: string };

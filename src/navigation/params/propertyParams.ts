@@ -1,6 +1,6 @@
-import type { Bounds } from '@latvus/domain/records/geometrySchemas.ts';
+import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 
-import type { DamageObservation } from '../../store/damageThunks.ts';
+import type { DamageObservation } from '../../store/damage/damageThunks.ts';
 
 export type MapMode =
   'drawCompartment' | 'editBoundary' | 'markDamage' | 'newAction' | 'planFlight' | 'harvestFilter' | 'measure';

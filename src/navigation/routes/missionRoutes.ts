@@ -1,4 +1,4 @@
-import { createMissionScreen } from '../../screens/missions/createMissionScreen.tsx';
+import { createMissionScreen } from '../../components/missions/createMissionScreen.tsx';
 import { MissionListScreen } from '../../screens/missions/MissionListScreen.tsx';
 import { MissionScreen } from '../../screens/missions/MissionScreen.tsx';
 import { MissionImportScreen } from '../../screens/missions/photos/MissionImportScreen.tsx';

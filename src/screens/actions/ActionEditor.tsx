@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { isActionOpen } from '@latvus/domain/actions/actionStatus.ts';
+import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
 import { isProposalActive } from '@latvus/domain/proposals/proposalLines.ts';
 import { calculateActionValue } from '@latvus/domain/proposals/totals.ts';
 import { type Action, ACTION_TYPE_LABELS } from '@latvus/domain/records/action.ts';
@@ -15,14 +15,14 @@ import { FieldFrame } from '../../components/forms/FieldFrame.tsx';
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord.ts';
-import { useDraftForm } from '../../hooks/useDraftForm.ts';
+import { useDraftForm } from '../../hooks/forms/useDraftForm.ts';
 import { useEditingHint } from '../../hooks/useEditingHint.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectProposals } from '../../store/planSelectors.ts';
-import { ProposalCard } from '../proposals/ProposalCard.tsx';
-import { useCreateProposal } from '../proposals/useCreateProposal.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectProposals } from '../../store/planning/planSelectors.ts';
+import { ProposalCard } from '../../components/planning/ProposalCard.tsx';
+import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
 import { type ActionFields, createActionFormSchema, createActionFormValues } from './actionForm.ts';
 import { ActionFormFields } from './ActionFormFields.tsx';
 import { useSaveAction } from './useSaveAction.ts';

@@ -6,12 +6,12 @@ import type { Action } from '@latvus/domain/records/action.ts';
 import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { useServices } from '../../hooks/useServices.ts';
 import type { ScreenProps, StackParams } from '../../navigation/types.ts';
-import { createPrefilledAction } from '../../store/actionThunks.ts';
-import { selectEditedRecord } from '../../store/drafts.ts';
-import { useAppSelector, useAppStore } from '../../store/hooks.ts';
-import { selectCompartments } from '../../store/planSelectors.ts';
-import { selectRecord } from '../../store/recordSelectors.ts';
-import type { RootState } from '../../store/storeTypes.ts';
+import { createPrefilledAction } from '../../store/planning/actionThunks.ts';
+import { selectEditedRecord } from '../../store/records/drafts.ts';
+import { useAppSelector, useAppStore } from '../../store/core/hooks.ts';
+import { selectCompartments } from '../../store/planning/planSelectors.ts';
+import { selectRecord } from '../../store/records/recordSelectors.ts';
+import type { RootState } from '../../store/core/storeTypes.ts';
 import { ActionEditor } from './ActionEditor.tsx';
 
 function createNewAction(

@@ -13,9 +13,9 @@ import { NumberField, TextField } from '../../components/forms/TextField.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { useStoredValue } from '../../hooks/useStoredValue.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
-import { rememberedPrices } from '../../store/actionThunks.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectActions, selectCompartments } from '../../store/planSelectors.ts';
+import { rememberedPrices } from '../../store/planning/actionThunks.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectActions, selectCompartments } from '../../store/planning/planSelectors.ts';
 import { type ActionFormValues, formatPriceInput, formatVolumeInput } from './actionForm.ts';
 import { CompartmentsField } from './CompartmentsField.tsx';
 

@@ -13,10 +13,10 @@ import { SectionTitle } from '../../components/SectionTitle.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { type Units, useUnits } from '../../hooks/useUnits.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectActions } from '../../store/planSelectors.ts';
-import type { PlanListProps } from '../work/planListProps.ts';
-import { ActionCard } from './ActionCard.tsx';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectActions } from '../../store/planning/planSelectors.ts';
+import type { PlanListProps } from '../../types/planListProps.ts';
+import { ActionCard } from '../../components/planning/ActionCard.tsx';
 import { VolumeChart } from './VolumeChart.tsx';
 
 const STATUS_OPTIONS = createChipOptions({ all: 'All', ...ACTION_STATUS_LABELS });

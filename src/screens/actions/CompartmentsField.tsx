@@ -9,7 +9,7 @@ import { useCompartments } from '../../hooks/useCompartments.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { toggleItem } from '../../utils/toggleItem.ts';
 import { CompartmentSearchList } from '../compartments/CompartmentSearchList.tsx';
-import { formatStandTotals } from '../harvest/harvestText.ts';
+import { formatCompartmentTotals } from '../harvest/harvestText.ts';
 
 interface CompartmentsFieldProps {
   propertyId: string;
@@ -36,7 +36,7 @@ export function CompartmentsField({
         title={
           hasSelection ? formatCompartmentNumbers(compartments.map(({ number }) => number)) : 'Choose compartments'
         }
-        subtitle={hasSelection ? `${formatStandTotals(compartments, units)} standing` : undefined}
+        subtitle={hasSelection ? `${formatCompartmentTotals(compartments, units)} standing` : undefined}
         icon="vector-polygon"
         onPress={() => setIsPickerOpen(true)}
         testID="action-compartments"

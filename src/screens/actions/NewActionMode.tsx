@@ -3,16 +3,16 @@ import { type ReactElement, useState } from 'react';
 import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
-import { CompartmentHighlight } from '../../components/map/CompartmentHighlight.tsx';
-import { MapResultCard } from '../../components/map/MapResultCard.tsx';
+import { CompartmentHighlight } from '../../components/map/layers/CompartmentHighlight.tsx';
+import { MapResultCard } from '../../components/map/controls/MapResultCard.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
-import { useCompartmentPress } from '../../hooks/useCompartmentPress.ts';
+import { useCompartmentPress } from '../../hooks/map/useCompartmentPress.ts';
 import { useCompartments } from '../../hooks/useCompartments.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { mapColors } from '../../theme/theme.ts';
 import { toggleItem } from '../../utils/toggleItem.ts';
-import { formatStandTotals } from '../harvest/harvestText.ts';
-import type { MapModeProps } from '../map/mapModeProps.ts';
+import { formatCompartmentTotals } from '../harvest/harvestText.ts';
+import type { MapModeProps } from '../../types/mapModeProps.ts';
 
 export function NewActionMode({ propertyId, recordId, onExit }: MapModeProps): ReactElement {
   const units = useUnits();
@@ -39,7 +39,9 @@ export function NewActionMode({ propertyId, recordId, onExit }: MapModeProps): R
       <MapResultCard
         tone="information"
         title={hasSelection ? formatCompartmentNumbers(compartments.map(({ number }) => number)) : 'New action'}
-        message={hasSelection ? formatStandTotals(compartments, units) : 'Tap the compartments that the action covers.'}
+        message={
+          hasSelection ? formatCompartmentTotals(compartments, units) : 'Tap the compartments that the action covers.'
+        }
         onClose={() => onExit()}
       >
         <AppButton label="Continue" isDisabled={!hasSelection} onPress={openEditor} />

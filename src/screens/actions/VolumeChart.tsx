@@ -12,7 +12,7 @@ import { Icon } from '../../components/Icon.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { colors, radii, sizes, spacing, tones } from '../../theme/theme.ts';
-import { ACTION_STATUS_TONES } from './actionAppearance.ts';
+import { ACTION_STATUS_TONES } from '../../components/planning/actionAppearance.ts';
 
 const MAX_BAR_HEIGHT = 88;
 

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { type Action, actionSchema } from '@latvus/domain/records/action.ts';
 import type { UnitSystem } from '@latvus/domain/units/units.ts';
 
-import { createNumberInputSchema, formatNumberInput } from '../../components/forms/numberInput.ts';
+import { createNumberInputSchema, formatNumberInput } from '../../utils/forms/numberInput.ts';
 
 type NumberFieldName = 'plannedYear' | 'volumeM3' | 'pricePerM3';
 

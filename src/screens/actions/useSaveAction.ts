@@ -9,21 +9,21 @@ import type { Action } from '@latvus/domain/records/action.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { type Units, useUnits } from '../../hooks/useUnits.ts';
 import { useServices } from '../../hooks/useServices.ts';
-import { completeAction, createPrefilledAction, saveActions } from '../../store/actionThunks.ts';
-import { useAppDispatch, useAppStore } from '../../store/hooks.ts';
-import { selectActions, selectCompartmentsByIds } from '../../store/planSelectors.ts';
-import { selectRecordVersion } from '../../store/recordSelectors.ts';
-import { formatStandFigures } from '../compartments/compartmentText.ts';
+import { completeAction, createPrefilledAction, saveActions } from '../../store/planning/actionThunks.ts';
+import { useAppDispatch, useAppStore } from '../../store/core/hooks.ts';
+import { selectActions, selectCompartmentsByIds } from '../../store/planning/planSelectors.ts';
+import { selectRecordVersion } from '../../store/records/recordSelectors.ts';
+import { formatCompartmentAttributes } from '../compartments/compartmentText.ts';
 
-const PREVIEW_FIGURES = [
+const PREVIEW_ATTRIBUTES = [
   ['volumePerArea', 'Volume'],
   ['age', 'Age'],
   ['enteredHeight', 'Height'],
 ] as const;
 
 function formatUpdate({ before, after }: CompartmentUpdate, units: Units): string {
-  const [previous, next] = [before, after].map((compartment) => formatStandFigures(compartment, units));
-  const changes = PREVIEW_FIGURES.filter(([name]) => previous[name] !== next[name]).map(
+  const [previous, next] = [before, after].map((compartment) => formatCompartmentAttributes(compartment, units));
+  const changes = PREVIEW_ATTRIBUTES.filter(([name]) => previous[name] !== next[name]).map(
     ([name, label]) => `${label}: ${previous[name] ?? 'unknown'} → ${next[name]}`,
   );
   return [`Compartment ${before.number}`, ...changes].join('\n');

@@ -6,11 +6,11 @@ import { AppButton } from '../../components/AppButton.tsx';
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
 import { TextField } from '../../components/forms/TextField.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
-import { useSchemaForm } from '../../hooks/useSchemaForm.ts';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectUser } from '../../store/sessionSelectors.ts';
-import { signIn } from '../../store/sessionThunks.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { selectUser } from '../../store/core/sessionSelectors.ts';
+import { signIn } from '../../store/session/sessionThunks.ts';
 import { AuthLayout } from './AuthLayout.tsx';
 import { ACCOUNT_EMAIL_FIELD_PROPS, PASSWORD_INPUT_PROPS } from './credentialInputs.ts';
 

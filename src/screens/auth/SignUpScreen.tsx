@@ -5,10 +5,10 @@ import { signupSchema } from '@latvus/domain/api/accounts.ts';
 import { AppButton } from '../../components/AppButton.tsx';
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
 import { TextField } from '../../components/forms/TextField.tsx';
-import { useSchemaForm } from '../../hooks/useSchemaForm.ts';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { useAppDispatch } from '../../store/hooks.ts';
-import { signUp } from '../../store/sessionThunks.ts';
+import { useAppDispatch } from '../../store/core/hooks.ts';
+import { signUp } from '../../store/session/sessionThunks.ts';
 import { AuthLayout } from './AuthLayout.tsx';
 import { ACCOUNT_EMAIL_FIELD_PROPS, NEW_PASSWORD_INPUT_PROPS } from './credentialInputs.ts';
 

@@ -5,8 +5,8 @@ import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { Property } from '@latvus/domain/records/property.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
-import { MapResultCard } from '../../components/map/MapResultCard.tsx';
-import { useMapPress } from '../../hooks/useMap.ts';
+import { MapResultCard } from '../../components/map/controls/MapResultCard.tsx';
+import { useMapPress } from '../../hooks/map/useMap.ts';
 
 interface BoundaryPickerProps {
   property: Property;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EditingHint } from '../../components/EditingHint.tsx';
 import { createChipOptions, FilterChips } from '../../components/FilterChips.tsx';
-import { MapResultCard } from '../../components/map/MapResultCard.tsx';
+import { MapResultCard } from '../../components/map/controls/MapResultCard.tsx';
 import type { BoundaryTool } from './boundaryToolProps.ts';
 
 const TOOL_OPTIONS = createChipOptions<BoundaryTool>({ points: 'Points', split: 'Split', merge: 'Merge' });

@@ -4,15 +4,15 @@ import { findBoundaryProblem } from '@latvus/domain/compartments/boundaryProblem
 import { trimToNeighbours } from '@latvus/domain/compartments/trimToNeighbours.ts';
 import { createFeatureSearch } from '@latvus/domain/geometry/features.ts';
 
-import { ToolButton } from '../../components/map/ToolButton.tsx';
-import { SketchCard } from '../../components/sketch/SketchCard.tsx';
-import { SketchLayer } from '../../components/sketch/SketchLayer.tsx';
-import { SketchToolbar } from '../../components/sketch/SketchToolbar.tsx';
-import { useSketch } from '../../components/sketch/useSketch.ts';
-import { saveNewCompartment } from '../../store/boundaryThunks.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectPropertyRecords } from '../../store/recordSelectors.ts';
-import type { MapModeProps } from '../map/mapModeProps.ts';
+import { ToolButton } from '../../components/map/controls/ToolButton.tsx';
+import { SketchCard } from '../../components/map/sketch/SketchCard.tsx';
+import { SketchLayer } from '../../components/map/sketch/SketchLayer.tsx';
+import { SketchToolbar } from '../../components/map/sketch/SketchToolbar.tsx';
+import { useSketch } from '../../components/map/sketch/useSketch.ts';
+import { saveNewCompartment } from '../../store/compartments/boundaryThunks.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
+import type { MapModeProps } from '../../types/mapModeProps.ts';
 import { TrimButton } from './TrimButton.tsx';
 
 const UNSAVED_ID = 'unsaved';

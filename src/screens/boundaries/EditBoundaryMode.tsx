@@ -2,10 +2,10 @@ import { type ComponentType, type ReactElement, useState } from 'react';
 
 import { useOpenMap } from '../../hooks/useAppNavigation.ts';
 import { useEditingHint } from '../../hooks/useEditingHint.ts';
-import { selectDraft, selectEditedRecord } from '../../store/drafts.ts';
-import { useAppSelector, useAppStore } from '../../store/hooks.ts';
-import { selectPropertyRecords, selectRecord } from '../../store/recordSelectors.ts';
-import type { MapModeProps } from '../map/mapModeProps.ts';
+import { selectDraft, selectEditedRecord } from '../../store/records/drafts.ts';
+import { useAppSelector, useAppStore } from '../../store/core/hooks.ts';
+import { selectPropertyRecords, selectRecord } from '../../store/records/recordSelectors.ts';
+import type { MapModeProps } from '../../types/mapModeProps.ts';
 import { BoundaryPicker } from './BoundaryPicker.tsx';
 import type { BoundaryTool, BoundaryToolProps } from './boundaryToolProps.ts';
 import { getPointDraftKey, getSplitDraftKey } from './draftKeys.ts';

@@ -5,13 +5,13 @@ import { getRings } from '@latvus/domain/geometry/polygons.ts';
 import { findGeometryProblem } from '@latvus/domain/geometry/validation.ts';
 
 import { type ChipOption, FilterChips } from '../../components/FilterChips.tsx';
-import { ToolButton } from '../../components/map/ToolButton.tsx';
-import { SketchCard } from '../../components/sketch/SketchCard.tsx';
-import { SketchLayer } from '../../components/sketch/SketchLayer.tsx';
-import { SketchToolbar } from '../../components/sketch/SketchToolbar.tsx';
-import { type Sketch, useSketch } from '../../components/sketch/useSketch.ts';
+import { ToolButton } from '../../components/map/controls/ToolButton.tsx';
+import { SketchCard } from '../../components/map/sketch/SketchCard.tsx';
+import { SketchLayer } from '../../components/map/sketch/SketchLayer.tsx';
+import { SketchToolbar } from '../../components/map/sketch/SketchToolbar.tsx';
+import { type Sketch, useSketch } from '../../components/map/sketch/useSketch.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
-import type { MapModeProps } from '../map/mapModeProps.ts';
+import type { MapModeProps } from '../../types/mapModeProps.ts';
 
 const SHAPE_OPTIONS: ChipOption<Sketch['shape']>[] = [
   { value: 'line', label: 'Distance', icon: 'ruler' },

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 
 import { createBoundaryBase, resolveBaseChangeId } from '@latvus/domain/compartments/boundaryChanges.ts';
-import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 import type { Property } from '@latvus/domain/records/property.ts';
 
 import { EditingHint } from '../../components/EditingHint.tsx';
-import { ToolButton } from '../../components/map/ToolButton.tsx';
-import { SketchCard } from '../../components/sketch/SketchCard.tsx';
-import { SketchLayer } from '../../components/sketch/SketchLayer.tsx';
-import { SketchToolbar } from '../../components/sketch/SketchToolbar.tsx';
-import { useSketch } from '../../components/sketch/useSketch.ts';
+import { ToolButton } from '../../components/map/controls/ToolButton.tsx';
+import { SketchCard } from '../../components/map/sketch/SketchCard.tsx';
+import { SketchLayer } from '../../components/map/sketch/SketchLayer.tsx';
+import { SketchToolbar } from '../../components/map/sketch/SketchToolbar.tsx';
+import { useSketch } from '../../components/map/sketch/useSketch.ts';
 import { useEditingHint } from '../../hooks/useEditingHint.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
-import { useAppDispatch } from '../../store/hooks.ts';
-import { saveRecords } from '../../store/recordThunks.ts';
+import { useAppDispatch } from '../../store/core/hooks.ts';
+import { saveRecords } from '../../store/records/recordThunks.ts';
 import { useFitOnOpen } from './useFitOnOpen.ts';
 
 export function PropertyBoundaryEditor({ property, onExit }: { property: Property; onExit: () => void }): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppButton } from '../../components/AppButton.tsx';
-import type { VertexEditor } from '../../components/sketch/useVertexEditor.ts';
+import type { VertexEditor } from '../../components/map/sketch/useVertexEditor.ts';
 import { spacing } from '../../theme/theme.ts';
 
 /** Appears while an overlap blocks the save. The trimmed value is an undoable edit, which the user then saves. */

@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 
 import { calculateBounds, doBoundsIntersect } from '@latvus/domain/geometry/bounds.ts';
-import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 
-import { TOOL_PANEL_HEIGHT_DP } from '../../components/sketch/revealPositions.ts';
-import { useMap } from '../../hooks/useMap.ts';
+import { TOOL_PANEL_HEIGHT_DP } from '../../components/map/sketch/revealPositions.ts';
+import { useMap } from '../../hooks/map/useMap.ts';
 import { sizes, spacing } from '../../theme/theme.ts';
-import { calculateFitCamera, calculateVisibleBounds } from '../../utils/mapProjection.ts';
+import { calculateFitCamera, calculateVisibleBounds } from '../../utils/map/mapProjection.ts';
 
 /** Leaves room to drag the outermost vertices outward, clear of the map's controls. */
 const PADDING = {

@@ -6,11 +6,11 @@ import { type AreaFeature, createFeatureSearch } from '@latvus/domain/geometry/f
 import { createAreaOperations } from '@latvus/domain/geometry/vertexOperations.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 
-import { useEditHistory } from '../../components/sketch/useEditHistory.ts';
-import { useVertexEditor, type VertexEditor } from '../../components/sketch/useVertexEditor.ts';
-import { useDraft } from '../../hooks/useDraft.ts';
-import { selectBoundaryBase } from '../../store/boundaryThunks.ts';
-import { useAppStore } from '../../store/hooks.ts';
+import { useEditHistory } from '../../components/map/sketch/useEditHistory.ts';
+import { useVertexEditor, type VertexEditor } from '../../components/map/sketch/useVertexEditor.ts';
+import { useDraft } from '../../hooks/forms/useDraft.ts';
+import { selectBoundaryBase } from '../../store/compartments/boundaryThunks.ts';
+import { useAppStore } from '../../store/core/hooks.ts';
 import { getPointDraftKey } from './draftKeys.ts';
 
 const NO_CHANGES: BoundaryChange[] = [];

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { calculateStandingVolumeM3, getMeanHeight } from '@latvus/domain/harvest/standFigures.ts';
+import { calculateStandingVolumeM3, getMeanHeight } from '@latvus/domain/compartments/compartmentAttributes.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 
 import { AppText } from '../../components/AppText.tsx';
@@ -9,7 +9,7 @@ import { DetailRow } from '../../components/DetailRow.tsx';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { formatDate } from '../../utils/formatDate.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
-import { formatStandFigures } from './compartmentText.ts';
+import { formatCompartmentAttributes } from './compartmentText.ts';
 
 const UNKNOWN_TEXT = 'Not entered';
 
@@ -20,7 +20,7 @@ interface CompartmentDetailsProps {
 
 export function CompartmentDetails({ compartment, felledAt }: CompartmentDetailsProps): ReactElement {
   const units = useUnits();
-  const { species, age, enteredHeight, rasterHeight, volumePerArea } = formatStandFigures(compartment, units);
+  const { species, age, enteredHeight, rasterHeight, volumePerArea } = formatCompartmentAttributes(compartment, units);
   const totalVolume = units.formatQuantity(Math.round(calculateStandingVolumeM3([compartment])), 'volume');
   const scanDate = compartment.rasterAcquiredAt ? ` ${formatDate(compartment.rasterAcquiredAt)}` : '';
   return (

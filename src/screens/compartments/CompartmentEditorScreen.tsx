@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { applyEnteredFigures, type EnteredFigures } from '@latvus/domain/harvest/enteredFigures.ts';
-import { calculateCurrentAge } from '@latvus/domain/harvest/standFigures.ts';
+import { applyEnteredAttributes, type EnteredAttributes } from '@latvus/domain/compartments/enteredAttributes.ts';
+import { calculateCurrentAge } from '@latvus/domain/compartments/compartmentAttributes.ts';
 import { type Compartment, SPECIES_LABELS } from '@latvus/domain/records/compartment.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
@@ -17,13 +17,13 @@ import { NumberField, TextField } from '../../components/forms/TextField.tsx';
 import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord.ts';
-import { useDraftForm } from '../../hooks/useDraftForm.ts';
+import { useDraftForm } from '../../hooks/forms/useDraftForm.ts';
 import { useEditingHint } from '../../hooks/useEditingHint.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { selectEditedRecord } from '../../store/drafts.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { saveRecords } from '../../store/recordThunks.ts';
+import { selectEditedRecord } from '../../store/records/drafts.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { saveRecords } from '../../store/records/recordThunks.ts';
 import { createCompartmentFormSchema, createCompartmentFormValues } from './compartmentForm.ts';
 
 const SPECIES_OPTIONS = createChipOptions(SPECIES_LABELS);
@@ -49,8 +49,8 @@ function CompartmentEditor({ compartment, onClose }: { compartment: Compartment;
   const { control } = form;
   useEditingHint('compartment', compartment.id);
 
-  async function saveCompartment(figures: EnteredFigures): Promise<void> {
-    const record = applyEnteredFigures(compartment, applyChanges(agedCompartment, figures), new Date());
+  async function saveCompartment(figures: EnteredAttributes): Promise<void> {
+    const record = applyEnteredAttributes(compartment, applyChanges(agedCompartment, figures), new Date());
     await dispatch(saveRecords([{ entity: 'compartment', record }]));
     await draft.clearDraft();
     onClose();

@@ -7,10 +7,10 @@ import { EmptyState } from '../../components/EmptyState.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { SearchField } from '../../components/SearchField.tsx';
 import { useUnits } from '../../hooks/useUnits.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectSortedCompartments } from '../../store/planSelectors.ts';
-import { ProtectedPill } from '../harvest/HarvestPill.tsx';
-import { formatStandSummary } from './compartmentText.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectSortedCompartments } from '../../store/planning/planSelectors.ts';
+import { ProtectedPill } from '../../components/planning/HarvestPill.tsx';
+import { formatCompartmentSummary } from './compartmentText.ts';
 
 interface CompartmentSearchListProps {
   propertyId: string;
@@ -60,7 +60,7 @@ export function CompartmentSearchList({
       renderItem={({ item }) => (
         <ListCard
           title={`Compartment ${item.number}`}
-          subtitle={formatStandSummary(item, units)}
+          subtitle={formatCompartmentSummary(item, units)}
           pills={item.isProtected && <ProtectedPill />}
           isChecked={selectedIds?.includes(item.id)}
           onPress={() => onPress(item)}

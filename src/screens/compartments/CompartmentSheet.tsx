@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { doFiguresPredateFelling } from '@latvus/domain/harvest/fellingHistory.ts';
+import { doAttributesPredateFelling } from '@latvus/domain/compartments/fellingHistory.ts';
 import { assessHarvest } from '@latvus/domain/harvest/harvestCandidates.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
@@ -11,12 +11,12 @@ import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { SectionTitle } from '../../components/SectionTitle.tsx';
 import { Sheet } from '../../components/Sheet.tsx';
 import { useAppNavigation, useOpenMap } from '../../hooks/useAppNavigation.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectActions, selectFellingHistory } from '../../store/planSelectors.ts';
-import { selectRecord } from '../../store/recordSelectors.ts';
-import { ActionCard } from '../actions/ActionCard.tsx';
-import { HarvestPill, ProtectedPill } from '../harvest/HarvestPill.tsx';
-import { useCreateProposal } from '../proposals/useCreateProposal.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectActions, selectFellingHistory } from '../../store/planning/planSelectors.ts';
+import { selectRecord } from '../../store/records/recordSelectors.ts';
+import { ActionCard } from '../../components/planning/ActionCard.tsx';
+import { HarvestPill, ProtectedPill } from '../../components/planning/HarvestPill.tsx';
+import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
 import { CompartmentDetails } from './CompartmentDetails.tsx';
 
 interface CompartmentSheetProps {
@@ -44,7 +44,7 @@ export function CompartmentSheet({ compartmentId, onClose }: CompartmentSheetPro
     <Sheet title={`Compartment ${compartment.number}`} onClose={onClose}>
       <EditingHint recordId={compartmentId} />
       {candidate ? <HarvestPill candidate={candidate} /> : compartment.isProtected && <ProtectedPill />}
-      {Boolean(compartment.volumeM3Ha) && doFiguresPredateFelling(compartment, felledAt) && (
+      {Boolean(compartment.volumeM3Ha) && doAttributesPredateFelling(compartment, felledAt) && (
         <InlineMessage
           tone="amber"
           message="These figures are from before the final felling. Edit them to keep the plan current."

@@ -1,10 +1,10 @@
 import type { z } from 'zod';
 
-import type { EnteredFigures } from '@latvus/domain/harvest/enteredFigures.ts';
+import type { EnteredAttributes } from '@latvus/domain/compartments/enteredAttributes.ts';
 import { compartmentSchema } from '@latvus/domain/records/compartment.ts';
 import type { UnitSystem } from '@latvus/domain/units/units.ts';
 
-import { createNumberInputSchema, formatNumberInput } from '../../components/forms/numberInput.ts';
+import { createNumberInputSchema, formatNumberInput } from '../../utils/forms/numberInput.ts';
 
 const plainFieldsSchema = compartmentSchema.pick({
   number: true,
@@ -17,7 +17,9 @@ const plainFieldsSchema = compartmentSchema.pick({
 type CompartmentFormValues = z.input<typeof plainFieldsSchema> &
   Record<'ageYears' | 'meanHeightM' | 'volumeM3Ha', string>;
 
-export function createCompartmentFormSchema(unitSystem: UnitSystem): z.ZodType<EnteredFigures, CompartmentFormValues> {
+export function createCompartmentFormSchema(
+  unitSystem: UnitSystem,
+): z.ZodType<EnteredAttributes, CompartmentFormValues> {
   const { shape } = compartmentSchema;
   return plainFieldsSchema.extend({
     ageYears: createNumberInputSchema('Age', shape.ageYears),
@@ -26,7 +28,7 @@ export function createCompartmentFormSchema(unitSystem: UnitSystem): z.ZodType<E
   });
 }
 
-export function createCompartmentFormValues(figures: EnteredFigures, unitSystem: UnitSystem): CompartmentFormValues {
+export function createCompartmentFormValues(figures: EnteredAttributes, unitSystem: UnitSystem): CompartmentFormValues {
   const { number, species, siteClass, isProtected, note } = figures;
   return {
     number,

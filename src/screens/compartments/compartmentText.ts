@@ -1,4 +1,4 @@
-import { calculateCurrentAge } from '@latvus/domain/harvest/standFigures.ts';
+import { calculateCurrentAge } from '@latvus/domain/compartments/compartmentAttributes.ts';
 import { type Compartment, SPECIES_LABELS } from '@latvus/domain/records/compartment.ts';
 import { formatCount } from '@latvus/domain/units/format.ts';
 import type { Quantity } from '@latvus/domain/units/units.ts';
@@ -6,10 +6,13 @@ import type { Quantity } from '@latvus/domain/units/units.ts';
 import type { Units } from '../../hooks/useUnits.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 
-type FigureName = 'species' | 'age' | 'enteredHeight' | 'rasterHeight' | 'volumePerArea';
+type AttributeName = 'species' | 'age' | 'enteredHeight' | 'rasterHeight' | 'volumePerArea';
 
 /** An unknown figure is null. */
-export function formatStandFigures(compartment: Compartment, units: Units): Record<FigureName, string | null> {
+export function formatCompartmentAttributes(
+  compartment: Compartment,
+  units: Units,
+): Record<AttributeName, string | null> {
   const formatKnown = (value: number | null, quantity: Quantity): string | null =>
     value === null ? null : units.formatQuantity(value, quantity);
   const ageYears = calculateCurrentAge(compartment, new Date().getFullYear());
@@ -22,7 +25,7 @@ export function formatStandFigures(compartment: Compartment, units: Units): Reco
   };
 }
 
-export function formatStandSummary(compartment: Compartment, units: Units): string {
-  const { species, age, volumePerArea } = formatStandFigures(compartment, units);
+export function formatCompartmentSummary(compartment: Compartment, units: Units): string {
+  const { species, age, volumePerArea } = formatCompartmentAttributes(compartment, units);
   return joinDetails(species, units.formatQuantity(compartment.areaHa, 'area'), age, volumePerArea);
 }

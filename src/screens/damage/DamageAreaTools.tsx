@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { ToolButton } from '../../components/map/ToolButton.tsx';
-import { SketchCard } from '../../components/sketch/SketchCard.tsx';
-import { SketchLayer } from '../../components/sketch/SketchLayer.tsx';
-import { SketchToolbar } from '../../components/sketch/SketchToolbar.tsx';
-import { useSketch } from '../../components/sketch/useSketch.ts';
+import { ToolButton } from '../../components/map/controls/ToolButton.tsx';
+import { SketchCard } from '../../components/map/sketch/SketchCard.tsx';
+import { SketchLayer } from '../../components/map/sketch/SketchLayer.tsx';
+import { SketchToolbar } from '../../components/map/sketch/SketchToolbar.tsx';
+import { useSketch } from '../../components/map/sketch/useSketch.ts';
 import { mapColors } from '../../theme/theme.ts';
 import { useOpenDamageForm } from './useOpenDamageForm.ts';
 

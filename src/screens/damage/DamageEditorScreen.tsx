@@ -2,9 +2,9 @@ import { type ReactElement, useLayoutEffect, useMemo } from 'react';
 
 import { MissingRecord } from '../../components/MissingRecord.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { createDamageRecord } from '../../store/damageThunks.ts';
-import { selectEditedRecord } from '../../store/drafts.ts';
-import { useAppSelector, useAppStore } from '../../store/hooks.ts';
+import { createDamageRecord } from '../../store/damage/damageThunks.ts';
+import { selectEditedRecord } from '../../store/records/drafts.ts';
+import { useAppSelector, useAppStore } from '../../store/core/hooks.ts';
 import { DamageForm } from './DamageForm.tsx';
 import { getDamageDraftKey } from './useOpenDamageForm.ts';
 

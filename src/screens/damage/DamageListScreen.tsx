@@ -15,9 +15,9 @@ import { useOpenMap } from '../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { shareDamageReport } from '../../store/documentThunks.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectPropertyRecords } from '../../store/recordSelectors.ts';
+import { shareDamageReport } from '../../store/planning/documentThunks.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
 import { DamageCard } from './DamageCard.tsx';
 import { SEVERITY_OPTIONS, TYPE_OPTIONS } from './damageLabels.ts';
 

@@ -4,18 +4,18 @@ import type { ReactElement } from 'react';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
-import { MapResultCard } from '../../components/map/MapResultCard.tsx';
-import { MapToolbar } from '../../components/map/MapToolbar.tsx';
-import { ToolButton } from '../../components/map/ToolButton.tsx';
-import { Crosshair } from '../../components/sketch/Crosshair.tsx';
-import { revealPositions } from '../../components/sketch/revealPositions.ts';
+import { MapResultCard } from '../../components/map/controls/MapResultCard.tsx';
+import { MapToolbar } from '../../components/map/controls/MapToolbar.tsx';
+import { ToolButton } from '../../components/map/controls/ToolButton.tsx';
+import { Crosshair } from '../../components/map/sketch/Crosshair.tsx';
+import { revealPositions } from '../../components/map/sketch/revealPositions.ts';
 import { useAppNavigation, useOpenMap } from '../../hooks/useAppNavigation.ts';
-import { useMap, useMapPress } from '../../hooks/useMap.ts';
+import { useMap, useMapPress } from '../../hooks/map/useMap.ts';
 import { usePosition } from '../../hooks/usePosition.ts';
 import { useServices } from '../../hooks/useServices.ts';
-import { selectDrafts } from '../../store/drafts.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectActiveTrack, startTrack } from '../../store/trackRecording.ts';
+import { selectDrafts } from '../../store/records/drafts.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { selectActiveTrack, startTrack } from '../../store/damage/trackRecording.ts';
 import { getDamageDraftKey, useOpenDamageForm } from './useOpenDamageForm.ts';
 
 interface DamagePointToolsProps {

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
-import { selectDraft } from '../../store/drafts.ts';
-import { useAppStore } from '../../store/hooks.ts';
-import type { MapModeProps } from '../map/mapModeProps.ts';
+import { selectDraft } from '../../store/records/drafts.ts';
+import { useAppStore } from '../../store/core/hooks.ts';
+import type { MapModeProps } from '../../types/mapModeProps.ts';
 import { DamageAreaTools, getAreaDraftKey } from './DamageAreaTools.tsx';
 import { DamagePointTools } from './DamagePointTools.tsx';
 

@@ -7,8 +7,8 @@ import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useLatestCallback } from '../../hooks/useLatestCallback.ts';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker.ts';
 import { useServices } from '../../hooks/useServices.ts';
-import { useAppDispatch } from '../../store/hooks.ts';
-import { storePhoto } from '../../store/photoThunks.ts';
+import { useAppDispatch } from '../../store/core/hooks.ts';
+import { storePhoto } from '../../store/media/photoThunks.ts';
 import type { PickedFile } from '../../types/fileServices.ts';
 import { PhotoGrid } from './PhotoGrid.tsx';
 

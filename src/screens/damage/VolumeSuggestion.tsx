@@ -6,8 +6,8 @@ import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
 import { AppButton } from '../../components/AppButton.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { useUnits } from '../../hooks/useUnits.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectPropertyRecords } from '../../store/recordSelectors.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
 
 interface VolumeSuggestionProps {
   damage: DamageRecord;

@@ -1,18 +1,18 @@
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 
 import { estimateLengthM } from '@latvus/domain/geometry/localPlane.ts';
-import type { DamageGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 import { closeTrack } from '@latvus/domain/tracks/closeTrack.ts';
 
 import { FigureGrid, FigureTile } from '../../components/FigureTile.tsx';
-import { MapResultCard } from '../../components/map/MapResultCard.tsx';
-import { MapToolbar } from '../../components/map/MapToolbar.tsx';
-import { ToolButton } from '../../components/map/ToolButton.tsx';
+import { MapResultCard } from '../../components/map/controls/MapResultCard.tsx';
+import { MapToolbar } from '../../components/map/controls/MapToolbar.tsx';
+import { ToolButton } from '../../components/map/controls/ToolButton.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { usePosition } from '../../hooks/usePosition.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { type ActiveTrack, clearTrack, selectTrackPositions } from '../../store/trackRecording.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { type ActiveTrack, clearTrack, selectTrackPositions } from '../../store/damage/trackRecording.ts';
 import { useOpenDamageForm } from './useOpenDamageForm.ts';
 
 function ElapsedTimeTile({ startedAtMs }: { startedAtMs: number }): ReactElement {

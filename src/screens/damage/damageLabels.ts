@@ -6,7 +6,7 @@ import {
   type DamageType,
   SEVERITY_LABELS,
 } from '@latvus/domain/records/damageRecord.ts';
-import type { DamageGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 
 import type { IconName } from '../../components/Icon.tsx';
 import type { Units } from '../../hooks/useUnits.ts';

@@ -4,8 +4,8 @@ import { findMarkerPosition } from '@latvus/domain/geometry/labelPosition.ts';
 import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
 
 import { useUnits } from '../../hooks/useUnits.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectRecord } from '../../store/recordSelectors.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectRecord } from '../../store/records/recordSelectors.ts';
 import { formatPosition } from '../../utils/formatPosition.ts';
 import { describeExtent } from './damageLabels.ts';
 

@@ -1,9 +1,9 @@
-import type { DamageGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useServices } from '../../hooks/useServices.ts';
-import { writeDraft } from '../../store/drafts.ts';
-import { useAppDispatch } from '../../store/hooks.ts';
+import { writeDraft } from '../../store/records/drafts.ts';
+import { useAppDispatch } from '../../store/core/hooks.ts';
 
 export const DAMAGE_DRAFT_TITLE = 'Damage record';
 

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../../hooks/useServices.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { loadPhotoPath } from '../../store/photoThunks.ts';
-import { selectIsOnline } from '../../store/syncSelectors.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { loadPhotoPath } from '../../store/media/photoThunks.ts';
+import { selectIsOnline } from '../../store/records/syncSelectors.ts';
 
 const MAX_RETRY_DELAY_MS = 30_000;
 

@@ -12,9 +12,9 @@ import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { SectionTitle } from '../../components/SectionTitle.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { selectExportRecords, shareExport } from '../../store/exportThunks.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectIsOnline } from '../../store/syncSelectors.ts';
+import { selectExportRecords, shareExport } from '../../store/exchange/exportThunks.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { selectIsOnline } from '../../store/records/syncSelectors.ts';
 import { OptionList } from './OptionList.tsx';
 
 const CONTENT_OPTIONS = createChipOptions<ExportContent>({

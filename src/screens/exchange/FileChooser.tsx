@@ -10,8 +10,8 @@ import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { usePressHandler } from '../../hooks/usePressHandler.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectIsOnline } from '../../store/syncSelectors.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectIsOnline } from '../../store/records/syncSelectors.ts';
 
 export function FileChooser({ onChooseFile }: { onChooseFile: () => Promise<void> }): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);

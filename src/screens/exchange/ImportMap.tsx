@@ -6,14 +6,14 @@ import type { TableFeature } from '@latvus/domain/imports/importPreview.ts';
 import { readBoundary } from '@latvus/domain/imports/readBoundary.ts';
 
 import { AppText } from '../../components/AppText.tsx';
-import { CompartmentLayer } from '../../components/map/CompartmentLayer.tsx';
+import { CompartmentLayer } from '../../components/map/layers/CompartmentLayer.tsx';
 import { MapCanvas } from '../../components/map/MapCanvas.tsx';
-import { GeoJsonOverlay } from '../../components/map/MapOverlay.tsx';
-import { RasterLayers } from '../../components/map/RasterLayers.tsx';
+import { GeoJsonOverlay } from '../../components/map/layers/MapOverlay.tsx';
+import { RasterLayers } from '../../components/map/layers/RasterLayers.tsx';
 import { mapColors, radii, spacing, tones } from '../../theme/theme.ts';
 import type { OverlayLayer } from '../../types/mapView.ts';
 import { formatPosition } from '../../utils/formatPosition.ts';
-import { createFeatureCollection } from '../../utils/geoJson.ts';
+import { createFeatureCollection } from '../../utils/map/geoJson.ts';
 
 // Thin lines keep a few thousand stands apart in a small map.
 const PREVIEW_LAYERS: OverlayLayer[] = [

@@ -10,9 +10,9 @@ import { formatCount } from '@latvus/domain/units/format.ts';
 import { useAppNavigation, useOpenMap } from '../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useServices } from '../../hooks/useServices.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectPropertyRecords } from '../../store/recordSelectors.ts';
-import { importRecords } from '../../store/recordThunks.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
+import { importRecords } from '../../store/records/recordThunks.ts';
 
 interface ImportPlanner {
   plan: ImportPlan;

@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { ImportPreview } from '@latvus/domain/imports/importPreview.ts';
 
-import { useAppDispatch } from '../../store/hooks.ts';
-import { loadImportPreview, type PreviewProgress, type PreviewRequest } from '../../store/importThunks.ts';
+import { useAppDispatch } from '../../store/core/hooks.ts';
+import { loadImportPreview, type PreviewProgress, type PreviewRequest } from '../../store/exchange/importThunks.ts';
 
 type PreviewOutcome = { progress: PreviewProgress } | { error: unknown } | { preview: ImportPreview };
 

@@ -6,7 +6,7 @@ import type { SpeciesMapping } from '@latvus/domain/imports/speciesMapping.ts';
 import { compartmentSchema } from '@latvus/domain/records/compartment.ts';
 
 import type { LabeledInputProps } from '../../components/forms/LabeledInput.tsx';
-import { createNumberInputSchema } from '../../components/forms/numberInput.ts';
+import { createNumberInputSchema } from '../../utils/forms/numberInput.ts';
 
 const yearSchema = createNumberInputSchema('Inventory year', compartmentSchema.shape.inventoryYear);
 

@@ -8,10 +8,10 @@ import { StatusPill } from '../../components/StatusPill.tsx';
 import { usePropertyName } from '../../hooks/usePropertyName.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
-import { formatStandSummary } from '../compartments/compartmentText.ts';
+import { formatCompartmentSummary } from '../compartments/compartmentText.ts';
 import { useShowCompartment } from '../compartments/useShowCompartment.ts';
-import { useCreateProposal } from '../proposals/useCreateProposal.ts';
-import { HarvestPill } from './HarvestPill.tsx';
+import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
+import { HarvestPill } from '../../components/planning/HarvestPill.tsx';
 import { formatHarvestReasons } from './harvestText.ts';
 
 interface HarvestCardProps {
@@ -37,7 +37,7 @@ export function HarvestCard({ candidate, hasPropertyName, isSelected, onToggle }
         `Compartment ${compartment.number}`,
         units.formatQuantity(Math.round(totalVolumeM3), 'volume'),
       )}
-      subtitle={`${hasPropertyName ? `${propertyName}\n` : ''}${formatStandSummary(compartment, units)}`}
+      subtitle={`${hasPropertyName ? `${propertyName}\n` : ''}${formatCompartmentSummary(compartment, units)}`}
       tone="amber"
       isMuted={!isReady}
       pills={

@@ -7,18 +7,18 @@ import { formatNumber } from '@latvus/domain/units/format.ts';
 import { AppButton } from '../../components/AppButton.tsx';
 import { AppText } from '../../components/AppText.tsx';
 import { ButtonRow } from '../../components/ButtonRow.tsx';
-import { CompartmentHighlight } from '../../components/map/CompartmentHighlight.tsx';
-import { MapResultCard } from '../../components/map/MapResultCard.tsx';
+import { CompartmentHighlight } from '../../components/map/layers/CompartmentHighlight.tsx';
+import { MapResultCard } from '../../components/map/controls/MapResultCard.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
-import { useCompartmentPress } from '../../hooks/useCompartmentPress.ts';
+import { useCompartmentPress } from '../../hooks/map/useCompartmentPress.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { mapColors } from '../../theme/theme.ts';
 import { toggleItem } from '../../utils/toggleItem.ts';
-import type { MapModeProps } from '../map/mapModeProps.ts';
-import { useCreateProposal } from '../proposals/useCreateProposal.ts';
+import type { MapModeProps } from '../../types/mapModeProps.ts';
+import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
 import { HarvestLayer } from './HarvestLayer.tsx';
-import { formatHarvestRule, formatStandTotals } from './harvestText.ts';
+import { formatHarvestRule, formatCompartmentTotals } from './harvestText.ts';
 import { useHarvestCandidates } from './useHarvestCandidates.ts';
 
 const REFUSAL_TEXTS: Record<Exclude<HarvestAvailability, 'ready'>, string> = {
@@ -60,7 +60,7 @@ export function HarvestFilterMode({ propertyId, recordId, onExit }: MapModeProps
         message={
           candidates.length === 0
             ? formatHarvestRule(units)
-            : formatStandTotals(hasSelection ? selectedCompartments : readyCompartments, units)
+            : formatCompartmentTotals(hasSelection ? selectedCompartments : readyCompartments, units)
         }
         onClose={() => onExit()}
       >

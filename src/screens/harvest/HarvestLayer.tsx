@@ -2,10 +2,10 @@ import { type ReactElement, useMemo } from 'react';
 
 import type { HarvestCandidate } from '@latvus/domain/harvest/harvestCandidates.ts';
 
-import { GeoJsonOverlay } from '../../components/map/MapOverlay.tsx';
+import { GeoJsonOverlay } from '../../components/map/layers/MapOverlay.tsx';
 import { colors, mapColors } from '../../theme/theme.ts';
 import type { OverlayLayer } from '../../types/mapView.ts';
-import { createFeatureCollection } from '../../utils/geoJson.ts';
+import { createFeatureCollection } from '../../utils/map/geoJson.ts';
 
 const LAYERS: OverlayLayer[] = [
   {

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 
 import { type HarvestSortKey, sortHarvestCandidates } from '@latvus/domain/harvest/harvestCandidates.ts';
-import { calculateStandingVolumeM3 } from '@latvus/domain/harvest/standFigures.ts';
+import { calculateStandingVolumeM3 } from '@latvus/domain/compartments/compartmentAttributes.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { formatCount, formatNumber } from '@latvus/domain/units/format.ts';
 
@@ -17,10 +17,10 @@ import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { toggleItem } from '../../utils/toggleItem.ts';
-import { useCreateProposal } from '../proposals/useCreateProposal.ts';
-import type { PlanListProps } from '../work/planListProps.ts';
+import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
+import type { PlanListProps } from '../../types/planListProps.ts';
 import { HarvestCard } from './HarvestCard.tsx';
-import { formatHarvestRule, formatStandTotals } from './harvestText.ts';
+import { formatHarvestRule, formatCompartmentTotals } from './harvestText.ts';
 import { useHarvestCandidates } from './useHarvestCandidates.ts';
 
 export function HarvestList({ propertyId }: PlanListProps): ReactElement {
@@ -64,7 +64,7 @@ export function HarvestList({ propertyId }: PlanListProps): ReactElement {
     return (
       <>
         <AppText variant="label">
-          {selectedCompartments.length} selected · {formatStandTotals(selectedCompartments, units)}
+          {selectedCompartments.length} selected · {formatCompartmentTotals(selectedCompartments, units)}
         </AppText>
         <ButtonRow>
           <AppButton label="Cancel" variant="text" onPress={() => setSelectedIds(null)} />

@@ -5,7 +5,7 @@ import {
   MIN_HARVEST_VOLUME_M3_HA,
 } from '@latvus/domain/harvest/harvestCandidates.ts';
 import { roundAreaHa, sumAreaM2 } from '@latvus/domain/geometry/area.ts';
-import { calculateStandingVolumeM3 } from '@latvus/domain/harvest/standFigures.ts';
+import { calculateStandingVolumeM3 } from '@latvus/domain/compartments/compartmentAttributes.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 
 import type { Units } from '../../hooks/useUnits.ts';
@@ -33,7 +33,7 @@ export function formatHarvestReasons(
 }
 
 /** Total area and standing volume. */
-export function formatStandTotals(compartments: readonly Compartment[], { formatQuantity }: Units): string {
+export function formatCompartmentTotals(compartments: readonly Compartment[], { formatQuantity }: Units): string {
   return joinDetails(
     formatQuantity(roundAreaHa(sumAreaM2(compartments)), 'area'),
     formatQuantity(Math.round(calculateStandingVolumeM3(compartments)), 'volume'),

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { type HarvestCandidate, listReadyCompartments } from '@latvus/domain/harvest/harvestCandidates.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectHarvestCandidates } from '../../store/planSelectors.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectHarvestCandidates } from '../../store/planning/planSelectors.ts';
 
 interface HarvestCandidates {
   candidates: HarvestCandidate[];

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card.tsx';
 import { createChipOptions, FilterChips } from '../../components/FilterChips.tsx';
 import { SwitchRow } from '../../components/SwitchRow.tsx';
 import { useStoredValue } from '../../hooks/useStoredValue.ts';
-import { compartmentColoringPreference, featureVisibilityPreference } from '../../store/preferences.ts';
+import { compartmentColoringPreference, featureVisibilityPreference } from '../../store/core/preferences.ts';
 import { spacing } from '../../theme/theme.ts';
 
 const COLORING_OPTIONS = createChipOptions({ none: 'None', species: 'Species', age: 'Age', volume: 'Volume' });

@@ -9,9 +9,9 @@ import { Card } from '../../components/Card.tsx';
 import { FilterChips } from '../../components/FilterChips.tsx';
 import { SwitchRow } from '../../components/SwitchRow.tsx';
 import { useStoredValue } from '../../hooks/useStoredValue.ts';
-import { useAppDispatch } from '../../store/hooks.ts';
-import { type LayerDisplay, layerDisplayPreference, updateLayerDisplay } from '../../store/layerSettings.ts';
-import { reportFailure } from '../../store/reportFailure.ts';
+import { useAppDispatch } from '../../store/core/hooks.ts';
+import { type LayerDisplay, layerDisplayPreference, updateLayerDisplay } from '../../store/layers/layerSettings.ts';
+import { reportFailure } from '../../store/core/reportFailure.ts';
 import { spacing } from '../../theme/theme.ts';
 import { formatLayerDate, LAYER_KINDS } from './layerText.ts';
 

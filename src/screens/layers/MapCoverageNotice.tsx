@@ -5,16 +5,16 @@ import { listCoveredRanges } from '@latvus/domain/layers/tileCoverage.ts';
 
 import { AppText } from '../../components/AppText.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
-import { useLayersInView } from '../../hooks/useLayersInView.ts';
-import { useDebouncedViewport } from '../../hooks/useMap.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectPropertyLayers } from '../../store/layerSettings.ts';
-import { selectOfflineMap } from '../../store/offlineMapSelectors.ts';
-import { selectPropertyRecords } from '../../store/recordSelectors.ts';
-import { selectIsOnline } from '../../store/syncSelectors.ts';
+import { useLayersInView } from '../../hooks/map/useLayersInView.ts';
+import { useDebouncedViewport } from '../../hooks/map/useMap.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectPropertyLayers } from '../../store/layers/layerSettings.ts';
+import { selectOfflineMap } from '../../store/layers/offlineMapSelectors.ts';
+import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
+import { selectIsOnline } from '../../store/records/syncSelectors.ts';
 import { colors, radii, spacing } from '../../theme/theme.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
-import { calculateVisibleBounds } from '../../utils/mapProjection.ts';
+import { calculateVisibleBounds } from '../../utils/map/mapProjection.ts';
 
 /** Says where the visible tiles come from, or that there are none offline. */
 export function MapCoverageNotice({ propertyId }: { propertyId: string }): ReactElement {

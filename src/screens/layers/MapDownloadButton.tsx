@@ -4,10 +4,10 @@ import { estimateDownloadBytes } from '@latvus/domain/layers/offlineRegion.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
-import { useAppSelector, useAppStore } from '../../store/hooks.ts';
-import { defineMapDownload, selectMissingRegions } from '../../store/offlineMapSelectors.ts';
-import { downloadOfflineMap } from '../../store/offlineMapThunks.ts';
-import { selectStoredValue } from '../../store/storedValues.ts';
+import { useAppSelector, useAppStore } from '../../store/core/hooks.ts';
+import { defineMapDownload, selectMissingRegions } from '../../store/layers/offlineMapSelectors.ts';
+import { downloadOfflineMap } from '../../store/layers/offlineMapThunks.ts';
+import { selectStoredValue } from '../../store/core/storedValues.ts';
 import { formatBytes } from '../../utils/formatBytes.ts';
 
 /** Shows the size of the property's missing tiles, and downloads them. Renders nothing when none are missing. */

@@ -7,9 +7,9 @@ import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { LoadingState } from '../../components/LoadingState.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectIsAdmin } from '../../store/sessionSelectors.ts';
-import { selectIsOnline } from '../../store/syncSelectors.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectIsAdmin } from '../../store/core/sessionSelectors.ts';
+import { selectIsOnline } from '../../store/records/syncSelectors.ts';
 import { LayerEntryCard } from './LayerEntryCard.tsx';
 import { useLayerEntries } from './useLayerEntries.ts';
 

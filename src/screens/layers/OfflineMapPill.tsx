@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { StatusPill } from '../../components/StatusPill.tsx';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectOfflineMapStatus } from '../../store/offlineMapSelectors.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectOfflineMapStatus } from '../../store/layers/offlineMapSelectors.ts';
 import { OFFLINE_STATUS_PILLS } from './layerText.ts';
 
 export function OfflineMapPill({ propertyId }: { propertyId: string }): ReactElement | null {

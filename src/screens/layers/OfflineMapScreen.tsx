@@ -16,7 +16,7 @@ import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useStoredValue } from '../../hooks/useStoredValue.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import {
   defineMapDownload,
   type OfflineMapStatus,
@@ -25,11 +25,11 @@ import {
   selectOfflineMapStatus,
   selectPlannedRegions,
   selectTileDirectory,
-} from '../../store/offlineMapSelectors.ts';
-import { cancelMapDownload, deleteOfflineMap, downloadOfflineMap } from '../../store/offlineMapThunks.ts';
-import { selectContentBounds } from '../../store/propertySelectors.ts';
-import { selectRecord } from '../../store/recordSelectors.ts';
-import { selectIsOnline } from '../../store/syncSelectors.ts';
+} from '../../store/layers/offlineMapSelectors.ts';
+import { cancelMapDownload, deleteOfflineMap, downloadOfflineMap } from '../../store/layers/offlineMapThunks.ts';
+import { selectContentBounds } from '../../store/compartments/propertySelectors.ts';
+import { selectRecord } from '../../store/records/recordSelectors.ts';
+import { selectIsOnline } from '../../store/records/syncSelectors.ts';
 import { formatBytes } from '../../utils/formatBytes.ts';
 import { formatMeasuredBytes, OFFLINE_STATUS_PILLS } from './layerText.ts';
 import { OfflineRegionList } from './OfflineRegionList.tsx';

@@ -8,13 +8,13 @@ import { StatusPill } from '../../components/StatusPill.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useByteCount } from '../../hooks/useByteCount.ts';
 import { useStoredValue } from '../../hooks/useStoredValue.ts';
-import { useAppSelector } from '../../store/hooks.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
 import {
   offlinePropertyIdsValue,
   selectOfflineMapStatus,
   selectTileDirectory,
-} from '../../store/offlineMapSelectors.ts';
-import { selectRecords } from '../../store/recordSelectors.ts';
+} from '../../store/layers/offlineMapSelectors.ts';
+import { selectRecords } from '../../store/records/recordSelectors.ts';
 import { compareNames } from '../../utils/compareNames.ts';
 import { formatBytes } from '../../utils/formatBytes.ts';
 import { OFFLINE_STATUS_PILLS } from './layerText.ts';

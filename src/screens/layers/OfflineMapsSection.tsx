@@ -6,9 +6,9 @@ import { ListCard } from '../../components/ListCard.tsx';
 import { SectionTitle } from '../../components/SectionTitle.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useByteCount } from '../../hooks/useByteCount.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectTileDirectory } from '../../store/offlineMapSelectors.ts';
-import { selectAccountDirectory } from '../../store/sessionSelectors.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectTileDirectory } from '../../store/layers/offlineMapSelectors.ts';
+import { selectAccountDirectory } from '../../store/core/sessionSelectors.ts';
 import { spacing } from '../../theme/theme.ts';
 import { formatMeasuredBytes } from './layerText.ts';
 

@@ -5,9 +5,9 @@ import type { MapLayer } from '@latvus/domain/records/mapLayer.ts';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { SwitchRow } from '../../components/SwitchRow.tsx';
 import { useStoredValue } from '../../hooks/useStoredValue.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { hiddenOrthophotosPreference } from '../../store/layerSettings.ts';
-import { selectRecords } from '../../store/recordSelectors.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { hiddenOrthophotosPreference } from '../../store/layers/layerSettings.ts';
+import { selectRecords } from '../../store/records/recordSelectors.ts';
 import { toggleItem } from '../../utils/toggleItem.ts';
 import { formatLayerDate } from './layerText.ts';
 

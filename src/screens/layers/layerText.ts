@@ -2,7 +2,7 @@ import type { LayerKind } from '@latvus/domain/records/mapLayer.ts';
 
 import type { IconName } from '../../components/Icon.tsx';
 import type { StatusPillProps } from '../../components/StatusPill.tsx';
-import type { OfflineMapStatus } from '../../store/offlineMapSelectors.ts';
+import type { OfflineMapStatus } from '../../store/layers/offlineMapSelectors.ts';
 import { formatBytes } from '../../utils/formatBytes.ts';
 import { formatDate } from '../../utils/formatDate.ts';
 

@@ -9,9 +9,9 @@ import {
 import type { MapLayer } from '@latvus/domain/records/mapLayer.ts';
 
 import { getErrorMessage } from '../../services/api/getErrorMessage.ts';
-import { requestJson } from '../../store/apiThunks.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectRecords } from '../../store/recordSelectors.ts';
+import { requestJson } from '../../store/core/apiThunks.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { selectRecords } from '../../store/records/recordSelectors.ts';
 import { compareNames } from '../../utils/compareNames.ts';
 
 /** A layer has no record until its first import succeeds, and a shared layer has no import. */

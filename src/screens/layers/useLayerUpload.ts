@@ -7,8 +7,8 @@ import {
 } from '@latvus/domain/layers/layerImport.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
-import { uploadFile } from '../../store/apiThunks.ts';
-import { useAppDispatch } from '../../store/hooks.ts';
+import { uploadFile } from '../../store/core/apiThunks.ts';
+import { useAppDispatch } from '../../store/core/hooks.ts';
 import type { PickedFile } from '../../types/fileServices.ts';
 
 interface LayerUpload {

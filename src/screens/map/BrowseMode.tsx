@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { isActionOpen } from '@latvus/domain/actions/actionStatus.ts';
+import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
 
-import { GeometryLayer } from '../../components/map/GeometryLayer.tsx';
+import { GeometryLayer } from '../../components/map/layers/GeometryLayer.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
-import { useMap, useMapPress } from '../../hooks/useMap.ts';
+import { useMap, useMapPress } from '../../hooks/map/useMap.ts';
 import { useStoredValue } from '../../hooks/useStoredValue.ts';
-import { useAppSelector, useAppStore } from '../../store/hooks.ts';
-import { featureVisibilityPreference } from '../../store/preferences.ts';
-import { selectPropertyRecords, selectRecord } from '../../store/recordSelectors.ts';
-import { selectActiveTrack } from '../../store/trackRecording.ts';
+import { useAppSelector, useAppStore } from '../../store/core/hooks.ts';
+import { featureVisibilityPreference } from '../../store/core/preferences.ts';
+import { selectPropertyRecords, selectRecord } from '../../store/records/recordSelectors.ts';
+import { selectActiveTrack } from '../../store/damage/trackRecording.ts';
 import { mapColors } from '../../theme/theme.ts';
-import { findFeatureAt } from '../../utils/featureHitTest.ts';
+import { findFeatureAt } from '../../utils/map/featureHitTest.ts';
 import { CompartmentSheet } from '../compartments/CompartmentSheet.tsx';
 import { DamageSheet } from '../damage/DamageSheet.tsx';
 import { WalkingTools } from '../damage/WalkingTools.tsx';

@@ -2,14 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
 import { doBoundsIntersect } from '@latvus/domain/geometry/bounds.ts';
-import type { Bounds } from '@latvus/domain/records/geometrySchemas.ts';
+import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 
-import { useDebouncedViewport, useMap } from '../../hooks/useMap.ts';
+import { useDebouncedViewport, useMap } from '../../hooks/map/useMap.ts';
 import { usePosition } from '../../hooks/usePosition.ts';
-import { useAppDispatch } from '../../store/hooks.ts';
-import { lastCameraPreference } from '../../store/preferences.ts';
-import { setStoredValue } from '../../store/storedValues.ts';
-import { calculateVisibleBounds } from '../../utils/mapProjection.ts';
+import { useAppDispatch } from '../../store/core/hooks.ts';
+import { lastCameraPreference } from '../../store/core/preferences.ts';
+import { setStoredValue } from '../../store/core/storedValues.ts';
+import { calculateVisibleBounds } from '../../utils/map/mapProjection.ts';
 
 interface CameraTrackerProps {
   /** Null while the property has nothing to show. */

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.tsx';
 import { useStoredValue } from '../../hooks/useStoredValue.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
-import { compartmentColoringPreference } from '../../store/preferences.ts';
+import { compartmentColoringPreference } from '../../store/core/preferences.ts';
 import { colors, radii, shadows, spacing } from '../../theme/theme.ts';
-import { createLegend } from '../../utils/compartmentColors.ts';
+import { createLegend } from '../../utils/map/compartmentColors.ts';
 
 export function ColorLegend(): ReactElement | null {
   const [coloring] = useStoredValue(compartmentColoringPreference);

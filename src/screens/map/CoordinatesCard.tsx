@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText.tsx';
 import { MapFontScale } from '../../components/map/MapFontScale.tsx';
-import { useViewport } from '../../hooks/useMap.ts';
+import { useViewport } from '../../hooks/map/useMap.ts';
 import { usePosition } from '../../hooks/usePosition.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { colors, radii, shadows, spacing } from '../../theme/theme.ts';
 import { formatPosition } from '../../utils/formatPosition.ts';
-import { calculateMetresPerDp } from '../../utils/mapProjection.ts';
-import { calculateScaleBar } from '../../utils/scaleBar.ts';
+import { calculateMetresPerDp } from '../../utils/map/mapProjection.ts';
+import { calculateScaleBar } from '../../utils/map/scaleBar.ts';
 
 const MAX_SCALE_BAR_WIDTH_DP = 72;
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { AppButton } from '../../components/AppButton.tsx';
-import { MapResultCard } from '../../components/map/MapResultCard.tsx';
+import { MapResultCard } from '../../components/map/controls/MapResultCard.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectPropertyRecords } from '../../store/recordSelectors.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
 
 export function EmptyPropertyCard({ propertyId }: { propertyId: string }): ReactElement | null {
   const navigation = useAppNavigation();

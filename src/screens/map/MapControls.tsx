@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
-import { useMap } from '../../hooks/useMap.ts';
+import { useMap } from '../../hooks/map/useMap.ts';
 import { usePosition } from '../../hooks/usePosition.ts';
 import { useServices } from '../../hooks/useServices.ts';
 import { colors, radii, shadows, sizes, spacing, zIndices } from '../../theme/theme.ts';
-import { DRAWING_ZOOM } from '../../utils/mapProjection.ts';
+import { DRAWING_ZOOM } from '../../utils/map/mapProjection.ts';
 
 function MapControlButton(props: ComponentProps<typeof IconButton>): ReactElement {
   return <IconButton {...props} style={styles.button} />;

@@ -3,15 +3,15 @@ import { View } from 'react-native';
 
 import type { Property } from '@latvus/domain/records/property.ts';
 
-import { ToolButton } from '../../components/map/ToolButton.tsx';
+import { ToolButton } from '../../components/map/controls/ToolButton.tsx';
 import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { usePropertySummary } from '../../hooks/usePropertySummary.ts';
-import { AppHeader } from '../../navigation/AppHeader.tsx';
+import { AppHeader } from '../../components/AppHeader.tsx';
 import type { MapMode } from '../../navigation/params/propertyParams.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectRecord } from '../../store/recordSelectors.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectRecord } from '../../store/records/recordSelectors.ts';
 import { ModeStrip } from './ModeStrip.tsx';
 import { PropertyMap } from './PropertyMap.tsx';
 

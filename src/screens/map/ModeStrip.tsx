@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { IconName } from '../../components/Icon.tsx';
-import { MapToolbar } from '../../components/map/MapToolbar.tsx';
-import { ToolButton } from '../../components/map/ToolButton.tsx';
+import { MapToolbar } from '../../components/map/controls/MapToolbar.tsx';
+import { ToolButton } from '../../components/map/controls/ToolButton.tsx';
 import type { MapMode } from '../../navigation/params/propertyParams.ts';
 import { colors } from '../../theme/theme.ts';
 

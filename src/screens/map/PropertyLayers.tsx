@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 
 import type { Property } from '@latvus/domain/records/property.ts';
 
-import { ActionLayer } from '../../components/map/ActionLayer.tsx';
-import { CompartmentLayer } from '../../components/map/CompartmentLayer.tsx';
-import { DamageLayer } from '../../components/map/DamageLayer.tsx';
-import { createLineLayers } from '../../components/map/layerStyles.ts';
-import { GeoJsonOverlay } from '../../components/map/MapOverlay.tsx';
-import { OverlapLayer } from '../../components/map/OverlapLayer.tsx';
-import { PositionLayer } from '../../components/map/PositionLayer.tsx';
-import { RasterLayers } from '../../components/map/RasterLayers.tsx';
-import { TrackLayer } from '../../components/map/TrackLayer.tsx';
+import { ActionLayer } from '../../components/map/layers/ActionLayer.tsx';
+import { CompartmentLayer } from '../../components/map/layers/CompartmentLayer.tsx';
+import { DamageLayer } from '../../components/map/layers/DamageLayer.tsx';
+import { createLineLayers } from '../../components/map/layers/layerStyles.ts';
+import { GeoJsonOverlay } from '../../components/map/layers/MapOverlay.tsx';
+import { OverlapLayer } from '../../components/map/layers/OverlapLayer.tsx';
+import { PositionLayer } from '../../components/map/layers/PositionLayer.tsx';
+import { RasterLayers } from '../../components/map/layers/RasterLayers.tsx';
+import { TrackLayer } from '../../components/map/layers/TrackLayer.tsx';
 import { useStoredValue } from '../../hooks/useStoredValue.ts';
-import { compartmentColoringPreference, featureVisibilityPreference } from '../../store/preferences.ts';
+import { compartmentColoringPreference, featureVisibilityPreference } from '../../store/core/preferences.ts';
 import { mapColors } from '../../theme/theme.ts';
 
 const BOUNDARY_LAYERS = createLineLayers('property-boundary', mapColors.propertyBoundary, { isDashed: true });

@@ -2,18 +2,18 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import type { Bounds } from '@latvus/domain/records/geometrySchemas.ts';
+import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 import type { Property } from '@latvus/domain/records/property.ts';
 
 import { MapCanvas } from '../../components/map/MapCanvas.tsx';
 import type { MapMode } from '../../navigation/params/propertyParams.ts';
 import { useHardwareBack } from '../../hooks/useHardwareBack.ts';
-import { useAppSelector, useAppStore } from '../../store/hooks.ts';
-import { lastCameraPreference } from '../../store/preferences.ts';
-import { selectContentBounds } from '../../store/propertySelectors.ts';
-import { selectStoredValue } from '../../store/storedValues.ts';
+import { useAppSelector, useAppStore } from '../../store/core/hooks.ts';
+import { lastCameraPreference } from '../../store/core/preferences.ts';
+import { selectContentBounds } from '../../store/compartments/propertySelectors.ts';
+import { selectStoredValue } from '../../store/core/storedValues.ts';
 import { sizes, spacing, zIndices } from '../../theme/theme.ts';
-import { DRAWING_ZOOM, type MapPadding } from '../../utils/mapProjection.ts';
+import { DRAWING_ZOOM, type MapPadding } from '../../utils/map/mapProjection.ts';
 import { LayerPanel } from '../layers/LayerPanel.tsx';
 import { MapCoverageNotice } from '../layers/MapCoverageNotice.tsx';
 import { BrowseMode } from './BrowseMode.tsx';

@@ -7,8 +7,8 @@ import { AppText } from '../../components/AppText.tsx';
 import { Icon } from '../../components/Icon.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectSyncStatus } from '../../store/syncSelectors.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectSyncStatus } from '../../store/records/syncSelectors.ts';
 import { radii, shadows, spacing, tones } from '../../theme/theme.ts';
 
 export function SyncBanner(): ReactElement | null {

@@ -8,7 +8,7 @@ import { MeasureMode } from '../boundaries/MeasureMode.tsx';
 import { MarkDamageMode } from '../damage/MarkDamageMode.tsx';
 import { HarvestFilterMode } from '../harvest/HarvestFilterMode.tsx';
 import { PlanFlightMode } from '../missions/PlanFlightMode.tsx';
-import type { MapModeProps } from './mapModeProps.ts';
+import type { MapModeProps } from '../../types/mapModeProps.ts';
 
 export const MODE_COMPONENTS: Record<MapMode, ComponentType<MapModeProps>> = {
   drawCompartment: DrawCompartmentMode,

@@ -2,12 +2,12 @@ import { useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { findMarkerPosition } from '@latvus/domain/geometry/labelPosition.ts';
-import type { DamageGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 
-import { useMap } from '../../hooks/useMap.ts';
+import { useMap } from '../../hooks/map/useMap.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { spacing } from '../../theme/theme.ts';
-import { projectToScreen, unprojectFromScreen } from '../../utils/mapProjection.ts';
+import { projectToScreen, unprojectFromScreen } from '../../utils/map/mapProjection.ts';
 
 /** The share of the map's height, from the top, at which a feature is clear of an open sheet. */
 const UNCOVERED_HEIGHT_FRACTION = 0.25;

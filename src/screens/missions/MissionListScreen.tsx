@@ -11,9 +11,9 @@ import { StatusPill } from '../../components/StatusPill.tsx';
 import { useOpenMap } from '../../hooks/useAppNavigation.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectPropertyRecords } from '../../store/recordSelectors.ts';
-import { describeMission, getMissionStatus } from './missionLabels.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
+import { describeMission, getMissionStatus } from '../../components/missions/missionLabels.ts';
 
 export function MissionListScreen({ route, navigation }: ScreenProps<'MissionList'>): ReactElement {
   const { propertyId } = route.params;

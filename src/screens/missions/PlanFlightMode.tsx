@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectRecord } from '../../store/recordSelectors.ts';
-import type { MapModeProps } from '../map/mapModeProps.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectRecord } from '../../store/records/recordSelectors.ts';
+import type { MapModeProps } from '../../types/mapModeProps.ts';
 import { NewFlightTools } from './area/NewFlightTools.tsx';
 import { SavedFlightTools } from './area/SavedFlightTools.tsx';
 

@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText.tsx';
 import { Avatar } from '../../components/Avatar.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectTeam, selectUser } from '../../store/sessionSelectors.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectTeam, selectUser } from '../../store/core/sessionSelectors.ts';
 import { colors, contentColumn, spacing } from '../../theme/theme.ts';
 
 export function HomeHeader(): ReactElement | null {

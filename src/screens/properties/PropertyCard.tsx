@@ -6,8 +6,8 @@ import { ListCard } from '../../components/ListCard.tsx';
 import { StatusPill, type StatusPillProps } from '../../components/StatusPill.tsx';
 import { useOpenMap } from '../../hooks/useAppNavigation.ts';
 import { usePropertySummary } from '../../hooks/usePropertySummary.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectPropertySyncState } from '../../store/recordSelectors.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectPropertySyncState } from '../../store/records/recordSelectors.ts';
 import { OfflineMapPill } from '../layers/OfflineMapPill.tsx';
 
 const SYNC_PILLS: Record<ReturnType<typeof selectPropertySyncState>, StatusPillProps> = {

@@ -11,13 +11,13 @@ import { TextField } from '../../components/forms/TextField.tsx';
 import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord.ts';
-import { useDraftForm } from '../../hooks/useDraftForm.ts';
+import { useDraftForm } from '../../hooks/forms/useDraftForm.ts';
 import { useEditingHint } from '../../hooks/useEditingHint.ts';
 import { useServices } from '../../hooks/useServices.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectRecord } from '../../store/recordSelectors.ts';
-import { saveRecords } from '../../store/recordThunks.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { selectRecord } from '../../store/records/recordSelectors.ts';
+import { saveRecords } from '../../store/records/recordThunks.ts';
 
 const formSchema = propertySchema.pick({ name: true, ownerName: true });
 

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { listReadyCompartments } from '@latvus/domain/harvest/harvestCandidates.ts';
-import { calculateStandingVolumeM3 } from '@latvus/domain/harvest/standFigures.ts';
+import { calculateStandingVolumeM3 } from '@latvus/domain/compartments/compartmentAttributes.ts';
 import type { Property } from '@latvus/domain/records/property.ts';
 import { formatNumber } from '@latvus/domain/units/format.ts';
 
 import { FigureGrid, FigureTile } from '../../components/FigureTile.tsx';
 import { useUnits } from '../../hooks/useUnits.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectHarvestCandidates } from '../../store/planSelectors.ts';
-import { selectPropertyAreaHa } from '../../store/propertySelectors.ts';
-import { selectPropertyRecords } from '../../store/recordSelectors.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectHarvestCandidates } from '../../store/planning/planSelectors.ts';
+import { selectPropertyAreaHa } from '../../store/compartments/propertySelectors.ts';
+import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
 
 export function PropertyFigures({ property }: { property: Property }): ReactElement {
   const { formatQuantity } = useUnits();

@@ -11,8 +11,8 @@ import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useAppNavigation, useOpenMap } from '../../hooks/useAppNavigation.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectPropertyRecords, selectRecord } from '../../store/recordSelectors.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectPropertyRecords, selectRecord } from '../../store/records/recordSelectors.ts';
 import { spacing, type Tone } from '../../theme/theme.ts';
 import { PropertyFigures } from './PropertyFigures.tsx';
 

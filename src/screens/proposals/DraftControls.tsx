@@ -7,8 +7,8 @@ import { AppButton } from '../../components/AppButton.tsx';
 import { LabeledInput } from '../../components/forms/LabeledInput.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
-import { useAppDispatch } from '../../store/hooks.ts';
-import { deleteDraftProposal } from '../../store/proposalThunks.ts';
+import { useAppDispatch } from '../../store/core/hooks.ts';
+import { deleteDraftProposal } from '../../store/planning/proposalThunks.ts';
 import { spacing } from '../../theme/theme.ts';
 import type { DraftInputs } from './useDraftInputs.ts';
 

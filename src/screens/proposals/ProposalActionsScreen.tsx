@@ -9,12 +9,12 @@ import { EmptyState } from '../../components/EmptyState.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useUnits } from '../../hooks/useUnits.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectUnreservedActions } from '../../store/planSelectors.ts';
-import { createProposal, updateProposal } from '../../store/proposalThunks.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { selectUnreservedActions } from '../../store/planning/planSelectors.ts';
+import { createProposal, updateProposal } from '../../store/planning/proposalThunks.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 import { toggleItem } from '../../utils/toggleItem.ts';
-import { ActionCard } from '../actions/ActionCard.tsx';
+import { ActionCard } from '../../components/planning/ActionCard.tsx';
 
 /** Chooses the actions of a new proposal or, with `proposalId`, those to add to a draft. */
 export function ProposalActionsScreen({ route, navigation }: ScreenProps<'ProposalActions'>): ReactElement {

@@ -18,12 +18,12 @@ import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { usePressHandler } from '../../hooks/usePressHandler.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { updateProposal } from '../../store/proposalThunks.ts';
-import { selectRecord } from '../../store/recordSelectors.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { updateProposal } from '../../store/planning/proposalThunks.ts';
+import { selectRecord } from '../../store/records/recordSelectors.ts';
 import { spacing } from '../../theme/theme.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
-import { ACTION_STATUS_TONES, ACTION_TYPE_ICONS } from '../actions/actionAppearance.ts';
+import { ACTION_STATUS_TONES, ACTION_TYPE_ICONS } from '../../components/planning/actionAppearance.ts';
 import type { DraftInputs, EditableLine } from './useDraftInputs.ts';
 
 interface ProposalLineCardProps {

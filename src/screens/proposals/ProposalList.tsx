@@ -17,11 +17,11 @@ import { Screen } from '../../components/Screen.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectProposals } from '../../store/planSelectors.ts';
-import type { PlanListProps } from '../work/planListProps.ts';
-import { PROPOSAL_APPEARANCE } from './proposalAppearance.ts';
-import { ProposalCard } from './ProposalCard.tsx';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectProposals } from '../../store/planning/planSelectors.ts';
+import type { PlanListProps } from '../../types/planListProps.ts';
+import { PROPOSAL_APPEARANCE } from '../../components/planning/proposalAppearance.ts';
+import { ProposalCard } from '../../components/planning/ProposalCard.tsx';
 
 const STATUS_OPTIONS = createChipOptions({ all: 'All', ...PROPOSAL_STATUS_LABELS });
 

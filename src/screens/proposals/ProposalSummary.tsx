@@ -10,8 +10,8 @@ import { AppText } from '../../components/AppText.tsx';
 import { FigureGrid, FigureTile } from '../../components/FigureTile.tsx';
 import { usePropertyName } from '../../hooks/usePropertyName.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectProposalParties } from '../../store/planSelectors.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectProposalParties } from '../../store/planning/planSelectors.ts';
 import { formatDate } from '../../utils/formatDate.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 

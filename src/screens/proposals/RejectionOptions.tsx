@@ -7,10 +7,10 @@ import { AppButton } from '../../components/AppButton.tsx';
 import { AppText } from '../../components/AppText.tsx';
 import { Card } from '../../components/Card.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
-import { saveActions } from '../../store/actionThunks.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectUnreservedActions } from '../../store/planSelectors.ts';
-import { useCreateProposal } from './useCreateProposal.ts';
+import { saveActions } from '../../store/planning/actionThunks.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { selectUnreservedActions } from '../../store/planning/planSelectors.ts';
+import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
 
 /** Shown while the rejected `proposal` has open actions that no other proposal has taken. */
 export function RejectionOptions({ proposal }: { proposal: Proposal }): ReactElement | null {

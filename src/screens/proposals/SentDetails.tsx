@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText.tsx';
 import { Card } from '../../components/Card.tsx';
 import { DetailRow } from '../../components/DetailRow.tsx';
 import { formatDateTime } from '../../utils/formatDate.ts';
-import { PROPOSAL_APPEARANCE } from './proposalAppearance.ts';
+import { PROPOSAL_APPEARANCE } from '../../components/planning/proposalAppearance.ts';
 import { SignatureImage } from './SignatureImage.tsx';
 
 /** The terms, dates and signature of a proposal that has been sent. */

@@ -10,12 +10,12 @@ import { TextField } from '../../components/forms/TextField.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { Screen } from '../../components/Screen.tsx';
-import { useSchemaForm } from '../../hooks/useSchemaForm.ts';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectProposalParties } from '../../store/planSelectors.ts';
-import { advanceProposal } from '../../store/proposalThunks.ts';
-import { selectRecord } from '../../store/recordSelectors.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { selectProposalParties } from '../../store/planning/planSelectors.ts';
+import { advanceProposal } from '../../store/planning/proposalThunks.ts';
+import { selectRecord } from '../../store/records/recordSelectors.ts';
 import { ProposalSummary } from './ProposalSummary.tsx';
 import { SignatureInput } from './SignatureInput.tsx';
 

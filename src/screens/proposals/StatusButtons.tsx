@@ -9,7 +9,7 @@ import { Icon } from '../../components/Icon.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import { usePressHandler } from '../../hooks/usePressHandler.ts';
 import { colors, radii, sizes, spacing, tones } from '../../theme/theme.ts';
-import { PROPOSAL_APPEARANCE } from './proposalAppearance.ts';
+import { PROPOSAL_APPEARANCE } from '../../components/planning/proposalAppearance.ts';
 
 interface StatusButtonsProps {
   currentStatus: ProposalStatus;

@@ -7,9 +7,9 @@ import { RuleError } from '@latvus/domain/RuleError.ts';
 
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectPlanLookup } from '../../store/planSelectors.ts';
-import { saveDraftTerms } from '../../store/proposalThunks.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { selectPlanLookup } from '../../store/planning/planSelectors.ts';
+import { saveDraftTerms } from '../../store/planning/proposalThunks.ts';
 import { createPriceInputSchema, formatPriceInput } from '../actions/actionForm.ts';
 import { useAutosave } from './useAutosave.ts';
 

@@ -3,8 +3,8 @@ import { formatCount } from '@latvus/domain/units/format.ts';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { type ChoiceRequest, useFeedback } from '../../hooks/useFeedback.ts';
-import { useAppDispatch } from '../../store/hooks.ts';
-import { advanceProposal } from '../../store/proposalThunks.ts';
+import { useAppDispatch } from '../../store/core/hooks.ts';
+import { advanceProposal } from '../../store/planning/proposalThunks.ts';
 
 type NextStatus = Exclude<ProposalStatus, 'draft'>;
 

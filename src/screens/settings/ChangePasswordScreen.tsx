@@ -8,10 +8,10 @@ import { TextField } from '../../components/forms/TextField.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
-import { useSchemaForm } from '../../hooks/useSchemaForm.ts';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { useAppDispatch } from '../../store/hooks.ts';
-import { changePassword } from '../../store/sessionThunks.ts';
+import { useAppDispatch } from '../../store/core/hooks.ts';
+import { changePassword } from '../../store/session/sessionThunks.ts';
 import { NEW_PASSWORD_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '../auth/credentialInputs.ts';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {

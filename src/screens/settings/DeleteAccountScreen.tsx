@@ -7,10 +7,10 @@ import { TextField } from '../../components/forms/TextField.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
-import { useSchemaForm } from '../../hooks/useSchemaForm.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectMembers, selectTeam } from '../../store/sessionSelectors.ts';
-import { deleteAccount } from '../../store/sessionThunks.ts';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { selectMembers, selectTeam } from '../../store/core/sessionSelectors.ts';
+import { deleteAccount } from '../../store/session/sessionThunks.ts';
 import { PASSWORD_INPUT_PROPS } from '../auth/credentialInputs.ts';
 
 function describeConsequence(team: Team | null, memberCount: number): string {

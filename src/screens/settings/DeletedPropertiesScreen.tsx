@@ -8,10 +8,10 @@ import { EmptyState } from '../../components/EmptyState.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectDeletedProperties } from '../../store/recordSelectors.ts';
-import { restoreRecord } from '../../store/recordThunks.ts';
-import { selectMembers } from '../../store/sessionSelectors.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { selectDeletedProperties } from '../../store/records/recordSelectors.ts';
+import { restoreRecord } from '../../store/records/recordThunks.ts';
+import { selectMembers } from '../../store/core/sessionSelectors.ts';
 import { formatDateTime } from '../../utils/formatDate.ts';
 
 function DeletedPropertyCard({ property: { id, name, updatedAt, updatedBy } }: { property: Property }): ReactElement {

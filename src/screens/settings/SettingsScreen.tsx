@@ -12,11 +12,11 @@ import { SectionTitle } from '../../components/SectionTitle.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useStoredValue } from '../../hooks/useStoredValue.ts';
-import { useAppSelector, useAppStore } from '../../store/hooks.ts';
-import { unitSystemPreference } from '../../store/preferences.ts';
-import { selectUser } from '../../store/sessionSelectors.ts';
-import { signOut } from '../../store/sessionThunks.ts';
-import { selectUnsentCount } from '../../store/syncSelectors.ts';
+import { useAppSelector, useAppStore } from '../../store/core/hooks.ts';
+import { unitSystemPreference } from '../../store/core/preferences.ts';
+import { selectUser } from '../../store/core/sessionSelectors.ts';
+import { signOut } from '../../store/session/sessionThunks.ts';
+import { selectUnsentCount } from '../../store/records/syncSelectors.ts';
 import { spacing } from '../../theme/theme.ts';
 import { OfflineMapsSection } from '../layers/OfflineMapsSection.tsx';
 

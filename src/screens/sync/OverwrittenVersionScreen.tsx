@@ -10,12 +10,12 @@ import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { getOverwrittenRecord } from '../../services/sync/recordKeys.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectRecordVersion } from '../../store/recordSelectors.ts';
-import { reportFailure } from '../../store/reportFailure.ts';
-import { selectNoticeGroups } from '../../store/syncSelectors.ts';
-import { markNoticesRead, restoreVersions } from '../../store/syncThunks.ts';
+import { getOverwrittenRecord } from '../../services/sync/queue/recordKeys.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { selectRecordVersion } from '../../store/records/recordSelectors.ts';
+import { reportFailure } from '../../store/core/reportFailure.ts';
+import { selectNoticeGroups } from '../../store/records/syncSelectors.ts';
+import { markNoticesRead, restoreVersions } from '../../store/records/syncThunks.ts';
 import { formatDate, formatDateTime } from '../../utils/formatDate.ts';
 import { VersionComparison } from './VersionComparison.tsx';
 

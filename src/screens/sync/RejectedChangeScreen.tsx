@@ -7,8 +7,8 @@ import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { getChangedRecord, getRecordKey } from '../../services/sync/recordKeys.ts';
-import { useAppSelector } from '../../store/hooks.ts';
+import { getChangedRecord, getRecordKey } from '../../services/sync/queue/recordKeys.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
 import { RejectedGroupActions } from './RejectionActions.tsx';
 import { VersionComparison } from './VersionComparison.tsx';
 

@@ -9,10 +9,10 @@ import { ButtonRow } from '../../components/ButtonRow.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import type { ChangeGroup } from '../../services/storage/storageFormat.ts';
-import { getChangedRecord } from '../../services/sync/recordKeys.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectRecord } from '../../store/recordSelectors.ts';
-import { discardRejectedGroups, retryRejectedGroups } from '../../store/syncThunks.ts';
+import { getChangedRecord } from '../../services/sync/queue/recordKeys.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { selectRecord } from '../../store/records/recordSelectors.ts';
+import { discardRejectedGroups, retryRejectedGroups } from '../../store/records/syncThunks.ts';
 import { getEditorRoute } from './recordDescriptions.ts';
 
 interface RejectionActionsProps {

@@ -4,8 +4,8 @@ import { formatCount } from '@latvus/domain/units/format.ts';
 
 import { ListCard } from '../../components/ListCard.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
-import { selectDrafts } from '../../store/drafts.ts';
-import { useAppSelector } from '../../store/hooks.ts';
+import { selectDrafts } from '../../store/records/drafts.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
 import { SyncStatusCard } from './SyncStatusCard.tsx';
 
 export function SyncCard(): ReactElement {

@@ -5,9 +5,9 @@ import { formatNumber } from '@latvus/domain/units/format.ts';
 import { AppButton } from '../../components/AppButton.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectSyncStatus } from '../../store/syncSelectors.ts';
-import { syncImmediately } from '../../store/syncThunks.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { selectSyncStatus } from '../../store/records/syncSelectors.ts';
+import { syncImmediately } from '../../store/records/syncThunks.ts';
 import { summarizeSyncStatus } from './syncSummary.ts';
 
 export function SyncStatusCard({ onPress }: { onPress?: () => void }): ReactElement {

@@ -1,7 +1,7 @@
 import { ACTION_TYPE_LABELS } from '@latvus/domain/records/action.ts';
 import type { EditableEntity, RecordEdit } from '@latvus/domain/records/entities.ts';
 import { getMissionName } from '@latvus/domain/records/flightMission.ts';
-import type { DamageGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 
 import type { IconName } from '../../components/Icon.tsx';
 import type { StackParams } from '../../navigation/types.ts';

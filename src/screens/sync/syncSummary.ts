@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
 
 import type { IconName } from '../../components/Icon.tsx';
-import type { SyncStatus } from '../../store/syncSelectors.ts';
+import type { SyncStatus } from '../../store/records/syncSelectors.ts';
 import type { Tone } from '../../theme/theme.ts';
 import { formatDateTime } from '../../utils/formatDate.ts';
 

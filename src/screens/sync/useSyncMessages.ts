@@ -2,10 +2,10 @@ import { useEffect, useRef } from 'react';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
-import { useAppSelector } from '../../store/hooks.ts';
-import { selectDeletedProperties, selectRecords } from '../../store/recordSelectors.ts';
-import { selectIsInvited, selectMembers, selectUser } from '../../store/sessionSelectors.ts';
-import { selectSyncStatus } from '../../store/syncSelectors.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectDeletedProperties, selectRecords } from '../../store/records/recordSelectors.ts';
+import { selectIsInvited, selectMembers, selectUser } from '../../store/core/sessionSelectors.ts';
+import { selectSyncStatus } from '../../store/records/syncSelectors.ts';
 
 /** Tells the user, on any screen, of a rejection, an invitation, and a property that a colleague deleted. */
 export function useSyncMessages(): void {

@@ -5,7 +5,7 @@ import { SPECIES_LABELS } from '@latvus/domain/records/compartment.ts';
 import { DAMAGE_TYPE_LABELS } from '@latvus/domain/records/damageRecord.ts';
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import { MISSION_STATE_LABELS } from '@latvus/domain/records/flightMission.ts';
-import type { DamageGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 import { PROPOSAL_STATUS_LABELS } from '@latvus/domain/records/proposal.ts';
 import { formatCount } from '@latvus/domain/units/format.ts';
 import { convertToDisplay, type Quantity } from '@latvus/domain/units/units.ts';

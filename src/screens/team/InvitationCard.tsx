@@ -10,8 +10,8 @@ import { ListCard } from '../../components/ListCard.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useServices } from '../../hooks/useServices.ts';
-import { useAppDispatch } from '../../store/hooks.ts';
-import { revokeInvitation } from '../../store/teamThunks.ts';
+import { useAppDispatch } from '../../store/core/hooks.ts';
+import { revokeInvitation } from '../../store/session/teamThunks.ts';
 import { colors, radii, spacing } from '../../theme/theme.ts';
 import { formatDate } from '../../utils/formatDate.ts';
 

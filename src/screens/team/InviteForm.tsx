@@ -6,9 +6,9 @@ import { Card } from '../../components/Card.tsx';
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
 import { TextField } from '../../components/forms/TextField.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
-import { useSchemaForm } from '../../hooks/useSchemaForm.ts';
-import { useAppDispatch } from '../../store/hooks.ts';
-import { inviteMember } from '../../store/teamThunks.ts';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm.ts';
+import { useAppDispatch } from '../../store/core/hooks.ts';
+import { inviteMember } from '../../store/session/teamThunks.ts';
 import { EMAIL_INPUT_PROPS } from '../auth/credentialInputs.ts';
 
 export function InviteForm(): ReactElement {

@@ -4,10 +4,10 @@ import { joinTeamSchema } from '@latvus/domain/api/accounts.ts';
 
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
 import { TextField } from '../../components/forms/TextField.tsx';
-import { useSchemaForm } from '../../hooks/useSchemaForm.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectUser } from '../../store/sessionSelectors.ts';
-import { joinTeam } from '../../store/teamThunks.ts';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { selectUser } from '../../store/core/sessionSelectors.ts';
+import { joinTeam } from '../../store/session/teamThunks.ts';
 
 export function JoinTeamForm(): ReactElement {
   const dispatch = useAppDispatch();

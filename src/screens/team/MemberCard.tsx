@@ -7,9 +7,9 @@ import { IconButton } from '../../components/IconButton.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectUser } from '../../store/sessionSelectors.ts';
-import { removeMember, setMemberRole } from '../../store/teamThunks.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { selectUser } from '../../store/core/sessionSelectors.ts';
+import { removeMember, setMemberRole } from '../../store/session/teamThunks.ts';
 
 export function MemberCard({ member }: { member: User }): ReactElement {
   const { id, displayName, email, role } = member;

@@ -8,10 +8,10 @@ import { ButtonRow } from '../../components/ButtonRow.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
-import { useAppStore } from '../../store/hooks.ts';
-import { selectUser } from '../../store/sessionSelectors.ts';
-import { selectUnsentCount } from '../../store/syncSelectors.ts';
-import { removeMember } from '../../store/teamThunks.ts';
+import { useAppStore } from '../../store/core/hooks.ts';
+import { selectUser } from '../../store/core/sessionSelectors.ts';
+import { selectUnsentCount } from '../../store/records/syncSelectors.ts';
+import { removeMember } from '../../store/session/teamThunks.ts';
 
 export function TeamCard({
   team,

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '../../components/Screen.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { selectTeam } from '../../store/sessionSelectors.ts';
-import { updateTeam } from '../../store/teamThunks.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { selectTeam } from '../../store/core/sessionSelectors.ts';
+import { updateTeam } from '../../store/session/teamThunks.ts';
 import { TeamForm } from './TeamForm.tsx';
 
 export function TeamEditorScreen({ navigation }: ScreenProps<'TeamEditor'>): ReactElement {

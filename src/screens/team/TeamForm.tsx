@@ -5,7 +5,7 @@ import { DEFAULT_CURRENCY, type Team, teamSchema } from '@latvus/domain/api/acco
 
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
 import { TextField } from '../../components/forms/TextField.tsx';
-import { useSchemaForm } from '../../hooks/useSchemaForm.ts';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm.ts';
 
 interface TeamFormProps {
   team: Team | null;

@@ -5,15 +5,15 @@ import { CardList } from '../../components/CardList.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { SectionTitle } from '../../components/SectionTitle.tsx';
-import { useAppSelector } from '../../store/hooks.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
 import {
   selectInvitations,
   selectIsAdmin,
   selectIsInvited,
   selectMembers,
   selectTeam,
-} from '../../store/sessionSelectors.ts';
-import { selectIsOnline } from '../../store/syncSelectors.ts';
+} from '../../store/core/sessionSelectors.ts';
+import { selectIsOnline } from '../../store/records/syncSelectors.ts';
 import { InvitationCard } from './InvitationCard.tsx';
 import { InviteForm } from './InviteForm.tsx';
 import { JoinTeamForm } from './JoinTeamForm.tsx';

@@ -10,12 +10,12 @@ import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useServices } from '../../hooks/useServices.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks.ts';
-import { refreshTeam } from '../../store/sessionLifecycle.ts';
-import { selectIsInvited } from '../../store/sessionSelectors.ts';
-import type { SessionState } from '../../store/sessionSlice.ts';
-import { signOut } from '../../store/sessionThunks.ts';
-import { createTeam } from '../../store/teamThunks.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { refreshTeam } from '../../store/session/sessionLifecycle.ts';
+import { selectIsInvited } from '../../store/core/sessionSelectors.ts';
+import type { SessionState } from '../../store/core/sessionSlice.ts';
+import { signOut } from '../../store/session/sessionThunks.ts';
+import { createTeam } from '../../store/session/teamThunks.ts';
 import { JoinTeamForm } from './JoinTeamForm.tsx';
 import { TeamForm } from './TeamForm.tsx';
 

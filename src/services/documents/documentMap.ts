@@ -5,14 +5,14 @@ import { searchFeatures } from '@latvus/domain/geometry/features.ts';
 import { findMarkerPosition } from '@latvus/domain/geometry/labelPosition.ts';
 import { getRings } from '@latvus/domain/geometry/polygons.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
-import type { DamageGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 import { formatCount } from '@latvus/domain/units/format.ts';
 import type { UnitSystem } from '@latvus/domain/units/units.ts';
 import { clampValue } from '@latvus/domain/utils/clampValue.ts';
 
 import { colors } from '../../theme/theme.ts';
 import { formatPosition } from '../../utils/formatPosition.ts';
-import { calculateScaleBar } from '../../utils/scaleBar.ts';
+import { calculateScaleBar } from '../../utils/map/scaleBar.ts';
 import { html, type Html } from './html.ts';
 import { type MapLabel, renderMapLabels } from './mapLabels.ts';
 import { createMapProjection, type MapProjection } from './mapProjection.ts';

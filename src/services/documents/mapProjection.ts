@@ -1,7 +1,7 @@
 import type { Position } from 'geojson';
 
 import { calculateWorldWidthM, projectToWorld, unprojectFromWorld } from '@latvus/domain/geometry/webMercator.ts';
-import type { Bounds } from '@latvus/domain/records/geometrySchemas.ts';
+import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 
 const PADDING = 34;
 const MIN_METRES_PER_UNIT = 0.8;

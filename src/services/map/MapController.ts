@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
 
-import type { Bounds } from '@latvus/domain/records/geometrySchemas.ts';
+import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 import { clampValue } from '@latvus/domain/utils/clampValue.ts';
 
 import type { MapCamera, MapViewHandle, OverlayDefinition } from '../../types/mapView.ts';
@@ -11,7 +11,7 @@ import {
   MAX_ZOOM,
   projectToScreen,
   type Viewport,
-} from '../../utils/mapProjection.ts';
+} from '../../utils/map/mapProjection.ts';
 import { ObservableValue } from '../../utils/ObservableValue.ts';
 
 const CAMERA_DURATION_MS = 250;

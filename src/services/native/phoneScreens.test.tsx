@@ -13,7 +13,7 @@ import { offsetPosition } from '../../../dev/support/offsetPosition.ts';
 import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { Sheet } from '../../components/Sheet.tsx';
 import { MODE_COMPONENTS } from '../../screens/map/mapModes.ts';
-import { sessionChanged } from '../../store/sessionSlice.ts';
+import { sessionChanged } from '../../store/core/sessionSlice.ts';
 import storageFixture from '../../store/test/storageVersion1.json';
 import { nativeTokenStore } from './nativeTokenStore.ts';
 import { layOutMaps, loadPhoneApp, pressButton, validateMapStyle } from './test/phoneApp.tsx';

@@ -8,7 +8,7 @@ import {
 import { parseJson } from '../../utils/parseJson.ts';
 import type { Runtime } from '../api/runtime.ts';
 import type { TokenManager } from '../api/tokenManager.ts';
-import { calculateBackoffMs } from './backoff.ts';
+import { calculateBackoffMs } from '../api/backoff.ts';
 
 const CONNECT_TIMEOUT_MS = 15_000;
 const IDLE_TIMEOUT_MS = 2.5 * HEARTBEAT_INTERVAL_MS;

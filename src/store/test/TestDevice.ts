@@ -5,12 +5,12 @@ import { createRecord } from '@latvus/domain/records/createRecord.ts';
 
 import { systemRuntime } from '../../services/api/runtime.ts';
 import { createAppStore } from '../createAppStore.ts';
-import { selectRecord } from '../recordSelectors.ts';
-import { saveRecords } from '../recordThunks.ts';
-import { signIn } from '../sessionThunks.ts';
-import { startApp } from '../startApp.ts';
-import { selectSyncStatus } from '../syncSelectors.ts';
-import { syncImmediately } from '../syncThunks.ts';
+import { selectRecord } from '../records/recordSelectors.ts';
+import { saveRecords } from '../records/recordThunks.ts';
+import { signIn } from '../session/sessionThunks.ts';
+import { startApp } from '../session/startApp.ts';
+import { selectSyncStatus } from '../records/syncSelectors.ts';
+import { syncImmediately } from '../records/syncThunks.ts';
 import { createDeviceState, createTestServices } from './createTestServices.ts';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore.ts';
 

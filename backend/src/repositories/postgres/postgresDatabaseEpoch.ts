@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import type { Database } from '../../database/databaseSchema.ts';
+import type { Database } from '../../platform/database/databaseSchema.ts';
 
 /**
  * The epoch changes on restore without an operator's action. A restored dump has a new table oid, row xmin or cluster

@@ -1,4 +1,4 @@
-import type { Database } from '../../database/databaseSchema.ts';
+import type { Database } from '../../platform/database/databaseSchema.ts';
 import type { InvitationRepository } from '../invitationRepository.ts';
 
 export function createPostgresInvitationRepository(database: Database): InvitationRepository {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import type { Database } from '../../database/databaseSchema.ts';
+import type { Database } from '../../platform/database/databaseSchema.ts';
 import type { LayerRepository } from '../layerRepository.ts';
 
 // With this lock, a team that is being created either reads a new shared layer or is visible to its publisher.

@@ -1,4 +1,4 @@
-import type { Database } from '../../database/databaseSchema.ts';
+import type { Database } from '../../platform/database/databaseSchema.ts';
 import type { MediaRepository } from '../mediaRepository.ts';
 import { matchAny } from './sqlExpressions.ts';
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import type { Database } from '../../database/databaseSchema.ts';
+import type { Database } from '../../platform/database/databaseSchema.ts';
 import type { NoticeRepository } from '../noticeRepository.ts';
 import { matchAny } from './sqlExpressions.ts';
 

@@ -1,4 +1,4 @@
-import type { Database } from '../../database/databaseSchema.ts';
+import type { Database } from '../../platform/database/databaseSchema.ts';
 import type { OutcomeRepository } from '../outcomeRepository.ts';
 import { matchAny } from './sqlExpressions.ts';
 

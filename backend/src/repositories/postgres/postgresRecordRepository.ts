@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Entity, EntityRecord, RecordByEntity } from '@latvus/domain/records/entities.ts';
 import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 
-import type { Database } from '../../database/databaseSchema.ts';
+import type { Database } from '../../platform/database/databaseSchema.ts';
 import { serializeRecord } from '../recordJson.ts';
 import type { CompartmentTotals, OwnedRecord, PageLimits, RecordRepository } from '../recordRepository.ts';
 import { matchAny } from './sqlExpressions.ts';

@@ -1,4 +1,4 @@
-import type { Database } from '../../database/databaseSchema.ts';
+import type { Database } from '../../platform/database/databaseSchema.ts';
 import type { Repositories } from '../repositories.ts';
 import { getPostgresDatabaseEpoch } from './postgresDatabaseEpoch.ts';
 import { createPostgresInvitationRepository } from './postgresInvitationRepository.ts';

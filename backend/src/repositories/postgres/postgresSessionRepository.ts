@@ -1,4 +1,4 @@
-import type { Database } from '../../database/databaseSchema.ts';
+import type { Database } from '../../platform/database/databaseSchema.ts';
 import type { SessionRepository } from '../sessionRepository.ts';
 import { USER_COLUMNS } from './postgresUserRepository.ts';
 import { matchAny } from './sqlExpressions.ts';

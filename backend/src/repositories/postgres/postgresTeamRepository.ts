@@ -1,4 +1,4 @@
-import type { Database } from '../../database/databaseSchema.ts';
+import type { Database } from '../../platform/database/databaseSchema.ts';
 import type { TeamRepository } from '../teamRepository.ts';
 
 export function createPostgresTeamRepository(database: Database): TeamRepository {

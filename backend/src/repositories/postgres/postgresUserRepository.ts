@@ -1,4 +1,4 @@
-import type { Database } from '../../database/databaseSchema.ts';
+import type { Database } from '../../platform/database/databaseSchema.ts';
 import type { UserRepository } from '../userRepository.ts';
 
 export const USER_COLUMNS = ['users.id', 'email', 'displayName', 'teamId', 'role'] as const;

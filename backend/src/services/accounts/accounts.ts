@@ -3,8 +3,8 @@ import type { z } from 'zod';
 
 import type { signupSchema, User } from '@latvus/domain/api/accounts.ts';
 
-import { HttpError } from '../../HttpError.ts';
-import type { StorageContext } from '../../serverContext.ts';
+import { HttpError } from '../../platform/HttpError.ts';
+import type { StorageContext } from '../serverContext.ts';
 import { endMembership } from '../teams/membership.ts';
 import { runWithTeamLock } from '../teamTransaction.ts';
 import { hashPassword } from './passwords.ts';

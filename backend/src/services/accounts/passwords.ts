@@ -2,8 +2,8 @@ import { hash, verify } from '@node-rs/argon2';
 
 import type { User } from '@latvus/domain/api/accounts.ts';
 
-import type { ServerContext, StorageContext } from '../../serverContext.ts';
-import { consumeAttempt } from './rateLimits.ts';
+import type { ServerContext, StorageContext } from '../serverContext.ts';
+import { consumeAttempt } from '../../platform/rateLimits.ts';
 
 export interface PasswordAttempt {
   email: string;

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { AuthResponse, TokenPair, User } from '@latvus/domain/api/accounts.ts';
 
-import { addDays } from '../../durations.ts';
-import { HttpError } from '../../HttpError.ts';
+import { addDays } from '../../platform/durations.ts';
+import { HttpError } from '../../platform/HttpError.ts';
 import type { SessionUser } from '../../repositories/sessionRepository.ts';
-import type { ServerContext } from '../../serverContext.ts';
+import type { ServerContext } from '../serverContext.ts';
 import { signTokenPair, verifyToken } from './tokens.ts';
 
 /** Counted from the last refresh. */

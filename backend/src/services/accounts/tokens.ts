@@ -3,7 +3,7 @@ import { subtle, type webcrypto } from 'node:crypto';
 
 import type { TokenPair } from '@latvus/domain/api/accounts.ts';
 
-import type { ServerContext } from '../../serverContext.ts';
+import type { ServerContext } from '../serverContext.ts';
 
 const ALGORITHM = 'HS256';
 

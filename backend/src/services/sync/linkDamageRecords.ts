@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { findDamageCompartmentId } from '@latvus/domain/damage/compartmentLink.ts';
+import { findDamageCompartmentId } from '@latvus/domain/compartments/compartmentLink.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
 

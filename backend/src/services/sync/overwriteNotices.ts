@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { OverwriteNotice } from '@latvus/domain/api/sync.ts';
 
-import { addDays } from '../../durations.ts';
+import { addDays } from '../../platform/durations.ts';
 import type { AddressedNotice } from '../../repositories/noticeRepository.ts';
 import type { TeamTransaction } from '../teamTransaction.ts';
 import type { Overwrite } from './evaluateChangeGroup.ts';

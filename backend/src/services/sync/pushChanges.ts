@@ -1,12 +1,12 @@
 import { type ChangeResult, EPOCH_CHANGED_CODE, type PushResponse } from '@latvus/domain/api/sync.ts';
 
-import { addDays } from '../../durations.ts';
-import { HttpError } from '../../HttpError.ts';
-import { updateMissionLayers } from '../../orthophoto/missions/missionLayer.ts';
-import { handleCompartmentGeometryChanges } from '../../raster/layerHooks.ts';
+import { addDays } from '../../platform/durations.ts';
+import { HttpError } from '../../platform/HttpError.ts';
+import { updateMissionLayers } from '../missions/missionLayer.ts';
+import { handleCompartmentGeometryChanges } from '../layers/layerHooks.ts';
 import type { ChangeOutcome } from '../../repositories/outcomeRepository.ts';
 import type { Member } from '../../repositories/userRepository.ts';
-import type { StorageContext } from '../../serverContext.ts';
+import type { StorageContext } from '../serverContext.ts';
 import { runTeamTransaction, type TeamTransaction } from '../teamTransaction.ts';
 import { hasSameGeometry } from './buildRecordVersion.ts';
 import { updatePropertyAreas } from './compartmentTotals.ts';

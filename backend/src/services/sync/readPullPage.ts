@@ -3,7 +3,7 @@ import type { PullResponse } from '@latvus/domain/api/sync.ts';
 import { serializeWithMember } from '../../repositories/recordJson.ts';
 import type { PageLimits } from '../../repositories/recordRepository.ts';
 import type { Member } from '../../repositories/userRepository.ts';
-import type { StorageContext } from '../../serverContext.ts';
+import type { StorageContext } from '../serverContext.ts';
 import { TeamNotFoundError } from '../teamTransaction.ts';
 import { selectOpenNotices } from './overwriteNotices.ts';
 

@@ -3,9 +3,9 @@ import { randomInt, randomUUID } from 'node:crypto';
 import type { Invitation, Team, User } from '@latvus/domain/api/accounts.ts';
 import { idSchema } from '@latvus/domain/records/fieldSchemas.ts';
 
-import { addDays } from '../../durations.ts';
-import { HttpError } from '../../HttpError.ts';
-import type { StorageContext } from '../../serverContext.ts';
+import { addDays } from '../../platform/durations.ts';
+import { HttpError } from '../../platform/HttpError.ts';
+import type { StorageContext } from '../serverContext.ts';
 import { runWithTeamLock, type TeamTransaction } from '../teamTransaction.ts';
 import { AlreadyInTeamError, endMembership, startMembership } from './membership.ts';
 import { getLockedTeam } from './teams.ts';

@@ -1,7 +1,7 @@
 import type { Role, User } from '@latvus/domain/api/accounts.ts';
 
-import { HttpError } from '../../HttpError.ts';
-import { deleteTeamFilesJob } from '../../jobs/maintenanceJobTypes.ts';
+import { HttpError } from '../../platform/HttpError.ts';
+import { deleteTeamFilesJob } from '../maintenanceJobTypes.ts';
 import type { TeamTransaction } from '../teamTransaction.ts';
 
 export class AlreadyInTeamError extends HttpError {

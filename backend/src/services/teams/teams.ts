@@ -9,8 +9,8 @@ import {
   type User,
 } from '@latvus/domain/api/accounts.ts';
 
-import { handleTeamCreation } from '../../raster/layerHooks.ts';
-import type { StorageContext } from '../../serverContext.ts';
+import { handleTeamCreation } from '../layers/layerHooks.ts';
+import type { StorageContext } from '../serverContext.ts';
 import { runWithTeamLock, type TeamTransaction } from '../teamTransaction.ts';
 import { AlreadyInTeamError, startMembership } from './membership.ts';
 

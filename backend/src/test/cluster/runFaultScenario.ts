@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createPropertyPayload } from '../../../../dev/test/recordPayloads.ts';
 import { seedTeamClients } from '../../../../dev/test/seedTeamClients.ts';
-import { cleanUpJob } from '../../jobs/maintenanceJobTypes.ts';
+import { cleanUpJob } from '../../services/maintenanceJobTypes.ts';
 import { createPhoto } from '../createPhoto.ts';
 import { cutDatabaseConnections, setMediaWritable } from './clusterFaults.ts';
 import { FieldClient } from './FieldClient.ts';

@@ -1,6 +1,6 @@
 import { type ServerProcess, spawnServer } from '../../../../dev/server/spawnServer.ts';
 import { startTestServer } from '../../../../dev/test/testServer.ts';
-import { createLogger } from '../../createLogger.ts';
+import { createLogger } from '../../platform/createLogger.ts';
 
 export type Cluster = Awaited<ReturnType<typeof startCluster>>;
 

@@ -10,8 +10,8 @@ import {
   createMissionPayload,
   createPropertyPayload,
 } from '../../../../dev/test/recordPayloads.ts';
-import { createTemporaryDirectory, getTeamDirectory } from '../../dataDirectories.ts';
-import { cleanUpJob } from '../../jobs/maintenanceJobTypes.ts';
+import { createTemporaryDirectory, getTeamDirectory } from '../../platform/dataDirectories.ts';
+import { cleanUpJob } from '../../services/maintenanceJobTypes.ts';
 import { createPhoto } from '../createPhoto.ts';
 import { type ContractFixture, getTimeMinutesAgo } from './contractFixture.ts';
 

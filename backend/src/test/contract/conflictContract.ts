@@ -4,7 +4,7 @@ import type { Compartment } from '@latvus/domain/records/compartment.ts';
 
 import { openLiveSocket } from '../../../../dev/test/liveSocket.ts';
 import { createChange, createCompartmentPayload, createRectangle } from '../../../../dev/test/recordPayloads.ts';
-import { DAY_MS } from '../../durations.ts';
+import { DAY_MS } from '../../platform/durations.ts';
 import { type ContractFixture, getTimeMinutesAgo } from './contractFixture.ts';
 
 const YEAR_MINUTES = 365 * 24 * 60;

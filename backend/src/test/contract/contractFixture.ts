@@ -6,8 +6,8 @@ import type { ApiClient } from '../../../../dev/test/apiClient.ts';
 import { createPropertyPayload } from '../../../../dev/test/recordPayloads.ts';
 import { seedTeamClients } from '../../../../dev/test/seedTeamClients.ts';
 import { startTestServer, type TestServer } from '../../../../dev/test/testServer.ts';
-import { createLogger } from '../../createLogger.ts';
-import { DAY_MS } from '../../durations.ts';
+import { createLogger } from '../../platform/createLogger.ts';
+import { DAY_MS } from '../../platform/durations.ts';
 
 export const TOKEN_LIFETIME_DAYS = 100;
 

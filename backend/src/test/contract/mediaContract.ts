@@ -6,7 +6,7 @@ import { expect, it } from 'vitest';
 
 import { MAX_PHOTO_BYTES } from '@latvus/domain/limits.ts';
 
-import { getTemporaryRoot } from '../../dataDirectories.ts';
+import { getTemporaryRoot } from '../../platform/dataDirectories.ts';
 import { createPhoto } from '../createPhoto.ts';
 import type { ContractFixture } from './contractFixture.ts';
 

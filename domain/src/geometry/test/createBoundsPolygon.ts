@@ -1,6 +1,6 @@
 import type { Polygon } from 'geojson';
 
-import type { Bounds } from '../../records/geometrySchemas.ts';
+import type { Bounds } from '../geometrySchemas.ts';
 
 export function createBoundsPolygon([west, south, east, north]: Bounds): Polygon {
   const ring = [

@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { getReferencePath } from '../../../../dev/test/referenceData.ts';
 import type { Compartment } from '../../records/compartment.ts';
 import type { EditableEntity } from '../../records/entities.ts';
-import type { AreaGeometry } from '../../records/geometrySchemas.ts';
+import type { AreaGeometry } from '../geometrySchemas.ts';
 import { prepareRecord } from '../../records/prepareRecord.ts';
 
 const PROPERTY_ID = randomUUID();

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import type { Polygon, Position } from 'geojson';
 
-import type { AreaGeometry } from '../../records/geometrySchemas.ts';
+import type { AreaGeometry } from '../geometrySchemas.ts';
 import { calculateAreaM2 } from '../area.ts';
 import { calculateLocalScale } from '../ellipsoid.ts';
 

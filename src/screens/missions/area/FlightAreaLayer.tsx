@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 
-import { GeometryLayer } from '../../../components/map/GeometryLayer.tsx';
+import { GeometryLayer } from '../../../components/map/layers/GeometryLayer.tsx';
 import { mapColors } from '../../../theme/theme.ts';
 
 export function FlightAreaLayer({ area }: { area: AreaGeometry }): ReactElement {

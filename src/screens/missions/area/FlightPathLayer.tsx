@@ -1,10 +1,10 @@
 import type { LineString } from 'geojson';
 import { type ReactElement, useMemo } from 'react';
 
-import { createLineLayers, createPointLayer } from '../../../components/map/layerStyles.ts';
-import { GeoJsonOverlay } from '../../../components/map/MapOverlay.tsx';
+import { createLineLayers, createPointLayer } from '../../../components/map/layers/layerStyles.ts';
+import { GeoJsonOverlay } from '../../../components/map/layers/MapOverlay.tsx';
 import { colors } from '../../../theme/theme.ts';
-import { createFeatureCollection } from '../../../utils/geoJson.ts';
+import { createFeatureCollection } from '../../../utils/map/geoJson.ts';
 import { splitFlightLegs } from '../planner/flightLegs.ts';
 
 const TRANSIT_LAYERS = createLineLayers('flight-transit', colors.information, { widthDp: 1.5, isDashed: true });

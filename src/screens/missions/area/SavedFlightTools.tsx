@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { getMissionName } from '@latvus/domain/records/flightMission.ts';
 
-import { MapResultCard } from '../../../components/map/MapResultCard.tsx';
-import { MapToolbar } from '../../../components/map/MapToolbar.tsx';
-import { ToolButton } from '../../../components/map/ToolButton.tsx';
+import { MapResultCard } from '../../../components/map/controls/MapResultCard.tsx';
+import { MapToolbar } from '../../../components/map/controls/MapToolbar.tsx';
+import { ToolButton } from '../../../components/map/controls/ToolButton.tsx';
 import { useAppNavigation, useOpenMap } from '../../../hooks/useAppNavigation.ts';
-import type { MissionProps } from '../createMissionScreen.tsx';
-import { describePlan, getMissionStatus } from '../missionLabels.ts';
+import type { MissionProps } from '../../../components/missions/createMissionScreen.tsx';
+import { describePlan, getMissionStatus } from '../../../components/missions/missionLabels.ts';
 import { useFlightPlan } from '../planner/useFlightPlan.ts';
 import { FlightAreaLayer } from './FlightAreaLayer.tsx';
 import { FlightPathLayer } from './FlightPathLayer.tsx';

@@ -3,12 +3,12 @@ import { useMemo, useState } from 'react';
 
 import { createFlightArea } from '@latvus/domain/flights/flightArea.ts';
 import { containsPosition } from '@latvus/domain/geometry/containment.ts';
-import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 
 import type { ChipOption } from '../../../components/FilterChips.tsx';
-import { useMapPress } from '../../../hooks/useMap.ts';
-import { useAppSelector } from '../../../store/hooks.ts';
-import { selectPropertyRecords, selectRecord } from '../../../store/recordSelectors.ts';
+import { useMapPress } from '../../../hooks/map/useMap.ts';
+import { useAppSelector } from '../../../store/core/hooks.ts';
+import { selectPropertyRecords, selectRecord } from '../../../store/records/recordSelectors.ts';
 import { toggleItem } from '../../../utils/toggleItem.ts';
 import { evaluateRule, type RuleResult } from '../planner/evaluateRule.ts';
 

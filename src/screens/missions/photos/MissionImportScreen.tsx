@@ -16,9 +16,9 @@ import { usePhotoPicker } from '../../../hooks/usePhotoPicker.ts';
 import { useServices } from '../../../hooks/useServices.ts';
 import { type InspectedPhoto, inspectPhotos } from '../../../services/missions/inspectPhotos.ts';
 import { summarizeSelection } from '../../../services/missions/photoSelection.ts';
-import { useAppDispatch } from '../../../store/hooks.ts';
-import { queueMissionPhotos } from '../../../store/missionUploadThunks.ts';
-import type { MissionProps } from '../createMissionScreen.tsx';
+import { useAppDispatch } from '../../../store/core/hooks.ts';
+import { queueMissionPhotos } from '../../../store/missions/missionUploadThunks.ts';
+import type { MissionProps } from '../../../components/missions/createMissionScreen.tsx';
 import { RejectedFiles } from './RejectedFiles.tsx';
 
 const PHOTO_SOURCES = [

@@ -6,9 +6,9 @@ import { formatCount } from '@latvus/domain/units/format.ts';
 import { AppButton } from '../../../components/AppButton.tsx';
 import { AppText } from '../../../components/AppText.tsx';
 import { Card } from '../../../components/Card.tsx';
-import { useAppDispatch } from '../../../store/hooks.ts';
-import { processMission } from '../../../store/missionThunks.ts';
-import type { MissionProps } from '../createMissionScreen.tsx';
+import { useAppDispatch } from '../../../store/core/hooks.ts';
+import { processMission } from '../../../store/missions/missionThunks.ts';
+import type { MissionProps } from '../../../components/missions/createMissionScreen.tsx';
 import { OrthophotoReport } from './OrthophotoReport.tsx';
 import { ProcessingCard } from './ProcessingCard.tsx';
 

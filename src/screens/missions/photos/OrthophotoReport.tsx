@@ -9,9 +9,9 @@ import { FigureGrid, FigureTile } from '../../../components/FigureTile.tsx';
 import { InlineMessage } from '../../../components/InlineMessage.tsx';
 import { useAppNavigation } from '../../../hooks/useAppNavigation.ts';
 import { useUnits } from '../../../hooks/useUnits.ts';
-import { useAppDispatch } from '../../../store/hooks.ts';
-import { shareOrthophoto } from '../../../store/missionThunks.ts';
-import type { MissionProps } from '../createMissionScreen.tsx';
+import { useAppDispatch } from '../../../store/core/hooks.ts';
+import { shareOrthophoto } from '../../../store/missions/missionThunks.ts';
+import type { MissionProps } from '../../../components/missions/createMissionScreen.tsx';
 
 const METRES_PER_INCH = 0.0254;
 

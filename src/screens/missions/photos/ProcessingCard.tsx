@@ -3,10 +3,10 @@ import { type ReactElement, useEffect } from 'react';
 
 import { formatCount } from '@latvus/domain/units/format.ts';
 
-import { useAppDispatch, useAppSelector } from '../../../store/hooks.ts';
-import { refreshMission } from '../../../store/missionThunks.ts';
-import { selectIsOnline } from '../../../store/syncSelectors.ts';
-import type { MissionProps } from '../createMissionScreen.tsx';
+import { useAppDispatch, useAppSelector } from '../../../store/core/hooks.ts';
+import { refreshMission } from '../../../store/missions/missionThunks.ts';
+import { selectIsOnline } from '../../../store/records/syncSelectors.ts';
+import type { MissionProps } from '../../../components/missions/createMissionScreen.tsx';
 import { ProgressCard } from './ProgressCard.tsx';
 
 const POLL_INTERVAL_MS = 4000;

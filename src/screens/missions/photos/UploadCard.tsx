@@ -6,11 +6,11 @@ import { AppButton } from '../../../components/AppButton.tsx';
 import { ButtonRow } from '../../../components/ButtonRow.tsx';
 import { InlineMessage } from '../../../components/InlineMessage.tsx';
 import { useFeedback } from '../../../hooks/useFeedback.ts';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks.ts';
-import type { MissionUploadProgress } from '../../../store/missionUploadSelectors.ts';
-import { discardMissionUpload } from '../../../store/missionUploadThunks.ts';
-import { selectSyncStatus } from '../../../store/syncSelectors.ts';
-import { syncImmediately } from '../../../store/syncThunks.ts';
+import { useAppDispatch, useAppSelector } from '../../../store/core/hooks.ts';
+import type { MissionUploadProgress } from '../../../store/missions/missionUploadSelectors.ts';
+import { discardMissionUpload } from '../../../store/missions/missionUploadThunks.ts';
+import { selectSyncStatus } from '../../../store/records/syncSelectors.ts';
+import { syncImmediately } from '../../../store/records/syncThunks.ts';
 import { ProgressCard } from './ProgressCard.tsx';
 
 export function UploadCard({ missionId, upload }: { missionId: string; upload: MissionUploadProgress }): ReactElement {

@@ -1,10 +1,10 @@
 import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 
 import { useOpenMap } from '../../../hooks/useAppNavigation.ts';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks.ts';
-import { showLayer } from '../../../store/layerSettings.ts';
-import { selectRecord } from '../../../store/recordSelectors.ts';
-import { reportFailure } from '../../../store/reportFailure.ts';
+import { useAppDispatch, useAppSelector } from '../../../store/core/hooks.ts';
+import { showLayer } from '../../../store/layers/layerSettings.ts';
+import { selectRecord } from '../../../store/records/recordSelectors.ts';
+import { reportFailure } from '../../../store/core/reportFailure.ts';
 
 /** Returns a function that opens the Map on the mission's orthophoto, or null while there is none. */
 export function useShowOrthophoto({

@@ -17,10 +17,10 @@ import { InlineMessage } from '../../../components/InlineMessage.tsx';
 import { Screen } from '../../../components/Screen.tsx';
 import { useAppNavigation } from '../../../hooks/useAppNavigation.ts';
 import { useStoredValue } from '../../../hooks/useStoredValue.ts';
-import { useAppDispatch } from '../../../store/hooks.ts';
-import { shareWaypointFile } from '../../../store/missionThunks.ts';
-import { defineStoredValue } from '../../../store/storedValues.ts';
-import type { MissionProps } from '../createMissionScreen.tsx';
+import { useAppDispatch } from '../../../store/core/hooks.ts';
+import { shareWaypointFile } from '../../../store/missions/missionThunks.ts';
+import { defineStoredValue } from '../../../store/core/storedValues.ts';
+import type { MissionProps } from '../../../components/missions/createMissionScreen.tsx';
 import { useFlightPlan } from './useFlightPlan.ts';
 
 const waypointTargetPreference = defineStoredValue<WaypointTarget>('waypointTarget', {

@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 
 import { assessFlight, estimateTreeHeightM } from '@latvus/domain/flights/assessFlight.ts';
 import { BATTERY_DURATION_S, FLIGHT_SPEED_M_PER_S, type FlightPlan } from '@latvus/domain/flights/planFlight.ts';
-import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 import { formatNumber } from '@latvus/domain/units/format.ts';
 
 import { FigureGrid, FigureTile } from '../../../components/FigureTile.tsx';
 import { InlineMessage } from '../../../components/InlineMessage.tsx';
 import { useUnits } from '../../../hooks/useUnits.ts';
-import { useAppSelector } from '../../../store/hooks.ts';
-import { selectPropertyRecords } from '../../../store/recordSelectors.ts';
+import { useAppSelector } from '../../../store/core/hooks.ts';
+import { selectPropertyRecords } from '../../../store/records/recordSelectors.ts';
 import type { Tone } from '../../../theme/theme.ts';
-import { formatFlightArea, formatFlightTime } from '../missionLabels.ts';
+import { formatFlightArea, formatFlightTime } from '../../../components/missions/missionLabels.ts';
 
 interface FlightFiguresProps {
   propertyId: string;

@@ -7,7 +7,7 @@ import { AppButton } from '../../../components/AppButton.tsx';
 import { ButtonRow } from '../../../components/ButtonRow.tsx';
 import { SectionTitle } from '../../../components/SectionTitle.tsx';
 import { useAppNavigation, useOpenMap } from '../../../hooks/useAppNavigation.ts';
-import type { MissionProps } from '../createMissionScreen.tsx';
+import type { MissionProps } from '../../../components/missions/createMissionScreen.tsx';
 import { FlightFigures } from './FlightFigures.tsx';
 import { FlightPreview } from './FlightPreview.tsx';
 import { useFlightPlan } from './useFlightPlan.ts';

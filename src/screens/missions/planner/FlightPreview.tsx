@@ -5,14 +5,14 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { calculateBounds, mergeBounds } from '@latvus/domain/geometry/bounds.ts';
 import { getRings } from '@latvus/domain/geometry/polygons.ts';
-import type { AreaGeometry, Bounds } from '@latvus/domain/records/geometrySchemas.ts';
+import type { AreaGeometry, Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 import { formatCount } from '@latvus/domain/units/format.ts';
 import { clampValue } from '@latvus/domain/utils/clampValue.ts';
 
 import { AppText } from '../../../components/AppText.tsx';
 import { Card } from '../../../components/Card.tsx';
 import { colors, spacing } from '../../../theme/theme.ts';
-import { calculateFitCamera, projectToScreen, type Viewport } from '../../../utils/mapProjection.ts';
+import { calculateFitCamera, projectToScreen, type Viewport } from '../../../utils/map/mapProjection.ts';
 import { splitFlightLegs } from './flightLegs.ts';
 
 const PREVIEW_SIZE = { width: 320, height: 180 };

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { flightMissionSchema, type FlightSettings } from '@latvus/domain/records/flightMission.ts';
 import type { UnitSystem } from '@latvus/domain/units/units.ts';
 
-import { createNumberInputSchema, formatNumberInput } from '../../../components/forms/numberInput.ts';
+import { createNumberInputSchema, formatNumberInput } from '../../../utils/forms/numberInput.ts';
 
 export type FlightFields = FlightSettings & { name: string };
 type FlightFormValues = Record<keyof FlightFields, string>;

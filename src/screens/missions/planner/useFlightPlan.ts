@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { type FlightPlan, planFlight } from '@latvus/domain/flights/planFlight.ts';
 import type { FlightSettings } from '@latvus/domain/records/flightMission.ts';
-import type { AreaGeometry } from '@latvus/domain/records/geometrySchemas.ts';
+import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 
 import { evaluateRule, type RuleResult } from './evaluateRule.ts';
 

@@ -1,6 +1,6 @@
 import { createAppStore } from '../../createAppStore.ts';
-import { selectSessionStatus } from '../../sessionSelectors.ts';
-import { startApp } from '../../startApp.ts';
+import { selectSessionStatus } from '../../core/sessionSelectors.ts';
+import { startApp } from '../../session/startApp.ts';
 import { createDeviceState, createTestServices } from '../createTestServices.ts';
 import { createMemoryKeyValueStore } from '../memoryKeyValueStore.ts';
 

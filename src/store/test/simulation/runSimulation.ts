@@ -1,8 +1,8 @@
 import { createMemoryStorage } from '../../../../dev/fakeServer/memoryStorage.ts';
 import { createChange, createCompartmentPayload, createPropertyPayload } from '../../../../dev/test/recordPayloads.ts';
 import { seedTeam } from '../../../../dev/test/seedTeam.ts';
-import { signIn } from '../../sessionThunks.ts';
-import { discardRejectedGroups } from '../../syncThunks.ts';
+import { signIn } from '../../session/sessionThunks.ts';
+import { discardRejectedGroups } from '../../records/syncThunks.ts';
 import { assertAtomicGroups, assertConvergence, assertNoLostEdits } from './invariants.ts';
 import { Scheduler } from './Scheduler.ts';
 import { SimulatedDevice } from './SimulatedDevice.ts';
@@ -42,7 +42,7 @@ async function createWorld(seed, { createContext = createMemoryStorage, statisti
 }
 
 /** Ends all faults and lets time pass. Nobody presses anything: the engine must catch up by itself. */
-async function settleWorld({ scheduler, devices }) {
+async function runUntilQuiescent({ scheduler, devices }) {
   scheduler.hasFaults = false;
   for (const device of devices) {
     device.writesUntilRestart = Infinity;
@@ -69,7 +69,7 @@ export async function runSimulation(seed, options = {}) {
   }
 
   try {
-    await settleWorld(simulation);
+    await runUntilQuiescent(simulation);
     await assertNoLostEdits(simulation);
     assertAtomicGroups(simulation);
     for (const device of devices) await device.store.dispatch(discardRejectedGroups(listGroupIds(device)));

@@ -1,8 +1,8 @@
 import { createRecord } from '@latvus/domain/records/createRecord.ts';
 
 import { createCompartmentPayload } from '../../../../dev/test/recordPayloads.ts';
-import { saveRecords } from '../../recordThunks.ts';
-import { retryRejectedGroups, syncImmediately } from '../../syncThunks.ts';
+import { saveRecords } from '../../records/recordThunks.ts';
+import { retryRejectedGroups, syncImmediately } from '../../records/syncThunks.ts';
 
 const YEAR_MS = 365 * 24 * 3600 * 1000;
 

@@ -1,7 +1,0 @@
-import type { JSONColumnType } from 'kysely';
-
-import type { PhotoMetadata } from '../orthophoto/photos/photoMetadata.ts';
-
-export interface MissionTables {
-  missionPhotos: { teamId: string; key: string; metadata: JSONColumnType<PhotoMetadata> };
-}

@@ -1,0 +1,29 @@
+import { runMigrations } from 'graphile-worker';
+import { Migrator } from 'kysely';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+
+import { createGraphileLogger } from '../graphileLogger.ts';
+import * as accounts from '../../migrations/001-accounts.ts';
+import * as records from '../../migrations/002-records.ts';
+import * as layers from '../../migrations/003-layers.ts';
+import * as missions from '../../migrations/004-missions.ts';
+import * as operations from '../../migrations/005-operations.ts';
+import type { Database } from './databaseSchema.ts';
+
+const MIGRATIONS = {
+  '001-accounts': accounts,
+  '002-records': records,
+  '003-layers': layers,
+  '004-missions': missions,
+  '005-operations': operations,
+};
+
+/** Safe to call from several processes at once. */
+export async function migrateDatabase(database: Database, pool: Pool, logger: Logger): Promise<void> {
+  const migrator = new Migrator({ db: database, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error, results = [] } = await migrator.migrateToLatest();
+  if (error) throw error;
+  for (const { migrationName } of results) logger.info({ migrationName }, 'migration applied');
+  await runMigrations({ pgPool: pool, logger: createGraphileLogger(logger) });
+}

@@ -1,0 +1,92 @@
+import { runWithKernelMemory } from '../kernels/kernels.ts';
+import type { Point } from '../math/pointIndex.ts';
+import { allocateSkylineMatrix, solveSkylineSystem } from '../math/skylineMatrix.ts';
+import { projectPoint } from '../cameras/camera.ts';
+import type { CameraPrior } from '../cameras/cameraPriors.ts';
+import { calculateCauchyCost, calculateCauchyWeight } from './cauchyLoss.ts';
+import { applyCameraStep, createParameterLayout } from './parameters.ts';
+import { listPriorResiduals, type PriorModel } from './priorResiduals.ts';
+import type { PriorSigmas } from './priorSigmas.ts';
+import { addReprojectionErrors, applyPointStep, type Bundle, type CameraSystem } from './schurComplement.ts';
+
+const MAX_ITERATION_COUNT = 15;
+/** GPS constrains the block about 10⁻⁶ as strongly as the photos do, so more damping would hide it. */
+const MIN_DAMPING = 1e-9;
+const MIN_COST_REDUCTION = 0.005;
+
+interface Problem extends CameraSystem, PriorModel {
+  lossScalePx: number;
+  /** Variance of the reprojection errors in px², by which the priors are scaled instead of dividing those errors. */
+  priorWeight: number;
+}
+
+function calculateCost(problem: Problem, { cameras, tracks, positions }: Bundle): number {
+  const { lossScalePx, priorWeight } = problem;
+  const projection: Point = [NaN, NaN];
+  let cost = 0;
+  for (let track = 0; track < tracks.offsets.length - 1; track++) {
+    for (let observation = tracks.offsets[track]; observation < tracks.offsets[track + 1]; observation++) {
+      const camera = cameras[tracks.cameraIndices[observation]];
+      projectPoint(camera, positions[3 * track], positions[3 * track + 1], positions[3 * track + 2], projection);
+      const errorX = projection[0] - tracks.imagePoints[2 * observation];
+      const errorY = projection[1] - tracks.imagePoints[2 * observation + 1];
+      cost += calculateCauchyCost(errorX * errorX + errorY * errorY, lossScalePx);
+    }
+  }
+  return listPriorResiduals(problem, cameras).reduce(
+    (sum, [, error, sigma, lossScale]) => sum + priorWeight * calculateCauchyCost((error / sigma) ** 2, lossScale),
+    cost,
+  );
+}
+
+/** Returns `bundle` itself when the damped system is singular. */
+function takeStep(problem: Problem, bundle: Bundle, damping: number): Bundle {
+  const { layout, matrix, vector, lossScalePx, priorWeight } = problem;
+  matrix.values.fill(0);
+  vector.fill(0);
+  addReprojectionErrors(problem, bundle, lossScalePx);
+  for (const [parameter, error, sigma, lossScale] of listPriorResiduals(problem, bundle.cameras)) {
+    const weight = (priorWeight * calculateCauchyWeight((error / sigma) ** 2, lossScale)) / sigma ** 2;
+    matrix.values[matrix.rowOffsets[parameter] + parameter] += weight;
+    vector[parameter] -= weight * error;
+  }
+  for (const [row, offset] of matrix.rowOffsets.entries()) matrix.values[offset + row] *= 1 + damping;
+  if (!solveSkylineSystem(matrix, vector)) return bundle;
+  return {
+    tracks: bundle.tracks,
+    positions: applyPointStep(problem, bundle, lossScalePx),
+    cameras: applyCameraStep(bundle.cameras, layout, vector),
+  };
+}
+
+/** Levenberg–Marquardt adjustment of poses, lenses and points. Errors above `lossScalePx` count as outliers. */
+export function adjustBundle(
+  initialBundle: Bundle,
+  priors: CameraPrior[],
+  sigmas: PriorSigmas,
+  lossScalePx: number,
+): Bundle {
+  return runWithKernelMemory(() => {
+    const layout = createParameterLayout(priors, initialBundle.tracks);
+    const matrix = allocateSkylineMatrix(layout.firstColumns);
+    const vector = new Float64Array(layout.firstColumns.length);
+    const problem = { priors, sigmas, layout, matrix, vector, lossScalePx, priorWeight: lossScalePx ** 2 };
+    let bundle = initialBundle;
+    let cost = calculateCost(problem, bundle);
+    let damping = MIN_DAMPING;
+    for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
+      let candidate = takeStep(problem, bundle, damping);
+      let candidateCost = calculateCost(problem, candidate);
+      if (candidateCost > cost) {
+        // A step that rotates the whole block leaves second-order errors, which one more step removes.
+        candidate = takeStep(problem, candidate, damping);
+        candidateCost = calculateCost(problem, candidate);
+      }
+      const hasConverged = Math.abs(candidateCost - cost) < MIN_COST_REDUCTION * cost && candidate !== bundle;
+      damping = candidateCost < cost ? Math.max(MIN_DAMPING, damping / 30) : damping * 300;
+      if (candidateCost < cost) [bundle, cost] = [candidate, candidateCost];
+      if (hasConverged) break;
+    }
+    return bundle;
+  });
+}

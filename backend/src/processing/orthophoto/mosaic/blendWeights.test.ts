@@ -1,0 +1,26 @@
+import { expect, test } from 'vitest';
+
+import { rotateMatrix } from '../math/vector3.ts';
+import { type Camera, createNadirRotation } from '../cameras/camera.ts';
+import { createCamera, createExactSurvey } from '../test/simulatedFlight.ts';
+import { createApproximateScene } from './approximateScene.ts';
+import { calculateBlendWeights } from './blendWeights.ts';
+
+function calculateWeights(cameras: Camera[], x: number) {
+  const scene = createApproximateScene(createExactSurvey(cameras), cameras, 100);
+  return calculateBlendWeights(scene, Float64Array.of(x, 0, 0), 1).viewWeights.map(({ weights }) => weights[0] ?? 0);
+}
+
+test.each([
+  [15, [1, 0]],
+  [20, [0.5, 0.5]],
+  [25, [0, 1]],
+  [200, [0, 0]],
+])('weights photos taken at 0 m and 40 m, at %i m, as %j', (x, expected) => {
+  expect(calculateWeights([createCamera([0, 0, -100]), createCamera([40, 0, -100])], x)).toEqual(expected);
+});
+
+test('skips a nearer camera that looks away', () => {
+  const rotation = rotateMatrix(createNadirRotation(0), [0.55, 0, 0]);
+  expect(calculateWeights([createCamera([0, 0, -100], { rotation }), createCamera([60, 0, -100])], 0)).toEqual([0, 1]);
+});

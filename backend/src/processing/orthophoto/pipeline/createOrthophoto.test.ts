@@ -1,0 +1,87 @@
+import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { fromFile } from 'geotiff';
+import proj4 from 'proj4';
+import type { Sharp } from 'sharp';
+import { expect, test } from 'vitest';
+
+import { getReferencePath, hasReferenceData } from '../../../../../dev/test/referenceData.ts';
+import { createTestDirectory } from '../../../../../dev/test/scratchDirectories.ts';
+import { inspectPhoto } from '../photos/inspectPhoto.ts';
+import { createFlatImage, createGpsTags, createPhoto, createTexture, getGridPosition } from '../test/testPhotos.ts';
+import { createOrthophoto } from './createOrthophoto.ts';
+
+async function processDirectory(photoDirectory: string) {
+  const filePaths = (await readdir(photoDirectory)).map((fileName) => join(photoDirectory, fileName));
+  const photos = await Promise.all(
+    filePaths.map(async (filePath, index) => createPhoto(index, { ...(await inspectPhoto(filePath)), filePath })),
+  );
+  const [cacheDirectory, outputDirectory] = [createTestDirectory(), createTestDirectory()];
+  return {
+    ...(await createOrthophoto({ cacheDirectory }, { photos, plannedAltitudeM: 80, outputDirectory })),
+    outputDirectory,
+  };
+}
+
+async function processImages(createImage: (index: number) => Sharp, getPosition = getGridPosition) {
+  const directory = createTestDirectory();
+  for (let index = 0; index < 25; index++) {
+    await createImage(index)
+      .withExifMerge(createGpsTags(...getPosition(index)))
+      .toFile(join(directory, `${100 + index}.jpg`));
+  }
+  return processDirectory(directory);
+}
+
+async function readGeoTiffPixel(outputDirectory: string, position: number[]) {
+  const tiff = await fromFile(join(outputDirectory, 'orthophoto.tif'));
+  const image = await tiff.getImage();
+  const [x, y] = proj4('EPSG:3857', position).map((value, axis) =>
+    Math.floor((value - image.getOrigin()[axis]) / image.getResolution()[axis]),
+  );
+  const pixel = await image.readRasters({ window: [x, y, x + 1, y + 1], interleave: true });
+  await tiff.close();
+  return [...pixel];
+}
+
+test.each([
+  ['25 unrelated pictures', (index: number) => createTexture(index)],
+  ['25 copies of one picture', () => createTexture(1)],
+  ['one-pixel photos', () => createFlatImage(1, 1)],
+  ['mixed sizes and shapes', (index: number) => createFlatImage([2000, 1, 300][index % 3], [900, 2][index % 2])],
+])('places %s by GPS', async (_, createImage) => {
+  const { report } = await processImages(createImage);
+  expect(report).toMatchObject({ quality: 'approximate', usedPhotoCount: 25, gpsResidualM: null });
+});
+
+test('shows each photo at its position in the GeoTIFF, and omits one that is far away', async () => {
+  const { report, tileSet, outputDirectory } = await processImages(
+    (index) => createFlatImage(64, 48, index === 12 ? '#fff' : '#000'),
+    (index) => (index === 3 ? [-120, -45] : getGridPosition(index)),
+  );
+  expect(report).toMatchObject({ photoCount: 25, usedPhotoCount: 24 });
+  expect(tileSet.bounds).toEqual([24.5, 60.3, 24.5, 60.3].map((degrees) => expect.closeTo(degrees)));
+  expect(await readGeoTiffPixel(outputDirectory, getGridPosition(12))).toEqual([255, 255, 255, 255]);
+  expect(await readGeoTiffPixel(outputDirectory, getGridPosition(13))).toEqual([0, 0, 0, 255]);
+});
+
+test('renders photos that share one position', async () => {
+  const { outputDirectory } = await processImages(
+    () => createFlatImage(64, 48, '#808080'),
+    () => getGridPosition(0),
+  );
+  expect(await readGeoTiffPixel(outputDirectory, getGridPosition(0))).toEqual([128, 128, 128, 255]);
+});
+
+test.each([
+  ['a degree apart', (index: number): [number, number] => [24 + index, 60]],
+  ['beyond the edge of the map', (): [number, number] => [24, 89]],
+])('fails with a reason for positions %s', async (_, getPosition) => {
+  await expect(processImages(() => createFlatImage(), getPosition)).rejects.toMatchObject({ code: 'scatteredPhotos' });
+});
+
+test.skipIf(!hasReferenceData)('aligns the Brighton Beach survey', async () => {
+  const { report } = await processDirectory(getReferencePath('drone/brighton-beach'));
+  expect(report).toMatchObject({ quality: 'aligned', usedPhotoCount: 18 });
+  expect(report.gpsResidualM).toBeLessThan(1);
+});

@@ -1,0 +1,38 @@
+import { runConcurrently } from '@latvus/domain/utils/runConcurrently.ts';
+
+import { createWorkerPool, type WorkerPool } from '../../../platform/threads/createWorkerPool.ts';
+import type * as OrthophotoTasks from './orthophotoWorker.ts';
+
+export interface PipelineContext {
+  /** Holds the features and matches of one mission between runs. */
+  cacheDirectory: string;
+  signal?: AbortSignal;
+  reportProgress?: (progressPct: number) => Promise<void>;
+}
+
+let pool: WorkerPool<typeof OrthophotoTasks> | undefined;
+
+/**
+ * All missions of a process share one thread per core, which bounds memory and keeps the compiled code between the
+ * photos of an upload. Idle threads exit by themselves and do not keep the process alive.
+ */
+export function getOrthophotoPool(): WorkerPool<typeof OrthophotoTasks> {
+  pool ??= createWorkerPool(new URL('./orthophotoWorker.ts', import.meta.url));
+  return pool;
+}
+
+/** Processes `items` on all threads while the progress goes from `startPct` to `endPct`. */
+export async function runStage<Item>(
+  { signal, reportProgress }: PipelineContext,
+  [startPct, endPct]: [number, number],
+  items: Item[],
+  processItem: (item: Item) => Promise<void>,
+): Promise<void> {
+  let completedCount = 0;
+  await runConcurrently(items, getOrthophotoPool().threadCount, async (item) => {
+    signal?.throwIfAborted();
+    await processItem(item);
+    await reportProgress?.(startPct + (++completedCount / items.length) * (endPct - startPct));
+  });
+  if (items.length === 0) await reportProgress?.(endPct);
+}

@@ -1,0 +1,67 @@
+import { createDisjointSets, findRoot, mergeSets } from '../math/disjointSets.ts';
+import { calculateMedian } from '../math/statistics.ts';
+import { createAlignedScene } from '../mosaic/alignedScene.ts';
+import { createApproximateScene } from '../mosaic/approximateScene.ts';
+import type { Scene } from '../mosaic/scene.ts';
+import type { Survey } from '../photos/survey.ts';
+import { alignCameras } from '../reconstruction/alignCameras.ts';
+import { createCameraPriors } from '../cameras/cameraPriors.ts';
+import { estimateFlightHeight, initializeCameras } from '../reconstruction/initialCameras.ts';
+import { type AlignmentFailure, assessAlignment, meetsUsablePhotoThreshold } from '../reconstruction/qualityGate.ts';
+import { buildTracks, type MatchedPair } from '../matching/tracks.ts';
+
+// A pair that implies a height outside this range has a wrong GPS tag, or is the same picture twice.
+const MIN_FLIGHT_HEIGHT_M = 5;
+const MAX_FLIGHT_HEIGHT_M = 1000;
+/** Fewer connected photos have too few GPS positions to fix their tilt and scale. */
+const MIN_COMPONENT_SIZE = 6;
+
+export type Reconstruction = { scene: Scene } & (
+  { failure: null; gpsResidualM: number } | { failure: AlignmentFailure }
+);
+
+function removeSmallComponents(pairs: MatchedPair[], photoCount: number): MatchedPair[] {
+  const parents = createDisjointSets(photoCount);
+  for (const { firstIndex, secondIndex } of pairs) mergeSets(parents, firstIndex, secondIndex);
+  return pairs.filter(({ firstIndex }) => -parents[findRoot(parents, firstIndex)] >= MIN_COMPONENT_SIZE);
+}
+
+function countLinkedPhotos(pairs: MatchedPair[]): number {
+  return new Set(pairs.flatMap((pair) => [pair.firstIndex, pair.secondIndex])).size;
+}
+
+/** Returns an aligned scene if the photos pass the quality gate, and otherwise one that is placed by GPS. */
+export function reconstructScene(
+  survey: Survey,
+  featurePoints: Float32Array[],
+  matchedPairs: MatchedPair[],
+  plannedAltitudeM: number,
+): Reconstruction {
+  const priors = createCameraPriors(survey);
+  const getHeightM = (pair: MatchedPair): number => estimateFlightHeight(pair, priors);
+  const plausiblePairs = matchedPairs
+    .filter((pair) => getHeightM(pair) > MIN_FLIGHT_HEIGHT_M && getHeightM(pair) < MAX_FLIGHT_HEIGHT_M)
+    .sort((first, second) => second.featureIndices.length - first.featureIndices.length);
+  const pairs = removeSmallComponents(plausiblePairs, priors.length);
+  const taggedHeightM = calculateMedian(survey.photos.flatMap((photo) => photo.relativeAltitudeM ?? []));
+  const isLinked = meetsUsablePhotoThreshold(countLinkedPhotos(pairs), priors.length);
+  const flightHeightM = isLinked ? calculateMedian(pairs.map(getHeightM)) : taggedHeightM || plannedAltitudeM;
+  const initialCameras = initializeCameras(priors, pairs, flightHeightM);
+  const createApproximateResult = (failure: AlignmentFailure): Reconstruction => ({
+    failure,
+    scene: createApproximateScene(survey, initialCameras, flightHeightM),
+  });
+  if (!isLinked) {
+    const hasMatches = meetsUsablePhotoThreshold(
+      countLinkedPhotos(removeSmallComponents(matchedPairs, priors.length)),
+      priors.length,
+    );
+    return createApproximateResult(hasMatches ? 'inconsistentGps' : 'tooFewMatches');
+  }
+
+  const tracks = buildTracks(featurePoints, pairs);
+  const bundle = alignCameras(initialCameras, priors, tracks, flightHeightM);
+  const { failure, registeredIndices, gpsResidualM } = assessAlignment(bundle, tracks, bundle.priors);
+  if (failure) return createApproximateResult(failure);
+  return { failure, gpsResidualM, scene: createAlignedScene(survey, bundle, registeredIndices) };
+}

@@ -1,0 +1,68 @@
+import { adjustBundle } from '../adjustment/adjustBundle.ts';
+import { estimatePriorSigmas, INITIAL_PRIOR_SIGMAS } from '../adjustment/priorSigmas.ts';
+import type { Bundle } from '../adjustment/schurComplement.ts';
+import { removeAltitudeJumps } from '../cameras/altitudeJumps.ts';
+import { type Camera, intersectGround } from '../cameras/camera.ts';
+import type { CameraPrior } from '../cameras/cameraPriors.ts';
+import { selectTracks } from '../tiePoints/selectTracks.ts';
+import { listObservations, type Tracks } from '../matching/tracks.ts';
+import { type TiePoints, triangulateTracks } from '../tiePoints/triangulation.ts';
+
+/** An unknown tilt of 5° moves image points by 100 px. */
+const INITIAL_LOSS_SCALE_PX = 50;
+const COARSE_LOSS_SCALE_PX = 3;
+const FINE_LOSS_SCALE_PX = 1;
+const COARSE_OBSERVATIONS_PER_CELL = 2;
+const FINE_OBSERVATIONS_PER_CELL = 6;
+const MAX_REPROJECTION_ERROR_PX = 2;
+
+/** Triangulation is unreliable while tilts are unknown, so the first estimate of each point is on level ground. */
+function initializePointsOnGround(cameras: Camera[], tracks: Tracks, flightHeightM: number): TiePoints {
+  const { offsets, cameraIndices, imagePoints } = tracks;
+  const positions = new Float64Array(3 * (offsets.length - 1));
+  for (let trackIndex = 0; trackIndex < offsets.length - 1; trackIndex++) {
+    const observations = listObservations(tracks, trackIndex);
+    for (const index of observations) {
+      const point = intersectGround(
+        cameras[cameraIndices[index]],
+        imagePoints[2 * index],
+        imagePoints[2 * index + 1],
+        flightHeightM,
+      );
+      for (let axis = 0; axis < 3; axis++) positions[3 * trackIndex + axis] += point[axis] / observations.length;
+    }
+  }
+  return { tracks, positions };
+}
+
+/**
+ * Adjusts the cameras from coarse to fine on subsets of `tracks`, then triangulates all tracks that agree.
+ * The returned priors lack the altitudes that were found to be wrong.
+ */
+export function alignCameras(
+  initialCameras: Camera[],
+  taggedPriors: CameraPrior[],
+  tracks: Tracks,
+  flightHeightM: number,
+): Bundle & { priors: CameraPrior[] } {
+  let [cameras, priors] = [initialCameras, taggedPriors];
+  const adjustCameras = (
+    { tracks, positions }: TiePoints,
+    lossScalePx: number,
+    sigmas = INITIAL_PRIOR_SIGMAS,
+  ): void => {
+    cameras = adjustBundle({ tracks, positions, cameras }, priors, sigmas, lossScalePx).cameras;
+  };
+  const coarseTracks = selectTracks(tracks, priors, COARSE_OBSERVATIONS_PER_CELL);
+  const linkedIndices = new Set(coarseTracks.cameraIndices);
+  // The initial cameras reveal only large jumps, and the adjusted ones reveal the rest.
+  priors = removeAltitudeJumps(priors, cameras, linkedIndices);
+  adjustCameras(initializePointsOnGround(cameras, coarseTracks, flightHeightM), INITIAL_LOSS_SCALE_PX);
+  priors = removeAltitudeJumps(priors, cameras, linkedIndices);
+  adjustCameras(triangulateTracks(cameras, coarseTracks, INITIAL_LOSS_SCALE_PX), COARSE_LOSS_SCALE_PX);
+
+  const fineTracks = selectTracks(tracks, priors, FINE_OBSERVATIONS_PER_CELL);
+  const sigmas = estimatePriorSigmas(cameras, priors);
+  adjustCameras(triangulateTracks(cameras, fineTracks, 3 * COARSE_LOSS_SCALE_PX), FINE_LOSS_SCALE_PX, sigmas);
+  return { ...triangulateTracks(cameras, tracks, MAX_REPROJECTION_ERROR_PX), cameras, priors };
+}

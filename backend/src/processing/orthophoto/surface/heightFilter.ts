@@ -1,0 +1,38 @@
+import { calculateQuantile } from '../math/statistics.ts';
+import { filterTracks, listObservations } from '../matching/tracks.ts';
+import type { TiePoints } from '../tiePoints/triangulation.ts';
+
+/** A lone tree of this height on open ground still passes the filter. */
+const MAX_TREE_HEIGHT_M = 35;
+/** Quartiles need only a sample of the tracks. */
+const TRACK_STRIDE = 4;
+
+/**
+ * Removes points far above or below the others in their photos. Rows of planted trees or parked cars can match one
+ * row off along the flight line, which gives a whole cluster with no reprojection error at a wrong height.
+ */
+export function removeImplausibleHeights({ tracks, positions }: TiePoints, cameraCount: number): TiePoints {
+  const samples = Array.from({ length: cameraCount }, (): number[] => []);
+  for (let trackIndex = 0; 3 * trackIndex < positions.length; trackIndex += TRACK_STRIDE) {
+    for (const index of listObservations(tracks, trackIndex)) {
+      samples[tracks.cameraIndices[index]].push(positions[3 * trackIndex + 2]);
+    }
+  }
+  const ranges = samples.map((values) => {
+    const [lower, upper] = [calculateQuantile(values, 0.25), calculateQuantile(values, 0.75)];
+    return { center: (lower + upper) / 2, radius: upper - lower + MAX_TREE_HEIGHT_M };
+  });
+
+  const keptPositions = new Float64Array(positions.length);
+  let length = 0;
+  const keptTracks = filterTracks(tracks, (trackIndex) => {
+    const observations = listObservations(tracks, trackIndex);
+    for (const index of observations) {
+      const { center, radius } = ranges[tracks.cameraIndices[index]];
+      if (Math.abs(positions[3 * trackIndex + 2] - center) > radius) return [];
+    }
+    for (let axis = 0; axis < 3; axis++) keptPositions[length++] = positions[3 * trackIndex + axis];
+    return observations;
+  });
+  return { tracks: keptTracks, positions: keptPositions.subarray(0, length) };
+}

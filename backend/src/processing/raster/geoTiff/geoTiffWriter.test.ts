@@ -1,0 +1,51 @@
+import { join } from 'node:path';
+import { fromFile } from 'geotiff';
+import { expect, test } from 'vitest';
+
+import { writeGeoTiff } from '../../../../../dev/support/writeGeoTiff.ts';
+import { createSuiteDirectory } from '../../../../../dev/test/scratchDirectories.ts';
+import { encodeGeoTiffTile, streamGeoTiff } from './geoTiffWriter.ts';
+
+const directory = createSuiteDirectory();
+
+const grid = { widthPx: 300, heightPx: 270, epsgCode: 3067, originX: 360_000, originY: 6_690_000, pixelSize: 0.5 };
+
+test('round-trips RGBA pixels and georeferencing across partial tiles', async () => {
+  const filePath = join(directory, 'rgba.tif');
+  const pixels = Uint8Array.from({ length: 300 * 270 * 4 }, (_, index) => (index * index) % 251);
+  await writeGeoTiff(filePath, { ...grid, pixelFormat: 'rgba' }, pixels);
+
+  const tiff = await fromFile(filePath);
+  const image = await tiff.getImage();
+  expect(tiff.bigTiff).toBe(false);
+  expect(image.getGeoKeys()).toMatchObject({ ProjectedCSTypeGeoKey: 3067 });
+  expect(image.getBoundingBox()).toEqual([360_000, 6_689_865, 360_150, 6_690_000]);
+  expect(Buffer.from(await image.readRasters({ interleave: true })).equals(pixels)).toBe(true);
+  await tiff.close();
+});
+
+test('round-trips a float band with its nodata value', async () => {
+  const filePath = join(directory, 'float.tif');
+  const pixels = Float32Array.from({ length: 300 * 270 }, (_, index) => index / 4);
+  await writeGeoTiff(filePath, { ...grid, pixelFormat: 'float32', noDataValue: -9999 }, pixels);
+
+  const tiff = await fromFile(filePath);
+  const image = await tiff.getImage();
+  expect(image.getGDALNoData()).toBe(-9999);
+  expect((await image.readRasters({ interleave: true })).every((value, index) => value === pixels[index])).toBe(true);
+  await tiff.close();
+});
+
+test('uses BigTIFF above 4 GB of pixels and leaves omitted tiles transparent', async () => {
+  const filePath = join(directory, 'big.tif');
+  await streamGeoTiff(filePath, { ...grid, widthPx: 40_000, heightPx: 40_000, pixelFormat: 'rgba' }, (writeTile) =>
+    writeTile(100, 150, encodeGeoTiffTile(new Uint8Array(256 * 256 * 4).fill(200))),
+  );
+
+  const tiff = await fromFile(filePath);
+  const window = [25_599, 38_400, 25_601, 38_401];
+  expect(tiff.bigTiff).toBe(true);
+  const pixels = await (await tiff.getImage()).readRasters({ window, interleave: true });
+  expect([...pixels]).toEqual([0, 0, 0, 0, 200, 200, 200, 200]);
+  await tiff.close();
+});

@@ -1,0 +1,36 @@
+import { type DecodeTask, decodeWindow } from '../geoTiff/decodeWindow.ts';
+import { colorHeights } from '../heights/colorHeights.ts';
+import { type HeightStatistics, removeImplausibleHeights } from '../heights/heightStatistics.ts';
+import { viewHeights } from '../pixelBuffers.ts';
+import { openPixelFile, type PixelFile, writePixelWindow } from '../pixelFile.ts';
+import type { PixelGrid } from '../pixelGrid.ts';
+import { buildTileTree, type TileTree } from '../tiles/buildTileTree.ts';
+import { writeTile } from '../tiles/tileFiles.ts';
+import { warpTile } from '../tiles/warpTile.ts';
+
+export { downsampleTileTree } from '../tiles/downsampleTileTree.ts';
+
+/** Decodes one window of a GeoTIFF into `pixelFile`. Returns statistics for heights only. */
+export async function unpackWindow(task: DecodeTask & { pixelFile: PixelFile }): Promise<HeightStatistics | null> {
+  const pixels = await decodeWindow(task);
+  const statistics = task.pixelFile.hasHeights ? removeImplausibleHeights(viewHeights(pixels)) : null;
+  writePixelWindow(task.pixelFile, task.window, pixels);
+  return statistics;
+}
+
+/** Writes all tiles of `tree` from `pixelFile`. */
+export async function renderTileTree(tree: TileTree & { pixelFile: PixelFile; grid: PixelGrid }): Promise<void> {
+  const { directory, pixelFile, grid } = tree;
+  const reader = openPixelFile(pixelFile);
+  try {
+    await buildTileTree(tree, async (tile) => {
+      const pixels = warpTile(tile, grid, pixelFile, (window) =>
+        pixelFile.hasHeights ? colorHeights(reader.readWindow(window)) : reader.readWindow(window),
+      );
+      if (pixels) await writeTile(directory, tile, new Uint8Array(pixels.buffer));
+      return pixels;
+    });
+  } finally {
+    reader.close();
+  }
+}

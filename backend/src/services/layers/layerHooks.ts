@@ -1,0 +1,32 @@
+import type { Compartment } from '@latvus/domain/records/compartment.ts';
+
+import type { TeamTransaction } from '../teamTransaction.ts';
+import { enqueueHeightRecalculation } from './heightJob.ts';
+
+/** Runs in the push transaction that created, restored or reshaped `compartments`. */
+export async function handleCompartmentGeometryChanges(
+  transaction: TeamTransaction,
+  compartments: Compartment[],
+): Promise<void> {
+  const compartmentIds = compartments.map(({ id }) => id);
+  if (compartmentIds.length === 0) return;
+  const layers = await transaction.repositories.records.listByEntity(transaction.teamId, 'mapLayer');
+  // A restored compartment may still hold the height of a layer that has been removed.
+  const hasHeights = compartments.some(({ rasterHeightM }) => rasterHeightM !== null);
+  if (hasHeights || layers.some(({ kind }) => kind === 'treeHeight')) {
+    await enqueueHeightRecalculation(transaction, compartmentIds);
+  }
+}
+
+/** Runs in the transaction that creates the team. */
+export async function handleTeamCreation({
+  repositories,
+  now,
+  serverUpdatedAt,
+  saveRecords,
+}: TeamTransaction): Promise<void> {
+  const layers = await repositories.layers.listShared();
+  await saveRecords(
+    layers.map((layer) => ({ entity: 'mapLayer', record: { ...layer, updatedAt: now, serverUpdatedAt } })),
+  );
+}

@@ -1,0 +1,19 @@
+import { join } from 'node:path';
+
+import { getTemporaryRoot, listEntriesModifiedBefore, removeDirectory } from '../../platform/dataDirectories.ts';
+import { addDays } from '../../platform/durations.ts';
+import { deleteUnreferencedMedia } from './deleteUnreferencedMedia.ts';
+import type { ServerContext } from '../serverContext.ts';
+
+export async function deleteExpiredData(context: ServerContext): Promise<void> {
+  const { sessions, invitations, notices, outcomes, teams } = context.repositories;
+  const now = context.clock.now().toISOString();
+  for (const repository of [sessions, invitations, notices, outcomes]) await repository.deleteExpired(now);
+
+  const temporaryRoot = getTemporaryRoot(context.settings.dataDirectory);
+  for (const name of await listEntriesModifiedBefore(temporaryRoot, addDays(now, -1))) {
+    await removeDirectory(join(temporaryRoot, name));
+  }
+
+  for (const teamId of await teams.listIds()) await deleteUnreferencedMedia(context, teamId);
+}

@@ -1,0 +1,42 @@
+import { addDays } from '../../platform/durations.ts';
+import type { MediaFile } from '../../repositories/mediaRepository.ts';
+import type { ServerContext } from '../serverContext.ts';
+import { runTeamTransaction, type TeamTransaction } from '../teamTransaction.ts';
+
+const RETENTION_DAYS = 30;
+
+/** Soft-deleted records and overwrite notices count as references, because either can be restored. */
+async function createReferenceCheck({ repositories, teamId }: TeamTransaction): Promise<(file: MediaFile) => boolean> {
+  const { records, notices } = repositories;
+  const damageRecords = await records.listByEntity(teamId, 'damageRecord', { includeDeleted: true });
+  const missions = await records.listByEntity(teamId, 'flightMission', { includeDeleted: true });
+  const keys = new Set([
+    ...damageRecords.flatMap(({ photoKeys }) => photoKeys),
+    ...(await notices.listPhotoKeys(teamId)),
+  ]);
+  const missionIds = new Set(missions.map(({ id }) => id));
+  return (file) => keys.has(file.key) || missionIds.has(file.recordId);
+}
+
+/** Deletes photos that have had no reference for 30 days, and equally old files whose upload never committed. */
+export async function deleteUnreferencedMedia(context: ServerContext, teamId: string): Promise<void> {
+  const cutoff = addDays(context.clock.now(), -RETENTION_DAYS);
+  const getKeys = (files: MediaFile[]): string[] => files.map(({ key }) => key);
+
+  const oldFileIds = await context.mediaStore.listFileIds(teamId, cutoff);
+  if (oldFileIds.length === 0 && (await context.repositories.media.listByTeam(teamId)).length === 0) return;
+
+  const retainedFileIds = await runTeamTransaction(context, teamId, async (transaction) => {
+    const { media } = transaction.repositories;
+    const isReferenced = await createReferenceCheck(transaction);
+    const isRetained = (file: MediaFile): boolean => isReferenced(file) || file.referencedAt >= cutoff;
+    const files = await media.listByTeam(teamId);
+    await media.markReferenced(teamId, getKeys(files.filter(isReferenced)), transaction.now);
+    await media.deleteByKeys(teamId, getKeys(files.filter((file) => !isRetained(file))));
+    return new Set(files.filter(isRetained).map(({ fileId }) => fileId));
+  });
+
+  for (const fileId of oldFileIds) {
+    if (!retainedFileIds.has(fileId)) await context.mediaStore.deleteFile({ teamId, fileId });
+  }
+}

@@ -1,0 +1,65 @@
+import sharp from 'sharp';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+
+import { generateSurvey } from '../../../../dev/demoForest/survey/generateSurvey.ts';
+import { createTeamAdmin } from '../../../../dev/test/apiClient.ts';
+import { hasReferenceData } from '../../../../dev/test/referenceData.ts';
+import { createTestDirectory } from '../../../../dev/test/scratchDirectories.ts';
+import { startTestServer, type TestServer } from '../../../../dev/test/testServer.ts';
+import { calculateQuantile } from '../../processing/orthophoto/math/statistics.ts';
+import {
+  measureMarkerErrorsM,
+  paintMarkers,
+  selectVisibleCheckpoints,
+} from '../../processing/orthophoto/test/markers.ts';
+import { createMission } from '../../processing/orthophoto/test/missionClient.ts';
+import { listReferencePhotos, readZooCheckpoints } from '../../processing/orthophoto/test/referenceSurveys.ts';
+
+vi.setConfig({ testTimeout: 400_000 });
+
+let server: TestServer;
+beforeAll(async () => {
+  server = await startTestServer({ hasWorker: true });
+});
+afterAll(() => server.stop());
+
+async function processSurvey(photos: (string | Promise<Uint8Array>)[], checkpoints = []) {
+  const mission = await createMission(await createTeamAdmin(server.url), { name: 'North block' });
+  await mission.uploadPhotos(photos);
+  const { processingReport } = await mission.processPhotos();
+  const errorsM = await measureMarkerErrorsM(await mission.createTileReader(), checkpoints);
+  const [medianErrorM, p90ErrorM] = [0.5, 0.9].map((fraction) => calculateQuantile(errorsM, fraction));
+  return { ...processingReport, medianErrorM, p90ErrorM, layer: await mission.getLayer() };
+}
+
+test('matches the truth of the generated survey, with one photo rotated by EXIF and two resized', async () => {
+  const survey = await generateSurvey({ outputDirectory: createTestDirectory(), photoCount: 25 });
+  const checkpoints = selectVisibleCheckpoints(survey);
+  const photos = await paintMarkers(survey.photoPaths, checkpoints, createTestDirectory());
+  const [rotated, enlarged, reduced] = photos.splice(11, 3).map((path) => sharp(path).keepExif());
+  const variants = [rotated.rotate(270).withMetadata({ orientation: 6 }), enlarged.resize(4000), reduced.resize(1000)];
+
+  const result = await processSurvey([...photos, ...variants.map((image) => image.toBuffer())], checkpoints);
+  expect(result).toMatchObject({ quality: 'aligned', usedPhotoCount: 25, layer: { name: 'Orthophoto: North block' } });
+  expect(checkpoints.length).toBeGreaterThan(30);
+  expect(result.medianErrorM).toBeLessThanOrEqual(1);
+  expect(result.p90ErrorM).toBeLessThanOrEqual(2.5);
+});
+
+test.skipIf(!hasReferenceData)('agrees with the reference model of the zoo survey', async () => {
+  const checkpoints = readZooCheckpoints();
+  const photoPaths = await paintMarkers(listReferencePhotos('zoo'), checkpoints, createTestDirectory());
+  const result = await processSurvey(photoPaths, checkpoints);
+  expect(result).toMatchObject({ quality: 'aligned', layer: { maxZoom: 20, acquiredAt: '2016-10-25T12:00:00.000Z' } });
+  expect(result.usedPhotoCount).toBeGreaterThanOrEqual(34);
+  expect(result.medianErrorM).toBeLessThanOrEqual(0.75);
+  expect(result.p90ErrorM).toBeLessThanOrEqual(1.75);
+});
+
+test.skipIf(!hasReferenceData)('labels the Garfield survey as approximate', async () => {
+  expect(await processSurvey(listReferencePhotos('garfield'))).toMatchObject({
+    quality: 'approximate',
+    qualityMessage: expect.stringContaining('do not fit together'),
+    layer: { name: 'Approximate photo mosaic' },
+  });
+});

@@ -1,0 +1,56 @@
+import { MAX_MISSION_PHOTO_COUNT } from '@latvus/domain/limits.ts';
+import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
+import { RuleError } from '@latvus/domain/RuleError.ts';
+import { formatNumber } from '@latvus/domain/units/format.ts';
+
+import { HttpError } from '../../platform/HttpError.ts';
+import type { UploadedFile } from '../../platform/uploadedFile.ts';
+import type { MediaFile } from '../../repositories/mediaRepository.ts';
+import type { TeamTransaction } from '../teamTransaction.ts';
+import { enqueueMatching } from './missionJobTypes.ts';
+import { updateMission } from './missionStates.ts';
+import { inspectPhoto } from '../../processing/orthophoto/photos/inspectPhoto.ts';
+import type { PhotoMetadata } from '../../processing/orthophoto/photos/photoMetadata.ts';
+
+/** Runs before the photo is stored. Throws a RuleError to refuse it. */
+export function inspectMissionPhoto(file: UploadedFile): Promise<PhotoMetadata> {
+  return inspectPhoto(file.path);
+}
+
+function assertMissionAcceptsPhotos(mission: FlightMission): void {
+  if (mission.state === 'processing') {
+    throw new HttpError(
+      409,
+      'missionProcessing',
+      'This flight is being processed. Add more photos when it has finished.',
+    );
+  }
+  if (mission.uploadedPhotoCount >= MAX_MISSION_PHOTO_COUNT) {
+    const limit = formatNumber(MAX_MISSION_PHOTO_COUNT);
+    throw new RuleError(
+      'tooManyPhotos',
+      `A flight can have at most ${limit} photos. Import the rest into another flight.`,
+    );
+  }
+}
+
+/**
+ * Runs once for each distinct photo, in the transaction that inserts `media`. A ready or failed mission returns
+ * to `uploading`, and keeps its layer until the next one replaces it.
+ */
+export async function registerMissionPhoto(
+  transaction: TeamTransaction,
+  mission: FlightMission,
+  media: MediaFile,
+  metadata: PhotoMetadata,
+): Promise<void> {
+  assertMissionAcceptsPhotos(mission);
+  await transaction.repositories.missions.insertPhoto(media, metadata);
+  await updateMission(transaction, mission.id, {
+    state: 'uploading',
+    uploadedPhotoCount: mission.uploadedPhotoCount + 1,
+    progressPct: 0,
+    errorMessage: null,
+  });
+  await enqueueMatching(transaction, mission.id);
+}

@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+
+import { MIN_MISSION_PHOTO_COUNT } from '@latvus/domain/limits.ts';
+import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
+import { RuleError } from '@latvus/domain/RuleError.ts';
+
+import { HttpError } from '../../platform/HttpError.ts';
+import type { Repositories } from '../../repositories/repositories.ts';
+import type { StorageContext } from '../serverContext.ts';
+import { updateServerFields } from '../serverWrites.ts';
+import { runTeamTransaction, type TeamTransaction } from '../teamTransaction.ts';
+import { enqueueProcessing, type MissionKey } from './missionJobTypes.ts';
+
+/** Every progress write goes to all of the team's phones. */
+const PROGRESS_STEP_PCT = 5;
+
+export async function getMission({ records }: Repositories, { teamId, missionId }: MissionKey): Promise<FlightMission> {
+  const mission = await records.findById(teamId, 'flightMission', missionId);
+  if (!mission || mission.deleted) throw new HttpError(404, 'notFound', 'The flight was not found.');
+  return mission;
+}
+
+export async function updateMission(
+  transaction: TeamTransaction,
+  missionId: string,
+  fields: Partial<FlightMission>,
+): Promise<FlightMission> {
+  const [mission] = await updateServerFields(transaction, 'flightMission', [missionId], () => fields);
+  return mission;
+}
+
+/** Repeating the call for a mission that is processing or ready changes nothing, so a client can retry it safely. */
+export function startProcessing(context: StorageContext, key: MissionKey): Promise<FlightMission> {
+  return runTeamTransaction(context, key.teamId, async (transaction) => {
+    const mission = await getMission(transaction.repositories, key);
+    if (mission.state === 'processing' || mission.state === 'ready') return mission;
+    if (mission.uploadedPhotoCount < MIN_MISSION_PHOTO_COUNT) {
+      throw new RuleError(
+        'tooFewPhotos',
+        `A flight needs at least ${MIN_MISSION_PHOTO_COUNT} photos with a GPS position. This one has ${mission.uploadedPhotoCount}.`,
+      );
+    }
+    await enqueueProcessing(transaction, mission.id, mission.orthophotoKey ?? randomUUID());
+    return updateMission(transaction, mission.id, { state: 'processing', progressPct: 0, errorMessage: null });
+  });
+}
+
+export async function failMission(
+  context: StorageContext,
+  { teamId, missionId }: MissionKey,
+  errorMessage: string,
+): Promise<void> {
+  await runTeamTransaction(context, teamId, (transaction) =>
+    updateServerFields(transaction, 'flightMission', [missionId], ({ state }) =>
+      state === 'processing' ? { state: 'failed' as const, errorMessage } : null,
+    ),
+  );
+}
+
+/** The stored progress never decreases, also when a job runs again or two reports commit out of order. */
+export function createProgressReporter(
+  context: StorageContext,
+  { teamId, missionId }: MissionKey,
+): (progressPct: number) => Promise<void> {
+  let reportedPct = 0;
+  return async (exactPct) => {
+    const progressPct = PROGRESS_STEP_PCT * Math.floor(exactPct / PROGRESS_STEP_PCT);
+    if (progressPct <= reportedPct) return;
+    reportedPct = progressPct;
+    await runTeamTransaction(context, teamId, (transaction) =>
+      updateServerFields(transaction, 'flightMission', [missionId], (mission) =>
+        progressPct > mission.progressPct ? { progressPct } : null,
+      ),
+    );
+  };
+}

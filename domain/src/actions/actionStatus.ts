@@ -1,5 +1,0 @@
-import type { Action } from '../records/action.ts';
-
-export function isActionOpen({ status }: Pick<Action, 'status'>): boolean {
-  return status === 'proposed' || status === 'planned';
-}

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Appbar } from 'react-native-paper';
+
+import { AppText } from './AppText.tsx';
+import { IconButton } from './IconButton.tsx';
+import { colors, sizes, spacing } from '../theme/theme.ts';
+
+interface AppHeaderProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Controls at the right. */
+  children?: ReactNode;
+}
+
+const MAX_FONT_SCALE = 1.25;
+
+export function AppHeader({ title, subtitle, onBack, children }: AppHeaderProps): ReactElement {
+  return (
+    <Appbar.Header style={styles.header}>
+      {onBack && <IconButton icon="arrow-left" label="Back" color={colors.text} onPress={onBack} />}
+      <View style={[styles.titleColumn, !onBack && styles.indented]}>
+        <AppText
+          variant="heading"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {children}
+    </Appbar.Header>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    height: sizes.mapControl,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.separator,
+    backgroundColor: colors.card,
+  },
+  titleColumn: { flex: 1, paddingHorizontal: spacing.xs },
+  indented: { paddingLeft: 12 },
+  title: { fontSize: 19, lineHeight: 24 },
+});

@@ -1,0 +1,64 @@
+import type { FeatureCollection } from 'geojson';
+import { memo, type ReactElement, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { findLabelPosition } from '@latvus/domain/geometry/labelPosition.ts';
+import type { Compartment } from '@latvus/domain/records/compartment.ts';
+
+import { replaceMissingGlyphs } from '../../../services/map/glyphs.ts';
+import { useAppSelector } from '../../../store/core/hooks.ts';
+import { selectPropertyRecords } from '../../../store/records/recordSelectors.ts';
+import { colors } from '../../../theme/theme.ts';
+import { type CompartmentColoring, getCompartmentColor } from '../../../utils/map/compartmentColors.ts';
+import { createFeatureCollection } from '../../../utils/map/geoJson.ts';
+import { CompartmentAreas } from './CompartmentAreas.tsx';
+import { createLabelLayer } from './layerStyles.ts';
+import { GeoJsonOverlay } from './MapOverlay.tsx';
+
+const LABEL_LAYERS = [createLabelLayer('compartments')];
+
+/** Keeps its identity until one of the values changes, so that an edit of another field sends nothing to the map. */
+function useCompartmentValues<Value>(propertyId: string, getValue: (compartment: Compartment) => Value): Value[] {
+  return useAppSelector((state) => selectPropertyRecords(state, 'compartment', propertyId).map(getValue), shallowEqual);
+}
+
+interface CompartmentLayerProps {
+  propertyId: string;
+  coloring?: CompartmentColoring;
+}
+
+export const CompartmentLayer = memo(function CompartmentLayer({
+  propertyId,
+  coloring = 'none',
+}: CompartmentLayerProps): ReactElement {
+  const currentYear = new Date().getFullYear();
+  const ids = useCompartmentValues(propertyId, ({ id }) => id);
+  const geometries = useCompartmentValues(propertyId, ({ geometry }) => geometry);
+  const numbers = useCompartmentValues(propertyId, ({ number }) => number);
+  const fillColors = useCompartmentValues(propertyId, (compartment) =>
+    coloring === 'none' ? colors.greenLight : getCompartmentColor(compartment, coloring, currentYear),
+  );
+  const opacity = coloring === 'none' ? 0.08 : 0.65;
+
+  const areas = useMemo(
+    () => geometries.map((geometry, index) => ({ id: ids[index], geometry, color: fillColors[index] })),
+    [ids, geometries, fillColors],
+  );
+  const labels = useMemo(
+    (): FeatureCollection =>
+      createFeatureCollection(
+        geometries.map((geometry, index) => ({
+          geometry: { type: 'Point', coordinates: findLabelPosition(geometry) },
+          label: replaceMissingGlyphs(numbers[index]),
+        })),
+      ),
+    [geometries, numbers],
+  );
+
+  return (
+    <>
+      <CompartmentAreas areas={areas} opacity={opacity} />
+      <GeoJsonOverlay id="compartment-labels" slot="labels" data={labels} layers={LABEL_LAYERS} />
+    </>
+  );
+});

@@ -1,0 +1,47 @@
+import type { FlightPlan } from '@latvus/domain/flights/planFlight.ts';
+import { calculateAreaHa } from '@latvus/domain/geometry/area.ts';
+import { type FlightMission, MISSION_STATE_LABELS, type MissionState } from '@latvus/domain/records/flightMission.ts';
+import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
+import { APPROXIMATE_MOSAIC_LABEL } from '@latvus/domain/records/processingReport.ts';
+import { formatCount } from '@latvus/domain/units/format.ts';
+
+import type { StatusPillProps } from '../StatusPill.tsx';
+import type { Units } from '../../hooks/useUnits.ts';
+
+const STATE_STYLES: Record<MissionState, Omit<StatusPillProps, 'label'>> = {
+  planned: { tone: 'neutral', icon: 'map-marker-path' },
+  exported: { tone: 'information', icon: 'export-variant' },
+  uploading: { tone: 'amber', icon: 'cloud-upload-outline' },
+  processing: { tone: 'amber', icon: 'cog-outline' },
+  ready: { tone: 'green', icon: 'check' },
+  failed: { tone: 'error', icon: 'alert-circle-outline' },
+};
+
+export function getMissionStatus({ state, processingReport }: FlightMission): StatusPillProps {
+  if (state === 'ready' && processingReport?.quality === 'approximate') {
+    return { label: APPROXIMATE_MOSAIC_LABEL, tone: 'warning', icon: 'alert-outline' };
+  }
+  return { label: MISSION_STATE_LABELS[state], ...STATE_STYLES[state] };
+}
+
+export function formatFlightArea(area: AreaGeometry, { formatQuantity }: Pick<Units, 'formatQuantity'>): string {
+  return formatQuantity(calculateAreaHa(area), 'area');
+}
+
+export function describeMission(
+  { area, altitudeM, frontOverlapPct, sideOverlapPct }: FlightMission,
+  units: Units,
+): string {
+  const altitude = units.formatQuantity(altitudeM, 'length');
+  return `${formatFlightArea(area, units)} · ${altitude} · ${frontOverlapPct}/${sideOverlapPct}% overlap`;
+}
+
+export function describePlan({ photoCount, durationS }: FlightPlan): string {
+  return `${formatCount(photoCount, 'photo')} · ${formatFlightTime(durationS)}`;
+}
+
+/** Rounds up to whole minutes. */
+export function formatFlightTime(durationS: number): string {
+  const minuteCount = Math.ceil(durationS / 60);
+  return minuteCount < 60 ? `${minuteCount} min` : `${Math.floor(minuteCount / 60)} h ${minuteCount % 60} min`;
+}

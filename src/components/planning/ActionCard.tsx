@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
+import { calculateActionValue } from '@latvus/domain/proposals/totals.ts';
+import { type Action, ACTION_STATUS_LABELS, ACTION_TYPE_LABELS } from '@latvus/domain/records/action.ts';
+
+import { ListCard } from '../ListCard.tsx';
+import { StatusPill } from '../StatusPill.tsx';
+import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { useCompartments } from '../../hooks/useCompartments.ts';
+import { usePropertyName } from '../../hooks/usePropertyName.ts';
+import { useUnits } from '../../hooks/useUnits.ts';
+import { joinDetails } from '../../utils/joinDetails.ts';
+import { ACTION_STATUS_TONES, ACTION_TYPE_ICONS } from './actionAppearance.ts';
+
+interface ActionCardProps {
+  action: Action;
+  hasPropertyName?: boolean;
+  isChecked?: boolean;
+  /** Defaults to opening the action. */
+  onPress?: () => void;
+}
+
+export function ActionCard({ action, hasPropertyName, isChecked, onPress }: ActionCardProps): ReactElement {
+  const { id: actionId, propertyId, type, status, volumeM3 } = action;
+  const navigation = useAppNavigation();
+  const { formatQuantity, formatMoney } = useUnits();
+  const propertyName = usePropertyName(propertyId);
+  const numbers = useCompartments(action.compartmentIds).map(({ number }) => number);
+  const value = calculateActionValue(action);
+  const location = joinDetails(hasPropertyName && propertyName, formatCompartmentNumbers(numbers));
+  const figures = joinDetails(volumeM3 > 0 && formatQuantity(volumeM3, 'volume'), value > 0 && formatMoney(value));
+  return (
+    <ListCard
+      title={`${ACTION_TYPE_LABELS[type]} · ${action.plannedYear}`}
+      subtitle={figures ? `${location}\n${figures}` : location}
+      icon={ACTION_TYPE_ICONS[type]}
+      tone={ACTION_STATUS_TONES[status]}
+      pills={<StatusPill label={ACTION_STATUS_LABELS[status]} tone={ACTION_STATUS_TONES[status]} />}
+      isChecked={isChecked}
+      onPress={onPress ?? (() => navigation.navigate('ActionEditor', { propertyId, actionId }))}
+      testID="action"
+    />
+  );
+}

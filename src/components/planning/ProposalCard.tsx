@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { formatProposalReference } from '@latvus/domain/proposals/proposalText.ts';
+import { type Proposal, PROPOSAL_STATUS_LABELS } from '@latvus/domain/records/proposal.ts';
+import { formatMoney } from '@latvus/domain/units/format.ts';
+
+import { ListCard } from '../ListCard.tsx';
+import { StatusPill } from '../StatusPill.tsx';
+import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { usePropertyName } from '../../hooks/usePropertyName.ts';
+import { useUnits } from '../../hooks/useUnits.ts';
+import { formatDate } from '../../utils/formatDate.ts';
+import { joinDetails } from '../../utils/joinDetails.ts';
+import { PROPOSAL_APPEARANCE } from './proposalAppearance.ts';
+
+export function ProposalCard({ proposal }: { proposal: Proposal }): ReactElement {
+  const { id: proposalId, propertyId, status, decidedAt, sentAt, createdAt } = proposal;
+  const navigation = useAppNavigation();
+  const { currency, formatQuantity } = useUnits();
+  const propertyName = usePropertyName(propertyId);
+  const { tone, icon } = PROPOSAL_APPEARANCE[status];
+  return (
+    <ListCard
+      title={joinDetails(
+        formatMoney(proposal.totalValue, proposal.currency ?? currency),
+        formatQuantity(proposal.totalVolumeM3, 'volume'),
+      )}
+      subtitle={joinDetails(propertyName, `No. ${formatProposalReference(proposal)}`)}
+      icon={icon}
+      tone={tone}
+      pills={
+        <StatusPill
+          label={`${PROPOSAL_STATUS_LABELS[status]} ${formatDate(decidedAt ?? sentAt ?? createdAt)}`}
+          tone={tone}
+        />
+      }
+      onPress={() => navigation.navigate('Proposal', { propertyId, proposalId }, { pop: true })}
+      testID="proposal"
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import type { PullResponse } from '@latvus/domain/api/sync.ts';
+
+import type { SyncCursor } from '../storage/storageFormat.ts';
+import { getCursor, writeCursor } from './cursor.ts';
+import type { EngineContext } from './engineTypes.ts';
+import { mergeServerData } from './mergeServerData.ts';
+import { recoverFromRestore } from './recoverFromRestore.ts';
+
+const PULL_TIMEOUT_MS = 120_000;
+
+interface Page extends PullResponse {
+  nextCursor: SyncCursor;
+}
+
+async function fetchPage(
+  { account, apiClient, runtime }: EngineContext,
+  since: string | undefined,
+  signal: AbortSignal,
+): Promise<Page> {
+  const { clockOffsetMs = 0, lastSyncedAt = null } = getCursor(account) ?? {};
+  const startTimeMs = runtime.getTimeMs();
+  const { data } = await apiClient.get<PullResponse>('/sync/pull', {
+    params: { since },
+    signal,
+    timeout: PULL_TIMEOUT_MS,
+  });
+  const endTimeMs = runtime.getTimeMs();
+  const serverTimeMs = Date.parse(data.serverTime);
+  const nextCursor = {
+    since: data.nextSince,
+    databaseEpoch: data.databaseEpoch,
+    // The true offset lies between these bounds. Clamping keeps a slow reply from degrading an accurate estimate.
+    clockOffsetMs: Math.min(Math.max(clockOffsetMs, serverTimeMs - endTimeMs), serverTimeMs - startTimeMs),
+    lastSyncedAt: data.hasMore ? lastSyncedAt : new Date(endTimeMs).toISOString(),
+  };
+  return { ...data, nextCursor };
+}
+
+/** Nothing is stored before the last page, because the cache must be compared with the complete database. */
+async function pullRestoredDatabase(context: EngineContext, signal: AbortSignal): Promise<Page> {
+  const pages = [];
+  let page: Page | undefined;
+  do {
+    page = await fetchPage(context, page?.nextSince, signal);
+    pages.push(page);
+  } while (page.hasMore);
+  await recoverFromRestore(
+    context,
+    pages.flatMap(({ records }) => records),
+  );
+  return { ...page, records: [], overwriteNotices: pages.flatMap(({ overwriteNotices }) => overwriteNotices) };
+}
+
+/** Pulls and stores one page. */
+export async function pullChanges(context: EngineContext, signal: AbortSignal): Promise<{ hasMore: boolean }> {
+  const { account } = context;
+  const cursor = getCursor(account);
+  let page = await fetchPage(context, cursor?.since, signal);
+  if (cursor && cursor.databaseEpoch !== page.databaseEpoch) page = await pullRestoredDatabase(context, signal);
+  // The cursor is written last, so that a restart repeats the page instead of skipping it.
+  await mergeServerData(account, page);
+  await writeCursor(account, page.nextCursor);
+  // Expiry is judged by the server's time alone, so that a wrong device clock cannot delete a notice.
+  const expiredNotices = account.getData().notices.filter(({ expiresAt }) => expiresAt < page.serverTime);
+  await account.removeEntries('notices', [...expiredNotices.keys()]);
+  return { hasMore: page.hasMore };
+}

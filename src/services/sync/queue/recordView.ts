@@ -1,0 +1,65 @@
+import { Map as ImmutableMap } from 'immutable';
+
+import type { Entity, EntityRecord, RecordByEntity, RecordEdit } from '@latvus/domain/records/entities.ts';
+
+import type { ChangeGroup } from '../../storage/storageFormat.ts';
+import { getPropertyId, getRecordKey } from './recordKeys.ts';
+
+export type RecordTable = ImmutableMap<string, RecordByEntity[Entity]>;
+
+/**
+ * The versions that the user sees, deleted ones included, by table key and record id. Every record is in its entity's
+ * table and in its property's. Persistent maps make an update logarithmic in the number of cached records.
+ */
+export type RecordView = ImmutableMap<string, RecordTable>;
+
+export function getTableKey(entity: Entity, propertyId?: string | null): string {
+  return propertyId === undefined ? entity : `${entity}/${propertyId}`;
+}
+
+/** Applies `groups`, which are in push order, on top of the server's version of one record. */
+function resolveVersion(
+  { entity, record: { id } }: EntityRecord,
+  serverVersion: RecordEdit['record'] | undefined,
+  groups: readonly ChangeGroup[],
+): RecordEdit['record'] | undefined {
+  let version = serverVersion;
+  for (const { changes, derivedEdits, rejectionMessage } of groups) {
+    const isPending = rejectionMessage === null;
+    const change = changes.find((candidate) => candidate.recordId === id && candidate.entity === entity);
+    // A rejected version stays visible, so that it can be fixed, unless it would hide a version that it is not based on.
+    if (change && (isPending || !version || version.changeId === change.baseChangeId)) version = change.payload;
+    const derivedEdit = derivedEdits.find((candidate) => candidate.record.id === id && candidate.entity === entity);
+    if (derivedEdit && isPending && derivedEdit.record.changeId === version?.changeId) version = derivedEdit.record;
+  }
+  return version;
+}
+
+/** Recomputes the visible version of each of `affectedRecords`. */
+export function updateRecordView(
+  view: RecordView,
+  affectedRecords: Iterable<EntityRecord>,
+  serverRecords: ImmutableMap<string, EntityRecord>,
+  groupsByRecordKey: ImmutableMap<string, readonly ChangeGroup[]>,
+): RecordView {
+  const mutableTables = new Map<string, RecordTable>();
+  function setVersion(tableKey: string, id: string, version: RecordByEntity[Entity] | undefined): void {
+    let table = mutableTables.get(tableKey);
+    if (!table) mutableTables.set(tableKey, (table = view.get<RecordTable>(tableKey, ImmutableMap()).asMutable()));
+    if (version) table.set(id, version);
+    else table.delete(id);
+  }
+
+  for (const affected of affectedRecords) {
+    const { entity, record } = affected;
+    const recordKey = getRecordKey(entity, record.id);
+    const serverVersion = serverRecords.get(recordKey)?.record;
+    const groups = groupsByRecordKey.get(recordKey);
+    const version = groups ? resolveVersion(affected, serverVersion as RecordEdit['record'], groups) : serverVersion;
+    setVersion(getTableKey(entity), record.id, version);
+    setVersion(getTableKey(entity, getPropertyId(affected)), record.id, version);
+  }
+  return view.withMutations((tables) => {
+    for (const [tableKey, table] of mutableTables) tables.set(tableKey, table.asImmutable());
+  });
+}

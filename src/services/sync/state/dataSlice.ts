@@ -1,0 +1,83 @@
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { Map as ImmutableMap } from 'immutable';
+
+import type { EntityRecord } from '@latvus/domain/records/entities.ts';
+
+import type { ChangeGroup, Collection, EntryByCollection, StoredEntries } from '../../storage/storageFormat.ts';
+import { EMPTY_QUEUE_INDEX, getAffectedRecords, type QueueIndex, updateQueueIndex } from '../queue/queueIndex.ts';
+import { type RecordView, updateRecordView } from '../queue/recordView.ts';
+
+type Collections = { [Name in Collection]: ImmutableMap<string, EntryByCollection[Name]> };
+
+/** The open account's stored collections, and two indexes that are derived from `records` and `groups`. */
+export interface DataState extends Collections {
+  queueIndex: QueueIndex;
+  view: RecordView;
+}
+
+interface EntryChanges {
+  collection: Collection;
+  /** An undefined value removes the entry. */
+  entries: readonly (readonly [id: string, value: unknown])[];
+}
+
+export const dataLoaded = createAction<StoredEntries>('data/loaded');
+export const entriesChanged = createAction<EntryChanges>('data/entriesChanged');
+
+const EMPTY_DATA: DataState = {
+  records: ImmutableMap(),
+  groups: ImmutableMap(),
+  cursors: ImmutableMap(),
+  notices: ImmutableMap(),
+  photos: ImmutableMap(),
+  missionUploads: ImmutableMap(),
+  missionPhotos: ImmutableMap(),
+  drafts: ImmutableMap(),
+  values: ImmutableMap(),
+  listChunks: ImmutableMap(),
+  queueIndex: EMPTY_QUEUE_INDEX,
+  view: ImmutableMap(),
+};
+
+function applyEntryChanges(state: DataState, { collection, entries }: EntryChanges): DataState {
+  const previousTable: ImmutableMap<string, unknown> = state[collection];
+  const removedValues: unknown[] = [];
+  const addedValues: unknown[] = [];
+  const table = previousTable.withMutations((mutableTable) => {
+    for (const [id, value] of entries) {
+      const previousValue = previousTable.get(id);
+      if (previousValue !== undefined) removedValues.push(previousValue);
+      if (value !== undefined) addedValues.push(value);
+      if (value !== undefined) mutableTable.set(id, value);
+      else mutableTable.delete(id);
+    }
+  });
+
+  const next: DataState = { ...state, [collection]: table };
+  const changedValues = removedValues.concat(addedValues);
+  let affectedRecords: EntityRecord[];
+  if (collection === 'records') {
+    affectedRecords = changedValues as EntityRecord[];
+  } else if (collection === 'groups') {
+    next.queueIndex = updateQueueIndex(state.queueIndex, removedValues as ChangeGroup[], addedValues as ChangeGroup[]);
+    affectedRecords = (changedValues as ChangeGroup[]).flatMap(getAffectedRecords);
+  } else {
+    return next;
+  }
+  return {
+    ...next,
+    view: updateRecordView(next.view, affectedRecords, next.records, next.queueIndex.groupsByRecordKey),
+  };
+}
+
+/** A plain reducer, because Immer would traverse and freeze every vertex of every geometry. */
+export function dataReducer(state: DataState = EMPTY_DATA, action: UnknownAction): DataState {
+  if (entriesChanged.match(action)) return applyEntryChanges(state, action.payload);
+  if (!dataLoaded.match(action)) return state;
+  return Object.entries(action.payload)
+    .filter(([collection]) => collection in EMPTY_DATA)
+    .reduce(
+      (data, [collection, entries]) => applyEntryChanges(data, { collection: collection as Collection, entries }),
+      EMPTY_DATA,
+    );
+}

@@ -1,0 +1,69 @@
+import {
+  type BoundaryBase,
+  type BoundaryChange,
+  createBoundaryBase,
+  resolveBaseChangeId,
+} from '@latvus/domain/compartments/boundaryChanges.ts';
+import { assertCompartmentCount } from '@latvus/domain/compartments/compartmentCount.ts';
+import { findNextNumbers } from '@latvus/domain/compartments/numbering.ts';
+import type { PropertyRecords } from '@latvus/domain/compartments/propertyRecords.ts';
+import { relinkDamage } from '@latvus/domain/compartments/compartmentLink.ts';
+import type { Compartment } from '@latvus/domain/records/compartment.ts';
+import { createRecord } from '@latvus/domain/records/createRecord.ts';
+import type { RecordEdit } from '@latvus/domain/records/entities.ts';
+import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
+
+import { selectPropertyRecords, selectRecord, selectRecordVersion } from '../records/recordSelectors.ts';
+import { saveRecords } from '../records/recordThunks.ts';
+import type { AppThunk, RootState } from '../core/storeTypes.ts';
+
+export function selectRelinkableRecords(state: RootState, propertyId: string): PropertyRecords {
+  return {
+    compartments: selectPropertyRecords(state, 'compartment', propertyId),
+    actions: selectPropertyRecords(state, 'action', propertyId),
+    damageRecords: selectPropertyRecords(state, 'damageRecord', propertyId),
+  };
+}
+
+export function selectBoundaryBase(state: RootState, compartmentId: string): BoundaryBase {
+  const compartment = selectRecord(state, 'compartment', compartmentId);
+  return createBoundaryBase(compartment?.changeId ?? null, compartment?.geometry ?? null);
+}
+
+function saveWithDamageLinks(propertyId: string, records: readonly Compartment[]): AppThunk {
+  return async (dispatch, getState) => {
+    const { compartments, damageRecords } = selectRelinkableRecords(getState(), propertyId);
+    const edits = records.map((record): RecordEdit => ({ entity: 'compartment', record }));
+    await dispatch(saveRecords([...edits, ...relinkDamage(damageRecords, compartments, records)]));
+  };
+}
+
+/** Saves a compartment with the next free number and no stand data. Resolves to its id. */
+export function saveNewCompartment(propertyId: string, geometry: AreaGeometry): AppThunk<Promise<string>> {
+  return async (dispatch, getState, { services }) => {
+    const compartments = selectPropertyRecords(getState(), 'compartment', propertyId);
+    assertCompartmentCount(compartments.length + 1);
+    const [number] = findNextNumbers(compartments);
+    const record = createRecord('compartment', {
+      id: services.createId(),
+      propertyId,
+      number,
+      geometry,
+      updatedAt: new Date().toISOString(),
+    });
+    await dispatch(saveWithDamageLinks(propertyId, [record]));
+    return record.id;
+  };
+}
+
+/** Saves `changes` as one group, onto the current versions of their compartments. A deleted one is restored. */
+export function saveBoundaryChanges(propertyId: string, changes: readonly BoundaryChange[]): AppThunk {
+  return (dispatch, getState) => {
+    const records = changes.flatMap(({ id, geometry, base }) => {
+      const compartment = selectRecordVersion(getState(), 'compartment', id);
+      const changeId = resolveBaseChangeId(base, selectBoundaryBase(getState(), id));
+      return compartment ? [{ ...compartment, geometry, changeId, deleted: false }] : [];
+    });
+    return dispatch(saveWithDamageLinks(propertyId, records));
+  };
+}

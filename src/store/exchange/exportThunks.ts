@@ -1,0 +1,53 @@
+import { EXPORT_FORMATS, type ExportFormat, isServerExportFormat } from '@latvus/domain/exports/exportFormats.ts';
+import {
+  createExportTable,
+  type ExportContent,
+  type ExportRecords,
+  type ExportTable,
+} from '@latvus/domain/exports/exportTables.ts';
+import { serializeCsv } from '@latvus/domain/exports/serializeCsv.ts';
+
+import { getExportDirectory } from '../../services/storage/storagePaths.ts';
+import { createFileName } from '../../utils/fileName.ts';
+import { requestJson } from '../core/apiThunks.ts';
+import { selectPropertyRecords, selectRecord } from '../records/recordSelectors.ts';
+import { selectAccountDirectory } from '../core/sessionSelectors.ts';
+import type { AppThunk, RootState } from '../core/storeTypes.ts';
+
+/** Covers sending a large property's boundaries over a slow mobile connection. */
+const EXPORT_TIMEOUT_MS = 180_000;
+
+export function selectExportRecords(state: RootState, propertyId: string): ExportRecords {
+  return {
+    compartments: selectPropertyRecords(state, 'compartment', propertyId),
+    damage: selectPropertyRecords(state, 'damageRecord', propertyId),
+    actions: selectPropertyRecords(state, 'action', propertyId),
+  };
+}
+
+function serializeTable(table: ExportTable, format: ExportFormat): AppThunk<Promise<Uint8Array>> {
+  return async (dispatch) => {
+    if (!isServerExportFormat(format)) {
+      return new TextEncoder().encode(format === 'csv' ? serializeCsv(table) : JSON.stringify(table));
+    }
+    const request = { method: 'POST', url: '/exports', params: { format }, data: table, timeout: EXPORT_TIMEOUT_MS };
+    return new Uint8Array(await dispatch(requestJson<ArrayBuffer>({ ...request, responseType: 'arraybuffer' })));
+  };
+}
+
+/** Exports the records as this phone has them, including changes that are not yet synced. */
+export function shareExport(propertyId: string, content: ExportContent, format: ExportFormat): AppThunk {
+  return async (dispatch, getState, { services: { files, documents } }) => {
+    const state = getState();
+    const table = createExportTable(content, selectExportRecords(state, propertyId));
+    const bytes = await dispatch(serializeTable(table, format));
+    const { extension, mimeType } = EXPORT_FORMATS[format];
+    const directory = getExportDirectory(selectAccountDirectory(state));
+    const propertyName = selectRecord(state, 'property', propertyId)?.name ?? '';
+    const path = `${directory}/${createFileName(`${propertyName} ${content}`, extension)}`;
+    // The receiving app may read a file after the share sheet has closed, so it is kept until the next export.
+    await files.deletePath(directory);
+    await files.writeBytes(path, bytes);
+    await documents.shareFile(path, mimeType);
+  };
+}

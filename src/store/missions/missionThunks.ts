@@ -1,0 +1,71 @@
+import { planFlight } from '@latvus/domain/flights/planFlight.ts';
+import type { WaypointFile } from '@latvus/domain/flights/waypointFiles/createWaypointFiles.ts';
+import { type FlightMission, getMissionName, isAwaitingPhotos } from '@latvus/domain/records/flightMission.ts';
+import { APPROXIMATE_MOSAIC_LABEL } from '@latvus/domain/records/processingReport.ts';
+
+import { getExportDirectory } from '../../services/storage/storagePaths.ts';
+import { createFileName } from '../../utils/fileName.ts';
+import { downloadFile, requestJson } from '../core/apiThunks.ts';
+import { selectRecord } from '../records/recordSelectors.ts';
+import { saveRecords } from '../records/recordThunks.ts';
+import { selectAccountDirectory } from '../core/sessionSelectors.ts';
+import type { AppThunk } from '../core/storeTypes.ts';
+import { syncImmediately } from '../records/syncThunks.ts';
+
+// The GeoTIFF of a large flight is hundreds of megabytes.
+const ORTHOPHOTO_DOWNLOAD_TIMEOUT_MS = 30 * 60_000;
+
+/** Saves `mission` with the path of its settings. New settings outdate an exported file, so the state returns to planned. */
+export function saveFlightPlan(mission: FlightMission): AppThunk {
+  return async (dispatch, getState) => {
+    const previous = selectRecord(getState(), 'flightMission', mission.id);
+    const hasNewSettings = (['altitudeM', 'frontOverlapPct', 'sideOverlapPct'] as const).some(
+      (name) => mission[name] !== previous?.[name],
+    );
+    const state = hasNewSettings && isAwaitingPhotos(mission) ? 'planned' : mission.state;
+    const { path, photoCount } = planFlight(mission.area, mission);
+    await dispatch(saveRecords([{ entity: 'flightMission', record: { ...mission, path, photoCount, state } }]));
+  };
+}
+
+export function shareWaypointFile(mission: FlightMission, file: WaypointFile): AppThunk {
+  return async (dispatch, getState, { services }) => {
+    const fileName = createFileName(`${file.partLabel} ${getMissionName(mission)}`, file.extension);
+    const path = `${getExportDirectory(selectAccountDirectory(getState()))}/${fileName}`;
+    await services.files.writeBytes(path, file.encodeContent(new Date()));
+    await services.documents.shareFile(path, file.mimeType);
+    const current = selectRecord(getState(), 'flightMission', mission.id);
+    if (current?.state === 'planned')
+      await dispatch(saveRecords([{ entity: 'flightMission', record: { ...current, state: 'exported' } }]));
+  };
+}
+
+export function shareOrthophoto(mission: FlightMission): AppThunk {
+  return async (dispatch, getState, { services }) => {
+    const directory = getExportDirectory(selectAccountDirectory(getState()));
+    const title = mission.processingReport?.quality === 'approximate' ? APPROXIMATE_MOSAIC_LABEL : 'Orthophoto';
+    const path = `${directory}/${createFileName(`${title} ${getMissionName(mission)}`, 'tif')}`;
+    await services.files.deletePath(directory);
+    await dispatch(
+      downloadFile({ url: `/missions/${mission.id}/orthophoto`, path, timeoutMs: ORTHOPHOTO_DOWNLOAD_TIMEOUT_MS }),
+    );
+    await services.documents.shareFile(path, 'image/tiff');
+  };
+}
+
+export function processMission(missionId: string): AppThunk {
+  return async (dispatch) => {
+    await dispatch(requestJson({ method: 'POST', url: `/missions/${missionId}/process` }));
+    void dispatch(refreshMission(missionId));
+  };
+}
+
+/** Starts a sync when the server's progress differs from the cached mission's. A failed request is ignored. */
+export function refreshMission(missionId: string): AppThunk {
+  return async (dispatch, getState) => {
+    const remote = await dispatch(requestJson<FlightMission>({ url: `/missions/${missionId}` })).catch(() => null);
+    const cached = selectRecord(getState(), 'flightMission', missionId);
+    if (remote && (remote.state !== cached?.state || remote.progressPct !== cached.progressPct))
+      await dispatch(syncImmediately());
+  };
+}

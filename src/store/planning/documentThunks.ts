@@ -1,0 +1,84 @@
+import { getProposalLines } from '@latvus/domain/proposals/proposalLines.ts';
+import { formatProposalReference } from '@latvus/domain/proposals/proposalText.ts';
+import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
+
+import { renderDamageReport } from '../../services/documents/damageReport.ts';
+import type { DocumentContext } from '../../services/documents/documentLayout.ts';
+import { renderProposalDocument } from '../../services/documents/proposalDocument.ts';
+import { createFileName } from '../../utils/fileName.ts';
+import { loadPhotoPath } from '../media/photoThunks.ts';
+import { selectCompartments, selectPlanLookup, selectProposalParties } from './planSelectors.ts';
+import { unitSystemPreference } from '../core/preferences.ts';
+import { selectPropertyRecords, selectRecord } from '../records/recordSelectors.ts';
+import { selectTeam, selectUser } from '../core/sessionSelectors.ts';
+import { selectStoredValue } from '../core/storedValues.ts';
+import type { AppThunk, RootState } from '../core/storeTypes.ts';
+
+const PHOTO_WIDTH_PX = 640;
+
+/** At about 130 kB of base64 each, this keeps the page under 20 MB, which the print web view can load. */
+const MAX_REPORT_PHOTO_COUNT = 150;
+
+function readDocumentContext(state: RootState, propertyId: string): DocumentContext {
+  return {
+    propertyName: selectRecord(state, 'property', propertyId)?.name ?? '',
+    teamName: selectTeam(state)?.name ?? '',
+    compartments: selectCompartments(state, propertyId),
+    unitSystem: selectStoredValue(state, unitSystemPreference),
+    printedAt: new Date().toISOString(),
+  };
+}
+
+export function shareProposal(proposalId: string): AppThunk {
+  return async (_dispatch, getState, { services }) => {
+    const state = getState();
+    const proposal = selectRecord(state, 'proposal', proposalId);
+    if (!proposal) return;
+    const context = readDocumentContext(state, proposal.propertyId);
+    const lookup = selectPlanLookup(state, proposal.propertyId);
+    const page = renderProposalDocument({
+      ...context,
+      ...selectProposalParties(state, proposal),
+      proposal,
+      lines: getProposalLines(proposal, lookup),
+      getAction: lookup.getAction,
+    });
+    await services.documents.sharePdf(
+      page,
+      createFileName(`Proposal ${formatProposalReference(proposal)} ${context.propertyName}`, 'pdf'),
+    );
+  };
+}
+
+/** Every record's first photo precedes any second one, so that the limit leaves as few records as possible without. */
+function listReportPhotoKeys(records: readonly DamageRecord[]): string[] {
+  return records
+    .flatMap(({ photoKeys }) => photoKeys.map((key, index) => ({ key, index })))
+    .sort((first, second) => first.index - second.index)
+    .map(({ key }) => key);
+}
+
+/** Resolves to the number of photos left out: those past the limit, and those that could not be downloaded. */
+export function shareDamageReport(propertyId: string): AppThunk<Promise<{ omittedPhotoCount: number }>> {
+  return async (dispatch, getState, { services }) => {
+    const state = getState();
+    const records = [...selectPropertyRecords(state, 'damageRecord', propertyId)].sort(
+      (first, second) => Date.parse(first.observedAt) - Date.parse(second.observedAt),
+    );
+    const photoKeys = listReportPhotoKeys(records);
+    const photoUris = new Map<string, string>();
+    // Photos are decoded one at a time to bound memory.
+    for (const key of photoKeys.slice(0, MAX_REPORT_PHOTO_COUNT)) {
+      const uri = await dispatch(loadPhotoPath(key))
+        .then((path) => services.files.readImageDataUri(path, PHOTO_WIDTH_PX))
+        .catch(() => null);
+      if (uri) photoUris.set(key, uri);
+    }
+    const context = readDocumentContext(state, propertyId);
+    const ownerName = selectRecord(state, 'property', propertyId)?.ownerName ?? '';
+    const authorName = selectUser(state)?.displayName ?? '';
+    const page = renderDamageReport({ ...context, records, photoUris, ownerName, authorName });
+    await services.documents.sharePdf(page, createFileName(`Damage report ${context.propertyName}`, 'pdf'));
+    return { omittedPhotoCount: photoKeys.filter((key) => !photoUris.has(key)).length };
+  };
+}

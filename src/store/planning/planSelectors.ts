@@ -1,0 +1,95 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { DEFAULT_CURRENCY } from '@latvus/domain/api/accounts.ts';
+import { sortByNumber } from '@latvus/domain/compartments/sortByNumber.ts';
+import { indexFellingHistory } from '@latvus/domain/compartments/fellingHistory.ts';
+import { findHarvestCandidates } from '@latvus/domain/harvest/harvestCandidates.ts';
+import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
+import {
+  getCurrentCoverage,
+  getProposalLines,
+  isProposalActive,
+  type PlanLookup,
+} from '@latvus/domain/proposals/proposalLines.ts';
+import { findProposalWarnings } from '@latvus/domain/proposals/proposalWarnings.ts';
+import type { Action } from '@latvus/domain/records/action.ts';
+import type { Compartment } from '@latvus/domain/records/compartment.ts';
+import type { RecordByEntity } from '@latvus/domain/records/entities.ts';
+import type { Proposal } from '@latvus/domain/records/proposal.ts';
+
+import { selectPropertyRecords, selectRecord, selectRecords } from '../records/recordSelectors.ts';
+import { selectTeam, selectUser } from '../core/sessionSelectors.ts';
+import type { RootState } from '../core/storeTypes.ts';
+
+/** The selector covers all properties when `propertyId` is undefined. */
+function createScopedSelector<Name extends 'compartment' | 'action' | 'proposal'>(
+  entity: Name,
+): (state: RootState, propertyId: string | undefined) => readonly RecordByEntity[Name][] {
+  return (state, propertyId) =>
+    propertyId ? selectPropertyRecords(state, entity, propertyId) : selectRecords(state, entity);
+}
+
+export const selectCompartments = createScopedSelector('compartment');
+export const selectActions = createScopedSelector('action');
+export const selectProposals = createScopedSelector('proposal');
+
+export const selectSortedCompartments = createSelector([selectCompartments], (compartments) =>
+  sortByNumber(compartments),
+);
+
+export const selectFellingHistory = createSelector([selectActions], indexFellingHistory);
+
+export const selectHarvestCandidates = createSelector(
+  [selectCompartments, selectActions, () => new Date().getFullYear()],
+  findHarvestCandidates,
+);
+
+export const selectPlanLookup = createSelector(
+  [selectCompartments, selectActions],
+  (compartments, actions): PlanLookup => {
+    const compartmentsById = new Map(compartments.map((compartment) => [compartment.id, compartment]));
+    const actionsById = new Map(actions.map((action) => [action.id, action]));
+    return { getAction: (id) => actionsById.get(id), getCompartment: (id) => compartmentsById.get(id) };
+  },
+);
+
+export const selectProposalWarnings = createSelector(
+  [
+    selectCompartments,
+    selectActions,
+    selectPlanLookup,
+    (_state: RootState, _propertyId: string, proposal: Proposal) => proposal,
+  ],
+  (compartments, actions, lookup, proposal) => {
+    if (!isProposalActive(proposal)) return [];
+    const otherActions = actions.filter(({ id }) => !proposal.actionIds.includes(id));
+    const coverage = getCurrentCoverage(getProposalLines(proposal, lookup), lookup.getAction);
+    return findProposalWarnings(coverage, compartments, otherActions);
+  },
+);
+
+/** The open actions that a proposal may still take. */
+export const selectUnreservedActions = createSelector(
+  [selectActions, selectProposals],
+  (actions, proposals): Action[] => {
+    const reservedIds = new Set(proposals.filter(isProposalActive).flatMap(({ actionIds }) => actionIds));
+    return actions.filter((action) => isActionOpen(action) && !reservedIds.has(action.id));
+  },
+);
+
+/** Returns a new array on every call: compare it with shallowEqual. */
+export function selectCompartmentsByIds(state: RootState, compartmentIds: readonly string[]): Compartment[] {
+  return compartmentIds.flatMap((id) => selectRecord(state, 'compartment', id) ?? []);
+}
+
+/** The values recorded when `proposal` was sent, or else the current ones. */
+export function selectProposalParties(
+  state: RootState,
+  proposal: Proposal,
+): Record<'buyerName' | 'ownerName' | 'currency', string> {
+  return {
+    buyerName: proposal.buyerName ?? selectUser(state)?.displayName ?? '',
+    ownerName: proposal.ownerName || (selectRecord(state, 'property', proposal.propertyId)?.ownerName ?? ''),
+    currency: proposal.currency ?? selectTeam(state)?.currency ?? DEFAULT_CURRENCY,
+  };
+}

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { expect, vi } from 'vitest';
+
+import { splitCompartment } from '@latvus/domain/compartments/splitCompartment.ts';
+
+import { selectRelinkableRecords } from '../compartments/boundaryThunks.ts';
+import { shareProposal } from './documentThunks.ts';
+import { selectProposalWarnings } from './planSelectors.ts';
+import { advanceProposal, createHarvestProposal, deleteDraftProposal, saveDraftTerms } from './proposalThunks.ts';
+import { saveRecords } from '../records/recordThunks.ts';
+import { test as teamTest } from '../test/teamFixture.ts';
+
+const SIGNATURE = { signerName: 'Aino Virtanen', path: 'M1 1L9 9' };
+
+const test = teamTest.extend({
+  draft: async ({ device, compartment }, provide) => {
+    const draft = await device.dispatch(createHarvestProposal([compartment]));
+    await device.completeSync();
+    await provide(draft);
+  },
+});
+
+const DRAFT_CHANGES = {
+  edit: ({ id }) => saveDraftTerms(id, [], 'Other terms'),
+  deletion: ({ id }) => deleteDraftProposal(id, 'withActions'),
+  sending: ({ id }) => advanceProposal(id, 'sent'),
+};
+
+test.for(Object.keys(DRAFT_CHANGES).flatMap((changeName) => [true, false].map((isFirst) => [changeName, isFirst])))(
+  "a signed offline acceptance outranks a colleague's later %s of the draft (pushed first: %s)",
+  async ([changeName, isFirst], { anna, device, draft, benDevice }) => {
+    await benDevice.completeSync();
+    const devices = isFirst ? [device, benDevice] : [benDevice, device];
+    for (const offlineDevice of devices) offlineDevice.setConnected(false);
+    await device.dispatch(advanceProposal(draft.id, 'accepted', SIGNATURE));
+    benDevice.clockErrorMs = 60_000;
+    await benDevice.dispatch(DRAFT_CHANGES[changeName](draft));
+    for (const offlineDevice of devices) await offlineDevice.completeSync();
+
+    expect(await anna.findRecord('proposal', draft.id)).toMatchObject({
+      status: 'accepted',
+      signature: SIGNATURE,
+      note: '',
+      deleted: false,
+    });
+    expect(await anna.findRecord('action', draft.actionIds[0])).toMatchObject({ status: 'planned', deleted: false });
+    await benDevice.completeSync();
+    expect(benDevice.status.noticeCount + benDevice.status.rejectedCount).toBe(1);
+  },
+);
+
+test('a proposal warns that it counts the timber of a deleted compartment', async ({ device, compartment, draft }) => {
+  expect(selectProposalWarnings(device.state, draft.propertyId, draft)).toEqual([]);
+  await device.saveRecord('compartment', { ...compartment, deleted: true });
+  expect(selectProposalWarnings(device.state, draft.propertyId, draft)).toEqual([expect.stringContaining('deleted')]);
+});
+
+test('the map of a sent proposal shows all parts of a split compartment', async ({ device, compartment, draft }) => {
+  const sharePdf = vi.fn();
+  device.services.documents = { sharePdf };
+  async function renderMap() {
+    await device.dispatch(shareProposal(draft.id));
+    const [page] = sharePdf.mock.lastCall;
+    const shapeCount = /fill-opacity="0.55".*?<\/g>/s.exec(page)[0].match(/<path/g).length;
+    return { shapeCount, hasChangeNotice: page.includes('changed since') };
+  }
+  await device.dispatch(advanceProposal(draft.id, 'sent'));
+  const line = [59.999, 60.002].map((latitude) => [24.0006, latitude]);
+  const records = selectRelinkableRecords(device.state, draft.propertyId);
+  const [, { record: newPart }] = await device.dispatch(
+    saveRecords(splitCompartment(compartment, line, records, randomUUID)),
+  );
+  expect(await renderMap()).toEqual({ shapeCount: 2, hasChangeNotice: false });
+
+  await device.saveRecord('compartment', { ...newPart, deleted: true });
+  expect(await renderMap()).toEqual({ shapeCount: 1, hasChangeNotice: true });
+});

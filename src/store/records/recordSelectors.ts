@@ -1,0 +1,80 @@
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { is, Set as ImmutableSet } from 'immutable';
+
+import type { Entity, RecordByEntity } from '@latvus/domain/records/entities.ts';
+import type { Property } from '@latvus/domain/records/property.ts';
+
+import { getTableKey, type RecordTable } from '../../services/sync/queue/recordView.ts';
+import type { RootState } from '../core/storeTypes.ts';
+import { selectUploadItems } from './uploadSelectors.ts';
+
+type DataRoot = Pick<RootState, 'data'>;
+
+const NO_RECORDS: readonly never[] = [];
+
+export const selectDeletedProperties = createSelector(
+  [({ data }: DataRoot) => data.view.get(getTableKey('property'))],
+  (table): readonly Property[] => [...(table?.values() ?? [])].filter(({ deleted }) => deleted) as Property[],
+);
+
+const selectDeletedPropertyIds = createSelector(
+  [selectDeletedProperties],
+  (properties) => ImmutableSet<string | null>(properties.map(({ id }) => id)),
+  // Editing a property leaves the set, and so every memoized list, identical.
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: is } },
+);
+
+function isVisible(record: RecordByEntity[Entity], deletedPropertyIds: ImmutableSet<string | null>): boolean {
+  return !record.deleted && !('propertyId' in record && deletedPropertyIds.has(record.propertyId));
+}
+
+const listVisibleRecords = weakMapMemoize((table: RecordTable, deletedPropertyIds: ImmutableSet<string | null>) =>
+  [...table.values()].filter((record) => isVisible(record, deletedPropertyIds)),
+);
+
+const listUndeletedRecords = weakMapMemoize((table: RecordTable) =>
+  [...table.values()].filter(({ deleted }) => !deleted),
+);
+
+/** Like selectRecord, but also returns a deleted record. */
+export function selectRecordVersion<Name extends Entity>(
+  { data }: DataRoot,
+  entity: Name,
+  id: string,
+): RecordByEntity[Name] | undefined {
+  return data.view.get(getTableKey(entity))?.get(id) as RecordByEntity[Name] | undefined;
+}
+
+/** Undefined if the record is missing or deleted, or its property is deleted. */
+export function selectRecord<Name extends Entity>(
+  state: DataRoot,
+  entity: Name,
+  id: string,
+): RecordByEntity[Name] | undefined {
+  const record = selectRecordVersion(state, entity, id);
+  return record && isVisible(record, selectDeletedPropertyIds(state)) ? record : undefined;
+}
+
+/** In no particular order. The array keeps its identity until a record of `entity` changes. */
+export function selectRecords<Name extends Entity>(state: DataRoot, entity: Name): readonly RecordByEntity[Name][] {
+  const table = state.data.view.get(getTableKey(entity));
+  return table ? (listVisibleRecords(table, selectDeletedPropertyIds(state)) as RecordByEntity[Name][]) : NO_RECORDS;
+}
+
+/** In no particular order. Neither the array's identity nor its cost depends on other properties. */
+export function selectPropertyRecords<Name extends Entity>(
+  state: DataRoot,
+  entity: Name,
+  propertyId: string,
+): readonly RecordByEntity[Name][] {
+  const table = state.data.view.get(getTableKey(entity, propertyId));
+  if (!table || selectRecordVersion(state, 'property', propertyId)?.deleted) return NO_RECORDS;
+  return listUndeletedRecords(table) as RecordByEntity[Name][];
+}
+
+export function selectPropertySyncState(state: DataRoot, propertyId: string): 'synced' | 'pending' | 'rejected' {
+  const groupCounts = state.data.queueIndex.countsByPropertyId.get(propertyId);
+  const uploads = selectUploadItems(state).filter(({ record }) => record.propertyId === propertyId);
+  if (groupCounts?.rejected || uploads.some(({ rejectedPhotos }) => rejectedPhotos.length > 0)) return 'rejected';
+  return groupCounts?.pending || uploads.length > 0 ? 'pending' : 'synced';
+}

@@ -1,0 +1,96 @@
+import type { EditableEntity, RecordEdit } from '@latvus/domain/records/entities.ts';
+import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
+
+import { waitForDelay } from '../../services/api/runtime.ts';
+import type { ChangeGroup, Entry } from '../../services/storage/storageFormat.ts';
+import { createChangeGroup, mergeRejectedGroups } from '../../services/sync/queue/changeGroups.ts';
+import { prepareEdits } from '../../services/sync/queue/prepareEdits.ts';
+import { getChangedRecord } from '../../services/sync/queue/recordKeys.ts';
+import { type AccountStorage, requireAccount } from '../../services/sync/state/accountStorage.ts';
+import { getServerTimeMs } from '../../services/sync/cursor.ts';
+import { writeGroups } from '../../services/sync/writeGroups.ts';
+import { selectRecordVersion } from './recordSelectors.ts';
+import { selectUser } from '../core/sessionSelectors.ts';
+import type { AppThunk } from '../core/storeTypes.ts';
+
+const IMPORT_BATCH_SIZE = 250;
+
+/** Validates `edits` against the visible records and returns their group, which is not yet stored. */
+function prepareGroup(account: AccountStorage, edits: readonly RecordEdit[]): AppThunk<ChangeGroup> {
+  return (_dispatch, getState, { services, runtime }) => {
+    // The server assigns authorship; these values are shown until it has.
+    const updatedBy = selectUser(getState())?.id ?? null;
+    const authoredEdits = edits.map(({ entity, record }) => {
+      const authorship =
+        entity === 'damageRecord' ? { updatedBy, createdBy: record.createdBy ?? updatedBy } : { updatedBy };
+      return { entity, record: { ...record, ...authorship } } as RecordEdit;
+    });
+    const prepared = prepareEdits(authoredEdits, account.getData().view, getServerTimeMs(account, runtime));
+    return createChangeGroup(prepared, account.allocateSequence(), services.createId);
+  };
+}
+
+function assignPhotos(account: AccountStorage, edits: readonly RecordEdit[]): Promise<void> {
+  const { photos } = account.getData();
+  const entries = edits.flatMap(({ entity, record }) =>
+    (entity === 'damageRecord' ? record.photoKeys : []).flatMap((key): Entry<'photos'>[] => {
+      const photo = photos.get(key);
+      return photo && photo.recordId !== record.id ? [[key, { ...photo, recordId: record.id }]] : [];
+    }),
+  );
+  return account.writeEntries('photos', entries);
+}
+
+/**
+ * Saves `edits` as one change group, which commits or loses as a whole. Resolves to the saved versions after the
+ * durable write. Rejects with RuleError or StorageError, and has then changed nothing.
+ */
+export function saveRecords(edits: readonly RecordEdit[]): AppThunk<Promise<RecordEdit[]>> {
+  return async (dispatch, _getState, { session, services }) => {
+    if (edits.length === 0) return [];
+    const account = requireAccount(session);
+    return account.enqueueSave(async () => {
+      const merged = mergeRejectedGroups(edits, account.getData().queueIndex);
+      const group = dispatch(prepareGroup(account, merged.edits));
+      const savedEdits = group.changes.map(getChangedRecord);
+      // The photos are assigned first, so that a restart never finds a saved record whose photos are not queued.
+      await assignPhotos(account, savedEdits);
+      await writeGroups(account, [group]);
+      await account.removeEntries('groups', merged.mergedGroupIds).catch(services.crashReporter.recordError);
+      session.engine?.requestSend();
+      return savedEdits;
+    });
+  };
+}
+
+/** Saves each of `edits` as its own group. Nothing is saved unless all are valid. */
+export function importRecords(
+  edits: readonly RecordEdit[],
+  onProgress?: (savedCount: number, totalCount: number) => void,
+): AppThunk {
+  return async (dispatch, _getState, { session, runtime }) => {
+    const account = requireAccount(session);
+    await account.enqueueSave(async () => {
+      const groupBatches = [];
+      for (const batch of splitIntoBatches(edits, IMPORT_BATCH_SIZE)) {
+        groupBatches.push(batch.map((edit) => dispatch(prepareGroup(account, [edit]))));
+        await waitForDelay(runtime, 0);
+      }
+      let savedCount = 0;
+      for (const groups of groupBatches) {
+        await writeGroups(account, groups);
+        savedCount += groups.length;
+        onProgress?.(savedCount, edits.length);
+      }
+    });
+    session.engine?.requestSend();
+  };
+}
+
+/** Undoes a soft delete. */
+export function restoreRecord(entity: EditableEntity, id: string): AppThunk {
+  return async (dispatch, getState) => {
+    const record = selectRecordVersion(getState(), entity, id);
+    if (record?.deleted) await dispatch(saveRecords([{ entity, record: { ...record, deleted: false } } as RecordEdit]));
+  };
+}

@@ -1,0 +1,51 @@
+import { calculateCurrentAge } from '@latvus/domain/compartments/compartmentAttributes.ts';
+import { type Compartment, SPECIES, SPECIES_LABELS } from '@latvus/domain/records/compartment.ts';
+import { formatNumber } from '@latvus/domain/units/format.ts';
+import { convertToDisplay, getUnitLabel, type UnitSystem } from '@latvus/domain/units/units.ts';
+
+import { classColors } from '../../theme/theme.ts';
+
+export type CompartmentColoring = 'none' | 'species' | 'age' | 'volume';
+
+type ColoredAttribute = Exclude<CompartmentColoring, 'none'>;
+
+export interface Legend {
+  title: string;
+  entries: { label: string; color: string }[];
+}
+
+const AGE_CLASS_MINIMUMS = [0, 20, 40, 60, 90];
+const VOLUME_CLASS_MINIMUMS = [0, 50, 150, 250, 350];
+
+function findClassIndex(classMinimums: number[], value: number | null): number {
+  return value === null ? -1 : classMinimums.filter((minimum) => value >= minimum).length - 1;
+}
+
+export function getCompartmentColor(
+  compartment: Compartment,
+  attribute: ColoredAttribute,
+  currentYear: number,
+): string {
+  const classIndex =
+    attribute === 'species'
+      ? SPECIES.findIndex((species) => species === compartment.species)
+      : attribute === 'age'
+        ? findClassIndex(AGE_CLASS_MINIMUMS, calculateCurrentAge(compartment, currentYear))
+        : findClassIndex(VOLUME_CLASS_MINIMUMS, compartment.volumeM3Ha);
+  return classIndex < 0 ? classColors.unknown : classColors[attribute][classIndex];
+}
+
+export function createLegend(attribute: ColoredAttribute, unitSystem: UnitSystem): Legend {
+  const { title, labels } = {
+    species: { title: 'Species', labels: SPECIES.map((species) => SPECIES_LABELS[species]) },
+    age: { title: 'Age, years', labels: AGE_CLASS_MINIMUMS.map((minimum) => `${minimum}+`) },
+    volume: {
+      title: `Volume, ${getUnitLabel('volumePerArea', unitSystem)}`,
+      labels: VOLUME_CLASS_MINIMUMS.map(
+        (minimum) => `${formatNumber(convertToDisplay(minimum, 'volumePerArea', unitSystem))}+`,
+      ),
+    },
+  }[attribute];
+  const entries = labels.map((label, index) => ({ label, color: classColors[attribute][index] }));
+  return { title, entries: [...entries, { label: 'Unknown', color: classColors.unknown }] };
+}
