@@ -70,6 +70,7 @@ export default defineConfig(
       'max-lines': ['error', 300],
     },
   },
+  { files: ['**/locales/**'], rules: { 'max-lines': 'off' } },
   restrictImports(['index.ts', 'App.tsx', 'src/**'], [DEV_IMPORTS, BACKEND_IMPORTS, NATIVE_IMPORTS]),
   restrictImports(['src/services/native/**'], [DEV_IMPORTS, BACKEND_IMPORTS]),
   restrictImports(['backend/**'], [DEV_IMPORTS, APP_IMPORTS]),

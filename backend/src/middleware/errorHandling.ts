@@ -34,14 +34,14 @@ function convertLibraryError({ status, type, limit = 0, syscall, code, message }
 
 function convertError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
-  if (error instanceof RuleError) return new HttpError(422, error.code, error.message);
+  if (error instanceof RuleError) return new HttpError(422, error.code, error.detail ?? error.message);
   if (error instanceof ZodError) return new HttpError(400, 'invalidRequest', error.issues[0].message);
   return convertLibraryError(error as LibraryError);
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error, request, response, _next) => {
-    const { status, code, message, headers } = convertError(error);
+    const { status, code, message, detail, headers } = convertError(error);
     if (status >= 500) logger.error({ err: error, method: request.method, path: request.path }, 'request failed');
     if (response.headersSent) {
       response.destroy();
@@ -49,7 +49,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     }
     // The failed handler may have set the headers of a cacheable file.
     response.status(status).set({ ...headers, 'Cache-Control': 'no-store', 'Content-Type': 'application/json' });
-    response.json({ code, message } satisfies ErrorResponse);
+    response.json({ code, message, detail } satisfies ErrorResponse);
   };
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Message } from '../i18n/messages.ts';
 import { createRequiredTextSchema, createTextSchema } from '../records/fieldSchemas.ts';
 
 export type Role = 'admin' | 'member';
@@ -51,6 +52,7 @@ export interface TeamResponse {
 export interface ErrorResponse {
   code: string;
   message: string;
+  detail?: Message;
 }
 
 const emailSchema = createRequiredTextSchema('E-mail', 254)

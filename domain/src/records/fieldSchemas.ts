@@ -1,7 +1,14 @@
 import { z } from 'zod';
 
+import {
+  createMessage,
+  createSchemaError,
+  translateMessage,
+  type Message,
+  type MessageKey,
+  type MessageParameters,
+} from '../i18n/messages.ts';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../limits.ts';
-import { formatNumber } from '../units/format.ts';
 
 const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
 
@@ -10,30 +17,53 @@ export function sanitizeText(text: string): string {
   return text.replaceAll('\0', '').replace(LONE_SURROGATE_PATTERN, '\uFFFD');
 }
 
-export function createTextSchema(label: string, maxLength: number = MAX_NAME_LENGTH): z.ZodString {
+/** A field's name in error messages. The app passes a function that translates one of its own keys. */
+export type FieldLabel = Message | (() => string) | string;
+
+function describeField(key: MessageKey, label: FieldLabel, parameters?: MessageParameters): string {
+  return translateMessage({ key, parameters: { ...parameters, label: typeof label === 'function' ? label() : label } });
+}
+
+export function createTextSchema(label: FieldLabel, maxLength: number = MAX_NAME_LENGTH): z.ZodString {
   return z
-    .string({ error: ({ input }) => (input === undefined ? `${label} is required.` : `${label} must be text.`) })
+    .string({
+      error: ({ input }) => describeField(input === undefined ? 'records:required' : 'records:notText', label),
+    })
     .overwrite(sanitizeText)
-    .max(maxLength, `${label} can have at most ${formatNumber(maxLength)} characters.`);
+    .max(maxLength, { error: () => describeField('records:tooLong', label, { maxLength }) });
 }
 
-export function createRequiredTextSchema(label: string, maxLength: number = MAX_NAME_LENGTH): z.ZodString {
-  return createTextSchema(label, maxLength).trim().min(1, `${label} is required.`);
+export function createRequiredTextSchema(label: FieldLabel, maxLength: number = MAX_NAME_LENGTH): z.ZodString {
+  return createTextSchema(label, maxLength)
+    .trim()
+    .min(1, { error: () => describeField('records:required', label) });
 }
 
-export function createRangeSchema(label: string, minimum: number, maximum: number, unitSuffix = ''): z.ZodNumber {
-  const message = `${label} must be between ${minimum} and ${maximum}${unitSuffix}.`;
+export function createRangeSchema(
+  label: FieldLabel,
+  minimum: number,
+  maximum: number,
+  unitSuffix: Message | string = '',
+): z.ZodNumber {
+  const rangeError = { error: () => describeField('records:outOfRange', label, { minimum, maximum, unitSuffix }) };
   return z
     .number({
       error: ({ input }) =>
-        input === undefined || input === null ? `${label} is required.` : `${label} must be a number.`,
+        describeField(input === undefined || input === null ? 'records:required' : 'records:notNumber', label),
     })
-    .min(minimum, message)
-    .max(maximum, message);
+    .min(minimum, rangeError)
+    .max(maximum, rangeError);
 }
 
-export function createIntegerSchema(label: string, minimum: number, maximum: number, unitSuffix = ''): z.ZodNumber {
-  return createRangeSchema(label, minimum, maximum, unitSuffix).int(`${label} must be a whole number.`);
+export function createIntegerSchema(
+  label: FieldLabel,
+  minimum: number,
+  maximum: number,
+  unitSuffix: Message | string = '',
+): z.ZodNumber {
+  return createRangeSchema(label, minimum, maximum, unitSuffix).int({
+    error: () => describeField('records:notInteger', label),
+  });
 }
 
 /** Maps a missing value to null, so that an unknown attribute is never stored as 0. */
@@ -41,24 +71,24 @@ export function allowEmpty<Schema extends z.ZodType>(schema: Schema): z.ZodDefau
   return schema.nullable().default(null);
 }
 
-export const idSchema = z.guid('An id must be a UUID.').toLowerCase();
+export const idSchema = z.guid(createSchemaError('records:invalidId')).toLowerCase();
 
 export const timestampSchema = z.iso
-  .datetime({ offset: true, abort: true, error: 'A time must be in ISO 8601 format.' })
+  .datetime({ offset: true, abort: true, ...createSchemaError('records:invalidTime') })
   .overwrite((timestamp) => new Date(timestamp).toISOString())
-  .regex(/^\d{4}-/, 'A time must be within the years 0 to 9999.');
+  .regex(/^\d{4}-/, createSchemaError('records:timeOutOfRange'));
 
-export const noteSchema = createTextSchema('Note', MAX_NOTE_LENGTH).default('');
+export const noteSchema = createTextSchema(createMessage('records:fields.note'), MAX_NOTE_LENGTH).default('');
 
 /** Fields that every editable record has. */
 export const recordMetadataShape = {
   id: idSchema,
   updatedAt: timestampSchema,
-  deleted: z.boolean('Deleted must be true or false.').default(false),
+  deleted: z.boolean(createSchemaError('records:invalidDeleted')).default(false),
   /** User id of the last editor. Server-owned. */
-  updatedBy: allowEmpty(createTextSchema('Editor')),
+  updatedBy: allowEmpty(createTextSchema(createMessage('records:fields.editor'))),
   /** Id of the change that produced this version. An edit of the version sends it as baseChangeId. */
-  changeId: allowEmpty(createTextSchema('Change id')),
+  changeId: allowEmpty(createTextSchema(createMessage('records:fields.changeId'))),
   /** Position in the team's pull order. Server-owned. */
-  serverUpdatedAt: allowEmpty(createTextSchema('Server time')),
+  serverUpdatedAt: allowEmpty(createTextSchema(createMessage('records:fields.serverTime'))),
 };

@@ -1,3 +1,4 @@
+import { getLanguage } from '../i18n/i18n.ts';
 import { convertToDisplay, getUnitLabel, type Quantity, type UnitSystem } from './units.ts';
 
 const formatterCache = new Map<string, Intl.NumberFormat>();
@@ -8,11 +9,15 @@ function getFormatter(
   maximumFractionDigits: number,
   currency?: string,
 ): Intl.NumberFormat {
-  const cacheKey = `${minimumFractionDigits}:${maximumFractionDigits}:${currency}`;
+  const cacheKey = `${getLanguage()}:${minimumFractionDigits}:${maximumFractionDigits}:${currency}`;
   let formatter = formatterCache.get(cacheKey);
   if (!formatter) {
     const currencyOptions: Intl.NumberFormatOptions = currency ? { style: 'currency', currency } : {};
-    formatter = new Intl.NumberFormat('en-US', { minimumFractionDigits, maximumFractionDigits, ...currencyOptions });
+    formatter = new Intl.NumberFormat(getLanguage(), {
+      minimumFractionDigits,
+      maximumFractionDigits,
+      ...currencyOptions,
+    });
     formatterCache.set(cacheKey, formatter);
   }
   return formatter;

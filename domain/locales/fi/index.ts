@@ -1,0 +1,25 @@
+import compartmentRules from './compartmentRules.ts';
+import damageRules from './damageRules.ts';
+import flightRules from './flightRules.ts';
+import geometry from './geometry.ts';
+import imports from './imports.ts';
+import layerRules from './layerRules.ts';
+import planning from './planning.ts';
+import pricing from './pricing.ts';
+import records from './records.ts';
+import server from './server.ts';
+import syncRules from './syncRules.ts';
+
+export const fi = {
+  compartmentRules,
+  damageRules,
+  flightRules,
+  geometry,
+  imports,
+  layerRules,
+  planning,
+  pricing,
+  records,
+  server,
+  syncRules,
+};
