@@ -1,5 +1,6 @@
 import type { EventBus, EventSubscriber } from '@latvus/backend/platform/events/eventBus.ts';
 import type { Clock, StorageContext, Transaction } from '@latvus/backend/services/serverContext.ts';
+import { createSerialQueue } from '@latvus/domain/utils/createSerialQueue.ts';
 
 import { MemoryJobQueue } from './MemoryJobQueue.ts';
 import { createMemoryRepositories } from './repositories/memoryRepositories.ts';
@@ -20,7 +21,7 @@ export function createMemoryStorage(clock: Clock): StorageContext & { jobQueue: 
   const repositories = createMemoryRepositories();
   const jobQueue = new MemoryJobQueue();
   const eventBus = createMemoryEventBus();
-  let lastTransaction: Promise<unknown> = Promise.resolve();
+  const enqueueTransaction = createSerialQueue();
 
   async function executeTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {
     const rollBack = repositories.createSavepoint();
@@ -44,10 +45,6 @@ export function createMemoryStorage(clock: Clock): StorageContext & { jobQueue: 
     jobQueue,
     eventBus,
     clock,
-    runTransaction(operation) {
-      const transaction = lastTransaction.then(() => executeTransaction(operation));
-      lastTransaction = transaction.catch(() => {});
-      return transaction;
-    },
+    runTransaction: (operation) => enqueueTransaction(() => executeTransaction(operation)),
   };
 }

@@ -1,7 +1,7 @@
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 
 import { useAppDispatch } from '../store/core/hooks.ts';
-import { restoreRecord, saveRecords } from '../store/records/recordThunks.ts';
+import { deleteRecord, restoreRecord } from '../store/records/recordThunks.ts';
 import { useFeedback } from './useFeedback.ts';
 
 /** Returns a function that asks first, deletes softly, offers Undo, and resolves to whether it deleted. */
@@ -9,7 +9,7 @@ export function useDeleteRecord(): (target: RecordEdit, recordLabel: string, con
   const dispatch = useAppDispatch();
   const { requestConfirmation, showMessage } = useFeedback();
 
-  return async ({ entity, record }, recordLabel, consequence = 'It disappears for the whole team.') => {
+  return async (target, recordLabel, consequence = 'It disappears for the whole team.') => {
     const isConfirmed = await requestConfirmation({
       title: `Delete ${recordLabel}?`,
       message: consequence,
@@ -17,8 +17,11 @@ export function useDeleteRecord(): (target: RecordEdit, recordLabel: string, con
       isDestructive: true,
     });
     if (!isConfirmed) return false;
-    await dispatch(saveRecords([{ entity, record: { ...record, deleted: true } } as RecordEdit]));
-    showMessage(`Deleted ${recordLabel}`, { label: 'Undo', onPress: () => dispatch(restoreRecord(entity, record.id)) });
+    await dispatch(deleteRecord(target));
+    showMessage(`Deleted ${recordLabel}`, {
+      label: 'Undo',
+      onPress: () => dispatch(restoreRecord(target.entity, target.record.id)),
+    });
     return true;
   };
 }

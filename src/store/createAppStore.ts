@@ -7,8 +7,9 @@ import { createAuthenticatedClients } from '../services/api/authenticatedClients
 import { type Runtime, systemRuntime } from '../services/api/runtime.ts';
 import { createTokenManager } from '../services/api/tokenManager.ts';
 import { getServerKey } from '../services/storage/storagePaths.ts';
+import { getCorrectedTime } from '../services/sync/clock.ts';
 import type { DeviceServices } from '../types/deviceServices.ts';
-import { createSerialQueue } from '../utils/createSerialQueue.ts';
+import { createSerialQueue } from '../../domain/src/utils/createSerialQueue.ts';
 import { dataReducer } from '../services/sync/state/dataSlice.ts';
 import { expireSession } from './session/sessionLifecycle.ts';
 import { sessionChanged, sessionSlice } from './core/sessionSlice.ts';
@@ -30,6 +31,7 @@ export function createAppStore(services: DeviceServices, runtime: Runtime = syst
   const extraArgument: ThunkExtra = {
     services,
     runtime,
+    clock: { now: () => getCorrectedTime(store.getState().data, runtime) },
     publicClient,
     tokenManager,
     ...createAuthenticatedClients(services, runtime, tokenManager),

@@ -6,6 +6,7 @@ import {
 import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
 
+import { useCurrentYear } from '../../hooks/useClock.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { type Units, useUnits } from '../../hooks/useUnits.ts';
 import { useServices } from '../../hooks/useServices.ts';
@@ -21,8 +22,10 @@ const PREVIEW_ATTRIBUTES = [
   ['enteredHeight', 'Height'],
 ] as const;
 
-function formatUpdate({ before, after }: CompartmentUpdate, units: Units): string {
-  const [previous, next] = [before, after].map((compartment) => formatCompartmentAttributes(compartment, units));
+function formatUpdate({ before, after }: CompartmentUpdate, units: Units, currentYear: number): string {
+  const [previous, next] = [before, after].map((compartment) =>
+    formatCompartmentAttributes(compartment, units, currentYear),
+  );
   const changes = PREVIEW_ATTRIBUTES.filter(([name]) => previous[name] !== next[name]).map(
     ([name, label]) => `${label}: ${previous[name] ?? 'unknown'} → ${next[name]}`,
   );
@@ -34,6 +37,7 @@ function formatUpdate({ before, after }: CompartmentUpdate, units: Units): strin
  * planting. The function resolves to false when the user cancels the save.
  */
 export function useSaveAction(): (action: Action) => Promise<boolean> {
+  const currentYear = useCurrentYear();
   const units = useUnits();
   const store = useAppStore();
   const dispatch = useAppDispatch();
@@ -45,7 +49,7 @@ export function useSaveAction(): (action: Action) => Promise<boolean> {
     const compartmentIds = findUnplantedCompartmentIds(felling, selectActions(store.getState(), propertyId));
     const numbers = selectCompartmentsByIds(store.getState(), compartmentIds).map(({ number }) => number);
     if (numbers.length === 0) return;
-    const plannedYear = new Date().getFullYear() + 1;
+    const plannedYear = currentYear + 1;
     const isConfirmed = await requestConfirmation({
       title: `Plan planting for ${plannedYear}?`,
       message: `${formatCompartmentNumbers(numbers)} can now be regenerated.`,
@@ -68,11 +72,11 @@ export function useSaveAction(): (action: Action) => Promise<boolean> {
 
   async function requestUpdateChoice(action: Action): Promise<'update' | 'keep' | null> {
     const compartments = selectCompartmentsByIds(store.getState(), action.compartmentIds);
-    const updates = calculateCompletionUpdates(action, compartments, new Date().getFullYear());
+    const updates = calculateCompletionUpdates(action, compartments, currentYear);
     if (updates.length === 0) return 'keep';
     return requestChoice({
       title: 'Update the stand figures?',
-      message: updates.map((update) => formatUpdate(update, units)).join('\n\n'),
+      message: updates.map((update) => formatUpdate(update, units, currentYear)).join('\n\n'),
       choices: [
         { value: 'update', label: 'Update figures' },
         { value: 'keep', label: 'Keep the old figures' },

@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { findCompartmentAt } from '@latvus/domain/compartments/findCompartmentAt.ts';
-import { createMergedCompartment, createMergeEdits } from '@latvus/domain/compartments/mergeCompartments.ts';
+import { createMergedCompartment } from '@latvus/domain/compartments/mergeCompartments.ts';
 import { roundAreaHa, sumAreaM2 } from '@latvus/domain/geometry/area.ts';
 import { calculateCurrentAge } from '@latvus/domain/compartments/compartmentAttributes.ts';
 import { type Compartment, SPECIES_LABELS } from '@latvus/domain/records/compartment.ts';
@@ -10,12 +10,12 @@ import { formatCount } from '@latvus/domain/units/format.ts';
 import { GeometryLayer } from '../../components/map/layers/GeometryLayer.tsx';
 import { MapToolbar } from '../../components/map/controls/MapToolbar.tsx';
 import { ToolButton } from '../../components/map/controls/ToolButton.tsx';
+import { useCurrentYear } from '../../hooks/useClock.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useMapPress } from '../../hooks/map/useMap.ts';
 import { type Units, useUnits } from '../../hooks/useUnits.ts';
-import { selectRelinkableRecords } from '../../store/compartments/boundaryThunks.ts';
-import { useAppStore } from '../../store/core/hooks.ts';
-import { saveRecords } from '../../store/records/recordThunks.ts';
+import { saveMergedCompartment } from '../../store/compartments/boundaryThunks.ts';
+import { useAppDispatch } from '../../store/core/hooks.ts';
 import { mapColors } from '../../theme/theme.ts';
 import { createFeatureCollection } from '../../utils/map/geoJson.ts';
 import { toggleItem } from '../../utils/toggleItem.ts';
@@ -36,7 +36,8 @@ function describeMerge(merged: Compartment, currentYear: number, { formatQuantit
 }
 
 export function MergeTool({ compartment, compartments, onChangeTool, onExit }: BoundaryToolProps): ReactElement {
-  const store = useAppStore();
+  const dispatch = useAppDispatch();
+  const currentYear = useCurrentYear();
   const units = useUnits();
   const { requestConfirmation } = useFeedback();
   const [otherIds, setOtherIds] = useState<string[]>([]);
@@ -55,7 +56,6 @@ export function MergeTool({ compartment, compartments, onChangeTool, onExit }: B
   });
 
   async function saveMerge(): Promise<void> {
-    const currentYear = new Date().getFullYear();
     const merged = createMergedCompartment(parts, currentYear);
     const isConfirmed = await requestConfirmation({
       title: `Merge compartments ${numberList}?`,
@@ -63,9 +63,7 @@ export function MergeTool({ compartment, compartments, onChangeTool, onExit }: B
       confirmLabel: 'Merge',
     });
     if (!isConfirmed) return;
-    await store.dispatch(
-      saveRecords(createMergeEdits(merged, parts, selectRelinkableRecords(store.getState(), merged.propertyId))),
-    );
+    await dispatch(saveMergedCompartment(merged, parts));
     onExit(merged.id);
   }
 

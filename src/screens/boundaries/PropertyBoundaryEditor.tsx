@@ -12,8 +12,8 @@ import { SketchToolbar } from '../../components/map/sketch/SketchToolbar.tsx';
 import { useSketch } from '../../components/map/sketch/useSketch.ts';
 import { useEditingHint } from '../../hooks/useEditingHint.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
+import { saveProperty } from '../../store/compartments/propertyThunks.ts';
 import { useAppDispatch } from '../../store/core/hooks.ts';
-import { saveRecords } from '../../store/records/recordThunks.ts';
 import { useFitOnOpen } from './useFitOnOpen.ts';
 
 export function PropertyBoundaryEditor({ property, onExit }: { property: Property; onExit: () => void }): ReactElement {
@@ -32,7 +32,7 @@ export function PropertyBoundaryEditor({ property, onExit }: { property: Propert
 
   async function saveBoundary(boundary: AreaGeometry | null): Promise<void> {
     const changeId = resolveBaseChangeId(sketch.base ?? currentBase, currentBase);
-    await dispatch(saveRecords([{ entity: 'property', record: { ...property, boundary, changeId } }]));
+    await dispatch(saveProperty({ ...property, boundary, changeId }));
     await sketch.clearSketch();
     onExit();
   }

@@ -16,9 +16,8 @@ import { useSketch } from '../../components/map/sketch/useSketch.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useServices } from '../../hooks/useServices.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
-import { selectRelinkableRecords } from '../../store/compartments/boundaryThunks.ts';
+import { saveSplitEdits, selectRelinkableRecords } from '../../store/compartments/boundaryThunks.ts';
 import { useAppStore } from '../../store/core/hooks.ts';
-import { saveRecords } from '../../store/records/recordThunks.ts';
 import { mapColors } from '../../theme/theme.ts';
 import { BoundaryToolCard } from './BoundaryToolCard.tsx';
 import type { BoundaryToolProps } from './boundaryToolProps.ts';
@@ -53,9 +52,8 @@ export function SplitTool({ compartment, onChangeTool, onExit }: BoundaryToolPro
     const records = selectRelinkableRecords(store.getState(), propertyId);
     const edits = sketch.catchProblem(() => splitCompartment(compartment, line, records, createId));
     if (!edits) return;
-    await store.dispatch(saveRecords(edits));
+    const numbers = await store.dispatch(saveSplitEdits(edits));
     await sketch.clearSketch();
-    const numbers = edits.flatMap((edit) => (edit.entity === 'compartment' ? [edit.record.number] : []));
     showMessage(`Split into compartments ${numbers.join(', ')}.`);
     onExit(id);
   }

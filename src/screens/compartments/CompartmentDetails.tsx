@@ -6,6 +6,7 @@ import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { AppText } from '../../components/AppText.tsx';
 import { Card } from '../../components/Card.tsx';
 import { DetailRow } from '../../components/DetailRow.tsx';
+import { useCurrentYear } from '../../hooks/useClock.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { formatDate } from '../../utils/formatDate.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
@@ -19,8 +20,13 @@ interface CompartmentDetailsProps {
 }
 
 export function CompartmentDetails({ compartment, felledAt }: CompartmentDetailsProps): ReactElement {
+  const currentYear = useCurrentYear();
   const units = useUnits();
-  const { species, age, enteredHeight, rasterHeight, volumePerArea } = formatCompartmentAttributes(compartment, units);
+  const { species, age, enteredHeight, rasterHeight, volumePerArea } = formatCompartmentAttributes(
+    compartment,
+    units,
+    currentYear,
+  );
   const totalVolume = units.formatQuantity(Math.round(calculateStandingVolumeM3([compartment])), 'volume');
   const scanDate = compartment.rasterAcquiredAt ? ` ${formatDate(compartment.rasterAcquiredAt)}` : '';
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { applyEnteredAttributes, type EnteredAttributes } from '@latvus/domain/compartments/enteredAttributes.ts';
+import type { EnteredAttributes } from '@latvus/domain/compartments/enteredAttributes.ts';
 import { calculateCurrentAge } from '@latvus/domain/compartments/compartmentAttributes.ts';
 import { type Compartment, SPECIES_LABELS } from '@latvus/domain/records/compartment.ts';
 
@@ -16,14 +16,15 @@ import { SwitchField } from '../../components/forms/SwitchField.tsx';
 import { NumberField, TextField } from '../../components/forms/TextField.tsx';
 import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { Screen } from '../../components/Screen.tsx';
+import { useCurrentYear } from '../../hooks/useClock.ts';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord.ts';
 import { useDraftForm } from '../../hooks/forms/useDraftForm.ts';
 import { useEditingHint } from '../../hooks/useEditingHint.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
+import { saveCompartmentAttributes } from '../../store/compartments/compartmentThunks.ts';
 import { selectEditedRecord } from '../../store/records/drafts.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
-import { saveRecords } from '../../store/records/recordThunks.ts';
 import { createCompartmentFormSchema, createCompartmentFormValues } from './compartmentForm.ts';
 
 const SPECIES_OPTIONS = createChipOptions(SPECIES_LABELS);
@@ -36,8 +37,9 @@ function getDraftKey(compartmentId: string): string {
 function CompartmentEditor({ compartment, onClose }: { compartment: Compartment; onClose: () => void }): ReactElement {
   const dispatch = useAppDispatch();
   const deleteRecord = useDeleteRecord();
+  const currentYear = useCurrentYear();
   const { unitSystem, getUnitLabel, formatQuantity } = useUnits();
-  const agedCompartment = { ...compartment, ageYears: calculateCurrentAge(compartment, new Date().getFullYear()) };
+  const agedCompartment = { ...compartment, ageYears: calculateCurrentAge(compartment, currentYear) };
   const { form, draft, applyChanges } = useDraftForm({
     schema: createCompartmentFormSchema(unitSystem),
     recordValues: createCompartmentFormValues(agedCompartment, unitSystem),
@@ -50,8 +52,7 @@ function CompartmentEditor({ compartment, onClose }: { compartment: Compartment;
   useEditingHint('compartment', compartment.id);
 
   async function saveCompartment(figures: EnteredAttributes): Promise<void> {
-    const record = applyEnteredAttributes(compartment, applyChanges(agedCompartment, figures), new Date());
-    await dispatch(saveRecords([{ entity: 'compartment', record }]));
+    await dispatch(saveCompartmentAttributes(compartment, applyChanges(agedCompartment, figures)));
     await draft.clearDraft();
     onClose();
   }

@@ -6,6 +6,7 @@ import { CardList } from '../../components/CardList.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { SearchField } from '../../components/SearchField.tsx';
+import { useCurrentYear } from '../../hooks/useClock.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectSortedCompartments } from '../../store/planning/planSelectors.ts';
@@ -27,6 +28,7 @@ export function CompartmentSearchList({
   onPress,
   emptyStateButtons,
 }: CompartmentSearchListProps): ReactElement {
+  const currentYear = useCurrentYear();
   const units = useUnits();
   const [query, setQuery] = useState('');
   const compartments = useAppSelector((state) => selectSortedCompartments(state, propertyId));
@@ -60,7 +62,7 @@ export function CompartmentSearchList({
       renderItem={({ item }) => (
         <ListCard
           title={`Compartment ${item.number}`}
-          subtitle={formatCompartmentSummary(item, units)}
+          subtitle={formatCompartmentSummary(item, units, currentYear)}
           pills={item.isProtected && <ProtectedPill />}
           isChecked={selectedIds?.includes(item.id)}
           onPress={() => onPress(item)}

@@ -11,6 +11,7 @@ import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { SectionTitle } from '../../components/SectionTitle.tsx';
 import { Sheet } from '../../components/Sheet.tsx';
 import { useAppNavigation, useOpenMap } from '../../hooks/useAppNavigation.ts';
+import { useCurrentYear } from '../../hooks/useClock.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectActions, selectFellingHistory } from '../../store/planning/planSelectors.ts';
 import { selectRecord } from '../../store/records/recordSelectors.ts';
@@ -25,6 +26,7 @@ interface CompartmentSheetProps {
 }
 
 export function CompartmentSheet({ compartmentId, onClose }: CompartmentSheetProps): ReactElement | null {
+  const currentYear = useCurrentYear();
   const navigation = useAppNavigation();
   const openMap = useOpenMap();
   const { proposeHarvest } = useCreateProposal();
@@ -35,7 +37,7 @@ export function CompartmentSheet({ compartmentId, onClose }: CompartmentSheetPro
 
   const { propertyId } = compartment;
   const { felledAt } = getHistory(compartmentId);
-  const candidate = assessHarvest(compartment, getHistory, new Date().getFullYear());
+  const candidate = assessHarvest(compartment, getHistory, currentYear);
   const linkedActions = actions
     .filter(({ compartmentIds }) => compartmentIds.includes(compartmentId))
     .sort((first, second) => second.plannedYear - first.plannedYear);

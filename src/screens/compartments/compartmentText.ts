@@ -12,10 +12,11 @@ type AttributeName = 'species' | 'age' | 'enteredHeight' | 'rasterHeight' | 'vol
 export function formatCompartmentAttributes(
   compartment: Compartment,
   units: Units,
+  currentYear: number,
 ): Record<AttributeName, string | null> {
   const formatKnown = (value: number | null, quantity: Quantity): string | null =>
     value === null ? null : units.formatQuantity(value, quantity);
-  const ageYears = calculateCurrentAge(compartment, new Date().getFullYear());
+  const ageYears = calculateCurrentAge(compartment, currentYear);
   return {
     species: compartment.species && SPECIES_LABELS[compartment.species],
     age: ageYears === null ? null : formatCount(ageYears, 'year'),
@@ -25,7 +26,7 @@ export function formatCompartmentAttributes(
   };
 }
 
-export function formatCompartmentSummary(compartment: Compartment, units: Units): string {
-  const { species, age, volumePerArea } = formatCompartmentAttributes(compartment, units);
+export function formatCompartmentSummary(compartment: Compartment, units: Units, currentYear: number): string {
+  const { species, age, volumePerArea } = formatCompartmentAttributes(compartment, units, currentYear);
   return joinDetails(species, units.formatQuantity(compartment.areaHa, 'area'), age, volumePerArea);
 }

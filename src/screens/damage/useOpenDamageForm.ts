@@ -1,6 +1,7 @@
 import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { useClock } from '../../hooks/useClock.ts';
 import { useServices } from '../../hooks/useServices.ts';
 import { writeDraft } from '../../store/records/drafts.ts';
 import { useAppDispatch } from '../../store/core/hooks.ts';
@@ -20,13 +21,14 @@ export function useOpenDamageForm(
 ): (geometry: DamageGeometry, accuracyM?: number | null, clearSource?: () => Promise<void>) => Promise<void> {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const clock = useClock();
   const { createId } = useServices();
 
   return async (geometry, accuracyM = null, clearSource) => {
     const params = {
       propertyId,
       damageId: createId(),
-      observation: { geometry, accuracyM, observedAt: new Date().toISOString() },
+      observation: { geometry, accuracyM, observedAt: clock.now().toISOString() },
     };
     if (geometry.type !== 'Point') {
       await dispatch(

@@ -1,11 +1,10 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../../hooks/useServices.ts';
+import { calculateBackoffMs } from '../../services/api/retryPolicy.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { loadPhotoPath } from '../../store/media/photoThunks.ts';
 import { selectIsOnline } from '../../store/records/syncSelectors.ts';
-
-const MAX_RETRY_DELAY_MS = 30_000;
 
 /** A record reaches colleagues before its photos do, so a failed download is retried while the photo is on screen. */
 export function usePhotoUri(photoKey: string): { uri: string | null; statusText: string } {
@@ -21,7 +20,7 @@ export function usePhotoUri(photoKey: string): { uri: string | null; statusText:
       void dispatch(loadPhotoPath(photoKey))
         .then(files.getImageUri)
         .then(setUri, () => setFailureCount(failureCount + 1));
-    const timer = setTimeout(loadUri, Math.min(MAX_RETRY_DELAY_MS, 500 * (2 ** failureCount - 1)));
+    const timer = setTimeout(loadUri, failureCount > 0 ? calculateBackoffMs(failureCount) : 0);
     return () => clearTimeout(timer);
   }, [dispatch, files, photoKey, uri, failureCount, isOnline]);
 

@@ -9,6 +9,7 @@ import { AppButton } from '../../components/AppButton.tsx';
 import { createChipOptions, FilterChips } from '../../components/FilterChips.tsx';
 import { LabeledInput } from '../../components/forms/LabeledInput.tsx';
 import { Screen } from '../../components/Screen.tsx';
+import { useCurrentYear } from '../../hooks/useClock.ts';
 import { contentColumn, spacing } from '../../theme/theme.ts';
 import { ColumnMappingCard } from './ColumnMappingCard.tsx';
 import { ImportMap } from './ImportMap.tsx';
@@ -32,6 +33,7 @@ interface ImportReviewProps {
 }
 
 export function ImportReview({ propertyId, preview, source }: ImportReviewProps): ReactElement {
+  const currentYear = useCurrentYear();
   const [section, setSection] = useState<Section>('preview');
   const [openSetting, setOpenSetting] = useState<SourceSetting | null>(null);
   const [shouldUpdate, setShouldUpdate] = useState(true);
@@ -82,7 +84,7 @@ export function ImportReview({ propertyId, preview, source }: ImportReviewProps)
                   {...yearInput}
                   label="Inventory year"
                   hint={`The file does not say when ${formatCount(plan.undatedRowCount, 'age was', 'ages were')} recorded. Ages advance from this year.`}
-                  placeholder={String(new Date().getFullYear())}
+                  placeholder={String(currentYear)}
                   inputMode="numeric"
                   maxLength={4}
                 />

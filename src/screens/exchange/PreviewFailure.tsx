@@ -4,8 +4,8 @@ import { AppButton } from '../../components/AppButton.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { Screen } from '../../components/Screen.tsx';
-import { ApiError } from '../../services/api/ApiError.ts';
 import { getErrorMessage } from '../../services/api/getErrorMessage.ts';
+import { isTransientError } from '../../services/api/retryPolicy.ts';
 
 interface PreviewFailureProps {
   fileName: string;
@@ -15,7 +15,7 @@ interface PreviewFailureProps {
 }
 
 export function PreviewFailure({ fileName, error, onRetry, onChooseFile }: PreviewFailureProps): ReactElement {
-  const isTemporary = error instanceof ApiError && (error.status === null || error.status >= 429);
+  const isTemporary = isTransientError(error);
   const footer = (
     <>
       {isTemporary && <AppButton label="Try again" onPress={onRetry} />}

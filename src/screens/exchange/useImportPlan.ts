@@ -8,6 +8,7 @@ import type { EntityRecord } from '@latvus/domain/records/entities.ts';
 import { formatCount } from '@latvus/domain/units/format.ts';
 
 import { useAppNavigation, useOpenMap } from '../../hooks/useAppNavigation.ts';
+import { useClock } from '../../hooks/useClock.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useServices } from '../../hooks/useServices.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
@@ -27,6 +28,7 @@ export function useImportPlan(propertyId: string, preview: ImportPreview, settin
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const openMap = useOpenMap();
+  const clock = useClock();
   const { createId } = useServices();
   const { showMessage } = useFeedback();
   const [savedCount, setSavedCount] = useState<number | null>(null);
@@ -37,8 +39,8 @@ export function useImportPlan(propertyId: string, preview: ImportPreview, settin
   );
   const plannedSettings = useDeferredValue(settings);
   const plan = useMemo(
-    () => planImport(preview, plannedSettings, { propertyId, compartments, now: new Date(), createId }),
-    [preview, plannedSettings, propertyId, compartments, createId],
+    () => planImport(preview, plannedSettings, { propertyId, compartments, now: clock.now(), createId }),
+    [preview, plannedSettings, propertyId, compartments, clock, createId],
   );
 
   async function saveEdits(edits: EntityRecord<'compartment'>[]): Promise<void> {

@@ -5,6 +5,7 @@ import type { HarvestCandidate } from '@latvus/domain/harvest/harvestCandidates.
 import { AppButton } from '../../components/AppButton.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
+import { useCurrentYear } from '../../hooks/useClock.ts';
 import { usePropertyName } from '../../hooks/usePropertyName.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
@@ -24,6 +25,7 @@ interface HarvestCardProps {
 
 export function HarvestCard({ candidate, hasPropertyName, isSelected, onToggle }: HarvestCardProps): ReactElement {
   const { compartment, availability, totalVolumeM3 } = candidate;
+  const currentYear = useCurrentYear();
   const units = useUnits();
   const showCompartment = useShowCompartment();
   const { proposeHarvest } = useCreateProposal();
@@ -37,7 +39,7 @@ export function HarvestCard({ candidate, hasPropertyName, isSelected, onToggle }
         `Compartment ${compartment.number}`,
         units.formatQuantity(Math.round(totalVolumeM3), 'volume'),
       )}
-      subtitle={`${hasPropertyName ? `${propertyName}\n` : ''}${formatCompartmentSummary(compartment, units)}`}
+      subtitle={`${hasPropertyName ? `${propertyName}\n` : ''}${formatCompartmentSummary(compartment, units, currentYear)}`}
       tone="amber"
       isMuted={!isReady}
       pills={

@@ -8,8 +8,8 @@ import { ProgressRow } from '../../components/ProgressRow.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
-import { requestJson } from '../../store/core/apiThunks.ts';
 import { useAppDispatch } from '../../store/core/hooks.ts';
+import { deleteLayer } from '../../store/layers/layerThunks.ts';
 import { syncImmediately } from '../../store/records/syncThunks.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 import { formatLayerDate, LAYER_KINDS } from './layerText.ts';
@@ -40,7 +40,7 @@ export function LayerEntryCard({ entry, canEdit, onRemoved }: LayerEntryCardProp
     const message = `It disappears from the whole team's maps${heightText}.`;
     const request = { title: `Remove ${name}?`, message, confirmLabel: 'Remove layer', isDestructive: true };
     if (layer && !(await requestConfirmation(request))) return;
-    await dispatch(requestJson({ method: 'DELETE', url: `/layers/${id}` }));
+    await dispatch(deleteLayer(id));
     onRemoved();
     void dispatch(syncImmediately());
   }

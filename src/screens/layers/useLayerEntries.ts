@@ -9,8 +9,9 @@ import {
 import type { MapLayer } from '@latvus/domain/records/mapLayer.ts';
 
 import { getErrorMessage } from '../../services/api/getErrorMessage.ts';
-import { requestJson } from '../../store/core/apiThunks.ts';
+import { calculateBackoffMs } from '../../services/api/retryPolicy.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { fetchLayerImports } from '../../store/layers/layerThunks.ts';
 import { selectRecords } from '../../store/records/recordSelectors.ts';
 import { compareNames } from '../../utils/compareNames.ts';
 
@@ -24,7 +25,6 @@ export interface LayerEntry {
 }
 
 const POLL_INTERVAL_MS = 1000;
-const RETRY_INTERVAL_MS = 5000;
 
 function mergeEntries(layers: readonly MapLayer[], imports: LayerImportStatus[]): LayerEntry[] {
   const entryById = new Map<string, LayerEntry>();
@@ -61,17 +61,19 @@ export function useLayerEntries(isOnline: boolean): {
     const controller = new AbortController();
     const { signal } = controller;
     let timer: ReturnType<typeof setTimeout>;
+    let failureCount = 0;
     async function loadImports(): Promise<void> {
       try {
-        const reply = await dispatch(requestJson<{ imports: LayerImportStatus[] }>({ url: '/layers', signal }));
-        setImports(reply.imports);
+        const latestImports = await dispatch(fetchLayerImports(signal));
+        failureCount = 0;
+        setImports(latestImports);
         setErrorMessage(null);
-        if (reply.imports.some(({ state }) => state === 'processing'))
+        if (latestImports.some(({ state }) => state === 'processing'))
           timer = setTimeout(loadImports, POLL_INTERVAL_MS);
       } catch (error) {
         if (signal.aborted) return;
         setErrorMessage(getErrorMessage(error));
-        timer = setTimeout(loadImports, RETRY_INTERVAL_MS);
+        timer = setTimeout(loadImports, calculateBackoffMs(++failureCount));
       }
     }
     if (isActive) void loadImports();

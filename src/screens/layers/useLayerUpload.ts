@@ -7,8 +7,8 @@ import {
 } from '@latvus/domain/layers/layerImport.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
-import { uploadFile } from '../../store/core/apiThunks.ts';
 import { useAppDispatch } from '../../store/core/hooks.ts';
+import { uploadLayerFile } from '../../store/layers/layerThunks.ts';
 import type { PickedFile } from '../../types/fileServices.ts';
 
 interface LayerUpload {
@@ -32,11 +32,7 @@ export function useLayerUpload(): LayerUpload {
     setProgressPct(0);
     try {
       await dispatch(
-        uploadFile({
-          url: '/layers',
-          source: file,
-          mimeType: 'application/octet-stream',
-          fields: { ...fields, acquiredAt: fields.acquiredAt ?? '', layerId: replacedLayerId },
+        uploadLayerFile(file, fields, replacedLayerId, {
           onProgress: (sentBytes, totalBytes) =>
             setProgressPct(Math.floor((100 * sentBytes) / Math.max(1, totalBytes))),
           signal,

@@ -10,14 +10,15 @@ import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
 import { TextField } from '../../components/forms/TextField.tsx';
 import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { Screen } from '../../components/Screen.tsx';
+import { useClock } from '../../hooks/useClock.ts';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord.ts';
 import { useDraftForm } from '../../hooks/forms/useDraftForm.ts';
 import { useEditingHint } from '../../hooks/useEditingHint.ts';
 import { useServices } from '../../hooks/useServices.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
+import { saveProperty } from '../../store/compartments/propertyThunks.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectRecord } from '../../store/records/recordSelectors.ts';
-import { saveRecords } from '../../store/records/recordThunks.ts';
 
 const formSchema = propertySchema.pick({ name: true, ownerName: true });
 
@@ -25,6 +26,7 @@ export function PropertyEditorScreen({ route, navigation }: ScreenProps<'Propert
   const { propertyId } = route.params;
   const dispatch = useAppDispatch();
   const deleteRecord = useDeleteRecord();
+  const clock = useClock();
   const { createId } = useServices();
   const property = useAppSelector((state) => selectRecord(state, 'property', propertyId ?? ''));
   const title = propertyId ? 'Edit property' : 'New property';
@@ -38,11 +40,11 @@ export function PropertyEditorScreen({ route, navigation }: ScreenProps<'Propert
   useEditingHint('property', propertyId ?? null);
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
-  async function saveProperty(values: Pick<Property, 'name' | 'ownerName'>): Promise<void> {
+  async function submitProperty(values: Pick<Property, 'name' | 'ownerName'>): Promise<void> {
     const record = property
       ? applyChanges(property, values)
-      : createRecord('property', { ...values, id: createId(), updatedAt: new Date().toISOString() });
-    await dispatch(saveRecords([{ entity: 'property', record }]));
+      : createRecord('property', { ...values, id: createId(), updatedAt: clock.now().toISOString() });
+    await dispatch(saveProperty(record));
     await draft.clearDraft();
     if (property) navigation.goBack();
     else navigation.replace('Map', { propertyId: record.id });
@@ -57,7 +59,9 @@ export function PropertyEditorScreen({ route, navigation }: ScreenProps<'Propert
 
   if (propertyId && !property) return <MissingRecord recordLabel="property" />;
   return (
-    <Screen footer={<SubmitButton form={form} label={property ? 'Save' : 'Create property'} onSubmit={saveProperty} />}>
+    <Screen
+      footer={<SubmitButton form={form} label={property ? 'Save' : 'Create property'} onSubmit={submitProperty} />}
+    >
       <DraftNotice draft={draft} />
       {property && <EditingHint recordId={property.id} />}
       <TextField control={form.control} name="name" label="Name" autoCapitalize="words" autoFocus={!property} />

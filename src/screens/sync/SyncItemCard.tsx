@@ -8,7 +8,7 @@ import { ListCard } from '../../components/ListCard.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { getPropertyId } from '../../services/sync/queue/recordKeys.ts';
-import { MAX_RETRY_COUNT } from '../../services/api/retryingTask.ts';
+import { MAX_RETRY_COUNT } from '../../services/api/retryPolicy.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { discardRejectedPhotos, retryRejectedPhotos } from '../../store/media/photoThunks.ts';
 import { selectRecordVersion } from '../../store/records/recordSelectors.ts';

@@ -1,10 +1,7 @@
 import { hasStatus } from './ApiError.ts';
 import { getErrorMessage } from './getErrorMessage.ts';
 import type { Runtime } from './runtime.ts';
-import { calculateBackoffMs } from './backoff.ts';
-
-export const MAX_RETRY_COUNT = 5;
-const BASE_RETRY_DELAY_MS = 1000;
+import { calculateBackoffMs, MAX_RETRY_COUNT } from './retryPolicy.ts';
 
 export interface TaskStatus {
   state: 'idle' | 'running' | 'waiting' | 'paused';
@@ -59,7 +56,7 @@ export function createRetryingTask({ runtime, canRun, runStep, onStatusChange }:
     const lastError = { message: getErrorMessage(error), isConnectionError: hasStatus(error, null) };
     updateStatus({ state: failureCount > MAX_RETRY_COUNT ? 'paused' : 'waiting', failureCount, lastError });
     if (status.state === 'paused') return;
-    cancelRetry = runtime.startTimer(calculateBackoffMs(failureCount, BASE_RETRY_DELAY_MS), () => {
+    cancelRetry = runtime.startTimer(calculateBackoffMs(failureCount), () => {
       currentRun = runSteps();
     });
   }

@@ -19,6 +19,15 @@ export const systemRuntime: Runtime = {
   createSocket: (url) => new WebSocket(url),
 };
 
-export function waitForDelay(runtime: Runtime, delayMs: number): Promise<void> {
-  return new Promise((resolve) => runtime.startTimer(delayMs, resolve));
+/** Resolves early when `signal` aborts. */
+export function waitForDelay(runtime: Runtime, delayMs: number, signal?: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const cancelTimer = runtime.startTimer(delayMs, endDelay);
+    function endDelay(): void {
+      cancelTimer();
+      signal?.removeEventListener('abort', endDelay);
+      resolve();
+    }
+    signal?.addEventListener('abort', endDelay);
+  });
 }

@@ -8,12 +8,10 @@ import {
 import { parseJson } from '../../utils/parseJson.ts';
 import type { Runtime } from '../api/runtime.ts';
 import type { TokenManager } from '../api/tokenManager.ts';
-import { calculateBackoffMs } from '../api/backoff.ts';
+import { calculateBackoffMs } from '../api/retryPolicy.ts';
 
 const CONNECT_TIMEOUT_MS = 15_000;
 const IDLE_TIMEOUT_MS = 2.5 * HEARTBEAT_INTERVAL_MS;
-const BASE_RECONNECT_DELAY_MS = 500;
-const MAX_RECONNECT_DELAY_MS = 20_000;
 
 interface LiveSocketOptions {
   apiUrl: string;
@@ -74,7 +72,7 @@ export function createLiveSocket({
 
   function scheduleReconnect(): void {
     closeConnection();
-    replaceTimer(calculateBackoffMs(++failureCount, BASE_RECONNECT_DELAY_MS, MAX_RECONNECT_DELAY_MS), openConnection);
+    replaceTimer(calculateBackoffMs(++failureCount), openConnection);
   }
 
   async function openSocket(attempt: Connection): Promise<void> {

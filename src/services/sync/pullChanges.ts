@@ -31,7 +31,7 @@ async function fetchPage(
     databaseEpoch: data.databaseEpoch,
     // The true offset lies between these bounds. Clamping keeps a slow reply from degrading an accurate estimate.
     clockOffsetMs: Math.min(Math.max(clockOffsetMs, serverTimeMs - endTimeMs), serverTimeMs - startTimeMs),
-    lastSyncedAt: data.hasMore ? lastSyncedAt : new Date(endTimeMs).toISOString(),
+    lastSyncedAt: data.hasMore ? lastSyncedAt : data.serverTime,
   };
   return { ...data, nextCursor };
 }

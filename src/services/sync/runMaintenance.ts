@@ -4,8 +4,8 @@ import type { Runtime } from '../api/runtime.ts';
 import { getPhotoPath, MISSION_DIRECTORY } from '../storage/storagePaths.ts';
 import type { DeviceServices } from '../../types/deviceServices.ts';
 import type { FileStore } from '../../types/fileServices.ts';
+import { getCorrectedTime } from './clock.ts';
 import type { AccountStorage } from './state/accountStorage.ts';
-import { getServerTimeMs } from './cursor.ts';
 import { deleteMissionUpload } from './uploadMissions.ts';
 
 const UNUSED_PHOTO_RETENTION_MS = milliseconds({ days: 30 });
@@ -42,5 +42,5 @@ export async function runMaintenance(
   runtime: Runtime,
 ): Promise<void> {
   await repairMissionUploads(account, files);
-  await deleteUnusedPhotos(account, files, getServerTimeMs(account, runtime));
+  await deleteUnusedPhotos(account, files, getCorrectedTime(account.getData(), runtime).getTime());
 }

@@ -5,6 +5,7 @@ import {
   resolveBaseChangeId,
 } from '@latvus/domain/compartments/boundaryChanges.ts';
 import { assertCompartmentCount } from '@latvus/domain/compartments/compartmentCount.ts';
+import { createMergeEdits } from '@latvus/domain/compartments/mergeCompartments.ts';
 import { findNextNumbers } from '@latvus/domain/compartments/numbering.ts';
 import type { PropertyRecords } from '@latvus/domain/compartments/propertyRecords.ts';
 import { relinkDamage } from '@latvus/domain/compartments/compartmentLink.ts';
@@ -40,7 +41,7 @@ function saveWithDamageLinks(propertyId: string, records: readonly Compartment[]
 
 /** Saves a compartment with the next free number and no stand data. Resolves to its id. */
 export function saveNewCompartment(propertyId: string, geometry: AreaGeometry): AppThunk<Promise<string>> {
-  return async (dispatch, getState, { services }) => {
+  return async (dispatch, getState, { services, clock }) => {
     const compartments = selectPropertyRecords(getState(), 'compartment', propertyId);
     assertCompartmentCount(compartments.length + 1);
     const [number] = findNextNumbers(compartments);
@@ -49,7 +50,7 @@ export function saveNewCompartment(propertyId: string, geometry: AreaGeometry): 
       propertyId,
       number,
       geometry,
-      updatedAt: new Date().toISOString(),
+      updatedAt: clock.now().toISOString(),
     });
     await dispatch(saveWithDamageLinks(propertyId, [record]));
     return record.id;
@@ -65,5 +66,22 @@ export function saveBoundaryChanges(propertyId: string, changes: readonly Bounda
       return compartment ? [{ ...compartment, geometry, changeId, deleted: false }] : [];
     });
     return dispatch(saveWithDamageLinks(propertyId, records));
+  };
+}
+
+/** Replaces `parts` with `merged`, and moves their actions and damage records to it. */
+export function saveMergedCompartment(merged: Compartment, parts: readonly Compartment[]): AppThunk {
+  return async (dispatch, getState) => {
+    await dispatch(
+      saveRecords(createMergeEdits(merged, parts, selectRelinkableRecords(getState(), merged.propertyId))),
+    );
+  };
+}
+
+/** Saves the result of splitCompartment. Resolves to the numbers of the parts. */
+export function saveSplitEdits(edits: readonly RecordEdit[]): AppThunk<Promise<string[]>> {
+  return async (dispatch) => {
+    const savedEdits = await dispatch(saveRecords(edits));
+    return savedEdits.flatMap((edit) => (edit.entity === 'compartment' ? [edit.record.number] : []));
   };
 }

@@ -4,8 +4,9 @@ import type { AxiosInstance } from 'axios';
 import type { AuthenticatedClients } from '../../services/api/authenticatedClients.ts';
 import type { Runtime } from '../../services/api/runtime.ts';
 import type { TokenManager } from '../../services/api/tokenManager.ts';
+import type { Clock } from '../../services/sync/clock.ts';
 import type { DeviceServices } from '../../types/deviceServices.ts';
-import type { SerialQueue } from '../../utils/createSerialQueue.ts';
+import type { SerialQueue } from '../../../domain/src/utils/createSerialQueue.ts';
 import type { AccountStorage } from '../../services/sync/state/accountStorage.ts';
 import type { DataState } from '../../services/sync/state/dataSlice.ts';
 import type { SyncEngine } from '../../services/sync/engineTypes.ts';
@@ -35,6 +36,7 @@ interface SessionResources {
 export interface ThunkExtra extends AuthenticatedClients {
   services: DeviceServices;
   runtime: Runtime;
+  clock: Clock;
   publicClient: AxiosInstance;
   tokenManager: TokenManager;
   session: SessionResources;

@@ -9,7 +9,6 @@ import { serializeCsv } from '@latvus/domain/exports/serializeCsv.ts';
 
 import { getExportDirectory } from '../../services/storage/storagePaths.ts';
 import { createFileName } from '../../utils/fileName.ts';
-import { requestJson } from '../core/apiThunks.ts';
 import { selectPropertyRecords, selectRecord } from '../records/recordSelectors.ts';
 import { selectAccountDirectory } from '../core/sessionSelectors.ts';
 import type { AppThunk, RootState } from '../core/storeTypes.ts';
@@ -26,12 +25,16 @@ export function selectExportRecords(state: RootState, propertyId: string): Expor
 }
 
 function serializeTable(table: ExportTable, format: ExportFormat): AppThunk<Promise<Uint8Array>> {
-  return async (dispatch) => {
+  return async (_dispatch, _getState, { apiClient }) => {
     if (!isServerExportFormat(format)) {
       return new TextEncoder().encode(format === 'csv' ? serializeCsv(table) : JSON.stringify(table));
     }
-    const request = { method: 'POST', url: '/exports', params: { format }, data: table, timeout: EXPORT_TIMEOUT_MS };
-    return new Uint8Array(await dispatch(requestJson<ArrayBuffer>({ ...request, responseType: 'arraybuffer' })));
+    const { data } = await apiClient.post<ArrayBuffer>('/exports', table, {
+      params: { format },
+      timeout: EXPORT_TIMEOUT_MS,
+      responseType: 'arraybuffer',
+    });
+    return new Uint8Array(data);
   };
 }
 

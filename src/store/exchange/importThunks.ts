@@ -6,7 +6,6 @@ import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 
 import type { PickedFile } from '../../types/fileServices.ts';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop.ts';
-import { uploadFile } from '../core/apiThunks.ts';
 import type { AppThunk } from '../core/storeTypes.ts';
 
 export interface PreviewProgress {
@@ -28,23 +27,21 @@ export function loadImportPreview(
   signal: AbortSignal,
   onProgress: (progress: PreviewProgress) => void,
 ): AppThunk<Promise<ImportPreview>> {
-  return async (dispatch) => {
+  return async (_dispatch, _getState, { transferClient }) => {
     if (file.sizeBytes > MAX_IMPORT_BYTES) throw new RuleError('fileTooLarge', IMPORT_SIZE_MESSAGE);
-    const preview = await dispatch(
-      uploadFile<ImportPreview>({
-        url: '/imports/preview',
-        source: file,
-        mimeType: file.mimeType,
-        // A phone uploads the picker's cached copy, whose name can be generated.
-        fields: { ...options, fileName: file.name },
-        signal,
-        onProgress: (sentBytes, totalBytes) =>
-          onProgress({
-            phase: sentBytes < totalBytes ? 'uploading' : 'reading',
-            fraction: (UPLOAD_FRACTION * sentBytes) / Math.max(1, totalBytes),
-          }),
-      }),
-    );
+    const preview = await transferClient.uploadFile<ImportPreview>({
+      url: '/imports/preview',
+      source: file,
+      mimeType: file.mimeType,
+      // A phone uploads the picker's cached copy, whose name can be generated.
+      fields: { ...options, fileName: file.name },
+      signal,
+      onProgress: (sentBytes, totalBytes) =>
+        onProgress({
+          phase: sentBytes < totalBytes ? 'uploading' : 'reading',
+          fraction: (UPLOAD_FRACTION * sentBytes) / Math.max(1, totalBytes),
+        }),
+    });
     const batches = splitIntoBatches(preview.features, VALIDATION_BATCH_SIZE);
     for (const [batchIndex, features] of batches.entries()) {
       if (signal.aborted) break;

@@ -86,12 +86,17 @@ test('replaces the old tiles only once the new version is complete', async ({ ma
   expect([map.countFiles(map.firstVersion), map.countFiles(secondVersion)]).toEqual([0, TILES.length]);
 });
 
-test('retries a server error, and pauses with a message on a refusal', async ({ map, device, server }) => {
+test('retries a server error and a rate limit, and pauses with a message on a refusal', async ({
+  map,
+  device,
+  server,
+}) => {
   server.faults.add({ type: 'refuse', status: 404 }, { pathPrefix: '/tiles', count: 1 });
   await map.download();
   expect([map.getStatus(), map.getErrorMessage()]).toEqual(['paused', expect.stringContaining('layer changed')]);
 
   server.faults.add({ type: 'fail' }, { pathPrefix: '/tiles', count: 2 });
+  server.faults.add({ type: 'refuse', status: 429 }, { pathPrefix: '/tiles', count: 3 });
   void map.download();
   await waitFor(() => {
     device.advanceTime(200);

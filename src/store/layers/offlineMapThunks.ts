@@ -2,12 +2,11 @@ import { estimateDownloadBytes, iterateRegionTiles, type OfflineRegion } from '@
 import { RuleError } from '@latvus/domain/RuleError.ts';
 import { runConcurrently } from '@latvus/domain/utils/runConcurrently.ts';
 
-import { ApiError, hasStatus } from '../../services/api/ApiError.ts';
+import { hasStatus } from '../../services/api/ApiError.ts';
 import { getErrorMessage } from '../../services/api/getErrorMessage.ts';
-import { waitForDelay } from '../../services/api/runtime.ts';
+import { retryRequest } from '../../services/api/retryPolicy.ts';
 import { RESERVED_BYTES } from '../../services/storage/storageLimits.ts';
 import { formatBytes } from '../../utils/formatBytes.ts';
-import { downloadFile } from '../core/apiThunks.ts';
 import { selectPropertyLayers } from './layerSettings.ts';
 import {
   defineMapDownload,
@@ -31,7 +30,6 @@ interface DownloadRun {
 }
 
 const CONCURRENT_REQUEST_COUNT = 6;
-const RETRY_DELAYS_MS = [500, 2000];
 const PROGRESS_INTERVAL_MS = 200;
 
 const activeRunByDirectory = new Map<string, { controller: AbortController; completion: Promise<void> }>();
@@ -49,19 +47,16 @@ function assertActive({ propertyId, directory, signal }: DownloadRun): AppThunk<
   };
 }
 
-function downloadTile(run: DownloadRun, url: string, path: string, retryCount = 0): AppThunk {
-  return async (dispatch, _getState, { runtime }) => {
-    dispatch(assertActive(run));
-    try {
-      await dispatch(downloadFile({ url, path, signal: run.signal }));
-    } catch (error) {
-      if (hasStatus(error, 404)) throw new RuleError('layerChanged', 'A layer changed during the download. Try again.');
-      const isTransient = error instanceof ApiError && (error.status ?? 500) >= 500 && !run.signal.aborted;
-      if (!isTransient || retryCount === RETRY_DELAYS_MS.length) throw error;
-      await waitForDelay(runtime, RETRY_DELAYS_MS[retryCount]);
-      await dispatch(downloadTile(run, url, path, retryCount + 1));
-    }
-  };
+function downloadTile(run: DownloadRun, url: string, path: string): AppThunk {
+  return (dispatch, _getState, { runtime, transferClient }) =>
+    retryRequest(runtime, run.signal, async () => {
+      dispatch(assertActive(run));
+      await transferClient.downloadFile({ url, path, signal: run.signal }).catch((error: unknown) => {
+        if (hasStatus(error, 404))
+          throw new RuleError('layerChanged', 'A layer changed during the download. Try again.');
+        throw error;
+      });
+    });
 }
 
 /** Switches the map to the downloaded `region`, and then deletes the layer's other versions. */
@@ -83,12 +78,12 @@ function commitRegion(run: DownloadRun, region: OfflineRegion): AppThunk {
 
 /** Marks the map as complete, and deletes the tiles of layers that no longer exist. */
 function completeDownload(run: DownloadRun): AppThunk {
-  return async (dispatch, getState, { services: { files }, runtime }) => {
+  return async (dispatch, getState, { services: { files }, clock }) => {
     const { propertyId, directory } = run;
     dispatch(assertActive(run));
     const layerIds = selectPropertyLayers(getState(), propertyId).map(({ id }) => id);
     const regions = selectOfflineMap(getState(), propertyId).regions.filter(({ layer }) => layerIds.includes(layer.id));
-    const completedAt = new Date(runtime.getTimeMs()).toISOString();
+    const completedAt = clock.now().toISOString();
     await dispatch(setStoredValue(defineOfflineMap(propertyId), { regions, completedAt }));
     for (const layerId of await files.listDirectory(directory)) {
       if (!layerIds.includes(layerId)) await files.deletePath(`${directory}/${layerId}`);

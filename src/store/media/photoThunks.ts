@@ -7,20 +7,19 @@ import type { LocalPhoto } from '../../services/storage/storageFormat.ts';
 import { getPhotoPath } from '../../services/storage/storagePaths.ts';
 import type { PickedFile } from '../../types/fileServices.ts';
 import { type AccountStorage, requireAccount } from '../../services/sync/state/accountStorage.ts';
-import { getServerTimeMs } from '../../services/sync/cursor.ts';
 import { selectRecordVersion } from '../records/recordSelectors.ts';
 import { saveRecords } from '../records/recordThunks.ts';
 import type { AppThunk } from '../core/storeTypes.ts';
 
 /** Copies `file` into durable storage and returns its key. Saving a damage record with the key queues the upload. */
 export function storePhoto(file: PickedFile): AppThunk<Promise<string>> {
-  return async (_dispatch, _getState, { session, services, runtime }) => {
+  return async (_dispatch, _getState, { session, services, clock }) => {
     if (file.sizeBytes > MAX_PHOTO_BYTES) {
       throw new RuleError('photoTooLarge', `A photo can be at most ${MAX_PHOTO_MEBIBYTES} MB.`, 'photoKeys');
     }
     const account = requireAccount(session);
     const key = services.createId();
-    const storedAt = new Date(getServerTimeMs(account, runtime)).toISOString();
+    const storedAt = clock.now().toISOString();
     // The entry is written first, so that the clean-up finds every file.
     await account.writeEntries('photos', [
       [key, { key, mimeType: file.mimeType, storedAt, recordId: null, rejectionMessage: null }],

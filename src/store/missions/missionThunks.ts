@@ -5,7 +5,6 @@ import { APPROXIMATE_MOSAIC_LABEL } from '@latvus/domain/records/processingRepor
 
 import { getExportDirectory } from '../../services/storage/storagePaths.ts';
 import { createFileName } from '../../utils/fileName.ts';
-import { downloadFile, requestJson } from '../core/apiThunks.ts';
 import { selectRecord } from '../records/recordSelectors.ts';
 import { saveRecords } from '../records/recordThunks.ts';
 import { selectAccountDirectory } from '../core/sessionSelectors.ts';
@@ -29,10 +28,10 @@ export function saveFlightPlan(mission: FlightMission): AppThunk {
 }
 
 export function shareWaypointFile(mission: FlightMission, file: WaypointFile): AppThunk {
-  return async (dispatch, getState, { services }) => {
+  return async (dispatch, getState, { services, clock }) => {
     const fileName = createFileName(`${file.partLabel} ${getMissionName(mission)}`, file.extension);
     const path = `${getExportDirectory(selectAccountDirectory(getState()))}/${fileName}`;
-    await services.files.writeBytes(path, file.encodeContent(new Date()));
+    await services.files.writeBytes(path, file.encodeContent(clock.now()));
     await services.documents.shareFile(path, file.mimeType);
     const current = selectRecord(getState(), 'flightMission', mission.id);
     if (current?.state === 'planned')
@@ -41,29 +40,31 @@ export function shareWaypointFile(mission: FlightMission, file: WaypointFile): A
 }
 
 export function shareOrthophoto(mission: FlightMission): AppThunk {
-  return async (dispatch, getState, { services }) => {
+  return async (_dispatch, getState, { services, transferClient }) => {
     const directory = getExportDirectory(selectAccountDirectory(getState()));
     const title = mission.processingReport?.quality === 'approximate' ? APPROXIMATE_MOSAIC_LABEL : 'Orthophoto';
     const path = `${directory}/${createFileName(`${title} ${getMissionName(mission)}`, 'tif')}`;
     await services.files.deletePath(directory);
-    await dispatch(
-      downloadFile({ url: `/missions/${mission.id}/orthophoto`, path, timeoutMs: ORTHOPHOTO_DOWNLOAD_TIMEOUT_MS }),
-    );
+    await transferClient.downloadFile({
+      url: `/missions/${mission.id}/orthophoto`,
+      path,
+      timeoutMs: ORTHOPHOTO_DOWNLOAD_TIMEOUT_MS,
+    });
     await services.documents.shareFile(path, 'image/tiff');
   };
 }
 
 export function processMission(missionId: string): AppThunk {
-  return async (dispatch) => {
-    await dispatch(requestJson({ method: 'POST', url: `/missions/${missionId}/process` }));
+  return async (dispatch, _getState, { apiClient }) => {
+    await apiClient.post(`/missions/${missionId}/process`);
     void dispatch(refreshMission(missionId));
   };
 }
 
 /** Starts a sync when the server's progress differs from the cached mission's. A failed request is ignored. */
 export function refreshMission(missionId: string): AppThunk {
-  return async (dispatch, getState) => {
-    const remote = await dispatch(requestJson<FlightMission>({ url: `/missions/${missionId}` })).catch(() => null);
+  return async (dispatch, getState, { apiClient }) => {
+    const remote = (await apiClient.get<FlightMission>(`/missions/${missionId}`).catch(() => null))?.data;
     const cached = selectRecord(getState(), 'flightMission', missionId);
     if (remote && (remote.state !== cached?.state || remote.progressPct !== cached.progressPct))
       await dispatch(syncImmediately());

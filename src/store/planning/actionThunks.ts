@@ -4,6 +4,7 @@ import type { Action, ActionType } from '@latvus/domain/records/action.ts';
 import { createRecord } from '@latvus/domain/records/createRecord.ts';
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 
+import { selectCurrentTime, selectCurrentYear } from '../core/clockSelectors.ts';
 import { selectCompartmentsByIds } from './planSelectors.ts';
 import { selectRecord } from '../records/recordSelectors.ts';
 import { saveRecords } from '../records/recordThunks.ts';
@@ -18,7 +19,7 @@ export function createPrefilledAction(
   state: RootState,
   fields: Pick<Action, 'id' | 'propertyId' | 'compartmentIds' | 'type'> & Partial<Action>,
 ): Action {
-  const now = new Date();
+  const now = selectCurrentTime(state);
   return createRecord('action', {
     plannedYear: now.getFullYear(),
     volumeM3: estimateActionVolumeM3(fields.type, selectCompartmentsByIds(state, fields.compartmentIds)),
@@ -50,7 +51,7 @@ export function saveActions(actions: readonly Action[], otherEdits: readonly Rec
 export function completeAction(action: Action): AppThunk {
   return (dispatch, getState) => {
     const compartments = selectCompartmentsByIds(getState(), action.compartmentIds);
-    const updates = calculateCompletionUpdates(action, compartments, new Date().getFullYear());
+    const updates = calculateCompletionUpdates(action, compartments, selectCurrentYear(getState()));
     return dispatch(
       saveActions(
         [action],

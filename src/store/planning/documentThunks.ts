@@ -6,6 +6,7 @@ import { renderDamageReport } from '../../services/documents/damageReport.ts';
 import type { DocumentContext } from '../../services/documents/documentLayout.ts';
 import { renderProposalDocument } from '../../services/documents/proposalDocument.ts';
 import { createFileName } from '../../utils/fileName.ts';
+import { selectCurrentTime } from '../core/clockSelectors.ts';
 import { loadPhotoPath } from '../media/photoThunks.ts';
 import { selectCompartments, selectPlanLookup, selectProposalParties } from './planSelectors.ts';
 import { unitSystemPreference } from '../core/preferences.ts';
@@ -25,7 +26,7 @@ function readDocumentContext(state: RootState, propertyId: string): DocumentCont
     teamName: selectTeam(state)?.name ?? '',
     compartments: selectCompartments(state, propertyId),
     unitSystem: selectStoredValue(state, unitSystemPreference),
-    printedAt: new Date().toISOString(),
+    printedAt: selectCurrentTime(state).toISOString(),
   };
 }
 

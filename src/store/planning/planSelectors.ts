@@ -17,6 +17,7 @@ import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { RecordByEntity } from '@latvus/domain/records/entities.ts';
 import type { Proposal } from '@latvus/domain/records/proposal.ts';
 
+import { selectCurrentYear } from '../core/clockSelectors.ts';
 import { selectPropertyRecords, selectRecord, selectRecords } from '../records/recordSelectors.ts';
 import { selectTeam, selectUser } from '../core/sessionSelectors.ts';
 import type { RootState } from '../core/storeTypes.ts';
@@ -40,7 +41,7 @@ export const selectSortedCompartments = createSelector([selectCompartments], (co
 export const selectFellingHistory = createSelector([selectActions], indexFellingHistory);
 
 export const selectHarvestCandidates = createSelector(
-  [selectCompartments, selectActions, () => new Date().getFullYear()],
+  [selectCompartments, selectActions, selectCurrentYear],
   findHarvestCandidates,
 );
 

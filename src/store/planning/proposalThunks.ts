@@ -8,6 +8,7 @@ import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import type { Proposal, ProposalLine, ProposalStatus, Signature } from '@latvus/domain/records/proposal.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
+import { selectCurrentTime } from '../core/clockSelectors.ts';
 import { createActionEdit, createPrefilledAction, saveActions } from './actionThunks.ts';
 import { selectPlanLookup, selectProposalParties } from './planSelectors.ts';
 import { selectRecord } from '../records/recordSelectors.ts';
@@ -19,11 +20,11 @@ const MAX_ACTION_COUNT = MAX_PUSH_CHANGE_COUNT - 1;
 
 /** Saves a draft of `actions`, which belong to one property, together with those of them that are new. */
 export function createProposal(actions: readonly Action[], note = ''): AppThunk<Promise<Proposal>> {
-  return async (dispatch, getState, { services }) => {
+  return async (dispatch, getState, { services, clock }) => {
     if (actions.length > MAX_ACTION_COUNT) {
       throw new RuleError('tooManyActions', `Choose at most ${MAX_ACTION_COUNT} stands or actions for one proposal.`);
     }
-    const createdAt = new Date().toISOString();
+    const createdAt = clock.now().toISOString();
     const proposal = createRecord('proposal', {
       id: services.createId(),
       propertyId: actions[0].propertyId,
@@ -72,7 +73,7 @@ export function advanceProposal(
   signature: Signature | null = null,
 ): AppThunk {
   return updateProposal(proposalId, (proposal, state) => {
-    const now = new Date().toISOString();
+    const now = selectCurrentTime(state).toISOString();
     const decision = { status, signature, decidedAt: status === 'sent' ? null : now };
     if (proposal.status !== 'draft') return decision;
     // Cancelled and deleted actions have no line, and leave the proposal so that it does not reserve them.

@@ -26,10 +26,10 @@ export const selectDrafts = createSelector([({ data }: RootState) => data.drafts
 );
 
 export function writeDraft(draft: Omit<Draft, 'updatedAt'>): AppThunk {
-  return async (_dispatch, _getState, { session, runtime }) =>
+  return async (_dispatch, _getState, { session, clock }) =>
     session.account?.setEntry('drafts', draft.key, {
       ...draft,
-      updatedAt: new Date(runtime.getTimeMs()).toISOString(),
+      updatedAt: clock.now().toISOString(),
     });
 }
 

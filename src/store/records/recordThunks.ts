@@ -7,7 +7,6 @@ import { createChangeGroup, mergeRejectedGroups } from '../../services/sync/queu
 import { prepareEdits } from '../../services/sync/queue/prepareEdits.ts';
 import { getChangedRecord } from '../../services/sync/queue/recordKeys.ts';
 import { type AccountStorage, requireAccount } from '../../services/sync/state/accountStorage.ts';
-import { getServerTimeMs } from '../../services/sync/cursor.ts';
 import { writeGroups } from '../../services/sync/writeGroups.ts';
 import { selectRecordVersion } from './recordSelectors.ts';
 import { selectUser } from '../core/sessionSelectors.ts';
@@ -17,7 +16,7 @@ const IMPORT_BATCH_SIZE = 250;
 
 /** Validates `edits` against the visible records and returns their group, which is not yet stored. */
 function prepareGroup(account: AccountStorage, edits: readonly RecordEdit[]): AppThunk<ChangeGroup> {
-  return (_dispatch, getState, { services, runtime }) => {
+  return (_dispatch, getState, { services, clock }) => {
     // The server assigns authorship; these values are shown until it has.
     const updatedBy = selectUser(getState())?.id ?? null;
     const authoredEdits = edits.map(({ entity, record }) => {
@@ -25,7 +24,7 @@ function prepareGroup(account: AccountStorage, edits: readonly RecordEdit[]): Ap
         entity === 'damageRecord' ? { updatedBy, createdBy: record.createdBy ?? updatedBy } : { updatedBy };
       return { entity, record: { ...record, ...authorship } } as RecordEdit;
     });
-    const prepared = prepareEdits(authoredEdits, account.getData().view, getServerTimeMs(account, runtime));
+    const prepared = prepareEdits(authoredEdits, account.getData().view, clock.now().getTime());
     return createChangeGroup(prepared, account.allocateSequence(), services.createId);
   };
 }
@@ -84,6 +83,13 @@ export function importRecords(
       }
     });
     session.engine?.requestSend();
+  };
+}
+
+/** Deletes softly. `record` is the version that the user saw, so a colleague's newer edit is a conflict. */
+export function deleteRecord({ entity, record }: RecordEdit): AppThunk {
+  return async (dispatch) => {
+    await dispatch(saveRecords([{ entity, record: { ...record, deleted: true } } as RecordEdit]));
   };
 }
 

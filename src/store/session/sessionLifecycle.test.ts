@@ -1,7 +1,6 @@
 import { expect, vi } from 'vitest';
 
 import { createDamagePayload, createPropertyPayload } from '../../../dev/test/recordPayloads.ts';
-import { requestJson } from '../core/apiThunks.ts';
 import { selectDrafts, writeDraft } from '../records/drafts.ts';
 import { storePhoto } from '../media/photoThunks.ts';
 import { selectRecords } from '../records/recordSelectors.ts';
@@ -108,15 +107,16 @@ test('an expired token is renewed once for concurrent requests, and a lost refre
   server,
   device,
 }) => {
+  const requestTeam = (_dispatch, _getState, { apiClient }) => apiClient.get('/team');
   const expiredToken = selectAccessToken(device.state);
   const tokens = new Set();
   device.store.subscribe(() => tokens.add(selectAccessToken(device.state)));
   server.context.clock.offsetMs = DAY_MS;
   server.faults.add({ type: 'dropReply' }, { pathPrefix: '/auth/refresh', count: 1 });
-  await expect(device.dispatch(requestJson({ url: '/team' }))).rejects.toThrow('Cannot reach the server');
+  await expect(device.dispatch(requestTeam)).rejects.toThrow('Cannot reach the server');
   expect(selectSessionStatus(device.state)).toBe('ready');
 
-  await Promise.all([1, 2, 3].map(() => device.dispatch(requestJson({ url: '/team' }))));
+  await Promise.all([1, 2, 3].map(() => device.dispatch(requestTeam)));
   tokens.delete(expiredToken);
   expect(tokens.size).toBe(1);
 });

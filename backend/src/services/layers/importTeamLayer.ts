@@ -1,5 +1,7 @@
 import { dirname } from 'node:path';
 
+import { createSerialQueue } from '@latvus/domain/utils/createSerialQueue.ts';
+
 import { removeDirectory } from '../../platform/dataDirectories.ts';
 import type { LayerRecord } from '../../repositories/layerRepository.ts';
 import type { ServerContext } from '../serverContext.ts';
@@ -25,14 +27,14 @@ function createImportControl(
     await layers.updateImport(request, { progressPct: savedPct });
     if (!(await layers.findImport(request.teamId, request.layerId))) removal.abort();
   }
-  let latestSave = Promise.resolve();
+  const enqueueSave = createSerialQueue();
   return {
     signal: AbortSignal.any([shutdownSignal, removal.signal]),
     onProgress(fraction) {
       const progressPct = Math.min(99, Math.floor(100 * fraction));
       if (progressPct <= savedPct) return;
       savedPct = progressPct;
-      latestSave = latestSave.then(saveProgress).catch((error) => logger.warn(error, 'saving progressPct failed'));
+      enqueueSave(saveProgress).catch((error) => logger.warn(error, 'saving progressPct failed'));
     },
   };
 }

@@ -1,4 +1,5 @@
 import { EDITING_HINT_TTL_MS, SOCKET_CLOSE_CODES } from '@latvus/domain/api/sync.ts';
+import { createSerialQueue } from '@latvus/domain/utils/createSerialQueue.ts';
 
 import type { TeamEvent } from '../../platform/events/eventBus.ts';
 import type { ServerContext } from '../serverContext.ts';
@@ -13,7 +14,7 @@ export class TeamChannel {
   private readonly connections = new Set<LiveConnection>();
   private readonly hintsByKey = new Map<string, { event: EditingEvent; expiryTimer: NodeJS.Timeout }>();
   // Tasks run in event order, so a removed member's socket is closed before any later change is sent.
-  private taskQueue = Promise.resolve();
+  private readonly runSerially = createSerialQueue();
 
   constructor(context: ServerContext, teamId: string) {
     this.context = context;
@@ -44,7 +45,7 @@ export class TeamChannel {
   }
 
   private enqueueTask(task: () => Promise<void>, affectedConnections: Iterable<LiveConnection>): void {
-    this.taskQueue = this.taskQueue.then(task).catch((error: unknown) => {
+    this.runSerially(task).catch((error: unknown) => {
       this.context.logger.warn({ err: error, teamId: this.teamId }, 'live delivery failed');
       for (const { socket } of affectedConnections) requestReconnect(socket);
     });

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { SOCKET_CLOSE_CODES } from '@latvus/domain/api/sync.ts';
 import { EDITABLE_ENTITIES } from '@latvus/domain/records/entities.ts';
 import { idSchema } from '@latvus/domain/records/fieldSchemas.ts';
+import { createSerialQueue } from '@latvus/domain/utils/createSerialQueue.ts';
 
 import type { Member } from '../../repositories/userRepository.ts';
 import type { ServerContext } from '../serverContext.ts';
@@ -47,7 +48,7 @@ export function serveSocket(
   );
   const activeHintsByRecordId = new Map<string, EditingEvent>();
   let member: Member | undefined;
-  let taskQueue = Promise.resolve();
+  const runSerially = createSerialQueue();
   let queuedMessageCount = 0;
 
   async function authenticateSocket(message: ParsedMessage): Promise<void> {
@@ -76,7 +77,7 @@ export function serveSocket(
   }
 
   function enqueueTask(task: () => Promise<void>): void {
-    taskQueue = taskQueue.then(task).catch((error: unknown) => {
+    runSerially(task).catch((error: unknown) => {
       context.logger.warn({ err: error }, 'socket message failed');
       requestReconnect(socket);
     });

@@ -1,15 +1,15 @@
-import { applyPlanRules } from '@latvus/domain/proposals/applyPlanRules.ts';
 import { isStatusAdvance } from '@latvus/domain/proposals/proposalTransitions.ts';
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import type { Proposal } from '@latvus/domain/records/proposal.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
+import { applyCrossRecordRules } from '@latvus/domain/sync/applyCrossRecordRules.ts';
 import { type ConflictResolution, resolveConflict } from '@latvus/domain/sync/resolveConflict.ts';
 
 import { type Authorship, buildRecordVersion, type EditableRecord } from './buildRecordVersion.ts';
 import { assertCompartmentLimit } from './compartmentTotals.ts';
 import type { PushSnapshot } from './loadPushSnapshot.ts';
 import { isValidChange, type ParsedChange, type ValidChange } from './parsePushRequest.ts';
-import { RecordOverlay } from './RecordOverlay.ts';
+import { RecordOverlay } from '../../../../domain/src/sync/RecordOverlay.ts';
 
 export interface PushState extends Authorship {
   snapshot: PushSnapshot;
@@ -78,22 +78,6 @@ function buildCandidates(state: PushState, changes: ParsedChange[]): Candidate[]
     throw new RuleError('propertyNotFound', 'The property was not found.', 'propertyId');
   }
   return candidates;
-}
-
-/** Returns `edit` as it must be stored, followed by the edits that it causes in other records. */
-function applyCrossRecordRules(overlay: RecordOverlay, edit: RecordEdit): RecordEdit[] {
-  if (edit.entity === 'property') return [edit];
-  const { id, propertyId } = edit.record;
-  if ((overlay.getRecord(edit.entity, id)?.propertyId ?? propertyId) !== propertyId) {
-    throw new RuleError('propertyChanged', 'A record cannot be moved to another property.', 'propertyId');
-  }
-  if (edit.entity !== 'action' && edit.entity !== 'proposal') return [edit];
-  const outcome = applyPlanRules(edit, {
-    proposals: overlay.listRecords('proposal').filter((proposal) => proposal.propertyId === propertyId),
-    getAction: (actionId) => overlay.getRecord('action', actionId),
-    getCompartment: (compartmentId) => overlay.getRecord('compartment', compartmentId),
-  });
-  return [outcome.edit, ...outcome.derivedEdits];
 }
 
 function applyCandidates(state: PushState, candidates: Candidate[]): Overwrite[] {

@@ -6,7 +6,7 @@ import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
 
 import type { TeamTransaction } from '../teamTransaction.ts';
 import type { PushSnapshot } from './loadPushSnapshot.ts';
-import type { RecordOverlay } from './RecordOverlay.ts';
+import type { RecordOverlay } from '../../../../domain/src/sync/RecordOverlay.ts';
 
 function isLinkUnchanged(damage: DamageRecord, stored: DamageRecord | undefined): boolean {
   return damage.compartmentId === stored?.compartmentId && isDeepStrictEqual(damage.geometry, stored.geometry);

@@ -3,7 +3,7 @@ import { idSchema } from '@latvus/domain/records/fieldSchemas.ts';
 import type { CompartmentTotals } from '../../repositories/recordRepository.ts';
 import type { TeamTransaction } from '../teamTransaction.ts';
 import type { ValidChange } from './parsePushRequest.ts';
-import { RecordOverlay } from './RecordOverlay.ts';
+import { RecordOverlay } from '../../../../domain/src/sync/RecordOverlay.ts';
 
 /** Everything that evaluating a push reads, as stored before it. */
 export interface PushSnapshot {

@@ -16,7 +16,7 @@ import { linkDamageRecords } from './linkDamageRecords.ts';
 import { loadPushSnapshot } from './loadPushSnapshot.ts';
 import { saveOverwriteNotices, selectOpenNotices } from './overwriteNotices.ts';
 import { isValidChange, type ParsedChange, parsePushRequest } from './parsePushRequest.ts';
-import { RecordOverlay } from './RecordOverlay.ts';
+import { RecordOverlay } from '../../../../domain/src/sync/RecordOverlay.ts';
 
 // A later repeat is evaluated as a new change, and can then only lose to its own first delivery.
 const OUTCOME_LIFETIME_DAYS = 180;

@@ -5,6 +5,7 @@ import { shallowEqual } from 'react-redux';
 import { findLabelPosition } from '@latvus/domain/geometry/labelPosition.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 
+import { useCurrentYear } from '../../../hooks/useClock.ts';
 import { replaceMissingGlyphs } from '../../../services/map/glyphs.ts';
 import { useAppSelector } from '../../../store/core/hooks.ts';
 import { selectPropertyRecords } from '../../../store/records/recordSelectors.ts';
@@ -31,7 +32,7 @@ export const CompartmentLayer = memo(function CompartmentLayer({
   propertyId,
   coloring = 'none',
 }: CompartmentLayerProps): ReactElement {
-  const currentYear = new Date().getFullYear();
+  const currentYear = useCurrentYear();
   const ids = useCompartmentValues(propertyId, ({ id }) => id);
   const geometries = useCompartmentValues(propertyId, ({ geometry }) => geometry);
   const numbers = useCompartmentValues(propertyId, ({ number }) => number);

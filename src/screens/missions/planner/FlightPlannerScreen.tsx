@@ -16,6 +16,7 @@ import { MissingRecord } from '../../../components/MissingRecord.tsx';
 import { Screen } from '../../../components/Screen.tsx';
 import { useOpenMap } from '../../../hooks/useAppNavigation.ts';
 import { useDraftForm } from '../../../hooks/forms/useDraftForm.ts';
+import { useClock } from '../../../hooks/useClock.ts';
 import { useEditingHint } from '../../../hooks/useEditingHint.ts';
 import { useServices } from '../../../hooks/useServices.ts';
 import { useUnits } from '../../../hooks/useUnits.ts';
@@ -33,11 +34,15 @@ export function FlightPlannerScreen({ route, navigation }: ScreenProps<'FlightPl
   const { propertyId, area, missionId, sketchDraftKey } = route.params;
   const dispatch = useAppDispatch();
   const openMap = useOpenMap();
+  const clock = useClock();
   const { createId } = useServices();
   const { unitSystem, getUnitLabel } = useUnits();
   const draftKey = `flight/${missionId ?? propertyId}`;
   const mission = useAppSelector((state) => selectEditedRecord(state, 'flightMission', missionId ?? '', draftKey));
-  const [defaultFields] = useState(() => ({ ...DEFAULT_FLIGHT_SETTINGS, name: `Flight ${formatDate(Date.now())}` }));
+  const [defaultFields] = useState(() => ({
+    ...DEFAULT_FLIGHT_SETTINGS,
+    name: `Flight ${formatDate(clock.now().getTime())}`,
+  }));
   const schema = useMemo(() => createFlightFormSchema(unitSystem), [unitSystem]);
   const { form, draft, applyChanges } = useDraftForm({
     schema,
@@ -60,7 +65,7 @@ export function FlightPlannerScreen({ route, navigation }: ScreenProps<'FlightPl
           id: createId(),
           propertyId,
           area,
-          updatedAt: new Date().toISOString(),
+          updatedAt: clock.now().toISOString(),
         });
     await dispatch(saveFlightPlan(record));
     await draft.clearDraft();

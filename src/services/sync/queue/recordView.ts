@@ -1,6 +1,7 @@
 import { Map as ImmutableMap } from 'immutable';
 
 import type { Entity, EntityRecord, RecordByEntity, RecordEdit } from '@latvus/domain/records/entities.ts';
+import type { RecordReader } from '@latvus/domain/sync/RecordOverlay.ts';
 
 import type { ChangeGroup } from '../../storage/storageFormat.ts';
 import { getPropertyId, getRecordKey } from './recordKeys.ts';
@@ -15,6 +16,15 @@ export type RecordView = ImmutableMap<string, RecordTable>;
 
 export function getTableKey(entity: Entity, propertyId?: string | null): string {
   return propertyId === undefined ? entity : `${entity}/${propertyId}`;
+}
+
+export function createViewReader(view: RecordView): RecordReader {
+  const getTable = <Name extends Entity>(entity: Name): ImmutableMap<string, RecordByEntity[Name]> =>
+    view.get(getTableKey(entity), ImmutableMap()) as ImmutableMap<string, RecordByEntity[Name]>;
+  return {
+    getRecord: (entity, id) => getTable(entity).get(id),
+    listRecords: (entity) => [...getTable(entity).values()],
+  };
 }
 
 /** Applies `groups`, which are in push order, on top of the server's version of one record. */

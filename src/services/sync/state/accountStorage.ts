@@ -6,7 +6,7 @@ import { createJsonStore } from '../../storage/jsonStore.ts';
 import { StorageError, throwWriteError } from '../../storage/StorageError.ts';
 import { type Collection, type Entry, type EntryByCollection, groupByCollection } from '../../storage/storageFormat.ts';
 import type { DeviceServices } from '../../../types/deviceServices.ts';
-import { createSerialQueue, type SerialQueue } from '../../../utils/createSerialQueue.ts';
+import { createSerialQueue, type SerialQueue } from '../../../../domain/src/utils/createSerialQueue.ts';
 import { dataLoaded, type DataState, entriesChanged } from './dataSlice.ts';
 
 // A save waits for at most one batch of a large pull.

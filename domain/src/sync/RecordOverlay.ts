@@ -1,11 +1,16 @@
-import type { EditableEntity, EntityRecord, RecordByEntity } from '@latvus/domain/records/entities.ts';
+import type { EditableEntity, EntityRecord, RecordByEntity } from '../records/entities.ts';
+
+export interface RecordReader {
+  getRecord<Name extends EditableEntity>(entity: Name, id: string): RecordByEntity[Name] | undefined;
+  listRecords<Name extends EditableEntity>(entity: Name): RecordByEntity[Name][];
+}
 
 /** A set of records that hides the versions in its parent. A change group writes to its own, and is merged or dropped. */
-export class RecordOverlay {
+export class RecordOverlay implements RecordReader {
   private readonly recordsByEntity = new Map<string, Map<string, EntityRecord['record']>>();
-  private readonly parent: RecordOverlay | undefined;
+  private readonly parent: RecordReader | undefined;
 
-  constructor(parent?: RecordOverlay) {
+  constructor(parent?: RecordReader) {
     this.parent = parent;
   }
 

@@ -1,0 +1,20 @@
+import { applyPlanRules } from '../proposals/applyPlanRules.ts';
+import type { RecordEdit } from '../records/entities.ts';
+import { RuleError } from '../RuleError.ts';
+import type { RecordReader } from './RecordOverlay.ts';
+
+/** Returns `edit` as it must be stored, followed by the edits that it causes in other records. */
+export function applyCrossRecordRules(records: RecordReader, edit: RecordEdit): RecordEdit[] {
+  if (edit.entity === 'property') return [edit];
+  const { id, propertyId } = edit.record;
+  if ((records.getRecord(edit.entity, id)?.propertyId ?? propertyId) !== propertyId) {
+    throw new RuleError('propertyChanged', 'A record cannot be moved to another property.', 'propertyId');
+  }
+  if (edit.entity !== 'action' && edit.entity !== 'proposal') return [edit];
+  const outcome = applyPlanRules(edit, {
+    proposals: records.listRecords('proposal').filter((proposal) => proposal.propertyId === propertyId),
+    getAction: (actionId) => records.getRecord('action', actionId),
+    getCompartment: (compartmentId) => records.getRecord('compartment', compartmentId),
+  });
+  return [outcome.edit, ...outcome.derivedEdits];
+}
