@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Message } from '../i18n/messages.ts';
+import { createMessage, createSchemaError, type Message } from '../i18n/messages.ts';
 import { createRequiredTextSchema, createTextSchema } from '../records/fieldSchemas.ts';
 
 export type Role = 'admin' | 'member';
@@ -55,26 +55,26 @@ export interface ErrorResponse {
   detail?: Message;
 }
 
-const emailSchema = createRequiredTextSchema('E-mail', 254)
+const emailSchema = createRequiredTextSchema(createMessage('records:fields.email'), 254)
   .toLowerCase()
-  .regex(z.regexes.unicodeEmail, 'E-mail must look like name@example.com.');
+  .regex(z.regexes.unicodeEmail, createSchemaError('records:invalidEmail'));
 
 const currentPasswordSchema = z
-  .string('Password is required.')
-  .min(1, 'Password is required.')
-  .max(1024, 'Password can have at most 1,024 characters.');
-const newPasswordSchema = currentPasswordSchema.min(8, 'Password must have at least 8 characters.');
+  .string(createSchemaError('records:missingPassword'))
+  .min(1, createSchemaError('records:missingPassword'))
+  .max(1024, createSchemaError('records:passwordTooLong'));
+const newPasswordSchema = currentPasswordSchema.min(8, createSchemaError('records:passwordTooShort'));
 
 const currencySchema = z
-  .string('Currency must be text.')
+  .string(createSchemaError('records:currencyNotText'))
   .trim()
   .toUpperCase()
-  .regex(/^[A-Z]{3}$/, 'Currency must be a three-letter code, such as EUR.');
+  .regex(/^[A-Z]{3}$/, createSchemaError('records:invalidCurrency'));
 
 export const signupSchema = z.object({
   email: emailSchema,
   password: newPasswordSchema,
-  displayName: createTextSchema('Name').trim().optional(),
+  displayName: createTextSchema(createMessage('records:fields.name')).trim().optional(),
 });
 export const loginSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 export const passwordChangeSchema = z.object({
@@ -83,9 +83,13 @@ export const passwordChangeSchema = z.object({
 });
 export const accountDeletionSchema = z.object({ password: currentPasswordSchema });
 export const teamSchema = z.object({
-  name: createRequiredTextSchema('Team name'),
+  name: createRequiredTextSchema(createMessage('records:fields.teamName')),
   currency: currencySchema.optional(),
 });
 export const invitationSchema = z.object({ email: emailSchema });
-export const joinTeamSchema = z.object({ invitationCode: createRequiredTextSchema('Invitation code', 40) });
-export const roleChangeSchema = z.object({ role: z.enum(['admin', 'member'], 'Role must be admin or member.') });
+export const joinTeamSchema = z.object({
+  invitationCode: createRequiredTextSchema(createMessage('records:fields.invitationCode'), 40),
+});
+export const roleChangeSchema = z.object({
+  role: z.enum(['admin', 'member'], createSchemaError('records:invalidRole')),
+});

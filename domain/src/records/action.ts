@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createMessage, createSchemaError } from '../i18n/messages.ts';
 import { MAX_COMPARTMENTS_PER_PROPERTY } from '../limits.ts';
 import {
   allowEmpty,
@@ -36,12 +37,15 @@ export const ACTION_STATUS_LABELS: Record<ActionStatus, string> = {
 export const actionSchema = z.object({
   ...recordMetadataShape,
   propertyId: idSchema,
-  compartmentIds: z.array(idSchema, 'Compartments must be a list.').max(MAX_COMPARTMENTS_PER_PROPERTY).default([]),
-  type: z.enum(ACTION_TYPES, 'Choose an action type.'),
-  plannedYear: createIntegerSchema('Planned year', 1900, 2200),
-  status: z.enum(ACTION_STATUSES, 'Status must be proposed, planned, done or cancelled.').default('proposed'),
-  volumeM3: createRangeSchema('Volume', 0, 10_000_000, ' m³').default(0),
-  pricePerM3: createRangeSchema('Price', 0, 1_000_000).default(0),
+  compartmentIds: z
+    .array(idSchema, createSchemaError('records:compartmentsNotList'))
+    .max(MAX_COMPARTMENTS_PER_PROPERTY)
+    .default([]),
+  type: z.enum(ACTION_TYPES, createSchemaError('records:invalidActionType')),
+  plannedYear: createIntegerSchema(createMessage('records:fields.plannedYear'), 1900, 2200),
+  status: z.enum(ACTION_STATUSES, createSchemaError('records:invalidActionStatus')).default('proposed'),
+  volumeM3: createRangeSchema(createMessage('records:fields.volume'), 0, 10_000_000, ' m³').default(0),
+  pricePerM3: createRangeSchema(createMessage('records:fields.price'), 0, 1_000_000).default(0),
   note: noteSchema,
   completedAt: allowEmpty(timestampSchema),
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createMessage, createSchemaError, translateMessage } from '../i18n/messages.ts';
 import {
   allowEmpty,
   createIntegerSchema,
@@ -27,9 +28,9 @@ export const MISSION_STATE_LABELS: Record<MissionState, string> = {
 };
 
 export const flightSettingsSchema = z.object({
-  altitudeM: createRangeSchema('Altitude', 30, 120, ' m'),
-  frontOverlapPct: createIntegerSchema('Front overlap', 60, 90, '%'),
-  sideOverlapPct: createIntegerSchema('Side overlap', 50, 85, '%'),
+  altitudeM: createRangeSchema(createMessage('records:fields.altitude'), 30, 120, ' m'),
+  frontOverlapPct: createIntegerSchema(createMessage('records:fields.frontOverlap'), 60, 90, '%'),
+  sideOverlapPct: createIntegerSchema(createMessage('records:fields.sideOverlap'), 50, 85, '%'),
 });
 
 export type FlightSettings = z.output<typeof flightSettingsSchema>;
@@ -40,13 +41,13 @@ export const DEFAULT_FLIGHT_SETTINGS: FlightSettings = { altitudeM: 110, frontOv
 export const flightMissionSchema = z.object({
   ...recordMetadataShape,
   propertyId: idSchema,
-  name: createTextSchema('Name').trim().default(''),
+  name: createTextSchema(createMessage('records:fields.name')).trim().default(''),
   area: areaGeometrySchema,
   ...flightSettingsSchema.shape,
   path: allowEmpty(lineStringSchema),
-  photoCount: createIntegerSchema('Photo count', 0, 10_000_000).default(0),
+  photoCount: createIntegerSchema(createMessage('records:fields.photoCount'), 0, 10_000_000).default(0),
   /** Server-owned from `uploading` on. */
-  state: z.enum(MISSION_STATES, 'The flight state is not known.').default('planned'),
+  state: z.enum(MISSION_STATES, createSchemaError('records:invalidMissionState')).default('planned'),
   /** Server-owned: id of the mission's MapLayer. */
   orthophotoKey: allowEmpty(z.string()),
   /** Server-owned. */
@@ -62,7 +63,7 @@ export const flightMissionSchema = z.object({
 export type FlightMission = z.output<typeof flightMissionSchema>;
 
 export function getMissionName({ name }: FlightMission): string {
-  return name || 'Flight';
+  return name || translateMessage(createMessage('records:unnamedFlight'));
 }
 
 /** True until the first photo is uploaded. Only then can the plan be edited. */

@@ -3,9 +3,9 @@ import type { LineString } from 'geojson';
 import { calculateAreaHa, calculateAreaM2, roundAreaHa } from '../geometry/area.ts';
 import { normalizeAreaGeometry, normalizePositions } from '../geometry/normalization.ts';
 import { findNormalizedGeometryProblem } from '../geometry/validation.ts';
+import { createMessage } from '../i18n/messages.ts';
 import { MAX_VERTEX_COUNT } from '../limits.ts';
 import { RuleError } from '../RuleError.ts';
-import { formatNumber } from '../units/format.ts';
 import { parseRecord } from './createRecord.ts';
 import type { EditableEntity, RecordByEntity } from './entities.ts';
 import type { AreaGeometry, DamageGeometry } from '../geometry/geometrySchemas.ts';
@@ -28,9 +28,9 @@ function prepareAreaGeometry(parsed: AreaGeometry, payload: Payload, field: stri
 
 function prepareTrack(track: LineString): LineString {
   const coordinates = normalizePositions(track.coordinates);
-  if (coordinates.length < 2) throw new RuleError('tooFewVertices', 'A track needs at least 2 points.', 'geometry');
+  if (coordinates.length < 2) throw new RuleError('tooFewVertices', createMessage('records:trackTooShort'), 'geometry');
   if (coordinates.length > MAX_VERTEX_COUNT) {
-    const message = `A track can have at most ${formatNumber(MAX_VERTEX_COUNT)} points.`;
+    const message = createMessage('records:trackTooLong', { maxCount: MAX_VERTEX_COUNT });
     throw new RuleError('tooManyVertices', message, 'geometry');
   }
   return coordinates === track.coordinates ? track : { type: 'LineString', coordinates };
@@ -72,7 +72,11 @@ const GEOMETRY_RULES: {
   flightMission(record, payload) {
     const area = prepareAreaGeometry(record.area, payload, 'area');
     if (calculateAreaHa(area) > MAX_FLIGHT_AREA_HA) {
-      throw new RuleError('areaTooLarge', `The flight area can be at most ${MAX_FLIGHT_AREA_HA} ha.`, 'area');
+      throw new RuleError(
+        'areaTooLarge',
+        createMessage('records:flightAreaTooLarge', { maxAreaHa: MAX_FLIGHT_AREA_HA }),
+        'area',
+      );
     }
     return { ...record, area };
   },

@@ -1,14 +1,15 @@
 import { z } from 'zod';
 
+import { createMessage } from '../i18n/messages.ts';
 import { allowEmpty, createRequiredTextSchema, createTextSchema, recordMetadataShape } from './fieldSchemas.ts';
 import { areaGeometrySchema } from '../geometry/geometrySchemas.ts';
 
 export const propertySchema = z.object({
   ...recordMetadataShape,
   /** Server-owned. */
-  teamId: allowEmpty(createTextSchema('Team')),
-  name: createRequiredTextSchema('Name'),
-  ownerName: createTextSchema('Owner').trim().default(''),
+  teamId: allowEmpty(createTextSchema(createMessage('records:fields.team'))),
+  name: createRequiredTextSchema(createMessage('records:fields.name')),
+  ownerName: createTextSchema(createMessage('records:fields.owner')).trim().default(''),
   boundary: allowEmpty(areaGeometrySchema),
   /** Computed: the boundary's area, or without a boundary the sum of the compartments. */
   areaHa: z.number().catch(0),

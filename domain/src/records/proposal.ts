@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createMessage, createSchemaError } from '../i18n/messages.ts';
 import { MAX_COMPARTMENTS_PER_PROPERTY } from '../limits.ts';
 import { actionSchema } from './action.ts';
 import {
@@ -27,13 +28,13 @@ export const SIGNATURE_SIZE = { width: 600, height: 300 } as const;
 const MAX_SIGNATURE_PATH_LENGTH = 100_000;
 
 export const signatureSchema = z.object({
-  signerName: createRequiredTextSchema('Name'),
+  signerName: createRequiredTextSchema(createMessage('records:fields.name')),
   /** SVG path data with M and L commands only. */
   path: z
-    .string('The signature is not valid.')
-    .min(1, 'Sign in the box first.')
-    .max(MAX_SIGNATURE_PATH_LENGTH, 'The signature is too long. Clear it and sign again.')
-    .regex(/^M[ML\d ]+$/, 'The signature is not valid.'),
+    .string(createSchemaError('records:invalidSignature'))
+    .min(1, createSchemaError('records:missingSignature'))
+    .max(MAX_SIGNATURE_PATH_LENGTH, createSchemaError('records:signatureTooLong'))
+    .regex(/^M[ML\d ]+$/, createSchemaError('records:invalidSignature')),
 });
 
 export type Signature = z.output<typeof signatureSchema>;
@@ -43,7 +44,9 @@ const proposalLineSchema = actionSchema
   .extend({
     actionId: idSchema,
     /** In the order of compartmentIds. */
-    compartmentNumbers: z.array(createTextSchema('Number', 40)).max(MAX_COMPARTMENTS_PER_PROPERTY),
+    compartmentNumbers: z
+      .array(createTextSchema(createMessage('records:fields.number'), 40))
+      .max(MAX_COMPARTMENTS_PER_PROPERTY),
     areaM2: z.number().nonnegative(),
   });
 
@@ -52,8 +55,11 @@ export type ProposalLine = z.output<typeof proposalLineSchema>;
 export const proposalSchema = z.object({
   ...recordMetadataShape,
   propertyId: idSchema,
-  actionIds: z.array(idSchema, 'Actions must be a list.').max(MAX_COMPARTMENTS_PER_PROPERTY).default([]),
-  status: z.enum(PROPOSAL_STATUSES, 'Status must be draft, sent, accepted or rejected.').default('draft'),
+  actionIds: z
+    .array(idSchema, createSchemaError('records:actionsNotList'))
+    .max(MAX_COMPARTMENTS_PER_PROPERTY)
+    .default([]),
+  status: z.enum(PROPOSAL_STATUSES, createSchemaError('records:invalidProposalStatus')).default('draft'),
   /** Computed. */
   totalVolumeM3: z.number().catch(0),
   /** Computed, exact to the cent. */
@@ -62,11 +68,13 @@ export const proposalSchema = z.object({
   /** Terms for the owner, printed on the document. */
   note: noteSchema,
   /** The actions as they were offered. Null in a draft, whose lines follow its actions. */
-  lines: allowEmpty(z.array(proposalLineSchema, 'Lines must be a list.').max(MAX_COMPARTMENTS_PER_PROPERTY)),
+  lines: allowEmpty(
+    z.array(proposalLineSchema, createSchemaError('records:linesNotList')).max(MAX_COMPARTMENTS_PER_PROPERTY),
+  ),
   /** This field and the next two are recorded on sending, so that later changes leave the document as it was. */
-  buyerName: allowEmpty(createTextSchema('Buyer')),
-  ownerName: allowEmpty(createTextSchema('Owner')),
-  currency: allowEmpty(z.string().regex(/^[A-Z]{3}$/, 'Currency must be a three-letter code.')),
+  buyerName: allowEmpty(createTextSchema(createMessage('records:fields.buyer'))),
+  ownerName: allowEmpty(createTextSchema(createMessage('records:fields.owner'))),
+  currency: allowEmpty(z.string().regex(/^[A-Z]{3}$/, createSchemaError('records:invalidCurrencyCode'))),
   sentAt: allowEmpty(timestampSchema),
   decidedAt: allowEmpty(timestampSchema),
   signature: allowEmpty(signatureSchema),
