@@ -7,6 +7,7 @@ import {
   withGradleProperties,
 } from 'expo/config-plugins';
 
+import englishTexts from './assets/locales/en.json';
 import crashlytics from './crashlytics.config.cjs';
 
 const APPLICATION_ID = 'app.latvus';
@@ -23,6 +24,8 @@ const BACKUP_EXCLUSION_SWIFT = `    var accountsUrl = FileManager.default.urls(f
     try? FileManager.default.createDirectory(at: accountsUrl, withIntermediateDirectories: true)
     try? accountsUrl.setResourceValues(resourceValues)`;
 
+const permissionTexts = englishTexts.ios;
+
 const crashlyticsPlugins: ExpoConfig['plugins'] = [
   ...crashlytics.packageNames,
   ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
@@ -36,6 +39,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   icon: './assets/images/icon.png',
   primaryColor: FOREST_GREEN,
+  locales: { en: './assets/locales/en.json', fi: './assets/locales/fi.json', sv: './assets/locales/sv.json' },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
@@ -61,8 +65,7 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Latvus shows your position on the map and records the damage and tracks that you mark.',
+        locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
@@ -73,8 +76,8 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Latvus uses the camera to photograph forest damage.',
-        photosPermission: 'Latvus attaches the photos that you choose to damage records and drone flights.',
+        cameraPermission: permissionTexts.NSCameraUsageDescription,
+        photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],

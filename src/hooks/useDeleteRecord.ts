@@ -1,5 +1,6 @@
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 
+import { t } from '../i18n/i18n.ts';
 import { useAppDispatch } from '../store/core/hooks.ts';
 import { deleteRecord, restoreRecord } from '../store/records/recordThunks.ts';
 import { useFeedback } from './useFeedback.ts';
@@ -9,17 +10,17 @@ export function useDeleteRecord(): (target: RecordEdit, recordLabel: string, con
   const dispatch = useAppDispatch();
   const { requestConfirmation, showMessage } = useFeedback();
 
-  return async (target, recordLabel, consequence = 'It disappears for the whole team.') => {
+  return async (target, recordLabel, consequence = t('properties:recordDeletion.message')) => {
     const isConfirmed = await requestConfirmation({
-      title: `Delete ${recordLabel}?`,
+      title: t('properties:recordDeletion.title', { recordLabel }),
       message: consequence,
-      confirmLabel: 'Delete',
+      confirmLabel: t('common:delete'),
       isDestructive: true,
     });
     if (!isConfirmed) return false;
     await dispatch(deleteRecord(target));
-    showMessage(`Deleted ${recordLabel}`, {
-      label: 'Undo',
+    showMessage(t('properties:recordDeletion.done', { recordLabel }), {
+      label: t('common:undo'),
       onPress: () => dispatch(restoreRecord(target.entity, target.record.id)),
     });
     return true;

@@ -1,3 +1,4 @@
+import { t } from '../i18n/i18n.ts';
 import type { PickedFile, PickerService, PickResult } from '../types/fileServices.ts';
 import { useFeedback } from './useFeedback.ts';
 import { useServices } from './useServices.ts';
@@ -13,10 +14,10 @@ export function usePhotoPicker(): (openPicker: OpenPicker) => Promise<PickedFile
     const result = await openPicker(pickers);
     if (!result.isDenied) return result.files;
     const isConfirmed = await requestConfirmation({
-      title: 'Photo access is off',
-      message: 'To add photos, allow Latvus to use the camera and your photos in the phone’s settings.',
-      confirmLabel: 'Open settings',
-      cancelLabel: 'Not now',
+      title: t('device:photoAccess.title'),
+      message: t('device:photoAccess.message'),
+      confirmLabel: t('device:photoAccess.confirm'),
+      cancelLabel: t('device:photoAccess.cancel'),
     });
     if (isConfirmed) await appLifecycle.openSystemSettings();
     return [];

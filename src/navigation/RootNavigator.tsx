@@ -3,6 +3,7 @@ import { createNativeStackNavigator, type NativeStackHeaderProps } from '@react-
 import { type ComponentType, type ReactElement, useEffect } from 'react';
 
 import { useServices } from '../hooks/useServices.ts';
+import { t } from '../i18n/i18n.ts';
 import { SyncAlerts } from '../screens/sync/SyncAlerts.tsx';
 import { useAppDispatch, useAppSelector } from '../store/core/hooks.ts';
 import { reportFailure } from '../store/core/reportFailure.ts';
@@ -18,7 +19,7 @@ import { planRoutes } from './routes/planRoutes.ts';
 import { propertyRoutes } from './routes/propertyRoutes.ts';
 import { StartupScreen } from './StartupScreen.tsx';
 import { TabNavigator } from './TabNavigator.tsx';
-import type { RouteTable } from './types.ts';
+import type { RouteTable, StackParams } from './types.ts';
 
 const Stack = createNativeStackNavigator();
 
@@ -36,9 +37,18 @@ const ROUTES_BY_STATUS: Record<'signedOut' | 'needsTeam' | 'ready', RouteTable> 
   },
 };
 
+/** The other routes have no header, or set its title themselves. */
+type TitledRouteName = Exclude<
+  keyof StackParams,
+  'Tabs' | 'SignIn' | 'SignUp' | 'Map' | 'PropertyEditor' | 'DamageEditor'
+>;
+
 function renderHeader({ options, route, back, navigation }: NativeStackHeaderProps): ReactElement {
   return (
-    <AppHeader title={options.title ?? route.name} onBack={back && navigation.goBack}>
+    <AppHeader
+      title={options.title ?? t(`navigation:titles.${route.name as TitledRouteName}`)}
+      onBack={back && navigation.goBack}
+    >
       {options.headerRight?.({})}
     </AppHeader>
   );

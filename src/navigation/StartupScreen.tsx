@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppButton } from '../components/AppButton.tsx';
 import { EmptyState } from '../components/EmptyState.tsx';
 import { LoadingState } from '../components/LoadingState.tsx';
+import { t } from '../i18n/i18n.ts';
 import { getErrorMessage } from '../services/api/getErrorMessage.ts';
 import { useAppDispatch } from '../store/core/hooks.ts';
 import { startApp } from '../store/session/startApp.ts';
@@ -17,11 +18,11 @@ export function StartupScreen(): ReactElement {
     dispatch(startApp()).catch((error: unknown) => setErrorMessage(getErrorMessage(error)));
   }, [dispatch]);
 
-  if (errorMessage === null) return <LoadingState label="Opening Latvus" />;
+  if (errorMessage === null) return <LoadingState label={t('navigation:startup.loading')} />;
   return (
     <View style={styles.screen}>
-      <EmptyState icon="database-alert-outline" title="Latvus could not read its data" message={errorMessage}>
-        <AppButton label="Try again" onPress={() => dispatch(startApp())} />
+      <EmptyState icon="database-alert-outline" title={t('navigation:startup.failed')} message={errorMessage}>
+        <AppButton label={t('common:tryAgain')} onPress={() => dispatch(startApp())} />
       </EmptyState>
     </View>
   );

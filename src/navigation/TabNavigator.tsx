@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/Icon.tsx';
+import { t } from '../i18n/i18n.ts';
 import { PropertiesScreen } from '../screens/properties/PropertiesScreen.tsx';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.tsx';
 import { TeamScreen } from '../screens/team/TeamScreen.tsx';
@@ -31,8 +32,9 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       screenOptions={({ route }) => ({
-        header: () => <AppHeader title={route.name} />,
-        tabBarAccessibilityLabel: route.name,
+        header: () => <AppHeader title={t(`navigation:tabs.${route.name}`)} />,
+        title: t(`navigation:tabs.${route.name}`),
+        tabBarAccessibilityLabel: t(`navigation:tabs.${route.name}`),
         tabBarActiveTintColor: colors.green,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarAllowFontScaling: false,

@@ -1,6 +1,9 @@
+import { getLanguage, type Language } from '@latvus/domain/i18n/i18n.ts';
+
 // On Hermes, String.prototype.localeCompare constructs a native collator for every comparison.
-const collator = new Intl.Collator();
+const collatorByLanguage: Partial<Record<Language, Intl.Collator>> = {};
 
 export function compareNames(first: { name: string }, second: { name: string }): number {
-  return collator.compare(first.name, second.name);
+  const language = getLanguage();
+  return (collatorByLanguage[language] ??= new Intl.Collator(language)).compare(first.name, second.name);
 }

@@ -1,10 +1,9 @@
 import type { FlightPlan } from '@latvus/domain/flights/planFlight.ts';
 import { calculateAreaHa } from '@latvus/domain/geometry/area.ts';
-import { type FlightMission, MISSION_STATE_LABELS, type MissionState } from '@latvus/domain/records/flightMission.ts';
+import type { FlightMission, MissionState } from '@latvus/domain/records/flightMission.ts';
 import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
-import { APPROXIMATE_MOSAIC_LABEL } from '@latvus/domain/records/processingReport.ts';
-import { formatCount } from '@latvus/domain/units/format.ts';
 
+import { t } from '../../i18n/i18n.ts';
 import type { StatusPillProps } from '../StatusPill.tsx';
 import type { Units } from '../../hooks/useUnits.ts';
 
@@ -19,9 +18,9 @@ const STATE_STYLES: Record<MissionState, Omit<StatusPillProps, 'label'>> = {
 
 export function getMissionStatus({ state, processingReport }: FlightMission): StatusPillProps {
   if (state === 'ready' && processingReport?.quality === 'approximate') {
-    return { label: APPROXIMATE_MOSAIC_LABEL, tone: 'warning', icon: 'alert-outline' };
+    return { label: t('missions:approximateMosaic'), tone: 'warning', icon: 'alert-outline' };
   }
-  return { label: MISSION_STATE_LABELS[state], ...STATE_STYLES[state] };
+  return { label: t(`records:missionStates.${state}`), ...STATE_STYLES[state] };
 }
 
 export function formatFlightArea(area: AreaGeometry, { formatQuantity }: Pick<Units, 'formatQuantity'>): string {
@@ -33,11 +32,11 @@ export function describeMission(
   units: Units,
 ): string {
   const altitude = units.formatQuantity(altitudeM, 'length');
-  return `${formatFlightArea(area, units)} · ${altitude} · ${frontOverlapPct}/${sideOverlapPct}% overlap`;
+  return t('missions:summary', { area: formatFlightArea(area, units), altitude, frontOverlapPct, sideOverlapPct });
 }
 
 export function describePlan({ photoCount, durationS }: FlightPlan): string {
-  return `${formatCount(photoCount, 'photo')} · ${formatFlightTime(durationS)}`;
+  return `${t('common:photoCount', { count: photoCount })} · ${formatFlightTime(durationS)}`;
 }
 
 /** Rounds up to whole minutes. */

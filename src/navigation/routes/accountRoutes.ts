@@ -16,20 +16,18 @@ export const signedOutRoutes: RouteTable = {
   SignUp: { component: SignUpScreen, headerShown: false },
 };
 
-const deleteAccountRoute = { component: DeleteAccountScreen, title: 'Delete account' };
-
 export const teamSetupRoutes: RouteTable = {
-  TeamSetup: { component: TeamSetupScreen, title: 'Your team' },
-  DeleteAccount: deleteAccountRoute,
+  TeamSetup: { component: TeamSetupScreen },
+  DeleteAccount: { component: DeleteAccountScreen },
 };
 
 export const accountRoutes: RouteTable = {
-  Sync: { component: SyncScreen, title: 'Sync' },
-  OverwrittenVersion: { component: OverwrittenVersionScreen, title: 'Overwritten version' },
-  RejectedChange: { component: RejectedChangeScreen, title: 'Rejected change' },
-  Drafts: { component: DraftsScreen, title: 'Unfinished drafts' },
-  DeletedProperties: { component: DeletedPropertiesScreen, title: 'Deleted properties' },
-  TeamEditor: { component: TeamEditorScreen, title: 'Edit team' },
-  ChangePassword: { component: ChangePasswordScreen, title: 'Change password' },
-  DeleteAccount: deleteAccountRoute,
+  Sync: { component: SyncScreen },
+  OverwrittenVersion: { component: OverwrittenVersionScreen },
+  RejectedChange: { component: RejectedChangeScreen },
+  Drafts: { component: DraftsScreen },
+  DeletedProperties: { component: DeletedPropertiesScreen },
+  TeamEditor: { component: TeamEditorScreen },
+  ChangePassword: { component: ChangePasswordScreen },
+  DeleteAccount: { component: DeleteAccountScreen },
 };

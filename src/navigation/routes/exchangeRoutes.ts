@@ -3,6 +3,6 @@ import { ImportScreen } from '../../screens/exchange/ImportScreen.tsx';
 import type { RouteTable } from '../types.ts';
 
 export const exchangeRoutes: RouteTable = {
-  Import: { component: ImportScreen, title: 'Import compartments' },
-  Export: { component: ExportScreen, title: 'Export' },
+  Import: { component: ImportScreen },
+  Export: { component: ExportScreen },
 };

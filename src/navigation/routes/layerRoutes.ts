@@ -5,8 +5,8 @@ import { OfflineMapsScreen } from '../../screens/layers/OfflineMapsScreen.tsx';
 import type { RouteTable } from '../types.ts';
 
 export const layerRoutes: RouteTable = {
-  MapLayers: { component: MapLayersScreen, title: 'Map layers' },
-  LayerEditor: { component: LayerEditorScreen, title: 'Add layer' },
-  OfflineMaps: { component: OfflineMapsScreen, title: 'Offline maps' },
-  OfflineMap: { component: OfflineMapScreen, title: 'Offline map' },
+  MapLayers: { component: MapLayersScreen },
+  LayerEditor: { component: LayerEditorScreen },
+  OfflineMaps: { component: OfflineMapsScreen },
+  OfflineMap: { component: OfflineMapScreen },
 };

@@ -7,9 +7,9 @@ import { FlightPlannerScreen } from '../../screens/missions/planner/FlightPlanne
 import type { RouteTable } from '../types.ts';
 
 export const missionRoutes: RouteTable = {
-  MissionList: { component: MissionListScreen, title: 'Flights' },
-  Mission: { component: createMissionScreen(MissionScreen), title: 'Flight' },
-  FlightPlanner: { component: FlightPlannerScreen, title: 'Flight planner' },
-  FlightExport: { component: createMissionScreen(FlightExportScreen), title: 'Export waypoints' },
-  MissionImport: { component: createMissionScreen(MissionImportScreen), title: 'Import photos' },
+  MissionList: { component: MissionListScreen },
+  Mission: { component: createMissionScreen(MissionScreen) },
+  FlightPlanner: { component: FlightPlannerScreen },
+  FlightExport: { component: createMissionScreen(FlightExportScreen) },
+  MissionImport: { component: createMissionScreen(MissionImportScreen) },
 };

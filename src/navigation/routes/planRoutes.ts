@@ -10,14 +10,14 @@ import { SignatureScreen } from '../../screens/proposals/SignatureScreen.tsx';
 import type { RouteTable } from '../types.ts';
 
 export const planRoutes: RouteTable = {
-  CompartmentList: { component: CompartmentListScreen, title: 'Compartments' },
-  CompartmentEditor: { component: CompartmentEditorScreen, title: 'Edit compartment' },
-  HarvestList: { component: HarvestListScreen, title: 'Harvest-ready' },
-  ActionList: { component: ActionListScreen, title: 'Actions' },
-  ActionEditor: { component: ActionEditorScreen, title: 'Action' },
-  ProposalList: { component: ProposalListScreen, title: 'Proposals' },
-  Proposal: { component: ProposalScreen, title: 'Proposal' },
-  ProposalActions: { component: ProposalActionsScreen, title: 'Choose actions' },
+  CompartmentList: { component: CompartmentListScreen },
+  CompartmentEditor: { component: CompartmentEditorScreen },
+  HarvestList: { component: HarvestListScreen },
+  ActionList: { component: ActionListScreen },
+  ActionEditor: { component: ActionEditorScreen },
+  ProposalList: { component: ProposalListScreen },
+  Proposal: { component: ProposalScreen },
+  ProposalActions: { component: ProposalActionsScreen },
   // On iOS a rightward pen stroke would otherwise start the back gesture.
-  ProposalSignature: { component: SignatureScreen, title: 'Owner’s signature', gestureEnabled: false },
+  ProposalSignature: { component: SignatureScreen, gestureEnabled: false },
 };

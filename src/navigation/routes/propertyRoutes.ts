@@ -10,8 +10,8 @@ export const propertyRoutes: RouteTable = {
   // The iOS back swipe would take over a pan that starts at the map's left edge.
   Map: { component: MapScreen, headerShown: false, gestureEnabled: false },
   PropertyEditor: { component: PropertyEditorScreen },
-  PropertyOverview: { component: PropertyOverviewScreen, title: 'Overview' },
-  DamageList: { component: DamageListScreen, title: 'Damage' },
+  PropertyOverview: { component: PropertyOverviewScreen },
+  DamageList: { component: DamageListScreen },
   DamageEditor: { component: DamageEditorScreen },
-  DamagePhoto: { component: DamagePhotoScreen, title: 'Photo' },
+  DamagePhoto: { component: DamagePhotoScreen },
 };

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import logo from '../../../assets/images/logo.png';
 import forest from '../../../assets/images/sign-in-forest.jpg';
 import { AppText } from '../../components/AppText.tsx';
+import { t } from '../../i18n/i18n.ts';
 import { colors, radii, shadows, spacing } from '../../theme/theme.ts';
 
 export function AuthLayout({ title, children }: { title: string; children: ReactNode }): ReactElement {
@@ -22,10 +23,10 @@ export function AuthLayout({ title, children }: { title: string; children: React
         <View style={styles.brand}>
           <Image source={logo} resizeMode="contain" style={styles.logo} aria-hidden />
           <AppText variant="title" color={colors.textInverse} style={styles.name}>
-            Latvus
+            {t('accounts:appName')}
           </AppText>
           <AppText color={colors.textInverse} style={styles.centered}>
-            From the stand to the deal
+            {t('accounts:tagline')}
           </AppText>
         </View>
         <View style={styles.card}>

@@ -7,6 +7,7 @@ import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
 import { TextField } from '../../components/forms/TextField.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm.ts';
+import { t } from '../../i18n/i18n.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectUser } from '../../store/core/sessionSelectors.ts';
@@ -20,21 +21,25 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const expiredUser = useAppSelector(selectUser);
   const form = useSchemaForm(loginSchema, { email: expiredUser?.email ?? '', password: '' });
   return (
-    <AuthLayout title="Welcome">
-      {expiredUser && (
-        <InlineMessage
-          tone="information"
-          message="Your session has ended. Your work is safe on this phone, and is sent when you sign in again."
-        />
-      )}
+    <AuthLayout title={t('accounts:signIn.title')}>
+      {expiredUser && <InlineMessage tone="information" message={t('accounts:signIn.sessionEnded')} />}
       <TextField
         control={form.control}
+        label={t('accounts:email')}
         {...ACCOUNT_EMAIL_FIELD_PROPS}
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <TextField control={form.control} name="password" label="Password" {...PASSWORD_INPUT_PROPS} />
-      <SubmitButton form={form} label="Sign in" onSubmit={(credentials) => dispatch(signIn(credentials))} />
-      <AppButton label="Create an account" variant="text" onPress={() => navigation.navigate('SignUp')} />
+      <TextField control={form.control} name="password" label={t('accounts:password')} {...PASSWORD_INPUT_PROPS} />
+      <SubmitButton
+        form={form}
+        label={t('accounts:signIn.submit')}
+        onSubmit={(credentials) => dispatch(signIn(credentials))}
+      />
+      <AppButton
+        label={t('accounts:signIn.createAccount')}
+        variant="text"
+        onPress={() => navigation.navigate('SignUp')}
+      />
     </AuthLayout>
   );
 }

@@ -6,6 +6,7 @@ import { AppButton } from '../../components/AppButton.tsx';
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
 import { TextField } from '../../components/forms/TextField.tsx';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm.ts';
+import { t } from '../../i18n/i18n.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useAppDispatch } from '../../store/core/hooks.ts';
 import { signUp } from '../../store/session/sessionThunks.ts';
@@ -16,11 +17,11 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
   const dispatch = useAppDispatch();
   const form = useSchemaForm(signupSchema, { displayName: '', email: '', password: '' });
   return (
-    <AuthLayout title="New account">
+    <AuthLayout title={t('accounts:signUp.title')}>
       <TextField
         control={form.control}
         name="displayName"
-        label="Name"
+        label={t('common:name')}
         autoCapitalize="words"
         autoComplete="name"
         returnKeyType="next"
@@ -28,12 +29,19 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
       />
       <TextField
         control={form.control}
+        label={t('accounts:email')}
         {...ACCOUNT_EMAIL_FIELD_PROPS}
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <TextField control={form.control} name="password" label="Password" {...NEW_PASSWORD_INPUT_PROPS} />
-      <SubmitButton form={form} label="Sign up" onSubmit={(values) => dispatch(signUp(values))} />
-      <AppButton label="I already have an account" variant="text" onPress={navigation.goBack} />
+      <TextField
+        control={form.control}
+        name="password"
+        label={t('accounts:password')}
+        hint={t('accounts:passwordHint')}
+        {...NEW_PASSWORD_INPUT_PROPS}
+      />
+      <SubmitButton form={form} label={t('accounts:signUp.submit')} onSubmit={(values) => dispatch(signUp(values))} />
+      <AppButton label={t('accounts:signUp.hasAccount')} variant="text" onPress={navigation.goBack} />
     </AuthLayout>
   );
 }

@@ -11,7 +11,6 @@ export const EMAIL_INPUT_PROPS = {
 export const ACCOUNT_EMAIL_FIELD_PROPS = {
   ...EMAIL_INPUT_PROPS,
   name: 'email',
-  label: 'E-mail',
   returnKeyType: 'next',
 } as const;
 
@@ -24,5 +23,4 @@ export const PASSWORD_INPUT_PROPS = {
 export const NEW_PASSWORD_INPUT_PROPS = {
   ...PASSWORD_INPUT_PROPS,
   autoComplete: 'new-password',
-  hint: 'At least 8 characters.',
 } as const;

@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
 import { useOpenMap } from '../../hooks/useAppNavigation.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
+import { t } from '../../i18n/i18n.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
@@ -28,17 +29,19 @@ export function MissionListScreen({ route, navigation }: ScreenProps<'MissionLis
   return (
     <Screen
       isScrollable={false}
-      footer={<AppButton label="Plan flight" icon="plus" onPress={() => openMap({ propertyId, mode: 'planFlight' })} />}
+      footer={
+        <AppButton
+          label={t('missions:planFlight')}
+          icon="plus"
+          onPress={() => openMap({ propertyId, mode: 'planFlight' })}
+        />
+      }
     >
       <CardList
         data={sortedMissions}
         keyExtractor={({ id }) => id}
         emptyState={
-          <EmptyState
-            icon="quadcopter"
-            title="No flights yet"
-            message="Plan a flight, then import its photos to get an orthophoto of the forest."
-          />
+          <EmptyState icon="quadcopter" title={t('missions:emptyTitle')} message={t('missions:emptyMessage')} />
         }
         renderItem={({ item: mission }) => (
           <ListCard

@@ -12,6 +12,7 @@ import { StatusPill } from '../../components/StatusPill.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
+import { t } from '../../i18n/i18n.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectMissionUpload } from '../../store/missions/missionUploadSelectors.ts';
 import { discardMissionUpload } from '../../store/missions/missionUploadThunks.ts';
@@ -33,19 +34,19 @@ function MissionActions({ mission }: MissionProps): ReactElement {
     <ButtonRow>
       {isAwaitingPhotos(mission) && (
         <AppButton
-          label="Export"
+          label={t('missions:export')}
           icon="export-variant"
           variant={isImportNext ? 'secondary' : 'primary'}
           onPress={() => navigation.navigate('FlightExport', params)}
         />
       )}
       <AppButton
-        label={isAwaitingPhotos(mission) ? 'Import photos' : 'Add photos'}
+        label={isAwaitingPhotos(mission) ? t('navigation:titles.MissionImport') : t('missions:addPhotos')}
         icon="image-plus"
         variant={isImportNext ? 'primary' : 'secondary'}
         onPress={() => navigation.navigate('MissionImport', params)}
       />
-      {showOrthophoto && <AppButton label="Show on map" icon="map-outline" onPress={showOrthophoto} />}
+      {showOrthophoto && <AppButton label={t('missions:showOnMap')} icon="map-outline" onPress={showOrthophoto} />}
     </ButtonRow>
   );
 }
@@ -76,13 +77,13 @@ export function MissionScreen({ mission }: MissionProps): ReactElement {
       {upload && <RejectedFiles files={upload.refusedFiles} />}
       {upload?.isFinished && (
         <AppButton
-          label="Dismiss upload messages"
+          label={t('missions:upload.dismiss')}
           variant="text"
           onPress={() => dispatch(discardMissionUpload(mission.id))}
         />
       )}
       <FlightPlanSection mission={mission} />
-      <AppButton label="Delete flight" variant="destructive" icon="delete-outline" onPress={deleteMission} />
+      <AppButton label={t('missions:delete')} variant="destructive" icon="delete-outline" onPress={deleteMission} />
     </Screen>
   );
 }

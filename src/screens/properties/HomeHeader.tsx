@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText.tsx';
 import { Avatar } from '../../components/Avatar.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
+import { t } from '../../i18n/i18n.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectTeam, selectUser } from '../../store/core/sessionSelectors.ts';
 import { colors, contentColumn, spacing } from '../../theme/theme.ts';
@@ -31,7 +32,7 @@ export function HomeHeader(): ReactElement | null {
           </AppText>
         </View>
         <View>
-          <StatusPill label={user.role === 'admin' ? 'Admin' : 'Member'} tone="green" />
+          <StatusPill label={t(`accounts:roles.${user.role ?? 'member'}`)} tone="green" />
         </View>
       </View>
     </View>

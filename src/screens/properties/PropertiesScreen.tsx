@@ -7,6 +7,7 @@ import { LoadingState } from '../../components/LoadingState.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { SearchField } from '../../components/SearchField.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { t } from '../../i18n/i18n.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectRecords } from '../../store/records/recordSelectors.ts';
 import { selectSyncStatus } from '../../store/records/syncSelectors.ts';
@@ -28,15 +29,15 @@ function NoProperties({ isSearching }: { isSearching: boolean }): ReactElement {
   const { isSyncing, lastSyncedAt } = useAppSelector(selectSyncStatus);
   if (isSearching)
     return (
-      <EmptyState icon="magnify" title="No property matches" message="Search by the property’s or the owner’s name." />
+      <EmptyState
+        icon="magnify"
+        title={t('properties:list.noMatchTitle')}
+        message={t('properties:list.noMatchMessage')}
+      />
     );
-  if (isSyncing && !lastSyncedAt) return <LoadingState label="Fetching your team’s properties" />;
+  if (isSyncing && !lastSyncedAt) return <LoadingState label={t('properties:list.loading')} />;
   return (
-    <EmptyState
-      icon="forest"
-      title="No properties yet — create one"
-      message="A property holds an owner’s compartments, damage, actions and flights."
-    />
+    <EmptyState icon="forest" title={t('properties:list.emptyTitle')} message={t('properties:list.emptyMessage')} />
   );
 }
 
@@ -57,7 +58,9 @@ export function PropertiesScreen(): ReactElement {
   return (
     <Screen
       isScrollable={false}
-      footer={<AppButton label="New property" icon="plus" onPress={() => navigation.navigate('PropertyEditor', {})} />}
+      footer={
+        <AppButton label={t('properties:new')} icon="plus" onPress={() => navigation.navigate('PropertyEditor', {})} />
+      }
     >
       <HomeHeader />
       <CardList
@@ -67,7 +70,9 @@ export function PropertiesScreen(): ReactElement {
         header={
           <>
             <SyncCard />
-            {properties.length > 0 && <SearchField label="Search properties" value={query} onChange={setQuery} />}
+            {properties.length > 0 && (
+              <SearchField label={t('properties:list.search')} value={query} onChange={setQuery} />
+            )}
           </>
         }
         emptyState={<NoProperties isSearching={properties.length > 0} />}

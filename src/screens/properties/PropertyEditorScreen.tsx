@@ -15,6 +15,7 @@ import { useDeleteRecord } from '../../hooks/useDeleteRecord.ts';
 import { useDraftForm } from '../../hooks/forms/useDraftForm.ts';
 import { useEditingHint } from '../../hooks/useEditingHint.ts';
 import { useServices } from '../../hooks/useServices.ts';
+import { t } from '../../i18n/i18n.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { saveProperty } from '../../store/compartments/propertyThunks.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
@@ -29,7 +30,7 @@ export function PropertyEditorScreen({ route, navigation }: ScreenProps<'Propert
   const clock = useClock();
   const { createId } = useServices();
   const property = useAppSelector((state) => selectRecord(state, 'property', propertyId ?? ''));
-  const title = propertyId ? 'Edit property' : 'New property';
+  const title = propertyId ? t('properties:edit') : t('properties:new');
   const { form, draft, applyChanges } = useDraftForm({
     schema: formSchema,
     recordValues: { name: property?.name ?? '', ownerName: property?.ownerName ?? '' },
@@ -51,7 +52,7 @@ export function PropertyEditorScreen({ route, navigation }: ScreenProps<'Propert
   }
 
   async function deleteProperty(record: Property): Promise<void> {
-    const consequence = 'Its compartments, damage, actions, proposals and flights disappear for the whole team.';
+    const consequence = t('properties:editor.deleteMessage');
     if (!(await deleteRecord({ entity: 'property', record }, record.name, consequence))) return;
     navigation.popToTop();
     await draft.clearDraft();
@@ -60,21 +61,33 @@ export function PropertyEditorScreen({ route, navigation }: ScreenProps<'Propert
   if (propertyId && !property) return <MissingRecord recordLabel="property" />;
   return (
     <Screen
-      footer={<SubmitButton form={form} label={property ? 'Save' : 'Create property'} onSubmit={submitProperty} />}
+      footer={
+        <SubmitButton
+          form={form}
+          label={property ? t('common:save') : t('properties:editor.create')}
+          onSubmit={submitProperty}
+        />
+      }
     >
       <DraftNotice draft={draft} />
       {property && <EditingHint recordId={property.id} />}
-      <TextField control={form.control} name="name" label="Name" autoCapitalize="words" autoFocus={!property} />
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('common:name')}
+        autoCapitalize="words"
+        autoFocus={!property}
+      />
       <TextField
         control={form.control}
         name="ownerName"
-        label="Owner"
-        hint="Shown on proposals and damage reports."
+        label={t('properties:editor.owner')}
+        hint={t('properties:editor.ownerHint')}
         autoCapitalize="words"
       />
       {property && (
         <AppButton
-          label="Delete property"
+          label={t('properties:editor.delete')}
           variant="destructive"
           icon="delete-outline"
           onPress={() => deleteProperty(property)}

@@ -7,6 +7,7 @@ import { formatNumber } from '@latvus/domain/units/format.ts';
 
 import { FigureGrid, FigureTile } from '../../components/FigureTile.tsx';
 import { useUnits } from '../../hooks/useUnits.ts';
+import { t } from '../../i18n/i18n.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectHarvestCandidates } from '../../store/planning/planSelectors.ts';
 import { selectPropertyAreaHa } from '../../store/compartments/propertySelectors.ts';
@@ -21,14 +22,18 @@ export function PropertyFigures({ property }: { property: Property }): ReactElem
   const readyVolumeM3 = calculateStandingVolumeM3(listReadyCompartments(candidates));
   return (
     <FigureGrid>
-      <FigureTile caption="Area" value={formatQuantity(areaHa, 'area')} />
-      <FigureTile caption="Compartments" value={formatNumber(compartments.length)} />
+      <FigureTile caption={t('common:area')} value={formatQuantity(areaHa, 'area')} />
+      <FigureTile caption={t('navigation:titles.CompartmentList')} value={formatNumber(compartments.length)} />
       <FigureTile
-        caption="Standing volume"
+        caption={t('properties:overview.standingVolume')}
         value={formatQuantity(Math.round(standingVolumeM3), 'volume')}
         tone="information"
       />
-      <FigureTile caption="Ready to harvest" value={formatQuantity(Math.round(readyVolumeM3), 'volume')} tone="amber" />
+      <FigureTile
+        caption={t('properties:overview.readyVolume')}
+        value={formatQuantity(Math.round(readyVolumeM3), 'volume')}
+        tone="amber"
+      />
     </FigureGrid>
   );
 }

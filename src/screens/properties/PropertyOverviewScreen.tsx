@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { EditableEntity } from '@latvus/domain/records/entities.ts';
-import { formatCount } from '@latvus/domain/units/format.ts';
 
 import type { IconName } from '../../components/Icon.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
@@ -10,6 +9,7 @@ import { ListCard } from '../../components/ListCard.tsx';
 import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useAppNavigation, useOpenMap } from '../../hooks/useAppNavigation.ts';
+import { t } from '../../i18n/i18n.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectPropertyRecords, selectRecord } from '../../store/records/recordSelectors.ts';
@@ -27,92 +27,38 @@ interface OverviewLink {
     | 'OfflineMap'
     | 'Import'
     | 'Export';
-  title: string;
   icon: IconName;
   tone: Tone;
-  /** A text, or the entity whose records are counted and its noun. */
-  subtitle: string | [Exclude<EditableEntity, 'property'>, string];
+  /** The entity whose records the subtitle counts. */
+  countedEntity?: Exclude<EditableEntity, 'property'>;
 }
 
 const LINKS: OverviewLink[] = [
-  {
-    routeName: 'CompartmentList',
-    title: 'Compartments',
-    icon: 'vector-polygon',
-    tone: 'green',
-    subtitle: ['compartment', 'compartment'],
-  },
-  {
-    routeName: 'HarvestList',
-    title: 'Harvest-ready',
-    icon: 'pine-tree',
-    tone: 'amber',
-    subtitle: 'Stands that meet the harvest rule',
-  },
-  {
-    routeName: 'DamageList',
-    title: 'Damage',
-    icon: 'map-marker-alert-outline',
-    tone: 'error',
-    subtitle: ['damageRecord', 'record'],
-  },
-  { routeName: 'ActionList', title: 'Actions', icon: 'axe', tone: 'information', subtitle: ['action', 'action'] },
-  {
-    routeName: 'ProposalList',
-    title: 'Proposals',
-    icon: 'file-sign',
-    tone: 'information',
-    subtitle: ['proposal', 'proposal'],
-  },
-  {
-    routeName: 'MissionList',
-    title: 'Flights',
-    icon: 'quadcopter',
-    tone: 'green',
-    subtitle: ['flightMission', 'flight'],
-  },
-  {
-    routeName: 'OfflineMap',
-    title: 'Offline map',
-    icon: 'download-outline',
-    tone: 'neutral',
-    subtitle: 'Take the map layers to the forest',
-  },
-  {
-    routeName: 'Import',
-    title: 'Import compartments',
-    icon: 'file-import-outline',
-    tone: 'neutral',
-    subtitle: 'From a stand file or a table',
-  },
-  {
-    routeName: 'Export',
-    title: 'Export',
-    icon: 'file-export-outline',
-    tone: 'neutral',
-    subtitle: 'For a GIS or a spreadsheet',
-  },
+  { routeName: 'CompartmentList', icon: 'vector-polygon', tone: 'green', countedEntity: 'compartment' },
+  { routeName: 'HarvestList', icon: 'pine-tree', tone: 'amber' },
+  { routeName: 'DamageList', icon: 'map-marker-alert-outline', tone: 'error', countedEntity: 'damageRecord' },
+  { routeName: 'ActionList', icon: 'axe', tone: 'information', countedEntity: 'action' },
+  { routeName: 'ProposalList', icon: 'file-sign', tone: 'information', countedEntity: 'proposal' },
+  { routeName: 'MissionList', icon: 'quadcopter', tone: 'green', countedEntity: 'flightMission' },
+  { routeName: 'OfflineMap', icon: 'download-outline', tone: 'neutral' },
+  { routeName: 'Import', icon: 'file-import-outline', tone: 'neutral' },
+  { routeName: 'Export', icon: 'file-export-outline', tone: 'neutral' },
 ];
 
-function OverviewLinkCard({
-  propertyId,
-  link: { routeName, subtitle, ...cardProps },
-}: {
-  propertyId: string;
-  link: OverviewLink;
-}): ReactElement {
+function OverviewLinkCard({ propertyId, link }: { propertyId: string; link: OverviewLink }): ReactElement {
+  const { routeName, countedEntity, ...cardProps } = link;
   const navigation = useAppNavigation();
-  const subtitleText = useAppSelector((state) =>
-    typeof subtitle === 'string'
-      ? subtitle
-      : formatCount(selectPropertyRecords(state, subtitle[0], propertyId).length, subtitle[1]),
+  const count = useAppSelector((state) =>
+    countedEntity ? selectPropertyRecords(state, countedEntity, propertyId).length : 0,
   );
+  const title = t(`navigation:titles.${routeName}`);
   return (
     <ListCard
       {...cardProps}
-      subtitle={subtitleText}
+      title={title}
+      subtitle={t(`properties:overview.subtitles.${routeName}`, { count })}
       onPress={() => navigation.navigate(routeName, { propertyId })}
-      testID={`overview:${cardProps.title}`}
+      testID={`overview:${title}`}
     />
   );
 }
@@ -126,11 +72,11 @@ export function PropertyOverviewScreen({ route, navigation }: ScreenProps<'Prope
     <Screen>
       <ListCard
         title={property.name}
-        subtitle={property.ownerName || 'No owner entered'}
+        subtitle={property.ownerName || t('properties:overview.noOwner')}
         trailing={
           <IconButton
             icon="pencil-outline"
-            label="Edit property"
+            label={t('properties:edit')}
             onPress={() => navigation.navigate('PropertyEditor', { propertyId })}
           />
         }
@@ -141,8 +87,10 @@ export function PropertyOverviewScreen({ route, navigation }: ScreenProps<'Prope
           <OverviewLinkCard key={link.routeName} propertyId={propertyId} link={link} />
         ))}
         <ListCard
-          title="Property boundary"
-          subtitle={property.boundary ? 'Edit it on the map' : 'Not drawn: the area is the sum of the compartments'}
+          title={t('properties:overview.boundary')}
+          subtitle={
+            property.boundary ? t('properties:overview.boundaryDrawn') : t('properties:overview.boundaryMissing')
+          }
           icon="vector-square-edit"
           tone="neutral"
           onPress={() => openMap({ propertyId, mode: 'editBoundary', recordId: propertyId })}

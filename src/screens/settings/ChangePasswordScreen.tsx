@@ -9,6 +9,7 @@ import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm.ts';
+import { t } from '../../i18n/i18n.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useAppDispatch } from '../../store/core/hooks.ts';
 import { changePassword } from '../../store/session/sessionThunks.ts';
@@ -21,18 +22,26 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
 
   async function savePassword(passwords: z.output<typeof passwordChangeSchema>): Promise<void> {
     await dispatch(changePassword(passwords));
-    showMessage('Password changed.');
+    showMessage(t('accounts:passwordChange.done'));
     navigation.goBack();
   }
 
   return (
-    <Screen footer={<SubmitButton form={form} label="Save new password" onSubmit={savePassword} />}>
-      <TextField control={form.control} name="currentPassword" label="Current password" {...PASSWORD_INPUT_PROPS} />
-      <TextField control={form.control} name="newPassword" label="New password" {...NEW_PASSWORD_INPUT_PROPS} />
-      <InlineMessage
-        tone="information"
-        message="Your other phones will ask for the new password. They keep their unsent work."
+    <Screen footer={<SubmitButton form={form} label={t('accounts:passwordChange.submit')} onSubmit={savePassword} />}>
+      <TextField
+        control={form.control}
+        name="currentPassword"
+        label={t('accounts:passwordChange.current')}
+        {...PASSWORD_INPUT_PROPS}
       />
+      <TextField
+        control={form.control}
+        name="newPassword"
+        label={t('accounts:passwordChange.new')}
+        hint={t('accounts:passwordHint')}
+        {...NEW_PASSWORD_INPUT_PROPS}
+      />
+      <InlineMessage tone="information" message={t('accounts:passwordChange.otherPhones')} />
     </Screen>
   );
 }

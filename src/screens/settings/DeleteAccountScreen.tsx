@@ -8,16 +8,17 @@ import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm.ts';
+import { t } from '../../i18n/i18n.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectMembers, selectTeam } from '../../store/core/sessionSelectors.ts';
 import { deleteAccount } from '../../store/session/sessionThunks.ts';
 import { PASSWORD_INPUT_PROPS } from '../auth/credentialInputs.ts';
 
 function describeConsequence(team: Team | null, memberCount: number): string {
-  if (!team) return 'Your account and everything that it keeps on this phone are deleted.';
+  if (!team) return t('accounts:deletion.withoutTeam');
   return memberCount > 1
-    ? `Your account and your unsent work are deleted. What you have synced stays with ${team.name}.`
-    : `You are the only member of ${team.name}, so all its properties, photos and maps are deleted with your account.`;
+    ? t('accounts:deletion.withColleagues', { teamName: team.name })
+    : t('accounts:deletion.soleMember', { teamName: team.name });
 }
 
 export function DeleteAccountScreen(): ReactElement {
@@ -28,22 +29,29 @@ export function DeleteAccountScreen(): ReactElement {
 
   async function confirmDeletion(values: { password: string }): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: 'Delete your account?',
-      message: 'This cannot be undone.',
-      confirmLabel: 'Delete for good',
+      title: t('accounts:deletion.title'),
+      message: t('accounts:deletion.message'),
+      confirmLabel: t('accounts:deletion.confirm'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
     await dispatch(deleteAccount(values));
-    showMessage('Your account has been deleted.');
+    showMessage(t('accounts:deletion.done'));
   }
 
   return (
     <Screen
-      footer={<SubmitButton form={form} label="Delete my account" variant="destructive" onSubmit={confirmDeletion} />}
+      footer={
+        <SubmitButton
+          form={form}
+          label={t('accounts:deletion.submit')}
+          variant="destructive"
+          onSubmit={confirmDeletion}
+        />
+      }
     >
       <InlineMessage tone="warning" message={consequence} />
-      <TextField control={form.control} name="password" label="Password" {...PASSWORD_INPUT_PROPS} />
+      <TextField control={form.control} name="password" label={t('accounts:password')} {...PASSWORD_INPUT_PROPS} />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/EmptyState.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
+import { t } from '../../i18n/i18n.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectDeletedProperties } from '../../store/records/recordSelectors.ts';
 import { restoreRecord } from '../../store/records/recordThunks.ts';
@@ -18,10 +19,11 @@ function DeletedPropertyCard({ property: { id, name, updatedAt, updatedBy } }: {
   const dispatch = useAppDispatch();
   const { showMessage } = useFeedback();
   const editor = useAppSelector((state) => selectMembers(state).find((member) => member.id === updatedBy));
+  const time = formatDateTime(updatedAt);
 
   async function restoreProperty(): Promise<void> {
     await dispatch(restoreRecord('property', id));
-    showMessage(`${name} is back, with everything in it.`);
+    showMessage(t('properties:deleted.restored', { name }));
   }
 
   return (
@@ -29,11 +31,15 @@ function DeletedPropertyCard({ property: { id, name, updatedAt, updatedBy } }: {
       icon="forest"
       tone="neutral"
       title={name}
-      subtitle={`Deleted ${formatDateTime(updatedAt)}${editor ? ` by ${editor.displayName}` : ''}`}
+      subtitle={
+        editor
+          ? t('properties:deleted.timeAndUser', { time, userName: editor.displayName })
+          : t('properties:deleted.time', { time })
+      }
     >
       <AppButton
-        label="Restore"
-        accessibilityLabel={`Restore ${name}`}
+        label={t('properties:deleted.restore')}
+        accessibilityLabel={t('properties:deleted.restoreNamed', { name })}
         icon="delete-restore"
         variant="secondary"
         onPress={restoreProperty}
@@ -53,8 +59,8 @@ export function DeletedPropertiesScreen(): ReactElement {
         emptyState={
           <EmptyState
             icon="delete-restore"
-            title="No deleted properties"
-            message="If someone deletes a property, you can restore it here with all the work done on it."
+            title={t('properties:deleted.emptyTitle')}
+            message={t('properties:deleted.emptyMessage')}
           />
         }
       />

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount } from '@latvus/domain/units/format.ts';
-
 import { AppButton } from '../../components/AppButton.tsx';
 import { Avatar } from '../../components/Avatar.tsx';
 import { createChipOptions, FilterChips } from '../../components/FilterChips.tsx';
@@ -12,6 +10,7 @@ import { SectionTitle } from '../../components/SectionTitle.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useStoredValue } from '../../hooks/useStoredValue.ts';
+import { t } from '../../i18n/i18n.ts';
 import { useAppSelector, useAppStore } from '../../store/core/hooks.ts';
 import { unitSystemPreference } from '../../store/core/preferences.ts';
 import { selectUser } from '../../store/core/sessionSelectors.ts';
@@ -19,8 +18,6 @@ import { signOut } from '../../store/session/sessionThunks.ts';
 import { selectUnsentCount } from '../../store/records/syncSelectors.ts';
 import { spacing } from '../../theme/theme.ts';
 import { OfflineMapsSection } from '../layers/OfflineMapsSection.tsx';
-
-const UNIT_OPTIONS = createChipOptions({ metric: 'Metric (ha, m³)', imperial: 'Imperial (ac, ft³)' });
 
 export function SettingsScreen(): ReactElement | null {
   const store = useAppStore();
@@ -31,44 +28,67 @@ export function SettingsScreen(): ReactElement | null {
 
   async function confirmSignOut(): Promise<void> {
     const unsentCount = selectUnsentCount(store.getState());
-    const unsentText =
-      unsentCount > 0 ? `This phone keeps ${formatCount(unsentCount, 'unsent change')} until you are back. ` : '';
-    const message = `${unsentText}You need a connection to sign in again.`;
-    if (await requestConfirmation({ title: 'Sign out?', message, confirmLabel: 'Yes, sign out' }))
+    const warnings = unsentCount > 0 ? [t('accounts:signOut.unsentWarning', { count: unsentCount })] : [];
+    const message = [...warnings, t('accounts:signOut.message')].join(' ');
+    if (
+      await requestConfirmation({
+        title: t('accounts:signOut.title'),
+        message,
+        confirmLabel: t('accounts:signOut.confirm'),
+      })
+    )
       await store.dispatch(signOut());
   }
 
+  const unitOptions = createChipOptions({
+    metric: t('accounts:settings.metric'),
+    imperial: t('accounts:settings.imperial'),
+  });
   if (!user) return null;
   return (
     <Screen>
-      <SectionTitle>Units</SectionTitle>
-      <FilterChips isWrapped label="Units" options={UNIT_OPTIONS} value={unitSystem} onChange={setUnitSystem} />
+      <SectionTitle>{t('accounts:settings.units')}</SectionTitle>
+      <FilterChips
+        isWrapped
+        label={t('accounts:settings.units')}
+        options={unitOptions}
+        value={unitSystem}
+        onChange={setUnitSystem}
+      />
       <OfflineMapsSection />
-      <SectionTitle>Your work</SectionTitle>
+      <SectionTitle>{t('accounts:settings.work')}</SectionTitle>
       <View style={styles.cards}>
         <ListCard
           icon="sync"
-          title="Sync"
-          subtitle="Pending, rejected and overwritten changes"
+          title={t('navigation:titles.Sync')}
+          subtitle={t('accounts:settings.syncSubtitle')}
           onPress={() => navigation.navigate('Sync')}
         />
-        <ListCard icon="file-edit-outline" title="Unfinished drafts" onPress={() => navigation.navigate('Drafts')} />
+        <ListCard
+          icon="file-edit-outline"
+          title={t('navigation:titles.Drafts')}
+          onPress={() => navigation.navigate('Drafts')}
+        />
         <ListCard
           icon="delete-restore"
-          title="Deleted properties"
+          title={t('navigation:titles.DeletedProperties')}
           onPress={() => navigation.navigate('DeletedProperties')}
         />
       </View>
-      <SectionTitle>Account</SectionTitle>
+      <SectionTitle>{t('accounts:settings.account')}</SectionTitle>
       <View style={styles.cards}>
         <ListCard leading={<Avatar name={user.displayName} />} title={user.displayName} subtitle={user.email}>
-          <AppButton label="Sign out" icon="logout" variant="secondary" onPress={confirmSignOut} />
+          <AppButton label={t('accounts:signOut.label')} icon="logout" variant="secondary" onPress={confirmSignOut} />
         </ListCard>
-        <ListCard icon="lock-outline" title="Change password" onPress={() => navigation.navigate('ChangePassword')} />
+        <ListCard
+          icon="lock-outline"
+          title={t('navigation:titles.ChangePassword')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
         <ListCard
           icon="account-remove-outline"
           tone="error"
-          title="Delete account"
+          title={t('navigation:titles.DeleteAccount')}
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </View>

@@ -10,6 +10,7 @@ import { ListCard } from '../../components/ListCard.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useServices } from '../../hooks/useServices.ts';
+import { t } from '../../i18n/i18n.ts';
 import { useAppDispatch } from '../../store/core/hooks.ts';
 import { revokeInvitation } from '../../store/session/teamThunks.ts';
 import { colors, radii, spacing } from '../../theme/theme.ts';
@@ -20,14 +21,19 @@ export function InvitationCard({ invitation, teamName }: { invitation: Invitatio
   const dispatch = useAppDispatch();
   const { documents } = useServices();
   const { requestConfirmation } = useFeedback();
-  const invitationText = `Join ${teamName} in Latvus: sign up as ${email} and enter the invitation code ${invitationCode} by ${formatDate(expiresAt)}.`;
+  const invitationText = t('accounts:invitation.shareText', {
+    teamName,
+    email,
+    invitationCode,
+    date: formatDate(expiresAt),
+  });
 
   async function confirmRevocation(): Promise<void> {
-    const message = `${email} can no longer join with this code.`;
+    const message = t('accounts:invitation.revokeMessage', { email });
     const isConfirmed = await requestConfirmation({
-      title: 'Revoke the invitation?',
+      title: t('accounts:invitation.revokeTitle'),
       message,
-      confirmLabel: 'Revoke invitation',
+      confirmLabel: t('accounts:invitation.revokeConfirm'),
       isDestructive: true,
     });
     if (isConfirmed) await dispatch(revokeInvitation(id));
@@ -39,20 +45,20 @@ export function InvitationCard({ invitation, teamName }: { invitation: Invitatio
       icon="email-outline"
       tone="amber"
       title={email}
-      subtitle={`Code valid until ${formatDate(expiresAt)}`}
-      pills={<StatusPill label="Invited" tone="amber" />}
+      subtitle={t('accounts:invitation.validUntil', { date: formatDate(expiresAt) })}
+      pills={<StatusPill label={t('accounts:invitation.invited')} tone="amber" />}
     >
       <AppText variant="title" selectable style={styles.code} testID="invitation-code">
         {invitationCode}
       </AppText>
       <ButtonRow>
         <AppButton
-          label="Share code"
+          label={t('accounts:invitation.shareCode')}
           icon="share-variant"
           variant="secondary"
           onPress={() => documents.shareText(invitationText)}
         />
-        <AppButton label="Revoke" variant="destructive" onPress={confirmRevocation} />
+        <AppButton label={t('accounts:invitation.revoke')} variant="destructive" onPress={confirmRevocation} />
       </ButtonRow>
     </ListCard>
   );

@@ -7,6 +7,7 @@ import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
 import { TextField } from '../../components/forms/TextField.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm.ts';
+import { t } from '../../i18n/i18n.ts';
 import { useAppDispatch } from '../../store/core/hooks.ts';
 import { inviteMember } from '../../store/session/teamThunks.ts';
 import { EMAIL_INPUT_PROPS } from '../auth/credentialInputs.ts';
@@ -19,7 +20,7 @@ export function InviteForm(): ReactElement {
   async function addMember({ email }: { email: string }): Promise<void> {
     await dispatch(inviteMember(email));
     form.reset();
-    showMessage('Now share the invitation code with your colleague.');
+    showMessage(t('accounts:invitation.created'));
   }
 
   return (
@@ -27,11 +28,11 @@ export function InviteForm(): ReactElement {
       <TextField
         control={form.control}
         name="email"
-        label="Colleague’s e-mail"
+        label={t('accounts:invitation.email')}
         {...EMAIL_INPUT_PROPS}
         autoComplete="off"
       />
-      <SubmitButton form={form} label="Add member" onSubmit={addMember} />
+      <SubmitButton form={form} label={t('accounts:invitation.addMember')} onSubmit={addMember} />
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { joinTeamSchema } from '@latvus/domain/api/accounts.ts';
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
 import { TextField } from '../../components/forms/TextField.tsx';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm.ts';
+import { t } from '../../i18n/i18n.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectUser } from '../../store/core/sessionSelectors.ts';
 import { joinTeam } from '../../store/session/teamThunks.ts';
@@ -18,14 +19,14 @@ export function JoinTeamForm(): ReactElement {
       <TextField
         control={form.control}
         name="invitationCode"
-        label="Invitation code"
-        hint={`The team’s admin gets the code by adding ${user?.email}.`}
+        label={t('accounts:join.code')}
+        hint={t('accounts:join.codeHint', { email: user?.email ?? '' })}
         autoCapitalize="characters"
         autoCorrect={false}
       />
       <SubmitButton
         form={form}
-        label="Join team"
+        label={t('accounts:join.submit')}
         onSubmit={({ invitationCode }) => dispatch(joinTeam(invitationCode))}
       />
     </>

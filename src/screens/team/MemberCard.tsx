@@ -7,6 +7,7 @@ import { IconButton } from '../../components/IconButton.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
+import { t } from '../../i18n/i18n.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectUser } from '../../store/core/sessionSelectors.ts';
 import { removeMember, setMemberRole } from '../../store/session/teamThunks.ts';
@@ -20,11 +21,11 @@ export function MemberCard({ member }: { member: User }): ReactElement {
   const isAdmin = role === 'admin';
 
   async function confirmRemoval(): Promise<void> {
-    const message = 'The team’s data is removed from their phone. What they have synced stays with the team.';
+    const message = t('accounts:member.removeMessage');
     const isConfirmed = await requestConfirmation({
-      title: `Remove ${displayName}?`,
+      title: t('accounts:member.removeTitle', { displayName }),
       message,
-      confirmLabel: 'Remove',
+      confirmLabel: t('common:remove'),
       isDestructive: true,
     });
     if (isConfirmed) await dispatch(removeMember(id));
@@ -32,14 +33,14 @@ export function MemberCard({ member }: { member: User }): ReactElement {
 
   async function manageMember(): Promise<void> {
     const roleChoice = isAdmin
-      ? ({ value: 'member', label: 'Make member' } as const)
-      : ({ value: 'admin', label: 'Make admin' } as const);
+      ? ({ value: 'member', label: t('accounts:member.makeMember') } as const)
+      : ({ value: 'admin', label: t('accounts:member.makeAdmin') } as const);
     const choice = await requestChoice<Role | 'remove'>({
       title: displayName,
-      message: 'Members see and edit all properties. Admins also manage members and map layers.',
+      message: t('accounts:member.rolesMessage'),
       choices: isSelf
         ? [roleChoice]
-        : [roleChoice, { value: 'remove', label: 'Remove from team', isDestructive: true }],
+        : [roleChoice, { value: 'remove', label: t('accounts:member.remove'), isDestructive: true }],
     });
     if (choice === 'remove') await confirmRemoval();
     else if (choice) await dispatch(setMemberRole(id, choice));
@@ -49,12 +50,16 @@ export function MemberCard({ member }: { member: User }): ReactElement {
     <ListCard
       testID="member-card"
       leading={<Avatar name={displayName} />}
-      title={isSelf ? `${displayName} (you)` : displayName}
+      title={isSelf ? t('accounts:member.self', { displayName }) : displayName}
       subtitle={email}
-      pills={<StatusPill label={isAdmin ? 'Admin' : 'Member'} tone={isAdmin ? 'green' : 'neutral'} />}
+      pills={<StatusPill label={t(`accounts:roles.${role ?? 'member'}`)} tone={isAdmin ? 'green' : 'neutral'} />}
       trailing={
         user?.role === 'admin' && (
-          <IconButton icon="dots-vertical" label={`Manage ${displayName}`} onPress={manageMember} />
+          <IconButton
+            icon="dots-vertical"
+            label={t('accounts:member.manage', { displayName })}
+            onPress={manageMember}
+          />
         )
       }
     />

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import type { Team } from '@latvus/domain/api/accounts.ts';
-import { formatCount } from '@latvus/domain/units/format.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { ButtonRow } from '../../components/ButtonRow.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
+import { t } from '../../i18n/i18n.ts';
 import { useAppStore } from '../../store/core/hooks.ts';
 import { selectUser } from '../../store/core/sessionSelectors.ts';
 import { selectUnsentCount } from '../../store/records/syncSelectors.ts';
@@ -29,13 +29,12 @@ export function TeamCard({
   async function confirmLeaving(): Promise<void> {
     const user = selectUser(store.getState());
     const unsentCount = selectUnsentCount(store.getState());
-    const warning =
-      unsentCount > 0 ? `The team has not yet received ${formatCount(unsentCount, 'change')} from you. ` : '';
-    const message = `${warning}Its data is removed from this phone, and you need a new invitation to come back.`;
+    const warnings = unsentCount > 0 ? [t('accounts:team.unsentWarning', { count: unsentCount })] : [];
+    const message = [...warnings, t('accounts:team.leaveMessage')].join(' ');
     const isConfirmed = await requestConfirmation({
-      title: `Leave ${team.name}?`,
+      title: t('accounts:team.leaveTitle', { name: team.name }),
       message,
-      confirmLabel: 'Leave',
+      confirmLabel: t('accounts:team.leaveConfirm'),
       isDestructive: true,
     });
     if (isConfirmed && user) await store.dispatch(removeMember(user.id));
@@ -45,13 +44,17 @@ export function TeamCard({
     <ListCard
       icon="account-group"
       title={team.name}
-      subtitle={`${formatCount(memberCount, 'member')} · prices in ${team.currency}`}
+      subtitle={t('accounts:team.summary', { count: memberCount, currency: team.currency })}
     >
       <ButtonRow>
         {isAdmin && (
-          <AppButton label="Edit team" variant="secondary" onPress={() => navigation.navigate('TeamEditor')} />
+          <AppButton
+            label={t('navigation:titles.TeamEditor')}
+            variant="secondary"
+            onPress={() => navigation.navigate('TeamEditor')}
+          />
         )}
-        <AppButton label="Leave team" variant="secondary" onPress={confirmLeaving} />
+        <AppButton label={t('accounts:team.leave')} variant="secondary" onPress={confirmLeaving} />
       </ButtonRow>
     </ListCard>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Screen } from '../../components/Screen.tsx';
+import { t } from '../../i18n/i18n.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectTeam } from '../../store/core/sessionSelectors.ts';
@@ -14,7 +15,7 @@ export function TeamEditorScreen({ navigation }: ScreenProps<'TeamEditor'>): Rea
     <Screen>
       <TeamForm
         team={team}
-        submitLabel="Save"
+        submitLabel={t('common:save')}
         onSubmit={(values) => dispatch(updateTeam(values)).then(navigation.goBack)}
       />
     </Screen>

@@ -6,6 +6,7 @@ import { DEFAULT_CURRENCY, type Team, teamSchema } from '@latvus/domain/api/acco
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
 import { TextField } from '../../components/forms/TextField.tsx';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm.ts';
+import { t } from '../../i18n/i18n.ts';
 
 interface TeamFormProps {
   team: Team | null;
@@ -15,16 +16,14 @@ interface TeamFormProps {
 
 export function TeamForm({ team, submitLabel, onSubmit }: TeamFormProps): ReactElement {
   const form = useSchemaForm(teamSchema, { name: team?.name ?? '', currency: team?.currency ?? DEFAULT_CURRENCY });
-  const currencyHint = team
-    ? 'Existing prices are not converted.'
-    : 'For prices and proposals, such as EUR, SEK or USD.';
+  const currencyHint = team ? t('accounts:team.currencyChangeHint') : t('accounts:team.currencyHint');
   return (
     <>
-      <TextField control={form.control} name="name" label="Team name" autoCapitalize="words" />
+      <TextField control={form.control} name="name" label={t('accounts:team.name')} autoCapitalize="words" />
       <TextField
         control={form.control}
         name="currency"
-        label="Currency"
+        label={t('accounts:team.currency')}
         hint={currencyHint}
         autoCapitalize="characters"
         autoCorrect={false}

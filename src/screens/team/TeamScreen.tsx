@@ -5,6 +5,7 @@ import { CardList } from '../../components/CardList.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { SectionTitle } from '../../components/SectionTitle.tsx';
+import { t } from '../../i18n/i18n.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import {
   selectInvitations,
@@ -31,22 +32,16 @@ export function TeamScreen(): ReactElement | null {
 
   const header = (
     <>
-      {!isOnline && (
-        <InlineMessage
-          tone="amber"
-          icon="cloud-off-outline"
-          message="You are offline. Changing the team needs a connection."
-        />
-      )}
+      {!isOnline && <InlineMessage tone="amber" icon="cloud-off-outline" message={t('accounts:team.offline')} />}
       <TeamCard team={team} memberCount={members.length} isAdmin={isAdmin} />
       {isInvited && (
         <Card tone="information">
-          <SectionTitle>Another team has invited you</SectionTitle>
+          <SectionTitle>{t('accounts:join.otherTeam')}</SectionTitle>
           <JoinTeamForm />
         </Card>
       )}
       {isAdmin && <InviteForm />}
-      <SectionTitle>Members</SectionTitle>
+      <SectionTitle>{t('accounts:team.members')}</SectionTitle>
     </>
   );
   return (

@@ -1,7 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { formatCount } from '@latvus/domain/units/format.ts';
-
 import { AppButton } from '../../components/AppButton.tsx';
 import { ButtonRow } from '../../components/ButtonRow.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
@@ -9,6 +7,7 @@ import { createChipOptions, FilterChips } from '../../components/FilterChips.tsx
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useServices } from '../../hooks/useServices.ts';
+import { t } from '../../i18n/i18n.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { refreshTeam } from '../../store/session/sessionLifecycle.ts';
@@ -19,11 +18,10 @@ import { createTeam } from '../../store/session/teamThunks.ts';
 import { JoinTeamForm } from './JoinTeamForm.tsx';
 import { TeamForm } from './TeamForm.tsx';
 
-const MODE_OPTIONS = createChipOptions({ create: 'Create a team', join: 'Join a team' });
-
 function describeFormerTeam({ name, unsentCount }: NonNullable<SessionState['formerTeam']>): string {
-  const unsentText = ` This phone keeps ${formatCount(unsentCount, 'unsent change')}, to send if you join that team again.`;
-  return `You are no longer in ${name}.${unsentCount > 0 ? unsentText : ''}`;
+  return unsentCount > 0
+    ? t('accounts:setup.formerTeamUnsent', { name, count: unsentCount })
+    : t('accounts:setup.formerTeam', { name });
 }
 
 export function TeamSetupScreen({ navigation }: ScreenProps<'TeamSetup'>): ReactElement {
@@ -41,32 +39,37 @@ export function TeamSetupScreen({ navigation }: ScreenProps<'TeamSetup'>): React
     return appLifecycle.addForegroundListener(checkInvitation);
   }, [dispatch, appLifecycle]);
 
+  const modeOptions = createChipOptions({ create: t('accounts:setup.create'), join: t('accounts:setup.join') });
   const footer = (
     <ButtonRow>
-      <AppButton label="Sign out" variant="text" onPress={() => dispatch(signOut())} />
-      <AppButton label="Delete account" variant="text" onPress={() => navigation.navigate('DeleteAccount')} />
+      <AppButton label={t('accounts:signOut.label')} variant="text" onPress={() => dispatch(signOut())} />
+      <AppButton
+        label={t('navigation:titles.DeleteAccount')}
+        variant="text"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </ButtonRow>
   );
   return (
     <Screen footer={footer}>
-      <EmptyState
-        icon="account-group"
-        title="Properties belong to a team"
-        message="Everyone in it sees and edits the same maps and plans. Working alone? Make a team of one."
-      />
+      <EmptyState icon="account-group" title={t('accounts:setup.title')} message={t('accounts:setup.message')} />
       {formerTeam && <InlineMessage tone="amber" message={describeFormerTeam(formerTeam)} />}
-      {isInvited && (
-        <InlineMessage
-          tone="information"
-          icon="email-outline"
-          message="You have been invited to a team. Enter the code from its admin."
-        />
-      )}
-      <FilterChips isWrapped label="Create or join" options={MODE_OPTIONS} value={mode} onChange={setChosenMode} />
+      {isInvited && <InlineMessage tone="information" icon="email-outline" message={t('accounts:setup.invited')} />}
+      <FilterChips
+        isWrapped
+        label={t('accounts:setup.mode')}
+        options={modeOptions}
+        value={mode}
+        onChange={setChosenMode}
+      />
       {mode === 'join' ? (
         <JoinTeamForm />
       ) : (
-        <TeamForm team={null} submitLabel="Create team" onSubmit={(values) => dispatch(createTeam(values))} />
+        <TeamForm
+          team={null}
+          submitLabel={t('accounts:setup.submit')}
+          onSubmit={(values) => dispatch(createTeam(values))}
+        />
       )}
     </Screen>
   );

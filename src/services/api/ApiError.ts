@@ -1,5 +1,7 @@
 import type { ErrorResponse } from '@latvus/domain/api/accounts.ts';
 
+import { t } from '../../i18n/i18n.ts';
+
 /** A failed API call. `message` is shown to the user; `status` is null when no reply arrived. */
 export class ApiError extends Error {
   readonly status: number | null;
@@ -14,15 +16,15 @@ export class ApiError extends Error {
 }
 
 export function createConnectionError(): ApiError {
-  return new ApiError(null, 'connectionFailed', 'Cannot reach the server. Check your connection and try again.');
+  return new ApiError(null, 'connectionFailed', t('device:errors.connectionFailed'));
 }
 
 /** A `body` that is not an ErrorResponse comes from a proxy or a captive portal, or is that of a download. */
 export function createResponseError(status: number, body?: unknown): ApiError {
   const { code, message } = (body ?? {}) as Partial<ErrorResponse>;
   if (typeof code === 'string' && typeof message === 'string') return new ApiError(status, code, message);
-  if (status === 413) return new ApiError(status, 'payloadTooLarge', 'This is larger than the server accepts.');
-  return new ApiError(status, 'unexpectedReply', `The server gave an unexpected answer (${status}). Try again later.`);
+  if (status === 413) return new ApiError(status, 'payloadTooLarge', t('device:errors.payloadTooLarge'));
+  return new ApiError(status, 'unexpectedReply', t('device:errors.unexpectedReply', { status }));
 }
 
 export function hasStatus(error: unknown, status: number | null): boolean {

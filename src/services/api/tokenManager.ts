@@ -2,6 +2,7 @@ import { jwtDecode } from 'jwt-decode';
 
 import type { TokenPair } from '@latvus/domain/api/accounts.ts';
 
+import { t } from '../../i18n/i18n.ts';
 import type { TokenStore } from '../../types/deviceServices.ts';
 import { ApiError, hasStatus } from './ApiError.ts';
 
@@ -35,7 +36,7 @@ export interface TokenManager {
 const RENEWAL_LIFETIME_FRACTION = 0.75;
 
 function createExpiryError(): ApiError {
-  return new ApiError(401, 'sessionExpired', 'Your session has ended. Please sign in again.');
+  return new ApiError(401, 'sessionExpired', t('device:errors.sessionExpired'));
 }
 
 export function createTokenManager(options: TokenManagerOptions): TokenManager {

@@ -2,10 +2,10 @@ import { calculateBounds, clampToBounds } from '@latvus/domain/geometry/bounds.t
 import { calculateDistanceM } from '@latvus/domain/geometry/distance.ts';
 import { MAX_MISSION_PHOTO_COUNT, MAX_PHOTO_MEBIBYTES, MIN_MISSION_PHOTO_COUNT } from '@latvus/domain/limits.ts';
 import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
-import { formatNumber } from '@latvus/domain/units/format.ts';
 
+import { t } from '../../i18n/i18n.ts';
 import type { PickedFile } from '../../types/fileServices.ts';
-import type { InspectedPhoto, PhotoRejection } from './inspectPhotos.ts';
+import type { InspectedPhoto } from './inspectPhotos.ts';
 
 export interface RejectedFile {
   name: string;
@@ -23,21 +23,15 @@ interface PhotoSelection {
 
 const DISTANT_PHOTO_THRESHOLD_M = 500;
 
-const REJECTION_MESSAGES: Record<PhotoRejection, string> = {
-  missing: 'No GPS position. Use the originals from the drone’s card: messaging apps and editors remove it.',
-  zeroed: 'The GPS position is blank. The phone may have hidden it: use Files or “Folder or card” instead.',
-  outOfRange: 'The GPS position is not valid.',
-  tooLarge: `Larger than ${MAX_PHOTO_MEBIBYTES} MB.`,
-  notJpeg: 'Not a JPEG photo.',
-  unreadable: 'Damaged, or could not be read.',
-};
-
 function findBlockingMessage(photoCount: number): string | null {
   if (photoCount < MIN_MISSION_PHOTO_COUNT) {
-    return `Processing needs at least ${MIN_MISSION_PHOTO_COUNT} photos with a GPS position. Add ${MIN_MISSION_PHOTO_COUNT - photoCount} more.`;
+    return t('missions:import.tooFew', {
+      minCount: MIN_MISSION_PHOTO_COUNT,
+      missingCount: MIN_MISSION_PHOTO_COUNT - photoCount,
+    });
   }
   if (photoCount > MAX_MISSION_PHOTO_COUNT) {
-    return `A flight can have at most ${formatNumber(MAX_MISSION_PHOTO_COUNT)} photos. Divide them between several flights.`;
+    return t('missions:import.tooManySelected', { maxCount: MAX_MISSION_PHOTO_COUNT });
   }
   return null;
 }
@@ -54,7 +48,9 @@ export function summarizeSelection(
   return {
     validFiles: validPhotos.map(({ file }) => file),
     rejectedFiles: photos.flatMap(({ file, rejection }) =>
-      rejection ? { name: file.name, message: REJECTION_MESSAGES[rejection] } : [],
+      rejection
+        ? { name: file.name, message: t(`missions:rejections.${rejection}`, { maxMegabytes: MAX_PHOTO_MEBIBYTES }) }
+        : [],
     ),
     distantCount: distantPhotos.length,
     blockingMessage: findBlockingMessage(mission.uploadedPhotoCount + validPhotos.length),

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 import type { LocationFix } from '@latvus/domain/tracks/locationFix.ts';
 
+import { t } from '../../i18n/i18n.ts';
 import { colors } from '../../theme/theme.ts';
 import type { LocationService } from '../../types/locationService.ts';
 
@@ -54,7 +55,7 @@ export const nativeLocation: LocationService = {
   async startTrackUpdates() {
     // Android would register the task without requesting updates, and record nothing even after location is switched on.
     if (!(await Location.hasServicesEnabledAsync()))
-      throw new RuleError('locationDisabled', 'Location is switched off on this phone. Switch it on to walk a track.');
+      throw new RuleError('locationDisabled', t('device:track.locationDisabled'));
     await Location.startLocationUpdatesAsync(TRACK_TASK_NAME, {
       ...WATCH_OPTIONS,
       distanceInterval: 2,
@@ -62,8 +63,8 @@ export const nativeLocation: LocationService = {
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,
       foregroundService: {
-        notificationTitle: 'Recording your track',
-        notificationBody: 'Open Latvus to finish it.',
+        notificationTitle: t('device:track.notificationTitle'),
+        notificationBody: t('device:track.notificationBody'),
         notificationColor: colors.green,
       },
     });

@@ -1,3 +1,5 @@
+import { t } from '../../i18n/i18n.ts';
+
 /** A failed access to the device's storage. `message` is shown to the user. */
 export class StorageError extends Error {
   constructor(message: string, cause?: unknown) {
@@ -7,5 +9,5 @@ export class StorageError extends Error {
 }
 
 export function throwWriteError(cause: unknown): never {
-  throw new StorageError('Could not save on this phone. Free some storage space and try again.', cause);
+  throw new StorageError(t('device:errors.writeFailed'), cause);
 }

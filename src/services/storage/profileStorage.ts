@@ -1,5 +1,6 @@
 import type { TeamResponse } from '@latvus/domain/api/accounts.ts';
 
+import { t } from '../../i18n/i18n.ts';
 import type { DeviceServices } from '../../types/deviceServices.ts';
 import { StorageError, throwWriteError } from './StorageError.ts';
 import { STORAGE_FORMAT_VERSION } from './storageFormat.ts';
@@ -13,7 +14,7 @@ export async function checkFormatVersion({ keyValueStore }: DeviceServices): Pro
   if (storedVersion === null) {
     await keyValueStore.setItem(FORMAT_VERSION_KEY, String(STORAGE_FORMAT_VERSION)).catch(throwWriteError);
   } else if (Number(storedVersion) > STORAGE_FORMAT_VERSION) {
-    throw new StorageError('The data on this phone was saved by a newer version of Latvus. Update the app to open it.');
+    throw new StorageError(t('device:errors.newerStorage'));
   }
 }
 

@@ -1,6 +1,7 @@
 import { MAX_PHOTO_BYTES, MAX_PHOTO_MEBIBYTES } from '@latvus/domain/limits.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
+import { t } from '../../i18n/i18n.ts';
 import { ApiError, hasStatus } from '../../services/api/ApiError.ts';
 import { throwWriteError } from '../../services/storage/StorageError.ts';
 import type { LocalPhoto } from '../../services/storage/storageFormat.ts';
@@ -15,7 +16,11 @@ import type { AppThunk } from '../core/storeTypes.ts';
 export function storePhoto(file: PickedFile): AppThunk<Promise<string>> {
   return async (_dispatch, _getState, { session, services, clock }) => {
     if (file.sizeBytes > MAX_PHOTO_BYTES) {
-      throw new RuleError('photoTooLarge', `A photo can be at most ${MAX_PHOTO_MEBIBYTES} MB.`, 'photoKeys');
+      throw new RuleError(
+        'photoTooLarge',
+        t('device:errors.photoTooLarge', { maxMegabytes: MAX_PHOTO_MEBIBYTES }),
+        'photoKeys',
+      );
     }
     const account = requireAccount(session);
     const key = services.createId();
@@ -33,7 +38,7 @@ function downloadMissingPhoto(key: string, path: string): AppThunk {
   return async (_dispatch, _getState, { services, transferClient }) => {
     if (await services.files.hasFile(path)) return;
     await transferClient.downloadFile({ url: `/media/${encodeURIComponent(key)}`, path }).catch((error: unknown) => {
-      throw hasStatus(error, 404) ? new ApiError(404, 'photoMissing', 'This photo has not been uploaded yet.') : error;
+      throw hasStatus(error, 404) ? new ApiError(404, 'photoMissing', t('device:errors.photoMissing')) : error;
     });
   };
 }

@@ -1,8 +1,8 @@
 import { planFlight } from '@latvus/domain/flights/planFlight.ts';
 import type { WaypointFile } from '@latvus/domain/flights/waypointFiles/createWaypointFiles.ts';
 import { type FlightMission, getMissionName, isAwaitingPhotos } from '@latvus/domain/records/flightMission.ts';
-import { APPROXIMATE_MOSAIC_LABEL } from '@latvus/domain/records/processingReport.ts';
 
+import { t } from '../../i18n/i18n.ts';
 import { getExportDirectory } from '../../services/storage/storagePaths.ts';
 import { createFileName } from '../../utils/fileName.ts';
 import { selectRecord } from '../records/recordSelectors.ts';
@@ -42,7 +42,8 @@ export function shareWaypointFile(mission: FlightMission, file: WaypointFile): A
 export function shareOrthophoto(mission: FlightMission): AppThunk {
   return async (_dispatch, getState, { services, transferClient }) => {
     const directory = getExportDirectory(selectAccountDirectory(getState()));
-    const title = mission.processingReport?.quality === 'approximate' ? APPROXIMATE_MOSAIC_LABEL : 'Orthophoto';
+    const title =
+      mission.processingReport?.quality === 'approximate' ? t('missions:approximateMosaic') : t('missions:orthophoto');
     const path = `${directory}/${createFileName(`${title} ${getMissionName(mission)}`, 'tif')}`;
     await services.files.deletePath(directory);
     await transferClient.downloadFile({

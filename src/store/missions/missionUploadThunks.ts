@@ -1,7 +1,7 @@
 import { MAX_MISSION_PHOTO_COUNT } from '@latvus/domain/limits.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
-import { formatNumber } from '@latvus/domain/units/format.ts';
 
+import { t } from '../../i18n/i18n.ts';
 import { StorageError } from '../../services/storage/StorageError.ts';
 import type { MissionPhoto, MissionUpload } from '../../services/storage/storageFormat.ts';
 import { RESERVED_BYTES } from '../../services/storage/storageLimits.ts';
@@ -18,12 +18,12 @@ async function assertCapacity(
   totalCount: number,
 ): Promise<void> {
   if (totalCount > MAX_MISSION_PHOTO_COUNT) {
-    throw new RuleError('tooManyPhotos', `A flight can have at most ${formatNumber(MAX_MISSION_PHOTO_COUNT)} photos.`);
+    throw new RuleError('tooManyPhotos', t('missions:import.tooMany', { maxCount: MAX_MISSION_PHOTO_COUNT }));
   }
   const requiredBytes = newFiles.reduce((sum, { sizeBytes }) => sum + sizeBytes, RESERVED_BYTES);
   const missingMegabytes = Math.ceil((requiredBytes - (await fileStore.getFreeSpaceBytes())) / 1e6);
   if (missingMegabytes > 0) {
-    const message = `These photos do not fit on this phone. Free ${formatNumber(missingMegabytes)} MB and try again.`;
+    const message = t('missions:import.notEnoughSpace', { missingMegabytes });
     throw new RuleError('notEnoughSpace', message);
   }
 }
@@ -82,7 +82,7 @@ export function queueMissionPhotos(
         await account.writeEntries('missionPhotos', [[photo.key, photo]]);
       } catch (error) {
         if (isCancelled()) return;
-        const errorMessage = `${name} could not be copied. Check the card and the free space, then pick the photos again.`;
+        const errorMessage = t('missions:import.copyFailed', { name });
         await account.writeEntries('missionUploads', [[missionId, { ...upload, state: 'interrupted', errorMessage }]]);
         throw new StorageError(errorMessage, error);
       }

@@ -3,6 +3,7 @@ import actions from './actions.ts';
 import common from './common.ts';
 import compartments from './compartments.ts';
 import damage from './damage.ts';
+import device from './device.ts';
 import documents from './documents.ts';
 import exchange from './exchange.ts';
 import field from './field.ts';
@@ -10,6 +11,7 @@ import flights from './flights.ts';
 import layers from './layers.ts';
 import map from './map.ts';
 import missions from './missions.ts';
+import navigation from './navigation.ts';
 import offers from './offers.ts';
 import properties from './properties.ts';
 import proposals from './proposals.ts';
@@ -21,6 +23,7 @@ export const fi = {
   common,
   compartments,
   damage,
+  device,
   documents,
   exchange,
   field,
@@ -28,6 +31,7 @@ export const fi = {
   layers,
   map,
   missions,
+  navigation,
   offers,
   properties,
   proposals,

@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { MIN_MISSION_PHOTO_COUNT } from '@latvus/domain/limits.ts';
-import { formatCount, formatNumber } from '@latvus/domain/units/format.ts';
+import { formatNumber } from '@latvus/domain/units/format.ts';
 
 import { AppButton } from '../../../components/AppButton.tsx';
 import { AppText } from '../../../components/AppText.tsx';
@@ -14,6 +14,7 @@ import { Screen } from '../../../components/Screen.tsx';
 import { useAppNavigation } from '../../../hooks/useAppNavigation.ts';
 import { usePhotoPicker } from '../../../hooks/usePhotoPicker.ts';
 import { useServices } from '../../../hooks/useServices.ts';
+import { t } from '../../../i18n/i18n.ts';
 import { type InspectedPhoto, inspectPhotos } from '../../../services/missions/inspectPhotos.ts';
 import { summarizeSelection } from '../../../services/missions/photoSelection.ts';
 import { useAppDispatch } from '../../../store/core/hooks.ts';
@@ -22,9 +23,9 @@ import type { MissionProps } from '../../../components/missions/createMissionScr
 import { RejectedFiles } from './RejectedFiles.tsx';
 
 const PHOTO_SOURCES = [
-  { source: 'directory', label: 'Folder or card', icon: 'micro-sd' },
-  { source: 'files', label: 'Files', icon: 'file-multiple-outline' },
-  { source: 'library', label: 'Photo library', icon: 'image-multiple-outline' },
+  { source: 'directory', icon: 'micro-sd' },
+  { source: 'files', icon: 'file-multiple-outline' },
+  { source: 'library', icon: 'image-multiple-outline' },
 ] as const;
 
 export function MissionImportScreen({ mission }: MissionProps): ReactElement {
@@ -59,7 +60,11 @@ export function MissionImportScreen({ mission }: MissionProps): ReactElement {
     <Screen
       footer={
         <AppButton
-          label={validFiles.length > 0 ? `Upload ${formatCount(validFiles.length, 'photo')}` : 'Upload photos'}
+          label={
+            validFiles.length > 0
+              ? t('missions:import.uploadCount', { count: validFiles.length })
+              : t('missions:import.upload')
+          }
           icon="cloud-upload-outline"
           isDisabled={isInspecting || validFiles.length === 0 || blockingMessage !== null}
           onPress={uploadPhotos}
@@ -67,17 +72,19 @@ export function MissionImportScreen({ mission }: MissionProps): ReactElement {
       }
     >
       <Card>
-        <AppText variant="heading">{photos.length > 0 ? 'Add more photos' : 'Pick the flight’s photos'}</AppText>
+        <AppText variant="heading">
+          {photos.length > 0 ? t('missions:import.addMore') : t('missions:import.pick')}
+        </AppText>
         <AppText variant="secondary">
           {mission.uploadedPhotoCount > 0
-            ? `The flight already has ${formatCount(mission.uploadedPhotoCount, 'photo')}. A photo picked again counts once.`
-            : `At least ${MIN_MISSION_PHOTO_COUNT} original JPEG photos with a GPS position. Without a network they upload later.`}
+            ? t('missions:import.existingPhotos', { count: mission.uploadedPhotoCount })
+            : t('missions:import.requirement', { minCount: MIN_MISSION_PHOTO_COUNT })}
         </AppText>
         <ButtonRow>
-          {PHOTO_SOURCES.map(({ source, label, icon }) => (
+          {PHOTO_SOURCES.map(({ source, icon }) => (
             <AppButton
               key={source}
-              label={label}
+              label={t(`missions:import.sources.${source}`)}
               icon={icon}
               variant="secondary"
               isDisabled={isInspecting}
@@ -85,14 +92,14 @@ export function MissionImportScreen({ mission }: MissionProps): ReactElement {
             />
           ))}
         </ButtonRow>
-        {isInspecting && <ProgressRow label="Checking GPS positions" fraction={inspectedPct / 100} />}
+        {isInspecting && <ProgressRow label={t('missions:import.checking')} fraction={inspectedPct / 100} />}
       </Card>
       {photos.length > 0 && (
         <>
           <FigureGrid>
-            <FigureTile caption="Valid" value={formatNumber(validFiles.length)} />
+            <FigureTile caption={t('missions:import.valid')} value={formatNumber(validFiles.length)} />
             <FigureTile
-              caption="Rejected"
+              caption={t('missions:import.rejected')}
               value={formatNumber(rejectedFiles.length)}
               tone={rejectedFiles.length > 0 ? 'error' : 'neutral'}
             />
@@ -100,12 +107,14 @@ export function MissionImportScreen({ mission }: MissionProps): ReactElement {
           {blockingMessage !== null && <InlineMessage tone="error" message={blockingMessage} />}
           <RejectedFiles files={rejectedFiles} />
           {distantCount > 0 && (
-            <InlineMessage
-              tone="information"
-              message={`${formatCount(distantCount, 'photo was', 'photos were')} taken far from the planned area. The orthophoto appears where the photos were taken.`}
-            />
+            <InlineMessage tone="information" message={t('missions:import.distantPhotos', { count: distantCount })} />
           )}
-          <AppButton label="Clear selection" variant="text" isDisabled={isInspecting} onPress={() => setPhotos([])} />
+          <AppButton
+            label={t('missions:import.clear')}
+            variant="text"
+            isDisabled={isInspecting}
+            onPress={() => setPhotos([])}
+          />
         </>
       )}
     </Screen>

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { MIN_MISSION_PHOTO_COUNT } from '@latvus/domain/limits.ts';
-import { formatCount } from '@latvus/domain/units/format.ts';
 
 import { AppButton } from '../../../components/AppButton.tsx';
 import { AppText } from '../../../components/AppText.tsx';
 import { Card } from '../../../components/Card.tsx';
+import { t } from '../../../i18n/i18n.ts';
 import { useAppDispatch } from '../../../store/core/hooks.ts';
 import { processMission } from '../../../store/missions/missionThunks.ts';
 import type { MissionProps } from '../../../components/missions/createMissionScreen.tsx';
@@ -21,12 +21,12 @@ export function MissionProgress({ mission }: MissionProps): ReactElement | null 
     case 'uploading':
       return (
         <Card tone="amber">
-          <AppText variant="heading">{formatCount(mission.uploadedPhotoCount, 'photo')} uploaded</AppText>
-          <AppText variant="secondary">
-            Another phone may still be uploading. If the upload was stopped, add the remaining photos.
+          <AppText variant="heading">
+            {t('missions:upload.uploadedCount', { count: mission.uploadedPhotoCount })}
           </AppText>
+          <AppText variant="secondary">{t('missions:upload.otherPhone')}</AppText>
           {mission.uploadedPhotoCount >= MIN_MISSION_PHOTO_COUNT && (
-            <AppButton label="Process these photos" variant="secondary" onPress={startProcessing} />
+            <AppButton label={t('missions:processing.start')} variant="secondary" onPress={startProcessing} />
           )}
         </Card>
       );
@@ -37,9 +37,9 @@ export function MissionProgress({ mission }: MissionProps): ReactElement | null 
     case 'failed':
       return (
         <Card tone="error">
-          <AppText variant="heading">Processing failed</AppText>
+          <AppText variant="heading">{t('missions:processing.failed')}</AppText>
           <AppText>{mission.errorMessage}</AppText>
-          <AppButton label="Retry" icon="refresh" onPress={startProcessing} />
+          <AppButton label={t('missions:processing.retry')} icon="refresh" onPress={startProcessing} />
         </Card>
       );
     default:

@@ -9,6 +9,7 @@ import { FigureGrid, FigureTile } from '../../../components/FigureTile.tsx';
 import { InlineMessage } from '../../../components/InlineMessage.tsx';
 import { useAppNavigation } from '../../../hooks/useAppNavigation.ts';
 import { useUnits } from '../../../hooks/useUnits.ts';
+import { t } from '../../../i18n/i18n.ts';
 import { useAppDispatch } from '../../../store/core/hooks.ts';
 import { shareOrthophoto } from '../../../store/missions/missionThunks.ts';
 import type { MissionProps } from '../../../components/missions/createMissionScreen.tsx';
@@ -32,28 +33,32 @@ export function OrthophotoReport({ mission }: MissionProps): ReactElement | null
       {qualityMessage !== null && <InlineMessage tone="warning" message={qualityMessage} />}
       <FigureGrid>
         <FigureTile
-          caption="Photos used"
+          caption={t('missions:report.photosUsed')}
           value={formatNumber(usedPhotoCount)}
-          detail={`Of ${formatNumber(photoCount)} uploaded`}
+          detail={t('missions:report.ofUploaded', { photoCount })}
         />
-        <FigureTile caption="Resolution" value={formatResolution(resolutionM, unitSystem)} detail="Per pixel" />
+        <FigureTile
+          caption={t('missions:report.resolution')}
+          value={formatResolution(resolutionM, unitSystem)}
+          detail={t('missions:report.perPixel')}
+        />
         {gpsResidualM !== null && (
           <FigureTile
-            caption="GPS residual"
+            caption={t('missions:report.gpsResidual')}
             value={formatQuantity(gpsResidualM, 'length')}
-            detail="From the aligned photos to their GPS positions"
+            detail={t('missions:report.gpsResidualDetail')}
           />
         )}
       </FigureGrid>
       <ButtonRow>
         <AppButton
-          label="Use offline"
+          label={t('missions:report.useOffline')}
           icon="download"
           variant="secondary"
           onPress={() => navigation.navigate('OfflineMap', { propertyId: mission.propertyId })}
         />
         <AppButton
-          label="Share GeoTIFF"
+          label={t('missions:report.shareGeoTiff')}
           icon="export-variant"
           variant="secondary"
           onPress={() => dispatch(shareOrthophoto(mission))}

@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 
-import { formatCount } from '@latvus/domain/units/format.ts';
-
+import { t } from '../../../i18n/i18n.ts';
 import { useAppDispatch, useAppSelector } from '../../../store/core/hooks.ts';
 import { refreshMission } from '../../../store/missions/missionThunks.ts';
 import { selectIsOnline } from '../../../store/records/syncSelectors.ts';
@@ -26,12 +25,8 @@ export function ProcessingCard({ mission }: MissionProps): ReactElement {
 
   return (
     <ProgressCard
-      title={`Processing ${formatCount(uploadedPhotoCount, 'photo')}`}
-      message={
-        isOnline
-          ? 'The server is making the orthophoto. You can leave this screen.'
-          : 'The server continues while you are offline.'
-      }
+      title={t('missions:processing.title', { count: uploadedPhotoCount })}
+      message={isOnline ? t('missions:processing.online') : t('missions:processing.offline')}
       progressPct={progressPct}
     />
   );

@@ -4,6 +4,7 @@ import { CircularProgress } from 'react-native-circular-progress';
 
 import { AppText } from '../../../components/AppText.tsx';
 import { Card } from '../../../components/Card.tsx';
+import { t } from '../../../i18n/i18n.ts';
 import { colors, spacing } from '../../../theme/theme.ts';
 
 interface ProgressCardProps {
@@ -38,7 +39,7 @@ export function ProgressCard({ title, message, progressPct, children }: Progress
             tintColor={colors.green}
             backgroundColor={colors.separator}
           >
-            {() => <AppText variant="heading">{wholePct}%</AppText>}
+            {() => <AppText variant="heading">{t('missions:progressPct', { value: wholePct })}</AppText>}
           </CircularProgress>
         </View>
         <View style={styles.text}>

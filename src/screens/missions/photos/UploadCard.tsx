@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { formatCount, formatNumber } from '@latvus/domain/units/format.ts';
-
 import { AppButton } from '../../../components/AppButton.tsx';
 import { ButtonRow } from '../../../components/ButtonRow.tsx';
 import { InlineMessage } from '../../../components/InlineMessage.tsx';
 import { useFeedback } from '../../../hooks/useFeedback.ts';
+import { t } from '../../../i18n/i18n.ts';
 import { useAppDispatch, useAppSelector } from '../../../store/core/hooks.ts';
 import type { MissionUploadProgress } from '../../../store/missions/missionUploadSelectors.ts';
 import { discardMissionUpload } from '../../../store/missions/missionUploadThunks.ts';
@@ -20,11 +19,10 @@ export function UploadCard({ missionId, upload }: { missionId: string; upload: M
 
   async function cancelUpload(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: 'Stop uploading?',
-      message:
-        'Latvus removes its copies of the photos that are not uploaded yet. You will need the originals to continue.',
-      confirmLabel: 'Stop',
-      cancelLabel: 'Keep uploading',
+      title: t('missions:upload.stopTitle'),
+      message: t('missions:upload.stopMessage'),
+      confirmLabel: t('missions:upload.stopConfirm'),
+      cancelLabel: t('missions:upload.stopCancel'),
       isDestructive: true,
     });
     if (isConfirmed) await dispatch(discardMissionUpload(missionId));
@@ -32,20 +30,18 @@ export function UploadCard({ missionId, upload }: { missionId: string; upload: M
 
   return (
     <ProgressCard
-      title={isPaused ? 'Upload paused' : isOnline ? 'Uploading photos' : 'Waiting for a network'}
-      message={`${formatNumber(upload.uploadedCount)} of ${formatCount(upload.totalCount, 'photo')} uploaded. You can leave this screen.`}
+      title={
+        isPaused ? t('missions:upload.paused') : isOnline ? t('missions:upload.running') : t('missions:upload.offline')
+      }
+      message={t('missions:upload.progress', { uploadedCount: upload.uploadedCount, count: upload.totalCount })}
       progressPct={upload.progressFraction * 100}
     >
-      {upload.isCopying && (
-        <InlineMessage
-          tone="warning"
-          icon="micro-sd"
-          message="Copying the photos to this phone. Keep the card connected."
-        />
-      )}
+      {upload.isCopying && <InlineMessage tone="warning" icon="micro-sd" message={t('missions:upload.copying')} />}
       <ButtonRow>
-        {isPaused && <AppButton label="Resume" icon="play" onPress={() => void dispatch(syncImmediately())} />}
-        <AppButton label="Stop uploading" variant="text" onPress={cancelUpload} />
+        {isPaused && (
+          <AppButton label={t('missions:upload.resume')} icon="play" onPress={() => void dispatch(syncImmediately())} />
+        )}
+        <AppButton label={t('missions:upload.stop')} variant="text" onPress={cancelUpload} />
       </ButtonRow>
     </ProgressCard>
   );

@@ -4,6 +4,7 @@ import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 
 import { useAppNavigation } from '../../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../../hooks/useFeedback.ts';
+import { t } from '../../../i18n/i18n.ts';
 import { useShowOrthophoto } from './useShowOrthophoto.ts';
 
 /** Opens the Map when processing ends while the user watches, unless `hasNotice` says that the screen must be read first. */
@@ -19,8 +20,8 @@ export function useRevealFinishedOrthophoto(mission: FlightMission, hasNotice: b
     isAwaitingRef.current = false;
     if (hasNotice || !navigation.isFocused()) return;
     showOrthophoto();
-    showMessage('The orthophoto is ready.', {
-      label: 'Report',
+    showMessage(t('missions:processing.done'), {
+      label: t('missions:report.open'),
       onPress: () => navigation.navigate('Mission', { propertyId: mission.propertyId, missionId: mission.id }),
     });
   });
