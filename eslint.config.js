@@ -2,20 +2,9 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
+import { createImportRules } from './eslint.imports.js';
+
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', 'bench/**'];
-
-const DEV_IMPORTS = { regex: '^(@latvus/dev|(\\.\\.?/)+dev/)', message: 'Only tests and benchmarks import dev/.' };
-const BACKEND_IMPORTS = { regex: '^(@latvus/backend|(\\.\\.?/)+backend/)', message: 'Share code through domain/.' };
-const APP_IMPORTS = { regex: '^(\\.\\./)+(src/|App)', message: 'Share code through domain/.' };
-const IO_IMPORTS = { regex: '^(node:|react|expo|axios)', message: 'domain/ is pure and performs no I/O.' };
-const NATIVE_IMPORTS = {
-  regex: '^(expo-(?!status-bar)|@maplibre/maplibre-react-native|@react-native-(async-storage|community|firebase)/)',
-  message: 'Only src/services/native/ imports native modules; use DeviceServices.',
-};
-
-function restrictImports(files, patterns) {
-  return { files, ignores: TEST_FILES, rules: { 'no-restricted-imports': ['error', { patterns }] } };
-}
 
 export default defineConfig(
   globalIgnores([
@@ -71,8 +60,5 @@ export default defineConfig(
     },
   },
   { files: ['**/locales/**'], rules: { 'max-lines': 'off' } },
-  restrictImports(['index.ts', 'App.tsx', 'src/**'], [DEV_IMPORTS, BACKEND_IMPORTS, NATIVE_IMPORTS]),
-  restrictImports(['src/services/native/**'], [DEV_IMPORTS, BACKEND_IMPORTS]),
-  restrictImports(['backend/**'], [DEV_IMPORTS, APP_IMPORTS]),
-  restrictImports(['domain/**'], [DEV_IMPORTS, BACKEND_IMPORTS, APP_IMPORTS, IO_IMPORTS]),
+  createImportRules(TEST_FILES),
 );
