@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 
 import { LAUNCH_OPTIONS, PHONE_CONTEXT_OPTIONS } from './dev/chromium.ts';
 
@@ -7,7 +8,7 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: Math.min(4, availableParallelism()),
   timeout: 240_000,
   expect: { timeout: 30_000 },
   reporter: 'list',

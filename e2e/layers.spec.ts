@@ -42,6 +42,8 @@ const test = baseTest.extend({
   },
 });
 
+test.use({ hasMapPixels: true });
+
 test('a newer raster changes the mean height and the harvest list, with no conflict', async ({ admin, openDevice }) => {
   const directory = test.info().outputPath();
   await seedCompartments(admin, [{ ageYears: 45, meanHeightM: 17 }]);

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { getReferencePath, hasReferenceData } from '../dev/test/referenceData.ts';
 import {
   fillFields,
   getByTestId,
@@ -16,13 +15,13 @@ import { expect, test } from './support/fixtures.ts';
 import { getRenderedFeatures } from './support/mapActions.ts';
 import { openFirstProposal } from './support/planActions.ts';
 import { checkScreen } from './support/screenCheck.ts';
+import { getEstateFile } from './support/standFiles.ts';
 
-test.skip(!hasReferenceData, 'REFERENCE_DATA_DIRECTORY is not set');
-
-test('a new user imports a real estate and closes a deal offline, which a second device then shows', async ({
+test('a new user imports an estate and closes a deal offline, which a second device then shows', async ({
   openDevice,
 }) => {
   const account = { user: { email: `${randomUUID()}@example.com` }, password: 'a long password' };
+  const estate = await getEstateFile();
   const page = await openDevice();
   await pressButton(page, 'Create an account');
   await fillFields(page, { Name: 'Aino Mäkelä', 'E-mail': account.user.email, Password: account.password });
@@ -34,9 +33,9 @@ test('a new user imports a real estate and closes a deal offline, which a second
   await pressButton(page, 'Create property');
 
   await pressButton(page, 'Import compartments');
-  await pickFiles(page, 'Choose file', getReferencePath('nuuksio/estate.geojson'));
+  await pickFiles(page, 'Choose file', estate.path);
   await pressButton(page, 'Import 120 compartments');
-  await expect(getText(page, '120 compartments · 97.08 ha')).toBeVisible();
+  await expect(getText(page, `120 compartments · ${estate.areaText}`)).toBeVisible();
   await expect
     .poll(async () => (await getRenderedFeatures(page, 'compartments-fill')).length)
     .toBeGreaterThanOrEqual(120);
@@ -61,7 +60,7 @@ test('a new user imports a real estate and closes a deal offline, which a second
 
   const secondPage = await openDevice();
   await signIn(secondPage, account);
-  await expect(getByTestId(secondPage, 'property-card')).toContainText('97.08 ha');
+  await expect(getByTestId(secondPage, 'property-card')).toContainText(estate.areaText);
   await openFirstProposal(secondPage);
   await expect(getByTestId(secondPage, 'proposal-line')).toContainText(['Planned', 'Planned']);
 });

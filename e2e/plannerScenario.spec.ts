@@ -7,22 +7,22 @@ import { getRings } from '@latvus/domain/geometry/polygons.ts';
 import { interpolatePosition } from '@latvus/domain/geometry/segments.ts';
 
 import { offsetPosition } from '../dev/support/offsetPosition.ts';
-import { getReferencePath, hasReferenceData } from '../dev/test/referenceData.ts';
 import { chooseChip, fillFields, getByTestId, getText, pickFiles, pressButton } from './support/appActions.ts';
 import { drawPath, getResultCard } from './support/boundaryActions.ts';
-import { expect } from './support/fixtures.ts';
+import { expect, test } from './support/fixtures.ts';
 import { dragOnMap, getRenderedFeatures, setMapCamera, tapMap } from './support/mapActions.ts';
 import { openCard } from './support/planActions.ts';
 import { pullRecords } from './support/pullRecords.ts';
-import { checkScenarioScreen, getScenarioDevice, test } from './support/workingScenario.ts';
+import { captureScreen } from './support/screenCheck.ts';
+import { getMapSheetFile } from './support/standFiles.ts';
+import { getScenarioDevice, SCENARIO_TIMEOUT_MS } from './support/workingScenario.ts';
 
-const STAND_COUNT = 1840;
 const EDIT_COUNT = 20;
 const DRAG_STEP_COUNT = 2;
 /** About two pixels when a stand fills a phone's map. */
 const POINTER_TOLERANCE_M = 3;
 
-test.skip(!hasReferenceData, 'REFERENCE_DATA_DIRECTORY is not set');
+test.setTimeout(SCENARIO_TIMEOUT_MS);
 test.use(getScenarioDevice('tablet'));
 
 const listVertices = ({ geometry }) => getRings(geometry).flat();
@@ -100,7 +100,9 @@ async function dragBoundaryInward(page, stand) {
   return end;
 }
 
-test('a planner imports 1,840 stands and reshapes twenty', async ({ admin, openDevice }) => {
+test('a planner imports a map sheet of stands and reshapes twenty', async ({ admin, openDevice }) => {
+  const { path, areaText, standCount, problemCount } = await getMapSheetFile();
+  const countText = `${standCount.toLocaleString('en')} compartments`;
   const page = await openDevice({ account: admin });
   const pullSyncedCompartments = async () => {
     await expect(getByTestId(page, 'sync-banner')).toBeHidden({ timeout: 120_000 });
@@ -110,24 +112,24 @@ test('a planner imports 1,840 stands and reshapes twenty', async ({ admin, openD
   await test.step('creates the property and imports the stands', async () => {
     await pressButton(page, 'New property');
     await fillFields(page, { Name: 'Nuuksio' });
-    await checkScenarioScreen(page, 'planner-property');
+    await captureScreen(page, 'planner-property');
     await pressButton(page, 'Create property');
-    await checkScenarioScreen(page, 'planner-empty-map');
+    await captureScreen(page, 'planner-empty-map');
     await pressButton(page, 'Import compartments');
-    await checkScenarioScreen(page, 'planner-import');
-    await pickFiles(page, 'Choose file', getReferencePath('nuuksio/MV_L4132D.gpkg'));
-    await expect(getByTestId(page, 'figure:New')).toContainText('2,166.03 ha');
-    await checkScenarioScreen(page, 'planner-preview');
-    await chooseChip(page, 'Problems (205)');
+    await captureScreen(page, 'planner-import');
+    await pickFiles(page, 'Choose file', path);
+    await expect(getByTestId(page, 'figure:New')).toContainText(areaText);
+    await captureScreen(page, 'planner-preview');
+    await chooseChip(page, `Problems (${problemCount})`);
     await expect(getByTestId(page, 'import-problem').first()).toContainText('“7” is kept in the note');
-    await checkScenarioScreen(page, 'planner-problems');
-    await pressButton(page, 'Import 1,840 compartments');
-    await expect(getText(page, '1,840 compartments · 2,166.03 ha')).toBeVisible();
-    await checkScenarioScreen(page, 'planner-map');
+    await captureScreen(page, 'planner-problems');
+    await pressButton(page, `Import ${countText}`);
+    await expect(getText(page, `${countText} · ${areaText}`)).toBeVisible();
+    await captureScreen(page, 'planner-map');
   });
 
   const importedCompartments = await pullSyncedCompartments();
-  expect(importedCompartments).toHaveLength(STAND_COUNT);
+  expect(importedCompartments).toHaveLength(standCount);
   const [splitStand, mergedCompartment, ...draggedCompartments] = selectStands(importedCompartments);
   const mergedNeighbour = findNeighbour(importedCompartments, mergedCompartment);
   const dropPositions = [];
@@ -137,11 +139,11 @@ test('a planner imports 1,840 stands and reshapes twenty', async ({ admin, openD
     for (const stand of draggedCompartments) {
       await editCompartment(page, stand);
       dropPositions.push(await dragBoundaryInward(page, stand));
-      if (dropPositions.length === 1) await checkScenarioScreen(page, 'planner-drag');
+      if (dropPositions.length === 1) await captureScreen(page, 'planner-drag');
       await pressButton(page, 'Save');
       await expect(getText(page, `Compartment ${stand.number} saved`)).toBeVisible();
     }
-    await checkScenarioScreen(page, 'planner-saved');
+    await captureScreen(page, 'planner-saved');
     const lastFeature = expect.objectContaining({ id: draggedCompartments.at(-1).id });
     await expect.poll(() => getRenderedFeatures(page, 'edited-compartments-fill')).toContainEqual(lastFeature);
     await expect.poll(() => getRenderedFeatures(page, 'compartments-fill')).not.toContainEqual(lastFeature);
@@ -154,25 +156,25 @@ test('a planner imports 1,840 stands and reshapes twenty', async ({ admin, openD
     await chooseChip(page, 'Merge');
     await panAndTapCompartment(page, mergedNeighbour);
     await pressButton(page, 'Merge compartments');
-    await checkScenarioScreen(page, 'planner-merge');
+    await captureScreen(page, 'planner-merge');
     await pressButton(page, 'Merge');
     await expect(getByTestId(page, 'sheet')).toBeVisible();
   });
 
   await test.step('finds a stand by its number and splits it', async () => {
     await pressButton(page, 'Overview');
-    await checkScenarioScreen(page, 'planner-overview');
+    await captureScreen(page, 'planner-overview');
     await openCard(page, 'overview:Compartments');
     await page.getByRole('searchbox').fill(splitStand.number);
-    await checkScenarioScreen(page, 'planner-search');
+    await captureScreen(page, 'planner-search');
     await openCard(page, `compartment:${splitStand.number}`);
-    await checkScenarioScreen(page, 'planner-stand');
+    await captureScreen(page, 'planner-stand');
     await pressButton(page, 'Reshape or split');
     await chooseChip(page, 'Split');
     const [west, , east] = calculateBounds(splitStand.geometry);
     const [, latitude] = findLabelPosition(splitStand.geometry);
     await drawPath(page, [offsetPosition([west, latitude], 270, 10), offsetPosition([east, latitude], 90, 10)]);
-    await checkScenarioScreen(page, 'planner-split');
+    await captureScreen(page, 'planner-split');
     await pressButton(page, 'Split');
     await expect(getText(page, 'Split into compartments')).toBeVisible();
   });
@@ -194,7 +196,7 @@ test('a planner imports 1,840 stands and reshapes twenty', async ({ admin, openD
   expect(findVersions(savedCompartments, mergedCompartment, mergedNeighbour)).toMatchObject([
     { areaM2: expect.closeTo(sumAreaM2(findVersions(reshapedCompartments, mergedCompartment, mergedNeighbour)), 0) },
   ]);
-  expect(savedCompartments).toHaveLength(STAND_COUNT - 1 + newParts.length);
+  expect(savedCompartments).toHaveLength(standCount - 1 + newParts.length);
 
   const editedCompartments = [splitStand, mergedCompartment, ...draggedCompartments];
   const changedCompartments = savedCompartments.filter(

@@ -3,7 +3,6 @@ import sharp from 'sharp';
 import { findLabelPosition } from '@latvus/domain/geometry/labelPosition.ts';
 
 import { offsetPosition } from '../dev/support/offsetPosition.ts';
-import { hasReferenceData } from '../dev/test/referenceData.ts';
 import {
   chooseChip,
   fillFields,
@@ -19,10 +18,11 @@ import {
 } from './support/appActions.ts';
 import { drawPath, pullCompartments } from './support/boundaryActions.ts';
 import { pullDamageRecords, setGpsPosition, takePhoto } from './support/damageActions.ts';
-import { expect } from './support/fixtures.ts';
+import { expect, test } from './support/fixtures.ts';
 import { setMapCamera } from './support/mapActions.ts';
 import { openCard } from './support/planActions.ts';
-import { checkScenarioScreen, getScenarioDevice, seedEstate, test } from './support/workingScenario.ts';
+import { captureScreen } from './support/screenCheck.ts';
+import { getScenarioDevice, seedEstate, SCENARIO_TIMEOUT_MS } from './support/workingScenario.ts';
 
 const PATCH_COUNT = 60;
 /** The connection is down for the second half of each cycle, whose last patch is drawn as an area. */
@@ -33,7 +33,7 @@ const RESTART_VOLUME_M3 = 135;
 /** A photo is this wide plus its patch's index, which shows on the server whose photo it is. */
 const BASE_PHOTO_WIDTH_PX = 320;
 
-test.skip(!hasReferenceData, 'REFERENCE_DATA_DIRECTORY is not set');
+test.setTimeout(SCENARIO_TIMEOUT_MS);
 test.use(getScenarioDevice('phone'));
 
 /** Of every five POSTs to `path`, one never reaches the server and one loses its reply. */
@@ -78,7 +78,7 @@ async function markArea(page, center) {
     page,
     [270, 0, 90].map((azimuthDeg) => offsetPosition(center, azimuthDeg, 25)),
   );
-  await checkScenarioScreen(page, 'surveyor-area');
+  await captureScreen(page, 'surveyor-area');
   await pressButton(page, 'Next');
 }
 
@@ -93,7 +93,7 @@ test('a surveyor maps 60 storm patches with photos on a connection that keeps dr
   const faultCounts = [await injectFaults(page, '/sync/push'), await injectFaults(page, '/media')];
   await openProperty(page, 'Nuuksio');
   await pressButton(page, 'Mark damage');
-  await checkScenarioScreen(page, 'surveyor-start');
+  await captureScreen(page, 'surveyor-start');
 
   for (const [index, position] of positions.entries()) {
     const cycleIndex = index % CYCLE_LENGTH;
@@ -106,10 +106,10 @@ test('a surveyor maps 60 storm patches with photos on a connection that keeps dr
     await getButton(page, 'Photo 1').waitFor();
     if (index === RESTART_INDEX) {
       await fillFields(page, { 'Damaged volume': `${RESTART_VOLUME_M3}` });
-      await checkScenarioScreen(page, 'surveyor-form');
+      await captureScreen(page, 'surveyor-form');
       await page.reload();
       await expect(getButton(page, '1 unfinished draft')).toBeVisible();
-      await checkScenarioScreen(page, 'surveyor-restart');
+      await captureScreen(page, 'surveyor-restart');
       await openProperty(page, 'Nuuksio');
       await pressButton(page, 'Mark damage');
       await pressButton(page, 'Continue unsaved record');
@@ -118,9 +118,9 @@ test('a surveyor maps 60 storm patches with photos on a connection that keeps dr
     if (cycleIndex === CYCLE_LENGTH - 1) await pressButton(page, 'Close');
   }
 
-  await checkScenarioScreen(page, 'surveyor-map');
+  await captureScreen(page, 'surveyor-map');
   await getByTestId(page, 'sync-banner').click();
-  await checkScenarioScreen(page, 'surveyor-sync');
+  await captureScreen(page, 'surveyor-sync');
   await goOnline(page);
   await expect(getText(page, 'Nothing is waiting')).toBeVisible({ timeout: 120_000 });
   for (const { cutRequestCount, lostReplyCount } of faultCounts)
@@ -145,11 +145,11 @@ test('a surveyor maps 60 storm patches with photos on a connection that keeps dr
 
   await pressButton(page, 'Back');
   await openOverviewEntry(page, 'Damage');
-  await checkScenarioScreen(page, 'surveyor-list');
+  await captureScreen(page, 'surveyor-list');
   const report = String((await receiveSharedFile(page, 'Share damage report')).bytes);
   expect(report).toContain(`${RESTART_VOLUME_M3} m³`);
   expect(report.match(/<img /g)).toHaveLength(PATCH_COUNT);
   await openCard(page, 'damage-card');
   await expect(getButton(page, 'Photo 1')).toBeVisible();
-  await checkScenarioScreen(page, 'surveyor-sheet');
+  await captureScreen(page, 'surveyor-sheet');
 });

@@ -5,6 +5,7 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 
 export const PROJECT_DIRECTORY = join(import.meta.dirname, '..', '..');
+export const BROWSER_BUILD_DIRECTORY = join(PROJECT_DIRECTORY, 'dev', 'dist');
 
 export const resolveModulePath = createRequire(import.meta.url).resolve;
 
@@ -33,4 +34,9 @@ export async function runExpo(cliArguments: string[], environment?: Record<strin
 export async function copyMapWorker(): Promise<void> {
   const fileName = 'maplibre-gl-worker.mjs';
   await copyFile(resolveModulePath(`maplibre-gl/dist/${fileName}`), join(PROJECT_DIRECTORY, 'dev', 'public', fileName));
+}
+
+export async function exportBrowserBuild(): Promise<void> {
+  await copyMapWorker();
+  await runExpo(['export', '--platform', 'web', '--output-dir', BROWSER_BUILD_DIRECTORY, 'dev']);
 }

@@ -27,12 +27,12 @@ export function createStandCollection({ siteRange }: DemoProperty): FeatureColle
     ({ site: first }, { site: second }) =>
       Math.floor(second[1] / NUMBERING_BAND_M) - Math.floor(first[1] / NUMBERING_BAND_M) || first[0] - second[0],
   );
-  const oldestCompartment = stands.reduce((oldest, stand) => (stand.ageYears > oldest.ageYears ? stand : oldest));
+  const oldestStand = stands.reduce((oldest, stand) => (stand.ageYears > oldest.ageYears ? stand : oldest));
   return {
     type: 'FeatureCollection',
     features: stands.map((stand, index) => {
       const { species, ageYears, siteClass, meanHeightM, volumeM3Ha } = stand;
-      const isProtected = stand === oldestCompartment;
+      const isProtected = stand === oldestStand;
       const note = isProtected ? 'Old forest with dead wood, left as a key habitat.' : '';
       return {
         type: 'Feature',

@@ -17,10 +17,18 @@ interface DeviceOptions extends BrowserContextOptions {
 }
 
 interface TestFixtures {
+  /** Software rendering is slow, so only tests that read the map's colours set this option. */
+  hasMapPixels: boolean;
   /** The API client of a new team's admin. */
   admin: Account;
   /** Opens the app in a browser context with storage of its own. An uncaught error in it fails the test. */
   openDevice: (options?: DeviceOptions) => Promise<Page>;
+}
+
+/** MapLibre still loads, tiles and places every feature, so its feature queries are unaffected. */
+function disableMapDrawing() {
+  WebGL2RenderingContext.prototype.drawElements = () => undefined;
+  WebGL2RenderingContext.prototype.clear = () => undefined;
 }
 
 export const test = baseTest.extend<TestFixtures, { apiUrl: string }>({
@@ -38,9 +46,11 @@ export const test = baseTest.extend<TestFixtures, { apiUrl: string }>({
     { scope: 'worker', timeout: 180_000 },
   ],
 
+  hasMapPixels: [Boolean(process.env.SCREENSHOT_DIRECTORY), { option: true }],
+
   admin: async ({ apiUrl }, provide) => provide(await createTeamAdmin(apiUrl)),
 
-  openDevice: async ({ browser, apiUrl: sharedApiUrl }, provide) => {
+  openDevice: async ({ browser, apiUrl: sharedApiUrl, hasMapPixels }, provide) => {
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
     await provide(async ({ account, position, apiUrl = sharedApiUrl, ...contextOptions } = {}) => {
@@ -50,6 +60,7 @@ export const test = baseTest.extend<TestFixtures, { apiUrl: string }>({
         ...contextOptions,
       });
       contexts.push(context);
+      if (!hasMapPixels) await context.addInitScript(disableMapDrawing);
       const page = await context.newPage();
       page.on('pageerror', (error) => {
         console.error(error);

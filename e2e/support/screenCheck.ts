@@ -2,7 +2,17 @@ import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
 import { join } from 'node:path';
 
-/** Fails on a serious accessibility violation. With SCREENSHOT_DIRECTORY set, it also saves `<name>.png` there. */
+import { getByTestId } from './appActions.ts';
+import { waitForMap } from './mapActions.ts';
+
+/** With SCREENSHOT_DIRECTORY set, saves `<name>.png` there once any visible map is drawn. */
+export async function captureScreen(page: Page, name: string) {
+  if (!process.env.SCREENSHOT_DIRECTORY) return;
+  if ((await getByTestId(page, 'map').count()) === 1) await waitForMap(page);
+  await page.screenshot({ path: join(process.env.SCREENSHOT_DIRECTORY, `${name}.png`) });
+}
+
+/** `captureScreen`, after failing on a serious accessibility violation. One test calls this for each screen. */
 export async function checkScreen(page: Page, name: string) {
   await page.evaluate(`if (!window.axe) { ${axe.source} }`);
   const findViolations = async () => {
@@ -16,6 +26,5 @@ export async function checkScreen(page: Page, name: string) {
     .configure({ soft: true })
     .poll(findViolations, { message: `Accessibility of ${name}`, timeout: 15_000 })
     .toEqual([]);
-  if (process.env.SCREENSHOT_DIRECTORY)
-    await page.screenshot({ path: join(process.env.SCREENSHOT_DIRECTORY, `${name}.png`) });
+  await captureScreen(page, name);
 }

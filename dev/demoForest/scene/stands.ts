@@ -84,9 +84,9 @@ const LAYOUT_RADIUS_M = SITE_INDEX_LIMIT * SITE_SPACING_M;
 const delaunay = Delaunay.from(STANDS.map(({ site }) => site));
 const voronoi = delaunay.voronoi([-LAYOUT_RADIUS_M, -LAYOUT_RADIUS_M, LAYOUT_RADIUS_M, LAYOUT_RADIUS_M]);
 
-/** The search starts at `nearbyCompartment`, which affects only its speed. */
-export function findCompartment(u: number, v: number, nearbyCompartment: Stand = STANDS[0]): Stand {
-  return STANDS[delaunay.find(u, v, nearbyCompartment.index)];
+/** The search starts at `nearbyStand`, which affects only its speed. */
+export function findStand(u: number, v: number, nearbyStand: Stand = STANDS[0]): Stand {
+  return STANDS[delaunay.find(u, v, nearbyStand.index)];
 }
 
 /** A closed ring. Neighbours share vertices bit for bit, because the interpolation is symmetric in an edge's ends. */

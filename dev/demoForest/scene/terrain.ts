@@ -2,7 +2,7 @@ import { expandExtent, SCENE_RADIUS_M } from './coordinates.ts';
 import { createGrid, type Grid, sampleGrid } from './grid.ts';
 import { calculateRoadDistanceM, convertToLayout } from './layout.ts';
 import { sampleNoise } from './random.ts';
-import { findCompartment, STANDS } from './stands.ts';
+import { findStand, STANDS } from './stands.ts';
 
 export interface Terrain {
   elevationM: Grid;
@@ -41,7 +41,7 @@ function createTerrain(): Terrain {
   const openness = createGrid(extent, CELL_SIZE_M);
   let stand = STANDS[0];
   layoutU.values.forEach((u, index) => {
-    stand = findCompartment(u, layoutV.values[index], stand);
+    stand = findStand(u, layoutV.values[index], stand);
     // A plateau of 0.7 puts the blurred 0.5 contour inside the lake's cells, clear of the stands on the shore.
     lakeMask.values[index] = stand.isLake ? 0.7 : 0;
     openness.values[index] = stand.isLake ? 0.5 : Math.max(0, 1 - stand.ageYears / 28);

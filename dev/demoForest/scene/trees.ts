@@ -1,7 +1,7 @@
 import type { Extent } from './coordinates.ts';
 import { sampleGrid } from './grid.ts';
 import { hashCell, sampleNoise } from './random.ts';
-import { findCompartment, type Stand, type TreeSpecies } from './stands.ts';
+import { findStand, type Stand, type TreeSpecies } from './stands.ts';
 import { getTerrain, ROAD_HALF_WIDTH_M, sampleRoadDistanceM } from './terrain.ts';
 
 /** The crown is a paraboloid that falls by `crownDepthM` from its apex to `radiusM`. */
@@ -39,7 +39,7 @@ export function listTrees(extent: Extent): Tree[] {
       if (sampleRoadDistanceM(terrain, x, y) < ROAD_HALF_WIDTH_M + 4) continue;
       if (sampleGrid(terrain.waterFraction, x, y) > 0.43) continue;
 
-      stand = findCompartment(sampleGrid(terrain.layoutU, x, y), sampleGrid(terrain.layoutV, x, y), stand);
+      stand = findStand(sampleGrid(terrain.layoutU, x, y), sampleGrid(terrain.layoutV, x, y), stand);
       const species =
         stand.species === 'mixed' || hashCell(column, row, 13) < 0.22
           ? TREE_SPECIES[Math.floor(hashCell(column, row, 14) * TREE_SPECIES.length)]

@@ -1,0 +1,3 @@
+import { exportBrowserBuild } from './expoCli.ts';
+
+await exportBrowserBuild();
