@@ -57,6 +57,7 @@ const config: ExpoConfig = {
   plugins: [
     '@maplibre/maplibre-react-native',
     'expo-background-task',
+    ['expo-localization', { supportedLocales: ['en', 'fi', 'sv'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

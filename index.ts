@@ -1,3 +1,5 @@
+import './src/services/native/polyfillPluralRules.ts';
+
 import { registerRootComponent } from 'expo';
 
 import { createApp } from './App.tsx';

@@ -9,6 +9,7 @@ const ES_MODULE_PACKAGES = [
   '@shopify',
   '@reduxjs',
   'react-redux',
+  '@formatjs',
   'immer',
   'uuid',
   'exifr',

@@ -18,6 +18,7 @@ export const browserServices: DeviceServices = {
   apiUrl:
     new URLSearchParams(location.search).get('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000',
   createId: () => crypto.randomUUID(),
+  getLanguageTags: () => navigator.languages,
   MapView: BrowserMapView,
   keyValueStore: browserKeyValueStore,
   tokenStore: browserTokenStore,

@@ -56,6 +56,8 @@ export interface DeviceServices {
   apiUrl: string;
   /** Returns a random UUID. */
   createId: () => string;
+  /** The device's languages as BCP 47 tags, the preferred one first. */
+  getLanguageTags: () => readonly string[];
   MapView: ComponentType<MapViewProps>;
   /** Deletes the tiles that MapView has cached, if it has a cache of its own. Never rejects. */
   clearMapCache?: () => Promise<void>;

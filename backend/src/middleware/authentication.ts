@@ -2,6 +2,7 @@ import type { NextFunction, RequestHandler } from 'express';
 import type { IncomingMessage } from 'node:http';
 
 import { TEAM_ID_HEADER } from '@latvus/domain/api/sync.ts';
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 
 import { HttpError } from '../platform/HttpError.ts';
 import type { SessionUser } from '../repositories/sessionRepository.ts';
@@ -21,7 +22,7 @@ interface Authentication {
 const authenticationsByRequest = new WeakMap<IncomingMessage, Authentication>();
 
 function createAuthenticationError(): HttpError {
-  return new HttpError(401, 'unauthenticated', 'Sign in to continue.', { 'WWW-Authenticate': 'Bearer' });
+  return new HttpError(401, 'unauthenticated', createMessage('server:signInRequired'), { 'WWW-Authenticate': 'Bearer' });
 }
 
 /** Reads the user from the database on every request, so that removal and sign-out take effect at once. */
@@ -64,7 +65,7 @@ export function getMember(request: IncomingMessage): Member {
 
 export function getAdmin(request: IncomingMessage): Member {
   const member = getMember(request);
-  if (member.role !== 'admin') throw new HttpError(403, 'adminRequired', 'Only a team admin can do this.');
+  if (member.role !== 'admin') throw new HttpError(403, 'adminRequired', createMessage('server:adminRequired'));
   return member;
 }
 

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import { ZodError } from 'zod';
 
 import type { ErrorResponse } from '@latvus/domain/api/accounts.ts';
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
 import { HttpError } from '../platform/HttpError.ts';
@@ -19,17 +20,17 @@ interface LibraryError extends NodeJS.ErrnoException {
 
 function convertLibraryError({ status, type, limit = 0, syscall, code, message }: LibraryError): HttpError {
   if (syscall || TRANSIENT_SQLSTATE_PATTERN.test(String(code))) {
-    return new HttpError(503, 'unavailable', 'The server is temporarily unavailable. Try again in a moment.');
+    return new HttpError(503, 'unavailable', createMessage('server:unavailable'));
   }
-  if (type === 'entity.parse.failed') return new HttpError(400, 'invalidJson', 'The request body is not valid JSON.');
+  if (type === 'entity.parse.failed') return new HttpError(400, 'invalidJson', createMessage('server:invalidJson'));
   if (type === 'entity.too.large') {
     const size = limit >= 2 ** 20 ? `${Math.floor(limit / 2 ** 20)} MB` : `${Math.floor(limit / 2 ** 10)} kB`;
-    return new HttpError(413, 'requestTooLarge', `The request is too large. The limit is ${size}.`);
+    return new HttpError(413, 'requestTooLarge', createMessage('server:requestTooLarge', { size }));
   }
   if (status && status >= 400 && status < 500) {
-    return new HttpError(status, 'invalidRequest', `The request could not be read: ${message}.`);
+    return new HttpError(status, 'invalidRequest', createMessage('server:unreadableRequest', { reason: message }));
   }
-  return new HttpError(500, 'internalError', 'Something went wrong on the server. Try again in a moment.');
+  return new HttpError(500, 'internalError', createMessage('server:internalError'));
 }
 
 function convertError(error: unknown): HttpError {
@@ -55,10 +56,10 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
 
 /** PostgreSQL cannot compare a text that contains NUL, so no route may receive one as a parameter. */
 export function rejectNulInUrl({ url }: Request, _response: unknown, next: NextFunction): void {
-  if (url.includes('%00')) throw new HttpError(400, 'invalidRequest', 'The address must not contain a NUL character.');
+  if (url.includes('%00')) throw new HttpError(400, 'invalidRequest', createMessage('server:nulInAddress'));
   next();
 }
 
 export function rejectUnknownRoute(): never {
-  throw new HttpError(404, 'notFound', 'There is nothing at this address.');
+  throw new HttpError(404, 'notFound', createMessage('server:unknownRoute'));
 }

@@ -2,6 +2,8 @@ import express, { type NextFunction } from 'express';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { promisify } from 'node:util';
 
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
+
 import { HttpError } from '../platform/HttpError.ts';
 import { recheckAuthentication } from './authentication.ts';
 
@@ -19,7 +21,7 @@ export function createJsonBodyParser(maxBytes: number = DEFAULT_MAX_BYTES): Body
   return async (request, response, next) => {
     await parseJson(request, response);
     if (!request.body || Array.isArray(request.body)) {
-      throw new HttpError(400, 'invalidRequest', 'The request body must be a JSON object, sent as application/json.');
+      throw new HttpError(400, 'invalidRequest', createMessage('server:bodyNotObject'));
     }
     await recheckAuthentication(request);
     next();

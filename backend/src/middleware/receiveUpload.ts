@@ -2,6 +2,7 @@ import type { Request, Response } from 'express';
 import multer from 'multer';
 import { promisify } from 'node:util';
 
+import { createMessage, type Message } from '@latvus/domain/i18n/messages.ts';
 import { sanitizeText } from '@latvus/domain/records/fieldSchemas.ts';
 
 import { createTemporaryDirectory, removeDirectory } from '../platform/dataDirectories.ts';
@@ -12,7 +13,7 @@ import { recheckAuthentication } from './authentication.ts';
 interface UploadOptions {
   dataDirectory: string;
   maxBytes: number;
-  tooLargeMessage: string;
+  tooLargeMessage: Message | string;
 }
 
 const MAX_FIELD_COUNT = 20;
@@ -43,9 +44,9 @@ export async function receiveUpload<Result>(
       if (error.code === 'LIMIT_FILE_SIZE') throw sizeError;
       // A failed system call, such as a write to a full disk, is not the client's fault.
       if (error.syscall) throw error;
-      throw new HttpError(400, 'invalidUpload', `The upload could not be read: ${error.message}.`);
+      throw new HttpError(400, 'invalidUpload', createMessage('server:unreadableUpload', { reason: error.message }));
     });
-    if (!request.file) throw new HttpError(400, 'missingFile', 'Send the file as the multipart field "file".');
+    if (!request.file) throw new HttpError(400, 'missingFile', createMessage('server:missingFile'));
     await recheckAuthentication(request);
     const { path, originalname, size } = request.file;
     return await handleFile({ path, fileName: sanitizeText(originalname), byteCount: size });

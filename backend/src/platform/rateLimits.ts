@@ -1,5 +1,7 @@
 import { type RateLimiterAbstract, RateLimiterRes } from 'rate-limiter-flexible';
 
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
+
 import { HttpError } from './HttpError.ts';
 
 const MINUTE_SECONDS = 60;
@@ -36,7 +38,7 @@ export async function consumeAttempt(limiter: RateLimiterAbstract, key: string):
     // A refused attempt tests nothing. Counting it would let a burst of valid sign-ins block the rest of the window.
     await refundAttempt();
     const waitSeconds = Math.ceil(error.msBeforeNext / 1000);
-    const message = `Too many attempts. Try again in ${Math.ceil(waitSeconds / MINUTE_SECONDS)} min.`;
+    const message = createMessage('server:rateLimited', { minutes: Math.ceil(waitSeconds / MINUTE_SECONDS) });
     throw new HttpError(429, 'rateLimited', message, { 'Retry-After': String(waitSeconds) });
   }
 }

@@ -2,6 +2,7 @@ import { type Request, Router } from 'express';
 import { z } from 'zod';
 
 import { accountDeletionSchema, loginSchema, passwordChangeSchema, signupSchema } from '@latvus/domain/api/accounts.ts';
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 
 import { HttpError } from '../platform/HttpError.ts';
 import { createAuthentication, getSession } from '../middleware/authentication.ts';
@@ -25,7 +26,7 @@ function getClientAddress(request: Request): string {
 async function confirmPassword(context: ServerContext, request: Request, password: string): Promise<void> {
   const { email } = getSession(request).user;
   const user = await findUserByPassword(context, { email, password, clientAddress: getClientAddress(request) });
-  if (!user) throw new HttpError(403, 'wrongPassword', 'The password is not correct.');
+  if (!user) throw new HttpError(403, 'wrongPassword', createMessage('server:wrongPassword'));
 }
 
 export function createAuthRoutes(context: ServerContext): Router {
@@ -42,7 +43,7 @@ export function createAuthRoutes(context: ServerContext): Router {
   router.post('/auth/login', parseBody, async (request, response) => {
     const credentials = loginSchema.parse(request.body);
     const user = await findUserByPassword(context, { ...credentials, clientAddress: getClientAddress(request) });
-    if (!user) throw new HttpError(401, 'invalidCredentials', 'The e-mail or password is not correct.');
+    if (!user) throw new HttpError(401, 'invalidCredentials', createMessage('server:invalidCredentials'));
     response.json(await createSession(context, user));
   });
 

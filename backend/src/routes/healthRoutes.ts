@@ -1,5 +1,7 @@
 import { Router } from 'express';
 
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
+
 import { HttpError } from '../platform/HttpError.ts';
 import type { ServerContext } from '../services/serverContext.ts';
 
@@ -7,7 +9,7 @@ export function createHealthRoutes({ repositories, logger }: ServerContext): Rou
   return Router().get('/health', async (_request, response) => {
     await repositories.getDatabaseEpoch().catch((error: unknown) => {
       logger.warn({ err: error }, 'health check failed');
-      throw new HttpError(503, 'unavailable', 'The database does not answer.');
+      throw new HttpError(503, 'unavailable', createMessage('server:databaseUnavailable'));
     });
     response.json({ status: 'ok' });
   });

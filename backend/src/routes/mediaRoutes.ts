@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import { z } from 'zod';
 
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import { MAX_NAME_LENGTH, MAX_PHOTO_BYTES, MAX_PHOTO_MEBIBYTES } from '@latvus/domain/limits.ts';
 
 import { HttpError } from '../platform/HttpError.ts';
@@ -30,7 +31,7 @@ export function createMediaRoutes(context: ServerContext): Router {
   const uploadOptions = {
     dataDirectory: context.settings.dataDirectory,
     maxBytes: MAX_PHOTO_BYTES,
-    tooLargeMessage: `This photo is too large. The limit is ${MAX_PHOTO_MEBIBYTES} MB.`,
+    tooLargeMessage: createMessage('server:photoTooLarge', { maxMebibytes: MAX_PHOTO_MEBIBYTES }),
   };
 
   router.post('/media', async (request, response) => {
@@ -45,7 +46,7 @@ export function createMediaRoutes(context: ServerContext): Router {
   router.get('/media/:key', async (request, response) => {
     const { width } = downloadQuerySchema.parse(request.query);
     const media = await context.repositories.media.findByKey(getMember(request).teamId, request.params.key);
-    if (!media) throw new HttpError(404, 'notFound', 'The photo was not found.');
+    if (!media) throw new HttpError(404, 'notFound', createMessage('server:photoNotFound'));
     const path = context.mediaStore.getFilePath(media);
     const headers = { 'Cache-Control': 'private, max-age=31536000, immutable', 'Content-Type': media.contentType };
     if (width === undefined) return response.sendFile(path, { headers, dotfiles: 'allow' });

@@ -105,4 +105,5 @@ export default {
     ready: 'Ready',
     failed: 'Failed',
   },
+  perUnit: 'per {{unit}}',
 } as const;

@@ -106,4 +106,5 @@ export default {
     ready: 'Valmis',
     failed: 'Epäonnistui',
   },
+  perUnit: '/ {{unit}}',
 } as const;

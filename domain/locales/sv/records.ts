@@ -106,4 +106,5 @@ export default {
     ready: 'Klar',
     failed: 'Misslyckad',
   },
+  perUnit: 'per {{unit}}',
 } as const;

@@ -1,3 +1,5 @@
+import { createMessage, translateMessage } from '../i18n/messages.ts';
+
 export type UnitSystem = 'metric' | 'imperial';
 
 /** Stored values are metric: ha, m, m³, m³/ha and currency per m³. */
@@ -16,8 +18,8 @@ const METRIC_PER_IMPERIAL_UNIT: Record<Quantity, number> = {
 };
 
 const UNIT_LABELS: Record<UnitSystem, Record<Quantity, string>> = {
-  metric: { area: 'ha', length: 'm', volume: 'm³', volumePerArea: 'm³/ha', pricePerVolume: 'per m³' },
-  imperial: { area: 'ac', length: 'ft', volume: 'ft³', volumePerArea: 'ft³/ac', pricePerVolume: 'per ft³' },
+  metric: { area: 'ha', length: 'm', volume: 'm³', volumePerArea: 'm³/ha', pricePerVolume: 'm³' },
+  imperial: { area: 'ac', length: 'ft', volume: 'ft³', volumePerArea: 'ft³/ac', pricePerVolume: 'ft³' },
 };
 
 export function convertToDisplay(value: number, quantity: Quantity, unitSystem: UnitSystem): number {
@@ -29,5 +31,6 @@ export function convertFromDisplay(value: number, quantity: Quantity, unitSystem
 }
 
 export function getUnitLabel(quantity: Quantity, unitSystem: UnitSystem): string {
-  return UNIT_LABELS[unitSystem][quantity];
+  const unit = UNIT_LABELS[unitSystem][quantity];
+  return quantity === 'pricePerVolume' ? translateMessage(createMessage('records:perUnit', { unit })) : unit;
 }

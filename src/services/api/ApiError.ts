@@ -1,4 +1,5 @@
 import type { ErrorResponse } from '@latvus/domain/api/accounts.ts';
+import { translateServerMessage } from '@latvus/domain/i18n/messages.ts';
 
 import { t } from '../../i18n/i18n.ts';
 
@@ -21,8 +22,10 @@ export function createConnectionError(): ApiError {
 
 /** A `body` that is not an ErrorResponse comes from a proxy or a captive portal, or is that of a download. */
 export function createResponseError(status: number, body?: unknown): ApiError {
-  const { code, message } = (body ?? {}) as Partial<ErrorResponse>;
-  if (typeof code === 'string' && typeof message === 'string') return new ApiError(status, code, message);
+  const { code, message, detail } = (body ?? {}) as Partial<ErrorResponse>;
+  if (typeof code === 'string' && typeof message === 'string') {
+return new ApiError(status, code, translateServerMessage(detail, message));
+}
   if (status === 413) return new ApiError(status, 'payloadTooLarge', t('device:errors.payloadTooLarge'));
   return new ApiError(status, 'unexpectedReply', t('device:errors.unexpectedReply', { status }));
 }

@@ -2,9 +2,10 @@ import { sortByNumber } from '@latvus/domain/compartments/sortByNumber.ts';
 import { calculateDamageTotals, type DamageTotal } from '@latvus/domain/damage/damageTotals.ts';
 import { SQUARE_METRES_PER_HECTARE, sumAreaM2 } from '@latvus/domain/geometry/area.ts';
 import { findMarkerPosition } from '@latvus/domain/geometry/labelPosition.ts';
-import { DAMAGE_TYPE_LABELS, type DamageRecord } from '@latvus/domain/records/damageRecord.ts';
-import { formatCount, formatNumber, formatQuantity } from '@latvus/domain/units/format.ts';
+import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
+import { formatNumber, formatQuantity } from '@latvus/domain/units/format.ts';
 
+import { t } from '../../i18n/i18n.ts';
 import { colors } from '../../theme/theme.ts';
 import { formatPosition } from '../../utils/formatPosition.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
@@ -39,9 +40,9 @@ function sumExtents(extents: readonly Extent[]): Extent {
 function renderTotals(totals: readonly DamageTotal[], { compartments, unitSystem }: DamageReport): Html[] {
   type Row = Omit<DamageTotal, 'compartmentId'>;
   const typeColumn: TableColumn<Row> = {
-    heading: 'Type',
+    heading: t('documents:type'),
     kind: 'text',
-    formatCell: (row) => DAMAGE_TYPE_LABELS[row.type],
+    formatCell: (row) => t(`records:damageTypes.${row.type}`),
   };
   const typeRows = [...new Set(totals.map(({ type }) => type))].map((type) => ({
     type,
@@ -50,23 +51,20 @@ function renderTotals(totals: readonly DamageTotal[], { compartments, unitSystem
   const numbersById = new Map<string | null, string>(compartments.map(({ id, number }) => [id, number]));
   const compartmentRows = totals.map((total) => ({
     ...total,
-    number: numbersById.get(total.compartmentId) ?? 'Outside compartments',
+    number: numbersById.get(total.compartmentId) ?? t('documents:damage.outside'),
   }));
   return [
-    renderTable('By type', [{ ...typeColumn, total: 'Total' }, ...createExtentColumns(typeRows, unitSystem)], typeRows),
+    renderTable(t('documents:damage.byType'), [{ ...typeColumn, total: t('documents:total') }, ...createExtentColumns(typeRows, unitSystem)], typeRows),
     renderTable<Row & { number: string }>(
-      'By compartment',
+      t('documents:damage.byCompartment'),
       [
-        { heading: 'Compartment', kind: 'text', formatCell: (row) => row.number, total: 'Total' },
+        { heading: t('documents:compartment'), kind: 'text', formatCell: (row) => row.number, total: t('documents:total') },
         typeColumn,
         ...createExtentColumns(compartmentRows, unitSystem),
       ],
       sortByNumber(compartmentRows),
     ),
-    html`<p class="muted footnote">
-      Volumes are field estimates, divided among compartments by area. Points and tracks have no area. Ground under
-      several records of one type counts once.
-    </p>`,
+    html`<p class="muted footnote">${t('documents:damage.footnote')}</p>`,
   ];
 }
 
@@ -77,24 +75,24 @@ function renderRecord(
 ): Html {
   const compartment = compartments.find(({ id }) => id === record.compartmentId);
   const figures = joinDetails(
-    `severity ${record.severity} of 3`,
-    compartment && `compartment ${compartment.number}`,
+    t('documents:damage.severity', { severity: record.severity }),
+    compartment && t('documents:damage.compartment', { number: compartment.number }),
     record.areaM2 > 0 && formatQuantity(record.areaM2 / SQUARE_METRES_PER_HECTARE, 'area', unitSystem),
     record.damagedVolumeM3 === null
-      ? 'volume not estimated'
+      ? t('documents:damage.noVolume')
       : formatQuantity(record.damagedVolumeM3, 'volume', unitSystem),
   );
   const accuracy = record.accuracyM !== null && `± ${formatQuantity(record.accuracyM, 'length', unitSystem)}`;
   const uris = record.photoKeys.flatMap((key) => photoUris.get(key) ?? []);
   const missingCount = record.photoKeys.length - uris.length;
   return html`<div class="record">
-    <p><b>${index + 1}. ${DAMAGE_TYPE_LABELS[record.type]}</b> · ${figures}</p>
+    <p><b>${index + 1}. ${t(`records:damageTypes.${record.type}`)}</b> · ${figures}</p>
     <p class="muted">
-      ${formatPosition(findMarkerPosition(record.geometry))} ${accuracy} · observed ${formatDateTime(record.observedAt)}
+      ${formatPosition(findMarkerPosition(record.geometry))} ${accuracy} · ${t('documents:damage.observed', { time: formatDateTime(record.observedAt) })}
     </p>
     <p class="note">${record.note}</p>
     ${uris.map((uri) => html`<img src="${uri}" alt="" />`)}
-    ${missingCount > 0 && html`<p class="muted">${formatCount(missingCount, 'photo')} not included in this copy.</p>`}
+    ${missingCount > 0 && html`<p class="muted">${t('documents:damage.omittedPhotos', { count: missingCount })}</p>`}
   </div>`;
 }
 
@@ -103,26 +101,26 @@ export function renderDamageReport(report: DamageReport): string {
   const totals = calculateDamageTotals(records, compartments);
   const { areaM2, volumeM3 } = sumExtents(totals);
   const tiles = {
-    Observations: formatNumber(records.length),
-    'Damaged area': formatQuantity(areaM2 / SQUARE_METRES_PER_HECTARE, 'area', unitSystem),
-    'Damaged volume': formatQuantity(volumeM3, 'volume', unitSystem),
+    [t('documents:damage.observations')]: formatNumber(records.length),
+    [t('documents:damage.area')]: formatQuantity(areaM2 / SQUARE_METRES_PER_HECTARE, 'area', unitSystem),
+    [t('documents:damage.volume')]: formatQuantity(volumeM3, 'volume', unitSystem),
   };
   const features = records.map(({ geometry }, index) => ({ geometry, label: String(index + 1) }));
-  const caption = 'Bold numbers are observations, and grey ones are compartments.';
+  const caption = t('documents:damage.mapCaption');
   return renderDocumentPage({
-    title: 'Damage report',
-    subtitle: 'Field inventory of forest damage',
+    title: t('documents:damage.title'),
+    subtitle: t('documents:damage.subtitle'),
     teamName: report.teamName,
     issuedAt: report.printedAt,
     body: [
       renderFacts(
-        { Property: report.propertyName, Owner: report.ownerName, 'Prepared by': report.authorName },
+        { [t('documents:property')]: report.propertyName, [t('documents:owner')]: report.ownerName, [t('documents:damage.preparedBy')]: report.authorName },
         'plain',
       ),
       renderFacts(tiles, 'tiles'),
       renderDocumentMap({ features, featureColor: colors.error, compartments, caption, unitSystem }),
       renderTotals(totals, report),
-      html`<h2>Observations</h2>`,
+      html`<h2>${t('documents:damage.observations')}</h2>`,
       records.map((record, index) => renderRecord(record, index, report)),
     ],
   });

@@ -1,8 +1,9 @@
+import { getLanguage } from '@latvus/domain/i18n/i18n.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { UnitSystem } from '@latvus/domain/units/units.ts';
 
 import { formatDate } from '../../utils/formatDate.ts';
-import { DOCUMENT_STYLES } from './documentStyles.ts';
+import { renderDocumentStyles } from './documentStyles.ts';
 import { html, type Html, type HtmlValue } from './html.ts';
 
 export interface DocumentContext {
@@ -25,11 +26,11 @@ interface DocumentPage {
 /** Returns a self-contained A4 page. */
 export function renderDocumentPage({ title, subtitle, teamName, issuedAt, body }: DocumentPage): string {
   return html`<!doctype html>
-    <html lang="en">
+    <html lang="${getLanguage()}">
       <head>
         <meta charset="utf-8" />
         <title>${title}</title>
-        ${DOCUMENT_STYLES}
+        ${renderDocumentStyles()}
       </head>
       <body>
         <header>

@@ -6,10 +6,10 @@ import { findMarkerPosition } from '@latvus/domain/geometry/labelPosition.ts';
 import { getRings } from '@latvus/domain/geometry/polygons.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
-import { formatCount } from '@latvus/domain/units/format.ts';
 import type { UnitSystem } from '@latvus/domain/units/units.ts';
 import { clampValue } from '@latvus/domain/utils/clampValue.ts';
 
+import { t } from '../../i18n/i18n.ts';
 import { colors } from '../../theme/theme.ts';
 import { formatPosition } from '../../utils/formatPosition.ts';
 import { calculateScaleBar } from '../../utils/map/scaleBar.ts';
@@ -101,13 +101,13 @@ export function renderDocumentMap({
         ${labels.content} ${renderScaleBar(projection, unitSystem)}
         <g transform="translate(${MAP_WIDTH - 18} 10)">
           <path d="M0 0l6 17l-6 -4l-6 4Z" />
-          <text y="29" text-anchor="middle">N</text>
+          <text y="29" text-anchor="middle">${t('documents:map.north')}</text>
         </g>
       </g>
     </svg>
     <figcaption>
-      ${caption} Map centre: ${formatPosition(projection.center)} (WGS84).
-      ${labels.omittedCount > 0 && `There is no room for ${formatCount(labels.omittedCount, 'number')} at this scale.`}
+      ${caption} ${t('documents:map.center', { position: formatPosition(projection.center) })}
+      ${labels.omittedCount > 0 && t('documents:map.omittedLabels', { count: labels.omittedCount })}
     </figcaption>
   </figure>`;
 }

@@ -1,11 +1,15 @@
+import { t } from '../../i18n/i18n.ts';
 import { colors, tones } from '../../theme/theme.ts';
 import type { Html } from './html.ts';
 
-export const DOCUMENT_STYLES: Html = {
+export function renderDocumentStyles(): Html {
+  // The counters interrupt the CSS string that the text is placed in.
+  const pageNumber = t('documents:pageNumber', { page: "' counter(page) '", pageCount: "' counter(pages) '" });
+  return {
   markup: `<style>
 @page {
   size: A4; margin: 15mm;
-  @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 8pt Arial, sans-serif; color: ${colors.textMuted}; }
+  @bottom-right { content: '${pageNumber}'; font: 8pt Arial, sans-serif; color: ${colors.textMuted}; }
 }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { font: 10pt/1.4 'Helvetica Neue', Roboto, Arial, sans-serif; color: ${colors.text}; overflow-wrap: anywhere; }
@@ -42,3 +46,4 @@ thead th { border-bottom: 1pt solid ${colors.green}; font-size: 8.5pt; letter-sp
 .record img { max-width: 32%; max-height: 150pt; margin: 5pt 1% 0 0; border-radius: 3pt; vertical-align: top; }
 </style>`,
 };
+}

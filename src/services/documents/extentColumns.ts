@@ -2,6 +2,7 @@ import { SQUARE_METRES_PER_HECTARE } from '@latvus/domain/geometry/area.ts';
 import { formatNumber } from '@latvus/domain/units/format.ts';
 import { convertToDisplay, getUnitLabel, type UnitSystem } from '@latvus/domain/units/units.ts';
 
+import { t } from '../../i18n/i18n.ts';
 import type { TableColumn } from './documentLayout.ts';
 
 export interface Extent {
@@ -18,7 +19,7 @@ export function createExtentColumns(rows: readonly Extent[], unitSystem: UnitSys
     const digitCount = !isArea && rows.every((row) => getValue(row).toFixed(2).endsWith('.00')) ? 0 : 2;
     const formatValue = (value: number): string => (value === 0 ? '–' : formatNumber(value, digitCount, digitCount));
     return {
-      heading: `${isArea ? 'Area' : 'Volume'}, ${getUnitLabel(quantity, unitSystem)}`,
+      heading: t(`documents:headings.${quantity}`, { unit: getUnitLabel(quantity, unitSystem) }),
       kind: 'number',
       formatCell: (row) => formatValue(getValue(row)),
       total: formatValue(rows.reduce((sum, row) => sum + getValue(row), 0)),

@@ -3,16 +3,15 @@ import { getCurrentCoverage, type PlanLookup } from '@latvus/domain/proposals/pr
 import { formatProposalReference } from '@latvus/domain/proposals/proposalText.ts';
 import { findProposalWarnings } from '@latvus/domain/proposals/proposalWarnings.ts';
 import { calculateActionValue, calculateTotals } from '@latvus/domain/proposals/totals.ts';
-import { ACTION_TYPE_LABELS } from '@latvus/domain/records/action.ts';
 import {
   type Proposal,
-  PROPOSAL_STATUS_LABELS,
   type ProposalLine,
   SIGNATURE_SIZE,
 } from '@latvus/domain/records/proposal.ts';
 import { formatMoney, formatNumber, formatQuantity, formatQuantityValue } from '@latvus/domain/units/format.ts';
 import { getUnitLabel } from '@latvus/domain/units/units.ts';
 
+import { t } from '../../i18n/i18n.ts';
 import { colors } from '../../theme/theme.ts';
 import { formatDateTime } from '../../utils/formatDate.ts';
 import { type DocumentContext, renderDocumentPage, renderFacts, renderTable } from './documentLayout.ts';
@@ -49,23 +48,23 @@ function renderMap({ lines, getAction, compartments, unitSystem }: ProposalDocum
     label: numbersById.get(id) ?? number,
   }));
   const caption = hasChangedArea
-    ? 'The amber compartments have changed since this proposal was sent. The table gives the areas that it covers.'
-    : 'The amber compartments are in this proposal.';
+    ? t('documents:proposal.changedMapCaption')
+    : t('documents:proposal.mapCaption');
   return renderDocumentMap({ features, featureColor: colors.amber, compartments, caption, unitSystem });
 }
 
 function renderLines({ lines, currency, unitSystem }: ProposalDocument): Html {
   return renderTable<ProposalLine>(
-    'Actions',
+    t('documents:proposal.actions'),
     [
       {
-        heading: 'Compartment',
+        heading: t('documents:compartment'),
         kind: 'text',
         formatCell: (line) => line.compartmentNumbers.join(', ') || '–',
-        total: 'Total',
+        total: t('documents:total'),
       },
-      { heading: 'Action', kind: 'unbroken', formatCell: (line) => ACTION_TYPE_LABELS[line.type] },
-      { heading: 'Year', kind: 'unbroken', formatCell: (line) => line.plannedYear },
+      { heading: t('documents:proposal.action'), kind: 'unbroken', formatCell: (line) => t(`records:actionTypes.${line.type}`) },
+      { heading: t('documents:proposal.year'), kind: 'unbroken', formatCell: (line) => line.plannedYear },
       ...createExtentColumns(lines, unitSystem),
       {
         heading: `${currency} ${getUnitLabel('pricePerVolume', unitSystem)}`,
@@ -73,7 +72,7 @@ function renderLines({ lines, currency, unitSystem }: ProposalDocument): Html {
         formatCell: (line) => formatQuantityValue(line.pricePerM3, 'pricePerVolume', unitSystem),
       },
       {
-        heading: `Value, ${currency}`,
+        heading: t('documents:proposal.value', { currency }),
         kind: 'number',
         formatCell: (line) => formatNumber(calculateActionValue(line), 2, 2),
         total: formatNumber(calculateTotals(lines).totalValue, 2, 2),
@@ -104,13 +103,13 @@ function renderSignatures({ proposal, buyerName, ownerName, teamName }: Proposal
       </div>
       <p>${signature?.signerName || ownerName}</p>
       <p class="muted">
-        ${signature && decidedAt ? `Owner, signed on screen ${formatDateTime(decidedAt)}` : 'Owner’s signature and date'}
+        ${signature && decidedAt ? t('documents:proposal.signedOnScreen', { time: formatDateTime(decidedAt) }) : t('documents:proposal.ownerSignature')}
       </p>
     </div>
     <div>
       <div class="signature-space"></div>
       <p>${buyerName}, ${teamName}</p>
-      <p class="muted">Buyer’s signature and date</p>
+      <p class="muted">${t('documents:proposal.buyerSignature')}</p>
     </div>
   </div>`;
 }
@@ -119,17 +118,17 @@ export function renderProposalDocument(content: ProposalDocument): string {
   const { proposal, lines, compartments, currency, unitSystem } = content;
   const { totalVolumeM3, totalValue } = calculateTotals(lines);
   const totals = {
-    Actions: formatNumber(lines.length),
-    'Total volume': formatQuantity(totalVolumeM3, 'volume', unitSystem),
-    'Total value': formatMoney(totalValue, currency),
+[t('documents:proposal.actions')]: formatNumber(lines.length),
+    [t('documents:proposal.totalVolume')]: formatQuantity(totalVolumeM3, 'volume', unitSystem),
+    [t('documents:proposal.totalValue')]: formatMoney(totalValue, currency),
   };
   return renderDocumentPage({
-    title: 'Proposal',
-    subtitle: `No. ${formatProposalReference(proposal)} · ${PROPOSAL_STATUS_LABELS[proposal.status]}`,
+    title: t('documents:proposal.title'),
+    subtitle: `${t('documents:proposal.number', { reference: formatProposalReference(proposal) })} · ${t(`records:proposalStatuses.${proposal.status}`)}`,
     teamName: content.teamName,
     issuedAt: proposal.sentAt ?? content.printedAt,
     body: [
-      renderFacts({ Property: content.propertyName, Owner: content.ownerName, Buyer: content.buyerName }, 'plain'),
+      renderFacts({ [t('documents:property')]: content.propertyName, [t('documents:owner')]: content.ownerName, [t('documents:proposal.buyer')]: content.buyerName }, 'plain'),
       renderFacts(totals, 'tiles'),
       renderMap(content),
       renderLines(content),
@@ -137,7 +136,7 @@ export function renderProposalDocument(content: ProposalDocument): string {
         (warning) => html`<p class="notice">${warning}</p>`,
       ),
       proposal.note &&
-        html`<h2>Terms</h2>
+        html`<h2>${t('documents:proposal.terms')}</h2>
           <p class="note">${proposal.note}</p>`,
       renderSignatures(content),
     ],

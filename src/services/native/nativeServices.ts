@@ -1,6 +1,7 @@
 import { OfflineManager } from '@maplibre/maplibre-react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomBytes } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
 import { AppState, Linking } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
@@ -25,6 +26,7 @@ export function createNativeServices(configuredApiUrl: string | undefined): Devi
     apiUrl,
     // Hermes has no global crypto for uuid to read.
     createId: () => createUuid({ random: getRandomBytes(16) }),
+    getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
     MapView: NativeMapView,
     clearMapCache: () => OfflineManager.clearAmbientCache().catch(crashReporter.recordError),
     keyValueStore: AsyncStorage,

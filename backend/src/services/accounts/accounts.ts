@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { z } from 'zod';
 
 import type { signupSchema, User } from '@latvus/domain/api/accounts.ts';
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 
 import { HttpError } from '../../platform/HttpError.ts';
 import type { StorageContext } from '../serverContext.ts';
@@ -16,7 +17,7 @@ export async function createAccount(
   const user = { id: randomUUID(), email, displayName: displayName || email.split('@')[0], teamId: null, role: null };
   const isInserted = await repositories.users.insert({ user, passwordHash: await hashPassword(password) });
   if (!isInserted)
-    throw new HttpError(409, 'emailTaken', 'An account with this e-mail already exists. Sign in instead.');
+    throw new HttpError(409, 'emailTaken', createMessage('server:emailTaken'));
   return user;
 }
 

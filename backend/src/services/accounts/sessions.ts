@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { AuthResponse, TokenPair, User } from '@latvus/domain/api/accounts.ts';
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 
 import { addDays } from '../../platform/durations.ts';
 import { HttpError } from '../../platform/HttpError.ts';
@@ -38,7 +39,7 @@ export async function refreshSession(context: ServerContext, refreshToken: strin
     const isRenewed = await context.repositories.sessions.renew(renewal, now);
     if (isRenewed) return signTokenPair(context, { sessionId, generation: generation + 1 });
   }
-  throw new HttpError(401, 'invalidRefreshToken', 'Your session has ended. Sign in again.');
+  throw new HttpError(401, 'invalidRefreshToken', createMessage('server:sessionEnded'));
 }
 
 export async function endSession(context: ServerContext, refreshToken: string): Promise<void> {

@@ -1,5 +1,7 @@
 import sharp from 'sharp';
 
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
+
 import { HttpError } from '../../platform/HttpError.ts';
 
 const PHOTO_FORMATS = new Set(['jpeg', 'png', 'webp']);
@@ -12,7 +14,7 @@ export async function detectPhotoContentType(path: string): Promise<string> {
     .metadata()
     .catch(() => null);
   if (!metadata || !PHOTO_FORMATS.has(metadata.format)) {
-    throw new HttpError(415, 'notImage', 'This file is not a photo. Choose a JPEG, PNG or WebP image.');
+    throw new HttpError(415, 'notImage', createMessage('server:notImage'));
   }
   return `image/${metadata.format}`;
 }
@@ -24,7 +26,7 @@ export async function assertPhotoDecodes(path: string): Promise<void> {
       .raw()
       .toBuffer();
   } catch {
-    throw new HttpError(422, 'corruptImage', 'This photo is incomplete or damaged. Take or copy it again.');
+    throw new HttpError(422, 'corruptImage', createMessage('server:corruptImage'));
   }
 }
 

@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 
 import { HttpError } from '../../platform/HttpError.ts';
@@ -33,9 +34,9 @@ async function findMission(
 ): Promise<FlightMission | undefined> {
   const matches = await records.findAcrossTeams([recordId]);
   const ownMatches = matches.filter((match) => match.teamId === teamId);
-  if (matches.length > 0 && ownMatches.length === 0) throw new HttpError(404, 'notFound', 'The record was not found.');
+  if (matches.length > 0 && ownMatches.length === 0) throw new HttpError(404, 'notFound', createMessage('server:recordNotFound'));
   const mission = ownMatches.find((match) => match.entity === 'flightMission')?.record;
-  if (mission?.deleted) throw new HttpError(404, 'notFound', 'The flight has been deleted.');
+  if (mission?.deleted) throw new HttpError(404, 'notFound', createMessage('server:flightDeleted'));
   return mission;
 }
 
@@ -46,7 +47,7 @@ async function findDuplicate(
 ): Promise<MediaFile | undefined> {
   const stored = await repositories.media.findByKey(media.teamId, media.key);
   if (stored && stored.sha256 !== media.sha256) {
-    throw new HttpError(409, 'keyTaken', 'A different photo has already been uploaded with this key.');
+    throw new HttpError(409, 'keyTaken', createMessage('server:photoKeyTaken'));
   }
   return stored ?? (canUseOtherKey ? repositories.media.findByContent(media) : undefined);
 }

@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
 import type { Invitation, Team, User } from '@latvus/domain/api/accounts.ts';
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import { idSchema } from '@latvus/domain/records/fieldSchemas.ts';
 
 import { addDays } from '../../platform/durations.ts';
@@ -26,7 +27,7 @@ export async function createInvitation(
   invitedBy: string,
 ): Promise<Invitation> {
   const account = await repositories.users.findAccountByEmail(email);
-  if (account?.user.teamId === teamId) throw new HttpError(409, 'alreadyMember', `${email} is already in your team.`);
+  if (account?.user.teamId === teamId) throw new HttpError(409, 'alreadyMember', createMessage('server:alreadyMember', { email }));
   const openInvitation = (await repositories.invitations.listOpen({ teamId, email }, now)).at(0);
   if (openInvitation) return openInvitation;
   const expiresAt = addDays(now, INVITATION_LIFETIME_DAYS);
@@ -45,7 +46,7 @@ export async function createInvitation(
 
 export async function deleteInvitation({ repositories, eventBus, teamId }: TeamTransaction, id: string): Promise<void> {
   const isDeleted = idSchema.safeParse(id).success && (await repositories.invitations.deleteById(teamId, id));
-  if (!isDeleted) throw new HttpError(404, 'notFound', 'The invitation has already been used or revoked.');
+  if (!isDeleted) throw new HttpError(404, 'notFound', createMessage('server:invitationClosed'));
   await eventBus.publish({ type: 'teamChanged', teamId });
 }
 
@@ -66,7 +67,7 @@ export function acceptInvitation(
     const openInvitations = await invitations.listOpen({ email: user.email }, clock.now().toISOString());
     const invitation = openInvitations.find(({ invitationCode }) => invitationCode === code);
     if (!invitation) {
-      const message = `No open invitation for ${user.email} has this code. Check the code and the address with your admin.`;
+      const message = createMessage('server:invalidInvitation', { email: user.email });
       throw new HttpError(404, 'invalidInvitation', message);
     }
     if (user.teamId) {

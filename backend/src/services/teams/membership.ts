@@ -1,4 +1,5 @@
 import type { Role, User } from '@latvus/domain/api/accounts.ts';
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 
 import { HttpError } from '../../platform/HttpError.ts';
 import { deleteTeamFilesJob } from '../maintenanceJobTypes.ts';
@@ -6,7 +7,7 @@ import type { TeamTransaction } from '../teamTransaction.ts';
 
 export class AlreadyInTeamError extends HttpError {
   constructor() {
-    super(409, 'alreadyInTeam', 'You are already in a team. Leave it first.');
+    super(409, 'alreadyInTeam', createMessage('server:alreadyInTeam'));
   }
 }
 
@@ -16,13 +17,13 @@ async function loadMembers(
 ): Promise<{ member: User; colleagues: User[] }> {
   const members = await repositories.users.listByTeam(teamId);
   const member = members.find(({ id }) => id === userId);
-  if (!member) throw new HttpError(404, 'notFound', 'This person is not in your team.');
+  if (!member) throw new HttpError(404, 'notFound', createMessage('server:notInTeam'));
   return { member, colleagues: members.filter(({ id }) => id !== userId) };
 }
 
 function assertAdminRemains(colleagues: User[]): void {
   if (colleagues.some(({ role }) => role === 'admin')) return;
-  throw new HttpError(409, 'lastAdmin', 'A team needs an admin. Make another member an admin first.');
+  throw new HttpError(409, 'lastAdmin', createMessage('server:lastAdmin'));
 }
 
 /** Throws AlreadyInTeamError unless `user` has no team. */
@@ -57,7 +58,7 @@ export async function endMembership(
   if (colleagues.length > 0) {
     assertAdminRemains(colleagues);
   } else if (!canDeleteData && (await repositories.records.listByEntity(teamId, 'property')).length > 0) {
-    const message = 'You are the only member of a team that has properties. Add another admin or delete them first.';
+    const message = createMessage('server:teamNotEmpty');
     throw new HttpError(409, 'teamNotEmpty', message);
   }
   await repositories.users.updateMembership(member, { teamId: null, role: null });

@@ -1,1 +1,6 @@
-export default {} as const;
+export default {
+  language: {
+    title: 'Language',
+    system: 'Same as phone',
+  },
+} as const;

@@ -1,1 +1,6 @@
-export default {} as const;
+export default {
+  language: {
+    title: 'Kieli',
+    system: 'Puhelimen kieli',
+  },
+} as const;

@@ -1,1 +1,6 @@
-export default {} as const;
+export default {
+  language: {
+    title: 'Språk',
+    system: 'Som telefonen',
+  },
+} as const;
