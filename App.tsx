@@ -13,6 +13,7 @@ import { ServicesContext } from './src/hooks/useServices.ts';
 import { RootNavigator } from './src/navigation/RootNavigator.tsx';
 import { PositionMonitor } from './src/services/location/PositionMonitor.ts';
 import { installGlyphs } from './src/services/map/glyphs.ts';
+import { watchLanguage } from './src/store/core/language.ts';
 import { createAppStore } from './src/store/createAppStore.ts';
 import { runBackgroundSync, startApp } from './src/store/session/startApp.ts';
 import { appendTrackFixes } from './src/store/damage/trackRecording.ts';
@@ -25,6 +26,7 @@ export function createApp(services: DeviceServices): ComponentType {
   const store = createAppStore(services);
   const positionMonitor = new PositionMonitor(services.location);
 
+  watchLanguage(store, services);
   services.backgroundTasks.registerSyncHandler(() => store.dispatch(runBackgroundSync()));
   services.location.registerTrackHandler((fixes) => store.dispatch(appendTrackFixes(fixes)));
   services.appLifecycle.addForegroundListener(() => void positionMonitor.restartWatch());

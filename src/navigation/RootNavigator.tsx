@@ -1,4 +1,3 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackHeaderProps } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useEffect } from 'react';
 
@@ -9,7 +8,6 @@ import { useAppDispatch, useAppSelector } from '../store/core/hooks.ts';
 import { reportFailure } from '../store/core/reportFailure.ts';
 import { selectSessionStatus } from '../store/core/sessionSelectors.ts';
 import { resumeTrack } from '../store/damage/trackRecording.ts';
-import { navigationTheme } from '../theme/libraryThemes.ts';
 import { AppHeader } from '../components/AppHeader.tsx';
 import { accountRoutes, signedOutRoutes, teamSetupRoutes } from './routes/accountRoutes.ts';
 import { exchangeRoutes } from './routes/exchangeRoutes.ts';
@@ -19,6 +17,7 @@ import { planRoutes } from './routes/planRoutes.ts';
 import { propertyRoutes } from './routes/propertyRoutes.ts';
 import { StartupScreen } from './StartupScreen.tsx';
 import { TabNavigator } from './TabNavigator.tsx';
+import { TranslatedNavigationContainer } from './TranslatedNavigationContainer.tsx';
 import type { RouteTable, StackParams } from './types.ts';
 
 const Stack = createNativeStackNavigator();
@@ -70,13 +69,13 @@ export function RootNavigator(): ReactElement {
 
   if (status === 'loading') return <StartupScreen />;
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <TranslatedNavigationContainer>
       <Stack.Navigator screenOptions={{ header: renderHeader }}>
         {Object.entries(ROUTES_BY_STATUS[status]).map(([name, { component, ...options }]) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType} options={options} />
         ))}
       </Stack.Navigator>
       {status === 'ready' && <SyncAlerts />}
-    </NavigationContainer>
+    </TranslatedNavigationContainer>
   );
 }

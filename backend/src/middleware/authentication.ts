@@ -22,7 +22,9 @@ interface Authentication {
 const authenticationsByRequest = new WeakMap<IncomingMessage, Authentication>();
 
 function createAuthenticationError(): HttpError {
-  return new HttpError(401, 'unauthenticated', createMessage('server:signInRequired'), { 'WWW-Authenticate': 'Bearer' });
+  return new HttpError(401, 'unauthenticated', createMessage('server:signInRequired'), {
+    'WWW-Authenticate': 'Bearer',
+  });
 }
 
 /** Reads the user from the database on every request, so that removal and sign-out take effect at once. */

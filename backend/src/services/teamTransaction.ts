@@ -1,5 +1,6 @@
 import pLimit, { type LimitFunction } from 'p-limit';
 
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import type { EntityRecord } from '@latvus/domain/records/entities.ts';
 
 import { HttpError } from '../platform/HttpError.ts';
@@ -24,7 +25,7 @@ export interface TeamTransaction extends Transaction {
 
 export class TeamNotFoundError extends HttpError {
   constructor() {
-    super(403, 'notTeamMember', 'Create or join a team first.');
+    super(403, 'notTeamMember', createMessage('server:notTeamMember'));
   }
 }
 

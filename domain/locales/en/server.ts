@@ -31,4 +31,5 @@ export default {
   alreadyMember: '{{email}} is already in your team.',
   invalidInvitation: 'No open invitation for {{email}} has this code. Check the code and the address with your admin.',
   photoTooLarge: 'This photo is too large. The limit is {{maxMebibytes}} MB.',
+  notTeamMember: 'Create or join a team first.',
 } as const;

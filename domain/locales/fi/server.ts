@@ -32,4 +32,5 @@ export default {
   invalidInvitation:
     'Osoitteelle {{email}} ei ole avointa kutsua tällä koodilla. Tarkista koodi ja osoite ylläpitäjältä.',
   photoTooLarge: 'Kuva on liian suuri. Raja on {{maxMebibytes}} Mt.',
+  notTeamMember: 'Luo ensin tiimi tai liity tiimiin.',
 } as const;

@@ -33,4 +33,5 @@ export default {
   invalidInvitation:
     'Ingen öppen inbjudan till {{email}} har den här koden. Kontrollera koden och adressen med din administratör.',
   photoTooLarge: 'Fotot är för stort. Gränsen är {{maxMebibytes}} MB.',
+  notTeamMember: 'Skapa eller gå med i ett team först.',
 } as const;

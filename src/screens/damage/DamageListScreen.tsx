@@ -7,6 +7,7 @@ import { formatCount } from '@latvus/domain/units/format.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { CardList } from '../../components/CardList.tsx';
+import { DocumentLanguageRow } from '../../components/DocumentLanguageRow.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { FigureGrid, FigureTile } from '../../components/FigureTile.tsx';
 import { FilterChips } from '../../components/FilterChips.tsx';
@@ -85,11 +86,13 @@ export function DamageListScreen({ route }: ScreenProps<'DamageList'>): ReactEle
     <Screen
       isScrollable={false}
       footer={
-        <AppButton
-          label={matches.length < records.length ? 'Share report of all damage' : 'Share damage report'}
-          icon="file-pdf-box"
-          onPress={shareReport}
-        />
+        <DocumentLanguageRow propertyId={propertyId}>
+          <AppButton
+            label={matches.length < records.length ? 'Share report of all damage' : 'Share damage report'}
+            icon="file-pdf-box"
+            onPress={shareReport}
+          />
+        </DocumentLanguageRow>
       }
     >
       <CardList

@@ -4,6 +4,7 @@ import type { Proposal } from '@latvus/domain/records/proposal.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { CardList } from '../../components/CardList.tsx';
+import { DocumentLanguageRow } from '../../components/DocumentLanguageRow.tsx';
 import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useEditingHint } from '../../hooks/useEditingHint.ts';
@@ -41,7 +42,9 @@ function ProposalDetails({ proposal }: { proposal: Proposal }): ReactElement {
     <Screen
       isScrollable={false}
       footer={
-        <AppButton label="Share PDF" icon="share-variant" isDisabled={inputs.lines.length === 0} onPress={sharePdf} />
+        <DocumentLanguageRow propertyId={proposal.propertyId}>
+          <AppButton label="Share PDF" icon="share-variant" isDisabled={inputs.lines.length === 0} onPress={sharePdf} />
+        </DocumentLanguageRow>
       }
     >
       <CardList

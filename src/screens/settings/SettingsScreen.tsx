@@ -18,6 +18,7 @@ import { signOut } from '../../store/session/sessionThunks.ts';
 import { selectUnsentCount } from '../../store/records/syncSelectors.ts';
 import { spacing } from '../../theme/theme.ts';
 import { OfflineMapsSection } from '../layers/OfflineMapsSection.tsx';
+import { LanguageSection } from './LanguageSection.tsx';
 
 export function SettingsScreen(): ReactElement | null {
   const store = useAppStore();
@@ -55,6 +56,7 @@ export function SettingsScreen(): ReactElement | null {
         value={unitSystem}
         onChange={setUnitSystem}
       />
+      <LanguageSection />
       <OfflineMapsSection />
       <SectionTitle>{t('accounts:settings.work')}</SectionTitle>
       <View style={styles.cards}>

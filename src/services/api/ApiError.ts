@@ -24,8 +24,8 @@ export function createConnectionError(): ApiError {
 export function createResponseError(status: number, body?: unknown): ApiError {
   const { code, message, detail } = (body ?? {}) as Partial<ErrorResponse>;
   if (typeof code === 'string' && typeof message === 'string') {
-return new ApiError(status, code, translateServerMessage(detail, message));
-}
+    return new ApiError(status, code, translateServerMessage(detail, message));
+  }
   if (status === 413) return new ApiError(status, 'payloadTooLarge', t('device:errors.payloadTooLarge'));
   return new ApiError(status, 'unexpectedReply', t('device:errors.unexpectedReply', { status }));
 }

@@ -54,11 +54,20 @@ function renderTotals(totals: readonly DamageTotal[], { compartments, unitSystem
     number: numbersById.get(total.compartmentId) ?? t('documents:damage.outside'),
   }));
   return [
-    renderTable(t('documents:damage.byType'), [{ ...typeColumn, total: t('documents:total') }, ...createExtentColumns(typeRows, unitSystem)], typeRows),
+    renderTable(
+      t('documents:damage.byType'),
+      [{ ...typeColumn, total: t('documents:total') }, ...createExtentColumns(typeRows, unitSystem)],
+      typeRows,
+    ),
     renderTable<Row & { number: string }>(
       t('documents:damage.byCompartment'),
       [
-        { heading: t('documents:compartment'), kind: 'text', formatCell: (row) => row.number, total: t('documents:total') },
+        {
+          heading: t('documents:compartment'),
+          kind: 'text',
+          formatCell: (row) => row.number,
+          total: t('documents:total'),
+        },
         typeColumn,
         ...createExtentColumns(compartmentRows, unitSystem),
       ],
@@ -88,7 +97,8 @@ function renderRecord(
   return html`<div class="record">
     <p><b>${index + 1}. ${t(`records:damageTypes.${record.type}`)}</b> · ${figures}</p>
     <p class="muted">
-      ${formatPosition(findMarkerPosition(record.geometry))} ${accuracy} · ${t('documents:damage.observed', { time: formatDateTime(record.observedAt) })}
+      ${formatPosition(findMarkerPosition(record.geometry))} ${accuracy} ·
+      ${t('documents:damage.observed', { time: formatDateTime(record.observedAt) })}
     </p>
     <p class="note">${record.note}</p>
     ${uris.map((uri) => html`<img src="${uri}" alt="" />`)}
@@ -114,7 +124,11 @@ export function renderDamageReport(report: DamageReport): string {
     issuedAt: report.printedAt,
     body: [
       renderFacts(
-        { [t('documents:property')]: report.propertyName, [t('documents:owner')]: report.ownerName, [t('documents:damage.preparedBy')]: report.authorName },
+        {
+          [t('documents:property')]: report.propertyName,
+          [t('documents:owner')]: report.ownerName,
+          [t('documents:damage.preparedBy')]: report.authorName,
+        },
         'plain',
       ),
       renderFacts(tiles, 'tiles'),

@@ -6,7 +6,7 @@ export function renderDocumentStyles(): Html {
   // The counters interrupt the CSS string that the text is placed in.
   const pageNumber = t('documents:pageNumber', { page: "' counter(page) '", pageCount: "' counter(pages) '" });
   return {
-  markup: `<style>
+    markup: `<style>
 @page {
   size: A4; margin: 15mm;
   @bottom-right { content: '${pageNumber}'; font: 8pt Arial, sans-serif; color: ${colors.textMuted}; }
@@ -45,5 +45,5 @@ thead th { border-bottom: 1pt solid ${colors.green}; font-size: 8.5pt; letter-sp
 .record { padding: 7pt 0; border-bottom: 0.5pt solid ${colors.separator}; break-inside: avoid; }
 .record img { max-width: 32%; max-height: 150pt; margin: 5pt 1% 0 0; border-radius: 3pt; vertical-align: top; }
 </style>`,
-};
+  };
 }

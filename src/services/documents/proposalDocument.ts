@@ -3,11 +3,7 @@ import { getCurrentCoverage, type PlanLookup } from '@latvus/domain/proposals/pr
 import { formatProposalReference } from '@latvus/domain/proposals/proposalText.ts';
 import { findProposalWarnings } from '@latvus/domain/proposals/proposalWarnings.ts';
 import { calculateActionValue, calculateTotals } from '@latvus/domain/proposals/totals.ts';
-import {
-  type Proposal,
-  type ProposalLine,
-  SIGNATURE_SIZE,
-} from '@latvus/domain/records/proposal.ts';
+import { type Proposal, type ProposalLine, SIGNATURE_SIZE } from '@latvus/domain/records/proposal.ts';
 import { formatMoney, formatNumber, formatQuantity, formatQuantityValue } from '@latvus/domain/units/format.ts';
 import { getUnitLabel } from '@latvus/domain/units/units.ts';
 
@@ -47,9 +43,7 @@ function renderMap({ lines, getAction, compartments, unitSystem }: ProposalDocum
     geometry,
     label: numbersById.get(id) ?? number,
   }));
-  const caption = hasChangedArea
-    ? t('documents:proposal.changedMapCaption')
-    : t('documents:proposal.mapCaption');
+  const caption = hasChangedArea ? t('documents:proposal.changedMapCaption') : t('documents:proposal.mapCaption');
   return renderDocumentMap({ features, featureColor: colors.amber, compartments, caption, unitSystem });
 }
 
@@ -63,7 +57,11 @@ function renderLines({ lines, currency, unitSystem }: ProposalDocument): Html {
         formatCell: (line) => line.compartmentNumbers.join(', ') || '–',
         total: t('documents:total'),
       },
-      { heading: t('documents:proposal.action'), kind: 'unbroken', formatCell: (line) => t(`records:actionTypes.${line.type}`) },
+      {
+        heading: t('documents:proposal.action'),
+        kind: 'unbroken',
+        formatCell: (line) => t(`records:actionTypes.${line.type}`),
+      },
       { heading: t('documents:proposal.year'), kind: 'unbroken', formatCell: (line) => line.plannedYear },
       ...createExtentColumns(lines, unitSystem),
       {
@@ -118,7 +116,7 @@ export function renderProposalDocument(content: ProposalDocument): string {
   const { proposal, lines, compartments, currency, unitSystem } = content;
   const { totalVolumeM3, totalValue } = calculateTotals(lines);
   const totals = {
-[t('documents:proposal.actions')]: formatNumber(lines.length),
+    [t('documents:proposal.actions')]: formatNumber(lines.length),
     [t('documents:proposal.totalVolume')]: formatQuantity(totalVolumeM3, 'volume', unitSystem),
     [t('documents:proposal.totalValue')]: formatMoney(totalValue, currency),
   };
@@ -128,7 +126,14 @@ export function renderProposalDocument(content: ProposalDocument): string {
     teamName: content.teamName,
     issuedAt: proposal.sentAt ?? content.printedAt,
     body: [
-      renderFacts({ [t('documents:property')]: content.propertyName, [t('documents:owner')]: content.ownerName, [t('documents:proposal.buyer')]: content.buyerName }, 'plain'),
+      renderFacts(
+        {
+          [t('documents:property')]: content.propertyName,
+          [t('documents:owner')]: content.ownerName,
+          [t('documents:proposal.buyer')]: content.buyerName,
+        },
+        'plain',
+      ),
       renderFacts(totals, 'tiles'),
       renderMap(content),
       renderLines(content),

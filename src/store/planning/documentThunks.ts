@@ -1,12 +1,15 @@
+import { runInLanguage } from '@latvus/domain/i18n/i18n.ts';
 import { getProposalLines } from '@latvus/domain/proposals/proposalLines.ts';
 import { formatProposalReference } from '@latvus/domain/proposals/proposalText.ts';
 import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
 
+import { t } from '../../i18n/i18n.ts';
 import { renderDamageReport } from '../../services/documents/damageReport.ts';
 import type { DocumentContext } from '../../services/documents/documentLayout.ts';
 import { renderProposalDocument } from '../../services/documents/proposalDocument.ts';
 import { createFileName } from '../../utils/fileName.ts';
 import { selectCurrentTime } from '../core/clockSelectors.ts';
+import { selectDocumentLanguage } from '../core/language.ts';
 import { loadPhotoPath } from '../media/photoThunks.ts';
 import { selectCompartments, selectPlanLookup, selectProposalParties } from './planSelectors.ts';
 import { unitSystemPreference } from '../core/preferences.ts';
@@ -30,23 +33,35 @@ function readDocumentContext(state: RootState, propertyId: string): DocumentCont
   };
 }
 
-export function shareProposal(proposalId: string): AppThunk {
+/** Shares the page that `render` returns, as a PDF in the property's document language. */
+function shareDocument(
+  propertyId: string,
+  render: (context: DocumentContext) => { title: string; page: string },
+): AppThunk {
   return async (_dispatch, getState, { services }) => {
+    const context = readDocumentContext(getState(), propertyId);
+    const { title, page } = runInLanguage(selectDocumentLanguage(getState(), propertyId), () => render(context));
+    await services.documents.sharePdf(page, createFileName(`${title} ${context.propertyName}`, 'pdf'));
+  };
+}
+
+export function shareProposal(proposalId: string): AppThunk {
+  return async (dispatch, getState) => {
     const state = getState();
     const proposal = selectRecord(state, 'proposal', proposalId);
     if (!proposal) return;
-    const context = readDocumentContext(state, proposal.propertyId);
     const lookup = selectPlanLookup(state, proposal.propertyId);
-    const page = renderProposalDocument({
-      ...context,
-      ...selectProposalParties(state, proposal),
-      proposal,
-      lines: getProposalLines(proposal, lookup),
-      getAction: lookup.getAction,
-    });
-    await services.documents.sharePdf(
-      page,
-      createFileName(`Proposal ${formatProposalReference(proposal)} ${context.propertyName}`, 'pdf'),
+    await dispatch(
+      shareDocument(proposal.propertyId, (context) => ({
+        title: `${t('documents:proposal.title')} ${formatProposalReference(proposal)}`,
+        page: renderProposalDocument({
+          ...context,
+          ...selectProposalParties(state, proposal),
+          proposal,
+          lines: getProposalLines(proposal, lookup),
+          getAction: lookup.getAction,
+        }),
+      })),
     );
   };
 }
@@ -75,11 +90,14 @@ export function shareDamageReport(propertyId: string): AppThunk<Promise<{ omitte
         .catch(() => null);
       if (uri) photoUris.set(key, uri);
     }
-    const context = readDocumentContext(state, propertyId);
     const ownerName = selectRecord(state, 'property', propertyId)?.ownerName ?? '';
     const authorName = selectUser(state)?.displayName ?? '';
-    const page = renderDamageReport({ ...context, records, photoUris, ownerName, authorName });
-    await services.documents.sharePdf(page, createFileName(`Damage report ${context.propertyName}`, 'pdf'));
+    await dispatch(
+      shareDocument(propertyId, (context) => ({
+        title: t('documents:damage.title'),
+        page: renderDamageReport({ ...context, records, photoUris, ownerName, authorName }),
+      })),
+    );
     return { omittedPhotoCount: photoKeys.filter((key) => !photoUris.has(key)).length };
   };
 }

@@ -16,8 +16,7 @@ export async function createAccount(
 ): Promise<User> {
   const user = { id: randomUUID(), email, displayName: displayName || email.split('@')[0], teamId: null, role: null };
   const isInserted = await repositories.users.insert({ user, passwordHash: await hashPassword(password) });
-  if (!isInserted)
-    throw new HttpError(409, 'emailTaken', createMessage('server:emailTaken'));
+  if (!isInserted) throw new HttpError(409, 'emailTaken', createMessage('server:emailTaken'));
   return user;
 }
 

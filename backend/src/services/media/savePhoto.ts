@@ -34,7 +34,8 @@ async function findMission(
 ): Promise<FlightMission | undefined> {
   const matches = await records.findAcrossTeams([recordId]);
   const ownMatches = matches.filter((match) => match.teamId === teamId);
-  if (matches.length > 0 && ownMatches.length === 0) throw new HttpError(404, 'notFound', createMessage('server:recordNotFound'));
+  if (matches.length > 0 && ownMatches.length === 0)
+    throw new HttpError(404, 'notFound', createMessage('server:recordNotFound'));
   const mission = ownMatches.find((match) => match.entity === 'flightMission')?.record;
   if (mission?.deleted) throw new HttpError(404, 'notFound', createMessage('server:flightDeleted'));
   return mission;

@@ -27,7 +27,8 @@ export async function createInvitation(
   invitedBy: string,
 ): Promise<Invitation> {
   const account = await repositories.users.findAccountByEmail(email);
-  if (account?.user.teamId === teamId) throw new HttpError(409, 'alreadyMember', createMessage('server:alreadyMember', { email }));
+  if (account?.user.teamId === teamId)
+    throw new HttpError(409, 'alreadyMember', createMessage('server:alreadyMember', { email }));
   const openInvitation = (await repositories.invitations.listOpen({ teamId, email }, now)).at(0);
   if (openInvitation) return openInvitation;
   const expiresAt = addDays(now, INVITATION_LIFETIME_DAYS);

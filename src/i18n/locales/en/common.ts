@@ -20,4 +20,6 @@ export default {
   compartmentCount_other: '{{count, number}} compartments',
   photoCount_one: '{{count, number}} photo',
   photoCount_other: '{{count, number}} photos',
+  language: 'Language',
+  systemLanguage: 'Same as phone',
 } as const;

@@ -1,6 +1,1 @@
-export default {
-  language: {
-    title: 'Language',
-    system: 'Same as phone',
-  },
-} as const;
+export default {} as const;

@@ -20,4 +20,6 @@ export default {
   compartmentCount_other: '{{count, number}} kuviota',
   photoCount_one: '{{count, number}} kuva',
   photoCount_other: '{{count, number}} kuvaa',
+  language: 'Kieli',
+  systemLanguage: 'Puhelimen kieli',
 } as const;

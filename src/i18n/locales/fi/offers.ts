@@ -1,6 +1,1 @@
-export default {
-  language: {
-    title: 'Kieli',
-    system: 'Puhelimen kieli',
-  },
-} as const;
+export default {} as const;

@@ -20,4 +20,6 @@ export default {
   compartmentCount_other: '{{count, number}} avdelningar',
   photoCount_one: '{{count, number}} foto',
   photoCount_other: '{{count, number}} foton',
+  language: 'Språk',
+  systemLanguage: 'Som telefonen',
 } as const;

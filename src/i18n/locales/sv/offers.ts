@@ -1,6 +1,1 @@
-export default {
-  language: {
-    title: 'Språk',
-    system: 'Som telefonen',
-  },
-} as const;
+export default {} as const;
