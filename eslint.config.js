@@ -6,6 +6,16 @@ import { createImportRules } from './eslint.imports.js';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', 'bench/**'];
 
+const DEVICE_TIME = {
+  selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
+  message: 'Use the corrected clock: clock.now(), useClock or selectCurrentTime.',
+};
+const DIRECT_SAVE = { selector: 'ImportSpecifier[imported.name="saveRecords"]', message: 'Dispatch a feature thunk.' };
+
+function restrictSyntax(files, restrictions) {
+  return { files, ignores: TEST_FILES, rules: { 'no-restricted-syntax': ['error', ...restrictions] } };
+}
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -60,5 +70,7 @@ export default defineConfig(
     },
   },
   { files: ['**/locales/**'], rules: { 'max-lines': 'off' } },
+  restrictSyntax(['src/**'], [DEVICE_TIME]),
+  restrictSyntax(['src/{navigation,screens,components,hooks}/**'], [DEVICE_TIME, DIRECT_SAVE]),
   createImportRules(TEST_FILES),
 );

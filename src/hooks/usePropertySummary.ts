@@ -1,6 +1,6 @@
 import type { Property } from '@latvus/domain/records/property.ts';
-import { formatCount } from '@latvus/domain/units/format.ts';
 
+import { t } from '../i18n/i18n.ts';
 import { useAppSelector } from '../store/core/hooks.ts';
 import { selectPropertyAreaHa } from '../store/compartments/propertySelectors.ts';
 import { selectPropertyRecords } from '../store/records/recordSelectors.ts';
@@ -11,5 +11,5 @@ export function usePropertySummary(property: Property): string {
   const { formatQuantity } = useUnits();
   const compartmentCount = useAppSelector((state) => selectPropertyRecords(state, 'compartment', property.id).length);
   const areaHa = useAppSelector((state) => selectPropertyAreaHa(state, property));
-  return `${formatCount(compartmentCount, 'compartment')} · ${formatQuantity(areaHa, 'area')}`;
+  return `${t('common:compartmentCount', { count: compartmentCount })} · ${formatQuantity(areaHa, 'area')}`;
 }
