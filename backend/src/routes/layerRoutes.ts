@@ -56,7 +56,7 @@ export function createLayerRoutes(context: ServerContext): Router {
     const layer = await records.findById(teamId, 'mapLayer', request.params.id);
     if (!layer || layer.deleted) throw createLayerNotFoundError();
     const { id: layerId, kind, name } = layer;
-    response.json({ layerId, kind, name, state: 'ready', progressPct: 100, errorMessage: null });
+    response.json({ layerId, kind, name, state: 'ready', progressPct: 100, errorMessage: null, errorDetail: null });
   });
 
   router.delete('/layers/:id', async (request, response) => {

@@ -1,5 +1,7 @@
 import { type Request, Router } from 'express';
 
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
+
 import { HttpError } from '../platform/HttpError.ts';
 import { getMember } from '../middleware/authentication.ts';
 import { GEOTIFF_FILE_NAME } from '../processing/orthophoto/outputFiles.ts';
@@ -28,7 +30,7 @@ export function createMissionRoutes(context: ServerContext): Router {
     const { teamId } = getMember(request);
     const { orthophotoKey, processingReport } = await getMission(repositories, getMissionKey(request));
     const layer = orthophotoKey && (await repositories.records.findById(teamId, 'mapLayer', orthophotoKey));
-    if (!layer) throw new HttpError(404, 'notFound', 'This flight has no orthophoto yet.');
+    if (!layer) throw new HttpError(404, 'notFound', createMessage('flightRules:noOrthophoto'));
     const root = getVersionDirectory(settings.dataDirectory, {
       teamId,
       layerId: layer.id,

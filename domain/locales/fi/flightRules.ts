@@ -1,1 +1,51 @@
-export default {} as const;
+export default {
+  warnings: {
+    nearTreetops: 'Törmäysvaara: drooni lentää lähellä latvoja eikä seuraa nousevaa maastoa. Lennä korkeammalla.',
+    belowTreetops: 'Törmäysvaara: drooni lentää latvojen alapuolella. Lennä korkeammalla.',
+    lowTreetopOverlap:
+      'Sulkeutuneen metsän kuvat eivät ehkä kohdistu, jos pituuspeitto latvoissa on alle {{frontPct}} % tai sivupeitto alle {{sidePct}} %. Lennä korkeammalla tai lisää peittoa.',
+    tooFewPhotos_one:
+      'Lennolla otetaan {{count, number}} kuva, ja ortokuva tarvitsee vähintään {{minCount}}. Laajenna aluetta tai lisää peittoa.',
+    tooFewPhotos_other:
+      'Lennolla otetaan {{count, number}} kuvaa, ja ortokuva tarvitsee vähintään {{minCount}}. Laajenna aluetta tai lisää peittoa.',
+    tooManyPhotos:
+      'Yhteen lentoon voi tuoda enintään {{maxCount, number}} kuvaa. Lennä korkeammalla tai jaa alue useaan lentoon.',
+    cameraTooSlow:
+      'Kuva tarvitaan {{periodS}} s:n välein, ja moni kamera tarvitsee {{minPeriodS}} s. Lennä korkeammalla tai pienennä pituuspeittoa.',
+  },
+  areaTooLarge: 'Yksi lento voi kattaa enintään {{maxAreaHa}} ha. Valitse pienempi alue.',
+  tooManyWaypoints: 'Lento vaatii liian monta käännöstä. Lennä korkeammalla tai valitse yksinkertaisempi alue.',
+  filePart: '{{number}} ({{totalCount}})',
+  location: {
+    missing: 'Kuvassa ei ole GPS-sijaintia.',
+    zeroed: 'Kuvan GPS-sijainti on tyhjä: droonilla ei ollut paikannusta, tai puhelin piilotti sijainnin.',
+    outOfRange: 'Kuvan GPS-sijainti ei ole maapallolla.',
+  },
+  photo: {
+    damaged: 'Kuva on katkennut tai vioittunut. Kopioi se uudelleen droonin muistikortilta.',
+    notJpeg: 'Tiedosto ei ole JPEG-kuva.',
+    tooManyPixels: 'Kuva on suurempi kuin {{maxMegapixels}} megapikseliä.',
+  },
+  scatteredPositions:
+    'Kuvien GPS-sijainnit ovat väärin tai liian kaukana toisistaan ollakseen yhdeltä lennolta. Tuo kunkin lennon kuvat omaan lentoonsa.',
+  quality: {
+    tooFewMatches:
+      'Liian harvassa kuvassa on yhteisiä yksityiskohtia, mikä on tavallista sulkeutuneen latvuston, veden ja lumen yllä. Lennä uudelleen tyynellä 110–120 m:n korkeudessa, kamera suoraan alas, 85 %:n pituuspeitolla ja 75 %:n sivupeitolla.',
+    inconsistentGeometry:
+      'Kuvat limittyvät mutta eivät sovi yhteen. Syynä on nopea lento, kameran tärinä tai puiden huojunta. Lennä uudelleen hitaammin, tyynellä ja 110–120 m:n korkeudessa.',
+    inconsistentGps:
+      'Kuvien GPS-sijainnit eivät vastaa kuvien sisältöä. Odota hyvää paikannusta ennen nousua, suuntaa kamera suoraan alas ja tuo alkuperäiset tiedostot.',
+  },
+  serverFailure:
+    'Palvelin ei saanut käsittelyä valmiiksi. Kuvasi ovat tallessa: yritä uudelleen. Jos se ei auta, pyydä palvelimen ylläpitäjää tarkistamaan levytila ja muisti.',
+  notFound: 'Lentoa ei löytynyt.',
+  noOrthophoto: 'Tällä lennolla ei ole vielä ortokuvaa.',
+  processing: 'Lentoa käsitellään. Lisää kuvia, kun käsittely on valmis.',
+  tooManyPhotos: 'Lennossa voi olla enintään {{maxCount, number}} kuvaa. Tuo loput toiseen lentoon.',
+  tooFewPhotos: 'Lento tarvitsee vähintään {{minCount}} kuvaa, joissa on GPS-sijainti. Tässä niitä on {{photoCount}}.',
+  layerName: {
+    approximate: 'Likimääräinen kuvamosaiikki',
+    named: 'Ortokuva: {{name}}',
+    unnamed: 'Ortokuva',
+  },
+} as const;

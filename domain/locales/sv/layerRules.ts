@@ -1,1 +1,40 @@
-export default {} as const;
+export default {
+  file: {
+    damaged: 'Filen är avkortad eller skadad. Ladda ned eller exportera den igen.',
+    colorImage: 'Filen är en färgbild, inte höjddata. Trädhöjd kräver en GeoTIFF med ett band och höjder i meter.',
+    compression: 'TIFF-komprimering {{compression}} stöds inte. Spara filen med Deflate.',
+    dataType: 'Filens datatyp stöds inte. Spara den som Byte eller Float32.',
+    blockTooLarge: 'Filen är komprimerad i delar på över 256 MB. Spara den som en GeoTIFF med rutor.',
+    tooManyPixels: 'Ett raster kan ha högst 4 miljarder pixlar och en miljon per sida. Dela upp det i kartblad.',
+    coordinateMismatch: 'Filens koordinater passar inte dess koordinatsystem. Ange rätt system i ett GIS-program.',
+    unknownCoordinateSystem: 'Filens koordinatsystem är lokalt eller okänt. Ange ett standardsystem i ett GIS-program.',
+    antimeridian: 'Rastret korsar den 180:e meridianen. Dela det där och lägg till båda delarna.',
+    pixelsTooSmall: 'Filens pixlar är under 1 cm breda. Kontrollera koordinatsystemet eller sampla om filen.',
+    notGeoreferenced:
+      'Filen saknar koordinatsystem eller läge. Exportera den från ett GIS-program som en GeoTIFF med båda.',
+    colorSpace: 'Filens färgrymd stöds inte. Spara den som RGB.',
+    tooManyTiles: 'Ett kartlager kan ha högst 2 miljoner kartrutor. Dela upp filen i kartblad och lägg till dem.',
+    diskFull: 'Servern har för lite ledigt diskutrymme för det här kartlagret.',
+    emptyArchive: 'Arkivet har inga kartrutor.',
+    emptyRaster: 'Alla pixlar i filen är tomma.',
+    unknownFormat: 'Filen är inte en GeoTIFF-, MBTiles- eller PMTiles-fil.',
+    notHeights:
+      'Filen innehåller bilder eller kartrutor, inte höjder. Trädhöjd kräver ett trädhöjdsraster som GeoTIFF.',
+    bareImage: 'En PNG- eller JPEG-bild har inget koordinatsystem. Exportera kartan som GeoTIFF.',
+    unknownDatabase: 'Databasen är inte en MBTiles-fil. Exportera först ett GeoPackage-raster som GeoTIFF.',
+    vectorTiles: 'Arkivet innehåller vektorrutor. Använd rasterrutor: PNG, JPEG eller WebP.',
+    implausibleHeights:
+      'Filen har värden upp till {{maxValue}}, vilket inte är trädhöjder i meter. Använd ett trädhöjdsraster i meter över marken.',
+  },
+  serverFailure: 'Servern kunde inte bearbeta filen. Försök igen senare.',
+  notFound: 'Kartlagret har ersatts eller tagits bort.',
+  sharedLayer: 'Bara serverns driftansvarige kan ändra ett gemensamt kartlager.',
+  missionLayer: 'Ett ortofoto hör till sin flygning. Radera flygningen för att ta bort det.',
+  kindMismatch: 'Ett kartlager kan bara ersättas med ett av samma typ.',
+  fileTooLarge: 'En kartlagerfil kan vara högst 4 GB. Dela upp den i kartblad och lägg till dem.',
+  invalidKind: 'Typen måste vara basemap, satellite eller treeHeight.',
+  invalidDate: 'Skriv datumet som år-månad-dag, till exempel 2024-06-15.',
+  futureDate: 'Datumet kan inte ligga i framtiden.',
+  missingScanDate: 'Ett trädhöjdslager behöver skanningens datum.',
+  attribution: 'Källangivelse',
+} as const;

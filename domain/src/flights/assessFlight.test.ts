@@ -10,6 +10,7 @@ import {
   DENSEST_SETTINGS,
   TYPICAL_SETTINGS,
 } from './test/flightAreas.ts';
+import { translateMessage } from '../i18n/messages.ts';
 
 test('80 m at 75/65% is 64/49% over 25 m trees', () => {
   const assessment = assessFlight(planFlight(createSquare(10), TYPICAL_SETTINGS), 25);
@@ -31,7 +32,7 @@ test.each([
 test('reports no overlap when the trees are taller than the altitude', () => {
   const assessment = assessFlight(planFlight(createSquare(1), DENSEST_SETTINGS), 34);
   expect(assessment).toMatchObject({ clearanceM: -4, treetopFrontOverlapPct: 0, treetopSideOverlapPct: 0 });
-  expect(assessment.warnings[0].message).toContain('below the treetops');
+  expect(translateMessage(assessment.warnings[0].message)).toContain('below the treetops');
 });
 
 test('tree height is that of the tallest compartment under the flight, and at least 25 m', () => {

@@ -2,9 +2,10 @@ import { calculateBounds, doBoundsIntersect } from '../geometry/bounds.ts';
 import { MAX_MISSION_PHOTO_COUNT, MIN_MISSION_PHOTO_COUNT } from '../limits.ts';
 import type { Compartment } from '../records/compartment.ts';
 import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
-import { formatCount, formatNumber } from '../units/format.ts';
+import { formatNumber } from '../units/format.ts';
 import { calculateOverlapAtHeightPct } from './photoSpacing.ts';
 import { FLIGHT_SPEED_M_PER_S, type FlightPlan } from './planFlight.ts';
+import { createMessage, type Message } from '../i18n/messages.ts';
 
 type WarningCode = 'lowClearance' | 'lowTreetopOverlap' | 'tooFewPhotos' | 'tooManyPhotos' | 'cameraTooSlow';
 
@@ -14,7 +15,7 @@ interface FlightAssessment {
   clearanceM: number;
   treetopFrontOverlapPct: number;
   treetopSideOverlapPct: number;
-  warnings: { code: WarningCode; message: string }[];
+  warnings: { code: WarningCode; message: Message }[];
 }
 
 // Even a clearing has retention trees and mature neighbours, so inventory data only ever raises this.
@@ -43,36 +44,41 @@ export function assessFlight(plan: FlightPlan, treeHeightM: number): FlightAsses
   const treetopSideOverlapPct = calculateOverlapAtHeightPct(plan.sideOverlapPct, plan.altitudeM, treeHeightM);
   const photoPeriodS = plan.photoIntervalM / FLIGHT_SPEED_M_PER_S;
   const warnings: FlightAssessment['warnings'] = [];
-  const addWarning = (code: WarningCode, message: string): void => {
+  const addWarning = (code: WarningCode, message: Message): void => {
     warnings.push({ code, message });
   };
 
   if (clearanceM < MIN_CLEARANCE_M) {
-    const cause = clearanceM > 0 ? 'close to the treetops and does not follow rising ground' : 'below the treetops';
-    addWarning('lowClearance', `Risk of collision: the drone flies ${cause}. Fly higher.`);
+    addWarning('lowClearance', createMessage(`flightRules:warnings.${clearanceM > 0 ? 'near' : 'below'}Treetops`));
   }
   if (treetopFrontOverlapPct < MIN_TREETOP_FRONT_OVERLAP_PCT || treetopSideOverlapPct < MIN_TREETOP_SIDE_OVERLAP_PCT) {
     addWarning(
       'lowTreetopOverlap',
-      `Photos of closed forest may not align under ${MIN_TREETOP_FRONT_OVERLAP_PCT}% front and ${MIN_TREETOP_SIDE_OVERLAP_PCT}% side overlap at the treetops. Fly higher or raise the overlaps.`,
+      createMessage('flightRules:warnings.lowTreetopOverlap', {
+        frontPct: MIN_TREETOP_FRONT_OVERLAP_PCT,
+        sidePct: MIN_TREETOP_SIDE_OVERLAP_PCT,
+      }),
     );
   }
   if (plan.photoCount < MIN_MISSION_PHOTO_COUNT) {
     addWarning(
       'tooFewPhotos',
-      `This flight takes ${formatCount(plan.photoCount, 'photo')}, and an orthophoto needs at least ${MIN_MISSION_PHOTO_COUNT}. Enlarge the area or raise the overlaps.`,
+      createMessage('flightRules:warnings.tooFewPhotos', { count: plan.photoCount, minCount: MIN_MISSION_PHOTO_COUNT }),
     );
   }
   if (plan.photoCount > MAX_MISSION_PHOTO_COUNT) {
     addWarning(
       'tooManyPhotos',
-      `One flight can import at most ${formatNumber(MAX_MISSION_PHOTO_COUNT)} photos. Fly higher, or divide the area into several flights.`,
+      createMessage('flightRules:warnings.tooManyPhotos', { maxCount: MAX_MISSION_PHOTO_COUNT }),
     );
   }
   if (photoPeriodS < MIN_PHOTO_PERIOD_S) {
     addWarning(
       'cameraTooSlow',
-      `This needs a photo every ${formatNumber(photoPeriodS, 2)} s, and many cameras take ${MIN_PHOTO_PERIOD_S} s. Fly higher or lower the front overlap.`,
+      createMessage('flightRules:warnings.cameraTooSlow', {
+        periodS: formatNumber(photoPeriodS, 2),
+        minPeriodS: MIN_PHOTO_PERIOD_S,
+      }),
     );
   }
   return { treeHeightM, clearanceM, treetopFrontOverlapPct, treetopSideOverlapPct, warnings };

@@ -9,6 +9,7 @@ import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 import { MAX_FLIGHT_AREA_HA } from '../records/prepareRecord.ts';
 import { RuleError } from '../RuleError.ts';
 import { createFlightPlane } from './flightPlane.ts';
+import { createMessage } from '../i18n/messages.ts';
 
 const UNITS_PER_METRE = 1000;
 // Joins neighbours that touch at a point or leave a rounding gap.
@@ -51,10 +52,7 @@ function joinGeometries(geometries: AreaGeometry[]): AreaGeometry {
 export function createFlightArea(geometries: readonly AreaGeometry[]): AreaGeometry {
   const parts = geometries.map((geometry) => requireValidGeometry(geometry));
   if (roundAreaHa(parts.reduce((sum, part) => sum + calculateAreaM2(part), 0)) > MAX_FLIGHT_AREA_HA) {
-    throw new RuleError(
-      'areaTooLarge',
-      `One flight can cover at most ${MAX_FLIGHT_AREA_HA} ha. Choose a smaller area.`,
-    );
+    throw new RuleError('areaTooLarge', createMessage('flightRules:areaTooLarge', { maxAreaHa: MAX_FLIGHT_AREA_HA }));
   }
   return parts.length === 1 ? parts[0] : requireValidGeometry(joinGeometries(parts));
 }

@@ -1,19 +1,14 @@
 import { isWgs84Position } from '../geometry/geometrySchemas.ts';
+import { createMessage, type Message } from '../i18n/messages.ts';
 
 export type LocationRejection = 'missing' | 'zeroed' | 'outOfRange';
 
 type PhotoLocation =
   | { isValid: true; latitude: number; longitude: number }
-  | { isValid: false; reason: LocationRejection; message: string };
-
-const REJECTION_MESSAGES: Record<LocationRejection, string> = {
-  missing: 'The photo has no GPS position.',
-  zeroed: 'The photo’s GPS position is blank: the drone had no fix, or the phone hid the location.',
-  outOfRange: 'The photo’s GPS position is not a place on Earth.',
-};
+  | { isValid: false; reason: LocationRejection; message: Message };
 
 function rejectLocation(reason: LocationRejection): PhotoLocation {
-  return { isValid: false, reason, message: REJECTION_MESSAGES[reason] };
+  return { isValid: false, reason, message: createMessage(`flightRules:location.${reason}`) };
 }
 
 /** Checks the decimal degrees that exifr reports. Android redacts a tag to 0/0 rationals, which parse as NaN. */

@@ -11,6 +11,7 @@ import { createFlightPlane } from './flightPlane.ts';
 import { calculateLineSpacingM, calculatePhotoIntervalM } from './photoSpacing.ts';
 import { orderPasses } from './routeOrder.ts';
 import { createSweepLines, type PhotoSpacing } from './sweepLines.ts';
+import { createMessage } from '../i18n/messages.ts';
 
 export const FLIGHT_SPEED_M_PER_S = 8;
 
@@ -44,7 +45,7 @@ export function planFlight(
   const heading = findShortestHeading(rings, spacing);
   const { passes, lengthM } = orderPasses(createSweepLines(rings, heading, spacing));
   if (passes.length * 2 > MAX_VERTEX_COUNT) {
-    throw new RuleError('tooManyWaypoints', 'This flight needs too many turns. Fly higher or choose a simpler area.');
+    throw new RuleError('tooManyWaypoints', createMessage('flightRules:tooManyWaypoints'));
   }
 
   const getPosition = (alongM: number, offsetM: number): Position =>

@@ -1,15 +1,14 @@
 import { z } from 'zod';
 
 import { createRequiredTextSchema, createTextSchema } from '../records/fieldSchemas.ts';
+import { IMPORTED_LAYER_KINDS, type ImportedLayerKind, LAYER_KINDS } from './layerKinds.ts';
+import { createMessage, createSchemaError, type Message } from '../i18n/messages.ts';
 
 export const MAX_LAYER_FILE_BYTES = 4 * 1024 ** 3;
-export const LAYER_FILE_TOO_LARGE_MESSAGE = 'A layer file can be at most 4 GB. Split it into sheets and add each one.';
+export const LAYER_FILE_TOO_LARGE_MESSAGE = createMessage('layerRules:fileTooLarge');
 export const MAX_ATTRIBUTION_LENGTH = 500;
 
-export const IMPORTED_LAYER_KINDS = ['basemap', 'satellite', 'treeHeight'] as const;
-export type ImportedLayerKind = (typeof IMPORTED_LAYER_KINDS)[number];
-
-const DATE_MESSAGE = 'Write the date as year-month-day, such as 2024-06-15.';
+const DATE_ERROR = createSchemaError('layerRules:invalidDate');
 const MAX_UTC_OFFSET_MS = 14 * 3_600_000;
 const isoDateSchema = z.union([z.iso.date(), z.iso.datetime({ offset: true })]);
 
@@ -25,21 +24,24 @@ function normalizeDate(text: string): string {
 /** The text fields of POST /layers, the import command and the layer form. */
 export const layerFieldsSchema = z
   .object({
-    kind: z.enum(IMPORTED_LAYER_KINDS, 'The kind must be basemap, satellite or treeHeight.'),
-    name: createRequiredTextSchema('Name'),
-    attribution: createTextSchema('Attribution', MAX_ATTRIBUTION_LENGTH).trim().default(''),
+    kind: z.enum(IMPORTED_LAYER_KINDS, createSchemaError('layerRules:invalidKind')),
+    name: createRequiredTextSchema(createMessage('records:fields.name')),
+    attribution: createTextSchema(createMessage('layerRules:attribution'), MAX_ATTRIBUTION_LENGTH).trim().default(''),
     acquiredAt: z
-      .string(DATE_MESSAGE)
+      .string(DATE_ERROR)
       .trim()
       .overwrite(normalizeDate)
-      .refine((text) => text === '' || isoDateSchema.safeParse(text).success, DATE_MESSAGE)
-      .refine((text) => !(Date.parse(text) > Date.now() + MAX_UTC_OFFSET_MS), 'The date cannot be in the future.')
+      .refine((text) => text === '' || isoDateSchema.safeParse(text).success, DATE_ERROR)
+      .refine(
+        (text) => !(Date.parse(text) > Date.now() + MAX_UTC_OFFSET_MS),
+        createSchemaError('layerRules:futureDate'),
+      )
       .optional()
       .transform((text) => (text ? new Date(text).toISOString() : null)),
   })
-  .refine(({ kind, acquiredAt }) => kind !== 'treeHeight' || acquiredAt !== null, {
+  .refine(({ kind, acquiredAt }) => !LAYER_KINDS[kind].hasHeights || acquiredAt !== null, {
     path: ['acquiredAt'],
-    error: 'A tree height layer needs the date of its scan.',
+    ...createSchemaError('layerRules:missingScanDate'),
   });
 
 export type LayerFields = z.output<typeof layerFieldsSchema>;
@@ -52,4 +54,6 @@ export interface LayerImportStatus {
   state: 'processing' | 'ready' | 'failed';
   progressPct: number;
   errorMessage: string | null;
+  /** The translatable form of `errorMessage`. */
+  errorDetail: Message | null;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createMessage, createSchemaError, translateMessage } from '../i18n/messages.ts';
+import { createMessage, createSchemaError, translateMessage, type Message } from '../i18n/messages.ts';
 import {
   allowEmpty,
   createIntegerSchema,
@@ -52,6 +52,8 @@ export const flightMissionSchema = z.object({
   orthophotoKey: allowEmpty(z.string()),
   /** Server-owned. */
   errorMessage: allowEmpty(z.string()),
+  /** Server-owned: the translatable form of `errorMessage`. */
+  errorDetail: allowEmpty(z.custom<Message>()),
   /** Server-owned. */
   uploadedPhotoCount: z.number().catch(0),
   /** Server-owned. */

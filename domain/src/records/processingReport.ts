@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const APPROXIMATE_MOSAIC_LABEL = 'Approximate photo mosaic';
+import type { Message } from '../i18n/messages.ts';
 
 export const processingReportSchema = z.object({
   quality: z.enum(['aligned', 'approximate']),
@@ -12,6 +12,8 @@ export const processingReportSchema = z.object({
   gpsResidualM: z.number().nullable(),
   /** For the pilot: why the photos could not be aligned, and how to fly again. Null when aligned. */
   qualityMessage: z.string().nullable(),
+  /** The translatable form of `qualityMessage`. */
+  qualityDetail: z.custom<Message>().optional(),
 });
 
 export type ProcessingReport = z.output<typeof processingReportSchema>;

@@ -1,4 +1,4 @@
-import type { ImportedLayerKind } from '@latvus/domain/layers/layerImport.ts';
+import type { ImportedLayerKind } from '@latvus/domain/layers/layerKinds.ts';
 
 export type LayerParams = {
   MapLayers: undefined;

@@ -3,13 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText.tsx';
 import { Card } from '../../components/Card.tsx';
-import { createChipOptions, FilterChips } from '../../components/FilterChips.tsx';
+import { FilterChips } from '../../components/FilterChips.tsx';
 import { SwitchRow } from '../../components/SwitchRow.tsx';
 import { useStoredValue } from '../../hooks/useStoredValue.ts';
 import { compartmentColoringPreference, featureVisibilityPreference } from '../../store/core/preferences.ts';
 import { spacing } from '../../theme/theme.ts';
+import { t } from '../../i18n/i18n.ts';
 
-const COLORING_OPTIONS = createChipOptions({ none: 'None', species: 'Species', age: 'Age', volume: 'Volume' });
+const COLORINGS = ['none', 'species', 'age', 'volume'] as const;
 
 export function FeatureLayersCard(): ReactElement {
   const [visibility, setVisibility] = useStoredValue(featureVisibilityPreference);
@@ -20,21 +21,21 @@ export function FeatureLayersCard(): ReactElement {
   });
   return (
     <Card style={styles.card}>
-      <SwitchRow label="Compartments" icon="vector-polygon" {...bindSwitch('compartments')} />
+      <SwitchRow label={t('layers:features.compartments')} icon="vector-polygon" {...bindSwitch('compartments')} />
       {visibility.compartments && (
         <>
-          <AppText variant="secondary">Colour by</AppText>
+          <AppText variant="secondary">{t('layers:features.colorBy')}</AppText>
           <FilterChips
             isWrapped
-            label="Colour compartments by"
-            options={COLORING_OPTIONS}
+            label={t('layers:features.colorCompartmentsBy')}
+            options={COLORINGS.map((value) => ({ value, label: t(`layers:features.colorings.${value}`) }))}
             value={coloring}
             onChange={setColoring}
           />
         </>
       )}
-      <SwitchRow label="Damage" icon="alert-outline" {...bindSwitch('damage')} />
-      <SwitchRow label="Actions" icon="axe" {...bindSwitch('actions')} />
+      <SwitchRow label={t('layers:features.damage')} icon="alert-outline" {...bindSwitch('damage')} />
+      <SwitchRow label={t('layers:features.actions')} icon="axe" {...bindSwitch('actions')} />
     </Card>
   );
 }

@@ -8,12 +8,13 @@ import { convertToDisplay } from '@latvus/domain/units/units.ts';
 import { AppText } from '../../components/AppText.tsx';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { spacing } from '../../theme/theme.ts';
+import { t } from '../../i18n/i18n.ts';
 
 export function HeightLegend(): ReactElement {
   const { unitSystem, getUnitLabel } = useUnits();
   return (
     <View accessible testID="height-legend" style={styles.legend}>
-      <AppText variant="secondary">Height, {getUnitLabel('length')}</AppText>
+      <AppText variant="secondary">{t('layers:panel.heightLegend', { unit: getUnitLabel('length') })}</AppText>
       <View style={styles.ramp}>
         {HEIGHT_RAMP.map(({ heightM, rgb }, index) => (
           <View key={heightM} style={styles.stop}>

@@ -1,7 +1,8 @@
 import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { IMPORTED_LAYER_KINDS, type LayerFields, layerFieldsSchema } from '@latvus/domain/layers/layerImport.ts';
+import { type LayerFields, layerFieldsSchema } from '@latvus/domain/layers/layerImport.ts';
+import { IMPORTED_LAYER_KINDS, LAYER_KINDS } from '@latvus/domain/layers/layerKinds.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
@@ -22,10 +23,8 @@ import { updateLayerDisplay } from '../../store/layers/layerSettings.ts';
 import { selectRecord } from '../../store/records/recordSelectors.ts';
 import type { PickedFile } from '../../types/fileServices.ts';
 import { formatBytes } from '../../utils/formatBytes.ts';
-import { LAYER_KINDS } from './layerText.ts';
 import { useLayerUpload } from './useLayerUpload.ts';
-
-const KIND_OPTIONS = IMPORTED_LAYER_KINDS.map((value) => ({ value, label: LAYER_KINDS[value].label }));
+import { t } from '../../i18n/i18n.ts';
 
 export function LayerEditorScreen({ route, navigation }: ScreenProps<'LayerEditor'>): ReactElement {
   const { replaced } = route.params;
@@ -35,7 +34,7 @@ export function LayerEditorScreen({ route, navigation }: ScreenProps<'LayerEdito
   const { progressPct, uploadLayer, cancelUpload } = useLayerUpload();
   const [file, setFile] = useState<PickedFile | null>(null);
   const attribution = useAppSelector((state) => selectRecord(state, 'mapLayer', replaced?.id ?? '')?.attribution ?? '');
-  const title = replaced ? 'Replace layer' : 'Add layer';
+  const title = replaced ? t('layers:editor.replaceTitle') : t('layers:addLayer');
   const { form, draft } = useDraftForm({
     schema: layerFieldsSchema,
     recordValues: { kind: replaced?.kind ?? 'basemap', name: replaced?.name ?? '', attribution, acquiredAt: '' },
@@ -43,8 +42,8 @@ export function LayerEditorScreen({ route, navigation }: ScreenProps<'LayerEdito
     draftTitle: title,
   });
   const { control } = form;
-  const isTreeHeight = useWatch({ control, name: 'kind' }) === 'treeHeight';
-  const fileHint = isTreeHeight ? 'A canopy height GeoTIFF in metres' : 'GeoTIFF, or raster MBTiles or PMTiles';
+  const { hasHeights } = LAYER_KINDS[useWatch({ control, name: 'kind' })];
+  const fileHint = hasHeights ? t('layers:editor.heightFileHint') : t('layers:editor.imageFileHint');
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   async function chooseFile(): Promise<void> {
@@ -57,7 +56,7 @@ export function LayerEditorScreen({ route, navigation }: ScreenProps<'LayerEdito
   }
 
   async function submitLayer(fields: LayerFields): Promise<void> {
-    if (!file) throw new RuleError('missingFile', 'Choose a file first.');
+    if (!file) throw new RuleError('missingFile', t('layers:editor.missingFile'));
     if (!(await uploadLayer(file, fields, replaced?.id))) return;
     await Promise.all([draft.clearDraft(), dispatch(updateLayerDisplay(fields.kind, { isVisible: true }))]);
     navigation.popTo('MapLayers');
@@ -65,11 +64,11 @@ export function LayerEditorScreen({ route, navigation }: ScreenProps<'LayerEdito
 
   const footer =
     progressPct === null ? (
-      <SubmitButton form={form} label="Upload" onSubmit={submitLayer} />
+      <SubmitButton form={form} label={t('layers:editor.upload')} onSubmit={submitLayer} />
     ) : (
       <>
-        <ProgressRow label={`Uploading, ${progressPct}%. Stay on this screen.`} fraction={progressPct / 100} />
-        <AppButton label="Cancel upload" variant="secondary" onPress={cancelUpload} />
+        <ProgressRow label={t('layers:editor.uploading', { progressPct })} fraction={progressPct / 100} />
+        <AppButton label={t('layers:editor.cancelUpload')} variant="secondary" onPress={cancelUpload} />
       </>
     );
 
@@ -77,31 +76,36 @@ export function LayerEditorScreen({ route, navigation }: ScreenProps<'LayerEdito
     <Screen footer={footer}>
       <DraftNotice draft={draft} />
       {replaced ? (
-        <InlineMessage tone="information" message="The current version stays in use until the new one is ready." />
+        <InlineMessage tone="information" message={t('layers:editor.replacementHint')} />
       ) : (
-        <ChoiceField control={control} name="kind" label="Kind" options={KIND_OPTIONS} />
+        <ChoiceField
+          control={control}
+          name="kind"
+          label={t('layers:editor.kind')}
+          options={IMPORTED_LAYER_KINDS.map((value) => ({ value, label: t(`layers:kinds.${value}`) }))}
+        />
       )}
       <ListCard
         icon={file ? 'file-check-outline' : 'file-upload-outline'}
         tone={file ? 'green' : 'amber'}
-        title={file?.name ?? 'Choose a file'}
+        title={file?.name ?? t('layers:editor.chooseFile')}
         subtitle={file ? formatBytes(file.sizeBytes) : fileHint}
         onPress={() => void chooseFile().catch(showError)}
       />
-      <TextField control={control} name="name" label="Name" />
+      <TextField control={control} name="name" label={t('common:name')} />
       <TextField
         control={control}
         name="acquiredAt"
-        label={isTreeHeight ? 'Scan date' : 'Date (optional)'}
-        placeholder="YYYY-MM-DD"
+        label={hasHeights ? t('layers:editor.scanDate') : t('layers:editor.optionalDate')}
+        placeholder={t('layers:editor.datePlaceholder')}
         keyboardType="numbers-and-punctuation"
-        hint={isTreeHeight ? 'A scan from before a final felling is not used for that compartment.' : undefined}
+        hint={hasHeights ? t('layers:editor.scanDateHint') : undefined}
       />
       <TextField
         control={control}
         name="attribution"
-        label="Attribution (optional)"
-        hint="The credit that the data's licence asks for. Shown on the map."
+        label={t('layers:editor.attribution')}
+        hint={t('layers:editor.attributionHint')}
       />
     </Screen>
   );

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { LAYER_KINDS } from '@latvus/domain/layers/layerKinds.ts';
+import { translateServerMessage } from '@latvus/domain/i18n/messages.ts';
+
 import { AppButton } from '../../components/AppButton.tsx';
 import { ButtonRow } from '../../components/ButtonRow.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
@@ -12,14 +15,12 @@ import { useAppDispatch } from '../../store/core/hooks.ts';
 import { deleteLayer } from '../../store/layers/layerThunks.ts';
 import { syncImmediately } from '../../store/records/syncThunks.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
-import { formatLayerDate, LAYER_KINDS } from './layerText.ts';
+import { LAYER_KIND_VIEWS } from './layerKindViews.ts';
+import { formatLayerDate } from './layerText.ts';
 import type { LayerEntry } from './useLayerEntries.ts';
+import { t } from '../../i18n/i18n.ts';
 
-const STATE_PILLS = {
-  processing: { label: 'Processing', tone: 'information' },
-  ready: { label: 'Ready', tone: 'green' },
-  failed: { label: 'Import failed', tone: 'error' },
-} as const;
+const STATE_TONES = { processing: 'information', ready: 'green', failed: 'error' } as const;
 
 interface LayerEntryCardProps {
   entry: LayerEntry;
@@ -32,13 +33,19 @@ export function LayerEntryCard({ entry, canEdit, onRemoved }: LayerEntryCardProp
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { requestConfirmation } = useFeedback();
-  const pill = STATE_PILLS[latestImport?.state ?? 'ready'];
+  const state = latestImport?.state ?? 'ready';
+  const pill = { label: t(`layers:list.states.${state}`), tone: STATE_TONES[state] };
+  const errorText = translateServerMessage(latestImport?.errorDetail, latestImport?.errorMessage ?? '');
   const isEditable = canEdit && !layer?.isShared;
 
   async function removeLayer(): Promise<void> {
-    const heightText = kind === 'treeHeight' ? ', and compartments lose the mean heights that come from it' : '';
-    const message = `It disappears from the whole team's maps${heightText}.`;
-    const request = { title: `Remove ${name}?`, message, confirmLabel: 'Remove layer', isDestructive: true };
+    const message = t(LAYER_KINDS[kind].hasHeights ? 'layers:list.heightRemovalEffect' : 'layers:list.removalEffect');
+    const request = {
+      title: t('layers:list.removalTitle', { name }),
+      message,
+      confirmLabel: t('layers:list.removeLayer'),
+      isDestructive: true,
+    };
     if (layer && !(await requestConfirmation(request))) return;
     await dispatch(deleteLayer(id));
     onRemoved();
@@ -48,11 +55,11 @@ export function LayerEntryCard({ entry, canEdit, onRemoved }: LayerEntryCardProp
   return (
     <ListCard
       testID={`layer:${name}`}
-      icon={LAYER_KINDS[kind].icon}
+      icon={LAYER_KIND_VIEWS[kind].icon}
       tone={pill.tone}
       title={name}
       subtitle={joinDetails(
-        LAYER_KINDS[kind].label,
+        t(`layers:kinds.${kind}`),
         layer?.acquiredAt && formatLayerDate(layer.acquiredAt),
         layer?.attribution,
       )}
@@ -67,27 +74,27 @@ export function LayerEntryCard({ entry, canEdit, onRemoved }: LayerEntryCardProp
         <>
           {latestImport?.state === 'processing' && (
             <ProgressRow
-              label={`Making tiles, ${latestImport.progressPct}%`}
+              label={t('layers:list.tiling', { progressPct: latestImport.progressPct })}
               fraction={latestImport.progressPct / 100}
             />
           )}
           {latestImport?.state === 'failed' && (
             <InlineMessage
               tone="error"
-              message={`${latestImport.errorMessage}${layer ? ' The current version stays in use.' : ''}`}
+              message={layer ? t('layers:list.failedReplacement', { errorText }) : errorText}
             />
           )}
           {isEditable && (
             <ButtonRow>
               <AppButton
-                label="Replace"
-                accessibilityLabel={`Replace ${name}`}
+                label={t('layers:list.replace')}
+                accessibilityLabel={t('layers:list.replaceNamed', { name })}
                 variant="secondary"
                 onPress={() => navigation.navigate('LayerEditor', { replaced: { id, kind, name } })}
               />
               <AppButton
-                label="Remove"
-                accessibilityLabel={`Remove ${name}`}
+                label={t('common:remove')}
+                accessibilityLabel={t('layers:list.removeNamed', { name })}
                 variant="destructive"
                 onPress={removeLayer}
               />

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { LayerKind, MapLayer } from '@latvus/domain/records/mapLayer.ts';
-import { formatCount } from '@latvus/domain/units/format.ts';
 
 import { AppText } from '../../components/AppText.tsx';
 import { Card } from '../../components/Card.tsx';
@@ -13,7 +12,8 @@ import { useAppDispatch } from '../../store/core/hooks.ts';
 import { type LayerDisplay, layerDisplayPreference, updateLayerDisplay } from '../../store/layers/layerSettings.ts';
 import { reportFailure } from '../../store/core/reportFailure.ts';
 import { spacing } from '../../theme/theme.ts';
-import { formatLayerDate, LAYER_KINDS } from './layerText.ts';
+import { LAYER_KIND_VIEWS } from './layerKindViews.ts';
+import { t } from '../../i18n/i18n.ts';
 
 const OPACITY_OPTIONS = [0.25, 0.5, 0.75, 1].map((value) => ({ value, label: `${100 * value}%` }));
 
@@ -25,18 +25,12 @@ interface LayerKindCardProps {
   children?: ReactNode;
 }
 
-function formatLayerSummary(kind: LayerKind, layers: readonly MapLayer[]): string {
-  if (layers.length === 0) return kind === 'orthophoto' ? 'Made from drone flights' : 'None for this area';
-  if (kind === 'orthophoto') return formatCount(layers.length, 'flight');
-  if (kind !== 'treeHeight') return layers.length === 1 ? layers[0].name : formatCount(layers.length, 'sheet');
-  const dates = layers.flatMap(({ acquiredAt }) => (acquiredAt ? [formatLayerDate(acquiredAt)] : []));
-  return `Scanned ${[...new Set([dates[0], dates[dates.length - 1]])].join(' – ')}`;
-}
-
 export function LayerKindCard({ kind, layers, children }: LayerKindCardProps): ReactElement {
   const dispatch = useAppDispatch();
   const [display] = useStoredValue(layerDisplayPreference);
   const { isVisible, opacity } = display[kind];
+  const { icon, hasOpacityControl, formatSummary } = LAYER_KIND_VIEWS[kind];
+  const label = t(`layers:kinds.${kind}`);
   const isDrawn = isVisible && layers.length > 0;
   const updateDisplay = (change: Partial<LayerDisplay[LayerKind]>): void =>
     void dispatch(reportFailure(updateLayerDisplay(kind, change)));
@@ -44,18 +38,19 @@ export function LayerKindCard({ kind, layers, children }: LayerKindCardProps): R
   return (
     <Card tone={isDrawn ? 'green' : 'neutral'} style={styles.card}>
       <SwitchRow
-        {...LAYER_KINDS[kind]}
-        hint={formatLayerSummary(kind, layers)}
+        icon={icon}
+        label={label}
+        hint={formatSummary(layers)}
         value={isVisible}
         onChange={(value) => updateDisplay({ isVisible: value })}
       />
-      {isDrawn && kind !== 'basemap' && (
+      {isDrawn && hasOpacityControl && (
         <View style={styles.details}>
           {children}
-          <AppText variant="secondary">Opacity</AppText>
+          <AppText variant="secondary">{t('layers:panel.opacity')}</AppText>
           <FilterChips
             isWrapped
-            label={`${LAYER_KINDS[kind].label} opacity`}
+            label={t('layers:panel.kindOpacity', { kind: label })}
             options={OPACITY_OPTIONS}
             value={opacity}
             onChange={(value) => updateDisplay({ opacity: value })}

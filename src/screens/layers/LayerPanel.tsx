@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { doBoundsIntersect } from '@latvus/domain/geometry/bounds.ts';
-import { IMPORTED_LAYER_KINDS } from '@latvus/domain/layers/layerImport.ts';
+import { IMPORTED_LAYER_KINDS, isImportedLayerKind, LAYER_KINDS } from '@latvus/domain/layers/layerKinds.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { ButtonRow } from '../../components/ButtonRow.tsx';
@@ -17,30 +17,37 @@ import { FeatureLayersCard } from './FeatureLayersCard.tsx';
 import { HeightLegend } from './HeightLegend.tsx';
 import { LayerKindCard } from './LayerKindCard.tsx';
 import { OrthophotoSwitch } from './OrthophotoSwitch.tsx';
+import { t } from '../../i18n/i18n.ts';
 
 export function LayerPanel({ propertyId, onClose }: { propertyId: string; onClose: () => void }): ReactElement {
   const navigation = useAppNavigation();
   const isAdmin = useAppSelector(selectIsAdmin);
   const layers = useAppSelector((state) => selectPropertyLayers(state, propertyId));
   const visibleBounds = calculateVisibleBounds(useDebouncedViewport());
-  const sheets = layers.filter(({ kind, bounds }) => kind !== 'orthophoto' && doBoundsIntersect(bounds, visibleBounds));
+  const sheets = layers.filter(
+    ({ kind, bounds }) => isImportedLayerKind(kind) && doBoundsIntersect(bounds, visibleBounds),
+  );
   const orthophotos = layers.filter(({ kind }) => kind === 'orthophoto');
 
   return (
-    <Sheet title="Layers" onClose={onClose}>
+    <Sheet title={t('layers:panel.title')} onClose={onClose}>
       {sheets.length === 0 && (
         <InlineMessage
           tone="information"
-          message={`No map covers this area. ${isAdmin ? 'Add' : 'A team admin can add'} one from a GeoTIFF, MBTiles or PMTiles file.`}
+          message={t(isAdmin ? 'layers:panel.noMapForAdmin' : 'layers:panel.noMapForMember')}
         >
           {isAdmin && (
-            <AppButton label="Add layer" variant="text" onPress={() => navigation.navigate('LayerEditor', {})} />
+            <AppButton
+              label={t('layers:addLayer')}
+              variant="text"
+              onPress={() => navigation.navigate('LayerEditor', {})}
+            />
           )}
         </InlineMessage>
       )}
       {IMPORTED_LAYER_KINDS.map((kind) => (
         <LayerKindCard key={kind} kind={kind} layers={sheets.filter((sheet) => sheet.kind === kind)}>
-          {kind === 'treeHeight' && <HeightLegend />}
+          {LAYER_KINDS[kind].hasHeights && <HeightLegend />}
         </LayerKindCard>
       ))}
       <LayerKindCard kind="orthophoto" layers={orthophotos}>
@@ -49,13 +56,13 @@ export function LayerPanel({ propertyId, onClose }: { propertyId: string; onClos
       <FeatureLayersCard />
       <ButtonRow>
         <AppButton
-          label="Offline map"
+          label={t('layers:panel.offlineMap')}
           variant="secondary"
           icon="download-outline"
           onPress={() => navigation.navigate('OfflineMap', { propertyId })}
         />
         <AppButton
-          label="All layers"
+          label={t('layers:panel.allLayers')}
           variant="secondary"
           icon="layers-outline"
           onPress={() => navigation.navigate('MapLayers')}

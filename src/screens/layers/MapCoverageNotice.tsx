@@ -15,6 +15,7 @@ import { selectIsOnline } from '../../store/records/syncSelectors.ts';
 import { colors, radii, spacing } from '../../theme/theme.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 import { calculateVisibleBounds } from '../../utils/map/mapProjection.ts';
+import { t } from '../../i18n/i18n.ts';
 
 /** Says where the visible tiles come from, or that there are none offline. */
 export function MapCoverageNotice({ propertyId }: { propertyId: string }): ReactElement {
@@ -30,7 +31,7 @@ export function MapCoverageNotice({ propertyId }: { propertyId: string }): React
     ({ layer, coverage }) =>
       layers.some(({ id }) => id === layer.id) && listCoveredRanges(coverage, visibleBounds, coverage.zoom).length > 0,
   );
-  const approximateLayer = layersInView.find(({ id }) =>
+  const hasApproximateLayer = layersInView.some(({ id }) =>
     missions.some(
       ({ orthophotoKey, processingReport }) => orthophotoKey === id && processingReport?.quality === 'approximate',
     ),
@@ -40,9 +41,11 @@ export function MapCoverageNotice({ propertyId }: { propertyId: string }): React
   return (
     <View style={styles.column}>
       {!isOnline && !hasDownloadedTiles && (
-        <StatusPill label="Map not available offline" tone="warning" icon="map-marker-off-outline" />
+        <StatusPill label={t('layers:notice.notAvailableOffline')} tone="warning" icon="map-marker-off-outline" />
       )}
-      {approximateLayer && <StatusPill label={approximateLayer.name} tone="amber" icon="alert-outline" />}
+      {hasApproximateLayer && (
+        <StatusPill label={t('flightRules:layerName.approximate')} tone="amber" icon="alert-outline" />
+      )}
       {attribution !== '' && (
         <AppText variant="secondary" numberOfLines={2} style={styles.attribution}>
           {attribution}

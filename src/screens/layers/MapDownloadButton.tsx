@@ -9,6 +9,7 @@ import { defineMapDownload, selectMissingRegions } from '../../store/layers/offl
 import { downloadOfflineMap } from '../../store/layers/offlineMapThunks.ts';
 import { selectStoredValue } from '../../store/core/storedValues.ts';
 import { formatBytes } from '../../utils/formatBytes.ts';
+import { t } from '../../i18n/i18n.ts';
 
 /** Shows the size of the property's missing tiles, and downloads them. Renders nothing when none are missing. */
 export function MapDownloadButton({ propertyId, name }: { propertyId: string; name: string }): ReactElement | null {
@@ -27,7 +28,7 @@ export function MapDownloadButton({ propertyId, name }: { propertyId: string; na
   return (
     <AppButton
       label={sizeText}
-      accessibilityLabel={`Download ${sizeText} for ${name}`}
+      accessibilityLabel={t('layers:offline.downloadNamed', { size: sizeText, name })}
       icon="download"
       variant="text"
       onPress={downloadMap}

@@ -12,32 +12,29 @@ import { selectIsAdmin } from '../../store/core/sessionSelectors.ts';
 import { selectIsOnline } from '../../store/records/syncSelectors.ts';
 import { LayerEntryCard } from './LayerEntryCard.tsx';
 import { useLayerEntries } from './useLayerEntries.ts';
+import { t } from '../../i18n/i18n.ts';
 
 export function MapLayersScreen({ navigation }: ScreenProps<'MapLayers'>): ReactElement {
   const isAdmin = useAppSelector(selectIsAdmin);
   const isOnline = useAppSelector(selectIsOnline);
   const { entries, isLoading, errorMessage, reloadImports } = useLayerEntries(isOnline);
-  const warning = isOnline ? errorMessage : 'You are offline. Connect to change the layers.';
+  const warning = isOnline ? errorMessage : t('layers:list.offline');
 
   const footer = isAdmin ? (
     <>
       {warning !== null && <InlineMessage tone="warning" message={warning} />}
       <AppButton
-        label="Add layer"
+        label={t('layers:addLayer')}
         icon="plus"
         isDisabled={!isOnline}
         onPress={() => navigation.navigate('LayerEditor', {})}
       />
     </>
   ) : (
-    <InlineMessage tone="neutral" message="Only a team admin can add, replace or remove layers." />
+    <InlineMessage tone="neutral" message={t('layers:list.adminOnly')} />
   );
   const emptyState = (
-    <EmptyState
-      icon="layers-outline"
-      title="No map layers yet"
-      message="National mapping agencies publish maps, aerial photos and canopy height models. Download the sheets of your area as GeoTIFF files and add them here."
-    />
+    <EmptyState icon="layers-outline" title={t('layers:list.emptyTitle')} message={t('layers:list.emptyMessage')} />
   );
 
   return (
@@ -48,7 +45,7 @@ export function MapLayersScreen({ navigation }: ScreenProps<'MapLayers'>): React
           <LayerEntryCard entry={item} canEdit={isAdmin && isOnline} onRemoved={reloadImports} />
         )}
         keyExtractor={({ id }) => id}
-        emptyState={isLoading ? <LoadingState label="Loading layers" /> : emptyState}
+        emptyState={isLoading ? <LoadingState label={t('layers:list.loading')} /> : emptyState}
       />
     </Screen>
   );

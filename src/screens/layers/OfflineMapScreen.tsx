@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { estimateDownloadBytes, OFFLINE_MARGIN_M } from '@latvus/domain/layers/offlineRegion.ts';
-import { formatCount, formatNumber } from '@latvus/domain/units/format.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
@@ -19,7 +18,6 @@ import type { ScreenProps } from '../../navigation/types.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import {
   defineMapDownload,
-  type OfflineMapStatus,
   offlinePropertyIdsValue,
   selectMissingRegions,
   selectOfflineMapStatus,
@@ -31,21 +29,18 @@ import { selectContentBounds } from '../../store/compartments/propertySelectors.
 import { selectRecord } from '../../store/records/recordSelectors.ts';
 import { selectIsOnline } from '../../store/records/syncSelectors.ts';
 import { formatBytes } from '../../utils/formatBytes.ts';
-import { formatMeasuredBytes, OFFLINE_STATUS_PILLS } from './layerText.ts';
+import { formatMeasuredBytes, getOfflineStatusPill } from './layerText.ts';
 import { OfflineRegionList } from './OfflineRegionList.tsx';
-
-const DOWNLOAD_LABELS: Partial<Record<OfflineMapStatus, string>> = {
-  none: 'Download map for this property',
-  paused: 'Resume download',
-  outdated: 'Update map',
-};
+import { t } from '../../i18n/i18n.ts';
 
 export function OfflineMapScreen({ route, navigation }: ScreenProps<'OfflineMap'>): ReactElement {
   const { propertyId } = route.params;
   const dispatch = useAppDispatch();
   const { requestConfirmation } = useFeedback();
   const { formatQuantity } = useUnits();
-  const name = useAppSelector((state) => selectRecord(state, 'property', propertyId)?.name ?? 'Deleted property');
+  const name = useAppSelector(
+    (state) => selectRecord(state, 'property', propertyId)?.name ?? t('layers:offline.deletedProperty'),
+  );
   const hasArea = useAppSelector((state) => selectContentBounds(state, propertyId) !== null);
   const status = useAppSelector((state) => selectOfflineMapStatus(state, propertyId));
   const plannedRegions = useAppSelector((state) => selectPlannedRegions(state, propertyId));
@@ -55,15 +50,19 @@ export function OfflineMapScreen({ route, navigation }: ScreenProps<'OfflineMap'
   const [download] = useStoredValue(defineMapDownload(propertyId));
   const isStored = useStoredValue(offlinePropertyIdsValue)[0].includes(propertyId);
   const storedBytes = useByteCount(directory, `${status} ${isStored} ${missingRegions.length}`);
-  const downloadLabel = missingRegions.length > 0 && DOWNLOAD_LABELS[status];
+  const downloadLabel =
+    missingRegions.length > 0 &&
+    status !== 'ready' &&
+    status !== 'downloading' &&
+    t(`layers:offline.actions.${status}`);
 
   async function confirmDeletion(): Promise<void> {
-    const message = 'Only the map tiles leave this phone. Compartments and other records stay.';
+    const message = t('layers:offline.deletionEffect');
     if (
       await requestConfirmation({
-        title: 'Delete the offline map?',
+        title: t('layers:offline.deletionTitle'),
         message,
-        confirmLabel: 'Delete',
+        confirmLabel: t('common:delete'),
         isDestructive: true,
       })
     ) {
@@ -74,15 +73,19 @@ export function OfflineMapScreen({ route, navigation }: ScreenProps<'OfflineMap'
   const footer = download.isRunning ? (
     <>
       <ProgressRow
-        label={`${formatNumber(download.finishedCount)} of ${formatCount(download.totalCount, 'tile')}. Keep the app open.`}
+        label={t('layers:offline.progress', { finishedCount: download.finishedCount, count: download.totalCount })}
         fraction={download.finishedCount / Math.max(1, download.totalCount)}
       />
-      <AppButton label="Cancel download" variant="secondary" onPress={() => dispatch(cancelMapDownload(propertyId))} />
+      <AppButton
+        label={t('layers:offline.cancel')}
+        variant="secondary"
+        onPress={() => dispatch(cancelMapDownload(propertyId))}
+      />
     </>
   ) : (
     downloadLabel && (
       <>
-        {!isOnline && <InlineMessage tone="warning" message="You are offline. Connect to download the map." />}
+        {!isOnline && <InlineMessage tone="warning" message={t('layers:offline.needsConnection')} />}
         {isOnline && download.errorMessage !== null && <InlineMessage tone="error" message={download.errorMessage} />}
         <AppButton
           label={downloadLabel}
@@ -98,38 +101,43 @@ export function OfflineMapScreen({ route, navigation }: ScreenProps<'OfflineMap'
     <Screen footer={footer}>
       <ListCard
         title={name}
-        subtitle={`Covers the property and ${formatQuantity(OFFLINE_MARGIN_M, 'length')} around it. Records always work offline.`}
-        tone={OFFLINE_STATUS_PILLS[status].tone}
-        pills={<StatusPill {...OFFLINE_STATUS_PILLS[status]} />}
+        subtitle={t('layers:offline.coverage', { margin: formatQuantity(OFFLINE_MARGIN_M, 'length') })}
+        tone={getOfflineStatusPill(status).tone}
+        pills={<StatusPill {...getOfflineStatusPill(status)} />}
       />
       <FigureGrid>
         {missingRegions.length > 0 && (
           <FigureTile
-            caption="Download size"
+            caption={t('layers:offline.downloadSize')}
             tone="information"
             value={formatBytes(estimateDownloadBytes(missingRegions))}
           />
         )}
-        <FigureTile caption="Storage used" value={formatMeasuredBytes(storedBytes)} />
+        <FigureTile caption={t('layers:storage.used')} value={formatMeasuredBytes(storedBytes)} />
       </FigureGrid>
       <OfflineRegionList plannedRegions={plannedRegions} missingRegions={missingRegions} />
       {plannedRegions.length === 0 && (
         <EmptyState
           icon="layers-off-outline"
-          title="Nothing to download yet"
-          message={
-            hasArea
-              ? 'No map layer covers this property. A team admin can add one.'
-              : 'Draw or import compartments first, so that the property has an area.'
-          }
+          title={t('layers:offline.emptyTitle')}
+          message={hasArea ? t('layers:offline.noLayer') : t('layers:offline.noArea')}
         >
           {hasArea && (
-            <AppButton label="Map layers" variant="secondary" onPress={() => navigation.navigate('MapLayers')} />
+            <AppButton
+              label={t('layers:mapLayers')}
+              variant="secondary"
+              onPress={() => navigation.navigate('MapLayers')}
+            />
           )}
         </EmptyState>
       )}
       {isStored && (
-        <AppButton label="Delete offline map" variant="destructive" icon="delete-outline" onPress={confirmDeletion} />
+        <AppButton
+          label={t('layers:offline.delete')}
+          variant="destructive"
+          icon="delete-outline"
+          onPress={confirmDeletion}
+        />
       )}
     </Screen>
   );

@@ -17,20 +17,25 @@ import {
 import { selectRecords } from '../../store/records/recordSelectors.ts';
 import { compareNames } from '../../utils/compareNames.ts';
 import { formatBytes } from '../../utils/formatBytes.ts';
-import { OFFLINE_STATUS_PILLS } from './layerText.ts';
+import { getOfflineStatusPill } from './layerText.ts';
 import { MapDownloadButton } from './MapDownloadButton.tsx';
+import { t } from '../../i18n/i18n.ts';
 
 function OfflineMapCard({ propertyId, name }: { propertyId: string; name: string }): ReactElement {
   const navigation = useAppNavigation();
   const status = useAppSelector((state) => selectOfflineMapStatus(state, propertyId));
   const directory = useAppSelector((state) => selectTileDirectory(state, propertyId));
   const storedBytes = useByteCount(directory, status);
-  const pill = OFFLINE_STATUS_PILLS[status];
+  const pill = getOfflineStatusPill(status);
   return (
     <ListCard
       tone={pill.tone}
       title={name}
-      subtitle={storedBytes ? `${formatBytes(storedBytes)} on this phone` : 'Download map for this property'}
+      subtitle={
+        storedBytes
+          ? t('layers:offline.storedSize', { size: formatBytes(storedBytes) })
+          : t('layers:offline.actions.none')
+      }
       pills={status !== 'none' && <StatusPill label={pill.label} tone={pill.tone} />}
       trailing={status !== 'ready' && <MapDownloadButton propertyId={propertyId} name={name} />}
       onPress={() => navigation.navigate('OfflineMap', { propertyId })}
@@ -44,7 +49,10 @@ export function OfflineMapsScreen(): ReactElement {
   const items = useMemo((): { id: string; name: string }[] => {
     // A deleted property stays listed until its tiles are deleted.
     const deletedIds = offlineIds.filter((offlineId) => !properties.some(({ id }) => id === offlineId));
-    return [...[...properties].sort(compareNames), ...deletedIds.map((id) => ({ id, name: 'Deleted property' }))];
+    return [
+      ...[...properties].sort(compareNames),
+      ...deletedIds.map((id) => ({ id, name: t('layers:offline.deletedProperty') })),
+    ];
   }, [properties, offlineIds]);
 
   return (
@@ -56,8 +64,8 @@ export function OfflineMapsScreen(): ReactElement {
         emptyState={
           <EmptyState
             icon="download-outline"
-            title="No properties yet"
-            message="Create a property, then download its map here."
+            title={t('layers:offline.noProperties')}
+            message={t('layers:offline.noPropertiesMessage')}
           />
         }
       />

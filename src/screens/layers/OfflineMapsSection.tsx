@@ -11,6 +11,7 @@ import { selectTileDirectory } from '../../store/layers/offlineMapSelectors.ts';
 import { selectAccountDirectory } from '../../store/core/sessionSelectors.ts';
 import { spacing } from '../../theme/theme.ts';
 import { formatMeasuredBytes } from './layerText.ts';
+import { t } from '../../i18n/i18n.ts';
 
 export function OfflineMapsSection(): ReactElement {
   const navigation = useAppNavigation();
@@ -19,31 +20,31 @@ export function OfflineMapsSection(): ReactElement {
   const freeBytes = useByteCount(null);
   return (
     <>
-      <SectionTitle>Maps and storage</SectionTitle>
+      <SectionTitle>{t('layers:storage.title')}</SectionTitle>
       <View style={styles.cards}>
         <FigureGrid>
           <FigureTile
-            caption="Storage used"
+            caption={t('layers:storage.used')}
             value={formatMeasuredBytes(usedBytes)}
-            detail={`Maps: ${formatMeasuredBytes(tileBytes)}`}
+            detail={t('layers:storage.mapSize', { size: formatMeasuredBytes(tileBytes) })}
           />
           <FigureTile
-            caption="Free space"
+            caption={t('layers:storage.free')}
             tone="information"
             value={formatMeasuredBytes(freeBytes)}
-            detail="On this phone"
+            detail={t('layers:storage.onThisPhone')}
           />
         </FigureGrid>
         <ListCard
           icon="download-outline"
-          title="Offline maps"
-          subtitle="Download the map of a property"
+          title={t('layers:storage.offlineMaps')}
+          subtitle={t('layers:storage.offlineMapsHint')}
           onPress={() => navigation.navigate('OfflineMaps')}
         />
         <ListCard
           icon="layers-outline"
-          title="Map layers"
-          subtitle="Basemap, satellite and tree height"
+          title={t('layers:mapLayers')}
+          subtitle={t('layers:storage.mapLayersHint')}
           onPress={() => navigation.navigate('MapLayers')}
         />
       </View>

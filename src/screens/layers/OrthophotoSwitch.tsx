@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { MapLayer } from '@latvus/domain/records/mapLayer.ts';
+import { getMissionLayerName } from '@latvus/domain/layers/missionLayerName.ts';
+import { translateServerMessage } from '@latvus/domain/i18n/messages.ts';
 
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { SwitchRow } from '../../components/SwitchRow.tsx';
@@ -10,24 +12,26 @@ import { hiddenOrthophotosPreference } from '../../store/layers/layerSettings.ts
 import { selectRecords } from '../../store/records/recordSelectors.ts';
 import { toggleItem } from '../../utils/toggleItem.ts';
 import { formatLayerDate } from './layerText.ts';
+import { t } from '../../i18n/i18n.ts';
 
 export function OrthophotoSwitch({ layer: { id, name, acquiredAt } }: { layer: MapLayer }): ReactElement {
   const [hiddenIds, setHiddenIds] = useStoredValue(hiddenOrthophotosPreference);
-  const qualityMessage = useAppSelector(
-    (state) =>
-      selectRecords(state, 'flightMission').find(({ orthophotoKey }) => orthophotoKey === id)?.processingReport
-        ?.qualityMessage,
+  const mission = useAppSelector((state) =>
+    selectRecords(state, 'flightMission').find(({ orthophotoKey }) => orthophotoKey === id),
   );
+  const { qualityMessage, qualityDetail } = mission?.processingReport ?? {};
   const isVisible = !hiddenIds.includes(id);
   return (
     <>
       <SwitchRow
-        label={name}
-        hint={acquiredAt ? `Flown ${formatLayerDate(acquiredAt)}` : undefined}
+        label={mission ? getMissionLayerName(mission) : name}
+        hint={acquiredAt ? t('layers:panel.flown', { date: formatLayerDate(acquiredAt) }) : undefined}
         value={isVisible}
         onChange={() => setHiddenIds((ids) => toggleItem(ids, id))}
       />
-      {isVisible && qualityMessage ? <InlineMessage tone="amber" message={qualityMessage} /> : null}
+      {isVisible && qualityMessage ? (
+        <InlineMessage tone="amber" message={translateServerMessage(qualityDetail, qualityMessage)} />
+      ) : null}
     </>
   );
 }

@@ -1,25 +1,20 @@
-import type { LayerKind } from '@latvus/domain/records/mapLayer.ts';
-
-import type { IconName } from '../../components/Icon.tsx';
 import type { StatusPillProps } from '../../components/StatusPill.tsx';
 import type { OfflineMapStatus } from '../../store/layers/offlineMapSelectors.ts';
 import { formatBytes } from '../../utils/formatBytes.ts';
 import { formatDate } from '../../utils/formatDate.ts';
+import { t } from '../../i18n/i18n.ts';
 
-export const LAYER_KINDS: Record<LayerKind, { label: string; icon: IconName }> = {
-  basemap: { label: 'Basemap', icon: 'map-outline' },
-  satellite: { label: 'Satellite', icon: 'satellite-variant' },
-  treeHeight: { label: 'Tree height', icon: 'pine-tree' },
-  orthophoto: { label: 'Orthophotos', icon: 'quadcopter' },
+const OFFLINE_STATUS_STYLES: Record<OfflineMapStatus, Omit<StatusPillProps, 'label'>> = {
+  none: { tone: 'neutral', icon: 'download-outline' },
+  downloading: { tone: 'information', icon: 'download' },
+  paused: { tone: 'warning', icon: 'pause' },
+  outdated: { tone: 'amber', icon: 'update' },
+  ready: { tone: 'green', icon: 'map-check-outline' },
 };
 
-export const OFFLINE_STATUS_PILLS: Record<OfflineMapStatus, StatusPillProps> = {
-  none: { label: 'Not downloaded', tone: 'neutral', icon: 'download-outline' },
-  downloading: { label: 'Downloading map', tone: 'information', icon: 'download' },
-  paused: { label: 'Map incomplete', tone: 'warning', icon: 'pause' },
-  outdated: { label: 'Map update available', tone: 'amber', icon: 'update' },
-  ready: { label: 'Ready offline', tone: 'green', icon: 'map-check-outline' },
-};
+export function getOfflineStatusPill(status: OfflineMapStatus): StatusPillProps {
+  return { ...OFFLINE_STATUS_STYLES[status], label: t(`layers:offline.statuses.${status}`) };
+}
 
 /** A date without a time is stored as midnight UTC, which is the previous day west of Greenwich. */
 export function formatLayerDate(acquiredAt: string): string {

@@ -1,19 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useReducer, useState } from 'react';
 
-import {
-  IMPORTED_LAYER_KINDS,
-  type ImportedLayerKind,
-  type LayerImportStatus,
-} from '@latvus/domain/layers/layerImport.ts';
+import { type LayerImportStatus } from '@latvus/domain/layers/layerImport.ts';
+import { IMPORTED_LAYER_KINDS, type ImportedLayerKind, isImportedLayerKind } from '@latvus/domain/layers/layerKinds.ts';
 import type { MapLayer } from '@latvus/domain/records/mapLayer.ts';
 
 import { getErrorMessage } from '../../services/api/getErrorMessage.ts';
 import { calculateBackoffMs } from '../../services/api/retryPolicy.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { fetchLayerImports } from '../../store/layers/layerThunks.ts';
-import { selectRecords } from '../../store/records/recordSelectors.ts';
 import { compareNames } from '../../utils/compareNames.ts';
+import { selectKnownLayers } from '../../store/layers/layerSettings.ts';
 
 /** A layer has no record until its first import succeeds, and a shared layer has no import. */
 export interface LayerEntry {
@@ -34,7 +31,7 @@ function mergeEntries(layers: readonly MapLayer[], imports: LayerImportStatus[])
   }
   for (const layer of layers) {
     const { id, kind, name } = layer;
-    if (kind !== 'orthophoto') entryById.set(id, { ...entryById.get(id), id, kind, name, layer });
+    if (isImportedLayerKind(kind)) entryById.set(id, { ...entryById.get(id), id, kind, name, layer });
   }
   return [...entryById.values()].sort(
     (first, second) =>
@@ -52,7 +49,7 @@ export function useLayerEntries(isOnline: boolean): {
 } {
   const dispatch = useAppDispatch();
   const isActive = useIsFocused() && isOnline;
-  const layers = useAppSelector((state) => selectRecords(state, 'mapLayer'));
+  const layers = useAppSelector(selectKnownLayers);
   const [imports, setImports] = useState<LayerImportStatus[] | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [reloadCount, reloadImports] = useReducer((count: number) => count + 1, 0);

@@ -1,14 +1,13 @@
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 
+import { LAYER_KIND_NAMES, LAYER_KINDS } from '@latvus/domain/layers/layerKinds.ts';
+
 import { mapColors } from '../../theme/theme.ts';
 
 /** Drawing order, from the bottom. Each slot is a hidden style layer below which overlays are inserted. */
 const MAP_SLOTS = [
   'grid',
-  'basemap',
-  'satellite',
-  'orthophoto',
-  'treeHeight',
+  ...[...LAYER_KIND_NAMES].sort((first, second) => LAYER_KINDS[first].zIndex - LAYER_KINDS[second].zIndex),
   'compartments',
   'highlight',
   'actions',

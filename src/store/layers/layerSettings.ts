@@ -3,6 +3,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { compareLayerAge } from '@latvus/domain/layers/layerOrder.ts';
 import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 import type { LayerKind, MapLayer } from '@latvus/domain/records/mapLayer.ts';
+import { isKnownLayerKind, LAYER_KIND_NAMES, LAYER_KINDS } from '@latvus/domain/layers/layerKinds.ts';
 
 import { selectPropertyRecords, selectRecords } from '../records/recordSelectors.ts';
 import { defineStoredValue, selectStoredValue, setStoredValue } from '../core/storedValues.ts';
@@ -10,13 +11,15 @@ import type { AppThunk, RootState } from '../core/storeTypes.ts';
 
 export type LayerDisplay = Record<LayerKind, { isVisible: boolean; opacity: number }>;
 
-export const layerDisplayPreference = defineStoredValue<LayerDisplay>('layerDisplay', {
-  basemap: { isVisible: true, opacity: 1 },
-  satellite: { isVisible: true, opacity: 1 },
-  orthophoto: { isVisible: true, opacity: 1 },
-  treeHeight: { isVisible: false, opacity: 0.75 },
-});
+export const layerDisplayPreference = defineStoredValue<LayerDisplay>(
+  'layerDisplay',
+  Object.fromEntries(LAYER_KIND_NAMES.map((kind) => [kind, LAYER_KINDS[kind].defaultDisplay])) as LayerDisplay,
+);
 export const hiddenOrthophotosPreference = defineStoredValue<readonly string[]>('hiddenOrthophotoIds', []);
+
+const listKnownLayers = weakMapMemoize((layers: readonly MapLayer[]): MapLayer[] =>
+  layers.filter(({ kind }) => isKnownLayerKind(kind)),
+);
 
 const listPropertyLayers = weakMapMemoize(
   (layers: readonly MapLayer[], missions: readonly FlightMission[]): MapLayer[] =>
@@ -30,12 +33,14 @@ const listVisibleLayers = weakMapMemoize(
     layers.filter(({ id, kind }) => display[kind].isVisible && !hiddenIds.includes(id)),
 );
 
+/** The team's layers that this release can draw. */
+export function selectKnownLayers(state: RootState): readonly MapLayer[] {
+  return listKnownLayers(selectRecords(state, 'mapLayer'));
+}
+
 /** The team's layers and the orthophotos of the property's flights, oldest first. */
 export function selectPropertyLayers(state: RootState, propertyId: string): readonly MapLayer[] {
-  return listPropertyLayers(
-    selectRecords(state, 'mapLayer'),
-    selectPropertyRecords(state, 'flightMission', propertyId),
-  );
+  return listPropertyLayers(selectKnownLayers(state), selectPropertyRecords(state, 'flightMission', propertyId));
 }
 
 export function selectVisibleLayers(state: RootState, propertyId: string): readonly MapLayer[] {

@@ -14,6 +14,8 @@ import { cancelMapDownload, deleteOfflineMap, downloadOfflineMap } from './offli
 import { selectStoredValue } from '../core/storedValues.ts';
 import { test as teamTest } from '../test/teamFixture.ts';
 import { waitFor } from '../test/TestDevice.ts';
+import { selectRecords } from '../records/recordSelectors.ts';
+import { selectVisibleLayers } from './layerSettings.ts';
 
 const CONTENT = {
   kind: 'basemap',
@@ -121,4 +123,12 @@ test('frees the storage when the map is deleted or its layer is removed', async 
   await map.publishVersion({ deleted: true });
   await map.download();
   expect([map.getStatus(), map.countFiles()]).toEqual(['none', 0]);
+});
+
+test('a layer of an unknown kind is stored, but neither drawn nor downloaded', async ({ map, device, property }) => {
+  await map.publishVersion({ kind: 'soilMoisture' });
+  await map.download();
+  expect(selectRecords(device.state, 'mapLayer')).toMatchObject([{ kind: 'soilMoisture' }]);
+  expect(selectVisibleLayers(device.state, property.id)).toEqual([]);
+  expect(map.countFiles()).toBe(0);
 });

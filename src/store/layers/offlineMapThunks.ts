@@ -22,6 +22,7 @@ import {
 } from './offlineMapSelectors.ts';
 import { setStoredValue } from '../core/storedValues.ts';
 import type { AppThunk } from '../core/storeTypes.ts';
+import { t } from '../../i18n/i18n.ts';
 
 interface DownloadRun {
   propertyId: string;
@@ -52,8 +53,7 @@ function downloadTile(run: DownloadRun, url: string, path: string): AppThunk {
     retryRequest(runtime, run.signal, async () => {
       dispatch(assertActive(run));
       await transferClient.downloadFile({ url, path, signal: run.signal }).catch((error: unknown) => {
-        if (hasStatus(error, 404))
-          throw new RuleError('layerChanged', 'A layer changed during the download. Try again.');
+        if (hasStatus(error, 404)) throw new RuleError('layerChanged', t('layers:offline.layerChanged'));
         throw error;
       });
     });
@@ -98,10 +98,7 @@ function assertFreeSpace({ directory }: DownloadRun, regions: readonly OfflineRe
       missingBytes -= await files.getDirectorySizeBytes(getVersionPath(directory, layer));
     const requiredBytes = missingBytes + RESERVED_BYTES;
     if (missingBytes <= 0 || requiredBytes <= (await files.getFreeSpaceBytes())) return;
-    throw new RuleError(
-      'storageFull',
-      `This map needs about ${formatBytes(requiredBytes)} of free space on the phone.`,
-    );
+    throw new RuleError('storageFull', t('layers:offline.storageFull', { size: formatBytes(requiredBytes) }));
   };
 }
 

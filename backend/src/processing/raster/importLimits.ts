@@ -8,12 +8,12 @@ const RESERVED_DISK_BYTES = 256 * 1024 ** 2;
 
 export function assertTileCount(tileCount: number): void {
   if (tileCount <= MAX_TILE_COUNT) return;
-  throw createLayerFileError('A layer can have at most 2 million tiles. Split the file into sheets and add each one.');
+  throw createLayerFileError('tooManyTiles');
 }
 
 /** Keeps RESERVED_DISK_BYTES free, so that an import cannot stop photo uploads. */
 export function assertFreeSpace(directory: string, requiredBytes: number): void {
   const { bavail, bsize } = statfsSync(directory);
   if (bavail * bsize >= requiredBytes + RESERVED_DISK_BYTES) return;
-  throw createLayerFileError('The server has too little free disk space for this layer.');
+  throw createLayerFileError('diskFull');
 }

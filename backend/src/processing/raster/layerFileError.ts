@@ -1,19 +1,24 @@
-const INVALID_LAYER_FILE = 'invalidLayerFile';
+import type { DomainCatalogues } from '@latvus/domain/i18n/i18n.ts';
+import { type MessageParameters, createMessage, translateMessage, type Message } from '@latvus/domain/i18n/messages.ts';
 
 /**
  * A fault of the imported file, with a message for the user. It is marked by `cause` rather than by a subclass, because
  * only message and cause survive the transfer from a worker thread.
  */
-export function createLayerFileError(message: string): Error {
-  return new Error(message, { cause: INVALID_LAYER_FILE });
+interface LayerFileError extends Error {
+  cause: { layerFileDetail: Message };
 }
 
-export function isLayerFileError(error: unknown): error is Error {
-  return (error as Error | undefined)?.cause === INVALID_LAYER_FILE;
+export function createLayerFileError(
+  code: keyof DomainCatalogues['layerRules']['file'],
+  parameters?: MessageParameters,
+): Error {
+  const layerFileDetail = createMessage(`layerRules:file.${code}`, parameters);
+  return new Error(translateMessage(layerFileDetail), { cause: { layerFileDetail } });
 }
 
-export function createDamagedFileError(): Error {
-  return createLayerFileError('The file is truncated or damaged. Download or export it again.');
+export function isLayerFileError(error: unknown): error is LayerFileError {
+  return (error as Partial<LayerFileError> | undefined)?.cause?.layerFileDetail !== undefined;
 }
 
 /** Runs a parser or decoder, and reports its exceptions as damage to the file. */
@@ -21,6 +26,6 @@ export async function parseLayerFile<Result>(parse: () => Result | Promise<Resul
   try {
     return await parse();
   } catch (error) {
-    throw isLayerFileError(error) ? error : createDamagedFileError();
+    throw isLayerFileError(error) ? error : createLayerFileError('damaged');
   }
 }

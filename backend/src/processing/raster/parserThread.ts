@@ -1,5 +1,5 @@
 import { createWorkerPool, type WorkerPool } from '../../platform/threads/createWorkerPool.ts';
-import { createDamagedFileError } from './layerFileError.ts';
+import { createLayerFileError } from './layerFileError.ts';
 
 /** Bounds one task, since a crafted file can keep GDAL or SQLite busy indefinitely. */
 const TASK_TIMEOUT_MS = 120_000;
@@ -14,7 +14,7 @@ export async function runInParserThread<Tasks, Result>(
     return await operation((name, input) => pool.runTask(name, input, AbortSignal.timeout(TASK_TIMEOUT_MS)));
   } catch (error) {
     const isTimeout = ((error as Error).cause as Error | undefined)?.name === 'TimeoutError';
-    throw isTimeout ? createDamagedFileError() : error;
+    throw isTimeout ? createLayerFileError('damaged') : error;
   } finally {
     await pool.destroy();
   }

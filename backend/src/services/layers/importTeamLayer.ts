@@ -1,6 +1,7 @@
 import { dirname } from 'node:path';
 
 import { createSerialQueue } from '@latvus/domain/utils/createSerialQueue.ts';
+import { createMessage, translateMessage } from '@latvus/domain/i18n/messages.ts';
 
 import { removeDirectory } from '../../platform/dataDirectories.ts';
 import type { LayerRecord } from '../../repositories/layerRepository.ts';
@@ -12,8 +13,6 @@ import { createLayerVersion, removeLayerFiles, removeOtherVersions } from './lay
 import { saveLayerRecord } from './publishLayer.ts';
 import { createLayerNotFoundError, getUploadPath, type LayerImportRequest } from './teamLayers.ts';
 import type { TilingControl } from '../../processing/raster/tiles/tileSet.ts';
-
-const SERVER_FAILURE_MESSAGE = 'The server could not process the file. Try again later.';
 
 /** Stores each new percentage, and aborts the import once its layer has been removed. */
 function createImportControl(
@@ -57,8 +56,9 @@ export async function failLayerImport(
   request: LayerImportRequest,
   error: unknown,
 ): Promise<void> {
-  const errorMessage = isLayerFileError(error) ? error.message : SERVER_FAILURE_MESSAGE;
-  await context.repositories.layers.updateImport(request, { state: 'failed', errorMessage });
+  const errorDetail = isLayerFileError(error) ? error.cause.layerFileDetail : createMessage('layerRules:serverFailure');
+  const errorMessage = translateMessage(errorDetail);
+  await context.repositories.layers.updateImport(request, { state: 'failed', errorMessage, errorDetail });
   await removeUpload(context, request);
 }
 

@@ -1,4 +1,5 @@
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
+import { LAYER_KINDS } from '@latvus/domain/layers/layerKinds.ts';
 
 import type { TeamTransaction } from '../teamTransaction.ts';
 import { enqueueHeightRecalculation } from './heightJob.ts';
@@ -13,7 +14,7 @@ export async function handleCompartmentGeometryChanges(
   const layers = await transaction.repositories.records.listByEntity(transaction.teamId, 'mapLayer');
   // A restored compartment may still hold the height of a layer that has been removed.
   const hasHeights = compartments.some(({ rasterHeightM }) => rasterHeightM !== null);
-  if (hasHeights || layers.some(({ kind }) => kind === 'treeHeight')) {
+  if (hasHeights || layers.some(({ kind }) => LAYER_KINDS[kind].hasHeights)) {
     await enqueueHeightRecalculation(transaction, compartmentIds);
   }
 }

@@ -1,4 +1,5 @@
 import type { MapLayer } from '@latvus/domain/records/mapLayer.ts';
+import { LAYER_KINDS } from '@latvus/domain/layers/layerKinds.ts';
 
 import type { LayerRecord } from '../../repositories/layerRepository.ts';
 import { saveMapLayer } from '../serverWrites.ts';
@@ -23,7 +24,7 @@ export function createLayerRecord({ teamId, layerId, dataVersion }: LayerVersion
 /** Writes the team's record of a new, replaced or removed layer, and schedules the mean heights that depend on it. */
 export async function saveLayerRecord(transaction: TeamTransaction, layer: LayerRecord): Promise<void> {
   await saveMapLayer(transaction, layer);
-  if (layer.kind === 'treeHeight') await enqueueHeightRecalculation(transaction);
+  if (LAYER_KINDS[layer.kind].hasHeights) await enqueueHeightRecalculation(transaction);
 }
 
 /** Makes `version`, whose tiles must be complete, the current version of its layer. */

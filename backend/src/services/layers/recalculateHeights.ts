@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { compareLayerAge } from '@latvus/domain/layers/layerOrder.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
+import { LAYER_KINDS } from '@latvus/domain/layers/layerKinds.ts';
 
 import type { ServerContext } from '../serverContext.ts';
 import { updateServerFields } from '../serverWrites.ts';
@@ -25,7 +26,7 @@ async function listHeightSheets({ repositories, settings }: ServerContext, teamI
   const layers = await repositories.records.listByEntity(teamId, 'mapLayer');
   const cache: BlockCache = new Map();
   return layers
-    .filter(({ kind }) => kind === 'treeHeight')
+    .filter(({ kind }) => LAYER_KINDS[kind].hasHeights)
     .sort((first, second) => compareLayerAge(second, first))
     .map(({ id: layerId, isShared, bounds, dataVersion, acquiredAt }) => {
       const directory = getVersionDirectory(settings.dataDirectory, {

@@ -3,7 +3,9 @@ import { rename } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { z } from 'zod';
 
-import { IMPORTED_LAYER_KINDS, type LayerFields } from '@latvus/domain/layers/layerImport.ts';
+import { type LayerFields } from '@latvus/domain/layers/layerImport.ts';
+import { IMPORTED_LAYER_KINDS } from '@latvus/domain/layers/layerKinds.ts';
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 
 import { createTemporaryDirectory, getTemporaryRoot, removeDirectory } from '../../platform/dataDirectories.ts';
 import { HttpError } from '../../platform/HttpError.ts';
@@ -30,7 +32,7 @@ export type LayerImportRequest = z.output<typeof payloadSchema>;
 export const importLayerJob: JobType<LayerImportRequest> = { name: 'importLayer', payloadSchema, maxAttempts: 3 };
 
 export function createLayerNotFoundError(): HttpError {
-  return new HttpError(404, 'notFound', 'This map layer has been replaced or removed.');
+  return new HttpError(404, 'notFound', createMessage('layerRules:notFound'));
 }
 
 export function getUploadPath(dataDirectory: string, uploadId: string): string {
@@ -42,8 +44,8 @@ async function getOwnImport({ repositories, teamId }: TeamTransaction, layerId: 
   if (layerImport) return layerImport;
   const layer = await repositories.records.findById(teamId, 'mapLayer', layerId);
   if (!layer || layer.deleted) throw createLayerNotFoundError();
-  if (layer.isShared) throw new HttpError(403, 'sharedLayer', "Only the server's operator can change a shared layer.");
-  throw new HttpError(409, 'missionLayer', 'An orthophoto belongs to its flight. Delete the flight to remove it.');
+  if (layer.isShared) throw new HttpError(403, 'sharedLayer', createMessage('layerRules:sharedLayer'));
+  throw new HttpError(409, 'missionLayer', createMessage('layerRules:missionLayer'));
 }
 
 /** Takes over the file at `path`, and queues its import as a new layer or a new version. Returns the layer's id. */
@@ -60,9 +62,16 @@ export async function queueLayerImport(
     await rename(path, getUploadPath(dataDirectory, upload.uploadId));
     await runTeamTransaction(context, teamId, async (transaction) => {
       if (replacedLayerId && (await getOwnImport(transaction, replacedLayerId)).kind !== kind) {
-        throw new HttpError(422, 'layerKindMismatch', 'A layer can only be replaced by one of the same kind.');
+        throw new HttpError(422, 'layerKindMismatch', createMessage('layerRules:kindMismatch'));
       }
-      const status = { kind, name, state: 'processing', progressPct: 0, errorMessage: null } as const;
+      const status = {
+        kind,
+        name,
+        state: 'processing',
+        progressPct: 0,
+        errorMessage: null,
+        errorDetail: null,
+      } as const;
       await transaction.repositories.layers.upsertImport({ ...upload, ...status });
       // A team's imports run serially, so that versions of a layer are published in upload order.
       await transaction.jobQueue.enqueue(importLayerJob, { ...upload, fields }, { queueName: `layers:${teamId}` });

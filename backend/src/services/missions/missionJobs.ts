@@ -4,16 +4,12 @@ import { matchMissionPhotos, processMission } from './processMission.ts';
 import type { ServerContext } from '../serverContext.ts';
 import { createJobHandler, type JobHandler } from '../../platform/jobs/jobHandler.ts';
 
-const SERVER_FAILURE_MESSAGE =
-  'The server could not finish processing. Your photos are safe: tap Retry. ' +
-  'If it fails again, ask the server’s operator to check its disk space and memory.';
-
 export function createMissionJobHandlers(context: ServerContext): JobHandler[] {
   return [
     createJobHandler(matchMissionPhotosJob, { run: (key, { signal }) => matchMissionPhotos(context, key, signal) }),
     createJobHandler(processMissionJob, {
       run: (request, { signal }) => processMission(context, request, signal),
-      handleFailure: (request) => failMission(context, request, SERVER_FAILURE_MESSAGE),
+      handleFailure: (request) => failMission(context, request),
     }),
   ];
 }

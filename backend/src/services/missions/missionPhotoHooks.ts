@@ -1,7 +1,7 @@
 import { MAX_MISSION_PHOTO_COUNT } from '@latvus/domain/limits.ts';
 import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
-import { formatNumber } from '@latvus/domain/units/format.ts';
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 
 import { HttpError } from '../../platform/HttpError.ts';
 import type { UploadedFile } from '../../platform/uploadedFile.ts';
@@ -19,17 +19,12 @@ export function inspectMissionPhoto(file: UploadedFile): Promise<PhotoMetadata> 
 
 function assertMissionAcceptsPhotos(mission: FlightMission): void {
   if (mission.state === 'processing') {
-    throw new HttpError(
-      409,
-      'missionProcessing',
-      'This flight is being processed. Add more photos when it has finished.',
-    );
+    throw new HttpError(409, 'missionProcessing', createMessage('flightRules:processing'));
   }
   if (mission.uploadedPhotoCount >= MAX_MISSION_PHOTO_COUNT) {
-    const limit = formatNumber(MAX_MISSION_PHOTO_COUNT);
     throw new RuleError(
       'tooManyPhotos',
-      `A flight can have at most ${limit} photos. Import the rest into another flight.`,
+      createMessage('flightRules:tooManyPhotos', { maxCount: MAX_MISSION_PHOTO_COUNT }),
     );
   }
 }
@@ -51,6 +46,7 @@ export async function registerMissionPhoto(
     uploadedPhotoCount: mission.uploadedPhotoCount + 1,
     progressPct: 0,
     errorMessage: null,
+    errorDetail: null,
   });
   await enqueueMatching(transaction, mission.id);
 }

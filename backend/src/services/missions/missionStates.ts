@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { MIN_MISSION_PHOTO_COUNT } from '@latvus/domain/limits.ts';
 import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
+import { createMessage, translateMessage, type Message } from '@latvus/domain/i18n/messages.ts';
 
 import { HttpError } from '../../platform/HttpError.ts';
 import type { Repositories } from '../../repositories/repositories.ts';
@@ -16,7 +17,7 @@ const PROGRESS_STEP_PCT = 5;
 
 export async function getMission({ records }: Repositories, { teamId, missionId }: MissionKey): Promise<FlightMission> {
   const mission = await records.findById(teamId, 'flightMission', missionId);
-  if (!mission || mission.deleted) throw new HttpError(404, 'notFound', 'The flight was not found.');
+  if (!mission || mission.deleted) throw new HttpError(404, 'notFound', createMessage('flightRules:notFound'));
   return mission;
 }
 
@@ -37,22 +38,31 @@ export function startProcessing(context: StorageContext, key: MissionKey): Promi
     if (mission.uploadedPhotoCount < MIN_MISSION_PHOTO_COUNT) {
       throw new RuleError(
         'tooFewPhotos',
-        `A flight needs at least ${MIN_MISSION_PHOTO_COUNT} photos with a GPS position. This one has ${mission.uploadedPhotoCount}.`,
+        createMessage('flightRules:tooFewPhotos', {
+          minCount: MIN_MISSION_PHOTO_COUNT,
+          photoCount: mission.uploadedPhotoCount,
+        }),
       );
     }
     await enqueueProcessing(transaction, mission.id, mission.orthophotoKey ?? randomUUID());
-    return updateMission(transaction, mission.id, { state: 'processing', progressPct: 0, errorMessage: null });
+    return updateMission(transaction, mission.id, {
+      state: 'processing',
+      progressPct: 0,
+      errorMessage: null,
+      errorDetail: null,
+    });
   });
 }
 
 export async function failMission(
   context: StorageContext,
   { teamId, missionId }: MissionKey,
-  errorMessage: string,
+  errorDetail: Message = createMessage('flightRules:serverFailure'),
 ): Promise<void> {
+  const errorMessage = translateMessage(errorDetail);
   await runTeamTransaction(context, teamId, (transaction) =>
     updateServerFields(transaction, 'flightMission', [missionId], ({ state }) =>
-      state === 'processing' ? { state: 'failed' as const, errorMessage } : null,
+      state === 'processing' ? { state: 'failed' as const, errorMessage, errorDetail } : null,
     ),
   );
 }

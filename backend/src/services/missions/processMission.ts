@@ -1,4 +1,5 @@
 import { RuleError } from '@latvus/domain/RuleError.ts';
+import { getMissionLayerName } from '@latvus/domain/layers/missionLayerName.ts';
 
 import { removeDirectory } from '../../platform/dataDirectories.ts';
 import {
@@ -16,7 +17,7 @@ import { createOrthophoto, type Orthophoto } from '../../processing/orthophoto/p
 import { matchSurvey } from '../../processing/orthophoto/pipeline/matchSurvey.ts';
 import { getCacheDirectory } from './missionFiles.ts';
 import type { MissionKey, ProcessingRequest } from './missionJobTypes.ts';
-import { getLayerName, updateMissionLayers } from './missionLayer.ts';
+import { updateMissionLayers } from './missionLayer.ts';
 import { createProgressReporter, failMission, updateMission } from './missionStates.ts';
 
 async function listPhotos(
@@ -47,7 +48,7 @@ function publishOrthophoto(
     await publishLayer(transaction, version, {
       ...tileSet,
       kind: 'orthophoto',
-      name: getLayerName(mission),
+      name: getMissionLayerName(mission),
       attribution: '',
       // A camera clock has no time zone. Noon UTC falls on its date almost everywhere.
       acquiredAt: takenAt ? `${takenAt.slice(0, 10)}T12:00:00.000Z` : transaction.now,
@@ -90,7 +91,7 @@ export async function processMission(
     await removeLayerVersion(version);
     // After a shutdown the next attempt resumes from the cache. After an error the cache may be its cause.
     if (!signal.aborted) await removeDirectory(cacheDirectory);
-    if (error instanceof RuleError) return failMission(context, request, error.message);
+    if (error instanceof RuleError) return failMission(context, request, error.detail);
     throw error;
   }
   await publishOrthophoto(context, request, version, orthophoto);

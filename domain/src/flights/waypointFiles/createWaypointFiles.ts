@@ -6,6 +6,7 @@ import { createDjiKmz } from './djiKmz.ts';
 import { formatGroundControlPlan } from './groundControlPlan.ts';
 import { formatLitchiCsv } from './litchiCsv.ts';
 import { type RouteLimits, splitIntoRoutes, type Waypoint } from './waypoints.ts';
+import { createMessage, translateMessage } from '../../i18n/messages.ts';
 
 export type WaypointFormatId = 'djiPilot' | 'litchi' | 'qGroundControl';
 
@@ -19,7 +20,6 @@ interface WaypointFormat {
   label: string;
   extension: string;
   mimeType: string;
-  loadingInstructions: string;
   limits: RouteLimits;
   encodeRoute: (route: Waypoint[], plan: FlightPlan, aircraftId: DjiAircraftId, createdAt: Date) => Uint8Array;
 }
@@ -37,7 +37,6 @@ export const WAYPOINT_FORMATS: Record<WaypointFormatId, WaypointFormat> = {
     label: 'DJI Pilot 2',
     extension: 'kmz',
     mimeType: 'application/vnd.google-earth.kmz',
-    loadingInstructions: 'Copy the file to the controller. In DJI Pilot 2, open Flight Route and tap Import Route.',
     limits: { maxWaypointCount: 65_535 },
     encodeRoute: (route, plan, aircraftId, createdAt) => createDjiKmz(route, plan, DJI_AIRCRAFT[aircraftId], createdAt),
   },
@@ -45,8 +44,6 @@ export const WAYPOINT_FORMATS: Record<WaypointFormatId, WaypointFormat> = {
     label: 'Litchi',
     extension: 'csv',
     mimeType: 'text/csv',
-    loadingInstructions:
-      'In Litchi Mission Hub, choose Missions, then Import. Set the path mode to Straight Lines and the finish action to Return to Home.',
     // Litchi's limits are 1,999 m and 30 km; the margin allows for its spherical distances.
     limits: { maxWaypointCount: 99, maxLegLengthM: 1_980, maxRouteLengthM: 29_850 },
     encodeRoute: (route, plan) => strToU8(formatLitchiCsv(route, plan)),
@@ -55,8 +52,6 @@ export const WAYPOINT_FORMATS: Record<WaypointFormatId, WaypointFormat> = {
     label: 'QGroundControl',
     extension: 'plan',
     mimeType: 'application/octet-stream',
-    loadingInstructions:
-      'In QGroundControl, open Plan, then File and Open. Move the launch point to where you stand, and upload.',
     // Two items a waypoint plus three stay within the 500 mission items of small autopilots.
     limits: { maxWaypointCount: 248 },
     encodeRoute: (route, plan) => strToU8(formatGroundControlPlan(route, plan)),
@@ -68,7 +63,10 @@ export function createWaypointFiles(plan: FlightPlan, { formatId, aircraftId }: 
   const { extension, mimeType, limits, encodeRoute } = WAYPOINT_FORMATS[formatId];
   const routes = splitIntoRoutes(plan.path, limits);
   return routes.map((route, index) => ({
-    partLabel: routes.length > 1 ? `${index + 1} of ${routes.length}` : '',
+    partLabel:
+      routes.length > 1
+        ? translateMessage(createMessage('flightRules:filePart', { number: index + 1, totalCount: routes.length }))
+        : '',
     extension,
     mimeType,
     encodeContent: (createdAt) => encodeRoute(route, plan, aircraftId, createdAt),

@@ -18,8 +18,9 @@ import { useFlightPlan } from '../planner/useFlightPlan.ts';
 import { FlightAreaLayer } from './FlightAreaLayer.tsx';
 import { FlightPathLayer } from './FlightPathLayer.tsx';
 import { useFlightArea } from './useFlightArea.ts';
+import { t } from '../../../i18n/i18n.ts';
 
-const TITLE = 'Flight area';
+const TITLE = t('flights:area.title');
 
 export function NewFlightTools({ propertyId, recordId, onExit }: MapModeProps): ReactElement {
   const navigation = useAppNavigation();
@@ -42,13 +43,19 @@ export function NewFlightTools({ propertyId, recordId, onExit }: MapModeProps): 
 
   const message = errorMessage ?? (plan && describePlan(plan));
   const sourceChips = sourceOptions.length > 1 && (
-    <FilterChips isWrapped label="Area source" options={sourceOptions} value={source} onChange={setSource} />
+    <FilterChips
+      isWrapped
+      label={t('flights:area.source')}
+      options={sourceOptions}
+      value={source}
+      onChange={setSource}
+    />
   );
   const nextButton = (
     <ToolButton
       isPrimary
       icon="arrow-right"
-      label="Next"
+      label={t('flights:area.next')}
       isDisabled={source !== 'sketch' && !area}
       onPress={openPlanner}
     />
@@ -69,7 +76,7 @@ export function NewFlightTools({ propertyId, recordId, onExit }: MapModeProps): 
           {area && <FlightAreaLayer area={area} />}
           <MapResultCard
             title={area ? `${TITLE} · ${formatFlightArea(area, units)}` : TITLE}
-            message={message ?? 'Tap the compartments to fly over.'}
+            message={message ?? t('flights:area.tapCompartments')}
             tone={errorMessage ? 'error' : 'amber'}
             onClose={onExit}
           >

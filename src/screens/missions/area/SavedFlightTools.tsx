@@ -11,6 +11,7 @@ import { describePlan, getMissionStatus } from '../../../components/missions/mis
 import { useFlightPlan } from '../planner/useFlightPlan.ts';
 import { FlightAreaLayer } from './FlightAreaLayer.tsx';
 import { FlightPathLayer } from './FlightPathLayer.tsx';
+import { t } from '../../../i18n/i18n.ts';
 
 export function SavedFlightTools({ mission, onExit }: MissionProps & { onExit: () => void }): ReactElement {
   const { id: missionId, propertyId, area } = mission;
@@ -29,11 +30,15 @@ export function SavedFlightTools({ mission, onExit }: MissionProps & { onExit: (
         onClose={onExit}
       />
       <MapToolbar>
-        <ToolButton icon="plus" label="New flight" onPress={() => openMap({ propertyId, mode: 'planFlight' })} />
+        <ToolButton
+          icon="plus"
+          label={t('flights:area.newFlight')}
+          onPress={() => openMap({ propertyId, mode: 'planFlight' })}
+        />
         <ToolButton
           isPrimary
           icon="quadcopter"
-          label="Open flight"
+          label={t('flights:area.openFlight')}
           onPress={() => navigation.navigate('Mission', { propertyId, missionId })}
         />
       </MapToolbar>

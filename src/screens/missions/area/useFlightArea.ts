@@ -11,6 +11,7 @@ import { useAppSelector } from '../../../store/core/hooks.ts';
 import { selectPropertyRecords, selectRecord } from '../../../store/records/recordSelectors.ts';
 import { toggleItem } from '../../../utils/toggleItem.ts';
 import { evaluateRule, type RuleResult } from '../planner/evaluateRule.ts';
+import { t } from '../../../i18n/i18n.ts';
 
 type AreaSource = 'sketch' | 'compartments' | 'property';
 
@@ -50,9 +51,9 @@ export function useFlightArea(
   }, [source, sketchArea, boundary, compartments, selectedIds]);
 
   const sourceOptions: ChipOption<AreaSource>[] = [
-    { value: 'sketch', label: 'Draw' },
-    { value: 'compartments', label: 'Compartments', isDisabled: compartments.length === 0 },
-    { value: 'property', label: 'Property', isDisabled: compartments.length === 0 && !boundary },
+    { value: 'sketch', label: t('flights:area.draw') },
+    { value: 'compartments', label: t('flights:area.compartments'), isDisabled: compartments.length === 0 },
+    { value: 'property', label: t('flights:area.property'), isDisabled: compartments.length === 0 && !boundary },
   ];
   return { source, sourceOptions: sourceOptions.filter(({ isDisabled }) => !isDisabled), setSource, area };
 }

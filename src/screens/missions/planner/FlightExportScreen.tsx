@@ -22,6 +22,7 @@ import { shareWaypointFile } from '../../../store/missions/missionThunks.ts';
 import { defineStoredValue } from '../../../store/core/storedValues.ts';
 import type { MissionProps } from '../../../components/missions/createMissionScreen.tsx';
 import { useFlightPlan } from './useFlightPlan.ts';
+import { t } from '../../../i18n/i18n.ts';
 
 const waypointTargetPreference = defineStoredValue<WaypointTarget>('waypointTarget', {
   formatId: 'djiPilot',
@@ -51,36 +52,33 @@ export function FlightExportScreen({ mission }: MissionProps): ReactElement {
     <Screen
       footer={
         files.length === 1 && (
-          <AppButton label="Share waypoint file" icon="export-variant" onPress={() => shareFile(files[0])} />
+          <AppButton label={t('flights:export.share')} icon="export-variant" onPress={() => shareFile(files[0])} />
         )
       }
     >
       {errorMessage ? <InlineMessage tone="error" message={errorMessage} /> : null}
-      <InlineMessage
-        tone="warning"
-        message="The drone keeps its height above the take-off point. Take off from high ground, and check the route and the return height before you fly."
-      />
-      <FieldFrame label="Controller app">
+      <InlineMessage tone="warning" message={t('flights:export.heightWarning')} />
+      <FieldFrame label={t('flights:export.controllerApp')}>
         <FilterChips
           isWrapped
-          label="Controller app"
+          label={t('flights:export.controllerApp')}
           options={listOptions(WAYPOINT_FORMATS)}
           value={target.formatId}
           onChange={(formatId) => setTarget({ ...target, formatId })}
         />
       </FieldFrame>
       <Card tone="information">
-        <AppText variant="heading">How to load it</AppText>
-        <AppText>{format.loadingInstructions}</AppText>
+        <AppText variant="heading">{t('flights:export.instructionsTitle')}</AppText>
+        <AppText>{t(`flights:export.instructions.${target.formatId}`)}</AppText>
         {files.length > 1 && (
-          <AppText>{`This flight is too long for one ${format.label} mission. Fly its ${files.length} files in order.`}</AppText>
+          <AppText>{t('flights:export.splitFlight', { format: format.label, fileCount: files.length })}</AppText>
         )}
       </Card>
       {target.formatId === 'djiPilot' && (
-        <FieldFrame label="Aircraft">
+        <FieldFrame label={t('flights:export.aircraft')}>
           <FilterChips
             isWrapped
-            label="Aircraft"
+            label={t('flights:export.aircraft')}
             options={listOptions(DJI_AIRCRAFT)}
             value={target.aircraftId}
             onChange={(aircraftId) => setTarget({ ...target, aircraftId })}
@@ -91,7 +89,7 @@ export function FlightExportScreen({ mission }: MissionProps): ReactElement {
         files.map((file) => (
           <AppButton
             key={file.partLabel}
-            label={`Share file ${file.partLabel}`}
+            label={t('flights:export.sharePart', { part: file.partLabel })}
             variant={sharedFiles.includes(file) ? 'secondary' : 'primary'}
             icon={sharedFiles.includes(file) ? 'check' : 'export-variant'}
             onPress={() => shareFile(file)}

@@ -8,9 +8,10 @@ import { ButtonRow } from '../../../components/ButtonRow.tsx';
 import { SectionTitle } from '../../../components/SectionTitle.tsx';
 import { useAppNavigation, useOpenMap } from '../../../hooks/useAppNavigation.ts';
 import type { MissionProps } from '../../../components/missions/createMissionScreen.tsx';
-import { FlightFigures } from './FlightFigures.tsx';
+import { FlightStatistics } from './FlightStatistics.tsx';
 import { FlightPreview } from './FlightPreview.tsx';
 import { useFlightPlan } from './useFlightPlan.ts';
+import { t } from '../../../i18n/i18n.ts';
 
 export function FlightPlanSection({ mission }: MissionProps): ReactElement {
   const { id: missionId, propertyId, area } = mission;
@@ -25,27 +26,27 @@ export function FlightPlanSection({ mission }: MissionProps): ReactElement {
 
   return (
     <>
-      {!isEditable && <SectionTitle>Flight plan</SectionTitle>}
+      {!isEditable && <SectionTitle>{t('flights:plan.title')}</SectionTitle>}
       <FlightPreview area={area} path={plan?.path} />
       <ButtonRow>
-        <AppButton label="Path on map" icon="map-marker-path" variant="secondary" onPress={showPath} />
+        <AppButton label={t('flights:plan.showPath')} icon="map-marker-path" variant="secondary" onPress={showPath} />
         {isEditable ? (
           <AppButton
-            label="Edit plan"
+            label={t('flights:plan.edit')}
             icon="pencil-outline"
             variant="secondary"
             onPress={() => navigation.navigate('FlightPlanner', { propertyId, missionId, area })}
           />
         ) : (
           <AppButton
-            label="Fly again"
+            label={t('flights:plan.flyAgain')}
             icon="quadcopter"
             variant="secondary"
             onPress={() => navigation.navigate('FlightPlanner', { propertyId, area })}
           />
         )}
       </ButtonRow>
-      {isEditable && plan && <FlightFigures propertyId={propertyId} area={area} plan={plan} />}
+      {isEditable && plan && <FlightStatistics propertyId={propertyId} area={area} plan={plan} />}
     </>
   );
 }

@@ -25,10 +25,11 @@ import { deleteDraft, selectEditedRecord } from '../../../store/records/drafts.t
 import { useAppDispatch, useAppSelector } from '../../../store/core/hooks.ts';
 import { saveFlightPlan } from '../../../store/missions/missionThunks.ts';
 import { formatDate } from '../../../utils/formatDate.ts';
-import { FlightFigures } from './FlightFigures.tsx';
+import { FlightStatistics } from './FlightStatistics.tsx';
 import { createFlightFormSchema, type FlightFields, formatFlightForm } from './flightForm.ts';
 import { FlightPreview } from './FlightPreview.tsx';
 import { useFlightPlan } from './useFlightPlan.ts';
+import { t } from '../../../i18n/i18n.ts';
 
 export function FlightPlannerScreen({ route, navigation }: ScreenProps<'FlightPlanner'>): ReactElement {
   const { propertyId, area, missionId, sketchDraftKey } = route.params;
@@ -41,7 +42,7 @@ export function FlightPlannerScreen({ route, navigation }: ScreenProps<'FlightPl
   const mission = useAppSelector((state) => selectEditedRecord(state, 'flightMission', missionId ?? '', draftKey));
   const [defaultFields] = useState(() => ({
     ...DEFAULT_FLIGHT_SETTINGS,
-    name: `Flight ${formatDate(clock.now().getTime())}`,
+    name: t('flights:planner.defaultName', { date: formatDate(clock.now().getTime()) }),
   }));
   const schema = useMemo(() => createFlightFormSchema(unitSystem), [unitSystem]);
   const { form, draft, applyChanges } = useDraftForm({
@@ -50,7 +51,7 @@ export function FlightPlannerScreen({ route, navigation }: ScreenProps<'FlightPl
     changeId: mission?.changeId,
     quantityByField: { altitudeM: 'length' },
     draftKey,
-    draftTitle: 'Flight plan',
+    draftTitle: t('flights:plan.title'),
   });
   useEditingHint('flightMission', missionId ?? null);
   const formValues = useDeferredValue(useWatch({ control: form.control }));
@@ -81,12 +82,12 @@ export function FlightPlannerScreen({ route, navigation }: ScreenProps<'FlightPl
       footer={
         <ButtonRow>
           <AppButton
-            label="Save"
+            label={t('common:save')}
             variant="secondary"
             onPress={form.handleSubmit((fields) => saveFlight(fields, false))}
           />
           <AppButton
-            label="Save and export"
+            label={t('flights:planner.saveAndExport')}
             icon="export-variant"
             onPress={form.handleSubmit((fields) => saveFlight(fields, true))}
           />
@@ -100,17 +101,29 @@ export function FlightPlannerScreen({ route, navigation }: ScreenProps<'FlightPl
       <NumberField
         {...settingProps}
         name="altitudeM"
-        label="Altitude"
+        label={t('records:fields.altitude')}
         unit={getUnitLabel('length')}
-        hint="Above the take-off point."
+        hint={t('flights:planner.altitudeHint')}
       />
       <FieldRow>
-        <NumberField {...settingProps} name="frontOverlapPct" label="Front overlap" unit="%" inputMode="numeric" />
-        <NumberField {...settingProps} name="sideOverlapPct" label="Side overlap" unit="%" inputMode="numeric" />
+        <NumberField
+          {...settingProps}
+          name="frontOverlapPct"
+          label={t('records:fields.frontOverlap')}
+          unit="%"
+          inputMode="numeric"
+        />
+        <NumberField
+          {...settingProps}
+          name="sideOverlapPct"
+          label={t('records:fields.sideOverlap')}
+          unit="%"
+          inputMode="numeric"
+        />
       </FieldRow>
       {errorMessage ? <InlineMessage tone="error" message={errorMessage} /> : null}
-      {plan && <FlightFigures propertyId={propertyId} area={area} plan={plan} />}
-      <TextField control={form.control} name="name" label="Name" />
+      {plan && <FlightStatistics propertyId={propertyId} area={area} plan={plan} />}
+      <TextField control={form.control} name="name" label={t('common:name')} />
     </Screen>
   );
 }

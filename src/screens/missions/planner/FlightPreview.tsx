@@ -6,7 +6,6 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { calculateBounds, mergeBounds } from '@latvus/domain/geometry/bounds.ts';
 import { getRings } from '@latvus/domain/geometry/polygons.ts';
 import type { AreaGeometry, Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
-import { formatCount } from '@latvus/domain/units/format.ts';
 import { clampValue } from '@latvus/domain/utils/clampValue.ts';
 
 import { AppText } from '../../../components/AppText.tsx';
@@ -14,6 +13,7 @@ import { Card } from '../../../components/Card.tsx';
 import { colors, spacing } from '../../../theme/theme.ts';
 import { calculateFitCamera, projectToScreen, type Viewport } from '../../../utils/map/mapProjection.ts';
 import { splitFlightLegs } from './flightLegs.ts';
+import { t } from '../../../i18n/i18n.ts';
 
 const PREVIEW_SIZE = { width: 320, height: 180 };
 const PADDING = { top: spacing.sm, right: spacing.sm, bottom: spacing.sm, left: spacing.sm };
@@ -53,7 +53,7 @@ export const FlightPreview = memo(function FlightPreview({
   const viewport = { ...PREVIEW_SIZE, ...calculateFitCamera(bounds, PREVIEW_SIZE, PADDING) };
   return (
     <Card tone="information" style={styles.card}>
-      <View accessible role="img" aria-label={path ? 'Flight path over the area, north up' : 'Flight area, north up'}>
+      <View accessible role="img" aria-label={path ? t('flights:preview.withPath') : t('flights:preview.withoutPath')}>
         <Svg width="100%" height={PREVIEW_SIZE.height} viewBox={`0 0 ${PREVIEW_SIZE.width} ${PREVIEW_SIZE.height}`}>
           <Path
             d={formatSvgPath(viewport, getRings(area))}
@@ -67,8 +67,8 @@ export const FlightPreview = memo(function FlightPreview({
       </View>
       <AppText variant="secondary" style={styles.caption}>
         {path
-          ? `${formatCount(path.coordinates.length / 2, 'photo line')}, starting at the dot`
-          : 'The path needs valid settings'}
+          ? t('flights:preview.lineCount', { count: path.coordinates.length / 2 })
+          : t('flights:preview.invalidSettings')}
       </AppText>
     </Card>
   );

@@ -4,24 +4,24 @@ import { flightMissionSchema, type FlightSettings } from '@latvus/domain/records
 import type { UnitSystem } from '@latvus/domain/units/units.ts';
 
 import { createNumberInputSchema, formatNumberInput } from '../../../utils/forms/numberInput.ts';
+import { t } from '../../../i18n/i18n.ts';
 
 export type FlightFields = FlightSettings & { name: string };
 type FlightFormValues = Record<keyof FlightFields, string>;
 
-/** The whole numbers that convert to a valid altitude. */
-const ALTITUDE_RANGE_LABELS: Record<UnitSystem, string> = { metric: '30 and 120 m', imperial: '99 and 393 ft' };
-
 export function createFlightFormSchema(unitSystem: UnitSystem): z.ZodType<FlightFields, FlightFormValues> {
   const { name, altitudeM, frontOverlapPct, sideOverlapPct } = flightMissionSchema.shape;
-  const altitudeSchema = z.custom<number>(
-    (value) => altitudeM.safeParse(value).success,
-    `Altitude must be between ${ALTITUDE_RANGE_LABELS[unitSystem]}.`,
-  );
+  const altitudeSchema = z.custom<number>((value) => altitudeM.safeParse(value).success, {
+    error: () => t(`flights:planner.altitudeRange.${unitSystem}`),
+  });
   return z.object({
     name: name.unwrap(),
-    altitudeM: createNumberInputSchema('Altitude', altitudeSchema, { quantity: 'length', unitSystem }),
-    frontOverlapPct: createNumberInputSchema('Front overlap', frontOverlapPct),
-    sideOverlapPct: createNumberInputSchema('Side overlap', sideOverlapPct),
+    altitudeM: createNumberInputSchema(t('records:fields.altitude'), altitudeSchema, {
+      quantity: 'length',
+      unitSystem,
+    }),
+    frontOverlapPct: createNumberInputSchema(t('records:fields.frontOverlap'), frontOverlapPct),
+    sideOverlapPct: createNumberInputSchema(t('records:fields.sideOverlap'), sideOverlapPct),
   });
 }
 

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { checkPhotoLocation } from '@latvus/domain/flights/photoLocation.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 
 import { decodePhoto, type ImageSize, limitSize } from './decodePhoto.ts';
 import type { PhotoMetadata } from './photoMetadata.ts';
@@ -36,15 +37,18 @@ const tagsSchema = z.object({
 });
 
 function rejectDamagedPhoto(): never {
-  throw new RuleError('damagedPhoto', 'The photo is truncated or damaged. Copy it from the drone’s card again.');
+  throw new RuleError('damagedPhoto', createMessage('flightRules:photo.damaged'));
 }
 
 async function readVerifiedSize(filePath: string): Promise<ImageSize> {
   const { format, autoOrient } = await sharp(filePath).metadata().catch(rejectDamagedPhoto);
-  if (format !== 'jpeg') throw new RuleError('unsupportedPhoto', 'The file is not a JPEG photo.');
+  if (format !== 'jpeg') throw new RuleError('unsupportedPhoto', createMessage('flightRules:photo.notJpeg'));
   const size = { widthPx: autoOrient.width, heightPx: autoOrient.height };
   if (size.widthPx * size.heightPx > MAX_MEGAPIXELS * 1e6) {
-    throw new RuleError('unsupportedPhoto', `The photo is larger than ${MAX_MEGAPIXELS} megapixels.`);
+    throw new RuleError(
+      'unsupportedPhoto',
+      createMessage('flightRules:photo.tooManyPixels', { maxMegapixels: MAX_MEGAPIXELS }),
+    );
   }
   // Only decoding finds a truncated scan. The small size lets libjpeg skip most of the work.
   await decodePhoto(filePath, limitSize(size, 64)).catch(rejectDamagedPhoto);

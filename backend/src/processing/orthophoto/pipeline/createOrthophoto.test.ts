@@ -45,8 +45,8 @@ async function readGeoTiffPixel(outputDirectory: string, position: number[]) {
 }
 
 test.each([
-  ['25 unrelated pictures', (index: number) => createTexture(index)],
-  ['25 copies of one picture', () => createTexture(1)],
+  ['25 unrelated images', (index: number) => createTexture(index)],
+  ['25 copies of one image', () => createTexture(1)],
   ['one-pixel photos', () => createFlatImage(1, 1)],
   ['mixed sizes and shapes', (index: number) => createFlatImage([2000, 1, 300][index % 3], [900, 2][index % 2])],
 ])('places %s by GPS', async (_, createImage) => {

@@ -1,5 +1,6 @@
 import type { ProcessingReport } from '@latvus/domain/records/processingReport.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 
 import type { TileSet } from '../../raster/tiles/tileSet.ts';
 import { planMosaic } from '../mosaic/planMosaic.ts';
@@ -31,10 +32,7 @@ export async function createOrthophoto(
 ): Promise<Orthophoto> {
   const survey = createSurvey(photos);
   if (survey.photos.length <= photos.length / 2) {
-    throw new RuleError(
-      'scatteredPhotos',
-      'The photos’ GPS positions are wrong, or too far apart to be from one flight. Import each flight’s photos into a flight of its own.',
-    );
+    throw new RuleError('scatteredPhotos', createMessage('flightRules:scatteredPositions'));
   }
   const pairs = await matchSurvey(context, survey);
   const input = { cacheDirectory: context.cacheDirectory, survey, pairs, plannedAltitudeM };

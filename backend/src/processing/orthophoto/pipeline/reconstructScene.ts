@@ -10,7 +10,7 @@ import { estimateFlightHeight, initializeCameras } from '../reconstruction/initi
 import { type AlignmentFailure, assessAlignment, meetsUsablePhotoThreshold } from '../reconstruction/qualityGate.ts';
 import { buildTracks, type MatchedPair } from '../matching/tracks.ts';
 
-// A pair that implies a height outside this range has a wrong GPS tag, or is the same picture twice.
+// A pair that implies a height outside this range has a wrong GPS tag, or is the same image twice.
 const MIN_FLIGHT_HEIGHT_M = 5;
 const MAX_FLIGHT_HEIGHT_M = 1000;
 /** Fewer connected photos have too few GPS positions to fix their tilt and scale. */

@@ -2,11 +2,11 @@ import sharp from 'sharp';
 
 import { TILE_SIZE_PX } from '@latvus/domain/geometry/webMercator.ts';
 
-import { createDamagedFileError, parseLayerFile } from '../layerFileError.ts';
+import { parseLayerFile, createLayerFileError } from '../layerFileError.ts';
 import { writeEncodedTile, writeTile } from '../tiles/tileFiles.ts';
 import { openMbtiles } from './openMbtiles.ts';
 import { openPmtiles } from './openPmtiles.ts';
-import { type ArchiveTile, createVectorArchiveError, type TileArchive } from './tileArchive.ts';
+import { type ArchiveTile, type TileArchive } from './tileArchive.ts';
 
 export interface ArchiveSource {
   path: string;
@@ -42,14 +42,14 @@ async function writeResizedTile(directory: string, { tile, bytes }: ArchiveTile,
 }
 
 async function storeTile(directory: string, { tile, bytes }: ArchiveTile): Promise<void> {
-  if (!Number.isInteger(tile.zoom) || tile.zoom < 0 || tile.zoom > MAX_ZOOM) throw createDamagedFileError();
+  if (!Number.isInteger(tile.zoom) || tile.zoom < 0 || tile.zoom > MAX_ZOOM) throw createLayerFileError('damaged');
   // Some writers store empty tiles, or tiles beyond the edge of the world.
   const isInsideWorld = [tile.x, tile.y].every(
     (index) => Number.isInteger(index) && index >= 0 && index < 2 ** tile.zoom,
   );
   if (!isInsideWorld || !bytes?.length) return;
   // Only vector tiles are stored gzipped.
-  if (bytes[0] === 0x1f && bytes[1] === 0x8b) throw createVectorArchiveError();
+  if (bytes[0] === 0x1f && bytes[1] === 0x8b) throw createLayerFileError('vectorTiles');
   const { format, width, height } = await parseLayerFile(() => sharp(bytes, DECODER_OPTIONS).metadata());
   const isServable = SERVED_FORMATS.includes(format) && width === TILE_SIZE_PX && height === TILE_SIZE_PX;
   if (isServable) writeEncodedTile(directory, tile, bytes);

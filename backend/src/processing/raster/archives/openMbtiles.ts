@@ -2,8 +2,8 @@ import { statSync, symlinkSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import sqlite, { type Database } from 'node-sqlite3-wasm';
 
-import { createDamagedFileError, createLayerFileError } from '../layerFileError.ts';
-import { type ArchiveTile, createVectorArchiveError, type TileArchive } from './tileArchive.ts';
+import { createLayerFileError } from '../layerFileError.ts';
+import { type ArchiveTile, type TileArchive } from './tileArchive.ts';
 
 function* iterateMbtiles(database: Database): Generator<ArchiveTile> {
   const statement = database.prepare('select zoom_level, tile_column, tile_row, tile_data from tiles');
@@ -24,14 +24,15 @@ export function openMbtiles(path: string, scratchDirectory: string): TileArchive
   // This SQLite build opens a file in WAL mode only with an exclusive lock.
   database.exec('pragma locking_mode = exclusive');
   // SQLite reads the missing end of a partial last page as zeros.
-  if (statSync(path).size % Number(database.get('pragma page_size')?.page_size) !== 0) throw createDamagedFileError();
+  if (statSync(path).size % Number(database.get('pragma page_size')?.page_size) !== 0)
+    throw createLayerFileError('damaged');
   const tableNames = database.all('select name from sqlite_master').map(({ name }) => name);
   if (!tableNames.includes('tiles')) {
-    throw createLayerFileError('This database is not an MBTiles file. Export a GeoPackage raster as a GeoTIFF first.');
+    throw createLayerFileError('unknownDatabase');
   }
   const metadataRows = tableNames.includes('metadata') ? database.all('select name, value from metadata') : [];
   const metadata = new Map(metadataRows.map(({ name, value }) => [name, String(value ?? '')]));
-  if (metadata.get('format') === 'pbf') throw createVectorArchiveError();
+  if (metadata.get('format') === 'pbf') throw createLayerFileError('vectorTiles');
   return {
     tileCount: Number(database.get('select count(*) as tileCount from tiles')?.tileCount),
     attribution: metadata.get('attribution') ?? '',

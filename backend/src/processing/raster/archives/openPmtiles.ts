@@ -1,8 +1,8 @@
 import { fstatSync, openSync, readSync } from 'node:fs';
 import { type Header, PMTiles, type Source, tileIdToZxy, TileType } from 'pmtiles';
 
-import { createDamagedFileError } from '../layerFileError.ts';
-import { type ArchiveTile, createVectorArchiveError, type TileArchive } from './tileArchive.ts';
+import { createLayerFileError } from '../layerFileError.ts';
+import { type ArchiveTile, type TileArchive } from './tileArchive.ts';
 
 const MAX_DIRECTORY_DEPTH = 3;
 
@@ -17,7 +17,7 @@ async function* iterateDirectory(
   header: Header,
   location: DirectoryLocation,
 ): AsyncGenerator<ArchiveTile> {
-  if (location.depth > MAX_DIRECTORY_DEPTH) throw createDamagedFileError();
+  if (location.depth > MAX_DIRECTORY_DEPTH) throw createLayerFileError('damaged');
   const entries = await archive.cache.getDirectory(archive.source, location.offset, location.length, header);
   for (const { tileId, offset, length, runLength } of entries) {
     // A run length of 0 marks a leaf directory.
@@ -52,8 +52,8 @@ export async function openPmtiles(path: string): Promise<TileArchive> {
   };
   const archive = new PMTiles(source);
   const header = await archive.getHeader();
-  if (header.tileType === TileType.Mvt || header.tileType === TileType.Mlt) throw createVectorArchiveError();
-  if (header.tileDataOffset + (header.tileDataLength ?? 0) > fileByteCount) throw createDamagedFileError();
+  if (header.tileType === TileType.Mvt || header.tileType === TileType.Mlt) throw createLayerFileError('vectorTiles');
+  if (header.tileDataOffset + (header.tileDataLength ?? 0) > fileByteCount) throw createLayerFileError('damaged');
   const metadata = (await archive.getMetadata()) as { attribution?: unknown } | null;
   return {
     tileCount: header.numAddressedTiles,

@@ -1,7 +1,5 @@
 import type { TileAddress } from '@latvus/domain/layers/tileAddress.ts';
 
-import { createLayerFileError } from '../layerFileError.ts';
-
 export interface ArchiveTile {
   tile: TileAddress;
   bytes: Uint8Array;
@@ -13,8 +11,4 @@ export interface TileArchive {
   /** May contain HTML. */
   attribution: string;
   tiles: Iterator<ArchiveTile> | AsyncIterator<ArchiveTile>;
-}
-
-export function createVectorArchiveError(): Error {
-  return createLayerFileError('This archive holds vector tiles. Use one with raster tiles: PNG, JPEG or WebP.');
 }

@@ -7,11 +7,11 @@ import { COMPRESSION, getRowByteCount, getSampleStride, type TiffImage } from '.
 const JPEG_MARKER_BYTES = 2;
 
 function decodeImage(image: TiffImage, bytes: Uint8Array): Promise<Uint8Array> {
-  const picture = sharp(bytes, { ignoreIcc: true, limitInputPixels: image.blockWidthPx * image.blockHeightPx });
+  const decoder = sharp(bytes, { ignoreIcc: true, limitInputPixels: image.blockWidthPx * image.blockHeightPx });
   const channelCount = getSampleStride(image);
-  if (channelCount === 1) picture.toColourspace('b-w');
-  if (channelCount === 4) picture.ensureAlpha();
-  return picture.raw().toBuffer();
+  if (channelCount === 1) decoder.toColourspace('b-w');
+  if (channelCount === 4) decoder.ensureAlpha();
+  return decoder.raw().toBuffer();
 }
 
 /** Joins the shared tables, without their end marker, and the block, without its start marker. */

@@ -9,7 +9,7 @@ const TABLE_SIZE = 1 << MAX_CODE_BITS;
 const entryOffsets = new Int32Array(TABLE_SIZE);
 const entryLengths = new Int32Array(TABLE_SIZE);
 
-/** Decodes TIFF LZW into at most `maxByteCount` bytes, without the per-code allocations of geotiff's decoder. */
+/** Not geotiff's LZW decoder: it is over 10 times slower than GDAL, and one corrupt byte can exhaust the heap. */
 export function decompressLzw(input: Uint8Array, maxByteCount: number): Uint8Array {
   const output = new Uint8Array(maxByteCount);
   let [inputIndex, outputIndex, bitBuffer, bufferedBitCount] = [0, 0, 0, 0];

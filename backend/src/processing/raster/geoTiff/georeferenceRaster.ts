@@ -29,12 +29,6 @@ const MAX_CELL_COUNT = 256;
 const MAX_PIXEL_SIZE_RATIO = 1.2;
 const MAX_ZOOM = 24;
 
-function createGeoreferenceError(): Error {
-  return createLayerFileError(
-    "The file's coordinates do not fit its coordinate system. Assign the correct system in a GIS program.",
-  );
-}
-
 async function convertPixelsToWgs84({ wkt, geoTransform }: RasterCrs, pixels: Position[]): Promise<Position[]> {
   const [originX, xPerColumn, xPerRow, originY, yPerColumn, yPerRow] = geoTransform;
   const positions = pixels.map(([column, row]) => [
@@ -42,13 +36,11 @@ async function convertPixelsToWgs84({ wkt, geoTransform }: RasterCrs, pixels: Po
     originY + column * yPerColumn + row * yPerRow,
   ]);
   await reprojectPositions(positions, wkt, WGS84).catch(() => {
-    throw createLayerFileError(
-      "The file's coordinate system is local or unknown. Assign a standard one in a GIS program.",
-    );
+    throw createLayerFileError('unknownCoordinateSystem');
   });
   // The margin admits world maps whose outer pixels are centred on ±180° and ±90°.
   if (!positions.every(([longitude, latitude]) => Math.abs(longitude) < 181 && Math.abs(latitude) < 91)) {
-    throw createGeoreferenceError();
+    throw createLayerFileError('coordinateMismatch');
   }
   return positions;
 }
@@ -72,7 +64,7 @@ async function calculateRasterBounds(crs: RasterCrs, { widthPx, heightPx }: Rast
     ...fractions.map((fraction) => [0, (1 - fraction) * heightPx]),
   ]);
   if (outline.some(([longitude], index) => Math.abs(longitude - outline[(index + 1) % outline.length][0]) > 180)) {
-    throw createLayerFileError('The raster crosses the 180th meridian. Split it there and add both parts.');
+    throw createLayerFileError('antimeridian');
   }
   const [west, south, east, north] = calculateBounds({ type: 'LineString', coordinates: outline });
   return [Math.max(-180, west), Math.max(-90, south), Math.min(180, east), Math.min(90, north)];
@@ -88,7 +80,7 @@ async function createPixelGrid(crs: RasterCrs, [west, south, east, north]: Bound
     unprojectFromWorld(left + (index % rowLength) * cellWidth, top + Math.floor(index / rowLength) * cellHeight),
   );
   const nodes = await convertWgs84ToPixels(crs, positions);
-  if (!(cellWidth * cellHeight > 0) || !nodes.every(Number.isFinite)) throw createGeoreferenceError();
+  if (!(cellWidth * cellHeight > 0) || !nodes.every(Number.isFinite)) throw createLayerFileError('coordinateMismatch');
   return { left, top, cellWidth, cellHeight, cellCount, nodes };
 }
 
@@ -104,7 +96,7 @@ async function calculateMaxZoom(crs: RasterCrs, { widthPx, heightPx }: RasterSiz
   const tileSize = Math.sqrt(pixelWidth * pixelHeight) * MAX_PIXEL_SIZE_RATIO * TILE_SIZE_PX;
   const zoom = Math.max(0, Math.ceil(-Math.log2(tileSize)));
   if (zoom <= MAX_ZOOM) return zoom;
-  throw createLayerFileError("The file's pixels are under 1 cm wide. Check its coordinate system, or resample it.");
+  throw createLayerFileError('pixelsTooSmall');
 }
 
 export async function georeferenceRaster(
@@ -112,9 +104,7 @@ export async function georeferenceRaster(
   size: RasterSize,
 ): Promise<Georeference> {
   if (!coordinateSystem?.wkt || !geoTransform) {
-    throw createLayerFileError(
-      'The file has no coordinate system or no position in one. Export it from a GIS program as a GeoTIFF with both.',
-    );
+    throw createLayerFileError('notGeoreferenced');
   }
   const crs = { wkt: coordinateSystem.wkt, geoTransform };
   const bounds = await calculateRasterBounds(crs, size);

@@ -12,7 +12,7 @@ import { translateRaster } from '../test/translateRaster.ts';
 import { decodeWindow } from './decodeWindow.ts';
 import { readGdalInfo } from './gdalInfo.ts';
 import { inspectGeoTiff } from './inspectionWorker.ts';
-import { createPictureModel } from './pixelModel.ts';
+import { createImageryModel } from './pixelModel.ts';
 import { readTiffImages } from './readTiffImages.ts';
 
 const directory = createSuiteDirectory();
@@ -102,9 +102,9 @@ describe('decoding', () => {
     const path = join(directory, 'lossy.tif');
     await sharp(colorPath).removeAlpha().tiff(options).toFile(path);
     const { metadataTiff, ...images } = await readTiffImages(path);
-    const model = createPictureModel((await readGdalInfo(metadataTiff)).bands);
+    const model = createImageryModel((await readGdalInfo(metadataTiff)).bands);
     const { buffer } = await decodeWindow({ ...images, path, model, window: WINDOW });
-    expect(images.image.hasPlainColors).toBe(true);
+    expect(images.image.hasSupportedColorSpace).toBe(true);
     expect(findMaxDifference(new Uint8Array(buffer), mapWindow(getOpaqueColor))).toBeLessThan(8);
   });
 
@@ -120,7 +120,7 @@ describe('decoding', () => {
       [0, 99, 0, 255],
       [1, 1, 1, 255],
     ];
-    const model = createPictureModel([
+    const model = createImageryModel([
       { type: 'Byte', colorInterpretation: 'Palette', colorTable: { entries }, noDataValue: 2 },
     ]);
     const path = await writeRaster(directory, (column) => column % 3, SIZE);

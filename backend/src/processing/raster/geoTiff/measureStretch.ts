@@ -4,10 +4,10 @@ import { SAMPLE_FORMAT, type TiffImage } from './tiffImage.ts';
 
 const SAMPLED_ROW_COUNT = 8;
 const SAMPLES_PER_ROW = 4000;
-/** The share of samples that saturates at each end, so that clouds and shadows do not flatten the picture. */
+/** The share of samples that saturates at each end, so that clouds and shadows do not flatten the image. */
 const CLIPPED_FRACTION = 0.01;
 
-/** Chooses the sample values that become black and white in a picture whose samples are not 8-bit. */
+/** Chooses the sample values that become black and white in an image whose samples are not 8-bit. */
 export async function measureStretch(
   path: string,
   image: TiffImage,

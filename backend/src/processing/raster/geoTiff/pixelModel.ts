@@ -18,7 +18,7 @@ export interface HeightModel extends SampleModel {
 
 export interface ColorModel extends SampleModel {
   type: 'color';
-  /** Band indices of red, green and blue. They are equal in a grey picture. */
+  /** Band indices of red, green and blue. They are equal in a grey image. */
   colorBands: number[];
   /** Null for 8-bit samples, which are used unchanged. */
   stretch: { blackValue: number; whiteValue: number } | null;
@@ -55,15 +55,13 @@ function createSampleModel(bands: GdalBand[]): SampleModel {
 export function createHeightModel(bands: GdalBand[]): HeightModel {
   const [{ colorTable, unit = '', scale = 1, offset = 0 }] = bands;
   if (colorTable || bands.length >= 3) {
-    throw createLayerFileError(
-      'This file is a colour picture, not heights. Tree height needs a single-band GeoTIFF with heights in metres.',
-    );
+    throw createLayerFileError('colorImage');
   }
   const metresPerUnit = METRES_BY_UNIT_PATTERN.find(([pattern]) => pattern.test(unit))?.[1] ?? 1;
   return { type: 'height', ...createSampleModel(bands), scale: scale * metresPerUnit, offset: offset * metresPerUnit };
 }
 
-export function createPictureModel(bands: GdalBand[]): ColorModel | PaletteModel {
+export function createImageryModel(bands: GdalBand[]): ColorModel | PaletteModel {
   const sampleModel = createSampleModel(bands);
   const [{ colorTable }] = bands;
   if (colorTable) {

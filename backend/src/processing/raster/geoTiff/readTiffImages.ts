@@ -2,7 +2,7 @@ import { fromFile, type GeoTIFF, type GeoTIFFImage, globals } from 'geotiff';
 import { stat } from 'node:fs/promises';
 
 import { copyToSharedMemory } from '../copyToSharedMemory.ts';
-import { createDamagedFileError, createLayerFileError, parseLayerFile } from '../layerFileError.ts';
+import { createLayerFileError, parseLayerFile } from '../layerFileError.ts';
 import { createMetadataTiff } from './createMetadataTiff.ts';
 import { COMPRESSION, getRowByteCount, type TiffImage } from './tiffImage.ts';
 import { isSupportedSampleType } from './unpackSamples.ts';
@@ -25,7 +25,7 @@ const MAX_IMAGE_COUNT = 32;
 
 async function readBlockTag(source: GeoTIFFImage, tag: BlockTag, blockCount: number): Promise<Float64Array> {
   const storedValues = (await source.getFileDirectory().loadValue(tag)) ?? [];
-  if (storedValues.length < blockCount) throw createDamagedFileError();
+  if (storedValues.length < blockCount) throw createLayerFileError('damaged');
   return copyToSharedMemory(storedValues.slice(0, blockCount));
 }
 
@@ -52,16 +52,16 @@ function splitStripsIntoRows(image: TiffImage): TiffImage {
 
 function assertDecodable(image: TiffImage, fileByteCount: number): void {
   if (image.blockOffsets.some((offset, index) => offset + image.blockByteCounts[index] > fileByteCount)) {
-    throw createDamagedFileError();
+    throw createLayerFileError('damaged');
   }
   if (!Object.values(COMPRESSION).includes(image.compression)) {
-    throw createLayerFileError(`TIFF compression ${image.compression} is not supported. Save the file with Deflate.`);
+    throw createLayerFileError('compression', { compression: image.compression });
   }
   if (!isSupportedSampleType(image)) {
-    throw createLayerFileError("The file's data type is not supported. Save it as Byte or Float32.");
+    throw createLayerFileError('dataType');
   }
   if (getRowByteCount(image) * image.blockHeightPx > MAX_BLOCK_BYTES) {
-    throw createLayerFileError('The file is compressed in pieces of over 256 MB. Save it as a tiled GeoTIFF.');
+    throw createLayerFileError('blockTooLarge');
   }
 }
 
@@ -69,16 +69,14 @@ async function describeImage(source: GeoTIFFImage, fileByteCount: number): Promi
   const directory = source.getFileDirectory();
   const [widthPx, heightPx] = [source.getWidth(), source.getHeight()];
   if (widthPx * heightPx > MAX_PIXEL_COUNT || Math.max(widthPx, heightPx) > MAX_SIDE_PX) {
-    throw createLayerFileError(
-      'A raster can have at most 4 billion pixels, and a million on a side. Split it into sheets.',
-    );
+    throw createLayerFileError('tooManyPixels');
   }
   const [blockWidthPx, blockHeightPx] = [source.getTileWidth(), source.getTileHeight()];
   const bandCount = source.getSamplesPerPixel();
   const isPlanar = source.planarConfiguration === 2;
   const blockCount =
     Math.ceil(widthPx / blockWidthPx) * Math.ceil(heightPx / blockHeightPx) * (isPlanar ? bandCount : 1);
-  if (!(blockCount >= 1)) throw createDamagedFileError();
+  if (!(blockCount >= 1)) throw createLayerFileError('damaged');
   const compression = directory.getValue('Compression') ?? COMPRESSION.none;
   const colorSpace = directory.getValue('PhotometricInterpretation') ?? COLOR_SPACE.BlackIsZero;
   const jpegTables = await directory.loadValue('JPEGTables');
@@ -94,7 +92,7 @@ async function describeImage(source: GeoTIFFImage, fileByteCount: number): Promi
     sampleFormat: source.getSampleFormat(),
     compression,
     // The JPEG decoder converts YCbCr to RGB.
-    hasPlainColors:
+    hasSupportedColorSpace:
       colorSpace < COLOR_SPACE.CMYK || (colorSpace === COLOR_SPACE.YCbCr && compression === COMPRESSION.jpeg),
     predictor: (await directory.loadValue('Predictor')) ?? 1,
     jpegTables: jpegTables && Uint8Array.from(jpegTables),

@@ -1,6 +1,6 @@
 import { closeSync, openSync, readSync } from 'node:fs';
 
-import { createDamagedFileError, parseLayerFile } from '../layerFileError.ts';
+import { parseLayerFile, createLayerFileError } from '../layerFileError.ts';
 import type { PixelWindow } from '../pixelFile.ts';
 import { decompressBlock } from './decompressBlock.ts';
 import { getRowByteCount, getSampleStride, type TiffImage } from './tiffImage.ts';
@@ -38,7 +38,7 @@ async function readBlock(
     const storedBytes = new Uint8Array(blockByteCounts[index]);
     readSync(descriptor, storedBytes, 0, storedBytes.length, blockOffsets[index]);
     const bytes = await parseLayerFile(() => decompressBlock(image, storedBytes));
-    if (bytes.length < usedByteCount) throw createDamagedFileError();
+    if (bytes.length < usedByteCount) throw createLayerFileError('damaged');
     planes.push(unpackSamples(image, bytes.subarray(0, usedByteCount)));
   }
   if (isSparse) return null;

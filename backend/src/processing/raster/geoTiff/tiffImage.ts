@@ -22,7 +22,7 @@ export interface TiffImage extends RasterSize {
   isPlanar: boolean;
   isLittleEndian: boolean;
   /** True when decoded samples are grey, RGB or palette indices. */
-  hasPlainColors: boolean;
+  hasSupportedColorSpace: boolean;
   bitsPerSample: number;
   sampleFormat: number;
   compression: number;

@@ -94,7 +94,10 @@ function undoFloatingPointPredictor(image: TiffImage, bytes: Uint8Array): Uint8A
   return output;
 }
 
-/** Converts whole rows of decompressed `bytes`, which it may overwrite, to samples. */
+/**
+ * Converts whole rows of decompressed `bytes`, which it may overwrite, to samples.
+ * Not geotiff's readRasters: with predictor 2 it refuses Float64 and returns wrong big-endian values.
+ */
 export function unpackSamples(image: TiffImage, bytes: Uint8Array): Samples {
   const { sampleFormat, bitsPerSample, predictor } = image;
   if (isBitPacked(image)) return unpackBits(image, bytes);

@@ -42,8 +42,5 @@ export function assertCanopyHeights(windowStatistics: readonly HeightStatistics[
   }));
   const isUndeclaredNoData = minOutlier === maxOutlier && validCount > 0;
   if (isUndeclaredNoData || outlierCount <= MAX_OUTLIER_FRACTION * (validCount + outlierCount)) return;
-  throw createLayerFileError(
-    `The file has values up to ${Math.round(maxOutlier)}, which are not tree heights in metres. ` +
-      'Use a canopy height model in metres above the ground, not elevations, decimetres or centimetres.',
-  );
+  throw createLayerFileError('implausibleHeights', { maxValue: Math.round(maxOutlier) });
 }

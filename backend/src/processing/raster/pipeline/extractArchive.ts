@@ -70,7 +70,7 @@ export async function extractArchive(
   await removeDirectory(scratchDirectory);
   const zooms = listStoredZooms(directory);
   const bounds = measureStoredBounds(directory, zooms);
-  if (!bounds) throw createLayerFileError('The archive has no tiles.');
+  if (!bounds) throw createLayerFileError('emptyArchive');
   const tileSet = await buildTilePyramid(directory, { bounds, maxZoom: Math.max(...zooms), signal });
   return { ...tileSet, attribution: convertAttributionToText(attributionHtml) };
 }

@@ -76,7 +76,7 @@ export async function tileGeoTiff(
     await runTilingStage(pool, roots, createStageControl(control, UNPACKED_PROGRESS, RENDERED_PROGRESS), (root) =>
       pool.runTask('renderTileTree', { directory, root, leafZoom: maxZoom, pixelFile, grid: sharedGrid }),
     );
-    if (listStoredZooms(directory).length === 0) throw createLayerFileError('Every pixel of the file is empty.');
+    if (listStoredZooms(directory).length === 0) throw createLayerFileError('emptyRaster');
     return buildMissingZooms(pool, directory, { bounds, maxZoom, signal: control.signal });
   }, tileCount);
 

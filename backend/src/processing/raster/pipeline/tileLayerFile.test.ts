@@ -7,7 +7,7 @@ import proj4 from 'proj4';
 import { describe, expect, test } from 'vitest';
 
 import { HEIGHT_RAMP } from '@latvus/domain/layers/heightRamp.ts';
-import type { ImportedLayerKind } from '@latvus/domain/layers/layerImport.ts';
+import type { ImportedLayerKind } from '@latvus/domain/layers/layerKinds.ts';
 
 import { writeRaster } from '../../../../../dev/test/layerFixtures.ts';
 import { getReferencePath, hasReferenceData } from '../../../../../dev/test/referenceData.ts';

@@ -1,6 +1,6 @@
 import { mkdir, open } from 'node:fs/promises';
 
-import type { ImportedLayerKind } from '@latvus/domain/layers/layerImport.ts';
+import { type ImportedLayerKind, LAYER_KINDS } from '@latvus/domain/layers/layerKinds.ts';
 
 import { extractArchive } from './extractArchive.ts';
 import { tileGeoTiff } from './tileGeoTiff.ts';
@@ -11,7 +11,7 @@ const SIGNATURES_BY_FORMAT = {
   geoTiff: ['II*\0', 'MM\0*', 'II+\0', 'MM\0+'],
   mbtiles: ['SQLite format 3\0'],
   pmtiles: ['PMTiles'],
-  picture: ['\x89PNG', '\xff\xd8\xff'],
+  image: ['\x89PNG', '\xff\xd8\xff'],
 };
 const SIGNATURE_BYTES = 16;
 
@@ -32,15 +32,13 @@ export async function tileLayerFile(
   control: TilingControl = {},
 ): Promise<TileSet & { attribution: string }> {
   const format = await detectFormat(path);
-  const hasHeights = kind === 'treeHeight';
-  if (!format) throw createLayerFileError('The file is not a GeoTIFF, MBTiles or PMTiles file.');
+  const { hasHeights } = LAYER_KINDS[kind];
+  if (!format) throw createLayerFileError('unknownFormat');
   if (hasHeights && format !== 'geoTiff') {
-    throw createLayerFileError(
-      'This file holds pictures or map tiles, not heights. Tree height needs a canopy height GeoTIFF.',
-    );
+    throw createLayerFileError('notHeights');
   }
-  if (format === 'picture') {
-    throw createLayerFileError('A PNG or JPEG picture has no coordinate system. Export the map as a GeoTIFF.');
+  if (format === 'image') {
+    throw createLayerFileError('bareImage');
   }
   await mkdir(directory, { recursive: true });
   if (format !== 'geoTiff') return extractArchive({ path, format }, directory, control);

@@ -4,6 +4,7 @@ import { assessFlight, estimateTreeHeightM } from '@latvus/domain/flights/assess
 import { BATTERY_DURATION_S, FLIGHT_SPEED_M_PER_S, type FlightPlan } from '@latvus/domain/flights/planFlight.ts';
 import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 import { formatNumber } from '@latvus/domain/units/format.ts';
+import { translateMessage } from '@latvus/domain/i18n/messages.ts';
 
 import { FigureGrid, FigureTile } from '../../../components/FigureTile.tsx';
 import { InlineMessage } from '../../../components/InlineMessage.tsx';
@@ -12,14 +13,15 @@ import { useAppSelector } from '../../../store/core/hooks.ts';
 import { selectPropertyRecords } from '../../../store/records/recordSelectors.ts';
 import type { Tone } from '../../../theme/theme.ts';
 import { formatFlightArea, formatFlightTime } from '../../../components/missions/missionLabels.ts';
+import { t } from '../../../i18n/i18n.ts';
 
-interface FlightFiguresProps {
+interface FlightStatisticsProps {
   propertyId: string;
   area: AreaGeometry;
   plan: FlightPlan;
 }
 
-export function FlightFigures({ propertyId, area, plan }: FlightFiguresProps): ReactElement {
+export function FlightStatistics({ propertyId, area, plan }: FlightStatisticsProps): ReactElement {
   const { formatQuantity } = useUnits();
   const compartments = useAppSelector((state) => selectPropertyRecords(state, 'compartment', propertyId));
   const { treeHeightM, clearanceM, treetopFrontOverlapPct, treetopSideOverlapPct, warnings } = assessFlight(
@@ -33,45 +35,47 @@ export function FlightFigures({ propertyId, area, plan }: FlightFiguresProps): R
 
   return (
     <>
-      {collisionWarning && <InlineMessage tone="error" message={collisionWarning.message} />}
+      {collisionWarning && <InlineMessage tone="error" message={translateMessage(collisionWarning.message)} />}
       <FigureGrid>
         <FigureTile
-          caption="Photos"
+          caption={t('flights:plan.photos')}
           value={formatNumber(plan.photoCount)}
-          detail={`One every ${formatLength(plan.photoIntervalM)}`}
+          detail={t('flights:plan.photoInterval', { length: formatLength(plan.photoIntervalM) })}
           tone={getTone('tooFewPhotos', 'tooManyPhotos', 'cameraTooSlow')}
         />
         <FigureTile
-          caption="Flight time"
+          caption={t('flights:plan.flightTime')}
           value={formatFlightTime(plan.durationS)}
-          detail={`At ${formatLength(FLIGHT_SPEED_M_PER_S)}/s`}
+          detail={t('flights:plan.speed', { length: formatLength(FLIGHT_SPEED_M_PER_S) })}
         />
         <FigureTile
-          caption="Area"
+          caption={t('common:area')}
           value={formatFlightArea(area, { formatQuantity })}
-          detail={`Lines ${formatLength(plan.lineSpacingM)} apart`}
+          detail={t('flights:plan.lineSpacing', { length: formatLength(plan.lineSpacingM) })}
         />
         <FigureTile
-          caption="Batteries"
+          caption={t('flights:plan.batteries')}
           value={formatNumber(plan.batteryCount)}
-          detail={`${formatFlightTime(BATTERY_DURATION_S)} each`}
+          detail={t('flights:plan.batteryDuration', { duration: formatFlightTime(BATTERY_DURATION_S) })}
         />
         <FigureTile
-          caption="Treetop overlap"
+          caption={t('flights:plan.treetopOverlap')}
           value={`${formatNumber(treetopFrontOverlapPct)}/${formatNumber(treetopSideOverlapPct)}%`}
-          detail="Front and side"
+          detail={t('flights:plan.frontAndSide')}
           tone={getTone('lowTreetopOverlap')}
         />
         <FigureTile
-          caption="Clearance"
+          caption={t('flights:plan.clearance')}
           value={formatLength(clearanceM)}
-          detail={`Over ${formatLength(treeHeightM)} trees`}
+          detail={t('flights:plan.overTrees', { height: formatLength(treeHeightM) })}
           tone={collisionWarning ? 'error' : 'green'}
         />
       </FigureGrid>
       {warnings.map(
         (warning) =>
-          warning !== collisionWarning && <InlineMessage key={warning.code} tone="warning" message={warning.message} />,
+          warning !== collisionWarning && (
+            <InlineMessage key={warning.code} tone="warning" message={translateMessage(warning.message)} />
+          ),
       )}
     </>
   );

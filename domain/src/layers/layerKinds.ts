@@ -1,0 +1,35 @@
+import type { LayerKind } from '../records/mapLayer.ts';
+
+interface LayerKindDefinition {
+  /** A flight's layer belongs to one property and is downloaded whole. An imported one belongs to the team. */
+  origin: 'import' | 'flight';
+  /** The file holds tree heights, from which the server calculates each compartment's mean. */
+  hasHeights: boolean;
+  /** A higher value is drawn on top. */
+  zIndex: number;
+  defaultDisplay: { isVisible: boolean; opacity: number };
+}
+
+export const LAYER_KINDS = {
+  basemap: { origin: 'import', hasHeights: false, zIndex: 0, defaultDisplay: { isVisible: true, opacity: 1 } },
+  satellite: { origin: 'import', hasHeights: false, zIndex: 1, defaultDisplay: { isVisible: true, opacity: 1 } },
+  treeHeight: { origin: 'import', hasHeights: true, zIndex: 3, defaultDisplay: { isVisible: false, opacity: 0.75 } },
+  orthophoto: { origin: 'flight', hasHeights: false, zIndex: 2, defaultDisplay: { isVisible: true, opacity: 1 } },
+} as const satisfies Record<LayerKind, LayerKindDefinition>;
+
+export type ImportedLayerKind = {
+  [Kind in LayerKind]: (typeof LAYER_KINDS)[Kind]['origin'] extends 'import' ? Kind : never;
+}[LayerKind];
+
+export const LAYER_KIND_NAMES = Object.keys(LAYER_KINDS) as LayerKind[];
+
+/** False for a kind that a newer server has added. The app stores such a layer and leaves it off the map. */
+export function isKnownLayerKind(kind: string): kind is LayerKind {
+  return Object.hasOwn(LAYER_KINDS, kind);
+}
+
+export function isImportedLayerKind(kind: LayerKind): kind is ImportedLayerKind {
+  return LAYER_KINDS[kind].origin === 'import';
+}
+
+export const IMPORTED_LAYER_KINDS = LAYER_KIND_NAMES.filter(isImportedLayerKind);
