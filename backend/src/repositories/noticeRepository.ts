@@ -16,7 +16,7 @@ export interface NoticeRepository {
   listByCommit: (teamId: string, serverUpdatedAt: string) => Promise<StoredNotice[]>;
   /** The user's notices with serverUpdatedAt in (`since`, `until`], in that order. */
   listByUser: (teamId: string, userId: string, since: string, until: string) => Promise<StoredNotice[]>;
-  /** Keys of the photos that overwritten damage records reference. */
+  /** Keys of the photos that overwritten records reference. */
   listPhotoKeys: (teamId: string) => Promise<string[]>;
   insert: (notices: StoredNotice[]) => Promise<void>;
   deleteExpired: (now: string) => Promise<void>;

@@ -1,5 +1,7 @@
 import type { RecordRepository } from '@latvus/backend/repositories/recordRepository.ts';
 import type { Entity, EntityRecord, RecordByEntity } from '@latvus/domain/records/entities.ts';
+import { getPropertyId } from '@latvus/domain/records/entityAccess.ts';
+import { parseStoredRecord } from '@latvus/domain/records/storedRecord.ts';
 
 import type { MemoryTable } from './MemoryTable.ts';
 
@@ -14,12 +16,12 @@ interface RecordRow {
   json: string;
 }
 
-function parseRecord<Name extends Entity>({ json }: RecordRow): RecordByEntity[Name] {
-  return JSON.parse(json) as RecordByEntity[Name];
+function createEntityRecord({ entity, json }: RecordRow): EntityRecord {
+  return parseStoredRecord({ entity, record: JSON.parse(json) } as EntityRecord);
 }
 
-function createEntityRecord(row: RecordRow): EntityRecord {
-  return { entity: row.entity, record: parseRecord(row) } as EntityRecord;
+function parseRecord<Name extends Entity>(row: RecordRow): RecordByEntity[Name] {
+  return createEntityRecord(row).record as RecordByEntity[Name];
 }
 
 export function createMemoryRecordRepository(table: MemoryTable<RecordRow>): RecordRepository {
@@ -65,7 +67,7 @@ export function createMemoryRecordRepository(table: MemoryTable<RecordRow>): Rec
           teamId,
           entity,
           id: record.id,
-          propertyId: entity === 'property' ? null : record.propertyId,
+          propertyId: getPropertyId({ entity, record } as EntityRecord),
           deleted: record.deleted,
           serverUpdatedAt: record.serverUpdatedAt as string,
           json: JSON.stringify(record),

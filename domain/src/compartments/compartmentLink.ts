@@ -8,9 +8,8 @@ import { type AreaFeature, createFeatureSearch, searchFeatures } from '../geomet
 import { calculateIntersectionAreaM2 } from '../geometry/intersectionArea.ts';
 import { calculateLocalDistanceM } from '../geometry/localPlane.ts';
 import { interpolatePosition } from '../geometry/segments.ts';
-import type { DamageRecord } from '../records/damageRecord.ts';
-import type { RecordEdit } from '../records/entities.ts';
 import type { AreaGeometry, DamageGeometry } from '../geometry/geometrySchemas.ts';
+import { getRecordGeometry, type LocatedRecord } from '../records/entityAccess.ts';
 
 const TRACK_SAMPLE_COUNT = 500;
 
@@ -40,7 +39,7 @@ function createCoverageMeasure(geometry: DamageGeometry): (boundary: AreaGeometr
 }
 
 /** The compartment that holds a point, or most of a track or an area; the smaller one in a tie; null outside all. */
-export function findDamageCompartmentId(geometry: DamageGeometry, compartments: readonly AreaFeature[]): string | null {
+export function findLinkedCompartmentId(geometry: DamageGeometry, compartments: readonly AreaFeature[]): string | null {
   const candidates = searchFeatures(compartments, calculateBounds(geometry));
   if (candidates.length === 0) return null;
   const measureCoverage = createCoverageMeasure(geometry);
@@ -58,22 +57,27 @@ export function findDamageCompartmentId(geometry: DamageGeometry, compartments: 
   return best?.id ?? null;
 }
 
-/** The edits of the damage records that lie in another compartment once the boundary `changes` are saved. */
-export function relinkDamage(
-  damageRecords: readonly DamageRecord[],
+export function createLinkEdit({ entity, record }: LocatedRecord, compartmentId: string | null): LocatedRecord {
+  return { entity, record: { ...record, compartmentId } } as LocatedRecord;
+}
+
+/** The edits of the records that lie in another compartment once the boundary `changes` are saved. */
+export function relinkRecords(
+  locatedRecords: readonly LocatedRecord[],
   compartments: readonly AreaFeature[],
   changes: readonly AreaFeature[],
-): RecordEdit[] {
+): LocatedRecord[] {
   const searchCompartments = createFeatureSearch(compartments, changes);
-  return damageRecords.flatMap((damage): RecordEdit[] => {
-    const bounds = calculateBounds(damage.geometry);
+  return locatedRecords.flatMap((located) => {
+    const location = getRecordGeometry(located);
+    if (!location) return [];
+    const linkedId = located.record.compartmentId;
+    const bounds = calculateBounds(location);
     const isAffected = changes.some(
-      ({ id, geometry }) => id === damage.compartmentId || doBoundsIntersect(bounds, calculateBounds(geometry)),
+      ({ id, geometry }) => id === linkedId || doBoundsIntersect(bounds, calculateBounds(geometry)),
     );
     if (!isAffected) return [];
-    const compartmentId = findDamageCompartmentId(damage.geometry, searchCompartments(bounds));
-    return compartmentId === damage.compartmentId
-      ? []
-      : [{ entity: 'damageRecord', record: { ...damage, compartmentId } }];
+    const compartmentId = findLinkedCompartmentId(location, searchCompartments(bounds));
+    return compartmentId === linkedId ? [] : [createLinkEdit(located, compartmentId)];
   });
 }

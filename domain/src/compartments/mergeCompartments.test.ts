@@ -67,7 +67,7 @@ test('deletes the smaller part and relinks its actions and damage', () => {
   const edits = createMergeEdits(createMergedCompartment(compartments, 2027), compartments, {
     compartments,
     actions,
-    damageRecords,
+    locatedRecords: damageRecords.map((record) => ({ entity: 'damageRecord', record })),
   });
   expect(edits.map(({ record }) => record)).toMatchObject([
     { id: large.id, deleted: false },
@@ -95,7 +95,7 @@ test.each([
   const [{ record: merged }, , { record: relinkedFelling }] = createMergeEdits(
     createMergedCompartment(compartments, 2027),
     compartments,
-    { compartments, actions: [felling], damageRecords: [] },
+    { compartments, actions: [felling], locatedRecords: [] },
   );
   expect(findHarvestCandidates([merged], [relinkedFelling], 2027)).toHaveLength(expectedCandidateCount);
 });

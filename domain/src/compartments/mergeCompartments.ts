@@ -1,4 +1,5 @@
 import { mergeGeometries } from '../geometry/merge.ts';
+import { createLinkEdit } from './compartmentLink.ts';
 import { doAttributesPredateFelling, indexFellingHistory } from './fellingHistory.ts';
 import { calculateCurrentAge } from './compartmentAttributes.ts';
 import type { Action } from '../records/action.ts';
@@ -76,11 +77,11 @@ function assignMergedVolumeDate(
   return { ...merged, volumeEnteredAt: isOutdated ? null : new Date(Date.parse(lastFelledAt) + 1).toISOString() };
 }
 
-/** Returns the change group that replaces `parts` with `merged` and relinks their actions and damage to it. */
+/** Returns the change group that replaces `parts` with `merged` and relinks their actions and located records to it. */
 export function createMergeEdits(
   merged: Compartment,
   parts: readonly Compartment[],
-  { actions, damageRecords }: PropertyRecords,
+  { actions, locatedRecords }: PropertyRecords,
 ): RecordEdit[] {
   const removedParts = parts.filter(({ id }) => id !== merged.id);
   const isRemoved = (compartmentId: string | null): boolean => removedParts.some(({ id }) => id === compartmentId);
@@ -90,8 +91,8 @@ export function createMergeEdits(
     const compartmentIds = [...new Set(action.compartmentIds.map((id) => (isRemoved(id) ? merged.id : id)))];
     edits.push({ entity: 'action', record: { ...action, compartmentIds } });
   }
-  for (const damage of damageRecords.filter(({ compartmentId }) => isRemoved(compartmentId))) {
-    edits.push({ entity: 'damageRecord', record: { ...damage, compartmentId: merged.id } });
+  for (const located of locatedRecords.filter(({ record }) => isRemoved(record.compartmentId))) {
+    edits.push(createLinkEdit(located, merged.id));
   }
   return edits;
 }

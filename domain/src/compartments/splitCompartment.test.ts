@@ -14,7 +14,7 @@ const compartment = createCompartment('4', createRectangle(0, 0, 100, 100), {
   sourceId: '77',
 });
 const neighbour = createCompartment('12a', createRectangle(100, 0, 200, 100));
-const EMPTY_RECORDS = { compartments: [compartment, neighbour], actions: [], damageRecords: [] };
+const EMPTY_RECORDS = { compartments: [compartment, neighbour], actions: [], locatedRecords: [] };
 
 test('the larger part keeps the identity, actions cover both parts and damage follows its location', () => {
   const actions = [compartment, neighbour].map(({ id }) => createTestRecord('action', { compartmentIds: [id] }));
@@ -25,7 +25,7 @@ test('the larger part keeps the identity, actions cover both parts and damage fo
   const edits = splitCompartment(
     compartment,
     parsePath('30,-5 30,105'),
-    { ...EMPTY_RECORDS, actions, damageRecords },
+    { ...EMPTY_RECORDS, actions, locatedRecords: damageRecords.map((record) => ({ entity: 'damageRecord', record })) },
     () => newId,
   );
   expect(edits.map(({ record }) => record)).toMatchObject([

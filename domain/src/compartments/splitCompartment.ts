@@ -1,6 +1,7 @@
 import type { Position } from 'geojson';
 
-import { findDamageCompartmentId } from './compartmentLink.ts';
+import { getRecordGeometry } from '../records/entityAccess.ts';
+import { createLinkEdit, findLinkedCompartmentId } from './compartmentLink.ts';
 import { calculateAreaM2 } from '../geometry/area.ts';
 import { GeometryError } from '../geometry/GeometryError.ts';
 import { findLabelPosition } from '../geometry/labelPosition.ts';
@@ -15,12 +16,12 @@ import type { PropertyRecords } from './propertyRecords.ts';
 
 /**
  * Returns the change group of a split. The largest part keeps the id and number; the others get the next free numbers
- * and the same attributes. Actions cover all parts, and damage follows its location. Throws RuleError.
+ * and the same attributes. Actions cover all parts, and located records follow their location. Throws RuleError.
  */
 export function splitCompartment(
   compartment: Compartment,
   line: Position[],
-  { compartments, actions, damageRecords }: PropertyRecords,
+  { compartments, actions, locatedRecords }: PropertyRecords,
   createId: () => string,
 ): RecordEdit[] {
   const geometries = splitGeometry(compartment.geometry, line);
@@ -47,9 +48,10 @@ export function splitCompartment(
     const compartmentIds = [...action.compartmentIds, ...newParts.map(({ id }) => id)];
     edits.push({ entity: 'action', record: { ...action, compartmentIds } });
   }
-  for (const damage of damageRecords.filter(({ compartmentId }) => compartmentId === compartment.id)) {
-    const compartmentId = findDamageCompartmentId(damage.geometry, parts) ?? compartment.id;
-    if (compartmentId !== compartment.id) edits.push({ entity: 'damageRecord', record: { ...damage, compartmentId } });
+  for (const located of locatedRecords.filter(({ record }) => record.compartmentId === compartment.id)) {
+    const location = getRecordGeometry(located);
+    const compartmentId = (location && findLinkedCompartmentId(location, parts)) ?? compartment.id;
+    if (compartmentId !== compartment.id) edits.push(createLinkEdit(located, compartmentId));
   }
   return edits;
 }

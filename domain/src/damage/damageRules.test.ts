@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { createCompartment, createTestRecord } from '../geometry/test/records.ts';
 import { createPosition, createRectangle, parsePath, parsePolygon } from '../geometry/test/shapes.ts';
-import { findDamageCompartmentId, relinkDamage } from '../compartments/compartmentLink.ts';
+import { findLinkedCompartmentId, relinkRecords } from '../compartments/compartmentLink.ts';
 import { calculateCoveredVolumeM3 } from './coveredVolume.ts';
 import { isSalvageSuggested } from './salvage.ts';
 
@@ -24,7 +24,7 @@ test.each([
   ['an area', createRectangle(60, -50, 130, 50), west.id],
   ['an area that only touches', createRectangle(0, -50, 200, 0), null],
 ])('links %s', (_name, geometry, expectedId) => {
-  expect(findDamageCompartmentId(geometry, compartments)).toBe(expectedId);
+  expect(findLinkedCompartmentId(geometry, compartments)).toBe(expectedId);
 });
 
 test('relinks only the damage that a moved or a new boundary puts in another compartment', () => {
@@ -32,7 +32,7 @@ test('relinks only the damage that a moved or a new boundary puts in another com
     const geometry = { type: 'Point', coordinates };
     return createTestRecord('damageRecord', {
       geometry,
-      compartmentId: findDamageCompartmentId(geometry, compartments),
+      compartmentId: findLinkedCompartmentId(geometry, compartments),
     });
   });
   const changes = [
@@ -40,7 +40,8 @@ test('relinks only the damage that a moved or a new boundary puts in another com
     { id: east.id, geometry: createRectangle(80, 0, 200, 100) },
     { id: 'new', geometry: createRectangle(0, 100, 100, 200) },
   ];
-  expect(relinkDamage(damageRecords, compartments, changes).map(({ record }) => record)).toEqual(
+  const locatedRecords = damageRecords.map((record) => ({ entity: 'damageRecord', record }));
+  expect(relinkRecords(locatedRecords, compartments, changes).map(({ record }) => record)).toEqual(
     [east.id, null, 'new'].map((compartmentId, index) => ({ ...damageRecords[index + 1], compartmentId })),
   );
 });

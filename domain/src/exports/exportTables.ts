@@ -7,15 +7,15 @@ import { calculateActionValue } from '../proposals/totals.ts';
 import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
 import type { DamageRecord } from '../records/damageRecord.ts';
+import type { EntityDefinitions, EntityWith, RecordByEntity } from '../records/entities.ts';
 
-export type ExportContent = 'compartments' | 'damage' | 'actions';
+type ExportedEntity = EntityWith<{ exportContent: string }>;
+export type ExportContent = EntityDefinitions[ExportedEntity]['exportContent'];
 
 /** One property's records, without deleted ones. */
-export interface ExportRecords {
-  compartments: readonly Compartment[];
-  damage: readonly DamageRecord[];
-  actions: readonly Action[];
-}
+export type ExportRecords = {
+  [Name in ExportedEntity as EntityDefinitions[Name]['exportContent']]: readonly RecordByEntity[Name][];
+};
 
 /** A GeoJSON FeatureCollection. `name` becomes the layer name. */
 export interface ExportTable {

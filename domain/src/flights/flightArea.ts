@@ -6,7 +6,7 @@ import { calculateBounds } from '../geometry/bounds.ts';
 import { createAreaGeometry, getRings } from '../geometry/polygons.ts';
 import { requireValidGeometry } from '../geometry/validation.ts';
 import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
-import { MAX_FLIGHT_AREA_HA } from '../records/prepareRecord.ts';
+import { MAX_FLIGHT_AREA_HA } from '../limits.ts';
 import { RuleError } from '../RuleError.ts';
 import { createFlightPlane } from './flightPlane.ts';
 import { createMessage } from '../i18n/messages.ts';

@@ -36,7 +36,7 @@ describe.each([
 
   it('keeps a split', () => {
     const line = [61.9, 62.1].map((latitude) => [25.1238, latitude]);
-    const records = { compartments: [first, second], actions: [], damageRecords: [] };
+    const records = { compartments: [first, second], actions: [], locatedRecords: [] };
     const parts = splitCompartment(first, line, records, randomUUID).map(({ record }) => record);
     expect(repeatImport([...parts, second])).toMatchObject(NO_EDITS);
   });

@@ -1,41 +1,116 @@
-import { type Action, actionSchema } from './action.ts';
-import { type Compartment, compartmentSchema } from './compartment.ts';
-import { type DamageRecord, damageRecordSchema } from './damageRecord.ts';
-import { type FlightMission, flightMissionSchema } from './flightMission.ts';
+import type { z } from 'zod';
+
+import { calculateAreaHa, calculateAreaM2, roundAreaHa } from '../geometry/area.ts';
+import { createMessage } from '../i18n/messages.ts';
+import { MAX_FLIGHT_AREA_HA } from '../limits.ts';
+import { RuleError } from '../RuleError.ts';
+import { actionSchema } from './action.ts';
+import { compartmentSchema } from './compartment.ts';
+import { damageRecordSchema } from './damageRecord.ts';
+import { defineEntity } from './defineEntity.ts';
+import { flightMissionSchema } from './flightMission.ts';
 import type { MapLayer } from './mapLayer.ts';
-import { type Property, propertySchema } from './property.ts';
-import { type Proposal, proposalSchema } from './proposal.ts';
+import { propertySchema } from './property.ts';
+import { proposalSchema } from './proposal.ts';
 
-export interface RecordByEntity {
-  property: Property;
-  compartment: Compartment;
-  damageRecord: DamageRecord;
-  action: Action;
-  proposal: Proposal;
-  flightMission: FlightMission;
+/** The entities that users edit. Each comes after those that it refers to. */
+export const ENTITY_DEFINITIONS = {
+  property: defineEntity(propertySchema, {
+    scope: 'team',
+    geometryField: 'boundary',
+    photoField: null,
+    compartmentLink: null,
+    exportContent: null,
+    serverOwnedFields: ['teamId'],
+    computedFields: ['areaHa'],
+    computeFields: ({ boundary }) => (boundary ? { areaHa: calculateAreaHa(boundary) } : {}),
+  }),
+
+  compartment: defineEntity(compartmentSchema, {
+    scope: 'property',
+    geometryField: 'geometry',
+    photoField: null,
+    compartmentLink: null,
+    exportContent: 'compartments',
+    serverOwnedFields: ['rasterHeightM', 'rasterDataVersion', 'rasterAcquiredAt'],
+    computedFields: ['areaHa', 'areaM2'],
+    fieldGroups: [
+      ['ageYears', 'inventoryYear'],
+      ['volumeM3Ha', 'volumeEnteredAt'],
+    ],
+    computeFields({ geometry, volumeEnteredAt, updatedAt }) {
+      const areaM2 = calculateAreaM2(geometry);
+      // A time from a clock that runs ahead would make the volume look newer than a later final felling.
+      const isAhead = (volumeEnteredAt ?? '') > updatedAt;
+      return { areaM2, areaHa: roundAreaHa(areaM2), volumeEnteredAt: isAhead ? updatedAt : volumeEnteredAt };
+    },
+  }),
+
+  damageRecord: defineEntity(damageRecordSchema, {
+    scope: 'property',
+    geometryField: 'geometry',
+    photoField: 'photoKeys',
+    compartmentLink: 'compartmentId',
+    exportContent: 'damage',
+    serverOwnedFields: ['createdBy'],
+    creationTimeFields: ['observedAt'],
+    computedFields: ['areaM2'],
+    fieldGroups: [['geometry', 'accuracyM']],
+    computeFields: ({ geometry }) => ({ areaM2: calculateAreaM2(geometry) }),
+  }),
+
+  action: defineEntity(actionSchema, {
+    scope: 'property',
+    geometryField: null,
+    photoField: null,
+    compartmentLink: 'compartmentIds',
+    exportContent: 'actions',
+    fieldGroups: [
+      ['volumeM3', 'pricePerM3'],
+      ['status', 'completedAt'],
+    ],
+  }),
+
+  proposal: defineEntity(proposalSchema, {
+    scope: 'property',
+    geometryField: null,
+    photoField: null,
+    compartmentLink: null,
+    exportContent: null,
+    creationTimeFields: ['createdAt'],
+    computedFields: ['totalVolumeM3', 'totalValue'],
+  }),
+
+  flightMission: defineEntity(flightMissionSchema, {
+    scope: 'property',
+    geometryField: 'area',
+    photoField: null,
+    compartmentLink: null,
+    exportContent: null,
+    serverOwnedFields: ['orthophotoKey', 'errorMessage', 'uploadedPhotoCount', 'progressPct', 'processingReport'],
+    fieldGroups: [['area', 'altitudeM', 'frontOverlapPct', 'sideOverlapPct', 'path', 'photoCount', 'state']],
+    computeFields({ area }) {
+      if (calculateAreaHa(area) <= MAX_FLIGHT_AREA_HA) return {};
+      const message = createMessage('records:flightAreaTooLarge', { maxAreaHa: MAX_FLIGHT_AREA_HA });
+      throw new RuleError('areaTooLarge', message, 'area');
+    },
+  }),
+};
+
+export type EntityDefinitions = typeof ENTITY_DEFINITIONS;
+export type EditableEntity = keyof EntityDefinitions;
+
+export type RecordByEntity = { [Name in EditableEntity]: z.output<EntityDefinitions[Name]['schema']> } & {
   mapLayer: MapLayer;
-}
-
+};
 export type Entity = keyof RecordByEntity;
 
-export const EDITABLE_ENTITIES = [
-  'property',
-  'compartment',
-  'damageRecord',
-  'action',
-  'proposal',
-  'flightMission',
-] as const;
-export type EditableEntity = (typeof EDITABLE_ENTITIES)[number];
+export const EDITABLE_ENTITIES = Object.keys(ENTITY_DEFINITIONS) as EditableEntity[];
 
-export const RECORD_SCHEMAS = {
-  property: propertySchema,
-  compartment: compartmentSchema,
-  damageRecord: damageRecordSchema,
-  action: actionSchema,
-  proposal: proposalSchema,
-  flightMission: flightMissionSchema,
-} as const;
+/** The entities whose definition matches `Rules`. */
+export type EntityWith<Rules> = {
+  [Name in EditableEntity]: EntityDefinitions[Name] extends Rules ? Name : never;
+}[EditableEntity];
 
 /** A record with its entity name, as a discriminated union. */
 export type EntityRecord<Name extends Entity = Entity> = {

@@ -1,6 +1,7 @@
 import type { Bounds } from '../geometry/geometrySchemas.ts';
 
-export type LayerKind = 'basemap' | 'satellite' | 'treeHeight' | 'orthophoto';
+export const LAYER_KINDS = ['basemap', 'satellite', 'treeHeight', 'orthophoto'] as const;
+export type LayerKind = (typeof LAYER_KINDS)[number];
 
 /** A complete tile set. Only the server writes this record. */
 export interface MapLayer {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { getPropertyId } from '@latvus/domain/records/entityAccess.ts';
 import { formatCount } from '@latvus/domain/units/format.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
@@ -7,7 +8,6 @@ import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
-import { getPropertyId } from '../../services/sync/queue/recordKeys.ts';
 import { MAX_RETRY_COUNT } from '../../services/api/retryPolicy.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { discardRejectedPhotos, retryRejectedPhotos } from '../../store/media/photoThunks.ts';

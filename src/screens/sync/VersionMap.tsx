@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { calculateBounds, mergeBounds } from '@latvus/domain/geometry/bounds.ts';
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
+import { getPropertyId } from '@latvus/domain/records/entityAccess.ts';
 
 import { GeometryLayer } from '../../components/map/layers/GeometryLayer.tsx';
 import { MapCanvas } from '../../components/map/MapCanvas.tsx';
 import { RasterLayers } from '../../components/map/layers/RasterLayers.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
-import { getPropertyId } from '../../services/sync/queue/recordKeys.ts';
 import { radii, spacing, tones } from '../../theme/theme.ts';
 import { createFeatureCollection } from '../../utils/map/geoJson.ts';
 import { getRecordGeometry } from './recordDescriptions.ts';

@@ -29,12 +29,12 @@ export interface StoredNotice extends OverwriteNotice {
   isRead: boolean;
 }
 
-/** A damage photo that the server has not confirmed. */
+/** A record's photo that the server has not confirmed. */
 export interface LocalPhoto {
   key: string;
   mimeType: string;
   storedAt: string;
-  /** The damage record that it was saved with; null while only a draft refers to it. */
+  /** The record that it was saved with; null while only a draft refers to it. */
   recordId: string | null;
   rejectionMessage: string | null;
 }

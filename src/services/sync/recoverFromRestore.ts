@@ -1,4 +1,5 @@
 import type { EntityRecord, RecordEdit } from '@latvus/domain/records/entities.ts';
+import { getPhotoKeys } from '@latvus/domain/records/entityAccess.ts';
 
 import type { Entry } from '../storage/storageFormat.ts';
 import { getPhotoPath } from '../storage/storagePaths.ts';
@@ -10,8 +11,8 @@ import { writeGroups } from './writeGroups.ts';
 /** The backup may lack the photos of `records`. Uploading a key that the server knows is harmless. */
 async function requeuePhotos({ account, services }: EngineContext, records: Iterable<EntityRecord>): Promise<void> {
   const entries: Entry<'photos'>[] = [];
-  for (const { entity, record } of records) {
-    for (const key of entity === 'damageRecord' ? record.photoKeys : []) {
+  for (const { record } of records) {
+    for (const key of getPhotoKeys(record)) {
       if (!(await services.files.hasFile(getPhotoPath(account.directory, key)))) continue;
       entries.push([
         key,

@@ -1,3 +1,5 @@
+import { PHOTO_ENTITIES } from '@latvus/domain/records/entityAccess.ts';
+
 import type { LocalPhoto } from '../storage/storageFormat.ts';
 import { getPhotoPath } from '../storage/storagePaths.ts';
 import { getRecordKey } from './queue/recordKeys.ts';
@@ -8,7 +10,7 @@ import { findMissionStep } from './uploadMissions.ts';
 
 type AssignedPhoto = LocalPhoto & { recordId: string };
 
-async function uploadDamagePhoto(context: EngineContext, photo: AssignedPhoto, signal: AbortSignal): Promise<void> {
+async function uploadRecordPhoto(context: EngineContext, photo: AssignedPhoto, signal: AbortSignal): Promise<void> {
   const { account } = context;
   const path = getPhotoPath(account.directory, photo.key);
   const rejectionMessage = await uploadMedia(context, { ...photo, path }, signal);
@@ -17,17 +19,16 @@ async function uploadDamagePhoto(context: EngineContext, photo: AssignedPhoto, s
   else await account.writeEntries('photos', [[photo.key, { ...photo, rejectionMessage }]]);
 }
 
-/** The next unit of upload work, for a record that the server has confirmed. Damage photos precede missions. */
+/** The next unit of upload work, for a record that the server has confirmed. Its photos precede missions. */
 export function findUploadStep(context: EngineContext): ((attempt: TaskAttempt) => Promise<void>) | undefined {
   const { photos, records } = context.account.getData();
   const queuedPhotos = [...photos.values()].filter(
     (photo): photo is AssignedPhoto =>
       photo.rejectionMessage === null &&
-      photo.recordId !== null &&
-      records.has(getRecordKey('damageRecord', photo.recordId)),
+      PHOTO_ENTITIES.some((entity) => records.has(getRecordKey(entity, photo.recordId ?? ''))),
   );
   if (queuedPhotos.length === 0) return findMissionStep(context);
   // Each retry takes the next photo, so that one that always fails does not block the others.
   return ({ signal, failureCount }) =>
-    uploadDamagePhoto(context, queuedPhotos[failureCount % queuedPhotos.length], signal);
+    uploadRecordPhoto(context, queuedPhotos[failureCount % queuedPhotos.length], signal);
 }

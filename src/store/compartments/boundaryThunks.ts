@@ -8,13 +8,19 @@ import { assertCompartmentCount } from '@latvus/domain/compartments/compartmentC
 import { createMergeEdits } from '@latvus/domain/compartments/mergeCompartments.ts';
 import { findNextNumbers } from '@latvus/domain/compartments/numbering.ts';
 import type { PropertyRecords } from '@latvus/domain/compartments/propertyRecords.ts';
-import { relinkDamage } from '@latvus/domain/compartments/compartmentLink.ts';
+import { relinkRecords } from '@latvus/domain/compartments/compartmentLink.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { createRecord } from '@latvus/domain/records/createRecord.ts';
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
+import { LOCATED_ENTITIES } from '@latvus/domain/records/entityAccess.ts';
 
-import { selectPropertyRecords, selectRecord, selectRecordVersion } from '../records/recordSelectors.ts';
+import {
+  selectEntityRecords,
+  selectPropertyRecords,
+  selectRecord,
+  selectRecordVersion,
+} from '../records/recordSelectors.ts';
 import { saveRecords } from '../records/recordThunks.ts';
 import type { AppThunk, RootState } from '../core/storeTypes.ts';
 
@@ -22,7 +28,7 @@ export function selectRelinkableRecords(state: RootState, propertyId: string): P
   return {
     compartments: selectPropertyRecords(state, 'compartment', propertyId),
     actions: selectPropertyRecords(state, 'action', propertyId),
-    damageRecords: selectPropertyRecords(state, 'damageRecord', propertyId),
+    locatedRecords: selectEntityRecords(state, LOCATED_ENTITIES, propertyId),
   };
 }
 
@@ -31,11 +37,11 @@ export function selectBoundaryBase(state: RootState, compartmentId: string): Bou
   return createBoundaryBase(compartment?.changeId ?? null, compartment?.geometry ?? null);
 }
 
-function saveWithDamageLinks(propertyId: string, records: readonly Compartment[]): AppThunk {
+function saveWithLinks(propertyId: string, records: readonly Compartment[]): AppThunk {
   return async (dispatch, getState) => {
-    const { compartments, damageRecords } = selectRelinkableRecords(getState(), propertyId);
+    const { compartments, locatedRecords } = selectRelinkableRecords(getState(), propertyId);
     const edits = records.map((record): RecordEdit => ({ entity: 'compartment', record }));
-    await dispatch(saveRecords([...edits, ...relinkDamage(damageRecords, compartments, records)]));
+    await dispatch(saveRecords([...edits, ...relinkRecords(locatedRecords, compartments, records)]));
   };
 }
 
@@ -52,7 +58,7 @@ export function saveNewCompartment(propertyId: string, geometry: AreaGeometry): 
       geometry,
       updatedAt: clock.now().toISOString(),
     });
-    await dispatch(saveWithDamageLinks(propertyId, [record]));
+    await dispatch(saveWithLinks(propertyId, [record]));
     return record.id;
   };
 }
@@ -65,7 +71,7 @@ export function saveBoundaryChanges(propertyId: string, changes: readonly Bounda
       const changeId = resolveBaseChangeId(base, selectBoundaryBase(getState(), id));
       return compartment ? [{ ...compartment, geometry, changeId, deleted: false }] : [];
     });
-    return dispatch(saveWithDamageLinks(propertyId, records));
+    return dispatch(saveWithLinks(propertyId, records));
   };
 }
 

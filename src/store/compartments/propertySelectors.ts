@@ -6,7 +6,7 @@ import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 import type { Property } from '@latvus/domain/records/property.ts';
 
-import { selectPropertyRecords, selectRecord } from '../records/recordSelectors.ts';
+import { selectPropertyRecords, selectRecord, selectRecordGeometries } from '../records/recordSelectors.ts';
 import type { RootState } from '../core/storeTypes.ts';
 
 const sumAreaHa = weakMapMemoize((compartments: readonly Compartment[]): number =>
@@ -33,13 +33,10 @@ function selectPropertyBounds(state: RootState, propertyId: string): Bounds | nu
   );
 }
 
-/** The property's bounds or, without them, those of its damage and flights. */
+/** The property's bounds or, without them, those of its other records. */
 export function selectContentBounds(state: RootState, propertyId: string): Bounds | null {
   return (
     selectPropertyBounds(state, propertyId) ??
-    mergeBounds([
-      ...selectPropertyRecords(state, 'damageRecord', propertyId).map(({ geometry }) => calculateBounds(geometry)),
-      ...selectPropertyRecords(state, 'flightMission', propertyId).map(({ area }) => calculateBounds(area)),
-    ])
+    mergeBounds(selectRecordGeometries(state, propertyId).map(calculateBounds))
   );
 }

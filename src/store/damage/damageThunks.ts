@@ -1,4 +1,4 @@
-import { findDamageCompartmentId } from '@latvus/domain/compartments/compartmentLink.ts';
+import { findLinkedCompartmentId } from '@latvus/domain/compartments/compartmentLink.ts';
 import { createRecord } from '@latvus/domain/records/createRecord.ts';
 import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
 
@@ -27,7 +27,7 @@ export function createDamageRecord(
     ...selectStoredValue(state, lastClassification),
     id,
     propertyId,
-    compartmentId: findDamageCompartmentId(
+    compartmentId: findLinkedCompartmentId(
       observation.geometry,
       selectPropertyRecords(state, 'compartment', propertyId),
     ),

@@ -6,6 +6,7 @@ import {
   type ExportTable,
 } from '@latvus/domain/exports/exportTables.ts';
 import { serializeCsv } from '@latvus/domain/exports/serializeCsv.ts';
+import { getDefinition, PROPERTY_ENTITIES } from '@latvus/domain/records/entityAccess.ts';
 
 import { getExportDirectory } from '../../services/storage/storagePaths.ts';
 import { createFileName } from '../../utils/fileName.ts';
@@ -17,11 +18,11 @@ import type { AppThunk, RootState } from '../core/storeTypes.ts';
 const EXPORT_TIMEOUT_MS = 180_000;
 
 export function selectExportRecords(state: RootState, propertyId: string): ExportRecords {
-  return {
-    compartments: selectPropertyRecords(state, 'compartment', propertyId),
-    damage: selectPropertyRecords(state, 'damageRecord', propertyId),
-    actions: selectPropertyRecords(state, 'action', propertyId),
-  };
+  const entries = PROPERTY_ENTITIES.flatMap((entity) => {
+    const { exportContent } = getDefinition(entity);
+    return exportContent ? [[exportContent, selectPropertyRecords(state, entity, propertyId)]] : [];
+  });
+  return Object.fromEntries(entries) as ExportRecords;
 }
 
 function serializeTable(table: ExportTable, format: ExportFormat): AppThunk<Promise<Uint8Array>> {

@@ -12,7 +12,7 @@ import type { AreaGeometry, DamageGeometry } from '@latvus/domain/geometry/geome
 import type { MapLayer } from '@latvus/domain/records/mapLayer.ts';
 
 import { selectPropertyLayers } from './layerSettings.ts';
-import { selectPropertyRecords, selectRecord } from '../records/recordSelectors.ts';
+import { selectRecord, selectRecordGeometries } from '../records/recordSelectors.ts';
 import { selectAccountDirectory } from '../core/sessionSelectors.ts';
 import { defineStoredValue, defineTransientValue, selectStoredValue, type StoredValue } from '../core/storedValues.ts';
 import type { RootState } from '../core/storeTypes.ts';
@@ -56,24 +56,11 @@ export function getTilePathTemplate(propertyDirectory: string, layer: MapLayer):
   return `${getVersionPath(propertyDirectory, layer)}/{z}/{x}/{y}`;
 }
 
-type Features = readonly { geometry: DamageGeometry }[];
-
 const createPropertyCoverage = weakMapMemoize(
-  (
-    boundary: AreaGeometry | null,
-    compartments: Features,
-    damage: Features,
-    missions: readonly { area: AreaGeometry }[],
-  ): TileCoverage => {
-    const geometries = compartments
-      .concat(damage)
-      .map(({ geometry }) => geometry)
-      .concat(
-        missions.map(({ area }) => area),
-        boundary ?? [],
-      );
-    return createTileCoverage(geometries.map((geometry) => padBounds(calculateBounds(geometry), OFFLINE_MARGIN_M)));
-  },
+  (boundary: AreaGeometry | null, geometries: readonly DamageGeometry[]): TileCoverage =>
+    createTileCoverage(
+      geometries.concat(boundary ?? []).map((geometry) => padBounds(calculateBounds(geometry), OFFLINE_MARGIN_M)),
+    ),
 );
 
 const planRegions = weakMapMemoize((layers: readonly MapLayer[], coverage: TileCoverage): OfflineRegion[] =>
@@ -89,9 +76,7 @@ const listMissingRegions = weakMapMemoize(
 export function selectPlannedRegions(state: RootState, propertyId: string): readonly OfflineRegion[] {
   const coverage = createPropertyCoverage(
     selectRecord(state, 'property', propertyId)?.boundary ?? null,
-    selectPropertyRecords(state, 'compartment', propertyId),
-    selectPropertyRecords(state, 'damageRecord', propertyId),
-    selectPropertyRecords(state, 'flightMission', propertyId),
+    selectRecordGeometries(state, propertyId),
   );
   return planRegions(selectPropertyLayers(state, propertyId), coverage);
 }

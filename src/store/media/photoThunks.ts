@@ -1,4 +1,6 @@
 import { MAX_PHOTO_BYTES, MAX_PHOTO_MEBIBYTES } from '@latvus/domain/limits.ts';
+import type { RecordEdit } from '@latvus/domain/records/entities.ts';
+import { PHOTO_ENTITIES } from '@latvus/domain/records/entityAccess.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
 import { t } from '../../i18n/i18n.ts';
@@ -59,15 +61,15 @@ export function loadPhotoPath(key: string): AppThunk<Promise<string>> {
   };
 }
 
-function getRejectedPhotos(account: AccountStorage, damageId: string): LocalPhoto[] {
+function getRejectedPhotos(account: AccountStorage, ownerId: string): LocalPhoto[] {
   const photos = [...account.getData().photos.values()];
-  return photos.filter(({ recordId, rejectionMessage }) => recordId === damageId && rejectionMessage !== null);
+  return photos.filter(({ recordId, rejectionMessage }) => recordId === ownerId && rejectionMessage !== null);
 }
 
-export function retryRejectedPhotos(damageId: string): AppThunk {
+export function retryRejectedPhotos(ownerId: string): AppThunk {
   return async (_dispatch, _getState, { session }) => {
     const account = requireAccount(session);
-    const photos = getRejectedPhotos(account, damageId);
+    const photos = getRejectedPhotos(account, ownerId);
     await account.writeEntries(
       'photos',
       photos.map((photo) => [photo.key, { ...photo, rejectionMessage: null }]),
@@ -76,15 +78,16 @@ export function retryRejectedPhotos(damageId: string): AppThunk {
   };
 }
 
-/** Removes the refused photos from the damage record and from the device. */
-export function discardRejectedPhotos(damageId: string): AppThunk {
+/** Removes the refused photos from their record and from the device. */
+export function discardRejectedPhotos(ownerId: string): AppThunk {
   return async (dispatch, getState, { session, services }) => {
     const account = requireAccount(session);
-    const keys = getRejectedPhotos(account, damageId).map(({ key }) => key);
-    const record = selectRecordVersion(getState(), 'damageRecord', damageId);
-    if (record) {
+    const keys = getRejectedPhotos(account, ownerId).map(({ key }) => key);
+    for (const entity of PHOTO_ENTITIES) {
+      const record = selectRecordVersion(getState(), entity, ownerId);
+      if (!record) continue;
       const photoKeys = record.photoKeys.filter((key) => !keys.includes(key));
-      await dispatch(saveRecords([{ entity: 'damageRecord', record: { ...record, photoKeys } }]));
+      await dispatch(saveRecords([{ entity, record: { ...record, photoKeys } } as RecordEdit]));
     }
     for (const key of keys) await services.files.deletePath(getPhotoPath(account.directory, key));
     await account.removeEntries('photos', keys);

@@ -1,7 +1,9 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { is, Set as ImmutableSet } from 'immutable';
 
-import type { Entity, RecordByEntity } from '@latvus/domain/records/entities.ts';
+import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
+import type { Entity, EntityRecord, RecordByEntity, RecordEdit } from '@latvus/domain/records/entities.ts';
+import { getPropertyId, getRecordGeometry, PROPERTY_ENTITIES } from '@latvus/domain/records/entityAccess.ts';
 import type { Property } from '@latvus/domain/records/property.ts';
 
 import { getTableKey, type RecordTable } from '../../services/sync/queue/recordView.ts';
@@ -72,9 +74,33 @@ export function selectPropertyRecords<Name extends Entity>(
   return listUndeletedRecords(table) as RecordByEntity[Name][];
 }
 
+const listEntityRecords = weakMapMemoize(
+  (entities: readonly Entity[], ...recordLists: (readonly RecordByEntity[Entity][])[]) =>
+    recordLists.flatMap((records, index) => records.map((record) => ({ entity: entities[index], record }))),
+);
+
+/** The property's records of several entities. The result is memoized by the identity of `entities`. */
+export function selectEntityRecords<Name extends Entity>(
+  state: DataRoot,
+  entities: readonly Name[],
+  propertyId: string,
+): readonly EntityRecord<Name>[] {
+  const recordLists = entities.map((entity) => selectPropertyRecords(state, entity, propertyId));
+  return listEntityRecords(entities, ...recordLists) as EntityRecord<Name>[];
+}
+
+const listGeometries = weakMapMemoize((records: readonly RecordEdit[]) =>
+  records.flatMap((record) => getRecordGeometry(record) ?? []),
+);
+
+/** The geometries of all records in the property, without its own boundary. */
+export function selectRecordGeometries(state: DataRoot, propertyId: string): readonly DamageGeometry[] {
+  return listGeometries(selectEntityRecords(state, PROPERTY_ENTITIES, propertyId));
+}
+
 export function selectPropertySyncState(state: DataRoot, propertyId: string): 'synced' | 'pending' | 'rejected' {
   const groupCounts = state.data.queueIndex.countsByPropertyId.get(propertyId);
-  const uploads = selectUploadItems(state).filter(({ record }) => record.propertyId === propertyId);
+  const uploads = selectUploadItems(state).filter((upload) => getPropertyId(upload) === propertyId);
   if (groupCounts?.rejected || uploads.some(({ rejectedPhotos }) => rejectedPhotos.length > 0)) return 'rejected';
   return groupCounts?.pending || uploads.length > 0 ? 'pending' : 'synced';
 }

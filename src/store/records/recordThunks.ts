@@ -1,4 +1,5 @@
 import type { EditableEntity, RecordEdit } from '@latvus/domain/records/entities.ts';
+import { getPhotoKeys } from '@latvus/domain/records/entityAccess.ts';
 import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 
 import { waitForDelay } from '../../services/api/runtime.ts';
@@ -21,7 +22,7 @@ function prepareGroup(account: AccountStorage, edits: readonly RecordEdit[]): Ap
     const updatedBy = selectUser(getState())?.id ?? null;
     const authoredEdits = edits.map(({ entity, record }) => {
       const authorship =
-        entity === 'damageRecord' ? { updatedBy, createdBy: record.createdBy ?? updatedBy } : { updatedBy };
+        'createdBy' in record ? { updatedBy, createdBy: record.createdBy ?? updatedBy } : { updatedBy };
       return { entity, record: { ...record, ...authorship } } as RecordEdit;
     });
     const prepared = prepareEdits(authoredEdits, account.getData().view, clock.now().getTime());
@@ -31,8 +32,8 @@ function prepareGroup(account: AccountStorage, edits: readonly RecordEdit[]): Ap
 
 function assignPhotos(account: AccountStorage, edits: readonly RecordEdit[]): Promise<void> {
   const { photos } = account.getData();
-  const entries = edits.flatMap(({ entity, record }) =>
-    (entity === 'damageRecord' ? record.photoKeys : []).flatMap((key): Entry<'photos'>[] => {
+  const entries = edits.flatMap(({ record }) =>
+    getPhotoKeys(record).flatMap((key): Entry<'photos'>[] => {
       const photo = photos.get(key);
       return photo && photo.recordId !== record.id ? [[key, { ...photo, recordId: record.id }]] : [];
     }),

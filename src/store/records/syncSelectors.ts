@@ -1,5 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
+import { isEditableEntity } from '@latvus/domain/records/entityAccess.ts';
+
 import { PULL_CURSOR_ID, type StoredNotice } from '../../services/storage/storageFormat.ts';
 import { getRecordKey } from '../../services/sync/queue/recordKeys.ts';
 import type { RootState } from '../core/storeTypes.ts';
@@ -43,6 +45,7 @@ export const selectNoticeGroups = createSelector([({ data }: RootState) => data.
   [
     ...notices
       .toList()
+      .filter(({ entity }) => isEditableEntity(entity))
       .groupBy(({ id, groupId }) => groupId ?? id)
       .values(),
   ]

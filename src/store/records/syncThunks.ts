@@ -1,4 +1,5 @@
 import type { EditableEntity, RecordEdit } from '@latvus/domain/records/entities.ts';
+import { getPhotoKeys } from '@latvus/domain/records/entityAccess.ts';
 
 import type { ChangeGroup, StoredNotice } from '../../services/storage/storageFormat.ts';
 import { createChangeGroup, rebaseEdit } from '../../services/sync/queue/changeGroups.ts';
@@ -86,10 +87,10 @@ export function markNoticesRead(notices: readonly StoredNotice[]): AppThunk {
 
 /** Keeps the photos that `version` lacks: their author gets no notice of a restore, and clean-up would delete them. */
 function addCurrentPhotos(state: RootState, version: RecordEdit): RecordEdit {
-  if (version.entity !== 'damageRecord') return version;
-  const currentKeys = selectRecordVersion(state, 'damageRecord', version.record.id)?.photoKeys ?? [];
-  const photoKeys = [...new Set([...version.record.photoKeys, ...currentKeys])];
-  return { ...version, record: { ...version.record, photoKeys } };
+  const current = selectRecordVersion(state, version.entity, version.record.id);
+  if (!current || !('photoKeys' in current)) return version;
+  const photoKeys = [...new Set([...getPhotoKeys(version.record), ...current.photoKeys])];
+  return { ...version, record: { ...version.record, photoKeys } } as RecordEdit;
 }
 
 /** Saves overwritten `versions` as one new edit of the current versions. */

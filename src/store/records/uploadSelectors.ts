@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
-import type { EntityRecord } from '@latvus/domain/records/entities.ts';
+import type { RecordEdit } from '@latvus/domain/records/entities.ts';
+import { PHOTO_ENTITIES } from '@latvus/domain/records/entityAccess.ts';
 import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 
 import type { LocalPhoto } from '../../services/storage/storageFormat.ts';
@@ -13,22 +13,29 @@ interface DataRoot {
 }
 
 /** A record whose photos are not all on the server. */
-export type UploadItem = EntityRecord<'damageRecord' | 'flightMission'> & {
+export type UploadItem = RecordEdit & {
   isPending: boolean;
   queuedPhotoCount: number;
   rejectedPhotos: LocalPhoto[];
 };
 
-const selectDamageUploadItems = createSelector(
-  [({ data }: DataRoot) => data.photos, ({ data }: DataRoot) => data.view.get(getTableKey('damageRecord'))],
-  (photos, damageTable) =>
-    [...photos.toList().groupBy(({ recordId }) => recordId)].flatMap(([recordId, recordPhotos]): UploadItem[] => {
-      const record = recordId && (damageTable?.get(recordId) as DamageRecord | undefined);
-      if (!record) return [];
-      const rejectedPhotos = [...recordPhotos].filter(({ rejectionMessage }) => rejectionMessage !== null);
-      const queuedPhotoCount = recordPhotos.size - rejectedPhotos.length;
-      return [{ entity: 'damageRecord', record, isPending: queuedPhotoCount > 0, queuedPhotoCount, rejectedPhotos }];
-    }),
+const selectPhotoTables = createSelector(
+  PHOTO_ENTITIES.map((entity) => (state: DataRoot) => state.data.view.get(getTableKey(entity))),
+  (...tables) => tables.map((table, index) => ({ entity: PHOTO_ENTITIES[index], table })),
+);
+
+const selectPhotoUploadItems = createSelector(
+  [({ data }: DataRoot) => data.photos, selectPhotoTables],
+  (photos, tables) =>
+    [...photos.toList().groupBy(({ recordId }) => recordId)].flatMap(([recordId, recordPhotos]) =>
+      tables.flatMap(({ entity, table }) => {
+        const record = recordId && table?.get(recordId);
+        if (!record) return [];
+        const rejectedPhotos = [...recordPhotos].filter(({ rejectionMessage }) => rejectionMessage !== null);
+        const queuedPhotoCount = recordPhotos.size - rejectedPhotos.length;
+        return [{ entity, record, isPending: queuedPhotoCount > 0, queuedPhotoCount, rejectedPhotos } as UploadItem];
+      }),
+    ),
 );
 
 const selectMissionUploadItems = createSelector(
@@ -49,6 +56,6 @@ const selectMissionUploadItems = createSelector(
 );
 
 export const selectUploadItems = createSelector(
-  [selectDamageUploadItems, selectMissionUploadItems],
-  (damageItems, missionItems): readonly UploadItem[] => [...damageItems, ...missionItems],
+  [selectPhotoUploadItems, selectMissionUploadItems],
+  (photoItems, missionItems): readonly UploadItem[] => [...photoItems, ...missionItems],
 );

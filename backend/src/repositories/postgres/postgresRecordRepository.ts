@@ -1,15 +1,21 @@
 import { sql } from 'kysely';
 
 import type { Entity, EntityRecord, RecordByEntity } from '@latvus/domain/records/entities.ts';
+import { getPropertyId } from '@latvus/domain/records/entityAccess.ts';
+import { parseStoredRecord } from '@latvus/domain/records/storedRecord.ts';
 import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 
 import type { Database } from '../../platform/database/databaseSchema.ts';
 import { serializeRecord } from '../recordJson.ts';
-import type { CompartmentTotals, OwnedRecord, PageLimits, RecordRepository } from '../recordRepository.ts';
+import type { CompartmentTotals, PageLimits, RecordRepository } from '../recordRepository.ts';
 import { matchAny } from './sqlExpressions.ts';
 
 // Keeps a statement under PostgreSQL's limit of 65,535 parameters.
 const UPSERT_BATCH_SIZE = 2_000;
+
+function parseRow<Row extends { entity: Entity }>(row: Row): Row & EntityRecord {
+  return parseStoredRecord(row as Row & EntityRecord);
+}
 
 /** Returns the serverUpdatedAt at which the page reaches one of `limits`, or undefined if it reaches neither. */
 async function findPageEnd(
@@ -33,13 +39,14 @@ async function findPageEnd(
 }
 
 async function upsertBatch(database: Database, teamId: string, records: EntityRecord[]): Promise<void> {
-  const rows = records.map(({ entity, record }) => {
+  const rows = records.map((entityRecord) => {
+    const { entity, record } = entityRecord;
     const json = serializeRecord(record);
     return {
       id: record.id,
       entity,
       teamId,
-      propertyId: entity === 'property' ? null : record.propertyId,
+      propertyId: getPropertyId(entityRecord),
       deleted: record.deleted,
       areaM2: entity === 'compartment' ? record.areaM2 : null,
       serverUpdatedAt: record.serverUpdatedAt as string,
@@ -68,14 +75,14 @@ export function createPostgresRecordRepository(database: Database): RecordReposi
   return {
     async findById<Name extends Entity>(teamId: string, entity: Name, id: string) {
       const row = await recordQuery.where(({ and }) => and({ teamId, entity, id })).executeTakeFirst();
-      return row?.record as RecordByEntity[Name] | undefined;
+      return (row && parseRow(row).record) as RecordByEntity[Name] | undefined;
     },
-    findAcrossTeams: (ids) =>
-      recordQuery.select('teamId').where('id', '=', matchAny(ids)).$castTo<OwnedRecord>().execute(),
+    findAcrossTeams: async (ids) =>
+      (await recordQuery.select('teamId').where('id', '=', matchAny(ids)).execute()).map(parseRow),
     async listByEntity(teamId, entity, { propertyId, includeDeleted } = {}) {
       const deleted = includeDeleted ? undefined : false;
       const rows = await recordQuery.where(({ and }) => and({ teamId, entity, propertyId, deleted })).execute();
-      return rows.map(({ record }) => record as RecordByEntity[typeof entity]);
+      return rows.map((row) => parseRow(row).record as RecordByEntity[typeof entity]);
     },
     listByCommit: (teamId, serverUpdatedAt) =>
       recordQuery

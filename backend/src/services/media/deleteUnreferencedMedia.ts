@@ -1,3 +1,5 @@
+import { getPhotoKeys, PHOTO_ENTITIES } from '@latvus/domain/records/entityAccess.ts';
+
 import { addDays } from '../../platform/durations.ts';
 import type { MediaFile } from '../../repositories/mediaRepository.ts';
 import type { ServerContext } from '../serverContext.ts';
@@ -8,12 +10,12 @@ const RETENTION_DAYS = 30;
 /** Soft-deleted records and overwrite notices count as references, because either can be restored. */
 async function createReferenceCheck({ repositories, teamId }: TeamTransaction): Promise<(file: MediaFile) => boolean> {
   const { records, notices } = repositories;
-  const damageRecords = await records.listByEntity(teamId, 'damageRecord', { includeDeleted: true });
   const missions = await records.listByEntity(teamId, 'flightMission', { includeDeleted: true });
-  const keys = new Set([
-    ...damageRecords.flatMap(({ photoKeys }) => photoKeys),
-    ...(await notices.listPhotoKeys(teamId)),
-  ]);
+  const keys = new Set(await notices.listPhotoKeys(teamId));
+  for (const entity of PHOTO_ENTITIES) {
+    const owners = await records.listByEntity(teamId, entity, { includeDeleted: true });
+    for (const key of owners.flatMap(getPhotoKeys)) keys.add(key);
+  }
   const missionIds = new Set(missions.map(({ id }) => id));
   return (file) => keys.has(file.key) || missionIds.has(file.recordId);
 }

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { EditableEntity, RecordByEntity, RecordEdit } from '@latvus/domain/records/entities.ts';
+import { type FieldValues, getDefinition } from '@latvus/domain/records/entityAccess.ts';
 import { timestampSchema } from '@latvus/domain/records/fieldSchemas.ts';
 import { CLIENT_MISSION_STATES, type FlightMission } from '@latvus/domain/records/flightMission.ts';
 import { prepareRecord } from '@latvus/domain/records/prepareRecord.ts';
@@ -24,38 +25,37 @@ type FieldRule<Name extends EditableEntity> = (
   input: Authorship & Pick<ValidChange, 'payload'>,
 ) => Record<string, unknown>;
 
-function getRasterFields(compartment?: Compartment): Partial<Compartment> {
-  const { rasterHeightM = null, rasterDataVersion = null, rasterAcquiredAt = null } = compartment ?? {};
-  return { rasterHeightM, rasterDataVersion, rasterAcquiredAt };
+const NO_RASTER_HEIGHT = { rasterHeightM: null, rasterDataVersion: null, rasterAcquiredAt: null };
+
+/** The fields that a payload cannot change. An undefined value takes the schema's default. */
+function getProtectedFields(
+  { entity, payload }: ValidChange,
+  stored: FieldValues | undefined,
+  { member, now }: Authorship,
+): FieldValues {
+  const { serverOwnedFields = [], creationTimeFields = [] } = getDefinition(entity);
+  const initialValues: FieldValues = { teamId: member.teamId, createdBy: member.id };
+  return Object.fromEntries([
+    ...serverOwnedFields.map((field) => [field, stored?.[field] ?? initialValues[field]]),
+    ...creationTimeFields.map((field) => [field, stored?.[field] ?? payload[field] ?? payload.updatedAt ?? now]),
+  ]);
 }
 
-/** Fields that the server owns or fills in. An undefined value takes the schema's default. */
-const FIELD_RULES: { [Name in EditableEntity]: FieldRule<Name> } = {
-  property: (_stored, { member }) => ({ teamId: member.teamId }),
+/** Fields that the server fills in. */
+const FIELD_RULES: { [Name in EditableEntity]?: FieldRule<Name> } = {
   compartment(stored, { payload, now }) {
-    const isChanged = (figure: 'ageYears' | 'volumeM3Ha'): boolean =>
-      typeof payload[figure] === 'number' && payload[figure] !== stored?.[figure];
+    const isChanged = (attribute: 'ageYears' | 'volumeM3Ha'): boolean =>
+      typeof payload[attribute] === 'number' && payload[attribute] !== stored?.[attribute];
     return {
-      ...getRasterFields(stored),
       ...(isChanged('ageYears') && !payload.inventoryYear && { inventoryYear: new Date(now).getUTCFullYear() }),
       ...(stored && isChanged('volumeM3Ha') && !('volumeEnteredAt' in payload) && { volumeEnteredAt: now }),
     };
   },
-  damageRecord: (stored, { payload, member, now }) => ({
-    createdBy: stored?.createdBy ?? member.id,
-    observedAt: stored?.observedAt ?? payload.observedAt ?? payload.updatedAt ?? now,
-  }),
-  action: () => ({}),
-  proposal: (stored, { payload, now }) => ({
-    createdAt: stored?.createdAt ?? payload.createdAt ?? payload.updatedAt ?? now,
-  }),
   flightMission(stored, { payload }) {
     const canSetState = [payload.state, stored?.state ?? 'planned'].every((state) =>
       CLIENT_MISSION_STATES.includes(state),
     );
-    const { state, orthophotoKey, errorMessage, uploadedPhotoCount, progressPct, processingReport } = stored ?? {};
-    const serverFields = { orthophotoKey, errorMessage, uploadedPhotoCount, progressPct, processingReport };
-    return { ...serverFields, state: canSetState ? payload.state : state };
+    return { state: canSetState ? payload.state : stored?.state };
   },
 };
 
@@ -72,10 +72,11 @@ export function hasSameGeometry(compartment: Compartment, previous: Compartment 
 
 /** Returns the version that `change` would store. Throws RuleError for an invalid payload. */
 export function buildRecordVersion(
-  { id: changeId, entity, recordId, op, payload }: ValidChange,
+  change: ValidChange,
   stored: EditableRecord | undefined,
   { member, now }: Authorship,
 ): EditableRecord {
+  const { id: changeId, entity, recordId, op, payload } = change;
   const metadata = { id: recordId, changeId, updatedBy: member.id, updatedAt: parseEditTime(payload.updatedAt, now) };
   if (op === 'delete' && stored) return { ...stored, ...metadata, deleted: true };
 
@@ -85,7 +86,8 @@ export function buildRecordVersion(
     ...payload,
     ...(payload.note === null && { note: '' }),
     ...(payload.ownerName === null && { ownerName: '' }),
-    ...(FIELD_RULES[entity] as FieldRule<EditableEntity>)(stored, { member, now, payload }),
+    ...getProtectedFields(change, stored, { member, now }),
+    ...(FIELD_RULES[entity] as FieldRule<EditableEntity> | undefined)?.(stored, { member, now, payload }),
     ...metadata,
     deleted: op === 'delete' || (payload.deleted ?? false),
     serverUpdatedAt: null,
@@ -94,5 +96,5 @@ export function buildRecordVersion(
     return completeFlightPlan(record as FlightMission, stored as FlightMission | undefined);
   const isReshaped =
     entity === 'compartment' && stored && !hasSameGeometry(record as Compartment, stored as Compartment);
-  return isReshaped ? ({ ...record, ...getRasterFields() } as Compartment) : record;
+  return isReshaped ? ({ ...record, ...NO_RASTER_HEIGHT } as Compartment) : record;
 }

@@ -4,7 +4,7 @@ import { MAX_COMPARTMENTS_PER_PROPERTY, MAX_PUSH_CHANGE_COUNT } from '@latvus/do
 
 import type { CompartmentTotals } from '../../repositories/recordRepository.ts';
 import type { PushSnapshot } from './loadPushSnapshot.ts';
-import type { RecordOverlay } from '../../../../domain/src/sync/RecordOverlay.ts';
+import type { RecordOverlay } from '@latvus/domain/sync/RecordOverlay.ts';
 
 /** The property's totals once the edits in `overlay` are stored. */
 function calculateTotals(snapshot: PushSnapshot, overlay: RecordOverlay, propertyId: string): CompartmentTotals {

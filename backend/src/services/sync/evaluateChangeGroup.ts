@@ -9,7 +9,7 @@ import { type Authorship, buildRecordVersion, type EditableRecord } from './buil
 import { assertCompartmentLimit } from './compartmentTotals.ts';
 import type { PushSnapshot } from './loadPushSnapshot.ts';
 import { isValidChange, type ParsedChange, type ValidChange } from './parsePushRequest.ts';
-import { RecordOverlay } from '../../../../domain/src/sync/RecordOverlay.ts';
+import { RecordOverlay } from '@latvus/domain/sync/RecordOverlay.ts';
 
 export interface PushState extends Authorship {
   snapshot: PushSnapshot;

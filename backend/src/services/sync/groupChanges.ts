@@ -1,5 +1,5 @@
 import { isValidChange, type ParsedChange } from './parsePushRequest.ts';
-import type { RecordOverlay } from '../../../../domain/src/sync/RecordOverlay.ts';
+import type { RecordOverlay } from '@latvus/domain/sync/RecordOverlay.ts';
 
 /**
  * Splits `changes` by groupId; a change without one is its own group. Groups keep their order, except that those which

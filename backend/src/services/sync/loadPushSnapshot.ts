@@ -1,9 +1,10 @@
+import { LOCATED_ENTITIES } from '@latvus/domain/records/entityAccess.ts';
 import { idSchema } from '@latvus/domain/records/fieldSchemas.ts';
 
 import type { CompartmentTotals } from '../../repositories/recordRepository.ts';
 import type { TeamTransaction } from '../teamTransaction.ts';
 import type { ValidChange } from './parsePushRequest.ts';
-import { RecordOverlay } from '../../../../domain/src/sync/RecordOverlay.ts';
+import { RecordOverlay } from '@latvus/domain/sync/RecordOverlay.ts';
 
 /** Everything that evaluating a push reads, as stored before it. */
 export interface PushSnapshot {
@@ -51,7 +52,7 @@ export async function loadPushSnapshot(
   await loadRecords(changes.map(getRecordId).concat(listReferencedIds(records, changes, 'propertyId')));
   // A delete without a payload reveals its property only through the stored version.
   await loadRecords(listReferencedIds(records, changes, 'propertyId'));
-  await loadRecords(listReferencedIds(records, selectChanges('damageRecord'), 'compartmentId'));
+  await loadRecords(listReferencedIds(records, selectChanges(...LOCATED_ENTITIES), 'compartmentId'));
 
   const planChanges = selectChanges('action', 'proposal');
   for (const propertyId of listReferencedIds(records, planChanges, 'propertyId')) {

@@ -12,11 +12,11 @@ import { hasSameGeometry } from './buildRecordVersion.ts';
 import { updatePropertyAreas } from './compartmentTotals.ts';
 import { evaluateChangeGroup, type Overwrite, type PushState } from './evaluateChangeGroup.ts';
 import { groupChanges } from './groupChanges.ts';
-import { linkDamageRecords } from './linkDamageRecords.ts';
+import { linkLocatedRecords } from './linkLocatedRecords.ts';
 import { loadPushSnapshot } from './loadPushSnapshot.ts';
 import { saveOverwriteNotices, selectOpenNotices } from './overwriteNotices.ts';
 import { isValidChange, type ParsedChange, parsePushRequest } from './parsePushRequest.ts';
-import { RecordOverlay } from '../../../../domain/src/sync/RecordOverlay.ts';
+import { RecordOverlay } from '@latvus/domain/sync/RecordOverlay.ts';
 
 // A later repeat is evaluated as a new change, and can then only lose to its own first delivery.
 const OUTCOME_LIFETIME_DAYS = 180;
@@ -34,7 +34,7 @@ function serializeKey({ changeId, recordId }: OutcomeKey): string {
 
 async function saveEdits(transaction: TeamTransaction, { snapshot, overlay }: PushState): Promise<void> {
   updatePropertyAreas(snapshot, overlay);
-  await linkDamageRecords(transaction, snapshot, overlay);
+  await linkLocatedRecords(transaction, snapshot, overlay);
   overlay.setRecords(await transaction.saveRecords(overlay.listOwnEntries()));
   const reshapedCompartments = overlay.listOwnRecords('compartment').filter((compartment) => {
     const stored = snapshot.records.getRecord('compartment', compartment.id);

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { MAX_PUSH_BYTES, MAX_PUSH_CHANGE_COUNT } from '@latvus/domain/limits.ts';
-import { EDITABLE_ENTITIES, RECORD_SCHEMAS } from '@latvus/domain/records/entities.ts';
+import { EDITABLE_ENTITIES, ENTITY_DEFINITIONS } from '@latvus/domain/records/entities.ts';
 
 import * as payloads from '../../../../dev/test/recordPayloads.ts';
 import { listRoutes } from '../listRoutes.ts';
@@ -69,7 +69,7 @@ export function defineMalformedRequestContract(fixture: ContractFixture) {
   it.each(EDITABLE_ENTITIES)('gives a result for any value in any field of a %s change', async (entity) => {
     const values = [...UNUSUAL_VALUES, ...fc.sample(fc.jsonValue(), { seed: 1, numRuns: 6 })];
     const createPayload = () => PAYLOAD_FACTORIES[entity](fixture.property.id);
-    const payloadVariants = Object.keys(RECORD_SCHEMAS[entity].shape).flatMap((field) =>
+    const payloadVariants = Object.keys(ENTITY_DEFINITIONS[entity].schema.shape).flatMap((field) =>
       values.map((value) => payloads.createChange(entity, { ...createPayload(), [field]: value })),
     );
     const envelopeVariants = ['id', 'entity', 'op', 'payload', 'baseChangeId', 'groupId'].flatMap((field) =>
@@ -79,7 +79,7 @@ export function defineMalformedRequestContract(fixture: ContractFixture) {
       expect((await fixture.anna.push(changes)).results).toHaveLength(changes.length);
     }
     const records = (await fixture.ben.pullAll()).records.filter((pulled) => pulled.entity === entity);
-    expect(records.filter(({ record }) => !RECORD_SCHEMAS[entity].safeParse(record).success)).toEqual([]);
+    expect(records.filter(({ record }) => !ENTITY_DEFINITIONS[entity].schema.safeParse(record).success)).toEqual([]);
   });
 
   it('allows a browser on another origin to send a token and read an error', async () => {

@@ -1,9 +1,10 @@
 import { Map as ImmutableMap } from 'immutable';
 
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
+import { getPropertyId } from '@latvus/domain/records/entityAccess.ts';
 
 import type { ChangeGroup } from '../../storage/storageFormat.ts';
-import { getChangedRecord, getPropertyId, getRecordKey } from './recordKeys.ts';
+import { getChangedRecord, getRecordKey } from './recordKeys.ts';
 
 interface GroupCounts {
   pending: number;

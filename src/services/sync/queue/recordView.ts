@@ -1,10 +1,12 @@
 import { Map as ImmutableMap } from 'immutable';
 
 import type { Entity, EntityRecord, RecordByEntity, RecordEdit } from '@latvus/domain/records/entities.ts';
+import { getPropertyId } from '@latvus/domain/records/entityAccess.ts';
+import { isKnownRecord, parseStoredRecord } from '@latvus/domain/records/storedRecord.ts';
 import type { RecordReader } from '@latvus/domain/sync/RecordOverlay.ts';
 
 import type { ChangeGroup } from '../../storage/storageFormat.ts';
-import { getPropertyId, getRecordKey } from './recordKeys.ts';
+import { getChangedRecord, getRecordKey } from './recordKeys.ts';
 
 export type RecordTable = ImmutableMap<string, RecordByEntity[Entity]>;
 
@@ -38,9 +40,13 @@ function resolveVersion(
     const isPending = rejectionMessage === null;
     const change = changes.find((candidate) => candidate.recordId === id && candidate.entity === entity);
     // A rejected version stays visible, so that it can be fixed, unless it would hide a version that it is not based on.
-    if (change && (isPending || !version || version.changeId === change.baseChangeId)) version = change.payload;
+    if (change && (isPending || !version || version.changeId === change.baseChangeId)) {
+      version = getChangedRecord(change).record;
+    }
     const derivedEdit = derivedEdits.find((candidate) => candidate.record.id === id && candidate.entity === entity);
-    if (derivedEdit && isPending && derivedEdit.record.changeId === version?.changeId) version = derivedEdit.record;
+    if (derivedEdit && isPending && derivedEdit.record.changeId === version?.changeId) {
+      version = parseStoredRecord(derivedEdit).record;
+    }
   }
   return version;
 }
@@ -61,6 +67,7 @@ export function updateRecordView(
   }
 
   for (const affected of affectedRecords) {
+    if (!isKnownRecord(affected)) continue;
     const { entity, record } = affected;
     const recordKey = getRecordKey(entity, record.id);
     const serverVersion = serverRecords.get(recordKey)?.record;

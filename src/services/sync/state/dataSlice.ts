@@ -2,6 +2,7 @@ import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { Map as ImmutableMap } from 'immutable';
 
 import type { EntityRecord } from '@latvus/domain/records/entities.ts';
+import { parseStoredRecord } from '@latvus/domain/records/storedRecord.ts';
 
 import type { ChangeGroup, Collection, EntryByCollection, StoredEntries } from '../../storage/storageFormat.ts';
 import { EMPTY_QUEUE_INDEX, getAffectedRecords, type QueueIndex, updateQueueIndex } from '../queue/queueIndex.ts';
@@ -44,7 +45,9 @@ function applyEntryChanges(state: DataState, { collection, entries }: EntryChang
   const removedValues: unknown[] = [];
   const addedValues: unknown[] = [];
   const table = previousTable.withMutations((mutableTable) => {
-    for (const [id, value] of entries) {
+    for (const [id, storedValue] of entries) {
+      const value =
+        collection === 'records' && storedValue ? parseStoredRecord(storedValue as EntityRecord) : storedValue;
       const previousValue = previousTable.get(id);
       if (previousValue !== undefined) removedValues.push(previousValue);
       if (value !== undefined) addedValues.push(value);

@@ -1,0 +1,59 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { createLinkEdit, findLinkedCompartmentId } from '@latvus/domain/compartments/compartmentLink.ts';
+import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
+import type { Compartment } from '@latvus/domain/records/compartment.ts';
+
+import type { TeamTransaction } from '../teamTransaction.ts';
+import type { PushSnapshot } from './loadPushSnapshot.ts';
+import { getRecordGeometry, LOCATED_ENTITIES, type LocatedRecord } from '@latvus/domain/records/entityAccess.ts';
+import type { RecordOverlay } from '@latvus/domain/sync/RecordOverlay.ts';
+
+function isLinkUnchanged(located: LocatedRecord, { records }: PushSnapshot): boolean {
+  const record = records.getRecord(located.entity, located.record.id);
+  return (
+    located.record.compartmentId === record?.compartmentId &&
+    isDeepStrictEqual(getRecordGeometry(located), getRecordGeometry({ ...located, record } as LocatedRecord))
+  );
+}
+
+function isLinkValid({ record }: LocatedRecord, geometry: DamageGeometry, overlay: RecordOverlay): boolean {
+  const compartment = overlay.getRecord('compartment', record.compartmentId ?? '');
+  if (compartment?.propertyId !== record.propertyId || compartment.deleted) return false;
+  return findLinkedCompartmentId(geometry, [compartment]) !== null;
+}
+
+/** The property's compartments once the edits in `overlay` are stored. */
+async function listCompartments(
+  { repositories, teamId }: TeamTransaction,
+  overlay: RecordOverlay,
+  propertyId: string,
+): Promise<Compartment[]> {
+  const stored = await repositories.records.listByEntity(teamId, 'compartment', { propertyId });
+  const versions = [...stored, ...overlay.listOwnRecords('compartment')];
+  return [...new Map(versions.map((version) => [version.id, version])).values()].filter(
+    (compartment) => !compartment.deleted && compartment.propertyId === propertyId,
+  );
+}
+
+/** Sets compartmentId of each pushed record that has none, or whose compartment a split or a merge has changed. */
+export async function linkLocatedRecords(
+  transaction: TeamTransaction,
+  snapshot: PushSnapshot,
+  overlay: RecordOverlay,
+): Promise<void> {
+  const compartmentsByPropertyId = new Map<string, Compartment[]>();
+  const locatedRecords = LOCATED_ENTITIES.flatMap((entity) =>
+    overlay.listOwnRecords(entity).map((record) => ({ entity, record }) as LocatedRecord),
+  );
+  for (const located of locatedRecords) {
+    const { propertyId, deleted } = located.record;
+    const geometry = getRecordGeometry(located);
+    if (deleted || !geometry || isLinkUnchanged(located, snapshot) || isLinkValid(located, geometry, overlay)) continue;
+    const compartments =
+      compartmentsByPropertyId.get(propertyId) ?? (await listCompartments(transaction, overlay, propertyId));
+    compartmentsByPropertyId.set(propertyId, compartments);
+    const compartmentId = findLinkedCompartmentId(geometry, compartments);
+    if (compartmentId) overlay.setRecords([createLinkEdit(located, compartmentId)]);
+  }
+}
