@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
+import { Surface } from 'react-native-paper';
 
 import { colors, radii, shadows, sizes, spacing, type Tone, tones } from '../theme/theme.ts';
 
@@ -8,8 +9,13 @@ interface CardProps extends ViewProps {
   tone?: Tone;
 }
 
-export function Card({ tone = 'green', style, ...viewProps }: CardProps): ReactElement {
-  return <View {...viewProps} style={[styles.card, { borderLeftColor: tones[tone].edge }, style]} />;
+// Paper's Card is this Surface, but it also overwrites the index and total props of its children.
+export function Card({ tone = 'green', style, children, ...viewProps }: CardProps): ReactElement {
+  return (
+    <Surface {...viewProps} mode="flat" style={[styles.card, { borderLeftColor: tones[tone].edge }, style]}>
+      {children}
+    </Surface>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -15,9 +15,9 @@ interface FigureTileProps {
 }
 
 export function FigureTile({ caption, value, detail, tone = 'green' }: FigureTileProps): ReactElement {
-  const flexBasis = MIN_TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+  const width = MIN_TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale);
   return (
-    <Card accessible tone={tone} style={[styles.tile, { flexBasis }]} testID={`figure:${caption}`}>
+    <Card accessible tone={tone} style={[styles.tile, { width }]} testID={`figure:${caption}`}>
       <AppText variant="caption">{caption}</AppText>
       <AppText variant="title" color={tones[tone].text} style={styles.value}>
         {value}

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip } from 'react-native-paper';
 
-import { colors, radii, sizes, spacing } from '../theme/theme.ts';
-import { AppText } from './AppText.tsx';
+import { colors, radii, sizes, typography } from '../theme/theme.ts';
+import { MaxFontScaleContext } from './AppText.tsx';
 import { Icon, type IconName } from './Icon.tsx';
 import { Touchable } from './Touchable.tsx';
 
@@ -27,6 +28,25 @@ export function createChipOptions<Value extends string>(labels: Record<Value, st
   return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
 }
 
+interface RadioChipProps {
+  option: ChipOption<unknown>;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+// Paper's Chip reports no checked state, so the radio role and the press are on a view around it.
+function RadioChip({ option: { label, icon, isDisabled }, isSelected, onPress }: RadioChipProps): ReactElement {
+  const maxFontScale = useContext(MaxFontScaleContext);
+  const color = isSelected ? colors.textInverse : colors.text;
+  return (
+    <Touchable role="radio" aria-label={label} aria-checked={isSelected} disabled={isDisabled} onPress={onPress} style={styles.target}>
+      <Chip aria-hidden accessibilityRole="none" mode="outlined" icon={icon && (() => <Icon name={icon} size={20} color={color} />)} maxFontSizeMultiplier={maxFontScale} style={[styles.chip, isSelected && styles.selectedChip]} textStyle={[styles.label, { color }, icon && styles.labelAfterIcon]}>
+        {label}
+      </Chip>
+    </Touchable>
+  );
+}
+
 export function FilterChips<Value>({
   label,
   options,
@@ -36,26 +56,9 @@ export function FilterChips<Value>({
 }: FilterChipsProps<Value>): ReactElement {
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.row, isWrapped && styles.wrapped]}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        const color = isSelected ? colors.textInverse : colors.text;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            aria-label={option.label}
-            aria-checked={isSelected}
-            disabled={option.isDisabled}
-            onPress={() => onChange(option.value)}
-            style={[styles.chip, isSelected && styles.selectedChip]}
-          >
-            {option.icon && <Icon name={option.icon} size={20} color={color} />}
-            <AppText variant="label" color={color}>
-              {option.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <RadioChip key={String(option.value)} option={option} isSelected={option.value === value} onPress={() => onChange(option.value)} />
+      ))}
     </View>
   );
   if (isWrapped) return chips;
@@ -75,18 +78,9 @@ const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
   row: { flexDirection: 'row', gap: 6 },
   wrapped: { flexWrap: 'wrap' },
-  chip: {
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: 10,
-    borderWidth: 1,
-    borderColor: colors.separator,
-    borderRadius: radii.pill,
-    backgroundColor: colors.card,
-  },
+  target: { minWidth: sizes.touchTarget, flexShrink: 1 },
+  chip: { borderColor: colors.separator, borderRadius: radii.pill, backgroundColor: colors.card },
+  label: { ...typography.label, flexGrow: 1, marginLeft: 10, marginRight: 10, marginVertical: 13, letterSpacing: 0, textAlign: 'center' },
+  labelAfterIcon: { marginLeft: 4 },
   selectedChip: { borderColor: colors.green, backgroundColor: colors.green },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 
 import { usePressHandler } from '../hooks/usePressHandler.ts';
 import { colors, sizes } from '../theme/theme.ts';
 import { Icon, type IconName } from './Icon.tsx';
-import { Touchable } from './Touchable.tsx';
 
 interface IconButtonProps {
   icon: IconName;
@@ -26,12 +26,10 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   const { handlePress } = usePressHandler(onPress);
   return (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={handlePress} style={[styles.button, style]}>
-      <Icon name={icon} size={26} color={color} />
-    </Touchable>
+    <PaperIconButton icon={(iconProps) => <Icon name={icon} {...iconProps} />} size={26} iconColor={color} accessibilityLabel={label} disabled={isDisabled} onPress={handlePress} style={[styles.button, style]} />
   );
 }
 
 const styles = StyleSheet.create({
-  button: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  button: { width: sizes.touchTarget, height: sizes.touchTarget, margin: 0 },
 });

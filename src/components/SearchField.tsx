@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Searchbar } from 'react-native-paper';
 
-import { colors, radii, sizes, spacing, typography } from '../theme/theme.ts';
+import { colors, radii, sizes } from '../theme/theme.ts';
 import { Icon } from './Icon.tsx';
 import { IconButton } from './IconButton.tsx';
 
@@ -13,43 +14,18 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   return (
-    <View style={styles.field}>
-      <Icon name="magnify" />
-      <TextInput
-        role="searchbox"
-        aria-label={label}
-        placeholder={label}
-        placeholderTextColor={colors.textMuted}
-        value={value}
-        onChangeText={onChange}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
-        style={styles.input}
-      />
-      {value ? (
-        <IconButton icon="close" label="Clear search" color={colors.textMuted} onPress={() => onChange('')} />
-      ) : null}
-    </View>
+    <Searchbar role="searchbox" aria-label={label} placeholder={label} placeholderTextColor={colors.textMuted} value={value} onChangeText={onChange} autoCapitalize="none" autoCorrect={false}
+      icon={() => <Icon name="magnify" />}
+      searchAccessibilityLabel="Search"
+      // Paper's own clear button stays focusable while it is invisible.
+      right={() => value !== '' && <IconButton icon="close" label="Clear search" color={colors.textMuted} onPress={() => onChange('')} />}
+      style={styles.field}
+      inputStyle={styles.input}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  field: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: 12,
-    borderWidth: 1,
-    borderColor: colors.separator,
-    borderRadius: radii.md,
-    backgroundColor: colors.card,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
-    fontSize: typography.body.fontSize,
-    color: colors.text,
-  },
+  field: { borderWidth: 1, borderColor: colors.separator, borderRadius: radii.md },
+  input: { minHeight: sizes.touchTarget, color: colors.text },
 });

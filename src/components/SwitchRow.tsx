@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
 
 import { colors, sizes, spacing } from '../theme/theme.ts';
 import { AppText } from './AppText.tsx';
@@ -15,28 +16,19 @@ interface SwitchRowProps {
   isDisabled?: boolean;
 }
 
-/** The whole row is the switch, so that it can be pressed in gloves. */
+/** The label toggles the switch too, so that it can be pressed in gloves. */
 export function SwitchRow({ label, hint, icon, value, onChange, isDisabled }: SwitchRowProps): ReactElement {
   return (
-    <Touchable
-      role="switch"
-      aria-label={label}
-      aria-checked={value}
-      disabled={isDisabled}
-      onPress={() => onChange(!value)}
-      style={styles.row}
-    >
-      {icon && <Icon name={icon} color={colors.green} />}
-      <View style={styles.textColumn}>
-        <AppText>{label}</AppText>
-        {hint ? <AppText variant="secondary">{hint}</AppText> : null}
-      </View>
-      <Icon
-        name={value ? 'toggle-switch' : 'toggle-switch-off-outline'}
-        size={sizes.touchTarget}
-        color={value ? colors.green : colors.textMuted}
-      />
-    </Touchable>
+    <View style={styles.row}>
+      <Touchable role="none" accessible={false} tabIndex={-1} disabled={isDisabled} onPress={() => onChange(!value)} style={[styles.row, styles.textColumn]}>
+        {icon && <Icon name={icon} color={colors.green} />}
+        <View style={styles.textColumn}>
+          <AppText>{label}</AppText>
+          {hint ? <AppText variant="secondary">{hint}</AppText> : null}
+        </View>
+      </Touchable>
+      <Switch aria-label={label} value={value} disabled={isDisabled} hitSlop={spacing.md} onValueChange={onChange} />
+    </View>
   );
 }
 

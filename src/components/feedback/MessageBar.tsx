@@ -1,12 +1,12 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MessageAction } from '../../hooks/useFeedback.ts';
 import { usePressHandler } from '../../hooks/usePressHandler.ts';
-import { colors, contentColumn, radii, shadows, sizes, spacing } from '../../theme/theme.ts';
+import { colors, contentColumn, radii, sizes, spacing } from '../../theme/theme.ts';
 import { AppText } from '../AppText.tsx';
-import { Touchable } from '../Touchable.tsx';
 
 const BASE_DURATION_MS = 2_000;
 const DURATION_PER_CHARACTER_MS = 60;
@@ -21,10 +21,7 @@ export interface Message {
 /** Appears under the header, away from the bottom toolbars, and passes touches through except on its action. */
 export function MessageBar({ message, onDismiss }: { message: Message; onDismiss: () => void }): ReactElement {
   const { top } = useSafeAreaInsets();
-  const { handlePress } = usePressHandler(() => {
-    onDismiss();
-    return message.action?.onPress();
-  });
+  const { handlePress } = usePressHandler(() => message.action?.onPress());
 
   useEffect(() => {
     // iOS ignores aria-live.
@@ -36,46 +33,26 @@ export function MessageBar({ message, onDismiss }: { message: Message; onDismiss
   }, [message, onDismiss]);
 
   return (
-    <View style={[styles.wrapper, { top: top + sizes.mapControl + spacing.sm }]}>
-      <View style={[styles.bar, message.isError && styles.errorBar]} testID="message">
-        <View style={styles.textBox}>
-          <AppText variant="secondary" role="alert" aria-live="polite" color={colors.textInverse}>
-            {message.text}
-          </AppText>
-        </View>
-        {message.action && (
-          <Touchable onPress={handlePress} style={styles.action}>
-            <AppText variant="label" color={colors.amber}>
-              {message.action.label}
-            </AppText>
-          </Touchable>
-        )}
-      </View>
-    </View>
+    <Snackbar
+      visible
+      // Paper's timer does not restart when one message replaces another.
+      duration={Infinity}
+      onDismiss={onDismiss}
+      action={message.action && { label: message.action.label, onPress: handlePress, contentStyle: styles.action }}
+      wrapperStyle={[styles.wrapper, { top: top + sizes.mapControl + spacing.sm }]}
+      style={[styles.bar, message.isError && styles.errorBar]} contentStyle={styles.textBox} testID="message"
+    >
+      <AppText variant="secondary" role="alert" color={colors.textInverse}>
+        {message.text}
+      </AppText>
+    </Snackbar>
   );
 }
 
 const styles = StyleSheet.create({
-  wrapper: { position: 'absolute', left: spacing.sm, right: spacing.sm, pointerEvents: 'box-none' },
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    borderRadius: radii.sm,
-    backgroundColor: colors.text,
-    pointerEvents: 'box-none',
-    ...contentColumn,
-    ...shadows.high,
-  },
+  wrapper: { bottom: 'auto', paddingHorizontal: spacing.sm },
+  bar: { flexWrap: 'wrap', justifyContent: 'flex-end', margin: 0, borderRadius: radii.sm, ...contentColumn },
   errorBar: { backgroundColor: colors.error },
-  textBox: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 160,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 12,
-    pointerEvents: 'none',
-  },
-  action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.md },
+  textBox: { minWidth: 128, pointerEvents: 'none' },
+  action: { minHeight: sizes.touchTarget },
 });

@@ -1,12 +1,13 @@
 import { type ReactElement, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { TextInput as PaperTextInput } from 'react-native-paper';
 
-import { colors, radii, sizes, typography } from '../../theme/theme.ts';
+import { colors, radii, sizes } from '../../theme/theme.ts';
 import { AppText } from '../AppText.tsx';
 import { IconButton } from '../IconButton.tsx';
 import { FieldFrame } from './FieldFrame.tsx';
 
-export interface LabeledInputProps extends Omit<TextInputProps, 'style'> {
+export interface LabeledInputProps extends Omit<TextInputProps, 'style' | 'selectionColor' | 'cursorColor'> {
   ref?: Ref<TextInput>;
   label: string;
   /** Shown after the value. */
@@ -24,34 +25,20 @@ export function LabeledInput({
   ...inputProps
 }: LabeledInputProps): ReactElement {
   const [isRevealed, setIsRevealed] = useState(false);
-  const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
-      <View
-        style={[
-          styles.box,
-          isFocused && styles.focusedBox,
-          errorMessage !== undefined && styles.invalidBox,
-          inputProps.readOnly && styles.readOnlyBox,
-        ]}
-      >
-        <TextInput
-          aria-label={label}
-          placeholderTextColor={colors.textMuted}
-          secureTextEntry={secureTextEntry && !isRevealed}
-          // iOS reveals a focused input by scrolling its innermost scroll view, which must be the screen's.
-          scrollEnabled={inputProps.multiline ? false : undefined}
-          {...inputProps}
-          onFocus={(event) => {
-            setIsFocused(true);
-            inputProps.onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            inputProps.onBlur?.(event);
-          }}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
-        />
+      <PaperTextInput mode="outlined" dense aria-label={label} error={errorMessage !== undefined} secureTextEntry={secureTextEntry && !isRevealed}
+        // iOS reveals a focused input by scrolling its innermost scroll view, which must be the screen's.
+        scrollEnabled={inputProps.multiline ? false : undefined}
+        // 0 lifts Paper's default limit of 1.5.
+        maxFontSizeMultiplier={0}
+        {...inputProps}
+        outlineStyle={[styles.outline, inputProps.readOnly && styles.readOnlyOutline]}
+        contentStyle={[styles.input, inputProps.multiline && styles.multilineInput]}
+        // Paper's TextInput.Affix would hide the unit while the input is empty.
+        render={(nativeProps) => (
+          <View style={styles.row}>
+            <TextInput {...nativeProps} />
         {unit ? (
           <AppText variant="secondary" style={styles.unit}>
             {unit}
@@ -65,7 +52,7 @@ export function LabeledInput({
             onPress={() => setIsRevealed(!isRevealed)}
           />
         )}
-      </View>
+      </View>)} />
     </FieldFrame>
   );
 }
@@ -73,27 +60,10 @@ export function LabeledInput({
 const INPUT_PADDING = 12;
 
 const styles = StyleSheet.create({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radii.sm,
-    backgroundColor: colors.card,
-  },
-  focusedBox: { margin: -1, borderWidth: 2, borderColor: colors.green },
-  invalidBox: { borderColor: colors.error },
-  readOnlyBox: { borderColor: colors.separator, backgroundColor: colors.page },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: INPUT_PADDING,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-    fontSize: typography.body.fontSize,
-    color: colors.text,
-  },
-  multilineInput: { minHeight: 96, paddingVertical: INPUT_PADDING, textAlignVertical: 'top' },
+  outline: { borderRadius: radii.sm, backgroundColor: colors.card },
+  readOnlyOutline: { borderColor: colors.separator, backgroundColor: colors.page },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  input: { flex: 1, minWidth: 0, height: 'auto', minHeight: sizes.touchTarget, paddingHorizontal: INPUT_PADDING, letterSpacing: 0 },
+  multilineInput: { minHeight: 96, paddingTop: INPUT_PADDING, paddingBottom: INPUT_PADDING },
   unit: { paddingLeft: INPUT_PADDING / 2, paddingRight: INPUT_PADDING },
 });
