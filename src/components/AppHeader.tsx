@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Appbar } from 'react-native-paper';
 
+import { t } from '../i18n/i18n.ts';
 import { AppText } from './AppText.tsx';
 import { IconButton } from './IconButton.tsx';
 import { colors, sizes, spacing } from '../theme/theme.ts';
@@ -19,7 +20,7 @@ const MAX_FONT_SCALE = 1.25;
 export function AppHeader({ title, subtitle, onBack, children }: AppHeaderProps): ReactElement {
   return (
     <Appbar.Header style={styles.header}>
-      {onBack && <IconButton icon="arrow-left" label="Back" color={colors.text} onPress={onBack} />}
+      {onBack && <IconButton icon="arrow-left" label={t('common:back')} color={colors.text} onPress={onBack} />}
       <View style={[styles.titleColumn, !onBack && styles.indented]}>
         <AppText
           variant="heading"

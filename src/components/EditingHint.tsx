@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { t } from '../i18n/i18n.ts';
 import { useAppSelector } from '../store/core/hooks.ts';
 import { selectEditorName } from '../store/records/syncSelectors.ts';
 import { InlineMessage } from './InlineMessage.tsx';
@@ -8,6 +9,6 @@ import { InlineMessage } from './InlineMessage.tsx';
 export function EditingHint({ recordId }: { recordId: string }): ReactElement | null {
   const editorName = useAppSelector((state) => selectEditorName(state, recordId));
   return editorName ? (
-    <InlineMessage tone="amber" icon="account-lock-outline" message={`${editorName} is editing this`} />
+    <InlineMessage tone="amber" icon="account-lock-outline" message={t('common:editingHint', { editorName })} />
   ) : null;
 }

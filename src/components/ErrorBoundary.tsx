@@ -1,6 +1,7 @@
 import { Component, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { t } from '../i18n/i18n.ts';
 import { colors } from '../theme/theme.ts';
 import type { CrashReporter } from '../types/deviceServices.ts';
 import { AppButton } from './AppButton.tsx';
@@ -33,10 +34,10 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
       <View style={styles.container}>
         <EmptyState
           icon="alert-circle-outline"
-          title="Something went wrong"
-          message="Your saved work and unfinished drafts are safe on this phone."
+          title={t('common:renderError.title')}
+          message={t('common:renderError.message')}
         >
-          <AppButton label="Continue" onPress={() => this.setState({ hasError: false })} />
+          <AppButton label={t('common:continue')} onPress={() => this.setState({ hasError: false })} />
         </EmptyState>
       </View>
     );

@@ -39,8 +39,23 @@ function RadioChip({ option: { label, icon, isDisabled }, isSelected, onPress }:
   const maxFontScale = useContext(MaxFontScaleContext);
   const color = isSelected ? colors.textInverse : colors.text;
   return (
-    <Touchable role="radio" aria-label={label} aria-checked={isSelected} disabled={isDisabled} onPress={onPress} style={styles.target}>
-      <Chip aria-hidden accessibilityRole="none" mode="outlined" icon={icon && (() => <Icon name={icon} size={20} color={color} />)} maxFontSizeMultiplier={maxFontScale} style={[styles.chip, isSelected && styles.selectedChip]} textStyle={[styles.label, { color }, icon && styles.labelAfterIcon]}>
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <Chip
+        aria-hidden
+        accessibilityRole="none"
+        mode="outlined"
+        icon={icon && (() => <Icon name={icon} size={20} color={color} />)}
+        maxFontSizeMultiplier={maxFontScale}
+        style={[styles.chip, isSelected && styles.selectedChip]}
+        textStyle={[styles.label, { color }, icon && styles.labelAfterIcon]}
+      >
         {label}
       </Chip>
     </Touchable>
@@ -57,7 +72,12 @@ export function FilterChips<Value>({
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.row, isWrapped && styles.wrapped]}>
       {options.map((option) => (
-        <RadioChip key={String(option.value)} option={option} isSelected={option.value === value} onPress={() => onChange(option.value)} />
+        <RadioChip
+          key={String(option.value)}
+          option={option}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
       ))}
     </View>
   );
@@ -80,7 +100,15 @@ const styles = StyleSheet.create({
   wrapped: { flexWrap: 'wrap' },
   target: { minWidth: sizes.touchTarget, flexShrink: 1 },
   chip: { borderColor: colors.separator, borderRadius: radii.pill, backgroundColor: colors.card },
-  label: { ...typography.label, flexGrow: 1, marginLeft: 10, marginRight: 10, marginVertical: 13, letterSpacing: 0, textAlign: 'center' },
+  label: {
+    ...typography.label,
+    flexGrow: 1,
+    marginLeft: 10,
+    marginRight: 10,
+    marginVertical: 13,
+    letterSpacing: 0,
+    textAlign: 'center',
+  },
   labelAfterIcon: { marginLeft: 4 },
   selectedChip: { borderColor: colors.green, backgroundColor: colors.green },
 });

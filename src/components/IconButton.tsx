@@ -26,7 +26,15 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   const { handlePress } = usePressHandler(onPress);
   return (
-    <PaperIconButton icon={(iconProps) => <Icon name={icon} {...iconProps} />} size={26} iconColor={color} accessibilityLabel={label} disabled={isDisabled} onPress={handlePress} style={[styles.button, style]} />
+    <PaperIconButton
+      icon={(iconProps) => <Icon name={icon} {...iconProps} />}
+      size={26}
+      iconColor={color}
+      accessibilityLabel={label}
+      disabled={isDisabled}
+      onPress={handlePress}
+      style={[styles.button, style]}
+    />
   );
 }
 

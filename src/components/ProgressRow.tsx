@@ -11,7 +11,12 @@ export function ProgressRow({ label, fraction }: { label: string; fraction: numb
     <View style={styles.container}>
       <AppText variant="secondary">{label}</AppText>
       <View style={styles.bar}>
-        <ProgressBar progress={fraction} aria-label={label} aria-valuenow={Math.round(fraction * 100)} style={styles.bar} />
+        <ProgressBar
+          progress={fraction}
+          aria-label={label}
+          aria-valuenow={Math.round(fraction * 100)}
+          style={styles.bar}
+        />
       </View>
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 
+import { t } from '../i18n/i18n.ts';
 import { colors, radii, sizes } from '../theme/theme.ts';
 import { Icon } from './Icon.tsx';
 import { IconButton } from './IconButton.tsx';
@@ -14,11 +15,28 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   return (
-    <Searchbar role="searchbox" aria-label={label} placeholder={label} placeholderTextColor={colors.textMuted} value={value} onChangeText={onChange} autoCapitalize="none" autoCorrect={false}
+    <Searchbar
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      placeholderTextColor={colors.textMuted}
+      value={value}
+      onChangeText={onChange}
+      autoCapitalize="none"
+      autoCorrect={false}
       icon={() => <Icon name="magnify" />}
-      searchAccessibilityLabel="Search"
+      searchAccessibilityLabel={t('common:search')}
       // Paper's own clear button stays focusable while it is invisible.
-      right={() => value !== '' && <IconButton icon="close" label="Clear search" color={colors.textMuted} onPress={() => onChange('')} />}
+      right={() =>
+        value !== '' && (
+          <IconButton
+            icon="close"
+            label={t('common:clearSearch')}
+            color={colors.textMuted}
+            onPress={() => onChange('')}
+          />
+        )
+      }
       style={styles.field}
       inputStyle={styles.input}
     />

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 
+import { t } from '../i18n/i18n.ts';
 import { AppHeader } from './AppHeader.tsx';
 import { AppButton } from './AppButton.tsx';
 import { Screen } from './Screen.tsx';
@@ -26,7 +27,7 @@ export function SelectionModal({
   return (
     <Modal aria-label={title} statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <AppHeader title={title} subtitle={`${selectedCount} selected`} onBack={onClose} />
+        <AppHeader title={title} subtitle={t('common:selectedCount', { count: selectedCount })} onBack={onClose} />
         <Screen
           isScrollable={false}
           footer={<AppButton label={confirmLabel} isDisabled={selectedCount === 0} onPress={onConfirm} />}

@@ -2,6 +2,7 @@ import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetScrollView } f
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { t } from '../i18n/i18n.ts';
 import { colors, radii, shadows, sizes, spacing, zIndices } from '../theme/theme.ts';
 import { AppText } from './AppText.tsx';
 import { IconButton } from './IconButton.tsx';
@@ -53,7 +54,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
             </AppText>
             {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
           </View>
-          <IconButton icon="close" label="Close" color={colors.textMuted} onPress={onClose} />
+          <IconButton icon="close" label={t('common:close')} color={colors.textMuted} onPress={onClose} />
         </View>
         {children}
       </BottomSheetScrollView>

@@ -20,7 +20,14 @@ interface SwitchRowProps {
 export function SwitchRow({ label, hint, icon, value, onChange, isDisabled }: SwitchRowProps): ReactElement {
   return (
     <View style={styles.row}>
-      <Touchable role="none" accessible={false} tabIndex={-1} disabled={isDisabled} onPress={() => onChange(!value)} style={[styles.row, styles.textColumn]}>
+      <Touchable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        disabled={isDisabled}
+        onPress={() => onChange(!value)}
+        style={[styles.row, styles.textColumn]}
+      >
         {icon && <Icon name={icon} color={colors.green} />}
         <View style={styles.textColumn}>
           <AppText>{label}</AppText>

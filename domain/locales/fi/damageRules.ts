@@ -1,1 +1,3 @@
-export default {} as const;
+export default {
+  trackEnclosesTooLittle: 'Jälki rajaa alle 0,01 ha. Kierrä aluetta pidemmälle tai tallenna jälki viivana.',
+} as const;

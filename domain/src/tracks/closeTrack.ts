@@ -15,6 +15,7 @@ import { calculateSignedArea, createAreaGeometry, type Ring } from '../geometry/
 import { alignPaths, ROUNDING_TOLERANCE_M } from '../geometry/topology.ts';
 import { MIN_AREA_M2, requireValidGeometry } from '../geometry/validation.ts';
 import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
+import { createMessage } from '../i18n/messages.ts';
 
 function sumSignedAreas(rings: readonly Ring[]): number {
   return rings.reduce((sum, ring) => sum + calculateSignedArea(ring), 0);
@@ -55,10 +56,7 @@ function traceOutline(positions: readonly Position[]): Ring[] {
 export function closeTrack(positions: readonly Position[]): AreaGeometry {
   const loops = traceOutline(positions).filter((ring) => calculateRingAreaM2(ring) >= MIN_AREA_M2);
   if (loops.length === 0) {
-    throw new GeometryError(
-      'areaTooSmall',
-      'The track encloses less than 0.01 ha. Walk further around the area, or keep it as a line.',
-    );
+    throw new GeometryError('areaTooSmall', createMessage('damageRules:trackEnclosesTooLittle'));
   }
   return requireValidGeometry(createAreaGeometry(loops.map((ring) => [ring])));
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { ChoiceRequest } from '../../hooks/useFeedback.ts';
+import { t } from '../../i18n/i18n.ts';
 import { spacing } from '../../theme/theme.ts';
 import { AppButton } from '../AppButton.tsx';
 import { AppDialog } from '../AppDialog.tsx';
@@ -28,7 +29,7 @@ export function ChoiceDialog({ request, onClose }: ChoiceDialogProps): ReactElem
             onPress={() => onClose(value)}
           />
         ))}
-        <AppButton label={request.cancelLabel ?? 'Cancel'} variant="text" onPress={() => onClose(null)} />
+        <AppButton label={request.cancelLabel ?? t('common:cancel')} variant="text" onPress={() => onClose(null)} />
       </ScrollView>
     </AppDialog>
   );

@@ -40,7 +40,9 @@ export function MessageBar({ message, onDismiss }: { message: Message; onDismiss
       onDismiss={onDismiss}
       action={message.action && { label: message.action.label, onPress: handlePress, contentStyle: styles.action }}
       wrapperStyle={[styles.wrapper, { top: top + sizes.mapControl + spacing.sm }]}
-      style={[styles.bar, message.isError && styles.errorBar]} contentStyle={styles.textBox} testID="message"
+      style={[styles.bar, message.isError && styles.errorBar]}
+      contentStyle={styles.textBox}
+      testID="message"
     >
       <AppText variant="secondary" role="alert" color={colors.textInverse}>
         {message.text}

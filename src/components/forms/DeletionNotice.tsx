@@ -1,14 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { t } from '../../i18n/i18n.ts';
 import { InlineMessage } from '../InlineMessage.tsx';
 
 /** For a form whose draft has outlived its record. */
 export function DeletionNotice(): ReactElement {
-  return (
-    <InlineMessage
-      tone="amber"
-      icon="delete-restore"
-      message="This was deleted after you began to edit it. Saving restores it."
-    />
-  );
+  return <InlineMessage tone="amber" icon="delete-restore" message={t('common:deletedWhileEditing')} />;
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
-import { formatCount } from '@latvus/domain/units/format.ts';
 
 import { ListCard } from '../../components/ListCard.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
 import { useOpenMap } from '../../hooks/useAppNavigation.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
+import { t } from '../../i18n/i18n.ts';
 import { formatDateTime } from '../../utils/formatDate.ts';
 import { DAMAGE_ICONS, formatSeverity, getDamageTitle, SEVERITY_TONES } from './damageLabels.ts';
 import { useDamageLocation } from './useDamageLocation.ts';
@@ -26,7 +26,9 @@ export function DamageCard({ damage }: { damage: DamageRecord }): ReactElement {
         <>
           <StatusPill label={formatSeverity(severity)} tone={SEVERITY_TONES[severity]} />
           {damagedVolumeM3 !== null && <StatusPill label={formatQuantity(damagedVolumeM3, 'volume')} tone="neutral" />}
-          {photoKeys.length > 0 && <StatusPill label={formatCount(photoKeys.length, 'photo')} tone="neutral" />}
+          {photoKeys.length > 0 && (
+            <StatusPill label={t('common:photoCount', { count: photoKeys.length })} tone="neutral" />
+          )}
         </>
       }
       onPress={() => openMap({ propertyId, recordId: id })}

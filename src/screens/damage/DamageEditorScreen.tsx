@@ -1,6 +1,7 @@
 import { type ReactElement, useLayoutEffect, useMemo } from 'react';
 
 import { MissingRecord } from '../../components/MissingRecord.tsx';
+import { t } from '../../i18n/i18n.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { createDamageRecord } from '../../store/damage/damageThunks.ts';
 import { selectEditedRecord } from '../../store/records/drafts.ts';
@@ -20,7 +21,10 @@ export function DamageEditorScreen({ route, navigation }: ScreenProps<'DamageEdi
   );
   const damage = savedDamage ?? newDamage;
   const isNew = observation !== undefined;
-  useLayoutEffect(() => navigation.setOptions({ title: isNew ? 'New damage' : 'Edit damage' }), [navigation, isNew]);
+  useLayoutEffect(
+    () => navigation.setOptions({ title: isNew ? t('damage:form.newTitle') : t('damage:form.editTitle') }),
+    [navigation, isNew],
+  );
 
   if (!damage) return <MissingRecord recordLabel="damage record" />;
   return <DamageForm key={damageId} damage={damage} isNew={isNew} />;

@@ -9,6 +9,7 @@ import { EditingHint } from '../../components/EditingHint.tsx';
 import { ChoiceField } from '../../components/forms/ChoiceField.tsx';
 import { DeletionNotice } from '../../components/forms/DeletionNotice.tsx';
 import { DraftNotice } from '../../components/forms/DraftNotice.tsx';
+import { t } from '../../i18n/i18n.ts';
 import { createNumberInputSchema, formatNumberInput } from '../../utils/forms/numberInput.ts';
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
 import { NumberField, TextField } from '../../components/forms/TextField.tsx';
@@ -21,10 +22,10 @@ import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { saveDamageRecord } from '../../store/damage/damageThunks.ts';
 import { useAppDispatch } from '../../store/core/hooks.ts';
-import { getDamageTitle, SEVERITY_OPTIONS, TYPE_OPTIONS } from './damageLabels.ts';
+import { listSeverityOptions, listTypeOptions } from './damageLabels.ts';
 import { DamageLocationCard } from './DamageLocationCard.tsx';
 import { PhotoInput } from './PhotoInput.tsx';
-import { DAMAGE_DRAFT_TITLE, getDamageDraftKey } from './useOpenDamageForm.ts';
+import { getDamageDraftKey } from './useOpenDamageForm.ts';
 import { VolumeSuggestion } from './VolumeSuggestion.tsx';
 
 type DamageFields = Pick<DamageRecord, 'type' | 'severity' | 'photoKeys' | 'damagedVolumeM3' | 'note'>;
@@ -42,7 +43,11 @@ export function DamageForm({ damage, isNew }: { damage: DamageRecord; isNew: boo
   const volumeUnit = { quantity: 'volume', unitSystem } as const;
   const { form, draft, applyChanges } = useDraftForm({
     schema: unitlessSchema.extend({
-      damagedVolumeM3: createNumberInputSchema('Damaged volume', damageRecordSchema.shape.damagedVolumeM3, volumeUnit),
+      damagedVolumeM3: createNumberInputSchema(
+        t('damage:volume'),
+        damageRecordSchema.shape.damagedVolumeM3,
+        volumeUnit,
+      ),
     }),
     recordValues: {
       ...unitlessSchema.parse(damage),
@@ -51,7 +56,7 @@ export function DamageForm({ damage, isNew }: { damage: DamageRecord; isNew: boo
     changeId: damage.changeId,
     quantityByField: { damagedVolumeM3: volumeUnit.quantity },
     draftKey: getDamageDraftKey(propertyId, id),
-    draftTitle: DAMAGE_DRAFT_TITLE,
+    draftTitle: t('damage:draftTitle'),
     hasUnsavedRouteParams: isNew,
   });
   useEditingHint('damageRecord', isNew ? null : id);
@@ -62,11 +67,11 @@ export function DamageForm({ damage, isNew }: { damage: DamageRecord; isNew: boo
     await draft.clearDraft();
     navigation.goBack();
     const salvageAction = {
-      label: 'Create salvage action',
+      label: t('damage:createSalvage'),
       onPress: () => navigation.navigate('ActionEditor', { propertyId, salvageDamageId: id }),
     };
     showMessage(
-      `${getDamageTitle(record.type)} saved`,
+      t('damage:form.saved', { title: t(`damage:titles.${record.type}`) }),
       isNew && isSalvageSuggested(record) ? salvageAction : undefined,
     );
   }
@@ -74,25 +79,32 @@ export function DamageForm({ damage, isNew }: { damage: DamageRecord; isNew: boo
   async function removeDamage(): Promise<void> {
     const isRemoved = isNew
       ? await requestConfirmation({
-          title: 'Discard this record?',
-          message: 'Its location and photos have not been saved.',
-          confirmLabel: 'Discard',
+          title: t('damage:form.discardTitle'),
+          message: t('damage:form.discardMessage'),
+          confirmLabel: t('common:discard'),
           isDestructive: true,
         })
-      : await deleteRecord({ entity: 'damageRecord', record: damage }, 'the damage record');
+      : await deleteRecord({ entity: 'damageRecord', record: damage }, t('damage:form.recordLabel'));
     if (!isRemoved) return;
     navigation.goBack();
     await draft.clearDraft();
   }
 
   return (
-    <Screen footer={<SubmitButton form={form} label="Save" isDisabled={isStoringPhotos} onSubmit={saveDamage} />}>
+    <Screen
+      footer={<SubmitButton form={form} label={t('common:save')} isDisabled={isStoringPhotos} onSubmit={saveDamage} />}
+    >
       {damage.deleted && <DeletionNotice />}
       {!isNew && <DraftNotice draft={draft} />}
       <EditingHint recordId={id} />
       <DamageLocationCard damage={damage} />
-      <ChoiceField control={form.control} name="type" label="Type" options={TYPE_OPTIONS} />
-      <ChoiceField control={form.control} name="severity" label="Severity" options={SEVERITY_OPTIONS} />
+      <ChoiceField control={form.control} name="type" label={t('common:type')} options={listTypeOptions()} />
+      <ChoiceField
+        control={form.control}
+        name="severity"
+        label={t('damage:severity')}
+        options={listSeverityOptions()}
+      />
       <Controller
         control={form.control}
         name="photoKeys"
@@ -106,16 +118,21 @@ export function DamageForm({ damage, isNew }: { damage: DamageRecord; isNew: boo
           />
         )}
       />
-      <NumberField control={form.control} name="damagedVolumeM3" label="Damaged volume" unit={getUnitLabel('volume')} />
+      <NumberField
+        control={form.control}
+        name="damagedVolumeM3"
+        label={t('damage:volume')}
+        unit={getUnitLabel('volume')}
+      />
       <VolumeSuggestion
         damage={damage}
         onAccept={(volumeM3) =>
           form.setValue('damagedVolumeM3', formatNumberInput(volumeM3, volumeUnit), { shouldValidate: true })
         }
       />
-      <TextField control={form.control} name="note" label="Note" multiline />
+      <TextField control={form.control} name="note" label={t('common:note')} multiline />
       <AppButton
-        label={isNew ? 'Discard record' : 'Delete record'}
+        label={isNew ? t('damage:form.discard') : t('damage:form.delete')}
         variant="destructive"
         icon="delete-outline"
         onPress={removeDamage}

@@ -3,7 +3,6 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { calculateDamageTotals } from '@latvus/domain/damage/damageTotals.ts';
 import { roundAreaHa } from '@latvus/domain/geometry/area.ts';
 import type { DamageRecord, DamageType } from '@latvus/domain/records/damageRecord.ts';
-import { formatCount } from '@latvus/domain/units/format.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { CardList } from '../../components/CardList.tsx';
@@ -15,12 +14,13 @@ import { Screen } from '../../components/Screen.tsx';
 import { useOpenMap } from '../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
+import { t } from '../../i18n/i18n.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { shareDamageReport } from '../../store/planning/documentThunks.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
 import { DamageCard } from './DamageCard.tsx';
-import { SEVERITY_OPTIONS, TYPE_OPTIONS } from './damageLabels.ts';
+import { listSeverityOptions, listTypeOptions } from './damageLabels.ts';
 
 function DamageTotals({ propertyId, records }: { propertyId: string; records: DamageRecord[] }): ReactElement {
   const { formatQuantity } = useUnits();
@@ -30,15 +30,15 @@ function DamageTotals({ propertyId, records }: { propertyId: string; records: Da
   return (
     <FigureGrid>
       <FigureTile
-        caption="Damaged area"
+        caption={t('damage:list.area')}
         value={formatQuantity(roundAreaHa(sumField('areaM2')), 'area')}
-        detail={formatCount(records.length, 'record')}
+        detail={t('damage:list.recordCount', { count: records.length })}
         tone="error"
       />
       <FigureTile
-        caption="Damaged volume"
+        caption={t('damage:volume')}
         value={formatQuantity(sumField('volumeM3'), 'volume')}
-        detail="Estimated"
+        detail={t('damage:list.estimated')}
         tone="information"
       />
     </FigureGrid>
@@ -63,10 +63,7 @@ export function DamageListScreen({ route }: ScreenProps<'DamageList'>): ReactEle
 
   async function shareReport(): Promise<void> {
     const { omittedPhotoCount } = await dispatch(shareDamageReport(propertyId));
-    if (omittedPhotoCount > 0)
-      showMessage(
-        `The report leaves out ${formatCount(omittedPhotoCount, 'photo')}: not on this phone, or too many for one PDF.`,
-      );
+    if (omittedPhotoCount > 0) showMessage(t('damage:list.omittedPhotos', { count: omittedPhotoCount }));
   }
 
   if (records.length === 0) {
@@ -74,10 +71,10 @@ export function DamageListScreen({ route }: ScreenProps<'DamageList'>): ReactEle
       <Screen>
         <EmptyState
           icon="map-marker-alert-outline"
-          title="No damage recorded"
-          message="Mark a point, an area or a walked track on the map."
+          title={t('damage:list.emptyTitle')}
+          message={t('damage:list.emptyMessage')}
         >
-          <AppButton label="Mark damage" onPress={() => openMap({ propertyId, mode: 'markDamage' })} />
+          <AppButton label={t('damage:list.mark')} onPress={() => openMap({ propertyId, mode: 'markDamage' })} />
         </EmptyState>
       </Screen>
     );
@@ -88,7 +85,7 @@ export function DamageListScreen({ route }: ScreenProps<'DamageList'>): ReactEle
       footer={
         <DocumentLanguageRow propertyId={propertyId}>
           <AppButton
-            label={matches.length < records.length ? 'Share report of all damage' : 'Share damage report'}
+            label={matches.length < records.length ? t('damage:list.shareAll') : t('damage:list.share')}
             icon="file-pdf-box"
             onPress={shareReport}
           />
@@ -103,21 +100,25 @@ export function DamageListScreen({ route }: ScreenProps<'DamageList'>): ReactEle
           <>
             <DamageTotals propertyId={propertyId} records={matches} />
             <FilterChips
-              label="Type"
-              options={[{ value: null, label: 'All' }, ...TYPE_OPTIONS]}
+              label={t('common:type')}
+              options={[{ value: null, label: t('common:all') }, ...listTypeOptions()]}
               value={type}
               onChange={setType}
             />
             <FilterChips
-              label="Severity"
-              options={[{ value: null, label: 'Any' }, ...SEVERITY_OPTIONS]}
+              label={t('damage:severity')}
+              options={[{ value: null, label: t('damage:list.anySeverity') }, ...listSeverityOptions()]}
               value={severity}
               onChange={setSeverity}
             />
           </>
         }
         emptyState={
-          <EmptyState icon="filter-outline" title="No damage matches" message="Choose another type or severity." />
+          <EmptyState
+            icon="filter-outline"
+            title={t('damage:list.noMatchTitle')}
+            message={t('damage:list.noMatchMessage')}
+          />
         }
       />
     </Screen>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
+import { t } from '../../i18n/i18n.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { colors } from '../../theme/theme.ts';
 
@@ -28,7 +29,7 @@ export function DamagePhotoScreen({ route }: ScreenProps<'DamagePhoto'>): ReactE
       <View style={styles.screen}>
         <Animated.Image
           source={{ uri: route.params.uri }}
-          aria-label="Damage photo"
+          aria-label={t('damage:photo')}
           resizeMode="contain"
           style={[styles.image, transformStyle]}
         />

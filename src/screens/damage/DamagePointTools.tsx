@@ -13,6 +13,7 @@ import { useAppNavigation, useOpenMap } from '../../hooks/useAppNavigation.ts';
 import { useMap, useMapPress } from '../../hooks/map/useMap.ts';
 import { usePosition } from '../../hooks/usePosition.ts';
 import { useServices } from '../../hooks/useServices.ts';
+import { t } from '../../i18n/i18n.ts';
 import { selectDrafts } from '../../store/records/drafts.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectActiveTrack, startTrack } from '../../store/damage/trackRecording.ts';
@@ -56,24 +57,16 @@ export function DamagePointTools({ propertyId, onDrawArea, onExit }: DamagePoint
     <>
       <Crosshair />
       <MapResultCard
-        title="Where is the damage?"
-        message={
-          permission === 'granted' && !fix
-            ? 'Waiting for GPS. You can tap the map instead.'
-            : 'Tap the map, or choose a tool below.'
-        }
+        title={t('damage:tools.title')}
+        message={permission === 'granted' && !fix ? t('damage:tools.waitingForGps') : t('damage:tools.hint')}
         tone="warning"
         onClose={onExit}
       >
         {permission === 'denied' && (
-          <InlineMessage
-            tone="amber"
-            icon="crosshairs-off"
-            message="Location access is off, so GPS points and walked tracks are not available."
-          >
+          <InlineMessage tone="amber" icon="crosshairs-off" message={t('damage:tools.locationDenied')}>
             <AppButton
-              label="Settings"
-              accessibilityLabel="Open settings"
+              label={t('damage:tools.settings')}
+              accessibilityLabel={t('damage:tools.openSettings')}
               variant="text"
               onPress={appLifecycle.openSystemSettings}
             />
@@ -81,7 +74,7 @@ export function DamagePointTools({ propertyId, onDrawArea, onExit }: DamagePoint
         )}
         {draft && (
           <AppButton
-            label="Continue unsaved record"
+            label={t('damage:tools.continueDraft')}
             variant="secondary"
             icon="history"
             onPress={() => navigation.dispatch(CommonActions.navigate(draft.route.name, draft.route.params))}
@@ -91,16 +84,20 @@ export function DamagePointTools({ propertyId, onDrawArea, onExit }: DamagePoint
       <MapToolbar>
         <ToolButton
           icon="walk"
-          label={activeTrack ? 'Show track' : 'Walk a track'}
+          label={activeTrack ? t('damage:tools.showTrack') : t('damage:tools.walkTrack')}
           isDisabled={!activeTrack && permission !== 'granted'}
           onPress={showTrack}
         />
-        <ToolButton icon="vector-polygon" label="Draw area" onPress={onDrawArea} />
-        <ToolButton icon="plus" label="At crosshair" onPress={() => markPoint(map.viewport.getValue().center)} />
+        <ToolButton icon="vector-polygon" label={t('damage:tools.drawArea')} onPress={onDrawArea} />
+        <ToolButton
+          icon="plus"
+          label={t('damage:tools.atCrosshair')}
+          onPress={() => markPoint(map.viewport.getValue().center)}
+        />
         <ToolButton
           isPrimary
           icon="crosshairs-gps"
-          label="At my position"
+          label={t('damage:tools.atPosition')}
           isDisabled={!fix}
           onPress={markGpsPosition}
         />

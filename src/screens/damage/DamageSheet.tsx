@@ -11,6 +11,7 @@ import { FigureGrid, FigureTile } from '../../components/FigureTile.tsx';
 import { Sheet } from '../../components/Sheet.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
+import { t } from '../../i18n/i18n.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectMembers } from '../../store/core/sessionSelectors.ts';
 import { formatDateTime } from '../../utils/formatDate.ts';
@@ -24,35 +25,43 @@ export function DamageSheet({ damage, onClose }: { damage: DamageRecord; onClose
   const { formatQuantity } = useUnits();
   const { extentText, positionText } = useDamageLocation(damage);
   const author = useAppSelector((state) => selectMembers(state).find((member) => member.id === damage.createdBy));
+  const time = formatDateTime(damage.observedAt);
+  const observationText = author
+    ? t('damage:observedBy', { time, name: author.displayName })
+    : t('damage:observed', { time });
   return (
     <Sheet title={getDamageTitle(damage.type)} subtitle={extentText} onClose={onClose}>
       <EditingHint recordId={id} />
       <ButtonRow>
         <AppButton
-          label="Edit"
-          accessibilityLabel="Edit damage"
+          label={t('common:edit')}
+          accessibilityLabel={t('damage:form.editTitle')}
           variant="secondary"
           icon="pencil-outline"
           onPress={() => navigation.navigate('DamageEditor', { propertyId, damageId: id })}
         />
         {isSalvageSuggested(damage) && (
           <AppButton
-            label="Create salvage action"
+            label={t('damage:createSalvage')}
             onPress={() => navigation.navigate('ActionEditor', { propertyId, salvageDamageId: id })}
           />
         )}
       </ButtonRow>
       <FigureGrid>
-        <FigureTile caption="Severity" value={formatSeverity(damage.severity)} tone={SEVERITY_TONES[damage.severity]} />
         <FigureTile
-          caption="Damaged volume"
+          caption={t('damage:severity')}
+          value={formatSeverity(damage.severity)}
+          tone={SEVERITY_TONES[damage.severity]}
+        />
+        <FigureTile
+          caption={t('damage:volume')}
           value={damagedVolumeM3 === null ? '–' : formatQuantity(damagedVolumeM3, 'volume')}
           tone="information"
         />
       </FigureGrid>
       <PhotoGrid photoKeys={damage.photoKeys} />
       {damage.note ? <AppText>{damage.note}</AppText> : null}
-      <AppText variant="secondary">{`${positionText}\nObserved ${formatDateTime(damage.observedAt)}${author ? ` by ${author.displayName}` : ''}`}</AppText>
+      <AppText variant="secondary">{`${positionText}\n${observationText}`}</AppText>
     </Sheet>
   );
 }

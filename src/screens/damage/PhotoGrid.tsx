@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { t } from '../../i18n/i18n.ts';
 import { colors, radii, spacing, tones } from '../../theme/theme.ts';
 import { usePhotoUri } from './usePhotoUri.ts';
 
@@ -38,11 +39,11 @@ export function PhotoGrid({ photoKeys, onRemove }: PhotoGridProps): ReactElement
     <View style={styles.grid}>
       {photoKeys.map((photoKey, index) => (
         <View key={photoKey}>
-          <PhotoThumbnail photoKey={photoKey} label={`Photo ${index + 1}`} />
+          <PhotoThumbnail photoKey={photoKey} label={t('common:photos.numbered', { number: index + 1 })} />
           {onRemove && (
             <IconButton
               icon="close"
-              label={`Remove photo ${index + 1}`}
+              label={t('common:photos.removeNumbered', { number: index + 1 })}
               color={colors.textInverse}
               onPress={() => onRemove(photoKey)}
               style={styles.removeButton}

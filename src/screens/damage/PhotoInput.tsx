@@ -7,6 +7,7 @@ import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useLatestCallback } from '../../hooks/useLatestCallback.ts';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker.ts';
 import { useServices } from '../../hooks/useServices.ts';
+import { t } from '../../i18n/i18n.ts';
 import { useAppDispatch } from '../../store/core/hooks.ts';
 import { storePhoto } from '../../store/media/photoThunks.ts';
 import type { PickedFile } from '../../types/fileServices.ts';
@@ -58,25 +59,25 @@ export function PhotoInput({
 
   async function removePhoto(removedKey: string): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: 'Remove this photo?',
-      confirmLabel: 'Remove',
+      title: t('common:photos.confirmRemoval'),
+      confirmLabel: t('common:remove'),
       isDestructive: true,
     });
     if (isConfirmed) onUpdate((keys) => keys.filter((key) => key !== removedKey));
   }
 
   return (
-    <FieldFrame label="Photos" errorMessage={errorMessage}>
+    <FieldFrame label={t('common:photos.label')} errorMessage={errorMessage}>
       <PhotoGrid photoKeys={photoKeys} onRemove={removePhoto} />
       <ButtonRow>
         <AppButton
-          label="Take photo"
+          label={t('common:photos.take')}
           variant="secondary"
           icon="camera-outline"
           onPress={() => addPhotos('takePhoto')}
         />
         <AppButton
-          label="From library"
+          label={t('common:photos.pick')}
           variant="secondary"
           icon="image-outline"
           onPress={() => addPhotos('pickPhotos')}

@@ -6,6 +6,7 @@ import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
 import { AppButton } from '../../components/AppButton.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { useUnits } from '../../hooks/useUnits.ts';
+import { t } from '../../i18n/i18n.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
 
@@ -27,7 +28,12 @@ export function VolumeSuggestion({
       tone="information"
       message={`The area covers ${formatQuantity(volumeM3, 'volume')} of standing timber.`}
     >
-      <AppButton label="Use" accessibilityLabel="Use this volume" variant="text" onPress={() => onAccept(volumeM3)} />
+      <AppButton
+        label={t('damage:form.use')}
+        accessibilityLabel={t('damage:form.useVolume')}
+        variant="text"
+        onPress={() => onAccept(volumeM3)}
+      />
     </InlineMessage>
   );
 }

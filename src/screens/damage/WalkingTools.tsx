@@ -11,6 +11,7 @@ import { ToolButton } from '../../components/map/controls/ToolButton.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { usePosition } from '../../hooks/usePosition.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
+import { t } from '../../i18n/i18n.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { type ActiveTrack, clearTrack, selectTrackPositions } from '../../store/damage/trackRecording.ts';
 import { useOpenDamageForm } from './useOpenDamageForm.ts';
@@ -25,7 +26,7 @@ function ElapsedTimeTile({ startedAtMs }: { startedAtMs: number }): ReactElement
   const minutesAndSeconds = [Math.floor(seconds / 60) % 60, seconds % 60].map((part) => String(part).padStart(2, '0'));
   return (
     <FigureTile
-      caption="Time"
+      caption={t('damage:track.time')}
       value={[Math.floor(seconds / 3600), ...minutesAndSeconds].join(':')}
       tone="information"
     />
@@ -47,10 +48,10 @@ export function WalkingTools({ track }: { track: ActiveTrack }): ReactElement {
 
   async function discardTrack(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: 'Discard this track?',
-      message: 'It has not been saved.',
-      confirmLabel: 'Discard track',
-      cancelLabel: 'Keep walking',
+      title: t('damage:track.discardTitle'),
+      message: t('damage:track.discardMessage'),
+      confirmLabel: t('damage:track.discard'),
+      cancelLabel: t('damage:track.keepWalking'),
       isDestructive: true,
     });
     if (isConfirmed) await dispatch(clearTrack());
@@ -59,31 +60,27 @@ export function WalkingTools({ track }: { track: ActiveTrack }): ReactElement {
   return (
     <>
       <MapResultCard
-        title="Recording your track"
-        message={
-          permission === 'denied'
-            ? 'Location access is off, so the track is not growing.'
-            : 'It continues with the screen locked.'
-        }
+        title={t('damage:track.title')}
+        message={permission === 'denied' ? t('damage:track.locationDenied') : t('damage:track.hint')}
         tone="warning"
       >
         <FigureGrid>
-          <FigureTile caption="Distance" value={formatQuantity(Math.round(lengthM), 'length')} />
+          <FigureTile caption={t('damage:track.distance')} value={formatQuantity(Math.round(lengthM), 'length')} />
           <ElapsedTimeTile startedAtMs={track.startedAtMs} />
         </FigureGrid>
       </MapResultCard>
       <MapToolbar>
-        <ToolButton icon="delete-outline" label="Discard" onPress={discardTrack} />
+        <ToolButton icon="delete-outline" label={t('common:discard')} onPress={discardTrack} />
         <ToolButton
           icon="vector-polyline"
-          label="Save as line"
+          label={t('damage:track.saveLine')}
           isDisabled={positions.length < 2}
           onPress={() => finishTrack({ type: 'LineString', coordinates: positions })}
         />
         <ToolButton
           isPrimary
           icon="vector-polygon"
-          label="Close into area"
+          label={t('damage:track.closeArea')}
           isDisabled={positions.length < 3}
           onPress={() => finishTrack(closeTrack(positions))}
         />

@@ -1,15 +1,12 @@
 import { calculateAreaHa } from '@latvus/domain/geometry/area.ts';
 import { calculateLengthM } from '@latvus/domain/geometry/distance.ts';
-import {
-  DAMAGE_TYPE_LABELS,
-  DAMAGE_TYPES,
-  type DamageType,
-  SEVERITY_LABELS,
-} from '@latvus/domain/records/damageRecord.ts';
+import { DAMAGE_TYPES, type DamageType } from '@latvus/domain/records/damageRecord.ts';
 import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 
+import type { ChipOption } from '../../components/FilterChips.tsx';
 import type { IconName } from '../../components/Icon.tsx';
 import type { Units } from '../../hooks/useUnits.ts';
+import { t } from '../../i18n/i18n.ts';
 import type { Tone } from '../../theme/theme.ts';
 
 export const DAMAGE_ICONS: Record<DamageType, IconName> = {
@@ -21,19 +18,26 @@ export const DAMAGE_ICONS: Record<DamageType, IconName> = {
 export const SEVERITY_TONES: Record<number, Tone> = { 1: 'amber', 2: 'warning', 3: 'error' };
 
 export function formatSeverity(severity: number): string {
-  return `${severity} ${SEVERITY_LABELS[severity]}`;
+  return `${severity} ${t(`records:severities.${severity as 1 | 2 | 3}`)}`;
 }
 
-export const TYPE_OPTIONS = DAMAGE_TYPES.map((type) => ({ value: type, label: DAMAGE_TYPE_LABELS[type] }));
-export const SEVERITY_OPTIONS = [1, 2, 3].map((severity) => ({ value: severity, label: formatSeverity(severity) }));
+export function listTypeOptions(): ChipOption<DamageType>[] {
+  return DAMAGE_TYPES.map((type) => ({ value: type, label: t(`records:damageTypes.${type}`) }));
+}
+
+export function listSeverityOptions(): ChipOption<number>[] {
+  return [1, 2, 3].map((severity) => ({ value: severity, label: formatSeverity(severity) }));
+}
 
 export function getDamageTitle(type: DamageType): string {
-  return `${DAMAGE_TYPE_LABELS[type]} damage`;
+  return t(`damage:titles.${type}`);
 }
 
 export function describeExtent(geometry: DamageGeometry, { formatQuantity }: Units): string {
-  if (geometry.type === 'Point') return 'Point';
+  if (geometry.type === 'Point') return t('damage:extent.point');
   if (geometry.type === 'LineString')
-    return `Track of ${formatQuantity(Math.round(calculateLengthM(geometry.coordinates)), 'length')}`;
-  return `Area of ${formatQuantity(calculateAreaHa(geometry), 'area')}`;
+    return t('damage:extent.track', {
+      length: formatQuantity(Math.round(calculateLengthM(geometry.coordinates)), 'length'),
+    });
+  return t('damage:extent.area', { area: formatQuantity(calculateAreaHa(geometry), 'area') });
 }

@@ -4,6 +4,7 @@ import { findMarkerPosition } from '@latvus/domain/geometry/labelPosition.ts';
 import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
 
 import { useUnits } from '../../hooks/useUnits.ts';
+import { t } from '../../i18n/i18n.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectRecord } from '../../store/records/recordSelectors.ts';
 import { formatPosition } from '../../utils/formatPosition.ts';
@@ -19,7 +20,7 @@ export function useDamageLocation({ geometry, compartmentId, accuracyM }: Damage
   return useMemo(() => {
     const accuracyText = accuracyM === null ? '' : ` · GPS ${units.formatAccuracy(accuracyM)}`;
     return {
-      extentText: `${describeExtent(geometry, units)} · ${number ? `Compartment ${number}` : 'No compartment'}`,
+      extentText: `${describeExtent(geometry, units)} · ${number ? t('damage:extent.compartment', { number }) : t('damage:extent.noCompartment')}`,
       positionText: `${formatPosition(findMarkerPosition(geometry))}${accuracyText}`,
     };
   }, [geometry, number, accuracyM, units]);

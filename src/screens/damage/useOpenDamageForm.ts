@@ -3,10 +3,9 @@ import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts'
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useClock } from '../../hooks/useClock.ts';
 import { useServices } from '../../hooks/useServices.ts';
+import { t } from '../../i18n/i18n.ts';
 import { writeDraft } from '../../store/records/drafts.ts';
 import { useAppDispatch } from '../../store/core/hooks.ts';
-
-export const DAMAGE_DRAFT_TITLE = 'Damage record';
 
 export function getDamageDraftKey(propertyId: string, damageId: string): string {
   return `damage/${propertyId}/${damageId}`;
@@ -34,7 +33,7 @@ export function useOpenDamageForm(
       await dispatch(
         writeDraft({
           key: getDamageDraftKey(propertyId, params.damageId),
-          title: DAMAGE_DRAFT_TITLE,
+          title: t('damage:draftTitle'),
           route: { name: 'DamageEditor', params },
           value: null,
         }),

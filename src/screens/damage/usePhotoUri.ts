@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../../hooks/useServices.ts';
+import { t } from '../../i18n/i18n.ts';
 import { calculateBackoffMs } from '../../services/api/retryPolicy.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { loadPhotoPath } from '../../store/media/photoThunks.ts';
@@ -24,5 +25,13 @@ export function usePhotoUri(photoKey: string): { uri: string | null; statusText:
     return () => clearTimeout(timer);
   }, [dispatch, files, photoKey, uri, failureCount, isOnline]);
 
-  return { uri, statusText: failureCount === 0 ? 'Loading' : isOnline ? 'Not uploaded yet' : 'Needs a connection' };
+  return {
+    uri,
+    statusText:
+      failureCount === 0
+        ? t('common:photos.loading')
+        : isOnline
+          ? t('common:photos.notUploaded')
+          : t('common:photos.needsConnection'),
+  };
 }

@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { filterTrack } from '@latvus/domain/tracks/filterTrack.ts';
 import type { LocationFix } from '@latvus/domain/tracks/locationFix.ts';
 
+import { t } from '../../i18n/i18n.ts';
 import { deleteDraft, selectDraft, writeDraft } from '../records/drafts.ts';
 import { startApp } from '../session/startApp.ts';
 import { appendToStoredList, clearStoredList, defineStoredList, selectStoredList } from '../core/storedLists.ts';
@@ -33,7 +34,7 @@ export function startTrack(propertyId: string): AppThunk {
     await dispatch(
       writeDraft({
         key: DRAFT_KEY,
-        title: 'Track being recorded',
+        title: t('damage:track.draftTitle'),
         route: { name: 'Map', params: { propertyId } },
         value,
       }),
