@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { translateServerMessage } from '@latvus/domain/i18n/messages.ts';
 import { MIN_MISSION_PHOTO_COUNT } from '@latvus/domain/limits.ts';
 
 import { AppButton } from '../../../components/AppButton.tsx';
@@ -38,7 +39,7 @@ export function MissionProgress({ mission }: MissionProps): ReactElement | null 
       return (
         <Card tone="error">
           <AppText variant="heading">{t('missions:processing.failed')}</AppText>
-          <AppText>{mission.errorMessage}</AppText>
+          <AppText>{translateServerMessage(mission.errorDetail, mission.errorMessage ?? '')}</AppText>
           <AppButton label={t('missions:processing.retry')} icon="refresh" onPress={startProcessing} />
         </Card>
       );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { translateServerMessage } from '@latvus/domain/i18n/messages.ts';
 import { formatNumber } from '@latvus/domain/units/format.ts';
 import type { UnitSystem } from '@latvus/domain/units/units.ts';
 
@@ -27,10 +28,13 @@ export function OrthophotoReport({ mission }: MissionProps): ReactElement | null
   const navigation = useAppNavigation();
   const { unitSystem, formatQuantity } = useUnits();
   if (!mission.processingReport) return null;
-  const { photoCount, usedPhotoCount, resolutionM, gpsResidualM, qualityMessage } = mission.processingReport;
+  const { photoCount, usedPhotoCount, resolutionM, gpsResidualM, qualityMessage, qualityDetail } =
+    mission.processingReport;
   return (
     <>
-      {qualityMessage !== null && <InlineMessage tone="warning" message={qualityMessage} />}
+      {qualityMessage !== null && (
+        <InlineMessage tone="warning" message={translateServerMessage(qualityDetail, qualityMessage)} />
+      )}
       <FigureGrid>
         <FigureTile
           caption={t('missions:report.photosUsed')}
