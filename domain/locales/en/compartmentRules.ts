@@ -1,1 +1,26 @@
-export default {} as const;
+export default {
+  fields: {
+    number: 'Number',
+    areaHa: 'Area',
+    species: 'Main species',
+    ageYears: 'Age',
+    inventoryYear: 'Inventory year',
+    meanHeightM: 'Mean height',
+    volumeM3Ha: 'Volume',
+    siteClass: 'Site class',
+    isProtected: 'Protected',
+    rasterHeightM: 'Scan height',
+    note: 'Note',
+    sourceId: 'Stand id',
+  },
+  internalFields: {
+    sourceId: 'Source id',
+    rasterDataVersion: 'Raster version',
+    boundaryFingerprint: 'Boundary fingerprint',
+    value: 'Value',
+  },
+  yearsSuffix: ' years',
+  protectedHint: 'Never offered for harvest.',
+  invalidSpecies: 'Species must be pine, spruce, birch, mixed or other.',
+  invalidProtected: 'Protected must be true or false.',
+} as const;

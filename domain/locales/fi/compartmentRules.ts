@@ -1,1 +1,26 @@
-export default {} as const;
+export default {
+  fields: {
+    number: 'Numero',
+    areaHa: 'Pinta-ala',
+    species: 'Pääpuulaji',
+    ageYears: 'Ikä',
+    inventoryYear: 'Inventointivuosi',
+    meanHeightM: 'Keskipituus',
+    volumeM3Ha: 'Tilavuus',
+    siteClass: 'Kasvupaikkaluokka',
+    isProtected: 'Suojeltu',
+    rasterHeightM: 'Keilattu pituus',
+    note: 'Muistiinpano',
+    sourceId: 'Kuvion tunniste',
+  },
+  internalFields: {
+    sourceId: 'Lähteen tunniste',
+    rasterDataVersion: 'Rasterin versio',
+    boundaryFingerprint: 'Rajan tarkiste',
+    value: 'Arvo',
+  },
+  yearsSuffix: ' vuotta',
+  protectedHint: 'Ei ehdoteta hakattavaksi.',
+  invalidSpecies: 'Puulajin on oltava mänty, kuusi, koivu, sekametsä tai muu.',
+  invalidProtected: 'Suojelutiedon on oltava kyllä tai ei.',
+} as const;

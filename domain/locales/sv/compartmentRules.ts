@@ -1,1 +1,26 @@
-export default {} as const;
+export default {
+  fields: {
+    number: 'Nummer',
+    areaHa: 'Areal',
+    species: 'Huvudträdslag',
+    ageYears: 'Ålder',
+    inventoryYear: 'Inventeringsår',
+    meanHeightM: 'Medelhöjd',
+    volumeM3Ha: 'Volym',
+    siteClass: 'Bonitetsklass',
+    isProtected: 'Skyddad',
+    rasterHeightM: 'Skannad höjd',
+    note: 'Anteckning',
+    sourceId: 'Avdelnings-id',
+  },
+  internalFields: {
+    sourceId: 'Källans id',
+    rasterDataVersion: 'Rasterversion',
+    boundaryFingerprint: 'Gränsens kontrollsumma',
+    value: 'Värde',
+  },
+  yearsSuffix: ' år',
+  protectedHint: 'Föreslås aldrig för avverkning.',
+  invalidSpecies: 'Trädslaget måste vara tall, gran, björk, blandskog eller övrigt.',
+  invalidProtected: 'Skyddad måste vara ja eller nej.',
+} as const;

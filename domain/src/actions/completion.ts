@@ -15,8 +15,8 @@ export function calculateCompletionUpdates(
   currentYear: number,
 ): CompartmentUpdate[] {
   if (action.type === 'finalFelling') {
-    const figures = { ageYears: 0, meanHeightM: 0, volumeM3Ha: 0, inventoryYear: currentYear };
-    return compartments.map((before) => ({ before, after: { ...before, ...figures } }));
+    const attributes = { ageYears: 0, meanHeightM: 0, volumeM3Ha: 0, inventoryYear: currentYear };
+    return compartments.map((before) => ({ before, after: { ...before, ...attributes } }));
   }
   if ((action.type !== 'thinning' && action.type !== 'salvageCutting') || action.volumeM3 === 0) return [];
 

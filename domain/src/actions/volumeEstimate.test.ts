@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { createStand } from '../proposals/test/planRecords.ts';
+import { createCompartment } from '../proposals/test/planRecords.ts';
 import { estimateActionVolumeM3 } from './volumeEstimate.ts';
 
 it.each([
@@ -10,6 +10,10 @@ it.each([
   ['cleaning', 0],
   ['planting', 0],
 ] as const)('prefills %s with %d m³', (type, expected) => {
-  const stands = [createStand(), createStand({ areaM2: 15_000 }), createStand({ volumeM3Ha: null })];
-  expect(estimateActionVolumeM3(type, stands, 35.5)).toBe(expected);
+  const compartments = [
+    createCompartment(),
+    createCompartment({ areaM2: 15_000 }),
+    createCompartment({ volumeM3Ha: null }),
+  ];
+  expect(estimateActionVolumeM3(type, compartments, 35.5)).toBe(expected);
 });

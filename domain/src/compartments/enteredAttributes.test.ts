@@ -1,12 +1,14 @@
 import { expect, it } from 'vitest';
 
-import { createStand } from '../proposals/test/planRecords.ts';
+import { createCompartment } from '../proposals/test/planRecords.ts';
 import { applyEnteredAttributes } from './enteredAttributes.ts';
 
 it.each([
   [76, { ageYears: 70, inventoryYear: 2020 }],
   [70, { ageYears: 70, inventoryYear: 2026 }],
 ])('stores the entered age %d as %o', (ageYears, expected) => {
-  const stand = createStand({ ageYears: 70, inventoryYear: 2020 });
-  expect(applyEnteredAttributes(stand, { ...stand, ageYears }, new Date('2026-06-01'))).toMatchObject(expected);
+  const compartment = createCompartment({ ageYears: 70, inventoryYear: 2020 });
+  expect(applyEnteredAttributes(compartment, { ...compartment, ageYears }, new Date('2026-06-01'))).toMatchObject(
+    expected,
+  );
 });

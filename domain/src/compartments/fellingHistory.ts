@@ -35,7 +35,7 @@ export function indexFellingHistory(actions: readonly Action[]): (compartmentId:
 }
 
 /**
- * Whether the figures describe the stand that was felled at `felledAt`. inventoryYear alone cannot tell, because
+ * Whether the attributes describe the stand that was felled at `felledAt`. inventoryYear alone cannot tell, because
  * importing an old, undated file sets it to the current year, so the age must also fit the time since the felling.
  */
 export function doAttributesPredateFelling(compartment: Compartment, felledAt: string | null): boolean {

@@ -25,7 +25,7 @@ const large = createCompartment('2', createRectangle(100, 0, 400, 100), {
   note: 'Rocky',
 });
 
-test('weights figures by area, takes the rest from the larger part, and keeps protection and notes', () => {
+test('weights attributes by area, takes the rest from the larger part, and keeps protection and notes', () => {
   expect(createMergedCompartment([small, large], 2027)).toMatchObject({
     id: large.id,
     number: '2',
@@ -48,7 +48,7 @@ test('advances ages of different inventories to the current year', () => {
   });
 });
 
-test('an unknown figure does not count as 0', () => {
+test('an unknown attribute does not count as 0', () => {
   const parts = [
     { ...small, volumeM3Ha: null, meanHeightM: null },
     { ...large, meanHeightM: null },
@@ -81,7 +81,7 @@ test('deletes the smaller part and relinks its actions and damage', () => {
 test.each([
   ['were reset', 0, 1],
   ['predate the felling', 300, 0],
-])('merging a felled part whose figures %s', (_label, volumeM3Ha, expectedCandidateCount) => {
+])('merging a felled part whose attributes %s', (_label, volumeM3Ha, expectedCandidateCount) => {
   const compartments = [
     { ...small, volumeM3Ha },
     { ...large, volumeEnteredAt: volumeM3Ha > 0 ? '2026-12-01T00:00:00.000Z' : null },

@@ -7,52 +7,52 @@ import type { Compartment } from '../records/compartment.ts';
 import type { RecordEdit } from '../records/entities.ts';
 import { prepareRecord } from '../records/prepareRecord.ts';
 import type { PropertyRecords } from './propertyRecords.ts';
+import {
+  COMPARTMENT_FIELD_NAMES,
+  type CompartmentField,
+  getFieldDefinition,
+  type MergeRule,
+} from './compartmentFields.ts';
+import { sumAreaM2 } from '../geometry/area.ts';
 
 /** Area-weighted mean over the parts whose value is known; null when none is. */
-function calculateWeightedMean(
-  parts: readonly Compartment[],
-  getValue: (part: Compartment) => number | null,
-  fractionDigits: number,
-): number | null {
-  let weightedSum = 0;
-  let knownAreaM2 = 0;
-  for (const part of parts) {
-    const value = getValue(part);
-    if (value === null) continue;
-    weightedSum += value * part.areaM2;
-    knownAreaM2 += part.areaM2;
-  }
-  return knownAreaM2 === 0 ? null : Number((weightedSum / knownAreaM2).toFixed(fractionDigits));
+function calculateWeightedMean(parts: readonly Compartment[], field: CompartmentField): number | null {
+  const knownParts = parts.filter((part) => part[field] !== null);
+  if (knownParts.length === 0) return null;
+  const weightedSum = knownParts.reduce((sum, part) => sum + Number(part[field]) * part.areaM2, 0);
+  return Number((weightedSum / sumAreaM2(knownParts)).toFixed(getFieldDefinition(field).kind === 'age' ? 0 : 2));
 }
 
-/** Ages from different inventory years are first advanced to `currentYear`. */
-function mergeAges(
-  parts: readonly Compartment[],
-  currentYear: number,
-): Pick<Compartment, 'ageYears' | 'inventoryYear'> {
-  const [{ inventoryYear }] = parts;
-  return parts.every((part) => part.inventoryYear === inventoryYear)
-    ? { inventoryYear, ageYears: calculateWeightedMean(parts, (part) => part.ageYears, 0) }
-    : {
-        inventoryYear: currentYear,
-        ageYears: calculateWeightedMean(parts, (part) => calculateCurrentAge(part, currentYear), 0),
-      };
+/** `parts` are in descending order of area. */
+const MERGE_FUNCTIONS: Record<MergeRule, (parts: readonly Compartment[], field: CompartmentField) => unknown> = {
+  largestKnown: (parts, field) => parts.find((part) => part[field] !== null)?.[field],
+  weightedMean: calculateWeightedMean,
+  any: (parts, field) => parts.some((part) => part[field]),
+  joinLines: (parts, field) => [...new Set(parts.map((part) => part[field]).filter(Boolean))].join('\n'),
+};
+
+/** Advances ages from different inventory years to `currentYear`. */
+function alignInventoryYears(parts: readonly Compartment[], currentYear: number): Compartment[] {
+  if (parts.every(({ inventoryYear }) => inventoryYear === parts[0].inventoryYear)) return [...parts];
+  return parts.map((part) => ({
+    ...part,
+    ageYears: calculateCurrentAge(part, currentYear),
+    inventoryYear: currentYear,
+  }));
 }
 
 /** The largest of two or more `compartments`, extended over the others. Throws RuleError. */
 export function createMergedCompartment(compartments: readonly Compartment[], currentYear: number): Compartment {
-  const parts = [...compartments].sort((first, second) => second.areaM2 - first.areaM2);
+  const parts = alignInventoryYears(compartments, currentYear).sort((first, second) => second.areaM2 - first.areaM2);
+  const mergedEntries = COMPARTMENT_FIELD_NAMES.flatMap((field): [CompartmentField, unknown][] => {
+    const { mergeRule } = getFieldDefinition(field);
+    return mergeRule ? [[field, MERGE_FUNCTIONS[mergeRule](parts, field)]] : [];
+  });
   return prepareRecord('compartment', {
     ...parts[0],
-    ...mergeAges(parts, currentYear),
+    ...Object.fromEntries(mergedEntries),
     geometry: mergeGeometries(parts.map(({ geometry }) => geometry)),
-    meanHeightM: calculateWeightedMean(parts, (part) => part.meanHeightM, 2),
-    volumeM3Ha: calculateWeightedMean(parts, (part) => part.volumeM3Ha, 2),
-    species: parts.find(({ species }) => species !== null)?.species,
-    siteClass: parts.find(({ siteClass }) => siteClass !== null)?.siteClass,
     importSnapshot: parts.find(({ importSnapshot }) => importSnapshot)?.importSnapshot,
-    isProtected: parts.some(({ isProtected }) => isProtected),
-    note: [...new Set(parts.map(({ note }) => note).filter(Boolean))].join('\n'),
   });
 }
 

@@ -1,10 +1,12 @@
 import { expect, it } from 'vitest';
 
-import { createDamage, createGridSquare, createStand } from '../proposals/test/planRecords.ts';
+import { createDamage, createGridSquare, createCompartment } from '../proposals/test/planRecords.ts';
 import type { DamageRecord } from '../records/damageRecord.ts';
 import { calculateDamageTotals } from './damageTotals.ts';
 
-const stands = [0, 1].map((column) => createStand({ number: String(column + 1), geometry: createGridSquare(column) }));
+const stands = [0, 1].map((column) =>
+  createCompartment({ number: String(column + 1), geometry: createGridSquare(column) }),
+);
 
 function listTotals(...records: Partial<DamageRecord>[]) {
   return calculateDamageTotals(records.map(createDamage), stands)

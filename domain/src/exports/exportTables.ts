@@ -8,6 +8,7 @@ import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
 import type { DamageRecord } from '../records/damageRecord.ts';
 import type { EntityDefinitions, EntityWith, RecordByEntity } from '../records/entities.ts';
+import { listCompartmentFields } from '../compartments/compartmentFields.ts';
 
 type ExportedEntity = EntityWith<{ exportContent: string }>;
 export type ExportContent = EntityDefinitions[ExportedEntity]['exportContent'];
@@ -24,15 +25,15 @@ export interface ExportTable {
   features: TableFeature[];
 }
 
+const COMPARTMENT_COLUMNS = listCompartmentFields('export');
+
 function createFeature(geometry: SimpleGeometry | null, properties: Record<string, CellValue>): TableFeature {
   return { type: 'Feature', properties, geometry };
 }
 
 function createCompartmentFeature(compartment: Compartment): TableFeature {
-  const { number, areaHa, species, ageYears, inventoryYear, meanHeightM, volumeM3Ha, siteClass } = compartment;
-  const { isProtected, rasterHeightM, note, sourceId, id } = compartment;
-  const figures = { number, areaHa, species, ageYears, inventoryYear, meanHeightM, volumeM3Ha, siteClass };
-  return createFeature(compartment.geometry, { ...figures, isProtected, rasterHeightM, note, sourceId, id });
+  const cells = Object.fromEntries(COMPARTMENT_COLUMNS.map((field) => [field, compartment[field]]));
+  return createFeature(compartment.geometry, { ...cells, id: compartment.id });
 }
 
 function createDamageFeature(damage: DamageRecord, compartment: Compartment | undefined): TableFeature {

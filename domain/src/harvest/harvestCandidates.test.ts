@@ -4,17 +4,17 @@ import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 
 import { getReferencePath, hasReferenceData } from '../../../dev/test/referenceData.ts';
-import { createAction, createStand } from '../proposals/test/planRecords.ts';
+import { createAction, createCompartment } from '../proposals/test/planRecords.ts';
 import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
 import { applyEnteredAttributes } from '../compartments/enteredAttributes.ts';
 import { findHarvestCandidates, sortHarvestCandidates } from './harvestCandidates.ts';
 import { getMeanHeight } from '../compartments/compartmentAttributes.ts';
 
-function getAvailability(standFields: Partial<Compartment>, actionFields?: Partial<Action>, currentYear = 2026) {
-  const stand = createStand(standFields);
-  const actions = actionFields ? [createAction({ compartmentIds: [stand.id], ...actionFields })] : [];
-  return findHarvestCandidates([stand], actions, currentYear)[0]?.availability;
+function getAvailability(compartmentFields: Partial<Compartment>, actionFields?: Partial<Action>, currentYear = 2026) {
+  const compartment = createCompartment(compartmentFields);
+  const actions = actionFields ? [createAction({ compartmentIds: [compartment.id], ...actionFields })] : [];
+  return findHarvestCandidates([compartment], actions, currentYear)[0]?.availability;
 }
 
 it.each<[Partial<Compartment>, string | undefined]>([
@@ -40,38 +40,40 @@ it.each<[Partial<Action>, string]>([
   [{ status: 'cancelled' }, 'ready'],
   [{ deleted: true }, 'ready'],
   [{ type: 'thinning' }, 'ready'],
-])('assesses a stand with the action %o as %s', (fields, expected) => {
+])('assesses a compartment with the action %o as %s', (fields, expected) => {
   expect(getAvailability({}, fields)).toBe(expected);
 });
 
 it('sorts by total volume or by volume per hectare', () => {
   const candidates = findHarvestCandidates(
-    [createStand({ volumeM3Ha: 300 }), createStand({ areaM2: 50_000 })],
+    [createCompartment({ volumeM3Ha: 300 }), createCompartment({ areaM2: 50_000 })],
     [],
     2026,
   );
-  expect(candidates.map(({ totalVolumeM3 }) => totalVolumeM3)).toEqual([1000, 300]);
+  expect(sortHarvestCandidates(candidates, 'totalVolumeM3').map(({ totalVolumeM3 }) => totalVolumeM3)).toEqual([
+    1000, 300,
+  ]);
   expect(sortHarvestCandidates(candidates, 'volumeM3Ha').map(({ volumeM3Ha }) => volumeM3Ha)).toEqual([300, 200]);
 });
 
-describe('a felled stand', () => {
+describe('a felled compartment', () => {
   const felling = { status: 'done', completedAt: '2026-03-01T12:00:00.000Z' } as const;
   const olderScan = { rasterHeightM: 26, rasterAcquiredAt: '2020-06-01T00:00:00.000Z' };
 
   it('uses the raster only when the scan postdates the felling', () => {
-    const stand = createStand({ ...olderScan, meanHeightM: 0 });
-    expect(getMeanHeight(stand, felling.completedAt)).toEqual({ heightM: 0, source: 'entered' });
-    expect(getMeanHeight(stand, '2019-01-01T00:00:00.000Z')).toEqual({ heightM: 26, source: 'raster' });
+    const compartment = createCompartment({ ...olderScan, meanHeightM: 0 });
+    expect(getMeanHeight(compartment, felling.completedAt)).toEqual({ heightM: 0, source: 'entered' });
+    expect(getMeanHeight(compartment, '2019-01-01T00:00:00.000Z')).toEqual({ heightM: 26, source: 'raster' });
   });
 
-  it.each([null, 2026, 2027, 2040])('stays off the list with its old figures dated %s', (inventoryYear) => {
+  it.each([null, 2026, 2027, 2040])('stays off the list with its old attributes dated %s', (inventoryYear) => {
     expect(getAvailability({ ...olderScan, inventoryYear }, felling, 2040)).toBeUndefined();
   });
 
   it('returns after a new volume is typed, but not after a note', () => {
-    const stand = createStand();
+    const compartment = createCompartment();
     const editCompartment = (fields: object) =>
-      applyEnteredAttributes(stand, { ...stand, ...fields }, new Date('2026-04-01'));
+      applyEnteredAttributes(compartment, { ...compartment, ...fields }, new Date('2026-04-01'));
     expect(getAvailability(editCompartment({ note: 'Ruts by the road' }), felling)).toBeUndefined();
     expect(getAvailability(editCompartment({ volumeM3Ha: 160 }), felling)).toBe('ready');
   });
@@ -81,13 +83,13 @@ describe('a felled stand', () => {
   });
 });
 
-describe.skipIf(!hasReferenceData)('the Nuuksio stands', () => {
+describe.skipIf(!hasReferenceData)('the Nuuksio compartments', () => {
   const readText = (name: string) => readFileSync(getReferencePath(`nuuksio/${name}`), 'utf8');
   const readCandidates = (name: string) => {
     const { features } = JSON.parse(readText(name)) as FeatureCollection;
     const emptyAttributes = { ageYears: null, species: null, volumeM3Ha: null };
     return findHarvestCandidates(
-      features.map(({ properties }) => createStand({ ...emptyAttributes, ...properties })),
+      features.map(({ properties }) => createCompartment({ ...emptyAttributes, ...properties })),
       [],
       2026,
     );

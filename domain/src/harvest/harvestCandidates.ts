@@ -61,17 +61,16 @@ export function sortHarvestCandidates(
   return [...candidates].sort((first, second) => second[sortKey] - first[sortKey]);
 }
 
-/** The compartments that meet the harvest rule, in descending order of total volume. */
+/** The compartments that meet the harvest rule, in their given order. */
 export function findHarvestCandidates(
   compartments: readonly Compartment[],
   actions: readonly Action[],
   currentYear: number,
 ): HarvestCandidate[] {
   const getHistory = indexFellingHistory(actions);
-  const candidates = compartments
+  return compartments
     .map((compartment) => assessHarvest(compartment, getHistory, currentYear))
     .filter((candidate) => candidate !== null);
-  return sortHarvestCandidates(candidates, 'totalVolumeM3');
 }
 
 export function listReadyCompartments(candidates: readonly HarvestCandidate[]): Compartment[] {

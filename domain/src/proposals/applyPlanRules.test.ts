@@ -3,10 +3,10 @@ import { describe, expect, it } from 'vitest';
 import type { Action } from '../records/action.ts';
 import type { Proposal } from '../records/proposal.ts';
 import { applyPlanRules } from './applyPlanRules.ts';
-import { createAction, createProposal, createStand } from './test/planRecords.ts';
+import { createAction, createProposal, createCompartment } from './test/planRecords.ts';
 
-const stand = createStand({ number: '12' });
-const felling = createAction({ volumeM3: 100, pricePerM3: 50, compartmentIds: [stand.id] });
+const compartment = createCompartment({ number: '12' });
+const felling = createAction({ volumeM3: 100, pricePerM3: 50, compartmentIds: [compartment.id] });
 const thinning = createAction({ type: 'thinning', volumeM3: 200, pricePerM3: 40 });
 const draft = createProposal([felling, thinning]);
 const sent: Proposal = { ...draft, status: 'sent' };
@@ -19,7 +19,7 @@ function applyEdits(...records: (Action | Proposal)[]) {
   for (const record of records) {
     const { edit, derivedEdits } = applyPlanRules(
       'actionIds' in record ? { entity: 'proposal', record } : { entity: 'action', record },
-      { proposals: [...proposals.values()], getAction: (id) => actions.get(id), getCompartment: () => stand },
+      { proposals: [...proposals.values()], getAction: (id) => actions.get(id), getCompartment: () => compartment },
     );
     for (const stored of [edit, ...derivedEdits]) {
       if (stored.entity === 'action') actions.set(stored.record.id, stored.record);

@@ -5,6 +5,7 @@ import { RuleError } from '../RuleError.ts';
 import { createActionLines, getProposalLines, isProposalActive, type PlanLookup } from './proposalLines.ts';
 import { assertProposalTransition } from './proposalTransitions.ts';
 import { calculateTotals } from './totals.ts';
+import { createMessage } from '../i18n/messages.ts';
 
 export type PlanEdit = EntityRecord<'action' | 'proposal'>;
 
@@ -83,7 +84,7 @@ function assertActionsUnreserved(proposal: Proposal, proposals: readonly Proposa
     (other) => other.id !== proposal.id && isProposalActive(other) && other.actionIds.some((id) => actionIds.has(id)),
   );
   if (isReserved) {
-    throw new RuleError('actionReserved', 'One of these actions is already in another proposal.', 'actionIds');
+    throw new RuleError('actionReserved', createMessage('planning:proposal.actionReserved'), 'actionIds');
   }
 }
 

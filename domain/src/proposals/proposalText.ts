@@ -1,4 +1,5 @@
 import type { Proposal } from '../records/proposal.ts';
+import { createMessage, translateMessage } from '../i18n/messages.ts';
 
 const MAX_LISTED_COUNT = 6;
 
@@ -9,7 +10,10 @@ export function formatProposalReference({ id }: Pick<Proposal, 'id'>): string {
 
 /** "Compartment 4", "Compartments 4, 7" or "Compartments 1, 2, 3, 4, 5, 6 and 9 more". */
 export function formatCompartmentNumbers(numbers: readonly string[]): string {
-  if (numbers.length === 0) return 'No compartment';
-  const suffix = numbers.length > MAX_LISTED_COUNT ? ` and ${numbers.length - MAX_LISTED_COUNT} more` : '';
-  return `${numbers.length === 1 ? 'Compartment' : 'Compartments'} ${numbers.slice(0, MAX_LISTED_COUNT).join(', ')}${suffix}`;
+  if (numbers.length === 0) return translateMessage(createMessage('planning:noCompartment'));
+  const omittedCount = numbers.length - MAX_LISTED_COUNT;
+  const parameters = { numbers: numbers.slice(0, MAX_LISTED_COUNT).join(', '), count: numbers.length, omittedCount };
+  return translateMessage(
+    createMessage(omittedCount > 0 ? 'planning:truncatedCompartments' : 'planning:compartments', parameters),
+  );
 }

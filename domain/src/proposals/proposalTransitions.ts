@@ -1,5 +1,6 @@
 import type { Proposal, ProposalLine, ProposalStatus } from '../records/proposal.ts';
 import { RuleError } from '../RuleError.ts';
+import { createMessage } from '../i18n/messages.ts';
 
 const STAGE_BY_STATUS: Record<ProposalStatus, number> = { draft: 0, sent: 1, accepted: 2, rejected: 2 };
 
@@ -28,19 +29,16 @@ export function assertProposalTransition(previous: Proposal, next: Proposal): vo
   if (previous.status === 'draft') {
     // sentAt shows that the sent version existed on the client, though it never replaced `previous`.
     if (next.status === 'draft' || next.status === 'sent' || next.sentAt !== null) return;
-    throw new RuleError('proposalNotSent', `A proposal must be sent before it is ${next.status}.`, 'status');
+    throw new RuleError('proposalNotSent', createMessage(`planning:proposal.notSent.${next.status}`), 'status');
   }
+  const status = createMessage(`planning:proposal.participles.${previous.status}`);
   if (previous.status !== 'sent' && next.status !== previous.status) {
-    throw new RuleError(
-      'proposalDecided',
-      `This proposal was already ${previous.status}, and that is final.`,
-      'status',
-    );
+    throw new RuleError('proposalDecided', createMessage('planning:proposal.decided', { status }), 'status');
   }
   if (next.status === 'draft' || hasChangedTerms(previous, next)) {
-    throw new RuleError('proposalFrozen', `This proposal was already ${previous.status}. Only a draft can be edited.`);
+    throw new RuleError('proposalFrozen', createMessage('planning:proposal.notEditable', { status }));
   }
   if (next.deleted && next.status !== 'rejected') {
-    throw new RuleError('proposalFrozen', `This proposal was already ${previous.status}, so it cannot be deleted.`);
+    throw new RuleError('proposalFrozen', createMessage('planning:proposal.notDeletable', { status }));
   }
 }

@@ -4,9 +4,9 @@ import { sortByNumber } from '../compartments/sortByNumber.ts';
 import type { Action, ActionType } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
 import { formatCompartmentNumbers } from './proposalText.ts';
+import { createMessage, type MessageKey, translateMessage } from '../i18n/messages.ts';
 
 const CUTTING_TYPES: readonly ActionType[] = ['finalFelling', 'thinning', 'salvageCutting'];
-const DELETED_COMPARTMENT_WARNING = 'A compartment to be cut has been deleted, but its timber may still be counted.';
 
 /**
  * Messages about timber in `lines` that may be counted twice or may not be cut. `compartments` are the property's,
@@ -32,15 +32,21 @@ export function findProposalWarnings(
     first,
     second,
   ]);
-  const problems: [Compartment[], string][] = [
-    [[...new Set(overlapping)], 'the boundaries overlap, so some timber may be counted twice.'],
-    [cutCompartments.filter(({ id }) => (fellingCounts.get(id) ?? 0) > 1), 'in more than one final felling.'],
-    [cutCompartments.filter(({ isProtected }) => isProtected), 'protected. Check that cutting is allowed.'],
+  const problems: [Compartment[], MessageKey][] = [
+    [[...new Set(overlapping)], 'planning:warnings.overlap'],
+    [cutCompartments.filter(({ id }) => (fellingCounts.get(id) ?? 0) > 1), 'planning:warnings.repeatedFelling'],
+    [cutCompartments.filter(({ isProtected }) => isProtected), 'planning:warnings.protected'],
   ];
   const warnings = problems
     .filter(([subjects]) => subjects.length > 0)
-    .map(
-      ([subjects, text]) => `${formatCompartmentNumbers(sortByNumber(subjects).map(({ number }) => number))}: ${text}`,
+    .map(([subjects, key]) =>
+      translateMessage(
+        createMessage(key, {
+          compartments: formatCompartmentNumbers(sortByNumber(subjects).map(({ number }) => number)),
+        }),
+      ),
     );
-  return cutCompartments.length < fellingCounts.size ? [...warnings, DELETED_COMPARTMENT_WARNING] : warnings;
+  return cutCompartments.length < fellingCounts.size
+    ? [...warnings, translateMessage(createMessage('planning:warnings.deleted'))]
+    : warnings;
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
 import { calculateActionValue } from '@latvus/domain/proposals/totals.ts';
-import { type Action, ACTION_STATUS_LABELS, ACTION_TYPE_LABELS } from '@latvus/domain/records/action.ts';
+import { type Action } from '@latvus/domain/records/action.ts';
 
 import { ListCard } from '../ListCard.tsx';
 import { StatusPill } from '../StatusPill.tsx';
@@ -12,6 +12,7 @@ import { usePropertyName } from '../../hooks/usePropertyName.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 import { ACTION_STATUS_TONES, ACTION_TYPE_ICONS } from './actionAppearance.ts';
+import { t } from '../../i18n/i18n.ts';
 
 interface ActionCardProps {
   action: Action;
@@ -29,14 +30,14 @@ export function ActionCard({ action, hasPropertyName, isChecked, onPress }: Acti
   const numbers = useCompartments(action.compartmentIds).map(({ number }) => number);
   const value = calculateActionValue(action);
   const location = joinDetails(hasPropertyName && propertyName, formatCompartmentNumbers(numbers));
-  const figures = joinDetails(volumeM3 > 0 && formatQuantity(volumeM3, 'volume'), value > 0 && formatMoney(value));
+  const amounts = joinDetails(volumeM3 > 0 && formatQuantity(volumeM3, 'volume'), value > 0 && formatMoney(value));
   return (
     <ListCard
-      title={`${ACTION_TYPE_LABELS[type]} · ${action.plannedYear}`}
-      subtitle={figures ? `${location}\n${figures}` : location}
+      title={`${t(`records:actionTypes.${type}`)} · ${action.plannedYear}`}
+      subtitle={amounts ? `${location}\n${amounts}` : location}
       icon={ACTION_TYPE_ICONS[type]}
       tone={ACTION_STATUS_TONES[status]}
-      pills={<StatusPill label={ACTION_STATUS_LABELS[status]} tone={ACTION_STATUS_TONES[status]} />}
+      pills={<StatusPill label={t(`records:actionStatuses.${status}`)} tone={ACTION_STATUS_TONES[status]} />}
       isChecked={isChecked}
       onPress={onPress ?? (() => navigation.navigate('ActionEditor', { propertyId, actionId }))}
       testID="action"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { formatProposalReference } from '@latvus/domain/proposals/proposalText.ts';
-import { type Proposal, PROPOSAL_STATUS_LABELS } from '@latvus/domain/records/proposal.ts';
+import { type Proposal } from '@latvus/domain/records/proposal.ts';
 import { formatMoney } from '@latvus/domain/units/format.ts';
 
 import { ListCard } from '../ListCard.tsx';
@@ -12,6 +12,7 @@ import { useUnits } from '../../hooks/useUnits.ts';
 import { formatDate } from '../../utils/formatDate.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 import { PROPOSAL_APPEARANCE } from './proposalAppearance.ts';
+import { t } from '../../i18n/i18n.ts';
 
 export function ProposalCard({ proposal }: { proposal: Proposal }): ReactElement {
   const { id: proposalId, propertyId, status, decidedAt, sentAt, createdAt } = proposal;
@@ -25,12 +26,12 @@ export function ProposalCard({ proposal }: { proposal: Proposal }): ReactElement
         formatMoney(proposal.totalValue, proposal.currency ?? currency),
         formatQuantity(proposal.totalVolumeM3, 'volume'),
       )}
-      subtitle={joinDetails(propertyName, `No. ${formatProposalReference(proposal)}`)}
+      subtitle={joinDetails(propertyName, t('proposals:reference', { reference: formatProposalReference(proposal) }))}
       icon={icon}
       tone={tone}
       pills={
         <StatusPill
-          label={`${PROPOSAL_STATUS_LABELS[status]} ${formatDate(decidedAt ?? sentAt ?? createdAt)}`}
+          label={`${t(`records:proposalStatuses.${status}`)} ${formatDate(decidedAt ?? sentAt ?? createdAt)}`}
           tone={tone}
         />
       }

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
 import { isProposalActive } from '@latvus/domain/proposals/proposalLines.ts';
 import { calculateActionValue } from '@latvus/domain/proposals/totals.ts';
-import { type Action, ACTION_TYPE_LABELS } from '@latvus/domain/records/action.ts';
+import { type Action } from '@latvus/domain/records/action.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { DetailRow } from '../../components/DetailRow.tsx';
@@ -26,6 +26,7 @@ import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
 import { type ActionFields, createActionFormSchema, createActionFormValues } from './actionForm.ts';
 import { ActionFormFields } from './ActionFormFields.tsx';
 import { useSaveAction } from './useSaveAction.ts';
+import { t } from '../../i18n/i18n.ts';
 
 interface ActionEditorProps {
   action: Action;
@@ -62,7 +63,7 @@ export function ActionEditor({
     changeId: action.changeId,
     quantityByField: { volumeM3: 'volume', pricePerM3: 'pricePerVolume' },
     draftKey,
-    draftTitle: isNew ? 'New action' : ACTION_TYPE_LABELS[action.type],
+    draftTitle: isNew ? t('actions:list.create') : t(`records:actionTypes.${action.type}`),
   });
   const validFields = schema.safeParse(useWatch({ control: form.control })).data;
   useEditingHint('action', isNew ? null : action.id);
@@ -79,13 +80,13 @@ export function ActionEditor({
     if (isForProposal) return;
     const canPropose = !proposal && isActionOpen(edited);
     showMessage(
-      'Action saved',
-      canPropose ? { label: 'Create proposal', onPress: () => proposeActions([edited]) } : undefined,
+      t('actions:editor.saved'),
+      canPropose ? { label: t('proposals:create'), onPress: () => proposeActions([edited]) } : undefined,
     );
   }
 
   async function deleteAction(): Promise<void> {
-    if (!(await deleteRecord({ entity: 'action', record: action }, 'the action'))) return;
+    if (!(await deleteRecord({ entity: 'action', record: action }, t('actions:editor.deletedLabel')))) return;
     onClose();
     await draft.clearDraft();
   }
@@ -95,10 +96,10 @@ export function ActionEditor({
       footer={
         <>
           <DetailRow
-            label="Value"
+            label={t('actions:value')}
             value={validFields ? formatMoney(calculateActionValue(applyFields(validFields))) : '–'}
           />
-          <SubmitButton form={form} label="Save" onSubmit={submitFields} />
+          <SubmitButton form={form} label={t('common:save')} onSubmit={submitFields} />
         </>
       }
     >
@@ -114,13 +115,20 @@ export function ActionEditor({
       />
       {proposal && (
         <FieldFrame
-          label="Proposal"
-          hint={proposal.status === 'draft' ? undefined : 'The proposal keeps the figures that it was sent with.'}
+          label={t('actions:editor.proposal')}
+          hint={proposal.status === 'draft' ? undefined : t('actions:editor.sentProposalHint')}
         >
           <ProposalCard proposal={proposal} />
         </FieldFrame>
       )}
-      {!isNew && <AppButton label="Delete action" variant="destructive" icon="delete-outline" onPress={deleteAction} />}
+      {!isNew && (
+        <AppButton
+          label={t('actions:editor.delete')}
+          variant="destructive"
+          icon="delete-outline"
+          onPress={deleteAction}
+        />
+      )}
     </Screen>
   );
 }

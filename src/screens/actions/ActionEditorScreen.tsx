@@ -13,6 +13,7 @@ import { selectCompartments } from '../../store/planning/planSelectors.ts';
 import { selectRecord } from '../../store/records/recordSelectors.ts';
 import type { RootState } from '../../store/core/storeTypes.ts';
 import { ActionEditor } from './ActionEditor.tsx';
+import { t } from '../../i18n/i18n.ts';
 
 function createNewAction(
   state: RootState,
@@ -44,7 +45,7 @@ export function ActionEditorScreen({ route, navigation }: ScreenProps<'ActionEdi
   );
   const damage = useAppSelector((state) => selectRecord(state, 'damageRecord', salvageDamageId ?? ''));
   useLayoutEffect(
-    () => navigation.setOptions({ title: actionId ? 'Edit action' : 'New action' }),
+    () => navigation.setOptions({ title: actionId ? t('actions:editor.title') : t('actions:list.create') }),
     [navigation, actionId],
   );
 

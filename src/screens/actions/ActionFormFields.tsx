@@ -3,9 +3,9 @@ import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 
 import { estimateActionVolumeM3 } from '@latvus/domain/actions/volumeEstimate.ts';
 import { findProposalWarnings } from '@latvus/domain/proposals/proposalWarnings.ts';
-import { ACTION_STATUS_LABELS, ACTION_TYPE_LABELS } from '@latvus/domain/records/action.ts';
+import { ACTION_STATUSES, ACTION_TYPES } from '@latvus/domain/records/action.ts';
 
-import { createChipOptions, FilterChips } from '../../components/FilterChips.tsx';
+import { FilterChips } from '../../components/FilterChips.tsx';
 import { ChoiceField } from '../../components/forms/ChoiceField.tsx';
 import { FieldFrame } from '../../components/forms/FieldFrame.tsx';
 import { FieldRow } from '../../components/forms/FieldRow.tsx';
@@ -18,9 +18,7 @@ import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectActions, selectCompartments } from '../../store/planning/planSelectors.ts';
 import { type ActionFormValues, formatPriceInput, formatVolumeInput } from './actionForm.ts';
 import { CompartmentsField } from './CompartmentsField.tsx';
-
-const TYPE_OPTIONS = createChipOptions(ACTION_TYPE_LABELS);
-const STATUS_OPTIONS = createChipOptions(ACTION_STATUS_LABELS);
+import { t } from '../../i18n/i18n.ts';
 
 type ActionScope = Pick<ActionFormValues, 'type' | 'compartmentIds'>;
 
@@ -49,9 +47,10 @@ export function ActionFormFields<Output>({
   const savedPrice = actions.find(({ id }) => id === actionId)?.pricePerM3;
   const [type, compartmentIds] = useWatch({ control, name: ['type', 'compartmentIds'] });
   const { errors, isSubmitted } = useFormState({ control });
-  const statusOptions = STATUS_OPTIONS.map((option) => ({
-    ...option,
-    isDisabled: isAccepted && option.value === 'proposed',
+  const statusOptions = ACTION_STATUSES.map((value) => ({
+    value,
+    label: t(`records:actionStatuses.${value}`),
+    isDisabled: isAccepted && value === 'proposed',
   }));
 
   function getPrefill(scope: ActionScope): Pick<ActionFormValues, 'volumeM3' | 'pricePerM3'> {
@@ -74,11 +73,11 @@ export function ActionFormFields<Output>({
 
   return (
     <>
-      <FieldFrame label="Type">
+      <FieldFrame label={t('actions:editor.type')}>
         <FilterChips
           isWrapped
-          label="Type"
-          options={TYPE_OPTIONS}
+          label={t('actions:editor.type')}
+          options={ACTION_TYPES.map((value) => ({ value, label: t(`records:actionTypes.${value}`) }))}
           value={type}
           onChange={(nextType) => changeScope({ type: nextType, compartmentIds })}
         />
@@ -93,17 +92,22 @@ export function ActionFormFields<Output>({
         <InlineMessage key={warning} tone="amber" message={warning} />
       ))}
       <FieldRow>
-        <NumberField control={control} name="volumeM3" label="Estimated volume" unit={getUnitLabel('volume')} />
+        <NumberField
+          control={control}
+          name="volumeM3"
+          label={t('actions:editor.estimatedVolume')}
+          unit={getUnitLabel('volume')}
+        />
         <NumberField
           control={control}
           name="pricePerM3"
-          label={`Price ${getUnitLabel('pricePerVolume')}`}
+          label={t('actions:priceWithUnit', { unit: getUnitLabel('pricePerVolume') })}
           unit={currency}
         />
       </FieldRow>
-      <ChoiceField control={control} name="status" label="Status" options={statusOptions} />
-      <NumberField control={control} name="plannedYear" label="Planned year" inputMode="numeric" />
-      <TextField control={control} name="note" label="Note" hint="For the team. The owner does not see it." multiline />
+      <ChoiceField control={control} name="status" label={t('actions:editor.status')} options={statusOptions} />
+      <NumberField control={control} name="plannedYear" label={t('actions:editor.plannedYear')} inputMode="numeric" />
+      <TextField control={control} name="note" label={t('common:note')} hint={t('actions:editor.noteHint')} multiline />
     </>
   );
 }

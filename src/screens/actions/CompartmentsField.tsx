@@ -10,6 +10,7 @@ import { useUnits } from '../../hooks/useUnits.ts';
 import { toggleItem } from '../../utils/toggleItem.ts';
 import { CompartmentSearchList } from '../compartments/CompartmentSearchList.tsx';
 import { formatCompartmentTotals } from '../harvest/harvestText.ts';
+import { t } from '../../i18n/i18n.ts';
 
 interface CompartmentsFieldProps {
   propertyId: string;
@@ -31,21 +32,27 @@ export function CompartmentsField({
   const hasSelection = compartments.length > 0;
   const closePicker = (): void => setIsPickerOpen(false);
   return (
-    <FieldFrame label="Compartments" errorMessage={errorMessage}>
+    <FieldFrame label={t('actions:editor.compartments')} errorMessage={errorMessage}>
       <ListCard
         title={
-          hasSelection ? formatCompartmentNumbers(compartments.map(({ number }) => number)) : 'Choose compartments'
+          hasSelection
+            ? formatCompartmentNumbers(compartments.map(({ number }) => number))
+            : t('actions:editor.chooseCompartments')
         }
-        subtitle={hasSelection ? `${formatCompartmentTotals(compartments, units)} standing` : undefined}
+        subtitle={
+          hasSelection
+            ? t('actions:editor.standingTotals', { totals: formatCompartmentTotals(compartments, units) })
+            : undefined
+        }
         icon="vector-polygon"
         onPress={() => setIsPickerOpen(true)}
         testID="action-compartments"
       />
       {isPickerOpen && (
         <SelectionModal
-          title="Choose compartments"
+          title={t('actions:editor.chooseCompartments')}
           selectedCount={compartments.length}
-          confirmLabel="Done"
+          confirmLabel={t('common:done')}
           onConfirm={closePicker}
           onClose={closePicker}
         >

@@ -13,6 +13,7 @@ import { mapColors } from '../../theme/theme.ts';
 import { toggleItem } from '../../utils/toggleItem.ts';
 import { formatCompartmentTotals } from '../harvest/harvestText.ts';
 import type { MapModeProps } from '../../types/mapModeProps.ts';
+import { t } from '../../i18n/i18n.ts';
 
 export function NewActionMode({ propertyId, recordId, onExit }: MapModeProps): ReactElement {
   const units = useUnits();
@@ -38,13 +39,13 @@ export function NewActionMode({ propertyId, recordId, onExit }: MapModeProps): R
       />
       <MapResultCard
         tone="information"
-        title={hasSelection ? formatCompartmentNumbers(compartments.map(({ number }) => number)) : 'New action'}
-        message={
-          hasSelection ? formatCompartmentTotals(compartments, units) : 'Tap the compartments that the action covers.'
+        title={
+          hasSelection ? formatCompartmentNumbers(compartments.map(({ number }) => number)) : t('actions:list.create')
         }
+        message={hasSelection ? formatCompartmentTotals(compartments, units) : t('actions:map.instruction')}
         onClose={() => onExit()}
       >
-        <AppButton label="Continue" isDisabled={!hasSelection} onPress={openEditor} />
+        <AppButton label={t('actions:map.continue')} isDisabled={!hasSelection} onPress={openEditor} />
       </MapResultCard>
     </>
   );

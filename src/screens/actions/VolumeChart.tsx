@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { calculateYearlyVolumes, CHARTED_STATUSES } from '@latvus/domain/actions/yearlyVolumes.ts';
-import { type Action, ACTION_STATUS_LABELS } from '@latvus/domain/records/action.ts';
+import { type Action } from '@latvus/domain/records/action.ts';
 import { formatNumber } from '@latvus/domain/units/format.ts';
 import { convertToDisplay } from '@latvus/domain/units/units.ts';
 
@@ -13,6 +13,7 @@ import { Touchable } from '../../components/Touchable.tsx';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { colors, radii, sizes, spacing, tones } from '../../theme/theme.ts';
 import { ACTION_STATUS_TONES } from '../../components/planning/actionAppearance.ts';
+import { t } from '../../i18n/i18n.ts';
 
 const MAX_BAR_HEIGHT = 88;
 
@@ -29,7 +30,7 @@ export function VolumeChart({ actions, selectedYear, onSelectYear }: VolumeChart
   const heightPerM3 = MAX_BAR_HEIGHT / Math.max(1, ...volumes.map(({ totalVolumeM3 }) => totalVolumeM3));
   return (
     <Card tone="information">
-      <AppText variant="label">Volume by year, {getUnitLabel('volume')}</AppText>
+      <AppText variant="label">{t('actions:volumeByYear', { unit: getUnitLabel('volume') })}</AppText>
       <ScrollView horizontal contentContainerStyle={styles.columns}>
         {volumes.map(({ year, totalVolumeM3, volumeM3ByStatus }) => (
           <Touchable
@@ -60,7 +61,7 @@ export function VolumeChart({ actions, selectedYear, onSelectYear }: VolumeChart
         {CHARTED_STATUSES.map((status) => (
           <AppText key={status} variant="secondary">
             <Icon name="square-rounded" size={14} color={tones[ACTION_STATUS_TONES[status]].edge} />{' '}
-            {ACTION_STATUS_LABELS[status]}
+            {t(`records:actionStatuses.${status}`)}
           </AppText>
         ))}
       </View>

@@ -4,6 +4,7 @@ import { type Action, actionSchema } from '@latvus/domain/records/action.ts';
 import type { UnitSystem } from '@latvus/domain/units/units.ts';
 
 import { createNumberInputSchema, formatNumberInput } from '../../utils/forms/numberInput.ts';
+import { t } from '../../i18n/i18n.ts';
 
 type NumberFieldName = 'plannedYear' | 'volumeM3' | 'pricePerM3';
 
@@ -15,7 +16,7 @@ const { shape } = actionSchema;
 /** An empty price is 0. */
 export function createPriceInputSchema(unitSystem: UnitSystem): z.ZodType<number, string> {
   const priceSchema = shape.pricePerM3.nullable().transform((price) => price ?? 0);
-  return createNumberInputSchema('Price', priceSchema, { quantity: 'pricePerVolume', unitSystem });
+  return createNumberInputSchema(t('actions:price'), priceSchema, { quantity: 'pricePerVolume', unitSystem });
 }
 
 export function formatPriceInput(pricePerM3: number | undefined, unitSystem: UnitSystem): string {
@@ -34,8 +35,8 @@ export function createActionFormSchema(unitSystem: UnitSystem): z.ZodType<Action
         status: shape.status.unwrap(),
         compartmentIds: shape.compartmentIds.unwrap(),
         note: shape.note.unwrap(),
-        plannedYear: createNumberInputSchema('Planned year', shape.plannedYear),
-        volumeM3: createNumberInputSchema('Volume', shape.volumeM3, { quantity: 'volume', unitSystem }),
+        plannedYear: createNumberInputSchema(t('actions:editor.plannedYear'), shape.plannedYear),
+        volumeM3: createNumberInputSchema(t('common:volume'), shape.volumeM3, { quantity: 'volume', unitSystem }),
         pricePerM3: createPriceInputSchema(unitSystem),
       })
       // Windfall on a road, for example, lies in no compartment.
@@ -44,7 +45,7 @@ export function createActionFormSchema(unitSystem: UnitSystem): z.ZodType<Action
           compartmentIds.length > 0 || type === 'salvageCutting' || type === 'other' || status === 'cancelled',
         {
           path: ['compartmentIds'],
-          error: 'Choose at least one compartment.',
+          error: t('actions:editor.compartmentRequired'),
         },
       )
   );

@@ -15,11 +15,12 @@ import { useAppDispatch, useAppStore } from '../../store/core/hooks.ts';
 import { selectActions, selectCompartmentsByIds } from '../../store/planning/planSelectors.ts';
 import { selectRecordVersion } from '../../store/records/recordSelectors.ts';
 import { formatCompartmentAttributes } from '../compartments/compartmentText.ts';
+import { t } from '../../i18n/i18n.ts';
 
 const PREVIEW_ATTRIBUTES = [
-  ['volumePerArea', 'Volume'],
-  ['age', 'Age'],
-  ['enteredHeight', 'Height'],
+  ['volumePerArea', 'compartmentRules:fields.volumeM3Ha'],
+  ['age', 'compartmentRules:fields.ageYears'],
+  ['enteredHeight', 'compartments:height'],
 ] as const;
 
 function formatUpdate({ before, after }: CompartmentUpdate, units: Units, currentYear: number): string {
@@ -27,9 +28,9 @@ function formatUpdate({ before, after }: CompartmentUpdate, units: Units, curren
     formatCompartmentAttributes(compartment, units, currentYear),
   );
   const changes = PREVIEW_ATTRIBUTES.filter(([name]) => previous[name] !== next[name]).map(
-    ([name, label]) => `${label}: ${previous[name] ?? 'unknown'} → ${next[name]}`,
+    ([name, labelKey]) => `${t(labelKey)}: ${previous[name] ?? t('compartments:unknown')} → ${next[name]}`,
   );
-  return [`Compartment ${before.number}`, ...changes].join('\n');
+  return [t('compartments:title', { number: before.number }), ...changes].join('\n');
 }
 
 /**
@@ -51,10 +52,10 @@ export function useSaveAction(): (action: Action) => Promise<boolean> {
     if (numbers.length === 0) return;
     const plannedYear = currentYear + 1;
     const isConfirmed = await requestConfirmation({
-      title: `Plan planting for ${plannedYear}?`,
-      message: `${formatCompartmentNumbers(numbers)} can now be regenerated.`,
-      confirmLabel: 'Add planting',
-      cancelLabel: 'Not now',
+      title: t('actions:planting.title', { year: plannedYear }),
+      message: t('actions:planting.message', { compartments: formatCompartmentNumbers(numbers) }),
+      confirmLabel: t('actions:planting.add'),
+      cancelLabel: t('actions:notNow'),
     });
     if (!isConfirmed) return;
     await dispatch(
@@ -75,11 +76,11 @@ export function useSaveAction(): (action: Action) => Promise<boolean> {
     const updates = calculateCompletionUpdates(action, compartments, currentYear);
     if (updates.length === 0) return 'keep';
     return requestChoice({
-      title: 'Update the stand figures?',
+      title: t('actions:update.title'),
       message: updates.map((update) => formatUpdate(update, units, currentYear)).join('\n\n'),
       choices: [
-        { value: 'update', label: 'Update figures' },
-        { value: 'keep', label: 'Keep the old figures' },
+        { value: 'update', label: t('actions:update.confirm') },
+        { value: 'keep', label: t('actions:update.keep') },
       ],
     });
   }

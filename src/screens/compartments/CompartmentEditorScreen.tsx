@@ -2,18 +2,14 @@ import type { ReactElement } from 'react';
 
 import type { EnteredAttributes } from '@latvus/domain/compartments/enteredAttributes.ts';
 import { calculateCurrentAge } from '@latvus/domain/compartments/compartmentAttributes.ts';
-import { type Compartment, SPECIES_LABELS } from '@latvus/domain/records/compartment.ts';
+import { type Compartment } from '@latvus/domain/records/compartment.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { EditingHint } from '../../components/EditingHint.tsx';
-import { createChipOptions } from '../../components/FilterChips.tsx';
-import { ChoiceField } from '../../components/forms/ChoiceField.tsx';
 import { DeletionNotice } from '../../components/forms/DeletionNotice.tsx';
 import { DraftNotice } from '../../components/forms/DraftNotice.tsx';
 import { FieldRow } from '../../components/forms/FieldRow.tsx';
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
-import { SwitchField } from '../../components/forms/SwitchField.tsx';
-import { NumberField, TextField } from '../../components/forms/TextField.tsx';
 import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useCurrentYear } from '../../hooks/useClock.ts';
@@ -25,10 +21,21 @@ import type { ScreenProps } from '../../navigation/types.ts';
 import { saveCompartmentAttributes } from '../../store/compartments/compartmentThunks.ts';
 import { selectEditedRecord } from '../../store/records/drafts.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
-import { createCompartmentFormSchema, createCompartmentFormValues } from './compartmentForm.ts';
+import {
+  createCompartmentFormSchema,
+  createCompartmentFormValues,
+  FORM_FIELDS,
+  type FormField,
+  QUANTITY_BY_FIELD,
+} from './compartmentForm.ts';
+import { CompartmentFormField } from './CompartmentFormField.tsx';
+import { t } from '../../i18n/i18n.ts';
 
-const SPECIES_OPTIONS = createChipOptions(SPECIES_LABELS);
-const SITE_CLASS_OPTIONS = [1, 2, 3, 4, 5, 6].map((value) => ({ value, label: String(value) }));
+const MAIN_ROWS: FormField[][] = [['number', 'ageYears'], ['species'], ['volumeM3Ha', 'meanHeightM'], ['siteClass']];
+const FORM_ROWS = [
+  ...MAIN_ROWS,
+  ...FORM_FIELDS.filter((field) => !MAIN_ROWS.flat().includes(field)).map((field) => [field]),
+];
 
 function getDraftKey(compartmentId: string): string {
   return `compartment/${compartmentId}`;
@@ -38,56 +45,60 @@ function CompartmentEditor({ compartment, onClose }: { compartment: Compartment;
   const dispatch = useAppDispatch();
   const deleteRecord = useDeleteRecord();
   const currentYear = useCurrentYear();
-  const { unitSystem, getUnitLabel, formatQuantity } = useUnits();
+  const { unitSystem, formatQuantity } = useUnits();
   const agedCompartment = { ...compartment, ageYears: calculateCurrentAge(compartment, currentYear) };
   const { form, draft, applyChanges } = useDraftForm({
     schema: createCompartmentFormSchema(unitSystem),
     recordValues: createCompartmentFormValues(agedCompartment, unitSystem),
     changeId: compartment.changeId,
-    quantityByField: { meanHeightM: 'length', volumeM3Ha: 'volumePerArea' },
+    quantityByField: QUANTITY_BY_FIELD,
     draftKey: getDraftKey(compartment.id),
-    draftTitle: `Compartment ${compartment.number}`,
+    draftTitle: t('compartments:title', { number: compartment.number }),
   });
-  const { control } = form;
+  const areaHint = t('compartments:editor.areaHint', { area: formatQuantity(compartment.areaHa, 'area') });
   useEditingHint('compartment', compartment.id);
 
-  async function saveCompartment(figures: EnteredAttributes): Promise<void> {
-    await dispatch(saveCompartmentAttributes(compartment, applyChanges(agedCompartment, figures)));
+  async function saveCompartment(attributes: EnteredAttributes): Promise<void> {
+    await dispatch(saveCompartmentAttributes(compartment, applyChanges(agedCompartment, attributes)));
     await draft.clearDraft();
     onClose();
   }
 
   async function deleteCompartment(): Promise<void> {
-    if (!(await deleteRecord({ entity: 'compartment', record: compartment }, `compartment ${compartment.number}`)))
+    if (
+      !(await deleteRecord(
+        { entity: 'compartment', record: compartment },
+        t('compartments:editor.deletedLabel', { number: compartment.number }),
+      ))
+    )
       return;
     onClose();
     await draft.clearDraft();
   }
 
   return (
-    <Screen footer={<SubmitButton form={form} label="Save" onSubmit={saveCompartment} />}>
+    <Screen footer={<SubmitButton form={form} label={t('common:save')} onSubmit={saveCompartment} />}>
       {compartment.deleted && <DeletionNotice />}
       <DraftNotice draft={draft} />
       <EditingHint recordId={compartment.id} />
-      <FieldRow>
-        <TextField
-          control={control}
-          name="number"
-          label="Number"
-          autoCapitalize="none"
-          hint={`Area ${formatQuantity(compartment.areaHa, 'area')}`}
-        />
-        <NumberField control={control} name="ageYears" label="Age" unit="years" inputMode="numeric" />
-      </FieldRow>
-      <ChoiceField control={control} name="species" label="Main species" options={SPECIES_OPTIONS} isOptional />
-      <FieldRow>
-        <NumberField control={control} name="volumeM3Ha" label="Volume" unit={getUnitLabel('volumePerArea')} />
-        <NumberField control={control} name="meanHeightM" label="Mean height" unit={getUnitLabel('length')} />
-      </FieldRow>
-      <ChoiceField control={control} name="siteClass" label="Site class" options={SITE_CLASS_OPTIONS} isOptional />
-      <SwitchField control={control} name="isProtected" label="Protected" hint="Never offered for harvest." />
-      <TextField control={control} name="note" label="Note" multiline />
-      <AppButton label="Delete compartment" variant="destructive" icon="delete-outline" onPress={deleteCompartment} />
+      {FORM_ROWS.map((fields) => (
+        <FieldRow key={fields[0]}>
+          {fields.map((field) => (
+            <CompartmentFormField
+              key={field}
+              control={form.control}
+              name={field}
+              hint={field === 'number' ? areaHint : undefined}
+            />
+          ))}
+        </FieldRow>
+      ))}
+      <AppButton
+        label={t('compartments:editor.delete')}
+        variant="destructive"
+        icon="delete-outline"
+        onPress={deleteCompartment}
+      />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { useOpenMap } from '../../hooks/useAppNavigation.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { CompartmentSearchList } from './CompartmentSearchList.tsx';
 import { useShowCompartment } from './useShowCompartment.ts';
+import { t } from '../../i18n/i18n.ts';
 
 export function CompartmentListScreen({ route, navigation }: ScreenProps<'CompartmentList'>): ReactElement {
   const { propertyId } = route.params;
@@ -18,9 +19,12 @@ export function CompartmentListScreen({ route, navigation }: ScreenProps<'Compar
         onPress={showCompartment}
         emptyStateButtons={
           <>
-            <AppButton label="Draw compartment" onPress={() => openMap({ propertyId, mode: 'drawCompartment' })} />
             <AppButton
-              label="Import compartments"
+              label={t('compartments:list.draw')}
+              onPress={() => openMap({ propertyId, mode: 'drawCompartment' })}
+            />
+            <AppButton
+              label={t('compartments:list.import')}
               variant="text"
               onPress={() => navigation.navigate('Import', { propertyId })}
             />

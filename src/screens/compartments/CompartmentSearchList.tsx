@@ -12,6 +12,7 @@ import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectSortedCompartments } from '../../store/planning/planSelectors.ts';
 import { ProtectedPill } from '../../components/planning/HarvestPill.tsx';
 import { formatCompartmentSummary } from './compartmentText.ts';
+import { t } from '../../i18n/i18n.ts';
 
 interface CompartmentSearchListProps {
   propertyId: string;
@@ -37,7 +38,9 @@ export function CompartmentSearchList({
     const hasExactNumber = ({ number }: Compartment): boolean => number.toLowerCase() === searchText;
     return compartments
       .filter(({ number, species, note }) =>
-        [number, species, note].some((text) => text?.toLowerCase().includes(searchText)),
+        [number, species && t(`records:species.${species}`), note].some((text) =>
+          text?.toLowerCase().includes(searchText),
+        ),
       )
       .sort((first, second) => Number(hasExactNumber(second)) - Number(hasExactNumber(first)));
   }, [compartments, query]);
@@ -46,8 +49,8 @@ export function CompartmentSearchList({
     return (
       <EmptyState
         icon="vector-polygon"
-        title="No compartments yet"
-        message="Draw one on the map, or import a stand file."
+        title={t('compartments:list.emptyTitle')}
+        message={t('compartments:list.emptyMessage')}
       >
         {emptyStateButtons}
       </EmptyState>
@@ -57,11 +60,17 @@ export function CompartmentSearchList({
     <CardList
       data={matches}
       keyExtractor={({ id }) => id}
-      header={<SearchField label="Search by number, species or note" value={query} onChange={setQuery} />}
-      emptyState={<EmptyState icon="magnify" title="No compartment matches" message="Try another number or word." />}
+      header={<SearchField label={t('compartments:list.search')} value={query} onChange={setQuery} />}
+      emptyState={
+        <EmptyState
+          icon="magnify"
+          title={t('compartments:list.noMatchTitle')}
+          message={t('compartments:list.noMatchMessage')}
+        />
+      }
       renderItem={({ item }) => (
         <ListCard
-          title={`Compartment ${item.number}`}
+          title={t('compartments:title', { number: item.number })}
           subtitle={formatCompartmentSummary(item, units, currentYear)}
           pills={item.isProtected && <ProtectedPill />}
           isChecked={selectedIds?.includes(item.id)}

@@ -19,6 +19,7 @@ import { ActionCard } from '../../components/planning/ActionCard.tsx';
 import { HarvestPill, ProtectedPill } from '../../components/planning/HarvestPill.tsx';
 import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
 import { CompartmentDetails } from './CompartmentDetails.tsx';
+import { t } from '../../i18n/i18n.ts';
 
 interface CompartmentSheetProps {
   compartmentId: string;
@@ -43,41 +44,38 @@ export function CompartmentSheet({ compartmentId, onClose }: CompartmentSheetPro
     .sort((first, second) => second.plannedYear - first.plannedYear);
 
   return (
-    <Sheet title={`Compartment ${compartment.number}`} onClose={onClose}>
+    <Sheet title={t('compartments:title', { number: compartment.number })} onClose={onClose}>
       <EditingHint recordId={compartmentId} />
       {candidate ? <HarvestPill candidate={candidate} /> : compartment.isProtected && <ProtectedPill />}
       {Boolean(compartment.volumeM3Ha) && doAttributesPredateFelling(compartment, felledAt) && (
-        <InlineMessage
-          tone="amber"
-          message="These figures are from before the final felling. Edit them to keep the plan current."
-        />
+        <InlineMessage tone="amber" message={t('compartments:sheet.outdated')} />
       )}
       <ButtonRow>
         {candidate?.availability === 'ready' && (
-          <AppButton label="Create proposal" icon="file-sign" onPress={() => proposeHarvest([compartment])} />
+          <AppButton label={t('proposals:create')} icon="file-sign" onPress={() => proposeHarvest([compartment])} />
         )}
         <AppButton
-          label="Edit details"
+          label={t('compartments:sheet.editDetails')}
           variant="secondary"
           icon="pencil-outline"
           onPress={() => navigation.navigate('CompartmentEditor', { propertyId, compartmentId })}
         />
       </ButtonRow>
       <CompartmentDetails compartment={compartment} felledAt={felledAt} />
-      <SectionTitle>Actions</SectionTitle>
+      <SectionTitle>{t('actions:title')}</SectionTitle>
       {linkedActions.map((action) => (
         <ActionCard key={action.id} action={action} />
       ))}
-      {linkedActions.length === 0 && <AppText variant="secondary">Nothing is planned here yet.</AppText>}
+      {linkedActions.length === 0 && <AppText variant="secondary">{t('compartments:sheet.noActions')}</AppText>}
       <ButtonRow>
         <AppButton
-          label="Add action"
+          label={t('compartments:sheet.addAction')}
           variant="secondary"
           icon="plus"
           onPress={() => navigation.navigate('ActionEditor', { propertyId, compartmentIds: [compartmentId] })}
         />
         <AppButton
-          label="Reshape or split"
+          label={t('compartments:sheet.reshape')}
           variant="secondary"
           icon="vector-square-edit"
           onPress={() => openMap({ propertyId, mode: 'editBoundary', recordId: compartmentId })}

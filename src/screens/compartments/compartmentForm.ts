@@ -1,43 +1,59 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
+import { getFieldDefinition, listCompartmentFields } from '@latvus/domain/compartments/compartmentFields.ts';
 import type { EnteredAttributes } from '@latvus/domain/compartments/enteredAttributes.ts';
 import { compartmentSchema } from '@latvus/domain/records/compartment.ts';
-import type { UnitSystem } from '@latvus/domain/units/units.ts';
+import type { Quantity, UnitSystem } from '@latvus/domain/units/units.ts';
 
+import { t } from '../../i18n/i18n.ts';
 import { createNumberInputSchema, formatNumberInput } from '../../utils/forms/numberInput.ts';
 
-const plainFieldsSchema = compartmentSchema.pick({
-  number: true,
-  species: true,
-  siteClass: true,
-  isProtected: true,
-  note: true,
-});
+export type FormField = keyof EnteredAttributes;
 
-type CompartmentFormValues = z.input<typeof plainFieldsSchema> &
-  Record<'ageYears' | 'meanHeightM' | 'volumeM3Ha', string>;
+/** A numeric field holds its typed text. */
+export type CompartmentFormValues = Record<FormField, string | number | boolean | null>;
+
+export const FORM_FIELDS = listCompartmentFields('form');
+
+export const QUANTITY_BY_FIELD: Partial<Record<FormField, Quantity>> = Object.fromEntries(
+  FORM_FIELDS.flatMap((field) => {
+    const definition = getFieldDefinition(field);
+    return definition.kind === 'quantity' ? [[field, definition.quantity]] : [];
+  }),
+);
+
+function isNumericField(field: FormField): boolean {
+  return ['age', 'year', 'quantity'].includes(getFieldDefinition(field).kind);
+}
+
+function getInputUnit(field: FormField, unitSystem: UnitSystem): Parameters<typeof formatNumberInput>[1] {
+  const quantity = QUANTITY_BY_FIELD[field];
+  return quantity && { quantity, unitSystem };
+}
+
+function mapFormFields<Value>(getValue: (field: FormField) => Value): Record<FormField, Value> {
+  return Object.fromEntries(FORM_FIELDS.map((field) => [field, getValue(field)])) as Record<FormField, Value>;
+}
 
 export function createCompartmentFormSchema(
   unitSystem: UnitSystem,
 ): z.ZodType<EnteredAttributes, CompartmentFormValues> {
-  const { shape } = compartmentSchema;
-  return plainFieldsSchema.extend({
-    ageYears: createNumberInputSchema('Age', shape.ageYears),
-    meanHeightM: createNumberInputSchema('Mean height', shape.meanHeightM, { quantity: 'length', unitSystem }),
-    volumeM3Ha: createNumberInputSchema('Volume', shape.volumeM3Ha, { quantity: 'volumePerArea', unitSystem }),
+  const shape = mapFormFields((field) => {
+    const valueSchema: z.ZodType = compartmentSchema.shape[field];
+    return isNumericField(field)
+      ? createNumberInputSchema(t(`compartmentRules:fields.${field}`), valueSchema, getInputUnit(field, unitSystem))
+      : valueSchema;
   });
+  return z.object(shape) as z.ZodType<EnteredAttributes, CompartmentFormValues>;
 }
 
-export function createCompartmentFormValues(figures: EnteredAttributes, unitSystem: UnitSystem): CompartmentFormValues {
-  const { number, species, siteClass, isProtected, note } = figures;
-  return {
-    number,
-    species,
-    siteClass,
-    isProtected,
-    note,
-    ageYears: formatNumberInput(figures.ageYears),
-    meanHeightM: formatNumberInput(figures.meanHeightM, { quantity: 'length', unitSystem }),
-    volumeM3Ha: formatNumberInput(figures.volumeM3Ha, { quantity: 'volumePerArea', unitSystem }),
-  };
+export function createCompartmentFormValues(
+  attributes: EnteredAttributes,
+  unitSystem: UnitSystem,
+): CompartmentFormValues {
+  return mapFormFields((field) =>
+    isNumericField(field)
+      ? formatNumberInput(attributes[field] as number | null, getInputUnit(field, unitSystem))
+      : attributes[field],
+  );
 }

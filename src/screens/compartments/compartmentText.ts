@@ -1,28 +1,28 @@
 import { calculateCurrentAge } from '@latvus/domain/compartments/compartmentAttributes.ts';
-import { type Compartment, SPECIES_LABELS } from '@latvus/domain/records/compartment.ts';
-import { formatCount } from '@latvus/domain/units/format.ts';
-import type { Quantity } from '@latvus/domain/units/units.ts';
+import { type Compartment } from '@latvus/domain/records/compartment.ts';
+import type { CompartmentField } from '@latvus/domain/compartments/compartmentFields.ts';
 
 import type { Units } from '../../hooks/useUnits.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
+import { formatCompartmentField } from '../../utils/formatCompartmentField.ts';
 
 type AttributeName = 'species' | 'age' | 'enteredHeight' | 'rasterHeight' | 'volumePerArea';
 
-/** An unknown figure is null. */
+/** An unknown attribute is null. */
 export function formatCompartmentAttributes(
   compartment: Compartment,
   units: Units,
   currentYear: number,
 ): Record<AttributeName, string | null> {
-  const formatKnown = (value: number | null, quantity: Quantity): string | null =>
-    value === null ? null : units.formatQuantity(value, quantity);
-  const ageYears = calculateCurrentAge(compartment, currentYear);
+  const agedCompartment = { ...compartment, ageYears: calculateCurrentAge(compartment, currentYear) };
+  const formatField = (field: CompartmentField): string | null =>
+    formatCompartmentField(agedCompartment, field, units.unitSystem);
   return {
-    species: compartment.species && SPECIES_LABELS[compartment.species],
-    age: ageYears === null ? null : formatCount(ageYears, 'year'),
-    enteredHeight: formatKnown(compartment.meanHeightM, 'length'),
-    rasterHeight: formatKnown(compartment.rasterHeightM, 'length'),
-    volumePerArea: formatKnown(compartment.volumeM3Ha, 'volumePerArea'),
+    species: formatField('species'),
+    age: formatField('ageYears'),
+    enteredHeight: formatField('meanHeightM'),
+    rasterHeight: formatField('rasterHeightM'),
+    volumePerArea: formatField('volumeM3Ha'),
   };
 }
 

@@ -14,6 +14,7 @@ import { useShowCompartment } from '../compartments/useShowCompartment.ts';
 import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
 import { HarvestPill } from '../../components/planning/HarvestPill.tsx';
 import { formatHarvestReasons } from './harvestText.ts';
+import { t } from '../../i18n/i18n.ts';
 
 interface HarvestCardProps {
   candidate: HarvestCandidate;
@@ -36,7 +37,7 @@ export function HarvestCard({ candidate, hasPropertyName, isSelected, onToggle }
   return (
     <ListCard
       title={joinDetails(
-        `Compartment ${compartment.number}`,
+        t('compartments:title', { number: compartment.number }),
         units.formatQuantity(Math.round(totalVolumeM3), 'volume'),
       )}
       subtitle={`${hasPropertyName ? `${propertyName}\n` : ''}${formatCompartmentSummary(compartment, units, currentYear)}`}
@@ -55,7 +56,7 @@ export function HarvestCard({ candidate, hasPropertyName, isSelected, onToggle }
     >
       {isReady && !isSelecting && (
         <AppButton
-          label="Create proposal"
+          label={t('proposals:create')}
           variant="secondary"
           icon="file-sign"
           onPress={() => proposeHarvest([compartment])}

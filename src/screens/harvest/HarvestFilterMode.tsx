@@ -1,8 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { HarvestAvailability } from '@latvus/domain/harvest/harvestCandidates.ts';
 import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
-import { formatNumber } from '@latvus/domain/units/format.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { AppText } from '../../components/AppText.tsx';
@@ -20,11 +18,7 @@ import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
 import { HarvestLayer } from './HarvestLayer.tsx';
 import { formatHarvestRule, formatCompartmentTotals } from './harvestText.ts';
 import { useHarvestCandidates } from './useHarvestCandidates.ts';
-
-const REFUSAL_TEXTS: Record<Exclude<HarvestAvailability, 'ready'>, string> = {
-  protected: 'is protected',
-  fellingOpen: 'already has a final felling',
-};
+import { t } from '../../i18n/i18n.ts';
 
 export function HarvestFilterMode({ propertyId, recordId, onExit }: MapModeProps): ReactElement {
   const units = useUnits();
@@ -38,7 +32,7 @@ export function HarvestFilterMode({ propertyId, recordId, onExit }: MapModeProps
   useCompartmentPress(propertyId, ({ id, number }) => {
     const availability = candidates.find(({ compartment }) => compartment.id === id)?.availability;
     if (availability === 'ready') setSelectedIds(toggleItem(selectedIds, id));
-    else showMessage(`Compartment ${number} ${availability ? REFUSAL_TEXTS[availability] : 'is not harvest-ready'}.`);
+    else showMessage(t(`compartments:harvest.refusals.${availability ?? 'notReady'}`, { number }));
   });
 
   return (
@@ -55,7 +49,7 @@ export function HarvestFilterMode({ propertyId, recordId, onExit }: MapModeProps
         title={
           hasSelection
             ? formatCompartmentNumbers(selectedCompartments.map(({ number }) => number))
-            : `${formatNumber(readyCompartments.length)} harvest-ready`
+            : t('compartments:harvest.readyCount', { count: readyCompartments.length })
         }
         message={
           candidates.length === 0
@@ -65,20 +59,18 @@ export function HarvestFilterMode({ propertyId, recordId, onExit }: MapModeProps
         onClose={() => onExit()}
       >
         {!hasSelection && candidates.length > 0 && (
-          <AppText variant="secondary">
-            Tap amber stands to propose them. Grey ones are protected or already have a felling.
-          </AppText>
+          <AppText variant="secondary">{t('compartments:harvest.instruction')}</AppText>
         )}
         <ButtonRow>
           <AppButton
-            label="Show list"
+            label={t('compartments:harvest.showList')}
             variant="secondary"
             icon="format-list-bulleted"
             onPress={() => navigation.navigate('HarvestList', { propertyId })}
           />
           {hasSelection && (
             <AppButton
-              label="Create proposal"
+              label={t('proposals:create')}
               icon="file-sign"
               onPress={() => proposeHarvest(selectedCompartments).then(() => setSelectedIds([]))}
             />

@@ -3,7 +3,6 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { type HarvestSortKey, sortHarvestCandidates } from '@latvus/domain/harvest/harvestCandidates.ts';
 import { calculateStandingVolumeM3 } from '@latvus/domain/compartments/compartmentAttributes.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
-import { formatCount, formatNumber } from '@latvus/domain/units/format.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { AppText } from '../../components/AppText.tsx';
@@ -22,6 +21,8 @@ import type { PlanListProps } from '../../types/planListProps.ts';
 import { HarvestCard } from './HarvestCard.tsx';
 import { formatHarvestRule, formatCompartmentTotals } from './harvestText.ts';
 import { useHarvestCandidates } from './useHarvestCandidates.ts';
+import { t } from '../../i18n/i18n.ts';
+import { joinDetails } from '../../utils/joinDetails.ts';
 
 export function HarvestList({ propertyId }: PlanListProps): ReactElement {
   const units = useUnits();
@@ -33,8 +34,8 @@ export function HarvestList({ propertyId }: PlanListProps): ReactElement {
   const sortedCandidates = useMemo(() => sortHarvestCandidates(candidates, sortKey), [candidates, sortKey]);
   const protectedCount = candidates.filter(({ availability }) => availability === 'protected').length;
   const sortOptions = createChipOptions({
-    totalVolumeM3: 'By total volume',
-    volumeM3Ha: `By ${units.getUnitLabel('volumePerArea')}`,
+    totalVolumeM3: t('compartments:harvest.sortByTotal'),
+    volumeM3Ha: t('compartments:harvest.sortByUnit', { unit: units.getUnitLabel('volumePerArea') }),
   });
 
   function toggleCompartment(compartment: Compartment): void {
@@ -46,7 +47,7 @@ export function HarvestList({ propertyId }: PlanListProps): ReactElement {
           compartment.id,
         ),
       );
-    else showMessage('A proposal covers one property. Choose stands from the same property.');
+    else showMessage(t('compartments:harvest.sameProperty'));
   }
 
   function renderFooter(): ReactNode {
@@ -54,7 +55,7 @@ export function HarvestList({ propertyId }: PlanListProps): ReactElement {
       return (
         readyCompartments.length > 1 && (
           <AppButton
-            label="Select several"
+            label={t('compartments:harvest.selectSeveral')}
             icon="checkbox-multiple-marked-outline"
             onPress={() => setSelectedIds([])}
           />
@@ -64,20 +65,23 @@ export function HarvestList({ propertyId }: PlanListProps): ReactElement {
     return (
       <>
         <AppText variant="label">
-          {selectedCompartments.length} selected · {formatCompartmentTotals(selectedCompartments, units)}
+          {joinDetails(
+            t('actions:selectedCount', { count: selectedCompartments.length }),
+            formatCompartmentTotals(selectedCompartments, units),
+          )}
         </AppText>
         <ButtonRow>
-          <AppButton label="Cancel" variant="text" onPress={() => setSelectedIds(null)} />
+          <AppButton label={t('common:cancel')} variant="text" onPress={() => setSelectedIds(null)} />
           {propertyId !== undefined && (
             <AppButton
-              label="All"
-              accessibilityLabel="Select all"
+              label={t('common:all')}
+              accessibilityLabel={t('compartments:harvest.selectAll')}
               variant="secondary"
               onPress={() => setSelectedIds(readyCompartments.map(({ id }) => id))}
             />
           )}
           <AppButton
-            label="Create proposal"
+            label={t('proposals:create')}
             isDisabled={selectedCompartments.length === 0}
             onPress={() => proposeHarvest(selectedCompartments).then(() => setSelectedIds(null))}
           />
@@ -96,25 +100,32 @@ export function HarvestList({ propertyId }: PlanListProps): ReactElement {
             <>
               <FigureGrid>
                 <FigureTile
-                  caption="Harvest-ready"
-                  value={formatCount(readyCompartments.length, 'stand')}
-                  detail={protectedCount > 0 ? `${formatNumber(protectedCount)} more protected` : undefined}
+                  caption={t('compartments:harvest.ready')}
+                  value={t('compartments:harvest.standCount', { count: readyCompartments.length })}
+                  detail={
+                    protectedCount > 0 ? t('compartments:harvest.protectedCount', { count: protectedCount }) : undefined
+                  }
                 />
                 <FigureTile
-                  caption="Ready volume"
+                  caption={t('compartments:harvest.readyVolume')}
                   tone="amber"
                   value={units.formatQuantity(Math.round(calculateStandingVolumeM3(readyCompartments)), 'volume')}
                 />
               </FigureGrid>
-              <FilterChips label="Sort order" options={sortOptions} value={sortKey} onChange={setSortKey} />
+              <FilterChips
+                label={t('compartments:harvest.sortOrder')}
+                options={sortOptions}
+                value={sortKey}
+                onChange={setSortKey}
+              />
             </>
           )
         }
         emptyState={
           <EmptyState
             icon="pine-tree"
-            title="No harvest-ready stands"
-            message={`${formatHarvestRule(units)} Enter or import the compartments’ figures to find them.`}
+            title={t('compartments:harvest.emptyTitle')}
+            message={t('compartments:harvest.emptyMessage', { rule: formatHarvestRule(units) })}
           />
         }
         renderItem={({ item }) => (

@@ -10,25 +10,29 @@ import type { Compartment } from '@latvus/domain/records/compartment.ts';
 
 import type { Units } from '../../hooks/useUnits.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
+import { t } from '../../i18n/i18n.ts';
 
 export function formatHarvestRule({ formatQuantity }: Units): string {
-  return (
-    `A stand is ready at ${formatQuantity(MIN_HARVEST_VOLUME_M3_HA, 'volumePerArea')} when it is also ` +
-    `${formatQuantity(MIN_HARVEST_HEIGHT_M, 'length')} tall or ${MIN_HARVEST_AGE_YEARS.pine} years old ` +
-    `(${MIN_HARVEST_AGE_YEARS.birch} for birch and other species).`
-  );
+  return t('compartments:harvest.rule', {
+    volume: formatQuantity(MIN_HARVEST_VOLUME_M3_HA, 'volumePerArea'),
+    height: formatQuantity(MIN_HARVEST_HEIGHT_M, 'length'),
+    coniferAge: MIN_HARVEST_AGE_YEARS.pine,
+    otherAge: MIN_HARVEST_AGE_YEARS.birch,
+  });
 }
 
 export function formatHarvestReasons(
   { qualifyingAge, qualifyingHeight }: HarvestCandidate,
   { formatQuantity }: Units,
 ): string[] {
-  const reasons = qualifyingAge ? [`Age ${qualifyingAge.ageYears} ≥ ${qualifyingAge.minimumAgeYears}`] : [];
+  const reasons = qualifyingAge ? [t('compartments:harvest.reasons.age', qualifyingAge)] : [];
   if (!qualifyingHeight) return reasons;
-  const label = qualifyingHeight.source === 'raster' ? 'Scan height' : 'Height';
   return [
     ...reasons,
-    `${label} ${formatQuantity(qualifyingHeight.heightM, 'length')} ≥ ${formatQuantity(MIN_HARVEST_HEIGHT_M, 'length')}`,
+    t(`compartments:harvest.reasons.${qualifyingHeight.source}`, {
+      height: formatQuantity(qualifyingHeight.heightM, 'length'),
+      minimum: formatQuantity(MIN_HARVEST_HEIGHT_M, 'length'),
+    }),
   ];
 }
 

@@ -11,6 +11,7 @@ import { useAppDispatch } from '../../store/core/hooks.ts';
 import { deleteDraftProposal } from '../../store/planning/proposalThunks.ts';
 import { spacing } from '../../theme/theme.ts';
 import type { DraftInputs } from './useDraftInputs.ts';
+import { t } from '../../i18n/i18n.ts';
 
 export function DraftControls({ proposal, inputs }: { proposal: Proposal; inputs: DraftInputs }): ReactElement {
   const { id: proposalId, propertyId } = proposal;
@@ -20,11 +21,11 @@ export function DraftControls({ proposal, inputs }: { proposal: Proposal; inputs
 
   async function deleteDraft(): Promise<void> {
     const choice = await requestChoice({
-      title: 'Delete this draft?',
-      message: 'Deleting its proposed actions too frees their stands on the harvest-ready list.',
+      title: t('proposals:draft.deleteTitle'),
+      message: t('proposals:draft.deleteMessage'),
       choices: [
-        { value: 'withActions', label: 'Delete draft and actions', isDestructive: true },
-        { value: 'draftOnly', label: 'Delete only the draft', isDestructive: true },
+        { value: 'withActions', label: t('proposals:draft.deleteWithActions'), isDestructive: true },
+        { value: 'draftOnly', label: t('proposals:draft.deleteOnly'), isDestructive: true },
       ],
     });
     if (choice === null) return;
@@ -35,20 +36,25 @@ export function DraftControls({ proposal, inputs }: { proposal: Proposal; inputs
   return (
     <View style={styles.controls}>
       <AppButton
-        label="Add actions"
+        label={t('proposals:draft.addActions')}
         variant="secondary"
         icon="plus"
         onPress={() => navigation.navigate('ProposalActions', { propertyId, proposalId })}
       />
       <LabeledInput
-        label="Terms"
-        hint="Printed on the proposal, such as payment and how long the offer stands."
+        label={t('proposals:draft.terms')}
+        hint={t('proposals:draft.termsHint')}
         multiline
         value={inputs.note}
         onChangeText={inputs.setNote}
         onBlur={inputs.handleBlur}
       />
-      <AppButton label="Delete draft" variant="destructive" icon="delete-outline" onPress={deleteDraft} />
+      <AppButton
+        label={t('proposals:draft.delete')}
+        variant="destructive"
+        icon="delete-outline"
+        onPress={deleteDraft}
+      />
     </View>
   );
 }

@@ -15,6 +15,7 @@ import { createProposal, updateProposal } from '../../store/planning/proposalThu
 import { joinDetails } from '../../utils/joinDetails.ts';
 import { toggleItem } from '../../utils/toggleItem.ts';
 import { ActionCard } from '../../components/planning/ActionCard.tsx';
+import { t } from '../../i18n/i18n.ts';
 
 /** Chooses the actions of a new proposal or, with `proposalId`, those to add to a draft. */
 export function ProposalActionsScreen({ route, navigation }: ScreenProps<'ProposalActions'>): ReactElement {
@@ -44,11 +45,11 @@ export function ProposalActionsScreen({ route, navigation }: ScreenProps<'Propos
       footer={
         <>
           <DetailRow
-            label={`${selectedActions.length} selected`}
+            label={t('actions:selectedCount', { count: selectedActions.length })}
             value={joinDetails(formatQuantity(totalVolumeM3, 'volume'), formatMoney(totalValue))}
           />
           <AppButton
-            label={proposalId ? 'Add to proposal' : 'Create proposal'}
+            label={proposalId ? t('proposals:picker.add') : t('proposals:create')}
             isDisabled={selectedActions.length === 0}
             onPress={saveSelection}
           />
@@ -60,7 +61,7 @@ export function ProposalActionsScreen({ route, navigation }: ScreenProps<'Propos
         keyExtractor={({ id }) => id}
         header={
           <AppButton
-            label="New action"
+            label={t('actions:list.create')}
             variant="secondary"
             icon="plus"
             onPress={() => navigation.navigate('ActionEditor', { propertyId, isForProposal: true })}
@@ -69,8 +70,8 @@ export function ProposalActionsScreen({ route, navigation }: ScreenProps<'Propos
         emptyState={
           <EmptyState
             icon="axe"
-            title="No actions to choose from"
-            message="Open actions that are in no proposal yet appear here. Start with New action."
+            title={t('proposals:picker.emptyTitle')}
+            message={t('proposals:picker.emptyMessage')}
           />
         }
         renderItem={({ item }) => (

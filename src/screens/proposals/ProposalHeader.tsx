@@ -14,6 +14,7 @@ import { RejectionOptions } from './RejectionOptions.tsx';
 import { StatusButtons } from './StatusButtons.tsx';
 import type { DraftInputs } from './useDraftInputs.ts';
 import { useProposalStatus } from './useProposalStatus.ts';
+import { t } from '../../i18n/i18n.ts';
 
 export function ProposalHeader({ proposal, inputs }: { proposal: Proposal; inputs: DraftInputs }): ReactElement {
   const { lines } = inputs;
@@ -33,12 +34,10 @@ export function ProposalHeader({ proposal, inputs }: { proposal: Proposal; input
         <InlineMessage key={warning} tone="amber" message={warning} />
       ))}
       {proposal.status === 'rejected' && <RejectionOptions proposal={proposal} />}
-      {isDraft && lines.length === 0 && (
-        <InlineMessage tone="information" message="This draft is empty. Add actions to it below." />
-      )}
+      {isDraft && lines.length === 0 && <InlineMessage tone="information" message={t('proposals:draft.empty')} />}
       {isDraft && lines.length > 1 && (
         <LabeledInput
-          label={`Same price for all ${lines.length} actions`}
+          label={t('proposals:samePrice', { actionCount: lines.length })}
           unit={`${currency} ${getUnitLabel('pricePerVolume')}`}
           inputMode="decimal"
           value={lines.every(({ priceText }) => priceText === lines[0].priceText) ? lines[0].priceText : ''}

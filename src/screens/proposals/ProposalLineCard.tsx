@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
 import { calculateActionValue } from '@latvus/domain/proposals/totals.ts';
-import { ACTION_STATUS_LABELS, ACTION_TYPE_LABELS } from '@latvus/domain/records/action.ts';
 import type { Proposal } from '@latvus/domain/records/proposal.ts';
 import { formatMoney } from '@latvus/domain/units/format.ts';
 
@@ -25,6 +24,7 @@ import { spacing } from '../../theme/theme.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 import { ACTION_STATUS_TONES, ACTION_TYPE_ICONS } from '../../components/planning/actionAppearance.ts';
 import type { DraftInputs, EditableLine } from './useDraftInputs.ts';
+import { t } from '../../i18n/i18n.ts';
 
 interface ProposalLineCardProps {
   proposal: Proposal;
@@ -53,14 +53,14 @@ export function ProposalLineCard({ proposal, line, inputs }: ProposalLineCardPro
       updateProposal(proposal.id, ({ actionIds }) => ({ actionIds: actionIds.filter((id) => id !== actionId) })),
     );
     const restoreLine = updateProposal(proposal.id, ({ actionIds }) => ({ actionIds: [...actionIds, actionId] }));
-    showMessage('Removed. The action stays in the plan.', { label: 'Undo', onPress: () => dispatch(restoreLine) });
+    showMessage(t('proposals:line.removed'), { label: t('common:undo'), onPress: () => dispatch(restoreLine) });
   }
 
   return (
     <ListCard
       title={formatCompartmentNumbers(line.compartmentNumbers)}
       subtitle={joinDetails(
-        ACTION_TYPE_LABELS[line.type],
+        t(`records:actionTypes.${line.type}`),
         String(line.plannedYear),
         units.formatQuantity(line.volumeM3, 'volume'),
       )}
@@ -68,11 +68,14 @@ export function ProposalLineCard({ proposal, line, inputs }: ProposalLineCardPro
       tone={tone}
       pills={
         !(isDraft && status === 'proposed') && (
-          <StatusPill label={status ? ACTION_STATUS_LABELS[status] : 'Action deleted'} tone={tone} />
+          <StatusPill
+            label={status ? t(`records:actionStatuses.${status}`) : t('proposals:line.actionDeleted')}
+            tone={tone}
+          />
         )
       }
       onPress={status && openAction}
-      trailing={isDraft && <IconButton icon="close" label="Remove from proposal" onPress={removeLine} />}
+      trailing={isDraft && <IconButton icon="close" label={t('proposals:line.remove')} onPress={removeLine} />}
       testID="proposal-line"
     >
       {isDraft ? (
@@ -80,7 +83,7 @@ export function ProposalLineCard({ proposal, line, inputs }: ProposalLineCardPro
           <LabeledInput
             // A recycled row must not pass its focus on to another action's price.
             key={actionId}
-            label={`Price ${units.getUnitLabel('pricePerVolume')}`}
+            label={t('actions:priceWithUnit', { unit: units.getUnitLabel('pricePerVolume') })}
             unit={currency}
             inputMode="decimal"
             value={line.priceText}
@@ -89,7 +92,7 @@ export function ProposalLineCard({ proposal, line, inputs }: ProposalLineCardPro
             onBlur={inputs.handleBlur}
           />
           <View accessible style={styles.value}>
-            <AppText variant="label">Value</AppText>
+            <AppText variant="label">{t('actions:value')}</AppText>
             <AppText variant="heading">{value}</AppText>
           </View>
         </FieldRow>

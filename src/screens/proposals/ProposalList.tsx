@@ -1,19 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 
-import {
-  type Proposal,
-  PROPOSAL_STATUS_LABELS,
-  PROPOSAL_STATUSES,
-  type ProposalStatus,
-} from '@latvus/domain/records/proposal.ts';
+import { type Proposal, PROPOSAL_STATUSES, type ProposalStatus } from '@latvus/domain/records/proposal.ts';
 import { formatCount } from '@latvus/domain/units/format.ts';
 
-import { AppButton } from '../../components/AppButton.tsx';
-import { CardList } from '../../components/CardList.tsx';
-import { EmptyState } from '../../components/EmptyState.tsx';
 import { FigureGrid, FigureTile } from '../../components/FigureTile.tsx';
-import { createChipOptions, FilterChips } from '../../components/FilterChips.tsx';
-import { Screen } from '../../components/Screen.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
@@ -22,14 +12,19 @@ import { selectProposals } from '../../store/planning/planSelectors.ts';
 import type { PlanListProps } from '../../types/planListProps.ts';
 import { PROPOSAL_APPEARANCE } from '../../components/planning/proposalAppearance.ts';
 import { ProposalCard } from '../../components/planning/ProposalCard.tsx';
+import { PlanList } from '../../components/planning/PlanList.tsx';
+import { t } from '../../i18n/i18n.ts';
 
-const STATUS_OPTIONS = createChipOptions({ all: 'All', ...PROPOSAL_STATUS_LABELS });
-
-function compareProposals(first: Proposal, second: Proposal): number {
-  return (
-    PROPOSAL_STATUSES.indexOf(first.status) - PROPOSAL_STATUSES.indexOf(second.status) ||
-    Date.parse(second.createdAt) - Date.parse(first.createdAt)
+function sortProposals(proposals: Proposal[]): Proposal[] {
+  return proposals.sort(
+    (first, second) =>
+      PROPOSAL_STATUSES.indexOf(first.status) - PROPOSAL_STATUSES.indexOf(second.status) ||
+      Date.parse(second.createdAt) - Date.parse(first.createdAt),
   );
+}
+
+function renderProposalCard(proposal: Proposal): ReactElement {
+  return <ProposalCard proposal={proposal} />;
 }
 
 interface StatusTileProps {
@@ -57,45 +52,30 @@ function StatusTile({ caption, status, proposals }: StatusTileProps): ReactEleme
 
 export function ProposalList({ propertyId }: PlanListProps): ReactElement {
   const navigation = useAppNavigation();
-  const [status, setStatus] = useState<ProposalStatus | 'all'>('all');
   const proposals = useAppSelector((state) => selectProposals(state, propertyId));
   return (
-    <Screen
-      isScrollable={false}
-      footer={
-        propertyId && (
-          <AppButton
-            label="New proposal"
-            icon="plus"
-            onPress={() => navigation.navigate('ProposalActions', { propertyId })}
-          />
-        )
-      }
-    >
-      <CardList
-        data={proposals.filter((proposal) => status === 'all' || proposal.status === status).sort(compareProposals)}
-        keyExtractor={({ id }) => id}
-        header={
-          proposals.length > 0 && (
-            <>
-              <FigureGrid>
-                <StatusTile caption="Awaiting reply" status="sent" proposals={proposals} />
-                <StatusTile caption="Accepted" status="accepted" proposals={proposals} />
-              </FigureGrid>
-              <FilterChips label="Proposal status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
-            </>
-          )
-        }
-        emptyState={
-          <EmptyState
-            icon="file-sign"
-            title={proposals.length > 0 ? `No ${status} proposals` : 'No proposals yet'}
-            message="Create one from a harvest-ready stand, or from a property’s actions."
-          />
-        }
-        renderItem={({ item }) => <ProposalCard proposal={item} />}
-      />
-    </Screen>
+    <PlanList
+      namespace="proposals"
+      icon="file-sign"
+      records={proposals}
+      statusOptions={PROPOSAL_STATUSES.map((value) => ({
+        value,
+        label: t(`records:proposalStatuses.${value}`),
+        emptyTitle: t(`proposals:list.noMatches.${value}`),
+      }))}
+      createRows={sortProposals}
+      renderCard={renderProposalCard}
+      renderHeader={(statusFilter) => (
+        <>
+          <FigureGrid>
+            <StatusTile caption={t('proposals:list.awaitingReply')} status="sent" proposals={proposals} />
+            <StatusTile caption={t('records:proposalStatuses.accepted')} status="accepted" proposals={proposals} />
+          </FigureGrid>
+          {statusFilter}
+        </>
+      )}
+      onCreate={propertyId ? () => navigation.navigate('ProposalActions', { propertyId }) : undefined}
+    />
   );
 }
 

@@ -19,6 +19,7 @@ import { ProposalHeader } from './ProposalHeader.tsx';
 import { ProposalLineCard } from './ProposalLineCard.tsx';
 import { SentDetails } from './SentDetails.tsx';
 import { useDraftInputs } from './useDraftInputs.ts';
+import { t } from '../../i18n/i18n.ts';
 
 function ProposalDetails({ proposal }: { proposal: Proposal }): ReactElement {
   const dispatch = useAppDispatch();
@@ -32,8 +33,8 @@ function ProposalDetails({ proposal }: { proposal: Proposal }): ReactElement {
     await dispatch(shareProposal(proposal.id));
     // The share sheet does not report whether anything was sent, so the status is left to the user.
     if (isDraft)
-      showMessage('This proposal is still a draft.', {
-        label: 'Mark as sent',
+      showMessage(t('proposals:draft.stillDraft'), {
+        label: t('proposals:status.markSent'),
         onPress: () => dispatch(advanceProposal(proposal.id, 'sent')),
       });
   }
@@ -43,7 +44,12 @@ function ProposalDetails({ proposal }: { proposal: Proposal }): ReactElement {
       isScrollable={false}
       footer={
         <DocumentLanguageRow propertyId={proposal.propertyId}>
-          <AppButton label="Share PDF" icon="share-variant" isDisabled={inputs.lines.length === 0} onPress={sharePdf} />
+          <AppButton
+            label={t('proposals:sharePdf')}
+            icon="share-variant"
+            isDisabled={inputs.lines.length === 0}
+            onPress={sharePdf}
+          />
         </DocumentLanguageRow>
       }
     >

@@ -14,6 +14,7 @@ import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectProposalParties } from '../../store/planning/planSelectors.ts';
 import { formatDate } from '../../utils/formatDate.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
+import { t } from '../../i18n/i18n.ts';
 
 export function ProposalSummary({ proposal }: { proposal: Proposal }): ReactElement {
   const { formatQuantity } = useUnits();
@@ -26,14 +27,18 @@ export function ProposalSummary({ proposal }: { proposal: Proposal }): ReactElem
         <AppText variant="secondary">
           {joinDetails(
             ownerName,
-            `No. ${formatProposalReference(proposal)}`,
+            t('proposals:reference', { reference: formatProposalReference(proposal) }),
             formatDate(proposal.sentAt ?? proposal.createdAt),
           )}
         </AppText>
       </View>
       <FigureGrid>
-        <FigureTile caption="Total volume" value={formatQuantity(proposal.totalVolumeM3, 'volume')} />
-        <FigureTile caption="Total value" value={formatMoney(proposal.totalValue, currency)} tone="amber" />
+        <FigureTile caption={t('proposals:totalVolume')} value={formatQuantity(proposal.totalVolumeM3, 'volume')} />
+        <FigureTile
+          caption={t('proposals:totalValue')}
+          value={formatMoney(proposal.totalValue, currency)}
+          tone="amber"
+        />
       </FigureGrid>
     </>
   );

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import type { Proposal } from '@latvus/domain/records/proposal.ts';
-import { formatCount } from '@latvus/domain/units/format.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { AppText } from '../../components/AppText.tsx';
@@ -11,6 +10,7 @@ import { saveActions } from '../../store/planning/actionThunks.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectUnreservedActions } from '../../store/planning/planSelectors.ts';
 import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
+import { t } from '../../i18n/i18n.ts';
 
 /** Shown while the rejected `proposal` has open actions that no other proposal has taken. */
 export function RejectionOptions({ proposal }: { proposal: Proposal }): ReactElement | null {
@@ -23,10 +23,10 @@ export function RejectionOptions({ proposal }: { proposal: Proposal }): ReactEle
 
   async function cancelActions(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: `Cancel ${formatCount(actions.length, 'action')}?`,
-      message: 'Stands that meet the harvest rule can then be proposed again.',
-      confirmLabel: 'Cancel the actions',
-      cancelLabel: 'Keep them',
+      title: t('proposals:rejection.cancelTitle', { count: actions.length }),
+      message: t('proposals:rejection.cancelMessage'),
+      confirmLabel: t('proposals:rejection.cancel'),
+      cancelLabel: t('proposals:rejection.keep'),
       isDestructive: true,
     });
     if (isConfirmed) await dispatch(saveActions(actions.map((action) => ({ ...action, status: 'cancelled' }))));
@@ -34,14 +34,14 @@ export function RejectionOptions({ proposal }: { proposal: Proposal }): ReactEle
 
   return (
     <Card tone="error">
-      <AppText>{formatCount(actions.length, 'action is', 'actions are')} still open.</AppText>
+      <AppText>{t('proposals:rejection.openCount', { count: actions.length })}</AppText>
       <AppButton
-        label="Copy to a new draft"
+        label={t('proposals:rejection.copy')}
         variant="secondary"
         icon="content-copy"
         onPress={() => proposeActions(actions, proposal.note)}
       />
-      <AppButton label="Cancel the actions" variant="destructive" icon="cancel" onPress={cancelActions} />
+      <AppButton label={t('proposals:rejection.cancel')} variant="destructive" icon="cancel" onPress={cancelActions} />
     </Card>
   );
 }

@@ -18,6 +18,7 @@ import { advanceProposal } from '../../store/planning/proposalThunks.ts';
 import { selectRecord } from '../../store/records/recordSelectors.ts';
 import { ProposalSummary } from './ProposalSummary.tsx';
 import { SignatureInput } from './SignatureInput.tsx';
+import { t } from '../../i18n/i18n.ts';
 
 function SignatureForm({ proposal, onClose }: { proposal: Proposal; onClose: () => void }): ReactElement {
   const dispatch = useAppDispatch();
@@ -34,24 +35,24 @@ function SignatureForm({ proposal, onClose }: { proposal: Proposal; onClose: () 
   }
 
   return (
-    <Screen footer={<SubmitButton form={form} label="Accept proposal" onSubmit={acceptProposal} />}>
+    <Screen footer={<SubmitButton form={form} label={t('proposals:signature.accept')} onSubmit={acceptProposal} />}>
       <ProposalSummary proposal={proposal} />
       {proposal.note ? <InlineMessage tone="information" icon="text-box-outline" message={proposal.note} /> : null}
       <FieldFrame
-        label="Sign with a finger"
-        hint="By signing, I accept this proposal."
+        label={t('proposals:signature.label')}
+        hint={t('proposals:signature.hint')}
         errorMessage={fieldState.error?.message}
       >
         <SignatureInput path={path} onDraw={(commands) => setPath(form.getValues('path') + commands)} />
       </FieldFrame>
       <AppButton
-        label="Clear signature"
+        label={t('proposals:signature.clear')}
         variant="secondary"
         icon="eraser"
         isDisabled={path === ''}
         onPress={() => setPath('')}
       />
-      <TextField control={form.control} name="signerName" label="Name" autoCapitalize="words" />
+      <TextField control={form.control} name="signerName" label={t('common:name')} autoCapitalize="words" />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isStatusAdvance } from '@latvus/domain/proposals/proposalTransitions.ts';
-import { PROPOSAL_STATUS_LABELS, PROPOSAL_STATUSES, type ProposalStatus } from '@latvus/domain/records/proposal.ts';
+import { PROPOSAL_STATUSES, type ProposalStatus } from '@latvus/domain/records/proposal.ts';
 
 import { AppText } from '../../components/AppText.tsx';
 import { Icon } from '../../components/Icon.tsx';
@@ -10,6 +10,7 @@ import { Touchable } from '../../components/Touchable.tsx';
 import { usePressHandler } from '../../hooks/usePressHandler.ts';
 import { colors, radii, sizes, spacing, tones } from '../../theme/theme.ts';
 import { PROPOSAL_APPEARANCE } from '../../components/planning/proposalAppearance.ts';
+import { t } from '../../i18n/i18n.ts';
 
 interface StatusButtonsProps {
   currentStatus: ProposalStatus;
@@ -25,7 +26,7 @@ function StatusButton({
   const isReachable = status !== 'draft' && isStatusAdvance({ status: currentStatus }, { status });
   const { handlePress } = usePressHandler(() => isReachable && onChange(status));
   const { tone, icon } = PROPOSAL_APPEARANCE[status];
-  const label = PROPOSAL_STATUS_LABELS[status];
+  const label = t(`records:proposalStatuses.${status}`);
   const color = isCurrent ? colors.textInverse : colors.text;
   return (
     <Touchable

@@ -6,18 +6,28 @@ import { colors, contentColumn, spacing } from '../../theme/theme.ts';
 import { ActionList } from '../actions/ActionList.tsx';
 import { HarvestList } from '../harvest/HarvestList.tsx';
 import { ProposalList } from '../proposals/ProposalList.tsx';
+import { t } from '../../i18n/i18n.ts';
 
 const SECTION_LISTS = { harvest: HarvestList, actions: ActionList, proposals: ProposalList };
-const SECTION_OPTIONS = createChipOptions({ harvest: 'Harvest-ready', actions: 'Actions', proposals: 'Proposals' });
 
 export function WorkScreen(): ReactElement {
   const [section, setSection] = useState<keyof typeof SECTION_LISTS>('harvest');
   const SectionList = SECTION_LISTS[section];
+  const sectionOptions = createChipOptions({
+    harvest: t('compartments:harvest.ready'),
+    actions: t('actions:title'),
+    proposals: t('proposals:title'),
+  });
   return (
     <>
       <View style={styles.sectionBar}>
         <View style={styles.sections}>
-          <FilterChips label="Work section" options={SECTION_OPTIONS} value={section} onChange={setSection} />
+          <FilterChips
+            label={t('actions:workSection')}
+            options={sectionOptions}
+            value={section}
+            onChange={setSection}
+          />
         </View>
       </View>
       <SectionList />

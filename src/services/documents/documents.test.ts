@@ -6,7 +6,7 @@ import {
   createDamage,
   createGridSquare,
   createProposal,
-  createStand,
+  createCompartment,
 } from '@latvus/domain/proposals/test/planRecords.ts';
 
 import { renderDamageReport } from './damageReport.ts';
@@ -38,7 +38,7 @@ function extractText(page) {
 
 describe('the proposal document', () => {
   it('shows each line and the totals', () => {
-    const stand = createStand({ number: '12' });
+    const stand = createCompartment({ number: '12' });
     const actions = [
       createAction({ compartmentIds: [stand.id], volumeM3: 100, pricePerM3: 50 }),
       createAction({ type: 'thinning', volumeM3: 200, pricePerM3: 40 }),
@@ -52,7 +52,7 @@ describe('the proposal document', () => {
 
   it('numbers all of 60 compartments on the map', () => {
     const stands = Array.from({ length: 60 }, (_, index) =>
-      createStand({ number: String(index + 1), geometry: createGridSquare(index) }),
+      createCompartment({ number: String(index + 1), geometry: createGridSquare(index) }),
     );
     const page = renderProposal(
       createContext(stands),
@@ -62,7 +62,7 @@ describe('the proposal document', () => {
   });
 
   it('flags overlapping, repeated and protected compartments', () => {
-    const stands = [createStand({ isProtected: true }), createStand({ number: '2' })];
+    const stands = [createCompartment({ isProtected: true }), createCompartment({ number: '2' })];
     const compartmentIds = [stands[0].id];
     const text = extractText(
       renderProposal(createContext(stands), [createAction({ compartmentIds }), createAction({ compartmentIds })]),
@@ -75,14 +75,16 @@ describe('the proposal document', () => {
 
 describe('the damage report', () => {
   it('lists compartments in number order, each with its own figures', () => {
-    const stands = ['10', '2'].map((number, column) => createStand({ number, geometry: createGridSquare(column) }));
+    const stands = ['10', '2'].map((number, column) =>
+      createCompartment({ number, geometry: createGridSquare(column) }),
+    );
     const records = [createDamage({ geometry: createGridSquare(0.25), damagedVolumeM3: 100 })];
     const page = renderDamageReport({ ...createContext(stands), records, photoUris: new Map() });
     expect(extractText(page)).toContain('2 Storm 0.25 25 10 Storm 0.75 75 Total 1.00 100');
   });
 
   it('shows totals, the position and the photos of a single point', () => {
-    const stand = createStand({ number: '7' });
+    const stand = createCompartment({ number: '7' });
     const records = [
       createDamage({
         compartmentId: stand.id,
@@ -103,7 +105,7 @@ describe('the damage report', () => {
 });
 
 it('keeps markup in names and notes as text', () => {
-  const stand = createStand({ number: MARKUP_TEXT });
+  const stand = createCompartment({ number: MARKUP_TEXT });
   const context = createContext([stand], MARKUP_TEXT);
   const pages = [
     renderProposal(context, [createAction({ compartmentIds: [stand.id] })], {

@@ -47,7 +47,7 @@ export function saveActions(actions: readonly Action[], otherEdits: readonly Rec
   };
 }
 
-/** Saves the done `action` together with the new figures of its compartments. */
+/** Saves the done `action` together with the new attributes of its compartments. */
 export function completeAction(action: Action): AppThunk {
   return (dispatch, getState) => {
     const compartments = selectCompartmentsByIds(getState(), action.compartmentIds);

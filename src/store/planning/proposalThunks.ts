@@ -14,6 +14,7 @@ import { selectPlanLookup, selectProposalParties } from './planSelectors.ts';
 import { selectRecord } from '../records/recordSelectors.ts';
 import { saveRecords } from '../records/recordThunks.ts';
 import type { AppThunk, RootState } from '../core/storeTypes.ts';
+import { t } from '../../i18n/i18n.ts';
 
 /** A proposal and all its actions must fit in one change group. */
 const MAX_ACTION_COUNT = MAX_PUSH_CHANGE_COUNT - 1;
@@ -22,7 +23,7 @@ const MAX_ACTION_COUNT = MAX_PUSH_CHANGE_COUNT - 1;
 export function createProposal(actions: readonly Action[], note = ''): AppThunk<Promise<Proposal>> {
   return async (dispatch, getState, { services, clock }) => {
     if (actions.length > MAX_ACTION_COUNT) {
-      throw new RuleError('tooManyActions', `Choose at most ${MAX_ACTION_COUNT} stands or actions for one proposal.`);
+      throw new RuleError('tooManyActions', t('proposals:tooManyActions', { maximum: MAX_ACTION_COUNT }));
     }
     const createdAt = clock.now().toISOString();
     const proposal = createRecord('proposal', {
@@ -61,7 +62,7 @@ export function updateProposal(
 ): AppThunk {
   return async (dispatch, getState) => {
     const proposal = selectRecord(getState(), 'proposal', proposalId);
-    if (!proposal) throw new RuleError('proposalDeleted', 'This proposal was deleted.');
+    if (!proposal) throw new RuleError('proposalDeleted', t('proposals:deleted'));
     await dispatch(saveRecords([{ entity: 'proposal', record: { ...proposal, ...getChanges(proposal, getState()) } }]));
   };
 }

@@ -15,13 +15,13 @@ export function createGridSquare(column = 0, row = 0) {
 }
 
 /** A harvest-ready hectare of spruce. */
-export function createStand(fields: Partial<Compartment> = {}) {
-  const figures = { number: '1', areaHa: 1, areaM2: 10_000, species: 'spruce', ageYears: 70, volumeM3Ha: 200 };
+export function createCompartment(fields: Partial<Compartment> = {}) {
+  const attributes = { number: '1', areaHa: 1, areaM2: 10_000, species: 'spruce', ageYears: 70, volumeM3Ha: 200 };
   return parseRecord('compartment', {
     ...commonFields,
     id: crypto.randomUUID(),
     geometry: createGridSquare(),
-    ...figures,
+    ...attributes,
     ...fields,
   });
 }
