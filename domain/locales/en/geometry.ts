@@ -1,1 +1,24 @@
-export default {} as const;
+export default {
+  problems: {
+    tooFewVertices: 'A boundary needs at least 3 points.',
+    tooManyVertices: 'A boundary can have at most {{maximum, number}} points.',
+    extentTooLarge: 'A boundary cannot cross the 180th meridian or span more than half the globe.',
+    selfIntersection: 'The boundary crosses itself.',
+    invalidNesting: 'A hole lies outside the boundary, or one part lies inside another.',
+    areaTooSmall: 'The area must be at least 0.01 ha.',
+  },
+  invalidCoordinates: 'Coordinates must be WGS84 longitude and latitude.',
+  notPolygon: 'The boundary must be a polygon.',
+  notLocation: 'The location must be a point, a track or an area.',
+  clippingFailed: 'These boundaries could not be combined. Move one of their common points slightly and try again.',
+  notAdjacent: 'Only compartments that share a boundary can be merged.',
+  incompleteSplit: 'The split line must cross the compartment fully.',
+  splitLineIntersection: 'The split line crosses itself.',
+  partTooSmall: 'Each part must be at least 0.01 ha.',
+  fullyCovered: 'Other compartments already cover this area. To divide one, use Edit boundary and Split.',
+  tooManyCompartments: 'A property can have at most {{maximum, number}} compartments.',
+  overlap_one: 'The boundary overlaps compartment {{numbers}} by more than 1%.',
+  overlap_other: 'The boundary overlaps compartments {{numbers}} by more than 1%.',
+  manyOverlaps: 'The boundary overlaps {{overlapCount, number}} compartments by more than 1%.',
+  neighbourProblem: 'Compartment {{number}}: {{problem}}',
+} as const;

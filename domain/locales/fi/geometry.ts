@@ -1,1 +1,24 @@
-export default {} as const;
+export default {
+  problems: {
+    tooFewVertices: 'Rajassa on oltava vähintään 3 pistettä.',
+    tooManyVertices: 'Rajassa voi olla enintään {{maximum, number}} pistettä.',
+    extentTooLarge: 'Raja ei voi ylittää 180. pituuspiiriä eikä ulottua yli puolen maapallon.',
+    selfIntersection: 'Raja leikkaa itsensä.',
+    invalidNesting: 'Aukko on rajan ulkopuolella, tai yksi osa on toisen sisällä.',
+    areaTooSmall: 'Pinta-alan on oltava vähintään 0,01 ha.',
+  },
+  invalidCoordinates: 'Koordinaattien on oltava WGS84-pituus- ja leveysasteita.',
+  notPolygon: 'Rajan on oltava monikulmio.',
+  notLocation: 'Sijainnin on oltava piste, jälki tai alue.',
+  clippingFailed: 'Näitä rajoja ei voitu yhdistää. Siirrä hieman jotakin niiden yhteistä pistettä ja yritä uudelleen.',
+  notAdjacent: 'Vain kuviot, joilla on yhteinen raja, voi yhdistää.',
+  incompleteSplit: 'Jakoviivan on kuljettava koko kuvion poikki.',
+  splitLineIntersection: 'Jakoviiva leikkaa itsensä.',
+  partTooSmall: 'Jokaisen osan on oltava vähintään 0,01 ha.',
+  fullyCovered: 'Muut kuviot peittävät jo tämän alueen. Jaa kuvio valitsemalla Muokkaa rajaa ja Jaa.',
+  tooManyCompartments: 'Tilalla voi olla enintään {{maximum, number}} kuviota.',
+  overlap_one: 'Raja menee yli 1 % päällekkäin kuvion {{numbers}} kanssa.',
+  overlap_other: 'Raja menee yli 1 % päällekkäin kuvioiden {{numbers}} kanssa.',
+  manyOverlaps: 'Raja menee yli 1 % päällekkäin {{overlapCount, number}} kuvion kanssa.',
+  neighbourProblem: 'Kuvio {{number}}: {{problem}}',
+} as const;

@@ -1,1 +1,24 @@
-export default {} as const;
+export default {
+  problems: {
+    tooFewVertices: 'En gräns behöver minst 3 punkter.',
+    tooManyVertices: 'En gräns kan ha högst {{maximum, number}} punkter.',
+    extentTooLarge: 'En gräns kan inte korsa 180:e meridianen eller sträcka sig över mer än halva jorden.',
+    selfIntersection: 'Gränsen korsar sig själv.',
+    invalidNesting: 'Ett hål ligger utanför gränsen, eller en del ligger inuti en annan.',
+    areaTooSmall: 'Arealen måste vara minst 0,01 ha.',
+  },
+  invalidCoordinates: 'Koordinaterna måste vara longitud och latitud i WGS84.',
+  notPolygon: 'Gränsen måste vara en polygon.',
+  notLocation: 'Platsen måste vara en punkt, ett spår eller ett område.',
+  clippingFailed: 'Gränserna kunde inte kombineras. Flytta någon av deras gemensamma punkter lite och försök igen.',
+  notAdjacent: 'Bara avdelningar med gemensam gräns kan slås ihop.',
+  incompleteSplit: 'Delningslinjen måste gå tvärs över hela avdelningen.',
+  splitLineIntersection: 'Delningslinjen korsar sig själv.',
+  partTooSmall: 'Varje del måste vara minst 0,01 ha.',
+  fullyCovered: 'Andra avdelningar täcker redan området. Dela en avdelning med Ändra gräns och Dela.',
+  tooManyCompartments: 'En fastighet kan ha högst {{maximum, number}} avdelningar.',
+  overlap_one: 'Gränsen överlappar avdelning {{numbers}} med mer än 1 %.',
+  overlap_other: 'Gränsen överlappar avdelningarna {{numbers}} med mer än 1 %.',
+  manyOverlaps: 'Gränsen överlappar {{overlapCount, number}} avdelningar med mer än 1 %.',
+  neighbourProblem: 'Avdelning {{number}}: {{problem}}',
+} as const;

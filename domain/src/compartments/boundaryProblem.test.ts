@@ -12,6 +12,7 @@ import {
   PROPERTY_OPTIONS,
   roundAreaM2,
 } from '../geometry/test/shapes.ts';
+import { translateMessage } from '../i18n/messages.ts';
 import { findBoundaryProblem } from './boundaryProblem.ts';
 import { findOverlappingPairs } from './overlap.ts';
 import { trimToNeighbours } from './trimToNeighbours.ts';
@@ -30,10 +31,12 @@ function trimDrawing(geometry, compartments) {
 
 test('the limit is 1% of the smaller compartment', () => {
   expect(findBoundaryProblem([west], [createChange('new', 99.1, 900)])).toBeNull();
-  expect(findBoundaryProblem([west], [createChange('new', 98.9, 900)]).message).toBe(
+  expect(translateMessage(findBoundaryProblem([west], [createChange('new', 98.9, 900)]).message)).toBe(
     'The boundary overlaps compartment 1 by more than 1%.',
   );
-  expect(findBoundaryProblem([west, east], [createChange('new', 50, 150)]).message).toContain('compartments 1, 2');
+  expect(translateMessage(findBoundaryProblem([west, east], [createChange('new', 50, 150)]).message)).toContain(
+    'compartments 1, 2',
+  );
 });
 
 test('a compartment wholly inside another is an overlap', () => {
@@ -52,7 +55,7 @@ test('neighbours that move together are compared in their new shapes, and named 
   const change = createChange(west.id, 0, 150);
   expect(findBoundaryProblem([west, east], [change, createChange(east.id, 150, 300)])).toBeNull();
   const bowTie = { id: east.id, geometry: parsePolygon('150,0 300,100 300,0 150,100') };
-  expect(findBoundaryProblem([west, east], [change, bowTie]).message).toBe(
+  expect(translateMessage(findBoundaryProblem([west, east], [change, bowTie]).message)).toBe(
     'Compartment 2: The boundary crosses itself.',
   );
 });

@@ -2,26 +2,25 @@ import type { Position } from 'geojson';
 
 import type { AreaFeature } from '../geometry/features.ts';
 import { findGeometryProblem } from '../geometry/validation.ts';
+import { createMessage, type Message } from '../i18n/messages.ts';
 import type { Compartment } from '../records/compartment.ts';
 import { findBlockingOverlaps, type OverlappingPair } from './overlap.ts';
 
 const MAX_LISTED_NUMBER_COUNT = 5;
 
 export interface BoundaryProblem {
-  /** For the user. */
-  message: string;
+  /** A string is the translated message of a GeometryError. */
+  message: Message | string;
   positions: Position[];
   overlaps?: OverlappingPair[];
 }
 
-function describeOverlaps(overlaps: readonly OverlappingPair[], compartments: readonly Compartment[]): string {
+function describeOverlaps(overlaps: readonly OverlappingPair[], compartments: readonly Compartment[]): Message {
   const neighbourIds = new Set(overlaps.map(({ second }) => second.id));
   const numbers = compartments.filter(({ id }) => neighbourIds.has(id)).map(({ number }) => number);
-  const neighbours =
-    numbers.length > MAX_LISTED_NUMBER_COUNT
-      ? `${numbers.length} compartments`
-      : `${numbers.length === 1 ? 'compartment' : 'compartments'} ${numbers.join(', ')}`;
-  return `The boundary overlaps ${neighbours} by more than 1%.`;
+  return numbers.length > MAX_LISTED_NUMBER_COUNT
+    ? createMessage('geometry:manyOverlaps', { overlapCount: numbers.length })
+    : createMessage('geometry:overlap', { count: numbers.length, numbers: numbers.join(', ') });
 }
 
 /** The check on save. `changes` holds the drawn or edited compartment first, then the neighbours that moved with it. */
@@ -33,7 +32,9 @@ export function findBoundaryProblem(
     const problem = findGeometryProblem(change.geometry);
     if (!problem) continue;
     const neighbour = change === changes[0] ? undefined : compartments.find(({ id }) => id === change.id);
-    return neighbour ? { ...problem, message: `Compartment ${neighbour.number}: ${problem.message}` } : problem;
+    if (!neighbour) return problem;
+    const message = createMessage('geometry:neighbourProblem', { number: neighbour.number, problem: problem.message });
+    return { ...problem, message };
   }
   const overlaps = findBlockingOverlaps(compartments, changes);
   return overlaps.length > 0 ? { message: describeOverlaps(overlaps, compartments), positions: [], overlaps } : null;

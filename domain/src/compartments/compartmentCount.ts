@@ -1,8 +1,10 @@
+import { createMessage } from '../i18n/messages.ts';
 import { MAX_COMPARTMENTS_PER_PROPERTY } from '../limits.ts';
 import { RuleError } from '../RuleError.ts';
-import { formatNumber } from '../units/format.ts';
 
-export const COMPARTMENT_LIMIT_MESSAGE = `A property can have at most ${formatNumber(MAX_COMPARTMENTS_PER_PROPERTY)} compartments.`;
+export const COMPARTMENT_LIMIT_MESSAGE = createMessage('geometry:tooManyCompartments', {
+  maximum: MAX_COMPARTMENTS_PER_PROPERTY,
+});
 
 /** Throws RuleError when a property cannot hold `compartmentCount` compartments. */
 export function assertCompartmentCount(compartmentCount: number): void {

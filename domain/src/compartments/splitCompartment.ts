@@ -2,6 +2,7 @@ import type { Position } from 'geojson';
 
 import { getRecordGeometry } from '../records/entityAccess.ts';
 import { createLinkEdit, findLinkedCompartmentId } from './compartmentLink.ts';
+import { createMessage } from '../i18n/messages.ts';
 import { calculateAreaM2 } from '../geometry/area.ts';
 import { GeometryError } from '../geometry/GeometryError.ts';
 import { findLabelPosition } from '../geometry/labelPosition.ts';
@@ -27,7 +28,7 @@ export function splitCompartment(
   const geometries = splitGeometry(compartment.geometry, line);
   const smallParts = geometries.filter((geometry) => calculateAreaM2(geometry) < MIN_AREA_M2);
   if (smallParts.length > 0) {
-    throw new GeometryError('areaTooSmall', 'Each part must be at least 0.01 ha.', smallParts.map(findLabelPosition));
+    throw new GeometryError('areaTooSmall', createMessage('geometry:partTooSmall'), smallParts.map(findLabelPosition));
   }
   assertCompartmentCount(compartments.length + geometries.length - 1);
   const newParts = findNextNumbers(compartments, geometries.length - 1).map((number, index) =>

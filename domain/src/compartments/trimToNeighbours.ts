@@ -7,6 +7,7 @@ import { calculateIntersectionAreaM2 } from '../geometry/intersectionArea.ts';
 import { createAreaGeometry, getPolygons } from '../geometry/polygons.ts';
 import { MIN_AREA_M2, requireValidGeometry } from '../geometry/validation.ts';
 import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
+import { createMessage } from '../i18n/messages.ts';
 import { findBlockingOverlaps } from './overlap.ts';
 
 const MIN_TRIMMED_OVERLAP_M2 = 0.1;
@@ -27,10 +28,7 @@ export function trimToNeighbours({ id, geometry }: AreaFeature, searchCompartmen
     .filter((polygon) => calculatePolygonAreaM2(polygon) >= MIN_AREA_M2)
     .slice(0, getPolygons(geometry).length);
   if (polygons.length === 0) {
-    throw new GeometryError(
-      'fullyCovered',
-      'Other compartments already cover this area. To divide one, use Edit boundary and Split.',
-    );
+    throw new GeometryError('fullyCovered', createMessage('geometry:fullyCovered'));
   }
   return requireValidGeometry(createAreaGeometry(polygons));
 }

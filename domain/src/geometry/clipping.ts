@@ -1,6 +1,7 @@
 import { difference, intersect, union } from '@turf/turf';
 import type { Feature, FeatureCollection } from 'geojson';
 
+import { createMessage } from '../i18n/messages.ts';
 import type { AreaGeometry } from './geometrySchemas.ts';
 import { calculatePolygonAreaM2, calculateRingAreaM2 } from './area.ts';
 import { calculateLengthM } from './distance.ts';
@@ -30,10 +31,7 @@ function runTurf(operation: ClipOperation, geometries: readonly AreaGeometry[]):
     return result ? getPolygons(result.geometry) : [];
   } catch {
     // Turf's sweep throws when rounding leaves a ring that it cannot close.
-    throw new GeometryError(
-      'clippingFailed',
-      'These boundaries could not be combined. Move one of their common points slightly and try again.',
-    );
+    throw new GeometryError('clippingFailed', createMessage('geometry:clippingFailed'));
   }
 }
 

@@ -1,13 +1,13 @@
 import type { LineString, MultiPolygon, Point, Polygon, Position } from 'geojson';
 import { z } from 'zod';
 
+import { createSchemaError } from '../i18n/messages.ts';
+
 export type AreaGeometry = Polygon | MultiPolygon;
 export type DamageGeometry = Point | LineString | AreaGeometry;
 
 /** West, south, east and north in WGS84 degrees. */
 export type Bounds = [number, number, number, number];
-
-const COORDINATE_MESSAGE = 'Coordinates must be WGS84 longitude and latitude.';
 
 export function isWgs84Position(position: Position): boolean {
   return Math.abs(position[0]) <= 180 && Math.abs(position[1]) <= 90;
@@ -29,7 +29,10 @@ function hasPositionsAtDepth(value: unknown, depth: number): boolean {
 
 // A single predicate per geometry avoids the per-vertex copy that nested z.array schemas make.
 function createCoordinatesSchema<Coordinates>(depth: number): z.ZodType<Coordinates, Coordinates> {
-  return z.custom<Coordinates>((value) => hasPositionsAtDepth(value, depth), COORDINATE_MESSAGE);
+  return z.custom<Coordinates>(
+    (value) => hasPositionsAtDepth(value, depth),
+    createSchemaError('geometry:invalidCoordinates'),
+  );
 }
 
 const pointSchema = z.object({ type: z.literal('Point'), coordinates: createCoordinatesSchema<Position>(0) });
@@ -46,11 +49,11 @@ const multiPolygonSchema = z.object({
 export const areaGeometrySchema = z.discriminatedUnion(
   'type',
   [polygonSchema, multiPolygonSchema],
-  'The boundary must be a polygon.',
+  createSchemaError('geometry:notPolygon'),
 );
 
 export const damageGeometrySchema = z.discriminatedUnion(
   'type',
   [pointSchema, lineStringSchema, polygonSchema, multiPolygonSchema],
-  'The location must be a point, a track or an area.',
+  createSchemaError('geometry:notLocation'),
 );

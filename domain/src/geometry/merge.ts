@@ -1,3 +1,4 @@
+import { createMessage } from '../i18n/messages.ts';
 import type { AreaGeometry } from './geometrySchemas.ts';
 import { clipGeometries } from './clipping.ts';
 import { GeometryError } from './GeometryError.ts';
@@ -9,7 +10,7 @@ export function mergeGeometries(geometries: readonly AreaGeometry[]): AreaGeomet
   const polygons = clipGeometries('union', geometries);
   // Connecting n geometries takes at least n - 1 joins, each of which removes one polygon.
   if (polygons.length > geometries.flatMap(getPolygons).length - (geometries.length - 1)) {
-    throw new GeometryError('notAdjacent', 'Only compartments that share a boundary can be merged.');
+    throw new GeometryError('notAdjacent', createMessage('geometry:notAdjacent'));
   }
   return requireValidGeometry(createAreaGeometry(polygons));
 }

@@ -1,5 +1,6 @@
 import type { Position } from 'geojson';
 
+import { createMessage } from '../i18n/messages.ts';
 import type { AreaGeometry } from './geometrySchemas.ts';
 import { calculateAreaM2 } from './area.ts';
 import { locatePosition } from './containment.ts';
@@ -15,7 +16,7 @@ import { findSelfIntersections } from './selfIntersections.ts';
 import { findSnapPosition } from './snapping.ts';
 import { alignPaths, ROUNDING_TOLERANCE_M, TOPOLOGY_TOLERANCE_M } from './topology.ts';
 
-const INCOMPLETE_SPLIT_MESSAGE = 'The split line must cross the compartment fully.';
+const INCOMPLETE_SPLIT_MESSAGE = createMessage('geometry:incompleteSplit');
 
 function assemblePolygons(rings: readonly Ring[]): PolygonRings[] {
   const polygons = rings
@@ -62,7 +63,8 @@ function calculateSeparationM(first: PolygonRings, second: PolygonRings): number
 export function splitGeometry(geometry: AreaGeometry, line: Position[]): AreaGeometry[] {
   if (line.length < 2) throw new GeometryError('incompleteSplit', INCOMPLETE_SPLIT_MESSAGE, line);
   const crossings = findSelfIntersections([normalizePositions(line)]);
-  if (crossings.length > 0) throw new GeometryError('selfIntersection', 'The split line crosses itself.', crossings);
+  if (crossings.length > 0)
+    throw new GeometryError('selfIntersection', createMessage('geometry:splitLineIntersection'), crossings);
   const piecesByPolygon = getPolygons(normalizeAreaGeometry(geometry)).map((polygon) => splitPolygon(polygon, line));
   const parts = piecesByPolygon.flatMap((pieces) => (pieces.length > 1 ? pieces.map((piece) => [piece]) : []));
   if (parts.length === 0) throw new GeometryError('incompleteSplit', INCOMPLETE_SPLIT_MESSAGE);

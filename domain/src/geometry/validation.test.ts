@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { translateMessage } from '../i18n/messages.ts';
 import { calculateDistanceM } from './distance.ts';
 import { normalizeAreaGeometry } from './normalization.ts';
 import { calculateSignedArea } from './polygons.ts';
@@ -70,7 +71,7 @@ test.each([
 
 test('reports the crossing of a bow tie, although its lobes cancel to no area', () => {
   const { message, positions } = findGeometryProblem(parsePolygon('0,0 100,100 100,0 0,100'));
-  expect(message).toBe('The boundary crosses itself.');
+  expect(translateMessage(message)).toBe('The boundary crosses itself.');
   expect(positions).toHaveLength(1);
   expect(calculateDistanceM(positions[0], createPosition(50, 50))).toBeLessThan(1e-6);
 });
@@ -108,7 +109,7 @@ test('matches a brute-force test of all edge pairs on degenerate rings', () => {
   );
 });
 
-test('the sweep line for large geometries gives the same verdicts on degenerate rings and parts', () => {
+test('the sweep line for large geometries gives the same results on degenerate rings and parts', () => {
   const distantPart = createStar(Array(1000).fill(100), 5000);
   const polygonsArbitrary = fc.oneof(
     fc.tuple(createGridPathArbitrary(7)),

@@ -1,8 +1,8 @@
 import type { Position } from 'geojson';
 
+import { createMessage, type Message } from '../i18n/messages.ts';
 import { MAX_VERTEX_COUNT } from '../limits.ts';
 import type { AreaGeometry } from './geometrySchemas.ts';
-import { formatNumber } from '../units/format.ts';
 import { calculateAreaM2 } from './area.ts';
 import { calculateBounds } from './bounds.ts';
 import { GeometryError } from './GeometryError.ts';
@@ -16,25 +16,25 @@ export const MIN_AREA_M2 = 100;
 // A true 10 m square computes to within 0.001 m² of MIN_AREA_M2, on either side.
 const AREA_TOLERANCE_M2 = 0.001;
 
-export const GEOMETRY_PROBLEM_MESSAGES = {
-  tooFewVertices: 'A boundary needs at least 3 points.',
-  tooManyVertices: `A boundary can have at most ${formatNumber(MAX_VERTEX_COUNT)} points.`,
-  extentTooLarge: 'A boundary cannot cross the 180th meridian or span more than half the globe.',
-  selfIntersection: 'The boundary crosses itself.',
-  invalidNesting: 'A hole lies outside the boundary, or one part lies inside another.',
-  areaTooSmall: 'The area must be at least 0.01 ha.',
-};
+type GeometryProblemCode =
+  'tooFewVertices' | 'tooManyVertices' | 'extentTooLarge' | 'selfIntersection' | 'invalidNesting' | 'areaTooSmall';
 
 interface GeometryProblem {
-  code: keyof typeof GEOMETRY_PROBLEM_MESSAGES;
-  /** For the user. */
-  message: string;
+  code: GeometryProblemCode;
+  message: Message;
   /** Where to mark the problem on the map; empty when it concerns the whole geometry. */
   positions: Position[];
 }
 
-function createProblem(code: GeometryProblem['code'], positions: Position[] = []): GeometryProblem {
-  return { code, message: GEOMETRY_PROBLEM_MESSAGES[code], positions };
+export function describeGeometryProblem(code: GeometryProblemCode): Message {
+  return createMessage(
+    `geometry:problems.${code}`,
+    code === 'tooManyVertices' ? { maximum: MAX_VERTEX_COUNT } : undefined,
+  );
+}
+
+function createProblem(code: GeometryProblemCode, positions: Position[] = []): GeometryProblem {
+  return { code, message: describeGeometryProblem(code), positions };
 }
 
 /** findGeometryProblem for a result of normalizeAreaGeometry. */

@@ -10,7 +10,7 @@ import { getRings } from './polygons.ts';
 import { interpolatePosition } from './segments.ts';
 import { findSharedVertex, moveSharedVertex, removeSharedVertex } from './sharedVertex.ts';
 import { findSnapPosition } from './snapping.ts';
-import { GEOMETRY_PROBLEM_MESSAGES } from './validation.ts';
+import { describeGeometryProblem } from './validation.ts';
 
 /** Vertex `index` of its path, or the midpoint of the edge that starts there. */
 export interface VertexHandle {
@@ -88,7 +88,7 @@ export function createAreaOperations<Value>(
       const isJunction = vertex.anchors.length > 2;
       const changes = removeSharedVertex(isJunction ? findSharedVertex(position, () => [target], radiusM) : vertex);
       if (changes.some(({ geometry }) => getRings(geometry).length === 0)) {
-        throw new RuleError('tooFewVertices', GEOMETRY_PROBLEM_MESSAGES.tooFewVertices);
+        throw new RuleError('tooFewVertices', describeGeometryProblem('tooFewVertices'));
       }
       return applyChanges(changes);
     },

@@ -1,5 +1,6 @@
 import { COMPARTMENT_LIMIT_MESSAGE } from '../compartments/compartmentCount.ts';
 import { findNextNumbers } from '../compartments/numbering.ts';
+import { translateMessage } from '../i18n/messages.ts';
 import { MAX_COMPARTMENTS_PER_PROPERTY } from '../limits.ts';
 import type { Compartment } from '../records/compartment.ts';
 import { createRecord } from '../records/createRecord.ts';
@@ -69,7 +70,7 @@ export function planImport(preview: ImportPreview, settings: ImportSettings, tar
     }
     const { row, existing } = match;
     if (!existing && compartments.length + plan.additions.length >= MAX_COMPARTMENTS_PER_PROPERTY) {
-      addProblem(row, true, COMPARTMENT_LIMIT_MESSAGE);
+      addProblem(row, true, translateMessage(COMPARTMENT_LIMIT_MESSAGE));
       continue;
     }
     const base = existing ?? {

@@ -1,6 +1,7 @@
 import { normalizeAreaGeometry } from '../geometry/normalization.ts';
 import { findNormalizedGeometryProblem } from '../geometry/validation.ts';
 import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
+import { translateMessage } from '../i18n/messages.ts';
 import type { TableFeature } from './importPreview.ts';
 
 type BoundaryResult = { geometry: AreaGeometry } | { error: string };
@@ -14,7 +15,7 @@ function validateBoundary({ geometry }: TableFeature): BoundaryResult {
   }
   const normalizedGeometry = normalizeAreaGeometry(geometry);
   const problem = findNormalizedGeometryProblem(normalizedGeometry);
-  return problem ? { error: problem.message } : { geometry: normalizedGeometry };
+  return problem ? { error: translateMessage(problem.message) } : { geometry: normalizedGeometry };
 }
 
 /** Cached by the identity of `feature`, so that a changed column mapping does not repeat the validation. */

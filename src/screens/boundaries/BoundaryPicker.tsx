@@ -7,6 +7,7 @@ import type { Property } from '@latvus/domain/records/property.ts';
 import { AppButton } from '../../components/AppButton.tsx';
 import { MapResultCard } from '../../components/map/controls/MapResultCard.tsx';
 import { useMapPress } from '../../hooks/map/useMap.ts';
+import { t } from '../../i18n/i18n.ts';
 
 interface BoundaryPickerProps {
   property: Property;
@@ -23,19 +24,15 @@ export function BoundaryPicker({ property, compartments, onSelect, onExit }: Bou
   });
   return (
     <MapResultCard
-      title="Edit boundary"
-      message={
-        compartments.length > 0
-          ? 'Tap a compartment to reshape, split or merge it.'
-          : 'There are no compartments to edit yet.'
-      }
+      title={t('map:picker.title')}
+      message={compartments.length > 0 ? t('map:picker.hint') : t('map:picker.empty')}
       tone="amber"
       onClose={onExit}
     >
       <AppButton
         variant="secondary"
         icon="vector-polygon"
-        label={property.boundary ? 'Edit property boundary' : 'Draw property boundary'}
+        label={property.boundary ? t('map:propertyBoundary.edit') : t('map:propertyBoundary.draw')}
         onPress={() => onSelect(property.id)}
       />
     </MapResultCard>

@@ -1,12 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { BoundaryProblem } from '@latvus/domain/compartments/boundaryProblem.ts';
+import { translateMessage } from '@latvus/domain/i18n/messages.ts';
+
 import { EditingHint } from '../../components/EditingHint.tsx';
-import { createChipOptions, FilterChips } from '../../components/FilterChips.tsx';
+import { FilterChips } from '../../components/FilterChips.tsx';
 import { MapResultCard } from '../../components/map/controls/MapResultCard.tsx';
+import { t } from '../../i18n/i18n.ts';
 import type { BoundaryTool } from './boundaryToolProps.ts';
 
-const TOOL_OPTIONS = createChipOptions<BoundaryTool>({ points: 'Points', split: 'Split', merge: 'Merge' });
+const TOOLS: BoundaryTool[] = ['points', 'split', 'merge'];
 
 interface BoundaryToolCardProps {
   compartmentId: string;
@@ -14,7 +18,7 @@ interface BoundaryToolCardProps {
   title: string;
   message: string;
   /** Replaces `message` and the choice of tools. */
-  problemMessage?: string;
+  problem?: BoundaryProblem;
   onChangeTool: (tool: BoundaryTool) => unknown;
   onClose: () => unknown;
   /** A control beside the choice of tools. */
@@ -27,7 +31,7 @@ export function BoundaryToolCard({
   tool,
   title,
   message,
-  problemMessage,
+  problem,
   onChangeTool,
   onClose,
   option,
@@ -36,18 +40,18 @@ export function BoundaryToolCard({
   return (
     <MapResultCard
       title={title}
-      message={problemMessage ?? message}
-      tone={problemMessage ? 'error' : 'amber'}
+      message={problem ? translateMessage(problem.message) : message}
+      tone={problem ? 'error' : 'amber'}
       onClose={onClose}
     >
       <EditingHint recordId={compartmentId} />
       {children}
-      {!problemMessage && (
+      {!problem && (
         <View style={styles.row}>
           <View style={styles.tools}>
             <FilterChips
-              label="Boundary tool"
-              options={TOOL_OPTIONS}
+              label={t('map:tools.label')}
+              options={TOOLS.map((value) => ({ value, label: t(`map:tools.${value}`) }))}
               value={tool}
               onChange={(nextTool) => nextTool !== tool && onChangeTool(nextTool)}
               isWrapped

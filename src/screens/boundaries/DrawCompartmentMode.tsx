@@ -9,6 +9,7 @@ import { SketchCard } from '../../components/map/sketch/SketchCard.tsx';
 import { SketchLayer } from '../../components/map/sketch/SketchLayer.tsx';
 import { SketchToolbar } from '../../components/map/sketch/SketchToolbar.tsx';
 import { useSketch } from '../../components/map/sketch/useSketch.ts';
+import { t } from '../../i18n/i18n.ts';
 import { saveNewCompartment } from '../../store/compartments/boundaryThunks.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
@@ -23,7 +24,7 @@ export function DrawCompartmentMode({ propertyId, onExit }: MapModeProps): React
   const sketch = useSketch({
     propertyId,
     shape: 'area',
-    draft: { key: `compartmentDrawing/${propertyId}`, title: 'New compartment' },
+    draft: { key: `compartmentDrawing/${propertyId}`, title: t('map:newCompartment') },
   });
   const { area } = sketch;
 
@@ -40,7 +41,7 @@ export function DrawCompartmentMode({ propertyId, onExit }: MapModeProps): React
   return (
     <>
       <SketchLayer sketch={sketch} />
-      <SketchCard sketch={sketch} title="New compartment" onExit={onExit}>
+      <SketchCard sketch={sketch} title={t('map:newCompartment')} onExit={onExit}>
         {area && (
           <TrimButton
             editor={sketch}
@@ -49,7 +50,7 @@ export function DrawCompartmentMode({ propertyId, onExit }: MapModeProps): React
         )}
       </SketchCard>
       <SketchToolbar sketch={sketch}>
-        <ToolButton isPrimary icon="check" label="Save" onPress={saveDrawing} />
+        <ToolButton isPrimary icon="check" label={t('common:save')} onPress={saveDrawing} />
       </SketchToolbar>
     </>
   );

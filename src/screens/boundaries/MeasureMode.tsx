@@ -11,35 +11,48 @@ import { SketchLayer } from '../../components/map/sketch/SketchLayer.tsx';
 import { SketchToolbar } from '../../components/map/sketch/SketchToolbar.tsx';
 import { type Sketch, useSketch } from '../../components/map/sketch/useSketch.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
+import { t } from '../../i18n/i18n.ts';
 import type { MapModeProps } from '../../types/mapModeProps.ts';
-
-const SHAPE_OPTIONS: ChipOption<Sketch['shape']>[] = [
-  { value: 'line', label: 'Distance', icon: 'ruler' },
-  { value: 'area', label: 'Area', icon: 'vector-polygon' },
-];
 
 export function MeasureMode({ propertyId, onExit }: MapModeProps): ReactElement {
   const { formatQuantity } = useUnits();
   const [shape, setShape] = useState<Sketch['shape']>('line');
   const sketch = useSketch({ propertyId, shape });
 
+  const shapeOptions: ChipOption<Sketch['shape']>[] = [
+    { value: 'line', label: t('map:measure.distance'), icon: 'ruler' },
+    { value: 'area', label: t('common:area'), icon: 'vector-polygon' },
+  ];
+
   function describeArea({ displayedGeometry: geometry }: Sketch): string | undefined {
     if (geometry.type === 'LineString') return undefined;
     return findGeometryProblem(geometry)?.code === 'selfIntersection'
-      ? 'The outline crosses itself, so this area is wrong.'
-      : `Perimeter ${formatQuantity(calculateLengthM(getRings(geometry)[0]), 'length')}`;
+      ? t('map:measure.selfIntersection')
+      : t('map:measure.perimeter', { length: formatQuantity(calculateLengthM(getRings(geometry)[0]), 'length') });
   }
 
   return (
     <>
       <SketchLayer sketch={sketch} />
-      <SketchCard sketch={sketch} title="Measure" message={describeArea(sketch)} isDisposable onExit={onExit}>
-        <FilterChips label="What to measure" options={SHAPE_OPTIONS} value={shape} onChange={setShape} isWrapped />
+      <SketchCard
+        sketch={sketch}
+        title={t('map:modes.measure')}
+        message={describeArea(sketch)}
+        isDisposable
+        onExit={onExit}
+      >
+        <FilterChips
+          label={t('map:measure.shapeLabel')}
+          options={shapeOptions}
+          value={shape}
+          onChange={setShape}
+          isWrapped
+        />
       </SketchCard>
       <SketchToolbar sketch={sketch}>
         <ToolButton
           icon="eraser"
-          label="Clear"
+          label={t('map:measure.clear')}
           isDisabled={sketch.geometry.coordinates.length === 0}
           onPress={() => sketch.commitValue([])}
         />

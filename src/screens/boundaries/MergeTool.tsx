@@ -4,8 +4,7 @@ import { findCompartmentAt } from '@latvus/domain/compartments/findCompartmentAt
 import { createMergedCompartment } from '@latvus/domain/compartments/mergeCompartments.ts';
 import { roundAreaHa, sumAreaM2 } from '@latvus/domain/geometry/area.ts';
 import { calculateCurrentAge } from '@latvus/domain/compartments/compartmentAttributes.ts';
-import { type Compartment, SPECIES_LABELS } from '@latvus/domain/records/compartment.ts';
-import { formatCount } from '@latvus/domain/units/format.ts';
+import type { Compartment } from '@latvus/domain/records/compartment.ts';
 
 import { GeometryLayer } from '../../components/map/layers/GeometryLayer.tsx';
 import { MapToolbar } from '../../components/map/controls/MapToolbar.tsx';
@@ -14,6 +13,7 @@ import { useCurrentYear } from '../../hooks/useClock.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useMapPress } from '../../hooks/map/useMap.ts';
 import { type Units, useUnits } from '../../hooks/useUnits.ts';
+import { t } from '../../i18n/i18n.ts';
 import { saveMergedCompartment } from '../../store/compartments/boundaryThunks.ts';
 import { useAppDispatch } from '../../store/core/hooks.ts';
 import { mapColors } from '../../theme/theme.ts';
@@ -24,15 +24,15 @@ import type { BoundaryToolProps } from './boundaryToolProps.ts';
 
 function describeMerge(merged: Compartment, currentYear: number, { formatQuantity }: Units): string {
   const ageYears = calculateCurrentAge(merged, currentYear);
-  const figures = [
+  const attributes = [
     formatQuantity(merged.areaHa, 'area'),
-    merged.species && SPECIES_LABELS[merged.species].toLowerCase(),
-    ageYears !== null && formatCount(ageYears, 'year'),
+    merged.species && t(`records:species.${merged.species}`).toLowerCase(),
+    ageYears !== null && t('map:merge.age', { count: ageYears }),
     merged.meanHeightM !== null && formatQuantity(merged.meanHeightM, 'length'),
     merged.volumeM3Ha !== null && formatQuantity(merged.volumeM3Ha, 'volumePerArea'),
-    merged.isProtected && 'protected',
+    merged.isProtected && t('map:merge.protected'),
   ];
-  return `They become compartment ${merged.number}: ${figures.filter(Boolean).join(', ')}. Their actions and damage records move to it.`;
+  return t('map:merge.result', { number: merged.number, attributes: attributes.filter(Boolean).join(', ') });
 }
 
 export function MergeTool({ compartment, compartments, onChangeTool, onExit }: BoundaryToolProps): ReactElement {
@@ -58,9 +58,9 @@ export function MergeTool({ compartment, compartments, onChangeTool, onExit }: B
   async function saveMerge(): Promise<void> {
     const merged = createMergedCompartment(parts, currentYear);
     const isConfirmed = await requestConfirmation({
-      title: `Merge compartments ${numberList}?`,
+      title: t('map:merge.confirmTitle', { numbers: numberList }),
       message: describeMerge(merged, currentYear, units),
-      confirmLabel: 'Merge',
+      confirmLabel: t('map:tools.merge'),
     });
     if (!isConfirmed) return;
     await dispatch(saveMergedCompartment(merged, parts));
@@ -79,8 +79,8 @@ export function MergeTool({ compartment, compartments, onChangeTool, onExit }: B
       <BoundaryToolCard
         compartmentId={compartment.id}
         tool="merge"
-        title={`Merge ${numberList} · ${units.formatQuantity(totalAreaHa, 'area')}`}
-        message="Tap neighbours to add or remove them."
+        title={t('map:merge.title', { numbers: numberList, area: units.formatQuantity(totalAreaHa, 'area') })}
+        message={t('map:merge.hint')}
         onChangeTool={onChangeTool}
         onClose={onExit}
       />
@@ -88,7 +88,7 @@ export function MergeTool({ compartment, compartments, onChangeTool, onExit }: B
         <ToolButton
           isPrimary
           icon="vector-union"
-          label="Merge compartments"
+          label={t('map:merge.submit')}
           isDisabled={parts.length < 2}
           onPress={saveMerge}
         />

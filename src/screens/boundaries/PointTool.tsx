@@ -5,7 +5,6 @@ import { findCompartmentAt } from '@latvus/domain/compartments/findCompartmentAt
 import { calculateAreaHa } from '@latvus/domain/geometry/area.ts';
 import type { AreaFeature } from '@latvus/domain/geometry/features.ts';
 import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
-import { formatCount } from '@latvus/domain/units/format.ts';
 
 import { GeometryLayer } from '../../components/map/layers/GeometryLayer.tsx';
 import { ToolButton } from '../../components/map/controls/ToolButton.tsx';
@@ -15,6 +14,7 @@ import { useDiscardConfirmation } from '../../components/map/sketch/useDiscardCo
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useMapPress } from '../../hooks/map/useMap.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
+import { t } from '../../i18n/i18n.ts';
 import { saveBoundaryChanges } from '../../store/compartments/boundaryThunks.ts';
 import { useAppDispatch } from '../../store/core/hooks.ts';
 import { mapColors } from '../../theme/theme.ts';
@@ -61,7 +61,7 @@ export function PointTool({
     if (problem) return editor.setProblem(problem);
     await dispatch(saveBoundaryChanges(compartment.propertyId, changes));
     await editor.clearChanges();
-    showMessage(`Compartment ${compartment.number} saved. Tap another to edit it.`);
+    showMessage(t('map:points.saved', { number: compartment.number }));
   }
 
   return (
@@ -78,19 +78,18 @@ export function PointTool({
       <BoundaryToolCard
         compartmentId={compartment.id}
         tool="points"
-        title={`Compartment ${compartment.number} · ${formatQuantity(calculateAreaHa(getGeometry(displayedValue)), 'area')}`}
-        message={
-          neighbourCount > 0
-            ? `This also changes ${formatCount(neighbourCount, 'neighbour')}.`
-            : 'Drag a point, or a small dot to add one.'
-        }
-        problemMessage={editor.problem?.message}
+        title={t('map:points.title', {
+          number: compartment.number,
+          area: formatQuantity(calculateAreaHa(getGeometry(displayedValue)), 'area'),
+        })}
+        message={neighbourCount > 0 ? t('map:points.neighbourCount', { count: neighbourCount }) : t('map:points.hint')}
+        problem={editor.problem}
         onChangeTool={(tool) => confirmDiscard(() => onChangeTool(tool))}
         onClose={() => confirmDiscard(onExit)}
         option={
           <ToolButton
             icon={isLinked ? 'link-variant' : 'link-variant-off'}
-            label={isLinked ? 'Neighbours\nfollow' : 'Neighbours\nstay'}
+            label={isLinked ? t('map:points.linked') : t('map:points.unlinked')}
             onPress={() => setIsLinked(!isLinked)}
           />
         }
@@ -98,7 +97,7 @@ export function PointTool({
         <TrimButton editor={editor} trimValue={editor.trimValue} />
       </BoundaryToolCard>
       <SketchToolbar sketch={editor}>
-        <ToolButton isPrimary icon="check" label="Save" isDisabled={!hasChanges} onPress={saveChanges} />
+        <ToolButton isPrimary icon="check" label={t('common:save')} isDisabled={!hasChanges} onPress={saveChanges} />
       </SketchToolbar>
     </>
   );

@@ -12,6 +12,7 @@ import { SketchToolbar } from '../../components/map/sketch/SketchToolbar.tsx';
 import { useSketch } from '../../components/map/sketch/useSketch.ts';
 import { useEditingHint } from '../../hooks/useEditingHint.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
+import { t } from '../../i18n/i18n.ts';
 import { saveProperty } from '../../store/compartments/propertyThunks.ts';
 import { useAppDispatch } from '../../store/core/hooks.ts';
 import { useFitOnOpen } from './useFitOnOpen.ts';
@@ -23,7 +24,7 @@ export function PropertyBoundaryEditor({ property, onExit }: { property: Propert
   const sketch = useSketch({
     propertyId: property.id,
     shape: 'area',
-    draft: { key: `propertyBoundary/${property.id}`, title: 'Property boundary' },
+    draft: { key: `propertyBoundary/${property.id}`, title: t('map:propertyBoundary.title') },
     initialArea: property.boundary,
     record: { id: property.id, base: currentBase },
   });
@@ -44,9 +45,9 @@ export function PropertyBoundaryEditor({ property, onExit }: { property: Propert
 
   async function removeBoundary(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: 'Remove the property boundary?',
-      message: "The compartments stay, and the property's area becomes their sum.",
-      confirmLabel: 'Remove',
+      title: t('map:propertyBoundary.removeTitle'),
+      message: t('map:propertyBoundary.removeMessage'),
+      confirmLabel: t('common:remove'),
       isDestructive: true,
     });
     if (isConfirmed) await saveBoundary(null);
@@ -55,14 +56,14 @@ export function PropertyBoundaryEditor({ property, onExit }: { property: Propert
   return (
     <>
       <SketchLayer sketch={sketch} />
-      <SketchCard sketch={sketch} title="Property boundary" onExit={onExit}>
+      <SketchCard sketch={sketch} title={t('map:propertyBoundary.title')} onExit={onExit}>
         <EditingHint recordId={property.id} />
       </SketchCard>
       <SketchToolbar sketch={sketch}>
         {property.boundary && !sketch.canUndo ? (
-          <ToolButton icon="delete-outline" label={'Remove\nboundary'} onPress={removeBoundary} />
+          <ToolButton icon="delete-outline" label={t('map:propertyBoundary.remove')} onPress={removeBoundary} />
         ) : (
-          <ToolButton isPrimary icon="check" label="Save" onPress={saveDrawing} />
+          <ToolButton isPrimary icon="check" label={t('common:save')} onPress={saveDrawing} />
         )}
       </SketchToolbar>
     </>

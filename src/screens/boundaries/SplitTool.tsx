@@ -16,6 +16,7 @@ import { useSketch } from '../../components/map/sketch/useSketch.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useServices } from '../../hooks/useServices.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
+import { t } from '../../i18n/i18n.ts';
 import { saveSplitEdits, selectRelinkableRecords } from '../../store/compartments/boundaryThunks.ts';
 import { useAppStore } from '../../store/core/hooks.ts';
 import { mapColors } from '../../theme/theme.ts';
@@ -42,7 +43,7 @@ export function SplitTool({ compartment, onChangeTool, onExit }: BoundaryToolPro
   const sketch = useSketch({
     propertyId,
     shape: 'line',
-    draft: { key: getSplitDraftKey(id), title: `Split of compartment ${number}` },
+    draft: { key: getSplitDraftKey(id), title: t('map:split.draftTitle', { number }) },
   });
   const confirmDiscard = useDiscardConfirmation(sketch.canUndo, sketch.clearSketch);
   const line = sketch.geometry.coordinates as Position[];
@@ -54,7 +55,7 @@ export function SplitTool({ compartment, onChangeTool, onExit }: BoundaryToolPro
     if (!edits) return;
     const numbers = await store.dispatch(saveSplitEdits(edits));
     await sketch.clearSketch();
-    showMessage(`Split into compartments ${numbers.join(', ')}.`);
+    showMessage(t('map:split.saved', { numbers: numbers.join(', ') }));
     onExit(id);
   }
 
@@ -70,17 +71,14 @@ export function SplitTool({ compartment, onChangeTool, onExit }: BoundaryToolPro
       <BoundaryToolCard
         compartmentId={id}
         tool="split"
-        title={`Split compartment ${number}`}
-        message={
-          partAreasHa.map((areaHa) => formatQuantity(areaHa, 'area')).join(' + ') ||
-          'Tap to draw a line right across it.'
-        }
-        problemMessage={sketch.problem?.message}
+        title={t('map:split.title', { number })}
+        message={partAreasHa.map((areaHa) => formatQuantity(areaHa, 'area')).join(' + ') || t('map:split.hint')}
+        problem={sketch.problem}
         onChangeTool={(tool) => confirmDiscard(() => onChangeTool(tool))}
         onClose={() => confirmDiscard(onExit)}
       />
       <SketchToolbar sketch={sketch}>
-        <ToolButton isPrimary icon="check" label="Split" onPress={saveSplit} />
+        <ToolButton isPrimary icon="check" label={t('map:tools.split')} onPress={saveSplit} />
       </SketchToolbar>
     </>
   );

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import type { VertexEditor } from '../../components/map/sketch/useVertexEditor.ts';
+import { t } from '../../i18n/i18n.ts';
 import { spacing } from '../../theme/theme.ts';
 
 /** Appears while an overlap blocks the save. The trimmed value is an undoable edit, which the user then saves. */
@@ -18,7 +19,7 @@ export function TrimButton<Value>({
     <AppButton
       variant="secondary"
       icon="content-cut"
-      label="Trim to neighbours"
+      label={t('map:trim')}
       style={styles.button}
       onPress={() => editor.catchProblem(() => editor.commitValue(trimValue()))}
     />

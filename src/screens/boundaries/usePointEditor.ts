@@ -9,6 +9,7 @@ import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { useEditHistory } from '../../components/map/sketch/useEditHistory.ts';
 import { useVertexEditor, type VertexEditor } from '../../components/map/sketch/useVertexEditor.ts';
 import { useDraft } from '../../hooks/forms/useDraft.ts';
+import { t } from '../../i18n/i18n.ts';
 import { selectBoundaryBase } from '../../store/compartments/boundaryThunks.ts';
 import { useAppStore } from '../../store/core/hooks.ts';
 import { getPointDraftKey } from './draftKeys.ts';
@@ -33,7 +34,7 @@ export function usePointEditor(
   const { id: compartmentId, propertyId, number } = compartment;
   const { draft, saveDraft, clearDraft } = useDraft<BoundaryChange[]>({
     key: getPointDraftKey(compartmentId),
-    title: `Boundary of compartment ${number}`,
+    title: t('map:points.draftTitle', { number }),
   });
   const history = useEditHistory(NO_CHANGES, draft, (value) => (value.length > 0 ? saveDraft(value) : clearDraft()));
   const changes = useMemo(

@@ -6,6 +6,7 @@ import { MapFontScale } from '../../components/map/MapFontScale.tsx';
 import { useViewport } from '../../hooks/map/useMap.ts';
 import { usePosition } from '../../hooks/usePosition.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
+import { t } from '../../i18n/i18n.ts';
 import { colors, radii, shadows, spacing } from '../../theme/theme.ts';
 import { formatPosition } from '../../utils/formatPosition.ts';
 import { calculateMetresPerDp } from '../../utils/map/mapProjection.ts';
@@ -16,10 +17,14 @@ const MAX_SCALE_BAR_WIDTH_DP = 72;
 function GpsStatus(): ReactElement {
   const { formatAccuracy } = useUnits();
   const { permission, fix } = usePosition();
-  const accuracyLabel = fix?.accuracyM ? `GPS ${formatAccuracy(fix.accuracyM)}` : 'GPS on';
+  const accuracyLabel = fix?.accuracyM
+    ? t('map:gps.accuracy', { accuracy: formatAccuracy(fix.accuracyM) })
+    : t('map:gps.on');
   return (
     <MapFontScale>
-      <AppText variant="secondary">{fix ? accuracyLabel : permission === 'granted' ? 'No GPS yet' : 'GPS off'}</AppText>
+      <AppText variant="secondary">
+        {fix ? accuracyLabel : permission === 'granted' ? t('map:gps.noFix') : t('map:gps.off')}
+      </AppText>
     </MapFontScale>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AppButton } from '../../components/AppButton.tsx';
 import { MapResultCard } from '../../components/map/controls/MapResultCard.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { t } from '../../i18n/i18n.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
 
@@ -11,12 +12,9 @@ export function EmptyPropertyCard({ propertyId }: { propertyId: string }): React
   const hasCompartments = useAppSelector((state) => selectPropertyRecords(state, 'compartment', propertyId).length > 0);
   if (hasCompartments) return null;
   return (
-    <MapResultCard
-      title="No compartments yet"
-      message="Draw the first one with the tool below, or bring in a stand file."
-    >
+    <MapResultCard title={t('map:empty.title')} message={t('map:empty.message')}>
       <AppButton
-        label="Import compartments"
+        label={t('map:empty.import')}
         variant="secondary"
         icon="file-import-outline"
         onPress={() => navigation.navigate('Import', { propertyId })}

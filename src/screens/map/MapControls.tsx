@@ -6,8 +6,11 @@ import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useMap } from '../../hooks/map/useMap.ts';
 import { usePosition } from '../../hooks/usePosition.ts';
 import { useServices } from '../../hooks/useServices.ts';
+import { t } from '../../i18n/i18n.ts';
+import type { MapMode } from '../../navigation/params/propertyParams.ts';
 import { colors, radii, shadows, sizes, spacing, zIndices } from '../../theme/theme.ts';
 import { DRAWING_ZOOM } from '../../utils/map/mapProjection.ts';
+import { listModes } from './mapModes.ts';
 
 function MapControlButton(props: ComponentProps<typeof IconButton>): ReactElement {
   return <IconButton {...props} style={styles.button} />;
@@ -21,10 +24,10 @@ function LocateButton(): ReactElement {
 
   function showPosition(): void {
     if (fix) map.moveCamera({ center: fix.position, zoom: Math.max(map.viewport.getValue().zoom, DRAWING_ZOOM) });
-    else if (permission === 'granted') showMessage('Waiting for a GPS position. Check that location is on.');
+    else if (permission === 'granted') showMessage(t('map:gps.waitingHint'));
     else
-      showMessage('Location access is off for Latvus.', {
-        label: 'Open settings',
+      showMessage(t('map:gps.denied'), {
+        label: t('map:gps.openSettings'),
         onPress: appLifecycle.openSystemSettings,
       });
   }
@@ -32,7 +35,7 @@ function LocateButton(): ReactElement {
   return (
     <MapControlButton
       icon={fix ? 'crosshairs-gps' : 'crosshairs-question'}
-      label="Show my position"
+      label={t('map:controls.showPosition')}
       onPress={showPosition}
     />
   );
@@ -41,25 +44,27 @@ function LocateButton(): ReactElement {
 interface MapControlsProps {
   onOpenLayers: () => void;
   /** Undefined while a mode is active. */
-  onMeasure?: () => void;
+  onStartMode?: (mode: MapMode) => void;
 }
 
-export function MapControls({ onOpenLayers, onMeasure }: MapControlsProps): ReactElement {
+export function MapControls({ onOpenLayers, onStartMode }: MapControlsProps): ReactElement {
   const map = useMap();
   const changeZoom = (step: number): void => map.moveCamera({ zoom: map.viewport.getValue().zoom + step });
   return (
     <View style={styles.column}>
       <View style={styles.group}>
-        <MapControlButton icon="layers-outline" label="Layers" onPress={onOpenLayers} />
+        <MapControlButton icon="layers-outline" label={t('map:controls.layers')} onPress={onOpenLayers} />
         <LocateButton />
       </View>
       <View style={styles.group}>
-        <MapControlButton icon="plus" label="Zoom in" onPress={() => changeZoom(1)} />
-        <MapControlButton icon="minus" label="Zoom out" onPress={() => changeZoom(-1)} />
+        <MapControlButton icon="plus" label={t('map:controls.zoomIn')} onPress={() => changeZoom(1)} />
+        <MapControlButton icon="minus" label={t('map:controls.zoomOut')} onPress={() => changeZoom(-1)} />
       </View>
-      {onMeasure && (
+      {onStartMode && (
         <View style={styles.group}>
-          <MapControlButton icon="ruler" label="Measure" onPress={onMeasure} />
+          {listModes('control').map(({ mode, icon, label }) => (
+            <MapControlButton key={mode} icon={icon} label={label} onPress={() => onStartMode(mode)} />
+          ))}
         </View>
       )}
     </View>

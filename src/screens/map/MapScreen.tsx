@@ -8,6 +8,7 @@ import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { usePropertySummary } from '../../hooks/usePropertySummary.ts';
 import { AppHeader } from '../../components/AppHeader.tsx';
+import { t } from '../../i18n/i18n.ts';
 import type { MapMode } from '../../navigation/params/propertyParams.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
@@ -22,7 +23,7 @@ function MapHeader({ property }: { property: Property }): ReactElement {
       <View>
         <ToolButton
           icon="view-dashboard-outline"
-          label="Overview"
+          label={t('map:overview')}
           onPress={() => navigation.navigate('PropertyOverview', { propertyId: property.id })}
         />
       </View>
@@ -39,7 +40,7 @@ export function MapScreen({ route, navigation }: ScreenProps<'Map'>): ReactEleme
   if (!property) {
     return (
       <>
-        <AppHeader title="Map" onBack={navigation.goBack} />
+        <AppHeader title={t('map:title')} onBack={navigation.goBack} />
         <MissingRecord recordLabel="property" />
       </>
     );

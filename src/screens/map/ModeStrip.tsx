@@ -2,20 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { IconName } from '../../components/Icon.tsx';
 import { MapToolbar } from '../../components/map/controls/MapToolbar.tsx';
 import { ToolButton } from '../../components/map/controls/ToolButton.tsx';
 import type { MapMode } from '../../navigation/params/propertyParams.ts';
 import { colors } from '../../theme/theme.ts';
-
-const MODES: { mode: MapMode; label: string; icon: IconName }[] = [
-  { mode: 'drawCompartment', label: 'Draw\ncompartment', icon: 'shape-polygon-plus' },
-  { mode: 'editBoundary', label: 'Edit\nboundary', icon: 'vector-square-edit' },
-  { mode: 'markDamage', label: 'Mark\ndamage', icon: 'map-marker-alert-outline' },
-  { mode: 'newAction', label: 'New\naction', icon: 'axe' },
-  { mode: 'planFlight', label: 'Plan\nflight', icon: 'quadcopter' },
-  { mode: 'harvestFilter', label: 'Harvest\nfilter', icon: 'filter-check-outline' },
-];
+import { listModes } from './mapModes.ts';
 
 interface ModeStripProps {
   activeMode: MapMode | undefined;
@@ -28,7 +19,7 @@ export function ModeStrip({ activeMode, onChange }: ModeStripProps): ReactElemen
   return (
     <View style={[styles.strip, { paddingBottom: bottom }]} testID="mode-strip">
       <MapToolbar>
-        {MODES.map(({ mode, label, icon }) => (
+        {listModes('strip').map(({ mode, label, icon }) => (
           <ToolButton
             key={mode}
             icon={icon}

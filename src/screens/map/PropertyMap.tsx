@@ -20,7 +20,7 @@ import { BrowseMode } from './BrowseMode.tsx';
 import { CameraTracker } from './CameraTracker.tsx';
 import { CoordinatesCard } from './CoordinatesCard.tsx';
 import { MapControls } from './MapControls.tsx';
-import { MODE_COMPONENTS } from './mapModes.ts';
+import { MAP_MODES } from './mapModes.ts';
 import { PropertyLayers } from './PropertyLayers.tsx';
 import { SyncBanner } from './SyncBanner.tsx';
 
@@ -45,7 +45,7 @@ export function PropertyMap({ property, mode, recordId, focusBounds, onChangeMod
   const lastCenter = selectStoredValue(store.getState(), lastCameraPreference)?.center ?? DEFAULT_CENTER;
   const selectFeature = (selectedRecordId?: string): void => onChangeMode(undefined, selectedRecordId);
   const closeLayerPanel = (): void => setIsLayerPanelOpen(false);
-  const ActiveMode = mode && MODE_COMPONENTS[mode];
+  const ActiveMode = mode && MAP_MODES[mode].Component;
   useHardwareBack(isLayerPanelOpen ? closeLayerPanel : mode || recordId ? selectFeature : null);
 
   return (
@@ -62,7 +62,7 @@ export function PropertyMap({ property, mode, recordId, focusBounds, onChangeMod
       </View>
       <MapControls
         onOpenLayers={() => setIsLayerPanelOpen(!isLayerPanelOpen)}
-        onMeasure={mode ? undefined : () => onChangeMode('measure')}
+        onStartMode={mode ? undefined : onChangeMode}
       />
       {ActiveMode ? (
         <ActiveMode key={recordId} propertyId={property.id} recordId={recordId} onExit={selectFeature} />

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatNumber } from '@latvus/domain/units/format.ts';
-
 import { AppText } from '../../components/AppText.tsx';
 import { Icon } from '../../components/Icon.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { t } from '../../i18n/i18n.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectSyncStatus } from '../../store/records/syncSelectors.ts';
 import { radii, shadows, spacing, tones } from '../../theme/theme.ts';
@@ -15,10 +14,10 @@ export function SyncBanner(): ReactElement | null {
   const navigation = useAppNavigation();
   const { isOnline, isPaused, pendingCount, rejectedCount } = useAppSelector(selectSyncStatus);
   const parts = [
-    !isOnline && 'Offline',
-    isOnline && isPaused && 'Upload paused',
-    (!isOnline || pendingCount > 0) && `${formatNumber(pendingCount)} pending`,
-    rejectedCount > 0 && `${formatNumber(rejectedCount)} rejected`,
+    !isOnline && t('map:banner.offline'),
+    isOnline && isPaused && t('map:banner.paused'),
+    (!isOnline || pendingCount > 0) && t('map:banner.pending', { count: pendingCount }),
+    rejectedCount > 0 && t('map:banner.rejected', { count: rejectedCount }),
   ].filter(Boolean);
   if (parts.length === 0) return null;
 

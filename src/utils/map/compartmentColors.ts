@@ -1,8 +1,9 @@
 import { calculateCurrentAge } from '@latvus/domain/compartments/compartmentAttributes.ts';
-import { type Compartment, SPECIES, SPECIES_LABELS } from '@latvus/domain/records/compartment.ts';
+import { type Compartment, SPECIES } from '@latvus/domain/records/compartment.ts';
 import { formatNumber } from '@latvus/domain/units/format.ts';
 import { convertToDisplay, getUnitLabel, type UnitSystem } from '@latvus/domain/units/units.ts';
 
+import { t } from '../../i18n/i18n.ts';
 import { classColors } from '../../theme/theme.ts';
 
 export type CompartmentColoring = 'none' | 'species' | 'age' | 'volume';
@@ -37,15 +38,15 @@ export function getCompartmentColor(
 
 export function createLegend(attribute: ColoredAttribute, unitSystem: UnitSystem): Legend {
   const { title, labels } = {
-    species: { title: 'Species', labels: SPECIES.map((species) => SPECIES_LABELS[species]) },
-    age: { title: 'Age, years', labels: AGE_CLASS_MINIMUMS.map((minimum) => `${minimum}+`) },
+    species: { title: t('map:legend.species'), labels: SPECIES.map((species) => t(`records:species.${species}`)) },
+    age: { title: t('map:legend.age'), labels: AGE_CLASS_MINIMUMS.map((minimum) => `${minimum}+`) },
     volume: {
-      title: `Volume, ${getUnitLabel('volumePerArea', unitSystem)}`,
+      title: t('map:legend.volume', { unit: getUnitLabel('volumePerArea', unitSystem) }),
       labels: VOLUME_CLASS_MINIMUMS.map(
         (minimum) => `${formatNumber(convertToDisplay(minimum, 'volumePerArea', unitSystem))}+`,
       ),
     },
   }[attribute];
   const entries = labels.map((label, index) => ({ label, color: classColors[attribute][index] }));
-  return { title, entries: [...entries, { label: 'Unknown', color: classColors.unknown }] };
+  return { title, entries: [...entries, { label: t('map:legend.unknown'), color: classColors.unknown }] };
 }

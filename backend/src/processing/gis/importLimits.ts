@@ -1,4 +1,5 @@
-import { GEOMETRY_PROBLEM_MESSAGES } from '@latvus/domain/geometry/validation.ts';
+import { describeGeometryProblem } from '@latvus/domain/geometry/validation.ts';
+import { translateMessage } from '@latvus/domain/i18n/messages.ts';
 import { MAX_COMPARTMENTS_PER_PROPERTY } from '@latvus/domain/limits.ts';
 import { formatNumber } from '@latvus/domain/units/format.ts';
 
@@ -27,5 +28,6 @@ export function checkVertexCount(vertexCount: number): void {
 }
 
 export function checkRowVertexCount(vertexCount: number): void {
-  if (vertexCount > MAX_PARSED_VERTEX_COUNT) throw createLimitError(GEOMETRY_PROBLEM_MESSAGES.tooManyVertices);
+  if (vertexCount > MAX_PARSED_VERTEX_COUNT)
+    throw createLimitError(translateMessage(describeGeometryProblem('tooManyVertices')));
 }

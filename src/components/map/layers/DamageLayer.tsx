@@ -1,8 +1,8 @@
 import { memo, type ReactElement, useMemo } from 'react';
 
 import { findMarkerPosition } from '@latvus/domain/geometry/labelPosition.ts';
-import { DAMAGE_TYPE_LABELS } from '@latvus/domain/records/damageRecord.ts';
 
+import { t } from '../../../i18n/i18n.ts';
 import { LABEL_FONT } from '../../../services/map/glyphs.ts';
 import { useAppSelector } from '../../../store/core/hooks.ts';
 import { selectPropertyRecords } from '../../../store/records/recordSelectors.ts';
@@ -26,7 +26,7 @@ const LABEL_LAYERS: OverlayLayer[] = [
   },
 ];
 
-/** Each marker shows the type's initial and the severity, such as S3. */
+/** Each marker shows the type's symbol and the severity, such as S3. */
 export const DamageLayer = memo(function DamageLayer({ propertyId }: { propertyId: string }): ReactElement {
   const damageRecords = useAppSelector((state) => selectPropertyRecords(state, 'damageRecord', propertyId));
   const { shapes, markers } = useMemo(
@@ -37,7 +37,7 @@ export const DamageLayer = memo(function DamageLayer({ propertyId }: { propertyI
       markers: createFeatureCollection(
         damageRecords.map(({ geometry, type, severity }) => ({
           geometry: { type: 'Point', coordinates: findMarkerPosition(geometry) },
-          label: `${DAMAGE_TYPE_LABELS[type][0]}${severity}`,
+          label: t(`map:damageSymbols.${type}`) + severity,
         })),
       ),
     }),

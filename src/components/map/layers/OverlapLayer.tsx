@@ -7,6 +7,7 @@ import { findLabelPosition } from '@latvus/domain/geometry/labelPosition.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 
+import { t } from '../../../i18n/i18n.ts';
 import { useAppSelector } from '../../../store/core/hooks.ts';
 import { selectPropertyRecords } from '../../../store/records/recordSelectors.ts';
 import { colors, tones } from '../../../theme/theme.ts';
@@ -62,7 +63,7 @@ export function OverlapLayer({ propertyId }: { propertyId: string }): ReactEleme
       createFeatureCollection(
         geometries.map((geometry) => ({
           geometry: { type: 'Point', coordinates: findLabelPosition(geometry) },
-          label: 'Overlap',
+          label: t('map:overlap'),
         })),
       ),
     [geometries],

@@ -2,18 +2,20 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { calculateAreaHa } from '@latvus/domain/geometry/area.ts';
 import { calculateLengthM } from '@latvus/domain/geometry/distance.ts';
+import { translateMessage } from '@latvus/domain/i18n/messages.ts';
 
 import { usePosition } from '../../../hooks/usePosition.ts';
 import { useUnits } from '../../../hooks/useUnits.ts';
+import { t } from '../../../i18n/i18n.ts';
 import { MapResultCard } from '../controls/MapResultCard.tsx';
 import { useDiscardConfirmation } from './useDiscardConfirmation.ts';
 import type { Sketch } from './useSketch.ts';
 
 function useHint({ area, shape, canUndo }: Sketch): string {
   const { permission } = usePosition();
-  if (area) return 'Drag a point to move it, or tap it to delete.';
-  const hint = `Tap the map to add ${shape === 'area' ? 'corners' : 'points'}, or aim the crosshair.`;
-  return permission === 'denied' && !canUndo ? `${hint} GPS points need location access.` : hint;
+  if (area) return t('map:sketch.editHint');
+  const hint = t(`map:sketch.addHint.${shape}`);
+  return permission === 'denied' && !canUndo ? `${hint} ${t('map:sketch.locationHint')}` : hint;
 }
 
 interface SketchCardProps {
@@ -41,7 +43,7 @@ export function SketchCard({ sketch, title, message, onExit, isDisposable, child
   return (
     <MapResultCard
       title={measurement ? `${title} · ${measurement}` : title}
-      message={problem?.message ?? message ?? hint}
+      message={problem ? translateMessage(problem.message) : (message ?? hint)}
       tone={problem ? 'error' : 'amber'}
       onClose={() => confirmDiscard(onExit)}
     >

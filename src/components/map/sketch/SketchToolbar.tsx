@@ -7,6 +7,7 @@ import { useMap } from '../../../hooks/map/useMap.ts';
 import { usePosition } from '../../../hooks/usePosition.ts';
 import { useStoredValue } from '../../../hooks/useStoredValue.ts';
 import { useUnits } from '../../../hooks/useUnits.ts';
+import { t } from '../../../i18n/i18n.ts';
 import { MapToolbar } from '../controls/MapToolbar.tsx';
 import { ToolButton } from '../controls/ToolButton.tsx';
 import { revealPositions } from './revealPositions.ts';
@@ -23,14 +24,14 @@ function GpsPointButton<Value>({ editor }: { editor: VertexEditor<Value> }): Rea
     editor.applyGpsPosition(fix.position);
     revealPositions(map, [fix.position]);
     if (isAccuracyPoor(fix.accuracyM)) {
-      showMessage(`GPS accuracy is poor (${formatAccuracy(fix.accuracyM)}). Check the point.`);
+      showMessage(t('map:gps.poorAccuracy', { accuracy: formatAccuracy(fix.accuracyM) }));
     }
   }
 
   return (
     <ToolButton
       icon="crosshairs-gps"
-      label={editor.selectedHandle ? 'Move to my\nposition' : 'Add at my\nposition'}
+      label={editor.selectedHandle ? t('map:sketch.moveToPosition') : t('map:sketch.addAtPosition')}
       isDisabled={!fix}
       onPress={applyFix}
     />
@@ -51,24 +52,28 @@ export function SketchToolbar<Value>({
 
   function toggleSnapping(): void {
     setIsSnapping(!isSnapping);
-    showMessage(isSnapping ? 'Points stay where you put them.' : 'Points snap to nearby boundaries.');
+    showMessage(isSnapping ? t('map:sketch.snapOffMessage') : t('map:sketch.snapOnMessage'));
   }
 
   return (
     <MapToolbar>
-      <ToolButton icon="undo" label="Undo" isDisabled={!sketch.canUndo} onPress={sketch.undo} />
-      <ToolButton icon="redo" label="Redo" isDisabled={!sketch.canRedo} onPress={sketch.redo} />
+      <ToolButton icon="undo" label={t('common:undo')} isDisabled={!sketch.canUndo} onPress={sketch.undo} />
+      <ToolButton icon="redo" label={t('map:sketch.redo')} isDisabled={!sketch.canRedo} onPress={sketch.redo} />
       <ToolButton
         icon={isSnapping ? 'magnet-on' : 'magnet'}
-        label={isSnapping ? 'Snap on' : 'Snap off'}
+        label={isSnapping ? t('map:sketch.snapOn') : t('map:sketch.snapOff')}
         onPress={toggleSnapping}
       />
       {sketch.selectedHandle ? (
-        <ToolButton icon="vector-point-minus" label={'Delete\npoint'} onPress={sketch.removeSelectedPoint} />
+        <ToolButton
+          icon="vector-point-minus"
+          label={t('map:sketch.deletePoint')}
+          onPress={sketch.removeSelectedPoint}
+        />
       ) : (
         <ToolButton
           icon="vector-point-plus"
-          label={'Add\npoint'}
+          label={t('map:sketch.addPoint')}
           onPress={() => sketch.addPoint(map.viewport.getValue().center)}
         />
       )}

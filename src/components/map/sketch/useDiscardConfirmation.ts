@@ -1,4 +1,5 @@
 import { useFeedback } from '../../../hooks/useFeedback.ts';
+import { t } from '../../../i18n/i18n.ts';
 
 /** Returns a function that calls `discardChanges` and then `onDiscarded`, after asking if `hasChanges`. */
 export function useDiscardConfirmation(
@@ -10,10 +11,10 @@ export function useDiscardConfirmation(
     const isConfirmed =
       !hasChanges ||
       (await requestConfirmation({
-        title: 'Discard your drawing?',
-        message: 'It has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
+        title: t('map:sketch.discardTitle'),
+        message: t('map:sketch.discardMessage'),
+        confirmLabel: t('common:discard'),
+        cancelLabel: t('map:sketch.keepEditing'),
         isDestructive: true,
       }));
     if (!isConfirmed) return;

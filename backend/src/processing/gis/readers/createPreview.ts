@@ -1,6 +1,7 @@
 import type { Position } from 'geojson';
 
-import { GEOMETRY_PROBLEM_MESSAGES } from '@latvus/domain/geometry/validation.ts';
+import { describeGeometryProblem } from '@latvus/domain/geometry/validation.ts';
+import { translateMessage } from '@latvus/domain/i18n/messages.ts';
 import {
   CRS_REQUIRED_CODE,
   type ImportPreview,
@@ -55,7 +56,7 @@ async function convertGeometries(
     if (!isTooLarge && featurePositions.every(isWgs84Position)) return;
     features[featureIndex].geometry = null;
     rowErrors[featureIndex] = isTooLarge
-      ? GEOMETRY_PROBLEM_MESSAGES.tooManyVertices
+      ? translateMessage(describeGeometryProblem('tooManyVertices'))
       : 'The coordinates are outside the coordinate system.';
   });
 }
