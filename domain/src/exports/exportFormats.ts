@@ -1,4 +1,8 @@
-/** The formats that POST /exports writes. The others are written on the phone. */
+import type { ExportTable } from './exportTables.ts';
+import { serializeCsv } from './serializeCsv.ts';
+import { serializeKml } from './serializeKml.ts';
+
+/** The formats that POST /exports writes. */
 export const SERVER_EXPORT_FORMATS = ['gpkg', 'shp', 'kml'] as const;
 export type ServerExportFormat = (typeof SERVER_EXPORT_FORMATS)[number];
 export type ExportFormat = 'geojson' | 'csv' | ServerExportFormat;
@@ -11,6 +15,9 @@ export const EXPORT_FORMATS: Record<ExportFormat, { label: string; extension: st
   kml: { label: 'KML', extension: 'kml', mimeType: 'application/vnd.google-earth.kml+xml' },
 };
 
-export function isServerExportFormat(format: ExportFormat): format is ServerExportFormat {
-  return (SERVER_EXPORT_FORMATS as readonly string[]).includes(format);
-}
+/** The formats that need no server. */
+export const TEXT_SERIALIZERS: Partial<Record<ExportFormat, (table: ExportTable) => string>> = {
+  geojson: (table) => JSON.stringify(table),
+  csv: serializeCsv,
+  kml: serializeKml,
+};

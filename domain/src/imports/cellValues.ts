@@ -15,3 +15,7 @@ export function getCellValue(feature: TableFeature, column: string | undefined):
   if (typeof value !== 'string') return value;
   return MISSING_VALUE_PATTERN.test(value.trim()) ? null : value.trim();
 }
+
+export function listColumns(features: readonly TableFeature[]): string[] {
+  return [...new Set(features.flatMap(({ properties }) => Object.keys(properties)))];
+}

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { EXPORT_FORMATS, type ExportFormat, isServerExportFormat } from '@latvus/domain/exports/exportFormats.ts';
+import { EXPORT_FORMATS, type ExportFormat, TEXT_SERIALIZERS } from '@latvus/domain/exports/exportFormats.ts';
 import type { ExportContent } from '@latvus/domain/exports/exportTables.ts';
 import { formatCount } from '@latvus/domain/units/format.ts';
 
@@ -33,7 +33,7 @@ const FORMAT_DETAILS: [ExportFormat, string][] = [
   ['csv', 'A table for spreadsheets, without boundaries. Works offline.'],
   ['gpkg', 'For QGIS and ArcGIS.'],
   ['shp', 'Zipped, for older forest systems.'],
-  ['kml', 'For Google Earth.'],
+  ['kml', 'For Google Earth. Works offline.'],
 ];
 
 export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
@@ -43,7 +43,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
   const [format, setFormat] = useState<ExportFormat>('geojson');
   const recordCount = useAppSelector((state) => selectExportRecords(state, propertyId)[content].length);
   const isOnline = useAppSelector(selectIsOnline);
-  const isUnavailable = (value: ExportFormat): boolean => !isOnline && isServerExportFormat(value);
+  const isUnavailable = (value: ExportFormat): boolean => !isOnline && !TEXT_SERIALIZERS[value];
 
   const formatOptions = FORMAT_DETAILS.map(([value, detail]) => ({
     value,
@@ -75,7 +75,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
         <InlineMessage
           tone="amber"
           icon="cloud-off-outline"
-          message="You are offline. GeoPackage, Shapefile and KML need a connection."
+          message="You are offline. GeoPackage and Shapefile need a connection."
         />
       )}
       <Card>

@@ -1,4 +1,4 @@
-import { EXPORT_FORMATS, type ExportFormat, isServerExportFormat } from '@latvus/domain/exports/exportFormats.ts';
+import { EXPORT_FORMATS, type ExportFormat, TEXT_SERIALIZERS } from '@latvus/domain/exports/exportFormats.ts';
 import {
   createExportTable,
   type ExportContent,
@@ -27,9 +27,8 @@ export function selectExportRecords(state: RootState, propertyId: string): Expor
 
 function serializeTable(table: ExportTable, format: ExportFormat): AppThunk<Promise<Uint8Array>> {
   return async (_dispatch, _getState, { apiClient }) => {
-    if (!isServerExportFormat(format)) {
-      return new TextEncoder().encode(format === 'csv' ? serializeCsv(table) : JSON.stringify(table));
-    }
+    const serializeText = TEXT_SERIALIZERS[format];
+    if (serializeText) return new TextEncoder().encode(serializeText(table));
     const { data } = await apiClient.post<ArrayBuffer>('/exports', table, {
       params: { format },
       timeout: EXPORT_TIMEOUT_MS,

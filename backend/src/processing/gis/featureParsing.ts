@@ -62,7 +62,3 @@ export function parseFeature(feature: { properties?: unknown; geometry?: unknown
   const properties = Object.fromEntries(entries.map(([column, value]) => [column, parseCellValue(value)]));
   return { type: 'Feature', properties, geometry: parseGeometry(feature.geometry) };
 }
-
-export function listColumns(features: readonly TableFeature[]): string[] {
-  return [...new Set(features.flatMap(({ properties }) => Object.keys(properties)))];
-}

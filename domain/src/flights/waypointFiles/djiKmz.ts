@@ -1,11 +1,12 @@
 import { strToU8, zipSync } from 'fflate';
 
+import type { XmlElements } from '../../utils/serializeXml.ts';
 import { calculateLengthM } from '../../geometry/distance.ts';
 import { FLIGHT_SPEED_M_PER_S, type FlightPlan } from '../planFlight.ts';
 import type { DjiAircraft } from './djiAircraft.ts';
 import type { Waypoint } from './waypoints.ts';
 import { createCaptureGroups } from './wpmlActions.ts';
-import { formatWpmlDocument, type WpmlElements } from './wpmlDocument.ts';
+import { formatWpmlDocument } from './wpmlDocument.ts';
 
 const MIN_RETURN_HEIGHT_M = 60;
 const HEIGHT_MODE = 'relativeToStartPoint';
@@ -19,7 +20,7 @@ const HEADING_PARAMETERS = {
   waypointHeadingPoiIndex: 0,
 };
 
-function createMissionConfig(altitudeM: number, aircraft: DjiAircraft): WpmlElements {
+function createMissionConfig(altitudeM: number, aircraft: DjiAircraft): XmlElements {
   return {
     flyToWaylineMode: 'safely',
     finishAction: 'goHome',
@@ -39,7 +40,7 @@ export function createDjiKmz(
   aircraft: DjiAircraft,
   createdAt: Date,
 ): Uint8Array {
-  const createPlacemarks = (elements: WpmlElements): WpmlElements[] =>
+  const createPlacemarks = (elements: XmlElements): XmlElements[] =>
     route.map(({ position, isCapturing }, index) => ({
       Point: { coordinates: position.map((degrees) => degrees.toFixed(9)).join(',') },
       index,

@@ -1,5 +1,5 @@
+import type { XmlElements } from '../../utils/serializeXml.ts';
 import type { DjiAircraft } from './djiAircraft.ts';
-import type { WpmlElements } from './wpmlDocument.ts';
 
 const NADIR_GIMBAL_GROUP = {
   actionGroupId: 0,
@@ -31,7 +31,7 @@ export function createCaptureGroups(
   waypointIndex: number,
   photoIntervalM: number,
   aircraft: DjiAircraft,
-): WpmlElements[] {
+): XmlElements[] {
   const photoGroup = {
     actionGroupId: waypointIndex + 1,
     actionGroupStartIndex: waypointIndex,

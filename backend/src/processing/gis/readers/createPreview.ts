@@ -11,9 +11,10 @@ import {
 import { suggestColumnMapping } from '@latvus/domain/imports/suggestColumnMapping.ts';
 import { MAX_VERTEX_COUNT } from '@latvus/domain/limits.ts';
 import { isWgs84Position } from '@latvus/domain/geometry/geometrySchemas.ts';
+import { listColumns } from '@latvus/domain/imports/cellValues.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
-import { listColumns, listPositions, parseFeature } from '../featureParsing.ts';
+import { listPositions, parseFeature } from '../featureParsing.ts';
 import { checkVertexCount } from '../importLimits.ts';
 import { listSourceLayers } from './listSourceLayers.ts';
 import type { SourceFile, SourceLayer } from './sourceLayer.ts';

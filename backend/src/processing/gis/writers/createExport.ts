@@ -4,13 +4,13 @@ import { json } from 'node:stream/consumers';
 
 import type { ServerExportFormat } from '@latvus/domain/exports/exportFormats.ts';
 import type { ExportTable } from '@latvus/domain/exports/exportTables.ts';
+import { serializeKml } from '@latvus/domain/exports/serializeKml.ts';
 import type { TableFeature } from '@latvus/domain/imports/importPreview.ts';
 import { isWgs84Position } from '@latvus/domain/geometry/geometrySchemas.ts';
 
 import { HttpError } from '../../../platform/HttpError.ts';
 import { isObject, listPositions, parseFeature } from '../featureParsing.ts';
 import { createGeoPackage, createShapefileArchive } from './gdalWriters.ts';
-import { serializeKml } from './kmlWriter.ts';
 
 const LAYER_NAME_PATTERN = /^(?!gpkg|sqlite|rtree)[a-z]\w{0,39}$/i;
 const WRITERS = { gpkg: createGeoPackage, shp: createShapefileArchive, kml: serializeKml };
