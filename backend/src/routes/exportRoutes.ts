@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { z } from 'zod';
 
 import { EXPORT_FORMATS, SERVER_EXPORT_FORMATS } from '@latvus/domain/exports/exportFormats.ts';
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MEBIBYTES } from '@latvus/domain/limits.ts';
 
 import { createTemporaryDirectory, removeDirectory } from '../platform/dataDirectories.ts';
@@ -16,7 +17,11 @@ const formatSchema = z.enum(SERVER_EXPORT_FORMATS, 'The format must be gpkg, shp
 
 /** The body goes to disk unparsed, so that a large one neither blocks nor fills the API process. */
 async function* readBodyChunks(request: Request): AsyncGenerator<Buffer> {
-  const sizeError = new HttpError(413, 'requestTooLarge', `An export can be at most ${MAX_IMPORT_MEBIBYTES} MB.`);
+  const sizeError = new HttpError(
+    413,
+    'requestTooLarge',
+    createMessage('imports:exports.tooLarge', { limit: MAX_IMPORT_MEBIBYTES }),
+  );
   if (Number(request.headers['content-length']) > MAX_IMPORT_BYTES) throw sizeError;
   let byteCount = 0;
   for await (const chunk of request.iterator({ destroyOnReturn: false })) {

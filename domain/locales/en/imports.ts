@@ -1,1 +1,76 @@
-export default {} as const;
+export default {
+  values: {
+    notBoolean: '{{label}} must be yes or no.',
+    unknownSpecies: '{{label}} is not matched to a species.',
+    keptInNote: '{{reason}} “{{text}}” is kept in the note.',
+    noteLine: '{{label}} in the imported file: {{text}}',
+    outdated: "The file's figures are from {{fileYear}}, so the newer ones from {{savedYear}} are kept.",
+    noteShortened: 'The note is shortened to {{limit, number}} characters.',
+  },
+  rows: {
+    editsKept: 'The changes made to it since the last import are kept.',
+    noNumber: 'The row has no compartment number.',
+    unknownNumber: 'No compartment has number {{text}}.',
+    unknownSourceId: 'No compartment has stand id {{text}}.',
+    repeatedNumber: '{{total, number}} compartments have number {{text}}, so none of them is changed.',
+    repeatedSourceId: '{{total, number}} compartments have stand id {{text}}, so none of them is changed.',
+    repeatedRow: '{{total, number}} rows describe this compartment, so it is not changed.',
+    sameBoundary: 'Row {{rowNumber}} has the same boundary.',
+    merged: 'This stand is now a part of compartment {{number}}.',
+    noBoundary: 'The row has no boundary.',
+    point: 'The row is a point, not an area.',
+    line: 'The row is a line, not an area.',
+    tooManyCells: 'The row has more values than the header has columns.',
+    outsideCrs: 'The coordinates are outside the coordinate system.',
+    invalidCoordinates: 'The boundary is incomplete, or its coordinates are not numbers.',
+  },
+  files: {
+    tooLarge: 'An import file can be at most {{limit, number}} MB.',
+    textTooLarge: 'A GeoJSON or CSV file can be at most {{limit, number}} MB, also inside an archive.',
+    tooManyRows:
+      'The file has more than {{limit, number}} rows, and a property can have at most {{limit, number}} compartments. Split the file by property.',
+    tooManyVertices: 'The file has more than {{limit, number}} boundary points. Split it.',
+    tooComplex: 'The file is too large or complex to convert. Split it.',
+    empty: 'The file is empty.',
+    damaged: 'The file is damaged or incomplete. Save or download it again.',
+    unsupported:
+      'No compartments were found in the file. Use GeoJSON, a zipped Shapefile, GeoPackage, KML, KMZ, Finnish forest data XML or CSV.',
+    spreadsheet: 'Save the spreadsheet as CSV and import that.',
+    encodingRequired: "The file's text cannot be read as {{encoding}}. Choose its encoding.",
+    noHeader: 'The CSV needs a header row with a compartment number and at least one other column.',
+    unclosedQuote: 'Row {{rowNumber}} has a quotation mark that is not closed properly.',
+    invalidJson: 'The file is not valid JSON: {{reason}}.',
+    notGeoJson: 'The file is JSON but not GeoJSON: it has no features.',
+    invalidXml: 'The file is not valid XML at line {{reason}}',
+  },
+  archives: {
+    tooManyFiles: 'The archive has more than {{limit, number}} files.',
+    tooLarge: 'The archive is larger than 1 GB when unpacked.',
+    encrypted: 'The archive is protected by a password.',
+  },
+  shapefiles: {
+    notZipped: 'Put the Shapefile’s .shp, .shx, .dbf and .prj files in one zip archive and import that.',
+    missingPart: 'The archive lacks the .{{extension}} file of {{fileName}}.',
+    invalid: '{{fileName}} is not a Shapefile.',
+    incomplete: '{{fileName}} is incomplete. Save or download it again.',
+  },
+  layers: {
+    unknown: 'The file has no layer “{{name}}”. It has: {{names}}.',
+    empty: '“{{name}}” contains no rows.',
+    defaultShown: 'The file has {{total, number}} layers. This is “{{name}}”.',
+  },
+  crs: {
+    missing: 'The file does not name its coordinate system. Choose the one that it uses.',
+    mismatch: 'The coordinates do not fit the coordinate system. Choose the one that the file uses.',
+    unknown: 'The coordinate system is not recognised. Choose the one that the file uses.',
+    mixed: 'The stands in the file use different coordinate systems.',
+  },
+  server: {
+    busy: 'The server is converting other files. Try again in a minute.',
+    storageFailed: 'The server could not store the file. Try again later.',
+  },
+  exports: {
+    tooLarge: 'An export can be at most {{limit, number}} MB.',
+    unwritable: 'The data cannot be written in this format. Choose another format.',
+  },
+} as const;

@@ -106,4 +106,5 @@ export default {
     failed: 'Failed',
   },
   perUnit: 'per {{unit}}',
+  ambiguousNumber: '{{label}} can be read in two ways. Write {{integer}} or {{decimal}}.',
 } as const;

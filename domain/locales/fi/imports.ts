@@ -1,1 +1,76 @@
-export default {} as const;
+export default {
+  values: {
+    notBoolean: '{{label}}: arvon on oltava kyllä tai ei.',
+    unknownSpecies: '{{label}}: arvoa ei ole yhdistetty puulajiin.',
+    keptInNote: '{{reason}} ”{{text}}” säilytetään muistiinpanossa.',
+    noteLine: '{{label}} tuodussa tiedostossa: {{text}}',
+    outdated: 'Tiedoston luvut ovat vuodelta {{fileYear}}, joten vuoden {{savedYear}} uudemmat luvut säilyvät.',
+    noteShortened: 'Muistiinpano lyhennetään {{limit, number}} merkkiin.',
+  },
+  rows: {
+    editsKept: 'Edellisen tuonnin jälkeen tehdyt muutokset säilyvät.',
+    noNumber: 'Rivillä ei ole kuvion numeroa.',
+    unknownNumber: 'Millään kuviolla ei ole numeroa {{text}}.',
+    unknownSourceId: 'Millään kuviolla ei ole kuviotunnusta {{text}}.',
+    repeatedNumber: '{{total, number}} kuviolla on numero {{text}}, joten mitään niistä ei muuteta.',
+    repeatedSourceId: '{{total, number}} kuviolla on kuviotunnus {{text}}, joten mitään niistä ei muuteta.',
+    repeatedRow: '{{total, number}} riviä koskee tätä kuviota, joten sitä ei muuteta.',
+    sameBoundary: 'Rivillä {{rowNumber}} on sama raja.',
+    merged: 'Tämä kuvio on nyt osa kuviota {{number}}.',
+    noBoundary: 'Rivillä ei ole rajaa.',
+    point: 'Rivi on piste, ei alue.',
+    line: 'Rivi on viiva, ei alue.',
+    tooManyCells: 'Rivillä on enemmän arvoja kuin otsikkorivillä sarakkeita.',
+    outsideCrs: 'Koordinaatit ovat koordinaatiston ulkopuolella.',
+    invalidCoordinates: 'Raja on puutteellinen, tai sen koordinaatit eivät ole lukuja.',
+  },
+  files: {
+    tooLarge: 'Tuotava tiedosto voi olla enintään {{limit, number}} Mt.',
+    textTooLarge: 'GeoJSON- tai CSV-tiedosto voi olla enintään {{limit, number}} Mt, myös arkiston sisällä.',
+    tooManyRows:
+      'Tiedostossa on yli {{limit, number}} riviä, ja tilalla voi olla enintään {{limit, number}} kuviota. Jaa tiedosto tiloittain.',
+    tooManyVertices: 'Tiedostossa on yli {{limit, number}} rajapistettä. Jaa se osiin.',
+    tooComplex: 'Tiedosto on liian suuri tai monimutkainen muunnettavaksi. Jaa se osiin.',
+    empty: 'Tiedosto on tyhjä.',
+    damaged: 'Tiedosto on vioittunut tai puutteellinen. Tallenna tai lataa se uudelleen.',
+    unsupported:
+      'Tiedostosta ei löytynyt kuvioita. Käytä muotoa GeoJSON, pakattu Shapefile, GeoPackage, KML, KMZ, metsätietostandardin XML tai CSV.',
+    spreadsheet: 'Tallenna taulukko CSV-muodossa ja tuo se.',
+    encodingRequired: 'Tiedoston tekstiä ei voi lukea merkistöllä {{encoding}}. Valitse sen merkistö.',
+    noHeader: 'CSV-tiedostossa on oltava otsikkorivi, jolla on kuvion numero ja ainakin yksi muu sarake.',
+    unclosedQuote: 'Rivillä {{rowNumber}} on lainausmerkki, jota ei ole suljettu oikein.',
+    invalidJson: 'Tiedosto ei ole kelvollista JSONia: {{reason}}.',
+    notGeoJson: 'Tiedosto on JSONia mutta ei GeoJSONia: siinä ei ole kohteita.',
+    invalidXml: 'Tiedosto ei ole kelvollista XML:ää rivillä {{reason}}',
+  },
+  archives: {
+    tooManyFiles: 'Arkistossa on yli {{limit, number}} tiedostoa.',
+    tooLarge: 'Arkisto on purettuna yli 1 Gt.',
+    encrypted: 'Arkisto on suojattu salasanalla.',
+  },
+  shapefiles: {
+    notZipped: 'Pakkaa Shapefilen .shp-, .shx-, .dbf- ja .prj-tiedostot yhteen zip-arkistoon ja tuo se.',
+    missingPart: 'Arkistosta puuttuu tiedoston {{fileName}} .{{extension}}-tiedosto.',
+    invalid: '{{fileName}} ei ole Shapefile.',
+    incomplete: '{{fileName}} on puutteellinen. Tallenna tai lataa se uudelleen.',
+  },
+  layers: {
+    unknown: 'Tiedostossa ei ole tasoa ”{{name}}”. Sen tasot: {{names}}.',
+    empty: 'Tasolla ”{{name}}” ei ole rivejä.',
+    defaultShown: 'Tiedostossa on {{total, number}} tasoa. Tämä on ”{{name}}”.',
+  },
+  crs: {
+    missing: 'Tiedosto ei kerro koordinaatistoaan. Valitse koordinaatisto, jota se käyttää.',
+    mismatch: 'Koordinaatit eivät sovi koordinaatistoon. Valitse koordinaatisto, jota tiedosto käyttää.',
+    unknown: 'Koordinaatistoa ei tunnisteta. Valitse koordinaatisto, jota tiedosto käyttää.',
+    mixed: 'Tiedoston kuviot käyttävät eri koordinaatistoja.',
+  },
+  server: {
+    busy: 'Palvelin muuntaa muita tiedostoja. Yritä uudelleen minuutin kuluttua.',
+    storageFailed: 'Palvelin ei voinut tallentaa tiedostoa. Yritä myöhemmin uudelleen.',
+  },
+  exports: {
+    tooLarge: 'Vienti voi olla enintään {{limit, number}} Mt.',
+    unwritable: 'Tietoja ei voi kirjoittaa tässä muodossa. Valitse toinen muoto.',
+  },
+} as const;

@@ -107,4 +107,5 @@ export default {
     failed: 'Epäonnistui',
   },
   perUnit: '/ {{unit}}',
+  ambiguousNumber: '{{label}}: luvun voi lukea kahdella tavalla. Kirjoita {{integer}} tai {{decimal}}.',
 } as const;

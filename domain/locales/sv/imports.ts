@@ -1,1 +1,76 @@
-export default {} as const;
+export default {
+  values: {
+    notBoolean: '{{label}} måste vara ja eller nej.',
+    unknownSpecies: '{{label}} är inte kopplat till något trädslag.',
+    keptInNote: '{{reason}} ”{{text}}” sparas i anteckningen.',
+    noteLine: '{{label}} i den importerade filen: {{text}}',
+    outdated: 'Filens uppgifter är från {{fileYear}}, så de nyare från {{savedYear}} behålls.',
+    noteShortened: 'Anteckningen kortas till {{limit, number}} tecken.',
+  },
+  rows: {
+    editsKept: 'Ändringar som gjorts efter den förra importen behålls.',
+    noNumber: 'Raden saknar avdelningsnummer.',
+    unknownNumber: 'Ingen avdelning har nummer {{text}}.',
+    unknownSourceId: 'Ingen avdelning har avdelnings-id {{text}}.',
+    repeatedNumber: '{{total, number}} avdelningar har nummer {{text}}, så ingen av dem ändras.',
+    repeatedSourceId: '{{total, number}} avdelningar har avdelnings-id {{text}}, så ingen av dem ändras.',
+    repeatedRow: '{{total, number}} rader beskriver den här avdelningen, så den ändras inte.',
+    sameBoundary: 'Rad {{rowNumber}} har samma gräns.',
+    merged: 'Beståndet är nu en del av avdelning {{number}}.',
+    noBoundary: 'Raden saknar gräns.',
+    point: 'Raden är en punkt, inte en yta.',
+    line: 'Raden är en linje, inte en yta.',
+    tooManyCells: 'Raden har fler värden än rubrikraden har kolumner.',
+    outsideCrs: 'Koordinaterna ligger utanför koordinatsystemet.',
+    invalidCoordinates: 'Gränsen är ofullständig, eller så är koordinaterna inte tal.',
+  },
+  files: {
+    tooLarge: 'En importfil får vara högst {{limit, number}} MB.',
+    textTooLarge: 'En GeoJSON- eller CSV-fil får vara högst {{limit, number}} MB, även i ett arkiv.',
+    tooManyRows:
+      'Filen har fler än {{limit, number}} rader, och en fastighet kan ha högst {{limit, number}} avdelningar. Dela upp filen per fastighet.',
+    tooManyVertices: 'Filen har fler än {{limit, number}} gränspunkter. Dela upp den.',
+    tooComplex: 'Filen är för stor eller komplicerad att konvertera. Dela upp den.',
+    empty: 'Filen är tom.',
+    damaged: 'Filen är skadad eller ofullständig. Spara eller hämta den igen.',
+    unsupported:
+      'Inga avdelningar hittades i filen. Använd GeoJSON, zippad Shapefile, GeoPackage, KML, KMZ, finsk skogsdata-XML eller CSV.',
+    spreadsheet: 'Spara kalkylbladet som CSV och importera den filen.',
+    encodingRequired: 'Filens text kan inte läsas som {{encoding}}. Välj teckenkodning.',
+    noHeader: 'CSV-filen behöver en rubrikrad med avdelningsnummer och minst en kolumn till.',
+    unclosedQuote: 'Rad {{rowNumber}} har ett citattecken som inte är rätt avslutat.',
+    invalidJson: 'Filen är inte giltig JSON: {{reason}}.',
+    notGeoJson: 'Filen är JSON men inte GeoJSON: den har inga objekt.',
+    invalidXml: 'Filen är inte giltig XML på rad {{reason}}',
+  },
+  archives: {
+    tooManyFiles: 'Arkivet har fler än {{limit, number}} filer.',
+    tooLarge: 'Arkivet är större än 1 GB uppackat.',
+    encrypted: 'Arkivet är lösenordsskyddat.',
+  },
+  shapefiles: {
+    notZipped: 'Lägg filerna .shp, .shx, .dbf och .prj i ett zip-arkiv och importera det.',
+    missingPart: 'Arkivet saknar .{{extension}}-filen till {{fileName}}.',
+    invalid: '{{fileName}} är inte en Shapefile.',
+    incomplete: '{{fileName}} är ofullständig. Spara eller hämta den igen.',
+  },
+  layers: {
+    unknown: 'Filen har inget lager ”{{name}}”. Den har: {{names}}.',
+    empty: '”{{name}}” innehåller inga rader.',
+    defaultShown: 'Filen har {{total, number}} lager. Det här är ”{{name}}”.',
+  },
+  crs: {
+    missing: 'Filen anger inte sitt koordinatsystem. Välj det som den använder.',
+    mismatch: 'Koordinaterna passar inte koordinatsystemet. Välj det som filen använder.',
+    unknown: 'Koordinatsystemet känns inte igen. Välj det som filen använder.',
+    mixed: 'Bestånden i filen använder olika koordinatsystem.',
+  },
+  server: {
+    busy: 'Servern konverterar andra filer. Försök igen om en minut.',
+    storageFailed: 'Servern kunde inte lagra filen. Försök igen senare.',
+  },
+  exports: {
+    tooLarge: 'En export får vara högst {{limit, number}} MB.',
+    unwritable: 'Uppgifterna kan inte skrivas i det här formatet. Välj ett annat format.',
+  },
+} as const;

@@ -107,4 +107,5 @@ export default {
     failed: 'Misslyckad',
   },
   perUnit: 'per {{unit}}',
+  ambiguousNumber: '{{label}} kan läsas på två sätt. Skriv {{integer}} eller {{decimal}}.',
 } as const;

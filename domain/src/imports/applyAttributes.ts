@@ -1,10 +1,10 @@
+import { createMessage, type Message } from '../i18n/messages.ts';
 import { MAX_NOTE_LENGTH } from '../limits.ts';
 import type { Compartment } from '../records/compartment.ts';
 import { sanitizeText } from '../records/fieldSchemas.ts';
-import { formatNumber } from '../units/format.ts';
 import type { RowAttributes } from './readAttributes.ts';
 
-/** Spreadsheets keep 15 digits and Shapefiles 15 decimals, which is not a change of the figure. */
+/** Spreadsheets keep 15 digits and Shapefiles 15 decimals, which is not a change of the value. */
 const ROUNDING_TOLERANCE = 1e-10;
 
 function containsLines(text: string, lines: string): boolean {
@@ -18,12 +18,12 @@ function mergeNote(note: string, addition: string): string {
   return addition.includes(note.trim()) ? addition : `${note}\n${addition}`;
 }
 
-/** Empty cells change nothing, and figures from an older inventory do not replace newer ones. */
+/** Empty cells change nothing, and values from an older inventory do not replace newer ones. */
 export function applyAttributes(
   compartment: Compartment,
   { values, noteParts, warnings }: RowAttributes,
   currentYear: number,
-): { record: Compartment; warnings: string[] } {
+): { record: Compartment; warnings: Message[] } {
   const { ageYears, meanHeightM, volumeM3Ha, species, inventoryYear, ...undatedValues } = values;
   const allWarnings = [...warnings];
 
@@ -33,7 +33,10 @@ export function applyAttributes(
   const record = { ...compartment, ...(isOutdated ? undatedValues : values) };
   if (isOutdated) {
     allWarnings.push(
-      `The file's figures are from ${inventoryYear}, so the newer ones from ${compartment.inventoryYear} are kept.`,
+      createMessage('imports:values.outdated', {
+        fileYear: Number(inventoryYear),
+        savedYear: Number(compartment.inventoryYear),
+      }),
     );
   } else if (inventoryYear === undefined && record.ageYears !== compartment.ageYears) {
     record.inventoryYear = currentYear;
@@ -48,7 +51,7 @@ export function applyAttributes(
 
   const note = noteParts.map(sanitizeText).reduce(mergeNote, compartment.note);
   if (note.length > MAX_NOTE_LENGTH) {
-    allWarnings.push(`The note is shortened to ${formatNumber(MAX_NOTE_LENGTH)} characters.`);
+    allWarnings.push(createMessage('imports:values.noteShortened', { limit: MAX_NOTE_LENGTH }));
   }
   record.note = note.slice(0, MAX_NOTE_LENGTH);
   return { record, warnings: allWarnings };

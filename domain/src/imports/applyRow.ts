@@ -1,17 +1,18 @@
 import { calculateAreaM2, roundAreaHa } from '../geometry/area.ts';
+import { createMessage, type Message } from '../i18n/messages.ts';
 import type { Compartment } from '../records/compartment.ts';
 import { applyAttributes } from './applyAttributes.ts';
 import { createImportSnapshot, omitSupersededValues } from './importSnapshot.ts';
 import type { ValidMatch } from './rowMatch.ts';
 
-const EDITS_KEPT_MESSAGE = 'The changes made to it since the last import are kept.';
+const EDITS_KEPT_MESSAGE = createMessage('imports:rows.editsKept');
 
 /** Applies the boundary and the values of `match` to `base`, except those that would undo an edit made since. */
 export function applyRow(
   base: Compartment,
   match: ValidMatch,
   currentYear: number,
-): { record: Compartment; warnings: string[] } {
+): { record: Compartment; warnings: Message[] } {
   const { row, isReshaped } = match;
   const { geometry } = isReshaped ? base : match;
   const areaM2 = calculateAreaM2(geometry);

@@ -1,3 +1,4 @@
+import { createMessage, type Message } from '../i18n/messages.ts';
 import { parseDecimal } from '../input/parseDecimal.ts';
 import type { FilledCellValue } from './cellValues.ts';
 import type { CellValue, TableFeature } from './importPreview.ts';
@@ -10,9 +11,9 @@ export interface CellParserOptions {
   commaRole: 'decimal' | 'grouping' | null;
 }
 
-/** `error` completes a sentence that starts with the field's label. */
-type ParsedCell = { value: CellValue } | { error: string };
-type CellParser = (value: FilledCellValue, options: CellParserOptions) => ParsedCell;
+type CellContext = CellParserOptions & { label: Message };
+type ParsedCell = { value: CellValue } | { error: Message };
+type CellParser = (value: FilledCellValue, options: CellContext) => ParsedCell;
 
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const EXPONENT_PATTERN = /^\d+([.,]\d+)?e[+-]?\d+$/i;
@@ -31,34 +32,36 @@ export function detectCommaRole(features: readonly TableFeature[], columns: stri
   return hasDecimalComma ? 'decimal' : 'grouping';
 }
 
-function parseNumber(value: FilledCellValue, { commaRole }: CellParserOptions, unitPattern = /$/): ParsedCell {
+function parseNumber(value: FilledCellValue, { commaRole, label }: CellContext, unitPattern = /$/): ParsedCell {
   if (typeof value === 'number') return { value };
   const text = String(value).replace(unitPattern, '');
   if (EXPONENT_PATTERN.test(text)) return { value: Number(text.replace(',', '.')) };
-  if (commaRole === null || !AMBIGUOUS_PATTERN.test(text)) return parseDecimal(text);
+  if (commaRole === null || !AMBIGUOUS_PATTERN.test(text)) return parseDecimal(text, label);
   const isDecimalSeparator = text.includes(commaRole === 'decimal' ? ',' : '.');
   return { value: Number(text.replace(/[.,]/, isDecimalSeparator ? '.' : '')) };
 }
 
 /** A stand's mean age is often a weighted average with decimals. */
-function parseAge(value: FilledCellValue, options: CellParserOptions): ParsedCell {
+function parseAge(value: FilledCellValue, options: CellContext): ParsedCell {
   const parsed = parseNumber(value, options, /\s*(years?|yrs?|v|år)\.?$/i);
   return 'value' in parsed && typeof parsed.value === 'number' ? { value: Math.round(parsed.value) } : parsed;
 }
 
-function parseSiteClass(value: FilledCellValue, options: CellParserOptions): ParsedCell {
+function parseSiteClass(value: FilledCellValue, options: CellContext): ParsedCell {
   const numeralIndex = ROMAN_NUMERALS.indexOf(String(value).toUpperCase());
   return numeralIndex >= 0 ? { value: numeralIndex + 1 } : parseNumber(value, options);
 }
 
-function parseBoolean(value: FilledCellValue): ParsedCell {
+function parseBoolean(value: FilledCellValue, { label }: CellContext): ParsedCell {
   const word = normalizeName(String(value));
   if (TRUE_WORDS.includes(word)) return { value: true };
-  return FALSE_WORDS.includes(word) ? { value: false } : { error: 'must be yes or no.' };
+  return FALSE_WORDS.includes(word)
+    ? { value: false }
+    : { error: createMessage('imports:values.notBoolean', { label }) };
 }
 
 /** Accepts a year, a date with a four-digit year in any position, or a spreadsheet's date serial number. */
-function parseYear(value: FilledCellValue, options: CellParserOptions): ParsedCell {
+function parseYear(value: FilledCellValue, options: CellContext): ParsedCell {
   const text = String(value);
   // Five-digit serial numbers from 30000 (1982) on; a lower one is more likely a mistyped year.
   if (/^[3-6]\d{4}$/.test(text)) return { value: new Date(1899, 11, 30 + Number(text)).getFullYear() };
@@ -66,9 +69,9 @@ function parseYear(value: FilledCellValue, options: CellParserOptions): ParsedCe
   return year ? { value: Number(year[0]) } : parseNumber(value, options);
 }
 
-function parseSpecies(value: FilledCellValue, { speciesMapping }: CellParserOptions): ParsedCell {
+function parseSpecies(value: FilledCellValue, { speciesMapping, label }: CellContext): ParsedCell {
   const species = speciesMapping.get(String(value).toLowerCase());
-  return species ? { value: species } : { error: 'is not matched to a species.' };
+  return species ? { value: species } : { error: createMessage('imports:values.unknownSpecies', { label }) };
 }
 
 export const CELL_PARSERS = {

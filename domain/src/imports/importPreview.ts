@@ -1,22 +1,11 @@
 import type { Feature, Geometry, GeometryCollection } from 'geojson';
 
+import { type FieldWithUsage, listCompartmentFields } from '../compartments/compartmentFields.ts';
+import { createMessage, type Message } from '../i18n/messages.ts';
 import { MAX_IMPORT_MEBIBYTES } from '../limits.ts';
 
-export const IMPORT_FIELD_LABELS = {
-  number: 'Number',
-  species: 'Main species',
-  ageYears: 'Age',
-  meanHeightM: 'Mean height',
-  volumeM3Ha: 'Volume',
-  siteClass: 'Site class',
-  isProtected: 'Protected',
-  inventoryYear: 'Inventory year',
-  note: 'Note',
-  sourceId: 'Stand id',
-} as const;
-
-export type ImportField = keyof typeof IMPORT_FIELD_LABELS;
-export const IMPORT_FIELDS = Object.keys(IMPORT_FIELD_LABELS) as ImportField[];
+export type ImportField = FieldWithUsage<'import'>;
+export const IMPORT_FIELDS = listCompartmentFields('import');
 
 /** The source column of each field that is imported. */
 export type ColumnMapping = Partial<Record<ImportField, string>>;
@@ -40,19 +29,22 @@ export interface ImportPreview {
   features: TableFeature[];
   columns: string[];
   suggestedMapping: ColumnMapping;
+  /** In English. */
   warnings: string[];
+  warningDetails: Message[];
   layerName: string;
   layerNames: string[];
   /** True for a CSV, which only updates existing compartments. */
   isAttributeTable: boolean;
   /** Each feature's row in the source, counted from 1. */
   rowNumbers: number[];
-  /** By feature index, the reason why a row could not be read. */
+  /** By feature index, the reason why a row could not be read, in English. */
   rowErrors: Record<number, string>;
+  rowErrorDetails: Record<number, Message>;
 }
 
 /** Error codes that the client resolves by repeating the request with `crs` or `encoding`. */
 export const CRS_REQUIRED_CODE = 'crsRequired';
 export const ENCODING_REQUIRED_CODE = 'encodingRequired';
 
-export const IMPORT_SIZE_MESSAGE = `An import file can be at most ${MAX_IMPORT_MEBIBYTES} MB.`;
+export const IMPORT_SIZE_MESSAGE = createMessage('imports:files.tooLarge', { limit: MAX_IMPORT_MEBIBYTES });

@@ -1,3 +1,4 @@
+import type { Message } from '../i18n/messages.ts';
 import { detectCommaRole } from './cellParsers.ts';
 import { getCellText } from './cellValues.ts';
 import type { ColumnMapping, ImportPreview, TableFeature } from './importPreview.ts';
@@ -19,11 +20,11 @@ export interface ImportRow extends RowAttributes {
   isUndated: boolean;
   /** The `id` column, which holds the compartment's id in a file that Latvus exported. */
   recordId: string;
-  readError: string | undefined;
+  readError: Message | undefined;
 }
 
 export function readImportRows(preview: ImportPreview, settings: ImportSettings): ImportRow[] {
-  const { features, columns, rowNumbers, rowErrors } = preview;
+  const { features, columns, rowNumbers, rowErrorDetails } = preview;
   const { columnMapping, speciesOverrides, defaultInventoryYear } = settings;
   const decimalColumns = [columnMapping.meanHeightM, columnMapping.volumeM3Ha].filter((column) => column !== undefined);
   const parserOptions = {
@@ -42,7 +43,7 @@ export function readImportRows(preview: ImportPreview, settings: ImportSettings)
       feature,
       isUndated,
       recordId: getCellText(feature, idColumn).toLowerCase(),
-      readError: rowErrors[featureIndex],
+      readError: rowErrorDetails[featureIndex],
     };
   });
 }

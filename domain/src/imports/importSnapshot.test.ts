@@ -25,7 +25,7 @@ describe.each([
   const repeatImport = (compartments, firstRowChanges = {}) =>
     applyImport(createBoundaryPreview([{ ...rows[0], ...firstRowChanges }, rows[1]]), compartments);
 
-  it('keeps figures that were edited since, and says so', () => {
+  it('keeps values that were edited since, and says so', () => {
     const plan = repeatImport([{ ...first, ...FIELD_ATTRIBUTES }, second]);
     expect(plan).toMatchObject({ ...NO_EDITS, problems: [{ rowNumber: 1, isSkipped: false }] });
   });

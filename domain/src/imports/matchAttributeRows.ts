@@ -1,3 +1,4 @@
+import { createMessage } from '../i18n/messages.ts';
 import type { Compartment } from '../records/compartment.ts';
 import { groupByKey } from '../utils/groupByKey.ts';
 import type { ImportRow } from './importRows.ts';
@@ -23,16 +24,20 @@ export function matchAttributeRows(rows: readonly ImportRow[], compartments: rea
     if (exported) return { row, geometry: exported.geometry, existing: exported };
 
     const { number, sourceId, ...values } = row.values;
-    if (!number && !sourceId) return { row, error: 'The row has no compartment number.' };
+    if (!number && !sourceId) return { row, error: createMessage('imports:rows.noNumber') };
     const numberMatches = (number && compartmentsByNumber.get(normalizeNumber(number))) || [];
     const sourceIdMatches = (sourceId && compartmentsBySourceId.get(sourceId)) || [];
     const commonMatches = numberMatches.filter((compartment) => sourceIdMatches.includes(compartment));
     const isIdOnly = !number || number === sourceId;
     const candidates = [commonMatches, numberMatches, isIdOnly ? sourceIdMatches : []].find(({ length }) => length > 0);
-    const identifier = number ? `number ${number}` : `stand id ${sourceId}`;
-    if (!candidates) return { row, error: `No compartment has ${identifier}.` };
+    const identifierKind = number ? 'Number' : 'SourceId';
+    const text = number ?? sourceId ?? '';
+    if (!candidates) return { row, error: createMessage(`imports:rows.unknown${identifierKind}`, { text }) };
     if (candidates.length > 1) {
-      return { row, error: `${candidates.length} compartments have ${identifier}, so none of them is changed.` };
+      return {
+        row,
+        error: createMessage(`imports:rows.repeated${identifierKind}`, { text, total: candidates.length }),
+      };
     }
     return { row: { ...row, values }, geometry: candidates[0].geometry, existing: candidates[0] };
   }
@@ -43,6 +48,6 @@ export function matchAttributeRows(rows: readonly ImportRow[], compartments: rea
   return matches.map((match) => {
     const rowCount = matchesById.get(getMatchedId(match) ?? '')?.length ?? 0;
     if (rowCount <= 1) return match;
-    return { row: match.row, error: `${rowCount} rows describe this compartment, so it is not changed.` };
+    return { row: match.row, error: createMessage('imports:rows.repeatedRow', { total: rowCount }) };
   });
 }

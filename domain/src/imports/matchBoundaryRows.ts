@@ -3,6 +3,7 @@ import { containsPosition } from '../geometry/containment.ts';
 import { findLabelPosition } from '../geometry/labelPosition.ts';
 import type { Compartment } from '../records/compartment.ts';
 import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
+import { createMessage } from '../i18n/messages.ts';
 import { groupByKey } from '../utils/groupByKey.ts';
 import { areBoundariesIdentical, createBoundaryIndex } from './boundaryIndex.ts';
 import type { ImportRow } from './importRows.ts';
@@ -33,7 +34,7 @@ function readDistinctBoundaries(rows: readonly ImportRow[]): RowMatch[] {
     const firstRow = firstRows.get(match.row) ?? match.row;
     return firstRow === match.row
       ? match
-      : { row: match.row, error: `Row ${firstRow.rowNumber} has the same boundary.` };
+      : { row: match.row, error: createMessage('imports:rows.sameBoundary', { rowNumber: firstRow.rowNumber }) };
   });
 }
 
@@ -44,7 +45,7 @@ function excludeMergedRows(matches: RowMatch[]): RowMatch[] {
   return matches.map((match) => {
     if ('error' in match || match.existing) return match;
     const merged = findCompartmentAt(reshaped, findLabelPosition(match.geometry));
-    return merged ? { row: match.row, error: `This stand is now a part of compartment ${merged.number}.` } : match;
+    return merged ? { row: match.row, error: createMessage('imports:rows.merged', { number: merged.number }) } : match;
   });
 }
 

@@ -29,9 +29,9 @@ it.each([
 });
 
 it('numbers rows as a spreadsheet does and flags one with extra cells', () => {
-  const { rowNumbers, rowErrors } = parseCsvTable('Title\nnumber,height\n1,22\n\n2,22,5', 10);
+  const { rowNumbers, rowErrorDetails } = parseCsvTable('Title\nnumber,height\n1,22\n\n2,22,5', 10);
   expect(rowNumbers).toEqual([3, 5]);
-  expect(rowErrors).toEqual({ 1: 'The row has more values than the header has columns.' });
+  expect(rowErrorDetails).toEqual({ 1: { key: 'imports:rows.tooManyCells' } });
 });
 
 it('keeps unnamed and repeated columns apart', () => {

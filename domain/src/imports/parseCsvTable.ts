@@ -1,11 +1,12 @@
 import Papa from 'papaparse';
 
+import { createMessage } from '../i18n/messages.ts';
 import { unescapeFormula } from '../input/formulaEscaping.ts';
 import { RuleError } from '../RuleError.ts';
 import type { ImportPreview, TableFeature } from './importPreview.ts';
 import { suggestColumnMapping } from './suggestColumnMapping.ts';
 
-type CsvTable = Pick<ImportPreview, 'features' | 'rowNumbers' | 'rowErrors'>;
+type CsvTable = Pick<ImportPreview, 'features' | 'rowNumbers' | 'rowErrorDetails'>;
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 30;
@@ -32,10 +33,7 @@ function findHeader(text: string): { delimiter: string; rowIndex: number } {
     .filter(({ cellCount }) => cellCount > 1)
     .sort((first, second) => scoreNames(second) - scoreNames(first) || second.cellCount - first.cellCount);
   if (header) return header;
-  throw new RuleError(
-    'invalidFile',
-    'The CSV needs a header row with a compartment number and at least one other column.',
-  );
+  throw new RuleError('invalidFile', createMessage('imports:files.noHeader'));
 }
 
 function createColumnNames(headerCells: string[]): string[] {
@@ -51,13 +49,13 @@ export function parseCsvTable(fileText: string, maxRowCount: number): CsvTable {
   // Papa Parse accepts one kind of line ending in a file.
   const text = fileText.replace(/\r\n?/g, '\n');
   const header = findHeader(text);
-  const table: CsvTable = { features: [], rowNumbers: [], rowErrors: {} };
+  const table: CsvTable = { features: [], rowNumbers: [], rowErrorDetails: {} };
   let columns: string[] = [];
   let rowNumber = 0;
 
   function addRow(cells: string[]): void {
     if (countFilledCells(cells.slice(columns.length)) > 0) {
-      table.rowErrors[table.features.length] = 'The row has more values than the header has columns.';
+      table.rowErrorDetails[table.features.length] = createMessage('imports:rows.tooManyCells');
     }
     const entries = columns.map((column, index) => [column, unescapeFormula(cells[index] ?? '').trim() || null]);
     const feature: TableFeature = { type: 'Feature', properties: Object.fromEntries(entries), geometry: null };
@@ -72,7 +70,7 @@ export function parseCsvTable(fileText: string, maxRowCount: number): CsvTable {
     step({ data: cells, errors }, parser) {
       const rowIndex = rowNumber++;
       if (errors.length > 0) {
-        throw new RuleError('invalidFile', `Row ${rowNumber} has a quotation mark that is not closed properly.`);
+        throw new RuleError('invalidFile', createMessage('imports:files.unclosedQuote', { rowNumber }));
       }
       if (rowIndex === header.rowIndex) columns = createColumnNames(cells);
       else if (rowIndex > header.rowIndex && countFilledCells(cells) > 0) addRow(cells);

@@ -84,7 +84,7 @@ describe('second import', () => {
     expect(plan).toMatchObject({ additions: [], updates: [], unchangedCount: 4 });
   });
 
-  it('takes a figure that a file format has rounded as unchanged', () => {
+  it('takes a value that a file format has rounded as unchanged', () => {
     expect(importRows([{ height: 1.931 }], createCompartments([{ height: 1.9310000000000003 }])).updates).toEqual([]);
   });
 
@@ -125,7 +125,7 @@ describe('second import', () => {
     expect(doAttributesPredateFelling(compartments[0], '2027-03-01T00:00:00.000Z')).toBe(true);
   });
 
-  it('keeps notes and newer figures that were entered in the field', () => {
+  it('keeps notes and newer values that were entered in the field', () => {
     const existing = createCompartments([{ age: 0, volume: 0, inventoryYear: 2027, note: 'Felled' }]);
     const { compartments, problems } = importRows(
       [{ age: 90, volume: 300, inventoryYear: 2020, note: 'Mature' }],

@@ -1,6 +1,6 @@
 import { COMPARTMENT_LIMIT_MESSAGE } from '../compartments/compartmentCount.ts';
 import { findNextNumbers } from '../compartments/numbering.ts';
-import { translateMessage } from '../i18n/messages.ts';
+import type { Message } from '../i18n/messages.ts';
 import { MAX_COMPARTMENTS_PER_PROPERTY } from '../limits.ts';
 import type { Compartment } from '../records/compartment.ts';
 import { createRecord } from '../records/createRecord.ts';
@@ -24,7 +24,7 @@ export interface ImportProblem {
   compartmentNumber: string | undefined;
   /** False when the row is imported in spite of the problem. */
   isSkipped: boolean;
-  message: string;
+  messages: (Message | string)[];
 }
 
 export interface ImportPlan {
@@ -58,19 +58,19 @@ export function planImport(preview: ImportPreview, settings: ImportSettings, tar
   const freeNumbers = findNextNumbers([...compartments, ...numberedRows], rows.length - numberedRows.length);
   let freeNumberIndex = 0;
 
-  function addProblem({ rowNumber, values }: ImportRow, isSkipped: boolean, message: string): void {
-    plan.problems.push({ rowNumber, compartmentNumber: values.number, isSkipped, message });
+  function addProblem({ rowNumber, values }: ImportRow, isSkipped: boolean, messages: ImportProblem['messages']): void {
+    plan.problems.push({ rowNumber, compartmentNumber: values.number, isSkipped, messages });
   }
 
   const matchRows = preview.isAttributeTable ? matchAttributeRows : matchBoundaryRows;
   for (const [rowIndex, match] of matchRows(rows, compartments).entries()) {
     if ('error' in match) {
-      addProblem(rows[rowIndex], true, match.error);
+      addProblem(rows[rowIndex], true, [match.error]);
       continue;
     }
     const { row, existing } = match;
     if (!existing && compartments.length + plan.additions.length >= MAX_COMPARTMENTS_PER_PROPERTY) {
-      addProblem(row, true, translateMessage(COMPARTMENT_LIMIT_MESSAGE));
+      addProblem(row, true, [COMPARTMENT_LIMIT_MESSAGE]);
       continue;
     }
     const base = existing ?? {
@@ -79,7 +79,7 @@ export function planImport(preview: ImportPreview, settings: ImportSettings, tar
       number: row.values.number ?? freeNumbers[freeNumberIndex++],
     };
     const { record, warnings } = applyRow(base, match, now.getFullYear());
-    if (warnings.length > 0) addProblem(rows[rowIndex], false, warnings.join(' '));
+    if (warnings.length > 0) addProblem(rows[rowIndex], false, warnings);
 
     if (existing && !hasChanges(existing, record)) plan.unchangedCount++;
     else (existing ? plan.updates : plan.additions).push({ entity: 'compartment', record });

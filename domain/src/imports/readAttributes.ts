@@ -1,10 +1,11 @@
+import { getFieldLabel } from '../compartments/compartmentFields.ts';
+import { createMessage, type Message, translateMessage } from '../i18n/messages.ts';
 import { type Compartment, compartmentSchema } from '../records/compartment.ts';
 import { CELL_PARSERS, type CellParserOptions } from './cellParsers.ts';
 import { getCellText, getCellValue } from './cellValues.ts';
 import {
   type CellValue,
   type ColumnMapping,
-  IMPORT_FIELD_LABELS,
   IMPORT_FIELDS,
   type ImportField,
   type TableFeature,
@@ -17,7 +18,7 @@ export interface RowAttributes {
   values: Partial<Pick<Compartment, AttributeField>>;
   /** The row's note, then each value that fits no field. */
   noteParts: string[];
-  warnings: string[];
+  warnings: Message[];
 }
 
 const MAX_QUOTED_LENGTH = 60;
@@ -27,10 +28,10 @@ function parseCell(
   field: AttributeField,
   column: string,
   options: CellParserOptions,
-): { value: CellValue } | { error: string } {
+): { value: CellValue } | { error: Message } {
   if (field === 'number' || field === 'sourceId') return { value: getCellText(feature, column) || null };
   const value = getCellValue(feature, column);
-  return value === null ? { value } : CELL_PARSERS[field](value, options);
+  return value === null ? { value } : CELL_PARSERS[field](value, { ...options, label: getFieldLabel(field) });
 }
 
 export function readAttributes(
@@ -40,10 +41,14 @@ export function readAttributes(
 ): RowAttributes {
   const attributes: RowAttributes = { values: {}, noteParts: [getCellText(feature, mapping.note)], warnings: [] };
 
-  function appendToNote(field: AttributeField, reason: string): void {
+  function appendToNote(field: AttributeField, reason: Message | string): void {
     const text = getCellText(feature, mapping[field]);
-    attributes.noteParts.push(`${IMPORT_FIELD_LABELS[field]} in the imported file: ${text}`);
-    attributes.warnings.push(`${reason} “${text.slice(0, MAX_QUOTED_LENGTH)}” is kept in the note.`);
+    attributes.noteParts.push(
+      translateMessage(createMessage('imports:values.noteLine', { label: getFieldLabel(field), text })),
+    );
+    attributes.warnings.push(
+      createMessage('imports:values.keptInNote', { reason, text: text.slice(0, MAX_QUOTED_LENGTH) }),
+    );
   }
 
   for (const field of IMPORT_FIELDS) {
@@ -51,7 +56,7 @@ export function readAttributes(
     if (field === 'note' || column === undefined) continue;
     const parsed = parseCell(feature, field, column, options);
     if ('error' in parsed) {
-      appendToNote(field, `${IMPORT_FIELD_LABELS[field]} ${parsed.error}`);
+      appendToNote(field, parsed.error);
     } else if (parsed.value !== null) {
       const result = compartmentSchema.shape[field].safeParse(parsed.value);
       if (result.success) Object.assign(attributes.values, { [field]: result.data });

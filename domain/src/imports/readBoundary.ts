@@ -1,21 +1,21 @@
 import { normalizeAreaGeometry } from '../geometry/normalization.ts';
 import { findNormalizedGeometryProblem } from '../geometry/validation.ts';
 import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
-import { translateMessage } from '../i18n/messages.ts';
+import { createMessage, type Message } from '../i18n/messages.ts';
 import type { TableFeature } from './importPreview.ts';
 
-type BoundaryResult = { geometry: AreaGeometry } | { error: string };
+type BoundaryResult = { geometry: AreaGeometry } | { error: Message | string };
 
 const resultCache = new WeakMap<TableFeature, BoundaryResult>();
 
 function validateBoundary({ geometry }: TableFeature): BoundaryResult {
-  if (!geometry) return { error: 'The row has no boundary.' };
+  if (!geometry) return { error: createMessage('imports:rows.noBoundary') };
   if (geometry.type !== 'Polygon' && geometry.type !== 'MultiPolygon') {
-    return { error: `The row is a ${geometry.type.endsWith('Point') ? 'point' : 'line'}, not an area.` };
+    return { error: createMessage(geometry.type.endsWith('Point') ? 'imports:rows.point' : 'imports:rows.line') };
   }
   const normalizedGeometry = normalizeAreaGeometry(geometry);
   const problem = findNormalizedGeometryProblem(normalizedGeometry);
-  return problem ? { error: translateMessage(problem.message) } : { geometry: normalizedGeometry };
+  return problem ? { error: problem.message } : { geometry: normalizedGeometry };
 }
 
 /** Cached by the identity of `feature`, so that a changed column mapping does not repeat the validation. */

@@ -1,5 +1,6 @@
 import type { Compartment } from '../records/compartment.ts';
 import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
+import type { Message } from '../i18n/messages.ts';
 import type { ImportRow } from './importRows.ts';
 
 /**
@@ -7,7 +8,7 @@ import type { ImportRow } from './importRows.ts';
  * row repeats the boundary that `existing` was imported with, which has been edited since.
  */
 export type RowMatch =
-  | { row: ImportRow; error: string }
+  | { row: ImportRow; error: Message | string }
   | { row: ImportRow; geometry: AreaGeometry; existing?: Compartment; isReshaped?: boolean };
 
 export type ValidMatch = Extract<RowMatch, { geometry: AreaGeometry }>;

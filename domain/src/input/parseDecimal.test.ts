@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 
+import { translateMessage } from '../i18n/messages.ts';
 import { parseDecimal } from './parseDecimal.ts';
 
 it.each([
@@ -25,12 +26,14 @@ it.each([
 });
 
 it('names both readings of an ambiguous comma', () => {
-  expect(parseDecimal('1,250')).toEqual({ error: 'can be read in two ways. Write 1250 or 1.250.' });
+  expect(translateMessage(parseDecimal('1,250', 'Volume').error)).toBe(
+    'Volume can be read in two ways. Write 1250 or 1.250.',
+  );
 });
 
 it.each(['abc', '1,2,3', '1 2', '12 m', '0x10', '1e3', 'Infinity', '-', '.', '1.250.5', '9'.repeat(400)])(
   'refuses case %#',
   (text) => {
-    expect(parseDecimal(text)).toEqual({ error: 'must be a number.' });
+    expect(translateMessage(parseDecimal(text, 'Volume').error)).toBe('Volume must be a number.');
   },
 );

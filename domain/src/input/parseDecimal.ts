@@ -1,4 +1,6 @@
-export type ParsedDecimal = { value: number | null } | { error: string };
+import { createMessage, type Message } from '../i18n/messages.ts';
+
+export type ParsedDecimal = { value: number | null } | { error: Message };
 
 const PLAIN_PATTERN = /^(\d+([.,]\d*)?|[.,]\d+)$/;
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
@@ -7,19 +9,20 @@ const GROUPED_PATTERN = /^([1-9]\d{0,2}([ .,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d
 
 /**
  * Parses a number with a decimal point or comma and optional thousands separators. Empty `text` gives null.
- * `error` completes a sentence that starts with the field's label.
+ * `label` names the field in `error`.
  */
-export function parseDecimal(text: string): ParsedDecimal {
+export function parseDecimal(text: string, label: Message | string = ''): ParsedDecimal {
   const normalizedText = text.trim().replace(/\s/g, ' ');
   if (normalizedText === '') return { value: null };
   const isNegative = /^[-−]/.test(normalizedText);
   const digits = normalizedText.replace(/^[-−+]/, '');
 
   if (AMBIGUOUS_PATTERN.test(digits)) {
-    return { error: `can be read in two ways. Write ${digits.replace(',', '')} or ${digits.replace(',', '.')}.` };
+    const spellings = { integer: digits.replace(',', ''), decimal: digits.replace(',', '.') };
+    return { error: createMessage('records:ambiguousNumber', { label, ...spellings }) };
   }
   const magnitude = parseMagnitude(digits);
-  if (!Number.isFinite(magnitude)) return { error: 'must be a number.' };
+  if (!Number.isFinite(magnitude)) return { error: createMessage('records:notNumber', { label }) };
   return { value: isNegative && magnitude !== 0 ? -magnitude : magnitude };
 }
 

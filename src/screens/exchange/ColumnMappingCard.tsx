@@ -1,16 +1,12 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { getCellText } from '@latvus/domain/imports/cellValues.ts';
-import {
-  type ColumnMapping,
-  IMPORT_FIELD_LABELS,
-  IMPORT_FIELDS,
-  type ImportPreview,
-} from '@latvus/domain/imports/importPreview.ts';
+import { type ColumnMapping, IMPORT_FIELDS, type ImportPreview } from '@latvus/domain/imports/importPreview.ts';
 
 import { AppText } from '../../components/AppText.tsx';
 import { Card } from '../../components/Card.tsx';
 import { SectionTitle } from '../../components/SectionTitle.tsx';
+import { t } from '../../i18n/i18n.ts';
 import type { ListOption } from './OptionList.tsx';
 import { SelectRow } from './SelectRow.tsx';
 
@@ -25,7 +21,7 @@ function listColumnOptions({ columns, features }: ImportPreview): ListOption<str
     const samples = [...new Set(texts.filter(Boolean))].slice(0, SAMPLE_COUNT);
     return { value: column, label: column, detail: samples.join(' · ') };
   });
-  return [{ value: undefined, label: 'Not imported' }, ...options];
+  return [{ value: undefined, label: t('exchange:columns.notImported') }, ...options];
 }
 
 interface ColumnMappingCardProps {
@@ -38,14 +34,12 @@ export function ColumnMappingCard({ preview, mapping, onChange }: ColumnMappingC
   const options = useMemo(() => listColumnOptions(preview), [preview]);
   return (
     <Card>
-      <SectionTitle>Columns</SectionTitle>
-      <AppText variant="secondary">
-        Choose the file’s column for each field. Height is read as metres and volume as m³/ha.
-      </AppText>
+      <SectionTitle>{t('exchange:columns.title')}</SectionTitle>
+      <AppText variant="secondary">{t('exchange:columns.hint')}</AppText>
       {IMPORT_FIELDS.map((field) => (
         <SelectRow
           key={field}
-          label={IMPORT_FIELD_LABELS[field]}
+          label={t(`compartmentRules:fields.${field}`)}
           detail={options.find(({ value }) => value === mapping[field])?.detail}
           options={options}
           value={mapping[field]}

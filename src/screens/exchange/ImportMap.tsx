@@ -10,6 +10,7 @@ import { CompartmentLayer } from '../../components/map/layers/CompartmentLayer.t
 import { MapCanvas } from '../../components/map/MapCanvas.tsx';
 import { GeoJsonOverlay } from '../../components/map/layers/MapOverlay.tsx';
 import { RasterLayers } from '../../components/map/layers/RasterLayers.tsx';
+import { t } from '../../i18n/i18n.ts';
 import { mapColors, radii, spacing, tones } from '../../theme/theme.ts';
 import type { OverlayLayer } from '../../types/mapView.ts';
 import { formatPosition } from '../../utils/formatPosition.ts';
@@ -48,7 +49,7 @@ export const ImportMap = memo(function ImportMap({ propertyId, features }: Impor
         <CompartmentLayer propertyId={propertyId} />
         <GeoJsonOverlay id="import" slot="selection" data={data} layers={PREVIEW_LAYERS} />
       </MapCanvas>
-      <AppText variant="secondary">Centred on {formatPosition(center)}</AppText>
+      <AppText variant="secondary">{t('exchange:review.center', { position: formatPosition(center) })}</AppText>
     </View>
   );
 });

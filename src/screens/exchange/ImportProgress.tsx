@@ -4,6 +4,7 @@ import { AppButton } from '../../components/AppButton.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { ProgressRow } from '../../components/ProgressRow.tsx';
 import { Screen } from '../../components/Screen.tsx';
+import { t } from '../../i18n/i18n.ts';
 
 interface ImportProgressProps {
   fileName: string;
@@ -14,7 +15,7 @@ interface ImportProgressProps {
 
 export function ImportProgress({ fileName, label, fraction, onCancel }: ImportProgressProps): ReactElement {
   return (
-    <Screen footer={onCancel && <AppButton label="Cancel" variant="secondary" onPress={onCancel} />}>
+    <Screen footer={onCancel && <AppButton label={t('common:cancel')} variant="secondary" onPress={onCancel} />}>
       <ListCard icon="file-outline" title={fileName}>
         <ProgressRow label={label} fraction={fraction} />
       </ListCard>

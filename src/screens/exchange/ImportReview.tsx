@@ -3,13 +3,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { ImportPreview } from '@latvus/domain/imports/importPreview.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
-import { formatCount, formatNumber } from '@latvus/domain/units/format.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { createChipOptions, FilterChips } from '../../components/FilterChips.tsx';
 import { LabeledInput } from '../../components/forms/LabeledInput.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useCurrentYear } from '../../hooks/useClock.ts';
+import { t } from '../../i18n/i18n.ts';
 import { contentColumn, spacing } from '../../theme/theme.ts';
 import { ColumnMappingCard } from './ColumnMappingCard.tsx';
 import { ImportMap } from './ImportMap.tsx';
@@ -42,7 +42,7 @@ export function ImportReview({ propertyId, preview, source }: ImportReviewProps)
   const edits = shouldUpdate ? [...plan.updates, ...plan.additions] : plan.additions;
 
   if (savedCount !== null) {
-    const label = `Saved ${formatNumber(savedCount)} of ${formatCount(edits.length, 'compartment')}`;
+    const label = t('exchange:progress.saved', { saved: savedCount, count: edits.length });
     return <ImportProgress fileName={source.fileName} label={label} fraction={savedCount / edits.length} />;
   }
   if (openSetting) return <SourceChoice {...source} setting={openSetting} onCancel={() => setOpenSetting(null)} />;
@@ -53,13 +53,13 @@ export function ImportReview({ propertyId, preview, source }: ImportReviewProps)
   }
 
   const sectionOptions = createChipOptions<Section>({
-    preview: 'Preview',
-    columns: 'Columns',
-    problems: `Problems (${formatNumber(plan.problems.length)})`,
+    preview: t('exchange:review.preview'),
+    columns: t('exchange:columns.title'),
+    problems: t('exchange:review.problems', { total: plan.problems.length }),
   });
   const footer = (
     <AppButton
-      label={edits.length > 0 ? `Import ${formatCount(edits.length, 'compartment')}` : 'Nothing to import'}
+      label={edits.length > 0 ? t('exchange:review.import', { count: edits.length }) : t('exchange:review.nothing')}
       isDisabled={edits.length === 0 || isStale}
       onPress={startImport}
     />
@@ -68,7 +68,12 @@ export function ImportReview({ propertyId, preview, source }: ImportReviewProps)
   return (
     <Screen isScrollable={false} footer={footer}>
       <View style={styles.sections}>
-        <FilterChips label="Import review" options={sectionOptions} value={section} onChange={setSection} />
+        <FilterChips
+          label={t('exchange:review.label')}
+          options={sectionOptions}
+          value={section}
+          onChange={setSection}
+        />
       </View>
       {section === 'problems' ? (
         <ProblemList problems={plan.problems} />
@@ -82,8 +87,8 @@ export function ImportReview({ propertyId, preview, source }: ImportReviewProps)
               {plan.undatedRowCount > 0 && (
                 <LabeledInput
                   {...yearInput}
-                  label="Inventory year"
-                  hint={`The file does not say when ${formatCount(plan.undatedRowCount, 'age was', 'ages were')} recorded. Ages advance from this year.`}
+                  label={t('compartmentRules:fields.inventoryYear')}
+                  hint={t('exchange:review.undated', { count: plan.undatedRowCount })}
                   placeholder={String(currentYear)}
                   inputMode="numeric"
                   maxLength={4}

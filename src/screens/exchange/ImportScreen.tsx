@@ -8,10 +8,10 @@ import {
 
 import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { useServices } from '../../hooks/useServices.ts';
+import { t } from '../../i18n/i18n.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { ApiError } from '../../services/api/ApiError.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
-import type { PreviewProgress } from '../../store/exchange/importThunks.ts';
 import { selectRecord } from '../../store/records/recordSelectors.ts';
 import { FileChooser } from './FileChooser.tsx';
 import { ImportProgress } from './ImportProgress.tsx';
@@ -20,12 +20,6 @@ import { PreviewFailure } from './PreviewFailure.tsx';
 import { SourceChoice } from './SourceChoice.tsx';
 import type { SourceSetting } from './sourceSettings.ts';
 import { useImportPreview } from './useImportPreview.ts';
-
-const PHASE_LABELS: Record<PreviewProgress['phase'], string> = {
-  uploading: 'Sending the file…',
-  reading: 'Reading the file…',
-  checking: 'Checking the rows…',
-};
 
 const SETTING_BY_ERROR_CODE: Record<string, SourceSetting> = {
   [CRS_REQUIRED_CODE]: 'crs',
@@ -51,7 +45,12 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
   if ('progress' in state) {
     const { phase, fraction } = state.progress;
     return (
-      <ImportProgress fileName={file.name} label={PHASE_LABELS[phase]} fraction={fraction} onCancel={clearPreview} />
+      <ImportProgress
+        fileName={file.name}
+        label={t(`exchange:progress.${phase}`)}
+        fraction={fraction}
+        onCancel={clearPreview}
+      />
     );
   }
   if ('preview' in state) {

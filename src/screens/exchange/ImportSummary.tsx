@@ -8,6 +8,7 @@ import { Card } from '../../components/Card.tsx';
 import { FigureGrid, FigureTile } from '../../components/FigureTile.tsx';
 import { SwitchRow } from '../../components/SwitchRow.tsx';
 import { useUnits } from '../../hooks/useUnits.ts';
+import { t } from '../../i18n/i18n.ts';
 
 interface ImportSummaryProps {
   plan: ImportPlan;
@@ -26,18 +27,18 @@ export function ImportSummary({ plan, shouldUpdate, onChangeShouldUpdate }: Impo
     <>
       <FigureGrid>
         <FigureTile
-          caption="New"
+          caption={t('exchange:summary.new')}
           value={formatNumber(additions.length)}
           detail={additions.length > 0 ? formatQuantity(addedAreaHa, 'area') : undefined}
         />
-        <FigureTile caption="Updated" tone="information" value={formatNumber(updatedCount)} />
+        <FigureTile caption={t('exchange:summary.updated')} tone="information" value={formatNumber(updatedCount)} />
         <FigureTile
-          caption="Unchanged"
+          caption={t('exchange:summary.unchanged')}
           tone="neutral"
           value={formatNumber(unchangedCount + updates.length - updatedCount)}
         />
         <FigureTile
-          caption="Left out"
+          caption={t('exchange:summary.leftOut')}
           tone={skippedCount > 0 ? 'error' : 'neutral'}
           value={formatNumber(skippedCount)}
         />
@@ -45,8 +46,8 @@ export function ImportSummary({ plan, shouldUpdate, onChangeShouldUpdate }: Impo
       {updates.length > 0 && (
         <Card tone="information">
           <SwitchRow
-            label="Update existing compartments"
-            hint="What the file has replaces what is saved. Notes are kept."
+            label={t('exchange:summary.update')}
+            hint={t('exchange:summary.updateHint')}
             value={shouldUpdate}
             onChange={onChangeShouldUpdate}
           />

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { AppButton } from '../../components/AppButton.tsx';
 import { AppDialog } from '../../components/AppDialog.tsx';
 import { AppText } from '../../components/AppText.tsx';
+import { t } from '../../i18n/i18n.ts';
 import { spacing } from '../../theme/theme.ts';
 import { OptionList, type OptionListProps } from './OptionList.tsx';
 import { SettingRow } from './SettingRow.tsx';
@@ -41,7 +42,7 @@ export function SelectRow<Value>({ detail, onChange, ...listProps }: SelectRowPr
           <ScrollView role="dialog" aria-label={label}>
             <OptionList {...listProps} onChange={selectValue} />
           </ScrollView>
-          <AppButton label="Cancel" variant="text" onPress={closeDialog} />
+          <AppButton label={t('common:cancel')} variant="text" onPress={closeDialog} />
         </AppDialog>
       )}
     </>

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import type { ImportPreview, PreviewOptions } from '@latvus/domain/imports/importPreview.ts';
-import { formatCount } from '@latvus/domain/units/format.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
+import { t } from '../../i18n/i18n.ts';
 import { SelectRow } from './SelectRow.tsx';
 import { SettingRow } from './SettingRow.tsx';
-import { SOURCE_SETTINGS, type SourceSetting } from './sourceSettings.ts';
+import { listSourceChoices, type SourceSetting } from './sourceSettings.ts';
 
 export interface ImportSource {
   fileName: string;
@@ -24,17 +24,21 @@ interface SourceCardProps {
 }
 
 function describeSetting(setting: SourceSetting, value: string | undefined): string {
-  if (!value) return 'From the file';
-  return SOURCE_SETTINGS[setting].choices.find((choice) => choice.value === value)?.label ?? `EPSG:${value}`;
+  if (!value) return t('exchange:source.fromFile');
+  return listSourceChoices(setting).find((choice) => choice.value === value)?.label ?? `EPSG:${value}`;
 }
 
 export function SourceCard({ preview, source, onOpenSetting }: SourceCardProps): ReactElement {
   const settings: SourceSetting[] = preview.isAttributeTable ? ['encoding'] : ['crs', 'encoding'];
   return (
-    <ListCard icon="file-outline" title={source.fileName} subtitle={formatCount(preview.features.length, 'row')}>
+    <ListCard
+      icon="file-outline"
+      title={source.fileName}
+      subtitle={t('exchange:rowCount', { count: preview.features.length })}
+    >
       {preview.layerNames.length > 1 && (
         <SelectRow
-          label="Layer"
+          label={t('exchange:source.layer')}
           options={preview.layerNames.map((name) => ({ value: name, label: name }))}
           value={preview.layerName}
           onChange={(sourceLayerName) => source.onChangeOptions({ sourceLayerName, crs: '', encoding: '' })}
@@ -43,13 +47,13 @@ export function SourceCard({ preview, source, onOpenSetting }: SourceCardProps):
       {settings.map((setting) => (
         <SettingRow
           key={setting}
-          label={SOURCE_SETTINGS[setting].label}
+          label={t(`exchange:source.${setting}`)}
           valueLabel={describeSetting(setting, source.options[setting])}
           isUnset={!source.options[setting]}
           onPress={() => onOpenSetting(setting)}
         />
       ))}
-      <AppButton label="Choose another file" variant="secondary" onPress={source.onChooseFile} />
+      <AppButton label={t('exchange:chooseAnotherFile')} variant="secondary" onPress={source.onChooseFile} />
     </ListCard>
   );
 }

@@ -9,8 +9,9 @@ import { LabeledInput } from '../../components/forms/LabeledInput.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { SectionTitle } from '../../components/SectionTitle.tsx';
+import { t } from '../../i18n/i18n.ts';
 import { OptionList } from './OptionList.tsx';
-import { SOURCE_SETTINGS, type SourceSetting } from './sourceSettings.ts';
+import { listSourceChoices, type SourceSetting } from './sourceSettings.ts';
 
 interface SourceChoiceProps {
   setting: SourceSetting;
@@ -29,13 +30,17 @@ export function SourceChoice({
   onChangeOptions,
   onCancel,
 }: SourceChoiceProps): ReactElement {
-  const { label, choices } = SOURCE_SETTINGS[setting];
+  const label = t(`exchange:source.${setting}`);
   const [value, setValue] = useState(options[setting] ?? '');
   const isComplete = setting === 'crs' ? /^\d{4,6}$/.test(value) : value !== '';
   const footer = (
     <ButtonRow>
-      <AppButton label="Cancel" variant="secondary" onPress={onCancel} />
-      <AppButton label="Continue" isDisabled={!isComplete} onPress={() => onChangeOptions({ [setting]: value })} />
+      <AppButton label={t('common:cancel')} variant="secondary" onPress={onCancel} />
+      <AppButton
+        label={t('exchange:source.continue')}
+        isDisabled={!isComplete}
+        onPress={() => onChangeOptions({ [setting]: value })}
+      />
     </ButtonRow>
   );
 
@@ -45,15 +50,15 @@ export function SourceChoice({
       {message ? <InlineMessage tone="amber" message={message} /> : null}
       {setting === 'crs' && (
         <LabeledInput
-          label="EPSG code"
-          hint="Type the code’s 4 to 6 digits, or choose a common system below."
+          label={t('exchange:source.epsgCode')}
+          hint={t('exchange:source.epsgHint')}
           inputMode="numeric"
           value={value}
           onChangeText={(text) => setValue(text.replace(/\D/g, ''))}
         />
       )}
       <Card>
-        <OptionList label={label} options={choices} value={value} onChange={setValue} />
+        <OptionList label={label} options={listSourceChoices(setting)} value={value} onChange={setValue} />
       </Card>
     </Screen>
   );

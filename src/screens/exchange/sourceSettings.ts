@@ -1,34 +1,35 @@
+import { t } from '../../i18n/i18n.ts';
 import type { ListOption } from './OptionList.tsx';
 
-const CRS_LABELS: [number, string, string][] = [
-  [3067, 'ETRS-TM35FIN', 'Finland'],
-  [3006, 'SWEREF 99 TM', 'Sweden'],
-  [25832, 'ETRS89 UTM 32N', 'Norway, Denmark'],
-  [25833, 'ETRS89 UTM 33N', 'Norway'],
-  [3301, 'L-EST97', 'Estonia'],
-  [2393, 'KKJ uniform grid', 'Older Finnish plans'],
-  [3021, 'RT90 2.5 gon V', 'Older Swedish plans'],
-  [4326, 'WGS84', 'Degrees, as in GPS'],
-];
+export type SourceSetting = 'crs' | 'encoding';
 
-const CRS_OPTIONS: ListOption<string>[] = CRS_LABELS.map(([code, label, usage]) => ({
-  value: String(code),
-  label,
-  detail: `${usage} · EPSG:${code}`,
-}));
+const COORDINATE_SYSTEMS = [
+  ['3067', 'ETRS-TM35FIN'],
+  ['3006', 'SWEREF 99 TM'],
+  ['25832', 'ETRS89 UTM 32N'],
+  ['25833', 'ETRS89 UTM 33N'],
+  ['3301', 'L-EST97'],
+  ['2393', 'KKJ / YKJ'],
+  ['3021', 'RT90 2.5 gon V'],
+  ['4326', 'WGS84'],
+] as const;
 
-const ENCODING_OPTIONS: ListOption<string>[] = [
-  { value: 'windows-1252', label: 'Windows-1252', detail: 'Nordic and Western European, as Excel saves CSV' },
-  { value: 'windows-1257', label: 'Windows-1257', detail: 'Estonian, Latvian and Lithuanian' },
-  { value: 'windows-1250', label: 'Windows-1250', detail: 'Central European' },
-  { value: 'utf-16le', label: 'UTF-16', detail: 'Excel’s “Unicode text”' },
-  { value: 'macintosh', label: 'Mac Roman', detail: 'Older Excel for Mac' },
-  { value: 'utf-8', label: 'UTF-8', detail: 'Most current software' },
-];
+const ENCODINGS = [
+  ['windows-1252', 'Windows-1252'],
+  ['windows-1257', 'Windows-1257'],
+  ['windows-1250', 'Windows-1250'],
+  ['utf-16le', 'UTF-16'],
+  ['macintosh', 'Mac Roman'],
+  ['utf-8', 'UTF-8'],
+] as const;
 
-export const SOURCE_SETTINGS = {
-  crs: { label: 'Coordinate system', choices: CRS_OPTIONS },
-  encoding: { label: 'Text encoding', choices: ENCODING_OPTIONS },
-};
-
-export type SourceSetting = keyof typeof SOURCE_SETTINGS;
+export function listSourceChoices(setting: SourceSetting): ListOption<string>[] {
+  if (setting === 'encoding') {
+    return ENCODINGS.map(([value, label]) => ({ value, label, detail: t(`exchange:encodingUsage.${value}`) }));
+  }
+  return COORDINATE_SYSTEMS.map(([value, label]) => ({
+    value,
+    label,
+    detail: `${t(`exchange:crsUsage.${value}`)} · EPSG:${value}`,
+  }));
+}

@@ -5,12 +5,12 @@ import type { ImportPreview } from '@latvus/domain/imports/importPreview.ts';
 import type { ImportSettings } from '@latvus/domain/imports/importRows.ts';
 import { type ImportPlan, planImport } from '@latvus/domain/imports/planImport.ts';
 import type { EntityRecord } from '@latvus/domain/records/entities.ts';
-import { formatCount } from '@latvus/domain/units/format.ts';
 
 import { useAppNavigation, useOpenMap } from '../../hooks/useAppNavigation.ts';
 import { useClock } from '../../hooks/useClock.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useServices } from '../../hooks/useServices.ts';
+import { t } from '../../i18n/i18n.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
 import { importRecords } from '../../store/records/recordThunks.ts';
@@ -51,7 +51,7 @@ export function useImportPlan(propertyId: string, preview: ImportPreview, settin
       setSavedCount(null);
       throw error;
     }
-    showMessage(`Imported ${formatCount(edits.length, 'compartment')}.`);
+    showMessage(t('exchange:review.imported', { count: edits.length }));
     const focusBounds = mergeBounds(edits.map(({ record }) => calculateBounds(record.geometry))) ?? undefined;
     if (navigation.isFocused()) openMap({ propertyId, focusBounds });
   }

@@ -5,7 +5,6 @@ import {
   type ExportRecords,
   type ExportTable,
 } from '@latvus/domain/exports/exportTables.ts';
-import { serializeCsv } from '@latvus/domain/exports/serializeCsv.ts';
 import { getDefinition, PROPERTY_ENTITIES } from '@latvus/domain/records/entityAccess.ts';
 
 import { getExportDirectory } from '../../services/storage/storagePaths.ts';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { translateMessage } from '@latvus/domain/i18n/messages.ts';
 import { parseDecimal } from '@latvus/domain/input/parseDecimal.ts';
 import { convertFromDisplay, convertToDisplay, type Quantity, type UnitSystem } from '@latvus/domain/units/units.ts';
 
@@ -17,9 +18,9 @@ export function createNumberInputSchema<Output>(
   return z
     .string()
     .transform((text, context): unknown => {
-      const result = parseDecimal(text);
+      const result = parseDecimal(text, label);
       if ('error' in result) {
-        context.addIssue(`${label} ${result.error}`);
+        context.addIssue(translateMessage(result.error));
         return z.NEVER;
       }
       return unit && result.value !== null

@@ -1,7 +1,6 @@
 import { describeGeometryProblem } from '@latvus/domain/geometry/validation.ts';
-import { translateMessage } from '@latvus/domain/i18n/messages.ts';
+import { createMessage, type Message } from '@latvus/domain/i18n/messages.ts';
 import { MAX_COMPARTMENTS_PER_PROPERTY } from '@latvus/domain/limits.ts';
-import { formatNumber } from '@latvus/domain/units/format.ts';
 
 import { HttpError } from '../../platform/HttpError.ts';
 
@@ -10,24 +9,20 @@ const MAX_FILE_VERTEX_COUNT = 5_000_000;
 /** A smaller geometry past MAX_VERTEX_COUNT is cheap to parse, so only its row is refused. */
 const MAX_PARSED_VERTEX_COUNT = 500_000;
 
-export function createLimitError(message: string): HttpError {
+export function createLimitError(message: Message): HttpError {
   return new HttpError(413, 'fileTooLarge', message);
 }
 
 export function checkRowCount(rowCount: number): void {
   if (rowCount <= MAX_COMPARTMENTS_PER_PROPERTY) return;
-  const limit = formatNumber(MAX_COMPARTMENTS_PER_PROPERTY);
-  throw createLimitError(
-    `The file has more than ${limit} rows, and a property can have at most ${limit} compartments. Split the file by property.`,
-  );
+  throw createLimitError(createMessage('imports:files.tooManyRows', { limit: MAX_COMPARTMENTS_PER_PROPERTY }));
 }
 
 export function checkVertexCount(vertexCount: number): void {
   if (vertexCount <= MAX_FILE_VERTEX_COUNT) return;
-  throw createLimitError(`The file has more than ${formatNumber(MAX_FILE_VERTEX_COUNT)} boundary points. Split it.`);
+  throw createLimitError(createMessage('imports:files.tooManyVertices', { limit: MAX_FILE_VERTEX_COUNT }));
 }
 
 export function checkRowVertexCount(vertexCount: number): void {
-  if (vertexCount > MAX_PARSED_VERTEX_COUNT)
-    throw createLimitError(translateMessage(describeGeometryProblem('tooManyVertices')));
+  if (vertexCount > MAX_PARSED_VERTEX_COUNT) throw createLimitError(describeGeometryProblem('tooManyVertices'));
 }

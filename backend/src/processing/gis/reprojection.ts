@@ -1,5 +1,6 @@
 import type { Position } from 'geojson';
 
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import { CRS_REQUIRED_CODE } from '@latvus/domain/imports/importPreview.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
@@ -39,10 +40,7 @@ export async function reprojectPositions(
   const gdal = await loadGdal();
   const transformation = createTransformation(gdal, sourceCrs, targetCrs);
   if (transformation === 0) {
-    throw new RuleError(
-      CRS_REQUIRED_CODE,
-      'The coordinate system is not recognised. Choose the one that the file uses.',
-    );
+    throw new RuleError(CRS_REQUIRED_CODE, createMessage('imports:crs.unknown'));
   }
 
   const pointer = callGdal(gdal, 'malloc', 2 * positions.length * Float64Array.BYTES_PER_ELEMENT);

@@ -1,4 +1,5 @@
 import type { ServerExportFormat } from '@latvus/domain/exports/exportFormats.ts';
+import type { Message } from '@latvus/domain/i18n/messages.ts';
 import type { PreviewOptions } from '@latvus/domain/imports/importPreview.ts';
 
 /** The result goes to the file at `outputPath`, so the API process never parses or serialises it. */
@@ -9,6 +10,6 @@ export type GisTask = { sourcePath: string; outputPath: string } & (
 export interface GisReply {
   /** Whether the process may be given another task. */
   isReusable: boolean;
-  /** `detail` is for the log. */
-  error?: { status: number; code: string; message: string; detail?: string };
+  /** `cause` is for the log. */
+  error?: { status: number; code: string; message: Message | string; cause?: string };
 }

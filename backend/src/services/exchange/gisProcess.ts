@@ -1,6 +1,8 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { join } from 'node:path';
 
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
+
 import type { GisReply, GisTask } from './gisMessages.ts';
 
 const MAX_HEAP_MEBIBYTES = 1536;
@@ -8,7 +10,7 @@ const MAX_HEAP_MEBIBYTES = 1536;
 const ABORTED_ERROR = {
   status: 422,
   code: 'fileTooComplex',
-  message: 'The file is too large or complex to convert. Split it.',
+  message: createMessage('imports:files.tooComplex'),
 };
 
 /** The process inherits no environment, so it holds no secret. It exits with its parent and never keeps it alive. */
@@ -40,7 +42,7 @@ export function sendTask(child: ChildProcess, task: GisTask, timeoutMs: number):
     function handleExit(cause: unknown): void {
       finishTask({
         isReusable: false,
-        error: { ...ABORTED_ERROR, detail: `GIS process ended with ${cause ?? child.signalCode}` },
+        error: { ...ABORTED_ERROR, cause: `GIS process ended with ${cause ?? child.signalCode}` },
       });
     }
 

@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { inspect } from 'node:util';
 
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
 import { HttpError } from '../../platform/HttpError.ts';
@@ -18,22 +19,20 @@ async function createOutput(task: GisTask): Promise<Uint8Array | string> {
 }
 
 function describeError(error: unknown, task: GisTask): GisReply['error'] {
-  if (error instanceof HttpError) return { status: error.status, code: error.code, message: error.message };
-  if (error instanceof RuleError) return { status: 422, code: error.code, message: error.message };
-  const detail = inspect(error);
+  if (error instanceof HttpError)
+    return { status: error.status, code: error.code, message: error.detail ?? error.message };
+  if (error instanceof RuleError) return { status: 422, code: error.code, message: error.detail ?? error.message };
+  const cause = inspect(error);
   if ((error as NodeJS.ErrnoException).syscall) {
     return {
       status: 503,
       code: 'unavailable',
-      message: 'The server could not store the file. Try again later.',
-      detail,
+      message: createMessage('imports:server.storageFailed'),
+      cause,
     };
   }
-  const message =
-    task.type === 'preview'
-      ? 'The file is damaged or incomplete. Save or download it again.'
-      : 'The data cannot be written in this format. Choose another format.';
-  return { status: 422, code: 'invalidFile', message, detail };
+  const message = createMessage(task.type === 'preview' ? 'imports:files.damaged' : 'imports:exports.unwritable');
+  return { status: 422, code: 'invalidFile', message, cause };
 }
 
 /** After a WebAssembly trap, a stack overflow or an uncaught C++ exception (a number), GDAL's state is unknown. */

@@ -2,6 +2,8 @@ import type { ChildProcess } from 'node:child_process';
 import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
+
 import { HttpError } from '../../platform/HttpError.ts';
 import type { GisTask } from './gisMessages.ts';
 import { sendTask, startGisProcess } from './gisProcess.ts';
@@ -21,7 +23,7 @@ export function preloadGisProcess(): void {
 /** Resolves when `task.outputPath` is written. Throws HttpError. */
 export async function runGisTask(task: GisTask, logger: Logger, timeoutMs = TASK_TIMEOUT_MS): Promise<void> {
   if (limitConcurrency.pendingCount >= MAX_WAITING_TASK_COUNT) {
-    throw new HttpError(503, 'unavailable', 'The server is converting other files. Try again in a minute.');
+    throw new HttpError(503, 'unavailable', createMessage('imports:server.busy'));
   }
   await limitConcurrency(async () => {
     const child = idleProcess?.connected ? idleProcess : startGisProcess(false);
@@ -29,7 +31,7 @@ export async function runGisTask(task: GisTask, logger: Logger, timeoutMs = TASK
     const { error, isReusable } = await sendTask(child, task, timeoutMs);
     if (idleProcess || !isReusable) child.kill('SIGKILL');
     else idleProcess = child;
-    if (error?.detail) logger.warn({ taskType: task.type, detail: error.detail }, 'GIS task failed');
+    if (error?.cause) logger.warn({ taskType: task.type, cause: error.cause }, 'GIS task failed');
     if (error) throw new HttpError(error.status, error.code, error.message);
   });
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { translateMessage } from '../../i18n/messages.ts';
 import { prepareRecord } from '../../records/prepareRecord.ts';
 import { parseCsvTable } from '../parseCsvTable.ts';
 import { planImport } from '../planImport.ts';
@@ -39,7 +40,7 @@ function completePreview(table) {
 
 export function createBoundaryPreview(rows) {
   const rowNumbers = rows.map((_, rowIndex) => rowIndex + 1);
-  return completePreview({ features: createFeatures(rows), rowNumbers, rowErrors: {}, isAttributeTable: false });
+  return completePreview({ features: createFeatures(rows), rowNumbers, rowErrorDetails: {}, isAttributeTable: false });
 }
 
 export function createCsvPreview(text) {
@@ -52,7 +53,11 @@ export function applyImport(preview, compartments = [], settings = {}, now = NOW
   const plan = planImport(preview, { columnMapping: preview.suggestedMapping, ...settings }, target);
   const savedRecords = [...plan.updates, ...plan.additions].map(({ record }) => prepareRecord('compartment', record));
   const recordsById = new Map([...compartments, ...savedRecords].map((record) => [record.id, record]));
-  return { ...plan, compartments: [...recordsById.values()] };
+  const problems = plan.problems.map((problem) => ({
+    ...problem,
+    message: problem.messages.map(translateMessage).join(' '),
+  }));
+  return { ...plan, problems, compartments: [...recordsById.values()] };
 }
 
 export function createCompartments(rows) {
@@ -68,7 +73,7 @@ export function createEdgeCaseCompartments() {
     [4, 4],
     [2, 2],
   ].map(([x, y]) => [west + x / 7000, south + y / 7000]);
-  const figures = {
+  const attributes = {
     species: 'spruce',
     ageYears: 70,
     meanHeightM: 21.931000000000004,
@@ -76,7 +81,7 @@ export function createEdgeCaseCompartments() {
     siteClass: 3,
   };
   return createCompartments([
-    { number: '007', ...figures, inventoryYear: 2019, isProtected: true, sourceId: '38778141', note: '=1+1' },
+    { number: '007', ...attributes, inventoryYear: 2019, isProtected: true, sourceId: '38778141', note: '=1+1' },
     {
       number: '12.10',
       note: '<b>Mänty</b> & "kuusi"; ŠŽ 🌲\nrivi 2',

@@ -1,7 +1,6 @@
 import type { Position } from 'geojson';
 
 import { describeGeometryProblem } from '@latvus/domain/geometry/validation.ts';
-import { translateMessage } from '@latvus/domain/i18n/messages.ts';
 import {
   CRS_REQUIRED_CODE,
   type ImportPreview,
@@ -11,6 +10,7 @@ import {
 import { suggestColumnMapping } from '@latvus/domain/imports/suggestColumnMapping.ts';
 import { MAX_VERTEX_COUNT } from '@latvus/domain/limits.ts';
 import { isWgs84Position } from '@latvus/domain/geometry/geometrySchemas.ts';
+import { createMessage, translateMessage } from '@latvus/domain/i18n/messages.ts';
 import { listColumns } from '@latvus/domain/imports/cellValues.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
@@ -28,37 +28,33 @@ function selectLayer(layers: SourceLayer[], layerName: string | undefined): Sour
   const layer = layers.find(({ name }) => name === layerName);
   if (layer) return layer;
   const layerNames = layers.map(({ name }) => name).join(', ');
-  throw new RuleError('unknownLayer', `The file has no layer “${layerName}”. It has: ${layerNames}.`);
+  throw new RuleError('unknownLayer', createMessage('imports:layers.unknown', { name: layerName, names: layerNames }));
 }
 
-/** Converts the geometries of `features` to WGS84, removing unusable ones and adding the reason to `rowErrors`. */
+/** Converts the geometries of `features` to WGS84, removing unusable ones and adding the reason to `rowErrorDetails`. */
 async function convertGeometries(
   features: TableFeature[],
   crs: string | null,
-  rowErrors: ImportPreview['rowErrors'],
+  rowErrorDetails: ImportPreview['rowErrorDetails'],
 ): Promise<void> {
   const positionLists = features.map(({ geometry }) => listPositions(geometry));
   const positions = ([] as Position[]).concat(...positionLists);
   if (positions.length === 0) return;
   checkVertexCount(positions.length);
   if (crs === null) {
-    throw new RuleError(
-      CRS_REQUIRED_CODE,
-      'The file does not name its coordinate system. Choose the one that it uses.',
-    );
+    throw new RuleError(CRS_REQUIRED_CODE, createMessage('imports:crs.missing'));
   }
   await reprojectPositions(positions, crs, WGS84);
   if (!positions.some(isWgs84Position)) {
-    const message = 'The coordinates do not fit the coordinate system. Choose the one that the file uses.';
-    throw new RuleError(CRS_REQUIRED_CODE, message);
+    throw new RuleError(CRS_REQUIRED_CODE, createMessage('imports:crs.mismatch'));
   }
   positionLists.forEach((featurePositions, featureIndex) => {
     const isTooLarge = featurePositions.length > MAX_SENT_VERTEX_COUNT;
     if (!isTooLarge && featurePositions.every(isWgs84Position)) return;
     features[featureIndex].geometry = null;
-    rowErrors[featureIndex] = isTooLarge
-      ? translateMessage(describeGeometryProblem('tooManyVertices'))
-      : 'The coordinates are outside the coordinate system.';
+    rowErrorDetails[featureIndex] = isTooLarge
+      ? describeGeometryProblem('tooManyVertices')
+      : createMessage('imports:rows.outsideCrs');
   });
 }
 
@@ -66,27 +62,35 @@ export async function createPreview(file: SourceFile, options: PreviewOptions): 
   const layers = await listSourceLayers(file);
   const layer = selectLayer(layers, options.sourceLayerName);
   const content = await layer.readContent(options.encoding);
-  if (content.features.length === 0) throw new RuleError('emptyFile', `“${layer.name}” contains no rows.`);
+  if (content.features.length === 0)
+    throw new RuleError('emptyFile', createMessage('imports:layers.empty', { name: layer.name }));
 
   const features = content.features.map(parseFeature);
-  const rowErrors = { ...content.table?.rowErrors };
+  const rowErrorDetails = { ...content.table?.rowErrorDetails };
   features.forEach(({ geometry }, featureIndex) => {
     if (!geometry && content.features[featureIndex].geometry)
-      rowErrors[featureIndex] = 'The boundary is incomplete, or its coordinates are not numbers.';
+      rowErrorDetails[featureIndex] = createMessage('imports:rows.invalidCoordinates');
   });
-  await convertGeometries(features, options.crs ?? content.crs, rowErrors);
+  await convertGeometries(features, options.crs ?? content.crs, rowErrorDetails);
 
   const columns = listColumns(features);
   const isDefaultLayer = layers.length > 1 && options.sourceLayerName === undefined;
+  const warningDetails = isDefaultLayer
+    ? [createMessage('imports:layers.defaultShown', { total: layers.length, name: layer.name })]
+    : [];
   return {
     features,
     columns,
     suggestedMapping: suggestColumnMapping(columns),
-    warnings: isDefaultLayer ? [`The file has ${layers.length} layers. This is “${layer.name}”.`] : [],
+    warnings: warningDetails.map(translateMessage),
+    warningDetails,
     layerName: layer.name,
     layerNames: layers.map(({ name }) => name),
     isAttributeTable: content.table !== undefined,
     rowNumbers: content.table?.rowNumbers ?? features.map((_, featureIndex) => featureIndex + 1),
-    rowErrors,
+    rowErrors: Object.fromEntries(
+      Object.entries(rowErrorDetails).map(([index, detail]) => [index, translateMessage(detail)]),
+    ),
+    rowErrorDetails,
   };
 }

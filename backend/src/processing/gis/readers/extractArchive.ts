@@ -3,6 +3,7 @@ import { dirname, extname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import yauzl from 'yauzl';
 
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import { MAX_UNPACKED_IMPORT_BYTES } from '@latvus/domain/limits.ts';
 
 import { createLimitError } from '../importLimits.ts';
@@ -14,14 +15,15 @@ const SIDECAR_PATTERN = /\.(shx|dbf|prj|cpg)$/i;
 const METADATA_PATTERN = /(^|\/)(__MACOSX\/|\._)|\.(shp|aux)\.xml$/i;
 
 async function listEntries(archive: yauzl.ZipFile): Promise<yauzl.Entry[]> {
-  if (archive.entryCount > MAX_ENTRY_COUNT) throw createLimitError('The archive has more than 10,000 files.');
+  if (archive.entryCount > MAX_ENTRY_COUNT)
+    throw createLimitError(createMessage('imports:archives.tooManyFiles', { limit: MAX_ENTRY_COUNT }));
   const entries = [];
   for await (const entry of archive.eachEntry()) entries.push(entry);
   // yauzl fails an entry that inflates past its uncompressedSize, so the sum is a true bound.
   if (entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0) > MAX_UNPACKED_IMPORT_BYTES) {
-    throw createLimitError('The archive is larger than 1 GB when unpacked.');
+    throw createLimitError(createMessage('imports:archives.tooLarge'));
   }
-  if (entries.some((entry) => entry.isEncrypted())) throw createFileError('The archive is protected by a password.');
+  if (entries.some((entry) => entry.isEncrypted())) throw createFileError(createMessage('imports:archives.encrypted'));
   return entries.filter(
     ({ fileName }) =>
       (DATASET_PATTERN.test(fileName) || SIDECAR_PATTERN.test(fileName)) && !METADATA_PATTERN.test(fileName),

@@ -1,6 +1,6 @@
 import { decodeFinnishSpecies } from '@latvus/domain/imports/speciesMapping.ts';
 
-/** A stand in the Finnish forest data standard. The tree figures are those of its current tree stand. */
+/** A stand in the Finnish forest data standard. The tree attributes are those of its current tree stand. */
 export type FinnishStand = Partial<
   Record<
     | 'standId'

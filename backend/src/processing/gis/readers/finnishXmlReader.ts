@@ -1,4 +1,5 @@
 import { createAreaGeometry } from '@latvus/domain/geometry/polygons.ts';
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 
 import { convertFinnishStand, CURRENT_TREE_STAND_CODE } from './finnishStand.ts';
 import { createFileError, type LayerContent, parseCrsName } from './sourceLayer.ts';
@@ -38,6 +39,6 @@ export async function readFinnishXml(path: string, encoding: string | undefined)
     const geometry = polygons.length > 0 ? createAreaGeometry(polygons.map(readPolygonRings)) : null;
     return { properties: readProperties(stand, basicData), geometry };
   });
-  if (crsCodes.size > 1) throw createFileError('The stands in the file use different coordinate systems.');
+  if (crsCodes.size > 1) throw createFileError(createMessage('imports:crs.mixed'));
   return { features, crs: [...crsCodes][0] ?? null };
 }

@@ -1,3 +1,5 @@
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
+
 import { isObject } from '../featureParsing.ts';
 import { checkRowCount, checkRowVertexCount, checkVertexCount } from '../importLimits.ts';
 import { WGS84 } from '../reprojection.ts';
@@ -23,7 +25,9 @@ function parseDocument(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw createFileError(`The file is not valid JSON: ${(error as Error).message.replace(/\s+/g, ' ')}.`);
+    throw createFileError(
+      createMessage('imports:files.invalidJson', { reason: (error as Error).message.replace(/\s+/g, ' ') }),
+    );
   }
 }
 
@@ -50,7 +54,7 @@ function readCrs({ crs }: Record<string, unknown>): string | null {
 export async function readGeoJson(path: string, encoding: string | undefined): Promise<LayerContent> {
   const document = parseDocument(await readText(path, encoding, createLimitCheck()));
   const features = isObject(document) && listFeatures(document);
-  if (!features) throw createFileError('The file is JSON but not GeoJSON: it has no features.');
+  if (!features) throw createFileError(createMessage('imports:files.notGeoJson'));
   checkRowCount(features.length);
   return { features: features.map(readFeature), crs: readCrs(document) };
 }

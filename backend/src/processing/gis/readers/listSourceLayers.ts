@@ -1,5 +1,6 @@
 import { rename } from 'node:fs/promises';
 
+import { createMessage, type Message } from '@latvus/domain/i18n/messages.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
 import { readCsv } from './csvReader.ts';
@@ -12,9 +13,7 @@ import { openShapefile } from './shapefileReader.ts';
 import { getLayerName, type SourceFile, type SourceLayer } from './sourceLayer.ts';
 import { readHead } from './textDecoding.ts';
 
-const SUPPORTED_FORMATS = 'GeoJSON, a zipped Shapefile, GeoPackage, KML, KMZ, Finnish forest data XML or CSV';
-
-function createFormatError(message: string): RuleError {
+function createFormatError(message: Message): RuleError {
   return new RuleError('unsupportedFormat', message);
 }
 
@@ -59,14 +58,14 @@ async function listArchiveLayers(archivePath: string): Promise<SourceLayer[]> {
 }
 
 export async function listSourceLayers(file: SourceFile): Promise<SourceLayer[]> {
-  if (/\.(xlsx?|ods)$/i.test(file.fileName)) throw createFormatError('Save the spreadsheet as CSV and import that.');
+  if (/\.(xlsx?|ods)$/i.test(file.fileName)) throw createFormatError(createMessage('imports:files.spreadsheet'));
   if (/\.(shp|shx|dbf|prj)$/i.test(file.fileName)) {
-    throw createFormatError('Put the Shapefile’s .shp, .shx, .dbf and .prj files in one zip archive and import that.');
+    throw createFormatError(createMessage('imports:shapefiles.notZipped'));
   }
   const head = await readHead(file.path);
-  if (head.length === 0) throw new RuleError('emptyFile', 'The file is empty.');
+  if (head.length === 0) throw new RuleError('emptyFile', createMessage('imports:files.empty'));
   const isArchive = head.toString('latin1').startsWith('PK\x03\x04');
   const layers = await (isArchive ? listArchiveLayers(file.path) : listDatasetLayers(file));
-  if (layers.length === 0) throw createFormatError(`No compartments were found in the file. Use ${SUPPORTED_FORMATS}.`);
+  if (layers.length === 0) throw createFormatError(createMessage('imports:files.unsupported'));
   return layers;
 }

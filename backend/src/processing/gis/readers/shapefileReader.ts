@@ -3,6 +3,8 @@ import { stat } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
+
 import { checkRowCount, checkVertexCount } from '../importLimits.ts';
 import { joinLongText } from '../shapefileText.ts';
 import { MAX_VERTEX_BYTES, readWithGdal } from './geoPackageReader.ts';
@@ -54,7 +56,8 @@ async function readShapefile(
   chosenEncoding: string | undefined,
 ): Promise<LayerContent> {
   const missingExtension = ['shx', 'dbf'].find((extension) => !existsSync(getSidecarPath(path, extension)));
-  if (missingExtension) throw createFileError(`The archive lacks the .${missingExtension} file of ${fileName}.`);
+  if (missingExtension)
+    throw createFileError(createMessage('imports:shapefiles.missingPart', { extension: missingExtension, fileName }));
   const rowCount = ((await stat(getSidecarPath(path, 'shx'))).size - HEADER_BYTES) / INDEX_RECORD_BYTES;
   checkRowCount(rowCount);
   checkVertexCount((await stat(path)).size / MAX_VERTEX_BYTES);
@@ -73,10 +76,10 @@ async function readShapefile(
 export async function openShapefile(file: SourceFile): Promise<SourceLayer> {
   const header = await readHead(file.path);
   if (header.length < HEADER_BYTES || header.readInt32BE(0) !== FILE_CODE) {
-    throw createFileError(`${file.fileName} is not a Shapefile.`);
+    throw createFileError(createMessage('imports:shapefiles.invalid', { fileName: file.fileName }));
   }
   if ((await stat(file.path)).size < 2 * header.readInt32BE(WORD_COUNT_OFFSET)) {
-    throw createFileError(`${file.fileName} is incomplete. Save or download it again.`);
+    throw createFileError(createMessage('imports:shapefiles.incomplete', { fileName: file.fileName }));
   }
   return {
     name: getLayerName(file),

@@ -1,5 +1,6 @@
 import { parse } from 'node:path';
 
+import type { Message } from '@latvus/domain/i18n/messages.ts';
 import type { ImportPreview } from '@latvus/domain/imports/importPreview.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
@@ -22,7 +23,7 @@ export interface LayerContent {
   /** An EPSG code or WKT; null when the file names none. */
   crs: string | null;
   /** Set for an attribute table, which has no geometries. */
-  table?: Pick<ImportPreview, 'rowNumbers' | 'rowErrors'>;
+  table?: Pick<ImportPreview, 'rowNumbers' | 'rowErrorDetails'>;
 }
 
 export interface SourceLayer {
@@ -36,7 +37,7 @@ export function getLayerName({ fileName }: SourceFile): string {
   return parse(fileName).name;
 }
 
-export function createFileError(message: string): RuleError {
+export function createFileError(message: Message): RuleError {
   return new RuleError('invalidFile', message);
 }
 

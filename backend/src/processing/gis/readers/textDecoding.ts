@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import { ENCODING_REQUIRED_CODE } from '@latvus/domain/imports/importPreview.ts';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MEBIBYTES } from '@latvus/domain/limits.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
@@ -25,7 +26,7 @@ export async function* decodeChunks(
     yield decoder.decode();
   } catch (error) {
     if (!(error as NodeJS.ErrnoException).code?.startsWith('ERR_ENCODING')) throw error;
-    const message = `The file's text cannot be read as ${encoding.toUpperCase()}. Choose its encoding.`;
+    const message = createMessage('imports:files.encodingRequired', { encoding: encoding.toUpperCase() });
     throw new RuleError(ENCODING_REQUIRED_CODE, message);
   }
 }
@@ -37,7 +38,7 @@ export async function readText(
   inspectChunk?: (chunk: string) => void,
 ): Promise<string> {
   if ((await stat(path)).size > MAX_IMPORT_BYTES) {
-    throw createLimitError(`A GeoJSON or CSV file can be at most ${MAX_IMPORT_MEBIBYTES} MB, also inside an archive.`);
+    throw createLimitError(createMessage('imports:files.textTooLarge', { limit: MAX_IMPORT_MEBIBYTES }));
   }
   const chunks = [];
   for await (const chunk of decodeChunks(createReadStream(path), encoding)) {

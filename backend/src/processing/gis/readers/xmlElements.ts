@@ -2,6 +2,8 @@ import type { Position } from 'geojson';
 import { createReadStream } from 'node:fs';
 import { SaxesParser } from 'saxes';
 
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
+
 import { checkRowCount, checkRowVertexCount } from '../importLimits.ts';
 import { createFileError } from './sourceLayer.ts';
 import { decodeChunks, readHead } from './textDecoding.ts';
@@ -50,7 +52,7 @@ export async function readXmlRows<Row>(
     if (row) checkRowCount(rows.push(row));
   });
   parser.on('error', (error) => {
-    throw createFileError(`The file is not valid XML at line ${error.message}`);
+    throw createFileError(createMessage('imports:files.invalidXml', { reason: error.message }));
   });
 
   const declaredEncoding = /^<\?xml[^>]+encoding=["']([\w-]+)/.exec((await readHead(path)).toString('latin1'))?.[1];
