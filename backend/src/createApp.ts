@@ -4,6 +4,7 @@ import helmet from 'helmet';
 
 import { createAuthentication, requireMember } from './middleware/authentication.ts';
 import { createErrorHandler, rejectNulInUrl, rejectUnknownRoute } from './middleware/errorHandling.ts';
+import { requireSupportedProtocol } from './middleware/protocolVersion.ts';
 import { createRequestLogger } from './middleware/requestLogging.ts';
 import { createAuthRoutes } from './routes/authRoutes.ts';
 import { createExportRoutes } from './routes/exportRoutes.ts';
@@ -32,6 +33,7 @@ export function createApp(context: ServerContext, middleware: RequestHandler[] =
       .use(...middleware, rejectNulInUrl, createHealthRoutes(context), createAuthRoutes(context))
       .use(createAuthentication(context), createTeamRoutes(context))
       .use(
+        requireSupportedProtocol,
         requireMember,
         createTileRoutes(context),
         createSyncRoutes(context),

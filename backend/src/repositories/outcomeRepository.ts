@@ -1,4 +1,5 @@
 import type { ChangeResult } from '@latvus/domain/api/sync.ts';
+import type { Message } from '@latvus/domain/i18n/messages.ts';
 
 /** The stored result of a pushed change, returned again when the change is repeated. */
 export interface ChangeOutcome {
@@ -6,6 +7,7 @@ export interface ChangeOutcome {
   recordId: string;
   status: ChangeResult['status'];
   message: string | null;
+  detail: Message | null;
   /** The overwrite notice that the change caused. */
   noticeId: string | null;
 }

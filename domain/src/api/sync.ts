@@ -1,3 +1,4 @@
+import type { Message } from '../i18n/messages.ts';
 import type { EditableEntity, EntityRecord, RecordByEntity } from '../records/entities.ts';
 
 export interface Change {
@@ -16,6 +17,7 @@ export interface ChangeResult {
   /** The server's version of the record; null when it has none. */
   record: RecordByEntity[EditableEntity] | null;
   message?: string;
+  detail?: Message;
 }
 
 export interface OverwriteNotice {
@@ -76,5 +78,10 @@ export const EDITING_HINT_TTL_MS = 30_000;
 
 /** A request with this header gets 403 `notTeamMember` unless the header names the user's current team. */
 export const TEAM_ID_HEADER = 'X-Team-Id';
+
+export const PROTOCOL_VERSION_HEADER = 'X-Protocol-Version';
+export const PROTOCOL_VERSION = 2;
+/** Raise it only for a change that older apps cannot ignore. They get 426. */
+export const MIN_PROTOCOL_VERSION = 1;
 
 export const SOCKET_CLOSE_CODES = { unauthenticated: 4401, notTeamMember: 4403 } as const;

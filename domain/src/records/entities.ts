@@ -87,7 +87,14 @@ export const ENTITY_DEFINITIONS = {
     photoField: null,
     compartmentLink: null,
     exportContent: null,
-    serverOwnedFields: ['orthophotoKey', 'errorMessage', 'uploadedPhotoCount', 'progressPct', 'processingReport'],
+    serverOwnedFields: [
+      'orthophotoKey',
+      'errorMessage',
+      'errorDetail',
+      'uploadedPhotoCount',
+      'progressPct',
+      'processingReport',
+    ],
     fieldGroups: [['area', 'altitudeM', 'frontOverlapPct', 'sideOverlapPct', 'path', 'photoCount', 'state']],
     computeFields({ area }) {
       if (calculateAreaHa(area) <= MAX_FLIGHT_AREA_HA) return {};

@@ -1,7 +1,6 @@
 import type { Bounds } from '../geometry/geometrySchemas.ts';
 
-export const LAYER_KINDS = ['basemap', 'satellite', 'treeHeight', 'orthophoto'] as const;
-export type LayerKind = (typeof LAYER_KINDS)[number];
+export type LayerKind = 'basemap' | 'satellite' | 'treeHeight' | 'orthophoto';
 
 /** A complete tile set. Only the server writes this record. */
 export interface MapLayer {

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import { EDITABLE_ENTITIES, type EntityRecord } from './entities.ts';
-import { type FieldValues, getDefinition, isEditableEntity } from './entityAccess.ts';
-import { LAYER_KINDS } from './mapLayer.ts';
+import { type FieldValues, getDefinition } from './entityAccess.ts';
 
 /** Returns its argument if no field is missing. */
 type DefaultFiller = (value: unknown) => unknown;
@@ -56,9 +55,4 @@ const FILLERS_BY_ENTITY = new Map<string, DefaultFiller | undefined>(
 export function parseStoredRecord<Stored extends EntityRecord>(stored: Stored): Stored {
   const record = FILLERS_BY_ENTITY.get(stored.entity)?.(stored.record) ?? stored.record;
   return record === stored.record ? stored : { ...stored, record };
-}
-
-/** False for an entity or a layer kind of a newer release. Such a record is kept and not shown. */
-export function isKnownRecord({ entity, record }: EntityRecord): boolean {
-  return entity === 'mapLayer' ? LAYER_KINDS.includes(record.kind) : isEditableEntity(entity);
 }

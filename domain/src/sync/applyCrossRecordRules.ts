@@ -1,3 +1,4 @@
+import { createMessage } from '../i18n/messages.ts';
 import { applyPlanRules } from '../proposals/applyPlanRules.ts';
 import type { RecordEdit } from '../records/entities.ts';
 import { RuleError } from '../RuleError.ts';
@@ -8,7 +9,7 @@ export function applyCrossRecordRules(records: RecordReader, edit: RecordEdit): 
   if (edit.entity === 'property') return [edit];
   const { id, propertyId } = edit.record;
   if ((records.getRecord(edit.entity, id)?.propertyId ?? propertyId) !== propertyId) {
-    throw new RuleError('propertyChanged', 'A record cannot be moved to another property.', 'propertyId');
+    throw new RuleError('propertyChanged', createMessage('syncRules:propertyChanged'), 'propertyId');
   }
   if (edit.entity !== 'action' && edit.entity !== 'proposal') return [edit];
   const outcome = applyPlanRules(edit, {

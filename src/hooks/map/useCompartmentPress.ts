@@ -12,7 +12,7 @@ export function useCompartmentPress(propertyId: string, onPress: (compartment: C
   useMapPress((position) => {
     const feature = findFeatureAt(map.viewport.getValue(), position, {
       compartments,
-      damageRecords: [],
+      markedRecords: [],
       outlinedActions: [],
     });
     if (feature?.entity === 'compartment') onPress(feature.record);

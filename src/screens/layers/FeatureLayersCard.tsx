@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { EDITABLE_ENTITIES, type EditableEntity } from '@latvus/domain/records/entities.ts';
+
 import { AppText } from '../../components/AppText.tsx';
 import { Card } from '../../components/Card.tsx';
 import { FilterChips } from '../../components/FilterChips.tsx';
@@ -9,33 +11,50 @@ import { useStoredValue } from '../../hooks/useStoredValue.ts';
 import { compartmentColoringPreference, featureVisibilityPreference } from '../../store/core/preferences.ts';
 import { spacing } from '../../theme/theme.ts';
 import { t } from '../../i18n/i18n.ts';
+import { COMPARTMENT_COLORINGS } from '../../utils/map/compartmentColors.ts';
+import { getEntityView } from '../entities/entityViews.tsx';
+import { useVisibleEntities } from '../entities/useVisibleEntities.ts';
 
-const COLORINGS = ['none', 'species', 'age', 'volume'] as const;
+function ColoringChips(): ReactElement {
+  const [coloring, setColoring] = useStoredValue(compartmentColoringPreference);
+  return (
+    <>
+      <AppText variant="secondary">{t('layers:features.colorBy')}</AppText>
+      <FilterChips
+        isWrapped
+        label={t('layers:features.colorCompartmentsBy')}
+        options={COMPARTMENT_COLORINGS.map((value) => ({ value, label: t(`layers:features.colorings.${value}`) }))}
+        value={coloring}
+        onChange={setColoring}
+      />
+    </>
+  );
+}
+
+function EntityLayerSwitch({ entity }: { entity: EditableEntity }): ReactElement | null {
+  const [visibility, setVisibility] = useStoredValue(featureVisibilityPreference);
+  const isVisible = useVisibleEntities().includes(entity);
+  const { icon, layer } = getEntityView(entity);
+  if (!layer) return null;
+  return (
+    <>
+      <SwitchRow
+        label={layer.getLabel()}
+        icon={icon}
+        value={isVisible}
+        onChange={(value) => setVisibility({ ...visibility, [layer.visibilityKey]: value })}
+      />
+      {entity === 'compartment' && isVisible && <ColoringChips />}
+    </>
+  );
+}
 
 export function FeatureLayersCard(): ReactElement {
-  const [visibility, setVisibility] = useStoredValue(featureVisibilityPreference);
-  const [coloring, setColoring] = useStoredValue(compartmentColoringPreference);
-  const bindSwitch = (name: keyof typeof visibility): { value: boolean; onChange: (value: boolean) => void } => ({
-    value: visibility[name],
-    onChange: (value) => setVisibility({ ...visibility, [name]: value }),
-  });
   return (
     <Card style={styles.card}>
-      <SwitchRow label={t('layers:features.compartments')} icon="vector-polygon" {...bindSwitch('compartments')} />
-      {visibility.compartments && (
-        <>
-          <AppText variant="secondary">{t('layers:features.colorBy')}</AppText>
-          <FilterChips
-            isWrapped
-            label={t('layers:features.colorCompartmentsBy')}
-            options={COLORINGS.map((value) => ({ value, label: t(`layers:features.colorings.${value}`) }))}
-            value={coloring}
-            onChange={setColoring}
-          />
-        </>
-      )}
-      <SwitchRow label={t('layers:features.damage')} icon="alert-outline" {...bindSwitch('damage')} />
-      <SwitchRow label={t('layers:features.actions')} icon="axe" {...bindSwitch('actions')} />
+      {EDITABLE_ENTITIES.map((entity) => (
+        <EntityLayerSwitch key={entity} entity={entity} />
+      ))}
     </Card>
   );
 }

@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
+import { EDITABLE_ENTITIES, type EditableEntity, type RecordEdit } from '@latvus/domain/records/entities.ts';
+import { getRecordGeometry } from '@latvus/domain/records/entityAccess.ts';
 
 import { GeometryLayer } from '../../components/map/layers/GeometryLayer.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useMap, useMapPress } from '../../hooks/map/useMap.ts';
-import { useStoredValue } from '../../hooks/useStoredValue.ts';
 import { useAppSelector, useAppStore } from '../../store/core/hooks.ts';
-import { featureVisibilityPreference } from '../../store/core/preferences.ts';
-import { selectPropertyRecords, selectRecord } from '../../store/records/recordSelectors.ts';
+import type { RootState } from '../../store/core/storeTypes.ts';
+import { selectEntityRecords, selectPropertyRecords, selectRecord } from '../../store/records/recordSelectors.ts';
 import { selectActiveTrack } from '../../store/damage/trackRecording.ts';
 import { mapColors } from '../../theme/theme.ts';
 import { findFeatureAt } from '../../utils/map/featureHitTest.ts';
-import { CompartmentSheet } from '../compartments/CompartmentSheet.tsx';
-import { DamageSheet } from '../damage/DamageSheet.tsx';
 import { WalkingTools } from '../damage/WalkingTools.tsx';
+import { getEntityView } from '../entities/entityViews.tsx';
+import { useVisibleEntities } from '../entities/useVisibleEntities.ts';
 import { ColorLegend } from './ColorLegend.tsx';
 import { EmptyPropertyCard } from './EmptyPropertyCard.tsx';
 import { useRevealGeometry } from './useRevealGeometry.ts';
@@ -25,24 +27,34 @@ interface BrowseModeProps {
   onSelect: (recordId?: string) => void;
 }
 
+function hasSheet(entity: EditableEntity): boolean {
+  return getEntityView(entity).renderSheet !== null;
+}
+
+function selectSheetRecord(state: RootState, recordId: string): RecordEdit | undefined {
+  return EDITABLE_ENTITIES.filter(hasSheet)
+    .map((entity) => ({ entity, record: selectRecord(state, entity, recordId) }) as RecordEdit)
+    .find(({ record }) => record);
+}
+
 /** The map with no mode active: a tap opens a feature's sheet. */
 export function BrowseMode({ propertyId, selectedRecordId = '', onSelect }: BrowseModeProps): ReactElement {
   const map = useMap();
   const store = useAppStore();
   const navigation = useAppNavigation();
-  const [visibility] = useStoredValue(featureVisibilityPreference);
-  const compartment = useAppSelector((state) => selectRecord(state, 'compartment', selectedRecordId));
-  const damage = useAppSelector((state) => selectRecord(state, 'damageRecord', selectedRecordId));
+  const visibleEntities = useVisibleEntities();
+  const selected = useAppSelector((state) => selectSheetRecord(state, selectedRecordId), shallowEqual);
   const track = useAppSelector(selectActiveTrack);
-  const selectedGeometry = (compartment ?? damage)?.geometry;
+  const selectedGeometry = (selected && getRecordGeometry(selected)) ?? undefined;
   useRevealGeometry(selectedGeometry);
 
   useMapPress((position) => {
     const state = store.getState();
+    const markedEntities = visibleEntities.filter((entity) => entity !== 'compartment' && hasSheet(entity));
     const feature = findFeatureAt(map.viewport.getValue(), position, {
       compartments: selectPropertyRecords(state, 'compartment', propertyId),
-      damageRecords: visibility.damage ? selectPropertyRecords(state, 'damageRecord', propertyId) : [],
-      outlinedActions: visibility.actions
+      markedRecords: selectEntityRecords(state, markedEntities, propertyId),
+      outlinedActions: visibleEntities.includes('action')
         ? selectPropertyRecords(state, 'action', propertyId).filter(isActionOpen)
         : [],
     });
@@ -52,7 +64,7 @@ export function BrowseMode({ propertyId, selectedRecordId = '', onSelect }: Brow
 
   return (
     <>
-      {visibility.compartments && <ColorLegend />}
+      {visibleEntities.includes('compartment') && <ColorLegend />}
       {track ? <WalkingTools track={track} /> : <EmptyPropertyCard propertyId={propertyId} />}
       {selectedGeometry && (
         <GeometryLayer
@@ -63,8 +75,7 @@ export function BrowseMode({ propertyId, selectedRecordId = '', onSelect }: Brow
           pointRadiusDp={19}
         />
       )}
-      {compartment && <CompartmentSheet compartmentId={compartment.id} onClose={() => onSelect()} />}
-      {damage && <DamageSheet damage={damage} onClose={() => onSelect()} />}
+      {selected && getEntityView(selected.entity).renderSheet?.(selected.record, () => onSelect())}
     </>
   );
 }

@@ -12,10 +12,11 @@ import { radii, shadows, spacing, tones } from '../../theme/theme.ts';
 
 export function SyncBanner(): ReactElement | null {
   const navigation = useAppNavigation();
-  const { isOnline, isPaused, pendingCount, rejectedCount } = useAppSelector(selectSyncStatus);
+  const { isOnline, isAppTooOld, isPaused, pendingCount, rejectedCount } = useAppSelector(selectSyncStatus);
   const parts = [
     !isOnline && t('map:banner.offline'),
-    isOnline && isPaused && t('map:banner.paused'),
+    isAppTooOld && t('sync:status.updateRequired'),
+    isOnline && !isAppTooOld && isPaused && t('map:banner.paused'),
     (!isOnline || pendingCount > 0) && t('map:banner.pending', { count: pendingCount }),
     rejectedCount > 0 && t('map:banner.rejected', { count: rejectedCount }),
   ].filter(Boolean);

@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
+import { t } from '../../i18n/i18n.ts';
 import type { Draft } from '../../services/storage/storageFormat.ts';
 import { deleteDraft, selectDrafts } from '../../store/records/drafts.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
@@ -26,11 +27,11 @@ function DraftCard({ draft: { key, title, route, updatedAt } }: { draft: Draft }
   const property = useAppSelector((state) => selectRecordVersion(state, 'property', propertyId));
 
   async function confirmDiscard(): Promise<void> {
-    const message = 'What you entered and did not save is lost.';
+    const message = t('sync:drafts.discardMessage');
     const isConfirmed = await requestConfirmation({
-      title: 'Discard this draft?',
+      title: t('sync:drafts.discardTitle'),
       message,
-      confirmLabel: 'Discard',
+      confirmLabel: t('common:discard'),
       isDestructive: true,
     });
     if (isConfirmed) await dispatch(deleteDraft(key));
@@ -43,7 +44,7 @@ function DraftCard({ draft: { key, title, route, updatedAt } }: { draft: Draft }
       tone="amber"
       title={title}
       subtitle={joinDetails(property?.name, formatDateTime(updatedAt))}
-      pills={property?.deleted && <StatusPill tone="neutral" label="Restore its property first" />}
+      pills={property?.deleted && <StatusPill tone="neutral" label={t('sync:drafts.propertyDeleted')} />}
       onPress={() =>
         property?.deleted
           ? navigation.navigate('DeletedProperties')
@@ -52,7 +53,7 @@ function DraftCard({ draft: { key, title, route, updatedAt } }: { draft: Draft }
       trailing={
         <IconButton
           icon="delete-outline"
-          label={`Discard draft: ${title}`}
+          label={t('sync:drafts.discardLabel', { title })}
           color={colors.error}
           onPress={confirmDiscard}
         />
@@ -69,14 +70,12 @@ export function DraftsScreen(): ReactElement {
         data={drafts}
         keyExtractor={({ key }) => key}
         renderItem={({ item }) => <DraftCard draft={item} />}
-        header={
-          drafts.length > 0 && <AppText variant="secondary">Drafts stay on this phone until you save them.</AppText>
-        }
+        header={drafts.length > 0 && <AppText variant="secondary">{t('sync:drafts.hint')}</AppText>}
         emptyState={
           <EmptyState
             icon="file-check-outline"
-            title="No unfinished drafts"
-            message="A form or drawing that you leave without saving waits here."
+            title={t('sync:drafts.emptyTitle')}
+            message={t('sync:drafts.emptyMessage')}
           />
         }
       />

@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
+import { t } from '../../i18n/i18n.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { getOverwrittenRecord } from '../../services/sync/queue/recordKeys.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
@@ -44,30 +45,30 @@ export function OverwrittenVersionScreen({ route, navigation }: ScreenProps<'Ove
 
   async function restoreOwnVersions(): Promise<void> {
     await dispatch(restoreVersions(ownVersions));
-    showMessage('Your version has been restored.');
+    showMessage(t('sync:notice.restored'));
     navigation.goBack();
   }
 
   if (!notices)
     return (
-      <EmptyState
-        icon="history"
-        title="This version is no longer kept"
-        message="Overwritten versions are kept for 30 days."
-      />
+      <EmptyState icon="history" title={t('sync:notice.expiredTitle')} message={t('sync:notice.expiredMessage')} />
     );
   const [{ editorName, createdAt, expiresAt }] = notices;
   const footer = (
     <ButtonRow>
-      <AppButton label="Keep current" variant="secondary" onPress={navigation.goBack} />
-      <AppButton label="Restore" icon="history" onPress={restoreOwnVersions} />
+      <AppButton label={t('sync:notice.keepCurrent')} variant="secondary" onPress={navigation.goBack} />
+      <AppButton label={t('sync:notice.restore')} icon="history" onPress={restoreOwnVersions} />
     </ButtonRow>
   );
   return (
     <Screen footer={footer}>
       <InlineMessage
         tone="information"
-        message={`A later edit by ${editorName} replaced yours on ${formatDateTime(createdAt)}. You can restore yours until ${formatDate(expiresAt)}.`}
+        message={t('sync:notice.explanation', {
+          editorName,
+          time: formatDateTime(createdAt),
+          expiryDate: formatDate(expiresAt),
+        })}
       />
       <VersionComparison ownVersions={ownVersions} currentVersions={currentVersions} />
     </Screen>

@@ -2,24 +2,24 @@ import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
-import { formatCount } from '@latvus/domain/units/format.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { ButtonRow } from '../../components/ButtonRow.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
+import { t } from '../../i18n/i18n.ts';
 import type { ChangeGroup } from '../../services/storage/storageFormat.ts';
 import { getChangedRecord } from '../../services/sync/queue/recordKeys.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectRecord } from '../../store/records/recordSelectors.ts';
 import { discardRejectedGroups, retryRejectedGroups } from '../../store/records/syncThunks.ts';
-import { getEditorRoute } from './recordDescriptions.ts';
+import { getEntityView } from '../entities/entityViews.tsx';
 
 interface RejectionActionsProps {
   /** The record whose editor "Fix" opens. */
   edit?: RecordEdit;
-  /** Appended to the Retry and Discard labels. */
-  labelSuffix?: string;
+  /** Whether Retry and Discard apply to several changes. */
+  isBulk?: boolean;
   discardMessage: string;
   onRetry: () => Promise<void>;
   onDiscard: () => Promise<void>;
@@ -27,7 +27,7 @@ interface RejectionActionsProps {
 
 export function RejectionActions({
   edit,
-  labelSuffix = '',
+  isBulk = false,
   discardMessage,
   onRetry,
   onDiscard,
@@ -40,24 +40,32 @@ export function RejectionActions({
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: 'Discard this work?',
+      title: t('sync:rejection.discardTitle'),
       message: discardMessage,
-      confirmLabel: 'Discard for good',
+      confirmLabel: t('sync:rejection.discardConfirm'),
       isDestructive: true,
     });
     if (isConfirmed) await onDiscard();
   }
 
   function openEditor(target: RecordEdit): void {
-    const [name, params] = getEditorRoute(target);
+    const [name, params] = getEntityView(target.entity).getEditorRoute(target.record);
     navigation.dispatch(StackActions.push(name, params));
   }
 
   return (
     <ButtonRow>
-      {edit && isEditable && <AppButton label="Fix" onPress={() => openEditor(edit)} />}
-      <AppButton label={`Retry${labelSuffix}`} variant="secondary" onPress={onRetry} />
-      <AppButton label={`Discard${labelSuffix}`} variant="destructive" onPress={confirmDiscard} />
+      {edit && isEditable && <AppButton label={t('sync:rejection.fix')} onPress={() => openEditor(edit)} />}
+      <AppButton
+        label={t(isBulk ? 'sync:rejection.retryAll' : 'sync:rejection.retry')}
+        variant="secondary"
+        onPress={onRetry}
+      />
+      <AppButton
+        label={t(isBulk ? 'sync:rejection.discardAll' : 'common:discard')}
+        variant="destructive"
+        onPress={confirmDiscard}
+      />
     </ButtonRow>
   );
 }
@@ -67,8 +75,8 @@ export function RejectedGroupActions({ groups }: { groups: readonly ChangeGroup[
   const groupIds = groups.map(({ id }) => id);
   return (
     <RejectionActions
-      {...(groups.length === 1 ? { edit: getChangedRecord(groups[0].changes[0]) } : { labelSuffix: ' all' })}
-      discardMessage={`This deletes ${formatCount(groups.length, 'change')} that the team has never received.`}
+      {...(groups.length === 1 ? { edit: getChangedRecord(groups[0].changes[0]) } : { isBulk: true })}
+      discardMessage={t('sync:rejection.discardChanges', { count: groups.length })}
       onRetry={() => dispatch(retryRejectedGroups(groupIds))}
       onDiscard={() => dispatch(discardRejectedGroups(groupIds))}
     />

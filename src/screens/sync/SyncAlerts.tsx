@@ -2,12 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { formatCount } from '@latvus/domain/units/format.ts';
-
 import { AppButton } from '../../components/AppButton.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { t } from '../../i18n/i18n.ts';
 import { getOverwrittenRecord } from '../../services/sync/queue/recordKeys.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectUnreadNoticeGroups } from '../../store/records/syncSelectors.ts';
@@ -34,10 +33,9 @@ export function SyncAlerts(): ReactElement | null {
     navigation.navigate('OverwrittenVersion', { noticeId });
   }
 
-  const othersText =
-    unreadGroups.length > 1
-      ? ` ${formatCount(unreadGroups.length - 1, 'other edit was', 'other edits were')} replaced too.`
-      : '';
+  const title = describeRecords(notices.map(getOverwrittenRecord));
+  const sentences: string[] = [t('sync:notice.summary', { editorName: notices[0].editorName, title })];
+  if (unreadGroups.length > 1) sentences.push(t('sync:notice.others', { count: unreadGroups.length - 1 }));
   return (
     <View style={[styles.wrapper, { top: top + sizes.mapControl + spacing.sm }]}>
       <View role="alert" aria-live="polite" style={styles.alert}>
@@ -45,18 +43,18 @@ export function SyncAlerts(): ReactElement | null {
           testID="overwrite-notice"
           icon="history"
           tone="warning"
-          title="Your edit was overwritten"
-          subtitle={`${notices[0].editorName} made a later change to ${describeRecords(notices.map(getOverwrittenRecord))}.${othersText}`}
+          title={t('sync:notice.title')}
+          subtitle={sentences.join(' ')}
           trailing={
             <IconButton
               icon="close"
-              label="Dismiss notice"
+              label={t('sync:notice.dismiss')}
               color={colors.textMuted}
               onPress={() => dispatch(markNoticesRead(unreadGroups.flat()))}
             />
           }
         >
-          <AppButton label="View overwritten version" onPress={() => viewNotice(notices[0].id)} />
+          <AppButton label={t('sync:notice.view')} onPress={() => viewNotice(notices[0].id)} />
         </ListCard>
       </View>
     </View>

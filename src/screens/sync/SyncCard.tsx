@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { formatCount } from '@latvus/domain/units/format.ts';
-
 import { ListCard } from '../../components/ListCard.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { t } from '../../i18n/i18n.ts';
 import { selectDrafts } from '../../store/records/drafts.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { SyncStatusCard } from './SyncStatusCard.tsx';
@@ -18,7 +17,7 @@ export function SyncCard(): ReactElement {
         <ListCard
           icon="file-edit-outline"
           tone="amber"
-          title={formatCount(draftCount, 'unfinished draft')}
+          title={t('sync:drafts.count', { count: draftCount })}
           onPress={() => navigation.navigate('Drafts')}
         />
       )}

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { getPropertyId } from '@latvus/domain/records/entityAccess.ts';
-import { formatCount } from '@latvus/domain/units/format.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { t } from '../../i18n/i18n.ts';
 import { MAX_RETRY_COUNT } from '../../services/api/retryPolicy.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { discardRejectedPhotos, retryRejectedPhotos } from '../../store/media/photoThunks.ts';
@@ -16,16 +16,26 @@ import type { SyncItem } from '../../store/records/syncItemSelectors.ts';
 import type { TaskName } from '../../services/sync/state/syncSlice.ts';
 import { formatDateTime } from '../../utils/formatDate.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
-import { describeRecords, ENTITY_ICONS, findMainEdit } from './recordDescriptions.ts';
+import { getEntityView } from '../entities/entityViews.tsx';
+import { describeRecords, findMainEdit } from './recordDescriptions.ts';
 import { RejectedGroupActions, RejectionActions } from './RejectionActions.tsx';
 
 function PendingPill({ taskName }: { taskName: TaskName }): ReactElement {
   const isConnected = useAppSelector(({ sync }) => sync.isConnected);
   const { state, failureCount } = useAppSelector(({ sync }) => sync.tasks[taskName]);
-  if (!isConnected) return <StatusPill tone="amber" label="Waiting for a connection" />;
-  if (state === 'paused') return <StatusPill tone="warning" label={`Paused after ${MAX_RETRY_COUNT} retries`} />;
-  if (failureCount > 0) return <StatusPill tone="amber" label={`Retry ${failureCount} of ${MAX_RETRY_COUNT}`} />;
-  return <StatusPill tone="information" label={state === 'running' ? 'Sending' : 'Waiting its turn'} />;
+  if (!isConnected) return <StatusPill tone="amber" label={t('sync:queue.waitingForConnection')} />;
+  if (state === 'paused')
+    return <StatusPill tone="warning" label={t('sync:queue.paused', { retryCount: MAX_RETRY_COUNT })} />;
+  if (failureCount > 0)
+    return (
+      <StatusPill
+        tone="amber"
+        label={t('sync:queue.retrying', { attempt: failureCount, retryCount: MAX_RETRY_COUNT })}
+      />
+    );
+  return (
+    <StatusPill tone="information" label={state === 'running' ? t('sync:queue.sending') : t('sync:queue.queued')} />
+  );
 }
 
 export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
@@ -36,14 +46,14 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
     selectRecordVersion(state, 'property', getPropertyId(item.records[0]) ?? ''),
   );
   const details = [
-    entity === 'property' ? 'Property' : property?.name,
-    record.deleted && 'Deleted',
-    'photoCount' in item && item.photoCount > 0 && formatCount(item.photoCount, 'photo'),
+    entity === 'property' ? t('sync:titles.property') : property?.name,
+    record.deleted && t('sync:comparison.deleted'),
+    'photoCount' in item && item.photoCount > 0 && t('common:photoCount', { count: item.photoCount }),
     formatDateTime(record.updatedAt),
   ];
   const cardProps = {
     testID: 'sync-item',
-    icon: ENTITY_ICONS[entity],
+    icon: getEntityView(entity).icon,
     title: describeRecords(item.records),
     subtitle: joinDetails(...details),
   };
@@ -56,7 +66,7 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
         <ListCard
           {...cardProps}
           tone="error"
-          pills={<StatusPill tone="error" label="Rejected" />}
+          pills={<StatusPill tone="error" label={t('sync:rejection.rejected')} />}
           onPress={() => navigation.navigate('RejectedChange', { groupId: item.group.id })}
         >
           <InlineMessage tone="error" message={item.message} />
@@ -65,10 +75,14 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
       );
     case 'rejectedPhotos':
       return (
-        <ListCard {...cardProps} tone="error" pills={<StatusPill tone="error" label="Photo rejected" />}>
+        <ListCard
+          {...cardProps}
+          tone="error"
+          pills={<StatusPill tone="error" label={t('sync:rejection.photoRejected')} />}
+        >
           <InlineMessage tone="error" message={item.message} />
           <RejectionActions
-            discardMessage="The rejected photos are deleted. The damage record stays."
+            discardMessage={t('sync:rejection.discardPhotos')}
             onRetry={() => dispatch(retryRejectedPhotos(record.id))}
             onDiscard={() => dispatch(discardRejectedPhotos(record.id))}
           />
@@ -83,7 +97,7 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
           pills={<StatusPill tone={tone} label={`Overwritten by ${item.notice.editorName}`} />}
         >
           <AppButton
-            label="View overwritten version"
+            label={t('sync:notice.view')}
             variant="secondary"
             onPress={() => navigation.navigate('OverwrittenVersion', { noticeId: item.notice.id })}
           />

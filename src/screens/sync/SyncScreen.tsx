@@ -4,6 +4,7 @@ import { CardList } from '../../components/CardList.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { Screen } from '../../components/Screen.tsx';
+import { t } from '../../i18n/i18n.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectSyncItems } from '../../store/records/syncItemSelectors.ts';
 import { RejectedGroupActions } from './RejectionActions.tsx';
@@ -20,7 +21,7 @@ export function SyncScreen(): ReactElement {
   const header = (
     <>
       <SyncStatusCard />
-      {lastError && <InlineMessage tone="warning" message={`${lastError.message} Your work is safe on this phone.`} />}
+      {lastError && <InlineMessage tone="warning" message={t('sync:status.error', { reason: lastError.message })} />}
       {rejectedGroups.length > 1 && <RejectedGroupActions groups={rejectedGroups} />}
     </>
   );
@@ -35,8 +36,8 @@ export function SyncScreen(): ReactElement {
         emptyState={
           <EmptyState
             icon="cloud-check-outline"
-            title="Nothing is waiting"
-            message="Your team has everything that you have saved. Work done offline waits here until it is sent."
+            title={t('sync:queue.emptyTitle')}
+            message={t('sync:queue.emptyMessage')}
           />
         }
       />

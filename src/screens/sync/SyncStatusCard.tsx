@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { formatNumber } from '@latvus/domain/units/format.ts';
-
 import { AppButton } from '../../components/AppButton.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
+import { t } from '../../i18n/i18n.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectSyncStatus } from '../../store/records/syncSelectors.ts';
 import { syncImmediately } from '../../store/records/syncThunks.ts';
@@ -17,9 +16,11 @@ export function SyncStatusCard({ onPress }: { onPress?: () => void }): ReactElem
   const { pendingCount, rejectedCount, noticeCount } = status;
   const pills = pendingCount + rejectedCount + noticeCount > 0 && (
     <>
-      {pendingCount > 0 && <StatusPill tone="amber" label={`${formatNumber(pendingCount)} pending`} />}
-      {rejectedCount > 0 && <StatusPill tone="error" label={`${formatNumber(rejectedCount)} rejected`} />}
-      {noticeCount > 0 && <StatusPill tone="warning" label={`${formatNumber(noticeCount)} overwritten`} />}
+      {pendingCount > 0 && <StatusPill tone="amber" label={t('sync:status.pendingCount', { total: pendingCount })} />}
+      {rejectedCount > 0 && (
+        <StatusPill tone="error" label={t('sync:status.rejectedCount', { count: rejectedCount })} />
+      )}
+      {noticeCount > 0 && <StatusPill tone="warning" label={t('sync:status.noticeCount', { count: noticeCount })} />}
     </>
   );
   return (
@@ -28,7 +29,9 @@ export function SyncStatusCard({ onPress }: { onPress?: () => void }): ReactElem
       testID="sync-card"
       pills={pills}
       onPress={onPress}
-      trailing={<AppButton label="Sync now" variant="text" onPress={() => dispatch(syncImmediately())} />}
+      trailing={
+        <AppButton label={t('sync:status.syncNow')} variant="text" onPress={() => dispatch(syncImmediately())} />
+      }
     />
   );
 }

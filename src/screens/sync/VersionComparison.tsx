@@ -6,27 +6,39 @@ import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import { AppText } from '../../components/AppText.tsx';
 import { Card } from '../../components/Card.tsx';
 import { SectionTitle } from '../../components/SectionTitle.tsx';
-import { useUnits } from '../../hooks/useUnits.ts';
+import { type Units, useUnits } from '../../hooks/useUnits.ts';
+import { t } from '../../i18n/i18n.ts';
 import { colors, spacing, tones } from '../../theme/theme.ts';
+import { createField, type DisplayField } from '../entities/displayFields.ts';
+import { getEntityView } from '../entities/entityViews.tsx';
 import { describeRecord } from './recordDescriptions.ts';
 import { findVersionDifferences } from './versionDifferences.ts';
 import { VersionMap } from './VersionMap.tsx';
 
+/** `version` is undefined if the team has none. */
+function listFields(version: RecordEdit | undefined, units: Units): DisplayField[] {
+  const label = t('sync:fields.record');
+  if (!version) return [createField(label, t('sync:comparison.notReceived'))];
+  const state = t(version.record.deleted ? 'sync:comparison.deleted' : 'sync:comparison.saved');
+  return [createField(label, state), ...getEntityView(version.entity).listFields(version.record, units)];
+}
+
 function DifferenceCard({ own, current }: { own: RecordEdit; current: RecordEdit | undefined }): ReactElement {
-  const differences = findVersionDifferences(own, current, useUnits());
+  const units = useUnits();
+  const differences = findVersionDifferences(listFields(own, units), listFields(current, units));
   return (
     <Card tone={differences.length > 0 ? 'warning' : 'neutral'}>
       <SectionTitle>{describeRecord(own)}</SectionTitle>
       {differences.length === 0 ? (
-        <AppText variant="secondary">Both versions are the same.</AppText>
+        <AppText variant="secondary">{t('sync:comparison.same')}</AppText>
       ) : (
         <View style={styles.row} aria-hidden>
           <View style={styles.labelCell} />
           <AppText variant="label" color={tones.warning.text} style={styles.valueCell}>
-            Yours
+            {t('sync:comparison.own')}
           </AppText>
           <AppText variant="label" color={tones.information.text} style={styles.valueCell}>
-            Current
+            {t('sync:comparison.current')}
           </AppText>
         </View>
       )}
@@ -35,7 +47,7 @@ function DifferenceCard({ own, current }: { own: RecordEdit; current: RecordEdit
           key={label}
           accessible
           role="group"
-          aria-label={`${label}: yours ${ownText}, current ${currentText}`}
+          aria-label={t('sync:comparison.rowLabel', { label, ownText, currentText })}
           style={[styles.row, styles.fieldRow]}
         >
           <AppText variant="secondary" style={styles.labelCell}>

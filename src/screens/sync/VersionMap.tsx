@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { calculateBounds, mergeBounds } from '@latvus/domain/geometry/bounds.ts';
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
-import { getPropertyId } from '@latvus/domain/records/entityAccess.ts';
+import { getPropertyId, getRecordGeometry } from '@latvus/domain/records/entityAccess.ts';
 
 import { GeometryLayer } from '../../components/map/layers/GeometryLayer.tsx';
 import { MapCanvas } from '../../components/map/MapCanvas.tsx';
 import { RasterLayers } from '../../components/map/layers/RasterLayers.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
+import { t } from '../../i18n/i18n.ts';
 import { radii, spacing, tones } from '../../theme/theme.ts';
 import { createFeatureCollection } from '../../utils/map/geoJson.ts';
-import { getRecordGeometry } from './recordDescriptions.ts';
 
 interface VersionMapProps {
   ownVersions: readonly RecordEdit[];
@@ -20,7 +20,10 @@ interface VersionMapProps {
 }
 
 function listGeometries(versions: readonly RecordEdit[]): { geometry: DamageGeometry }[] {
-  return versions.flatMap((version) => getRecordGeometry(version) ?? []).map((geometry) => ({ geometry }));
+  return versions
+    .filter(({ record }) => !record.deleted)
+    .flatMap((version) => getRecordGeometry(version) ?? [])
+    .map((geometry) => ({ geometry }));
 }
 
 /** Renders nothing for records without a geometry. */
@@ -39,8 +42,8 @@ export function VersionMap({ ownVersions, currentVersions }: VersionMapProps): R
         <GeometryLayer id="own-version" data={own} color={tones.warning.edge} pointRadiusDp={6} isDashed />
       </MapCanvas>
       <View style={styles.legend}>
-        <StatusPill tone="warning" icon="dots-horizontal" label="Your version" />
-        <StatusPill tone="information" icon="minus-thick" label="Current version" />
+        <StatusPill tone="warning" icon="dots-horizontal" label={t('sync:comparison.ownVersion')} />
+        <StatusPill tone="information" icon="minus-thick" label={t('sync:comparison.currentVersion')} />
       </View>
     </>
   );

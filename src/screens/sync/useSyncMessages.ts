@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
+import { t } from '../../i18n/i18n.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectDeletedProperties, selectRecords } from '../../store/records/recordSelectors.ts';
 import { selectIsInvited, selectMembers, selectUser } from '../../store/core/sessionSelectors.ts';
@@ -18,8 +19,8 @@ export function useSyncMessages(): void {
   useEffect(() => {
     // Outside the navigator, the state is undefined until the first navigation.
     if (rejectedCount > previousRejectedCountRef.current && navigation.getState()?.routes.at(-1)?.name !== 'Sync') {
-      showMessage('A change was rejected. It is kept on this phone.', {
-        label: 'See why',
+      showMessage(t('sync:alerts.rejected'), {
+        label: t('sync:alerts.seeWhy'),
         onPress: () => navigation.navigate('Sync'),
       });
     }
@@ -28,8 +29,8 @@ export function useSyncMessages(): void {
 
   useEffect(() => {
     if (!isInvitedSoleMember) return;
-    showMessage('You have been invited to a team.', {
-      label: 'Enter code',
+    showMessage(t('sync:alerts.invited'), {
+      label: t('sync:alerts.enterCode'),
       onPress: () => navigation.navigate('Tabs', { screen: 'Team' }, { pop: true }),
     });
   }, [isInvitedSoleMember, navigation, showMessage]);
@@ -44,8 +45,8 @@ export function useSyncMessages(): void {
     previousPropertiesRef.current = properties;
     const deleted = deletedProperties.find(({ id, updatedBy }) => previousIds.has(id) && updatedBy !== userId);
     if (!deleted) return;
-    showMessage(`A colleague deleted ${deleted.name}. It can be restored with all the work on it.`, {
-      label: 'Show',
+    showMessage(t('sync:alerts.propertyDeleted', { name: deleted.name }), {
+      label: t('sync:alerts.show'),
       onPress: () => navigation.navigate('DeletedProperties'),
     });
   }, [properties, deletedProperties, userId, navigation, showMessage]);

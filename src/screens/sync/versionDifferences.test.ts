@@ -1,31 +1,30 @@
 import { expect, test } from 'vitest';
 
-import { prepareRecord } from '@latvus/domain/records/prepareRecord.ts';
 import { formatQuantity } from '@latvus/domain/units/format.ts';
 
-import { createCompartmentPayload, createPropertyPayload, createRectangle } from '../../../dev/test/recordPayloads.ts';
+import { createRectangle } from '../../../dev/test/recordPayloads.ts';
+import { createField, createGeometryField } from '../entities/displayFields.ts';
 import { findVersionDifferences } from './versionDifferences.ts';
 
 const units = { formatQuantity: (value, quantity) => formatQuantity(value, quantity, 'metric') };
-const payload = createCompartmentPayload(createPropertyPayload().id);
 
-function compareVersions(ownFields, currentFields) {
-  const [own, current] = [ownFields, currentFields].map((fields) => ({
-    entity: 'compartment',
-    record: prepareRecord('compartment', { ...payload, ...fields }),
-  }));
-  return findVersionDifferences(own, current, units);
+function listFields({ state = 'Saved', siteClass = null, geometry = createRectangle(0) }) {
+  return [
+    createField('Record', state),
+    createGeometryField('Boundary', geometry, units),
+    createField('Site class', siteClass),
+  ];
 }
 
-test('lists the differing fields and ignores sync metadata', () => {
-  expect(compareVersions({ siteClass: 2, changeId: 'a' }, { deleted: true, changeId: 'b' })).toEqual([
+test('lists only the differing fields', () => {
+  expect(findVersionDifferences(listFields({ siteClass: 2 }), listFields({ state: 'Deleted' }))).toEqual([
     { label: 'Record', ownText: 'Saved', currentText: 'Deleted' },
     { label: 'Site class', ownText: '2', currentText: '—' },
   ]);
 });
 
 test('a moved boundary is a difference although its area is equal', () => {
-  expect(compareVersions({}, { geometry: createRectangle(1) })).toEqual([
+  expect(findVersionDifferences(listFields({}), listFields({ geometry: createRectangle(1) }))).toEqual([
     { label: 'Boundary', ownText: '1.01 ha', currentText: '1.01 ha (changed)' },
   ]);
 });

@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
-import { TEAM_ID_HEADER } from '@latvus/domain/api/sync.ts';
+import { PROTOCOL_VERSION, PROTOCOL_VERSION_HEADER, TEAM_ID_HEADER } from '@latvus/domain/api/sync.ts';
 
 import type { DeviceServices } from '../../types/deviceServices.ts';
 import { createApiClient } from './apiClient.ts';
@@ -20,7 +20,7 @@ export function createAuthenticatedClients(
   tokenManager: TokenManager,
   teamId?: string,
 ): AuthenticatedClients {
-  const headers: Record<string, string> = teamId ? { [TEAM_ID_HEADER]: teamId } : {};
+  const headers = { [PROTOCOL_VERSION_HEADER]: String(PROTOCOL_VERSION), ...(teamId && { [TEAM_ID_HEADER]: teamId }) };
   return {
     apiClient: createApiClient(apiUrl, runtime, tokenManager, headers),
     transferClient: createTransferClient(apiUrl, fileTransfer, runtime, tokenManager, headers),

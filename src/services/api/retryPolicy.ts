@@ -7,7 +7,7 @@ export const MAX_RETRY_COUNT = 5;
 const BASE_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 20_000;
 
-const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
+const TRANSIENT_CLIENT_STATUSES = [401, 408, 426, 429];
 // These concern the session or the network path, not the content of the request.
 const TRANSIENT_CODES = [EPOCH_CHANGED_CODE, 'notTeamMember', 'unexpectedReply'];
 

@@ -8,7 +8,7 @@ export interface TaskStatus {
   /** Consecutive failed attempts. */
   failureCount: number;
   /** Cleared by the next success. */
-  lastError: { message: string; isConnectionError: boolean } | null;
+  lastError: { message: string; isConnectionError: boolean; isAppTooOld: boolean } | null;
 }
 
 export const IDLE_TASK_STATUS: TaskStatus = { state: 'idle', failureCount: 0, lastError: null };
@@ -53,7 +53,11 @@ export function createRetryingTask({ runtime, canRun, runStep, onStatusChange }:
 
   function handleFailure(error: unknown): void {
     const failureCount = status.failureCount + 1;
-    const lastError = { message: getErrorMessage(error), isConnectionError: hasStatus(error, null) };
+    const lastError = {
+      message: getErrorMessage(error),
+      isConnectionError: hasStatus(error, null),
+      isAppTooOld: hasStatus(error, 426),
+    };
     updateStatus({ state: failureCount > MAX_RETRY_COUNT ? 'paused' : 'waiting', failureCount, lastError });
     if (status.state === 'paused') return;
     cancelRetry = runtime.startTimer(calculateBackoffMs(failureCount), () => {

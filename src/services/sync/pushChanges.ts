@@ -1,6 +1,8 @@
 import type { PushRequest, PushResponse } from '@latvus/domain/api/sync.ts';
+import { translateServerMessage } from '@latvus/domain/i18n/messages.ts';
 import type { EntityRecord } from '@latvus/domain/records/entities.ts';
 
+import { t } from '../../i18n/i18n.ts';
 import { REQUEST_TIMEOUT_MS } from '../api/apiClient.ts';
 import { createResponseError } from '../api/ApiError.ts';
 import { getRefusalMessage } from '../api/refusals.ts';
@@ -32,7 +34,9 @@ async function applyPushResponse(
       const result = resultsById.get(id);
       if (!result) throw createResponseError(200);
       if (result.record) records.push({ entity, record: result.record } as EntityRecord);
-      if (result.status === 'rejected') rejectionMessage ??= result.message ?? 'The server did not accept this change.';
+      if (result.status === 'rejected') {
+        rejectionMessage ??= translateServerMessage(result.detail, result.message ?? t('sync:errors.notAccepted'));
+      }
     }
     if (rejectionMessage === null) settledGroupIds.push(group.id);
     else rejectedGroups.push({ ...group, rejectionMessage });

@@ -1,5 +1,6 @@
 import { milliseconds } from 'date-fns/milliseconds';
 
+import { t } from '../../i18n/i18n.ts';
 import type { Runtime } from '../api/runtime.ts';
 import { getPhotoPath, MISSION_DIRECTORY } from '../storage/storagePaths.ts';
 import type { DeviceServices } from '../../types/deviceServices.ts';
@@ -22,7 +23,7 @@ async function deleteUnusedPhotos(account: AccountStorage, files: FileStore, tim
 
 async function repairMissionUploads(account: AccountStorage, files: FileStore): Promise<void> {
   const { missionUploads, missionPhotos } = account.getData();
-  const errorMessage = 'The import stopped before all photos were read. Pick them again; none is sent twice.';
+  const errorMessage = t('sync:errors.importInterrupted');
   const interruptedUploads = missionUploads
     .filter(({ state }) => state === 'copying')
     .map((upload) => ({ ...upload, state: 'interrupted' as const, errorMessage }));

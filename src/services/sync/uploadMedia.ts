@@ -1,3 +1,4 @@
+import { t } from '../../i18n/i18n.ts';
 import { getRefusalMessage } from '../api/refusals.ts';
 import type { EngineContext } from './engineTypes.ts';
 
@@ -17,7 +18,7 @@ export async function uploadMedia(
   { recordId, key, path, mimeType }: MediaFile,
   signal: AbortSignal,
 ): Promise<string | null> {
-  if (!(await context.services.files.hasFile(path))) return 'The photo is no longer on this phone.';
+  if (!(await context.services.files.hasFile(path))) return t('sync:errors.photoMissing');
   const fields = { recordId, key };
   return context.transferClient
     .uploadFile({ url: '/media', source: path, mimeType, fields, signal, replyTimeoutMs: REPLY_TIMEOUT_MS })

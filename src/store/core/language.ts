@@ -1,4 +1,6 @@
-import { getLanguage, setLanguage, type Language } from '@latvus/domain/i18n/i18n.ts';
+import { z } from 'zod';
+
+import { getLanguage, type Language, LANGUAGES, setLanguage } from '@latvus/domain/i18n/i18n.ts';
 
 import { matchLanguage } from '../../i18n/languages.ts';
 import type { DeviceServices } from '../../types/deviceServices.ts';
@@ -6,10 +8,14 @@ import { defineStoredValue, selectStoredValue } from './storedValues.ts';
 import type { AppStore, RootState } from './storeTypes.ts';
 
 /** Null follows the device. */
-export const languagePreference = defineStoredValue<Language | null>('language', null);
+export const languagePreference = defineStoredValue<Language | null>('language', null, z.enum(LANGUAGES));
 
 /** By property id, because the language is the owner's. */
-export const documentLanguagesPreference = defineStoredValue<Record<string, Language>>('documentLanguages', {});
+export const documentLanguagesPreference = defineStoredValue<Record<string, Language>>(
+  'documentLanguages',
+  {},
+  z.record(z.string(), z.enum(LANGUAGES)),
+);
 
 export function selectDocumentLanguage(state: RootState, propertyId: string): Language {
   return selectStoredValue(state, documentLanguagesPreference)[propertyId] ?? getLanguage();

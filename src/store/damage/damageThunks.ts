@@ -1,6 +1,6 @@
 import { findLinkedCompartmentId } from '@latvus/domain/compartments/compartmentLink.ts';
 import { createRecord } from '@latvus/domain/records/createRecord.ts';
-import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
+import { type DamageRecord, damageRecordSchema } from '@latvus/domain/records/damageRecord.ts';
 
 import { selectPropertyRecords } from '../records/recordSelectors.ts';
 import { saveRecords } from '../records/recordThunks.ts';
@@ -10,10 +10,14 @@ import type { AppThunk, RootState } from '../core/storeTypes.ts';
 
 export type DamageObservation = Pick<DamageRecord, 'geometry' | 'accuracyM' | 'observedAt'>;
 
-const lastClassification = defineStoredValue<Pick<DamageRecord, 'type' | 'severity'>>('lastDamageClassification', {
-  type: 'storm',
-  severity: 2,
-});
+const lastClassification = defineStoredValue<Pick<DamageRecord, 'type' | 'severity'>>(
+  'lastDamageClassification',
+  {
+    type: 'storm',
+    severity: 2,
+  },
+  damageRecordSchema.pick({ type: true, severity: true }),
+);
 
 /** An unsaved record, linked to its compartment, with the type and severity of the previous one. */
 export function createDamageRecord(

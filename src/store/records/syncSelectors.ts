@@ -10,6 +10,8 @@ import { selectUploadItems } from './uploadSelectors.ts';
 export interface SyncStatus {
   /** False without a network, and while the server is unreachable. */
   isOnline: boolean;
+  /** The server refuses this release of the app. */
+  isAppTooOld: boolean;
   isSyncing: boolean;
   isPaused: boolean;
   pendingCount: number;
@@ -68,6 +70,7 @@ export function selectIsOnline({ sync }: RootState): boolean {
 export const selectSyncStatus: (state: RootState) => SyncStatus = createSelector(
   [
     selectIsOnline,
+    ({ sync }: RootState) => Object.values(sync.tasks).some(({ lastError }) => lastError?.isAppTooOld),
     ({ sync }: RootState) => Object.values(sync.tasks).some(({ state }) => state === 'running'),
     ({ sync }: RootState) => sync.tasks.push.state === 'paused' || sync.tasks.upload.state === 'paused',
     selectPendingCount,
@@ -75,8 +78,9 @@ export const selectSyncStatus: (state: RootState) => SyncStatus = createSelector
     (state: RootState) => selectUnreadNoticeGroups(state).length,
     ({ data }: RootState) => data.cursors.get(PULL_CURSOR_ID)?.lastSyncedAt ?? null,
   ],
-  (isOnline, isSyncing, hasPausedTask, pendingCount, rejectedCount, noticeCount, lastSyncedAt) => ({
+  (isOnline, isAppTooOld, isSyncing, hasPausedTask, pendingCount, rejectedCount, noticeCount, lastSyncedAt) => ({
     isOnline,
+    isAppTooOld,
     isSyncing,
     isPaused: hasPausedTask && pendingCount > 0,
     pendingCount,

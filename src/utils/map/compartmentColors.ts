@@ -6,7 +6,8 @@ import { convertToDisplay, getUnitLabel, type UnitSystem } from '@latvus/domain/
 import { t } from '../../i18n/i18n.ts';
 import { classColors } from '../../theme/theme.ts';
 
-export type CompartmentColoring = 'none' | 'species' | 'age' | 'volume';
+export const COMPARTMENT_COLORINGS = ['none', 'species', 'age', 'volume'] as const;
+export type CompartmentColoring = (typeof COMPARTMENT_COLORINGS)[number];
 
 type ColoredAttribute = Exclude<CompartmentColoring, 'none'>;
 

@@ -21,11 +21,11 @@ function createBox(left, top, right, bottom) {
 
 const features = {
   compartments: [{ id: 'stand', areaM2: 1, geometry: createBox(0, 0, 300, 300) }],
-  damageRecords: [
+  markedRecords: [
     { id: 'area', geometry: createBox(40, 40, 180, 180) },
     { id: 'point', geometry: { type: 'Point', coordinates: getPosition(60, 60) } },
     { id: 'track', geometry: { type: 'LineString', coordinates: [getPosition(350, 0), getPosition(350, 300)] } },
-  ],
+  ].map((record) => ({ entity: 'damageRecord', record })),
   outlinedActions: [{ id: 'felling', compartmentIds: ['stand'] }],
 };
 

@@ -2,13 +2,14 @@ import type { Position } from 'geojson';
 
 import { findCompartmentAt } from '@latvus/domain/compartments/findCompartmentAt.ts';
 import { containsPosition } from '@latvus/domain/geometry/containment.ts';
+import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 import { findMarkerPosition } from '@latvus/domain/geometry/labelPosition.ts';
 import { projectOntoSegment } from '@latvus/domain/geometry/localPlane.ts';
 import { getRings } from '@latvus/domain/geometry/polygons.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
-import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
-import type { EntityRecord } from '@latvus/domain/records/entities.ts';
+import type { RecordEdit } from '@latvus/domain/records/entities.ts';
+import { getRecordGeometry } from '@latvus/domain/records/entityAccess.ts';
 
 import { projectToScreen, type Viewport } from './mapProjection.ts';
 
@@ -19,7 +20,8 @@ const UNIT_SCALE = { x: 1, y: 1 };
 
 export interface VisibleFeatures {
   compartments: readonly Compartment[];
-  damageRecords: readonly DamageRecord[];
+  /** Records that are drawn with a marker. */
+  markedRecords: readonly RecordEdit[];
   outlinedActions: readonly Action[];
 }
 
@@ -36,33 +38,37 @@ function measureLineDistanceDp(viewport: Viewport, position: Position, line: Pos
 }
 
 /**
- * Priority: a damage marker, a compartment's number, a damage track or area, an action's outline, the compartment.
+ * Priority: a marker, a compartment's number, a marked track or area, an action's outline, the compartment.
  * The number comes early so that a compartment stays reachable when damage covers it.
  */
 export function findFeatureAt(
   viewport: Viewport,
   position: Position,
-  { compartments, damageRecords, outlinedActions }: VisibleFeatures,
-): EntityRecord<'compartment' | 'damageRecord' | 'action'> | null {
-  const measureMarkerDistanceDp = ({ geometry }: DamageRecord | Compartment): number =>
+  { compartments, markedRecords, outlinedActions }: VisibleFeatures,
+): RecordEdit | null {
+  const measureMarkerDistanceDp = ({ geometry }: { geometry: DamageGeometry }): number =>
     measureLineDistanceDp(viewport, position, [findMarkerPosition(geometry)]);
   const isNearLine = (line: Position[]): boolean => measureLineDistanceDp(viewport, position, line) <= LINE_RADIUS_DP;
 
   const compartment = findCompartmentAt(compartments, position);
-  const markedDamage = damageRecords
+  const shapes = markedRecords.flatMap((marked) => {
+    const geometry = getRecordGeometry(marked);
+    return geometry ? [{ marked, geometry }] : [];
+  });
+  const nearestMarker = shapes
     .filter((damage) => measureMarkerDistanceDp(damage) <= MARKER_RADIUS_DP)
     .sort((first, second) => measureMarkerDistanceDp(first) - measureMarkerDistanceDp(second))
     .at(0);
-  if (markedDamage) return { entity: 'damageRecord', record: markedDamage };
+  if (nearestMarker) return nearestMarker.marked;
   if (compartment && measureMarkerDistanceDp(compartment) <= MARKER_RADIUS_DP)
     return { entity: 'compartment', record: compartment };
 
-  const damage = damageRecords.find(({ geometry }) =>
+  const shape = shapes.find(({ geometry }) =>
     geometry.type === 'LineString'
       ? isNearLine(geometry.coordinates)
       : geometry.type !== 'Point' && containsPosition(geometry, position),
   );
-  if (damage) return { entity: 'damageRecord', record: damage };
+  if (shape) return shape.marked;
   if (!compartment) return null;
 
   const action = outlinedActions.find(({ compartmentIds }) => compartmentIds.includes(compartment.id));

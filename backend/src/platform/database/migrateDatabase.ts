@@ -9,6 +9,7 @@ import * as records from '../../migrations/002-records.ts';
 import * as layers from '../../migrations/003-layers.ts';
 import * as missions from '../../migrations/004-missions.ts';
 import * as operations from '../../migrations/005-operations.ts';
+import * as conflicts from '../../migrations/006-conflicts.ts';
 import * as layerSources from '../../migrations/007-layer-sources.ts';
 import type { Database } from './databaseSchema.ts';
 
@@ -18,6 +19,7 @@ const MIGRATIONS = {
   '003-layers': layers,
   '004-missions': missions,
   '005-operations': operations,
+  '006-conflicts': conflicts,
   '007-layer-sources': layerSources,
 };
 

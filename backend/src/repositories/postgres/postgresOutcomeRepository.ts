@@ -7,7 +7,7 @@ export function createPostgresOutcomeRepository(database: Database): OutcomeRepo
     listByChangeIds: (teamId, changeIds) =>
       database
         .selectFrom('changeOutcomes')
-        .select(['changeId', 'recordId', 'status', 'message', 'noticeId'])
+        .select(['changeId', 'recordId', 'status', 'message', 'detail', 'noticeId'])
         .where('teamId', '=', teamId)
         .where('changeId', '=', matchAny(changeIds))
         .execute(),

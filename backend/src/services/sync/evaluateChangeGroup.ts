@@ -1,3 +1,4 @@
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import { isStatusAdvance } from '@latvus/domain/proposals/proposalTransitions.ts';
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import type { Proposal } from '@latvus/domain/records/proposal.ts';
@@ -25,7 +26,7 @@ export interface Overwrite {
 
 interface GroupOutcome {
   status: 'applied' | 'overwritten' | 'rejected';
-  message: string | null;
+  error?: RuleError;
   overwrites: Overwrite[];
 }
 
@@ -52,7 +53,8 @@ function buildCandidate(state: PushState, change: ValidChange, stored?: Editable
     const record = buildRecordVersion(change, stored, state);
     return { change, record, conflict: { stored, resolution: resolveRecordConflict(change, record, stored) } };
   }
-  if (state.snapshot.foreignIds.has(change.recordId)) throw new RuleError('notFound', 'The record was not found.');
+  if (state.snapshot.foreignIds.has(change.recordId))
+    throw new RuleError('notFound', createMessage('syncRules:recordNotFound'));
   try {
     return { change, record: buildRecordVersion(change, undefined, state) };
   } catch (error) {
@@ -75,7 +77,7 @@ function buildCandidates(state: PushState, changes: ParsedChange[]): Candidate[]
   });
   // A soft-deleted property still accepts work, which returns when the property is restored.
   if (candidates.some(({ record }) => 'propertyId' in record && !overlay.getRecord('property', record.propertyId))) {
-    throw new RuleError('propertyNotFound', 'The property was not found.', 'propertyId');
+    throw new RuleError('propertyNotFound', createMessage('syncRules:propertyNotFound'), 'propertyId');
   }
   return candidates;
 }
@@ -102,11 +104,11 @@ export function evaluateChangeGroup(state: PushState, changes: ParsedChange[]): 
   try {
     const candidates = buildCandidates(state, changes);
     const winningRecord = candidates.find(({ conflict }) => conflict?.resolution === 'storedWins')?.conflict?.stored;
-    if (!winningRecord) return { status: 'applied', message: null, overwrites: applyCandidates(state, candidates) };
+    if (!winningRecord) return { status: 'applied', overwrites: applyCandidates(state, candidates) };
     const overwrites = candidates.map(({ change, record }) => ({ change, losingRecord: record, winningRecord }));
-    return { status: 'overwritten', message: null, overwrites };
+    return { status: 'overwritten', overwrites };
   } catch (error) {
     if (!(error instanceof RuleError)) throw error;
-    return { status: 'rejected', message: error.message, overwrites: [] };
+    return { status: 'rejected', error, overwrites: [] };
   }
 }

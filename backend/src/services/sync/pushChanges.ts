@@ -16,6 +16,7 @@ import { linkLocatedRecords } from './linkLocatedRecords.ts';
 import { loadPushSnapshot } from './loadPushSnapshot.ts';
 import { saveOverwriteNotices, selectOpenNotices } from './overwriteNotices.ts';
 import { isValidChange, type ParsedChange, parsePushRequest } from './parsePushRequest.ts';
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import { RecordOverlay } from '@latvus/domain/sync/RecordOverlay.ts';
 
 // A later repeat is evaluated as a new change, and can then only lose to its own first delivery.
@@ -63,7 +64,7 @@ async function applyChanges(
     const key = getOutcomeKey(change);
     const knownOutcome = outcomesByKey.get(serializeKey(key));
     if (knownOutcome) return knownOutcome;
-    const outcome: ChangeOutcome = { ...key, status: 'rejected', message: null, noticeId: null };
+    const outcome: ChangeOutcome = { ...key, status: 'rejected', message: null, detail: null, noticeId: null };
     outcomesByKey.set(serializeKey(key), outcome);
     newOutcomesByChange.set(change, outcome);
     return outcome;
@@ -73,8 +74,9 @@ async function applyChanges(
 
   const overwrites: Overwrite[] = [];
   for (const group of groupChanges([...newOutcomesByChange.keys()], state.snapshot.records)) {
-    const { status, message, overwrites: groupOverwrites } = evaluateChangeGroup(state, group);
-    for (const change of group) updateOutcome(change, { status, message });
+    const { status, error, overwrites: groupOverwrites } = evaluateChangeGroup(state, group);
+    for (const change of group)
+      updateOutcome(change, { status, message: error?.message ?? null, detail: error?.detail ?? null });
     overwrites.push(...groupOverwrites);
   }
 
@@ -85,9 +87,13 @@ async function applyChanges(
   return outcomes;
 }
 
-function createResult(change: ParsedChange, { status, message }: ChangeOutcome, overlay: RecordOverlay): ChangeResult {
+function createResult(
+  change: ParsedChange,
+  { status, message, detail }: ChangeOutcome,
+  overlay: RecordOverlay,
+): ChangeResult {
   const record = (isValidChange(change) && overlay.getRecord(change.entity, change.recordId)) || null;
-  return { id: change.id, status, record, ...(message !== null && { message }) };
+  return { id: change.id, status, record, ...(message !== null && { message }), ...(detail && { detail }) };
 }
 
 /** Applies the unvalidated push request `body` in one transaction. */
@@ -97,7 +103,7 @@ export async function pushChanges(context: StorageContext, member: Member, body:
   async function runPush(transaction: TeamTransaction): Promise<PushResponse> {
     const { repositories, teamId, now } = transaction;
     if (databaseEpoch && databaseEpoch !== (await repositories.getDatabaseEpoch())) {
-      throw new HttpError(409, EPOCH_CHANGED_CODE, 'The server has been restored from a backup. Sync again.');
+      throw new HttpError(409, EPOCH_CHANGED_CODE, createMessage('syncRules:databaseRestored'));
     }
     const snapshot = await loadPushSnapshot(transaction, changes.filter(isValidChange));
     const overlay = new RecordOverlay(snapshot.records);

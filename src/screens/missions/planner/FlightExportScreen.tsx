@@ -1,4 +1,5 @@
 import { type ReactElement, useMemo, useState } from 'react';
+import { z } from 'zod';
 
 import {
   createWaypointFiles,
@@ -24,10 +25,14 @@ import type { MissionProps } from '../../../components/missions/createMissionScr
 import { useFlightPlan } from './useFlightPlan.ts';
 import { t } from '../../../i18n/i18n.ts';
 
-const waypointTargetPreference = defineStoredValue<WaypointTarget>('waypointTarget', {
-  formatId: 'djiPilot',
-  aircraftId: 'mavic3E',
-});
+const waypointTargetPreference = defineStoredValue<WaypointTarget>(
+  'waypointTarget',
+  {
+    formatId: 'djiPilot',
+    aircraftId: 'mavic3E',
+  },
+  z.object({ formatId: z.enum(Object.keys(WAYPOINT_FORMATS)), aircraftId: z.enum(Object.keys(DJI_AIRCRAFT)) }),
+);
 
 function listOptions<Id extends string>(itemsById: Record<Id, { label: string }>): ChipOption<Id>[] {
   return (Object.keys(itemsById) as Id[]).map((value) => ({ value, label: itemsById[value].label }));

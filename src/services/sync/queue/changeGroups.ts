@@ -3,6 +3,7 @@ import { MAX_PUSH_CHANGE_COUNT } from '@latvus/domain/limits.ts';
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
+import { t } from '../../../i18n/i18n.ts';
 import type { ChangeGroup } from '../../storage/storageFormat.ts';
 import type { PreparedEdits } from './prepareEdits.ts';
 import type { QueueIndex } from './queueIndex.ts';
@@ -27,7 +28,7 @@ export function createChangeGroup(
   createId: () => string,
 ): ChangeGroup {
   if (edits.length > MAX_PUSH_CHANGE_COUNT) {
-    const message = `At most ${MAX_PUSH_CHANGE_COUNT} records can be changed at once, and this changes ${edits.length}.`;
+    const message = t('sync:errors.tooManyChanges', { maxCount: MAX_PUSH_CHANGE_COUNT, changeCount: edits.length });
     throw new RuleError('tooManyChanges', message);
   }
   const id = createId();

@@ -1,8 +1,9 @@
 import { Map as ImmutableMap } from 'immutable';
 
+import { isKnownLayerKind } from '@latvus/domain/layers/layerKinds.ts';
 import type { Entity, EntityRecord, RecordByEntity, RecordEdit } from '@latvus/domain/records/entities.ts';
-import { getPropertyId } from '@latvus/domain/records/entityAccess.ts';
-import { isKnownRecord, parseStoredRecord } from '@latvus/domain/records/storedRecord.ts';
+import { getPropertyId, isEditableEntity } from '@latvus/domain/records/entityAccess.ts';
+import { parseStoredRecord } from '@latvus/domain/records/storedRecord.ts';
 import type { RecordReader } from '@latvus/domain/sync/RecordOverlay.ts';
 
 import type { ChangeGroup } from '../../storage/storageFormat.ts';
@@ -49,6 +50,11 @@ function resolveVersion(
     }
   }
   return version;
+}
+
+/** False for an entity or a layer kind of a newer release. Such a record is kept and not shown. */
+function isKnownRecord({ entity, record }: EntityRecord): boolean {
+  return entity === 'mapLayer' ? isKnownLayerKind(record.kind) : isEditableEntity(entity);
 }
 
 /** Recomputes the visible version of each of `affectedRecords`. */

@@ -2,6 +2,7 @@ import type { Dispatch } from '@reduxjs/toolkit';
 
 import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 
+import { t } from '../../../i18n/i18n.ts';
 import { createJsonStore } from '../../storage/jsonStore.ts';
 import { StorageError, throwWriteError } from '../../storage/StorageError.ts';
 import { type Collection, type Entry, type EntryByCollection, groupByCollection } from '../../storage/storageFormat.ts';
@@ -38,7 +39,7 @@ export interface AccountStorage {
 }
 
 export function requireAccount({ account }: { account: AccountStorage | null }): AccountStorage {
-  if (!account) throw new StorageError('You are no longer signed in to this team.');
+  if (!account) throw new StorageError(t('sync:errors.signedOut'));
   return account;
 }
 

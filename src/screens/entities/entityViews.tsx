@@ -1,0 +1,159 @@
+import type { ReactElement } from 'react';
+
+import { listCompartmentFields } from '@latvus/domain/compartments/compartmentFields.ts';
+import type { EditableEntity, RecordByEntity } from '@latvus/domain/records/entities.ts';
+import { getMissionName } from '@latvus/domain/records/flightMission.ts';
+import { convertToDisplay } from '@latvus/domain/units/units.ts';
+
+import type { IconName } from '../../components/Icon.tsx';
+import { ActionLayer } from '../../components/map/layers/ActionLayer.tsx';
+import { DamageLayer } from '../../components/map/layers/DamageLayer.tsx';
+import type { Units } from '../../hooks/useUnits.ts';
+import { t } from '../../i18n/i18n.ts';
+import type { StackParams } from '../../navigation/types.ts';
+import { formatCompartmentField } from '../../utils/formatCompartmentField.ts';
+import { formatDate } from '../../utils/formatDate.ts';
+import { CompartmentSheet } from '../compartments/CompartmentSheet.tsx';
+import { getDamageTitle } from '../damage/damageLabels.ts';
+import { DamageSheet } from '../damage/DamageSheet.tsx';
+import { CompartmentLayers } from './CompartmentLayers.tsx';
+import { createCountField, createField, createGeometryField, type DisplayField } from './displayFields.ts';
+
+type EditorRoute = { [Name in keyof StackParams]: [name: Name, params: StackParams[Name]] }[keyof StackParams];
+
+interface EntityLayer {
+  /** Key in featureVisibilityPreference. */
+  visibilityKey: string;
+  getLabel: () => string;
+  renderLayer: (propertyId: string) => ReactElement;
+}
+
+interface EntityView<Fields> {
+  icon: IconName;
+  getTitle: (record: Fields) => string;
+  getEditorRoute: (record: Fields) => EditorRoute;
+  /** A map layer with a switch in the layer panel. */
+  layer: EntityLayer | null;
+  /** The sheet that a tap on the record's geometry opens. */
+  renderSheet: ((record: Fields, onClose: () => void) => ReactElement) | null;
+  /** The fields by which two versions are compared. */
+  listFields: (record: Fields, units: Units) => DisplayField[];
+}
+
+const ENTITY_VIEWS: { [Name in EditableEntity]: EntityView<RecordByEntity[Name]> } = {
+  property: {
+    icon: 'forest',
+    getTitle: ({ name }) => name,
+    getEditorRoute: ({ id }) => ['PropertyEditor', { propertyId: id }],
+    layer: null,
+    renderSheet: null,
+    listFields: (record, units) => [
+      createField(t('common:name'), record.name),
+      createField(t('sync:fields.owner'), record.ownerName),
+      createGeometryField(t('sync:fields.boundary'), record.boundary, units),
+    ],
+  },
+
+  compartment: {
+    icon: 'vector-polygon',
+    getTitle: ({ number }) => t('compartments:title', { number }),
+    getEditorRoute: ({ id, propertyId }) => ['CompartmentEditor', { propertyId, compartmentId: id }],
+    layer: {
+      visibilityKey: 'compartments',
+      getLabel: () => t('layers:features.compartments'),
+      renderLayer: (propertyId) => <CompartmentLayers propertyId={propertyId} />,
+    },
+    renderSheet: ({ id }, onClose) => <CompartmentSheet compartmentId={id} onClose={onClose} />,
+    listFields: (record, units) => [
+      createGeometryField(t('sync:fields.boundary'), record.geometry, units),
+      ...listCompartmentFields('comparison').map((field) =>
+        createField(t(`compartmentRules:fields.${field}`), record[field], () =>
+          formatCompartmentField(record, field, units.unitSystem),
+        ),
+      ),
+    ],
+  },
+
+  damageRecord: {
+    icon: 'alert-outline',
+    getTitle: ({ type }) => getDamageTitle(type),
+    getEditorRoute: ({ id, propertyId }) => ['DamageEditor', { propertyId, damageId: id }],
+    layer: {
+      visibilityKey: 'damage',
+      getLabel: () => t('layers:features.damage'),
+      renderLayer: (propertyId) => <DamageLayer propertyId={propertyId} />,
+    },
+    renderSheet: (damage, onClose) => <DamageSheet damage={damage} onClose={onClose} />,
+    listFields: (record, units) => [
+      createField(t('sync:fields.type'), t(`records:damageTypes.${record.type}`)),
+      createField(t('sync:fields.severity'), record.severity),
+      createGeometryField(t('sync:fields.location'), record.geometry, units),
+      createField(t('sync:fields.damagedVolume'), record.damagedVolumeM3, (volumeM3) =>
+        units.formatQuantity(volumeM3, 'volume'),
+      ),
+      createCountField(t('sync:fields.photos'), record.photoKeys),
+      createField(t('common:note'), record.note),
+    ],
+  },
+
+  action: {
+    icon: 'axe',
+    getTitle: ({ type, plannedYear }) => `${t(`records:actionTypes.${type}`)} ${plannedYear}`,
+    getEditorRoute: ({ id, propertyId }) => ['ActionEditor', { propertyId, actionId: id }],
+    layer: {
+      visibilityKey: 'actions',
+      getLabel: () => t('layers:features.actions'),
+      renderLayer: (propertyId) => <ActionLayer propertyId={propertyId} />,
+    },
+    renderSheet: null,
+    listFields: (record, units) => [
+      createField(t('sync:fields.type'), t(`records:actionTypes.${record.type}`)),
+      createField(t('sync:fields.status'), t(`records:actionStatuses.${record.status}`)),
+      createCountField(t('sync:fields.compartments'), record.compartmentIds),
+      createField(t('sync:fields.plannedYear'), record.plannedYear),
+      createField(t('common:volume'), record.volumeM3, (volumeM3) => units.formatQuantity(volumeM3, 'volume')),
+      createField(
+        t('sync:fields.price', { unit: units.getUnitLabel('pricePerVolume') }),
+        convertToDisplay(record.pricePerM3, 'pricePerVolume', units.unitSystem),
+        units.formatMoney,
+      ),
+      createField(t('common:note'), record.note),
+    ],
+  },
+
+  proposal: {
+    icon: 'file-document-outline',
+    getTitle: ({ createdAt }) => t('sync:titles.proposal', { date: formatDate(createdAt) }),
+    getEditorRoute: ({ id, propertyId }) => ['Proposal', { propertyId, proposalId: id }],
+    layer: null,
+    renderSheet: null,
+    listFields: (record, units) => [
+      createField(t('sync:fields.status'), t(`records:proposalStatuses.${record.status}`)),
+      createCountField(t('sync:fields.actions'), record.actionIds),
+      createField(t('sync:fields.totalValue'), record.totalValue, units.formatMoney),
+      createField(t('common:note'), record.note),
+    ],
+  },
+
+  flightMission: {
+    icon: 'quadcopter',
+    getTitle: getMissionName,
+    getEditorRoute: ({ id, propertyId }) => ['Mission', { propertyId, missionId: id }],
+    layer: null,
+    renderSheet: null,
+    listFields: (record, units) => [
+      createField(t('common:name'), record.name),
+      createGeometryField(t('sync:fields.flightArea'), record.area, units),
+      createField(t('sync:fields.altitude'), record.altitudeM, (altitudeM) =>
+        units.formatQuantity(altitudeM, 'length'),
+      ),
+      createField(t('sync:fields.overlap'), `${record.frontOverlapPct}% / ${record.sideOverlapPct}%`),
+      createField(t('sync:fields.state'), t(`records:missionStates.${record.state}`)),
+    ],
+  },
+};
+
+/** The view's functions must be given a record of `entity`. */
+export function getEntityView(entity: EditableEntity): EntityView<RecordByEntity[EditableEntity]> {
+  return ENTITY_VIEWS[entity] as EntityView<RecordByEntity[EditableEntity]>;
+}
