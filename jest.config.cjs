@@ -17,6 +17,8 @@ const ES_MODULE_PACKAGES = [
   'flatqueue',
   'robust-predicates',
   'clipper2-ts',
+  'polylabel',
+  'tinyqueue',
 ];
 
 module.exports = {
