@@ -12,6 +12,24 @@ const DEVICE_TIME = {
 };
 const DIRECT_SAVE = { selector: 'ImportSpecifier[imported.name="saveRecords"]', message: 'Dispatch a feature thunk.' };
 
+const TEXT_NAME = '/(^|[a-z-])([lL]abel|[tT]itle|[mM]essage|[hH]int|[cC]aption|[pP]laceholder|[dD]etail)$/';
+const TEXT_PARENT = `:matches(JSXAttribute[name.name=${TEXT_NAME}], Property[key.name=${TEXT_NAME}], JSXElement, JSXFragment, CallExpression[callee.name='showMessage'])`;
+const SENTENCE = '/[a-zA-Z]{2} [a-z]{2}/';
+const LITERAL_TEXT = {
+  selector: `:matches(${[
+    'JSXText[value=/[a-zA-Z]{2}/]',
+    `${TEXT_PARENT} > Literal[value=/^[A-Z][a-z]/]`,
+    `${TEXT_PARENT} > JSXExpressionContainer > Literal[value=/^[A-Z][a-z]/]`,
+    ':matches(ConditionalExpression, LogicalExpression, AssignmentPattern) > Literal[value=/^[A-Z][a-z]+$/]',
+    `Literal[value=${SENTENCE}]`,
+    `TemplateElement[value.raw=${SENTENCE}]`,
+    'TemplateElement[value.raw=/[a-z]{4} $|^ [a-z]{4}/]',
+  ].join(
+    ', ',
+  )}):not(NewExpression[callee.name='Error'] *, TSLiteralType *, JSXAttribute[name.name=/^(testID|recordLabel)$/] *)`,
+  message: 'Put the text in src/i18n/locales and use t().',
+};
+
 function restrictSyntax(files, restrictions) {
   return { files, ignores: TEST_FILES, rules: { 'no-restricted-syntax': ['error', ...restrictions] } };
 }
@@ -71,6 +89,6 @@ export default defineConfig(
   },
   { files: ['**/locales/**'], rules: { 'max-lines': 'off' } },
   restrictSyntax(['src/**'], [DEVICE_TIME]),
-  restrictSyntax(['src/{navigation,screens,components,hooks}/**'], [DEVICE_TIME, DIRECT_SAVE]),
+  restrictSyntax(['src/{navigation,screens,components,hooks}/**'], [DEVICE_TIME, DIRECT_SAVE, LITERAL_TEXT]),
   createImportRules(TEST_FILES),
 );

@@ -13,7 +13,7 @@ import { recheckAuthentication } from './authentication.ts';
 interface UploadOptions {
   dataDirectory: string;
   maxBytes: number;
-  tooLargeMessage: Message | string;
+  tooLargeMessage: Message;
 }
 
 const MAX_FIELD_COUNT = 20;

@@ -32,4 +32,5 @@ export default {
   invalidInvitation: 'No open invitation for {{email}} has this code. Check the code and the address with your admin.',
   photoTooLarge: 'This photo is too large. The limit is {{maxMebibytes}} MB.',
   notTeamMember: 'Create or join a team first.',
+  apiField: '{{fieldName}}',
 } as const;

@@ -33,4 +33,5 @@ export default {
     'Osoitteelle {{email}} ei ole avointa kutsua tällä koodilla. Tarkista koodi ja osoite ylläpitäjältä.',
   photoTooLarge: 'Kuva on liian suuri. Raja on {{maxMebibytes}} Mt.',
   notTeamMember: 'Luo ensin tiimi tai liity tiimiin.',
+  apiField: 'Kenttä {{fieldName}}',
 } as const;

@@ -34,4 +34,5 @@ export default {
     'Ingen öppen inbjudan till {{email}} har den här koden. Kontrollera koden och adressen med din administratör.',
   photoTooLarge: 'Fotot är för stort. Gränsen är {{maxMebibytes}} MB.',
   notTeamMember: 'Skapa eller gå med i ett team först.',
+  apiField: 'Fältet {{fieldName}}',
 } as const;

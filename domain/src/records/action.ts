@@ -15,24 +15,8 @@ import {
 export const ACTION_TYPES = ['finalFelling', 'thinning', 'cleaning', 'planting', 'salvageCutting', 'other'] as const;
 export type ActionType = (typeof ACTION_TYPES)[number];
 
-export const ACTION_TYPE_LABELS: Record<ActionType, string> = {
-  finalFelling: 'Final felling',
-  thinning: 'Thinning',
-  cleaning: 'Cleaning',
-  planting: 'Planting',
-  salvageCutting: 'Salvage cutting',
-  other: 'Other',
-};
-
 export const ACTION_STATUSES = ['proposed', 'planned', 'done', 'cancelled'] as const;
 export type ActionStatus = (typeof ACTION_STATUSES)[number];
-
-export const ACTION_STATUS_LABELS: Record<ActionStatus, string> = {
-  proposed: 'Proposed',
-  planned: 'Planned',
-  done: 'Done',
-  cancelled: 'Cancelled',
-};
 
 export const actionSchema = z.object({
   ...recordMetadataShape,

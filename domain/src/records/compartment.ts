@@ -17,14 +17,6 @@ import { createMessage, createSchemaError } from '../i18n/messages.ts';
 export const SPECIES = ['pine', 'spruce', 'birch', 'mixed', 'other'] as const;
 export type Species = (typeof SPECIES)[number];
 
-export const SPECIES_LABELS: Record<Species, string> = {
-  pine: 'Pine',
-  spruce: 'Spruce',
-  birch: 'Birch',
-  mixed: 'Mixed',
-  other: 'Other',
-};
-
 const importSnapshotSchema = z.object({
   boundaryFingerprint: createTextSchema(createMessage('compartmentRules:internalFields.boundaryFingerprint')),
   values: z.record(

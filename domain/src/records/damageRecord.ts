@@ -17,13 +17,6 @@ import { damageGeometrySchema } from '../geometry/geometrySchemas.ts';
 export const DAMAGE_TYPES = ['storm', 'insect', 'fire', 'other'] as const;
 export type DamageType = (typeof DAMAGE_TYPES)[number];
 
-export const DAMAGE_TYPE_LABELS: Record<DamageType, string> = {
-  storm: 'Storm',
-  insect: 'Insect',
-  fire: 'Fire',
-  other: 'Other',
-};
-
 const MAX_DAMAGE_PHOTO_COUNT = 50;
 
 export const damageRecordSchema = z.object({
@@ -51,5 +44,3 @@ export const damageRecordSchema = z.object({
 });
 
 export type DamageRecord = z.output<typeof damageRecordSchema>;
-
-export const SEVERITY_LABELS: Record<number, string> = { 1: 'Light', 2: 'Moderate', 3: 'Severe' };

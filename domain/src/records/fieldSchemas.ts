@@ -17,14 +17,11 @@ export function sanitizeText(text: string): string {
   return text.replaceAll('\0', '').replace(LONE_SURROGATE_PATTERN, '\uFFFD');
 }
 
-/** A field's name in error messages. The app passes a function that translates one of its own keys. */
-export type FieldLabel = Message | (() => string) | string;
-
-function describeField(key: MessageKey, label: FieldLabel, parameters?: MessageParameters): string {
-  return translateMessage({ key, parameters: { ...parameters, label: typeof label === 'function' ? label() : label } });
+function describeField(key: MessageKey, label: Message, parameters?: MessageParameters): string {
+  return translateMessage({ key, parameters: { ...parameters, label } });
 }
 
-export function createTextSchema(label: FieldLabel, maxLength: number = MAX_NAME_LENGTH): z.ZodString {
+export function createTextSchema(label: Message, maxLength: number = MAX_NAME_LENGTH): z.ZodString {
   return z
     .string({
       error: ({ input }) => describeField(input === undefined ? 'records:required' : 'records:notText', label),
@@ -33,14 +30,14 @@ export function createTextSchema(label: FieldLabel, maxLength: number = MAX_NAME
     .max(maxLength, { error: () => describeField('records:tooLong', label, { maxLength }) });
 }
 
-export function createRequiredTextSchema(label: FieldLabel, maxLength: number = MAX_NAME_LENGTH): z.ZodString {
+export function createRequiredTextSchema(label: Message, maxLength: number = MAX_NAME_LENGTH): z.ZodString {
   return createTextSchema(label, maxLength)
     .trim()
     .min(1, { error: () => describeField('records:required', label) });
 }
 
 export function createRangeSchema(
-  label: FieldLabel,
+  label: Message,
   minimum: number,
   maximum: number,
   unitSuffix: Message | string = '',
@@ -56,7 +53,7 @@ export function createRangeSchema(
 }
 
 export function createIntegerSchema(
-  label: FieldLabel,
+  label: Message,
   minimum: number,
   maximum: number,
   unitSuffix: Message | string = '',

@@ -18,15 +18,6 @@ export type MissionState = (typeof MISSION_STATES)[number];
 /** The states that a client may set. The server owns the others. */
 export const CLIENT_MISSION_STATES: readonly unknown[] = ['planned', 'exported'] satisfies MissionState[];
 
-export const MISSION_STATE_LABELS: Record<MissionState, string> = {
-  planned: 'Planned',
-  exported: 'Exported',
-  uploading: 'Uploading',
-  processing: 'Processing',
-  ready: 'Ready',
-  failed: 'Failed',
-};
-
 export const flightSettingsSchema = z.object({
   altitudeM: createRangeSchema(createMessage('records:fields.altitude'), 30, 120, ' m'),
   frontOverlapPct: createIntegerSchema(createMessage('records:fields.frontOverlap'), 60, 90, '%'),

@@ -16,13 +16,6 @@ import {
 export const PROPOSAL_STATUSES = ['draft', 'sent', 'accepted', 'rejected'] as const;
 export type ProposalStatus = (typeof PROPOSAL_STATUSES)[number];
 
-export const PROPOSAL_STATUS_LABELS: Record<ProposalStatus, string> = {
-  draft: 'Draft',
-  sent: 'Sent',
-  accepted: 'Accepted',
-  rejected: 'Rejected',
-};
-
 /** The coordinate space of a signature's path. */
 export const SIGNATURE_SIZE = { width: 600, height: 300 } as const;
 const MAX_SIGNATURE_PATH_LENGTH = 100_000;

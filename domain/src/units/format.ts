@@ -50,7 +50,3 @@ export function formatQuantity(value: number, quantity: Quantity, unitSystem: Un
 export function formatMoney(value: number, currency: string): string {
   return getFormatter(Number.isInteger(value) ? 0 : 2, 2, currency).format(value);
 }
-
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
-}

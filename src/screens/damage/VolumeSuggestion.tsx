@@ -26,7 +26,7 @@ export function VolumeSuggestion({
   return (
     <InlineMessage
       tone="information"
-      message={`The area covers ${formatQuantity(volumeM3, 'volume')} of standing timber.`}
+      message={t('damage:coveredVolume', { volume: formatQuantity(volumeM3, 'volume') })}
     >
       <AppButton
         label={t('damage:form.use')}

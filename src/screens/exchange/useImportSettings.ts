@@ -6,9 +6,8 @@ import type { SpeciesMapping } from '@latvus/domain/imports/speciesMapping.ts';
 import { compartmentSchema } from '@latvus/domain/records/compartment.ts';
 
 import type { LabeledInputProps } from '../../components/forms/LabeledInput.tsx';
+import { t } from '../../i18n/i18n.ts';
 import { createNumberInputSchema } from '../../utils/forms/numberInput.ts';
-
-const yearSchema = createNumberInputSchema('Inventory year', compartmentSchema.shape.inventoryYear);
 
 interface ImportSettingsForm {
   settings: ImportSettings;
@@ -21,7 +20,10 @@ export function useImportSettings(preview: ImportPreview): ImportSettingsForm {
   const [columnMapping, setColumnMapping] = useState(preview.suggestedMapping);
   const [speciesOverrides, setSpeciesOverrides] = useState<SpeciesMapping>();
   const [yearText, setYearText] = useState('');
-  const parsedYear = yearSchema.safeParse(yearText);
+  const parsedYear = createNumberInputSchema(
+    t('compartmentRules:fields.inventoryYear'),
+    compartmentSchema.shape.inventoryYear,
+  ).safeParse(yearText);
   const defaultInventoryYear = parsedYear.data ?? undefined;
   const settings = useMemo(
     () => ({ columnMapping, speciesOverrides, defaultInventoryYear }),

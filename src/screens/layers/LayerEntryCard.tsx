@@ -66,7 +66,7 @@ export function LayerEntryCard({ entry, canEdit, onRemoved }: LayerEntryCardProp
       pills={
         <>
           <StatusPill {...pill} />
-          {layer?.isShared && <StatusPill label="For all teams" tone="neutral" icon="lock-outline" />}
+          {layer?.isShared && <StatusPill label={t('layers:forAllTeams')} tone="neutral" icon="lock-outline" />}
         </>
       }
     >

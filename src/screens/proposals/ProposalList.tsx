@@ -1,7 +1,6 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { type Proposal, PROPOSAL_STATUSES, type ProposalStatus } from '@latvus/domain/records/proposal.ts';
-import { formatCount } from '@latvus/domain/units/format.ts';
 
 import { FigureGrid, FigureTile } from '../../components/FigureTile.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
@@ -44,7 +43,7 @@ function StatusTile({ caption, status, proposals }: StatusTileProps): ReactEleme
     <FigureTile
       caption={caption}
       value={formatMoney(value)}
-      detail={formatCount(matches.length, 'proposal')}
+      detail={t('proposals:proposalCount', { count: matches.length })}
       tone={PROPOSAL_APPEARANCE[status].tone}
     />
   );

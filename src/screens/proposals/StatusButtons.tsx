@@ -30,7 +30,7 @@ function StatusButton({
   const color = isCurrent ? colors.textInverse : colors.text;
   return (
     <Touchable
-      aria-label={isCurrent ? `${label}, current status` : label}
+      aria-label={isCurrent ? t('proposals:status.current', { label }) : label}
       disabled={!isCurrent && !isReachable}
       onPress={handlePress}
       style={[styles.button, isCurrent && { borderColor: tones[tone].text, backgroundColor: tones[tone].text }]}

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getLanguage } from '@latvus/domain/i18n/i18n.ts';
 import { translateMessage } from '@latvus/domain/i18n/messages.ts';
 import { parseDecimal } from '@latvus/domain/input/parseDecimal.ts';
 import { convertFromDisplay, convertToDisplay, type Quantity, type UnitSystem } from '@latvus/domain/units/units.ts';
@@ -34,5 +35,8 @@ export function createNumberInputSchema<Output>(
 export function formatNumberInput(value: number | null | undefined, unit?: InputUnit): string {
   if (value === null || value === undefined) return '';
   const displayValue = unit ? convertToDisplay(value, unit.quantity, unit.unitSystem) : value;
-  return String(Number(displayValue.toFixed(unit?.quantity === 'pricePerVolume' ? 4 : 2)));
+  const text = String(Number(displayValue.toFixed(unit?.quantity === 'pricePerVolume' ? 4 : 2)));
+  const commaText = text.replace('.', ',');
+  // "1,234" keeps its point, because parseDecimal refuses it as ambiguous.
+  return getLanguage() === 'en' || 'error' in parseDecimal(commaText, '') ? text : commaText;
 }

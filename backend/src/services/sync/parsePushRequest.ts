@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import { MAX_PUSH_CHANGE_COUNT } from '@latvus/domain/limits.ts';
 import { EDITABLE_ENTITIES } from '@latvus/domain/records/entities.ts';
 import { createRequiredTextSchema } from '@latvus/domain/records/fieldSchemas.ts';
 
-function createOptionalIdSchema(label: string): z.ZodType<string | null> {
+function createOptionalIdSchema(fieldName: string): z.ZodType<string | null> {
   return z
-    .preprocess((value) => (typeof value === 'number' ? String(value) : value), createRequiredTextSchema(label))
+    .preprocess(
+      (value) => (typeof value === 'number' ? String(value) : value),
+      createRequiredTextSchema(createMessage('server:apiField', { fieldName })),
+    )
     .nullable()
     .default(null);
 }

@@ -30,7 +30,6 @@ export default {
     discard: 'Discard record',
     delete: 'Delete record',
     recordLabel: 'the damage record',
-    coveredVolume: 'The area covers {{volume}} of standing timber.',
     use: 'Use',
     useVolume: 'Use this volume',
   },
@@ -78,4 +77,5 @@ export default {
     discard: 'Discard track',
     keepWalking: 'Keep walking',
   },
+  coveredVolume: 'The area covers {{volume}} of standing timber.',
 } as const;

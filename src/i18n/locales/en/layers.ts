@@ -128,4 +128,5 @@ export default {
     offlineMapsHint: 'Download the map of a property',
     mapLayersHint: 'Basemap, satellite and tree height',
   },
+  forAllTeams: 'For all teams',
 } as const;

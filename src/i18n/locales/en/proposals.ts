@@ -79,6 +79,9 @@ export default {
     unpricedCount_one: '{{count, number}} action has no price.',
     unpricedCount_other: '{{count, number}} actions have no price.',
     sentFirst: 'The draft is recorded as sent first.',
+    current: '{{label}}, current status',
   },
   deleted: 'This proposal was deleted.',
+  proposalCount_one: '{{count, number}} proposal',
+  proposalCount_other: '{{count, number}} proposals',
 } as const;

@@ -30,7 +30,6 @@ export default {
     discard: 'Hylkää havainto',
     delete: 'Poista havainto',
     recordLabel: 'tuhohavainto',
-    coveredVolume: 'Alueella on pystypuuta {{volume}}.',
     use: 'Käytä',
     useVolume: 'Käytä tätä määrää',
   },
@@ -80,4 +79,5 @@ export default {
     discard: 'Hylkää jälki',
     keepWalking: 'Jatka kävelyä',
   },
+  coveredVolume: 'Alueella on pystypuustoa {{volume}}.',
 } as const;

@@ -128,4 +128,5 @@ export default {
     offlineMapsHint: 'Lataa tilan kartta',
     mapLayersHint: 'Taustakartta, ilmakuva ja puuston pituus',
   },
+  forAllTeams: 'Kaikille tiimeille',
 } as const;

@@ -80,6 +80,9 @@ export default {
     unpricedCount_one: '{{count, number}} toimenpiteeltä puuttuu hinta.',
     unpricedCount_other: '{{count, number}} toimenpiteeltä puuttuu hinta.',
     sentFirst: 'Luonnos merkitään ensin lähetetyksi.',
+    current: '{{label}}, nykyinen tila',
   },
   deleted: 'Tarjous on poistettu.',
+  proposalCount_one: '{{count, number}} tarjous',
+  proposalCount_other: '{{count, number}} tarjousta',
 } as const;

@@ -120,4 +120,5 @@ export default {
       'Tuonti keskeytyi ennen kuin kaikki kuvat oli luettu. Valitse ne uudelleen; mitään ei lähetetä kahdesti.',
     tooManyChanges: 'Kerralla voi muuttaa enintään {{maxCount}} tietuetta, ja tämä muuttaa {{changeCount}}.',
   },
+  overwrittenBy: 'Korvannut {{editorName}}',
 } as const;

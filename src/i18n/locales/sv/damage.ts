@@ -30,7 +30,6 @@ export default {
     discard: 'Kasta registreringen',
     delete: 'Ta bort registreringen',
     recordLabel: 'skadan',
-    coveredVolume: 'Området omfattar {{volume}} stående skog.',
     use: 'Använd',
     useVolume: 'Använd den här volymen',
   },
@@ -80,4 +79,5 @@ export default {
     discard: 'Kasta spåret',
     keepWalking: 'Fortsätt gå',
   },
+  coveredVolume: 'Området omfattar {{volume}} stående virke.',
 } as const;

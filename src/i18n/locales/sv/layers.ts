@@ -129,4 +129,5 @@ export default {
     offlineMapsHint: 'Ladda ned en fastighets karta',
     mapLayersHint: 'Bakgrundskarta, flygbild och trädhöjd',
   },
+  forAllTeams: 'För alla team',
 } as const;

@@ -81,6 +81,9 @@ export default {
     unpricedCount_one: '{{count, number}} åtgärd saknar pris.',
     unpricedCount_other: '{{count, number}} åtgärder saknar pris.',
     sentFirst: 'Utkastet markeras först som skickat.',
+    current: '{{label}}, nuvarande status',
   },
   deleted: 'Offerten har tagits bort.',
+  proposalCount_one: '{{count, number}} offert',
+  proposalCount_other: '{{count, number}} offerter',
 } as const;
