@@ -21,4 +21,5 @@ export default {
   overlap_other: 'The boundary overlaps compartments {{numbers}} by more than 1%.',
   manyOverlaps: 'The boundary overlaps {{overlapCount, number}} compartments by more than 1%.',
   neighbourProblem: 'Compartment {{number}}: {{problem}}',
+  areaTooNarrow: 'The area must be at least 0.25 m wide.',
 } as const;

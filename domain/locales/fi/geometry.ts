@@ -21,4 +21,5 @@ export default {
   overlap_other: 'Raja menee yli 1 % päällekkäin kuvioiden {{numbers}} kanssa.',
   manyOverlaps: 'Raja menee yli 1 % päällekkäin {{overlapCount, number}} kuvion kanssa.',
   neighbourProblem: 'Kuvio {{number}}: {{problem}}',
+  areaTooNarrow: 'Alueen on oltava vähintään 0,25 m leveä.',
 } as const;

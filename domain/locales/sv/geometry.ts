@@ -21,4 +21,5 @@ export default {
   overlap_other: 'Gränsen överlappar avdelningarna {{numbers}} med mer än 1 %.',
   manyOverlaps: 'Gränsen överlappar {{overlapCount, number}} avdelningar med mer än 1 %.',
   neighbourProblem: 'Avdelning {{number}}: {{problem}}',
+  areaTooNarrow: 'Området måste vara minst 0,25 m brett.',
 } as const;

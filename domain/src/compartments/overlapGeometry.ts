@@ -1,6 +1,6 @@
 import { calculateAreaM2 } from '../geometry/area.ts';
 import { clipGeometries } from '../geometry/clipping.ts';
-import { GeometryError } from '../geometry/GeometryError.ts';
+import { catchGeometryError } from '../geometry/GeometryError.ts';
 import { createAreaGeometry } from '../geometry/polygons.ts';
 import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 import { memoizePair } from './memoizePair.ts';
@@ -10,13 +10,8 @@ import type { OverlappingPair } from './overlap.ts';
 const MIN_CONTAINMENT_RATIO = 0.999;
 
 const intersectGeometries = memoizePair((first, second): AreaGeometry | null => {
-  try {
-    const polygons = clipGeometries('intersect', [first, second]);
-    return polygons.length > 0 ? createAreaGeometry(polygons) : null;
-  } catch (error) {
-    if (error instanceof GeometryError) return null;
-    throw error;
-  }
+  const polygons = catchGeometryError(() => clipGeometries('intersect', [first, second]));
+  return polygons?.length ? createAreaGeometry(polygons) : null;
 });
 
 /** The shape to mark on the map: the common area, or the smaller compartment when that cannot be constructed. */

@@ -12,3 +12,13 @@ export class GeometryError extends RuleError {
     this.positions = positions;
   }
 }
+
+/** The result of `operation`, or null when it throws GeometryError. */
+export function catchGeometryError<Result>(operation: () => Result): Result | null {
+  try {
+    return operation();
+  } catch (error) {
+    if (error instanceof GeometryError) return null;
+    throw error;
+  }
+}

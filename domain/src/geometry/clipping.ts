@@ -4,16 +4,21 @@ import type { Feature, FeatureCollection } from 'geojson';
 import { createMessage } from '../i18n/messages.ts';
 import type { AreaGeometry } from './geometrySchemas.ts';
 import { calculatePolygonAreaM2, calculateRingAreaM2 } from './area.ts';
-import { calculateLengthM } from './distance.ts';
 import { GeometryError } from './GeometryError.ts';
-import { getPolygons, type PolygonRings, type Ring } from './polygons.ts';
+import { estimateLengthM } from './localPlane.ts';
+import { createAreaGeometry, getPolygons, type PolygonRings, type Ring } from './polygons.ts';
 import { alignBoundaries } from './topology.ts';
 
 /** A ring whose mean width is under this is a digitising gap between neighbours, not land. */
 const MAX_SLIVER_WIDTH_M = 0.1;
 
-function isSliver(ring: Ring): boolean {
-  return (2 * calculateRingAreaM2(ring)) / calculateLengthM(ring) < MAX_SLIVER_WIDTH_M;
+/** Drops the parts and the holes whose mean width is under `minWidthM`. Returns the largest polygon first. */
+export function dropNarrowRings(polygons: readonly PolygonRings[], minWidthM: number): PolygonRings[] {
+  const isWide = (ring: Ring): boolean => (2 * calculateRingAreaM2(ring)) / estimateLengthM(ring) >= minWidthM;
+  return polygons
+    .filter(([outerRing]) => isWide(outerRing))
+    .map(([outerRing, ...holes]) => [outerRing, ...holes.filter(isWide)])
+    .sort((first, second) => calculatePolygonAreaM2(second) - calculatePolygonAreaM2(first));
 }
 
 const CLIP_OPERATIONS = { difference, intersect, union };
@@ -37,8 +42,11 @@ function runTurf(operation: ClipOperation, geometries: readonly AreaGeometry[]):
 
 /** Applies a Boolean operation to two or more geometries. Returns the polygons, largest first, without slivers. */
 export function clipGeometries(operation: ClipOperation, geometries: readonly AreaGeometry[]): PolygonRings[] {
-  return runTurf(operation, alignBoundaries(geometries))
-    .filter(([outerRing]) => !isSliver(outerRing))
-    .map(([outerRing, ...holes]) => [outerRing, ...holes.filter((hole) => !isSliver(hole))])
-    .sort((first, second) => calculatePolygonAreaM2(second) - calculatePolygonAreaM2(first));
+  return dropNarrowRings(runTurf(operation, alignBoundaries(geometries)), MAX_SLIVER_WIDTH_M);
+}
+
+/** Simple polygons that cover what the rings of `geometry` enclose, also where they touch or cross. */
+export function resolveCrossings(geometry: AreaGeometry): PolygonRings[] {
+  // Turf's union requires two operands.
+  return runTurf('union', [geometry, createAreaGeometry([])]);
 }

@@ -32,14 +32,23 @@ export function searchFeatures<Feature extends AreaFeature>(features: readonly F
     .map((index) => features[index]);
 }
 
-/** Searches `features` with unsaved `changes` on top, by id, without rebuilding the index of `features`. */
+/** Searches with unsaved `changes` in place of the features of the same id. */
+export function overlayChanges(search: FeatureSearch, changes: readonly AreaFeature[]): FeatureSearch {
+  const changedIds = new Set(changes.map(({ id }) => id));
+  return (bounds) => [
+    ...changes.filter(({ geometry }) => doBoundsIntersect(calculateBounds(geometry), bounds)),
+    ...search(bounds).filter(({ id }) => !changedIds.has(id)),
+  ];
+}
+
+/** Searches `features` with unsaved `changes` on top, without rebuilding the index of `features`. */
 export function createFeatureSearch(
   features: readonly AreaFeature[],
   changes: readonly AreaFeature[] = [],
 ): FeatureSearch {
-  const changedIds = new Set(changes.map(({ id }) => id));
-  return (bounds) => [
-    ...changes.filter(({ geometry }) => doBoundsIntersect(calculateBounds(geometry), bounds)),
-    ...searchFeatures(features, bounds).filter(({ id }) => !changedIds.has(id)),
-  ];
+  return overlayChanges((bounds) => searchFeatures(features, bounds), changes);
+}
+
+export function mergeChanges(earlier: readonly AreaFeature[], later: readonly AreaFeature[]): AreaFeature[] {
+  return [...new Map([...earlier, ...later].map((change) => [change.id, change])).values()];
 }

@@ -2,6 +2,9 @@ import type { Position } from 'geojson';
 
 import type { Bounds } from './geometrySchemas.ts';
 import { calculateLocalScale, type LocalScale } from './ellipsoid.ts';
+import { interpolatePosition } from './segments.ts';
+
+const MIN_EDGE_LENGTH_M = 0.01;
 
 /** Planar distance, for positions within a few kilometres of the latitude of `scale`. */
 export function calculateLocalDistanceM(from: Position, to: Position, scale: LocalScale): number {
@@ -32,6 +35,21 @@ export function projectOntoSegment(
   const ratio = (offsetXM * segmentXM + offsetYM * segmentYM) / (segmentXM * segmentXM + segmentYM * segmentYM);
   const fraction = ratio > 0 ? Math.min(ratio, 1) : 0;
   return { fraction, distanceM: Math.hypot(offsetXM - fraction * segmentXM, offsetYM - fraction * segmentYM) };
+}
+
+/** projectOntoSegment with the point itself. A point within 1 cm of an end of the segment is that end. */
+export function findNearestOnSegment(
+  position: Position,
+  start: Position,
+  end: Position,
+  scale: LocalScale,
+): { position: Position; fraction: number; distanceM: number } {
+  const { fraction, distanceM } = projectOntoSegment(position, start, end, scale);
+  const nearest = interpolatePosition(start, end, fraction);
+  const vertex = fraction < 0.5 ? start : end;
+  return calculateLocalDistanceM(nearest, vertex, scale) < MIN_EDGE_LENGTH_M
+    ? { position: vertex, fraction: Math.round(fraction), distanceM }
+    : { position: nearest, fraction, distanceM };
 }
 
 /** The bounding box of a segment, grown by `marginM` on every side. */

@@ -53,3 +53,9 @@ export function calculateSignedArea(ring: Ring): number {
   }
   return doubledArea / 2;
 }
+
+/** Drops the holes and the parts that have fewer than 3 vertices. */
+export function dropDegenerateRings(polygons: readonly PolygonRings[]): PolygonRings[] {
+  const hasArea = (ring: Ring = []): boolean => ring.length >= 4;
+  return polygons.flatMap((rings) => (hasArea(rings[0]) ? [rings.filter(hasArea)] : []));
+}

@@ -4,8 +4,8 @@ import { mergeBounds } from './bounds.ts';
 import { calculateLocalScale } from './ellipsoid.ts';
 import type { AreaFeature, FeatureSearch } from './features.ts';
 import { calculateLocalDistanceM, calculatePaddedBounds, findEdgesInBounds } from './localPlane.ts';
-import { createAreaGeometry, getPolygons, getRings, mapRings, type Ring } from './polygons.ts';
-import { listAdjacentNodes, matchVertices, type NodedVertex, TOPOLOGY_TOLERANCE_M } from './topology.ts';
+import { createAreaGeometry, dropDegenerateRings, getPolygons, getRings, mapRings } from './polygons.ts';
+import { listAdjacentNodes, matchVertices, type NodedVertex, SHARED_BOUNDARY_TOLERANCE_M } from './topology.ts';
 
 /** A junction joins the selection only within this fraction of the radius, where it looks like the same point. */
 const JUNCTION_RADIUS_RATIO = 0.25;
@@ -49,7 +49,9 @@ function createRingTemplate(
   const template: RingTemplate = [];
   for (const { node, original } of ring.slice(0, -1)) {
     if (!selected.has(node)) {
-      if (original || anchors.has(node)) template.push(original ?? node);
+      // Every feature takes the same anchors, so that the moved edges coincide exactly.
+      if (anchors.has(node)) template.push(node);
+      else if (original) template.push(original);
     } else if (template.at(-1) !== null) {
       template.push(null);
     }
@@ -61,12 +63,12 @@ function createRingTemplate(
 /** The features that touch any edge within `radiusM` of `position`, since each can put a T-junction on that edge. */
 function findNearbyFeatures(position: Position, searchFeatures: FeatureSearch, radiusM: number): AreaFeature[] {
   const scale = calculateLocalScale(position[1]);
-  const bounds = calculatePaddedBounds(position, position, radiusM + TOPOLOGY_TOLERANCE_M, scale);
+  const bounds = calculatePaddedBounds(position, position, radiusM + SHARED_BOUNDARY_TOLERANCE_M, scale);
   const edges = findEdgesInBounds(
     searchFeatures(bounds).flatMap(({ geometry }) => getRings(geometry)),
     bounds,
   );
-  const edgeBounds = edges.map(([start, end]) => calculatePaddedBounds(start, end, TOPOLOGY_TOLERANCE_M, scale));
+  const edgeBounds = edges.map(([start, end]) => calculatePaddedBounds(start, end, SHARED_BOUNDARY_TOLERANCE_M, scale));
   return searchFeatures(mergeBounds(edgeBounds) ?? bounds);
 }
 
@@ -78,7 +80,7 @@ export function findSharedVertex(position: Position, searchFeatures: FeatureSear
   const features = findNearbyFeatures(position, searchFeatures, radiusM);
   const [, ...rings] = matchVertices(
     [[position], ...features.flatMap(({ geometry }) => getRings(geometry))],
-    TOPOLOGY_TOLERANCE_M,
+    SHARED_BOUNDARY_TOLERANCE_M,
   );
   const { selected, anchors } = selectNodes(position, rings, radiusM);
   let ringIndex = 0;
@@ -111,13 +113,10 @@ export function moveSharedVertex(vertex: SharedVertex, position: Position): Area
 
 /** Returns the changed features. A hole or a part that is left with fewer than 3 vertices is dropped. */
 export function removeSharedVertex(vertex: SharedVertex): AreaFeature[] {
-  const hasArea = (ring: Ring): boolean => ring.length >= 4;
   return fillTemplates(vertex, (template) => template.filter((position) => position !== null)).map(
     ({ id, geometry }) => ({
       id,
-      geometry: createAreaGeometry(
-        getPolygons(geometry).flatMap((rings) => (hasArea(rings[0]) ? [rings.filter(hasArea)] : [])),
-      ),
+      geometry: createAreaGeometry(dropDegenerateRings(getPolygons(geometry))),
     }),
   );
 }

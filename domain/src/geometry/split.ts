@@ -13,8 +13,9 @@ import { calculateSignedArea, createAreaGeometry, getPolygons, type PolygonRings
 import { containsRing } from './ringNesting.ts';
 import { interpolatePosition } from './segments.ts';
 import { findSelfIntersections } from './selfIntersections.ts';
+import { removeSlivers } from './slivers.ts';
 import { findSnapPosition } from './snapping.ts';
-import { alignPaths, ROUNDING_TOLERANCE_M, TOPOLOGY_TOLERANCE_M } from './topology.ts';
+import { alignPaths, ROUNDING_TOLERANCE_M, SHARED_BOUNDARY_TOLERANCE_M } from './topology.ts';
 
 const INCOMPLETE_SPLIT_MESSAGE = createMessage('geometry:incompleteSplit');
 
@@ -32,9 +33,11 @@ function assemblePolygons(rings: readonly Ring[]): PolygonRings[] {
 function splitPolygon(polygon: PolygonRings, line: readonly Position[]): PolygonRings[] {
   const snapTargets = [{ id: 'polygon', geometry: createAreaGeometry([polygon]) }];
   const snappedLine = line.map(
-    (position) => findSnapPosition(position, () => snapTargets, TOPOLOGY_TOLERANCE_M) ?? position,
+    (position) => findSnapPosition(position, () => snapTargets, SHARED_BOUNDARY_TOLERANCE_M) ?? position,
   );
-  const paths = insertContacts(alignPaths([...polygon, snappedLine], ROUNDING_TOLERANCE_M));
+  // A line that passes a vertex within the tolerance goes through it, and so cuts off no sliver.
+  const alignedLine = alignPaths([...polygon, snappedLine], SHARED_BOUNDARY_TOLERANCE_M)[polygon.length];
+  const paths = insertContacts(alignPaths([...polygon, alignedLine], ROUNDING_TOLERANCE_M));
   const rings = paths.slice(0, -1);
   const cutPath = paths[rings.length];
   const isInterior = (position: Position): boolean =>
@@ -65,7 +68,9 @@ export function splitGeometry(geometry: AreaGeometry, line: Position[]): AreaGeo
   const crossings = findSelfIntersections([normalizePositions(line)]);
   if (crossings.length > 0)
     throw new GeometryError('selfIntersection', createMessage('geometry:splitLineIntersection'), crossings);
-  const piecesByPolygon = getPolygons(normalizeAreaGeometry(geometry)).map((polygon) => splitPolygon(polygon, line));
+  const piecesByPolygon = removeSlivers(getPolygons(normalizeAreaGeometry(geometry))).map((polygon) =>
+    splitPolygon(polygon, line),
+  );
   const parts = piecesByPolygon.flatMap((pieces) => (pieces.length > 1 ? pieces.map((piece) => [piece]) : []));
   if (parts.length === 0) throw new GeometryError('incompleteSplit', INCOMPLETE_SPLIT_MESSAGE);
   for (const [polygon] of piecesByPolygon.filter((pieces) => pieces.length === 1)) {

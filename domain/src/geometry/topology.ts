@@ -7,8 +7,11 @@ import { calculatePaddedBounds, projectOntoSegment } from './localPlane.ts';
 import { normalizePositions } from './normalization.ts';
 import { arePositionsEqual, getRings, mapRings } from './polygons.ts';
 
-/** Neighbours in official stand data miss each other by up to a centimetre, so exact equality would not join them. */
-export const TOPOLOGY_TOLERANCE_M = 0.01;
+/** Boundaries within this distance are one shared boundary. Neighbours in official stand data lie up to 0.1 m apart. */
+export const SHARED_BOUNDARY_TOLERANCE_M = 0.25;
+
+/** Vertices move by at most this before clipping, which changes no area noticeably. */
+const ALIGNMENT_TOLERANCE_M = 0.01;
 
 /** Well above the rounding error of a position on an edge (about 1e-9 m), and too small to change an area. */
 export const ROUNDING_TOLERANCE_M = 1e-5;
@@ -104,7 +107,7 @@ export function alignPaths(paths: readonly (readonly Position[])[], toleranceM: 
 
 /** alignPaths for whole geometries. Clipping aligned geometries leaves no slivers along their common boundary. */
 export function alignBoundaries(geometries: readonly AreaGeometry[]): AreaGeometry[] {
-  const alignedRings = alignPaths(geometries.flatMap(getRings), TOPOLOGY_TOLERANCE_M);
+  const alignedRings = alignPaths(geometries.flatMap(getRings), ALIGNMENT_TOLERANCE_M);
   let ringIndex = 0;
   return geometries.map((geometry) => mapRings(geometry, () => alignedRings[ringIndex++]));
 }

@@ -1,8 +1,9 @@
 import type { Position } from 'geojson';
 
 import { RuleError } from '../RuleError.ts';
+import { dissolveSpikes } from './dissolveSpikes.ts';
 import { calculateLocalScale } from './ellipsoid.ts';
-import type { AreaFeature, FeatureSearch } from './features.ts';
+import { type AreaFeature, type FeatureSearch, mergeChanges, overlayChanges } from './features.ts';
 import { calculateLocalDistanceM, projectOntoSegment } from './localPlane.ts';
 import { normalizePositions } from './normalization.ts';
 import { getEdges } from './planarGraph.ts';
@@ -73,10 +74,17 @@ export function createAreaOperations<Value>(
   applyChanges: (changes: AreaFeature[]) => Value,
 ): VertexOperations<Value> {
   const startSharedMove = (origin: Position, radiusM: number): VertexMove<Value> => {
-    const vertex = findSharedVertex(origin, searchLinked, radiusM);
+    const storedVertex = findSharedVertex(origin, searchLinked, radiusM);
+    const repairs = dissolveSpikes(
+      storedVertex.members.map(({ feature }) => feature),
+      [origin, ...storedVertex.anchors],
+      searchLinked,
+    );
+    const vertex =
+      repairs.length > 0 ? findSharedVertex(origin, overlayChanges(searchLinked, repairs), radiusM) : storedVertex;
     return {
-      movingIds: vertex.members.map(({ feature }) => feature.id),
-      moveTo: (position) => applyChanges(moveSharedVertex(vertex, position)),
+      movingIds: [...repairs, ...vertex.members.map(({ feature }) => feature)].map(({ id }) => id),
+      moveTo: (position) => applyChanges(mergeChanges(repairs, moveSharedVertex(vertex, position))),
     };
   };
   return {
