@@ -2,6 +2,8 @@ import type { LocationFix } from '@latvus/domain/tracks/locationFix.ts';
 
 import type { LocationPermission, LocationService } from '../../src/types/locationService.ts';
 
+const FIX_REPEAT_INTERVAL_MS = 5_000;
+
 async function getPermission(): Promise<LocationPermission> {
   const { state } = await navigator.permissions.query({ name: 'geolocation' });
   return state === 'prompt' ? 'undetermined' : state;
@@ -16,14 +18,28 @@ function requestPermission(): Promise<LocationPermission> {
   );
 }
 
-function watchPosition(listener: (fix: LocationFix) => void): () => void {
+function watchPosition(listener: (fix: LocationFix) => void, onError?: () => void): () => void {
   const watchId = navigator.geolocation.watchPosition(
     ({ coords }) =>
       listener({ position: [coords.longitude, coords.latitude], accuracyM: coords.accuracy, timestampMs: Date.now() }),
-    null,
+    onError,
     { enableHighAccuracy: true },
   );
   return () => navigator.geolocation.clearWatch(watchId);
+}
+
+/** A browser reports only changes, whereas a phone that stands still keeps reporting its position. */
+function watchRepeatedPosition(listener: (fix: LocationFix) => void): () => void {
+  let lastFix: LocationFix | null = null;
+  const timer = setInterval(() => lastFix && listener({ ...lastFix, timestampMs: Date.now() }), FIX_REPEAT_INTERVAL_MS);
+  const stopWatch = watchPosition(
+    (fix) => listener((lastFix = fix)),
+    () => (lastFix = null),
+  );
+  return () => {
+    clearInterval(timer);
+    stopWatch();
+  };
 }
 
 export function createBrowserLocation(): LocationService {
@@ -32,7 +48,9 @@ export function createBrowserLocation(): LocationService {
   return {
     getPermission,
     requestPermission,
-    watchPosition,
+    watchPosition: watchRepeatedPosition,
+    openNavigationApp: async ([longitude, latitude], label) =>
+      alert(`A phone opens its navigation app at ${latitude.toFixed(6)}, ${longitude.toFixed(6)} (${label}).`),
     registerTrackHandler(handler) {
       trackHandler = handler;
     },

@@ -22,4 +22,7 @@ export default {
   manyOverlaps: 'The boundary overlaps {{overlapCount, number}} compartments by more than 1%.',
   neighbourProblem: 'Compartment {{number}}: {{problem}}',
   areaTooNarrow: 'The area must be at least 0.25 m wide.',
+  outdatedChange:
+    'The same part of the boundary of compartment {{number}} has been changed meanwhile, so this edit no longer fits.',
+  numberInUse: 'Another compartment of this property has the number {{number}}. The next free one is {{freeNumber}}.',
 } as const;

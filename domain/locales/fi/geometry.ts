@@ -22,4 +22,7 @@ export default {
   manyOverlaps: 'Raja menee yli 1 % päällekkäin {{overlapCount, number}} kuvion kanssa.',
   neighbourProblem: 'Kuvio {{number}}: {{problem}}',
   areaTooNarrow: 'Alueen on oltava vähintään 0,25 m leveä.',
+  outdatedChange:
+    'Kuvion {{number}} rajaa on muutettu tällä välin samasta kohdasta, joten tämä muokkaus ei enää sovi siihen.',
+  numberInUse: 'Numero {{number}} on jo tilan toisella kuviolla. Seuraava vapaa on {{freeNumber}}.',
 } as const;

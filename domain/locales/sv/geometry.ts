@@ -22,4 +22,7 @@ export default {
   manyOverlaps: 'Gränsen överlappar {{overlapCount, number}} avdelningar med mer än 1 %.',
   neighbourProblem: 'Avdelning {{number}}: {{problem}}',
   areaTooNarrow: 'Området måste vara minst 0,25 m brett.',
+  outdatedChange:
+    'Samma del av gränsen för avdelning {{number}} har ändrats under tiden, så den här ändringen passar inte längre.',
+  numberInUse: 'En annan avdelning på fastigheten har nummer {{number}}. Nästa lediga är {{freeNumber}}.',
 } as const;

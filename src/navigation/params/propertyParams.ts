@@ -3,7 +3,7 @@ import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 import type { DamageObservation } from '../../store/damage/damageThunks.ts';
 
 export type MapMode =
-  'drawCompartment' | 'editBoundary' | 'markDamage' | 'newAction' | 'planFlight' | 'harvestFilter' | 'measure';
+  'drawCompartment' | 'editBoundary' | 'markDamage' | 'newAction' | 'planFlight' | 'harvestFilter' | 'measure' | 'goTo';
 
 export type PropertyParams = {
   PropertyEditor: { propertyId?: string };

@@ -9,44 +9,39 @@ import { useUnits } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
 import { colors, radii, shadows, spacing } from '../../theme/theme.ts';
 import { formatPosition } from '../../utils/formatPosition.ts';
-import { calculateMetresPerDp } from '../../utils/map/mapProjection.ts';
+import { calculateMetresPerDp, isPositionInView } from '../../utils/map/mapProjection.ts';
 import { calculateScaleBar } from '../../utils/map/scaleBar.ts';
 
 const MAX_SCALE_BAR_WIDTH_DP = 72;
 
-function GpsStatus(): ReactElement {
-  const { formatAccuracy } = useUnits();
-  const { permission, fix } = usePosition();
-  const accuracyLabel = fix?.accuracyM
-    ? t('map:gps.accuracy', { accuracy: formatAccuracy(fix.accuracyM) })
-    : t('map:gps.on');
-  return (
-    <MapFontScale>
-      <AppText variant="secondary">
-        {fix ? accuracyLabel : permission === 'granted' ? t('map:gps.noFix') : t('map:gps.off')}
-      </AppText>
-    </MapFontScale>
-  );
-}
-
-/** The map centre's coordinates, the scale bar and the GPS accuracy. */
+/** The user's own coordinates, the scale bar and, while the user is not on the map, the map centre's coordinates. */
 export function CoordinatesCard(): ReactElement {
   const viewport = useViewport();
-  const { unitSystem } = useUnits();
+  const { unitSystem, formatAccuracy } = useUnits();
+  const { permission, fix } = usePosition();
   const { label, fraction } = calculateScaleBar(calculateMetresPerDp(viewport) * MAX_SCALE_BAR_WIDTH_DP, unitSystem);
+  const missingFixText = permission === 'granted' ? t('map:gps.waiting') : t('map:gps.off');
+  const accuracyText = fix?.accuracyM ? t('map:gps.accuracy', { accuracy: formatAccuracy(fix.accuracyM) }) : '';
   return (
     <MapFontScale>
       <View style={styles.card}>
-        <AppText variant="label" style={styles.coordinates}>
-          {formatPosition(viewport.center)}
-        </AppText>
+        {fix && (
+          <AppText variant="label" style={styles.coordinates} testID="gps-position">
+            {t('map:gps.position', { position: formatPosition(fix.position) })}
+          </AppText>
+        )}
         <View style={styles.row}>
           <View style={[styles.scaleBar, { width: fraction * MAX_SCALE_BAR_WIDTH_DP }]} />
           <AppText variant="secondary" color={colors.text} style={styles.scaleLabel} testID="scale">
             {label}
           </AppText>
-          <GpsStatus />
+          <AppText variant="secondary">{fix ? accuracyText : missingFixText}</AppText>
         </View>
+        {!(fix && isPositionInView(viewport, fix.position)) && (
+          <AppText variant="secondary" style={styles.coordinates} testID="map-center">
+            {t('map:center', { position: formatPosition(viewport.center) })}
+          </AppText>
+        )}
       </View>
     </MapFontScale>
   );

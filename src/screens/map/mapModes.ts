@@ -11,6 +11,7 @@ import { MeasureMode } from '../boundaries/MeasureMode.tsx';
 import { MarkDamageMode } from '../damage/MarkDamageMode.tsx';
 import { HarvestFilterMode } from '../harvest/HarvestFilterMode.tsx';
 import { PlanFlightMode } from '../missions/PlanFlightMode.tsx';
+import { GoToMode } from './GoToMode.tsx';
 
 /** Where the user starts a mode: in the strip below the map, from the map's tool control, or from a record's sheet. */
 type ModeLauncher = 'strip' | 'control' | 'sheet';
@@ -30,6 +31,7 @@ export const MAP_MODES: Record<MapMode, MapModeDefinition> = {
   planFlight: { Component: PlanFlightMode, icon: 'quadcopter', launcher: 'strip' },
   harvestFilter: { Component: HarvestFilterMode, icon: 'filter-check-outline', launcher: 'strip' },
   measure: { Component: MeasureMode, icon: 'ruler', launcher: 'control' },
+  goTo: { Component: GoToMode, icon: 'navigation-variant-outline', launcher: 'sheet' },
 };
 
 export function listModes(launcher: ModeLauncher): { mode: MapMode; icon: IconName; label: string }[] {

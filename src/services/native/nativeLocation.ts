@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { Platform } from 'react-native';
+import type { Position } from 'geojson';
+import { Linking, Platform } from 'react-native';
 
 import { RuleError } from '@latvus/domain/RuleError.ts';
 import type { LocationFix } from '@latvus/domain/tracks/locationFix.ts';
@@ -29,6 +30,15 @@ function isStaleLocation({ timestamp }: Location.LocationObject): boolean {
 
 function convertToFix({ coords, timestamp }: Location.LocationObject): LocationFix {
   return { position: [coords.longitude, coords.latitude], accuracyM: coords.accuracy, timestampMs: timestamp };
+}
+
+function createMapUrl([longitude, latitude]: Position, label: string): string {
+  const coordinates = `${latitude.toFixed(6)},${longitude.toFixed(6)}`;
+  // A parenthesis would end the label of a geo URI, and encodeURIComponent keeps it.
+  const encodedLabel = encodeURIComponent(label.replace(/[()]/g, ''));
+  return Platform.OS === 'ios'
+    ? `maps://?ll=${coordinates}&q=${encodedLabel}`
+    : `geo:${coordinates}?q=${coordinates}(${encodedLabel})`;
 }
 
 export const nativeLocation: LocationService = {
@@ -67,6 +77,12 @@ export const nativeLocation: LocationService = {
         notificationBody: t('device:track.notificationBody'),
         notificationColor: colors.green,
       },
+    });
+  },
+
+  async openNavigationApp(position, label) {
+    await Linking.openURL(createMapUrl(position, label)).catch(() => {
+      throw new RuleError('noNavigationApp', t('map:goTo.noNavigationApp'));
     });
   },
 

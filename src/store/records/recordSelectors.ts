@@ -38,6 +38,11 @@ const listUndeletedRecords = weakMapMemoize((table: RecordTable) =>
   [...table.values()].filter(({ deleted }) => !deleted),
 );
 
+/** Its identity changes with every record of `entity`. */
+export function selectRecordTable({ data }: DataRoot, entity: Entity): RecordTable | undefined {
+  return data.view.get(getTableKey(entity));
+}
+
 /** Like selectRecord, but also returns a deleted record. */
 export function selectRecordVersion<Name extends Entity>(
   { data }: DataRoot,

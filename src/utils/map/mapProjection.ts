@@ -47,6 +47,16 @@ export function unprojectFromScreen(viewport: Viewport, { x, y }: ScreenPoint): 
   );
 }
 
+/** Whether `position` is on the map, inside `padding`. */
+export function isPositionInView(
+  viewport: Viewport,
+  position: Position,
+  { top = 0, right = 0, bottom = 0, left = 0 }: Partial<MapPadding> = {},
+): boolean {
+  const { x, y } = projectToScreen(viewport, position);
+  return x > left && x < viewport.width - right && y > top && y < viewport.height - bottom;
+}
+
 export function calculateMetresPerDp({ center, zoom }: MapCamera): number {
   return calculateWorldWidthM(center[1]) / calculateWorldSizeDp(zoom);
 }
