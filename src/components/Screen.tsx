@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, contentColumn, spacing } from '../theme/theme.ts';
+import { MessageSlot } from './feedback/MessageSlot.tsx';
 
 interface ScreenProps {
   children: ReactNode;
@@ -26,6 +27,7 @@ export function Screen({ children, footer, isScrollable = true }: ScreenProps): 
       ) : (
         children
       )}
+      <MessageSlot />
       {footer ? (
         <View style={[styles.footer, bottomInset]}>
           <View style={styles.footerContent}>{footer}</View>

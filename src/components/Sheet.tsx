@@ -30,8 +30,13 @@ function SheetHandle(): ReactElement {
   );
 }
 
+export function useMaxSheetHeight(): number {
+  return useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+}
+
 export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactElement {
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const maxHeight = useMaxSheetHeight();
   return (
     <BottomSheet
       accessible={false}
@@ -40,7 +45,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
       enablePanDownToClose
       // Over-drag pads the sheet below its container, which a focused control can then scroll into view.
       overDragResistanceFactor={0}
-      maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
+      maxDynamicContentSize={maxHeight}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       containerStyle={{ zIndex: zIndices.sheet, marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2) }}

@@ -1,3 +1,4 @@
+import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { createContext } from 'react';
 
 import { useRequiredContext } from './useRequiredContext.ts';
@@ -5,7 +6,13 @@ import { useRequiredContext } from './useRequiredContext.ts';
 export interface ChoiceRequest<Value extends string> {
   title: string;
   message?: string;
-  choices: readonly { value: Value; label: string; isDestructive?: boolean }[];
+  /** The first one is the default, unless they have icons, which make them a menu. */
+  choices: readonly {
+    value: Value;
+    label: string;
+    icon?: keyof typeof MaterialCommunityIcons.glyphMap;
+    isDestructive?: boolean;
+  }[];
   cancelLabel?: string;
 }
 

@@ -4,6 +4,7 @@ import type { AreaFeature } from '../geometry/features.ts';
 import { findGeometryProblem } from '../geometry/validation.ts';
 import { createMessage, type Message } from '../i18n/messages.ts';
 import type { Compartment } from '../records/compartment.ts';
+import { getDisplayNumber } from './numbering.ts';
 import { findBlockingOverlaps, type OverlappingPair } from './overlap.ts';
 
 const MAX_LISTED_NUMBER_COUNT = 5;
@@ -17,10 +18,16 @@ export interface BoundaryProblem {
 
 function describeOverlaps(overlaps: readonly OverlappingPair[], compartments: readonly Compartment[]): Message {
   const neighbourIds = new Set(overlaps.map(({ second }) => second.id));
-  const numbers = compartments.filter(({ id }) => neighbourIds.has(id)).map(({ number }) => number);
+  const numbers = compartments
+    .filter(({ id }) => neighbourIds.has(id))
+    .map((neighbour) => getDisplayNumber(neighbour, compartments));
   return numbers.length > MAX_LISTED_NUMBER_COUNT
     ? createMessage('geometry:manyOverlaps', { overlapCount: numbers.length })
     : createMessage('geometry:overlap', { count: numbers.length, numbers: numbers.join(', ') });
+}
+
+export function describeOutdatedChange(compartment: Compartment, compartments: readonly Compartment[]): Message {
+  return createMessage('geometry:outdatedChange', { number: getDisplayNumber(compartment, compartments) });
 }
 
 /** The check on save. `changes` holds the drawn or edited compartment first, then the neighbours that moved with it. */
@@ -33,7 +40,10 @@ export function findBoundaryProblem(
     if (!problem) continue;
     const neighbour = change === changes[0] ? undefined : compartments.find(({ id }) => id === change.id);
     if (!neighbour) return problem;
-    const message = createMessage('geometry:neighbourProblem', { number: neighbour.number, problem: problem.message });
+    const message = createMessage('geometry:neighbourProblem', {
+      number: getDisplayNumber(neighbour, compartments),
+      problem: problem.message,
+    });
     return { ...problem, message };
   }
   const overlaps = findBlockingOverlaps(compartments, changes);

@@ -43,6 +43,19 @@ export function arePositionsEqual(first: Position, second: Position): boolean {
   return first[0] === second[0] && first[1] === second[1];
 }
 
+export function areGeometriesEqual(first: AreaGeometry, second: AreaGeometry): boolean {
+  if (first === second) return true;
+  const [firstRings, secondRings] = [getRings(first), getRings(second)];
+  return (
+    firstRings.length === secondRings.length &&
+    firstRings.every(
+      (ring, ringIndex) =>
+        ring.length === secondRings[ringIndex].length &&
+        ring.every((position, index) => arePositionsEqual(position, secondRings[ringIndex][index])),
+    )
+  );
+}
+
 /** Planar area in square degrees; positive for a counterclockwise ring. */
 export function calculateSignedArea(ring: Ring): number {
   let doubledArea = 0;

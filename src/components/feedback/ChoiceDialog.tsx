@@ -21,11 +21,12 @@ export function ChoiceDialog({ request, onClose }: ChoiceDialogProps): ReactElem
           {request.title}
         </AppText>
         {request.message ? <AppText style={styles.message}>{request.message}</AppText> : null}
-        {request.choices.map(({ value, label, isDestructive }, index) => (
+        {request.choices.map(({ value, label, icon, isDestructive }, index) => (
           <AppButton
             key={value}
             label={label}
-            variant={isDestructive ? 'destructive' : index === 0 ? 'primary' : 'secondary'}
+            icon={icon}
+            variant={isDestructive ? 'destructive' : index === 0 && !icon ? 'primary' : 'secondary'}
             onPress={() => onClose(value)}
           />
         ))}

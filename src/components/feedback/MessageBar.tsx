@@ -1,7 +1,6 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MessageAction } from '../../hooks/useFeedback.ts';
 import { usePressHandler } from '../../hooks/usePressHandler.ts';
@@ -18,20 +17,19 @@ export interface Message {
   action?: MessageAction;
 }
 
-/** Appears under the header, away from the bottom toolbars, and passes touches through except on its action. */
-export function MessageBar({ message, onDismiss }: { message: Message; onDismiss: () => void }): ReactElement {
-  const { top } = useSafeAreaInsets();
+export function calculateDurationMs({ text, action }: Message): number {
+  return BASE_DURATION_MS + text.length * DURATION_PER_CHARACTER_MS + (action ? ACTION_DURATION_MS : 0);
+}
+
+interface MessageBarProps {
+  message: Message;
+  onDismiss: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Takes part in its parent's layout, and passes touches through except on its action. */
+export function MessageBar({ message, onDismiss, style }: MessageBarProps): ReactElement {
   const { handlePress } = usePressHandler(() => message.action?.onPress());
-
-  useEffect(() => {
-    // iOS ignores aria-live.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(message.text, { queue: true });
-    const durationMs =
-      BASE_DURATION_MS + message.text.length * DURATION_PER_CHARACTER_MS + (message.action ? ACTION_DURATION_MS : 0);
-    const timer = setTimeout(onDismiss, durationMs);
-    return () => clearTimeout(timer);
-  }, [message, onDismiss]);
-
   return (
     <Snackbar
       visible
@@ -39,7 +37,7 @@ export function MessageBar({ message, onDismiss }: { message: Message; onDismiss
       duration={Infinity}
       onDismiss={onDismiss}
       action={message.action && { label: message.action.label, onPress: handlePress, contentStyle: styles.action }}
-      wrapperStyle={[styles.wrapper, { top: top + sizes.mapControl + spacing.sm }]}
+      wrapperStyle={[styles.wrapper, style]}
       style={[styles.bar, message.isError && styles.errorBar]}
       contentStyle={styles.textBox}
       testID="message"
@@ -52,7 +50,7 @@ export function MessageBar({ message, onDismiss }: { message: Message; onDismiss
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: 'auto', paddingHorizontal: spacing.sm },
+  wrapper: { position: 'relative', paddingHorizontal: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.xs },
   bar: { flexWrap: 'wrap', justifyContent: 'flex-end', margin: 0, borderRadius: radii.sm, ...contentColumn },
   errorBar: { backgroundColor: colors.error },
   textBox: { minWidth: 128, pointerEvents: 'none' },

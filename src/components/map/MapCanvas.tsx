@@ -40,12 +40,20 @@ interface MapCanvasProps {
   initialView: Bounds | MapCamera;
   /** The margins that controls cover; fitted bounds stay inside them. */
   padding?: MapPadding;
+  /** Replaces `padding` for `initialView`. */
+  initialPadding?: MapPadding;
   style?: StyleProp<ViewStyle>;
   /** MapOverlay layers, and views that are drawn above the map. In-flow views stack at the bottom. */
   children: ReactNode;
 }
 
-export function MapCanvas({ initialView, padding, style = styles.fill, children }: MapCanvasProps): ReactElement {
+export function MapCanvas({
+  initialView,
+  padding,
+  initialPadding,
+  style = styles.fill,
+  children,
+}: MapCanvasProps): ReactElement {
   const [controller, setController] = useState<MapController | null>(null);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
@@ -53,7 +61,7 @@ export function MapCanvas({ initialView, padding, style = styles.fill, children 
     // A screen that is covered by another can report an empty layout.
     if (width === 0 || height === 0) return;
     if (controller) controller.updateViewport({ width, height });
-    else setController(new MapController(initialView, { width, height }, padding));
+    else setController(new MapController(initialView, { width, height }, padding, initialPadding));
   }
 
   return (

@@ -8,7 +8,7 @@ import { selectPropertyRecords, selectRecord } from '../../store/records/recordS
 import type { MapModeProps } from '../../types/mapModeProps.ts';
 import { BoundaryPicker } from './BoundaryPicker.tsx';
 import type { BoundaryTool, BoundaryToolProps } from './boundaryToolProps.ts';
-import { getPointDraftKey, getSplitDraftKey } from './draftKeys.ts';
+import { getPointDraftKey, getSplitDraftKey } from '../../store/compartments/draftKeys.ts';
 import { MergeTool } from './MergeTool.tsx';
 import { PointTool } from './PointTool.tsx';
 import { PropertyBoundaryEditor } from './PropertyBoundaryEditor.tsx';

@@ -1,11 +1,14 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { findBoundaryProblem } from '@latvus/domain/compartments/boundaryProblem.ts';
+import { describeOutdatedChange, findBoundaryProblem } from '@latvus/domain/compartments/boundaryProblem.ts';
 import { findCompartmentAt } from '@latvus/domain/compartments/findCompartmentAt.ts';
+import { getDisplayNumber } from '@latvus/domain/compartments/numbering.ts';
 import { calculateAreaHa } from '@latvus/domain/geometry/area.ts';
 import type { AreaFeature } from '@latvus/domain/geometry/features.ts';
 import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
+import { cleanEditedBoundary } from '@latvus/domain/geometry/repairBoundary.ts';
 
+import { AppButton } from '../../components/AppButton.tsx';
 import { GeometryLayer } from '../../components/map/layers/GeometryLayer.tsx';
 import { ToolButton } from '../../components/map/controls/ToolButton.tsx';
 import { EditableShape } from '../../components/map/sketch/EditableShape.tsx';
@@ -36,7 +39,12 @@ export function PointTool({
   const { formatQuantity } = useUnits();
   const [isLinked, setIsLinked] = useState(true);
   const editor = usePointEditor(compartment, compartments, isLinked);
-  const { changes, displayedValue } = editor;
+  const { changes, displayedValue, notice, conflictingCompartment } = editor;
+  const number = getDisplayNumber(compartment, compartments);
+  const conflict = conflictingCompartment && {
+    message: describeOutdatedChange(conflictingCompartment, compartments),
+    positions: [],
+  };
   const hasChanges = changes.length > 0;
   const confirmDiscard = useDiscardConfirmation(hasChanges, editor.clearChanges);
   const getGeometry = (features: readonly AreaFeature[]): AreaGeometry =>
@@ -49,6 +57,10 @@ export function PointTool({
     [displayedValue, compartment.id],
   );
   const neighbourCount = neighbours.features.length;
+  const sentences = [
+    notice && t(`map:points.${notice}`),
+    neighbourCount > 0 && t('map:points.neighbourCount', { count: neighbourCount }),
+  ];
 
   useMapPress((position) => {
     const tappedCompartment = findCompartmentAt(compartments, position);
@@ -57,11 +69,12 @@ export function PointTool({
   });
 
   async function saveChanges(): Promise<void> {
-    const problem = findBoundaryProblem(compartments, changes);
+    const cleanedChanges = changes.map((change) => ({ ...change, geometry: cleanEditedBoundary(change.geometry) }));
+    const problem = findBoundaryProblem(compartments, cleanedChanges);
     if (problem) return editor.setProblem(problem);
-    await dispatch(saveBoundaryChanges(compartment.propertyId, changes));
+    await dispatch(saveBoundaryChanges(compartment.propertyId, cleanedChanges));
     await editor.clearChanges();
-    showMessage(t('map:points.saved', { number: compartment.number }));
+    showMessage(t('map:points.saved', { number }));
   }
 
   return (
@@ -79,11 +92,11 @@ export function PointTool({
         compartmentId={compartment.id}
         tool="points"
         title={t('map:points.title', {
-          number: compartment.number,
+          number,
           area: formatQuantity(calculateAreaHa(getGeometry(displayedValue)), 'area'),
         })}
-        message={neighbourCount > 0 ? t('map:points.neighbourCount', { count: neighbourCount }) : t('map:points.hint')}
-        problem={editor.problem}
+        message={sentences.filter(Boolean).join(' ') || t('map:points.hint')}
+        problem={conflict ?? editor.problem}
         onChangeTool={(tool) => confirmDiscard(() => onChangeTool(tool))}
         onClose={() => confirmDiscard(onExit)}
         option={
@@ -94,10 +107,19 @@ export function PointTool({
           />
         }
       >
+        {conflict && (
+          <AppButton label={t('map:points.restart')} variant="secondary" icon="restart" onPress={editor.clearChanges} />
+        )}
         <TrimButton editor={editor} trimValue={editor.trimValue} />
       </BoundaryToolCard>
       <SketchToolbar sketch={editor}>
-        <ToolButton isPrimary icon="check" label={t('common:save')} isDisabled={!hasChanges} onPress={saveChanges} />
+        <ToolButton
+          isPrimary
+          icon="check"
+          label={t('common:save')}
+          isDisabled={!hasChanges || conflict !== undefined}
+          onPress={saveChanges}
+        />
       </SketchToolbar>
     </>
   );

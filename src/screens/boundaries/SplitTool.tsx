@@ -22,7 +22,7 @@ import { useAppStore } from '../../store/core/hooks.ts';
 import { mapColors } from '../../theme/theme.ts';
 import { BoundaryToolCard } from './BoundaryToolCard.tsx';
 import type { BoundaryToolProps } from './boundaryToolProps.ts';
-import { getSplitDraftKey } from './draftKeys.ts';
+import { getSplitDraftKey } from '../../store/compartments/draftKeys.ts';
 
 /** Empty while `line` does not yet cross `geometry`. */
 function previewPartAreasHa(geometry: AreaGeometry, line: Position[]): number[] {

@@ -54,7 +54,7 @@ export function BrowseMode({ propertyId, selectedRecordId, onSelect }: BrowseMod
     <>
       {visibleEntities.includes('compartment') && <ColorLegend />}
       {!selected && <CurrentCompartmentButton propertyId={propertyId} onPress={onSelect} />}
-      {track ? <WalkingTools track={track} /> : <EmptyPropertyCard propertyId={propertyId} />}
+      {track ? <WalkingTools track={track} /> : !selected && <EmptyPropertyCard propertyId={propertyId} />}
       {selectedGeometry && <SelectionLayer geometry={selectedGeometry} />}
       {selected && getEntityView(selected.entity).renderSheet?.(selected.record, () => onSelect())}
     </>

@@ -41,6 +41,18 @@ function LocateButton(): ReactElement {
   );
 }
 
+function ToolMenuButton({ onStartMode }: { onStartMode: (mode: MapMode) => void }): ReactElement {
+  const { requestChoice } = useFeedback();
+
+  async function chooseTool(): Promise<void> {
+    const choices = listModes('control').map(({ mode, icon, label }) => ({ value: mode, icon, label }));
+    const mode = await requestChoice({ title: t('map:controls.tools'), choices });
+    if (mode) onStartMode(mode);
+  }
+
+  return <MapControlButton icon="pencil-ruler" label={t('map:controls.tools')} onPress={chooseTool} />;
+}
+
 interface MapControlsProps {
   onOpenLayers: () => void;
   /** Undefined while a mode is active. */
@@ -62,9 +74,7 @@ export function MapControls({ onOpenLayers, onStartMode }: MapControlsProps): Re
       </View>
       {onStartMode && (
         <View style={styles.group}>
-          {listModes('control').map(({ mode, icon, label }) => (
-            <MapControlButton key={mode} icon={icon} label={label} onPress={() => onStartMode(mode)} />
-          ))}
+          <ToolMenuButton onStartMode={onStartMode} />
         </View>
       )}
     </View>

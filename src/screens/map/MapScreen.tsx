@@ -24,7 +24,7 @@ function MapHeader({ property }: { property: Property }): ReactElement {
         <ToolButton
           icon="view-dashboard-outline"
           label={t('map:overview')}
-          onPress={() => navigation.navigate('PropertyOverview', { propertyId: property.id })}
+          onPress={() => navigation.navigate('PropertyOverview', { propertyId: property.id }, { pop: true })}
         />
       </View>
     </AppHeader>

@@ -5,15 +5,18 @@ import { shallowEqual } from 'react-redux';
 import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 import type { Property } from '@latvus/domain/records/property.ts';
 
+import { MessageSlot } from '../../components/feedback/MessageSlot.tsx';
 import { MapCanvas } from '../../components/map/MapCanvas.tsx';
+import { MapFontScale } from '../../components/map/MapFontScale.tsx';
+import { useMaxSheetHeight } from '../../components/Sheet.tsx';
 import type { MapMode } from '../../navigation/params/propertyParams.ts';
 import { useHardwareBack } from '../../hooks/useHardwareBack.ts';
 import { useAppSelector, useAppStore } from '../../store/core/hooks.ts';
 import { lastCameraPreference } from '../../store/core/preferences.ts';
 import { selectContentBounds } from '../../store/compartments/propertySelectors.ts';
 import { selectStoredValue } from '../../store/core/storedValues.ts';
-import { sizes, spacing, zIndices } from '../../theme/theme.ts';
-import { DRAWING_ZOOM, type MapPadding } from '../../utils/map/mapProjection.ts';
+import { spacing, zIndices } from '../../theme/theme.ts';
+import { DRAWING_ZOOM } from '../../utils/map/mapProjection.ts';
 import { LayerPanel } from '../layers/LayerPanel.tsx';
 import { MapCoverageNotice } from '../layers/MapCoverageNotice.tsx';
 import { BrowseMode } from './BrowseMode.tsx';
@@ -21,11 +24,9 @@ import { CameraTracker } from './CameraTracker.tsx';
 import { CoordinatesCard } from './CoordinatesCard.tsx';
 import { MapControls } from './MapControls.tsx';
 import { MAP_MODES } from './mapModes.ts';
+import { getSheetPadding, MAP_PADDING } from './mapPadding.ts';
 import { PropertyLayers } from './PropertyLayers.tsx';
 import { SyncBanner } from './SyncBanner.tsx';
-
-const CONTROL_COLUMN_WIDTH = sizes.mapControl + spacing.md;
-const PADDING: MapPadding = { top: 72, right: CONTROL_COLUMN_WIDTH, bottom: 72, left: spacing.md };
 
 /** Central Finland, until there is a GPS position or an earlier view. */
 const DEFAULT_CENTER = [25, 62];
@@ -43,6 +44,7 @@ export function PropertyMap({ property, mode, recordId, focusBounds, onChangeMod
   const [isLayerPanelOpen, setIsLayerPanelOpen] = useState(false);
   const contentBounds = useAppSelector((state) => selectContentBounds(state, property.id), shallowEqual);
   const lastCenter = selectStoredValue(store.getState(), lastCameraPreference)?.center ?? DEFAULT_CENTER;
+  const sheetPadding = getSheetPadding(useMaxSheetHeight());
   const selectFeature = (selectedRecordId?: string): void => onChangeMode(undefined, selectedRecordId);
   const closeLayerPanel = (): void => setIsLayerPanelOpen(false);
   const ActiveMode = mode && MAP_MODES[mode].Component;
@@ -51,12 +53,16 @@ export function PropertyMap({ property, mode, recordId, focusBounds, onChangeMod
   return (
     <MapCanvas
       initialView={focusBounds ?? contentBounds ?? { center: lastCenter, zoom: DRAWING_ZOOM }}
-      padding={PADDING}
+      padding={MAP_PADDING}
+      initialPadding={recordId && focusBounds && !mode ? sheetPadding : MAP_PADDING}
     >
       <PropertyLayers property={property} />
       <CameraTracker contentBounds={contentBounds} focusBounds={focusBounds} />
       <View style={styles.statusColumn}>
         <CoordinatesCard />
+        <MapFontScale>
+          <MessageSlot style={styles.message} />
+        </MapFontScale>
         <SyncBanner />
         <MapCoverageNotice propertyId={property.id} />
       </View>
@@ -80,9 +86,10 @@ const styles = StyleSheet.create({
     zIndex: zIndices.mapControl,
     top: spacing.sm,
     left: spacing.sm,
-    right: CONTROL_COLUMN_WIDTH,
+    right: MAP_PADDING.right,
     alignItems: 'flex-start',
     gap: spacing.xs,
     pointerEvents: 'box-none',
   },
+  message: { paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
 });

@@ -1,34 +1,74 @@
 import { useRoute } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { findMarkerPosition } from '@latvus/domain/geometry/labelPosition.ts';
 import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 
+import { useMaxSheetHeight } from '../../components/Sheet.tsx';
 import { useMap } from '../../hooks/map/useMap.ts';
+import { useLatestCallback } from '../../hooks/useLatestCallback.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { spacing } from '../../theme/theme.ts';
-import { projectToScreen, unprojectFromScreen } from '../../utils/map/mapProjection.ts';
+import type { MapCamera } from '../../types/mapView.ts';
+import {
+  calculateFitCamera,
+  isAtCamera,
+  isPositionInView,
+  projectToScreen,
+  unprojectFromScreen,
+} from '../../utils/map/mapProjection.ts';
+import { getSheetPadding, MAP_PADDING } from './mapPadding.ts';
 
-/** The share of the map's height, from the top, at which a feature is clear of an open sheet. */
-const UNCOVERED_HEIGHT_FRACTION = 0.25;
-/** The share of the map's height that the tallest sheet covers. */
-const SHEET_HEIGHT_FRACTION = 0.66;
+interface CameraShift {
+  shiftedCamera: MapCamera;
+  /** The view to return to when the sheet closes. */
+  restoredCamera: MapCamera;
+}
 
-/** Pans the map so that `geometry` shows above its sheet. With `focusBounds` in the route, it fits those there. */
+/**
+ * Moves the map so that `geometry` shows above its sheet; with `focusBounds` in the route, it fits those there. When
+ * the sheet closes the map moves back, unless the user has moved it meanwhile.
+ */
 export function useRevealGeometry(geometry: DamageGeometry | undefined): void {
   const map = useMap();
   const { focusBounds } = useRoute<ScreenProps<'Map'>['route']>().params;
-  const [longitude, latitude] = geometry ? findMarkerPosition(geometry) : [];
-  useEffect(() => {
-    if (longitude === undefined || latitude === undefined) return;
-    const viewport = map.viewport.getValue();
+  const padding = getSheetPadding(useMaxSheetHeight());
+  const shiftRef = useRef<CameraShift>(null);
+  const position = geometry && findMarkerPosition(geometry);
+  const [longitude, latitude] = position ?? [];
+  const isSheetOpen = position !== undefined;
+
+  function getRestoredCamera(): MapCamera | null {
+    const shift = shiftRef.current;
+    return shift && isAtCamera(map.getTargetViewport(), shift.shiftedCamera) ? shift.restoredCamera : null;
+  }
+
+  function calculateShift(): CameraShift | null {
+    const viewport = map.getTargetViewport();
+    if (!position) return null;
     if (focusBounds) {
-      map.fitBounds(focusBounds, { top: spacing.xxl, bottom: viewport.height * SHEET_HEIGHT_FRACTION });
-      return;
+      return {
+        shiftedCamera: calculateFitCamera(focusBounds, viewport, padding),
+        restoredCamera: calculateFitCamera(focusBounds, viewport, MAP_PADDING),
+      };
     }
-    const { x, y } = projectToScreen(viewport, [longitude, latitude]);
-    map.moveCamera({
-      center: unprojectFromScreen(viewport, { x, y: y + viewport.height * (0.5 - UNCOVERED_HEIGHT_FRACTION) }),
-    });
-  }, [map, longitude, latitude, focusBounds]);
+    if (isPositionInView(viewport, position, padding)) return null;
+    const { x, y } = projectToScreen(viewport, position);
+    const center = unprojectFromScreen(viewport, { x, y: y + (padding.bottom - padding.top) / 2 });
+    return { shiftedCamera: { center, zoom: viewport.zoom }, restoredCamera: getRestoredCamera() ?? viewport };
+  }
+
+  const shiftCamera = useLatestCallback(() => {
+    const shift = calculateShift();
+    if (!shift) return;
+    shiftRef.current = shift;
+    map.moveCamera(shift.shiftedCamera);
+  });
+  const restoreCamera = useLatestCallback(() => {
+    const camera = getRestoredCamera();
+    shiftRef.current = null;
+    if (camera) map.moveCamera(camera);
+  });
+
+  useEffect(shiftCamera, [shiftCamera, longitude, latitude, focusBounds]);
+  useEffect(() => (isSheetOpen ? restoreCamera : undefined), [isSheetOpen, restoreCamera]);
 }

@@ -6,6 +6,7 @@ import { clampValue } from '@latvus/domain/utils/clampValue.ts';
 import type { MapCamera, MapViewHandle, OverlayDefinition } from '../../types/mapView.ts';
 import {
   calculateFitCamera,
+  isAtCamera,
   type MapPadding,
   type MapSize,
   MAX_ZOOM,
@@ -15,6 +16,8 @@ import {
 import { ObservableValue } from '../../utils/ObservableValue.ts';
 
 const CAMERA_DURATION_MS = 250;
+/** An animation that has not reached its camera by then was interrupted by a gesture. */
+const ANIMATION_TIMEOUT_MS = 1000;
 const DEFAULT_PADDING: MapPadding = { top: 24, right: 24, bottom: 24, left: 24 };
 
 export type MapPressHandler = (position: Position) => void;
@@ -28,11 +31,19 @@ export class MapController {
   private readonly padding: MapPadding;
   private pressHandlers: MapPressHandler[] = [];
   private hasPress = false;
+  private animation: { camera: MapCamera; deadlineMs: number } | null = null;
   private mapView: MapViewHandle | null = null;
 
-  constructor(initialView: Bounds | MapCamera, size: MapSize, padding: MapPadding = DEFAULT_PADDING) {
+  constructor(
+    initialView: Bounds | MapCamera,
+    size: MapSize,
+    padding: MapPadding = DEFAULT_PADDING,
+    initialPadding: MapPadding = padding,
+  ) {
     this.padding = padding;
-    this.initialCamera = Array.isArray(initialView) ? calculateFitCamera(initialView, size, padding) : initialView;
+    this.initialCamera = Array.isArray(initialView)
+      ? calculateFitCamera(initialView, size, initialPadding)
+      : initialView;
     this.viewport = new ObservableValue({ ...this.initialCamera, ...size });
   }
 
@@ -41,7 +52,9 @@ export class MapController {
   };
 
   readonly updateViewport = (change: MapCamera | MapSize): void => {
-    this.viewport.setValue({ ...this.viewport.getValue(), ...change });
+    const viewport = { ...this.viewport.getValue(), ...change };
+    if (this.animation && isAtCamera(viewport, this.animation.camera)) this.animation = null;
+    this.viewport.setValue(viewport);
   };
 
   readonly dispatchPress = (position: Position): void => {
@@ -64,9 +77,18 @@ export class MapController {
     };
   }
 
+  /** The viewport at the end of the running camera animation, or else the current one. */
+  getTargetViewport(): Viewport {
+    const isAnimating = this.animation !== null && performance.now() < this.animation.deadlineMs;
+    return { ...this.viewport.getValue(), ...(isAnimating && this.animation?.camera) };
+  }
+
   moveCamera(change: Partial<MapCamera>, durationMs: number = CAMERA_DURATION_MS): void {
-    const { center, zoom } = { ...this.viewport.getValue(), ...change };
-    this.mapView?.moveCamera({ center, zoom: clampValue(zoom, 0, MAX_ZOOM) }, durationMs);
+    const { center, zoom } = { ...this.getTargetViewport(), ...change };
+    const camera = { center, zoom: clampValue(zoom, 0, MAX_ZOOM) };
+    const isMoving = !isAtCamera(this.viewport.getValue(), camera);
+    this.animation = isMoving ? { camera, deadlineMs: performance.now() + ANIMATION_TIMEOUT_MS } : null;
+    this.mapView?.moveCamera(camera, durationMs);
   }
 
   fitBounds(bounds: Bounds, padding?: Partial<MapPadding>): void {

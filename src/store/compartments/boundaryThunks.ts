@@ -2,8 +2,10 @@ import {
   type BoundaryBase,
   type BoundaryChange,
   createBoundaryBase,
+  isChangeOutdated,
   resolveBaseChangeId,
 } from '@latvus/domain/compartments/boundaryChanges.ts';
+import { describeOutdatedChange } from '@latvus/domain/compartments/boundaryProblem.ts';
 import { assertCompartmentCount } from '@latvus/domain/compartments/compartmentCount.ts';
 import { createMergeEdits } from '@latvus/domain/compartments/mergeCompartments.ts';
 import { findNextNumbers } from '@latvus/domain/compartments/numbering.ts';
@@ -14,6 +16,7 @@ import { createRecord } from '@latvus/domain/records/createRecord.ts';
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 import { LOCATED_ENTITIES } from '@latvus/domain/records/entityAccess.ts';
+import { RuleError } from '@latvus/domain/RuleError.ts';
 
 import {
   selectEntityRecords,
@@ -32,7 +35,7 @@ export function selectRelinkableRecords(state: RootState, propertyId: string): P
   };
 }
 
-export function selectBoundaryBase(state: RootState, compartmentId: string): BoundaryBase {
+function selectBoundaryBase(state: RootState, compartmentId: string): BoundaryBase {
   const compartment = selectRecord(state, 'compartment', compartmentId);
   return createBoundaryBase(compartment?.changeId ?? null, compartment?.geometry ?? null);
 }
@@ -65,9 +68,14 @@ export function saveNewCompartment(propertyId: string, geometry: AreaGeometry): 
 
 /** Saves `changes` as one group, onto the current versions of their compartments. A deleted one is restored. */
 export function saveBoundaryChanges(propertyId: string, changes: readonly BoundaryChange[]): AppThunk {
-  return (dispatch, getState) => {
-    const records = changes.flatMap(({ id, geometry, base }) => {
+  return async (dispatch, getState) => {
+    const records = changes.flatMap((change) => {
+      const { id, geometry, base } = change;
       const compartment = selectRecordVersion(getState(), 'compartment', id);
+      if (compartment && isChangeOutdated(change, compartment)) {
+        const compartments = selectPropertyRecords(getState(), 'compartment', propertyId);
+        throw new RuleError('outdatedChange', describeOutdatedChange(compartment, compartments));
+      }
       const changeId = resolveBaseChangeId(base, selectBoundaryBase(getState(), id));
       return compartment ? [{ ...compartment, geometry, changeId, deleted: false }] : [];
     });

@@ -57,6 +57,11 @@ export function isPositionInView(
   return x > left && x < viewport.width - right && y > top && y < viewport.height - bottom;
 }
 
+export function isAtCamera(viewport: Viewport, { center, zoom }: MapCamera): boolean {
+  const { x, y } = projectToScreen(viewport, center);
+  return Math.hypot(x - viewport.width / 2, y - viewport.height / 2) <= 1 && Math.abs(viewport.zoom - zoom) < 0.01;
+}
+
 export function calculateMetresPerDp({ center, zoom }: MapCamera): number {
   return calculateWorldWidthM(center[1]) / calculateWorldSizeDp(zoom);
 }
@@ -72,7 +77,7 @@ export function calculateFitCamera([west, south, east, north]: Bounds, size: Map
   const [minX, minY] = projectToWorld([west, north]);
   const [maxX, maxY] = projectToWorld([east, south]);
   const innerWidth = Math.max(size.width / 4, size.width - padding.left - padding.right);
-  const innerHeight = Math.max(size.height / 4, size.height - padding.top - padding.bottom);
+  const innerHeight = Math.max(size.height / 8, size.height - padding.top - padding.bottom);
   const worldSizeDp = Math.min(
     innerWidth / (maxX - minX),
     innerHeight / (maxY - minY),

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { t } from '../../../i18n/i18n.ts';
 import { colors, contentColumn, shadows, spacing, type Tone, zIndices } from '../../../theme/theme.ts';
 import { AppText } from '../../AppText.tsx';
 import { Card } from '../../Card.tsx';
@@ -17,15 +16,21 @@ interface MapResultCardProps {
   children?: ReactNode;
 }
 
-/** A mode's floating card, above its toolbar. */
+/** A mode's floating card, above its toolbar. Where it lacks room its content scrolls, and Close stays in view. */
 export function MapResultCard({ title, message, tone, onClose, children }: MapResultCardProps): ReactElement {
   const isError = tone === 'error';
   return (
     <View style={styles.wrapper}>
       <MapFontScale>
         <Card tone={tone} style={styles.card} testID="result-card">
-          <View style={styles.header}>
-            <View style={styles.textColumn}>
+          <ScrollView
+            tabIndex={0}
+            alwaysBounceVertical={false}
+            persistentScrollbar
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <View style={onClose && styles.closableHeader}>
               <AppText variant="heading">{title}</AppText>
               {message ? (
                 <AppText
@@ -37,17 +42,17 @@ export function MapResultCard({ title, message, tone, onClose, children }: MapRe
                 </AppText>
               ) : null}
             </View>
-            {onClose && (
-              <IconButton
-                icon="close"
-                label={t('common:close')}
-                color={colors.textMuted}
-                onPress={onClose}
-                style={styles.closeButton}
-              />
-            )}
-          </View>
-          {children}
+            {children}
+          </ScrollView>
+          {onClose && (
+            <IconButton
+              icon="close"
+              label="Close"
+              color={colors.textMuted}
+              onPress={onClose}
+              style={styles.closeButton}
+            />
+          )}
         </Card>
       </MapFontScale>
     </View>
@@ -55,9 +60,21 @@ export function MapResultCard({ title, message, tone, onClose, children }: MapRe
 }
 
 const styles = StyleSheet.create({
-  wrapper: { zIndex: zIndices.mapCard, padding: spacing.sm, pointerEvents: 'box-none', ...contentColumn },
-  card: { paddingHorizontal: 12, paddingVertical: spacing.sm, ...shadows.medium },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  textColumn: { flex: 1 },
-  closeButton: { marginRight: -spacing.sm, marginVertical: -spacing.xs },
+  wrapper: {
+    zIndex: zIndices.mapCard,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget + spacing.lg,
+    justifyContent: 'flex-end',
+    padding: spacing.sm,
+    pointerEvents: 'box-none',
+    ...contentColumn,
+  },
+  card: { flexShrink: 1, padding: 0, ...shadows.medium },
+  content: { gap: spacing.sm, paddingHorizontal: 12, paddingVertical: spacing.sm },
+  closableHeader: {
+    minHeight: sizes.touchTarget - spacing.sm,
+    justifyContent: 'center',
+    marginRight: sizes.touchTarget - spacing.sm,
+  },
+  closeButton: { position: 'absolute', top: spacing.xs, right: spacing.xs, backgroundColor: colors.card },
 });

@@ -28,11 +28,11 @@ function createAreaLayers(idPrefix: string, hiddenIds: string[]): OverlayLayer[]
       id: `${idPrefix}-casing`,
       type: 'line',
       filter,
-      minzoom: 11.5,
+      minzoom: 10.5,
       paint: {
         'line-color': mapColors.casing,
-        'line-opacity': 0.85,
-        'line-width': ['interpolate', ['linear'], ['zoom'], 11, 1, 16, 4],
+
+        'line-width': ['interpolate', ['linear'], ['zoom'], 11, 1.5, 13, 3.5, 16, 5],
       },
     },
     {
@@ -41,7 +41,7 @@ function createAreaLayers(idPrefix: string, hiddenIds: string[]): OverlayLayer[]
       filter,
       paint: {
         'line-color': mapColors.compartment,
-        'line-width': ['interpolate', ['linear'], ['zoom'], 11, 0.5, 16, 2],
+        'line-width': ['interpolate', ['linear'], ['zoom'], 11, 0.5, 13, 1.2, 16, 2],
       },
     },
   ];

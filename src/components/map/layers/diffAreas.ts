@@ -1,5 +1,5 @@
 import type { AreaFeature } from '@latvus/domain/geometry/features.ts';
-import { arePositionsEqual, getRings } from '@latvus/domain/geometry/polygons.ts';
+import { areGeometriesEqual } from '@latvus/domain/geometry/polygons.ts';
 
 export interface ColoredArea extends AreaFeature {
   color: string;
@@ -13,18 +13,8 @@ interface AreaDiff {
 }
 
 function areAreasEqual(first: ColoredArea, second: ColoredArea): boolean {
-  if (first.color !== second.color) return false;
-  if (first.geometry === second.geometry) return true;
   // A push reply replaces each geometry with an equal copy.
-  const [firstRings, secondRings] = [getRings(first.geometry), getRings(second.geometry)];
-  return (
-    firstRings.length === secondRings.length &&
-    firstRings.every(
-      (ring, ringIndex) =>
-        ring.length === secondRings[ringIndex].length &&
-        ring.every((position, index) => arePositionsEqual(position, secondRings[ringIndex][index])),
-    )
-  );
+  return first.color === second.color && areGeometriesEqual(first.geometry, second.geometry);
 }
 
 export function diffAreas(baseAreas: readonly ColoredArea[], areas: readonly ColoredArea[]): AreaDiff {

@@ -2,6 +2,7 @@ import type { LineString, Position } from 'geojson';
 import { useMemo, useState } from 'react';
 
 import type { BoundaryBase } from '@latvus/domain/compartments/boundaryChanges.ts';
+import { cleanBoundary } from '@latvus/domain/geometry/repairBoundary.ts';
 import { requireValidGeometry } from '@latvus/domain/geometry/validation.ts';
 import {
   createAreaOperations,
@@ -95,7 +96,7 @@ export function useSketch({ propertyId, shape, draft: draftOptions, initialArea,
     geometry,
     displayedGeometry: useSketchGeometry(history.displayedValue, shape),
     area: geometry.type === 'LineString' ? null : geometry,
-    validateArea: () => editor.catchProblem(() => requireValidGeometry(closeSketch(value))),
+    validateArea: () => editor.catchProblem(() => cleanBoundary(requireValidGeometry(closeSketch(value)))),
     clearSketch: () => {
       history.resetValue(NO_POSITIONS);
       return clearDraft();

@@ -1,0 +1,9 @@
+import { sizes, spacing } from '../../theme/theme.ts';
+import type { MapPadding } from '../../utils/map/mapProjection.ts';
+
+/** The margins that the Map's cards and controls cover. */
+export const MAP_PADDING: MapPadding = { top: 72, right: sizes.mapControl + spacing.md, bottom: 72, left: spacing.md };
+
+export function getSheetPadding(sheetHeightDp: number): MapPadding {
+  return { ...MAP_PADDING, top: MAP_PADDING.top + spacing.sm, bottom: sheetHeightDp + spacing.sm };
+}
