@@ -1,4 +1,6 @@
+import { createMessage } from '../i18n/messages.ts';
 import type { Compartment } from '../records/compartment.ts';
+import { RuleError } from '../RuleError.ts';
 import { groupByKey } from '../utils/groupByKey.ts';
 
 export type NumberedCompartment = Pick<Compartment, 'id' | 'number'>;
@@ -23,13 +25,17 @@ function normalizeNumber(number: string): string {
   return number.trim().toLowerCase().replaceAll(',', '.');
 }
 
-/** Whether another of `propertyCompartments` has the number of `compartment`. */
-export function isNumberInUse(
+/** Throws RuleError when `number` is new for `compartment`, and another of `propertyCompartments` has it. */
+export function assertNumberAvailable(
   compartment: NumberedCompartment,
+  number: string,
   propertyCompartments: readonly NumberedCompartment[],
-): boolean {
-  const number = normalizeNumber(compartment.number);
-  return propertyCompartments.some((other) => other.id !== compartment.id && normalizeNumber(other.number) === number);
+): void {
+  const hasNumber = (other: NumberedCompartment): boolean => normalizeNumber(other.number) === normalizeNumber(number);
+  if (hasNumber(compartment) || !propertyCompartments.some((other) => other.id !== compartment.id && hasNumber(other)))
+    return;
+  const [freeNumber] = findNextNumbers(propertyCompartments);
+  throw new RuleError('numberInUse', createMessage('geometry:numberInUse', { number, freeNumber }), 'number');
 }
 
 /** a…z, then aa, ab and so on. */

@@ -1,5 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { hasServicesEnabledAsync, startLocationUpdatesAsync, watchPositionAsync } from 'expo-location';
+import { Linking, Platform } from 'react-native';
 
 import { nativeLocation } from './nativeLocation.ts';
 
@@ -23,4 +24,19 @@ test('a track does not start while location is switched off', async () => {
   hasServicesEnabledAsync.mockResolvedValueOnce(false);
   await expect(nativeLocation.startTrackUpdates()).rejects.toMatchObject({ code: 'locationDisabled' });
   expect(startLocationUpdatesAsync).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['ios', 'maps://?ll=60.250000,24.500000&q=Kuvio%2016%20%26%20%C3%A4'],
+  ['android', 'geo:60.250000,24.500000?q=60.250000,24.500000(Kuvio%2016%20%26%20%C3%A4)'],
+])('on %s, a position goes to the navigation app, and a phone without one says so', async (system, expectedUrl) => {
+  const platform = jest.replaceProperty(Platform, 'OS', system);
+  const openUrl = jest
+    .spyOn(Linking, 'openURL')
+    .mockResolvedValueOnce(true)
+    .mockRejectedValueOnce(new Error('No activity'));
+  await nativeLocation.openNavigationApp([24.5, 60.25], 'Kuvio 16 & (ä)');
+  expect(openUrl).toHaveBeenLastCalledWith(expectedUrl);
+  await expect(nativeLocation.openNavigationApp([24.5, 60.25], '')).rejects.toMatchObject({ code: 'noNavigationApp' });
+  platform.restore();
 });

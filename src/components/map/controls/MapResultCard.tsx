@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { colors, contentColumn, shadows, spacing, type Tone, zIndices } from '../../../theme/theme.ts';
+import { colors, contentColumn, radii, shadows, sizes, spacing, type Tone, zIndices } from '../../../theme/theme.ts';
 import { AppText } from '../../AppText.tsx';
 import { Card } from '../../Card.tsx';
 import { IconButton } from '../../IconButton.tsx';
@@ -22,27 +22,29 @@ export function MapResultCard({ title, message, tone, onClose, children }: MapRe
   return (
     <View style={styles.wrapper}>
       <MapFontScale>
-        <Card tone={tone} style={styles.card} testID="result-card">
+        <View style={styles.frame} testID="result-card">
           <ScrollView
             tabIndex={0}
             alwaysBounceVertical={false}
             persistentScrollbar
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            style={styles.scrollView}
           >
-            <View style={onClose && styles.closableHeader}>
-              <AppText variant="heading">{title}</AppText>
-              {message ? (
-                <AppText
-                  variant="secondary"
-                  role={isError ? 'alert' : undefined}
-                  color={isError ? colors.error : undefined}
-                >
-                  {message}
-                </AppText>
-              ) : null}
-            </View>
-            {children}
+            <Card tone={tone} style={styles.card}>
+              <View style={onClose && styles.closableHeader}>
+                <AppText variant="heading">{title}</AppText>
+                {message ? (
+                  <AppText
+                    variant="secondary"
+                    role={isError ? 'alert' : undefined}
+                    color={isError ? colors.error : undefined}
+                  >
+                    {message}
+                  </AppText>
+                ) : null}
+              </View>
+              {children}
+            </Card>
           </ScrollView>
           {onClose && (
             <IconButton
@@ -53,7 +55,7 @@ export function MapResultCard({ title, message, tone, onClose, children }: MapRe
               style={styles.closeButton}
             />
           )}
-        </Card>
+        </View>
       </MapFontScale>
     </View>
   );
@@ -69,8 +71,9 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
     ...contentColumn,
   },
-  card: { flexShrink: 1, padding: 0, ...shadows.medium },
-  content: { gap: spacing.sm, paddingHorizontal: 12, paddingVertical: spacing.sm },
+  frame: { flexShrink: 1, borderRadius: radii.md, backgroundColor: colors.card, ...shadows.medium },
+  scrollView: { borderRadius: radii.md },
+  card: { paddingHorizontal: 12, paddingVertical: spacing.sm },
   closableHeader: {
     minHeight: sizes.touchTarget - spacing.sm,
     justifyContent: 'center',

@@ -26,7 +26,7 @@ export default {
     openSettings: 'Open settings',
     poorAccuracy: 'GPS accuracy is poor ({{accuracy}}). Check the point.',
     waiting: 'Waiting for GPS',
-    position: 'GPS {{position}}',
+    position: 'You: {{position}}',
   },
   banner: {
     offline: 'Offline',
@@ -133,7 +133,7 @@ export default {
     fire: 'F',
     other: 'O',
   },
-  center: 'Map centre {{position}}',
+  center: 'Map centre: {{position}}',
   currentCompartment: 'You are in compartment {{number}}',
   probableCompartment: 'You are probably in compartment {{number}}',
   goTo: {

@@ -26,7 +26,7 @@ export default {
     openSettings: 'Avaa asetukset',
     poorAccuracy: 'GPS-tarkkuus on heikko ({{accuracy}}). Tarkista piste.',
     waiting: 'Odotetaan GPS:ää',
-    position: 'GPS {{position}}',
+    position: 'Sinä: {{position}}',
   },
   banner: {
     offline: 'Ei yhteyttä',
@@ -133,7 +133,7 @@ export default {
     fire: 'P',
     other: 'X',
   },
-  center: 'Keskipiste {{position}}',
+  center: 'Keskipiste: {{position}}',
   currentCompartment: 'Olet kuviolla {{number}}',
   probableCompartment: 'Olet luultavasti kuviolla {{number}}',
   goTo: {

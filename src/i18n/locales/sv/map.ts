@@ -26,7 +26,7 @@ export default {
     openSettings: 'Öppna inställningar',
     poorAccuracy: 'GPS-noggrannheten är dålig ({{accuracy}}). Kontrollera punkten.',
     waiting: 'Väntar på GPS',
-    position: 'GPS {{position}}',
+    position: 'Du: {{position}}',
   },
   banner: {
     offline: 'Offline',
@@ -133,7 +133,7 @@ export default {
     fire: 'B',
     other: 'A',
   },
-  center: 'Kartmitt {{position}}',
+  center: 'Kartmitt: {{position}}',
   currentCompartment: 'Du är i avdelning {{number}}',
   probableCompartment: 'Du är troligen i avdelning {{number}}',
   goTo: {
