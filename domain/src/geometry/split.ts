@@ -30,14 +30,20 @@ function assemblePolygons(rings: readonly Ring[]): PolygonRings[] {
   return polygons;
 }
 
+/** Routes `line` through the vertices that it passes within the tolerance, so that it cuts off no sliver. */
+function alignLine(polygon: PolygonRings, line: Position[]): Position[] {
+  const routedLine = alignPaths([...polygon, line], SHARED_BOUNDARY_TOLERANCE_M)[polygon.length];
+  // Each detour can bring the line near another vertex.
+  return routedLine.length > line.length ? alignLine(polygon, routedLine) : routedLine;
+}
+
 function splitPolygon(polygon: PolygonRings, line: readonly Position[]): PolygonRings[] {
   const snapTargets = [{ id: 'polygon', geometry: createAreaGeometry([polygon]) }];
   const snappedLine = line.map(
     (position) => findSnapPosition(position, () => snapTargets, SHARED_BOUNDARY_TOLERANCE_M) ?? position,
   );
-  // A line that passes a vertex within the tolerance goes through it, and so cuts off no sliver.
-  const alignedLine = alignPaths([...polygon, snappedLine], SHARED_BOUNDARY_TOLERANCE_M)[polygon.length];
-  const paths = insertContacts(alignPaths([...polygon, alignedLine], ROUNDING_TOLERANCE_M));
+
+  const paths = insertContacts(alignPaths([...polygon, alignLine(polygon, snappedLine)], ROUNDING_TOLERANCE_M));
   const rings = paths.slice(0, -1);
   const cutPath = paths[rings.length];
   const isInterior = (position: Position): boolean =>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { t } from '../../../i18n/i18n.ts';
 import { colors, contentColumn, radii, shadows, sizes, spacing, type Tone, zIndices } from '../../../theme/theme.ts';
 import { AppText } from '../../AppText.tsx';
 import { Card } from '../../Card.tsx';
@@ -49,7 +50,7 @@ export function MapResultCard({ title, message, tone, onClose, children }: MapRe
           {onClose && (
             <IconButton
               icon="close"
-              label="Close"
+              label={t('common:close')}
               color={colors.textMuted}
               onPress={onClose}
               style={styles.closeButton}
