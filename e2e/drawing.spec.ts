@@ -110,7 +110,8 @@ test('measures, then draws, edits and removes the property boundary', async ({ a
   const { property } = await seedBoundaries(admin, []);
   const pullProperty = () => admin.findRecord('property', property.id);
   const page = await openDevice({ account: admin });
-  await openMode(page, 'Measure');
+  await openMode(page, 'Field tools');
+  await pressButton(page, 'Measure');
   await drawPath(page, parsePath('0,0 100,0 100,100'));
   await expect(getResultCard(page)).toContainText(/(199\.\d|200(\.\d)?) m/);
   await chooseChip(page, 'Area');

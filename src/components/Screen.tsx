@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, contentColumn, spacing } from '../theme/theme.ts';
-import { MessageSlot } from './feedback/MessageSlot.tsx';
+import { MessageSlot } from './MessageSlot.tsx';
 
 interface ScreenProps {
   children: ReactNode;

@@ -146,7 +146,7 @@ test('random sequences of drawing, trimming and dragging give only valid boundar
         dragCount++;
       });
     }),
-    { ...PROPERTY_OPTIONS, numRuns: Number(process.env.RUNS ?? 60), endOnFailure: true },
+    { ...PROPERTY_OPTIONS, numRuns: 60 },
   );
   expect(dragCount).toBeGreaterThan(150);
 });

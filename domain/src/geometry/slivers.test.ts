@@ -46,6 +46,13 @@ test('a merge adds exactly the area of a gap within 0.25 m, and refuses a wider 
   expect(() => mergeGeometries([SQUARE, createRectangle(100.3, 20, 200, 70)])).toThrow('share a boundary');
 });
 
+test('stands that touch at two corners merge when the gap between them is under 0.01 ha', () => {
+  const createNotched = (depthM) => parsePolygon(`100,0 200,0 200,100 100,100 ${100 + depthM},50`);
+  const merged = mergeGeometries([SQUARE, createNotched(1.5)]);
+  expect([countRings(merged), roundAreaM2(merged)]).toEqual([[1], 20_000]);
+  expect(() => mergeGeometries([SQUARE, createNotched(2.5)])).toThrow('share a boundary');
+});
+
 test('a split line that runs 0.1 m inside an edge leaves no sliver along it', () => {
   const parts = splitGeometry(parsePolygon('0,0 100,0 100,50 40,50 40,100 0,100'), parsePath('-10,49.9 110,49.9'));
   expect(parts.map(roundAreaM2)).toEqual([5000, 2000]);

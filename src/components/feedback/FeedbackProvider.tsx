@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type ChoiceRequest, type Feedback, FeedbackContext } from '../../hooks/useFeedback.ts';
 import { getErrorMessage } from '../../services/api/getErrorMessage.ts';
 import { ChoiceDialog } from './ChoiceDialog.tsx';
-import { calculateDurationMs, type Message, MessageBar } from './MessageBar.tsx';
-import { MessageContext } from './MessageSlot.tsx';
+import { calculateDurationMs, type Message, MessageBar } from '../MessageBar.tsx';
+import { MessageContext } from '../MessageSlot.tsx';
 
 interface OpenDialog {
   request: ChoiceRequest<string>;

@@ -5,7 +5,7 @@ import { shallowEqual } from 'react-redux';
 import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 import type { Property } from '@latvus/domain/records/property.ts';
 
-import { MessageSlot } from '../../components/feedback/MessageSlot.tsx';
+import { MessageSlot } from '../../components/MessageSlot.tsx';
 import { MapCanvas } from '../../components/map/MapCanvas.tsx';
 import { MapFontScale } from '../../components/map/MapFontScale.tsx';
 import { useMaxSheetHeight } from '../../components/Sheet.tsx';

@@ -5,9 +5,10 @@ import { calculateDistanceM } from '../distance.ts';
 import { searchFeatures } from '../features.ts';
 import { catchGeometryError } from '../GeometryError.ts';
 import { calculateIntersectionAreaM2 } from '../intersectionArea.ts';
-import { areAdjoining, mergeGeometries } from '../merge.ts';
+import { findConnectingAreas, mergeGeometries } from '../merge.ts';
 import { getRings } from '../polygons.ts';
 import { findSlivers } from '../slivers.ts';
+import { sumAreasM2 } from './shapes.ts';
 
 const SEARCH_MARGIN_DEG = 1e-5;
 
@@ -17,7 +18,9 @@ export function listAdjoiningPairs(stands: Compartment[]): Compartment[][] {
       (value, index) => value + (index < 2 ? -1 : 1) * SEARCH_MARGIN_DEG,
     );
     return searchFeatures(stands, bounds)
-      .filter((other) => Number(stand.number) < Number(other.number) && areAdjoining(stand.geometry, other.geometry))
+      .filter(
+        (other) => Number(stand.number) < Number(other.number) && findConnectingAreas(stand.geometry, other.geometry),
+      )
       .map((other) => [stand, other]);
   });
 }
@@ -41,7 +44,11 @@ export function findMergeFault(pair: Compartment[]): string | null {
   const hasOwnSliver = geometries.some((geometry) => findSlivers(getRings(geometry)).length > 0);
   if (merged.type !== 'Polygon' && !hasOwnSliver) return describeFault('has several parts');
   const changeM2 =
-    calculateAreaM2(merged) - pair[0].areaM2 - pair[1].areaM2 + calculateIntersectionAreaM2(...geometries);
+    calculateAreaM2(merged) -
+    pair[0].areaM2 -
+    pair[1].areaM2 -
+    sumAreasM2(findConnectingAreas(...geometries)) +
+    calculateIntersectionAreaM2(...geometries);
   return Math.abs(changeM2) > estimateSliverAreaM2(geometries) + 1
     ? describeFault(`area changed by ${changeM2} m²`)
     : null;

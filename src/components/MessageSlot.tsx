@@ -2,7 +2,7 @@ import { NavigationContext, useIsFocused, useNavigation } from '@react-navigatio
 import { createContext, type ReactElement, useContext, useEffect, useId, useLayoutEffect, useRef } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { useRequiredContext } from '../../hooks/useRequiredContext.ts';
+import { useRequiredContext } from '../hooks/useRequiredContext.ts';
 import { type Message, MessageBar } from './MessageBar.tsx';
 
 /** A screen that closes within this time of a message has reported its result, which the next screen then shows. */

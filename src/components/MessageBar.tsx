@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import type { MessageAction } from '../../hooks/useFeedback.ts';
-import { usePressHandler } from '../../hooks/usePressHandler.ts';
-import { colors, contentColumn, radii, sizes, spacing } from '../../theme/theme.ts';
-import { AppText } from '../AppText.tsx';
+import type { MessageAction } from '../hooks/useFeedback.ts';
+import { usePressHandler } from '../hooks/usePressHandler.ts';
+import { colors, contentColumn, radii, sizes, spacing } from '../theme/theme.ts';
+import { AppText } from './AppText.tsx';
 
 const BASE_DURATION_MS = 2_000;
 const DURATION_PER_CHARACTER_MS = 60;
