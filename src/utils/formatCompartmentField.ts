@@ -1,21 +1,28 @@
 import { type CompartmentField, getFieldDefinition } from '@latvus/domain/compartments/compartmentFields.ts';
 import { translateMessage } from '@latvus/domain/i18n/messages.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
-import { formatQuantity } from '@latvus/domain/units/format.ts';
+import { formatQuantity, formatNumber } from '@latvus/domain/units/format.ts';
 import type { UnitSystem } from '@latvus/domain/units/units.ts';
 
 import { t } from '../i18n/i18n.ts';
+import { formatDate } from './formatDate.ts';
 
 /** Null when the value is unknown or empty. */
-export function formatCompartmentField(
-  compartment: Compartment,
-  field: CompartmentField,
+export function formatCompartmentField<Field extends CompartmentField>(
+  compartment: Pick<Compartment, Field>,
+  field: Field,
   unitSystem: UnitSystem,
 ): string | null {
-  const value = compartment[field];
+  const value: Compartment[CompartmentField] = compartment[field];
   if (value === null || value === '') return null;
+  if (Array.isArray(value)) return value.length > 0 ? formatNumber(value.length) : null;
   const definition = getFieldDefinition(field);
   switch (definition.kind) {
+    case 'date':
+      return formatDate(String(value));
+    case 'metric':
+      return `${formatNumber(Number(value), definition.fractionDigits)} ${definition.unit}`;
+    case 'list':
     case 'text':
     case 'year':
       return String(value);
@@ -28,4 +35,10 @@ export function formatCompartmentField(
     case 'boolean':
       return t(value ? 'compartments:yes' : 'compartments:no');
   }
+}
+
+/** "First thinning 2028". */
+export function formatRecommendation({ type, method, year }: Compartment['recommendations'][number]): string {
+  const name = method ? t(`compartmentRules:methods.${method}`) : t(`records:actionTypes.${type}`);
+  return year === null ? name : `${name} ${year}`;
 }

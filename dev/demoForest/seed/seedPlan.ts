@@ -42,16 +42,16 @@ export async function seedPlan(
     const [compartment] = compartments
       .filter(({ isProtected }) => !isProtected)
       .sort((first, second) => getAgeDifference(first) - getAgeDifference(second));
-    return createRecord('action', {
+    const action = createRecord('action', {
       ...fields,
       id: createId(`${propertyId}/${fields.type}`),
       propertyId,
       compartmentIds: [compartment.id],
       plannedYear: now.getFullYear() + yearOffset,
       status,
-      volumeM3: estimateActionVolumeM3(fields.type, [compartment]),
       updatedAt,
     });
+    return { ...action, volumeM3: estimateActionVolumeM3(action, { actions: [], compartments }, now) };
   }
 
   const isAccepted = proposalStatus === 'accepted';

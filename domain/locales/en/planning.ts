@@ -23,5 +23,8 @@ export default {
     repeatedFelling: '{{compartments}}: in more than one final felling.',
     protected: '{{compartments}}: protected. Check that cutting is allowed.',
     deleted: 'A compartment to be cut has been deleted, but its timber may still be counted.',
+    overCut: '{{compartments}}: the cuttings of {{year}} take {{volume}} more than stands.',
+    restricted: '{{compartments}}: this kind of cutting is restricted.',
+    notified: '{{compartments}}: a cutting is already notified. Check that the timber still stands and is unsold.',
   },
 } as const;

@@ -23,5 +23,9 @@ export default {
     repeatedFelling: '{{compartments}}: mukana useassa uudistushakkuussa.',
     protected: '{{compartments}}: suojeltu. Tarkista, että hakkuu on sallittu.',
     deleted: 'Hakattava kuvio on poistettu, mutta sen puusto voi yhä olla mukana määrissä.',
+    overCut: '{{compartments}}: vuoden {{year}} hakkuissa on {{volume}} enemmän kuin puustoa on.',
+    restricted: '{{compartments}}: tätä hakkuutapaa on rajoitettu.',
+    notified:
+      '{{compartments}}: hakkuusta on jo tehty metsänkäyttöilmoitus. Tarkista, että puusto on pystyssä ja myymättä.',
   },
 } as const;

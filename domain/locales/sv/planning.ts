@@ -23,5 +23,8 @@ export default {
     repeatedFelling: '{{compartments}}: ingår i mer än en slutavverkning.',
     protected: '{{compartments}}: omfattas av skydd. Kontrollera att avverkning är tillåten.',
     deleted: 'En avdelning som ska avverkas har tagits bort, men dess virke kan fortfarande vara medräknat.',
+    overCut: '{{compartments}}: avverkningarna {{year}} tar {{volume}} mer än vad som står.',
+    restricted: '{{compartments}}: denna typ av avverkning är begränsad.',
+    notified: '{{compartments}}: en avverkning är redan anmäld. Kontrollera att virket står kvar och är osålt.',
   },
 } as const;

@@ -1,37 +1,35 @@
-import { calculateStandingVolumeM3 } from '../compartments/compartmentAttributes.ts';
 import type { Action } from '../records/action.ts';
-import type { Compartment } from '../records/compartment.ts';
-import { isActionOpen } from '../records/actionStatus.ts';
+import { MEASUREMENT_TIME_FIELDS } from '../records/measurementGroups.ts';
+import { getActionGround, SCOPE_FIELDS } from '../timber/actionGround.ts';
+import { indexDoneCuttings, isCutting } from '../timber/cuttingHistory.ts';
+import type { PlanRecords } from '../timber/projectPlan.ts';
+import { calculateRemovals, listGroundTimber } from '../timber/removals.ts';
 
-export interface CompartmentUpdate {
-  before: Compartment;
-  after: Compartment;
+const REMOVAL_INPUT_FIELDS = [...SCOPE_FIELDS, 'type', 'completedAt'] as const;
+
+/** `now`, or just after a measurement that the user has seen, if that came from a clock that runs ahead. */
+function getDefaultCompletionTime(action: Action, { compartments }: PlanRecords, now: Date): string {
+  const timesMs = getActionGround(action, compartments).flatMap(({ compartment }) =>
+    MEASUREMENT_TIME_FIELDS.map((field) => Date.parse(compartment[field] ?? '') + 1 || 0),
+  );
+  return new Date(timesMs.reduce((latestMs, timeMs) => Math.max(latestMs, timeMs), now.getTime())).toISOString();
 }
 
-/** The changes to `compartments`, the ones that `action` covers, when it is done. Unchanged ones are left out. */
-export function calculateCompletionUpdates(
-  action: Pick<Action, 'type' | 'volumeM3'>,
-  compartments: readonly Compartment[],
-  currentYear: number,
-): CompartmentUpdate[] {
-  if (action.type === 'finalFelling') {
-    const attributes = { ageYears: 0, meanHeightM: 0, volumeM3Ha: 0, inventoryYear: currentYear };
-    return compartments.map((before) => ({ before, after: { ...before, ...attributes } }));
+/** Gives a done `action` its date and removals. They are calculated once, and again only when their inputs change. */
+export function resolveCompletion(action: Action, records: PlanRecords, now: Date): Action {
+  if (action.status !== 'done') return action;
+  const previous = records.actions.find(({ id, status }) => id === action.id && status === 'done');
+  const completedAt = action.completedAt ?? previous?.completedAt ?? getDefaultCompletionTime(action, records, now);
+  const completed = { ...action, completedAt };
+  if (!isCutting(action) || (action.isRemovalRecorded && action.type !== 'finalFelling'))
+    return { ...completed, removals: null };
+  if (previous && isCutting(previous)) {
+    const isUnchanged = REMOVAL_INPUT_FIELDS.every(
+      (field) => JSON.stringify(completed[field]) === JSON.stringify(previous[field]),
+    );
+    if (isUnchanged || previous.removals === null) return { ...completed, removals: previous.removals };
   }
-  if ((action.type !== 'thinning' && action.type !== 'salvageCutting') || action.volumeM3 === 0) return [];
-
-  // Every compartment loses the same share of its volume, so none goes below 0 before the others do.
-  const remainingRatio = Math.max(0, 1 - action.volumeM3 / calculateStandingVolumeM3(compartments));
-  return compartments.flatMap((before) => {
-    if (!before.volumeM3Ha) return [];
-    return { before, after: { ...before, volumeM3Ha: Number((before.volumeM3Ha * remainingRatio).toFixed(1)) } };
-  });
-}
-
-/** Ids of the compartments that `action` clears and that no open planting in `actions` covers. */
-export function findUnplantedCompartmentIds(action: Action, actions: readonly Action[]): string[] {
-  if (action.type !== 'finalFelling') return [];
-  const plantings = actions.filter((other) => other.type === 'planting' && !other.deleted && isActionOpen(other));
-  const coveredIds = new Set(plantings.flatMap(({ compartmentIds }) => compartmentIds));
-  return action.compartmentIds.filter((id) => !coveredIds.has(id));
+  const cuttingIndex = indexDoneCuttings(records.actions.filter(({ id }) => id !== action.id));
+  const parts = listGroundTimber(action, records.compartments, cuttingIndex, new Date(completedAt));
+  return { ...completed, removals: calculateRemovals(action, parts) };
 }

@@ -1,15 +1,33 @@
-import { calculateStandingVolumeM3 } from '../compartments/compartmentAttributes.ts';
-import type { ActionType } from '../records/action.ts';
-import type { Compartment } from '../records/compartment.ts';
+import type { Action, ActionType } from '../records/action.ts';
+import { type ActionScope, createWholeScope } from '../timber/actionGround.ts';
+import { listAvailableTimber, type PlanRecords, narrowPlanRecords } from '../timber/projectPlan.ts';
+import { sumRoundedVolumeM3, type StandingTimber } from '../timber/standingTimber.ts';
+import { getDefaultCuttingType } from './defaultCutting.ts';
 
 const REMOVAL_RATIOS: Partial<Record<ActionType, number>> = { finalFelling: 1, thinning: 0.3 };
 
-/** The volume to prefill. Standing volume is an estimate, so its share is rounded to whole m³. */
+/** The volume to prefill: the type's share of what is left in the action's year, in whole m³ for each compartment. */
 export function estimateActionVolumeM3(
-  type: ActionType,
-  compartments: readonly Compartment[],
-  damagedVolumeM3 = 0,
+  action: ActionScope & Pick<Action, 'id' | 'type' | 'plannedYear'>,
+  records: PlanRecords,
+  now: Date,
 ): number {
-  if (type === 'salvageCutting') return damagedVolumeM3;
-  return Math.round(calculateStandingVolumeM3(compartments) * (REMOVAL_RATIOS[type] ?? 0));
+  const ratio = REMOVAL_RATIOS[action.type];
+  if (!ratio) return 0;
+  return sumRoundedVolumeM3(
+    listAvailableTimber(action, records, now).map(({ volumeM3 }) => ({ volumeM3: volumeM3 * ratio })),
+  );
+}
+
+/** The volume of a proposal that cuts each of `timbers` this year in its default way. */
+export function estimateHarvestVolumeM3(timbers: readonly StandingTimber[], records: PlanRecords, now: Date): number {
+  const relatedRecords = narrowPlanRecords(
+    records,
+    timbers.map(({ compartment }) => compartment.id),
+  );
+  return timbers.reduce((sumM3, timber) => {
+    const type = getDefaultCuttingType(timber, relatedRecords.actions);
+    const action = { ...createWholeScope([timber.compartment.id]), id: '', type, plannedYear: now.getFullYear() };
+    return sumM3 + estimateActionVolumeM3(action, relatedRecords, now);
+  }, 0);
 }

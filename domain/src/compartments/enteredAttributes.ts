@@ -1,24 +1,23 @@
+import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
-import { calculateCurrentAge } from './compartmentAttributes.ts';
-import type { FieldWithUsage } from './compartmentFields.ts';
+import { getStandingCompartment } from '../timber/composition.ts';
+import { getPlanningDate } from '../timber/projectPlan.ts';
+import { recordMeasurement } from '../timber/recordMeasurement.ts';
+import { createTimberLookup } from '../timber/standingTimber.ts';
+import { type FieldWithUsage, listCompartmentFields } from './compartmentFields.ts';
 
-/** The editor's fields. ageYears is the current age. */
+/** The editor's fields, which show today's values. */
 export type EnteredAttributes = Pick<Compartment, FieldWithUsage<'form'>>;
 
-/** Only a changed age or volume is dated `enteredAt`: saving a note must not make old attributes look new. */
+/** Only a value that differs from today's is a measurement: saving a note must not make old values look new. */
 export function applyEnteredAttributes(
   compartment: Compartment,
   attributes: EnteredAttributes,
-  enteredAt: Date,
+  now: Date,
+  actions: readonly Action[] = [],
 ): Compartment {
-  const currentYear = enteredAt.getFullYear();
-  const isAgeChanged = attributes.ageYears !== calculateCurrentAge(compartment, currentYear);
-  const isVolumeChanged = attributes.volumeM3Ha !== compartment.volumeM3Ha;
-  return {
-    ...compartment,
-    ...attributes,
-    ageYears: isAgeChanged ? attributes.ageYears : compartment.ageYears,
-    inventoryYear: isAgeChanged ? currentYear : compartment.inventoryYear,
-    volumeEnteredAt: isVolumeChanged ? enteredAt.toISOString() : compartment.volumeEnteredAt,
-  };
+  const standing = getStandingCompartment(createTimberLookup(actions, getPlanningDate(now))(compartment));
+  const changedFields = listCompartmentFields('form').filter((field) => attributes[field] !== standing[field]);
+  const values = Object.fromEntries(changedFields.map((field) => [field, attributes[field]]));
+  return recordMeasurement(compartment, values, { source: 'typed', now, actions });
 }

@@ -5,6 +5,8 @@ import { createRectangle } from '../geometry/test/shapes.ts';
 import { findHarvestCandidates } from '../harvest/harvestCandidates.ts';
 import { createMergedCompartment, createMergeEdits } from './mergeCompartments.ts';
 
+const NOW = new Date('2027-01-01T12:00:00Z');
+
 const small = createCompartment('1', createRectangle(0, 0, 100, 100), {
   species: 'birch',
   siteClass: 2,
@@ -26,14 +28,14 @@ const large = createCompartment('2', createRectangle(100, 0, 400, 100), {
 });
 
 test('weights attributes by area, takes the rest from the larger part, and keeps protection and notes', () => {
-  expect(createMergedCompartment([small, large], 2027)).toMatchObject({
+  expect(createMergedCompartment([small, large], [], NOW)).toMatchObject({
     id: large.id,
     number: '2',
     areaHa: 4,
     species: 'pine',
     siteClass: 4,
-    ageYears: 70,
-    inventoryYear: 2020,
+    ageYears: 77,
+    inventoryYear: 2027,
     meanHeightM: 19.5,
     volumeM3Ha: 250,
     isProtected: true,
@@ -42,18 +44,22 @@ test('weights attributes by area, takes the rest from the larger part, and keeps
 });
 
 test('advances ages of different inventories to the current year', () => {
-  expect(createMergedCompartment([{ ...small, inventoryYear: 2000 }, large], 2027)).toMatchObject({
+  expect(createMergedCompartment([{ ...small, inventoryYear: 2000 }, large], [], NOW)).toMatchObject({
     ageYears: 82,
     inventoryYear: 2027,
   });
 });
 
-test('an unknown attribute does not count as 0', () => {
+test('a part of unknown volume adds no timber, and its unknown height does not count as 0', () => {
   const parts = [
-    { ...small, volumeM3Ha: null, meanHeightM: null },
-    { ...large, meanHeightM: null },
+    createCompartment('1', createRectangle(0, 0, 50, 100), { volumeM3Ha: 400, meanHeightM: 24, ageYears: 80 }),
+    createCompartment('2', createRectangle(50, 0, 220, 100)),
   ];
-  expect(createMergedCompartment(parts, 2027)).toMatchObject({ volumeM3Ha: 300, meanHeightM: null });
+  const merged = createMergedCompartment(parts, [], NOW);
+  expect((merged.volumeM3Ha * merged.areaM2) / 10_000).toBeCloseTo(200, 1);
+  expect(merged.meanHeightM).toBe(24);
+  expect(findHarvestCandidates([merged], [], NOW)).toEqual([]);
+  expect(createMergedCompartment(parts, [], NOW, 'unknown').volumeM3Ha).toBeNull();
 });
 
 test('deletes the smaller part and relinks its actions and damage', () => {
@@ -64,16 +70,22 @@ test('deletes the smaller part and relinks its actions and damage', () => {
     createTestRecord('damageRecord', { compartmentId: id, geometry }),
   );
   const compartments = [small, large];
-  const edits = createMergeEdits(createMergedCompartment(compartments, 2027), compartments, {
+  const edits = createMergeEdits(
+    createMergedCompartment(compartments, [], NOW),
     compartments,
-    actions,
-    locatedRecords: damageRecords.map((record) => ({ entity: 'damageRecord', record })),
-  });
+    {
+      compartments,
+      actions,
+      locatedRecords: damageRecords.map((record) => ({ entity: 'damageRecord', record })),
+    },
+    NOW,
+  );
   expect(edits.map(({ record }) => record)).toMatchObject([
     { id: large.id, deleted: false },
     { id: small.id, deleted: true },
-    { id: actions[0].id, compartmentIds: [large.id] },
-    { id: actions[1].id, compartmentIds: [large.id] },
+    { id: actions[0].id, compartmentIds: [large.id], area: small.geometry },
+    { id: actions[1].id, compartmentIds: [large.id], area: null },
+    { id: actions[2].id, compartmentIds: [large.id], area: large.geometry },
     { id: damageRecords[0].id, compartmentId: large.id },
   ]);
 });
@@ -93,9 +105,10 @@ test.each([
     compartmentIds: [small.id],
   });
   const [{ record: merged }, , { record: relinkedFelling }] = createMergeEdits(
-    createMergedCompartment(compartments, 2027),
+    createMergedCompartment(compartments, [felling], NOW),
     compartments,
     { compartments, actions: [felling], locatedRecords: [] },
+    NOW,
   );
-  expect(findHarvestCandidates([merged], [relinkedFelling], 2027)).toHaveLength(expectedCandidateCount);
+  expect(findHarvestCandidates([merged], [relinkedFelling], NOW)).toHaveLength(expectedCandidateCount);
 });

@@ -1,7 +1,5 @@
 import { mergeGeometries } from '../geometry/merge.ts';
 import { createLinkEdit } from './compartmentLink.ts';
-import { doAttributesPredateFelling, indexFellingHistory } from './fellingHistory.ts';
-import { calculateCurrentAge } from './compartmentAttributes.ts';
 import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
 import type { RecordEdit } from '../records/entities.ts';
@@ -13,7 +11,13 @@ import {
   getFieldDefinition,
   type MergeRule,
 } from './compartmentFields.ts';
-import { sumAreaM2 } from '../geometry/area.ts';
+import { sumAreaM2, calculateAreaM2 } from '../geometry/area.ts';
+import { getStandingCompartment } from '../timber/composition.ts';
+import { appendLayoutChanges, createLayoutVersion } from '../timber/layoutHistory.ts';
+import { mergeTimber, type UnknownVolumeRule } from '../timber/mergeTimber.ts';
+import { getPlanningDate } from '../timber/projectPlan.ts';
+import { createLayoutEdits } from '../timber/relinkActions.ts';
+import { createTimberLookup } from '../timber/standingTimber.ts';
 
 /** Area-weighted mean over the parts whose value is known; null when none is. */
 function calculateWeightedMean(parts: readonly Compartment[], field: CompartmentField): number | null {
@@ -29,70 +33,57 @@ const MERGE_FUNCTIONS: Record<MergeRule, (parts: readonly Compartment[], field: 
   weightedMean: calculateWeightedMean,
   any: (parts, field) => parts.some((part) => part[field]),
   joinLines: (parts, field) => [...new Set(parts.map((part) => part[field]).filter(Boolean))].join('\n'),
+  lastOption(parts, field) {
+    const definition = getFieldDefinition(field);
+    const options = definition.kind === 'choice' ? definition.options : [];
+    return options.filter(({ value }) => parts.some((part) => part[field] === value)).at(-1)?.value;
+  },
+  concatenate: (parts, field) => parts.flatMap((part): unknown => part[field]),
 };
 
-/** Advances ages from different inventory years to `currentYear`. */
-function alignInventoryYears(parts: readonly Compartment[], currentYear: number): Compartment[] {
-  if (parts.every(({ inventoryYear }) => inventoryYear === parts[0].inventoryYear)) return [...parts];
-  return parts.map((part) => ({
-    ...part,
-    ageYears: calculateCurrentAge(part, currentYear),
-    inventoryYear: currentYear,
-  }));
-}
-
-/** The largest of two or more `compartments`, extended over the others. Throws RuleError. */
-export function createMergedCompartment(compartments: readonly Compartment[], currentYear: number): Compartment {
-  const parts = alignInventoryYears(compartments, currentYear).sort((first, second) => second.areaM2 - first.areaM2);
+/** The largest of two or more `compartments`, extended over the others, with today's values. Throws RuleError. */
+export function createMergedCompartment(
+  compartments: readonly Compartment[],
+  actions: readonly Action[],
+  now: Date,
+  unknownVolumeRule: UnknownVolumeRule = 'spread',
+): Compartment {
+  const timbers = [...compartments]
+    .sort((first, second) => second.areaM2 - first.areaM2)
+    .map(createTimberLookup(actions, getPlanningDate(now)));
+  const parts = timbers.map(getStandingCompartment);
   const mergedEntries = COMPARTMENT_FIELD_NAMES.flatMap((field): [CompartmentField, unknown][] => {
     const { mergeRule } = getFieldDefinition(field);
     return mergeRule ? [[field, MERGE_FUNCTIONS[mergeRule](parts, field)]] : [];
   });
+  const geometry = mergeGeometries(parts.map((part) => part.geometry));
+  // A closed gap adds no timber, and the timber of an overlap counts once.
+  const timberAreaM2 = Math.max(sumAreaM2(parts), calculateAreaM2(geometry));
   return prepareRecord('compartment', {
     ...parts[0],
     ...Object.fromEntries(mergedEntries),
-    geometry: mergeGeometries(parts.map(({ geometry }) => geometry)),
+    ...mergeTimber(timbers, timberAreaM2, { actions, now, unknownVolumeRule }),
+    geometry,
+    inventoryYear: parts.some(({ ageYears }) => ageYears !== null) ? now.getFullYear() : null,
     importSnapshot: parts.find(({ importSnapshot }) => importSnapshot)?.importSnapshot,
   });
-}
-
-/**
- * `merged` inherits the final fellings of all `parts`. Its volume postdates the last of them, unless a part still has
- * the volume of its felled stand.
- */
-function assignMergedVolumeDate(
-  merged: Compartment,
-  parts: readonly Compartment[],
-  actions: readonly Action[],
-): Compartment {
-  const getHistory = indexFellingHistory(actions);
-  const lastFelledAt = parts
-    .flatMap(({ id }) => getHistory(id).felledAt ?? [])
-    .sort()
-    .at(-1);
-  if (!lastFelledAt) return merged;
-  const isOutdated = parts.some(
-    (part) => part.volumeM3Ha && doAttributesPredateFelling(part, getHistory(part.id).felledAt),
-  );
-  return { ...merged, volumeEnteredAt: isOutdated ? null : new Date(Date.parse(lastFelledAt) + 1).toISOString() };
 }
 
 /** Returns the change group that replaces `parts` with `merged` and relinks their actions and located records to it. */
 export function createMergeEdits(
   merged: Compartment,
   parts: readonly Compartment[],
-  { actions, locatedRecords }: PropertyRecords,
+  records: PropertyRecords,
+  now: Date,
 ): RecordEdit[] {
   const removedParts = parts.filter(({ id }) => id !== merged.id);
-  const isRemoved = (compartmentId: string | null): boolean => removedParts.some(({ id }) => id === compartmentId);
-  const edits: RecordEdit[] = [{ entity: 'compartment', record: assignMergedVolumeDate(merged, parts, actions) }];
-  for (const part of removedParts) edits.push({ entity: 'compartment', record: { ...part, deleted: true } });
-  for (const action of actions.filter(({ compartmentIds }) => compartmentIds.some(isRemoved))) {
-    const compartmentIds = [...new Set(action.compartmentIds.map((id) => (isRemoved(id) ? merged.id : id)))];
-    edits.push({ entity: 'action', record: { ...action, compartmentIds } });
-  }
-  for (const located of locatedRecords.filter(({ record }) => isRemoved(record.compartmentId))) {
-    edits.push(createLinkEdit(located, merged.id));
-  }
-  return edits;
+  const version = createLayoutVersion(parts, now);
+  const compartments = [
+    appendLayoutChanges(merged, 'absorbed', removedParts, version),
+    ...removedParts.map((part) => appendLayoutChanges({ ...part, deleted: true }, 'mergedInto', [merged], version)),
+  ];
+  const linkEdits = records.locatedRecords
+    .filter(({ record }) => removedParts.some(({ id }) => id === record.compartmentId))
+    .map((located) => createLinkEdit(located, merged.id));
+  return [...createLayoutEdits(compartments, records), ...linkEdits];
 }

@@ -27,6 +27,7 @@ test('the larger part keeps the identity, actions cover both parts and damage fo
     parsePath('30,-5 30,105'),
     { ...EMPTY_RECORDS, actions, locatedRecords: damageRecords.map((record) => ({ entity: 'damageRecord', record })) },
     () => newId,
+    new Date(),
   );
   expect(edits.map(({ record }) => record)).toMatchObject([
     { ...ATTRIBUTES, id: compartment.id, number: '4', areaHa: 0.7, changeId: 'base', sourceId: '77' },
@@ -37,11 +38,11 @@ test('the larger part keeps the identity, actions cover both parts and damage fo
 });
 
 test('refuses a part under 0.01 ha, and a 5,001st compartment', () => {
-  expect(() => splitCompartment(compartment, parsePath('10,0 0,10'), EMPTY_RECORDS, randomUUID)).toThrow(
+  expect(() => splitCompartment(compartment, parsePath('10,0 0,10'), EMPTY_RECORDS, randomUUID, new Date())).toThrow(
     'Each part must be at least 0.01 ha.',
   );
   const fullRecords = { ...EMPTY_RECORDS, compartments: Array(5000).fill(compartment) };
-  expect(() => splitCompartment(compartment, parsePath('50,0 50,100'), fullRecords, randomUUID)).toThrow(
+  expect(() => splitCompartment(compartment, parsePath('50,0 50,100'), fullRecords, randomUUID, new Date())).toThrow(
     'at most 5,000 compartments',
   );
 });

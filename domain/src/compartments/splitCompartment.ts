@@ -14,26 +14,45 @@ import { prepareRecord } from '../records/prepareRecord.ts';
 import { assertCompartmentCount } from './compartmentCount.ts';
 import { findNextNumbers } from './numbering.ts';
 import type { PropertyRecords } from './propertyRecords.ts';
+import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
+import { appendLayoutChanges, createLayoutVersion } from '../timber/layoutHistory.ts';
+import { createLayoutEdits } from '../timber/relinkActions.ts';
+import { splitTimber } from '../timber/splitTimber.ts';
 
 /**
  * Returns the change group of a split. The largest part keeps the id and number; the others get the next free numbers
- * and the same attributes. Actions cover all parts, and located records follow their location. Throws RuleError.
+ * and the same attributes. Actions keep their ground, and located records follow their location. Throws RuleError.
  */
 export function splitCompartment(
   compartment: Compartment,
   line: Position[],
-  { compartments, actions, locatedRecords }: PropertyRecords,
+  records: PropertyRecords,
   createId: () => string,
+  now: Date,
 ): RecordEdit[] {
   const geometries = splitGeometry(compartment.geometry, line);
   const smallParts = geometries.filter((geometry) => calculateAreaM2(geometry) < MIN_AREA_M2);
   if (smallParts.length > 0) {
     throw new GeometryError('areaTooSmall', createMessage('geometry:partTooSmall'), smallParts.map(findLabelPosition));
   }
+  return createSplitEdits(compartment, geometries, records, createId, now);
+}
+
+/** Like splitCompartment, for parts whose `geometries` are known. They are in descending order of area. */
+export function createSplitEdits(
+  compartment: Compartment,
+  geometries: readonly AreaGeometry[],
+  records: PropertyRecords,
+  createId: () => string,
+  now: Date,
+): RecordEdit[] {
+  const { compartments, locatedRecords } = records;
+  const version = createLayoutVersion([compartment], now);
   assertCompartmentCount(compartments.length + geometries.length - 1);
   const newParts = findNextNumbers(compartments, geometries.length - 1).map((number, index) =>
     prepareRecord('compartment', {
-      ...compartment,
+      ...appendLayoutChanges({ ...compartment, layoutChanges: [] }, 'splitFrom', [compartment], version),
+      ...splitTimber(compartment, geometries[index + 1]),
       id: createId(),
       number,
       geometry: geometries[index + 1],
@@ -43,12 +62,13 @@ export function splitCompartment(
       serverUpdatedAt: null,
     }),
   );
-  const parts = [prepareRecord('compartment', { ...compartment, geometry: geometries[0] }), ...newParts];
-  const edits = parts.map((record): RecordEdit => ({ entity: 'compartment', record }));
-  for (const action of actions.filter(({ compartmentIds }) => compartmentIds.includes(compartment.id))) {
-    const compartmentIds = [...action.compartmentIds, ...newParts.map(({ id }) => id)];
-    edits.push({ entity: 'action', record: { ...action, compartmentIds } });
-  }
+  const largestPart = prepareRecord('compartment', {
+    ...appendLayoutChanges(compartment, 'splitOff', newParts, version),
+    ...splitTimber(compartment, geometries[0]),
+    geometry: geometries[0],
+  });
+  const parts = [largestPart, ...newParts];
+  const edits = createLayoutEdits(parts, records);
   for (const located of locatedRecords.filter(({ record }) => record.compartmentId === compartment.id)) {
     const location = getRecordGeometry(located);
     const compartmentId = (location && findLinkedCompartmentId(location, parts)) ?? compartment.id;

@@ -9,12 +9,13 @@ import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
 import { applyEnteredAttributes } from '../compartments/enteredAttributes.ts';
 import { findHarvestCandidates, sortHarvestCandidates } from './harvestCandidates.ts';
-import { getMeanHeight } from '../compartments/compartmentAttributes.ts';
+import { getMeanHeight } from '../timber/meanHeight.ts';
+import { createTimberLookup } from '../timber/standingTimber.ts';
 
 function getAvailability(compartmentFields: Partial<Compartment>, actionFields?: Partial<Action>, currentYear = 2026) {
   const compartment = createCompartment(compartmentFields);
   const actions = actionFields ? [createAction({ compartmentIds: [compartment.id], ...actionFields })] : [];
-  return findHarvestCandidates([compartment], actions, currentYear)[0]?.availability;
+  return findHarvestCandidates([compartment], actions, new Date(currentYear, 5))[0]?.availability;
 }
 
 it.each<[Partial<Compartment>, string | undefined]>([
@@ -48,7 +49,7 @@ it('sorts by total volume or by volume per hectare', () => {
   const candidates = findHarvestCandidates(
     [createCompartment({ volumeM3Ha: 300 }), createCompartment({ areaM2: 50_000 })],
     [],
-    2026,
+    new Date(2026, 5),
   );
   expect(sortHarvestCandidates(candidates, 'totalVolumeM3').map(({ totalVolumeM3 }) => totalVolumeM3)).toEqual([
     1000, 300,
@@ -62,8 +63,12 @@ describe('a felled compartment', () => {
 
   it('uses the raster only when the scan postdates the felling', () => {
     const compartment = createCompartment({ ...olderScan, meanHeightM: 0 });
-    expect(getMeanHeight(compartment, felling.completedAt)).toEqual({ heightM: 0, source: 'entered' });
-    expect(getMeanHeight(compartment, '2019-01-01T00:00:00.000Z')).toEqual({ heightM: 26, source: 'raster' });
+    const getHeight = (completedAt: string) => {
+      const action = createAction({ ...felling, compartmentIds: [compartment.id], completedAt });
+      return getMeanHeight(createTimberLookup([action], new Date(2026, 5))(compartment));
+    };
+    expect(getHeight(felling.completedAt)).toEqual({ heightM: 0, source: 'entered' });
+    expect(getHeight('2019-01-01T00:00:00.000Z')).toEqual({ heightM: 26, source: 'raster' });
   });
 
   it.each([null, 2026, 2027, 2040])('stays off the list with its old attributes dated %s', (inventoryYear) => {
@@ -91,7 +96,7 @@ describe.skipIf(!hasReferenceData)('the Nuuksio compartments', () => {
     return findHarvestCandidates(
       features.map(({ properties }) => createCompartment({ ...emptyAttributes, ...properties })),
       [],
-      2026,
+      new Date(2026, 5),
     );
   };
 

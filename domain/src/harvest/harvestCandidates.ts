@@ -1,16 +1,9 @@
 import type { Action } from '../records/action.ts';
 import type { Compartment, Species } from '../records/compartment.ts';
-import {
-  doAttributesPredateFelling,
-  type FellingHistory,
-  indexFellingHistory,
-} from '../compartments/fellingHistory.ts';
-import {
-  calculateCurrentAge,
-  calculateStandingVolumeM3,
-  getMeanHeight,
-  type MeanHeight,
-} from '../compartments/compartmentAttributes.ts';
+import { listOpenRecommendations } from '../timber/composition.ts';
+import { getMeanHeight, type MeanHeight } from '../timber/meanHeight.ts';
+import { createTimberLookup, type StandingTimber } from '../timber/standingTimber.ts';
+import { isActionOpen } from '../records/actionStatus.ts';
 
 export const MIN_HARVEST_VOLUME_M3_HA = 150;
 export const MIN_HARVEST_HEIGHT_M = 20;
@@ -19,38 +12,61 @@ export const MIN_HARVEST_AGE_YEARS: Record<Species, number> = { pine: 60, spruce
 export type HarvestAvailability = 'ready' | 'protected' | 'fellingOpen';
 export type HarvestSortKey = 'totalVolumeM3' | 'volumeM3Ha';
 
-/** A compartment that meets the harvest rule. At least one of qualifyingAge and qualifyingHeight is set. */
+/** A compartment that meets the harvest rule, by qualifyingAge or qualifyingHeight, or whose thinning is due. */
 export interface HarvestCandidate {
   compartment: Compartment;
+  timber: StandingTimber;
   availability: HarvestAvailability;
-  openFelling: Action | null;
+  /** A proposed or planned final felling or, without one, thinning. */
+  openCutting: Action | null;
   volumeM3Ha: number;
   totalVolumeM3: number;
   qualifyingAge: { ageYears: number; minimumAgeYears: number } | null;
   qualifyingHeight: MeanHeight | null;
 }
 
-/** Returns null when `compartment` does not meet the harvest rule. An unknown species has the higher age threshold. */
-export function assessHarvest(
-  compartment: Compartment,
-  getHistory: (compartmentId: string) => FellingHistory,
-  currentYear: number,
-): HarvestCandidate | null {
-  const { volumeM3Ha, species, isProtected, deleted } = compartment;
-  if (deleted || volumeM3Ha === null || volumeM3Ha < MIN_HARVEST_VOLUME_M3_HA) return null;
-  const { openFelling, felledAt } = getHistory(compartment.id);
-  if (doAttributesPredateFelling(compartment, felledAt)) return null;
+function indexOpenCuttings(actions: readonly Action[]): Map<string, Action> {
+  const cuttingsById = new Map<string, Action>();
+  for (const action of actions) {
+    if (action.deleted || !isActionOpen(action)) continue;
+    for (const id of action.compartmentIds) {
+      if (action.type === 'finalFelling' || (action.type === 'thinning' && !cuttingsById.has(id)))
+        cuttingsById.set(id, action);
+    }
+  }
+  return cuttingsById;
+}
 
-  const ageYears = calculateCurrentAge(compartment, currentYear);
-  const minimumAgeYears = MIN_HARVEST_AGE_YEARS[species ?? 'mixed'];
-  const meanHeight = getMeanHeight(compartment, felledAt);
+function createCandidate(timber: StandingTimber, openCutting: Action | undefined, isTaken: boolean): HarvestCandidate {
+  const { compartment, volumeM3Ha, volumeM3 } = timber;
+  return {
+    compartment,
+    timber,
+    availability: compartment.isProtected ? 'protected' : isTaken ? 'fellingOpen' : 'ready',
+    openCutting: openCutting ?? null,
+    volumeM3Ha: volumeM3Ha ?? 0,
+    totalVolumeM3: volumeM3,
+    qualifyingAge: null,
+    qualifyingHeight: null,
+  };
+}
+
+/** Returns null when `timber` does not meet the harvest rule. An unknown species has the higher age threshold. */
+function assessHarvest(timber: StandingTimber, openCuttings: Map<string, Action>): HarvestCandidate | null {
+  const { compartment, volumeM3Ha, ageYears, isOutdated } = timber;
+  if (compartment.deleted || isOutdated || volumeM3Ha === null || volumeM3Ha < MIN_HARVEST_VOLUME_M3_HA) return null;
+
+  const minimumAgeYears = MIN_HARVEST_AGE_YEARS[compartment.species ?? 'mixed'];
+  const meanHeight = getMeanHeight(timber);
   const qualifyingAge = ageYears !== null && ageYears >= minimumAgeYears ? { ageYears, minimumAgeYears } : null;
   const qualifyingHeight = meanHeight && meanHeight.heightM >= MIN_HARVEST_HEIGHT_M ? meanHeight : null;
   if (!qualifyingAge && !qualifyingHeight) return null;
 
-  const availability = isProtected ? 'protected' : openFelling ? 'fellingOpen' : 'ready';
-  const totalVolumeM3 = calculateStandingVolumeM3([compartment]);
-  return { compartment, availability, openFelling, volumeM3Ha, totalVolumeM3, qualifyingAge, qualifyingHeight };
+  const openCutting = openCuttings.get(compartment.id);
+  const candidate = createCandidate(timber, openCutting, openCutting?.type === 'finalFelling');
+  candidate.qualifyingAge = qualifyingAge;
+  candidate.qualifyingHeight = qualifyingHeight;
+  return candidate;
 }
 
 /** Returns a copy in descending order of `sortKey`. */
@@ -65,14 +81,35 @@ export function sortHarvestCandidates(
 export function findHarvestCandidates(
   compartments: readonly Compartment[],
   actions: readonly Action[],
-  currentYear: number,
+  date: Date,
 ): HarvestCandidate[] {
-  const getHistory = indexFellingHistory(actions);
+  const getTimber = createTimberLookup(actions, date);
+  const openCuttings = indexOpenCuttings(actions);
   return compartments
-    .map((compartment) => assessHarvest(compartment, getHistory, currentYear))
+    .map((compartment) => assessHarvest(getTimber(compartment), openCuttings))
     .filter((candidate) => candidate !== null);
 }
 
-export function listReadyCompartments(candidates: readonly HarvestCandidate[]): Compartment[] {
-  return candidates.filter(({ availability }) => availability === 'ready').map(({ compartment }) => compartment);
+/** The compartments for which the source recommends a thinning by the year after `date`, in their given order. */
+export function findThinningCandidates(
+  compartments: readonly Compartment[],
+  actions: readonly Action[],
+  date: Date,
+): HarvestCandidate[] {
+  const getTimber = createTimberLookup(actions, date);
+  const openCuttings = indexOpenCuttings(actions);
+  const lastYear = date.getFullYear() + 1;
+  const hasDueThinning = (recommendations: Compartment['recommendations']): boolean =>
+    recommendations.some(({ type, year }) => type === 'thinning' && (year ?? 0) <= lastYear);
+  return compartments
+    .filter(({ deleted, recommendations }) => !deleted && hasDueThinning(recommendations))
+    .map(getTimber)
+    .filter((timber) => hasDueThinning(listOpenRecommendations(timber)))
+    .map((timber) =>
+      createCandidate(timber, openCuttings.get(timber.compartment.id), openCuttings.has(timber.compartment.id)),
+    );
+}
+
+export function listReadyTimber(candidates: readonly HarvestCandidate[]): StandingTimber[] {
+  return candidates.filter(({ availability }) => availability === 'ready').map(({ timber }) => timber);
 }

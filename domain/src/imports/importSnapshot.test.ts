@@ -37,12 +37,12 @@ describe.each([
   it('keeps a split', () => {
     const line = [61.9, 62.1].map((latitude) => [25.1238, latitude]);
     const records = { compartments: [first, second], actions: [], locatedRecords: [] };
-    const parts = splitCompartment(first, line, records, randomUUID).map(({ record }) => record);
+    const parts = splitCompartment(first, line, records, randomUUID, new Date()).map(({ record }) => record);
     expect(repeatImport([...parts, second])).toMatchObject(NO_EDITS);
   });
 
   it('keeps a merge', () => {
-    const plan = repeatImport([createMergedCompartment([first, second], 2027)]);
+    const plan = repeatImport([createMergedCompartment([first, second], [], new Date('2027-06-01'))]);
     expect(plan).toMatchObject(NO_EDITS);
     expect(plan.problems.filter(({ isSkipped }) => isSkipped)).toHaveLength(1);
   });

@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
 
-import { doAttributesPredateFelling } from '../compartments/fellingHistory.ts';
 import {
   applyImport,
   createBoundaryPreview,
@@ -8,6 +7,7 @@ import {
   createCompartments,
   createCsvPreview,
 } from './test/importFixtures.ts';
+import { isMeasuredBefore } from '../timber/cuttingHistory.ts';
 
 function importRows(rows, compartments?, settings?, now?) {
   return applyImport(createBoundaryPreview(rows), compartments, settings, now);
@@ -122,7 +122,12 @@ describe('second import', () => {
       [{ age: 90, volume: 300 }],
       [{ ...felled, volumeEnteredAt: '2027-03-02T00:00:00.000Z' }],
     );
-    expect(doAttributesPredateFelling(compartments[0], '2027-03-01T00:00:00.000Z')).toBe(true);
+    expect(
+      isMeasuredBefore(compartments[0], 'volumeEnteredAt', {
+        type: 'finalFelling',
+        completedAt: '2027-03-01T00:00:00.000Z',
+      }),
+    ).toBe(true);
   });
 
   it('keeps notes and newer values that were entered in the field', () => {

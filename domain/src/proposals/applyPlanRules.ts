@@ -6,6 +6,7 @@ import { createActionLines, getProposalLines, isProposalActive, type PlanLookup 
 import { assertProposalTransition } from './proposalTransitions.ts';
 import { calculateTotals } from './totals.ts';
 import { createMessage } from '../i18n/messages.ts';
+import { resolveTimberFields } from '../timber/resolveTimberFields.ts';
 
 export type PlanEdit = EntityRecord<'action' | 'proposal'>;
 
@@ -38,6 +39,7 @@ function applyActionRules(edited: Action, state: PlanState): PlanOutcome {
     compartmentIds: [...new Set(edited.compartmentIds)],
     status: isAccepted && edited.status === 'proposed' ? 'planned' : edited.status,
     completedAt: edited.status === 'done' ? (edited.completedAt ?? previous?.completedAt ?? edited.updatedAt) : null,
+    ...resolveTimberFields(edited, previous, state.getCompartment),
   };
 
   const getAction: PlanLookup['getAction'] = (id) => (id === action.id ? action : state.getAction(id));

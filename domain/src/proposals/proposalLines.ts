@@ -6,7 +6,7 @@ import type { Proposal, ProposalLine } from '../records/proposal.ts';
 /** Either lookup may return a deleted record. */
 export interface PlanLookup {
   getAction: (actionId: string) => Action | undefined;
-  getCompartment: (compartmentId: string) => Pick<Compartment, 'number' | 'areaM2' | 'deleted'> | undefined;
+  getCompartment: (compartmentId: string) => Compartment | undefined;
 }
 
 /** Returns no line for a deleted or cancelled action, and otherwise one. */

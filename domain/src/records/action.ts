@@ -11,12 +11,24 @@ import {
   recordMetadataShape,
   timestampSchema,
 } from './fieldSchemas.ts';
+import { areaGeometrySchema } from '../geometry/geometrySchemas.ts';
+import { ACTION_TYPES } from './actionTypes.ts';
 
-export const ACTION_TYPES = ['finalFelling', 'thinning', 'cleaning', 'planting', 'salvageCutting', 'other'] as const;
+export { ACTION_TYPES };
 export type ActionType = (typeof ACTION_TYPES)[number];
 
 export const ACTION_STATUSES = ['proposed', 'planned', 'done', 'cancelled'] as const;
 export type ActionStatus = (typeof ACTION_STATUSES)[number];
+
+const layoutVersionSchema = z.union([timestampSchema, z.literal('')]);
+
+const removalSchema = z.object({
+  compartmentId: idSchema,
+  /** Per hectare of areaM2, the action's ground in the compartment. */
+  volumeM3Ha: z.number().min(0).max(1e12),
+  areaM2: z.number().positive().max(1e15),
+  layoutVersion: layoutVersionSchema.default(''),
+});
 
 export const actionSchema = z.object({
   ...recordMetadataShape,
@@ -32,6 +44,16 @@ export const actionSchema = z.object({
   pricePerM3: createRangeSchema(createMessage('records:fields.price'), 0, 1_000_000).default(0),
   note: noteSchema,
   completedAt: allowEmpty(timestampSchema),
+  /** Limits the action to the parts of its compartments that lie inside. */
+  area: allowEmpty(areaGeometrySchema),
+  /** What a done cutting took. Without removals it changes no value, since release 1.0.0 may have subtracted it. */
+  removals: allowEmpty(z.array(removalSchema).max(MAX_COMPARTMENTS_PER_PROPERTY)),
+  /** It was once done without removals, so its compartments' measured values may already lack its volume. */
+  isRemovalRecorded: z.boolean().default(false),
+  /** By compartment id, the last split or merge that the author had seen. */
+  layoutVersions: z.record(idSchema, layoutVersionSchema).default({}),
+  /** The final felling that this planting follows. */
+  precedingActionId: allowEmpty(idSchema),
 });
 
 export type Action = z.output<typeof actionSchema>;

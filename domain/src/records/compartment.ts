@@ -3,7 +3,6 @@ import { z } from 'zod';
 import {
   allowEmpty,
   createIntegerSchema,
-  createRangeSchema,
   createRequiredTextSchema,
   createTextSchema,
   idSchema,
@@ -13,9 +12,20 @@ import {
 } from './fieldSchemas.ts';
 import { areaGeometrySchema } from '../geometry/geometrySchemas.ts';
 import { createMessage, createSchemaError } from '../i18n/messages.ts';
+import {
+  createChoiceSchema,
+  createListSchema,
+  CUTTING_RESTRICTIONS,
+  HARVEST_SEASONS,
+  measurementShape,
+  SOIL_TYPES,
+  treeValuesShape,
+} from './treeStand.ts';
 
 export const SPECIES = ['pine', 'spruce', 'birch', 'mixed', 'other'] as const;
 export type Species = (typeof SPECIES)[number];
+
+const speciesSchema = z.enum(SPECIES, createSchemaError('compartmentRules:invalidSpecies'));
 
 const importSnapshotSchema = z.object({
   boundaryFingerprint: createTextSchema(createMessage('compartmentRules:internalFields.boundaryFingerprint')),
@@ -36,23 +46,32 @@ export const compartmentSchema = z.object({
   areaHa: z.number().catch(0),
   /** Computed and unrounded. Totals sum this field. */
   areaM2: z.number().catch(0),
-  ageYears: allowEmpty(
-    createIntegerSchema(
-      createMessage('compartmentRules:fields.ageYears'),
-      0,
-      2000,
-      createMessage('compartmentRules:yearsSuffix'),
-    ),
-  ),
-  species: allowEmpty(z.enum(SPECIES, createSchemaError('compartmentRules:invalidSpecies'))),
-  meanHeightM: allowEmpty(createRangeSchema(createMessage('compartmentRules:fields.meanHeightM'), 0, 120, ' m')),
-  volumeM3Ha: allowEmpty(createRangeSchema(createMessage('compartmentRules:fields.volumeM3Ha'), 0, 5000, ' m³/ha')),
+  /** Computed, so that growth can be counted without reading the boundary. */
+  isSouthernHemisphere: z.boolean().default(false).catch(false),
+  ...treeValuesShape,
+  ...measurementShape,
+  species: allowEmpty(speciesSchema),
+  strata: createListSchema(z.object({ species: speciesSchema, ...treeValuesShape })),
   siteClass: allowEmpty(createIntegerSchema(createMessage('compartmentRules:fields.siteClass'), 1, 6)),
   note: noteSchema,
   isProtected: z.boolean(createSchemaError('compartmentRules:invalidProtected')).default(false),
   inventoryYear: allowEmpty(createIntegerSchema(createMessage('compartmentRules:fields.inventoryYear'), 1900, 2200)),
-  /** When volumeM3Ha was last typed in. Shows whether the attributes postdate a final felling. */
-  volumeEnteredAt: allowEmpty(timestampSchema),
+  fertilityClass: allowEmpty(createIntegerSchema(createMessage('compartmentRules:fields.fertilityClass'), 1, 8)),
+  soilType: createChoiceSchema('soilType', SOIL_TYPES),
+  harvestSeason: createChoiceSchema('harvestSeason', HARVEST_SEASONS),
+  protectionReason: allowEmpty(createTextSchema(createMessage('compartmentRules:fields.protectionReason'), 500)),
+  /** A ban on all cutting is isProtected. */
+  cuttingRestriction: createChoiceSchema('cuttingRestriction', CUTTING_RESTRICTIONS),
+  /** The stand's number in the file that it was imported from. */
+  sourceNumber: allowEmpty(createTextSchema(createMessage('compartmentRules:fields.sourceNumber'), 40)),
+  /** Its splits and merges, oldest first. Actions that a colleague made meanwhile follow them. */
+  layoutChanges: createListSchema(
+    z.object({
+      kind: z.enum(['splitOff', 'splitFrom', 'absorbed', 'mergedInto']),
+      compartmentId: idSchema,
+      changedAt: timestampSchema,
+    }),
+  ),
   /** The stand's id in the file that it was imported from. */
   sourceId: allowEmpty(createTextSchema(createMessage('compartmentRules:internalFields.sourceId'))),
   /** The row that it was last imported from, so that importing the row again undoes no later edit. */

@@ -12,6 +12,8 @@ import { flightMissionSchema } from './flightMission.ts';
 import type { MapLayer } from './mapLayer.ts';
 import { propertySchema } from './property.ts';
 import { proposalSchema } from './proposal.ts';
+import { capMeasurementTimes, MEASUREMENT_FIELD_GROUPS } from './measurementGroups.ts';
+import { calculateBounds } from '../geometry/bounds.ts';
 
 /** The entities that users edit. Each comes after those that it refers to. */
 export const ENTITY_DEFINITIONS = {
@@ -33,16 +35,12 @@ export const ENTITY_DEFINITIONS = {
     compartmentLink: null,
     exportContent: 'compartments',
     serverOwnedFields: ['rasterHeightM', 'rasterDataVersion', 'rasterAcquiredAt'],
-    computedFields: ['areaHa', 'areaM2'],
-    fieldGroups: [
-      ['ageYears', 'inventoryYear'],
-      ['volumeM3Ha', 'volumeEnteredAt'],
-    ],
-    computeFields({ geometry, volumeEnteredAt, updatedAt }) {
-      const areaM2 = calculateAreaM2(geometry);
-      // A time from a clock that runs ahead would make the volume look newer than a later final felling.
-      const isAhead = (volumeEnteredAt ?? '') > updatedAt;
-      return { areaM2, areaHa: roundAreaHa(areaM2), volumeEnteredAt: isAhead ? updatedAt : volumeEnteredAt };
+    computedFields: ['areaHa', 'areaM2', 'isSouthernHemisphere'],
+    fieldGroups: [...MEASUREMENT_FIELD_GROUPS, ['geometry', 'layoutChanges']],
+    computeFields(compartment) {
+      const areaM2 = calculateAreaM2(compartment.geometry);
+      const isSouthernHemisphere = calculateBounds(compartment.geometry)[1] < 0;
+      return { areaM2, areaHa: roundAreaHa(areaM2), isSouthernHemisphere, ...capMeasurementTimes(compartment) };
     },
   }),
 
@@ -61,13 +59,14 @@ export const ENTITY_DEFINITIONS = {
 
   action: defineEntity(actionSchema, {
     scope: 'property',
-    geometryField: null,
+    geometryField: 'area',
     photoField: null,
     compartmentLink: 'compartmentIds',
     exportContent: 'actions',
     fieldGroups: [
       ['volumeM3', 'pricePerM3'],
       ['status', 'completedAt'],
+      ['compartmentIds', 'area', 'layoutVersions'],
     ],
   }),
 

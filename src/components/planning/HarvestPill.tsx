@@ -11,17 +11,20 @@ export function ProtectedPill(): ReactElement {
 
 export function HarvestPill({ candidate }: { candidate: HarvestCandidate }): ReactElement {
   if (candidate.availability === 'protected') return <ProtectedPill />;
-  if (candidate.openFelling)
+  const { openCutting, qualifyingAge, qualifyingHeight } = candidate;
+  if (openCutting) {
+    const key =
+      openCutting.status === 'planned' ? 'compartments:harvest.cuttingPlanned' : 'compartments:harvest.cuttingProposed';
     return (
       <StatusPill
-        label={t(
-          candidate.openFelling.status === 'planned'
-            ? 'compartments:harvest.fellingPlanned'
-            : 'compartments:harvest.fellingProposed',
-        )}
+        label={t(key, { cutting: t(`records:actionTypes.${openCutting.type}`) })}
         tone="information"
         icon="axe"
       />
     );
-  return <StatusPill label={t('compartments:harvest.ready')} tone="green" icon="pine-tree" />;
+  }
+  const label = t(
+    qualifyingAge || qualifyingHeight ? 'compartments:harvest.ready' : 'compartments:harvest.thinningDue',
+  );
+  return <StatusPill label={label} tone="green" icon="pine-tree" />;
 }

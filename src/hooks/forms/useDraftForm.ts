@@ -2,7 +2,12 @@ import { useEffect, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { convertDraftUnits, type StoredFormDraft, type QuantityByField } from '../../utils/forms/draftUnits.ts';
+import {
+  convertDraftUnits,
+  type StoredFormDraft,
+  type QuantityByField,
+  addMissingFields,
+} from '../../utils/forms/draftUnits.ts';
 import { applyFormChanges, findChangedFields, type FormBase } from '../../utils/forms/formChanges.ts';
 import { useDraft } from './useDraft.ts';
 import { useLatestCallback } from '../useLatestCallback.ts';
@@ -57,7 +62,9 @@ export function useDraftForm<Values extends FieldValues, Output extends FieldVal
     clearDraft,
   } = useDraft<StoredFormDraft<Values>>({ key: draftKey, title: draftTitle });
   const [draft] = useState(
-    () => storedDraft && convertDraftUnits(storedDraft, unitSystem, quantityByField, recordValues),
+    () =>
+      storedDraft &&
+      convertDraftUnits(addMissingFields(storedDraft, recordValues), unitSystem, quantityByField, recordValues),
   );
   const [base, setBase] = useState<FormBase>(draft?.base ?? { values: recordValues, changeId });
   const form = useSchemaForm(schema, draft?.values ?? recordValues);

@@ -1,7 +1,7 @@
 export type PlanParams = {
   CompartmentList: { propertyId: string };
   CompartmentEditor: { propertyId: string; compartmentId: string };
-  HarvestList: { propertyId: string };
+  HarvestList: { propertyId: string; isThinningDue?: boolean };
   ActionList: { propertyId: string };
   ActionEditor: {
     propertyId: string;

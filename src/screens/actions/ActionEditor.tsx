@@ -5,6 +5,7 @@ import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
 import { isProposalActive } from '@latvus/domain/proposals/proposalLines.ts';
 import { calculateActionValue } from '@latvus/domain/proposals/totals.ts';
 import { type Action } from '@latvus/domain/records/action.ts';
+import { setActionCompartments } from '@latvus/domain/actions/actionCoverage.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { DetailRow } from '../../components/DetailRow.tsx';
@@ -23,10 +24,18 @@ import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectProposals } from '../../store/planning/planSelectors.ts';
 import { ProposalCard } from '../../components/planning/ProposalCard.tsx';
 import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
-import { type ActionFields, createActionFormSchema, createActionFormValues } from './actionForm.ts';
+import {
+  type ActionFields,
+  createActionFormSchema,
+  createActionFormValues,
+  applyFormScope,
+  getDefaultCompletionDate,
+} from './actionForm.ts';
 import { ActionFormFields } from './ActionFormFields.tsx';
-import { useSaveAction } from './useSaveAction.ts';
+import { useSaveAction } from '../../hooks/useSaveAction.ts';
 import { t } from '../../i18n/i18n.ts';
+import { useClock } from '../../hooks/useClock.ts';
+import { selectPlanRecords } from '../../store/planning/timberSelectors.ts';
 
 interface ActionEditorProps {
   action: Action;
@@ -56,7 +65,9 @@ export function ActionEditor({
       (candidate) => isProposalActive(candidate) && candidate.actionIds.includes(action.id),
     ),
   );
-  const schema = createActionFormSchema(unitSystem);
+  const clock = useClock();
+  const records = useAppSelector((state) => selectPlanRecords(state, action.propertyId));
+  const schema = createActionFormSchema(unitSystem, clock);
   const { form, draft, applyChanges } = useDraftForm({
     schema,
     recordValues: createActionFormValues(action, unitSystem),
@@ -68,9 +79,13 @@ export function ActionEditor({
   const validFields = schema.safeParse(useWatch({ control: form.control })).data;
   useEditingHint('action', isNew ? null : action.id);
 
-  // A new action takes every field, because its prefill may have changed since a restored draft was begun.
-  const applyFields = (fields: ActionFields): Action =>
-    isNew ? { ...action, ...fields } : applyChanges(action, fields);
+  function applyFields(fields: ActionFields): Action {
+    // A new action takes every field, because its prefill may have changed since a restored draft was begun.
+    const edited = isNew ? { ...action, ...fields } : applyChanges(action, fields);
+    const { area } = setActionCompartments(action, edited.compartmentIds, records.compartments);
+    const defaultDate = getDefaultCompletionDate(edited.plannedYear, isNew, clock.now());
+    return { ...edited, area, completedAt: edited.completedAt ?? defaultDate?.toISOString() ?? null };
+  }
 
   async function submitFields(fields: ActionFields): Promise<void> {
     const edited = applyFields(fields);
@@ -108,8 +123,13 @@ export function ActionEditor({
       <EditingHint recordId={action.id} />
       <ActionFormFields
         form={form}
-        propertyId={action.propertyId}
-        actionId={action.id}
+        action={action}
+        editedAction={
+          validFields
+            ? applyFields(validFields)
+            : applyFormScope({ ...action, volumeM3: 0 }, form.getValues(), records.compartments)
+        }
+        records={records}
         damagedVolumeM3={damagedVolumeM3}
         isAccepted={proposal?.status === 'accepted'}
       />

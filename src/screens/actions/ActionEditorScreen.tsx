@@ -14,6 +14,7 @@ import { selectRecord } from '../../store/records/recordSelectors.ts';
 import type { RootState } from '../../store/core/storeTypes.ts';
 import { ActionEditor } from './ActionEditor.tsx';
 import { t } from '../../i18n/i18n.ts';
+import { useDraftKey } from '../../hooks/forms/useDraftKey.ts';
 
 function createNewAction(
   state: RootState,
@@ -21,7 +22,7 @@ function createNewAction(
   { propertyId, compartmentIds = [], salvageDamageId = '' }: StackParams['ActionEditor'],
 ): Action {
   const damage = selectRecord(state, 'damageRecord', salvageDamageId);
-  if (!damage) return createPrefilledAction(state, { id, propertyId, compartmentIds, type: 'finalFelling' });
+  if (!damage) return createPrefilledAction(state, { id, propertyId, compartmentIds });
   const damagedIds = calculateDamageTotals([damage], selectCompartments(state, propertyId)).flatMap(
     ({ compartmentId }) => compartmentId ?? [],
   );
@@ -34,12 +35,21 @@ function createNewAction(
   });
 }
 
+function getDraftInputs({
+  actionId,
+  salvageDamageId,
+  propertyId,
+  compartmentIds = [],
+}: StackParams['ActionEditor']): unknown {
+  return actionId ?? salvageDamageId ?? [propertyId, [...compartmentIds].sort()];
+}
+
 export function ActionEditorScreen({ route, navigation }: ScreenProps<'ActionEditor'>): ReactElement {
-  const { propertyId, actionId, compartmentIds = [], salvageDamageId, isForProposal = false } = route.params;
+  const { actionId, salvageDamageId, isForProposal = false } = route.params;
   const store = useAppStore();
   const { createId } = useServices();
   const [newAction] = useState(() => createNewAction(store.getState(), createId(), route.params));
-  const draftKey = `action/${actionId ?? salvageDamageId ?? `${compartmentIds[0] ?? propertyId}+${compartmentIds.length}`}`;
+  const draftKey = useDraftKey('action', route.params, getDraftInputs);
   const action = useAppSelector((state) =>
     actionId ? selectEditedRecord(state, 'action', actionId, draftKey) : newAction,
   );

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
+import { type ActionScope, getActionGround } from '@latvus/domain/timber/actionGround.ts';
+import { calculateGroundVolumeM3 } from '@latvus/domain/timber/standingTimber.ts';
 
 import { FieldFrame } from '../../components/forms/FieldFrame.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
@@ -11,23 +13,25 @@ import { toggleItem } from '../../utils/toggleItem.ts';
 import { CompartmentSearchList } from '../compartments/CompartmentSearchList.tsx';
 import { formatCompartmentTotals } from '../harvest/harvestText.ts';
 import { t } from '../../i18n/i18n.ts';
+import { useTimberLookup } from '../../hooks/useTimberLookup.ts';
 
 interface CompartmentsFieldProps {
   propertyId: string;
-  compartmentIds: readonly string[];
+  scope: ActionScope;
   errorMessage: string | undefined;
   onChange: (compartmentIds: string[]) => void;
 }
 
-export function CompartmentsField({
-  propertyId,
-  compartmentIds,
-  errorMessage,
-  onChange,
-}: CompartmentsFieldProps): ReactElement {
+export function CompartmentsField({ propertyId, scope, errorMessage, onChange }: CompartmentsFieldProps): ReactElement {
   const units = useUnits();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const getTimber = useTimberLookup(propertyId);
+  const { compartmentIds } = scope;
   const compartments = useCompartments(compartmentIds);
+  const parts = getActionGround(scope, compartments).map((ground) => ({
+    areaM2: ground.areaM2,
+    volumeM3: calculateGroundVolumeM3(getTimber(ground.compartment), ground),
+  }));
   const existingIds = compartments.map(({ id }) => id);
   const hasSelection = compartments.length > 0;
   const closePicker = (): void => setIsPickerOpen(false);
@@ -41,7 +45,7 @@ export function CompartmentsField({
         }
         subtitle={
           hasSelection
-            ? t('actions:editor.standingTotals', { totals: formatCompartmentTotals(compartments, units) })
+            ? t('actions:editor.standingTotals', { totals: formatCompartmentTotals(parts, units) })
             : undefined
         }
         icon="vector-polygon"

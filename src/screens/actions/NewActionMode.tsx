@@ -14,12 +14,14 @@ import { toggleItem } from '../../utils/toggleItem.ts';
 import { formatCompartmentTotals } from '../harvest/harvestText.ts';
 import type { MapModeProps } from '../../types/mapModeProps.ts';
 import { t } from '../../i18n/i18n.ts';
+import { useTimberLookup } from '../../hooks/useTimberLookup.ts';
 
 export function NewActionMode({ propertyId, recordId, onExit }: MapModeProps): ReactElement {
   const units = useUnits();
   const navigation = useAppNavigation();
   const [selectedIds, setSelectedIds] = useState(recordId ? [recordId] : []);
   const compartments = useCompartments(selectedIds);
+  const getTimber = useTimberLookup(propertyId);
   const hasSelection = compartments.length > 0;
   useCompartmentPress(propertyId, ({ id }) => setSelectedIds(toggleItem(selectedIds, id)));
 
@@ -42,7 +44,9 @@ export function NewActionMode({ propertyId, recordId, onExit }: MapModeProps): R
         title={
           hasSelection ? formatCompartmentNumbers(compartments.map(({ number }) => number)) : t('actions:list.create')
         }
-        message={hasSelection ? formatCompartmentTotals(compartments, units) : t('actions:map.instruction')}
+        message={
+          hasSelection ? formatCompartmentTotals(compartments.map(getTimber), units) : t('actions:map.instruction')
+        }
         onClose={() => onExit()}
       >
         <AppButton label={t('actions:map.continue')} isDisabled={!hasSelection} onPress={openEditor} />

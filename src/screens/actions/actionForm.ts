@@ -1,17 +1,24 @@
-import type { z } from 'zod';
+import { format } from 'date-fns/format';
+import { z } from 'zod';
 
 import { type Action, actionSchema } from '@latvus/domain/records/action.ts';
 import type { UnitSystem } from '@latvus/domain/units/units.ts';
+import { setActionCompartments } from '@latvus/domain/actions/actionCoverage.ts';
+import type { Compartment } from '@latvus/domain/records/compartment.ts';
+import { parseMeasurementTime } from '@latvus/domain/timber/recordMeasurement.ts';
 
 import { createNumberInputSchema, formatNumberInput } from '../../utils/forms/numberInput.ts';
 import { t } from '../../i18n/i18n.ts';
+import type { Clock } from '../../services/sync/clock.ts';
+import { dateInputSchema, formatDateInput } from '../../utils/forms/dateInput.ts';
 
-type NumberFieldName = 'plannedYear' | 'volumeM3' | 'pricePerM3';
+type TypedFieldName = 'plannedYear' | 'volumeM3' | 'pricePerM3' | 'completedAt';
 
-export type ActionFields = Pick<Action, 'type' | 'status' | 'compartmentIds' | 'note' | NumberFieldName>;
-export type ActionFormValues = Omit<ActionFields, NumberFieldName> & Record<NumberFieldName, string>;
+export type ActionFields = Pick<Action, 'type' | 'status' | 'compartmentIds' | 'note' | TypedFieldName>;
+export type ActionFormValues = Omit<ActionFields, TypedFieldName> & Record<TypedFieldName, string>;
 
 const { shape } = actionSchema;
+const MAX_OVERDUE_YEARS = 5;
 
 /** An empty price is 0. */
 export function createPriceInputSchema(unitSystem: UnitSystem): z.ZodType<number, string> {
@@ -27,7 +34,36 @@ export function formatVolumeInput(volumeM3: number, unitSystem: UnitSystem): str
   return formatNumberInput(volumeM3, { quantity: 'volume', unitSystem });
 }
 
-export function createActionFormSchema(unitSystem: UnitSystem): z.ZodType<ActionFields, ActionFormValues> {
+export function formatDayInput(date: Date): string {
+  return formatDateInput(format(date, 'yyyy-MM-dd'));
+}
+
+/** An overdue action is done today, but one that is entered with a past year, or a very old one, records history. */
+export function getDefaultCompletionDate(plannedYear: number, isNew: boolean, now: Date): Date | null {
+  const isHistory = plannedYear < now.getFullYear() - (isNew ? 0 : MAX_OVERDUE_YEARS);
+  return isHistory ? parseMeasurementTime(`${plannedYear}-12-31`) : null;
+}
+
+/** A past day or year means its end, and today means now. Empty text is null. */
+function createCompletionInputSchema(clock: Clock): z.ZodType<string | null, string> {
+  const getToday = (): string => format(clock.now(), 'yyyy-MM-dd');
+  return z
+    .string()
+    .trim()
+    .transform((text) =>
+      text.replace(/^\d{4}$/, (year) => (getToday().startsWith(year) ? getToday() : `${year}-12-31`)),
+    )
+    .pipe(dateInputSchema)
+    .refine((day) => day === null || (day >= '1900' && day <= getToday()), {
+      error: () => t('actions:editor.invalidCompletion'),
+    })
+    .transform((day) => day && (day === getToday() ? clock.now() : parseMeasurementTime(day)).toISOString());
+}
+
+export function createActionFormSchema(
+  unitSystem: UnitSystem,
+  clock: Clock,
+): z.ZodType<ActionFields, ActionFormValues> {
   return (
     actionSchema
       .pick({ type: true })
@@ -38,6 +74,7 @@ export function createActionFormSchema(unitSystem: UnitSystem): z.ZodType<Action
         plannedYear: createNumberInputSchema(t('actions:editor.plannedYear'), shape.plannedYear),
         volumeM3: createNumberInputSchema(t('common:volume'), shape.volumeM3, { quantity: 'volume', unitSystem }),
         pricePerM3: createPriceInputSchema(unitSystem),
+        completedAt: createCompletionInputSchema(clock),
       })
       // Windfall on a road, for example, lies in no compartment.
       .refine(
@@ -61,5 +98,16 @@ export function createActionFormValues(action: ActionFields, unitSystem: UnitSys
     plannedYear: formatNumberInput(action.plannedYear),
     volumeM3: formatVolumeInput(action.volumeM3, unitSystem),
     pricePerM3: formatPriceInput(action.pricePerM3, unitSystem),
+    completedAt: action.completedAt ? formatDayInput(new Date(action.completedAt)) : '',
+  };
+}
+
+/** `action` with the form's type, status, compartments and year, and no other value, which may still be invalid. */
+export function applyFormScope(action: Action, values: ActionFormValues, compartments: readonly Compartment[]): Action {
+  return {
+    ...setActionCompartments(action, values.compartmentIds, compartments),
+    type: values.type,
+    status: values.status,
+    plannedYear: shape.plannedYear.safeParse(Number(values.plannedYear)).data ?? action.plannedYear,
   };
 }

@@ -3,27 +3,32 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { findCompartmentAt } from '@latvus/domain/compartments/findCompartmentAt.ts';
 import { createMergedCompartment } from '@latvus/domain/compartments/mergeCompartments.ts';
 import { roundAreaHa, sumAreaM2 } from '@latvus/domain/geometry/area.ts';
-import { calculateCurrentAge } from '@latvus/domain/compartments/compartmentAttributes.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
+import { sumStandingVolumeM3 } from '@latvus/domain/timber/standingTimber.ts';
+import type { UnknownVolumeRule } from '@latvus/domain/timber/mergeTimber.ts';
+import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
 
 import { GeometryLayer } from '../../components/map/layers/GeometryLayer.tsx';
 import { MapToolbar } from '../../components/map/controls/MapToolbar.tsx';
 import { ToolButton } from '../../components/map/controls/ToolButton.tsx';
-import { useCurrentYear } from '../../hooks/useClock.ts';
+import { useClock } from '../../hooks/useClock.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useMapPress } from '../../hooks/map/useMap.ts';
 import { type Units, useUnits } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
 import { saveMergedCompartment } from '../../store/compartments/boundaryThunks.ts';
-import { useAppDispatch } from '../../store/core/hooks.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { mapColors } from '../../theme/theme.ts';
 import { createFeatureCollection } from '../../utils/map/geoJson.ts';
 import { toggleItem } from '../../utils/toggleItem.ts';
 import { BoundaryToolCard } from './BoundaryToolCard.tsx';
 import type { BoundaryToolProps } from './boundaryToolProps.ts';
+import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { selectActions } from '../../store/planning/planSelectors.ts';
+import { useTimberLookup } from '../../hooks/useTimberLookup.ts';
 
-function describeMerge(merged: Compartment, currentYear: number, { formatQuantity }: Units): string {
-  const ageYears = calculateCurrentAge(merged, currentYear);
+function describeMerge(merged: Compartment, { formatQuantity }: Units): string {
+  const { ageYears } = merged;
   const attributes = [
     formatQuantity(merged.areaHa, 'area'),
     merged.species && t(`records:species.${merged.species}`).toLowerCase(),
@@ -37,9 +42,13 @@ function describeMerge(merged: Compartment, currentYear: number, { formatQuantit
 
 export function MergeTool({ compartment, compartments, onChangeTool, onExit }: BoundaryToolProps): ReactElement {
   const dispatch = useAppDispatch();
-  const currentYear = useCurrentYear();
+  const clock = useClock();
+  const navigation = useAppNavigation();
+  const { propertyId } = compartment;
+  const actions = useAppSelector((state) => selectActions(state, propertyId));
+  const getTimber = useTimberLookup(propertyId);
   const units = useUnits();
-  const { requestConfirmation } = useFeedback();
+  const { requestChoice } = useFeedback();
   const [otherIds, setOtherIds] = useState<string[]>([]);
   const parts = useMemo(
     () => [compartment, ...compartments.filter(({ id }) => otherIds.includes(id))],
@@ -56,15 +65,26 @@ export function MergeTool({ compartment, compartments, onChangeTool, onExit }: B
   });
 
   async function saveMerge(): Promise<void> {
-    const merged = createMergedCompartment(parts, currentYear);
-    const isConfirmed = await requestConfirmation({
+    const merged = createMergedCompartment(parts, actions, clock.now());
+    const unknownNumbers = parts.filter((part) => getTimber(part).volumeM3Ha === null).map(({ number }) => number);
+    const isVolumePartial = unknownNumbers.length > 0 && merged.volumeM3Ha !== null;
+    const volume = units.formatQuantity(Math.round(sumStandingVolumeM3(parts, getTimber)), 'volume');
+    const question = t('compartments:merge.question', { compartments: formatCompartmentNumbers(unknownNumbers) });
+    const choice = await requestChoice<UnknownVolumeRule | 'enter'>({
       title: t('map:merge.confirmTitle', { numbers: numberList }),
-      message: describeMerge(merged, currentYear, units),
-      confirmLabel: t('map:tools.merge'),
+      message: [describeMerge(merged, units), ...(isVolumePartial ? [question] : [])].join('\n\n'),
+      choices: isVolumePartial
+        ? [
+            { value: 'spread', label: t('compartments:merge.spread', { volume }) },
+            { value: 'enter', label: t('compartments:merge.enter') },
+            { value: 'unknown', label: t('compartments:merge.unknown') },
+          ]
+        : [{ value: 'spread', label: t('map:tools.merge') }],
     });
-    if (!isConfirmed) return;
-    await dispatch(saveMergedCompartment(merged, parts));
-    onExit(merged.id);
+    if (choice === null) return;
+    const compartmentId = await dispatch(saveMergedCompartment(parts, choice === 'enter' ? 'spread' : choice));
+    onExit(compartmentId);
+    if (choice === 'enter') navigation.navigate('CompartmentEditor', { propertyId, compartmentId });
   }
 
   return (

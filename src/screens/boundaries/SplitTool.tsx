@@ -23,6 +23,7 @@ import { mapColors } from '../../theme/theme.ts';
 import { BoundaryToolCard } from './BoundaryToolCard.tsx';
 import type { BoundaryToolProps } from './boundaryToolProps.ts';
 import { getSplitDraftKey } from '../../store/compartments/draftKeys.ts';
+import { useClock } from '../../hooks/useClock.ts';
 
 /** Empty while `line` does not yet cross `geometry`. */
 function previewPartAreasHa(geometry: AreaGeometry, line: Position[]): number[] {
@@ -36,6 +37,7 @@ function previewPartAreasHa(geometry: AreaGeometry, line: Position[]): number[] 
 
 export function SplitTool({ compartment, onChangeTool, onExit }: BoundaryToolProps): ReactElement {
   const store = useAppStore();
+  const clock = useClock();
   const { createId } = useServices();
   const { showMessage } = useFeedback();
   const { formatQuantity } = useUnits();
@@ -51,7 +53,7 @@ export function SplitTool({ compartment, onChangeTool, onExit }: BoundaryToolPro
 
   async function saveSplit(): Promise<void> {
     const records = selectRelinkableRecords(store.getState(), propertyId);
-    const edits = sketch.catchProblem(() => splitCompartment(compartment, line, records, createId));
+    const edits = sketch.catchProblem(() => splitCompartment(compartment, line, records, createId, clock.now()));
     if (!edits) return;
     const numbers = await store.dispatch(saveSplitEdits(edits));
     await sketch.clearSketch();

@@ -1,72 +1,109 @@
 import type { ReactElement } from 'react';
 
-import { calculateStandingVolumeM3, getMeanHeight } from '@latvus/domain/compartments/compartmentAttributes.ts';
-import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { type CompartmentField, listCompartmentFields } from '@latvus/domain/compartments/compartmentFields.ts';
+import type { Compartment } from '@latvus/domain/records/compartment.ts';
+import { getStandingCompartment } from '@latvus/domain/timber/composition.ts';
+import { getCompletionTime } from '@latvus/domain/timber/cuttingHistory.ts';
+import { getMeanHeight, isScanNewer } from '@latvus/domain/timber/meanHeight.ts';
+import type { StandingTimber } from '@latvus/domain/timber/standingTimber.ts';
 
 import { AppText } from '../../components/AppText.tsx';
 import { Card } from '../../components/Card.tsx';
 import { DetailRow } from '../../components/DetailRow.tsx';
-import { useCurrentYear } from '../../hooks/useClock.ts';
+import { FoldedSection } from '../../components/FoldedSection.tsx';
+import { useTimberLookup } from '../../hooks/useTimberLookup.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
+import { t } from '../../i18n/i18n.ts';
+import { formatCompartmentField } from '../../utils/formatCompartmentField.ts';
 import { formatDate } from '../../utils/formatDate.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
-import { formatCompartmentAttributes } from './compartmentText.ts';
-import { formatCompartmentField } from '../../utils/formatCompartmentField.ts';
-import { t } from '../../i18n/i18n.ts';
+import { EarlierMeasurementsCard, RecommendationsCard, StrataCard } from './CompartmentListCards.tsx';
+import { formatVolumeOrigin } from './compartmentText.ts';
 
-interface CompartmentDetailsProps {
-  compartment: Compartment;
-  felledAt: string | null;
+/** The newer height comes first. */
+function HeightRows({ timber }: { timber: StandingTimber }): ReactElement {
+  const { formatQuantity } = useUnits();
+  const { rasterHeightM, rasterAcquiredAt } = timber.compartment;
+  const [enteredHeight, rasterHeight] = [timber.meanHeightM, rasterHeightM].map((heightM) =>
+    heightM === null ? null : formatQuantity(heightM, 'length'),
+  );
+  const scanDate = rasterAcquiredAt && formatDate(rasterAcquiredAt);
+  const label = t('compartmentRules:fields.meanHeightM');
+  const unknownText = t('compartments:details.notEntered');
+  if (isScanNewer(timber)) {
+    const source = scanDate ? t('compartments:details.scanOn', { date: scanDate }) : t('compartments:details.scan');
+    return (
+      <>
+        <DetailRow label={label} value={joinDetails(rasterHeight, source)} />
+        <DetailRow label={t('compartments:details.enteredHeight')} value={enteredHeight ?? unknownText} />
+      </>
+    );
+  }
+  const isScanCurrent = getMeanHeight(timber)?.source === 'raster';
+  return (
+    <>
+      <DetailRow
+        label={label}
+        value={enteredHeight ? joinDetails(enteredHeight, t('compartments:details.entered')) : unknownText}
+      />
+      {rasterHeight ? (
+        <DetailRow
+          label={t(isScanCurrent ? 'compartmentRules:fields.rasterHeightM' : 'compartments:details.scanBeforeFelling')}
+          value={joinDetails(rasterHeight, isScanCurrent && scanDate)}
+        />
+      ) : null}
+    </>
+  );
 }
 
-export function CompartmentDetails({ compartment, felledAt }: CompartmentDetailsProps): ReactElement {
-  const currentYear = useCurrentYear();
+/** Today's values of `compartment`: the specification's fields, then whatever else is known. */
+export function CompartmentDetails({ compartment }: { compartment: Compartment }): ReactElement {
   const units = useUnits();
-  const { species, age, enteredHeight, rasterHeight, volumePerArea } = formatCompartmentAttributes(
-    compartment,
-    units,
-    currentYear,
+  const timber = useTimberLookup(compartment.propertyId)(compartment);
+  const standing = getStandingCompartment(timber);
+  const formatField = (field: CompartmentField): string | null =>
+    formatCompartmentField(standing, field, units.unitSystem);
+  const renderRow = (field: CompartmentField, text = formatField(field)): ReactElement => (
+    <DetailRow
+      key={field}
+      label={t(`compartmentRules:fields.${field}`)}
+      value={text ?? t('compartments:details.notEntered')}
+    />
   );
-  const totalVolume = units.formatQuantity(Math.round(calculateStandingVolumeM3([compartment])), 'volume');
-  const { rasterAcquiredAt } = compartment;
-  const scanText = rasterAcquiredAt
-    ? t('compartments:details.scanOn', { date: formatDate(rasterAcquiredAt) })
-    : t('compartments:details.scan');
-  const unknownText = t('compartments:details.notEntered');
+  const volumeText = formatField('volumeM3Ha');
+  const volumeOrigin = formatVolumeOrigin(timber, units);
+  const detailRows = listCompartmentFields('sheet')
+    .filter(formatField)
+    .map((field) => renderRow(field));
+  const hasDetails = detailRows.length + standing.strata.length + standing.earlierMeasurements.length > 0;
   return (
-    <Card>
-      <DetailRow label={t('common:area')} value={units.formatQuantity(compartment.areaHa, 'area')} />
-      <DetailRow label={t('compartmentRules:fields.species')} value={species ?? unknownText} />
-      <DetailRow label={t('compartmentRules:fields.ageYears')} value={age ?? unknownText} />
-      <DetailRow
-        label={t('common:volume')}
-        value={volumePerArea ? joinDetails(volumePerArea, totalVolume) : unknownText}
-      />
-      {getMeanHeight(compartment, felledAt)?.source === 'raster' ? (
-        <>
-          <DetailRow label={t('compartmentRules:fields.meanHeightM')} value={joinDetails(rasterHeight, scanText)} />
-          <DetailRow label={t('compartments:details.enteredHeight')} value={enteredHeight ?? unknownText} />
-        </>
-      ) : (
-        <>
+    <>
+      <Card>
+        {(['areaHa', 'species', 'ageYears'] as const).map((field) => renderRow(field))}
+        {renderRow(
+          'volumeM3Ha',
+          volumeText && joinDetails(volumeText, units.formatQuantity(Math.round(timber.volumeM3), 'volume')),
+        )}
+        {volumeOrigin ? <AppText variant="secondary">{volumeOrigin}</AppText> : null}
+        <HeightRows timber={timber} />
+        {renderRow('siteClass')}
+        {(['developmentClass', 'protectionReason'] as const).filter(formatField).map((field) => renderRow(field))}
+        {timber.lastFelling && (
           <DetailRow
-            label={t('compartmentRules:fields.meanHeightM')}
-            value={enteredHeight ? joinDetails(enteredHeight, t('compartments:details.entered')) : unknownText}
+            label={t('records:actionTypes.finalFelling')}
+            value={formatDate(getCompletionTime(timber.lastFelling))}
           />
-          {rasterHeight ? <DetailRow label={t('compartments:details.scanBeforeFelling')} value={rasterHeight} /> : null}
-        </>
+        )}
+        {compartment.note ? <AppText>{compartment.note}</AppText> : null}
+      </Card>
+      <RecommendationsCard compartment={standing} />
+      {hasDetails && (
+        <FoldedSection title={t('compartments:details.more')}>
+          <StrataCard compartment={standing} />
+          {detailRows.length > 0 && <Card>{detailRows}</Card>}
+          <EarlierMeasurementsCard compartment={standing} />
+        </FoldedSection>
       )}
-      <DetailRow
-        label={t('compartmentRules:fields.siteClass')}
-        value={compartment.siteClass?.toString() ?? unknownText}
-      />
-      {listCompartmentFields('sheet').map((field: CompartmentField) => {
-        const text = formatCompartmentField(compartment, field, units.unitSystem);
-        return text ? <DetailRow key={field} label={t(`compartmentRules:fields.${field}`)} value={text} /> : null;
-      })}
-      {felledAt ? <DetailRow label={t('records:actionTypes.finalFelling')} value={formatDate(felledAt)} /> : null}
-      {compartment.note ? <AppText>{compartment.note}</AppText> : null}
-    </Card>
+    </>
   );
 }

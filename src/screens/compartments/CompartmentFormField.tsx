@@ -23,6 +23,11 @@ export function CompartmentFormField(props: CompartmentFormFieldProps): ReactEle
   const definition = getFieldDefinition(props.name);
   const fieldProps = { ...props, label: t(`compartmentRules:fields.${props.name}`) };
   switch (definition.kind) {
+    case 'date':
+    case 'list':
+      throw new Error(`Field ${props.name} has the kind ${definition.kind}, which has no input`);
+    case 'metric':
+      return <NumberField {...fieldProps} unit={definition.unit} />;
     case 'text':
       return (
         <TextField {...fieldProps} {...(definition.isMultiline ? { multiline: true } : { autoCapitalize: 'none' })} />

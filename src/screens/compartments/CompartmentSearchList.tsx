@@ -6,13 +6,13 @@ import { CardList } from '../../components/CardList.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { SearchField } from '../../components/SearchField.tsx';
-import { useCurrentYear } from '../../hooks/useClock.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectSortedCompartments } from '../../store/planning/planSelectors.ts';
 import { ProtectedPill } from '../../components/planning/HarvestPill.tsx';
 import { formatCompartmentSummary } from './compartmentText.ts';
 import { t } from '../../i18n/i18n.ts';
+import { useTimberLookup } from '../../hooks/useTimberLookup.ts';
 
 interface CompartmentSearchListProps {
   propertyId: string;
@@ -29,7 +29,7 @@ export function CompartmentSearchList({
   onPress,
   emptyStateButtons,
 }: CompartmentSearchListProps): ReactElement {
-  const currentYear = useCurrentYear();
+  const getTimber = useTimberLookup(propertyId);
   const units = useUnits();
   const [query, setQuery] = useState('');
   const compartments = useAppSelector((state) => selectSortedCompartments(state, propertyId));
@@ -71,7 +71,7 @@ export function CompartmentSearchList({
       renderItem={({ item }) => (
         <ListCard
           title={t('compartments:title', { number: item.number })}
-          subtitle={formatCompartmentSummary(item, units, currentYear)}
+          subtitle={formatCompartmentSummary(getTimber(item), units)}
           pills={item.isProtected && <ProtectedPill />}
           isChecked={selectedIds?.includes(item.id)}
           onPress={() => onPress(item)}

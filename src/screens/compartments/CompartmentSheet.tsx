@@ -1,25 +1,21 @@
 import type { ReactElement } from 'react';
 
-import { doAttributesPredateFelling } from '@latvus/domain/compartments/fellingHistory.ts';
-import { assessHarvest } from '@latvus/domain/harvest/harvestCandidates.ts';
-
 import { AppButton } from '../../components/AppButton.tsx';
 import { AppText } from '../../components/AppText.tsx';
 import { ButtonRow } from '../../components/ButtonRow.tsx';
 import { EditingHint } from '../../components/EditingHint.tsx';
-import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { SectionTitle } from '../../components/SectionTitle.tsx';
 import { Sheet } from '../../components/Sheet.tsx';
 import { useAppNavigation, useOpenMap } from '../../hooks/useAppNavigation.ts';
-import { useCurrentYear } from '../../hooks/useClock.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
-import { selectActions, selectFellingHistory } from '../../store/planning/planSelectors.ts';
+import { selectActions } from '../../store/planning/planSelectors.ts';
 import { selectRecord } from '../../store/records/recordSelectors.ts';
 import { ActionCard } from '../../components/planning/ActionCard.tsx';
-import { HarvestPill, ProtectedPill } from '../../components/planning/HarvestPill.tsx';
 import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
 import { CompartmentDetails } from './CompartmentDetails.tsx';
 import { t } from '../../i18n/i18n.ts';
+import { selectHarvestCandidate } from '../../store/planning/timberSelectors.ts';
+import { CompartmentStatus } from './CompartmentStatus.tsx';
 
 interface CompartmentSheetProps {
   compartmentId: string;
@@ -27,18 +23,15 @@ interface CompartmentSheetProps {
 }
 
 export function CompartmentSheet({ compartmentId, onClose }: CompartmentSheetProps): ReactElement | null {
-  const currentYear = useCurrentYear();
   const navigation = useAppNavigation();
   const openMap = useOpenMap();
   const { proposeHarvest } = useCreateProposal();
   const compartment = useAppSelector((state) => selectRecord(state, 'compartment', compartmentId));
   const actions = useAppSelector((state) => selectActions(state, compartment?.propertyId));
-  const getHistory = useAppSelector((state) => selectFellingHistory(state, compartment?.propertyId));
+  const candidate = useAppSelector((state) => compartment && selectHarvestCandidate(state, compartment));
   if (!compartment) return null;
 
   const { propertyId } = compartment;
-  const { felledAt } = getHistory(compartmentId);
-  const candidate = assessHarvest(compartment, getHistory, currentYear);
   const linkedActions = actions
     .filter(({ compartmentIds }) => compartmentIds.includes(compartmentId))
     .sort((first, second) => second.plannedYear - first.plannedYear);
@@ -46,10 +39,7 @@ export function CompartmentSheet({ compartmentId, onClose }: CompartmentSheetPro
   return (
     <Sheet title={t('compartments:title', { number: compartment.number })} onClose={onClose}>
       <EditingHint recordId={compartmentId} />
-      {candidate ? <HarvestPill candidate={candidate} /> : compartment.isProtected && <ProtectedPill />}
-      {Boolean(compartment.volumeM3Ha) && doAttributesPredateFelling(compartment, felledAt) && (
-        <InlineMessage tone="amber" message={t('compartments:sheet.outdated')} />
-      )}
+      <CompartmentStatus compartment={compartment} candidate={candidate} />
       <ButtonRow>
         {candidate?.availability === 'ready' && (
           <AppButton label={t('proposals:create')} icon="file-sign" onPress={() => proposeHarvest([compartment])} />
@@ -61,7 +51,7 @@ export function CompartmentSheet({ compartmentId, onClose }: CompartmentSheetPro
           onPress={() => navigation.navigate('CompartmentEditor', { propertyId, compartmentId })}
         />
       </ButtonRow>
-      <CompartmentDetails compartment={compartment} felledAt={felledAt} />
+      <CompartmentDetails compartment={compartment} />
       <SectionTitle>{t('actions:title')}</SectionTitle>
       {linkedActions.map((action) => (
         <ActionCard key={action.id} action={action} />

@@ -22,8 +22,8 @@ export const QUANTITY_BY_FIELD: Partial<Record<FormField, Quantity>> = Object.fr
   }),
 );
 
-function isNumericField(field: FormField): boolean {
-  return ['age', 'year', 'quantity'].includes(getFieldDefinition(field).kind);
+export function isNumericField(field: FormField): boolean {
+  return ['age', 'year', 'quantity', 'metric'].includes(getFieldDefinition(field).kind);
 }
 
 function getInputUnit(field: FormField, unitSystem: UnitSystem): Parameters<typeof formatNumberInput>[1] {

@@ -8,7 +8,7 @@ import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
-import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
+import { selectStandingCompartments } from '../../store/planning/timberSelectors.ts';
 
 interface VolumeSuggestionProps {
   damage: DamageRecord;
@@ -20,7 +20,7 @@ export function VolumeSuggestion({
   onAccept,
 }: VolumeSuggestionProps): ReactElement | null {
   const { formatQuantity } = useUnits();
-  const compartments = useAppSelector((state) => selectPropertyRecords(state, 'compartment', propertyId));
+  const compartments = useAppSelector((state) => selectStandingCompartments(state, propertyId));
   const volumeM3 = useMemo(() => calculateCoveredVolumeM3(geometry, compartments), [geometry, compartments]);
   if (volumeM3 === null) return null;
   return (

@@ -5,7 +5,6 @@ import type { HarvestCandidate } from '@latvus/domain/harvest/harvestCandidates.
 import { AppButton } from '../../components/AppButton.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
-import { useCurrentYear } from '../../hooks/useClock.ts';
 import { usePropertyName } from '../../hooks/usePropertyName.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
@@ -15,6 +14,7 @@ import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
 import { HarvestPill } from '../../components/planning/HarvestPill.tsx';
 import { formatHarvestReasons } from './harvestText.ts';
 import { t } from '../../i18n/i18n.ts';
+import { TimberPills } from '../../components/planning/TimberPills.tsx';
 
 interface HarvestCardProps {
   candidate: HarvestCandidate;
@@ -25,8 +25,7 @@ interface HarvestCardProps {
 }
 
 export function HarvestCard({ candidate, hasPropertyName, isSelected, onToggle }: HarvestCardProps): ReactElement {
-  const { compartment, availability, totalVolumeM3 } = candidate;
-  const currentYear = useCurrentYear();
+  const { compartment, timber, availability, openCutting, totalVolumeM3 } = candidate;
   const units = useUnits();
   const showCompartment = useShowCompartment();
   const { proposeHarvest } = useCreateProposal();
@@ -40,12 +39,13 @@ export function HarvestCard({ candidate, hasPropertyName, isSelected, onToggle }
         t('compartments:title', { number: compartment.number }),
         units.formatQuantity(Math.round(totalVolumeM3), 'volume'),
       )}
-      subtitle={`${hasPropertyName ? `${propertyName}\n` : ''}${formatCompartmentSummary(compartment, units, currentYear)}`}
+      subtitle={`${hasPropertyName ? `${propertyName}\n` : ''}${formatCompartmentSummary(timber, units)}`}
       tone="amber"
       isMuted={!isReady}
       pills={
         <>
-          {!isReady && <HarvestPill candidate={candidate} />}
+          {(!isReady || openCutting) && <HarvestPill candidate={candidate} />}
+          {isReady && <TimberPills timber={timber} />}
           {formatHarvestReasons(candidate, units).map((reason) => (
             <StatusPill key={reason} label={reason} tone={isReady ? 'green' : 'neutral'} />
           ))}

@@ -19,6 +19,8 @@ import { HarvestLayer } from './HarvestLayer.tsx';
 import { formatHarvestRule, formatCompartmentTotals } from './harvestText.ts';
 import { useHarvestCandidates } from './useHarvestCandidates.ts';
 import { t } from '../../i18n/i18n.ts';
+import { HarvestFilterChips } from './HarvestFilterChips.tsx';
+import { useSelectionText } from './useSelectionText.ts';
 
 export function HarvestFilterMode({ propertyId, recordId, onExit }: MapModeProps): ReactElement {
   const units = useUnits();
@@ -26,13 +28,23 @@ export function HarvestFilterMode({ propertyId, recordId, onExit }: MapModeProps
   const { showMessage } = useFeedback();
   const { proposeHarvest } = useCreateProposal();
   const [selectedIds, setSelectedIds] = useState(recordId ? [recordId] : []);
-  const { candidates, readyCompartments, selectedCompartments } = useHarvestCandidates(propertyId, selectedIds);
+  const { filter, setFilter, candidates, readyTimber, selectedTimber, selectedCompartments } = useHarvestCandidates(
+    propertyId,
+    selectedIds,
+  );
+  const selectionText = useSelectionText(propertyId, selectedTimber);
+  const isThinningDue = filter === 'thinningDue';
   const hasSelection = selectedCompartments.length > 0;
 
   useCompartmentPress(propertyId, ({ id, number }) => {
     const availability = candidates.find(({ compartment }) => compartment.id === id)?.availability;
-    if (availability === 'ready') setSelectedIds(toggleItem(selectedIds, id));
-    else showMessage(t(`compartments:harvest.refusals.${availability ?? 'notReady'}`, { number }));
+    if (availability === 'ready' || selectedIds.includes(id)) setSelectedIds(toggleItem(selectedIds, id));
+    else
+      showMessage(
+        t(`compartments:harvest.${isThinningDue ? 'thinningRefusals' : 'refusals'}.${availability ?? 'notReady'}`, {
+          number,
+        }),
+      );
   });
 
   return (
@@ -49,15 +61,18 @@ export function HarvestFilterMode({ propertyId, recordId, onExit }: MapModeProps
         title={
           hasSelection
             ? formatCompartmentNumbers(selectedCompartments.map(({ number }) => number))
-            : t('compartments:harvest.readyCount', { count: readyCompartments.length })
+            : t(`compartments:harvest.${filter}Count`, { count: readyTimber.length })
         }
         message={
           candidates.length === 0
             ? formatHarvestRule(units)
-            : formatCompartmentTotals(hasSelection ? selectedCompartments : readyCompartments, units)
+            : hasSelection
+              ? selectionText
+              : formatCompartmentTotals(readyTimber, units)
         }
         onClose={() => onExit()}
       >
+        <HarvestFilterChips filter={filter} setFilter={setFilter} />
         {!hasSelection && candidates.length > 0 && (
           <AppText variant="secondary">{t('compartments:harvest.instruction')}</AppText>
         )}
@@ -66,7 +81,7 @@ export function HarvestFilterMode({ propertyId, recordId, onExit }: MapModeProps
             label={t('compartments:harvest.showList')}
             variant="secondary"
             icon="format-list-bulleted"
-            onPress={() => navigation.navigate('HarvestList', { propertyId })}
+            onPress={() => navigation.navigate('HarvestList', { propertyId, isThinningDue })}
           />
           {hasSelection && (
             <AppButton

@@ -5,8 +5,7 @@ import {
   MIN_HARVEST_VOLUME_M3_HA,
 } from '@latvus/domain/harvest/harvestCandidates.ts';
 import { roundAreaHa, sumAreaM2 } from '@latvus/domain/geometry/area.ts';
-import { calculateStandingVolumeM3 } from '@latvus/domain/compartments/compartmentAttributes.ts';
-import type { Compartment } from '@latvus/domain/records/compartment.ts';
+import { sumRoundedVolumeM3 } from '@latvus/domain/timber/standingTimber.ts';
 
 import type { Units } from '../../hooks/useUnits.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
@@ -37,9 +36,12 @@ export function formatHarvestReasons(
 }
 
 /** Total area and standing volume. */
-export function formatCompartmentTotals(compartments: readonly Compartment[], { formatQuantity }: Units): string {
+export function formatCompartmentTotals(
+  parts: readonly { areaM2: number; volumeM3: number }[],
+  { formatQuantity }: Units,
+): string {
   return joinDetails(
-    formatQuantity(roundAreaHa(sumAreaM2(compartments)), 'area'),
-    formatQuantity(Math.round(calculateStandingVolumeM3(compartments)), 'volume'),
+    formatQuantity(roundAreaHa(sumAreaM2(parts)), 'area'),
+    formatQuantity(sumRoundedVolumeM3(parts), 'volume'),
   );
 }

@@ -1,27 +1,45 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
-import { type HarvestCandidate, listReadyCompartments } from '@latvus/domain/harvest/harvestCandidates.ts';
+import { type HarvestCandidate, listReadyTimber } from '@latvus/domain/harvest/harvestCandidates.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
+import type { StandingTimber } from '@latvus/domain/timber/standingTimber.ts';
 
 import { useAppSelector } from '../../store/core/hooks.ts';
-import { selectHarvestCandidates } from '../../store/planning/planSelectors.ts';
+import { selectHarvestCandidates, selectThinningCandidates } from '../../store/planning/timberSelectors.ts';
 
-interface HarvestCandidates {
+export type HarvestFilter = 'ready' | 'thinningDue';
+
+export interface HarvestFilterControls {
+  filter: HarvestFilter;
+  /** Undefined when no thinning is due, so that there is nothing to choose. */
+  setFilter: ((filter: HarvestFilter) => void) | undefined;
+}
+
+interface HarvestCandidates extends HarvestFilterControls {
   candidates: HarvestCandidate[];
-  readyCompartments: Compartment[];
-  /** Those of `selectedIds` that are still ready: a colleague may have proposed one since it was selected. */
+  readyTimber: StandingTimber[];
+  /** Those of `selectedIds` that are still ready under either filter: a colleague may have proposed one since. */
+  selectedTimber: StandingTimber[];
   selectedCompartments: Compartment[];
 }
 
 export function useHarvestCandidates(
   propertyId: string | undefined,
   selectedIds: readonly string[] | null,
+  initialFilter: HarvestFilter = 'ready',
 ): HarvestCandidates {
-  const candidates = useAppSelector((state) => selectHarvestCandidates(state, propertyId));
-  const readyCompartments = useMemo(() => listReadyCompartments(candidates), [candidates]);
-  const selectedCompartments = useMemo(
-    () => readyCompartments.filter(({ id }) => selectedIds?.includes(id)),
-    [readyCompartments, selectedIds],
-  );
-  return { candidates, readyCompartments, selectedCompartments };
+  const [chosenFilter, setFilter] = useState(initialFilter);
+  const harvestCandidates = useAppSelector((state) => selectHarvestCandidates(state, propertyId));
+  const thinningCandidates = useAppSelector((state) => selectThinningCandidates(state, propertyId));
+  const hasThinnings = thinningCandidates.length > 0;
+  const filter = hasThinnings ? chosenFilter : 'ready';
+  const candidates = filter === 'ready' ? harvestCandidates : thinningCandidates;
+  const readyTimber = useMemo(() => listReadyTimber(candidates), [candidates]);
+  const selection = useMemo(() => {
+    const remainingIds = new Set(selectedIds);
+    const selectable = remainingIds.size > 0 ? listReadyTimber([...harvestCandidates, ...thinningCandidates]) : [];
+    const selectedTimber = selectable.filter(({ compartment }) => remainingIds.delete(compartment.id));
+    return { selectedTimber, selectedCompartments: selectedTimber.map(({ compartment }) => compartment) };
+  }, [harvestCandidates, thinningCandidates, selectedIds]);
+  return { filter, setFilter: hasThinnings ? setFilter : undefined, candidates, readyTimber, ...selection };
 }

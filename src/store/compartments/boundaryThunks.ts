@@ -7,7 +7,7 @@ import {
 } from '@latvus/domain/compartments/boundaryChanges.ts';
 import { describeOutdatedChange } from '@latvus/domain/compartments/boundaryProblem.ts';
 import { assertCompartmentCount } from '@latvus/domain/compartments/compartmentCount.ts';
-import { createMergeEdits } from '@latvus/domain/compartments/mergeCompartments.ts';
+import { createMergeEdits, createMergedCompartment } from '@latvus/domain/compartments/mergeCompartments.ts';
 import { findNextNumbers } from '@latvus/domain/compartments/numbering.ts';
 import type { PropertyRecords } from '@latvus/domain/compartments/propertyRecords.ts';
 import { relinkRecords } from '@latvus/domain/compartments/compartmentLink.ts';
@@ -17,6 +17,7 @@ import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 import { LOCATED_ENTITIES } from '@latvus/domain/records/entityAccess.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
+import type { UnknownVolumeRule } from '@latvus/domain/timber/mergeTimber.ts';
 
 import {
   selectEntityRecords,
@@ -83,12 +84,17 @@ export function saveBoundaryChanges(propertyId: string, changes: readonly Bounda
   };
 }
 
-/** Replaces `parts` with `merged`, and moves their actions and damage records to it. */
-export function saveMergedCompartment(merged: Compartment, parts: readonly Compartment[]): AppThunk {
-  return async (dispatch, getState) => {
-    await dispatch(
-      saveRecords(createMergeEdits(merged, parts, selectRelinkableRecords(getState(), merged.propertyId))),
-    );
+/** Merges the current versions of `parts`, and moves their actions and located records. Resolves to the merged id. */
+export function saveMergedCompartment(
+  parts: readonly Compartment[],
+  unknownVolumeRule?: UnknownVolumeRule,
+): AppThunk<Promise<string>> {
+  return async (dispatch, getState, { clock }) => {
+    const records = selectRelinkableRecords(getState(), parts[0].propertyId);
+    const currentParts = parts.map((part) => selectRecord(getState(), 'compartment', part.id) ?? part);
+    const merged = createMergedCompartment(currentParts, records.actions, clock.now(), unknownVolumeRule);
+    await dispatch(saveRecords(createMergeEdits(merged, currentParts, records, clock.now())));
+    return merged.id;
   };
 }
 

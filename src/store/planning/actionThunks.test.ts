@@ -10,8 +10,8 @@ import {
   createPropertyPayload,
 } from '../../../dev/test/recordPayloads.ts';
 import { startTestServer } from '../../../dev/test/testServer.ts';
-import { completeAction } from './actionThunks.ts';
-import { selectHarvestCandidates } from './planSelectors.ts';
+import { saveActions } from './actionThunks.ts';
+import { selectHarvestCandidates } from './timberSelectors.ts';
 import { openDevice } from '../test/TestDevice.ts';
 
 test('a scan from before a final felling does not make the stand harvest-ready again', async () => {
@@ -27,12 +27,15 @@ test('a scan from before a final felling does not make the stand harvest-ready a
   expect(listCandidates()).toMatchObject([{ qualifyingHeight: { heightM: 25, source: 'raster' } }]);
 
   const felling = await device.saveRecord('action', createActionPayload(property.id, { compartmentIds: [id] }));
-  await device.dispatch(completeAction({ ...felling, status: 'done' }));
+  await device.dispatch(saveActions([{ ...felling, status: 'done' }]));
   await device.completeSync();
   expect(listCandidates()).toEqual([]);
 
   const felled = device.getRecord('compartment', id);
-  await device.saveRecord('compartment', applyEnteredAttributes(felled, { ...felled, volumeM3Ha: 160 }, new Date()));
+  await device.saveRecord(
+    'compartment',
+    applyEnteredAttributes(felled, { ...felled, ageYears: 0, volumeM3Ha: 160 }, new Date()),
+  );
   await device.completeSync();
   expect([device.getRecord('compartment', id).rasterHeightM, listCandidates()]).toEqual([25, []]);
 });

@@ -1,62 +1,73 @@
-import { calculateCompletionUpdates } from '@latvus/domain/actions/completion.ts';
+import { resolveCompletion } from '@latvus/domain/actions/completion.ts';
 import { estimateActionVolumeM3 } from '@latvus/domain/actions/volumeEstimate.ts';
 import type { Action, ActionType } from '@latvus/domain/records/action.ts';
 import { createRecord } from '@latvus/domain/records/createRecord.ts';
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
+import { getDefaultCuttingType } from '@latvus/domain/actions/defaultCutting.ts';
 
-import { selectCurrentTime, selectCurrentYear } from '../core/clockSelectors.ts';
-import { selectCompartmentsByIds } from './planSelectors.ts';
+import { selectCurrentTime } from '../core/clockSelectors.ts';
+import { selectCompartmentsByIds, selectActions } from './planSelectors.ts';
 import { selectRecord } from '../records/recordSelectors.ts';
 import { saveRecords } from '../records/recordThunks.ts';
 import { defineStoredValue, selectStoredValue, setStoredValue } from '../core/storedValues.ts';
 import type { AppThunk, RootState } from '../core/storeTypes.ts';
+import { selectPlanRecords, selectTimberLookup } from './timberSelectors.ts';
 
 /** The last pricePerM3 typed for each action type, which new actions start with. */
 export const rememberedPrices = defineStoredValue<Partial<Record<ActionType, number>>>('rememberedPrices', {});
 
-/** An unsaved action for this year, with the estimated volume and the remembered price unless `fields` gives them. */
+function selectVolumeEstimateM3(state: RootState, action: Action): number {
+  return estimateActionVolumeM3(action, selectPlanRecords(state, action.propertyId), selectCurrentTime(state));
+}
+
+/** Thinning only when it is the default of every compartment. */
+function selectDefaultType(state: RootState, propertyId: string, compartmentIds: readonly string[]): ActionType {
+  const types = selectCompartmentsByIds(state, compartmentIds)
+    .map(selectTimberLookup(state, propertyId))
+    .map((timber) => getDefaultCuttingType(timber, selectActions(state, propertyId)));
+  return types.length > 0 && !types.includes('finalFelling') ? 'thinning' : 'finalFelling';
+}
+
+/** An unsaved action for this year. Its type, volume and price have defaults, unless `fields` gives them. */
 export function createPrefilledAction(
   state: RootState,
-  fields: Pick<Action, 'id' | 'propertyId' | 'compartmentIds' | 'type'> & Partial<Action>,
+  fields: Pick<Action, 'id' | 'propertyId' | 'compartmentIds'> & Partial<Action>,
 ): Action {
   const now = selectCurrentTime(state);
-  return createRecord('action', {
+  const type = fields.type ?? selectDefaultType(state, fields.propertyId, fields.compartmentIds);
+  const action = createRecord('action', {
     plannedYear: now.getFullYear(),
-    volumeM3: estimateActionVolumeM3(fields.type, selectCompartmentsByIds(state, fields.compartmentIds)),
-    pricePerM3: selectStoredValue(state, rememberedPrices)[fields.type],
+    pricePerM3: selectStoredValue(state, rememberedPrices)[type],
     updatedAt: now.toISOString(),
     ...fields,
+    type,
   });
+  return { ...action, volumeM3: fields.volumeM3 ?? selectVolumeEstimateM3(state, action) };
+}
+
+/** Applies `changes` of type, year or ground to `action`, and estimates its volume again. A salvage keeps its volume. */
+export function changeActionScope(state: RootState, action: Action, changes: Partial<Action>): Action {
+  const changed = { ...action, ...changes };
+  return changed.type === 'salvageCutting' ? changed : { ...changed, volumeM3: selectVolumeEstimateM3(state, changed) };
 }
 
 export function createActionEdit(record: Action): RecordEdit {
   return { entity: 'action', record };
 }
 
-/** Saves `actions` and `otherEdits` as one group, and remembers the prices that changed. */
+/** Saves `actions`, the done ones with their removals, and `otherEdits` as one group, and remembers the prices that changed. */
 export function saveActions(actions: readonly Action[], otherEdits: readonly RecordEdit[] = []): AppThunk {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { clock }) => {
     const changedPrices = actions
       .filter(
         ({ id, pricePerM3 }) => pricePerM3 > 0 && pricePerM3 !== selectRecord(getState(), 'action', id)?.pricePerM3,
       )
       .map(({ type, pricePerM3 }) => [type, pricePerM3] as const);
-    await dispatch(saveRecords([...actions.map(createActionEdit), ...otherEdits]));
+    const resolvedActions = actions.map((action) =>
+      resolveCompletion(action, selectPlanRecords(getState(), action.propertyId), clock.now()),
+    );
+    await dispatch(saveRecords([...resolvedActions.map(createActionEdit), ...otherEdits]));
     if (changedPrices.length === 0) return;
     await dispatch(setStoredValue(rememberedPrices, (prices) => ({ ...prices, ...Object.fromEntries(changedPrices) })));
-  };
-}
-
-/** Saves the done `action` together with the new attributes of its compartments. */
-export function completeAction(action: Action): AppThunk {
-  return (dispatch, getState) => {
-    const compartments = selectCompartmentsByIds(getState(), action.compartmentIds);
-    const updates = calculateCompletionUpdates(action, compartments, selectCurrentYear(getState()));
-    return dispatch(
-      saveActions(
-        [action],
-        updates.map(({ after }) => ({ entity: 'compartment', record: after })),
-      ),
-    );
   };
 }

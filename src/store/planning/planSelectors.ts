@@ -2,8 +2,6 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { DEFAULT_CURRENCY } from '@latvus/domain/api/accounts.ts';
 import { sortByNumber } from '@latvus/domain/compartments/sortByNumber.ts';
-import { indexFellingHistory } from '@latvus/domain/compartments/fellingHistory.ts';
-import { findHarvestCandidates } from '@latvus/domain/harvest/harvestCandidates.ts';
 import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
 import {
   getCurrentCoverage,
@@ -17,7 +15,6 @@ import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { RecordByEntity } from '@latvus/domain/records/entities.ts';
 import type { Proposal } from '@latvus/domain/records/proposal.ts';
 
-import { selectCurrentYear } from '../core/clockSelectors.ts';
 import { selectPropertyRecords, selectRecord, selectRecords } from '../records/recordSelectors.ts';
 import { selectTeam, selectUser } from '../core/sessionSelectors.ts';
 import type { RootState } from '../core/storeTypes.ts';
@@ -36,13 +33,6 @@ export const selectProposals = createScopedSelector('proposal');
 
 export const selectSortedCompartments = createSelector([selectCompartments], (compartments) =>
   sortByNumber(compartments),
-);
-
-export const selectFellingHistory = createSelector([selectActions], indexFellingHistory);
-
-export const selectHarvestCandidates = createSelector(
-  [selectCompartments, selectActions, selectCurrentYear],
-  findHarvestCandidates,
 );
 
 export const selectPlanLookup = createSelector(

@@ -68,7 +68,7 @@ test('the map of a sent proposal shows all parts of a split compartment', async 
   const line = [59.999, 60.002].map((latitude) => [24.0006, latitude]);
   const records = selectRelinkableRecords(device.state, draft.propertyId);
   const [, { record: newPart }] = await device.dispatch(
-    saveRecords(splitCompartment(compartment, line, records, randomUUID)),
+    saveRecords(splitCompartment(compartment, line, records, randomUUID, new Date())),
   );
   expect(await renderMap()).toEqual({ shapeCount: 2, hasChangeNotice: false });
 

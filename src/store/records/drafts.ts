@@ -25,6 +25,19 @@ export const selectDrafts = createSelector([({ data }: RootState) => data.drafts
   [...drafts.values()].sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt)),
 );
 
+/** The key of the draft under `prefix` whose route has the same inputs as `params`. */
+export function selectDraftKey<Params>(
+  state: RootState,
+  prefix: string,
+  params: Params,
+  getInputs: (params: Params) => unknown,
+): string | undefined {
+  const inputs = JSON.stringify(getInputs(params));
+  return selectDrafts(state).find(
+    ({ key, route }) => key.startsWith(`${prefix}/`) && JSON.stringify(getInputs(route.params as Params)) === inputs,
+  )?.key;
+}
+
 export function writeDraft(draft: Omit<Draft, 'updatedAt'>): AppThunk {
   return async (_dispatch, _getState, { session, clock }) =>
     session.account?.setEntry('drafts', draft.key, {

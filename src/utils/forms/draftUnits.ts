@@ -13,6 +13,15 @@ export interface StoredFormDraft<Values> {
 
 export type QuantityByField<Values> = Partial<Record<keyof Values, Quantity>>;
 
+/** A draft from an earlier release lacks the fields that its form has gained. They count as untouched. */
+export function addMissingFields<Values extends Record<string, unknown>>(
+  draft: StoredFormDraft<Values>,
+  recordValues: Values,
+): StoredFormDraft<Values> {
+  const base = { ...draft.base, values: { ...recordValues, ...draft.base.values } };
+  return { ...draft, values: { ...recordValues, ...draft.values }, base };
+}
+
 /** Returns `draft` in `unitSystem`, which is that of `recordValues`. Text that is no number stays as it was typed. */
 export function convertDraftUnits<Values extends Record<string, unknown>>(
   draft: StoredFormDraft<Values>,

@@ -1,7 +1,7 @@
-import { calculateCurrentAge } from '@latvus/domain/compartments/compartmentAttributes.ts';
-import { type Compartment, SPECIES } from '@latvus/domain/records/compartment.ts';
+import { SPECIES } from '@latvus/domain/records/compartment.ts';
 import { formatNumber } from '@latvus/domain/units/format.ts';
 import { convertToDisplay, getUnitLabel, type UnitSystem } from '@latvus/domain/units/units.ts';
+import type { StandingTimber } from '@latvus/domain/timber/standingTimber.ts';
 
 import { t } from '../../i18n/i18n.ts';
 import { classColors } from '../../theme/theme.ts';
@@ -24,16 +24,15 @@ function findClassIndex(classMinimums: number[], value: number | null): number {
 }
 
 export function getCompartmentColor(
-  compartment: Compartment,
+  { compartment, ageYears, volumeM3Ha }: StandingTimber,
   attribute: ColoredAttribute,
-  currentYear: number,
 ): string {
   const classIndex =
     attribute === 'species'
       ? SPECIES.findIndex((species) => species === compartment.species)
       : attribute === 'age'
-        ? findClassIndex(AGE_CLASS_MINIMUMS, calculateCurrentAge(compartment, currentYear))
-        : findClassIndex(VOLUME_CLASS_MINIMUMS, compartment.volumeM3Ha);
+        ? findClassIndex(AGE_CLASS_MINIMUMS, ageYears)
+        : findClassIndex(VOLUME_CLASS_MINIMUMS, volumeM3Ha);
   return classIndex < 0 ? classColors.unknown : classColors[attribute][classIndex];
 }
 

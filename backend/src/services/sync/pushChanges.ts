@@ -17,6 +17,7 @@ import { loadPushSnapshot } from './loadPushSnapshot.ts';
 import { saveOverwriteNotices, selectOpenNotices } from './overwriteNotices.ts';
 import { isValidChange, type ParsedChange, parsePushRequest } from './parsePushRequest.ts';
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
+import { relinkStoredActions } from './relinkStoredActions.ts';
 import { RecordOverlay } from '@latvus/domain/sync/RecordOverlay.ts';
 
 // A later repeat is evaluated as a new change, and can then only lose to its own first delivery.
@@ -36,6 +37,7 @@ function serializeKey({ changeId, recordId }: OutcomeKey): string {
 async function saveEdits(transaction: TeamTransaction, { snapshot, overlay }: PushState): Promise<void> {
   updatePropertyAreas(snapshot, overlay);
   await linkLocatedRecords(transaction, snapshot, overlay);
+  await relinkStoredActions(transaction, overlay);
   overlay.setRecords(await transaction.saveRecords(overlay.listOwnEntries()));
   const reshapedCompartments = overlay.listOwnRecords('compartment').filter((compartment) => {
     const stored = snapshot.records.getRecord('compartment', compartment.id);

@@ -81,7 +81,9 @@ export function defineDerivedFieldContract(fixture: ContractFixture) {
       const fellingFields = { compartmentIds: [id], status: 'done', updatedAt: getTimeMinutesAgo(30) };
       const felling = await ben.save('action', createActionPayload(property.id, fellingFields));
       const edit = { id, volumeM3Ha: 250, updatedAt: getTimeMinutesAgo(60), ...fields };
-      expect(findHarvestCandidates([await anna.save('compartment', edit)], [felling], 2030)).toEqual([]);
+      expect(findHarvestCandidates([await anna.save('compartment', edit)], [felling], new Date('2030-06-01'))).toEqual(
+        [],
+      );
     },
   );
 }

@@ -5,7 +5,6 @@ import { shallowEqual } from 'react-redux';
 import { findLabelPosition } from '@latvus/domain/geometry/labelPosition.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 
-import { useCurrentYear } from '../../../hooks/useClock.ts';
 import { replaceMissingGlyphs } from '../../../services/map/glyphs.ts';
 import { useAppSelector } from '../../../store/core/hooks.ts';
 import { selectPropertyRecords } from '../../../store/records/recordSelectors.ts';
@@ -15,6 +14,7 @@ import { createFeatureCollection } from '../../../utils/map/geoJson.ts';
 import { CompartmentAreas } from './CompartmentAreas.tsx';
 import { createLabelLayer } from './layerStyles.ts';
 import { GeoJsonOverlay } from './MapOverlay.tsx';
+import { useTimberLookup } from '../../../hooks/useTimberLookup.ts';
 
 const LABEL_LAYERS = [createLabelLayer('compartments')];
 
@@ -32,12 +32,12 @@ export const CompartmentLayer = memo(function CompartmentLayer({
   propertyId,
   coloring = 'none',
 }: CompartmentLayerProps): ReactElement {
-  const currentYear = useCurrentYear();
+  const getTimber = useTimberLookup(propertyId);
   const ids = useCompartmentValues(propertyId, ({ id }) => id);
   const geometries = useCompartmentValues(propertyId, ({ geometry }) => geometry);
   const numbers = useCompartmentValues(propertyId, ({ number }) => number);
   const fillColors = useCompartmentValues(propertyId, (compartment) =>
-    coloring === 'none' ? colors.greenLight : getCompartmentColor(compartment, coloring, currentYear),
+    coloring === 'none' ? colors.greenLight : getCompartmentColor(getTimber(compartment), coloring),
   );
   const opacity = coloring === 'none' ? 0.08 : 0.65;
 

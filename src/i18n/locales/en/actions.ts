@@ -37,6 +37,12 @@ export default {
     chooseCompartments: 'Choose compartments',
     compartmentRequired: 'Choose at least one compartment.',
     standingTotals: '{{totals}} standing',
+    actualVolume: 'Actual volume',
+    completedOn: 'Done on',
+    invalidCompletion: 'The date must be between 1900 and today.',
+    measuredLater: '{{compartments}}: the figures are newer than this cutting, so they do not change.',
+    withoutRemovals:
+      '{{compartments}}: this cutting was recorded in an earlier version, so the figures do not change. Edit them if needed.',
   },
   map: {
     instruction: 'Tap the compartments that the action covers.',
@@ -46,11 +52,29 @@ export default {
     title: 'Plan planting for {{year}}?',
     message: '{{compartments}} can now be regenerated.',
     add: 'Add planting',
+    removeTitle: 'Remove its planting?',
+    removeMessage: 'The planting for {{year}} was added when this felling was marked done.',
+    remove: 'Remove planting',
+    keep: 'Keep it',
   },
   notNow: 'Not now',
-  update: {
-    title: 'Update the stand figures?',
-    confirm: 'Update figures',
-    keep: 'Keep the old figures',
+  adjustment: {
+    title_one: 'Another cutting still counts this timber',
+    title_other: '{{count}} other cuttings still count this timber',
+    adjust: 'Adjust to what is left',
+    cancel_one: 'Cancel that cutting',
+    cancel_other: 'Cancel those cuttings',
+  },
+  splitOff: {
+    title: 'Split off the felled part?',
+    message:
+      '{{compartments}}: only a part was felled. As a compartment of its own it gets its own age, height and volume.',
+    confirm: 'Split off',
+  },
+  removal: {
+    title: 'Subtract its volume?',
+    message: 'It was marked done before, in an earlier version, and may have been subtracted then.',
+    keep: 'Keep the figures',
+    subtract: 'Subtract it',
   },
 } as const;

@@ -58,4 +58,5 @@ export default {
     notUploaded: 'Not uploaded yet',
     needsConnection: 'Needs a connection',
   },
+  invalidDate: 'Write the date as day.month.year, such as 31.3.2027.',
 } as const;

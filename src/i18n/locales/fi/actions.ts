@@ -37,6 +37,12 @@ export default {
     chooseCompartments: 'Valitse kuviot',
     compartmentRequired: 'Valitse vähintään yksi kuvio.',
     standingTotals: '{{totals}} pystypuustoa',
+    actualVolume: 'Toteutunut kertymä',
+    completedOn: 'Tehty',
+    invalidCompletion: 'Päivän on oltava vuoden 1900 ja tämän päivän välillä.',
+    measuredLater: '{{compartments}}: puustotiedot ovat tätä hakkuuta uudemmat, joten ne eivät muutu.',
+    withoutRemovals:
+      '{{compartments}}: hakkuu on kirjattu aiemmalla versiolla, joten puustotiedot eivät muutu. Muokkaa niitä tarvittaessa.',
   },
   map: {
     instruction: 'Napauta kuvioita, joita toimenpide koskee.',
@@ -46,11 +52,28 @@ export default {
     title: 'Suunnitellaanko istutus vuodelle {{year}}?',
     message: '{{compartments}} voidaan nyt uudistaa.',
     add: 'Lisää istutus',
+    removeTitle: 'Poistetaanko istutus?',
+    removeMessage: 'Vuoden {{year}} istutus lisättiin, kun hakkuu merkittiin tehdyksi.',
+    remove: 'Poista istutus',
+    keep: 'Säilytä',
   },
   notNow: 'Ei nyt',
-  update: {
-    title: 'Päivitetäänkö puustotiedot?',
-    confirm: 'Päivitä tiedot',
-    keep: 'Säilytä vanhat tiedot',
+  adjustment: {
+    title_one: 'Sama puusto on yhä toisessa hakkuussa',
+    title_other: 'Sama puusto on yhä {{count}} muussa hakkuussa',
+    adjust: 'Korjaa jäljellä olevan mukaan',
+    cancel_one: 'Peru tuo hakkuu',
+    cancel_other: 'Peru nuo hakkuut',
+  },
+  splitOff: {
+    title: 'Erotetaanko hakattu osa?',
+    message: '{{compartments}}: vain osa hakattiin. Omana kuvionaan se saa oman iän, pituuden ja tilavuuden.',
+    confirm: 'Erota',
+  },
+  removal: {
+    title: 'Vähennetäänkö kertymä?',
+    message: 'Se on merkitty tehdyksi jo aiemmalla versiolla, ja kertymä on voitu vähentää silloin.',
+    keep: 'Säilytä puustotiedot',
+    subtract: 'Vähennä',
   },
 } as const;

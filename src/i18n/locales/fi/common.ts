@@ -58,4 +58,5 @@ export default {
     notUploaded: 'Ei vielä lähetetty',
     needsConnection: 'Vaatii yhteyden',
   },
+  invalidDate: 'Kirjoita päivämäärä muodossa 31.3.2027.',
 } as const;

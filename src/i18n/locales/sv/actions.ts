@@ -37,6 +37,12 @@ export default {
     chooseCompartments: 'Välj avdelningar',
     compartmentRequired: 'Välj minst en avdelning.',
     standingTotals: '{{totals}} på rot',
+    actualVolume: 'Faktisk volym',
+    completedOn: 'Utförd den',
+    invalidCompletion: 'Datumet måste ligga mellan år 1900 och i dag.',
+    measuredLater: '{{compartments}}: uppgifterna är nyare än avverkningen och ändras därför inte.',
+    withoutRemovals:
+      '{{compartments}}: avverkningen registrerades i en tidigare version, så uppgifterna ändras inte. Ändra dem vid behov.',
   },
   map: {
     instruction: 'Tryck på de avdelningar som åtgärden omfattar.',
@@ -46,11 +52,28 @@ export default {
     title: 'Planera plantering för {{year}}?',
     message: '{{compartments}} kan nu föryngras.',
     add: 'Lägg till plantering',
+    removeTitle: 'Ta bort planteringen?',
+    removeMessage: 'Planteringen {{year}} lades till när avverkningen markerades som utförd.',
+    remove: 'Ta bort planteringen',
+    keep: 'Behåll den',
   },
   notNow: 'Inte nu',
-  update: {
-    title: 'Uppdatera beståndsuppgifterna?',
-    confirm: 'Uppdatera uppgifterna',
-    keep: 'Behåll de gamla uppgifterna',
+  adjustment: {
+    title_one: 'En annan avverkning räknar med samma virke',
+    title_other: '{{count}} andra avverkningar räknar med samma virke',
+    adjust: 'Justera till det som är kvar',
+    cancel_one: 'Ställ in den avverkningen',
+    cancel_other: 'Ställ in de avverkningarna',
+  },
+  splitOff: {
+    title: 'Dela av den avverkade delen?',
+    message: '{{compartments}}: bara en del avverkades. Som egen avdelning får den egen ålder, höjd och volym.',
+    confirm: 'Dela av',
+  },
+  removal: {
+    title: 'Dra av volymen?',
+    message: 'Den markerades som utförd i en tidigare version och kan ha dragits av då.',
+    keep: 'Behåll uppgifterna',
+    subtract: 'Dra av',
   },
 } as const;

@@ -58,4 +58,5 @@ export default {
     notUploaded: 'Inte uppladdat än',
     needsConnection: 'Kräver anslutning',
   },
+  invalidDate: 'Skriv datumet som 2027-03-31.',
 } as const;

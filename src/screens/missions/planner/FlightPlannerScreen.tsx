@@ -20,7 +20,7 @@ import { useClock } from '../../../hooks/useClock.ts';
 import { useEditingHint } from '../../../hooks/useEditingHint.ts';
 import { useServices } from '../../../hooks/useServices.ts';
 import { useUnits } from '../../../hooks/useUnits.ts';
-import type { ScreenProps } from '../../../navigation/types.ts';
+import { type ScreenProps, type StackParams } from '../../../navigation/types.ts';
 import { deleteDraft, selectEditedRecord } from '../../../store/records/drafts.ts';
 import { useAppDispatch, useAppSelector } from '../../../store/core/hooks.ts';
 import { saveFlightPlan } from '../../../store/missions/missionThunks.ts';
@@ -30,6 +30,11 @@ import { createFlightFormSchema, type FlightFields, formatFlightForm } from './f
 import { FlightPreview } from './FlightPreview.tsx';
 import { useFlightPlan } from './useFlightPlan.ts';
 import { t } from '../../../i18n/i18n.ts';
+import { useDraftKey } from '../../../hooks/forms/useDraftKey.ts';
+
+function getDraftInputs({ missionId, propertyId, area }: StackParams['FlightPlanner']): unknown {
+  return missionId ?? [propertyId, area.coordinates];
+}
 
 export function FlightPlannerScreen({ route, navigation }: ScreenProps<'FlightPlanner'>): ReactElement {
   const { propertyId, area, missionId, sketchDraftKey } = route.params;
@@ -38,7 +43,7 @@ export function FlightPlannerScreen({ route, navigation }: ScreenProps<'FlightPl
   const clock = useClock();
   const { createId } = useServices();
   const { unitSystem, getUnitLabel } = useUnits();
-  const draftKey = `flight/${missionId ?? propertyId}`;
+  const draftKey = useDraftKey('flight', route.params, getDraftInputs);
   const mission = useAppSelector((state) => selectEditedRecord(state, 'flightMission', missionId ?? '', draftKey));
   const [defaultFields] = useState(() => ({
     ...DEFAULT_FLIGHT_SETTINGS,

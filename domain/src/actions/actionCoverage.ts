@@ -1,0 +1,44 @@
+import { SQUARE_METRES_PER_HECTARE } from '../geometry/area.ts';
+import type { Action } from '../records/action.ts';
+import { isActionOpen } from '../records/actionStatus.ts';
+import type { Compartment } from '../records/compartment.ts';
+import { partitionGeometry, uniteGeometries } from '../timber/partitionGeometry.ts';
+import { listAvailableTimber, type PlanRecords } from '../timber/projectPlan.ts';
+import { divideRemoval } from '../timber/removals.ts';
+
+/** Moves `action` to `compartmentIds`. Its own area, if it has one, grows over an added compartment that it misses. */
+export function setActionCompartments(
+  action: Action,
+  compartmentIds: string[],
+  compartments: readonly Compartment[],
+): Action {
+  const { area } = action;
+  if (!area || compartmentIds.join() === action.compartmentIds.join()) return { ...action, compartmentIds };
+  const boundaries = compartments.filter(({ id }) => compartmentIds.includes(id)).map(({ geometry }) => geometry);
+  const parts = boundaries.map((boundary) => partitionGeometry(boundary, area).inside ?? boundary);
+  const isWhole = parts.every((part, index) => part === boundaries[index]);
+  return { ...action, compartmentIds, area: isWhole ? null : uniteGeometries(parts) };
+}
+
+/**
+ * The new versions of the open actions in a compartment that is about to be deleted. One that has no other compartment
+ * is cancelled; the others lose the compartment and its share of their volume.
+ */
+export function detachOpenActions(compartmentId: string, records: PlanRecords, now: Date): Action[] {
+  return records.actions
+    .filter((action) => isActionOpen(action) && action.compartmentIds.includes(compartmentId))
+    .map((action) => {
+      const shares = divideRemoval(1, listAvailableTimber(action, records, now));
+      const keptShares = shares.filter((share) => share.compartmentId !== compartmentId);
+      if (keptShares.length === 0) return { ...action, status: 'cancelled' };
+      const keptRatio = keptShares.reduce(
+        (sum, { volumeM3Ha, areaM2 }) => sum + (volumeM3Ha * areaM2) / SQUARE_METRES_PER_HECTARE,
+        0,
+      );
+      return {
+        ...action,
+        compartmentIds: action.compartmentIds.filter((id) => id !== compartmentId),
+        volumeM3: Math.round(action.volumeM3 * keptRatio),
+      };
+    });
+}

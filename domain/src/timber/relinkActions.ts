@@ -1,0 +1,110 @@
+import { SQUARE_METRES_PER_HECTARE } from '../geometry/area.ts';
+import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
+import type { Action } from '../records/action.ts';
+import type { Compartment } from '../records/compartment.ts';
+import { groupByKey } from '../utils/groupByKey.ts';
+import {
+  addCutting,
+  compareCompletionTimes,
+  type CuttingIndex,
+  getCompletionTime,
+  isCutting,
+} from './cuttingHistory.ts';
+import { type CompartmentLookup, getLayoutVersion, reconstructBoundary, traceSuccession } from './layoutHistory.ts';
+import { partitionGeometry, uniteGeometries } from './partitionGeometry.ts';
+import { divideRemoval, listGroundTimber } from './removals.ts';
+import type { RecordEdit } from '../records/entities.ts';
+import type { PlanRecords } from './projectPlan.ts';
+
+interface Layout {
+  getCompartment: CompartmentLookup;
+  /** The compartments before the change, where the caller has them. Other boundaries are reconstructed. */
+  previousCompartments?: readonly Compartment[];
+}
+
+/** The ground that the author of `action` chose, before any exclusions. */
+function calculateOutline(action: Action, { getCompartment, previousCompartments }: Layout): AreaGeometry | null {
+  const parts = action.compartmentIds.flatMap((id) => {
+    const compartment = previousCompartments?.find((previous) => previous.id === id) ?? getCompartment(id);
+    if (!compartment) return [];
+    const boundary = reconstructBoundary(compartment, action.layoutVersions[id] ?? '', getCompartment);
+    return (action.area ? partitionGeometry(boundary, action.area).inside : boundary) ?? [];
+  });
+  return parts.length > 0 ? uniteGeometries(parts) : action.area;
+}
+
+function relinkGround(action: Action, layout: Layout): Action {
+  const { getCompartment } = layout;
+  const successions = action.compartmentIds.map((id) =>
+    traceSuccession(id, action.layoutVersions[id] ?? '', getCompartment),
+  );
+  if (successions.every((succession) => succession === null)) return action;
+
+  const outline = successions.some((succession) => succession?.isMerged)
+    ? calculateOutline(action, layout)
+    : action.area;
+  const getCoveredRatio = ({ geometry }: Compartment): number =>
+    outline ? partitionGeometry(geometry, outline).insideRatio : 1;
+  const candidates = action.compartmentIds.flatMap(
+    (id, index) => successions[index]?.successors ?? getCompartment(id) ?? [],
+  );
+  const covered = [...new Set(candidates)].filter((compartment) => getCoveredRatio(compartment) > 0);
+  return {
+    ...action,
+    compartmentIds: covered.map(({ id }) => id),
+    layoutVersions: Object.fromEntries(covered.map((compartment) => [compartment.id, getLayoutVersion(compartment)])),
+    area: covered.length > 0 && covered.every((compartment) => getCoveredRatio(compartment) === 1) ? null : outline,
+  };
+}
+
+/** Divides each removal among its compartment's successors by what stood there, which in a uniform stand is a copy. */
+function relinkRemovals(action: Action, cuttingIndex: CuttingIndex, getCompartment: CompartmentLookup): Action {
+  const removals = action.removals ?? [];
+  const successions = removals.map(({ compartmentId, layoutVersion }) =>
+    traceSuccession(compartmentId, layoutVersion, getCompartment),
+  );
+  if (successions.every((succession) => succession === null)) return action;
+
+  const divided = removals.flatMap((removal, index) => {
+    const successors = successions[index]?.successors ?? [];
+    const parts = listGroundTimber(action, successors, cuttingIndex, new Date(getCompletionTime(action)));
+    if (parts.length === 0) return [removal];
+    return divideRemoval((removal.volumeM3Ha * removal.areaM2) / SQUARE_METRES_PER_HECTARE, parts);
+  });
+  const combined = [...groupByKey(divided, ({ compartmentId }) => compartmentId).values()].map((group) => ({
+    ...group[0],
+    volumeM3Ha: group.reduce((sum, { volumeM3Ha, areaM2 }) => sum + (volumeM3Ha * areaM2) / group[0].areaM2, 0),
+  }));
+  return { ...action, removals: combined };
+}
+
+/**
+ * The new versions of those of a property's `actions` whose compartments have been split or merged since they were
+ * chosen. Each keeps its ground and its volume. Throws GeometryError.
+ */
+export function relinkActions(actions: readonly Action[], layout: Layout): Action[] {
+  const cuttingIndex: CuttingIndex = new Map();
+  const relinkedById = new Map<string, Action>();
+  for (const action of [...actions].sort(compareCompletionTimes)) {
+    const relinked = relinkRemovals(relinkGround(action, layout), cuttingIndex, layout.getCompartment);
+    if (relinked.status === 'done' && isCutting(relinked)) addCutting(cuttingIndex, relinked);
+    if (relinked !== action) relinkedById.set(action.id, relinked);
+  }
+  return actions.flatMap(({ id }) => relinkedById.get(id) ?? []);
+}
+
+/** The edits that save `changedCompartments`, the result of a split or merge, and relink their actions. */
+export function createLayoutEdits(
+  changedCompartments: readonly Compartment[],
+  { actions, compartments }: PlanRecords,
+): RecordEdit[] {
+  const compartmentsById = new Map([...compartments, ...changedCompartments].map((record) => [record.id, record]));
+  const relinked = relinkActions(actions, {
+    getCompartment: (id) => compartmentsById.get(id),
+    previousCompartments: compartments,
+  });
+  return [
+    ...changedCompartments.map((record): RecordEdit => ({ entity: 'compartment', record })),
+    ...relinked.map((record): RecordEdit => ({ entity: 'action', record })),
+  ];
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+
+import { resolveCompletion } from '@latvus/domain/actions/completion.ts';
+import { findUnaffectedCompartments } from '@latvus/domain/actions/followUps.ts';
+import { findCuttingWarnings } from '@latvus/domain/proposals/cuttingWarnings.ts';
+import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
+import { findProposalWarnings } from '@latvus/domain/proposals/proposalWarnings.ts';
+import type { Action } from '@latvus/domain/records/action.ts';
+import { getPlanningDate, narrowPlanRecords, type PlanRecords } from '@latvus/domain/timber/projectPlan.ts';
+import { createTimberLookup } from '@latvus/domain/timber/standingTimber.ts';
+
+import { InlineMessage } from '../../components/InlineMessage.tsx';
+import { useClock } from '../../hooks/useClock.ts';
+import { useUnits } from '../../hooks/useUnits.ts';
+import { t } from '../../i18n/i18n.ts';
+
+const MAX_PREVIEW_LINE_COUNT = 6;
+
+interface ActionNoticesProps {
+  /** With the form's unsaved values. */
+  action: Action;
+  records: PlanRecords;
+}
+
+export function ActionWarnings({ action, records: { actions, compartments } }: ActionNoticesProps): ReactElement[] {
+  const { unitSystem } = useUnits();
+  const now = useClock().now();
+  const otherActions = actions.filter(({ id }) => id !== action.id);
+  return [
+    ...findProposalWarnings([action], compartments, otherActions),
+    ...findCuttingWarnings([action.id], { actions: [...otherActions, action], compartments }, now, unitSystem),
+  ].map((warning) => <InlineMessage key={warning} tone="amber" message={warning} />);
+}
+
+/** How saving changes today's volumes, and where a cutting changes nothing. */
+export function CompletionPreview({ action, records }: ActionNoticesProps): ReactElement | null {
+  const { formatQuantity } = useUnits();
+  const now = useClock().now();
+  const edited = resolveCompletion(action, records, now);
+  const doneVersion = [edited, records.actions.find(({ id }) => id === action.id)].find(
+    (version) => version?.status === 'done',
+  );
+  if (!doneVersion) return null;
+
+  const { actions, compartments } = narrowPlanRecords(records, action.compartmentIds);
+  const lookups = [actions, [...actions.filter(({ id }) => id !== action.id), edited]].map((versions) =>
+    createTimberLookup(versions, getPlanningDate(now)),
+  );
+  const lines = compartments
+    .flatMap((compartment) => {
+      const [before, after] = lookups.map((getTimber) =>
+        formatQuantity(getTimber(compartment).volumeM3Ha ?? 0, 'volumePerArea'),
+      );
+      return before === after ? [] : `${t('compartments:title', { number: compartment.number })}: ${before} → ${after}`;
+    })
+    .slice(0, MAX_PREVIEW_LINE_COUNT);
+  const unaffectedNumbers = findUnaffectedCompartments(doneVersion, compartments).map(({ number }) => number);
+  if (unaffectedNumbers.length > 0) {
+    const key = doneVersion.removals ? 'actions:editor.measuredLater' : 'actions:editor.withoutRemovals';
+    lines.push(t(key, { compartments: formatCompartmentNumbers(unaffectedNumbers) }));
+  }
+  return lines.length > 0 ? <InlineMessage tone="information" message={lines.join('\n')} /> : null;
+}

@@ -1,0 +1,57 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import {
+  findHarvestCandidates,
+  findThinningCandidates,
+  type HarvestCandidate,
+} from '@latvus/domain/harvest/harvestCandidates.ts';
+import { getStandingCompartment } from '@latvus/domain/timber/composition.ts';
+import { getPlanningDate, type PlanRecords } from '@latvus/domain/timber/projectPlan.ts';
+import { createTimberLookup } from '@latvus/domain/timber/standingTimber.ts';
+import type { Compartment } from '@latvus/domain/records/compartment.ts';
+
+import { selectCurrentTime } from '../core/clockSelectors.ts';
+import type { RootState } from '../core/storeTypes.ts';
+import { selectActions, selectCompartments } from './planSelectors.ts';
+
+function selectPlanningTimeMs(state: RootState): number {
+  return getPlanningDate(selectCurrentTime(state)).getTime();
+}
+
+export const selectPlanRecords = createSelector(
+  [selectActions, selectCompartments],
+  (actions, compartments): PlanRecords => ({ actions, compartments }),
+);
+
+/** What stands today. */
+export const selectTimberLookup = createSelector([selectActions, selectPlanningTimeMs], (actions, timeMs) =>
+  createTimberLookup(actions, new Date(timeMs)),
+);
+
+/** Copies with today's values, which must not be saved. */
+export const selectStandingCompartments = createSelector(
+  [selectCompartments, selectTimberLookup],
+  (compartments, getTimber) => compartments.map(getTimber).map(getStandingCompartment),
+);
+
+export const selectHarvestCandidates = createSelector(
+  [selectCompartments, selectActions, selectPlanningTimeMs],
+  (compartments, actions, timeMs) => findHarvestCandidates(compartments, actions, new Date(timeMs)),
+);
+
+export const selectThinningCandidates = createSelector(
+  [selectCompartments, selectActions, selectPlanningTimeMs],
+  (compartments, actions, timeMs) => findThinningCandidates(compartments, actions, new Date(timeMs)),
+);
+
+/** Undefined when the compartment neither meets the harvest rule nor is due for thinning. */
+export function selectHarvestCandidate(
+  state: RootState,
+  { id, propertyId }: Compartment,
+): HarvestCandidate | undefined {
+  const isMatch = ({ compartment }: HarvestCandidate): boolean => compartment.id === id;
+  return (
+    selectHarvestCandidates(state, propertyId).find(isMatch) ??
+    selectThinningCandidates(state, propertyId).find(isMatch)
+  );
+}
