@@ -1,10 +1,17 @@
 import { sumAreaM2 } from '@latvus/domain/geometry/area.ts';
-import { createPosition, createRectangle, createStar, parsePath } from '@latvus/domain/geometry/test/shapes.ts';
+import {
+  createPosition,
+  createRectangle,
+  createStar,
+  parsePath,
+  parsePolygon,
+} from '@latvus/domain/geometry/test/shapes.ts';
 
 import { addTeamMember } from '../dev/test/apiClient.ts';
 import { createActionPayload, createDamagePayload } from '../dev/test/recordPayloads.ts';
 import {
   chooseChip,
+  getButton,
   getByTestId,
   getText,
   goOffline,
@@ -23,7 +30,7 @@ import {
 } from './support/boundaryActions.ts';
 import { expect, test } from './support/fixtures.ts';
 import { getRenderedFeatures, tapMap } from './support/mapActions.ts';
-import { checkScreen } from './support/screenCheck.ts';
+import { captureScreen, checkScreen } from './support/screenCheck.ts';
 import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
 
 const SQUARE = createRectangle(0, 0, 100, 100);
@@ -157,4 +164,32 @@ test('repairs a flagged overlap at the hole of a 900-vertex stand, which is dele
   await expectAreasHa(admin, { 1: 2.967, 2: 0.18 });
   expect((await pullCompartments(admin))[1].geometry.coordinates.map((ring) => ring.length - 1)).toEqual([900, 4]);
   await expect.poll(() => getRenderedFeatures(page, 'overlaps-fill')).toEqual([]);
+});
+
+test("a boundary draft is announced, and keeps a neighbour's later edit or is refused", async ({
+  admin,
+  openDevice,
+}) => {
+  await seedBoundaries(admin, [SQUARE, parsePolygon('100,0 200,0 200,100 150,100 100,100')]);
+  const reshapeNeighbour = async (geometry) =>
+    admin.save('compartment', { ...(await pullCompartments(admin))[2], geometry, updatedAt: new Date().toISOString() });
+  const page = await openEditor(openDevice, admin, { viewport: SMALL_PHONE_VIEWPORT });
+  await dragVertex(page, ...parsePath('100,100 60,100'));
+  await pressButton(page, 'Edit boundary');
+  await reshapeNeighbour(parsePolygon('100,0 300,0 200,100 150,100 100,100'));
+  await tapMap(page, createPosition(50, 50));
+  await expect(getText(page, 'An edit of this boundary is not saved.')).toBeVisible();
+  await pressButton(page, 'Continue');
+  await expect(getResultCard(page)).toContainText('Your edit is added to that change.');
+  await captureScreen(page, 'draft-rebased');
+  await pressButton(page, 'Save');
+  await expectAreasHa(admin, { 1: 0.8, 2: 1.7 });
+
+  await dragVertex(page, ...parsePath('100,0 60,0'));
+  await reshapeNeighbour(createRectangle(120, 0, 200, 100));
+  await expect(getResultCard(page)).toContainText('compartment 2 has been changed meanwhile');
+  await expect(getButton(page, 'Save')).toBeDisabled();
+  await captureScreen(page, 'draft-refused');
+  await pressButton(page, 'Start again');
+  await expect(getResultCard(page)).toContainText(/0\.80\s*ha/);
 });

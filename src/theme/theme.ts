@@ -36,6 +36,7 @@ export const mapColors = {
   darkCasing: colors.text,
   compartment: colors.greenDark,
   propertyBoundary: '#6A1B9A',
+  protection: '#AD1457',
   selection: colors.amber,
   action: colors.information,
   damage: colors.error,
