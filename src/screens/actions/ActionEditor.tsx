@@ -7,13 +7,13 @@ import { calculateActionValue } from '@latvus/domain/proposals/totals.ts';
 import { type Action } from '@latvus/domain/records/action.ts';
 import { setActionCompartments } from '@latvus/domain/actions/actionCoverage.ts';
 
-import { AppButton } from '../../components/AppButton.tsx';
 import { DetailRow } from '../../components/DetailRow.tsx';
 import { EditingHint } from '../../components/EditingHint.tsx';
 import { DeletionNotice } from '../../components/forms/DeletionNotice.tsx';
 import { DraftNotice } from '../../components/forms/DraftNotice.tsx';
 import { FieldFrame } from '../../components/forms/FieldFrame.tsx';
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
+import { HeaderAction } from '../../components/HeaderAction.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord.ts';
 import { useDraftForm } from '../../hooks/forms/useDraftForm.ts';
@@ -141,14 +141,7 @@ export function ActionEditor({
           <ProposalCard proposal={proposal} />
         </FieldFrame>
       )}
-      {!isNew && (
-        <AppButton
-          label={t('actions:editor.delete')}
-          variant="destructive"
-          icon="delete-outline"
-          onPress={deleteAction}
-        />
-      )}
+      {!isNew && <HeaderAction label={t('actions:editor.delete')} onPress={deleteAction} />}
     </Screen>
   );
 }

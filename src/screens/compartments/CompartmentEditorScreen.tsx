@@ -7,12 +7,12 @@ import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
 import { getStandingCompartment } from '@latvus/domain/timber/composition.ts';
 
-import { AppButton } from '../../components/AppButton.tsx';
 import { EditingHint } from '../../components/EditingHint.tsx';
 import { DeletionNotice } from '../../components/forms/DeletionNotice.tsx';
 import { DraftNotice } from '../../components/forms/DraftNotice.tsx';
 import { FieldRow } from '../../components/forms/FieldRow.tsx';
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
+import { HeaderAction } from '../../components/HeaderAction.tsx';
 import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord.ts';
@@ -124,12 +124,7 @@ function CompartmentEditor({ compartment, onClose }: { compartment: Compartment;
       <FoldedSection title={t('compartments:details.more')} hasError={FOLDED_FIELDS.some((field) => errors[field])}>
         {FOLDED_ROWS.map(renderRow)}
       </FoldedSection>
-      <AppButton
-        label={t('compartments:editor.delete')}
-        variant="destructive"
-        icon="delete-outline"
-        onPress={confirmDeletion}
-      />
+      <HeaderAction label={t('compartments:editor.delete')} onPress={confirmDeletion} />
     </Screen>
   );
 }

@@ -5,7 +5,9 @@ import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { CardList } from '../../components/CardList.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
+import { RepeatedNumbersNotice } from '../../components/planning/RepeatedNumbersNotice.tsx';
 import { SearchField } from '../../components/SearchField.tsx';
+import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectSortedCompartments } from '../../store/planning/planSelectors.ts';
@@ -23,6 +25,20 @@ interface CompartmentSearchListProps {
   emptyStateButtons?: ReactNode;
 }
 
+function normalizeSearchText(text: string): string {
+  return text.trim().toLowerCase().replaceAll(',', '.');
+}
+
+function filterMatches(texts: readonly unknown[], searchText: string): string[] {
+  return [...new Set(texts)].filter(
+    (text): text is string => typeof text === 'string' && normalizeSearchText(text).includes(searchText),
+  );
+}
+
+function listSourceIdentifiers({ sourceNumber, sourceId, importSnapshot }: Compartment): unknown[] {
+  return [sourceNumber, importSnapshot?.values.number, sourceId];
+}
+
 export function CompartmentSearchList({
   propertyId,
   selectedIds,
@@ -33,17 +49,32 @@ export function CompartmentSearchList({
   const units = useUnits();
   const [query, setQuery] = useState('');
   const compartments = useAppSelector((state) => selectSortedCompartments(state, propertyId));
+  const getDisplayNumber = useDisplayNumber();
+  const searchText = normalizeSearchText(query);
   const matches = useMemo(() => {
-    const searchText = query.trim().toLowerCase();
-    const hasExactNumber = ({ number }: Compartment): boolean => number.toLowerCase() === searchText;
+    const hasExactNumber = (compartment: Compartment): boolean =>
+      [compartment.number, getDisplayNumber(compartment)].map(normalizeSearchText).includes(searchText);
     return compartments
-      .filter(({ number, species, note }) =>
-        [number, species && t(`records:species.${species}`), note].some((text) =>
-          text?.toLowerCase().includes(searchText),
-        ),
-      )
+      .filter((compartment) => {
+        const { species, note } = compartment;
+        const texts = [
+          getDisplayNumber(compartment),
+          species && t(`records:species.${species}`),
+          note,
+          ...listSourceIdentifiers(compartment),
+        ];
+        return filterMatches(texts, searchText).length > 0;
+      })
       .sort((first, second) => Number(hasExactNumber(second)) - Number(hasExactNumber(first)));
-  }, [compartments, query]);
+  }, [compartments, getDisplayNumber, searchText]);
+
+  /** Also names the source file's number or id where only that explains the match. */
+  function formatSubtitle(compartment: Compartment): string {
+    const summary = formatCompartmentSummary(getTimber(compartment), units);
+    const identifiers = filterMatches(listSourceIdentifiers(compartment), searchText).join(', ');
+    const isNumberMatch = filterMatches([getDisplayNumber(compartment)], searchText).length > 0;
+    return identifiers && !isNumberMatch ? `${summary}\n${t('map:numbers.source', { identifiers })}` : summary;
+  }
 
   if (compartments.length === 0) {
     return (
@@ -60,7 +91,12 @@ export function CompartmentSearchList({
     <CardList
       data={matches}
       keyExtractor={({ id }) => id}
-      header={<SearchField label={t('compartments:list.search')} value={query} onChange={setQuery} />}
+      header={
+        <>
+          <SearchField label={t('compartments:list.search')} value={query} onChange={setQuery} />
+          <RepeatedNumbersNotice propertyId={propertyId} />
+        </>
+      }
       emptyState={
         <EmptyState
           icon="magnify"
@@ -70,12 +106,12 @@ export function CompartmentSearchList({
       }
       renderItem={({ item }) => (
         <ListCard
-          title={t('compartments:title', { number: item.number })}
-          subtitle={formatCompartmentSummary(getTimber(item), units)}
+          title={t('compartments:title', { number: getDisplayNumber(item) })}
+          subtitle={formatSubtitle(item)}
           pills={item.isProtected && <ProtectedPill />}
           isChecked={selectedIds?.includes(item.id)}
           onPress={() => onPress(item)}
-          testID={`compartment:${item.number}`}
+          testID={`compartment:${getDisplayNumber(item)}`}
         />
       )}
     />

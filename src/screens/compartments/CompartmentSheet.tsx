@@ -2,19 +2,21 @@ import type { ReactElement } from 'react';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { AppText } from '../../components/AppText.tsx';
-import { ButtonRow } from '../../components/ButtonRow.tsx';
 import { EditingHint } from '../../components/EditingHint.tsx';
+import { RepeatedNumbersNotice } from '../../components/planning/RepeatedNumbersNotice.tsx';
 import { SectionTitle } from '../../components/SectionTitle.tsx';
 import { Sheet } from '../../components/Sheet.tsx';
-import { useAppNavigation, useOpenMap } from '../../hooks/useAppNavigation.ts';
+import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectActions } from '../../store/planning/planSelectors.ts';
 import { selectRecord } from '../../store/records/recordSelectors.ts';
 import { ActionCard } from '../../components/planning/ActionCard.tsx';
 import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
+import { BoundaryDraftNotice } from './BoundaryDraftNotice.tsx';
 import { CompartmentDetails } from './CompartmentDetails.tsx';
 import { t } from '../../i18n/i18n.ts';
 import { selectHarvestCandidate } from '../../store/planning/timberSelectors.ts';
+import { CompartmentSheetActions } from './CompartmentSheetActions.tsx';
 import { CompartmentStatus } from './CompartmentStatus.tsx';
 
 interface CompartmentSheetProps {
@@ -23,8 +25,7 @@ interface CompartmentSheetProps {
 }
 
 export function CompartmentSheet({ compartmentId, onClose }: CompartmentSheetProps): ReactElement | null {
-  const navigation = useAppNavigation();
-  const openMap = useOpenMap();
+  const getDisplayNumber = useDisplayNumber();
   const { proposeHarvest } = useCreateProposal();
   const compartment = useAppSelector((state) => selectRecord(state, 'compartment', compartmentId));
   const actions = useAppSelector((state) => selectActions(state, compartment?.propertyId));
@@ -37,40 +38,21 @@ export function CompartmentSheet({ compartmentId, onClose }: CompartmentSheetPro
     .sort((first, second) => second.plannedYear - first.plannedYear);
 
   return (
-    <Sheet title={t('compartments:title', { number: compartment.number })} onClose={onClose}>
+    <Sheet title={t('compartments:title', { number: getDisplayNumber(compartment) })} onClose={onClose}>
       <EditingHint recordId={compartmentId} />
       <CompartmentStatus compartment={compartment} candidate={candidate} />
-      <ButtonRow>
-        {candidate?.availability === 'ready' && (
-          <AppButton label={t('proposals:create')} icon="file-sign" onPress={() => proposeHarvest([compartment])} />
-        )}
-        <AppButton
-          label={t('compartments:sheet.editDetails')}
-          variant="secondary"
-          icon="pencil-outline"
-          onPress={() => navigation.navigate('CompartmentEditor', { propertyId, compartmentId })}
-        />
-      </ButtonRow>
+      {candidate?.availability === 'ready' && (
+        <AppButton label={t('proposals:create')} icon="file-sign" onPress={() => proposeHarvest([compartment])} />
+      )}
+      <CompartmentSheetActions compartment={compartment} />
+      <RepeatedNumbersNotice propertyId={propertyId} compartmentIds={[compartmentId]} />
+      <BoundaryDraftNotice compartment={compartment} />
       <CompartmentDetails compartment={compartment} />
       <SectionTitle>{t('actions:title')}</SectionTitle>
       {linkedActions.map((action) => (
         <ActionCard key={action.id} action={action} />
       ))}
       {linkedActions.length === 0 && <AppText variant="secondary">{t('compartments:sheet.noActions')}</AppText>}
-      <ButtonRow>
-        <AppButton
-          label={t('compartments:sheet.addAction')}
-          variant="secondary"
-          icon="plus"
-          onPress={() => navigation.navigate('ActionEditor', { propertyId, compartmentIds: [compartmentId] })}
-        />
-        <AppButton
-          label={t('compartments:sheet.reshape')}
-          variant="secondary"
-          icon="vector-square-edit"
-          onPress={() => openMap({ propertyId, mode: 'editBoundary', recordId: compartmentId })}
-        />
-      </ButtonRow>
     </Sheet>
   );
 }

@@ -6,10 +6,10 @@ import { AppButton } from '../../components/AppButton.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
 import { usePropertyName } from '../../hooks/usePropertyName.ts';
+import { useShowOnMap } from '../../hooks/useShowOnMap.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 import { formatCompartmentSummary } from '../compartments/compartmentText.ts';
-import { useShowCompartment } from '../compartments/useShowCompartment.ts';
 import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
 import { HarvestPill } from '../../components/planning/HarvestPill.tsx';
 import { formatHarvestReasons } from './harvestText.ts';
@@ -27,7 +27,7 @@ interface HarvestCardProps {
 export function HarvestCard({ candidate, hasPropertyName, isSelected, onToggle }: HarvestCardProps): ReactElement {
   const { compartment, timber, availability, openCutting, totalVolumeM3 } = candidate;
   const units = useUnits();
-  const showCompartment = useShowCompartment();
+  const showCompartment = useShowOnMap();
   const { proposeHarvest } = useCreateProposal();
   const propertyName = usePropertyName(compartment.propertyId);
   const isReady = availability === 'ready';

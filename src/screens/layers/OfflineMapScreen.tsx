@@ -5,6 +5,7 @@ import { estimateDownloadBytes, OFFLINE_MARGIN_M } from '@latvus/domain/layers/o
 import { AppButton } from '../../components/AppButton.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { FigureGrid, FigureTile } from '../../components/FigureTile.tsx';
+import { HeaderAction } from '../../components/HeaderAction.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { ProgressRow } from '../../components/ProgressRow.tsx';
@@ -131,14 +132,7 @@ export function OfflineMapScreen({ route, navigation }: ScreenProps<'OfflineMap'
           )}
         </EmptyState>
       )}
-      {isStored && (
-        <AppButton
-          label={t('layers:offline.delete')}
-          variant="destructive"
-          icon="delete-outline"
-          onPress={confirmDeletion}
-        />
-      )}
+      {isStored && <HeaderAction label={t('layers:offline.delete')} onPress={confirmDeletion} />}
     </Screen>
   );
 }

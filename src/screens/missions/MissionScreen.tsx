@@ -6,6 +6,7 @@ import { AppButton } from '../../components/AppButton.tsx';
 import { AppText } from '../../components/AppText.tsx';
 import { ButtonRow } from '../../components/ButtonRow.tsx';
 import { Card } from '../../components/Card.tsx';
+import { HeaderAction } from '../../components/HeaderAction.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
@@ -83,7 +84,7 @@ export function MissionScreen({ mission }: MissionProps): ReactElement {
         />
       )}
       <FlightPlanSection mission={mission} />
-      <AppButton label={t('missions:delete')} variant="destructive" icon="delete-outline" onPress={deleteMission} />
+      <HeaderAction label={t('missions:delete')} onPress={deleteMission} />
     </Screen>
   );
 }

@@ -3,11 +3,11 @@ import { type ReactElement, useLayoutEffect } from 'react';
 import { createRecord } from '@latvus/domain/records/createRecord.ts';
 import { type Property, propertySchema } from '@latvus/domain/records/property.ts';
 
-import { AppButton } from '../../components/AppButton.tsx';
 import { EditingHint } from '../../components/EditingHint.tsx';
 import { DraftNotice } from '../../components/forms/DraftNotice.tsx';
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
 import { TextField } from '../../components/forms/TextField.tsx';
+import { HeaderAction } from '../../components/HeaderAction.tsx';
 import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useClock } from '../../hooks/useClock.ts';
@@ -85,14 +85,7 @@ export function PropertyEditorScreen({ route, navigation }: ScreenProps<'Propert
         hint={t('properties:editor.ownerHint')}
         autoCapitalize="words"
       />
-      {property && (
-        <AppButton
-          label={t('properties:editor.delete')}
-          variant="destructive"
-          icon="delete-outline"
-          onPress={() => deleteProperty(property)}
-        />
-      )}
+      {property && <HeaderAction label={t('properties:editor.delete')} onPress={() => deleteProperty(property)} />}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { applyEnteredAttributes } from '@latvus/domain/compartments/enteredAttributes.ts';
+import { assertNumberAvailable } from '@latvus/domain/compartments/numbering.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { detachOpenActions } from '@latvus/domain/actions/actionCoverage.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
@@ -11,6 +12,11 @@ import { selectRelinkableRecords } from './boundaryThunks.ts';
 /** Saves `entered`, the editor's version of `compartment`, and dates the attributes that changed. */
 export function saveCompartmentAttributes(compartment: Compartment, entered: Compartment): AppThunk {
   return async (dispatch, getState, { clock }) => {
+    assertNumberAvailable(
+      compartment,
+      entered.number,
+      selectPropertyRecords(getState(), 'compartment', compartment.propertyId),
+    );
     const actions = selectPropertyRecords(getState(), 'action', compartment.propertyId);
     const { changeId, deleted } = entered;
     const record = { ...applyEnteredAttributes(compartment, entered, clock.now(), actions), changeId, deleted };

@@ -1,7 +1,8 @@
 import type { Compartment } from '../../records/compartment.ts';
-import { calculateAreaM2 } from '../area.ts';
+import { calculateAreaM2, calculateRingAreaM2 } from '../area.ts';
 import { calculateBounds } from '../bounds.ts';
-import { calculateDistanceM } from '../distance.ts';
+import { clipGeometries } from '../clipping.ts';
+import { calculateDistanceM, calculateLengthM } from '../distance.ts';
 import { searchFeatures } from '../features.ts';
 import { catchGeometryError } from '../GeometryError.ts';
 import { calculateIntersectionAreaM2 } from '../intersectionArea.ts';
@@ -33,6 +34,14 @@ export function estimateSliverAreaM2(geometries): number {
   }, 0);
 }
 
+/** The enclosed gaps whose mean width is under 0.25 m. */
+function sumNarrowHoleAreasM2(geometries): number {
+  return clipGeometries('union', geometries)
+    .flatMap((rings) => rings.slice(1))
+    .filter((hole) => (2 * calculateRingAreaM2(hole)) / calculateLengthM(hole) < 0.25)
+    .reduce((sumM2, hole) => sumM2 + calculateRingAreaM2(hole), 0);
+}
+
 /** Null when `pair` merges into a boundary without slivers whose area differs by its slivers' at most. */
 export function findMergeFault(pair: Compartment[]): string | null {
   const geometries = pair.map(({ geometry }) => geometry);
@@ -49,7 +58,8 @@ export function findMergeFault(pair: Compartment[]): string | null {
     pair[1].areaM2 -
     sumAreasM2(findConnectingAreas(...geometries)) +
     calculateIntersectionAreaM2(...geometries);
-  return Math.abs(changeM2) > estimateSliverAreaM2(geometries) + 1
+  const excessM2 = Math.abs(changeM2) - estimateSliverAreaM2(geometries) - 1;
+  return excessM2 > 0 && excessM2 > sumNarrowHoleAreasM2(geometries)
     ? describeFault(`area changed by ${changeM2} m²`)
     : null;
 }

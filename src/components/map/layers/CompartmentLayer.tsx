@@ -2,6 +2,7 @@ import type { FeatureCollection } from 'geojson';
 import { memo, type ReactElement, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
+import { getDisplayNumber } from '@latvus/domain/compartments/numbering.ts';
 import { findLabelPosition } from '@latvus/domain/geometry/labelPosition.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 
@@ -15,11 +16,15 @@ import { CompartmentAreas } from './CompartmentAreas.tsx';
 import { createLabelLayer } from './layerStyles.ts';
 import { GeoJsonOverlay } from './MapOverlay.tsx';
 import { useTimberLookup } from '../../../hooks/useTimberLookup.ts';
+import { ProtectedLayer } from './ProtectedLayer.tsx';
 
 const LABEL_LAYERS = [createLabelLayer('compartments')];
 
 /** Keeps its identity until one of the values changes, so that an edit of another field sends nothing to the map. */
-function useCompartmentValues<Value>(propertyId: string, getValue: (compartment: Compartment) => Value): Value[] {
+function useCompartmentValues<Value>(
+  propertyId: string,
+  getValue: (compartment: Compartment, index: number, compartments: readonly Compartment[]) => Value,
+): Value[] {
   return useAppSelector((state) => selectPropertyRecords(state, 'compartment', propertyId).map(getValue), shallowEqual);
 }
 
@@ -35,7 +40,9 @@ export const CompartmentLayer = memo(function CompartmentLayer({
   const getTimber = useTimberLookup(propertyId);
   const ids = useCompartmentValues(propertyId, ({ id }) => id);
   const geometries = useCompartmentValues(propertyId, ({ geometry }) => geometry);
-  const numbers = useCompartmentValues(propertyId, ({ number }) => number);
+  const numbers = useCompartmentValues(propertyId, (compartment, _index, compartments) =>
+    getDisplayNumber(compartment, compartments),
+  );
   const fillColors = useCompartmentValues(propertyId, (compartment) =>
     coloring === 'none' ? colors.greenLight : getCompartmentColor(getTimber(compartment), coloring),
   );
@@ -59,6 +66,7 @@ export const CompartmentLayer = memo(function CompartmentLayer({
   return (
     <>
       <CompartmentAreas areas={areas} opacity={opacity} />
+      <ProtectedLayer propertyId={propertyId} />
       <GeoJsonOverlay id="compartment-labels" slot="labels" data={labels} layers={LABEL_LAYERS} />
     </>
   );

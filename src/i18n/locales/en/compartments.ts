@@ -41,10 +41,7 @@ export default {
   },
   sheet: {
     outdated: 'These figures are from before the final felling. Edit them to keep the plan current.',
-    editDetails: 'Edit details',
     noActions: 'Nothing is planned here yet.',
-    addAction: 'Add action',
-    reshape: 'Reshape or split',
   },
   harvest: {
     ready: 'Harvest-ready',

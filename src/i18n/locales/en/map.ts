@@ -159,6 +159,12 @@ export default {
     repeated: 'Repeated numbers: {{numbers}}',
     renumber: 'Renumber',
     renumbered: 'Renumbered: {{changes}}',
+    source: 'In the source file: {{identifiers}}',
   },
   protected: 'Protected',
+  sheet: {
+    addAction: 'Add\naction',
+    editDetails: 'Edit\ndetails',
+    reshape: 'Reshape\nor split',
+  },
 } as const;

@@ -41,10 +41,7 @@ export default {
   },
   sheet: {
     outdated: 'Tiedot ovat uudistushakkuuta edeltävältä ajalta. Päivitä ne, jotta suunnitelma pysyy ajan tasalla.',
-    editDetails: 'Muokkaa tietoja',
     noActions: 'Kuviolle ei ole vielä suunniteltu mitään.',
-    addAction: 'Lisää toimenpide',
-    reshape: 'Muotoile tai jaa',
   },
   harvest: {
     ready: 'Hakkuukypsä',

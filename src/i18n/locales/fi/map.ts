@@ -159,6 +159,12 @@ export default {
     repeated: 'Sama numero toistuu: {{numbers}}',
     renumber: 'Numeroi',
     renumbered: 'Numeroitu uudelleen: {{changes}}',
+    source: 'Lähdetiedostossa: {{identifiers}}',
   },
   protected: 'Suojeltu',
+  sheet: {
+    addAction: 'Lisää\ntoimenpide',
+    editDetails: 'Muokkaa\ntietoja',
+    reshape: 'Muotoile\ntai jaa',
+  },
 } as const;

@@ -41,10 +41,7 @@ export default {
   },
   sheet: {
     outdated: 'Uppgifterna är från före slutavverkningen. Ändra dem så att planen hålls aktuell.',
-    editDetails: 'Redigera uppgifter',
     noActions: 'Inget är planerat här ännu.',
-    addAction: 'Lägg till åtgärd',
-    reshape: 'Ändra form eller dela',
   },
   harvest: {
     ready: 'Avverkningsmogen',

@@ -159,6 +159,12 @@ export default {
     repeated: 'Samma nummer upprepas: {{numbers}}',
     renumber: 'Numrera om',
     renumbered: 'Omnumrerat: {{changes}}',
+    source: 'I källfilen: {{identifiers}}',
   },
   protected: 'Skyddad',
+  sheet: {
+    addAction: 'Lägg till\nåtgärd',
+    editDetails: 'Ändra\nuppgifter',
+    reshape: 'Forma om\neller dela',
+  },
 } as const;
