@@ -17,17 +17,14 @@ import {
 } from './support/appActions.ts';
 import { expect, test } from './support/fixtures.ts';
 import { checkScreen } from './support/screenCheck.ts';
+import { createUpload } from './support/standFiles.ts';
 import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
-
-function createUpload(name, content) {
-  return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
-}
 
 /** Three hectare squares and a sliver in EPSG:3067, which the file does not name. */
 function createStandFile() {
   const rows = [
     { Kuvio: 1, Puulaji: 'Kuusi', Ikä: 70, PUUSTO: 250, Kasvupaikka: 3 },
-    { Kuvio: 2, Puulaji: 'RaKo', Ikä: 30, PUUSTO: 90, Kasvupaikka: 7 },
+    { Kuvio: 2, Puulaji: 'RaKo', Ikä: 30, PUUSTO: 90, Suojeltu: 7 },
     { Kuvio: 3, Puulaji: 'Mänty' },
     { Kuvio: 4 },
   ].map((row, rowIndex) => {
@@ -75,7 +72,7 @@ test('imports a stand file with corrected mappings, imports it again and updates
   await pressButton(page, /RaKo.*Keep in the note/);
   await chooseChip(page, 'Birch');
   await chooseChip(page, 'Problems (2)');
-  await expect(getByTestId(page, 'import-problem')).toHaveText([/Row 4.*0\.01 ha.*Left out/, /Row 2.*Site class/]);
+  await expect(getByTestId(page, 'import-problem')).toHaveText([/0\.01 ha.*Left out.*Row 4/, /Protected.*Row 2/]);
   await checkScreen(page, 'import-problems');
 
   await pressButton(page, 'Import 3 compartments');
@@ -84,7 +81,7 @@ test('imports a stand file with corrected mappings, imports it again and updates
     .poll(() => listCompartments(admin))
     .toMatchObject([
       { number: '1', species: 'spruce', ageYears: 70, inventoryYear: 2015, volumeM3Ha: 250, siteClass: 3, areaHa: 1 },
-      { number: '2', species: 'birch', siteClass: null, note: 'Site class in the imported file: 7' },
+      { number: '2', species: 'birch', siteClass: null, note: 'Protected in the imported file: 7' },
       { number: '3', species: 'pine', ageYears: null },
     ]);
 
@@ -103,6 +100,9 @@ test('imports a stand file with corrected mappings, imports it again and updates
   await pressButton(page, 'Continue');
   await expect(getByTestId(page, 'figure:Updated')).toContainText('1');
   await checkScreen(page, 'import-csv');
+  await chooseChip(page, 'Changes');
+  await expect(getByTestId(page, 'import-change')).toContainText('Mean height: (empty) → 17.5 m');
+  await checkScreen(page, 'import-changes');
   await pressButton(page, 'Import 1 compartment');
   await expect.poll(() => listCompartments(admin)).toMatchObject([{}, {}, { ageYears: 45, meanHeightM: 17.5 }]);
 });

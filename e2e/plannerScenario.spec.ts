@@ -101,7 +101,7 @@ async function dragBoundaryInward(page, stand) {
 }
 
 test('a planner imports a map sheet of stands and reshapes twenty', async ({ admin, openDevice }) => {
-  const { path, areaText, standCount, problemCount } = await getMapSheetFile();
+  const { path, areaText, standCount, problemText } = await getMapSheetFile();
   const countText = `${standCount.toLocaleString('en')} compartments`;
   const page = await openDevice({ account: admin });
   const pullSyncedCompartments = async () => {
@@ -120,8 +120,8 @@ test('a planner imports a map sheet of stands and reshapes twenty', async ({ adm
     await pickFiles(page, 'Choose file', path);
     await expect(getByTestId(page, 'figure:New')).toContainText(areaText);
     await captureScreen(page, 'planner-preview');
-    await chooseChip(page, `Problems (${problemCount})`);
-    await expect(getByTestId(page, 'import-problem').first()).toContainText('“7” is kept in the note');
+    await chooseChip(page, 'Problems (1)');
+    await expect(getByTestId(page, 'import-problem')).toContainText(problemText);
     await captureScreen(page, 'planner-problems');
     await pressButton(page, `Import ${countText}`);
     await expect(getText(page, `${countText} · ${areaText}`)).toBeVisible();

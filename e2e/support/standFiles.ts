@@ -45,6 +45,10 @@ export async function readEstateFeatures() {
   return JSON.parse(await readFile((await getEstateFile()).path, 'utf8')).features;
 }
 
+export function createUpload(name: string, content: string | Buffer) {
+  return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
+}
+
 /** A tree height raster that covers the estate. */
 export async function getCanopyPath() {
   if (hasReferenceData) return getReferencePath('nuuksio/canopy-height-2020.tif');
@@ -60,8 +64,13 @@ export async function getCanopyPath() {
 export async function getMapSheetFile() {
   if (hasReferenceData) {
     const path = getReferencePath('nuuksio/MV_L4132D.gpkg');
-    return { path, areaText: '2,166.03 ha', standCount: 1840, problemCount: 205 };
+    return { path, areaText: '2,166.03 ha', standCount: 1840, problemText: /overlaps another.*6 rows/ };
   }
-  const file = await generateStandFile(600, (number) => ({ siteClass: number % 10 === 0 ? 7 : 3 }));
-  return { ...file, standCount: 600, problemCount: 60 };
+  const file = await generateStandFile(600, (number) => ({
+    siteClass: number % 10 === 0 ? 7 : 3,
+    volumeM3Ha: 120,
+    strata: [{ species: 'pine', volumeM3Ha: 120 }],
+    recommendations: [{ type: 'thinning', year: 2030 }],
+  }));
+  return { ...file, standCount: 600, problemText: /Site class.*60 rows/ };
 }

@@ -1,6 +1,7 @@
 import { mergeGeometries } from '@latvus/domain/geometry/merge.ts';
 import type { ImportPreview } from '@latvus/domain/imports/importPreview.ts';
-import { planImport } from '@latvus/domain/imports/planImport.ts';
+import { planImport } from '@latvus/domain/imports/plan/planImport.ts';
+import { readImportTable } from '@latvus/domain/imports/rows/importRows.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { createRecord } from '@latvus/domain/records/createRecord.ts';
 import { prepareRecord } from '@latvus/domain/records/prepareRecord.ts';
@@ -33,8 +34,8 @@ export async function seedProperty(
   );
   let idCount = 0;
   const { additions, problems } = planImport(
-    preview,
-    { columnMapping: preview.suggestedMapping },
+    readImportTable(preview, { columnMapping: preview.suggestedMapping }, [], now),
+    {},
     { propertyId: property.id, compartments: [], now, createId: () => createId(`${name}/${idCount++}`) },
   );
   if (problems.length > 0) throw new Error(`The stands of ${name} have import problems: ${JSON.stringify(problems)}`);

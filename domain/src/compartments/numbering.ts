@@ -21,7 +21,7 @@ export function findNextNumbers(compartments: readonly Pick<Compartment, 'number
 }
 
 /** "1,5" and "1.5" are the same number, as are "2A" and "2a". */
-function normalizeNumber(number: string): string {
+export function normalizeNumber(number: string): string {
   return number.trim().toLowerCase().replaceAll(',', '.');
 }
 

@@ -19,7 +19,7 @@ export interface OverlappingPair<Feature extends AreaFeature = AreaFeature> {
   ratio: number;
 }
 
-const getOverlapAreaM2 = memoizePair(calculateIntersectionAreaM2);
+export const getOverlapAreaM2 = memoizePair(calculateIntersectionAreaM2);
 
 function findExcessOverlap<Feature extends AreaFeature>(
   first: Feature,

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, it } from 'vitest';
 
+import { NOW } from '../imports/test/importFixtures.ts';
 import { createExportTable } from './exportTables.ts';
 import { unescapeFormula } from '../input/formulaEscaping.ts';
 import { serializeCsv } from './serializeCsv.ts';
@@ -14,14 +15,14 @@ function readCsvRows(table) {
 }
 
 it("gives an action its compartments' boundaries and its value", () => {
-  const [thinning, other] = createExportTable('actions', records).features;
+  const [thinning, other] = createExportTable('actions', records, NOW).features;
   expect(thinning.properties).toMatchObject({ compartments: '007, 12.10', areaHa: 1.75, value: 5010 });
   expect(thinning.geometry.coordinates).toHaveLength(3);
   expect(other.geometry).toBeNull();
 });
 
 it('writes damage positions to CSV as numbers', () => {
-  const rows = readCsvRows(createExportTable('damage', records));
+  const rows = readCsvRows(createExportTable('damage', records, NOW));
   expect(rows).toMatchObject([
     { longitude: '-122.5', latitude: '49.25', compartment: '007', areaHa: '' },
     {},

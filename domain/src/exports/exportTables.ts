@@ -2,6 +2,7 @@ import { sortByNumber } from '../compartments/sortByNumber.ts';
 import { roundAreaHa, sumAreaM2 } from '../geometry/area.ts';
 import { findMarkerPosition } from '../geometry/labelPosition.ts';
 import { createAreaGeometry, getPolygons } from '../geometry/polygons.ts';
+import { FINGERPRINT_COLUMN, serializeRowFingerprints } from '../imports/cellFingerprints.ts';
 import type { CellValue, SimpleGeometry, TableFeature } from '../imports/importPreview.ts';
 import { calculateActionValue } from '../proposals/totals.ts';
 import type { Action } from '../records/action.ts';
@@ -9,6 +10,8 @@ import type { Compartment } from '../records/compartment.ts';
 import type { DamageRecord } from '../records/damageRecord.ts';
 import type { EntityDefinitions, EntityWith, RecordByEntity } from '../records/entities.ts';
 import { listCompartmentFields } from '../compartments/compartmentFields.ts';
+import { calculateComposition } from '../timber/composition.ts';
+import { createTimberLookup, type StandingTimber } from '../timber/standingTimber.ts';
 
 type ExportedEntity = EntityWith<{ exportContent: string }>;
 export type ExportContent = EntityDefinitions[ExportedEntity]['exportContent'];
@@ -31,9 +34,25 @@ function createFeature(geometry: SimpleGeometry | null, properties: Record<strin
   return { type: 'Feature', properties, geometry };
 }
 
-function createCompartmentFeature(compartment: Compartment): TableFeature {
-  const cells = Object.fromEntries(COMPARTMENT_COLUMNS.map((field) => [field, compartment[field]]));
-  return createFeature(compartment.geometry, { ...cells, id: compartment.id });
+function serializeCell(value: CellValue | object[]): CellValue {
+  if (!Array.isArray(value)) return value;
+  return value.length > 0 ? JSON.stringify(value) : null;
+}
+
+/** The fields hold what was measured. Import ignores the `current` columns, which hold what stands now. */
+function createCompartmentFeature(timber: StandingTimber): TableFeature {
+  const { compartment } = timber;
+  const { sawlogM3Ha, pulpwoodM3Ha } = calculateComposition(timber);
+  return createFeature(compartment.geometry, {
+    ...Object.fromEntries(COMPARTMENT_COLUMNS.map((field) => [field, serializeCell(compartment[field])])),
+    currentAgeYears: timber.ageYears,
+    currentMeanHeightM: timber.meanHeightM,
+    currentVolumeM3Ha: timber.volumeM3Ha,
+    currentSawlogM3Ha: sawlogM3Ha,
+    currentPulpwoodM3Ha: pulpwoodM3Ha,
+    id: compartment.id,
+    [FINGERPRINT_COLUMN]: serializeRowFingerprints(compartment),
+  });
 }
 
 function createDamageFeature(damage: DamageRecord, compartment: Compartment | undefined): TableFeature {
@@ -74,10 +93,11 @@ function createActionFeature(action: Action, compartments: Compartment[]): Table
 }
 
 /** Values are metric and use the API's field names, whatever units the app displays. */
-export function createExportTable(content: ExportContent, records: ExportRecords): ExportTable {
+export function createExportTable(content: ExportContent, records: ExportRecords, now: Date): ExportTable {
   const compartmentsById = new Map(records.compartments.map((compartment) => [compartment.id, compartment]));
   const createFeatures = {
-    compartments: () => sortByNumber(records.compartments).map(createCompartmentFeature),
+    compartments: () =>
+      sortByNumber(records.compartments).map(createTimberLookup(records.actions, now)).map(createCompartmentFeature),
     damage: () =>
       [...records.damage]
         .sort((first, second) => Date.parse(first.observedAt) - Date.parse(second.observedAt))

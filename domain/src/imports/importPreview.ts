@@ -1,22 +1,11 @@
 import type { Feature, Geometry, GeometryCollection } from 'geojson';
 
-import { type FieldWithUsage } from '../compartments/compartmentFields.ts';
+import { type FieldWithUsage, listCompartmentFields } from '../compartments/compartmentFields.ts';
 import { createMessage, type Message } from '../i18n/messages.ts';
 import { MAX_IMPORT_MEBIBYTES } from '../limits.ts';
 
-export const IMPORT_FIELDS = [
-  'number',
-  'species',
-  'ageYears',
-  'inventoryYear',
-  'meanHeightM',
-  'volumeM3Ha',
-  'siteClass',
-  'isProtected',
-  'note',
-  'sourceId',
-] satisfies FieldWithUsage<'import'>[];
-export type ImportField = (typeof IMPORT_FIELDS)[number];
+export type ImportField = FieldWithUsage<'import'>;
+export const IMPORT_FIELDS = listCompartmentFields('import');
 
 /** The source column of each field that is imported. */
 export type ColumnMapping = Partial<Record<ImportField, string>>;

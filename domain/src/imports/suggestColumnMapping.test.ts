@@ -15,6 +15,6 @@ it.each([
   expect(suggestColumnMapping(['Shape_Area', ...Object.values(expected)])).toEqual(expected);
 });
 
-it('suggests neither row counters nor columns in other units', () => {
-  expect(suggestColumnMapping(['fid', 'OBJECTID', 'Height (ft)', 'Volume (m3)', 'Volum m3/daa'])).toEqual({});
+it('suggests neither row counters nor columns in unknown units', () => {
+  expect(suggestColumnMapping(['fid', 'OBJECTID', 'Height class', 'Volume (MBF)', 'Tukki %'])).toEqual({});
 });

@@ -12,8 +12,14 @@ import { usePressHandler } from '../../hooks/usePressHandler.ts';
 import { t } from '../../i18n/i18n.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectIsOnline } from '../../store/records/syncSelectors.ts';
+import { LastImportCard } from './LastImportCard.tsx';
 
-export function FileChooser({ onChooseFile }: { onChooseFile: () => Promise<void> }): ReactElement {
+interface FileChooserProps {
+  propertyId: string;
+  onChooseFile: () => Promise<void>;
+}
+
+export function FileChooser({ propertyId, onChooseFile }: FileChooserProps): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
   const { handlePress } = usePressHandler(onChooseFile);
   const handleCardPress = isOnline ? handlePress : undefined;
@@ -31,6 +37,7 @@ export function FileChooser({ onChooseFile }: { onChooseFile: () => Promise<void
 
   return (
     <Screen footer={footer}>
+      <LastImportCard propertyId={propertyId} />
       <EmptyState icon="file-import-outline" title={t('exchange:start.title')} message={t('exchange:start.message')} />
       <ListCard
         onPress={handleCardPress}

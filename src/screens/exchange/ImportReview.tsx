@@ -1,66 +1,88 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { ImportPreview } from '@latvus/domain/imports/importPreview.ts';
+import { groupProblems } from '@latvus/domain/imports/plan/importProblems.ts';
+import { listSourceAreas } from '@latvus/domain/imports/rows/standSelection.ts';
+import type { Property } from '@latvus/domain/records/property.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { createChipOptions, FilterChips } from '../../components/FilterChips.tsx';
 import { LabeledInput } from '../../components/forms/LabeledInput.tsx';
 import { Screen } from '../../components/Screen.tsx';
-import { useCurrentYear } from '../../hooks/useClock.ts';
 import { t } from '../../i18n/i18n.ts';
 import { contentColumn, spacing } from '../../theme/theme.ts';
+import { ChangeList } from './ChangeList.tsx';
 import { ColumnMappingCard } from './ColumnMappingCard.tsx';
 import { ImportMap } from './ImportMap.tsx';
 import { ImportProgress } from './ImportProgress.tsx';
 import { ImportSummary } from './ImportSummary.tsx';
+import { OmittedDataCard } from './OmittedDataCard.tsx';
 import { PreviewNotices } from './PreviewNotices.tsx';
 import { ProblemList } from './ProblemList.tsx';
+import { PropertyBoundaryButton } from './PropertyBoundaryButton.tsx';
 import { type ImportSource, SourceCard } from './SourceCard.tsx';
 import { SourceChoice } from './SourceChoice.tsx';
 import type { SourceSetting } from './sourceSettings.ts';
 import { SpeciesMappingCard } from './SpeciesMappingCard.tsx';
+import { StandPicker } from './StandPicker.tsx';
+import { UnitQuestions } from './UnitQuestions.tsx';
 import { useImportPlan } from './useImportPlan.ts';
 import { useImportSettings } from './useImportSettings.ts';
 
-type Section = 'preview' | 'columns' | 'problems';
+type Section = 'preview' | 'changes' | 'columns' | 'problems';
 
 interface ImportReviewProps {
-  propertyId: string;
+  property: Property;
   preview: ImportPreview;
   source: ImportSource;
 }
 
-export function ImportReview({ propertyId, preview, source }: ImportReviewProps): ReactElement {
-  const currentYear = useCurrentYear();
+export function ImportReview({ property, preview, source }: ImportReviewProps): ReactElement {
   const [section, setSection] = useState<Section>('preview');
-  const [openSetting, setOpenSetting] = useState<SourceSetting | null>(null);
-  const [shouldUpdate, setShouldUpdate] = useState(true);
-  const { settings, setColumnMapping, setSpeciesOverrides, yearInput } = useImportSettings(preview);
-  const { plan, isStale, savedCount, saveEdits } = useImportPlan(propertyId, preview, settings);
-  const edits = shouldUpdate ? [...plan.updates, ...plan.additions] : plan.additions;
+  const [openView, setOpenView] = useState<SourceSetting | 'picker' | null>(null);
+  const { settings, updateSettings, options, updateOptions, yearInput } = useImportSettings(preview);
+  const { table, plan, isStale, savedCount, savePlan } = useImportPlan(property, preview, settings, options);
+  const areas = useMemo(() => listSourceAreas(preview.features), [preview]);
+  const problemGroups = useMemo(() => groupProblems(plan.problems), [plan]);
+  const changeCount = plan.additions.length + plan.updates.length;
+  const closeView = (): void => setOpenView(null);
 
   if (savedCount !== null) {
-    const label = t('exchange:progress.saved', { saved: savedCount, count: edits.length });
-    return <ImportProgress fileName={source.fileName} label={label} fraction={savedCount / edits.length} />;
+    const saved = Math.min(savedCount, changeCount);
+    const label = t('exchange:progress.saved', { saved, count: changeCount });
+    return <ImportProgress fileName={source.fileName} label={label} fraction={saved / changeCount} />;
   }
-  if (openSetting) return <SourceChoice {...source} setting={openSetting} onCancel={() => setOpenSetting(null)} />;
+  if (openView === 'picker') {
+    return (
+      <StandPicker
+        property={property}
+        preview={preview}
+        areas={areas}
+        options={options}
+        onChange={updateOptions}
+        onClose={closeView}
+      />
+    );
+  }
+  if (openView) return <SourceChoice {...source} setting={openView} onCancel={closeView} />;
 
   async function startImport(): Promise<void> {
     if (plan.undatedRowCount > 0 && yearInput.errorMessage) throw new RuleError('invalidField', yearInput.errorMessage);
-    await saveEdits(edits);
+    await savePlan(source.fileName);
   }
 
   const sectionOptions = createChipOptions<Section>({
     preview: t('exchange:review.preview'),
     columns: t('exchange:columns.title'),
-    problems: t('exchange:review.problems', { total: plan.problems.length }),
+    problems: t('exchange:review.problems', { total: problemGroups.length }),
+    changes: t('exchange:changes.title'),
   });
   const footer = (
     <AppButton
-      label={edits.length > 0 ? t('exchange:review.import', { count: edits.length }) : t('exchange:review.nothing')}
-      isDisabled={edits.length === 0 || isStale}
+      label={changeCount > 0 ? t('exchange:review.import', { count: changeCount }) : t('exchange:review.nothing')}
+      isDisabled={changeCount === 0 || isStale}
       onPress={startImport}
     />
   );
@@ -75,33 +97,45 @@ export function ImportReview({ propertyId, preview, source }: ImportReviewProps)
           onChange={setSection}
         />
       </View>
-      {section === 'problems' ? (
-        <ProblemList problems={plan.problems} />
-      ) : (
-        <ScrollView key={section} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-          {section === 'preview' ? (
-            <>
-              <PreviewNotices preview={preview} mapping={settings.columnMapping} />
-              {!preview.isAttributeTable && <ImportMap propertyId={propertyId} features={preview.features} />}
-              <ImportSummary plan={plan} shouldUpdate={shouldUpdate} onChangeShouldUpdate={setShouldUpdate} />
-              {plan.undatedRowCount > 0 && (
-                <LabeledInput
-                  {...yearInput}
-                  label={t('compartmentRules:fields.inventoryYear')}
-                  hint={t('exchange:review.undated', { count: plan.undatedRowCount })}
-                  placeholder={String(currentYear)}
-                  inputMode="numeric"
-                  maxLength={4}
-                />
-              )}
-              <SourceCard preview={preview} source={source} onOpenSetting={setOpenSetting} />
-            </>
-          ) : (
-            <>
-              <ColumnMappingCard preview={preview} mapping={settings.columnMapping} onChange={setColumnMapping} />
-              <SpeciesMappingCard features={preview.features} settings={settings} onChange={setSpeciesOverrides} />
-            </>
+      {section === 'problems' && <ProblemList groups={problemGroups} />}
+      {section === 'changes' && <ChangeList plan={plan} />}
+      {section === 'columns' && (
+        <ScrollView contentContainerStyle={styles.content}>
+          <ColumnMappingCard preview={preview} table={table} settings={settings} onChange={updateSettings} />
+          <SpeciesMappingCard
+            features={preview.features}
+            settings={settings}
+            onChange={(speciesOverrides) => updateSettings({ speciesOverrides })}
+          />
+        </ScrollView>
+      )}
+      {section === 'preview' && (
+        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <PreviewNotices preview={preview} mapping={settings.columnMapping} propertyWarning={plan.propertyWarning} />
+          <UnitQuestions table={table} settings={settings} onChange={updateSettings} />
+          <ImportMap
+            property={property}
+            areas={areas}
+            selection={options.selection}
+            onOpenPicker={() => setOpenView('picker')}
+          />
+          <ImportSummary plan={plan} options={options} onChange={updateOptions} />
+          {plan.undatedRowCount > 0 && (
+            <LabeledInput
+              {...yearInput}
+              hint={t('exchange:review.undated', { count: plan.undatedRowCount })}
+              inputMode="numeric"
+              maxLength={4}
+            />
           )}
+          <OmittedDataCard preview={preview} mapping={settings.columnMapping} />
+          <SourceCard preview={preview} source={source} onOpenSetting={setOpenView} />
+          <PropertyBoundaryButton
+            property={property}
+            fileName={source.fileName}
+            areas={areas}
+            selection={options.selection}
+          />
         </ScrollView>
       )}
     </Screen>

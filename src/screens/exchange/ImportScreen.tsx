@@ -29,7 +29,7 @@ const SETTING_BY_ERROR_CODE: Record<string, SourceSetting> = {
 export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
   const { propertyId } = route.params;
   const { pickers } = useServices();
-  const hasProperty = useAppSelector((state) => selectRecord(state, 'property', propertyId) !== undefined);
+  const property = useAppSelector((state) => selectRecord(state, 'property', propertyId));
   const { state, loadPreview, clearPreview } = useImportPreview();
 
   async function chooseFile(): Promise<void> {
@@ -37,8 +37,8 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
     if (pickedFile) loadPreview({ file: pickedFile, options: {} });
   }
 
-  if (!hasProperty) return <MissingRecord recordLabel="property" />;
-  if (!state) return <FileChooser onChooseFile={chooseFile} />;
+  if (!property) return <MissingRecord recordLabel="property" />;
+  if (!state) return <FileChooser propertyId={propertyId} onChooseFile={chooseFile} />;
 
   const { file, options } = state;
   const changeOptions = (changes: PreviewOptions): void => loadPreview({ file, options: { ...options, ...changes } });
@@ -55,7 +55,7 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
   }
   if ('preview' in state) {
     const source = { fileName: file.name, options, onChangeOptions: changeOptions, onChooseFile: chooseFile };
-    return <ImportReview propertyId={propertyId} preview={state.preview} source={source} />;
+    return <ImportReview property={property} preview={state.preview} source={source} />;
   }
 
   const { error } = state;

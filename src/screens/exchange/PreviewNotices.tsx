@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { translateMessage } from '@latvus/domain/i18n/messages.ts';
+import { type Message, translateMessage } from '@latvus/domain/i18n/messages.ts';
 import { type ColumnMapping, type ImportField, type ImportPreview } from '@latvus/domain/imports/importPreview.ts';
 
 import { InlineMessage } from '../../components/InlineMessage.tsx';
@@ -9,7 +9,13 @@ import { t } from '../../i18n/i18n.ts';
 /** The fields that name a compartment and decide whether it is harvest-ready. */
 const MAIN_FIELDS: ImportField[] = ['number', 'species', 'ageYears', 'volumeM3Ha'];
 
-export function PreviewNotices({ preview, mapping }: { preview: ImportPreview; mapping: ColumnMapping }): ReactElement {
+interface PreviewNoticesProps {
+  preview: ImportPreview;
+  mapping: ColumnMapping;
+  propertyWarning: Message | null;
+}
+
+export function PreviewNotices({ preview, mapping, propertyWarning }: PreviewNoticesProps): ReactElement {
   const expectedFields: ImportField[] = preview.isAttributeTable ? ['number'] : MAIN_FIELDS;
   const missingLabels = expectedFields
     .filter((field) => !mapping[field])
@@ -18,6 +24,7 @@ export function PreviewNotices({ preview, mapping }: { preview: ImportPreview; m
 
   return (
     <>
+      {propertyWarning && <InlineMessage tone="error" message={translateMessage(propertyWarning)} />}
       {preview.warningDetails.map(translateMessage).map((warning) => (
         <InlineMessage key={warning} tone="information" message={warning} />
       ))}

@@ -1,48 +1,60 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { translateMessage } from '@latvus/domain/i18n/messages.ts';
-import type { ImportProblem } from '@latvus/domain/imports/planImport.ts';
+import type { ImportProblem, ProblemGroup } from '@latvus/domain/imports/plan/importProblems.ts';
 
+import { AppButton } from '../../components/AppButton.tsx';
+import { AppText } from '../../components/AppText.tsx';
 import { CardList } from '../../components/CardList.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
 import { t } from '../../i18n/i18n.ts';
 
-function ProblemCard({ rowNumber, compartmentNumber, isSkipped, messages }: ImportProblem): ReactElement {
-  const tone = isSkipped ? 'error' : 'amber';
+const INITIAL_ROW_COUNT = 3;
+const PAGE_ROW_COUNT = 100;
+const MAX_SUBJECT_LENGTH = 60;
+const OUTCOME_APPEARANCES = {
+  skipped: { tone: 'error', icon: 'close-circle-outline' },
+  ignored: { tone: 'amber', icon: 'alert-outline' },
+  applied: { tone: 'information', icon: 'information-outline' },
+} as const;
+
+function describeRow({ rowNumber, compartmentNumber: number, subject }: ImportProblem): string {
+  const row = number
+    ? t('exchange:problems.numberedRow', { rowNumber, number })
+    : t('exchange:problems.row', { rowNumber });
+  return subject ? `${row}: ${subject.slice(0, MAX_SUBJECT_LENGTH)}` : row;
+}
+
+function ProblemCard({ outcome, text, problems }: ProblemGroup): ReactElement {
+  const [shownCount, setShownCount] = useState(INITIAL_ROW_COUNT);
+  const appearance = OUTCOME_APPEARANCES[outcome];
+  const pills = (
+    <>
+      <StatusPill {...appearance} label={t(`exchange:problems.outcomes.${outcome}`)} />
+      <StatusPill tone="neutral" label={t('exchange:rowCount', { count: problems.length })} />
+    </>
+  );
   return (
-    <ListCard
-      testID="import-problem"
-      tone={tone}
-      title={
-        compartmentNumber
-          ? t('exchange:problems.numberedRow', { rowNumber, number: compartmentNumber })
-          : t('exchange:problems.row', { rowNumber })
-      }
-      subtitle={messages.map(translateMessage).join(' ')}
-      pills={
-        <StatusPill
-          tone={tone}
-          label={isSkipped ? t('exchange:summary.leftOut') : t('exchange:problems.stillImported')}
-          icon={isSkipped ? 'close-circle-outline' : 'alert-outline'}
+    <ListCard testID="import-problem" tone={appearance.tone} title={text} pills={pills}>
+      <AppText variant="secondary">{problems.slice(0, shownCount).map(describeRow).join('\n')}</AppText>
+      {problems.length > shownCount && (
+        <AppButton
+          label={t('exchange:problems.more')}
+          variant="text"
+          onPress={() => setShownCount(shownCount + PAGE_ROW_COUNT)}
         />
-      }
-    />
+      )}
+    </ListCard>
   );
 }
 
-/** Rows that are left out come first. */
-export function ProblemList({ problems }: { problems: readonly ImportProblem[] }): ReactElement {
-  const sortedProblems = useMemo(
-    () => [true, false].flatMap((isSkipped) => problems.filter((problem) => problem.isSkipped === isSkipped)),
-    [problems],
-  );
+export function ProblemList({ groups }: { groups: readonly ProblemGroup[] }): ReactElement {
   return (
     <CardList
-      data={sortedProblems}
-      keyExtractor={({ rowNumber }) => String(rowNumber)}
-      renderItem={({ item }) => <ProblemCard {...item} />}
+      data={groups}
+      keyExtractor={({ outcome, text }) => outcome + text}
+      renderItem={({ item }) => <ProblemCard key={item.text} {...item} />}
       emptyState={
         <EmptyState
           icon="check-circle-outline"

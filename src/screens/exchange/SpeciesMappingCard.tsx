@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 
 import type { TableFeature } from '@latvus/domain/imports/importPreview.ts';
-import type { ImportSettings } from '@latvus/domain/imports/importRows.ts';
+import type { ImportSettings } from '@latvus/domain/imports/rows/importRows.ts';
 import { createSpeciesMapping, listSpeciesValues, type SpeciesMapping } from '@latvus/domain/imports/speciesMapping.ts';
 import { SPECIES } from '@latvus/domain/records/compartment.ts';
 

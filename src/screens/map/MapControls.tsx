@@ -1,20 +1,17 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../components/IconButton.tsx';
+import { MapControlButton, MapControlGroup } from '../../components/map/controls/MapControlGroup.tsx';
+import { ZoomControls } from '../../components/map/controls/ZoomControls.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useMap } from '../../hooks/map/useMap.ts';
 import { usePosition } from '../../hooks/usePosition.ts';
 import { useServices } from '../../hooks/useServices.ts';
 import { t } from '../../i18n/i18n.ts';
 import type { MapMode } from '../../navigation/params/propertyParams.ts';
-import { colors, radii, shadows, sizes, spacing, zIndices } from '../../theme/theme.ts';
+import { spacing, zIndices } from '../../theme/theme.ts';
 import { DRAWING_ZOOM } from '../../utils/map/mapProjection.ts';
 import { listModes } from './mapModes.ts';
-
-function MapControlButton(props: ComponentProps<typeof IconButton>): ReactElement {
-  return <IconButton {...props} style={styles.button} />;
-}
 
 function LocateButton(): ReactElement {
   const map = useMap();
@@ -60,22 +57,17 @@ interface MapControlsProps {
 }
 
 export function MapControls({ onOpenLayers, onStartMode }: MapControlsProps): ReactElement {
-  const map = useMap();
-  const changeZoom = (step: number): void => map.moveCamera({ zoom: map.viewport.getValue().zoom + step });
   return (
     <View style={styles.column}>
-      <View style={styles.group}>
+      <MapControlGroup>
         <MapControlButton icon="layers-outline" label={t('map:controls.layers')} onPress={onOpenLayers} />
         <LocateButton />
-      </View>
-      <View style={styles.group}>
-        <MapControlButton icon="plus" label={t('map:controls.zoomIn')} onPress={() => changeZoom(1)} />
-        <MapControlButton icon="minus" label={t('map:controls.zoomOut')} onPress={() => changeZoom(-1)} />
-      </View>
+      </MapControlGroup>
+      <ZoomControls />
       {onStartMode && (
-        <View style={styles.group}>
+        <MapControlGroup>
           <ToolMenuButton onStartMode={onStartMode} />
-        </View>
+        </MapControlGroup>
       )}
     </View>
   );
@@ -90,6 +82,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  group: { borderRadius: radii.md, backgroundColor: colors.card, ...shadows.medium },
-  button: { width: sizes.mapControl, height: sizes.mapControl },
 });

@@ -39,9 +39,9 @@ function serializeTable(table: ExportTable, format: ExportFormat): AppThunk<Prom
 
 /** Exports the records as this phone has them, including changes that are not yet synced. */
 export function shareExport(propertyId: string, content: ExportContent, format: ExportFormat): AppThunk {
-  return async (dispatch, getState, { services: { files, documents } }) => {
+  return async (dispatch, getState, { services: { files, documents }, clock }) => {
     const state = getState();
-    const table = createExportTable(content, selectExportRecords(state, propertyId));
+    const table = createExportTable(content, selectExportRecords(state, propertyId), clock.now());
     const bytes = await dispatch(serializeTable(table, format));
     const { extension, mimeType } = EXPORT_FORMATS[format];
     const directory = getExportDirectory(selectAccountDirectory(state));

@@ -1,5 +1,6 @@
+import { findOverlappingPairs } from '@latvus/domain/compartments/overlap.ts';
 import { IMPORT_SIZE_MESSAGE, type ImportPreview, type PreviewOptions } from '@latvus/domain/imports/importPreview.ts';
-import { readBoundary } from '@latvus/domain/imports/readBoundary.ts';
+import { listSourceAreas } from '@latvus/domain/imports/rows/standSelection.ts';
 import { MAX_IMPORT_BYTES } from '@latvus/domain/limits.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
@@ -20,8 +21,9 @@ export interface PreviewRequest {
 
 const VALIDATION_BATCH_SIZE = 100;
 const UPLOAD_FRACTION = 0.6;
+const PASS_COUNT = 2;
 
-/** Has the server read the file, then validates its boundaries in batches so that the screen stays responsive. */
+/** Has the server read the file, then fills the caches of boundary checks and overlaps in batches that keep the screen responsive. */
 export function loadImportPreview(
   { file, options }: PreviewRequest,
   signal: AbortSignal,
@@ -42,16 +44,24 @@ export function loadImportPreview(
           fraction: (UPLOAD_FRACTION * sentBytes) / Math.max(1, totalBytes),
         }),
     });
-    const batches = splitIntoBatches(preview.features, VALIDATION_BATCH_SIZE);
-    for (const [batchIndex, features] of batches.entries()) {
-      if (signal.aborted) break;
-      onProgress({
-        phase: 'checking',
-        fraction: UPLOAD_FRACTION + ((1 - UPLOAD_FRACTION) * batchIndex) / batches.length,
-      });
-      await yieldToEventLoop();
-      features.forEach(readBoundary);
+    async function checkInBatches<Item>(
+      items: readonly Item[],
+      passIndex: number,
+      checkBatch: (batch: Item[]) => unknown,
+    ): Promise<void> {
+      const batches = splitIntoBatches(items, VALIDATION_BATCH_SIZE);
+      for (const [batchIndex, batch] of batches.entries()) {
+        if (signal.aborted) return;
+        const checkedFraction = (passIndex + batchIndex / batches.length) / PASS_COUNT;
+        onProgress({ phase: 'checking', fraction: UPLOAD_FRACTION + (1 - UPLOAD_FRACTION) * checkedFraction });
+        await yieldToEventLoop();
+        checkBatch(batch);
+      }
     }
+
+    await checkInBatches(preview.features, 0, listSourceAreas);
+    const areas = signal.aborted ? [] : listSourceAreas(preview.features);
+    await checkInBatches(areas, 1, (batch) => findOverlappingPairs(areas, batch));
     return preview;
   };
 }

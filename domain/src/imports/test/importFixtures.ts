@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { translateMessage } from '../../i18n/messages.ts';
 import { prepareRecord } from '../../records/prepareRecord.ts';
 import { parseCsvTable } from '../parseCsvTable.ts';
-import { planImport } from '../planImport.ts';
+import { planImport } from '../plan/planImport.ts';
+import { readImportTable } from '../rows/importRows.ts';
 import { suggestColumnMapping } from '../suggestColumnMapping.ts';
 
 export const PROPERTY_ID = randomUUID();
@@ -35,7 +36,7 @@ export function createFeatures(rows) {
 
 function completePreview(table) {
   const columns = [...new Set(table.features.flatMap(({ properties }) => Object.keys(properties)))];
-  return { ...table, columns, suggestedMapping: suggestColumnMapping(columns) };
+  return { ...table, columns, suggestedMapping: suggestColumnMapping(columns, table.features) };
 }
 
 export function createBoundaryPreview(rows) {
@@ -49,19 +50,28 @@ export function createCsvPreview(text) {
 
 /** Plans with the suggested mapping. `compartments` in the result is the property after the import. */
 export function applyImport(preview, compartments = [], settings = {}, now = NOW) {
-  const target = { propertyId: PROPERTY_ID, compartments, now, createId: randomUUID };
-  const plan = planImport(preview, { columnMapping: preview.suggestedMapping, ...settings }, target);
+  const target = { propertyId: PROPERTY_ID, compartments, now, createId: randomUUID, ...settings };
+  const table = readImportTable(preview, { columnMapping: preview.suggestedMapping, ...settings }, compartments, now);
+  const plan = planImport(table, settings, target);
   const savedRecords = [...plan.updates, ...plan.additions].map(({ record }) => prepareRecord('compartment', record));
   const recordsById = new Map([...compartments, ...savedRecords].map((record) => [record.id, record]));
   const problems = plan.problems.map((problem) => ({
     ...problem,
-    message: problem.messages.map(translateMessage).join(' '),
+    message: translateMessage(problem.message),
   }));
-  return { ...plan, problems, compartments: [...recordsById.values()] };
+  return { ...plan, problems, units: table.units, compartments: [...recordsById.values()] };
+}
+
+export function importRows(rows, compartments?, settings?, now?) {
+  return applyImport(createBoundaryPreview(rows), compartments, settings, now);
 }
 
 export function createCompartments(rows) {
-  return applyImport(createBoundaryPreview(rows)).compartments;
+  return importRows(rows).compartments;
+}
+
+export function listValues({ compartments }, field) {
+  return compartments.map((compartment) => compartment[field]);
 }
 
 /** Compartments with the values that file formats tend to alter. */

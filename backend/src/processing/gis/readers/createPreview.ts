@@ -81,7 +81,7 @@ export async function createPreview(file: SourceFile, options: PreviewOptions): 
   return {
     features,
     columns,
-    suggestedMapping: suggestColumnMapping(columns),
+    suggestedMapping: suggestColumnMapping(columns, features),
     warnings: warningDetails.map(translateMessage),
     warningDetails,
     layerName: layer.name,

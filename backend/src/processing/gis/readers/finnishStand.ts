@@ -1,4 +1,4 @@
-import { decodeFinnishSpecies } from '@latvus/domain/imports/speciesMapping.ts';
+import { decodeFinnishSpecies } from '@latvus/domain/imports/suggestSpecies.ts';
 
 /** A stand in the Finnish forest data standard. The tree attributes are those of its current tree stand. */
 export type FinnishStand = Partial<

@@ -4,7 +4,7 @@ import { EXPORT_FORMATS } from '@latvus/domain/exports/exportFormats.ts';
 import { createExportTable } from '@latvus/domain/exports/exportTables.ts';
 import { serializeCsv } from '@latvus/domain/exports/serializeCsv.ts';
 import { createExportRecords } from '@latvus/domain/exports/test/exportFixtures.ts';
-import { applyImport } from '@latvus/domain/imports/test/importFixtures.ts';
+import { applyImport, NOW } from '@latvus/domain/imports/test/importFixtures.ts';
 
 import { hasNativeGdal, runNativeGdal, startGisTestServer } from '../test/gisTestServer.ts';
 
@@ -12,7 +12,7 @@ const { client, previewFile, exportTable } = await startGisTestServer();
 const records = createExportRecords();
 
 async function createFile(content, format) {
-  const table = createExportTable(content, records);
+  const table = createExportTable(content, records, NOW);
   if (format === 'geojson') return JSON.stringify(table);
   return format === 'csv' ? serializeCsv(table) : exportTable(format, table);
 }

@@ -1,17 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import {
-  applyImport,
-  createBoundaryPreview,
-  createCell,
-  createCompartments,
-  createCsvPreview,
-} from './test/importFixtures.ts';
-import { isMeasuredBefore } from '../timber/cuttingHistory.ts';
-
-function importRows(rows, compartments?, settings?, now?) {
-  return applyImport(createBoundaryPreview(rows), compartments, settings, now);
-}
+import { isMeasuredBefore } from '../../timber/cuttingHistory.ts';
+import { applyImport, createCell, createCompartments, createCsvPreview, importRows } from '../test/importFixtures.ts';
 
 describe('first import', () => {
   it('imports the valid rows and lists the others', () => {
@@ -27,12 +17,12 @@ describe('first import', () => {
     expect(compartments).toMatchObject([
       { number: '1', areaHa: 0.58, ageYears: null, species: null, inventoryYear: null },
     ]);
-    expect(problems.map(({ rowNumber, isSkipped, message }) => [rowNumber, isSkipped, message])).toEqual([
-      [2, true, 'The boundary crosses itself.'],
-      [3, true, 'The area must be at least 0.01 ha.'],
-      [4, true, 'The row is a point, not an area.'],
-      [5, true, 'The row has no boundary.'],
-      [6, true, 'Row 1 has the same boundary.'],
+    expect(problems.map(({ rowNumber, outcome, message }) => [rowNumber, outcome, message])).toEqual([
+      [2, 'skipped', 'The boundary crosses itself.'],
+      [3, 'skipped', 'The area must be at least 0.01 ha.'],
+      [4, 'skipped', 'The row is a point, not an area.'],
+      [5, 'skipped', 'The row has no boundary.'],
+      [6, 'skipped', 'An earlier row has the same boundary.'],
     ]);
   });
 
@@ -41,7 +31,8 @@ describe('first import', () => {
     const note = 'Rocky\nMain species in the imported file: XZ\nSite class in the imported file: 7';
     expect(compartments).toMatchObject([{ siteClass: null, species: null, ageYears: 40, note }]);
     expect(problems).toMatchObject([
-      { rowNumber: 1, isSkipped: false, message: expect.stringContaining('between 1 and 6') },
+      { subject: 'XZ' },
+      { rowNumber: 1, outcome: 'ignored', message: expect.stringContaining('between 1 and 6') },
     ]);
   });
 
@@ -130,14 +121,20 @@ describe('second import', () => {
     ).toBe(true);
   });
 
+  it("replaces the earlier file's note", () => {
+    expect(importRows([{ note: 'Dry' }], createCompartments([{ note: 'Wet' }])).compartments).toMatchObject([
+      { note: 'Dry' },
+    ]);
+  });
+
   it('keeps notes and newer values that were entered in the field', () => {
-    const existing = createCompartments([{ age: 0, volume: 0, inventoryYear: 2027, note: 'Felled' }]);
+    const existing = [{ ...createCompartments([{ age: 0, volume: 0, inventoryYear: 2027 }])[0], note: 'Felled' }];
     const { compartments, problems } = importRows(
       [{ age: 90, volume: 300, inventoryYear: 2020, note: 'Mature' }],
       existing,
     );
     expect(compartments).toMatchObject([{ ageYears: 0, volumeM3Ha: 0, inventoryYear: 2027, note: 'Felled\nMature' }]);
-    expect(problems[0].message).toContain('2020');
+    expect(problems[0].message).toContain('older than the saved ones');
   });
 });
 
@@ -155,15 +152,35 @@ describe('CSV import', () => {
     ]);
   });
 
+  it('reports an empty cell and a note that it adds below the saved one', () => {
+    const plan = applyImport(
+      createCsvPreview('number,age,note\n1,,Dry'),
+      createCompartments([{ age: 5, note: 'Wet' }]),
+    );
+    expect(plan.compartments).toMatchObject([{ ageYears: 5, note: 'Wet\nDry' }]);
+    expect(plan.problems.map(({ message }) => message).join()).toMatch(/added below.*Age is empty/);
+  });
+
+  it('applies a row that is dated before the year that an undated import assumed', () => {
+    const plan = applyImport(
+      createCsvPreview('number,age,volume,inventoryYear\n1,40,150,2020'),
+      createCompartments([{ age: 50, volume: 200 }]),
+    );
+    expect(plan).toMatchObject({
+      problems: [],
+      compartments: [{ ageYears: 40, volumeM3Ha: 150, inventoryYear: 2020 }],
+    });
+  });
+
   it('overwrites nothing for an ambiguous or unknown number', () => {
     const existing = createCompartments([{ number: '1' }, { number: '1' }, { number: '2' }]);
     const plan = applyImport(createCsvPreview('number,age\n1,10\n2,20\n2,30\n9,40\n,50'), existing);
     expect(plan.compartments).toEqual(existing);
     expect(plan.problems.map(({ rowNumber, message }) => [rowNumber, message])).toEqual([
-      [2, '2 compartments have number 1, so none of them is changed.'],
-      [3, '2 rows describe this compartment, so it is not changed.'],
-      [4, '2 rows describe this compartment, so it is not changed.'],
-      [5, 'No compartment has number 9.'],
+      [2, 'The row fits several compartments, so none of them is changed.'],
+      [3, 'Several rows describe the same compartment, so it is not changed.'],
+      [4, 'Several rows describe the same compartment, so it is not changed.'],
+      [5, 'No compartment has the row’s number or stand id.'],
       [6, 'The row has no compartment number.'],
     ]);
   });

@@ -1,34 +1,32 @@
 import Flatbush from 'flatbush';
 import type { Position } from 'geojson';
 
-import { calculateBounds } from '../geometry/bounds.ts';
-import { getRings, type Ring } from '../geometry/polygons.ts';
-import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
+import { calculateBounds } from '../../geometry/bounds.ts';
+import type { AreaGeometry } from '../../geometry/geometrySchemas.ts';
+import { getRings } from '../../geometry/polygons.ts';
 
-/** About 1 cm: covers reprojection noise and the 7 decimals that GIS software writes to GeoJSON. */
-const TOLERANCE_DEG = 1e-7;
+/** About 0.1 m: covers reprojection noise and the 6 decimals that RFC 7946 suggests for GeoJSON. */
+const TOLERANCE_DEG = 1e-6;
 
 function arePositionsClose(first: Position, second: Position): boolean {
   return Math.abs(first[0] - second[0]) <= TOLERANCE_DEG && Math.abs(first[1] - second[1]) <= TOLERANCE_DEG;
 }
 
-function areRingsIdentical(first: Ring, second: Ring): boolean {
-  const vertexCount = first.length - 1;
-  return (
-    first.length === second.length &&
-    second.some((_, offset) =>
-      first.every((position, index) => arePositionsClose(position, second[(index + offset) % vertexCount])),
-    )
-  );
+/** Each search starts at the previous hit, so rings that run the same way take linear time. */
+function areVerticesAmong(positions: Position[], candidates: Position[]): boolean {
+  let index = 0;
+  return positions.every((position) => {
+    for (let step = 0; step < candidates.length; step++, index = (index + 1) % candidates.length) {
+      if (arePositionsClose(position, candidates[index])) return true;
+    }
+    return false;
+  });
 }
 
-/** Compares normalised geometries, ignoring the order of the rings and the vertex at which each one starts. */
+/** Ignores the order of the vertices, and vertices that rounding has joined. */
 export function areBoundariesIdentical(first: AreaGeometry, second: AreaGeometry): boolean {
-  const [firstRings, secondRings] = [getRings(first), getRings(second)];
-  return (
-    firstRings.length === secondRings.length &&
-    firstRings.every((ring) => secondRings.some((otherRing) => areRingsIdentical(ring, otherRing)))
-  );
+  const [firstPositions, secondPositions] = [getRings(first).flat(), getRings(second).flat()];
+  return areVerticesAmong(firstPositions, secondPositions) && areVerticesAmong(secondPositions, firstPositions);
 }
 
 /** Returns a function that lists the items whose boundary is identical to its argument, in the order of `items`. */

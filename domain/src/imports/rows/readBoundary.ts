@@ -1,10 +1,11 @@
-import { normalizeAreaGeometry } from '../geometry/normalization.ts';
-import { findNormalizedGeometryProblem } from '../geometry/validation.ts';
-import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
-import { createMessage, type Message } from '../i18n/messages.ts';
-import type { TableFeature } from './importPreview.ts';
+import { normalizeAreaGeometry } from '../../geometry/normalization.ts';
+import { repairBoundary } from '../../geometry/repairBoundary.ts';
+import { findNormalizedGeometryProblem } from '../../geometry/validation.ts';
+import type { AreaGeometry } from '../../geometry/geometrySchemas.ts';
+import { createMessage, type Message } from '../../i18n/messages.ts';
+import type { TableFeature } from '../importPreview.ts';
 
-type BoundaryResult = { geometry: AreaGeometry } | { error: Message | string };
+type BoundaryResult = { geometry: AreaGeometry; isRepaired: boolean } | { error: Message };
 
 const resultCache = new WeakMap<TableFeature, BoundaryResult>();
 
@@ -15,7 +16,9 @@ function validateBoundary({ geometry }: TableFeature): BoundaryResult {
   }
   const normalizedGeometry = normalizeAreaGeometry(geometry);
   const problem = findNormalizedGeometryProblem(normalizedGeometry);
-  return problem ? { error: problem.message } : { geometry: normalizedGeometry };
+  if (!problem) return { geometry: normalizedGeometry, isRepaired: false };
+  const repairedGeometry = repairBoundary(normalizedGeometry);
+  return repairedGeometry ? { geometry: repairedGeometry, isRepaired: true } : { error: problem.message };
 }
 
 /** Cached by the identity of `feature`, so that a changed column mapping does not repeat the validation. */

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
-import { createMergedCompartment } from '../compartments/mergeCompartments.ts';
-import { splitCompartment } from '../compartments/splitCompartment.ts';
-import { prepareRecord } from '../records/prepareRecord.ts';
-import { applyImport, createBoundaryPreview, createCell, createCompartments } from './test/importFixtures.ts';
+import { createMergedCompartment } from '../../compartments/mergeCompartments.ts';
+import { splitCompartment } from '../../compartments/splitCompartment.ts';
+import { prepareRecord } from '../../records/prepareRecord.ts';
+import { applyImport, createBoundaryPreview, createCell, createCompartments } from '../test/importFixtures.ts';
 
 const FIELD_ATTRIBUTES = { number: '1a', ageYears: 0, inventoryYear: 2028, volumeM3Ha: 0, isProtected: true };
 const NO_EDITS = { additions: [], updates: [] };
@@ -27,7 +27,11 @@ describe.each([
 
   it('keeps values that were edited since, and says so', () => {
     const plan = repeatImport([{ ...first, ...FIELD_ATTRIBUTES }, second]);
-    expect(plan).toMatchObject({ ...NO_EDITS, problems: [{ rowNumber: 1, isSkipped: false }] });
+    expect(plan).toMatchObject({ ...NO_EDITS, problems: [{ rowNumber: 1, outcome: 'ignored' }] });
+  });
+
+  it('adds no assortments to a volume that was edited since', () => {
+    expect(repeatImport([{ ...first, ...FIELD_ATTRIBUTES }, second], { sawlog: 200 })).toMatchObject(NO_EDITS);
   });
 
   it('keeps a reshaped boundary', () => {
@@ -44,7 +48,7 @@ describe.each([
   it('keeps a merge', () => {
     const plan = repeatImport([createMergedCompartment([first, second], [], new Date('2027-06-01'))]);
     expect(plan).toMatchObject(NO_EDITS);
-    expect(plan.problems.filter(({ isSkipped }) => isSkipped)).toHaveLength(1);
+    expect(plan.problems.filter(({ outcome }) => outcome === 'skipped')).toHaveLength(1);
   });
 
   it('adds a deleted neighbour of a reshaped compartment back', () => {

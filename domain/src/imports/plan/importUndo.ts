@@ -1,0 +1,74 @@
+import type { RecordEdit } from '../../records/entities.ts';
+import { createBoundaryFingerprint, createFingerprint } from '../cellFingerprints.ts';
+import { IMPORT_FIELDS } from '../importPreview.ts';
+import type { CompartmentChange, PropertyChange } from './importPlan.ts';
+
+const CONTENT_FIELDS = { compartment: ['geometry', ...IMPORT_FIELDS], property: ['name', 'ownerName', 'boundary'] };
+
+export type ImportEdit = CompartmentChange | PropertyChange;
+
+export interface UndoEntry {
+  entity: ImportEdit['entity'];
+  id: string;
+  /** The values that the import replaced; null when it created the record. */
+  previousValues: Record<string, unknown> | null;
+  /** Of the values that the import wrote. */
+  fingerprint: string;
+}
+
+export interface UndoPlan {
+  edits: RecordEdit[];
+  /** The records that stay, because reverting them would discard later work. */
+  keptCount: number;
+}
+
+type ImportedRecord = ImportEdit['record'];
+
+function fingerprintValues(record: ImportedRecord, { entity, previousValues }: Omit<UndoEntry, 'fingerprint'>): string {
+  const fields = previousValues ? Object.keys(previousValues) : CONTENT_FIELDS[entity];
+  return createFingerprint(
+    fields.map((field) =>
+      field === 'geometry' && 'geometry' in record
+        ? createBoundaryFingerprint(record.geometry)
+        : Reflect.get(record, field),
+    ),
+  );
+}
+
+export function createUndoEntry({ entity, record, previous }: ImportEdit): UndoEntry {
+  const replacedEntries = Object.entries(previous ?? {}).filter(
+    ([field, value]) => value !== Reflect.get(record, field),
+  );
+  const entry = { entity, id: record.id, previousValues: previous && Object.fromEntries(replacedEntries) };
+  return { ...entry, fingerprint: fingerprintValues(record, entry) };
+}
+
+interface UndoContext {
+  /** Undefined for a deleted record. */
+  findRecord: (entry: UndoEntry) => ImportedRecord | undefined;
+  /** The ids of the records and photos that belong or refer to `record`. */
+  listDependentIds: (record: ImportedRecord) => readonly string[];
+}
+
+export function planImportUndo(entries: readonly UndoEntry[], context: UndoContext): UndoPlan {
+  const edits: RecordEdit[] = [];
+  const deletedIds = new Set<string>();
+  let keptCount = 0;
+  // A property is written before its compartments, so it is removed after them.
+  for (const entry of [...entries].reverse()) {
+    const { entity, previousValues } = entry;
+    const record = context.findRecord(entry);
+    if (!record) continue;
+    const fingerprint = fingerprintValues(record, entry);
+    const reverted = { ...record, ...(previousValues ?? { deleted: true }) };
+    if (previousValues && fingerprint === fingerprintValues(reverted, entry)) continue;
+    const isInUse = !previousValues && context.listDependentIds(record).some((id) => !deletedIds.has(id));
+    if (isInUse || fingerprint !== entry.fingerprint) {
+      keptCount++;
+      continue;
+    }
+    if (!previousValues) deletedIds.add(record.id);
+    edits.push({ entity, record: reverted } as RecordEdit);
+  }
+  return { edits, keptCount };
+}
