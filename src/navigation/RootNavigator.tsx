@@ -9,6 +9,7 @@ import { reportFailure } from '../store/core/reportFailure.ts';
 import { selectSessionStatus } from '../store/core/sessionSelectors.ts';
 import { resumeTrack } from '../store/damage/trackRecording.ts';
 import { AppHeader } from '../components/AppHeader.tsx';
+import { RouteGate } from './RouteGate.tsx';
 import { accountRoutes, signedOutRoutes, teamSetupRoutes } from './routes/accountRoutes.ts';
 import { exchangeRoutes } from './routes/exchangeRoutes.ts';
 import { layerRoutes } from './routes/layerRoutes.ts';
@@ -70,7 +71,10 @@ export function RootNavigator(): ReactElement {
   if (status === 'loading') return <StartupScreen />;
   return (
     <TranslatedNavigationContainer>
-      <Stack.Navigator screenOptions={{ header: renderHeader }}>
+      <Stack.Navigator
+        screenOptions={{ header: renderHeader }}
+        screenLayout={({ route, children }) => <RouteGate route={route}>{children}</RouteGate>}
+      >
         {Object.entries(ROUTES_BY_STATUS[status]).map(([name, { component, ...options }]) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType} options={options} />
         ))}

@@ -11,6 +11,7 @@ import { TeamScreen } from '../screens/team/TeamScreen.tsx';
 import { WorkScreen } from '../screens/work/WorkScreen.tsx';
 import { colors } from '../theme/theme.ts';
 import { AppHeader } from '../components/AppHeader.tsx';
+import { PropertyGate } from './PropertyGate.tsx';
 import type { TabParams } from './types.ts';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -46,7 +47,11 @@ export function TabNavigator(): ReactElement {
       })}
     >
       <Tabs.Screen name="Properties" component={PropertiesScreen} options={{ headerShown: false }} />
-      <Tabs.Screen name="Work" component={WorkScreen} />
+      <Tabs.Screen
+        name="Work"
+        component={WorkScreen}
+        layout={({ children }) => <PropertyGate scope="all">{children}</PropertyGate>}
+      />
       <Tabs.Screen name="Team" component={TeamScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>

@@ -8,6 +8,7 @@ import { type Runtime, systemRuntime } from '../services/api/runtime.ts';
 import { createTokenManager } from '../services/api/tokenManager.ts';
 import { getServerKey } from '../services/storage/storagePaths.ts';
 import { getCorrectedTime } from '../services/sync/clock.ts';
+import { PropertyRetention } from '../services/sync/state/propertyRetention.ts';
 import type { DeviceServices } from '../types/deviceServices.ts';
 import { createSerialQueue } from '../../domain/src/utils/createSerialQueue.ts';
 import { dataReducer } from '../services/sync/state/dataSlice.ts';
@@ -38,6 +39,7 @@ export function createAppStore(services: DeviceServices, runtime: Runtime = syst
     session: {
       startup: null,
       account: null,
+      retention: new PropertyRetention(),
       engine: null,
       enqueueTransition: createSerialQueue(),
       enqueueTeamRequest: createSerialQueue(),

@@ -4,6 +4,7 @@ import { estimateDownloadBytes } from '@latvus/domain/layers/offlineRegion.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
+import { useLoadedProperties } from '../../hooks/useLoadedProperties.ts';
 import { useAppSelector, useAppStore } from '../../store/core/hooks.ts';
 import { defineMapDownload, selectMissingRegions } from '../../store/layers/offlineMapSelectors.ts';
 import { downloadOfflineMap } from '../../store/layers/offlineMapThunks.ts';
@@ -15,8 +16,9 @@ import { t } from '../../i18n/i18n.ts';
 export function MapDownloadButton({ propertyId, name }: { propertyId: string; name: string }): ReactElement | null {
   const store = useAppStore();
   const { showMessage } = useFeedback();
-  const missingRegions = useAppSelector((state) => selectMissingRegions(state, propertyId));
-  if (missingRegions.length === 0) return null;
+  const { isLoaded } = useLoadedProperties([propertyId]);
+  const missingRegions = useAppSelector((state) => (isLoaded ? selectMissingRegions(state, propertyId) : undefined));
+  if (!missingRegions?.length) return null;
   const sizeText = formatBytes(estimateDownloadBytes(missingRegions));
 
   async function downloadMap(): Promise<void> {

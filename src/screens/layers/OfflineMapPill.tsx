@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { StatusPill } from '../../components/StatusPill.tsx';
-import { useAppSelector } from '../../store/core/hooks.ts';
-import { selectOfflineMapStatus } from '../../store/layers/offlineMapSelectors.ts';
 import { getOfflineStatusPill } from './layerText.ts';
+import { useOfflineMapStatus } from './useOfflineMapStatus.ts';
 
 export function OfflineMapPill({ propertyId }: { propertyId: string }): ReactElement | null {
-  const status = useAppSelector((state) => selectOfflineMapStatus(state, propertyId));
+  const status = useOfflineMapStatus(propertyId);
   return status === 'none' ? null : <StatusPill {...getOfflineStatusPill(status)} />;
 }

@@ -9,21 +9,18 @@ import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useByteCount } from '../../hooks/useByteCount.ts';
 import { useStoredValue } from '../../hooks/useStoredValue.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
-import {
-  offlinePropertyIdsValue,
-  selectOfflineMapStatus,
-  selectTileDirectory,
-} from '../../store/layers/offlineMapSelectors.ts';
+import { offlinePropertyIdsValue, selectTileDirectory } from '../../store/layers/offlineMapSelectors.ts';
 import { selectRecords } from '../../store/records/recordSelectors.ts';
 import { compareNames } from '../../utils/compareNames.ts';
 import { formatBytes } from '../../utils/formatBytes.ts';
 import { getOfflineStatusPill } from './layerText.ts';
 import { MapDownloadButton } from './MapDownloadButton.tsx';
 import { t } from '../../i18n/i18n.ts';
+import { useOfflineMapStatus } from './useOfflineMapStatus.ts';
 
 function OfflineMapCard({ propertyId, name }: { propertyId: string; name: string }): ReactElement {
   const navigation = useAppNavigation();
-  const status = useAppSelector((state) => selectOfflineMapStatus(state, propertyId));
+  const status = useOfflineMapStatus(propertyId);
   const directory = useAppSelector((state) => selectTileDirectory(state, propertyId));
   const storedBytes = useByteCount(directory, status);
   const pill = getOfflineStatusPill(status);

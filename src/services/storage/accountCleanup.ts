@@ -2,11 +2,11 @@ import type { TeamResponse } from '@latvus/domain/api/accounts.ts';
 
 import type { DeviceServices } from '../../types/deviceServices.ts';
 import { createJsonStore } from './jsonStore.ts';
-import { type Collection, groupByCollection } from './storageFormat.ts';
+import { BLOB_DIRECTORY, type Collection, groupByCollection } from './storageFormat.ts';
 import { getPhotoFileName, getUserDirectory, MISSION_DIRECTORY, PHOTO_DIRECTORY } from './storagePaths.ts';
 
 // The cursor is removed first: with a cursor and without its records, a later pull would skip them.
-const SYNCED_COLLECTIONS: Collection[] = ['cursors', 'records', 'notices', 'values'];
+const SYNCED_COLLECTIONS: Collection[] = ['cursors', 'records', 'manifests', 'notices', 'values'];
 
 async function removeKeys({ keyValueStore }: DeviceServices, prefixes: readonly string[]): Promise<void> {
   const allKeys = await keyValueStore.getAllKeys();
@@ -28,12 +28,13 @@ async function deleteFilesExcept(
 
 async function deleteSyncedData(services: DeviceServices, directory: string): Promise<void> {
   const prefix = `${directory}/`;
-  await removeKeys(
-    services,
-    SYNCED_COLLECTIONS.map((collection) => `${prefix}${collection}/`),
-  );
+  await removeKeys(services, [
+    ...SYNCED_COLLECTIONS.map((collection) => `${prefix}${collection}/`),
+    prefix + BLOB_DIRECTORY,
+  ]);
   // Reading the remaining values also deletes the parts of the large values that were just removed.
-  const { photos = [] } = groupByCollection(await createJsonStore(services, prefix).readAll());
+  const rowKeys = await services.keyValueStore.getAllKeys();
+  const { photos = [] } = groupByCollection(await createJsonStore(services, prefix).readAll(rowKeys));
   await deleteFilesExcept(services, directory, [PHOTO_DIRECTORY, MISSION_DIRECTORY]);
   await deleteFilesExcept(
     services,

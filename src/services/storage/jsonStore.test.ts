@@ -20,7 +20,7 @@ test('no row exceeds 1.5 MB, and none holds half of a surrogate pair', async () 
     expect(Buffer.byteLength(row)).toBeLessThan(1.5e6);
     expect(row.isWellFormed()).toBe(true);
   }
-  expect((await openStore(rows).readAll())[0][1] === value).toBe(true);
+  expect((await openStore(rows).readAll([...rows.keys()]))[0][1] === value).toBe(true);
 });
 
 test('an interrupted write of a large value leaves the old or the new value, and no orphaned part', async () => {
@@ -33,10 +33,10 @@ test('an interrupted write of a large value leaves the old or the new value, and
     const store = openStore(rows, () => {
       if (writeCount++ >= allowedWriteCount) throw new Error('Interrupted');
     });
-    await store.readAll();
+    await store.readAll([...rows.keys()]);
     await store.writeValues([['large', newValue]]).catch(() => undefined);
 
-    const [[, value]] = await openStore(rows).readAll();
+    const [[, value]] = await openStore(rows).readAll([...rows.keys()]);
     expect([oldValue, newValue].includes(value)).toBe(true);
     expect(rows.size).toBe(4);
     firstLetters.push(value[0]);
@@ -51,7 +51,7 @@ test('an unreadable value is reported and kept, and hides no other', async () =>
     ['other/drafts/3', '3'],
   ]);
   const store = openStore(rows);
-  expect(await store.readAll()).toEqual([['drafts/2', 2]]);
+  expect(await store.readAll([...rows.keys()])).toEqual([['drafts/2', 2]]);
   expect(store.recordedErrors).toHaveLength(1);
   expect(rows.size).toBe(3);
 });

@@ -2,26 +2,28 @@ import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 
 import type { DeviceServices } from '../../types/deviceServices.ts';
 import { parseJson } from '../../utils/parseJson.ts';
+import { BLOB_DIRECTORY } from './storageFormat.ts';
+import { MAX_ROW_LENGTH, READ_BATCH_SIZE } from './storageLimits.ts';
 
-// A UTF-16 code unit takes at most 3 bytes, so a row stays under 1.5 MB. Android cannot read a row over about 2 MB.
-const MAX_ROW_LENGTH = 480_000;
-// AsyncStorage.multiGet takes time quadratic in the number of keys.
-const READ_BATCH_SIZE = 250;
 const PART_DIRECTORY = 'parts/';
 // No JSON text starts with this character.
 const PART_LIST_MARKER = '#';
 
 /** JSON values of any size under one key prefix. Call readAll first, and make one call at a time. */
-interface JsonStore {
-  readAll(): Promise<[key: string, value: unknown][]>;
+export interface JsonStore {
+  /** Reads the values among `allRowKeys` that are under the prefix, except blobs. */
+  readAll(allRowKeys: readonly string[]): Promise<[key: string, value: unknown][]>;
   /** Each value is written atomically; the list as a whole is not. */
   writeValues(entries: readonly (readonly [key: string, value: unknown])[]): Promise<void>;
   removeValues(keys: readonly string[]): Promise<void>;
+  /** In characters of JSON text. */
+  getTotalLength(): number;
 }
 
 /** A value longer than MAX_ROW_LENGTH is written as parts, and then committed by a row that lists them. */
 export function createJsonStore({ keyValueStore, createId, crashReporter }: DeviceServices, prefix: string): JsonStore {
   const partKeysByKey = new Map<string, string[]>();
+  const lengthsByKey = new Map<string, number>();
 
   async function removeRows(keys: readonly string[]): Promise<void> {
     if (keys.length > 0) await keyValueStore.multiRemove(keys.map((key) => prefix + key));
@@ -45,12 +47,15 @@ export function createJsonStore({ keyValueStore, createId, crashReporter }: Devi
   }
 
   return {
-    async readAll() {
-      const rowKeys = (await keyValueStore.getAllKeys()).filter((rowKey) => rowKey.startsWith(prefix));
+    async readAll(allRowKeys) {
+      const rowKeys = allRowKeys.filter(
+        (rowKey) => rowKey.startsWith(prefix) && !rowKey.startsWith(BLOB_DIRECTORY, prefix.length),
+      );
       const entries: [string, unknown][] = [];
       const parts = new Map<string, unknown>();
       const addEntry = (key: string, text: string): void => {
         const value = parseJson(text);
+        lengthsByKey.set(key, text.length);
         if (value === undefined) crashReporter.recordError(new Error(`Invalid JSON under ${key.split('/')[0]}/`));
         else entries.push([key, value]);
       };
@@ -76,6 +81,7 @@ export function createJsonStore({ keyValueStore, createId, crashReporter }: Devi
       const newPartKeysByKey = new Map<string, string[]>();
       for (const [key, value] of entries) {
         let text = JSON.stringify(value);
+        lengthsByKey.set(key, text.length);
         if (text.length > MAX_ROW_LENGTH) {
           const partKeys = await writeParts(text);
           newPartKeysByKey.set(key, partKeys);
@@ -90,7 +96,10 @@ export function createJsonStore({ keyValueStore, createId, crashReporter }: Devi
     },
     async removeValues(keys) {
       await removeRows(keys);
+      for (const key of keys) lengthsByKey.delete(key);
       await removeRows(keys.flatMap(detachParts));
     },
+
+    getTotalLength: () => [...lengthsByKey.values()].reduce((total, length) => total + length, 0),
   };
 }

@@ -1,8 +1,39 @@
 import type { Change, OverwriteNotice } from '@latvus/domain/api/sync.ts';
-import type { EntityRecord, RecordEdit } from '@latvus/domain/records/entities.ts';
+import type { Entity, EntityRecord, RecordEdit } from '@latvus/domain/records/entities.ts';
+import { PROPERTY_ENTITIES } from '@latvus/domain/records/entityAccess.ts';
 
-/** Increment it, and add a migration to profileStorage.ts, when a type in this file changes incompatibly. */
-export const STORAGE_FORMAT_VERSION = 1;
+/**
+ * Increment it, and migrate in openAccount, when a type in this file changes incompatibly. Version 1 had no manifests
+ * or blobs, and kept each record under its own key.
+ */
+export const STORAGE_FORMAT_VERSION = 2;
+
+export const BLOB_DIRECTORY = 'blobs/';
+
+export interface BlobReference {
+  rowIds: string[];
+  /** In characters of JSON text. */
+  length: number;
+}
+
+/** Deleted compartments are not counted. */
+export interface CompartmentTotals {
+  compartmentCount: number;
+  areaM2: number;
+}
+
+export type RecordChunk = BlobReference & CompartmentTotals;
+
+/** Lists the blobs that hold one property's records. Writing it commits a change of them. */
+export interface PropertyManifest {
+  index: BlobReference;
+  chunks: RecordChunk[];
+}
+
+/** Whether the entity's records are stored and loaded with their property. Flights are needed by uploads at any time. */
+export function isLoadedByProperty(entity: Entity): boolean {
+  return entity !== 'flightMission' && (PROPERTY_ENTITIES as Entity[]).includes(entity);
+}
 
 /** The changes of one save. Each payload's `changeId` is the id of its change. `changes` is never altered. */
 export interface ChangeGroup {
@@ -78,8 +109,10 @@ interface ListChunk {
 
 /** An account's collections and the type of their entries. Each entry is one storage key. */
 export interface EntryByCollection {
-  /** The server's versions, by record key. */
+  /** The server's versions, by record key. Those that are loaded by property are stored in chunks instead. */
   records: EntityRecord;
+  /** By property id. */
+  manifests: PropertyManifest;
   groups: ChangeGroup;
   cursors: SyncCursor;
   notices: StoredNotice;

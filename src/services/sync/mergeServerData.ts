@@ -2,7 +2,6 @@ import type { OverwriteNotice } from '@latvus/domain/api/sync.ts';
 import type { EntityRecord } from '@latvus/domain/records/entities.ts';
 
 import { getRecordKey } from './queue/recordKeys.ts';
-import { isNewerOnServer } from './queue/recoveryGroups.ts';
 import type { AccountStorage } from './state/accountStorage.ts';
 
 export interface ServerData {
@@ -20,12 +19,6 @@ export function mergeServerData(account: AccountStorage, { records, overwriteNot
       newNotices.map((notice) => [notice.id, { ...notice, isRead: false }]),
     );
 
-    const newRecords = new Map<string, EntityRecord>();
-    for (const received of records) {
-      const recordKey = getRecordKey(received.entity, received.record.id);
-      const known = newRecords.get(recordKey) ?? data.records.get(recordKey);
-      if (!known || isNewerOnServer(received, known)) newRecords.set(recordKey, received);
-    }
-    await account.writeEntries('records', [...newRecords]);
+    await account.writeNewerRecords(records.map((item) => [getRecordKey(item.entity, item.record.id), item]));
   });
 }

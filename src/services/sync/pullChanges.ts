@@ -44,10 +44,8 @@ async function pullRestoredDatabase(context: EngineContext, signal: AbortSignal)
     page = await fetchPage(context, page?.nextSince, signal);
     pages.push(page);
   } while (page.hasMore);
-  await recoverFromRestore(
-    context,
-    pages.flatMap(({ records }) => records),
-  );
+  const restoredRecords = pages.flatMap(({ records }) => records);
+  await context.account.runWithProperties('all', () => recoverFromRestore(context, restoredRecords));
   return { ...page, records: [], overwriteNotices: pages.flatMap(({ overwriteNotices }) => overwriteNotices) };
 }
 

@@ -5,6 +5,7 @@ import type { AuthenticatedClients } from '../../services/api/authenticatedClien
 import type { Runtime } from '../../services/api/runtime.ts';
 import type { TokenManager } from '../../services/api/tokenManager.ts';
 import type { Clock } from '../../services/sync/clock.ts';
+import type { PropertyRetention } from '../../services/sync/state/propertyRetention.ts';
 import type { DeviceServices } from '../../types/deviceServices.ts';
 import type { SerialQueue } from '../../../domain/src/utils/createSerialQueue.ts';
 import type { AccountStorage } from '../../services/sync/state/accountStorage.ts';
@@ -23,6 +24,7 @@ export interface RootState {
 interface SessionResources {
   startup: Promise<void> | null;
   account: AccountStorage | null;
+  retention: PropertyRetention;
   /** Null while there is no open account or the session has expired. */
   engine: SyncEngine | null;
   /** Serialises sign-in, sign-out and changes of team. */

@@ -7,6 +7,7 @@ import { getErrorMessage } from '../../services/api/getErrorMessage.ts';
 import { retryRequest } from '../../services/api/retryPolicy.ts';
 import { RESERVED_BYTES } from '../../services/storage/storageLimits.ts';
 import { formatBytes } from '../../utils/formatBytes.ts';
+import { runWithProperties } from '../records/propertyLoading.ts';
 import { selectPropertyLayers } from './layerSettings.ts';
 import {
   defineMapDownload,
@@ -144,7 +145,9 @@ export function downloadOfflineMap(propertyId: string): AppThunk {
     const activeRun = activeRunByDirectory.get(directory);
     if (activeRun) return activeRun.completion;
     const controller = new AbortController();
-    const completion = dispatch(downloadMissingRegions({ propertyId, directory, signal: controller.signal }))
+    const completion = dispatch(
+      runWithProperties([propertyId], downloadMissingRegions({ propertyId, directory, signal: controller.signal })),
+    )
       .then(
         () => null,
         (error: unknown) => (controller.signal.aborted ? null : getErrorMessage(error)),

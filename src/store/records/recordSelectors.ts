@@ -6,8 +6,11 @@ import type { Entity, EntityRecord, RecordByEntity, RecordEdit } from '@latvus/d
 import { getPropertyId, getRecordGeometry, PROPERTY_ENTITIES } from '@latvus/domain/records/entityAccess.ts';
 import type { Property } from '@latvus/domain/records/property.ts';
 
+import { isLoadedByProperty } from '../../services/storage/storageFormat.ts';
 import { getTableKey, type RecordTable } from '../../services/sync/queue/recordView.ts';
+import type { PropertyScope } from '../../services/sync/state/propertyRetention.ts';
 import type { RootState } from '../core/storeTypes.ts';
+import { selectIsScopeLoaded } from './propertyLoading.ts';
 import { selectUploadItems } from './uploadSelectors.ts';
 
 type DataRoot = Pick<RootState, 'data'>;
@@ -43,6 +46,12 @@ export function selectRecordTable({ data }: DataRoot, entity: Entity): RecordTab
   return data.view.get(getTableKey(entity));
 }
 
+/** An empty list would pass for a property without records, and give wrong totals and numbers. */
+function assertLoaded(state: DataRoot, entity: Entity, scope: PropertyScope): void {
+  if (selectIsScopeLoaded(state, scope) || !isLoadedByProperty(entity)) return;
+  throw new Error(`${entity} records were listed outside a PropertyGate or runWithProperties`);
+}
+
 /** Like selectRecord, but also returns a deleted record. */
 export function selectRecordVersion<Name extends Entity>(
   { data }: DataRoot,
@@ -52,7 +61,7 @@ export function selectRecordVersion<Name extends Entity>(
   return data.view.get(getTableKey(entity))?.get(id) as RecordByEntity[Name] | undefined;
 }
 
-/** Undefined if the record is missing or deleted, or its property is deleted. */
+/** Undefined if the record is missing or deleted, or its property is deleted or not loaded. */
 export function selectRecord<Name extends Entity>(
   state: DataRoot,
   entity: Name,
@@ -64,6 +73,7 @@ export function selectRecord<Name extends Entity>(
 
 /** In no particular order. The array keeps its identity until a record of `entity` changes. */
 export function selectRecords<Name extends Entity>(state: DataRoot, entity: Name): readonly RecordByEntity[Name][] {
+  assertLoaded(state, entity, 'all');
   const table = state.data.view.get(getTableKey(entity));
   return table ? (listVisibleRecords(table, selectDeletedPropertyIds(state)) as RecordByEntity[Name][]) : NO_RECORDS;
 }
@@ -74,6 +84,7 @@ export function selectPropertyRecords<Name extends Entity>(
   entity: Name,
   propertyId: string,
 ): readonly RecordByEntity[Name][] {
+  assertLoaded(state, entity, [propertyId]);
   const table = state.data.view.get(getTableKey(entity, propertyId));
   if (!table || selectRecordVersion(state, 'property', propertyId)?.deleted) return NO_RECORDS;
   return listUndeletedRecords(table) as RecordByEntity[Name][];

@@ -1,5 +1,5 @@
 import type { EditableEntity, RecordEdit } from '@latvus/domain/records/entities.ts';
-import { getPhotoKeys } from '@latvus/domain/records/entityAccess.ts';
+import { getPhotoKeys, getPropertyId } from '@latvus/domain/records/entityAccess.ts';
 import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 
 import { waitForDelay } from '../../services/api/runtime.ts';
@@ -30,6 +30,16 @@ function prepareGroup(account: AccountStorage, edits: readonly RecordEdit[]): Ap
   };
 }
 
+/** Runs `saveEdits` in the save queue, with the properties of `edits` loaded for the rules that span records. */
+function enqueueEdits<Result>(
+  account: AccountStorage,
+  edits: readonly RecordEdit[],
+  saveEdits: () => Promise<Result>,
+): Promise<Result> {
+  const propertyIds = [...new Set(edits.flatMap((edit) => getPropertyId(edit) ?? []))];
+  return account.enqueueSave(() => account.runWithProperties(propertyIds, saveEdits));
+}
+
 function assignPhotos(account: AccountStorage, edits: readonly RecordEdit[]): Promise<void> {
   const { photos } = account.getData();
   const entries = edits.flatMap(({ record }) =>
@@ -49,7 +59,7 @@ export function saveRecords(edits: readonly RecordEdit[]): AppThunk<Promise<Reco
   return async (dispatch, _getState, { session, services }) => {
     if (edits.length === 0) return [];
     const account = requireAccount(session);
-    return account.enqueueSave(async () => {
+    return enqueueEdits(account, edits, async () => {
       const merged = mergeRejectedGroups(edits, account.getData().queueIndex);
       const group = dispatch(prepareGroup(account, merged.edits));
       const savedEdits = group.changes.map(getChangedRecord);
@@ -70,7 +80,7 @@ export function importRecords(
 ): AppThunk {
   return async (dispatch, _getState, { session, runtime }) => {
     const account = requireAccount(session);
-    await account.enqueueSave(async () => {
+    await enqueueEdits(account, edits, async () => {
       const groupBatches = [];
       for (const batch of splitIntoBatches(edits, IMPORT_BATCH_SIZE)) {
         groupBatches.push(batch.map((edit) => dispatch(prepareGroup(account, [edit]))));

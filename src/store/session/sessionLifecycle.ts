@@ -59,7 +59,13 @@ export function activateProfile(profile: TeamResponse, phase: 'signedIn' | 'expi
     const isSignInOrMove = previous.phase !== 'signedIn' || previous.accountDirectory !== accountDirectory;
     if (isSignInOrMove && previous.phase !== 'loading') await deleteFormerTeamData(services, profile);
     if (profile.team && !session.account) {
-      session.account = await openAccount(accountDirectory, services, dispatch, () => getState().data);
+      session.account = await openAccount(
+        accountDirectory,
+        services,
+        dispatch,
+        () => getState().data,
+        session.retention,
+      );
       await runMaintenance(session.account, services, runtime).catch(services.crashReporter.recordError);
     }
     dispatch(sessionChanged({ phase, profile, accountDirectory }));

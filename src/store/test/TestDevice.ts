@@ -5,6 +5,7 @@ import { createRecord } from '@latvus/domain/records/createRecord.ts';
 
 import { systemRuntime } from '../../services/api/runtime.ts';
 import { createAppStore } from '../createAppStore.ts';
+import { retainProperties } from '../records/propertyLoading.ts';
 import { selectRecord } from '../records/recordSelectors.ts';
 import { saveRecords } from '../records/recordThunks.ts';
 import { signIn } from '../session/sessionThunks.ts';
@@ -23,6 +24,8 @@ export function waitFor(assertion) {
 /** The real store over HTTP and WebSocket. Timers longer than MAX_REAL_DELAY_MS fire only through advanceTime. */
 export class TestDevice {
   clockErrorMs = 0;
+  /** Stands in for the open screens, from the next start on. */
+  retainedScope = 'all';
   /** While set, every storage write fails with it. */
   writeError = undefined;
   timers = new Set();
@@ -77,6 +80,7 @@ export class TestDevice {
         return () => this.timers.delete(timer);
       },
     });
+    this.dispatch(retainProperties(this.retainedScope));
   }
 
   async restartApp() {

@@ -43,4 +43,5 @@ export default {
     DamageList: 'Damage',
     DamagePhoto: 'Photo',
   },
+  loading: 'Loading',
 } as const;

@@ -43,4 +43,5 @@ export default {
     DamageList: 'Tuhot',
     DamagePhoto: 'Kuva',
   },
+  loading: 'Ladataan',
 } as const;

@@ -43,4 +43,5 @@ export default {
     DamageList: 'Skador',
     DamagePhoto: 'Foto',
   },
+  loading: 'Läser in',
 } as const;

@@ -1,12 +1,22 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import { Map as ImmutableMap } from 'immutable';
+import { Map as ImmutableMap, Set as ImmutableSet } from 'immutable';
 
 import type { EntityRecord } from '@latvus/domain/records/entities.ts';
+import { PROPERTY_ENTITIES } from '@latvus/domain/records/entityAccess.ts';
 import { parseStoredRecord } from '@latvus/domain/records/storedRecord.ts';
 
-import type { ChangeGroup, Collection, EntryByCollection, StoredEntries } from '../../storage/storageFormat.ts';
+import {
+  type ChangeGroup,
+  type Collection,
+  type Entry,
+  type EntryByCollection,
+  isLoadedByProperty,
+  type PropertyManifest,
+  type StoredEntries,
+} from '../../storage/storageFormat.ts';
 import { EMPTY_QUEUE_INDEX, getAffectedRecords, type QueueIndex, updateQueueIndex } from '../queue/queueIndex.ts';
-import { type RecordView, updateRecordView } from '../queue/recordView.ts';
+import { getRecordKey } from '../queue/recordKeys.ts';
+import { getTableKey, type RecordView, updateRecordView } from '../queue/recordView.ts';
 
 type Collections = { [Name in Collection]: ImmutableMap<string, EntryByCollection[Name]> };
 
@@ -14,6 +24,8 @@ type Collections = { [Name in Collection]: ImmutableMap<string, EntryByCollectio
 export interface DataState extends Collections {
   queueIndex: QueueIndex;
   view: RecordView;
+  /** The properties whose chunks are not in `records`. */
+  unloadedPropertyIds: ImmutableSet<string>;
 }
 
 interface EntryChanges {
@@ -22,11 +34,20 @@ interface EntryChanges {
   entries: readonly (readonly [id: string, value: unknown])[];
 }
 
+interface PropertyChanges {
+  loadedIds?: readonly string[];
+  unloadedIds?: readonly string[];
+  manifests?: readonly Entry<'manifests'>[];
+  records?: EntryChanges['entries'];
+}
+
 export const dataLoaded = createAction<StoredEntries>('data/loaded');
 export const entriesChanged = createAction<EntryChanges>('data/entriesChanged');
+export const propertiesChanged = createAction<PropertyChanges>('data/propertiesChanged');
 
 const EMPTY_DATA: DataState = {
   records: ImmutableMap(),
+  manifests: ImmutableMap(),
   groups: ImmutableMap(),
   cursors: ImmutableMap(),
   notices: ImmutableMap(),
@@ -38,7 +59,12 @@ const EMPTY_DATA: DataState = {
   listChunks: ImmutableMap(),
   queueIndex: EMPTY_QUEUE_INDEX,
   view: ImmutableMap(),
+  unloadedPropertyIds: ImmutableSet(),
 };
+
+export function isPropertyLoaded({ unloadedPropertyIds }: DataState, propertyId: string): boolean {
+  return !unloadedPropertyIds.has(propertyId);
+}
 
 function applyEntryChanges(state: DataState, { collection, entries }: EntryChanges): DataState {
   const previousTable: ImmutableMap<string, unknown> = state[collection];
@@ -73,14 +99,34 @@ function applyEntryChanges(state: DataState, { collection, entries }: EntryChang
   };
 }
 
+function listChunkedRecordKeys({ view }: DataState, propertyId: string): string[] {
+  return PROPERTY_ENTITIES.filter(isLoadedByProperty).flatMap((entity) =>
+    Array.from(view.get(getTableKey(entity, propertyId))?.keys() ?? [], (id) => getRecordKey(entity, id)),
+  );
+}
+
+function applyPropertyChanges(state: DataState, changes: PropertyChanges): DataState {
+  const { loadedIds = [], unloadedIds = [], manifests = [], records = [] } = changes;
+  const removals = unloadedIds
+    .flatMap((id) => listChunkedRecordKeys(state, id))
+    .map((key) => [key, undefined] as const);
+  return {
+    ...applyEntryChanges(state, { collection: 'records', entries: records.concat(removals) }),
+    manifests: state.manifests.merge(manifests as [string, PropertyManifest][]),
+    unloadedPropertyIds: state.unloadedPropertyIds.subtract(loadedIds).union(unloadedIds),
+  };
+}
+
 /** A plain reducer, because Immer would traverse and freeze every vertex of every geometry. */
 export function dataReducer(state: DataState = EMPTY_DATA, action: UnknownAction): DataState {
   if (entriesChanged.match(action)) return applyEntryChanges(state, action.payload);
+  if (propertiesChanged.match(action)) return applyPropertyChanges(state, action.payload);
   if (!dataLoaded.match(action)) return state;
+  const unloadedPropertyIds = ImmutableSet(action.payload.manifests?.map(([propertyId]) => propertyId));
   return Object.entries(action.payload)
     .filter(([collection]) => collection in EMPTY_DATA)
     .reduce(
       (data, [collection, entries]) => applyEntryChanges(data, { collection: collection as Collection, entries }),
-      EMPTY_DATA,
+      { ...EMPTY_DATA, unloadedPropertyIds },
     );
 }

@@ -1,5 +1,6 @@
 import { createAppStore } from '../../createAppStore.ts';
 import { selectSessionStatus } from '../../core/sessionSelectors.ts';
+import { retainProperties } from '../../records/propertyLoading.ts';
 import { startApp } from '../../session/startApp.ts';
 import { createDeviceState, createTestServices } from '../createTestServices.ts';
 import { createMemoryKeyValueStore } from '../memoryKeyValueStore.ts';
@@ -58,6 +59,7 @@ export class SimulatedDevice {
     });
     this.store = store;
     this.writesUntilRestart = Infinity;
+    store.dispatch(retainProperties('all'));
     store.dispatch(startApp());
   }
 }
