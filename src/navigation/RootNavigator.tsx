@@ -20,6 +20,7 @@ import { StartupScreen } from './StartupScreen.tsx';
 import { TabNavigator } from './TabNavigator.tsx';
 import { TranslatedNavigationContainer } from './TranslatedNavigationContainer.tsx';
 import type { RouteTable, StackParams } from './types.ts';
+import { useSignInReminder } from './useSignInReminder.ts';
 
 const Stack = createNativeStackNavigator();
 
@@ -58,6 +59,7 @@ export function RootNavigator(): ReactElement {
   const status = useAppSelector(selectSessionStatus);
   const dispatch = useAppDispatch();
   const { appLifecycle } = useServices();
+  useSignInReminder();
 
   // Android lets the location service start only while the app is visible, so createApp cannot do this.
   useEffect(() => {

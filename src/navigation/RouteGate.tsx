@@ -6,6 +6,7 @@ import { getPropertyId } from '@latvus/domain/records/entityAccess.ts';
 import { getOverwrittenRecord } from '../services/sync/queue/recordKeys.ts';
 import { useAppSelector } from '../store/core/hooks.ts';
 import type { RootState } from '../store/core/storeTypes.ts';
+import { FirstSyncGate } from './FirstSyncGate.tsx';
 import { PropertyGate } from './PropertyGate.tsx';
 import type { StackParams } from './types.ts';
 
@@ -26,5 +27,16 @@ function selectRoutePropertyIds({ data }: RootState, { name, params }: RouteGate
 /** Wraps every screen of the stack, so that a screen finds the records of its `propertyId` parameter in the state. */
 export function RouteGate({ route, children }: RouteGateProps): ReactElement {
   const propertyIds = useAppSelector((state) => selectRoutePropertyIds(state, route), shallowEqual);
-  return <PropertyGate scope={propertyIds}>{children}</PropertyGate>;
+  const propertyId = route.params?.propertyId;
+  return (
+    <PropertyGate scope={propertyIds}>
+      {propertyId ? (
+        <FirstSyncGate key={propertyId} propertyId={propertyId}>
+          {children}
+        </FirstSyncGate>
+      ) : (
+        children
+      )}
+    </PropertyGate>
+  );
 }

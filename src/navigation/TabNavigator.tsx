@@ -7,8 +7,11 @@ import { Icon, type IconName } from '../components/Icon.tsx';
 import { t } from '../i18n/i18n.ts';
 import { PropertiesScreen } from '../screens/properties/PropertiesScreen.tsx';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.tsx';
+import { FirstSyncProgress } from '../screens/sync/FirstSyncProgress.tsx';
 import { TeamScreen } from '../screens/team/TeamScreen.tsx';
 import { WorkScreen } from '../screens/work/WorkScreen.tsx';
+import { useAppSelector } from '../store/core/hooks.ts';
+import { selectIsInvited } from '../store/core/sessionSelectors.ts';
 import { colors } from '../theme/theme.ts';
 import { AppHeader } from '../components/AppHeader.tsx';
 import { PropertyGate } from './PropertyGate.tsx';
@@ -29,6 +32,7 @@ const TAB_ICONS: Record<keyof TabParams, { active: IconName; inactive: IconName 
 
 export function TabNavigator(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const isInvited = useAppSelector(selectIsInvited);
   const fontSize = 13 * Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
   return (
     <Tabs.Navigator
@@ -50,9 +54,18 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen
         name="Work"
         component={WorkScreen}
-        layout={({ children }) => <PropertyGate scope="all">{children}</PropertyGate>}
+        layout={({ children }) => (
+          <>
+            <FirstSyncProgress isInset />
+            <PropertyGate scope="all">{children}</PropertyGate>
+          </>
+        )}
       />
-      <Tabs.Screen name="Team" component={TeamScreen} />
+      <Tabs.Screen
+        name="Team"
+        component={TeamScreen}
+        options={{ tabBarBadge: isInvited ? 1 : undefined, tabBarBadgeStyle: { backgroundColor: colors.information } }}
+      />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

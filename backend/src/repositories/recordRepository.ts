@@ -8,6 +8,12 @@ export interface CompartmentTotals {
   areaM2: number;
 }
 
+/** The records with serverUpdatedAt > `since`. A null `propertyId` selects those in no property, and none selects all. */
+export interface PullRange {
+  since: string;
+  propertyId?: string | null;
+}
+
 export interface PageLimits {
   recordCount: number;
   byteCount: number;
@@ -30,14 +36,15 @@ export interface RecordRepository {
   /** Records written by the transaction that was assigned `serverUpdatedAt`, unless rewritten since. */
   listByCommit: (teamId: string, serverUpdatedAt: string) => Promise<EntityRecord[]>;
   /**
-   * Records with serverUpdatedAt > `since`, in that order. `pageEnd` is the serverUpdatedAt at which one of `limits`
+   * The records of `range` by serverUpdatedAt. `pageEnd` is the serverUpdatedAt at which one of `limits`
    * was reached, if one was; the page includes every record with that value.
    */
   listPage: (
     teamId: string,
-    since: string,
+    range: PullRange,
     limits: PageLimits,
   ) => Promise<{ records: { entity: Entity; json: string }[]; pageEnd?: string }>;
+  countRange: (teamId: string, range: PullRange) => Promise<number>;
   /** Omits deleted compartments, and properties that have no others. */
   sumCompartments: (teamId: string, propertyIds: string[]) => Promise<CompartmentTotals[]>;
   /** Services call TeamTransaction.saveRecords, which assigns serverUpdatedAt. */

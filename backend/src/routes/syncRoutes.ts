@@ -1,8 +1,9 @@
 import { Router } from 'express';
 import { z } from 'zod';
 
-import type { PushResponse } from '@latvus/domain/api/sync.ts';
+import { NO_PROPERTY, type PushResponse } from '@latvus/domain/api/sync.ts';
 import { MAX_PUSH_BYTES } from '@latvus/domain/limits.ts';
+import { idSchema } from '@latvus/domain/records/fieldSchemas.ts';
 import { clampValue } from '@latvus/domain/utils/clampValue.ts';
 
 import { getMember } from '../middleware/authentication.ts';
@@ -25,6 +26,8 @@ const sinceSchema = z
   .transform((timeMs) => new Date(clampValue(timeMs, 0, MAX_TIME_MS)).toISOString())
   .optional();
 
+const propertyFilterSchema = z.preprocess((value) => (value === NO_PROPERTY ? null : value), idSchema.nullish());
+
 function serializePushResponse({ results, ...fields }: PushResponse): string {
   const entries = results.map(({ record, ...result }) =>
     serializeWithMember(result, 'record', record ? serializeRecord(record) : 'null'),
@@ -41,10 +44,11 @@ export function createSyncRoutes(context: ServerContext): Router {
 
   router.get('/sync/pull', compressReply, async (request, response) => {
     const since = sinceSchema.parse(request.query.since || undefined);
+    const propertyId = propertyFilterSchema.parse(request.query.propertyId);
     response
       .set('Cache-Control', 'no-store')
       .type('json')
-      .send(await readPullPage(context, getMember(request), since));
+      .send(await readPullPage(context, getMember(request), { since, propertyId }));
   });
 
   return router;

@@ -1,4 +1,4 @@
-import type { RecordRepository } from '@latvus/backend/repositories/recordRepository.ts';
+import type { PullRange, RecordRepository } from '@latvus/backend/repositories/recordRepository.ts';
 import type { Entity, EntityRecord, RecordByEntity } from '@latvus/domain/records/entities.ts';
 import { getPropertyId } from '@latvus/domain/records/entityAccess.ts';
 import { parseStoredRecord } from '@latvus/domain/records/storedRecord.ts';
@@ -25,6 +25,8 @@ function parseRecord<Name extends Entity>(row: RecordRow): RecordByEntity[Name] 
 }
 
 export function createMemoryRecordRepository(table: MemoryTable<RecordRow>): RecordRepository {
+  const listRange = (teamId: string, { since, propertyId }: PullRange): RecordRow[] =>
+    table.listRows({ teamId, propertyId }).filter(({ serverUpdatedAt }) => serverUpdatedAt > since);
   return {
     async findById(teamId, entity, id) {
       const row = table.findRow({ id, teamId, entity });
@@ -42,9 +44,9 @@ export function createMemoryRecordRepository(table: MemoryTable<RecordRow>): Rec
         .map(parseRecord<typeof entity>),
     listByCommit: async (teamId, serverUpdatedAt) =>
       table.listRows({ serverUpdatedAt, teamId }).map(createEntityRecord),
-    async listPage(teamId, since, limits) {
+    async listPage(teamId, range, limits) {
       // An upsert appends its rows, so a team's rows are in serverUpdatedAt order.
-      const rows = table.listRows({ teamId }).filter(({ serverUpdatedAt }) => serverUpdatedAt > since);
+      const rows = listRange(teamId, range);
       let byteCount = 0;
       const pageEnd = rows.find(({ json }, index) => {
         byteCount += Buffer.byteLength(json);
@@ -53,6 +55,7 @@ export function createMemoryRecordRepository(table: MemoryTable<RecordRow>): Rec
       const pageRows = pageEnd ? rows.filter(({ serverUpdatedAt }) => serverUpdatedAt <= pageEnd) : rows;
       return { records: pageRows, pageEnd };
     },
+    countRange: async (teamId, range) => listRange(teamId, range).length,
     sumCompartments: async (teamId, propertyIds) =>
       [...new Set(propertyIds)].flatMap((propertyId) => {
         const rows = table.listRows({ teamId, entity: 'compartment', propertyId, deleted: false });

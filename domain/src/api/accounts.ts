@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { createMessage, createSchemaError, type Message } from '../i18n/messages.ts';
 import { createRequiredTextSchema, createTextSchema } from '../records/fieldSchemas.ts';
+import { CURRENCY_CODES } from '../units/currencies.ts';
 
 export type Role = 'admin' | 'member';
 
@@ -69,7 +70,7 @@ const currencySchema = z
   .string(createSchemaError('records:currencyNotText'))
   .trim()
   .toUpperCase()
-  .regex(/^[A-Z]{3}$/, createSchemaError('records:invalidCurrency'));
+  .refine((code) => CURRENCY_CODES.includes(code), createSchemaError('records:invalidCurrency'));
 
 export const signupSchema = z.object({
   email: emailSchema,

@@ -48,11 +48,16 @@ export interface PushResponse {
   overwriteNotices: OverwriteNotice[];
 }
 
+/** As the `propertyId` of a pull, selects the properties themselves and the other records that are in no property. */
+export const NO_PROPERTY = 'none';
+
 export interface PullResponse {
   records: EntityRecord[];
   overwriteNotices: OverwriteNotice[];
   nextSince: string;
   hasMore: boolean;
+  /** The number of records after this page. Release 1.0.0 does not send it. */
+  remainingCount?: number;
   serverTime: string;
   databaseEpoch: string;
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { loginSchema } from '@latvus/domain/api/accounts.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
+import { AppText } from '../../components/AppText.tsx';
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
 import { TextField } from '../../components/forms/TextField.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
@@ -10,7 +11,8 @@ import { useSchemaForm } from '../../hooks/forms/useSchemaForm.ts';
 import { t } from '../../i18n/i18n.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
-import { selectUser } from '../../store/core/sessionSelectors.ts';
+import { selectTeam, selectUser } from '../../store/core/sessionSelectors.ts';
+import { sessionChanged } from '../../store/core/sessionSlice.ts';
 import { signIn } from '../../store/session/sessionThunks.ts';
 import { AuthLayout } from './AuthLayout.tsx';
 import { ACCOUNT_EMAIL_FIELD_PROPS, PASSWORD_INPUT_PROPS } from './credentialInputs.ts';
@@ -19,6 +21,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const dispatch = useAppDispatch();
   // Only an expired session still has its user.
   const expiredUser = useAppSelector(selectUser);
+  const hasTeam = useAppSelector((state) => selectTeam(state) !== null);
   const form = useSchemaForm(loginSchema, { email: expiredUser?.email ?? '', password: '' });
   return (
     <AuthLayout title={t('accounts:signIn.title')}>
@@ -35,6 +38,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         label={t('accounts:signIn.submit')}
         onSubmit={(credentials) => dispatch(signIn(credentials))}
       />
+      {hasTeam && (
+        <AppButton
+          label={t('accounts:signIn.later')}
+          variant="secondary"
+          onPress={() => dispatch(sessionChanged({ isSignInDeferred: true }))}
+        />
+      )}
+      <AppText variant="secondary">{t('accounts:signIn.forgottenPassword')}</AppText>
       <AppButton
         label={t('accounts:signIn.createAccount')}
         variant="text"

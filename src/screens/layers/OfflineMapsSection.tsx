@@ -4,18 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { FigureGrid, FigureTile } from '../../components/FigureTile.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { SectionTitle } from '../../components/SectionTitle.tsx';
+import { useAccountByteCount } from '../../hooks/useAccountByteCount.ts';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useByteCount } from '../../hooks/useByteCount.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectTileDirectory } from '../../store/layers/offlineMapSelectors.ts';
-import { selectAccountDirectory } from '../../store/core/sessionSelectors.ts';
 import { spacing } from '../../theme/theme.ts';
 import { formatMeasuredBytes } from './layerText.ts';
 import { t } from '../../i18n/i18n.ts';
 
 export function OfflineMapsSection(): ReactElement {
   const navigation = useAppNavigation();
-  const usedBytes = useByteCount(useAppSelector(selectAccountDirectory));
+  const usedBytes = useAccountByteCount();
   const tileBytes = useByteCount(useAppSelector((state) => selectTileDirectory(state)));
   const freeBytes = useByteCount(null);
   return (

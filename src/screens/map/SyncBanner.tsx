@@ -7,14 +7,16 @@ import { Touchable } from '../../components/Touchable.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { t } from '../../i18n/i18n.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectIsSessionExpired } from '../../store/core/sessionSelectors.ts';
 import { selectSyncStatus } from '../../store/records/syncSelectors.ts';
 import { radii, shadows, spacing, tones } from '../../theme/theme.ts';
 
 export function SyncBanner(): ReactElement | null {
   const navigation = useAppNavigation();
   const { isOnline, isAppTooOld, isPaused, pendingCount, rejectedCount } = useAppSelector(selectSyncStatus);
+  const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const parts = [
-    !isOnline && t('map:banner.offline'),
+    !isOnline && t(isSessionExpired ? 'accounts:expired.title' : 'map:banner.offline'),
     isAppTooOld && t('sync:status.updateRequired'),
     isOnline && !isAppTooOld && isPaused && t('map:banner.paused'),
     (!isOnline || pendingCount > 0) && t('map:banner.pending', { count: pendingCount }),

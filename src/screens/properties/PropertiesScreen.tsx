@@ -8,9 +8,10 @@ import { Screen } from '../../components/Screen.tsx';
 import { SearchField } from '../../components/SearchField.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { t } from '../../i18n/i18n.ts';
-import { useAppSelector } from '../../store/core/hooks.ts';
+import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectRecords } from '../../store/records/recordSelectors.ts';
 import { selectSyncStatus } from '../../store/records/syncSelectors.ts';
+import { syncImmediately } from '../../store/records/syncThunks.ts';
 import { compareNames } from '../../utils/compareNames.ts';
 import { SyncCard } from '../sync/SyncCard.tsx';
 import { HomeHeader } from './HomeHeader.tsx';
@@ -26,7 +27,9 @@ function normalizeSearchText(text: string): string {
 }
 
 function NoProperties({ isSearching }: { isSearching: boolean }): ReactElement {
-  const { isSyncing, lastSyncedAt } = useAppSelector(selectSyncStatus);
+  const dispatch = useAppDispatch();
+  const { isOnline, lastSyncedAt } = useAppSelector(selectSyncStatus);
+  const pullError = useAppSelector(({ sync }) => sync.tasks.pull.lastError);
   if (isSearching)
     return (
       <EmptyState
@@ -35,7 +38,18 @@ function NoProperties({ isSearching }: { isSearching: boolean }): ReactElement {
         message={t('properties:list.noMatchMessage')}
       />
     );
-  if (isSyncing && !lastSyncedAt) return <LoadingState label={t('properties:list.loading')} />;
+  if (!lastSyncedAt && (pullError || !isOnline)) {
+    return (
+      <EmptyState
+        icon="cloud-alert"
+        title={t('properties:list.failed')}
+        message={pullError?.message ?? t('device:errors.connectionFailed')}
+      >
+        <AppButton label={t('properties:list.retry')} variant="secondary" onPress={() => dispatch(syncImmediately())} />
+      </EmptyState>
+    );
+  }
+  if (!lastSyncedAt) return <LoadingState label={t('properties:list.loading')} />;
   return (
     <EmptyState icon="forest" title={t('properties:list.emptyTitle')} message={t('properties:list.emptyMessage')} />
   );

@@ -10,8 +10,8 @@ import { useFeedback } from '../../hooks/useFeedback.ts';
 import { t } from '../../i18n/i18n.ts';
 import { useAppStore } from '../../store/core/hooks.ts';
 import { selectUser } from '../../store/core/sessionSelectors.ts';
-import { selectUnsentCount } from '../../store/records/syncSelectors.ts';
 import { removeMember } from '../../store/session/teamThunks.ts';
+import { describeDeparture } from './describeDeparture.ts';
 
 export function TeamCard({
   team,
@@ -28,9 +28,7 @@ export function TeamCard({
 
   async function confirmLeaving(): Promise<void> {
     const user = selectUser(store.getState());
-    const unsentCount = selectUnsentCount(store.getState());
-    const warnings = unsentCount > 0 ? [t('accounts:team.unsentWarning', { count: unsentCount })] : [];
-    const message = [...warnings, t('accounts:team.leaveMessage')].join(' ');
+    const message = describeDeparture(store.getState(), team.name);
     const isConfirmed = await requestConfirmation({
       title: t('accounts:team.leaveTitle', { name: team.name }),
       message,

@@ -6,7 +6,6 @@ import { EmptyState } from '../../components/EmptyState.tsx';
 import { createChipOptions, FilterChips } from '../../components/FilterChips.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { Screen } from '../../components/Screen.tsx';
-import { useServices } from '../../hooks/useServices.ts';
 import { t } from '../../i18n/i18n.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
@@ -18,6 +17,8 @@ import { createTeam } from '../../store/session/teamThunks.ts';
 import { JoinTeamForm } from './JoinTeamForm.tsx';
 import { TeamForm } from './TeamForm.tsx';
 
+const INVITATION_POLL_INTERVAL_MS = 4000;
+
 function describeFormerTeam({ name, unsentCount }: NonNullable<SessionState['formerTeam']>): string {
   return unsentCount > 0
     ? t('accounts:setup.formerTeamUnsent', { name, count: unsentCount })
@@ -26,7 +27,6 @@ function describeFormerTeam({ name, unsentCount }: NonNullable<SessionState['for
 
 export function TeamSetupScreen({ navigation }: ScreenProps<'TeamSetup'>): ReactElement {
   const dispatch = useAppDispatch();
-  const { appLifecycle } = useServices();
   const isInvited = useAppSelector(selectIsInvited);
   const formerTeam = useAppSelector(({ session }) => session.formerTeam);
   const [chosenMode, setChosenMode] = useState<'create' | 'join'>();
@@ -34,10 +34,16 @@ export function TeamSetupScreen({ navigation }: ScreenProps<'TeamSetup'>): React
 
   // Without a team there is no socket that would announce an invitation. Offline, the cached answer stands.
   useEffect(() => {
-    const checkInvitation = (): void => void dispatch(refreshTeam()).catch(() => undefined);
+    let request: Promise<void> | undefined;
+    function checkInvitation(): void {
+      request ??= dispatch(refreshTeam())
+        .catch(() => undefined)
+        .then(() => (request = undefined));
+    }
     checkInvitation();
-    return appLifecycle.addForegroundListener(checkInvitation);
-  }, [dispatch, appLifecycle]);
+    const timer = setInterval(checkInvitation, INVITATION_POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [dispatch]);
 
   const modeOptions = createChipOptions({ create: t('accounts:setup.create'), join: t('accounts:setup.join') });
   const footer = (

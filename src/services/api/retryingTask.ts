@@ -13,6 +13,11 @@ export interface TaskStatus {
 
 export const IDLE_TASK_STATUS: TaskStatus = { state: 'idle', failureCount: 0, lastError: null };
 
+/** Stays true during a paused task's further attempts, until one succeeds. */
+export function isTaskPaused({ failureCount }: TaskStatus): boolean {
+  return failureCount > MAX_RETRY_COUNT;
+}
+
 export interface TaskAttempt {
   signal: AbortSignal;
   failureCount: number;
@@ -28,7 +33,7 @@ interface TaskOptions {
 }
 
 export interface RetryingTask {
-  /** Starts the task if it is idle. Resolves when it stops running; never rejects. */
+  /** Starts an idle task, and gives a paused one one more attempt. Resolves when it stops running; never rejects. */
   requestRun(): Promise<void>;
   /** Like requestRun, but also ends a backoff or a pause and resets the retry count. */
   resumeRun(): Promise<void>;
@@ -80,7 +85,7 @@ export function createRetryingTask({ runtime, canRun, runStep, onStatusChange }:
   }
 
   function requestRun(): Promise<void> {
-    if (status.state === 'idle') currentRun = runSteps();
+    if (status.state === 'idle' || status.state === 'paused') currentRun = runSteps();
     return currentRun;
   }
 

@@ -52,8 +52,10 @@ export interface SyncCursor {
   databaseEpoch: string;
   /** Server time minus device time. */
   clockOffsetMs: number;
-  /** Device time at which a pull last reached the final page. */
+  /** Server time at which a pull last reached the final page; null during the first sync. */
   lastSyncedAt: string | null;
+  /** The records of the first sync, while it has more pages. */
+  progress?: { receivedCount: number; remainingCount: number };
 }
 
 export interface StoredNotice extends OverwriteNotice {

@@ -21,9 +21,11 @@ export interface EngineContext extends AuthenticatedClients {
 }
 
 export interface SyncEngine {
-  /** Sends queued records and then photos, unless sending is paused or waits for a retry. */
+  /** Sends queued records and then photos, unless sending waits for a retry. */
   requestSend(): void;
   syncImmediately(): Promise<void>;
+  /** Fetches all records of one property, ahead of a first sync that has not ended. */
+  pullProperty(propertyId: string): Promise<void>;
   /** Returns a function that ends the announcement. */
   announceEditing(entity: EditableEntity, recordId: string): () => void;
   stop(): void;

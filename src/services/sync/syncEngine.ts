@@ -5,7 +5,7 @@ import { connectionChanged, syncStopped, type TaskName, taskStatusChanged } from
 import { getCursor } from './cursor.ts';
 import type { EngineContext, SyncEngine } from './engineTypes.ts';
 import { createLiveFeed } from './liveFeed.ts';
-import { pullChanges } from './pullChanges.ts';
+import { pullAhead, pullChanges } from './pullChanges.ts';
 import { pushChanges } from './pushChanges.ts';
 import { findUploadStep } from './uploadPhotos.ts';
 
@@ -153,6 +153,7 @@ export function startSyncEngine(context: EngineContext): SyncEngine {
   return {
     requestSend,
     syncImmediately,
+    pullProperty: (propertyId) => pullAhead(context, propertyId),
     announceEditing: liveFeed.announceEditing,
     stop() {
       isStopped = true;

@@ -6,8 +6,13 @@ const NO_ITEMS: never[] = [];
 
 export function selectSessionStatus({ session }: RootState): 'loading' | 'signedOut' | 'needsTeam' | 'ready' {
   if (session.phase === 'loading') return 'loading';
+  if (session.phase === 'expired' && session.isSignInDeferred && session.profile?.team) return 'ready';
   if (session.phase !== 'signedIn') return 'signedOut';
   return session.profile?.team ? 'ready' : 'needsTeam';
+}
+
+export function selectIsSessionExpired({ session }: RootState): boolean {
+  return session.phase === 'expired';
 }
 
 export function selectUser({ session }: RootState): User | null {

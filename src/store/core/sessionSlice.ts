@@ -5,6 +5,8 @@ import type { TeamResponse } from '@latvus/domain/api/accounts.ts';
 export interface SessionState {
   /** `expired` keeps the profile and the open account, so that local work continues until the next sign-in. */
   phase: 'loading' | 'signedOut' | 'signedIn' | 'expired';
+  /** While the session is expired, whether the user works on without signing in. */
+  isSignInDeferred: boolean;
   profile: TeamResponse | null;
   accountDirectory: string;
   accessToken: string | null;
@@ -14,6 +16,7 @@ export interface SessionState {
 
 const initialState: SessionState = {
   phase: 'loading',
+  isSignInDeferred: false,
   profile: null,
   accountDirectory: '',
   accessToken: null,

@@ -2,13 +2,14 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { isEditableEntity } from '@latvus/domain/records/entityAccess.ts';
 
+import { isTaskPaused } from '../../services/api/retryingTask.ts';
 import { PULL_CURSOR_ID, type StoredNotice } from '../../services/storage/storageFormat.ts';
 import { getRecordKey } from '../../services/sync/queue/recordKeys.ts';
 import type { RootState } from '../core/storeTypes.ts';
 import { selectUploadItems } from './uploadSelectors.ts';
 
 export interface SyncStatus {
-  /** False without a network, and while the server is unreachable. */
+  /** False without a network or a session, and while the server is unreachable. */
   isOnline: boolean;
   /** The server refuses this release of the app. */
   isAppTooOld: boolean;
@@ -63,8 +64,8 @@ export const selectUnreadNoticeGroups = createSelector([selectNoticeGroups], (gr
   groups.filter((notices) => notices.some(({ isRead }) => !isRead)),
 );
 
-export function selectIsOnline({ sync }: RootState): boolean {
-  return sync.isConnected && !sync.tasks.pull.lastError?.isConnectionError;
+export function selectIsOnline({ sync, session }: RootState): boolean {
+  return session.phase !== 'expired' && sync.isConnected && !sync.tasks.pull.lastError?.isConnectionError;
 }
 
 export const selectSyncStatus: (state: RootState) => SyncStatus = createSelector(
@@ -72,7 +73,7 @@ export const selectSyncStatus: (state: RootState) => SyncStatus = createSelector
     selectIsOnline,
     ({ sync }: RootState) => Object.values(sync.tasks).some(({ lastError }) => lastError?.isAppTooOld),
     ({ sync }: RootState) => Object.values(sync.tasks).some(({ state }) => state === 'running'),
-    ({ sync }: RootState) => sync.tasks.push.state === 'paused' || sync.tasks.upload.state === 'paused',
+    ({ sync }: RootState) => isTaskPaused(sync.tasks.push) || isTaskPaused(sync.tasks.upload),
     selectPendingCount,
     selectRejectedCount,
     (state: RootState) => selectUnreadNoticeGroups(state).length,

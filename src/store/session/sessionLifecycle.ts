@@ -34,7 +34,8 @@ function closeAccount(): AppThunk {
 export function expireSession(): AppThunk<void> {
   return (dispatch, getState) => {
     dispatch(stopEngine());
-    if (getState().session.phase === 'signedIn') dispatch(sessionChanged({ phase: 'expired' }));
+    if (getState().session.phase === 'signedIn')
+      dispatch(sessionChanged({ phase: 'expired', isSignInDeferred: false }));
   };
 }
 

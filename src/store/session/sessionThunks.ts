@@ -60,3 +60,7 @@ export function deleteAccount(data: z.input<typeof accountDeletionSchema>): AppT
     if (user) await deleteUserData(services, user.id);
   };
 }
+
+export function getStoredByteCount(): AppThunk<number> {
+  return (_dispatch, _getState, { session }) => session.account?.getStoredByteCount() ?? 0;
+}

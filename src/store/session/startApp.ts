@@ -1,6 +1,6 @@
 import { checkFormatVersion, readProfile } from '../../services/storage/profileStorage.ts';
 import { activateProfile } from './sessionLifecycle.ts';
-import { signedOut } from '../core/sessionSlice.ts';
+import { sessionChanged, signedOut } from '../core/sessionSlice.ts';
 import type { AppThunk } from '../core/storeTypes.ts';
 import { syncImmediately } from '../records/syncThunks.ts';
 
@@ -13,6 +13,9 @@ function loadStoredSession(): AppThunk {
       return;
     }
     const hasTokens = await tokenManager.restoreTokens(profile.user.id);
+    // Signing in needs a network, so without one the app opens on the user's work.
+    if (!hasTokens)
+      dispatch(sessionChanged({ isSignInDeferred: !(await services.network.isConnected().catch(() => true)) }));
     await dispatch(activateProfile(profile, hasTokens ? 'signedIn' : 'expired'));
   };
 }

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Entity, EntityRecord, RecordByEntity } from '@latvus/domain/records/entities.ts';
 import { getPropertyId } from '@latvus/domain/records/entityAccess.ts';
@@ -7,7 +7,7 @@ import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 
 import type { Database } from '../../platform/database/databaseSchema.ts';
 import { serializeRecord } from '../recordJson.ts';
-import type { CompartmentTotals, PageLimits, RecordRepository } from '../recordRepository.ts';
+import type { CompartmentTotals, PageLimits, PullRange, RecordRepository } from '../recordRepository.ts';
 import { matchAny } from './sqlExpressions.ts';
 
 // Keeps a statement under PostgreSQL's limit of 65,535 parameters.
@@ -17,18 +17,23 @@ function parseRow<Row extends { entity: Entity }>(row: Row): Row & EntityRecord 
   return parseStoredRecord(row as Row & EntityRecord);
 }
 
+function matchRange(teamId: string, { since, propertyId }: PullRange): RawBuilder<boolean> {
+  const isInTeam = sql<boolean>`team_id = ${teamId} and server_updated_at > ${since}`;
+  return propertyId === undefined ? isInTeam : sql`${isInTeam} and property_id is not distinct from ${propertyId}`;
+}
+
 /** Returns the serverUpdatedAt at which the page reaches one of `limits`, or undefined if it reaches neither. */
 async function findPageEnd(
   database: Database,
   teamId: string,
-  since: string,
+  range: PullRange,
   limits: PageLimits,
 ): Promise<string | undefined> {
   const { rows } = await sql<{ serverUpdatedAt: string }>`
     select server_updated_at from (
       select server_updated_at, row_number() over page as record_count, sum(byte_count) over page as byte_count
       from records
-      where team_id = ${teamId} and server_updated_at > ${since}
+      where ${matchRange(teamId, range)}
       window page as (order by server_updated_at rows unbounded preceding)
     ) as running_totals
     where record_count >= ${limits.recordCount} or byte_count >= ${limits.byteCount}
@@ -89,17 +94,24 @@ export function createPostgresRecordRepository(database: Database): RecordReposi
         .where(({ and }) => and({ teamId, serverUpdatedAt }))
         .$castTo<EntityRecord>()
         .execute(),
-    async listPage(teamId, since, limits) {
-      const pageEnd = await findPageEnd(database, teamId, since, limits);
+    async listPage(teamId, range, limits) {
+      const pageEnd = await findPageEnd(database, teamId, range, limits);
       const records = await database
         .selectFrom('records')
         .select(['entity', sql<string>`record::text`.as('json')])
-        .where('teamId', '=', teamId)
-        .where('serverUpdatedAt', '>', since)
+        .where(matchRange(teamId, range))
         .where('serverUpdatedAt', '<=', pageEnd ?? 'infinity')
         .orderBy('serverUpdatedAt')
         .execute();
       return { records, pageEnd };
+    },
+    async countRange(teamId, range) {
+      const { recordCount } = await database
+        .selectFrom('records')
+        .select(sql<number>`count(*)::integer`.as('recordCount'))
+        .where(matchRange(teamId, range))
+        .executeTakeFirstOrThrow();
+      return recordCount;
     },
     sumCompartments: (teamId, propertyIds) =>
       database

@@ -1,7 +1,7 @@
 import type { PullResponse } from '@latvus/domain/api/sync.ts';
 
 import { serializeWithMember } from '../../repositories/recordJson.ts';
-import type { PageLimits } from '../../repositories/recordRepository.ts';
+import type { PageLimits, PullRange } from '../../repositories/recordRepository.ts';
 import type { Member } from '../../repositories/userRepository.ts';
 import type { StorageContext } from '../serverContext.ts';
 import { TeamNotFoundError } from '../teamTransaction.ts';
@@ -17,14 +17,14 @@ const PAGE_LIMITS: PageLimits = { recordCount: 1_000, byteCount: 2 * 1024 * 1024
 export async function readPullPage(
   { repositories, clock }: StorageContext,
   { id: userId, teamId }: Member,
-  since: string = INITIAL_CURSOR,
+  { since = INITIAL_CURSOR, propertyId }: Partial<PullRange> = {},
   limits: PageLimits = PAGE_LIMITS,
 ): Promise<string> {
   const databaseEpoch = await repositories.getDatabaseEpoch();
   // The cursor is read before the records, so every commit up to it is visible to the queries that follow.
   const teamCursor = await repositories.teams.findCursor(teamId);
   if (teamCursor === undefined) throw new TeamNotFoundError();
-  const { records, pageEnd } = await repositories.records.listPage(teamId, since, limits);
+  const { records, pageEnd } = await repositories.records.listPage(teamId, { since, propertyId }, limits);
   const nextSince = pageEnd ?? teamCursor;
   const notices = await repositories.notices.listByUser(teamId, userId, since, nextSince);
   const serverTime = clock.now().toISOString();
@@ -32,6 +32,7 @@ export async function readPullPage(
     overwriteNotices: selectOpenNotices(notices, userId, serverTime),
     nextSince,
     hasMore: pageEnd !== undefined,
+    remainingCount: pageEnd ? await repositories.records.countRange(teamId, { since: pageEnd, propertyId }) : 0,
     serverTime,
     databaseEpoch,
   };

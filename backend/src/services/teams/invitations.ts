@@ -8,6 +8,7 @@ import { addDays } from '../../platform/durations.ts';
 import { HttpError } from '../../platform/HttpError.ts';
 import type { StorageContext } from '../serverContext.ts';
 import { runWithTeamLock, type TeamTransaction } from '../teamTransaction.ts';
+import { announceInvitation } from './announceInvitation.ts';
 import { AlreadyInTeamError, endMembership, startMembership } from './membership.ts';
 import { getLockedTeam } from './teams.ts';
 
@@ -22,10 +23,11 @@ function generateInvitationCode(): string {
 
 /** Returns the open invitation for `email`, if the team has one. */
 export async function createInvitation(
-  { repositories, eventBus, teamId, now }: TeamTransaction,
+  transaction: TeamTransaction,
   email: string,
   invitedBy: string,
 ): Promise<Invitation> {
+  const { repositories, eventBus, teamId, now } = transaction;
   const account = await repositories.users.findAccountByEmail(email);
   if (account?.user.teamId === teamId)
     throw new HttpError(409, 'alreadyMember', createMessage('server:alreadyMember', { email }));
@@ -41,13 +43,17 @@ export async function createInvitation(
     expiresAt,
   };
   await repositories.invitations.insert(invitation);
+  await announceInvitation(transaction, email);
   await eventBus.publish({ type: 'teamChanged', teamId });
   return invitation;
 }
 
-export async function deleteInvitation({ repositories, eventBus, teamId }: TeamTransaction, id: string): Promise<void> {
+export async function deleteInvitation(transaction: TeamTransaction, id: string): Promise<void> {
+  const { repositories, eventBus, teamId, now } = transaction;
+  const openInvitation = (await repositories.invitations.listOpen({ teamId }, now)).find((open) => open.id === id);
   const isDeleted = idSchema.safeParse(id).success && (await repositories.invitations.deleteById(teamId, id));
   if (!isDeleted) throw new HttpError(404, 'notFound', createMessage('server:invitationClosed'));
+  if (openInvitation) await announceInvitation(transaction, openInvitation.email);
   await eventBus.publish({ type: 'teamChanged', teamId });
 }
 

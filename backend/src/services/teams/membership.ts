@@ -4,6 +4,7 @@ import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import { HttpError } from '../../platform/HttpError.ts';
 import { deleteTeamFilesJob } from '../maintenanceJobTypes.ts';
 import type { TeamTransaction } from '../teamTransaction.ts';
+import { announceInvitation } from './announceInvitation.ts';
 
 export class AlreadyInTeamError extends HttpError {
   constructor() {
@@ -63,8 +64,9 @@ export async function endMembership(
   }
   await repositories.users.updateMembership(member, { teamId: null, role: null });
   // An admin could otherwise return through an invitation to a second address.
-  for (const { id } of await repositories.invitations.listOpen({ teamId, invitedBy: userId }, now)) {
+  for (const { id, email } of await repositories.invitations.listOpen({ teamId, invitedBy: userId }, now)) {
     await repositories.invitations.deleteById(teamId, id);
+    await announceInvitation(transaction, email);
   }
   await eventBus.publish({ type: 'teamChanged', teamId });
   if (colleagues.length > 0) return;

@@ -9,6 +9,8 @@ export default {
     sessionEnded: 'Your session has ended. Your work is safe on this phone, and is sent when you sign in again.',
     submit: 'Sign in',
     createAccount: 'Create an account',
+    later: 'Work offline for now',
+    forgottenPassword: 'Forgot your password? Ask whoever runs your Latvus server to reset it.',
   },
   signUp: {
     title: 'New account',
@@ -38,6 +40,7 @@ export default {
     codeHint: 'The team’s admin gets the code by adding {{email}}.',
     submit: 'Join team',
     otherTeam: 'Another team has invited you',
+    eraseAndJoin: 'Erase and join',
   },
   member: {
     removeMessage: 'The team’s data is removed from their phone. What they have synced stays with the team.',
@@ -59,11 +62,17 @@ export default {
     summary_one: '{{count, number}} member · prices in {{currency}}',
     summary_other: '{{count, number}} members · prices in {{currency}}',
     currencyChangeHint: 'Existing prices are not converted.',
-    currencyHint: 'For prices and proposals, such as EUR, SEK or USD.',
+    currencyHint: 'For prices and proposals.',
     name: 'Team name',
     currency: 'Currency',
     offline: 'You are offline. Changing the team needs a connection.',
     members: 'Members',
+    erasure: 'You are the only member, so {{teamName}} is erased for good, with its map layers and settings.',
+    erasedProperties_one: 'Its deleted property {{names}} is erased too, and can no longer be restored.',
+    erasedProperties_other:
+      'Its {{count, number}} deleted properties are erased too, and can no longer be restored: {{names}}.',
+    currencyCode: 'Currency code',
+    otherCurrency: 'Other',
   },
   setup: {
     create: 'Create a team',
@@ -112,5 +121,11 @@ export default {
     work: 'Your work',
     syncSubtitle: 'Pending, rejected and overwritten changes',
     account: 'Account',
+  },
+  expired: {
+    title: 'Sign in to sync',
+    message: 'Your session has ended. You can keep working on this phone.',
+    unsent_one: 'Your session has ended. {{count, number}} change is waiting on this phone.',
+    unsent_other: 'Your session has ended. {{count, number}} changes are waiting on this phone.',
   },
 } as const;

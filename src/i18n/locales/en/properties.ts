@@ -15,6 +15,8 @@ export default {
     emptyTitle: 'No properties yet — create one',
     emptyMessage: 'A property holds an owner’s compartments, damage, actions and flights.',
     search: 'Search properties',
+    failed: 'Could not fetch your team’s properties',
+    retry: 'Retry',
   },
   new: 'New property',
   edit: 'Edit property',
@@ -22,6 +24,7 @@ export default {
     synced: 'Synced',
     pending: 'Waiting to sync',
     rejected: 'Needs attention',
+    fetching: 'Not fetched yet',
   },
   editor: {
     deleteMessage: 'Its compartments, damage, actions, proposals and flights disappear for the whole team.',
@@ -58,5 +61,11 @@ export default {
     message: 'It disappears for the whole team.',
     title: 'Delete {{recordLabel}}?',
     done: 'Deleted {{recordLabel}}',
+  },
+  firstSync: {
+    progress: '{{percentage}}% of your team’s data is on this phone',
+    fetching: 'Fetching {{name}}',
+    incomplete: '{{name}} is not fully on this phone yet',
+    openPartial: 'Open what has arrived',
   },
 } as const;

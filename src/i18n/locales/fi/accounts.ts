@@ -10,6 +10,8 @@ export default {
       'Istuntosi on päättynyt. Työsi on tallessa tässä puhelimessa, ja se lähetetään, kun kirjaudut uudelleen.',
     submit: 'Kirjaudu sisään',
     createAccount: 'Luo tili',
+    later: 'Jatka nyt ilman yhteyttä',
+    forgottenPassword: 'Unohditko salasanasi? Pyydä Latvus-palvelimesi ylläpitäjää vaihtamaan se.',
   },
   signUp: {
     title: 'Uusi tili',
@@ -39,6 +41,7 @@ export default {
     codeHint: 'Tiimin ylläpitäjä saa koodin lisäämällä osoitteen {{email}}.',
     submit: 'Liity tiimiin',
     otherTeam: 'Toinen tiimi on kutsunut sinut',
+    eraseAndJoin: 'Poista ja liity',
   },
   member: {
     removeMessage: 'Tiimin tiedot poistetaan hänen puhelimestaan. Hänen synkronoimansa työ jää tiimille.',
@@ -61,11 +64,16 @@ export default {
     summary_one: '{{count, number}} jäsen · valuutta {{currency}}',
     summary_other: '{{count, number}} jäsentä · valuutta {{currency}}',
     currencyChangeHint: 'Nykyisiä hintoja ei muunneta.',
-    currencyHint: 'Hintoja ja tarjouksia varten, esimerkiksi EUR, SEK tai USD.',
+    currencyHint: 'Hintoja ja tarjouksia varten.',
     name: 'Tiimin nimi',
     currency: 'Valuutta',
     offline: 'Ei verkkoyhteyttä. Tiimin muuttaminen vaatii yhteyden.',
     members: 'Jäsenet',
+    erasure: 'Olet ainoa jäsen, joten {{teamName}} poistetaan pysyvästi karttatasoineen ja asetuksineen.',
+    erasedProperties_one: 'Myös poistettu tila {{names}} häviää, eikä sitä voi enää palauttaa.',
+    erasedProperties_other: 'Myös {{count, number}} poistettua tilaa häviää, eikä niitä voi enää palauttaa: {{names}}.',
+    currencyCode: 'Valuuttakoodi',
+    otherCurrency: 'Muu',
   },
   setup: {
     create: 'Luo tiimi',
@@ -115,5 +123,11 @@ export default {
     work: 'Työsi',
     syncSubtitle: 'Odottavat, hylätyt ja korvatut muutokset',
     account: 'Tili',
+  },
+  expired: {
+    title: 'Kirjaudu synkronoidaksesi',
+    message: 'Istuntosi on päättynyt. Voit jatkaa työtä tällä puhelimella.',
+    unsent_one: 'Istuntosi on päättynyt. {{count, number}} muutos odottaa tässä puhelimessa.',
+    unsent_other: 'Istuntosi on päättynyt. {{count, number}} muutosta odottaa tässä puhelimessa.',
   },
 } as const;

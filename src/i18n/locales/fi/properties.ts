@@ -15,6 +15,8 @@ export default {
     emptyTitle: 'Ei vielä tiloja – luo ensimmäinen',
     emptyMessage: 'Tila kokoaa omistajan kuviot, tuhot, toimenpiteet ja lennot.',
     search: 'Hae tiloja',
+    failed: 'Tiimisi tiloja ei voitu hakea',
+    retry: 'Yritä uudelleen',
   },
   new: 'Uusi tila',
   edit: 'Muokkaa tilaa',
@@ -22,6 +24,7 @@ export default {
     synced: 'Synkronoitu',
     pending: 'Odottaa synkronointia',
     rejected: 'Vaatii huomiota',
+    fetching: 'Ei vielä haettu',
   },
   editor: {
     deleteMessage: 'Sen kuviot, tuhot, toimenpiteet, tarjoukset ja lennot poistuvat koko tiimiltä.',
@@ -58,5 +61,11 @@ export default {
     message: 'Se poistuu koko tiimiltä.',
     title: 'Poistetaanko {{recordLabel}}?',
     done: 'Poistettu: {{recordLabel}}',
+  },
+  firstSync: {
+    progress: '{{percentage}} % tiimisi tiedoista on puhelimessa',
+    fetching: 'Haetaan tilaa {{name}}',
+    incomplete: '{{name}} ei ole vielä kokonaan puhelimessa',
+    openPartial: 'Avaa jo haetut tiedot',
   },
 } as const;

@@ -9,6 +9,8 @@ export default {
     sessionEnded: 'Din session har gått ut. Ditt arbete finns kvar i telefonen och skickas när du loggar in igen.',
     submit: 'Logga in',
     createAccount: 'Skapa ett konto',
+    later: 'Arbeta offline så länge',
+    forgottenPassword: 'Glömt lösenordet? Be den som sköter er Latvus-server att återställa det.',
   },
   signUp: {
     title: 'Nytt konto',
@@ -38,6 +40,7 @@ export default {
     codeHint: 'Teamets administratör får koden genom att lägga till {{email}}.',
     submit: 'Gå med i teamet',
     otherTeam: 'Ett annat team har bjudit in dig',
+    eraseAndJoin: 'Radera och gå med',
   },
   member: {
     removeMessage: 'Teamets data tas bort från personens telefon. Det som har synkats stannar hos teamet.',
@@ -60,11 +63,17 @@ export default {
     summary_one: '{{count, number}} medlem · priser i {{currency}}',
     summary_other: '{{count, number}} medlemmar · priser i {{currency}}',
     currencyChangeHint: 'Befintliga priser räknas inte om.',
-    currencyHint: 'För priser och offerter, till exempel EUR, SEK eller USD.',
+    currencyHint: 'För priser och offerter.',
     name: 'Teamets namn',
     currency: 'Valuta',
     offline: 'Du är offline. Det krävs anslutning för att ändra teamet.',
     members: 'Medlemmar',
+    erasure: 'Du är den enda medlemmen, så {{teamName}} raderas för gott, med sina kartlager och inställningar.',
+    erasedProperties_one: 'Den raderade fastigheten {{names}} försvinner också och kan inte längre återställas.',
+    erasedProperties_other:
+      'Dess {{count, number}} raderade fastigheter försvinner också och kan inte längre återställas: {{names}}.',
+    currencyCode: 'Valutakod',
+    otherCurrency: 'Annan',
   },
   setup: {
     create: 'Skapa ett team',
@@ -113,5 +122,11 @@ export default {
     work: 'Ditt arbete',
     syncSubtitle: 'Väntande, avvisade och överskrivna ändringar',
     account: 'Konto',
+  },
+  expired: {
+    title: 'Logga in för att synka',
+    message: 'Din session har gått ut. Du kan fortsätta arbeta i telefonen.',
+    unsent_one: 'Din session har gått ut. {{count, number}} ändring väntar i telefonen.',
+    unsent_other: 'Din session har gått ut. {{count, number}} ändringar väntar i telefonen.',
   },
 } as const;

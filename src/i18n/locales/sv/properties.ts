@@ -15,6 +15,8 @@ export default {
     emptyTitle: 'Inga fastigheter ännu – skapa en',
     emptyMessage: 'En fastighet samlar en ägares avdelningar, skador, åtgärder och flygningar.',
     search: 'Sök fastigheter',
+    failed: 'Det gick inte att hämta teamets fastigheter',
+    retry: 'Försök igen',
   },
   new: 'Ny fastighet',
   edit: 'Redigera fastighet',
@@ -22,6 +24,7 @@ export default {
     synced: 'Synkad',
     pending: 'Väntar på synk',
     rejected: 'Behöver ses över',
+    fetching: 'Inte hämtad ännu',
   },
   editor: {
     deleteMessage: 'Dess avdelningar, skador, åtgärder, offerter och flygningar försvinner för hela teamet.',
@@ -58,5 +61,11 @@ export default {
     message: 'Posten försvinner för hela teamet.',
     title: 'Radera {{recordLabel}}?',
     done: 'Raderade {{recordLabel}}',
+  },
+  firstSync: {
+    progress: '{{percentage}} % av teamets data finns i telefonen',
+    fetching: 'Hämtar {{name}}',
+    incomplete: '{{name}} finns inte helt i telefonen ännu',
+    openPartial: 'Öppna det som har hämtats',
   },
 } as const;
