@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addTeamMember, signUpUser } from '../dev/test/apiClient.ts';
+import { addTeamMember, createTeamAdmin, signUpUser } from '../dev/test/apiClient.ts';
 import { createPropertyPayload } from '../dev/test/recordPayloads.ts';
 import {
   fillFields,
@@ -8,13 +8,15 @@ import {
   getByTestId,
   getField,
   getText,
+  goOffline,
+  goOnline,
   openTab,
   pressButton,
   receiveSharedFile,
   signIn,
 } from './support/appActions.ts';
 import { expect, test } from './support/fixtures.ts';
-import { checkScreen } from './support/screenCheck.ts';
+import { captureScreen, checkScreen } from './support/screenCheck.ts';
 import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
 
 const SMALL_PHONE = { viewport: SMALL_PHONE_VIEWPORT };
@@ -110,4 +112,50 @@ test('a member changes the password, signs out and in, leaves the team and delet
   expect(
     (await member.request('POST', '/auth/login', { email: member.user.email, password: 'a new password' })).status,
   ).toBe(401);
+});
+
+test('a sole member sees an invitation at once, and is told what leaving or joining erases', async ({
+  admin,
+  apiUrl,
+  openDevice,
+}) => {
+  await admin.save('property', createPropertyPayload({ name: 'Vanha tila', deleted: true }));
+  const page = await openDevice({ account: admin, ...SMALL_PHONE });
+  await expect(getByTestId(page, 'sync-card')).toContainText('Up to date');
+  await openTab(page, 'Team');
+  await pressButton(page, 'Leave team');
+  await expect(getText(page, /erased for good.*Vanha tila is erased too/)).toBeVisible();
+  await pressButton(page, 'Cancel');
+
+  const otherAdmin = await createTeamAdmin(apiUrl);
+  await otherAdmin.requestBody('POST', '/team/members', { email: admin.user.email });
+  const { invitations } = await otherAdmin.requestBody('GET', '/team');
+  await fillFields(page, { 'Invitation code': invitations[0].invitationCode });
+  await pressButton(page, 'Join team');
+  await expect(getText(page, /erased for good.*Vanha tila is erased too/)).toBeVisible();
+  await captureScreen(page, 'team-erasure');
+  await pressButton(page, 'Erase and join');
+  await expect.poll(async () => (await otherAdmin.requestBody('GET', '/team')).members.length).toBe(2);
+});
+
+test('a user whose session has ended works on after an offline restart', async ({ admin, openDevice }) => {
+  await admin.save('property', createPropertyPayload());
+  const page = await openDevice({ account: admin, ...SMALL_PHONE });
+  await expect(getByTestId(page, 'sync-card')).toContainText('Up to date');
+  await admin.requestBody('POST', '/auth/password', { currentPassword: admin.password, newPassword: 'a new password' });
+  await expect(getButton(page, 'Work offline for now')).toBeVisible();
+  await captureScreen(page, 'session-ended');
+
+  await goOffline(page);
+  await page.reload();
+  await pressButton(page, 'New property');
+  await fillFields(page, { Name: 'Rajala' });
+  await pressButton(page, 'Create property');
+  await expect(getByTestId(page, 'sync-banner')).toHaveText(/Sign in to sync · 1 pending/);
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'session-ended-offline');
+  await goOnline(page);
+  await pressButton(getByTestId(page, 'sync-card'), 'Sign in');
+  await signIn(page, { user: admin.user, password: 'a new password' });
+  await expect(getByTestId(page, 'property-card').filter({ hasText: 'Rajala' })).toContainText('Synced');
 });

@@ -19,7 +19,7 @@ export function useSignInReminder(): void {
     return network.addListener((isConnected) => {
       if (isConnected && !wasConnected) {
         const onPress = (): unknown => dispatch(sessionChanged({ isSignInDeferred: false }));
-        showMessage(t('accounts:expired.title'), { label: t('accounts:signIn.submit'), onPress });
+        showMessage(t('accounts:expired.title'), { label: t('accounts:expired.signInNow'), onPress });
       }
       wasConnected = isConnected;
     });

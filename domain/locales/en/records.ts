@@ -45,7 +45,7 @@ export default {
   invalidProposalStatus: 'Status must be draft, sent, accepted or rejected.',
   invalidActionStatus: 'Status must be proposed, planned, done or cancelled.',
   invalidCurrencyCode: 'Currency must be a three-letter code.',
-  invalidCurrency: 'Currency must be a three-letter code, such as EUR.',
+  invalidCurrency: 'Currency must be a real three-letter code, such as EUR.',
   currencyNotText: 'Currency must be text.',
   invalidActionType: 'Choose an action type.',
   invalidDamageType: 'Damage type must be storm, insect, fire or other.',

@@ -46,7 +46,7 @@ export default {
   invalidProposalStatus: 'Tarjouksen tila ei kelpaa.',
   invalidActionStatus: 'Toimenpiteen tila ei kelpaa.',
   invalidCurrencyCode: 'Valuutan on oltava kolmikirjaiminen koodi.',
-  invalidCurrency: 'Valuutan on oltava kolmikirjaiminen koodi, esimerkiksi EUR.',
+  invalidCurrency: 'Valuutan on oltava käytössä oleva kolmikirjaiminen koodi, esimerkiksi EUR.',
   currencyNotText: 'Valuutan on oltava tekstiä.',
   invalidActionType: 'Valitse toimenpidelaji.',
   invalidDamageType: 'Tuhon laji on myrsky, hyönteinen, metsäpalo tai muu.',

@@ -46,7 +46,7 @@ export default {
   invalidProposalStatus: 'Offertens status är inte giltig.',
   invalidActionStatus: 'Åtgärdens status är inte giltig.',
   invalidCurrencyCode: 'Valutan måste vara en kod med tre bokstäver.',
-  invalidCurrency: 'Valutan måste vara en kod med tre bokstäver, till exempel SEK.',
+  invalidCurrency: 'Valutan måste vara en giltig kod med tre bokstäver, till exempel SEK.',
   currencyNotText: 'Valutan måste vara text.',
   invalidActionType: 'Välj en åtgärdstyp.',
   invalidDamageType: 'Skadetypen måste vara storm, insekt, brand eller annan.',

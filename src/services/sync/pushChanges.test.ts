@@ -136,6 +136,11 @@ test('a batch that is refused for its size is split until it passes', async ({ s
 
 test.for([
   { trigger: 'a tap', resume: (device) => device.dispatch(syncImmediately()) },
+  { trigger: 'a new save', resume: (device) => device.saveRecord('property', createPropertyPayload()) },
+  {
+    trigger: 'the next answer from the server',
+    resume: (_device, anna) => anna.request('PATCH', '/team', { name: 'Renamed' }),
+  },
   { trigger: 'foreground', resume: (device) => device.services.appLifecycle.enterForeground() },
   {
     trigger: 'reconnect',
@@ -153,12 +158,13 @@ test.for([
       const change = createChange('compartment', { id: compartment.id, siteClass: attemptCount });
       await pushChanges(server.context, anna.user, { changes: [change] });
       await waitFor(() => expect(device.getRecord('compartment', compartment.id).siteClass).toBe(attemptCount));
-      device.advanceTime(32_000);
+      if (attemptCount < 6) device.advanceTime(16_000);
     }
+    device.advanceTime(32_000);
     expect(device.state.sync.tasks.push).toMatchObject({ state: 'paused', failureCount: 6 });
 
     server.faults.clear();
-    resume(device);
+    await resume(device, anna);
     await waitFor(() => expect(device.status).toMatchObject({ isPaused: false, pendingCount: 0 }));
   },
 );

@@ -18,8 +18,12 @@ export function selectFirstSyncFraction({ data }: RootState): number | null {
   return remainingCount > 0 ? receivedCount / (receivedCount + remainingCount) : null;
 }
 
+function selectHasSynced({ data }: RootState): boolean {
+  return Boolean(data.cursors.get(PULL_CURSOR_ID)?.lastSyncedAt);
+}
+
 export function selectAvailability(state: RootState, propertyId: string): Availability {
-  if (state.data.cursors.get(PULL_CURSOR_ID)?.lastSyncedAt) return 'complete';
+  if (selectHasSynced(state)) return 'complete';
   const isOnServer = Boolean(selectRecordVersion(state, 'property', propertyId)?.serverUpdatedAt);
   return selectStoredValue(state, availabilityByPropertyId)[propertyId] ?? (isOnServer ? 'waiting' : 'complete');
 }
@@ -28,11 +32,12 @@ export function setAvailability(propertyId: string, availability: Availability):
   return setStoredValue(availabilityByPropertyId, (values) => ({ ...values, [propertyId]: availability }));
 }
 
-/** Fetches the property's records, unless the first sync or an earlier call has. */
+/** Fetches a waiting property. One that was created on this phone is marked too, so that it stays complete once sent. */
 export function completeProperty(propertyId: string): AppThunk {
   return async (dispatch, getState, { session: { engine } }) => {
-    if (getState().data.cursors.get(PULL_CURSOR_ID)?.lastSyncedAt) return;
-    if (selectAvailability(getState(), propertyId) !== 'complete') {
+    const availability = selectAvailability(getState(), propertyId);
+    if (selectHasSynced(getState()) || availability === 'partial') return;
+    if (availability === 'waiting') {
       if (!engine) throw createConnectionError();
       await engine.pullProperty(propertyId);
     }

@@ -30,9 +30,7 @@ function createDevice({ rows, tokens, filePaths }) {
   });
 }
 
-test('storage format 1 opens whole', async () => {
-  const device = createDevice(storageVersion1);
-  await device.restartApp();
+async function expectVersion1Content(device) {
   const { state } = device;
 
   expect([selectSessionStatus(state), selectUser(state).displayName, selectAccessToken(state)]).toEqual([
@@ -62,6 +60,63 @@ test('storage format 1 opens whole', async () => {
   const missionPhotoPath = getMissionPhotoPath(selectAccountDirectory(state), state.data.missionPhotos.first());
   expect([...device.deviceState.files.keys()]).toEqual([damagePhotoPath, missionPhotoPath]);
   expect(device.services.crashReporter.recordedErrors).toEqual([]);
+}
+
+test('storage format 1 opens whole, also a second time', async () => {
+  const device = createDevice(storageVersion1);
+  for (let startCount = 0; startCount < 2; startCount++) {
+    await device.restartApp();
+    await expectVersion1Content(device);
+  }
+});
+
+/** The dump with a second property of 40 compartments and its downloaded map. */
+function extendVersion1() {
+  const [key, text] = Object.entries(storageVersion1.rows).find(([rowKey]) => rowKey.includes('/records/compartment/'));
+  const directory = key.split('/records/')[0];
+  const rows = { ...storageVersion1.rows, [`${directory}/values/offlinePropertyIds`]: '["second"]' };
+  for (let index = 0; index < 40; index++) {
+    const record = { ...JSON.parse(text).record, id: `stand-${index}`, propertyId: 'second' };
+    rows[`${directory}/records/compartment/${record.id}`] = JSON.stringify({ entity: 'compartment', record });
+  }
+  return {
+    ...storageVersion1,
+    rows,
+    filePaths: [...storageVersion1.filePaths, `${directory}/tiles/second/layer/1/9/1/1`],
+  };
+}
+
+function describeContent({ state: { data }, deviceState }) {
+  const { manifests: _manifests, ...collections } = data;
+  const rowKeys = [...deviceState.rows.keys()].map((key) => key.replace(/blobs\/.*/, 'blobs')).sort();
+  return { data: JSON.parse(JSON.stringify(collections)), rowKeys, filePaths: [...deviceState.files.keys()] };
+}
+
+test('a migration that fails at any write, and again at the next start, loses nothing', async () => {
+  const dump = extendVersion1();
+  const uninterruptedDevice = createDevice(dump);
+  await uninterruptedDevice.restartApp();
+  const expected = describeContent(uninterruptedDevice);
+  expect(selectRecords(uninterruptedDevice.state, 'compartment')).toHaveLength(42);
+  expect([expected.filePaths, expected.data.values.offlinePropertyIds]).toEqual([dump.filePaths, ['second']]);
+  expect(expected.rowKeys.filter((key) => key.includes('/records/compartment/'))).toEqual([]);
+
+  let failedWriteIndex = 0;
+  for (let hasFailed = true; hasFailed; failedWriteIndex++) {
+    const device = createDevice(dump);
+    hasFailed = false;
+    for (const writeLimit of [failedWriteIndex, 1, Infinity]) {
+      let writeCount = 0;
+      const get = () => (writeCount++ >= writeLimit ? new Error('SQLITE_FULL') : undefined);
+      Object.defineProperty(device, 'writeError', { get });
+      await device.restartApp().catch(({ message }) => {
+        expect(message).toContain('Free some storage space');
+        hasFailed = true;
+      });
+    }
+    expect(describeContent(device)).toEqual(expected);
+  }
+  expect(failedWriteIndex).toBeGreaterThan(50);
 });
 
 test('storage from a later release is refused and left unchanged', async () => {

@@ -127,5 +127,6 @@ export default {
     message: 'Your session has ended. You can keep working on this phone.',
     unsent_one: 'Your session has ended. {{count, number}} change is waiting on this phone.',
     unsent_other: 'Your session has ended. {{count, number}} changes are waiting on this phone.',
+    signInNow: 'Sign in now',
   },
 } as const;

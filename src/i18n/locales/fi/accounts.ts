@@ -129,5 +129,6 @@ export default {
     message: 'Istuntosi on päättynyt. Voit jatkaa työtä tällä puhelimella.',
     unsent_one: 'Istuntosi on päättynyt. {{count, number}} muutos odottaa tässä puhelimessa.',
     unsent_other: 'Istuntosi on päättynyt. {{count, number}} muutosta odottaa tässä puhelimessa.',
+    signInNow: 'Kirjaudu nyt',
   },
 } as const;

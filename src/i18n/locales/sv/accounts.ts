@@ -128,5 +128,6 @@ export default {
     message: 'Din session har gått ut. Du kan fortsätta arbeta i telefonen.',
     unsent_one: 'Din session har gått ut. {{count, number}} ändring väntar i telefonen.',
     unsent_other: 'Din session har gått ut. {{count, number}} ändringar väntar i telefonen.',
+    signInNow: 'Logga in nu',
   },
 } as const;

@@ -13,15 +13,13 @@ import type { PropertyRecordStore, StorageContext } from './propertyRecordStore.
  * start, and it needs free space for only one property.
  */
 export async function readAccount(
-  { jsonStore, blobStore, dispatch }: StorageContext,
+  { jsonStore, blobStore, crashReporter, dispatch }: StorageContext,
   propertyStore: PropertyRecordStore,
   rowKeys: readonly string[],
 ): Promise<void> {
   const { records = [], manifests = [], ...collections } = groupByCollection(await jsonStore.readAll(rowKeys));
-  await blobStore.removeOrphans(
-    rowKeys,
-    manifests.flatMap(([, manifest]) => listManifestBlobs(manifest)),
-  );
+  const usedBlobs = manifests.flatMap(([, manifest]) => listManifestBlobs(manifest));
+  await blobStore.removeOrphans(rowKeys, usedBlobs).catch(crashReporter.recordError);
   dispatch(
     dataLoaded({ ...collections, manifests, records: records.filter(([, { entity }]) => !isLoadedByProperty(entity)) }),
   );
