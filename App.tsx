@@ -21,6 +21,9 @@ import { paperTheme } from './src/theme/libraryThemes.ts';
 import { colors } from './src/theme/theme.ts';
 import type { DeviceServices } from './src/types/deviceServices.ts';
 
+// A younger file may be a photo that was taken while the system ended the app, or a PDF that another app still reads.
+const TEMPORARY_FILE_LIFETIME_MS = 24 * 60 * 60_000;
+
 /** Called while the entry module is evaluated, so that background handlers exist even when no view is mounted. */
 export function createApp(services: DeviceServices): ComponentType {
   const store = createAppStore(services);
@@ -31,6 +34,7 @@ export function createApp(services: DeviceServices): ComponentType {
   services.location.registerTrackHandler((fixes) => store.dispatch(appendTrackFixes(fixes)));
   services.appLifecycle.addForegroundListener(() => void positionMonitor.restartWatch());
   Promise.all([store.dispatch(startApp()), installGlyphs(services.files)]).catch(services.crashReporter.recordError);
+  services.files.deleteTemporaryFiles(TEMPORARY_FILE_LIFETIME_MS).catch(services.crashReporter.recordError);
 
   return function App(): ReactElement {
     return (

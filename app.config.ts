@@ -26,11 +26,6 @@ const BACKUP_EXCLUSION_SWIFT = `    var accountsUrl = FileManager.default.urls(f
 
 const permissionTexts = englishTexts.ios;
 
-const crashlyticsPlugins: ExpoConfig['plugins'] = [
-  ...crashlytics.packageNames,
-  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
-];
-
 const config: ExpoConfig = {
   name: 'Latvus',
   slug: 'latvus',
@@ -69,7 +64,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The App Store requires this text of every binary that links CoreMotion, as expo-location does.
+        motionUsagePermission: permissionTexts.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
@@ -82,7 +78,12 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    ...(crashlytics.isEnabled ? crashlyticsPlugins : []),
+    // An app built with Xcode 27 stops at launch without the scene life cycle.
+    [
+      'expo-build-properties',
+      { ios: { enableSceneSupport: true, ...(crashlytics.isEnabled && { useFrameworks: 'dynamic' }) } },
+    ],
+    ...(crashlytics.isEnabled ? crashlytics.packageNames : []),
   ],
   extra: { isCrashlyticsEnabled: crashlytics.isEnabled },
 };

@@ -1,5 +1,4 @@
 import expoConfig from 'eslint-config-expo/flat.js';
-import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
 import { createImportRules } from './eslint.imports.js';
@@ -90,5 +89,12 @@ export default defineConfig(
   { files: ['**/locales/**'], rules: { 'max-lines': 'off' } },
   restrictSyntax(['src/**'], [DEVICE_TIME]),
   restrictSyntax(['src/{navigation,screens,components,hooks}/**'], [DEVICE_TIME, DIRECT_SAVE, LITERAL_TEXT]),
+  {
+    files: ['App.tsx', 'src/**', 'domain/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it: sort a copy.' }],
+    },
+  },
   createImportRules(TEST_FILES),
 );

@@ -74,6 +74,7 @@ export const browserFileStore: FileStore = {
     );
     return blobs.reduce((sizeBytes, blob) => sizeBytes + blob.size, 0);
   },
+  deleteTemporaryFiles: async () => undefined,
   getFreeSpaceBytes: async () => {
     const { quota = 0, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;

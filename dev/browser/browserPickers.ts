@@ -35,6 +35,7 @@ export const browserPickers: PickerService = {
   takePhoto: () => choosePhotos({ accept: 'image/*', capture: 'environment' }),
   recoverPhotos: async () => [],
   pickPhotos: () => choosePhotos({ accept: 'image/*', multiple: true }),
+  listPhotoSources: () => ['directory', 'files', 'library'],
   pickOriginalPhotos: (source) =>
     choosePhotos({ accept: 'image/jpeg', multiple: true, webkitdirectory: source === 'directory' }),
   pickFile: async () => (await chooseFiles({})).at(0) ?? null,

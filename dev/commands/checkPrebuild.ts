@@ -3,6 +3,8 @@ import { execFileSync } from 'node:child_process';
 import { cp, readFile, symlink, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { LANGUAGES } from '@latvus/domain/i18n/i18n.ts';
+
 import { PROJECT_DIRECTORY, resolveModulePath, runExpo } from './expoCli.ts';
 
 const CONFIGURATION_PATHS = [
@@ -24,7 +26,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'RECEIVE_BOOT_COMPLETED',
   'WRITE_EXTERNAL_STORAGE',
 ];
-const EXPECTED_IOS_USAGES = ['Camera', 'LocationWhenInUse', 'PhotoLibrary'];
+const EXPECTED_IOS_USAGES = ['Camera', 'LocationWhenInUse', 'Motion', 'PhotoLibrary'];
 
 async function copyProject(directory: string, hasCrashlytics: boolean): Promise<void> {
   for (const path of CONFIGURATION_PATHS)
@@ -63,6 +65,12 @@ export async function checkPrebuild(directory: string, hasCrashlytics: boolean):
   const usages = [...infoPlist.matchAll(/<key>NS(\w+)UsageDescription<\/key>\s*<string>([^<]*)/g)];
   assert.deepEqual(usages.map(([, name]) => name).sort(), EXPECTED_IOS_USAGES);
   for (const [, , text] of usages) assert.match(text, /^Latvus /);
+  for (const language of LANGUAGES) {
+    const texts = await readOutput(`ios/Latvus/Supporting/${language}.lproj/InfoPlist.strings`);
+    for (const name of EXPECTED_IOS_USAGES)
+      assert.ok(texts.includes(`NS${name}UsageDescription`), `${language} lacks ${name}`);
+  }
+  assert.match(infoPlist, /UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/);
   for (const mode of ['location', 'processing'])
     assert.ok(infoPlist.includes(`<string>${mode}</string>`), `UIBackgroundModes lacks ${mode}`);
 
@@ -71,6 +79,7 @@ export async function checkPrebuild(directory: string, hasCrashlytics: boolean):
     hasCrashlytics,
   );
   const appDelegate = await readOutput('ios/Latvus/AppDelegate.swift');
+  assert.match(appDelegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
   assert.match(appDelegate, /isExcludedFromBackup = true/);
   assert.equal(appDelegate.includes('FirebaseApp.configure()'), hasCrashlytics);
   for (const platform of ['android', 'ios']) {

@@ -9,6 +9,7 @@ export interface PickedFile {
 /** The app's durable files. Paths are relative and `/`-separated; writes create missing directories. */
 export interface FileStore {
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** Consumes `source` if it is a picker's temporary copy. */
   importFile(source: PickedFile, path: string): Promise<void>;
   /** Copies a bundled asset, given by the value of its import, to `path`. */
   importAsset(assetModule: number | string, path: string): Promise<void>;
@@ -23,6 +24,8 @@ export interface FileStore {
   deletePath(path: string): Promise<void>;
   /** Total size of a directory tree; 0 when it does not exist. */
   getDirectorySizeBytes(path: string): Promise<number>;
+  /** Deletes the temporary copies that pickers, image resizing and printing made at least `minAgeMs` ago. */
+  deleteTemporaryFiles(minAgeMs: number): Promise<void>;
   getFreeSpaceBytes(): Promise<number>;
   /** A URI that an Image can show. */
   getImageUri(path: string): Promise<string>;
@@ -59,13 +62,17 @@ export interface FileTransfer {
 /** A cancelled picker gives no files. */
 export type PickResult = { isDenied: false; files: PickedFile[] } | { isDenied: true };
 
+export type PhotoSource = 'directory' | 'files' | 'library';
+
 export interface PickerService {
   takePhoto(): Promise<PickResult>;
   /** The result of a picker during which the system ended the app. It is returned once. */
   recoverPhotos(): Promise<PickedFile[]>;
   /** Library photos as compressed JPEG; EXIF may be lost. */
   pickPhotos(): Promise<PickResult>;
+  /** The sources that keep a photo's GPS tags on this device. */
+  listPhotoSources(): PhotoSource[];
   /** Unmodified JPEG files with their EXIF. `directory` includes subdirectories. */
-  pickOriginalPhotos(source: 'library' | 'files' | 'directory'): Promise<PickResult>;
+  pickOriginalPhotos(source: PhotoSource): Promise<PickResult>;
   pickFile(): Promise<PickedFile | null>;
 }

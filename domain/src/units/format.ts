@@ -23,6 +23,12 @@ function getFormatter(
   return formatter;
 }
 
+// Hermes on iOS formats a tie to the even digit. The epsilon keeps 1.005, whose product falls just below 100.5, a tie.
+function roundHalfAwayFromZero(value: number, fractionDigits: number): number {
+  const scale = 10 ** fractionDigits;
+  return (Math.sign(value) * Math.round(Math.abs(value) * scale * (1 + Number.EPSILON))) / scale;
+}
+
 /** Minimum and maximum fraction digits. */
 const FRACTION_DIGITS: Record<Quantity, [number, number]> = {
   area: [2, 2],
@@ -33,12 +39,13 @@ const FRACTION_DIGITS: Record<Quantity, [number, number]> = {
 };
 
 export function formatNumber(value: number, maxFractionDigits = 0, minFractionDigits = 0): string {
-  return getFormatter(minFractionDigits, maxFractionDigits).format(value);
+  return getFormatter(minFractionDigits, maxFractionDigits).format(roundHalfAwayFromZero(value, maxFractionDigits));
 }
 
 /** Formats the metric `value` in `unitSystem`, without the unit. */
 export function formatQuantityValue(value: number, quantity: Quantity, unitSystem: UnitSystem): string {
-  return getFormatter(...FRACTION_DIGITS[quantity]).format(convertToDisplay(value, quantity, unitSystem));
+  const [minFractionDigits, maxFractionDigits] = FRACTION_DIGITS[quantity];
+  return formatNumber(convertToDisplay(value, quantity, unitSystem), maxFractionDigits, minFractionDigits);
 }
 
 /** Formats the metric `value` in `unitSystem`: "1.00 ha", "300 m³". */
@@ -48,5 +55,5 @@ export function formatQuantity(value: number, quantity: Quantity, unitSystem: Un
 
 /** `currency` is an ISO 4217 code. Whole amounts have no cents: "€13,000", "€12.50". */
 export function formatMoney(value: number, currency: string): string {
-  return getFormatter(Number.isInteger(value) ? 0 : 2, 2, currency).format(value);
+  return getFormatter(Number.isInteger(value) ? 0 : 2, 2, currency).format(roundHalfAwayFromZero(value, 2));
 }

@@ -26,7 +26,8 @@ test('files are imported, listed, measured and deleted by relative path', async 
   await files.importFile({ uri }, 'account/photos/first');
   await files.writeBytes('account/tiles/1/2', new Uint8Array(4));
 
-  expect(await files.readHead({ uri }, 2)).toEqual(new Uint8Array([97, 98]));
+  expect([new File(uri).exists, activateKeepAwakeAsync.mock.calls.length]).toEqual([false, 1]);
+  expect(await files.getFreeSpaceBytes()).toBe(64e9);
   expect((await files.listDirectory('account')).sort()).toEqual(['photos', 'tiles']);
   expect(await files.getDirectorySizeBytes('account')).toBe(10);
 
@@ -110,4 +111,36 @@ test('a PDF is printed on A4 and shared under its own name', async () => {
   expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 595, height: 842 }));
   const sharedFile = new File(shareAsync.mock.lastCall[0]);
   expect([sharedFile.name, await sharedFile.text()]).toEqual(['Proposal.pdf', '%PDF']);
+});
+
+test('a head is read again when its handle was closed', async () => {
+  const { uri } = createCachedFile('drone.jpg', 'abcdef');
+  const readBytes = () => {
+    throw new Error('Bad file descriptor');
+  };
+  jest.spyOn(File.prototype, 'open').mockReturnValueOnce({ readBytes, close() {} });
+  expect(await files.readHead({ uri }, 2)).toEqual(new Uint8Array([97, 98]));
+});
+
+test('a copy onto a full disk leaves no partial file, and keeps its source', async () => {
+  const source = createCachedFile('large.jpg', 'abcdef');
+  jest.spyOn(File.prototype, 'copy').mockImplementationOnce(async (destination) => {
+    destination.write('abc');
+    throw new Error('ENOSPC');
+  });
+  await expect(files.importFile(source, 'full/photo')).rejects.toThrow('ENOSPC');
+  expect([source.exists, await files.hasFile('full/photo')]).toEqual([true, false]);
+  expect(Paths.cache.list().filter(({ name }) => name.endsWith('.partial'))).toEqual([]);
+});
+
+test('temporary copies are swept by age, and other cached files stay', async () => {
+  const cachedFiles = ['ImagePicker/photo.jpg', 'DocumentPicker/stands.zip', 'Offer.pdf', 'ExponentAsset-1.ttf'].map(
+    (path) => new File(Paths.cache, path),
+  );
+  for (const file of cachedFiles) file.create({ intermediates: true });
+  jest.spyOn(File.prototype, 'info').mockReturnValue({ modificationTime: Date.now() - 1000 });
+  await files.deleteTemporaryFiles(2000);
+  expect(cachedFiles.map(({ exists }) => exists)).toEqual([true, true, true, true]);
+  await files.deleteTemporaryFiles(500);
+  expect(cachedFiles.map(({ exists }) => exists)).toEqual([false, false, false, true]);
 });

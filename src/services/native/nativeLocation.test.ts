@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import { hasServicesEnabledAsync, startLocationUpdatesAsync, watchPositionAsync } from 'expo-location';
+import { getForegroundPermissionsAsync, hasServicesEnabledAsync, requestForegroundPermissionsAsync, startLocationUpdatesAsync, watchPositionAsync } from 'expo-location';
 import { Linking, Platform } from 'react-native';
 
 import { nativeLocation } from './nativeLocation.ts';
@@ -39,4 +39,18 @@ test.each([
   expect(openUrl).toHaveBeenLastCalledWith(expectedUrl);
   await expect(nativeLocation.openNavigationApp([24.5, 60.25], '')).rejects.toMatchObject({ code: 'noNavigationApp' });
   platform.restore();
+});
+
+test('a lapsed one-time permission is asked for once, and an approximate location is no permission', async () => {
+  const lapsed = { status: 'denied', canAskAgain: true };
+  const approximate = { status: 'granted', canAskAgain: true, android: { accuracy: 'coarse' } };
+  const reduced = { status: 'granted', canAskAgain: true, ios: { accuracy: 'reduced' } };
+  for (const response of [lapsed, lapsed, approximate, reduced])
+    getForegroundPermissionsAsync.mockResolvedValueOnce(response);
+  requestForegroundPermissionsAsync.mockResolvedValueOnce(approximate);
+
+  expect(await nativeLocation.getPermission()).toBe('undetermined');
+  expect(await nativeLocation.requestPermission()).toBe('denied');
+  for (const expected of ['denied', 'denied', 'denied', 'granted'])
+    expect(await nativeLocation.getPermission()).toBe(expected);
 });

@@ -41,9 +41,26 @@ function createMapUrl([longitude, latitude]: Position, label: string): string {
     : `geo:${coordinates}?q=${coordinates}(${encodedLabel})`;
 }
 
+// Android reports a lapsed "Only this time" as denied, so a denial that is not final is asked again once per launch.
+let hasRequestedPermission = false;
+
+/** An approximate location is off by kilometres, so it counts as none. */
+function isPreciseGrant({ status, android, ios }: Location.LocationPermissionResponse): boolean {
+  return status === 'granted' && android?.accuracy !== 'coarse' && ios?.accuracy !== 'reduced';
+}
+
 export const nativeLocation: LocationService = {
-  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
-  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  async getPermission() {
+    const response = await Location.getForegroundPermissionsAsync();
+    if (isPreciseGrant(response)) return 'granted';
+    const shouldAsk = response.status === 'undetermined' || (response.canAskAgain && !hasRequestedPermission);
+    return shouldAsk ? 'undetermined' : 'denied';
+  },
+
+  async requestPermission() {
+    hasRequestedPermission = true;
+    return isPreciseGrant(await Location.requestForegroundPermissionsAsync()) ? 'granted' : 'denied';
+  },
 
   watchPosition(listener) {
     // The call rejects when location is switched off; the map then shows that it has no fix.

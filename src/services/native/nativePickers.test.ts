@@ -1,4 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
+import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { PermissionsAndroid, Platform } from 'react-native';
@@ -10,6 +11,10 @@ jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: async () => ({ granted: false }),
   requestMediaLibraryPermissionsAsync: async () => ({ granted: true }),
   launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+}));
+
+jest.mock('expo-document-picker', () => ({
+  getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })),
 }));
 
 test('denied camera access is reported', async () => {
@@ -43,3 +48,13 @@ test("on Android, a card's directory is read recursively after the media locatio
   expect(requestPermission).toHaveBeenCalledWith('android.permission.ACCESS_MEDIA_LOCATION');
   expect(await nativePickers.pickOriginalPhotos('directory')).toEqual({ isDenied: false, files: [] });
 });
+
+test.each(['ios', 'android'])(
+  'only iOS copies a picked file and offers its photo library for flights: %s',
+  async (platform) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    expect(await nativePickers.pickFile()).toBeNull();
+    expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(platform === 'ios');
+    expect(nativePickers.listPhotoSources().includes('library')).toBe(platform === 'ios');
+  },
+);

@@ -34,7 +34,8 @@ async function pickFromLibrary(options: ImagePicker.ImagePickerOptions): Promise
 }
 
 async function pickDocuments(options: DocumentPickerOptions): Promise<PickedFile[]> {
-  const { assets } = await getDocumentAsync(options);
+  // iOS deletes a picked file after about a minute. Android's URI stays readable, and its copy blocks the UI thread.
+  const { assets } = await getDocumentAsync({ ...options, copyToCacheDirectory: Platform.OS === 'ios' });
   return (assets ?? []).map(({ uri, name, mimeType }) =>
     describeFile(uri, name, mimeType ?? 'application/octet-stream'),
   );
@@ -78,17 +79,16 @@ export const nativePickers: PickerService = {
 
   pickPhotos: () => pickFromLibrary(COMPRESSED_OPTIONS),
 
+  // Android's photo picker removes the GPS tags, whatever the permissions.
+  listPhotoSources: () => (Platform.OS === 'ios' ? ['directory', 'files', 'library'] : ['directory', 'files']),
+
   async pickOriginalPhotos(source) {
     // Without this permission Android zeroes the GPS tags of every photo that it hands over.
     if (Platform.OS === 'android')
       await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.ACCESS_MEDIA_LOCATION);
     if (source === 'library') return pickFromLibrary(ORIGINAL_OPTIONS);
-    // iOS deletes a picked file after about a minute. Android's URI stays readable, and a copy would double the space.
-    const copyToCacheDirectory = Platform.OS === 'ios';
     const files =
-      source === 'directory'
-        ? await pickJpegDirectory()
-        : await pickDocuments({ type: JPEG_TYPE, multiple: true, copyToCacheDirectory });
+      source === 'directory' ? await pickJpegDirectory() : await pickDocuments({ type: JPEG_TYPE, multiple: true });
     return { isDenied: false, files };
   },
 

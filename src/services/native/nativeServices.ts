@@ -36,7 +36,7 @@ export function createNativeServices(configuredApiUrl: string | undefined): Devi
     pickers: nativePickers,
     documents: nativeDocuments,
     location: nativeLocation,
-    network: createNativeNetworkMonitor(apiUrl),
+    network: createNativeNetworkMonitor(),
     appLifecycle: {
       addForegroundListener(listener) {
         const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());

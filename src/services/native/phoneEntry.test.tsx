@@ -24,9 +24,7 @@ test('the phone entry mounts on the native adapters, and field work is saved wit
   // A background launch mounts no view, so both tasks must exist by now.
   expect([...tasks.keys()].sort()).toEqual(['latvus-sync', 'latvus-track']);
   expect(registerTaskAsync).toHaveBeenCalledWith('latvus-sync', { minimumInterval: 15 });
-  expect(NetInfo.configure).toHaveBeenCalledWith(
-    expect.objectContaining({ reachabilityUrl: 'https://latvus.example.com/health' }),
-  );
+  expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
 
   render(<App />);
   fireEvent.changeText(await screen.findByLabelText('E-mail'), user.email);

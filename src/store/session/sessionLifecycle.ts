@@ -93,6 +93,7 @@ export function deactivateProfile(): AppThunk {
     dispatch(signedOut());
     await dispatch(closeAccount());
     await writeProfile(services, null);
+    await services.files.deleteTemporaryFiles(0).catch(services.crashReporter.recordError);
   };
 }
 

@@ -20,6 +20,7 @@ export function createMemoryFileStore(bytesByPath) {
     deletePath: async (path) => [path, ...listPaths(path)].forEach((filePath) => bytesByPath.delete(filePath)),
     getDirectorySizeBytes: async (directory) =>
       listPaths(directory).reduce((sum, path) => sum + bytesByPath.get(path).length, 0),
+    deleteTemporaryFiles: async () => undefined,
     getFreeSpaceBytes: async () => 10e9,
     getImageUri: async (path) => `file:///${path}`,
     getMapUrl: (pathTemplate) => `file:///${pathTemplate}`,

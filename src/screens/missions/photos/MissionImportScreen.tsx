@@ -20,19 +20,20 @@ import { summarizeSelection } from '../../../services/missions/photoSelection.ts
 import { useAppDispatch } from '../../../store/core/hooks.ts';
 import { queueMissionPhotos } from '../../../store/missions/missionUploadThunks.ts';
 import type { MissionProps } from '../../../components/missions/createMissionScreen.tsx';
+import type { PhotoSource } from '../../../types/fileServices.ts';
 import { RejectedFiles } from './RejectedFiles.tsx';
 
-const PHOTO_SOURCES = [
-  { source: 'directory', icon: 'micro-sd' },
-  { source: 'files', icon: 'file-multiple-outline' },
-  { source: 'library', icon: 'image-multiple-outline' },
-] as const;
+const SOURCE_ICONS = {
+  directory: 'micro-sd',
+  files: 'file-multiple-outline',
+  library: 'image-multiple-outline',
+} as const;
 
 export function MissionImportScreen({ mission }: MissionProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const pickFiles = usePhotoPicker();
-  const { files: fileStore } = useServices();
+  const { files: fileStore, pickers } = useServices();
   const [photos, setPhotos] = useState<InspectedPhoto[]>([]);
   const [inspectedPct, setInspectedPct] = useState<number | null>(null);
   const { validFiles, rejectedFiles, distantCount, blockingMessage } = useMemo(
@@ -41,7 +42,7 @@ export function MissionImportScreen({ mission }: MissionProps): ReactElement {
   );
   const isInspecting = inspectedPct !== null;
 
-  async function addPhotos(source: (typeof PHOTO_SOURCES)[number]['source']): Promise<void> {
+  async function addPhotos(source: PhotoSource): Promise<void> {
     const files = await pickFiles((pickers) => pickers.pickOriginalPhotos(source));
     setPhotos(await inspectPhotos(fileStore, files, photos, (fraction) => setInspectedPct(Math.floor(fraction * 100))));
     setInspectedPct(null);
@@ -81,11 +82,11 @@ export function MissionImportScreen({ mission }: MissionProps): ReactElement {
             : t('missions:import.requirement', { minCount: MIN_MISSION_PHOTO_COUNT })}
         </AppText>
         <ButtonRow>
-          {PHOTO_SOURCES.map(({ source, icon }) => (
+          {pickers.listPhotoSources().map((source) => (
             <AppButton
               key={source}
               label={t(`missions:import.sources.${source}`)}
-              icon={icon}
+              icon={SOURCE_ICONS[source]}
               variant="secondary"
               isDisabled={isInspecting}
               onPress={() => addPhotos(source)}

@@ -25,6 +25,7 @@ jest.mock('expo-file-system/legacy', () => {
   const { Directory, File } = jest.requireActual('expo-file-system');
   const findEntry = (uri) => [new Directory(uri), new File(uri)].find(({ exists }) => exists);
   return {
+    getFreeDiskStorageAsync: async () => 64e9,
     getInfoAsync: async (uri) => ({ exists: findEntry(uri) !== undefined, size: findEntry(uri)?.size }),
     deleteAsync: async (uri, options) => (options?.idempotent ? findEntry(uri)?.delete() : findEntry(uri).delete()),
   };
@@ -68,7 +69,8 @@ jest.mock('expo-background-task', () => ({
 
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
-  getForegroundPermissionsAsync: async () => ({ status: 'granted' }),
+  getForegroundPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
   watchPositionAsync: jest.fn(async () => ({ remove() {} })),
   startLocationUpdatesAsync: jest.fn(async (_name, options) => {
     if (!options.foregroundService) throw new Error('Not authorized to use background location services');
