@@ -1,4 +1,5 @@
 import expoConfig from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
 import { createImportRules } from './eslint.imports.js';

@@ -26,7 +26,10 @@ function parseRecord<Name extends Entity>(row: RecordRow): RecordByEntity[Name] 
 
 export function createMemoryRecordRepository(table: MemoryTable<RecordRow>): RecordRepository {
   const listRange = (teamId: string, { since, propertyId }: PullRange): RecordRow[] =>
-    table.listRows({ teamId, propertyId }).filter(({ serverUpdatedAt }) => serverUpdatedAt > since);
+    table
+      .listRows({ teamId })
+      .filter(({ serverUpdatedAt }) => serverUpdatedAt > since)
+      .filter((row) => propertyId === undefined || propertyId === (row.entity === 'property' ? null : row.propertyId));
   return {
     async findById(teamId, entity, id) {
       const row = table.findRow({ id, teamId, entity });

@@ -21,10 +21,10 @@ import { describeRecords, findMainEdit } from './recordDescriptions.ts';
 import { RejectedGroupActions, RejectionActions } from './RejectionActions.tsx';
 
 function PendingPill({ taskName }: { taskName: TaskName }): ReactElement {
-  const isConnected = useAppSelector(({ sync }) => sync.isConnected);
+  const isConnected = useAppSelector(({ sync, session }) => sync.isConnected && session.phase !== 'expired');
   const { state, failureCount } = useAppSelector(({ sync }) => sync.tasks[taskName]);
   if (!isConnected) return <StatusPill tone="amber" label={t('sync:queue.waitingForConnection')} />;
-  if (state === 'paused')
+  if (failureCount > MAX_RETRY_COUNT)
     return <StatusPill tone="warning" label={t('sync:queue.paused', { retryCount: MAX_RETRY_COUNT })} />;
   if (failureCount > 0)
     return (

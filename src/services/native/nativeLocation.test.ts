@@ -1,5 +1,11 @@
 import { expect, jest, test } from '@jest/globals';
-import { getForegroundPermissionsAsync, hasServicesEnabledAsync, requestForegroundPermissionsAsync, startLocationUpdatesAsync, watchPositionAsync } from 'expo-location';
+import {
+  getForegroundPermissionsAsync,
+  hasServicesEnabledAsync,
+  requestForegroundPermissionsAsync,
+  startLocationUpdatesAsync,
+  watchPositionAsync,
+} from 'expo-location';
 import { Linking, Platform } from 'react-native';
 
 import { nativeLocation } from './nativeLocation.ts';

@@ -19,7 +19,8 @@ function parseRow<Row extends { entity: Entity }>(row: Row): Row & EntityRecord 
 
 function matchRange(teamId: string, { since, propertyId }: PullRange): RawBuilder<boolean> {
   const isInTeam = sql<boolean>`team_id = ${teamId} and server_updated_at > ${since}`;
-  return propertyId === undefined ? isInTeam : sql`${isInTeam} and property_id is not distinct from ${propertyId}`;
+  if (propertyId === null) return sql`${isInTeam} and (entity = 'property' or property_id is null)`;
+  return propertyId ? sql`${isInTeam} and entity <> 'property' and property_id = ${propertyId}` : isInTeam;
 }
 
 /** Returns the serverUpdatedAt at which the page reaches one of `limits`, or undefined if it reaches neither. */

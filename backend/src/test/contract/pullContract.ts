@@ -33,6 +33,20 @@ export function definePullContract(fixture: ContractFixture) {
       );
     while (pages.at(-1)?.hasMore);
     expect(pages.map(({ records }) => records.length)).toEqual(expectedPageSizes);
+    expect([pages[0].remainingCount, pages.at(-1).remainingCount]).toEqual([9 - expectedPageSizes[0], 0]);
+  });
+
+  it('filters by property', async () => {
+    const { anna, property } = fixture;
+    await anna.push(createDamageChanges(1));
+    const listEntities = async (propertyId) =>
+      (await anna.requestBody('GET', `/sync/pull?propertyId=${propertyId}`)).records.map(({ entity }) => entity);
+    expect(await Promise.all(['none', property.id, anna.user.id].map(listEntities))).toEqual([
+      ['property'],
+      ['damageRecord'],
+      [],
+    ]);
+    expect((await anna.request('GET', '/sync/pull?propertyId=1')).status).toBe(400);
   });
 
   it('skips no record while pushes commit in parallel', async () => {
