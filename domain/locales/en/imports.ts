@@ -41,6 +41,8 @@ export default {
     overlap: 'The boundary overlaps another compartment by more than 1%.',
     unprotected: 'The file removes the compartment’s protection.',
     propertyExists: 'A property with this name exists. Open it and import the file there.',
+    noFingerprints:
+      'The row has no “checksums” cell, so it also replaces edits made after the export. Check under Changes.',
   },
   files: {
     tooLarge: 'An import file can be at most {{limit, number}} MB.',

@@ -41,6 +41,8 @@ export default {
     overlap: 'Raja menee yli 1 % toisen kuvion päälle.',
     unprotected: 'Tiedosto poistaa kuvion suojelun.',
     propertyExists: 'Samanniminen tila on jo olemassa. Avaa se ja tuo tiedosto siellä.',
+    noFingerprints:
+      'Rivillä ei ole checksums-solua, joten se korvaa myös viennin jälkeen tehdyt muokkaukset. Tarkista kohdasta Muutokset.',
   },
   files: {
     tooLarge: 'Tuotava tiedosto voi olla enintään {{limit, number}} Mt.',

@@ -40,6 +40,8 @@ export default {
     overlap: 'Gränsen överlappar en annan avdelning med mer än 1 %.',
     unprotected: 'Filen tar bort avdelningens skydd.',
     propertyExists: 'Det finns redan en fastighet med det namnet. Öppna den och importera filen där.',
+    noFingerprints:
+      'Raden saknar cellen ”checksums”, så den ersätter även ändringar som gjorts efter exporten. Kontrollera under Ändringar.',
   },
   files: {
     tooLarge: 'En importfil får vara högst {{limit, number}} MB.',

@@ -120,6 +120,12 @@ it('applies a boundary from the file unless it has been edited since the export'
   expect(listValues(plan, 'geometry')).toEqual([reshaped.geometry, createCell(1, 0.9), saved[2].geometry]);
 });
 
+it('warns that an export without fingerprints replaces later edits', () => {
+  const rows = exportRows(saved).map(({ checksums, ...row }) => row);
+  const { problems } = applyImport(previewAsCsv(rows), [{ ...saved[0], ageYears: 5 }, ...saved.slice(1)]);
+  expect(problems).toMatchObject([{ rowNumber: 2, message: expect.stringContaining('replaces edits') }]);
+});
+
 describe("another property's table", () => {
   const others = createCompartments(
     [0.3, 0.5, 1].map((widthFraction, index) => ({ geometry: createCell(index, widthFraction) })),

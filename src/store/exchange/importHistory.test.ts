@@ -64,6 +64,13 @@ test('keeps the added compartments that have been edited or used since', async (
   ]);
 });
 
+test("keeps a file's split when one of its parts stays", async ({ device, property }) => {
+  await saveRows(device, property, [{ number: 'A', geometry: createCell(0, 2) }]);
+  const [part] = await saveRows(device, property, [{ number: 'A' }, { number: 'B' }]);
+  await device.saveRecord('compartment', { ...part, ageYears: 5 });
+  expect(await device.dispatch(countUndoEdits(property.id))).toEqual({ revertedCount: 0, keptCount: 2 });
+});
+
 test('undoes the properties that an import created', async ({ device, benDevice, property }) => {
   await saveRows(device, property, [{ estate: randomUUID() }, { estate: randomUUID() }], { propertyColumn: 'estate' });
   await benDevice.completeSync();

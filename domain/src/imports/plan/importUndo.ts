@@ -1,3 +1,4 @@
+import { findOverlappingPairs } from '../../compartments/overlap.ts';
 import type { RecordEdit } from '../../records/entities.ts';
 import { createBoundaryFingerprint, createFingerprint } from '../cellFingerprints.ts';
 import { IMPORT_FIELDS } from '../importPreview.ts';
@@ -25,7 +26,10 @@ export interface UndoPlan {
 type ImportedRecord = ImportEdit['record'];
 
 function fingerprintValues(record: ImportedRecord, { entity, previousValues }: Omit<UndoEntry, 'fingerprint'>): string {
-  const fields = previousValues ? Object.keys(previousValues) : CONTENT_FIELDS[entity];
+  // The server computes areaM2 again, and its last digits depend on the JavaScript engine.
+  const fields = previousValues
+    ? Object.keys(previousValues).filter((field) => field !== 'areaM2')
+    : CONTENT_FIELDS[entity];
   return createFingerprint(
     fields.map((field) =>
       field === 'geometry' && 'geometry' in record
@@ -53,7 +57,7 @@ interface UndoContext {
 export function planImportUndo(entries: readonly UndoEntry[], context: UndoContext): UndoPlan {
   const edits: RecordEdit[] = [];
   const deletedIds = new Set<string>();
-  let keptCount = 0;
+  const keptRecords: ImportedRecord[] = [];
   // A property is written before its compartments, so it is removed after them.
   for (const entry of [...entries].reverse()) {
     const { entity, previousValues } = entry;
@@ -64,11 +68,20 @@ export function planImportUndo(entries: readonly UndoEntry[], context: UndoConte
     if (previousValues && fingerprint === fingerprintValues(reverted, entry)) continue;
     const isInUse = !previousValues && context.listDependentIds(record).some((id) => !deletedIds.has(id));
     if (isInUse || fingerprint !== entry.fingerprint) {
-      keptCount++;
+      keptRecords.push(record);
       continue;
     }
     if (!previousValues) deletedIds.add(record.id);
     edits.push({ entity, record: reverted } as RecordEdit);
   }
-  return { edits, keptCount };
+  // An earlier boundary would count the ground of a compartment that stays twice.
+  const keptCompartments = keptRecords.filter((record) => 'geometry' in record);
+  const redrawnIds = new Set(entries.filter(({ previousValues }) => previousValues?.geometry).map(({ id }) => id));
+  const safeEdits = edits.filter(
+    ({ entity, record }) =>
+      entity !== 'compartment' ||
+      !redrawnIds.has(record.id) ||
+      findOverlappingPairs(keptCompartments, [record]).length === 0,
+  );
+  return { edits: safeEdits, keptCount: keptRecords.length + edits.length - safeEdits.length };
 }

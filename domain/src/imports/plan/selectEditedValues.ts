@@ -12,6 +12,7 @@ import { getImportedFingerprints } from './importSnapshot.ts';
 
 /** An empty cell must not lift a felling ban. */
 const REQUIRED_FIELDS: ImportField[] = ['number', 'isProtected'];
+const DAY_MS = 86_400_000;
 const IDENTIFIER_FIELDS: ImportField[] = ['number', 'sourceId', 'sourceNumber'];
 /** A spreadsheet keeps 15 digits of a long id, and often saves fewer. */
 const ROUNDED_NUMBER_PATTERN = /^\d([.,]\d+)?E\+\d+$|^\d{15}0+$/i;
@@ -40,6 +41,9 @@ export function selectEditedValues(row: ImportRow, saved: Compartment): { values
   /** `value` is undefined for an empty cell. */
   function mergeCell(field: ImportField, value: unknown): void {
     if (areValuesEqual(value, saved[field])) return;
+    // GIS software and time zones change the time of day.
+    if (field === 'measuredAt' && Math.abs(Date.parse(String(value)) - Date.parse(String(saved[field]))) < DAY_MS)
+      return;
     const text = typeof value === 'string' && getFieldDefinition(field).kind === 'text' ? value : '';
     if (text !== '' && listPossibleOriginals(text).includes(String(saved[field]))) return;
     const commonFingerprint = common && (common[field] ?? EMPTY_FINGERPRINT);
@@ -69,6 +73,9 @@ export function selectEditedValues(row: ImportRow, saved: Compartment): { values
   for (const field of row.emptyFields) if (!(field in row.values)) mergeCell(field, undefined);
   if (values.isProtected === false)
     problems.push({ outcome: 'applied', message: createMessage('imports:rows.unprotected') });
+  if (isOwnRow && !exported && Object.keys(values).length > 0) {
+    problems.push({ outcome: 'applied', message: createMessage('imports:rows.noFingerprints') });
+  }
   if (hasKeptEdits) problems.push({ outcome: 'ignored', message: createMessage('imports:rows.editsKept') });
   return { values, problems };
 }
