@@ -16,6 +16,7 @@ import { selectPlanRecords } from '../store/planning/timberSelectors.ts';
 import { selectRecordVersion } from '../store/records/recordSelectors.ts';
 import { formatActionSummary } from '../utils/formatActionSummary.ts';
 import { useClock } from './useClock.ts';
+import { useDisplayNumber } from './useDisplayNumber.ts';
 import { useFeedback } from './useFeedback.ts';
 import { useServices } from './useServices.ts';
 import { useUnits } from './useUnits.ts';
@@ -25,6 +26,7 @@ import { useUnits } from './useUnits.ts';
  * the rest of the plan. The function resolves to false when the user cancels the save.
  */
 export function useSaveAction(): (action: Action) => Promise<boolean> {
+  const getDisplayNumber = useDisplayNumber();
   const { unitSystem, formatQuantity } = useUnits();
   const store = useAppStore();
   const clock = useClock();
@@ -64,7 +66,7 @@ export function useSaveAction(): (action: Action) => Promise<boolean> {
   async function offerSplit(felling: Action): Promise<void> {
     const numbers = selectCompartmentsByIds(store.getState(), felling.compartmentIds)
       .filter((compartment) => findFelledPartition(felling, compartment))
-      .map(({ number }) => number);
+      .map(getDisplayNumber);
     if (numbers.length === 0) return;
     const isConfirmed = await requestConfirmation({
       title: t('actions:splitOff.title'),
@@ -78,7 +80,7 @@ export function useSaveAction(): (action: Action) => Promise<boolean> {
   async function offerPlanting(felling: Action): Promise<void> {
     const { id: precedingActionId, propertyId, area } = felling;
     const compartmentIds = findUnplantedCompartmentIds(felling, selectActions(store.getState(), propertyId));
-    const numbers = selectCompartmentsByIds(store.getState(), compartmentIds).map(({ number }) => number);
+    const numbers = selectCompartmentsByIds(store.getState(), compartmentIds).map(getDisplayNumber);
     const plannedYear = new Date(felling.completedAt ?? clock.now()).getFullYear() + 1;
     if (numbers.length === 0 || plannedYear < clock.now().getFullYear()) return;
     const isConfirmed = await requestConfirmation({

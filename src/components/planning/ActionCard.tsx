@@ -4,6 +4,7 @@ import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.
 import { calculateActionValue } from '@latvus/domain/proposals/totals.ts';
 import { type Action } from '@latvus/domain/records/action.ts';
 
+import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { ListCard } from '../ListCard.tsx';
 import { StatusPill } from '../StatusPill.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
@@ -24,10 +25,11 @@ interface ActionCardProps {
 
 export function ActionCard({ action, hasPropertyName, isChecked, onPress }: ActionCardProps): ReactElement {
   const { id: actionId, propertyId, type, status, volumeM3 } = action;
+  const getDisplayNumber = useDisplayNumber();
   const navigation = useAppNavigation();
   const { formatQuantity, formatMoney } = useUnits();
   const propertyName = usePropertyName(propertyId);
-  const numbers = useCompartments(action.compartmentIds).map(({ number }) => number);
+  const numbers = useCompartments(action.compartmentIds).map(getDisplayNumber);
   const value = calculateActionValue(action);
   const location = joinDetails(hasPropertyName && propertyName, formatCompartmentNumbers(numbers));
   const amounts = joinDetails(volumeM3 > 0 && formatQuantity(volumeM3, 'volume'), value > 0 && formatMoney(value));

@@ -11,6 +11,7 @@ import { createTimberLookup } from '@latvus/domain/timber/standingTimber.ts';
 
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { useClock } from '../../hooks/useClock.ts';
+import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
 
@@ -34,6 +35,7 @@ export function ActionWarnings({ action, records: { actions, compartments } }: A
 
 /** How saving changes today's volumes, and where a cutting changes nothing. */
 export function CompletionPreview({ action, records }: ActionNoticesProps): ReactElement | null {
+  const getDisplayNumber = useDisplayNumber();
   const { formatQuantity } = useUnits();
   const now = useClock().now();
   const edited = resolveCompletion(action, records, now);
@@ -51,10 +53,12 @@ export function CompletionPreview({ action, records }: ActionNoticesProps): Reac
       const [before, after] = lookups.map((getTimber) =>
         formatQuantity(getTimber(compartment).volumeM3Ha ?? 0, 'volumePerArea'),
       );
-      return before === after ? [] : `${t('compartments:title', { number: compartment.number })}: ${before} → ${after}`;
+      return before === after
+        ? []
+        : `${t('compartments:title', { number: getDisplayNumber(compartment) })}: ${before} → ${after}`;
     })
     .slice(0, MAX_PREVIEW_LINE_COUNT);
-  const unaffectedNumbers = findUnaffectedCompartments(doneVersion, compartments).map(({ number }) => number);
+  const unaffectedNumbers = findUnaffectedCompartments(doneVersion, compartments).map(getDisplayNumber);
   if (unaffectedNumbers.length > 0) {
     const key = doneVersion.removals ? 'actions:editor.measuredLater' : 'actions:editor.withoutRemovals';
     lines.push(t(key, { compartments: formatCompartmentNumbers(unaffectedNumbers) }));

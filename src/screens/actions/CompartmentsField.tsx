@@ -8,6 +8,7 @@ import { FieldFrame } from '../../components/forms/FieldFrame.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { SelectionModal } from '../../components/SelectionModal.tsx';
 import { useCompartments } from '../../hooks/useCompartments.ts';
+import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { toggleItem } from '../../utils/toggleItem.ts';
 import { CompartmentSearchList } from '../compartments/CompartmentSearchList.tsx';
@@ -23,6 +24,7 @@ interface CompartmentsFieldProps {
 }
 
 export function CompartmentsField({ propertyId, scope, errorMessage, onChange }: CompartmentsFieldProps): ReactElement {
+  const getDisplayNumber = useDisplayNumber();
   const units = useUnits();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const getTimber = useTimberLookup(propertyId);
@@ -40,7 +42,7 @@ export function CompartmentsField({ propertyId, scope, errorMessage, onChange }:
       <ListCard
         title={
           hasSelection
-            ? formatCompartmentNumbers(compartments.map(({ number }) => number))
+            ? formatCompartmentNumbers(compartments.map(getDisplayNumber))
             : t('actions:editor.chooseCompartments')
         }
         subtitle={

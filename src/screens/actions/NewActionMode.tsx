@@ -8,6 +8,7 @@ import { MapResultCard } from '../../components/map/controls/MapResultCard.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useCompartmentPress } from '../../hooks/map/useCompartmentPress.ts';
 import { useCompartments } from '../../hooks/useCompartments.ts';
+import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { mapColors } from '../../theme/theme.ts';
 import { toggleItem } from '../../utils/toggleItem.ts';
@@ -17,6 +18,7 @@ import { t } from '../../i18n/i18n.ts';
 import { useTimberLookup } from '../../hooks/useTimberLookup.ts';
 
 export function NewActionMode({ propertyId, recordId, onExit }: MapModeProps): ReactElement {
+  const getDisplayNumber = useDisplayNumber();
   const units = useUnits();
   const navigation = useAppNavigation();
   const [selectedIds, setSelectedIds] = useState(recordId ? [recordId] : []);
@@ -41,9 +43,7 @@ export function NewActionMode({ propertyId, recordId, onExit }: MapModeProps): R
       />
       <MapResultCard
         tone="information"
-        title={
-          hasSelection ? formatCompartmentNumbers(compartments.map(({ number }) => number)) : t('actions:list.create')
-        }
+        title={hasSelection ? formatCompartmentNumbers(compartments.map(getDisplayNumber)) : t('actions:list.create')}
         message={
           hasSelection ? formatCompartmentTotals(compartments.map(getTimber), units) : t('actions:map.instruction')
         }

@@ -12,6 +12,7 @@ import { GeometryLayer } from '../../components/map/layers/GeometryLayer.tsx';
 import { MapToolbar } from '../../components/map/controls/MapToolbar.tsx';
 import { ToolButton } from '../../components/map/controls/ToolButton.tsx';
 import { useClock } from '../../hooks/useClock.ts';
+import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useMapPress } from '../../hooks/map/useMap.ts';
 import { type Units, useUnits } from '../../hooks/useUnits.ts';
@@ -41,6 +42,7 @@ function describeMerge(merged: Compartment, { formatQuantity }: Units): string {
 }
 
 export function MergeTool({ compartment, compartments, onChangeTool, onExit }: BoundaryToolProps): ReactElement {
+  const getDisplayNumber = useDisplayNumber();
   const dispatch = useAppDispatch();
   const clock = useClock();
   const navigation = useAppNavigation();
@@ -56,7 +58,7 @@ export function MergeTool({ compartment, compartments, onChangeTool, onExit }: B
   );
   const shapes = useMemo(() => createFeatureCollection(parts.map(({ geometry }) => ({ geometry }))), [parts]);
   const totalAreaHa = roundAreaHa(sumAreaM2(parts));
-  const numberList = parts.map(({ number }) => number).join(', ');
+  const numberList = parts.map(getDisplayNumber).join(', ');
 
   useMapPress((position) => {
     const tappedId = findCompartmentAt(compartments, position)?.id;
@@ -66,7 +68,7 @@ export function MergeTool({ compartment, compartments, onChangeTool, onExit }: B
 
   async function saveMerge(): Promise<void> {
     const merged = createMergedCompartment(parts, actions, clock.now());
-    const unknownNumbers = parts.filter((part) => getTimber(part).volumeM3Ha === null).map(({ number }) => number);
+    const unknownNumbers = parts.filter((part) => getTimber(part).volumeM3Ha === null).map(getDisplayNumber);
     const isVolumePartial = unknownNumbers.length > 0 && merged.volumeM3Ha !== null;
     const volume = units.formatQuantity(Math.round(sumStandingVolumeM3(parts, getTimber)), 'volume');
     const question = t('compartments:merge.question', { compartments: formatCompartmentNumbers(unknownNumbers) });

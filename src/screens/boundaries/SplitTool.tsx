@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { splitCompartment } from '@latvus/domain/compartments/splitCompartment.ts';
 import { calculateAreaHa } from '@latvus/domain/geometry/area.ts';
-import { GeometryError } from '@latvus/domain/geometry/GeometryError.ts';
+import { catchGeometryError } from '@latvus/domain/geometry/GeometryError.ts';
 import { splitGeometry } from '@latvus/domain/geometry/split.ts';
 import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 
@@ -13,6 +13,7 @@ import { SketchLayer } from '../../components/map/sketch/SketchLayer.tsx';
 import { SketchToolbar } from '../../components/map/sketch/SketchToolbar.tsx';
 import { useDiscardConfirmation } from '../../components/map/sketch/useDiscardConfirmation.ts';
 import { useSketch } from '../../components/map/sketch/useSketch.ts';
+import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useServices } from '../../hooks/useServices.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
@@ -27,21 +28,18 @@ import { useClock } from '../../hooks/useClock.ts';
 
 /** Empty while `line` does not yet cross `geometry`. */
 function previewPartAreasHa(geometry: AreaGeometry, line: Position[]): number[] {
-  try {
-    return splitGeometry(geometry, line).map((part) => calculateAreaHa(part));
-  } catch (error) {
-    if (error instanceof GeometryError) return [];
-    throw error;
-  }
+  return catchGeometryError(() => splitGeometry(geometry, line))?.map(calculateAreaHa) ?? [];
 }
 
 export function SplitTool({ compartment, onChangeTool, onExit }: BoundaryToolProps): ReactElement {
+  const getDisplayNumber = useDisplayNumber();
   const store = useAppStore();
   const clock = useClock();
   const { createId } = useServices();
   const { showMessage } = useFeedback();
   const { formatQuantity } = useUnits();
-  const { id, propertyId, number, geometry } = compartment;
+  const { id, propertyId, geometry } = compartment;
+  const number = getDisplayNumber(compartment);
   const sketch = useSketch({
     propertyId,
     shape: 'line',

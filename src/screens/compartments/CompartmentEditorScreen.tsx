@@ -17,6 +17,7 @@ import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord.ts';
 import { useDraftForm } from '../../hooks/forms/useDraftForm.ts';
+import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { useEditingHint } from '../../hooks/useEditingHint.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
@@ -57,6 +58,7 @@ function getDraftKey(compartmentId: string): string {
 }
 
 function CompartmentEditor({ compartment, onClose }: { compartment: Compartment; onClose: () => void }): ReactElement {
+  const getDisplayNumber = useDisplayNumber();
   const dispatch = useAppDispatch();
   const deleteRecord = useDeleteRecord();
   const actions = useAppSelector((state) => selectActions(state, compartment.propertyId));
@@ -68,7 +70,7 @@ function CompartmentEditor({ compartment, onClose }: { compartment: Compartment;
     changeId: compartment.changeId,
     quantityByField: QUANTITY_BY_FIELD,
     draftKey: getDraftKey(compartment.id),
-    draftTitle: t('compartments:title', { number: compartment.number }),
+    draftTitle: t('compartments:title', { number: getDisplayNumber(compartment) }),
   });
   const { errors } = useFormState({ control: form.control });
   const areaHint = t('compartments:editor.areaHint', { area: formatQuantity(compartment.areaHa, 'area') });
@@ -95,7 +97,7 @@ function CompartmentEditor({ compartment, onClose }: { compartment: Compartment;
   }
 
   async function confirmDeletion(): Promise<void> {
-    const label = t('compartments:editor.deletedLabel', { number: compartment.number });
+    const label = t('compartments:editor.deletedLabel', { number: getDisplayNumber(compartment) });
     const target = { entity: 'compartment', record: compartment } as const;
     if (!(await deleteRecord(target, label, describeDeletion(), deleteCompartment(compartment)))) return;
     onClose();

@@ -5,6 +5,7 @@ import type { HarvestCandidate } from '@latvus/domain/harvest/harvestCandidates.
 import { AppButton } from '../../components/AppButton.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
+import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { usePropertyName } from '../../hooks/usePropertyName.ts';
 import { useShowOnMap } from '../../hooks/useShowOnMap.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
@@ -26,6 +27,7 @@ interface HarvestCardProps {
 
 export function HarvestCard({ candidate, hasPropertyName, isSelected, onToggle }: HarvestCardProps): ReactElement {
   const { compartment, timber, availability, openCutting, totalVolumeM3 } = candidate;
+  const getDisplayNumber = useDisplayNumber();
   const units = useUnits();
   const showCompartment = useShowOnMap();
   const { proposeHarvest } = useCreateProposal();
@@ -36,7 +38,7 @@ export function HarvestCard({ candidate, hasPropertyName, isSelected, onToggle }
   return (
     <ListCard
       title={joinDetails(
-        t('compartments:title', { number: compartment.number }),
+        t('compartments:title', { number: getDisplayNumber(compartment) }),
         units.formatQuantity(Math.round(totalVolumeM3), 'volume'),
       )}
       subtitle={`${hasPropertyName ? `${propertyName}\n` : ''}${formatCompartmentSummary(timber, units)}`}

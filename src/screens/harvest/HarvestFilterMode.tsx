@@ -9,6 +9,7 @@ import { CompartmentHighlight } from '../../components/map/layers/CompartmentHig
 import { MapResultCard } from '../../components/map/controls/MapResultCard.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useCompartmentPress } from '../../hooks/map/useCompartmentPress.ts';
+import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { mapColors } from '../../theme/theme.ts';
@@ -23,6 +24,7 @@ import { HarvestFilterChips } from './HarvestFilterChips.tsx';
 import { useSelectionText } from './useSelectionText.ts';
 
 export function HarvestFilterMode({ propertyId, recordId, onExit }: MapModeProps): ReactElement {
+  const getDisplayNumber = useDisplayNumber();
   const units = useUnits();
   const navigation = useAppNavigation();
   const { showMessage } = useFeedback();
@@ -36,7 +38,9 @@ export function HarvestFilterMode({ propertyId, recordId, onExit }: MapModeProps
   const isThinningDue = filter === 'thinningDue';
   const hasSelection = selectedCompartments.length > 0;
 
-  useCompartmentPress(propertyId, ({ id, number }) => {
+  useCompartmentPress(propertyId, (tappedCompartment) => {
+    const { id } = tappedCompartment;
+    const number = getDisplayNumber(tappedCompartment);
     const availability = candidates.find(({ compartment }) => compartment.id === id)?.availability;
     if (availability === 'ready' || selectedIds.includes(id)) setSelectedIds(toggleItem(selectedIds, id));
     else
@@ -60,7 +64,7 @@ export function HarvestFilterMode({ propertyId, recordId, onExit }: MapModeProps
         tone="amber"
         title={
           hasSelection
-            ? formatCompartmentNumbers(selectedCompartments.map(({ number }) => number))
+            ? formatCompartmentNumbers(selectedCompartments.map(getDisplayNumber))
             : t(`compartments:harvest.${filter}Count`, { count: readyTimber.length })
         }
         message={

@@ -1,5 +1,5 @@
 import type { LineString, Position } from 'geojson';
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 
 import { calculateBounds, mergeBounds } from '@latvus/domain/geometry/bounds.ts';
 import { calculateCourse } from '@latvus/domain/geometry/course.ts';
@@ -10,7 +10,6 @@ import { getRecordGeometry } from '@latvus/domain/records/entityAccess.ts';
 import { AppButton } from '../../components/AppButton.tsx';
 import { MapResultCard } from '../../components/map/controls/MapResultCard.tsx';
 import { GeometryLayer } from '../../components/map/layers/GeometryLayer.tsx';
-import { TOOL_PANEL_HEIGHT_DP } from '../../components/map/sketch/revealPositions.ts';
 import { useMap } from '../../hooks/map/useMap.ts';
 import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { useLatestCallback } from '../../hooks/useLatestCallback.ts';
@@ -26,7 +25,7 @@ import { useSheetRecord } from './useSheetRecord.ts';
 
 /** Nearer than this, GPS error dominates the direction. */
 const ARRIVAL_RADIUS_M = 5;
-const FIT_PADDING = { top: 120, bottom: TOOL_PANEL_HEIGHT_DP, left: 32 };
+const FIT_PADDING = { top: 120, bottom: 200, left: 32 };
 
 interface GuidanceProps {
   title: string;
@@ -35,16 +34,17 @@ interface GuidanceProps {
   onClose: () => void;
 }
 
-/** Shows the destination, and the user with it at the first fix and after each loss of GPS. */
+/** Shows the destination, and the user with it at the first fix. */
 function useFitCourse(geometry: DamageGeometry, position: Position | undefined): void {
   const map = useMap();
-  const hasPosition = position !== undefined;
+  const [hasHadPosition, setHasHadPosition] = useState(false);
+  if (position && !hasHadPosition) setHasHadPosition(true);
   const fitCourse = useLatestCallback(() => {
     const geometries: DamageGeometry[] = position ? [geometry, { type: 'Point', coordinates: position }] : [geometry];
     const bounds = mergeBounds(geometries.map(calculateBounds));
     if (bounds) map.fitBounds(bounds, FIT_PADDING);
   });
-  useEffect(fitCourse, [fitCourse, hasPosition]);
+  useEffect(fitCourse, [fitCourse, hasHadPosition]);
 }
 
 function Guidance({ title, geometry, onOpenSheet, onClose }: GuidanceProps): ReactElement {

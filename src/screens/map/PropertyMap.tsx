@@ -27,6 +27,7 @@ import { MAP_MODES } from './mapModes.ts';
 import { getSheetPadding, MAP_PADDING } from './mapPadding.ts';
 import { PropertyLayers } from './PropertyLayers.tsx';
 import { SyncBanner } from './SyncBanner.tsx';
+import { useSheetRecord } from './useSheetRecord.ts';
 
 /** Central Finland, until there is a GPS position or an earlier view. */
 const DEFAULT_CENTER = [25, 62];
@@ -44,6 +45,7 @@ export function PropertyMap({ property, mode, recordId, focusBounds, onChangeMod
   const [isLayerPanelOpen, setIsLayerPanelOpen] = useState(false);
   const contentBounds = useAppSelector((state) => selectContentBounds(state, property.id), shallowEqual);
   const lastCenter = selectStoredValue(store.getState(), lastCameraPreference)?.center ?? DEFAULT_CENTER;
+  const isSheetOpen = useSheetRecord(recordId) !== undefined && !mode;
   const sheetPadding = getSheetPadding(useMaxSheetHeight());
   const selectFeature = (selectedRecordId?: string): void => onChangeMode(undefined, selectedRecordId);
   const closeLayerPanel = (): void => setIsLayerPanelOpen(false);
@@ -54,12 +56,13 @@ export function PropertyMap({ property, mode, recordId, focusBounds, onChangeMod
     <MapCanvas
       initialView={focusBounds ?? contentBounds ?? { center: lastCenter, zoom: DRAWING_ZOOM }}
       padding={MAP_PADDING}
-      initialPadding={recordId && focusBounds && !mode ? sheetPadding : MAP_PADDING}
+      initialPadding={isSheetOpen && focusBounds ? sheetPadding : MAP_PADDING}
     >
       <PropertyLayers property={property} />
       <CameraTracker contentBounds={contentBounds} focusBounds={focusBounds} />
       <View style={styles.statusColumn}>
-        <CoordinatesCard />
+        {/* A short screen has little map left above a sheet. */}
+        {!isSheetOpen && <CoordinatesCard />}
         <MapFontScale>
           <MessageSlot style={styles.message} />
         </MapFontScale>

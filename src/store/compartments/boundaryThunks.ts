@@ -27,6 +27,7 @@ import {
 } from '../records/recordSelectors.ts';
 import { saveRecords } from '../records/recordThunks.ts';
 import type { AppThunk, RootState } from '../core/storeTypes.ts';
+import { selectDisplayNumber } from './compartmentNumbers.ts';
 
 export function selectRelinkableRecords(state: RootState, propertyId: string): PropertyRecords {
   return {
@@ -100,8 +101,10 @@ export function saveMergedCompartment(
 
 /** Saves the result of splitCompartment. Resolves to the numbers of the parts. */
 export function saveSplitEdits(edits: readonly RecordEdit[]): AppThunk<Promise<string[]>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     const savedEdits = await dispatch(saveRecords(edits));
-    return savedEdits.flatMap((edit) => (edit.entity === 'compartment' ? [edit.record.number] : []));
+    return savedEdits.flatMap((edit) =>
+      edit.entity === 'compartment' ? [selectDisplayNumber(getState(), edit.record)] : [],
+    );
   };
 }
