@@ -1,6 +1,6 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
-import { formatMoney, formatQuantity } from './format.ts';
+import { formatMoney, formatNumber, formatQuantity } from './format.ts';
 import { convertFromDisplay, convertToDisplay } from './units.ts';
 
 it.each([
@@ -17,4 +17,14 @@ it.each([
 
 it('formats money', () => {
   expect([formatMoney(13_000, 'EUR'), formatMoney(12.5, 'USD')]).toEqual(['€13,000', '$12.50']);
+});
+
+it('rounds a tie away from zero where Intl rounds it to even, as on iOS', () => {
+  const { NumberFormat } = Intl;
+  const spy = vi.spyOn(Intl, 'NumberFormat').mockImplementation(function (locale, options) {
+    return new NumberFormat(locale, { ...options, roundingMode: 'halfEven' });
+  });
+  expect([2.5, -0.5, 2.4999].map((value) => formatNumber(value))).toEqual(['3', '-1', '2']);
+  expect([formatNumber(1.0005, 3), spy.mock.calls.length]).toEqual(['1.001', 2]);
+  spy.mockRestore();
 });

@@ -2,6 +2,7 @@ import { runInLanguage } from '@latvus/domain/i18n/i18n.ts';
 import { getProposalLines } from '@latvus/domain/proposals/proposalLines.ts';
 import { formatProposalReference } from '@latvus/domain/proposals/proposalText.ts';
 import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
+import { RuleError } from '@latvus/domain/RuleError.ts';
 
 import { t } from '../../i18n/i18n.ts';
 import { renderDamageReport } from '../../services/documents/damageReport.ts';
@@ -20,8 +21,10 @@ import type { AppThunk, RootState } from '../core/storeTypes.ts';
 
 const PHOTO_WIDTH_PX = 640;
 
-/** At about 130 kB of base64 each, this keeps the page under 20 MB, which the print web view can load. */
-const MAX_REPORT_PHOTO_COUNT = 150;
+/** Android's print view drops a page of over about 15 MB. */
+const MAX_PAGE_LENGTH = 14_000_000;
+/** Leaves the rest of the page for the report's maps and text. */
+const MAX_PHOTOS_LENGTH = 10_000_000;
 
 function readDocumentContext(state: RootState, propertyId: string): DocumentContext {
   return {
@@ -41,6 +44,7 @@ function shareDocument(
   return async (_dispatch, getState, { services }) => {
     const context = readDocumentContext(getState(), propertyId);
     const { title, page } = runInLanguage(selectDocumentLanguage(getState(), propertyId), () => render(context));
+    if (page.length > MAX_PAGE_LENGTH) throw new RuleError('documentTooLarge', t('device:errors.documentTooLarge'));
     await services.documents.sharePdf(page, createFileName(`${title} ${context.propertyName}`, 'pdf'));
   };
 }
@@ -83,11 +87,14 @@ export function shareDamageReport(propertyId: string): AppThunk<Promise<{ omitte
     );
     const photoKeys = listReportPhotoKeys(records);
     const photoUris = new Map<string, string>();
+    let photosLength = 0;
     // Photos are decoded one at a time to bound memory.
-    for (const key of photoKeys.slice(0, MAX_REPORT_PHOTO_COUNT)) {
+    for (const key of photoKeys) {
       const uri = await dispatch(loadPhotoPath(key))
         .then((path) => services.files.readImageDataUri(path, PHOTO_WIDTH_PX))
         .catch(() => null);
+      photosLength += uri?.length ?? 0;
+      if (photosLength > MAX_PHOTOS_LENGTH) break;
       if (uri) photoUris.set(key, uri);
     }
     const ownerName = selectRecord(state, 'property', propertyId)?.ownerName ?? '';

@@ -20,6 +20,7 @@ export default {
     newerStorage: 'The data on this phone was saved by a newer version of Latvus. Update the app to open it.',
     photoMissing: 'This photo has not been uploaded yet.',
     photoTooLarge: 'A photo can be at most {{maxMegabytes}} MB.',
+    documentTooLarge: 'This document is too large for the phone to print. Make it from fewer records.',
   },
   track: {
     locationDisabled: 'Location is switched off on this phone. Switch it on to walk a track.',

@@ -20,6 +20,7 @@ export default {
     newerStorage: 'Puhelimen tiedot on tallennettu uudemmalla Latvuksen versiolla. Päivitä sovellus avataksesi ne.',
     photoMissing: 'Tätä kuvaa ei ole vielä lähetetty.',
     photoTooLarge: 'Kuva voi olla enintään {{maxMegabytes}} Mt.',
+    documentTooLarge: 'Asiakirja on liian suuri puhelimen tulostettavaksi. Tee se pienemmästä määrästä kohteita.',
   },
   track: {
     locationDisabled: 'Sijainti on pois päältä tässä puhelimessa. Kytke se päälle, jotta voit kävellä reitin.',

@@ -20,6 +20,7 @@ export default {
     newerStorage: 'Telefonens data har sparats av en nyare version av Latvus. Uppdatera appen för att öppna dem.',
     photoMissing: 'Det här fotot har inte laddats upp ännu.',
     photoTooLarge: 'Ett foto får vara högst {{maxMegabytes}} MB.',
+    documentTooLarge: 'Dokumentet är för stort för att telefonen ska kunna skriva ut det. Skapa det från färre poster.',
   },
   track: {
     locationDisabled: 'Platstjänster är avstängda i telefonen. Slå på dem för att gå ett spår.',
