@@ -39,4 +39,5 @@ export const browserPickers: PickerService = {
   pickOriginalPhotos: (source) =>
     choosePhotos({ accept: 'image/jpeg', multiple: true, webkitdirectory: source === 'directory' }),
   pickFile: async () => (await chooseFiles({})).at(0) ?? null,
+  pickFiles: () => chooseFiles({ multiple: true }),
 };

@@ -43,6 +43,28 @@ export const mapColors = {
   position: colors.information,
 } as const;
 
+/** The vector basemap. It is pale, so that compartments and damage stand out on it. */
+export const basemapColors = {
+  land: '#F7F6EE',
+  forest: '#D9EACB',
+  openLand: '#EDF0CF',
+  field: '#FAE9B4',
+  wetland: '#D3E6E0',
+  rock: '#DEDCD8',
+  builtUp: '#ECE4DC',
+  building: '#9E958C',
+  reserve: '#7FB069',
+  water: '#A9D5EC',
+  stream: '#3D8FC0',
+  waterLabel: '#15567F',
+  roadCasing: '#6D6558',
+  minorRoad: '#FFFDF5',
+  majorRoad: '#F3C27A',
+  track: '#6D4C2F',
+  path: '#424242',
+  boundary: '#A08BB0',
+} as const;
+
 /** Compartment fills. The species colours stay distinct with colour blindness; the others darken with the value. */
 export const classColors = {
   species: ['#E69F00', '#009E73', '#F0E442', '#56B4E9', '#CC79A7'],

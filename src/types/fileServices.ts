@@ -75,4 +75,5 @@ export interface PickerService {
   /** Unmodified JPEG files with their EXIF. `directory` includes subdirectories. */
   pickOriginalPhotos(source: PhotoSource): Promise<PickResult>;
   pickFile(): Promise<PickedFile | null>;
+  pickFiles(): Promise<PickedFile[]>;
 }

@@ -33,9 +33,10 @@ export type OverlayLayer = WithoutSource<
   | RasterLayerSpecification
 >;
 
-/** Only `data` may change. A raster source is read once: give the overlay a new id to change it. */
+/** Only `data` may change. A tile source is read once: give the overlay a new id to change it. */
 export type OverlaySource =
   | { type: 'geojson'; data: GeoJSON }
+  | { type: 'vector'; tiles: [string]; minzoom: number; maxzoom: number; bounds: Bounds }
   | { type: 'raster'; tiles: [string]; tileSize: number; minzoom: number; maxzoom: number; bounds: Bounds };
 
 export interface OverlayDefinition {

@@ -1,16 +1,26 @@
-import { parse, resolve } from 'node:path';
+import { parse, resolve, basename, dirname, join } from 'node:path';
 import { parseArgs } from 'node:util';
+import { readdir, readFile } from 'node:fs/promises';
 
-import { layerFieldsSchema } from '@latvus/domain/layers/layerImport.ts';
+import { layerAnswersSchema, type LayerQuestion } from '@latvus/domain/layers/layerQuestions.ts';
+import { isSidecarName, readSidecars } from '@latvus/domain/layers/sidecarFiles.ts';
 
 import { isLayerFileError } from '../processing/raster/layerFileError.ts';
-import { importSharedLayer } from '../services/layers/sharedLayers.ts';
+import { publishSharedLayer } from '../services/layers/sharedLayers.ts';
 import type { Command } from './command.ts';
+import { parseLayerTarget, parseOptions, TARGET_OPTIONS, TEXT_OPTION } from './layerOptions.ts';
+import { buildLayerVersion } from '../services/layers/buildLayerVersion.ts';
 
 const USAGE =
   'import-layer --kind basemap|satellite|treeHeight [--acquired-at YYYY-MM-DD] [--name <name>] ' +
-  '[--attribution <text>] [--layer-id <id to replace>] <file>...';
-const TEXT_OPTION = { type: 'string' } as const;
+  '[--attribution <text>] [--layer-id <id to replace> [--allow-older]] [--crs <EPSG code>] ' +
+  '[--height-unit m|dm|cm|ft] [--zero-meaning ground|noData] [--surface canopy] <file>...';
+const OPTION_BY_QUESTION: Record<LayerQuestion['field'], string> = {
+  crs: '--crs <EPSG code>',
+  heightUnit: '--height-unit m|dm|cm|ft',
+  zeroMeaning: '--zero-meaning ground|noData',
+  surface: '--surface canopy',
+};
 const PROGRESS_STEP_PCT = 10;
 
 function createProgressPrinter(name: string): (fraction: number) => void {
@@ -26,35 +36,37 @@ export const importLayerCommand: Command = {
   name: 'import-layer',
   usage: USAGE,
   async run(context, commandArguments) {
-    const { values, positionals: paths } = parseArgs({
+    const { values, positionals } = parseArgs({
       args: commandArguments,
       allowPositionals: true,
       options: {
-        kind: TEXT_OPTION,
-        name: TEXT_OPTION,
-        attribution: TEXT_OPTION,
-        'acquired-at': TEXT_OPTION,
-        'layer-id': TEXT_OPTION,
+        ...TARGET_OPTIONS,
+        crs: TEXT_OPTION,
+        'height-unit': TEXT_OPTION,
+        'zero-meaning': TEXT_OPTION,
+        surface: TEXT_OPTION,
       },
     });
-    const replacedLayerId = values['layer-id'];
+    const paths = positionals.filter((path) => !isSidecarName(path));
+    const answers = parseOptions(layerAnswersSchema, values, USAGE);
     if (paths.length === 0) throw new Error(`Usage: ${USAGE}`);
-    if (replacedLayerId && paths.length > 1) throw new Error(`--layer-id takes one file, got ${paths.length}.`);
+    if (values['layer-id'] && paths.length > 1) throw new Error(`--layer-id takes one file, got ${paths.length}.`);
 
     for (const path of paths) {
       const name = values.name ?? parse(path).name;
-      const { data: fields, error } = layerFieldsSchema.safeParse({
-        ...values,
-        name,
-        acquiredAt: values['acquired-at'],
+      const target = parseLayerTarget({ ...values, name }, USAGE);
+      const siblings = await readdir(dirname(path), { withFileTypes: true });
+      const sidecars = await readSidecars(basename(path), siblings, (file) => readFile(join(dirname(path), file.name)));
+      const source = { path: resolve(path), fields: target.fields, sidecars, answers };
+      const layer = await publishSharedLayer(context, target, (version) =>
+        buildLayerVersion(version, source, { onProgress: createProgressPrinter(name) }),
+      ).catch((error) => {
+        if (!isLayerFileError(error)) throw error;
+        const { question } = error.cause;
+        throw new Error(
+          `${path}: ${error.message}${question ? ` Answer with ${OPTION_BY_QUESTION[question.field]}.` : ''}`,
+        );
       });
-      if (error) throw new Error(`${error.issues[0].message}\nUsage: ${USAGE}`);
-      const source = { path: resolve(path), fields, replacedLayerId };
-      const layer = await importSharedLayer(context, source, { onProgress: createProgressPrinter(name) }).catch(
-        (error) => {
-          throw isLayerFileError(error) ? new Error(`${path}: ${error.message}`) : error;
-        },
-      );
       console.log(
         `Imported "${layer.name}" for all teams as layer ${layer.id}, zooms ${layer.minZoom}-${layer.maxZoom}.`,
       );

@@ -3,9 +3,17 @@ import { createPostgresContext } from '../postgresContext.ts';
 import { exitWithError, loadSettings } from '../platform/processLifecycle.ts';
 import { importLayerCommand } from './importLayerCommand.ts';
 import { resetPasswordCommand } from './resetPasswordCommand.ts';
-import { listLayersCommand, removeLayerCommand } from './sharedLayerCommands.ts';
+import { listLayersCommand, removeLayerCommand, editLayerCommand } from './sharedLayerCommands.ts';
+import { addTileSourceCommand } from './addTileSourceCommand.ts';
 
-const COMMANDS = [importLayerCommand, listLayersCommand, removeLayerCommand, resetPasswordCommand];
+const COMMANDS = [
+  importLayerCommand,
+  addTileSourceCommand,
+  listLayersCommand,
+  editLayerCommand,
+  removeLayerCommand,
+  resetPasswordCommand,
+];
 
 async function runCommand([commandName = '--help', ...commandArguments]: string[]): Promise<void> {
   const command = COMMANDS.find(({ name }) => name === commandName);

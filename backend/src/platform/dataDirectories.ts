@@ -18,6 +18,12 @@ export async function createTemporaryDirectory(dataDirectory: string): Promise<s
   return mkdtemp(join(temporaryRoot, 'work-'));
 }
 
+/** A rejection handler that turns ENOENT into null. */
+export function ignoreMissingFile(error: NodeJS.ErrnoException): null {
+  if (error.code !== 'ENOENT') throw error;
+  return null;
+}
+
 export function removeDirectory(directory: string): Promise<void> {
   // Retries cover ENOTEMPTY, which occurs while a cancelled import writes its last tiles.
   return rm(directory, { recursive: true, force: true, maxRetries: 5 });

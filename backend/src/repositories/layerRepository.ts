@@ -19,7 +19,7 @@ export interface LayerRepository {
   /** Has no effect unless `upload` is its layer's latest and is still processing. */
   updateImport: (
     upload: LayerUpload,
-    fields: Partial<Pick<LayerImport, 'state' | 'progressPct' | 'errorMessage' | 'errorDetail'>>,
+    fields: Partial<Pick<LayerImport, 'state' | 'progressPct' | 'errorMessage' | 'errorDetail' | 'question'>>,
   ) => Promise<void>;
   deleteImport: (teamId: string, layerId: string) => Promise<void>;
   /** In a transaction, blocks changes to shared layers until it ends. */

@@ -1,4 +1,4 @@
-import { Router } from 'express';
+import { Router, json } from 'express';
 import { z } from 'zod';
 
 import {
@@ -7,13 +7,23 @@ import {
   type LayerImportStatus,
   MAX_LAYER_FILE_BYTES,
 } from '@latvus/domain/layers/layerImport.ts';
+import { layerAnswersSchema } from '@latvus/domain/layers/layerQuestions.ts';
 
 import { getAdmin, getMember } from '../middleware/authentication.ts';
 import { receiveUpload } from '../middleware/receiveUpload.ts';
-import { createLayerNotFoundError, queueLayerImport, removeTeamLayer } from '../services/layers/teamLayers.ts';
+import {
+  createLayerNotFoundError,
+  queueLayerImport,
+  removeTeamLayer,
+  answerLayerQuestion,
+  editTeamLayer,
+  NO_IMPORT_ERROR,
+  sidecarsSchema,
+} from '../services/layers/teamLayers.ts';
 import type { LayerImport } from '../repositories/layerRepository.ts';
 import type { ServerContext } from '../services/serverContext.ts';
 
+const changesSchema = z.looseObject({}, 'Send the changed fields as a JSON object.');
 const replacedIdSchema = z.string('Send layerId once.').trim().toLowerCase().optional();
 
 function formatStatus({ teamId, uploadId, ...status }: LayerImport): LayerImportStatus {
@@ -35,6 +45,8 @@ export function createLayerRoutes(context: ServerContext): Router {
       queueLayerImport(context, teamId, {
         path,
         fields: layerFieldsSchema.parse(request.body),
+        sidecars: sidecarsSchema.parse(request.body),
+        answers: layerAnswersSchema.parse(request.body),
         replacedLayerId: replacedIdSchema.parse(request.body.layerId) || undefined,
       }),
     );
@@ -56,7 +68,22 @@ export function createLayerRoutes(context: ServerContext): Router {
     const layer = await records.findById(teamId, 'mapLayer', request.params.id);
     if (!layer || layer.deleted) throw createLayerNotFoundError();
     const { id: layerId, kind, name } = layer;
-    response.json({ layerId, kind, name, state: 'ready', progressPct: 100, errorMessage: null, errorDetail: null });
+    response.json({ layerId, kind, name, state: 'ready', progressPct: 100, ...NO_IMPORT_ERROR });
+  });
+
+  router.post('/layers/:id/answers', json(), async (request, response) => {
+    await answerLayerQuestion(
+      context,
+      getAdmin(request).teamId,
+      request.params.id,
+      layerAnswersSchema.parse(request.body),
+    );
+    response.status(202).json({ layerId: request.params.id });
+  });
+
+  router.patch('/layers/:id', json(), async (request, response) => {
+    await editTeamLayer(context, getAdmin(request).teamId, request.params.id, changesSchema.parse(request.body));
+    response.status(204).end();
   });
 
   router.delete('/layers/:id', async (request, response) => {

@@ -1,16 +1,12 @@
 import { Router } from 'express';
-import { readFile as readFileWithCallback } from 'node:fs';
-import { readdir } from 'node:fs/promises';
 import { promisify } from 'node:util';
-
-import type { TileAddress } from '@latvus/domain/layers/tileAddress.ts';
+import { gunzip } from 'node:zlib';
 
 import { getMember } from '../middleware/authentication.ts';
 import { getVersionDirectory } from '../services/layers/layerFiles.ts';
 import { createLayerNotFoundError } from '../services/layers/teamLayers.ts';
-import { findStoredAncestor, overzoomTile } from '../processing/raster/tiles/overzoomTile.ts';
-import { getTilePath } from '../processing/raster/tiles/tileFiles.ts';
 import type { ServerContext } from '../services/serverContext.ts';
+import { createTileReader } from '../services/tiles/tileReader.ts';
 
 // The patterns keep the parameters, which become path segments, inside the team's directory.
 const NAME_PATTERN = /^[\w-]{1,64}$/;
@@ -22,26 +18,15 @@ const CONTENT_TYPE_BY_FIRST_BYTE: Record<number, string> = {
   0xff: 'image/jpeg',
 };
 
-// For small files the callback form costs much less than fs/promises, which creates a FileHandle.
-const readFile = promisify(readFileWithCallback);
+const VECTOR_CONTENT_TYPE = 'application/vnd.mapbox-vector-tile';
+const MAX_VECTOR_TILE_BYTES = 32 * 1024 ** 2;
+const GZIP_FIRST_BYTE = 0x1f;
+const IMMUTABLE_CACHE_CONTROL = 'private, max-age=31536000, immutable';
+/** A remote source changes under one dataVersion. */
+const REMOTE_CACHE_CONTROL = 'private, max-age=86400';
 
-function ignoreMissingFile(error: NodeJS.ErrnoException): null {
-  if (error.code !== 'ENOENT') throw error;
-  return null;
-}
-
-/** Resolves to null where the layer is empty, and to undefined when `directory` does not exist. */
-async function readTile(directory: string, tile: TileAddress): Promise<Buffer | null | undefined> {
-  const bytes = await readFile(getTilePath(directory, tile)).catch(ignoreMissingFile);
-  if (bytes) return bytes;
-  const entries = await readdir(directory).catch(ignoreMissingFile);
-  if (!entries) return undefined;
-  const ancestor = findStoredAncestor(tile, entries);
-  const ancestorBytes = ancestor && (await readFile(getTilePath(directory, ancestor)).catch(ignoreMissingFile));
-  return ancestor && ancestorBytes && overzoomTile(tile, ancestor, ancestorBytes);
-}
-
-export function createTileRoutes({ settings }: ServerContext): Router {
+export function createTileRoutes(context: ServerContext): Router {
+  const readTile = createTileReader(context);
   return Router().get('/tiles/:layerId/:dataVersion/:zoom/:x/:y', async (request, response) => {
     const { layerId, dataVersion, zoom, x, y } = request.params;
     const isWellFormed =
@@ -49,15 +34,19 @@ export function createTileRoutes({ settings }: ServerContext): Router {
       [zoom, x, y].every((index) => INDEX_PATTERN.test(index));
     if (!isWellFormed) throw createLayerNotFoundError();
 
-    for (const teamId of [getMember(request).teamId, null]) {
-      const directory = getVersionDirectory(settings.dataDirectory, { teamId, layerId, dataVersion });
-      const bytes = await readTile(directory, { zoom: Number(zoom), x: Number(x), y: Number(y) });
-      if (bytes === undefined) continue;
-      response.setHeader('Cache-Control', 'private, max-age=31536000, immutable');
-      if (bytes) response.setHeader('Content-Type', CONTENT_TYPE_BY_FIRST_BYTE[bytes[0]]).end(bytes);
-      else response.status(204).end();
-      return;
-    }
-    throw createLayerNotFoundError();
+    const directories = [getMember(request).teamId, null].map((teamId) =>
+      getVersionDirectory(context.settings.dataDirectory, { teamId, layerId, dataVersion }),
+    );
+    const tile = await readTile(directories, { zoom: Number(zoom), x: Number(x), y: Number(y) });
+    if (!tile) throw createLayerNotFoundError();
+
+    const { type, bytes } = tile;
+    response.setHeader('Cache-Control', type === 'remote' ? REMOTE_CACHE_CONTROL : IMMUTABLE_CACHE_CONTROL);
+    if (!bytes) return response.status(204).end();
+    if (type !== 'vector') return response.setHeader('Content-Type', CONTENT_TYPE_BY_FIRST_BYTE[bytes[0]]).end(bytes);
+    response.vary('Accept-Encoding').setHeader('Content-Type', VECTOR_CONTENT_TYPE);
+    if (bytes[0] !== GZIP_FIRST_BYTE) return response.end(bytes);
+    if (request.acceptsEncodings('gzip')) return response.setHeader('Content-Encoding', 'gzip').end(bytes);
+    return response.end(await promisify(gunzip)(bytes, { maxOutputLength: MAX_VECTOR_TILE_BYTES }));
   });
 }

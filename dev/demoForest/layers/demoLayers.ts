@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { writeFile } from 'node:fs/promises';
 
 import type { LayerKind } from '@latvus/domain/records/mapLayer.ts';
 
@@ -6,11 +7,17 @@ import { writeGeoTiff } from '../../support/writeGeoTiff.ts';
 import { expandExtent, type Extent, SCENE_ORIGIN } from '../scene/coordinates.ts';
 import { rasterizeCanopy, renderOverheadView } from '../scene/overheadView.ts';
 import { listTrees } from '../scene/trees.ts';
+import { createRegionalMap } from './regionalMap.ts';
 import { renderBasemap } from './basemap.ts';
 
 export interface DemoLayer {
   kind: LayerKind;
   name: string;
+  fileName: string;
+  writeLayerFile: (filePath: string) => Promise<void>;
+}
+
+interface DemoRaster {
   /** The layer is the square within this distance of the scene's origin. */
   radiusM: number;
   sizePx: number;
@@ -47,13 +54,7 @@ function renderTreeHeights(radiusM: number, sizePx: number): Float32Array {
   return heightsM;
 }
 
-export const DEMO_LAYERS: DemoLayer[] = [
-  { kind: 'basemap', name: 'Topographic map', radiusM: 2000, sizePx: 4096, renderPixels: renderBasemap },
-  { kind: 'treeHeight', name: 'Tree height', radiusM: 1536, sizePx: 1536, renderPixels: renderTreeHeights },
-  { kind: 'satellite', name: 'Aerial image', radiusM: 1536, sizePx: 4096, renderPixels: renderAerialImage },
-];
-
-export async function writeDemoLayer({ radiusM, sizePx, renderPixels }: DemoLayer, filePath: string): Promise<void> {
+async function writeDemoRaster({ radiusM, sizePx, renderPixels }: DemoRaster, filePath: string): Promise<void> {
   const pixels = await renderPixels(radiusM, sizePx);
   await writeGeoTiff(
     filePath,
@@ -69,3 +70,19 @@ export async function writeDemoLayer({ radiusM, sizePx, renderPixels }: DemoLaye
     pixels,
   );
 }
+
+function defineRasterLayer(kind: LayerKind, name: string, raster: DemoRaster): DemoLayer {
+  return { kind, name, fileName: `${kind}.tif`, writeLayerFile: (filePath) => writeDemoRaster(raster, filePath) };
+}
+
+export const DEMO_LAYERS: DemoLayer[] = [
+  {
+    kind: 'basemap',
+    name: 'Regional map',
+    fileName: 'regional.pmtiles',
+    writeLayerFile: (filePath) => writeFile(filePath, createRegionalMap()),
+  },
+  defineRasterLayer('basemap', 'Topographic map', { radiusM: 2000, sizePx: 4096, renderPixels: renderBasemap }),
+  defineRasterLayer('treeHeight', 'Tree height', { radiusM: 1536, sizePx: 1536, renderPixels: renderTreeHeights }),
+  defineRasterLayer('satellite', 'Aerial image', { radiusM: 1536, sizePx: 4096, renderPixels: renderAerialImage }),
+];

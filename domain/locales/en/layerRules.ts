@@ -7,26 +7,41 @@ export default {
     dataType: "The file's data type is not supported. Save it as Byte or Float32.",
     blockTooLarge: 'The file is compressed in pieces of over 256 MB. Save it as a tiled GeoTIFF.',
     tooManyPixels: 'A raster can have at most 4 billion pixels, and a million on a side. Split it into sheets.',
-    coordinateMismatch:
-      "The file's coordinates do not fit its coordinate system. Assign the correct system in a GIS program.",
-    unknownCoordinateSystem:
-      "The file's coordinate system is local or unknown. Assign a standard one in a GIS program.",
+    coordinateMismatch: "The file's coordinates do not fit its coordinate system. Which system does it use?",
+    unknownCoordinateSystem: "The file's coordinate system is local or unknown. Which standard system does it use?",
     antimeridian: 'The raster crosses the 180th meridian. Split it there and add both parts.',
     pixelsTooSmall: "The file's pixels are under 1 cm wide. Check its coordinate system, or resample it.",
     notGeoreferenced:
-      'The file has no coordinate system or no position in one. Export it from a GIS program as a GeoTIFF with both.',
+      'The file has no coordinate system or position. Choose it together with its world file (.tfw or .j2w).',
     colorSpace: "The file's colour space is not supported. Save it as RGB.",
     tooManyTiles: 'A layer can have at most 2 million tiles. Split the file into sheets and add each one.',
     diskFull: 'The server has too little free disk space for this layer.',
     emptyArchive: 'The archive has no tiles.',
     emptyRaster: 'Every pixel of the file is empty.',
-    unknownFormat: 'The file is not a GeoTIFF, MBTiles or PMTiles file.',
+    unknownFormat: 'The file is not a GeoTIFF, JPEG 2000, GeoPackage, MBTiles or PMTiles file.',
     notHeights: 'This file holds pictures or map tiles, not heights. Tree height needs a canopy height GeoTIFF.',
-    bareImage: 'A PNG or JPEG picture has no coordinate system. Export the map as a GeoTIFF.',
-    unknownDatabase: 'This database is not an MBTiles file. Export a GeoPackage raster as a GeoTIFF first.',
-    vectorTiles: 'This archive holds vector tiles. Use one with raster tiles: PNG, JPEG or WebP.',
+    bareImage:
+      'A PNG or JPEG picture has no coordinate system or position. Choose it together with its world file (.pgw or .jgw).',
+    unknownDatabase: 'This database is neither an MBTiles file nor a GeoPackage.',
+    vectorTiles: 'These vector tiles cannot be drawn. A vector basemap must be a Protomaps PMTiles file of version 4.',
     implausibleHeights:
-      'The file has values up to {{maxValue}}, which are not tree heights in metres. Use a canopy height model in metres above the ground, not elevations, decimetres or centimetres.',
+      'The file has values up to {{maxValue, number}}, too much for tree heights in metres. What is their unit?',
+    missingCoordinateSystem: 'The file does not name its coordinate system. Which one does it use?',
+    worldFile: 'The world file must have six numbers, one on each line.',
+    rasterCount:
+      'The file holds {{rasterCount}} georeferenced rasters, and a layer is made from one. Unpack or export them, then choose all the files at once.',
+    encrypted: 'The archive is protected by a password. Unpack it first.',
+    jpeg2000Variant:
+      'A JPEG 2000 file must be grey or RGB, under 2 GB, and tiled if it is over 64 megapixels. Export this one as a GeoTIFF.',
+    vectorKind: 'This file is a vector map, not imagery. Add it as a basemap.',
+    coordinatesInFeet:
+      "The file's coordinates are in feet, and it does not state the unit of its heights. What is their unit?",
+    zeroIsNoData:
+      'The file marks 0 as missing data. If 0 is open ground, leaving it out makes the mean heights too high. What does 0 mean?',
+    terrain:
+      'This is a terrain or surface model: its values run from {{minValue, number}} to {{maxValue, number}}, nowhere near 0. Tree height needs a canopy height model, measured from the ground.',
+    possibleTerrain:
+      'The values run smoothly from {{minValue, number}} to {{maxValue, number}}, like terrain and unlike trees. Are they tree heights above the ground?',
   },
   serverFailure: 'The server could not process the file. Try again later.',
   notFound: 'This map layer has been replaced or removed.',
@@ -39,4 +54,7 @@ export default {
   futureDate: 'The date cannot be in the future.',
   missingScanDate: 'A tree height layer needs the date of its scan.',
   attribution: 'Attribution',
+  invalidCrs: "Write the system's EPSG code, such as 3067.",
+  uploadExpired: 'The server no longer has this file. Tap Replace and upload it again.',
+  sourceUnavailable: 'The map service behind this layer does not answer. Try again later.',
 } as const;

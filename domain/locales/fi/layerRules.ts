@@ -7,27 +7,44 @@ export default {
     dataType: 'Tiedoston tietotyyppiä ei tueta. Tallenna se Byte- tai Float32-muodossa.',
     blockTooLarge: 'Tiedosto on pakattu yli 256 Mt:n paloina. Tallenna se tiilitettynä GeoTIFFinä.',
     tooManyPixels: 'Rasterissa voi olla enintään 4 miljardia pikseliä ja sivulla miljoona. Jaa se karttalehtiin.',
-    coordinateMismatch:
-      'Tiedoston koordinaatit eivät sovi sen koordinaatistoon. Aseta oikea koordinaatisto paikkatieto-ohjelmassa.',
+    coordinateMismatch: 'Tiedoston koordinaatit eivät sovi sen koordinaatistoon. Mitä koordinaatistoa se käyttää?',
     unknownCoordinateSystem:
-      'Tiedoston koordinaatisto on paikallinen tai tuntematon. Aseta yleinen koordinaatisto paikkatieto-ohjelmassa.',
+      'Tiedoston koordinaatisto on paikallinen tai tuntematon. Mitä yleistä koordinaatistoa se käyttää?',
     antimeridian: 'Rasteri ylittää 180. pituuspiirin. Jaa se siitä ja lisää molemmat osat.',
     pixelsTooSmall: 'Tiedoston pikselit ovat alle 1 cm:n levyisiä. Tarkista koordinaatisto tai suurenna pikselikokoa.',
     notGeoreferenced:
-      'Tiedostosta puuttuu koordinaatisto tai sijainti. Vie se paikkatieto-ohjelmasta GeoTIFFinä, jossa on molemmat.',
+      'Tiedostossa ei ole koordinaatistoa eikä sijaintia. Valitse se yhdessä sijaintitiedoston (.tfw tai .j2w) kanssa.',
     colorSpace: 'Tiedoston väriavaruutta ei tueta. Tallenna se RGB-muodossa.',
     tooManyTiles: 'Karttatasossa voi olla enintään 2 miljoonaa karttaruutua. Jaa tiedosto karttalehtiin ja lisää ne.',
     diskFull: 'Palvelimella on liian vähän levytilaa tälle karttatasolle.',
     emptyArchive: 'Tiedostossa ei ole karttaruutuja.',
     emptyRaster: 'Tiedoston kaikki pikselit ovat tyhjiä.',
-    unknownFormat: 'Tiedosto ei ole GeoTIFF-, MBTiles- tai PMTiles-tiedosto.',
+    unknownFormat: 'Tiedosto ei ole GeoTIFF-, JPEG 2000-, GeoPackage-, MBTiles- tai PMTiles-tiedosto.',
     notHeights:
       'Tiedostossa on kuvia tai karttaruutuja, ei pituuksia. Puuston pituus tarvitsee latvusmallin GeoTIFFinä.',
-    bareImage: 'PNG- tai JPEG-kuvassa ei ole koordinaatistoa. Vie kartta GeoTIFFinä.',
-    unknownDatabase: 'Tietokanta ei ole MBTiles-tiedosto. Vie GeoPackage-rasteri ensin GeoTIFFiksi.',
-    vectorTiles: 'Tiedostossa on vektoriruutuja. Käytä rasteriruutuja: PNG, JPEG tai WebP.',
+    bareImage:
+      'PNG- tai JPEG-kuvassa ei ole koordinaatistoa eikä sijaintia. Valitse se yhdessä sijaintitiedoston (.pgw tai .jgw) kanssa.',
+    unknownDatabase: 'Tietokanta ei ole MBTiles- eikä GeoPackage-tiedosto.',
+    vectorTiles:
+      'Näitä vektoriruutuja ei voi piirtää. Vektoritaustakartan on oltava Protomapsin version 4 PMTiles-tiedosto.',
     implausibleHeights:
-      'Tiedoston suurin arvo on {{maxValue}}, joten arvot eivät ole puuston pituuksia metreinä. Käytä latvusmallia, jossa on metrit maanpinnasta.',
+      'Tiedoston arvot ovat jopa {{maxValue, number}}, mikä on liikaa puuston pituudeksi metreinä. Mikä on niiden yksikkö?',
+    missingCoordinateSystem: 'Tiedosto ei kerro koordinaatistoaan. Mitä koordinaatistoa se käyttää?',
+    worldFile: 'Sijaintitiedostossa on oltava kuusi lukua, kukin omalla rivillään.',
+    rasterCount:
+      'Tiedostossa on {{rasterCount}} sijainnillista rasteria, ja karttataso tehdään yhdestä. Pura tai vie ne ja valitse kaikki tiedostot kerralla.',
+    encrypted: 'Arkisto on suojattu salasanalla. Pura se ensin.',
+    jpeg2000Variant:
+      'JPEG 2000 -tiedoston on oltava harmaasävy- tai RGB-kuva, alle 2 Gt ja tiilitetty, jos se on yli 64 megapikseliä. Vie tämä GeoTIFFiksi.',
+    vectorKind: 'Tiedosto on vektorikartta eikä ilmakuva. Lisää se taustakartaksi.',
+    coordinatesInFeet:
+      'Tiedoston koordinaatit ovat jalkoina, eikä se kerro pituuksien yksikköä. Mikä on niiden yksikkö?',
+    zeroIsNoData:
+      'Tiedosto merkitsee arvon 0 puuttuvaksi. Jos 0 on avointa maata, sen pois jättäminen nostaa keskipituuksia liikaa. Mitä 0 tarkoittaa?',
+    terrain:
+      'Tämä on maaston korkeusmalli tai pintamalli: sen arvot ovat {{minValue, number}}–{{maxValue, number}} eivätkä lähelläkään nollaa. Puuston pituus tarvitsee maanpinnasta mitatun latvusmallin.',
+    possibleTerrain:
+      'Arvot muuttuvat tasaisesti välillä {{minValue, number}}–{{maxValue, number}} kuin maasto eivätkä kuin puusto. Ovatko ne puuston pituuksia maanpinnasta?',
   },
   serverFailure: 'Palvelin ei pystynyt käsittelemään tiedostoa. Yritä myöhemmin uudelleen.',
   notFound: 'Tämä karttataso on korvattu tai poistettu.',
@@ -40,4 +57,7 @@ export default {
   futureDate: 'Päivämäärä ei voi olla tulevaisuudessa.',
   missingScanDate: 'Puuston pituuden karttataso tarvitsee keilauspäivän.',
   attribution: 'Lähdemaininta',
+  invalidCrs: 'Kirjoita koordinaatiston EPSG-koodi, esimerkiksi 3067.',
+  uploadExpired: 'Tiedosto ei ole enää palvelimella. Napauta Korvaa ja lähetä se uudelleen.',
+  sourceUnavailable: 'Tämän karttatason karttapalvelu ei vastaa. Yritä myöhemmin uudelleen.',
 } as const;

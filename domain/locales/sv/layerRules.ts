@@ -6,25 +6,42 @@ export default {
     dataType: 'Filens datatyp stöds inte. Spara den som Byte eller Float32.',
     blockTooLarge: 'Filen är komprimerad i delar på över 256 MB. Spara den som en GeoTIFF med rutor.',
     tooManyPixels: 'Ett raster kan ha högst 4 miljarder pixlar och en miljon per sida. Dela upp det i kartblad.',
-    coordinateMismatch: 'Filens koordinater passar inte dess koordinatsystem. Ange rätt system i ett GIS-program.',
-    unknownCoordinateSystem: 'Filens koordinatsystem är lokalt eller okänt. Ange ett standardsystem i ett GIS-program.',
+    coordinateMismatch: 'Filens koordinater passar inte dess koordinatsystem. Vilket system använder den?',
+    unknownCoordinateSystem: 'Filens koordinatsystem är lokalt eller okänt. Vilket standardsystem använder den?',
     antimeridian: 'Rastret korsar den 180:e meridianen. Dela det där och lägg till båda delarna.',
     pixelsTooSmall: 'Filens pixlar är under 1 cm breda. Kontrollera koordinatsystemet eller sampla om filen.',
     notGeoreferenced:
-      'Filen saknar koordinatsystem eller läge. Exportera den från ett GIS-program som en GeoTIFF med båda.',
+      'Filen saknar koordinatsystem och läge. Välj den tillsammans med sin world-fil (.tfw eller .j2w).',
     colorSpace: 'Filens färgrymd stöds inte. Spara den som RGB.',
     tooManyTiles: 'Ett kartlager kan ha högst 2 miljoner kartrutor. Dela upp filen i kartblad och lägg till dem.',
     diskFull: 'Servern har för lite ledigt diskutrymme för det här kartlagret.',
     emptyArchive: 'Arkivet har inga kartrutor.',
     emptyRaster: 'Alla pixlar i filen är tomma.',
-    unknownFormat: 'Filen är inte en GeoTIFF-, MBTiles- eller PMTiles-fil.',
+    unknownFormat: 'Filen är inte en GeoTIFF-, JPEG 2000-, GeoPackage-, MBTiles- eller PMTiles-fil.',
     notHeights:
       'Filen innehåller bilder eller kartrutor, inte höjder. Trädhöjd kräver ett trädhöjdsraster som GeoTIFF.',
-    bareImage: 'En PNG- eller JPEG-bild har inget koordinatsystem. Exportera kartan som GeoTIFF.',
-    unknownDatabase: 'Databasen är inte en MBTiles-fil. Exportera först ett GeoPackage-raster som GeoTIFF.',
-    vectorTiles: 'Arkivet innehåller vektorrutor. Använd rasterrutor: PNG, JPEG eller WebP.',
+    bareImage:
+      'En PNG- eller JPEG-bild saknar koordinatsystem och läge. Välj den tillsammans med sin world-fil (.pgw eller .jgw).',
+    unknownDatabase: 'Databasen är varken en MBTiles-fil eller ett GeoPackage.',
+    vectorTiles:
+      'De här vektorrutorna kan inte ritas. En vektorkarta måste vara en PMTiles-fil från Protomaps, version 4.',
     implausibleHeights:
-      'Filen har värden upp till {{maxValue}}, vilket inte är trädhöjder i meter. Använd ett trädhöjdsraster i meter över marken.',
+      'Filen har värden upp till {{maxValue, number}}, för mycket för trädhöjder i meter. Vilken enhet har de?',
+    missingCoordinateSystem: 'Filen anger inte sitt koordinatsystem. Vilket använder den?',
+    worldFile: 'World-filen måste ha sex tal, ett på varje rad.',
+    rasterCount:
+      'Filen innehåller {{rasterCount}} georefererade raster, och ett kartlager skapas av ett. Packa upp eller exportera dem och välj alla filer på en gång.',
+    encrypted: 'Arkivet är lösenordsskyddat. Packa upp det först.',
+    jpeg2000Variant:
+      'En JPEG 2000-fil måste vara grå eller RGB, under 2 GB och indelad i rutor om den är över 64 megapixlar. Exportera den här som GeoTIFF.',
+    vectorKind: 'Filen är en vektorkarta, inte en flygbild. Lägg till den som bakgrundskarta.',
+    coordinatesInFeet: 'Filens koordinater är i fot, och den anger inte höjdernas enhet. Vilken enhet har de?',
+    zeroIsNoData:
+      'Filen markerar 0 som saknade data. Om 0 är öppen mark blir medelhöjderna för höga utan den. Vad betyder 0?',
+    terrain:
+      'Det här är en terräng- eller ytmodell: värdena går från {{minValue, number}} till {{maxValue, number}}, långt från 0. Trädhöjd kräver ett trädhöjdsraster mätt från marken.',
+    possibleTerrain:
+      'Värdena går jämnt från {{minValue, number}} till {{maxValue, number}}, som terräng och inte som träd. Är de trädhöjder över marken?',
   },
   serverFailure: 'Servern kunde inte bearbeta filen. Försök igen senare.',
   notFound: 'Kartlagret har ersatts eller tagits bort.',
@@ -37,4 +54,7 @@ export default {
   futureDate: 'Datumet kan inte ligga i framtiden.',
   missingScanDate: 'Ett trädhöjdslager behöver skanningens datum.',
   attribution: 'Källangivelse',
+  invalidCrs: 'Skriv systemets EPSG-kod, till exempel 3006.',
+  uploadExpired: 'Servern har inte filen längre. Tryck på Ersätt och ladda upp den igen.',
+  sourceUnavailable: 'Karttjänsten bakom kartlagret svarar inte. Försök igen senare.',
 } as const;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createRequiredTextSchema, createTextSchema } from '../records/fieldSchemas.ts';
 import { IMPORTED_LAYER_KINDS, type ImportedLayerKind, LAYER_KINDS } from './layerKinds.ts';
 import { createMessage, createSchemaError, type Message } from '../i18n/messages.ts';
+import type { LayerQuestion } from './layerQuestions.ts';
 
 export const MAX_LAYER_FILE_BYTES = 4 * 1024 ** 3;
 export const LAYER_FILE_TOO_LARGE_MESSAGE = createMessage('layerRules:fileTooLarge');
@@ -36,7 +37,7 @@ export const layerFieldsSchema = z
         (text) => !(Date.parse(text) > Date.now() + MAX_UTC_OFFSET_MS),
         createSchemaError('layerRules:futureDate'),
       )
-      .optional()
+      .nullish()
       .transform((text) => (text ? new Date(text).toISOString() : null)),
   })
   .refine(({ kind, acquiredAt }) => !LAYER_KINDS[kind].hasHeights || acquiredAt !== null, {
@@ -56,4 +57,6 @@ export interface LayerImportStatus {
   errorMessage: string | null;
   /** The translatable form of `errorMessage`. */
   errorDetail: Message | null;
+  /** Set when the import failed for want of an answer. The server keeps the file for a day. */
+  question: LayerQuestion | null;
 }

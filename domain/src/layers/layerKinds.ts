@@ -7,14 +7,40 @@ interface LayerKindDefinition {
   hasHeights: boolean;
   /** A higher value is drawn on top. */
   zIndex: number;
+  /** A layer that covers a much larger area lies under the others of its kind, whatever its date. */
+  isOrderedByExtent: boolean;
   defaultDisplay: { isVisible: boolean; opacity: number };
 }
 
 export const LAYER_KINDS = {
-  basemap: { origin: 'import', hasHeights: false, zIndex: 0, defaultDisplay: { isVisible: true, opacity: 1 } },
-  satellite: { origin: 'import', hasHeights: false, zIndex: 1, defaultDisplay: { isVisible: true, opacity: 1 } },
-  treeHeight: { origin: 'import', hasHeights: true, zIndex: 3, defaultDisplay: { isVisible: false, opacity: 0.75 } },
-  orthophoto: { origin: 'flight', hasHeights: false, zIndex: 2, defaultDisplay: { isVisible: true, opacity: 1 } },
+  basemap: {
+    origin: 'import',
+    hasHeights: false,
+    zIndex: 0,
+    isOrderedByExtent: true,
+    defaultDisplay: { isVisible: true, opacity: 1 },
+  },
+  satellite: {
+    origin: 'import',
+    hasHeights: false,
+    zIndex: 1,
+    isOrderedByExtent: true,
+    defaultDisplay: { isVisible: true, opacity: 1 },
+  },
+  treeHeight: {
+    origin: 'import',
+    hasHeights: true,
+    zIndex: 3,
+    isOrderedByExtent: false,
+    defaultDisplay: { isVisible: false, opacity: 0.75 },
+  },
+  orthophoto: {
+    origin: 'flight',
+    hasHeights: false,
+    zIndex: 2,
+    isOrderedByExtent: false,
+    defaultDisplay: { isVisible: true, opacity: 1 },
+  },
 } as const satisfies Record<LayerKind, LayerKindDefinition>;
 
 export type ImportedLayerKind = {

@@ -10,6 +10,8 @@ export interface MapLayer {
   /** Tile URL template relative to the API address: `/tiles/<id>/<dataVersion>/{z}/{x}/{y}`. */
   url: string;
   dataVersion: string;
+  /** `vector` tiles are Mapbox Vector Tiles in Protomaps schema 4. Without it, tiles are 256 px images. */
+  tileFormat?: 'vector';
   bounds: Bounds;
   minZoom: number;
   maxZoom: number;

@@ -4,12 +4,15 @@ import type { MapLayer } from '@latvus/domain/records/mapLayer.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectVisibleLayers } from '../../store/layers/layerSettings.ts';
 import { calculateVisibleBounds, type Viewport } from '../../utils/map/mapProjection.ts';
+import { calculateTileZoom } from '../../services/map/tileOverlays.ts';
 
-/** The layers that are switched on and have tiles in `viewport`, oldest first. */
+/** The layers that are switched on and have tiles in `viewport`, from the bottom. */
 export function useLayersInView(propertyId: string, viewport: Viewport): MapLayer[] {
   const layers = useAppSelector((state) => selectVisibleLayers(state, propertyId));
   const visibleBounds = calculateVisibleBounds(viewport);
-  // The map's zoom is defined for 512 dp tiles, so it draws 256 px tiles of the next zoom.
-  const tileZoom = Math.round(viewport.zoom + 1);
-  return layers.filter(({ bounds, minZoom }) => minZoom <= tileZoom && doBoundsIntersect(bounds, visibleBounds));
+
+  return layers.filter(
+    (layer) =>
+      layer.minZoom <= calculateTileZoom(layer, viewport.zoom) && doBoundsIntersect(layer.bounds, visibleBounds),
+  );
 }

@@ -1,18 +1,9 @@
+import { COORDINATE_SYSTEMS } from '@latvus/domain/geometry/coordinateSystems.ts';
+
 import { t } from '../../i18n/i18n.ts';
 import type { ListOption } from './OptionList.tsx';
 
 export type SourceSetting = 'crs' | 'encoding';
-
-const COORDINATE_SYSTEMS = [
-  ['3067', 'ETRS-TM35FIN'],
-  ['3006', 'SWEREF 99 TM'],
-  ['25832', 'ETRS89 UTM 32N'],
-  ['25833', 'ETRS89 UTM 33N'],
-  ['3301', 'L-EST97'],
-  ['2393', 'KKJ / YKJ'],
-  ['3021', 'RT90 2.5 gon V'],
-  ['4326', 'WGS84'],
-] as const;
 
 const ENCODINGS = [
   ['windows-1252', 'Windows-1252'],

@@ -1,18 +1,17 @@
-import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { type LayerFields, layerFieldsSchema } from '@latvus/domain/layers/layerImport.ts';
 import { IMPORTED_LAYER_KINDS, LAYER_KINDS } from '@latvus/domain/layers/layerKinds.ts';
-import { RuleError } from '@latvus/domain/RuleError.ts';
+import { isSidecarName, removeExtension } from '@latvus/domain/layers/sidecarFiles.ts';
+import { isOlderReplacement } from '@latvus/domain/layers/layerOrder.ts';
+import { MAX_NAME_LENGTH } from '@latvus/domain/limits.ts';
 
-import { AppButton } from '../../components/AppButton.tsx';
 import { ChoiceField } from '../../components/forms/ChoiceField.tsx';
 import { DraftNotice } from '../../components/forms/DraftNotice.tsx';
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
-import { TextField } from '../../components/forms/TextField.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
-import { ProgressRow } from '../../components/ProgressRow.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useDraftForm } from '../../hooks/forms/useDraftForm.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
@@ -21,19 +20,21 @@ import type { ScreenProps } from '../../navigation/types.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { updateLayerDisplay } from '../../store/layers/layerSettings.ts';
 import { selectRecord } from '../../store/records/recordSelectors.ts';
-import type { PickedFile } from '../../types/fileServices.ts';
 import { formatBytes } from '../../utils/formatBytes.ts';
 import { useLayerUpload } from './useLayerUpload.ts';
 import { t } from '../../i18n/i18n.ts';
+import { TransferProgress } from './TransferProgress.tsx';
+import { LayerDetailFields } from './LayerDetailFields.tsx';
+import { formatLayerDate } from './layerText.ts';
 
 export function LayerEditorScreen({ route, navigation }: ScreenProps<'LayerEditor'>): ReactElement {
   const { replaced } = route.params;
   const dispatch = useAppDispatch();
   const { pickers } = useServices();
-  const { showError } = useFeedback();
-  const { progressPct, uploadLayer, cancelUpload } = useLayerUpload();
-  const [file, setFile] = useState<PickedFile | null>(null);
-  const attribution = useAppSelector((state) => selectRecord(state, 'mapLayer', replaced?.id ?? '')?.attribution ?? '');
+  const { showError, requestConfirmation } = useFeedback();
+  const { files, totalBytes, isBatch, setPickedFiles, progressPct, uploadFiles, cancelUpload } = useLayerUpload();
+  const currentLayer = useAppSelector((state) => selectRecord(state, 'mapLayer', replaced?.id ?? ''));
+  const attribution = currentLayer?.attribution ?? '';
   const title = replaced ? t('layers:editor.replaceTitle') : t('layers:addLayer');
   const { form, draft } = useDraftForm({
     schema: layerFieldsSchema,
@@ -46,18 +47,33 @@ export function LayerEditorScreen({ route, navigation }: ScreenProps<'LayerEdito
   const fileHint = hasHeights ? t('layers:editor.heightFileHint') : t('layers:editor.imageFileHint');
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
-  async function chooseFile(): Promise<void> {
-    const pickedFile = await pickers.pickFile();
-    if (!pickedFile) return;
-    setFile(pickedFile);
+  async function chooseFiles(): Promise<void> {
+    const pickedFiles = await pickers.pickFiles();
+    if (pickedFiles.length === 0) return;
+    setPickedFiles(pickedFiles);
     form.clearErrors('root');
-    if (form.getValues('name') === '')
-      form.setValue('name', pickedFile.name.replace(/\.\w+$/, ''), { shouldValidate: true });
+    const firstName = pickedFiles.find(({ name }) => !isSidecarName(name))?.name;
+    const isNameTyped = !['', removeExtension(files[0]?.name ?? '')].includes(form.getValues('name').trim());
+    if (firstName && !isNameTyped)
+      form.setValue('name', removeExtension(firstName).slice(0, MAX_NAME_LENGTH), { shouldValidate: true });
+  }
+
+  async function confirmDate(fields: LayerFields): Promise<boolean> {
+    if (!currentLayer || !isOlderReplacement(currentLayer, fields)) return true;
+    const [currentDate, newDate] = [currentLayer, fields].map(({ acquiredAt }) => formatLayerDate(acquiredAt ?? ''));
+    return requestConfirmation({
+      title: t('layers:editor.olderTitle'),
+      message: t(hasHeights ? 'layers:editor.olderScanMessage' : 'layers:editor.olderMessage', {
+        currentDate,
+        newDate,
+      }),
+      confirmLabel: t('layers:editor.olderConfirm'),
+      isDestructive: true,
+    });
   }
 
   async function submitLayer(fields: LayerFields): Promise<void> {
-    if (!file) throw new RuleError('missingFile', t('layers:editor.missingFile'));
-    if (!(await uploadLayer(file, fields, replaced?.id))) return;
+    if (!(await confirmDate(fields)) || !(await uploadFiles(fields, replaced?.id))) return;
     await Promise.all([draft.clearDraft(), dispatch(updateLayerDisplay(fields.kind, { isVisible: true }))]);
     navigation.popTo('MapLayers');
   }
@@ -66,10 +82,12 @@ export function LayerEditorScreen({ route, navigation }: ScreenProps<'LayerEdito
     progressPct === null ? (
       <SubmitButton form={form} label={t('layers:editor.upload')} onSubmit={submitLayer} />
     ) : (
-      <>
-        <ProgressRow label={t('layers:editor.uploading', { progressPct })} fraction={progressPct / 100} />
-        <AppButton label={t('layers:editor.cancelUpload')} variant="secondary" onPress={cancelUpload} />
-      </>
+      <TransferProgress
+        label={t('layers:editor.uploading', { progressPct })}
+        fraction={progressPct / 100}
+        cancelLabel={t('layers:editor.cancelUpload')}
+        onCancel={cancelUpload}
+      />
     );
 
   return (
@@ -86,27 +104,17 @@ export function LayerEditorScreen({ route, navigation }: ScreenProps<'LayerEdito
         />
       )}
       <ListCard
-        icon={file ? 'file-check-outline' : 'file-upload-outline'}
-        tone={file ? 'green' : 'amber'}
-        title={file?.name ?? t('layers:editor.chooseFile')}
-        subtitle={file ? formatBytes(file.sizeBytes) : fileHint}
-        onPress={() => void chooseFile().catch(showError)}
+        icon={files.length > 0 ? 'file-check-outline' : 'file-upload-outline'}
+        tone={files.length > 0 ? 'green' : 'amber'}
+        title={
+          files.length > 1
+            ? t('layers:editor.fileCount', { fileCount: files.length })
+            : (files[0]?.name ?? t(replaced ? 'layers:editor.chooseFile' : 'layers:editor.chooseFiles'))
+        }
+        subtitle={files.length > 0 ? formatBytes(totalBytes) : fileHint}
+        onPress={() => void chooseFiles().catch(showError)}
       />
-      <TextField control={control} name="name" label={t('common:name')} />
-      <TextField
-        control={control}
-        name="acquiredAt"
-        label={hasHeights ? t('layers:editor.scanDate') : t('layers:editor.optionalDate')}
-        placeholder={t('layers:editor.datePlaceholder')}
-        keyboardType="numbers-and-punctuation"
-        hint={hasHeights ? t('layers:editor.scanDateHint') : undefined}
-      />
-      <TextField
-        control={control}
-        name="attribution"
-        label={t('layers:editor.attribution')}
-        hint={t('layers:editor.attributionHint')}
-      />
+      <LayerDetailFields control={control} isNameHidden={isBatch} />
     </Screen>
   );
 }

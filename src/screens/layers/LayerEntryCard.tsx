@@ -19,21 +19,26 @@ import { LAYER_KIND_VIEWS } from './layerKindViews.ts';
 import { formatLayerDate } from './layerText.ts';
 import type { LayerEntry } from './useLayerEntries.ts';
 import { t } from '../../i18n/i18n.ts';
+import { IconButton } from '../../components/IconButton.tsx';
+import { LayerQuestionForm } from './LayerQuestionForm.tsx';
 
-const STATE_TONES = { processing: 'information', ready: 'green', failed: 'error' } as const;
+const STATE_TONES = { processing: 'information', ready: 'green', failed: 'error', waiting: 'amber' } as const;
 
 interface LayerEntryCardProps {
   entry: LayerEntry;
+  /** The imports that ask the same question as this one. */
+  similarIds: string[];
   canEdit: boolean;
-  onRemoved: () => void;
+  onChanged: () => void;
 }
 
-export function LayerEntryCard({ entry, canEdit, onRemoved }: LayerEntryCardProps): ReactElement {
+export function LayerEntryCard({ entry, similarIds, canEdit, onChanged }: LayerEntryCardProps): ReactElement {
   const { id, kind, name, layer, latestImport } = entry;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { requestConfirmation } = useFeedback();
-  const state = latestImport?.state ?? 'ready';
+  const question = latestImport?.question;
+  const state = question ? 'waiting' : (latestImport?.state ?? 'ready');
   const pill = { label: t(`layers:list.states.${state}`), tone: STATE_TONES[state] };
   const errorText = translateServerMessage(latestImport?.errorDetail, latestImport?.errorMessage ?? '');
   const isEditable = canEdit && !layer?.isShared;
@@ -48,7 +53,7 @@ export function LayerEntryCard({ entry, canEdit, onRemoved }: LayerEntryCardProp
     };
     if (layer && !(await requestConfirmation(request))) return;
     await dispatch(deleteLayer(id));
-    onRemoved();
+    onChanged();
     void dispatch(syncImmediately());
   }
 
@@ -63,6 +68,16 @@ export function LayerEntryCard({ entry, canEdit, onRemoved }: LayerEntryCardProp
         layer?.acquiredAt && formatLayerDate(layer.acquiredAt),
         layer?.attribution,
       )}
+      trailing={
+        isEditable &&
+        layer && (
+          <IconButton
+            icon="pencil-outline"
+            label={t('layers:list.editNamed', { name })}
+            onPress={() => navigation.navigate('LayerDetails', { layerId: id, kind })}
+          />
+        )
+      }
       pills={
         <>
           <StatusPill {...pill} />
@@ -80,8 +95,17 @@ export function LayerEntryCard({ entry, canEdit, onRemoved }: LayerEntryCardProp
           )}
           {latestImport?.state === 'failed' && (
             <InlineMessage
-              tone="error"
+              tone={pill.tone}
               message={layer ? t('layers:list.failedReplacement', { errorText }) : errorText}
+            />
+          )}
+          {isEditable && question && (
+            <LayerQuestionForm
+              key={`${id} ${errorText}`}
+              layerId={id}
+              question={question}
+              similarIds={similarIds}
+              onAnswered={onChanged}
             />
           )}
           {isEditable && (

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { LayerKind, MapLayer } from '@latvus/domain/records/mapLayer.ts';
+import { isImportedLayerKind } from '@latvus/domain/layers/layerKinds.ts';
 
 import { AppText } from '../../components/AppText.tsx';
 import { Card } from '../../components/Card.tsx';
@@ -9,17 +10,24 @@ import { FilterChips } from '../../components/FilterChips.tsx';
 import { SwitchRow } from '../../components/SwitchRow.tsx';
 import { useStoredValue } from '../../hooks/useStoredValue.ts';
 import { useAppDispatch } from '../../store/core/hooks.ts';
-import { type LayerDisplay, layerDisplayPreference, updateLayerDisplay } from '../../store/layers/layerSettings.ts';
+import {
+  type LayerDisplay,
+  layerDisplayPreference,
+  updateLayerDisplay,
+  hiddenLayersPreference,
+} from '../../store/layers/layerSettings.ts';
 import { reportFailure } from '../../store/core/reportFailure.ts';
 import { spacing } from '../../theme/theme.ts';
 import { LAYER_KIND_VIEWS } from './layerKindViews.ts';
 import { t } from '../../i18n/i18n.ts';
+import { LayerSwitch } from './LayerSwitch.tsx';
 
+const MAX_SWITCHED_SHEET_COUNT = 6;
 const OPACITY_OPTIONS = [0.25, 0.5, 0.75, 1].map((value) => ({ value, label: `${100 * value}%` }));
 
 interface LayerKindCardProps {
   kind: LayerKind;
-  /** The layers of `kind` that reach the visible area, oldest first. */
+  /** The layers of `kind` that reach the visible area, from the bottom. */
   layers: readonly MapLayer[];
   /** Shown while the kind is switched on. */
   children?: ReactNode;
@@ -31,6 +39,10 @@ export function LayerKindCard({ kind, layers, children }: LayerKindCardProps): R
   const { isVisible, opacity } = display[kind];
   const { icon, hasOpacityControl, formatSummary } = LAYER_KIND_VIEWS[kind];
   const label = t(`layers:kinds.${kind}`);
+  const [hiddenIds] = useStoredValue(hiddenLayersPreference);
+  const hasLayerSwitches =
+    !isImportedLayerKind(kind) || (layers.length > 1 && layers.length <= MAX_SWITCHED_SHEET_COUNT);
+  const switchedLayers = layers.filter(({ id }) => hasLayerSwitches || hiddenIds.includes(id)).reverse();
   const isDrawn = isVisible && layers.length > 0;
   const updateDisplay = (change: Partial<LayerDisplay[LayerKind]>): void =>
     void dispatch(reportFailure(updateLayerDisplay(kind, change)));
@@ -44,6 +56,7 @@ export function LayerKindCard({ kind, layers, children }: LayerKindCardProps): R
         value={isVisible}
         onChange={(value) => updateDisplay({ isVisible: value })}
       />
+      {isDrawn && switchedLayers.map((layer) => <LayerSwitch key={layer.id} layer={layer} />)}
       {isDrawn && hasOpacityControl && (
         <View style={styles.details}>
           {children}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { doBoundsIntersect } from '@latvus/domain/geometry/bounds.ts';
-import { IMPORTED_LAYER_KINDS, isImportedLayerKind, LAYER_KINDS } from '@latvus/domain/layers/layerKinds.ts';
+import { isImportedLayerKind, LAYER_KINDS, LAYER_KIND_NAMES } from '@latvus/domain/layers/layerKinds.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { ButtonRow } from '../../components/ButtonRow.tsx';
@@ -16,7 +16,6 @@ import { calculateVisibleBounds } from '../../utils/map/mapProjection.ts';
 import { FeatureLayersCard } from './FeatureLayersCard.tsx';
 import { HeightLegend } from './HeightLegend.tsx';
 import { LayerKindCard } from './LayerKindCard.tsx';
-import { OrthophotoSwitch } from './OrthophotoSwitch.tsx';
 import { t } from '../../i18n/i18n.ts';
 
 export function LayerPanel({ propertyId, onClose }: { propertyId: string; onClose: () => void }): ReactElement {
@@ -27,7 +26,7 @@ export function LayerPanel({ propertyId, onClose }: { propertyId: string; onClos
   const sheets = layers.filter(
     ({ kind, bounds }) => isImportedLayerKind(kind) && doBoundsIntersect(bounds, visibleBounds),
   );
-  const orthophotos = layers.filter(({ kind }) => kind === 'orthophoto');
+  const listedLayers = [...sheets, ...layers.filter(({ kind }) => !isImportedLayerKind(kind))];
 
   return (
     <Sheet title={t('layers:panel.title')} onClose={onClose}>
@@ -45,14 +44,12 @@ export function LayerPanel({ propertyId, onClose }: { propertyId: string; onClos
           )}
         </InlineMessage>
       )}
-      {IMPORTED_LAYER_KINDS.map((kind) => (
-        <LayerKindCard key={kind} kind={kind} layers={sheets.filter((sheet) => sheet.kind === kind)}>
+      {LAYER_KIND_NAMES.map((kind) => (
+        <LayerKindCard key={kind} kind={kind} layers={listedLayers.filter((layer) => layer.kind === kind)}>
           {LAYER_KINDS[kind].hasHeights && <HeightLegend />}
         </LayerKindCard>
       ))}
-      <LayerKindCard kind="orthophoto" layers={orthophotos}>
-        {orthophotos.map((layer) => <OrthophotoSwitch key={layer.id} layer={layer} />).reverse()}
-      </LayerKindCard>
+
       <FeatureLayersCard />
       <ButtonRow>
         <AppButton

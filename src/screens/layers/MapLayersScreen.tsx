@@ -11,7 +11,7 @@ import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectIsAdmin } from '../../store/core/sessionSelectors.ts';
 import { selectIsOnline } from '../../store/records/syncSelectors.ts';
 import { LayerEntryCard } from './LayerEntryCard.tsx';
-import { useLayerEntries } from './useLayerEntries.ts';
+import { useLayerEntries, type LayerEntry } from './useLayerEntries.ts';
 import { t } from '../../i18n/i18n.ts';
 
 export function MapLayersScreen({ navigation }: ScreenProps<'MapLayers'>): ReactElement {
@@ -19,6 +19,13 @@ export function MapLayersScreen({ navigation }: ScreenProps<'MapLayers'>): React
   const isOnline = useAppSelector(selectIsOnline);
   const { entries, isLoading, errorMessage, reloadImports } = useLayerEntries(isOnline);
   const warning = isOnline ? errorMessage : t('layers:list.offline');
+
+  const listSimilarIds = ({ latestImport }: LayerEntry): string[] =>
+    latestImport?.question
+      ? entries
+          .filter((entry) => entry.latestImport?.question?.field === latestImport.question?.field)
+          .map(({ id }) => id)
+      : [];
 
   const footer = isAdmin ? (
     <>
@@ -42,7 +49,12 @@ export function MapLayersScreen({ navigation }: ScreenProps<'MapLayers'>): React
       <CardList
         data={entries}
         renderItem={({ item }) => (
-          <LayerEntryCard entry={item} canEdit={isAdmin && isOnline} onRemoved={reloadImports} />
+          <LayerEntryCard
+            entry={item}
+            canEdit={isAdmin && isOnline}
+            similarIds={listSimilarIds(item)}
+            onChanged={reloadImports}
+          />
         )}
         keyExtractor={({ id }) => id}
         emptyState={isLoading ? <LoadingState label={t('layers:list.loading')} /> : emptyState}

@@ -8,7 +8,6 @@ import { FigureGrid, FigureTile } from '../../components/FigureTile.tsx';
 import { HeaderAction } from '../../components/HeaderAction.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
-import { ProgressRow } from '../../components/ProgressRow.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
 import { useByteCount } from '../../hooks/useByteCount.ts';
@@ -33,6 +32,7 @@ import { formatBytes } from '../../utils/formatBytes.ts';
 import { formatMeasuredBytes, getOfflineStatusPill } from './layerText.ts';
 import { OfflineRegionList } from './OfflineRegionList.tsx';
 import { t } from '../../i18n/i18n.ts';
+import { TransferProgress } from './TransferProgress.tsx';
 
 export function OfflineMapScreen({ route, navigation }: ScreenProps<'OfflineMap'>): ReactElement {
   const { propertyId } = route.params;
@@ -72,17 +72,12 @@ export function OfflineMapScreen({ route, navigation }: ScreenProps<'OfflineMap'
   }
 
   const footer = download.isRunning ? (
-    <>
-      <ProgressRow
-        label={t('layers:offline.progress', { finishedCount: download.finishedCount, count: download.totalCount })}
-        fraction={download.finishedCount / Math.max(1, download.totalCount)}
-      />
-      <AppButton
-        label={t('layers:offline.cancel')}
-        variant="secondary"
-        onPress={() => dispatch(cancelMapDownload(propertyId))}
-      />
-    </>
+    <TransferProgress
+      label={t('layers:offline.progress', { finishedCount: download.finishedCount, count: download.totalCount })}
+      fraction={download.finishedCount / Math.max(1, download.totalCount)}
+      cancelLabel={t('layers:offline.cancel')}
+      onCancel={() => dispatch(cancelMapDownload(propertyId))}
+    />
   ) : (
     downloadLabel && (
       <>

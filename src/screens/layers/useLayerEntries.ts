@@ -10,7 +10,7 @@ import { calculateBackoffMs } from '../../services/api/retryPolicy.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { fetchLayerImports } from '../../store/layers/layerThunks.ts';
 import { compareNames } from '../../utils/compareNames.ts';
-import { selectKnownLayers } from '../../store/layers/layerSettings.ts';
+import { selectRecords } from '../../store/records/recordSelectors.ts';
 
 /** A layer has no record until its first import succeeds, and a shared layer has no import. */
 export interface LayerEntry {
@@ -49,7 +49,7 @@ export function useLayerEntries(isOnline: boolean): {
 } {
   const dispatch = useAppDispatch();
   const isActive = useIsFocused() && isOnline;
-  const layers = useAppSelector(selectKnownLayers);
+  const layers = useAppSelector((state) => selectRecords(state, 'mapLayer'));
   const [imports, setImports] = useState<LayerImportStatus[] | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [reloadCount, reloadImports] = useReducer((count: number) => count + 1, 0);

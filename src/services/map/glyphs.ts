@@ -1,21 +1,39 @@
 import latinGlyphs from '../../../assets/glyphs/0-255.pbf';
 import extendedLatinGlyphs from '../../../assets/glyphs/256-511.pbf';
+import modifierGlyphs from '../../../assets/glyphs/512-767.pbf';
+import punctuationGlyphs from '../../../assets/glyphs/8192-8447.pbf';
 import type { FileStore } from '../../types/fileServices.ts';
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop.ts';
 
 export const LABEL_FONT = 'RobotoBold';
 export const GLYPH_PATH_TEMPLATE = 'glyphs/{fontstack}/{range}.pbf';
 
-const GLYPH_ASSETS = { '0-255': latinGlyphs, '256-511': extendedLatinGlyphs };
+const GLYPH_ASSETS: Record<string, number | string | undefined> = {
+  '0-255': latinGlyphs,
+  '256-511': extendedLatinGlyphs,
+  '512-767': modifierGlyphs,
+  '8192-8447': punctuationGlyphs,
+};
+const GLYPH_RANGES = Array.from({ length: 256 }, (_, index) => `${256 * index}-${256 * index + 255}`);
+/** A protocol buffer with one font stack and no glyphs. */
+const EMPTY_RANGE = Uint8Array.of(0x0a, 0x00);
 
-/** Copies the bundled glyphs to storage, where the map loads them without a network. */
+/**
+ * Copies the bundled glyphs to storage, where the map loads them without a network. The other ranges are stored empty,
+ * because the native map draws no label of a tile in which one place name needs a missing range.
+ */
 export async function installGlyphs(files: FileStore): Promise<void> {
-  for (const [range, assetModule] of Object.entries(GLYPH_ASSETS)) {
-    const path = GLYPH_PATH_TEMPLATE.replace('{fontstack}', LABEL_FONT).replace('{range}', range);
-    if (!(await files.hasFile(path))) await files.importAsset(assetModule, path);
+  const directory = `glyphs/${LABEL_FONT}`;
+  const storedNames = new Set(await files.listDirectory(directory));
+  for (const range of new Set([...Object.keys(GLYPH_ASSETS), ...GLYPH_RANGES])) {
+    if (storedNames.has(`${range}.pbf`)) continue;
+    const [assetModule, path] = [GLYPH_ASSETS[range], `${directory}/${range}.pbf`];
+    await (assetModule === undefined ? files.writeBytes(path, EMPTY_RANGE) : files.importAsset(assetModule, path));
+    await yieldToEventLoop();
   }
 }
 
-/** One character outside the bundled ranges would make the native map drop every label of its source. */
+/** The map would leave out a character outside the bundled ranges. */
 export function replaceMissingGlyphs(label: string): string {
-  return label.replace(/[^ -\u01ff]/gu, '?');
+  return label.replace(/[^ -\u02ff\u2010-\u2026]/gu, '?');
 }

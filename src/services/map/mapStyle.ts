@@ -1,6 +1,6 @@
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 
-import { LAYER_KIND_NAMES, LAYER_KINDS } from '@latvus/domain/layers/layerKinds.ts';
+import { LAYER_KINDS, LAYER_KIND_NAMES } from '@latvus/domain/layers/layerKinds.ts';
 
 import { mapColors } from '../../theme/theme.ts';
 

@@ -8,6 +8,7 @@ import {
   RasterSource,
   TransformRequestManager,
   type ViewStateChangeEvent,
+  VectorSource,
 } from '@maplibre/maplibre-react-native';
 import { memo, type ReactElement, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { type NativeSyntheticEvent, StyleSheet } from 'react-native';
@@ -28,6 +29,12 @@ const Overlay = memo(function Overlay({
       <GeoJSONSource id={id} data={source.data}>
         {children}
       </GeoJSONSource>
+    );
+  if (source.type === 'vector')
+    return (
+      <VectorSource id={id} tiles={source.tiles} minzoom={source.minzoom} maxzoom={source.maxzoom}>
+        {children}
+      </VectorSource>
     );
   return (
     <RasterSource

@@ -58,3 +58,11 @@ test.each(['ios', 'android'])(
     expect(nativePickers.listPhotoSources().includes('library')).toBe(platform === 'ios');
   },
 );
+
+test('several layer files are picked at once', async () => {
+  const assets = ['L41.png', 'L41.pgw'].map((name) => ({ name, uri: new File(Paths.cache, name).uri }));
+  for (const { uri } of assets) new File(uri).create({ intermediates: true });
+  getDocumentAsync.mockResolvedValueOnce({ assets });
+  expect(await nativePickers.pickFiles()).toMatchObject(assets);
+  expect(getDocumentAsync).toHaveBeenCalledWith({ multiple: true });
+});

@@ -93,4 +93,5 @@ export const nativePickers: PickerService = {
   },
 
   pickFile: async () => (await pickDocuments({})).at(0) ?? null,
+  pickFiles: () => pickDocuments({ multiple: true }),
 };

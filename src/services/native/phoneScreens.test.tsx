@@ -89,7 +89,10 @@ beforeAll(async () => {
   const layerKey = fixtureEntries.find(([key]) => key.includes('/records/'))[0].replace(/records\/.*/, 'records/');
   await AsyncStorage.multiSet([
     ...fixtureEntries,
-    [`${layerKey}mapLayer/${basemap.id}`, JSON.stringify({ entity: 'mapLayer', record: basemap })],
+    ...[basemap, { ...basemap, id: 'vector-map', tileFormat: 'vector' }].map((record) => [
+      `${layerKey}mapLayer/${record.id}`,
+      JSON.stringify({ entity: 'mapLayer', record }),
+    ]),
   ]);
   await nativeTokenStore.setItem(...Object.entries(storageFixture.tokens)[0]);
   jest.spyOn(console, 'error').mockImplementation(() => {});
@@ -123,7 +126,9 @@ test.each(Object.keys(MAP_MODES))('the %s mode gives the native map a valid styl
   for (const azimuthDeg of [0, 120, 240]) {
     const lngLat = offsetPosition(findLabelPosition(geometry), azimuthDeg, 20);
     await act(async () => screen.UNSAFE_getByType('Map').props.onPress({ nativeEvent: { lngLat } }));
-    expect(Object.values(validateMapStyle().sources)).toContainEqual(expect.objectContaining({ type: 'raster' }));
+    expect(Object.values(validateMapStyle().sources).map(({ type }) => type)).toEqual(
+      expect.arrayContaining(['raster', 'vector']),
+    );
   }
 });
 

@@ -1,4 +1,6 @@
 import type { LayerFields, LayerImportStatus } from '@latvus/domain/layers/layerImport.ts';
+import type { LayerAnswers } from '@latvus/domain/layers/layerQuestions.ts';
+import { readSidecars } from '@latvus/domain/layers/sidecarFiles.ts';
 
 import type { UploadOptions } from '../../services/api/fileTransfers.ts';
 import type { PickedFile } from '../../types/fileServices.ts';
@@ -9,21 +11,35 @@ export function fetchLayerImports(signal: AbortSignal): AppThunk<Promise<LayerIm
     (await apiClient.get<{ imports: LayerImportStatus[] }>('/layers', { signal })).data.imports;
 }
 
-/** An empty `replacedLayerId` creates a layer. */
+/** Sends `file` with those of `sidecarFiles` that belong to it. An empty `replacedLayerId` creates a layer. */
 export function uploadLayerFile(
   file: PickedFile,
+  sidecarFiles: readonly PickedFile[],
   fields: LayerFields,
   replacedLayerId: string,
   options: Pick<UploadOptions, 'onProgress' | 'signal'>,
 ): AppThunk {
-  return async (_dispatch, _getState, { transferClient }) => {
+  return async (_dispatch, _getState, { transferClient, services }) => {
+    const sidecars = await readSidecars(file.name, sidecarFiles, services.files.readHead);
     await transferClient.uploadFile({
       ...options,
       url: '/layers',
       source: file,
       mimeType: 'application/octet-stream',
-      fields: { ...fields, acquiredAt: fields.acquiredAt ?? '', layerId: replacedLayerId },
+      fields: { ...fields, ...sidecars, acquiredAt: fields.acquiredAt ?? '', layerId: replacedLayerId },
     });
+  };
+}
+
+export function answerLayerQuestion(layerIds: readonly string[], answers: LayerAnswers): AppThunk {
+  return async (_dispatch, _getState, { apiClient }) => {
+    for (const layerId of layerIds) await apiClient.post(`/layers/${layerId}/answers`, answers);
+  };
+}
+
+export function editLayer(layerId: string, fields: LayerFields): AppThunk {
+  return async (_dispatch, _getState, { apiClient }) => {
+    await apiClient.patch(`/layers/${layerId}`, fields);
   };
 }
 

@@ -123,7 +123,7 @@ function downloadMissingRegions(run: DownloadRun): AppThunk {
     await dispatch(
       setStoredValue(offlinePropertyIdsValue, (ids) => (ids.includes(propertyId) ? ids : [...ids, propertyId])),
     );
-    for (const region of regions) {
+    async function downloadRegion(region: OfflineRegion): Promise<void> {
       const templates = [region.layer.url, getTilePathTemplate(directory, region.layer)];
       await runConcurrently(iterateRegionTiles(region), CONCURRENT_REQUEST_COUNT, async ({ zoom, x, y }) => {
         const [url, path] = templates.map((template) => template.replace('{z}/{x}/{y}', `${zoom}/${x}/${y}`));
@@ -134,6 +134,20 @@ function downloadMissingRegions(run: DownloadRun): AppThunk {
       });
       await dispatch(commitRegion(run, region));
     }
+    // A remote source that is down must not keep the server's own layers from the phone.
+    let sourceError: RuleError | undefined;
+    for (const region of regions) {
+      try {
+        await downloadRegion(region);
+      } catch (error) {
+        if (!hasStatus(error, 502)) throw error;
+        sourceError = new RuleError(
+          'tileSourceUnavailable',
+          t('layers:offline.sourceUnavailable', { name: region.layer.name }),
+        );
+      }
+    }
+    if (sourceError) throw sourceError;
     await dispatch(completeDownload(run));
   };
 }

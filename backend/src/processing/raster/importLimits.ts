@@ -1,10 +1,18 @@
 import { statfsSync } from 'node:fs';
 
 import { createLayerFileError } from './layerFileError.ts';
+import type { RasterSize } from './pixelFile.ts';
 
+const MAX_PIXEL_COUNT = 4e9;
+const MAX_SIDE_PX = 1e6;
 const MAX_TILE_COUNT = 2_000_000;
 
 const RESERVED_DISK_BYTES = 256 * 1024 ** 2;
+
+export function assertRasterSize({ widthPx, heightPx }: RasterSize): void {
+  if (widthPx * heightPx <= MAX_PIXEL_COUNT && Math.max(widthPx, heightPx) <= MAX_SIDE_PX) return;
+  throw createLayerFileError('tooManyPixels');
+}
 
 export function assertTileCount(tileCount: number): void {
   if (tileCount <= MAX_TILE_COUNT) return;

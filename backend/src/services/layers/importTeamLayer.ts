@@ -1,7 +1,10 @@
 import { dirname } from 'node:path';
+import type { Position } from 'geojson';
 
 import { createSerialQueue } from '@latvus/domain/utils/createSerialQueue.ts';
 import { createMessage, translateMessage } from '@latvus/domain/i18n/messages.ts';
+import type { LayerQuestion } from '@latvus/domain/layers/layerQuestions.ts';
+import { calculateBounds } from '@latvus/domain/geometry/bounds.ts';
 
 import { removeDirectory } from '../../platform/dataDirectories.ts';
 import type { LayerRecord } from '../../repositories/layerRepository.ts';
@@ -13,6 +16,7 @@ import { createLayerVersion, removeLayerFiles, removeOtherVersions } from './lay
 import { saveLayerRecord } from './publishLayer.ts';
 import { createLayerNotFoundError, getUploadPath, type LayerImportRequest } from './teamLayers.ts';
 import type { TilingControl } from '../../processing/raster/tiles/tileSet.ts';
+import { runInspection } from '../../processing/raster/geoTiff/runInspection.ts';
 
 /** Stores each new percentage, and aborts the import once its layer has been removed. */
 function createImportControl(
@@ -51,15 +55,35 @@ function removeUpload({ settings }: ServerContext, { uploadId }: LayerImportRequ
   return removeDirectory(dirname(getUploadPath(settings.dataDirectory, uploadId)));
 }
 
+/** Suggests the coordinate system in which `position` lies nearest to the team's compartments. */
+async function suggestTeamCrs(
+  { repositories }: ServerContext,
+  teamId: string,
+  position: Position,
+): Promise<string | null> {
+  const compartments = await repositories.records.listByEntity(teamId, 'compartment');
+  const referencePositions = compartments.map(({ geometry }) => calculateBounds(geometry).slice(0, 2));
+  return referencePositions.length > 0
+    ? runInspection((runTask) => runTask('suggestCrs', { position, referencePositions }))
+    : null;
+}
+
+/** Keeps the upload when an answer would let its import continue. */
 export async function failLayerImport(
   context: ServerContext,
   request: LayerImportRequest,
   error: unknown,
 ): Promise<void> {
-  const errorDetail = isLayerFileError(error) ? error.cause.layerFileDetail : createMessage('layerRules:serverFailure');
+  const cause = isLayerFileError(error) ? error.cause : undefined;
+  const errorDetail = cause?.layerFileDetail ?? createMessage('layerRules:serverFailure');
+  let question: LayerQuestion | null = null;
+  if (cause?.question) {
+    const { field, suggestion, position } = cause.question;
+    question = { field, suggestion: position ? await suggestTeamCrs(context, request.teamId, position) : suggestion };
+  }
   const errorMessage = translateMessage(errorDetail);
-  await context.repositories.layers.updateImport(request, { state: 'failed', errorMessage, errorDetail });
-  await removeUpload(context, request);
+  await context.repositories.layers.updateImport(request, { state: 'failed', errorMessage, errorDetail, question });
+  if (!question) await removeUpload(context, request);
 }
 
 /** Builds and publishes an uploaded layer. Throws only errors that another attempt may overcome. */
@@ -68,13 +92,13 @@ export async function importTeamLayer(
   request: LayerImportRequest,
   signal: AbortSignal,
 ): Promise<void> {
-  const { teamId, layerId, uploadId, fields } = request;
+  const { teamId, layerId, uploadId, ...details } = request;
   const { dataDirectory } = context.settings;
   const { layers } = context.repositories;
   if ((await layers.findImport(teamId, layerId))?.state === 'processing') {
     try {
       const version = createLayerVersion(dataDirectory, teamId, layerId);
-      const source = { path: getUploadPath(dataDirectory, uploadId), fields };
+      const source = { path: getUploadPath(dataDirectory, uploadId), isTemporary: true, ...details };
       const layer = await buildLayerVersion(version, source, createImportControl(context, request, signal));
       await publishImport(context, request, layer);
       await removeOtherVersions(version);

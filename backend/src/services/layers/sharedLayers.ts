@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import type { LayerFields } from '@latvus/domain/layers/layerImport.ts';
+import { type LayerFields } from '@latvus/domain/layers/layerImport.ts';
+import { isOlderReplacement } from '@latvus/domain/layers/layerOrder.ts';
 
 import type { LayerRecord } from '../../repositories/layerRepository.ts';
 import type { ServerContext } from '../serverContext.ts';
 import { runTeamTransaction, TeamNotFoundError } from '../teamTransaction.ts';
-import { buildLayerVersion } from './buildLayerVersion.ts';
-import { createLayerVersion, removeLayerFiles, removeOtherVersions } from './layerFiles.ts';
+import { createLayerVersion, removeLayerFiles, removeOtherVersions, type LayerVersion } from './layerFiles.ts';
 import { saveLayerRecord } from './publishLayer.ts';
-import type { TilingControl } from '../../processing/raster/tiles/tileSet.ts';
 
 async function getSharedLayer({ repositories }: ServerContext, layerId: string): Promise<LayerRecord> {
   const layer = (await repositories.layers.listShared()).find(({ id }) => id === layerId);
@@ -26,21 +25,41 @@ async function distributeLayer(context: ServerContext, layer: LayerRecord): Prom
   }
 }
 
-/** Imports the file at `path` for all teams, in this process. */
-export async function importSharedLayer(
+export interface SharedLayerTarget {
+  fields: LayerFields;
+  replacedLayerId?: string;
+  /** Lets `fields` have an earlier date than the layer that they replace. */
+  isOlderAllowed?: boolean;
+}
+
+/** Publishes for all teams the version whose files and record `buildVersion` creates, in this process. */
+export async function publishSharedLayer(
   context: ServerContext,
-  { path, fields, replacedLayerId }: { path: string; fields: LayerFields; replacedLayerId?: string },
-  control: TilingControl,
+  { fields, replacedLayerId, isOlderAllowed }: SharedLayerTarget,
+  buildVersion: (version: LayerVersion) => Promise<LayerRecord>,
 ): Promise<LayerRecord> {
-  const { id, kind } = replacedLayerId
-    ? await getSharedLayer(context, replacedLayerId)
-    : { ...fields, id: randomUUID() };
+  const current = replacedLayerId ? await getSharedLayer(context, replacedLayerId) : { ...fields, id: randomUUID() };
+  const { id, kind, acquiredAt } = current;
   if (kind !== fields.kind) throw new Error(`Layer ${id} has kind ${kind}, and cannot be replaced by ${fields.kind}.`);
+  if (isOlderReplacement(current, fields) && !isOlderAllowed) {
+    throw new Error(
+      `Layer ${id} is from ${acquiredAt?.slice(0, 10)}. Add --allow-older to replace it with older data.`,
+    );
+  }
   const version = createLayerVersion(context.settings.dataDirectory, null, id);
-  const layer = await buildLayerVersion(version, { path, fields }, control);
+  const layer = await buildVersion(version);
   await distributeLayer(context, layer);
   await removeOtherVersions(version);
   return layer;
+}
+
+export async function editSharedLayer(
+  context: ServerContext,
+  layerId: string,
+  getFields: (layer: LayerRecord) => LayerFields,
+): Promise<void> {
+  const layer = await getSharedLayer(context, layerId);
+  await distributeLayer(context, { ...layer, ...getFields(layer) });
 }
 
 export async function removeSharedLayer(context: ServerContext, layerId: string): Promise<void> {

@@ -1,13 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { rename } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { rename, readFile, writeFile } from 'node:fs/promises';
+import { basename, join, dirname } from 'node:path';
 import { z } from 'zod';
 
-import { type LayerFields } from '@latvus/domain/layers/layerImport.ts';
+import { layerFieldsSchema } from '@latvus/domain/layers/layerImport.ts';
 import { IMPORTED_LAYER_KINDS } from '@latvus/domain/layers/layerKinds.ts';
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
+import { type LayerAnswers, layerAnswersSchema } from '@latvus/domain/layers/layerQuestions.ts';
 
-import { createTemporaryDirectory, getTemporaryRoot, removeDirectory } from '../../platform/dataDirectories.ts';
+import {
+  createTemporaryDirectory,
+  getTemporaryRoot,
+  removeDirectory,
+  ignoreMissingFile,
+} from '../../platform/dataDirectories.ts';
 import { HttpError } from '../../platform/HttpError.ts';
 import type { JobType } from '../../platform/jobs/jobQueue.ts';
 import type { LayerImport } from '../../repositories/layerRepository.ts';
@@ -15,6 +21,8 @@ import type { ServerContext } from '../serverContext.ts';
 import { runTeamTransaction, type TeamTransaction } from '../teamTransaction.ts';
 import { removeLayerFiles } from './layerFiles.ts';
 import { saveLayerRecord } from './publishLayer.ts';
+
+export const sidecarsSchema = z.object({ worldFile: z.string(), projection: z.string() }).partial();
 
 const payloadSchema = z.object({
   teamId: z.string(),
@@ -26,10 +34,14 @@ const payloadSchema = z.object({
     attribution: z.string(),
     acquiredAt: z.string().nullable(),
   }),
+  sidecars: sidecarsSchema.optional(),
+  answers: layerAnswersSchema.optional(),
 });
 export type LayerImportRequest = z.output<typeof payloadSchema>;
 
 export const importLayerJob: JobType<LayerImportRequest> = { name: 'importLayer', payloadSchema, maxAttempts: 3 };
+
+export const NO_IMPORT_ERROR = { errorMessage: null, errorDetail: null, question: null };
 
 export function createLayerNotFoundError(): HttpError {
   return new HttpError(404, 'notFound', createMessage('layerRules:notFound'));
@@ -37,6 +49,11 @@ export function createLayerNotFoundError(): HttpError {
 
 export function getUploadPath(dataDirectory: string, uploadId: string): string {
   return join(getTemporaryRoot(dataDirectory), uploadId, 'layer');
+}
+
+/** Holds the upload's LayerImportRequest, with which an answered import starts again. */
+function getRequestPath(dataDirectory: string, uploadId: string): string {
+  return `${getUploadPath(dataDirectory, uploadId)}.json`;
 }
 
 async function getOwnImport({ repositories, teamId }: TeamTransaction, layerId: string): Promise<LayerImport> {
@@ -48,33 +65,47 @@ async function getOwnImport({ repositories, teamId }: TeamTransaction, layerId: 
   throw new HttpError(409, 'missionLayer', createMessage('layerRules:missionLayer'));
 }
 
+async function enqueueImport(
+  transaction: TeamTransaction,
+  dataDirectory: string,
+  request: LayerImportRequest,
+): Promise<void> {
+  const { teamId, layerId, uploadId, fields } = request;
+  await writeFile(getRequestPath(dataDirectory, uploadId), JSON.stringify(request));
+  await transaction.repositories.layers.upsertImport({
+    teamId,
+    layerId,
+    uploadId,
+    kind: fields.kind,
+    name: fields.name,
+    state: 'processing',
+    progressPct: 0,
+    ...NO_IMPORT_ERROR,
+  });
+  // A team's imports run serially, so that versions of a layer are published in upload order.
+  await transaction.jobQueue.enqueue(importLayerJob, request, { queueName: `layers:${teamId}` });
+}
+
 /** Takes over the file at `path`, and queues its import as a new layer or a new version. Returns the layer's id. */
 export async function queueLayerImport(
   context: ServerContext,
   teamId: string,
-  { path, fields, replacedLayerId }: { path: string; fields: LayerFields; replacedLayerId?: string },
+  {
+    path,
+    replacedLayerId,
+    ...details
+  }: Pick<LayerImportRequest, 'fields' | 'sidecars' | 'answers'> & { path: string; replacedLayerId?: string },
 ): Promise<string> {
   const { dataDirectory } = context.settings;
   const uploadDirectory = await createTemporaryDirectory(dataDirectory);
   const upload = { teamId, layerId: replacedLayerId ?? randomUUID(), uploadId: basename(uploadDirectory) };
-  const { kind, name } = fields;
   try {
     await rename(path, getUploadPath(dataDirectory, upload.uploadId));
     await runTeamTransaction(context, teamId, async (transaction) => {
-      if (replacedLayerId && (await getOwnImport(transaction, replacedLayerId)).kind !== kind) {
+      if (replacedLayerId && (await getOwnImport(transaction, replacedLayerId)).kind !== details.fields.kind) {
         throw new HttpError(422, 'layerKindMismatch', createMessage('layerRules:kindMismatch'));
       }
-      const status = {
-        kind,
-        name,
-        state: 'processing',
-        progressPct: 0,
-        errorMessage: null,
-        errorDetail: null,
-      } as const;
-      await transaction.repositories.layers.upsertImport({ ...upload, ...status });
-      // A team's imports run serially, so that versions of a layer are published in upload order.
-      await transaction.jobQueue.enqueue(importLayerJob, { ...upload, fields }, { queueName: `layers:${teamId}` });
+      await enqueueImport(transaction, dataDirectory, { ...upload, ...details });
     });
   } catch (error) {
     await removeDirectory(uploadDirectory);
@@ -83,13 +114,47 @@ export async function queueLayerImport(
   return upload.layerId;
 }
 
+/** Starts an import that waits for an answer again. Has no effect on any other, so a client can retry it safely. */
+export function answerLayerQuestion(
+  context: ServerContext,
+  teamId: string,
+  layerId: string,
+  answers: LayerAnswers,
+): Promise<void> {
+  const { dataDirectory } = context.settings;
+  return runTeamTransaction(context, teamId, async (transaction) => {
+    const { question, uploadId } = await getOwnImport(transaction, layerId);
+    if (!question) return;
+    const requestJson = await readFile(getRequestPath(dataDirectory, uploadId), 'utf8').catch(ignoreMissingFile);
+    if (!requestJson) throw new HttpError(410, 'uploadExpired', createMessage('layerRules:uploadExpired'));
+    const request = payloadSchema.parse(JSON.parse(requestJson));
+    await enqueueImport(transaction, dataDirectory, { ...request, answers: { ...request.answers, ...answers } });
+  });
+}
+
+/** Changes those of the name, attribution and date that `changes` has. */
+export function editTeamLayer(context: ServerContext, teamId: string, layerId: string, changes: object): Promise<void> {
+  return runTeamTransaction(context, teamId, async (transaction) => {
+    const layerImport = await getOwnImport(transaction, layerId);
+    const layer = await transaction.repositories.records.findById(teamId, 'mapLayer', layerId);
+    if (!layer) throw createLayerNotFoundError();
+    const fields = layerFieldsSchema.parse({ ...layer, ...changes, kind: layer.kind });
+    await saveLayerRecord(transaction, { ...layer, ...fields });
+    if (layerImport.state === 'ready')
+      await transaction.repositories.layers.upsertImport({ ...layerImport, name: fields.name });
+  });
+}
+
 /** Also cancels the layer's unfinished imports. */
 export async function removeTeamLayer(context: ServerContext, teamId: string, layerId: string): Promise<void> {
-  await runTeamTransaction(context, teamId, async (transaction) => {
-    await getOwnImport(transaction, layerId);
+  const { dataDirectory } = context.settings;
+  const { question, uploadId } = await runTeamTransaction(context, teamId, async (transaction) => {
+    const layerImport = await getOwnImport(transaction, layerId);
     await transaction.repositories.layers.deleteImport(teamId, layerId);
     const layer = await transaction.repositories.records.findById(teamId, 'mapLayer', layerId);
     if (layer) await saveLayerRecord(transaction, { ...layer, deleted: true });
+    return layerImport;
   });
-  await removeLayerFiles(context.settings.dataDirectory, { teamId, layerId });
+  if (question) await removeDirectory(dirname(getUploadPath(dataDirectory, uploadId)));
+  await removeLayerFiles(dataDirectory, { teamId, layerId });
 }

@@ -93,6 +93,8 @@ async function createProbes(fixture: ContractFixture): Promise<Record<string, Pr
     'POST /layers': [404, 403, sendForm('/layers', { kind: 'basemap', name: 'Replacement', layerId })],
     'GET /layers': [200, 403, sendJson('GET', '/layers')],
     'GET /layers/:id': [404, 403, sendJson('GET', `/layers/${layerId}`)],
+    'PATCH /layers/:id': [404, 403, sendJson('PATCH', `/layers/${layerId}`, { name: 'Renamed' })],
+    'POST /layers/:id/answers': [404, 403, sendJson('POST', `/layers/${layerId}/answers`, { heightUnit: 'dm' })],
     'DELETE /layers/:id': [404, 403, sendJson('DELETE', `/layers/${layerId}`)],
     'GET /tiles/:layerId/:dataVersion/:zoom/:x/:y': [
       404,

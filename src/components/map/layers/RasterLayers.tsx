@@ -7,7 +7,7 @@ import { useDebouncedViewport } from '../../../hooks/map/useMap.ts';
 import { useOfflineMapRefresh } from '../../../hooks/map/useOfflineMapRefresh.ts';
 import { useServices } from '../../../hooks/useServices.ts';
 import { useStoredValue } from '../../../hooks/useStoredValue.ts';
-import { listRasterOverlays } from '../../../services/map/rasterOverlays.ts';
+import { listTileOverlays } from '../../../services/map/tileOverlays.ts';
 import { useAppSelector } from '../../../store/core/hooks.ts';
 import { layerDisplayPreference } from '../../../store/layers/layerSettings.ts';
 import {
@@ -18,7 +18,8 @@ import {
 import { useConnectionRevision } from '../../../hooks/useConnectionRevision.ts';
 import { selectIsOnline } from '../../../store/records/syncSelectors.ts';
 import { GridLayer } from './GridLayer.tsx';
-import { RasterLayer } from './RasterLayer.tsx';
+import { TileLayer } from './TileLayer.tsx';
+import { calculateVisibleBounds } from '../../../utils/map/mapProjection.ts';
 
 /** The native map ignores a source's bounds and requests every visible tile from it, so distant sheets are left out. */
 const VIEWPORT_SCALE = 2;
@@ -45,17 +46,19 @@ export const RasterLayers = memo(function RasterLayers({ propertyId }: { propert
   const connectionRevision = useConnectionRevision();
   useOfflineMapRefresh(propertyId);
 
+  const visibleBounds = calculateVisibleBounds({ center, zoom, width, height });
   const elements = [<GridLayer key="grid" />];
   const topIdByKind: Partial<Record<LayerKind, string>> = {};
   for (const currentLayer of layers) {
     const { kind } = currentLayer;
     const { opacity } = display[kind];
     const region = regions.find(({ layer }) => layer.id === currentLayer.id);
-    for (const { isDownloaded, ...overlay } of listRasterOverlays(currentLayer, {
+    for (const { isDownloaded, ...overlay } of listTileOverlays(currentLayer, {
       region,
       opacity,
       isOnline,
-      center,
+      visibleBounds,
+      zoom,
     })) {
       const urlTemplate = isDownloaded
         ? files.getMapUrl(getTilePathTemplate(directory, overlay.layer))
@@ -65,7 +68,7 @@ export const RasterLayers = memo(function RasterLayers({ propertyId }: { propert
       const origin = isDownloaded ? 'downloaded' : `remote${connectionRevision}`;
       const id = `${kind}-${origin}-${hashText(`${topIdByKind[kind]} ${urlTemplate} ${isDownloaded && region?.tileCount}`)}`;
       topIdByKind[kind] = id;
-      elements.push(<RasterLayer key={id} id={id} urlTemplate={urlTemplate} opacity={opacity} {...overlay} />);
+      elements.push(<TileLayer key={id} id={id} urlTemplate={urlTemplate} opacity={opacity} {...overlay} />);
     }
   }
   return <>{elements}</>;

@@ -33,18 +33,22 @@ export default {
     flown: 'Flown {{date}}',
     opacity: 'Opacity',
     kindOpacity: '{{kind}} opacity',
-    noMapForAdmin: 'No map covers this area. Add one from a GeoTIFF, MBTiles or PMTiles file.',
-    noMapForMember: 'No map covers this area. A team admin can add one from a GeoTIFF, MBTiles or PMTiles file.',
+    noMapForAdmin:
+      "No map covers this area. Add your mapping agency's sheets, or one Protomaps file for the whole country.",
+    noMapForMember: 'No map covers this area. A team admin can add one.',
     offlineMap: 'Offline map',
     allLayers: 'All layers',
   },
   notice: {
     notAvailableOffline: 'Map not available offline',
+    switchedOff: '{{kind}} is off. Turn it on in Layers',
+    noMapForAdmin: 'No map here. Add one in Layers',
+    noMapForMember: 'No map here. An admin can add one',
   },
   editor: {
     replaceTitle: 'Replace layer',
-    heightFileHint: 'A canopy height GeoTIFF in metres',
-    imageFileHint: 'GeoTIFF, or raster MBTiles or PMTiles',
+    heightFileHint: 'Canopy height GeoTIFF',
+    imageFileHint: 'GeoTIFF, JPEG 2000, GeoPackage, MBTiles, PMTiles, or an image with its world file',
     missingFile: 'Choose a file first.',
     upload: 'Upload',
     uploading: 'Uploading, {{progressPct}}%. Stay on this screen.',
@@ -58,12 +62,22 @@ export default {
     scanDateHint: 'A scan from before a final felling is not used for that compartment.',
     attribution: 'Attribution (optional)',
     attributionHint: "The credit that the data's licence asks for. Shown on the map.",
+    chooseFiles: 'Choose a file, or several',
+    fileCount: '{{fileCount, number}} files, one layer each',
+    oneReplacement: 'A layer is replaced by one file. Choose only that one.',
+    olderTitle: 'Replace with older data?',
+    olderMessage:
+      'The layer is from {{currentDate}}, and this file from {{newDate}}. The newer one is deleted for the whole team.',
+    olderScanMessage:
+      'The layer was scanned on {{currentDate}}, and this file on {{newDate}}. Every compartment under it gets the older mean height, which can change the harvest-ready list. To only fill gaps, add the file as a new layer.',
+    olderConfirm: 'Replace anyway',
   },
   list: {
     states: {
       processing: 'Processing',
       ready: 'Ready',
       failed: 'Import failed',
+      waiting: 'Needs an answer',
     },
     removalTitle: 'Remove {{name}}?',
     removalEffect: "It disappears from the whole team's maps.",
@@ -79,8 +93,9 @@ export default {
     adminOnly: 'Only a team admin can add, replace or remove layers.',
     emptyTitle: 'No map layers yet',
     emptyMessage:
-      'National mapping agencies publish maps, aerial photos and canopy height models. Download the sheets of your area as GeoTIFF files and add them here.',
+      "For a map of the whole country, add one free PMTiles file from protomaps.com, or ask the server's operator to connect a map service. National mapping agencies publish detailed maps, aerial photos and canopy height models: add all the sheets of your area at once.",
     loading: 'Loading layers',
+    editNamed: 'Edit {{name}}',
   },
   offline: {
     statuses: {
@@ -117,6 +132,7 @@ export default {
     reduced: '{{stateText}}, with less detail because the area is large',
     layerChanged: 'A layer changed during the download. Try again.',
     storageFull: 'This map needs about {{size}} of free space on the phone.',
+    sourceUnavailable: '{{name}} could not be downloaded, because its map service does not answer. Try again later.',
   },
   storage: {
     title: 'Maps and storage',
@@ -129,4 +145,21 @@ export default {
     mapLayersHint: 'Basemap, satellite and tree height',
   },
   forAllTeams: 'For all teams',
+  question: {
+    answer: 'Answer',
+    units: {
+      m: 'Metres',
+      dm: 'Decimetres',
+      cm: 'Centimetres',
+      ft: 'Feet',
+    },
+    zeroMeanings: {
+      ground: 'Open ground',
+      noData: 'Not scanned',
+    },
+    canopy: 'Yes, tree heights',
+    epsgCode: 'EPSG code',
+    forAll: 'Same answer for all {{fileCount, number}} files',
+    continue: 'Continue import',
+  },
 } as const;

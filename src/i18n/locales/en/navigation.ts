@@ -42,6 +42,7 @@ export default {
     PropertyOverview: 'Overview',
     DamageList: 'Damage',
     DamagePhoto: 'Photo',
+    LayerDetails: 'Edit layer',
   },
   loading: 'Loading',
 } as const;

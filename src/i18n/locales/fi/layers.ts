@@ -33,19 +33,22 @@ export default {
     flown: 'Lennetty {{date}}',
     opacity: 'Peittävyys',
     kindOpacity: '{{kind}}: peittävyys',
-    noMapForAdmin: 'Tällä alueella ei ole karttaa. Lisää se GeoTIFF-, MBTiles- tai PMTiles-tiedostosta.',
-    noMapForMember:
-      'Tällä alueella ei ole karttaa. Tiimin ylläpitäjä voi lisätä sen GeoTIFF-, MBTiles- tai PMTiles-tiedostosta.',
+    noMapForAdmin:
+      'Tällä alueella ei ole karttaa. Lisää Maanmittauslaitoksen karttalehtiä tai koko maan Protomaps-tiedosto.',
+    noMapForMember: 'Tällä alueella ei ole karttaa. Tiimin ylläpitäjä voi lisätä sen.',
     offlineMap: 'Offline-kartta',
     allLayers: 'Kaikki tasot',
   },
   notice: {
     notAvailableOffline: 'Kartta ei ole käytettävissä ilman verkkoa',
+    switchedOff: '{{kind}} on piilotettu. Näytä se karttatasoista',
+    noMapForAdmin: 'Ei karttaa. Lisää se karttatasoista',
+    noMapForMember: 'Ei karttaa. Ylläpitäjä voi lisätä sen',
   },
   editor: {
     replaceTitle: 'Korvaa karttataso',
     heightFileHint: 'Latvusmalli GeoTIFFinä',
-    imageFileHint: 'GeoTIFF tai rasterimuotoinen MBTiles tai PMTiles',
+    imageFileHint: 'GeoTIFF, JPEG 2000, GeoPackage, MBTiles, PMTiles tai kuva sijaintitiedostoineen',
     missingFile: 'Valitse ensin tiedosto.',
     upload: 'Lähetä',
     uploading: 'Lähetetään, {{progressPct}} %. Pysy tässä näkymässä.',
@@ -59,12 +62,22 @@ export default {
     scanDateHint: 'Uudistushakkuuta vanhempaa keilausta ei käytetä sillä kuviolla.',
     attribution: 'Lähdemaininta (valinnainen)',
     attributionHint: 'Aineiston lisenssin vaatima maininta. Näkyy kartalla.',
+    chooseFiles: 'Valitse tiedosto tai useita',
+    fileCount: '{{fileCount, number}} tiedostoa, kustakin oma taso',
+    oneReplacement: 'Karttataso korvataan yhdellä tiedostolla. Valitse vain se.',
+    olderTitle: 'Korvataanko vanhemmalla aineistolla?',
+    olderMessage:
+      'Karttatason päiväys on {{currentDate}} ja tämän tiedoston {{newDate}}. Uudempi poistetaan koko tiimiltä.',
+    olderScanMessage:
+      'Karttataso on keilattu {{currentDate}} ja tämä tiedosto {{newDate}}. Kaikki sen kuviot saavat vanhemman keskipituuden, mikä voi muuttaa hakkuukypsien listaa. Jos haluat vain täyttää aukot, lisää tiedosto uutena tasona.',
+    olderConfirm: 'Korvaa silti',
   },
   list: {
     states: {
       processing: 'Käsitellään',
       ready: 'Valmis',
       failed: 'Tuonti epäonnistui',
+      waiting: 'Odottaa vastausta',
     },
     removalTitle: 'Poistetaanko {{name}}?',
     removalEffect: 'Se poistuu koko tiimin kartoilta.',
@@ -79,8 +92,9 @@ export default {
     adminOnly: 'Vain tiimin ylläpitäjä voi lisätä, korvata tai poistaa karttatasoja.',
     emptyTitle: 'Ei vielä karttatasoja',
     emptyMessage:
-      'Maanmittauslaitos ja Metsäkeskus julkaisevat karttoja, ilmakuvia ja latvusmalleja. Lataa alueesi karttalehdet ja lisää ne tähän.',
+      'Koko maan kartan saat lisäämällä yhden ilmaisen PMTiles-tiedoston osoitteesta protomaps.com tai pyytämällä palvelimen ylläpitäjää liittämään karttapalvelun. Maanmittauslaitos ja Metsäkeskus julkaisevat tarkkoja karttoja, ilmakuvia ja latvusmalleja: lisää alueesi kaikki karttalehdet kerralla.',
     loading: 'Ladataan karttatasoja',
+    editNamed: 'Muokkaa: {{name}}',
   },
   offline: {
     statuses: {
@@ -117,6 +131,8 @@ export default {
     reduced: '{{stateText}}, karkeampana, koska alue on suuri',
     layerChanged: 'Karttataso muuttui latauksen aikana. Yritä uudelleen.',
     storageFull: 'Kartta tarvitsee puhelimesta noin {{size}} vapaata tilaa.',
+    sourceUnavailable:
+      'Karttatasoa {{name}} ei voitu ladata, koska sen karttapalvelu ei vastaa. Yritä myöhemmin uudelleen.',
   },
   storage: {
     title: 'Kartat ja tallennustila',
@@ -129,4 +145,21 @@ export default {
     mapLayersHint: 'Taustakartta, ilmakuva ja puuston pituus',
   },
   forAllTeams: 'Kaikille tiimeille',
+  question: {
+    answer: 'Vastaus',
+    units: {
+      m: 'Metrit',
+      dm: 'Desimetrit',
+      cm: 'Senttimetrit',
+      ft: 'Jalat',
+    },
+    zeroMeanings: {
+      ground: 'Avointa maata',
+      noData: 'Ei keilattu',
+    },
+    canopy: 'Kyllä, puuston pituuksia',
+    epsgCode: 'EPSG-koodi',
+    forAll: 'Sama vastaus kaikille {{fileCount, number}} tiedostolle',
+    continue: 'Jatka tuontia',
+  },
 } as const;

@@ -42,6 +42,7 @@ export default {
     PropertyOverview: 'Yhteenveto',
     DamageList: 'Tuhot',
     DamagePhoto: 'Kuva',
+    LayerDetails: 'Muokkaa karttatasoa',
   },
   loading: 'Ladataan',
 } as const;

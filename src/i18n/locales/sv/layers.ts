@@ -33,19 +33,22 @@ export default {
     flown: 'Flugen {{date}}',
     opacity: 'Opacitet',
     kindOpacity: '{{kind}}: opacitet',
-    noMapForAdmin: 'Ingen karta täcker området. Lägg till en från en GeoTIFF-, MBTiles- eller PMTiles-fil.',
-    noMapForMember:
-      'Ingen karta täcker området. En teamadministratör kan lägga till en från en GeoTIFF-, MBTiles- eller PMTiles-fil.',
+    noMapForAdmin:
+      'Ingen karta täcker området. Lägg till Lantmäteriets kartblad eller en Protomaps-fil för hela landet.',
+    noMapForMember: 'Ingen karta täcker området. En teamadministratör kan lägga till en.',
     offlineMap: 'Offlinekarta',
     allLayers: 'Alla lager',
   },
   notice: {
     notAvailableOffline: 'Kartan är inte tillgänglig offline',
+    switchedOff: '{{kind}} är av. Slå på under Kartlager',
+    noMapForAdmin: 'Ingen karta. Lägg till under Kartlager',
+    noMapForMember: 'Ingen karta. Be en administratör',
   },
   editor: {
     replaceTitle: 'Ersätt kartlager',
-    heightFileHint: 'Ett trädhöjdsraster som GeoTIFF',
-    imageFileHint: 'GeoTIFF, eller MBTiles eller PMTiles med raster',
+    heightFileHint: 'Trädhöjdsraster som GeoTIFF',
+    imageFileHint: 'GeoTIFF, JPEG 2000, GeoPackage, MBTiles, PMTiles eller en bild med world-fil',
     missingFile: 'Välj en fil först.',
     upload: 'Ladda upp',
     uploading: 'Laddar upp, {{progressPct}} %. Stanna på den här skärmen.',
@@ -59,12 +62,22 @@ export default {
     scanDateHint: 'En skanning från före en slutavverkning används inte för den avdelningen.',
     attribution: 'Källangivelse (valfri)',
     attributionHint: 'Den källa som datalicensen kräver. Visas på kartan.',
+    chooseFiles: 'Välj en eller flera filer',
+    fileCount: '{{fileCount, number}} filer, ett lager per fil',
+    oneReplacement: 'Ett kartlager ersätts med en fil. Välj bara den.',
+    olderTitle: 'Ersätta med äldre data?',
+    olderMessage:
+      'Kartlagret är från {{currentDate}} och den här filen från {{newDate}}. Det nyare raderas för hela teamet.',
+    olderScanMessage:
+      'Kartlagret skannades {{currentDate}} och den här filen {{newDate}}. Alla avdelningar under det får den äldre medelhöjden, vilket kan ändra listan över avverkningsmogna. För att bara fylla luckor, lägg till filen som ett nytt lager.',
+    olderConfirm: 'Ersätt ändå',
   },
   list: {
     states: {
       processing: 'Bearbetas',
       ready: 'Klart',
       failed: 'Importen misslyckades',
+      waiting: 'Väntar på svar',
     },
     removalTitle: 'Ta bort {{name}}?',
     removalEffect: 'Det försvinner från hela teamets kartor.',
@@ -80,8 +93,9 @@ export default {
     adminOnly: 'Bara en teamadministratör kan lägga till, ersätta eller ta bort kartlager.',
     emptyTitle: 'Inga kartlager ännu',
     emptyMessage:
-      'Lantmäteriet och Skogsstyrelsen publicerar kartor, flygbilder och trädhöjdsraster. Ladda ned kartbladen för ditt område och lägg till dem här.',
+      'För en karta över hela landet, lägg till en gratis PMTiles-fil från protomaps.com eller be serverns driftansvarige ansluta en karttjänst. Lantmäteriet och Skogsstyrelsen publicerar detaljerade kartor, flygbilder och trädhöjdsraster: lägg till alla kartblad för ditt område på en gång.',
     loading: 'Läser in kartlager',
+    editNamed: 'Ändra {{name}}',
   },
   offline: {
     statuses: {
@@ -118,6 +132,7 @@ export default {
     reduced: '{{stateText}}, med färre detaljer eftersom området är stort',
     layerChanged: 'Ett kartlager ändrades under nedladdningen. Försök igen.',
     storageFull: 'Kartan behöver cirka {{size}} ledigt utrymme i telefonen.',
+    sourceUnavailable: '{{name}} kunde inte laddas ned, eftersom dess karttjänst inte svarar. Försök igen senare.',
   },
   storage: {
     title: 'Kartor och lagring',
@@ -130,4 +145,21 @@ export default {
     mapLayersHint: 'Bakgrundskarta, flygbild och trädhöjd',
   },
   forAllTeams: 'För alla team',
+  question: {
+    answer: 'Svar',
+    units: {
+      m: 'Meter',
+      dm: 'Decimeter',
+      cm: 'Centimeter',
+      ft: 'Fot',
+    },
+    zeroMeanings: {
+      ground: 'Öppen mark',
+      noData: 'Inte skannat',
+    },
+    canopy: 'Ja, trädhöjder',
+    epsgCode: 'EPSG-kod',
+    forAll: 'Samma svar för alla {{fileCount, number}} filer',
+    continue: 'Fortsätt importen',
+  },
 } as const;

@@ -42,6 +42,7 @@ export default {
     PropertyOverview: 'Översikt',
     DamageList: 'Skador',
     DamagePhoto: 'Foto',
+    LayerDetails: 'Ändra kartlager',
   },
   loading: 'Läser in',
 } as const;

@@ -85,6 +85,7 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
   Camera: () => null,
   GeoJSONSource: 'GeoJSONSource',
   RasterSource: 'RasterSource',
+  VectorSource: 'VectorSource',
   Layer: 'Layer',
   OfflineManager: { clearAmbientCache: async () => {} },
   TransformRequestManager: { addHeader: jest.fn() },

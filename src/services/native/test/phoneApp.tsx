@@ -56,11 +56,11 @@ export function validateMapStyle() {
   const map = screen.UNSAFE_getAllByType('Map').at(-1);
   const { mapStyle } = map.props;
   const style = { ...mapStyle, sources: {}, layers: [...mapStyle.layers] };
-  for (const source of map.findAll(({ type }) => type === 'GeoJSONSource' || type === 'RasterSource')) {
+  for (const source of map.findAll(({ type }) => ['GeoJSONSource', 'RasterSource', 'VectorSource'].includes(type))) {
     const { id, children: _children, ...sourceProps } = source.props;
     expect(style.sources).not.toHaveProperty([id]);
     if (sourceProps.data) expect({ id, isValid: isNativeGeoJson(sourceProps.data) }).toEqual({ id, isValid: true });
-    style.sources[id] = { type: sourceProps.data ? 'geojson' : 'raster', ...sourceProps };
+    style.sources[id] = { type: source.type.replace('Source', '').toLowerCase(), ...sourceProps };
     for (const layer of source.findAllByType('Layer')) {
       const { beforeId, ...layerProps } = layer.props;
       // The native map never draws a layer whose beforeId is missing.

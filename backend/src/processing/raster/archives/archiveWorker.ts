@@ -11,6 +11,7 @@ import { type ArchiveTile, type TileArchive } from './tileArchive.ts';
 export interface ArchiveSource {
   path: string;
   format: 'mbtiles' | 'pmtiles';
+  scratchDirectory: string;
 }
 
 const BATCH_TILE_COUNT = 200;
@@ -61,7 +62,7 @@ export async function openArchive({
   path,
   format,
   scratchDirectory,
-}: ArchiveSource & { scratchDirectory: string }): Promise<Omit<TileArchive, 'tiles'>> {
+}: ArchiveSource): Promise<Omit<TileArchive, 'tiles'>> {
   archive = await parseLayerFile(() =>
     format === 'mbtiles' ? openMbtiles(path, scratchDirectory) : openPmtiles(path),
   );

@@ -1,10 +1,17 @@
-import { fstatSync, openSync, readSync } from 'node:fs';
 import { type Header, PMTiles, type Source, tileIdToZxy, TileType } from 'pmtiles';
+import { close, open, read, statSync } from 'node:fs';
+import { promisify } from 'node:util';
 
 import { createLayerFileError } from '../layerFileError.ts';
 import { type ArchiveTile, type TileArchive } from './tileArchive.ts';
 
 const MAX_DIRECTORY_DEPTH = 3;
+const MAX_READ_BYTES = 64 * 1024 ** 2;
+
+interface PmtilesMetadata {
+  attribution?: unknown;
+  vector_layers?: { id: string; fields?: Record<string, string> }[];
+}
 
 interface DirectoryLocation {
   offset: number;
@@ -38,26 +45,42 @@ async function* iterateDirectory(
   }
 }
 
-/** The file stays open until the thread ends. */
-export async function openPmtiles(path: string): Promise<TileArchive> {
-  const descriptor = openSync(path, 'r');
-  const fileByteCount = fstatSync(descriptor).size;
-  const source: Source = {
+const [openFile, readBytes, closeFile] = [promisify(open), promisify(read), promisify(close)];
+
+/** Opens the file for each read, so that no descriptor keeps a removed layer's disk space in use. */
+export function createFileSource(path: string): Source {
+  return {
     getKey: () => path,
     async getBytes(offset, length) {
-      const bytes = new Uint8Array(Math.min(length, fileByteCount - offset));
-      readSync(descriptor, bytes, 0, bytes.length, offset);
-      return { data: bytes.buffer };
+      if (length > MAX_READ_BYTES) throw createLayerFileError('damaged');
+      const bytes = new Uint8Array(length);
+      const descriptor = await openFile(path, 'r');
+      const { bytesRead } = await readBytes(descriptor, bytes, 0, length, offset).finally(() => closeFile(descriptor));
+      return { data: bytesRead < length ? bytes.buffer.slice(0, bytesRead) : bytes.buffer };
     },
   };
-  const archive = new PMTiles(source);
+}
+
+/** Reads the header and the metadata, and checks that the file is complete. */
+export async function inspectPmtiles(
+  path: string,
+): Promise<{ archive: PMTiles; header: Header; metadata: PmtilesMetadata }> {
+  const archive = new PMTiles(createFileSource(path));
   const header = await archive.getHeader();
-  if (header.tileType === TileType.Mvt || header.tileType === TileType.Mlt) throw createLayerFileError('vectorTiles');
-  if (header.tileDataOffset + (header.tileDataLength ?? 0) > fileByteCount) throw createLayerFileError('damaged');
-  const metadata = (await archive.getMetadata()) as { attribution?: unknown } | null;
+  const endOffset = Math.max(
+    header.tileDataOffset + (header.tileDataLength ?? 0),
+    header.leafDirectoryOffset + (header.leafDirectoryLength ?? 0),
+  );
+  if (endOffset > statSync(path).size) throw createLayerFileError('damaged');
+  return { archive, header, metadata: ((await archive.getMetadata()) as PmtilesMetadata | null) ?? {} };
+}
+
+export async function openPmtiles(path: string): Promise<TileArchive> {
+  const { archive, header, metadata } = await inspectPmtiles(path);
+  if (header.tileType === TileType.Mlt) throw createLayerFileError('vectorTiles');
   return {
     tileCount: header.numAddressedTiles,
-    attribution: String(metadata?.attribution ?? ''),
+    attribution: String(metadata.attribution ?? ''),
     tiles: iterateDirectory(archive, header, {
       offset: header.rootDirectoryOffset,
       length: header.rootDirectoryLength,

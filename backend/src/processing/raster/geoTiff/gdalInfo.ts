@@ -11,10 +11,13 @@ export interface GdalBand {
   colorTable?: { entries: number[][] };
 }
 
-/** The used part of the output of `gdalinfo -json`. */
-export interface GdalInfo {
+export interface RasterPosition {
   coordinateSystem?: { wkt: string };
   geoTransform?: number[];
+}
+
+/** The used part of the output of `gdalinfo -json`. */
+interface GdalInfo extends RasterPosition {
   bands: GdalBand[];
 }
 

@@ -16,7 +16,7 @@ export interface GeoTiffLayout {
   noDataValue?: number;
 }
 
-const TAGS = {
+export const TAGS = {
   imageWidth: 256,
   imageLength: 257,
   bitsPerSample: 258,

@@ -8,7 +8,7 @@ import { reprojectPositions, WGS84 } from '../../gis/reprojection.ts';
 import { createLayerFileError } from '../layerFileError.ts';
 import type { RasterSize } from '../pixelFile.ts';
 import type { PixelGrid } from '../pixelGrid.ts';
-import type { GdalInfo } from './gdalInfo.ts';
+import type { RasterPosition } from './gdalInfo.ts';
 
 export interface Georeference {
   bounds: Bounds;
@@ -29,6 +29,10 @@ const MAX_CELL_COUNT = 256;
 const MAX_PIXEL_SIZE_RATIO = 1.2;
 const MAX_ZOOM = 24;
 
+function createCrsError(code: Parameters<typeof createLayerFileError>[0], [originX, , , originY]: number[]): Error {
+  return createLayerFileError(code, {}, { field: 'crs', suggestion: null, position: [originX, originY] });
+}
+
 async function convertPixelsToWgs84({ wkt, geoTransform }: RasterCrs, pixels: Position[]): Promise<Position[]> {
   const [originX, xPerColumn, xPerRow, originY, yPerColumn, yPerRow] = geoTransform;
   const positions = pixels.map(([column, row]) => [
@@ -36,11 +40,11 @@ async function convertPixelsToWgs84({ wkt, geoTransform }: RasterCrs, pixels: Po
     originY + column * yPerColumn + row * yPerRow,
   ]);
   await reprojectPositions(positions, wkt, WGS84).catch(() => {
-    throw createLayerFileError('unknownCoordinateSystem');
+    throw createCrsError('unknownCoordinateSystem', geoTransform);
   });
   // The margin admits world maps whose outer pixels are centred on ±180° and ±90°.
   if (!positions.every(([longitude, latitude]) => Math.abs(longitude) < 181 && Math.abs(latitude) < 91)) {
-    throw createLayerFileError('coordinateMismatch');
+    throw createCrsError('coordinateMismatch', geoTransform);
   }
   return positions;
 }
@@ -80,7 +84,8 @@ async function createPixelGrid(crs: RasterCrs, [west, south, east, north]: Bound
     unprojectFromWorld(left + (index % rowLength) * cellWidth, top + Math.floor(index / rowLength) * cellHeight),
   );
   const nodes = await convertWgs84ToPixels(crs, positions);
-  if (!(cellWidth * cellHeight > 0) || !nodes.every(Number.isFinite)) throw createLayerFileError('coordinateMismatch');
+  if (!(cellWidth * cellHeight > 0) || !nodes.every(Number.isFinite))
+    throw createCrsError('coordinateMismatch', crs.geoTransform);
   return { left, top, cellWidth, cellHeight, cellCount, nodes };
 }
 
@@ -100,12 +105,11 @@ async function calculateMaxZoom(crs: RasterCrs, { widthPx, heightPx }: RasterSiz
 }
 
 export async function georeferenceRaster(
-  { coordinateSystem, geoTransform }: GdalInfo,
+  { coordinateSystem, geoTransform }: RasterPosition,
   size: RasterSize,
 ): Promise<Georeference> {
-  if (!coordinateSystem?.wkt || !geoTransform) {
-    throw createLayerFileError('notGeoreferenced');
-  }
+  if (!geoTransform) throw createLayerFileError('notGeoreferenced');
+  if (!coordinateSystem?.wkt) throw createCrsError('missingCoordinateSystem', geoTransform);
   const crs = { wkt: coordinateSystem.wkt, geoTransform };
   const bounds = await calculateRasterBounds(crs, size);
   return { bounds, maxZoom: await calculateMaxZoom(crs, size), grid: await createPixelGrid(crs, bounds) };

@@ -11,7 +11,7 @@ import { locatePixel } from '../pixelGrid.ts';
 import { translateRaster } from '../test/translateRaster.ts';
 import { decodeWindow } from './decodeWindow.ts';
 import { readGdalInfo } from './gdalInfo.ts';
-import { inspectGeoTiff } from './inspectionWorker.ts';
+import { inspectGeoTiff, suggestCrs } from './inspectionWorker.ts';
 import { createImageryModel } from './pixelModel.ts';
 import { readTiffImages } from './readTiffImages.ts';
 
@@ -163,9 +163,22 @@ describe('georeferencing', () => {
       'AREA_OR_POINT=Point',
     ]);
     const pixel = new Float64Array(2);
-    locatePixel((await inspectGeoTiff({ path, hasHeights: true })).grid, ...projectToWorld(position), pixel, 0);
+    locatePixel(
+      (await inspectGeoTiff({ path, hasHeights: true, answers: { heightUnit: 'm' } })).grid,
+      ...projectToWorld(position),
+      pixel,
+      0,
+    );
     expect(Math.hypot(...pixel)).toBeLessThan(0.05);
   });
+});
+
+test.each([
+  [[25.1, 62.2], 'EPSG:3067'],
+  [[13.1, 62.2], 'EPSG:3006'],
+  [[-120, 45], null],
+])('suggests the coordinate system that puts a raster near %o', async (reference, expectedCrs) => {
+  expect(await suggestCrs({ position: [400_000, 6_900_256], referencePositions: [reference] })).toBe(expectedCrs);
 });
 
 describe('bad input', () => {

@@ -1,4 +1,5 @@
 import { METRES_PER_FOOT } from '@latvus/domain/units/units.ts';
+import { type LayerAnswers, METRES_PER_HEIGHT_UNIT } from '@latvus/domain/layers/layerQuestions.ts';
 
 import { createLayerFileError } from '../layerFileError.ts';
 import { packPixel } from '../packedPixels.ts';
@@ -14,6 +15,8 @@ export interface HeightModel extends SampleModel {
   type: 'height';
   scale: number;
   offset: number;
+  /** False when metres are only assumed. */
+  isUnitKnown: boolean;
 }
 
 export interface ColorModel extends SampleModel {
@@ -35,6 +38,7 @@ export type PixelModel = HeightModel | ColorModel | PaletteModel;
 
 const METRES_BY_UNIT_PATTERN: [RegExp, number][] = [
   [/\b(ft|foot|feet)\b/i, METRES_PER_FOOT],
+  [/^(m$|met)/i, 1],
   [/^(dm|decimet)/i, 0.1],
   [/^(cm|centimet)/i, 0.01],
   [/^(mm|millimet)/i, 0.001],
@@ -52,13 +56,26 @@ function createSampleModel(bands: GdalBand[]): SampleModel {
   return { alphaBand: findBand(bands, 'Alpha'), noDataValue: noDataValue === undefined ? null : exactValue };
 }
 
-export function createHeightModel(bands: GdalBand[]): HeightModel {
+export function createHeightModel(bands: GdalBand[], { heightUnit, zeroMeaning }: LayerAnswers): HeightModel {
   const [{ colorTable, unit = '', scale = 1, offset = 0 }] = bands;
   if (colorTable || bands.length >= 3) {
     throw createLayerFileError('colorImage');
   }
-  const metresPerUnit = METRES_BY_UNIT_PATTERN.find(([pattern]) => pattern.test(unit))?.[1] ?? 1;
-  return { type: 'height', ...createSampleModel(bands), scale: scale * metresPerUnit, offset: offset * metresPerUnit };
+  const { alphaBand, noDataValue } = createSampleModel(bands);
+  const isZeroEmpty = noDataValue === 0 && offset === 0;
+  if (isZeroEmpty && !zeroMeaning)
+    throw createLayerFileError('zeroIsNoData', {}, { field: 'zeroMeaning', suggestion: 'ground' });
+  const metresPerUnit = heightUnit
+    ? METRES_PER_HEIGHT_UNIT[heightUnit]
+    : METRES_BY_UNIT_PATTERN.find(([pattern]) => pattern.test(unit))?.[1];
+  return {
+    type: 'height',
+    alphaBand,
+    noDataValue: isZeroEmpty && zeroMeaning === 'ground' ? null : noDataValue,
+    scale: scale * (metresPerUnit ?? 1),
+    offset: offset * (metresPerUnit ?? 1),
+    isUnitKnown: metresPerUnit !== undefined,
+  };
 }
 
 export function createImageryModel(bands: GdalBand[]): ColorModel | PaletteModel {

@@ -6,6 +6,7 @@ import { createLayerFileError, parseLayerFile } from '../layerFileError.ts';
 import { createMetadataTiff } from './createMetadataTiff.ts';
 import { COMPRESSION, getRowByteCount, type TiffImage } from './tiffImage.ts';
 import { isSupportedSampleType } from './unpackSamples.ts';
+import { assertRasterSize } from '../importLimits.ts';
 
 export interface TiffImages {
   image: TiffImage;
@@ -16,8 +17,7 @@ export interface TiffImages {
 type BlockTag = 'TileOffsets' | 'TileByteCounts' | 'StripOffsets' | 'StripByteCounts';
 
 const COLOR_SPACE = globals.photometricInterpretations;
-const MAX_PIXEL_COUNT = 4e9;
-const MAX_SIDE_PX = 1e6;
+
 const MAX_BLOCK_BYTES = 256 * 1024 ** 2;
 const MASK_SUBFILE_TYPE = 4;
 /** A mask follows the image, directly or after its overviews. The bound also ends a cyclic directory chain. */
@@ -68,9 +68,7 @@ function assertDecodable(image: TiffImage, fileByteCount: number): void {
 async function describeImage(source: GeoTIFFImage, fileByteCount: number): Promise<TiffImage> {
   const directory = source.getFileDirectory();
   const [widthPx, heightPx] = [source.getWidth(), source.getHeight()];
-  if (widthPx * heightPx > MAX_PIXEL_COUNT || Math.max(widthPx, heightPx) > MAX_SIDE_PX) {
-    throw createLayerFileError('tooManyPixels');
-  }
+  assertRasterSize({ widthPx, heightPx });
   const [blockWidthPx, blockHeightPx] = [source.getTileWidth(), source.getTileHeight()];
   const bandCount = source.getSamplesPerPixel();
   const isPlanar = source.planarConfiguration === 2;

@@ -1,14 +1,8 @@
-import { mkdtemp } from 'node:fs/promises';
-import { join } from 'node:path';
-
 import { mergeBounds } from '@latvus/domain/geometry/bounds.ts';
 import { calculateTileRange, unprojectFromWorld } from '@latvus/domain/geometry/webMercator.ts';
-import { MAX_ATTRIBUTION_LENGTH } from '@latvus/domain/layers/layerImport.ts';
 import type { TileAddress } from '@latvus/domain/layers/tileAddress.ts';
-import { sanitizeText } from '@latvus/domain/records/fieldSchemas.ts';
 import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 
-import { removeDirectory } from '../../../platform/dataDirectories.ts';
 import { assertFreeSpace, assertTileCount } from '../importLimits.ts';
 import { createLayerFileError } from '../layerFileError.ts';
 import { runInParserThread } from '../parserThread.ts';
@@ -16,15 +10,10 @@ import { buildTilePyramid } from './buildTilePyramid.ts';
 import { iterateStoredTiles, listStoredZooms } from '../tiles/tileFiles.ts';
 import type { TileSet, TilingControl } from '../tiles/tileSet.ts';
 import type * as Archive from '../archives/archiveWorker.ts';
+import { convertAttributionToText } from '../archives/convertAttribution.ts';
 
-const TEXT_BY_ENTITY: Record<string, string> = { '&copy;': '©', '&amp;': '&', '&nbsp;': ' ', '&mdash;': '—' };
 /** Keeps rounding from assigning a tile's edge to its neighbour. In tile widths. */
 const EDGE_INSET = 1e-6;
-
-function convertAttributionToText(html: string): string {
-  const text = html.replace(/<[^<>]*>/g, '').replace(/&\w+;/g, (entity) => TEXT_BY_ENTITY[entity] ?? entity);
-  return sanitizeText(text.trim().slice(0, MAX_ATTRIBUTION_LENGTH));
-}
 
 function calculateTileBounds({ zoom, x, y }: TileAddress): Bounds {
   const [west, north] = unprojectFromWorld((x + EDGE_INSET) / 2 ** zoom, (y + EDGE_INSET) / 2 ** zoom);
@@ -53,10 +42,9 @@ export async function extractArchive(
   directory: string,
   { signal, onProgress }: TilingControl,
 ): Promise<TileSet & { attribution: string }> {
-  const scratchDirectory = await mkdtemp(join(directory, 'scratch-'));
   const workerUrl = new URL('../archives/archiveWorker.ts', import.meta.url);
   const attributionHtml = await runInParserThread<typeof Archive, string>(workerUrl, async (runTask) => {
-    const { tileCount, attribution } = await runTask('openArchive', { ...source, scratchDirectory });
+    const { tileCount, attribution } = await runTask('openArchive', source);
     for (let extractedCount = 0; ;) {
       signal?.throwIfAborted();
       assertTileCount(Math.max(tileCount, extractedCount));
@@ -67,7 +55,7 @@ export async function extractArchive(
       if (extractedCount <= tileCount) onProgress?.(extractedCount / tileCount);
     }
   });
-  await removeDirectory(scratchDirectory);
+
   const zooms = listStoredZooms(directory);
   const bounds = measureStoredBounds(directory, zooms);
   if (!bounds) throw createLayerFileError('emptyArchive');

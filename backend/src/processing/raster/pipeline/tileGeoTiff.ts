@@ -4,21 +4,22 @@ import { calculateTileRange } from '@latvus/domain/geometry/webMercator.ts';
 import { countTiles, iterateTiles } from '@latvus/domain/layers/tileAddress.ts';
 
 import { copyToSharedMemory } from '../copyToSharedMemory.ts';
-import { assertCanopyHeights, type HeightStatistics } from '../heights/heightStatistics.ts';
+import { assertCanopyHeights, type HeightSample } from '../heights/heightStatistics.ts';
 import { getPixelFilePath, saveHeightRaster } from '../heights/heightRaster.ts';
 import { assertFreeSpace, assertTileCount } from '../importLimits.ts';
 import { createLayerFileError } from '../layerFileError.ts';
-import { runInParserThread } from '../parserThread.ts';
 import { BYTES_PER_PIXEL, type PixelWindow, STRIPE_WIDTH_PX } from '../pixelFile.ts';
 import { buildMissingZooms } from './buildTilePyramid.ts';
 import { listStoredZooms } from '../tiles/tileFiles.ts';
 import { createStageControl, type TileSet, type TilingControl } from '../tiles/tileSet.ts';
 import { runTilingStage, runWithTilingPool, TILE_TREE_DEPTH } from './tilingPool.ts';
-import type * as Inspection from '../geoTiff/inspectionWorker.ts';
+import type { GeoTiffSource } from '../geoTiff/inspectionWorker.ts';
 import type { TiffImage } from '../geoTiff/tiffImage.ts';
+import { runInspection } from '../geoTiff/runInspection.ts';
 
 const WINDOW_PIXEL_COUNT = 2 ** 19;
 const MIN_WINDOW_WIDTH_PX = 2048;
+const HEIGHT_SAMPLE_COUNT = 20_000;
 const UNPACKED_PROGRESS = 0.2;
 const RENDERED_PROGRESS = 0.95;
 
@@ -44,16 +45,11 @@ function listUnpackWindows({ widthPx, heightPx, blockWidthPx, blockHeightPx }: T
  * Writes the tiles of a GeoTIFF into `directory`. The raster is first unpacked to a PixelFile there, because a tile
  * crosses hundreds of strips, which would otherwise be decoded for each tile or held in memory at full width.
  */
-export async function tileGeoTiff(
-  source: Inspection.GeoTiffSource,
-  directory: string,
-  control: TilingControl,
-): Promise<TileSet> {
+export async function tileGeoTiff(source: GeoTiffSource, directory: string, control: TilingControl): Promise<TileSet> {
   const { path, hasHeights } = source;
-  const { image, mask, model, bounds, grid, maxZoom } = await runInParserThread<
-    typeof Inspection,
-    Inspection.GeoTiffDescription
-  >(new URL('../geoTiff/inspectionWorker.ts', import.meta.url), (runTask) => runTask('inspectGeoTiff', source));
+  const { image, mask, model, bounds, grid, maxZoom } = await runInspection((runTask) =>
+    runTask('inspectGeoTiff', source),
+  );
   const { widthPx, heightPx } = image;
   const tileCount = countTiles(calculateTileRange(bounds, maxZoom));
   assertTileCount(tileCount);
@@ -62,13 +58,18 @@ export async function tileGeoTiff(
   await writeFile(pixelFile.path, '');
 
   const tileSet = await runWithTilingPool(async (pool) => {
-    const windowStatistics: HeightStatistics[] = [];
+    const heightSamples: HeightSample[][] = [];
+    const sampleStride = Math.ceil((widthPx * heightPx) / HEIGHT_SAMPLE_COUNT);
     const unpackControl = createStageControl(control, 0, UNPACKED_PROGRESS);
     await runTilingStage(pool, listUnpackWindows(image), unpackControl, async (window) => {
-      const statistics = await pool.runTask('unpackWindow', { path, image, mask, model, window, pixelFile });
-      if (statistics) windowStatistics.push(statistics);
+      heightSamples.push(
+        await pool.runTask('unpackWindow', { path, image, mask, model, window, pixelFile, sampleStride }),
+      );
     });
-    if (hasHeights) assertCanopyHeights(windowStatistics);
+    if (model.type === 'height') {
+      const isCanopyConfirmed = source.answers?.surface === 'canopy';
+      assertCanopyHeights(heightSamples.flat(), { isUnitKnown: model.isUnitKnown, isCanopyConfirmed });
+    }
 
     const sharedGrid = { ...grid, nodes: copyToSharedMemory(grid.nodes) };
     const rootZoom = Math.max(0, maxZoom - TILE_TREE_DEPTH);

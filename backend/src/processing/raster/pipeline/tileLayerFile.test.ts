@@ -108,7 +108,12 @@ describe('archives', () => {
     expect(await readTilePixel(directory, [24, 61], maxZoom)).toHaveLength(4);
   });
 
-  test.skipIf(!hasReferenceData)('refuses the published vector.pmtiles', async () => {
+  test.skipIf(!hasReferenceData)('accepts Protomaps schema 4 and refuses schema 3', async () => {
+    expect(await tileFile(getReferencePath('tiles/vector-v4.pmtiles'))).toMatchObject({
+      tileFormat: 'vector',
+      maxZoom: 15,
+      attribution: '© OpenStreetMap',
+    });
     await expect(tileFile(getReferencePath('tiles/vector.pmtiles'))).rejects.toThrow('vector tiles');
   });
 });
@@ -121,7 +126,7 @@ describe('bad input', async () => {
   test.each([
     ['an empty file', () => writeBytes(''), 'not a GeoTIFF'],
     ['a PNG picture', () => writeBytes(png), 'no coordinate system'],
-    ['vector PMTiles', () => writePmtiles(scratchDirectory, TileType.Mvt, png), 'vector tiles'],
+    ['vector PMTiles of another schema', () => writePmtiles(scratchDirectory, TileType.Mvt, png), 'vector tiles'],
     ['vector MBTiles', () => writeMbtiles(scratchDirectory, { format: 'pbf' }, []), 'vector tiles'],
     [
       'undeclared vector MBTiles',

@@ -1,46 +1,79 @@
-import { mkdir, open } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
 
 import { type ImportedLayerKind, LAYER_KINDS } from '@latvus/domain/layers/layerKinds.ts';
+import type { LayerAnswers } from '@latvus/domain/layers/layerQuestions.ts';
+import type { Sidecars } from '@latvus/domain/layers/sidecarFiles.ts';
 
+import { removeDirectory } from '../../../platform/dataDirectories.ts';
+import { storeVectorArchive } from '../archives/vectorArchive.ts';
+import { convertToTiff } from '../conversion/convertToTiff.ts';
+import { extractZippedRaster } from '../conversion/extractZippedRaster.ts';
+import { parseSidecars } from '../conversion/parseSidecars.ts';
+import { createLayerFileError, parseLayerFile } from '../layerFileError.ts';
+import { createStageControl, type TileSet, type TilingControl } from '../tiles/tileSet.ts';
+import { detectLayerFormat } from './detectLayerFormat.ts';
 import { extractArchive } from './extractArchive.ts';
 import { tileGeoTiff } from './tileGeoTiff.ts';
-import { createLayerFileError } from '../layerFileError.ts';
-import type { TileSet, TilingControl } from '../tiles/tileSet.ts';
 
-const SIGNATURES_BY_FORMAT = {
-  geoTiff: ['II*\0', 'MM\0*', 'II+\0', 'MM\0+'],
-  mbtiles: ['SQLite format 3\0'],
-  pmtiles: ['PMTiles'],
-  image: ['\x89PNG', '\xff\xd8\xff'],
-};
-const SIGNATURE_BYTES = 16;
-
-type FileFormat = keyof typeof SIGNATURES_BY_FORMAT;
-
-async function detectFormat(path: string): Promise<FileFormat | undefined> {
-  const file = await open(path);
-  const { buffer } = await file.read(Buffer.alloc(SIGNATURE_BYTES), 0, SIGNATURE_BYTES).finally(() => file.close());
-  return (Object.keys(SIGNATURES_BY_FORMAT) as FileFormat[]).find((format) =>
-    SIGNATURES_BY_FORMAT[format].some((signature) => buffer.toString('latin1').startsWith(signature)),
-  );
+export interface LayerFile {
+  path: string;
+  /** The file lies in the data directory, and is deleted after the import. */
+  isTemporary?: boolean;
+  sidecars?: Sidecars;
+  answers?: LayerAnswers;
 }
 
-/** Converts the file at `path` to tiles in the new `directory`. `attribution` is the one that the file declares. */
+type LayerSource = LayerFile & { kind: ImportedLayerKind };
+/** `attribution` is the one that the file declares. */
+type TiledLayer = TileSet & { attribution?: string };
+
+const CONVERTED_PROGRESS = 0.5;
+
+async function tileSource(
+  source: LayerSource,
+  directory: string,
+  scratchDirectory: string,
+  control: TilingControl,
+): Promise<TiledLayer> {
+  const { path, kind, answers, sidecars = {} } = source;
+  const { hasHeights } = LAYER_KINDS[kind];
+  const format = await detectLayerFormat(path);
+  if (!format || format === 'zip') throw createLayerFileError('unknownFormat');
+  if (hasHeights && format !== 'geoTiff') throw createLayerFileError('notHeights');
+  if (format === 'vectorPmtiles') {
+    if (kind !== 'basemap') throw createLayerFileError('vectorKind');
+    return storeVectorArchive(source, directory);
+  }
+  if (format === 'mbtiles' || format === 'pmtiles')
+    return extractArchive({ path, format, scratchDirectory }, directory, control);
+
+  const sidecarPosition = parseSidecars(sidecars);
+  if (format === 'geoTiff')
+    return tileGeoTiff({ path, hasHeights, answers, position: sidecarPosition }, directory, control);
+  if (format === 'image' && !sidecarPosition.geoTransform) throw createLayerFileError('bareImage');
+  const tiffPath = join(scratchDirectory, 'converted.tif');
+  const { coordinateSystem = sidecarPosition.coordinateSystem, geoTransform = sidecarPosition.geoTransform } =
+    await convertToTiff({ path, format, tiffPath }, createStageControl(control, 0, CONVERTED_PROGRESS));
+  const converted = { path: tiffPath, hasHeights, answers, position: { coordinateSystem, geoTransform } };
+  return tileGeoTiff(converted, directory, createStageControl(control, CONVERTED_PROGRESS, 1));
+}
+
+/** Makes the tiles of `source` available in the new `directory`. */
 export async function tileLayerFile(
-  { path, kind }: { path: string; kind: ImportedLayerKind },
+  source: LayerSource,
   directory: string,
   control: TilingControl = {},
-): Promise<TileSet & { attribution: string }> {
-  const format = await detectFormat(path);
-  const { hasHeights } = LAYER_KINDS[kind];
-  if (!format) throw createLayerFileError('unknownFormat');
-  if (hasHeights && format !== 'geoTiff') {
-    throw createLayerFileError('notHeights');
+): Promise<TiledLayer> {
+  const scratchDirectory = join(directory, 'scratch');
+  await mkdir(scratchDirectory, { recursive: true });
+  try {
+    if ((await detectLayerFormat(source.path)) !== 'zip')
+      return await tileSource(source, directory, scratchDirectory, control);
+    const path = join(scratchDirectory, 'extracted');
+    const sidecars = { ...source.sidecars, ...(await parseLayerFile(() => extractZippedRaster(source.path, path))) };
+    return await tileSource({ ...source, path, sidecars, isTemporary: true }, directory, scratchDirectory, control);
+  } finally {
+    await removeDirectory(scratchDirectory);
   }
-  if (format === 'image') {
-    throw createLayerFileError('bareImage');
-  }
-  await mkdir(directory, { recursive: true });
-  if (format !== 'geoTiff') return extractArchive({ path, format }, directory, control);
-  return { ...(await tileGeoTiff({ path, hasHeights }, directory, control)), attribution: '' };
 }

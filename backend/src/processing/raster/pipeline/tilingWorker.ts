@@ -1,6 +1,6 @@
 import { type DecodeTask, decodeWindow } from '../geoTiff/decodeWindow.ts';
 import { colorHeights } from '../heights/colorHeights.ts';
-import { type HeightStatistics, removeImplausibleHeights } from '../heights/heightStatistics.ts';
+import { removeImplausibleHeights, type HeightSample, sampleHeights } from '../heights/heightStatistics.ts';
 import { viewHeights } from '../pixelBuffers.ts';
 import { openPixelFile, type PixelFile, writePixelWindow } from '../pixelFile.ts';
 import type { PixelGrid } from '../pixelGrid.ts';
@@ -10,12 +10,16 @@ import { warpTile } from '../tiles/warpTile.ts';
 
 export { downsampleTileTree } from '../tiles/downsampleTileTree.ts';
 
-/** Decodes one window of a GeoTIFF into `pixelFile`. Returns statistics for heights only. */
-export async function unpackWindow(task: DecodeTask & { pixelFile: PixelFile }): Promise<HeightStatistics | null> {
+/** Decodes one window of a GeoTIFF into `pixelFile`. Returns every `sampleStride`th height, if it has heights. */
+export async function unpackWindow(
+  task: DecodeTask & { pixelFile: PixelFile; sampleStride: number },
+): Promise<HeightSample[]> {
   const pixels = await decodeWindow(task);
-  const statistics = task.pixelFile.hasHeights ? removeImplausibleHeights(viewHeights(pixels)) : null;
+  const heightsM = task.pixelFile.hasHeights ? viewHeights(pixels) : new Float32Array();
+  const samples = sampleHeights(heightsM, task.sampleStride);
+  removeImplausibleHeights(heightsM);
   writePixelWindow(task.pixelFile, task.window, pixels);
-  return statistics;
+  return samples;
 }
 
 /** Writes all tiles of `tree` from `pixelFile`. */

@@ -5,6 +5,8 @@ import sqlite from 'node-sqlite3-wasm';
 import { Compression, type TileType } from 'pmtiles';
 import sharp from 'sharp';
 
+import { encodePmtiles } from '../../../../../dev/support/encodePmtiles.ts';
+
 export function createSolidPng([r, g, b]: number[], sizePx = 256) {
   return sharp({ create: { width: sizePx, height: sizePx, channels: 3, background: { r, g, b } } })
     .png()
@@ -25,26 +27,20 @@ export function writeMbtiles(directory: string, metadata: object, rows: [number,
   return path;
 }
 
-function encodeVarint(value: number): number[] {
-  return value < 128 ? [value] : [(value & 127) | 128, ...encodeVarint(value >> 7)];
-}
-
 /** Stores `tileBytes` as the two western tiles of zoom 1 (tile ids 1 and 2), as one run in a leaf directory. */
 export function writePmtiles(directory: string, tileType: TileType, tileBytes: Uint8Array) {
-  const encodeDirectory = (runLength: number, length: number) =>
-    Buffer.from([1, 1, runLength, length, 1].flatMap(encodeVarint));
-  const leafDirectory = encodeDirectory(2, tileBytes.length);
-  const sections = [encodeDirectory(0, leafDirectory.length), Buffer.from('{}'), leafDirectory, tileBytes];
-  const header = Buffer.alloc(127);
-  header.write('PMTiles\x03');
-  let offset = header.length;
-  sections.forEach((section, index) => {
-    header.writeUInt32LE(offset, 8 + 16 * index);
-    header.writeUInt32LE(section.length, 16 + 16 * index);
-    offset += section.length;
-  });
-  header.set([Compression.None, Compression.None, tileType, 1, 1], 97);
+  const tiles = [{ tileId: 1, runLength: 2, bytes: tileBytes }];
   const path = join(directory, `${randomUUID()}.pmtiles`);
-  writeFileSync(path, Buffer.concat([header, ...sections]));
+  writeFileSync(
+    path,
+    encodePmtiles({
+      tileType,
+      tileCompression: Compression.None,
+      bounds: [-180, -85, 0, 85],
+      maxZoom: 1,
+      metadata: {},
+      tiles,
+    }),
+  );
   return path;
 }

@@ -13,7 +13,13 @@ export async function createHeightSheet(scratchDirectory: string, path: string, 
   const directory = mkdtempSync(join(scratchDirectory, 'sheet-'));
   const pixelFile = { path: getPixelFilePath(directory), widthPx, heightPx, hasHeights: true };
   writeFileSync(pixelFile.path, '');
-  await unpackWindow({ ...description, path, pixelFile, window: { left: 0, top: 0, widthPx, heightPx } });
+  await unpackWindow({
+    ...description,
+    path,
+    pixelFile,
+    sampleStride: Infinity,
+    window: { left: 0, top: 0, widthPx, heightPx },
+  });
   await saveHeightRaster(directory, { widthPx, heightPx, grid: description.grid });
   const raster = openHeightRaster(directory, new Map());
   return { bounds: description.bounds, dataVersion: `v${year}`, acquiredAt: `${year}`, getRaster: () => raster };

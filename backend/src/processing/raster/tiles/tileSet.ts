@@ -1,6 +1,13 @@
 import type { MapLayer } from '@latvus/domain/records/mapLayer.ts';
 
-export type TileSet = Pick<MapLayer, 'bounds' | 'minZoom' | 'maxZoom' | 'meanTileBytes'>;
+export type TileSet = Pick<MapLayer, 'bounds' | 'minZoom' | 'maxZoom' | 'meanTileBytes' | 'tileFormat'>;
+
+/** Stands for meanTileBytes where the tiles cannot be measured. */
+export const TYPICAL_TILE_BYTES = 20_000;
+
+export function isValidExtent([west, south, east, north]: readonly number[]): boolean {
+  return west >= -180 && west < east && east <= 180 && south >= -90 && south < north && north <= 90;
+}
 
 export interface TilingControl {
   signal?: AbortSignal;

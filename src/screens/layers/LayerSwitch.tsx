@@ -8,24 +8,25 @@ import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { SwitchRow } from '../../components/SwitchRow.tsx';
 import { useStoredValue } from '../../hooks/useStoredValue.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
-import { hiddenOrthophotosPreference } from '../../store/layers/layerSettings.ts';
+import { hiddenLayersPreference } from '../../store/layers/layerSettings.ts';
 import { selectRecords } from '../../store/records/recordSelectors.ts';
 import { toggleItem } from '../../utils/toggleItem.ts';
 import { formatLayerDate } from './layerText.ts';
 import { t } from '../../i18n/i18n.ts';
 
-export function OrthophotoSwitch({ layer: { id, name, acquiredAt } }: { layer: MapLayer }): ReactElement {
-  const [hiddenIds, setHiddenIds] = useStoredValue(hiddenOrthophotosPreference);
+export function LayerSwitch({ layer: { id, name, acquiredAt } }: { layer: MapLayer }): ReactElement {
+  const [hiddenIds, setHiddenIds] = useStoredValue(hiddenLayersPreference);
   const mission = useAppSelector((state) =>
     selectRecords(state, 'flightMission').find(({ orthophotoKey }) => orthophotoKey === id),
   );
   const { qualityMessage, qualityDetail } = mission?.processingReport ?? {};
+  const formatHint = (date: string): string => (mission ? t('layers:panel.flown', { date }) : date);
   const isVisible = !hiddenIds.includes(id);
   return (
     <>
       <SwitchRow
         label={mission ? getMissionLayerName(mission) : name}
-        hint={acquiredAt ? t('layers:panel.flown', { date: formatLayerDate(acquiredAt) }) : undefined}
+        hint={acquiredAt ? formatHint(formatLayerDate(acquiredAt)) : undefined}
         value={isVisible}
         onChange={() => setHiddenIds((ids) => toggleItem(ids, id))}
       />
