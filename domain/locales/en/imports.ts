@@ -54,8 +54,7 @@ export default {
     empty: 'The file is empty.',
     damaged: 'The file is damaged or incomplete. Save or download it again.',
     unsupported:
-      'No compartments were found in the file. Use GeoJSON, a zipped Shapefile, GeoPackage, KML, KMZ, Finnish forest data XML or CSV.',
-    spreadsheet: 'Save the spreadsheet as CSV and import that.',
+      'No compartments were found in the file. Use GeoJSON, GeoPackage, KML, KMZ, GML, GPX, Finnish forest data XML, a spreadsheet, or a zipped Shapefile, MapInfo table or geodatabase.',
     encodingRequired: "The file's text cannot be read as {{encoding}}. Choose its encoding.",
     noHeader: 'The CSV needs a header row with a compartment number and at least one other column.',
     unclosedQuote: 'Row {{rowNumber}} has a quotation mark that is not closed properly.',

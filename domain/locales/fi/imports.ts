@@ -54,8 +54,7 @@ export default {
     empty: 'Tiedosto on tyhjä.',
     damaged: 'Tiedosto on vioittunut tai puutteellinen. Tallenna tai lataa se uudelleen.',
     unsupported:
-      'Tiedostosta ei löytynyt kuvioita. Käytä muotoa GeoJSON, pakattu Shapefile, GeoPackage, KML, KMZ, metsätietostandardin XML tai CSV.',
-    spreadsheet: 'Tallenna taulukko CSV-muodossa ja tuo se.',
+      'Tiedostosta ei löytynyt kuvioita. Käytä GeoJSON-, GeoPackage-, KML-, KMZ-, GML- tai GPX-tiedostoa, metsätietostandardin XML:ää, taulukkoa tai zip-pakattua Shapefilea, MapInfo-taulua tai geotietokantaa.',
     encodingRequired: 'Tiedoston tekstiä ei voi lukea merkistöllä {{encoding}}. Valitse sen merkistö.',
     noHeader: 'CSV-tiedostossa on oltava otsikkorivi, jolla on kuvion numero ja ainakin yksi muu sarake.',
     unclosedQuote: 'Rivillä {{rowNumber}} on lainausmerkki, jota ei ole suljettu oikein.',

@@ -53,8 +53,7 @@ export default {
     empty: 'Filen är tom.',
     damaged: 'Filen är skadad eller ofullständig. Spara eller hämta den igen.',
     unsupported:
-      'Inga avdelningar hittades i filen. Använd GeoJSON, zippad Shapefile, GeoPackage, KML, KMZ, finsk skogsdata-XML eller CSV.',
-    spreadsheet: 'Spara kalkylbladet som CSV och importera den filen.',
+      'Inga avdelningar hittades i filen. Använd GeoJSON, GeoPackage, KML, KMZ, GML, GPX, finsk skogsdata-XML, ett kalkylblad eller en zippad Shapefile, MapInfo-tabell eller geodatabas.',
     encodingRequired: 'Filens text kan inte läsas som {{encoding}}. Välj teckenkodning.',
     noHeader: 'CSV-filen behöver en rubrikrad med avdelningsnummer och minst en kolumn till.',
     unclosedQuote: 'Rad {{rowNumber}} har ett citattecken som inte är rätt avslutat.',

@@ -8,6 +8,7 @@ import planning from './planning.ts';
 import pricing from './pricing.ts';
 import records from './records.ts';
 import server from './server.ts';
+import standFiles from './standFiles.ts';
 import syncRules from './syncRules.ts';
 
 export const sv = {
@@ -21,5 +22,6 @@ export const sv = {
   pricing,
   records,
   server,
+  standFiles,
   syncRules,
 };

@@ -11,6 +11,7 @@ export interface Gdal {
   Module: {
     ccall(name: string, returnType: 'number', argumentTypes: string[], values: (string | number)[]): number;
     UTF8ToString(pointer: number): string;
+    getValue(pointer: number, type: 'i32'): number;
     HEAPF64: Float64Array;
     FS: { unlink(path: string): void; writeFile(path: string, bytes: Uint8Array): void };
   };
@@ -24,7 +25,7 @@ export interface Conversion {
 }
 
 // Other drivers, VRT above all, open further files that the uploaded one names.
-const ALLOWED_DRIVERS = ['GPKG', 'ESRI Shapefile', 'GeoJSON'];
+const ALLOWED_DRIVERS = ['GPKG', 'ESRI Shapefile', 'GeoJSON', 'GML', 'MapInfo File', 'OpenFileGDB', 'FlatGeobuf', 'XLSX', 'ODS'];
 
 const require = createRequire(import.meta.url);
 let gdalPromise: Promise<Gdal> | undefined;

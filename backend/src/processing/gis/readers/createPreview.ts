@@ -14,6 +14,7 @@ import { createMessage, translateMessage } from '@latvus/domain/i18n/messages.ts
 import { listColumns } from '@latvus/domain/imports/cellValues.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
+import { areAxesSwapped } from '../axisOrder.ts';
 import { listPositions, parseFeature } from '../featureParsing.ts';
 import { checkVertexCount } from '../importLimits.ts';
 import { listSourceLayers } from './listSourceLayers.ts';
@@ -35,7 +36,7 @@ function selectLayer(layers: SourceLayer[], layerName: string | undefined): Sour
 async function convertGeometries(
   features: TableFeature[],
   crs: string | null,
-  rowErrorDetails: ImportPreview['rowErrorDetails'],
+  { rowErrorDetails, warningDetails }: Pick<ImportPreview, 'rowErrorDetails' | 'warningDetails'>,
 ): Promise<void> {
   const positionLists = features.map(({ geometry }) => listPositions(geometry));
   const positions = ([] as Position[]).concat(...positionLists);
@@ -43,6 +44,10 @@ async function convertGeometries(
   checkVertexCount(positions.length);
   if (crs === null) {
     throw new RuleError(CRS_REQUIRED_CODE, createMessage('imports:crs.missing'));
+  }
+  if (await areAxesSwapped(positions, crs)) {
+    for (const position of positions) [position[0], position[1]] = [position[1], position[0]];
+    warningDetails.push(createMessage('standFiles:swappedAxes'));
   }
   await reprojectPositions(positions, crs, WGS84);
   if (!positions.some(isWgs84Position)) {
@@ -67,17 +72,17 @@ export async function createPreview(file: SourceFile, options: PreviewOptions): 
 
   const features = content.features.map(parseFeature);
   const rowErrorDetails = { ...content.table?.rowErrorDetails };
-  features.forEach(({ geometry }, featureIndex) => {
-    if (!geometry && content.features[featureIndex].geometry)
-      rowErrorDetails[featureIndex] = createMessage('imports:rows.invalidCoordinates');
+  content.features.forEach(({ geometry, error }, featureIndex) => {
+    if (error || (geometry && !features[featureIndex].geometry))
+      rowErrorDetails[featureIndex] = error ?? createMessage('imports:rows.invalidCoordinates');
   });
-  await convertGeometries(features, options.crs ?? content.crs, rowErrorDetails);
+  const warningDetails = [...(content.warnings ?? [])];
+  if (layers.length > 1 && options.sourceLayerName === undefined) {
+    warningDetails.unshift(createMessage('imports:layers.defaultShown', { total: layers.length, name: layer.name }));
+  }
+  await convertGeometries(features, options.crs ?? content.crs, { rowErrorDetails, warningDetails });
 
   const columns = listColumns(features);
-  const isDefaultLayer = layers.length > 1 && options.sourceLayerName === undefined;
-  const warningDetails = isDefaultLayer
-    ? [createMessage('imports:layers.defaultShown', { total: layers.length, name: layer.name })]
-    : [];
   return {
     features,
     columns,

@@ -1,4 +1,5 @@
 import { createWriteStream } from 'node:fs';
+import { mkdir } from 'node:fs/promises';
 import { dirname, extname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import yauzl from 'yauzl';
@@ -10,8 +11,10 @@ import { createLimitError } from '../importLimits.ts';
 import { createFileError, type SourceFile } from './sourceLayer.ts';
 
 const MAX_ENTRY_COUNT = 10_000;
-const DATASET_PATTERN = /\.(shp|gpkg|kml|geojson|json|xml|csv)$/i;
-const SIDECAR_PATTERN = /\.(shx|dbf|prj|cpg)$/i;
+const DATASET_PATTERN = /\.(shp|gpkg|kml|gml|gpx|geojson|json|xml|csv|xlsx|ods|tab|mif|fgb)$/i;
+const SIDECAR_PATTERN = /\.(shx|dbf|prj|cpg|dat|id|map|ind|mid)$/i;
+/** A file geodatabase is a directory, whose tables must keep their names. */
+const GEODATABASE_FILE_PATTERN = /^(.*?)\/?(a[\da-f]{8}\.gdbtabl[ex])$/i;
 const METADATA_PATTERN = /(^|\/)(__MACOSX\/|\._)|\.(shp|aux)\.xml$/i;
 
 async function listEntries(archive: yauzl.ZipFile): Promise<yauzl.Entry[]> {
@@ -26,28 +29,31 @@ async function listEntries(archive: yauzl.ZipFile): Promise<yauzl.Entry[]> {
   if (entries.some((entry) => entry.isEncrypted())) throw createFileError(createMessage('imports:archives.encrypted'));
   return entries.filter(
     ({ fileName }) =>
-      (DATASET_PATTERN.test(fileName) || SIDECAR_PATTERN.test(fileName)) && !METADATA_PATTERN.test(fileName),
+      [DATASET_PATTERN, SIDECAR_PATTERN, GEODATABASE_FILE_PATTERN].some((pattern) => pattern.test(fileName)) && !METADATA_PATTERN.test(fileName),
   );
 }
 
 /**
- * Unpacks the datasets of a zip archive beside it. Their paths are numbered, so no name in the archive reaches the
- * file system, and the parts of one Shapefile share a number.
+ * Unpacks the datasets of a zip archive beside it. Their paths are numbered, so no free-form name in the archive reaches
+ * the file system, and the parts of one dataset share a number.
  */
 export async function extractArchive(archivePath: string): Promise<SourceFile[]> {
   const archive = await yauzl.openPromise(archivePath, { autoClose: false });
   try {
     const stems: string[] = [];
-    const files: SourceFile[] = [];
+    const filesByPath = new Map<string, SourceFile>();
     for (const entry of await listEntries(archive)) {
-      const extension = extname(entry.fileName).toLowerCase();
-      const stem = entry.fileName.slice(0, -extension.length).toLowerCase();
+      const [, directoryName, tableFileName = ''] = GEODATABASE_FILE_PATTERN.exec(entry.fileName) ?? [];
+      const fileName = directoryName ?? entry.fileName;
+      const extension = tableFileName ? '.gdb' : extname(fileName).toLowerCase();
+      const stem = fileName.replace(/\.\w+$/, '').toLowerCase();
       if (!stems.includes(stem)) stems.push(stem);
       const path = join(dirname(archivePath), `entry${stems.indexOf(stem)}${extension}`);
-      await pipeline(await archive.openReadStreamPromise(entry), createWriteStream(path));
-      if (DATASET_PATTERN.test(path)) files.push({ path, fileName: entry.fileName });
+      if (tableFileName) await mkdir(path, { recursive: true });
+      await pipeline(await archive.openReadStreamPromise(entry), createWriteStream(join(path, tableFileName)));
+      if (tableFileName || DATASET_PATTERN.test(path)) filesByPath.set(path, { path, fileName });
     }
-    return files;
+    return [...filesByPath.values()];
   } finally {
     archive.close();
   }

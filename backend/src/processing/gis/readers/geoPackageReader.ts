@@ -1,10 +1,12 @@
-import { writeFile } from 'node:fs/promises';
-import sqlite, { type Database } from 'node-sqlite3-wasm';
+import type { Database } from 'node-sqlite3-wasm';
 
-import { type Conversion, convertVectorFiles } from '../gdal.ts';
+import { MAX_COMPARTMENTS_PER_PROPERTY } from '@latvus/domain/limits.ts';
+
+import type { Conversion } from '../gdal.ts';
 import { checkRowCount, checkVertexCount } from '../importLimits.ts';
 import { convertFinnishStand } from './finnishStand.ts';
 import { FOREST_CENTRE_QUERY, hasForestCentreSchema } from './forestCentreQuery.ts';
+import { convertToGeoPackage, queryDatabase, quoteIdentifier, ROW_ID_COLUMN } from './geoPackageDatabase.ts';
 import { decodeGeoPackageGeometry, NonLinearGeometryError } from './geoPackageGeometry.ts';
 import type { LayerContent, SourceLayer } from './sourceLayer.ts';
 
@@ -25,21 +27,6 @@ const FEATURE_TABLE_QUERY = `
       WHEN srs_id NOT IN (-1, 0, 99999) THEN definition END AS crs
   FROM gpkg_geometry_columns LEFT JOIN gpkg_spatial_ref_sys USING (srs_id)`;
 
-function quoteIdentifier(name: string): string {
-  return `"${name.replaceAll('"', '""')}"`;
-}
-
-function queryDatabase<Result>(path: string, runQueries: (database: Database) => Result): Result {
-  const database = new sqlite.Database(path, { fileMustExist: true });
-  try {
-    // QGIS leaves files in WAL mode, which this SQLite build opens only with an exclusive lock.
-    database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA trusted_schema = OFF');
-    return runQueries(database);
-  } finally {
-    database.close();
-  }
-}
-
 function listFeatureTables(database: Database): FeatureTable[] {
   return database.all(FEATURE_TABLE_QUERY) as unknown as FeatureTable[];
 }
@@ -53,28 +40,17 @@ function readFeatureTable(database: Database, { name, geometryColumn, crs }: Fea
 
   const isForestCentreLayer = name === 'stand' && hasForestCentreSchema(database);
   const rows = database.all(isForestCentreLayer ? FOREST_CENTRE_QUERY : `SELECT * FROM ${table}`);
-  const features = rows.map(({ [geometryColumn]: blob, ...columns }) => ({
+  const features = rows.map(({ [geometryColumn]: blob, [ROW_ID_COLUMN]: _rowId, ...columns }) => ({
     properties: isForestCentreLayer ? convertFinnishStand(columns) : columns,
     geometry: blob instanceof Uint8Array ? decodeGeoPackageGeometry(blob) : null,
   }));
   return { features, crs };
 }
 
-/** Has GDAL convert one layer to a GeoPackage, which keeps coordinates exact and is faster to write than GeoJSON. */
-export async function readWithGdal({ sourcePath, openOptions, options }: Conversion): Promise<LayerContent> {
-  const layerOptions = ['SPATIAL_INDEX=NO', 'FID=latvus_row_id', 'GEOMETRY_NAME=latvus_geometry'];
-  const outputOptions = ['-f', 'GPKG', '-nln', 'layer', ...layerOptions.flatMap((option) => ['-lco', option])];
-  const files = await convertVectorFiles(
-    [{ sourcePath, openOptions, options: [...outputOptions, ...options] }],
-    'layer',
-  );
-  const convertedPath = `${sourcePath}.converted.gpkg`;
-  await writeFile(convertedPath, files['layer.gpkg']);
-  const content = queryDatabase(convertedPath, (database) =>
-    readFeatureTable(database, listFeatureTables(database)[0]),
-  );
-  for (const { properties } of content.features) delete properties.latvus_row_id;
-  return content;
+/** Reads the one layer that `conversion` gives. */
+export async function readWithGdal({ options, ...conversion }: Conversion): Promise<LayerContent> {
+  const path = await convertToGeoPackage({ ...conversion, options: ['-nln', 'layer', ...options] });
+  return queryDatabase(path, (database) => readFeatureTable(database, listFeatureTables(database)[0]));
 }
 
 async function readLayer(path: string, table: FeatureTable): Promise<LayerContent> {
@@ -98,4 +74,10 @@ export function listGeoPackageLayers(path: string): SourceLayer[] {
         readContent: () => readLayer(path, table),
       })),
   );
+}
+
+/** Lists the layers of any dataset that GDAL identifies by the extension of `sourcePath`. */
+export async function listGdalLayers(sourcePath: string): Promise<SourceLayer[]> {
+  const options = ['-nlt', 'CONVERT_TO_LINEAR', '-limit', String(MAX_COMPARTMENTS_PER_PROPERTY + 1)];
+  return listGeoPackageLayers(await convertToGeoPackage({ sourcePath, options }));
 }

@@ -2,6 +2,7 @@ import { createAreaGeometry } from '@latvus/domain/geometry/polygons.ts';
 import type { CellValue, SimpleGeometry } from '@latvus/domain/imports/importPreview.ts';
 
 import { WGS84 } from '../reprojection.ts';
+import { parseDescription } from './kmlDescription.ts';
 import type { LayerContent, SourceFeature } from './sourceLayer.ts';
 import {
   findElements,
@@ -33,8 +34,10 @@ function parseFieldText(text: string, fieldType = 'string'): CellValue {
 }
 
 function readPlacemark(placemark: XmlElement, fieldTypes: FieldTypes): SourceFeature {
-  const entries = [
-    ...['name', 'description'].map((name) => [name, getChildText(placemark, name)]),
+  const description = getChildText(placemark, 'description');
+  const entries: unknown[][] = [
+    ['name', getChildText(placemark, 'name')],
+    ...(description === undefined ? [] : parseDescription(description)),
     ...findElements(placemark, 'Data', 'SimpleData').map((data) => [
       data.attributes.name,
       getChildText(data, 'value') ?? parseFieldText(data.text.trim(), fieldTypes.get(data.attributes.name)),

@@ -21,17 +21,22 @@ const DBF_HEADER_LENGTH_OFFSET = 8;
 const DBF_DESCRIPTOR_BYTES = 32;
 const DBF_MAX_NAME_BYTES = 10;
 const DBF_LANGUAGE_OFFSET = 29;
+/** GDAL reads this code page as ISO-8859-1, which lacks the euro sign and the dashes of Windows. */
+const DBF_ANSI_LANGUAGE_ID = 87;
 
 function getSidecarPath(shapePath: string, extension: string): string {
   return shapePath.replace(/shp$/, extension);
 }
 
-/** Returns undefined for a code page in the .cpg file or the dBASE header, which GDAL reads by itself. */
+/** Returns undefined for a code page that GDAL reads by itself. One that says nothing, such as "System", is UTF-8. */
 async function resolveEncoding(path: string, tableHeader: Buffer): Promise<string | undefined> {
   const codePagePath = getSidecarPath(path, 'cpg');
   const codePage = existsSync(codePagePath) ? (await readHead(codePagePath)).toString().trim() : '';
-  const isUtf8 = codePage === '' ? tableHeader[DBF_LANGUAGE_OFFSET] === 0 : /utf-?8|65001/i.test(codePage);
-  return isUtf8 ? 'utf-8' : undefined;
+  const languageId = tableHeader[DBF_LANGUAGE_OFFSET];
+  if (codePage === '' && languageId !== 0) return languageId === DBF_ANSI_LANGUAGE_ID ? 'windows-1252' : undefined;
+  const windowsCodePage = /^\D*(125\d)$/.exec(codePage)?.[1];
+  if (windowsCodePage) return `windows-${windowsCodePage}`;
+  return /^((CP)?\d{3}|(ISO-)?8859.*)$/i.test(codePage) ? undefined : 'utf-8';
 }
 
 /** GDAL drops or passes on bytes that are invalid in `encoding` without an error, so the text is decoded here first. */

@@ -16,12 +16,16 @@ export interface SourceFile {
 export interface SourceFeature {
   properties: Record<string, unknown>;
   geometry: unknown;
+  /** Why the row has no geometry. */
+  error?: Message;
 }
 
 export interface LayerContent {
   features: SourceFeature[];
   /** An EPSG code or WKT; null when the file names none. */
   crs: string | null;
+  /** What the reader left out. */
+  warnings?: Message[];
   /** Set for an attribute table, which has no geometries. */
   table?: Pick<ImportPreview, 'rowNumbers' | 'rowErrorDetails'>;
 }
