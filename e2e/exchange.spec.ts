@@ -51,8 +51,8 @@ test('imports a stand file with corrected mappings, imports it again and updates
   await pressButton(page, 'Import compartments');
   await checkScreen(page, 'import-start');
 
-  await pickFiles(page, 'Choose file', createUpload('plan.xlsx', 'PK'));
-  await expect(getText(page, 'Save the spreadsheet as CSV')).toBeVisible();
+  await pickFiles(page, 'Choose file', createUpload('plan.xls', 'PK'));
+  await expect(getText(page, 'Save the spreadsheet as XLSX')).toBeVisible();
   await checkScreen(page, 'import-error');
 
   await pickFiles(page, 'Choose another file', createStandFile());

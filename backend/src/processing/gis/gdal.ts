@@ -25,7 +25,17 @@ export interface Conversion {
 }
 
 // Other drivers, VRT above all, open further files that the uploaded one names.
-const ALLOWED_DRIVERS = ['GPKG', 'ESRI Shapefile', 'GeoJSON', 'GML', 'MapInfo File', 'OpenFileGDB', 'FlatGeobuf', 'XLSX', 'ODS'];
+const ALLOWED_DRIVERS = [
+  'GPKG',
+  'ESRI Shapefile',
+  'GeoJSON',
+  'GML',
+  'MapInfo File',
+  'OpenFileGDB',
+  'FlatGeobuf',
+  'XLSX',
+  'ODS',
+];
 
 const require = createRequire(import.meta.url);
 let gdalPromise: Promise<Gdal> | undefined;

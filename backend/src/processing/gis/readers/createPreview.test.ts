@@ -219,7 +219,8 @@ describe('bad input', () => {
     ['a.gpkg', VRT, 'unsupportedFormat'],
     ['a.zip', zipSync({ 'a.shp': Buffer.from(VRT) }), 'invalidFile'],
     ['a.shp', 'any content', 'unsupportedFormat'],
-    ['a.xlsx', 'any content', 'unsupportedFormat'],
+    ['a.xls', 'any content', 'unsupportedFormat'],
+    ['a.xlsx', 'any content', 'invalidFile'],
   ])('refuses %s (case %#)', async (fileName, content, expectedCode) => {
     await expectRefusal(requestPreview(fileName, content), 422, expectedCode);
   });

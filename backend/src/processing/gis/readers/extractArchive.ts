@@ -29,7 +29,8 @@ async function listEntries(archive: yauzl.ZipFile): Promise<yauzl.Entry[]> {
   if (entries.some((entry) => entry.isEncrypted())) throw createFileError(createMessage('imports:archives.encrypted'));
   return entries.filter(
     ({ fileName }) =>
-      [DATASET_PATTERN, SIDECAR_PATTERN, GEODATABASE_FILE_PATTERN].some((pattern) => pattern.test(fileName)) && !METADATA_PATTERN.test(fileName),
+      [DATASET_PATTERN, SIDECAR_PATTERN, GEODATABASE_FILE_PATTERN].some((pattern) => pattern.test(fileName)) &&
+      !METADATA_PATTERN.test(fileName),
   );
 }
 

@@ -2,10 +2,10 @@ import type { Database } from 'node-sqlite3-wasm';
 
 import { MAX_COMPARTMENTS_PER_PROPERTY } from '@latvus/domain/limits.ts';
 
+import { convertFinnishStands } from '../finnish/convertFinnishStands.ts';
+import { isForestCentreLayer, readForestCentreStands } from '../finnish/forestCentreTables.ts';
 import type { Conversion } from '../gdal.ts';
 import { checkRowCount, checkVertexCount } from '../importLimits.ts';
-import { convertFinnishStand } from './finnishStand.ts';
-import { FOREST_CENTRE_QUERY, hasForestCentreSchema } from './forestCentreQuery.ts';
 import { convertToGeoPackage, queryDatabase, quoteIdentifier, ROW_ID_COLUMN } from './geoPackageDatabase.ts';
 import { decodeGeoPackageGeometry, NonLinearGeometryError } from './geoPackageGeometry.ts';
 import type { LayerContent, SourceLayer } from './sourceLayer.ts';
@@ -38,13 +38,18 @@ function readFeatureTable(database: Database, { name, geometryColumn, crs }: Fea
   checkRowCount(selectNumber('count(*)'));
   checkVertexCount(selectNumber(`total(length(${quoteIdentifier(geometryColumn)}))`) / MAX_VERTEX_BYTES);
 
-  const isForestCentreLayer = name === 'stand' && hasForestCentreSchema(database);
-  const rows = database.all(isForestCentreLayer ? FOREST_CENTRE_QUERY : `SELECT * FROM ${table}`);
+  const rows = database.all(`SELECT * FROM ${table}`);
   const features = rows.map(({ [geometryColumn]: blob, [ROW_ID_COLUMN]: _rowId, ...columns }) => ({
-    properties: isForestCentreLayer ? convertFinnishStand(columns) : columns,
+    properties: columns,
     geometry: blob instanceof Uint8Array ? decodeGeoPackageGeometry(blob) : null,
   }));
-  return { features, crs };
+  if (!isForestCentreLayer(database, name)) return { features, crs };
+  const { rows: standRows, warnings } = convertFinnishStands(readForestCentreStands(database, rows));
+  return {
+    features: features.map(({ geometry }, index) => ({ properties: standRows[index], geometry })),
+    crs,
+    warnings,
+  };
 }
 
 /** Reads the one layer that `conversion` gives. */

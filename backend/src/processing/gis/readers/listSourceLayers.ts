@@ -71,7 +71,8 @@ async function listArchiveLayers(archivePath: string): Promise<SourceLayer[]> {
 
 export async function listSourceLayers(file: SourceFile): Promise<SourceLayer[]> {
   if (/\.(xls|numbers)$/i.test(file.fileName)) throw createFormatError(createMessage('standFiles:oldSpreadsheet'));
-  if (/\.(tab|map|mif|mid|gdbtable)$/i.test(file.fileName)) throw createFormatError(createMessage('standFiles:notZipped'));
+  if (/\.(tab|map|mif|mid|gdbtable)$/i.test(file.fileName))
+    throw createFormatError(createMessage('standFiles:notZipped'));
   if (/\.(shp|shx|dbf|prj)$/i.test(file.fileName)) {
     throw createFormatError(createMessage('imports:shapefiles.notZipped'));
   }

@@ -6,7 +6,8 @@ import { convertToGeoPackage, queryDatabase, quoteIdentifier, ROW_ID_COLUMN } fr
 import type { LayerContent, SourceLayer } from './sourceLayer.ts';
 
 // The largest sheet comes first, because a cover sheet often precedes the table.
-const SHEET_QUERY = 'SELECT table_name AS name FROM gpkg_ogr_contents WHERE feature_count > 1 ORDER BY feature_count DESC';
+const SHEET_QUERY =
+  'SELECT table_name AS name FROM gpkg_ogr_contents WHERE feature_count > 1 ORDER BY feature_count DESC';
 
 /** GDAL gives a numeric cell in its shortest form, so other text, such as "007" or "12.10", was a text cell. */
 function parseCell(value: unknown): CellValue {

@@ -1,0 +1,79 @@
+import type { Compartment } from '@latvus/domain/records/compartment.ts';
+
+type CodeTable<Field extends keyof Compartment> = Record<string, Compartment[Field] | undefined>;
+type OperationKind = Pick<Compartment['recommendations'][number], 'type'> &
+  Partial<Compartment['recommendations'][number]>;
+
+export const CUTTING_MAIN_TYPE = 1;
+export const SILVICULTURE_MAIN_TYPE = 2;
+export const FELLING_BAN_CODE = 9;
+
+export const DEVELOPMENT_CLASSES: CodeTable<'developmentClass'> = {
+  A0: 'open',
+  T1: 'smallSeedlings',
+  T2: 'seedlings',
+  Y1: 'seedlingsWithOverstorey',
+  '02': 'young',
+  '03': 'advanced',
+  '04': 'mature',
+  '05': 'shelterwood',
+  S0: 'seedTrees',
+  ER: 'unevenAged',
+};
+
+/** By the code's first digit. */
+export const SOIL_TYPES: CodeTable<'soilType'> = {
+  1: 'coarse',
+  2: 'fine',
+  3: 'stony',
+  4: 'stony',
+  5: 'rock',
+  6: 'peat',
+  7: 'organic',
+  8: 'organic',
+};
+
+export const ACCESSIBILITY_SEASONS: CodeTable<'harvestSeason'> = {
+  1: 'anyTime',
+  2: 'summer',
+  3: 'drySummer',
+  4: 'winter',
+};
+
+/** This list repeats the two summer classes for peat. */
+export const HARVEST_ACCESSIBILITY_SEASONS: CodeTable<'harvestSeason'> = {
+  ...ACCESSIBILITY_SEASONS,
+  4: 'summer',
+  5: 'drySummer',
+  6: 'winter',
+};
+
+/** Codes 2 to 4 ban kinds of thinning, and 5 to 8 kinds of final felling. */
+export function decodeCuttingRestriction(codes: number[]): Compartment['cuttingRestriction'] {
+  const partialBanCodes = codes.filter((code) => code > 0 && code !== FELLING_BAN_CODE);
+  if (partialBanCodes.length === 0) return null;
+  if (partialBanCodes.every((code) => code >= 2 && code <= 4)) return 'noThinning';
+  return partialBanCodes.every((code) => code >= 5 && code <= 8) ? 'noFinalFelling' : 'other';
+}
+
+export function decodeCutting(code: number): OperationKind {
+  if (code === 1) return { type: 'thinning', method: 'overstoreyRemoval' };
+  if (code === 2) return { type: 'thinning', method: 'firstThinning' };
+  if (code === 6 || code === 7) return { type: 'finalFelling', method: 'shelterwood' };
+  if (code === 8) return { type: 'finalFelling', method: 'seedTrees' };
+  if ([4, 5, 90].includes(code)) return { type: 'finalFelling' };
+  if ([3, 11, 12, 13, 14, 15, 20].includes(code)) return { type: 'thinning' };
+  return { type: code === 93 || code === 94 ? 'salvageCutting' : 'other' };
+}
+
+/** The codes under 100 are general kinds; the others come in ranges, by tree species or by machine. */
+export function decodeSilviculture(code: number): OperationKind {
+  const isInRange = (first: number, last: number): boolean => code >= first && code <= last;
+  if ([10, 20].includes(code) || isInRange(200, 299) || isInRange(630, 639))
+    return { type: 'planting', method: 'sowing' };
+  if ([15, 25].includes(code) || isInRange(300, 399) || isInRange(600, 629)) return { type: 'planting' };
+  if ([30, 40].includes(code) || isInRange(400, 499) || isInRange(640, 799)) return { type: 'cleaning' };
+  if (code === 35 || isInRange(501, 599)) return { type: 'other', method: 'soilPreparation' };
+  if (isInRange(910, 919)) return { type: 'other', method: 'fertilization' };
+  return code === 940 ? { type: 'other', method: 'ditching' } : { type: 'other' };
+}
