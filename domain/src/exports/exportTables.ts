@@ -1,3 +1,4 @@
+import { applyDisplayNumbers } from '../compartments/numbering.ts';
 import { sortByNumber } from '../compartments/sortByNumber.ts';
 import { roundAreaHa, sumAreaM2 } from '../geometry/area.ts';
 import { findMarkerPosition } from '../geometry/labelPosition.ts';
@@ -10,6 +11,7 @@ import type { Compartment } from '../records/compartment.ts';
 import type { DamageRecord } from '../records/damageRecord.ts';
 import type { EntityDefinitions, EntityWith, RecordByEntity } from '../records/entities.ts';
 import { listCompartmentFields } from '../compartments/compartmentFields.ts';
+import { getActionGround } from '../timber/actionGround.ts';
 import { calculateComposition } from '../timber/composition.ts';
 import { createTimberLookup, type StandingTimber } from '../timber/standingTimber.ts';
 
@@ -74,7 +76,8 @@ function createDamageFeature(damage: DamageRecord, compartment: Compartment | un
 }
 
 function createActionFeature(action: Action, compartments: Compartment[]): TableFeature {
-  const polygons = compartments.flatMap(({ geometry }) => getPolygons(geometry));
+  const ground = getActionGround(action, compartments);
+  const polygons = ground.flatMap(({ geometry }) => getPolygons(geometry));
   return createFeature(polygons.length > 0 ? createAreaGeometry(polygons) : null, {
     type: action.type,
     status: action.status,
@@ -82,7 +85,7 @@ function createActionFeature(action: Action, compartments: Compartment[]): Table
     compartments: sortByNumber(compartments)
       .map(({ number }) => number)
       .join(', '),
-    areaHa: roundAreaHa(sumAreaM2(compartments)),
+    areaHa: roundAreaHa(sumAreaM2(ground)),
     volumeM3: action.volumeM3,
     pricePerM3: action.pricePerM3,
     value: calculateActionValue(action),
@@ -94,7 +97,7 @@ function createActionFeature(action: Action, compartments: Compartment[]): Table
 
 /** Values are metric and use the API's field names, whatever units the app displays. */
 export function createExportTable(content: ExportContent, records: ExportRecords, now: Date): ExportTable {
-  const compartmentsById = new Map(records.compartments.map((compartment) => [compartment.id, compartment]));
+  const compartmentsById = new Map(applyDisplayNumbers(records.compartments).map((compartment) => [compartment.id, compartment]));
   const createFeatures = {
     compartments: () =>
       sortByNumber(records.compartments).map(createTimberLookup(records.actions, now)).map(createCompartmentFeature),
