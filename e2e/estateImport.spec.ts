@@ -104,7 +104,12 @@ test('takes the property boundary from a file, imports the stands inside it and 
   await admin.save('property', createPropertyPayload({ name: 'Koivula' }));
   const stands = createGeoJson(
     'stands.geojson',
-    ['1:10', '1:10', '2:45', '2:45'].map((estate, index) => ({ estate, age: 45, height: 95 - index })),
+    ['1:10', '1:10', '2:45', '2:45'].map((estate, index) => ({
+      estate,
+      sourceId: 38778140 + index,
+      age: 45,
+      height: 95 - index,
+    })),
   );
   const page = await openDevice({ account: admin, viewport: SMALL_PHONE_VIEWPORT });
   await openProperty(page, 'Koivula');
@@ -126,7 +131,11 @@ test('takes the property boundary from a file, imports the stands inside it and 
   await expect(getByTestId(page, 'import-change')).toHaveText([/9\.4 m/, /9\.3 m/]);
   await pressButton(page, 'Import 2 compartments');
 
-  await openOverviewEntry(page, 'Import compartments');
+  await openOverviewEntry(page, 'Compartments');
+  await page.getByLabel(/^Search by number/).fill('38778142');
+  await expect(getButton(page, /Compartment 2.*38778142/)).toBeVisible();
+  await pressButton(page, 'Back');
+  await pressButton(page, /Import compartments/);
   await captureScreen(page, 'import-last');
   await pressButton(page, 'Undo this import');
   await captureScreen(page, 'import-undo');

@@ -16,7 +16,11 @@ function readCsvRows(table) {
 
 it("gives an action its compartments' boundaries and its value", () => {
   const [thinning, other] = createExportTable('actions', records, NOW).features;
-  expect(thinning.properties).toMatchObject({ compartments: expect.stringMatching(/^007, 12\.10[ab]$/), areaHa: 1.75, value: 5010 });
+  expect(thinning.properties).toMatchObject({
+    compartments: expect.stringMatching(/^007, 12\.10[ab]$/),
+    areaHa: 1.75,
+    value: 5010,
+  });
   expect(thinning.geometry.coordinates).toHaveLength(3);
   expect(other.geometry).toBeNull();
 });

@@ -97,7 +97,9 @@ function createActionFeature(action: Action, compartments: Compartment[]): Table
 
 /** Values are metric and use the API's field names, whatever units the app displays. */
 export function createExportTable(content: ExportContent, records: ExportRecords, now: Date): ExportTable {
-  const compartmentsById = new Map(applyDisplayNumbers(records.compartments).map((compartment) => [compartment.id, compartment]));
+  const compartmentsById = new Map(
+    applyDisplayNumbers(records.compartments).map((compartment) => [compartment.id, compartment]),
+  );
   const createFeatures = {
     compartments: () =>
       sortByNumber(records.compartments).map(createTimberLookup(records.actions, now)).map(createCompartmentFeature),

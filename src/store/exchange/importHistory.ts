@@ -11,6 +11,7 @@ import { getPhotoKeys, getPropertyId, PROPERTY_ENTITIES } from '@latvus/domain/r
 import { groupByKey } from '@latvus/domain/utils/groupByKey.ts';
 import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 
+import { requireAccount } from '../../services/sync/state/accountStorage.ts';
 import {
   appendToStoredList,
   clearStoredList,
@@ -92,16 +93,25 @@ function selectUndoPlan(state: RootState, propertyId: string): UndoPlan {
   });
 }
 
+/** An import can have created properties whose records are no longer in memory. */
+function loadUndoPlan(propertyId: string): AppThunk<Promise<UndoPlan>> {
+  return (_dispatch, getState, { session }) => {
+    const propertyIds = selectLastImport(getState(), propertyId)?.propertyIds ?? [];
+    return requireAccount(session).runWithProperties(propertyIds, async () => selectUndoPlan(getState(), propertyId));
+  };
+}
+
 export function countUndoEdits(propertyId: string): AppThunk<Promise<{ revertedCount: number; keptCount: number }>> {
-  return async (_dispatch, getState) => {
-    const { edits, keptCount } = selectUndoPlan(getState(), propertyId);
+  return async (dispatch) => {
+    const { edits, keptCount } = await dispatch(loadUndoPlan(propertyId));
     return { revertedCount: edits.length, keptCount };
   };
 }
 
 export function undoLastImport(propertyId: string): AppThunk {
-  return async (dispatch, getState) => {
-    await dispatch(importRecords(selectUndoPlan(getState(), propertyId).edits));
+  return async (dispatch) => {
+    const { edits } = await dispatch(loadUndoPlan(propertyId));
+    await dispatch(importRecords(edits));
     await dispatch(clearLastImport(propertyId));
   };
 }
