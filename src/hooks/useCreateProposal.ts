@@ -9,7 +9,7 @@ import { createHarvestProposal, createProposal } from '../store/planning/proposa
 /** Each function saves a draft and opens it. */
 interface ProposalCreators {
   proposeHarvest: (compartments: readonly Compartment[]) => Promise<void>;
-  proposeActions: (actions: readonly Action[], note?: string) => Promise<void>;
+  proposeActions: (actions: readonly Action[], original?: Proposal) => Promise<void>;
 }
 
 export function useCreateProposal(): ProposalCreators {
@@ -19,6 +19,6 @@ export function useCreateProposal(): ProposalCreators {
     navigation.navigate('Proposal', { propertyId, proposalId: id });
   return {
     proposeHarvest: (compartments) => dispatch(createHarvestProposal(compartments)).then(openProposal),
-    proposeActions: (actions, note) => dispatch(createProposal(actions, note)).then(openProposal),
+    proposeActions: (actions, original) => dispatch(createProposal(actions, original)).then(openProposal),
   };
 }

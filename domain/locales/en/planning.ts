@@ -26,5 +26,6 @@ export default {
     overCut: '{{compartments}}: the cuttings of {{year}} take {{volume}} more than stands.',
     restricted: '{{compartments}}: this kind of cutting is restricted.',
     notified: '{{compartments}}: a cutting is already notified. Check that the timber still stands and is unsold.',
+    reshaped: '{{compartments}}: changed since this proposal was sent. The table gives the areas that it covers.',
   },
 } as const;

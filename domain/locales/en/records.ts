@@ -85,6 +85,7 @@ export default {
     sent: 'Sent',
     accepted: 'Accepted',
     rejected: 'Rejected',
+    withdrawn: 'Withdrawn',
   },
   damageTypes: {
     storm: 'Storm',

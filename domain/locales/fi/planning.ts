@@ -27,5 +27,6 @@ export default {
     restricted: '{{compartments}}: tätä hakkuutapaa on rajoitettu.',
     notified:
       '{{compartments}}: hakkuusta on jo tehty metsänkäyttöilmoitus. Tarkista, että puusto on pystyssä ja myymättä.',
+    reshaped: '{{compartments}}: muuttunut tarjouksen lähettämisen jälkeen. Tarjouksen pinta-alat ovat taulukossa.',
   },
 } as const;

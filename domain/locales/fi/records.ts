@@ -86,6 +86,7 @@ export default {
     sent: 'Lähetetty',
     accepted: 'Hyväksytty',
     rejected: 'Hylätty',
+    withdrawn: 'Peruttu',
   },
   damageTypes: {
     storm: 'Myrsky',

@@ -26,5 +26,6 @@ export default {
     overCut: '{{compartments}}: avverkningarna {{year}} tar {{volume}} mer än vad som står.',
     restricted: '{{compartments}}: denna typ av avverkning är begränsad.',
     notified: '{{compartments}}: en avverkning är redan anmäld. Kontrollera att virket står kvar och är osålt.',
+    reshaped: '{{compartments}}: har ändrats sedan offerten skickades. Tabellen anger de arealer som den omfattar.',
   },
 } as const;

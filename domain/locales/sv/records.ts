@@ -86,6 +86,7 @@ export default {
     sent: 'Skickad',
     accepted: 'Godkänd',
     rejected: 'Avböjd',
+    withdrawn: 'Återkallad',
   },
   damageTypes: {
     storm: 'Storm',

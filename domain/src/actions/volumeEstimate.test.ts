@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { findCuttingWarnings } from '../proposals/cuttingWarnings.ts';
+import { formatCuttingWarning } from '../proposals/proposalText.ts';
 import { createAction, createCompartment } from '../proposals/test/planRecords.ts';
 import { createTimberLookup, sumRoundedVolumeM3 } from '../timber/standingTimber.ts';
 import { estimateActionVolumeM3, estimateHarvestVolumeM3 } from './volumeEstimate.ts';
@@ -33,7 +34,9 @@ it('prefills a second cutting with what is left, and warns both beyond that', ()
   expect(estimateActionVolumeM3(thinning, { actions: [felling], compartments }, NOW)).toBe(0);
 
   const findWarnings = (actionId: string, volumeM3: number) =>
-    findCuttingWarnings([actionId], { actions: [thinning, { ...felling, volumeM3 }], compartments }, NOW, 'metric');
+    findCuttingWarnings([actionId], { actions: [thinning, { ...felling, volumeM3 }], compartments }, NOW).map(
+      (warning) => formatCuttingWarning(warning, 'metric'),
+    );
   expect(findWarnings(felling.id, 211)).toEqual([]);
   for (const { id } of [thinning, felling]) {
     expect(findWarnings(id, 302)).toEqual(['Compartment 1: the cuttings of 2026 take 91 m³ more than stands.']);

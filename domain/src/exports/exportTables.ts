@@ -89,6 +89,7 @@ function createActionFeature(action: Action, compartments: Compartment[]): Table
     volumeM3: action.volumeM3,
     pricePerM3: action.pricePerM3,
     value: calculateActionValue(action),
+    cost: action.cost,
     completedAt: action.completedAt,
     note: action.note,
     id: action.id,

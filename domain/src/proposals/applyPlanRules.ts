@@ -1,11 +1,11 @@
+import { resolvePricing } from '../pricing/assortments.ts';
 import type { Action } from '../records/action.ts';
 import type { EntityRecord } from '../records/entities.ts';
-import type { Proposal, ProposalLine } from '../records/proposal.ts';
-import { RuleError } from '../RuleError.ts';
+import { SENT_FIELDS, TERM_FIELDS, type Proposal, type ProposalLine } from '../records/proposal.ts';
 import { createActionLines, getProposalLines, isProposalActive, type PlanLookup } from './proposalLines.ts';
 import { assertProposalTransition } from './proposalTransitions.ts';
+import { assertOfferKept, resolveReservations } from './reservations.ts';
 import { calculateTotals } from './totals.ts';
-import { createMessage } from '../i18n/messages.ts';
 import { resolveTimberFields } from '../timber/resolveTimberFields.ts';
 
 export type PlanEdit = EntityRecord<'action' | 'proposal'>;
@@ -33,11 +33,14 @@ function applyActionRules(edited: Action, state: PlanState): PlanOutcome {
     ({ deleted, propertyId, actionIds }) =>
       !deleted && propertyId === edited.propertyId && actionIds.includes(edited.id),
   );
+  assertOfferKept(edited, proposals, state);
   const isAccepted = proposals.some(({ status }) => status === 'accepted');
   const action: Action = {
     ...edited,
+    ...resolvePricing(edited, previous),
     compartmentIds: [...new Set(edited.compartmentIds)],
     status: isAccepted && edited.status === 'proposed' ? 'planned' : edited.status,
+    settledAt: edited.status === 'done' ? edited.settledAt : null,
     completedAt: edited.status === 'done' ? (edited.completedAt ?? previous?.completedAt ?? edited.updatedAt) : null,
     ...resolveTimberFields(edited, previous, state.getCompartment),
   };
@@ -46,7 +49,9 @@ function applyActionRules(edited: Action, state: PlanState): PlanOutcome {
   const derivedEdits = proposals.flatMap((proposal): PlanEdit[] => {
     if (proposal.lines === null) {
       const totals = calculateTotals(getProposalLines(proposal, { ...state, getAction }));
-      const isUnchanged = totals.totalValue === proposal.totalValue && totals.totalVolumeM3 === proposal.totalVolumeM3;
+      const isUnchanged = (['totalVolumeM3', 'totalValue', 'totalCost'] as const).every(
+        (name) => totals[name] === proposal[name],
+      );
       return isUnchanged ? [] : [{ entity: 'proposal', record: { ...proposal, ...totals } }];
     }
     if (previous || proposal.lines.some(({ actionId }) => actionId === action.id)) return [];
@@ -58,14 +63,20 @@ function applyActionRules(edited: Action, state: PlanState): PlanOutcome {
 }
 
 function applyProposalRules(edited: Proposal, state: PlanState): PlanOutcome {
-  const next = { ...edited, actionIds: [...new Set(edited.actionIds)] };
-  const previous = state.proposals.find(({ id }) => id === next.id);
+  const previous = state.proposals.find(({ id }) => id === edited.id);
+  const next = {
+    ...edited,
+    actionIds: [...new Set(edited.actionIds)],
+    withdrawnAt: edited.status === 'sent' ? (previous?.withdrawnAt ?? edited.withdrawnAt) : null,
+  };
   if (previous) assertProposalTransition(previous, next);
-  if (isProposalActive(next)) assertActionsUnreserved(next, state.proposals);
 
-  const proposal = next.status === 'draft' ? resolveDraft(next) : resolveFrozen(next, previous, state);
-  const record = { ...proposal, ...calculateTotals(getProposalLines(proposal, state)) };
-  return { edit: { entity: 'proposal', record }, derivedEdits: deriveActionEdits(record, previous, state) };
+  const resolved = next.status === 'draft' ? resolveDraft(next) : resolveFrozen(next, previous, state);
+  const [edit, ...draftEdits] = resolveReservations(resolved, previous, state.proposals).map((proposal) => ({
+    entity: 'proposal' as const,
+    record: { ...proposal, ...calculateTotals(getProposalLines(proposal, state)) },
+  }));
+  return { edit, derivedEdits: [...draftEdits, ...deriveActionEdits(edit.record, previous, state)] };
 }
 
 /** Plans the actions of an accepted proposal, and restores those of a draft that was sent while a colleague deleted it. */
@@ -80,30 +91,18 @@ function deriveActionEdits(proposal: Proposal, previous: Proposal | undefined, s
   });
 }
 
-function assertActionsUnreserved(proposal: Proposal, proposals: readonly Proposal[]): void {
-  const actionIds = new Set(proposal.actionIds);
-  const isReserved = proposals.some(
-    (other) => other.id !== proposal.id && isProposalActive(other) && other.actionIds.some((id) => actionIds.has(id)),
-  );
-  if (isReserved) {
-    throw new RuleError('actionReserved', createMessage('planning:proposal.actionReserved'), 'actionIds');
-  }
-}
-
 function resolveDraft(next: Proposal): Proposal {
-  return { ...next, lines: null, sentAt: null, decidedAt: null, signature: null };
+  return { ...next, lines: null, snapshot: null, sentAt: null, decidedAt: null, signature: null };
 }
 
 function resolveFrozen(next: Proposal, previous: Proposal | undefined, state: PlanState): Proposal {
   const sent = previous && previous.status !== 'draft' ? previous : next;
-  const { actionIds, note, buyerName, ownerName, currency } = sent;
   return {
     ...next,
-    actionIds,
-    note,
-    buyerName,
-    ownerName,
-    currency,
+    ...Object.fromEntries(TERM_FIELDS.map((name) => [name, sent[name]])),
+    actionIds: sent.actionIds,
+    // A proposal that was sent without a snapshot is completed by the first client that supplies one.
+    ...Object.fromEntries(SENT_FIELDS.map((name) => [name, sent.snapshot ? sent[name] : sent[name] || next[name]])),
     lines: freezeLines(sent, state),
     sentAt: sent.sentAt ?? next.updatedAt,
     decidedAt: next.status === 'sent' ? null : (previous?.decidedAt ?? next.decidedAt ?? next.updatedAt),

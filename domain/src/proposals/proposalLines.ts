@@ -2,6 +2,7 @@ import { sumAreaM2 } from '../geometry/area.ts';
 import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
 import type { Proposal, ProposalLine } from '../records/proposal.ts';
+import { createWholeScope, getActionGround, type ActionScope } from '../timber/actionGround.ts';
 
 /** Either lookup may return a deleted record. */
 export interface PlanLookup {
@@ -12,12 +13,25 @@ export interface PlanLookup {
 /** Returns no line for a deleted or cancelled action, and otherwise one. */
 export function createActionLines(action: Action, getCompartment: PlanLookup['getCompartment']): ProposalLine[] {
   if (action.deleted || action.status === 'cancelled') return [];
-  const { id: actionId, type, plannedYear, volumeM3, pricePerM3 } = action;
+  const { id: actionId, type, plannedYear, volumeM3, pricePerM3, assortments, cost } = action;
   const compartmentIds = action.compartmentIds.filter((id) => getCompartment(id)?.deleted === false);
   const compartments = compartmentIds.flatMap((id) => getCompartment(id) ?? []);
   const compartmentNumbers = compartments.map(({ number }) => number);
-  const areaM2 = sumAreaM2(compartments);
-  return [{ actionId, type, plannedYear, volumeM3, pricePerM3, compartmentIds, compartmentNumbers, areaM2 }];
+  const areaM2 = sumAreaM2(getActionGround(action, compartments));
+  return [
+    {
+      actionId,
+      type,
+      plannedYear,
+      volumeM3,
+      pricePerM3,
+      assortments,
+      cost,
+      compartmentIds,
+      compartmentNumbers,
+      areaM2,
+    },
+  ];
 }
 
 /** The frozen lines if `proposal` has them, otherwise lines from the current actions. */
@@ -35,11 +49,14 @@ export function getProposalLines(proposal: Proposal, { getAction, getCompartment
 export function getCurrentCoverage(
   lines: readonly ProposalLine[],
   getAction: PlanLookup['getAction'],
-): Pick<ProposalLine, 'type' | 'compartmentIds'>[] {
-  return lines.map((line) => ({ type: line.type, compartmentIds: (getAction(line.actionId) ?? line).compartmentIds }));
+): (ActionScope & Pick<ProposalLine, 'type'>)[] {
+  return lines.map((line) => ({
+    ...(getAction(line.actionId) ?? createWholeScope(line.compartmentIds)),
+    type: line.type,
+  }));
 }
 
 /** An active proposal reserves its actions: no other active proposal may contain them. */
 export function isProposalActive(proposal: Proposal): boolean {
-  return !proposal.deleted && proposal.status !== 'rejected';
+  return !proposal.deleted && proposal.status !== 'rejected' && proposal.withdrawnAt === null;
 }

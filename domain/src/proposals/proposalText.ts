@@ -1,5 +1,8 @@
 import type { Proposal } from '../records/proposal.ts';
 import { createMessage, translateMessage } from '../i18n/messages.ts';
+import type { CuttingWarning } from '../records/proposalSnapshot.ts';
+import { formatQuantity } from '../units/format.ts';
+import type { UnitSystem } from '../units/units.ts';
 
 const MAX_LISTED_COUNT = 6;
 
@@ -15,5 +18,19 @@ export function formatCompartmentNumbers(numbers: readonly string[]): string {
   const parameters = { numbers: numbers.slice(0, MAX_LISTED_COUNT).join(', '), count: numbers.length, omittedCount };
   return translateMessage(
     createMessage(omittedCount > 0 ? 'planning:truncatedCompartments' : 'planning:compartments', parameters),
+  );
+}
+
+export function formatCuttingWarning(
+  { code, compartmentNumbers, year = 0, excessM3 = 0 }: CuttingWarning,
+  unitSystem: UnitSystem,
+): string {
+  const compartments = formatCompartmentNumbers(compartmentNumbers);
+  return translateMessage(
+    createMessage(`planning:warnings.${code}`, {
+      compartments,
+      year,
+      volume: formatQuantity(excessM3, 'volume', unitSystem),
+    }),
   );
 }

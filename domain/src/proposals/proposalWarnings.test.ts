@@ -7,7 +7,7 @@ const compartment = createCompartment();
 const felling = createAction({ compartmentIds: [compartment.id] });
 
 it.each([
-  ['planned', ['Compartment 1: in more than one final felling.']],
+  ['planned', [{ code: 'repeatedFelling', compartmentNumbers: ['1'] }]],
   ['cancelled', []],
 ] as const)('reports another %s final felling of the stand as %j', (status, expected) => {
   expect(findProposalWarnings([felling], [compartment], [{ ...felling, status }])).toEqual(expected);

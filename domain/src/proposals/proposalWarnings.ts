@@ -3,20 +3,19 @@ import { findOverlappingPairs } from '../compartments/overlap.ts';
 import { sortByNumber } from '../compartments/sortByNumber.ts';
 import type { Action, ActionType } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
-import { formatCompartmentNumbers } from './proposalText.ts';
-import { createMessage, type MessageKey, translateMessage } from '../i18n/messages.ts';
+import type { CuttingWarning } from '../records/proposalSnapshot.ts';
 
 const CUTTING_TYPES: readonly ActionType[] = ['finalFelling', 'thinning', 'salvageCutting'];
 
 /**
- * Messages about timber in `lines` that may be counted twice or may not be cut. `compartments` are the property's,
+ * Warnings about timber in `lines` that may be counted twice or may not be cut. `compartments` are the property's,
  * and `otherActions` its actions outside `lines`.
  */
 export function findProposalWarnings(
   lines: readonly Pick<Action, 'type' | 'compartmentIds'>[],
   compartments: readonly Compartment[],
   otherActions: readonly Action[] = [],
-): string[] {
+): CuttingWarning[] {
   const fellingCounts = new Map<string, number>();
   for (const { type, compartmentIds } of lines.filter((line) => CUTTING_TYPES.includes(line.type))) {
     for (const id of compartmentIds)
@@ -32,21 +31,21 @@ export function findProposalWarnings(
     first,
     second,
   ]);
-  const problems: [Compartment[], MessageKey][] = [
-    [[...new Set(overlapping)], 'planning:warnings.overlap'],
-    [cutCompartments.filter(({ id }) => (fellingCounts.get(id) ?? 0) > 1), 'planning:warnings.repeatedFelling'],
-    [cutCompartments.filter(({ isProtected }) => isProtected), 'planning:warnings.protected'],
+  return [
+    ...createWarnings('overlap', [...new Set(overlapping)]),
+    ...createWarnings(
+      'repeatedFelling',
+      cutCompartments.filter(({ id }) => (fellingCounts.get(id) ?? 0) > 1),
+    ),
+    ...createWarnings(
+      'protected',
+      cutCompartments.filter(({ isProtected }) => isProtected),
+    ),
+    ...(cutCompartments.length < fellingCounts.size ? [{ code: 'deleted' as const, compartmentNumbers: [] }] : []),
   ];
-  const warnings = problems
-    .filter(([subjects]) => subjects.length > 0)
-    .map(([subjects, key]) =>
-      translateMessage(
-        createMessage(key, {
-          compartments: formatCompartmentNumbers(sortByNumber(subjects).map(({ number }) => number)),
-        }),
-      ),
-    );
-  return cutCompartments.length < fellingCounts.size
-    ? [...warnings, translateMessage(createMessage('planning:warnings.deleted'))]
-    : warnings;
+}
+
+/** One warning about `subjects`, or none without any. */
+export function createWarnings(code: CuttingWarning['code'], subjects: readonly Compartment[]): CuttingWarning[] {
+  return subjects.length > 0 ? [{ code, compartmentNumbers: sortByNumber(subjects).map(({ number }) => number) }] : [];
 }

@@ -1,25 +1,31 @@
+import { sumVolumeM3 } from '../pricing/distribution.ts';
+import { convertToCents, sumMoney } from '../pricing/money.ts';
 import type { Action } from '../records/action.ts';
 import type { Proposal } from '../records/proposal.ts';
-
-type PricedVolume = Pick<Action, 'volumeM3' | 'pricePerM3'>;
-
-// Rounding to 15 significant digits first removes the binary error that puts 1.005 × 100 below 100.5.
-function calculateValueCents({ volumeM3, pricePerM3 }: PricedVolume): number {
-  return Math.round(Number((volumeM3 * pricePerM3 * 100).toPrecision(15)));
-}
+import { groupByKey } from '../utils/groupByKey.ts';
 
 /** volumeM3 × pricePerM3, rounded half up to the cent. */
-export function calculateActionValue(action: PricedVolume): number {
-  return calculateValueCents(action) / 100;
+export function calculateActionValue({ volumeM3, pricePerM3 }: Pick<Action, 'volumeM3' | 'pricePerM3'>): number {
+  return convertToCents(volumeM3 * pricePerM3) / 100;
 }
 
-/** totalValue is the sum of the rounded line values, so a printed column adds up. */
-export function calculateTotals(lines: readonly PricedVolume[]): Pick<Proposal, 'totalVolumeM3' | 'totalValue'> {
-  let volumeM3 = 0;
-  let valueCents = 0;
-  for (const line of lines) {
-    volumeM3 += line.volumeM3;
-    valueCents += calculateValueCents(line);
-  }
-  return { totalVolumeM3: Number(volumeM3.toFixed(6)), totalValue: valueCents / 100 };
+export function calculateTotals(
+  lines: readonly Pick<Action, 'volumeM3' | 'pricePerM3' | 'cost'>[],
+): Pick<Proposal, 'totalVolumeM3' | 'totalValue' | 'totalCost'> {
+  return {
+    totalVolumeM3: sumVolumeM3(lines),
+    totalValue: sumMoney(lines.map(calculateActionValue)),
+    totalCost: sumMoney(lines.map(({ cost }) => cost)),
+  };
+}
+
+/** A proposal without a currency of its own is in `teamCurrency`. */
+export function sumValuesByCurrency(
+  proposals: readonly Proposal[],
+  teamCurrency: string,
+): { currency: string; value: number }[] {
+  return Array.from(
+    groupByKey(proposals, ({ currency }) => currency ?? teamCurrency),
+    ([currency, group]) => ({ currency, value: sumMoney(group.map(({ totalValue }) => totalValue)) }),
+  );
 }

@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import { createMessage, createSchemaError } from '../i18n/messages.ts';
 import { MAX_COMPARTMENTS_PER_PROPERTY } from '../limits.ts';
+import { priceSchema, pricingShape, volumeSchema } from './assortment.ts';
 import {
   allowEmpty,
   createIntegerSchema,
-  createRangeSchema,
   idSchema,
   noteSchema,
   recordMetadataShape,
@@ -40,8 +40,9 @@ export const actionSchema = z.object({
   type: z.enum(ACTION_TYPES, createSchemaError('records:invalidActionType')),
   plannedYear: createIntegerSchema(createMessage('records:fields.plannedYear'), 1900, 2200),
   status: z.enum(ACTION_STATUSES, createSchemaError('records:invalidActionStatus')).default('proposed'),
-  volumeM3: createRangeSchema(createMessage('records:fields.volume'), 0, 10_000_000, ' m³').default(0),
-  pricePerM3: createRangeSchema(createMessage('records:fields.price'), 0, 1_000_000).default(0),
+  volumeM3: volumeSchema.default(0),
+  pricePerM3: priceSchema.default(0),
+  ...pricingShape,
   note: noteSchema,
   completedAt: allowEmpty(timestampSchema),
   /** Limits the action to the parts of its compartments that lie inside. */

@@ -10,8 +10,9 @@ import { damageRecordSchema } from './damageRecord.ts';
 import { defineEntity } from './defineEntity.ts';
 import { flightMissionSchema } from './flightMission.ts';
 import type { MapLayer } from './mapLayer.ts';
+import { priceListSchema } from './priceList.ts';
 import { propertySchema } from './property.ts';
-import { proposalSchema } from './proposal.ts';
+import { proposalSchema, SENT_FIELDS, TERM_FIELDS } from './proposal.ts';
 import { capMeasurementTimes, MEASUREMENT_FIELD_GROUPS } from './measurementGroups.ts';
 import { calculateBounds } from '../geometry/bounds.ts';
 
@@ -64,7 +65,7 @@ export const ENTITY_DEFINITIONS = {
     compartmentLink: 'compartmentIds',
     exportContent: 'actions',
     fieldGroups: [
-      ['volumeM3', 'pricePerM3'],
+      ['volumeM3', 'pricePerM3', 'assortments', 'settledAt'],
       ['status', 'completedAt'],
       ['compartmentIds', 'area', 'layoutVersions'],
     ],
@@ -77,9 +78,20 @@ export const ENTITY_DEFINITIONS = {
     compartmentLink: null,
     exportContent: null,
     creationTimeFields: ['createdAt'],
-    computedFields: ['totalVolumeM3', 'totalValue'],
+    computedFields: ['totalVolumeM3', 'totalValue', 'totalCost'],
+    // A colleague's edit of the draft must never be merged into the version that was sent or signed.
+    fieldGroups: [
+      ['status', 'actionIds', ...TERM_FIELDS, ...SENT_FIELDS, 'sentAt', 'withdrawnAt', 'decidedAt', 'signature'],
+    ],
   }),
 
+  priceList: defineEntity(priceListSchema, {
+    scope: 'team',
+    geometryField: null,
+    photoField: null,
+    compartmentLink: null,
+    exportContent: null,
+  }),
   flightMission: defineEntity(flightMissionSchema, {
     scope: 'property',
     geometryField: 'area',

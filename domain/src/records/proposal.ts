@@ -12,6 +12,8 @@ import {
   recordMetadataShape,
   timestampSchema,
 } from './fieldSchemas.ts';
+import { vatSchema } from './priceList.ts';
+import { compartmentNumbersSchema, proposalSnapshotSchema } from './proposalSnapshot.ts';
 
 export const PROPOSAL_STATUSES = ['draft', 'sent', 'accepted', 'rejected'] as const;
 export type ProposalStatus = (typeof PROPOSAL_STATUSES)[number];
@@ -28,22 +30,34 @@ export const signatureSchema = z.object({
     .min(1, createSchemaError('records:missingSignature'))
     .max(MAX_SIGNATURE_PATH_LENGTH, createSchemaError('records:signatureTooLong'))
     .regex(/^M[ML\d ]+$/, createSchemaError('records:invalidSignature')),
+  /** Null in a signature that was given together with the acceptance, by a client that does not know this field. */
+  signedAt: allowEmpty(timestampSchema),
 });
 
 export type Signature = z.output<typeof signatureSchema>;
 
 const proposalLineSchema = actionSchema
-  .pick({ type: true, plannedYear: true, volumeM3: true, pricePerM3: true, compartmentIds: true })
+  .pick({
+    type: true,
+    plannedYear: true,
+    volumeM3: true,
+    pricePerM3: true,
+    assortments: true,
+    cost: true,
+    compartmentIds: true,
+  })
   .extend({
     actionId: idSchema,
     /** In the order of compartmentIds. */
-    compartmentNumbers: z
-      .array(createTextSchema(createMessage('records:fields.number'), 40))
-      .max(MAX_COMPARTMENTS_PER_PROPERTY),
+    compartmentNumbers: compartmentNumbersSchema,
     areaM2: z.number().nonnegative(),
   });
 
 export type ProposalLine = z.output<typeof proposalLineSchema>;
+
+export const SALE_TYPES = ['standing', 'delivery'] as const;
+
+const dateSchema = z.iso.date(createSchemaError('pricing:invalidDate'));
 
 export const proposalSchema = z.object({
   ...recordMetadataShape,
@@ -57,20 +71,42 @@ export const proposalSchema = z.object({
   totalVolumeM3: z.number().catch(0),
   /** Computed, exact to the cent. */
   totalValue: z.number().catch(0),
+  /** Computed: what the owner pays, before VAT. */
+  totalCost: z.number().catch(0),
   createdAt: timestampSchema,
   /** Terms for the owner, printed on the document. */
   note: noteSchema,
+  saleType: allowEmpty(z.enum(SALE_TYPES, createSchemaError('pricing:invalidSaleType'))),
+  validUntil: allowEmpty(dateSchema),
+  fellingDeadline: allowEmpty(dateSchema),
+  vatPct: vatSchema.default(0),
   /** The actions as they were offered. Null in a draft, whose lines follow its actions. */
   lines: allowEmpty(
     z.array(proposalLineSchema, createSchemaError('records:linesNotList')).max(MAX_COMPARTMENTS_PER_PROPERTY),
   ),
-  /** This field and the next two are recorded on sending, so that later changes leave the document as it was. */
+  /** This field and the next three are recorded on sending, so that later changes leave the document as it was. */
   buyerName: allowEmpty(createTextSchema(createMessage('records:fields.buyer'))),
   ownerName: allowEmpty(createTextSchema(createMessage('records:fields.owner'))),
   currency: allowEmpty(z.string().regex(/^[A-Z]{3}$/, createSchemaError('records:invalidCurrencyCode'))),
+  snapshot: allowEmpty(proposalSnapshotSchema),
   sentAt: allowEmpty(timestampSchema),
+  /** A withdrawn proposal keeps the status `sent`, and no longer reserves its actions. */
+  withdrawnAt: allowEmpty(timestampSchema),
   decidedAt: allowEmpty(timestampSchema),
   signature: allowEmpty(signatureSchema),
+  /** The proposal that this one was copied from. */
+  revisedFromId: allowEmpty(idSchema),
+  /** A proposal whose acceptance crossed its withdrawal, and which took its actions back from this draft. */
+  supersededById: allowEmpty(idSchema),
 });
 
 export type Proposal = z.output<typeof proposalSchema>;
+
+/** The fields that are edited in a draft and printed for the owner. */
+export const TERM_FIELDS = ['note', 'saleType', 'validUntil', 'fellingDeadline', 'vatPct'] as const;
+export type ProposalTerms = Pick<Proposal, (typeof TERM_FIELDS)[number]>;
+
+export const SENT_FIELDS = ['lines', 'buyerName', 'ownerName', 'currency', 'snapshot'] as const;
+
+/** A proposal with everything that its document shows: as it was sent, or as a draft would be sent now. */
+export type Offer = Proposal & { [Name in (typeof SENT_FIELDS)[number]]: NonNullable<Proposal[Name]> };

@@ -6,7 +6,7 @@ import type { RecordReader } from './RecordOverlay.ts';
 
 /** Returns `edit` as it must be stored, followed by the edits that it causes in other records. */
 export function applyCrossRecordRules(records: RecordReader, edit: RecordEdit): RecordEdit[] {
-  if (edit.entity === 'property') return [edit];
+  if (edit.entity === 'property' || edit.entity === 'priceList') return [edit];
   const { id, propertyId } = edit.record;
   if ((records.getRecord(edit.entity, id)?.propertyId ?? propertyId) !== propertyId) {
     throw new RuleError('propertyChanged', createMessage('syncRules:propertyChanged'), 'propertyId');

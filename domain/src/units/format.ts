@@ -36,6 +36,7 @@ const FRACTION_DIGITS: Record<Quantity, [number, number]> = {
   volume: [0, 2],
   volumePerArea: [0, 1],
   pricePerVolume: [2, 4],
+  pricePerArea: [0, 2],
 };
 
 export function formatNumber(value: number, maxFractionDigits = 0, minFractionDigits = 0): string {
@@ -53,7 +54,11 @@ export function formatQuantity(value: number, quantity: Quantity, unitSystem: Un
   return `${formatQuantityValue(value, quantity, unitSystem)} ${getUnitLabel(quantity, unitSystem)}`;
 }
 
-/** `currency` is an ISO 4217 code. Whole amounts have no cents: "€13,000", "€12.50". */
-export function formatMoney(value: number, currency: string): string {
-  return getFormatter(Number.isInteger(value) ? 0 : 2, 2, currency).format(roundHalfAwayFromZero(value, 2));
+/** `currency` is an ISO 4217 code. By default whole amounts have no cents: "€13,000", "€12.50". */
+export function formatMoney(
+  value: number,
+  currency: string,
+  minFractionDigits: number = Number.isInteger(value) ? 0 : 2,
+): string {
+  return getFormatter(minFractionDigits, 2, currency).format(roundHalfAwayFromZero(value, 2));
 }

@@ -2,8 +2,8 @@ import { createMessage, translateMessage } from '../i18n/messages.ts';
 
 export type UnitSystem = 'metric' | 'imperial';
 
-/** Stored values are metric: ha, m, m³, m³/ha and currency per m³. */
-export type Quantity = 'area' | 'length' | 'volume' | 'volumePerArea' | 'pricePerVolume';
+/** Stored values are metric: ha, m, m³, m³/ha and currency per m³ or ha. */
+export type Quantity = 'area' | 'length' | 'volume' | 'volumePerArea' | 'pricePerVolume' | 'pricePerArea';
 
 export const METRES_PER_FOOT = 0.3048;
 const CUBIC_METRES_PER_CUBIC_FOOT = METRES_PER_FOOT ** 3;
@@ -15,11 +15,19 @@ const METRIC_PER_IMPERIAL_UNIT: Record<Quantity, number> = {
   volume: CUBIC_METRES_PER_CUBIC_FOOT,
   volumePerArea: CUBIC_METRES_PER_CUBIC_FOOT / HECTARES_PER_ACRE,
   pricePerVolume: 1 / CUBIC_METRES_PER_CUBIC_FOOT,
+  pricePerArea: 1 / HECTARES_PER_ACRE,
 };
 
 const UNIT_LABELS: Record<UnitSystem, Record<Quantity, string>> = {
-  metric: { area: 'ha', length: 'm', volume: 'm³', volumePerArea: 'm³/ha', pricePerVolume: 'm³' },
-  imperial: { area: 'ac', length: 'ft', volume: 'ft³', volumePerArea: 'ft³/ac', pricePerVolume: 'ft³' },
+  metric: { area: 'ha', length: 'm', volume: 'm³', volumePerArea: 'm³/ha', pricePerVolume: 'm³', pricePerArea: 'ha' },
+  imperial: {
+    area: 'ac',
+    length: 'ft',
+    volume: 'ft³',
+    volumePerArea: 'ft³/ac',
+    pricePerVolume: 'ft³',
+    pricePerArea: 'ac',
+  },
 };
 
 export function convertToDisplay(value: number, quantity: Quantity, unitSystem: UnitSystem): number {
@@ -32,5 +40,5 @@ export function convertFromDisplay(value: number, quantity: Quantity, unitSystem
 
 export function getUnitLabel(quantity: Quantity, unitSystem: UnitSystem): string {
   const unit = UNIT_LABELS[unitSystem][quantity];
-  return quantity === 'pricePerVolume' ? translateMessage(createMessage('records:perUnit', { unit })) : unit;
+  return quantity.startsWith('pricePer') ? translateMessage(createMessage('records:perUnit', { unit })) : unit;
 }

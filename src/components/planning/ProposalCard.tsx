@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { formatProposalReference } from '@latvus/domain/proposals/proposalText.ts';
-import { type Proposal } from '@latvus/domain/records/proposal.ts';
+import { getProposalState } from '@latvus/domain/proposals/proposalTransitions.ts';
+import type { Proposal } from '@latvus/domain/records/proposal.ts';
 import { formatMoney } from '@latvus/domain/units/format.ts';
 
 import { ListCard } from '../ListCard.tsx';
@@ -15,7 +16,8 @@ import { PROPOSAL_APPEARANCE } from './proposalAppearance.ts';
 import { t } from '../../i18n/i18n.ts';
 
 export function ProposalCard({ proposal }: { proposal: Proposal }): ReactElement {
-  const { id: proposalId, propertyId, status, decidedAt, sentAt, createdAt } = proposal;
+  const { id: proposalId, propertyId, decidedAt, withdrawnAt, sentAt, createdAt } = proposal;
+  const status = getProposalState(proposal);
   const navigation = useAppNavigation();
   const { currency, formatQuantity } = useUnits();
   const propertyName = usePropertyName(propertyId);
@@ -31,7 +33,7 @@ export function ProposalCard({ proposal }: { proposal: Proposal }): ReactElement
       tone={tone}
       pills={
         <StatusPill
-          label={`${t(`records:proposalStatuses.${status}`)} ${formatDate(decidedAt ?? sentAt ?? createdAt)}`}
+          label={`${t(`records:proposalStatuses.${status}`)} ${formatDate(decidedAt ?? withdrawnAt ?? sentAt ?? createdAt)}`}
           tone={tone}
         />
       }

@@ -13,5 +13,8 @@ export type PlanParams = {
   ProposalList: { propertyId: string };
   Proposal: { propertyId: string; proposalId: string };
   ProposalActions: { propertyId: string; proposalId?: string };
+  ProposalTerms: { propertyId: string; proposalId: string };
+  Settlement: { propertyId: string; proposalId: string };
+  PriceList: undefined;
   ProposalSignature: { propertyId: string; proposalId: string };
 };

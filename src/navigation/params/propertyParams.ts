@@ -6,7 +6,7 @@ export type MapMode =
   'drawCompartment' | 'editBoundary' | 'markDamage' | 'newAction' | 'planFlight' | 'harvestFilter' | 'measure' | 'goTo';
 
 export type PropertyParams = {
-  PropertyEditor: { propertyId?: string };
+  PropertyEditor: { propertyId?: string; isContactOpen?: boolean };
   PropertyOverview: { propertyId: string };
   Map: {
     propertyId: string;

@@ -3,9 +3,12 @@ import { ActionListScreen } from '../../screens/actions/ActionList.tsx';
 import { CompartmentEditorScreen } from '../../screens/compartments/CompartmentEditorScreen.tsx';
 import { CompartmentListScreen } from '../../screens/compartments/CompartmentListScreen.tsx';
 import { HarvestListScreen } from '../../screens/harvest/HarvestList.tsx';
+import { PriceListScreen } from '../../screens/proposals/PriceListScreen.tsx';
 import { ProposalActionsScreen } from '../../screens/proposals/ProposalActionsScreen.tsx';
 import { ProposalListScreen } from '../../screens/proposals/ProposalList.tsx';
 import { ProposalScreen } from '../../screens/proposals/ProposalScreen.tsx';
+import { ProposalTermsScreen } from '../../screens/proposals/ProposalTermsScreen.tsx';
+import { SettlementScreen } from '../../screens/proposals/SettlementScreen.tsx';
 import { SignatureScreen } from '../../screens/proposals/SignatureScreen.tsx';
 import type { RouteTable } from '../types.ts';
 
@@ -18,6 +21,9 @@ export const planRoutes: RouteTable = {
   ProposalList: { component: ProposalListScreen },
   Proposal: { component: ProposalScreen },
   ProposalActions: { component: ProposalActionsScreen },
+  ProposalTerms: { component: ProposalTermsScreen },
+  Settlement: { component: SettlementScreen },
+  PriceList: { component: PriceListScreen },
   // On iOS a rightward pen stroke would otherwise start the back gesture.
   ProposalSignature: { component: SignatureScreen, gestureEnabled: false },
 };

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { hasTimber, resolvePricing } from '@latvus/domain/pricing/assortments.ts';
 import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
 import { isProposalActive } from '@latvus/domain/proposals/proposalLines.ts';
 import { calculateActionValue } from '@latvus/domain/proposals/totals.ts';
-import { type Action } from '@latvus/domain/records/action.ts';
+import type { Action } from '@latvus/domain/records/action.ts';
 import { setActionCompartments } from '@latvus/domain/actions/actionCoverage.ts';
 
 import { DetailRow } from '../../components/DetailRow.tsx';
@@ -84,8 +85,15 @@ export function ActionEditor({
     const edited = isNew ? { ...action, ...fields } : applyChanges(action, fields);
     const { area } = setActionCompartments(action, edited.compartmentIds, records.compartments);
     const defaultDate = getDefaultCompletionDate(edited.plannedYear, isNew, clock.now());
-    return { ...edited, area, completedAt: edited.completedAt ?? defaultDate?.toISOString() ?? null };
+    return {
+      ...edited,
+      ...resolvePricing(edited, isNew ? undefined : action),
+      area,
+      completedAt: edited.completedAt ?? defaultDate?.toISOString() ?? null,
+    };
   }
+
+  const validAction = validFields && applyFields(validFields);
 
   async function submitFields(fields: ActionFields): Promise<void> {
     const edited = applyFields(fields);
@@ -110,10 +118,15 @@ export function ActionEditor({
     <Screen
       footer={
         <>
-          <DetailRow
-            label={t('actions:value')}
-            value={validFields ? formatMoney(calculateActionValue(applyFields(validFields))) : '–'}
-          />
+          {(!validAction || hasTimber(validAction)) && (
+            <DetailRow
+              label={t('actions:value')}
+              value={validAction ? formatMoney(calculateActionValue(validAction)) : '–'}
+            />
+          )}
+          {validAction && validAction.cost > 0 && (
+            <DetailRow label={t('pricing:fields.cost')} value={formatMoney(validAction.cost)} />
+          )}
           <SubmitButton form={form} label={t('common:save')} onSubmit={submitFields} />
         </>
       }
@@ -124,14 +137,10 @@ export function ActionEditor({
       <ActionFormFields
         form={form}
         action={action}
-        editedAction={
-          validFields
-            ? applyFields(validFields)
-            : applyFormScope({ ...action, volumeM3: 0 }, form.getValues(), records.compartments)
-        }
+        editedAction={validAction ?? applyFormScope({ ...action, volumeM3: 0 }, form.getValues(), records.compartments)}
         records={records}
         damagedVolumeM3={damagedVolumeM3}
-        isAccepted={proposal?.status === 'accepted'}
+        proposalStatus={proposal?.status}
       />
       {proposal && (
         <FieldFrame

@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 
 import { estimateActionVolumeM3 } from '@latvus/domain/actions/volumeEstimate.ts';
+import { hasSinglePrice, keepSavedPrices } from '@latvus/domain/pricing/assortments.ts';
 import { ACTION_STATUSES, ACTION_TYPES, type Action } from '@latvus/domain/records/action.ts';
+import { isSilviculture } from '@latvus/domain/records/priceList.ts';
+import type { ProposalStatus } from '@latvus/domain/records/proposal.ts';
 import type { PlanRecords } from '@latvus/domain/timber/projectPlan.ts';
 
 import { FilterChips } from '../../components/FilterChips.tsx';
@@ -10,20 +13,17 @@ import { ChoiceField } from '../../components/forms/ChoiceField.tsx';
 import { FieldFrame } from '../../components/forms/FieldFrame.tsx';
 import { FieldRow } from '../../components/forms/FieldRow.tsx';
 import { NumberField, TextField } from '../../components/forms/TextField.tsx';
-import { useStoredValue } from '../../hooks/useStoredValue.ts';
+import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { useUnits } from '../../hooks/useUnits.ts';
-import { rememberedPrices } from '../../store/planning/actionThunks.ts';
-import {
-  type ActionFormValues,
-  formatPriceInput,
-  formatVolumeInput,
-  applyFormScope,
-  formatDayInput,
-} from './actionForm.ts';
+import { useAppStore } from '../../store/core/hooks.ts';
+import { selectPrefilledPricing } from '../../store/planning/actionThunks.ts';
+import { applyFormScope, formatDayInput, type ActionFormValues } from './actionForm.ts';
 import { CompartmentsField } from './CompartmentsField.tsx';
 import { t } from '../../i18n/i18n.ts';
 import { useClock } from '../../hooks/useClock.ts';
 import { ActionWarnings, CompletionPreview } from './ActionNotices.tsx';
+import { PricingFields } from './PricingFields.tsx';
+import { createPricingFormValues, followPrefill, type PricingFormValues } from './pricingForm.ts';
 
 type ScopeValues = Pick<ActionFormValues, 'type' | 'compartmentIds' | 'plannedYear'>;
 
@@ -34,8 +34,8 @@ interface ActionFormFieldsProps<Output> {
   editedAction: Action;
   records: PlanRecords;
   damagedVolumeM3: number;
-  /** The action of an accepted proposal cannot return to proposed. */
-  isAccepted: boolean;
+  /** Of the proposal that holds the action. Sending fixes its type and ground, and accepting plans it. */
+  proposalStatus: ProposalStatus | undefined;
 }
 
 export function ActionFormFields<Output>({
@@ -44,38 +44,42 @@ export function ActionFormFields<Output>({
   editedAction,
   records,
   damagedVolumeM3,
-  isAccepted,
+  proposalStatus = 'draft',
 }: ActionFormFieldsProps<Output>): ReactElement {
   const { control } = form;
-  const { unitSystem, currency, getUnitLabel } = useUnits();
-  const [prices] = useStoredValue(rememberedPrices);
+  const { unitSystem } = useUnits();
+  const store = useAppStore();
   const clock = useClock();
-  const savedPrice = records.actions.find(({ id }) => id === action.id)?.pricePerM3;
+  const savedAction = records.actions.find(({ id }) => id === action.id);
   const [type, compartmentIds, plannedYear] = useWatch({ control, name: ['type', 'compartmentIds', 'plannedYear'] });
+  const isOffered = proposalStatus !== 'draft';
   const isDone = editedAction.status === 'done';
   const { errors, isSubmitted } = useFormState({ control });
   const statusOptions = ACTION_STATUSES.map((value) => ({
     value,
     label: t(`records:actionStatuses.${value}`),
-    isDisabled: isAccepted && value === 'proposed',
+    isDisabled: proposalStatus === 'accepted' && value === 'proposed',
   }));
 
-  function getPrefill(scope: Partial<ScopeValues>): Pick<ActionFormValues, 'volumeM3' | 'pricePerM3'> {
+  function getPrefill(scope: Partial<ScopeValues>): PricingFormValues {
     const values = { ...form.getValues(), type, compartmentIds, plannedYear, ...scope };
     const scopedAction = applyFormScope(action, values, records.compartments);
     const volumeM3 =
       values.type === 'salvageCutting' ? damagedVolumeM3 : estimateActionVolumeM3(scopedAction, records, clock.now());
-    return {
-      volumeM3: formatVolumeInput(volumeM3, unitSystem),
-      pricePerM3: formatPriceInput(savedPrice ?? prices[values.type], unitSystem),
-    };
+    const prefill = selectPrefilledPricing(store.getState(), { ...scopedAction, volumeM3 });
+    const isSavedPriceKept =
+      savedAction && !isSilviculture(values.type) && (values.type === savedAction.type || hasSinglePrice(savedAction));
+    return createPricingFormValues(
+      { ...prefill, ...(isSavedPriceKept && keepSavedPrices(prefill, savedAction)) },
+      unitSystem,
+    );
   }
 
   /** A field that still holds its prefilled text follows the new scope; typed text and a saved price are kept. */
   function changeScope(scope: Partial<ScopeValues>): void {
     const [previousPrefill, nextPrefill] = [{}, scope].map(getPrefill);
-    for (const name of ['volumeM3', 'pricePerM3'] as const) {
-      if (form.getValues(name) === previousPrefill[name]) form.setValue(name, nextPrefill[name]);
+    for (const [name, value] of Object.entries(followPrefill(form.getValues(), previousPrefill, nextPrefill))) {
+      form.setValue(name as keyof PricingFormValues, value);
     }
     if (scope.type) form.setValue('type', scope.type);
     if (scope.compartmentIds) form.setValue('compartmentIds', scope.compartmentIds, { shouldValidate: isSubmitted });
@@ -98,20 +102,13 @@ export function ActionFormFields<Output>({
         errorMessage={errors.compartmentIds?.message}
         onChange={(nextIds) => changeScope({ compartmentIds: nextIds })}
       />
-      <FieldRow>
-        <NumberField
-          control={control}
-          name="volumeM3"
-          label={t(isDone ? 'actions:editor.actualVolume' : 'actions:editor.estimatedVolume')}
-          unit={getUnitLabel('volume')}
-        />
-        <NumberField
-          control={control}
-          name="pricePerM3"
-          label={t('actions:priceWithUnit', { unit: getUnitLabel('pricePerVolume') })}
-          unit={currency}
-        />
-      </FieldRow>
+      {isOffered && (type !== action.type || compartmentIds.join() !== action.compartmentIds.join()) && (
+        <InlineMessage tone="error" message={t('pricing:actionSold')} />
+      )}
+      <PricingFields
+        form={form}
+        volumeLabel={t(isDone ? 'actions:editor.actualVolume' : 'actions:editor.estimatedVolume')}
+      />
       <ActionWarnings action={editedAction} records={records} />
       <ChoiceField control={control} name="status" label={t('actions:editor.status')} options={statusOptions} />
       <CompletionPreview action={editedAction} records={records} />

@@ -10,6 +10,7 @@ import { getPlanningDate, narrowPlanRecords, type PlanRecords } from '@latvus/do
 import { createTimberLookup } from '@latvus/domain/timber/standingTimber.ts';
 
 import { InlineMessage } from '../../components/InlineMessage.tsx';
+import { CuttingWarnings } from '../../components/planning/CuttingWarnings.tsx';
 import { useClock } from '../../hooks/useClock.ts';
 import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
@@ -23,14 +24,14 @@ interface ActionNoticesProps {
   records: PlanRecords;
 }
 
-export function ActionWarnings({ action, records: { actions, compartments } }: ActionNoticesProps): ReactElement[] {
-  const { unitSystem } = useUnits();
+export function ActionWarnings({ action, records: { actions, compartments } }: ActionNoticesProps): ReactElement {
   const now = useClock().now();
   const otherActions = actions.filter(({ id }) => id !== action.id);
-  return [
+  const warnings = [
     ...findProposalWarnings([action], compartments, otherActions),
-    ...findCuttingWarnings([action.id], { actions: [...otherActions, action], compartments }, now, unitSystem),
-  ].map((warning) => <InlineMessage key={warning} tone="amber" message={warning} />);
+    ...findCuttingWarnings([action.id], { actions: [...otherActions, action], compartments }, now),
+  ];
+  return <CuttingWarnings warnings={warnings} />;
 }
 
 /** How saving changes today's volumes, and where a cutting changes nothing. */

@@ -2,37 +2,26 @@ import { format } from 'date-fns/format';
 import { z } from 'zod';
 
 import { type Action, actionSchema } from '@latvus/domain/records/action.ts';
+import { costSchema, type Assortment } from '@latvus/domain/records/assortment.ts';
 import type { UnitSystem } from '@latvus/domain/units/units.ts';
 import { setActionCompartments } from '@latvus/domain/actions/actionCoverage.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { parseMeasurementTime } from '@latvus/domain/timber/recordMeasurement.ts';
 
+import { createAmountInputSchema, createPriceInputSchema } from '../../utils/forms/amountInput.ts';
 import { createNumberInputSchema, formatNumberInput } from '../../utils/forms/numberInput.ts';
 import { t } from '../../i18n/i18n.ts';
 import type { Clock } from '../../services/sync/clock.ts';
 import { dateInputSchema, formatDateInput } from '../../utils/forms/dateInput.ts';
+import { applyTypedTotals, createPricingFormValues } from './pricingForm.ts';
 
-type TypedFieldName = 'plannedYear' | 'volumeM3' | 'pricePerM3' | 'completedAt';
+type TypedFieldName = 'plannedYear' | 'volumeM3' | 'pricePerM3' | 'cost' | 'completedAt';
 
-export type ActionFields = Pick<Action, 'type' | 'status' | 'compartmentIds' | 'note' | TypedFieldName>;
+export type ActionFields = Pick<Action, 'type' | 'status' | 'compartmentIds' | 'assortments' | 'note' | TypedFieldName>;
 export type ActionFormValues = Omit<ActionFields, TypedFieldName> & Record<TypedFieldName, string>;
 
 const { shape } = actionSchema;
 const MAX_OVERDUE_YEARS = 5;
-
-/** An empty price is 0. */
-export function createPriceInputSchema(unitSystem: UnitSystem): z.ZodType<number, string> {
-  const priceSchema = shape.pricePerM3.nullable().transform((price) => price ?? 0);
-  return createNumberInputSchema(t('actions:price'), priceSchema, { quantity: 'pricePerVolume', unitSystem });
-}
-
-export function formatPriceInput(pricePerM3: number | undefined, unitSystem: UnitSystem): string {
-  return formatNumberInput(pricePerM3 || null, { quantity: 'pricePerVolume', unitSystem });
-}
-
-export function formatVolumeInput(volumeM3: number, unitSystem: UnitSystem): string {
-  return formatNumberInput(volumeM3, { quantity: 'volume', unitSystem });
-}
 
 export function formatDayInput(date: Date): string {
   return formatDateInput(format(date, 'yyyy-MM-dd'));
@@ -74,6 +63,10 @@ export function createActionFormSchema(
         plannedYear: createNumberInputSchema(t('actions:editor.plannedYear'), shape.plannedYear),
         volumeM3: createNumberInputSchema(t('common:volume'), shape.volumeM3, { quantity: 'volume', unitSystem }),
         pricePerM3: createPriceInputSchema(unitSystem),
+        assortments: z.custom<Assortment[]>((lines) => shape.assortments.safeParse(lines).success, {
+          error: t('offers:assortments.invalid'),
+        }),
+        cost: createAmountInputSchema(t('pricing:fields.cost'), costSchema),
         completedAt: createCompletionInputSchema(clock),
       })
       // Windfall on a road, for example, lies in no compartment.
@@ -85,6 +78,7 @@ export function createActionFormSchema(
           error: t('actions:editor.compartmentRequired'),
         },
       )
+      .transform((fields) => ({ ...fields, assortments: applyTypedTotals(fields, unitSystem) }))
   );
 }
 
@@ -96,8 +90,7 @@ export function createActionFormValues(action: ActionFields, unitSystem: UnitSys
     compartmentIds,
     note,
     plannedYear: formatNumberInput(action.plannedYear),
-    volumeM3: formatVolumeInput(action.volumeM3, unitSystem),
-    pricePerM3: formatPriceInput(action.pricePerM3, unitSystem),
+    ...createPricingFormValues(action, unitSystem),
     completedAt: action.completedAt ? formatDayInput(new Date(action.completedAt)) : '',
   };
 }

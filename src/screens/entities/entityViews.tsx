@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { listCompartmentFields } from '@latvus/domain/compartments/compartmentFields.ts';
+import { getProposalState } from '@latvus/domain/proposals/proposalTransitions.ts';
 import type { EditableEntity, RecordByEntity } from '@latvus/domain/records/entities.ts';
 import { getMissionName } from '@latvus/domain/records/flightMission.ts';
 import { convertToDisplay } from '@latvus/domain/units/units.ts';
@@ -18,6 +19,7 @@ import { getDamageTitle } from '../damage/damageLabels.ts';
 import { DamageSheet } from '../damage/DamageSheet.tsx';
 import { CompartmentLayers } from './CompartmentLayers.tsx';
 import { createCountField, createField, createGeometryField, type DisplayField } from './displayFields.ts';
+import { listPriceListFields, listPricingFields, listTermFields } from './pricingFields.ts';
 
 type EditorRoute = { [Name in keyof StackParams]: [name: Name, params: StackParams[Name]] }[keyof StackParams];
 
@@ -50,6 +52,8 @@ const ENTITY_VIEWS: { [Name in EditableEntity]: EntityView<RecordByEntity[Name]>
     listFields: (record, units) => [
       createField(t('common:name'), record.name),
       createField(t('sync:fields.owner'), record.ownerName),
+      createField(t('pricing:fields.contactDetails'), record.ownerContact),
+      createField(t('pricing:fields.registerNumber'), record.registerNumber),
       createGeometryField(t('sync:fields.boundary'), record.boundary, units),
     ],
   },
@@ -117,6 +121,7 @@ const ENTITY_VIEWS: { [Name in EditableEntity]: EntityView<RecordByEntity[Name]>
         convertToDisplay(record.pricePerM3, 'pricePerVolume', units.unitSystem),
         units.formatMoney,
       ),
+      ...listPricingFields(record, units),
       createField(t('common:note'), record.note),
     ],
   },
@@ -128,13 +133,22 @@ const ENTITY_VIEWS: { [Name in EditableEntity]: EntityView<RecordByEntity[Name]>
     layer: null,
     renderSheet: null,
     listFields: (record, units) => [
-      createField(t('sync:fields.status'), t(`records:proposalStatuses.${record.status}`)),
+      createField(t('sync:fields.status'), t(`records:proposalStatuses.${getProposalState(record)}`)),
       createCountField(t('sync:fields.actions'), record.actionIds),
       createField(t('sync:fields.totalValue'), record.totalValue, units.formatMoney),
+      ...listTermFields(record),
       createField(t('common:note'), record.note),
     ],
   },
 
+  priceList: {
+    icon: 'tag-multiple-outline',
+    getTitle: () => t('navigation:titles.PriceList'),
+    getEditorRoute: () => ['PriceList', undefined],
+    layer: null,
+    renderSheet: null,
+    listFields: listPriceListFields,
+  },
   flightMission: {
     icon: 'quadcopter',
     getTitle: getMissionName,

@@ -1,9 +1,12 @@
 import { type ReactElement, useLayoutEffect } from 'react';
+import { useFormState } from 'react-hook-form';
+import { z } from 'zod';
 
 import { createRecord } from '@latvus/domain/records/createRecord.ts';
 import { type Property, propertySchema } from '@latvus/domain/records/property.ts';
 
 import { EditingHint } from '../../components/EditingHint.tsx';
+import { FoldedSection } from '../../components/FoldedSection.tsx';
 import { DraftNotice } from '../../components/forms/DraftNotice.tsx';
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
 import { TextField } from '../../components/forms/TextField.tsx';
@@ -21,7 +24,7 @@ import { saveProperty } from '../../store/compartments/propertyThunks.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectRecord } from '../../store/records/recordSelectors.ts';
 
-const formSchema = propertySchema.pick({ name: true, ownerName: true });
+const formSchema = propertySchema.pick({ name: true, ownerName: true, ownerContact: true, registerNumber: true });
 
 export function PropertyEditorScreen({ route, navigation }: ScreenProps<'PropertyEditor'>): ReactElement {
   const { propertyId } = route.params;
@@ -33,15 +36,21 @@ export function PropertyEditorScreen({ route, navigation }: ScreenProps<'Propert
   const title = propertyId ? t('properties:edit') : t('properties:new');
   const { form, draft, applyChanges } = useDraftForm({
     schema: formSchema,
-    recordValues: { name: property?.name ?? '', ownerName: property?.ownerName ?? '' },
+    recordValues: {
+      name: property?.name ?? '',
+      ownerName: property?.ownerName ?? '',
+      ownerContact: property?.ownerContact ?? '',
+      registerNumber: property?.registerNumber ?? '',
+    },
     changeId: property?.changeId,
     draftKey: `property/${propertyId ?? 'new'}`,
     draftTitle: title,
   });
+  const { errors } = useFormState({ control: form.control });
   useEditingHint('property', propertyId ?? null);
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
-  async function submitProperty(values: Pick<Property, 'name' | 'ownerName'>): Promise<void> {
+  async function submitProperty(values: z.output<typeof formSchema>): Promise<void> {
     const record = property
       ? applyChanges(property, values)
       : createRecord('property', { ...values, id: createId(), updatedAt: clock.now().toISOString() });
@@ -86,6 +95,20 @@ export function PropertyEditorScreen({ route, navigation }: ScreenProps<'Propert
         autoCapitalize="words"
       />
       {property && <HeaderAction label={t('properties:editor.delete')} onPress={() => deleteProperty(property)} />}
+      <FoldedSection
+        title={t('offers:owner.title')}
+        isInitiallyOpen={route.params.isContactOpen}
+        hasError={Boolean(errors.ownerContact ?? errors.registerNumber)}
+      >
+        <TextField
+          control={form.control}
+          name="ownerContact"
+          label={t('pricing:fields.contactDetails')}
+          hint={t('offers:owner.contactHint')}
+          multiline
+        />
+        <TextField control={form.control} name="registerNumber" label={t('pricing:fields.registerNumber')} />
+      </FoldedSection>
     </Screen>
   );
 }

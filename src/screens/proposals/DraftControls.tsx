@@ -5,11 +5,13 @@ import type { Proposal } from '@latvus/domain/records/proposal.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { LabeledInput } from '../../components/forms/LabeledInput.tsx';
+import { ListCard } from '../../components/ListCard.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useAppDispatch } from '../../store/core/hooks.ts';
 import { deleteDraftProposal } from '../../store/planning/proposalThunks.ts';
 import { spacing } from '../../theme/theme.ts';
+import { listTermRows } from '../../utils/proposalTexts.ts';
 import type { DraftInputs } from './useDraftInputs.ts';
 import { t } from '../../i18n/i18n.ts';
 
@@ -17,7 +19,7 @@ export function DraftControls({ proposal, inputs }: { proposal: Proposal; inputs
   const { id: proposalId, propertyId } = proposal;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { requestChoice } = useFeedback();
+  const { requestChoice, showError } = useFeedback();
 
   async function deleteDraft(): Promise<void> {
     const choice = await requestChoice({
@@ -40,6 +42,18 @@ export function DraftControls({ proposal, inputs }: { proposal: Proposal; inputs
         variant="secondary"
         icon="plus"
         onPress={() => navigation.navigate('ProposalActions', { propertyId, proposalId })}
+      />
+      <ListCard
+        icon="calendar-check-outline"
+        title={t('navigation:titles.ProposalTerms')}
+        subtitle={
+          listTermRows(proposal)
+            .map((row) => row.join(': '))
+            .join('\n') || t('offers:terms.summary')
+        }
+        onPress={() =>
+          inputs.commitInputs().then(() => navigation.navigate('ProposalTerms', { propertyId, proposalId }), showError)
+        }
       />
       <LabeledInput
         label={t('proposals:draft.terms')}

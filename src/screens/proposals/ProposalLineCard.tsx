@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { hasSinglePrice, hasTimber } from '@latvus/domain/pricing/assortments.ts';
 import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
 import { calculateActionValue } from '@latvus/domain/proposals/totals.ts';
 import type { Proposal } from '@latvus/domain/records/proposal.ts';
 import { formatMoney } from '@latvus/domain/units/format.ts';
 
 import { AppText } from '../../components/AppText.tsx';
-import { DetailRow } from '../../components/DetailRow.tsx';
 import { FieldRow } from '../../components/forms/FieldRow.tsx';
 import { LabeledInput } from '../../components/forms/LabeledInput.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
@@ -23,6 +23,8 @@ import { selectRecord } from '../../store/records/recordSelectors.ts';
 import { spacing } from '../../theme/theme.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 import { ACTION_STATUS_TONES, ACTION_TYPE_ICONS } from '../../components/planning/actionAppearance.ts';
+import { CuttingTypeSwitch } from './CuttingTypeSwitch.tsx';
+import { LineDetails } from './LineDetails.tsx';
 import type { DraftInputs, EditableLine } from './useDraftInputs.ts';
 import { t } from '../../i18n/i18n.ts';
 
@@ -38,13 +40,16 @@ export function ProposalLineCard({ proposal, line, inputs }: ProposalLineCardPro
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { showMessage } = useFeedback();
-  const status = useAppSelector((state) => selectRecord(state, 'action', actionId)?.status);
+  const action = useAppSelector((state) => selectRecord(state, 'action', actionId));
+  const status = action?.status;
   const { handlePress: openAction } = usePressHandler(async () => {
     await inputs.commitInputs();
     navigation.navigate('ActionEditor', { propertyId: proposal.propertyId, actionId });
   });
   const isDraft = proposal.status === 'draft';
   const tone = status ? ACTION_STATUS_TONES[status] : 'neutral';
+  // One field would replace the prices of the assortments, so those are edited in the action.
+  const hasPriceInput = isDraft && hasTimber(line) && hasSinglePrice(line);
   const currency = proposal.currency ?? units.currency;
   const value = formatMoney(calculateActionValue(line), currency);
 
@@ -62,7 +67,7 @@ export function ProposalLineCard({ proposal, line, inputs }: ProposalLineCardPro
       subtitle={joinDetails(
         t(`records:actionTypes.${line.type}`),
         String(line.plannedYear),
-        units.formatQuantity(line.volumeM3, 'volume'),
+        hasTimber(line) && units.formatQuantity(line.volumeM3, 'volume'),
       )}
       icon={ACTION_TYPE_ICONS[line.type]}
       tone={tone}
@@ -78,7 +83,9 @@ export function ProposalLineCard({ proposal, line, inputs }: ProposalLineCardPro
       trailing={isDraft && <IconButton icon="close" label={t('proposals:line.remove')} onPress={removeLine} />}
       testID="proposal-line"
     >
-      {isDraft ? (
+      {isDraft && action && <CuttingTypeSwitch action={action} inputs={inputs} />}
+      <LineDetails line={line} currency={currency} isValueHidden={hasPriceInput} />
+      {hasPriceInput && (
         <FieldRow>
           <LabeledInput
             // A recycled row must not pass its focus on to another action's price.
@@ -96,8 +103,6 @@ export function ProposalLineCard({ proposal, line, inputs }: ProposalLineCardPro
             <AppText variant="heading">{value}</AppText>
           </View>
         </FieldRow>
-      ) : (
-        <DetailRow label={`${currency} ${units.formatQuantity(line.pricePerM3, 'pricePerVolume')}`} value={value} />
       )}
     </ListCard>
   );

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { getProposalState } from '@latvus/domain/proposals/proposalTransitions.ts';
+import { sumValuesByCurrency } from '@latvus/domain/proposals/totals.ts';
 import { type Proposal, PROPOSAL_STATUSES, type ProposalStatus } from '@latvus/domain/records/proposal.ts';
+import { formatMoney } from '@latvus/domain/units/format.ts';
 
 import { FigureGrid, FigureTile } from '../../components/FigureTile.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
@@ -32,17 +35,17 @@ interface StatusTileProps {
   proposals: readonly Proposal[];
 }
 
-/** Leaves out proposals that were sent in an earlier team currency, whose values cannot be added to the others. */
+/** Values in different currencies cannot be added, so each currency has its own sum. */
 function StatusTile({ caption, status, proposals }: StatusTileProps): ReactElement {
-  const { currency, formatMoney } = useUnits();
-  const matches = proposals.filter(
-    (proposal) => proposal.status === status && (proposal.currency ?? currency) === currency,
+  const { currency: teamCurrency } = useUnits();
+  const matches = proposals.filter((proposal) => getProposalState(proposal) === status);
+  const sums = sumValuesByCurrency(matches, teamCurrency).map(({ value, currency }) =>
+    formatMoney(Math.round(value), currency),
   );
-  const value = Math.round(matches.reduce((sum, { totalValue }) => sum + totalValue, 0));
   return (
     <FigureTile
       caption={caption}
-      value={formatMoney(value)}
+      value={sums.join('\n') || formatMoney(0, teamCurrency)}
       detail={t('proposals:proposalCount', { count: matches.length })}
       tone={PROPOSAL_APPEARANCE[status].tone}
     />

@@ -5,26 +5,25 @@ import type { Proposal } from '@latvus/domain/records/proposal.ts';
 import { AppButton } from '../../components/AppButton.tsx';
 import { CardList } from '../../components/CardList.tsx';
 import { DocumentLanguageRow } from '../../components/DocumentLanguageRow.tsx';
-import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useEditingHint } from '../../hooks/useEditingHint.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
-import type { ScreenProps } from '../../navigation/types.ts';
 import { shareProposal } from '../../store/planning/documentThunks.ts';
-import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
-import { advanceProposal } from '../../store/planning/proposalThunks.ts';
-import { selectRecord } from '../../store/records/recordSelectors.ts';
+import { useAppDispatch } from '../../store/core/hooks.ts';
+import { createProposalScreen } from './createProposalScreen.tsx';
 import { DraftControls } from './DraftControls.tsx';
 import { ProposalHeader } from './ProposalHeader.tsx';
 import { ProposalLineCard } from './ProposalLineCard.tsx';
 import { SentDetails } from './SentDetails.tsx';
 import { useDraftInputs } from './useDraftInputs.ts';
 import { t } from '../../i18n/i18n.ts';
+import { useProposalStatus } from './useProposalStatus.ts';
 
 function ProposalDetails({ proposal }: { proposal: Proposal }): ReactElement {
   const dispatch = useAppDispatch();
   const { showMessage } = useFeedback();
   const inputs = useDraftInputs(proposal);
+  const requestStatus = useProposalStatus(proposal.id);
   const isDraft = proposal.status === 'draft';
   useEditingHint('proposal', isDraft ? proposal.id : null);
 
@@ -35,7 +34,7 @@ function ProposalDetails({ proposal }: { proposal: Proposal }): ReactElement {
     if (isDraft)
       showMessage(t('proposals:draft.stillDraft'), {
         label: t('proposals:status.markSent'),
-        onPress: () => dispatch(advanceProposal(proposal.id, 'sent')),
+        onPress: () => requestStatus('sent', true),
       });
   }
 
@@ -67,11 +66,4 @@ function ProposalDetails({ proposal }: { proposal: Proposal }): ReactElement {
   );
 }
 
-export function ProposalScreen({ route }: ScreenProps<'Proposal'>): ReactElement {
-  const proposal = useAppSelector((state) => selectRecord(state, 'proposal', route.params.proposalId));
-  return proposal ? (
-    <ProposalDetails key={proposal.id} proposal={proposal} />
-  ) : (
-    <MissingRecord recordLabel="proposal" />
-  );
-}
+export const ProposalScreen = createProposalScreen(ProposalDetails);

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
+import { calculateBalance } from '@latvus/domain/pricing/money.ts';
 import { formatProposalReference } from '@latvus/domain/proposals/proposalText.ts';
 import type { Proposal } from '@latvus/domain/records/proposal.ts';
 import { formatMoney } from '@latvus/domain/units/format.ts';
@@ -15,6 +16,8 @@ import { selectProposalParties } from '../../store/planning/planSelectors.ts';
 import { formatDate } from '../../utils/formatDate.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 import { t } from '../../i18n/i18n.ts';
+import { listBalanceRows } from '../../utils/proposalTexts.ts';
+import { DetailRows } from './DetailRows.tsx';
 
 export function ProposalSummary({ proposal }: { proposal: Proposal }): ReactElement {
   const { formatQuantity } = useUnits();
@@ -40,6 +43,7 @@ export function ProposalSummary({ proposal }: { proposal: Proposal }): ReactElem
           tone="amber"
         />
       </FigureGrid>
+      <DetailRows rows={listBalanceRows(calculateBalance(proposal), currency)} />
     </>
   );
 }

@@ -12,7 +12,7 @@ import { selectUnreservedActions } from '../../store/planning/planSelectors.ts';
 import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
 import { t } from '../../i18n/i18n.ts';
 
-/** Shown while the rejected `proposal` has open actions that no other proposal has taken. */
+/** Shown while the rejected or withdrawn `proposal` has open actions that no other proposal has taken. */
 export function RejectionOptions({ proposal }: { proposal: Proposal }): ReactElement | null {
   const dispatch = useAppDispatch();
   const { requestConfirmation } = useFeedback();
@@ -39,7 +39,7 @@ export function RejectionOptions({ proposal }: { proposal: Proposal }): ReactEle
         label={t('proposals:rejection.copy')}
         variant="secondary"
         icon="content-copy"
-        onPress={() => proposeActions(actions, proposal.note)}
+        onPress={() => proposeActions(actions, proposal)}
       />
       <AppButton label={t('proposals:rejection.cancel')} variant="destructive" icon="cancel" onPress={cancelActions} />
     </Card>

@@ -1,43 +1,75 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { z } from 'zod';
 
-import { type Proposal, type Signature, signatureSchema } from '@latvus/domain/records/proposal.ts';
+import { SQUARE_METRES_PER_HECTARE } from '@latvus/domain/geometry/area.ts';
+import { hasTimber } from '@latvus/domain/pricing/assortments.ts';
+import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
+import { serializeSignedTerms } from '@latvus/domain/proposals/proposalTransitions.ts';
+import { signatureSchema, type Offer, type Proposal } from '@latvus/domain/records/proposal.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { FieldFrame } from '../../components/forms/FieldFrame.tsx';
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
 import { TextField } from '../../components/forms/TextField.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
-import { MissingRecord } from '../../components/MissingRecord.tsx';
+import { ListCard } from '../../components/ListCard.tsx';
+import { CuttingWarnings } from '../../components/planning/CuttingWarnings.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm.ts';
-import type { ScreenProps } from '../../navigation/types.ts';
+import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { useUnits } from '../../hooks/useUnits.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
-import { selectProposalParties } from '../../store/planning/planSelectors.ts';
-import { advanceProposal } from '../../store/planning/proposalThunks.ts';
-import { selectRecord } from '../../store/records/recordSelectors.ts';
+import { selectOffer } from '../../store/planning/offerSelectors.ts';
+import { signProposal } from '../../store/planning/proposalThunks.ts';
+import { joinDetails } from '../../utils/joinDetails.ts';
+import { listTermRows } from '../../utils/proposalTexts.ts';
+import { createProposalScreen } from './createProposalScreen.tsx';
+import { DetailRows } from './DetailRows.tsx';
+import { LineDetails } from './LineDetails.tsx';
 import { ProposalSummary } from './ProposalSummary.tsx';
 import { SignatureInput } from './SignatureInput.tsx';
 import { t } from '../../i18n/i18n.ts';
 
-function SignatureForm({ proposal, onClose }: { proposal: Proposal; onClose: () => void }): ReactElement {
+const formSchema = signatureSchema.omit({ signedAt: true });
+
+function SignatureForm({ offer, hasChanged }: { offer: Offer; hasChanged: boolean }): ReactElement {
   const dispatch = useAppDispatch();
-  const ownerName = useAppSelector((state) => selectProposalParties(state, proposal).ownerName);
-  const form = useSchemaForm(signatureSchema, { signerName: ownerName, path: '' });
+  const navigation = useAppNavigation();
+  const { formatQuantity } = useUnits();
+  const form = useSchemaForm(formSchema, { signerName: offer.ownerName, path: '' });
   const {
     field: { value: path, onChange: setPath },
     fieldState,
   } = useController({ control: form.control, name: 'path' });
 
-  async function acceptProposal(signature: Signature): Promise<void> {
-    await dispatch(advanceProposal(proposal.id, 'accepted', signature));
-    onClose();
+  async function acceptProposal(signature: z.output<typeof formSchema>): Promise<void> {
+    await dispatch(signProposal(offer, signature));
+    navigation.goBack();
   }
 
   return (
     <Screen footer={<SubmitButton form={form} label={t('proposals:signature.accept')} onSubmit={acceptProposal} />}>
-      <ProposalSummary proposal={proposal} />
-      {proposal.note ? <InlineMessage tone="information" icon="text-box-outline" message={proposal.note} /> : null}
+      {hasChanged && <InlineMessage tone="error" message={t('offers:signature.termsChanged')} />}
+      <ProposalSummary proposal={offer} />
+      {offer.lines.map((line) => (
+        <ListCard
+          key={line.actionId}
+          title={formatCompartmentNumbers(line.compartmentNumbers)}
+          subtitle={joinDetails(
+            t(`records:actionTypes.${line.type}`),
+            String(line.plannedYear),
+            line.areaM2 > 0 && formatQuantity(line.areaM2 / SQUARE_METRES_PER_HECTARE, 'area'),
+            hasTimber(line) && formatQuantity(line.volumeM3, 'volume'),
+          )}
+          testID="signed-line"
+        >
+          <LineDetails line={line} currency={offer.currency} />
+        </ListCard>
+      ))}
+      <CuttingWarnings warnings={offer.snapshot.warnings} />
+      <DetailRows rows={listTermRows(offer)} />
+      {offer.note ? <InlineMessage tone="information" icon="text-box-outline" message={offer.note} /> : null}
       <FieldFrame
         label={t('proposals:signature.label')}
         hint={t('proposals:signature.hint')}
@@ -57,11 +89,16 @@ function SignatureForm({ proposal, onClose }: { proposal: Proposal; onClose: () 
   );
 }
 
-export function SignatureScreen({ route, navigation }: ScreenProps<'ProposalSignature'>): ReactElement {
-  const proposal = useAppSelector((state) => selectRecord(state, 'proposal', route.params.proposalId));
-  return proposal ? (
-    <SignatureForm proposal={proposal} onClose={navigation.goBack} />
-  ) : (
-    <MissingRecord recordLabel="proposal" />
+/** A change of the terms mounts the form again, which clears the signature and scrolls to the notice. */
+function SignatureContent({ proposal }: { proposal: Proposal }): ReactElement {
+  const offer = useAppSelector(
+    (state) => selectOffer(state, proposal),
+    (first, second) =>
+      first.snapshot === second.snapshot && serializeSignedTerms(first) === serializeSignedTerms(second),
   );
+  const terms = serializeSignedTerms(offer);
+  const [initialTerms] = useState(terms);
+  return <SignatureForm key={terms} offer={offer} hasChanged={terms !== initialTerms} />;
 }
+
+export const SignatureScreen = createProposalScreen(SignatureContent);

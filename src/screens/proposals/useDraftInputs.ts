@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { changePricing } from '@latvus/domain/pricing/assortments.ts';
 import { getProposalLines } from '@latvus/domain/proposals/proposalLines.ts';
 import type { Proposal, ProposalLine } from '@latvus/domain/records/proposal.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
@@ -10,7 +11,7 @@ import { useUnits } from '../../hooks/useUnits.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectPlanLookup } from '../../store/planning/planSelectors.ts';
 import { saveDraftTerms } from '../../store/planning/proposalThunks.ts';
-import { createPriceInputSchema, formatPriceInput } from '../actions/actionForm.ts';
+import { createPriceInputSchema, formatPriceInput } from '../../utils/forms/amountInput.ts';
 import { useAutosave } from './useAutosave.ts';
 
 interface TypedTexts {
@@ -51,8 +52,8 @@ export function useDraftInputs(proposal: Proposal): DraftInputs {
     const priceText = texts.prices[line.actionId];
     if (priceText === undefined)
       return { ...line, priceText: formatPriceInput(line.pricePerM3, unitSystem), priceError: undefined };
-    const { data: pricePerM3 = line.pricePerM3, error } = priceSchema.safeParse(priceText);
-    return { ...line, pricePerM3, priceText, priceError: error?.issues[0].message };
+    const { data: pricePerM3, error } = priceSchema.safeParse(priceText);
+    return { ...line, ...changePricing(line, { pricePerM3 }), priceText, priceError: error?.issues[0].message };
   });
   const typedLines = lines.filter(({ actionId, priceError }) => actionId in texts.prices && !priceError);
   const flushTexts = useAutosave(texts, () => dispatch(saveDraftTerms(proposal.id, typedLines, texts.note)));

@@ -94,7 +94,9 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
         <ListCard
           {...cardProps}
           tone={tone}
-          pills={<StatusPill tone={tone} label={t('sync:overwrittenBy', { editorName: item.notice.editorName })} />}
+          pills={
+            <StatusPill tone={tone} label={t('sync:notice.overwrittenBy', { editorName: item.notice.editorName })} />
+          }
         >
           <AppButton
             label={t('sync:notice.view')}

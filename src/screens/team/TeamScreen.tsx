@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Card } from '../../components/Card.tsx';
 import { CardList } from '../../components/CardList.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
+import { PriceListCard } from '../../components/planning/PriceListCard.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { SectionTitle } from '../../components/SectionTitle.tsx';
 import { t } from '../../i18n/i18n.ts';
@@ -34,6 +35,7 @@ export function TeamScreen(): ReactElement | null {
     <>
       {!isOnline && <InlineMessage tone="amber" icon="cloud-off-outline" message={t('accounts:team.offline')} />}
       <TeamCard team={team} memberCount={members.length} isAdmin={isAdmin} />
+      <PriceListCard />
       {isInvited && (
         <Card tone="information">
           <SectionTitle>{t('accounts:join.otherTeam')}</SectionTitle>

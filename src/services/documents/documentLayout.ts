@@ -72,7 +72,12 @@ export interface TableColumn<Row> {
 }
 
 // The total is a body row, because a tfoot would repeat on every page.
-export function renderTable<Row>(heading: string, columns: readonly TableColumn<Row>[], rows: readonly Row[]): Html {
+export function renderTable<Row>(
+  heading: string,
+  columns: readonly TableColumn<Row>[],
+  rows: readonly Row[],
+  getRowClass?: (row: Row) => 'group' | 'detail' | false,
+): Html {
   const renderCells = (getText: (column: TableColumn<Row>) => HtmlValue): Html[] =>
     columns.map((column) => html`<td class="${column.kind}">${getText(column)}</td>`);
   return html`<h2>${heading}</h2>
@@ -85,7 +90,7 @@ export function renderTable<Row>(heading: string, columns: readonly TableColumn<
       <tbody>
         ${rows.map(
           (row) =>
-            html`<tr>
+            html`<tr class="${getRowClass?.(row)}">
               ${renderCells(({ formatCell }) => formatCell(row))}
             </tr>`,
         )}

@@ -31,7 +31,8 @@ interface DocumentMap {
   features: readonly { geometry: DamageGeometry; label: string }[];
   featureColor: string;
   /** Drawn in the background. */
-  compartments: readonly Compartment[];
+  compartments: readonly Pick<Compartment, 'id' | 'number' | 'geometry' | 'areaM2'>[];
+  hatchedAreas?: readonly { geometry: DamageGeometry }[];
   caption: string;
   unitSystem: UnitSystem;
 }
@@ -57,18 +58,26 @@ function renderScaleBar({ metresPerUnit, height }: MapProjection, unitSystem: Un
   </g>`;
 }
 
+/** The view that shows `features`; null without any. */
+export function fitDocumentMap(features: readonly { geometry: DamageGeometry }[]): MapProjection | null {
+  const bounds = mergeBounds(features.map(({ geometry }) => calculateBounds(geometry)));
+  if (!bounds) return null;
+  const height = clampValue(features.length * HEIGHT_PER_FEATURE, MIN_MAP_HEIGHT, MAX_MAP_HEIGHT);
+  return createMapProjection(bounds, MAP_WIDTH, height);
+}
+
 /** Inline SVG, which needs no tiles and so works offline. Returns null without features. */
 export function renderDocumentMap({
   features,
   featureColor,
   compartments,
+  hatchedAreas = [],
   caption,
   unitSystem,
 }: DocumentMap): Html | null {
-  const bounds = mergeBounds(features.map(({ geometry }) => calculateBounds(geometry)));
-  if (!bounds) return null;
-  const height = clampValue(features.length * HEIGHT_PER_FEATURE, MIN_MAP_HEIGHT, MAX_MAP_HEIGHT);
-  const projection = createMapProjection(bounds, MAP_WIDTH, height);
+  const projection = fitDocumentMap(features);
+  if (!projection) return null;
+  const { height } = projection;
   const featureGeometries = new Set(features.map(({ geometry }) => geometry));
   const background = searchFeatures(compartments, projection.visibleBounds).filter(
     ({ geometry }) => !featureGeometries.has(geometry),
@@ -96,6 +105,12 @@ export function renderDocumentMap({
       <g fill="${colors.tint}" stroke="${colors.outline}" stroke-width="0.4">${renderShapes(background)}</g>
       <g color="${featureColor}" fill="currentColor" fill-opacity="0.55" stroke="${colors.text}">
         ${renderShapes(features)}
+      </g>
+      <pattern id="hatch" width="6" height="6" patternUnits="userSpaceOnUse" patternTransform="rotate(45)">
+        <path d="M3 0v6" stroke="${colors.error}" stroke-width="1" />
+      </pattern>
+      <g fill="url(#hatch)" fill-opacity="0.6" stroke="${colors.error}" stroke-width="0.8">
+        ${renderShapes(hatchedAreas)}
       </g>
       <g font-size="10" fill="${colors.text}" stroke="${colors.card}" stroke-width="2.5" paint-order="stroke">
         ${labels.content} ${renderScaleBar(projection, unitSystem)}

@@ -39,6 +39,12 @@ thead th { border-bottom: 1pt solid ${colors.green}; font-size: 8.5pt; letter-sp
 .number { text-align: right; }
 .number, .unbroken { white-space: nowrap; }
 .total { font-weight: 700; background: ${colors.tint}; break-before: avoid; }
+.group { font-weight: 700; break-after: avoid; }
+.group td { border-top: 0.5pt solid ${colors.outline}; }
+.detail td { padding-top: 1pt; padding-bottom: 1pt; border: 0; font-size: 9pt; }
+.balance { width: 50%; margin: 10pt 0 0 auto; }
+.balance tr:last-child { font-size: 11pt; font-weight: 700; color: ${colors.green}; background: ${colors.tint}; }
+.closing { break-inside: avoid; }
 .signatures { gap: 32pt; }
 .signature-space { height: 60pt; margin-bottom: 3pt; border-bottom: 0.75pt solid ${colors.text}; }
 .signature-space svg { height: 100%; }

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
+import { getOfferedGround } from '@latvus/domain/proposals/offeredGround.ts';
 import { createActionLines } from '@latvus/domain/proposals/proposalLines.ts';
+import { findProposalWarnings } from '@latvus/domain/proposals/proposalWarnings.ts';
 import {
   createAction,
   createDamage,
@@ -8,15 +10,26 @@ import {
   createProposal,
   createCompartment,
 } from '@latvus/domain/proposals/test/planRecords.ts';
+import { calculateTotals } from '@latvus/domain/proposals/totals.ts';
 
 import { renderDamageReport } from './damageReport.ts';
+import { createMapShapes } from './offerMap.ts';
 import { renderProposalDocument } from './proposalDocument.ts';
 
 const MARKUP_TEXT = '=1+1 <script>"&';
 const ESCAPED_TEXT = '=1+1 &#60;script&#62;&#34;&#38;';
 
 function createContext(compartments, name = 'Kuusela') {
-  const names = { propertyName: name, teamName: name, ownerName: name, buyerName: name, authorName: name };
+  const names = {
+    propertyName: name,
+    teamName: name,
+    ownerName: name,
+    buyerName: name,
+    authorName: name,
+    ownerContact: name,
+    registerNumber: name,
+    companyDetails: name,
+  };
   return { ...names, compartments, currency: 'EUR', unitSystem: 'metric' as const, printedAt: '2026-05-04T12:00:00Z' };
 }
 
@@ -24,12 +37,24 @@ function renderProposal(context, actions, fields = {}) {
   const lines = actions.flatMap((action) =>
     createActionLines(action, (id) => context.compartments.find((stand) => stand.id === id)),
   );
-  return renderProposalDocument({
-    ...context,
-    lines,
+  const { compartments } = context;
+  const ground = getOfferedGround(lines, {
     getAction: () => undefined,
-    proposal: createProposal(actions, fields),
+    getCompartment: (id) => compartments.find((compartment) => compartment.id === id),
   });
+  const snapshot = {
+    ...context,
+    areaM2: ground.areaM2,
+    warnings: findProposalWarnings(lines, compartments),
+    mapShapes: createMapShapes(
+      ground.parts.map(({ compartment }) => compartment),
+      compartments,
+    ),
+  };
+  return renderProposalDocument(
+    { ...createProposal(actions, fields), ...context, ...calculateTotals(lines), lines, snapshot },
+    context,
+  );
 }
 
 function extractText(page) {

@@ -1,87 +1,125 @@
-import { sumAreaM2 } from '@latvus/domain/geometry/area.ts';
-import { getCurrentCoverage, type PlanLookup } from '@latvus/domain/proposals/proposalLines.ts';
-import { formatProposalReference } from '@latvus/domain/proposals/proposalText.ts';
-import { findProposalWarnings } from '@latvus/domain/proposals/proposalWarnings.ts';
-import { calculateActionValue, calculateTotals } from '@latvus/domain/proposals/totals.ts';
-import { type Proposal, type ProposalLine, SIGNATURE_SIZE } from '@latvus/domain/records/proposal.ts';
-import { formatMoney, formatNumber, formatQuantity, formatQuantityValue } from '@latvus/domain/units/format.ts';
-import { getUnitLabel } from '@latvus/domain/units/units.ts';
+import { calculateBalance, sumMoney } from '@latvus/domain/pricing/money.ts';
+import { listTimberRows, sumTimberRows, type TimberKey } from '@latvus/domain/pricing/timberRows.ts';
+import { formatCuttingWarning, formatProposalReference } from '@latvus/domain/proposals/proposalText.ts';
+import { getProposalState } from '@latvus/domain/proposals/proposalTransitions.ts';
+import { calculateActionValue } from '@latvus/domain/proposals/totals.ts';
+import { SIGNATURE_SIZE, type Offer, type ProposalLine } from '@latvus/domain/records/proposal.ts';
+import { formatMoney, formatNumber, formatQuantity } from '@latvus/domain/units/format.ts';
+import type { UnitSystem } from '@latvus/domain/units/units.ts';
 
 import { t } from '../../i18n/i18n.ts';
 import { colors } from '../../theme/theme.ts';
 import { formatDateTime } from '../../utils/formatDate.ts';
-import { type DocumentContext, renderDocumentPage, renderFacts, renderTable } from './documentLayout.ts';
-import { renderDocumentMap } from './documentMap.ts';
+import { joinDetails } from '../../utils/joinDetails.ts';
+import { listTermRows } from '../../utils/proposalTexts.ts';
+import {
+  renderDocumentPage,
+  renderFacts,
+  renderTable,
+  type DocumentContext,
+  type TableColumn,
+} from './documentLayout.ts';
+import { createExtentColumns, type Extent } from './extentColumns.ts';
 import { html, type Html } from './html.ts';
-import { createExtentColumns } from './extentColumns.ts';
+import { renderOfferMap } from './offerMap.ts';
+import { createMoneyColumns, formatAmount, renderBalance, renderParties } from './offerParts.ts';
 
-/** Half of the 0.01 ha to which areas are printed. */
-const AREA_TOLERANCE_M2 = 50;
-
-interface ProposalDocument extends DocumentContext {
-  proposal: Proposal;
-  lines: readonly ProposalLine[];
-  getAction: PlanLookup['getAction'];
-  buyerName: string;
-  ownerName: string;
-  currency: string;
+/** A line of the proposal, or with `assortmentKey` one of its assortments. */
+interface LineRow extends Extent {
+  line: ProposalLine;
+  assortmentKey?: TimberKey;
+  pricePerM3: number | null;
+  value: number;
 }
 
-function renderMap({ lines, getAction, compartments, unitSystem }: ProposalDocument): Html | null {
-  const numbersById = new Map(
-    lines.flatMap((line) => line.compartmentIds.map((id, index) => [id, line.compartmentNumbers[index]])),
-  );
-  const compartmentsById = new Map(compartments.map((compartment) => [compartment.id, compartment]));
-  const compartmentsByLine = getCurrentCoverage(lines, getAction).map(({ compartmentIds }) =>
-    compartmentIds.flatMap((id) => compartmentsById.get(id) ?? []),
-  );
-  const hasChangedArea = lines.some((line, index) => {
-    const currentAreaM2 = sumAreaM2(compartmentsByLine[index]);
-    return Math.abs(currentAreaM2 - line.areaM2) > AREA_TOLERANCE_M2;
-  });
-  const features = [...new Set(compartmentsByLine.flat())].map(({ id, number, geometry }) => ({
-    geometry,
-    label: numbersById.get(id) ?? number,
+function listLineRows(line: ProposalLine): LineRow[] {
+  const { areaM2, volumeM3, assortments } = line;
+  const pricePerM3 = assortments.length > 0 || volumeM3 + line.pricePerM3 === 0 ? null : line.pricePerM3;
+  const assortmentRows = assortments.length > 0 ? listTimberRows(line) : [];
+  return [
+    { line, areaM2, volumeM3, pricePerM3, value: calculateActionValue(line) },
+    ...assortmentRows.map((row) => ({ ...row, line, areaM2, assortmentKey: row.key })),
+  ];
+}
+
+function renderLines(
+  { lines, currency, snapshot, totalVolumeM3, totalValue, totalCost }: Offer,
+  unitSystem: UnitSystem,
+): Html {
+  const rows = lines.flatMap(listLineRows);
+  const totalExtent = { areaM2: snapshot.areaM2, volumeM3: totalVolumeM3 };
+  const [areaColumn, volumeColumn] = createExtentColumns(rows, unitSystem).map((column) => ({
+    ...column,
+    total: String(column.formatCell(totalExtent)),
   }));
-  const caption = hasChangedArea ? t('documents:proposal.changedMapCaption') : t('documents:proposal.mapCaption');
-  return renderDocumentMap({ features, featureColor: colors.amber, compartments, caption, unitSystem });
+  const omitForAssortments = (column: TableColumn<LineRow>): TableColumn<LineRow> => ({
+    ...column,
+    formatCell: (row) => (row.assortmentKey ? '' : column.formatCell(row)),
+  });
+  const columns: TableColumn<LineRow>[] = [
+    omitForAssortments({
+      heading: t('documents:compartment'),
+      kind: 'text',
+      formatCell: ({ line }) => line.compartmentNumbers.join(', ') || '–',
+      total: t('documents:total'),
+    }),
+    {
+      heading: t('documents:proposal.action'),
+      kind: 'unbroken',
+      formatCell: ({ line, assortmentKey }) =>
+        assortmentKey ? t(`pricing:timber.${assortmentKey}`) : t(`records:actionTypes.${line.type}`),
+    },
+    omitForAssortments({
+      heading: t('documents:proposal.year'),
+      kind: 'unbroken',
+      formatCell: ({ line }) => line.plannedYear,
+    }),
+    omitForAssortments(areaColumn),
+    volumeColumn,
+    ...createMoneyColumns(totalValue, currency, unitSystem),
+  ];
+  if (totalCost > 0) {
+    columns.push(
+      omitForAssortments({
+        heading: t('documents:proposal.cost', { currency }),
+        kind: 'number',
+        formatCell: ({ line }) => (line.cost === 0 ? '–' : formatAmount(sumMoney([line.cost]))),
+        total: formatAmount(totalCost),
+      }),
+    );
+  }
+  return renderTable(t('documents:proposal.actions'), columns, rows, ({ assortmentKey }) =>
+    assortmentKey ? 'detail' : rows.length > lines.length && 'group',
+  );
 }
 
-function renderLines({ lines, currency, unitSystem }: ProposalDocument): Html {
-  return renderTable<ProposalLine>(
-    t('documents:proposal.actions'),
+function renderAssortmentTotals({ lines, currency, totalValue }: Offer, unitSystem: UnitSystem): Html | false {
+  if (
+    lines.filter(({ volumeM3 }) => volumeM3 > 0).length < 2 ||
+    lines.every(({ assortments }) => assortments.length === 0)
+  )
+    return false;
+  const rows = sumTimberRows(lines).map((row) => ({ ...row, areaM2: 0, pricePerM3: sumMoney([row.pricePerM3]) }));
+  const [priceColumn, valueColumn] = createMoneyColumns(totalValue, currency, unitSystem);
+  return renderTable<(typeof rows)[number]>(
+    t('documents:proposal.assortmentTotals'),
     [
       {
-        heading: t('documents:compartment'),
+        heading: t('documents:assortment'),
         kind: 'text',
-        formatCell: (line) => line.compartmentNumbers.join(', ') || '–',
+        formatCell: ({ key }) => t(`pricing:timber.${key}`),
         total: t('documents:total'),
       },
-      {
-        heading: t('documents:proposal.action'),
-        kind: 'unbroken',
-        formatCell: (line) => t(`records:actionTypes.${line.type}`),
-      },
-      { heading: t('documents:proposal.year'), kind: 'unbroken', formatCell: (line) => line.plannedYear },
-      ...createExtentColumns(lines, unitSystem),
-      {
-        heading: `${currency} ${getUnitLabel('pricePerVolume', unitSystem)}`,
-        kind: 'number',
-        formatCell: (line) => formatQuantityValue(line.pricePerM3, 'pricePerVolume', unitSystem),
-      },
-      {
-        heading: t('documents:proposal.value', { currency }),
-        kind: 'number',
-        formatCell: (line) => formatNumber(calculateActionValue(line), 2, 2),
-        total: formatNumber(calculateTotals(lines).totalValue, 2, 2),
-      },
+      createExtentColumns(rows, unitSystem)[1],
+      { ...priceColumn, heading: t('documents:proposal.meanPrice', { unit: priceColumn.heading }) },
+      valueColumn,
     ],
-    lines,
+    rows,
   );
 }
 
-function renderSignatures({ proposal, buyerName, ownerName, teamName }: ProposalDocument): Html {
-  const { signature, decidedAt } = proposal;
+function renderSignatures({ signature, decidedAt, buyerName, ownerName, snapshot }: Offer): Html {
+  const signedAt = signature && (signature.signedAt ?? decidedAt);
   return html`<div class="columns signatures">
     <div>
       <div class="signature-space">
@@ -101,49 +139,53 @@ function renderSignatures({ proposal, buyerName, ownerName, teamName }: Proposal
       </div>
       <p>${signature?.signerName || ownerName}</p>
       <p class="muted">
-        ${signature && decidedAt ? t('documents:proposal.signedOnScreen', { time: formatDateTime(decidedAt) }) : t('documents:proposal.ownerSignature')}
+        ${signedAt ? t('documents:proposal.signedOnScreen', { time: formatDateTime(signedAt) }) : t('documents:proposal.ownerSignature')}
       </p>
     </div>
     <div>
       <div class="signature-space"></div>
-      <p>${buyerName}, ${teamName}</p>
+      <p>${buyerName}, ${snapshot.teamName}</p>
       <p class="muted">${t('documents:proposal.buyerSignature')}</p>
     </div>
   </div>`;
 }
 
-export function renderProposalDocument(content: ProposalDocument): string {
-  const { proposal, lines, compartments, currency, unitSystem } = content;
-  const { totalVolumeM3, totalValue } = calculateTotals(lines);
+/** Reads nothing but `offer`, so a sent document cannot change. `printedAt` dates a draft. */
+export function renderProposalDocument(
+  offer: Offer,
+  { unitSystem, printedAt }: Pick<DocumentContext, 'unitSystem' | 'printedAt'>,
+): string {
+  const { snapshot, currency, note } = offer;
+  const state = getProposalState(offer);
+  const termRows = listTermRows(offer);
   const totals = {
-    [t('documents:proposal.actions')]: formatNumber(lines.length),
-    [t('documents:proposal.totalVolume')]: formatQuantity(totalVolumeM3, 'volume', unitSystem),
-    [t('documents:proposal.totalValue')]: formatMoney(totalValue, currency),
+    [t('documents:proposal.actions')]: formatNumber(offer.lines.length),
+    [t('documents:proposal.totalVolume')]: formatQuantity(offer.totalVolumeM3, 'volume', unitSystem),
+    [t('documents:proposal.totalValue')]: formatMoney(offer.totalValue, currency),
   };
   return renderDocumentPage({
     title: t('documents:proposal.title'),
-    subtitle: `${t('documents:proposal.number', { reference: formatProposalReference(proposal) })} · ${t(`records:proposalStatuses.${proposal.status}`)}`,
-    teamName: content.teamName,
-    issuedAt: proposal.sentAt ?? content.printedAt,
+    // An open offer names no status: the page that is shared from a draft is the one that the owner signs.
+    subtitle: joinDetails(
+      t('documents:proposal.number', { reference: formatProposalReference(offer) }),
+      state !== 'draft' && state !== 'sent' && t(`records:proposalStatuses.${state}`),
+    ),
+    teamName: snapshot.teamName,
+    issuedAt: offer.sentAt ?? printedAt,
     body: [
-      renderFacts(
-        {
-          [t('documents:property')]: content.propertyName,
-          [t('documents:owner')]: content.ownerName,
-          [t('documents:proposal.buyer')]: content.buyerName,
-        },
-        'plain',
-      ),
+      renderParties(offer),
       renderFacts(totals, 'tiles'),
-      renderMap(content),
-      renderLines(content),
-      findProposalWarnings(getCurrentCoverage(lines, content.getAction), compartments).map(
-        (warning) => html`<p class="notice">${warning}</p>`,
-      ),
-      proposal.note &&
-        html`<h2>${t('documents:proposal.terms')}</h2>
-          <p class="note">${proposal.note}</p>`,
-      renderSignatures(content),
+      renderOfferMap(offer, unitSystem),
+      renderLines(offer, unitSystem),
+      renderAssortmentTotals(offer, unitSystem),
+      renderBalance(calculateBalance(offer), currency),
+      snapshot.warnings.map((warning) => html`<p class="notice">${formatCuttingWarning(warning, unitSystem)}</p>`),
+      html`<section class="closing">
+        ${(note || termRows.length > 0) && html`<h2>${t('documents:proposal.terms')}</h2>`}
+        ${termRows.map(([label, value]) => html`<p>${label}: <b>${value}</b></p>`)}
+        <p class="note footnote">${note}</p>
+        ${renderSignatures(offer)}
+      </section>`,
     ],
   });
 }

@@ -1,12 +1,18 @@
 import { resolveCompletion } from '@latvus/domain/actions/completion.ts';
 import { estimateActionVolumeM3 } from '@latvus/domain/actions/volumeEstimate.ts';
+import { sumAreaM2 } from '@latvus/domain/geometry/area.ts';
+import { changePricing, hasSinglePrice, type Pricing } from '@latvus/domain/pricing/assortments.ts';
+import { estimateAssortments } from '@latvus/domain/pricing/estimateAssortments.ts';
+import { calculateListCost, fillMissingPrices } from '@latvus/domain/pricing/priceListLookup.ts';
 import type { Action, ActionType } from '@latvus/domain/records/action.ts';
 import { createRecord } from '@latvus/domain/records/createRecord.ts';
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import { getDefaultCuttingType } from '@latvus/domain/actions/defaultCutting.ts';
+import { isPricedType, isSilviculture } from '@latvus/domain/records/priceList.ts';
+import { listAvailableTimber } from '@latvus/domain/timber/projectPlan.ts';
 
 import { selectCurrentTime } from '../core/clockSelectors.ts';
-import { selectCompartmentsByIds, selectActions } from './planSelectors.ts';
+import { selectActions, selectCompartmentsByIds, selectPriceList } from './planSelectors.ts';
 import { selectRecord } from '../records/recordSelectors.ts';
 import { saveRecords } from '../records/recordThunks.ts';
 import { defineStoredValue, selectStoredValue, setStoredValue } from '../core/storedValues.ts';
@@ -18,6 +24,19 @@ export const rememberedPrices = defineStoredValue<Partial<Record<ActionType, num
 
 function selectVolumeEstimateM3(state: RootState, action: Action): number {
   return estimateActionVolumeM3(action, selectPlanRecords(state, action.propertyId), selectCurrentTime(state));
+}
+
+/** The assortments, prices and cost that a new action with the type, ground and volume of `action` starts with. */
+export function selectPrefilledPricing(state: RootState, action: Action): Pricing & Pick<Action, 'cost'> {
+  const { type, volumeM3 } = action;
+  const priceList = selectPriceList(state);
+  const parts = listAvailableTimber(action, selectPlanRecords(state, action.propertyId), selectCurrentTime(state));
+  const assortments = isPricedType(type) ? estimateAssortments(volumeM3, parts) : [];
+  const rememberedPrice = isSilviculture(type) ? 0 : selectStoredValue(state, rememberedPrices)[type];
+  return {
+    ...fillMissingPrices({ assortments, volumeM3, pricePerM3: 0 }, type, priceList, rememberedPrice),
+    cost: calculateListCost(type, sumAreaM2(parts), priceList),
+  };
 }
 
 /** Thinning only when it is the default of every compartment. */
@@ -37,18 +56,21 @@ export function createPrefilledAction(
   const type = fields.type ?? selectDefaultType(state, fields.propertyId, fields.compartmentIds);
   const action = createRecord('action', {
     plannedYear: now.getFullYear(),
-    pricePerM3: selectStoredValue(state, rememberedPrices)[type],
     updatedAt: now.toISOString(),
     ...fields,
     type,
   });
-  return { ...action, volumeM3: fields.volumeM3 ?? selectVolumeEstimateM3(state, action) };
+  const volumeM3 = fields.volumeM3 ?? selectVolumeEstimateM3(state, action);
+  const { cost, ...pricing } = selectPrefilledPricing(state, { ...action, volumeM3 });
+  return { ...action, ...changePricing(pricing, { pricePerM3: fields.pricePerM3 }), cost: fields.cost ?? cost };
 }
 
 /** Applies `changes` of type, year or ground to `action`, and estimates its volume again. A salvage keeps its volume. */
 export function changeActionScope(state: RootState, action: Action, changes: Partial<Action>): Action {
   const changed = { ...action, ...changes };
-  return changed.type === 'salvageCutting' ? changed : { ...changed, volumeM3: selectVolumeEstimateM3(state, changed) };
+  return changed.type === 'salvageCutting'
+    ? changed
+    : { ...changed, ...changePricing(changed, { volumeM3: selectVolumeEstimateM3(state, changed) }) };
 }
 
 export function createActionEdit(record: Action): RecordEdit {
@@ -59,6 +81,7 @@ export function createActionEdit(record: Action): RecordEdit {
 export function saveActions(actions: readonly Action[], otherEdits: readonly RecordEdit[] = []): AppThunk {
   return async (dispatch, getState, { clock }) => {
     const changedPrices = actions
+      .filter(hasSinglePrice)
       .filter(
         ({ id, pricePerM3 }) => pricePerM3 > 0 && pricePerM3 !== selectRecord(getState(), 'action', id)?.pricePerM3,
       )

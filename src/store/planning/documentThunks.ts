@@ -1,6 +1,6 @@
 import { runInLanguage } from '@latvus/domain/i18n/i18n.ts';
-import { getProposalLines } from '@latvus/domain/proposals/proposalLines.ts';
 import { formatProposalReference } from '@latvus/domain/proposals/proposalText.ts';
+import { calculateSettlement } from '@latvus/domain/proposals/settlement.ts';
 import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
@@ -8,11 +8,13 @@ import { t } from '../../i18n/i18n.ts';
 import { renderDamageReport } from '../../services/documents/damageReport.ts';
 import type { DocumentContext } from '../../services/documents/documentLayout.ts';
 import { renderProposalDocument } from '../../services/documents/proposalDocument.ts';
+import { renderSettlementDocument } from '../../services/documents/settlementDocument.ts';
 import { createFileName } from '../../utils/fileName.ts';
 import { selectCurrentTime } from '../core/clockSelectors.ts';
 import { selectDocumentLanguage } from '../core/language.ts';
 import { loadPhotoPath } from '../media/photoThunks.ts';
-import { selectCompartments, selectPlanLookup, selectProposalParties } from './planSelectors.ts';
+import { selectOfferById } from './offerSelectors.ts';
+import { selectCompartments, selectPlanLookup } from './planSelectors.ts';
 import { unitSystemPreference } from '../core/preferences.ts';
 import { selectPropertyRecords, selectRecord } from '../records/recordSelectors.ts';
 import { selectTeam, selectUser } from '../core/sessionSelectors.ts';
@@ -51,20 +53,24 @@ function shareDocument(
 
 export function shareProposal(proposalId: string): AppThunk {
   return async (dispatch, getState) => {
-    const state = getState();
-    const proposal = selectRecord(state, 'proposal', proposalId);
-    if (!proposal) return;
-    const lookup = selectPlanLookup(state, proposal.propertyId);
+    const offer = selectOfferById(getState(), proposalId);
     await dispatch(
-      shareDocument(proposal.propertyId, (context) => ({
-        title: `${t('documents:proposal.title')} ${formatProposalReference(proposal)}`,
-        page: renderProposalDocument({
-          ...context,
-          ...selectProposalParties(state, proposal),
-          proposal,
-          lines: getProposalLines(proposal, lookup),
-          getAction: lookup.getAction,
-        }),
+      shareDocument(offer.propertyId, (context) => ({
+        title: `${t('documents:proposal.title')} ${formatProposalReference(offer)}`,
+        page: renderProposalDocument(offer, context),
+      })),
+    );
+  };
+}
+
+export function shareSettlement(proposalId: string): AppThunk {
+  return async (dispatch, getState) => {
+    const offer = selectOfferById(getState(), proposalId);
+    const settlement = calculateSettlement(offer, selectPlanLookup(getState(), offer.propertyId).getAction);
+    await dispatch(
+      shareDocument(offer.propertyId, (context) => ({
+        title: `${t('documents:settlement.title')} ${formatProposalReference(offer)}`,
+        page: renderSettlementDocument(offer, settlement, context),
       })),
     );
   };

@@ -3,16 +3,11 @@ import { createSelector } from '@reduxjs/toolkit';
 import { DEFAULT_CURRENCY } from '@latvus/domain/api/accounts.ts';
 import { sortByNumber } from '@latvus/domain/compartments/sortByNumber.ts';
 import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
-import {
-  getCurrentCoverage,
-  getProposalLines,
-  isProposalActive,
-  type PlanLookup,
-} from '@latvus/domain/proposals/proposalLines.ts';
-import { findProposalWarnings } from '@latvus/domain/proposals/proposalWarnings.ts';
+import { isProposalActive, type PlanLookup } from '@latvus/domain/proposals/proposalLines.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { RecordByEntity } from '@latvus/domain/records/entities.ts';
+import type { PriceList } from '@latvus/domain/records/priceList.ts';
 import type { Proposal } from '@latvus/domain/records/proposal.ts';
 
 import { selectPropertyRecords, selectRecord, selectRecords } from '../records/recordSelectors.ts';
@@ -44,21 +39,6 @@ export const selectPlanLookup = createSelector(
   },
 );
 
-export const selectProposalWarnings = createSelector(
-  [
-    selectCompartments,
-    selectActions,
-    selectPlanLookup,
-    (_state: RootState, _propertyId: string, proposal: Proposal) => proposal,
-  ],
-  (compartments, actions, lookup, proposal) => {
-    if (!isProposalActive(proposal)) return [];
-    const otherActions = actions.filter(({ id }) => !proposal.actionIds.includes(id));
-    const coverage = getCurrentCoverage(getProposalLines(proposal, lookup), lookup.getAction);
-    return findProposalWarnings(coverage, compartments, otherActions);
-  },
-);
-
 /** The open actions that a proposal may still take. */
 export const selectUnreservedActions = createSelector(
   [selectActions, selectProposals],
@@ -80,7 +60,19 @@ export function selectProposalParties(
 ): Record<'buyerName' | 'ownerName' | 'currency', string> {
   return {
     buyerName: proposal.buyerName ?? selectUser(state)?.displayName ?? '',
-    ownerName: proposal.ownerName || (selectRecord(state, 'property', proposal.propertyId)?.ownerName ?? ''),
+    ownerName:
+      proposal.ownerName ||
+      (!proposal.snapshot && selectRecord(state, 'property', proposal.propertyId)?.ownerName) ||
+      '',
     currency: proposal.currency ?? selectTeam(state)?.currency ?? DEFAULT_CURRENCY,
   };
+}
+
+/** Returns a new array on every call: compare it with shallowEqual. */
+export function selectProposalActions(state: RootState, { actionIds }: Proposal): Action[] {
+  return actionIds.flatMap((id) => selectRecord(state, 'action', id) ?? []);
+}
+
+export function selectPriceList(state: RootState): PriceList | undefined {
+  return selectRecord(state, 'priceList', selectTeam(state)?.id ?? '');
 }

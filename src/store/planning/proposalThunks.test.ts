@@ -5,8 +5,14 @@ import { splitCompartment } from '@latvus/domain/compartments/splitCompartment.t
 
 import { selectRelinkableRecords } from '../compartments/boundaryThunks.ts';
 import { shareProposal } from './documentThunks.ts';
-import { selectProposalWarnings } from './planSelectors.ts';
-import { advanceProposal, createHarvestProposal, deleteDraftProposal, saveDraftTerms } from './proposalThunks.ts';
+import { selectOfferById, selectProposalWarnings } from './offerSelectors.ts';
+import {
+  advanceProposal,
+  createHarvestProposal,
+  deleteDraftProposal,
+  saveDraftTerms,
+  signProposal,
+} from './proposalThunks.ts';
 import { saveRecords } from '../records/recordThunks.ts';
 import { test as teamTest } from '../test/teamFixture.ts';
 
@@ -32,7 +38,7 @@ test.for(Object.keys(DRAFT_CHANGES).flatMap((changeName) => [true, false].map((i
     await benDevice.completeSync();
     const devices = isFirst ? [device, benDevice] : [benDevice, device];
     for (const offlineDevice of devices) offlineDevice.setConnected(false);
-    await device.dispatch(advanceProposal(draft.id, 'accepted', SIGNATURE));
+    await device.dispatch(signProposal(selectOfferById(device.state, draft.id), SIGNATURE));
     benDevice.clockErrorMs = 60_000;
     await benDevice.dispatch(DRAFT_CHANGES[changeName](draft));
     for (const offlineDevice of devices) await offlineDevice.completeSync();
@@ -52,10 +58,14 @@ test.for(Object.keys(DRAFT_CHANGES).flatMap((changeName) => [true, false].map((i
 test('a proposal warns that it counts the timber of a deleted compartment', async ({ device, compartment, draft }) => {
   expect(selectProposalWarnings(device.state, draft.propertyId, draft)).toEqual([]);
   await device.saveRecord('compartment', { ...compartment, deleted: true });
-  expect(selectProposalWarnings(device.state, draft.propertyId, draft)).toEqual([expect.stringContaining('deleted')]);
+  expect(selectProposalWarnings(device.state, draft.propertyId, draft)).toMatchObject([{ code: 'deleted' }]);
 });
 
-test('the map of a sent proposal shows all parts of a split compartment', async ({ device, compartment, draft }) => {
+test('a proposal sent without a snapshot shows all parts of a split compartment', async ({
+  device,
+  compartment,
+  draft,
+}) => {
   const sharePdf = vi.fn();
   device.services.documents = { sharePdf };
   async function renderMap() {
@@ -64,7 +74,7 @@ test('the map of a sent proposal shows all parts of a split compartment', async 
     const shapeCount = /fill-opacity="0.55".*?<\/g>/s.exec(page)[0].match(/<path/g).length;
     return { shapeCount, hasChangeNotice: page.includes('changed since') };
   }
-  await device.dispatch(advanceProposal(draft.id, 'sent'));
+  await device.saveRecord('proposal', { ...device.getRecord('proposal', draft.id), status: 'sent' });
   const line = [59.999, 60.002].map((latitude) => [24.0006, latitude]);
   const records = selectRelinkableRecords(device.state, draft.propertyId);
   const [, { record: newPart }] = await device.dispatch(

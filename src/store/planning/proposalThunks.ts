@@ -1,36 +1,52 @@
 import { sortByNumber } from '@latvus/domain/compartments/sortByNumber.ts';
 import { MAX_PUSH_CHANGE_COUNT } from '@latvus/domain/limits.ts';
-import { getProposalLines } from '@latvus/domain/proposals/proposalLines.ts';
+import { serializeSignedTerms } from '@latvus/domain/proposals/proposalTransitions.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
+import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { createRecord } from '@latvus/domain/records/createRecord.ts';
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
-import type { Proposal, ProposalLine, ProposalStatus, Signature } from '@latvus/domain/records/proposal.ts';
+import {
+  TERM_FIELDS,
+  type Offer,
+  type Proposal,
+  type ProposalLine,
+  type ProposalStatus,
+  type Signature,
+} from '@latvus/domain/records/proposal.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
 import { selectCurrentTime } from '../core/clockSelectors.ts';
 import { createActionEdit, createPrefilledAction, saveActions } from './actionThunks.ts';
-import { selectPlanLookup, selectProposalParties } from './planSelectors.ts';
 import { selectRecord } from '../records/recordSelectors.ts';
 import { saveRecords } from '../records/recordThunks.ts';
 import type { AppThunk, RootState } from '../core/storeTypes.ts';
 import { t } from '../../i18n/i18n.ts';
+import { selectOfferById } from './offerSelectors.ts';
+import { selectPriceList, selectProposalActions } from './planSelectors.ts';
 
 /** A proposal and all its actions must fit in one change group. */
 const MAX_ACTION_COUNT = MAX_PUSH_CHANGE_COUNT - 1;
 
-/** Saves a draft of `actions`, which belong to one property, together with those of them that are new. */
-export function createProposal(actions: readonly Action[], note = ''): AppThunk<Promise<Proposal>> {
+/**
+ * Saves a draft of `actions`, which belong to one property, together with those of them that are new.
+ * Its terms are those of `original`, or else the team's defaults.
+ */
+export function createProposal(actions: readonly Action[], original?: Proposal): AppThunk<Promise<Proposal>> {
   return async (dispatch, getState, { services, clock }) => {
     if (actions.length > MAX_ACTION_COUNT) {
       throw new RuleError('tooManyActions', t('proposals:tooManyActions', { maximum: MAX_ACTION_COUNT }));
     }
+    const priceList = selectPriceList(getState());
     const createdAt = clock.now().toISOString();
     const proposal = createRecord('proposal', {
       id: services.createId(),
       propertyId: actions[0].propertyId,
       actionIds: actions.map(({ id }) => id),
-      note,
+      note: priceList?.defaultTerms,
+      vatPct: priceList?.vatPct,
+      ...(original && Object.fromEntries(TERM_FIELDS.map((name) => [name, original[name]]))),
+      revisedFromId: original?.id,
       createdAt,
       updatedAt: createdAt,
     });
@@ -68,21 +84,43 @@ export function updateProposal(
 }
 
 /** A draft is recorded as sent in the same write, whatever `status` is. */
-export function advanceProposal(
-  proposalId: string,
-  status: Exclude<ProposalStatus, 'draft'>,
-  signature: Signature | null = null,
-): AppThunk {
+export function advanceProposal(proposalId: string, status: Exclude<ProposalStatus, 'draft'>): AppThunk {
   return updateProposal(proposalId, (proposal, state) => {
     const now = selectCurrentTime(state).toISOString();
-    const decision = { status, signature, decidedAt: status === 'sent' ? null : now };
-    if (proposal.status !== 'draft') return decision;
-    // Cancelled and deleted actions have no line, and leave the proposal so that it does not reserve them.
-    const actionIds = getProposalLines(proposal, selectPlanLookup(state, proposal.propertyId)).map(
-      ({ actionId }) => actionId,
-    );
-    return { ...decision, ...selectProposalParties(state, proposal), actionIds, sentAt: now };
+    const offer = selectOfferById(state, proposalId);
+    return { ...offer, status, sentAt: proposal.sentAt ?? now, decidedAt: status === 'sent' ? null : now };
   });
+}
+
+/**
+ * Accepts and signs `shownOffer`, the version on the owner's screen. Throws RuleError if the terms have changed since
+ * it was rendered.
+ */
+export function signProposal(shownOffer: Offer, signature: Omit<Signature, 'signedAt'>): AppThunk {
+  return updateProposal(shownOffer.id, (proposal, state) => {
+    const offer = selectOfferById(state, proposal.id);
+    if (serializeSignedTerms(offer) !== serializeSignedTerms(shownOffer)) {
+      throw new RuleError('termsChanged', t('offers:signature.termsChanged'));
+    }
+    const now = selectCurrentTime(state).toISOString();
+    const dates = { sentAt: offer.sentAt ?? now, decidedAt: offer.decidedAt ?? now };
+    return { ...offer, ...dates, status: 'accepted', signature: { ...signature, signedAt: now } };
+  });
+}
+
+export function withdrawProposal(proposalId: string): AppThunk {
+  return updateProposal(proposalId, (_proposal, state) => ({ withdrawnAt: selectCurrentTime(state).toISOString() }));
+}
+
+/** Withdraws `proposal` and copies its open actions and its terms to a new draft. */
+export function reviseProposal(proposal: Proposal): AppThunk<Promise<Proposal>> {
+  return async (dispatch, getState) => {
+    const actions = selectProposalActions(getState(), proposal).filter(isActionOpen);
+    if (actions.length === 0) throw new RuleError('noOpenActions', t('offers:withdrawal.noOpenActions'));
+    // Two change groups, so that the draft is kept when a concurrent acceptance defeats the withdrawal.
+    await dispatch(withdrawProposal(proposal.id));
+    return dispatch(createProposal(actions, proposal));
+  };
 }
 
 /** Saves the prices of `lines` to their actions, and `note` to the draft. Unchanged records are not written. */

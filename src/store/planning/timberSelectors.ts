@@ -14,7 +14,7 @@ import { selectCurrentTime } from '../core/clockSelectors.ts';
 import type { RootState } from '../core/storeTypes.ts';
 import { selectActions, selectCompartments } from './planSelectors.ts';
 
-function selectPlanningTimeMs(state: RootState): number {
+export function selectPlanningTimeMs(state: RootState): number {
   return getPlanningDate(selectCurrentTime(state)).getTime();
 }
 

@@ -43,6 +43,9 @@ export default {
     DamageList: 'Damage',
     DamagePhoto: 'Photo',
     LayerDetails: 'Edit layer',
+    ProposalTerms: 'Sale details',
+    Settlement: 'Settlement',
+    PriceList: 'Price list',
   },
   loading: 'Loading',
 } as const;

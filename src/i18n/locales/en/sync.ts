@@ -119,5 +119,4 @@ export default {
     importInterrupted: 'The import stopped before all photos were read. Pick them again; none is sent twice.',
     tooManyChanges: 'At most {{maxCount}} records can be changed at once, and this changes {{changeCount}}.',
   },
-  overwrittenBy: 'Overwritten by {{editorName}}',
 } as const;

@@ -43,6 +43,9 @@ export default {
     DamageList: 'Tuhot',
     DamagePhoto: 'Kuva',
     LayerDetails: 'Muokkaa karttatasoa',
+    ProposalTerms: 'Kaupan tiedot',
+    Settlement: 'Tilitys',
+    PriceList: 'Hinnasto',
   },
   loading: 'Ladataan',
 } as const;

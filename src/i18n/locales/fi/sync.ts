@@ -120,5 +120,4 @@ export default {
       'Tuonti keskeytyi ennen kuin kaikki kuvat oli luettu. Valitse ne uudelleen; mitään ei lähetetä kahdesti.',
     tooManyChanges: 'Kerralla voi muuttaa enintään {{maxCount}} tietuetta, ja tämä muuttaa {{changeCount}}.',
   },
-  overwrittenBy: 'Korvannut {{editorName}}',
 } as const;

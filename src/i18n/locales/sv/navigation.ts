@@ -43,6 +43,9 @@ export default {
     DamageList: 'Skador',
     DamagePhoto: 'Foto',
     LayerDetails: 'Ändra kartlager',
+    ProposalTerms: 'Affärsuppgifter',
+    Settlement: 'Avräkning',
+    PriceList: 'Prislista',
   },
   loading: 'Läser in',
 } as const;

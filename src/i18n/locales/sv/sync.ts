@@ -119,5 +119,4 @@ export default {
     importInterrupted: 'Importen avbröts innan alla foton hade lästs. Välj dem igen; inget skickas två gånger.',
     tooManyChanges: 'Högst {{maxCount}} poster kan ändras på en gång, och detta ändrar {{changeCount}}.',
   },
-  overwrittenBy: 'Överskriven av {{editorName}}',
 } as const;

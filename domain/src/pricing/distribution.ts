@@ -1,0 +1,26 @@
+/** Divides the integer `total` in proportion to `weights`, by largest remainder. Weights that are all 0 count as equal. */
+export function distributeInteger(total: number, weights: readonly number[]): number[] {
+  const weightSum = weights.reduce((sum, weight) => sum + weight, 0);
+  const quotas = weights.map((weight) => total * (weightSum > 0 ? weight / weightSum : 1 / weights.length));
+  const shares = quotas.map(Math.floor);
+  const remainder = total - shares.reduce((sum, share) => sum + share, 0);
+  const indices = [...quotas.keys()].sort(
+    (first, second) => (quotas[second] % 1) - (quotas[first] % 1) || first - second,
+  );
+  for (const index of indices.slice(0, remainder)) shares[index]++;
+  return shares;
+}
+
+/** Rounded to 6 decimals, which removes the binary error of the addition. */
+export function sumVolumeM3(items: readonly { volumeM3: number }[]): number {
+  return Number(items.reduce((sum, { volumeM3 }) => sum + volumeM3, 0).toFixed(6));
+}
+
+/** Divides `totalM3` into shares of whole 0.01 m³. Any finer rest goes to the largest, so that they add up. */
+export function distributeVolumeM3(totalM3: number, weights: readonly number[]): number[] {
+  const totalHundredths = Math.floor(Number((totalM3 * 100).toFixed(4)));
+  const shares = distributeInteger(totalHundredths, weights);
+  const largestIndex = weights.indexOf(Math.max(...weights));
+  const restM3 = Math.max(0, totalM3 - totalHundredths / 100);
+  return shares.map((share, index) => Number((share / 100 + (index === largestIndex ? restM3 : 0)).toFixed(6)));
+}

@@ -1,0 +1,37 @@
+import { roundAreaHa } from '../geometry/area.ts';
+import type { ActionType } from '../records/action.ts';
+import { getAssortmentKey, type AssortmentKey, type AssortmentKind } from '../records/assortment.ts';
+import { isPricedType, UNSORTED_KEY, type PriceList } from '../records/priceList.ts';
+import { changePricing, summarizeAssortments, type Pricing } from './assortments.ts';
+import { convertToCents } from './money.ts';
+
+/** One price covers the energy wood of every species. */
+export const ENERGY_WOOD_KEY: AssortmentKey = 'mixed-energyWood';
+
+/**
+ * Gives the unpriced timber of `pricing` its prices from `priceList`. `fallbackPrice` serves for unsorted timber that
+ * the list does not price, and for assortments when the list has no price at all for the kind of cutting.
+ */
+export function fillMissingPrices(
+  pricing: Pricing,
+  type: ActionType,
+  priceList: PriceList | undefined,
+  fallbackPrice = 0,
+): Pricing {
+  const { [UNSORTED_KEY]: unsortedPrice = fallbackPrice, ...prices } =
+    (isPricedType(type) && priceList?.[`${type}Prices`]) || {};
+  if (pricing.assortments.length === 0)
+    return changePricing(pricing, { pricePerM3: pricing.pricePerM3 || unsortedPrice });
+  const getPrice = (kind: AssortmentKind): number =>
+    Object.keys(prices).length === 0
+      ? unsortedPrice
+      : (prices[kind.grade === 'energyWood' ? ENERGY_WOOD_KEY : getAssortmentKey(kind)] ?? 0);
+  return summarizeAssortments(
+    pricing.assortments.map((line) => ({ ...line, pricePerM3: line.pricePerM3 || getPrice(line) })),
+  );
+}
+
+/** Uses the area as it is printed, so that the owner can check the product. */
+export function calculateListCost(type: ActionType, areaM2: number, priceList: PriceList | undefined): number {
+  return convertToCents(roundAreaHa(areaM2) * (priceList?.costsPerHa[type] ?? 0)) / 100;
+}

@@ -1,0 +1,67 @@
+import { simplify } from '@turf/turf';
+
+import { calculateAreaM2 } from '@latvus/domain/geometry/area.ts';
+import { searchFeatures } from '@latvus/domain/geometry/features.ts';
+import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
+import { mapRings } from '@latvus/domain/geometry/polygons.ts';
+import type { Compartment } from '@latvus/domain/records/compartment.ts';
+import type { Offer } from '@latvus/domain/records/proposal.ts';
+import { MAX_MAP_SHAPE_COUNT, type MapShape } from '@latvus/domain/records/proposalSnapshot.ts';
+import type { UnitSystem } from '@latvus/domain/units/units.ts';
+
+import { t } from '../../i18n/i18n.ts';
+import { colors } from '../../theme/theme.ts';
+import { fitDocumentMap, renderDocumentMap } from './documentMap.ts';
+import type { Html } from './html.ts';
+
+/** In SVG units, which is below what the printed page can show. */
+const TOLERANCE_UNITS = 0.4;
+const METRES_PER_DEGREE = 111_320;
+
+type OfferedGround = Omit<MapShape, 'isOffered'>;
+
+function simplifyGeometry(geometry: AreaGeometry, tolerance: number): AreaGeometry {
+  return mapRings(geometry, (ring) => {
+    const { coordinates } = simplify({ type: 'LineString', coordinates: ring }, { tolerance, highQuality: true });
+    return (coordinates.length < 4 ? ring : coordinates).map((position) =>
+      position.map((value) => Number(value.toFixed(6))),
+    );
+  });
+}
+
+/** `ground` and the `compartments` in view around it. Empty when `ground` alone has too many parts to store. */
+export function createMapShapes(ground: readonly OfferedGround[], compartments: readonly Compartment[]): MapShape[] {
+  const projection = fitDocumentMap(ground);
+  if (!projection || ground.length > MAX_MAP_SHAPE_COUNT) return [];
+  const tolerance = (TOLERANCE_UNITS * projection.metresPerUnit) / METRES_PER_DEGREE;
+  const offeredGeometries = new Set(ground.map(({ geometry }) => geometry));
+  const neighbours = searchFeatures(compartments, projection.visibleBounds)
+    .filter(({ geometry }) => !offeredGeometries.has(geometry))
+    .sort((first, second) => Number(second.isProtected) - Number(first.isProtected) || second.areaM2 - first.areaM2);
+  return [...ground, ...neighbours].slice(0, MAX_MAP_SHAPE_COUNT).map(({ number, geometry, isProtected }, index) => ({
+    number,
+    geometry: simplifyGeometry(geometry, tolerance),
+    isOffered: index < ground.length,
+    isProtected,
+  }));
+}
+
+export function renderOfferMap({ snapshot: { mapShapes } }: Offer, unitSystem: UnitSystem): Html | null {
+  const hatchedAreas = mapShapes.filter(({ isProtected }) => isProtected);
+  const captions = [
+    t('documents:proposal.mapCaption'),
+    hatchedAreas.length > 0 ? t('documents:proposal.protectedCaption') : '',
+  ];
+  return renderDocumentMap({
+    features: mapShapes
+      .filter(({ isOffered }) => isOffered)
+      .map(({ geometry, number }) => ({ geometry, label: number })),
+    featureColor: colors.amber,
+    compartments: mapShapes
+      .filter(({ isOffered }) => !isOffered)
+      .map((shape, index) => ({ ...shape, id: String(index), areaM2: calculateAreaM2(shape.geometry) })),
+    hatchedAreas,
+    caption: captions.join(' '),
+    unitSystem,
+  });
+}
