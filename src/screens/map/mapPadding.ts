@@ -5,5 +5,5 @@ import type { MapPadding } from '../../utils/map/mapProjection.ts';
 export const MAP_PADDING: MapPadding = { top: 72, right: sizes.mapControl + spacing.md, bottom: 72, left: spacing.md };
 
 export function getSheetPadding(sheetHeightDp: number): MapPadding {
-  return { ...MAP_PADDING, top: MAP_PADDING.top + spacing.sm, bottom: sheetHeightDp + spacing.sm };
+  return { ...MAP_PADDING, top: spacing.xxl, bottom: sheetHeightDp + spacing.sm };
 }

@@ -161,7 +161,6 @@ export default {
     renumbered: 'Renumbered: {{changes}}',
     source: 'In the source file: {{identifiers}}',
   },
-  protected: 'Protected',
   sheet: {
     addAction: 'Add\naction',
     editDetails: 'Edit\ndetails',

@@ -161,7 +161,6 @@ export default {
     renumbered: 'Numeroitu uudelleen: {{changes}}',
     source: 'Lähdetiedostossa: {{identifiers}}',
   },
-  protected: 'Suojeltu',
   sheet: {
     addAction: 'Lisää\ntoimenpide',
     editDetails: 'Muokkaa\ntietoja',

@@ -161,7 +161,6 @@ export default {
     renumbered: 'Omnumrerat: {{changes}}',
     source: 'I källfilen: {{identifiers}}',
   },
-  protected: 'Skyddad',
   sheet: {
     addAction: 'Lägg till\nåtgärd',
     editDetails: 'Ändra\nuppgifter',
