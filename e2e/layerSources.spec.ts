@@ -142,6 +142,7 @@ test('several scans share one answer, an older replacement is questioned, and a 
   await expect(getText(page, /scanned on 1 Jul 2025, and this file on 1 Jul 2012/)).toBeVisible();
   await captureScreen(page, 'layer-older');
   await pressButton(page, 'Replace anyway');
+  await expect(firstCard).toContainText('Needs an answer');
 
   await pressButton(page, 'Edit L4131');
   await fillFields(page, { Name: 'Nuuksio', 'Scan date': '2021-07-01' });

@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { addTeamMember, createTeamAdmin } from '../../../dev/test/apiClient.ts';
-import { importLayer, waitForImport, writeRaster } from '../../../dev/test/layerFixtures.ts';
+import { importLayer, waitForImport, writeRaster, uploadLayer } from '../../../dev/test/layerFixtures.ts';
 import { createCompartmentPayload, createPropertyPayload } from '../../../dev/test/recordPayloads.ts';
 import { createSuiteDirectory } from '../../../dev/test/scratchDirectories.ts';
 import { startTestServer } from '../../../dev/test/testServer.ts';
@@ -47,6 +47,8 @@ test('an import continues after each answer without a new upload, and its detail
   expect((await (await addTeamMember(admin)).request('PATCH', `/layers/${layerId}`, changes)).status).toBe(403);
   expect((await admin.request('PATCH', `/layers/${layerId}`, { acquiredAt: null })).status).toBe(400);
   await admin.requestBody('PATCH', `/layers/${layerId}`, { ...changes, kind: 'basemap', dataVersion: 'other' });
+  await uploadLayer(admin, worldFileZipPath, { layerId, crs: '3067' });
+  expect((await admin.request('PATCH', `/layers/${layerId}`, { name: 'Overwritten' })).status).toBe(409);
   await server.waitForJobs();
   expect(await admin.findRecord('mapLayer', layerId)).toMatchObject({
     name: 'Scan 2012',

@@ -57,4 +57,5 @@ export default {
   invalidCrs: "Write the system's EPSG code, such as 3067.",
   uploadExpired: 'The server no longer has this file. Tap Replace and upload it again.',
   sourceUnavailable: 'The map service behind this layer does not answer. Try again later.',
+  processing: 'This layer is being replaced. Change it when the new version is ready.',
 } as const;

@@ -60,4 +60,5 @@ export default {
   invalidCrs: 'Kirjoita koordinaatiston EPSG-koodi, esimerkiksi 3067.',
   uploadExpired: 'Tiedosto ei ole enää palvelimella. Napauta Korvaa ja lähetä se uudelleen.',
   sourceUnavailable: 'Tämän karttatason karttapalvelu ei vastaa. Yritä myöhemmin uudelleen.',
+  processing: 'Karttatasoa korvataan parhaillaan. Muuta sitä, kun uusi versio on valmis.',
 } as const;

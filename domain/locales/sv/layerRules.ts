@@ -57,4 +57,5 @@ export default {
   invalidCrs: 'Skriv systemets EPSG-kod, till exempel 3006.',
   uploadExpired: 'Servern har inte filen längre. Tryck på Ersätt och ladda upp den igen.',
   sourceUnavailable: 'Karttjänsten bakom kartlagret svarar inte. Försök igen senare.',
+  processing: 'Kartlagret håller på att ersättas. Ändra det när den nya versionen är klar.',
 } as const;

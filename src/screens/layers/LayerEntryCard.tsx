@@ -70,7 +70,8 @@ export function LayerEntryCard({ entry, similarIds, canEdit, onChanged }: LayerE
       )}
       trailing={
         isEditable &&
-        layer && (
+        layer &&
+        state !== 'processing' && (
           <IconButton
             icon="pencil-outline"
             label={t('layers:list.editNamed', { name })}

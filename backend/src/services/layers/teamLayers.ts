@@ -138,6 +138,9 @@ export function editTeamLayer(context: ServerContext, teamId: string, layerId: s
     const layerImport = await getOwnImport(transaction, layerId);
     const layer = await transaction.repositories.records.findById(teamId, 'mapLayer', layerId);
     if (!layer) throw createLayerNotFoundError();
+    // The replacement would overwrite the changes when it is published.
+    if (layerImport.state === 'processing')
+      throw new HttpError(409, 'layerProcessing', createMessage('layerRules:processing'));
     const fields = layerFieldsSchema.parse({ ...layer, ...changes, kind: layer.kind });
     await saveLayerRecord(transaction, { ...layer, ...fields });
     if (layerImport.state === 'ready')

@@ -26,6 +26,8 @@ interface GeoTiffDescription extends TiffImages, Georeference {
 const FOOT_UNIT_PATTERN = /UNIT\["[^"]*(foot|feet)/i;
 /** The zones of the candidate systems are at least 3° apart. */
 const MAX_SUGGESTION_DISTANCE_DEG = 1.5;
+/** A wrong zone shifts longitude only, so a difference in latitude counts for less. */
+const LATITUDE_WEIGHT = 0.2;
 
 export async function inspectGeoTiff({
   path,
@@ -59,7 +61,7 @@ export async function suggestCrs({
     const [crs, candidate] = [`EPSG:${code}`, [...position]];
     await reprojectPositions([candidate], crs, WGS84);
     for (const [longitude, latitude] of referencePositions) {
-      const distanceDeg = Math.hypot(longitude - candidate[0], latitude - candidate[1]);
+      const distanceDeg = Math.hypot(longitude - candidate[0], LATITUDE_WEIGHT * (latitude - candidate[1]));
       if (distanceDeg < best.distanceDeg) best = { crs, distanceDeg };
     }
   }
