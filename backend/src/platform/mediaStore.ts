@@ -1,4 +1,4 @@
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { access, mkdir, open, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { getTeamDirectory, listEntriesModifiedBefore } from './dataDirectories.ts';
@@ -12,6 +12,7 @@ export interface MediaStore {
   getFilePath: (location: FileLocation) => string;
   /** Moves `sourcePath` into the store, and resolves once the file would survive a power failure. */
   storeFile: (location: FileLocation, sourcePath: string) => Promise<void>;
+  hasFile: (location: FileLocation) => Promise<boolean>;
   deleteFile: (location: FileLocation) => Promise<void>;
   /** Lists the team's files that were written before the ISO time `cutoff`. */
   listFileIds: (teamId: string, cutoff: string) => Promise<string[]>;
@@ -35,6 +36,11 @@ export function createDiskMediaStore(dataDirectory: string): MediaStore {
       // Windows cannot flush a directory.
       if (process.platform !== 'win32') await flushPath(directory, 'r');
     },
+    hasFile: (location) =>
+      access(getFilePath(location)).then(
+        () => true,
+        () => false,
+      ),
     deleteFile: (location) => rm(getFilePath(location), { force: true }),
     listFileIds: (teamId, cutoff) => listEntriesModifiedBefore(getDirectory(teamId), cutoff),
   };

@@ -18,6 +18,6 @@ export interface NoticeRepository {
   listByUser: (teamId: string, userId: string, since: string, until: string) => Promise<StoredNotice[]>;
   /** Keys of the photos that overwritten records reference. */
   listPhotoKeys: (teamId: string) => Promise<string[]>;
-  insert: (notices: StoredNotice[]) => Promise<void>;
+  upsert: (notices: StoredNotice[]) => Promise<void>;
   deleteExpired: (now: string) => Promise<void>;
 }

@@ -1,3 +1,4 @@
+import type { HistoryRepository } from './historyRepository.ts';
 import type { InvitationRepository } from './invitationRepository.ts';
 import type { LayerRepository } from './layerRepository.ts';
 import type { MediaRepository } from './mediaRepository.ts';
@@ -17,6 +18,7 @@ export interface Repositories {
   records: RecordRepository;
   notices: NoticeRepository;
   outcomes: OutcomeRepository;
+  histories: HistoryRepository;
   media: MediaRepository;
   layers: LayerRepository;
   missions: MissionRepository;

@@ -2,8 +2,8 @@ import { Router } from 'express';
 import { z } from 'zod';
 
 import { NO_PROPERTY, type PushResponse } from '@latvus/domain/api/sync.ts';
-import { MAX_PUSH_BYTES } from '@latvus/domain/limits.ts';
 import { idSchema } from '@latvus/domain/records/fieldSchemas.ts';
+import { MAX_PUSH_BYTES, MAX_PUSH_CHANGE_COUNT } from '@latvus/domain/limits.ts';
 import { clampValue } from '@latvus/domain/utils/clampValue.ts';
 
 import { getMember } from '../middleware/authentication.ts';
@@ -11,6 +11,8 @@ import { compressReply } from '../middleware/compressReply.ts';
 import { createJsonBodyParser } from '../middleware/jsonBody.ts';
 import { serializeRecord, serializeWithMember } from '../repositories/recordJson.ts';
 import type { ServerContext } from '../services/serverContext.ts';
+import { checkRecovery } from '../services/sync/checkRecovery.ts';
+import { updateNoticeStates } from '../services/sync/overwriteNotices.ts';
 import { pushChanges } from '../services/sync/pushChanges.ts';
 import { readPullPage } from '../services/sync/readPullPage.ts';
 
@@ -27,6 +29,17 @@ const sinceSchema = z
   .optional();
 
 const propertyFilterSchema = z.preprocess((value) => (value === NO_PROPERTY ? null : value), idSchema.nullish());
+
+const NOTICE_IDS_MESSAGE = `readIds and restoredIds must each be a list of at most ${MAX_PUSH_CHANGE_COUNT} UUIDs.`;
+const noticeIdsSchema = z
+  .array(z.guid(NOTICE_IDS_MESSAGE), NOTICE_IDS_MESSAGE)
+  .max(MAX_PUSH_CHANGE_COUNT, NOTICE_IDS_MESSAGE);
+const noticeStatesSchema = z.object({ readIds: noticeIdsSchema, restoredIds: noticeIdsSchema });
+
+const recoveryCheckSchema = z.object({
+  latestServerUpdatedAt: sinceSchema.unwrap(),
+  photoKeys: z.array(z.string(), 'photoKeys must be a list of keys.'),
+});
 
 function serializePushResponse({ results, ...fields }: PushResponse): string {
   const entries = results.map(({ record, ...result }) =>
@@ -49,6 +62,15 @@ export function createSyncRoutes(context: ServerContext): Router {
       .set('Cache-Control', 'no-store')
       .type('json')
       .send(await readPullPage(context, getMember(request), { since, propertyId }));
+  });
+
+  router.post('/sync/notices', createJsonBodyParser(MAX_PUSH_BYTES), async (request, response) => {
+    await updateNoticeStates(context, getMember(request), noticeStatesSchema.parse(request.body));
+    response.status(204).end();
+  });
+
+  router.post('/sync/recovery-check', createJsonBodyParser(MAX_PUSH_BYTES), async (request, response) => {
+    response.json(await checkRecovery(context, getMember(request).teamId, recoveryCheckSchema.parse(request.body)));
   });
 
   return router;

@@ -62,12 +62,13 @@ export async function runWithTeamLock<Result>(
     async saveNotices(notices) {
       if (notices.length === 0) return;
       hasNotices = true;
-      await repositories.notices.insert(notices.map((notice) => ({ ...notice, teamId, serverUpdatedAt })));
+      await repositories.notices.upsert(notices.map((notice) => ({ ...notice, teamId, serverUpdatedAt })));
     },
   });
 
   if (hasRecords || hasNotices) {
     await repositories.teams.update(teamId, { serverUpdatedAt });
+    await repositories.histories.insertCommit(teamId, serverUpdatedAt);
     await eventBus.publish({ type: 'commit', teamId, serverUpdatedAt, editorName: editorName ?? null, hasNotices });
   }
   return result;

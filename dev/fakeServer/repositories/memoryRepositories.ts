@@ -4,6 +4,7 @@ import type { Repositories } from '@latvus/backend/repositories/repositories.ts'
 import type { StoredTeam } from '@latvus/backend/repositories/teamRepository.ts';
 
 import { createMemoryAccountRepositories, createMemoryInvitationRepository } from './memoryAccountRepositories.ts';
+import { createMemoryHistoryRepository } from './memoryHistoryRepository.ts';
 import { createMemoryLayerRepository } from './memoryLayerRepository.ts';
 import { createMemoryMediaRepository } from './memoryMediaRepository.ts';
 import { createMemoryMissionRepository } from './memoryMissionRepository.ts';
@@ -49,6 +50,7 @@ export function createMemoryRepositories(): MemoryRepositories {
     records: createMemoryRecordRepository(createTeamTable()),
     notices: createMemoryNoticeRepository(createTeamTable()),
     outcomes: createMemoryOutcomeRepository(createTeamTable()),
+    histories: createMemoryHistoryRepository(createTeamTable(), createTeamTable(), createTeamTable()),
     media: createMemoryMediaRepository(createTeamTable()),
     layers: createMemoryLayerRepository(),
     missions: createMemoryMissionRepository(),

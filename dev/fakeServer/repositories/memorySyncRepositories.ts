@@ -17,7 +17,11 @@ export function createMemoryNoticeRepository(notices: MemoryTable<StoredNotice>)
         .flatMap(({ notice: { overwrittenRecord } }) =>
           'photoKeys' in overwrittenRecord ? overwrittenRecord.photoKeys : [],
         ),
-    insert: async (rows) => notices.insertRows(rows),
+    async upsert(rows) {
+      const ids = new Set(rows.map(({ notice }) => notice.id));
+      notices.deleteRows(({ notice }) => ids.has(notice.id));
+      notices.insertRows(rows);
+    },
     deleteExpired: async (now) => void notices.deleteRows(({ notice }) => notice.expiresAt <= now),
   };
 }

@@ -1,6 +1,13 @@
 import type { Message } from '../i18n/messages.ts';
 import type { EditableEntity, EntityRecord, RecordByEntity } from '../records/entities.ts';
 
+/**
+ * A `sideEffect` applies only to the values that it was made on. An `import` never brings a deleted record back.
+ * A `recovery` resends a version of the server that a database restore lost.
+ */
+export const CHANGE_KINDS = ['sideEffect', 'import', 'recovery'] as const;
+export type ChangeKind = (typeof CHANGE_KINDS)[number];
+
 export interface Change {
   id: string;
   entity: EditableEntity;
@@ -9,6 +16,9 @@ export interface Change {
   payload: RecordByEntity[EditableEntity];
   baseChangeId?: string | null;
   groupId?: string | null;
+  /** The fields that the user changed since the base. Without it the payload wins or loses whole. */
+  changedFields?: readonly string[];
+  kind?: ChangeKind;
 }
 
 export interface ChangeResult {
@@ -25,12 +35,38 @@ export interface OverwriteNotice {
   entity: EditableEntity;
   recordId: string;
   overwrittenRecord: RecordByEntity[EditableEntity];
+  /** The fields of overwrittenRecord that were lost. Missing in a notice of release 1.0.0, which lost them all. */
+  lostFields?: string[];
+  /** The compartment that has taken over the record's land. */
+  mergedInto?: { id: string; number: string };
+  /** No entered value was lost: a side effect, such as an export, used values that are no longer current. */
+  isSideEffect?: boolean;
+  isRead?: boolean;
+  isRestored?: boolean;
   /** Shared by the notices of a change group that lost as a whole. */
   groupId: string | null;
   /** Author of the version that won. */
   editorName: string;
   createdAt: string;
   expiresAt: string;
+}
+
+export interface NoticeStates {
+  readIds: string[];
+  restoredIds: string[];
+}
+
+export interface RecoveryCheckRequest {
+  /** The greatest serverUpdatedAt, or pull cursor, that the client has received. */
+  latestServerUpdatedAt: string;
+  photoKeys: string[];
+}
+
+export interface RecoveryCheckResponse {
+  databaseEpoch: string;
+  /** Whether the server has every version that the client had received. */
+  hasAllRecords: boolean;
+  missingPhotoKeys: string[];
 }
 
 export const EPOCH_CHANGED_CODE = 'databaseEpochChanged';

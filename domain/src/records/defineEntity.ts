@@ -28,6 +28,10 @@ export interface EntityRules<Fields> {
   computedFields?: readonly FieldName<Fields>[];
   /** Fields that have a meaning only together. They change and conflict as one, under the first one's name. */
   fieldGroups?: readonly (readonly FieldName<Fields>[])[];
+  /** All fields form one group. */
+  isIndivisible?: boolean;
+  /** Bookkeeping that no user enters. Nobody is told when such a value is lost. */
+  internalFields?: readonly FieldName<Fields>[];
   /** Runs on the phone and on the server, after the geometry is validated. May throw RuleError. */
   computeFields?: (record: Fields) => Partial<Fields>;
 }

@@ -12,7 +12,7 @@ import { flightMissionSchema } from './flightMission.ts';
 import type { MapLayer } from './mapLayer.ts';
 import { priceListSchema } from './priceList.ts';
 import { propertySchema } from './property.ts';
-import { proposalSchema, SENT_FIELDS, TERM_FIELDS } from './proposal.ts';
+import { proposalSchema } from './proposal.ts';
 import { capMeasurementTimes, MEASUREMENT_FIELD_GROUPS } from './measurementGroups.ts';
 import { calculateBounds } from '../geometry/bounds.ts';
 
@@ -35,6 +35,7 @@ export const ENTITY_DEFINITIONS = {
     photoField: null,
     compartmentLink: null,
     exportContent: 'compartments',
+    internalFields: ['importSnapshot', 'layoutChanges', 'earlierMeasurements'],
     serverOwnedFields: ['rasterHeightM', 'rasterDataVersion', 'rasterAcquiredAt'],
     computedFields: ['areaHa', 'areaM2', 'isSouthernHemisphere'],
     fieldGroups: [...MEASUREMENT_FIELD_GROUPS, ['geometry', 'layoutChanges']],
@@ -80,9 +81,7 @@ export const ENTITY_DEFINITIONS = {
     creationTimeFields: ['createdAt'],
     computedFields: ['totalVolumeM3', 'totalValue', 'totalCost'],
     // A colleague's edit of the draft must never be merged into the version that was sent or signed.
-    fieldGroups: [
-      ['status', 'actionIds', ...TERM_FIELDS, ...SENT_FIELDS, 'sentAt', 'withdrawnAt', 'decidedAt', 'signature'],
-    ],
+    isIndivisible: true,
   }),
 
   priceList: defineEntity(priceListSchema, {

@@ -9,6 +9,7 @@ import {
   type MessageParameters,
 } from '../i18n/messages.ts';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../limits.ts';
+import { fieldVersionsSchema } from './fieldVersion.ts';
 
 const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
 
@@ -86,6 +87,8 @@ export const recordMetadataShape = {
   updatedBy: allowEmpty(createTextSchema(createMessage('records:fields.editor'))),
   /** Id of the change that produced this version. An edit of the version sends it as baseChangeId. */
   changeId: allowEmpty(createTextSchema(createMessage('records:fields.changeId'))),
+  /** Server-owned. Missing until the record is first edited. */
+  fieldVersions: fieldVersionsSchema.optional().catch(undefined).optional(),
   /** Position in the team's pull order. Server-owned. */
   serverUpdatedAt: allowEmpty(createTextSchema(createMessage('records:fields.serverTime'))),
 };

@@ -8,6 +8,12 @@ interface Version {
 /** With `incomingWins` and `storedWins`, the author of the other version gets an overwrite notice. */
 export type ConflictResolution = 'noConflict' | 'incomingWins' | 'storedWins';
 
+export function isLaterVersion(first: Version, second: Version): boolean {
+  return first.updatedAt === second.updatedAt
+    ? (first.changeId ?? '') > (second.changeId ?? '')
+    : first.updatedAt > second.updatedAt;
+}
+
 /** Last write wins by (updatedAt, changeId), except that an edit of the stored version applies whatever its clock says. */
 export function resolveConflict(
   incoming: Version & { baseChangeId: string | null },
@@ -19,9 +25,5 @@ export function resolveConflict(
   } else if (incoming.baseChangeId === stored.changeId) {
     return 'noConflict';
   }
-  const isIncomingLater =
-    incoming.updatedAt === stored.updatedAt
-      ? (incoming.changeId ?? '') > (stored.changeId ?? '')
-      : incoming.updatedAt > stored.updatedAt;
-  return isIncomingLater ? 'incomingWins' : 'storedWins';
+  return isLaterVersion(incoming, stored) ? 'incomingWins' : 'storedWins';
 }

@@ -3,6 +3,8 @@ import type { ColumnType, Generated, Kysely } from 'kysely';
 import type { User } from '@latvus/domain/api/accounts.ts';
 import type { OverwriteNotice } from '@latvus/domain/api/sync.ts';
 import type { Entity, RecordByEntity } from '@latvus/domain/records/entities.ts';
+import type { Reshape } from '@latvus/domain/sync/conflictTypes.ts';
+import type { RecordHistory } from '@latvus/domain/sync/recordHistory.ts';
 
 import type { StoredInvitation } from '../../repositories/invitationRepository.ts';
 import type { MediaFile } from '../../repositories/mediaRepository.ts';
@@ -39,6 +41,9 @@ interface CoreTables {
     notice: JsonColumn<OverwriteNotice>;
   };
   changeOutcomes: ChangeOutcome & { teamId: string; expiresAt: string };
+  recordHistories: { teamId: string; recordKey: string; history: JsonColumn<RecordHistory> };
+  reshapes: { id: string; teamId: string; propertyId: string; expiresAt: string; reshape: JsonColumn<Reshape> };
+  teamCommits: { teamId: string; serverUpdatedAt: string };
   media: MediaFile;
 }
 

@@ -25,14 +25,25 @@ export function createPostgresNoticeRepository(database: Database): NoticeReposi
         .execute();
       return rows.map(({ key }) => key);
     },
-    async insert(notices) {
+    async upsert(notices) {
       const rows = notices.map(({ notice, ...columns }) => ({
         ...columns,
         id: notice.id,
         expiresAt: notice.expiresAt,
         notice: JSON.stringify(notice),
       }));
-      await database.insertInto('overwriteNotices').values(rows).execute();
+      await database
+        .insertInto('overwriteNotices')
+        .values(rows)
+        .onConflict((conflict) =>
+          conflict
+            .column('id')
+            .doUpdateSet(({ ref }) => ({
+              serverUpdatedAt: ref('excluded.serverUpdatedAt'),
+              notice: ref('excluded.notice'),
+            })),
+        )
+        .execute();
     },
     async deleteExpired(now) {
       await database.deleteFrom('overwriteNotices').where('expiresAt', '<=', now).execute();

@@ -1,6 +1,7 @@
 import type { Database } from '../../platform/database/databaseSchema.ts';
 import type { Repositories } from '../repositories.ts';
 import { getPostgresDatabaseEpoch } from './postgresDatabaseEpoch.ts';
+import { createPostgresHistoryRepository } from './postgresHistoryRepository.ts';
 import { createPostgresInvitationRepository } from './postgresInvitationRepository.ts';
 import { createPostgresLayerRepository } from './postgresLayerRepository.ts';
 import { createPostgresMediaRepository } from './postgresMediaRepository.ts';
@@ -21,6 +22,7 @@ export function createPostgresRepositories(database: Database): Repositories {
     records: createPostgresRecordRepository(database),
     notices: createPostgresNoticeRepository(database),
     outcomes: createPostgresOutcomeRepository(database),
+    histories: createPostgresHistoryRepository(database),
     media: createPostgresMediaRepository(database),
     layers: createPostgresLayerRepository(database),
     missions: createPostgresMissionRepository(database),

@@ -27,7 +27,7 @@ async function calculateSha256(path: string): Promise<string> {
   return hash.digest('hex');
 }
 
-/** Returns undefined for any other recordId, because a photo may be uploaded before its damage record is pushed. */
+/** Returns undefined for any other recordId, because a photo may be uploaded before its record is pushed. */
 async function findMission(
   { records }: Repositories,
   { teamId, recordId }: PhotoUpload,
@@ -53,7 +53,7 @@ async function findDuplicate(
   return stored ?? (canUseOtherKey ? repositories.media.findByContent(media) : undefined);
 }
 
-/** Returns the photo's key. Repeating an upload returns the same key and stores nothing. */
+/** Returns the photo's key. Repeating an upload returns the same key and adds nothing. */
 export async function savePhoto(context: ServerContext, upload: PhotoUpload): Promise<string> {
   const { teamId, recordId, file } = upload;
   const isMissionPhoto = (await findMission(context.repositories, upload)) !== undefined;
@@ -76,9 +76,11 @@ export async function savePhoto(context: ServerContext, upload: PhotoUpload): Pr
   try {
     return await runTeamTransaction(context, teamId, async (transaction) => {
       const { repositories } = transaction;
-      // A damage record lists the key that the client chose, so that key must exist even for repeated content.
+      // A record lists the key that the client chose, so that key must exist even for repeated content.
       const duplicate = await findDuplicate(repositories, media, isMissionPhoto || upload.key === undefined);
       if (duplicate) {
+        // The content is the same, so this only repairs a file that is missing or damaged.
+        await context.mediaStore.storeFile(duplicate, context.mediaStore.getFilePath(media));
         await repositories.media.markReferenced(teamId, [duplicate.key], transaction.now);
         return duplicate.key;
       }

@@ -1,114 +1,105 @@
-import { createMessage } from '@latvus/domain/i18n/messages.ts';
-import { isStatusAdvance } from '@latvus/domain/proposals/proposalTransitions.ts';
-import type { RecordEdit } from '@latvus/domain/records/entities.ts';
-import type { Proposal } from '@latvus/domain/records/proposal.ts';
-import { RuleError } from '@latvus/domain/RuleError.ts';
-import { applyCrossRecordRules } from '@latvus/domain/sync/applyCrossRecordRules.ts';
-import { type ConflictResolution, resolveConflict } from '@latvus/domain/sync/resolveConflict.ts';
+import { randomUUID } from 'node:crypto';
 
-import { type Authorship, buildRecordVersion, type EditableRecord } from './buildRecordVersion.ts';
-import { assertCompartmentLimit } from './compartmentTotals.ts';
-import type { PushSnapshot } from './loadPushSnapshot.ts';
-import { isValidChange, type ParsedChange, type ValidChange } from './parsePushRequest.ts';
+import type { ChangeResult } from '@latvus/domain/api/sync.ts';
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
+import { RuleError } from '@latvus/domain/RuleError.ts';
+import { ConflictState } from '@latvus/domain/sync/ConflictState.ts';
+import type { IncomingChange, Loss } from '@latvus/domain/sync/conflictTypes.ts';
 import { RecordOverlay } from '@latvus/domain/sync/RecordOverlay.ts';
+import {
+  findContestedPropertyId,
+  noteRejectedGroup,
+  resolveChangeGroup,
+} from '@latvus/domain/sync/resolveChangeGroup.ts';
+
+import type { TeamTransaction } from '../teamTransaction.ts';
+import { type Authorship, buildIncomingChange } from './buildIncomingChange.ts';
+import { assertCompartmentLimit } from './compartmentTotals.ts';
+import { loadReshapes, type PushSnapshot } from './loadPushSnapshot.ts';
+import { isValidChange, type ParsedChange, type ValidChange } from './parsePushRequest.ts';
 
 export interface PushState extends Authorship {
   snapshot: PushSnapshot;
-  /** The edits of the groups that have been applied, over the snapshot's records. */
-  overlay: RecordOverlay;
-}
-
-export interface Overwrite {
-  change: ValidChange;
-  losingRecord: EditableRecord;
-  winningRecord: EditableRecord;
+  /** The writes of the groups that have been evaluated, over the snapshot. */
+  writes: ConflictState;
 }
 
 interface GroupOutcome {
-  status: 'applied' | 'overwritten' | 'rejected';
+  /** In the order of the changes. */
+  statuses: ChangeResult['status'][];
   error?: RuleError;
-  overwrites: Overwrite[];
-}
-
-interface Candidate {
-  change: ValidChange;
-  record: EditableRecord;
-  conflict?: { stored: EditableRecord; resolution: ConflictResolution };
-}
-
-/** What the owner was sent, or has decided, outranks a later edit of an earlier status, whichever arrives first. */
-function resolveRecordConflict(
-  change: ValidChange,
-  record: EditableRecord,
-  stored: EditableRecord,
-): ConflictResolution {
-  const resolution = resolveConflict({ ...record, baseChangeId: change.baseChangeId }, stored);
-  const hasPrecedence = change.entity === 'proposal' && isStatusAdvance(stored as Proposal, record as Proposal);
-  return resolution === 'storedWins' && hasPrecedence ? 'incomingWins' : resolution;
+  losses: Loss[];
+  reinstatedIds: string[];
 }
 
 /** Returns undefined for a delete that has neither a stored version nor a complete payload to keep. */
-function buildCandidate(state: PushState, change: ValidChange, stored?: EditableRecord): Candidate | undefined {
-  if (stored) {
-    const record = buildRecordVersion(change, stored, state);
-    return { change, record, conflict: { stored, resolution: resolveRecordConflict(change, record, stored) } };
-  }
-  if (state.snapshot.foreignIds.has(change.recordId))
+function buildChange(state: PushState, change: ValidChange, records: RecordOverlay): IncomingChange | undefined {
+  const stored = records.getRecord(change.entity, change.recordId);
+  if (!stored && state.snapshot.foreignIds.has(change.recordId)) {
     throw new RuleError('notFound', createMessage('syncRules:recordNotFound'));
+  }
   try {
-    return { change, record: buildRecordVersion(change, undefined, state) };
+    return buildIncomingChange(change, stored, state);
   } catch (error) {
-    if (change.op === 'delete' && error instanceof RuleError) return undefined;
+    if (!stored && change.op === 'delete' && error instanceof RuleError) return undefined;
     throw error;
   }
 }
 
-function createRecordEdit({ change, record }: Candidate): RecordEdit {
-  return { entity: change.entity, record } as RecordEdit;
-}
-
-function buildCandidates(state: PushState, changes: ParsedChange[]): Candidate[] {
-  const overlay = new RecordOverlay(state.overlay);
-  const candidates = changes.flatMap((change) => {
+/** By record id. Several changes of one record count as one, with the base of the first. */
+function buildChanges(state: PushState, changes: ParsedChange[]): Map<string, IncomingChange> {
+  const records = new RecordOverlay(state.writes.records);
+  const changesByRecordId = new Map<string, IncomingChange>();
+  for (const change of changes) {
     if (!isValidChange(change)) throw new RuleError('invalidChange', change.errorMessage);
-    const candidate = buildCandidate(state, change, overlay.getRecord(change.entity, change.recordId));
-    if (candidate) overlay.setRecords([createRecordEdit(candidate)]);
-    return candidate ?? [];
-  });
-  // A soft-deleted property still accepts work, which returns when the property is restored.
-  if (candidates.some(({ record }) => 'propertyId' in record && !overlay.getRecord('property', record.propertyId))) {
-    throw new RuleError('propertyNotFound', createMessage('syncRules:propertyNotFound'), 'propertyId');
+    const incoming = buildChange(state, change, records);
+    if (!incoming) continue;
+    records.setRecords([incoming]);
+    const { baseChangeId, changedFields, payloadFields } = changesByRecordId.get(change.recordId) ?? incoming;
+    changesByRecordId.set(change.recordId, {
+      ...incoming,
+      baseChangeId,
+      changedFields: changedFields &&
+        incoming.changedFields && [...new Set([...changedFields, ...incoming.changedFields])],
+      payloadFields: [...new Set([...payloadFields, ...incoming.payloadFields])],
+    });
   }
-  return candidates;
-}
-
-function applyCandidates(state: PushState, candidates: Candidate[]): Overwrite[] {
-  const overlay = new RecordOverlay(state.overlay);
-  const overwrites: Overwrite[] = [];
-  for (const { change, record, conflict } of candidates) {
-    // updatedAt never decreases, or an edit from a slow clock would lose to edits older than the version it replaced.
-    const isClockBehind = conflict && conflict.stored.updatedAt > record.updatedAt;
-    const version = isClockBehind ? { ...record, updatedAt: conflict.stored.updatedAt } : record;
-    overlay.setRecords(applyCrossRecordRules(overlay, createRecordEdit({ change, record: version })));
-    if (conflict?.resolution === 'incomingWins') {
-      overwrites.push({ change, losingRecord: conflict.stored, winningRecord: version });
+  // A soft-deleted property still accepts work, which returns when the property is restored.
+  for (const { record } of changesByRecordId.values()) {
+    if ('propertyId' in record && !records.getRecord('property', record.propertyId)) {
+      throw new RuleError('propertyNotFound', createMessage('syncRules:propertyNotFound'), 'propertyId');
     }
   }
-  assertCompartmentLimit(state.snapshot, overlay);
-  state.overlay.setRecords(overlay.listOwnEntries());
-  return overwrites;
+  return changesByRecordId;
 }
 
-/** Writes all of `changes` to `state.overlay`, or none of them if one is invalid or loses a conflict. */
-export function evaluateChangeGroup(state: PushState, changes: ParsedChange[]): GroupOutcome {
+/** Writes to `state.writes` what the conflict rule lets apply of `changes`, or nothing if one of them is invalid. */
+export async function evaluateChangeGroup(
+  transaction: TeamTransaction,
+  state: PushState,
+  changes: ParsedChange[],
+): Promise<GroupOutcome> {
+  let incomingChanges: IncomingChange[] = [];
   try {
-    const candidates = buildCandidates(state, changes);
-    const winningRecord = candidates.find(({ conflict }) => conflict?.resolution === 'storedWins')?.conflict?.stored;
-    if (!winningRecord) return { status: 'applied', overwrites: applyCandidates(state, candidates) };
-    const overwrites = candidates.map(({ change, record }) => ({ change, losingRecord: record, winningRecord }));
-    return { status: 'overwritten', overwrites };
+    incomingChanges = [...buildChanges(state, changes).values()];
+    const contestedPropertyId = findContestedPropertyId(state.writes, incomingChanges);
+    if (contestedPropertyId) await loadReshapes(transaction, state.snapshot, contestedPropertyId);
+
+    const draft = new ConflictState(state.writes);
+    const identity = { id: randomUUID(), groupId: changes[0].groupId };
+    const { isOverwritten, ...resolution } = resolveChangeGroup(draft, incomingChanges, identity);
+    assertCompartmentLimit(state.snapshot, draft.records);
+    draft.commitToParent();
+    const overwrittenIds = new Set(
+      incomingChanges.filter((_, index) => isOverwritten[index]).map(({ record }) => record.id),
+    );
+    const statuses = changes.map((change) =>
+      isValidChange(change) && overwrittenIds.has(change.recordId) ? 'overwritten' : 'applied',
+    );
+    return { ...resolution, statuses };
   } catch (error) {
     if (!(error instanceof RuleError)) throw error;
-    return { status: 'rejected', error, overwrites: [] };
+    noteRejectedGroup(state.writes, incomingChanges);
+    return { statuses: changes.map(() => 'rejected'), error, losses: [], reinstatedIds: [] };
   }
 }

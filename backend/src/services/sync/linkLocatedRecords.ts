@@ -36,6 +36,28 @@ async function listCompartments(
   );
 }
 
+/** The pushed records with a new link or location, and those in a compartment that a conflict may have reverted. */
+async function listCandidates(
+  { repositories, teamId }: TeamTransaction,
+  snapshot: PushSnapshot,
+  overlay: RecordOverlay,
+): Promise<LocatedRecord[]> {
+  const writtenIds = new Set<string | null>(overlay.listOwnRecords('compartment').map(({ id }) => id));
+  const candidatesById = new Map<string, LocatedRecord>();
+  for (const entity of LOCATED_ENTITIES) {
+    const pushed = overlay.listOwnRecords(entity).map((record) => ({ entity, record }) as LocatedRecord);
+    for (const located of pushed)
+      if (!isLinkUnchanged(located, snapshot)) candidatesById.set(located.record.id, located);
+    for (const propertyId of snapshot.contestedPropertyIds) {
+      for (const stored of await repositories.records.listByEntity(teamId, entity, { propertyId })) {
+        const record = overlay.getRecord(entity, stored.id) ?? stored;
+        if (writtenIds.has(record.compartmentId)) candidatesById.set(record.id, { entity, record } as LocatedRecord);
+      }
+    }
+  }
+  return [...candidatesById.values()];
+}
+
 /** Sets compartmentId of each pushed record that has none, or whose compartment a split or a merge has changed. */
 export async function linkLocatedRecords(
   transaction: TeamTransaction,
@@ -43,13 +65,10 @@ export async function linkLocatedRecords(
   overlay: RecordOverlay,
 ): Promise<void> {
   const compartmentsByPropertyId = new Map<string, Compartment[]>();
-  const locatedRecords = LOCATED_ENTITIES.flatMap((entity) =>
-    overlay.listOwnRecords(entity).map((record) => ({ entity, record }) as LocatedRecord),
-  );
-  for (const located of locatedRecords) {
+  for (const located of await listCandidates(transaction, snapshot, overlay)) {
     const { propertyId, deleted } = located.record;
     const geometry = getRecordGeometry(located);
-    if (deleted || !geometry || isLinkUnchanged(located, snapshot) || isLinkValid(located, geometry, overlay)) continue;
+    if (deleted || !geometry || isLinkValid(located, geometry, overlay)) continue;
     const compartments =
       compartmentsByPropertyId.get(propertyId) ?? (await listCompartments(transaction, overlay, propertyId));
     compartmentsByPropertyId.set(propertyId, compartments);

@@ -4,11 +4,15 @@ import { idSchema } from '@latvus/domain/records/fieldSchemas.ts';
 import type { CompartmentTotals } from '../../repositories/recordRepository.ts';
 import type { TeamTransaction } from '../teamTransaction.ts';
 import type { ValidChange } from './parsePushRequest.ts';
-import { RecordOverlay } from '@latvus/domain/sync/RecordOverlay.ts';
+import { ConflictState, getHistoryKey } from '@latvus/domain/sync/ConflictState.ts';
+import type { RecordOverlay } from '@latvus/domain/sync/RecordOverlay.ts';
 
 /** Everything that evaluating a push reads, as stored before it. */
 export interface PushSnapshot {
+  stored: ConflictState;
   records: RecordOverlay;
+  /** The properties whose reshapes have been loaded. */
+  contestedPropertyIds: Set<string>;
   /** Ids that another team's records hold. */
   foreignIds: Set<string>;
   totalsByPropertyId: Map<string, CompartmentTotals>;
@@ -32,7 +36,8 @@ export async function loadPushSnapshot(
   { repositories, teamId }: TeamTransaction,
   changes: ValidChange[],
 ): Promise<PushSnapshot> {
-  const records = new RecordOverlay();
+  const stored = new ConflictState();
+  const { records } = stored;
   const foreignIds = new Set<string>();
   const requestedIds = new Set<string>();
   const selectChanges = (...entities: string[]): ValidChange[] =>
@@ -43,9 +48,9 @@ export async function loadPushSnapshot(
     const newIds = ids.filter((id) => !requestedIds.has(id));
     if (newIds.length === 0) return;
     for (const id of newIds) requestedIds.add(id);
-    for (const stored of await repositories.records.findAcrossTeams(newIds)) {
-      if (stored.teamId === teamId) records.setRecords([stored]);
-      else foreignIds.add(stored.record.id);
+    for (const found of await repositories.records.findAcrossTeams(newIds)) {
+      if (found.teamId === teamId) records.setRecords([found]);
+      else foreignIds.add(found.record.id);
     }
   }
 
@@ -71,5 +76,34 @@ export async function loadPushSnapshot(
     selectChanges('property').map(getRecordId),
   );
   const totals = propertyIds.length > 0 ? await repositories.records.sumCompartments(teamId, propertyIds) : [];
-  return { records, foreignIds, totalsByPropertyId: new Map(totals.map((total) => [total.propertyId, total])) };
+  const recordKeys = changes.map(({ entity, recordId }) => getHistoryKey({ entity, record: { id: recordId } }));
+  for (const entry of await repositories.histories.listHistories(teamId, recordKeys)) stored.ownHistories.set(...entry);
+  return {
+    stored,
+    records,
+    foreignIds,
+    contestedPropertyIds: new Set(),
+    totalsByPropertyId: new Map(totals.map((total) => [total.propertyId, total])),
+  };
+}
+
+/** Adds to `snapshot` what reverting or reinstating the property's reshapes reads. */
+export async function loadReshapes(
+  { repositories: { histories, records }, teamId }: TeamTransaction,
+  { stored, contestedPropertyIds }: PushSnapshot,
+  propertyId: string,
+): Promise<void> {
+  if (contestedPropertyIds.has(propertyId)) return;
+  contestedPropertyIds.add(propertyId);
+  const reshapes = await histories.listReshapes(teamId, propertyId);
+  for (const reshape of reshapes) stored.ownReshapes.set(reshape.id, reshape);
+
+  const changes = reshapes.flatMap(({ parts }) => parts.map(({ change }) => change));
+  const found = await records.findAcrossTeams([...new Set(changes.map(({ record }) => record.id))]);
+  stored.records.setRecords(found.filter((record) => record.teamId === teamId));
+  for (const entry of await histories.listHistories(teamId, [...new Set(changes.map(getHistoryKey))])) {
+    stored.ownHistories.set(...entry);
+  }
+  const proposals = await records.listByEntity(teamId, 'proposal', { propertyId });
+  stored.records.setRecords(proposals.map((record) => ({ entity: 'proposal', record })));
 }

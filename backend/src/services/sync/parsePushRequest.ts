@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 
+import { CHANGE_KINDS } from '@latvus/domain/api/sync.ts';
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import { MAX_PUSH_CHANGE_COUNT } from '@latvus/domain/limits.ts';
 import { EDITABLE_ENTITIES } from '@latvus/domain/records/entities.ts';
@@ -15,6 +16,9 @@ function createOptionalIdSchema(fieldName: string): z.ZodType<string | null> {
     .nullable()
     .default(null);
 }
+
+const MAX_CHANGED_FIELD_COUNT = 200;
+const CHANGED_FIELDS_MESSAGE = `changedFields must be a list of at most ${MAX_CHANGED_FIELD_COUNT} field names.`;
 
 const changeIdSchema = createOptionalIdSchema('id');
 const groupIdSchema = createOptionalIdSchema('groupId');
@@ -33,6 +37,12 @@ const changeSchema = z.object({
   entity: z.enum(EDITABLE_ENTITIES, `entity must be one of ${EDITABLE_ENTITIES.join(', ')}.`),
   recordId: z.guid('recordId must be a UUID.').toLowerCase(),
   op: z.enum(['upsert', 'delete'], 'op must be upsert or delete.'),
+  changedFields: z
+    .array(z.string(CHANGED_FIELDS_MESSAGE), CHANGED_FIELDS_MESSAGE)
+    .max(MAX_CHANGED_FIELD_COUNT, CHANGED_FIELDS_MESSAGE)
+    .nullable()
+    .default(null),
+  kind: z.enum(CHANGE_KINDS).nullable().catch(null),
   payload: z
     .custom<Record<string, unknown>>(
       (value) => typeof value === 'object' && !Array.isArray(value),

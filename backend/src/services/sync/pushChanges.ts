@@ -2,26 +2,25 @@ import { type ChangeResult, EPOCH_CHANGED_CODE, type PushResponse } from '@latvu
 
 import { addDays } from '../../platform/durations.ts';
 import { HttpError } from '../../platform/HttpError.ts';
+import { HISTORY_LIFETIME_DAYS } from '../../repositories/historyRepository.ts';
 import { updateMissionLayers } from '../missions/missionLayer.ts';
 import { handleCompartmentGeometryChanges } from '../layers/layerHooks.ts';
 import type { ChangeOutcome } from '../../repositories/outcomeRepository.ts';
 import type { Member } from '../../repositories/userRepository.ts';
 import type { StorageContext } from '../serverContext.ts';
 import { runTeamTransaction, type TeamTransaction } from '../teamTransaction.ts';
-import { hasSameGeometry } from './buildRecordVersion.ts';
+import { hasSameGeometry } from './buildIncomingChange.ts';
 import { updatePropertyAreas } from './compartmentTotals.ts';
-import { evaluateChangeGroup, type Overwrite, type PushState } from './evaluateChangeGroup.ts';
+import { evaluateChangeGroup, type PushState } from './evaluateChangeGroup.ts';
 import { groupChanges } from './groupChanges.ts';
 import { linkLocatedRecords } from './linkLocatedRecords.ts';
 import { loadPushSnapshot } from './loadPushSnapshot.ts';
-import { saveOverwriteNotices, selectOpenNotices } from './overwriteNotices.ts';
+import { type GroupedLoss, saveOverwriteNotices, selectOpenNotices } from './overwriteNotices.ts';
 import { isValidChange, type ParsedChange, parsePushRequest } from './parsePushRequest.ts';
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import { relinkStoredActions } from './relinkStoredActions.ts';
-import { RecordOverlay } from '@latvus/domain/sync/RecordOverlay.ts';
-
-// A later repeat is evaluated as a new change, and can then only lose to its own first delivery.
-const OUTCOME_LIFETIME_DAYS = 180;
+import { ConflictState } from '@latvus/domain/sync/ConflictState.ts';
+import type { RecordOverlay } from '@latvus/domain/sync/RecordOverlay.ts';
 
 type OutcomeKey = Pick<ChangeOutcome, 'changeId' | 'recordId'>;
 
@@ -34,7 +33,15 @@ function serializeKey({ changeId, recordId }: OutcomeKey): string {
   return `${recordId} ${changeId}`;
 }
 
-async function saveEdits(transaction: TeamTransaction, { snapshot, overlay }: PushState): Promise<void> {
+async function saveEdits(transaction: TeamTransaction, { snapshot, writes }: PushState): Promise<void> {
+  const { repositories, teamId, now } = transaction;
+  const overlay = writes.records;
+  await repositories.histories.upsertHistories(teamId, [...writes.ownHistories]);
+  await repositories.histories.upsertReshapes(
+    teamId,
+    [...writes.ownReshapes.values()],
+    addDays(now, HISTORY_LIFETIME_DAYS),
+  );
   updatePropertyAreas(snapshot, overlay);
   await linkLocatedRecords(transaction, snapshot, overlay);
   await relinkStoredActions(transaction, overlay);
@@ -54,7 +61,7 @@ async function applyChanges(
   transaction: TeamTransaction,
   state: PushState,
   changes: ParsedChange[],
-): Promise<ChangeOutcome[]> {
+): Promise<{ outcomes: ChangeOutcome[]; newNoticeIds: string[] }> {
   const { repositories, teamId, now } = transaction;
   const storedOutcomes = await repositories.outcomes.listByChangeIds(
     teamId,
@@ -74,19 +81,37 @@ async function applyChanges(
   const updateOutcome = (change: ParsedChange, fields: Partial<ChangeOutcome>): ChangeOutcome =>
     Object.assign(newOutcomesByChange.get(change) as ChangeOutcome, fields);
 
-  const overwrites: Overwrite[] = [];
+  let losses: (GroupedLoss & { change: ParsedChange | undefined })[] = [];
   for (const group of groupChanges([...newOutcomesByChange.keys()], state.snapshot.records)) {
-    const { status, error, overwrites: groupOverwrites } = evaluateChangeGroup(state, group);
-    for (const change of group)
-      updateOutcome(change, { status, message: error?.message ?? null, detail: error?.detail ?? null });
-    overwrites.push(...groupOverwrites);
+    const {
+      statuses,
+      error,
+      losses: groupLosses,
+      reinstatedIds,
+    } = await evaluateChangeGroup(transaction, state, group);
+    const reason = { message: error?.message ?? null, detail: error?.detail ?? null };
+    group.forEach((change, index) => updateOutcome(change, { status: statuses[index], ...reason }));
+
+    // A reshape that lost earlier in this push, and stands again, has lost nothing.
+    const isReinstated = ({ reshape }: GroupedLoss): boolean => reinstatedIds.includes(reshape?.id ?? '');
+    for (const { change, record } of losses.filter(isReinstated)) {
+      if (change?.id === record.changeId) updateOutcome(change, { status: 'applied' });
+    }
+    losses = losses.filter((loss) => !isReinstated(loss));
+    for (const loss of groupLosses) {
+      const change = group.find((candidate) => isValidChange(candidate) && candidate.recordId === loss.record.id);
+      losses.push({ ...loss, change, groupId: (loss.reshape ?? group[0]).groupId });
+    }
   }
 
   await saveEdits(transaction, state);
-  const noticeIds = await saveOverwriteNotices(transaction, overwrites);
-  overwrites.forEach(({ change }, index) => updateOutcome(change, { noticeId: noticeIds[index] }));
-  await repositories.outcomes.insert(teamId, [...newOutcomesByChange.values()], addDays(now, OUTCOME_LIFETIME_DAYS));
-  return outcomes;
+  const newNotices = await saveOverwriteNotices(transaction, losses);
+  newNotices.forEach(({ userId, notice }, index) => {
+    const { change } = losses[index];
+    if (change && userId === state.member.id) updateOutcome(change, { noticeId: notice.id });
+  });
+  await repositories.outcomes.insert(teamId, [...newOutcomesByChange.values()], addDays(now, HISTORY_LIFETIME_DAYS));
+  return { outcomes, newNoticeIds: newNotices.map(({ notice }) => notice.id) };
 }
 
 function createResult(
@@ -108,9 +133,11 @@ export async function pushChanges(context: StorageContext, member: Member, body:
       throw new HttpError(409, EPOCH_CHANGED_CODE, createMessage('syncRules:databaseRestored'));
     }
     const snapshot = await loadPushSnapshot(transaction, changes.filter(isValidChange));
-    const overlay = new RecordOverlay(snapshot.records);
-    const outcomes = await applyChanges(transaction, { member, now, snapshot, overlay }, changes);
-    const noticeIds = outcomes.flatMap(({ noticeId }) => noticeId ?? []);
+    const writes = new ConflictState(snapshot.stored);
+    const overlay = writes.records;
+    const state = { member, now, serverUpdatedAt: transaction.serverUpdatedAt, snapshot, writes };
+    const { outcomes, newNoticeIds } = await applyChanges(transaction, state, changes);
+    const noticeIds = outcomes.flatMap(({ noticeId }) => noticeId ?? []).concat(newNoticeIds);
     const notices = noticeIds.length > 0 ? await repositories.notices.listByIds(teamId, noticeIds) : [];
     const results = changes.map((change, index) => createResult(change, outcomes[index], overlay));
     const resultRecords = new Set<unknown>(results.map(({ record }) => record));

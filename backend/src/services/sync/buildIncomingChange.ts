@@ -1,31 +1,33 @@
 import { isDeepStrictEqual } from 'node:util';
+import { z } from 'zod';
 
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
-import type { EditableEntity, RecordByEntity, RecordEdit } from '@latvus/domain/records/entities.ts';
+import type { EditableEntity, RecordByEntity } from '@latvus/domain/records/entities.ts';
 import { type FieldValues, getDefinition } from '@latvus/domain/records/entityAccess.ts';
-import { timestampSchema } from '@latvus/domain/records/fieldSchemas.ts';
+import { idSchema, recordMetadataShape, timestampSchema } from '@latvus/domain/records/fieldSchemas.ts';
 import { CLIENT_MISSION_STATES, type FlightMission } from '@latvus/domain/records/flightMission.ts';
 import { prepareRecord } from '@latvus/domain/records/prepareRecord.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
+import type { IncomingChange } from '@latvus/domain/sync/conflictTypes.ts';
+import { listChangedFields } from '@latvus/domain/sync/fieldGroups.ts';
+import type { EditableRecord } from '@latvus/domain/sync/recordHistory.ts';
 
 import type { Member } from '../../repositories/userRepository.ts';
 import { completeFlightPlan } from './completeFlightPlan.ts';
 import type { ValidChange } from './parsePushRequest.ts';
 
-export type EditableRecord = RecordEdit['record'];
-
 export interface Authorship {
   member: Member;
   /** Server time of the push. */
   now: string;
+  serverUpdatedAt: string;
 }
 
 type FieldRule<Name extends EditableEntity> = (
   stored: RecordByEntity[Name] | undefined,
   input: Authorship & Pick<ValidChange, 'payload'>,
 ) => Record<string, unknown>;
-
-const NO_RASTER_HEIGHT = { rasterHeightM: null, rasterDataVersion: null, rasterAcquiredAt: null };
 
 /** The fields that a payload cannot change. An undefined value takes the schema's default. */
 function getProtectedFields(
@@ -70,15 +72,17 @@ export function hasSameGeometry(compartment: Compartment, previous: Compartment 
   return isDeepStrictEqual(compartment.geometry, previous?.geometry);
 }
 
-/** Returns the version that `change` would store. Throws RuleError for an invalid payload. */
-export function buildRecordVersion(
+/** Returns the author's whole version. Throws RuleError for an invalid payload. */
+function buildRecordVersion(
   change: ValidChange,
   stored: EditableRecord | undefined,
-  { member, now }: Authorship,
+  authorship: Authorship,
 ): EditableRecord {
-  const { id: changeId, entity, recordId, op, payload } = change;
+  const { member, now } = authorship;
+  const { id: changeId, entity, recordId, op, payload, changedFields, kind } = change;
   const metadata = { id: recordId, changeId, updatedBy: member.id, updatedAt: parseEditTime(payload.updatedAt, now) };
-  if (op === 'delete' && stored) return { ...stored, ...metadata, deleted: true };
+  const isPlainDelete = op === 'delete' && kind !== 'recovery' && !changedFields?.some((field) => field !== 'deleted');
+  if (isPlainDelete && stored) return { ...stored, ...metadata, deleted: true };
 
   const record = prepareRecord(entity, {
     // A field that the payload omits keeps its value, so a client that does not know the field cannot erase it.
@@ -86,15 +90,66 @@ export function buildRecordVersion(
     ...payload,
     ...(payload.note === null && { note: '' }),
     ...(payload.ownerName === null && { ownerName: '' }),
-    ...getProtectedFields(change, stored, { member, now }),
-    ...(FIELD_RULES[entity] as FieldRule<EditableEntity> | undefined)?.(stored, { member, now, payload }),
+    ...getProtectedFields(change, stored, authorship),
+    ...(FIELD_RULES[entity] as FieldRule<EditableEntity> | undefined)?.(stored, { ...authorship, payload }),
     ...metadata,
     deleted: op === 'delete' || (payload.deleted ?? false),
     serverUpdatedAt: null,
   });
-  if (entity === 'flightMission')
-    return completeFlightPlan(record as FlightMission, stored as FlightMission | undefined);
-  const isReshaped =
-    entity === 'compartment' && stored && !hasSameGeometry(record as Compartment, stored as Compartment);
-  return isReshaped ? ({ ...record, ...NO_RASTER_HEIGHT } as Compartment) : record;
+  if (stored && 'propertyId' in stored && stored.propertyId !== (record as typeof stored).propertyId) {
+    throw new RuleError('propertyChanged', createMessage('syncRules:propertyChanged'), 'propertyId');
+  }
+  return entity === 'flightMission'
+    ? completeFlightPlan(record as FlightMission, stored as FlightMission | undefined)
+    : record;
+}
+
+const recoveredMetadataSchema = z.object({
+  changeId: recordMetadataShape.changeId.unwrap().unwrap(),
+  updatedBy: idSchema,
+  serverUpdatedAt: timestampSchema,
+});
+
+/** A version that a restore lost keeps its identity and its authors. Its times are clamped like those of any edit. */
+function getRecoveredMetadata(
+  { payload }: ValidChange,
+  { fieldVersions }: EditableRecord,
+  authorship: Authorship,
+): FieldValues {
+  const { data, error } = recoveredMetadataSchema.safeParse(payload);
+  if (error) throw new RuleError('invalidField', error.issues[0].message, error.issues[0].path.join('.'));
+  const serverUpdatedAt = parseEditTime(data.serverUpdatedAt, authorship.serverUpdatedAt);
+  const entries = Object.entries(fieldVersions ?? {}).map(([name, version]) => [
+    name,
+    {
+      ...version,
+      updatedBy: version.updatedBy ?? data.updatedBy,
+      updatedAt: parseEditTime(version.updatedAt, authorship.now),
+      storedAt: parseEditTime(version.storedAt, serverUpdatedAt),
+    },
+  ]);
+  return { ...data, serverUpdatedAt, fieldVersions: fieldVersions && Object.fromEntries(entries) };
+}
+
+/** Throws RuleError for an invalid payload. */
+export function buildIncomingChange(
+  change: ValidChange,
+  stored: EditableRecord | undefined,
+  authorship: Authorship,
+): IncomingChange {
+  const { entity, baseChangeId, changedFields, kind, payload } = change;
+  const version = buildRecordVersion(change, stored, authorship);
+  const metadata =
+    kind === 'recovery'
+      ? getRecoveredMetadata(change, version, authorship)
+      : { serverUpdatedAt: authorship.serverUpdatedAt, fieldVersions: undefined };
+  const editableFields = listChangedFields(entity, version);
+  return {
+    entity,
+    record: { ...version, ...metadata },
+    baseChangeId,
+    kind,
+    changedFields: changedFields && editableFields.filter((field) => changedFields.includes(field)),
+    payloadFields: editableFields.filter((field) => field in payload),
+  } as IncomingChange;
 }

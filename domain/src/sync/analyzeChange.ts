@@ -1,0 +1,94 @@
+import { isStatusAdvance } from '../proposals/proposalTransitions.ts';
+import type { RecordEdit } from '../records/entities.ts';
+import type { Proposal } from '../records/proposal.ts';
+import type { ConflictState } from './ConflictState.ts';
+import type { AnalyzedChange, IncomingChange } from './conflictTypes.ts';
+import { DELETION_GROUP, hasEqualValues, listFieldGroups } from './fieldGroups.ts';
+import {
+  type EditableRecord,
+  findKnownVersion,
+  getFieldVersion,
+  getFieldVersions,
+  getShapeKey,
+  hasReceivedChange,
+  MISSING_RESHAPE_ID,
+  NO_SEEN_WRITES,
+  type RecordHistory,
+  type SeenWrites,
+} from './recordHistory.ts';
+import { resolveConflict } from './resolveConflict.ts';
+
+/** What the owner was sent, or has decided, outranks a later edit of an earlier status. */
+export function hasPrecedence({ entity, record }: RecordEdit, stored: EditableRecord): boolean {
+  return entity === 'proposal' && isStatusAdvance(stored as Proposal, record);
+}
+
+export function findReshapeIdByShape({ versions }: RecordHistory, edit: RecordEdit): string | null | undefined {
+  const key = getShapeKey(edit);
+  return versions.filter(({ shapeKey, reshapeId }) => shapeKey === key && reshapeId !== undefined).at(-1)?.reshapeId;
+}
+
+/** A form that was open for long names an old base, yet carries the boundary that the phone had when it was saved. */
+function findBaseReshapeId(change: IncomingChange, history: RecordHistory): string | null | undefined {
+  const base = findKnownVersion(history, change.baseChangeId);
+  const hasUnchangedBoundary =
+    change.payloadFields.includes('geometry') && change.changedFields?.includes('geometry') === false;
+  if (!hasUnchangedBoundary || change.record.deleted || base?.shapeKey === getShapeKey(change)) return base?.reshapeId;
+  const matchingId = change.changedFields?.includes('deleted') ? undefined : findReshapeIdByShape(history, change);
+  return matchingId === undefined ? base?.reshapeId : matchingId;
+}
+
+/** The fields in which a version that a phone resends after a database restore has something that the server lacks. */
+function listRecoveredFields({ entity, record }: RecordEdit, stored: EditableRecord, history: RecordHistory): string[] {
+  const cachedAt = record.serverUpdatedAt ?? '';
+  if (cachedAt <= (history.recoveredUntil ?? '')) return [];
+  const groups = [...listFieldGroups(entity), DELETION_GROUP].filter((group) => {
+    const [cached, current] = [record, stored].map((version) => getFieldVersion(version, group[0]));
+    const isReceived = cached.changeId === current.changeId || hasReceivedChange(history, cached.changeId);
+    return !hasEqualValues(group, record, stored) && (current.storedAt <= cachedAt || !isReceived);
+  });
+  return groups.flat();
+}
+
+function analyzeRecovery(change: IncomingChange, state: ConflictState): Partial<AnalyzedChange> {
+  const [stored, history] = [state.getStored(change), state.getHistory(change)];
+  const changeIds = Object.values(getFieldVersions(change.record)).map(({ changeId }) => changeId);
+  const matchingId = findReshapeIdByShape(history, change);
+  const isKnown = findKnownVersion(history, change.record.changeId) !== undefined;
+  return {
+    fields: isKnown ? [] : stored ? listRecoveredFields(change, stored, history) : change.payloadFields,
+    seen: { ...NO_SEEN_WRITES, changeIds, storedAt: change.record.serverUpdatedAt ?? undefined },
+    baseReshapeId: matchingId === undefined ? MISSING_RESHAPE_ID : matchingId,
+  };
+}
+
+function findSeenWrites(
+  { baseChangeId, record }: IncomingChange,
+  history: RecordHistory,
+  stored?: EditableRecord,
+): SeenWrites {
+  if (baseChangeId !== null || !stored) return findKnownVersion(history, baseChangeId)?.seen ?? NO_SEEN_WRITES;
+  // A client that tracks no base is assumed to have seen its own user's earlier values.
+  const ownVersions = Object.values(getFieldVersions(stored)).filter(
+    (version) => resolveConflict({ ...record, baseChangeId }, version) === 'noConflict',
+  );
+  return { ...NO_SEEN_WRITES, changeIds: ownVersions.map(({ changeId }) => changeId) };
+}
+
+export function analyzeChange(change: IncomingChange, state: ConflictState): AnalyzedChange {
+  const { entity, record, kind, baseChangeId, changedFields, payloadFields } = change;
+  if (kind === 'recovery') return { entity, record, kind, ...analyzeRecovery(change, state) } as AnalyzedChange;
+  const [stored, history] = [state.getStored(change), state.getHistory(change)];
+  const isWhole = stored && !changedFields;
+  return {
+    entity,
+    record,
+    kind,
+    fields: [...(changedFields ?? payloadFields), ...(record.deleted ? DELETION_GROUP : [])],
+    seen: findSeenWrites(change, history, stored),
+    winsWhole: isWhole
+      ? resolveConflict({ ...record, baseChangeId }, stored) !== 'storedWins' || hasPrecedence(change, stored)
+      : undefined,
+    baseReshapeId: entity === 'compartment' ? findBaseReshapeId(change, history) : undefined,
+  } as AnalyzedChange;
+}

@@ -1,0 +1,153 @@
+import type { RecordEdit } from '../records/entities.ts';
+import { type FieldValues, getDefinition } from '../records/entityAccess.ts';
+import type { FieldVersion, FieldVersions } from '../records/fieldVersion.ts';
+import { findReshapeIdByShape } from './analyzeChange.ts';
+import { applyCrossRecordRules } from './applyCrossRecordRules.ts';
+import type { ConflictState } from './ConflictState.ts';
+import type { AnalyzedChange, ReshapePart } from './conflictTypes.ts';
+import { pickFields } from './fieldGroups.ts';
+import { mergeChange, type MergeOptions, type MergeResult } from './mergeChange.ts';
+import {
+  addKnownVersion,
+  createStoredVersion,
+  getFieldVersions,
+  getRecordVersion,
+  getShapeKey,
+} from './recordHistory.ts';
+
+export type ApplyResult = Pick<MergeResult, 'defeatedBy' | 'losses' | 'hasLostValues'> & Pick<ReshapePart, 'replaced'>;
+
+const MAX_SEEN_CHANGE_COUNT = 50;
+// Leaves room for a suffix within the length that baseChangeId may have.
+const MAX_CHANGE_ID_PREFIX_LENGTH = 150;
+const NO_RASTER_HEIGHT = { rasterHeightM: null, rasterDataVersion: null, rasterAcquiredAt: null };
+
+/**
+ * Notes the author's own version, on which their next change may be based whether or not this one applied.
+ * `reshapeId` is the reshape of which the change is a part.
+ */
+export function noteAuthorVersion(
+  state: ConflictState,
+  change: AnalyzedChange,
+  reshapeId?: string,
+  equalChangeIds: string[] = [],
+): void {
+  const history = state.getHistory(change);
+  const changeId = change.record.changeId ?? '';
+  const changeIds = [...new Set([...change.seen.changeIds, ...equalChangeIds, changeId])].slice(-MAX_SEEN_CHANGE_COUNT);
+  const matchingId = change.fields.includes('geometry') ? findReshapeIdByShape(history, change) : undefined;
+  const version = {
+    changeId,
+    seen: { ...change.seen, changeIds },
+    reshapeId: reshapeId ?? (matchingId === undefined ? change.baseReshapeId : matchingId),
+    shapeKey: getShapeKey(change),
+  };
+  const recoveredUntil =
+    change.kind === 'recovery'
+      ? [history.recoveredUntil ?? '', change.seen.storedAt ?? ''].sort()[1]
+      : history.recoveredUntil;
+  state.setHistory(change, { ...addKnownVersion(history, version), recoveredUntil });
+}
+
+/**
+ * Returns the next version of `stored`, and notes it in the history. Its changeId is `author.changeId` only if that
+ * author has all of it, since an edit that names the id as its base must not count as having seen more.
+ */
+export function createNextVersion(
+  state: ConflictState,
+  stored: RecordEdit,
+  { values, versions }: { values: FieldValues; versions: FieldVersions },
+  author: FieldVersion,
+  isAuthorVersion = false,
+): RecordEdit {
+  const history = state.getHistory(stored);
+  const sequence = history.sequence + 1;
+  const record: FieldValues = {
+    ...stored.record,
+    ...values,
+    ...(stored.entity === 'compartment' && 'geometry' in values && NO_RASTER_HEIGHT),
+    changeId: isAuthorVersion
+      ? author.changeId
+      : `${author.changeId.slice(0, MAX_CHANGE_ID_PREFIX_LENGTH)}.${sequence}`,
+    updatedAt: [stored.record.updatedAt, author.updatedAt].sort()[1],
+    updatedBy: author.updatedBy,
+    fieldVersions: versions,
+  };
+  const next = {
+    entity: stored.entity,
+    record: { ...record, ...getDefinition(stored.entity).computeFields?.(record) },
+  } as RecordEdit;
+  state.setHistory(
+    stored,
+    addKnownVersion({ ...history, sequence }, createStoredVersion(next, sequence, history.reshapeId)),
+  );
+  return next;
+}
+
+function storeEdit(state: ConflictState, { entity, record }: RecordEdit): void {
+  state.records.setRecords(applyCrossRecordRules(state.records, { entity, record } as RecordEdit));
+}
+
+function createStoredRecord(state: ConflictState, change: AnalyzedChange, reshapeId?: string): void {
+  if (change.kind !== 'recovery' && !reshapeId) return storeEdit(state, change);
+  const history = {
+    ...state.getHistory(change),
+    reshapeId: reshapeId ?? null,
+    recoveredUntil: change.kind === 'recovery' ? change.seen.storedAt : undefined,
+  };
+  const version = { ...createStoredVersion(change, 0, history.reshapeId), seen: { ...change.seen, sequence: 0 } };
+  state.setHistory(change, addKnownVersion(history, version));
+  const entries = Object.entries(getFieldVersions(change.record)).map(([name, field]) => [
+    name,
+    { ...field, sequence: 0 },
+  ]);
+  storeEdit(state, {
+    ...change,
+    record: { ...change.record, fieldVersions: Object.fromEntries(entries) },
+  } as RecordEdit);
+}
+
+/** Writes what applies of `change` to `state`, unless it is defeated. Throws RuleError. */
+export function applyChange(
+  state: ConflictState,
+  change: AnalyzedChange,
+  options: MergeOptions,
+  reshapeId?: string,
+): ApplyResult {
+  const [record, history] = [state.getStored(change), state.getHistory(change)];
+  const isObsolete =
+    change.kind === 'link' ? record?.deleted : change.kind === 'recovery' && change.fields.length === 0;
+  if (isObsolete) {
+    noteAuthorVersion(state, change);
+    return { losses: [], hasLostValues: false };
+  }
+  if (!record) {
+    createStoredRecord(state, change, reshapeId);
+    return { losses: [], hasLostValues: false, replaced: null };
+  }
+
+  const merge = mergeChange(change, record, history.sequence + 1, options);
+  if (merge.defeatedBy) return merge;
+  if (reshapeId) state.setHistory(change, { ...history, reshapeId });
+  const writtenFields = Object.keys(merge.values);
+  let next = { entity: change.entity, record } as RecordEdit;
+  if (writtenFields.length > 0 || !merge.hasLostValues) {
+    const isRepeated = history.versions.some(({ changeId }) => changeId === change.record.changeId);
+    const isAuthorVersion = !isRepeated && (change.winsWhole || change.seen.sequence >= history.sequence);
+    next = createNextVersion(state, next, merge, getRecordVersion(change.record), isAuthorVersion);
+    storeEdit(state, next);
+  }
+  // An edit that only brings a compartment back may carry an older boundary than the one that returns.
+  noteAuthorVersion(
+    state,
+    change,
+    getShapeKey(change) === getShapeKey(next) ? reshapeId : undefined,
+    merge.equalChangeIds,
+  );
+  const { losses, hasLostValues } = merge;
+  return {
+    losses,
+    hasLostValues,
+    replaced: { values: pickFields(record, writtenFields), versions: getFieldVersions(record) },
+  };
+}

@@ -1,0 +1,140 @@
+import type { Compartment } from '../records/compartment.ts';
+import type { ConflictState } from './ConflictState.ts';
+import type { AnalyzedChange, Reshape, ReshapePart } from './conflictTypes.ts';
+import { hasEqualValues } from './fieldGroups.ts';
+import { SHAPE_FIELDS } from './mergeChange.ts';
+import { getFieldVersion, getShapeKey, hasSeenWrite } from './recordHistory.ts';
+import { isLaterVersion } from './resolveConflict.ts';
+
+type CompartmentChange = AnalyzedChange & { entity: 'compartment' };
+
+function getCompartment(state: ConflictState, { record }: CompartmentChange): Compartment | undefined {
+  return state.records.getRecord('compartment', record.id);
+}
+
+function altersShape(state: ConflictState, change: CompartmentChange): boolean {
+  const stored = getCompartment(state, change);
+  if (!stored) return true;
+  if (stored.deleted !== change.record.deleted)
+    return change.fields.includes('deleted') || (stored.deleted && change.kind === null);
+  return change.fields.includes('geometry') && !hasEqualValues(['geometry'], change.record, stored);
+}
+
+/** An edit of the details of a compartment whose land now belongs to another one cannot bring it back. */
+function editsMergedAwayDetails(state: ConflictState, change: CompartmentChange): boolean {
+  const stored = getCompartment(state, change);
+  const isMergedAway = stored
+    ? stored.deleted && getFieldVersion(stored, 'deleted').mergedIntoId
+    : change.baseReshapeId;
+  if (!isMergedAway || change.record.deleted) return false;
+  const isWhole = stored && change.winsWhole !== undefined;
+  return isWhole ? hasEqualValues(['geometry'], change.record, stored) : !change.fields.includes('geometry');
+}
+
+/** The changes that make `changes` a reshape. Empty if they only draw new compartments or edit details. */
+export function listShapeChanges(state: ConflictState, changes: readonly AnalyzedChange[]): CompartmentChange[] {
+  const shapeChanges = changes.filter(
+    (change): change is CompartmentChange =>
+      change.entity === 'compartment' &&
+      (change.kind !== 'recovery' || change.fields.length > 0) &&
+      (change.fields.some((field) => SHAPE_FIELDS.includes(field)) || altersShape(state, change)),
+  );
+  if (shapeChanges.length === 1 && editsMergedAwayDetails(state, shapeChanges[0])) return [];
+  const hasPredecessor = (change: CompartmentChange): boolean =>
+    getCompartment(state, change) !== undefined || (change.kind !== 'recovery' && Boolean(change.baseReshapeId));
+  return shapeChanges.some(hasPredecessor) && shapeChanges.some((change) => altersShape(state, change))
+    ? shapeChanges
+    : [];
+}
+
+/** Whether `change` only brings back a compartment that was deleted without its author's knowledge. */
+export function isRevival(state: ConflictState, change: AnalyzedChange, shapeChangeCount: number): boolean {
+  const stored = state.getStored(change);
+  if (!stored?.deleted || change.record.deleted || change.fields.includes('geometry') || shapeChangeCount > 1)
+    return false;
+  return !hasSeenWrite(change.seen, getFieldVersion(stored, 'deleted'));
+}
+
+/** Whether every one of `shapeChanges` was made on the boundary that its compartment has now. */
+export function isBasedOnCurrentShapes(state: ConflictState, shapeChanges: readonly CompartmentChange[]): boolean {
+  return shapeChanges.every((change) => {
+    const [record, { reshapeId, versions }] = [getCompartment(state, change), state.getHistory(change)];
+    if (change.kind === 'recovery' || isRevival(state, change, shapeChanges.length)) return false;
+    if (!record) return !change.baseReshapeId;
+    if (change.baseReshapeId === reshapeId) return true;
+    const base = versions.find(
+      (version) => version.reshapeId === change.baseReshapeId && version.reshapeId !== undefined,
+    );
+    return !record.deleted && base?.shapeKey === getShapeKey({ entity: 'compartment', record });
+  });
+}
+
+/** The reshapes that led to the compartment's boundary, latest first. */
+function listLineage(state: ConflictState, change: CompartmentChange): (ReshapePart & { reshapeId: string })[] {
+  const lineage = [];
+  for (let reshape = state.getReshape(state.getHistory(change).reshapeId); reshape;) {
+    const part = reshape.parts.find((candidate) => candidate.change.record.id === change.record.id) as ReshapePart;
+    lineage.push({ ...part, reshapeId: reshape.id });
+    reshape = state.getReshape(part.parentId);
+  }
+  return lineage;
+}
+
+function findParentId(state: ConflictState, change: CompartmentChange, shapeChangeCount: number): string | null {
+  const stored = getCompartment(state, change);
+  const lineage = listLineage(state, change);
+  const getIdBefore = (revertedCount: number): string | null =>
+    revertedCount > 0 ? (lineage[revertedCount - 1].parentId ?? null) : state.getHistory(change).reshapeId;
+
+  if (change.kind === 'recovery') {
+    const cachedAt = change.seen.storedAt ?? '';
+    return getIdBefore(lineage.filter((part) => (part.change.record.serverUpdatedAt ?? '') > cachedAt).length);
+  }
+  if (isRevival(state, change, shapeChangeCount)) return getIdBefore(lineage[0]?.change.record.deleted ? 1 : 0);
+  if (change.baseReshapeId !== undefined || !stored) return change.baseReshapeId ?? null;
+
+  // Without a known base, the edit is taken to be of the boundary whose area is nearest to its own.
+  const areasM2 = [stored.areaM2, ...lineage.map(({ previousAreaM2 }) => previousAreaM2 ?? Infinity)];
+  const differencesM2 = areasM2.map((areaM2) => Math.abs(areaM2 - change.record.areaM2));
+  return getIdBefore(differencesM2.indexOf(Math.min(...differencesM2)));
+}
+
+function findSurvivorId(state: ConflictState, shapeChanges: readonly CompartmentChange[]): string | null {
+  const appears = (change: CompartmentChange): boolean =>
+    !getCompartment(state, change) || (change.winsWhole === undefined && change.fields.includes('deleted'));
+  const remaining = shapeChanges.filter(({ record }) => !record.deleted);
+  const isSplitOrMerge = shapeChanges.length > 1 && (remaining.length < shapeChanges.length || remaining.some(appears));
+  return (isSplitOrMerge && (remaining.find((change) => !appears(change)) ?? remaining.at(0))?.record.id) || null;
+}
+
+/** Returns undefined if `changes` are not a reshape. */
+export function createReshape(
+  state: ConflictState,
+  changes: readonly AnalyzedChange[],
+  identity: Pick<Reshape, 'id' | 'groupId'>,
+): Reshape | undefined {
+  const shapeChanges = listShapeChanges(state, changes);
+  if (shapeChanges.length === 0) return undefined;
+  const isCurrent = isBasedOnCurrentShapes(state, shapeChanges);
+  const parts = changes.map((change): ReshapePart => {
+    if (change.entity !== 'compartment') {
+      const isLink = change.kind === null && !change.record.deleted && !change.fields.includes('deleted');
+      return { change: isLink ? { ...change, kind: 'link' } : change };
+    }
+    if (!shapeChanges.includes(change)) return { change };
+    const parentId = isCurrent ? state.getHistory(change).reshapeId : findParentId(state, change, shapeChanges.length);
+    const isBaseKnown = change.baseReshapeId !== undefined || !state.getStored(change);
+    return { change, parentId, isParentCertain: isBaseKnown && !isRevival(state, change, shapeChanges.length) };
+  });
+  const version = shapeChanges
+    .flatMap(({ record }) => SHAPE_FIELDS.map((field) => getFieldVersion(record, field)))
+    .reduce((latest, candidate) => (isLaterVersion(candidate, latest) ? candidate : latest));
+  const { propertyId } = shapeChanges[0].record;
+  return {
+    ...identity,
+    propertyId,
+    version: { ...version, mergedIntoId: undefined },
+    survivorId: findSurvivorId(state, shapeChanges),
+    parts,
+  };
+}

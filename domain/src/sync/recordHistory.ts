@@ -1,0 +1,87 @@
+import { calculateBounds } from '../geometry/bounds.ts';
+import type { RecordEdit } from '../records/entities.ts';
+import type { FieldVersion, FieldVersions } from '../records/fieldVersion.ts';
+
+export type EditableRecord = RecordEdit['record'];
+
+/** The writes of a record that the author of a version had seen. */
+export interface SeenWrites {
+  /** Every write up to this FieldVersion.sequence. */
+  sequence: number;
+  /** The writes of these changes, which are mostly the author's own. */
+  changeIds: string[];
+  /** For a version that a database restore lost: every write up to this FieldVersion.storedAt. */
+  storedAt?: string;
+}
+
+/** A version that an edit may name as its base. It existed on the server, or only on its author's phone. */
+export interface KnownVersion {
+  changeId: string;
+  seen: SeenWrites;
+  /** For a compartment: the reshape that gave the version its boundary. Null for none; undefined if not known. */
+  reshapeId?: string | null;
+  shapeKey?: string;
+}
+
+export interface RecordHistory {
+  /** Of the latest write. */
+  sequence: number;
+  /** The reshape that gave the stored compartment its boundary. */
+  reshapeId: string | null;
+  /** serverUpdatedAt of the newest version that a phone has resent after a database restore. */
+  recoveredUntil?: string;
+  versions: KnownVersion[];
+}
+
+// An edit of an older version conflicts with every value that it changes.
+const MAX_KNOWN_VERSION_COUNT = 100;
+
+export const NO_SEEN_WRITES: SeenWrites = { sequence: -1, changeIds: [] };
+
+/** Stands for a reshape that the server does not have. An edit that builds on it cannot apply. */
+export const MISSING_RESHAPE_ID = 'missing';
+
+export function hasSeenWrite(seen: SeenWrites, { sequence, changeId, storedAt }: FieldVersion): boolean {
+  return sequence <= seen.sequence || seen.changeIds.includes(changeId) || storedAt <= (seen.storedAt ?? '');
+}
+
+export function getRecordVersion({ changeId, updatedAt, updatedBy, serverUpdatedAt }: EditableRecord): FieldVersion {
+  return { changeId: changeId ?? '', updatedAt, updatedBy, storedAt: serverUpdatedAt ?? updatedAt, sequence: 0 };
+}
+
+/** The fields of a record that was never edited, or was stored by release 1.0.0, take the record's version. */
+export function getFieldVersions(record: EditableRecord): FieldVersions {
+  return { '*': getRecordVersion(record), ...record.fieldVersions };
+}
+
+export function getFieldVersion(record: EditableRecord, groupName: string): FieldVersion {
+  return record.fieldVersions?.[groupName] ?? record.fieldVersions?.['*'] ?? getRecordVersion(record);
+}
+
+/** A short fingerprint of a compartment's boundary and existence. */
+export function getShapeKey({ entity, record }: RecordEdit): string | undefined {
+  if (entity !== 'compartment') return undefined;
+  return [record.deleted, record.areaM2, ...calculateBounds(record.geometry)].join();
+}
+
+export function createStoredVersion(edit: RecordEdit, sequence: number, reshapeId: string | null): KnownVersion {
+  const changeId = edit.record.changeId ?? '';
+  return { changeId, seen: { sequence, changeIds: [] }, reshapeId, shapeKey: getShapeKey(edit) };
+}
+
+export function createInitialHistory(stored: RecordEdit | undefined): RecordHistory {
+  return { sequence: 0, reshapeId: null, versions: stored ? [createStoredVersion(stored, 0, null)] : [] };
+}
+
+export function findKnownVersion({ versions }: RecordHistory, changeId: string | null): KnownVersion | undefined {
+  return versions.find((version) => version.changeId === changeId);
+}
+
+export function hasReceivedChange({ versions }: RecordHistory, id: string | null): boolean {
+  return versions.some(({ changeId, seen }) => changeId === id || seen.changeIds.includes(id ?? ''));
+}
+
+export function addKnownVersion(history: RecordHistory, version: KnownVersion): RecordHistory {
+  if (findKnownVersion(history, version.changeId)) return history;
+  return { ...history, versions: [...history.versions, version].slice(-MAX_KNOWN_VERSION_COUNT) };
+}

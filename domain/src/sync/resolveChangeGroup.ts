@@ -1,0 +1,201 @@
+import type { FieldVersion } from '../records/fieldVersion.ts';
+import { analyzeChange } from './analyzeChange.ts';
+import { applyChange, type ApplyResult, noteAuthorVersion } from './applyChange.ts';
+import { ConflictState } from './ConflictState.ts';
+import type { AnalyzedChange, IncomingChange, Loss, Reshape } from './conflictTypes.ts';
+import { createReshape, isBasedOnCurrentShapes, listShapeChanges } from './createReshape.ts';
+import { DELETION_GROUP, hasEqualValues, selectFieldGroups } from './fieldGroups.ts';
+import { attributeToChange, createLosses } from './losses.ts';
+import { SHAPE_FIELDS } from './mergeChange.ts';
+import { findStandingReshape, listShapeParts, planReshape } from './planReshape.ts';
+import { getFieldVersion, getRecordVersion, hasReceivedChange, MISSING_RESHAPE_ID } from './recordHistory.ts';
+import { revertReshape } from './revertReshape.ts';
+
+export interface GroupResolution {
+  /** For each change, whether it lost any value. */
+  isOverwritten: boolean[];
+  losses: Loss[];
+  /** Reshapes that had lost, and stand again because the group builds on them. */
+  reinstatedIds: string[];
+}
+
+type Attempt = GroupResolution | { defeatedBy: FieldVersion };
+
+function combineResults(results: readonly ApplyResult[]): Attempt {
+  const defeatedBy = results.find((result) => result.defeatedBy)?.defeatedBy;
+  if (defeatedBy) return { defeatedBy };
+  const isOverwritten = results.map(({ hasLostValues }) => hasLostValues);
+  return { isOverwritten, losses: results.flatMap(({ losses }) => losses), reinstatedIds: [] };
+}
+
+/** Stops at the first defeat, so that no rule is applied to half of a group. */
+function applyInOrder<Item>(items: readonly Item[], applyItem: (item: Item) => ApplyResult): ApplyResult[] {
+  const results: ApplyResult[] = [];
+  for (const item of items) if (!results.at(-1)?.defeatedBy) results.push(applyItem(item));
+  return results;
+}
+
+function applyReshape(state: ConflictState, reshape: Reshape): Attempt {
+  const parts = reshape.parts.map((part) => ({
+    ...part,
+    previousAreaM2: state.records.getRecord('compartment', part.change.record.id)?.areaM2,
+  }));
+  const results = applyInOrder(parts, ({ change, parentId, isParentCertain }) => {
+    if (parentId === undefined) return applyChange(state, change, {});
+    const options = { isGrouped: true, hasSeenShape: isParentCertain, mergedIntoId: reshape.survivorId ?? undefined };
+    return applyChange(state, change, options, reshape.id);
+  });
+  state.ownReshapes.set(reshape.id, {
+    ...reshape,
+    parts: parts.map((part, index) => ({ ...part, replaced: results.at(index)?.replaced })),
+  });
+  return combineResults(results);
+}
+
+/** The stored boundary that a reshape gives way to, when no particular reshape defeats it. */
+function findStoredShapeVersion(state: ConflictState, reshape: Reshape | undefined): FieldVersion | undefined {
+  const stored =
+    reshape &&
+    listShapeParts(reshape)
+      .map(({ change }) => state.getStored(change))
+      .find(Boolean);
+  if (stored) return { ...getFieldVersion(stored, stored.deleted ? 'deleted' : 'geometry'), mergedIntoId: stored.id };
+  return reshape && findStoredShapeVersion(state, state.getReshape(listShapeParts(reshape)[0].parentId));
+}
+
+function attemptReshape(state: ConflictState, target: Reshape): Attempt {
+  const steps = planReshape(state, target);
+  if (!steps)
+    return { defeatedBy: { ...(findStoredShapeVersion(state, target) ?? target.version), mergedIntoId: undefined } };
+  const defeatedBy = findStandingReshape(state, target, steps);
+  if (defeatedBy) return { defeatedBy };
+
+  const resolution: GroupResolution = { isOverwritten: [], losses: [], reinstatedIds: [] };
+  for (const { type, reshape } of steps) {
+    if (type === 'revert') {
+      resolution.losses.push(...revertReshape(state, state.getReshape(reshape.id) ?? reshape, target.version));
+      continue;
+    }
+    const attempt = applyReshape(state, reshape);
+    if ('defeatedBy' in attempt) return { defeatedBy: { ...attempt.defeatedBy, mergedIntoId: undefined } };
+    resolution.losses.push(...attempt.losses);
+    if (reshape === target) resolution.isOverwritten = attempt.isOverwritten;
+    else resolution.reinstatedIds.push(reshape.id);
+  }
+  return resolution;
+}
+
+function attemptChanges(state: ConflictState, changes: readonly AnalyzedChange[]): Attempt {
+  const results = applyInOrder(changes, (change) => {
+    const isPartOfLostSplit = !state.getStored(change) && change.baseReshapeId && change.kind !== 'recovery';
+    if (!isPartOfLostSplit) return applyChange(state, change, { isGrouped: changes.length > 1 });
+    const defeatedBy =
+      findStoredShapeVersion(state, state.getReshape(change.baseReshapeId)) ?? getRecordVersion(change.record);
+    return { defeatedBy, losses: [], hasLostValues: true };
+  });
+  return combineResults(results);
+}
+
+function listDefeatLosses(state: ConflictState, change: AnalyzedChange, winner: FieldVersion): Loss[] {
+  if (change.kind === 'link' || (change.kind === 'recovery' && change.fields.length === 0)) return [];
+  const stored = state.getStored(change);
+  const groups = [...selectFieldGroups(change.entity, change.fields), DELETION_GROUP];
+  const lostGroups = groups.filter((group) => !stored || !hasEqualValues(group, change.record, stored));
+  const isDeletionLost = lostGroups.includes(DELETION_GROUP);
+  const losses = createLosses(
+    change,
+    lostGroups.length > 0 ? lostGroups : groups,
+    winner,
+    isDeletionLost ? DELETION_GROUP : [],
+  );
+  return attributeToChange(losses, change).map((loss) => ({ ...loss, isSideEffect: change.kind === 'sideEffect' }));
+}
+
+/** The details that were saved with one boundary apply although the boundary loses. Undefined if there are none. */
+function separateDetails(state: ConflictState, changes: readonly AnalyzedChange[]): AnalyzedChange | undefined {
+  const [change, ...others] = changes.filter(({ kind }) => kind !== 'link');
+  const fields = change.fields.filter((field) => !SHAPE_FIELDS.includes(field));
+  const isSeparable =
+    change.winsWhole === undefined && !change.record.deleted && state.getStored(change)?.deleted === false;
+  return isSeparable && others.length === 0 && fields.length > 0 ? { ...change, fields } : undefined;
+}
+
+function recordDefeat(
+  state: ConflictState,
+  analyzed: readonly AnalyzedChange[],
+  winner: FieldVersion,
+  reshape?: Reshape,
+): Loss[] {
+  if (!reshape) {
+    for (const change of analyzed)
+      if (state.getStored(change) || change.baseReshapeId) noteAuthorVersion(state, change);
+    return analyzed.flatMap((change) => listDefeatLosses(state, change, winner));
+  }
+  const { id, groupId, parts } = reshape;
+  state.ownReshapes.set(id, reshape);
+  for (const { change, parentId, isParentCertain } of parts) {
+    noteAuthorVersion(
+      state,
+      change,
+      parentId !== undefined && (isParentCertain || change.fields.includes('geometry')) ? id : undefined,
+    );
+  }
+  const changes = parts.map(({ change }) => change);
+  const details = separateDetails(state, changes);
+  const losses = (details ? [{ ...details, fields: ['geometry'] }] : changes)
+    .flatMap((change) => listDefeatLosses(state, change, winner))
+    .map((loss) => ({ ...loss, reshape: { id, groupId } }));
+  return details ? [...losses, ...applyChange(state, details, {}).losses] : losses;
+}
+
+/** The property whose reshapes, with their records, and proposals must be in `state` before resolveChangeGroup. */
+export function findContestedPropertyId(state: ConflictState, changes: readonly IncomingChange[]): string | undefined {
+  const analyzed = changes
+    .filter(({ entity }) => entity === 'compartment')
+    .map((change) => analyzeChange(change, state));
+  const shapeChanges = listShapeChanges(state, analyzed);
+  return isBasedOnCurrentShapes(state, shapeChanges) ? undefined : shapeChanges[0].record.propertyId;
+}
+
+/**
+ * The conflict rule for one change group. Writes what applies to `state`, and returns what was lost on either side.
+ * Only a conflict of geometries or a delete defeats the group as a whole. Throws RuleError, and has then written nothing.
+ */
+export function resolveChangeGroup(
+  state: ConflictState,
+  changes: readonly IncomingChange[],
+  identity: Pick<Reshape, 'id' | 'groupId'>,
+): GroupResolution {
+  const analyzed = changes.map((change) => analyzeChange(change, state));
+  // After a database restore, a colleague's phone may have resent the result of a change whose reply was lost.
+  if (
+    analyzed.some(
+      (change) => change.kind !== 'recovery' && hasReceivedChange(state.getHistory(change), change.record.changeId),
+    )
+  ) {
+    for (const change of analyzed) noteAuthorVersion(state, change);
+    return { isOverwritten: changes.map(() => false), losses: [], reinstatedIds: [] };
+  }
+
+  const reshape = createReshape(state, analyzed, identity);
+  const draft = new ConflictState(state);
+  const attempt = reshape ? attemptReshape(draft, reshape) : attemptChanges(draft, analyzed);
+  if ('defeatedBy' in attempt) {
+    const losses = recordDefeat(state, analyzed, attempt.defeatedBy, reshape);
+    return { isOverwritten: changes.map(() => true), losses, reinstatedIds: [] };
+  }
+  draft.commitToParent();
+  return attempt;
+}
+
+/** Notes the versions of a group that broke a rule, since its author may have queued changes that build on them. */
+export function noteRejectedGroup(state: ConflictState, changes: readonly IncomingChange[]): void {
+  const analyzed = changes
+    .filter(({ changedFields, kind }) => changedFields && kind !== 'recovery')
+    .map((change) => analyzeChange(change, state));
+  const shapeChanges: AnalyzedChange[] = listShapeChanges(state, analyzed);
+  for (const change of analyzed) {
+    if (shapeChanges.length > 1 && shapeChanges.includes(change)) noteAuthorVersion(state, change, MISSING_RESHAPE_ID);
+    else if (state.getStored(change)) noteAuthorVersion(state, change);
+  }
+}

@@ -1,0 +1,62 @@
+import type { RecordEdit } from '../records/entities.ts';
+import type { FieldVersion } from '../records/fieldVersion.ts';
+import { createNextVersion } from './applyChange.ts';
+import type { ConflictState } from './ConflictState.ts';
+import type { Loss, Reshape, ReshapePart } from './conflictTypes.ts';
+import { DELETION_GROUP, pickFields, selectFieldGroups } from './fieldGroups.ts';
+import { attributeToChange, createLosses, listAuthoredGroups } from './losses.ts';
+import { SHAPE_FIELDS } from './mergeChange.ts';
+import { listShapeParts } from './planReshape.ts';
+import { getFieldVersion, getFieldVersions } from './recordHistory.ts';
+
+function didExistBefore({ replaced }: ReshapePart): boolean {
+  return replaced !== null && replaced?.values.deleted !== true;
+}
+
+function revertPart(state: ConflictState, reshape: Reshape, part: ReshapePart, winner: FieldVersion): Loss[] {
+  const { change, replaced, parentId } = part;
+  const record = state.getStored(change);
+  if (!record || replaced === undefined) return [];
+  const stored = { entity: change.entity, record } as RecordEdit;
+  const previousValues = replaced?.values ?? { deleted: true };
+  const isOwnValue = (name: string): boolean =>
+    getFieldVersion(record, name).changeId === getFieldVersion(change.record, name).changeId;
+  // A detail that somebody has changed since keeps their value.
+  const groups = [...selectFieldGroups(change.entity, Object.keys(previousValues)), DELETION_GROUP].filter(
+    ([name]) => name in previousValues && (isOwnValue(name) || (parentId !== undefined && SHAPE_FIELDS.includes(name))),
+  );
+  if (groups.length === 0) return [];
+
+  const values = pickFields(previousValues, groups.flat());
+  const versions = getFieldVersions(record);
+  for (const [name] of groups) versions[name] = replaced?.versions[name] ?? versions['*'];
+  const sharedFields = parentId !== undefined && !record.deleted ? ['geometry'] : [];
+  const { id, groupId } = reshape;
+  const ownVersion = { ...stored, record: { ...record, fieldVersions: getFieldVersions(change.record) } } as RecordEdit;
+  const losses: Loss[] = attributeToChange(
+    createLosses(ownVersion, change.kind === 'link' ? [] : groups, winner, sharedFields),
+    change,
+  ).map((loss) => ({ ...loss, reshape: { id, groupId } }));
+
+  if (values.deleted && !record.deleted) {
+    const mergedIntoId = listShapeParts(reshape).find(didExistBefore)?.change.record.id;
+    const deletion = { ...winner, sequence: state.getHistory(change).sequence + 1, mergedIntoId };
+    if (!replaced) versions.deleted = deletion;
+    const existedFrom = replaced ? getFieldVersion(record, 'deleted').sequence : -1;
+    const laterGroups = listAuthoredGroups(
+      stored,
+      ({ sequence }, name) => name !== 'geometry' && sequence > existedFrom && !isOwnValue(name),
+    );
+    losses.push(...createLosses(stored, laterGroups, deletion, DELETION_GROUP));
+  }
+  state.records.setRecords([createNextVersion(state, stored, { values, versions }, winner)]);
+  return losses;
+}
+
+/** Undoes every change of `reshape` in favour of `winner`. Its compartments must have the boundaries that it produced. */
+export function revertReshape(state: ConflictState, reshape: Reshape, winner: FieldVersion): Loss[] {
+  for (const { change, parentId = null } of listShapeParts(reshape)) {
+    state.setHistory(change, { ...state.getHistory(change), reshapeId: parentId });
+  }
+  return reshape.parts.flatMap((part) => revertPart(state, reshape, part, winner));
+}
