@@ -5,7 +5,7 @@ import type { DamageGeometry } from '../geometry/geometrySchemas.ts';
 type FieldName<Fields> = keyof Fields & string;
 type NullIfNever<Value> = [Value] extends [never] ? null : Value;
 type GeometryFieldName<Fields> = {
-  [Name in keyof Fields]: NonNullable<Fields[Name]> extends DamageGeometry ? Name : never;
+  [Name in keyof Fields]-?: NonNullable<Fields[Name]> extends DamageGeometry ? Name : never;
 }[keyof Fields];
 
 /** The types of the required members follow from the schema, so a definition cannot overlook a geometry or photos. */

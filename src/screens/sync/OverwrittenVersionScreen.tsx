@@ -1,75 +1,68 @@
 import { type ReactElement, useEffect, useMemo } from 'react';
-import { shallowEqual } from 'react-redux';
 
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 
-import { AppButton } from '../../components/AppButton.tsx';
-import { ButtonRow } from '../../components/ButtonRow.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { Screen } from '../../components/Screen.tsx';
-import { useFeedback } from '../../hooks/useFeedback.ts';
 import { t } from '../../i18n/i18n.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
+import type { StoredNotice } from '../../services/storage/storageFormat.ts';
 import { getOverwrittenRecord } from '../../services/sync/queue/recordKeys.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectRecordVersion } from '../../store/records/recordSelectors.ts';
 import { reportFailure } from '../../store/core/reportFailure.ts';
 import { selectNoticeGroups } from '../../store/records/syncSelectors.ts';
-import { markNoticesRead, restoreVersions } from '../../store/records/syncThunks.ts';
+import { createRestoringEdit, markNoticesRead, selectCanRestore } from '../../store/records/noticeThunks.ts';
 import { formatDate, formatDateTime } from '../../utils/formatDate.ts';
+import { NoticeActions } from './NoticeActions.tsx';
+import { summarizeNotices } from './noticeText.ts';
+import { describeRecords } from './recordDescriptions.ts';
 import { VersionComparison } from './VersionComparison.tsx';
 
-export function OverwrittenVersionScreen({ route, navigation }: ScreenProps<'OverwrittenVersion'>): ReactElement {
+function explainNotices(notices: readonly StoredNotice[], canRestore: boolean): string {
+  const [{ editorName, createdAt, expiresAt, isRestored, isSideEffect, mergedInto }] = notices;
+  if (isRestored) return t('sync:notice.restored');
+  if (canRestore) {
+    return t('sync:notice.explanation', {
+      editorName,
+      time: formatDateTime(createdAt),
+      expiryDate: formatDate(expiresAt),
+    });
+  }
+  if (isSideEffect) return summarizeNotices(notices);
+  if (mergedInto) return `${summarizeNotices(notices)} ${t('sync:notice.mergedHint')}`;
+  return t('sync:notice.deletedSince', { title: describeRecords(notices.map(getOverwrittenRecord)) });
+}
+
+export function OverwrittenVersionScreen({ route }: ScreenProps<'OverwrittenVersion'>): ReactElement {
   const dispatch = useAppDispatch();
-  const { showMessage } = useFeedback();
   const notices = useAppSelector((state) =>
     selectNoticeGroups(state).find((group) => group.some(({ id }) => id === route.params.noticeId)),
   );
-  const ownVersions = useMemo(() => notices?.map(getOverwrittenRecord) ?? [], [notices]);
-  const currentRecords = useAppSelector(
-    (state) => ownVersions.map(({ entity, record }) => selectRecordVersion(state, entity, record.id)),
-    shallowEqual,
-  );
-  const currentVersions = useMemo(
-    () =>
-      currentRecords.flatMap((record, index) =>
-        record ? ({ entity: ownVersions[index].entity, record } as RecordEdit) : [],
-      ),
-    [currentRecords, ownVersions],
-  );
+  const canRestore = useAppSelector((state) => selectCanRestore(state, notices ?? []));
+  const data = useAppSelector((state) => state.data);
+  const [ownVersions, currentVersions] = useMemo(() => {
+    const edits = (notices ?? []).map((notice) => createRestoringEdit({ data }, notice));
+    const versions = edits.map(({ entity, record }) => ({
+      entity,
+      record: selectRecordVersion({ data }, entity, record.id),
+    }));
+    return [edits, versions.filter(({ record }) => record) as RecordEdit[]];
+  }, [data, notices]);
 
   useEffect(() => {
     if (notices) void dispatch(reportFailure(markNoticesRead(notices)));
   }, [dispatch, notices]);
 
-  async function restoreOwnVersions(): Promise<void> {
-    await dispatch(restoreVersions(ownVersions));
-    showMessage(t('sync:notice.restored'));
-    navigation.goBack();
-  }
-
-  if (!notices)
+  if (!notices) {
     return (
       <EmptyState icon="history" title={t('sync:notice.expiredTitle')} message={t('sync:notice.expiredMessage')} />
     );
-  const [{ editorName, createdAt, expiresAt }] = notices;
-  const footer = (
-    <ButtonRow>
-      <AppButton label={t('sync:notice.keepCurrent')} variant="secondary" onPress={navigation.goBack} />
-      <AppButton label={t('sync:notice.restore')} icon="history" onPress={restoreOwnVersions} />
-    </ButtonRow>
-  );
+  }
   return (
-    <Screen footer={footer}>
-      <InlineMessage
-        tone="information"
-        message={t('sync:notice.explanation', {
-          editorName,
-          time: formatDateTime(createdAt),
-          expiryDate: formatDate(expiresAt),
-        })}
-      />
+    <Screen footer={<NoticeActions notices={notices} />}>
+      <InlineMessage tone="information" message={explainNotices(notices, canRestore)} />
       <VersionComparison ownVersions={ownVersions} currentVersions={currentVersions} />
     </Screen>
   );

@@ -7,12 +7,11 @@ import { IconButton } from '../../components/IconButton.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { t } from '../../i18n/i18n.ts';
-import { getOverwrittenRecord } from '../../services/sync/queue/recordKeys.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectUnreadNoticeGroups } from '../../store/records/syncSelectors.ts';
-import { markNoticesRead } from '../../store/records/syncThunks.ts';
+import { markNoticesRead } from '../../store/records/noticeThunks.ts';
 import { colors, contentColumn, radii, shadows, sizes, spacing } from '../../theme/theme.ts';
-import { describeRecords } from './recordDescriptions.ts';
+import { summarizeNotices } from './noticeText.ts';
 import { useSyncMessages } from './useSyncMessages.ts';
 
 /** An overwrite notice stays above every screen until it is viewed or dismissed: it often arrives in a pocket. */
@@ -33,8 +32,7 @@ export function SyncAlerts(): ReactElement | null {
     navigation.navigate('OverwrittenVersion', { noticeId });
   }
 
-  const title = describeRecords(notices.map(getOverwrittenRecord));
-  const sentences: string[] = [t('sync:notice.summary', { editorName: notices[0].editorName, title })];
+  const sentences = [summarizeNotices(notices)];
   if (unreadGroups.length > 1) sentences.push(t('sync:notice.others', { count: unreadGroups.length - 1 }));
   return (
     <View style={[styles.wrapper, { top: top + sizes.mapControl + spacing.sm }]}>
@@ -43,7 +41,7 @@ export function SyncAlerts(): ReactElement | null {
           testID="overwrite-notice"
           icon="history"
           tone="warning"
-          title={t('sync:notice.title')}
+          title={t(notices[0].isSideEffect ? 'sync:notice.exportTitle' : 'sync:notice.title')}
           subtitle={sentences.join(' ')}
           trailing={
             <IconButton

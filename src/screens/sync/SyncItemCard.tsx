@@ -89,7 +89,7 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
         </ListCard>
       );
     case 'notice': {
-      const tone = item.notice.isRead ? 'neutral' : 'warning';
+      const tone = item.notice.isRestored ? 'green' : item.notice.isRead ? 'neutral' : 'warning';
       return (
         <ListCard
           {...cardProps}

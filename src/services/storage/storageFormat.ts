@@ -60,6 +60,8 @@ export interface SyncCursor {
 
 export interface StoredNotice extends OverwriteNotice {
   isRead: boolean;
+  /** The server has not been told that the notice was read or restored. */
+  isStateUnsent?: boolean;
 }
 
 /** A record's photo that the server has not confirmed. */

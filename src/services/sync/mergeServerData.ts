@@ -1,6 +1,7 @@
 import type { OverwriteNotice } from '@latvus/domain/api/sync.ts';
 import type { EntityRecord } from '@latvus/domain/records/entities.ts';
 
+import type { Entry } from '../storage/storageFormat.ts';
 import { getRecordKey } from './queue/recordKeys.ts';
 import type { AccountStorage } from './state/accountStorage.ts';
 
@@ -13,11 +14,12 @@ export interface ServerData {
 export function mergeServerData(account: AccountStorage, { records, overwriteNotices }: ServerData): Promise<void> {
   return account.enqueueMerge(async () => {
     const data = account.getData();
-    const newNotices = overwriteNotices.filter(({ id }) => !data.notices.has(id));
-    await account.writeEntries(
-      'notices',
-      newNotices.map((notice) => [notice.id, { ...notice, isRead: false }]),
-    );
+    const noticeEntries = overwriteNotices.flatMap((notice): Entry<'notices'>[] => {
+      const known = data.notices.get(notice.id);
+      const isNewer = !known || (notice.isRead && !known.isRead) || (notice.isRestored && !known.isRestored);
+      return isNewer ? [[notice.id, { isRead: false, ...notice }]] : [];
+    });
+    await account.writeEntries('notices', noticeEntries);
 
     await account.writeNewerRecords(records.map((item) => [getRecordKey(item.entity, item.record.id), item]));
   });

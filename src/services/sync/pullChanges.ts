@@ -5,7 +5,7 @@ import type { SyncCursor } from '../storage/storageFormat.ts';
 import { getCursor, writeCursor } from './cursor.ts';
 import type { EngineContext } from './engineTypes.ts';
 import { mergeServerData } from './mergeServerData.ts';
-import { recoverFromRestore } from './recoverFromRestore.ts';
+import { checkServerData, recoverFromRestore } from './recoverFromRestore.ts';
 
 const PULL_TIMEOUT_MS = 120_000;
 
@@ -73,7 +73,11 @@ export async function pullChanges(context: EngineContext, signal: AbortSignal): 
   const { account } = context;
   const cursor = getCursor(account);
   let page = await fetchPage(context, { since: cursor?.since }, signal);
-  if (cursor && cursor.databaseEpoch !== page.databaseEpoch) page = await pullRestoredDatabase(context, signal);
+  const { databaseEpoch } = page;
+  if (cursor && cursor.databaseEpoch !== databaseEpoch) {
+    const checkData = (): Promise<boolean> => checkServerData(context, cursor, databaseEpoch, signal);
+    if (!(await account.runWithProperties('all', checkData))) page = await pullRestoredDatabase(context, signal);
+  }
   // A long first sync starts with the list of properties, so that the user can choose one to fetch ahead.
   if (!cursor && page.remainingCount) await pullAhead(context, NO_PROPERTY, signal);
   // The cursor is written last, so that a restart repeats the page instead of skipping it.

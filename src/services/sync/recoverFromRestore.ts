@@ -1,15 +1,19 @@
-import type { EntityRecord, RecordEdit } from '@latvus/domain/records/entities.ts';
+import type { RecoveryCheckRequest, RecoveryCheckResponse } from '@latvus/domain/api/sync.ts';
+import type { EntityRecord } from '@latvus/domain/records/entities.ts';
 import { getPhotoKeys } from '@latvus/domain/records/entityAccess.ts';
 
-import type { Entry } from '../storage/storageFormat.ts';
+import type { Entry, SyncCursor } from '../storage/storageFormat.ts';
 import { getPhotoPath } from '../storage/storagePaths.ts';
 import { getRecordKey } from './queue/recordKeys.ts';
-import { createRecoveryGroup } from './queue/recoveryGroups.ts';
+import { createRecoveryGroups, type LostVersion } from './queue/recoveryGroups.ts';
 import type { EngineContext } from './engineTypes.ts';
 import { writeGroups } from './writeGroups.ts';
 
-/** The backup may lack the photos of `records`. Uploading a key that the server knows is harmless. */
-async function requeuePhotos({ account, services }: EngineContext, records: Iterable<EntityRecord>): Promise<void> {
+/** The photos of `records` whose files are on this phone. */
+async function listHeldPhotos(
+  { account, services }: EngineContext,
+  records: Iterable<EntityRecord>,
+): Promise<Entry<'photos'>[]> {
   const entries: Entry<'photos'>[] = [];
   for (const { record } of records) {
     for (const key of getPhotoKeys(record)) {
@@ -20,31 +24,63 @@ async function requeuePhotos({ account, services }: EngineContext, records: Iter
       ]);
     }
   }
-  await account.writeEntries('photos', entries);
+  return entries;
 }
 
 /**
- * Queues the cached versions that a restored database lacks, and then replaces the cache by `restoredRecords`.
+ * Asks the server of `databaseEpoch` what it has lost, and queues the photos among that. Resolves to whether it has
+ * every cached record, as it has after a crash of PostgreSQL.
+ */
+export async function checkServerData(
+  context: EngineContext,
+  cursor: SyncCursor,
+  databaseEpoch: string,
+  signal: AbortSignal,
+): Promise<boolean> {
+  const { account, apiClient } = context;
+  const { records } = account.getData();
+  const photos = await listHeldPhotos(context, records.values());
+  const body: RecoveryCheckRequest = {
+    // Push replies and the socket deliver versions that are newer than the cursor.
+    latestServerUpdatedAt: records.reduce(
+      (latest, { record: { serverUpdatedAt } }) =>
+        serverUpdatedAt && serverUpdatedAt > latest ? serverUpdatedAt : latest,
+      cursor.since,
+    ),
+    photoKeys: photos.map(([key]) => key),
+  };
+  const { data } = await apiClient.post<RecoveryCheckResponse>('/sync/recovery-check', body, { signal });
+  const missingKeys = new Set(data.missingPhotoKeys);
+  await account.writeEntries(
+    'photos',
+    photos.filter(([key]) => missingKeys.has(key) && !account.getData().photos.has(key)),
+  );
+  return data.hasAllRecords && data.databaseEpoch === databaseEpoch;
+}
+
+/**
+ * Queues the cached versions that a restored database may lack, and then replaces the cache by `restoredRecords`.
  * Idempotent, because it is repeated if the app restarts before the new epoch is stored.
  */
-export function recoverFromRestore(context: EngineContext, restoredRecords: readonly EntityRecord[]): Promise<void> {
-  const { account, userId } = context;
+export function recoverFromRestore(
+  { account }: EngineContext,
+  restoredRecords: readonly EntityRecord[],
+): Promise<void> {
   return account.enqueueMerge(async () => {
     const { records, groups } = account.getData();
     const restoredByKey = new Map(restoredRecords.map((item) => [getRecordKey(item.entity, item.record.id), item]));
-    const queuedChangeIds = new Set([...groups.values()].flatMap(({ changes }) => changes.map(({ id }) => id)));
-    const changedRecords = records.filter(
-      ({ record }, recordKey) => record.serverUpdatedAt !== restoredByKey.get(recordKey)?.record.serverUpdatedAt,
+    const queuedVersions = new Set(
+      [...groups.values()].flatMap(({ changes }) =>
+        changes.flatMap(({ kind, payload }) => (kind === 'recovery' ? payload.id + payload.changeId : [])),
+      ),
     );
-    const recoveryGroups = [...changedRecords]
-      .flatMap(([recordKey, cached]) => {
-        if (cached.entity === 'mapLayer') return [];
-        return createRecoveryGroup(cached, restoredByKey.get(recordKey) as RecordEdit | undefined, userId) ?? [];
-      })
-      .filter(({ id }) => !queuedChangeIds.has(id));
+    const lostVersions = [...records].flatMap(([recordKey, cached]): LostVersion[] => {
+      if (cached.entity === 'mapLayer' || queuedVersions.has(cached.record.id + cached.record.changeId)) return [];
+      const restored = restoredByKey.get(recordKey)?.record as LostVersion['restored'];
+      return restored?.changeId === cached.record.changeId ? [] : [{ ...cached, restored }];
+    });
 
-    await requeuePhotos(context, changedRecords.values());
-    await writeGroups(account, recoveryGroups);
+    await writeGroups(account, createRecoveryGroups(lostVersions));
     await account.removeEntries(
       'records',
       [...records.keys()].filter((recordKey) => !restoredByKey.has(recordKey)),

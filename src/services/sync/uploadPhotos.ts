@@ -5,6 +5,7 @@ import { getPhotoPath } from '../storage/storagePaths.ts';
 import { getRecordKey } from './queue/recordKeys.ts';
 import type { TaskAttempt } from '../api/retryingTask.ts';
 import type { EngineContext } from './engineTypes.ts';
+import { findNoticeStep } from './sendNoticeStates.ts';
 import { uploadMedia } from './uploadMedia.ts';
 import { findMissionStep } from './uploadMissions.ts';
 
@@ -27,7 +28,7 @@ export function findUploadStep(context: EngineContext): ((attempt: TaskAttempt) 
       photo.rejectionMessage === null &&
       PHOTO_ENTITIES.some((entity) => records.has(getRecordKey(entity, photo.recordId ?? ''))),
   );
-  if (queuedPhotos.length === 0) return findMissionStep(context);
+  if (queuedPhotos.length === 0) return findNoticeStep(context) ?? findMissionStep(context);
   // Each retry takes the next photo, so that one that always fails does not block the others.
   return ({ signal, failureCount }) =>
     uploadRecordPhoto(context, queuedPhotos[failureCount % queuedPhotos.length], signal);

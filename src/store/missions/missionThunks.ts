@@ -7,7 +7,7 @@ import { getExportDirectory } from '../../services/storage/storagePaths.ts';
 import { createFileName } from '../../utils/fileName.ts';
 import { selectRecord } from '../records/recordSelectors.ts';
 import { saveRecords } from '../records/recordThunks.ts';
-import { selectAccountDirectory } from '../core/sessionSelectors.ts';
+import { selectAccountDirectory, selectUser } from '../core/sessionSelectors.ts';
 import type { AppThunk } from '../core/storeTypes.ts';
 import { syncImmediately } from '../records/syncThunks.ts';
 
@@ -34,8 +34,13 @@ export function shareWaypointFile(mission: FlightMission, file: WaypointFile): A
     await services.files.writeBytes(path, file.encodeContent(clock.now()));
     await services.documents.shareFile(path, file.mimeType);
     const current = selectRecord(getState(), 'flightMission', mission.id);
-    if (current?.state === 'planned')
-      await dispatch(saveRecords([{ entity: 'flightMission', record: { ...current, state: 'exported' } }]));
+    const isOwnExport = current?.state === 'exported' && current.updatedBy === selectUser(getState())?.id;
+    if (!current || !isAwaitingPhotos(current) || isOwnExport) return;
+    // Based on the version in the file, so that the server tells the user if that plan is no longer current.
+    const record = { ...mission, state: 'exported' as const };
+    await dispatch(
+      saveRecords([{ entity: 'flightMission', record, changedFields: ['state'] }], { kind: 'sideEffect' }),
+    );
   };
 }
 

@@ -5,7 +5,7 @@ import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 import { waitForDelay } from '../../services/api/runtime.ts';
 import type { ChangeGroup, Entry } from '../../services/storage/storageFormat.ts';
 import { createChangeGroup, mergeRejectedGroups } from '../../services/sync/queue/changeGroups.ts';
-import { prepareEdits } from '../../services/sync/queue/prepareEdits.ts';
+import { addChangedFields, prepareEdits, type QueuedEdit } from '../../services/sync/queue/prepareEdits.ts';
 import { getChangedRecord } from '../../services/sync/queue/recordKeys.ts';
 import { type AccountStorage, requireAccount } from '../../services/sync/state/accountStorage.ts';
 import { writeGroups } from '../../services/sync/writeGroups.ts';
@@ -16,14 +16,14 @@ import type { AppThunk } from '../core/storeTypes.ts';
 const IMPORT_BATCH_SIZE = 250;
 
 /** Validates `edits` against the visible records and returns their group, which is not yet stored. */
-function prepareGroup(account: AccountStorage, edits: readonly RecordEdit[]): AppThunk<ChangeGroup> {
+function prepareGroup(account: AccountStorage, edits: readonly QueuedEdit[]): AppThunk<ChangeGroup> {
   return (_dispatch, getState, { services, clock }) => {
     // The server assigns authorship; these values are shown until it has.
     const updatedBy = selectUser(getState())?.id ?? null;
-    const authoredEdits = edits.map(({ entity, record }) => {
+    const authoredEdits = edits.map(({ record, ...edit }) => {
       const authorship =
         'createdBy' in record ? { updatedBy, createdBy: record.createdBy ?? updatedBy } : { updatedBy };
-      return { entity, record: { ...record, ...authorship } } as RecordEdit;
+      return { ...edit, record: { ...record, ...authorship } } as QueuedEdit;
     });
     const prepared = prepareEdits(authoredEdits, account.getData().view, clock.now().getTime());
     return createChangeGroup(prepared, account.allocateSequence(), services.createId);
@@ -52,15 +52,20 @@ function assignPhotos(account: AccountStorage, edits: readonly RecordEdit[]): Pr
 }
 
 /**
- * Saves `edits` as one change group, which commits or loses as a whole. Resolves to the saved versions after the
- * durable write. Rejects with RuleError or StorageError, and has then changed nothing.
+ * Saves `edits` as one change group, of which only the fields that differ from the visible versions count as changed.
+ * Resolves to the saved versions after the durable write.
+ * Rejects with RuleError or StorageError, and has then changed nothing.
  */
-export function saveRecords(edits: readonly RecordEdit[]): AppThunk<Promise<RecordEdit[]>> {
+export function saveRecords(
+  edits: readonly QueuedEdit[],
+  { kind }: { kind?: 'sideEffect' } = {},
+): AppThunk<Promise<RecordEdit[]>> {
   return async (dispatch, _getState, { session, services }) => {
     if (edits.length === 0) return [];
     const account = requireAccount(session);
     return enqueueEdits(account, edits, async () => {
-      const merged = mergeRejectedGroups(edits, account.getData().queueIndex);
+      const { view, queueIndex } = account.getData();
+      const merged = mergeRejectedGroups(addChangedFields(edits, view, kind), queueIndex);
       const group = dispatch(prepareGroup(account, merged.edits));
       const savedEdits = group.changes.map(getChangedRecord);
       // The photos are assigned first, so that a restart never finds a saved record whose photos are not queued.
@@ -83,7 +88,8 @@ export function importRecords(
     await enqueueEdits(account, edits, async () => {
       const groupBatches = [];
       for (const batch of splitIntoBatches(edits, IMPORT_BATCH_SIZE)) {
-        groupBatches.push(batch.map((edit) => dispatch(prepareGroup(account, [edit]))));
+        const importedEdits = addChangedFields(batch, account.getData().view, 'import');
+        groupBatches.push(importedEdits.map((edit) => dispatch(prepareGroup(account, [edit]))));
         await waitForDelay(runtime, 0);
       }
       let savedCount = 0;

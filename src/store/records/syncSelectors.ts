@@ -49,7 +49,7 @@ export const selectNoticeGroups = createSelector([({ data }: RootState) => data.
     ...notices
       .toList()
       .filter(({ entity }) => isEditableEntity(entity))
-      .groupBy(({ id, groupId }) => groupId ?? id)
+      .groupBy(({ id, groupId, createdAt }) => (groupId ? `${groupId} ${createdAt}` : id))
       .values(),
   ]
     .map((group) => group.toArray())

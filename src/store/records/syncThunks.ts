@@ -1,16 +1,13 @@
-import type { EditableEntity, RecordEdit } from '@latvus/domain/records/entities.ts';
-import { getPhotoKeys } from '@latvus/domain/records/entityAccess.ts';
+import type { EditableEntity } from '@latvus/domain/records/entities.ts';
 
-import type { ChangeGroup, StoredNotice } from '../../services/storage/storageFormat.ts';
-import { createChangeGroup, rebaseEdit } from '../../services/sync/queue/changeGroups.ts';
+import type { ChangeGroup } from '../../services/storage/storageFormat.ts';
+import { createChangeGroup, getQueuedEdit } from '../../services/sync/queue/changeGroups.ts';
 import { compareBySequence } from '../../services/sync/queue/queueIndex.ts';
-import { getChangedRecord } from '../../services/sync/queue/recordKeys.ts';
 import { type AccountStorage, requireAccount } from '../../services/sync/state/accountStorage.ts';
 import { deleteMissionUpload } from '../../services/sync/uploadMissions.ts';
 import { writeGroups } from '../../services/sync/writeGroups.ts';
 import { selectRecordVersion } from './recordSelectors.ts';
-import { saveRecords } from './recordThunks.ts';
-import type { AppThunk, RootState } from '../core/storeTypes.ts';
+import type { AppThunk } from '../core/storeTypes.ts';
 
 /** Ends a pause. Resolves when everything is sent and received, or an attempt has failed; never rejects. */
 export function syncImmediately(): AppThunk {
@@ -36,9 +33,7 @@ export function retryRejectedGroups(groupIds: readonly string[]): AppThunk {
       const rejectedGroups = getRejectedGroups(account, groupIds).sort(compareBySequence);
       const newChangeIds = new Map<string | null | undefined, string>();
       const newGroups = rejectedGroups.map(({ changes, derivedEdits }) => {
-        const edits = changes.map((change) =>
-          rebaseEdit(getChangedRecord(change), newChangeIds.get(change.baseChangeId) ?? change.baseChangeId),
-        );
+        const edits = changes.map((change) => getQueuedEdit(change, newChangeIds.get(change.baseChangeId)));
         const group = createChangeGroup({ edits, derivedEdits }, account.allocateSequence(), services.createId);
         changes.forEach(({ id }, index) => newChangeIds.set(id, group.changes[index].id));
         return group;
@@ -72,36 +67,5 @@ export function discardRejectedGroups(groupIds: readonly string[]): AppThunk {
     }
     const releasedPhotos = photos.filter(({ recordId }) => removedRecordIds.has(recordId));
     await account.writeEntries('photos', [...releasedPhotos.map((photo) => ({ ...photo, recordId: null }))]);
-  };
-}
-
-export function markNoticesRead(notices: readonly StoredNotice[]): AppThunk {
-  return async (_dispatch, _getState, { session }) => {
-    const unreadNotices = notices.filter(({ isRead }) => !isRead);
-    await requireAccount(session).writeEntries(
-      'notices',
-      unreadNotices.map((notice) => [notice.id, { ...notice, isRead: true }]),
-    );
-  };
-}
-
-/** Keeps the photos that `version` lacks: their author gets no notice of a restore, and clean-up would delete them. */
-function addCurrentPhotos(state: RootState, version: RecordEdit): RecordEdit {
-  const current = selectRecordVersion(state, version.entity, version.record.id);
-  if (!current || !('photoKeys' in current)) return version;
-  const photoKeys = [...new Set([...getPhotoKeys(version.record), ...current.photoKeys])];
-  return { ...version, record: { ...version.record, photoKeys } } as RecordEdit;
-}
-
-/** Saves overwritten `versions` as one new edit of the current versions. */
-export function restoreVersions(versions: readonly RecordEdit[]): AppThunk {
-  return async (dispatch, getState) => {
-    const edits = versions.map((version) =>
-      rebaseEdit(
-        addCurrentPhotos(getState(), version),
-        selectRecordVersion(getState(), version.entity, version.record.id)?.changeId,
-      ),
-    );
-    await dispatch(saveRecords(edits));
   };
 }

@@ -98,7 +98,8 @@ async function applyChanges(
       if (change?.id === record.changeId) updateOutcome(change, { status: 'applied' });
     }
     losses = losses.filter((loss) => !isReinstated(loss));
-    for (const loss of groupLosses) {
+    // Of the side effects, only the export of a flight leaves the user with something that can be out of date.
+    for (const loss of groupLosses.filter(({ entity, isSideEffect }) => !isSideEffect || entity === 'flightMission')) {
       const change = group.find((candidate) => isValidChange(candidate) && candidate.recordId === loss.record.id);
       losses.push({ ...loss, change, groupId: (loss.reshape ?? group[0]).groupId });
     }

@@ -1,25 +1,32 @@
 import type { Change } from '@latvus/domain/api/sync.ts';
 import { MAX_PUSH_CHANGE_COUNT } from '@latvus/domain/limits.ts';
-import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
 import { t } from '../../../i18n/i18n.ts';
 import type { ChangeGroup } from '../../storage/storageFormat.ts';
-import type { PreparedEdits } from './prepareEdits.ts';
+import type { PreparedEdits, QueuedEdit } from './prepareEdits.ts';
 import type { QueueIndex } from './queueIndex.ts';
 import { getChangedRecord, getRecordKey } from './recordKeys.ts';
 
-/** Returns `edit` as an edit of the version that `baseChangeId` produced. */
-export function rebaseEdit({ entity, record }: RecordEdit, baseChangeId: string | null | undefined): RecordEdit {
-  return { entity, record: { ...record, changeId: baseChangeId ?? null } } as RecordEdit;
+/** The edit that `change` was made from, to be queued again under a new id. */
+export function getQueuedEdit(change: Change, baseChangeId = change.baseChangeId): QueuedEdit {
+  const { id, changedFields, kind } = change;
+  const { entity, record } = getChangedRecord(change);
+  const changeId = baseChangeId === id ? null : (baseChangeId ?? null);
+  return {
+    entity,
+    record: { ...record, changeId },
+    changedFields,
+    kind: kind === 'recovery' ? undefined : kind,
+  } as QueuedEdit;
 }
 
-export function createChange({ entity, record }: RecordEdit, id: string, groupId: string | null): Change {
+function createChange({ entity, record, changedFields, kind }: QueuedEdit, id: string, groupId: string | null): Change {
   const op = record.deleted ? 'delete' : 'upsert';
-  const payload = { ...record, changeId: id };
+  const payload = { ...record, changeId: id, fieldVersions: undefined };
   // Without a base the server would replace the user's own stored version silently. `id` matches no stored version.
   const baseChangeId = record.changeId ?? id;
-  return { id, entity, recordId: record.id, op, payload, baseChangeId, groupId };
+  return { id, entity, recordId: record.id, op, payload, baseChangeId, groupId, changedFields, kind };
 }
 
 export function createChangeGroup(
@@ -43,9 +50,9 @@ export function createChangeGroup(
  * the other changes of its group, so that the group still commits as a whole.
  */
 export function mergeRejectedGroups(
-  edits: readonly RecordEdit[],
+  edits: readonly QueuedEdit[],
   { groupsByRecordKey }: QueueIndex,
-): { edits: RecordEdit[]; mergedGroupIds: string[] } {
+): { edits: QueuedEdit[]; mergedGroupIds: string[] } {
   const mergedEdits = [...edits];
   const recordKeys = new Set(edits.map(({ entity, record }) => getRecordKey(entity, record.id)));
   const fixedGroups = new Set<ChangeGroup>();
@@ -55,9 +62,18 @@ export function mergeRejectedGroups(
     const { entity, record } = mergedEdits[editIndex];
     const latestFirstGroups = [...(groupsByRecordKey.get(getRecordKey(entity, record.id)) ?? [])].reverse();
     for (const group of latestFirstGroups) {
-      const baseChange = group.changes.find(({ id }) => id === mergedEdits[editIndex].record.changeId);
+      const fix = mergedEdits[editIndex];
+      const baseChange = group.changes.find(
+        ({ recordId, payload }) => recordId === record.id && payload.changeId === fix.record.changeId,
+      );
       if (group.rejectionMessage === null || !baseChange) continue;
-      mergedEdits[editIndex] = rebaseEdit(mergedEdits[editIndex], baseChange.baseChangeId);
+      const base = getQueuedEdit(baseChange);
+      mergedEdits[editIndex] = {
+        entity,
+        record: { ...fix.record, changeId: base.record.changeId },
+        changedFields: base.changedFields &&
+          fix.changedFields && [...new Set([...base.changedFields, ...fix.changedFields])],
+      } as QueuedEdit;
       fixedGroups.add(group);
       supersededChanges.add(baseChange);
       for (const change of group.changes) {

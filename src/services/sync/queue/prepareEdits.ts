@@ -1,21 +1,35 @@
+import type { Change, ChangeKind } from '@latvus/domain/api/sync.ts';
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import { prepareRecord } from '@latvus/domain/records/prepareRecord.ts';
 import { applyCrossRecordRules } from '@latvus/domain/sync/applyCrossRecordRules.ts';
+import { listChangedFields } from '@latvus/domain/sync/fieldGroups.ts';
 import { RecordOverlay } from '@latvus/domain/sync/RecordOverlay.ts';
 
 import { getRecordKey } from './recordKeys.ts';
 import { createViewReader, type RecordView } from './recordView.ts';
 
+/** Without `changedFields` the record wins or loses whole. */
+export type QueuedEdit = RecordEdit & Pick<Change, 'changedFields' | 'kind'>;
+
 export interface PreparedEdits {
   /** One per record, in the order of first occurrence. */
-  edits: RecordEdit[];
+  edits: QueuedEdit[];
   derivedEdits: RecordEdit[];
 }
 
+/** Sets changedFields, where it is missing, to the fields in which the edit differs from the visible version. */
+export function addChangedFields(edits: readonly QueuedEdit[], view: RecordView, kind?: ChangeKind): QueuedEdit[] {
+  const { getRecord } = createViewReader(view);
+  return edits.map(({ entity, record, changedFields }) => {
+    const fields = changedFields ?? listChangedFields(entity, record, getRecord(entity, record.id));
+    return { entity, record, kind, changedFields: fields } as QueuedEdit;
+  });
+}
+
 /** Stamps `updatedAt` and applies the domain rules to `edits`, each on top of the earlier ones. Throws RuleError. */
-export function prepareEdits(edits: readonly RecordEdit[], view: RecordView, timeMs: number): PreparedEdits {
+export function prepareEdits(edits: readonly QueuedEdit[], view: RecordView, timeMs: number): PreparedEdits {
   const overlay = new RecordOverlay(createViewReader(view));
-  const editsByKey = new Map<string, RecordEdit>();
+  const editsByKey = new Map<string, QueuedEdit>();
   const derivedEditsByKey = new Map<string, RecordEdit>();
 
   // An edit postdates every version that this device has seen, even after the device's clock was set back.
@@ -25,15 +39,16 @@ export function prepareEdits(edits: readonly RecordEdit[], view: RecordView, tim
   }, timeMs);
   const updatedAt = new Date(updatedAtMs).toISOString();
 
-  for (const { entity, record } of edits) {
+  for (const { entity, record, changedFields, kind } of edits) {
     const edit = { entity, record: prepareRecord(entity, { ...record, updatedAt }) } as RecordEdit;
     const [finalEdit, ...derivedEdits] = applyCrossRecordRules(overlay, edit);
     overlay.setRecords([finalEdit, ...derivedEdits]);
-    editsByKey.set(getRecordKey(entity, record.id), finalEdit);
+    editsByKey.set(getRecordKey(entity, record.id), { ...finalEdit, changedFields, kind });
     derivedEditsByKey.delete(getRecordKey(entity, record.id));
     for (const derivedEdit of derivedEdits) {
       const recordKey = getRecordKey(derivedEdit.entity, derivedEdit.record.id);
-      (editsByKey.has(recordKey) ? editsByKey : derivedEditsByKey).set(recordKey, derivedEdit);
+      const ownEdit = editsByKey.get(recordKey);
+      (ownEdit ? editsByKey : derivedEditsByKey).set(recordKey, { ...ownEdit, ...derivedEdit });
     }
   }
   return { edits: [...editsByKey.values()], derivedEdits: [...derivedEditsByKey.values()] };
