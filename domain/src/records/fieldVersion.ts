@@ -4,6 +4,8 @@ const fieldVersionSchema = z.object({
   changeId: z.string().regex(/^[^\0\p{Surrogate}]{0,250}$/u),
   updatedAt: z.iso.datetime(),
   updatedBy: z.guid().nullable(),
+  /** Other users who saved the same value without having seen this write. */
+  coauthorIds: z.array(z.guid()).optional(),
   /** serverUpdatedAt of the commit that first stored the value. It survives the recovery from a database restore. */
   storedAt: z.iso.datetime(),
   /** Position of the write among those of its record. */

@@ -3,7 +3,7 @@ import type { RecordEdit } from '../records/entities.ts';
 import type { Proposal } from '../records/proposal.ts';
 import type { ConflictState } from './ConflictState.ts';
 import type { AnalyzedChange, IncomingChange } from './conflictTypes.ts';
-import { DELETION_GROUP, hasEqualValues, listFieldGroups } from './fieldGroups.ts';
+import { DELETION_GROUP, hasEqualValues, listFieldGroups, selectFieldGroups } from './fieldGroups.ts';
 import {
   type EditableRecord,
   findKnownVersion,
@@ -11,6 +11,7 @@ import {
   getFieldVersions,
   getShapeKey,
   hasReceivedChange,
+  isMergedAway,
   MISSING_RESHAPE_ID,
   NO_SEEN_WRITES,
   type RecordHistory,
@@ -45,7 +46,10 @@ function listRecoveredFields({ entity, record }: RecordEdit, stored: EditableRec
   const groups = [...listFieldGroups(entity), DELETION_GROUP].filter((group) => {
     const [cached, current] = [record, stored].map((version) => getFieldVersion(version, group[0]));
     const isReceived = cached.changeId === current.changeId || hasReceivedChange(history, cached.changeId);
-    return !hasEqualValues(group, record, stored) && (current.storedAt <= cachedAt || !isReceived);
+    const isEqual =
+      hasEqualValues(group, record, stored) &&
+      (group !== DELETION_GROUP || isMergedAway(record) === isMergedAway(stored));
+    return !isEqual && (current.storedAt <= cachedAt || !isReceived);
   });
   return groups.flat();
 }
@@ -80,15 +84,20 @@ export function analyzeChange(change: IncomingChange, state: ConflictState): Ana
   if (kind === 'recovery') return { entity, record, kind, ...analyzeRecovery(change, state) } as AnalyzedChange;
   const [stored, history] = [state.getStored(change), state.getHistory(change)];
   const isWhole = stored && !changedFields;
+  const listedFields = changedFields ?? payloadFields;
   return {
     entity,
     record,
     kind,
-    fields: [...(changedFields ?? payloadFields), ...(record.deleted ? DELETION_GROUP : [])],
+    fields: [
+      ...selectFieldGroups(entity, listedFields).flat(),
+      ...(record.deleted || listedFields.includes('deleted') ? DELETION_GROUP : []),
+    ],
     seen: findSeenWrites(change, history, stored),
     winsWhole: isWhole
       ? resolveConflict({ ...record, baseChangeId }, stored) !== 'storedWins' || hasPrecedence(change, stored)
       : undefined,
+    baseShapeKey: findKnownVersion(history, baseChangeId)?.shapeKey,
     baseReshapeId: entity === 'compartment' ? findBaseReshapeId(change, history) : undefined,
   } as AnalyzedChange;
 }

@@ -26,15 +26,10 @@ const NO_RASTER_HEIGHT = { rasterHeightM: null, rasterDataVersion: null, rasterA
  * Notes the author's own version, on which their next change may be based whether or not this one applied.
  * `reshapeId` is the reshape of which the change is a part.
  */
-export function noteAuthorVersion(
-  state: ConflictState,
-  change: AnalyzedChange,
-  reshapeId?: string,
-  equalChangeIds: string[] = [],
-): void {
+export function noteAuthorVersion(state: ConflictState, change: AnalyzedChange, reshapeId?: string): void {
   const history = state.getHistory(change);
   const changeId = change.record.changeId ?? '';
-  const changeIds = [...new Set([...change.seen.changeIds, ...equalChangeIds, changeId])].slice(-MAX_SEEN_CHANGE_COUNT);
+  const changeIds = [...new Set([...change.seen.changeIds, changeId])].slice(-MAX_SEEN_CHANGE_COUNT);
   const matchingId = change.fields.includes('geometry') ? findReshapeIdByShape(history, change) : undefined;
   const version = {
     changeId,
@@ -138,12 +133,7 @@ export function applyChange(
     storeEdit(state, next);
   }
   // An edit that only brings a compartment back may carry an older boundary than the one that returns.
-  noteAuthorVersion(
-    state,
-    change,
-    getShapeKey(change) === getShapeKey(next) ? reshapeId : undefined,
-    merge.equalChangeIds,
-  );
+  noteAuthorVersion(state, change, getShapeKey(change) === getShapeKey(next) ? reshapeId : undefined);
   const { losses, hasLostValues } = merge;
   return {
     losses,

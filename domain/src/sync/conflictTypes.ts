@@ -23,6 +23,7 @@ export type AnalyzedChange = RecordEdit & {
   winsWhole?: boolean;
   /** The reshape whose result the author had. Null for none; undefined if not known. */
   baseReshapeId?: string | null;
+  baseShapeKey?: string;
 };
 
 /** Values that gave way to `winner`, and of which their author, `record.updatedBy`, must be told. */

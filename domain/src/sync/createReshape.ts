@@ -3,7 +3,7 @@ import type { ConflictState } from './ConflictState.ts';
 import type { AnalyzedChange, Reshape, ReshapePart } from './conflictTypes.ts';
 import { hasEqualValues } from './fieldGroups.ts';
 import { SHAPE_FIELDS } from './mergeChange.ts';
-import { getFieldVersion, getShapeKey, hasSeenWrite } from './recordHistory.ts';
+import { getFieldVersion, getShapeKey, hasSeenWrite, isMergedAway } from './recordHistory.ts';
 import { isLaterVersion } from './resolveConflict.ts';
 
 type CompartmentChange = AnalyzedChange & { entity: 'compartment' };
@@ -14,7 +14,7 @@ function getCompartment(state: ConflictState, { record }: CompartmentChange): Co
 
 function altersShape(state: ConflictState, change: CompartmentChange): boolean {
   const stored = getCompartment(state, change);
-  if (!stored) return true;
+  if (!stored || (change.kind === 'recovery' && change.fields.includes('deleted'))) return true;
   if (stored.deleted !== change.record.deleted)
     return change.fields.includes('deleted') || (stored.deleted && change.kind === null);
   return change.fields.includes('geometry') && !hasEqualValues(['geometry'], change.record, stored);
@@ -23,10 +23,8 @@ function altersShape(state: ConflictState, change: CompartmentChange): boolean {
 /** An edit of the details of a compartment whose land now belongs to another one cannot bring it back. */
 function editsMergedAwayDetails(state: ConflictState, change: CompartmentChange): boolean {
   const stored = getCompartment(state, change);
-  const isMergedAway = stored
-    ? stored.deleted && getFieldVersion(stored, 'deleted').mergedIntoId
-    : change.baseReshapeId;
-  if (!isMergedAway || change.record.deleted) return false;
+  const hasNoLand = stored ? isMergedAway(stored) : change.baseReshapeId;
+  if (!hasNoLand || change.record.deleted) return false;
   const isWhole = stored && change.winsWhole !== undefined;
   return isWhole ? hasEqualValues(['geometry'], change.record, stored) : !change.fields.includes('geometry');
 }
@@ -39,7 +37,12 @@ export function listShapeChanges(state: ConflictState, changes: readonly Analyze
       (change.kind !== 'recovery' || change.fields.length > 0) &&
       (change.fields.some((field) => SHAPE_FIELDS.includes(field)) || altersShape(state, change)),
   );
-  if (shapeChanges.length === 1 && editsMergedAwayDetails(state, shapeChanges[0])) return [];
+  if (
+    shapeChanges.length === 1 &&
+    shapeChanges[0].kind !== 'recovery' &&
+    editsMergedAwayDetails(state, shapeChanges[0])
+  )
+    return [];
   const hasPredecessor = (change: CompartmentChange): boolean =>
     getCompartment(state, change) !== undefined || (change.kind !== 'recovery' && Boolean(change.baseReshapeId));
   return shapeChanges.some(hasPredecessor) && shapeChanges.some((change) => altersShape(state, change))
@@ -58,14 +61,11 @@ export function isRevival(state: ConflictState, change: AnalyzedChange, shapeCha
 /** Whether every one of `shapeChanges` was made on the boundary that its compartment has now. */
 export function isBasedOnCurrentShapes(state: ConflictState, shapeChanges: readonly CompartmentChange[]): boolean {
   return shapeChanges.every((change) => {
-    const [record, { reshapeId, versions }] = [getCompartment(state, change), state.getHistory(change)];
+    const [record, { reshapeId }] = [getCompartment(state, change), state.getHistory(change)];
     if (change.kind === 'recovery' || isRevival(state, change, shapeChanges.length)) return false;
     if (!record) return !change.baseReshapeId;
     if (change.baseReshapeId === reshapeId) return true;
-    const base = versions.find(
-      (version) => version.reshapeId === change.baseReshapeId && version.reshapeId !== undefined,
-    );
-    return !record.deleted && base?.shapeKey === getShapeKey({ entity: 'compartment', record });
+    return !record.deleted && change.baseShapeKey === getShapeKey({ entity: 'compartment', record });
   });
 }
 
@@ -100,6 +100,8 @@ function findParentId(state: ConflictState, change: CompartmentChange, shapeChan
 }
 
 function findSurvivorId(state: ConflictState, shapeChanges: readonly CompartmentChange[]): string | null {
+  // Restore only repeats the boundaries of the reshape that it brings back.
+  if (shapeChanges.every((change) => change.baseShapeKey === getShapeKey(change))) return null;
   const appears = (change: CompartmentChange): boolean =>
     !getCompartment(state, change) || (change.winsWhole === undefined && change.fields.includes('deleted'));
   const remaining = shapeChanges.filter(({ record }) => !record.deleted);

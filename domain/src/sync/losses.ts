@@ -1,7 +1,6 @@
 import type { RecordEdit } from '../records/entities.ts';
 import { getDefinition } from '../records/entityAccess.ts';
 import type { FieldVersion } from '../records/fieldVersion.ts';
-import { groupByKey } from '../utils/groupByKey.ts';
 import type { AnalyzedChange, Loss } from './conflictTypes.ts';
 import { type FieldGroup, listFieldGroups } from './fieldGroups.ts';
 import { getFieldVersion } from './recordHistory.ts';
@@ -15,9 +14,13 @@ export function createLosses(
 ): Loss[] {
   const { internalFields = [] } = getDefinition(entity);
   const visibleGroups = groups.filter(([name]) => !internalFields.includes(name) && name !== 'compartmentId');
-  const groupsByAuthor = groupByKey(visibleGroups, ([name]) => getFieldVersion(record, name).updatedBy ?? '');
-  return [...groupsByAuthor.values()].map((authorGroups) => {
-    const [{ changeId, updatedAt, updatedBy }] = authorGroups
+  const listAuthorIds = ([name]: FieldGroup): (string | null)[] => {
+    const { updatedBy, coauthorIds = [] } = getFieldVersion(record, name);
+    return [updatedBy, ...coauthorIds];
+  };
+  return [...new Set(visibleGroups.flatMap(listAuthorIds))].map((updatedBy) => {
+    const authorGroups = visibleGroups.filter((group) => listAuthorIds(group).includes(updatedBy));
+    const [{ changeId, updatedAt }] = authorGroups
       .map(([name]) => getFieldVersion(record, name))
       .sort((first, second) => second.sequence - first.sequence);
     const lostFields = [...new Set([...authorGroups.flat(), ...sharedFields])];

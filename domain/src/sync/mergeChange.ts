@@ -42,8 +42,6 @@ export interface MergeResult {
   losses: Loss[];
   /** Whether a value of the change itself is among the losses. */
   hasLostValues: boolean;
-  /** Changes that had written the same values as this one. */
-  equalChangeIds: string[];
 }
 
 interface Merge extends MergeOptions, MergeResult {
@@ -85,7 +83,7 @@ function getSideEffectKey([name]: FieldGroup): string {
 }
 
 /** Tells the author of a side effect, such as an export, that the values which it used are no longer current. */
-function outdateSideEffect(merge: Merge, group: FieldGroup, winner: FieldVersion): void {
+function outdateSideEffect(merge: Merge, group: FieldGroup, winner: FieldVersion, sharedFields?: FieldGroup): void {
   const version: FieldVersion | undefined = merge.versions[getSideEffectKey(group)];
   delete merge.versions[getSideEffectKey(group)];
   if (!version || hasSeenWrite(merge.change.seen, version)) return;
@@ -93,7 +91,9 @@ function outdateSideEffect(merge: Merge, group: FieldGroup, winner: FieldVersion
     ...merge.stored,
     record: { ...merge.stored.record, fieldVersions: { '*': version } },
   } as RecordEdit;
-  merge.losses.push(...createLosses(exported, [group], winner).map((loss) => ({ ...loss, isSideEffect: true })));
+  merge.losses.push(
+    ...createLosses(exported, [group], winner, sharedFields).map((loss) => ({ ...loss, isSideEffect: true })),
+  );
 }
 
 /** Returns the deletion if it stands. */
@@ -121,8 +121,28 @@ function mergeDeletion(merge: Merge): FieldVersion | undefined {
     .find((version) => !version.origin && !doesWin(merge, incoming, version));
   if (laterVersion && !incoming.mergedIntoId) return laterVersion;
   merge.losses.push(...createLosses(stored, unseenGroups, incoming, DELETION_GROUP));
-  for (const group of listFieldGroups(stored.entity)) outdateSideEffect(merge, group, incoming);
+  for (const group of listFieldGroups(stored.entity)) outdateSideEffect(merge, group, incoming, DELETION_GROUP);
   writeValues(merge, 'deleted', { deleted: true }, incoming);
+  return undefined;
+}
+
+/** Two users who save the same value have no conflict, and are both told if a third replaces it. */
+function noteEqualValue(merge: Merge, name: string): void {
+  const [incoming, current] = [createVersion(merge, name), getFieldVersion(merge.stored.record, name)];
+  if (merge.change.winsWhole !== undefined || isSeen(merge, name) || !incoming.updatedBy) return;
+  const coauthorIds = [...new Set([...(current.coauthorIds ?? []), incoming.updatedBy])];
+  merge.versions[name] = { ...current, coauthorIds, updatedAt: [current.updatedAt, incoming.updatedAt].sort()[1] };
+}
+
+/** Returns the stored version that defeats the change, if one does. */
+function mergeExistence(merge: Merge): FieldVersion | undefined {
+  const { change, stored } = merge;
+  if (!change.record.deleted) return stored.record.deleted ? mergeRevival(merge) : undefined;
+  if (!change.fields.includes('deleted')) return undefined;
+  if (!stored.record.deleted) return mergeDeletion(merge);
+  // A recovered deletion differs from the stored one in whether the land went to another compartment.
+  if (change.kind === 'recovery') writeValues(merge, 'deleted', { deleted: true }, createVersion(merge, 'deleted'));
+  else noteEqualValue(merge, 'deleted');
   return undefined;
 }
 
@@ -150,10 +170,7 @@ function mergeFieldGroup(merge: Merge, group: FieldGroup): FieldVersion | undefi
     Object.assign(merge.values, pickFields(change.record, group));
     merge.versions[getSideEffectKey(group)] = incoming;
   } else if (isEqual) {
-    merge.equalChangeIds.push(current.changeId);
-    if (!isWhole && !isSeen(merge, name) && isLaterVersion(incoming, current)) {
-      merge.versions[name] = { ...current, updatedAt: incoming.updatedAt, updatedBy: incoming.updatedBy };
-    }
+    noteEqualValue(merge, name);
   } else if (isConflict && !isWhole && name === 'photoKeys' && unitePhotos(merge, incoming)) {
     return undefined;
   } else if (isConflict && !doesWin(merge, incoming, current)) {
@@ -187,12 +204,8 @@ export function mergeChange(
     versions: getFieldVersions(record),
     losses: [],
     hasLostValues: false,
-    equalChangeIds: [],
   };
-  if (change.winsWhole === false) merge.defeatedBy = getRecordVersion(record);
-  else if (record.deleted && !change.record.deleted) merge.defeatedBy = mergeRevival(merge);
-  else if (!record.deleted && change.record.deleted && change.fields.includes('deleted'))
-    merge.defeatedBy = mergeDeletion(merge);
+  merge.defeatedBy = change.winsWhole === false ? getRecordVersion(record) : mergeExistence(merge);
   for (const group of selectFieldGroups(change.entity, change.fields))
     merge.defeatedBy ??= mergeFieldGroup(merge, group);
   return merge;

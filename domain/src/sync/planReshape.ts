@@ -1,6 +1,6 @@
 import type { FieldVersion } from '../records/fieldVersion.ts';
 import type { ConflictState } from './ConflictState.ts';
-import type { Reshape, ReshapePart } from './conflictTypes.ts';
+import type { AnalyzedChange, Reshape, ReshapePart } from './conflictTypes.ts';
 import { isLaterVersion } from './resolveConflict.ts';
 
 export interface ReshapeStep {
@@ -10,6 +10,17 @@ export interface ReshapeStep {
 
 export function listShapeParts({ parts }: Reshape): ReshapePart[] {
   return parts.filter(({ parentId }) => parentId !== undefined);
+}
+
+/** The only change of `reshape`, if its other fields are independent of its boundary. */
+export function findSeparableChange({ parts }: Reshape): AnalyzedChange | undefined {
+  const [{ change }, ...others] = parts.filter((part) => part.change.kind !== 'link');
+  return others.length === 0 &&
+    change.winsWhole === undefined &&
+    !change.record.deleted &&
+    change.fields.includes('geometry')
+    ? change
+    : undefined;
 }
 
 /**

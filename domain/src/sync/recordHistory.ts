@@ -58,6 +58,11 @@ export function getFieldVersion(record: EditableRecord, groupName: string): Fiel
   return record.fieldVersions?.[groupName] ?? record.fieldVersions?.['*'] ?? getRecordVersion(record);
 }
 
+/** Whether the record is a compartment that was deleted because its land went to another one. */
+export function isMergedAway(record: EditableRecord): boolean {
+  return record.deleted && getFieldVersion(record, 'deleted').mergedIntoId !== undefined;
+}
+
 /** A short fingerprint of a compartment's boundary and existence. */
 export function getShapeKey({ entity, record }: RecordEdit): string | undefined {
   if (entity !== 'compartment') return undefined;
@@ -66,7 +71,9 @@ export function getShapeKey({ entity, record }: RecordEdit): string | undefined 
 
 export function createStoredVersion(edit: RecordEdit, sequence: number, reshapeId: string | null): KnownVersion {
   const changeId = edit.record.changeId ?? '';
-  return { changeId, seen: { sequence, changeIds: [] }, reshapeId, shapeKey: getShapeKey(edit) };
+  // A reshape that is reverted and reinstated writes its values again, with a later sequence.
+  const changeIds = reshapeId ? [getFieldVersion(edit.record, 'geometry').changeId] : [];
+  return { changeId, seen: { sequence, changeIds }, reshapeId, shapeKey: getShapeKey(edit) };
 }
 
 export function createInitialHistory(stored: RecordEdit | undefined): RecordHistory {

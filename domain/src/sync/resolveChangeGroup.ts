@@ -1,3 +1,4 @@
+import { findLinkedCompartmentId } from '../compartments/compartmentLink.ts';
 import type { FieldVersion } from '../records/fieldVersion.ts';
 import { analyzeChange } from './analyzeChange.ts';
 import { applyChange, type ApplyResult, noteAuthorVersion } from './applyChange.ts';
@@ -7,8 +8,8 @@ import { createReshape, isBasedOnCurrentShapes, listShapeChanges } from './creat
 import { DELETION_GROUP, hasEqualValues, selectFieldGroups } from './fieldGroups.ts';
 import { attributeToChange, createLosses } from './losses.ts';
 import { SHAPE_FIELDS } from './mergeChange.ts';
-import { findStandingReshape, listShapeParts, planReshape } from './planReshape.ts';
-import { getFieldVersion, getRecordVersion, hasReceivedChange, MISSING_RESHAPE_ID } from './recordHistory.ts';
+import { findSeparableChange, findStandingReshape, listShapeParts, planReshape } from './planReshape.ts';
+import { getFieldVersion, getRecordVersion, hasReceivedChange } from './recordHistory.ts';
 import { revertReshape } from './revertReshape.ts';
 
 export interface GroupResolution {
@@ -35,6 +36,15 @@ function applyInOrder<Item>(items: readonly Item[], applyItem: (item: Item) => A
   return results;
 }
 
+/** The compartment of `reshape` that takes over the land of the one that `change` deletes. */
+function findMergedIntoId({ parts }: Reshape, change: AnalyzedChange): string | undefined {
+  if (change.entity !== 'compartment' || !change.record.deleted || change.kind === 'recovery') return undefined;
+  const remaining = parts.flatMap((part) =>
+    part.change.entity === 'compartment' && !part.change.record.deleted ? part.change.record : [],
+  );
+  return findLinkedCompartmentId(change.record.geometry, remaining) ?? undefined;
+}
+
 function applyReshape(state: ConflictState, reshape: Reshape): Attempt {
   const parts = reshape.parts.map((part) => ({
     ...part,
@@ -42,7 +52,8 @@ function applyReshape(state: ConflictState, reshape: Reshape): Attempt {
   }));
   const results = applyInOrder(parts, ({ change, parentId, isParentCertain }) => {
     if (parentId === undefined) return applyChange(state, change, {});
-    const options = { isGrouped: true, hasSeenShape: isParentCertain, mergedIntoId: reshape.survivorId ?? undefined };
+    const mergedIntoId = findMergedIntoId(reshape, change);
+    const options = { isGrouped: true, hasSeenShape: isParentCertain, mergedIntoId };
     return applyChange(state, change, options, reshape.id);
   });
   state.ownReshapes.set(reshape.id, {
@@ -101,7 +112,7 @@ function listDefeatLosses(state: ConflictState, change: AnalyzedChange, winner: 
   const stored = state.getStored(change);
   const groups = [...selectFieldGroups(change.entity, change.fields), DELETION_GROUP];
   const lostGroups = groups.filter((group) => !stored || !hasEqualValues(group, change.record, stored));
-  const isDeletionLost = lostGroups.includes(DELETION_GROUP);
+  const isDeletionLost = change.record.deleted || lostGroups.includes(DELETION_GROUP);
   const losses = createLosses(
     change,
     lostGroups.length > 0 ? lostGroups : groups,
@@ -112,12 +123,11 @@ function listDefeatLosses(state: ConflictState, change: AnalyzedChange, winner: 
 }
 
 /** The details that were saved with one boundary apply although the boundary loses. Undefined if there are none. */
-function separateDetails(state: ConflictState, changes: readonly AnalyzedChange[]): AnalyzedChange | undefined {
-  const [change, ...others] = changes.filter(({ kind }) => kind !== 'link');
+function separateDetails(state: ConflictState, reshape: Reshape): AnalyzedChange | undefined {
+  const change = findSeparableChange(reshape);
+  if (!change || state.getStored(change)?.deleted !== false) return undefined;
   const fields = change.fields.filter((field) => !SHAPE_FIELDS.includes(field));
-  const isSeparable =
-    change.winsWhole === undefined && !change.record.deleted && state.getStored(change)?.deleted === false;
-  return isSeparable && others.length === 0 && fields.length > 0 ? { ...change, fields } : undefined;
+  return fields.length > 0 ? { ...change, fields } : undefined;
 }
 
 function recordDefeat(
@@ -141,7 +151,7 @@ function recordDefeat(
     );
   }
   const changes = parts.map(({ change }) => change);
-  const details = separateDetails(state, changes);
+  const details = separateDetails(state, reshape);
   const losses = (details ? [{ ...details, fields: ['geometry'] }] : changes)
     .flatMap((change) => listDefeatLosses(state, change, winner))
     .map((loss) => ({ ...loss, reshape: { id, groupId } }));
@@ -186,16 +196,4 @@ export function resolveChangeGroup(
   }
   draft.commitToParent();
   return attempt;
-}
-
-/** Notes the versions of a group that broke a rule, since its author may have queued changes that build on them. */
-export function noteRejectedGroup(state: ConflictState, changes: readonly IncomingChange[]): void {
-  const analyzed = changes
-    .filter(({ changedFields, kind }) => changedFields && kind !== 'recovery')
-    .map((change) => analyzeChange(change, state));
-  const shapeChanges: AnalyzedChange[] = listShapeChanges(state, analyzed);
-  for (const change of analyzed) {
-    if (shapeChanges.length > 1 && shapeChanges.includes(change)) noteAuthorVersion(state, change, MISSING_RESHAPE_ID);
-    else if (state.getStored(change)) noteAuthorVersion(state, change);
-  }
 }

@@ -6,7 +6,7 @@ import type { Loss, Reshape, ReshapePart } from './conflictTypes.ts';
 import { DELETION_GROUP, pickFields, selectFieldGroups } from './fieldGroups.ts';
 import { attributeToChange, createLosses, listAuthoredGroups } from './losses.ts';
 import { SHAPE_FIELDS } from './mergeChange.ts';
-import { listShapeParts } from './planReshape.ts';
+import { findSeparableChange, listShapeParts } from './planReshape.ts';
 import { getFieldVersion, getFieldVersions } from './recordHistory.ts';
 
 function didExistBefore({ replaced }: ReshapePart): boolean {
@@ -21,9 +21,12 @@ function revertPart(state: ConflictState, reshape: Reshape, part: ReshapePart, w
   const previousValues = replaced?.values ?? { deleted: true };
   const isOwnValue = (name: string): boolean =>
     getFieldVersion(record, name).changeId === getFieldVersion(change.record, name).changeId;
-  // A detail that somebody has changed since keeps their value.
+  // Details stay if somebody has changed them since, or if they were only saved together with a single boundary.
+  const hasSeparateDetails = findSeparableChange(reshape) === change;
   const groups = [...selectFieldGroups(change.entity, Object.keys(previousValues)), DELETION_GROUP].filter(
-    ([name]) => name in previousValues && (isOwnValue(name) || (parentId !== undefined && SHAPE_FIELDS.includes(name))),
+    ([name]) =>
+      name in previousValues &&
+      ((isOwnValue(name) && !hasSeparateDetails) || (parentId !== undefined && SHAPE_FIELDS.includes(name))),
   );
   if (groups.length === 0) return [];
 
@@ -32,22 +35,23 @@ function revertPart(state: ConflictState, reshape: Reshape, part: ReshapePart, w
   for (const [name] of groups) versions[name] = replaced?.versions[name] ?? versions['*'];
   const sharedFields = parentId !== undefined && !record.deleted ? ['geometry'] : [];
   const { id, groupId } = reshape;
-  const ownVersion = { ...stored, record: { ...record, fieldVersions: getFieldVersions(change.record) } } as RecordEdit;
+  const initialGroups = values.deleted ? listAuthoredGroups(stored, (_version, name) => isOwnValue(name)) : [];
   const losses: Loss[] = attributeToChange(
-    createLosses(ownVersion, change.kind === 'link' ? [] : groups, winner, sharedFields),
+    createLosses(stored, change.kind === 'link' ? [] : [...groups, ...initialGroups], winner, sharedFields),
     change,
   ).map((loss) => ({ ...loss, reshape: { id, groupId } }));
 
-  if (values.deleted && !record.deleted) {
+  if (values.deleted) {
     const mergedIntoId = listShapeParts(reshape).find(didExistBefore)?.change.record.id;
     const deletion = { ...winner, sequence: state.getHistory(change).sequence + 1, mergedIntoId };
     if (!replaced) versions.deleted = deletion;
-    const existedFrom = replaced ? getFieldVersion(record, 'deleted').sequence : -1;
+    const isCreated = !replaced || isOwnValue('*');
+    const existedFrom = isCreated ? -1 : getFieldVersion(record, 'deleted').sequence;
     const laterGroups = listAuthoredGroups(
       stored,
       ({ sequence }, name) => name !== 'geometry' && sequence > existedFrom && !isOwnValue(name),
     );
-    losses.push(...createLosses(stored, laterGroups, deletion, DELETION_GROUP));
+    if (!record.deleted) losses.push(...createLosses(stored, laterGroups, deletion, DELETION_GROUP));
   }
   state.records.setRecords([createNextVersion(state, stored, { values, versions }, winner)]);
   return losses;

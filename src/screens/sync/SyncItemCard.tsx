@@ -17,6 +17,7 @@ import type { TaskName } from '../../services/sync/state/syncSlice.ts';
 import { formatDateTime } from '../../utils/formatDate.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 import { getEntityView } from '../entities/entityViews.tsx';
+import { getNoticeLabel } from './noticeText.ts';
 import { describeRecords, findMainEdit } from './recordDescriptions.ts';
 import { RejectedGroupActions, RejectionActions } from './RejectionActions.tsx';
 
@@ -91,13 +92,7 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
     case 'notice': {
       const tone = item.notice.isRestored ? 'green' : item.notice.isRead ? 'neutral' : 'warning';
       return (
-        <ListCard
-          {...cardProps}
-          tone={tone}
-          pills={
-            <StatusPill tone={tone} label={t('sync:notice.overwrittenBy', { editorName: item.notice.editorName })} />
-          }
-        >
+        <ListCard {...cardProps} tone={tone} pills={<StatusPill tone={tone} label={getNoticeLabel(item.notice)} />}>
           <AppButton
             label={t('sync:notice.view')}
             variant="secondary"

@@ -1,6 +1,11 @@
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 
-import { createDamagePayload, createPropertyPayload } from '../../../dev/test/recordPayloads.ts';
+import {
+  createActionPayload,
+  createDamagePayload,
+  createPropertyPayload,
+  createProposalPayload,
+} from '../../../dev/test/recordPayloads.ts';
 import { storePhoto } from '../../store/media/photoThunks.ts';
 import { selectNoticeGroups } from '../../store/records/syncSelectors.ts';
 import { createPhotoFile, test } from '../../store/test/teamFixture.ts';
@@ -82,4 +87,109 @@ test('an edit made after the restore wins, and the author of the version that th
 
   expect(device.getRecord('compartment', compartment.id).ageYears).toBe(10);
   expect(selectNoticeGroups(device.state)).toMatchObject([[{ overwrittenRecord: { ageYears: 90 } }]]);
+});
+
+test('a field that the backup lacked returns beside one that was edited after the restore', async ({
+  server,
+  ben,
+  compartment,
+  device,
+}) => {
+  const restoreBackup = createBackup(server);
+  await device.saveRecord('compartment', { ...compartment, ageYears: 90 });
+  await device.completeSync();
+  device.setConnected(false);
+
+  restoreBackup();
+  await ben.save('compartment', { ...compartment, updatedAt: undefined, note: 'After the restore' });
+  await device.completeSync();
+  expect(await ben.findRecord('compartment', compartment.id)).toMatchObject({
+    ageYears: 90,
+    note: 'After the restore',
+  });
+  expect([selectNoticeGroups(device.state), (await ben.pullAll()).overwriteNotices]).toEqual([[], []]);
+});
+
+test('a photo is resent when the backup has only its record', async ({ server, anna, property, device }) => {
+  server.faults.add({ type: 'fail' }, { pathPrefix: '/media' });
+  const photoKey = await device.dispatch(storePhoto(await createPhotoFile()));
+  await device.saveRecord('damageRecord', createDamagePayload(property.id, { photoKeys: [photoKey] }));
+  await device.completeSync();
+  const restoreBackup = createBackup(server);
+  server.faults.clear();
+  await device.completeSync();
+  expect(device.status.pendingCount).toBe(0);
+  device.setConnected(false);
+
+  restoreBackup();
+  expect((await anna.request('GET', `/media/${photoKey}`)).status).toBe(404);
+  await device.completeSync();
+  expect((await anna.request('GET', `/media/${photoKey}`)).status).toBe(200);
+});
+
+test('a photo whose file the server has lost is uploaded again and repaired', async ({
+  server,
+  anna,
+  property,
+  device,
+}) => {
+  const photoKey = await device.dispatch(storePhoto(await createPhotoFile()));
+  await device.saveRecord('damageRecord', createDamagePayload(property.id, { photoKeys: [photoKey] }));
+  await device.completeSync();
+  const { bytes } = await anna.request('GET', `/media/${photoKey}`);
+  const { repositories, mediaStore } = server.context;
+  await mediaStore.deleteFile(await repositories.media.findByKey(property.teamId, photoKey));
+  expect((await anna.request('GET', `/media/${photoKey}`)).status).not.toBe(200);
+
+  createBackup(server)();
+  await device.completeSync();
+  expect((await anna.request('GET', `/media/${photoKey}`)).bytes.equals(bytes)).toBe(true);
+});
+
+test('a rejection and the signed proposals that followed it all return', async ({ server, anna, property, device }) => {
+  const offers = [];
+  for (let offerIndex = 0; offerIndex < 10; offerIndex++) {
+    const { id } = await anna.save('action', createActionPayload(property.id));
+    offers.push(await anna.save('proposal', createProposalPayload(property.id, { actionIds: [id], status: 'sent' })));
+  }
+  const restoreBackup = createBackup(server);
+  const signature = { signerName: 'Aino', path: 'M0 0L9 9' };
+  for (const offer of offers) {
+    await anna.save('proposal', { ...offer, status: 'rejected' });
+    const sent = await anna.save(
+      'proposal',
+      createProposalPayload(property.id, { actionIds: offer.actionIds, status: 'sent' }),
+    );
+    await anna.save('proposal', { ...sent, status: 'accepted', signature });
+  }
+  await device.completeSync();
+  device.setConnected(false);
+
+  restoreBackup();
+  await device.completeSync();
+  expect(device.status).toMatchObject({ pendingCount: 0, rejectedCount: 0, noticeCount: 0 });
+  const proposals = (await anna.pullAll()).records.flatMap(({ entity, record }) =>
+    entity === 'proposal' ? record : [],
+  );
+  expect(proposals.filter(({ status }) => status === 'rejected')).toHaveLength(10);
+  expect(proposals.filter(({ status }) => status === 'accepted')).toMatchObject(offers.map(() => ({ signature })));
+});
+
+test('a crash of the database that lost nothing does not make the phone pull everything', async ({
+  server,
+  anna,
+  compartment,
+  device,
+}) => {
+  device.setConnected(false);
+  const { repositories } = server.context;
+  repositories.getDatabaseEpoch = async () => 'after the crash';
+  await anna.save('compartment', { ...compartment, note: 'After the crash' });
+  await device.saveRecord('compartment', { ...compartment, ageYears: 90 });
+
+  const listPage = vi.spyOn(repositories.records, 'listPage');
+  await device.completeSync();
+  expect(device.getRecord('compartment', compartment.id)).toMatchObject({ note: 'After the crash', ageYears: 90 });
+  const pulledEntities = listPage.mock.settledResults.flatMap(({ value }) => value.records.map(({ entity }) => entity));
+  expect(new Set(pulledEntities)).toEqual(new Set(['compartment']));
 });

@@ -15,12 +15,16 @@ async function runSeeds(runCount, options) {
   return statistics;
 }
 
-test(`three devices converge and lose no edit in ${RUN_COUNT} runs`, { timeout: 0 }, async ({ annotate }) => {
-  const statistics = await runSeeds(RUN_COUNT);
-  await annotate(JSON.stringify(statistics));
-  // Each kind of fault and outcome has occurred, or the runs would prove nothing.
-  for (const count of Object.values(statistics)) expect(count).toBeGreaterThanOrEqual(Math.floor(RUN_COUNT / 2));
-});
+test(
+  `three devices converge and lose no value and no land in ${RUN_COUNT} runs`,
+  { timeout: 0 },
+  async ({ annotate }) => {
+    const statistics = await runSeeds(RUN_COUNT);
+    await annotate(JSON.stringify(statistics));
+    // Each kind of fault and outcome has occurred, or the runs would prove nothing.
+    for (const count of Object.values(statistics)) expect(count).toBeGreaterThanOrEqual(Math.floor(RUN_COUNT / 2));
+  },
+);
 
 test('the same holds on PostgreSQL', async () => {
   const server = await startTestServer({ storage: 'postgres' });
@@ -40,4 +44,23 @@ test('the simulation fails when the cursor is updatedAt', async () => {
     return { ...page, records, nextSince: [since, ...records.map(({ record }) => record.updatedAt)].sort().at(-1) };
   }
   await expect(runSeeds(20, { pullPage: pullByUpdatedAt })).rejects.toThrow('A device diverged from the server');
+});
+
+test('the simulation fails when the server stores no notices', async () => {
+  const plantBug = ({ context }) => (context.repositories.notices.upsert = async () => undefined);
+  await expect(runSeeds(20, { plantBug })).rejects.toThrow('A value was lost');
+});
+
+test('the simulation fails when the changes of a group are decided one by one', async () => {
+  function plantBug(server) {
+    const applyPush = server.applyPush.bind(server);
+    server.applyPush = (member, body) =>
+      applyPush(member, { ...body, changes: body.changes.map((change) => ({ ...change, groupId: null })) });
+  }
+  await expect(runSeeds(20, { plantBug })).rejects.toThrow('Land was lost or counted twice');
+});
+
+test('the simulation fails when a restored server claims to have every commit', async () => {
+  const plantBug = ({ context }) => (context.repositories.histories.hasCommit = async () => true);
+  await expect(runSeeds(20, { plantBug })).rejects.toThrow(/A value was lost|A device diverged/);
 });

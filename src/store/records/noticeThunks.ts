@@ -35,7 +35,8 @@ export function markNoticesRead(notices: readonly StoredNotice[]): AppThunk {
 export function createRestoringEdit(state: Pick<RootState, 'data'>, notice: StoredNotice): QueuedEdit {
   const { entity, record: lost } = getOverwrittenRecord(notice);
   const current = selectRecordVersion(state, entity, lost.id);
-  const changedFields = (current && notice.lostFields) ?? listChangedFields(entity, lost, current);
+  const lostFields = (current && notice.lostFields) ?? listChangedFields(entity, lost, current);
+  const changedFields = current?.deleted === lost.deleted ? lostFields : [...new Set([...lostFields, 'deleted'])];
   const record = { ...(current ?? lost), ...pickFields(lost, changedFields), changeId: lost.changeId };
   return { entity, record, changedFields } as QueuedEdit;
 }

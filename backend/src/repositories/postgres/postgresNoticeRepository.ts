@@ -36,12 +36,10 @@ export function createPostgresNoticeRepository(database: Database): NoticeReposi
         .insertInto('overwriteNotices')
         .values(rows)
         .onConflict((conflict) =>
-          conflict
-            .column('id')
-            .doUpdateSet(({ ref }) => ({
-              serverUpdatedAt: ref('excluded.serverUpdatedAt'),
-              notice: ref('excluded.notice'),
-            })),
+          conflict.column('id').doUpdateSet(({ ref }) => ({
+            serverUpdatedAt: ref('excluded.serverUpdatedAt'),
+            notice: ref('excluded.notice'),
+          })),
         )
         .execute();
     },

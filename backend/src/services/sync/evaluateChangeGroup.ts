@@ -5,12 +5,9 @@ import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 import { ConflictState } from '@latvus/domain/sync/ConflictState.ts';
 import type { IncomingChange, Loss } from '@latvus/domain/sync/conflictTypes.ts';
+import { noteRejectedGroup } from '@latvus/domain/sync/noteRejectedGroup.ts';
 import { RecordOverlay } from '@latvus/domain/sync/RecordOverlay.ts';
-import {
-  findContestedPropertyId,
-  noteRejectedGroup,
-  resolveChangeGroup,
-} from '@latvus/domain/sync/resolveChangeGroup.ts';
+import { findContestedPropertyId, resolveChangeGroup } from '@latvus/domain/sync/resolveChangeGroup.ts';
 
 import type { TeamTransaction } from '../teamTransaction.ts';
 import { type Authorship, buildIncomingChange } from './buildIncomingChange.ts';
@@ -79,9 +76,8 @@ export async function evaluateChangeGroup(
   state: PushState,
   changes: ParsedChange[],
 ): Promise<GroupOutcome> {
-  let incomingChanges: IncomingChange[] = [];
   try {
-    incomingChanges = [...buildChanges(state, changes).values()];
+    const incomingChanges = [...buildChanges(state, changes).values()];
     const contestedPropertyId = findContestedPropertyId(state.writes, incomingChanges);
     if (contestedPropertyId) await loadReshapes(transaction, state.snapshot, contestedPropertyId);
 
@@ -99,7 +95,7 @@ export async function evaluateChangeGroup(
     return { ...resolution, statuses };
   } catch (error) {
     if (!(error instanceof RuleError)) throw error;
-    noteRejectedGroup(state.writes, incomingChanges);
+    noteRejectedGroup(state.writes, changes.filter(isValidChange));
     return { statuses: changes.map(() => 'rejected'), error, losses: [], reinstatedIds: [] };
   }
 }

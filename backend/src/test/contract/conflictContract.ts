@@ -133,7 +133,7 @@ export function defineConflictContract(fixture: ContractFixture) {
     });
   });
 
-  it("keeps the new part and notifies the author when a colleague's later edit undoes a split", async () => {
+  it("reverts a split whole when a colleague's later payload wins whole", async () => {
     const { anna, ben } = fixture;
     const split = createSplit(20);
     await anna.push(split);
@@ -142,9 +142,50 @@ export function defineConflictContract(fixture: ContractFixture) {
       geometry: original.geometry,
       ageYears: 75,
     });
-    expect(await anna.findRecord('compartment', split[0].recordId)).toMatchObject({ deleted: false });
-    expect((await anna.pullAll()).overwriteNotices).toMatchObject([
-      { editorName: 'Ben', overwrittenRecord: { geometry: createRectangle(0) } },
-    ]);
+    expect(await anna.findRecord('compartment', split[0].recordId)).toMatchObject({ deleted: true });
+    const { overwriteNotices } = await anna.pullAll();
+    expect(overwriteNotices).toMatchObject(split.map(() => ({ groupId: 'split', editorName: 'Ben' })));
+    expect(overwriteNotices.map(({ recordId }) => recordId).sort()).toEqual(
+      split.map(({ recordId }) => recordId).sort(),
+    );
+  });
+
+  it('applies only changedFields, and keeps the change id, time and author of each field', async () => {
+    const { anna, ben } = fixture;
+    const ageEdit = { ...createEdit(10, { ageYears: 75, siteClass: 3 }), changedFields: ['ageYears', 'unknown'] };
+    const noteEdit = { ...createEdit(20, { note: 'Wet' }), changedFields: ['note'] };
+    await ben.push([ageEdit]);
+    const fieldVersions = {
+      '*': { changeId: original.changeId, updatedAt: original.updatedAt },
+      ageYears: { changeId: ageEdit.id, updatedAt: ageEdit.payload.updatedAt, updatedBy: ben.user.id },
+      note: { changeId: noteEdit.id, updatedAt: noteEdit.payload.updatedAt, updatedBy: anna.user.id },
+    };
+    expect(await anna.push([noteEdit])).toMatchObject({
+      results: [{ status: 'applied', record: { ageYears: 75, siteClass: null, note: 'Wet', fieldVersions } }],
+      overwriteNotices: [],
+    });
+    expect((await ben.pullAll()).overwriteNotices).toEqual([]);
+  });
+
+  it('keeps a split when a client without a base edits one of its parts', async () => {
+    const split = createSplit(20);
+    await fixture.anna.push(split);
+    await fixture.ben.push([{ ...createEdit(10, { geometry: createRectangle(0.1, 0.9) }), baseChangeId: null }]);
+    expect(await fixture.anna.findRecord('compartment', original.id)).toMatchObject({
+      geometry: createRectangle(0.1, 0.9),
+    });
+    expect(await fixture.anna.findRecord('compartment', split[0].recordId)).toMatchObject({ deleted: false });
+  });
+
+  it('lets only its recipient mark a notice', async () => {
+    const { anna, ben } = fixture;
+    await ben.push([createEdit(10, { note: 'Later' })]);
+    const [notice] = (await anna.push([createEdit(20, { note: 'Earlier' })])).overwriteNotices;
+    const { nextSince } = await anna.pullAll();
+    const states = { readIds: [], restoredIds: [notice.id] };
+    await ben.requestBody('POST', '/sync/notices', states);
+    expect((await anna.pullAll()).overwriteNotices).toEqual([notice]);
+    await anna.requestBody('POST', '/sync/notices', states);
+    expect((await anna.pullAll(nextSince)).overwriteNotices).toEqual([{ ...notice, isRead: true, isRestored: true }]);
   });
 }

@@ -85,6 +85,12 @@ async function createProbes(fixture: ContractFixture): Promise<Record<string, Pr
     'DELETE /team/members/:id': [404, 403, sendJson('DELETE', memberPath)],
     'POST /sync/push': [200, 403, sendJson('POST', '/sync/push', { changes })],
     'GET /sync/pull': [200, 403, sendJson('GET', '/sync/pull')],
+    'POST /sync/notices': [204, 403, sendJson('POST', '/sync/notices', { readIds: [mission.id], restoredIds: [] })],
+    'POST /sync/recovery-check': [
+      200,
+      403,
+      sendJson('POST', '/sync/recovery-check', { latestServerUpdatedAt: mission.serverUpdatedAt, photoKeys: [] }),
+    ],
     'POST /media': [404, 403, sendForm('/media', { recordId: mission.id, key })],
     'GET /media/:key': [404, 403, sendJson('GET', `/media/${key}`)],
     'GET /missions/:id': [404, 403, sendJson('GET', `/missions/${mission.id}`)],

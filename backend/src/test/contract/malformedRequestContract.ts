@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 
 import { MAX_PUSH_BYTES, MAX_PUSH_CHANGE_COUNT } from '@latvus/domain/limits.ts';
 import { EDITABLE_ENTITIES, ENTITY_DEFINITIONS } from '@latvus/domain/records/entities.ts';
+import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 
 import * as payloads from '../../../../dev/test/recordPayloads.ts';
 import { listRoutes } from '../listRoutes.ts';
@@ -72,10 +73,17 @@ export function defineMalformedRequestContract(fixture: ContractFixture) {
     const payloadVariants = Object.keys(ENTITY_DEFINITIONS[entity].schema.shape).flatMap((field) =>
       values.map((value) => payloads.createChange(entity, { ...createPayload(), [field]: value })),
     );
-    const envelopeVariants = ['id', 'entity', 'op', 'payload', 'baseChangeId', 'groupId'].flatMap((field) =>
-      values.map((value) => payloads.createChange(entity, createPayload(), { [field]: value })),
-    );
-    for (const changes of [payloadVariants, envelopeVariants]) {
+    const envelopeVariants = [
+      'id',
+      'entity',
+      'op',
+      'payload',
+      'baseChangeId',
+      'groupId',
+      'changedFields',
+      'kind',
+    ].flatMap((field) => values.map((value) => payloads.createChange(entity, createPayload(), { [field]: value })));
+    for (const changes of splitIntoBatches([...payloadVariants, ...envelopeVariants], MAX_PUSH_CHANGE_COUNT)) {
       expect((await fixture.anna.push(changes)).results).toHaveLength(changes.length);
     }
     const records = (await fixture.ben.pullAll()).records.filter((pulled) => pulled.entity === entity);

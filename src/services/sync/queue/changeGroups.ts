@@ -78,7 +78,7 @@ export function mergeRejectedGroups(
       supersededChanges.add(baseChange);
       for (const change of group.changes) {
         const recordKey = getRecordKey(change.entity, change.recordId);
-        if (!recordKeys.has(recordKey)) mergedEdits.push(getChangedRecord(change));
+        if (!recordKeys.has(recordKey)) mergedEdits.push({ ...getChangedRecord(change), changedFields: [] });
         recordKeys.add(recordKey);
       }
     }

@@ -6,6 +6,7 @@ import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { EDITABLE_ENTITIES, type EntityRecord, type RecordEdit } from '@latvus/domain/records/entities.ts';
 import { getPropertyId } from '@latvus/domain/records/entityAccess.ts';
 import { hasEqualValues } from '@latvus/domain/sync/fieldGroups.ts';
+import { isMergedAway } from '@latvus/domain/sync/recordHistory.ts';
 import { groupByKey } from '@latvus/domain/utils/groupByKey.ts';
 import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 
@@ -54,7 +55,11 @@ function selectReshapedVersions(versions: readonly LostVersion[]): LostVersion[]
   const differs = ({ record, restored }: LostVersion, ...fields: string[]): boolean =>
     restored !== undefined && !hasEqualValues(fields, record, restored);
   const compartments = versions.filter((version) => version.entity === 'compartment');
-  const reshaped = compartments.filter((version) => differs(version, 'geometry', 'deleted'));
+  const reshaped = compartments.filter(
+    (version) =>
+      differs(version, 'geometry', 'deleted') ||
+      (version.restored && isMergedAway(version.restored) !== isMergedAway(version.record)),
+  );
   if (reshaped.length === 0) return [];
   const formerBounds = reshaped.map(({ restored }) => calculateBounds((restored as Compartment).geometry));
   const parts = compartments.filter(

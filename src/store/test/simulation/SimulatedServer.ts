@@ -1,5 +1,8 @@
 import { AxiosError } from 'axios';
 
+import { HttpError } from '@latvus/backend/platform/HttpError.ts';
+import { checkRecovery } from '@latvus/backend/services/sync/checkRecovery.ts';
+import { updateNoticeStates } from '@latvus/backend/services/sync/overwriteNotices.ts';
 import { pushChanges } from '@latvus/backend/services/sync/pushChanges.ts';
 
 import { pullChanges } from '../../../../dev/test/pullChanges.ts';
@@ -15,10 +18,9 @@ function createTokens(userId) {
 /** The backend's real push and pull services, behind a network that loses and reorders messages. */
 export class SimulatedServer {
   sockets = new Set();
-  /** Notes of the edits that are made invalid on their next delivery, as if the server had a stricter rule. */
-  notesToReject = new Set();
-  notesByChangeId = new Map();
-  appliedNotes = new Set();
+  /** Includes those that a database restore has since lost. */
+  issuedNotices = [];
+  isRestored = false;
 
   constructor({ scheduler, context, members, statistics, pullPage = pullChanges }) {
     Object.assign(this, { scheduler, context, members, statistics, pullPage });
@@ -30,16 +32,13 @@ export class SimulatedServer {
 
   async applyPush(member, body) {
     const { records, notices, teams } = this.context.repositories;
-    for (const { id, payload } of body.changes) {
-      this.notesByChangeId.set(id, payload.note);
-      if (this.notesToReject.delete(payload.note)) payload.number = '';
+    for (const { kind, op, payload } of body.changes) {
+      // As if the server had a stricter rule than the app.
+      if (!kind && op === 'upsert' && this.scheduler.drawFault(3)) payload.number = '';
     }
     const previousCursor = await teams.findCursor(member.teamId);
     const response = await pushChanges(this.context, member, body);
-    for (const { id, status } of response.results) {
-      this.statistics[status]++;
-      if (status === 'applied') this.appliedNotes.add(this.notesByChangeId.get(id));
-    }
+    for (const { status } of response.results) this.statistics[status]++;
 
     const cursor = await teams.findCursor(member.teamId);
     if (cursor === previousCursor) return response;
@@ -47,15 +46,31 @@ export class SimulatedServer {
       for (const socket of this.sockets) socket.deliverMessage({ type: 'change', ...entityRecord });
     }
     for (const { userId, notice } of await notices.listByCommit(member.teamId, cursor)) {
+      this.issuedNotices.push({ userId, notice });
       const recipients = [...this.sockets].filter((socket) => socket.userId === userId);
       for (const socket of recipients) socket.deliverMessage({ type: 'overwriteNotice', overwriteNotice: notice });
     }
     return response;
   }
 
+  /** Returns the function that restores the backup. */
+  createBackup() {
+    const { repositories } = this.context;
+    const rollBack = repositories.createSavepoint();
+    return () => {
+      rollBack();
+      repositories.getDatabaseEpoch = async () => 'restored';
+      this.isRestored = true;
+      this.statistics.databaseRestores++;
+      for (const socket of [...this.sockets]) socket.onclose?.({ code: 1006 });
+    };
+  }
+
   handleRequest(member, { url, data, params }) {
     if (url === '/sync/push') return this.applyPush(member, JSON.parse(data));
     if (url === '/sync/pull') return this.pullPage(this.context, member, params.since, PAGE_LIMITS);
+    if (url === '/sync/notices') return updateNoticeStates(this.context, member, JSON.parse(data));
+    if (url === '/sync/recovery-check') return checkRecovery(this.context, member.teamId, JSON.parse(data));
     if (url === '/team') return { team: { id: member.teamId }, members: this.members, invitations: [], user: member };
     return { ...createTokens(member.id), user: member };
   }
@@ -68,7 +83,14 @@ export class SimulatedServer {
       config.signal?.addEventListener('abort', failRequest);
       scheduler.addEvent(async () => {
         if (scheduler.drawFault(8)) return failRequest();
-        const data = JSON.stringify(await this.handleRequest(member, config));
+        let data;
+        try {
+          data = JSON.stringify(await this.handleRequest(member, config));
+        } catch (error) {
+          if (!(error instanceof HttpError)) throw error;
+          const response = { status: error.status, data: { code: error.code, message: error.message }, headers: {} };
+          return reject(new AxiosError(error.message, AxiosError.ERR_BAD_REQUEST, config, undefined, response));
+        }
         const isReplyLost = scheduler.drawFault(15);
         if (isReplyLost && config.url === '/sync/push') this.statistics.lostPushReplies++;
         scheduler.addEvent(isReplyLost ? failRequest : () => resolve({ status: 200, data, headers: {}, config }));

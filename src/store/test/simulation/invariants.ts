@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 
-import { listVisibleVersions } from './userActions.ts';
+import { isMergedAway } from '@latvus/domain/sync/recordHistory.ts';
+
+import { getStepRange, STEP_COUNT } from './landStrip.ts';
+import { getValueKey, listVisibleVersions } from './userActions.ts';
 
 function getData(device) {
   return device.store.getState().data;
@@ -23,38 +26,44 @@ export async function assertConvergence({ server, devices }) {
     assert.deepEqual(device.recordedErrors, []);
     assert.equal(getData(device).groups.size, 0, 'The queue did not drain');
     assert.deepEqual(listVisibleVersions(device), expectedRecords, 'A device diverged from the server');
+    const expectedIds = overwriteNotices.map(({ id }) => id).sort();
     assert.deepEqual(
-      [...getData(device).notices.keys()].sort(),
-      overwriteNotices.map(({ id }) => id).sort(),
+      // A phone keeps the notices that a database restore has lost.
+      [...getData(device).notices.keys()].filter((id) => !server.isRestored || expectedIds.includes(id)).sort(),
+      expectedIds,
       'A notice was not delivered',
     );
   }
 }
 
-/** Every saved edit is current, in a notice, in a rejected list, or the base of an edit for which this holds. */
-export async function assertNoLostEdits({ server, devices, editLog }) {
-  const getNote = ({ changeId }) => server.notesByChangeId.get(changeId);
-  const retainedNotes = new Set((await readServerCompartments(server)).map(getNote));
-  for (const { notices, groups } of devices.map(getData)) {
-    for (const { overwrittenRecord } of notices.values()) retainedNotes.add(getNote(overwrittenRecord));
-    for (const { changes, rejectionMessage } of groups.values()) {
-      if (rejectionMessage) for (const { payload } of changes) retainedNotes.add(payload.note);
-    }
+/** Every saved value is current, was replaced by someone who saw it, is in a notice to its author, or was rejected. */
+export async function assertNoLostValues({ server, devices, savedValues, replacedValueKeys }) {
+  const retainedKeys = new Set(replacedValueKeys);
+  const addValues = (record, fields, prefix = '') =>
+    fields.forEach((field) => retainedKeys.add(prefix + getValueKey(record, field)));
+  for (const record of await readServerCompartments(server))
+    addValues(record, record.deleted ? ['deleted'] : Object.keys(record));
+  for (const { userId, notice } of server.issuedNotices) addValues(notice.overwrittenRecord, notice.lostFields, userId);
+  for (const device of devices) {
+    const rejectedGroups = [...getData(device).groups.values()].filter(({ rejectionMessage }) => rejectionMessage);
+    for (const { payload } of rejectedGroups.flatMap(({ changes }) => changes))
+      addValues(payload, Object.keys(payload), device.member.id);
   }
-  for (const { note, baseNote } of editLog.toReversed()) if (retainedNotes.has(note)) retainedNotes.add(baseNote);
-  const lostEdit = editLog.find(({ note, isSaved }) => isSaved && !retainedNotes.has(note));
-  assert.equal(lostEdit, undefined, `${lostEdit?.note} was lost`);
+  const lostValue = savedValues.find(({ key, userId }) => !retainedKeys.has(key) && !retainedKeys.has(userId + key));
+  assert.equal(lostValue, undefined, `A value was lost: ${lostValue?.key}`);
 }
 
-/** If one edit of a group was applied, then so was each of the others, or a later version of it. */
-export function assertAtomicGroups({ server, editLog }) {
-  const committedNotes = new Set(server.appliedNotes);
-  for (const { note, baseNote } of editLog.toReversed()) if (committedNotes.has(note)) committedNotes.add(baseNote);
-  const appliedGroupIndexes = new Set(
-    editLog.filter(({ note }) => server.appliedNotes.has(note)).map(({ groupIndex }) => groupIndex),
-  );
-  const omittedEdit = editLog.find(
-    ({ note, groupIndex }) => appliedGroupIndexes.has(groupIndex) && !committedNotes.has(note),
-  );
-  assert.equal(omittedEdit, undefined, `${omittedEdit?.note} was left out of its group`);
+/** Null if `compartments`, with those that a user deleted, cover the strip exactly once; otherwise their ranges. */
+export function findLandError(compartments, deletedIds) {
+  const ranges = compartments
+    .filter((compartment) => !compartment.deleted || (deletedIds.has(compartment.id) && !isMergedAway(compartment)))
+    .map(getStepRange)
+    .sort(([first], [second]) => first - second);
+  const isIntact = [...ranges, [STEP_COUNT]].every(([west], index) => west === (ranges[index - 1]?.[1] ?? 0));
+  return isIntact ? null : ranges.join(' ');
+}
+
+export async function assertLandIsIntact({ server, deletedIds }) {
+  const landError = findLandError(await readServerCompartments(server), deletedIds);
+  assert.equal(landError, null, `Land was lost or counted twice: ${landError}`);
 }

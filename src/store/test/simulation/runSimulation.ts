@@ -3,22 +3,29 @@ import { createChange, createCompartmentPayload, createPropertyPayload } from '.
 import { seedTeam } from '../../../../dev/test/seedTeam.ts';
 import { signIn } from '../../session/sessionThunks.ts';
 import { discardRejectedGroups } from '../../records/syncThunks.ts';
-import { assertAtomicGroups, assertConvergence, assertNoLostEdits } from './invariants.ts';
+import { assertConvergence, assertLandIsIntact, assertNoLostValues, findLandError } from './invariants.ts';
+import { createStripPolygon, getLongitude, STEP_COUNT } from './landStrip.ts';
 import { Scheduler } from './Scheduler.ts';
 import { SimulatedDevice } from './SimulatedDevice.ts';
 import { SimulatedServer } from './SimulatedServer.ts';
 import { listGroupIds, runUserAction } from './userActions.ts';
 
+const COMPARTMENT_COUNT = 4;
 const ACTION_COUNT = 36;
 const MAX_EVENTS_PER_ACTION = 12;
 // Longer than any simulated timer.
 const SETTLING_TIME_MS = 30_000;
 
 export function createStatistics() {
-  return { savedEdits: 0, applied: 0, overwritten: 0, rejected: 0, lostPushReplies: 0, restarts: 0 };
+  const actionNames = ['detailEdits', 'splits', 'merges', 'sharedEdges', 'deletes', 'restores'];
+  const eventNames = ['applied', 'overwritten', 'rejected', 'lostPushReplies', 'restarts', 'databaseRestores'];
+  return Object.fromEntries([...actionNames, ...eventNames].map((name) => [name, 0]));
 }
 
-async function createWorld(seed, { createContext = createMemoryStorage, statistics = createStatistics(), pullPage }) {
+async function createSimulation(
+  seed,
+  { createContext = createMemoryStorage, statistics = createStatistics(), pullPage, plantBug },
+) {
   const scheduler = new Scheduler(seed);
   const context = createContext({ now: () => new Date(scheduler.timeMs) });
   const members = await seedTeam(context, ['Anna', 'Ben']);
@@ -26,19 +33,37 @@ async function createWorld(seed, { createContext = createMemoryStorage, statisti
 
   const createFields = () => ({ id: scheduler.createId(), updatedAt: context.clock.now().toISOString() });
   const property = createPropertyPayload(createFields());
-  const compartments = [createFields(), createFields()].map((fields) => createCompartmentPayload(property.id, fields));
+  const compartments = Array.from({ length: COMPARTMENT_COUNT }, (_, index) => {
+    const edges = [index, index + 1].map((edgeIndex) => getLongitude((edgeIndex * STEP_COUNT) / COMPARTMENT_COUNT));
+    return createCompartmentPayload(property.id, {
+      ...createFields(),
+      number: `${index + 1}`,
+      geometry: createStripPolygon(...edges),
+    });
+  });
   const changes = [property, ...compartments].map((payload) =>
     createChange(payload === property ? 'property' : 'compartment', payload, { id: scheduler.createId() }),
   );
+  scheduler.hasFaults = false;
   await server.applyPush(members[0], { changes });
+  plantBug?.(server);
 
   // The third device shares an account with the first.
   const devices = [...members, members[0]].map((member) => new SimulatedDevice(scheduler, server, member));
-  scheduler.hasFaults = false;
   for (const { store, member } of devices) store.dispatch(signIn({ email: member.email, password: '' }));
   await scheduler.runDueEvents();
   scheduler.hasFaults = true;
-  return { scheduler, server, devices, statistics, propertyId: property.id, editLog: [] };
+  return {
+    scheduler,
+    server,
+    devices,
+    statistics,
+    propertyId: property.id,
+    editCount: 0,
+    savedValues: [],
+    replacedValueKeys: new Set(),
+    deletedIds: new Set(),
+  };
 }
 
 /** Ends all faults and lets time pass. Nobody presses anything: the engine must catch up by itself. */
@@ -55,11 +80,34 @@ async function runUntilQuiescent({ scheduler, devices }) {
   }
 }
 
+/** Recovery needs whole reshapes on some phone. So one phone syncs first, and so does any that has half of a reshape. */
+async function restoreDatabase({ scheduler, devices, deletedIds }, restoreBackup) {
+  await runUntilQuiescent({ scheduler, devices: [scheduler.drawItem(devices)] });
+  const interruptedDevices = devices.filter(({ store }) => {
+    const cached = [...store.getState().data.records.values()];
+    return findLandError(
+      cached.flatMap(({ entity, record }) => (entity === 'compartment' ? record : [])),
+      deletedIds,
+    );
+  });
+  if (interruptedDevices.length > 0) await runUntilQuiescent({ scheduler, devices: interruptedDevices });
+  restoreBackup();
+  scheduler.timeMs += SETTLING_TIME_MS;
+  scheduler.hasFaults = true;
+}
+
 /** Runs one scenario, which `seed` determines, and throws if an invariant is violated. */
 export async function runSimulation(seed, options = {}) {
-  const simulation = await createWorld(seed, options);
-  const { scheduler, devices, statistics, editLog } = simulation;
+  const simulation = await createSimulation(seed, options);
+  const { scheduler, devices, server } = simulation;
+  // Two in three scenarios on in-memory storage have a database restore.
+  const hasRestore = !options.createContext && scheduler.drawInteger(3) > 0;
+  const backupIndex = hasRestore ? scheduler.drawInteger(ACTION_COUNT / 2) : Infinity;
+  const restoreIndex = backupIndex + scheduler.drawInteger(ACTION_COUNT / 2);
+  let restoreBackup;
   for (let actionIndex = 0; actionIndex < ACTION_COUNT; actionIndex++) {
+    if (actionIndex === backupIndex) restoreBackup = server.createBackup();
+    if (actionIndex === restoreIndex) await restoreDatabase(simulation, restoreBackup);
     // A step of 0 ms produces ties in updatedAt.
     scheduler.timeMs += scheduler.drawInteger(3) * 1000;
     const device = scheduler.drawItem(devices);
@@ -70,12 +118,11 @@ export async function runSimulation(seed, options = {}) {
 
   try {
     await runUntilQuiescent(simulation);
-    await assertNoLostEdits(simulation);
-    assertAtomicGroups(simulation);
+    await assertLandIsIntact(simulation);
+    await assertNoLostValues(simulation);
     for (const device of devices) await device.store.dispatch(discardRejectedGroups(listGroupIds(device)));
     await assertConvergence(simulation);
   } catch (error) {
     throw new Error(`seed ${seed}: ${error.message}`, { cause: error });
   }
-  statistics.savedEdits += editLog.filter(({ isSaved }) => isSaved).length;
 }

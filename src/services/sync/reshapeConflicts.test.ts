@@ -1,0 +1,224 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect } from 'vitest';
+
+import { splitCompartment } from '@latvus/domain/compartments/splitCompartment.ts';
+
+import {
+  createActionPayload,
+  createCompartmentPayload,
+  createDamagePayload,
+  createPropertyPayload,
+  createProposalPayload,
+} from '../../../dev/test/recordPayloads.ts';
+import { saveMergedCompartment, selectRelinkableRecords } from '../../store/compartments/boundaryThunks.ts';
+import { restoreLostValues, selectCanRestore } from '../../store/records/noticeThunks.ts';
+import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
+import { saveRecords } from '../../store/records/recordThunks.ts';
+import { selectNoticeGroups } from '../../store/records/syncSelectors.ts';
+import { editConcurrently, saveFields, SYNC_ORDERS, syncInOrder } from '../../store/test/offlineEdits.ts';
+import {
+  createSplitLine,
+  createStripPolygon,
+  getLongitude,
+  getStepRange,
+} from '../../store/test/simulation/landStrip.ts';
+import { test as teamTest } from '../../store/test/teamFixture.ts';
+
+const UNIT_STEPS = 1000;
+const getEdge = (units) => getLongitude(units * UNIT_STEPS);
+
+/** One phone's operations on a property whose compartments lie side by side. Edges are given in UNIT_STEPS. */
+function createEditor(device, propertyId) {
+  const listCompartments = () => selectPropertyRecords(device.state, 'compartment', propertyId);
+  const findCompartment = (number) => listCompartments().find((compartment) => compartment.number === number);
+  const getRange = (compartment) => getStepRange(compartment).map((step) => step / UNIT_STEPS);
+  return {
+    findCompartment,
+    getLayout: () =>
+      Object.fromEntries(listCompartments().map((compartment) => [compartment.number, getRange(compartment)])),
+    listNoticedNumbers: () =>
+      selectNoticeGroups(device.state).map((group) => group.map((notice) => notice.overwrittenRecord.number).sort()),
+    saveDetails: (number, fields) => saveFields(device, 'compartment', findCompartment(number), fields),
+    saveMerge: (...numbers) => device.dispatch(saveMergedCompartment(numbers.map(findCompartment))),
+    saveSplit(number, units) {
+      const records = selectRelinkableRecords(device.state, propertyId);
+      const line = createSplitLine(getEdge(units));
+      return device.dispatch(
+        saveRecords(splitCompartment(findCompartment(number), line, records, randomUUID, new Date())),
+      );
+    },
+    saveLayout(rangesByNumber) {
+      const edits = Object.entries(rangesByNumber).map(([number, range]) => ({
+        entity: 'compartment',
+        record: { ...findCompartment(number), geometry: createStripPolygon(...range.map(getEdge)) },
+      }));
+      return device.dispatch(saveRecords(edits));
+    },
+  };
+}
+
+/** Compartment 1 spans 0–40 and compartment 2 spans 40–60. */
+const test = teamTest.extend({
+  team: async ({ server, anna, device, benDevice }, provide) => {
+    const { id: propertyId } = await anna.save('property', createPropertyPayload());
+    for (const [number, range] of Object.entries({ 1: [0, 40], 2: [40, 60] })) {
+      await anna.save(
+        'compartment',
+        createCompartmentPayload(propertyId, { number, geometry: createStripPolygon(...range.map(getEdge)) }),
+      );
+    }
+    await device.completeSync();
+    const [annaEditor, benEditor] = [device, benDevice].map((phone) => createEditor(phone, propertyId));
+    await provide({ server, device, benDevice, propertyId, anna: annaEditor, ben: benEditor });
+  },
+});
+
+describe.for(SYNC_ORDERS)('when the %s edit syncs first', (order) => {
+  test('a merge and a later age both apply', async ({ team }) => {
+    const { anna, ben } = team;
+    await editConcurrently(
+      team,
+      order,
+      () => anna.saveMerge('1', '2'),
+      () => ben.saveDetails('1', { ageYears: 90 }),
+    );
+    expect(ben.getLayout()).toEqual({ 1: [0, 60] });
+    expect(anna.findCompartment('1').ageYears).toBe(90);
+  });
+
+  test('a split and a later age both apply, and nobody is told', async ({ team }) => {
+    const { anna, ben } = team;
+    await editConcurrently(
+      team,
+      order,
+      () => anna.saveSplit('1', 30),
+      () => ben.saveDetails('1', { ageYears: 90 }),
+    );
+    expect(ben.getLayout()).toEqual({ 1: [0, 30], 3: [30, 40], 2: [40, 60] });
+    expect(anna.findCompartment('1').ageYears).toBe(90);
+    expect([anna.listNoticedNumbers(), ben.listNoticedNumbers()]).toEqual([[], []]);
+  });
+
+  test('the details of a compartment that was merged away go to a notice that names the merged one', async ({
+    team,
+  }) => {
+    const { anna, ben, benDevice } = team;
+    await editConcurrently(
+      team,
+      order,
+      () => anna.saveMerge('1', '2'),
+      () => ben.saveDetails('2', { note: 'Wet' }),
+    );
+    expect(ben.getLayout()).toEqual({ 1: [0, 60] });
+    const groups = selectNoticeGroups(benDevice.state);
+    expect(groups).toMatchObject([[{ mergedInto: { number: '1' }, overwrittenRecord: { note: 'Wet' } }]]);
+    expect(selectCanRestore(benDevice.state, groups[0])).toBe(false);
+  });
+
+  test('a later boundary reverts a shared edge whole, and Restore brings it back whole', async ({ team }) => {
+    const { anna, ben, device, benDevice } = team;
+    await editConcurrently(
+      team,
+      order,
+      () => anna.saveLayout({ 1: [0, 30], 2: [30, 60] }),
+      () => ben.saveLayout({ 1: [5, 40] }),
+    );
+    expect(anna.getLayout()).toEqual({ 1: [5, 40], 2: [40, 60] });
+    expect([anna.listNoticedNumbers(), ben.listNoticedNumbers()]).toEqual([[['1', '2']], []]);
+
+    await device.dispatch(restoreLostValues(selectNoticeGroups(device.state)[0]));
+    await syncInOrder([device, benDevice]);
+    expect(ben.getLayout()).toEqual({ 1: [0, 30], 2: [30, 60] });
+    expect([anna.listNoticedNumbers(), ben.listNoticedNumbers()]).toEqual([[['1', '2']], [['1']]]);
+  });
+
+  test('a later boundary reverts a merge with its values', async ({ team }) => {
+    const { anna, ben } = team;
+    await anna.saveDetails('2', { volumeM3Ha: 20 });
+    await editConcurrently(
+      team,
+      order,
+      () => anna.saveMerge('1', '2'),
+      () => ben.saveLayout({ 2: [40, 70] }),
+    );
+    expect(anna.getLayout()).toEqual({ 1: [0, 40], 2: [40, 70] });
+    expect(['1', '2'].map((number) => anna.findCompartment(number).volumeM3Ha)).toEqual([200, 20]);
+    expect(anna.listNoticedNumbers()).toEqual([['1', '2']]);
+  });
+
+  test('a later boundary reverts a split with its links, and Restore brings both back', async ({ team }) => {
+    const { anna, ben, device, benDevice, propertyId } = team;
+    const { id } = anna.findCompartment('1');
+    const action = await device.saveRecord('action', createActionPayload(propertyId, { compartmentIds: [id] }));
+    const damage = createDamagePayload(propertyId, {
+      geometry: { type: 'Point', coordinates: [getEdge(35), 60.0005] },
+    });
+    async function splitAndMarkDamage() {
+      await anna.saveSplit('1', 30);
+      await device.saveRecord('damageRecord', { ...damage, compartmentId: anna.findCompartment('3').id });
+    }
+    await editConcurrently(team, order, splitAndMarkDamage, () => ben.saveLayout({ 1: [5, 40] }));
+    expect(anna.getLayout()).toEqual({ 1: [5, 40], 2: [40, 60] });
+    expect(anna.listNoticedNumbers()).toEqual([['1', '3']]);
+    expect(device.getRecord('action', action.id).compartmentIds).toEqual([id]);
+    expect(device.getRecord('damageRecord', damage.id).compartmentId).toBe(id);
+
+    await device.dispatch(restoreLostValues(selectNoticeGroups(device.state)[0]));
+    await syncInOrder([device, benDevice]);
+    expect(ben.getLayout()).toEqual({ 1: [0, 30], 3: [30, 40], 2: [40, 60] });
+    const partId = ben.findCompartment('3').id;
+    expect(benDevice.getRecord('action', action.id).compartmentIds).toEqual([id, partId]);
+    expect(benDevice.getRecord('damageRecord', damage.id).compartmentId).toBe(partId);
+  });
+
+  test('the details that were saved with a boundary apply although the boundary loses', async ({ team }) => {
+    const { anna, ben, device } = team;
+    const fields = { geometry: createStripPolygon(getEdge(10), getEdge(40)), note: 'Wet' };
+    await editConcurrently(
+      team,
+      order,
+      () => anna.saveDetails('1', fields),
+      () => ben.saveLayout({ 1: [5, 40] }),
+    );
+    expect([anna.getLayout()[1], anna.findCompartment('1').note]).toEqual([[5, 40], 'Wet']);
+    expect(selectNoticeGroups(device.state)).toMatchObject([[{ lostFields: ['geometry', 'layoutChanges'] }]]);
+  });
+});
+
+test('a reshape that builds on one that lost brings it back whole', async ({ team }) => {
+  const { anna, ben, device, benDevice } = team;
+  await editConcurrently(
+    team,
+    'later',
+    () => anna.saveLayout({ 1: [0, 30], 2: [30, 60] }),
+    async () => {
+      await ben.saveLayout({ 1: [5, 40] });
+      device.clockErrorMs += 30_000;
+      await anna.saveLayout({ 1: [10, 30] });
+    },
+  );
+  expect(ben.getLayout()).toEqual({ 1: [10, 30], 2: [30, 60] });
+  expect([device.status.noticeCount, benDevice.status.noticeCount]).toEqual([0, 1]);
+});
+
+test.for(['split', 'sent in a proposal'])(
+  'a split whose result has been %s stands against a later boundary',
+  async (use, { team }) => {
+    const { anna, ben, device, propertyId } = team;
+    async function splitAndUseResult() {
+      await anna.saveSplit('1', 30);
+      if (use === 'split') return anna.saveSplit('3', 36);
+      const action = await device.saveRecord(
+        'action',
+        createActionPayload(propertyId, { compartmentIds: [anna.findCompartment('3').id] }),
+      );
+      return device.saveRecord(
+        'proposal',
+        createProposalPayload(propertyId, { actionIds: [action.id], status: 'sent' }),
+      );
+    }
+    await editConcurrently(team, 'earlier', splitAndUseResult, () => ben.saveLayout({ 1: [5, 40] }));
+    expect(ben.getLayout()[1]).toEqual([0, 30]);
+    expect([anna.listNoticedNumbers(), ben.listNoticedNumbers()]).toEqual([[], [['1']]]);
+  },
+);
