@@ -29,6 +29,8 @@ const { propertyId, geometry } = compartment;
 const groups = listFixtureValues('groups');
 /** The union of all routes' parameters. */
 const routeParams = {
+  layerId: 'vector-map',
+  kind: 'basemap',
   propertyId,
   compartmentId: compartment.id,
   actionId: listFixtureValues('records/action')[0].record.id,
