@@ -5,4 +5,5 @@ export { calculateSignatures, searchBySignature, searchByWindow, widenBytes } fr
 export { findOrientations } from './orientation';
 export { blurImage, convertToLuminance, downsampleImage } from './scaleSpace';
 export { factorizeSkyline } from './skyline';
+export { matchSemiGlobally, transformCensus } from './stereo';
 export { accumulateWarpedImage } from './warp';

@@ -1,10 +1,11 @@
 import { type Request, Router } from 'express';
 
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
+import type { ProcessingReport } from '@latvus/domain/records/processingReport.ts';
 
 import { HttpError } from '../platform/HttpError.ts';
 import { getMember } from '../middleware/authentication.ts';
-import { GEOTIFF_FILE_NAME } from '../processing/orthophoto/outputFiles.ts';
+import { GEOTIFF_FILE_NAME, SURFACE_FILE_NAME } from '../processing/orthophoto/outputFiles.ts';
 import type { MissionKey } from '../services/missions/missionJobTypes.ts';
 import { getMission, startProcessing } from '../services/missions/missionStates.ts';
 import { getVersionDirectory } from '../services/layers/layerFiles.ts';
@@ -26,7 +27,9 @@ export function createMissionRoutes(context: ServerContext): Router {
     response.status(202).json(await startProcessing(context, getMissionKey(request)));
   });
 
-  router.get('/missions/:id/orthophoto', async (request, response) => {
+  async function findResult(
+    request: Request<{ id: string }>,
+  ): Promise<{ root: string; processingReport: ProcessingReport | null }> {
     const { teamId } = getMember(request);
     const { orthophotoKey, processingReport } = await getMission(repositories, getMissionKey(request));
     const layer = orthophotoKey && (await repositories.records.findById(teamId, 'mapLayer', orthophotoKey));
@@ -36,8 +39,19 @@ export function createMissionRoutes(context: ServerContext): Router {
       layerId: layer.id,
       dataVersion: layer.dataVersion,
     });
+    return { root, processingReport };
+  }
+
+  router.get('/missions/:id/orthophoto', async (request, response) => {
+    const { root, processingReport } = await findResult(request);
     const downloadName = processingReport?.quality === 'aligned' ? 'orthophoto.tif' : 'approximate-photo-mosaic.tif';
     response.set('Cache-Control', 'private, no-cache').download(GEOTIFF_FILE_NAME, downloadName, { root });
+  });
+
+  router.get('/missions/:id/surface', async (request, response) => {
+    const { root, processingReport } = await findResult(request);
+    if (!processingReport?.hasSurface) throw new HttpError(404, 'notFound', createMessage('flightRules:noSurface'));
+    response.set('Cache-Control', 'private, no-cache').download(SURFACE_FILE_NAME, SURFACE_FILE_NAME, { root });
   });
 
   return router;

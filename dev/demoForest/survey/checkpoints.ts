@@ -17,15 +17,14 @@ export interface Checkpoint {
   projections: { image: string; x: number; y: number }[];
 }
 
-const CHECKPOINT_SPACING_M = 18;
 const OCCLUSION_TOLERANCE_M = 0.6;
 
 /** A regular grid of points on the surface that is seen from straight above, with no projections yet. */
-export function createCheckpoints({ terrain, trees }: SceneWindow, extent: Extent): Checkpoint[] {
+export function createCheckpoints({ terrain, trees }: SceneWindow, extent: Extent, spacingM = 18): Checkpoint[] {
   const { heightsM, treeIndices } = rasterizeCanopy(trees, extent, 1);
   const checkpoints: Checkpoint[] = [];
-  for (let row = CHECKPOINT_SPACING_M / 2; row < heightsM.height; row += CHECKPOINT_SPACING_M) {
-    for (let column = CHECKPOINT_SPACING_M / 2; column < heightsM.width; column += CHECKPOINT_SPACING_M) {
+  for (let row = spacingM / 2; row < heightsM.height; row += spacingM) {
+    for (let column = spacingM / 2; column < heightsM.width; column += spacingM) {
       const [x, y] = [extent.west + column + 0.5, extent.north - row - 0.5];
       const index = row * heightsM.width + column;
       const isOnGround = treeIndices[index] < 0;

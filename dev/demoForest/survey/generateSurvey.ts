@@ -24,6 +24,8 @@ export interface Survey {
   photoPaths: string[];
   area: Polygon;
   checkpoints: Checkpoint[];
+  /** The true top surface on a 2 m grid. */
+  surfacePoints: Checkpoint[];
   /** True positions; the EXIF tags add noise to them. */
   cameras: { image: string; longitude: number; latitude: number; altitudeM: number }[];
 }
@@ -47,7 +49,13 @@ export async function generateSurvey({
   const sceneWindow = createSceneWindow(expandExtent(extent, FOOTPRINT_MARGIN_M));
   const checkpoints = createCheckpoints(sceneWindow, extent);
   const drawNormal = randomNormal.source(createRandomSource(31))();
-  const survey: Survey = { photoPaths: [], area: convertToPolygon(extent), checkpoints, cameras: [] };
+  const survey: Survey = {
+    photoPaths: [],
+    area: convertToPolygon(extent),
+    checkpoints,
+    surfacePoints: createCheckpoints(sceneWindow, extent, 2),
+    cameras: [],
+  };
 
   for (const [photoIndex, camera] of cameras.entries()) {
     const image = `DEMO_${String(photoIndex + 1).padStart(4, '0')}.JPG`;

@@ -36,6 +36,11 @@ export default {
       'The photos overlap but do not fit together. Fast flight, camera shake and swaying trees cause this. Fly again more slowly, at 110–120 m and in calm weather.',
     inconsistentGps:
       'The photos’ GPS positions do not agree with what the photos show. Wait for a good satellite fix before take-off, point the camera straight down, and import the original files.',
+    unreliableAltitudes:
+      'The photos fit together, but their altitude tags drift or disagree with the camera’s direction, so the whole image may lie several metres from its true position. Let the drone warm up before take-off.',
+    inaccurateGps:
+      'The photos fit together, but their GPS positions are poor, so the whole image may lie 10 m or more from its true position. Wait for a good satellite fix before take-off.',
+    obliquePhotos: 'The camera pointed forward, not down. Fly again with the camera straight down.',
   },
   serverFailure:
     'The server could not finish processing. Your photos are safe: tap Retry. If it fails again, ask the server’s operator to check its disk space and memory.',
@@ -49,4 +54,7 @@ export default {
     named: 'Orthophoto: {{name}}',
     unnamed: 'Orthophoto',
   },
+  separateSites:
+    'The photos are from separate sites: {{mainCount, number}} of one, and {{otherCount, number}} taken over 1 km away from it. Keep only this flight’s photos.',
+  noSurface: 'This flight has no surface model.',
 } as const;

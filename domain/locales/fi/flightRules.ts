@@ -35,6 +35,11 @@ export default {
       'Kuvat limittyvät mutta eivät sovi yhteen. Syynä on nopea lento, kameran tärinä tai puiden huojunta. Lennä uudelleen hitaammin, tyynellä ja 110–120 m:n korkeudessa.',
     inconsistentGps:
       'Kuvien GPS-sijainnit eivät vastaa kuvien sisältöä. Odota hyvää paikannusta ennen nousua, suuntaa kamera suoraan alas ja tuo alkuperäiset tiedostot.',
+    unreliableAltitudes:
+      'Kuvat sopivat yhteen, mutta niiden korkeustiedot ryömivät tai ovat ristiriidassa kameran suunnan kanssa, joten koko kuva voi olla useita metrejä sivussa. Anna droonin lämmetä ennen nousua.',
+    inaccurateGps:
+      'Kuvat sopivat yhteen, mutta niiden GPS-sijainnit ovat epätarkkoja, joten koko kuva voi olla yli 10 m sivussa. Odota hyvää satelliittipaikannusta ennen nousua.',
+    obliquePhotos: 'Kamera osoitti eteenpäin eikä alas. Lennä uudelleen kamera suoraan alaspäin.',
   },
   serverFailure:
     'Palvelin ei saanut käsittelyä valmiiksi. Kuvasi ovat tallessa: yritä uudelleen. Jos se ei auta, pyydä palvelimen ylläpitäjää tarkistamaan levytila ja muisti.',
@@ -48,4 +53,7 @@ export default {
     named: 'Ortokuva: {{name}}',
     unnamed: 'Ortokuva',
   },
+  separateSites:
+    'Kuvat ovat eri kohteista: {{mainCount, number}} yhdestä ja {{otherCount, number}} yli kilometrin päästä siitä. Säilytä vain tämän lennon kuvat.',
+  noSurface: 'Tällä lennolla ei ole pintamallia.',
 } as const;

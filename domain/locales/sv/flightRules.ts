@@ -35,6 +35,11 @@ export default {
       'Bilderna överlappar men passar inte ihop. Orsaken är hög fart, kameraskak eller vajande träd. Flyg igen långsammare, på 110–120 m och i lugnt väder.',
     inconsistentGps:
       'Bildernas GPS-positioner stämmer inte med vad bilderna visar. Vänta på god satellitkontakt före start, rikta kameran rakt ned och importera originalfilerna.',
+    unreliableAltitudes:
+      'Bilderna passar ihop, men deras höjduppgifter driver eller stämmer inte med kamerans riktning, så hela bilden kan ligga flera meter fel. Låt drönaren värmas upp före start.',
+    inaccurateGps:
+      'Bilderna passar ihop, men deras GPS-positioner är osäkra, så hela bilden kan ligga 10 m fel eller mer. Vänta på god satellitmottagning före start.',
+    obliquePhotos: 'Kameran var riktad framåt, inte nedåt. Flyg igen med kameran rakt nedåt.',
   },
   serverFailure:
     'Servern kunde inte slutföra bearbetningen. Dina bilder finns kvar: försök igen. Om det misslyckas igen, be serverns driftansvarige kontrollera diskutrymme och minne.',
@@ -48,4 +53,7 @@ export default {
     named: 'Ortofoto: {{name}}',
     unnamed: 'Ortofoto',
   },
+  separateSites:
+    'Bilderna kommer från olika platser: {{mainCount, number}} från en och {{otherCount, number}} tagna över 1 km därifrån. Behåll bara den här flygningens bilder.',
+  noSurface: 'Den här flygningen har ingen ytmodell.',
 } as const;

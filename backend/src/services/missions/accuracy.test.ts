@@ -12,6 +12,7 @@ import {
   paintMarkers,
   selectVisibleCheckpoints,
 } from '../../processing/orthophoto/test/markers.ts';
+import { measureSurfaceErrorsM } from '../../processing/orthophoto/test/surfaceErrors.ts';
 import { createMission } from '../../processing/orthophoto/test/missionClient.ts';
 import { listReferencePhotos, readZooCheckpoints } from '../../processing/orthophoto/test/referenceSurveys.ts';
 
@@ -24,24 +25,31 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 async function processSurvey(photos: (string | Promise<Uint8Array>)[], checkpoints = []) {
-  const mission = await createMission(await createTeamAdmin(server.url), { name: 'North block' });
+  const admin = await createTeamAdmin(server.url);
+  const mission = await createMission(admin, { name: 'North block' });
   await mission.uploadPhotos(photos);
   const { processingReport } = await mission.processPhotos();
   const errorsM = await measureMarkerErrorsM(await mission.createTileReader(), checkpoints);
+  const surfaceReply = await admin.request('GET', `${mission.path}/surface`);
   const [medianErrorM, p90ErrorM] = [0.5, 0.9].map((fraction) => calculateQuantile(errorsM, fraction));
-  return { ...processingReport, medianErrorM, p90ErrorM, layer: await mission.getLayer() };
+  return { ...processingReport, medianErrorM, p90ErrorM, errorsM, surfaceReply, layer: await mission.getLayer() };
 }
 
 test('matches the truth of the generated survey, with one photo rotated by EXIF and two resized', async () => {
   const survey = await generateSurvey({ outputDirectory: createTestDirectory(), photoCount: 25 });
-  const checkpoints = selectVisibleCheckpoints(survey);
+  const { checkpoints } = survey;
   const photos = await paintMarkers(survey.photoPaths, checkpoints, createTestDirectory());
   const [rotated, enlarged, reduced] = photos.splice(11, 3).map((path) => sharp(path).keepExif());
   const variants = [rotated.rotate(270).withMetadata({ orientation: 6 }), enlarged.resize(4000), reduced.resize(1000)];
 
   const result = await processSurvey([...photos, ...variants.map((image) => image.toBuffer())], checkpoints);
   expect(result).toMatchObject({ quality: 'aligned', usedPhotoCount: 25, layer: { name: 'Orthophoto: North block' } });
-  expect(checkpoints.length).toBeGreaterThan(30);
+  expect(checkpoints).toHaveLength(64);
+  const visibleErrorsM = selectVisibleCheckpoints(survey).map((point) => result.errorsM[checkpoints.indexOf(point)]);
+  expect(visibleErrorsM.length).toBeGreaterThan(30);
+  expect(Math.max(...visibleErrorsM)).toBeLessThanOrEqual(2.5);
+  const heightErrorsM = await measureSurfaceErrorsM(result.surfaceReply.bytes, survey.surfacePoints);
+  expect(calculateQuantile(heightErrorsM.map(Math.abs), 0.5)).toBeLessThanOrEqual(0.75);
   expect(result.medianErrorM).toBeLessThanOrEqual(1);
   expect(result.p90ErrorM).toBeLessThanOrEqual(2.5);
 });
@@ -59,6 +67,7 @@ test.skipIf(!hasReferenceData)('agrees with the reference model of the zoo surve
 test.skipIf(!hasReferenceData)('labels the Garfield survey as approximate', async () => {
   expect(await processSurvey(listReferencePhotos('garfield'))).toMatchObject({
     quality: 'approximate',
+    surfaceReply: { status: 404 },
     qualityMessage: expect.stringContaining('do not fit together'),
     layer: { name: 'Approximate photo mosaic' },
   });

@@ -7,7 +7,7 @@ import { buildTracks } from '../matching/tracks.ts';
 import { triangulateTracks } from '../tiePoints/triangulation.ts';
 import { createCamera, simulateFlight } from '../test/simulatedFlight.ts';
 import { adjustBundle } from './adjustBundle.ts';
-import { INITIAL_PRIOR_SIGMAS } from './priorSigmas.ts';
+import { getInitialPriorSigmas } from './priorSigmas.ts';
 
 beforeAll(buildKernels);
 
@@ -21,7 +21,12 @@ test('recovers perturbed poses and the distortion of two lenses despite 5% false
     createCamera([x + Math.sin(index), y + 1, z], { rotation: rotateMatrix(rotation, [0, 0, 0.01]) }),
   );
 
-  const bundle = adjustBundle({ ...tiePoints, cameras }, createCameraPriors(flight.survey), INITIAL_PRIOR_SIGMAS, 2);
+  const bundle = adjustBundle(
+    { ...tiePoints, cameras },
+    createCameraPriors(flight.survey),
+    getInitialPriorSigmas(cameras.length, false),
+    2,
+  );
   bundle.cameras.forEach(({ center, k1 }, index) => {
     expect(Math.hypot(...center.map((value, axis) => value - flight.cameras[index].center[axis]))).toBeLessThan(0.1);
     expect(k1).toBeCloseTo(-0.03, 2);

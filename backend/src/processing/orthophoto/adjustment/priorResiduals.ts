@@ -29,7 +29,7 @@ export function listPriorResiduals({ priors, sigmas, layout }: PriorModel, camer
     const prior = priors[index];
     const { pose, lens } = getParameterOffsets(layout, index);
     residuals.push(
-      [pose, -rotation[5], sigmas.tiltRad, QUADRATIC_LOSS_SCALE],
+      [pose, Math.sin(prior.pitchRad) - rotation[5], sigmas.tiltRad, QUADRATIC_LOSS_SCALE],
       [pose + 1, rotation[2], sigmas.tiltRad, QUADRATIC_LOSS_SCALE],
       // A zero error leaves the solution unchanged, but keeps the system regular for a photo without matches or altitude.
       [pose + 2, 0, 1, QUADRATIC_LOSS_SCALE],

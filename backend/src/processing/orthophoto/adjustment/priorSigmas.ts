@@ -4,6 +4,7 @@ import { clampValue } from '@latvus/domain/utils/clampValue.ts';
 import { calculateMedian } from '../math/statistics.ts';
 import type { Camera } from '../cameras/camera.ts';
 import type { CameraPrior } from '../cameras/cameraPriors.ts';
+import { fitTiltModel, MAX_BLOCK_TILT_RAD } from '../cameras/levelling.ts';
 
 /** The two observations that level a survey. An error of 0.5° in its tilt moves the ground by 1 m from 110 m. */
 export interface PriorSigmas {
@@ -11,26 +12,24 @@ export interface PriorSigmas {
   tiltRad: number;
 }
 
-/** The tilt prior is negligible, except that it fixes the roll of a single flight line, on which GPS is silent. */
-export const INITIAL_PRIOR_SIGMAS: PriorSigmas = { altitudeM: 3, tiltRad: 1 };
-
 /** Error of the mean direction of a levelled gimbal. It does not shrink with more photos. */
 const GIMBAL_SIGMA_RAD = 0.3 * RADIANS_PER_DEGREE;
-const MAX_GIMBAL_MEAN_TILT_RAD = RADIANS_PER_DEGREE;
-const MAX_GIMBAL_MEDIAN_TILT_RAD = 3 * RADIANS_PER_DEGREE;
 /** 1.5 converts a median residual to a standard deviation; the rest allows for drift, which residuals do not show. */
 const ALTITUDE_RESIDUAL_FACTOR = 2.5;
 
+/** With `isLevel`, the cameras' mean direction levels the block. */
+export function getInitialPriorSigmas(cameraCount: number, isLevel: boolean): PriorSigmas {
+  // Otherwise the tilt prior is negligible, except that it fixes the roll of a single flight line, on which GPS is silent.
+  return { altitudeM: 3, tiltRad: isLevel ? GIMBAL_SIGMA_RAD * Math.sqrt(cameraCount) : 1 };
+}
+
 /** Estimates from adjusted `cameras` how precise the altitude tags are, and whether a gimbal held the camera level. */
-export function estimatePriorSigmas(cameras: Camera[], priors: CameraPrior[]): PriorSigmas {
+export function estimatePriorSigmas(cameras: Camera[], priors: CameraPrior[], isAssumedLevel: boolean): PriorSigmas {
   const residualsM = priors.flatMap(({ z }, index) => (z === null ? [] : Math.abs(cameras[index].center[2] - z)));
-  const meanTilts = [6, 7].map(
-    (index) => cameras.reduce((sum, { rotation }) => sum + rotation[index], 0) / cameras.length,
-  );
-  const medianTiltRad = calculateMedian(cameras.map(({ rotation }) => Math.hypot(rotation[6], rotation[7])));
-  const isLevel = Math.hypot(...meanTilts) < MAX_GIMBAL_MEAN_TILT_RAD && medianTiltRad < MAX_GIMBAL_MEDIAN_TILT_RAD;
+  const { meanTilt, hasGimbal } = fitTiltModel(cameras, priors);
+  const isLevel = isAssumedLevel || (hasGimbal && Math.hypot(...meanTilt) < MAX_BLOCK_TILT_RAD);
   return {
     altitudeM: clampValue(ALTITUDE_RESIDUAL_FACTOR * (calculateMedian(residualsM) || 0), 0.5, 5),
-    tiltRad: isLevel ? GIMBAL_SIGMA_RAD * Math.sqrt(cameras.length) : INITIAL_PRIOR_SIGMAS.tiltRad,
+    tiltRad: getInitialPriorSigmas(cameras.length, isLevel).tiltRad,
   };
 }

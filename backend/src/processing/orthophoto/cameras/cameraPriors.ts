@@ -14,6 +14,8 @@ export interface CameraPrior extends ImageSize {
   y: number;
   z: number | null;
   headingRad: number;
+  /** From straight down towards the top edge. */
+  pitchRad: number;
   focalPx: number;
   /** Cameras with the same index share their focal length correction and distortion. */
   lensIndex: number;
@@ -43,6 +45,7 @@ export function createCameraPriors(survey: Survey): CameraPrior[] {
       z: photo.altitudeM === null ? null : -photo.altitudeM,
       headingRad:
         photo.headingDeg === null ? calculateFlightHeading(survey, index) : photo.headingDeg * RADIANS_PER_DEGREE,
+      pitchRad: (photo.pitchDeg ?? 0) * RADIANS_PER_DEGREE,
       focalPx: (photo.focalRatio ?? DEFAULT_FOCAL_RATIO) * Math.max(size.widthPx, size.heightPx),
       lensIndex,
     };

@@ -12,8 +12,10 @@ type KernelName =
   | 'downsampleImage'
   | 'factorizeSkyline'
   | 'findOrientations'
+  | 'matchSemiGlobally'
   | 'searchBySignature'
   | 'searchByWindow'
+  | 'transformCensus'
   | 'widenBytes';
 
 /** backend/assembly documents the parameters. A pointer is the `byteOffset` of an array from `allocateArray`. */

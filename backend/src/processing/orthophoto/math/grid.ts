@@ -70,3 +70,14 @@ export function fillGridGaps({ columnCount, rowCount, values }: Grid): void {
       values[index] = sampleGrid(coarse, index % columnCount, Math.floor(index / columnCount));
   }
 }
+
+/** A copy that worker threads receive, and can write to, without copying it again. */
+export function shareGrid(grid: Grid): Grid {
+  const values = new Float32Array(new SharedArrayBuffer(grid.values.byteLength));
+  values.set(grid.values);
+  return { ...grid, values };
+}
+
+export function getGridBounds({ minX, minY, spacing, columnCount, rowCount }: Grid): Bounds {
+  return [minX, minY, minX + (columnCount - 1) * spacing, minY + (rowCount - 1) * spacing];
+}

@@ -11,3 +11,7 @@ export function calculateMedian(values: ArrayLike<number>): number {
 export function sortIndices(keys: ArrayLike<number>): number[] {
   return Array.from({ length: keys.length }, (_, index) => index).sort((first, second) => keys[first] - keys[second]);
 }
+
+export function calculateMean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}

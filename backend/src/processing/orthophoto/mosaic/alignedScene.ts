@@ -4,9 +4,9 @@ import type { Bundle } from '../adjustment/schurComplement.ts';
 import { calculateConvexHull, calculatePointBounds, expandPoints } from '../math/convexPolygon.ts';
 import { sampleGrid, smoothGrid } from '../math/grid.ts';
 import type { Point } from '../math/pointIndex.ts';
-import { calculateMedian } from '../math/statistics.ts';
+import { calculateMedian, calculateQuantile } from '../math/statistics.ts';
 import type { Survey } from '../photos/survey.ts';
-import { removeImplausibleHeights } from '../surface/heightFilter.ts';
+import { removeImplausibleHeights, sampleHeightsByCamera } from '../surface/heightFilter.ts';
 import { limitSlopes } from '../surface/limitSlopes.ts';
 import { buildSurfaceModel } from '../surface/surfaceModel.ts';
 import { calculateFootprint, type Scene, type View } from './scene.ts';
@@ -15,6 +15,7 @@ import { calculateFootprint, type Scene, type View } from './scene.ts';
 const SURFACE_CELL_SIZE = 0.008;
 const SURFACE_MARGIN = 1.2;
 const CROP_MARGIN = 0.05;
+const DEPTH_MARGIN = 0.04;
 const RELIEF = 0.5;
 
 function measureFlightHeightM({ cameras, tracks, positions }: Bundle): number {
@@ -39,12 +40,16 @@ export function createAlignedScene({ frame, photos }: Survey, bundle: Bundle, re
   limitSlopes(surface, nadirs, flightHeightM);
   smoothGrid(surface);
 
+  const zSamples = sampleHeightsByCamera(tiePoints, bundle.cameras.length);
   const views = registeredIndices.map((index): View => {
     const camera = bundle.cameras[index];
     const [x, y, z] = camera.center;
     const heightM = clampValue(sampleGrid(surface, x, y) - z, flightHeightM / 3, 3 * flightHeightM);
     const footprint = calculateFootprint(camera, [heightM - RELIEF * flightHeightM, heightM + RELIEF * flightHeightM]);
-    return { photo: photos[index], camera, footprint, gains: null };
+    const zRange = [-1, 1].map(
+      (sign) => calculateQuantile(zSamples[index], 0.5 + sign * 0.495) + sign * DEPTH_MARGIN * flightHeightM,
+    );
+    return { photo: photos[index], camera, footprint, zRange, gains: null };
   });
   const outline = expandPoints([...hull, ...nadirs], CROP_MARGIN * flightHeightM);
   return {

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { createGrid, findNearestNode } from '../math/grid.ts';
 import { rotateMatrix } from '../math/vector3.ts';
 import { type Camera, createNadirRotation } from '../cameras/camera.ts';
 import { createCamera, createExactSurvey } from '../test/simulatedFlight.ts';
@@ -23,4 +24,16 @@ test.each([
 test('skips a nearer camera that looks away', () => {
   const rotation = rotateMatrix(createNadirRotation(0), [0.55, 0, 0]);
   expect(calculateWeights([createCamera([0, 0, -100], { rotation }), createCamera([60, 0, -100])], 0)).toEqual([0, 1]);
+});
+
+test('skips a nearer camera from which a tree hides the point', () => {
+  const cameras = [createCamera([-15, 0, -100]), createCamera([30, 0, -100])];
+  const scene = {
+    ...createApproximateScene(createExactSurvey(cameras), cameras, 100),
+    surface: createGrid([-9, -9, 9, 9], 0.5),
+  };
+  scene.denseWeights = { ...scene.surface, values: scene.surface.values.map(() => 1) };
+  scene.surface.values[findNearestNode(scene.surface, -2, 0)] = -20;
+  const { viewWeights } = calculateBlendWeights(scene, Float64Array.of(0, 0, 0, 3, 0, 0), 1);
+  expect(viewWeights.map(({ vertexIndices }) => vertexIndices)).toEqual([[1], [0]]);
 });

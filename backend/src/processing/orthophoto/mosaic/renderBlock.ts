@@ -11,10 +11,10 @@ import { convertWorldToLocal } from '../photos/localFrame.ts';
 import { projectPoint } from '../cameras/camera.ts';
 import { calculateBlendWeights, type ViewWeights } from './blendWeights.ts';
 import type { Block } from './planMosaic.ts';
-import { calculatePhotoResolutionM, type View, WHITE_LEVEL } from './scene.ts';
+import { calculatePhotoResolutionM, hasDenseSurface, type View, WHITE_LEVEL } from './scene.ts';
 
-/** Projections and weights are exact at the vertices of a mesh with this spacing, and interpolated between them. */
-const CELL_SIZE_PX = 8;
+/** Mesh spacing on the tie-point surface, as a share of the flight height. */
+const SMOOTH_CELL_SIZE = 0.008;
 /** Floats in a vertex of the warp kernel: source (x, y) at 0, weight at 2, and RGBA factors at 4. */
 const VERTEX_LENGTH = 8;
 /** Source pixels around the weighted vertices, for the cells in which a photo fades out. */
@@ -22,7 +22,9 @@ const REGION_MARGIN_PX = 48;
 /** A photo with more pixels than this across one output pixel is reduced while it is decoded. */
 const MAX_MINIFICATION = 1.6;
 
+/** Projections and weights are exact at the vertices, and interpolated between them. */
 interface Mesh {
+  cellSizePx: number;
   cellCount: number;
   pixelSizeM: number;
   /** (x, y, z) on the surface, row by row. */
@@ -30,23 +32,29 @@ interface Mesh {
 }
 
 function createMesh({ scene, zoom, x, y, sizeTiles }: Block): Mesh {
-  const cellCount = (sizeTiles * TILE_SIZE_PX) / CELL_SIZE_PX;
   const [left, top] = convertWorldToLocal(scene.frame, [x / 2 ** zoom, y / 2 ** zoom]);
   const [pixelWidthM, pixelHeightM] = scene.frame.metresPerWorldUnit.map((scale) => scale / 2 ** zoom / TILE_SIZE_PX);
+  const offsetsM = Array.from({ length: 17 }, (_, index) => (index / 16) * sizeTiles * TILE_SIZE_PX * pixelWidthM);
+  const isDense = offsetsM.some((offsetX) =>
+    offsetsM.some((offsetY) => hasDenseSurface(scene, left + offsetX, top + offsetY)),
+  );
+  const cellSizeM = isDense ? scene.surface.spacing : SMOOTH_CELL_SIZE * scene.flightHeightM;
+  const cellSizePx = 2 ** clampValue(Math.round(Math.log2(cellSizeM / pixelWidthM)), 2, 4);
+  const cellCount = (sizeTiles * TILE_SIZE_PX) / cellSizePx;
   const vertices = new Float64Array(3 * (cellCount + 1) ** 2);
   for (let row = 0, offset = 0; row <= cellCount; row++) {
     for (let column = 0; column <= cellCount; column++, offset += 3) {
-      vertices[offset] = left + column * CELL_SIZE_PX * pixelWidthM;
-      vertices[offset + 1] = top + row * CELL_SIZE_PX * pixelHeightM;
+      vertices[offset] = left + column * cellSizePx * pixelWidthM;
+      vertices[offset + 1] = top + row * cellSizePx * pixelHeightM;
       vertices[offset + 2] = sampleGrid(scene.surface, vertices[offset], vertices[offset + 1]);
     }
   }
-  return { cellCount, pixelSizeM: pixelWidthM, vertices };
+  return { cellSizePx, cellCount, pixelSizeM: pixelWidthM, vertices };
 }
 
 /** Returns the kernel's vertices for `view` decoded at `size`. */
 function createWarpVertices(
-  { cellCount, pixelSizeM, vertices }: Mesh,
+  { cellSizePx, cellCount, pixelSizeM, vertices }: Mesh,
   { camera, gains }: View,
   size: ImageSize,
   { vertexIndices, weights }: ViewWeights,
@@ -69,7 +77,7 @@ function createWarpVertices(
       warpVertices[offset + 4 + channel] = weight * (gains ? sampleGrid(gains[channel], point[0], point[1]) : 1);
     }
     // Alpha saturates one pixel inside the mosaic, which antialiases its edge.
-    warpVertices[offset + 7] = weight * Math.min(edgeDistancesM[vertex] / pixelSizeM, 2 * CELL_SIZE_PX);
+    warpVertices[offset + 7] = weight * Math.min(edgeDistancesM[vertex] / pixelSizeM, 2 * cellSizePx);
   }
   return warpVertices;
 }
@@ -91,7 +99,7 @@ function findSourceRegion(warpVertices: Float32Array, vertexIndices: number[], s
 export async function renderBlock(block: Block): Promise<Uint8Array> {
   const { views, flightHeightM } = block.scene;
   const mesh = createMesh(block);
-  const marginM = 2 * CELL_SIZE_PX * mesh.pixelSizeM;
+  const marginM = 2 * mesh.cellSizePx * mesh.pixelSizeM;
   const { viewWeights, edgeDistancesM } = calculateBlendWeights(block.scene, mesh.vertices, marginM);
   const pixels = new Uint8Array(4 * (block.sizeTiles * TILE_SIZE_PX) ** 2);
 
@@ -113,7 +121,7 @@ export async function renderBlock(block: Block): Promise<Uint8Array> {
         region.height,
         copyToKernelMemory(warpVertices),
         mesh.cellCount,
-        CELL_SIZE_PX,
+        mesh.cellSizePx,
         WHITE_LEVEL,
         output.byteOffset,
       );

@@ -1,7 +1,7 @@
 import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 
 import { calculatePointBounds, type ConvexPolygon } from '../math/convexPolygon.ts';
-import type { Grid } from '../math/grid.ts';
+import { type Grid, sampleGrid } from '../math/grid.ts';
 import type { Point } from '../math/pointIndex.ts';
 import type { LocalFrame } from '../photos/localFrame.ts';
 import type { Photo } from '../photos/photoMetadata.ts';
@@ -15,6 +15,8 @@ export interface View {
   camera: Camera;
   /** Encloses the ground that the photo shows, in the local frame. */
   footprint: Bounds;
+  /** The z of the highest and of the lowest surface that the photo shows. */
+  zRange: number[];
   /** Red, green and blue exposure gains over the image in feature pixels; null leaves the photo unchanged. */
   gains: Grid[] | null;
 }
@@ -25,6 +27,8 @@ export interface Scene {
   views: View[];
   /** z of the visible surface. */
   surface: Grid;
+  /** Positive where `surface` has the steep detail of dense matching. */
+  denseWeights?: Grid;
   /** The mosaic is cropped to `boundary`, and lies within `extent`. */
   boundary: ConvexPolygon;
   extent: Bounds;
@@ -42,4 +46,8 @@ export function calculateFootprint(camera: Camera, heightsM: number[]): Bounds {
 /** Ground size of a pixel of the full-size photo. */
 export function calculatePhotoResolutionM({ photo, camera }: View, flightHeightM: number): number {
   return (flightHeightM / camera.focalPx) * (camera.widthPx / photo.widthPx);
+}
+
+export function hasDenseSurface({ denseWeights }: Scene, x: number, y: number): boolean {
+  return denseWeights !== undefined && sampleGrid(denseWeights, x, y) > 0.2;
 }

@@ -3,7 +3,7 @@ import type { TileAddress } from '@latvus/domain/layers/tileAddress.ts';
 
 import { encodeGeoTiffTile } from '../../raster/geoTiff/geoTiffWriter.ts';
 import { buildTileTree } from '../../raster/tiles/buildTileTree.ts';
-import { isTransparent, writeTile } from '../../raster/tiles/tileFiles.ts';
+import { isTransparent, writePhotoTile } from '../../raster/tiles/tileFiles.ts';
 import type { Block } from './planMosaic.ts';
 import { renderBlock } from './renderBlock.ts';
 
@@ -42,7 +42,7 @@ export async function writeBlockTiles({
     const pixels = extractTile(block, blockPixels, tile);
     if (!pixels) return null;
     geoTiffTiles.push({ ...tile, bytes: encodeGeoTiffTile(pixels) });
-    await writeTile(directory, tile, pixels);
+    await writePhotoTile(directory, tile, pixels);
     return new Int32Array(pixels.buffer);
   });
   return geoTiffTiles;

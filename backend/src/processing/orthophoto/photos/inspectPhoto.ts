@@ -22,6 +22,7 @@ const tagsSchema = z.object({
   RelativeAltitude: createTagSchema(10, 1000),
   FocalLengthIn35mmFormat: createTagSchema(10, 200),
   GimbalYawDegree: createTagSchema(-360, 360),
+  GimbalPitchDegree: createTagSchema(-135, 90),
   Yaw: createTagSchema(-360, 360),
   GPSImgDirection: createTagSchema(0, 360),
   DateTimeOriginal: z
@@ -71,6 +72,8 @@ export async function inspectPhoto(filePath: string): Promise<PhotoMetadata> {
     relativeAltitudeM: tags.RelativeAltitude,
     focalRatio: tags.FocalLengthIn35mmFormat && tags.FocalLengthIn35mmFormat / FULL_FRAME_WIDTH_MM,
     headingDeg: tags.GimbalYawDegree ?? tags.Yaw ?? tags.GPSImgDirection,
+    // Some drones write 0, which would be the horizon, whatever the gimbal does.
+    pitchDeg: tags.GimbalPitchDegree ? tags.GimbalPitchDegree + 90 : null,
     takenAt: tags.DateTimeOriginal,
     cameraModel: tags.Model,
   };

@@ -11,6 +11,8 @@ export interface PhotoMetadata extends ImageSize {
   focalRatio: number | null;
   /** Compass direction of the top edge. */
   headingDeg: number | null;
+  /** Angle from straight down towards the top edge. Photos stored by release 1.0.0 lack it. */
+  pitchDeg?: number | null;
   /** Camera clock as YYYY-MM-DDTHH:mm:ss. */
   takenAt: string | null;
   cameraModel: string;

@@ -1,5 +1,6 @@
-import { projectToWorld } from '@latvus/domain/geometry/webMercator.ts';
+import { calculateWorldWidthM, projectToWorld } from '@latvus/domain/geometry/webMercator.ts';
 
+import { createDisjointSets, mergeSets } from '../math/disjointSets.ts';
 import { createPointIndex, type Point } from '../math/pointIndex.ts';
 import { calculateMedian } from '../math/statistics.ts';
 import { convertWorldToLocal, createLocalFrame, type LocalFrame } from './localFrame.ts';
@@ -7,6 +8,9 @@ import type { Photo } from './photoMetadata.ts';
 
 const MAX_MAP_LATITUDE = 85;
 const MAX_RADIUS_M = 10_000;
+const MAX_SITE_GAP_M = 1000;
+/** Fewer photos are test shots, which are left out. */
+const MIN_SITE_PHOTO_COUNT = 6;
 const MAX_NEIGHBOUR_DISTANCE_M = 500;
 
 /** The photos of one site in capture order, with their GPS positions in `frame`. */
@@ -37,4 +41,19 @@ export function createSurvey(allPhotos: Photo[]): Survey {
     return Math.hypot(x, y) < MAX_RADIUS_M && pointIndex.neighbors(x, y, 2, MAX_NEIGHBOUR_DISTANCE_M).length === 2;
   });
   return { frame, photos, positions: photos.map(locatePhoto) };
+}
+
+/** The photo count of each group of at least MIN_SITE_PHOTO_COUNT photos that is far from the others, largest first. */
+export function countPhotosBySite(photos: Photo[]): number[] {
+  const parents = createDisjointSets(photos.length);
+  const points = photos.map(({ longitude, latitude }) => projectToWorld([longitude, latitude]));
+  points.forEach(([x, y], index) => {
+    const maxGap = MAX_SITE_GAP_M / calculateWorldWidthM(photos[index].latitude);
+    for (let other = 0; other < index; other++) {
+      if ((points[other][0] - x) ** 2 + (points[other][1] - y) ** 2 < maxGap ** 2) mergeSets(parents, index, other);
+    }
+  });
+  return Array.from(parents, (parent) => -parent)
+    .filter((photoCount) => photoCount >= MIN_SITE_PHOTO_COUNT)
+    .sort((first, second) => second - first);
 }

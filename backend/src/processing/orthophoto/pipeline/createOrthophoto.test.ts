@@ -80,6 +80,16 @@ test.each([
   await expect(processImages(() => createFlatImage(), getPosition)).rejects.toMatchObject({ code: 'scatteredPhotos' });
 });
 
+test.each([0.03, 1])('names two sites that are %d° apart', async (distanceDeg) => {
+  const getPosition = (index) => [
+    getGridPosition(index)[0] + (index < 10 ? distanceDeg : 0),
+    getGridPosition(index)[1],
+  ];
+  await expect(processImages(() => createFlatImage(), getPosition)).rejects.toThrow(
+    '15 of one, and 10 taken over 1 km away',
+  );
+});
+
 test.skipIf(!hasReferenceData)('aligns the Brighton Beach survey', async () => {
   const { report } = await processDirectory(getReferencePath('drone/brighton-beach'));
   expect(report).toMatchObject({ quality: 'aligned', usedPhotoCount: 18 });

@@ -1,3 +1,6 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+
 import type { ProcessingReport } from '@latvus/domain/records/processingReport.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
@@ -5,8 +8,10 @@ import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import type { TileSet } from '../../raster/tiles/tileSet.ts';
 import { planMosaic } from '../mosaic/planMosaic.ts';
 import type { Photo } from '../photos/photoMetadata.ts';
-import { createSurvey } from '../photos/survey.ts';
+import { countPhotosBySite, createSurvey } from '../photos/survey.ts';
 import { createReport } from './createReport.ts';
+import { SURFACE_FILE_NAME } from '../outputFiles.ts';
+import { measureDenseSurface } from './measureDenseSurface.ts';
 import { matchSurvey } from './matchSurvey.ts';
 import { getOrthophotoPool, type PipelineContext } from './pipelineContext.ts';
 import { renderMosaic } from './renderMosaic.ts';
@@ -30,6 +35,11 @@ export async function createOrthophoto(
   context: PipelineContext,
   { photos, plannedAltitudeM, outputDirectory }: OrthophotoRequest,
 ): Promise<Orthophoto> {
+  const [mainCount, ...otherCounts] = countPhotosBySite(photos);
+  if (otherCounts.length > 0) {
+    const parameters = { mainCount, otherCount: photos.length - mainCount };
+    throw new RuleError('separateSites', createMessage('flightRules:separateSites', parameters));
+  }
   const survey = createSurvey(photos);
   if (survey.photos.length <= photos.length / 2) {
     throw new RuleError('scatteredPhotos', createMessage('flightRules:scatteredPositions'));
@@ -37,10 +47,18 @@ export async function createOrthophoto(
   const pairs = await matchSurvey(context, survey);
   const input = { cacheDirectory: context.cacheDirectory, survey, pairs, plannedAltitudeM };
   const reconstruction = await getOrthophotoPool().runTask('reconstructSurvey', input, context.signal);
-  await context.reportProgress?.(60);
-  const plan = planMosaic(reconstruction.scene);
+  await context.reportProgress?.(55);
+
+  await mkdir(outputDirectory, { recursive: true });
+  let { scene } = reconstruction;
+  if (reconstruction.gpsResidualM !== null) {
+    const denseSurface = await measureDenseSurface(context, scene);
+    const filePath = join(outputDirectory, SURFACE_FILE_NAME);
+    scene = await getOrthophotoPool().runTask('finishSurface', { scene, denseSurface, filePath });
+  }
+  const plan = planMosaic(scene);
   return {
-    tileSet: await renderMosaic(context, reconstruction.scene, plan, outputDirectory),
+    tileSet: await renderMosaic(context, scene, plan, outputDirectory),
     report: createReport(reconstruction, photos.length, plan.resolutionM),
     takenAt: survey.photos[survey.photos.length - 1].takenAt,
   };

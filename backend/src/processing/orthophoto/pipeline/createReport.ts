@@ -4,20 +4,19 @@ import { createMessage, translateMessage } from '@latvus/domain/i18n/messages.ts
 import type { Reconstruction } from './reconstructScene.ts';
 
 export function createReport(
-  reconstruction: Reconstruction,
+  { scene, failure, gpsResidualM }: Reconstruction,
   photoCount: number,
   resolutionM: number,
 ): ProcessingReport {
   const statistics = {
     photoCount,
-    usedPhotoCount: reconstruction.scene.views.length,
+    usedPhotoCount: scene.views.length,
     resolutionM: Number(resolutionM.toPrecision(3)),
+    hasSurface: gpsResidualM !== null,
+    gpsResidualM: gpsResidualM && Number(gpsResidualM.toFixed(2)),
   };
-  if (!reconstruction.failure) {
-    const gpsResidualM = Number(reconstruction.gpsResidualM.toFixed(2));
-    return { ...statistics, quality: 'aligned', gpsResidualM, qualityMessage: null };
-  }
-  const qualityDetail = createMessage(`flightRules:quality.${reconstruction.failure}`);
-  const qualityMessage = translateMessage(qualityDetail);
-  return { ...statistics, quality: 'approximate', gpsResidualM: null, qualityMessage, qualityDetail };
+  if (!failure) return { ...statistics, quality: 'aligned', qualityMessage: null };
+  const cause = failure === 'inconsistentGps' && gpsResidualM !== null ? 'inaccurateGps' : failure;
+  const qualityDetail = createMessage(`flightRules:quality.${cause}`);
+  return { ...statistics, quality: 'approximate', qualityMessage: translateMessage(qualityDetail), qualityDetail };
 }

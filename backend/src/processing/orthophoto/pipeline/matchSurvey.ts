@@ -21,7 +21,7 @@ export async function matchSurvey(
   await mkdir(cacheDirectory, { recursive: true });
   const cachedNames = new Set(await readdir(cacheDirectory));
 
-  const newPhotos = photos.filter((photo) => !cachedNames.has(getCacheFileName('features', [photo])));
+  const newPhotos = photos.filter((photo) => !cachedNames.has(getCacheFileName('gray', [photo])));
   await runStage(context, [0, 30], newPhotos, (photo) => pool.runTask('cacheFeatures', { cacheDirectory, photo }));
 
   const pairs = selectPairs(positions);

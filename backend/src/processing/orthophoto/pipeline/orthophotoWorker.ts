@@ -1,10 +1,18 @@
 import sharp from 'sharp';
 
+import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
+
 import { extractFeatures, FEATURE_IMAGE_SIDE_PX } from '../features/extractFeatures.ts';
 import { matchPair } from '../matching/matchPair.ts';
+import { getGridBounds, type Grid, shareGrid } from '../math/grid.ts';
+import type { Scene, View } from '../mosaic/scene.ts';
+import { fusePatches } from '../stereo/fusePatches.ts';
+import { matchStereoPair, STEREO_IMAGE_SIDE_PX } from '../stereo/matchStereoPair.ts';
+import { combineSurfaces } from '../surface/combineSurfaces.ts';
+import { writeSurfaceFile } from './writeSurfaceFile.ts';
 import { THUMBNAIL_SIDE_PX } from '../mosaic/colorSamples.ts';
 import { compensateExposure } from '../mosaic/exposure.ts';
-import { decodePhoto, limitSize, resizeImage } from '../photos/decodePhoto.ts';
+import { convertToGray, decodePhoto, limitSize, resizeImage } from '../photos/decodePhoto.ts';
 import type { Photo } from '../photos/photoMetadata.ts';
 import type { Survey } from '../photos/survey.ts';
 import { type Reconstruction, reconstructScene } from './reconstructScene.ts';
@@ -24,10 +32,13 @@ export async function cacheFeatures({
   photo: Photo;
 }): Promise<void> {
   const image = await decodePhoto(photo.filePath, limitSize(photo, FEATURE_IMAGE_SIDE_PX));
-  const thumbnail = await resizeImage(image, limitSize(image, THUMBNAIL_SIDE_PX));
+  const stereoImage = await resizeImage(image, limitSize(image, STEREO_IMAGE_SIDE_PX));
+  const thumbnail = await resizeImage(stereoImage, limitSize(image, THUMBNAIL_SIDE_PX));
   const features = extractFeatures(image);
   writeCacheEntry(cacheDirectory, 'summary', [photo], { points: features.points, thumbnail });
   writeCacheEntry(cacheDirectory, 'features', [photo], features);
+  // This entry comes last, because it marks the photo as cached.
+  writeCacheEntry(cacheDirectory, 'gray', [photo], convertToGray(stereoImage));
 }
 
 export function cacheMatches({ cacheDirectory, pair }: { cacheDirectory: string; pair: Photo[] }): void {
@@ -56,14 +67,62 @@ export function reconstructSurvey({
   const featurePoints = photos.map((photo) => readCacheEntry(cacheDirectory, 'summary', [photo]).points);
   const reconstruction = reconstructScene(survey, featurePoints, matchedPairs, plannedAltitudeM);
   const { scene } = reconstruction;
-  if (!reconstruction.failure) {
+  if (reconstruction.gpsResidualM !== null) {
     const thumbnails = scene.views.map(({ photo }) => readCacheEntry(cacheDirectory, 'summary', [photo]).thumbnail);
     scene.views = compensateExposure(scene, thumbnails);
   }
 
-  // Every block's task receives the surface, which shared memory saves from being copied each time.
-  const sharedValues = new Float32Array(new SharedArrayBuffer(scene.surface.values.byteLength));
-  sharedValues.set(scene.surface.values);
-  scene.surface.values = sharedValues;
+  scene.surface = shareGrid(scene.surface);
   return reconstruction;
+}
+
+interface PatchInput {
+  cacheDirectory: string;
+  views: View[];
+  spacingM: number;
+}
+
+/** Returns the bounds of the cached patch, or null when `views` do not overlap. */
+export function cachePatch({ cacheDirectory, views, spacingM }: PatchInput): Bounds | null {
+  const photos = views.map(({ photo }) => photo);
+  const images = photos.map((photo) => readCacheEntry(cacheDirectory, 'gray', [photo]));
+  const patch = matchStereoPair(views, images, spacingM);
+  if (patch) writeCacheEntry(cacheDirectory, 'patch', photos, patch);
+  return patch && getGridBounds(patch);
+}
+
+interface FusionInput {
+  cacheDirectory: string;
+  photoPairs: Photo[][];
+  /** In shared memory. */
+  surface: Grid;
+  left: number;
+  top: number;
+  sizeNodes: number;
+}
+
+export function fuseSurfaceTile({ cacheDirectory, photoPairs, surface, left, top, sizeNodes }: FusionInput): void {
+  function* readPatches(): Generator<Grid> {
+    for (const photos of photoPairs) yield readCacheEntry(cacheDirectory, 'patch', photos);
+  }
+  fusePatches(readPatches(), surface, left, top, sizeNodes);
+}
+
+interface SurfaceInput {
+  scene: Scene;
+  denseSurface: Grid;
+  filePath: string;
+}
+
+/** Writes the measured surface to `filePath`, and returns the scene with the surface on which the photos are drawn. */
+export async function finishSurface({ scene, denseSurface, filePath }: SurfaceInput): Promise<Scene> {
+  const nadirs = scene.views.map(({ camera: { center } }): [number, number] => [center[0], center[1]]);
+  const { measuredSurface, drawnSurface, denseWeights } = combineSurfaces(
+    denseSurface,
+    scene.surface,
+    nadirs,
+    scene.flightHeightM,
+  );
+  await writeSurfaceFile(filePath, measuredSurface, scene.frame);
+  return { ...scene, surface: drawnSurface, denseWeights };
 }

@@ -77,6 +77,27 @@ describe('aligns', () => {
   });
 });
 
+describe.each([5, 10, 20, -10])('altitude tags that drift by %i m', (driftM) => {
+  function simulateDrift(options) {
+    const flight = simulateFlight(options);
+    flight.survey.photos.forEach((photo, index) => (photo.altitudeM += (driftM * index) / (flight.cameras.length - 1)));
+    return flight;
+  }
+
+  test.each([{}, { hasFixedHeading: true }, { hasFixedHeading: true, headingRad: 1.6 }, { pitchRad: 0.17 }])(
+    'are overruled by a gimbal, with %j',
+    (options) => expect(measureMaxErrorM(simulateDrift({ ...options, tiltRangeRad: 0.02 }))).toBeLessThan(1),
+  );
+
+  test('leave a camera without a gimbal adjusted, but not aligned', () => {
+    expect(reconstructFlight(simulateDrift({}))).toMatchObject({
+      failure: 'unreliableAltitudes',
+      gpsResidualM: expect.any(Number),
+      scene: { views: { length: 20 } },
+    });
+  });
+});
+
 describe('the quality gate refuses', () => {
   test('a survey in which half of the photos have no matches', () => {
     const flight = simulateFlight();
@@ -109,7 +130,13 @@ describe('the quality gate refuses', () => {
   });
 
   test('a camera that is pitched 45°', () => {
-    expect(reconstructFlight(simulateFlight({ pitchRad: 0.8 })).failure).not.toBeNull();
-    expect(reconstructFlight(simulateFlight({ pitchRad: 0.8, hasFixedHeading: true })).failure).not.toBeNull();
+    expect(reconstructFlight(simulateFlight({ pitchRad: 0.8 })).failure).toBe('obliquePhotos');
+    expect(reconstructFlight(simulateFlight({ pitchRad: 0.8, hasFixedHeading: true })).failure).toBe('obliquePhotos');
+  });
+
+  test('photos without matches whose tags say that they are oblique', () => {
+    const flight = { ...simulateFlight(), pairs: [] };
+    for (const photo of flight.survey.photos) photo.pitchDeg = 60;
+    expect(reconstructFlight(flight).failure).toBe('obliquePhotos');
   });
 });

@@ -5,9 +5,16 @@ import { createApproximateScene } from '../mosaic/approximateScene.ts';
 import type { Scene } from '../mosaic/scene.ts';
 import type { Survey } from '../photos/survey.ts';
 import { alignCameras } from '../reconstruction/alignCameras.ts';
+import { isLevelCertain, removeDriftingAltitudes } from '../cameras/levelling.ts';
 import { createCameraPriors } from '../cameras/cameraPriors.ts';
 import { estimateFlightHeight, initializeCameras } from '../reconstruction/initialCameras.ts';
-import { type AlignmentFailure, assessAlignment, meetsUsablePhotoThreshold } from '../reconstruction/qualityGate.ts';
+import {
+  type AlignmentFailure,
+  areCamerasOblique,
+  assessAlignment,
+  hasObliqueTags,
+  meetsUsablePhotoThreshold,
+} from '../reconstruction/qualityGate.ts';
 import { buildTracks, type MatchedPair } from '../matching/tracks.ts';
 
 // A pair that implies a height outside this range has a wrong GPS tag, or is the same image twice.
@@ -16,9 +23,12 @@ const MAX_FLIGHT_HEIGHT_M = 1000;
 /** Fewer connected photos have too few GPS positions to fix their tilt and scale. */
 const MIN_COMPONENT_SIZE = 6;
 
-export type Reconstruction = { scene: Scene } & (
-  { failure: null; gpsResidualM: number } | { failure: AlignmentFailure }
-);
+export interface Reconstruction {
+  scene: Scene;
+  failure: AlignmentFailure | null;
+  /** Null when the photos are placed by GPS alone. With a `failure`, only the position of the whole is in doubt. */
+  gpsResidualM: number | null;
+}
 
 function removeSmallComponents(pairs: MatchedPair[], photoCount: number): MatchedPair[] {
   const parents = createDisjointSets(photoCount);
@@ -30,7 +40,7 @@ function countLinkedPhotos(pairs: MatchedPair[]): number {
   return new Set(pairs.flatMap((pair) => [pair.firstIndex, pair.secondIndex])).size;
 }
 
-/** Returns an aligned scene if the photos pass the quality gate, and otherwise one that is placed by GPS. */
+/** Returns an aligned scene if the photos fit together, and otherwise one that is placed by GPS. */
 export function reconstructScene(
   survey: Survey,
   featurePoints: Float32Array[],
@@ -49,8 +59,10 @@ export function reconstructScene(
   const initialCameras = initializeCameras(priors, pairs, flightHeightM);
   const createApproximateResult = (failure: AlignmentFailure): Reconstruction => ({
     failure,
+    gpsResidualM: null,
     scene: createApproximateScene(survey, initialCameras, flightHeightM),
   });
+  if (hasObliqueTags(priors)) return createApproximateResult('obliquePhotos');
   if (!isLinked) {
     const hasMatches = meetsUsablePhotoThreshold(
       countLinkedPhotos(removeSmallComponents(matchedPairs, priors.length)),
@@ -60,8 +72,18 @@ export function reconstructScene(
   }
 
   const tracks = buildTracks(featurePoints, pairs);
-  const bundle = alignCameras(initialCameras, priors, tracks, flightHeightM);
+  const taggedBundle = alignCameras(initialCameras, priors, tracks, flightHeightM);
+  const levelPriors = removeDriftingAltitudes(taggedBundle.cameras, priors);
+  const bundle = levelPriors
+    ? alignCameras(initializeCameras(levelPriors, pairs, flightHeightM), levelPriors, tracks, flightHeightM, true)
+    : taggedBundle;
   const { failure, registeredIndices, gpsResidualM } = assessAlignment(bundle, tracks, bundle.priors);
-  if (failure) return createApproximateResult(failure);
-  return { failure, gpsResidualM, scene: createAlignedScene(survey, bundle, registeredIndices) };
+  if (failure && failure !== 'inconsistentGps') return createApproximateResult(failure);
+  const levelFailure = isLevelCertain(bundle.cameras, priors, levelPriors !== null) ? null : 'unreliableAltitudes';
+  if ((failure ?? levelFailure) && areCamerasOblique(bundle.cameras)) return createApproximateResult('obliquePhotos');
+  return {
+    failure: failure ?? levelFailure,
+    gpsResidualM,
+    scene: createAlignedScene(survey, bundle, registeredIndices),
+  };
 }

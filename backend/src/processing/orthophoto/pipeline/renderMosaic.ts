@@ -1,4 +1,3 @@
-import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { EQUATOR_LENGTH_M, TILE_SIZE_PX, unprojectFromWorld } from '@latvus/domain/geometry/webMercator.ts';
@@ -41,9 +40,8 @@ export async function renderMosaic(
   directory: string,
 ): Promise<TileSet> {
   const [left, top, right, bottom] = plan.tileBounds;
-  await mkdir(directory, { recursive: true });
   await streamGeoTiff(join(directory, GEOTIFF_FILE_NAME), createGeoTiffLayout(plan), (writeTile) =>
-    runStage(context, [60, 95], plan.blocks, async (block) => {
+    runStage(context, [70, 95], plan.blocks, async (block) => {
       for (const { x, y, bytes } of await getOrthophotoPool().runTask('writeBlockTiles', { directory, block })) {
         if (x >= left && x < right && y >= top && y < bottom) await writeTile(x - left, y - top, bytes);
       }

@@ -5,13 +5,17 @@ import { deserialize, serialize } from 'node:v8';
 
 import type { Features } from '../features/extractFeatures.ts';
 import type { PairMatches } from '../matching/matchPair.ts';
-import type { RgbImage } from '../photos/decodePhoto.ts';
+import type { Grid } from '../math/grid.ts';
+import type { GrayImage, RgbImage } from '../photos/decodePhoto.ts';
 import type { Photo } from '../photos/photoMetadata.ts';
 
 interface StageOutputs {
   features: Features;
   /** What reconstruction needs of a photo, without its megabyte of descriptors. */
   summary: { points: Float32Array; thumbnail: RgbImage };
+  gray: GrayImage;
+  /** A stereo pair's heights. It depends on the adjusted cameras, so each run overwrites it. */
+  patch: Grid;
   matches: PairMatches | null;
 }
 

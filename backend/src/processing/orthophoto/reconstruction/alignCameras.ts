@@ -1,5 +1,5 @@
 import { adjustBundle } from '../adjustment/adjustBundle.ts';
-import { estimatePriorSigmas, INITIAL_PRIOR_SIGMAS } from '../adjustment/priorSigmas.ts';
+import { estimatePriorSigmas, getInitialPriorSigmas } from '../adjustment/priorSigmas.ts';
 import type { Bundle } from '../adjustment/schurComplement.ts';
 import { removeAltitudeJumps } from '../cameras/altitudeJumps.ts';
 import { type Camera, intersectGround } from '../cameras/camera.ts';
@@ -37,19 +37,20 @@ function initializePointsOnGround(cameras: Camera[], tracks: Tracks, flightHeigh
 
 /**
  * Adjusts the cameras from coarse to fine on subsets of `tracks`, then triangulates all tracks that agree.
- * The returned priors lack the altitudes that were found to be wrong.
+ * The returned priors lack the altitudes that were found to be wrong. With `isLevel`, the cameras' mean direction is down.
  */
 export function alignCameras(
   initialCameras: Camera[],
   taggedPriors: CameraPrior[],
   tracks: Tracks,
   flightHeightM: number,
+  isLevel = false,
 ): Bundle & { priors: CameraPrior[] } {
   let [cameras, priors] = [initialCameras, taggedPriors];
   const adjustCameras = (
     { tracks, positions }: TiePoints,
     lossScalePx: number,
-    sigmas = INITIAL_PRIOR_SIGMAS,
+    sigmas = getInitialPriorSigmas(cameras.length, isLevel),
   ): void => {
     cameras = adjustBundle({ tracks, positions, cameras }, priors, sigmas, lossScalePx).cameras;
   };
@@ -62,7 +63,7 @@ export function alignCameras(
   adjustCameras(triangulateTracks(cameras, coarseTracks, INITIAL_LOSS_SCALE_PX), COARSE_LOSS_SCALE_PX);
 
   const fineTracks = selectTracks(tracks, priors, FINE_OBSERVATIONS_PER_CELL);
-  const sigmas = estimatePriorSigmas(cameras, priors);
+  const sigmas = estimatePriorSigmas(cameras, priors, isLevel);
   adjustCameras(triangulateTracks(cameras, fineTracks, 3 * COARSE_LOSS_SCALE_PX), FINE_LOSS_SCALE_PX, sigmas);
   return { ...triangulateTracks(cameras, tracks, MAX_REPROJECTION_ERROR_PX), cameras, priors };
 }

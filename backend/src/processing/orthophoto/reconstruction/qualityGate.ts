@@ -6,7 +6,8 @@ import type { Camera } from '../cameras/camera.ts';
 import type { CameraPrior } from '../cameras/cameraPriors.ts';
 import type { Tracks } from '../matching/tracks.ts';
 
-export type AlignmentFailure = 'tooFewMatches' | 'inconsistentGeometry' | 'inconsistentGps';
+export type AlignmentFailure =
+  'tooFewMatches' | 'inconsistentGeometry' | 'inconsistentGps' | 'obliquePhotos' | 'unreliableAltitudes';
 
 /** Sound surveys keep over 90% of their observations; one with rolling-shutter distortion keeps about 20%. */
 const MIN_INLIER_FRACTION = 0.6;
@@ -45,22 +46,32 @@ export function meetsUsablePhotoThreshold(usableCount: number, photoCount: numbe
   return usableCount >= MIN_USABLE_PHOTO_FRACTION * photoCount;
 }
 
+export function hasObliqueTags(priors: CameraPrior[]): boolean {
+  const downwardCount = priors.filter(({ pitchRad }) => Math.cos(pitchRad) > MIN_TILT_COSINE).length;
+  return !meetsUsablePhotoThreshold(downwardCount, priors.length);
+}
+
+/** The adjustment starts from vertical cameras, so with oblique photos it can stop at half of their true tilt. */
+export function areCamerasOblique(cameras: Camera[]): boolean {
+  return calculateMedian(cameras.map(({ rotation }) => Math.acos(rotation[8]))) > Math.acos(MIN_TILT_COSINE) / 2;
+}
+
 /** Decides whether `bundle`, which holds the inliers among `matchedTracks`, is fit for an orthophoto. */
 export function assessAlignment({ cameras, tracks }: Bundle, matchedTracks: Tracks, priors: CameraPrior[]): Assessment {
   const inlierCounts = countObservations(tracks, cameras.length);
   const matchedCounts = countObservations(matchedTracks, cameras.length);
-  const registeredIndices = [...cameras.keys()]
-    .filter(
-      (index) =>
-        inlierCounts[index] >= Math.max(MIN_PHOTO_INLIER_COUNT, MIN_PHOTO_INLIER_FRACTION * matchedCounts[index]),
-    )
-    .filter((index) => cameras[index].rotation[8] > MIN_TILT_COSINE);
+  const matchedIndices = [...cameras.keys()].filter(
+    (index) =>
+      inlierCounts[index] >= Math.max(MIN_PHOTO_INLIER_COUNT, MIN_PHOTO_INLIER_FRACTION * matchedCounts[index]),
+  );
+  const registeredIndices = matchedIndices.filter((index) => cameras[index].rotation[8] > MIN_TILT_COSINE);
   const residualsM = registeredIndices.map((index) => calculateGpsResidualM(cameras[index], priors[index]));
   const maxResidualM = Math.min(MAX_GPS_RESIDUAL_M, MAX_RELATIVE_GPS_RESIDUAL * calculateSurveyRadiusM(priors));
 
   const checks: [AlignmentFailure, boolean][] = [
     ['inconsistentGeometry', tracks.cameraIndices.length >= MIN_INLIER_FRACTION * matchedTracks.cameraIndices.length],
-    ['tooFewMatches', meetsUsablePhotoThreshold(registeredIndices.length, cameras.length)],
+    ['tooFewMatches', meetsUsablePhotoThreshold(matchedIndices.length, cameras.length)],
+    ['obliquePhotos', meetsUsablePhotoThreshold(registeredIndices.length, cameras.length)],
     [
       'inconsistentGps',
       meetsUsablePhotoThreshold(residualsM.filter((residualM) => residualM < maxResidualM).length, residualsM.length),

@@ -7,18 +7,23 @@ const MAX_TREE_HEIGHT_M = 35;
 /** Quartiles need only a sample of the tracks. */
 const TRACK_STRIDE = 4;
 
-/**
- * Removes points far above or below the others in their photos. Rows of planted trees or parked cars can match one
- * row off along the flight line, which gives a whole cluster with no reprojection error at a wrong height.
- */
-export function removeImplausibleHeights({ tracks, positions }: TiePoints, cameraCount: number): TiePoints {
+/** The z of a sample of the points that each camera sees. */
+export function sampleHeightsByCamera({ tracks, positions }: TiePoints, cameraCount: number): number[][] {
   const samples = Array.from({ length: cameraCount }, (): number[] => []);
   for (let trackIndex = 0; 3 * trackIndex < positions.length; trackIndex += TRACK_STRIDE) {
     for (const index of listObservations(tracks, trackIndex)) {
       samples[tracks.cameraIndices[index]].push(positions[3 * trackIndex + 2]);
     }
   }
-  const ranges = samples.map((values) => {
+  return samples;
+}
+
+/**
+ * Removes points far above or below the others in their photos. Rows of planted trees or parked cars can match one
+ * row off along the flight line, which gives a whole cluster with no reprojection error at a wrong height.
+ */
+export function removeImplausibleHeights({ tracks, positions }: TiePoints, cameraCount: number): TiePoints {
+  const ranges = sampleHeightsByCamera({ tracks, positions }, cameraCount).map((values) => {
     const [lower, upper] = [calculateQuantile(values, 0.25), calculateQuantile(values, 0.75)];
     return { center: (lower + upper) / 2, radius: upper - lower + MAX_TREE_HEIGHT_M };
   });

@@ -60,13 +60,19 @@ export function simulateFlight({
   photosPerLine = 5,
   pitchRad = 0,
   hasFixedHeading = false,
+  headingRad = 0.3,
+  tiltRangeRad = 0.2,
   climbPerLineM = 0,
 } = {}) {
   const getRandom = createRandom(7);
   const cameras = Array.from({ length: lineCount * photosPerLine }, (_, index) => {
     const line = Math.floor(index / photosPerLine);
-    const nadirRotation = createNadirRotation(0.3 + (hasFixedHeading ? 0 : line * Math.PI));
-    const rotation = rotateMatrix(nadirRotation, [pitchRad + 0.2 * (getRandom() - 0.5), 0.2 * (getRandom() - 0.5), 0]);
+    const nadirRotation = createNadirRotation(headingRad + (hasFixedHeading ? 0 : line * Math.PI));
+    const rotation = rotateMatrix(nadirRotation, [
+      pitchRad + tiltRangeRad * (getRandom() - 0.5),
+      tiltRangeRad * (getRandom() - 0.5),
+      0,
+    ]);
     return createCamera([45 * line, 30 * (index % photosPerLine), -100 - climbPerLineM * line], {
       rotation,
       k1: -0.03,

@@ -18,15 +18,29 @@ export function writeEncodedTile(directory: string, tile: TileAddress, imageByte
   writeFileSync(path, imageBytes);
 }
 
-export function isTransparent(rgba: Uint8Array): boolean {
-  for (let index = 3; index < rgba.length; index += 4) if (rgba[index] !== 0) return false;
+function hasUniformAlpha(rgba: Uint8Array, alpha: number): boolean {
+  for (let index = 3; index < rgba.length; index += 4) if (rgba[index] !== alpha) return false;
   return true;
+}
+
+export function isTransparent(rgba: Uint8Array): boolean {
+  return hasUniformAlpha(rgba, 0);
 }
 
 /** Stores `rgba`, which has straight alpha, as WebP. A fully transparent tile gets no file. */
 export async function writeTile(directory: string, tile: TileAddress, rgba: Uint8Array): Promise<void> {
   if (isTransparent(rgba)) return;
   writeEncodedTile(directory, tile, await sharp(rgba, { raw: RAW_TILE }).webp(WEBP_OPTIONS).toBuffer());
+}
+
+/** Like `writeTile`, but stores an opaque tile as JPEG, which encodes several times faster. */
+export async function writePhotoTile(directory: string, tile: TileAddress, rgba: Uint8Array): Promise<void> {
+  if (!hasUniformAlpha(rgba, 255)) return writeTile(directory, tile, rgba);
+  writeEncodedTile(
+    directory,
+    tile,
+    await sharp(rgba, { raw: RAW_TILE }).removeAlpha().jpeg({ quality: 85 }).toBuffer(),
+  );
 }
 
 /** Omits the entries that are not named by a zoom, column or row, such as the pixel file. */

@@ -1,0 +1,18 @@
+import { fromArrayBuffer } from 'geotiff';
+import proj4 from 'proj4';
+
+import { calculateMedian } from '../math/statistics.ts';
+
+/** The surface GeoTIFF's signed error at each of `points`, after removing the median error. */
+export async function measureSurfaceErrorsM(geoTiffBytes: Uint8Array, points) {
+  const image = await (await fromArrayBuffer(Uint8Array.from(geoTiffBytes).buffer)).getImage();
+  const [elevationsM] = await image.readRasters();
+  const errorsM = points.map(({ longitude, latitude, elevationM }) => {
+    const [column, row] = proj4('EPSG:3857', [longitude, latitude]).map((value, axis) =>
+      Math.floor((value - image.getOrigin()[axis]) / image.getResolution()[axis]),
+    );
+    return elevationsM[row * image.getWidth() + column] - elevationM;
+  });
+  const offsetM = calculateMedian(errorsM);
+  return errorsM.map((errorM) => errorM - offsetM);
+}
