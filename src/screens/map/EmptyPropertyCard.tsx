@@ -8,6 +8,7 @@ import { useStoredValue } from '../../hooks/useStoredValue.ts';
 import { t } from '../../i18n/i18n.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { defineStoredValue } from '../../store/core/storedValues.ts';
+import { selectAvailability } from '../../store/records/firstSync.ts';
 import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
 
 const dismissedPropertyIds = defineStoredValue<string[]>('dismissedEmptyProperties', [], z.array(z.string()));
@@ -16,7 +17,8 @@ export function EmptyPropertyCard({ propertyId }: { propertyId: string }): React
   const navigation = useAppNavigation();
   const hasCompartments = useAppSelector((state) => selectPropertyRecords(state, 'compartment', propertyId).length > 0);
   const [dismissedIds, setDismissedIds] = useStoredValue(dismissedPropertyIds);
-  if (hasCompartments || dismissedIds.includes(propertyId)) return null;
+  const isPartial = useAppSelector((state) => selectAvailability(state, propertyId) === 'partial');
+  if (isPartial || hasCompartments || dismissedIds.includes(propertyId)) return null;
   return (
     <MapResultCard
       title={t('map:empty.title')}

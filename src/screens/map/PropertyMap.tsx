@@ -66,7 +66,7 @@ export function PropertyMap({ property, mode, recordId, focusBounds, onChangeMod
         <MapFontScale>
           <MessageSlot style={styles.message} />
         </MapFontScale>
-        <SyncBanner />
+        <SyncBanner propertyId={property.id} />
         <MapCoverageNotice propertyId={property.id} />
       </View>
       <MapControls

@@ -8,14 +8,17 @@ import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { t } from '../../i18n/i18n.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectIsSessionExpired } from '../../store/core/sessionSelectors.ts';
+import { selectAvailability } from '../../store/records/firstSync.ts';
 import { selectSyncStatus } from '../../store/records/syncSelectors.ts';
 import { radii, shadows, spacing, tones } from '../../theme/theme.ts';
 
-export function SyncBanner(): ReactElement | null {
+export function SyncBanner({ propertyId }: { propertyId: string }): ReactElement | null {
   const navigation = useAppNavigation();
   const { isOnline, isAppTooOld, isPaused, pendingCount, rejectedCount } = useAppSelector(selectSyncStatus);
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
+  const isPartial = useAppSelector((state) => selectAvailability(state, propertyId) === 'partial');
   const parts = [
+    isPartial && t('properties:firstSync.partial'),
     !isOnline && t(isSessionExpired ? 'accounts:expired.title' : 'map:banner.offline'),
     isAppTooOld && t('sync:status.updateRequired'),
     isOnline && !isAppTooOld && isPaused && t('map:banner.paused'),

@@ -22,7 +22,7 @@ export default {
     accuracy: 'GPS {{accuracy}}',
     off: 'GPS off',
     waitingHint: 'Waiting for a GPS position. Check that location is on.',
-    denied: 'Location access is off for Latvus.',
+    denied: 'Location access is off for Latvus, or only approximate.',
     openSettings: 'Open settings',
     poorAccuracy: 'GPS accuracy is poor ({{accuracy}}). Check the point.',
     waiting: 'Waiting for GPS',

@@ -67,5 +67,6 @@ export default {
     fetching: 'Fetching {{name}}',
     incomplete: '{{name}} is not fully on this phone yet',
     openPartial: 'Open what has arrived',
+    partial: 'Partly fetched',
   },
 } as const;

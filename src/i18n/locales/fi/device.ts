@@ -23,8 +23,8 @@ export default {
     documentTooLarge: 'Asiakirja on liian suuri puhelimen tulostettavaksi. Tee se pienemmästä määrästä kohteita.',
   },
   track: {
-    locationDisabled: 'Sijainti on pois päältä tässä puhelimessa. Kytke se päälle, jotta voit kävellä reitin.',
-    notificationTitle: 'Reittiäsi tallennetaan',
+    locationDisabled: 'Sijainti on pois päältä tässä puhelimessa. Kytke se päälle, jotta voit tallentaa jäljen.',
+    notificationTitle: 'Jälkeä tallennetaan',
     notificationBody: 'Lopeta tallennus Latvuksessa.',
   },
 } as const;

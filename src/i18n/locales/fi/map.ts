@@ -22,7 +22,7 @@ export default {
     accuracy: 'GPS {{accuracy}}',
     off: 'GPS pois',
     waitingHint: 'Odotetaan GPS-sijaintia. Tarkista, että sijainti on päällä.',
-    denied: 'Latvuksella ei ole lupaa käyttää sijaintia.',
+    denied: 'Latvuksella ei ole lupaa käyttää tarkkaa sijaintia.',
     openSettings: 'Avaa asetukset',
     poorAccuracy: 'GPS-tarkkuus on heikko ({{accuracy}}). Tarkista piste.',
     waiting: 'Odotetaan GPS:ää',

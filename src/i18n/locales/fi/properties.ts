@@ -67,5 +67,6 @@ export default {
     fetching: 'Haetaan tilaa {{name}}',
     incomplete: '{{name}} ei ole vielä kokonaan puhelimessa',
     openPartial: 'Avaa jo haetut tiedot',
+    partial: 'Haettu osittain',
   },
 } as const;

@@ -22,7 +22,7 @@ export default {
     accuracy: 'GPS {{accuracy}}',
     off: 'GPS av',
     waitingHint: 'Väntar på en GPS-position. Kontrollera att platstjänsterna är på.',
-    denied: 'Latvus har inte åtkomst till din plats.',
+    denied: 'Latvus har inte åtkomst till din exakta plats.',
     openSettings: 'Öppna inställningar',
     poorAccuracy: 'GPS-noggrannheten är dålig ({{accuracy}}). Kontrollera punkten.',
     waiting: 'Väntar på GPS',

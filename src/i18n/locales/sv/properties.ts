@@ -67,5 +67,6 @@ export default {
     fetching: 'Hämtar {{name}}',
     incomplete: '{{name}} finns inte helt i telefonen ännu',
     openPartial: 'Öppna det som har hämtats',
+    partial: 'Delvis hämtad',
   },
 } as const;
