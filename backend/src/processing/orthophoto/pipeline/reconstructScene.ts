@@ -13,6 +13,7 @@ import {
   areCamerasOblique,
   assessAlignment,
   hasObliqueTags,
+  measureGpsResidualM,
   meetsUsablePhotoThreshold,
 } from '../reconstruction/qualityGate.ts';
 import { buildTracks, type MatchedPair } from '../matching/tracks.ts';
@@ -80,7 +81,9 @@ export function reconstructScene(
   const { failure, registeredIndices, gpsResidualM } = assessAlignment(bundle, tracks, bundle.priors);
   if (failure && failure !== 'inconsistentGps') return createApproximateResult(failure);
   const levelFailure = isLevelCertain(bundle.cameras, priors, levelPriors !== null) ? null : 'unreliableAltitudes';
-  if ((failure ?? levelFailure) && areCamerasOblique(bundle.cameras)) return createApproximateResult('obliquePhotos');
+  // Levelling cameras that really are oblique pulls them away from their GPS positions.
+  const { cameras } = measureGpsResidualM(bundle) > 2 * measureGpsResidualM(taggedBundle) ? taggedBundle : bundle;
+  if ((failure ?? levelFailure) && areCamerasOblique(cameras)) return createApproximateResult('obliquePhotos');
   return {
     failure: failure ?? levelFailure,
     gpsResidualM,
