@@ -1,5 +1,11 @@
 import { addTeamMember } from '../dev/test/apiClient.ts';
-import { createCompartmentPayload, createPropertyPayload, createRectangle } from '../dev/test/recordPayloads.ts';
+import {
+  createChange,
+  createCompartmentPayload,
+  createMissionPayload,
+  createPropertyPayload,
+  createRectangle,
+} from '../dev/test/recordPayloads.ts';
 import {
   fillFields,
   getByTestId,
@@ -13,7 +19,7 @@ import {
 } from './support/appActions.ts';
 import { expect, test } from './support/fixtures.ts';
 import { getRenderedFeatures } from './support/mapActions.ts';
-import { checkScreen } from './support/screenCheck.ts';
+import { captureScreen, checkScreen } from './support/screenCheck.ts';
 import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
 
 const SMALL_PHONE = { viewport: SMALL_PHONE_VIEWPORT };
@@ -84,7 +90,8 @@ test('an overwritten version is announced, compared and restored', async ({ admi
   await expect(getByTestId(page, 'overwrite-notice')).toContainText('Ben made a later change to Compartment 1');
   await checkScreen(page, 'overwrite-notice');
   await pressButton(page, 'View overwritten version');
-  await expect(getField(page, 'Volume: yours 200 m³/ha, current 240 m³/ha')).toBeVisible();
+  await expect(getField(page, 'Note: yours Up to the ditch, current —')).toBeVisible();
+  await expect(page.getByRole('group', { name: /: yours / })).toHaveCount(2);
   for (const layerId of ['own-version-line', 'current-version-line']) {
     await expect.poll(() => getRenderedFeatures(page, layerId)).not.toEqual([]);
   }
@@ -92,10 +99,53 @@ test('an overwritten version is announced, compared and restored', async ({ admi
   await pressButton(page, 'Restore');
   await expect
     .poll(() => admin.findRecord('compartment', compartment.id))
-    .toMatchObject({ geometry: createRectangle(0, 1.5), volumeM3Ha: 200 });
+    .toMatchObject({ geometry: createRectangle(0, 1.5), note: 'Up to the ditch', volumeM3Ha: 240 });
+  expect((await colleague.pullAll()).overwriteNotices).not.toEqual([]);
 
   await openSyncScreen(page);
-  await expect(getByTestId(page, 'sync-item')).toContainText('Overwritten by Ben');
+  await expect(getByTestId(page, 'sync-item')).toContainText('Restored');
+  await captureScreen(page, 'sync-restored');
+});
+
+test('a notice names the merged compartment, and another says that an exported flight is out of date', async ({
+  admin,
+  openDevice,
+}) => {
+  const colleague = await addTeamMember(admin);
+  const property = await admin.save('property', createPropertyPayload());
+  const first = await admin.save('compartment', createCompartmentPayload(property.id));
+  const second = await admin.save(
+    'compartment',
+    createCompartmentPayload(property.id, { number: '2', geometry: createRectangle(1) }),
+  );
+  const mission = await admin.save('flightMission', createMissionPayload(property.id, { name: 'North ridge' }));
+  const createEdit = (entity, record, fields, options) =>
+    createChange(
+      entity,
+      { ...record, ...fields, updatedAt: undefined },
+      { changedFields: Object.keys(fields), ...options },
+    );
+  await colleague.push([
+    createEdit('compartment', first, { geometry: createRectangle(0, 2) }, { groupId: 'merge' }),
+    createEdit('compartment', second, { deleted: true }, { groupId: 'merge' }),
+    createEdit('flightMission', mission, { altitudeM: 110 }),
+  ]);
+  const page = await openDevice({ account: admin, ...SMALL_PHONE });
+
+  await admin.push([createEdit('compartment', second, { note: 'Wet in spring' })]);
+  await expect(getByTestId(page, 'overwrite-notice')).toContainText('Compartment 2 is now part of compartment 1');
+  await pressButton(page, 'View overwritten version');
+  await expect(getField(page, 'Note: yours Wet in spring, current —')).toBeVisible();
+  await captureScreen(page, 'notice-merged');
+  await pressButton(page, 'Edit compartment 1');
+  await expect(getField(page, 'Number')).toHaveValue('1');
+
+  await admin.push([createEdit('flightMission', mission, { state: 'exported' }, { kind: 'sideEffect' })]);
+  await expect(getByTestId(page, 'overwrite-notice')).toContainText('Ben changed the plan of North ridge');
+  await captureScreen(page, 'notice-export-alert');
+  await pressButton(page, 'See what changed');
+  await expect(page.getByRole('group', { name: /^Altitude: yours 80.*current 110/ })).toBeVisible();
+  await captureScreen(page, 'notice-export');
 });
 
 test('a draft is offered after a restart', async ({ admin, openDevice }) => {

@@ -110,14 +110,18 @@ function attemptChanges(state: ConflictState, changes: readonly AnalyzedChange[]
 function listDefeatLosses(state: ConflictState, change: AnalyzedChange, winner: FieldVersion): Loss[] {
   if (change.kind === 'link' || (change.kind === 'recovery' && change.fields.length === 0)) return [];
   const stored = state.getStored(change);
-  const groups = [...selectFieldGroups(change.entity, change.fields), DELETION_GROUP];
-  const lostGroups = groups.filter((group) => !stored || !hasEqualValues(group, change.record, stored));
-  const isDeletionLost = change.record.deleted || lostGroups.includes(DELETION_GROUP);
+  const groups = selectFieldGroups(change.entity, change.fields);
+  // A payload that loses whole does not say which of its values its author changed.
+  const lostGroups = groups.filter(
+    (group) => change.winsWhole === undefined || !stored || !hasEqualValues(group, change.record, stored),
+  );
+  const isExistenceLost = change.record.deleted || stored?.deleted !== false;
+  if (isExistenceLost) lostGroups.push(DELETION_GROUP);
   const losses = createLosses(
     change,
     lostGroups.length > 0 ? lostGroups : groups,
     winner,
-    isDeletionLost ? DELETION_GROUP : [],
+    isExistenceLost ? DELETION_GROUP : [],
   );
   return attributeToChange(losses, change).map((loss) => ({ ...loss, isSideEffect: change.kind === 'sideEffect' }));
 }

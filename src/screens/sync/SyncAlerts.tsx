@@ -11,7 +11,7 @@ import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectUnreadNoticeGroups } from '../../store/records/syncSelectors.ts';
 import { markNoticesRead } from '../../store/records/noticeThunks.ts';
 import { colors, contentColumn, radii, shadows, sizes, spacing } from '../../theme/theme.ts';
-import { summarizeNotices } from './noticeText.ts';
+import { getViewLabel, summarizeNotices } from './noticeText.ts';
 import { useSyncMessages } from './useSyncMessages.ts';
 
 /** An overwrite notice stays above every screen until it is viewed or dismissed: it often arrives in a pocket. */
@@ -52,7 +52,7 @@ export function SyncAlerts(): ReactElement | null {
             />
           }
         >
-          <AppButton label={t('sync:notice.view')} onPress={() => viewNotice(notices[0].id)} />
+          <AppButton label={getViewLabel(notices[0])} onPress={() => viewNotice(notices[0].id)} />
         </ListCard>
       </View>
     </View>

@@ -17,7 +17,7 @@ import type { TaskName } from '../../services/sync/state/syncSlice.ts';
 import { formatDateTime } from '../../utils/formatDate.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 import { getEntityView } from '../entities/entityViews.tsx';
-import { getNoticeLabel } from './noticeText.ts';
+import { getNoticeLabel, getViewLabel } from './noticeText.ts';
 import { describeRecords, findMainEdit } from './recordDescriptions.ts';
 import { RejectedGroupActions, RejectionActions } from './RejectionActions.tsx';
 
@@ -94,7 +94,7 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
       return (
         <ListCard {...cardProps} tone={tone} pills={<StatusPill tone={tone} label={getNoticeLabel(item.notice)} />}>
           <AppButton
-            label={t('sync:notice.view')}
+            label={getViewLabel(item.notice)}
             variant="secondary"
             onPress={() => navigation.navigate('OverwrittenVersion', { noticeId: item.notice.id })}
           />

@@ -19,3 +19,7 @@ export function getNoticeLabel({ editorName, isRestored, isSideEffect }: StoredN
   if (isRestored) return t('sync:notice.restoredPill');
   return isSideEffect ? t('sync:notice.exportPill') : t('sync:notice.overwrittenBy', { editorName });
 }
+
+export function getViewLabel({ isSideEffect }: StoredNotice): string {
+  return t(isSideEffect ? 'sync:notice.viewChanges' : 'sync:notice.view');
+}

@@ -74,6 +74,7 @@ export default {
     openFlight: 'Open flight',
     restoredPill: 'Restored',
     deletedSince: '{{title}} has since been deleted, so this cannot be restored.',
+    viewChanges: 'See what changed',
   },
   comparison: {
     same: 'Both versions are the same.',

@@ -74,6 +74,7 @@ export default {
     openFlight: 'Avaa lento',
     restoredPill: 'Palautettu',
     deletedSince: '{{title}} on sittemmin poistettu, joten tätä ei voi palauttaa.',
+    viewChanges: 'Katso muutokset',
   },
   comparison: {
     same: 'Versiot ovat samat.',

@@ -74,6 +74,7 @@ export default {
     openFlight: 'Öppna flygning',
     restoredPill: 'Återställd',
     deletedSince: '{{title}} har raderats sedan dess, så detta kan inte återställas.',
+    viewChanges: 'Se vad som ändrats',
   },
   comparison: {
     same: 'Versionerna är likadana.',
