@@ -193,3 +193,20 @@ test('a crash of the database that lost nothing does not make the phone pull eve
   const pulledEntities = listPage.mock.settledResults.flatMap(({ value }) => value.records.map(({ entity }) => entity));
   expect(new Set(pulledEntities)).toEqual(new Set(['compartment']));
 });
+
+test('the records of a property that is not loaded are resent too', async ({ server, anna, compartment, device }) => {
+  const restoreBackup = createBackup(server);
+  await device.saveRecord('compartment', { ...compartment, ageYears: 90 });
+  await device.completeSync();
+  device.setConnected(false);
+  device.retainedScope = [];
+  await device.restartApp();
+  expect(device.getRecord('compartment', compartment.id)).toBeUndefined();
+
+  restoreBackup();
+  await device.completeSync();
+  expect(await anna.findRecord('compartment', compartment.id)).toMatchObject({
+    ageYears: 90,
+    geometry: compartment.geometry,
+  });
+});

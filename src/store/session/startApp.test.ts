@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
 
-import { EDITABLE_ENTITIES } from '@latvus/domain/records/entities.ts';
 import { prepareRecord } from '@latvus/domain/records/prepareRecord.ts';
 
 import { getMissionPhotoPath } from '../../services/storage/storagePaths.ts';
@@ -38,7 +37,7 @@ async function expectVersion1Content(device) {
     'Anna',
     'access-token',
   ]);
-  for (const entity of EDITABLE_ENTITIES) {
+  for (const entity of ['property', 'compartment', 'damageRecord', 'action', 'proposal', 'flightMission']) {
     const records = selectRecords(state, entity);
     expect(records).toHaveLength(entity === 'compartment' ? 2 : 1);
     for (const record of records) expect(record).toEqual(prepareRecord(entity, record));
