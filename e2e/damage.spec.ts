@@ -75,7 +75,7 @@ test('acceptance check 7: an offline damage point with a photo reaches a colleag
 
 test('acceptance check 11: with location and photos denied, the tap option works', async ({ admin, openDevice }) => {
   await seedCompartment(admin);
-  const page = await openDevice({ account: admin });
+  const page = await openDevice({ account: admin, viewport: { width: 360, height: 640 } });
   await page.evaluate(() => localStorage.setItem('photoPermission', 'denied'));
   await openProperty(page, 'Kuusela');
   await pressButton(page, 'Mark damage');
@@ -85,6 +85,8 @@ test('acceptance check 11: with location and photos denied, the tap option works
   await expect(getButton(page, 'At my position')).toBeDisabled();
   await expect(getButton(page, 'Walk a track')).toBeDisabled();
   await checkScreen(page, 'damage-location-denied');
+  const [mapBox, cardBox] = await Promise.all(['map', 'result-card'].map((id) => getByTestId(page, id).boundingBox()));
+  expect(cardBox.y - (mapBox.y + mapBox.height / 2), 'Room below the crosshair').toBeGreaterThan(48);
 
   await tapMap(page, POSITION);
   await pressButton(page, 'From library');
@@ -154,7 +156,7 @@ test('a damage area suggests its volume and a salvage action, and is totalled in
     await tapMap(page, corner);
   await checkScreen(page, 'damage-area');
   await pressButton(page, 'Next');
-  await expect(getByTestId(page, 'damage-location')).toContainText('Area of 0.50 ha · Compartment 1');
+  await expect(getByTestId(page, 'record-location')).toContainText('Area of 0.50 ha · Compartment 1');
 
   await page.reload();
   await openProperty(page, 'Kuusela');
@@ -212,4 +214,22 @@ test('a walked track survives a restart, drops a GPS jump and closes into an are
   await expect
     .poll(() => pullDamageRecords(admin))
     .toMatchObject([{ geometry: { type: 'Polygon' }, areaM2: expect.closeTo(3600, 0) }]);
+});
+
+test('a track names its property on the map of another one', async ({ admin, openDevice }) => {
+  await seedCompartment(admin);
+  await admin.save('property', createPropertyPayload({ name: 'Mäntylä' }));
+  const page = await openDevice({ account: admin, position: POSITION });
+  await openProperty(page, 'Kuusela');
+  await pressButton(page, 'Field tools');
+  await pressButton(page, 'Add site marker');
+  await pressButton(page, 'Walk a track');
+  await expect(getButton(page, 'Save as line')).toBeVisible();
+  await pressButton(page, 'Back');
+  await openProperty(page, 'Mäntylä');
+  await expect(getByTestId(page, 'result-card')).toContainText('Recording a track on Kuusela');
+  await expect(getButton(page, 'Save as line')).toBeHidden();
+  await pressButton(page, 'Go to the track');
+  await expect(page.getByRole('heading', { name: 'Kuusela' })).toBeVisible();
+  await expect(getButton(page, 'Save as line')).toBeVisible();
 });

@@ -10,6 +10,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 
 import type { MapViewProps, OverlayDefinition } from '../../src/types/mapView.ts';
+import { addMapImages } from './addMapImages.ts';
 import { applyOverlays } from './applyOverlays.ts';
 import { MAP_WORKER_URL } from './appShell.ts';
 import { FILE_PROTOCOL, findBlob } from './browserFileStore.ts';
@@ -61,6 +62,7 @@ export function BrowserMapView({
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();
     map.on('style.load', () => setLoadedMap(map));
+    map.on('style.load', () => void addMapImages(map));
     map.on('click', ({ lngLat }) => onPress(lngLat.toArray()));
     map.on('move', () => onCameraChange({ center: map.getCenter().toArray(), zoom: map.getZoom() }));
     // End-to-end tests read the projection and the rendered features from the element's `map`.

@@ -60,6 +60,10 @@ export const browserFileStore: FileStore = {
   readHead: async (source, byteCount) =>
     new Uint8Array(await (await readBlob(source)).slice(0, byteCount).arrayBuffer()),
   readImageDataUri,
+  async readBase64(path) {
+    const bytes = new Uint8Array(await (await readBlob(path)).arrayBuffer());
+    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+  },
   hasFile: async (path) => (await findBlob(path)) !== undefined,
   listDirectory,
   deletePath: (path) =>

@@ -3,6 +3,7 @@ const MEBIBYTE = 1024 * 1024;
 export const MAX_VERTEX_COUNT = 20_000;
 export const MAX_COMPARTMENTS_PER_PROPERTY = 5_000;
 export const MAX_NAME_LENGTH = 200;
+export const MAX_RECORD_PHOTO_COUNT = 50;
 export const MAX_NOTE_LENGTH = 10_000;
 export const MAX_PHOTO_MEBIBYTES = 50;
 export const MAX_PHOTO_BYTES = MAX_PHOTO_MEBIBYTES * MEBIBYTE;

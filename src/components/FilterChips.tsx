@@ -11,6 +11,8 @@ export interface ChipOption<Value> {
   value: Value;
   label: string;
   icon?: IconName;
+  /** Replaces the icon. */
+  symbol?: ReactElement;
   isDisabled?: boolean;
 }
 
@@ -35,9 +37,10 @@ interface RadioChipProps {
 }
 
 // Paper's Chip reports no checked state, so the radio role and the press are on a view around it.
-function RadioChip({ option: { label, icon, isDisabled }, isSelected, onPress }: RadioChipProps): ReactElement {
+function RadioChip({ option: { label, icon, symbol, isDisabled }, isSelected, onPress }: RadioChipProps): ReactElement {
   const maxFontScale = useContext(MaxFontScaleContext);
   const color = isSelected ? colors.textInverse : colors.text;
+  const leading = symbol ?? (icon && <Icon name={icon} size={20} color={color} />);
   return (
     <Touchable
       role="radio"
@@ -51,10 +54,10 @@ function RadioChip({ option: { label, icon, isDisabled }, isSelected, onPress }:
         aria-hidden
         accessibilityRole="none"
         mode="outlined"
-        icon={icon && (() => <Icon name={icon} size={20} color={color} />)}
+        icon={leading && (() => leading)}
         maxFontSizeMultiplier={maxFontScale}
         style={[styles.chip, isSelected && styles.selectedChip]}
-        textStyle={[styles.label, { color }, icon && styles.labelAfterIcon]}
+        textStyle={[styles.label, { color }, leading && styles.labelAfterIcon]}
       >
         {label}
       </Chip>

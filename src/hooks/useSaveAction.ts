@@ -78,7 +78,7 @@ export function useSaveAction(): (action: Action) => Promise<boolean> {
   }
 
   async function offerPlanting(felling: Action): Promise<void> {
-    const { id: precedingActionId, propertyId, area } = felling;
+    const { id: precedingActionId, propertyId, area, exclusions } = felling;
     const compartmentIds = findUnplantedCompartmentIds(felling, selectActions(store.getState(), propertyId));
     const numbers = selectCompartmentsByIds(store.getState(), compartmentIds).map(getDisplayNumber);
     const plannedYear = new Date(felling.completedAt ?? clock.now()).getFullYear() + 1;
@@ -90,7 +90,7 @@ export function useSaveAction(): (action: Action) => Promise<boolean> {
       cancelLabel: t('actions:notNow'),
     });
     if (!isConfirmed) return;
-    const fields = { id: createId(), propertyId, compartmentIds, area, plannedYear, precedingActionId };
+    const fields = { id: createId(), propertyId, compartmentIds, area, exclusions, plannedYear, precedingActionId };
     await dispatch(saveActions([createPrefilledAction(store.getState(), { ...fields, type: 'planting' })]));
   }
 

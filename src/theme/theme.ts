@@ -41,6 +41,32 @@ export const mapColors = {
   action: colors.information,
   damage: colors.error,
   position: colors.information,
+  plot: colors.greenDark,
+  exclusion: colors.greenLight,
+} as const;
+
+/** The fills of a work order's areas. */
+export const workColors = {
+  finalFelling: colors.amber,
+  thinning: '#56B4E9',
+  salvageCutting: '#D55E00',
+  cleaning: '#009E73',
+  planting: '#F0E442',
+  other: '#CC79A7',
+} as const;
+
+/** Each has a contrast of at least 4.5:1 with the white symbol on it. */
+export const markerColors = {
+  landing: '#5D4037',
+  haulRoad: '#5D4037',
+  crossing: '#37474F',
+  stream: '#0277BD',
+  powerLine: '#AD1457',
+  softGround: '#00695C',
+  retentionTrees: '#2E7D32',
+  natureSite: '#33691E',
+  heritageSite: '#4527A0',
+  other: colors.textMuted,
 } as const;
 
 /** The vector basemap. It is pale, so that compartments and damage stand out on it. */

@@ -17,6 +17,7 @@ export interface FileStore {
   readHead(source: PickedFile, byteCount: number): Promise<Uint8Array>;
   /** Returns the image at `path` as a JPEG data URI that is `widthPx` wide. */
   readImageDataUri(path: string, widthPx: number): Promise<string>;
+  readBase64(path: string): Promise<string>;
   hasFile(path: string): Promise<boolean>;
   /** Names of the directory's direct children; empty when it does not exist. */
   listDirectory(path: string): Promise<string[]>;

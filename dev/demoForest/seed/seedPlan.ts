@@ -5,6 +5,7 @@ import { createRecord } from '@latvus/domain/records/createRecord.ts';
 import type { ProposalStatus } from '@latvus/domain/records/proposal.ts';
 
 import type { SeedContext } from './seedContext.ts';
+import { seedFieldWork } from './seedFieldWork.ts';
 
 interface ActionTemplate {
   type: ActionType;
@@ -29,10 +30,11 @@ const TENDING_TEMPLATE: ActionTemplate = {
 
 /** A timber sale of two actions in `proposalStatus`, and one planned tending action. */
 export async function seedPlan(
-  { admin, createId, saveMissing }: SeedContext,
+  context: SeedContext,
   compartments: Compartment[],
   proposalStatus: ProposalStatus,
 ): Promise<void> {
+  const { admin, createId, saveMissing } = context;
   const [{ propertyId }] = compartments;
   const now = new Date();
   const updatedAt = now.toISOString();
@@ -56,6 +58,7 @@ export async function seedPlan(
 
   const isAccepted = proposalStatus === 'accepted';
   const saleActions = SALE_TEMPLATES.map((template) => createAction(template, isAccepted ? 'planned' : 'proposed'));
+  saleActions[0] = await seedFieldWork(context, saleActions[0], compartments);
   const proposal = createRecord('proposal', {
     id: createId(`${propertyId}/proposal`),
     propertyId,

@@ -1,5 +1,5 @@
 import compartmentRules from './compartmentRules.ts';
-import damageRules from './damageRules.ts';
+import fieldRules from './fieldRules.ts';
 import flightRules from './flightRules.ts';
 import geometry from './geometry.ts';
 import imports from './imports.ts';
@@ -13,7 +13,7 @@ import syncRules from './syncRules.ts';
 
 export const en = {
   compartmentRules,
-  damageRules,
+  fieldRules,
   flightRules,
   geometry,
   imports,

@@ -17,6 +17,7 @@ type InternalField =
   | 'includedActionIds'
   | 'volumeZones'
   | 'layoutChanges'
+  | 'photoKeys'
   | 'importSnapshot'
   | 'rasterDataVersion'
   | 'rasterAcquiredAt';

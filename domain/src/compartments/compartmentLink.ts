@@ -14,7 +14,7 @@ import { getRecordGeometry, type LocatedRecord } from '../records/entityAccess.t
 const TRACK_SAMPLE_COUNT = 500;
 
 /** Samples at equal distances, since a track's own vertices are densest where the walker was slowest. */
-function sampleTrack(positions: readonly Position[]): Position[] {
+export function sampleTrack(positions: readonly Position[]): Position[] {
   const scale = calculateLocalScale(positions[0][1]);
   const lengthsM = positions.slice(1).map((end, index) => calculateLocalDistanceM(positions[index], end, scale));
   const spacingM = lengthsM.reduce((sumM, lengthM) => sumM + lengthM, 0) / TRACK_SAMPLE_COUNT;

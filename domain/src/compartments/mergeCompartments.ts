@@ -65,6 +65,7 @@ export function createMergedCompartment(
     ...mergeTimber(timbers, timberAreaM2, { actions, now, unknownVolumeRule }),
     geometry,
     inventoryYear: parts.some(({ ageYears }) => ageYears !== null) ? now.getFullYear() : null,
+    photoKeys: parts.flatMap(({ photoKeys }) => photoKeys),
     importSnapshot: parts.find(({ importSnapshot }) => importSnapshot)?.importSnapshot,
   });
 }

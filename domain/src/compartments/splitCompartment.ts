@@ -56,6 +56,7 @@ export function createSplitEdits(
       id: createId(),
       number,
       geometry: geometries[index + 1],
+      photoKeys: [],
       sourceId: null,
       importSnapshot: null,
       changeId: null,

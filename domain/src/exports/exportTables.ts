@@ -1,7 +1,6 @@
 import { applyDisplayNumbers } from '../compartments/numbering.ts';
 import { sortByNumber } from '../compartments/sortByNumber.ts';
 import { roundAreaHa, sumAreaM2 } from '../geometry/area.ts';
-import { findMarkerPosition } from '../geometry/labelPosition.ts';
 import { createAreaGeometry, getPolygons } from '../geometry/polygons.ts';
 import { FINGERPRINT_COLUMN, serializeRowFingerprints } from '../imports/cellFingerprints.ts';
 import type { CellValue, SimpleGeometry, TableFeature } from '../imports/importPreview.ts';
@@ -14,6 +13,7 @@ import { listCompartmentFields } from '../compartments/compartmentFields.ts';
 import { getActionGround } from '../timber/actionGround.ts';
 import { calculateComposition } from '../timber/composition.ts';
 import { createTimberLookup, type StandingTimber } from '../timber/standingTimber.ts';
+import { createObservationFeature, createPlotFeature, sortByObservationTime } from './fieldFeatures.ts';
 
 type ExportedEntity = EntityWith<{ exportContent: string }>;
 export type ExportContent = EntityDefinitions[ExportedEntity]['exportContent'];
@@ -58,20 +58,12 @@ function createCompartmentFeature(timber: StandingTimber): TableFeature {
 }
 
 function createDamageFeature(damage: DamageRecord, compartment: Compartment | undefined): TableFeature {
-  const [longitude, latitude] = findMarkerPosition(damage.geometry).map((degrees) => Number(degrees.toFixed(6)));
-  return createFeature(damage.geometry, {
+  return createObservationFeature(damage, {
     type: damage.type,
     severity: damage.severity,
     compartment: compartment?.number ?? null,
     areaHa: damage.areaM2 > 0 ? roundAreaHa(damage.areaM2) : null,
     damagedVolumeM3: damage.damagedVolumeM3,
-    observedAt: damage.observedAt,
-    latitude,
-    longitude,
-    accuracyM: damage.accuracyM,
-    photoCount: damage.photoKeys.length,
-    note: damage.note,
-    id: damage.id,
   });
 }
 
@@ -105,9 +97,15 @@ export function createExportTable(content: ExportContent, records: ExportRecords
     compartments: () =>
       sortByNumber(records.compartments).map(createTimberLookup(records.actions, now)).map(createCompartmentFeature),
     damage: () =>
-      [...records.damage]
-        .sort((first, second) => Date.parse(first.observedAt) - Date.parse(second.observedAt))
-        .map((damage) => createDamageFeature(damage, compartmentsById.get(damage.compartmentId ?? ''))),
+      sortByObservationTime(records.damage).map((damage) =>
+        createDamageFeature(damage, compartmentsById.get(damage.compartmentId ?? '')),
+      ),
+    plots: () =>
+      sortByObservationTime(records.plots).map((plot) =>
+        createPlotFeature(plot, compartmentsById.get(plot.compartmentId ?? '')),
+      ),
+    markers: () =>
+      sortByObservationTime(records.markers).map((marker) => createObservationFeature(marker, { type: marker.type })),
     actions: () =>
       [...records.actions]
         .sort((first, second) => first.plannedYear - second.plannedYear)

@@ -41,6 +41,14 @@ function inferFieldType(features: TableFeature[], column: string): string {
   return values.every((value) => typeof value === 'boolean') ? 'bool' : 'string';
 }
 
+/** `stroke` is the simplestyle property, #rrggbb. */
+function createOwnStyle(stroke: unknown): XmlElements {
+  const channels = /^#([\da-f]{2})([\da-f]{2})([\da-f]{2})$/i.exec(String(stroke))?.slice(1).reverse().join('');
+  return channels
+    ? { Style: { LineStyle: { color: `ff${channels}`, width: 3 }, PolyStyle: { color: `40${channels}` } } }
+    : {};
+}
+
 function createPlacemark({ properties, geometry }: TableFeature): XmlElements {
   const cells = Object.entries(properties)
     .filter(([, value]) => value !== null)
@@ -52,6 +60,7 @@ function createPlacemark({ properties, geometry }: TableFeature): XmlElements {
   return {
     name: String(properties.name ?? properties.number ?? properties.type ?? ''),
     styleUrl: '#default',
+    ...createOwnStyle(properties.stroke),
     ExtendedData: { SchemaData: { '@schemaUrl': '#fields', SimpleData: cells } },
     ...(geometry && createGeometry(geometry)),
   };

@@ -35,7 +35,7 @@ function createCoordinatesSchema<Coordinates>(depth: number): z.ZodType<Coordina
   );
 }
 
-const pointSchema = z.object({ type: z.literal('Point'), coordinates: createCoordinatesSchema<Position>(0) });
+export const pointSchema = z.object({ type: z.literal('Point'), coordinates: createCoordinatesSchema<Position>(0) });
 export const lineStringSchema = z.object({
   type: z.literal('LineString'),
   coordinates: createCoordinatesSchema<Position[]>(1),

@@ -8,7 +8,7 @@ import { groupByKey } from '../utils/groupByKey.ts';
 import { getCurrentCoverage, type PlanLookup } from './proposalLines.ts';
 
 /** The area under any of `parts`, which lie in one compartment. */
-function calculateCoveredAreaM2(parts: readonly GroundPart[]): number {
+export function calculateCoveredAreaM2(parts: readonly GroundPart[]): number {
   const [{ compartment, areaM2 }] = parts;
   if (parts.length === 1) return areaM2;
   if (parts.some(({ isWhole }) => isWhole)) return compartment.areaM2;

@@ -11,6 +11,7 @@ import {
   recordMetadataShape,
   timestampSchema,
 } from './fieldSchemas.ts';
+import { exclusionSchema } from './siteMarker.ts';
 import { areaGeometrySchema } from '../geometry/geometrySchemas.ts';
 import { ACTION_TYPES } from './actionTypes.ts';
 
@@ -19,6 +20,8 @@ export type ActionType = (typeof ACTION_TYPES)[number];
 
 export const ACTION_STATUSES = ['proposed', 'planned', 'done', 'cancelled'] as const;
 export type ActionStatus = (typeof ACTION_STATUSES)[number];
+
+const MAX_EXCLUSION_COUNT = 200;
 
 const layoutVersionSchema = z.union([timestampSchema, z.literal('')]);
 
@@ -47,6 +50,8 @@ export const actionSchema = z.object({
   completedAt: allowEmpty(timestampSchema),
   /** Limits the action to the parts of its compartments that lie inside. */
   area: allowEmpty(areaGeometrySchema),
+  /** Zones that are left out of the action's ground. */
+  exclusions: z.array(exclusionSchema).max(MAX_EXCLUSION_COUNT).default([]),
   /** What a done cutting took. Without removals it changes no value, since release 1.0.0 may have subtracted it. */
   removals: allowEmpty(z.array(removalSchema).max(MAX_COMPARTMENTS_PER_PROPERTY)),
   /** It was once done without removals, so its compartments' measured values may already lack its volume. */

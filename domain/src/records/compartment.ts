@@ -7,6 +7,7 @@ import {
   createTextSchema,
   idSchema,
   noteSchema,
+  photoKeysSchema,
   recordMetadataShape,
   timestampSchema,
 } from './fieldSchemas.ts';
@@ -54,6 +55,7 @@ export const compartmentSchema = z.object({
   strata: createListSchema(z.object({ species: speciesSchema, ...treeValuesShape })),
   siteClass: allowEmpty(createIntegerSchema(createMessage('compartmentRules:fields.siteClass'), 1, 6)),
   note: noteSchema,
+  photoKeys: photoKeysSchema,
   isProtected: z.boolean(createSchemaError('compartmentRules:invalidProtected')).default(false),
   inventoryYear: allowEmpty(createIntegerSchema(createMessage('compartmentRules:fields.inventoryYear'), 1900, 2200)),
   fertilityClass: allowEmpty(createIntegerSchema(createMessage('compartmentRules:fields.fertilityClass'), 1, 8)),

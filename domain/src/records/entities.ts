@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { calculateAreaHa, calculateAreaM2, roundAreaHa } from '../geometry/area.ts';
+import { requireValidGeometry } from '../geometry/validation.ts';
 import { createMessage } from '../i18n/messages.ts';
 import { MAX_FLIGHT_AREA_HA } from '../limits.ts';
 import { RuleError } from '../RuleError.ts';
@@ -15,6 +16,8 @@ import { propertySchema } from './property.ts';
 import { proposalSchema } from './proposal.ts';
 import { capMeasurementTimes, MEASUREMENT_FIELD_GROUPS } from './measurementGroups.ts';
 import { calculateBounds } from '../geometry/bounds.ts';
+import { samplePlotSchema } from './samplePlot.ts';
+import { siteMarkerSchema } from './siteMarker.ts';
 
 /** The entities that users edit. Each comes after those that it refers to. */
 export const ENTITY_DEFINITIONS = {
@@ -32,7 +35,7 @@ export const ENTITY_DEFINITIONS = {
   compartment: defineEntity(compartmentSchema, {
     scope: 'property',
     geometryField: 'geometry',
-    photoField: null,
+    photoField: 'photoKeys',
     compartmentLink: null,
     exportContent: 'compartments',
     internalFields: ['importSnapshot', 'layoutChanges', 'earlierMeasurements'],
@@ -59,6 +62,32 @@ export const ENTITY_DEFINITIONS = {
     computeFields: ({ geometry }) => ({ areaM2: calculateAreaM2(geometry) }),
   }),
 
+  samplePlot: defineEntity(samplePlotSchema, {
+    scope: 'property',
+    geometryField: 'geometry',
+    photoField: 'photoKeys',
+    compartmentLink: 'compartmentId',
+    exportContent: 'plots',
+    serverOwnedFields: ['createdBy'],
+    creationTimeFields: ['observedAt'],
+    computedFields: ['fertilityClass', 'volumeM3Ha', 'sawlogM3Ha', 'pulpwoodM3Ha'],
+    fieldGroups: [
+      ['geometry', 'accuracyM'],
+      ['strata', 'method', 'relascopeFactor', 'radiusM'],
+    ],
+  }),
+
+  siteMarker: defineEntity(siteMarkerSchema, {
+    scope: 'property',
+    geometryField: 'geometry',
+    photoField: 'photoKeys',
+    compartmentLink: null,
+    exportContent: 'markers',
+    serverOwnedFields: ['createdBy'],
+    creationTimeFields: ['observedAt'],
+    fieldGroups: [['geometry', 'accuracyM']],
+  }),
+
   action: defineEntity(actionSchema, {
     scope: 'property',
     geometryField: 'area',
@@ -70,6 +99,9 @@ export const ENTITY_DEFINITIONS = {
       ['status', 'completedAt'],
       ['compartmentIds', 'area', 'layoutVersions'],
     ],
+    computeFields: ({ exclusions }) => ({
+      exclusions: exclusions.map((exclusion) => ({ ...exclusion, geometry: requireValidGeometry(exclusion.geometry) })),
+    }),
   }),
 
   proposal: defineEntity(proposalSchema, {

@@ -8,8 +8,8 @@ import {
   type MessageKey,
   type MessageParameters,
 } from '../i18n/messages.ts';
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../limits.ts';
 import { fieldVersionsSchema } from './fieldVersion.ts';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_RECORD_PHOTO_COUNT } from '../limits.ts';
 
 const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
 
@@ -77,6 +77,11 @@ export const timestampSchema = z.iso
   .regex(/^\d{4}-/, createSchemaError('records:timeOutOfRange'));
 
 export const noteSchema = createTextSchema(createMessage('records:fields.note'), MAX_NOTE_LENGTH).default('');
+
+export const photoKeysSchema = z
+  .array(createRequiredTextSchema(createMessage('records:fields.photoKey')), createSchemaError('records:photosNotList'))
+  .max(MAX_RECORD_PHOTO_COUNT, createSchemaError('fieldRules:tooManyPhotos', { maxCount: MAX_RECORD_PHOTO_COUNT }))
+  .default([]);
 
 /** Fields that every editable record has. */
 export const recordMetadataShape = {

@@ -1,4 +1,5 @@
 import { createMessage } from '../i18n/messages.ts';
+import { computePlotVolumes } from '../plots/plotValues.ts';
 import { applyPlanRules } from '../proposals/applyPlanRules.ts';
 import type { RecordEdit } from '../records/entities.ts';
 import { RuleError } from '../RuleError.ts';
@@ -10,6 +11,10 @@ export function applyCrossRecordRules(records: RecordReader, edit: RecordEdit): 
   const { id, propertyId } = edit.record;
   if ((records.getRecord(edit.entity, id)?.propertyId ?? propertyId) !== propertyId) {
     throw new RuleError('propertyChanged', createMessage('syncRules:propertyChanged'), 'propertyId');
+  }
+  if (edit.entity === 'samplePlot') {
+    const compartment = records.getRecord('compartment', edit.record.compartmentId ?? '');
+    return [{ ...edit, record: computePlotVolumes(edit.record, compartment) }];
   }
   if (edit.entity !== 'action' && edit.entity !== 'proposal') return [edit];
   const outcome = applyPlanRules(edit, {

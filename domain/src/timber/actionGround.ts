@@ -4,11 +4,11 @@ import type { Compartment } from '../records/compartment.ts';
 import { partitionGeometry } from './partitionGeometry.ts';
 
 /** The fields that decide which ground an action covers. */
-export const SCOPE_FIELDS = ['compartmentIds', 'area'] as const;
+export const SCOPE_FIELDS = ['compartmentIds', 'area', 'exclusions'] as const;
 export type ActionScope = Pick<Action, (typeof SCOPE_FIELDS)[number]>;
 
 export function createWholeScope(compartmentIds: string[]): ActionScope {
-  return { compartmentIds, area: null };
+  return { compartmentIds, area: null, exclusions: [] };
 }
 
 export interface GroundPart {
@@ -18,9 +18,9 @@ export interface GroundPart {
   isWhole: boolean;
 }
 
-/** The part of `compartment` that `action` covers; null when its area misses the compartment. */
+/** The part of `compartment` that `action` covers; null when it covers none. */
 export function getGroundPart(action: ActionScope, compartment: Compartment): GroundPart | null {
-  if (!action.area) {
+  if (!action.area && action.exclusions.length === 0) {
     return {
       compartment,
       // A stored boundary is parsed on first access, and most callers need only areaM2.
@@ -31,10 +31,17 @@ export function getGroundPart(action: ActionScope, compartment: Compartment): Gr
       isWhole: true,
     };
   }
-  const { inside, insideRatio } = partitionGeometry(compartment.geometry, action.area);
-  return (
-    inside && { compartment, geometry: inside, areaM2: compartment.areaM2 * insideRatio, isWhole: insideRatio === 1 }
-  );
+  const outline = action.area
+    ? partitionGeometry(compartment.geometry, action.area)
+    : { inside: compartment.geometry, insideRatio: 1 };
+  let { inside: geometry, insideRatio: areaRatio } = outline;
+  for (const exclusion of action.exclusions) {
+    if (!geometry) break;
+    const { outside, insideRatio } = partitionGeometry(geometry, exclusion.geometry);
+    geometry = outside;
+    areaRatio *= 1 - insideRatio;
+  }
+  return geometry && { compartment, geometry, areaM2: compartment.areaM2 * areaRatio, isWhole: areaRatio === 1 };
 }
 
 /** The ground of `action`, by compartment. `compartments` may include others. */
@@ -43,4 +50,13 @@ export function getActionGround(action: ActionScope, compartments: readonly Comp
   return compartments
     .filter(({ id, deleted }) => !deleted && compartmentIds.has(id))
     .flatMap((compartment) => getGroundPart(action, compartment) ?? []);
+}
+
+/** The exclusions of `action`, cut to the ground that it would cover without them. */
+export function listExcludedParts(action: ActionScope, compartments: readonly Compartment[]): Action['exclusions'] {
+  return action.exclusions.flatMap((exclusion) =>
+    getActionGround({ ...action, exclusions: [] }, compartments)
+      .flatMap((part) => partitionGeometry(part.geometry, exclusion.geometry).inside ?? [])
+      .map((geometry) => ({ ...exclusion, geometry })),
+  );
 }

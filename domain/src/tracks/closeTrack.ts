@@ -56,7 +56,7 @@ function traceOutline(positions: readonly Position[]): Ring[] {
 export function closeTrack(positions: readonly Position[]): AreaGeometry {
   const loops = traceOutline(positions).filter((ring) => calculateRingAreaM2(ring) >= MIN_AREA_M2);
   if (loops.length === 0) {
-    throw new GeometryError('areaTooSmall', createMessage('damageRules:trackEnclosesTooLittle'));
+    throw new GeometryError('areaTooSmall', createMessage('fieldRules:trackEnclosesTooLittle'));
   }
   return requireValidGeometry(createAreaGeometry(loops.map((ring) => [ring])));
 }

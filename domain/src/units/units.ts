@@ -2,8 +2,17 @@ import { createMessage, translateMessage } from '../i18n/messages.ts';
 
 export type UnitSystem = 'metric' | 'imperial';
 
-/** Stored values are metric: ha, m, m³, m³/ha and currency per m³ or ha. */
-export type Quantity = 'area' | 'length' | 'volume' | 'volumePerArea' | 'pricePerVolume' | 'pricePerArea';
+/** Stored values are metric: ha, m, m³, m³/ha, currency per m³ or ha, cm, m²/ha and stems per ha. */
+export type Quantity =
+  | 'area'
+  | 'length'
+  | 'volume'
+  | 'volumePerArea'
+  | 'pricePerVolume'
+  | 'pricePerArea'
+  | 'diameter'
+  | 'basalArea'
+  | 'stemDensity';
 
 export const METRES_PER_FOOT = 0.3048;
 const CUBIC_METRES_PER_CUBIC_FOOT = METRES_PER_FOOT ** 3;
@@ -15,11 +24,24 @@ const METRIC_PER_IMPERIAL_UNIT: Record<Quantity, number> = {
   volume: CUBIC_METRES_PER_CUBIC_FOOT,
   volumePerArea: CUBIC_METRES_PER_CUBIC_FOOT / HECTARES_PER_ACRE,
   pricePerVolume: 1 / CUBIC_METRES_PER_CUBIC_FOOT,
+  diameter: 2.54,
+  basalArea: METRES_PER_FOOT ** 2 / HECTARES_PER_ACRE,
+  stemDensity: 1 / HECTARES_PER_ACRE,
   pricePerArea: 1 / HECTARES_PER_ACRE,
 };
 
 const UNIT_LABELS: Record<UnitSystem, Record<Quantity, string>> = {
-  metric: { area: 'ha', length: 'm', volume: 'm³', volumePerArea: 'm³/ha', pricePerVolume: 'm³', pricePerArea: 'ha' },
+  metric: {
+    area: 'ha',
+    length: 'm',
+    volume: 'm³',
+    volumePerArea: 'm³/ha',
+    pricePerVolume: 'm³',
+    pricePerArea: 'ha',
+    diameter: 'cm',
+    basalArea: 'm²/ha',
+    stemDensity: '/ha',
+  },
   imperial: {
     area: 'ac',
     length: 'ft',
@@ -27,6 +49,9 @@ const UNIT_LABELS: Record<UnitSystem, Record<Quantity, string>> = {
     volumePerArea: 'ft³/ac',
     pricePerVolume: 'ft³',
     pricePerArea: 'ac',
+    diameter: 'in',
+    basalArea: 'ft²/ac',
+    stemDensity: '/ac',
   },
 };
 

@@ -18,6 +18,6 @@ interface MissionRouteProps {
 export function createMissionScreen(Content: ComponentType<MissionProps>): (props: MissionRouteProps) => ReactElement {
   return function MissionRoute({ route }) {
     const mission = useAppSelector((state) => selectRecord(state, 'flightMission', route.params.missionId));
-    return mission ? <Content key={mission.id} mission={mission} /> : <MissingRecord recordLabel="flight" />;
+    return mission ? <Content key={mission.id} mission={mission} /> : <MissingRecord entity="flightMission" />;
   };
 }

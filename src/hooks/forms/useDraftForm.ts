@@ -42,7 +42,7 @@ interface DraftForm<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   draft: FormDraftControls;
   /** Returns the current `record` with the fields that the user changed, and the base that the edit must send. */
-  applyChanges: <Record extends { changeId: string | null }>(record: Record, output: Output) => Record;
+  applyChanges: <Record extends { changeId: string | null }>(record: Record, output: Output | Values) => Record;
 }
 
 /** A form that saves its draft on every change and restores it when it is opened again. */

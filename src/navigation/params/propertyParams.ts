@@ -1,9 +1,18 @@
 import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 
-import type { DamageObservation } from '../../store/damage/damageThunks.ts';
+import type { Placement } from '../../types/placement.ts';
 
 export type MapMode =
-  'drawCompartment' | 'editBoundary' | 'markDamage' | 'newAction' | 'planFlight' | 'harvestFilter' | 'measure' | 'goTo';
+  | 'drawCompartment'
+  | 'editBoundary'
+  | 'markDamage'
+  | 'newAction'
+  | 'planFlight'
+  | 'harvestFilter'
+  | 'measure'
+  | 'goTo'
+  | 'markSite'
+  | 'actionArea';
 
 export type PropertyParams = {
   PropertyEditor: { propertyId?: string; isContactOpen?: boolean };
@@ -17,11 +26,20 @@ export type PropertyParams = {
     focusBounds?: Bounds;
   };
   DamageList: { propertyId: string };
-  DamagePhoto: { uri: string };
+  Photo: { uri: string };
   DamageEditor: {
     propertyId: string;
     damageId: string;
     /** Set for a new record. */
-    observation?: DamageObservation;
+    observation?: Placement;
   };
+  MarkerEditor: {
+    propertyId: string;
+    markerId: string;
+    /** Set for a new marker. */
+    observation?: Placement;
+  };
+  PlotEditor: { propertyId: string; plotId: string; newPlot?: { compartmentId: string; observedAt: string } };
+  /** `actionIds` are chosen at first. */
+  WorkOrder: { propertyId: string; actionIds?: string[] };
 };

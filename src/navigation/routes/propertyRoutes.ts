@@ -1,9 +1,12 @@
 import { DamageEditorScreen } from '../../screens/damage/DamageEditorScreen.tsx';
 import { DamageListScreen } from '../../screens/damage/DamageListScreen.tsx';
-import { DamagePhotoScreen } from '../../screens/damage/DamagePhotoScreen.tsx';
+import { PhotoScreen } from '../../screens/photos/PhotoScreen.tsx';
 import { MapScreen } from '../../screens/map/MapScreen.tsx';
+import { MarkerEditorScreen } from '../../screens/markers/MarkerEditorScreen.tsx';
+import { PlotEditorScreen } from '../../screens/plots/PlotEditorScreen.tsx';
 import { PropertyEditorScreen } from '../../screens/properties/PropertyEditorScreen.tsx';
 import { PropertyOverviewScreen } from '../../screens/properties/PropertyOverviewScreen.tsx';
+import { WorkOrderScreen } from '../../screens/workOrders/WorkOrderScreen.tsx';
 import type { RouteTable } from '../types.ts';
 
 export const propertyRoutes: RouteTable = {
@@ -13,5 +16,8 @@ export const propertyRoutes: RouteTable = {
   PropertyOverview: { component: PropertyOverviewScreen },
   DamageList: { component: DamageListScreen },
   DamageEditor: { component: DamageEditorScreen },
-  DamagePhoto: { component: DamagePhotoScreen },
+  MarkerEditor: { component: MarkerEditorScreen },
+  PlotEditor: { component: PlotEditorScreen },
+  WorkOrder: { component: WorkOrderScreen },
+  Photo: { component: PhotoScreen },
 };

@@ -8,6 +8,7 @@ import { calculateActionValue } from '@latvus/domain/proposals/totals.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
 import { setActionCompartments } from '@latvus/domain/actions/actionCoverage.ts';
 
+import { AppButton } from '../../components/AppButton.tsx';
 import { DetailRow } from '../../components/DetailRow.tsx';
 import { EditingHint } from '../../components/EditingHint.tsx';
 import { DeletionNotice } from '../../components/forms/DeletionNotice.tsx';
@@ -35,6 +36,7 @@ import {
 import { ActionFormFields } from './ActionFormFields.tsx';
 import { useSaveAction } from '../../hooks/useSaveAction.ts';
 import { t } from '../../i18n/i18n.ts';
+import { useOpenMap } from '../../hooks/useAppNavigation.ts';
 import { useClock } from '../../hooks/useClock.ts';
 import { selectPlanRecords } from '../../store/planning/timberSelectors.ts';
 
@@ -59,6 +61,7 @@ export function ActionEditor({
   const { unitSystem, formatMoney } = useUnits();
   const { showMessage } = useFeedback();
   const { proposeActions } = useCreateProposal();
+  const openMap = useOpenMap();
   const saveAction = useSaveAction();
   const deleteRecord = useDeleteRecord();
   const proposal = useAppSelector((state) =>
@@ -108,6 +111,12 @@ export function ActionEditor({
     );
   }
 
+  async function submitAndOpenMap(fields: ActionFields): Promise<void> {
+    if (!(await saveAction(applyFields(fields)))) return;
+    await draft.clearDraft();
+    openMap({ propertyId: action.propertyId, mode: 'actionArea', recordId: action.id });
+  }
+
   async function deleteAction(): Promise<void> {
     if (!(await deleteRecord({ entity: 'action', record: action }, t('actions:editor.deletedLabel')))) return;
     onClose();
@@ -141,6 +150,12 @@ export function ActionEditor({
         records={records}
         damagedVolumeM3={damagedVolumeM3}
         proposalStatus={proposal?.status}
+      />
+      <AppButton
+        label={t('field:area.open')}
+        variant="text"
+        icon="vector-polygon"
+        onPress={() => form.handleSubmit(submitAndOpenMap)()}
       />
       {proposal && (
         <FieldFrame

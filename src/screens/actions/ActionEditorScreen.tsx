@@ -59,7 +59,7 @@ export function ActionEditorScreen({ route, navigation }: ScreenProps<'ActionEdi
     [navigation, actionId],
   );
 
-  if (!action) return <MissingRecord recordLabel="action" />;
+  if (!action) return <MissingRecord entity="action" />;
   return (
     <ActionEditor
       key={action.id}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import type { EnteredAttributes } from '@latvus/domain/compartments/enteredAttributes.ts';
@@ -24,6 +24,7 @@ import type { ScreenProps } from '../../navigation/types.ts';
 import { saveCompartmentAttributes, deleteCompartment } from '../../store/compartments/compartmentThunks.ts';
 import { selectEditedRecord } from '../../store/records/drafts.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
+import { PhotoField } from '../photos/PhotoField.tsx';
 import {
   createCompartmentFormSchema,
   createCompartmentFormValues,
@@ -72,11 +73,12 @@ function CompartmentEditor({ compartment, onClose }: { compartment: Compartment;
     draftKey: getDraftKey(compartment.id),
     draftTitle: t('compartments:title', { number: getDisplayNumber(compartment) }),
   });
+  const [isStoringPhotos, setIsStoringPhotos] = useState(false);
   const { errors } = useFormState({ control: form.control });
   const areaHint = t('compartments:editor.areaHint', { area: formatQuantity(compartment.areaHa, 'area') });
   useEditingHint('compartment', compartment.id);
 
-  async function saveCompartment(attributes: EnteredAttributes): Promise<void> {
+  async function saveCompartment(attributes: EnteredAttributes & Pick<Compartment, 'photoKeys'>): Promise<void> {
     await dispatch(saveCompartmentAttributes(compartment, applyChanges(standing, attributes)));
     await draft.clearDraft();
     onClose();
@@ -118,11 +120,21 @@ function CompartmentEditor({ compartment, onClose }: { compartment: Compartment;
   );
 
   return (
-    <Screen footer={<SubmitButton form={form} label={t('common:save')} onSubmit={saveCompartment} />}>
+    <Screen
+      footer={
+        <SubmitButton form={form} label={t('common:save')} isDisabled={isStoringPhotos} onSubmit={saveCompartment} />
+      }
+    >
       {compartment.deleted && <DeletionNotice />}
       <DraftNotice draft={draft} />
       <EditingHint recordId={compartment.id} />
       {MAIN_ROWS.map(renderRow)}
+      <FoldedSection
+        title={t('common:photos.label')}
+        isInitiallyOpen={draft.isRestored || compartment.photoKeys.length > 0}
+      >
+        <PhotoField form={form} draft={draft} onBusyChange={setIsStoringPhotos} />
+      </FoldedSection>
       <FoldedSection title={t('compartments:details.more')} hasError={FOLDED_FIELDS.some((field) => errors[field])}>
         {FOLDED_ROWS.map(renderRow)}
       </FoldedSection>
@@ -136,6 +148,6 @@ export function CompartmentEditorScreen({ route, navigation }: ScreenProps<'Comp
   const compartment = useAppSelector((state) =>
     selectEditedRecord(state, 'compartment', compartmentId, getDraftKey(compartmentId)),
   );
-  if (!compartment) return <MissingRecord recordLabel="compartment" />;
+  if (!compartment) return <MissingRecord entity="compartment" />;
   return <CompartmentEditor key={compartment.id} compartment={compartment} onClose={navigation.goBack} />;
 }

@@ -13,6 +13,8 @@ import { selectRecord } from '../../store/records/recordSelectors.ts';
 import { ActionCard } from '../../components/planning/ActionCard.tsx';
 import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
 import { BoundaryDraftNotice } from './BoundaryDraftNotice.tsx';
+import { PhotoGrid } from '../photos/PhotoGrid.tsx';
+import { PlotSection } from '../plots/PlotSection.tsx';
 import { CompartmentDetails } from './CompartmentDetails.tsx';
 import { t } from '../../i18n/i18n.ts';
 import { selectHarvestCandidate } from '../../store/planning/timberSelectors.ts';
@@ -47,7 +49,9 @@ export function CompartmentSheet({ compartmentId, onClose }: CompartmentSheetPro
       <CompartmentSheetActions compartment={compartment} />
       <RepeatedNumbersNotice propertyId={propertyId} compartmentIds={[compartmentId]} />
       <BoundaryDraftNotice compartment={compartment} />
+      <PlotSection compartment={compartment} />
       <CompartmentDetails compartment={compartment} />
+      <PhotoGrid photoKeys={compartment.photoKeys} />
       <SectionTitle>{t('actions:title')}</SectionTitle>
       {linkedActions.map((action) => (
         <ActionCard key={action.id} action={action} />

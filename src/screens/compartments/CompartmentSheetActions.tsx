@@ -7,12 +7,11 @@ import { ToolButton } from '../../components/map/controls/ToolButton.tsx';
 import { useAppNavigation, useOpenMap } from '../../hooks/useAppNavigation.ts';
 import { t } from '../../i18n/i18n.ts';
 import { colors, radii, shadows } from '../../theme/theme.ts';
+import { useOpenNewPlot } from '../plots/useOpenNewPlot.ts';
 
-export function CompartmentSheetActions({
-  compartment: { id, propertyId },
-}: {
-  compartment: Compartment;
-}): ReactElement {
+export function CompartmentSheetActions({ compartment }: { compartment: Compartment }): ReactElement {
+  const { id, propertyId } = compartment;
+  const openNewPlot = useOpenNewPlot(compartment);
   const navigation = useAppNavigation();
   const openMap = useOpenMap();
   return (
@@ -22,6 +21,7 @@ export function CompartmentSheetActions({
         label={t('map:sheet.addAction')}
         onPress={() => navigation.navigate('ActionEditor', { propertyId, compartmentIds: [id] })}
       />
+      <ToolButton icon="record-circle-outline" label={t('field:plot.add')} onPress={openNewPlot} />
       <ToolButton
         icon="pencil-outline"
         label={t('map:sheet.editDetails')}

@@ -10,8 +10,10 @@ import { createNumberInputSchema, formatNumberInput } from '../../utils/forms/nu
 
 export type FormField = keyof EnteredAttributes;
 
+type Photos = { photoKeys: string[] };
+
 /** A numeric field holds its typed text. */
-export type CompartmentFormValues = Record<FormField, string | number | boolean | null>;
+export type CompartmentFormValues = Record<FormField, string | number | boolean | null> & Photos;
 
 export const FORM_FIELDS = listCompartmentFields('form');
 
@@ -37,23 +39,27 @@ function mapFormFields<Value>(getValue: (field: FormField) => Value): Record<For
 
 export function createCompartmentFormSchema(
   unitSystem: UnitSystem,
-): z.ZodType<EnteredAttributes, CompartmentFormValues> {
+): z.ZodType<EnteredAttributes & Photos, CompartmentFormValues> {
   const shape = mapFormFields((field) => {
     const valueSchema: z.ZodType = compartmentSchema.shape[field];
     return isNumericField(field)
       ? createNumberInputSchema(t(`compartmentRules:fields.${field}`), valueSchema, getInputUnit(field, unitSystem))
       : valueSchema;
   });
-  return z.object(shape) as z.ZodType<EnteredAttributes, CompartmentFormValues>;
+  return z.object({ ...shape, photoKeys: compartmentSchema.shape.photoKeys.unwrap() }) as z.ZodType<
+    EnteredAttributes & Photos,
+    CompartmentFormValues
+  >;
 }
 
 export function createCompartmentFormValues(
-  attributes: EnteredAttributes,
+  attributes: EnteredAttributes & Photos,
   unitSystem: UnitSystem,
 ): CompartmentFormValues {
-  return mapFormFields((field) =>
+  const values = mapFormFields((field) =>
     isNumericField(field)
       ? formatNumberInput(attributes[field] as number | null, getInputUnit(field, unitSystem))
       : attributes[field],
   );
+  return { ...values, photoKeys: attributes.photoKeys };
 }

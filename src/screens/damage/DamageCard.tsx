@@ -4,18 +4,18 @@ import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
 
 import { ListCard } from '../../components/ListCard.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
-import { useOpenMap } from '../../hooks/useAppNavigation.ts';
+import { useShowOnMap } from '../../hooks/useShowOnMap.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
 import { formatDateTime } from '../../utils/formatDate.ts';
 import { DAMAGE_ICONS, formatSeverity, getDamageTitle, SEVERITY_TONES } from './damageLabels.ts';
-import { useDamageLocation } from './useDamageLocation.ts';
+import { useDamageExtent } from './useDamageExtent.ts';
 
 export function DamageCard({ damage }: { damage: DamageRecord }): ReactElement {
-  const { id, propertyId, type, severity, damagedVolumeM3, photoKeys } = damage;
-  const openMap = useOpenMap();
+  const { type, severity, damagedVolumeM3, photoKeys } = damage;
+  const showOnMap = useShowOnMap();
   const { formatQuantity } = useUnits();
-  const { extentText } = useDamageLocation(damage);
+  const extentText = useDamageExtent(damage);
   return (
     <ListCard
       icon={DAMAGE_ICONS[type]}
@@ -31,7 +31,7 @@ export function DamageCard({ damage }: { damage: DamageRecord }): ReactElement {
           )}
         </>
       }
-      onPress={() => openMap({ propertyId, recordId: id })}
+      onPress={() => showOnMap(damage)}
       testID="damage-card"
     />
   );

@@ -7,13 +7,13 @@ import { createDamageRecord } from '../../store/damage/damageThunks.ts';
 import { selectEditedRecord } from '../../store/records/drafts.ts';
 import { useAppSelector, useAppStore } from '../../store/core/hooks.ts';
 import { DamageForm } from './DamageForm.tsx';
-import { getDamageDraftKey } from './useOpenDamageForm.ts';
+import { getFormDraftKey } from '../placement/placementTargets.ts';
 
 export function DamageEditorScreen({ route, navigation }: ScreenProps<'DamageEditor'>): ReactElement {
   const { propertyId, damageId, observation } = route.params;
   const store = useAppStore();
   const savedDamage = useAppSelector((state) =>
-    selectEditedRecord(state, 'damageRecord', damageId, getDamageDraftKey(propertyId, damageId)),
+    selectEditedRecord(state, 'damageRecord', damageId, getFormDraftKey('damageRecord', propertyId, damageId)),
   );
   const newDamage = useMemo(
     () => observation && createDamageRecord(store.getState(), damageId, propertyId, observation),
@@ -26,6 +26,6 @@ export function DamageEditorScreen({ route, navigation }: ScreenProps<'DamageEdi
     [navigation, isNew],
   );
 
-  if (!damage) return <MissingRecord recordLabel="damage record" />;
+  if (!damage) return <MissingRecord entity="damageRecord" />;
   return <DamageForm key={damageId} damage={damage} isNew={isNew} />;
 }

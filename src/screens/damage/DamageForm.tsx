@@ -1,10 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { Controller } from 'react-hook-form';
 
 import { isSalvageSuggested } from '@latvus/domain/damage/salvage.ts';
 import { type DamageRecord, damageRecordSchema } from '@latvus/domain/records/damageRecord.ts';
 
-import { AppButton } from '../../components/AppButton.tsx';
 import { EditingHint } from '../../components/EditingHint.tsx';
 import { ChoiceField } from '../../components/forms/ChoiceField.tsx';
 import { DeletionNotice } from '../../components/forms/DeletionNotice.tsx';
@@ -15,7 +13,6 @@ import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
 import { NumberField, TextField } from '../../components/forms/TextField.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
-import { useDeleteRecord } from '../../hooks/useDeleteRecord.ts';
 import { useDraftForm } from '../../hooks/forms/useDraftForm.ts';
 import { useEditingHint } from '../../hooks/useEditingHint.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
@@ -23,9 +20,11 @@ import { useUnits } from '../../hooks/useUnits.ts';
 import { saveDamageRecord } from '../../store/damage/damageThunks.ts';
 import { useAppDispatch } from '../../store/core/hooks.ts';
 import { listSeverityOptions, listTypeOptions } from './damageLabels.ts';
-import { DamageLocationCard } from './DamageLocationCard.tsx';
-import { PhotoInput } from './PhotoInput.tsx';
-import { getDamageDraftKey } from './useOpenDamageForm.ts';
+import { PhotoField } from '../photos/PhotoField.tsx';
+import { LocationCard } from '../placement/LocationCard.tsx';
+import { getFormDraftKey } from '../placement/placementTargets.ts';
+import { RemovalAction } from '../placement/RemovalAction.tsx';
+import { useDamageExtent } from './useDamageExtent.ts';
 import { VolumeSuggestion } from './VolumeSuggestion.tsx';
 
 type DamageFields = Pick<DamageRecord, 'type' | 'severity' | 'photoKeys' | 'damagedVolumeM3' | 'note'>;
@@ -36,8 +35,8 @@ export function DamageForm({ damage, isNew }: { damage: DamageRecord; isNew: boo
   const { id, propertyId } = damage;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const deleteRecord = useDeleteRecord();
-  const { showMessage, requestConfirmation } = useFeedback();
+  const extentText = useDamageExtent(damage);
+  const { showMessage } = useFeedback();
   const { unitSystem, getUnitLabel } = useUnits();
   const [isStoringPhotos, setIsStoringPhotos] = useState(false);
   const volumeUnit = { quantity: 'volume', unitSystem } as const;
@@ -55,7 +54,7 @@ export function DamageForm({ damage, isNew }: { damage: DamageRecord; isNew: boo
     },
     changeId: damage.changeId,
     quantityByField: { damagedVolumeM3: volumeUnit.quantity },
-    draftKey: getDamageDraftKey(propertyId, id),
+    draftKey: getFormDraftKey('damageRecord', propertyId, id),
     draftTitle: t('damage:draftTitle'),
     hasUnsavedRouteParams: isNew,
   });
@@ -76,28 +75,20 @@ export function DamageForm({ damage, isNew }: { damage: DamageRecord; isNew: boo
     );
   }
 
-  async function removeDamage(): Promise<void> {
-    const isRemoved = isNew
-      ? await requestConfirmation({
-          title: t('damage:form.discardTitle'),
-          message: t('damage:form.discardMessage'),
-          confirmLabel: t('common:discard'),
-          isDestructive: true,
-        })
-      : await deleteRecord({ entity: 'damageRecord', record: damage }, t('damage:form.recordLabel'));
-    if (!isRemoved) return;
-    navigation.goBack();
-    await draft.clearDraft();
-  }
-
   return (
     <Screen
       footer={<SubmitButton form={form} label={t('common:save')} isDisabled={isStoringPhotos} onSubmit={saveDamage} />}
     >
+      <RemovalAction
+        target={{ entity: 'damageRecord', record: damage }}
+        recordLabel={t('damage:form.recordLabel')}
+        isNew={isNew}
+        onRemoved={draft.clearDraft}
+      />
       {damage.deleted && <DeletionNotice />}
       {!isNew && <DraftNotice draft={draft} />}
       <EditingHint recordId={id} />
-      <DamageLocationCard damage={damage} />
+      <LocationCard title={extentText} placement={damage} tone="error" />
       <ChoiceField control={form.control} name="type" label={t('common:type')} options={listTypeOptions()} />
       <ChoiceField
         control={form.control}
@@ -105,19 +96,7 @@ export function DamageForm({ damage, isNew }: { damage: DamageRecord; isNew: boo
         label={t('damage:severity')}
         options={listSeverityOptions()}
       />
-      <Controller
-        control={form.control}
-        name="photoKeys"
-        render={({ field, fieldState }) => (
-          <PhotoInput
-            photoKeys={field.value ?? []}
-            errorMessage={fieldState.error?.message}
-            onUpdate={(updateKeys) => field.onChange(updateKeys(form.getValues('photoKeys') ?? []))}
-            onBeforePick={draft.saveDraft}
-            onBusyChange={setIsStoringPhotos}
-          />
-        )}
-      />
+      <PhotoField form={form} draft={draft} onBusyChange={setIsStoringPhotos} />
       <NumberField
         control={form.control}
         name="damagedVolumeM3"
@@ -131,12 +110,6 @@ export function DamageForm({ damage, isNew }: { damage: DamageRecord; isNew: boo
         }
       />
       <TextField control={form.control} name="note" label={t('common:note')} multiline />
-      <AppButton
-        label={isNew ? t('damage:form.discard') : t('damage:form.delete')}
-        variant="destructive"
-        icon="delete-outline"
-        onPress={removeDamage}
-      />
     </Screen>
   );
 }

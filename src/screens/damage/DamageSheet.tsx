@@ -4,31 +4,23 @@ import { isSalvageSuggested } from '@latvus/domain/damage/salvage.ts';
 import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
-import { AppText } from '../../components/AppText.tsx';
 import { ButtonRow } from '../../components/ButtonRow.tsx';
 import { EditingHint } from '../../components/EditingHint.tsx';
 import { FigureGrid, FigureTile } from '../../components/FigureTile.tsx';
+import { GoToButton } from '../../components/map/controls/GoToButton.tsx';
 import { Sheet } from '../../components/Sheet.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
-import { useAppSelector } from '../../store/core/hooks.ts';
-import { selectMembers } from '../../store/core/sessionSelectors.ts';
-import { formatDateTime } from '../../utils/formatDate.ts';
 import { formatSeverity, getDamageTitle, SEVERITY_TONES } from './damageLabels.ts';
-import { PhotoGrid } from './PhotoGrid.tsx';
-import { useDamageLocation } from './useDamageLocation.ts';
+import { ObservationDetails } from '../placement/ObservationDetails.tsx';
+import { useDamageExtent } from './useDamageExtent.ts';
 
 export function DamageSheet({ damage, onClose }: { damage: DamageRecord; onClose: () => void }): ReactElement {
   const { id, propertyId, damagedVolumeM3 } = damage;
   const navigation = useAppNavigation();
   const { formatQuantity } = useUnits();
-  const { extentText, positionText } = useDamageLocation(damage);
-  const author = useAppSelector((state) => selectMembers(state).find((member) => member.id === damage.createdBy));
-  const time = formatDateTime(damage.observedAt);
-  const observationText = author
-    ? t('damage:observedBy', { time, name: author.displayName })
-    : t('damage:observed', { time });
+  const extentText = useDamageExtent(damage);
   return (
     <Sheet title={getDamageTitle(damage.type)} subtitle={extentText} onClose={onClose}>
       <EditingHint recordId={id} />
@@ -40,6 +32,7 @@ export function DamageSheet({ damage, onClose }: { damage: DamageRecord; onClose
           icon="pencil-outline"
           onPress={() => navigation.navigate('DamageEditor', { propertyId, damageId: id })}
         />
+        <GoToButton propertyId={propertyId} recordId={id} />
         {isSalvageSuggested(damage) && (
           <AppButton
             label={t('damage:createSalvage')}
@@ -59,9 +52,7 @@ export function DamageSheet({ damage, onClose }: { damage: DamageRecord; onClose
           tone="information"
         />
       </FigureGrid>
-      <PhotoGrid photoKeys={damage.photoKeys} />
-      {damage.note ? <AppText>{damage.note}</AppText> : null}
-      <AppText variant="secondary">{`${positionText}\n${observationText}`}</AppText>
+      <ObservationDetails record={damage} />
     </Sheet>
   );
 }

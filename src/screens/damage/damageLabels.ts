@@ -1,11 +1,7 @@
-import { calculateAreaHa } from '@latvus/domain/geometry/area.ts';
-import { calculateLengthM } from '@latvus/domain/geometry/distance.ts';
 import { DAMAGE_TYPES, type DamageType } from '@latvus/domain/records/damageRecord.ts';
-import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 
 import type { ChipOption } from '../../components/FilterChips.tsx';
 import type { IconName } from '../../components/Icon.tsx';
-import type { Units } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
 import type { Tone } from '../../theme/theme.ts';
 
@@ -31,13 +27,4 @@ export function listSeverityOptions(): ChipOption<number>[] {
 
 export function getDamageTitle(type: DamageType): string {
   return t(`damage:titles.${type}`);
-}
-
-export function describeExtent(geometry: DamageGeometry, { formatQuantity }: Units): string {
-  if (geometry.type === 'Point') return t('damage:extent.point');
-  if (geometry.type === 'LineString')
-    return t('damage:extent.track', {
-      length: formatQuantity(Math.round(calculateLengthM(geometry.coordinates)), 'length'),
-    });
-  return t('damage:extent.area', { area: formatQuantity(calculateAreaHa(geometry), 'area') });
 }

@@ -9,6 +9,8 @@ import { convertToDisplay } from '@latvus/domain/units/units.ts';
 import type { IconName } from '../../components/Icon.tsx';
 import { ActionLayer } from '../../components/map/layers/ActionLayer.tsx';
 import { DamageLayer } from '../../components/map/layers/DamageLayer.tsx';
+import { MarkerLayer } from '../../components/map/layers/MarkerLayer.tsx';
+import { PlotLayer } from '../../components/map/layers/PlotLayer.tsx';
 import type { Units } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
 import type { StackParams } from '../../navigation/types.ts';
@@ -17,6 +19,9 @@ import { formatDate } from '../../utils/formatDate.ts';
 import { CompartmentSheet } from '../compartments/CompartmentSheet.tsx';
 import { getDamageTitle } from '../damage/damageLabels.ts';
 import { DamageSheet } from '../damage/DamageSheet.tsx';
+import { MarkerSheet } from '../markers/MarkerSheet.tsx';
+import { PlotSheet } from '../plots/PlotSheet.tsx';
+import { describeStrata } from '../plots/plotText.ts';
 import { CompartmentLayers } from './CompartmentLayers.tsx';
 import { createCountField, createField, createGeometryField, type DisplayField } from './displayFields.ts';
 import { listPriceListFields, listPricingFields, listTermFields } from './pricingFields.ts';
@@ -70,6 +75,7 @@ const ENTITY_VIEWS: { [Name in EditableEntity]: EntityView<RecordByEntity[Name]>
     renderSheet: ({ id }, onClose) => <CompartmentSheet compartmentId={id} onClose={onClose} />,
     listFields: (record, units) => [
       createGeometryField(t('sync:fields.boundary'), record.geometry, units),
+      createCountField(t('sync:fields.photos'), record.photoKeys),
       ...listCompartmentFields('comparison').map((field) =>
         createField(t(`compartmentRules:fields.${field}`), record[field], () =>
           formatCompartmentField(record, field, units.unitSystem),
@@ -100,6 +106,46 @@ const ENTITY_VIEWS: { [Name in EditableEntity]: EntityView<RecordByEntity[Name]>
     ],
   },
 
+  samplePlot: {
+    icon: 'record-circle-outline',
+    getTitle: ({ observedAt }) => `${t('field:plot.title')} ${formatDate(observedAt)}`,
+    getEditorRoute: ({ id, propertyId }) => ['PlotEditor', { propertyId, plotId: id }],
+    layer: {
+      visibilityKey: 'plots',
+      getLabel: () => t('field:plot.listTitle'),
+      renderLayer: (propertyId) => <PlotLayer propertyId={propertyId} />,
+    },
+    renderSheet: (plot, onClose) => <PlotSheet plot={plot} onClose={onClose} />,
+    listFields: (record, units) => [
+      createField(t('field:plot.trees'), record.strata, () =>
+        describeStrata(record, units)
+          .map((texts) => texts.join(' '))
+          .join('\n'),
+      ),
+      createGeometryField(t('sync:fields.location'), record.geometry, units),
+      createCountField(t('sync:fields.photos'), record.photoKeys),
+      createField(t('common:note'), record.note),
+    ],
+  },
+
+  siteMarker: {
+    icon: 'flag-outline',
+    getTitle: ({ type }) => t(`fieldRules:markerTypes.${type}`),
+    getEditorRoute: ({ id, propertyId }) => ['MarkerEditor', { propertyId, markerId: id }],
+    layer: {
+      visibilityKey: 'markers',
+      getLabel: () => t('field:marker.listTitle'),
+      renderLayer: (propertyId) => <MarkerLayer propertyId={propertyId} />,
+    },
+    renderSheet: (marker, onClose) => <MarkerSheet marker={marker} onClose={onClose} />,
+    listFields: (record, units) => [
+      createField(t('sync:fields.type'), t(`fieldRules:markerTypes.${record.type}`)),
+      createGeometryField(t('sync:fields.location'), record.geometry, units),
+      createCountField(t('sync:fields.photos'), record.photoKeys),
+      createField(t('common:note'), record.note),
+    ],
+  },
+
   action: {
     icon: 'axe',
     getTitle: ({ type, plannedYear }) => `${t(`records:actionTypes.${type}`)} ${plannedYear}`,
@@ -114,6 +160,14 @@ const ENTITY_VIEWS: { [Name in EditableEntity]: EntityView<RecordByEntity[Name]>
       createField(t('sync:fields.type'), t(`records:actionTypes.${record.type}`)),
       createField(t('sync:fields.status'), t(`records:actionStatuses.${record.status}`)),
       createCountField(t('sync:fields.compartments'), record.compartmentIds),
+      createField(t('field:exclusion.legend'), record.exclusions, (exclusions) =>
+        exclusions
+          .map(
+            ({ markerType, bufferM }) =>
+              `${t(`fieldRules:markerTypes.${markerType}`)} ${units.formatQuantity(bufferM, 'length')}`,
+          )
+          .join(', '),
+      ),
       createField(t('sync:fields.plannedYear'), record.plannedYear),
       createField(t('common:volume'), record.volumeM3, (volumeM3) => units.formatQuantity(volumeM3, 'volume')),
       createField(

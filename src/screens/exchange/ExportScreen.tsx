@@ -17,7 +17,7 @@ import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectIsOnline } from '../../store/records/syncSelectors.ts';
 import { OptionList } from './OptionList.tsx';
 
-const CONTENTS: ExportContent[] = ['compartments', 'damage', 'actions'];
+const CONTENTS: ExportContent[] = ['compartments', 'damage', 'actions', 'plots', 'markers'];
 const FORMATS = Object.keys(EXPORT_FORMATS) as ExportFormat[];
 
 export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {

@@ -37,7 +37,7 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
     if (pickedFile) loadPreview({ file: pickedFile, options: {} });
   }
 
-  if (!property) return <MissingRecord recordLabel="property" />;
+  if (!property) return <MissingRecord entity="property" />;
   if (!state) return <FileChooser propertyId={propertyId} onChooseFile={chooseFile} />;
 
   const { file, options } = state;

@@ -9,7 +9,8 @@ import { useAppSelector, useAppStore } from '../../store/core/hooks.ts';
 import { selectEntityRecords, selectPropertyRecords } from '../../store/records/recordSelectors.ts';
 import { selectActiveTrack } from '../../store/damage/trackRecording.ts';
 import { findFeatureAt } from '../../utils/map/featureHitTest.ts';
-import { WalkingTools } from '../damage/WalkingTools.tsx';
+import { MarkerLegend } from '../markers/MarkerLegend.tsx';
+import { WalkingTools } from '../placement/WalkingTools.tsx';
 import { getEntityView } from '../entities/entityViews.tsx';
 import { useVisibleEntities } from '../entities/useVisibleEntities.ts';
 import { ColorLegend } from './ColorLegend.tsx';
@@ -52,9 +53,14 @@ export function BrowseMode({ propertyId, selectedRecordId, onSelect }: BrowseMod
 
   return (
     <>
+      {!selected && !track && <MarkerLegend propertyId={propertyId} />}
       {visibleEntities.includes('compartment') && <ColorLegend />}
       {!selected && <CurrentCompartmentButton propertyId={propertyId} onPress={onSelect} />}
-      {track ? <WalkingTools track={track} /> : !selected && <EmptyPropertyCard propertyId={propertyId} />}
+      {track ? (
+        <WalkingTools track={track} propertyId={propertyId} />
+      ) : (
+        !selected && <EmptyPropertyCard propertyId={propertyId} />
+      )}
       {selectedGeometry && <SelectionLayer geometry={selectedGeometry} />}
       {selected && getEntityView(selected.entity).renderSheet?.(selected.record, () => onSelect())}
     </>

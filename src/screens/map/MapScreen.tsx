@@ -41,7 +41,7 @@ export function MapScreen({ route, navigation }: ScreenProps<'Map'>): ReactEleme
     return (
       <>
         <AppHeader title={t('map:title')} onBack={navigation.goBack} />
-        <MissingRecord recordLabel="property" />
+        <MissingRecord entity="property" />
       </>
     );
   }

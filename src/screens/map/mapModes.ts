@@ -8,8 +8,9 @@ import { NewActionMode } from '../actions/NewActionMode.tsx';
 import { DrawCompartmentMode } from '../boundaries/DrawCompartmentMode.tsx';
 import { EditBoundaryMode } from '../boundaries/EditBoundaryMode.tsx';
 import { MeasureMode } from '../boundaries/MeasureMode.tsx';
-import { MarkDamageMode } from '../damage/MarkDamageMode.tsx';
+import { MarkDamageMode, MarkSiteMode } from '../placement/PlacementMode.tsx';
 import { HarvestFilterMode } from '../harvest/HarvestFilterMode.tsx';
+import { ActionAreaMode } from '../markers/ActionAreaMode.tsx';
 import { PlanFlightMode } from '../missions/PlanFlightMode.tsx';
 import { GoToMode } from './GoToMode.tsx';
 
@@ -30,6 +31,8 @@ export const MAP_MODES: Record<MapMode, MapModeDefinition> = {
   newAction: { Component: NewActionMode, icon: 'axe', launcher: 'strip' },
   planFlight: { Component: PlanFlightMode, icon: 'quadcopter', launcher: 'strip' },
   harvestFilter: { Component: HarvestFilterMode, icon: 'filter-check-outline', launcher: 'strip' },
+  markSite: { Component: MarkSiteMode, icon: 'flag-plus-outline', launcher: 'control' },
+  actionArea: { Component: ActionAreaMode, icon: 'vector-polygon', launcher: 'sheet' },
   measure: { Component: MeasureMode, icon: 'ruler', launcher: 'control' },
   goTo: { Component: GoToMode, icon: 'navigation-variant-outline', launcher: 'sheet' },
 };

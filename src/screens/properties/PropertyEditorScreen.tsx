@@ -67,7 +67,7 @@ export function PropertyEditorScreen({ route, navigation }: ScreenProps<'Propert
     await draft.clearDraft();
   }
 
-  if (propertyId && !property) return <MissingRecord recordLabel="property" />;
+  if (propertyId && !property) return <MissingRecord entity="property" />;
   return (
     <Screen
       footer={

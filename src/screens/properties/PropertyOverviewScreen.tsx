@@ -23,6 +23,7 @@ interface OverviewLink {
     | 'DamageList'
     | 'ActionList'
     | 'ProposalList'
+    | 'WorkOrder'
     | 'MissionList'
     | 'OfflineMap'
     | 'Import'
@@ -39,6 +40,7 @@ const LINKS: OverviewLink[] = [
   { routeName: 'DamageList', icon: 'map-marker-alert-outline', tone: 'error', countedEntity: 'damageRecord' },
   { routeName: 'ActionList', icon: 'axe', tone: 'information', countedEntity: 'action' },
   { routeName: 'ProposalList', icon: 'file-sign', tone: 'information', countedEntity: 'proposal' },
+  { routeName: 'WorkOrder', icon: 'clipboard-text-outline', tone: 'amber' },
   { routeName: 'MissionList', icon: 'quadcopter', tone: 'green', countedEntity: 'flightMission' },
   { routeName: 'OfflineMap', icon: 'download-outline', tone: 'neutral' },
   { routeName: 'Import', icon: 'file-import-outline', tone: 'neutral' },
@@ -67,7 +69,7 @@ export function PropertyOverviewScreen({ route, navigation }: ScreenProps<'Prope
   const { propertyId } = route.params;
   const openMap = useOpenMap();
   const property = useAppSelector((state) => selectRecord(state, 'property', propertyId));
-  if (!property) return <MissingRecord recordLabel="property" />;
+  if (!property) return <MissingRecord entity="property" />;
   return (
     <Screen>
       <ListCard

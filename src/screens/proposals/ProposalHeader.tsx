@@ -17,6 +17,7 @@ import { StatusButtons } from './StatusButtons.tsx';
 import type { DraftInputs } from './useDraftInputs.ts';
 import { useProposalStatus } from './useProposalStatus.ts';
 import { t } from '../../i18n/i18n.ts';
+import { WorkOrderButton } from '../workOrders/WorkOrderButton.tsx';
 
 export function ProposalHeader({ proposal, inputs }: { proposal: Proposal; inputs: DraftInputs }): ReactElement {
   const { lines } = inputs;
@@ -34,6 +35,7 @@ export function ProposalHeader({ proposal, inputs }: { proposal: Proposal; input
       <EditingHint recordId={proposal.id} />
       <ProposalNotices proposal={proposal} lines={lines} />
       {!isProposalActive(proposal) && <RejectionOptions proposal={proposal} />}
+      {proposal.status === 'accepted' && <WorkOrderButton proposal={proposal} />}
       {proposal.status === 'accepted' && <SettlementCard proposal={proposal} />}
       {isDraft && lines.length === 0 && <InlineMessage tone="information" message={t('proposals:draft.empty')} />}
       {isDraft && timberLines.length > 1 && timberLines.every(hasSinglePrice) && (

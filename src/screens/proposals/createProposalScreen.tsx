@@ -15,6 +15,6 @@ export function createProposalScreen(
 ): (props: { route: ScreenProps<ProposalRoute>['route'] }) => ReactElement {
   return function ProposalRouteScreen({ route }) {
     const proposal = useAppSelector((state) => selectRecord(state, 'proposal', route.params.proposalId));
-    return proposal ? <Content key={proposal.id} proposal={proposal} /> : <MissingRecord recordLabel="proposal" />;
+    return proposal ? <Content key={proposal.id} proposal={proposal} /> : <MissingRecord entity="proposal" />;
   };
 }

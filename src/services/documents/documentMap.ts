@@ -17,7 +17,7 @@ import { html, type Html } from './html.ts';
 import { type MapLabel, renderMapLabels } from './mapLabels.ts';
 import { createMapProjection, type MapProjection } from './mapProjection.ts';
 
-const MAP_WIDTH = 680;
+export const MAP_WIDTH = 680;
 const MIN_MAP_HEIGHT = 320;
 const MAX_MAP_HEIGHT = 620;
 const HEIGHT_PER_FEATURE = 20;
@@ -58,6 +58,52 @@ function renderScaleBar({ metresPerUnit, height }: MapProjection, unitSystem: Un
   </g>`;
 }
 
+export function renderShapes(items: readonly { geometry: DamageGeometry }[], projection: MapProjection): Html[] {
+  return items.map(({ geometry }) => renderGeometry(geometry, projection));
+}
+
+function createLabel(
+  text: string,
+  geometry: DamageGeometry,
+  kind: MapLabel['kind'],
+  projection: MapProjection,
+): MapLabel {
+  return { text, kind, anchor: projection.projectPosition(findMarkerPosition(geometry)) };
+}
+
+export function listBackgroundLabels(compartments: DocumentMap['compartments'], projection: MapProjection): MapLabel[] {
+  return compartments
+    .filter(({ areaM2 }) => areaM2 / projection.metresPerUnit ** 2 >= MIN_LABELED_AREA)
+    .map(({ number, geometry }) => createLabel(number, geometry, 'background', projection));
+}
+
+interface MapFigure extends Pick<DocumentMap, 'caption' | 'unitSystem'> {
+  projection: MapProjection;
+  shapes: Html;
+  labels: readonly MapLabel[];
+}
+
+/** Draws `shapes` under their labels, a scale bar and a north arrow. */
+export function renderMapFigure({ projection, shapes, caption, unitSystem, ...figure }: MapFigure): Html {
+  const labels = renderMapLabels(figure.labels, projection);
+  return html`<figure>
+    <svg viewBox="0 0 ${MAP_WIDTH} ${projection.height}" fill-rule="evenodd" stroke-linejoin="round">
+      ${shapes}
+      <g font-size="10" fill="${colors.text}" stroke="${colors.card}" stroke-width="2.5" paint-order="stroke">
+        ${labels.content} ${renderScaleBar(projection, unitSystem)}
+        <g transform="translate(${MAP_WIDTH - 18} 10)">
+          <path d="M0 0l6 17l-6 -4l-6 4Z" />
+          <text y="29" text-anchor="middle">${t('documents:map.north')}</text>
+        </g>
+      </g>
+    </svg>
+    <figcaption>
+      ${caption} ${t('documents:map.center', { position: formatPosition(projection.center) })}
+      ${labels.omittedCount > 0 && t('documents:map.omittedLabels', { count: labels.omittedCount })}
+    </figcaption>
+  </figure>`;
+}
+
 /** The view that shows `features`; null without any. */
 export function fitDocumentMap(features: readonly { geometry: DamageGeometry }[]): MapProjection | null {
   const bounds = mergeBounds(features.map(({ geometry }) => calculateBounds(geometry)));
@@ -77,52 +123,27 @@ export function renderDocumentMap({
 }: DocumentMap): Html | null {
   const projection = fitDocumentMap(features);
   if (!projection) return null;
-  const { height } = projection;
   const featureGeometries = new Set(features.map(({ geometry }) => geometry));
   const background = searchFeatures(compartments, projection.visibleBounds).filter(
     ({ geometry }) => !featureGeometries.has(geometry),
   );
-  const renderShapes = (items: readonly { geometry: DamageGeometry }[]): Html[] =>
-    items.map(({ geometry }) => renderGeometry(geometry, projection));
-  const createLabel = (text: string, geometry: DamageGeometry, kind: MapLabel['kind']): MapLabel => ({
-    text,
-    kind,
-    anchor: projection.projectPosition(findMarkerPosition(geometry)),
-  });
-  const labels = renderMapLabels(
-    [
-      ...features.map(({ label, geometry }) =>
-        createLabel(label, geometry, geometry.type === 'Point' ? 'marker' : 'shape'),
-      ),
-      ...background
-        .filter(({ areaM2 }) => areaM2 / projection.metresPerUnit ** 2 >= MIN_LABELED_AREA)
-        .map(({ number, geometry }) => createLabel(number, geometry, 'background')),
-    ],
-    projection,
-  );
-  return html`<figure>
-    <svg viewBox="0 0 ${MAP_WIDTH} ${height}" fill-rule="evenodd" stroke-linejoin="round">
-      <g fill="${colors.tint}" stroke="${colors.outline}" stroke-width="0.4">${renderShapes(background)}</g>
-      <g color="${featureColor}" fill="currentColor" fill-opacity="0.55" stroke="${colors.text}">
-        ${renderShapes(features)}
-      </g>
-      <pattern id="hatch" width="6" height="6" patternUnits="userSpaceOnUse" patternTransform="rotate(45)">
-        <path d="M3 0v6" stroke="${colors.error}" stroke-width="1" />
-      </pattern>
-      <g fill="url(#hatch)" fill-opacity="0.6" stroke="${colors.error}" stroke-width="0.8">
-        ${renderShapes(hatchedAreas)}
-      </g>
-      <g font-size="10" fill="${colors.text}" stroke="${colors.card}" stroke-width="2.5" paint-order="stroke">
-        ${labels.content} ${renderScaleBar(projection, unitSystem)}
-        <g transform="translate(${MAP_WIDTH - 18} 10)">
-          <path d="M0 0l6 17l-6 -4l-6 4Z" />
-          <text y="29" text-anchor="middle">${t('documents:map.north')}</text>
-        </g>
-      </g>
-    </svg>
-    <figcaption>
-      ${caption} ${t('documents:map.center', { position: formatPosition(projection.center) })}
-      ${labels.omittedCount > 0 && t('documents:map.omittedLabels', { count: labels.omittedCount })}
-    </figcaption>
-  </figure>`;
+  const labels = [
+    ...features.map(({ label, geometry }) =>
+      createLabel(label, geometry, geometry.type === 'Point' ? 'marker' : 'shape', projection),
+    ),
+    ...listBackgroundLabels(background, projection),
+  ];
+  const shapes = html`<g fill="${colors.tint}" stroke="${colors.outline}" stroke-width="0.4"
+      >${renderShapes(background, projection)}</g
+    >
+    <g color="${featureColor}" fill="currentColor" fill-opacity="0.55" stroke="${colors.text}">
+      ${renderShapes(features, projection)}
+    </g>
+    <pattern id="hatch" width="6" height="6" patternUnits="userSpaceOnUse" patternTransform="rotate(45)">
+      <path d="M3 0v6" stroke="${colors.error}" stroke-width="1" />
+    </pattern>
+    <g fill="url(#hatch)" fill-opacity="0.6" stroke="${colors.error}" stroke-width="0.8">
+      ${renderShapes(hatchedAreas, projection)}
+    </g>`;
+  return renderMapFigure({ projection, shapes, labels, caption, unitSystem });
 }

@@ -30,7 +30,7 @@ strong { font-size: 11pt; }
 .footnote { margin-top: 4pt; }
 .note { white-space: pre-wrap; }
 figure { margin-top: 12pt; break-inside: avoid; }
-figure svg { display: block; width: 100%; margin-bottom: 3pt; border: 0.75pt solid ${colors.separator}; border-radius: 4pt; }
+figure > svg { display: block; width: 100%; margin-bottom: 3pt; border: 0.75pt solid ${colors.separator}; border-radius: 4pt; }
 text.background { font-size: 9px; font-weight: 400; fill: ${colors.textMuted}; stroke: none; }
 table { width: 100%; border-collapse: collapse; }
 tr, table.short { break-inside: avoid; }
@@ -45,6 +45,11 @@ thead th { border-bottom: 1pt solid ${colors.green}; font-size: 8.5pt; letter-sp
 .balance { width: 50%; margin: 10pt 0 0 auto; }
 .balance tr:last-child { font-size: 11pt; font-weight: 700; color: ${colors.green}; background: ${colors.tint}; }
 .closing { break-inside: avoid; }
+.marker { display: flex; gap: 6pt; padding: 2pt 0; break-inside: avoid; }
+.marker svg { flex: none; }
+.map-sheet { break-inside: avoid; }
+.legend { display: flex; flex-wrap: wrap; gap: 2pt 12pt; margin-top: 4pt; font-size: 8.5pt; }
+.legend span { display: flex; align-items: center; gap: 3pt; }
 .signatures { gap: 32pt; }
 .signature-space { height: 60pt; margin-bottom: 3pt; border-bottom: 0.75pt solid ${colors.text}; }
 .signature-space svg { height: 100%; }

@@ -2,6 +2,7 @@ import {
   Camera,
   type CameraRef,
   GeoJSONSource,
+  Images,
   Layer,
   type LngLat,
   Map as MapLibreMap,
@@ -14,8 +15,10 @@ import { memo, type ReactElement, useImperativeHandle, useLayoutEffect, useRef }
 import { type NativeSyntheticEvent, StyleSheet } from 'react-native';
 
 import type { MapCamera, MapViewProps, OverlayDefinition } from '../../types/mapView.ts';
+import { MAP_IMAGES } from '../map/mapImages.ts';
 
 const HEADER_ID = 'authorization';
+const IMAGE_ENTRIES = Object.fromEntries(Object.entries(MAP_IMAGES).map(([name, source]) => [name, { source }]));
 
 // GeoJSONSource serialises its data on every render.
 const Overlay = memo(function Overlay({
@@ -116,6 +119,7 @@ export function NativeMapView({
         initialViewState={{ center: initialCamera.center as LngLat, zoom: initialCamera.zoom }}
         maxZoom={maxZoom}
       />
+      <Images images={IMAGE_ENTRIES} />
       {overlays.map((overlay) => (
         <Overlay key={overlay.id} overlay={overlay} />
       ))}

@@ -75,6 +75,8 @@ export const nativeFileStore: FileStore = {
     return `data:image/jpeg;base64,${base64}`;
   },
 
+  readBase64: (path) => getStoredFile(path).base64(),
+
   hasFile: async (path) => getStoredFile(path).exists,
 
   async listDirectory(path) {

@@ -29,6 +29,7 @@ test('files are imported, listed, measured and deleted by relative path', async 
   expect([new File(uri).exists, activateKeepAwakeAsync.mock.calls.length]).toEqual([false, 1]);
   expect(await files.getFreeSpaceBytes()).toBe(64e9);
   expect((await files.listDirectory('account')).sort()).toEqual(['photos', 'tiles']);
+  expect(await files.readBase64('account/photos/first')).toBe('YWJjZGVm');
   expect(await files.getDirectorySizeBytes('account')).toBe(10);
 
   await files.deletePath('account/photos/first');

@@ -18,8 +18,13 @@ export function saveCompartmentAttributes(compartment: Compartment, entered: Com
       selectPropertyRecords(getState(), 'compartment', compartment.propertyId),
     );
     const actions = selectPropertyRecords(getState(), 'action', compartment.propertyId);
-    const { changeId, deleted } = entered;
-    const record = { ...applyEnteredAttributes(compartment, entered, clock.now(), actions), changeId, deleted };
+    const { changeId, deleted, photoKeys } = entered;
+    const record = {
+      ...applyEnteredAttributes(compartment, entered, clock.now(), actions),
+      changeId,
+      deleted,
+      photoKeys,
+    };
     await dispatch(saveRecords([{ entity: 'compartment', record }]));
   };
 }

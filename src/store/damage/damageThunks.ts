@@ -7,8 +7,7 @@ import { saveRecords } from '../records/recordThunks.ts';
 import { reportFailure } from '../core/reportFailure.ts';
 import { defineStoredValue, selectStoredValue, setStoredValue } from '../core/storedValues.ts';
 import type { AppThunk, RootState } from '../core/storeTypes.ts';
-
-export type DamageObservation = Pick<DamageRecord, 'geometry' | 'accuracyM' | 'observedAt'>;
+import type { Placement } from '../../types/placement.ts';
 
 const lastClassification = defineStoredValue<Pick<DamageRecord, 'type' | 'severity'>>(
   'lastDamageClassification',
@@ -24,7 +23,7 @@ export function createDamageRecord(
   state: RootState,
   id: string,
   propertyId: string,
-  observation: DamageObservation,
+  observation: Placement,
 ): DamageRecord {
   return createRecord('damageRecord', {
     ...observation,

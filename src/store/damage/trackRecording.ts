@@ -8,10 +8,13 @@ import { deleteDraft, selectDraft, writeDraft } from '../records/drafts.ts';
 import { startApp } from '../session/startApp.ts';
 import { appendToStoredList, clearStoredList, defineStoredList, selectStoredList } from '../core/storedLists.ts';
 import type { AppThunk, RootState } from '../core/storeTypes.ts';
+import type { PlacedEntity } from '../../types/placement.ts';
 
 export interface ActiveTrack {
   propertyId: string;
   startedAtMs: number;
+  /** What the track becomes. Missing in a track that 1.0.0 started, which is damage. */
+  entity?: PlacedEntity;
 }
 
 // The active track is a draft, so that it is listed with the other unfinished work after a restart.
@@ -27,10 +30,10 @@ export const selectTrackPositions = createSelector(
   filterTrack,
 );
 
-export function startTrack(propertyId: string): AppThunk {
+export function startTrack(propertyId: string, entity: PlacedEntity): AppThunk {
   return async (dispatch, _getState, { services }) => {
     await dispatch(clearStoredList(trackFixes));
-    const value: ActiveTrack = { propertyId, startedAtMs: Date.now() };
+    const value: ActiveTrack = { propertyId, entity, startedAtMs: Date.now() };
     await dispatch(
       writeDraft({
         key: DRAFT_KEY,

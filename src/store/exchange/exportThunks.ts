@@ -37,19 +37,25 @@ function serializeTable(table: ExportTable, format: ExportFormat): AppThunk<Prom
   };
 }
 
-/** Exports the records as this phone has them, including changes that are not yet synced. */
-export function shareExport(propertyId: string, content: ExportContent, format: ExportFormat): AppThunk {
-  return async (dispatch, getState, { services: { files, documents }, clock }) => {
-    const state = getState();
-    const table = createExportTable(content, selectExportRecords(state, propertyId), clock.now());
+/** `title` is the file's name without its extension. */
+export function shareTable(table: ExportTable, format: ExportFormat, title: string): AppThunk {
+  return async (dispatch, getState, { services: { files, documents } }) => {
+    const directory = getExportDirectory(selectAccountDirectory(getState()));
     const bytes = await dispatch(serializeTable(table, format));
     const { extension, mimeType } = EXPORT_FORMATS[format];
-    const directory = getExportDirectory(selectAccountDirectory(state));
-    const propertyName = selectRecord(state, 'property', propertyId)?.name ?? '';
-    const path = `${directory}/${createFileName(`${propertyName} ${content}`, extension)}`;
+    const path = `${directory}/${createFileName(title, extension)}`;
     // The receiving app may read a file after the share sheet has closed, so it is kept until the next export.
     await files.deletePath(directory);
     await files.writeBytes(path, bytes);
     await documents.shareFile(path, mimeType);
+  };
+}
+
+/** Exports the records as this phone has them, including changes that are not yet synced. */
+export function shareExport(propertyId: string, content: ExportContent, format: ExportFormat): AppThunk {
+  return async (dispatch, getState, { clock }) => {
+    const table = createExportTable(content, selectExportRecords(getState(), propertyId), clock.now());
+    const propertyName = selectRecord(getState(), 'property', propertyId)?.name ?? '';
+    await dispatch(shareTable(table, format, `${propertyName} ${content}`));
   };
 }

@@ -39,7 +39,7 @@ function readDocumentContext(state: RootState, propertyId: string): DocumentCont
 }
 
 /** Shares the page that `render` returns, as a PDF in the property's document language. */
-function shareDocument(
+export function shareDocument(
   propertyId: string,
   render: (context: DocumentContext) => { title: string; page: string },
 ): AppThunk {

@@ -13,6 +13,7 @@ export function createMemoryFileStore(bytesByPath) {
     writeBytes: async (path, bytes) => void bytesByPath.set(path, bytes),
     importFile: async (source, path) => void bytesByPath.set(path, readPickedFile(source)),
     readHead: async (source, byteCount) => readPickedFile(source).subarray(0, byteCount),
+    readBase64: async (path) => Buffer.from(bytesByPath.get(path)).toString('base64'),
     hasFile: async (path) => bytesByPath.has(path),
     listDirectory: async (directory) => [
       ...new Set(listPaths(directory).map((path) => path.slice(directory.length + 1).split('/')[0])),

@@ -1,29 +1,44 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
+import { getActionGround, listExcludedParts } from '@latvus/domain/timber/actionGround.ts';
 
 import { useCompartments } from '../../../hooks/useCompartments.ts';
 import { useAppSelector } from '../../../store/core/hooks.ts';
 import { selectActions } from '../../../store/planning/planSelectors.ts';
 import { mapColors } from '../../../theme/theme.ts';
-import { CompartmentHighlight } from './CompartmentHighlight.tsx';
+import { createFeatureCollection } from '../../../utils/map/geoJson.ts';
+import { GeometryLayer } from './GeometryLayer.tsx';
+import { createFillLayer } from './layerStyles.ts';
+import { GeoJsonOverlay } from './MapOverlay.tsx';
 
-/** Outlines the compartments that have a proposed or planned action. */
+const EXCLUSION_LAYERS = [createFillLayer('exclusions', mapColors.exclusion, 0.4)];
+
+/** Outlines the ground of the proposed and planned actions, and shades what is left out of them. */
 export function ActionLayer({ propertyId }: { propertyId: string }): ReactElement {
   const actions = useAppSelector((state) => selectActions(state, propertyId));
+  const openActions = useMemo(() => actions.filter(isActionOpen), [actions]);
   const compartmentIds = useMemo(
-    () => [...new Set(actions.filter(isActionOpen).flatMap((action) => action.compartmentIds))],
-    [actions],
+    () => [...new Set(openActions.flatMap((action) => action.compartmentIds))],
+    [openActions],
   );
   const compartments = useCompartments(compartmentIds);
+  const [ground, excludedParts] = useMemo(() => {
+    const compartmentsById = new Map(compartments.map((compartment) => [compartment.id, compartment]));
+    return [getActionGround, listExcludedParts].map((listParts) => {
+      const geometries = openActions.flatMap((action) =>
+        listParts(
+          action,
+          action.compartmentIds.flatMap((id) => compartmentsById.get(id) ?? []),
+        ).map(({ geometry }) => geometry),
+      );
+      return createFeatureCollection([...new Set(geometries)].map((geometry) => ({ geometry })));
+    });
+  }, [openActions, compartments]);
   return (
-    <CompartmentHighlight
-      id="actions"
-      slot="actions"
-      compartments={compartments}
-      color={mapColors.action}
-      fillOpacity={0.1}
-      isDashed
-    />
+    <>
+      <GeoJsonOverlay id="exclusions" slot="actions" data={excludedParts} layers={EXCLUSION_LAYERS} />
+      <GeometryLayer id="actions" slot="actions" data={ground} color={mapColors.action} fillOpacity={0.1} isDashed />
+    </>
   );
 }

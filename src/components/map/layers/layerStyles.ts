@@ -1,4 +1,4 @@
-import type { FilterSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { ExpressionSpecification, FilterSpecification } from '@maplibre/maplibre-gl-style-spec';
 
 import { LABEL_FONT } from '../../../services/map/glyphs.ts';
 import { colors, mapColors } from '../../../theme/theme.ts';
@@ -16,7 +16,7 @@ interface LineOptions {
 /** A line over a contrasting casing, legible on both a pale basemap and dark imagery. */
 export function createLineLayers(
   id: string,
-  color: string,
+  color: string | ExpressionSpecification,
   { widthDp = 3, casingColor = mapColors.casing, isDashed }: LineOptions = {},
 ): OverlayLayer[] {
   const layout = { 'line-join': 'round' } as const;
@@ -31,7 +31,7 @@ export function createLineLayers(
   ];
 }
 
-export function createFillLayer(id: string, color: string, opacity: number): OverlayLayer {
+export function createFillLayer(id: string, color: string | ExpressionSpecification, opacity: number): OverlayLayer {
   return {
     id: `${id}-fill`,
     type: 'fill',

@@ -134,6 +134,18 @@ export default {
       submit_one: 'Export {{count, number}} action',
       submit_other: 'Export {{count, number}} actions',
     },
+    plots: {
+      label: 'Sample plots',
+      empty: 'This property has no sample plots yet. Measure them from a compartment’s sheet.',
+      submit_one: 'Export {{count, number}} plot',
+      submit_other: 'Export {{count, number}} plots',
+    },
+    markers: {
+      label: 'Site markers',
+      empty: 'This property has no site markers yet. Add them on the map.',
+      submit_one: 'Export {{count, number}} marker',
+      submit_other: 'Export {{count, number}} markers',
+    },
   },
   options: {
     shouldUpdate: {

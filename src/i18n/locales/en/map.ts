@@ -10,6 +10,8 @@ export default {
     harvestFilter: 'Harvest\nfilter',
     measure: 'Measure',
     goTo: 'Go to',
+    markSite: 'Add site marker',
+    actionArea: 'Action area',
   },
   controls: {
     layers: 'Layers',

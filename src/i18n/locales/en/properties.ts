@@ -55,6 +55,7 @@ export default {
       OfflineMap: 'Take the map layers to the forest',
       Import: 'From a stand file or a table',
       Export: 'For a GIS or a spreadsheet',
+      WorkOrder: 'Instruct the harvester, without prices',
     },
   },
   recordDeletion: {

@@ -134,6 +134,18 @@ export default {
       submit_one: 'Vie {{count, number}} toimenpide',
       submit_other: 'Vie {{count, number}} toimenpidettä',
     },
+    plots: {
+      label: 'Koealat',
+      empty: 'Tällä tilalla ei ole vielä koealoja. Mittaa niitä kuvion tiedoista.',
+      submit_one: 'Vie {{count, number}} koeala',
+      submit_other: 'Vie {{count, number}} koealaa',
+    },
+    markers: {
+      label: 'Työmaamerkinnät',
+      empty: 'Tällä tilalla ei ole vielä työmaamerkintöjä. Lisää niitä kartalla.',
+      submit_one: 'Vie {{count, number}} merkintä',
+      submit_other: 'Vie {{count, number}} merkintää',
+    },
   },
   options: {
     shouldUpdate: {

@@ -10,6 +10,8 @@ export default {
     harvestFilter: 'Hakkuu-\nkohteet',
     measure: 'Mittaa',
     goTo: 'Opasta',
+    markSite: 'Lisää työmaamerkintä',
+    actionArea: 'Toimenpidealue',
   },
   controls: {
     layers: 'Karttatasot',

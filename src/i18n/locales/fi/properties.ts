@@ -55,6 +55,7 @@ export default {
       OfflineMap: 'Ota karttatasot mukaan metsään',
       Import: 'Kuviotiedostosta tai taulukosta',
       Export: 'Paikkatieto- tai taulukko-ohjelmaan',
+      WorkOrder: 'Ohje korjuuseen ilman hintoja',
     },
   },
   recordDeletion: {

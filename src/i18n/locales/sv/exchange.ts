@@ -134,6 +134,18 @@ export default {
       submit_one: 'Exportera {{count, number}} åtgärd',
       submit_other: 'Exportera {{count, number}} åtgärder',
     },
+    plots: {
+      label: 'Provytor',
+      empty: 'Fastigheten har inga provytor än. Mät dem från en avdelning.',
+      submit_one: 'Exportera {{count, number}} provyta',
+      submit_other: 'Exportera {{count, number}} provytor',
+    },
+    markers: {
+      label: 'Traktmarkeringar',
+      empty: 'Fastigheten har inga traktmarkeringar än. Lägg till dem på kartan.',
+      submit_one: 'Exportera {{count, number}} markering',
+      submit_other: 'Exportera {{count, number}} markeringar',
+    },
   },
   options: {
     shouldUpdate: {

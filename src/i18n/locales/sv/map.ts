@@ -10,6 +10,8 @@ export default {
     harvestFilter: 'Mogen\nskog',
     measure: 'Mät',
     goTo: 'Gå till',
+    markSite: 'Lägg till traktmarkering',
+    actionArea: 'Åtgärdsområde',
   },
   controls: {
     layers: 'Kartlager',

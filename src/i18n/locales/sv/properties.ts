@@ -55,6 +55,7 @@ export default {
       OfflineMap: 'Ta med kartlagren ut i skogen',
       Import: 'Från en beståndsfil eller en tabell',
       Export: 'Till ett GIS eller ett kalkylprogram',
+      WorkOrder: 'Instruktion till skördaren, utan priser',
     },
   },
   recordDeletion: {

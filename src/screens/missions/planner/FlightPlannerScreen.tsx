@@ -81,7 +81,7 @@ export function FlightPlannerScreen({ route, navigation }: ScreenProps<'FlightPl
     if (isExportNext) navigation.navigate('FlightExport', { propertyId, missionId: record.id });
   }
 
-  if (missionId && !mission) return <MissingRecord recordLabel="flight" />;
+  if (missionId && !mission) return <MissingRecord entity="flightMission" />;
   return (
     <Screen
       footer={

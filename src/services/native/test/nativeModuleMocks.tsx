@@ -83,6 +83,7 @@ jest.mock('expo-location', () => ({
 jest.mock('@maplibre/maplibre-react-native', () => ({
   Map: 'Map',
   Camera: () => null,
+  Images: 'Images',
   GeoJSONSource: 'GeoJSONSource',
   RasterSource: 'RasterSource',
   VectorSource: 'VectorSource',

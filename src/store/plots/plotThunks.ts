@@ -1,0 +1,54 @@
+import { findLinkedCompartmentId } from '@latvus/domain/compartments/compartmentLink.ts';
+import { applySurvey, type PlotSurvey } from '@latvus/domain/plots/plotSurvey.ts';
+import type { Compartment } from '@latvus/domain/records/compartment.ts';
+import { createRecord } from '@latvus/domain/records/createRecord.ts';
+import { type SamplePlot, samplePlotSchema } from '@latvus/domain/records/samplePlot.ts';
+
+import { findChangedFields } from '../../utils/forms/formChanges.ts';
+import { reportFailure } from '../core/reportFailure.ts';
+import { defineStoredValue, selectStoredValue, setStoredValue } from '../core/storedValues.ts';
+import type { AppThunk, RootState } from '../core/storeTypes.ts';
+import { selectPropertyRecords, selectRecord } from '../records/recordSelectors.ts';
+import { saveRecords } from '../records/recordThunks.ts';
+
+const designSchema = samplePlotSchema.pick({ method: true, relascopeFactor: true, radiusM: true });
+const lastDesign = defineStoredValue('lastPlotDesign', designSchema.parse({}), designSchema);
+
+/** An unsaved plot, with the method, factor and radius of the previous one. */
+export function createSamplePlot(
+  state: RootState,
+  fields: Pick<SamplePlot, 'id' | 'propertyId' | 'compartmentId' | 'observedAt'>,
+): SamplePlot {
+  return createRecord('samplePlot', {
+    ...selectStoredValue(state, lastDesign),
+    ...fields,
+    strata: [],
+    updatedAt: fields.observedAt,
+  });
+}
+
+export function saveSamplePlot(plot: SamplePlot, isNew: boolean): AppThunk {
+  return async (dispatch, getState) => {
+    // A colleague may have split or merged the compartment while the plot was counted.
+    const compartments = selectPropertyRecords(getState(), 'compartment', plot.propertyId);
+    const compartmentId = (plot.geometry && findLinkedCompartmentId(plot.geometry, compartments)) ?? plot.compartmentId;
+    await dispatch(saveRecords([{ entity: 'samplePlot', record: { ...plot, compartmentId } }]));
+    if (isNew) await dispatch(reportFailure(setStoredValue(lastDesign, designSchema.parse(plot))));
+  };
+}
+
+/** Resolves to the thunk that undoes it. That one leaves a measurement alone that has been replaced since. */
+export function saveSurvey(compartment: Compartment, survey: PlotSurvey): AppThunk<Promise<AppThunk>> {
+  return async (dispatch, getState, { clock }) => {
+    const actions = selectPropertyRecords(getState(), 'action', compartment.propertyId);
+    const measured = applySurvey(compartment, survey, actions, clock.now());
+    await dispatch(saveRecords([{ entity: 'compartment', record: measured }]));
+    return async () => {
+      const current = selectRecord(getState(), 'compartment', compartment.id);
+      if (current?.volumeEnteredAt !== measured.volumeEnteredAt) return;
+      const changedFields = findChangedFields(measured, compartment) as (keyof Compartment)[];
+      const previousValues = Object.fromEntries(changedFields.map((field) => [field, compartment[field]]));
+      await dispatch(saveRecords([{ entity: 'compartment', record: { ...current, ...previousValues } }]));
+    };
+  };
+}
