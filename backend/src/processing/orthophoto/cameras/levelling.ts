@@ -103,3 +103,8 @@ export function isLevelCertain(cameras: Camera[], priors: CameraPrior[], hasDrif
   const tiltRad = Math.hypot(...meanTilt);
   return !(hasGimbal && hasFixedHeading && tiltRad > 1.5 * MAX_BLOCK_TILT_RAD && tiltRad < MAX_ACCIDENTAL_TILT_RAD);
 }
+
+/** The adjustment starts from vertical cameras, so with oblique photos it can stop at a quarter of their true pitch. */
+export function areCamerasOblique(cameras: Camera[], priors: CameraPrior[]): boolean {
+  return Math.abs(fitTiltModel(cameras, priors).pitchRad) > MAX_ACCIDENTAL_TILT_RAD;
+}

@@ -5,15 +5,13 @@ import { createApproximateScene } from '../mosaic/approximateScene.ts';
 import type { Scene } from '../mosaic/scene.ts';
 import type { Survey } from '../photos/survey.ts';
 import { alignCameras } from '../reconstruction/alignCameras.ts';
-import { isLevelCertain, removeDriftingAltitudes } from '../cameras/levelling.ts';
+import { areCamerasOblique, isLevelCertain, removeDriftingAltitudes } from '../cameras/levelling.ts';
 import { createCameraPriors } from '../cameras/cameraPriors.ts';
 import { estimateFlightHeight, initializeCameras } from '../reconstruction/initialCameras.ts';
 import {
   type AlignmentFailure,
-  areCamerasOblique,
   assessAlignment,
   hasObliqueTags,
-  measureGpsResidualM,
   meetsUsablePhotoThreshold,
 } from '../reconstruction/qualityGate.ts';
 import { buildTracks, type MatchedPair } from '../matching/tracks.ts';
@@ -81,9 +79,8 @@ export function reconstructScene(
   const { failure, registeredIndices, gpsResidualM } = assessAlignment(bundle, tracks, bundle.priors);
   if (failure && failure !== 'inconsistentGps') return createApproximateResult(failure);
   const levelFailure = isLevelCertain(bundle.cameras, priors, levelPriors !== null) ? null : 'unreliableAltitudes';
-  // Levelling cameras that really are oblique pulls them away from their GPS positions.
-  const { cameras } = measureGpsResidualM(bundle) > 2 * measureGpsResidualM(taggedBundle) ? taggedBundle : bundle;
-  if ((failure ?? levelFailure) && areCamerasOblique(cameras)) return createApproximateResult('obliquePhotos');
+  if ((failure ?? levelFailure) && areCamerasOblique(bundle.cameras, priors))
+    return createApproximateResult('obliquePhotos');
   return {
     failure: failure ?? levelFailure,
     gpsResidualM,

@@ -51,16 +51,6 @@ export function hasObliqueTags(priors: CameraPrior[]): boolean {
   return !meetsUsablePhotoThreshold(downwardCount, priors.length);
 }
 
-/** The adjustment starts from vertical cameras, so with oblique photos it can stop at half of their true tilt. */
-export function areCamerasOblique(cameras: Camera[]): boolean {
-  return calculateMedian(cameras.map(({ rotation }) => Math.acos(rotation[8]))) > Math.acos(MIN_TILT_COSINE) / 2;
-}
-
-/** Median distance from the cameras to their GPS positions. */
-export function measureGpsResidualM({ cameras, priors }: { cameras: Camera[]; priors: CameraPrior[] }): number {
-  return calculateMedian(cameras.map((camera, index) => calculateGpsResidualM(camera, priors[index])));
-}
-
 /** Decides whether `bundle`, which holds the inliers among `matchedTracks`, is fit for an orthophoto. */
 export function assessAlignment({ cameras, tracks }: Bundle, matchedTracks: Tracks, priors: CameraPrior[]): Assessment {
   const inlierCounts = countObservations(tracks, cameras.length);
