@@ -8,6 +8,7 @@ import { RuleError } from '../RuleError.ts';
 import { actionSchema } from './action.ts';
 import { compartmentSchema } from './compartment.ts';
 import { damageRecordSchema } from './damageRecord.ts';
+import { damageSuggestionSchema } from './damageSuggestion.ts';
 import { defineEntity } from './defineEntity.ts';
 import { flightMissionSchema } from './flightMission.ts';
 import type { MapLayer } from './mapLayer.ts';
@@ -59,6 +60,16 @@ export const ENTITY_DEFINITIONS = {
     creationTimeFields: ['observedAt'],
     computedFields: ['areaM2'],
     fieldGroups: [['geometry', 'accuracyM']],
+    computeFields: ({ geometry }) => ({ areaM2: calculateAreaM2(geometry) }),
+  }),
+
+  damageSuggestion: defineEntity(damageSuggestionSchema, {
+    scope: 'property',
+    geometryField: 'geometry',
+    photoField: null,
+    compartmentLink: null,
+    exportContent: null,
+    computedFields: ['areaM2'],
     computeFields: ({ geometry }) => ({ areaM2: calculateAreaM2(geometry) }),
   }),
 

@@ -106,6 +106,18 @@ const ENTITY_VIEWS: { [Name in EditableEntity]: EntityView<RecordByEntity[Name]>
     ],
   },
 
+  damageSuggestion: {
+    icon: 'radar',
+    getTitle: () => t('damage:suggestions.title'),
+    getEditorRoute: ({ propertyId }) => ['DamageList', { propertyId }],
+    layer: null,
+    renderSheet: null,
+    listFields: (record, units) => [
+      createGeometryField(t('sync:fields.location'), record.geometry, units),
+      createField(t('sync:fields.status'), record.isDismissed ? t('damage:suggestions.dismissed') : null),
+    ],
+  },
+
   samplePlot: {
     icon: 'record-circle-outline',
     getTitle: ({ observedAt }) => `${t('field:plot.title')} ${formatDate(observedAt)}`,

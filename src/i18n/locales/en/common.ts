@@ -48,6 +48,7 @@ export default {
     flightMission: 'This flight was deleted',
     samplePlot: 'This sample plot was deleted',
     siteMarker: 'This site marker was deleted',
+    damageSuggestion: 'This area is no longer suggested',
   },
   photos: {
     label: 'Photos',

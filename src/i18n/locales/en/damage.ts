@@ -81,4 +81,8 @@ export default {
     openProperty: 'Go to the track',
   },
   coveredVolume: 'The area covers {{volume}} of standing timber.',
+  suggestions: {
+    title: 'Possible damage',
+    dismissed: 'Dismissed',
+  },
 } as const;

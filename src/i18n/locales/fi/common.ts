@@ -48,6 +48,7 @@ export default {
     flightMission: 'Tämä lento on poistettu',
     samplePlot: 'Tämä koeala on poistettu',
     siteMarker: 'Tämä työmaamerkintä on poistettu',
+    damageSuggestion: 'Tätä aluetta ei enää ehdoteta',
   },
   photos: {
     label: 'Kuvat',

@@ -83,4 +83,8 @@ export default {
     openProperty: 'Siirry jälkeen',
   },
   coveredVolume: 'Alueella on pystypuustoa {{volume}}.',
+  suggestions: {
+    title: 'Mahdollinen tuho',
+    dismissed: 'Hylätty',
+  },
 } as const;

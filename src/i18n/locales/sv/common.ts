@@ -48,6 +48,7 @@ export default {
     flightMission: 'Flygningen har tagits bort',
     samplePlot: 'Provytan har tagits bort',
     siteMarker: 'Markeringen har tagits bort',
+    damageSuggestion: 'Området föreslås inte längre',
   },
   photos: {
     label: 'Foton',

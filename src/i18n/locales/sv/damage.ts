@@ -83,4 +83,8 @@ export default {
     openProperty: 'Gå till spåret',
   },
   coveredVolume: 'Området omfattar {{volume}} stående virke.',
+  suggestions: {
+    title: 'Möjlig skada',
+    dismissed: 'Avfärdad',
+  },
 } as const;
