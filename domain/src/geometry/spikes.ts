@@ -46,7 +46,7 @@ function findSpikeAt(ring: Ring, tipIndex: number, scale: LocalScale): Spike | n
   return { vertices, base, opposite, remainder: normalizePositions(remainder) };
 }
 
-export function findSpikes(ring: Ring): Spike[] {
+function findSpikes(ring: Ring): Spike[] {
   const scale = calculateLocalScale(ring[0][1]);
   return ring.slice(1).flatMap((_, index) => findSpikeAt(ring, index, scale) ?? []);
 }
