@@ -1,12 +1,13 @@
-import { Router } from 'express';
+import { type Request, Router } from 'express';
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
 
 import { getMember } from '../middleware/authentication.ts';
+import { getTerrainDirectory } from '../processing/raster/heights/heightRaster.ts';
 import { getVersionDirectory } from '../services/layers/layerFiles.ts';
 import { createLayerNotFoundError } from '../services/layers/teamLayers.ts';
 import type { ServerContext } from '../services/serverContext.ts';
-import { createTileReader } from '../services/tiles/tileReader.ts';
+import { createTileReader, readHeightTile } from '../services/tiles/tileReader.ts';
 
 // The patterns keep the parameters, which become path segments, inside the team's directory.
 const NAME_PATTERN = /^[\w-]{1,64}$/;
@@ -25,19 +26,39 @@ const IMMUTABLE_CACHE_CONTROL = 'private, max-age=31536000, immutable';
 /** A remote source changes under one dataVersion. */
 const REMOTE_CACHE_CONTROL = 'private, max-age=86400';
 
+function parseIndex(text: string): number {
+  if (!INDEX_PATTERN.test(text)) throw createLayerNotFoundError();
+  return Number(text);
+}
+
+/** The directories that may hold the requested version: the team's and the shared one. */
+function listDirectories(
+  { settings }: ServerContext,
+  request: Request<{ layerId: string; dataVersion: string; sublayer?: string }>,
+): string[] {
+  const { layerId, dataVersion, sublayer } = request.params;
+  const isWellFormed = [layerId, dataVersion].every((name) => NAME_PATTERN.test(name));
+  if (!isWellFormed || (sublayer && sublayer !== 'terrain')) throw createLayerNotFoundError();
+  const directories = [getMember(request).teamId, null].map((teamId) =>
+    getVersionDirectory(settings.dataDirectory, { teamId, layerId, dataVersion }),
+  );
+  return sublayer ? directories.map(getTerrainDirectory) : directories;
+}
+
 export function createTileRoutes(context: ServerContext): Router {
   const readTile = createTileReader(context);
-  return Router().get('/tiles/:layerId/:dataVersion/:zoom/:x/:y', async (request, response) => {
-    const { layerId, dataVersion, zoom, x, y } = request.params;
-    const isWellFormed =
-      [layerId, dataVersion].every((name) => NAME_PATTERN.test(name)) &&
-      [zoom, x, y].every((index) => INDEX_PATTERN.test(index));
-    if (!isWellFormed) throw createLayerNotFoundError();
+  const router = Router();
 
-    const directories = [getMember(request).teamId, null].map((teamId) =>
-      getVersionDirectory(context.settings.dataDirectory, { teamId, layerId, dataVersion }),
-    );
-    const tile = await readTile(directories, { zoom: Number(zoom), x: Number(x), y: Number(y) });
+  router.get('/tiles/:layerId/:dataVersion{/:sublayer}/heights/:x/:y', async (request, response) => {
+    const { x, y } = request.params;
+    const bytes = await readHeightTile(listDirectories(context, request), { x: parseIndex(x), y: parseIndex(y) });
+    if (!bytes) throw createLayerNotFoundError();
+    response.setHeader('Cache-Control', IMMUTABLE_CACHE_CONTROL).type('application/octet-stream').end(bytes);
+  });
+
+  return router.get('/tiles/:layerId/:dataVersion{/:sublayer}/:zoom/:x/:y', async (request, response) => {
+    const [zoom, x, y] = [request.params.zoom, request.params.x, request.params.y].map(parseIndex);
+    const tile = await readTile(listDirectories(context, request), { zoom, x, y });
     if (!tile) throw createLayerNotFoundError();
 
     const { type, bytes } = tile;

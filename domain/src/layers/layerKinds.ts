@@ -1,10 +1,12 @@
 import type { LayerKind } from '../records/mapLayer.ts';
 
 interface LayerKindDefinition {
-  /** A flight's layer belongs to one property and is downloaded whole. An imported one belongs to the team. */
-  origin: 'import' | 'flight';
+  /** A flight's layer belongs to one property and is downloaded whole. The others belong to the team. */
+  origin: 'import' | 'scan' | 'flight';
   /** The file holds tree heights, from which the server calculates each compartment's mean. */
   hasHeights: boolean;
+  /** The server also sends its values as height tiles, for flight planning. */
+  hasHeightTiles: boolean;
   /** A higher value is drawn on top. */
   zIndex: number;
   /** A layer that covers a much larger area lies under the others of its kind, whatever its date. */
@@ -16,6 +18,7 @@ export const LAYER_KINDS = {
   basemap: {
     origin: 'import',
     hasHeights: false,
+    hasHeightTiles: false,
     zIndex: 0,
     isOrderedByExtent: true,
     defaultDisplay: { isVisible: true, opacity: 1 },
@@ -23,6 +26,7 @@ export const LAYER_KINDS = {
   satellite: {
     origin: 'import',
     hasHeights: false,
+    hasHeightTiles: false,
     zIndex: 1,
     isOrderedByExtent: true,
     defaultDisplay: { isVisible: true, opacity: 1 },
@@ -30,6 +34,15 @@ export const LAYER_KINDS = {
   treeHeight: {
     origin: 'import',
     hasHeights: true,
+    hasHeightTiles: true,
+    zIndex: 4,
+    isOrderedByExtent: false,
+    defaultDisplay: { isVisible: false, opacity: 0.75 },
+  },
+  terrain: {
+    origin: 'scan',
+    hasHeights: false,
+    hasHeightTiles: true,
     zIndex: 3,
     isOrderedByExtent: false,
     defaultDisplay: { isVisible: false, opacity: 0.75 },
@@ -37,6 +50,7 @@ export const LAYER_KINDS = {
   orthophoto: {
     origin: 'flight',
     hasHeights: false,
+    hasHeightTiles: false,
     zIndex: 2,
     isOrderedByExtent: false,
     defaultDisplay: { isVisible: true, opacity: 1 },
@@ -56,6 +70,10 @@ export function isKnownLayerKind(kind: string): kind is LayerKind {
 
 export function isImportedLayerKind(kind: LayerKind): kind is ImportedLayerKind {
   return LAYER_KINDS[kind].origin === 'import';
+}
+
+export function isTeamLayerKind(kind: LayerKind): boolean {
+  return LAYER_KINDS[kind].origin !== 'flight';
 }
 
 export const IMPORTED_LAYER_KINDS = LAYER_KIND_NAMES.filter(isImportedLayerKind);

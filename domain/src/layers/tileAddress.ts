@@ -16,3 +16,7 @@ export function* iterateTiles({ minX, minY, maxX, maxY }: TileRange, zoom: numbe
     for (let x = minX; x <= maxX; x++) yield { zoom, x, y };
   }
 }
+
+export function fillTileTemplate(template: string, tileName: string): string {
+  return template.replace('{z}/{x}/{y}', tileName);
+}

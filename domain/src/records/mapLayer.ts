@@ -1,6 +1,6 @@
 import type { Bounds } from '../geometry/geometrySchemas.ts';
 
-export type LayerKind = 'basemap' | 'satellite' | 'treeHeight' | 'orthophoto';
+export type LayerKind = 'basemap' | 'satellite' | 'treeHeight' | 'terrain' | 'orthophoto';
 
 /** A complete tile set. Only the server writes this record. */
 export interface MapLayer {
@@ -20,6 +20,8 @@ export interface MapLayer {
   acquiredAt: string | null;
   /** Basis of download size estimates. */
   meanTileBytes: number;
+  /** Set on a tree height layer that was made from a laser scan. See addTerrainLayers. */
+  terrain?: { meanTileBytes: number };
   /** Set on orthophotos only. */
   propertyId: string | null;
   /** True when an operator imported the layer for all teams. */

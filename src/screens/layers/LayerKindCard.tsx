@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { LayerKind, MapLayer } from '@latvus/domain/records/mapLayer.ts';
-import { isImportedLayerKind } from '@latvus/domain/layers/layerKinds.ts';
+import { isTeamLayerKind } from '@latvus/domain/layers/layerKinds.ts';
 
 import { AppText } from '../../components/AppText.tsx';
 import { Card } from '../../components/Card.tsx';
@@ -40,8 +40,7 @@ export function LayerKindCard({ kind, layers, children }: LayerKindCardProps): R
   const { icon, hasOpacityControl, formatSummary } = LAYER_KIND_VIEWS[kind];
   const label = t(`layers:kinds.${kind}`);
   const [hiddenIds] = useStoredValue(hiddenLayersPreference);
-  const hasLayerSwitches =
-    !isImportedLayerKind(kind) || (layers.length > 1 && layers.length <= MAX_SWITCHED_SHEET_COUNT);
+  const hasLayerSwitches = !isTeamLayerKind(kind) || (layers.length > 1 && layers.length <= MAX_SWITCHED_SHEET_COUNT);
   const switchedLayers = layers.filter(({ id }) => hasLayerSwitches || hiddenIds.includes(id)).reverse();
   const isDrawn = isVisible && layers.length > 0;
   const updateDisplay = (change: Partial<LayerDisplay[LayerKind]>): void =>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { doBoundsIntersect } from '@latvus/domain/geometry/bounds.ts';
-import { isImportedLayerKind, LAYER_KINDS, LAYER_KIND_NAMES } from '@latvus/domain/layers/layerKinds.ts';
+import { isTeamLayerKind, LAYER_KINDS, LAYER_KIND_NAMES } from '@latvus/domain/layers/layerKinds.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { ButtonRow } from '../../components/ButtonRow.tsx';
@@ -23,10 +23,11 @@ export function LayerPanel({ propertyId, onClose }: { propertyId: string; onClos
   const isAdmin = useAppSelector(selectIsAdmin);
   const layers = useAppSelector((state) => selectPropertyLayers(state, propertyId));
   const visibleBounds = calculateVisibleBounds(useDebouncedViewport());
-  const sheets = layers.filter(
-    ({ kind, bounds }) => isImportedLayerKind(kind) && doBoundsIntersect(bounds, visibleBounds),
+  const sheets = layers.filter(({ kind, bounds }) => isTeamLayerKind(kind) && doBoundsIntersect(bounds, visibleBounds));
+  const listedLayers = [...sheets, ...layers.filter(({ kind }) => !isTeamLayerKind(kind))];
+  const listedKinds = LAYER_KIND_NAMES.filter(
+    (kind) => LAYER_KINDS[kind].origin !== 'scan' || layers.some((layer) => layer.kind === kind),
   );
-  const listedLayers = [...sheets, ...layers.filter(({ kind }) => !isImportedLayerKind(kind))];
 
   return (
     <Sheet title={t('layers:panel.title')} onClose={onClose}>
@@ -44,7 +45,7 @@ export function LayerPanel({ propertyId, onClose }: { propertyId: string; onClos
           )}
         </InlineMessage>
       )}
-      {LAYER_KIND_NAMES.map((kind) => (
+      {listedKinds.map((kind) => (
         <LayerKindCard key={kind} kind={kind} layers={listedLayers.filter((layer) => layer.kind === kind)}>
           {LAYER_KINDS[kind].hasHeights && <HeightLegend />}
         </LayerKindCard>

@@ -30,5 +30,6 @@ export const LAYER_KIND_VIEWS: Record<LayerKind, LayerKindView> = {
   basemap: { icon: 'map-outline', hasOpacityControl: false, formatSummary: formatSheetSummary },
   satellite: { icon: 'satellite-variant', hasOpacityControl: true, formatSummary: formatSheetSummary },
   treeHeight: { icon: 'pine-tree', hasOpacityControl: true, formatSummary: formatScanSummary },
+  terrain: { icon: 'terrain', hasOpacityControl: true, formatSummary: formatScanSummary },
   orthophoto: { icon: 'quadcopter', hasOpacityControl: true, formatSummary: formatFlightSummary },
 };

@@ -1,9 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { sortLayers } from '@latvus/domain/layers/layerOrder.ts';
+import { addTerrainLayers } from '@latvus/domain/layers/terrainLayer.ts';
 import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 import type { LayerKind, MapLayer } from '@latvus/domain/records/mapLayer.ts';
-import { LAYER_KINDS, isImportedLayerKind, LAYER_KIND_NAMES } from '@latvus/domain/layers/layerKinds.ts';
+import { LAYER_KINDS, isTeamLayerKind, LAYER_KIND_NAMES } from '@latvus/domain/layers/layerKinds.ts';
 
 import { selectPropertyRecords, selectRecords } from '../records/recordSelectors.ts';
 import { defineStoredValue, selectStoredValue, setStoredValue } from '../core/storedValues.ts';
@@ -19,8 +20,8 @@ export const hiddenLayersPreference = defineStoredValue<readonly string[]>('hidd
 
 const listPropertyLayers = weakMapMemoize(
   (layers: readonly MapLayer[], missions: readonly FlightMission[]): MapLayer[] =>
-    sortLayers(layers).filter(
-      ({ id, kind }) => isImportedLayerKind(kind) || missions.some(({ orthophotoKey }) => orthophotoKey === id),
+    sortLayers(addTerrainLayers(layers)).filter(
+      ({ id, kind }) => isTeamLayerKind(kind) || missions.some(({ orthophotoKey }) => orthophotoKey === id),
     ),
 );
 

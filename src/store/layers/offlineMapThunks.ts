@@ -1,4 +1,5 @@
-import { estimateDownloadBytes, iterateRegionTiles, type OfflineRegion } from '@latvus/domain/layers/offlineRegion.ts';
+import { estimateDownloadBytes, iterateTileNames, type OfflineRegion } from '@latvus/domain/layers/offlineRegion.ts';
+import { fillTileTemplate } from '@latvus/domain/layers/tileAddress.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 import { runConcurrently } from '@latvus/domain/utils/runConcurrently.ts';
 
@@ -107,7 +108,10 @@ function downloadMissingRegions(run: DownloadRun): AppThunk {
   return async (dispatch, getState, { services: { files }, runtime }) => {
     const { propertyId, directory } = run;
     const regions = selectMissingRegions(getState(), propertyId);
-    const totalCount = regions.reduce((total, { tileCount }) => total + tileCount, 0);
+    const totalCount = regions.reduce(
+      (total, { tileCount, heightTileCount = 0 }) => total + tileCount + heightTileCount,
+      0,
+    );
     let finishedCount = 0;
     let reportedAtMs = -Infinity;
     async function reportProgress(): Promise<void> {
@@ -125,8 +129,8 @@ function downloadMissingRegions(run: DownloadRun): AppThunk {
     );
     async function downloadRegion(region: OfflineRegion): Promise<void> {
       const templates = [region.layer.url, getTilePathTemplate(directory, region.layer)];
-      await runConcurrently(iterateRegionTiles(region), CONCURRENT_REQUEST_COUNT, async ({ zoom, x, y }) => {
-        const [url, path] = templates.map((template) => template.replace('{z}/{x}/{y}', `${zoom}/${x}/${y}`));
+      await runConcurrently(iterateTileNames(region), CONCURRENT_REQUEST_COUNT, async (tileName) => {
+        const [url, path] = templates.map((template) => fillTileTemplate(template, tileName));
         // Files are created atomically, so one that an earlier run left is complete.
         if (!(await files.hasFile(path))) await dispatch(downloadTile(run, url, path));
         finishedCount++;

@@ -7,6 +7,8 @@ import type { TileAddress } from '@latvus/domain/layers/tileAddress.ts';
 
 import { ignoreMissingFile } from '../../platform/dataDirectories.ts';
 import { openVectorArchive, VECTOR_ARCHIVE_NAME } from '../../processing/raster/archives/vectorArchive.ts';
+import { openHeightRaster } from '../../processing/raster/heights/heightRaster.ts';
+import { renderHeightTile } from '../../processing/raster/heights/renderHeightTile.ts';
 import { findStoredAncestor, overzoomTile } from '../../processing/raster/tiles/overzoomTile.ts';
 import { getTilePath } from '../../processing/raster/tiles/tileFiles.ts';
 import type { ServerContext } from '../serverContext.ts';
@@ -43,6 +45,21 @@ async function openTileSource(context: ServerContext, directory: string): Promis
   if (names.includes(REMOTE_SOURCE_NAME))
     return { type: 'remote', readTile: await openRemoteSource(context, directory) };
   return { type: 'files', readTile: (tile) => readTileFile(directory, tile) };
+}
+
+/** Resolves to null when none of `directories` holds heights. */
+export async function readHeightTile(
+  directories: string[],
+  tile: Omit<TileAddress, 'zoom'>,
+): Promise<Uint8Array | null> {
+  for (const directory of directories) {
+    try {
+      return await renderHeightTile(openHeightRaster(directory, new Map()), tile);
+    } catch (error) {
+      ignoreMissingFile(error as NodeJS.ErrnoException);
+    }
+  }
+  return null;
 }
 
 export function createTileReader(context: ServerContext): TileReader {

@@ -4,6 +4,7 @@ export default {
     satellite: 'Satellite',
     treeHeight: 'Tree height',
     orthophoto: 'Orthophotos',
+    terrain: 'Terrain',
   },
   addLayer: 'Add layer',
   mapLayers: 'Map layers',

@@ -4,6 +4,7 @@ export default {
     satellite: 'Ilmakuva',
     treeHeight: 'Puuston pituus',
     orthophoto: 'Ortokuvat',
+    terrain: 'Maasto',
   },
   addLayer: 'Lisää karttataso',
   mapLayers: 'Karttatasot',

@@ -4,6 +4,7 @@ export default {
     satellite: 'Flygbild',
     treeHeight: 'Trädhöjd',
     orthophoto: 'Ortofoton',
+    terrain: 'Terräng',
   },
   addLayer: 'Lägg till kartlager',
   mapLayers: 'Kartlager',

@@ -9,7 +9,7 @@ interface RasterLayout extends RasterSize {
   grid: PixelGrid;
 }
 
-/** The source pixels of one version of a tree height layer. */
+/** The source pixels of one version of a tree height layer, or of its terrain. */
 export interface HeightRaster extends RasterLayout {
   /** Returns the block that holds the pixel, which must lie in the raster. Heights are metres, or NaN for no data. */
   getBlock: (column: number, row: number) => Float32Array;
@@ -25,6 +25,11 @@ const MAX_CACHED_BLOCK_COUNT = 512;
 
 export function getPixelFilePath(directory: string): string {
   return join(directory, 'pixels.bin');
+}
+
+/** Holds the ground elevations and hillshade tiles of a version whose record has `terrain`, on its tree heights' grid. */
+export function getTerrainDirectory(versionDirectory: string): string {
+  return join(versionDirectory, 'terrain');
 }
 
 function getLayoutPath(directory: string): string {

@@ -1,6 +1,6 @@
 import type { MapLayer } from '@latvus/domain/records/mapLayer.ts';
 
-export type TileSet = Pick<MapLayer, 'bounds' | 'minZoom' | 'maxZoom' | 'meanTileBytes' | 'tileFormat'>;
+export type TileSet = Pick<MapLayer, 'bounds' | 'minZoom' | 'maxZoom' | 'meanTileBytes' | 'tileFormat' | 'terrain'>;
 
 /** Stands for meanTileBytes where the tiles cannot be measured. */
 export const TYPICAL_TILE_BYTES = 20_000;
