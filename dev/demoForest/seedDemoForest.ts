@@ -10,6 +10,7 @@ import { seedDamage } from './seed/seedDamage.ts';
 import { seedLayer } from './seed/seedLayer.ts';
 import { generateFlightPhotos, SAMPLE_FLIGHT, seedMissions } from './seed/seedMissions.ts';
 import { seedPlan } from './seed/seedPlan.ts';
+import { seedPriceList } from './seed/seedPriceList.ts';
 import { seedProperty } from './seed/seedProperty.ts';
 import { TEST_LOGINS, type TestLogin } from './testLogins.ts';
 
@@ -24,6 +25,7 @@ const PROPOSAL_STATUSES = ['draft', 'sent', 'accepted'] as const;
 
 /** Returns the state paths of the jobs that it started. */
 async function seedContent(context: SeedContext, outputDirectory: string): Promise<string[]> {
+  await seedPriceList(context);
   for (const [index, demoProperty] of DEMO_PROPERTIES.entries()) {
     const compartments = await seedProperty(context, demoProperty);
     await seedPlan(context, compartments, PROPOSAL_STATUSES[index]);

@@ -46,6 +46,7 @@ export async function openFirstProposal(page: Page) {
 }
 
 export async function drawSignature(page: Page) {
+  await getByTestId(page, 'signature-input').scrollIntoViewIfNeeded();
   const { x, y } = (await getByTestId(page, 'signature-input').boundingBox())!;
   await page.mouse.move(x + 40, y + 120);
   await page.mouse.down();

@@ -27,7 +27,7 @@ export function FoldedSection({
   if (hasError && !isOpen) setIsOpen(true);
   return (
     <View style={styles.section}>
-      <Touchable aria-label={title} aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.header}>
+      <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.header}>
         <View style={styles.title}>
           <AppText variant="heading" color={colors.green}>
             {title}

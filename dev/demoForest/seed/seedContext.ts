@@ -10,6 +10,7 @@ import { allowStatus, createSeedClient, type SeedClient } from './seedClient.ts'
 export interface SeedContext {
   admin: SeedClient;
   colleague: SeedClient;
+  teamId: string;
   /** Gives the same id for the same `name` on every run, which lets an interrupted run continue. */
   createId: (name: string) => string;
   /** Pushes the records that the server did not have when the run began. */
@@ -54,6 +55,7 @@ export async function createSeedContext(apiUrl: string, adminSession: AuthRespon
   return {
     admin,
     colleague: isColleagueInTeam ? createSeedClient(apiUrl, colleagueSession.token) : admin,
+    teamId,
     createId: (name) => createNameBasedId(name, teamId),
     async saveMissing(author, edits) {
       const changes = edits

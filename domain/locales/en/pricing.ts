@@ -17,11 +17,6 @@ export default {
     'other-energyWood': 'Other energy wood',
     unsorted: 'Unsorted timber',
   },
-  grades: {
-    sawlog: 'Sawlog',
-    pulpwood: 'Pulpwood',
-    energyWood: 'Energy wood',
-  },
   fields: {
     cost: 'Cost',
     vat: 'VAT',

@@ -17,11 +17,6 @@ export default {
     'other-energyWood': 'Muu energiapuu',
     unsorted: 'Erittelemätön puu',
   },
-  grades: {
-    sawlog: 'Tukki',
-    pulpwood: 'Kuitupuu',
-    energyWood: 'Energiapuu',
-  },
   fields: {
     cost: 'Kustannus',
     vat: 'ALV',

@@ -17,11 +17,6 @@ export default {
     'other-energyWood': 'Övrig energived',
     unsorted: 'Osorterat virke',
   },
-  grades: {
-    sawlog: 'Timmer',
-    pulpwood: 'Massaved',
-    energyWood: 'Energived',
-  },
   fields: {
     cost: 'Kostnad',
     vat: 'Moms',

@@ -14,6 +14,8 @@ export interface SettlementRow extends TimberRow {
   id: string;
   type: ActionType;
   estimatedM3: number;
+  /** False while `volumeM3` still includes an estimate. */
+  isMeasured: boolean;
 }
 
 export interface Settlement extends Balance {
@@ -22,7 +24,6 @@ export interface Settlement extends Balance {
   lines: ProposalLine[];
   totalVolumeM3: number;
   estimate: Pick<Proposal, 'totalVolumeM3' | 'totalValue'>;
-  /** False while the volume of a done cutting is still its estimate. */
   isMeasured: boolean;
 }
 
@@ -59,7 +60,7 @@ function listDoneLines(proposal: Proposal, getAction: PlanLookup['getAction']): 
   });
 }
 
-function listCells({ line, measured }: DoneLine): SettlementCell[] {
+function listCells({ line, action, measured }: DoneLine): SettlementCell[] {
   const estimates = listTimberRows(line);
   return listTimberRows(measured)
     .map((row) => ({
@@ -67,6 +68,7 @@ function listCells({ line, measured }: DoneLine): SettlementCell[] {
       id: `${line.type}-${row.key}-${String(row.pricePerM3).replace('.', '_')}`,
       type: line.type,
       actionId: line.actionId,
+      isMeasured: action.settledAt !== null,
       estimatedM3: estimates.find(({ key }) => key === row.key)?.volumeM3 ?? 0,
     }))
     .filter(({ estimatedM3, volumeM3, pricePerM3 }) => estimatedM3 > 0 || volumeM3 > 0 || pricePerM3 > 0);
@@ -91,6 +93,7 @@ export function calculateSettlement(
         pricePerM3,
         volumeM3,
         estimatedM3,
+        isMeasured: cells.every(({ isMeasured }) => isMeasured),
         value: calculateActionValue({ volumeM3, pricePerM3 }),
       };
     })
@@ -107,7 +110,7 @@ export function calculateSettlement(
     lines,
     totalVolumeM3: sumVolumeM3(rows),
     estimate,
-    isMeasured: doneLines.every((doneLine) => doneLine.action.settledAt !== null || listCells(doneLine).length === 0),
+    isMeasured: rows.every(({ isMeasured }) => isMeasured),
   };
 }
 

@@ -4,7 +4,7 @@ import { createMessage, createSchemaError } from '../i18n/messages.ts';
 import { SPECIES } from './compartment.ts';
 import { allowEmpty, createRangeSchema, timestampSchema } from './fieldSchemas.ts';
 
-export const GRADES = ['sawlog', 'pulpwood', 'energyWood'] as const;
+const GRADES = ['sawlog', 'pulpwood', 'energyWood'] as const;
 
 export const volumeSchema = createRangeSchema(createMessage('records:fields.volume'), 0, 10_000_000, ' m³');
 export const priceSchema = createRangeSchema(createMessage('records:fields.price'), 0, 1_000_000);
@@ -29,9 +29,10 @@ export function getAssortmentKey({ species, grade }: AssortmentKind): Assortment
 }
 
 /** In the order in which they are listed. */
-export const ASSORTMENT_KINDS: readonly AssortmentKind[] = SPECIES.flatMap((species) =>
-  GRADES.map((grade) => ({ species, grade })),
-);
+export const ASSORTMENT_KINDS: readonly AssortmentKind[] = [
+  ...SPECIES.flatMap((species) => (['sawlog', 'pulpwood'] as const).map((grade) => ({ species, grade }))),
+  ...SPECIES.map((species) => ({ species, grade: 'energyWood' as const })),
+];
 
 /** An action's fields for money, beside its volumeM3 and pricePerM3. */
 export const pricingShape = {

@@ -9,7 +9,8 @@ import { contactDetailsSchema } from './priceList.ts';
 /** Bounds the size of a stored proposal. */
 export const MAX_MAP_SHAPE_COUNT = 1_000;
 
-const numberSchema = createTextSchema(createMessage('records:fields.number'), 40);
+/** A compartment's number of at most 40 characters, with the suffix that tells repeats apart. */
+const numberSchema = createTextSchema(createMessage('records:fields.number'), 44);
 export const compartmentNumbersSchema = z.array(numberSchema).max(MAX_COMPARTMENTS_PER_PROPERTY);
 
 const cuttingWarningSchema = z.object({

@@ -9,7 +9,6 @@ import { ListCard } from '../../components/ListCard.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useAppDispatch } from '../../store/core/hooks.ts';
-import { deleteDraftProposal } from '../../store/planning/proposalThunks.ts';
 import { spacing } from '../../theme/theme.ts';
 import { listTermRows } from '../../utils/proposalTexts.ts';
 import type { DraftInputs } from './useDraftInputs.ts';
@@ -19,21 +18,7 @@ export function DraftControls({ proposal, inputs }: { proposal: Proposal; inputs
   const { id: proposalId, propertyId } = proposal;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { requestChoice, showError } = useFeedback();
-
-  async function deleteDraft(): Promise<void> {
-    const choice = await requestChoice({
-      title: t('proposals:draft.deleteTitle'),
-      message: t('proposals:draft.deleteMessage'),
-      choices: [
-        { value: 'withActions', label: t('proposals:draft.deleteWithActions'), isDestructive: true },
-        { value: 'draftOnly', label: t('proposals:draft.deleteOnly'), isDestructive: true },
-      ],
-    });
-    if (choice === null) return;
-    await dispatch(deleteDraftProposal(proposalId, choice));
-    navigation.goBack();
-  }
+  const { showError } = useFeedback();
 
   return (
     <View style={styles.controls}>
@@ -62,12 +47,6 @@ export function DraftControls({ proposal, inputs }: { proposal: Proposal; inputs
         value={inputs.note}
         onChangeText={inputs.setNote}
         onBlur={inputs.handleBlur}
-      />
-      <AppButton
-        label={t('proposals:draft.delete')}
-        variant="destructive"
-        icon="delete-outline"
-        onPress={deleteDraft}
       />
     </View>
   );

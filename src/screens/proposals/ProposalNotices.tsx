@@ -12,6 +12,7 @@ import type { Proposal, ProposalLine } from '@latvus/domain/records/proposal.ts'
 import { AppButton } from '../../components/AppButton.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { CuttingWarnings } from '../../components/planning/CuttingWarnings.tsx';
+import { RepeatedNumbersNotice } from '../../components/planning/RepeatedNumbersNotice.tsx';
 import { useClock } from '../../hooks/useClock.ts';
 import { t } from '../../i18n/i18n.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
@@ -70,6 +71,12 @@ export function ProposalNotices({
           message={t('offers:notices.withdrawn', { date: formatDate(withdrawnAt) })}
         />
       ) : null}
+      {isDraft && (
+        <RepeatedNumbersNotice
+          propertyId={propertyId}
+          compartmentIds={lines.flatMap(({ compartmentIds }) => compartmentIds)}
+        />
+      )}
       <CuttingWarnings warnings={cuttingWarnings} />
       {warnings.map((warning) => (warning ? <InlineMessage key={warning} tone="amber" message={warning} /> : null))}
       {repricedActions.length > 0 && (

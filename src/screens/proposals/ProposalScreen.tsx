@@ -11,6 +11,7 @@ import { useFeedback } from '../../hooks/useFeedback.ts';
 import { shareProposal } from '../../store/planning/documentThunks.ts';
 import { useAppDispatch } from '../../store/core/hooks.ts';
 import { createProposalScreen } from './createProposalScreen.tsx';
+import { DeleteDraftAction } from './DeleteDraftAction.tsx';
 import { DraftControls } from './DraftControls.tsx';
 import { ProposalHeader } from './ProposalHeader.tsx';
 import { ProposalLineCard } from './ProposalLineCard.tsx';
@@ -52,6 +53,7 @@ function ProposalDetails({ proposal }: { proposal: Proposal }): ReactElement {
         </DocumentLanguageRow>
       }
     >
+      {isDraft && <DeleteDraftAction proposalId={proposal.id} />}
       <CardList
         data={[...inputs.lines, 'footer' as const]}
         keyExtractor={(row) => (row === 'footer' ? row : row.actionId)}

@@ -46,7 +46,7 @@ interface SettlementFormProps {
 
 function SettlementForm({
   proposal,
-  settlement: { rows, lines, estimate, isMeasured },
+  settlement: { rows, lines, estimate },
   getAction,
 }: SettlementFormProps): ReactElement {
   const dispatch = useAppDispatch();
@@ -59,7 +59,7 @@ function SettlementForm({
   });
   // An estimate is never offered as a measurement, so the fields are empty until the volumes have been typed once.
   const recordValues = Object.fromEntries(
-    rows.map(({ id, volumeM3 }) => [id, isMeasured ? formatVolumeInput(volumeM3, units.unitSystem) : '']),
+    rows.map(({ id, volumeM3, isMeasured }) => [id, isMeasured ? formatVolumeInput(volumeM3, units.unitSystem) : '']),
   );
   const { form, draft } = useDraftForm({
     schema: z.object(Object.fromEntries(rows.map(({ id }) => [id, volumeInputSchema]))),
@@ -71,7 +71,7 @@ function SettlementForm({
   const texts = useWatch({ control: form.control });
   const typedVolumes: Volumes = Object.fromEntries(
     rows
-      .filter(({ id }) => !isMeasured || texts[id] !== recordValues[id])
+      .filter(({ id, isMeasured }) => !isMeasured || texts[id] !== recordValues[id])
       .map(({ id }) => [id, volumeInputSchema.safeParse(texts[id]).data ?? 0]),
   );
   const preview = calculateSettlement(proposal, getAction, typedVolumes);

@@ -49,7 +49,15 @@ function SignatureForm({ offer, hasChanged }: { offer: Offer; hasChanged: boolea
   }
 
   return (
-    <Screen footer={<SubmitButton form={form} label={t('proposals:signature.accept')} onSubmit={acceptProposal} />}>
+    <Screen
+      footer={
+        <>
+          {/* The lines may push the signature box below the fold, so its error is shown at the button. */}
+          {fieldState.error?.message ? <InlineMessage tone="error" message={fieldState.error.message} /> : null}
+          <SubmitButton form={form} label={t('proposals:signature.accept')} onSubmit={acceptProposal} />
+        </>
+      }
+    >
       {hasChanged && <InlineMessage tone="error" message={t('offers:signature.termsChanged')} />}
       <ProposalSummary proposal={offer} />
       {offer.lines.map((line) => (
@@ -70,11 +78,7 @@ function SignatureForm({ offer, hasChanged }: { offer: Offer; hasChanged: boolea
       <CuttingWarnings warnings={offer.snapshot.warnings} />
       <DetailRows rows={listTermRows(offer)} />
       {offer.note ? <InlineMessage tone="information" icon="text-box-outline" message={offer.note} /> : null}
-      <FieldFrame
-        label={t('proposals:signature.label')}
-        hint={t('proposals:signature.hint')}
-        errorMessage={fieldState.error?.message}
-      >
+      <FieldFrame label={t('proposals:signature.label')} hint={t('proposals:signature.hint')}>
         <SignatureInput path={path} onDraw={(commands) => setPath(form.getValues('path') + commands)} />
       </FieldFrame>
       <AppButton

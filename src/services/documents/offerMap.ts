@@ -1,6 +1,7 @@
 import { simplify } from '@turf/turf';
 
 import { calculateAreaM2 } from '@latvus/domain/geometry/area.ts';
+import { calculateBounds } from '@latvus/domain/geometry/bounds.ts';
 import { searchFeatures } from '@latvus/domain/geometry/features.ts';
 import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 import { mapRings } from '@latvus/domain/geometry/polygons.ts';
@@ -16,6 +17,8 @@ import type { Html } from './html.ts';
 
 /** In SVG units, which is below what the printed page can show. */
 const TOLERANCE_UNITS = 0.4;
+/** At about 0.5 kB each, stored with the proposal on every phone. */
+const MAX_NEIGHBOUR_COUNT = 150;
 const METRES_PER_DEGREE = 111_320;
 
 type OfferedGround = Omit<MapShape, 'isOffered'>;
@@ -29,15 +32,27 @@ function simplifyGeometry(geometry: AreaGeometry, tolerance: number): AreaGeomet
   });
 }
 
-/** `ground` and the `compartments` in view around it. Empty when `ground` alone has too many parts to store. */
+/** `ground` and the nearest `compartments` in view. Empty when `ground` alone has too many parts to store. */
 export function createMapShapes(ground: readonly OfferedGround[], compartments: readonly Compartment[]): MapShape[] {
   const projection = fitDocumentMap(ground);
   if (!projection || ground.length > MAX_MAP_SHAPE_COUNT) return [];
   const tolerance = (TOLERANCE_UNITS * projection.metresPerUnit) / METRES_PER_DEGREE;
   const offeredGeometries = new Set(ground.map(({ geometry }) => geometry));
+  const projectCenter = ({ geometry }: OfferedGround): number[] => {
+    const [west, south, east, north] = calculateBounds(geometry);
+    return projection.projectPosition([(west + east) / 2, (south + north) / 2]);
+  };
+  const offeredCenters = ground.map(projectCenter);
+  function measureDistance(compartment: Compartment): number {
+    const [x, y] = projectCenter(compartment);
+    return Math.min(...offeredCenters.map((center) => Math.hypot(center[0] - x, center[1] - y)));
+  }
   const neighbours = searchFeatures(compartments, projection.visibleBounds)
     .filter(({ geometry }) => !offeredGeometries.has(geometry))
-    .sort((first, second) => Number(second.isProtected) - Number(first.isProtected) || second.areaM2 - first.areaM2);
+    .map((compartment) => ({ compartment, distance: measureDistance(compartment) }))
+    .sort((first, second) => first.distance - second.distance)
+    .slice(0, MAX_NEIGHBOUR_COUNT)
+    .map(({ compartment }) => compartment);
   return [...ground, ...neighbours].slice(0, MAX_MAP_SHAPE_COUNT).map(({ number, geometry, isProtected }, index) => ({
     number,
     geometry: simplifyGeometry(geometry, tolerance),

@@ -115,6 +115,7 @@ function renderAssortmentTotals({ lines, currency, totalValue }: Offer, unitSyst
       valueColumn,
     ],
     rows,
+    () => 'detail',
   );
 }
 
@@ -178,9 +179,9 @@ export function renderProposalDocument(
       renderOfferMap(offer, unitSystem),
       renderLines(offer, unitSystem),
       renderAssortmentTotals(offer, unitSystem),
-      renderBalance(calculateBalance(offer), currency),
       snapshot.warnings.map((warning) => html`<p class="notice">${formatCuttingWarning(warning, unitSystem)}</p>`),
       html`<section class="closing">
+        ${renderBalance(calculateBalance(offer), currency)}
         ${(note || termRows.length > 0) && html`<h2>${t('documents:proposal.terms')}</h2>`}
         ${termRows.map(([label, value]) => html`<p>${label}: <b>${value}</b></p>`)}
         <p class="note footnote">${note}</p>

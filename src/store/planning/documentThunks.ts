@@ -14,7 +14,7 @@ import { selectCurrentTime } from '../core/clockSelectors.ts';
 import { selectDocumentLanguage } from '../core/language.ts';
 import { loadPhotoPath } from '../media/photoThunks.ts';
 import { selectOfferById } from './offerSelectors.ts';
-import { selectCompartments, selectPlanLookup } from './planSelectors.ts';
+import { selectLabeledCompartments, selectPlanLookup } from './planSelectors.ts';
 import { unitSystemPreference } from '../core/preferences.ts';
 import { selectPropertyRecords, selectRecord } from '../records/recordSelectors.ts';
 import { selectTeam, selectUser } from '../core/sessionSelectors.ts';
@@ -32,7 +32,7 @@ function readDocumentContext(state: RootState, propertyId: string): DocumentCont
   return {
     propertyName: selectRecord(state, 'property', propertyId)?.name ?? '',
     teamName: selectTeam(state)?.name ?? '',
-    compartments: selectCompartments(state, propertyId),
+    compartments: selectLabeledCompartments(state, propertyId),
     unitSystem: selectStoredValue(state, unitSystemPreference),
     printedAt: selectCurrentTime(state).toISOString(),
   };

@@ -14,8 +14,14 @@ import { createMapShapes } from '../../services/documents/offerMap.ts';
 import { selectTeam } from '../core/sessionSelectors.ts';
 import type { RootState } from '../core/storeTypes.ts';
 import { selectRecord } from '../records/recordSelectors.ts';
-import { selectCompartments, selectPlanLookup, selectPriceList, selectProposalParties } from './planSelectors.ts';
-import { selectPlanningTimeMs, selectPlanRecords } from './timberSelectors.ts';
+import {
+  selectActions,
+  selectLabeledCompartments,
+  selectPlanLookup,
+  selectPriceList,
+  selectProposalParties,
+} from './planSelectors.ts';
+import { selectPlanningTimeMs } from './timberSelectors.ts';
 
 function selectProposalArgument(_state: RootState, _propertyId: string, proposal: Proposal): Proposal {
   return proposal;
@@ -23,22 +29,22 @@ function selectProposalArgument(_state: RootState, _propertyId: string, proposal
 
 /** As the plan is now. Those that a sent document shows are in its snapshot. */
 export const selectProposalWarnings = createSelector(
-  [selectPlanRecords, selectPlanLookup, selectProposalArgument, selectPlanningTimeMs],
-  (records, lookup, proposal, timeMs): CuttingWarning[] => {
+  [selectLabeledCompartments, selectActions, selectPlanLookup, selectProposalArgument, selectPlanningTimeMs],
+  (compartments, actions, lookup, proposal, timeMs): CuttingWarning[] => {
     if (!isProposalActive(proposal)) return [];
     const actionIds = new Set(proposal.actionIds);
-    const otherActions = records.actions.filter(({ id }) => !actionIds.has(id));
+    const otherActions = actions.filter(({ id }) => !actionIds.has(id));
     const coverage = getCurrentCoverage(getProposalLines(proposal, lookup), lookup.getAction);
     return [
-      ...findProposalWarnings(coverage, records.compartments, otherActions),
-      ...findCuttingWarnings(proposal.actionIds, records, new Date(timeMs)),
+      ...findProposalWarnings(coverage, compartments, otherActions),
+      ...findCuttingWarnings(proposal.actionIds, { actions, compartments }, new Date(timeMs)),
     ];
   },
 );
 
 const selectCurrentSnapshot = createSelector(
   [
-    selectCompartments,
+    selectLabeledCompartments,
     selectPlanLookup,
     selectProposalArgument,
     selectProposalWarnings,

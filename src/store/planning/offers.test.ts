@@ -1,15 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 
+import { splitCompartment } from '@latvus/domain/compartments/splitCompartment.ts';
 import { findCompetingProposals, findDivergedLines } from '@latvus/domain/proposals/reservations.ts';
 import { sumValuesByCurrency } from '@latvus/domain/proposals/totals.ts';
+import { parseStoredRecord } from '@latvus/domain/records/storedRecord.ts';
 
 import { createChange, createRectangle } from '../../../dev/test/recordPayloads.ts';
+import { saveMergedCompartment, saveSplitEdits, selectRelinkableRecords } from '../compartments/boundaryThunks.ts';
 import { createSortedCompartmentPayload, extractText, PRICES, renderDocument } from '../test/offerFixture.ts';
+import storageVersion1 from '../test/storageVersion1.json';
 import { test as teamTest } from '../test/teamFixture.ts';
 import { createPrefilledAction, saveActions } from './actionThunks.ts';
 import { shareSettlement } from './documentThunks.ts';
-import { selectOfferById } from './offerSelectors.ts';
+import { selectOffer, selectOfferById } from './offerSelectors.ts';
 import { selectPlanLookup, selectPriceList, selectProposals, selectUnreservedActions } from './planSelectors.ts';
 import {
   reopenOfferedActions,
@@ -175,6 +179,30 @@ describe('a sent proposal', () => {
     }
   });
 
+  test('lets its compartment be merged and split', async ({ anna, device, compartment, draft }) => {
+    const payload = { ...createSortedCompartmentPayload(draft.propertyId, 1), geometry: createRectangle(1, 2) };
+    const larger = await anna.save('compartment', payload);
+    await device.completeSync();
+    await signCurrentOffer(device, draft);
+    const page = await renderDocument(device, draft.id);
+    await device.dispatch(saveMergedCompartment([compartment, larger]));
+    const line = [59.999, 60.002].map((latitude) => [24.0025, latitude]);
+    const records = selectRelinkableRecords(device.state, draft.propertyId);
+    await device.dispatch(
+      saveSplitEdits(
+        splitCompartment(device.getRecord('compartment', larger.id), line, records, randomUUID, new Date()),
+      ),
+    );
+    await device.completeSync();
+    expect(device.status.rejectedCount).toBe(0);
+    expect(getFelling(device, draft).compartmentIds).not.toContain(compartment.id);
+    expect(
+      findDivergedLines(device.getRecord('proposal', draft.id), selectPlanLookup(device.state, draft.propertyId))
+        .changedLines,
+    ).toEqual([]);
+    expect(await renderDocument(device, draft.id)).toBe(page);
+  });
+
   test('reports a cancelled action, which can be reopened before accepting', async ({ device, draft }) => {
     await device.dispatch(advanceProposal(draft.id, 'sent'));
     await editFelling(device, draft, { status: 'cancelled' });
@@ -318,4 +346,16 @@ test('a settlement pays the measured volumes at the agreed prices, and corrects 
   expect(await anna.findRecord('proposal', draft.id)).toMatchObject({ totalValue: 6_400 });
   const timber = selectTimberLookup(device.state, draft.propertyId)(device.getRecord('compartment', compartment.id));
   expect(timber.volumeM3).toBeCloseTo((300 * compartment.areaM2) / 10_000 - 120.38, 0);
+});
+
+test('a proposal stored by 1.0.0 keeps its totals, and can be signed', async ({ device, property }) => {
+  const stored = Object.entries(storageVersion1.rows).find(([key]) => key.includes('/records/proposal/'))[1];
+  const { totalValue, totalVolumeM3, id } = JSON.parse(stored).record;
+  const { record } = parseStoredRecord(JSON.parse(stored));
+  const totals = { totalValue, totalVolumeM3, totalCost: 0, vatPct: 0 };
+  expect(totalValue).toBeGreaterThan(0);
+  expect(selectOffer(device.state, { ...record, propertyId: property.id })).toMatchObject(totals);
+  await device.saveRecord('proposal', { ...record, propertyId: property.id });
+  await signCurrentOffer(device, record);
+  expect(device.getRecord('proposal', id)).toMatchObject({ ...totals, status: 'accepted' });
 });

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { DEFAULT_CURRENCY } from '@latvus/domain/api/accounts.ts';
+import { applyDisplayNumbers } from '@latvus/domain/compartments/numbering.ts';
 import { sortByNumber } from '@latvus/domain/compartments/sortByNumber.ts';
 import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
 import { isProposalActive, type PlanLookup } from '@latvus/domain/proposals/proposalLines.ts';
@@ -30,8 +31,13 @@ export const selectSortedCompartments = createSelector([selectCompartments], (co
   sortByNumber(compartments),
 );
 
+/** Repeated numbers have suffixes (1a, 1b), so these must not be saved. */
+export const selectLabeledCompartments = createSelector([selectCompartments], (compartments) =>
+  applyDisplayNumbers(compartments),
+);
+
 export const selectPlanLookup = createSelector(
-  [selectCompartments, selectActions],
+  [selectLabeledCompartments, selectActions],
   (compartments, actions): PlanLookup => {
     const compartmentsById = new Map(compartments.map((compartment) => [compartment.id, compartment]));
     const actionsById = new Map(actions.map((action) => [action.id, action]));
