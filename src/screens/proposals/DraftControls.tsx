@@ -8,7 +8,6 @@ import { LabeledInput } from '../../components/forms/LabeledInput.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
-import { useAppDispatch } from '../../store/core/hooks.ts';
 import { spacing } from '../../theme/theme.ts';
 import { listTermRows } from '../../utils/proposalTexts.ts';
 import type { DraftInputs } from './useDraftInputs.ts';
@@ -16,7 +15,6 @@ import { t } from '../../i18n/i18n.ts';
 
 export function DraftControls({ proposal, inputs }: { proposal: Proposal; inputs: DraftInputs }): ReactElement {
   const { id: proposalId, propertyId } = proposal;
-  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { showError } = useFeedback();
 
