@@ -32,10 +32,13 @@ export function findReshapeIdByShape({ versions }: RecordHistory, edit: RecordEd
 /** A form that was open for long names an old base, yet carries the boundary that the phone had when it was saved. */
 function findBaseReshapeId(change: IncomingChange, history: RecordHistory): string | null | undefined {
   const base = findKnownVersion(history, change.baseChangeId);
-  const hasUnchangedBoundary =
-    change.payloadFields.includes('geometry') && change.changedFields?.includes('geometry') === false;
-  if (!hasUnchangedBoundary || change.record.deleted || base?.shapeKey === getShapeKey(change)) return base?.reshapeId;
-  const matchingId = change.changedFields?.includes('deleted') ? undefined : findReshapeIdByShape(history, change);
+  if (!change.changedFields || !change.payloadFields.includes('geometry') || change.record.deleted)
+    return base?.reshapeId;
+  const shapeKey = getShapeKey(change);
+  if (base?.shapeKey === shapeKey || change.changedFields.includes('deleted')) return base?.reshapeId;
+  // A boundary that is changed to one from before the base is an undo, and so an edit of the base.
+  const firstIndex = base && change.changedFields.includes('geometry') ? history.versions.indexOf(base) : 0;
+  const matchingId = findReshapeIdByShape({ ...history, versions: history.versions.slice(firstIndex) }, change);
   return matchingId === undefined ? base?.reshapeId : matchingId;
 }
 
@@ -84,6 +87,9 @@ export function analyzeChange(change: IncomingChange, state: ConflictState): Ana
   if (kind === 'recovery') return { entity, record, kind, ...analyzeRecovery(change, state) } as AnalyzedChange;
   const [stored, history] = [state.getStored(change), state.getHistory(change)];
   const isWhole = stored && !changedFields;
+  const namesBase = changedFields !== null && baseChangeId !== null && baseChangeId !== record.changeId;
+  // The server has never had the compartment, so its author got it from a split that is lost.
+  const isLostPart = namesBase && !stored && !findKnownVersion(history, baseChangeId);
   const listedFields = changedFields ?? payloadFields;
   return {
     entity,
@@ -97,7 +103,9 @@ export function analyzeChange(change: IncomingChange, state: ConflictState): Ana
     winsWhole: isWhole
       ? resolveConflict({ ...record, baseChangeId }, stored) !== 'storedWins' || hasPrecedence(change, stored)
       : undefined,
+    namesBase,
     baseShapeKey: findKnownVersion(history, baseChangeId)?.shapeKey,
-    baseReshapeId: entity === 'compartment' ? findBaseReshapeId(change, history) : undefined,
+    baseReshapeId:
+      entity === 'compartment' ? (isLostPart ? MISSING_RESHAPE_ID : findBaseReshapeId(change, history)) : undefined,
   } as AnalyzedChange;
 }

@@ -24,6 +24,8 @@ export type AnalyzedChange = RecordEdit & {
   /** The reshape whose result the author had. Null for none; undefined if not known. */
   baseReshapeId?: string | null;
   baseShapeKey?: string;
+  /** Whether the change lists its fields and names the version that it edited. */
+  namesBase?: boolean;
 };
 
 /** Values that gave way to `winner`, and of which their author, `record.updatedBy`, must be told. */

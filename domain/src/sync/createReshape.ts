@@ -1,12 +1,16 @@
+import { sumAreaM2 } from '../geometry/area.ts';
+import { calculateBounds, mergeBounds } from '../geometry/bounds.ts';
 import type { Compartment } from '../records/compartment.ts';
 import type { ConflictState } from './ConflictState.ts';
 import type { AnalyzedChange, Reshape, ReshapePart } from './conflictTypes.ts';
 import { hasEqualValues } from './fieldGroups.ts';
 import { SHAPE_FIELDS } from './mergeChange.ts';
-import { getFieldVersion, getShapeKey, hasSeenWrite, isMergedAway } from './recordHistory.ts';
+import { getFieldVersion, getShapeKey, hasSeenWrite, isMergedAway, MISSING_RESHAPE_ID } from './recordHistory.ts';
 import { isLaterVersion } from './resolveConflict.ts';
 
 type CompartmentChange = AnalyzedChange & { entity: 'compartment' };
+
+const AREA_TOLERANCE_M2 = 1;
 
 function getCompartment(state: ConflictState, { record }: CompartmentChange): Compartment | undefined {
   return state.records.getRecord('compartment', record.id);
@@ -29,6 +33,13 @@ function editsMergedAwayDetails(state: ConflictState, change: CompartmentChange)
   return isWhole ? hasEqualValues(['geometry'], change.record, stored) : !change.fields.includes('geometry');
 }
 
+/** A delete conflicts with a merge of the same compartment that its author had not seen. */
+function deletesMergedAway(state: ConflictState, change: CompartmentChange): boolean {
+  const stored = getCompartment(state, change);
+  if (!stored || !isMergedAway(stored) || !change.record.deleted || change.kind !== null) return false;
+  return change.baseReshapeId !== undefined && change.baseReshapeId !== state.getHistory(change).reshapeId;
+}
+
 /** The changes that make `changes` a reshape. Empty if they only draw new compartments or edit details. */
 export function listShapeChanges(state: ConflictState, changes: readonly AnalyzedChange[]): CompartmentChange[] {
   const shapeChanges = changes.filter(
@@ -43,6 +54,7 @@ export function listShapeChanges(state: ConflictState, changes: readonly Analyze
     editsMergedAwayDetails(state, shapeChanges[0])
   )
     return [];
+  if (shapeChanges.length === 1 && deletesMergedAway(state, shapeChanges[0])) return shapeChanges;
   const hasPredecessor = (change: CompartmentChange): boolean =>
     getCompartment(state, change) !== undefined || (change.kind !== 'recovery' && Boolean(change.baseReshapeId));
   return shapeChanges.some(hasPredecessor) && shapeChanges.some((change) => altersShape(state, change))
@@ -58,11 +70,32 @@ export function isRevival(state: ConflictState, change: AnalyzedChange, shapeCha
   return !hasSeenWrite(change.seen, getFieldVersion(stored, 'deleted'));
 }
 
+/** Whether the group was drawn on boundaries that the server has rejected or lost, and so cannot bring back. */
+function hasMissingBase(shapeChanges: readonly CompartmentChange[]): boolean {
+  return shapeChanges.some(
+    ({ namesBase, baseReshapeId }) =>
+      namesBase && (baseReshapeId === MISSING_RESHAPE_ID || (baseReshapeId === undefined && shapeChanges.length > 1)),
+  );
+}
+
+/** Whether the compartments have together the same area and extent after `shapeChanges` as they have now. */
+function coversCurrentLand(state: ConflictState, shapeChanges: readonly CompartmentChange[]): boolean {
+  const [before, after] = [
+    shapeChanges.map((change) => getCompartment(state, change)),
+    shapeChanges.map(({ record }) => record),
+  ].map((versions) => versions.flatMap((version) => (version && !version.deleted ? version : [])));
+  const getExtent = (compartments: Compartment[]): string =>
+    String(mergeBounds(compartments.map(({ geometry }) => calculateBounds(geometry))));
+  return Math.abs(sumAreaM2(before) - sumAreaM2(after)) < AREA_TOLERANCE_M2 && getExtent(before) === getExtent(after);
+}
+
 /** Whether every one of `shapeChanges` was made on the boundary that its compartment has now. */
 export function isBasedOnCurrentShapes(state: ConflictState, shapeChanges: readonly CompartmentChange[]): boolean {
+  if (hasMissingBase(shapeChanges)) return coversCurrentLand(state, shapeChanges);
   return shapeChanges.every((change) => {
     const [record, { reshapeId }] = [getCompartment(state, change), state.getHistory(change)];
-    if (change.kind === 'recovery' || isRevival(state, change, shapeChanges.length)) return false;
+    if (change.kind === 'recovery') return true;
+    if (isRevival(state, change, shapeChanges.length)) return false;
     if (!record) return !change.baseReshapeId;
     if (change.baseReshapeId === reshapeId) return true;
     return !record.deleted && change.baseShapeKey === getShapeKey({ entity: 'compartment', record });
@@ -70,11 +103,11 @@ export function isBasedOnCurrentShapes(state: ConflictState, shapeChanges: reado
 }
 
 /** The reshapes that led to the compartment's boundary, latest first. */
-function listLineage(state: ConflictState, change: CompartmentChange): (ReshapePart & { reshapeId: string })[] {
+function listLineage(state: ConflictState, change: CompartmentChange): ReshapePart[] {
   const lineage = [];
   for (let reshape = state.getReshape(state.getHistory(change).reshapeId); reshape;) {
     const part = reshape.parts.find((candidate) => candidate.change.record.id === change.record.id) as ReshapePart;
-    lineage.push({ ...part, reshapeId: reshape.id });
+    lineage.push(part);
     reshape = state.getReshape(part.parentId);
   }
   return lineage;
@@ -86,10 +119,6 @@ function findParentId(state: ConflictState, change: CompartmentChange, shapeChan
   const getIdBefore = (revertedCount: number): string | null =>
     revertedCount > 0 ? (lineage[revertedCount - 1].parentId ?? null) : state.getHistory(change).reshapeId;
 
-  if (change.kind === 'recovery') {
-    const cachedAt = change.seen.storedAt ?? '';
-    return getIdBefore(lineage.filter((part) => (part.change.record.serverUpdatedAt ?? '') > cachedAt).length);
-  }
   if (isRevival(state, change, shapeChangeCount)) return getIdBefore(lineage[0]?.change.record.deleted ? 1 : 0);
   if (change.baseReshapeId !== undefined || !stored) return change.baseReshapeId ?? null;
 
@@ -124,7 +153,9 @@ export function createReshape(
       return { change: isLink ? { ...change, kind: 'link' } : change };
     }
     if (!shapeChanges.includes(change)) return { change };
-    const parentId = isCurrent ? state.getHistory(change).reshapeId : findParentId(state, change, shapeChanges.length);
+    const currentId = state.getHistory(change).reshapeId;
+    if (hasMissingBase(shapeChanges)) return { change, parentId: isCurrent ? currentId : MISSING_RESHAPE_ID };
+    const parentId = isCurrent ? currentId : findParentId(state, change, shapeChanges.length);
     const isBaseKnown = change.baseReshapeId !== undefined || !state.getStored(change);
     return { change, parentId, isParentCertain: isBaseKnown && !isRevival(state, change, shapeChanges.length) };
   });

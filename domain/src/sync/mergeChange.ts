@@ -105,6 +105,10 @@ function mergeRevival(merge: Merge): FieldVersion | undefined {
   if (!isSeen(merge, 'deleted')) {
     if (!doesWin(merge, getRecordVersion(change.record), deletion)) return deletion;
     merge.losses.push(...createLosses(stored, [DELETION_GROUP], incoming));
+  } else if (deletion.coauthorIds && !hasSeenWrite(change.seen, deletion)) {
+    // A reinstated split brings back a part that somebody had deleted while it was gone.
+    const losses = createLosses(stored, [DELETION_GROUP], incoming);
+    merge.losses.push(...losses.filter(({ record }) => deletion.coauthorIds?.includes(record.updatedBy ?? '')));
   }
   writeValues(merge, 'deleted', { deleted: false }, incoming);
   return undefined;

@@ -21,8 +21,8 @@ export function noteRejectedGroup(state: ConflictState, changes: readonly Reject
     const history = state.getHistory(reference);
     const base = findKnownVersion(history, change.baseChangeId);
     const isReshapePart = shapeChanges.length > 1 && shapeChanges.includes(change);
-    if (!base && !isReshapePart) continue;
-    const reshapeId = isReshapePart ? MISSING_RESHAPE_ID : base?.reshapeId;
+    const baseReshapeId = base || state.getStored(reference) ? base?.reshapeId : null;
+    const reshapeId = isReshapePart ? MISSING_RESHAPE_ID : baseReshapeId;
     state.setHistory(
       reference,
       addKnownVersion(history, { changeId: change.id, seen: base?.seen ?? NO_SEEN_WRITES, reshapeId }),

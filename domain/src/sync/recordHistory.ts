@@ -28,6 +28,8 @@ export interface RecordHistory {
   sequence: number;
   /** The reshape that gave the stored compartment its boundary. */
   reshapeId: string | null;
+  /** serverUpdatedAt of the latest commit that applied or reverted a reshape of the compartment. */
+  reshapedAt?: string;
   /** serverUpdatedAt of the newest version that a phone has resent after a database restore. */
   recoveredUntil?: string;
   versions: KnownVersion[];

@@ -9,7 +9,8 @@ import { DELETION_GROUP, hasEqualValues, selectFieldGroups } from './fieldGroups
 import { attributeToChange, createLosses } from './losses.ts';
 import { SHAPE_FIELDS } from './mergeChange.ts';
 import { findSeparableChange, findStandingReshape, listShapeParts, planReshape } from './planReshape.ts';
-import { getFieldVersion, getRecordVersion, hasReceivedChange } from './recordHistory.ts';
+import { getFieldVersion, getRecordVersion, hasReceivedChange, MISSING_RESHAPE_ID } from './recordHistory.ts';
+import { findShapeNewerThanRecovery } from './recoveredShapes.ts';
 import { revertReshape } from './revertReshape.ts';
 
 export interface GroupResolution {
@@ -56,10 +57,12 @@ function applyReshape(state: ConflictState, reshape: Reshape): Attempt {
     const options = { isGrouped: true, hasSeenShape: isParentCertain, mergedIntoId };
     return applyChange(state, change, options, reshape.id);
   });
-  state.ownReshapes.set(reshape.id, {
-    ...reshape,
-    parts: parts.map((part, index) => ({ ...part, replaced: results.at(index)?.replaced })),
+  const appliedParts = parts.map((part, index) => {
+    const replaced = results.at(index)?.replaced;
+    // A created compartment keeps its details while it is reverted, so reinstating it writes only its shape.
+    return { ...part, replaced, change: replaced === null ? selectFields(part.change, 'shape') : part.change };
   });
+  state.ownReshapes.set(reshape.id, { ...reshape, parts: appliedParts });
   return combineResults(results);
 }
 
@@ -83,6 +86,10 @@ function attemptReshape(state: ConflictState, target: Reshape): Attempt {
 
   const resolution: GroupResolution = { isOverwritten: [], losses: [], reinstatedIds: [] };
   for (const { type, reshape } of steps) {
+    for (const { change } of listShapeParts(reshape)) {
+      const reshapedAt = (reshape === target ? change : target.parts[0].change).record.serverUpdatedAt ?? undefined;
+      state.setHistory(change, { ...state.getHistory(change), reshapedAt });
+    }
     if (type === 'revert') {
       resolution.losses.push(...revertReshape(state, state.getReshape(reshape.id) ?? reshape, target.version));
       continue;
@@ -126,12 +133,20 @@ function listDefeatLosses(state: ConflictState, change: AnalyzedChange, winner: 
   return attributeToChange(losses, change).map((loss) => ({ ...loss, isSideEffect: change.kind === 'sideEffect' }));
 }
 
+function selectFields(change: AnalyzedChange, selection: 'shape' | 'details'): AnalyzedChange {
+  const shapeFields = [...selectFieldGroups(change.entity, SHAPE_FIELDS), DELETION_GROUP].flat();
+  return {
+    ...change,
+    fields: change.fields.filter((field) => shapeFields.includes(field) === (selection === 'shape')),
+  };
+}
+
 /** The details that were saved with one boundary apply although the boundary loses. Undefined if there are none. */
 function separateDetails(state: ConflictState, reshape: Reshape): AnalyzedChange | undefined {
   const change = findSeparableChange(reshape);
   if (!change || state.getStored(change)?.deleted !== false) return undefined;
-  const fields = change.fields.filter((field) => !SHAPE_FIELDS.includes(field));
-  return fields.length > 0 ? { ...change, fields } : undefined;
+  const details = selectFields(change, 'details');
+  return details.fields.length > 0 ? details : undefined;
 }
 
 function recordDefeat(
@@ -162,6 +177,14 @@ function recordDefeat(
   return details ? [...losses, ...applyChange(state, details, {}).losses] : losses;
 }
 
+/** Applies the details of a recovered compartment whose boundary gives way to `winner`. */
+function recoverDetails(state: ConflictState, change: AnalyzedChange, winner: FieldVersion): Loss[] {
+  if (change.entity !== 'compartment' || !state.getStored(change)) return recordDefeat(state, [change], winner);
+  const shapeLosses = listDefeatLosses(state, selectFields(change, 'shape'), winner);
+  const { defeatedBy, losses } = applyChange(state, selectFields(change, 'details'), {});
+  return defeatedBy ? recordDefeat(state, [change], defeatedBy) : [...shapeLosses, ...losses];
+}
+
 /** The property whose reshapes, with their records, and proposals must be in `state` before resolveChangeGroup. */
 export function findContestedPropertyId(state: ConflictState, changes: readonly IncomingChange[]): string | undefined {
   const analyzed = changes
@@ -189,6 +212,18 @@ export function resolveChangeGroup(
   ) {
     for (const change of analyzed) noteAuthorVersion(state, change);
     return { isOverwritten: changes.map(() => false), losses: [], reinstatedIds: [] };
+  }
+
+  const newerShape = findShapeNewerThanRecovery(state, analyzed);
+  if (newerShape) {
+    // A single boundary can be restored from its notice like any edit whose base is not known.
+    const separable = analyzed.map((change) =>
+      analyzed.length === 1 && change.baseReshapeId === MISSING_RESHAPE_ID
+        ? { ...change, baseReshapeId: undefined }
+        : change,
+    );
+    const losses = separable.map((change) => recoverDetails(state, change, newerShape));
+    return { isOverwritten: losses.map(({ length }) => length > 0), losses: losses.flat(), reinstatedIds: [] };
   }
 
   const reshape = createReshape(state, analyzed, identity);

@@ -42,7 +42,9 @@ function revertPart(state: ConflictState, reshape: Reshape, part: ReshapePart, w
   ).map((loss) => ({ ...loss, reshape: { id, groupId } }));
 
   if (values.deleted) {
-    const mergedIntoId = listShapeParts(reshape).find(didExistBefore)?.change.record.id;
+    const shapeParts = listShapeParts(reshape);
+    const mergedIntoId = (shapeParts.find(didExistBefore) ?? shapeParts.find((other) => other.replaced))?.change.record
+      .id;
     const deletion = { ...winner, sequence: state.getHistory(change).sequence + 1, mergedIntoId };
     if (!replaced) versions.deleted = deletion;
     const isCreated = !replaced || isOwnValue('*');

@@ -65,7 +65,7 @@ export function saveRecords(
     const account = requireAccount(session);
     return enqueueEdits(account, edits, async () => {
       const { view, queueIndex } = account.getData();
-      const merged = mergeRejectedGroups(addChangedFields(edits, view, kind), queueIndex);
+      const merged = mergeRejectedGroups(addChangedFields(edits, view, kind), queueIndex, view);
       const group = dispatch(prepareGroup(account, merged.edits));
       const savedEdits = group.changes.map(getChangedRecord);
       // The photos are assigned first, so that a restart never finds a saved record whose photos are not queued.

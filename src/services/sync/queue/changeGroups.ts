@@ -7,6 +7,7 @@ import type { ChangeGroup } from '../../storage/storageFormat.ts';
 import type { PreparedEdits, QueuedEdit } from './prepareEdits.ts';
 import type { QueueIndex } from './queueIndex.ts';
 import { getChangedRecord, getRecordKey } from './recordKeys.ts';
+import { createViewReader, type RecordView } from './recordView.ts';
 
 /** The edit that `change` was made from, to be queued again under a new id. */
 export function getQueuedEdit(change: Change, baseChangeId = change.baseChangeId): QueuedEdit {
@@ -46,12 +47,13 @@ export function createChangeGroup(
 }
 
 /**
- * An edit of a rejected version is its fix. The fix takes over the rejected change's base, which the server knows, and
+ * An edit of a visible rejected version is its fix. The fix takes over the rejected change's base, which the server knows, and
  * the other changes of its group, so that the group still commits as a whole.
  */
 export function mergeRejectedGroups(
   edits: readonly QueuedEdit[],
   { groupsByRecordKey }: QueueIndex,
+  view: RecordView,
 ): { edits: QueuedEdit[]; mergedGroupIds: string[] } {
   const mergedEdits = [...edits];
   const recordKeys = new Set(edits.map(({ entity, record }) => getRecordKey(entity, record.id)));
@@ -60,6 +62,8 @@ export function mergeRejectedGroups(
 
   for (let editIndex = 0; editIndex < mergedEdits.length; editIndex++) {
     const { entity, record } = mergedEdits[editIndex];
+    const isOfVisibleVersion = createViewReader(view).getRecord(entity, record.id)?.changeId === record.changeId;
+    if (editIndex < edits.length && !isOfVisibleVersion) continue;
     const latestFirstGroups = [...(groupsByRecordKey.get(getRecordKey(entity, record.id)) ?? [])].reverse();
     for (const group of latestFirstGroups) {
       const fix = mergedEdits[editIndex];

@@ -1,7 +1,9 @@
 import type { Change } from '@latvus/domain/api/sync.ts';
-import { calculateBounds, doBoundsIntersect } from '@latvus/domain/geometry/bounds.ts';
-import { MAX_NAME_LENGTH, MAX_PUSH_CHANGE_COUNT } from '@latvus/domain/limits.ts';
+import { calculateBounds, doBoundsIntersect, mergeBounds } from '@latvus/domain/geometry/bounds.ts';
+import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
+import { MAX_PUSH_CHANGE_COUNT } from '@latvus/domain/limits.ts';
 import { isProposalActive } from '@latvus/domain/proposals/proposalLines.ts';
+import type { Action } from '@latvus/domain/records/action.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { EDITABLE_ENTITIES, type EntityRecord, type RecordEdit } from '@latvus/domain/records/entities.ts';
 import { getPropertyId } from '@latvus/domain/records/entityAccess.ts';
@@ -32,7 +34,11 @@ function getSequence({ entity, record, restored }: LostVersion): number {
 
 /** The ids depend only on the versions, so that a repeated recovery, or a colleague's, sends nothing twice. */
 function createRecoveryGroup(versions: readonly LostVersion[]): ChangeGroup {
-  const getChangeId = ({ record }: LostVersion): string => `${record.id}:${record.changeId}`.slice(0, MAX_NAME_LENGTH);
+  const latestUpdatedAt = versions
+    .map(({ record }) => record.serverUpdatedAt)
+    .sort()
+    .at(-1);
+  const getChangeId = ({ record }: LostVersion): string => `${record.id} ${latestUpdatedAt} ${versions.length}`;
   const id = getChangeId(versions[0]);
   const changes = versions.map((version): Change => {
     const { entity, record, restored } = version;
@@ -50,32 +56,49 @@ function createRecoveryGroup(versions: readonly LostVersion[]): ChangeGroup {
   return { id, sequence: getSequence(versions[0]), changes, derivedEdits: [], rejectionMessage: null };
 }
 
-/** One property's moved, merged and deleted compartments, the new ones beside them, and the actions that followed. */
-function selectReshapedVersions(versions: readonly LostVersion[]): LostVersion[] {
-  const differs = ({ record, restored }: LostVersion, ...fields: string[]): boolean =>
-    restored !== undefined && !hasEqualValues(fields, record, restored);
-  const compartments = versions.filter((version) => version.entity === 'compartment');
-  const reshaped = compartments.filter(
-    (version) =>
-      differs(version, 'geometry', 'deleted') ||
-      (version.restored && isMergedAway(version.restored) !== isMergedAway(version.record)),
-  );
-  if (reshaped.length === 0) return [];
-  const formerBounds = reshaped.map(({ restored }) => calculateBounds((restored as Compartment).geometry));
-  const parts = compartments.filter(
-    ({ record, restored }) =>
-      !restored && formerBounds.some((bounds) => doBoundsIntersect(bounds, calculateBounds(record.geometry))),
-  );
-  return [
-    ...reshaped,
-    ...parts,
-    ...versions.filter((version) => version.entity === 'action' && differs(version, 'compartmentIds')),
-  ];
+function differsInFields({ record, restored }: LostVersion, ...fields: string[]): boolean {
+  return restored !== undefined && !hasEqualValues(fields, record, restored);
 }
 
-/** The groups that resend `versions`. A property's boundary changes form one group, so that none returns in part. */
+function isReshaped(version: LostVersion): boolean {
+  const { record, restored } = version;
+  return (
+    differsInFields(version, 'geometry', 'deleted') ||
+    (restored !== undefined && isMergedAway(restored) !== isMergedAway(record))
+  );
+}
+
+/** Each set of one property's adjoining reshaped compartments, with the new ones beside them and their relinked actions. */
+function findReshapes(versions: readonly LostVersion[]): LostVersion[][] {
+  const unassigned = new Map<LostVersion, Bounds>();
+  for (const version of versions.filter(
+    (item) => item.entity === 'compartment' && (!item.restored || isReshaped(item)),
+  )) {
+    const compartments = [version.record, version.restored ?? version.record] as Compartment[];
+    unassigned.set(version, mergeBounds(compartments.map(({ geometry }) => calculateBounds(geometry))) as Bounds);
+  }
+  const actions = new Set(
+    versions.filter((version) => version.entity === 'action' && differsInFields(version, 'compartmentIds')),
+  );
+
+  return [...unassigned].flatMap((seed) => {
+    if (!seed[0].restored || !unassigned.delete(seed[0])) return [];
+    const members = [seed];
+    for (const [, bounds] of members) {
+      for (const other of unassigned)
+        if (doBoundsIntersect(bounds, other[1]) && unassigned.delete(other[0])) members.push(other);
+    }
+    const ids = new Set(members.map(([{ record }]) => record.id));
+    const relinked = [...actions].filter(
+      (action) => (action.record as Action).compartmentIds.some((id) => ids.has(id)) && actions.delete(action),
+    );
+    return [[...members.map(([version]) => version), ...relinked]];
+  });
+}
+
+/** The groups that resend `versions`. Adjoining boundary changes form one group, so that none returns in part. */
 export function createRecoveryGroups(versions: readonly LostVersion[]): ChangeGroup[] {
-  const reshapes = [...groupByKey(versions, getPropertyId).values()].map(selectReshapedVersions);
+  const reshapes = [...groupByKey(versions, getPropertyId).values()].flatMap(findReshapes);
   const groupedVersions = new Set(reshapes.flat());
   return [
     ...reshapes.flatMap((reshape) => splitIntoBatches(reshape, MAX_PUSH_CHANGE_COUNT)),
