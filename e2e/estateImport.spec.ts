@@ -120,6 +120,7 @@ test('takes the property boundary from a file, imports the stands inside it and 
   await pressButton(page, 'Import compartments');
   await pickFiles(page, 'Choose file', stands);
   await expect(getByTestId(page, 'unit-question:meanHeightM')).toContainText('29 m');
+  await expect(getByTestId(page, 'omitted-data')).toContainText('Column: estate');
   await captureScreen(page, 'import-unit');
   await chooseChip(page, 'Decimetres');
   await pressButton(page, /Choose stands/);

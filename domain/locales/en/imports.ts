@@ -43,6 +43,7 @@ export default {
     propertyExists: 'A property with this name exists. Open it and import the file there.',
     noFingerprints:
       'The row has no “checksums” cell, so it also replaces edits made after the export. Check under Changes.',
+    overlapSubject: 'overlaps {{number}}',
   },
   files: {
     tooLarge: 'An import file can be at most {{limit, number}} MB.',

@@ -43,6 +43,7 @@ export default {
     propertyExists: 'Samanniminen tila on jo olemassa. Avaa se ja tuo tiedosto siellä.',
     noFingerprints:
       'Rivillä ei ole checksums-solua, joten se korvaa myös viennin jälkeen tehdyt muokkaukset. Tarkista kohdasta Muutokset.',
+    overlapSubject: 'kuvion {{number}} päällä',
   },
   files: {
     tooLarge: 'Tuotava tiedosto voi olla enintään {{limit, number}} Mt.',

@@ -42,6 +42,7 @@ export default {
     propertyExists: 'Det finns redan en fastighet med det namnet. Öppna den och importera filen där.',
     noFingerprints:
       'Raden saknar cellen ”checksums”, så den ersätter även ändringar som gjorts efter exporten. Kontrollera under Ändringar.',
+    overlapSubject: 'överlappar {{number}}',
   },
   files: {
     tooLarge: 'En importfil får vara högst {{limit, number}} MB.',

@@ -5,6 +5,7 @@ import { type ColumnMapping, type ImportField, type ImportPreview } from '@latvu
 
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { t } from '../../i18n/i18n.ts';
+import { isOmissionWarning } from './OmittedDataCard.tsx';
 
 /** The fields that name a compartment and decide whether it is harvest-ready. */
 const MAIN_FIELDS: ImportField[] = ['number', 'species', 'ageYears', 'volumeM3Ha'];
@@ -25,9 +26,12 @@ export function PreviewNotices({ preview, mapping, propertyWarning }: PreviewNot
   return (
     <>
       {propertyWarning && <InlineMessage tone="error" message={translateMessage(propertyWarning)} />}
-      {preview.warningDetails.map(translateMessage).map((warning) => (
-        <InlineMessage key={warning} tone="information" message={warning} />
-      ))}
+      {preview.warningDetails
+        .filter((warning) => !isOmissionWarning(warning))
+        .map(translateMessage)
+        .map((warning) => (
+          <InlineMessage key={warning} tone="information" message={warning} />
+        ))}
       {hasUnusedColumns && missingLabels.length > 0 && (
         <InlineMessage
           tone="amber"

@@ -1,7 +1,7 @@
 import { COMPARTMENT_LIMIT_MESSAGE } from '../../compartments/compartmentCount.ts';
 import { findNextNumbers, normalizeNumber } from '../../compartments/numbering.ts';
 import { findOverlappingPairs } from '../../compartments/overlap.ts';
-import { createMessage, type Message } from '../../i18n/messages.ts';
+import { createMessage, type Message, translateMessage } from '../../i18n/messages.ts';
 import { MAX_COMPARTMENTS_PER_PROPERTY } from '../../limits.ts';
 import type { Compartment } from '../../records/compartment.ts';
 import { createRecord } from '../../records/createRecord.ts';
@@ -51,7 +51,7 @@ function findOverlapProblems(
     compartmentNumber: first.number,
     outcome: 'applied',
     message: createMessage('imports:rows.overlap'),
-    subject: second.number,
+    subject: translateMessage(createMessage('imports:rows.overlapSubject', { number: second.number })),
   }));
 }
 

@@ -85,7 +85,7 @@ describe('boundaries that differ from the saved ones', () => {
       problems: [{ outcome: 'skipped' }],
     });
     const plan = importRows(rows, saved, { shouldAllowCovering: true });
-    expect(plan.problems.map(({ subject }) => subject).sort()).toEqual(['1', '2']);
+    expect(plan.problems.map(({ subject }) => subject).sort()).toEqual(['overlaps 1', 'overlaps 2']);
   });
 
   it('takes a split that was made in the file', () => {

@@ -55,8 +55,8 @@ export default {
     more: 'More fields',
     unitQuestion: 'What unit is “{{column}}” in?',
     unitGuess: '{{label}} will be: {{samples}}',
-    omitted_one: '{{count, number}} column is left out',
-    omitted_other: '{{count, number}} columns are left out',
+    omitted_one: 'Column: {{names}}',
+    omitted_other: 'Columns: {{names}}',
   },
   species: {
     title: 'Species',

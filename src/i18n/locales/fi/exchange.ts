@@ -55,8 +55,8 @@ export default {
     more: 'Lisää kenttiä',
     unitQuestion: 'Mikä on sarakkeen ”{{column}}” yksikkö?',
     unitGuess: '{{label}} tuodaan näin: {{samples}}',
-    omitted_one: '{{count, number}} sarake jää pois',
-    omitted_other: '{{count, number}} saraketta jää pois',
+    omitted_one: 'Sarake: {{names}}',
+    omitted_other: 'Sarakkeet: {{names}}',
   },
   species: {
     title: 'Puulajit',

@@ -55,8 +55,8 @@ export default {
     more: 'Fler fält',
     unitQuestion: 'Vilken enhet har ”{{column}}”?',
     unitGuess: '{{label}} blir: {{samples}}',
-    omitted_one: '{{count, number}} kolumn utelämnas',
-    omitted_other: '{{count, number}} kolumner utelämnas',
+    omitted_one: 'Kolumn: {{names}}',
+    omitted_other: 'Kolumner: {{names}}',
   },
   species: {
     title: 'Trädslag',
