@@ -20,7 +20,7 @@ import type { AppThunk, RootState } from '../core/storeTypes.ts';
 import { selectPlanRecords, selectTimberLookup } from './timberSelectors.ts';
 
 /** The last pricePerM3 typed for each action type, which new actions start with. */
-export const rememberedPrices = defineStoredValue<Partial<Record<ActionType, number>>>('rememberedPrices', {});
+const rememberedPrices = defineStoredValue<Partial<Record<ActionType, number>>>('rememberedPrices', {});
 
 function selectVolumeEstimateM3(state: RootState, action: Action): number {
   return estimateActionVolumeM3(action, selectPlanRecords(state, action.propertyId), selectCurrentTime(state));

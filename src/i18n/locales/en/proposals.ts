@@ -33,7 +33,7 @@ export default {
     delete: 'Delete draft',
     addActions: 'Add actions',
     terms: 'Terms',
-    termsHint: 'Printed on the proposal, such as payment and how long the offer stands.',
+    termsHint: 'Printed on the proposal, such as when and how it is paid.',
     empty: 'This draft is empty. Add actions to it below.',
     stillDraft: 'This proposal is still a draft.',
   },

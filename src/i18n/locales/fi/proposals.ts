@@ -33,7 +33,7 @@ export default {
     delete: 'Poista luonnos',
     addActions: 'Lisää toimenpiteitä',
     terms: 'Ehdot',
-    termsHint: 'Tulostetaan tarjoukseen, esimerkiksi maksuehdot ja voimassaoloaika.',
+    termsHint: 'Tulostetaan tarjoukseen, esimerkiksi maksuehdot.',
     empty: 'Luonnos on tyhjä. Lisää siihen toimenpiteitä alta.',
     stillDraft: 'Tarjous on yhä luonnos.',
   },

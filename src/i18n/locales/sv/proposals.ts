@@ -34,7 +34,7 @@ export default {
     delete: 'Ta bort utkastet',
     addActions: 'Lägg till åtgärder',
     terms: 'Villkor',
-    termsHint: 'Skrivs ut på offerten, till exempel betalning och giltighetstid.',
+    termsHint: 'Skrivs ut på offerten, till exempel betalningsvillkor.',
     empty: 'Utkastet är tomt. Lägg till åtgärder nedan.',
     stillDraft: 'Offerten är fortfarande ett utkast.',
   },
