@@ -13,6 +13,7 @@ import { createImportRoutes } from './routes/importRoutes.ts';
 import { createLayerRoutes } from './routes/layerRoutes.ts';
 import { createMediaRoutes } from './routes/mediaRoutes.ts';
 import { createMissionRoutes } from './routes/missionRoutes.ts';
+import { createPropertyRoutes } from './routes/propertyRoutes.ts';
 import { createSyncRoutes } from './routes/syncRoutes.ts';
 import { createTeamRoutes } from './routes/teamRoutes.ts';
 import { createTileRoutes } from './routes/tileRoutes.ts';
@@ -40,6 +41,7 @@ export function createApp(context: ServerContext, middleware: RequestHandler[] =
         createMediaRoutes(context),
         createLayerRoutes(context),
         createMissionRoutes(context),
+        createPropertyRoutes(context),
         createImportRoutes(context),
         createExportRoutes(context),
       )

@@ -58,4 +58,7 @@ export default {
   uploadExpired: 'The server no longer has this file. Tap Replace and upload it again.',
   sourceUnavailable: 'The map service behind this layer does not answer. Try again later.',
   processing: 'This layer is being replaced. Change it when the new version is ready.',
+  canopyNotRegistered:
+    'The newest scan or flight does not line up with the earlier scan, so no damage is suggested there.',
+  propertyNotFound: 'The property was not found.',
 } as const;

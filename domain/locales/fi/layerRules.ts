@@ -61,4 +61,7 @@ export default {
   uploadExpired: 'Tiedosto ei ole enää palvelimella. Napauta Korvaa ja lähetä se uudelleen.',
   sourceUnavailable: 'Tämän karttatason karttapalvelu ei vastaa. Yritä myöhemmin uudelleen.',
   processing: 'Karttatasoa korvataan parhaillaan. Muuta sitä, kun uusi versio on valmis.',
+  canopyNotRegistered:
+    'Uusin keilaus tai lento ei osu kohdakkain aiemman keilauksen kanssa, joten sieltä ei ehdoteta tuhoja.',
+  propertyNotFound: 'Tilaa ei löytynyt.',
 } as const;

@@ -58,4 +58,7 @@ export default {
   uploadExpired: 'Servern har inte filen längre. Tryck på Ersätt och ladda upp den igen.',
   sourceUnavailable: 'Karttjänsten bakom kartlagret svarar inte. Försök igen senare.',
   processing: 'Kartlagret håller på att ersättas. Ändra det när den nya versionen är klar.',
+  canopyNotRegistered:
+    'Den senaste skanningen eller flygningen stämmer inte överens med den tidigare skanningen, så inga skador föreslås där.',
+  propertyNotFound: 'Fastigheten hittades inte.',
 } as const;

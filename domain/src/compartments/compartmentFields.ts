@@ -20,6 +20,7 @@ type InternalField =
   | 'photoKeys'
   | 'importSnapshot'
   | 'rasterDataVersion'
+  | 'flightHeight'
   | 'rasterAcquiredAt';
 
 export type CompartmentField = Exclude<keyof Compartment, InternalField>;

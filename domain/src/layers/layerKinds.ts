@@ -3,7 +3,7 @@ import type { LayerKind } from '../records/mapLayer.ts';
 interface LayerKindDefinition {
   /** A flight's layer belongs to one property and is downloaded whole. The others belong to the team. */
   origin: 'import' | 'scan' | 'flight';
-  /** The file holds tree heights, from which the server calculates each compartment's mean. */
+  /** A scan's tree heights, whose mean in each compartment counts in the harvest rule. */
   hasHeights: boolean;
   /** The server also sends its values as height tiles, for flight planning. */
   hasHeightTiles: boolean;
@@ -54,6 +54,14 @@ export const LAYER_KINDS = {
     zIndex: 2,
     isOrderedByExtent: false,
     defaultDisplay: { isVisible: true, opacity: 1 },
+  },
+  flightHeight: {
+    origin: 'flight',
+    hasHeights: false,
+    hasHeightTiles: false,
+    zIndex: 5,
+    isOrderedByExtent: false,
+    defaultDisplay: { isVisible: false, opacity: 0.75 },
   },
 } as const satisfies Record<LayerKind, LayerKindDefinition>;
 

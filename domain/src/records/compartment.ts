@@ -84,6 +84,8 @@ export const compartmentSchema = z.object({
   rasterDataVersion: allowEmpty(createTextSchema(createMessage('compartmentRules:internalFields.rasterDataVersion'))),
   /** Server-owned: scan date of the raster behind rasterHeightM. */
   rasterAcquiredAt: allowEmpty(timestampSchema),
+  /** Server-owned: mean of the newest flight's tree heights. */
+  flightHeight: allowEmpty(z.object({ heightM: z.number(), flownAt: timestampSchema })),
 });
 
 export type Compartment = z.output<typeof compartmentSchema>;

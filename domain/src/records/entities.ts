@@ -28,7 +28,7 @@ export const ENTITY_DEFINITIONS = {
     photoField: null,
     compartmentLink: null,
     exportContent: null,
-    serverOwnedFields: ['teamId'],
+    serverOwnedFields: ['teamId', 'canopyInputHash', 'hasUnregisteredHeights'],
     computedFields: ['areaHa'],
     computeFields: ({ boundary }) => (boundary ? { areaHa: calculateAreaHa(boundary) } : {}),
   }),
@@ -40,7 +40,7 @@ export const ENTITY_DEFINITIONS = {
     compartmentLink: null,
     exportContent: 'compartments',
     internalFields: ['importSnapshot', 'layoutChanges', 'earlierMeasurements'],
-    serverOwnedFields: ['rasterHeightM', 'rasterDataVersion', 'rasterAcquiredAt'],
+    serverOwnedFields: ['rasterHeightM', 'rasterDataVersion', 'rasterAcquiredAt', 'flightHeight'],
     computedFields: ['areaHa', 'areaM2', 'isSouthernHemisphere'],
     fieldGroups: [...MEASUREMENT_FIELD_GROUPS, ['geometry', 'layoutChanges']],
     computeFields(compartment) {

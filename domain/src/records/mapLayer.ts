@@ -1,6 +1,6 @@
 import type { Bounds } from '../geometry/geometrySchemas.ts';
 
-export type LayerKind = 'basemap' | 'satellite' | 'treeHeight' | 'terrain' | 'orthophoto';
+export type LayerKind = 'basemap' | 'satellite' | 'treeHeight' | 'terrain' | 'orthophoto' | 'flightHeight';
 
 /** A complete tile set. Only the server writes this record. */
 export interface MapLayer {
@@ -22,7 +22,9 @@ export interface MapLayer {
   meanTileBytes: number;
   /** Set on a tree height layer that was made from a laser scan. See addTerrainLayers. */
   terrain?: { meanTileBytes: number };
-  /** Set on orthophotos only. */
+  /** Set on a flight's tree heights: the version of the orthophoto that they were made with. */
+  orthophoto?: { id: string; dataVersion: string };
+  /** Set on a flight's layers only. */
   propertyId: string | null;
   /** True when an operator imported the layer for all teams. */
   isShared: boolean;

@@ -17,6 +17,10 @@ export const propertySchema = z.object({
   boundary: allowEmpty(areaGeometrySchema),
   /** Computed: the boundary's area, or without a boundary the sum of the compartments. */
   areaHa: z.number().catch(0),
+  /** Server-owned: identifies what the damage suggestions were found from. */
+  canopyInputHash: allowEmpty(z.string()),
+  /** Server-owned: a scan or a flight did not fit the one before it, so no damage is suggested there. */
+  hasUnregisteredHeights: z.boolean().default(false),
 });
 
 export type Property = z.output<typeof propertySchema>;

@@ -20,7 +20,7 @@ export type ApplyResult = Pick<MergeResult, 'defeatedBy' | 'losses' | 'hasLostVa
 const MAX_SEEN_CHANGE_COUNT = 50;
 // Leaves room for a suffix within the length that baseChangeId may have.
 const MAX_CHANGE_ID_PREFIX_LENGTH = 150;
-const NO_RASTER_HEIGHT = { rasterHeightM: null, rasterDataVersion: null, rasterAcquiredAt: null };
+const NO_RASTER_HEIGHT = { rasterHeightM: null, rasterDataVersion: null, rasterAcquiredAt: null, flightHeight: null };
 
 /**
  * Notes the author's own version, on which their next change may be based whether or not this one applied.

@@ -56,6 +56,11 @@ function HeightRows({ timber }: { timber: StandingTimber }): ReactElement {
   );
 }
 
+function FlightHeightRow({ heightM, flownAt }: NonNullable<Compartment['flightHeight']>): ReactElement {
+  const value = joinDetails(useUnits().formatQuantity(heightM, 'length'), formatDate(flownAt));
+  return <DetailRow label={t('compartments:details.flightHeight')} value={value} />;
+}
+
 /** Today's values of `compartment`: the specification's fields, then whatever else is known. */
 export function CompartmentDetails({ compartment }: { compartment: Compartment }): ReactElement {
   const units = useUnits();
@@ -86,6 +91,7 @@ export function CompartmentDetails({ compartment }: { compartment: Compartment }
         )}
         {volumeOrigin ? <AppText variant="secondary">{volumeOrigin}</AppText> : null}
         <HeightRows timber={timber} />
+        {compartment.flightHeight && <FlightHeightRow {...compartment.flightHeight} />}
         {renderRow('siteClass')}
         {(['developmentClass', 'protectionReason'] as const).filter(formatField).map((field) => renderRow(field))}
         {timber.lastFelling && (

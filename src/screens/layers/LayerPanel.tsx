@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { doBoundsIntersect } from '@latvus/domain/geometry/bounds.ts';
-import { isTeamLayerKind, LAYER_KINDS, LAYER_KIND_NAMES } from '@latvus/domain/layers/layerKinds.ts';
+import {
+  isImportedLayerKind,
+  isTeamLayerKind,
+  LAYER_KINDS,
+  LAYER_KIND_NAMES,
+} from '@latvus/domain/layers/layerKinds.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { ButtonRow } from '../../components/ButtonRow.tsx';
@@ -26,7 +31,7 @@ export function LayerPanel({ propertyId, onClose }: { propertyId: string; onClos
   const sheets = layers.filter(({ kind, bounds }) => isTeamLayerKind(kind) && doBoundsIntersect(bounds, visibleBounds));
   const listedLayers = [...sheets, ...layers.filter(({ kind }) => !isTeamLayerKind(kind))];
   const listedKinds = LAYER_KIND_NAMES.filter(
-    (kind) => LAYER_KINDS[kind].origin !== 'scan' || layers.some((layer) => layer.kind === kind),
+    (kind) => isImportedLayerKind(kind) || kind === 'orthophoto' || layers.some((layer) => layer.kind === kind),
   );
 
   return (
@@ -47,7 +52,7 @@ export function LayerPanel({ propertyId, onClose }: { propertyId: string; onClos
       )}
       {listedKinds.map((kind) => (
         <LayerKindCard key={kind} kind={kind} layers={listedLayers.filter((layer) => layer.kind === kind)}>
-          {LAYER_KINDS[kind].hasHeights && <HeightLegend />}
+          {(LAYER_KINDS[kind].hasHeights || kind === 'flightHeight') && <HeightLegend />}
         </LayerKindCard>
       ))}
 

@@ -31,5 +31,6 @@ export const LAYER_KIND_VIEWS: Record<LayerKind, LayerKindView> = {
   satellite: { icon: 'satellite-variant', hasOpacityControl: true, formatSummary: formatSheetSummary },
   treeHeight: { icon: 'pine-tree', hasOpacityControl: true, formatSummary: formatScanSummary },
   terrain: { icon: 'terrain', hasOpacityControl: true, formatSummary: formatScanSummary },
+  flightHeight: { icon: 'pine-tree-variant-outline', hasOpacityControl: true, formatSummary: formatFlightSummary },
   orthophoto: { icon: 'quadcopter', hasOpacityControl: true, formatSummary: formatFlightSummary },
 };

@@ -21,7 +21,8 @@ export const hiddenLayersPreference = defineStoredValue<readonly string[]>('hidd
 const listPropertyLayers = weakMapMemoize(
   (layers: readonly MapLayer[], missions: readonly FlightMission[]): MapLayer[] =>
     sortLayers(addTerrainLayers(layers)).filter(
-      ({ id, kind }) => isTeamLayerKind(kind) || missions.some(({ orthophotoKey }) => orthophotoKey === id),
+      ({ id, kind, orthophoto }) =>
+        isTeamLayerKind(kind) || missions.some(({ orthophotoKey }) => orthophotoKey === (orthophoto?.id ?? id)),
     ),
 );
 

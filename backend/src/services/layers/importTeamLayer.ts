@@ -14,6 +14,7 @@ import { buildLayerVersion } from './buildLayerVersion.ts';
 import { isLayerFileError } from '../../processing/raster/layerFileError.ts';
 import { createLayerVersion, removeLayerFiles, removeOtherVersions } from './layerFiles.ts';
 import { saveLayerRecord } from './publishLayer.ts';
+import { keepReplacedScan } from './replacedScans.ts';
 import { createLayerNotFoundError, getUploadPath, type LayerImportRequest } from './teamLayers.ts';
 import type { TilingControl } from '../../processing/raster/tiles/tileSet.ts';
 import { runInspection } from '../../processing/raster/geoTiff/runInspection.ts';
@@ -100,6 +101,7 @@ export async function importTeamLayer(
       const version = createLayerVersion(dataDirectory, teamId, layerId);
       const source = { path: getUploadPath(dataDirectory, uploadId), isTemporary: true, ...details };
       const layer = await buildLayerVersion(version, source, createImportControl(context, request, signal));
+      await keepReplacedScan(version, layer, await context.repositories.records.findById(teamId, 'mapLayer', layerId));
       await publishImport(context, request, layer);
       await removeOtherVersions(version);
     } catch (error) {

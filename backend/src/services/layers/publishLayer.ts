@@ -4,6 +4,7 @@ import { LAYER_KINDS } from '@latvus/domain/layers/layerKinds.ts';
 import type { LayerRecord } from '../../repositories/layerRepository.ts';
 import { saveMapLayer } from '../serverWrites.ts';
 import type { TeamTransaction } from '../teamTransaction.ts';
+import { enqueueCanopyUpdate } from './canopyJob.ts';
 import { enqueueHeightRecalculation } from './heightJob.ts';
 import type { LayerVersion } from './layerFiles.ts';
 import type { TileSet } from '../../processing/raster/tiles/tileSet.ts';
@@ -21,10 +22,12 @@ export function createLayerRecord({ teamId, layerId, dataVersion }: LayerVersion
   };
 }
 
-/** Writes the team's record of a new, replaced or removed layer, and schedules the mean heights that depend on it. */
+/** Writes the team's record of a new, replaced or removed layer, and schedules the heights that depend on it. */
 export async function saveLayerRecord(transaction: TeamTransaction, layer: LayerRecord): Promise<void> {
   await saveMapLayer(transaction, layer);
-  if (LAYER_KINDS[layer.kind].hasHeights) await enqueueHeightRecalculation(transaction);
+  const { kind, propertyId } = layer;
+  if (LAYER_KINDS[kind].hasHeights || kind === 'flightHeight') await enqueueHeightRecalculation(transaction);
+  else if (propertyId) await enqueueCanopyUpdate(transaction.jobQueue, { teamId: transaction.teamId, propertyId });
 }
 
 /** Makes `version`, whose tiles must be complete, the current version of its layer. */

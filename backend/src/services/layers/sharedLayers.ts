@@ -8,6 +8,7 @@ import type { ServerContext } from '../serverContext.ts';
 import { runTeamTransaction, TeamNotFoundError } from '../teamTransaction.ts';
 import { createLayerVersion, removeLayerFiles, removeOtherVersions, type LayerVersion } from './layerFiles.ts';
 import { saveLayerRecord } from './publishLayer.ts';
+import { keepReplacedScan } from './replacedScans.ts';
 
 async function getSharedLayer({ repositories }: ServerContext, layerId: string): Promise<LayerRecord> {
   const layer = (await repositories.layers.listShared()).find(({ id }) => id === layerId);
@@ -48,6 +49,7 @@ export async function publishSharedLayer(
   }
   const version = createLayerVersion(context.settings.dataDirectory, null, id);
   const layer = await buildVersion(version);
+  if ('dataVersion' in current) await keepReplacedScan(version, layer, current);
   await distributeLayer(context, layer);
   await removeOtherVersions(version);
   return layer;

@@ -1,7 +1,7 @@
 import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 import { getMissionLayerName } from '@latvus/domain/layers/missionLayerName.ts';
 
-import { saveMapLayer } from '../serverWrites.ts';
+import { saveLayerRecord } from '../layers/publishLayer.ts';
 import type { TeamTransaction } from '../teamTransaction.ts';
 
 /** Renames, deletes and restores each layer with its mission. The tiles stay, because a deletion can be undone. */
@@ -12,6 +12,6 @@ export async function updateMissionLayers(transaction: TeamTransaction, missions
       orthophotoKey && (await transaction.repositories.records.findById(transaction.teamId, 'mapLayer', orthophotoKey));
     const name = getMissionLayerName(mission);
     if (layer && (layer.name !== name || layer.deleted !== deleted))
-      await saveMapLayer(transaction, { ...layer, name, deleted });
+      await saveLayerRecord(transaction, { ...layer, name, deleted });
   }
 }

@@ -4,6 +4,7 @@ import { addDays } from '../../platform/durations.ts';
 import { HttpError } from '../../platform/HttpError.ts';
 import { HISTORY_LIFETIME_DAYS } from '../../repositories/historyRepository.ts';
 import { updateMissionLayers } from '../missions/missionLayer.ts';
+import { enqueueCanopyUpdate } from '../layers/canopyJob.ts';
 import { handleCompartmentGeometryChanges } from '../layers/layerHooks.ts';
 import type { ChangeOutcome } from '../../repositories/outcomeRepository.ts';
 import type { Member } from '../../repositories/userRepository.ts';
@@ -53,6 +54,17 @@ async function saveEdits(transaction: TeamTransaction, { snapshot, writes }: Pus
     return !hasSameGeometry(compartment, stored) || compartment.rasterDataVersion !== stored.rasterDataVersion;
   });
   if (reshapedCompartments.length > 0) await handleCompartmentGeometryChanges(transaction, reshapedCompartments);
+  // Recorded damage and done cuttings are left out of the damage suggestions.
+  const knownLosses = [
+    ...overlay.listOwnRecords('damageRecord').filter(({ areaM2 }) => areaM2 > 0),
+    ...overlay
+      .listOwnRecords('action')
+      .filter(({ id, status }) => [status, snapshot.records.getRecord('action', id)?.status].includes('done')),
+  ];
+  for (const propertyId of new Set(knownLosses.map((record) => record.propertyId))) {
+    if (overlay.getRecord('property', propertyId)?.canopyInputHash)
+      await enqueueCanopyUpdate(transaction.jobQueue, { teamId: transaction.teamId, propertyId });
+  }
   await updateMissionLayers(transaction, overlay.listOwnRecords('flightMission'));
 }
 

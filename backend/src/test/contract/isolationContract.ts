@@ -94,6 +94,7 @@ async function createProbes(fixture: ContractFixture): Promise<Record<string, Pr
     'POST /media': [404, 403, sendForm('/media', { recordId: mission.id, key })],
     'GET /media/:key': [404, 403, sendJson('GET', `/media/${key}`)],
     'GET /missions/:id': [404, 403, sendJson('GET', `/missions/${mission.id}`)],
+    'GET /properties/:id/canopy-loss': [404, 403, sendJson('GET', `/properties/${mission.propertyId}/canopy-loss`)],
     'GET /missions/:id/surface': [404, 403, sendJson('GET', `/missions/${mission.id}/surface`)],
     'GET /missions/:id/orthophoto': [404, 403, sendJson('GET', `/missions/${mission.id}/orthophoto`)],
     'POST /missions/:id/process': [404, 403, sendJson('POST', `/missions/${mission.id}/process`)],

@@ -29,6 +29,7 @@ export default {
       plots: 'plots',
       merge: 'merge',
     },
+    flightHeight: 'Height from flight',
   },
   list: {
     draw: 'Draw compartment',

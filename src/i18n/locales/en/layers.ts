@@ -5,6 +5,7 @@ export default {
     treeHeight: 'Tree height',
     orthophoto: 'Orthophotos',
     terrain: 'Terrain',
+    flightHeight: 'Tree height from flights',
   },
   addLayer: 'Add layer',
   mapLayers: 'Map layers',

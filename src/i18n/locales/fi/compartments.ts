@@ -29,6 +29,7 @@ export default {
       plots: 'koealat',
       merge: 'yhdistäminen',
     },
+    flightHeight: 'Pituus lennolta',
   },
   list: {
     draw: 'Piirrä kuvio',

@@ -5,6 +5,7 @@ export default {
     treeHeight: 'Puuston pituus',
     orthophoto: 'Ortokuvat',
     terrain: 'Maasto',
+    flightHeight: 'Puuston pituus lennoilta',
   },
   addLayer: 'Lisää karttataso',
   mapLayers: 'Karttatasot',

@@ -29,6 +29,7 @@ export default {
       plots: 'provytor',
       merge: 'sammanslagning',
     },
+    flightHeight: 'Höjd från flygning',
   },
   list: {
     draw: 'Rita avdelning',

@@ -5,6 +5,7 @@ export default {
     treeHeight: 'Trädhöjd',
     orthophoto: 'Ortofoton',
     terrain: 'Terräng',
+    flightHeight: 'Trädhöjd från flygningar',
   },
   addLayer: 'Lägg till kartlager',
   mapLayers: 'Kartlager',

@@ -32,7 +32,7 @@ export function getTerrainDirectory(versionDirectory: string): string {
   return join(versionDirectory, 'terrain');
 }
 
-function getLayoutPath(directory: string): string {
+export function getLayoutPath(directory: string): string {
   return join(directory, 'layout.json');
 }
 

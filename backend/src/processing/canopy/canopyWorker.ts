@@ -1,0 +1,2 @@
+export { findCanopyLoss } from './findCanopyLoss.ts';
+export { writeFlightCanopy } from './writeFlightCanopy.ts';

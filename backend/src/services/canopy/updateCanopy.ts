@@ -1,0 +1,90 @@
+import type { Feature } from 'geojson';
+
+import { createMessage, translateMessage } from '@latvus/domain/i18n/messages.ts';
+
+import { HttpError } from '../../platform/HttpError.ts';
+import { createWorkerPool } from '../../platform/threads/createWorkerPool.ts';
+import type * as CanopyTasks from '../../processing/canopy/canopyWorker.ts';
+import type { CanopyLoss } from '../../processing/canopy/findCanopyLoss.ts';
+import { enqueueCanopyUpdate, type PropertyKey } from '../layers/canopyJob.ts';
+import { findReplacedScan } from '../layers/replacedScans.ts';
+import type { ServerContext } from '../serverContext.ts';
+import { updateServerFields } from '../serverWrites.ts';
+import { runTeamTransaction } from '../teamTransaction.ts';
+import { type CanopyInputs, createHeightSource, loadCanopyInputs } from './canopyInputs.ts';
+import { type CanopyRun, updateFlightCanopies } from './flightCanopies.ts';
+import { reconcileSuggestions } from './reconcileSuggestions.ts';
+
+interface CanopyLossResponse {
+  state: 'processing' | 'ready';
+  features: Feature[];
+  message: string | null;
+}
+
+async function compareSources(run: CanopyRun, propertyId: string, inputs: CanopyInputs): Promise<CanopyLoss> {
+  const { context, teamId, runTask } = run;
+  const canopies = await updateFlightCanopies(run, inputs);
+  const sources = [...inputs.scans, ...canopies.filter((layer) => layer !== null)]
+    .map((layer) => createHeightSource(context, teamId, layer))
+    .flatMap((source) => [source, findReplacedScan(source.directory) ?? []].flat())
+    .sort((first, second) => second.acquiredAt.localeCompare(first.acquiredAt));
+  const isRegistered = !canopies.includes(null);
+  if (sources.at(0)?.acquiredAt === sources.at(-1)?.acquiredAt || inputs.searchAreas.length === 0)
+    return { patches: [], isRegistered };
+  const suggestions = await context.repositories.records.listByEntity(teamId, 'damageSuggestion', { propertyId });
+  const exclusions = [...inputs.exclusions, ...suggestions.filter(({ isDismissed }) => isDismissed)];
+  const loss = await runTask('findCanopyLoss', { sources, searchAreas: inputs.searchAreas, exclusions });
+  return { ...loss, isRegistered: isRegistered && loss.isRegistered };
+}
+
+/** Brings a property's flight canopies and damage suggestions up to date. */
+export async function updateCanopy(
+  context: ServerContext,
+  { teamId, propertyId }: PropertyKey,
+  signal: AbortSignal,
+): Promise<void> {
+  const property = await context.repositories.records.findById(teamId, 'property', propertyId);
+  if (!property || property.deleted) return;
+  const inputs = await loadCanopyInputs(context, teamId, property);
+  if (inputs.inputHash === (property.canopyInputHash ?? null) && (inputs.inputHash || inputs.canopies.length === 0))
+    return;
+
+  const pool = createWorkerPool<typeof CanopyTasks>(
+    new URL('../../processing/canopy/canopyWorker.ts', import.meta.url),
+    1,
+  );
+  const run: CanopyRun = { context, teamId, runTask: (name, input) => pool.runTask(name, input, signal) };
+  const { patches, isRegistered } = await compareSources(run, propertyId, inputs).finally(pool.destroy);
+  await runTeamTransaction(context, teamId, async (transaction) => {
+    const suggestions = await transaction.repositories.records.listByEntity(teamId, 'damageSuggestion', { propertyId });
+    const versions = reconcileSuggestions(suggestions, patches, propertyId, transaction.now);
+    await transaction.saveRecords(versions.map((record) => ({ entity: 'damageSuggestion', record })));
+    await updateServerFields(transaction, 'property', [propertyId], () => ({
+      canopyInputHash: inputs.inputHash,
+      hasUnregisteredHeights: !isRegistered,
+    }));
+  });
+}
+
+export async function getCanopyLoss(context: ServerContext, key: PropertyKey): Promise<CanopyLossResponse> {
+  const { records } = context.repositories;
+  const property = await records.findById(key.teamId, 'property', key.propertyId);
+  if (!property || property.deleted) throw new HttpError(404, 'notFound', createMessage('layerRules:propertyNotFound'));
+  if ((await loadCanopyInputs(context, key.teamId, property)).inputHash !== (property.canopyInputHash ?? null)) {
+    await enqueueCanopyUpdate(context.jobQueue, key);
+    return { state: 'processing', features: [], message: null };
+  }
+  const suggestions = await records.listByEntity(key.teamId, 'damageSuggestion', key);
+  return {
+    state: 'ready',
+    features: suggestions
+      .filter(({ isDismissed }) => !isDismissed)
+      .map(({ id, geometry, areaM2, earlierAt, laterAt }) => ({
+        type: 'Feature',
+        id,
+        geometry,
+        properties: { areaM2, earlierAt, laterAt },
+      })),
+    message: property.hasUnregisteredHeights ? translateMessage(createMessage('layerRules:canopyNotRegistered')) : null,
+  };
+}

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+import type { JobQueue, JobType } from '../../platform/jobs/jobQueue.ts';
+
+const payloadSchema = z.object({ teamId: z.string(), propertyId: z.string() });
+
+export type PropertyKey = z.output<typeof payloadSchema>;
+
+export const updateCanopyJob: JobType<PropertyKey> = { name: 'updateCanopy', payloadSchema, maxAttempts: 5 };
+
+export function enqueueCanopyUpdate(jobQueue: JobQueue, key: PropertyKey): Promise<void> {
+  return jobQueue.enqueue(updateCanopyJob, key, {
+    jobKey: `canopy:${key.propertyId}`,
+    queueName: `canopy:${key.teamId}`,
+  });
+}
