@@ -11,6 +11,7 @@ import {
   pressButton,
 } from './support/appActions.ts';
 import { expect, test } from './support/fixtures.ts';
+import { seedCompartments, tapCompartment } from './support/planActions.ts';
 
 test("a draft survives a colleague's delete and a change of units", async ({ admin, openDevice }) => {
   const property = await admin.save('property', createPropertyPayload());
@@ -34,4 +35,24 @@ test("a draft survives a colleague's delete and a change of units", async ({ adm
   await expect
     .poll(() => admin.findRecord('damageRecord', damage.id))
     .toMatchObject({ deleted: false, damagedVolumeM3: expect.closeTo(100, 2) });
+});
+
+test('an unsaved action is restored only for the same compartments', async ({ admin, openDevice }) => {
+  await seedCompartments(admin, [{}, {}, {}]);
+  const page = await openDevice({ account: admin });
+  await openProperty(page, 'Kuusela');
+  async function startAction(numbers: number[]) {
+    await pressButton(page, 'New action');
+    for (const number of numbers) await tapCompartment(page, number);
+    await pressButton(page, 'Continue');
+  }
+  await startAction([2, 1]);
+  await fillFields(page, { Note: 'First draft' });
+  await pressButton(page, 'Back');
+  await startAction([2, 3]);
+  await expect(getByTestId(page, 'action-compartments')).toContainText('Compartments 2, 3');
+  await expect(getField(page, 'Note')).toHaveValue('');
+  await pressButton(page, 'Back');
+  await startAction([1, 2]);
+  await expect(getField(page, 'Note')).toHaveValue('First draft');
 });

@@ -2,6 +2,7 @@ import type { FeatureCollection, Polygon } from 'geojson';
 
 import { convertToPosition } from './scene/coordinates.ts';
 import { STANDS, traceOutline } from './scene/stands.ts';
+import { createPlanColumns } from './planColumns.ts';
 
 export interface DemoProperty {
   name: string;
@@ -45,6 +46,7 @@ export function createStandCollection({ siteRange }: DemoProperty): FeatureColle
           volumeM3Ha,
           isProtected,
           note,
+          ...createPlanColumns(stand),
         },
         geometry: { type: 'Polygon', coordinates: [traceOutline(stand).map(convertToPosition)] },
       };

@@ -6,6 +6,7 @@ import {
 } from '@latvus/domain/actions/followUps.ts';
 import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
+import { pickActionScope } from '@latvus/domain/timber/actionGround.ts';
 
 import { t } from '../i18n/i18n.ts';
 import { useAppDispatch, useAppStore } from '../store/core/hooks.ts';
@@ -22,10 +23,10 @@ import { useServices } from './useServices.ts';
 import { useUnits } from './useUnits.ts';
 
 /**
- * Returns a function that saves an action and, when it becomes done or is reopened, offers the changes that follow in
- * the rest of the plan. The function resolves to false when the user cancels the save.
+ * Returns a function that saves actions of one property and, when they become done or are reopened, offers the changes
+ * that follow in the rest of the plan. The function resolves to false when the user cancels the save.
  */
-export function useSaveAction(): (action: Action) => Promise<boolean> {
+export function useSaveAction(): (...actions: Action[]) => Promise<boolean> {
   const getDisplayNumber = useDisplayNumber();
   const { unitSystem, formatQuantity } = useUnits();
   const store = useAppStore();
@@ -34,12 +35,10 @@ export function useSaveAction(): (action: Action) => Promise<boolean> {
   const { createId } = useServices();
   const { requestChoice, requestConfirmation } = useFeedback();
 
-  async function offerAdjustment(cutting: Action): Promise<void> {
-    const exceeding = findExceedingCuttings(
-      cutting,
-      selectPlanRecords(store.getState(), cutting.propertyId),
-      clock.now(),
-    );
+  async function offerAdjustment(cuttings: Action[]): Promise<void> {
+    const records = selectPlanRecords(store.getState(), cuttings[0].propertyId);
+    const matches = cuttings.flatMap((cutting) => findExceedingCuttings(cutting, records, clock.now()));
+    const exceeding = [...new Map(matches.map((match) => [match.action.id, match])).values()];
     if (exceeding.length === 0) return;
     const count = exceeding.length;
     const lines = exceeding.map(
@@ -63,9 +62,13 @@ export function useSaveAction(): (action: Action) => Promise<boolean> {
     await dispatch(updateOpenActions(changes));
   }
 
-  async function offerSplit(felling: Action): Promise<void> {
-    const numbers = selectCompartmentsByIds(store.getState(), felling.compartmentIds)
-      .filter((compartment) => findFelledPartition(felling, compartment))
+  async function offerSplit(fellings: Action[]): Promise<void> {
+    const numbers = fellings
+      .flatMap((felling) =>
+        selectCompartmentsByIds(store.getState(), felling.compartmentIds).filter((compartment) =>
+          findFelledPartition(felling, compartment),
+        ),
+      )
       .map(getDisplayNumber);
     if (numbers.length === 0) return;
     const isConfirmed = await requestConfirmation({
@@ -74,14 +77,27 @@ export function useSaveAction(): (action: Action) => Promise<boolean> {
       confirmLabel: t('actions:splitOff.confirm'),
       cancelLabel: t('actions:notNow'),
     });
-    if (isConfirmed) await dispatch(splitOffFelledParts(felling));
+    if (!isConfirmed) return;
+    for (const felling of fellings) await dispatch(splitOffFelledParts(felling));
   }
 
-  async function offerPlanting(felling: Action): Promise<void> {
-    const { id: precedingActionId, propertyId, area, exclusions } = felling;
-    const compartmentIds = findUnplantedCompartmentIds(felling, selectActions(store.getState(), propertyId));
-    const numbers = selectCompartmentsByIds(store.getState(), compartmentIds).map(getDisplayNumber);
-    const plannedYear = new Date(felling.completedAt ?? clock.now()).getFullYear() + 1;
+  async function offerPlanting(fellings: Action[]): Promise<void> {
+    const plannedYear = new Date(fellings[0].completedAt ?? clock.now()).getFullYear() + 1;
+    const plantings = fellings.flatMap((felling) => {
+      const { id: precedingActionId, propertyId } = felling;
+      const compartmentIds = findUnplantedCompartmentIds(felling, selectActions(store.getState(), propertyId));
+      const fields = {
+        ...pickActionScope(felling),
+        id: createId(),
+        propertyId,
+        compartmentIds,
+        plannedYear,
+        precedingActionId,
+      };
+      return compartmentIds.length > 0 ? createPrefilledAction(store.getState(), { ...fields, type: 'planting' }) : [];
+    });
+    const plantedIds = plantings.flatMap(({ compartmentIds }) => compartmentIds);
+    const numbers = selectCompartmentsByIds(store.getState(), plantedIds).map(getDisplayNumber);
     if (numbers.length === 0 || plannedYear < clock.now().getFullYear()) return;
     const isConfirmed = await requestConfirmation({
       title: t('actions:planting.title', { year: plannedYear }),
@@ -89,9 +105,7 @@ export function useSaveAction(): (action: Action) => Promise<boolean> {
       confirmLabel: t('actions:planting.add'),
       cancelLabel: t('actions:notNow'),
     });
-    if (!isConfirmed) return;
-    const fields = { id: createId(), propertyId, compartmentIds, area, exclusions, plannedYear, precedingActionId };
-    await dispatch(saveActions([createPrefilledAction(store.getState(), { ...fields, type: 'planting' })]));
+    if (isConfirmed) await dispatch(saveActions(plantings));
   }
 
   async function offerFollowUpRemoval(action: Action): Promise<void> {
@@ -121,16 +135,21 @@ export function useSaveAction(): (action: Action) => Promise<boolean> {
     return choice && { ...action, isRemovalRecorded: choice === 'keep' };
   }
 
-  return async (action) => {
-    const getStored = (): Action | undefined => selectRecordVersion(store.getState(), 'action', action.id);
-    const wasDone = getStored()?.status === 'done';
-    const isCompleted = action.status === 'done' && !wasDone;
-    const confirmed = isCompleted ? await confirmRemoval(action) : action;
-    if (!confirmed) return false;
-    await dispatch(saveActions([confirmed]));
-    if (wasDone && action.status !== 'done') await offerFollowUpRemoval(action);
-    if (isCompleted) {
-      for (const offerChange of [offerAdjustment, offerSplit, offerPlanting]) await offerChange(getStored() ?? action);
+  return async (...actions) => {
+    const getStored = ({ id }: Action): Action | undefined => selectRecordVersion(store.getState(), 'action', id);
+    const completed = actions.filter((action) => action.status === 'done' && getStored(action)?.status !== 'done');
+    const reopened = actions.filter((action) => action.status !== 'done' && getStored(action)?.status === 'done');
+    const confirmedActions = [];
+    for (const action of actions) {
+      const confirmed = completed.includes(action) ? await confirmRemoval(action) : action;
+      if (!confirmed) return false;
+      confirmedActions.push(confirmed);
+    }
+    await dispatch(saveActions(confirmedActions));
+    for (const action of reopened) await offerFollowUpRemoval(action);
+    if (completed.length === 0) return true;
+    for (const offerChange of [offerAdjustment, offerSplit, offerPlanting]) {
+      await offerChange(completed.map((action) => getStored(action) ?? action));
     }
     return true;
   };

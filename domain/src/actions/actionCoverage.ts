@@ -3,8 +3,9 @@ import type { Action } from '../records/action.ts';
 import { isActionOpen } from '../records/actionStatus.ts';
 import type { Compartment } from '../records/compartment.ts';
 import { partitionGeometry, uniteGeometries } from '../timber/partitionGeometry.ts';
-import { listAvailableTimber, type PlanRecords } from '../timber/projectPlan.ts';
-import { divideRemoval } from '../timber/removals.ts';
+import { type PlanRecords, getPlanningDate } from '../timber/projectPlan.ts';
+import { divideRemoval, listGroundTimber } from '../timber/removals.ts';
+import { indexDoneCuttings } from '../timber/cuttingHistory.ts';
 
 /** Moves `action` to `compartmentIds`. Its own area, if it has one, grows over an added compartment that it misses. */
 export function setActionCompartments(
@@ -25,10 +26,14 @@ export function setActionCompartments(
  * is cancelled; the others lose the compartment and its share of their volume.
  */
 export function detachOpenActions(compartmentId: string, records: PlanRecords, now: Date): Action[] {
+  const cuttingIndex = indexDoneCuttings(records.actions);
   return records.actions
     .filter((action) => isActionOpen(action) && action.compartmentIds.includes(compartmentId))
     .map((action) => {
-      const shares = divideRemoval(1, listAvailableTimber(action, records, now));
+      const shares = divideRemoval(
+        1,
+        listGroundTimber(action, records.compartments, cuttingIndex, getPlanningDate(now, action.plannedYear)),
+      );
       const keptShares = shares.filter((share) => share.compartmentId !== compartmentId);
       if (keptShares.length === 0) return { ...action, status: 'cancelled' };
       const keptRatio = keptShares.reduce(

@@ -2,7 +2,7 @@ import type { Action } from '../records/action.ts';
 import type { Compartment, Species } from '../records/compartment.ts';
 import { listOpenRecommendations } from '../timber/composition.ts';
 import { getMeanHeight, type MeanHeight } from '../timber/meanHeight.ts';
-import { createTimberLookup, type StandingTimber } from '../timber/standingTimber.ts';
+import { createTimberLookup, type StandingTimber, type TimberLookup } from '../timber/standingTimber.ts';
 import { isActionOpen } from '../records/actionStatus.ts';
 
 export const MIN_HARVEST_VOLUME_M3_HA = 150;
@@ -74,7 +74,10 @@ export function sortHarvestCandidates(
   candidates: readonly HarvestCandidate[],
   sortKey: HarvestSortKey,
 ): HarvestCandidate[] {
-  return [...candidates].sort((first, second) => second[sortKey] - first[sortKey]);
+  // Comparing keys in one array avoids a cache miss for each candidate in each comparison.
+  const keys = candidates.map((candidate) => candidate[sortKey]);
+  const indexes = candidates.map((_candidate, index) => index).sort((first, second) => keys[second] - keys[first]);
+  return indexes.map((index) => candidates[index]);
 }
 
 /** The compartments that meet the harvest rule, in their given order. */
@@ -90,7 +93,19 @@ export function findHarvestCandidates(
     .filter((candidate) => candidate !== null);
 }
 
-/** The compartments for which the source recommends a thinning by the year after `date`, in their given order. */
+function listsDueThinning(recommendations: Compartment['recommendations'], currentYear: number): boolean {
+  return recommendations.some(({ type, year }) => type === 'thinning' && (year ?? 0) <= currentYear + 1);
+}
+
+/** Whether the source recommends a thinning by next year that has not been done. */
+export function isThinningDue(compartment: Compartment, getTimber: TimberLookup, currentYear: number): boolean {
+  return (
+    listsDueThinning(compartment.recommendations, currentYear) &&
+    listsDueThinning(listOpenRecommendations(getTimber(compartment)), currentYear)
+  );
+}
+
+/** The compartments whose thinning is due, in their given order. */
 export function findThinningCandidates(
   compartments: readonly Compartment[],
   actions: readonly Action[],
@@ -98,15 +113,11 @@ export function findThinningCandidates(
 ): HarvestCandidate[] {
   const getTimber = createTimberLookup(actions, date);
   const openCuttings = indexOpenCuttings(actions);
-  const lastYear = date.getFullYear() + 1;
-  const hasDueThinning = (recommendations: Compartment['recommendations']): boolean =>
-    recommendations.some(({ type, year }) => type === 'thinning' && (year ?? 0) <= lastYear);
+  const currentYear = date.getFullYear();
   return compartments
-    .filter(({ deleted, recommendations }) => !deleted && hasDueThinning(recommendations))
-    .map(getTimber)
-    .filter((timber) => hasDueThinning(listOpenRecommendations(timber)))
-    .map((timber) =>
-      createCandidate(timber, openCuttings.get(timber.compartment.id), openCuttings.has(timber.compartment.id)),
+    .filter((compartment) => isThinningDue(compartment, getTimber, currentYear))
+    .map((compartment) =>
+      createCandidate(getTimber(compartment), openCuttings.get(compartment.id), openCuttings.has(compartment.id)),
     );
 }
 

@@ -60,3 +60,7 @@ export function listExcludedParts(action: ActionScope, compartments: readonly Co
       .map((geometry) => ({ ...exclusion, geometry })),
   );
 }
+
+export function pickActionScope(action: ActionScope): ActionScope {
+  return Object.fromEntries(SCOPE_FIELDS.map((field) => [field, action[field]])) as ActionScope;
+}

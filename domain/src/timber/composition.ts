@@ -3,6 +3,8 @@ import type { Compartment } from '../records/compartment.ts';
 import { isMeasuredBefore } from './cuttingHistory.ts';
 import { isFelledSince, roundVolume, type StandingTimber } from './standingTimber.ts';
 import { sumCells } from './timberCells.ts';
+import { sumVolumeM3 } from './removals.ts';
+import type { AppliedCutting } from './simulateCuttings.ts';
 
 export type Composition = Pick<Compartment, 'strata' | 'sawlogM3Ha' | 'pulpwoodM3Ha'>;
 export type Stratum = Compartment['strata'][number];
@@ -41,10 +43,35 @@ export function scaleComposition(
   };
 }
 
-/** The strata, sawlog and pulpwood of `timber`. Growth is divided in proportion to the measured volumes. */
+/** Takes a cutting from the species that its assortments name. What they cannot give comes from all alike. */
+function subtractCutting(composition: Composition, { action, standingM3Ha, removedM3Ha }: AppliedCutting): Composition {
+  const lines = action.type === 'finalFelling' ? [] : action.assortments;
+  const strata = composition.strata.map((stratum) => {
+    const isSameSpecies = ({ species }: Pick<Stratum, 'species'>): boolean => species === stratum.species;
+    const speciesRemovalM3Ha = (removedM3Ha * sumVolumeM3(lines.filter(isSameSpecies))) / sumVolumeM3(lines);
+    const removedRatio = speciesRemovalM3Ha / sumStrata(composition.strata.filter(isSameSpecies), 'volumeM3Ha');
+    return stratum.volumeM3Ha && removedRatio ? scaleStratum(stratum, Math.max(0, 1 - removedRatio)) : stratum;
+  });
+  const subtractStrata = (total: number, field: (typeof PER_HECTARE_FIELDS)[number]): number =>
+    Math.max(0, total - sumStrata(composition.strata, field) + sumStrata(strata, field));
+  const remainder = {
+    strata,
+    sawlogM3Ha: composition.sawlogM3Ha && subtractStrata(composition.sawlogM3Ha, 'sawlogM3Ha'),
+    pulpwoodM3Ha: composition.pulpwoodM3Ha && subtractStrata(composition.pulpwoodM3Ha, 'pulpwoodM3Ha'),
+  };
+  return scaleComposition(remainder, subtractStrata(standingM3Ha, 'volumeM3Ha'), standingM3Ha - removedM3Ha);
+}
+
+/** The strata, sawlog and pulpwood of `timber`. Growth is divided in proportion to volume. */
 export function calculateComposition(timber: StandingTimber): Composition {
   if (isFelledSince(timber, 'volumeEnteredAt')) return { strata: [], sawlogM3Ha: null, pulpwoodM3Ha: null };
-  return scaleComposition(timber.compartment, timber.compartment.volumeM3Ha, timber.volumeM3Ha);
+  let composition: Composition = timber.compartment;
+  let { volumeM3Ha } = timber.compartment;
+  for (const cutting of timber.appliedCuttings) {
+    composition = subtractCutting(scaleComposition(composition, volumeM3Ha, cutting.standingM3Ha), cutting);
+    volumeM3Ha = cutting.standingM3Ha - cutting.removedM3Ha;
+  }
+  return scaleComposition(composition, volumeM3Ha, timber.volumeM3Ha);
 }
 
 /** Each cutting done since `entries` were imported takes out the first entry of its type. */

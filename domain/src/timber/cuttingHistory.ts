@@ -23,7 +23,7 @@ export function compareCompletionTimes(first: Action, second: Action): number {
   return Date.parse(getCompletionTime(first)) - Date.parse(getCompletionTime(second));
 }
 
-export function getYear(timestamp: string): number {
+function getYear(timestamp: string): number {
   return Number(timestamp.slice(0, 4));
 }
 

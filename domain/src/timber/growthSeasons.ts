@@ -1,11 +1,17 @@
-import { getYear } from './cuttingHistory.ts';
-
 /** A constant yearly growth is not credible for longer. */
 const MAX_SEASON_COUNT = 15;
 
+/** Reads digits without creating a substring, since this runs for every compartment of a list. */
+function readNumber(timestamp: string, start: number, end: number): number {
+  let value = 0;
+  for (let index = start; index < end; index++) value = value * 10 + timestamp.charCodeAt(index) - 48;
+  return value;
+}
+
 /** The year of the last growing season that has ended by the day of `timestamp`. */
 function getSeasonYear(timestamp: string, isSouthernHemisphere: boolean): number {
-  return getYear(timestamp) - (timestamp.slice(5, 10) < (isSouthernHemisphere ? '01-31' : '07-31') ? 1 : 0);
+  const monthAndDay = readNumber(timestamp, 5, 7) * 100 + readNumber(timestamp, 8, 10);
+  return readNumber(timestamp, 0, 4) - (monthAndDay < (isSouthernHemisphere ? 131 : 731) ? 1 : 0);
 }
 
 /** Counts each 31 July (31 January in the south) strictly after the day of `start`, up to the day of `end`. */

@@ -37,7 +37,7 @@ function findReplacement(compartment: Compartment, getCompartment: CompartmentLo
   return origin?.layoutChanges.every(({ compartmentId }) => compartmentId !== compartment.id) ? lastChange : undefined;
 }
 
-interface Succession {
+export interface Succession {
   /** The undeleted compartments that may hold some of the ground. */
   successors: Compartment[];
   /** They hold other ground too. */

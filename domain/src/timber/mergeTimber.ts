@@ -30,12 +30,14 @@ function createVolumeZones(timbers: readonly StandingTimber[], actions: readonly
   const zoneIds = actions
     .filter(isActionOpen)
     .filter(
-      ({ area, compartmentIds }) =>
-        area !== null || timbers.some(({ compartment }) => !compartmentIds.includes(compartment.id)),
+      ({ area, exclusions, compartmentIds }) =>
+        area !== null ||
+        exclusions.length > 0 ||
+        timbers.some(({ compartment }) => !compartmentIds.includes(compartment.id)),
     )
     .flatMap(({ compartmentIds }) => compartmentIds);
   return timbers
-    .filter(({ compartment, volumeM3Ha }) => volumeM3Ha !== null && zoneIds.includes(compartment.id))
+    .filter(({ compartment }) => zoneIds.includes(compartment.id))
     .flatMap(({ compartment, cells, volumeM3Ha }) =>
       (cells ?? [{ geometry: null, volumeM3Ha: volumeM3Ha ?? 0 }]).map((cell) => ({
         geometry: cell.geometry ?? compartment.geometry,

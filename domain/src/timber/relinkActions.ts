@@ -10,7 +10,13 @@ import {
   getCompletionTime,
   isCutting,
 } from './cuttingHistory.ts';
-import { type CompartmentLookup, getLayoutVersion, reconstructBoundary, traceSuccession } from './layoutHistory.ts';
+import {
+  type CompartmentLookup,
+  getLayoutVersion,
+  reconstructBoundary,
+  traceSuccession,
+  type Succession,
+} from './layoutHistory.ts';
 import { partitionGeometry, uniteGeometries } from './partitionGeometry.ts';
 import { divideRemoval, listGroundTimber } from './removals.ts';
 import type { RecordEdit } from '../records/entities.ts';
@@ -20,14 +26,29 @@ interface Layout {
   getCompartment: CompartmentLookup;
   /** The compartments before the change, where the caller has them. Other boundaries are reconstructed. */
   previousCompartments?: readonly Compartment[];
+  /** Set when a conflict has reverted the last change of previousCompartments: those that may hold their ground now. */
+  restoredCompartments?: Compartment[];
+}
+
+function findSuccession(compartmentId: string, version: string, layout: Layout): Succession | null {
+  const { getCompartment, previousCompartments = [], restoredCompartments } = layout;
+  const isReverted =
+    restoredCompartments &&
+    previousCompartments.some((previous) => previous.id === compartmentId && getLayoutVersion(previous) === version);
+  return isReverted
+    ? { successors: restoredCompartments, isMerged: true }
+    : traceSuccession(compartmentId, version, getCompartment);
 }
 
 /** The ground that the author of `action` chose, before any exclusions. */
 function calculateOutline(action: Action, { getCompartment, previousCompartments }: Layout): AreaGeometry | null {
   const parts = action.compartmentIds.flatMap((id) => {
-    const compartment = previousCompartments?.find((previous) => previous.id === id) ?? getCompartment(id);
+    const version = action.layoutVersions[id] ?? '';
+    const compartment =
+      previousCompartments?.find((previous) => previous.id === id && getLayoutVersion(previous) === version) ??
+      getCompartment(id);
     if (!compartment) return [];
-    const boundary = reconstructBoundary(compartment, action.layoutVersions[id] ?? '', getCompartment);
+    const boundary = reconstructBoundary(compartment, version, getCompartment);
     return (action.area ? partitionGeometry(boundary, action.area).inside : boundary) ?? [];
   });
   return parts.length > 0 ? uniteGeometries(parts) : action.area;
@@ -35,9 +56,7 @@ function calculateOutline(action: Action, { getCompartment, previousCompartments
 
 function relinkGround(action: Action, layout: Layout): Action {
   const { getCompartment } = layout;
-  const successions = action.compartmentIds.map((id) =>
-    traceSuccession(id, action.layoutVersions[id] ?? '', getCompartment),
-  );
+  const successions = action.compartmentIds.map((id) => findSuccession(id, action.layoutVersions[id] ?? '', layout));
   if (successions.every((succession) => succession === null)) return action;
 
   const outline = successions.some((succession) => succession?.isMerged)
@@ -58,10 +77,10 @@ function relinkGround(action: Action, layout: Layout): Action {
 }
 
 /** Divides each removal among its compartment's successors by what stood there, which in a uniform stand is a copy. */
-function relinkRemovals(action: Action, cuttingIndex: CuttingIndex, getCompartment: CompartmentLookup): Action {
+function relinkRemovals(action: Action, cuttingIndex: CuttingIndex, layout: Layout): Action {
   const removals = action.removals ?? [];
   const successions = removals.map(({ compartmentId, layoutVersion }) =>
-    traceSuccession(compartmentId, layoutVersion, getCompartment),
+    findSuccession(compartmentId, layoutVersion, layout),
   );
   if (successions.every((succession) => succession === null)) return action;
 
@@ -86,7 +105,7 @@ export function relinkActions(actions: readonly Action[], layout: Layout): Actio
   const cuttingIndex: CuttingIndex = new Map();
   const relinkedById = new Map<string, Action>();
   for (const action of [...actions].sort(compareCompletionTimes)) {
-    const relinked = relinkRemovals(relinkGround(action, layout), cuttingIndex, layout.getCompartment);
+    const relinked = relinkRemovals(relinkGround(action, layout), cuttingIndex, layout);
     if (relinked.status === 'done' && isCutting(relinked)) addCutting(cuttingIndex, relinked);
     if (relinked !== action) relinkedById.set(action.id, relinked);
   }

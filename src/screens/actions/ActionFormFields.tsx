@@ -118,7 +118,7 @@ export function ActionFormFields<Output>({
           name="plannedYear"
           label={t('actions:editor.plannedYear')}
           inputMode="numeric"
-          onChangeText={(text) => changeScope({ plannedYear: text })}
+          onChangeText={isDone || isOffered ? undefined : (text) => changeScope({ plannedYear: text })}
         />
         {(isDone || errors.completedAt) && (
           <TextField

@@ -5,7 +5,11 @@ import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { StandingTimber } from '@latvus/domain/timber/standingTimber.ts';
 
 import { useAppSelector } from '../../store/core/hooks.ts';
-import { selectHarvestCandidates, selectThinningCandidates } from '../../store/planning/timberSelectors.ts';
+import {
+  selectHarvestCandidates,
+  selectThinningCandidates,
+  selectHasDueThinning,
+} from '../../store/planning/timberSelectors.ts';
 
 export type HarvestFilter = 'ready' | 'thinningDue';
 
@@ -23,6 +27,8 @@ interface HarvestCandidates extends HarvestFilterControls {
   selectedCompartments: Compartment[];
 }
 
+const NO_CANDIDATES: HarvestCandidate[] = [];
+
 export function useHarvestCandidates(
   propertyId: string | undefined,
   selectedIds: readonly string[] | null,
@@ -30,8 +36,11 @@ export function useHarvestCandidates(
 ): HarvestCandidates {
   const [chosenFilter, setFilter] = useState(initialFilter);
   const harvestCandidates = useAppSelector((state) => selectHarvestCandidates(state, propertyId));
-  const thinningCandidates = useAppSelector((state) => selectThinningCandidates(state, propertyId));
-  const hasThinnings = thinningCandidates.length > 0;
+  const hasThinnings = useAppSelector((state) => selectHasDueThinning(state, propertyId));
+  const needsThinnings = chosenFilter === 'thinningDue' || selectedIds !== null;
+  const thinningCandidates = useAppSelector((state) =>
+    needsThinnings ? selectThinningCandidates(state, propertyId) : NO_CANDIDATES,
+  );
   const filter = hasThinnings ? chosenFilter : 'ready';
   const candidates = filter === 'ready' ? harvestCandidates : thinningCandidates;
   const readyTimber = useMemo(() => listReadyTimber(candidates), [candidates]);

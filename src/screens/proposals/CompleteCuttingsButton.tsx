@@ -7,13 +7,13 @@ import type { Proposal } from '@latvus/domain/records/proposal.ts';
 import { AppButton } from '../../components/AppButton.tsx';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { t } from '../../i18n/i18n.ts';
-import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
-import { saveActions } from '../../store/planning/actionThunks.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectProposalActions } from '../../store/planning/planSelectors.ts';
+import { useSaveAction } from '../../hooks/useSaveAction.ts';
 
 /** Marks the open cuttings of `proposal` as done. Renders nothing when there are none. */
 export function CompleteCuttingsButton({ proposal }: { proposal: Proposal }): ReactElement | null {
-  const dispatch = useAppDispatch();
+  const saveAction = useSaveAction();
   const { requestConfirmation } = useFeedback();
   const actions = useAppSelector((state) => selectProposalActions(state, proposal), shallowEqual);
   const cuttings = actions.filter((action) => isActionOpen(action) && action.volumeM3 > 0);
@@ -25,7 +25,7 @@ export function CompleteCuttingsButton({ proposal }: { proposal: Proposal }): Re
       message: t('offers:settlement.completeMessage'),
       confirmLabel: t('offers:settlement.completeConfirm'),
     });
-    if (isConfirmed) await dispatch(saveActions(cuttings.map((action) => ({ ...action, status: 'done' }))));
+    if (isConfirmed) await saveAction(...cuttings.map((action) => ({ ...action, status: 'done' as const })));
   }
 
   return (

@@ -4,13 +4,14 @@ import {
   findHarvestCandidates,
   findThinningCandidates,
   type HarvestCandidate,
+  isThinningDue,
 } from '@latvus/domain/harvest/harvestCandidates.ts';
 import { getStandingCompartment } from '@latvus/domain/timber/composition.ts';
 import { getPlanningDate, type PlanRecords } from '@latvus/domain/timber/projectPlan.ts';
 import { createTimberLookup } from '@latvus/domain/timber/standingTimber.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 
-import { selectCurrentTime } from '../core/clockSelectors.ts';
+import { selectCurrentTime, selectCurrentYear } from '../core/clockSelectors.ts';
 import type { RootState } from '../core/storeTypes.ts';
 import { selectActions, selectCompartments } from './planSelectors.ts';
 
@@ -37,6 +38,12 @@ export const selectStandingCompartments = createSelector(
 export const selectHarvestCandidates = createSelector(
   [selectCompartments, selectActions, selectPlanningTimeMs],
   (compartments, actions, timeMs) => findHarvestCandidates(compartments, actions, new Date(timeMs)),
+);
+
+export const selectHasDueThinning = createSelector(
+  [selectCompartments, selectTimberLookup, selectCurrentYear],
+  (compartments, getTimber, currentYear) =>
+    compartments.some((compartment) => isThinningDue(compartment, getTimber, currentYear)),
 );
 
 export const selectThinningCandidates = createSelector(

@@ -12,6 +12,7 @@ import { RuleError } from '@latvus/domain/RuleError.ts';
 import type { IncomingChange } from '@latvus/domain/sync/conflictTypes.ts';
 import { listChangedFields } from '@latvus/domain/sync/fieldGroups.ts';
 import type { EditableRecord } from '@latvus/domain/sync/recordHistory.ts';
+import { datePushedValues } from '@latvus/domain/timber/datePushedValues.ts';
 
 import type { Member } from '../../repositories/userRepository.ts';
 import { completeFlightPlan } from './completeFlightPlan.ts';
@@ -46,11 +47,10 @@ function getProtectedFields(
 /** Fields that the server fills in. */
 const FIELD_RULES: { [Name in EditableEntity]?: FieldRule<Name> } = {
   compartment(stored, { payload, now }) {
-    const isChanged = (attribute: 'ageYears' | 'volumeM3Ha'): boolean =>
-      typeof payload[attribute] === 'number' && payload[attribute] !== stored?.[attribute];
+    const isAgeChanged = typeof payload.ageYears === 'number' && payload.ageYears !== stored?.ageYears;
     return {
-      ...(isChanged('ageYears') && !payload.inventoryYear && { inventoryYear: new Date(now).getUTCFullYear() }),
-      ...(stored && isChanged('volumeM3Ha') && !('volumeEnteredAt' in payload) && { volumeEnteredAt: now }),
+      ...(isAgeChanged && !payload.inventoryYear && { inventoryYear: new Date(now).getUTCFullYear() }),
+      ...(stored && datePushedValues(stored, payload, new Date(parseEditTime(payload.updatedAt, now)))),
     };
   },
   flightMission(stored, { payload }) {

@@ -45,7 +45,7 @@ async function saveEdits(transaction: TeamTransaction, { snapshot, writes }: Pus
   );
   updatePropertyAreas(snapshot, overlay);
   await linkLocatedRecords(transaction, snapshot, overlay);
-  await relinkStoredActions(transaction, overlay);
+  await relinkStoredActions(transaction, snapshot, overlay);
   overlay.setRecords(await transaction.saveRecords(overlay.listOwnEntries()));
   const reshapedCompartments = overlay.listOwnRecords('compartment').filter((compartment) => {
     const stored = snapshot.records.getRecord('compartment', compartment.id);

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { GeometryError } from '@latvus/domain/geometry/GeometryError.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
@@ -5,6 +7,7 @@ import { RecordOverlay } from '@latvus/domain/sync/RecordOverlay.ts';
 import { relinkActions } from '@latvus/domain/timber/relinkActions.ts';
 
 import type { TeamTransaction } from '../teamTransaction.ts';
+import type { PushSnapshot } from './loadPushSnapshot.ts';
 
 /** Adds to `records` the compartments of `actions`, and those that they have been split from or merged with. */
 async function loadLayouts(
@@ -28,11 +31,22 @@ async function loadLayouts(
 }
 
 /** Moves each action that was saved without knowledge of a split or merge onto the compartments that hold its ground. */
-export async function relinkStoredActions(transaction: TeamTransaction, overlay: RecordOverlay): Promise<void> {
+export async function relinkStoredActions(
+  transaction: TeamTransaction,
+  snapshot: PushSnapshot,
+  overlay: RecordOverlay,
+): Promise<void> {
+  const writtenCompartments = overlay.listOwnRecords('compartment');
+  const previousCompartments = writtenCompartments.flatMap(({ id, layoutChanges }) => {
+    const previous = snapshot.records.getRecord('compartment', id);
+    const lastChange = previous?.layoutChanges.at(-1);
+    const isReverted = lastChange && !layoutChanges.some((change) => isDeepStrictEqual(change, lastChange));
+    return previous && isReverted ? previous : [];
+  });
   const touchedCompartments = overlay
     .listOwnRecords('action')
     .flatMap(({ compartmentIds }) => compartmentIds.flatMap((id) => overlay.getRecord('compartment', id) ?? []))
-    .concat(overlay.listOwnRecords('compartment'));
+    .concat(writtenCompartments, previousCompartments);
   const propertyIds = new Set(
     touchedCompartments.flatMap(({ layoutChanges, propertyId }) => (layoutChanges.length > 0 ? propertyId : [])),
   );
@@ -47,8 +61,12 @@ export async function relinkStoredActions(transaction: TeamTransaction, overlay:
       const compartment = records.getRecord('compartment', id);
       return compartment?.propertyId === propertyId ? compartment : undefined;
     };
+    const restoredCompartments = writtenCompartments.filter(
+      (written) => !written.deleted && written.propertyId === propertyId,
+    );
+    const layout = { getCompartment, previousCompartments, restoredCompartments };
     try {
-      overlay.setRecords(relinkActions(actions, { getCompartment }).map((record) => ({ entity: 'action', record })));
+      overlay.setRecords(relinkActions(actions, layout).map((record) => ({ entity: 'action', record })));
     } catch (error) {
       // Boundaries that cannot be combined must not block the push; the actions then keep their compartments.
       if (!(error instanceof GeometryError)) throw error;
