@@ -161,7 +161,7 @@ test('a damage area suggests its volume and a salvage action, and is totalled in
   await page.reload();
   await openProperty(page, 'Kuusela');
   await pressButton(page, 'Mark damage');
-  await pressButton(page, 'Continue unsaved record');
+  await pressButton(page, 'Continue draft');
   await chooseChip(page, '3 Severe');
   await pressButton(page, 'Use this volume');
   await pressButton(page, 'Save');

@@ -112,7 +112,7 @@ test('a surveyor maps 60 storm patches with photos on a connection that keeps dr
       await captureScreen(page, 'surveyor-restart');
       await openProperty(page, 'Nuuksio');
       await pressButton(page, 'Mark damage');
-      await pressButton(page, 'Continue unsaved record');
+      await pressButton(page, 'Continue draft');
     }
     await pressButton(page, 'Save');
     if (cycleIndex === CYCLE_LENGTH - 1) await pressButton(page, 'Close');

@@ -39,6 +39,8 @@ test('interrupted runs continue without duplicating or rewriting records', async
     action: 9,
     proposal: 3,
     damageRecord: 4,
+    samplePlot: 9,
+    siteMarker: 12,
     flightMission: 2,
   });
 });

@@ -57,6 +57,20 @@ test('ground under two actions counts once, and the strictest season holds', () 
   expect(order.sites.map(({ harvestSeason }) => harvestSeason)).toEqual(['winter', 'summer']);
 });
 
+test('a stream is reported on the ground until every action leaves it out', () => {
+  const compartments = [createSquare('1', 0), createSquare('2', 100)];
+  const stream = createMarker('stream', '-50,50 250,50');
+  const exclusions = [createExclusion(stream, 15)];
+  const describeStream = (...fieldsList) =>
+    createWorkOrder(
+      fieldsList.map((fields, index) => createCutting([compartments[index]], fields)),
+      compartments,
+      [stream],
+    ).markers[0];
+  expect(describeStream({ exclusions }, {})).toMatchObject({ bufferM: 15, isOnGround: true });
+  expect(describeStream({ exclusions }, { exclusions }).isOnGround).toBe(false);
+});
+
 test('sites that lie far apart get maps of their own, at most four', () => {
   const countMaps = (siteCount, spacingM) => {
     const compartments = Array.from({ length: siteCount }, (_, index) => createSquare(String(index), index * spacingM));

@@ -1,3 +1,4 @@
+import { findExclusion } from '../actions/exclusions.ts';
 import { findLinkedCompartmentId } from '../compartments/compartmentLink.ts';
 import { applyDisplayNumbers } from '../compartments/numbering.ts';
 import { sortByNumber } from '../compartments/sortByNumber.ts';
@@ -75,6 +76,11 @@ function createWorkSite(action: Action, propertyCompartments: readonly Compartme
   return { action, ground, areaM2: sumAreaM2(ground), harvestSeason: seasons.at(-1) ?? null, excludedParts };
 }
 
+function isMarkerOnGround({ id, geometry }: SiteMarker, { action, ground }: WorkSite): boolean {
+  const parts = ground.map((part) => ({ id: part.compartment.id, geometry: part.geometry }));
+  return !findExclusion(action, id) && findLinkedCompartmentId(geometry, parts) !== null;
+}
+
 /** The sites' landings, and the haul roads that lead from a site or a landing, directly or by way of each other. */
 function listAccessMarkers(sites: readonly WorkSite[], markers: readonly SiteMarker[]): SiteMarker[] {
   const [landings, roads] = ['landing', 'haulRoad'].map((type) => markers.filter((marker) => marker.type === type));
@@ -104,9 +110,7 @@ export function createWorkOrder(
       .map((action) => createWorkSite(action, compartments))
       .map((site) => ({ ...site, number: site.ground.at(0)?.compartment.number ?? '' })),
   );
-  const ground = sites
-    .flatMap((site) => site.ground)
-    .map(({ compartment, geometry }) => ({ id: compartment.id, geometry }));
+  const ground = sites.flatMap((site) => site.ground);
   const travelled = [...ground, ...listAccessMarkers(sites, markers)];
   const exclusions = actions.flatMap((action) => action.exclusions);
   const typeOrder = Object.keys(MARKER_ROLES);
@@ -117,7 +121,7 @@ export function createWorkOrder(
       ...marker,
       reference: `M${index + 1}`,
       bufferM: buffersM.length > 0 ? Math.max(...buffersM) : null,
-      isOnGround: findLinkedCompartmentId(marker.geometry, ground) !== null,
+      isOnGround: sites.some((site) => isMarkerOnGround(marker, site)),
     };
   }
 
@@ -126,10 +130,7 @@ export function createWorkOrder(
     travelled,
     NEARBY_DISTANCE_M,
   );
-  const partGroups = groupByKey(
-    sites.flatMap((site) => site.ground),
-    ({ compartment }) => compartment.id,
-  );
+  const partGroups = groupByKey(ground, ({ compartment }) => compartment.id);
   return {
     sites,
     areaM2: [...partGroups.values()].reduce((sumM2, parts) => sumM2 + calculateCoveredAreaM2(parts), 0),

@@ -29,6 +29,7 @@ export function WorkOrderSummary({ propertyId, order }: { propertyId: string; or
         <FigureTile caption={t('common:area')} value={formatQuantity(roundAreaHa(order.areaM2), 'area')} />
         <FigureTile caption={t('common:volume')} value={formatQuantity(order.volumeM3, 'volume')} tone="information" />
       </FigureGrid>
+      {sites.length === 0 && <InlineMessage tone="information" message={t('field:order.chooseHint')} />}
       {sites.some(({ action }) => action.status === 'proposed') && (
         <InlineMessage tone="amber" message={t('field:order.onlyProposed')} />
       )}

@@ -59,7 +59,9 @@ export function renderMapLabels(
       .find((candidate) => isBoxFree(candidate, occupiedBoxes, projection));
     if (box) {
       occupiedBoxes.push(box);
-      leaderPaths.push(`M${anchor.join(' ')}L${box.x} ${box.y}`);
+      // A leader to an adjacent label would only cross the marker's symbol.
+      const isAdjacent = kind === 'marker' && Math.hypot(box.x - anchor[0], box.y - anchor[1]) < 2 * FONT_SIZE;
+      if (!isAdjacent) leaderPaths.push(`M${anchor.join(' ')}L${box.x} ${box.y}`);
       texts.push(html`<text class="${kind}" x="${box.x}" y="${box.y}" dy="0.35em">${text}</text>`);
     } else if (kind !== 'background') {
       omittedCount++;

@@ -14,6 +14,7 @@ import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { Sheet } from '../../components/Sheet.tsx';
 import { MAP_MODES } from '../../screens/map/mapModes.ts';
 import { sessionChanged } from '../../store/core/sessionSlice.ts';
+import { createSiteMarker } from '../../store/markers/markerThunks.ts';
 import storageFixture from '../../store/test/storageVersion1.json';
 import { nativeTokenStore } from './nativeTokenStore.ts';
 import { layOutMaps, loadPhoneApp, pressButton, validateMapStyle } from './test/phoneApp.tsx';
@@ -27,6 +28,11 @@ function listFixtureValues(collection) {
 const [{ record: compartment }] = listFixtureValues('records/compartment');
 const { propertyId, geometry } = compartment;
 const groups = listFixtureValues('groups');
+const marker = createSiteMarker('00000000-0000-4000-8000-000000000002', propertyId, {
+  geometry,
+  accuracyM: null,
+  observedAt: compartment.updatedAt,
+});
 /** The union of all routes' parameters. */
 const routeParams = {
   layerId: 'vector-map',
@@ -40,6 +46,9 @@ const routeParams = {
   groupId: groups.find(({ rejectionMessage }) => rejectionMessage !== null).id,
   noticeId: listFixtureValues('notices')[0].id,
   area: geometry,
+  plotId: '00000000-0000-4000-8000-000000000001',
+  newPlot: { compartmentId: compartment.id, observedAt: compartment.updatedAt },
+  markerId: marker.id,
   uri: 'file:///mock/document/photo.jpg',
 };
 const basemap = {
@@ -91,6 +100,7 @@ beforeAll(async () => {
   const layerKey = fixtureEntries.find(([key]) => key.includes('/records/'))[0].replace(/records\/.*/, 'records/');
   await AsyncStorage.multiSet([
     ...fixtureEntries,
+    [`${layerKey}siteMarker/${marker.id}`, JSON.stringify({ entity: 'siteMarker', record: marker })],
     ...[basemap, { ...basemap, id: 'vector-map', tileFormat: 'vector' }].map((record) => [
       `${layerKey}mapLayer/${record.id}`,
       JSON.stringify({ entity: 'mapLayer', record }),

@@ -105,5 +105,6 @@ export default {
     owner: 'Forest owner',
     assortments: 'Estimated volumes by assortment',
     assortment: 'Assortment',
+    chooseHint: 'Choose the actions from the list below.',
   },
 } as const;

@@ -105,5 +105,6 @@ export default {
     owner: 'Metsänomistaja',
     assortments: 'Arvioidut määrät puutavaralajeittain',
     assortment: 'Puutavaralaji',
+    chooseHint: 'Valitse toimenpiteet alla olevasta luettelosta.',
   },
 } as const;

@@ -106,5 +106,6 @@ export default {
     owner: 'Skogsägare',
     assortments: 'Uppskattade volymer per sortiment',
     assortment: 'Sortiment',
+    chooseHint: 'Välj åtgärderna i listan nedan.',
   },
 } as const;
