@@ -39,7 +39,8 @@ function findBaseReshapeId(change: IncomingChange, history: RecordHistory): stri
   // A boundary that is changed to one from before the base is an undo, and so an edit of the base.
   const firstIndex = base && change.changedFields.includes('geometry') ? history.versions.indexOf(base) : 0;
   const matchingId = findReshapeIdByShape({ ...history, versions: history.versions.slice(firstIndex) }, change);
-  return matchingId === undefined ? base?.reshapeId : matchingId;
+  if (matchingId !== undefined) return matchingId;
+  return base && !change.changedFields.includes('geometry') ? MISSING_RESHAPE_ID : base?.reshapeId;
 }
 
 /** The fields in which a version that a phone resends after a database restore has something that the server lacks. */

@@ -5,7 +5,7 @@ import { findReshapeIdByShape } from './analyzeChange.ts';
 import { applyCrossRecordRules } from './applyCrossRecordRules.ts';
 import type { ConflictState } from './ConflictState.ts';
 import type { AnalyzedChange, ReshapePart } from './conflictTypes.ts';
-import { pickFields } from './fieldGroups.ts';
+import { hasEqualValues, pickFields } from './fieldGroups.ts';
 import { mergeChange, type MergeOptions, type MergeResult } from './mergeChange.ts';
 import {
   addKnownVersion,
@@ -128,7 +128,9 @@ export function applyChange(
   let next = { entity: change.entity, record } as RecordEdit;
   if (writtenFields.length > 0 || !merge.hasLostValues) {
     const isRepeated = history.versions.some(({ changeId }) => changeId === change.record.changeId);
-    const isAuthorVersion = !isRepeated && (change.winsWhole || change.seen.sequence >= history.sequence);
+    const hasSameBoundary = hasEqualValues(['geometry'], change.record, { ...record, ...merge.values });
+    const isAuthorVersion =
+      !isRepeated && hasSameBoundary && (change.winsWhole || change.seen.sequence >= history.sequence);
     next = createNextVersion(state, next, merge, getRecordVersion(change.record), isAuthorVersion);
     storeEdit(state, next);
   }

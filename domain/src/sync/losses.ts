@@ -1,8 +1,9 @@
 import type { RecordEdit } from '../records/entities.ts';
 import { getDefinition } from '../records/entityAccess.ts';
 import type { FieldVersion } from '../records/fieldVersion.ts';
+import { groupByKey } from '../utils/groupByKey.ts';
 import type { AnalyzedChange, Loss } from './conflictTypes.ts';
-import { type FieldGroup, listFieldGroups } from './fieldGroups.ts';
+import { type FieldGroup, listFieldGroups, pickFields } from './fieldGroups.ts';
 import { getFieldVersion } from './recordHistory.ts';
 
 /** One loss for each author of the values that `groups` have in `version`. Each also lists `sharedFields`. */
@@ -43,4 +44,19 @@ export function listAuthoredGroups(
     const version = getFieldVersion(record, name);
     return version.origin !== 'link' && isAffected(version, name);
   });
+}
+
+/** Joins the losses of the same change of one record, so that its author gets one notice. */
+export function combineLosses(losses: readonly Loss[]): Loss[] {
+  const lossesByChange = groupByKey(losses, ({ record }) => `${record.id} ${record.updatedBy} ${record.changeId}`);
+  return [...lossesByChange.values()].map((sameChangeLosses) =>
+    sameChangeLosses.reduce(
+      (combined, { record, lostFields }) =>
+        ({
+          ...combined,
+          record: { ...combined.record, ...pickFields(record, lostFields) },
+          lostFields: [...new Set([...combined.lostFields, ...lostFields])],
+        }) as Loss,
+    ),
+  );
 }

@@ -15,12 +15,7 @@ export function listShapeParts({ parts }: Reshape): ReshapePart[] {
 /** The only change of `reshape`, if its other fields are independent of its boundary. */
 export function findSeparableChange({ parts }: Reshape): AnalyzedChange | undefined {
   const [{ change }, ...others] = parts.filter((part) => part.change.kind !== 'link');
-  return others.length === 0 &&
-    change.winsWhole === undefined &&
-    !change.record.deleted &&
-    change.fields.includes('geometry')
-    ? change
-    : undefined;
+  return others.length === 0 && !change.record.deleted && change.fields.includes('geometry') ? change : undefined;
 }
 
 /**

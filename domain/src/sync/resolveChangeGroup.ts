@@ -6,7 +6,7 @@ import { ConflictState } from './ConflictState.ts';
 import type { AnalyzedChange, IncomingChange, Loss, Reshape } from './conflictTypes.ts';
 import { createReshape, isBasedOnCurrentShapes, listShapeChanges } from './createReshape.ts';
 import { DELETION_GROUP, hasEqualValues, selectFieldGroups } from './fieldGroups.ts';
-import { attributeToChange, createLosses } from './losses.ts';
+import { attributeToChange, combineLosses, createLosses } from './losses.ts';
 import { SHAPE_FIELDS } from './mergeChange.ts';
 import { findSeparableChange, findStandingReshape, listShapeParts, planReshape } from './planReshape.ts';
 import { getFieldVersion, getRecordVersion, hasReceivedChange, MISSING_RESHAPE_ID } from './recordHistory.ts';
@@ -46,6 +46,20 @@ function findMergedIntoId({ parts }: Reshape, change: AnalyzedChange): string | 
   return findLinkedCompartmentId(change.record.geometry, remaining) ?? undefined;
 }
 
+/** Narrows each change to the fields that reinstating the reshape must write. */
+function storeReshape(state: ConflictState, reshape: Reshape): void {
+  const separableChange = findSeparableChange(reshape);
+  const parts = reshape.parts.map((part) => {
+    const { change, replaced } = part;
+    // A created compartment keeps its details while it is reverted, and so does one whose boundary alone was moved.
+    const keepsDetails = replaced === null || change === separableChange;
+    if (!keepsDetails && change.winsWhole === undefined) return part;
+    const fields = [...selectFields(change, 'shape').fields, ...Object.keys((!keepsDetails && replaced?.values) || {})];
+    return { ...part, change: { ...change, fields, winsWhole: undefined } };
+  });
+  state.ownReshapes.set(reshape.id, { ...reshape, parts });
+}
+
 function applyReshape(state: ConflictState, reshape: Reshape): Attempt {
   const parts = reshape.parts.map((part) => ({
     ...part,
@@ -57,12 +71,10 @@ function applyReshape(state: ConflictState, reshape: Reshape): Attempt {
     const options = { isGrouped: true, hasSeenShape: isParentCertain, mergedIntoId };
     return applyChange(state, change, options, reshape.id);
   });
-  const appliedParts = parts.map((part, index) => {
-    const replaced = results.at(index)?.replaced;
-    // A created compartment keeps its details while it is reverted, so reinstating it writes only its shape.
-    return { ...part, replaced, change: replaced === null ? selectFields(part.change, 'shape') : part.change };
+  storeReshape(state, {
+    ...reshape,
+    parts: parts.map((part, index) => ({ ...part, replaced: results.at(index)?.replaced })),
   });
-  state.ownReshapes.set(reshape.id, { ...reshape, parts: appliedParts });
   return combineResults(results);
 }
 
@@ -144,7 +156,7 @@ function selectFields(change: AnalyzedChange, selection: 'shape' | 'details'): A
 /** The details that were saved with one boundary apply although the boundary loses. Undefined if there are none. */
 function separateDetails(state: ConflictState, reshape: Reshape): AnalyzedChange | undefined {
   const change = findSeparableChange(reshape);
-  if (!change || state.getStored(change)?.deleted !== false) return undefined;
+  if (!change || change.winsWhole !== undefined || state.getStored(change)?.deleted !== false) return undefined;
   const details = selectFields(change, 'details');
   return details.fields.length > 0 ? details : undefined;
 }
@@ -161,7 +173,7 @@ function recordDefeat(
     return analyzed.flatMap((change) => listDefeatLosses(state, change, winner));
   }
   const { id, groupId, parts } = reshape;
-  state.ownReshapes.set(id, reshape);
+  storeReshape(state, reshape);
   for (const { change, parentId, isParentCertain } of parts) {
     noteAuthorVersion(
       state,
@@ -230,9 +242,9 @@ export function resolveChangeGroup(
   const draft = new ConflictState(state);
   const attempt = reshape ? attemptReshape(draft, reshape) : attemptChanges(draft, analyzed);
   if ('defeatedBy' in attempt) {
-    const losses = recordDefeat(state, analyzed, attempt.defeatedBy, reshape);
+    const losses = combineLosses(recordDefeat(state, analyzed, attempt.defeatedBy, reshape));
     return { isOverwritten: changes.map(() => true), losses, reinstatedIds: [] };
   }
   draft.commitToParent();
-  return attempt;
+  return { ...attempt, losses: combineLosses(attempt.losses) };
 }

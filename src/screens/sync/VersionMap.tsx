@@ -26,14 +26,14 @@ function listGeometries(versions: readonly RecordEdit[]): { geometry: DamageGeom
     .map((geometry) => ({ geometry }));
 }
 
-/** Renders nothing for records without a geometry. */
+/** Renders nothing unless the versions differ in geometry. */
 export function VersionMap({ ownVersions, currentVersions }: VersionMapProps): ReactElement | null {
   const own = useMemo(() => createFeatureCollection(listGeometries(ownVersions)), [ownVersions]);
   const current = useMemo(() => createFeatureCollection(listGeometries(currentVersions)), [currentVersions]);
   const bounds = mergeBounds(
     listGeometries([...ownVersions, ...currentVersions]).map(({ geometry }) => calculateBounds(geometry)),
   );
-  if (!bounds) return null;
+  if (!bounds || JSON.stringify(own) === JSON.stringify(current)) return null;
   return (
     <>
       <MapCanvas initialView={bounds} style={styles.map}>

@@ -89,7 +89,7 @@ function buildRecordVersion(
     ...stored,
     ...payload,
     ...(payload.note === null && { note: '' }),
-    ...(payload.ownerName === null && { ownerName: '' }),
+    ...(entity === 'property' && payload.ownerName === null && { ownerName: '' }),
     ...getProtectedFields(change, stored, authorship),
     ...(FIELD_RULES[entity] as FieldRule<EditableEntity> | undefined)?.(stored, { ...authorship, payload }),
     ...metadata,

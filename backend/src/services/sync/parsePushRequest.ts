@@ -68,7 +68,11 @@ export function isValidChange(change: ParsedChange): change is ValidChange {
 
 function parseChange(fields: Record<string, unknown>): ParsedChange {
   const result = changeSchema.safeParse(fields);
-  if (result.success) return result.data;
+  if (result.success) {
+    const { id, baseChangeId, changedFields, payload } = result.data;
+    // The app makes a new record its own base, and all of its fields are changed.
+    return { ...result.data, changedFields: changedFields ?? (baseChangeId === id ? Object.keys(payload) : null) };
+  }
   return {
     id: changeIdSchema.safeParse(fields.id).data ?? randomUUID(),
     groupId: groupIdSchema.safeParse(fields.groupId).data ?? null,

@@ -27,7 +27,8 @@ function createChange({ entity, record, changedFields, kind }: QueuedEdit, id: s
   const payload = { ...record, changeId: id, fieldVersions: undefined };
   // Without a base the server would replace the user's own stored version silently. `id` matches no stored version.
   const baseChangeId = record.changeId ?? id;
-  return { id, entity, recordId: record.id, op, payload, baseChangeId, groupId, changedFields, kind };
+  const listedFields = baseChangeId === id ? undefined : changedFields;
+  return { id, entity, recordId: record.id, op, payload, baseChangeId, groupId, changedFields: listedFields, kind };
 }
 
 export function createChangeGroup(
