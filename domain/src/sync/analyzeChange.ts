@@ -98,7 +98,9 @@ export function analyzeChange(change: IncomingChange, state: ConflictState): Ana
     kind,
     fields: [
       ...selectFieldGroups(entity, listedFields).flat(),
-      ...(record.deleted || listedFields.includes('deleted') ? DELETION_GROUP : []),
+      ...((record.deleted && !(changedFields && stored?.deleted)) || listedFields.includes('deleted')
+        ? DELETION_GROUP
+        : []),
     ],
     seen: findSeenWrites(change, history, stored),
     winsWhole: isWhole

@@ -3,8 +3,7 @@ import { calculateBounds, mergeBounds } from '../geometry/bounds.ts';
 import type { Compartment } from '../records/compartment.ts';
 import type { ConflictState } from './ConflictState.ts';
 import type { AnalyzedChange, Reshape, ReshapePart } from './conflictTypes.ts';
-import { hasEqualValues } from './fieldGroups.ts';
-import { SHAPE_FIELDS } from './mergeChange.ts';
+import { hasEqualValues, SHAPE_FIELDS } from './fieldGroups.ts';
 import { getFieldVersion, getShapeKey, hasSeenWrite, isMergedAway, MISSING_RESHAPE_ID } from './recordHistory.ts';
 import { isLaterVersion } from './resolveConflict.ts';
 

@@ -7,6 +7,9 @@ export type FieldGroup = readonly string[];
 
 export const DELETION_GROUP: FieldGroup = ['deleted'];
 
+/** The fields that decide which land a compartment covers. */
+export const SHAPE_FIELDS = ['geometry', 'deleted'];
+
 function createFieldGroups(entity: EditableEntity): FieldGroup[] {
   const { schema, fieldGroups = [], isIndivisible, ...definition } = getDefinition(entity);
   const excludedFields = [

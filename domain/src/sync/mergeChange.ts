@@ -12,6 +12,7 @@ import {
   listFieldGroups,
   pickFields,
   selectFieldGroups,
+  SHAPE_FIELDS,
 } from './fieldGroups.ts';
 import { attributeToChange, createLosses, listAuthoredGroups } from './losses.ts';
 import {
@@ -49,8 +50,6 @@ interface Merge extends MergeOptions, MergeResult {
   stored: RecordEdit;
   sequence: number;
 }
-
-export const SHAPE_FIELDS = ['geometry', 'deleted'];
 
 function isSeen({ change, stored, hasSeenShape }: Merge, name: string): boolean {
   return (

@@ -1,7 +1,7 @@
 import type { Change } from '../api/sync.ts';
 import type { ConflictState } from './ConflictState.ts';
 import type { IncomingChange } from './conflictTypes.ts';
-import { SHAPE_FIELDS } from './mergeChange.ts';
+import { SHAPE_FIELDS } from './fieldGroups.ts';
 import { addKnownVersion, findKnownVersion, MISSING_RESHAPE_ID, NO_SEEN_WRITES } from './recordHistory.ts';
 
 type RejectedChange = Pick<Change, 'id' | 'entity' | 'recordId'> &

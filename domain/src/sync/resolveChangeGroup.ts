@@ -5,9 +5,8 @@ import { applyChange, type ApplyResult, noteAuthorVersion } from './applyChange.
 import { ConflictState } from './ConflictState.ts';
 import type { AnalyzedChange, IncomingChange, Loss, Reshape } from './conflictTypes.ts';
 import { createReshape, isBasedOnCurrentShapes, listShapeChanges } from './createReshape.ts';
-import { DELETION_GROUP, hasEqualValues, selectFieldGroups } from './fieldGroups.ts';
+import { DELETION_GROUP, hasEqualValues, selectFieldGroups, SHAPE_FIELDS } from './fieldGroups.ts';
 import { attributeToChange, combineLosses, createLosses } from './losses.ts';
-import { SHAPE_FIELDS } from './mergeChange.ts';
 import { findSeparableChange, findStandingReshape, listShapeParts, planReshape } from './planReshape.ts';
 import { getFieldVersion, getRecordVersion, hasReceivedChange, MISSING_RESHAPE_ID } from './recordHistory.ts';
 import { findShapeNewerThanRecovery } from './recoveredShapes.ts';

@@ -3,9 +3,8 @@ import type { FieldVersion } from '../records/fieldVersion.ts';
 import { createNextVersion } from './applyChange.ts';
 import type { ConflictState } from './ConflictState.ts';
 import type { Loss, Reshape, ReshapePart } from './conflictTypes.ts';
-import { DELETION_GROUP, pickFields, selectFieldGroups } from './fieldGroups.ts';
+import { DELETION_GROUP, pickFields, selectFieldGroups, SHAPE_FIELDS } from './fieldGroups.ts';
 import { attributeToChange, createLosses, listAuthoredGroups } from './losses.ts';
-import { SHAPE_FIELDS } from './mergeChange.ts';
 import { findSeparableChange, listShapeParts } from './planReshape.ts';
 import { getFieldVersion, getFieldVersions } from './recordHistory.ts';
 

@@ -88,7 +88,11 @@ export function importRecords(
     await enqueueEdits(account, edits, async () => {
       const groupBatches = [];
       for (const batch of splitIntoBatches(edits, IMPORT_BATCH_SIZE)) {
-        const importedEdits = addChangedFields(batch, account.getData().view, 'import');
+        const importedEdits = addChangedFields(
+          batch.map(({ entity, record }) => ({ entity, record }) as RecordEdit),
+          account.getData().view,
+          'import',
+        );
         groupBatches.push(importedEdits.map((edit) => dispatch(prepareGroup(account, [edit]))));
         await waitForDelay(runtime, 0);
       }

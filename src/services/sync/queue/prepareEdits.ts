@@ -2,7 +2,7 @@ import type { Change, ChangeKind } from '@latvus/domain/api/sync.ts';
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import { prepareRecord } from '@latvus/domain/records/prepareRecord.ts';
 import { applyCrossRecordRules } from '@latvus/domain/sync/applyCrossRecordRules.ts';
-import { listChangedFields } from '@latvus/domain/sync/fieldGroups.ts';
+import { listChangedFields, SHAPE_FIELDS } from '@latvus/domain/sync/fieldGroups.ts';
 import { RecordOverlay } from '@latvus/domain/sync/RecordOverlay.ts';
 
 import { getRecordKey } from './recordKeys.ts';
@@ -20,10 +20,20 @@ export interface PreparedEdits {
 /** Sets changedFields, where it is missing, to the fields in which the edit differs from the visible version. */
 export function addChangedFields(edits: readonly QueuedEdit[], view: RecordView, kind?: ChangeKind): QueuedEdit[] {
   const { getRecord } = createViewReader(view);
-  return edits.map(({ entity, record, changedFields }) => {
+  const queuedEdits = edits.map(({ entity, record, changedFields }) => {
     const fields = changedFields ?? listChangedFields(entity, record, getRecord(entity, record.id));
-    return { entity, record, kind, changedFields: fields } as QueuedEdit;
+    return { entity, record, kind, changedFields: fields };
   });
+  const compartmentEdits = queuedEdits.filter(({ entity }) => entity === 'compartment');
+  const isReshape =
+    compartmentEdits.length > 1 &&
+    compartmentEdits.some(({ changedFields }) => changedFields.some((field) => SHAPE_FIELDS.includes(field)));
+  // A boundary that equals the visible one may still differ from its older base, and so be a part of the reshape.
+  for (const edit of isReshape ? compartmentEdits : []) {
+    if (edit.record.changeId === getRecord('compartment', edit.record.id)?.changeId) continue;
+    edit.changedFields = [...new Set([...edit.changedFields, ...(edit.record.deleted ? SHAPE_FIELDS : ['geometry'])])];
+  }
+  return queuedEdits as QueuedEdit[];
 }
 
 /** Stamps `updatedAt` and applies the domain rules to `edits`, each on top of the earlier ones. Throws RuleError. */
