@@ -12,7 +12,7 @@ import {
   pressButton,
 } from './support/appActions.ts';
 import { expect, test } from './support/fixtures.ts';
-import { getRenderedFeatures } from './support/mapActions.ts';
+import { getRenderedFeatures, tapMap } from './support/mapActions.ts';
 import { openCard, seedCompartments, tapCompartment } from './support/planActions.ts';
 import { checkScreen, captureScreen } from './support/screenCheck.ts';
 import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
@@ -194,4 +194,19 @@ test('the Work tab spans properties and proposes several stands at once', async 
   await checkScreen(page, 'work-actions');
   await page.getByRole('checkbox', { name: '2099: 250 m³' }).click();
   await expect(getByTestId(page, 'action')).toHaveText([/Thinning.*Mäntyharju/]);
+});
+
+test('a merge with a part of unknown volume asks, and keeps the known timber', async ({ admin, openDevice }) => {
+  await seedCompartments(admin, [{}, { volumeM3Ha: null }]);
+  const page = await openDevice({ account: admin, viewport: SMALL_PHONE_VIEWPORT });
+  await openProperty(page, 'Kuusela');
+  await tapCompartment(page, 1);
+  await pressButton(page, 'Edit boundary');
+  await chooseChip(page, 'Merge');
+  await tapMap(page, [24.0021, 60.0002]);
+  await pressButton(page, 'Merge compartments');
+  await expect(page.getByRole('dialog')).toContainText('Compartment 2: the volume is unknown.');
+  await captureScreen(page, 'merge-unknown-volume');
+  await pressButton(page, 'Keep the known 201 m³');
+  await expect(getByTestId(page, 'detail:Volume')).toContainText('100 m³/ha · 201 m³');
 });

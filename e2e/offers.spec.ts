@@ -143,6 +143,7 @@ test('a priced offer for four stands is shared offline in seven taps, signed and
     await pressButton(page, /Settlement/);
     await pressButton(page, 'Mark the cuttings as done');
     await pressButton(page, 'Mark as done');
+    await pressButton(page, 'Add planting');
     await expect(getField(page, 'Spruce sawlog').first()).toBeEmpty();
     const fields = await page.getByRole('textbox').all();
     for (const field of fields) await field.fill('20');

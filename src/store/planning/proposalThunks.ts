@@ -56,18 +56,17 @@ export function createProposal(actions: readonly Action[], original?: Proposal):
   };
 }
 
-/** Saves a draft with one final felling for each of `compartments`. */
+/** Saves a draft with one cutting, of the recommended kind, for each of `compartments`. */
 export function createHarvestProposal(compartments: readonly Compartment[]): AppThunk<Promise<Proposal>> {
   return (dispatch, getState, { services }) => {
-    const fellings = sortByNumber(compartments).map(({ id, propertyId }) =>
+    const cuttings = sortByNumber(compartments).map(({ id, propertyId }) =>
       createPrefilledAction(getState(), {
         id: services.createId(),
         propertyId,
         compartmentIds: [id],
-        type: 'finalFelling',
       }),
     );
-    return dispatch(createProposal(fellings));
+    return dispatch(createProposal(cuttings));
   };
 }
 
