@@ -55,7 +55,7 @@ describe.each([
     const plan = applyImport(createPreview(exportRows(saved, { 1: { ageYears: 85 } })), [edited, saved[1], saved[2]]);
     expect(plan).toMatchObject({
       problems: [],
-      updates: [{ changedFields: ['ageYears'], record: { number: '2', ageYears: 85 } }],
+      updates: [{ updatedFields: ['ageYears'], record: { number: '2', ageYears: 85 } }],
     });
     expect(plan.compartments[0]).toBe(edited);
   });
@@ -222,7 +222,7 @@ describe('a CSV that a spreadsheet has saved', () => {
       expect(preview.features[2].properties.number).toBe('7');
       const plan = applyImport(preview, compartments);
       expect(listValues(plan, 'number')).toEqual(numbers);
-      expect(plan.updates).toMatchObject([{ changedFields: ['ageYears'] }]);
+      expect(plan.updates).toMatchObject([{ updatedFields: ['ageYears'] }]);
     },
   );
 });

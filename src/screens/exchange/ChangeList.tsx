@@ -15,7 +15,7 @@ import { joinDetails } from '../../utils/joinDetails.ts';
 
 const SUMMARY_FIELDS = ['areaHa', 'species', 'ageYears', 'meanHeightM', 'volumeM3Ha'] as const;
 
-function ChangeCard({ record, previous, changedFields }: CompartmentChange): ReactElement {
+function ChangeCard({ record, previous, updatedFields }: CompartmentChange): ReactElement {
   const { unitSystem } = useUnits();
   const tone = previous ? 'information' : 'green';
 
@@ -36,7 +36,7 @@ function ChangeCard({ record, previous, changedFields }: CompartmentChange): Rea
       title={t('compartments:title', { number: record.number })}
       subtitle={
         previous
-          ? changedFields.map((field) => describeChange(previous, field)).join('\n')
+          ? updatedFields.map((field) => describeChange(previous, field)).join('\n')
           : joinDetails(...SUMMARY_FIELDS.map((field) => formatCompartmentField(record, field, unitSystem)))
       }
       pills={<StatusPill tone={tone} label={t(previous ? 'exchange:changes.updated' : 'exchange:changes.new')} />}

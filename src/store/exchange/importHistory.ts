@@ -7,6 +7,7 @@ import {
   type UndoEntry,
   type UndoPlan,
 } from '@latvus/domain/imports/plan/importUndo.ts';
+import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import { getPhotoKeys, getPropertyId, PROPERTY_ENTITIES } from '@latvus/domain/records/entityAccess.ts';
 import { groupByKey } from '@latvus/domain/utils/groupByKey.ts';
 import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
@@ -67,7 +68,12 @@ export function saveImport(
     const propertyIds = [...new Set(edits.flatMap((edit) => getPropertyId(edit) ?? []))];
     const lastImport = { fileName, importedAt: clock.now().toISOString(), propertyIds };
     await dispatch(setStoredValue(defineLastImport(propertyId), lastImport));
-    await dispatch(importRecords(edits, onProgress));
+    await dispatch(
+      importRecords(
+        edits.map(({ entity, record }) => ({ entity, record }) as RecordEdit),
+        onProgress,
+      ),
+    );
   };
 }
 

@@ -33,7 +33,7 @@ export interface CompartmentChange {
   entity: 'compartment';
   record: Compartment;
   previous: Compartment | null;
-  changedFields: (ImportField | 'geometry')[];
+  updatedFields: (ImportField | 'geometry')[];
   rowNumber: number;
 }
 

@@ -17,7 +17,7 @@ import { matchAttributeRows } from './matchAttributeRows.ts';
 import { matchBoundaryRows } from './matchBoundaryRows.ts';
 import { isValidMatch } from './rowMatch.ts';
 
-function listChangedFields(previous: Compartment, record: Compartment): CompartmentChange['changedFields'] {
+function listUpdatedFields(previous: Compartment, record: Compartment): CompartmentChange['updatedFields'] {
   const fields = IMPORT_FIELDS.filter((field) => !areValuesEqual(previous[field], record[field]));
   return previous.geometry === record.geometry ? fields : ['geometry', ...fields];
 }
@@ -93,15 +93,15 @@ export function planPropertyRows(
     const base = previous ?? { ...emptyRecord, id: target.createId(), number: '' };
     const { record, problems } = applyRow(base, isCovering ? { ...match, isBoundaryKept: true } : match, now);
     if (!previous || shouldUpdate) plan.problems.push(...problems.map((problem) => locateProblem(row, problem)));
-    const changedFields = previous ? listChangedFields(previous, record) : [];
-    if (changedFields.length > 0) plan.updatableCount++;
-    if (previous && (changedFields.length === 0 || !shouldUpdate)) plan.unchangedCount++;
+    const updatedFields = previous ? listUpdatedFields(previous, record) : [];
+    if (updatedFields.length > 0) plan.updatableCount++;
+    if (previous && (updatedFields.length === 0 || !shouldUpdate)) plan.unchangedCount++;
     else
       (previous ? updates : additions).push({
         entity: 'compartment',
         record,
         previous,
-        changedFields,
+        updatedFields,
         rowNumber: row.rowNumber,
       });
   });

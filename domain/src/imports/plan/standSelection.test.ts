@@ -63,7 +63,7 @@ describe('boundaries that differ from the saved ones', () => {
     const geometry = mapPositions(0, ([x, y], index) => [x, index === 3 ? y + 0.5 / 111_450 : y]);
     expect(importRows([{ geometry }, {}], saved)).toMatchObject({
       additions: [],
-      updates: [{ changedFields: ['geometry'], record: { id: saved[0].id } }],
+      updates: [{ updatedFields: ['geometry'], record: { id: saved[0].id } }],
     });
   });
 
