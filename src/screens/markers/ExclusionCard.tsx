@@ -22,7 +22,7 @@ import { describeGround } from './groundText.ts';
 
 /** A smaller circle than 10 m would be under the least area of 0.01 ha. */
 const BUFFER_WIDTHS_M: Record<SiteMarker['geometry']['type'], number[]> = {
-  Point: [10, 15, 20, 30, 50],
+  Point: [10, 15, 30, 50],
   LineString: [5, 10, 15, 20, 30],
   Polygon: [0, 5, 10, 15, 30],
   MultiPolygon: [0, 5, 10, 15, 30],
