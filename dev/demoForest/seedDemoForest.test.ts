@@ -41,6 +41,7 @@ test('interrupted runs continue without duplicating or rewriting records', async
     damageRecord: 4,
     samplePlot: 9,
     siteMarker: 12,
+    priceList: 1,
     flightMission: 2,
   });
 });
