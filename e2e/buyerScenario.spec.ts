@@ -119,7 +119,7 @@ test('a timber buyer visits four properties offline', async ({ admin, openDevice
     await expect(getByTestId(page, 'detail:Signed by')).toBeVisible();
     await captureScreen(page, 'buyer-proposal-signed');
     expect(await shareProposal(page)).toContain('signed on screen');
-    await goBack(page, 2);
+    await goBack(page, 5);
   });
 
   await test.step('drafts a proposal for every ready stand of a property', async () => {
