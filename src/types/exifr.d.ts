@@ -1,3 +1,6 @@
 declare module 'exifr/dist/lite.esm.js' {
-  export function gps(bytes: Uint8Array): Promise<{ latitude?: number; longitude?: number } | undefined>;
+  export function parse(
+    bytes: Uint8Array,
+    options: { reviveValues: boolean },
+  ): Promise<Record<string, unknown> | undefined>;
 }

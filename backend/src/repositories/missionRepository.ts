@@ -7,5 +7,5 @@ export interface MissionRepository {
   listPhotos: (
     teamId: string,
     missionId: string,
-  ) => Promise<(Pick<MediaFile, 'fileId' | 'fileName'> & { metadata: PhotoMetadata })[]>;
+  ) => Promise<(Pick<MediaFile, 'key' | 'fileId' | 'fileName'> & { metadata: PhotoMetadata })[]>;
 }

@@ -117,6 +117,55 @@ describe.each(['postgres', 'memory'] as const)('missions on %s storage', (storag
     expect(await mission.getLayer()).toMatchObject({ deleted: false });
   });
 
+  test('a flight that failed on two sites succeeds after the other site’s photos are removed', async () => {
+    const mission = await createUploadedMission();
+    const otherMission = await createMission(client);
+    const { key: foreignKey } = (await otherMission.uploadPhoto(await photos[0])).body;
+    await mission.uploadPhotos(photos.map((_, index) => createFlatPhoto([25, getGridPosition(index)[1]])));
+    expect(await mission.processPhotos()).toMatchObject({ state: 'failed' });
+
+    const uploaded = (await client.requestBody('GET', `${mission.path}/photos`)).photos;
+    const keys = uploaded.filter(({ position }) => position[0] === 25).map(({ key }) => key);
+    for (let attempt = 0; attempt < 2; attempt++) {
+      const record = await client.requestBody('POST', `${mission.path}/photos/remove`, { keys: [...keys, foreignKey] });
+      expect(record).toMatchObject({ state: 'uploading', uploadedPhotoCount: 20, errorMessage: null });
+    }
+    expect((await client.request('GET', `/media/${keys[0]}`)).status).toBe(404);
+    expect(await mission.processPhotos()).toMatchObject({ state: 'ready', processingReport: { photoCount: 20 } });
+    expect(await otherMission.getRecord()).toMatchObject({ uploadedPhotoCount: 1 });
+    expect(
+      await client.requestBody('POST', `${otherMission.path}/photos/remove`, { keys: [foreignKey] }),
+    ).toMatchObject({
+      state: 'planned',
+      uploadedPhotoCount: 0,
+    });
+  });
+
+  test('a worse result replaces an aligned one only after it has been withheld and then accepted', async () => {
+    const mission = await createUploadedMission();
+    const processingReport = { ...(await mission.processPhotos()).processingReport, quality: 'aligned' };
+    await runTeamTransaction(server.context, client.user.teamId, (transaction) =>
+      updateMission(transaction, mission.id, { processingReport }),
+    );
+    const layer = await mission.getLayer();
+    await mission.uploadPhotos([createFlatPhoto(getGridPosition(20))]);
+
+    await client.requestBody('POST', `${mission.path}/replace-result`);
+    expect(await mission.waitForResult()).toMatchObject({
+      state: 'ready',
+      processingReport,
+      errorMessage: expect.stringContaining('less accurate'),
+    });
+    await server.waitForJobs();
+    expect(await mission.getLayer()).toEqual(layer);
+    expect((await client.request('GET', `${mission.path}/orthophoto`)).status).toBe(200);
+    expect((await mission.requestProcessing()).body.state).toBe('ready');
+
+    await client.requestBody('POST', `${mission.path}/replace-result`);
+    expect(await mission.waitForResult()).toMatchObject({ errorMessage: null, processingReport: { photoCount: 21 } });
+    expect((await mission.getLayer()).dataVersion).not.toBe(layer.dataVersion);
+  });
+
   test('fails with a reason while a photo is unreadable, and succeeds on retry', async () => {
     const mission = await createUploadedMission();
     const { teamId } = client.user;
@@ -138,6 +187,8 @@ describe.each(['postgres', 'memory'] as const)('missions on %s storage', (storag
     for (const path of [mission.path, '/missions/not-an-id']) {
       expect((await otherClient.request('GET', path)).status).toBe(404);
       expect((await otherClient.request('GET', `${path}/orthophoto`)).status).toBe(404);
+      expect((await otherClient.request('GET', `${path}/photos`)).status).toBe(404);
+      expect((await otherClient.request('POST', `${path}/photos/remove`, { keys: [] })).status).toBe(404);
       expect((await otherClient.request('POST', `${path}/process`)).status).toBe(404);
     }
   });

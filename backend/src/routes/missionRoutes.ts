@@ -1,13 +1,16 @@
 import { type Request, Router } from 'express';
 
+import { photoRemovalSchema } from '@latvus/domain/api/missions.ts';
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import type { ProcessingReport } from '@latvus/domain/records/processingReport.ts';
 
 import { HttpError } from '../platform/HttpError.ts';
 import { getMember } from '../middleware/authentication.ts';
+import { createJsonBodyParser } from '../middleware/jsonBody.ts';
 import { GEOTIFF_FILE_NAME, SURFACE_FILE_NAME } from '../processing/orthophoto/outputFiles.ts';
 import type { MissionKey } from '../services/missions/missionJobTypes.ts';
 import { getMission, startProcessing } from '../services/missions/missionStates.ts';
+import { listUploadedPhotos, removeUploadedPhotos } from '../services/missions/uploadedPhotos.ts';
 import { getVersionDirectory } from '../services/layers/layerFiles.ts';
 import type { ServerContext } from '../services/serverContext.ts';
 
@@ -24,7 +27,20 @@ export function createMissionRoutes(context: ServerContext): Router {
   });
 
   router.post('/missions/:id/process', async (request, response) => {
-    response.status(202).json(await startProcessing(context, getMissionKey(request)));
+    response.status(202).json(await startProcessing(context, getMissionKey(request), { acceptsWorseResult: false }));
+  });
+
+  router.post('/missions/:id/replace-result', async (request, response) => {
+    response.status(202).json(await startProcessing(context, getMissionKey(request), { acceptsWorseResult: true }));
+  });
+
+  router.get('/missions/:id/photos', async (request, response) => {
+    response.json({ photos: await listUploadedPhotos(context, getMissionKey(request)) });
+  });
+
+  router.post('/missions/:id/photos/remove', createJsonBodyParser(), async (request, response) => {
+    const { keys } = photoRemovalSchema.parse(request.body);
+    response.json(await removeUploadedPhotos(context, getMissionKey(request), keys));
   });
 
   async function findResult(

@@ -2,15 +2,18 @@ import type { PhotoMetadata } from '@latvus/backend/processing/orthophoto/photos
 import type { MediaFile } from '@latvus/backend/repositories/mediaRepository.ts';
 import type { MissionRepository } from '@latvus/backend/repositories/missionRepository.ts';
 
-export function createMemoryMissionRepository(): MissionRepository {
-  const photos: { media: MediaFile; metadata: PhotoMetadata }[] = [];
+import type { MemoryTable } from './MemoryTable.ts';
+
+export function createMemoryMissionRepository(media: MemoryTable<MediaFile>): MissionRepository {
+  const metadataByFileId = new Map<string, PhotoMetadata>();
   return {
-    async insertPhoto(media, metadata) {
-      photos.push({ media, metadata });
+    async insertPhoto({ fileId }, metadata) {
+      metadataByFileId.set(fileId, metadata);
     },
-    listPhotos: async (teamId, missionId) =>
-      photos
-        .filter(({ media }) => media.teamId === teamId && media.recordId === missionId)
-        .map(({ media, metadata }) => ({ fileId: media.fileId, fileName: media.fileName, metadata })),
+    listPhotos: async (teamId, recordId) =>
+      media.listRows({ teamId, recordId }).flatMap(({ key, fileId, fileName }) => {
+        const metadata = metadataByFileId.get(fileId);
+        return metadata ? { key, fileId, fileName, metadata } : [];
+      }),
   };
 }

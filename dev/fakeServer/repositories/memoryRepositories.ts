@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { MediaFile } from '@latvus/backend/repositories/mediaRepository.ts';
 import type { Repositories } from '@latvus/backend/repositories/repositories.ts';
 import type { StoredTeam } from '@latvus/backend/repositories/teamRepository.ts';
 
@@ -29,6 +30,7 @@ export function createMemoryRepositories(): MemoryRepositories {
     return table;
   }
 
+  const media = createTeamTable<MediaFile>();
   return {
     ...createMemoryAccountRepositories(),
     teams: {
@@ -51,9 +53,9 @@ export function createMemoryRepositories(): MemoryRepositories {
     notices: createMemoryNoticeRepository(createTeamTable()),
     outcomes: createMemoryOutcomeRepository(createTeamTable()),
     histories: createMemoryHistoryRepository(createTeamTable(), createTeamTable(), createTeamTable()),
-    media: createMemoryMediaRepository(createTeamTable()),
+    media: createMemoryMediaRepository(media),
     layers: createMemoryLayerRepository(),
-    missions: createMemoryMissionRepository(),
+    missions: createMemoryMissionRepository(media),
     getDatabaseEpoch: async () => databaseEpoch,
     createSavepoint() {
       const rollbacks = [teams, ...teamTables].map((table) => table.createSavepoint());

@@ -46,15 +46,21 @@ export default {
     'The server could not finish processing. Your photos are safe: tap Retry. If it fails again, ask the server’s operator to check its disk space and memory.',
   notFound: 'The flight was not found.',
   noOrthophoto: 'This flight has no orthophoto yet.',
-  processing: 'This flight is being processed. Add more photos when it has finished.',
+  processing: 'This flight is being processed. Its photos can be changed when it has finished.',
   tooManyPhotos: 'A flight can have at most {{maxCount, number}} photos. Import the rest into another flight.',
   tooFewPhotos: 'A flight needs at least {{minCount}} photos with a GPS position. This one has {{photoCount}}.',
   layerName: {
     approximate: 'Approximate photo mosaic',
     named: 'Orthophoto: {{name}}',
     unnamed: 'Orthophoto',
+    uncertainPosition: 'Orthophoto, position uncertain',
   },
   separateSites:
     'The photos are from separate sites: {{mainCount, number}} of one, and {{otherCount, number}} taken over 1 km away from it. Keep only this flight’s photos.',
   noSurface: 'This flight has no surface model.',
+  worseResult: {
+    quality: 'The flight’s current photos give a less accurate image. Remove any that do not belong to it.',
+    coverage:
+      'The flight’s current photos give an image that leaves out ground shown now. Remove any that do not belong to it.',
+  },
 } as const;

@@ -45,15 +45,21 @@ export default {
     'Palvelin ei saanut käsittelyä valmiiksi. Kuvasi ovat tallessa: yritä uudelleen. Jos se ei auta, pyydä palvelimen ylläpitäjää tarkistamaan levytila ja muisti.',
   notFound: 'Lentoa ei löytynyt.',
   noOrthophoto: 'Tällä lennolla ei ole vielä ortokuvaa.',
-  processing: 'Lentoa käsitellään. Lisää kuvia, kun käsittely on valmis.',
+  processing: 'Lentoa käsitellään. Sen kuvia voi muuttaa, kun käsittely on päättynyt.',
   tooManyPhotos: 'Lennossa voi olla enintään {{maxCount, number}} kuvaa. Tuo loput toiseen lentoon.',
   tooFewPhotos: 'Lento tarvitsee vähintään {{minCount}} kuvaa, joissa on GPS-sijainti. Tässä niitä on {{photoCount}}.',
   layerName: {
     approximate: 'Likimääräinen kuvamosaiikki',
     named: 'Ortokuva: {{name}}',
     unnamed: 'Ortokuva',
+    uncertainPosition: 'Ortokuva, sijainti epävarma',
   },
   separateSites:
     'Kuvat ovat eri kohteista: {{mainCount, number}} yhdestä ja {{otherCount, number}} yli kilometrin päästä siitä. Säilytä vain tämän lennon kuvat.',
   noSurface: 'Tällä lennolla ei ole pintamallia.',
+  worseResult: {
+    quality: 'Lennon nykyisistä kuvista syntyy epätarkempi kuva. Poista kuvat, jotka eivät kuulu lentoon.',
+    coverage:
+      'Lennon nykyisistä kuvista syntyvästä kuvasta puuttuu osa nyt näkyvästä alueesta. Poista kuvat, jotka eivät kuulu lentoon.',
+  },
 } as const;

@@ -45,15 +45,21 @@ export default {
     'Servern kunde inte slutföra bearbetningen. Dina bilder finns kvar: försök igen. Om det misslyckas igen, be serverns driftansvarige kontrollera diskutrymme och minne.',
   notFound: 'Flygningen hittades inte.',
   noOrthophoto: 'Flygningen har inget ortofoto ännu.',
-  processing: 'Flygningen bearbetas. Lägg till fler bilder när den är klar.',
+  processing: 'Flygningen bearbetas. Dess foton kan ändras när det är klart.',
   tooManyPhotos: 'En flygning kan ha högst {{maxCount, number}} bilder. Importera resten till en annan flygning.',
   tooFewPhotos: 'En flygning kräver minst {{minCount}} bilder med GPS-position. Den här har {{photoCount}}.',
   layerName: {
     approximate: 'Ungefärlig bildmosaik',
     named: 'Ortofoto: {{name}}',
     unnamed: 'Ortofoto',
+    uncertainPosition: 'Ortofoto, osäkert läge',
   },
   separateSites:
     'Bilderna kommer från olika platser: {{mainCount, number}} från en och {{otherCount, number}} tagna över 1 km därifrån. Behåll bara den här flygningens bilder.',
   noSurface: 'Den här flygningen har ingen ytmodell.',
+  worseResult: {
+    quality: 'Flygningens nuvarande foton ger en mindre noggrann bild. Ta bort dem som inte hör till den.',
+    coverage:
+      'Flygningens nuvarande foton ger en bild som saknar mark som visas nu. Ta bort dem som inte hör till den.',
+  },
 } as const;

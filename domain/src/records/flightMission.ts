@@ -59,6 +59,11 @@ export function getMissionName({ name }: FlightMission): string {
   return name || translateMessage(createMessage('records:unnamedFlight'));
 }
 
+/** True when the latest photos gave a worse result, which did not replace the mission's layer. */
+export function hasWithheldResult({ state, errorMessage }: FlightMission): boolean {
+  return state === 'ready' && errorMessage !== null;
+}
+
 /** True until the first photo is uploaded. Only then can the plan be edited. */
 export function isAwaitingPhotos({ state }: FlightMission): boolean {
   return CLIENT_MISSION_STATES.includes(state);

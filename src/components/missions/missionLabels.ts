@@ -1,27 +1,10 @@
 import type { FlightPlan } from '@latvus/domain/flights/planFlight.ts';
 import { calculateAreaHa } from '@latvus/domain/geometry/area.ts';
-import type { FlightMission, MissionState } from '@latvus/domain/records/flightMission.ts';
+import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 
 import { t } from '../../i18n/i18n.ts';
-import type { StatusPillProps } from '../StatusPill.tsx';
 import type { Units } from '../../hooks/useUnits.ts';
-
-const STATE_STYLES: Record<MissionState, Omit<StatusPillProps, 'label'>> = {
-  planned: { tone: 'neutral', icon: 'map-marker-path' },
-  exported: { tone: 'information', icon: 'export-variant' },
-  uploading: { tone: 'amber', icon: 'cloud-upload-outline' },
-  processing: { tone: 'amber', icon: 'cog-outline' },
-  ready: { tone: 'green', icon: 'check' },
-  failed: { tone: 'error', icon: 'alert-circle-outline' },
-};
-
-export function getMissionStatus({ state, processingReport }: FlightMission): StatusPillProps {
-  if (state === 'ready' && processingReport?.quality === 'approximate') {
-    return { label: t('missions:approximateMosaic'), tone: 'warning', icon: 'alert-outline' };
-  }
-  return { label: t(`records:missionStates.${state}`), ...STATE_STYLES[state] };
-}
 
 export function formatFlightArea(area: AreaGeometry, { formatQuantity }: Pick<Units, 'formatQuantity'>): string {
   return formatQuantity(calculateAreaHa(area), 'area');

@@ -2,6 +2,7 @@ import { createMissionScreen } from '../../components/missions/createMissionScre
 import { MissionListScreen } from '../../screens/missions/MissionListScreen.tsx';
 import { MissionScreen } from '../../screens/missions/MissionScreen.tsx';
 import { MissionImportScreen } from '../../screens/missions/photos/MissionImportScreen.tsx';
+import { MissionPhotosScreen } from '../../screens/missions/photos/MissionPhotosScreen.tsx';
 import { FlightExportScreen } from '../../screens/missions/planner/FlightExportScreen.tsx';
 import { FlightPlannerScreen } from '../../screens/missions/planner/FlightPlannerScreen.tsx';
 import type { RouteTable } from '../types.ts';
@@ -11,5 +12,6 @@ export const missionRoutes: RouteTable = {
   Mission: { component: createMissionScreen(MissionScreen) },
   FlightPlanner: { component: FlightPlannerScreen },
   FlightExport: { component: createMissionScreen(FlightExportScreen) },
+  MissionPhotos: { component: createMissionScreen(MissionPhotosScreen) },
   MissionImport: { component: createMissionScreen(MissionImportScreen) },
 };

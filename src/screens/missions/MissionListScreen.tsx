@@ -14,12 +14,29 @@ import { t } from '../../i18n/i18n.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
-import { describeMission, getMissionStatus } from '../../components/missions/missionLabels.ts';
+import type { MissionProps } from '../../components/missions/createMissionScreen.tsx';
+import { describeMission } from '../../components/missions/missionLabels.ts';
+import { useMissionStatus } from '../../components/missions/useMissionStatus.ts';
+
+function MissionCard({ mission, onPress }: MissionProps & { onPress: () => void }): ReactElement {
+  const units = useUnits();
+  const status = useMissionStatus(mission);
+  return (
+    <ListCard
+      testID="mission-card"
+      icon="quadcopter"
+      title={getMissionName(mission)}
+      subtitle={describeMission(mission, units)}
+      tone={status.tone}
+      pills={<StatusPill {...status} />}
+      onPress={onPress}
+    />
+  );
+}
 
 export function MissionListScreen({ route, navigation }: ScreenProps<'MissionList'>): ReactElement {
   const { propertyId } = route.params;
   const openMap = useOpenMap();
-  const units = useUnits();
   const missions = useAppSelector((state) => selectPropertyRecords(state, 'flightMission', propertyId));
   const sortedMissions = useMemo(
     () => [...missions].sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt)),
@@ -44,13 +61,8 @@ export function MissionListScreen({ route, navigation }: ScreenProps<'MissionLis
           <EmptyState icon="quadcopter" title={t('missions:emptyTitle')} message={t('missions:emptyMessage')} />
         }
         renderItem={({ item: mission }) => (
-          <ListCard
-            testID="mission-card"
-            icon="quadcopter"
-            title={getMissionName(mission)}
-            subtitle={describeMission(mission, units)}
-            tone={getMissionStatus(mission).tone}
-            pills={<StatusPill {...getMissionStatus(mission)} />}
+          <MissionCard
+            mission={mission}
             onPress={() => navigation.navigate('Mission', { propertyId, missionId: mission.id })}
           />
         )}

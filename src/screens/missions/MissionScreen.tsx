@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { getMissionName, isAwaitingPhotos } from '@latvus/domain/records/flightMission.ts';
+import { getMissionName, hasWithheldResult, isAwaitingPhotos } from '@latvus/domain/records/flightMission.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { AppText } from '../../components/AppText.tsx';
@@ -18,9 +18,12 @@ import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectMissionUpload } from '../../store/missions/missionUploadSelectors.ts';
 import { discardMissionUpload } from '../../store/missions/missionUploadThunks.ts';
 import type { MissionProps } from '../../components/missions/createMissionScreen.tsx';
-import { describeMission, getMissionStatus } from '../../components/missions/missionLabels.ts';
+import { describeMission } from '../../components/missions/missionLabels.ts';
+import { StoppedUploadCard } from '../../components/missions/StoppedUploadCard.tsx';
+import { useMissionStatus } from '../../components/missions/useMissionStatus.ts';
 import { MissionProgress } from './photos/MissionProgress.tsx';
 import { RejectedFiles } from './photos/RejectedFiles.tsx';
+import { RemovePhotosButton } from './photos/RemovePhotosButton.tsx';
 import { UploadCard } from './photos/UploadCard.tsx';
 import { useRevealFinishedOrthophoto } from './photos/useRevealFinishedOrthophoto.ts';
 import { useShowOrthophoto } from './photos/useShowOrthophoto.ts';
@@ -59,29 +62,45 @@ export function MissionScreen({ mission }: MissionProps): ReactElement {
   const units = useUnits();
   const upload = useAppSelector((state) => selectMissionUpload(state, mission.id));
   const isUploading = upload?.isFinished === false;
-  const status = getMissionStatus(mission);
-  useRevealFinishedOrthophoto(mission, upload !== undefined || mission.processingReport?.quality === 'approximate');
+  const isStopped = Boolean(upload?.stopCause);
+  const isIdle = !isUploading && mission.state !== 'processing';
+  const status = useMissionStatus(mission);
+  useRevealFinishedOrthophoto(
+    mission,
+    upload !== undefined || hasWithheldResult(mission) || mission.processingReport?.quality === 'approximate',
+  );
 
   async function deleteMission(): Promise<void> {
-    if (await deleteRecord({ entity: 'flightMission', record: mission }, getMissionName(mission))) navigation.goBack();
+    const consequence = upload?.queuedCount ? t('missions:deleteWithPhotos', { count: upload.queuedCount }) : undefined;
+    const isDeleted = await deleteRecord(
+      { entity: 'flightMission', record: mission },
+      getMissionName(mission),
+      consequence,
+    );
+    if (isDeleted) navigation.goBack();
   }
 
   return (
-    <Screen footer={!isUploading && mission.state !== 'processing' && <MissionActions mission={mission} />}>
+    <Screen footer={isIdle && <MissionActions mission={mission} />}>
       <Card tone={status.tone} testID="mission-summary">
         <AppText variant="title">{getMissionName(mission)}</AppText>
         <AppText variant="secondary">{describeMission(mission, units)}</AppText>
         <StatusPill {...status} />
       </Card>
-      {upload?.errorMessage ? <InlineMessage tone="error" message={upload.errorMessage} /> : null}
-      {isUploading ? <UploadCard missionId={mission.id} upload={upload} /> : <MissionProgress mission={mission} />}
+      <StoppedUploadCard mission={mission} />
+      {upload?.errorMessage && !isStopped ? <InlineMessage tone="error" message={upload.errorMessage} /> : null}
+      {isUploading && !isStopped && <UploadCard mission={mission} upload={upload} />}
+      {!isUploading && <MissionProgress mission={mission} />}
       {upload && <RejectedFiles files={upload.refusedFiles} />}
-      {upload?.isFinished && (
+      {upload?.isFinished && !isStopped && (
         <AppButton
           label={t('missions:upload.dismiss')}
           variant="text"
           onPress={() => dispatch(discardMissionUpload(mission.id))}
         />
+      )}
+      {isIdle && mission.uploadedPhotoCount > 0 && mission.errorMessage === null && (
+        <RemovePhotosButton mission={mission} variant="text" />
       )}
       <FlightPlanSection mission={mission} />
       <HeaderAction label={t('missions:delete')} onPress={deleteMission} />

@@ -5,6 +5,7 @@ import { getPropertyId } from '@latvus/domain/records/entityAccess.ts';
 import { AppButton } from '../../components/AppButton.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
+import { StoppedUploadCard } from '../../components/missions/StoppedUploadCard.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { t } from '../../i18n/i18n.ts';
@@ -89,6 +90,8 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
           />
         </ListCard>
       );
+    case 'stoppedUpload':
+      return <StoppedUploadCard mission={item.mission} />;
     case 'notice': {
       const tone = item.notice.isRestored ? 'green' : item.notice.isRead ? 'neutral' : 'warning';
       return (

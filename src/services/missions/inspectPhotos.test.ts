@@ -54,7 +54,12 @@ test('gives each unusable file its reason', async () => {
   ];
   const photos = await inspectPhotos(fileStore, files, [], vi.fn());
   expect(photos).toHaveLength(files.length);
-  expect(photos).toContainEqual({ file: validFile, rejection: null, position: [-72.5, -41.25] });
+  expect(photos).toContainEqual({
+    file: validFile,
+    rejection: null,
+    position: [-72.5, -41.25],
+    takenAt: '1970-01-01T00:00:00',
+  });
   for (const file of files.slice(1)) expect(photos).toContainEqual({ file, rejection: file.name });
 });
 
@@ -90,10 +95,13 @@ test.each([
   expect(blockingMessage).toEqual(expectedText && expect.stringContaining(expectedText));
 });
 
-test('a photo taken far from the plan is counted and stays valid', async () => {
+test('a photo taken far from the plan is left out until the user selects its group', async () => {
   const files = [await createPhoto('near.jpg', [24.003, 60]), await createPhoto('far.jpg', [24.1, 60])];
-  expect(summarizeSelection(await inspectPhotos(fileStore, files, [], vi.fn()), mission)).toMatchObject({
-    validFiles: files,
+  const photos = await inspectPhotos(fileStore, files, [], vi.fn());
+  const selection = summarizeSelection(photos, mission);
+  expect(selection).toMatchObject({ selectedFiles: [files[0]], distantCount: 0 });
+  expect(summarizeSelection(photos, mission, { [selection.groups[1].id]: true })).toMatchObject({
+    selectedFiles: files,
     distantCount: 1,
   });
 });
@@ -102,6 +110,8 @@ test.skipIf(!hasReferenceData).each(['dji-original.jpg', 'zoo/DSC01608.JPG'])(
   'reads the position of %s',
   async (name) => {
     const file = createFile(name, readFileSync(getReferencePath(`drone/${name}`)));
-    expect(await inspectPhotos(fileStore, [file], [], vi.fn())).toMatchObject([{ rejection: null }]);
+    expect(await inspectPhotos(fileStore, [file], [], vi.fn())).toMatchObject([
+      { rejection: null, takenAt: expect.any(String) },
+    ]);
   },
 );

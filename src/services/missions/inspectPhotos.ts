@@ -1,9 +1,9 @@
 import './polyfillUserAgent.ts';
 
 // The default build has a dynamic import that Hermes cannot compile.
-import { gps as parseGpsTags } from 'exifr/dist/lite.esm.js';
-import type { Position } from 'geojson';
+import { parse as parseTags } from 'exifr/dist/lite.esm.js';
 
+import { cameraTimeSchema, type LocatedPhoto } from '@latvus/domain/flights/photoGroups.ts';
 import { checkPhotoLocation, type LocationRejection } from '@latvus/domain/flights/photoLocation.ts';
 import { MAX_PHOTO_BYTES } from '@latvus/domain/limits.ts';
 import { runConcurrently } from '@latvus/domain/utils/runConcurrently.ts';
@@ -15,7 +15,7 @@ import { yieldToEventLoop } from '../../utils/yieldToEventLoop.ts';
 export type PhotoRejection = LocationRejection | 'tooLarge' | 'notJpeg' | 'unreadable';
 
 export type InspectedPhoto = { file: PickedFile } & (
-  { rejection: null; position: Position } | { rejection: PhotoRejection }
+  ({ rejection: null } & LocatedPhoto) | { rejection: PhotoRejection }
 );
 
 type HeadReader = Pick<FileStore, 'readHead'>;
@@ -28,9 +28,11 @@ async function inspectPhoto(fileStore: HeadReader, file: PickedFile): Promise<In
   try {
     const head = await fileStore.readHead(file, HEAD_BYTE_COUNT);
     if (head[0] !== 0xff || head[1] !== 0xd8) return { file, rejection: 'notJpeg' };
-    const location = checkPhotoLocation(await parseGpsTags(head));
+    const tags = await parseTags(head, { reviveValues: false });
+    const location = checkPhotoLocation(tags);
     if (!location.isValid) return { file, rejection: location.reason };
-    return { file, rejection: null, position: [location.longitude, location.latitude] };
+    const takenAt = cameraTimeSchema.parse(tags?.DateTimeOriginal);
+    return { file, rejection: null, position: [location.longitude, location.latitude], takenAt };
   } catch {
     return { file, rejection: 'unreadable' };
   }

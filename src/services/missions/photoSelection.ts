@@ -1,10 +1,10 @@
-import { calculateBounds, clampToBounds } from '@latvus/domain/geometry/bounds.ts';
-import { calculateDistanceM } from '@latvus/domain/geometry/distance.ts';
+import { groupPhotos, type PhotoGroup } from '@latvus/domain/flights/photoGroups.ts';
 import { MAX_MISSION_PHOTO_COUNT, MAX_PHOTO_MEBIBYTES, MIN_MISSION_PHOTO_COUNT } from '@latvus/domain/limits.ts';
 import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 
 import { t } from '../../i18n/i18n.ts';
 import type { PickedFile } from '../../types/fileServices.ts';
+import { getFileIdentity } from '../../utils/fileIdentity.ts';
 import type { InspectedPhoto } from './inspectPhotos.ts';
 
 export interface RejectedFile {
@@ -13,15 +13,14 @@ export interface RejectedFile {
 }
 
 interface PhotoSelection {
-  validFiles: PickedFile[];
+  groups: (PhotoGroup & { id: string; isSelected: boolean })[];
+  selectedFiles: PickedFile[];
   rejectedFiles: RejectedFile[];
-  /** Valid photos that were taken far from the planned area. */
+  /** Selected photos that were taken far from the planned area. */
   distantCount: number;
   /** Why the photos cannot be processed; null when they can. */
   blockingMessage: string | null;
 }
-
-const DISTANT_PHOTO_THRESHOLD_M = 500;
 
 function findBlockingMessage(photoCount: number): string | null {
   if (photoCount < MIN_MISSION_PHOTO_COUNT) {
@@ -36,23 +35,28 @@ function findBlockingMessage(photoCount: number): string | null {
   return null;
 }
 
+/** `isSelectedByGroupId` holds the user's choices, which override the suggested ones. */
 export function summarizeSelection(
   photos: readonly InspectedPhoto[],
   mission: Pick<FlightMission, 'area' | 'uploadedPhotoCount'>,
+  isSelectedByGroupId: Readonly<Record<string, boolean>> = {},
 ): PhotoSelection {
   const validPhotos = photos.filter((photo) => photo.rejection === null);
-  const bounds = calculateBounds(mission.area);
-  const distantPhotos = validPhotos.filter(
-    ({ position }) => calculateDistanceM(position, clampToBounds(position, bounds)) > DISTANT_PHOTO_THRESHOLD_M,
-  );
+  const groups = groupPhotos(validPhotos, mission.area).map((group) => {
+    const id = getFileIdentity(group.photos[0].file);
+    return { ...group, id, isSelected: isSelectedByGroupId[id] ?? group.isSuggested };
+  });
+  const selectedGroups = groups.filter(({ isSelected }) => isSelected);
+  const selectedFiles = selectedGroups.flatMap((group) => group.photos.map(({ file }) => file));
   return {
-    validFiles: validPhotos.map(({ file }) => file),
+    groups,
+    selectedFiles,
     rejectedFiles: photos.flatMap(({ file, rejection }) =>
       rejection
         ? { name: file.name, message: t(`missions:rejections.${rejection}`, { maxMegabytes: MAX_PHOTO_MEBIBYTES }) }
         : [],
     ),
-    distantCount: distantPhotos.length,
-    blockingMessage: findBlockingMessage(mission.uploadedPhotoCount + validPhotos.length),
+    distantCount: selectedGroups.flatMap((group) => (group.distanceM === null ? [] : group.photos)).length,
+    blockingMessage: findBlockingMessage(mission.uploadedPhotoCount + selectedFiles.length),
   };
 }

@@ -81,6 +81,8 @@ export interface MissionUpload {
   /** Processing is requested only in `queued`, when every picked file has been copied. */
   state: 'copying' | 'queued' | 'interrupted' | 'finished';
   errorMessage: string | null;
+  /** The server took no photos for the mission's version `serverUpdatedAt`. A later version is tried again. */
+  refusal?: { message: string; serverUpdatedAt: string | null };
 }
 
 export interface MissionPhoto {

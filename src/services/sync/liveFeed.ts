@@ -12,6 +12,7 @@ const FLUSH_DELAY_MS = 20;
 interface LiveFeedListeners {
   onConnect: () => void;
   onDisconnect: () => void;
+  onRecordChange: () => void;
   onTeamChange: () => void;
 }
 
@@ -42,7 +43,7 @@ export function createLiveFeed(context: EngineContext, listeners: LiveFeedListen
       const { buffer } = current;
       current.buffer = { records: [], overwriteNotices: [] };
       current.cancelFlush = undefined;
-      mergeServerData(account, buffer).catch(services.crashReporter.recordError);
+      mergeServerData(account, buffer).then(listeners.onRecordChange, services.crashReporter.recordError);
     });
   }
 

@@ -113,6 +113,8 @@ export function startSyncEngine(context: EngineContext): SyncEngine {
     },
     onDisconnect: recheckMembership,
     onTeamChange: recheckMembership,
+    // Queued photos wait while their mission is deleted or being processed.
+    onRecordChange: () => void uploadTask.requestRun(),
   });
 
   function suspendTasks(): void {

@@ -12,15 +12,16 @@ interface MediaFile {
   mimeType: string;
 }
 
-/** Resolves to null on success and to the reason of a permanent refusal. Rejects when a retry may succeed. */
+/** Resolves to null on success and to the reason of a permanent refusal. `describeRefusal` rethrows any other error. */
 export async function uploadMedia(
   context: EngineContext,
   { recordId, key, path, mimeType }: MediaFile,
   signal: AbortSignal,
+  describeRefusal: (error: unknown) => string = getRefusalMessage,
 ): Promise<string | null> {
   if (!(await context.services.files.hasFile(path))) return t('sync:errors.photoMissing');
   const fields = { recordId, key };
   return context.transferClient
     .uploadFile({ url: '/media', source: path, mimeType, fields, signal, replyTimeoutMs: REPLY_TIMEOUT_MS })
-    .then(() => null, getRefusalMessage);
+    .then(() => null, describeRefusal);
 }

@@ -1,3 +1,6 @@
+import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
+
+import { ApiError } from '../api/ApiError.ts';
 import { getRefusalMessage } from '../api/refusals.ts';
 import type { MissionPhoto, MissionUpload } from '../storage/storageFormat.ts';
 import { getMissionDirectory, getMissionPhotoPath } from '../storage/storagePaths.ts';
@@ -10,6 +13,30 @@ import { uploadMedia } from './uploadMedia.ts';
 
 // Parallel requests keep the uplink busy while the server checks a photo.
 const PARALLEL_UPLOAD_COUNT = 3;
+
+// Every other refusal concerns the mission or the team, and leaves the photo queued.
+const FILE_REFUSAL_CODES = ['damagedPhoto', 'unsupportedPhoto', 'photoWithoutGps', 'notImage', 'fileTooLarge'];
+
+export type StopCause = 'deleted' | 'refused' | 'interrupted';
+
+/** Why `upload` cannot complete without the user, or null. */
+export function findStopCause(upload: MissionUpload, mission: FlightMission, queuedCount: number): StopCause | null {
+  if (mission.deleted) return queuedCount > 0 ? 'deleted' : null;
+  if (upload.refusal && upload.refusal.serverUpdatedAt === mission.serverUpdatedAt) return 'refused';
+  return upload.state === 'interrupted' ? 'interrupted' : null;
+}
+
+/** Does nothing if the upload has been discarded. */
+export function updateMissionUpload(
+  account: AccountStorage,
+  missionId: string,
+  fields: Partial<MissionUpload>,
+): Promise<void> {
+  return account.enqueueSave(async () => {
+    const upload = account.getData().missionUploads.get(missionId);
+    if (upload) await account.writeEntries('missionUploads', [[missionId, { ...upload, ...fields }]]);
+  });
+}
 
 export function getMissionPhotos(account: AccountStorage, missionId: string): MissionPhoto[] {
   return [...account.getData().missionPhotos.values()].filter((photo) => photo.missionId === missionId);
@@ -24,6 +51,11 @@ export async function deleteMissionUpload(account: AccountStorage, files: FileSt
   await files.deletePath(getMissionDirectory(account.directory, missionId));
 }
 
+function getFileRefusalMessage(error: unknown): string {
+  if (error instanceof ApiError && FILE_REFUSAL_CODES.includes(error.code)) return error.message;
+  throw error;
+}
+
 async function uploadMissionPhoto(context: EngineContext, photo: MissionPhoto, signal: AbortSignal): Promise<void> {
   const { account, services } = context;
   const { key, missionId } = photo;
@@ -32,6 +64,7 @@ async function uploadMissionPhoto(context: EngineContext, photo: MissionPhoto, s
     context,
     { recordId: missionId, key, path, mimeType: 'image/jpeg' },
     signal,
+    getFileRefusalMessage,
   );
   // The user may have cancelled the upload during the request.
   if (!account.getData().missionPhotos.has(key)) return;
@@ -40,13 +73,20 @@ async function uploadMissionPhoto(context: EngineContext, photo: MissionPhoto, s
   await services.files.deletePath(path);
 }
 
-async function uploadNextPhotos(context: EngineContext, photos: MissionPhoto[], signal: AbortSignal): Promise<void> {
+async function uploadNextPhotos(
+  context: EngineContext,
+  { id, serverUpdatedAt }: FlightMission,
+  photos: MissionPhoto[],
+  signal: AbortSignal,
+): Promise<void> {
   // Name order is flight order, so the server can match neighbouring photos while the rest arrive.
   const nextPhotos = photos
     .sort((first, second) => (first.name < second.name ? -1 : 1))
     .slice(0, PARALLEL_UPLOAD_COUNT);
   const results = await Promise.allSettled(nextPhotos.map((photo) => uploadMissionPhoto(context, photo, signal)));
-  if (results.every((result) => result.status === 'rejected')) throw results[0].reason;
+  if (!results.every((result) => result.status === 'rejected')) return;
+  const refusal = { message: getRefusalMessage(results[0].reason), serverUpdatedAt };
+  await updateMissionUpload(context.account, id, { refusal });
 }
 
 async function requestProcessing(context: EngineContext, upload: MissionUpload, signal: AbortSignal): Promise<void> {
@@ -70,11 +110,16 @@ export function findMissionStep(context: EngineContext): ((attempt: TaskAttempt)
   const { account, services } = context;
   const { missionUploads, records } = account.getData();
   for (const upload of missionUploads.values()) {
-    const mission = records.get(getRecordKey('flightMission', upload.missionId))?.record;
+    const mission = records.get(getRecordKey('flightMission', upload.missionId))?.record as FlightMission | undefined;
     if (!mission) continue;
-    if (mission.deleted) return () => deleteMissionUpload(account, services.files, mission.id);
     const queuedPhotos = getMissionPhotos(account, mission.id).filter(({ state }) => state === 'queued');
-    if (queuedPhotos.length > 0) return ({ signal }) => uploadNextPhotos(context, queuedPhotos, signal);
+    if (queuedPhotos.length > 0) {
+      const isRefused = findStopCause(upload, mission, queuedPhotos.length) === 'refused';
+      if (mission.deleted || mission.state === 'processing' || isRefused) continue;
+      return ({ signal }) => uploadNextPhotos(context, mission, queuedPhotos, signal);
+    }
+    if (upload.state === 'copying') continue;
+    if (mission.deleted) return () => deleteMissionUpload(account, services.files, mission.id);
     if (upload.state === 'queued') return ({ signal }) => requestProcessing(context, upload, signal);
   }
   return undefined;

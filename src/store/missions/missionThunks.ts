@@ -1,4 +1,5 @@
 import { planFlight } from '@latvus/domain/flights/planFlight.ts';
+import { getResultQuality } from '@latvus/domain/flights/resultQuality.ts';
 import type { WaypointFile } from '@latvus/domain/flights/waypointFiles/createWaypointFiles.ts';
 import { type FlightMission, getMissionName, isAwaitingPhotos } from '@latvus/domain/records/flightMission.ts';
 
@@ -44,15 +45,15 @@ export function shareWaypointFile(mission: FlightMission, file: WaypointFile): A
   };
 }
 
-export function shareOrthophoto(mission: FlightMission): AppThunk {
+export function shareFlightResult(mission: FlightMission, product: 'orthophoto' | 'surface'): AppThunk {
   return async (_dispatch, getState, { services, transferClient }) => {
     const directory = getExportDirectory(selectAccountDirectory(getState()));
-    const title =
-      mission.processingReport?.quality === 'approximate' ? t('missions:approximateMosaic') : t('missions:orthophoto');
+    const quality = mission.processingReport ? getResultQuality(mission.processingReport) : 'aligned';
+    const title = t(`missions:results.${product === 'surface' ? product : quality}`);
     const path = `${directory}/${createFileName(`${title} ${getMissionName(mission)}`, 'tif')}`;
     await services.files.deletePath(directory);
     await transferClient.downloadFile({
-      url: `/missions/${mission.id}/orthophoto`,
+      url: `/missions/${mission.id}/${product}`,
       path,
       timeoutMs: ORTHOPHOTO_DOWNLOAD_TIMEOUT_MS,
     });
@@ -60,19 +61,21 @@ export function shareOrthophoto(mission: FlightMission): AppThunk {
   };
 }
 
-export function processMission(missionId: string): AppThunk {
+export function processMission(
+  missionId: string,
+  { acceptsWorseResult = false }: { acceptsWorseResult?: boolean } = {},
+): AppThunk {
   return async (dispatch, _getState, { apiClient }) => {
-    await apiClient.post(`/missions/${missionId}/process`);
+    await apiClient.post(`/missions/${missionId}/${acceptsWorseResult ? 'replace-result' : 'process'}`);
     void dispatch(refreshMission(missionId));
   };
 }
 
-/** Starts a sync when the server's progress differs from the cached mission's. A failed request is ignored. */
+/** Starts a sync when the server's version of the mission differs from the cached one. A failed request is ignored. */
 export function refreshMission(missionId: string): AppThunk {
   return async (dispatch, getState, { apiClient }) => {
     const remote = (await apiClient.get<FlightMission>(`/missions/${missionId}`).catch(() => null))?.data;
     const cached = selectRecord(getState(), 'flightMission', missionId);
-    if (remote && (remote.state !== cached?.state || remote.progressPct !== cached.progressPct))
-      await dispatch(syncImmediately());
+    if (remote && remote.serverUpdatedAt !== cached?.serverUpdatedAt) await dispatch(syncImmediately());
   };
 }

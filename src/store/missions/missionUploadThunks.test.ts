@@ -1,9 +1,14 @@
 import sharp from 'sharp';
 import { expect, vi } from 'vitest';
 
+import { updateMission } from '@latvus/backend/services/missions/missionStates.ts';
+import { runTeamTransaction } from '@latvus/backend/services/teamTransaction.ts';
+
 import { createExifTags } from '../../../dev/demoForest/survey/exifTags.ts';
 import { createMissionPayload } from '../../../dev/test/recordPayloads.ts';
-import { selectMissionUpload } from './missionUploadSelectors.ts';
+import { selectPropertySyncState, selectRecord } from '../records/recordSelectors.ts';
+import { deleteRecord, restoreRecord } from '../records/recordThunks.ts';
+import { selectMissionState, selectMissionUpload } from './missionUploadSelectors.ts';
 import { discardMissionUpload, queueMissionPhotos } from './missionUploadThunks.ts';
 import { createPickedFile } from '../test/memoryFiles.ts';
 import { createPhotoFile, test } from '../test/teamFixture.ts';
@@ -37,6 +42,7 @@ test('an upload resumes after a restart without resending, and then requests pro
   const missionId = await createOfflineMission(device, property);
   await device.dispatch(queueMissionPhotos(missionId, files));
   expect(device.status.pendingCount).toBe(1);
+  expect(selectMissionState(device.state, selectRecord(device.state, 'flightMission', missionId))).toBe('uploading');
   blockCallsAfter(device.services.fileTransfer, 'uploadFile', 9);
   device.setConnected(true);
   await waitFor(() =>
@@ -92,6 +98,9 @@ test('an import that was killed while copying is not processed until the rest is
     uploadedPhotoCount: 20,
   });
   expect(selectMissionUpload(device.state, missionId).errorMessage).toContain('Pick them again');
+  expect(selectMissionUpload(device.state, missionId)).toMatchObject({ stopCause: 'interrupted', uncopiedCount: 1 });
+  expect(device.status.rejectedCount).toBe(1);
+  expect(selectPropertySyncState(device.state, property.id)).toBe('rejected');
 
   const uploadFile = vi.spyOn(device.services.fileTransfer, 'uploadFile');
   await device.dispatch(queueMissionPhotos(missionId, files));
@@ -99,6 +108,51 @@ test('an import that was killed while copying is not processed until the rest is
   expect(uploadFile).toHaveBeenCalledOnce();
   expect(await anna.findRecord('flightMission', missionId)).toMatchObject({ state: 'processing' });
 });
+
+test.for([
+  ['is being processed', { state: 'processing' }, { state: 'ready' }, null],
+  ['is full', { state: 'uploading', uploadedPhotoCount: 3000 }, { uploadedPhotoCount: 0 }, 'refused'],
+])(
+  'photos stay queued while the flight %s, and are then sent unasked',
+  async ([, blockingFields, releasingFields, stopCause], { server, anna, property, device }) => {
+    const { id } = await anna.save('flightMission', createMissionPayload(property.id));
+    const updateOnServer = (fields) =>
+      runTeamTransaction(server.context, anna.user.teamId, (transaction) => updateMission(transaction, id, fields));
+    await device.completeSync();
+    device.setConnected(false);
+    await device.dispatch(queueMissionPhotos(id, files));
+    await updateOnServer(blockingFields);
+    await device.completeSync();
+    await waitFor(() => expect(selectMissionUpload(device.state, id)).toMatchObject({ queuedCount: 21, stopCause }));
+    expect(device.deviceState.files.size).toBe(21);
+
+    await updateOnServer(releasingFields);
+    await waitFor(() => expect(selectMissionUpload(device.state, id)).toBeUndefined());
+    expect(await anna.findRecord('flightMission', id)).toMatchObject({ state: 'processing', uploadedPhotoCount: 21 });
+  },
+);
+
+test.for(['a colleague', 'their holder'])(
+  'photos stay queued when %s deletes the flight, and are sent when it is restored',
+  async (deleter, { ben, property, device }) => {
+    const mission = await ben.save('flightMission', createMissionPayload(property.id));
+    await device.completeSync();
+    device.setConnected(false);
+    await device.dispatch(queueMissionPhotos(mission.id, files));
+    if (deleter === 'a colleague') await ben.save('flightMission', { ...mission, deleted: true });
+    else await device.dispatch(deleteRecord({ entity: 'flightMission', record: mission }));
+    await device.completeSync();
+    await device.restartApp();
+    await device.completeSync();
+    expect(selectMissionUpload(device.state, mission.id)).toMatchObject({ queuedCount: 21, stopCause: 'deleted' });
+    expect(device.status).toMatchObject({ pendingCount: 0, rejectedCount: 1 });
+
+    await device.dispatch(restoreRecord('flightMission', mission.id));
+    await device.completeSync();
+    expect(await ben.findRecord('flightMission', mission.id)).toMatchObject({ uploadedPhotoCount: 21 });
+    expect(device.status.rejectedCount).toBe(0);
+  },
+);
 
 test('photos that do not fit on the device are refused before any is copied', async ({ property, device }) => {
   const missionId = await createOfflineMission(device, property);

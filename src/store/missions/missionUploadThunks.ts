@@ -9,8 +9,10 @@ import { getMissionPhotoPath } from '../../services/storage/storagePaths.ts';
 import type { FileStore, PickedFile } from '../../types/fileServices.ts';
 import { getFileIdentity } from '../../utils/fileIdentity.ts';
 import { type AccountStorage, requireAccount } from '../../services/sync/state/accountStorage.ts';
-import { deleteMissionUpload, getMissionPhotos } from '../../services/sync/uploadMissions.ts';
+import { deleteMissionUpload, getMissionPhotos, updateMissionUpload } from '../../services/sync/uploadMissions.ts';
+import { setStoredValue } from '../core/storedValues.ts';
 import type { AppThunk } from '../core/storeTypes.ts';
+import { lastUploadMissionId } from './missionUploadSelectors.ts';
 
 async function assertCapacity(
   fileStore: FileStore,
@@ -28,15 +30,18 @@ async function assertCapacity(
   }
 }
 
-/** Stores the upload in the `copying` state, and returns it with the files that are not yet queued or uploaded. */
+/** Stores the upload in the `copying` state, and returns the files that are not yet queued or uploaded. */
 async function beginUpload(
   account: AccountStorage,
   fileStore: FileStore,
   missionId: string,
   files: readonly PickedFile[],
-): Promise<{ upload: MissionUpload; newFiles: PickedFile[] }> {
+): Promise<PickedFile[]> {
   const photos = getMissionPhotos(account, missionId);
-  const keptPhotos = photos.filter(({ state }) => state !== 'refused');
+  // The photos of a finished upload may have been removed from the server since.
+  const isFinished = account.getData().missionUploads.get(missionId)?.state === 'finished';
+  const isKept = ({ state }: MissionPhoto): boolean => !isFinished && state !== 'refused';
+  const keptPhotos = photos.filter(isKept);
   const knownIdentities = new Set(keptPhotos.map(getFileIdentity));
   const newFiles = files.filter((file) => !knownIdentities.has(getFileIdentity(file)));
   const totalCount = keptPhotos.length + newFiles.length;
@@ -46,9 +51,9 @@ async function beginUpload(
   await account.writeEntries('missionUploads', [[missionId, upload]]);
   await account.removeEntries(
     'missionPhotos',
-    photos.filter(({ state }) => state === 'refused').map(({ key }) => key),
+    photos.filter((photo) => !isKept(photo)).map(({ key }) => key),
   );
-  return { upload, newFiles };
+  return newFiles;
 }
 
 /**
@@ -60,11 +65,10 @@ export function queueMissionPhotos(
   files: readonly PickedFile[],
   onProgress?: (copiedCount: number, totalCount: number) => void,
 ): AppThunk {
-  return async (_dispatch, _getState, { session, services }) => {
+  return async (dispatch, _getState, { session, services }) => {
     const account = requireAccount(session);
-    const { upload, newFiles } = await account.enqueueSave(() =>
-      beginUpload(account, services.files, missionId, files),
-    );
+    await dispatch(setStoredValue(lastUploadMissionId, missionId));
+    const newFiles = await account.enqueueSave(() => beginUpload(account, services.files, missionId, files));
     const isCancelled = (): boolean => !account.getData().missionUploads.has(missionId);
 
     for (const [index, file] of newFiles.entries()) {
@@ -83,14 +87,21 @@ export function queueMissionPhotos(
       } catch (error) {
         if (isCancelled()) return;
         const errorMessage = t('missions:import.copyFailed', { name });
-        await account.writeEntries('missionUploads', [[missionId, { ...upload, state: 'interrupted', errorMessage }]]);
+        await updateMissionUpload(account, missionId, { state: 'interrupted', errorMessage });
         throw new StorageError(errorMessage, error);
       }
       if (isCancelled()) return deleteMissionUpload(account, services.files, missionId);
       onProgress?.(index + 1, newFiles.length);
       session.engine?.requestSend();
     }
-    await account.writeEntries('missionUploads', [[missionId, { ...upload, state: 'queued' }]]);
+    await updateMissionUpload(account, missionId, { state: 'queued' });
+    session.engine?.requestSend();
+  };
+}
+
+export function retryMissionUpload(missionId: string): AppThunk {
+  return async (_dispatch, _getState, { session }) => {
+    await updateMissionUpload(requireAccount(session), missionId, { refusal: undefined });
     session.engine?.requestSend();
   };
 }

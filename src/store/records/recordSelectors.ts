@@ -117,6 +117,6 @@ export function selectRecordGeometries(state: DataRoot, propertyId: string): rea
 export function selectPropertySyncState(state: DataRoot, propertyId: string): 'synced' | 'pending' | 'rejected' {
   const groupCounts = state.data.queueIndex.countsByPropertyId.get(propertyId);
   const uploads = selectUploadItems(state).filter((upload) => getPropertyId(upload) === propertyId);
-  if (groupCounts?.rejected || uploads.some(({ rejectedPhotos }) => rejectedPhotos.length > 0)) return 'rejected';
+  if (groupCounts?.rejected || uploads.some(({ isStopped }) => isStopped)) return 'rejected';
   return groupCounts?.pending || uploads.length > 0 ? 'pending' : 'synced';
 }

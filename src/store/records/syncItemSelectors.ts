@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
+import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 
 import type { ChangeGroup, StoredNotice } from '../../services/storage/storageFormat.ts';
 import { compareBySequence } from '../../services/sync/queue/queueIndex.ts';
@@ -14,6 +15,7 @@ import { selectUploadItems } from './uploadSelectors.ts';
 export type SyncItem = { key: string; records: RecordEdit[] } & (
   | { type: 'rejectedGroup'; group: ChangeGroup; message: string }
   | { type: 'rejectedPhotos'; photoCount: number; message: string }
+  | { type: 'stoppedUpload'; mission: FlightMission }
   | { type: 'pending'; taskName: TaskName; photoCount: number }
   | { type: 'notice'; notice: StoredNotice }
 );
@@ -57,6 +59,14 @@ export const selectSyncItems = createSelector(
           records: [upload],
           taskName: 'upload',
           photoCount: queuedPhotoCount,
+        });
+      }
+      if (upload.entity === 'flightMission' && upload.isStopped) {
+        rejectedItems.push({
+          type: 'stoppedUpload',
+          key: `photos/${record.id}`,
+          records: [upload],
+          mission: upload.record,
         });
       }
       if (message) {

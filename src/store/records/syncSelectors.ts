@@ -35,8 +35,7 @@ const selectPendingCount = createSelector([selectQueueIndex, selectUploadItems],
 
 const selectRejectedCount = createSelector(
   [selectQueueIndex, selectUploadItems],
-  ({ totalCounts }, uploads) =>
-    totalCounts.rejected + uploads.filter(({ rejectedPhotos }) => rejectedPhotos.length > 0).length,
+  ({ totalCounts }, uploads) => totalCounts.rejected + uploads.filter(({ isStopped }) => isStopped).length,
 );
 
 export function selectUnsentCount(state: RootState): number {

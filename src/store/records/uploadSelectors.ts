@@ -7,6 +7,7 @@ import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 import type { LocalPhoto } from '../../services/storage/storageFormat.ts';
 import { getTableKey } from '../../services/sync/queue/recordView.ts';
 import type { DataState } from '../../services/sync/state/dataSlice.ts';
+import { findStopCause } from '../../services/sync/uploadMissions.ts';
 
 interface DataRoot {
   data: DataState;
@@ -15,6 +16,8 @@ interface DataRoot {
 /** A record whose photos are not all on the server. */
 export type UploadItem = RecordEdit & {
   isPending: boolean;
+  /** Whether some photos cannot be sent until the user acts. */
+  isStopped: boolean;
   queuedPhotoCount: number;
   rejectedPhotos: LocalPhoto[];
 };
@@ -33,7 +36,16 @@ const selectPhotoUploadItems = createSelector(
         if (!record) return [];
         const rejectedPhotos = [...recordPhotos].filter(({ rejectionMessage }) => rejectionMessage !== null);
         const queuedPhotoCount = recordPhotos.size - rejectedPhotos.length;
-        return [{ entity, record, isPending: queuedPhotoCount > 0, queuedPhotoCount, rejectedPhotos } as UploadItem];
+        return [
+          {
+            entity,
+            record,
+            isPending: queuedPhotoCount > 0,
+            isStopped: rejectedPhotos.length > 0,
+            queuedPhotoCount,
+            rejectedPhotos,
+          } as UploadItem,
+        ];
       }),
     ),
 );
@@ -45,14 +57,23 @@ const selectMissionUploadItems = createSelector(
     ({ data }: DataRoot) => data.view.get(getTableKey('flightMission')),
   ],
   (uploads, photos, missionTable) =>
-    [...uploads.values()].flatMap(({ missionId, state }): UploadItem[] => {
+    [...uploads.values()].flatMap((upload): (UploadItem & { entity: 'flightMission' })[] => {
+      const { missionId, state } = upload;
       const record = missionTable?.get(missionId) as FlightMission | undefined;
+      if (!record) return [];
       const queuedPhotoCount = photos.count((photo) => photo.missionId === missionId && photo.state === 'queued');
-      const isPending = queuedPhotoCount > 0 || state === 'copying' || state === 'queued';
-      return record && isPending
-        ? [{ entity: 'flightMission', record, isPending, queuedPhotoCount, rejectedPhotos: [] }]
+      const stopCause = findStopCause(upload, record, queuedPhotoCount);
+      const hasWork = queuedPhotoCount > 0 || state === 'copying' || state === 'queued';
+      const isPending = hasWork && !record.deleted && stopCause !== 'refused';
+      const isStopped = stopCause !== null;
+      return isPending || isStopped
+        ? [{ entity: 'flightMission', record, isPending, isStopped, queuedPhotoCount, rejectedPhotos: [] }]
         : [];
     }),
+);
+
+export const selectStoppedMissions = createSelector([selectMissionUploadItems], (items) =>
+  items.flatMap(({ record, isStopped }) => (isStopped ? record : [])),
 );
 
 export const selectUploadItems = createSelector(

@@ -15,7 +15,7 @@ export function createPostgresMissionRepository(database: Database): MissionRepo
         .innerJoin('missionPhotos', (join) =>
           join.onRef('missionPhotos.teamId', '=', 'media.teamId').onRef('missionPhotos.key', '=', 'media.key'),
         )
-        .select(['fileId', 'fileName', 'metadata'])
+        .select(['media.key', 'fileId', 'fileName', 'metadata'])
         .where('media.teamId', '=', teamId)
         .where('recordId', '=', missionId)
         .execute(),

@@ -4,7 +4,10 @@ import type { JobType } from '../../platform/jobs/jobQueue.ts';
 import type { TeamTransaction } from '../teamTransaction.ts';
 
 const missionKeySchema = z.object({ teamId: z.string(), missionId: z.string() });
-const processingRequestSchema = missionKeySchema.extend({ layerId: z.string() });
+const processingRequestSchema = missionKeySchema.extend({
+  layerId: z.string(),
+  acceptsWorseResult: z.boolean().default(false),
+});
 
 export type MissionKey = z.output<typeof missionKeySchema>;
 export type ProcessingRequest = z.output<typeof processingRequestSchema>;
@@ -33,10 +36,6 @@ export function enqueueMatching({ jobQueue, teamId }: TeamTransaction, missionId
   return jobQueue.enqueue(matchMissionPhotosJob, { teamId, missionId }, options);
 }
 
-export function enqueueProcessing(
-  { jobQueue, teamId }: TeamTransaction,
-  missionId: string,
-  layerId: string,
-): Promise<void> {
-  return jobQueue.enqueue(processMissionJob, { teamId, missionId, layerId }, { queueName: getQueueName(missionId) });
+export function enqueueProcessing({ jobQueue }: TeamTransaction, request: ProcessingRequest): Promise<void> {
+  return jobQueue.enqueue(processMissionJob, request, { queueName: getQueueName(request.missionId) });
 }

@@ -3,12 +3,11 @@ import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
 
-import { HttpError } from '../../platform/HttpError.ts';
 import type { UploadedFile } from '../../platform/uploadedFile.ts';
 import type { MediaFile } from '../../repositories/mediaRepository.ts';
 import type { TeamTransaction } from '../teamTransaction.ts';
 import { enqueueMatching } from './missionJobTypes.ts';
-import { updateMission } from './missionStates.ts';
+import { assertNotProcessing, updatePhotoCount } from './missionStates.ts';
 import { inspectPhoto } from '../../processing/orthophoto/photos/inspectPhoto.ts';
 import type { PhotoMetadata } from '../../processing/orthophoto/photos/photoMetadata.ts';
 
@@ -18,9 +17,7 @@ export function inspectMissionPhoto(file: UploadedFile): Promise<PhotoMetadata> 
 }
 
 function assertMissionAcceptsPhotos(mission: FlightMission): void {
-  if (mission.state === 'processing') {
-    throw new HttpError(409, 'missionProcessing', createMessage('flightRules:processing'));
-  }
+  assertNotProcessing(mission);
   if (mission.uploadedPhotoCount >= MAX_MISSION_PHOTO_COUNT) {
     throw new RuleError(
       'tooManyPhotos',
@@ -29,10 +26,7 @@ function assertMissionAcceptsPhotos(mission: FlightMission): void {
   }
 }
 
-/**
- * Runs once for each distinct photo, in the transaction that inserts `media`. A ready or failed mission returns
- * to `uploading`, and keeps its layer until the next one replaces it.
- */
+/** Runs once for each distinct photo, in the transaction that inserts `media`. */
 export async function registerMissionPhoto(
   transaction: TeamTransaction,
   mission: FlightMission,
@@ -41,12 +35,6 @@ export async function registerMissionPhoto(
 ): Promise<void> {
   assertMissionAcceptsPhotos(mission);
   await transaction.repositories.missions.insertPhoto(media, metadata);
-  await updateMission(transaction, mission.id, {
-    state: 'uploading',
-    uploadedPhotoCount: mission.uploadedPhotoCount + 1,
-    progressPct: 0,
-    errorMessage: null,
-    errorDetail: null,
-  });
+  await updatePhotoCount(transaction, mission, mission.uploadedPhotoCount + 1);
   await enqueueMatching(transaction, mission.id);
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { MIN_MISSION_PHOTO_COUNT } from '@latvus/domain/limits.ts';
-import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
+import { type FlightMission, hasWithheldResult } from '@latvus/domain/records/flightMission.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 import { createMessage, translateMessage, type Message } from '@latvus/domain/i18n/messages.ts';
 
@@ -30,11 +30,38 @@ export async function updateMission(
   return mission;
 }
 
-/** Repeating the call for a mission that is processing or ready changes nothing, so a client can retry it safely. */
-export function startProcessing(context: StorageContext, key: MissionKey): Promise<FlightMission> {
+export function assertNotProcessing({ state }: FlightMission): void {
+  if (state === 'processing') throw new HttpError(409, 'missionProcessing', createMessage('flightRules:processing'));
+}
+
+/** A ready or failed mission returns to `uploading`, and keeps its layer until the next one replaces it. */
+export function updatePhotoCount(
+  transaction: TeamTransaction,
+  mission: FlightMission,
+  uploadedPhotoCount: number,
+): Promise<FlightMission> {
+  return updateMission(transaction, mission.id, {
+    state: uploadedPhotoCount === 0 && mission.orthophotoKey === null ? 'planned' : 'uploading',
+    uploadedPhotoCount,
+    progressPct: 0,
+    errorMessage: null,
+    errorDetail: null,
+  });
+}
+
+/**
+ * Repeating the call for a mission that is processing or ready changes nothing, so a client can retry it safely.
+ * `options.acceptsWorseResult` applies only to a mission whose last result was withheld as worse.
+ */
+export function startProcessing(
+  context: StorageContext,
+  key: MissionKey,
+  options: { acceptsWorseResult: boolean },
+): Promise<FlightMission> {
   return runTeamTransaction(context, key.teamId, async (transaction) => {
     const mission = await getMission(transaction.repositories, key);
-    if (mission.state === 'processing' || mission.state === 'ready') return mission;
+    const acceptsWorseResult = options.acceptsWorseResult && hasWithheldResult(mission);
+    if (mission.state === 'processing' || (mission.state === 'ready' && !acceptsWorseResult)) return mission;
     if (mission.uploadedPhotoCount < MIN_MISSION_PHOTO_COUNT) {
       throw new RuleError(
         'tooFewPhotos',
@@ -44,7 +71,11 @@ export function startProcessing(context: StorageContext, key: MissionKey): Promi
         }),
       );
     }
-    await enqueueProcessing(transaction, mission.id, mission.orthophotoKey ?? randomUUID());
+    await enqueueProcessing(transaction, {
+      ...key,
+      layerId: mission.orthophotoKey ?? randomUUID(),
+      acceptsWorseResult,
+    });
     return updateMission(transaction, mission.id, {
       state: 'processing',
       progressPct: 0,

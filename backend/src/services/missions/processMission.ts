@@ -19,6 +19,7 @@ import { getCacheDirectory } from './missionFiles.ts';
 import type { MissionKey, ProcessingRequest } from './missionJobTypes.ts';
 import { updateMissionLayers } from './missionLayer.ts';
 import { createProgressReporter, failMission, updateMission } from './missionStates.ts';
+import { withholdWorseResult } from './withholdResult.ts';
 
 async function listPhotos(
   { repositories, mediaStore }: ServerContext,
@@ -94,7 +95,11 @@ export async function processMission(
     if (error instanceof RuleError) return failMission(context, request, error.detail);
     throw error;
   }
-  await publishOrthophoto(context, request, version, orthophoto);
-  await removeOtherVersions(version);
+  if (await withholdWorseResult(context, request, mission, orthophoto)) {
+    await removeLayerVersion(version);
+  } else {
+    await publishOrthophoto(context, request, version, orthophoto);
+    await removeOtherVersions(version);
+  }
   await removeDirectory(cacheDirectory);
 }

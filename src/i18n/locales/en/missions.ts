@@ -1,6 +1,4 @@
 export default {
-  orthophoto: 'Orthophoto',
-  approximateMosaic: 'Approximate photo mosaic',
   progressPct: '{{value}}%',
   summary: '{{area}} · {{altitude}} · {{frontOverlapPct}}/{{sideOverlapPct}}% overlap',
   planFlight: 'Plan flight',
@@ -67,6 +65,8 @@ export default {
     copying: 'Copying the photos to this phone. Keep the card connected.',
     resume: 'Resume',
     stop: 'Stop uploading',
+    unprocessed: 'Not processed yet. Add any photos that are missing.',
+    waitingForProcessing: 'Continues when processing ends',
   },
   processing: {
     start: 'Process these photos',
@@ -77,6 +77,11 @@ export default {
     online: 'The server is making the orthophoto. You can leave this screen.',
     offline: 'The server continues while you are offline.',
     done: 'The orthophoto is ready.',
+    withheld: 'The earlier orthophoto was kept',
+    replace: 'Use the new result anyway',
+    replaceTitle: 'Replace the orthophoto?',
+    replaceMessage: 'The photos are processed again, and the result replaces the orthophoto for the whole team.',
+    replaceConfirm: 'Replace',
   },
   report: {
     open: 'Report',
@@ -88,5 +93,41 @@ export default {
     gpsResidualDetail: 'From the aligned photos to their GPS positions',
     useOffline: 'Use offline',
     shareGeoTiff: 'Share GeoTIFF',
+    shareSurface: 'Share surface model',
   },
+  results: {
+    aligned: 'Orthophoto',
+    uncertainPosition: 'Orthophoto, position uncertain',
+    approximate: 'Approximate photo mosaic',
+    surface: 'Surface model',
+  },
+  groups: {
+    hint: 'These photos are from several places or times. Choose this flight’s.',
+    near: 'At the planned area',
+    distant: '{{distance}} from the plan',
+    undated: 'Time unknown',
+  },
+  removal: {
+    hint: 'Choose the photos that do not belong to this flight.',
+    confirm_one: 'Remove {{count, number}} photo',
+    confirm_other: 'Remove {{count, number}} photos',
+    title_one: 'Remove {{count, number}} photo?',
+    title_other: 'Remove {{count, number}} photos?',
+    message: 'They are deleted from the server. You will need the originals to add them again.',
+    loading: 'Loading the photo list',
+  },
+  stopped: {
+    uncopied: 'Photos not copied: {{photoCount, number}} of {{totalCount, number}}',
+    unsent: 'Photos not uploaded: {{photoCount, number}} of {{totalCount, number}}',
+    deletedMessage: 'The flight was deleted. Its photos stay on this phone until you restore it or stop the upload.',
+    actions: {
+      deleted: 'Restore flight',
+      refused: 'Try again',
+      interrupted: 'Pick again',
+    },
+  },
+  deleteWithPhotos_one:
+    'It disappears for the whole team. {{count, number}} unsent photo stays on this phone until you stop its upload.',
+  deleteWithPhotos_other:
+    'It disappears for the whole team. {{count, number}} unsent photos stay on this phone until you stop their upload.',
 } as const;

@@ -49,6 +49,7 @@ export default {
     MarkerEditor: 'Site marker',
     WorkOrder: 'Work order',
     PlotEditor: 'Sample plot',
+    MissionPhotos: 'Remove photos',
   },
   loading: 'Loading',
 } as const;

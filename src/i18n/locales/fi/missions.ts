@@ -1,6 +1,4 @@
 export default {
-  orthophoto: 'Ortokuva',
-  approximateMosaic: 'Likimääräinen kuvamosaiikki',
   progressPct: '{{value}} %',
   summary: '{{area}} · {{altitude}} · peitto {{frontOverlapPct}}/{{sideOverlapPct}} %',
   planFlight: 'Suunnittele lento',
@@ -70,6 +68,8 @@ export default {
     copying: 'Kuvia kopioidaan puhelimeen. Pidä kortti liitettynä.',
     resume: 'Jatka',
     stop: 'Lopeta lähetys',
+    unprocessed: 'Kuvia ei ole vielä käsitelty. Lisää mahdollisesti puuttuvat kuvat.',
+    waitingForProcessing: 'Jatkuu käsittelyn päätyttyä',
   },
   processing: {
     start: 'Käsittele nämä kuvat',
@@ -80,6 +80,11 @@ export default {
     online: 'Palvelin tekee ortokuvaa. Voit poistua tästä näkymästä.',
     offline: 'Palvelin jatkaa, vaikka sinulla ei ole yhteyttä.',
     done: 'Ortokuva on valmis.',
+    withheld: 'Aiempi ortokuva säilytettiin',
+    replace: 'Käytä silti uutta tulosta',
+    replaceTitle: 'Korvataanko ortokuva?',
+    replaceMessage: 'Kuvat käsitellään uudelleen, ja tulos korvaa ortokuvan koko tiimiltä.',
+    replaceConfirm: 'Korvaa',
   },
   report: {
     open: 'Raportti',
@@ -91,5 +96,42 @@ export default {
     gpsResidualDetail: 'Kohdistetuista kuvista niiden GPS-sijainteihin',
     useOffline: 'Käytä ilman verkkoa',
     shareGeoTiff: 'Jaa GeoTIFF',
+    shareSurface: 'Jaa pintamalli',
   },
+  results: {
+    aligned: 'Ortokuva',
+    uncertainPosition: 'Ortokuva, sijainti epävarma',
+    approximate: 'Likimääräinen kuvamosaiikki',
+    surface: 'Pintamalli',
+  },
+  groups: {
+    hint: 'Kuvat ovat eri paikoista tai eri ajoilta. Valitse tämän lennon kuvat.',
+    near: 'Suunnitellulla alueella',
+    distant: '{{distance}} suunnitelmasta',
+    undated: 'Aika ei tiedossa',
+  },
+  removal: {
+    hint: 'Valitse kuvat, jotka eivät kuulu tähän lentoon.',
+    confirm_one: 'Poista {{count, number}} kuva',
+    confirm_other: 'Poista {{count, number}} kuvaa',
+    title_one: 'Poistetaanko {{count, number}} kuva?',
+    title_other: 'Poistetaanko {{count, number}} kuvaa?',
+    message: 'Kuvat poistetaan palvelimelta. Tarvitset alkuperäiset kuvat lisätäksesi ne uudelleen.',
+    loading: 'Ladataan kuvaluetteloa',
+  },
+  stopped: {
+    uncopied: 'Kuvia kopioimatta: {{photoCount, number}}/{{totalCount, number}}',
+    unsent: 'Kuvia lähettämättä: {{photoCount, number}}/{{totalCount, number}}',
+    deletedMessage:
+      'Lento on poistettu. Kuvat säilyvät tässä puhelimessa, kunnes palautat lennon tai lopetat lähetyksen.',
+    actions: {
+      deleted: 'Palauta lento',
+      refused: 'Yritä uudelleen',
+      interrupted: 'Valitse uudelleen',
+    },
+  },
+  deleteWithPhotos_one:
+    'Lento poistuu koko tiimiltä. {{count, number}} lähettämätön kuva säilyy tässä puhelimessa, kunnes lopetat lähetyksen.',
+  deleteWithPhotos_other:
+    'Lento poistuu koko tiimiltä. {{count, number}} lähettämätöntä kuvaa säilyy tässä puhelimessa, kunnes lopetat lähetyksen.',
 } as const;

@@ -49,6 +49,7 @@ export default {
     MarkerEditor: 'Työmaamerkintä',
     WorkOrder: 'Työohje',
     PlotEditor: 'Koeala',
+    MissionPhotos: 'Poista kuvia',
   },
   loading: 'Ladataan',
 } as const;

@@ -1,6 +1,4 @@
 export default {
-  orthophoto: 'Ortofoto',
-  approximateMosaic: 'Ungefärlig fotomosaik',
   progressPct: '{{value}} %',
   summary: '{{area}} · {{altitude}} · {{frontOverlapPct}}/{{sideOverlapPct}} % överlapp',
   planFlight: 'Planera flygning',
@@ -68,6 +66,8 @@ export default {
     copying: 'Fotona kopieras till telefonen. Låt kortet sitta kvar.',
     resume: 'Fortsätt',
     stop: 'Stoppa uppladdningen',
+    unprocessed: 'Inte bearbetade ännu. Lägg till foton som saknas.',
+    waitingForProcessing: 'Fortsätter när bearbetningen är klar',
   },
   processing: {
     start: 'Bearbeta de här fotona',
@@ -78,6 +78,11 @@ export default {
     online: 'Servern skapar ortofotot. Du kan lämna den här vyn.',
     offline: 'Servern fortsätter medan du är offline.',
     done: 'Ortofotot är klart.',
+    withheld: 'Det tidigare ortofotot behölls',
+    replace: 'Använd det nya resultatet ändå',
+    replaceTitle: 'Ersätta ortofotot?',
+    replaceMessage: 'Fotona bearbetas igen, och resultatet ersätter ortofotot för hela teamet.',
+    replaceConfirm: 'Ersätt',
   },
   report: {
     open: 'Rapport',
@@ -89,5 +94,42 @@ export default {
     gpsResidualDetail: 'Från de inpassade fotona till deras GPS-positioner',
     useOffline: 'Använd offline',
     shareGeoTiff: 'Dela GeoTIFF',
+    shareSurface: 'Dela ytmodell',
   },
+  results: {
+    aligned: 'Ortofoto',
+    uncertainPosition: 'Ortofoto, osäkert läge',
+    approximate: 'Ungefärlig fotomosaik',
+    surface: 'Ytmodell',
+  },
+  groups: {
+    hint: 'Fotona är från flera platser eller tider. Välj den här flygningens.',
+    near: 'Vid det planerade området',
+    distant: '{{distance}} från planen',
+    undated: 'Okänd tid',
+  },
+  removal: {
+    hint: 'Välj de foton som inte hör till flygningen.',
+    confirm_one: 'Ta bort {{count, number}} foto',
+    confirm_other: 'Ta bort {{count, number}} foton',
+    title_one: 'Ta bort {{count, number}} foto?',
+    title_other: 'Ta bort {{count, number}} foton?',
+    message: 'De tas bort från servern. Du behöver originalen för att lägga till dem igen.',
+    loading: 'Läser in fotolistan',
+  },
+  stopped: {
+    uncopied: 'Foton som inte kopierats: {{photoCount, number}} av {{totalCount, number}}',
+    unsent: 'Foton som inte laddats upp: {{photoCount, number}} av {{totalCount, number}}',
+    deletedMessage:
+      'Flygningen har tagits bort. Fotona finns kvar i telefonen tills du återställer den eller avbryter uppladdningen.',
+    actions: {
+      deleted: 'Återställ flygningen',
+      refused: 'Försök igen',
+      interrupted: 'Välj igen',
+    },
+  },
+  deleteWithPhotos_one:
+    'Den försvinner för hela teamet. {{count, number}} oskickat foto finns kvar i telefonen tills du avbryter uppladdningen.',
+  deleteWithPhotos_other:
+    'Den försvinner för hela teamet. {{count, number}} oskickade foton finns kvar i telefonen tills du avbryter uppladdningen.',
 } as const;

@@ -49,6 +49,7 @@ export default {
     MarkerEditor: 'Traktmarkering',
     WorkOrder: 'Traktdirektiv',
     PlotEditor: 'Provyta',
+    MissionPhotos: 'Ta bort foton',
   },
   loading: 'Läser in',
 } as const;

@@ -7,7 +7,8 @@ import { MapToolbar } from '../../../components/map/controls/MapToolbar.tsx';
 import { ToolButton } from '../../../components/map/controls/ToolButton.tsx';
 import { useAppNavigation, useOpenMap } from '../../../hooks/useAppNavigation.ts';
 import type { MissionProps } from '../../../components/missions/createMissionScreen.tsx';
-import { describePlan, getMissionStatus } from '../../../components/missions/missionLabels.ts';
+import { describePlan } from '../../../components/missions/missionLabels.ts';
+import { useMissionStatus } from '../../../components/missions/useMissionStatus.ts';
 import { useFlightPlan } from '../planner/useFlightPlan.ts';
 import { FlightAreaLayer } from './FlightAreaLayer.tsx';
 import { FlightPathLayer } from './FlightPathLayer.tsx';
@@ -18,7 +19,7 @@ export function SavedFlightTools({ mission, onExit }: MissionProps & { onExit: (
   const navigation = useAppNavigation();
   const openMap = useOpenMap();
   const plan = useFlightPlan(area, mission).value;
-  const { label, tone } = getMissionStatus(mission);
+  const { label, tone } = useMissionStatus(mission);
   return (
     <>
       <FlightAreaLayer area={area} />

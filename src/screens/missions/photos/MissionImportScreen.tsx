@@ -21,6 +21,7 @@ import { useAppDispatch } from '../../../store/core/hooks.ts';
 import { queueMissionPhotos } from '../../../store/missions/missionUploadThunks.ts';
 import type { MissionProps } from '../../../components/missions/createMissionScreen.tsx';
 import type { PhotoSource } from '../../../types/fileServices.ts';
+import { PhotoGroupCard } from './PhotoGroupCard.tsx';
 import { RejectedFiles } from './RejectedFiles.tsx';
 
 const SOURCE_ICONS = {
@@ -36,9 +37,10 @@ export function MissionImportScreen({ mission }: MissionProps): ReactElement {
   const { files: fileStore, pickers } = useServices();
   const [photos, setPhotos] = useState<InspectedPhoto[]>([]);
   const [inspectedPct, setInspectedPct] = useState<number | null>(null);
-  const { validFiles, rejectedFiles, distantCount, blockingMessage } = useMemo(
-    () => summarizeSelection(photos, mission),
-    [photos, mission],
+  const [isSelectedByGroupId, setIsSelectedByGroupId] = useState<Record<string, boolean>>({});
+  const { groups, selectedFiles, rejectedFiles, distantCount, blockingMessage } = useMemo(
+    () => summarizeSelection(photos, mission, isSelectedByGroupId),
+    [photos, mission, isSelectedByGroupId],
   );
   const isInspecting = inspectedPct !== null;
 
@@ -48,12 +50,17 @@ export function MissionImportScreen({ mission }: MissionProps): ReactElement {
     setInspectedPct(null);
   }
 
+  function clearSelection(): void {
+    setPhotos([]);
+    setIsSelectedByGroupId({});
+  }
+
   async function uploadPhotos(): Promise<void> {
     // The mission screen shows the progress from the first copied photo on; an earlier error leaves the selection here.
     const closeScreen = (): void => {
       if (navigation.isFocused()) navigation.goBack();
     };
-    await dispatch(queueMissionPhotos(mission.id, validFiles, closeScreen));
+    await dispatch(queueMissionPhotos(mission.id, selectedFiles, closeScreen));
     closeScreen();
   }
 
@@ -62,12 +69,12 @@ export function MissionImportScreen({ mission }: MissionProps): ReactElement {
       footer={
         <AppButton
           label={
-            validFiles.length > 0
-              ? t('missions:import.uploadCount', { count: validFiles.length })
+            selectedFiles.length > 0
+              ? t('missions:import.uploadCount', { count: selectedFiles.length })
               : t('missions:import.upload')
           }
           icon="cloud-upload-outline"
-          isDisabled={isInspecting || validFiles.length === 0 || blockingMessage !== null}
+          isDisabled={isInspecting || selectedFiles.length === 0 || blockingMessage !== null}
           onPress={uploadPhotos}
         />
       }
@@ -98,7 +105,10 @@ export function MissionImportScreen({ mission }: MissionProps): ReactElement {
       {photos.length > 0 && (
         <>
           <FigureGrid>
-            <FigureTile caption={t('missions:import.valid')} value={formatNumber(validFiles.length)} />
+            <FigureTile
+              caption={t('missions:import.valid')}
+              value={formatNumber(photos.length - rejectedFiles.length)}
+            />
             <FigureTile
               caption={t('missions:import.rejected')}
               value={formatNumber(rejectedFiles.length)}
@@ -106,6 +116,19 @@ export function MissionImportScreen({ mission }: MissionProps): ReactElement {
             />
           </FigureGrid>
           {blockingMessage !== null && <InlineMessage tone="error" message={blockingMessage} />}
+          {groups.length > 1 && (
+            <>
+              <AppText>{t('missions:groups.hint')}</AppText>
+              {groups.map((group) => (
+                <PhotoGroupCard
+                  key={group.id}
+                  group={group}
+                  isChecked={group.isSelected}
+                  onPress={() => setIsSelectedByGroupId({ ...isSelectedByGroupId, [group.id]: !group.isSelected })}
+                />
+              ))}
+            </>
+          )}
           <RejectedFiles files={rejectedFiles} />
           {distantCount > 0 && (
             <InlineMessage tone="information" message={t('missions:import.distantPhotos', { count: distantCount })} />
@@ -114,7 +137,7 @@ export function MissionImportScreen({ mission }: MissionProps): ReactElement {
             label={t('missions:import.clear')}
             variant="text"
             isDisabled={isInspecting}
-            onPress={() => setPhotos([])}
+            onPress={clearSelection}
           />
         </>
       )}

@@ -12,7 +12,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation.ts';
 import { useUnits } from '../../../hooks/useUnits.ts';
 import { t } from '../../../i18n/i18n.ts';
 import { useAppDispatch } from '../../../store/core/hooks.ts';
-import { shareOrthophoto } from '../../../store/missions/missionThunks.ts';
+import { shareFlightResult } from '../../../store/missions/missionThunks.ts';
 import type { MissionProps } from '../../../components/missions/createMissionScreen.tsx';
 
 const METRES_PER_INCH = 0.0254;
@@ -28,7 +28,7 @@ export function OrthophotoReport({ mission }: MissionProps): ReactElement | null
   const navigation = useAppNavigation();
   const { unitSystem, formatQuantity } = useUnits();
   if (!mission.processingReport) return null;
-  const { photoCount, usedPhotoCount, resolutionM, gpsResidualM, qualityMessage, qualityDetail } =
+  const { photoCount, usedPhotoCount, resolutionM, gpsResidualM, hasSurface, qualityMessage, qualityDetail } =
     mission.processingReport;
   return (
     <>
@@ -65,9 +65,17 @@ export function OrthophotoReport({ mission }: MissionProps): ReactElement | null
           label={t('missions:report.shareGeoTiff')}
           icon="export-variant"
           variant="secondary"
-          onPress={() => dispatch(shareOrthophoto(mission))}
+          onPress={() => dispatch(shareFlightResult(mission, 'orthophoto'))}
         />
       </ButtonRow>
+      {hasSurface && (
+        <AppButton
+          label={t('missions:report.shareSurface')}
+          icon="terrain"
+          variant="secondary"
+          onPress={() => dispatch(shareFlightResult(mission, 'surface'))}
+        />
+      )}
     </>
   );
 }

@@ -3,36 +3,24 @@ import type { ReactElement } from 'react';
 import { AppButton } from '../../../components/AppButton.tsx';
 import { ButtonRow } from '../../../components/ButtonRow.tsx';
 import { InlineMessage } from '../../../components/InlineMessage.tsx';
-import { useFeedback } from '../../../hooks/useFeedback.ts';
+import type { MissionProps } from '../../../components/missions/createMissionScreen.tsx';
+import { StopUploadButton } from '../../../components/missions/StopUploadButton.tsx';
 import { t } from '../../../i18n/i18n.ts';
 import { useAppDispatch, useAppSelector } from '../../../store/core/hooks.ts';
 import type { MissionUploadProgress } from '../../../store/missions/missionUploadSelectors.ts';
-import { discardMissionUpload } from '../../../store/missions/missionUploadThunks.ts';
 import { selectSyncStatus } from '../../../store/records/syncSelectors.ts';
 import { syncImmediately } from '../../../store/records/syncThunks.ts';
 import { ProgressCard } from './ProgressCard.tsx';
 
-export function UploadCard({ missionId, upload }: { missionId: string; upload: MissionUploadProgress }): ReactElement {
+export function UploadCard({ mission, upload }: MissionProps & { upload: MissionUploadProgress }): ReactElement {
   const dispatch = useAppDispatch();
-  const { requestConfirmation } = useFeedback();
   const { isOnline, isPaused } = useAppSelector(selectSyncStatus);
-
-  async function cancelUpload(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('missions:upload.stopTitle'),
-      message: t('missions:upload.stopMessage'),
-      confirmLabel: t('missions:upload.stopConfirm'),
-      cancelLabel: t('missions:upload.stopCancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await dispatch(discardMissionUpload(missionId));
-  }
+  const isWaiting = mission.state === 'processing' && upload.queuedCount > 0;
+  const phase = isPaused ? 'paused' : !isOnline ? 'offline' : isWaiting ? 'waitingForProcessing' : 'running';
 
   return (
     <ProgressCard
-      title={
-        isPaused ? t('missions:upload.paused') : isOnline ? t('missions:upload.running') : t('missions:upload.offline')
-      }
+      title={t(`missions:upload.${phase}`)}
       message={t('missions:upload.progress', { uploadedCount: upload.uploadedCount, count: upload.totalCount })}
       progressPct={upload.progressFraction * 100}
     >
@@ -41,7 +29,7 @@ export function UploadCard({ missionId, upload }: { missionId: string; upload: M
         {isPaused && (
           <AppButton label={t('missions:upload.resume')} icon="play" onPress={() => void dispatch(syncImmediately())} />
         )}
-        <AppButton label={t('missions:upload.stop')} variant="text" onPress={cancelUpload} />
+        <StopUploadButton missionId={mission.id} />
       </ButtonRow>
     </ProgressCard>
   );

@@ -2,6 +2,7 @@ import exifr from 'exifr';
 import sharp from 'sharp';
 import { z } from 'zod';
 
+import { cameraTimeSchema } from '@latvus/domain/flights/photoGroups.ts';
 import { checkPhotoLocation } from '@latvus/domain/flights/photoLocation.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
@@ -25,12 +26,7 @@ const tagsSchema = z.object({
   GimbalPitchDegree: createTagSchema(-135, 90),
   Yaw: createTagSchema(-360, 360),
   GPSImgDirection: createTagSchema(0, 360),
-  DateTimeOriginal: z
-    .string()
-    .transform((text) => text.replace(/^(\d{4}):(\d\d):(\d\d) /, '$1-$2-$3T').slice(0, 19))
-    .pipe(z.iso.datetime({ local: true, precision: 0 }))
-    .nullable()
-    .catch(null),
+  DateTimeOriginal: cameraTimeSchema,
   Model: z
     .string()
     .transform((text) => text.replace(/[^ -~]/g, '').slice(0, 64))

@@ -1,0 +1,22 @@
+import { expect, test } from 'vitest';
+
+import { findResultRegression } from './resultQuality.ts';
+
+function createResult({ bounds = [0, 0, 1, 1], ...fields } = {}) {
+  return { bounds, report: { quality: 'aligned', photoCount: 25, usedPhotoCount: 25, gpsResidualM: 1, ...fields } };
+}
+
+const APPROXIMATE = { quality: 'approximate', gpsResidualM: null };
+
+test.each([
+  ['more photos', {}, { photoCount: 30, usedPhotoCount: 30, bounds: [0, 0, 2, 1] }, null],
+  ['a mosaic placed by GPS', {}, APPROXIMATE, 'quality'],
+  ['an uncertain position', {}, { quality: 'approximate' }, 'quality'],
+  ['a mosaic placed by GPS after a coherent one', { quality: 'approximate' }, APPROXIMATE, 'quality'],
+  ['an aligned image of other ground', {}, { photoCount: 61, usedPhotoCount: 36, bounds: [2, 2, 4, 4] }, 'coverage'],
+  ['half of the photos left out', {}, { photoCount: 26, usedPhotoCount: 13 }, 'coverage'],
+  ['less ground after a removal', {}, { photoCount: 20, usedPhotoCount: 19, bounds: [0, 0, 0.5, 1] }, null],
+  ['a smaller aligned image after a mosaic placed by GPS', APPROXIMATE, { bounds: [0, 0, 0.5, 1] }, null],
+])('%s', (_name, current, next, expected) => {
+  expect(findResultRegression(createResult(current), createResult(next))).toBe(expected);
+});
