@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { readdir, readFile } from 'node:fs/promises';
 
 import { layerAnswersSchema, type LayerQuestion } from '@latvus/domain/layers/layerQuestions.ts';
-import { isSidecarName, readSidecars } from '@latvus/domain/layers/sidecarFiles.ts';
+import { groupLayerFiles, readSidecars } from '@latvus/domain/layers/sidecarFiles.ts';
 
 import { isLayerFileError } from '../processing/raster/layerFileError.ts';
 import { publishSharedLayer } from '../services/layers/sharedLayers.ts';
@@ -47,24 +47,30 @@ export const importLayerCommand: Command = {
         surface: TEXT_OPTION,
       },
     });
-    const paths = positionals.filter((path) => !isSidecarName(path));
+    const groups = groupLayerFiles(positionals.map((path) => ({ path: resolve(path), name: basename(path) })));
     const answers = parseOptions(layerAnswersSchema, values, USAGE);
-    if (paths.length === 0) throw new Error(`Usage: ${USAGE}`);
-    if (values['layer-id'] && paths.length > 1) throw new Error(`--layer-id takes one file, got ${paths.length}.`);
+    if (groups.length === 0) throw new Error(`Usage: ${USAGE}`);
+    if (values['layer-id'] && groups.length > 1)
+      throw new Error(`--layer-id takes one file or one laser scan, got ${groups.length}.`);
 
-    for (const path of paths) {
+    for (const [file, ...parts] of groups) {
+      const { path } = file;
       const name = values.name ?? parse(path).name;
       const target = parseLayerTarget({ ...values, name }, USAGE);
       const siblings = await readdir(dirname(path), { withFileTypes: true });
-      const sidecars = await readSidecars(basename(path), siblings, (file) => readFile(join(dirname(path), file.name)));
-      const source = { path: resolve(path), fields: target.fields, sidecars, answers };
+      const sidecars = await readSidecars(file.name, siblings, (sibling) =>
+        readFile(join(dirname(path), sibling.name)),
+      );
+      const source = { ...file, parts, fields: target.fields, sidecars, answers };
       const layer = await publishSharedLayer(context, target, (version) =>
         buildLayerVersion(version, source, { onProgress: createProgressPrinter(name) }),
       ).catch((error) => {
         if (!isLayerFileError(error)) throw error;
         const { question } = error.cause;
+        // The message of a scan with several files names the faulty one.
+        const prefix = parts.length > 0 ? '' : `${path}: `;
         throw new Error(
-          `${path}: ${error.message}${question ? ` Answer with ${OPTION_BY_QUESTION[question.field]}.` : ''}`,
+          `${prefix}${error.message}${question ? ` Answer with ${OPTION_BY_QUESTION[question.field]}.` : ''}`,
         );
       });
       console.log(

@@ -20,6 +20,7 @@ import {
   NO_IMPORT_ERROR,
   sidecarsSchema,
 } from '../services/layers/teamLayers.ts';
+import { partIdsSchema, storeLayerPart } from '../services/layers/layerParts.ts';
 import type { LayerImport } from '../repositories/layerRepository.ts';
 import type { ServerContext } from '../services/serverContext.ts';
 
@@ -41,9 +42,11 @@ export function createLayerRoutes(context: ServerContext): Router {
 
   router.post('/layers', async (request, response) => {
     const { teamId } = getAdmin(request);
-    const layerId = await receiveUpload(request, response, uploadOptions, ({ path }) =>
+    const layerId = await receiveUpload(request, response, uploadOptions, ({ path, fileName }) =>
       queueLayerImport(context, teamId, {
         path,
+        fileName,
+        partIds: partIdsSchema.parse(request.body.partIds),
         fields: layerFieldsSchema.parse(request.body),
         sidecars: sidecarsSchema.parse(request.body),
         answers: layerAnswersSchema.parse(request.body),
@@ -51,6 +54,14 @@ export function createLayerRoutes(context: ServerContext): Router {
       }),
     );
     response.status(202).json({ layerId });
+  });
+
+  router.post('/layers/parts', async (request, response) => {
+    const { teamId } = getAdmin(request);
+    const partId = await receiveUpload(request, response, uploadOptions, (file) =>
+      storeLayerPart(context.settings.dataDirectory, teamId, file),
+    );
+    response.status(201).json({ partId });
   });
 
   router.get('/layers', async (request, response) => {

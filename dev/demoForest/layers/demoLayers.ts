@@ -4,9 +4,9 @@ import { writeFile } from 'node:fs/promises';
 import type { LayerKind } from '@latvus/domain/records/mapLayer.ts';
 
 import { writeGeoTiff } from '../../support/writeGeoTiff.ts';
-import { expandExtent, type Extent, SCENE_ORIGIN } from '../scene/coordinates.ts';
-import { rasterizeCanopy, renderOverheadView } from '../scene/overheadView.ts';
-import { listTrees } from '../scene/trees.ts';
+import { type Extent, SCENE_ORIGIN } from '../scene/coordinates.ts';
+import { renderOverheadView } from '../scene/overheadView.ts';
+import { writeSceneScan } from './laserScan.ts';
 import { createRegionalMap } from './regionalMap.ts';
 import { renderBasemap } from './basemap.ts';
 
@@ -21,12 +21,11 @@ interface DemoRaster {
   /** The layer is the square within this distance of the scene's origin. */
   radiusM: number;
   sizePx: number;
-  renderPixels: (radiusM: number, sizePx: number) => Promise<Uint8Array> | Float32Array;
+  renderPixels: (radiusM: number, sizePx: number) => Promise<Uint8Array>;
 }
 
 // Rendering in bands bounds the number of trees in memory.
 const BAND_COUNT = 8;
-const MAX_CROWN_RADIUS_M = 6;
 
 function listBands(radiusM: number): Extent[] {
   const bandHeightM = (2 * radiusM) / BAND_COUNT;
@@ -44,16 +43,6 @@ function renderAerialImage(radiusM: number, sizePx: number): Promise<Uint8Array>
     .toBuffer();
 }
 
-function renderTreeHeights(radiusM: number, sizePx: number): Float32Array {
-  const heightsM = new Float32Array(sizePx * sizePx);
-  listBands(radiusM).forEach((band, index) => {
-    const trees = listTrees(expandExtent(band, MAX_CROWN_RADIUS_M));
-    const { values } = rasterizeCanopy(trees, band, (2 * radiusM) / sizePx).heightsM;
-    heightsM.set(values, index * values.length);
-  });
-  return heightsM;
-}
-
 async function writeDemoRaster({ radiusM, sizePx, renderPixels }: DemoRaster, filePath: string): Promise<void> {
   const pixels = await renderPixels(radiusM, sizePx);
   await writeGeoTiff(
@@ -61,7 +50,7 @@ async function writeDemoRaster({ radiusM, sizePx, renderPixels }: DemoRaster, fi
     {
       widthPx: sizePx,
       heightPx: sizePx,
-      pixelFormat: pixels instanceof Float32Array ? 'float32' : 'rgba',
+      pixelFormat: 'rgba',
       epsgCode: SCENE_ORIGIN.epsgCode,
       originX: SCENE_ORIGIN.easting - radiusM,
       originY: SCENE_ORIGIN.northing + radiusM,
@@ -83,6 +72,11 @@ export const DEMO_LAYERS: DemoLayer[] = [
     writeLayerFile: (filePath) => writeFile(filePath, createRegionalMap()),
   },
   defineRasterLayer('basemap', 'Topographic map', { radiusM: 2000, sizePx: 4096, renderPixels: renderBasemap }),
-  defineRasterLayer('treeHeight', 'Tree height', { radiusM: 1536, sizePx: 1536, renderPixels: renderTreeHeights }),
+  {
+    kind: 'treeHeight',
+    name: 'Laser scan',
+    fileName: 'treeHeight.las',
+    writeLayerFile: async (filePath) => writeSceneScan(filePath, listBands(1536), 1.6),
+  },
   defineRasterLayer('satellite', 'Aerial image', { radiusM: 1536, sizePx: 4096, renderPixels: renderAerialImage }),
 ];

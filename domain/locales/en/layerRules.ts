@@ -18,8 +18,9 @@ export default {
     diskFull: 'The server has too little free disk space for this layer.',
     emptyArchive: 'The archive has no tiles.',
     emptyRaster: 'Every pixel of the file is empty.',
-    unknownFormat: 'The file is not a GeoTIFF, JPEG 2000, GeoPackage, MBTiles or PMTiles file.',
-    notHeights: 'This file holds pictures or map tiles, not heights. Tree height needs a canopy height GeoTIFF.',
+    unknownFormat: 'The file is not a GeoTIFF, JPEG 2000, GeoPackage, MBTiles, PMTiles, LAS or LAZ file.',
+    notHeights:
+      'This file holds pictures or map tiles, not heights. Tree height needs a laser scan or a canopy height GeoTIFF.',
     bareImage:
       'A PNG or JPEG picture has no coordinate system or position. Choose it together with its world file (.pgw or .jgw).',
     unknownDatabase: 'This database is neither an MBTiles file nor a GeoPackage.',
@@ -42,6 +43,16 @@ export default {
       'This is a terrain or surface model: its values run from {{minValue, number}} to {{maxValue, number}}, nowhere near 0. Tree height needs a canopy height model, measured from the ground.',
     possibleTerrain:
       'The values run smoothly from {{minValue, number}} to {{maxValue, number}}, like terrain and unlike trees. Are they tree heights above the ground?',
+    inFile: '{{fileName}}: {{reason}}',
+    noPoints: 'The file has no points.',
+    noGroundPoints:
+      'No point of the file is classified as ground, so tree heights cannot be measured. Ask the supplier for the classified scan.',
+    lazVariant: 'This LAZ file has waveform data or a very old compression. Convert it to LAS first.',
+    notLaserScan: 'This is not a LAS or LAZ file. Download it again, or leave it out.',
+    scanKind: 'This is a laser scan. Add it as a tree height layer.',
+    scanInDegrees: 'The points are in degrees. Ask for the scan in a national grid or in UTM.',
+    mixedSystems: "Its coordinate system or height unit differs from the other files'. Add it as a layer of its own.",
+    scanTooWide: 'The files lie too far apart for one layer. Add each area, up to about 50 km across, on its own.',
   },
   serverFailure: 'The server could not process the file. Try again later.',
   notFound: 'This map layer has been replaced or removed.',
@@ -61,4 +72,5 @@ export default {
   canopyNotRegistered:
     'The newest scan or flight does not line up with the earlier scan, so no damage is suggested there.',
   propertyNotFound: 'The property was not found.',
+  partExpired: "The server no longer has all of the scan's files. Upload them again.",
 } as const;

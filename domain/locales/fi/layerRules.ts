@@ -19,9 +19,9 @@ export default {
     diskFull: 'Palvelimella on liian vähän levytilaa tälle karttatasolle.',
     emptyArchive: 'Tiedostossa ei ole karttaruutuja.',
     emptyRaster: 'Tiedoston kaikki pikselit ovat tyhjiä.',
-    unknownFormat: 'Tiedosto ei ole GeoTIFF-, JPEG 2000-, GeoPackage-, MBTiles- tai PMTiles-tiedosto.',
+    unknownFormat: 'Tiedosto ei ole GeoTIFF-, JPEG 2000-, GeoPackage-, MBTiles-, PMTiles-, LAS- tai LAZ-tiedosto.',
     notHeights:
-      'Tiedostossa on kuvia tai karttaruutuja, ei pituuksia. Puuston pituus tarvitsee latvusmallin GeoTIFFinä.',
+      'Tiedostossa on kuvia tai karttaruutuja, ei pituuksia. Puuston pituus tarvitsee laserkeilausaineiston tai latvusmallin GeoTIFFinä.',
     bareImage:
       'PNG- tai JPEG-kuvassa ei ole koordinaatistoa eikä sijaintia. Valitse se yhdessä sijaintitiedoston (.pgw tai .jgw) kanssa.',
     unknownDatabase: 'Tietokanta ei ole MBTiles- eikä GeoPackage-tiedosto.',
@@ -45,6 +45,19 @@ export default {
       'Tämä on maaston korkeusmalli tai pintamalli: sen arvot ovat {{minValue, number}}–{{maxValue, number}} eivätkä lähelläkään nollaa. Puuston pituus tarvitsee maanpinnasta mitatun latvusmallin.',
     possibleTerrain:
       'Arvot muuttuvat tasaisesti välillä {{minValue, number}}–{{maxValue, number}} kuin maasto eivätkä kuin puusto. Ovatko ne puuston pituuksia maanpinnasta?',
+    inFile: '{{fileName}}: {{reason}}',
+    noPoints: 'Tiedostossa ei ole pisteitä.',
+    noGroundPoints:
+      'Tiedoston pisteitä ei ole luokiteltu maanpinnaksi, joten puuston pituutta ei voi mitata. Pyydä toimittajalta luokiteltu aineisto.',
+    lazVariant: 'LAZ-tiedostossa on aaltomuotodataa tai hyvin vanha pakkaus. Muunna se ensin LAS-muotoon.',
+    notLaserScan: 'Tämä ei ole LAS- tai LAZ-tiedosto. Lataa se uudelleen tai jätä se pois.',
+    scanKind: 'Tämä on laserkeilausaineisto. Lisää se puuston pituuden karttatasoksi.',
+    scanInDegrees:
+      'Pisteiden koordinaatit ovat asteina. Pyydä aineisto kansallisessa tasokoordinaatistossa tai UTM:ssä.',
+    mixedSystems:
+      'Sen koordinaatisto tai korkeusyksikkö poikkeaa muista tiedostoista. Lisää se omaksi karttatasokseen.',
+    scanTooWide:
+      'Tiedostot ovat liian kaukana toisistaan yhdelle karttatasolle. Lisää kukin enintään noin 50 km leveä alue erikseen.',
   },
   serverFailure: 'Palvelin ei pystynyt käsittelemään tiedostoa. Yritä myöhemmin uudelleen.',
   notFound: 'Tämä karttataso on korvattu tai poistettu.',
@@ -64,4 +77,5 @@ export default {
   canopyNotRegistered:
     'Uusin keilaus tai lento ei osu kohdakkain aiemman keilauksen kanssa, joten sieltä ei ehdoteta tuhoja.',
   propertyNotFound: 'Tilaa ei löytynyt.',
+  partExpired: 'Palvelimella ei enää ole kaikkia keilauksen tiedostoja. Lähetä ne uudelleen.',
 } as const;

@@ -17,9 +17,9 @@ export default {
     diskFull: 'Servern har för lite ledigt diskutrymme för det här kartlagret.',
     emptyArchive: 'Arkivet har inga kartrutor.',
     emptyRaster: 'Alla pixlar i filen är tomma.',
-    unknownFormat: 'Filen är inte en GeoTIFF-, JPEG 2000-, GeoPackage-, MBTiles- eller PMTiles-fil.',
+    unknownFormat: 'Filen är inte en GeoTIFF-, JPEG 2000-, GeoPackage-, MBTiles-, PMTiles-, LAS- eller LAZ-fil.',
     notHeights:
-      'Filen innehåller bilder eller kartrutor, inte höjder. Trädhöjd kräver ett trädhöjdsraster som GeoTIFF.',
+      'Filen innehåller bilder eller kartrutor, inte höjder. Trädhöjd kräver laserdata eller ett trädhöjdsraster som GeoTIFF.',
     bareImage:
       'En PNG- eller JPEG-bild saknar koordinatsystem och läge. Välj den tillsammans med sin world-fil (.pgw eller .jgw).',
     unknownDatabase: 'Databasen är varken en MBTiles-fil eller ett GeoPackage.',
@@ -42,6 +42,18 @@ export default {
       'Det här är en terräng- eller ytmodell: värdena går från {{minValue, number}} till {{maxValue, number}}, långt från 0. Trädhöjd kräver ett trädhöjdsraster mätt från marken.',
     possibleTerrain:
       'Värdena går jämnt från {{minValue, number}} till {{maxValue, number}}, som terräng och inte som träd. Är de trädhöjder över marken?',
+    inFile: '{{fileName}}: {{reason}}',
+    noPoints: 'Filen har inga punkter.',
+    noGroundPoints:
+      'Ingen punkt i filen är klassad som mark, så trädhöjden kan inte mätas. Be leverantören om markklassade laserdata.',
+    lazVariant: 'LAZ-filen har vågformsdata eller en mycket gammal komprimering. Konvertera den till LAS först.',
+    notLaserScan: 'Det här är ingen LAS- eller LAZ-fil. Ladda ner den igen eller utelämna den.',
+    scanKind: 'Det här är laserdata. Lägg till dem som ett trädhöjdslager.',
+    scanInDegrees: 'Punkterna är angivna i grader. Be om laserdata i ett nationellt plansystem eller i UTM.',
+    mixedSystems:
+      'Dess koordinatsystem eller höjdenhet skiljer sig från de andra filernas. Lägg till den som ett eget kartlager.',
+    scanTooWide:
+      'Filerna ligger för långt från varandra för ett kartlager. Lägg till varje område, högst cirka 50 km brett, för sig.',
   },
   serverFailure: 'Servern kunde inte bearbeta filen. Försök igen senare.',
   notFound: 'Kartlagret har ersatts eller tagits bort.',
@@ -61,4 +73,5 @@ export default {
   canopyNotRegistered:
     'Den senaste skanningen eller flygningen stämmer inte överens med den tidigare skanningen, så inga skador föreslås där.',
   propertyNotFound: 'Fastigheten hittades inte.',
+  partExpired: 'Servern har inte längre alla skanningens filer. Ladda upp dem igen.',
 } as const;

@@ -7,6 +7,7 @@ import type { LayerQuestion } from './layerQuestions.ts';
 
 export const MAX_LAYER_FILE_BYTES = 4 * 1024 ** 3;
 export const LAYER_FILE_TOO_LARGE_MESSAGE = createMessage('layerRules:fileTooLarge');
+export const MAX_SCAN_FILE_COUNT = 1000;
 export const MAX_ATTRIBUTION_LENGTH = 500;
 
 const DATE_ERROR = createSchemaError('layerRules:invalidDate');

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { type LayerFields, layerFieldsSchema } from '@latvus/domain/layers/layerImport.ts';
 import { IMPORTED_LAYER_KINDS, LAYER_KINDS } from '@latvus/domain/layers/layerKinds.ts';
-import { isSidecarName, removeExtension } from '@latvus/domain/layers/sidecarFiles.ts';
+import { groupLayerFiles, isLaserFileName, removeExtension } from '@latvus/domain/layers/sidecarFiles.ts';
 import { isOlderReplacement } from '@latvus/domain/layers/layerOrder.ts';
 import { MAX_NAME_LENGTH } from '@latvus/domain/limits.ts';
 
@@ -52,7 +52,8 @@ export function LayerEditorScreen({ route, navigation }: ScreenProps<'LayerEdito
     if (pickedFiles.length === 0) return;
     setPickedFiles(pickedFiles);
     form.clearErrors('root');
-    const firstName = pickedFiles.find(({ name }) => !isSidecarName(name))?.name;
+    const firstName = groupLayerFiles(pickedFiles).at(0)?.[0].name;
+    if (firstName && isLaserFileName(firstName) && !replaced) form.setValue('kind', 'treeHeight');
     const isNameTyped = !['', removeExtension(files[0]?.name ?? '')].includes(form.getValues('name').trim());
     if (firstName && !isNameTyped)
       form.setValue('name', removeExtension(firstName).slice(0, MAX_NAME_LENGTH), { shouldValidate: true });
@@ -94,7 +95,10 @@ export function LayerEditorScreen({ route, navigation }: ScreenProps<'LayerEdito
     <Screen footer={footer}>
       <DraftNotice draft={draft} />
       {replaced ? (
-        <InlineMessage tone="information" message={t('layers:editor.replacementHint')} />
+        <InlineMessage
+          tone="information"
+          message={t(currentLayer?.terrain ? 'layers:editor.scanReplacementHint' : 'layers:editor.replacementHint')}
+        />
       ) : (
         <ChoiceField
           control={control}
@@ -108,7 +112,7 @@ export function LayerEditorScreen({ route, navigation }: ScreenProps<'LayerEdito
         tone={files.length > 0 ? 'green' : 'amber'}
         title={
           files.length > 1
-            ? t('layers:editor.fileCount', { fileCount: files.length })
+            ? t(isBatch ? 'layers:editor.fileCount' : 'layers:editor.scanFileCount', { fileCount: files.length })
             : (files[0]?.name ?? t(replaced ? 'layers:editor.chooseFile' : 'layers:editor.chooseFiles'))
         }
         subtitle={files.length > 0 ? formatBytes(totalBytes) : fileHint}

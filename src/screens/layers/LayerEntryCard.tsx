@@ -64,7 +64,7 @@ export function LayerEntryCard({ entry, similarIds, canEdit, onChanged }: LayerE
       tone={pill.tone}
       title={name}
       subtitle={joinDetails(
-        t(`layers:kinds.${kind}`),
+        layer?.terrain ? t('layers:list.scanKind') : t(`layers:kinds.${kind}`),
         layer?.acquiredAt && formatLayerDate(layer.acquiredAt),
         layer?.attribution,
       )}

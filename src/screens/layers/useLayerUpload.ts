@@ -4,13 +4,16 @@ import {
   LAYER_FILE_TOO_LARGE_MESSAGE,
   type LayerFields,
   MAX_LAYER_FILE_BYTES,
+  MAX_SCAN_FILE_COUNT,
 } from '@latvus/domain/layers/layerImport.ts';
-import { isSidecarName, removeExtension } from '@latvus/domain/layers/sidecarFiles.ts';
+import { LAYER_KINDS } from '@latvus/domain/layers/layerKinds.ts';
+import { groupLayerFiles, isLaserFileName, removeExtension } from '@latvus/domain/layers/sidecarFiles.ts';
 import { MAX_NAME_LENGTH } from '@latvus/domain/limits.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
+import { hasStatus } from '../../services/api/ApiError.ts';
 import { useAppDispatch } from '../../store/core/hooks.ts';
-import { uploadLayerFile } from '../../store/layers/layerThunks.ts';
+import { uploadLayerFile, uploadLayerPart } from '../../store/layers/layerThunks.ts';
 import type { PickedFile } from '../../types/fileServices.ts';
 import { t } from '../../i18n/i18n.ts';
 
@@ -18,7 +21,7 @@ interface LayerUpload {
   /** The chosen files that become layers. A file that has been sent leaves the list, so a retry does not repeat it. */
   files: PickedFile[];
   totalBytes: number;
-  /** Several files were chosen, and each layer takes its file's name. */
+  /** The files make several layers, and each takes its file's name. */
   isBatch: boolean;
   setPickedFiles: (files: PickedFile[]) => void;
   /** Null while no upload runs. */
@@ -35,32 +38,48 @@ export function useLayerUpload(): LayerUpload {
   const [progressPct, setProgressPct] = useState<number | null>(null);
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
-  const layerFiles = pickedFiles.filter(({ name }) => !isSidecarName(name));
-  const files = layerFiles.filter((file) => !sentFiles.includes(file));
+  // A retry after a lost connection does not repeat the files of a scan that have arrived.
+  const partIdByFileRef = useRef(new Map<PickedFile, string>());
+  const allGroups = groupLayerFiles(pickedFiles);
+  const groups = allGroups.filter(([file]) => !sentFiles.includes(file));
+  const files = groups.flat();
   const totalBytes = files.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
-  const isBatch = layerFiles.length > 1;
+  const isBatch = allGroups.length > 1;
 
   async function uploadFiles(fields: LayerFields, replacedLayerId = ''): Promise<boolean> {
     if (files.length === 0) throw new RuleError('missingFile', t('layers:editor.missingFile'));
     if (isBatch && replacedLayerId) throw new RuleError('tooManyFiles', t('layers:editor.oneReplacement'));
     if (files.some(({ sizeBytes }) => sizeBytes > MAX_LAYER_FILE_BYTES))
       throw new RuleError('fileTooLarge', LAYER_FILE_TOO_LARGE_MESSAGE);
+    if (files.some(({ name }) => isLaserFileName(name)) && !LAYER_KINDS[fields.kind].hasHeights)
+      throw new RuleError('scanKind', t('layerRules:file.scanKind'));
+    if (groups.some(({ length }) => length > MAX_SCAN_FILE_COUNT))
+      throw new RuleError('tooManyFiles', t('layers:editor.tooManyScanFiles', { maxCount: MAX_SCAN_FILE_COUNT }));
+    const partIdByFile = partIdByFileRef.current;
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
     let finishedBytes = 0;
     const onProgress = (sentBytes: number): void =>
       setProgressPct(Math.min(100, Math.floor((100 * (finishedBytes + sentBytes)) / Math.max(1, totalBytes))));
     try {
-      for (const file of files) {
+      for (const [file, ...parts] of groups) {
         onProgress(0);
+        const partIds = [];
+        for (const part of parts) {
+          const partId = partIdByFile.get(part) ?? (await dispatch(uploadLayerPart(part, { onProgress, signal })));
+          partIdByFile.set(part, partId);
+          partIds.push(partId);
+          finishedBytes += part.sizeBytes;
+        }
         const name = isBatch ? removeExtension(file.name).slice(0, MAX_NAME_LENGTH) : fields.name;
         await dispatch(
-          uploadLayerFile(file, pickedFiles, { ...fields, name }, replacedLayerId, { onProgress, signal }),
+          uploadLayerFile(file, pickedFiles, { ...fields, name }, { replacedLayerId, partIds, onProgress, signal }),
         );
         finishedBytes += file.sizeBytes;
         setSentFiles((previousFiles) => [...previousFiles, file]);
       }
     } catch (error) {
+      if (hasStatus(error, 410)) partIdByFile.clear();
       if (!signal.aborted) throw error;
     } finally {
       setProgressPct(null);

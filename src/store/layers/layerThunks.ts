@@ -11,13 +11,24 @@ export function fetchLayerImports(signal: AbortSignal): AppThunk<Promise<LayerIm
     (await apiClient.get<{ imports: LayerImportStatus[] }>('/layers', { signal })).data.imports;
 }
 
+type TransferOptions = Pick<UploadOptions, 'onProgress' | 'signal'>;
+
+const MIME_TYPE = 'application/octet-stream';
+
+/** Sends one of a laser scan's files ahead of its last one. Resolves to the part's id. */
+export function uploadLayerPart(file: PickedFile, options: TransferOptions): AppThunk<Promise<string>> {
+  return async (_dispatch, _getState, { transferClient }) => {
+    const request = { ...options, url: '/layers/parts', source: file, mimeType: MIME_TYPE, fields: {} };
+    return (await transferClient.uploadFile<{ partId: string }>(request)).partId;
+  };
+}
+
 /** Sends `file` with those of `sidecarFiles` that belong to it. An empty `replacedLayerId` creates a layer. */
 export function uploadLayerFile(
   file: PickedFile,
   sidecarFiles: readonly PickedFile[],
   fields: LayerFields,
-  replacedLayerId: string,
-  options: Pick<UploadOptions, 'onProgress' | 'signal'>,
+  { replacedLayerId, partIds, ...options }: TransferOptions & { replacedLayerId: string; partIds: string[] },
 ): AppThunk {
   return async (_dispatch, _getState, { transferClient, services }) => {
     const sidecars = await readSidecars(file.name, sidecarFiles, services.files.readHead);
@@ -25,8 +36,14 @@ export function uploadLayerFile(
       ...options,
       url: '/layers',
       source: file,
-      mimeType: 'application/octet-stream',
-      fields: { ...fields, ...sidecars, acquiredAt: fields.acquiredAt ?? '', layerId: replacedLayerId },
+      mimeType: MIME_TYPE,
+      fields: {
+        ...fields,
+        ...sidecars,
+        acquiredAt: fields.acquiredAt ?? '',
+        layerId: replacedLayerId,
+        partIds: partIds.join(),
+      },
     });
   };
 }

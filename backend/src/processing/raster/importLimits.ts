@@ -9,9 +9,12 @@ const MAX_TILE_COUNT = 2_000_000;
 
 const RESERVED_DISK_BYTES = 256 * 1024 ** 2;
 
-export function assertRasterSize({ widthPx, heightPx }: RasterSize): void {
-  if (widthPx * heightPx <= MAX_PIXEL_COUNT && Math.max(widthPx, heightPx) <= MAX_SIDE_PX) return;
-  throw createLayerFileError('tooManyPixels');
+export function isRasterSizeAllowed({ widthPx, heightPx }: RasterSize): boolean {
+  return widthPx * heightPx <= MAX_PIXEL_COUNT && Math.max(widthPx, heightPx) <= MAX_SIDE_PX;
+}
+
+export function assertRasterSize(size: RasterSize): void {
+  if (!isRasterSizeAllowed(size)) throw createLayerFileError('tooManyPixels');
 }
 
 export function assertTileCount(tileCount: number): void {

@@ -1,4 +1,4 @@
-import { closeSync, openSync, readSync, writeSync } from 'node:fs';
+import { closeSync, openSync, readSync, truncateSync, writeFileSync, writeSync } from 'node:fs';
 
 import { createPixelBuffer } from './pixelBuffers.ts';
 
@@ -19,6 +19,8 @@ export interface PixelWindow extends RasterSize {
 export interface PixelFile extends RasterSize {
   path: string;
   hasHeights: boolean;
+  /** Zero bits also mean no data, so the windows that were never written take no disk space. */
+  isSparse?: boolean;
 }
 
 interface PixelReader {
@@ -42,6 +44,18 @@ export function getEmptyPixel(hasHeights: boolean): number {
 
 function getByteOffset({ heightPx }: PixelFile, stripeLeft: number, row: number): number {
   return (stripeLeft * heightPx + row * STRIPE_WIDTH_PX) * BYTES_PER_PIXEL;
+}
+
+export function createSparsePixelFile(path: string, size: RasterSize): PixelFile {
+  const file = { ...size, path, hasHeights: true, isSparse: true };
+  writeFileSync(path, '');
+  truncateSync(path, getByteOffset(file, Math.ceil(size.widthPx / STRIPE_WIDTH_PX) * STRIPE_WIDTH_PX, 0));
+  return file;
+}
+
+/** Returns the pixels of `heightsM` for a sparse file, in which 0 m is stored as -0. */
+export function encodeSparseHeights(heightsM: Float32Array): Int32Array {
+  return new Int32Array(heightsM.map((heightM) => (heightM === 0 ? -0 : heightM)).buffer);
 }
 
 /** `window` must start at a stripe's left edge, and end at a stripe's or the raster's right edge. */
@@ -70,6 +84,9 @@ export function openPixelFile(file: PixelFile): PixelReader {
 
   function readStripeRows(stripeLeft: number, firstRow: number, output: Int32Array | Float32Array): void {
     readSync(descriptor, output, 0, output.byteLength, getByteOffset(file, stripeLeft, firstRow));
+    if (!file.isSparse) return;
+    const pixels = new Int32Array(output.buffer, output.byteOffset, output.length);
+    for (let index = 0; index < pixels.length; index++) pixels[index] ||= FLOAT32_NAN_BITS;
   }
 
   function readWindow({ left, top, widthPx, heightPx }: PixelWindow): Int32Array {

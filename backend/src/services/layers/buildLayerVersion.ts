@@ -3,7 +3,7 @@ import type { LayerFields } from '@latvus/domain/layers/layerImport.ts';
 import type { LayerRecord } from '../../repositories/layerRepository.ts';
 import { type LayerVersion, removeLayerVersion } from './layerFiles.ts';
 import { createLayerRecord } from './publishLayer.ts';
-import { tileLayerFile, type LayerFile } from '../../processing/raster/pipeline/tileLayerFile.ts';
+import { tileLayerFile, type LayerFile } from '../../processing/layers/tileLayerFile.ts';
 import type { TilingControl } from '../../processing/raster/tiles/tileSet.ts';
 
 /** Writes the files of `version` from `file`, and returns its unpublished record. A failure leaves none. */

@@ -15,7 +15,7 @@ import { isLayerFileError } from '../../processing/raster/layerFileError.ts';
 import { createLayerVersion, removeLayerFiles, removeOtherVersions } from './layerFiles.ts';
 import { saveLayerRecord } from './publishLayer.ts';
 import { keepReplacedScan } from './replacedScans.ts';
-import { createLayerNotFoundError, getUploadPath, type LayerImportRequest } from './teamLayers.ts';
+import { createLayerNotFoundError, getPartPath, getUploadPath, type LayerImportRequest } from './teamLayers.ts';
 import type { TilingControl } from '../../processing/raster/tiles/tileSet.ts';
 import { runInspection } from '../../processing/raster/geoTiff/runInspection.ts';
 
@@ -93,13 +93,17 @@ export async function importTeamLayer(
   request: LayerImportRequest,
   signal: AbortSignal,
 ): Promise<void> {
-  const { teamId, layerId, uploadId, ...details } = request;
+  const { teamId, layerId, uploadId, fileName: name, partNames = [], ...details } = request;
   const { dataDirectory } = context.settings;
   const { layers } = context.repositories;
   if ((await layers.findImport(teamId, layerId))?.state === 'processing') {
     try {
       const version = createLayerVersion(dataDirectory, teamId, layerId);
-      const source = { path: getUploadPath(dataDirectory, uploadId), isTemporary: true, ...details };
+      const parts = partNames.map((partName, index) => ({
+        name: partName,
+        path: getPartPath(dataDirectory, uploadId, index),
+      }));
+      const source = { path: getUploadPath(dataDirectory, uploadId), name, parts, isTemporary: true, ...details };
       const layer = await buildLayerVersion(version, source, createImportControl(context, request, signal));
       await keepReplacedScan(version, layer, await context.repositories.records.findById(teamId, 'mapLayer', layerId));
       await publishImport(context, request, layer);

@@ -20,6 +20,7 @@ import type { LayerImport } from '../../repositories/layerRepository.ts';
 import type { ServerContext } from '../serverContext.ts';
 import { runTeamTransaction, type TeamTransaction } from '../teamTransaction.ts';
 import { removeLayerFiles } from './layerFiles.ts';
+import { moveLayerParts } from './layerParts.ts';
 import { saveLayerRecord } from './publishLayer.ts';
 
 export const sidecarsSchema = z.object({ worldFile: z.string(), projection: z.string() }).partial();
@@ -34,6 +35,9 @@ const payloadSchema = z.object({
     attribution: z.string(),
     acquiredAt: z.string().nullable(),
   }),
+  fileName: z.string().optional(),
+  /** The file names of a laser scan's other files. */
+  partNames: z.array(z.string()).optional(),
   sidecars: sidecarsSchema.optional(),
   answers: layerAnswersSchema.optional(),
 });
@@ -49,6 +53,10 @@ export function createLayerNotFoundError(): HttpError {
 
 export function getUploadPath(dataDirectory: string, uploadId: string): string {
   return join(getTemporaryRoot(dataDirectory), uploadId, 'layer');
+}
+
+export function getPartPath(dataDirectory: string, uploadId: string, partIndex: number): string {
+  return `${getUploadPath(dataDirectory, uploadId)}-${partIndex}`;
 }
 
 /** Holds the upload's LayerImportRequest, with which an answered import starts again. */
@@ -92,20 +100,28 @@ export async function queueLayerImport(
   teamId: string,
   {
     path,
+    partIds = [],
     replacedLayerId,
     ...details
-  }: Pick<LayerImportRequest, 'fields' | 'sidecars' | 'answers'> & { path: string; replacedLayerId?: string },
+  }: Pick<LayerImportRequest, 'fields' | 'fileName' | 'sidecars' | 'answers'> & {
+    path: string;
+    partIds?: string[];
+    replacedLayerId?: string;
+  },
 ): Promise<string> {
   const { dataDirectory } = context.settings;
   const uploadDirectory = await createTemporaryDirectory(dataDirectory);
   const upload = { teamId, layerId: replacedLayerId ?? randomUUID(), uploadId: basename(uploadDirectory) };
   try {
     await rename(path, getUploadPath(dataDirectory, upload.uploadId));
+    const partNames = await moveLayerParts(dataDirectory, teamId, partIds, (index) =>
+      getPartPath(dataDirectory, upload.uploadId, index),
+    );
     await runTeamTransaction(context, teamId, async (transaction) => {
       if (replacedLayerId && (await getOwnImport(transaction, replacedLayerId)).kind !== details.fields.kind) {
         throw new HttpError(422, 'layerKindMismatch', createMessage('layerRules:kindMismatch'));
       }
-      await enqueueImport(transaction, dataDirectory, { ...upload, ...details });
+      await enqueueImport(transaction, dataDirectory, { ...upload, ...details, partNames });
     });
   } catch (error) {
     await removeDirectory(uploadDirectory);

@@ -49,7 +49,7 @@ export default {
   },
   editor: {
     replaceTitle: 'Replace layer',
-    heightFileHint: 'Canopy height GeoTIFF',
+    heightFileHint: "A laser scan's LAS or LAZ tiles, or a canopy height GeoTIFF",
     imageFileHint: 'GeoTIFF, JPEG 2000, GeoPackage, MBTiles, PMTiles, or an image with its world file',
     missingFile: 'Choose a file first.',
     upload: 'Upload',
@@ -73,6 +73,10 @@ export default {
     olderScanMessage:
       'The layer was scanned on {{currentDate}}, and this file on {{newDate}}. Every compartment under it gets the older mean height, which can change the harvest-ready list. To only fill gaps, add the file as a new layer.',
     olderConfirm: 'Replace anyway',
+    scanFileCount: '{{fileCount, number}} laser tiles, one layer',
+    tooManyScanFiles: 'A layer can have at most {{maxCount, number}} laser tiles. Add the rest as another layer.',
+    scanReplacementHint:
+      'The new files replace the whole scan and its terrain, so choose every tile. The current version stays in use until the new one is ready.',
   },
   list: {
     states: {
@@ -98,6 +102,7 @@ export default {
       "For a map of the whole country, add one free PMTiles file from protomaps.com, or ask the server's operator to connect a map service. National mapping agencies publish detailed maps, aerial photos and canopy height models: add all the sheets of your area at once.",
     loading: 'Loading layers',
     editNamed: 'Edit {{name}}',
+    scanKind: 'Tree height and terrain',
   },
   offline: {
     statuses: {

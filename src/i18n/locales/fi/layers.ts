@@ -49,7 +49,7 @@ export default {
   },
   editor: {
     replaceTitle: 'Korvaa karttataso',
-    heightFileHint: 'Latvusmalli GeoTIFFinä',
+    heightFileHint: 'Laserkeilauksen LAS- tai LAZ-lehdet tai latvusmalli GeoTIFFinä',
     imageFileHint: 'GeoTIFF, JPEG 2000, GeoPackage, MBTiles, PMTiles tai kuva sijaintitiedostoineen',
     missingFile: 'Valitse ensin tiedosto.',
     upload: 'Lähetä',
@@ -73,6 +73,11 @@ export default {
     olderScanMessage:
       'Karttataso on keilattu {{currentDate}} ja tämä tiedosto {{newDate}}. Kaikki sen kuviot saavat vanhemman keskipituuden, mikä voi muuttaa hakkuukypsien listaa. Jos haluat vain täyttää aukot, lisää tiedosto uutena tasona.',
     olderConfirm: 'Korvaa silti',
+    scanFileCount: '{{fileCount, number}} keilauslehteä, yksi karttataso',
+    tooManyScanFiles:
+      'Karttatasossa voi olla enintään {{maxCount, number}} keilauslehteä. Lisää loput toiseksi karttatasoksi.',
+    scanReplacementHint:
+      'Uudet tiedostot korvaavat koko keilauksen ja sen maaston, joten valitse kaikki lehdet. Nykyinen versio on käytössä, kunnes uusi on valmis.',
   },
   list: {
     states: {
@@ -97,6 +102,7 @@ export default {
       'Koko maan kartan saat lisäämällä yhden ilmaisen PMTiles-tiedoston osoitteesta protomaps.com tai pyytämällä palvelimen ylläpitäjää liittämään karttapalvelun. Maanmittauslaitos ja Metsäkeskus julkaisevat tarkkoja karttoja, ilmakuvia ja latvusmalleja: lisää alueesi kaikki karttalehdet kerralla.',
     loading: 'Ladataan karttatasoja',
     editNamed: 'Muokkaa: {{name}}',
+    scanKind: 'Puuston pituus ja maasto',
   },
   offline: {
     statuses: {

@@ -49,7 +49,7 @@ export default {
   },
   editor: {
     replaceTitle: 'Ersätt kartlager',
-    heightFileHint: 'Trädhöjdsraster som GeoTIFF',
+    heightFileHint: 'Laserdata som LAS- eller LAZ-rutor, eller trädhöjdsraster som GeoTIFF',
     imageFileHint: 'GeoTIFF, JPEG 2000, GeoPackage, MBTiles, PMTiles eller en bild med world-fil',
     missingFile: 'Välj en fil först.',
     upload: 'Ladda upp',
@@ -73,6 +73,11 @@ export default {
     olderScanMessage:
       'Kartlagret skannades {{currentDate}} och den här filen {{newDate}}. Alla avdelningar under det får den äldre medelhöjden, vilket kan ändra listan över avverkningsmogna. För att bara fylla luckor, lägg till filen som ett nytt lager.',
     olderConfirm: 'Ersätt ändå',
+    scanFileCount: '{{fileCount, number}} laserrutor, ett kartlager',
+    tooManyScanFiles:
+      'Ett kartlager kan ha högst {{maxCount, number}} laserrutor. Lägg till resten som ett annat kartlager.',
+    scanReplacementHint:
+      'De nya filerna ersätter hela skanningen och dess terräng, så välj alla rutor. Nuvarande version används tills den nya är klar.',
   },
   list: {
     states: {
@@ -98,6 +103,7 @@ export default {
       'För en karta över hela landet, lägg till en gratis PMTiles-fil från protomaps.com eller be serverns driftansvarige ansluta en karttjänst. Lantmäteriet och Skogsstyrelsen publicerar detaljerade kartor, flygbilder och trädhöjdsraster: lägg till alla kartblad för ditt område på en gång.',
     loading: 'Läser in kartlager',
     editNamed: 'Ändra {{name}}',
+    scanKind: 'Trädhöjd och terräng',
   },
   offline: {
     statuses: {

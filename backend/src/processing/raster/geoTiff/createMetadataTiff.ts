@@ -1,6 +1,6 @@
 import { globals, type ImageFileDirectory } from 'geotiff';
 
-import { encodeTiffDirectory, encodeTiffHeader, TIFF_HEADER_BYTES, type TiffField } from './tiffDirectory.ts';
+import { encodeEmptyTiff, type TiffField } from './tiffDirectory.ts';
 
 type TagName = keyof typeof globals.tagDictionary;
 
@@ -20,7 +20,6 @@ const TYPE_BY_COPIED_TAG: Partial<Record<TagName, TiffField[1]>> = {
   GDAL_METADATA: 'ascii',
   GDAL_NODATA: 'ascii',
 };
-const EMPTY_IMAGE_VALUES = { ImageWidth: 1, ImageLength: 1, StripOffsets: 0, StripByteCounts: 0 };
 
 /**
  * Returns a one-pixel TIFF with the band and georeferencing tags of `directory`. GDAL reads it instead of the upload,
@@ -28,18 +27,11 @@ const EMPTY_IMAGE_VALUES = { ImageWidth: 1, ImageLength: 1, StripOffsets: 0, Str
  */
 export async function createMetadataTiff(directory: ImageFileDirectory): Promise<Uint8Array> {
   const getTag = (name: string): number => globals.tagDictionary[name as TagName].tag;
-  const fields = Object.entries(EMPTY_IMAGE_VALUES).map(([name, value]): TiffField => [
-    getTag(name),
-    'uint32',
-    [value],
-  ]);
+  const fields: TiffField[] = [];
   for (const [name, type] of Object.entries(TYPE_BY_COPIED_TAG)) {
     const value = (await directory.loadValue(name as TagName)) as string | number | ArrayLike<number> | undefined;
     if (typeof value === 'string') fields.push([getTag(name), type, Buffer.from(value)]);
     else if (value !== undefined) fields.push([getTag(name), type, typeof value === 'number' ? [value] : value]);
   }
-  return Buffer.concat([
-    encodeTiffHeader(TIFF_HEADER_BYTES, false),
-    encodeTiffDirectory(fields, TIFF_HEADER_BYTES, false),
-  ]);
+  return encodeEmptyTiff(fields);
 }

@@ -29,11 +29,14 @@ const MAX_CELL_COUNT = 256;
 const MAX_PIXEL_SIZE_RATIO = 1.2;
 const MAX_ZOOM = 24;
 
-function createCrsError(code: Parameters<typeof createLayerFileError>[0], [originX, , , originY]: number[]): Error {
+export function createCrsError(
+  code: Parameters<typeof createLayerFileError>[0],
+  [originX, , , originY]: number[],
+): Error {
   return createLayerFileError(code, {}, { field: 'crs', suggestion: null, position: [originX, originY] });
 }
 
-async function convertPixelsToWgs84({ wkt, geoTransform }: RasterCrs, pixels: Position[]): Promise<Position[]> {
+export async function convertPixelsToWgs84({ wkt, geoTransform }: RasterCrs, pixels: Position[]): Promise<Position[]> {
   const [originX, xPerColumn, xPerRow, originY, yPerColumn, yPerRow] = geoTransform;
   const positions = pixels.map(([column, row]) => [
     originX + column * xPerColumn + row * xPerRow,

@@ -12,6 +12,14 @@ export type TiffField = [tag: number, type: FieldType, values: ArrayLike<number>
 /** Size of the BigTIFF header. A classic header is padded to it. */
 export const TIFF_HEADER_BYTES = 16;
 
+/** ImageWidth, ImageLength, StripOffsets and StripByteCounts. */
+const EMPTY_IMAGE_FIELDS: TiffField[] = [
+  [256, 'uint32', [1]],
+  [257, 'uint32', [1]],
+  [273, 'uint32', [0]],
+  [279, 'uint32', [0]],
+];
+
 function encodeValues(type: FieldType, values: ArrayLike<number>): Buffer {
   return Buffer.from(FIELD_TYPES[type].createArray(values).buffer);
 }
@@ -43,4 +51,12 @@ export function encodeTiffDirectory(fields: TiffField[], directoryOffset: number
     }
   }
   return Buffer.concat([...parts, encodeValues(offsetType, [0]), ...externalValues]);
+}
+
+/** A one-pixel TIFF without data, from which GDAL can read `fields`. */
+export function encodeEmptyTiff(fields: TiffField[]): Buffer {
+  return Buffer.concat([
+    encodeTiffHeader(TIFF_HEADER_BYTES, false),
+    encodeTiffDirectory([...EMPTY_IMAGE_FIELDS, ...fields], TIFF_HEADER_BYTES, false),
+  ]);
 }

@@ -2,10 +2,10 @@ import { readFileSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { openPixelFile, type RasterSize, STRIPE_WIDTH_PX } from '../pixelFile.ts';
+import { openPixelFile, type PixelFile, type RasterSize, STRIPE_WIDTH_PX } from '../pixelFile.ts';
 import type { PixelGrid } from '../pixelGrid.ts';
 
-interface RasterLayout extends RasterSize {
+interface RasterLayout extends RasterSize, Pick<PixelFile, 'isSparse'> {
   grid: PixelGrid;
 }
 

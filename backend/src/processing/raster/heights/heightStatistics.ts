@@ -3,7 +3,7 @@ import type { HeightUnit } from '@latvus/domain/layers/layerQuestions.ts';
 import { createLayerFileError } from '../layerFileError.ts';
 
 const MIN_PLAUSIBLE_HEIGHT_M = -50;
-const MAX_PLAUSIBLE_HEIGHT_M = 120;
+export const MAX_PLAUSIBLE_HEIGHT_M = 120;
 /** Birds and sensor noise stay below this share of a scan. */
 const MAX_OUTLIER_FRACTION = 0.02;
 /** Few forests exceed this, so a file that does is more likely in another unit. */

@@ -5,6 +5,7 @@ const SIGNATURES_BY_FORMAT = {
   geoTiff: ['II*\0', 'MM\0*', 'II+\0', 'MM\0+'],
   jpeg2000: ['\0\0\0\x0cjP  '],
   image: ['\x89PNG', '\xff\xd8\xff'],
+  las: ['LASF'],
   mbtiles: ['SQLite format 3\0'],
   pmtiles: ['PMTiles'],
   zip: ['PK\x03\x04'],

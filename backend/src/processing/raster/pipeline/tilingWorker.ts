@@ -2,7 +2,7 @@ import { type DecodeTask, decodeWindow } from '../geoTiff/decodeWindow.ts';
 import { colorHeights } from '../heights/colorHeights.ts';
 import { removeImplausibleHeights, type HeightSample, sampleHeights } from '../heights/heightStatistics.ts';
 import { viewHeights } from '../pixelBuffers.ts';
-import { openPixelFile, type PixelFile, writePixelWindow } from '../pixelFile.ts';
+import { openPixelFile, type PixelFile, type PixelWindow, writePixelWindow } from '../pixelFile.ts';
 import type { PixelGrid } from '../pixelGrid.ts';
 import { buildTileTree, type TileTree } from '../tiles/buildTileTree.ts';
 import { writeTile } from '../tiles/tileFiles.ts';
@@ -22,14 +22,21 @@ export async function unpackWindow(
   return samples;
 }
 
+export type RasterTileTree = TileTree & { pixelFile: PixelFile; grid: PixelGrid };
+
+/** Returns the colours of `window`, from the heights that `readWindow` provides. */
+type HeightRenderer = (readWindow: (window: PixelWindow) => Int32Array, window: PixelWindow) => Int32Array;
+
+const renderHeightRamp: HeightRenderer = (readWindow, window) => colorHeights(readWindow(window));
+
 /** Writes all tiles of `tree` from `pixelFile`. */
-export async function renderTileTree(tree: TileTree & { pixelFile: PixelFile; grid: PixelGrid }): Promise<void> {
+export async function renderTileTree(tree: RasterTileTree, renderHeights = renderHeightRamp): Promise<void> {
   const { directory, pixelFile, grid } = tree;
   const reader = openPixelFile(pixelFile);
   try {
     await buildTileTree(tree, async (tile) => {
       const pixels = warpTile(tile, grid, pixelFile, (window) =>
-        pixelFile.hasHeights ? colorHeights(reader.readWindow(window)) : reader.readWindow(window),
+        pixelFile.hasHeights ? renderHeights(reader.readWindow, window) : reader.readWindow(window),
       );
       if (pixels) await writeTile(directory, tile, new Uint8Array(pixels.buffer));
       return pixels;

@@ -5,19 +5,22 @@ import { type ImportedLayerKind, LAYER_KINDS } from '@latvus/domain/layers/layer
 import type { LayerAnswers } from '@latvus/domain/layers/layerQuestions.ts';
 import type { Sidecars } from '@latvus/domain/layers/sidecarFiles.ts';
 
-import { removeDirectory } from '../../../platform/dataDirectories.ts';
-import { storeVectorArchive } from '../archives/vectorArchive.ts';
-import { convertToTiff } from '../conversion/convertToTiff.ts';
-import { extractZippedRaster } from '../conversion/extractZippedRaster.ts';
-import { parseSidecars } from '../conversion/parseSidecars.ts';
-import { createLayerFileError, parseLayerFile } from '../layerFileError.ts';
-import { createStageControl, type TileSet, type TilingControl } from '../tiles/tileSet.ts';
-import { detectLayerFormat } from './detectLayerFormat.ts';
-import { extractArchive } from './extractArchive.ts';
-import { tileGeoTiff } from './tileGeoTiff.ts';
+import { removeDirectory } from '../../platform/dataDirectories.ts';
+import type { ScanFile } from '../laser/pipeline/scanFiles.ts';
+import { tileLaserScan } from '../laser/pipeline/tileLaserScan.ts';
+import { storeVectorArchive } from '../raster/archives/vectorArchive.ts';
+import { convertToTiff } from '../raster/conversion/convertToTiff.ts';
+import { extractZippedFiles } from './extractZippedFiles.ts';
+import { parseSidecars } from '../raster/conversion/parseSidecars.ts';
+import { createLayerFileError, parseLayerFile } from '../raster/layerFileError.ts';
+import { createStageControl, type TileSet, type TilingControl } from '../raster/tiles/tileSet.ts';
+import { detectLayerFormat } from '../raster/pipeline/detectLayerFormat.ts';
+import { extractArchive } from '../raster/pipeline/extractArchive.ts';
+import { tileGeoTiff } from '../raster/pipeline/tileGeoTiff.ts';
 
-export interface LayerFile {
-  path: string;
+export interface LayerFile extends ScanFile {
+  /** The other files of a laser scan. */
+  parts?: ScanFile[];
   /** The file lies in the data directory, and is deleted after the import. */
   isTemporary?: boolean;
   sidecars?: Sidecars;
@@ -36,9 +39,14 @@ async function tileSource(
   scratchDirectory: string,
   control: TilingControl,
 ): Promise<TiledLayer> {
-  const { path, kind, answers, sidecars = {} } = source;
+  const { path, name, kind, answers, sidecars = {}, parts = [] } = source;
   const { hasHeights } = LAYER_KINDS[kind];
   const format = await detectLayerFormat(path);
+  if (format === 'las' || parts.length > 0) {
+    if (!hasHeights) throw createLayerFileError('scanKind');
+    const scan = { files: [...parts, { path, name }], answers, projection: sidecars.projection, scratchDirectory };
+    return tileLaserScan(scan, directory, control);
+  }
   if (!format || format === 'zip') throw createLayerFileError('unknownFormat');
   if (hasHeights && format !== 'geoTiff') throw createLayerFileError('notHeights');
   if (format === 'vectorPmtiles') {
@@ -70,9 +78,13 @@ export async function tileLayerFile(
   try {
     if ((await detectLayerFormat(source.path)) !== 'zip')
       return await tileSource(source, directory, scratchDirectory, control);
-    const path = join(scratchDirectory, 'extracted');
-    const sidecars = { ...source.sidecars, ...(await parseLayerFile(() => extractZippedRaster(source.path, path))) };
-    return await tileSource({ ...source, path, sidecars, isTemporary: true }, directory, scratchDirectory, control);
+    const [file, ...parts] = await parseLayerFile(() => extractZippedFiles(source.path, scratchDirectory));
+    const contents = {
+      ...file,
+      parts: [...(source.parts ?? []), ...parts],
+      sidecars: { ...source.sidecars, ...file.sidecars },
+    };
+    return await tileSource({ ...source, ...contents, isTemporary: true }, directory, scratchDirectory, control);
   } finally {
     await removeDirectory(scratchDirectory);
   }

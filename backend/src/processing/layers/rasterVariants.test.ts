@@ -5,17 +5,17 @@ import { join, resolve } from 'node:path';
 import proj4 from 'proj4';
 import { describe, expect, test } from 'vitest';
 
-import { createSuiteDirectory } from '../../../../../dev/test/scratchDirectories.ts';
-import { openJpeg2000 } from '../conversion/openJpeg2000.ts';
-import { parseSidecars } from '../conversion/parseSidecars.ts';
-import { decodeWindow } from '../geoTiff/decodeWindow.ts';
-import { inspectGeoTiff } from '../geoTiff/inspectionWorker.ts';
-import { createSolidPng } from '../test/archiveFiles.ts';
-import { matchColor, readTilePixel } from '../test/tilePixels.ts';
+import { createSuiteDirectory } from '../../../../dev/test/scratchDirectories.ts';
+import { openJpeg2000 } from '../raster/conversion/openJpeg2000.ts';
+import { parseSidecars } from '../raster/conversion/parseSidecars.ts';
+import { decodeWindow } from '../raster/geoTiff/decodeWindow.ts';
+import { inspectGeoTiff } from '../raster/geoTiff/inspectionWorker.ts';
+import { createSolidPng } from '../raster/test/archiveFiles.ts';
+import { matchColor, readTilePixel } from '../raster/test/tilePixels.ts';
 import { tileLayerFile } from './tileLayerFile.ts';
 
 const scratchDirectory = createSuiteDirectory();
-const getSamplePath = (name: string) => resolve(import.meta.dirname, '../test/files', name);
+const getSamplePath = (name: string) => resolve(import.meta.dirname, '../raster/test/files', name);
 const WORLD_FILE = '1\n0\n0\n-1\n400000.5\n6900255.5\n';
 const ESRI_PROJECTION =
   'PROJCS["EUREF_FIN_TM35FIN",GEOGCS["GCS_ETRS_1989",DATUM["D_ETRS_1989",SPHEROID["GRS_1980",6378137,298.257222101]],' +

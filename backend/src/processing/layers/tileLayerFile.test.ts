@@ -9,11 +9,11 @@ import { describe, expect, test } from 'vitest';
 import { HEIGHT_RAMP } from '@latvus/domain/layers/heightRamp.ts';
 import type { ImportedLayerKind } from '@latvus/domain/layers/layerKinds.ts';
 
-import { writeRaster } from '../../../../../dev/test/layerFixtures.ts';
-import { getReferencePath, hasReferenceData } from '../../../../../dev/test/referenceData.ts';
-import { createSuiteDirectory } from '../../../../../dev/test/scratchDirectories.ts';
-import { createSolidPng, writeMbtiles, writePmtiles } from '../test/archiveFiles.ts';
-import { matchColor, readTilePixel } from '../test/tilePixels.ts';
+import { writeRaster } from '../../../../dev/test/layerFixtures.ts';
+import { getReferencePath, hasReferenceData } from '../../../../dev/test/referenceData.ts';
+import { createSuiteDirectory } from '../../../../dev/test/scratchDirectories.ts';
+import { createSolidPng, writeMbtiles, writePmtiles } from '../raster/test/archiveFiles.ts';
+import { matchColor, readTilePixel } from '../raster/test/tilePixels.ts';
 import { tileLayerFile } from './tileLayerFile.ts';
 
 const scratchDirectory = createSuiteDirectory();
