@@ -14,7 +14,7 @@ import {
   openOverviewEntry,
   openProperty,
   pressButton,
-  receiveSharedFile,
+  receiveDocument,
 } from './support/appActions.ts';
 import { pullDamageRecords, setGpsPosition, takePhoto } from './support/damageActions.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -51,7 +51,7 @@ test('acceptance check 7: an offline damage point with a photo reaches a colleag
 
   await goOnline(page);
   await expect(getByTestId(page, 'sync-banner')).toBeHidden();
-  await expect.poll(() => getRenderedFeatures(colleaguePage, 'damage-point')).toEqual([{ label: 'S2' }]);
+  await expect.poll(() => getRenderedFeatures(colleaguePage, 'damage-point')).toEqual([{ label: '1' }]);
   expect(await pullDamageRecords(admin)).toMatchObject([
     {
       compartmentId: compartment.id,
@@ -177,7 +177,9 @@ test('a damage area suggests its volume and a salvage action, and is totalled in
   await chooseChip(page, 'Insect');
   await expect(getByTestId(page, 'damage-card')).toHaveText([/Insect damage/]);
   await expect(getByTestId(page, 'figure:Damaged volume')).toContainText('7 m³');
-  expect(String((await receiveSharedFile(page, 'Share report of all damage')).bytes)).toContain('108 m³');
+  const report = await receiveDocument(page, 'Share damage report', 'insect-report');
+  expect(report).toContain('<strong>7 m³');
+  expect(report).not.toContain('Storm');
 });
 
 test('a walked track survives a restart, drops a GPS jump and closes into an area', async ({ admin, openDevice }) => {

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { join } from 'node:path';
 
 import { findLabelPosition } from '@latvus/domain/geometry/labelPosition.ts';
 import { findHarvestCandidates } from '@latvus/domain/harvest/harvestCandidates.ts';
@@ -21,6 +20,7 @@ import {
   openProperty,
   openTab,
   pressButton,
+  receiveDocument,
   receiveSharedFile,
 } from './support/appActions.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -64,18 +64,6 @@ async function seedSortedStands(admin) {
   );
   const nearest = stands.sort((first, second) => distances.get(first) - distances.get(second)).slice(0, 25);
   await admin.push(nearest.map((stand) => createChange('compartment', stand)));
-}
-
-/** Returns the shared page, and with SCREENSHOT_DIRECTORY set prints it there. */
-async function receiveDocument(page, buttonName: string, fileName: string) {
-  const html = String((await receiveSharedFile(page, buttonName)).bytes);
-  if (process.env.SCREENSHOT_DIRECTORY) {
-    const printPage = await page.context().browser().newPage({ javaScriptEnabled: false });
-    await printPage.setContent(html);
-    await printPage.pdf({ path: join(process.env.SCREENSHOT_DIRECTORY, `${fileName}.pdf`), preferCSSPageSize: true });
-    await printPage.close();
-  }
-  return html;
 }
 
 test('a priced offer for four stands is shared offline in seven taps, signed and settled', async ({

@@ -34,6 +34,11 @@ export function createDamagePayload(propertyId: string, fields?: object) {
   );
 }
 
+export function createSuggestionPayload(propertyId: string, fields?: object) {
+  const sources = { earlierAt: '2024-06-01T12:00:00.000Z', laterAt: '2026-11-02T12:00:00.000Z' };
+  return createPayload({ propertyId, geometry: createRectangle(0, 0.25), ...sources }, fields);
+}
+
 export function createActionPayload(propertyId: string, fields?: object) {
   return createPayload({ propertyId, type: 'finalFelling', plannedYear: 2030, volumeM3: 100, pricePerM3: 50 }, fields);
 }

@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 
 import type { createTeamAdmin } from '../../dev/test/apiClient.ts';
 
@@ -93,4 +94,16 @@ export async function pickFiles(
 export async function receiveSharedFile(page: Page, buttonName: string | RegExp) {
   const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, buttonName)]);
   return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+}
+
+/** Returns the shared page, and with SCREENSHOT_DIRECTORY set prints it there. */
+export async function receiveDocument(page: Page, buttonName: string, fileName: string) {
+  const html = String((await receiveSharedFile(page, buttonName)).bytes);
+  if (process.env.SCREENSHOT_DIRECTORY) {
+    const printPage = await page.context().browser().newPage({ javaScriptEnabled: false });
+    await printPage.setContent(html);
+    await printPage.pdf({ path: join(process.env.SCREENSHOT_DIRECTORY, `${fileName}.pdf`), preferCSSPageSize: true });
+    await printPage.close();
+  }
+  return html;
 }

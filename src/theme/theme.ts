@@ -40,6 +40,8 @@ export const mapColors = {
   selection: colors.amber,
   action: colors.information,
   damage: colors.error,
+  salvagedDamage: colors.textMuted,
+  suggestion: '#D84315',
   position: colors.information,
   plot: colors.greenDark,
   exclusion: colors.greenLight,

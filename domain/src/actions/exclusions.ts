@@ -1,8 +1,6 @@
-import { buffer } from '@turf/turf';
-
 import { sumAreaM2 } from '../geometry/area.ts';
 import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
-import { normalizeAreaGeometry } from '../geometry/normalization.ts';
+import { bufferGeometry } from '../geometry/bufferGeometry.ts';
 import { createMessage } from '../i18n/messages.ts';
 import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
@@ -18,12 +16,11 @@ export type Exclusion = Action['exclusions'][number];
 
 /** `bufferM` must be positive for a point or a line. */
 export function createExclusion({ id, type, geometry }: SiteMarker, bufferM: number): Exclusion {
-  const zone = (bufferM === 0 ? geometry : buffer(geometry, bufferM, { units: 'meters' })?.geometry) as AreaGeometry;
   return {
     markerId: id,
     markerType: type,
     bufferM,
-    geometry: normalizeAreaGeometry(zone),
+    geometry: bufferGeometry(geometry, bufferM),
     previousVolumeM3: 0,
     previousCost: 0,
   };

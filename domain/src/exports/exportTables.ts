@@ -7,6 +7,7 @@ import type { CellValue, SimpleGeometry, TableFeature } from '../imports/importP
 import { calculateActionValue } from '../proposals/totals.ts';
 import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
+import { assignDamageNumbers } from '../damage/damageNumbers.ts';
 import type { DamageRecord } from '../records/damageRecord.ts';
 import type { EntityDefinitions, EntityWith, RecordByEntity } from '../records/entities.ts';
 import { listCompartmentFields } from '../compartments/compartmentFields.ts';
@@ -57,13 +58,19 @@ function createCompartmentFeature(timber: StandingTimber): TableFeature {
   });
 }
 
-function createDamageFeature(damage: DamageRecord, compartment: Compartment | undefined): TableFeature {
+function createDamageFeature(
+  damage: DamageRecord,
+  compartment: Compartment | undefined,
+  recordNumber: string | null,
+): TableFeature {
   return createObservationFeature(damage, {
     type: damage.type,
     severity: damage.severity,
     compartment: compartment?.number ?? null,
     areaHa: damage.areaM2 > 0 ? roundAreaHa(damage.areaM2) : null,
     damagedVolumeM3: damage.damagedVolumeM3,
+    species: damage.species,
+    recordNumber,
   });
 }
 
@@ -96,10 +103,12 @@ export function createExportTable(content: ExportContent, records: ExportRecords
   const createFeatures = {
     compartments: () =>
       sortByNumber(records.compartments).map(createTimberLookup(records.actions, now)).map(createCompartmentFeature),
-    damage: () =>
-      sortByObservationTime(records.damage).map((damage) =>
-        createDamageFeature(damage, compartmentsById.get(damage.compartmentId ?? '')),
-      ),
+    damage() {
+      const numbers = assignDamageNumbers(records.damage);
+      return sortByObservationTime(records.damage).map((damage) =>
+        createDamageFeature(damage, compartmentsById.get(damage.compartmentId ?? ''), numbers.get(damage.id) ?? null),
+      );
+    },
     plots: () =>
       sortByObservationTime(records.plots).map((plot) =>
         createPlotFeature(plot, compartmentsById.get(plot.compartmentId ?? '')),

@@ -22,6 +22,7 @@ export const ACTION_STATUSES = ['proposed', 'planned', 'done', 'cancelled'] as c
 export type ActionStatus = (typeof ACTION_STATUSES)[number];
 
 const MAX_EXCLUSION_COUNT = 200;
+const MAX_SALVAGED_RECORD_COUNT = 10_000;
 
 const layoutVersionSchema = z.union([timestampSchema, z.literal('')]);
 
@@ -58,6 +59,8 @@ export const actionSchema = z.object({
   isRemovalRecorded: z.boolean().default(false),
   /** By compartment id, the last split or merge that the author had seen. */
   layoutVersions: z.record(idSchema, layoutVersionSchema).default({}),
+  /** The damage records that this cutting salvages. */
+  damageIds: z.array(idSchema).max(MAX_SALVAGED_RECORD_COUNT).default([]),
   /** The final felling that this planting follows. */
   precedingActionId: allowEmpty(idSchema),
 });

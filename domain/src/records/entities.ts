@@ -7,7 +7,7 @@ import { MAX_FLIGHT_AREA_HA } from '../limits.ts';
 import { RuleError } from '../RuleError.ts';
 import { actionSchema } from './action.ts';
 import { compartmentSchema } from './compartment.ts';
-import { damageRecordSchema } from './damageRecord.ts';
+import { damageRecordSchema, doesStockingFit } from './damageRecord.ts';
 import { damageSuggestionSchema } from './damageSuggestion.ts';
 import { defineEntity } from './defineEntity.ts';
 import { flightMissionSchema } from './flightMission.ts';
@@ -59,8 +59,15 @@ export const ENTITY_DEFINITIONS = {
     serverOwnedFields: ['createdBy'],
     creationTimeFields: ['observedAt'],
     computedFields: ['areaM2'],
-    fieldGroups: [['geometry', 'accuracyM']],
-    computeFields: ({ geometry }) => ({ areaM2: calculateAreaM2(geometry) }),
+    fieldGroups: [
+      ['geometry', 'accuracyM', 'stocking'],
+      ['damagedVolumeM3', 'damagedPct', 'stemCount', 'stemVolumeM3'],
+    ],
+    internalFields: ['number'],
+    computeFields: (record) => ({
+      areaM2: calculateAreaM2(record.geometry),
+      stocking: doesStockingFit(record) ? record.stocking : null,
+    }),
   }),
 
   damageSuggestion: defineEntity(damageSuggestionSchema, {

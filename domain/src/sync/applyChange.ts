@@ -10,6 +10,7 @@ import { mergeChange, type MergeOptions, type MergeResult } from './mergeChange.
 import {
   addKnownVersion,
   createStoredVersion,
+  getFieldVersion,
   getFieldVersions,
   getRecordVersion,
   getShapeKey,
@@ -112,6 +113,12 @@ export function applyChange(
   const [record, history] = [state.getStored(change), state.getHistory(change)];
   const isObsolete =
     change.kind === 'link' ? record?.deleted : change.kind === 'recovery' && change.fields.length === 0;
+  if (change.kind === 'creation' && record?.deleted === false) {
+    // The author's next edits must not conflict with the initial values, which the author would have written too.
+    const changeIds = [...change.seen.changeIds, getFieldVersion(record, '*').changeId];
+    noteAuthorVersion(state, { ...change, seen: { ...change.seen, changeIds } });
+    return { losses: [], hasLostValues: false };
+  }
   if (isObsolete) {
     noteAuthorVersion(state, change);
     return { losses: [], hasLostValues: false };

@@ -99,7 +99,7 @@ function outdateSideEffect(merge: Merge, group: FieldGroup, winner: FieldVersion
 function mergeRevival(merge: Merge): FieldVersion | undefined {
   const { change, stored } = merge;
   const [incoming, deletion] = [createVersion(merge, 'deleted'), getFieldVersion(stored.record, 'deleted')];
-  const isUserEdit = change.kind === null || change.kind === 'recovery';
+  const isUserEdit = change.kind === null || change.kind === 'recovery' || change.kind === 'creation';
   if (!isUserEdit || (deletion.mergedIntoId && !merge.hasSeenShape)) return deletion;
   if (!isSeen(merge, 'deleted')) {
     if (!doesWin(merge, getRecordVersion(change.record), deletion)) return deletion;

@@ -13,6 +13,14 @@ import { isFelledSince, roundVolume, type StandingTimber } from './standingTimbe
 /** What a merge does when only some parts have a volume: spread their m³ over the whole, or leave it unknown. */
 export type UnknownVolumeRule = 'spread' | 'unknown';
 
+interface MergeOptions {
+  actions: readonly Action[];
+  /** Ids of the compartments under a damage area. */
+  damagedIds: readonly string[];
+  now: Date;
+  unknownVolumeRule: UnknownVolumeRule;
+}
+
 /** Sums the strata of each species. Age, height and diameter are those of its stratum with the most volume. */
 function combineStrata(strata: Stratum[]): Stratum[] {
   strata.sort((first, second) => (second.volumeM3Ha ?? 0) - (first.volumeM3Ha ?? 0));
@@ -25,8 +33,14 @@ function combineStrata(strata: Stratum[]): Stratum[] {
   });
 }
 
-/** The cells of the parts that an open action covers without the others, so that it still finds its own timber. */
-function createVolumeZones(timbers: readonly StandingTimber[], actions: readonly Action[]): Compartment['volumeZones'] {
+/**
+ * The cells of the parts that an open action covers without the others, and of the damaged ones, so that each action and
+ * damage record still finds its own timber.
+ */
+function createVolumeZones(
+  timbers: readonly StandingTimber[],
+  { actions, damagedIds }: MergeOptions,
+): Compartment['volumeZones'] {
   const zoneIds = actions
     .filter(isActionOpen)
     .filter(
@@ -35,7 +49,8 @@ function createVolumeZones(timbers: readonly StandingTimber[], actions: readonly
         exclusions.length > 0 ||
         timbers.some(({ compartment }) => !compartmentIds.includes(compartment.id)),
     )
-    .flatMap(({ compartmentIds }) => compartmentIds);
+    .flatMap(({ compartmentIds }) => compartmentIds)
+    .concat(damagedIds);
   return timbers
     .filter(({ compartment }) => zoneIds.includes(compartment.id))
     .flatMap(({ compartment, cells, volumeM3Ha }) =>
@@ -79,8 +94,9 @@ function mergeHistories(timbers: readonly StandingTimber[], now: Date): Partial<
 export function mergeTimber(
   timbers: readonly StandingTimber[],
   areaM2: number,
-  { actions, now, unknownVolumeRule }: { actions: readonly Action[]; now: Date; unknownVolumeRule: UnknownVolumeRule },
+  options: MergeOptions,
 ): Partial<Compartment> {
+  const { now, unknownVolumeRule } = options;
   const parts = timbers.map(getStandingCompartment);
   const knownCount = parts.filter(({ volumeM3Ha }) => volumeM3Ha !== null).length;
   const isKnown = unknownVolumeRule === 'spread' ? knownCount > 0 : knownCount === parts.length;
@@ -101,6 +117,6 @@ export function mergeTimber(
           parts.flatMap((part) => part.strata.map((stratum) => scaleStratum(stratum, part.areaM2 / areaM2))),
         )
       : [],
-    volumeZones: isKnown ? createVolumeZones(timbers, actions) : [],
+    volumeZones: isKnown ? createVolumeZones(timbers, options) : [],
   };
 }

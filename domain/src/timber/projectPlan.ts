@@ -5,7 +5,7 @@ import type { ActionScope } from './actionGround.ts';
 import { addCutting, type CuttingIndex, indexDoneCuttings, isCutting } from './cuttingHistory.ts';
 import { type AvailableTimber, calculateRemovals, listGroundTimber, sumVolumeM3 } from './removals.ts';
 
-/** Prefilled volumes are rounded to whole m³ in each compartment. */
+/** Prefilled volumes are rounded to whole m³ in each compartment, and in each damage record. */
 const ROUNDING_TOLERANCE_M3 = 1;
 
 /** The undeleted records of one or more properties. */
@@ -51,7 +51,7 @@ function projectPlan(
     const parts = listGroundTimber(action, covered, cuttingIndex, date);
     const excessM3 = action.volumeM3 - sumVolumeM3(parts);
     const isKnown = parts.length > 0 && parts.every(({ timber }) => timber.volumeM3Ha !== null);
-    if (isKnown && excessM3 > ROUNDING_TOLERANCE_M3 * parts.length) {
+    if (isKnown && excessM3 > ROUNDING_TOLERANCE_M3 * Math.max(parts.length, action.damageIds.length)) {
       const sameYearIds = parts
         .flatMap(({ timber }) => timber.cuttings)
         .filter((cutting) => cutting.completedAt === completedAt)

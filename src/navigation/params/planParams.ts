@@ -7,7 +7,8 @@ export type PlanParams = {
     propertyId: string;
     actionId?: string;
     compartmentIds?: string[];
-    salvageDamageId?: string;
+    /** The damage record to salvage, or several. Their action opens if they already have one. */
+    salvageDamageId?: string | string[];
     isForProposal?: boolean;
   };
   ProposalList: { propertyId: string };

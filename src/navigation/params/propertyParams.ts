@@ -12,6 +12,8 @@ export type MapMode =
   | 'measure'
   | 'goTo'
   | 'markSite'
+  | 'relocate'
+  | 'reviewDamage'
   | 'actionArea';
 
 export type PropertyParams = {

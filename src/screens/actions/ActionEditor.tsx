@@ -46,18 +46,10 @@ interface ActionEditorProps {
   /** A proposal is already being assembled, so the editor does not offer to create one. */
   isForProposal: boolean;
   draftKey: string;
-  damagedVolumeM3: number;
   onClose: () => void;
 }
 
-export function ActionEditor({
-  action,
-  isNew,
-  isForProposal,
-  draftKey,
-  damagedVolumeM3,
-  onClose,
-}: ActionEditorProps): ReactElement {
+export function ActionEditor({ action, isNew, isForProposal, draftKey, onClose }: ActionEditorProps): ReactElement {
   const { unitSystem, formatMoney } = useUnits();
   const { showMessage } = useFeedback();
   const { proposeActions } = useCreateProposal();
@@ -148,7 +140,6 @@ export function ActionEditor({
         action={action}
         editedAction={validAction ?? applyFormScope({ ...action, volumeM3: 0 }, form.getValues(), records.compartments)}
         records={records}
-        damagedVolumeM3={damagedVolumeM3}
         proposalStatus={proposal?.status}
       />
       <AppButton

@@ -33,7 +33,6 @@ interface ActionFormFieldsProps<Output> {
   /** With the form's values. */
   editedAction: Action;
   records: PlanRecords;
-  damagedVolumeM3: number;
   /** Of the proposal that holds the action. Sending fixes its type and ground, and accepting plans it. */
   proposalStatus: ProposalStatus | undefined;
 }
@@ -43,7 +42,6 @@ export function ActionFormFields<Output>({
   action,
   editedAction,
   records,
-  damagedVolumeM3,
   proposalStatus = 'draft',
 }: ActionFormFieldsProps<Output>): ReactElement {
   const { control } = form;
@@ -53,6 +51,7 @@ export function ActionFormFields<Output>({
   const savedAction = records.actions.find(({ id }) => id === action.id);
   const [type, compartmentIds, plannedYear] = useWatch({ control, name: ['type', 'compartmentIds', 'plannedYear'] });
   const isOffered = proposalStatus !== 'draft';
+  const damagedVolumeM3 = action.damageIds.length > 0 ? action.volumeM3 : 0;
   const isDone = editedAction.status === 'done';
   const { errors, isSubmitted } = useFormState({ control });
   const statusOptions = ACTION_STATUSES.map((value) => ({

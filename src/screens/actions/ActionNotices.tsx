@@ -15,6 +15,8 @@ import { useClock } from '../../hooks/useClock.ts';
 import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectDamageRecords } from '../../store/damage/damageSelectors.ts';
 
 const MAX_PREVIEW_LINE_COUNT = 6;
 
@@ -39,7 +41,8 @@ export function CompletionPreview({ action, records }: ActionNoticesProps): Reac
   const getDisplayNumber = useDisplayNumber();
   const { formatQuantity } = useUnits();
   const now = useClock().now();
-  const edited = resolveCompletion(action, records, now);
+  const damageRecords = useAppSelector((state) => selectDamageRecords(state, action.propertyId));
+  const edited = resolveCompletion(action, records, now, damageRecords);
   const doneVersion = [edited, records.actions.find(({ id }) => id === action.id)].find(
     (version) => version?.status === 'done',
   );

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { calculateBounds, doBoundsIntersect } from '@latvus/domain/geometry/bounds.ts';
-import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
+import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 
 import { TOOL_PANEL_HEIGHT_DP } from '../../components/map/sketch/revealPositions.ts';
 import { useMap } from '../../hooks/map/useMap.ts';
@@ -17,7 +17,7 @@ const PADDING = {
 };
 
 /** Fits `geometry` on the map once, unless the user has already zoomed in on a part of it. */
-export function useFitOnOpen(geometry: AreaGeometry | null): void {
+export function useFitOnOpen(geometry: DamageGeometry | null): void {
   const map = useMap();
   const [bounds] = useState(geometry && calculateBounds(geometry));
   useEffect(() => {

@@ -20,6 +20,7 @@ import { t } from '../../i18n/i18n.ts';
 import { selectHarvestCandidate } from '../../store/planning/timberSelectors.ts';
 import { CompartmentSheetActions } from './CompartmentSheetActions.tsx';
 import { CompartmentStatus } from './CompartmentStatus.tsx';
+import { DamageSection } from '../damage/CompartmentDamage.tsx';
 
 interface CompartmentSheetProps {
   compartmentId: string;
@@ -52,6 +53,7 @@ export function CompartmentSheet({ compartmentId, onClose }: CompartmentSheetPro
       <PlotSection compartment={compartment} />
       <CompartmentDetails compartment={compartment} />
       <PhotoGrid photoKeys={compartment.photoKeys} />
+      <DamageSection compartment={compartment} />
       <SectionTitle>{t('actions:title')}</SectionTitle>
       {linkedActions.map((action) => (
         <ActionCard key={action.id} action={action} />

@@ -10,6 +10,7 @@ import { TimberPills } from '../../components/planning/TimberPills.tsx';
 import { useTimberLookup } from '../../hooks/useTimberLookup.ts';
 import { t } from '../../i18n/i18n.ts';
 import { spacing } from '../../theme/theme.ts';
+import { DamagePill } from '../damage/CompartmentDamage.tsx';
 
 interface CompartmentStatusProps {
   compartment: Compartment;
@@ -22,6 +23,7 @@ export function CompartmentStatus({ compartment, candidate }: CompartmentStatusP
     <>
       <View style={styles.pills}>
         {candidate ? <HarvestPill candidate={candidate} /> : compartment.isProtected && <ProtectedPill />}
+        <DamagePill compartment={compartment} />
         <TimberPills timber={timber} />
       </View>
       {timber.isOutdated && timber.volumeM3 > 0 && (

@@ -8,19 +8,31 @@ import { useShowOnMap } from '../../hooks/useShowOnMap.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
 import { formatDateTime } from '../../utils/formatDate.ts';
-import { DAMAGE_ICONS, formatSeverity, getDamageTitle, SEVERITY_TONES } from './damageLabels.ts';
+import { DAMAGE_ICONS, formatSeverity, SEVERITY_TONES } from './damageLabels.ts';
+import { SalvagePill } from './SalvagePill.tsx';
 import { useDamageExtent } from './useDamageExtent.ts';
+import { useDamageStatus } from './useDamageStatus.ts';
 
-export function DamageCard({ damage }: { damage: DamageRecord }): ReactElement {
+interface DamageCardProps {
+  damage: DamageRecord;
+  /** Undefined unless records are being selected for a salvage action. */
+  isSelected?: boolean;
+  onToggle?: () => void;
+}
+
+export function DamageCard({ damage, isSelected, onToggle }: DamageCardProps): ReactElement {
   const { type, severity, damagedVolumeM3, photoKeys } = damage;
   const showOnMap = useShowOnMap();
   const { formatQuantity } = useUnits();
   const extentText = useDamageExtent(damage);
+  const { title, salvageState } = useDamageStatus(damage);
+  const selectionProps = salvageState === 'none' ? { isChecked: isSelected, onPress: onToggle } : {};
   return (
     <ListCard
       icon={DAMAGE_ICONS[type]}
       tone={SEVERITY_TONES[severity]}
-      title={getDamageTitle(type)}
+      isMuted={salvageState === 'done'}
+      title={title}
       subtitle={`${extentText}\n${formatDateTime(damage.observedAt)}`}
       pills={
         <>
@@ -29,9 +41,10 @@ export function DamageCard({ damage }: { damage: DamageRecord }): ReactElement {
           {photoKeys.length > 0 && (
             <StatusPill label={t('common:photoCount', { count: photoKeys.length })} tone="neutral" />
           )}
+          <SalvagePill state={salvageState} />
         </>
       }
-      onPress={() => showOnMap(damage)}
+      {...(isSelected === undefined ? { onPress: () => showOnMap(damage) } : selectionProps)}
       testID="damage-card"
     />
   );

@@ -1,16 +1,17 @@
 import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { isSalvageSuggested } from '@latvus/domain/damage/salvage.ts';
-import { type DamageRecord, damageRecordSchema } from '@latvus/domain/records/damageRecord.ts';
+import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
 
 import { EditingHint } from '../../components/EditingHint.tsx';
 import { ChoiceField } from '../../components/forms/ChoiceField.tsx';
 import { DeletionNotice } from '../../components/forms/DeletionNotice.tsx';
 import { DraftNotice } from '../../components/forms/DraftNotice.tsx';
 import { t } from '../../i18n/i18n.ts';
-import { createNumberInputSchema, formatNumberInput } from '../../utils/forms/numberInput.ts';
 import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
-import { NumberField, TextField } from '../../components/forms/TextField.tsx';
+import { TextField } from '../../components/forms/TextField.tsx';
+import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useDraftForm } from '../../hooks/forms/useDraftForm.ts';
@@ -25,11 +26,10 @@ import { LocationCard } from '../placement/LocationCard.tsx';
 import { getFormDraftKey } from '../placement/placementTargets.ts';
 import { RemovalAction } from '../placement/RemovalAction.tsx';
 import { useDamageExtent } from './useDamageExtent.ts';
-import { VolumeSuggestion } from './VolumeSuggestion.tsx';
-
-type DamageFields = Pick<DamageRecord, 'type' | 'severity' | 'photoKeys' | 'damagedVolumeM3' | 'note'>;
-
-const unitlessSchema = damageRecordSchema.pick({ type: true, severity: true, photoKeys: true, note: true });
+import { createDamageFormSchema, createDamageFormValues, type DamageFields } from './damageFormSchema.ts';
+import { EstimateFields } from './EstimateFields.tsx';
+import { useOpenSalvage } from './useOpenSalvage.ts';
+import { useOverlapNote } from './useOverlapNote.ts';
 
 export function DamageForm({ damage, isNew }: { damage: DamageRecord; isNew: boolean }): ReactElement {
   const { id, propertyId } = damage;
@@ -37,27 +37,19 @@ export function DamageForm({ damage, isNew }: { damage: DamageRecord; isNew: boo
   const navigation = useAppNavigation();
   const extentText = useDamageExtent(damage);
   const { showMessage } = useFeedback();
-  const { unitSystem, getUnitLabel } = useUnits();
+  const { unitSystem } = useUnits();
   const [isStoringPhotos, setIsStoringPhotos] = useState(false);
-  const volumeUnit = { quantity: 'volume', unitSystem } as const;
+  const openSalvage = useOpenSalvage(propertyId);
   const { form, draft, applyChanges } = useDraftForm({
-    schema: unitlessSchema.extend({
-      damagedVolumeM3: createNumberInputSchema(
-        t('damage:volume'),
-        damageRecordSchema.shape.damagedVolumeM3,
-        volumeUnit,
-      ),
-    }),
-    recordValues: {
-      ...unitlessSchema.parse(damage),
-      damagedVolumeM3: formatNumberInput(damage.damagedVolumeM3, volumeUnit),
-    },
+    schema: createDamageFormSchema(unitSystem),
+    recordValues: createDamageFormValues(damage, unitSystem),
     changeId: damage.changeId,
-    quantityByField: { damagedVolumeM3: volumeUnit.quantity },
+    quantityByField: { damagedVolumeM3: 'volume', stemVolumeM3: 'volume' },
     draftKey: getFormDraftKey('damageRecord', propertyId, id),
     draftTitle: t('damage:draftTitle'),
     hasUnsavedRouteParams: isNew,
   });
+  const overlapNote = useOverlapNote(damage, useWatch({ control: form.control, name: 'type' }));
   useEditingHint('damageRecord', isNew ? null : id);
 
   async function saveDamage(fields: DamageFields): Promise<void> {
@@ -67,10 +59,11 @@ export function DamageForm({ damage, isNew }: { damage: DamageRecord; isNew: boo
     navigation.goBack();
     const salvageAction = {
       label: t('damage:createSalvage'),
-      onPress: () => navigation.navigate('ActionEditor', { propertyId, salvageDamageId: id }),
+      onPress: () => openSalvage([id]),
     };
+    const savedText = t('damage:form.saved', { title: t(`damage:titles.${record.type}`) });
     showMessage(
-      t('damage:form.saved', { title: t(`damage:titles.${record.type}`) }),
+      isNew && overlapNote ? `${savedText}. ${overlapNote}` : savedText,
       isNew && isSalvageSuggested(record) ? salvageAction : undefined,
     );
   }
@@ -89,6 +82,7 @@ export function DamageForm({ damage, isNew }: { damage: DamageRecord; isNew: boo
       {!isNew && <DraftNotice draft={draft} />}
       <EditingHint recordId={id} />
       <LocationCard title={extentText} placement={damage} tone="error" />
+      {overlapNote && <InlineMessage tone="amber" message={overlapNote} />}
       <ChoiceField control={form.control} name="type" label={t('common:type')} options={listTypeOptions()} />
       <ChoiceField
         control={form.control}
@@ -97,18 +91,7 @@ export function DamageForm({ damage, isNew }: { damage: DamageRecord; isNew: boo
         options={listSeverityOptions()}
       />
       <PhotoField form={form} draft={draft} onBusyChange={setIsStoringPhotos} />
-      <NumberField
-        control={form.control}
-        name="damagedVolumeM3"
-        label={t('damage:volume')}
-        unit={getUnitLabel('volume')}
-      />
-      <VolumeSuggestion
-        damage={damage}
-        onAccept={(volumeM3) =>
-          form.setValue('damagedVolumeM3', formatNumberInput(volumeM3, volumeUnit), { shouldValidate: true })
-        }
-      />
+      <EstimateFields form={form} damage={damage} />
       <TextField control={form.control} name="note" label={t('common:note')} multiline />
     </Screen>
   );

@@ -1,49 +1,31 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { calculateDamageTotals } from '@latvus/domain/damage/damageTotals.ts';
-import { roundAreaHa } from '@latvus/domain/geometry/area.ts';
-import type { DamageRecord, DamageType } from '@latvus/domain/records/damageRecord.ts';
+import { filterDamage } from '@latvus/domain/damage/damageFilter.ts';
+import { sortByDamageNumber } from '@latvus/domain/damage/damageNumbers.ts';
+import type { DamageType } from '@latvus/domain/records/damageRecord.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { CardList } from '../../components/CardList.tsx';
 import { DocumentLanguageRow } from '../../components/DocumentLanguageRow.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
-import { FigureGrid, FigureTile } from '../../components/FigureTile.tsx';
 import { FilterChips } from '../../components/FilterChips.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useOpenMap } from '../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
-import { useUnits } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { shareDamageReport } from '../../store/planning/documentThunks.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
-import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
+import { selectDamageNumbers, selectDamageRecords, selectSalvageIndex } from '../../store/damage/damageSelectors.ts';
+import { shareDamageReport } from '../../store/damage/reportThunks.ts';
+import { describePeriod } from '../../utils/damageTexts.ts';
+import { toggleItem } from '../../utils/toggleItem.ts';
+import { ClaimFields } from './ClaimFields.tsx';
 import { DamageCard } from './DamageCard.tsx';
 import { listSeverityOptions, listTypeOptions } from './damageLabels.ts';
-
-function DamageTotals({ propertyId, records }: { propertyId: string; records: DamageRecord[] }): ReactElement {
-  const { formatQuantity } = useUnits();
-  const compartments = useAppSelector((state) => selectPropertyRecords(state, 'compartment', propertyId));
-  const totals = useMemo(() => calculateDamageTotals(records, compartments), [records, compartments]);
-  const sumField = (field: 'areaM2' | 'volumeM3'): number => totals.reduce((sum, total) => sum + total[field], 0);
-  return (
-    <FigureGrid>
-      <FigureTile
-        caption={t('damage:list.area')}
-        value={formatQuantity(roundAreaHa(sumField('areaM2')), 'area')}
-        detail={t('damage:list.recordCount', { count: records.length })}
-        tone="error"
-      />
-      <FigureTile
-        caption={t('damage:volume')}
-        value={formatQuantity(sumField('volumeM3'), 'volume')}
-        detail={t('damage:list.estimated')}
-        tone="information"
-      />
-    </FigureGrid>
-  );
-}
+import { DamageTotals } from './DamageTotals.tsx';
+import { SalvageSelectionBar } from './SalvageSelectionBar.tsx';
+import { SuggestionListCard } from './SuggestionCards.tsx';
+import { useClaimForm } from './useClaimForm.ts';
 
 export function DamageListScreen({ route }: ScreenProps<'DamageList'>): ReactElement {
   const { propertyId } = route.params;
@@ -52,23 +34,27 @@ export function DamageListScreen({ route }: ScreenProps<'DamageList'>): ReactEle
   const { showMessage } = useFeedback();
   const [type, setType] = useState<DamageType | null>(null);
   const [severity, setSeverity] = useState<number | null>(null);
-  const records = useAppSelector((state) => selectPropertyRecords(state, 'damageRecord', propertyId));
+  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const { form, firstDay, lastDay } = useClaimForm(propertyId);
+  const records = useAppSelector((state) => selectDamageRecords(state, propertyId));
+  const numbers = useAppSelector((state) => selectDamageNumbers(state, propertyId));
+  const salvageIndex = useAppSelector((state) => selectSalvageIndex(state, propertyId));
+  const filter = useMemo(() => ({ type, severity, firstDay, lastDay }), [type, severity, firstDay, lastDay]);
   const matches = useMemo(
-    () =>
-      records
-        .filter((record) => (!type || record.type === type) && (!severity || record.severity === severity))
-        .sort((first, second) => Date.parse(second.observedAt) - Date.parse(first.observedAt)),
-    [records, type, severity],
+    () => sortByDamageNumber(filterDamage(records, filter), numbers).reverse(),
+    [records, filter, numbers],
   );
+  const selectableIds = matches.map(({ id }) => id).filter((id) => !salvageIndex.has(id));
 
-  async function shareReport(): Promise<void> {
-    const { omittedPhotoCount } = await dispatch(shareDamageReport(propertyId));
+  const shareReport = form.handleSubmit(async (fields) => {
+    const { omittedPhotoCount } = await dispatch(shareDamageReport(propertyId, { ...filter, ...fields }));
     if (omittedPhotoCount > 0) showMessage(t('damage:list.omittedPhotos', { count: omittedPhotoCount }));
-  }
+  });
 
   if (records.length === 0) {
     return (
       <Screen>
+        <SuggestionListCard propertyId={propertyId} />
         <EmptyState
           icon="map-marker-alert-outline"
           title={t('damage:list.emptyTitle')}
@@ -79,26 +65,49 @@ export function DamageListScreen({ route }: ScreenProps<'DamageList'>): ReactEle
       </Screen>
     );
   }
+  const footer = selectedIds ? (
+    <SalvageSelectionBar
+      propertyId={propertyId}
+      selectableIds={selectableIds}
+      selectedIds={selectedIds}
+      onChange={setSelectedIds}
+    />
+  ) : (
+    <>
+      {selectableIds.length > 0 && (
+        <AppButton
+          label={t('damage:salvage.select')}
+          variant="secondary"
+          icon="checkbox-multiple-marked-outline"
+          onPress={() => setSelectedIds([])}
+        />
+      )}
+      <DocumentLanguageRow propertyId={propertyId}>
+        <AppButton
+          label={t('damage:list.share')}
+          icon="file-pdf-box"
+          isDisabled={matches.length === 0}
+          onPress={() => shareReport()}
+        />
+      </DocumentLanguageRow>
+    </>
+  );
   return (
-    <Screen
-      isScrollable={false}
-      footer={
-        <DocumentLanguageRow propertyId={propertyId}>
-          <AppButton
-            label={matches.length < records.length ? t('damage:list.shareAll') : t('damage:list.share')}
-            icon="file-pdf-box"
-            onPress={shareReport}
-          />
-        </DocumentLanguageRow>
-      }
-    >
+    <Screen isScrollable={false} footer={footer}>
       <CardList
         data={matches}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <DamageCard damage={item} />}
+        renderItem={({ item }) => (
+          <DamageCard
+            damage={item}
+            isSelected={selectedIds?.includes(item.id)}
+            onToggle={() => setSelectedIds(toggleItem(selectedIds ?? [], item.id))}
+          />
+        )}
         header={
           <>
-            <DamageTotals propertyId={propertyId} records={matches} />
+            {!selectedIds && <SuggestionListCard propertyId={propertyId} />}
+            {!selectedIds && <DamageTotals propertyId={propertyId} records={matches} />}
             <FilterChips
               label={t('common:type')}
               options={[{ value: null, label: t('common:all') }, ...listTypeOptions()]}
@@ -111,6 +120,7 @@ export function DamageListScreen({ route }: ScreenProps<'DamageList'>): ReactEle
               value={severity}
               onChange={setSeverity}
             />
+            <ClaimFields form={form} periodText={describePeriod(filter)} />
           </>
         }
         emptyState={

@@ -14,6 +14,7 @@ import { PlotLayer } from '../../components/map/layers/PlotLayer.tsx';
 import type { Units } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
 import type { StackParams } from '../../navigation/types.ts';
+import { describeEstimate } from '../../utils/damageTexts.ts';
 import { formatCompartmentField } from '../../utils/formatCompartmentField.ts';
 import { formatDate } from '../../utils/formatDate.ts';
 import { CompartmentSheet } from '../compartments/CompartmentSheet.tsx';
@@ -101,6 +102,7 @@ const ENTITY_VIEWS: { [Name in EditableEntity]: EntityView<RecordByEntity[Name]>
       createField(t('sync:fields.damagedVolume'), record.damagedVolumeM3, (volumeM3) =>
         units.formatQuantity(volumeM3, 'volume'),
       ),
+      createField(t('damage:estimate.title'), describeEstimate(record, units.unitSystem)),
       createCountField(t('sync:fields.photos'), record.photoKeys),
       createField(t('common:note'), record.note),
     ],
@@ -109,7 +111,7 @@ const ENTITY_VIEWS: { [Name in EditableEntity]: EntityView<RecordByEntity[Name]>
   damageSuggestion: {
     icon: 'radar',
     getTitle: () => t('damage:suggestions.title'),
-    getEditorRoute: ({ propertyId }) => ['DamageList', { propertyId }],
+    getEditorRoute: ({ id, propertyId }) => ['Map', { propertyId, mode: 'reviewDamage', recordId: id }],
     layer: null,
     renderSheet: null,
     listFields: (record, units) => [

@@ -16,6 +16,7 @@ import { HarvestPill } from '../../components/planning/HarvestPill.tsx';
 import { formatHarvestReasons } from './harvestText.ts';
 import { t } from '../../i18n/i18n.ts';
 import { TimberPills } from '../../components/planning/TimberPills.tsx';
+import { DamagePill } from '../damage/CompartmentDamage.tsx';
 
 interface HarvestCardProps {
   candidate: HarvestCandidate;
@@ -47,6 +48,7 @@ export function HarvestCard({ candidate, hasPropertyName, isSelected, onToggle }
       pills={
         <>
           {(!isReady || openCutting) && <HarvestPill candidate={candidate} />}
+          <DamagePill compartment={compartment} />
           {isReady && <TimberPills timber={timber} />}
           {formatHarvestReasons(candidate, units).map((reason) => (
             <StatusPill key={reason} label={reason} tone={isReady ? 'green' : 'neutral'} />

@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
 import { getRecordGeometry } from '@latvus/domain/records/entityAccess.ts';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { useAppNavigation, useOpenMap } from '../../hooks/useAppNavigation.ts';
 import { useMap, useMapPress } from '../../hooks/map/useMap.ts';
 import { useAppSelector, useAppStore } from '../../store/core/hooks.ts';
 import { selectEntityRecords, selectPropertyRecords } from '../../store/records/recordSelectors.ts';
+import { selectOpenSuggestions } from '../../store/damage/suggestionThunks.ts';
 import { selectActiveTrack } from '../../store/damage/trackRecording.ts';
 import { findFeatureAt } from '../../utils/map/featureHitTest.ts';
+import { SuggestionMapCard } from '../damage/SuggestionCards.tsx';
 import { MarkerLegend } from '../markers/MarkerLegend.tsx';
 import { WalkingTools } from '../placement/WalkingTools.tsx';
 import { getEntityView } from '../entities/entityViews.tsx';
@@ -31,6 +33,7 @@ export function BrowseMode({ propertyId, selectedRecordId, onSelect }: BrowseMod
   const map = useMap();
   const store = useAppStore();
   const navigation = useAppNavigation();
+  const openMap = useOpenMap();
   const visibleEntities = useVisibleEntities();
   const selected = useSheetRecord(selectedRecordId);
   const track = useAppSelector(selectActiveTrack);
@@ -40,14 +43,20 @@ export function BrowseMode({ propertyId, selectedRecordId, onSelect }: BrowseMod
   useMapPress((position) => {
     const state = store.getState();
     const markedEntities = visibleEntities.filter((entity) => entity !== 'compartment' && hasSheet(entity));
+    const suggestions = visibleEntities.includes('damageRecord') ? selectOpenSuggestions(state, propertyId) : [];
     const feature = findFeatureAt(map.viewport.getValue(), position, {
       compartments: selectPropertyRecords(state, 'compartment', propertyId),
-      markedRecords: selectEntityRecords(state, markedEntities, propertyId),
+      markedRecords: [
+        ...selectEntityRecords(state, markedEntities, propertyId),
+        ...suggestions.map((record) => ({ entity: 'damageSuggestion' as const, record })),
+      ],
       outlinedActions: visibleEntities.includes('action')
         ? selectPropertyRecords(state, 'action', propertyId).filter(isActionOpen)
         : [],
     });
     if (feature?.entity === 'action') navigation.navigate('ActionEditor', { propertyId, actionId: feature.record.id });
+    else if (feature?.entity === 'damageSuggestion')
+      openMap({ propertyId, mode: 'reviewDamage', recordId: feature.record.id });
     else onSelect(feature?.record.id);
   });
 
@@ -61,6 +70,7 @@ export function BrowseMode({ propertyId, selectedRecordId, onSelect }: BrowseMod
       ) : (
         !selected && <EmptyPropertyCard propertyId={propertyId} />
       )}
+      {!selected && !track && <SuggestionMapCard propertyId={propertyId} />}
       {selectedGeometry && <SelectionLayer geometry={selectedGeometry} />}
       {selected && getEntityView(selected.entity).renderSheet?.(selected.record, () => onSelect())}
     </>

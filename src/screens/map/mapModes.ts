@@ -9,6 +9,8 @@ import { DrawCompartmentMode } from '../boundaries/DrawCompartmentMode.tsx';
 import { EditBoundaryMode } from '../boundaries/EditBoundaryMode.tsx';
 import { MeasureMode } from '../boundaries/MeasureMode.tsx';
 import { MarkDamageMode, MarkSiteMode } from '../placement/PlacementMode.tsx';
+import { RelocateMode } from '../placement/RelocateMode.tsx';
+import { ReviewDamageMode } from '../damage/ReviewDamageMode.tsx';
 import { HarvestFilterMode } from '../harvest/HarvestFilterMode.tsx';
 import { ActionAreaMode } from '../markers/ActionAreaMode.tsx';
 import { PlanFlightMode } from '../missions/PlanFlightMode.tsx';
@@ -33,6 +35,8 @@ export const MAP_MODES: Record<MapMode, MapModeDefinition> = {
   harvestFilter: { Component: HarvestFilterMode, icon: 'filter-check-outline', launcher: 'strip' },
   markSite: { Component: MarkSiteMode, icon: 'flag-plus-outline', launcher: 'control' },
   actionArea: { Component: ActionAreaMode, icon: 'vector-polygon', launcher: 'sheet' },
+  relocate: { Component: RelocateMode, icon: 'vector-square-edit', launcher: 'sheet' },
+  reviewDamage: { Component: ReviewDamageMode, icon: 'radar', launcher: 'sheet' },
   measure: { Component: MeasureMode, icon: 'ruler', launcher: 'control' },
   goTo: { Component: GoToMode, icon: 'navigation-variant-outline', launcher: 'sheet' },
 };

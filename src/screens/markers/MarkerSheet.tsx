@@ -10,6 +10,7 @@ import { Sheet } from '../../components/Sheet.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
+import { RelocateButton } from '../placement/RelocateButton.tsx';
 import { ObservationDetails } from '../placement/ObservationDetails.tsx';
 import { describeExtent } from '../placement/placementText.ts';
 import { ExclusionCard } from './ExclusionCard.tsx';
@@ -33,6 +34,7 @@ export function MarkerSheet({ marker, onClose }: { marker: SiteMarker; onClose: 
           icon="pencil-outline"
           onPress={() => navigation.navigate('MarkerEditor', { propertyId, markerId: id })}
         />
+        <RelocateButton record={marker} />
         <GoToButton propertyId={propertyId} recordId={id} />
       </ButtonRow>
       <ObservationDetails record={marker} />

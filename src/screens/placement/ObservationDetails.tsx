@@ -8,6 +8,7 @@ import { t } from '../../i18n/i18n.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectMembers } from '../../store/core/sessionSelectors.ts';
 import type { PlacedEntity } from '../../types/placement.ts';
+import { describeAerialSources } from '../../utils/damageTexts.ts';
 import { formatDateTime } from '../../utils/formatDate.ts';
 import { PhotoGrid } from '../photos/PhotoGrid.tsx';
 import { describePosition } from './placementText.ts';
@@ -18,9 +19,10 @@ export function ObservationDetails({ record }: { record: RecordByEntity[PlacedEn
   const units = useUnits();
   const author = useAppSelector((state) => selectMembers(state).find((member) => member.id === record.createdBy));
   const time = formatDateTime(record.observedAt);
-  const observationText = author
+  const groundText = author
     ? t('damage:observedBy', { time, name: author.displayName })
     : t('damage:observed', { time });
+  const observationText = ('intactAt' in record ? describeAerialSources(record) : null) ?? groundText;
   return (
     <>
       <PhotoGrid photoKeys={record.photoKeys} />

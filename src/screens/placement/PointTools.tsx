@@ -1,14 +1,11 @@
 import { CommonActions } from '@react-navigation/native';
-import type { Position } from 'geojson';
 import type { ReactElement } from 'react';
 
 import { MapResultCard } from '../../components/map/controls/MapResultCard.tsx';
 import { MapToolbar } from '../../components/map/controls/MapToolbar.tsx';
 import { ToolButton } from '../../components/map/controls/ToolButton.tsx';
 import { Crosshair } from '../../components/map/sketch/Crosshair.tsx';
-import { revealPositions } from '../../components/map/sketch/revealPositions.ts';
 import { useAppNavigation, useOpenMap } from '../../hooks/useAppNavigation.ts';
-import { useMap, useMapPress } from '../../hooks/map/useMap.ts';
 import { usePosition } from '../../hooks/usePosition.ts';
 import { useServices } from '../../hooks/useServices.ts';
 import { t } from '../../i18n/i18n.ts';
@@ -17,6 +14,7 @@ import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectActiveTrack, startTrack } from '../../store/damage/trackRecording.ts';
 import type { PlacedEntity } from '../../types/placement.ts';
 import { type DrawnShape, getFormDraftKey, PLACEMENT_TARGETS } from './placementTargets.ts';
+import { PointButtons } from './PointButtons.tsx';
 import { useOpenPlacedForm } from './useOpenPlacedForm.ts';
 
 interface PointToolsProps {
@@ -29,7 +27,6 @@ interface PointToolsProps {
 // The card holds no buttons, so that it stays below the crosshair on a 360 × 640 dp screen.
 export function PointTools({ entity, propertyId, onDraw, onExit }: PointToolsProps): ReactElement {
   const { drawnShapes, getQuestion } = PLACEMENT_TARGETS[entity];
-  const map = useMap();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const openMap = useOpenMap();
@@ -40,16 +37,6 @@ export function PointTools({ entity, propertyId, onDraw, onExit }: PointToolsPro
   const draft = useAppSelector((state) =>
     selectDrafts(state).find(({ key }) => key.startsWith(getFormDraftKey(entity, propertyId, ''))),
   );
-
-  const markPoint = (coordinates: Position, accuracyM?: number | null): void =>
-    void openForm({ type: 'Point', coordinates }, accuracyM);
-  useMapPress(markPoint);
-
-  function markGpsPosition(): void {
-    if (!fix) return;
-    revealPositions(map, [fix.position]);
-    markPoint(fix.position, fix.accuracyM);
-  }
 
   async function showTrack(): Promise<void> {
     if (!activeTrack) await dispatch(startTrack(propertyId, entity));
@@ -91,18 +78,7 @@ export function PointTools({ entity, propertyId, onDraw, onExit }: PointToolsPro
             onPress={() => onDraw(shape)}
           />
         ))}
-        <ToolButton
-          icon="plus"
-          label={t('damage:tools.atCrosshair')}
-          onPress={() => markPoint(map.viewport.getValue().center)}
-        />
-        <ToolButton
-          isPrimary
-          icon="crosshairs-gps"
-          label={t('damage:tools.atPosition')}
-          isDisabled={!fix}
-          onPress={markGpsPosition}
-        />
+        <PointButtons onPlace={(coordinates, accuracyM) => openForm({ type: 'Point', coordinates }, accuracyM)} />
       </MapToolbar>
     </>
   );

@@ -15,6 +15,7 @@ import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectPropertyRecords, selectRecord } from '../../store/records/recordSelectors.ts';
 import { spacing, type Tone } from '../../theme/theme.ts';
 import { PropertyFigures } from './PropertyFigures.tsx';
+import { SuggestionListCard } from '../damage/SuggestionCards.tsx';
 
 interface OverviewLink {
   routeName:
@@ -85,6 +86,7 @@ export function PropertyOverviewScreen({ route, navigation }: ScreenProps<'Prope
       />
       <PropertyFigures property={property} />
       <View style={styles.links}>
+        <SuggestionListCard propertyId={propertyId} />
         {LINKS.map((link) => (
           <OverviewLinkCard key={link.routeName} propertyId={propertyId} link={link} />
         ))}

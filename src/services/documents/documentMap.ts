@@ -62,7 +62,7 @@ export function renderShapes(items: readonly { geometry: DamageGeometry }[], pro
   return items.map(({ geometry }) => renderGeometry(geometry, projection));
 }
 
-function createLabel(
+export function createLabel(
   text: string,
   geometry: DamageGeometry,
   kind: MapLabel['kind'],

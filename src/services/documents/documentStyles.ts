@@ -32,6 +32,8 @@ strong { font-size: 11pt; }
 figure { margin-top: 12pt; break-inside: avoid; }
 figure > svg { display: block; width: 100%; margin-bottom: 3pt; border: 0.75pt solid ${colors.separator}; border-radius: 4pt; }
 text.background { font-size: 9px; font-weight: 400; fill: ${colors.textMuted}; stroke: none; }
+text.compartment { font-size: 10px; font-weight: 400; }
+text.badge { font-size: 9px; fill: ${colors.textInverse}; stroke: none; }
 table { width: 100%; border-collapse: collapse; }
 tr, table.short { break-inside: avoid; }
 th, td { padding: 3pt 6pt; border-bottom: 0.5pt solid ${colors.separator}; text-align: left; vertical-align: top; }

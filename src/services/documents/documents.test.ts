@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { assignDamageNumbers } from '@latvus/domain/damage/damageNumbers.ts';
+import { divideDamage } from '@latvus/domain/damage/damageTotals.ts';
 import { getOfferedGround } from '@latvus/domain/proposals/offeredGround.ts';
 import { createActionLines } from '@latvus/domain/proposals/proposalLines.ts';
 import { findProposalWarnings } from '@latvus/domain/proposals/proposalWarnings.ts';
@@ -31,6 +33,18 @@ function createContext(compartments, name = 'Kuusela') {
     companyDetails: name,
   };
   return { ...names, compartments, currency: 'EUR', unitSystem: 'metric' as const, printedAt: '2026-05-04T12:00:00Z' };
+}
+
+function renderDamage(context, records, photoUris = new Map()) {
+  return renderDamageReport({
+    ...context,
+    claim: { type: null, severity: null, firstDay: null, lastDay: null, eventDay: null, claimNumber: context.teamName },
+    records,
+    photoUris,
+    numbers: assignDamageNumbers(records),
+    parts: divideDamage(records, { compartments: context.compartments, actions: [] }),
+    salvageIndex: new Map(),
+  });
 }
 
 function renderProposal(context, actions, fields = {}) {
@@ -104,8 +118,16 @@ describe('the damage report', () => {
       createCompartment({ number, geometry: createGridSquare(column) }),
     );
     const records = [createDamage({ geometry: createGridSquare(0.25), damagedVolumeM3: 100 })];
-    const page = renderDamageReport({ ...createContext(stands), records, photoUris: new Map() });
+    const page = renderDamage(createContext(stands), records);
     expect(extractText(page)).toContain('2 Storm 0.25 25 10 Storm 0.75 75 Total 1.00 100');
+  });
+
+  it('keeps the number of a stand that is damaged all over clear of the observation’s', () => {
+    const page = renderDamage(createContext([createCompartment({ number: '7' })]), [createDamage({ number: 12 })]);
+    const [standY, damageY] = ['7', '12'].map((text) =>
+      Number(new RegExp(`y="([\\d.]+)" dy="0.35em">${text}<`).exec(page)[1]),
+    );
+    expect(Math.abs(standY - damageY)).toBeGreaterThanOrEqual(11);
   });
 
   it('shows totals, the position and the photos of a single point', () => {
@@ -118,11 +140,7 @@ describe('the damage report', () => {
         photoKeys: ['loaded', 'missing'],
       }),
     ];
-    const page = renderDamageReport({
-      ...createContext([stand]),
-      records,
-      photoUris: new Map([['loaded', 'data:image/jpeg;base64,AA==']]),
-    });
+    const page = renderDamage(createContext([stand]), records, new Map([['loaded', 'data:image/jpeg;base64,AA==']]));
     expect(extractText(page)).toMatch(/7 Storm – 12 .*60\.00050.*24\.50100.*1 photo not included/);
     expect(page).toContain('<img src="data:image/jpeg;base64,AA=="');
     expect(page).not.toMatch(/NaN|Infinity/);
@@ -137,11 +155,7 @@ it('keeps markup in names and notes as text', () => {
       note: MARKUP_TEXT,
       signature: { signerName: MARKUP_TEXT, path: 'M1 1L2 2' },
     }),
-    renderDamageReport({
-      ...context,
-      records: [createDamage({ compartmentId: stand.id, note: MARKUP_TEXT })],
-      photoUris: new Map(),
-    }),
+    renderDamage(context, [createDamage({ compartmentId: stand.id, note: MARKUP_TEXT })]),
   ];
   for (const page of pages) {
     expect(page).toContain(ESCAPED_TEXT);

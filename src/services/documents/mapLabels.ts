@@ -20,8 +20,11 @@ const LABEL_OFFSETS = [
 export interface MapLabel {
   text: string;
   anchor: [number, number];
-  /** A `marker` occupies its anchor, so its label goes beside it. A `background` label is dropped, never moved. */
-  kind: 'shape' | 'marker' | 'background';
+  /**
+   * A `marker` or a `badge` occupies its anchor, so its label goes beside it. A `background` label is dropped, never
+   * moved. The kind is also the text's CSS class.
+   */
+  kind: 'shape' | 'marker' | 'badge' | 'compartment' | 'background';
 }
 
 interface LabelBox {
@@ -41,19 +44,32 @@ function isBoxFree({ x, y, width }: LabelBox, occupiedBoxes: readonly LabelBox[]
   );
 }
 
+function renderBadge({ x, y, width }: LabelBox): Html {
+  const radius = FONT_SIZE / 2;
+  return html`<rect
+    x="${x - width / 2}"
+    y="${y - radius}"
+    width="${width}"
+    height="${FONT_SIZE}"
+    rx="${radius}"
+    fill="${colors.error}"
+    stroke-width="1.5"
+  />`;
+}
+
 /** Moves a label that collides with an earlier one aside, on a leader line. `omittedCount` found no free position. */
 export function renderMapLabels(
   labels: readonly MapLabel[],
   projection: MapProjection,
 ): { content: Html; omittedCount: number } {
   const occupiedBoxes = labels
-    .filter(({ kind }) => kind === 'marker')
+    .filter(({ kind }) => kind === 'marker' || kind === 'badge')
     .map(({ anchor: [x, y] }) => ({ x, y, width: FONT_SIZE }));
   const leaderPaths = [];
   const texts = [];
   let omittedCount = 0;
   for (const { text, anchor, kind } of labels) {
-    const width = text.length * CHARACTER_WIDTH + LABEL_GAP;
+    const width = text.length * CHARACTER_WIDTH + LABEL_GAP * (kind === 'badge' ? 2 : 1);
     const box = (kind === 'background' ? LABEL_OFFSETS.slice(0, 1) : LABEL_OFFSETS)
       .map((offset) => ({ x: anchor[0] + offset[0], y: anchor[1] + offset[1], width }))
       .find((candidate) => isBoxFree(candidate, occupiedBoxes, projection));
@@ -62,6 +78,7 @@ export function renderMapLabels(
       // A leader to an adjacent label would only cross the marker's symbol.
       const isAdjacent = kind === 'marker' && Math.hypot(box.x - anchor[0], box.y - anchor[1]) < 2 * FONT_SIZE;
       if (!isAdjacent) leaderPaths.push(`M${anchor.join(' ')}L${box.x} ${box.y}`);
+      if (kind === 'badge') texts.push(renderBadge(box));
       texts.push(html`<text class="${kind}" x="${box.x}" y="${box.y}" dy="0.35em">${text}</text>`);
     } else if (kind !== 'background') {
       omittedCount++;

@@ -1,8 +1,13 @@
+import { addExclusion, createExclusion, findExclusion } from '@latvus/domain/actions/exclusions.ts';
+import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
 import { createRecord } from '@latvus/domain/records/createRecord.ts';
 import type { MarkerType, SiteMarker } from '@latvus/domain/records/siteMarker.ts';
 
-import type { Placement } from '../../types/placement.ts';
+import type { Placement, RecordLocation } from '../../types/placement.ts';
 import type { AppThunk } from '../core/storeTypes.ts';
+import { saveActions } from '../planning/actionThunks.ts';
+import { selectPlanRecords } from '../planning/timberSelectors.ts';
+import { selectRecord } from '../records/recordSelectors.ts';
 import { saveRecords } from '../records/recordThunks.ts';
 
 const DEFAULT_TYPES: Record<Placement['geometry']['type'], MarkerType> = {
@@ -25,5 +30,34 @@ export function createSiteMarker(id: string, propertyId: string, placement: Plac
 export function saveSiteMarker(record: SiteMarker): AppThunk {
   return async (dispatch) => {
     await dispatch(saveRecords([{ entity: 'siteMarker', record }]));
+  };
+}
+
+/** The zones that open actions leave out move with the marker. Resolves to the thunk that moves it back. */
+export function saveMarkerLocation(marker: SiteMarker, location: RecordLocation): AppThunk<Promise<AppThunk>> {
+  return async (dispatch, getState, { clock }) => {
+    const { id, propertyId, geometry, accuracyM } = marker;
+    // Read once, because a zone that moves off an action's ground is dropped from it, and undo must bring it back.
+    const buffersByActionId = new Map(
+      selectPlanRecords(getState(), propertyId).actions.map((action) => [
+        action.id,
+        findExclusion(action, id)?.bufferM,
+      ]),
+    );
+
+    function saveWithZones(record: SiteMarker): Promise<void> {
+      const plan = selectPlanRecords(getState(), propertyId);
+      const actions = plan.actions.filter(isActionOpen).flatMap((action) => {
+        const bufferM = buffersByActionId.get(action.id);
+        return bufferM === undefined ? [] : addExclusion(action, createExclusion(record, bufferM), plan, clock.now());
+      });
+      return dispatch(saveActions(actions, [{ entity: 'siteMarker', record }]));
+    }
+
+    await saveWithZones({ ...marker, ...location });
+    return async () => {
+      const current = selectRecord(getState(), 'siteMarker', id);
+      if (current) await saveWithZones({ ...current, geometry, accuracyM });
+    };
   };
 }

@@ -13,7 +13,7 @@ import { listAvailableTimber } from '@latvus/domain/timber/projectPlan.ts';
 
 import { selectCurrentTime } from '../core/clockSelectors.ts';
 import { selectActions, selectCompartmentsByIds, selectPriceList } from './planSelectors.ts';
-import { selectRecord } from '../records/recordSelectors.ts';
+import { selectPropertyRecords, selectRecord } from '../records/recordSelectors.ts';
 import { saveRecords } from '../records/recordThunks.ts';
 import { defineStoredValue, selectStoredValue, setStoredValue } from '../core/storedValues.ts';
 import type { AppThunk, RootState } from '../core/storeTypes.ts';
@@ -26,15 +26,24 @@ function selectVolumeEstimateM3(state: RootState, action: Action): number {
   return estimateActionVolumeM3(action, selectPlanRecords(state, action.propertyId), selectCurrentTime(state));
 }
 
+/** Prices the timber from the price list, or else at the remembered price. */
+export function selectDefaultPrices(
+  state: RootState,
+  type: ActionType,
+  { assortments, volumeM3 }: Omit<Pricing, 'pricePerM3'>,
+): Pricing {
+  const rememberedPrice = isSilviculture(type) ? 0 : selectStoredValue(state, rememberedPrices)[type];
+  return fillMissingPrices({ assortments, volumeM3, pricePerM3: 0 }, type, selectPriceList(state), rememberedPrice);
+}
+
 /** The assortments, prices and cost that a new action with the type, ground and volume of `action` starts with. */
 export function selectPrefilledPricing(state: RootState, action: Action): Pricing & Pick<Action, 'cost'> {
   const { type, volumeM3 } = action;
   const priceList = selectPriceList(state);
   const parts = listAvailableTimber(action, selectPlanRecords(state, action.propertyId), selectCurrentTime(state));
   const assortments = isPricedType(type) ? estimateAssortments(volumeM3, parts) : [];
-  const rememberedPrice = isSilviculture(type) ? 0 : selectStoredValue(state, rememberedPrices)[type];
   return {
-    ...fillMissingPrices({ assortments, volumeM3, pricePerM3: 0 }, type, priceList, rememberedPrice),
+    ...selectDefaultPrices(state, type, { assortments, volumeM3 }),
     cost: calculateListCost(type, sumAreaM2(parts), priceList),
   };
 }
@@ -87,7 +96,12 @@ export function saveActions(actions: readonly Action[], otherEdits: readonly Rec
       )
       .map(({ type, pricePerM3 }) => [type, pricePerM3] as const);
     const resolvedActions = actions.map((action) =>
-      resolveCompletion(action, selectPlanRecords(getState(), action.propertyId), clock.now()),
+      resolveCompletion(
+        action,
+        selectPlanRecords(getState(), action.propertyId),
+        clock.now(),
+        selectPropertyRecords(getState(), 'damageRecord', action.propertyId),
+      ),
     );
     await dispatch(saveRecords([...resolvedActions.map(createActionEdit), ...otherEdits]));
     if (changedPrices.length === 0) return;

@@ -90,6 +90,16 @@ export function selectPropertyRecords<Name extends Entity>(
   return listUndeletedRecords(table) as RecordByEntity[Name][];
 }
 
+/** Like selectPropertyRecords, but with the deleted ones. Returns a new array on every call. */
+export function selectPropertyVersions<Name extends Entity>(
+  state: DataRoot,
+  entity: Name,
+  propertyId: string,
+): RecordByEntity[Name][] {
+  assertLoaded(state, entity, [propertyId]);
+  return [...(state.data.view.get(getTableKey(entity, propertyId))?.values() ?? [])] as RecordByEntity[Name][];
+}
+
 const listEntityRecords = weakMapMemoize(
   (entities: readonly Entity[], ...recordLists: (readonly RecordByEntity[Entity][])[]) =>
     recordLists.flatMap((records, index) => records.map((record) => ({ entity: entities[index], record }))),

@@ -15,6 +15,8 @@ import type { AppThunk } from '../core/storeTypes.ts';
 
 const IMPORT_BATCH_SIZE = 250;
 
+type SaveProgressListener = (savedCount: number, totalCount: number) => void;
+
 /** Validates `edits` against the visible records and returns their group, which is not yet stored. */
 function prepareGroup(account: AccountStorage, edits: readonly QueuedEdit[]): AppThunk<ChangeGroup> {
   return (_dispatch, getState, { services, clock }) => {
@@ -79,21 +81,21 @@ export function saveRecords(
 }
 
 /** Saves each of `edits` as its own group. Nothing is saved unless all are valid. */
-export function importRecords(
+export function saveSeparately(
   edits: readonly RecordEdit[],
-  onProgress?: (savedCount: number, totalCount: number) => void,
+  { kind, onProgress }: { kind?: 'import' | 'creation'; onProgress?: SaveProgressListener } = {},
 ): AppThunk {
   return async (dispatch, _getState, { session, runtime }) => {
     const account = requireAccount(session);
     await enqueueEdits(account, edits, async () => {
       const groupBatches = [];
       for (const batch of splitIntoBatches(edits, IMPORT_BATCH_SIZE)) {
-        const importedEdits = addChangedFields(
+        const queuedEdits = addChangedFields(
           batch.map(({ entity, record }) => ({ entity, record }) as RecordEdit),
           account.getData().view,
-          'import',
+          kind,
         );
-        groupBatches.push(importedEdits.map((edit) => dispatch(prepareGroup(account, [edit]))));
+        groupBatches.push(queuedEdits.map((edit) => dispatch(prepareGroup(account, [edit]))));
         await waitForDelay(runtime, 0);
       }
       let savedCount = 0;
@@ -105,6 +107,10 @@ export function importRecords(
     });
     session.engine?.requestSend();
   };
+}
+
+export function importRecords(edits: readonly RecordEdit[], onProgress?: SaveProgressListener): AppThunk {
+  return saveSeparately(edits, { kind: 'import', onProgress });
 }
 
 /** Deletes softly. `record` is the version that the user saw, so a colleague's newer edit is a conflict. */

@@ -60,8 +60,15 @@ export function findFeatureAt(
     .sort((first, second) => measureMarkerDistanceDp(first) - measureMarkerDistanceDp(second))
     .at(0);
   if (nearestMarker) return nearestMarker.marked;
-  if (compartment && measureMarkerDistanceDp(compartment) <= MARKER_RADIUS_DP)
-    return { entity: 'compartment', record: compartment };
+  if (compartment) {
+    const labelPosition = findMarkerPosition(compartment.geometry);
+    const isLabelDisplaced = shapes.some(
+      ({ geometry }) =>
+        measureLineDistanceDp(viewport, labelPosition, [findMarkerPosition(geometry)]) <= MARKER_RADIUS_DP,
+    );
+    if (measureMarkerDistanceDp(compartment) <= MARKER_RADIUS_DP * (isLabelDisplaced ? 2 : 1))
+      return { entity: 'compartment', record: compartment };
+  }
 
   const shape = shapes.find(({ geometry }) =>
     geometry.type === 'LineString'

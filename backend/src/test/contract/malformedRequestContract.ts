@@ -31,6 +31,7 @@ const PAYLOAD_FACTORIES = {
   property: () => payloads.createPropertyPayload(),
   compartment: payloads.createCompartmentPayload,
   damageRecord: payloads.createDamagePayload,
+  damageSuggestion: payloads.createSuggestionPayload,
   action: payloads.createActionPayload,
   proposal: payloads.createProposalPayload,
   flightMission: payloads.createMissionPayload,

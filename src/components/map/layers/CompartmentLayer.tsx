@@ -18,7 +18,24 @@ import { GeoJsonOverlay } from './MapOverlay.tsx';
 import { useTimberLookup } from '../../../hooks/useTimberLookup.ts';
 import { ProtectedLayer } from './ProtectedLayer.tsx';
 
-const LABEL_LAYERS = [createLabelLayer('compartments')];
+// A number moves aside when a damage marker takes its position.
+const LABEL_LAYERS = [
+  createLabelLayer('compartments', {
+    'text-variable-anchor': [
+      'center',
+      'top',
+      'bottom',
+      'left',
+      'right',
+      'top-left',
+      'top-right',
+      'bottom-left',
+      'bottom-right',
+    ],
+    'text-radial-offset': 1.2,
+    'text-padding': 1,
+  }),
+];
 
 /** Keeps its identity until one of the values changes, so that an edit of another field sends nothing to the map. */
 function useCompartmentValues<Value>(

@@ -1,4 +1,8 @@
-import type { ExpressionSpecification, FilterSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type {
+  ExpressionSpecification,
+  FilterSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
 
 import { LABEL_FONT } from '../../../services/map/glyphs.ts';
 import { colors, mapColors } from '../../../theme/theme.ts';
@@ -40,7 +44,7 @@ export function createFillLayer(id: string, color: string | ExpressionSpecificat
   };
 }
 
-export function createPointLayer(id: string, color: string, radiusDp = 8): OverlayLayer {
+export function createPointLayer(id: string, color: string | ExpressionSpecification, radiusDp = 8): OverlayLayer {
   return {
     id: `${id}-point`,
     type: 'circle',
@@ -54,12 +58,28 @@ export function createPointLayer(id: string, color: string, radiusDp = 8): Overl
   };
 }
 
-/** Shows each feature's `label`. Give it a source of its own: a glyph error hides every layer of a source. */
-export function createLabelLayer(id: string): OverlayLayer {
+/** The text on a point layer's circle. Its padding covers the circle, so that the labels of lower layers avoid it. */
+export function createBadgeLabelLayer(id: string): OverlayLayer {
   return {
     id: `${id}-label`,
     type: 'symbol',
-    layout: { 'text-field': ['get', 'label'], 'text-font': [LABEL_FONT], 'text-size': 14, 'text-padding': 4 },
+    layout: { 'text-field': ['get', 'label'], 'text-font': [LABEL_FONT], 'text-size': 13, 'text-padding': 4 },
+    paint: { 'text-color': colors.textInverse },
+  };
+}
+
+/** Shows each feature's `label`. Give it a source of its own: a glyph error hides every layer of a source. */
+export function createLabelLayer(id: string, layout: SymbolLayerSpecification['layout'] = {}): OverlayLayer {
+  return {
+    id: `${id}-label`,
+    type: 'symbol',
+    layout: {
+      'text-field': ['get', 'label'],
+      'text-font': [LABEL_FONT],
+      'text-size': 14,
+      'text-padding': 4,
+      ...layout,
+    },
     paint: { 'text-color': colors.text, 'text-halo-color': mapColors.casing, 'text-halo-width': 2 },
   };
 }

@@ -28,6 +28,8 @@ interface SketchOptions {
   draft?: { key: string; title: string };
   /** Edited in place of an empty sketch. Read once. */
   initialArea?: AreaGeometry | null;
+  /** The same for a line. */
+  initialPath?: Position[];
   /** The record that the sketch is saved to. Points do not snap to its saved geometry. */
   record?: { id: string; base: BoundaryBase };
 }
@@ -75,12 +77,19 @@ function createOperations(value: SketchValue, id = 'sketch'): VertexOperations<S
 }
 
 /** A line or an area that the user draws on the enclosing MapCanvas. SketchLayer shows it and takes the taps. */
-export function useSketch({ propertyId, shape, draft: draftOptions, initialArea, record }: SketchOptions): Sketch {
+export function useSketch({
+  propertyId,
+  shape,
+  draft: draftOptions,
+  initialArea,
+  initialPath = NO_POSITIONS,
+  record,
+}: SketchOptions): Sketch {
   const { draft, saveDraft, clearDraft } = useDraft<{ value: SketchValue; base?: BoundaryBase }>(
     draftOptions ?? { key: '', title: '' },
   );
   const [{ initialValue, base }] = useState({
-    initialValue: initialArea ?? NO_POSITIONS,
+    initialValue: initialArea ?? initialPath,
     base: (draft ?? record)?.base,
   });
   const history = useEditHistory<SketchValue>(initialValue, draft?.value, (value) =>

@@ -12,6 +12,8 @@ export default {
     goTo: 'Go to',
     markSite: 'Add site marker',
     actionArea: 'Action area',
+    relocate: 'Reshape',
+    reviewDamage: 'Possible damage',
   },
   controls: {
     layers: 'Layers',
@@ -128,12 +130,6 @@ export default {
     remove: 'Remove\nboundary',
     removeTitle: 'Remove the property boundary?',
     removeMessage: "The compartments stay, and the property's area becomes their sum.",
-  },
-  damageSymbols: {
-    storm: 'S',
-    insect: 'I',
-    fire: 'F',
-    other: 'O',
   },
   center: 'Map centre: {{position}}',
   currentCompartment: 'You are in compartment {{number}}',

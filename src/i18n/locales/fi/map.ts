@@ -12,6 +12,8 @@ export default {
     goTo: 'Opasta',
     markSite: 'Lisää työmaamerkintä',
     actionArea: 'Toimenpidealue',
+    relocate: 'Muotoile',
+    reviewDamage: 'Mahdollinen tuho',
   },
   controls: {
     layers: 'Karttatasot',
@@ -128,12 +130,6 @@ export default {
     remove: 'Poista\nraja',
     removeTitle: 'Poistetaanko tilan raja?',
     removeMessage: 'Kuviot säilyvät, ja tilan pinta-alaksi tulee niiden summa.',
-  },
-  damageSymbols: {
-    storm: 'M',
-    insect: 'H',
-    fire: 'P',
-    other: 'X',
   },
   center: 'Keskipiste: {{position}}',
   currentCompartment: 'Olet kuviolla {{number}}',

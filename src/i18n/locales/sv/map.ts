@@ -12,6 +12,8 @@ export default {
     goTo: 'Gå till',
     markSite: 'Lägg till traktmarkering',
     actionArea: 'Åtgärdsområde',
+    relocate: 'Omforma',
+    reviewDamage: 'Möjlig skada',
   },
   controls: {
     layers: 'Kartlager',
@@ -128,12 +130,6 @@ export default {
     remove: 'Ta bort\ngräns',
     removeTitle: 'Vill du ta bort fastighetsgränsen?',
     removeMessage: 'Avdelningarna finns kvar, och fastighetens areal blir deras summa.',
-  },
-  damageSymbols: {
-    storm: 'S',
-    insect: 'I',
-    fire: 'B',
-    other: 'A',
   },
   center: 'Kartmitt: {{position}}',
   currentCompartment: 'Du är i avdelning {{number}}',

@@ -16,6 +16,9 @@ import {
   selectRelinkableRecords,
 } from '../../compartments/boundaryThunks.ts';
 import { deleteCompartment, saveCompartmentAttributes } from '../../compartments/compartmentThunks.ts';
+import { selectDamageRecords } from '../../damage/damageSelectors.ts';
+import { saveDamageRecord } from '../../damage/damageThunks.ts';
+import { resolveSalvageAction } from '../../damage/salvageActions.ts';
 import { createPrefilledAction, saveActions } from '../../planning/actionThunks.ts';
 import { splitOffFelledParts } from '../../planning/completionThunks.ts';
 import { selectProposals, selectUnreservedActions } from '../../planning/planSelectors.ts';
@@ -116,10 +119,27 @@ export function createSteps({ scheduler, propertyId }, device) {
       const record = recordMeasurement(compartment, values, { source: 'file', now, measuredAt, actions });
       return dispatch(saveRecords([{ entity: 'compartment', record }]));
     },
-    damage() {
-      const fields = { id: scheduler.createId(), geometry: compartment.geometry, damagedVolumeM3: 30 };
-      const record = createRecord('damageRecord', createDamagePayload(propertyId, fields));
-      return dispatch(saveRecords([{ entity: 'damageRecord', record }]));
+    async damage() {
+      const geometry = scheduler.drawItem([
+        compartment.geometry,
+        createBoundsPolygon([drawBetween(west, east), drawBetween(south, north), east + 5e-4, north + 3e-4]),
+      ]);
+      const saveDamage = () => {
+        const fields = { id: scheduler.createId(), geometry, damagedVolumeM3: 30, observedAt: now.toISOString() };
+        return dispatch(saveDamageRecord(createRecord('damageRecord', createDamagePayload(propertyId, fields)), true));
+      };
+      await saveDamage();
+      const { damage } = readTotals(device, propertyId);
+      await saveDamage();
+      assertValues(3, readTotals(device, propertyId), { ...initialTotals, damage });
+    },
+    async salvage() {
+      const damageIds = selectDamageRecords(getState(), propertyId).map(({ id }) => id);
+      const resolveAction = () => resolveSalvageAction(getState(), { id: scheduler.createId(), propertyId, damageIds });
+      if (damageIds.length === 0) return false;
+      await dispatch(saveActions([resolveAction()]));
+      assertValues(2, { isSaved: Number(getAction(resolveAction()) !== undefined) }, { isSaved: 1 });
+      assertTotalsKept();
     },
     async plan() {
       const cutting = drawCutting();

@@ -1,4 +1,4 @@
-import { calculateDamageTotals } from '@latvus/domain/damage/damageTotals.ts';
+import { divideDamage } from '@latvus/domain/damage/damageTotals.ts';
 import { sumAreaM2 } from '@latvus/domain/geometry/area.ts';
 import { getActionGround } from '@latvus/domain/timber/actionGround.ts';
 import { sumVolumeM3 } from '@latvus/domain/timber/removals.ts';
@@ -14,7 +14,9 @@ export function readTotals({ store }, propertyId: string): Record<string, number
   return {
     area: sumAreaM2(compartments) / 100,
     timber: sumStandingVolumeM3(compartments, selectTimberLookup(state, propertyId)),
-    damage: sumVolumeM3(calculateDamageTotals(selectPropertyRecords(state, 'damageRecord', propertyId), compartments)),
+    damage: sumVolumeM3(
+      divideDamage(selectPropertyRecords(state, 'damageRecord', propertyId), { compartments, actions }),
+    ),
     ...Object.fromEntries(
       actions.flatMap((action) => [
         [`area of ${action.id}`, sumAreaM2(getActionGround(action, compartments)) / 100],

@@ -1,0 +1,100 @@
+import { sortByNumber } from '@latvus/domain/compartments/sortByNumber.ts';
+import { type DamagePart, groupByCompartment } from '@latvus/domain/damage/damageTotals.ts';
+import type { DamageValue, ValueRow } from '@latvus/domain/damage/damageValue.ts';
+import { sumAreaM2 } from '@latvus/domain/geometry/area.ts';
+import { sumVolumeM3 } from '@latvus/domain/pricing/distribution.ts';
+import { formatNumber, formatQuantityValue } from '@latvus/domain/units/format.ts';
+import { getUnitLabel, type UnitSystem } from '@latvus/domain/units/units.ts';
+import { groupByKey } from '@latvus/domain/utils/groupByKey.ts';
+
+import { t } from '../../i18n/i18n.ts';
+import { type DocumentContext, renderTable, type TableColumn } from './documentLayout.ts';
+import { createExtentColumns, type Extent } from './extentColumns.ts';
+import { html, type Html, type HtmlValue } from './html.ts';
+
+type TypeRow = Extent & { typeName: string };
+
+function sumByType(parts: readonly DamagePart[]): TypeRow[] {
+  return [...groupByKey(parts, ({ record }) => t(`records:damageTypes.${record.type}`))].map(
+    ([typeName, typeParts]) => ({
+      typeName,
+      areaM2: sumAreaM2(typeParts),
+      volumeM3: sumVolumeM3(typeParts),
+    }),
+  );
+}
+
+export function renderExtentTables(
+  parts: readonly DamagePart[],
+  { compartments, unitSystem }: DocumentContext,
+): HtmlValue {
+  const total = t('documents:total');
+  const typeColumn: TableColumn<TypeRow> = {
+    heading: t('documents:type'),
+    kind: 'text',
+    formatCell: (row) => row.typeName,
+  };
+  const typeRows = sumByType(parts);
+  const numbersById = new Map(compartments.map(({ id, number }) => [id, number]));
+  const compartmentRows = [...groupByCompartment(parts)].flatMap(([id, compartmentParts]) =>
+    sumByType(compartmentParts).map((row) => ({
+      ...row,
+      number: numbersById.get(id) ?? t('documents:damage.outside'),
+    })),
+  );
+  return [
+    typeRows.length > 1 &&
+      renderTable(
+        t('documents:damage.byType'),
+        [{ ...typeColumn, total }, ...createExtentColumns(typeRows, unitSystem)],
+        typeRows,
+      ),
+    renderTable<TypeRow & { number: string }>(
+      t('documents:damage.byCompartment'),
+      [
+        { heading: t('documents:compartment'), kind: 'text', formatCell: (row) => row.number, total },
+        typeColumn,
+        ...createExtentColumns(compartmentRows, unitSystem),
+      ],
+      sortByNumber(compartmentRows),
+    ),
+    html`<p class="muted footnote">${t('documents:damage.footnote')}</p>`,
+  ];
+}
+
+export function renderValueTable(value: DamageValue, currency: string, unitSystem: UnitSystem): Html[] {
+  const priceUnit = `${currency}/${getUnitLabel('volume', unitSystem)}`;
+  const createPriceColumn = (field: 'priceBefore' | 'salvagePrice'): TableColumn<ValueRow> => ({
+    heading: priceUnit,
+    kind: 'number',
+    formatCell: (row) => formatQuantityValue(row[field], 'pricePerVolume', unitSystem),
+  });
+  const createValueColumn = (field: 'valueBefore' | 'salvageValue' | 'loss'): TableColumn<ValueRow> => ({
+    heading: t(`damage:claim.${field}`),
+    kind: 'number',
+    formatCell: (row) => formatNumber(row[field], 2, 2),
+    total: formatNumber(value[field], 2, 2),
+  });
+  const rows = value.rows.map((row) => ({ ...row, areaM2: 0 }));
+  return [
+    renderTable<ValueRow & Extent>(
+      t('documents:damage.values', { currency }),
+      [
+        {
+          heading: t('documents:assortment'),
+          kind: 'text',
+          formatCell: ({ key }) => t(`pricing:timber.${key}`),
+          total: t('documents:total'),
+        },
+        createExtentColumns(rows, unitSystem)[1],
+        createPriceColumn('priceBefore'),
+        createValueColumn('valueBefore'),
+        createPriceColumn('salvagePrice'),
+        createValueColumn('salvageValue'),
+        createValueColumn('loss'),
+      ],
+      rows,
+    ),
+    html`<p class="muted footnote">${t('documents:damage.valueFootnote')}</p>`,
+  ];
+}

@@ -1,0 +1,98 @@
+import { expect } from 'vitest';
+
+import { createRectangle, createSuggestionPayload } from '../../../dev/test/recordPayloads.ts';
+import { selectNoticeGroups } from '../records/syncSelectors.ts';
+import { editConcurrently, saveFields, SYNC_ORDERS, syncInOrder } from '../test/offlineEdits.ts';
+import { test as teamTest } from '../test/teamFixture.ts';
+import { selectDamageRecords } from './damageSelectors.ts';
+import {
+  confirmReshapedSuggestion,
+  confirmSuggestions,
+  selectOpenSuggestions,
+  setSuggestionDismissed,
+} from './suggestionThunks.ts';
+
+const test = teamTest.extend({
+  suggestion: async ({ anna, property }, provide) =>
+    provide(await anna.save('damageSuggestion', createSuggestionPayload(property.id))),
+});
+
+test.for(SYNC_ORDERS)(
+  'two users who confirm make one record and get no notice (%s syncs first)',
+  async (order, { server, device, benDevice, suggestion, compartment }) => {
+    const { propertyId, laterAt } = suggestion;
+    await editConcurrently(
+      { server, device, benDevice },
+      order,
+      () => device.dispatch(confirmSuggestions([suggestion], 'storm')),
+      () => benDevice.dispatch(confirmSuggestions([suggestion], 'insect')),
+    );
+    for (const { state } of [device, benDevice]) {
+      expect(selectDamageRecords(state, propertyId)).toMatchObject([
+        {
+          type: order === 'earlier' ? 'storm' : 'insect',
+          number: 1,
+          damagedVolumeM3: 50,
+          compartmentId: compartment.id,
+          observedAt: laterAt,
+        },
+      ]);
+      expect([selectOpenSuggestions(state, propertyId), selectNoticeGroups(state)]).toEqual([[], []]);
+    }
+  },
+);
+
+test.for(SYNC_ORDERS)(
+  'a colleague’s confirmation loses no outline or note (%s syncs first)',
+  async (order, { server, device, benDevice, suggestion }) => {
+    const { propertyId } = suggestion;
+    await editConcurrently(
+      { server, device, benDevice },
+      order,
+      async () => {
+        await device.dispatch(confirmReshapedSuggestion(suggestion, 'storm', createRectangle(0, 0.5)));
+        await saveFields(device, 'damageRecord', selectDamageRecords(device.state, propertyId)[0], {
+          note: 'Uprooted',
+        });
+      },
+      () => benDevice.dispatch(confirmSuggestions([suggestion], 'storm')),
+    );
+    for (const { state } of [device, benDevice]) {
+      expect(selectDamageRecords(state, propertyId)).toMatchObject([{ damagedVolumeM3: 101, note: 'Uprooted' }]);
+      expect(selectNoticeGroups(state)).toEqual([]);
+    }
+  },
+);
+
+test('Undo offers a suggestion again, and confirming twice makes one record', async ({
+  device,
+  benDevice,
+  suggestion,
+}) => {
+  const { propertyId } = suggestion;
+  await device.completeSync();
+  const undo = await device.dispatch(confirmSuggestions([suggestion], 'storm'));
+  await device.completeSync();
+  await device.dispatch(undo);
+  await syncInOrder([device, benDevice]);
+  expect(selectOpenSuggestions(benDevice.state, propertyId)).toHaveLength(1);
+
+  for (const type of ['fire', 'storm']) await benDevice.dispatch(confirmSuggestions([suggestion], type));
+  await syncInOrder([benDevice, device]);
+  expect(selectDamageRecords(device.state, propertyId)).toMatchObject([{ type: 'fire', number: 1 }]);
+  expect(selectNoticeGroups(device.state)).toEqual([]);
+});
+
+test('a dismissal made offline survives a restart and reaches a colleague', async ({
+  device,
+  benDevice,
+  suggestion,
+}) => {
+  await device.completeSync();
+  device.setConnected(false);
+  await device.dispatch(setSuggestionDismissed(suggestion.id, true));
+  await device.restartApp();
+  await syncInOrder([device, benDevice]);
+  expect(selectOpenSuggestions(benDevice.state, suggestion.propertyId)).toEqual([]);
+  expect(selectDamageRecords(benDevice.state, suggestion.propertyId)).toEqual([]);
+});
