@@ -83,6 +83,7 @@ function coversCurrentLand(state: ConflictState, shapeChanges: readonly Compartm
     shapeChanges.map((change) => getCompartment(state, change)),
     shapeChanges.map(({ record }) => record),
   ].map((versions) => versions.flatMap((version) => (version && !version.deleted ? version : [])));
+  if (after.length === 0) return false;
   const getExtent = (compartments: Compartment[]): string =>
     String(mergeBounds(compartments.map(({ geometry }) => calculateBounds(geometry))));
   return Math.abs(sumAreaM2(before) - sumAreaM2(after)) < AREA_TOLERANCE_M2 && getExtent(before) === getExtent(after);

@@ -10,18 +10,18 @@ import { t } from '../../i18n/i18n.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectUnreadNoticeGroups } from '../../store/records/syncSelectors.ts';
 import { markNoticesRead } from '../../store/records/noticeThunks.ts';
-import { colors, contentColumn, radii, shadows, sizes, spacing } from '../../theme/theme.ts';
+import { colors, contentColumn, spacing, tones } from '../../theme/theme.ts';
 import { getViewLabel, summarizeNotices } from './noticeText.ts';
 import { useSyncMessages } from './useSyncMessages.ts';
 
-/** An overwrite notice stays above every screen until it is viewed or dismissed: it often arrives in a pocket. */
+/** An overwrite notice stays below every screen until it is viewed or dismissed: it often arrives in a pocket. */
 export function SyncAlerts(): ReactElement | null {
   useSyncMessages();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const unreadGroups = useAppSelector(selectUnreadNoticeGroups);
-  // After one of several notices is opened, the others wait on the Sync screen instead of covering it.
+  // After one of several notices is opened, the others wait on the Sync screen instead of crowding it.
   const [deferredNoticeIds, setDeferredNoticeIds] = useState<string[]>([]);
   const notices = unreadGroups.find(([{ id }]) => !deferredNoticeIds.includes(id));
   if (!notices) return null;
@@ -35,7 +35,7 @@ export function SyncAlerts(): ReactElement | null {
   const sentences = [summarizeNotices(notices)];
   if (unreadGroups.length > 1) sentences.push(t('sync:notice.others', { count: unreadGroups.length - 1 }));
   return (
-    <View style={[styles.wrapper, { top: top + sizes.mapControl + spacing.sm }]}>
+    <View style={[styles.wrapper, { paddingBottom: bottom + spacing.sm }]}>
       <View role="alert" aria-live="polite" style={styles.alert}>
         <ListCard
           testID="overwrite-notice"
@@ -60,6 +60,6 @@ export function SyncAlerts(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { position: 'absolute', left: spacing.sm, right: spacing.sm, pointerEvents: 'box-none' },
-  alert: { borderRadius: radii.md, ...contentColumn, ...shadows.high },
+  wrapper: { padding: spacing.sm, backgroundColor: tones.warning.fill },
+  alert: contentColumn,
 });
