@@ -6,6 +6,7 @@ import type { LayerKind } from '@latvus/domain/records/mapLayer.ts';
 import { writeGeoTiff } from '../../support/writeGeoTiff.ts';
 import { type Extent, SCENE_ORIGIN } from '../scene/coordinates.ts';
 import { renderOverheadView } from '../scene/overheadView.ts';
+import { isWindthrown, STORM_EXTENT } from '../scene/storm.ts';
 import { writeSceneScan } from './laserScan.ts';
 import { createRegionalMap } from './regionalMap.ts';
 import { renderBasemap } from './basemap.ts';
@@ -14,6 +15,8 @@ export interface DemoLayer {
   kind: LayerKind;
   name: string;
   fileName: string;
+  /** MM-DD of last year. The default is in June. */
+  monthDay?: string;
   writeLayerFile: (filePath: string) => Promise<void>;
 }
 
@@ -77,6 +80,13 @@ export const DEMO_LAYERS: DemoLayer[] = [
     name: 'Laser scan',
     fileName: 'treeHeight.las',
     writeLayerFile: async (filePath) => writeSceneScan(filePath, listBands(1536), 1.6),
+  },
+  {
+    kind: 'treeHeight',
+    name: 'Laser scan after the storm',
+    fileName: 'storm.las',
+    monthDay: '11-20',
+    writeLayerFile: async (filePath) => writeSceneScan(filePath, [STORM_EXTENT], 1.6, isWindthrown),
   },
   defineRasterLayer('satellite', 'Aerial image', { radiusM: 1536, sizePx: 4096, renderPixels: renderAerialImage }),
 ];

@@ -32,14 +32,19 @@ function calculateGroundM(terrain: Terrain, x: number, y: number): number {
 }
 
 /** Writes a LAS file with one pulse in each cell of `bands`, whose trees are held in memory one band at a time. */
-export function writeSceneScan(filePath: string, bands: readonly Extent[], cellSizeM: number): void {
+export function writeSceneScan(
+  filePath: string,
+  bands: readonly Extent[],
+  cellSizeM: number,
+  isFallen?: (x: number, y: number) => boolean,
+): void {
   const terrain = getTerrain();
   const getRandom = createRandom();
   const { easting, northing, epsgCode } = SCENE_ORIGIN;
   writeLas(filePath, { origin: [easting, northing], geoKeys: { 1024: 1, 3072: epsgCode } }, (writePoint) => {
     for (const band of bands) {
       const { width, values } = rasterizeCanopy(
-        listTrees(expandExtent(band, MAX_CROWN_RADIUS_M)),
+        listTrees(expandExtent(band, MAX_CROWN_RADIUS_M)).filter(({ x, y }) => !isFallen?.(x, y)),
         band,
         cellSizeM,
       ).heightsM;

@@ -20,8 +20,8 @@ const CROWN_COLORS: Record<TreeSpecies, [number, number, number]> = {
   birch: [98, 124, 60],
 };
 
-export function createSceneWindow(extent: Extent): SceneWindow {
-  const trees = listTrees(expandExtent(extent, MAX_SHADOW_LENGTH_M));
+export function createSceneWindow(extent: Extent, isFallen?: (x: number, y: number) => boolean): SceneWindow {
+  const trees = listTrees(expandExtent(extent, MAX_SHADOW_LENGTH_M)).filter(({ x, y }) => !isFallen?.(x, y));
   return { terrain: getTerrain(), trees, groundCover: createGroundCover(expandExtent(extent, 2), trees) };
 }
 

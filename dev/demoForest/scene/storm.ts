@@ -1,6 +1,9 @@
+import type { Extent } from './coordinates.ts';
 import { convertFromLayout } from './layout.ts';
 import { sampleNoise } from './random.ts';
 import { STANDS } from './stands.ts';
+
+export const STORM_EXTENT: Extent = { west: -640, south: -896, east: 640, north: -96 };
 
 /** A patch in each tall stand along the storm's track through the southern property. */
 const PATCH_CENTERS = STANDS.filter(

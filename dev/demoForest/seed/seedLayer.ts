@@ -22,7 +22,7 @@ export async function seedLayer({ admin }: SeedContext, layer: DemoLayer, output
     kind,
     name,
     attribution: 'Synthetic demo data',
-    acquiredAt: `${new Date().getFullYear() - 1}-06-15`,
+    acquiredAt: `${new Date().getFullYear() - 1}-${layer.monthDay ?? '06-15'}`,
   };
   const { layerId } = await admin.uploadFile<{ layerId: string }>(
     '/layers',

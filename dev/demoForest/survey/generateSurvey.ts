@@ -18,6 +18,8 @@ interface SurveyOptions {
   photoCount: number;
   widthPx?: number;
   center?: ScenePoint;
+  /** Selects trees to leave out, by their position in scene metres. */
+  isFallen?: (x: number, y: number) => boolean;
 }
 
 export interface Survey {
@@ -43,10 +45,11 @@ export async function generateSurvey({
   photoCount,
   widthPx,
   center = [-70, 90],
+  isFallen,
 }: SurveyOptions): Promise<Survey> {
   await mkdir(outputDirectory, { recursive: true });
   const { cameras, extent } = createSurveyCameras(center, photoCount, widthPx);
-  const sceneWindow = createSceneWindow(expandExtent(extent, FOOTPRINT_MARGIN_M));
+  const sceneWindow = createSceneWindow(expandExtent(extent, FOOTPRINT_MARGIN_M), isFallen);
   const checkpoints = createCheckpoints(sceneWindow, extent);
   const drawNormal = randomNormal.source(createRandomSource(31))();
   const survey: Survey = {
