@@ -1,4 +1,5 @@
 import type { Position } from 'geojson';
+import { LRUCache } from 'lru-cache';
 
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import { CRS_REQUIRED_CODE } from '@latvus/domain/imports/importPreview.ts';
@@ -9,6 +10,12 @@ import { callGdal, type Gdal, loadGdal } from './gdal.ts';
 export const WGS84 = 'EPSG:4326';
 
 const OAMS_TRADITIONAL_GIS_ORDER = 0;
+
+/** Creating a transformation searches PROJ's database, which takes longer than transforming thousands of positions. */
+const transformationByKey = new LRUCache<string, { gdal: Gdal; pointer: number }>({
+  max: 4,
+  dispose: ({ gdal, pointer }): void => void callGdal(gdal, 'OCTDestroyCoordinateTransformation', pointer),
+});
 
 /** Returns 0 when PROJ does not know one of the systems or has no operation between them. */
 function createTransformation(gdal: Gdal, sourceCrs: string, targetCrs: string): number {
@@ -38,10 +45,12 @@ export async function reprojectPositions(
 ): Promise<void> {
   if (sourceCrs === targetCrs) return;
   const gdal = await loadGdal();
-  const transformation = createTransformation(gdal, sourceCrs, targetCrs);
-  if (transformation === 0) {
+  const key = `${sourceCrs}\0${targetCrs}`;
+  const transformation = transformationByKey.get(key) ?? { gdal, pointer: createTransformation(gdal, sourceCrs, targetCrs) };
+  if (transformation.pointer === 0) {
     throw new RuleError(CRS_REQUIRED_CODE, createMessage('imports:crs.unknown'));
   }
+  transformationByKey.set(key, transformation);
 
   const pointer = callGdal(gdal, 'malloc', 2 * positions.length * Float64Array.BYTES_PER_ELEMENT);
   const xOffset = pointer / Float64Array.BYTES_PER_ELEMENT;
@@ -51,11 +60,10 @@ export async function reprojectPositions(
     gdal.Module.HEAPF64[yOffset + index] = position[1];
   });
   const yPointer = yOffset * Float64Array.BYTES_PER_ELEMENT;
-  callGdal(gdal, 'OCTTransform', transformation, positions.length, pointer, yPointer, 0);
+  callGdal(gdal, 'OCTTransform', transformation.pointer, positions.length, pointer, yPointer, 0);
   positions.forEach((position, index) => {
     position[0] = gdal.Module.HEAPF64[xOffset + index];
     position[1] = gdal.Module.HEAPF64[yOffset + index];
   });
   callGdal(gdal, 'free', pointer);
-  callGdal(gdal, 'OCTDestroyCoordinateTransformation', transformation);
 }

@@ -62,6 +62,7 @@ test('converts feet, and asks for the height unit when only the coordinates have
 
 test.each<[string, () => string[], string]>([
   ['a truncated LAS', () => [writeTruncated(writeScan(), -1)], 'truncated'],
+  ['a LAS that ends in zeros', () => [writeBytes('zeros.las', readFileSync(writeScan()).fill(0, 9000))], 'truncated'],
   ['a truncated header', () => [writeTruncated(writeScan(), 100)], 'truncated'],
   ['a truncated COPC', () => [writeTruncated(getCompressedPath('steps.copc.laz'), -1000)], 'truncated'],
   [

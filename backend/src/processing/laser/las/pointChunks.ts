@@ -23,7 +23,9 @@ const TABLE_HEADER_BYTES = 8;
 const LASZIP_VERSION_BY_POINT_FORMAT: Record<number, number> = { 0: 2, 1: 2, 2: 2, 3: 2, 6: 3, 7: 3, 8: 3 };
 
 function listUncompressedChunks(path: string, { pointDataOffset, pointCount, recordBytes }: LasHeader): PointChunk[] {
-  if (pointDataOffset + pointCount * recordBytes > statSync(path).size) throw createLayerFileError('damaged');
+  const lastRecord = readFileRange(path, pointDataOffset + (pointCount - 1) * recordBytes, recordBytes);
+  // An interrupted download may have its full size, and end in zeros.
+  if (lastRecord.every((byte) => byte === 0)) throw createLayerFileError('damaged');
   const chunkSize = Math.floor(UNCOMPRESSED_CHUNK_BYTES / recordBytes);
   return Array.from({ length: Math.ceil(pointCount / chunkSize) }, (_, index) => {
     const count = Math.min(chunkSize, pointCount - index * chunkSize);

@@ -74,23 +74,20 @@ function rasterizeScan(
       ]);
       const scanGrid = planScanGrid(summary, metresPerUnit);
       const { widthPx, heightPx, geoTransform, blockByKey } = scanGrid;
-      const georeference = await runCrsTask('georeferenceScan', { wkt, geoTransform, widthPx, heightPx });
-      assertTileCount(countTiles(calculateTileRange(georeference.bounds, georeference.maxZoom)));
       assertFreeSpace(directory, 2 * blockByKey.size * BLOCK_SIZE_PX ** 2 * BYTES_PER_PIXEL);
-
-      async function createRaster(rasterDirectory: string): Promise<PixelFile> {
-        await mkdir(rasterDirectory, { recursive: true });
-        await saveHeightRaster(rasterDirectory, { widthPx, heightPx, grid: georeference.grid, isSparse: true });
-        return createSparsePixelFile(getPixelFilePath(rasterDirectory), { widthPx, heightPx });
-      }
-      const pixelFiles = {
-        canopyFile: await createRaster(directory),
-        terrainFile: await createRaster(getTerrainDirectory(directory)),
-      };
+      const size = { widthPx, heightPx };
+      const rasterDirectories = [directory, getTerrainDirectory(directory)];
+      await mkdir(getTerrainDirectory(directory));
+      const [canopyFile, terrainFile] = rasterDirectories.map((path) => createSparsePixelFile(getPixelFilePath(path), size));
+      const pixelFiles = { canopyFile, terrainFile };
       const blockControl = createStageControl(control, SORTED_PROGRESS, RASTERIZED_PROGRESS);
-      await runTilingStage(pool, [...blockByKey.values()], blockControl, (block) =>
-        pool.runTask('rasterizeBlock', { ...block, ...pixelFiles, bucketDirectory, metresPerHeightUnit }),
-      );
+      const [georeference] = await Promise.all([
+        runCrsTask('georeferenceScan', { wkt, geoTransform, ...size }),
+        runTilingStage(pool, [...blockByKey.values()], blockControl, (block) =>
+          pool.runTask('rasterizeBlock', { ...block, ...pixelFiles, bucketDirectory, metresPerHeightUnit }),
+        ),
+      ]);
+      for (const path of rasterDirectories) await saveHeightRaster(path, { ...size, grid: georeference.grid, isSparse: true });
       return { ...georeference, ...pixelFiles, scanGrid };
     },
   );
@@ -103,6 +100,7 @@ async function renderScanTiles(
   control: TilingControl,
 ): Promise<TileSet> {
   const { scanGrid, canopyFile, terrainFile, bounds, maxZoom } = rasters;
+  assertTileCount(countTiles(calculateTileRange(bounds, maxZoom)));
   const grid = { ...rasters.grid, nodes: copyToSharedMemory(rasters.grid.nodes) };
   const terrainDirectory = getTerrainDirectory(directory);
   const rootZoom = Math.max(0, maxZoom - TILE_TREE_DEPTH);
@@ -130,7 +128,7 @@ export async function tileLaserScan(scan: LaserScan, directory: string, control:
   const pointCount = files.reduce((total, { header }) => total + header.pointCount, 0);
   const threadCount = Math.min(availableParallelism(), MAX_THREAD_COUNT, Math.ceil(pointCount / BUFFERED_POINT_COUNT));
   const pool = createWorkerPool<typeof LaserTasks>(new URL('./laserWorker.ts', import.meta.url), threadCount);
-  // Ends the sorting when the coordinate system, which is read meanwhile, is refused.
+  // Ends the pool's stage when the coordinate system, which is checked meanwhile, is refused.
   const completion = new AbortController();
   const signal = AbortSignal.any([completion.signal, ...(control.signal ? [control.signal] : [])]);
   try {

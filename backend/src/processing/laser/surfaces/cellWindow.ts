@@ -18,14 +18,14 @@ export function getWindowExtent({ west, north, cellSize, cellCount }: CellWindow
   return [west, north - cellCount * cellSize, west + cellCount * cellSize, north];
 }
 
-/** Returns 1 for each cell that is within one cell of any of `extents`. */
+/** Returns 1 for each cell that is within one cell of any of `extents`, except for the window's outermost cells. */
 export function createExtentMask(
   { west, north, cellSize, cellCount }: CellWindow,
   extents: readonly Extent[],
 ): Uint8Array {
   const mask = new Uint8Array(cellCount ** 2);
   const getIndex = (distance: number, shift: number): number =>
-    Math.max(0, Math.min(cellCount, Math.floor(distance / cellSize) + shift));
+    Math.max(1, Math.min(cellCount - 1, Math.floor(distance / cellSize) + shift));
   for (const [minX, minY, maxX, maxY] of extents) {
     const [startColumn, endColumn, endRow] = [
       getIndex(minX - west, -1),
