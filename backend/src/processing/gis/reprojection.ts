@@ -46,7 +46,10 @@ export async function reprojectPositions(
   if (sourceCrs === targetCrs) return;
   const gdal = await loadGdal();
   const key = `${sourceCrs}\0${targetCrs}`;
-  const transformation = transformationByKey.get(key) ?? { gdal, pointer: createTransformation(gdal, sourceCrs, targetCrs) };
+  const transformation = transformationByKey.get(key) ?? {
+    gdal,
+    pointer: createTransformation(gdal, sourceCrs, targetCrs),
+  };
   if (transformation.pointer === 0) {
     throw new RuleError(CRS_REQUIRED_CODE, createMessage('imports:crs.unknown'));
   }

@@ -78,7 +78,9 @@ function rasterizeScan(
       const size = { widthPx, heightPx };
       const rasterDirectories = [directory, getTerrainDirectory(directory)];
       await mkdir(getTerrainDirectory(directory));
-      const [canopyFile, terrainFile] = rasterDirectories.map((path) => createSparsePixelFile(getPixelFilePath(path), size));
+      const [canopyFile, terrainFile] = rasterDirectories.map((path) =>
+        createSparsePixelFile(getPixelFilePath(path), size),
+      );
       const pixelFiles = { canopyFile, terrainFile };
       const blockControl = createStageControl(control, SORTED_PROGRESS, RASTERIZED_PROGRESS);
       const [georeference] = await Promise.all([
@@ -87,7 +89,8 @@ function rasterizeScan(
           pool.runTask('rasterizeBlock', { ...block, ...pixelFiles, bucketDirectory, metresPerHeightUnit }),
         ),
       ]);
-      for (const path of rasterDirectories) await saveHeightRaster(path, { ...size, grid: georeference.grid, isSparse: true });
+      for (const path of rasterDirectories)
+        await saveHeightRaster(path, { ...size, grid: georeference.grid, isSparse: true });
       return { ...georeference, ...pixelFiles, scanGrid };
     },
   );
