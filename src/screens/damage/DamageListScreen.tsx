@@ -24,7 +24,7 @@ import { DamageCard } from './DamageCard.tsx';
 import { listSeverityOptions, listTypeOptions } from './damageLabels.ts';
 import { DamageTotals } from './DamageTotals.tsx';
 import { SalvageSelectionBar } from './SalvageSelectionBar.tsx';
-import { SuggestionListCard } from './SuggestionCards.tsx';
+import { SuggestionListCard, UnregisteredHeightsNotice } from './SuggestionCards.tsx';
 import { useClaimForm } from './useClaimForm.ts';
 
 export function DamageListScreen({ route }: ScreenProps<'DamageList'>): ReactElement {
@@ -54,6 +54,7 @@ export function DamageListScreen({ route }: ScreenProps<'DamageList'>): ReactEle
   if (records.length === 0) {
     return (
       <Screen>
+        <UnregisteredHeightsNotice propertyId={propertyId} />
         <SuggestionListCard propertyId={propertyId} />
         <EmptyState
           icon="map-marker-alert-outline"
@@ -106,8 +107,9 @@ export function DamageListScreen({ route }: ScreenProps<'DamageList'>): ReactEle
         )}
         header={
           <>
-            {!selectedIds && <SuggestionListCard propertyId={propertyId} />}
-            {!selectedIds && <DamageTotals propertyId={propertyId} records={matches} />}
+{!selectedIds && <><UnregisteredHeightsNotice propertyId={propertyId} />
+<SuggestionListCard propertyId={propertyId} />
+<DamageTotals propertyId={propertyId} records={matches} /></>}
             <FilterChips
               label={t('common:type')}
               options={[{ value: null, label: t('common:all') }, ...listTypeOptions()]}

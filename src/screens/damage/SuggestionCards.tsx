@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { AppButton } from '../../components/AppButton.tsx';
+import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { MapResultCard } from '../../components/map/controls/MapResultCard.tsx';
 import { useOpenMap } from '../../hooks/useAppNavigation.ts';
 import { useStoredValue } from '../../hooks/useStoredValue.ts';
 import { t } from '../../i18n/i18n.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectRecord } from '../../store/records/recordSelectors.ts';
 import { defineTransientValue } from '../../store/core/storedValues.ts';
 import { useSuggestions } from './useSuggestions.ts';
 
@@ -27,6 +30,11 @@ export function SuggestionMapCard({ propertyId }: { propertyId: string }): React
       />
     </MapResultCard>
   );
+}
+
+export function UnregisteredHeightsNotice({ propertyId }: { propertyId: string }): ReactElement | null {
+  const isShown = useAppSelector((state) => selectRecord(state, 'property', propertyId)?.hasUnregisteredHeights);
+  return isShown ? <InlineMessage tone="amber" message={t('layerRules:canopyNotRegistered')} /> : null;
 }
 
 export function SuggestionListCard({ propertyId }: { propertyId: string }): ReactElement | null {
