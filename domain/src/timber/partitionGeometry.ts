@@ -1,9 +1,10 @@
 import { calculateAreaM2 } from '../geometry/area.ts';
+import { calculateBounds, doBoundsIntersect } from '../geometry/bounds.ts';
 import { clipGeometries } from '../geometry/clipping.ts';
 import { GeometryError } from '../geometry/GeometryError.ts';
 import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 import { calculateIntersectionAreaM2 } from '../geometry/intersectionArea.ts';
-import { createAreaGeometry } from '../geometry/polygons.ts';
+import { createAreaGeometry, getPolygons } from '../geometry/polygons.ts';
 
 const MIN_PART_AREA_M2 = 1;
 
@@ -14,6 +15,16 @@ interface Partition {
   insideRatio: number;
 }
 
+/** Clipping time grows with the whole mask, and a salvage's mask can have hundreds of parts elsewhere. */
+function dropDistantParts(mask: AreaGeometry, geometry: AreaGeometry): AreaGeometry {
+  const bounds = calculateBounds(geometry);
+  return createAreaGeometry(
+    getPolygons(mask).filter((coordinates) =>
+      doBoundsIntersect(calculateBounds({ type: 'Polygon', coordinates }), bounds),
+    ),
+  );
+}
+
 function calculatePartition(geometry: AreaGeometry, mask: AreaGeometry): Partition {
   const allOutside = { inside: null, outside: geometry, insideRatio: 0 };
   const allInside = { inside: geometry, outside: null, insideRatio: 1 };
@@ -22,10 +33,11 @@ function calculatePartition(geometry: AreaGeometry, mask: AreaGeometry): Partiti
   if (insideAreaM2 < MIN_PART_AREA_M2) return allOutside;
   if (areaM2 - insideAreaM2 < MIN_PART_AREA_M2) return allInside;
   const insideRatio = insideAreaM2 / areaM2;
+  const operands = [geometry, dropDistantParts(mask, geometry)];
   try {
-    const inside = clipGeometries('intersect', [geometry, mask]);
+    const inside = clipGeometries('intersect', operands);
     if (inside.length === 0) return allOutside;
-    const outside = clipGeometries('difference', [geometry, mask]);
+    const outside = clipGeometries('difference', operands);
     if (outside.length === 0) return allInside;
     return { inside: createAreaGeometry(inside), outside: createAreaGeometry(outside), insideRatio };
   } catch (error) {

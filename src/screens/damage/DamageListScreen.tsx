@@ -107,9 +107,13 @@ export function DamageListScreen({ route }: ScreenProps<'DamageList'>): ReactEle
         )}
         header={
           <>
-{!selectedIds && <><UnregisteredHeightsNotice propertyId={propertyId} />
-<SuggestionListCard propertyId={propertyId} />
-<DamageTotals propertyId={propertyId} records={matches} /></>}
+            {!selectedIds && (
+              <>
+                <UnregisteredHeightsNotice propertyId={propertyId} />
+                <SuggestionListCard propertyId={propertyId} />
+                <DamageTotals propertyId={propertyId} records={matches} />
+              </>
+            )}
             <FilterChips
               label={t('common:type')}
               options={[{ value: null, label: t('common:all') }, ...listTypeOptions()]}

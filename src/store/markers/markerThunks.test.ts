@@ -9,7 +9,10 @@ import { saveMarkerLocation } from './markerThunks.ts';
 
 test('a moved marker takes its exclusion along, and Undo brings it back', async ({ device, property, compartment }) => {
   const marker = await device.saveRecord('siteMarker', createDamagePayload(property.id, { type: 'natureSite' }));
-  const action = await device.saveRecord('action', createActionPayload(property.id, { compartmentIds: [compartment.id] }));
+  const action = await device.saveRecord(
+    'action',
+    createActionPayload(property.id, { compartmentIds: [compartment.id] }),
+  );
   await device.dispatch(saveExclusion([action], createExclusion(marker, 15)));
   const { exclusions, volumeM3 } = device.getRecord('action', action.id);
   expect(volumeM3).toBe(93);
