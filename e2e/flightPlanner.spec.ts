@@ -124,11 +124,17 @@ test('takes the area from compartments, and refuses a property over 200 ha', asy
 test('shares a flight that exceeds the controller’s limit as numbered files', async ({ admin, openDevice }) => {
   const property = await admin.save('property', createPropertyPayload());
   const area = { type: 'Polygon', coordinates: [listSquareCorners(199)] };
-  await admin.save('flightMission', createMissionPayload(property.id, { area, altitudeM: 30, sideOverlapPct: 85 }));
+  const mission = await admin.save(
+    'flightMission',
+    createMissionPayload(property.id, { area, altitudeM: 30, sideOverlapPct: 85 }),
+  );
   const page = await openDevice({ account: admin });
   await openMission(page);
   await pressButton(page, 'Export');
   await chooseChip(page, 'QGroundControl');
-  expect((await receiveSharedFile(page, 'Share file 1 of 2')).fileName).toBe('1-of-2-Flight.plan');
+  expect((await receiveSharedFile(page, 'Share file 1 of 3')).fileName).toBe('1-of-3-Flight.plan');
+  await expect.poll(() => admin.findRecord('flightMission', mission.id)).toMatchObject({ state: 'exported' });
+  await receiveSharedFile(page, 'Share file 2 of 3');
+  await expect(getButton(page, /^File [12] of 3 shared/)).toHaveCount(2);
   await checkScreen(page, 'flight-export-parts');
 });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { failMission } from '@latvus/backend/services/missions/missionStates.ts';
 import {
+  createFlatPhoto,
   createGpsTags,
   createTexture,
   getGridPosition,
@@ -16,6 +17,7 @@ import {
   type Account,
   getButton,
   getByTestId,
+  getField,
   getText,
   goOffline,
   goOnline,
@@ -26,7 +28,7 @@ import {
 import { expect, test } from './support/fixtures.ts';
 import { waitForMap } from './support/mapActions.ts';
 import { openMission } from './support/missionActions.ts';
-import { checkScreen } from './support/screenCheck.ts';
+import { captureScreen, checkScreen } from './support/screenCheck.ts';
 import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
 
 const PROCESSING_TIMEOUT = { timeout: 180_000 };
@@ -86,6 +88,9 @@ test('acceptance check 9: 25 geotagged photos go from uploading through processi
   const { fileName, bytes } = await receiveSharedFile(page, 'Share GeoTIFF');
   expect(fileName).toBe('Orthophoto-Storm-survey.tif');
   expect(bytes.toString('latin1', 0, 4)).toBe('II*\0');
+  const surface = await receiveSharedFile(page, 'Share surface model');
+  expect(surface.fileName).toBe('Surface-model-Storm-survey.tif');
+  expect(surface.bytes.equals(bytes)).toBe(false);
 
   await pressButton(page, 'Show on map');
   await tileResponse;
@@ -151,6 +156,91 @@ test('an upload resumes after a restart without resending, and unmatched photos 
   await expect(getText(page, '1 photo rejected')).toBeVisible();
   await expect(getText(page, 'IMG_120.JPG')).toBeVisible();
   await checkScreen(page, 'mission-approximate');
+});
+
+test('a card with two sites is divided, and a flight is shown and compared under a later one', async ({
+  admin,
+  openDevice,
+}) => {
+  const [west, south] = getGridPosition(0);
+  const [east, north] = getGridPosition(19);
+  const area = {
+    type: 'Polygon',
+    coordinates: [
+      [
+        [west, south],
+        [east, south],
+        [east, north],
+        [west, north],
+      ],
+    ],
+  };
+  const mission = await admin.save('flightMission', { ...(await createMission(admin)), area });
+  const photos = await Promise.all(
+    Array.from({ length: 41 }, async (_, index) => {
+      const [longitude, latitude] = getGridPosition(index);
+      const buffer = await createFlatPhoto([longitude + (index < 20 ? 0 : 0.1), latitude]);
+      return { name: `DJI_${100 + index}.JPG`, mimeType: 'image/jpeg', buffer };
+    }),
+  );
+  const page = await openDevice({ account: admin, viewport: SMALL_PHONE_VIEWPORT });
+  await openImport(page);
+  await pickFiles(page, 'Files', photos);
+  await expect(getButton(page, 'Upload 20 photos')).toBeEnabled();
+  await checkScreen(page, 'import-groups');
+  const otherSite = getByTestId(page, 'photo-group').filter({ hasText: 'km from the plan' }).getByRole('checkbox');
+  await otherSite.click();
+  await goOffline(page);
+  await pressButton(page, 'Upload 41 photos');
+  await expect(getText(page, 'Waiting for a network')).toBeVisible();
+  await expect(getText(page, 'Keep the card connected')).toBeHidden();
+  await pressButton(page, 'Delete flight');
+  await expect(getText(page, '41 unsent photos stay on this phone')).toBeVisible();
+  await pressButton(page, 'Delete');
+  await expect(getButton(page, 'Undo')).toBeVisible();
+
+  await goOnline(page);
+  await page.reload();
+  await expect(getByTestId(page, 'stopped-upload')).toContainText(/41 of 41.*was deleted/);
+  await captureScreen(page, 'stopped-upload');
+  // A reply without effect leaves the flight unprocessed, as it is until the server's next version arrives.
+  await page.context().route('**/process', (route) => route.fulfill({ status: 202, json: {} }), { times: 1 });
+  await pressButton(page, 'Restore flight');
+  await openMission(page);
+  await expect(getText(page, 'Not processed yet')).toBeVisible(PROCESSING_TIMEOUT);
+  await pressButton(page, 'Process these photos');
+  await expect(getText(page, 'separate sites')).toBeVisible(PROCESSING_TIMEOUT);
+  await pressButton(page, 'Remove photos');
+  await otherSite.click();
+  await checkScreen(page, 'remove-photos');
+  await pressButton(page, 'Remove 21 photos');
+  await pressButton(page, 'Remove');
+  await expect(getButton(page, 'Show on map')).toBeVisible(PROCESSING_TIMEOUT);
+
+  const laterMission = await admin.save('flightMission', createMissionPayload(mission.propertyId, { area }));
+  for (const { name, buffer } of photos.slice(0, 20)) {
+    await admin.upload('/media', { recordId: laterMission.id }, { bytes: buffer, fileName: name });
+  }
+  await admin.requestBody('POST', `/missions/${laterMission.id}/process`);
+  const getLayerId = async ({ id }) => (await admin.requestBody('GET', `/missions/${id}`)).orthophotoKey;
+  await expect.poll(() => getLayerId(laterMission), PROCESSING_TIMEOUT).not.toBeNull();
+  await pressButton(page, 'Fly again');
+  await expect(getField(page, 'Altitude')).toHaveValue('80');
+  await pressButton(page, 'Back');
+
+  const listDrawnLayerIds = () =>
+    getByTestId(page, 'map').evaluate(({ map }) =>
+      Object.values(map?.getStyle()?.sources ?? {}).flatMap(({ tiles }) => tiles?.[0].match(/tiles\/([^/]+)/)[1] ?? []),
+    );
+  await pressButton(page, 'Show on map');
+  await expect(getButton(page, 'Show the latest flights')).toBeVisible();
+  await expect.poll(listDrawnLayerIds).toEqual([await getLayerId(mission)]);
+  await captureScreen(page, 'imagery-after');
+  await getByTestId(page, 'before-after').click();
+  await expect.poll(listDrawnLayerIds).toEqual([]);
+  await captureScreen(page, 'imagery-before');
+  await pressButton(page, 'Show the latest flights');
+  await expect.poll(listDrawnLayerIds).toEqual([await getLayerId(mission), await getLayerId(laterMission)]);
 });
 
 test('a failed mission gives its reason, and Retry processes it again', async ({ openDevice }) => {

@@ -47,6 +47,13 @@ export const mapColors = {
   exclusion: colors.greenLight,
 } as const;
 
+export const profileColors = {
+  route: colors.information,
+  trees: colors.greenLight,
+  ground: '#5D4037',
+  clearance: colors.error,
+} as const;
+
 /** The fills of a work order's areas. */
 export const workColors = {
   finalFelling: colors.amber,

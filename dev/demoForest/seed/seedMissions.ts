@@ -43,7 +43,8 @@ export async function seedMissions(
   const missions = [FINISHED_FLIGHT, SAMPLE_FLIGHT].map(({ name, center }) => {
     const area = convertToPolygon(createSurveyCameras(center, PHOTO_COUNT).extent);
     const fields = { id: createId(name), propertyId, name, area, updatedAt: new Date().toISOString() };
-    return createRecord('flightMission', { ...planFlight(area, SURVEY_SETTINGS), ...fields });
+    const takeOffPoint = { type: 'Point' as const, coordinates: area.coordinates[0][0] };
+    return createRecord('flightMission', { ...planFlight(area, SURVEY_SETTINGS), ...fields, takeOffPoint });
   });
   await saveMissing(
     colleague,

@@ -63,4 +63,9 @@ export default {
     coverage:
       'The flight’s current photos give an image that leaves out ground shown now. Remove any that do not belong to it.',
   },
+  terrain: {
+    routeUncovered: 'The terrain layer does not cover the whole route, so the drone cannot follow it.',
+    takeOffUncovered: 'The take-off point is outside the terrain layer. Move it.',
+    distantTakeOff: 'The take-off point is too far from the flight area. Move it closer.',
+  },
 } as const;

@@ -62,4 +62,9 @@ export default {
     coverage:
       'Lennon nykyisistä kuvista syntyvästä kuvasta puuttuu osa nyt näkyvästä alueesta. Poista kuvat, jotka eivät kuulu lentoon.',
   },
+  terrain: {
+    routeUncovered: 'Maastotaso ei kata koko reittiä, joten drooni ei voi seurata maastoa.',
+    takeOffUncovered: 'Lähtöpaikka on maastotason ulkopuolella. Siirrä sitä.',
+    distantTakeOff: 'Lähtöpaikka on liian kaukana lentoalueesta. Siirrä sitä lähemmäs.',
+  },
 } as const;

@@ -62,4 +62,9 @@ export default {
     coverage:
       'Flygningens nuvarande foton ger en bild som saknar mark som visas nu. Ta bort dem som inte hör till den.',
   },
+  terrain: {
+    routeUncovered: 'Terränglagret täcker inte hela rutten, så drönaren kan inte följa terrängen.',
+    takeOffUncovered: 'Startplatsen ligger utanför terränglagret. Flytta den.',
+    distantTakeOff: 'Startplatsen ligger för långt från flygområdet. Flytta den närmare.',
+  },
 } as const;

@@ -19,8 +19,8 @@ interface FlightAssessment {
 }
 
 // Even a clearing has retention trees and mature neighbours, so inventory data only ever raises this.
-const MIN_TREE_HEIGHT_M = 25;
-const MIN_CLEARANCE_M = 25;
+export const MIN_TREE_HEIGHT_M = 25;
+export const MIN_CLEARANCE_M = 25;
 const MIN_TREETOP_FRONT_OVERLAP_PCT = 70;
 const MIN_TREETOP_SIDE_OVERLAP_PCT = 60;
 const MIN_PHOTO_PERIOD_S = 2;

@@ -155,7 +155,19 @@ export const ENTITY_DEFINITIONS = {
       'progressPct',
       'processingReport',
     ],
-    fieldGroups: [['area', 'altitudeM', 'frontOverlapPct', 'sideOverlapPct', 'path', 'photoCount', 'state']],
+    fieldGroups: [
+      [
+        'area',
+        'altitudeM',
+        'frontOverlapPct',
+        'sideOverlapPct',
+        'takeOffPoint',
+        'followsTerrain',
+        'path',
+        'photoCount',
+        'state',
+      ],
+    ],
     computeFields({ area }) {
       if (calculateAreaHa(area) <= MAX_FLIGHT_AREA_HA) return {};
       const message = createMessage('records:flightAreaTooLarge', { maxAreaHa: MAX_FLIGHT_AREA_HA });

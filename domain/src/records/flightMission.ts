@@ -9,7 +9,7 @@ import {
   idSchema,
   recordMetadataShape,
 } from './fieldSchemas.ts';
-import { areaGeometrySchema, lineStringSchema } from '../geometry/geometrySchemas.ts';
+import { areaGeometrySchema, lineStringSchema, pointSchema } from '../geometry/geometrySchemas.ts';
 import { processingReportSchema } from './processingReport.ts';
 
 const MISSION_STATES = ['planned', 'exported', 'uploading', 'processing', 'ready', 'failed'] as const;
@@ -35,6 +35,9 @@ export const flightMissionSchema = z.object({
   name: createTextSchema(createMessage('records:fields.name')).trim().default(''),
   area: areaGeometrySchema,
   ...flightSettingsSchema.shape,
+  takeOffPoint: allowEmpty(pointSchema),
+  /** With `takeOffPoint`, `altitudeM` is above the ground under the drone. */
+  followsTerrain: z.boolean().default(false),
   path: allowEmpty(lineStringSchema),
   photoCount: createIntegerSchema(createMessage('records:fields.photoCount'), 0, 10_000_000).default(0),
   /** Server-owned from `uploading` on. */
@@ -57,6 +60,13 @@ export type FlightMission = z.output<typeof flightMissionSchema>;
 
 export function getMissionName({ name }: FlightMission): string {
   return name || translateMessage(createMessage('records:unnamedFlight'));
+}
+
+/** Equal for two versions of a mission that export the same route. */
+export function getRouteKey(mission: FlightMission): string {
+  const { area, altitudeM, frontOverlapPct, sideOverlapPct, takeOffPoint, followsTerrain } = mission;
+  const settings = [altitudeM, frontOverlapPct, sideOverlapPct, followsTerrain];
+  return JSON.stringify([area.coordinates, takeOffPoint?.coordinates, settings]);
 }
 
 /** True when the latest photos gave a worse result, which did not replace the mission's layer. */

@@ -3,7 +3,8 @@ import { MissionListScreen } from '../../screens/missions/MissionListScreen.tsx'
 import { MissionScreen } from '../../screens/missions/MissionScreen.tsx';
 import { MissionImportScreen } from '../../screens/missions/photos/MissionImportScreen.tsx';
 import { MissionPhotosScreen } from '../../screens/missions/photos/MissionPhotosScreen.tsx';
-import { FlightExportScreen } from '../../screens/missions/planner/FlightExportScreen.tsx';
+import { FlightExportScreen } from '../../screens/missions/export/FlightExportScreen.tsx';
+import { TakeOffScreen } from '../../screens/missions/export/TakeOffScreen.tsx';
 import { FlightPlannerScreen } from '../../screens/missions/planner/FlightPlannerScreen.tsx';
 import type { RouteTable } from '../types.ts';
 
@@ -13,5 +14,6 @@ export const missionRoutes: RouteTable = {
   FlightPlanner: { component: FlightPlannerScreen },
   FlightExport: { component: createMissionScreen(FlightExportScreen) },
   MissionPhotos: { component: createMissionScreen(MissionPhotosScreen) },
+  TakeOffPoint: { component: createMissionScreen(TakeOffScreen) },
   MissionImport: { component: createMissionScreen(MissionImportScreen) },
 };

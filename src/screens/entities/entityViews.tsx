@@ -230,6 +230,8 @@ const ENTITY_VIEWS: { [Name in EditableEntity]: EntityView<RecordByEntity[Name]>
         units.formatQuantity(altitudeM, 'length'),
       ),
       createField(t('sync:fields.overlap'), `${record.frontOverlapPct}% / ${record.sideOverlapPct}%`),
+      createGeometryField(t('navigation:titles.TakeOffPoint'), record.takeOffPoint, units),
+      createField(t('flights:terrain.title'), record.followsTerrain ? t('flights:terrain.follow') : null),
       createField(t('sync:fields.state'), t(`records:missionStates.${record.state}`)),
     ],
   },

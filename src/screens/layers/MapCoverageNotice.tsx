@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getResultQuality } from '@latvus/domain/flights/resultQuality.ts';
 import { listCoveredRanges } from '@latvus/domain/layers/tileCoverage.ts';
 import { doBoundsIntersect } from '@latvus/domain/geometry/bounds.ts';
 
@@ -9,7 +10,7 @@ import { StatusPill } from '../../components/StatusPill.tsx';
 import { useLayersInView } from '../../hooks/map/useLayersInView.ts';
 import { useDebouncedViewport } from '../../hooks/map/useMap.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
-import { selectPropertyLayers, selectVisibleLayers } from '../../store/layers/layerSettings.ts';
+import { selectEnabledLayers, selectPropertyLayers } from '../../store/layers/layerSettings.ts';
 import { selectOfflineMap } from '../../store/layers/offlineMapSelectors.ts';
 import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
 import { selectIsOnline } from '../../store/records/syncSelectors.ts';
@@ -26,7 +27,7 @@ export function MapCoverageNotice({ propertyId }: { propertyId: string }): React
   const layers = useAppSelector((state) => selectPropertyLayers(state, propertyId));
   const missions = useAppSelector((state) => selectPropertyRecords(state, 'flightMission', propertyId));
   const { regions } = useAppSelector((state) => selectOfflineMap(state, propertyId));
-  const visibleLayers = useAppSelector((state) => selectVisibleLayers(state, propertyId));
+  const enabledLayers = useAppSelector((state) => selectEnabledLayers(state, propertyId));
   const isAdmin = useAppSelector(selectIsAdmin);
   const isOnline = useAppSelector(selectIsOnline);
 
@@ -37,11 +38,9 @@ export function MapCoverageNotice({ propertyId }: { propertyId: string }): React
   const availableLayers = layers.filter(({ id, bounds }) =>
     isOnline ? doBoundsIntersect(bounds, visibleBounds) : downloadedIds.includes(id),
   );
-  const isSwitchedOff = availableLayers.length > 0 && !availableLayers.some((layer) => visibleLayers.includes(layer));
-  const hasApproximateLayer = layersInView.some(({ id }) =>
-    missions.some(
-      ({ orthophotoKey, processingReport }) => orthophotoKey === id && processingReport?.quality === 'approximate',
-    ),
+  const isSwitchedOff = availableLayers.length > 0 && !availableLayers.some((layer) => enabledLayers.includes(layer));
+  const qualities = missions.flatMap(({ orthophotoKey, processingReport }) =>
+    processingReport && layersInView.some(({ id }) => id === orthophotoKey) ? getResultQuality(processingReport) : [],
   );
   const attribution = joinDetails(...new Set(layersInView.map((layer) => layer.attribution)));
 
@@ -64,8 +63,11 @@ export function MapCoverageNotice({ propertyId }: { propertyId: string }): React
       {!isOnline && availableLayers.length === 0 && (
         <StatusPill label={t('layers:notice.notAvailableOffline')} tone="warning" icon="map-marker-off-outline" />
       )}
-      {hasApproximateLayer && (
-        <StatusPill label={t('flightRules:layerName.approximate')} tone="amber" icon="alert-outline" />
+      {[...new Set(qualities)].map(
+        (quality) =>
+          quality !== 'aligned' && (
+            <StatusPill key={quality} label={t(`missions:results.${quality}`)} tone="amber" icon="alert-outline" />
+          ),
       )}
       {attribution !== '' && (
         <AppText variant="secondary" numberOfLines={2} style={styles.attribution}>

@@ -17,6 +17,7 @@ import { selectContentBounds } from '../../store/compartments/propertySelectors.
 import { selectStoredValue } from '../../store/core/storedValues.ts';
 import { spacing, zIndices } from '../../theme/theme.ts';
 import { DRAWING_ZOOM } from '../../utils/map/mapProjection.ts';
+import { BeforeAfterControl } from '../layers/BeforeAfterControl.tsx';
 import { LayerPanel } from '../layers/LayerPanel.tsx';
 import { MapCoverageNotice } from '../layers/MapCoverageNotice.tsx';
 import { BrowseMode } from './BrowseMode.tsx';
@@ -63,6 +64,7 @@ export function PropertyMap({ property, mode, recordId, focusBounds, onChangeMod
       <View style={styles.statusColumn}>
         {/* A short screen has little map left above a sheet. */}
         {!isSheetOpen && <CoordinatesCard />}
+        <BeforeAfterControl propertyId={property.id} />
         <MapFontScale>
           <MessageSlot style={styles.message} />
         </MapFontScale>

@@ -7,12 +7,16 @@ import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectDeletedProperties, selectRecords } from '../../store/records/recordSelectors.ts';
 import { selectIsInvited, selectMembers, selectUser } from '../../store/core/sessionSelectors.ts';
 import { selectSyncStatus } from '../../store/records/syncSelectors.ts';
+import { selectStoppedMissions } from '../../store/records/uploadSelectors.ts';
 
 /** Tells the user, on any screen, of a rejection, an invitation, and a property that a colleague deleted. */
 export function useSyncMessages(): void {
   const navigation = useAppNavigation();
   const { showMessage } = useFeedback();
-  const rejectedCount = useAppSelector((state) => selectSyncStatus(state).rejectedCount);
+  // A stopped flight upload has a card of its own, and a message would replace the Undo of the flight's deletion.
+  const rejectedCount = useAppSelector(
+    (state) => selectSyncStatus(state).rejectedCount - selectStoppedMissions(state).length,
+  );
   const isInvitedSoleMember = useAppSelector((state) => selectIsInvited(state) && selectMembers(state).length === 1);
   const previousRejectedCountRef = useRef(rejectedCount);
 

@@ -1,5 +1,6 @@
 import type { Position } from 'geojson';
 
+import type { Elevation } from '@latvus/domain/flights/terrain/routeSamples.ts';
 import { doBoundsIntersect } from '@latvus/domain/geometry/bounds.ts';
 import { decodeHeightM, HEIGHT_TILE_BYTES, locateHeightCell } from '@latvus/domain/layers/heightTile.ts';
 import { fillTileTemplate } from '@latvus/domain/layers/tileAddress.ts';
@@ -10,13 +11,6 @@ import type { AppThunk } from '../core/storeTypes.ts';
 import { selectIsOnline } from '../records/syncSelectors.ts';
 import { selectPropertyLayers } from './layerSettings.ts';
 import { getTilePathTemplate, selectOfflineMap, selectTileDirectory } from './offlineMapSelectors.ts';
-
-/** Each value is the highest in a cell of about 5 m, to 0.25 m, or null where it is unknown. */
-interface ElevationSample {
-  /** Above sea level, in the scan's height system. */
-  groundElevationM: number | null;
-  treeHeightM: number | null;
-}
 
 function readStoredTile(propertyId: string, layer: MapLayer, tileName: string): AppThunk<Promise<Uint8Array | null>> {
   return async (_dispatch, getState, { services: { files } }) => {
@@ -61,7 +55,7 @@ function loadTile(propertyId: string, layer: MapLayer, tileName: string): AppThu
 export function readElevations(
   propertyId: string,
   positions: readonly Position[],
-): AppThunk<Promise<{ samples: ElevationSample[]; isComplete: boolean }>> {
+): AppThunk<Promise<{ samples: Elevation[]; isComplete: boolean }>> {
   return async (dispatch, getState) => {
     const layers = [...selectPropertyLayers(getState(), propertyId)].reverse();
     let isComplete = true;

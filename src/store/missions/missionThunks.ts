@@ -1,7 +1,12 @@
 import { planFlight } from '@latvus/domain/flights/planFlight.ts';
 import { getResultQuality } from '@latvus/domain/flights/resultQuality.ts';
 import type { WaypointFile } from '@latvus/domain/flights/waypointFiles/createWaypointFiles.ts';
-import { type FlightMission, getMissionName, isAwaitingPhotos } from '@latvus/domain/records/flightMission.ts';
+import {
+  type FlightMission,
+  getMissionName,
+  getRouteKey,
+  isAwaitingPhotos,
+} from '@latvus/domain/records/flightMission.ts';
 
 import { t } from '../../i18n/i18n.ts';
 import { getExportDirectory } from '../../services/storage/storagePaths.ts';
@@ -19,9 +24,7 @@ const ORTHOPHOTO_DOWNLOAD_TIMEOUT_MS = 30 * 60_000;
 export function saveFlightPlan(mission: FlightMission): AppThunk {
   return async (dispatch, getState) => {
     const previous = selectRecord(getState(), 'flightMission', mission.id);
-    const hasNewSettings = (['altitudeM', 'frontOverlapPct', 'sideOverlapPct'] as const).some(
-      (name) => mission[name] !== previous?.[name],
-    );
+    const hasNewSettings = !previous || getRouteKey(mission) !== getRouteKey(previous);
     const state = hasNewSettings && isAwaitingPhotos(mission) ? 'planned' : mission.state;
     const { path, photoCount } = planFlight(mission.area, mission);
     await dispatch(saveRecords([{ entity: 'flightMission', record: { ...mission, path, photoCount, state } }]));

@@ -15,7 +15,8 @@ import {
   DENSEST_SETTINGS,
   TYPICAL_SETTINGS,
 } from '../test/flightAreas.ts';
-import { createWaypointFiles, type WaypointFormatId } from './createWaypointFiles.ts';
+import { createWaypointFiles, WAYPOINT_FORMATS, type WaypointFormatId } from './createWaypointFiles.ts';
+import { planTimedShot } from './djiFlyKmz.ts';
 
 interface ParsedWaypoint {
   position: number[];
@@ -43,7 +44,7 @@ function parseKmz(bytes: Uint8Array, removeNSPrefix = true) {
   );
 }
 
-const WAYPOINT_PARSERS: Record<WaypointFormatId, (bytes: Uint8Array) => ParsedWaypoint[]> = {
+const WAYPOINT_PARSERS: Record<string, (bytes: Uint8Array) => ParsedWaypoint[]> = {
   djiPilot: (bytes) =>
     parseKmz(bytes)['wpmz/waylines.wpml'].kml.Document.Folder.Placemark.map((placemark: Placemark) => ({
       position: placemark.Point.coordinates.split(',').map(Number),
@@ -80,7 +81,7 @@ function listKeyPaths(value: unknown, prefix = ''): string[] {
 describe.each([
   ['djiPilot', [420]],
   ['litchi', [42, 42, 42, 42, 42, 42, 42, 42, 42, 42]],
-  ['qGroundControl', [248, 172]],
+  ['qGroundControl', [246, 246, 138]],
 ] as const)('%s', (formatId, densestWaypointCounts) => {
   test.each([
     ['10 ha', typicalPlan, [16]],
@@ -88,7 +89,9 @@ describe.each([
   ])('the files of %s parse back to the planned waypoints in order', (_name, plan, expectedCounts) => {
     const routes = encodeFiles(plan, formatId).map(WAYPOINT_PARSERS[formatId]);
     expect(routes.map((route) => route.length)).toEqual(expectedCounts);
-    expect(routes.flat()).toEqual(
+    // QGroundControl's lines of 1,414 m have a waypoint in the middle.
+    const hasMidpoints = routes.flat().length > plan.path.coordinates.length;
+    expect(routes.flat().filter((_, index) => !hasMidpoints || index % 3 !== 1)).toEqual(
       plan.path.coordinates.map((position, index) => ({
         position: position.map((degrees) => expect.closeTo(degrees, 7)),
         altitudeM: plan.altitudeM,
@@ -115,10 +118,69 @@ test.each([3000, 35_000])('keeps lines of %d m within the limits of Litchi', (le
   expect(capturedLengthM).toBeCloseTo(2 * lengthM, 0);
 });
 
+test('keeps the legs of a QGroundControl plan within the 900 m of older PX4 releases', () => {
+  const [bytes] = encodeFiles(planFlight(createSquare(200), TYPICAL_SETTINGS), 'qGroundControl');
+  const positions = WAYPOINT_PARSERS.qGroundControl(bytes).map(({ position }) => position);
+  const legLengthsM = positions.slice(1).map((position, index) => calculateDistanceM(positions[index], position));
+  expect(Math.max(...legLengthsM)).toBeLessThan(900);
+});
+
+test.each(Object.keys(WAYPOINT_FORMATS))('%s gets each waypoint’s own height, also on a transit', (formatId) => {
+  const route = [80, 95.5, 61, -4].map((heightM, index) => ({
+    position: typicalPlan.path.coordinates[index],
+    heightM,
+    isCapturing: index === 1 || index === 2,
+  }));
+  const target = { formatId, aircraftId: 'mavic3E' };
+  const bytes = createWaypointFiles(typicalPlan, target, { routes: [route], returnHeightM: 130 })[0].encodeContent(
+    new Date(),
+  );
+  const waypoints = WAYPOINT_PARSERS[formatId === 'djiFly' ? 'djiPilot' : formatId](bytes);
+  expect(waypoints.map(({ altitudeM }) => altitudeM)).toEqual([80, 95.5, 61, -4]);
+  if (formatId !== 'djiPilot') return;
+  const { missionConfig, Folder } = parseKmz(bytes)['wpmz/template.kml'].kml.Document;
+  expect(missionConfig.globalRTHHeight).toBe(130);
+  expect(Folder.Placemark[1]).toMatchObject({
+    height: 95.5,
+    useGlobalHeight: 0,
+    actionGroup: [
+      { action: { actionActuatorFunc: 'gimbalRotate' } },
+      { actionGroupEndIndex: 3, action: { actionActuatorFunc: 'takePhoto' } },
+    ],
+  });
+  expect(Folder.Placemark[2].actionGroup).toBeUndefined();
+});
+
+test.each([
+  [typicalPlan, [16], 2, 8],
+  [planFlight(createSquare(10), { ...TYPICAL_SETTINGS, frontOverlapPct: 60 }), [16], 3, 8],
+  [planFlight(createSquare(200), DENSEST_SETTINGS), [120, 120, 120, 60], 2, 1.5],
+])(
+  'DJI Fly route %# has the planned waypoints, and a speed that suits its timer',
+  (plan, counts, periodS, speedMPerS) => {
+    expect(planTimedShot(plan)).toEqual({ periodS, speedMPerS });
+    const files = encodeFiles(plan, 'djiFly');
+    const routes = files.map(WAYPOINT_PARSERS.djiPilot);
+    expect(routes.map((route) => route.length)).toEqual(counts);
+    expect(routes.flat().map(({ position }) => position)).toEqual(
+      plan.path.coordinates.map((position) => position.map((degrees) => expect.closeTo(degrees, 7))),
+    );
+    const [template, waylines] = Object.values(parseKmz(files[0])).map(({ kml }) => kml.Document);
+    expect(Object.keys(template)).toEqual(['author', 'createTime', 'updateTime', 'missionConfig']);
+    expect(parseKmz(files[0], false)['wpmz/waylines.wpml'].kml['@_xmlns:wpml']).toBe('http://www.uav.com/wpmz/1.0.2');
+    expect(waylines.missionConfig).toMatchObject({ executeRCLostAction: 'goBack', droneInfo: { droneEnumValue: 68 } });
+    expect(waylines.Folder.Placemark[0]).toMatchObject({
+      waypointSpeed: speedMPerS,
+      useStraightLine: 1,
+      actionGroup: [{ actionGroupId: 1, action: { actionActuatorFuncParam: { gimbalPitchRotateAngle: -90 } } }],
+    });
+  },
+);
+
 test('numbers the files of a split flight', () => {
   const plan = planFlight(createSquare(200), DENSEST_SETTINGS);
   const files = createWaypointFiles(plan, { formatId: 'qGroundControl', aircraftId: 'mavic3E' });
-  expect(files.map(({ partLabel }) => partLabel)).toEqual(['1 of 2', '2 of 2']);
+  expect(files.map(({ partLabel }) => partLabel)).toEqual(['1 of 3', '2 of 3', '3 of 3']);
 });
 
 test('both documents of a KMZ name the aircraft, return on signal loss and point the camera down', () => {
@@ -132,7 +194,9 @@ test('both documents of a KMZ name the aircraft, return on signal loss and point
     });
     expect(Folder.Placemark).toMatchObject(typicalPlan.path.coordinates.map((_, index) => ({ index })));
     expect(Folder.Placemark[0].actionGroup[0].action.actionActuatorFuncParam.gimbalPitchRotateAngle).toBe(-90);
+    expect(Folder.Placemark[0].actionGroup[1].action.actionActuatorFuncParam.fileSuffix).toBe('survey');
   }
+  expect(documents[0].Folder.payloadParam.imageFormat).toBe('visable');
 });
 
 describe.skipIf(!hasReferenceData)('structure of real controller files', () => {

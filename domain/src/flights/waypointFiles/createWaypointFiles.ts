@@ -2,13 +2,14 @@ import { strToU8 } from 'fflate';
 
 import type { FlightPlan } from '../planFlight.ts';
 import { DJI_AIRCRAFT, type DjiAircraftId } from './djiAircraft.ts';
+import { createDjiFlyKmz } from './djiFlyKmz.ts';
 import { createDjiKmz } from './djiKmz.ts';
 import { formatGroundControlPlan } from './groundControlPlan.ts';
 import { formatLitchiCsv } from './litchiCsv.ts';
-import { type RouteLimits, splitIntoRoutes, type Waypoint } from './waypoints.ts';
+import { type FlightRoutes, planLevelRoutes, type RouteLimits, type RouteOptions, type Waypoint } from './waypoints.ts';
 import { createMessage, translateMessage } from '../../i18n/messages.ts';
 
-export type WaypointFormatId = 'djiPilot' | 'litchi' | 'qGroundControl';
+export type WaypointFormatId = 'djiPilot' | 'djiFly' | 'litchi' | 'qGroundControl';
 
 export interface WaypointTarget {
   formatId: WaypointFormatId;
@@ -21,7 +22,7 @@ interface WaypointFormat {
   extension: string;
   mimeType: string;
   limits: RouteLimits;
-  encodeRoute: (route: Waypoint[], plan: FlightPlan, aircraftId: DjiAircraftId, createdAt: Date) => Uint8Array;
+  encodeRoute: (route: Waypoint[], plan: FlightPlan, options: RouteOptions) => Uint8Array;
 }
 
 export interface WaypointFile {
@@ -38,7 +39,15 @@ export const WAYPOINT_FORMATS: Record<WaypointFormatId, WaypointFormat> = {
     extension: 'kmz',
     mimeType: 'application/vnd.google-earth.kmz',
     limits: { maxWaypointCount: 65_535 },
-    encodeRoute: (route, plan, aircraftId, createdAt) => createDjiKmz(route, plan, DJI_AIRCRAFT[aircraftId], createdAt),
+    encodeRoute: createDjiKmz,
+  },
+  djiFly: {
+    label: 'DJI Fly',
+    extension: 'kmz',
+    mimeType: 'application/vnd.google-earth.kmz',
+    // DJI Fly takes 200, but the RC 2 controller lags above about 120.
+    limits: { maxWaypointCount: 120 },
+    encodeRoute: (route, plan, { createdAt }) => createDjiFlyKmz(route, plan, createdAt),
   },
   litchi: {
     label: 'Litchi',
@@ -53,15 +62,19 @@ export const WAYPOINT_FORMATS: Record<WaypointFormatId, WaypointFormat> = {
     extension: 'plan',
     mimeType: 'application/octet-stream',
     // Two items a waypoint plus three stay within the 500 mission items of small autopilots.
-    limits: { maxWaypointCount: 248 },
+    // PX4 before 2023 refuses legs over 900 m.
+    limits: { maxWaypointCount: 248, maxLegLengthM: 890 },
     encodeRoute: (route, plan) => strToU8(formatGroundControlPlan(route, plan)),
   },
 };
 
 /** One file for each route that the controller's limits require, in flight order. Content is encoded on demand. */
-export function createWaypointFiles(plan: FlightPlan, { formatId, aircraftId }: WaypointTarget): WaypointFile[] {
-  const { extension, mimeType, limits, encodeRoute } = WAYPOINT_FORMATS[formatId];
-  const routes = splitIntoRoutes(plan.path, limits);
+export function createWaypointFiles(
+  plan: FlightPlan,
+  { formatId, aircraftId }: WaypointTarget,
+  { routes, returnHeightM }: FlightRoutes = planLevelRoutes(plan, WAYPOINT_FORMATS[formatId].limits),
+): WaypointFile[] {
+  const { extension, mimeType, encodeRoute } = WAYPOINT_FORMATS[formatId];
   return routes.map((route, index) => ({
     partLabel:
       routes.length > 1
@@ -69,6 +82,7 @@ export function createWaypointFiles(plan: FlightPlan, { formatId, aircraftId }: 
         : '',
     extension,
     mimeType,
-    encodeContent: (createdAt) => encodeRoute(route, plan, aircraftId, createdAt),
+    encodeContent: (createdAt) =>
+      encodeRoute(route, plan, { aircraft: DJI_AIRCRAFT[aircraftId], returnHeightM, createdAt }),
   }));
 }

@@ -1,34 +1,25 @@
-import { strToU8, zipSync } from 'fflate';
-
 import type { XmlElements } from '../../utils/serializeXml.ts';
 import { calculateLengthM } from '../../geometry/distance.ts';
 import { FLIGHT_SPEED_M_PER_S, type FlightPlan } from '../planFlight.ts';
 import type { DjiAircraft } from './djiAircraft.ts';
-import type { Waypoint } from './waypoints.ts';
+import type { RouteOptions, Waypoint } from './waypoints.ts';
 import { createCaptureGroups } from './wpmlActions.ts';
-import { formatWpmlDocument } from './wpmlDocument.ts';
+import { createWpmlArchive } from './wpmlDocument.ts';
+import {
+  createPlacemark,
+  createWaylinePlacemark,
+  HEADING_PARAMETERS,
+  HEIGHT_MODE,
+  SAFETY_CONFIG,
+  TURN_MODE,
+} from './wpmlElements.ts';
 
-const MIN_RETURN_HEIGHT_M = 60;
-const HEIGHT_MODE = 'relativeToStartPoint';
-// Curved turns cut corners and can skip camera actions.
-const TURN_MODE = 'toPointAndStopWithDiscontinuityCurvature';
-const HEADING_PARAMETERS = {
-  waypointHeadingMode: 'followWayline',
-  waypointHeadingAngle: 0,
-  waypointPoiPoint: '0.000000,0.000000,0.000000',
-  waypointHeadingPathMode: 'followBadArc',
-  waypointHeadingPoiIndex: 0,
-};
-
-function createMissionConfig(altitudeM: number, aircraft: DjiAircraft): XmlElements {
+function createMissionConfig(firstHeightM: number, returnHeightM: number, aircraft: DjiAircraft): XmlElements {
   return {
-    flyToWaylineMode: 'safely',
-    finishAction: 'goHome',
-    exitOnRCLost: 'executeLostAction',
-    executeRCLostAction: 'goBack',
-    takeOffSecurityHeight: altitudeM,
+    ...SAFETY_CONFIG,
+    takeOffSecurityHeight: firstHeightM,
     globalTransitionalSpeed: FLIGHT_SPEED_M_PER_S,
-    globalRTHHeight: Math.max(altitudeM, MIN_RETURN_HEIGHT_M),
+    globalRTHHeight: returnHeightM,
     droneInfo: { droneEnumValue: aircraft.droneEnumValue, droneSubEnumValue: aircraft.droneSubEnumValue },
     payloadInfo: { payloadEnumValue: aircraft.payloadEnumValue, payloadSubEnumValue: 0, payloadPositionIndex: 0 },
   };
@@ -37,22 +28,16 @@ function createMissionConfig(altitudeM: number, aircraft: DjiAircraft): XmlEleme
 export function createDjiKmz(
   route: Waypoint[],
   { altitudeM, photoIntervalM }: FlightPlan,
-  aircraft: DjiAircraft,
-  createdAt: Date,
+  { aircraft, returnHeightM, createdAt }: RouteOptions,
 ): Uint8Array {
-  const createPlacemarks = (elements: XmlElements): XmlElements[] =>
-    route.map(({ position, isCapturing }, index) => ({
-      Point: { coordinates: position.map((degrees) => degrees.toFixed(9)).join(',') },
-      index,
-      ...elements,
-      useStraightLine: 1,
-      actionGroup: isCapturing ? createCaptureGroups(index, photoIntervalM, aircraft) : [],
-      isRisky: 0,
-    }));
-  const missionConfig = createMissionConfig(altitudeM, aircraft);
+  const createActions = (index: number): XmlElements => ({
+    actionGroup: createCaptureGroups(route, index, photoIntervalM, aircraft),
+    isRisky: 0,
+  });
+  const missionConfig = createMissionConfig(route[0].heightM, returnHeightM, aircraft);
   const lengthM = calculateLengthM(route.map(({ position }) => position));
 
-  const template = formatWpmlDocument({
+  const template = {
     createTime: createdAt.getTime(),
     updateTime: createdAt.getTime(),
     missionConfig,
@@ -67,18 +52,21 @@ export function createDjiKmz(
       globalWaypointHeadingParam: HEADING_PARAMETERS,
       globalWaypointTurnMode: TURN_MODE,
       globalUseStraightLine: 1,
-      Placemark: createPlacemarks({
-        ellipsoidHeight: altitudeM,
-        height: altitudeM,
-        useGlobalHeight: 1,
+      Placemark: route.map((waypoint, index) => ({
+        ...createPlacemark(waypoint, index),
+        ellipsoidHeight: waypoint.heightM,
+        height: waypoint.heightM,
+        useGlobalHeight: Number(waypoint.heightM === altitudeM),
         useGlobalSpeed: 1,
         useGlobalHeadingParam: 1,
         useGlobalTurnParam: 1,
-      }),
-      payloadParam: { payloadPositionIndex: 0 },
+        useStraightLine: 1,
+        ...createActions(index),
+      })),
+      payloadParam: { payloadPositionIndex: 0, imageFormat: aircraft.lens },
     },
-  });
-  const waylines = formatWpmlDocument({
+  };
+  const waylines = {
     missionConfig,
     Folder: {
       templateId: 0,
@@ -87,18 +75,12 @@ export function createDjiKmz(
       distance: lengthM,
       duration: lengthM / FLIGHT_SPEED_M_PER_S,
       autoFlightSpeed: FLIGHT_SPEED_M_PER_S,
-      Placemark: createPlacemarks({
-        executeHeight: altitudeM,
-        waypointSpeed: FLIGHT_SPEED_M_PER_S,
-        waypointHeadingParam: { ...HEADING_PARAMETERS, waypointHeadingAngleEnable: 0 },
-        waypointTurnParam: { waypointTurnMode: TURN_MODE, waypointTurnDampingDist: 0 },
-        waypointGimbalHeadingParam: { waypointGimbalPitchAngle: 0, waypointGimbalYawAngle: 0 },
+      Placemark: route.map((waypoint, index) => ({
+        ...createWaylinePlacemark(waypoint, index, FLIGHT_SPEED_M_PER_S),
         waypointWorkType: 0,
-      }),
+        ...createActions(index),
+      })),
     },
-  });
-  return zipSync(
-    { 'wpmz/template.kml': strToU8(template), 'wpmz/waylines.wpml': strToU8(waylines) },
-    { mtime: createdAt },
-  );
+  };
+  return createWpmlArchive('http://www.dji.com/wpmz/1.0.6', createdAt, { template, waylines });
 }

@@ -28,13 +28,13 @@ function createPositionItem(command: number, [longitude, latitude]: Position, al
   };
 }
 
-export function formatGroundControlPlan(route: Waypoint[], { altitudeM, photoIntervalM }: FlightPlan): string {
+export function formatGroundControlPlan(route: Waypoint[], { photoIntervalM }: FlightPlan): string {
   const homePosition = route[0].position;
   const items = [
-    createPositionItem(MAV_CMD.takeoff, homePosition, altitudeM),
+    createPositionItem(MAV_CMD.takeoff, homePosition, route[0].heightM),
     createCommandItem(MAV_CMD.changeSpeed, [1, FLIGHT_SPEED_M_PER_S, -1]),
-    ...route.flatMap(({ position, isCapturing }) => [
-      createPositionItem(MAV_CMD.waypoint, position, altitudeM),
+    ...route.flatMap(({ position, heightM, isCapturing }) => [
+      createPositionItem(MAV_CMD.waypoint, position, heightM),
       createCommandItem(MAV_CMD.setCameraTriggerDistance, isCapturing ? [photoIntervalM, 0, 1] : []),
     ]),
     createCommandItem(MAV_CMD.returnToLaunch, []),

@@ -22,13 +22,13 @@ function calculateHeadingDeg(from: Position, to: Position): number {
 }
 
 export function formatLitchiCsv(route: Waypoint[], plan: FlightPlan): string {
-  const rows = route.map(({ position, isCapturing }, index) => {
+  const rows = route.map(({ position, heightM, isCapturing }, index) => {
     // A line's last waypoint keeps the line's heading, because Litchi interpolates the heading along each leg.
-    const legIndex = isCapturing ? index : index - 1;
+    const legIndex = isCapturing || index === 0 ? index : index - 1;
     return {
       latitude: position[1].toFixed(8),
       longitude: position[0].toFixed(8),
-      'altitude(m)': plan.altitudeM,
+      'altitude(m)': heightM,
       'heading(deg)': calculateHeadingDeg(route[legIndex].position, route[legIndex + 1].position).toFixed(1),
       'curvesize(m)': 0,
       rotationdir: 0,

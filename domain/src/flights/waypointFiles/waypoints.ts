@@ -1,9 +1,15 @@
-import type { LineString, Position } from 'geojson';
+import type { Position } from 'geojson';
 
 import { calculateDistanceM } from '../../geometry/distance.ts';
+import type { FlightPlan } from '../planFlight.ts';
+import type { DjiAircraft } from './djiAircraft.ts';
+
+const MIN_RETURN_HEIGHT_M = 60;
 
 export interface Waypoint {
   position: Position;
+  /** Above the take-off point. */
+  heightM: number;
   /** Whether the camera runs on the leg that leaves this waypoint. */
   isCapturing: boolean;
 }
@@ -15,23 +21,46 @@ export interface RouteLimits {
   maxRouteLengthM?: number;
 }
 
-function createWaypoints({ coordinates }: LineString, maxLegLengthM: number): Waypoint[] {
-  return coordinates.flatMap((start, index) => {
-    const end = coordinates[index + 1] ?? start;
-    const legCount = Math.max(1, Math.ceil(calculateDistanceM(start, end) / maxLegLengthM));
-    return Array.from({ length: legCount }, (_, legIndex) => ({
-      position: start.map((value, axis) => value + ((end[axis] - value) * legIndex) / legCount),
-      isCapturing: index % 2 === 0,
-    }));
+export interface FlightRoutes {
+  /** One for each file, in flight order. */
+  routes: Waypoint[][];
+  /** Above the take-off point. */
+  returnHeightM: number;
+}
+
+export interface RouteOptions {
+  aircraft: DjiAircraft;
+  returnHeightM: number;
+  createdAt: Date;
+}
+
+export function createLevelWaypoints({ path, altitudeM }: FlightPlan): Waypoint[] {
+  return path.coordinates.map((position, index) => ({ position, heightM: altitudeM, isCapturing: index % 2 === 0 }));
+}
+
+/** Inserts evenly spaced waypoints into each longer leg. The given waypoints keep their identity. */
+export function divideLegs(waypoints: Waypoint[], maxLegLengthM: number): Waypoint[] {
+  return waypoints.flatMap((start, index) => {
+    const end = waypoints[index + 1] ?? start;
+    const legCount = Math.max(1, Math.ceil(calculateDistanceM(start.position, end.position) / maxLegLengthM));
+    return Array.from({ length: legCount }, (_, legIndex) => {
+      if (legIndex === 0) return start;
+      const interpolateValue = (from: number, to: number): number => from + ((to - from) * legIndex) / legCount;
+      return {
+        position: [0, 1].map((axis) => interpolateValue(start.position[axis], end.position[axis])),
+        heightM: interpolateValue(start.heightM, end.heightM),
+        isCapturing: start.isCapturing,
+      };
+    });
   });
 }
 
-/** Divides a plan's path into routes within the limits. A route ends mid-line only if one line exceeds them. */
+/** Divides a survey into routes within the limits. A route ends mid-line only if one line exceeds them. */
 export function splitIntoRoutes(
-  path: LineString,
+  surveyWaypoints: Waypoint[],
   { maxWaypointCount, maxLegLengthM = Infinity, maxRouteLengthM = Infinity }: RouteLimits,
 ): Waypoint[][] {
-  const waypoints = createWaypoints(path, maxLegLengthM);
+  const waypoints = divideLegs(surveyWaypoints, maxLegLengthM);
   const routes: Waypoint[][] = [];
   let startIndex = 0;
   while (startIndex < waypoints.length) {
@@ -50,4 +79,11 @@ export function splitIntoRoutes(
     while (startIndex < waypoints.length && !waypoints[startIndex].isCapturing) startIndex++;
   }
   return routes;
+}
+
+export function planLevelRoutes(plan: FlightPlan, limits: RouteLimits): FlightRoutes {
+  return {
+    routes: splitIntoRoutes(createLevelWaypoints(plan), limits),
+    returnHeightM: Math.max(plan.altitudeM, MIN_RETURN_HEIGHT_M),
+  };
 }

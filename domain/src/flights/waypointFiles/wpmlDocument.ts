@@ -1,3 +1,5 @@
+import { strToU8, zipSync } from 'fflate';
+
 import { serializeXml, type XmlElements } from '../../utils/serializeXml.ts';
 
 /** KML's own elements are capitalised, except `coordinates`. All others are in DJI's namespace. */
@@ -10,12 +12,23 @@ function addNamespacePrefixes(elements: XmlElements): XmlElements {
   );
 }
 
-export function formatWpmlDocument(elements: XmlElements): string {
-  return serializeXml({
-    kml: {
-      '@xmlns': 'http://www.opengis.net/kml/2.2',
-      '@xmlns:wpml': 'http://www.dji.com/wpmz/1.0.6',
-      Document: addNamespacePrefixes(elements),
-    },
-  });
+export function createWpmlArchive(
+  namespace: string,
+  createdAt: Date,
+  { template, waylines }: Record<'template' | 'waylines', XmlElements>,
+): Uint8Array {
+  const encodeDocument = (elements: XmlElements): Uint8Array =>
+    strToU8(
+      serializeXml({
+        kml: {
+          '@xmlns': 'http://www.opengis.net/kml/2.2',
+          '@xmlns:wpml': namespace,
+          Document: addNamespacePrefixes(elements),
+        },
+      }),
+    );
+  return zipSync(
+    { 'wpmz/template.kml': encodeDocument(template), 'wpmz/waylines.wpml': encodeDocument(waylines) },
+    { mtime: createdAt },
+  );
 }

@@ -9,6 +9,7 @@ export default {
     property: 'Property',
     newFlight: 'New flight',
     openFlight: 'Open flight',
+    start: 'Start',
   },
   export: {
     share: 'Share waypoint file',
@@ -26,6 +27,7 @@ export default {
       qGroundControl:
         'In QGroundControl, open Plan, then File and Open. Move the launch point to where you stand, and upload.',
     },
+    sharedPart: 'File {{part}} shared',
   },
   plan: {
     photos: 'Photos',
@@ -59,5 +61,54 @@ export default {
     invalidSettings: 'The path needs valid settings',
     lineCount_one: '{{count, number}} photo line, starting at the dot',
     lineCount_other: '{{count, number}} photo lines, starting at the dot',
+  },
+  djiFly: {
+    notFlown:
+      'For Mini 4 Pro, Air 3 and Mavic 3. This file type has not been test-flown: check the route, and keep the drone in sight.',
+    placeholder: '1. In DJI Fly, save any waypoint flight, then close the app.',
+    locate:
+      '2. Find its file in the newest folder of Android/data/dji.go.v5/files/waypoint, from a computer over USB. On an iPhone, open Files, DJI Fly, wayline_mission.',
+    replace:
+      '3. Replace that file with this one, under the same name. Open the flight in DJI Fly, but do not save it again.',
+    timer:
+      '4. Set the return height. Start Timed Shot at {{periodS}} s and 12 MP, then start the flight. The file itself takes no photos.',
+    speed: 'The drone flies at {{speed}}/s to suit the timer: about {{duration}}.',
+  },
+  takeOff: {
+    set: 'Set take-off point',
+    move: 'Move take-off point',
+    question: 'Where will you take off?',
+    hint: 'Move the map until the crosshair is on the spot.',
+  },
+  terrain: {
+    title: 'Terrain',
+    hint: 'Set the take-off point to check the clearance over hills and trees.',
+    loading: 'Reading the terrain…',
+    follow: 'Follow terrain',
+    followHint: 'Climb and descend with the ground',
+    profile: 'From take-off to landing, {{distance}}',
+    route: 'Route',
+    trees: 'Trees',
+    ground: 'Ground',
+    clearance: 'Least clearance',
+    overTreetops: 'Above the treetops',
+    maxHeight: 'Greatest height',
+    overGround: 'Above the ground',
+    tooLow: {
+      level: 'Risk of collision. Follow the terrain, fly higher, or take off from higher ground.',
+      following: 'Risk of collision. Fly higher.',
+    },
+    tooHigh: 'Part of the route is over {{height}} above the ground. Follow the terrain, or fly lower.',
+    gaps: 'Part of the route is outside the terrain layer, and has not been checked.',
+    takeOffWarning:
+      'These heights hold only from this take-off point, and leave out masts and wires. Set the return height to {{height}}.',
+    notDownloaded:
+      'The heights of this route are not on this phone. Connect to a network, and download the property’s map for offline use.',
+  },
+  imagery: {
+    before: 'Before',
+    after: 'After',
+    hint: 'Switches between the flight and the earlier imagery',
+    showLatest: 'Show the latest flights',
   },
 } as const;

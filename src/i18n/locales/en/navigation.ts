@@ -50,6 +50,7 @@ export default {
     WorkOrder: 'Work order',
     PlotEditor: 'Sample plot',
     MissionPhotos: 'Remove photos',
+    TakeOffPoint: 'Take-off point',
   },
   loading: 'Loading',
 } as const;

@@ -9,6 +9,7 @@ export default {
     property: 'Tila',
     newFlight: 'Uusi lento',
     openFlight: 'Avaa lento',
+    start: 'Alku',
   },
   export: {
     share: 'Jaa reittitiedosto',
@@ -27,6 +28,7 @@ export default {
       qGroundControl:
         'Avaa QGroundControlissa Plan, sitten File ja Open. Siirrä lähtöpiste omaan sijaintiisi ja lähetä reitti drooniin.',
     },
+    sharedPart: 'Tiedosto {{part}} jaettu',
   },
   plan: {
     photos: 'Kuvat',
@@ -60,5 +62,53 @@ export default {
     invalidSettings: 'Reitti tarvitsee kelvolliset asetukset',
     lineCount_one: '{{count, number}} kuvauslinja, alkaa pisteestä',
     lineCount_other: '{{count, number}} kuvauslinjaa, alkaen pisteestä',
+  },
+  djiFly: {
+    notFlown:
+      'Malleille Mini 4 Pro, Air 3 ja Mavic 3. Tätä tiedostotyyppiä ei ole koelennetty: tarkista reitti ja pidä drooni näkyvissä.',
+    placeholder: '1. Tallenna DJI Flyssa mikä tahansa reittipistelento ja sulje sovellus.',
+    locate:
+      '2. Etsi sen tiedosto tietokoneella USB:n kautta polun Android/data/dji.go.v5/files/waypoint uusimmasta kansiosta. Avaa iPhonessa Tiedostot, DJI Fly, wayline_mission.',
+    replace: '3. Korvaa tiedosto tällä ja säilytä sen nimi. Avaa lento DJI Flyssa, mutta älä tallenna sitä uudelleen.',
+    timer:
+      '4. Aseta paluukorkeus. Käynnistä Timed Shot ({{periodS}} s, 12 MP) ja aloita lento. Tiedosto ei itse ota kuvia.',
+    speed: 'Drooni lentää ajastimeen sopivalla nopeudella {{speed}}/s: noin {{duration}}.',
+  },
+  takeOff: {
+    set: 'Aseta lähtöpaikka',
+    move: 'Siirrä lähtöpaikkaa',
+    question: 'Mistä nouset ilmaan?',
+    hint: 'Siirrä karttaa, kunnes ristikko on paikan kohdalla.',
+  },
+  terrain: {
+    title: 'Maasto',
+    hint: 'Aseta lähtöpaikka, niin näet turvavälin mäkiin ja puihin.',
+    loading: 'Luetaan maastoa…',
+    follow: 'Seuraa maastoa',
+    followHint: 'Nouse ja laske maanpinnan mukana',
+    profile: 'Noususta laskuun, {{distance}}',
+    route: 'Reitti',
+    trees: 'Puusto',
+    ground: 'Maa',
+    clearance: 'Pienin turvaväli',
+    overTreetops: 'Latvojen yllä',
+    maxHeight: 'Suurin korkeus',
+    overGround: 'Maanpinnasta',
+    tooLow: {
+      level: 'Törmäysvaara. Seuraa maastoa, lennä korkeammalla tai nouse korkeammalta paikalta.',
+      following: 'Törmäysvaara. Lennä korkeammalla.',
+    },
+    tooHigh: 'Osa reitistä on yli {{height}} maanpinnasta. Seuraa maastoa tai lennä matalammalla.',
+    gaps: 'Osa reitistä on maastotason ulkopuolella, eikä sitä ole tarkistettu.',
+    takeOffWarning:
+      'Korkeudet pätevät vain tästä lähtöpaikasta, eikä niissä ole mastoja eikä johtoja. Aseta paluukorkeudeksi {{height}}.',
+    notDownloaded:
+      'Reitin korkeustietoja ei ole tässä puhelimessa. Yhdistä verkkoon ja lataa tilan kartta offline-käyttöön.',
+  },
+  imagery: {
+    before: 'Ennen',
+    after: 'Jälkeen',
+    hint: 'Vaihtaa lennon kuvan ja aiempien kuvien välillä',
+    showLatest: 'Näytä uusimmat lennot',
   },
 } as const;

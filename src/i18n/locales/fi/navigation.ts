@@ -50,6 +50,7 @@ export default {
     WorkOrder: 'Työohje',
     PlotEditor: 'Koeala',
     MissionPhotos: 'Poista kuvia',
+    TakeOffPoint: 'Lähtöpaikka',
   },
   loading: 'Ladataan',
 } as const;

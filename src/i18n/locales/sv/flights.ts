@@ -9,6 +9,7 @@ export default {
     property: 'Fastighet',
     newFlight: 'Ny flygning',
     openFlight: 'Öppna flygning',
+    start: 'Start',
   },
   export: {
     share: 'Dela ruttfil',
@@ -26,6 +27,7 @@ export default {
       qGroundControl:
         'Öppna Plan i QGroundControl, sedan File och Open. Flytta startpunkten dit du står och ladda upp.',
     },
+    sharedPart: 'Fil {{part}} delad',
   },
   plan: {
     photos: 'Bilder',
@@ -59,5 +61,53 @@ export default {
     invalidSettings: 'Rutten kräver giltiga inställningar',
     lineCount_one: '{{count, number}} fotostråk, med start vid punkten',
     lineCount_other: '{{count, number}} fotostråk, med start vid punkten',
+  },
+  djiFly: {
+    notFlown:
+      'För Mini 4 Pro, Air 3 och Mavic 3. Filtypen har inte provflugits: kontrollera rutten och håll drönaren inom synhåll.',
+    placeholder: '1. Spara en valfri waypointflygning i DJI Fly och stäng appen.',
+    locate:
+      '2. Hitta dess fil i den senaste mappen i Android/data/dji.go.v5/files/waypoint, från en dator via USB. På iPhone öppnar du Filer, DJI Fly, wayline_mission.',
+    replace: '3. Ersätt filen med den här, under samma namn. Öppna flygningen i DJI Fly, men spara den inte igen.',
+    timer:
+      '4. Ställ in returhöjden. Starta Timed Shot med {{periodS}} s och 12 MP, och starta sedan flygningen. Filen tar inga foton själv.',
+    speed: 'Drönaren flyger i {{speed}}/s för att passa timern: cirka {{duration}}.',
+  },
+  takeOff: {
+    set: 'Ange startplats',
+    move: 'Flytta startplatsen',
+    question: 'Var startar du?',
+    hint: 'Flytta kartan tills hårkorset är på platsen.',
+  },
+  terrain: {
+    title: 'Terräng',
+    hint: 'Ange startplatsen för att se marginalen över kullar och träd.',
+    loading: 'Läser terrängen…',
+    follow: 'Följ terrängen',
+    followHint: 'Stig och sjunk med marken',
+    profile: 'Från start till landning, {{distance}}',
+    route: 'Rutt',
+    trees: 'Träd',
+    ground: 'Mark',
+    clearance: 'Minsta marginal',
+    overTreetops: 'Över trädtopparna',
+    maxHeight: 'Största höjd',
+    overGround: 'Över marken',
+    tooLow: {
+      level: 'Risk för kollision. Följ terrängen, flyg högre eller starta från högre mark.',
+      following: 'Risk för kollision. Flyg högre.',
+    },
+    tooHigh: 'En del av rutten går mer än {{height}} över marken. Följ terrängen eller flyg lägre.',
+    gaps: 'En del av rutten ligger utanför terränglagret och har inte kontrollerats.',
+    takeOffWarning:
+      'Höjderna gäller bara från den här startplatsen och omfattar inte master och ledningar. Ställ in returhöjden på {{height}}.',
+    notDownloaded:
+      'Ruttens höjddata finns inte i telefonen. Anslut till ett nätverk och ladda ned fastighetens karta för offlinebruk.',
+  },
+  imagery: {
+    before: 'Före',
+    after: 'Efter',
+    hint: 'Växlar mellan flygningen och tidigare bilder',
+    showLatest: 'Visa de senaste flygningarna',
   },
 } as const;

@@ -50,6 +50,7 @@ export default {
     WorkOrder: 'Traktdirektiv',
     PlotEditor: 'Provyta',
     MissionPhotos: 'Ta bort foton',
+    TakeOffPoint: 'Startplats',
   },
   loading: 'Läser in',
 } as const;

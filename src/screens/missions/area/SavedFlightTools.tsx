@@ -23,7 +23,7 @@ export function SavedFlightTools({ mission, onExit }: MissionProps & { onExit: (
   return (
     <>
       <FlightAreaLayer area={area} />
-      {plan && <FlightPathLayer path={plan.path} />}
+      {plan && <FlightPathLayer path={plan.path} takeOffPoint={mission.takeOffPoint} />}
       <MapResultCard
         title={getMissionName(mission)}
         message={plan ? `${label} · ${describePlan(plan)}` : label}

@@ -42,7 +42,7 @@ export function FlightPlanSection({ mission }: MissionProps): ReactElement {
             label={t('flights:plan.flyAgain')}
             icon="quadcopter"
             variant="secondary"
-            onPress={() => navigation.navigate('FlightPlanner', { propertyId, area })}
+            onPress={() => navigation.navigate('FlightPlanner', { propertyId, area, sourceMissionId: missionId })}
           />
         )}
       </ButtonRow>

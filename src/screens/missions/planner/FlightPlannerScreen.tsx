@@ -22,6 +22,7 @@ import { useServices } from '../../../hooks/useServices.ts';
 import { useUnits } from '../../../hooks/useUnits.ts';
 import { type ScreenProps, type StackParams } from '../../../navigation/types.ts';
 import { deleteDraft, selectEditedRecord } from '../../../store/records/drafts.ts';
+import { selectRecord } from '../../../store/records/recordSelectors.ts';
 import { useAppDispatch, useAppSelector } from '../../../store/core/hooks.ts';
 import { saveFlightPlan } from '../../../store/missions/missionThunks.ts';
 import { formatDate } from '../../../utils/formatDate.ts';
@@ -37,7 +38,7 @@ function getDraftInputs({ missionId, propertyId, area }: StackParams['FlightPlan
 }
 
 export function FlightPlannerScreen({ route, navigation }: ScreenProps<'FlightPlanner'>): ReactElement {
-  const { propertyId, area, missionId, sketchDraftKey } = route.params;
+  const { propertyId, area, missionId, sourceMissionId, sketchDraftKey } = route.params;
   const dispatch = useAppDispatch();
   const openMap = useOpenMap();
   const clock = useClock();
@@ -45,8 +46,9 @@ export function FlightPlannerScreen({ route, navigation }: ScreenProps<'FlightPl
   const { unitSystem, getUnitLabel } = useUnits();
   const draftKey = useDraftKey('flight', route.params, getDraftInputs);
   const mission = useAppSelector((state) => selectEditedRecord(state, 'flightMission', missionId ?? '', draftKey));
+  const sourceMission = useAppSelector((state) => selectRecord(state, 'flightMission', sourceMissionId ?? ''));
   const [defaultFields] = useState(() => ({
-    ...DEFAULT_FLIGHT_SETTINGS,
+    ...(sourceMission ?? DEFAULT_FLIGHT_SETTINGS),
     name: t('flights:planner.defaultName', { date: formatDate(clock.now().getTime()) }),
   }));
   const schema = useMemo(() => createFlightFormSchema(unitSystem), [unitSystem]);
@@ -71,6 +73,8 @@ export function FlightPlannerScreen({ route, navigation }: ScreenProps<'FlightPl
           id: createId(),
           propertyId,
           area,
+          takeOffPoint: sourceMission?.takeOffPoint,
+          followsTerrain: sourceMission?.followsTerrain,
           updatedAt: clock.now().toISOString(),
         });
     await dispatch(saveFlightPlan(record));
@@ -108,7 +112,9 @@ export function FlightPlannerScreen({ route, navigation }: ScreenProps<'FlightPl
         name="altitudeM"
         label={t('records:fields.altitude')}
         unit={getUnitLabel('length')}
-        hint={t('flights:planner.altitudeHint')}
+        hint={t(
+          (mission ?? sourceMission)?.followsTerrain ? 'flights:terrain.overGround' : 'flights:planner.altitudeHint',
+        )}
       />
       <FieldRow>
         <NumberField

@@ -8,10 +8,9 @@ import {
   type WaypointTarget,
 } from '@latvus/domain/flights/waypointFiles/createWaypointFiles.ts';
 import { DJI_AIRCRAFT } from '@latvus/domain/flights/waypointFiles/djiAircraft.ts';
+import { getRouteKey } from '@latvus/domain/records/flightMission.ts';
 
 import { AppButton } from '../../../components/AppButton.tsx';
-import { AppText } from '../../../components/AppText.tsx';
-import { Card } from '../../../components/Card.tsx';
 import { type ChipOption, FilterChips } from '../../../components/FilterChips.tsx';
 import { FieldFrame } from '../../../components/forms/FieldFrame.tsx';
 import { InlineMessage } from '../../../components/InlineMessage.tsx';
@@ -22,7 +21,10 @@ import { useAppDispatch } from '../../../store/core/hooks.ts';
 import { shareWaypointFile } from '../../../store/missions/missionThunks.ts';
 import { defineStoredValue } from '../../../store/core/storedValues.ts';
 import type { MissionProps } from '../../../components/missions/createMissionScreen.tsx';
-import { useFlightPlan } from './useFlightPlan.ts';
+import { useFlightPlan } from '../planner/useFlightPlan.ts';
+import { LoadingInstructions } from './LoadingInstructions.tsx';
+import { TerrainSection } from './TerrainSection.tsx';
+import { useTerrainFlight } from './useTerrainFlight.ts';
 import { t } from '../../../i18n/i18n.ts';
 
 const waypointTargetPreference = defineStoredValue<WaypointTarget>(
@@ -42,15 +44,23 @@ export function FlightExportScreen({ mission }: MissionProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const [target, setTarget] = useStoredValue(waypointTargetPreference);
-  const [sharedFiles, setSharedFiles] = useState<WaypointFile[]>([]);
+  const [sharedFileKeys, setSharedFileKeys] = useState<string[]>([]);
   const { value: plan, errorMessage } = useFlightPlan(mission.area, mission);
-  const files = useMemo(() => (plan ? createWaypointFiles(plan, target) : []), [plan, target]);
-  const format = WAYPOINT_FORMATS[target.formatId];
+  const terrain = useTerrainFlight(mission, plan, WAYPOINT_FORMATS[target.formatId].limits);
+  const terrainFlight = terrain?.value ?? undefined;
+  const isLevel = !mission.followsTerrain || mission.takeOffPoint === null;
+  // A level route must never be shared in place of one that follows the terrain.
+  const files = useMemo(
+    () => (plan && (isLevel || terrainFlight) ? createWaypointFiles(plan, target, terrainFlight) : []),
+    [plan, target, isLevel, terrainFlight],
+  );
+  const exportKey = JSON.stringify(target) + getRouteKey(mission);
+  const isShared = ({ partLabel }: WaypointFile): boolean => sharedFileKeys.includes(partLabel + exportKey);
 
   async function shareFile(file: WaypointFile): Promise<void> {
     await dispatch(shareWaypointFile(mission, file));
     if (files.length === 1) navigation.goBack();
-    else setSharedFiles((previousFiles) => [...previousFiles, file]);
+    else setSharedFileKeys((previousKeys) => [...previousKeys, file.partLabel + exportKey]);
   }
 
   return (
@@ -62,7 +72,6 @@ export function FlightExportScreen({ mission }: MissionProps): ReactElement {
       }
     >
       {errorMessage ? <InlineMessage tone="error" message={errorMessage} /> : null}
-      <InlineMessage tone="warning" message={t('flights:export.heightWarning')} />
       <FieldFrame label={t('flights:export.controllerApp')}>
         <FilterChips
           isWrapped
@@ -72,13 +81,9 @@ export function FlightExportScreen({ mission }: MissionProps): ReactElement {
           onChange={(formatId) => setTarget({ ...target, formatId })}
         />
       </FieldFrame>
-      <Card tone="information">
-        <AppText variant="heading">{t('flights:export.instructionsTitle')}</AppText>
-        <AppText>{t(`flights:export.instructions.${target.formatId}`)}</AppText>
-        {files.length > 1 && (
-          <AppText>{t('flights:export.splitFlight', { format: format.label, fileCount: files.length })}</AppText>
-        )}
-      </Card>
+      {terrain && <TerrainSection mission={mission} terrain={terrain} />}
+      {isLevel && !terrainFlight && <InlineMessage tone="warning" message={t('flights:export.heightWarning')} />}
+      {plan && <LoadingInstructions formatId={target.formatId} plan={plan} fileCount={files.length} />}
       {target.formatId === 'djiPilot' && (
         <FieldFrame label={t('flights:export.aircraft')}>
           <FilterChips
@@ -94,9 +99,11 @@ export function FlightExportScreen({ mission }: MissionProps): ReactElement {
         files.map((file) => (
           <AppButton
             key={file.partLabel}
-            label={t('flights:export.sharePart', { part: file.partLabel })}
-            variant={sharedFiles.includes(file) ? 'secondary' : 'primary'}
-            icon={sharedFiles.includes(file) ? 'check' : 'export-variant'}
+            label={t(isShared(file) ? 'flights:export.sharedPart' : 'flights:export.sharePart', {
+              part: file.partLabel,
+            })}
+            variant={isShared(file) ? 'secondary' : 'primary'}
+            icon={isShared(file) ? 'check' : 'export-variant'}
             onPress={() => shareFile(file)}
           />
         ))}
