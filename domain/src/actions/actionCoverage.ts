@@ -1,10 +1,11 @@
-import { SQUARE_METRES_PER_HECTARE } from '../geometry/area.ts';
+import { sumAreaM2 } from '../geometry/area.ts';
+import { changePricing } from '../pricing/assortments.ts';
 import type { Action } from '../records/action.ts';
 import { isActionOpen } from '../records/actionStatus.ts';
 import type { Compartment } from '../records/compartment.ts';
 import { partitionGeometry, uniteGeometries } from '../timber/partitionGeometry.ts';
 import { type PlanRecords, getPlanningDate } from '../timber/projectPlan.ts';
-import { divideRemoval, listGroundTimber } from '../timber/removals.ts';
+import { listGroundTimber, sumVolumeM3 } from '../timber/removals.ts';
 import { indexDoneCuttings } from '../timber/cuttingHistory.ts';
 
 /** Moves `action` to `compartmentIds`. Its own area, if it has one, grows over an added compartment that it misses. */
@@ -23,27 +24,24 @@ export function setActionCompartments(
 
 /**
  * The new versions of the open actions in a compartment that is about to be deleted. One that has no other compartment
- * is cancelled; the others lose the compartment and its share of their volume.
+ * is cancelled; the others lose the compartment and its share of their volume and cost.
  */
 export function detachOpenActions(compartmentId: string, records: PlanRecords, now: Date): Action[] {
   const cuttingIndex = indexDoneCuttings(records.actions);
   return records.actions
     .filter((action) => isActionOpen(action) && action.compartmentIds.includes(compartmentId))
     .map((action) => {
-      const shares = divideRemoval(
-        1,
-        listGroundTimber(action, records.compartments, cuttingIndex, getPlanningDate(now, action.plannedYear)),
-      );
-      const keptShares = shares.filter((share) => share.compartmentId !== compartmentId);
-      if (keptShares.length === 0) return { ...action, status: 'cancelled' };
-      const keptRatio = keptShares.reduce(
-        (sum, { volumeM3Ha, areaM2 }) => sum + (volumeM3Ha * areaM2) / SQUARE_METRES_PER_HECTARE,
-        0,
-      );
+      const date = getPlanningDate(now, action.plannedYear);
+      const parts = listGroundTimber(action, records.compartments, cuttingIndex, date);
+      const keptParts = parts.filter(({ compartment }) => compartment.id !== compartmentId);
+      if (keptParts.length === 0) return { ...action, status: 'cancelled' };
+      const areaRatio = sumAreaM2(keptParts) / sumAreaM2(parts);
+      const volumeRatio = sumVolumeM3(parts) > 0 ? sumVolumeM3(keptParts) / sumVolumeM3(parts) : areaRatio;
       return {
         ...action,
+        ...changePricing(action, { volumeM3: Math.round(action.volumeM3 * volumeRatio) }),
         compartmentIds: action.compartmentIds.filter((id) => id !== compartmentId),
-        volumeM3: Math.round(action.volumeM3 * keptRatio),
+        cost: Math.round(action.cost * areaRatio),
       };
     });
 }

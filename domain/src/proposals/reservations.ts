@@ -62,7 +62,7 @@ function isActionAsOffered(action: Action, line: ProposalLine, getCompartment: P
 function hasLeftOfferedGround(
   edited: Action,
   previous: Action,
-  line: ProposalLine,
+  line: ProposalLine & Pick<Proposal, 'sentAt'>,
   getCompartment: PlanLookup['getCompartment'],
 ): boolean {
   const isRelinked = previous.compartmentIds.some((id) => {
@@ -71,9 +71,14 @@ function hasLeftOfferedGround(
   });
   if (isRelinked) return false;
   const allowedIds = new Set([...previous.compartmentIds, ...line.compartmentIds]);
+  // Undoing a delete returns a compartment that a split or merge has given some of the offered ground.
+  const isSuccessor = (id: string): boolean =>
+    (getCompartment(id)?.layoutChanges ?? []).some(
+      ({ compartmentId, changedAt }) => allowedIds.has(compartmentId) && changedAt >= (line.sentAt ?? ''),
+    );
   const keptIds = new Set(edited.compartmentIds);
   return (
-    edited.compartmentIds.some((id) => !allowedIds.has(id)) ||
+    edited.compartmentIds.some((id) => !allowedIds.has(id) && !isSuccessor(id)) ||
     previous.compartmentIds.some((id) => !keptIds.has(id) && getCompartment(id)?.deleted === false) ||
     JSON.stringify(edited.area?.coordinates) !== JSON.stringify(previous.area?.coordinates)
   );
@@ -91,7 +96,7 @@ export function assertOfferKept(
   const previous = getAction(edited.id);
   const line = proposals
     .filter(isProposalActive)
-    .flatMap(({ lines }) => lines ?? [])
+    .flatMap(({ lines, sentAt }) => (lines ?? []).map((offered) => ({ ...offered, sentAt })))
     .find(({ actionId }) => actionId === edited.id);
   if (!previous || !line || !isActionAsOffered(previous, line, getCompartment)) return;
   if (edited.type !== line.type || hasLeftOfferedGround(edited, previous, line, getCompartment)) {

@@ -53,7 +53,10 @@ export const actionSchema = z.object({
   area: allowEmpty(areaGeometrySchema),
   /** Zones that are left out of the action's ground. */
   exclusions: z.array(exclusionSchema).max(MAX_EXCLUSION_COUNT).default([]),
-  /** What a done cutting took. Without removals it changes no value, since release 1.0.0 may have subtracted it. */
+  /**
+   * What a done cutting took. Without removals it changes no value, since release 1.0.0 may have subtracted it. A
+   * reopened action keeps them unused, because a conflict or a restore can make it done again by its status alone.
+   */
   removals: allowEmpty(z.array(removalSchema).max(MAX_COMPARTMENTS_PER_PROPERTY)),
   /** It was once done without removals, so its compartments' measured values may already lack its volume. */
   isRemovalRecorded: z.boolean().default(false),

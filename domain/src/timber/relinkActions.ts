@@ -78,7 +78,7 @@ function relinkGround(action: Action, layout: Layout): Action {
 
 /** Divides each removal among its compartment's successors by what stood there, which in a uniform stand is a copy. */
 function relinkRemovals(action: Action, cuttingIndex: CuttingIndex, layout: Layout): Action {
-  const removals = action.removals ?? [];
+  const removals = (action.status === 'done' && action.removals) || [];
   const successions = removals.map(({ compartmentId, layoutVersion }) =>
     findSuccession(compartmentId, layoutVersion, layout),
   );

@@ -1,15 +1,13 @@
 import type { Action } from '../records/action.ts';
-import type { Compartment } from '../records/compartment.ts';
 import { isCutting } from './cuttingHistory.ts';
-import { getLayoutVersion } from './layoutHistory.ts';
-
-type LayoutLookup = (compartmentId: string) => Pick<Compartment, 'layoutChanges' | 'deleted'> | undefined;
+import { type CompartmentLookup, getLayoutVersion } from './layoutHistory.ts';
+import { calculateRemovals, listGroundTimber } from './removals.ts';
 
 /** Records the layout of each compartment that `action` gains, unless the author's phone has already done so. */
 function resolveLayoutVersions(
   action: Action,
   previous: Action | undefined,
-  getCompartment: LayoutLookup,
+  getCompartment: CompartmentLookup,
 ): Action['layoutVersions'] {
   const previousIds = new Set(previous?.compartmentIds);
   return Object.fromEntries(
@@ -21,16 +19,35 @@ function resolveLayoutVersions(
   );
 }
 
+/**
+ * Divides a done cutting's removals again when its compartments were changed without them: concurrently with the
+ * completion, or by an API client. Those of compartments that were split or merged since are left to relinkActions.
+ */
+function resolveRemovals(action: Action, getCompartment: CompartmentLookup): Action['removals'] {
+  const { removals, compartmentIds, status, updatedAt } = action;
+  if (!removals || status !== 'done') return removals;
+  const removalIds = new Set(removals.map(({ compartmentId }) => compartmentId));
+  if (removalIds.size === compartmentIds.length && compartmentIds.every((id) => removalIds.has(id))) return removals;
+
+  const hasChangedLayout = removals.some(({ compartmentId, layoutVersion }) => {
+    const compartment = getCompartment(compartmentId);
+    return compartment && (compartment.deleted || getLayoutVersion(compartment) !== layoutVersion);
+  });
+  const compartments = compartmentIds.flatMap((id) => getCompartment(id) ?? []);
+  const parts = listGroundTimber(action, compartments, new Map(), new Date(updatedAt));
+  return hasChangedLayout || parts.length < compartmentIds.length ? removals : calculateRemovals(action, parts);
+}
+
 /** The phone and the server both apply this to every edit of an action. */
 export function resolveTimberFields(
   action: Action,
   previous: Action | undefined,
-  getCompartment: LayoutLookup,
+  getCompartment: CompartmentLookup,
 ): Pick<Action, 'removals' | 'isRemovalRecorded' | 'layoutVersions'> {
   const isDone = action.status === 'done';
   const wasDoneWithoutRemovals = previous?.status === 'done' && isCutting(previous) && previous.removals === null;
   return {
-    removals: isDone ? action.removals : null,
+    removals: resolveRemovals(action, getCompartment),
     isRemovalRecorded: action.isRemovalRecorded || (wasDoneWithoutRemovals && !isDone),
     layoutVersions: resolveLayoutVersions(action, previous, getCompartment),
   };

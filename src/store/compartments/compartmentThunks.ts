@@ -29,9 +29,9 @@ export function saveCompartmentAttributes(compartment: Compartment, entered: Com
   };
 }
 
-/** The fields that detachOpenActions changes. */
-function pickDetachedFields({ status, compartmentIds, volumeM3 }: Action): Partial<Action> {
-  return { status, compartmentIds, volumeM3 };
+/** The fields that detachOpenActions changes, besides the assortments, which follow volumeM3. */
+function pickDetachedFields({ status, compartmentIds, volumeM3, pricePerM3, cost }: Action): Partial<Action> {
+  return { status, compartmentIds, volumeM3, pricePerM3, cost };
 }
 
 /** Deletes `compartment` and takes it out of its open actions. Resolves to the thunk that undoes both. */
@@ -54,7 +54,7 @@ export function deleteCompartment(compartment: Compartment): AppThunk<Promise<Ap
         const current = selectRecord(getState(), 'action', detached.id);
         const isUnchanged =
           current && JSON.stringify(pickDetachedFields(current)) === JSON.stringify(pickDetachedFields(detached));
-        return isUnchanged ? { ...current, ...pickDetachedFields(original) } : [];
+        return isUnchanged ? { ...current, ...pickDetachedFields(original), assortments: original.assortments } : [];
       });
       const deletedVersion = selectRecordVersion(getState(), 'compartment', compartment.id) ?? compartment;
       await saveVersions({ ...deletedVersion, deleted: false }, restoredActions);

@@ -131,12 +131,19 @@ function getRecoveredMetadata(
   return { ...data, serverUpdatedAt, fieldVersions: fieldVersions && Object.fromEntries(entries) };
 }
 
+/** A client that completes a cutting without removals may subtract it itself, so an earlier completion's must not apply. */
+function clearUnusedRemovals(change: ValidChange, stored: FieldValues | undefined): ValidChange {
+  const isCompletion = change.entity === 'action' && change.payload.status === 'done' && stored?.status !== 'done';
+  return isCompletion ? { ...change, payload: { removals: null, ...change.payload } } : change;
+}
+
 /** Throws RuleError for an invalid payload. */
 export function buildIncomingChange(
-  change: ValidChange,
+  pushedChange: ValidChange,
   stored: EditableRecord | undefined,
   authorship: Authorship,
 ): IncomingChange {
+  const change = clearUnusedRemovals(pushedChange, stored);
   const { entity, baseChangeId, changedFields, kind, payload } = change;
   const version = buildRecordVersion(change, stored, authorship);
   const metadata =
