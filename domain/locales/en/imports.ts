@@ -19,6 +19,7 @@ export default {
     emptyCell: '{{label}} is empty in the file, so the saved value is kept.',
     noteAppended: 'The saved note has other text, so the file’s note is added below it.',
     conflict: '{{label}} was also changed in Latvus after the export. The file’s value replaces it.',
+    assumedRestriction: '{{reason}} To be safe, it is read as a restriction on felling.',
   },
   rows: {
     editsKept: 'The changes made in Latvus since the last import are kept.',
@@ -44,6 +45,10 @@ export default {
     noFingerprints:
       'The row has no “checksums” cell, so it also replaces edits made after the export. Check under Changes.',
     overlapSubject: 'overlaps {{number}}',
+    protectionKept:
+      'The file has no felling ban here, but the compartment stays protected. Edit the compartment to lift the protection.',
+    partialBan:
+      'The row’s felling ban covers a part of a compartment that is not protected. Split that part off and protect it.',
   },
   files: {
     tooLarge: 'An import file can be at most {{limit, number}} MB.',

@@ -19,6 +19,7 @@ export default {
     emptyCell: '{{label}} on tiedostossa tyhjä, joten tallennettu arvo säilyy.',
     noteAppended: 'Tallennetussa muistiinpanossa on muuta tekstiä, joten tiedoston teksti lisätään sen alle.',
     conflict: '{{label}} on muuttunut myös Latvuksessa viennin jälkeen. Tiedoston arvo korvaa sen.',
+    assumedRestriction: '{{reason}} Varmuuden vuoksi se tulkitaan hakkuurajoitteeksi.',
   },
   rows: {
     editsKept: 'Edellisen tuonnin jälkeen Latvuksessa tehdyt muutokset säilyvät.',
@@ -44,6 +45,10 @@ export default {
     noFingerprints:
       'Rivillä ei ole checksums-solua, joten se korvaa myös viennin jälkeen tehdyt muokkaukset. Tarkista kohdasta Muutokset.',
     overlapSubject: 'kuvion {{number}} päällä',
+    protectionKept:
+      'Tiedostossa ei ole tässä hakkuukieltoa, mutta kuvio pysyy suojeltuna. Voit poistaa suojelun muokkaamalla kuviota.',
+    partialBan:
+      'Rivin hakkuukielto koskee osaa kuviosta, jota ei ole suojeltu. Jaa osa omaksi kuviokseen ja merkitse se suojelluksi.',
   },
   files: {
     tooLarge: 'Tuotava tiedosto voi olla enintään {{limit, number}} Mt.',

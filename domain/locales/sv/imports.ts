@@ -18,6 +18,7 @@ export default {
     emptyCell: '{{label}} saknas i filen, så det sparade värdet behålls.',
     noteAppended: 'Den sparade anteckningen har annan text, så filens läggs till under den.',
     conflict: '{{label}} ändrades också i Latvus efter exporten. Filens värde ersätter det.',
+    assumedRestriction: '{{reason}} För säkerhets skull tolkas det som en avverkningsbegränsning.',
   },
   rows: {
     editsKept: 'Ändringar som gjorts i Latvus efter den förra importen behålls.',
@@ -43,6 +44,10 @@ export default {
     noFingerprints:
       'Raden saknar cellen ”checksums”, så den ersätter även ändringar som gjorts efter exporten. Kontrollera under Ändringar.',
     overlapSubject: 'överlappar {{number}}',
+    protectionKept:
+      'Filen har inget avverkningsförbud här, men avdelningen förblir skyddad. Redigera avdelningen för att ta bort skyddet.',
+    partialBan:
+      'Radens avverkningsförbud gäller en del av en avdelning som inte är skyddad. Dela av den delen och skydda den.',
   },
   files: {
     tooLarge: 'En importfil får vara högst {{limit, number}} MB.',

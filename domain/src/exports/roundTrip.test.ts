@@ -60,6 +60,11 @@ describe.each([
     expect(plan.compartments[0]).toBe(edited);
   });
 
+  it('changes no field whose column has been deleted', () => {
+    const rows = exportRows(saved).map(({ sourceId, note, volumeM3Ha, sawlogM3Ha, ageYears, ...row }) => row);
+    expect(applyImport(createPreview(rows), saved)).toMatchObject({ problems: [], updates: [] });
+  });
+
   it('does not bring a deleted compartment back', () => {
     const plan = applyImport(createPreview(exportRows(saved)), saved.slice(1));
     expect(plan).toMatchObject({

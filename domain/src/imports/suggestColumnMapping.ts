@@ -31,7 +31,9 @@ const COLUMN_NAMES: Partial<Record<ImportField, string>> = {
   developmentClass: 'kehitysluokka',
   soilType: 'soil maalaji jordart',
   harvestSeason: 'korjuukelpoisuus korjuuaika',
-  isProtected: 'protected suojeltu suojelu skyddad vernet fredet kaitsealune geschutzt',
+  isProtected: `protected fellingban suojeltu suojelu hakkuukielto skyddad avverkningsforbud vernet hogstforbud fredet
+    kaitsealune raiekeeld geschutzt`,
+  cuttingRestriction: 'fellingrestriction hakkuurajoite hakkuurajoitus avverkningsbegransning',
   protectionReason: 'suojelunsyy suojeluperuste skyddsorsak kaitsepohjus',
   inventoryYear: `inventorydate surveyyear surveydate inventointivuosi inventointipvm mittausvuosi inventeringsar
     inventeringsdatum takstar takstaar takstdato regdato takseerimisaasta taksaeg takskpv inventkp stichtag`,

@@ -1,4 +1,4 @@
-import { type Message, translateMessage } from '../../i18n/messages.ts';
+import { createMessage, type Message, translateMessage } from '../../i18n/messages.ts';
 import { groupByKey } from '../../utils/groupByKey.ts';
 import type { ImportRow } from '../rows/importRows.ts';
 
@@ -27,6 +27,10 @@ export interface ProblemGroup {
 
 export function locateProblem({ rowNumber, numberText, values }: ImportRow, problem: RowProblem): ImportProblem {
   return { ...problem, rowNumber, compartmentNumber: values.number ?? numberText };
+}
+
+export function describeOverlap({ number }: { number: string }): string {
+  return translateMessage(createMessage('imports:rows.overlapSubject', { number }));
 }
 
 export function groupProblems(problems: readonly ImportProblem[]): ProblemGroup[] {

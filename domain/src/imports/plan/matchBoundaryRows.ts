@@ -19,6 +19,12 @@ const MIN_COMMON_RATIO = { ofLarger: 0.8, ofSmaller: 0.5 };
 /** A boundary within these of the imported one is a copy of it, not a new survey. */
 const COPY_TOLERANCE = { areaRatio: 0.01, cornerM: 2 };
 
+/** Joining a table of restrictions to the stands repeats a stand's row for each of its restrictions. */
+function addRestrictions(row: ImportRow, { values: { isProtected, cuttingRestriction } }: ImportRow): ImportRow {
+  const values = { ...(cuttingRestriction && { cuttingRestriction }), ...row.values, ...(isProtected && { isProtected }) };
+  return { ...row, values };
+}
+
 function readDistinctBoundaries(rows: readonly ImportRow[], compartments: readonly Compartment[]): RowMatch[] {
   const compartmentIds = new Set(compartments.map(({ id }) => id));
   const isOwnExport = rows.some(({ recordId }) => compartmentIds.has(recordId));
@@ -31,7 +37,10 @@ function readDistinctBoundaries(rows: readonly ImportRow[], compartments: readon
   const repeatedMatches = new Set<RowMatch>();
   for (const match of matches.filter(isValidMatch)) {
     if (repeatedMatches.has(match)) continue;
-    for (const other of findIdenticalRows(match.geometry)) if (other !== match) repeatedMatches.add(other);
+    for (const other of findIdenticalRows(match.geometry).filter((candidate) => candidate !== match)) {
+      repeatedMatches.add(other);
+      match.row = addRestrictions(match.row, other.row);
+    }
   }
   return matches.map((match) =>
     repeatedMatches.has(match) ? { row: match.row, error: createMessage('imports:rows.sameBoundary') } : match,

@@ -1,7 +1,7 @@
 import { COMPARTMENT_LIMIT_MESSAGE } from '../../compartments/compartmentCount.ts';
 import { findNextNumbers, normalizeNumber } from '../../compartments/numbering.ts';
 import { findOverlappingPairs } from '../../compartments/overlap.ts';
-import { createMessage, type Message, translateMessage } from '../../i18n/messages.ts';
+import { createMessage, type Message } from '../../i18n/messages.ts';
 import { MAX_COMPARTMENTS_PER_PROPERTY } from '../../limits.ts';
 import type { Compartment } from '../../records/compartment.ts';
 import { createRecord } from '../../records/createRecord.ts';
@@ -9,13 +9,14 @@ import { areValuesEqual } from '../cellFingerprints.ts';
 import { IMPORT_FIELDS } from '../importPreview.ts';
 import type { ImportRow, ImportTable } from '../rows/importRows.ts';
 import { applyRow } from './applyRow.ts';
+import { findBannedGround } from './fellingBans.ts';
 import { findCoveringMatches } from './findCoveringMatches.ts';
 import { findDistanceWarning, findTableWarning } from './findPropertyWarning.ts';
 import type { CompartmentChange, ImportPlan, ImportTarget, PlanOptions } from './importPlan.ts';
-import { type ImportProblem, locateProblem } from './importProblems.ts';
+import { describeOverlap, type ImportProblem, locateProblem } from './importProblems.ts';
 import { matchAttributeRows } from './matchAttributeRows.ts';
 import { matchBoundaryRows } from './matchBoundaryRows.ts';
-import { isValidMatch } from './rowMatch.ts';
+import { isValidMatch, type ValidMatch } from './rowMatch.ts';
 
 function listUpdatedFields(previous: Compartment, record: Compartment): CompartmentChange['updatedFields'] {
   const fields = IMPORT_FIELDS.filter((field) => !areValuesEqual(previous[field], record[field]));
@@ -51,7 +52,7 @@ function findOverlapProblems(
     compartmentNumber: first.number,
     outcome: 'applied',
     message: createMessage('imports:rows.overlap'),
-    subject: translateMessage(createMessage('imports:rows.overlapSubject', { number: second.number })),
+    subject: describeOverlap(second),
   }));
 }
 
@@ -76,7 +77,16 @@ export function planPropertyRows(
     updatedAt: now.toISOString(),
   });
   const additions: CompartmentChange[] = [];
-  const updates: CompartmentChange[] = [];
+  const updateById = new Map<string, CompartmentChange>();
+  const isCovering = (match: ValidMatch): boolean => !shouldAllowCovering && coveringMatches.has(match);
+  const getUpdatedRecord = (saved: Compartment): Compartment => updateById.get(saved.id)?.record ?? saved;
+
+  function addChange(previous: Compartment | null, record: Compartment, { rowNumber }: ImportRow): void {
+    const updatedFields = previous ? listUpdatedFields(previous, record) : [];
+    const change: CompartmentChange = { entity: 'compartment', record, previous, updatedFields, rowNumber };
+    if (!previous) additions.push(change);
+    else if (updatedFields.length > 0) updateById.set(record.id, change);
+  }
 
   function skipRow(row: ImportRow, message: Message): void {
     plan.problems.push(locateProblem(row, { outcome: 'skipped', message }));
@@ -85,29 +95,31 @@ export function planPropertyRows(
   matches.forEach((match) => {
     if (!isValidMatch(match)) return skipRow(match.row, match.error);
     const { row, existing: previous = null } = match;
-    const isCovering = !shouldAllowCovering && coveringMatches.has(match);
-    if (!previous && isCovering) return skipRow(row, createMessage('imports:rows.covering'));
+    if (!previous && isCovering(match)) return skipRow(row, createMessage('imports:rows.covering'));
     if (!previous && compartments.length + additions.length >= MAX_COMPARTMENTS_PER_PROPERTY) {
       return skipRow(row, COMPARTMENT_LIMIT_MESSAGE);
     }
     const base = previous ?? { ...emptyRecord, id: target.createId(), number: '' };
-    const { record, problems } = applyRow(base, isCovering ? { ...match, isBoundaryKept: true } : match, now);
+    const { record, problems } = applyRow(base, isCovering(match) ? { ...match, isBoundaryKept: true } : match, now);
     if (!previous || shouldUpdate) plan.problems.push(...problems.map((problem) => locateProblem(row, problem)));
-    const updatedFields = previous ? listUpdatedFields(previous, record) : [];
-    if (updatedFields.length > 0) plan.updatableCount++;
-    if (previous && (updatedFields.length === 0 || !shouldUpdate)) plan.unchangedCount++;
-    else
-      (previous ? updates : additions).push({
-        entity: 'compartment',
-        record,
-        previous,
-        updatedFields,
-        rowNumber: row.rowNumber,
-      });
+    addChange(previous, record, row);
   });
 
-  const updatedRecords = new Map(updates.map(({ previous, record }) => [previous, record]));
-  const savedRecords = compartments.map((compartment) => updatedRecords.get(compartment) ?? compartment);
+  // A stand that has been split or merged since keeps its ban on its ground.
+  const bannedGround = findBannedGround(
+    validMatches.filter((match) => match.isBoundaryKept || isCovering(match)),
+    compartments.map(getUpdatedRecord),
+  );
+  for (const [record, { row }] of bannedGround.matchByCompartment) {
+    const protectionReason = row.values.protectionReason ?? record.protectionReason;
+    addChange(updateById.get(record.id)?.previous ?? record, { ...record, isProtected: true, protectionReason }, row);
+  }
+  plan.problems.push(...bannedGround.problems);
+
+  const updates = shouldUpdate ? [...updateById.values()] : [];
+  plan.updatableCount += updateById.size;
+  plan.unchangedCount += validMatches.filter(({ existing }) => existing && !(shouldUpdate && updateById.has(existing.id))).length;
+  const savedRecords = shouldUpdate ? compartments.map(getUpdatedRecord) : compartments;
   const addedRecords = additions.map(({ record }) => record);
   plan.repeatedNumberCount += assignNumbers(addedRecords, savedRecords, shouldRenumber);
   plan.problems.push(...findOverlapProblems([...savedRecords, ...addedRecords], [...updates, ...additions]));

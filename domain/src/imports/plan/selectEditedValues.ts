@@ -1,7 +1,7 @@
 import { getFieldDefinition } from '../../compartments/compartmentFields.ts';
 import { createMessage, type MessageKey } from '../../i18n/messages.ts';
 import { type Compartment, compartmentSchema } from '../../records/compartment.ts';
-import { areValuesEqual, createFingerprint, EMPTY_FINGERPRINT } from '../cellFingerprints.ts';
+import { areValuesEqual, createFingerprint, EMPTY_FINGERPRINT, type RowFingerprints } from '../cellFingerprints.ts';
 import type { ImportField } from '../importPreview.ts';
 import { describeCell } from '../rows/cellParsers.ts';
 import type { ImportRow } from '../rows/importRows.ts';
@@ -22,14 +22,16 @@ function containsLines(text: string, lines: string): boolean {
   return wrapLines(text).includes(wrapLines(lines));
 }
 
-/**
- * A three-way merge of `row` and `saved`. Their common version is the row as it was exported, or the row that `saved` was
- * last imported from. A cell that still has that value is no edit, and so cannot undo one that was made in the app.
- */
+/** The common version of `row` and `saved`: the row as it was exported, or the row that `saved` was last imported from. */
+export function getCommonFingerprints(row: ImportRow, saved: Compartment): RowFingerprints | null {
+  return row.recordId === saved.id || !row.feature.geometry ? row.fingerprints : getImportedFingerprints(saved);
+}
+
+/** A three-way merge. A cell that still has its common value is no edit, and so cannot undo one that was made in the app. */
 export function selectEditedValues(row: ImportRow, saved: Compartment): { values: RowValues; problems: RowProblem[] } {
   const isOwnRow = row.recordId === saved.id;
-  const exported = isOwnRow || !row.feature.geometry ? row.fingerprints : null;
-  const common = exported ?? (isOwnRow || !row.feature.geometry ? null : getImportedFingerprints(saved));
+  const common = getCommonFingerprints(row, saved);
+  const exported = common === row.fingerprints ? common : null;
   const values: Record<string, unknown> = {};
   const problems: RowProblem[] = [];
   let hasKeptEdits = false;
@@ -40,7 +42,8 @@ export function selectEditedValues(row: ImportRow, saved: Compartment): { values
 
   /** `value` is undefined for an empty cell. */
   function mergeCell(field: ImportField, value: unknown): void {
-    if (areValuesEqual(value, saved[field])) return;
+    // When an export's stand id column has been deleted, its `id` column is mapped instead.
+    if (areValuesEqual(value, saved[field]) || value === saved.id) return;
     // GIS software and time zones change the time of day.
     if (field === 'measuredAt' && Math.abs(Date.parse(String(value)) - Date.parse(String(saved[field]))) < DAY_MS)
       return;
@@ -56,6 +59,9 @@ export function selectEditedValues(row: ImportRow, saved: Compartment): { values
       if (exported && !isEditedInApp && !REQUIRED_FIELDS.includes(field))
         values[field] = compartmentSchema.shape[field].parse(undefined);
       else if (saved[field] !== false) addProblem('ignored', 'imports:values.emptyCell', field);
+    } else if (field === 'isProtected' && !value && !exported) {
+      // Only an edit of an export lifts a ban. Any other file may merely not know of it.
+      addProblem('ignored', 'imports:rows.protectionKept', field);
     } else if (field === 'note' && isEditedInApp && !text.includes(saved.note.trim())) {
       if (containsLines(saved.note, text)) return;
       values.note = `${saved.note}\n${text}`;

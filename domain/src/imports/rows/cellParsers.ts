@@ -3,7 +3,7 @@ import { createMessage, type Message, type MessageKey, translateMessage } from '
 import { parseMeasurementTime } from '../../timber/recordMeasurement.ts';
 import type { FilledCellValue } from '../cellValues.ts';
 import { type ColumnUnits, convertToStoredUnit, NUMERIC_FIELDS } from '../columnUnits.ts';
-import { decodeDevelopmentClass } from '../developmentClassCodes.ts';
+import { decodeCuttingRestriction, decodeDevelopmentClass, FELLING_BAN_CODE } from '../finnishStandardCodes.ts';
 import type { ColumnMapping, ImportField } from '../importPreview.ts';
 import { normalizeName } from '../normalizeName.ts';
 import type { SpeciesMapping } from '../speciesMapping.ts';
@@ -25,12 +25,13 @@ export interface RowContext {
 }
 
 /** A cell with an `error` is kept in the note. One with only a `warning` has no value worth keeping. */
-export type ParsedCell = { value?: unknown; warning?: Message } | { error: Message };
+export type ParsedCell = { value?: unknown; warning?: Message; isFellingBan?: boolean } | { error: Message };
 type CellParser = (value: FilledCellValue, field: ImportField, context: RowContext) => ParsedCell;
 
 const ROMAN_NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII'];
 const TRUE_WORDS = 'true t yes y 1 x kylla k tosi ja j sant sann sand jah wahr'.split(' ');
-const FALSE_WORDS = 'false f no n 0 ei e epatosi nej nei falskt usann falsk nein falsch'.split(' ');
+const FALSE_WORDS = `false f no n ei e epatosi nej nei falskt usann falsk nein falsch ingen keine puudub notprotected
+  unprotected eisuojeltu eisuojelua eirajoitetta eirajoituksia ejskyddad inteskyddad ikkevernet ikkefredet`.split(/\s+/);
 const POOREST_SITE_CLASS = 6;
 /** 99 is a code as a height in metres, but a value as an age or as a height in decimetres. */
 const MIN_SENTINEL_RATIO = 0.6;
@@ -65,10 +66,22 @@ function parseClass(cell: FilledCellValue, field: ImportField, { mapping, parseN
   return isBarren && field === 'siteClass' ? { value: POOREST_SITE_CLASS } : parsed;
 }
 
-function parseBoolean(cell: FilledCellValue, field: ImportField): ParsedCell {
+function isNegation(cell: FilledCellValue): boolean {
   const word = normalizeName(String(cell));
-  if (TRUE_WORDS.includes(word)) return { value: true };
-  return FALSE_WORDS.includes(word) ? { value: false } : { error: describeCell('imports:values.notBoolean', field) };
+  return FALSE_WORDS.includes(word) || /^0+$/.test(word);
+}
+
+function parseBoolean(cell: FilledCellValue, field: ImportField): ParsedCell {
+  if (TRUE_WORDS.includes(normalizeName(String(cell)))) return { value: true };
+  return isNegation(cell) ? { value: false } : { error: describeCell('imports:values.notBoolean', field) };
+}
+
+/** Undefined when `cell` is not a Finnish code or a negation. */
+function parseRestrictionCode(cell: FilledCellValue): ParsedCell | undefined {
+  if (isNegation(cell)) return {};
+  const code = Number(cell);
+  if (!(code > 0)) return undefined;
+  return { value: decodeCuttingRestriction([code]) ?? undefined, isFellingBan: code === FELLING_BAN_CODE };
 }
 
 /** Accepts a year, a date with a four-digit year in any position, or a spreadsheet's date serial number. */
@@ -122,6 +135,8 @@ export function parseCell(cell: FilledCellValue, field: ImportField, context: Ro
     case 'list':
       return parseList(cell, field);
     case 'choice': {
+      const restriction = field === 'cuttingRestriction' && parseRestrictionCode(cell);
+      if (restriction) return restriction;
       const name = normalizeName((field === 'developmentClass' && decodeDevelopmentClass(cell)) || String(cell));
       const option =
         definition.options.find(({ value }) => normalizeName(String(value)) === name) ??

@@ -29,6 +29,9 @@ export interface RowAttributes {
 /** The year comes first, because it turns a year of establishment into an age. */
 const FIELD_ORDER = [...new Set(['inventoryYear' as const, ...IMPORT_FIELDS])];
 
+/** An unknown value in these columns is usually the kind of restriction, and must not leave the stand free to fell. */
+const ASSUMED_VALUES: RowValues = { isProtected: true, cuttingRestriction: 'other' };
+
 /** The exported value that has `fingerprint`, if `text` is that value as a spreadsheet saves it. */
 function findExportedValue(text: string, fingerprint: string | undefined): string | number | undefined {
   if (fingerprint === undefined) return undefined;
@@ -56,6 +59,7 @@ export function readAttributes(
 ): RowAttributes {
   const { values, emptyFields, cellProblems }: RowAttributes = { values: {}, emptyFields: [], cellProblems: [] };
   const noteLines = [];
+  let isFellingBan = false;
   for (const field of FIELD_ORDER) {
     const column = context.mapping[field];
     if (column === undefined) continue;
@@ -70,18 +74,18 @@ export function readAttributes(
     const parsed = validateCell(value === undefined ? parseCell(cell, field, cellContext) : { value }, field);
     if ('error' in parsed) {
       noteLines.push(translateMessage(createMessage('imports:values.noteLine', { label: getFieldLabel(field), text })));
-      cellProblems.push({
-        field,
-        isApplied: false,
-        message: createMessage('imports:values.keptInNote', { reason: parsed.error }),
-        text,
-      });
+      const isApplied = field in ASSUMED_VALUES;
+      if (isApplied) Object.assign(values, { [field]: ASSUMED_VALUES[field] });
+      const reason = isApplied ? createMessage('imports:values.assumedRestriction', { reason: parsed.error }) : parsed.error;
+      cellProblems.push({ field, isApplied, message: createMessage('imports:values.keptInNote', { reason }), text });
       continue;
     }
     const isApplied = parsed.value !== undefined;
     if (isApplied) Object.assign(values, { [field]: parsed.value });
+    if (parsed.isFellingBan) isFellingBan = true;
     if (parsed.warning) cellProblems.push({ field, isApplied, message: parsed.warning, text });
   }
+  if (isFellingBan) values.isProtected = true;
   if (noteLines.length > 0) values.note = [values.note ?? [], noteLines].flat().join('\n');
   return { values, emptyFields: emptyFields.filter((field) => !(field in values)), cellProblems };
 }

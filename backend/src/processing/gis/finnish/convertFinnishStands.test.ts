@@ -1,11 +1,15 @@
-import { readFileSync } from 'node:fs';
+import { copyFileSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 
 import { compartmentSchema } from '@latvus/domain/records/compartment.ts';
 
 import { getReferencePath, hasReferenceData } from '../../../../../dev/test/referenceData.ts';
+import { createTestDirectory } from '../../../../../dev/test/scratchDirectories.ts';
+import { queryDatabase } from '../readers/geoPackageDatabase.ts';
 import { startGisTestServer } from '../test/gisTestServer.ts';
+
+const SAMPLE_PATH = join(import.meta.dirname, '../test/files/forest-centre-meanage.gpkg');
 
 const { previewFile } = await startGisTestServer();
 
@@ -19,11 +23,35 @@ async function readStands(path, content = readFileSync(path)) {
   });
 }
 
+/** A GeoPackage geometry in hexadecimal: the header, then a CurvePolygon whose ring is a CircularString of 3 points. */
+function encodeCircle() {
+  const coordinates = Float64Array.of(400_000, 6_900_000, 400_100, 6_900_000, 400_000, 6_900_000);
+  return `47500001fb0b0000010a00000001000000010800000003000000${Buffer.from(coordinates.buffer).toString('hex')}`;
+}
+
 it('reads the current values and the felling ban of a file that has only some of the tables', async () => {
-  expect(await readStands(join(import.meta.dirname, '../test/files/forest-centre-meanage.gpkg'))).toMatchObject([
+  expect(await readStands(SAMPLE_PATH)).toMatchObject([
     { number: '5.1', ageYears: 60, meanHeightM: 19.5, volumeM3Ha: 210, isProtected: false, measuredAt: '2026-01-01' },
     { number: '5.2', ageYears: 110, meanHeightM: 26, volumeM3Ha: 390, isProtected: true, measuredAt: '2026-01-01' },
   ]);
+});
+
+it.each([
+  [
+    'is a column of the stand table',
+    'DROP TABLE restriction; ALTER TABLE stand ADD cuttingrestriction; UPDATE stand SET cuttingrestriction = 9 WHERE standid = 7000002',
+  ],
+  ['belongs to a stand with a curved boundary', `UPDATE stand SET geometry = x'${encodeCircle()}' WHERE standid = 7000002`],
+])('reads a felling ban that %s', async (_, statements) => {
+  const path = join(createTestDirectory(), 'stands.gpkg');
+  copyFileSync(SAMPLE_PATH, path);
+  queryDatabase(path, (database) => {
+    // The triggers of the spatial index call functions that only GDAL defines.
+    for (const { name } of database.all("SELECT name FROM sqlite_master WHERE type = 'trigger'"))
+      database.exec(`DROP TRIGGER "${name}"`);
+    database.exec(statements);
+  });
+  expect(await readStands(path)).toMatchObject([{ isProtected: false }, { isProtected: true, volumeM3Ha: 390 }]);
 });
 
 it('reads the whole plan of a stand in the standard XML', async () => {
@@ -63,9 +91,9 @@ it('reads the whole plan of a stand in the standard XML', async () => {
 
 describe.skipIf(!hasReferenceData)('a published file', () => {
   it.each([
-    ['nuuksio/MV_L4132D.gpkg', { recommendationCount: 4849, volumeCount: 1840 }],
+    ['nuuksio/MV_L4132D.gpkg', { recommendationCount: 4849, volumeCount: 1840, banCount: 145 }],
     ['nuuksio/second-schema.gpkg', { recommendationCount: 84 + 197, volumeCount: 118, banCount: 20, reasonCount: 20 }],
-    ['stands/finnish-standard.xml', { recommendationCount: 113, volumeCount: 60 }],
+    ['stands/finnish-standard.xml', { recommendationCount: 113, volumeCount: 60, banCount: 2 }],
   ])('%s keeps %j', async (path, expectedCounts) => {
     const stands = await readStands(getReferencePath(path));
     expect({

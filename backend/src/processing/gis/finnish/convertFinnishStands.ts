@@ -1,14 +1,12 @@
 import { createMessage, type Message } from '@latvus/domain/i18n/messages.ts';
+import { decodeCuttingRestriction, decodeDevelopmentClass, FELLING_BAN_CODE } from '@latvus/domain/imports/finnishStandardCodes.ts';
 import { decodeFinnishSpecies } from '@latvus/domain/imports/suggestSpecies.ts';
 
 import {
   ACCESSIBILITY_SEASONS,
   CUTTING_MAIN_TYPE,
   decodeCutting,
-  decodeCuttingRestriction,
   decodeSilviculture,
-  DEVELOPMENT_CLASSES,
-  FELLING_BAN_CODE,
   HARVEST_ACCESSIBILITY_SEASONS,
   SOIL_TYPES,
 } from './finnishCodes.ts';
@@ -64,7 +62,7 @@ function convertTreeStand(stand: FinnishStand): Columns {
     ...convertTrees(summary),
     growthM3Ha: parseNumber(summary?.growthM3Ha),
     developmentClass:
-      DEVELOPMENT_CLASSES[`${summary?.developmentClass ?? developmentClass ?? stand.developmentClass}`] ?? null,
+      decodeDevelopmentClass(summary?.developmentClass ?? developmentClass ?? stand.developmentClass),
     inventoryYear: parseNumber(measuredAt?.slice(0, 4)),
     measuredAt,
     strata: serializeList(

@@ -6,20 +6,6 @@ type OperationKind = Pick<Compartment['recommendations'][number], 'type'> &
 
 export const CUTTING_MAIN_TYPE = 1;
 export const SILVICULTURE_MAIN_TYPE = 2;
-export const FELLING_BAN_CODE = 9;
-
-export const DEVELOPMENT_CLASSES: CodeTable<'developmentClass'> = {
-  A0: 'open',
-  T1: 'smallSeedlings',
-  T2: 'seedlings',
-  Y1: 'seedlingsWithOverstorey',
-  '02': 'young',
-  '03': 'advanced',
-  '04': 'mature',
-  '05': 'shelterwood',
-  S0: 'seedTrees',
-  ER: 'unevenAged',
-};
 
 /** By the code's first digit. */
 export const SOIL_TYPES: CodeTable<'soilType'> = {
@@ -47,14 +33,6 @@ export const HARVEST_ACCESSIBILITY_SEASONS: CodeTable<'harvestSeason'> = {
   5: 'drySummer',
   6: 'winter',
 };
-
-/** Codes 2 to 4 ban kinds of thinning, and 5 to 8 kinds of final felling. */
-export function decodeCuttingRestriction(codes: number[]): Compartment['cuttingRestriction'] {
-  const partialBanCodes = codes.filter((code) => code > 0 && code !== FELLING_BAN_CODE);
-  if (partialBanCodes.length === 0) return null;
-  if (partialBanCodes.every((code) => code >= 2 && code <= 4)) return 'noThinning';
-  return partialBanCodes.every((code) => code >= 5 && code <= 8) ? 'noFinalFelling' : 'other';
-}
 
 export function decodeCutting(code: number): OperationKind {
   if (code === 1) return { type: 'thinning', method: 'overstoreyRemoval' };

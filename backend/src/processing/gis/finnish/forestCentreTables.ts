@@ -60,7 +60,8 @@ export function readForestCentreStands(database: Database, standRows: Record<str
 
   return standRows.map((row) => {
     const cells = new Map(Object.entries(row).map(([column, value]) => [column.toLowerCase(), value as SourceValue]));
-    const { id, ...site } = readPart('site', (name) => cells.get(name));
+    const getCell = (name: string): SourceValue => cells.get(name);
+    const { id, ...site } = readPart('site', getCell);
     return {
       id,
       ...site,
@@ -70,7 +71,8 @@ export function readForestCentreStands(database: Database, standRows: Record<str
         summary: getSummaries(treeStand.id)[0],
         strata: getStrata(treeStand.id),
       })),
-      restrictions: getRestrictions(id),
+      // As in the XML, a restriction can be a field of the stand itself.
+      restrictions: [readPart('restriction', getCell), ...getRestrictions(id)],
       specialFeatures: [
         ...getSpecialFeatures(id),
         ...getGuidance(id).map(({ guidanceType, text }) => ({ text: guidanceLabels.get(guidanceType) ?? text })),

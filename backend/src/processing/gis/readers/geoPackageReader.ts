@@ -43,13 +43,14 @@ function readFeatureTable(database: Database, { name, geometryColumn, crs }: Fea
     properties: columns,
     geometry: blob instanceof Uint8Array ? decodeGeoPackageGeometry(blob) : null,
   }));
+  return { features, crs };
+}
+
+function joinRelatedTables(database: Database, { name, crs }: FeatureTable, { features }: LayerContent): LayerContent {
   if (!isForestCentreLayer(database, name)) return { features, crs };
-  const { rows: standRows, warnings } = convertFinnishStands(readForestCentreStands(database, rows));
-  return {
-    features: features.map(({ geometry }, index) => ({ properties: standRows[index], geometry })),
-    crs,
-    warnings,
-  };
+  const standRows = features.map(({ properties }) => properties);
+  const { rows, warnings } = convertFinnishStands(readForestCentreStands(database, standRows));
+  return { features: features.map(({ geometry }, index) => ({ properties: rows[index], geometry })), crs, warnings };
 }
 
 /** Reads the one layer that `conversion` gives. */
@@ -60,11 +61,12 @@ export async function readWithGdal({ options, ...conversion }: Conversion): Prom
 
 async function readLayer(path: string, table: FeatureTable): Promise<LayerContent> {
   try {
-    return queryDatabase(path, (database) => readFeatureTable(database, table));
+    return queryDatabase(path, (database) => joinRelatedTables(database, table, readFeatureTable(database, table)));
   } catch (error) {
     if (!(error instanceof NonLinearGeometryError)) throw error;
     const options = ['-nlt', 'CONVERT_TO_LINEAR', '-sql', `SELECT * FROM ${quoteIdentifier(table.name)}`];
-    return { ...(await readWithGdal({ sourcePath: path, options })), crs: table.crs };
+    const content = await readWithGdal({ sourcePath: path, options });
+    return queryDatabase(path, (database) => joinRelatedTables(database, table, content));
   }
 }
 
