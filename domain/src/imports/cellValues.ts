@@ -17,5 +17,7 @@ export function getCellValue(feature: TableFeature, column: string | undefined):
 }
 
 export function listColumns(features: readonly TableFeature[]): string[] {
-  return [...new Set(features.flatMap(({ properties }) => Object.keys(properties)))];
+  const columns = new Set<string>();
+  for (const { properties } of features) for (const column in properties) columns.add(column);
+  return [...columns];
 }

@@ -10,12 +10,10 @@ import {
   HARVEST_ACCESSIBILITY_SEASONS,
   SOIL_TYPES,
 } from './finnishCodes.ts';
-import type { FinnishStand, PartValues, SourceValue, TreeStand } from './finnishStand.ts';
+import type { FinnishStand, PartValues, SourceValue } from './finnishStand.ts';
 
 type Columns = Record<string, unknown>;
 
-/** The current tree stand, or else the original inventory. Type 3 is a forecast. */
-const TREE_STAND_TYPES = [2, 1];
 /** Undergrowth and retention trees, which a tree stand's summary leaves out. */
 const OMITTED_STOREYS = [2, 4];
 const PLANNED_COMPLETION_STATUS = 4;
@@ -30,48 +28,38 @@ const TREE_FIELDS = [
   'stemsPerHa',
 ] as const;
 
-/** Text that is not a number is returned as it is, for the import plan to report. */
+/** Text that is not a number is returned as it is, for the import plan to report. Undefined omits a list item's field. */
 function parseNumber(value: SourceValue): SourceValue {
-  if (value === undefined || value === null) return null;
+  if (value === undefined || value === null) return undefined;
   return Number.isFinite(Number(value)) ? Number(value) : value;
-}
-
-function serializeList(items: object[]): string {
-  return JSON.stringify(items, (_key, value) => value ?? undefined);
-}
-
-function findTreeStand({ treeStands }: FinnishStand): TreeStand | undefined {
-  return TREE_STAND_TYPES.map((code) => treeStands.findLast(({ type }) => Number(type) === code)).find(Boolean);
 }
 
 function isOmittedStratum({ storey }: PartValues<'trees'>): boolean {
   return OMITTED_STOREYS.includes(Number(storey));
 }
 
-function convertTrees(trees: PartValues<'trees'> = {}): Columns {
-  return Object.fromEntries(TREE_FIELDS.map((field) => [field, parseNumber(trees[field])]));
+function convertTrees(species: string | null, trees: PartValues<'trees'> = {}): Columns {
+  const columns: Columns = { species };
+  for (const field of TREE_FIELDS) columns[field] = parseNumber(trees[field]);
+  return columns;
 }
 
 function convertTreeStand(stand: FinnishStand): Columns {
-  const { summary, strata = [], species, developmentClass, date } = findTreeStand(stand) ?? {};
+  const { summary, strata = [], species, developmentClass, date } = stand.treeStand ?? {};
   const measuredAt = date?.toString().slice(0, 10) ?? null;
   // A surveyed stand without a main species is treeless, which is not the same as unknown.
   const defaultSpecies = measuredAt ? 'other' : null;
   return {
-    species: decodeFinnishSpecies(Number(summary?.species ?? species ?? stand.species)) ?? defaultSpecies,
-    ...convertTrees(summary),
+    ...convertTrees(decodeFinnishSpecies(Number(summary?.species ?? species ?? stand.species)) ?? defaultSpecies, summary),
     growthM3Ha: parseNumber(summary?.growthM3Ha),
     developmentClass:
       decodeDevelopmentClass(summary?.developmentClass ?? developmentClass ?? stand.developmentClass),
     inventoryYear: parseNumber(measuredAt?.slice(0, 4)),
     measuredAt,
-    strata: serializeList(
+    strata: JSON.stringify(
       strata
         .filter((stratum) => !isOmittedStratum(stratum))
-        .map((stratum) => ({
-          species: decodeFinnishSpecies(Number(stratum.species)) ?? 'other',
-          ...convertTrees(stratum),
-        })),
+        .map((stratum) => convertTrees(decodeFinnishSpecies(Number(stratum.species)) ?? 'other', stratum)),
     ),
   };
 }
@@ -103,8 +91,8 @@ function convertOperations({ operations }: FinnishStand): Columns {
     .sort((first, second) => Number(first.year) - Number(second.year));
   const notifiedCuttings = operations
     .filter(({ completionStatus }) => Number(completionStatus) === PLANNED_COMPLETION_STATUS)
-    .map(({ code, completionDate }) => ({ type: decodeCutting(Number(code)).type, date: completionDate }));
-  return { recommendations: serializeList(recommendations), notifiedCuttings: serializeList(notifiedCuttings) };
+    .map(({ code, completionDate }) => ({ type: decodeCutting(Number(code)).type, date: completionDate ?? undefined }));
+  return { recommendations: JSON.stringify(recommendations), notifiedCuttings: JSON.stringify(notifiedCuttings) };
 }
 
 function convertStand(stand: FinnishStand): Columns {
@@ -132,7 +120,7 @@ function convertStand(stand: FinnishStand): Columns {
 
 /** Gives each stand columns that are named as a compartment's fields, with lists as JSON text. */
 export function convertFinnishStands(stands: FinnishStand[]): { rows: Columns[]; warnings: Message[] } {
-  const count = stands.flatMap((stand) => findTreeStand(stand)?.strata ?? []).filter(isOmittedStratum).length;
+  const count = stands.flatMap((stand) => stand.treeStand?.strata ?? []).filter(isOmittedStratum).length;
   const warnings = [createMessage('standFiles:omittedPlanData')];
   if (count > 0) warnings.push(createMessage('standFiles:omittedStrata', { count }));
   return { rows: stands.map(convertStand), warnings };

@@ -66,10 +66,17 @@ export interface TreeStand extends PartValues<'treeStand'> {
 }
 
 export interface FinnishStand extends PartValues<'site'> {
-  treeStands: TreeStand[];
+  treeStand: TreeStand | undefined;
   restrictions: PartValues<'restriction'>[];
   specialFeatures: PartValues<'specialFeature'>[];
   operations: PartValues<'operation'>[];
+}
+
+/** The current tree stand, or else the original inventory. Type 3 is a forecast. */
+const TREE_STAND_TYPES = [2, 1];
+
+export function findCurrentTreeStand<Item extends PartValues<'treeStand'>>(treeStands: Item[]): Item | undefined {
+  return TREE_STAND_TYPES.map((code) => treeStands.findLast(({ type }) => Number(type) === code)).find(Boolean);
 }
 
 /** Collects the fields of `part` for which `getValue` knows a source name. */
