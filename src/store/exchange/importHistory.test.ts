@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 
 import { createCell, importRows } from '@latvus/domain/imports/test/importFixtures.ts';
 
-import { createActionPayload } from '../../../dev/test/recordPayloads.ts';
+import { createActionPayload, createCompartmentPayload } from '../../../dev/test/recordPayloads.ts';
 import { selectPropertyRecords, selectRecords } from '../records/recordSelectors.ts';
 import { test } from '../test/teamFixture.ts';
 import { countUndoEdits, saveImport, selectLastImport, undoLastImport } from './importHistory.ts';
@@ -68,6 +68,15 @@ test("keeps a file's split when one of its parts stays", async ({ device, proper
   await saveRows(device, property, [{ number: 'A', geometry: createCell(0, 2) }]);
   const [part] = await saveRows(device, property, [{ number: 'A' }, { number: 'B' }]);
   await device.saveRecord('compartment', { ...part, ageYears: 5 });
+  expect(await device.dispatch(countUndoEdits(property.id))).toEqual({ revertedCount: 0, keptCount: 2 });
+});
+
+test('keeps the boundaries that a compartment drawn since leaves no room to move back', async ({ device, property }) => {
+  const createRows = (...geometries) => geometries.map((geometry, index) => ({ sourceId: `stand-${index}`, geometry }));
+  await saveRows(device, property, createRows(createCell(0, 2), createCell(2, 2)));
+  await saveRows(device, property, createRows(createCell(0), createCell(1, 2)));
+  expect(await device.dispatch(countUndoEdits(property.id))).toEqual({ revertedCount: 2, keptCount: 0 });
+  await device.saveRecord('compartment', createCompartmentPayload(property.id, { number: 'C', geometry: createCell(3) }));
   expect(await device.dispatch(countUndoEdits(property.id))).toEqual({ revertedCount: 0, keptCount: 2 });
 });
 

@@ -22,7 +22,7 @@ import {
 } from '../core/storedLists.ts';
 import { defineStoredValue, selectStoredValue, setStoredValue, type StoredValue } from '../core/storedValues.ts';
 import type { AppThunk, RootState } from '../core/storeTypes.ts';
-import { selectEntityRecords, selectRecord } from '../records/recordSelectors.ts';
+import { selectEntityRecords, selectPropertyRecords, selectRecord } from '../records/recordSelectors.ts';
 import { importRecords } from '../records/recordThunks.ts';
 
 /** Keeps a stored chunk far below Android's row limit, also when each entry holds a replaced boundary. */
@@ -78,7 +78,8 @@ export function saveImport(
 }
 
 function selectUndoPlan(state: RootState, propertyId: string): UndoPlan {
-  const references = (selectLastImport(state, propertyId)?.propertyIds ?? [])
+  const { propertyIds = [], importedAt = '' } = selectLastImport(state, propertyId) ?? {};
+  const references = propertyIds
     .flatMap((id) => selectEntityRecords(state, PROPERTY_ENTITIES, id))
     .flatMap(({ record }) =>
       [
@@ -96,6 +97,9 @@ function selectUndoPlan(state: RootState, propertyId: string): UndoPlan {
       ...getPhotoKeys(record),
       ...(referencesByParent.get(record.id) ?? []).map(({ id }) => id),
     ],
+    laterCompartments: propertyIds
+      .flatMap((id) => selectPropertyRecords(state, 'compartment', id))
+      .filter(({ updatedAt }) => updatedAt >= importedAt),
   });
 }
 

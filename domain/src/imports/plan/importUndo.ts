@@ -1,4 +1,5 @@
 import { findOverlappingPairs } from '../../compartments/overlap.ts';
+import type { Compartment } from '../../records/compartment.ts';
 import type { RecordEdit } from '../../records/entities.ts';
 import { createBoundaryFingerprint, createFingerprint } from '../cellFingerprints.ts';
 import { IMPORT_FIELDS } from '../importPreview.ts';
@@ -52,6 +53,20 @@ interface UndoContext {
   findRecord: (entry: UndoEntry) => ImportedRecord | undefined;
   /** The ids of the records and photos that belong or refer to `record`. */
   listDependentIds: (record: ImportedRecord) => readonly string[];
+  /** The compartments that have been saved since the import began. */
+  laterCompartments: readonly Compartment[];
+}
+
+/** Omits each edit whose earlier boundary would overlap one of the `current` compartments that stays, and so count ground twice. */
+function omitOverlappingEdits(edits: RecordEdit[], redrawnIds: ReadonlySet<string>, current: readonly Compartment[]): RecordEdit[] {
+  const revertedIds = new Set(edits.map(({ record }) => record.id));
+  const staying = current.filter(({ id }) => !revertedIds.has(id));
+  const safeEdits = edits.filter(
+    ({ entity, record }) =>
+      entity !== 'compartment' || !redrawnIds.has(record.id) || findOverlappingPairs(staying, [record]).length === 0,
+  );
+  // A compartment whose edit is omitted stays too, and can overlap its next neighbour's earlier boundary.
+  return safeEdits.length < edits.length ? omitOverlappingEdits(safeEdits, redrawnIds, current) : edits;
 }
 
 export function planImportUndo(entries: readonly UndoEntry[], context: UndoContext): UndoPlan {
@@ -74,14 +89,8 @@ export function planImportUndo(entries: readonly UndoEntry[], context: UndoConte
     if (!previousValues) deletedIds.add(record.id);
     edits.push({ entity, record: reverted } as RecordEdit);
   }
-  // An earlier boundary would count the ground of a compartment that stays twice.
-  const keptCompartments = keptRecords.filter((record) => 'geometry' in record);
+  const current = new Set([...keptRecords.filter((record) => 'geometry' in record), ...context.laterCompartments]);
   const redrawnIds = new Set(entries.filter(({ previousValues }) => previousValues?.geometry).map(({ id }) => id));
-  const safeEdits = edits.filter(
-    ({ entity, record }) =>
-      entity !== 'compartment' ||
-      !redrawnIds.has(record.id) ||
-      findOverlappingPairs(keptCompartments, [record]).length === 0,
-  );
+  const safeEdits = omitOverlappingEdits(edits, redrawnIds, [...current]);
   return { edits: safeEdits, keptCount: keptRecords.length + edits.length - safeEdits.length };
 }
