@@ -8,7 +8,7 @@ import type { ColumnMapping, ImportField } from '../importPreview.ts';
 import { normalizeName } from '../normalizeName.ts';
 import type { SpeciesMapping } from '../speciesMapping.ts';
 import type { NumberParser } from './numberCells.ts';
-import { parseDateSerial } from './spreadsheetConversions.ts';
+import { parseDateSerial, parseYearLastDate } from './spreadsheetConversions.ts';
 import { isCalendarYear, isSentinelNumber } from './suggestUnits.ts';
 
 export interface RowContext {
@@ -91,12 +91,12 @@ function parseYear(cell: FilledCellValue, field: ImportField, { parseNumber }: R
   return year ? { value: Number(year) } : parseNumber(cell, field);
 }
 
-/** Returns a timestamp. Null for text that is no date, and for 1/2/2024, which can be read in two ways. */
+/** Returns a timestamp. Null for text that is no date or is ambiguous. */
 export function parseDate(text: string): string | null {
   if (/^\d{4}-\d\d-\d\dT.*Z$/.test(text)) return Number.isNaN(Date.parse(text)) ? null : new Date(text).toISOString();
   const yearFirst = /^(\d{4})[-/]?(\d\d)[-/]?(\d\d)(?!\d)/.exec(parseDateSerial(text)?.toISOString() ?? text)?.slice(1);
-  const parts = yearFirst ?? /^(\d\d?)\.(\d\d?)\.(\d{4})\b/.exec(text)?.slice(1).reverse();
-  const day = parts?.map((part) => part.padStart(2, '0')).join('-');
+  const parts = yearFirst ?? parseYearLastDate(text);
+  const day = parts?.map((part) => String(part).padStart(2, '0')).join('-');
   return day && new Date(day).toJSON()?.startsWith(day) ? parseMeasurementTime(day).toISOString() : null;
 }
 

@@ -17,6 +17,16 @@ function parseDateParts(text: string): number[] | null {
   return parts?.every(Number.isFinite) ? parts : null;
 }
 
+/** The year, month and day of "17.5.2024", "17 May 2024" or "5/17/2024". Null for 1/2/2024, which can be read in two ways. */
+export function parseYearLastDate(text: string): number[] | null {
+  const match = /^(\d\d?|[a-zä]{3,})([./ -]+)(\d\d?|[a-zä]{3,})[.,/ -]+(\d{4})\b/i.exec(text);
+  if (!match) return null;
+  const [first, second, year] = [match[1], match[3], match[4]].map(parseDatePart);
+  if (/^\D/.test(match[1]) || second > 12) return [year, first, second];
+  const isDayFirst = match[2].includes('.') || /^\D/.test(match[3]) || first > 12 || first === second;
+  return isDayFirst ? [year, second, first] : null;
+}
+
 /** Whether `text` is what a spreadsheet makes of a number that it takes for a date: "10.tammi" or "10.1.2027". */
 export function isSpreadsheetDate(text: string): boolean {
   return parseDateParts(text) !== null && /[a-z]|\b20\d\d\b/i.test(text);
