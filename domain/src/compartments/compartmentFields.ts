@@ -28,7 +28,8 @@ export type CompartmentField = Exclude<keyof Compartment, InternalField>;
 /** `sheet` adds a row to the sheet's folded section, when the value is known. */
 type FieldUsage = 'form' | 'sheet' | 'import' | 'export' | 'comparison';
 
-export type MergeRule = 'largestKnown' | 'weightedMean' | 'any' | 'joinLines' | 'lastOption' | 'concatenate';
+export type MergeRule =
+  'largestKnown' | 'weightedMean' | 'any' | 'joinLines' | 'lastOption' | 'allRestrictions' | 'concatenate';
 
 interface FieldOption {
   value: string | number;
@@ -127,7 +128,7 @@ const COMPARTMENT_FIELDS = {
   cuttingRestriction: {
     kind: 'choice',
     options: createOptions(CUTTING_RESTRICTIONS, (value) => `compartmentRules:cuttingRestrictions.${value}`),
-    mergeRule: 'lastOption',
+    mergeRule: 'allRestrictions',
     usages: DETAIL,
   },
   protectionReason: { kind: 'text', isMultiline: true, mergeRule: 'largestKnown', usages: EDITABLE },

@@ -4,6 +4,7 @@ import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
 import type { RecordEdit } from '../records/entities.ts';
 import { prepareRecord } from '../records/prepareRecord.ts';
+import { combineCuttingRestrictions } from '../records/treeStand.ts';
 import type { PropertyRecords } from './propertyRecords.ts';
 import {
   COMPARTMENT_FIELD_NAMES,
@@ -38,6 +39,7 @@ const MERGE_FUNCTIONS: Record<MergeRule, (parts: readonly Compartment[], field: 
     const options = definition.kind === 'choice' ? definition.options : [];
     return options.filter(({ value }) => parts.some((part) => part[field] === value)).at(-1)?.value;
   },
+  allRestrictions: (parts) => combineCuttingRestrictions(parts.map(({ cuttingRestriction }) => cuttingRestriction)),
   concatenate: (parts, field) => parts.flatMap((part): unknown => part[field]),
 };
 

@@ -20,9 +20,19 @@ export const DEVELOPMENT_CLASSES = [
 ] as const;
 export const SOIL_TYPES = ['coarse', 'fine', 'stony', 'rock', 'peat', 'organic'] as const;
 
-/** This list and the next are in ascending order of strictness. */
+/** In ascending order of strictness. */
 export const HARVEST_SEASONS = ['anyTime', 'summer', 'drySummer', 'winter'] as const;
 export const CUTTING_RESTRICTIONS = ['other', 'noThinning', 'noFinalFelling'] as const;
+
+type CuttingRestriction = (typeof CUTTING_RESTRICTIONS)[number];
+
+/** Different restrictions give 'other', which applies to every kind of cutting. */
+export function combineCuttingRestrictions(
+  restrictions: readonly (CuttingRestriction | null | undefined)[],
+): CuttingRestriction | null {
+  const [first = null, ...others] = new Set(restrictions.filter(Boolean));
+  return others.length > 0 ? 'other' : first;
+}
 
 const RECOMMENDED_METHODS = [
   'firstThinning',

@@ -71,12 +71,18 @@ test("keeps a file's split when one of its parts stays", async ({ device, proper
   expect(await device.dispatch(countUndoEdits(property.id))).toEqual({ revertedCount: 0, keptCount: 2 });
 });
 
-test('keeps the boundaries that a compartment drawn since leaves no room to move back', async ({ device, property }) => {
+test('keeps the boundaries that a compartment drawn since leaves no room to move back', async ({
+  device,
+  property,
+}) => {
   const createRows = (...geometries) => geometries.map((geometry, index) => ({ sourceId: `stand-${index}`, geometry }));
   await saveRows(device, property, createRows(createCell(0, 2), createCell(2, 2)));
   await saveRows(device, property, createRows(createCell(0), createCell(1, 2)));
   expect(await device.dispatch(countUndoEdits(property.id))).toEqual({ revertedCount: 2, keptCount: 0 });
-  await device.saveRecord('compartment', createCompartmentPayload(property.id, { number: 'C', geometry: createCell(3) }));
+  await device.saveRecord(
+    'compartment',
+    createCompartmentPayload(property.id, { number: 'C', geometry: createCell(3) }),
+  );
   expect(await device.dispatch(countUndoEdits(property.id))).toEqual({ revertedCount: 0, keptCount: 2 });
 });
 

@@ -14,7 +14,10 @@ import {
   NOW,
 } from '../test/importFixtures.ts';
 
-const BAN_KEPT = { updates: [], problems: [{ outcome: 'ignored', message: expect.stringContaining('stays protected') }] };
+const BAN_KEPT = {
+  updates: [],
+  problems: [{ outcome: 'ignored', message: expect.stringContaining('stays protected') }],
+};
 
 describe('a saved felling ban', () => {
   const [unprotected] = createCompartments([{ number: 1 }]);
@@ -83,11 +86,24 @@ describe("a file's felling ban", () => {
 
   it('names the merged compartment of which it covers a small part', () => {
     const merged = createMergedCompartment(createCompartments([1, 2, 3].map((number) => ({ number }))), [], NOW);
-    const { problems } = importRows([{ number: 30, isProtected: true, geometry: createCell(2) }], [
-      { ...merged, importSnapshot: null },
-    ]);
+    const { problems } = importRows(
+      [{ number: 30, isProtected: true, geometry: createCell(2) }],
+      [{ ...merged, importSnapshot: null }],
+    );
     expect(problems).toContainEqual(
-      expect.objectContaining({ message: expect.stringContaining('felling ban'), subject: `overlaps ${merged.number}` }),
+      expect.objectContaining({
+        message: expect.stringContaining('felling ban'),
+        subject: `overlaps ${merged.number}`,
+      }),
     );
   });
+});
+
+it.each([
+  [['noThinning', 'noFinalFelling'], 'other'],
+  [['other', 'noThinning'], 'other'],
+  [[null, 'noThinning'], 'noThinning'],
+])('merges the imported restrictions %j into %s', (restrictions, expected) => {
+  const parts = createCompartments(restrictions.map((cuttingRestriction) => ({ cuttingRestriction })));
+  expect(createMergedCompartment(parts, [], NOW).cuttingRestriction).toBe(expected);
 });

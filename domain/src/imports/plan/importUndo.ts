@@ -58,7 +58,11 @@ interface UndoContext {
 }
 
 /** Omits each edit whose earlier boundary would overlap one of the `current` compartments that stays, and so count ground twice. */
-function omitOverlappingEdits(edits: RecordEdit[], redrawnIds: ReadonlySet<string>, current: readonly Compartment[]): RecordEdit[] {
+function omitOverlappingEdits(
+  edits: RecordEdit[],
+  redrawnIds: ReadonlySet<string>,
+  current: readonly Compartment[],
+): RecordEdit[] {
   const revertedIds = new Set(edits.map(({ record }) => record.id));
   const staying = current.filter(({ id }) => !revertedIds.has(id));
   const safeEdits = edits.filter(

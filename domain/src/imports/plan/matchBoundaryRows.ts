@@ -5,6 +5,7 @@ import { calculateDistanceM } from '../../geometry/distance.ts';
 import { searchFeatures } from '../../geometry/features.ts';
 import { createMessage } from '../../i18n/messages.ts';
 import type { Compartment } from '../../records/compartment.ts';
+import { combineCuttingRestrictions } from '../../records/treeStand.ts';
 import { groupByKey } from '../../utils/groupByKey.ts';
 import { createBoundaryFingerprint, createFingerprint } from '../cellFingerprints.ts';
 import type { ImportRow } from '../rows/importRows.ts';
@@ -20,8 +21,16 @@ const MIN_COMMON_RATIO = { ofLarger: 0.8, ofSmaller: 0.5 };
 const COPY_TOLERANCE = { areaRatio: 0.01, cornerM: 2 };
 
 /** Joining a table of restrictions to the stands repeats a stand's row for each of its restrictions. */
-function addRestrictions(row: ImportRow, { values: { isProtected, cuttingRestriction } }: ImportRow): ImportRow {
-  const values = { ...(cuttingRestriction && { cuttingRestriction }), ...row.values, ...(isProtected && { isProtected }) };
+function addRestrictions(row: ImportRow, repeatedRow: ImportRow): ImportRow {
+  const { isProtected } = repeatedRow.values;
+  const cuttingRestriction = combineCuttingRestrictions(
+    [row, repeatedRow].map(({ values }) => values.cuttingRestriction),
+  );
+  const values = {
+    ...row.values,
+    ...(cuttingRestriction && { cuttingRestriction }),
+    ...(isProtected && { isProtected }),
+  };
   return { ...row, values };
 }
 

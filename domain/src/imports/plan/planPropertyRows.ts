@@ -118,7 +118,9 @@ export function planPropertyRows(
 
   const updates = shouldUpdate ? [...updateById.values()] : [];
   plan.updatableCount += updateById.size;
-  plan.unchangedCount += validMatches.filter(({ existing }) => existing && !(shouldUpdate && updateById.has(existing.id))).length;
+  plan.unchangedCount += validMatches.filter(
+    ({ existing }) => existing && !(shouldUpdate && updateById.has(existing.id)),
+  ).length;
   const savedRecords = shouldUpdate ? compartments.map(getUpdatedRecord) : compartments;
   const addedRecords = additions.map(({ record }) => record);
   plan.repeatedNumberCount += assignNumbers(addedRecords, savedRecords, shouldRenumber);

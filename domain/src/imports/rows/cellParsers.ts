@@ -31,7 +31,9 @@ type CellParser = (value: FilledCellValue, field: ImportField, context: RowConte
 const ROMAN_NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII'];
 const TRUE_WORDS = 'true t yes y 1 x kylla k tosi ja j sant sann sand jah wahr'.split(' ');
 const FALSE_WORDS = `false f no n ei e epatosi nej nei falskt usann falsk nein falsch ingen keine puudub notprotected
-  unprotected eisuojeltu eisuojelua eirajoitetta eirajoituksia ejskyddad inteskyddad ikkevernet ikkefredet`.split(/\s+/);
+  unprotected eisuojeltu eisuojelua eirajoitetta eirajoituksia ejskyddad inteskyddad ikkevernet ikkefredet`.split(
+  /\s+/,
+);
 const POOREST_SITE_CLASS = 6;
 /** 99 is a code as a height in metres, but a value as an age or as a height in decimetres. */
 const MIN_SENTINEL_RATIO = 0.6;

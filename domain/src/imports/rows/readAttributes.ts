@@ -76,7 +76,9 @@ export function readAttributes(
       noteLines.push(translateMessage(createMessage('imports:values.noteLine', { label: getFieldLabel(field), text })));
       const isApplied = field in ASSUMED_VALUES;
       if (isApplied) Object.assign(values, { [field]: ASSUMED_VALUES[field] });
-      const reason = isApplied ? createMessage('imports:values.assumedRestriction', { reason: parsed.error }) : parsed.error;
+      const reason = isApplied
+        ? createMessage('imports:values.assumedRestriction', { reason: parsed.error })
+        : parsed.error;
       cellProblems.push({ field, isApplied, message: createMessage('imports:values.keptInNote', { reason }), text });
       continue;
     }

@@ -41,7 +41,10 @@ it.each([
     'is a column of the stand table',
     'DROP TABLE restriction; ALTER TABLE stand ADD cuttingrestriction; UPDATE stand SET cuttingrestriction = 9 WHERE standid = 7000002',
   ],
-  ['belongs to a stand with a curved boundary', `UPDATE stand SET geometry = x'${encodeCircle()}' WHERE standid = 7000002`],
+  [
+    'belongs to a stand with a curved boundary',
+    `UPDATE stand SET geometry = x'${encodeCircle()}' WHERE standid = 7000002`,
+  ],
 ])('reads a felling ban that %s', async (_, statements) => {
   const path = join(createTestDirectory(), 'stands.gpkg');
   copyFileSync(SAMPLE_PATH, path);

@@ -1,5 +1,9 @@
 import { createMessage, type Message } from '@latvus/domain/i18n/messages.ts';
-import { decodeCuttingRestriction, decodeDevelopmentClass, FELLING_BAN_CODE } from '@latvus/domain/imports/finnishStandardCodes.ts';
+import {
+  decodeCuttingRestriction,
+  decodeDevelopmentClass,
+  FELLING_BAN_CODE,
+} from '@latvus/domain/imports/finnishStandardCodes.ts';
 import { decodeFinnishSpecies } from '@latvus/domain/imports/suggestSpecies.ts';
 
 import {
@@ -50,10 +54,12 @@ function convertTreeStand(stand: FinnishStand): Columns {
   // A surveyed stand without a main species is treeless, which is not the same as unknown.
   const defaultSpecies = measuredAt ? 'other' : null;
   return {
-    ...convertTrees(decodeFinnishSpecies(Number(summary?.species ?? species ?? stand.species)) ?? defaultSpecies, summary),
+    ...convertTrees(
+      decodeFinnishSpecies(Number(summary?.species ?? species ?? stand.species)) ?? defaultSpecies,
+      summary,
+    ),
     growthM3Ha: parseNumber(summary?.growthM3Ha),
-    developmentClass:
-      decodeDevelopmentClass(summary?.developmentClass ?? developmentClass ?? stand.developmentClass),
+    developmentClass: decodeDevelopmentClass(summary?.developmentClass ?? developmentClass ?? stand.developmentClass),
     inventoryYear: parseNumber(measuredAt?.slice(0, 4)),
     measuredAt,
     strata: JSON.stringify(

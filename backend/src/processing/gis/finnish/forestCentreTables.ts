@@ -3,7 +3,14 @@ import type { Database } from 'node-sqlite3-wasm';
 import { groupByKey } from '@latvus/domain/utils/groupByKey.ts';
 
 import { CUTTING_MAIN_TYPE, SILVICULTURE_MAIN_TYPE } from './finnishCodes.ts';
-import { findCurrentTreeStand, type FinnishStand, type PartValues, readPart, type SourceValue, type StandPart } from './finnishStand.ts';
+import {
+  findCurrentTreeStand,
+  type FinnishStand,
+  type PartValues,
+  readPart,
+  type SourceValue,
+  type StandPart,
+} from './finnishStand.ts';
 
 type RowLookup<Part extends StandPart> = (key: SourceValue) => PartValues<Part>[];
 
@@ -59,7 +66,11 @@ export function readForestCentreStands(database: Database, standRows: Record<str
     const getCell = (name: string): SourceValue => row[columnByName.get(name) ?? name] as SourceValue;
     const site = readPart('site', getCell);
     // As in the XML, a restriction can be a field of the stand itself.
-    return { site, restriction: readPart('restriction', getCell), treeStand: findCurrentTreeStand(getTreeStands(site.id)) };
+    return {
+      site,
+      restriction: readPart('restriction', getCell),
+      treeStand: findCurrentTreeStand(getTreeStands(site.id)),
+    };
   });
   const treeStandIds = stands.map(({ treeStand }) => treeStand?.id);
   const getSummaries = readTable(database, 'treestandsummary', 'trees', 'treestandid', treeStandIds);

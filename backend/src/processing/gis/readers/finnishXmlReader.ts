@@ -2,7 +2,13 @@ import { createAreaGeometry } from '@latvus/domain/geometry/polygons.ts';
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
 
 import { convertFinnishStands } from '../finnish/convertFinnishStands.ts';
-import { findCurrentTreeStand, type FinnishStand, type PartValues, readPart, type StandPart } from '../finnish/finnishStand.ts';
+import {
+  findCurrentTreeStand,
+  type FinnishStand,
+  type PartValues,
+  readPart,
+  type StandPart,
+} from '../finnish/finnishStand.ts';
 import { createFileError, type LayerContent, parseCrsName } from './sourceLayer.ts';
 import { findElements, readPolygonRings, readXmlRows, type XmlElement } from './xmlElements.ts';
 
@@ -30,11 +36,13 @@ function readStand(stand: XmlElement): FinnishStand {
   return {
     ...readElement(stand, 'site', 2),
     id: stand.attributes.id,
-    treeStand: findCurrentTreeStand(findElements(stand, 'TreeStandDataDate').map((treeStand) => ({
-      ...readElement(treeStand, 'treeStand'),
-      summary: readParts(treeStand, 'TreeStandSummary', 'trees')[0],
-      strata: readParts(treeStand, 'TreeStratum', 'trees'),
-    }))),
+    treeStand: findCurrentTreeStand(
+      findElements(stand, 'TreeStandDataDate').map((treeStand) => ({
+        ...readElement(treeStand, 'treeStand'),
+        summary: readParts(treeStand, 'TreeStandSummary', 'trees')[0],
+        strata: readParts(treeStand, 'TreeStratum', 'trees'),
+      })),
+    ),
     restrictions: [
       ...readParts(stand, 'StandBasicData', 'restriction'),
       ...readParts(stand, 'Restriction', 'restriction'),
