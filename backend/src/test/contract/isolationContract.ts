@@ -10,7 +10,8 @@ import { ApiClient } from '../../../../dev/test/apiClient.ts';
 import { connectLiveSocket, openLiveSocket } from '../../../../dev/test/liveSocket.ts';
 import * as payloads from '../../../../dev/test/recordPayloads.ts';
 import { seedTeamClients } from '../../../../dev/test/seedTeamClients.ts';
-import { GEOTIFF_FILE_NAME } from '../../processing/orthophoto/outputFiles.ts';
+import { GEOTIFF_FILE_NAME, SURFACE_FILE_NAME } from '../../processing/orthophoto/outputFiles.ts';
+import { getPixelFilePath, saveHeightRaster } from '../../processing/raster/heights/heightRaster.ts';
 import { createLayerVersion } from '../../services/layers/layerFiles.ts';
 import { publishLayer } from '../../services/layers/publishLayer.ts';
 import { writeTile } from '../../processing/raster/tiles/tileFiles.ts';
@@ -37,7 +38,7 @@ async function createTeamData({ anna, property, server: { context } }: ContractF
   const fields = { name: SECRET_TEXT, note: SECRET_TEXT, number: SECRET_TEXT };
   const compartment = await anna.save('compartment', payloads.createCompartmentPayload(property.id, fields));
   const action = await anna.save('action', payloads.createActionPayload(property.id, fields));
-  const damage = await anna.save('damageRecord', payloads.createDamagePayload(property.id, fields));
+  const damage = await anna.save('damageRecord', payloads.createDamagePayload(property.id, { note: SECRET_TEXT }));
   const mission = await anna.save('flightMission', payloads.createMissionPayload(property.id, fields));
   const photo = { bytes: await createPhoto() };
   const { key } = (await anna.upload('/media', { recordId: damage.id }, photo)).body;
@@ -45,7 +46,10 @@ async function createTeamData({ anna, property, server: { context } }: ContractF
 
   const layer = createLayerVersion(context.settings.dataDirectory, anna.user.teamId, mission.id);
   await writeTile(layer.directory, { zoom: 0, x: 0, y: 0 }, new Uint8Array(256 * 256 * 4).fill(255));
-  await writeFile(join(layer.directory, GEOTIFF_FILE_NAME), SECRET_TEXT);
+  for (const name of [GEOTIFF_FILE_NAME, SURFACE_FILE_NAME]) await writeFile(join(layer.directory, name), SECRET_TEXT);
+  const grid = { left: 0, top: 0, cellWidth: 1, cellHeight: 1, cellCount: 1, nodes: [0, 0, 1, 0, 0, 1, 1, 1] };
+  await saveHeightRaster(layer.directory, { widthPx: 1, heightPx: 1, grid });
+  await writeFile(getPixelFilePath(layer.directory), new Float32Array(256));
   await runTeamTransaction(context, anna.user.teamId, async (transaction) => {
     const tileSet = { minZoom: 0, maxZoom: 0, meanTileBytes: 1, attribution: '', acquiredAt: null };
     await publishLayer(transaction, layer, {
@@ -58,6 +62,7 @@ async function createTeamData({ anna, property, server: { context } }: ContractF
     await updateServerFields(transaction, 'flightMission', [mission.id], () => ({
       state: 'ready' as const,
       orthophotoKey: layer.layerId,
+      processingReport: { hasSurface: true },
     }));
   });
   return { compartment, action, damage, mission, photo, key, invitation, layer };
@@ -98,13 +103,18 @@ async function createProbes(fixture: ContractFixture): Promise<Record<string, Pr
     'GET /missions/:id/surface': [404, 403, sendJson('GET', `/missions/${mission.id}/surface`)],
     'GET /missions/:id/orthophoto': [404, 403, sendJson('GET', `/missions/${mission.id}/orthophoto`)],
     'POST /missions/:id/process': [404, 403, sendJson('POST', `/missions/${mission.id}/process`)],
+    'POST /missions/:id/replace-result': [404, 403, sendJson('POST', `/missions/${mission.id}/replace-result`)],
+    'GET /missions/:id/photos': [404, 403, sendJson('GET', `/missions/${mission.id}/photos`)],
+    'POST /missions/:id/photos/remove': [404, 403, sendJson('POST', `/missions/${mission.id}/photos/remove`, { keys: [key] })],
+    'POST /layers/parts': [201, 403, sendForm('/layers/parts', {})],
+    'GET /tiles/:layerId/:dataVersion{/:sublayer}/heights/:x/:y': [404, 403, sendJson('GET', `/tiles/${layerId}/${dataVersion}/heights/0/0`)],
     'POST /layers': [404, 403, sendForm('/layers', { kind: 'basemap', name: 'Replacement', layerId })],
     'GET /layers': [200, 403, sendJson('GET', '/layers')],
     'GET /layers/:id': [404, 403, sendJson('GET', `/layers/${layerId}`)],
     'PATCH /layers/:id': [404, 403, sendJson('PATCH', `/layers/${layerId}`, { name: 'Renamed' })],
     'POST /layers/:id/answers': [404, 403, sendJson('POST', `/layers/${layerId}/answers`, { heightUnit: 'dm' })],
     'DELETE /layers/:id': [404, 403, sendJson('DELETE', `/layers/${layerId}`)],
-    'GET /tiles/:layerId/:dataVersion/:zoom/:x/:y': [
+    'GET /tiles/:layerId/:dataVersion{/:sublayer}/:zoom/:x/:y': [
       404,
       403,
       sendJson('GET', `/tiles/${layerId}/${dataVersion}/0/0/0`),
