@@ -74,7 +74,7 @@ describe('the admin command', () => {
     const client = await createTeamAdmin(server.url);
     const { email } = client.user;
     const commandArguments = ['--import', 'tsx', 'backend/src/cli/main.ts', 'reset-password', email.toUpperCase()];
-    const env = { ...process.env, DATABASE_URL: server.databaseUrl, JWT_SECRET: 'unused' };
+    const env = { ...process.env, DATABASE_URL: server.databaseUrl, JWT_SECRET: 'unused'.repeat(6) };
     const { stdout } = await promisify(execFile)(process.execPath, commandArguments, { env });
     const password = stdout.trim().split(' ').at(-1);
     expect((await client.request('GET', '/team')).status).toBe(401);

@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
 import { createLogger } from './platform/createLogger.ts';
+import { prepareDataDirectory } from './platform/dataDirectories.ts';
 import { createDatabase } from './platform/database/createDatabase.ts';
 import type { Database } from './platform/database/databaseSchema.ts';
 import { migrateDatabase } from './platform/database/migrateDatabase.ts';
@@ -35,6 +36,7 @@ export async function createPostgresContext(
     await pool.end();
     throw new Error('could not open or migrate the database that DATABASE_URL names', { cause: error });
   });
+  await prepareDataDirectory(settings.dataDirectory);
   const stores = createStores(database);
   return {
     ...stores,

@@ -6,4 +6,4 @@ if (existsSync('.env')) process.loadEnvFile();
 export const DEVELOPMENT_DATABASE_URL =
   process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/latvus_dev';
 
-export const DEVELOPMENT_JWT_SECRET = process.env.JWT_SECRET || 'latvus-development-secret';
+export const DEVELOPMENT_JWT_SECRET = process.env.JWT_SECRET || 'latvus-development-secret-not-for-production';

@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { createMessage, type Message } from '@latvus/domain/i18n/messages.ts';
 import { sanitizeText } from '@latvus/domain/records/fieldSchemas.ts';
 
-import { createTemporaryDirectory, removeDirectory } from '../platform/dataDirectories.ts';
+import { assertFreeDiskSpace, createTemporaryDirectory, removeDirectory } from '../platform/dataDirectories.ts';
 import { HttpError } from '../platform/HttpError.ts';
 import type { UploadedFile } from '../platform/uploadedFile.ts';
 import { recheckAuthentication } from './authentication.ts';
@@ -31,7 +31,9 @@ export async function receiveUpload<Result>(
   handleFile: (file: UploadedFile) => Promise<Result>,
 ): Promise<Result> {
   const sizeError = new HttpError(413, 'fileTooLarge', tooLargeMessage);
-  if (Number(request.headers['content-length']) > maxBytes + MAX_FORM_OVERHEAD_BYTES) throw sizeError;
+  const declaredBytes = Number(request.headers['content-length'] ?? 0);
+  if (declaredBytes > maxBytes + MAX_FORM_OVERHEAD_BYTES) throw sizeError;
+  await assertFreeDiskSpace(dataDirectory, declaredBytes);
 
   const directory = await createTemporaryDirectory(dataDirectory);
   try {

@@ -1,6 +1,27 @@
 import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
+import { chmod, mkdir, mkdtemp, readdir, rm, stat, statfs } from 'node:fs/promises';
 import { join } from 'node:path';
+
+import { createMessage } from '@latvus/domain/i18n/messages.ts';
+
+import { HttpError } from './HttpError.ts';
+
+const MIN_FREE_DISK_BYTES = 256 * 2 ** 20;
+
+/** Creates `dataDirectory`, and closes the teams' files to the machine's other users. */
+export async function prepareDataDirectory(dataDirectory: string): Promise<void> {
+  for (const directory of [getTeamDirectory(dataDirectory, ''), getTemporaryRoot(dataDirectory)]) {
+    await mkdir(directory, { recursive: true });
+    await chmod(directory, 0o700);
+  }
+}
+
+/** Throws HttpError unless MIN_FREE_DISK_BYTES would remain after writing `byteCount` bytes. */
+export async function assertFreeDiskSpace(dataDirectory: string, byteCount = 0): Promise<void> {
+  const { bavail, bsize } = await statfs(dataDirectory);
+  if (bavail * bsize - byteCount < MIN_FREE_DISK_BYTES)
+    throw new HttpError(503, 'diskFull', createMessage('server:diskFull'));
+}
 
 /** The directory is removed when the team is deleted. */
 export function getTeamDirectory(dataDirectory: string, teamId: string): string {

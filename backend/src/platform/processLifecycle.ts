@@ -15,6 +15,8 @@ export interface Service {
 /** Reads the environment, and `.env` in the working directory for variables that it lacks. */
 export function loadSettings(): Settings {
   if (existsSync('.env')) process.loadEnvFile();
+  // Every entry point calls this first, so no file is created readable by other users.
+  process.umask(0o077);
   return parseSettings(process.env);
 }
 

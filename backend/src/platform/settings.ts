@@ -1,6 +1,9 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
 
+const MIN_SECRET_LENGTH = 32;
+const SECRET_MESSAGE = `must be at least ${MIN_SECRET_LENGTH} random characters, such as the output of "openssl rand -hex 32"`;
+
 function createCountSchema(defaultValue: number): z.ZodType<number> {
   return z.coerce
     .number('must be a number')
@@ -11,7 +14,7 @@ function createCountSchema(defaultValue: number): z.ZodType<number> {
 
 const environmentSchema = z.object({
   DATABASE_URL: z.string('must be set to the address of a PostgreSQL database'),
-  JWT_SECRET: z.string('must be set to a long random text, such as the output of "openssl rand -hex 32"'),
+  JWT_SECRET: z.string(SECRET_MESSAGE).min(MIN_SECRET_LENGTH, SECRET_MESSAGE),
   DATA_DIRECTORY: z.string().default('.data/server'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),

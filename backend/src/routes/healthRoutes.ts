@@ -1,16 +1,24 @@
 import { Router } from 'express';
+import { setTimeout } from 'node:timers/promises';
 
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
 
+import { assertFreeDiskSpace } from '../platform/dataDirectories.ts';
 import { HttpError } from '../platform/HttpError.ts';
 import type { ServerContext } from '../services/serverContext.ts';
 
-export function createHealthRoutes({ repositories, logger }: ServerContext): Router {
+const DATABASE_TIMEOUT_MS = 5000;
+
+export function createHealthRoutes({ repositories, logger, settings }: ServerContext): Router {
   return Router().get('/health', async (_request, response) => {
-    await repositories.getDatabaseEpoch().catch((error: unknown) => {
+    const timeout = setTimeout(DATABASE_TIMEOUT_MS, null, { ref: false }).then(() => {
+      throw new Error(`the database did not answer in ${DATABASE_TIMEOUT_MS} ms`);
+    });
+    await Promise.race([repositories.getDatabaseEpoch(), timeout]).catch((error: unknown) => {
       logger.warn({ err: error }, 'health check failed');
       throw new HttpError(503, 'unavailable', createMessage('server:databaseUnavailable'));
     });
+    await assertFreeDiskSpace(settings.dataDirectory);
     response.json({ status: 'ok' });
   });
 }

@@ -53,6 +53,7 @@ export default {
     scanInDegrees: 'The points are in degrees. Ask for the scan in a national grid or in UTM.',
     mixedSystems: "Its coordinate system or height unit differs from the other files'. Add it as a layer of its own.",
     scanTooWide: 'The files lie too far apart for one layer. Add each area, up to about 50 km across, on its own.',
+    timeout: 'Reading the file took too long. Try again later, or split it into smaller files.',
   },
   serverFailure: 'The server could not process the file. Try again later.',
   notFound: 'This map layer has been replaced or removed.',

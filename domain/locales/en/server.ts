@@ -33,4 +33,5 @@ export default {
   photoTooLarge: 'This photo is too large. The limit is {{maxMebibytes}} MB.',
   notTeamMember: 'Create or join a team first.',
   apiField: '{{fieldName}}',
+  diskFull: 'The server’s disk is full. Tell its operator.',
 } as const;

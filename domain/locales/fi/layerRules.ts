@@ -58,6 +58,7 @@ export default {
       'Sen koordinaatisto tai korkeusyksikkö poikkeaa muista tiedostoista. Lisää se omaksi karttatasokseen.',
     scanTooWide:
       'Tiedostot ovat liian kaukana toisistaan yhdelle karttatasolle. Lisää kukin enintään noin 50 km leveä alue erikseen.',
+    timeout: 'Tiedoston lukeminen kesti liian kauan. Yritä myöhemmin uudelleen tai jaa se pienemmiksi tiedostoiksi.',
   },
   serverFailure: 'Palvelin ei pystynyt käsittelemään tiedostoa. Yritä myöhemmin uudelleen.',
   notFound: 'Tämä karttataso on korvattu tai poistettu.',

@@ -34,4 +34,5 @@ export default {
   photoTooLarge: 'Kuva on liian suuri. Raja on {{maxMebibytes}} Mt.',
   notTeamMember: 'Luo ensin tiimi tai liity tiimiin.',
   apiField: 'Kenttä {{fieldName}}',
+  diskFull: 'Palvelimen levy on täynnä. Kerro asiasta ylläpitäjälle.',
 } as const;

@@ -54,6 +54,7 @@ export default {
       'Dess koordinatsystem eller höjdenhet skiljer sig från de andra filernas. Lägg till den som ett eget kartlager.',
     scanTooWide:
       'Filerna ligger för långt från varandra för ett kartlager. Lägg till varje område, högst cirka 50 km brett, för sig.',
+    timeout: 'Det tog för lång tid att läsa filen. Försök igen senare eller dela upp den i mindre filer.',
   },
   serverFailure: 'Servern kunde inte bearbeta filen. Försök igen senare.',
   notFound: 'Kartlagret har ersatts eller tagits bort.',

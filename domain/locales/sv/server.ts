@@ -35,4 +35,5 @@ export default {
   photoTooLarge: 'Fotot är för stort. Gränsen är {{maxMebibytes}} MB.',
   notTeamMember: 'Skapa eller gå med i ett team först.',
   apiField: 'Fältet {{fieldName}}',
+  diskFull: 'Serverns disk är full. Meddela den som sköter servern.',
 } as const;

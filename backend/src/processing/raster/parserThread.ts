@@ -14,7 +14,7 @@ export async function runInParserThread<Tasks, Result>(
     return await operation((name, input) => pool.runTask(name, input, AbortSignal.timeout(TASK_TIMEOUT_MS)));
   } catch (error) {
     const isTimeout = ((error as Error).cause as Error | undefined)?.name === 'TimeoutError';
-    throw isTimeout ? createLayerFileError('damaged') : error;
+    throw isTimeout ? createLayerFileError('timeout') : error;
   } finally {
     await pool.destroy();
   }

@@ -53,7 +53,8 @@ export function defineMalformedRequestContract(fixture: ContractFixture) {
     for (const [method, path] of listRoutes(fixture.server.context).map((route) => route.split(' '))) {
       if (path.includes(':')) {
         const body = method === 'PATCH' ? { role: 'admin' } : undefined;
-        for (const value of MALFORMED_PARAMETERS) await expectClientError(method, path.replace(/\{.*\}/, '').replace(/:\w+/g, value), body);
+        for (const value of MALFORMED_PARAMETERS)
+          await expectClientError(method, path.replace(/\{.*\}/, '').replace(/:\w+/g, value), body);
       } else if (method !== 'GET') {
         for (const body of MALFORMED_BODIES) await expectClientError(method, path, body);
         await expectClientError(method, path, '--part\r\ntruncated', {
