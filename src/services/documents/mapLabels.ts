@@ -76,7 +76,9 @@ export function renderMapLabels(
     if (box) {
       occupiedBoxes.push(box);
       // A leader to an adjacent label would only cross the marker's symbol.
-      const isAdjacent = kind === 'marker' && Math.hypot(box.x - anchor[0], box.y - anchor[1]) < 2 * FONT_SIZE;
+      const isAdjacent =
+        (kind === 'marker' || kind === 'compartment') &&
+        Math.hypot(box.x - anchor[0], box.y - anchor[1]) < 2 * FONT_SIZE;
       if (!isAdjacent) leaderPaths.push(`M${anchor.join(' ')}L${box.x} ${box.y}`);
       if (kind === 'badge') texts.push(renderBadge(box));
       texts.push(html`<text class="${kind}" x="${box.x}" y="${box.y}" dy="0.35em">${text}</text>`);

@@ -6,7 +6,6 @@ import {
   type HarvestCandidate,
   isThinningDue,
 } from '@latvus/domain/harvest/harvestCandidates.ts';
-import { getStandingCompartment } from '@latvus/domain/timber/composition.ts';
 import { getPlanningDate, type PlanRecords } from '@latvus/domain/timber/projectPlan.ts';
 import { createTimberLookup } from '@latvus/domain/timber/standingTimber.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
@@ -27,12 +26,6 @@ export const selectPlanRecords = createSelector(
 /** What stands today. */
 export const selectTimberLookup = createSelector([selectActions, selectPlanningTimeMs], (actions, timeMs) =>
   createTimberLookup(actions, new Date(timeMs)),
-);
-
-/** Copies with today's values, which must not be saved. */
-export const selectStandingCompartments = createSelector(
-  [selectCompartments, selectTimberLookup],
-  (compartments, getTimber) => compartments.map(getTimber).map(getStandingCompartment),
 );
 
 export const selectHarvestCandidates = createSelector(
