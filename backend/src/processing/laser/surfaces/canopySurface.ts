@@ -1,6 +1,6 @@
 import { MAX_PLAUSIBLE_HEIGHT_M } from '../../raster/heights/heightStatistics.ts';
 import { type CellWindow, dilateValues, getWindowExtent } from './cellWindow.ts';
-import { listBuckets, readBucket } from './pointBuckets.ts';
+import { iterateStoredPoints } from './pointBuckets.ts';
 
 // A return is isolated, such as a bird's, unless enough others nearby reach almost as high.
 const SUPPORT_RADIUS_CELLS = 2;
@@ -15,34 +15,30 @@ interface TopReturns {
   secondM: Float32Array;
 }
 
-function findTopReturns(
-  directory: string,
-  window: CellWindow,
+function addTopReturns(
+  batch: Float64Array,
+  { west, north, cellSize, cellCount }: CellWindow,
   groundM: Float32Array,
   metresPerHeightUnit: number,
-): TopReturns {
-  const { west, north, cellSize, cellCount } = window;
-  const highestM = new Float32Array(groundM.length).fill(-Infinity);
-  const secondM = highestM.slice();
+  { highestM, secondM }: TopReturns,
+): void {
   // Worker threads read an imported binding through a getter, which is too slow for a per-point loop.
   const maxHeightM = MAX_PLAUSIBLE_HEIGHT_M;
-  function visitPoint(x: number, y: number, z: number): void {
-    const column = (x - west) / cellSize - 0.5;
-    const row = (north - y) / cellSize - 0.5;
-    if (column < 0 || row < 0 || column >= cellCount - 1 || row >= cellCount - 1) return;
+  for (let offset = 0; offset < batch.length; offset += 3) {
+    const column = (batch[offset] - west) / cellSize - 0.5;
+    const row = (north - batch[offset + 1]) / cellSize - 0.5;
+    if (column < 0 || row < 0 || column >= cellCount - 1 || row >= cellCount - 1) continue;
     const upper = (row | 0) * cellCount + (column | 0);
     const lower = upper + cellCount;
     const fractionX = column - (column | 0);
     const upperM = groundM[upper] + (groundM[upper + 1] - groundM[upper]) * fractionX;
     const lowerM = groundM[lower] + (groundM[lower + 1] - groundM[lower]) * fractionX;
-    const heightM = Math.max(0, z * metresPerHeightUnit - upperM - (lowerM - upperM) * (row - (row | 0)));
+    const heightM = Math.max(0, batch[offset + 2] * metresPerHeightUnit - upperM - (lowerM - upperM) * (row - (row | 0)));
     const index = ((row + 0.5) | 0) * cellCount + ((column + 0.5) | 0);
-    if (!(heightM > secondM[index] && heightM <= maxHeightM)) return;
+    if (!(heightM > secondM[index] && heightM <= maxHeightM)) continue;
     secondM[index] = Math.min(heightM, highestM[index]);
     highestM[index] = Math.max(heightM, highestM[index]);
   }
-  for (const bucket of listBuckets(getWindowExtent(window))) readBucket(directory, bucket, 'all', visitPoint);
-  return { highestM, secondM };
 }
 
 function isSupported({ highestM, secondM }: TopReturns, cellCount: number, index: number, heightM: number): boolean {
@@ -67,8 +63,11 @@ export function measureCanopy(
   metresPerHeightUnit: number,
 ): Float32Array {
   const { cellCount } = window;
-  const returns = findTopReturns(directory, window, groundM, metresPerHeightUnit);
-  const { highestM, secondM } = returns;
+  const highestM = new Float32Array(groundM.length).fill(-Infinity);
+  const secondM = highestM.slice();
+  const returns = { highestM, secondM };
+  for (const batch of iterateStoredPoints(directory, getWindowExtent(window), 'all'))
+    addTopReturns(batch, window, groundM, metresPerHeightUnit, returns);
   const isValid = (index: number, heightM: number): boolean =>
     heightM >= 0 && isSupported(returns, cellCount, index, heightM);
   const heightsM = new Float32Array(groundM.length).fill(NaN);

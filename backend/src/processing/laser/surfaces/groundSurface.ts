@@ -2,7 +2,7 @@ import Delaunator from 'delaunator';
 import { LRUCache } from 'lru-cache';
 
 import { type CellWindow, dilateValues, expandWindow, getWindowExtent } from './cellWindow.ts';
-import { BUCKET_SIZE, type BucketAddress, listBuckets, PATCH_COUNT, readBucket } from './pointBuckets.ts';
+import { BUCKET_SIZE, iterateStoredPoints, listBuckets, PATCH_COUNT } from './pointBuckets.ts';
 
 // A triangle is used only if its circumcircle fits in the margin that was read around the window. It is then a triangle
 // of the whole scan, so adjoining windows agree, and the slivers along the scan's outline are left out.
@@ -17,29 +17,26 @@ type GroundPoints = Float64Array;
 
 const coarsePointsByBucket = new LRUCache<string, GroundPoints>({ max: 1000 });
 
-/** Keeps the ground point that is nearest to the centre of each cell. */
-function readThinnedPoints(
-  directory: string,
-  buckets: BucketAddress[],
-  { west, north, cellSize, cellCount }: CellWindow,
-): GroundPoints {
-  const points = new Float64Array(3 * cellCount ** 2);
-  const squaredDistances = new Float32Array(cellCount ** 2).fill(Infinity);
-  function visitPoint(x: number, y: number, z: number): void {
-    const column = (x - west) / cellSize;
-    const row = (north - y) / cellSize;
-    if (column < 0 || row < 0 || column >= cellCount || row >= cellCount) return;
+/** Keeps in `points` the one that is nearest to the centre of each cell. */
+function addNearestPoints(batch: Float64Array, { west, north, cellSize, cellCount }: CellWindow, points: GroundPoints, squaredDistances: Float32Array): void {
+  for (let offset = 0; offset < batch.length; offset += 3) {
+    const column = (batch[offset] - west) / cellSize;
+    const row = (north - batch[offset + 1]) / cellSize;
     const index = (row | 0) * cellCount + (column | 0);
     const offsetX = column - (column | 0) - 0.5;
     const offsetY = row - (row | 0) - 0.5;
     const squaredDistance = offsetX * offsetX + offsetY * offsetY;
-    if (squaredDistance >= squaredDistances[index]) return;
+    if (squaredDistance >= squaredDistances[index]) continue;
     squaredDistances[index] = squaredDistance;
-    points[3 * index] = x;
-    points[3 * index + 1] = y;
-    points[3 * index + 2] = z;
+    for (let axis = 0; axis < 3; axis++) points[3 * index + axis] = batch[offset + axis];
   }
-  for (const bucket of buckets) readBucket(directory, bucket, 'ground', visitPoint);
+}
+
+function readThinnedPoints(directory: string, window: CellWindow): GroundPoints {
+  const points = new Float64Array(3 * window.cellCount ** 2);
+  const squaredDistances = new Float32Array(window.cellCount ** 2).fill(Infinity);
+  for (const batch of iterateStoredPoints(directory, getWindowExtent(window), 'ground'))
+    addNearestPoints(batch, window, points, squaredDistances);
   let length = 0;
   for (let index = 0; index < squaredDistances.length; index++) {
     if (squaredDistances[index] === Infinity) continue;
@@ -53,7 +50,7 @@ function readCoarsePoints(directory: string, window: CellWindow): GroundPoints {
     const key = `${bucket.x}/${bucket.y}/${directory}`;
     const [west, north] = [bucket.x * BUCKET_SIZE, (bucket.y + 1) * BUCKET_SIZE];
     const patches = { west, north, cellSize: BUCKET_SIZE / PATCH_COUNT, cellCount: PATCH_COUNT };
-    const points = coarsePointsByBucket.get(key) ?? readThinnedPoints(directory, [bucket], patches);
+    const points = coarsePointsByBucket.get(key) ?? readThinnedPoints(directory, patches);
     coarsePointsByBucket.set(key, points);
     return points;
   });
@@ -120,8 +117,7 @@ export function hasGaps(values: Float32Array, mask: Uint8Array): boolean {
 /** Returns the ground elevation at each cell centre, in the scan's height unit, or NaN. `mask` marks the required cells. */
 export function interpolateGround(directory: string, window: CellWindow, mask: Uint8Array): Float32Array {
   const elevations = new Float32Array(window.cellCount ** 2).fill(NaN);
-  const fineWindow = expandWindow(window, FINE_MARGIN_CELLS);
-  const finePoints = readThinnedPoints(directory, listBuckets(getWindowExtent(fineWindow)), fineWindow);
+  const finePoints = readThinnedPoints(directory, expandWindow(window, FINE_MARGIN_CELLS));
   rasterizeTriangles(finePoints, window, FINE_MARGIN_CELLS, elevations);
   dilateValues(elevations, window, EDGE_CELL_COUNT);
   if (hasGaps(elevations, mask)) {

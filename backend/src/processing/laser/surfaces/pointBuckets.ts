@@ -39,7 +39,9 @@ export const POINT_BYTES = 8;
 const STEPS_PER_UNIT = 2 ** 16 / BUCKET_SIZE;
 const PATCH_SHIFT = Math.log2(2 ** 16 / PATCH_COUNT);
 export const BUFFERED_POINT_COUNT = 2 ** 18;
+const DECODED_POINT_COUNT = 2 ** 13;
 
+const decodedPoints = new Float64Array(3 * DECODED_POINT_COUNT);
 const words = new Int32Array(2 * BUFFERED_POINT_COUNT);
 const floats = new Float32Array(words.buffer);
 const sortedWords = new Int32Array(words.length);
@@ -109,38 +111,41 @@ export async function storePoints(
 }
 
 export function listBuckets(extent: Extent): BucketAddress[] {
-  const [minX, minY, maxX, maxY] = extent.map((coordinate) => Math.floor(coordinate / BUCKET_SIZE));
+  const [minX, minY, maxX, maxY] = extent.map((coordinate) => coordinate / BUCKET_SIZE);
   const buckets = [];
-  for (let y = minY; y <= maxY; y++) for (let x = minX; x <= maxX; x++) buckets.push({ x, y });
+  for (let y = Math.floor(minY); y < maxY; y++) for (let x = Math.floor(minX); x < maxX; x++) buckets.push({ x, y });
   return buckets;
 }
 
-/** Visits the bucket's points of `group`, or all of them. */
-export function readBucket(
-  directory: string,
-  bucket: BucketAddress,
-  group: PointGroup | 'all',
-  visitPoint: (x: number, y: number, z: number) => void,
-): void {
-  const bucketDirectory = getBucketDirectory(directory, bucket);
-  if (!existsSync(bucketDirectory)) return;
+/** Decodes those of the first `pointCount` buffered points that lie in `extent`. */
+function decodePoints(bucket: BucketAddress, pointCount: number, [minX, minY, maxX, maxY]: Extent): Float64Array {
   const [originX, originY] = [bucket.x, bucket.y].map((index) => index * BUCKET_SIZE + 0.5 / STEPS_PER_UNIT);
-  for (const name of readdirSync(bucketDirectory)) {
-    if (group !== 'all' && !name.startsWith(group)) continue;
-    const descriptor = openSync(join(bucketDirectory, name), 'r');
-    try {
-      for (let byteCount; (byteCount = readSync(descriptor, words)) > 0;) {
-        for (let index = 0; index < byteCount / POINT_BYTES; index++) {
-          const steps = words[2 * index];
-          visitPoint(
-            originX + (steps & 0xffff) / STEPS_PER_UNIT,
-            originY + (steps >>> 16) / STEPS_PER_UNIT,
-            floats[2 * index + 1],
-          );
-        }
+  let length = 0;
+  for (let index = 0; index < pointCount; index++) {
+    const x = originX + (words[2 * index] & 0xffff) / STEPS_PER_UNIT;
+    const y = originY + (words[2 * index] >>> 16) / STEPS_PER_UNIT;
+    if (x <= minX || x >= maxX || y <= minY || y >= maxY) continue;
+    decodedPoints[length++] = x;
+    decodedPoints[length++] = y;
+    decodedPoints[length++] = floats[2 * index + 1];
+  }
+  return decodedPoints.subarray(0, length);
+}
+
+/** Yields the x, y and z of the points of `group` in `extent`, in batches. Each batch overwrites the previous one. */
+export function* iterateStoredPoints(directory: string, extent: Extent, group: PointGroup | 'all'): Generator<Float64Array> {
+  for (const bucket of listBuckets(extent)) {
+    const bucketDirectory = getBucketDirectory(directory, bucket);
+    const names = existsSync(bucketDirectory) ? readdirSync(bucketDirectory) : [];
+    for (const name of names.filter((fileName) => group === 'all' || fileName.startsWith(group))) {
+      const descriptor = openSync(join(bucketDirectory, name), 'r');
+      try {
+        const readOptions = { length: DECODED_POINT_COUNT * POINT_BYTES };
+        for (let byteCount; (byteCount = readSync(descriptor, words, readOptions)) > 0; )
+          yield decodePoints(bucket, byteCount / POINT_BYTES, extent);
+      } finally {
+        closeSync(descriptor);
       }
-    } finally {
-      closeSync(descriptor);
     }
   }
 }
