@@ -2,7 +2,7 @@ import type { TeamResponse } from '@latvus/domain/api/accounts.ts';
 
 import type { DeviceServices } from '../../types/deviceServices.ts';
 import { createJsonStore } from './jsonStore.ts';
-import { BLOB_DIRECTORY, type Collection, groupByCollection } from './storageFormat.ts';
+import { BLOB_DIRECTORY, type Collection, groupByCollection, IMPORT_UNDO_PREFIX } from './storageFormat.ts';
 import { getPhotoFileName, getUserDirectory, MISSION_DIRECTORY, PHOTO_DIRECTORY } from './storagePaths.ts';
 
 // The cursor is removed first: with a cursor and without its records, a later pull would skip them.
@@ -31,6 +31,7 @@ async function deleteSyncedData(services: DeviceServices, directory: string): Pr
   await removeKeys(services, [
     ...SYNCED_COLLECTIONS.map((collection) => `${prefix}${collection}/`),
     prefix + BLOB_DIRECTORY,
+    `${prefix}listChunks/${IMPORT_UNDO_PREFIX}`,
   ]);
   // Reading the remaining values also deletes the parts of the large values that were just removed.
   const rowKeys = await services.keyValueStore.getAllKeys();

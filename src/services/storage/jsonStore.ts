@@ -13,6 +13,8 @@ const PART_LIST_MARKER = '#';
 export interface JsonStore {
   /** Reads the values among `allRowKeys` that are under the prefix, except blobs. */
   readAll(allRowKeys: readonly string[]): Promise<[key: string, value: unknown][]>;
+  /** The keys that readAll left out, because their values are not JSON. */
+  listDamagedKeys(): readonly string[];
   /** Each value is written atomically; the list as a whole is not. */
   writeValues(entries: readonly (readonly [key: string, value: unknown])[]): Promise<void>;
   removeValues(keys: readonly string[]): Promise<void>;
@@ -24,6 +26,7 @@ export interface JsonStore {
 export function createJsonStore({ keyValueStore, createId, crashReporter }: DeviceServices, prefix: string): JsonStore {
   const partKeysByKey = new Map<string, string[]>();
   const lengthsByKey = new Map<string, number>();
+  const damagedKeys: string[] = [];
 
   async function removeRows(keys: readonly string[]): Promise<void> {
     if (keys.length > 0) await keyValueStore.multiRemove(keys.map((key) => prefix + key));
@@ -56,8 +59,12 @@ export function createJsonStore({ keyValueStore, createId, crashReporter }: Devi
       const addEntry = (key: string, text: string): void => {
         const value = parseJson(text);
         lengthsByKey.set(key, text.length);
-        if (value === undefined) crashReporter.recordError(new Error(`Invalid JSON under ${key.split('/')[0]}/`));
-        else entries.push([key, value]);
+        if (value !== undefined) {
+          entries.push([key, value]);
+          return;
+        }
+        damagedKeys.push(key);
+        crashReporter.recordError(new Error(`Invalid JSON under ${key.split('/')[0]}/`));
       };
       for (const batch of splitIntoBatches(rowKeys, READ_BATCH_SIZE)) {
         for (const [rowKey, text] of await keyValueStore.multiGet(batch)) {
@@ -76,6 +83,7 @@ export function createJsonStore({ keyValueStore, createId, crashReporter }: Devi
       await removeRows([...parts.keys()]);
       return entries;
     },
+    listDamagedKeys: () => damagedKeys,
     async writeValues(entries) {
       const rows: [string, string][] = [];
       const newPartKeysByKey = new Map<string, string[]>();

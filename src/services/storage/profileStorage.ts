@@ -8,12 +8,15 @@ import { getServerKey } from './storagePaths.ts';
 
 const FORMAT_VERSION_KEY = 'formatVersion';
 
-/** Marks new storage with the current format version, and refuses storage that a later release has written. */
+/**
+ * Refuses storage that a later release has written. Other storage gets the current format version before it is
+ * migrated, so that an earlier release refuses it in turn.
+ */
 export async function checkFormatVersion({ keyValueStore }: DeviceServices): Promise<void> {
-  const storedVersion = await keyValueStore.getItem(FORMAT_VERSION_KEY);
-  if (storedVersion === null) {
+  const storedVersion = Number((await keyValueStore.getItem(FORMAT_VERSION_KEY)) ?? 0);
+  if (storedVersion < STORAGE_FORMAT_VERSION) {
     await keyValueStore.setItem(FORMAT_VERSION_KEY, String(STORAGE_FORMAT_VERSION)).catch(throwWriteError);
-  } else if (Number(storedVersion) > STORAGE_FORMAT_VERSION) {
+  } else if (storedVersion > STORAGE_FORMAT_VERSION) {
     throw new StorageError(t('device:errors.newerStorage'));
   }
 }

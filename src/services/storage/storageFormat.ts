@@ -113,6 +113,9 @@ interface ListChunk {
   items: unknown[];
 }
 
+/** Starts the keys of the lists that hold the values which imports have replaced. */
+export const IMPORT_UNDO_PREFIX = 'importUndo/';
+
 /** An account's collections and the type of their entries. Each entry is one storage key. */
 export interface EntryByCollection {
   /** The server's versions, by record key. Those that are loaded by property are stored in chunks instead. */

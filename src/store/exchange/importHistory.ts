@@ -12,6 +12,7 @@ import { getPhotoKeys, getPropertyId, PROPERTY_ENTITIES } from '@latvus/domain/r
 import { groupByKey } from '@latvus/domain/utils/groupByKey.ts';
 import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 
+import { IMPORT_UNDO_PREFIX } from '../../services/storage/storageFormat.ts';
 import { requireAccount } from '../../services/sync/state/accountStorage.ts';
 import {
   appendToStoredList,
@@ -38,7 +39,7 @@ function defineLastImport(propertyId: string): StoredValue<LastImport> {
 }
 
 function defineUndoEntries(propertyId: string): StoredList<UndoEntry> {
-  return defineStoredList(`importUndo/${propertyId}`);
+  return defineStoredList(IMPORT_UNDO_PREFIX + propertyId);
 }
 
 /** The last import that this phone started from the property and has not undone. */

@@ -2,6 +2,7 @@ import { expect, vi } from 'vitest';
 
 import { createDamagePayload, createPropertyPayload } from '../../../dev/test/recordPayloads.ts';
 import { selectDrafts, writeDraft } from '../records/drafts.ts';
+import { saveImport } from '../exchange/importHistory.ts';
 import { storePhoto } from '../media/photoThunks.ts';
 import { selectRecords } from '../records/recordSelectors.ts';
 import {
@@ -177,6 +178,16 @@ test('removal clears the team’s data but keeps unsent work, which is sent afte
   expect(benDevice.getRecord('property', property.id)).toBeDefined();
   expect((await anna.request('GET', `/media/${damage.photoKeys[0]}`)).status).toBe(200);
   expect(benDevice.services.crashReporter.recordedErrors).toEqual([]);
+});
+
+test('removal clears the values that an import has replaced', async ({ anna, ben, property, benDevice }) => {
+  const edit = { entity: 'property', record: { ...property, ownerName: 'Imported owner' }, previous: property };
+  await benDevice.dispatch(saveImport(property.id, 'estate.geojson', [edit]));
+  await benDevice.completeSync();
+  const readStorage = () => [...benDevice.deviceState.rows.values()].join();
+  expect(readStorage()).toContain(property.ownerName);
+  await anna.requestBody('DELETE', `/team/members/${ben.user.id}`);
+  await waitFor(() => expect(readStorage()).not.toContain(property.ownerName));
 });
 
 test('a removal takes effect at once on a connected device', async ({ anna, ben, benDevice }) => {

@@ -67,6 +67,8 @@ test('storage format 1 opens whole, also a second time', async () => {
     await device.restartApp();
     await expectVersion1Content(device);
   }
+  // Release 1.0.0 would show the migrated properties as empty, and refuses only a later version.
+  expect(device.deviceState.rows.get('formatVersion')).toBe('2');
 });
 
 /** The dump with a second property of 40 compartments and its downloaded map. */

@@ -88,6 +88,12 @@ export class TestDevice {
     await this.dispatch(startApp());
   }
 
+  /** Restarts with no screen of a property open, so that only the properties with unsent work are loaded. */
+  async restartOnPropertyList() {
+    this.retainedScope = [];
+    await this.restartApp();
+  }
+
   advanceTime(durationMs) {
     for (const timer of [...this.timers]) {
       timer.remainingMs -= durationMs;

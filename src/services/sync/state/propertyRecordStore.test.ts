@@ -16,11 +16,6 @@ import { waitFor } from '../../../store/test/TestDevice.ts';
 import { createPhotoFile, test } from '../../../store/test/teamFixture.ts';
 import { mergeServerData } from '../mergeServerData.ts';
 
-async function restartOnPropertyList(device) {
-  device.retainedScope = [];
-  await device.restartApp();
-}
-
 async function addCompartments(client, propertyId, count) {
   const payloads = Array.from({ length: count }, (_, index) =>
     createCompartmentPayload(propertyId, { number: `${index + 2}` }),
@@ -48,7 +43,7 @@ test('an unloaded property has its totals, refuses to be listed, and loads whole
   await device.completeSync();
   const totals = selectCompartmentTotals(device.state, property.id);
   device.setConnected(false);
-  await restartOnPropertyList(device);
+  await device.restartOnPropertyList();
 
   expect([totals.compartmentCount, selectCompartmentTotals(device.state, property.id)]).toEqual([2, totals]);
   expect(() => selectPropertyRecords(device.state, 'compartment', property.id)).toThrow('outside a PropertyGate');
@@ -63,7 +58,7 @@ test('changes reach an unloaded property without loading it, and a late older ve
   property,
   compartment,
 }) => {
-  await restartOnPropertyList(device);
+  await device.restartOnPropertyList();
   const [deleted] = await addCompartments(anna, property.id, 70);
   await device.completeSync();
   await anna.save('compartment', { ...deleted, deleted: true, updatedAt: new Date().toISOString() });
@@ -86,7 +81,7 @@ test('an edit of a record whose boundary was never read pushes that boundary', a
   property,
   compartment,
 }) => {
-  await restartOnPropertyList(device);
+  await device.restartOnPropertyList();
   const [stored] = await readCompartments(device, property.id);
   await device.dispatch(saveRecords([{ entity: 'compartment', record: { ...stored, note: 'Edited' } }]));
   await device.completeSync();
@@ -108,7 +103,7 @@ test('only the latest properties and those with unsent work stay in memory', asy
   await device.completeSync();
   device.setConnected(false);
   await device.dispatch(saveRecords([{ entity: 'compartment', record: { ...compartment, deleted: true } }]));
-  await restartOnPropertyList(device);
+  await device.restartOnPropertyList();
   const listLoadStates = () => propertyIds.map((id) => selectIsScopeLoaded(device.state, [id]));
   expect(listLoadStates()).toEqual([true, false, false, false]);
   expect(selectCompartmentTotals(device.state, property.id).compartmentCount).toBe(0);
@@ -124,7 +119,7 @@ test('an unsent photo of a synced record is counted and sent after a restart', a
   await device.saveRecord('damageRecord', createDamagePayload(property.id, { photoKeys: [photoKey] }));
   await waitFor(() => expect(device.state.sync.tasks.upload.state).toBe('waiting'));
   device.setConnected(false);
-  await restartOnPropertyList(device);
+  await device.restartOnPropertyList();
   expect([device.state.data.groups.size, device.status.pendingCount]).toEqual([0, 1]);
   await device.completeSync();
   expect([device.state.data.photos.size, device.status.pendingCount]).toEqual([0, 0]);
@@ -137,7 +132,7 @@ test.for([0, 1, 2])(
     await device.completeSync();
     device.setConnected(false);
     device.deviceState.rows.set(listBlobKeys(device)[blobIndex], '[[');
-    await restartOnPropertyList(device);
+    await device.restartOnPropertyList();
     expect(await readCompartments(device, property.id)).toHaveLength([40, 8, 32][blobIndex]);
     expect([device.services.crashReporter.recordedErrors.length, device.status.lastSyncedAt]).toEqual([
       ...(blobIndex === 0 ? [0, expect.any(String)] : [1, null]),
@@ -147,5 +142,22 @@ test.for([0, 1, 2])(
     await device.completeSync();
     expect(await readCompartments(device, property.id)).toHaveLength(41);
     expect(device.services.crashReporter.recordedErrors).toHaveLength(1);
+  },
+);
+
+test.for(['manifests', 'records'])(
+  'a damaged row of %s is reported once, and its records are pulled again',
+  async (collection, { device, property, compartment }) => {
+    const { rows } = device.deviceState;
+    device.setConnected(false);
+    rows.set([...rows.keys()].find((key) => key.includes(`/${collection}/`)), '{');
+    await device.restartOnPropertyList();
+    expect([device.services.crashReporter.recordedErrors.length, device.status.lastSyncedAt]).toEqual([1, null]);
+
+    await device.restartOnPropertyList();
+    await device.completeSync();
+    expect(device.getRecord('property', property.id)).toBeDefined();
+    expect(await readCompartments(device, property.id)).toMatchObject([{ id: compartment.id }]);
+    expect(device.services.crashReporter.recordedErrors).toEqual([]);
   },
 );

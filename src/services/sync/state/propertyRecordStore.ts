@@ -24,6 +24,8 @@ export interface StorageContext {
 
 /** Moves the records that are stored by property between the storage and the state. Make one call at a time. */
 export interface PropertyRecordStore {
+  /** Makes the next pull start from the beginning, and so fetch what damaged storage has lost. */
+  rewindCursor(): Promise<void>;
   loadProperties(propertyIds: readonly string[]): Promise<void>;
   /** Each property changes as a whole or not at all. A property that gets its first records stays in memory if `isNeeded`. */
   writeChanges(
@@ -41,6 +43,11 @@ export function createPropertyRecordStore(context: StorageContext): PropertyReco
     dispatch(entriesChanged({ collection, entries: [[id, value]] }));
   }
 
+  async function rewindCursor(): Promise<void> {
+    const cursor = getData().cursors.get(PULL_CURSOR_ID);
+    if (cursor) await writeEntry('cursors', PULL_CURSOR_ID, { ...cursor, since: '', lastSyncedAt: null });
+  }
+
   /** Chunks hold only the server's versions, so what a damaged one held is fetched again by a pull from the start. */
   async function runWithRepair<Result>(propertyId: string, task: () => Promise<Result>): Promise<Result> {
     try {
@@ -48,14 +55,15 @@ export function createPropertyRecordStore(context: StorageContext): PropertyReco
     } catch (error) {
       if (!(error instanceof DamagedPropertyError)) throw error;
       crashReporter.recordError(error);
-      const cursor = getData().cursors.get(PULL_CURSOR_ID);
-      if (cursor) await writeEntry('cursors', PULL_CURSOR_ID, { ...cursor, since: '', lastSyncedAt: null });
+      await rewindCursor();
       await writeEntry('manifests', propertyId, await salvageProperty(blobStore, getManifest(propertyId)));
       return task();
     }
   }
 
   return {
+    rewindCursor,
+
     async loadProperties(propertyIds) {
       const loadedIds = propertyIds.filter((propertyId) => !isPropertyLoaded(getData(), propertyId));
       const recordLists = [];

@@ -24,6 +24,14 @@ export async function readAccount(
     dataLoaded({ ...collections, manifests, records: records.filter(([, { entity }]) => !isLoadedByProperty(entity)) }),
   );
 
+  const damagedCacheKeys = jsonStore.listDamagedKeys().filter((key) => /^(records|manifests|notices)\//.test(key));
+  if (damagedCacheKeys.length > 0) {
+    await propertyStore
+      .rewindCursor()
+      .then(() => jsonStore.removeValues(damagedCacheKeys))
+      .catch(throwWriteError);
+  }
+
   const legacyRecords = records.filter(([, { entity }]) => isLoadedByProperty(entity));
   for (const [propertyId, entries] of groupByKey(legacyRecords, ([, item]) => getPropertyId(item) as string)) {
     await propertyStore
