@@ -51,6 +51,9 @@ const routeParams = {
   markerId: marker.id,
   uri: 'file:///mock/document/photo.jpg',
 };
+/** It has no unsent work and no route names it, so only the Work tab loads it. */
+const otherProperty = { ...listFixtureValues('records/property')[0].record, id: 'other-property', name: 'Mäntylä' };
+const otherCompartment = { ...compartment, id: 'other-compartment', propertyId: otherProperty.id };
 const basemap = {
   id: 'basemap',
   kind: 'basemap',
@@ -100,7 +103,9 @@ beforeAll(async () => {
   const layerKey = fixtureEntries.find(([key]) => key.includes('/records/'))[0].replace(/records\/.*/, 'records/');
   await AsyncStorage.multiSet([
     ...fixtureEntries,
-    [`${layerKey}siteMarker/${marker.id}`, JSON.stringify({ entity: 'siteMarker', record: marker })],
+    ...Object.entries({ siteMarker: marker, property: otherProperty, compartment: otherCompartment }).map(
+      ([entity, record]) => [`${layerKey}${entity}/${record.id}`, JSON.stringify({ entity, record })],
+    ),
     ...[basemap, { ...basemap, id: 'vector-map', tileFormat: 'vector' }].map((record) => [
       `${layerKey}mapLayer/${record.id}`,
       JSON.stringify({ entity: 'mapLayer', record }),
@@ -126,6 +131,7 @@ afterAll(cleanup);
 
 test('every screen of a team member mounts', async () => {
   expect(await openAllRoutes()).toEqual(expect.arrayContaining(['Map', 'Proposal', 'MissionImport']));
+  expect([...store.getState().data.unloadedPropertyIds]).toEqual([otherProperty.id]);
 });
 
 test.each(['Properties', 'Work', 'Team', 'Settings'])('the %s tab mounts', (name) =>

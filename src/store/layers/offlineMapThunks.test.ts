@@ -137,3 +137,11 @@ test('a remote source that is down does not keep the other layers from the phone
   });
   expect(map.getErrorMessage()).toContain('National map could not be downloaded');
 });
+
+test('updates the map of a property that is not loaded', async ({ map, device }) => {
+  await map.download();
+  await device.restartOnPropertyList();
+  const version = await map.publishVersion();
+  await map.download();
+  expect([map.getErrorMessage(), map.listShownVersions(), map.countFiles()]).toEqual([null, [version], TILES.length]);
+});

@@ -3,6 +3,9 @@ import { expect, test } from 'vitest';
 import { prepareRecord } from '@latvus/domain/records/prepareRecord.ts';
 
 import { getMissionPhotoPath } from '../../services/storage/storagePaths.ts';
+import { selectCompartmentTotals } from '../compartments/propertySelectors.ts';
+import { countUndoEdits } from '../exchange/importHistory.ts';
+import { loadProperties } from '../records/propertyLoading.ts';
 import { selectDrafts } from '../records/drafts.ts';
 import { loadPhotoPath } from '../media/photoThunks.ts';
 import { unitSystemPreference } from '../core/preferences.ts';
@@ -16,8 +19,9 @@ import {
 import { defineStoredList, selectStoredList } from '../core/storedLists.ts';
 import { selectStoredValue } from '../core/storedValues.ts';
 import { selectSyncItems } from '../records/syncItemSelectors.ts';
-// A dump of a device in storage format 1. Never regenerate it: phones in the field hold this format.
+// Dumps of a device in each storage format. Never regenerate them: phones in the field hold these formats.
 import storageVersion1 from '../test/storageVersion1.json';
+import storageVersion2 from '../test/storageVersion2.json';
 import { TestDevice } from '../test/TestDevice.ts';
 
 function createDevice({ rows, tokens, filePaths }) {
@@ -118,6 +122,33 @@ test('a migration that fails at any write, and again at the next start, loses no
     expect(describeContent(device)).toEqual(expected);
   }
   expect(failedWriteIndex).toBeGreaterThan(50);
+});
+
+test('storage format 2 opens whole, and is left unchanged', async () => {
+  const device = createDevice(storageVersion2);
+  await device.restartOnPropertyList();
+  // The other property has unsent work.
+  const [propertyId, ...otherIds] = device.state.data.unloadedPropertyIds;
+  expect([selectCompartmentTotals(device.state, propertyId).compartmentCount, otherIds]).toEqual([1, []]);
+
+  await device.dispatch(loadProperties('all'));
+  const { state } = device;
+  const recordCounts = { property: 2, compartment: 2, damageSuggestion: 1, samplePlot: 1, siteMarker: 1, action: 1, priceList: 1 };
+  for (const [entity, recordCount] of Object.entries(recordCounts)) {
+    const records = selectRecords(state, entity);
+    expect(records).toHaveLength(recordCount);
+    for (const record of records) expect({ ...record }).toEqual(prepareRecord(entity, record));
+  }
+  expect(selectRecords(state, 'action')).toMatchObject([{ assortments: [{ grade: 'sawlog', volumeM3: 80 }] }]);
+  expect(selectSyncItems(state)).toMatchObject([
+    { type: 'notice', notice: { lostFields: ['note'] }, records: [{ record: { note: 'Kuusikko 🌲' } }] },
+    { type: 'pending', records: [{ record: { isProtected: true } }] },
+    { type: 'pending', photoCount: 1, records: [{ entity: 'siteMarker' }] },
+  ]);
+  expect(selectDrafts(state)).toMatchObject([{ route: { name: 'Map', params: { mode: 'editBoundary' } } }]);
+  expect(await device.dispatch(countUndoEdits(propertyId))).toEqual({ revertedCount: 1, keptCount: 0 });
+  expect(Object.fromEntries(device.deviceState.rows)).toEqual(storageVersion2.rows);
+  expect(device.services.crashReporter.recordedErrors).toEqual([]);
 });
 
 test('storage from a later release is refused and left unchanged', async () => {
