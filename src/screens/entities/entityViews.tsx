@@ -173,7 +173,9 @@ const ENTITY_VIEWS: { [Name in EditableEntity]: EntityView<RecordByEntity[Name]>
     listFields: (record, units) => [
       createField(t('sync:fields.type'), t(`records:actionTypes.${record.type}`)),
       createField(t('sync:fields.status'), t(`records:actionStatuses.${record.status}`)),
+      createField(t('actions:editor.completedOn'), record.completedAt, formatDate),
       createCountField(t('sync:fields.compartments'), record.compartmentIds),
+      createGeometryField(t('sync:fields.boundary'), record.area, units),
       createField(t('field:exclusion.legend'), record.exclusions, (exclusions) =>
         exclusions
           .map(

@@ -44,7 +44,7 @@ export function deleteCompartment(compartment: Compartment): AppThunk<Promise<Ap
         saveRecords([
           { entity: 'compartment', record },
           ...actions.map((action) => ({ entity: 'action' as const, record: action })),
-        ]),
+        ], { changedFieldsById: { [record.id]: ['deleted'] } }),
       );
     await saveVersions({ ...compartment, deleted: true }, detachedActions);
 

@@ -1,10 +1,12 @@
-import { listChangedFields, pickFields } from '@latvus/domain/sync/fieldGroups.ts';
+import { type FieldValues, getPropertyId } from '@latvus/domain/records/entityAccess.ts';
+import { listChangedFields, pickFields, selectFieldGroups } from '@latvus/domain/sync/fieldGroups.ts';
 
 import type { StoredNotice } from '../../services/storage/storageFormat.ts';
 import type { QueuedEdit } from '../../services/sync/queue/prepareEdits.ts';
 import { getOverwrittenRecord } from '../../services/sync/queue/recordKeys.ts';
 import { requireAccount } from '../../services/sync/state/accountStorage.ts';
 import type { AppThunk, RootState } from '../core/storeTypes.ts';
+import { runWithProperties } from './propertyLoading.ts';
 import { selectRecordVersion } from './recordSelectors.ts';
 import { saveRecords } from './recordThunks.ts';
 
@@ -28,6 +30,14 @@ export function markNoticesRead(notices: readonly StoredNotice[]): AppThunk {
   return setNoticeState(notices, 'isRead');
 }
 
+/** A notice of release 1.0.0 names no fields, and has not lost those that later releases added. */
+function listLostFields(notice: StoredNotice, current: FieldValues | undefined): readonly string[] {
+  if (current && notice.lostFields) return notice.lostFields;
+  const { entity, record } = getOverwrittenRecord(notice);
+  const fields = listChangedFields(entity, record, current).filter((field) => field in notice.overwrittenRecord);
+  return [...new Set([...fields, ...selectFieldGroups(entity, fields).flat()])];
+}
+
 /**
  * The current record with the values that `notice` lost. It is based on the lost version, which had not seen the
  * values that replaced it, so the server gives their authors a notice in turn.
@@ -35,8 +45,9 @@ export function markNoticesRead(notices: readonly StoredNotice[]): AppThunk {
 export function createRestoringEdit(state: Pick<RootState, 'data'>, notice: StoredNotice): QueuedEdit {
   const { entity, record: lost } = getOverwrittenRecord(notice);
   const current = selectRecordVersion(state, entity, lost.id);
-  const lostFields = (current && notice.lostFields) ?? listChangedFields(entity, lost, current);
-  const changedFields = current?.deleted === lost.deleted ? lostFields : [...new Set([...lostFields, 'deleted'])];
+  const lostFields = listLostFields(notice, current);
+  // A value can be lost while somebody else has the record deleted, so only a revival is implied.
+  const changedFields = current?.deleted && !lost.deleted ? [...new Set([...lostFields, 'deleted'])] : lostFields;
   const record = { ...(current ?? lost), ...pickFields(lost, changedFields), changeId: lost.changeId };
   return { entity, record, changedFields } as QueuedEdit;
 }
@@ -53,8 +64,12 @@ export function selectCanRestore(state: RootState, notices: readonly StoredNotic
 
 /** Saves the lost values of one change group as a new edit. */
 export function restoreLostValues(notices: readonly StoredNotice[]): AppThunk {
-  return async (dispatch, getState) => {
-    await dispatch(saveRecords(notices.map((notice) => createRestoringEdit(getState(), notice))));
+  const propertyIds = notices.flatMap((notice) => getPropertyId(getOverwrittenRecord(notice)) ?? []);
+  // A record that is not loaded would pass for a missing one, and be written whole.
+  return runWithProperties(propertyIds, async (dispatch, getState) => {
+    const edits = notices.map((notice) => createRestoringEdit(getState(), notice));
+    const changedFieldsById = Object.fromEntries(edits.map(({ record, changedFields }) => [record.id, changedFields]));
+    await dispatch(saveRecords(edits, { changedFieldsById }));
     await dispatch(setNoticeState(notices, 'isRestored'));
-  };
+  });
 }

@@ -6,7 +6,9 @@ import { RuleError } from '@latvus/domain/RuleError.ts';
 import { createCompartmentPayload, createPropertyPayload, createRectangle } from '../../../dev/test/recordPayloads.ts';
 import { getErrorMessage } from '../../services/api/getErrorMessage.ts';
 import { selectPropertyRecords, selectRecords } from './recordSelectors.ts';
-import { importRecords, saveRecords } from './recordThunks.ts';
+import { deleteRecord, importRecords, restoreRecord, saveRecords } from './recordThunks.ts';
+import { deleteCompartment } from '../compartments/compartmentThunks.ts';
+import { advanceClocks, saveFields, syncInOrder } from '../test/offlineEdits.ts';
 import { createCircle } from '../test/createCircle.ts';
 import { test } from '../test/teamFixture.ts';
 
@@ -77,4 +79,26 @@ test('lists keep their identity through changes elsewhere and repeated deliverie
   const allCompartments = selectRecords(device.state, 'compartment');
   await device.saveRecord('property', { ...property, name: 'Renamed' });
   expect(selectRecords(device.state, 'compartment')).toBe(allCompartments);
+});
+
+test.for([
+  ['deleteRecord', (record) => async (dispatch) => {
+    await dispatch(deleteRecord({ entity: 'compartment', record }));
+    return restoreRecord('compartment', record.id);
+  }],
+  ['deleteCompartment', deleteCompartment],
+])('undoing %s keeps an edit that arrived during its confirmation', async ([, deleteVersion], { server, ben, compartment, device, benDevice }) => {
+  await saveFields(benDevice, 'compartment', compartment, { note: 'Nest' });
+  await syncInOrder([benDevice, device]);
+  advanceClocks(server, [device], 60_000);
+  await device.dispatch(await device.dispatch(deleteVersion(compartment)));
+  await device.completeSync();
+  expect(await ben.findRecord('compartment', compartment.id)).toMatchObject({ note: 'Nest', deleted: false });
+});
+
+test('a changedFields member of an edit does not hide what the edit changes', async ({ anna, compartment, device }) => {
+  const record = { ...compartment, note: 'Nest' };
+  await device.dispatch(saveRecords([{ entity: 'compartment', record, changedFields: ['ageYears'] }]));
+  await device.completeSync();
+  expect(await anna.findRecord('compartment', compartment.id)).toMatchObject({ note: 'Nest' });
 });

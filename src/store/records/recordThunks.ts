@@ -5,7 +5,7 @@ import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 import { waitForDelay } from '../../services/api/runtime.ts';
 import type { ChangeGroup, Entry } from '../../services/storage/storageFormat.ts';
 import { createChangeGroup, mergeRejectedGroups } from '../../services/sync/queue/changeGroups.ts';
-import { addChangedFields, prepareEdits, type QueuedEdit } from '../../services/sync/queue/prepareEdits.ts';
+import { addChangedFields, type EditOptions, prepareEdits, type QueuedEdit } from '../../services/sync/queue/prepareEdits.ts';
 import { getChangedRecord } from '../../services/sync/queue/recordKeys.ts';
 import { type AccountStorage, requireAccount } from '../../services/sync/state/accountStorage.ts';
 import { writeGroups } from '../../services/sync/writeGroups.ts';
@@ -59,15 +59,15 @@ function assignPhotos(account: AccountStorage, edits: readonly RecordEdit[]): Pr
  * Rejects with RuleError or StorageError, and has then changed nothing.
  */
 export function saveRecords(
-  edits: readonly QueuedEdit[],
-  { kind }: { kind?: 'sideEffect' } = {},
+  edits: readonly RecordEdit[],
+  options: EditOptions<'sideEffect'> = {},
 ): AppThunk<Promise<RecordEdit[]>> {
   return async (dispatch, _getState, { session, services }) => {
     if (edits.length === 0) return [];
     const account = requireAccount(session);
     return enqueueEdits(account, edits, async () => {
       const { view, queueIndex } = account.getData();
-      const merged = mergeRejectedGroups(addChangedFields(edits, view, kind), queueIndex, view);
+      const merged = mergeRejectedGroups(addChangedFields(edits, view, options), queueIndex, view);
       const group = dispatch(prepareGroup(account, merged.edits));
       const savedEdits = group.changes.map(getChangedRecord);
       // The photos are assigned first, so that a restart never finds a saved record whose photos are not queued.
@@ -90,11 +90,7 @@ export function saveSeparately(
     await enqueueEdits(account, edits, async () => {
       const groupBatches = [];
       for (const batch of splitIntoBatches(edits, IMPORT_BATCH_SIZE)) {
-        const queuedEdits = addChangedFields(
-          batch.map(({ entity, record }) => ({ entity, record }) as RecordEdit),
-          account.getData().view,
-          kind,
-        );
+        const queuedEdits = addChangedFields(batch, account.getData().view, { kind });
         groupBatches.push(queuedEdits.map((edit) => dispatch(prepareGroup(account, [edit]))));
         await waitForDelay(runtime, 0);
       }
@@ -116,7 +112,8 @@ export function importRecords(edits: readonly RecordEdit[], onProgress?: SavePro
 /** Deletes softly. `record` is the version that the user saw, so a colleague's newer edit is a conflict. */
 export function deleteRecord({ entity, record }: RecordEdit): AppThunk {
   return async (dispatch) => {
-    await dispatch(saveRecords([{ entity, record: { ...record, deleted: true } } as RecordEdit]));
+    const deletion = { entity, record: { ...record, deleted: true } } as RecordEdit;
+    await dispatch(saveRecords([deletion], { changedFieldsById: { [record.id]: ['deleted'] } }));
   };
 }
 

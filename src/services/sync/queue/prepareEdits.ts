@@ -17,11 +17,17 @@ export interface PreparedEdits {
   derivedEdits: RecordEdit[];
 }
 
-/** Sets changedFields, where it is missing, to the fields in which the edit differs from the visible version. */
-export function addChangedFields(edits: readonly QueuedEdit[], view: RecordView, kind?: ChangeKind): QueuedEdit[] {
+export interface EditOptions<Kind extends ChangeKind = ChangeKind> {
+  kind?: Kind;
+  /** By record id, for edits that are not based on the visible version. */
+  changedFieldsById?: Partial<Record<string, readonly string[]>>;
+}
+
+/** By default, an edit changes the fields in which it differs from the visible version. */
+export function addChangedFields(edits: readonly RecordEdit[], view: RecordView, { kind, changedFieldsById }: EditOptions): QueuedEdit[] {
   const { getRecord } = createViewReader(view);
-  const queuedEdits = edits.map(({ entity, record, changedFields }) => {
-    const fields = changedFields ?? listChangedFields(entity, record, getRecord(entity, record.id));
+  const queuedEdits = edits.map(({ entity, record }) => {
+    const fields = changedFieldsById?.[record.id] ?? listChangedFields(entity, record, getRecord(entity, record.id));
     return { entity, record, kind, changedFields: fields };
   });
   const compartmentEdits = queuedEdits.filter(({ entity }) => entity === 'compartment');
