@@ -31,6 +31,17 @@ export function fillMissingPrices(
   );
 }
 
+/** `pricing` with every price replaced by that of `priceList`. */
+export function applyListPrices(pricing: Pricing, type: ActionType, priceList: PriceList | undefined): Pricing {
+  return fillMissingPrices(changePricing(pricing, { pricePerM3: 0 }), type, priceList);
+}
+
+/** Whether `pricing` has a price other than that of `priceList`, which a user must therefore have chosen. */
+export function hasOwnPrices(pricing: Pricing, type: ActionType, priceList: PriceList | undefined): boolean {
+  const difference = pricing.pricePerM3 - applyListPrices(pricing, type, priceList).pricePerM3;
+  return pricing.pricePerM3 > 0 && convertToCents(difference) !== 0;
+}
+
 /** Uses the area as it is printed, so that the owner can check the product. */
 export function calculateListCost(type: ActionType, areaM2: number, priceList: PriceList | undefined): number {
   return convertToCents(roundAreaHa(areaM2) * (priceList?.costsPerHa[type] ?? 0)) / 100;

@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 
 import { estimateActionVolumeM3 } from '@latvus/domain/actions/volumeEstimate.ts';
-import { hasSinglePrice, keepSavedPrices } from '@latvus/domain/pricing/assortments.ts';
 import { ACTION_STATUSES, ACTION_TYPES, type Action } from '@latvus/domain/records/action.ts';
-import { isSilviculture } from '@latvus/domain/records/priceList.ts';
 import type { ProposalStatus } from '@latvus/domain/records/proposal.ts';
 import type { PlanRecords } from '@latvus/domain/timber/projectPlan.ts';
 
@@ -15,15 +13,16 @@ import { FieldRow } from '../../components/forms/FieldRow.tsx';
 import { NumberField, TextField } from '../../components/forms/TextField.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { useUnits } from '../../hooks/useUnits.ts';
-import { useAppStore } from '../../store/core/hooks.ts';
+import { useAppSelector, useAppStore } from '../../store/core/hooks.ts';
 import { selectPrefilledPricing } from '../../store/planning/actionThunks.ts';
+import { selectPriceList } from '../../store/planning/planSelectors.ts';
 import { applyFormScope, formatDayInput, type ActionFormValues } from './actionForm.ts';
 import { CompartmentsField } from './CompartmentsField.tsx';
 import { t } from '../../i18n/i18n.ts';
 import { useClock } from '../../hooks/useClock.ts';
 import { ActionWarnings, CompletionPreview } from './ActionNotices.tsx';
 import { PricingFields } from './PricingFields.tsx';
-import { createPricingFormValues, followPrefill, type PricingFormValues } from './pricingForm.ts';
+import { applySavedPrices, createPricingFormValues, followListPrices, followPrefill, type PricingFormValues } from './pricingForm.ts';
 
 type ScopeValues = Pick<ActionFormValues, 'type' | 'compartmentIds' | 'plannedYear'>;
 
@@ -48,6 +47,7 @@ export function ActionFormFields<Output>({
   const { unitSystem } = useUnits();
   const store = useAppStore();
   const clock = useClock();
+  const priceList = useAppSelector(selectPriceList);
   const savedAction = records.actions.find(({ id }) => id === action.id);
   const [type, compartmentIds, plannedYear] = useWatch({ control, name: ['type', 'compartmentIds', 'plannedYear'] });
   const isOffered = proposalStatus !== 'draft';
@@ -66,10 +66,8 @@ export function ActionFormFields<Output>({
     const volumeM3 =
       values.type === 'salvageCutting' ? damagedVolumeM3 : estimateActionVolumeM3(scopedAction, records, clock.now());
     const prefill = selectPrefilledPricing(store.getState(), { ...scopedAction, volumeM3 });
-    const isSavedPriceKept =
-      savedAction && !isSilviculture(values.type) && (values.type === savedAction.type || hasSinglePrice(savedAction));
     return createPricingFormValues(
-      { ...prefill, ...(isSavedPriceKept && keepSavedPrices(prefill, savedAction)) },
+      { ...prefill, ...(savedAction && applySavedPrices(prefill, values.type, savedAction, priceList)) },
       unitSystem,
     );
   }
@@ -77,7 +75,10 @@ export function ActionFormFields<Output>({
   /** A field that still holds its prefilled text follows the new scope; typed text and a saved price are kept. */
   function changeScope(scope: Partial<ScopeValues>): void {
     const [previousPrefill, nextPrefill] = [{}, scope].map(getPrefill);
-    for (const [name, value] of Object.entries(followPrefill(form.getValues(), previousPrefill, nextPrefill))) {
+    const changes = followPrefill(form.getValues(), previousPrefill, nextPrefill);
+    const listPrices =
+      scope.type && !changes.assortments && followListPrices(form.getValues(), scope.type, priceList, unitSystem);
+    for (const [name, value] of Object.entries({ ...changes, ...listPrices })) {
       form.setValue(name as keyof PricingFormValues, value);
     }
     if (scope.type) form.setValue('type', scope.type);

@@ -1,11 +1,13 @@
 import {
   changePricing,
-  hasSinglePrice,
+  hasSinglePrice, keepSavedPrices,
   summarizeAssortments,
   type Pricing,
 } from '@latvus/domain/pricing/assortments.ts';
 import { sumMoney } from '@latvus/domain/pricing/money.ts';
-import type { Action } from '@latvus/domain/records/action.ts';
+import { applyListPrices, hasOwnPrices } from '@latvus/domain/pricing/priceListLookup.ts';
+import type { Action, ActionType } from '@latvus/domain/records/action.ts';
+import { isSilviculture, type PriceList } from '@latvus/domain/records/priceList.ts';
 import type { Assortment } from '@latvus/domain/records/assortment.ts';
 import type { UnitSystem } from '@latvus/domain/units/units.ts';
 
@@ -44,10 +46,11 @@ export function applyTypedTotals(
   if (assortments.length === 0) return assortments;
   const summary = summarizeAssortments(assortments);
   const texts = createPricingFormValues({ ...summary, cost: 0 }, unitSystem);
+  const totals = { volumeM3: volumeM3 ?? summary.volumeM3, pricePerM3: pricePerM3 ?? summary.pricePerM3 };
+  const typedTexts = createPricingFormValues({ assortments, ...totals, cost: 0 }, unitSystem);
   return changePricing(summary, {
-    volumeM3:
-      volumeM3 === undefined || formatVolumeInput(volumeM3, unitSystem) === texts.volumeM3 ? undefined : volumeM3,
-    pricePerM3: formatPriceInput(pricePerM3, unitSystem) === texts.pricePerM3 ? undefined : pricePerM3,
+    volumeM3: typedTexts.volumeM3 === texts.volumeM3 ? undefined : volumeM3,
+    pricePerM3: typedTexts.pricePerM3 === texts.pricePerM3 ? undefined : pricePerM3,
   }).assortments;
 }
 
@@ -65,4 +68,24 @@ export function followPrefill(
   const hasOwnAssortments = typedNames.includes('assortments') && values.assortments.length > 0;
   const keptNames = hasOwnAssortments ? [...typedNames, 'volumeM3', 'pricePerM3'] : typedNames;
   return Object.fromEntries(Object.entries(nextPrefill).filter(([name]) => !keptNames.includes(name)));
+}
+
+/** `prefill`, which is for `type`, at the prices of `saved`. Another kind of cutting takes only a single typed price. */
+export function applySavedPrices(prefill: Pricing, type: ActionType, saved: Action, priceList: PriceList | undefined): Pricing {
+  const isKept = type === saved.type || (hasSinglePrice(saved) && hasOwnPrices(saved, saved.type, priceList));
+  return isKept && !isSilviculture(type) ? keepSavedPrices(prefill, saved) : prefill;
+}
+
+/** Assortments at the list prices of `type` keep their volumes, and take the list prices of `nextType`. */
+export function followListPrices(
+  { type, assortments, pricePerM3 }: PricingFormValues & Pick<Action, 'type'>,
+  nextType: ActionType,
+  priceList: PriceList | undefined,
+  unitSystem: UnitSystem,
+): Partial<PricingFormValues> {
+  const pricing = summarizeAssortments(assortments);
+  const isPriceTyped = pricePerM3 !== createPricingFormValues({ ...pricing, cost: 0 }, unitSystem).pricePerM3;
+  if (!pricing.volumeM3 || isPriceTyped || hasOwnPrices(pricing, type, priceList)) return {};
+  const values = createPricingFormValues({ ...applyListPrices(pricing, nextType, priceList), cost: 0 }, unitSystem);
+  return { assortments: values.assortments, pricePerM3: values.pricePerM3 };
 }
