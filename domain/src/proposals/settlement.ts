@@ -114,7 +114,10 @@ export function calculateSettlement(
   };
 }
 
-/** The done cuttings at the agreed prices, with each row's measured volume divided among them as it was estimated. */
+/**
+ * The done cuttings at the agreed prices, with each row's measured volume divided among them as it was estimated.
+ * Cuttings that were settled earlier keep their volumes, unless the row's total is now less.
+ */
 export function settleActions(
   proposal: Proposal,
   getAction: PlanLookup['getAction'],
@@ -125,11 +128,15 @@ export function settleActions(
   const settledCells = [...groupByKey(doneLines.flatMap(listCells), ({ id }) => id)].flatMap(([rowId, cells]) => {
     const volumeM3 = volumesByRowId[rowId];
     if (volumeM3 === undefined || volumeM3 === sumVolumeM3(cells)) return cells;
+    const measuredCells = cells.filter(({ isMeasured }) => isMeasured);
+    const keptCells =
+      measuredCells.length < cells.length && sumVolumeM3(measuredCells) <= volumeM3 ? measuredCells : [];
+    const dividedCells = cells.filter((cell) => !keptCells.includes(cell));
     const volumes = distributeVolumeM3(
-      volumeM3,
-      cells.map(({ estimatedM3 }) => estimatedM3),
+      volumeM3 - sumVolumeM3(keptCells),
+      dividedCells.map(({ estimatedM3 }) => estimatedM3),
     );
-    return cells.map((cell, index) => ({ ...cell, volumeM3: volumes[index] }));
+    return [...keptCells, ...dividedCells.map((cell, index) => ({ ...cell, volumeM3: volumes[index] }))];
   });
   const cellsByActionId = groupByKey(settledCells, ({ actionId }) => actionId);
   return doneLines.flatMap(({ action, measured }) => {

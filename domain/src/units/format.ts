@@ -24,7 +24,7 @@ function getFormatter(
 }
 
 // Hermes on iOS formats a tie to the even digit. The epsilon keeps 1.005, whose product falls just below 100.5, a tie.
-function roundHalfAwayFromZero(value: number, fractionDigits: number): number {
+export function roundHalfAwayFromZero(value: number, fractionDigits: number): number {
   const scale = 10 ** fractionDigits;
   return (Math.sign(value) * Math.round(Math.abs(value) * scale * (1 + Number.EPSILON))) / scale;
 }

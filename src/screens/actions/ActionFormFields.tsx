@@ -22,7 +22,13 @@ import { t } from '../../i18n/i18n.ts';
 import { useClock } from '../../hooks/useClock.ts';
 import { ActionWarnings, CompletionPreview } from './ActionNotices.tsx';
 import { PricingFields } from './PricingFields.tsx';
-import { applySavedPrices, createPricingFormValues, followListPrices, followPrefill, type PricingFormValues } from './pricingForm.ts';
+import {
+  applySavedPrices,
+  createPricingFormValues,
+  followListPrices,
+  followPrefill,
+  type PricingFormValues,
+} from './pricingForm.ts';
 
 type ScopeValues = Pick<ActionFormValues, 'type' | 'compartmentIds' | 'plannedYear'>;
 

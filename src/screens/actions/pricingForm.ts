@@ -1,6 +1,7 @@
 import {
   changePricing,
-  hasSinglePrice, keepSavedPrices,
+  hasSinglePrice,
+  keepSavedPrices,
   summarizeAssortments,
   type Pricing,
 } from '@latvus/domain/pricing/assortments.ts';
@@ -71,7 +72,12 @@ export function followPrefill(
 }
 
 /** `prefill`, which is for `type`, at the prices of `saved`. Another kind of cutting takes only a single typed price. */
-export function applySavedPrices(prefill: Pricing, type: ActionType, saved: Action, priceList: PriceList | undefined): Pricing {
+export function applySavedPrices(
+  prefill: Pricing,
+  type: ActionType,
+  saved: Action,
+  priceList: PriceList | undefined,
+): Pricing {
   const isKept = type === saved.type || (hasSinglePrice(saved) && hasOwnPrices(saved, saved.type, priceList));
   return isKept && !isSilviculture(type) ? keepSavedPrices(prefill, saved) : prefill;
 }

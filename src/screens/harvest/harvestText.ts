@@ -4,7 +4,7 @@ import {
   MIN_HARVEST_HEIGHT_M,
   MIN_HARVEST_VOLUME_M3_HA,
 } from '@latvus/domain/harvest/harvestCandidates.ts';
-import { roundAreaHa, sumAreaM2 } from '@latvus/domain/geometry/area.ts';
+import { roundAreaHa } from '@latvus/domain/geometry/area.ts';
 import { sumRoundedVolumeM3 } from '@latvus/domain/timber/standingTimber.ts';
 
 import type { Units } from '../../hooks/useUnits.ts';
@@ -35,13 +35,16 @@ export function formatHarvestReasons(
   ];
 }
 
-/** Total area and standing volume. */
+/** Total area and standing volume. Each part is rounded first, as the lines of its proposal are. */
 export function formatCompartmentTotals(
   parts: readonly { areaM2: number; volumeM3: number }[],
   { formatQuantity }: Units,
 ): string {
   return joinDetails(
-    formatQuantity(roundAreaHa(sumAreaM2(parts)), 'area'),
+    formatQuantity(
+      parts.reduce((sumHa, { areaM2 }) => sumHa + roundAreaHa(areaM2), 0),
+      'area',
+    ),
     formatQuantity(sumRoundedVolumeM3(parts), 'volume'),
   );
 }

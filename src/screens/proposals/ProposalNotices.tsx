@@ -19,6 +19,7 @@ import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { saveActions } from '../../store/planning/actionThunks.ts';
 import { selectProposalWarnings } from '../../store/planning/offerSelectors.ts';
 import { selectPlanLookup, selectPriceList, selectProposals } from '../../store/planning/planSelectors.ts';
+import { reopenOfferedActions } from '../../store/planning/pricingThunks.ts';
 import { formatDate } from '../../utils/formatDate.ts';
 import { formatPriceWarning } from '../../utils/proposalTexts.ts';
 
@@ -79,6 +80,14 @@ export function ProposalNotices({
       )}
       <CuttingWarnings warnings={cuttingWarnings} />
       {warnings.map((warning) => (warning ? <InlineMessage key={warning} tone="amber" message={warning} /> : null))}
+      {state === 'accepted' && cancelledLines.length > 0 && (
+        <AppButton
+          label={t('offers:cancelled.reopen')}
+          variant="secondary"
+          icon="undo-variant"
+          onPress={() => dispatch(reopenOfferedActions(proposal))}
+        />
+      )}
       {repricedActions.length > 0 && (
         <AppButton
           label={t('offers:priceList.fill')}

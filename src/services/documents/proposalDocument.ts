@@ -1,11 +1,12 @@
+import { SQUARE_METRES_PER_HECTARE, sumAreaM2 } from '@latvus/domain/geometry/area.ts';
 import { calculateBalance, sumMoney } from '@latvus/domain/pricing/money.ts';
 import { listTimberRows, sumTimberRows, type TimberKey } from '@latvus/domain/pricing/timberRows.ts';
 import { formatCuttingWarning, formatProposalReference } from '@latvus/domain/proposals/proposalText.ts';
 import { getProposalState } from '@latvus/domain/proposals/proposalTransitions.ts';
 import { calculateActionValue } from '@latvus/domain/proposals/totals.ts';
 import { SIGNATURE_SIZE, type Offer, type ProposalLine } from '@latvus/domain/records/proposal.ts';
-import { formatMoney, formatNumber, formatQuantity } from '@latvus/domain/units/format.ts';
-import type { UnitSystem } from '@latvus/domain/units/units.ts';
+import { formatMoney, formatNumber, formatQuantity, roundHalfAwayFromZero } from '@latvus/domain/units/format.ts';
+import { convertToDisplay, type UnitSystem } from '@latvus/domain/units/units.ts';
 
 import { t } from '../../i18n/i18n.ts';
 import { colors } from '../../theme/theme.ts';
@@ -42,16 +43,19 @@ function listLineRows(line: ProposalLine): LineRow[] {
   ];
 }
 
-function renderLines(
-  { lines, currency, snapshot, totalVolumeM3, totalValue, totalCost }: Offer,
-  unitSystem: UnitSystem,
-): Html {
+/** Adds the areas as they are printed, so that the column adds up. Ground under several lines counts once. */
+function formatTotalArea({ lines, snapshot }: Offer, unitSystem: UnitSystem): string {
+  const roundArea = (areaM2: number): number =>
+    roundHalfAwayFromZero(convertToDisplay(areaM2 / SQUARE_METRES_PER_HECTARE, 'area', unitSystem), 2);
+  const distinctLines = [...new Map(lines.map((line) => [[line.compartmentIds, line.areaM2].join(), line])).values()];
+  const repeatedArea = roundArea(sumAreaM2(distinctLines) - snapshot.areaM2);
+  return formatAmount(distinctLines.reduce((sum, { areaM2 }) => sum + roundArea(areaM2), 0) - repeatedArea);
+}
+
+function renderLines(offer: Offer, unitSystem: UnitSystem): Html {
+  const { lines, currency, totalVolumeM3, totalValue, totalCost } = offer;
   const rows = lines.flatMap(listLineRows);
-  const totalExtent = { areaM2: snapshot.areaM2, volumeM3: totalVolumeM3 };
-  const [areaColumn, volumeColumn] = createExtentColumns(rows, unitSystem).map((column) => ({
-    ...column,
-    total: String(column.formatCell(totalExtent)),
-  }));
+  const [areaColumn, volumeColumn] = createExtentColumns(rows, unitSystem);
   const omitForAssortments = (column: TableColumn<LineRow>): TableColumn<LineRow> => ({
     ...column,
     formatCell: (row) => (row.assortmentKey ? '' : column.formatCell(row)),
@@ -74,8 +78,8 @@ function renderLines(
       kind: 'unbroken',
       formatCell: ({ line }) => line.plannedYear,
     }),
-    omitForAssortments(areaColumn),
-    volumeColumn,
+    omitForAssortments({ ...areaColumn, total: formatTotalArea(offer, unitSystem) }),
+    { ...volumeColumn, total: String(volumeColumn.formatCell({ areaM2: 0, volumeM3: totalVolumeM3 })) },
     ...createMoneyColumns(totalValue, currency, unitSystem),
   ];
   if (totalCost > 0) {
@@ -99,7 +103,12 @@ function renderAssortmentTotals({ lines, currency, totalValue }: Offer, unitSyst
     lines.every(({ assortments }) => assortments.length === 0)
   )
     return false;
-  const rows = sumTimberRows(lines).map((row) => ({ ...row, areaM2: 0, pricePerM3: sumMoney([row.pricePerM3]) }));
+  // Rounding to a cent per m³ would change the fourth decimal of a price per ft³.
+  const rows = sumTimberRows(lines).map((row) => ({
+    ...row,
+    areaM2: 0,
+    pricePerM3: unitSystem === 'metric' ? sumMoney([row.pricePerM3]) : row.pricePerM3,
+  }));
   const [priceColumn, valueColumn] = createMoneyColumns(totalValue, currency, unitSystem);
   return renderTable<(typeof rows)[number]>(
     t('documents:proposal.assortmentTotals'),

@@ -1,6 +1,7 @@
 import { runInLanguage } from '@latvus/domain/i18n/i18n.ts';
 import { formatProposalReference } from '@latvus/domain/proposals/proposalText.ts';
 import { calculateSettlement } from '@latvus/domain/proposals/settlement.ts';
+import type { Offer } from '@latvus/domain/records/proposal.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
 import { t } from '../../i18n/i18n.ts';
@@ -14,6 +15,7 @@ import { selectOfferById } from './offerSelectors.ts';
 import { selectLabeledCompartments, selectPlanLookup } from './planSelectors.ts';
 import { unitSystemPreference } from '../core/preferences.ts';
 import { selectRecord } from '../records/recordSelectors.ts';
+import { saveRecords } from '../records/recordThunks.ts';
 import { selectTeam } from '../core/sessionSelectors.ts';
 import { selectStoredValue } from '../core/storedValues.ts';
 import type { AppThunk, RootState } from '../core/storeTypes.ts';
@@ -44,9 +46,20 @@ export function shareDocument(
   };
 }
 
-export function shareProposal(proposalId: string): AppThunk {
+/** Resolves to the offer to print. One that was sent without a snapshot is saved with the snapshot that is printed first. */
+function freezeOffer(proposalId: string): AppThunk<Promise<Offer>> {
   return async (dispatch, getState) => {
     const offer = selectOfferById(getState(), proposalId);
+    if (offer.status !== 'draft' && !selectRecord(getState(), 'proposal', proposalId)?.snapshot) {
+      await dispatch(saveRecords([{ entity: 'proposal', record: offer }], { kind: 'sideEffect' }));
+    }
+    return offer;
+  };
+}
+
+export function shareProposal(proposalId: string): AppThunk {
+  return async (dispatch) => {
+    const offer = await dispatch(freezeOffer(proposalId));
     await dispatch(
       shareDocument(offer.propertyId, (context) => ({
         title: `${t('documents:proposal.title')} ${formatProposalReference(offer)}`,
@@ -58,7 +71,7 @@ export function shareProposal(proposalId: string): AppThunk {
 
 export function shareSettlement(proposalId: string): AppThunk {
   return async (dispatch, getState) => {
-    const offer = selectOfferById(getState(), proposalId);
+    const offer = await dispatch(freezeOffer(proposalId));
     const settlement = calculateSettlement(offer, selectPlanLookup(getState(), offer.propertyId).getAction);
     await dispatch(
       shareDocument(offer.propertyId, (context) => ({

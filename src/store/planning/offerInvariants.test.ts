@@ -8,12 +8,14 @@ import { calculateBounds } from '@latvus/domain/geometry/bounds.ts';
 import { listTimberRows } from '@latvus/domain/pricing/timberRows.ts';
 import { serializeSignedTerms } from '@latvus/domain/proposals/proposalTransitions.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
+import { recordMeasurement } from '@latvus/domain/timber/recordMeasurement.ts';
 import { formatMoney, formatQuantity } from '@latvus/domain/units/format.ts';
 
 import { createChange } from '../../../dev/test/recordPayloads.ts';
 import { renderParties } from '../../services/documents/offerParts.ts';
-import { selectRelinkableRecords } from '../compartments/boundaryThunks.ts';
-import { saveRecords } from '../records/recordThunks.ts';
+import { saveMergedCompartment, selectRelinkableRecords } from '../compartments/boundaryThunks.ts';
+import { deleteCompartment } from '../compartments/compartmentThunks.ts';
+import { importRecords, saveRecords } from '../records/recordThunks.ts';
 import { createSortedCompartmentPayload, extractText, PRICES, renderDocument } from '../test/offerFixture.ts';
 import { test } from '../test/teamFixture.ts';
 import { openDevice } from '../test/TestDevice.ts';
@@ -120,6 +122,22 @@ const STEPS = {
     const records = selectRelinkableRecords(device.state, compartment.propertyId);
     return device.dispatch(saveRecords(splitCompartment(compartment, line, records, randomUUID, new Date())));
   },
+  merge({ device, compartment }) {
+    const east = calculateBounds(compartment.geometry)[2];
+    const neighbour = selectCompartments(device.state, compartment.propertyId).find(
+      ({ geometry }) => Math.abs(calculateBounds(geometry)[0] - east) < 1e-9,
+    );
+    return neighbour && device.dispatch(saveMergedCompartment([compartment, neighbour]));
+  },
+  async delete({ device, compartment, amount }) {
+    const undoDelete = await device.dispatch(deleteCompartment(compartment));
+    if (amount > 30 || selectCompartments(device.state, compartment.propertyId).length < 5)
+      await device.dispatch(undoDelete);
+  },
+  import({ device, compartment, amount }) {
+    const record = recordMeasurement(compartment, { volumeM3Ha: 200 + amount }, { source: 'file', now: new Date() });
+    return device.dispatch(importRecords([{ entity: 'compartment', record }]));
+  },
   send: ({ device, proposal }) => device.dispatch(advanceProposal(proposal.id, 'sent')),
   revise: ({ device, proposal }) => device.dispatch(reviseProposal(proposal)),
   async sign(step) {
@@ -166,7 +184,8 @@ async function runScenario({ anna, property }, seed: number, deviceCount: number
     try {
       await STEPS[action ? name : 'propose']({ device, proposal, action, compartment, amount, termsBySigner });
     } catch (error) {
-      if (!(error instanceof RuleError) || (name === 'split' && error.code === 'actionSold')) throw error;
+      if (!(error instanceof RuleError) || (['split', 'merge', 'delete'].includes(name) && error.code === 'actionSold'))
+        throw error;
     }
     if (isOnline) await device.completeSync();
     device.setConnected(false);

@@ -103,8 +103,10 @@ describe('the price list', () => {
   });
 
   test('prices a line anew when its kind of cutting is switched, which can be undone', async ({ device, draft }) => {
+    await editFelling(device, draft, { cost: 250 });
     const felling = getFelling(device, draft);
     await device.dispatch(switchCuttingType(felling, 'thinning'));
+    expect(getFelling(device, draft).cost).toBe(250);
     expect(getFelling(device, draft).assortments).toMatchObject([
       { volumeM3: 61, pricePerM3: 70 },
       { volumeM3: 30, pricePerM3: 20 },

@@ -14,13 +14,13 @@ import { selectPlanLookup } from './planSelectors.ts';
 export function switchCuttingType(action: Action, type: ActionType): AppThunk {
   return (dispatch, getState) => {
     const switched = changeActionScope(getState(), action, { type });
-    return dispatch(saveActions([{ ...switched, ...selectPrefilledPricing(getState(), switched) }]));
+    return dispatch(saveActions([{ ...switched, ...selectPrefilledPricing(getState(), switched), cost: action.cost }]));
   };
 }
 
 /** Returns the action to the kind of cutting and the pricing of `previous`. */
-export function restoreCuttingType({ id, type, assortments, volumeM3, pricePerM3, cost }: Action): AppThunk {
-  return updateOpenActions([{ id, type, assortments, volumeM3, pricePerM3, cost }]);
+export function restoreCuttingType({ id, type, assortments, volumeM3, pricePerM3 }: Action): AppThunk {
+  return updateOpenActions([{ id, type, assortments, volumeM3, pricePerM3 }]);
 }
 
 /** Reopens the cancelled and deleted actions of the sent `proposal`. */
