@@ -1,3 +1,5 @@
+import { alignActionAmounts } from '../actions/alignActionAmounts.ts';
+import type { Action } from '../records/action.ts';
 import type { RecordEdit } from '../records/entities.ts';
 import { type FieldValues, getDefinition } from '../records/entityAccess.ts';
 import type { FieldVersion, FieldVersions } from '../records/fieldVersion.ts';
@@ -139,6 +141,11 @@ export function applyChange(
     const isAuthorVersion =
       !isRepeated && hasSameBoundary && (change.winsWhole || change.seen.sequence >= history.sequence);
     next = createNextVersion(state, next, merge, getRecordVersion(change.record), isAuthorVersion);
+    if (next.entity === 'action' && !isAuthorVersion) {
+      next.record = alignActionAmounts(next.record, [record, change.record] as Action[], (id) =>
+        state.records.getRecord('compartment', id),
+      );
+    }
     storeEdit(state, next);
   }
   // An edit that only brings a compartment back may carry an older boundary than the one that returns.

@@ -1,3 +1,5 @@
+import { alignActionAmounts } from '@latvus/domain/actions/alignActionAmounts.ts';
+import type { Action } from '@latvus/domain/records/action.ts';
 import { type FieldValues, getPropertyId } from '@latvus/domain/records/entityAccess.ts';
 import { listChangedFields, pickFields, selectFieldGroups } from '@latvus/domain/sync/fieldGroups.ts';
 
@@ -49,7 +51,12 @@ export function createRestoringEdit(state: Pick<RootState, 'data'>, notice: Stor
   // A value can be lost while somebody else has the record deleted, so only a revival is implied.
   const changedFields = current?.deleted && !lost.deleted ? [...new Set([...lostFields, 'deleted'])] : lostFields;
   const record = { ...(current ?? lost), ...pickFields(lost, changedFields), changeId: lost.changeId };
-  return { entity, record, changedFields } as QueuedEdit;
+  if (entity !== 'action' || !current) return { entity, record, changedFields } as QueuedEdit;
+  const aligned = alignActionAmounts(record as Action, [current, lost] as Action[], (id) =>
+    selectRecordVersion(state, 'compartment', id),
+  );
+  const alignedFields = listChangedFields(entity, aligned, record);
+  return { entity, record: aligned, changedFields: [...new Set([...changedFields, ...alignedFields])] };
 }
 
 /** False for an outdated export, and for the details of a record that no longer exists. */
