@@ -26,7 +26,7 @@ export interface PlotSurvey {
 
 /**
  * Divides one compartment's `plots`, newest first. A plot is `earlier` when it is over 90 days older than the newest,
- * or when work was done in the compartment between the two.
+ * or when one of the compartment's `actions` was done between the two.
  */
 export function partitionPlots(
   plots: readonly SamplePlot[],
@@ -36,7 +36,7 @@ export function partitionPlots(
   if (sorted.length === 0) return { latest: [], earlier: [] };
   const newestMs = Date.parse(sorted[0].observedAt);
   const workTimesMs = actions
-    .filter(({ status, compartmentIds }) => status === 'done' && compartmentIds.includes(sorted[0].compartmentId ?? ''))
+    .filter(({ status }) => status === 'done')
     .map((action) => new Date(getCompletionTime(action)).getTime())
     .filter((timeMs) => timeMs <= newestMs);
   const startMs = Math.max(newestMs - MAX_SURVEY_DURATION_MS, ...workTimesMs);

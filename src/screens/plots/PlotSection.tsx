@@ -1,4 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { isSurveyApplied, partitionPlots, type PlotSurvey, summarizePlots } from '@latvus/domain/plots/plotSurvey.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
@@ -15,7 +16,7 @@ import { useUnits } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectTimberLookup } from '../../store/planning/timberSelectors.ts';
-import { saveSurvey } from '../../store/plots/plotThunks.ts';
+import { saveSurvey, selectCompartmentPlots } from '../../store/plots/plotThunks.ts';
 import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
 import { formatDateTime } from '../../utils/formatDate.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
@@ -29,17 +30,10 @@ export function PlotSection({ compartment }: { compartment: Compartment }): Reac
   const navigation = useAppNavigation();
   const units = useUnits();
   const { showMessage } = useFeedback();
-  const plots = useAppSelector((state) => selectPropertyRecords(state, 'samplePlot', propertyId));
+  const plots = useAppSelector((state) => selectCompartmentPlots(state, compartment), shallowEqual);
   const actions = useAppSelector((state) => selectPropertyRecords(state, 'action', propertyId));
   const getTimber = useAppSelector((state) => selectTimberLookup(state, propertyId));
-  const { latest, earlier } = useMemo(
-    () =>
-      partitionPlots(
-        plots.filter((plot) => plot.compartmentId === id),
-        actions,
-      ),
-    [plots, actions, id],
-  );
+  const { latest, earlier } = useMemo(() => partitionPlots(plots, actions.filter(({ compartmentIds }) => compartmentIds.includes(id))), [plots, actions, id]);
   const survey = useMemo(() => (latest.length > 0 ? summarizePlots(latest) : null), [latest]);
   if (!survey) return null;
 

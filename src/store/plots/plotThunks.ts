@@ -1,14 +1,16 @@
 import { findLinkedCompartmentId } from '@latvus/domain/compartments/compartmentLink.ts';
+import { containsPosition } from '@latvus/domain/geometry/containment.ts';
 import { applySurvey, type PlotSurvey } from '@latvus/domain/plots/plotSurvey.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { createRecord } from '@latvus/domain/records/createRecord.ts';
 import { type SamplePlot, samplePlotSchema } from '@latvus/domain/records/samplePlot.ts';
+import { type CompartmentLookup, getLayoutVersion, traceSuccession } from '@latvus/domain/timber/layoutHistory.ts';
 
 import { findChangedFields } from '../../utils/forms/formChanges.ts';
 import { reportFailure } from '../core/reportFailure.ts';
 import { defineStoredValue, selectStoredValue, setStoredValue } from '../core/storedValues.ts';
 import type { AppThunk, RootState } from '../core/storeTypes.ts';
-import { selectPropertyRecords, selectRecord } from '../records/recordSelectors.ts';
+import { selectPropertyRecords, selectRecord, selectRecordVersion } from '../records/recordSelectors.ts';
 import { saveRecords } from '../records/recordThunks.ts';
 
 const designSchema = samplePlotSchema.pick({ method: true, relascopeFactor: true, radiusM: true });
@@ -27,11 +29,25 @@ export function createSamplePlot(
   });
 }
 
+/** Differs from the plot's own compartmentId after a split or merge that was made without knowing of the plot. */
+function selectPlotCompartmentId(state: RootState, { propertyId, compartmentId, geometry }: SamplePlot): string | null {
+  const linked = selectRecord(state, 'compartment', compartmentId ?? '');
+  if (linked && (!geometry || containsPosition(linked.geometry, geometry.coordinates))) return linked.id;
+  const containingId = geometry && findLinkedCompartmentId(geometry, selectPropertyRecords(state, 'compartment', propertyId));
+  if (containingId || linked || !compartmentId) return containingId ?? compartmentId;
+  const getCompartment: CompartmentLookup = (id) => selectRecordVersion(state, 'compartment', id);
+  const version = getLayoutVersion(getCompartment(compartmentId) ?? { layoutChanges: [] });
+  return traceSuccession(compartmentId, version, getCompartment)?.successors[0].id ?? compartmentId;
+}
+
+/** Returns a new array on every call. */
+export function selectCompartmentPlots(state: RootState, { id, propertyId }: Compartment): SamplePlot[] {
+  return selectPropertyRecords(state, 'samplePlot', propertyId).filter((plot) => selectPlotCompartmentId(state, plot) === id);
+}
+
 export function saveSamplePlot(plot: SamplePlot, isNew: boolean): AppThunk {
   return async (dispatch, getState) => {
-    // A colleague may have split or merged the compartment while the plot was counted.
-    const compartments = selectPropertyRecords(getState(), 'compartment', plot.propertyId);
-    const compartmentId = (plot.geometry && findLinkedCompartmentId(plot.geometry, compartments)) ?? plot.compartmentId;
+    const compartmentId = selectPlotCompartmentId(getState(), plot);
     await dispatch(saveRecords([{ entity: 'samplePlot', record: { ...plot, compartmentId } }]));
     if (isNew) await dispatch(reportFailure(setStoredValue(lastDesign, designSchema.parse(plot))));
   };

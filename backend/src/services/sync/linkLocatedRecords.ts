@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { createLinkEdit, findLinkedCompartmentId } from '@latvus/domain/compartments/compartmentLink.ts';
 import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
+import { getLayoutVersion } from '@latvus/domain/timber/layoutHistory.ts';
 
 import type { TeamTransaction } from '../teamTransaction.ts';
 import type { PushSnapshot } from './loadPushSnapshot.ts';
@@ -36,19 +37,27 @@ async function listCompartments(
   );
 }
 
-/** The pushed records with a new link or location, and those in a compartment that a conflict may have reverted. */
+/**
+ * The pushed records with a new link or location, and those in a compartment that a conflict may have reverted or that
+ * was split or merged, since the author may not have had them.
+ */
 async function listCandidates(
   { repositories, teamId }: TeamTransaction,
   snapshot: PushSnapshot,
   overlay: RecordOverlay,
 ): Promise<LocatedRecord[]> {
   const writtenIds = new Set<string | null>(overlay.listOwnRecords('compartment').map(({ id }) => id));
+  const reshapedPropertyIds = new Set(snapshot.contestedPropertyIds);
+  for (const compartment of overlay.listOwnRecords('compartment')) {
+    const previous = snapshot.records.getRecord('compartment', compartment.id);
+    if (previous && getLayoutVersion(previous) !== getLayoutVersion(compartment)) reshapedPropertyIds.add(compartment.propertyId);
+  }
   const candidatesById = new Map<string, LocatedRecord>();
   for (const entity of LOCATED_ENTITIES) {
     const pushed = overlay.listOwnRecords(entity).map((record) => ({ entity, record }) as LocatedRecord);
     for (const located of pushed)
       if (!isLinkUnchanged(located, snapshot)) candidatesById.set(located.record.id, located);
-    for (const propertyId of snapshot.contestedPropertyIds) {
+    for (const propertyId of reshapedPropertyIds) {
       for (const stored of await repositories.records.listByEntity(teamId, entity, { propertyId })) {
         const record = overlay.getRecord(entity, stored.id) ?? stored;
         if (writtenIds.has(record.compartmentId)) candidatesById.set(record.id, { entity, record } as LocatedRecord);
@@ -58,7 +67,7 @@ async function listCandidates(
   return [...candidatesById.values()];
 }
 
-/** Sets compartmentId of each pushed record that has none, or whose compartment a split or a merge has changed. */
+/** Sets compartmentId of each record that has none, or whose compartment a split or a merge has changed. */
 export async function linkLocatedRecords(
   transaction: TeamTransaction,
   snapshot: PushSnapshot,
