@@ -43,6 +43,21 @@ test('an order has its nearest landing, the roads to it, and first the hazards a
   expect(order.protectedCompartments).toMatchObject([{ number: '2' }]);
 });
 
+test('nearness is the distance between the shapes, not between their bounds', () => {
+  const compartment = createCompartment('1', createRectangle(0, 0, 400, 400));
+  const markers = [
+    ['powerLine', '-900,200 900,200'],
+    ['powerLine', '-1000,0 1000,2000'],
+    ['softGround', '200,200'],
+    ['crossing', '500,500'],
+    ['crossing', '520,520'],
+    ['haulRoad', '400,0 1400,-1000'],
+    ['natureSite', '1350,-50'],
+  ].map(([type, pathText]) => createMarker(type, pathText));
+  const order = createWorkOrder([createCutting([compartment])], [compartment], markers);
+  expect(order.markers.map(({ note }) => note)).toEqual(['-900,200 900,200', '200,200', '500,500', '400,0 1400,-1000']);
+});
+
 test('ground under two actions counts once, and the strictest season holds', () => {
   const compartments = [
     createSquare('1', 0, { harvestSeason: 'winter' }),

@@ -3,9 +3,8 @@ import { findLinkedCompartmentId } from '../compartments/compartmentLink.ts';
 import { applyDisplayNumbers } from '../compartments/numbering.ts';
 import { sortByNumber } from '../compartments/sortByNumber.ts';
 import { sumAreaM2 } from '../geometry/area.ts';
-import { calculateBounds, doBoundsIntersect } from '../geometry/bounds.ts';
 import type { DamageGeometry } from '../geometry/geometrySchemas.ts';
-import { padBounds } from '../layers/tileCoverage.ts';
+import { areWithinDistance } from '../geometry/proximity.ts';
 import { calculateCoveredAreaM2 } from '../proposals/offeredGround.ts';
 import { calculateTotals } from '../proposals/totals.ts';
 import type { Action } from '../records/action.ts';
@@ -55,14 +54,12 @@ interface Located {
   geometry: DamageGeometry;
 }
 
-/** Compares bounds, so it may also keep an item that is somewhat farther away. */
 function filterNearby<Item extends Located>(
   items: readonly Item[],
   origins: readonly Located[],
   distanceM: number,
 ): Item[] {
-  const areas = origins.map(({ geometry }) => padBounds(calculateBounds(geometry), distanceM));
-  return items.filter(({ geometry }) => areas.some((area) => doBoundsIntersect(area, calculateBounds(geometry))));
+  return items.filter((item) => origins.some((origin) => areWithinDistance(item.geometry, origin.geometry, distanceM)));
 }
 
 function createWorkSite(action: Action, propertyCompartments: readonly Compartment[]): WorkSite {
