@@ -4,8 +4,10 @@ import { type CompartmentIdentity, selectDisplayNumber } from '../store/compartm
 import { useAppSelector } from '../store/core/hooks.ts';
 import { selectRecordTable } from '../store/records/recordSelectors.ts';
 
+export type DisplayNumberLookup = (compartment: CompartmentIdentity) => string;
+
 /** Returns selectDisplayNumber as a function whose identity changes with the compartments. */
-export function useDisplayNumber(): (compartment: CompartmentIdentity) => string {
+export function useDisplayNumber(): DisplayNumberLookup {
   const data = useAppSelector(
     (state) => state.data,
     (first, second) =>

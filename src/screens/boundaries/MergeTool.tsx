@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { findCompartmentAt } from '@latvus/domain/compartments/findCompartmentAt.ts';
 import { createMergedCompartment } from '@latvus/domain/compartments/mergeCompartments.ts';
+import { applyDisplayNumbers } from '@latvus/domain/compartments/numbering.ts';
 import { roundAreaHa, sumAreaM2 } from '@latvus/domain/geometry/area.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { sumStandingVolumeM3 } from '@latvus/domain/timber/standingTimber.ts';
@@ -68,13 +69,15 @@ export function MergeTool({ compartment, compartments, onChangeTool, onExit }: B
 
   async function saveMerge(): Promise<void> {
     const merged = createMergedCompartment(parts, actions, clock.now());
+    const remaining = [merged, ...compartments.filter(({ id }) => parts.every((part) => part.id !== id))];
+    const [result] = applyDisplayNumbers([merged], remaining);
     const unknownNumbers = parts.filter((part) => getTimber(part).volumeM3Ha === null).map(getDisplayNumber);
     const isVolumePartial = unknownNumbers.length > 0 && merged.volumeM3Ha !== null;
     const volume = units.formatQuantity(Math.round(sumStandingVolumeM3(parts, getTimber)), 'volume');
     const question = t('compartments:merge.question', { compartments: formatCompartmentNumbers(unknownNumbers) });
     const choice = await requestChoice<UnknownVolumeRule | 'enter'>({
       title: t('map:merge.confirmTitle', { numbers: numberList }),
-      message: [describeMerge(merged, units), ...(isVolumePartial ? [question] : [])].join('\n\n'),
+      message: [describeMerge(result, units), ...(isVolumePartial ? [question] : [])].join('\n\n'),
       choices: isVolumePartial
         ? [
             { value: 'spread', label: t('compartments:merge.spread', { volume }) },

@@ -11,6 +11,7 @@ import { ActionLayer } from '../../components/map/layers/ActionLayer.tsx';
 import { DamageLayer } from '../../components/map/layers/DamageLayer.tsx';
 import { MarkerLayer } from '../../components/map/layers/MarkerLayer.tsx';
 import { PlotLayer } from '../../components/map/layers/PlotLayer.tsx';
+import type { DisplayNumberLookup } from '../../hooks/useDisplayNumber.ts';
 import type { Units } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
 import type { StackParams } from '../../navigation/types.ts';
@@ -38,7 +39,7 @@ interface EntityLayer {
 
 interface EntityView<Fields> {
   icon: IconName;
-  getTitle: (record: Fields) => string;
+  getTitle: (record: Fields, getDisplayNumber: DisplayNumberLookup) => string;
   getEditorRoute: (record: Fields) => EditorRoute;
   /** A map layer with a switch in the layer panel. */
   layer: EntityLayer | null;
@@ -66,7 +67,7 @@ const ENTITY_VIEWS: { [Name in EditableEntity]: EntityView<RecordByEntity[Name]>
 
   compartment: {
     icon: 'vector-polygon',
-    getTitle: ({ number }) => t('compartments:title', { number }),
+    getTitle: (record, getDisplayNumber) => t('compartments:title', { number: getDisplayNumber(record) }),
     getEditorRoute: ({ id, propertyId }) => ['CompartmentEditor', { propertyId, compartmentId: id }],
     layer: {
       visibilityKey: 'compartments',

@@ -92,9 +92,6 @@ export function GoToMode({ recordId, onExit }: MapModeProps): ReactElement {
   const getDisplayNumber = useDisplayNumber();
   const geometry = target && getRecordGeometry(target);
   if (!geometry) return <MapResultCard title={t('map:goTo.deleted')} tone="amber" onClose={() => onExit()} />;
-  const title =
-    target.entity === 'compartment'
-      ? t('compartments:title', { number: getDisplayNumber(target.record) })
-      : getEntityView(target.entity).getTitle(target.record);
+  const title = getEntityView(target.entity).getTitle(target.record, getDisplayNumber);
   return <Guidance title={title} geometry={geometry} onOpenSheet={() => onExit(recordId)} onClose={() => onExit()} />;
 }

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
 import { MARKER_TYPES } from '@latvus/domain/records/siteMarker.ts';
@@ -14,12 +15,24 @@ import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
 import { colors, mapColors, radii, shadows, sizes, spacing } from '../../theme/theme.ts';
 import { MarkerSymbol } from './MarkerSymbol.tsx';
 
+function ProtectedSymbol(): ReactElement {
+  return (
+    <Svg width={24} height={24} fill="none" stroke={mapColors.protection} aria-hidden>
+      <Path d="M2 2h20v20H2Z" />
+      <Path d="M4 4h16v16H4Z" strokeWidth={4} strokeDasharray="1.6" />
+    </Svg>
+  );
+}
+
 /** Explains the symbols that the property's map has. It is folded at first, to leave the map in view. */
 export function MarkerLegend({ propertyId }: { propertyId: string }): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);
   const markers = useAppSelector((state) => selectPropertyRecords(state, 'siteMarker', propertyId));
   const plots = useAppSelector((state) => selectPropertyRecords(state, 'samplePlot', propertyId));
   const actions = useAppSelector((state) => selectPropertyRecords(state, 'action', propertyId));
+  const hasProtectedStand = useAppSelector((state) =>
+    selectPropertyRecords(state, 'compartment', propertyId).some(({ isProtected }) => isProtected),
+  );
   const entries = MARKER_TYPES.filter((type) => markers.some((marker) => marker.type === type)).map(
     (type): { label: string; symbol: ReactElement } => ({
       label: t(`fieldRules:markerTypes.${type}`),
@@ -36,6 +49,7 @@ export function MarkerLegend({ propertyId }: { propertyId: string }): ReactEleme
       label: t('field:exclusion.legend'),
       symbol: <Icon name="square-opacity" color={mapColors.exclusion} />,
     });
+  if (hasProtectedStand) entries.push({ label: t('field:order.protected'), symbol: <ProtectedSymbol /> });
   if (entries.length === 0) return null;
 
   return (

@@ -5,6 +5,7 @@ import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { Screen } from '../../components/Screen.tsx';
+import { type DisplayNumberLookup, useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { t } from '../../i18n/i18n.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import type { StoredNotice } from '../../services/storage/storageFormat.ts';
@@ -20,7 +21,7 @@ import { summarizeNotices } from './noticeText.ts';
 import { describeRecords } from './recordDescriptions.ts';
 import { VersionComparison } from './VersionComparison.tsx';
 
-function explainNotices(notices: readonly StoredNotice[], canRestore: boolean): string {
+function explainNotices(notices: readonly StoredNotice[], canRestore: boolean, getDisplayNumber: DisplayNumberLookup): string {
   const [{ editorName, createdAt, expiresAt, isRestored, isSideEffect, mergedInto }] = notices;
   if (isRestored) return t('sync:notice.restored');
   if (canRestore) {
@@ -30,13 +31,14 @@ function explainNotices(notices: readonly StoredNotice[], canRestore: boolean): 
       expiryDate: formatDate(expiresAt),
     });
   }
-  if (isSideEffect) return summarizeNotices(notices);
-  if (mergedInto) return `${summarizeNotices(notices)} ${t('sync:notice.mergedHint')}`;
-  return t('sync:notice.deletedSince', { title: describeRecords(notices.map(getOverwrittenRecord)) });
+  if (isSideEffect) return summarizeNotices(notices, getDisplayNumber);
+  if (mergedInto) return `${summarizeNotices(notices, getDisplayNumber)} ${t('sync:notice.mergedHint')}`;
+  return t('sync:notice.deletedSince', { title: describeRecords(notices.map(getOverwrittenRecord), getDisplayNumber) });
 }
 
 export function OverwrittenVersionScreen({ route }: ScreenProps<'OverwrittenVersion'>): ReactElement {
   const dispatch = useAppDispatch();
+  const getDisplayNumber = useDisplayNumber();
   const notices = useAppSelector((state) =>
     selectNoticeGroups(state).find((group) => group.some(({ id }) => id === route.params.noticeId)),
   );
@@ -62,7 +64,7 @@ export function OverwrittenVersionScreen({ route }: ScreenProps<'OverwrittenVers
   }
   return (
     <Screen footer={<NoticeActions notices={notices} />}>
-      <InlineMessage tone="information" message={explainNotices(notices, canRestore)} />
+      <InlineMessage tone="information" message={explainNotices(notices, canRestore, getDisplayNumber)} />
       <VersionComparison ownVersions={ownVersions} currentVersions={currentVersions} />
     </Screen>
   );

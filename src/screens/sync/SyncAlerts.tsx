@@ -6,6 +6,7 @@ import { AppButton } from '../../components/AppButton.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { t } from '../../i18n/i18n.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectUnreadNoticeGroups } from '../../store/records/syncSelectors.ts';
@@ -18,6 +19,7 @@ import { useSyncMessages } from './useSyncMessages.ts';
 export function SyncAlerts(): ReactElement | null {
   useSyncMessages();
   const dispatch = useAppDispatch();
+  const getDisplayNumber = useDisplayNumber();
   const navigation = useAppNavigation();
   const { bottom } = useSafeAreaInsets();
   const unreadGroups = useAppSelector(selectUnreadNoticeGroups);
@@ -32,7 +34,7 @@ export function SyncAlerts(): ReactElement | null {
     navigation.navigate('OverwrittenVersion', { noticeId });
   }
 
-  const sentences = [summarizeNotices(notices)];
+  const sentences = [summarizeNotices(notices, getDisplayNumber)];
   if (unreadGroups.length > 1) sentences.push(t('sync:notice.others', { count: unreadGroups.length - 1 }));
   return (
     <View style={[styles.wrapper, { paddingBottom: bottom + spacing.sm }]}>

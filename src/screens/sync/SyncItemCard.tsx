@@ -8,6 +8,7 @@ import { ListCard } from '../../components/ListCard.tsx';
 import { StoppedUploadCard } from '../../components/missions/StoppedUploadCard.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { t } from '../../i18n/i18n.ts';
 import { MAX_RETRY_COUNT } from '../../services/api/retryPolicy.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
@@ -42,6 +43,7 @@ function PendingPill({ taskName }: { taskName: TaskName }): ReactElement {
 
 export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
   const dispatch = useAppDispatch();
+  const getDisplayNumber = useDisplayNumber();
   const navigation = useAppNavigation();
   const { entity, record } = findMainEdit(item.records);
   const property = useAppSelector((state) =>
@@ -56,7 +58,7 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
   const cardProps = {
     testID: 'sync-item',
     icon: getEntityView(entity).icon,
-    title: describeRecords(item.records),
+    title: describeRecords(item.records, getDisplayNumber),
     subtitle: joinDetails(...details),
   };
 

@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText.tsx';
 import { Card } from '../../components/Card.tsx';
 import { SectionTitle } from '../../components/SectionTitle.tsx';
 import { type Units, useUnits } from '../../hooks/useUnits.ts';
+import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { t } from '../../i18n/i18n.ts';
 import { colors, spacing, tones } from '../../theme/theme.ts';
 import { createField, type DisplayField } from '../entities/displayFields.ts';
@@ -25,10 +26,11 @@ function listFields(version: RecordEdit | undefined, units: Units): DisplayField
 
 function DifferenceCard({ own, current }: { own: RecordEdit; current: RecordEdit | undefined }): ReactElement {
   const units = useUnits();
+  const getDisplayNumber = useDisplayNumber();
   const differences = findVersionDifferences(listFields(own, units), listFields(current, units));
   return (
     <Card tone={differences.length > 0 ? 'warning' : 'neutral'}>
-      <SectionTitle>{describeRecord(own)}</SectionTitle>
+      <SectionTitle>{describeRecord(own, getDisplayNumber)}</SectionTitle>
       {differences.length === 0 ? (
         <AppText variant="secondary">{t('sync:comparison.same')}</AppText>
       ) : (

@@ -1,12 +1,13 @@
+import type { DisplayNumberLookup } from '../../hooks/useDisplayNumber.ts';
 import { t } from '../../i18n/i18n.ts';
 import type { StoredNotice } from '../../services/storage/storageFormat.ts';
 import { getOverwrittenRecord } from '../../services/sync/queue/recordKeys.ts';
 import { describeRecords } from './recordDescriptions.ts';
 
 /** Says what happened to the change group of `notices`. */
-export function summarizeNotices(notices: readonly StoredNotice[]): string {
+export function summarizeNotices(notices: readonly StoredNotice[], getDisplayNumber: DisplayNumberLookup): string {
   const [{ editorName, mergedInto, isSideEffect, lostFields }] = notices;
-  const parameters = { editorName, title: describeRecords(notices.map(getOverwrittenRecord)) };
+  const parameters = { editorName, title: describeRecords(notices.map(getOverwrittenRecord), getDisplayNumber) };
   if (isSideEffect) {
     return t(lostFields?.includes('deleted') ? 'sync:notice.exportDeleted' : 'sync:notice.exportChanged', parameters);
   }

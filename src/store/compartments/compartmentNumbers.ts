@@ -3,6 +3,7 @@ import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 
 import type { AppThunk, RootState } from '../core/storeTypes.ts';
+import { selectIsScopeLoaded } from '../records/propertyLoading.ts';
 import { selectPropertyRecords } from '../records/recordSelectors.ts';
 import { saveRecords } from '../records/recordThunks.ts';
 
@@ -17,6 +18,8 @@ interface NumberChange {
 
 /** The compartment's number, with a suffix (1a, 1b) while its property repeats it. */
 export function selectDisplayNumber(state: Pick<RootState, 'data'>, compartment: CompartmentIdentity): string {
+  // A sync notice can name a compartment of a property that is not loaded.
+  if (!selectIsScopeLoaded(state, [compartment.propertyId])) return compartment.number;
   return getDisplayNumber(compartment, selectPropertyRecords(state, 'compartment', compartment.propertyId));
 }
 
