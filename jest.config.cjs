@@ -19,6 +19,8 @@ const ES_MODULE_PACKAGES = [
   'clipper2-ts',
   'polylabel',
   'tinyqueue',
+  'pbf',
+  '@mapbox',
 ];
 
 module.exports = {

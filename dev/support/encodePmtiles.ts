@@ -6,7 +6,7 @@ import { Compression, type Entry, TileType, zxyToTileId } from 'pmtiles';
 
 import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 import { calculateTileRange } from '@latvus/domain/geometry/webMercator.ts';
-import { iterateTiles } from '@latvus/domain/layers/tileAddress.ts';
+import { iterateTiles, type TileAddress } from '@latvus/domain/layers/tileAddress.ts';
 
 interface PmtilesContent {
   tileType: TileType;
@@ -59,20 +59,29 @@ export function encodePmtiles({ tileType, tileCompression, bounds, maxZoom, meta
   return Buffer.concat([header, ...sections]);
 }
 
-/** A vector basemap. The keys of `featuresByLayer` are source layers of Protomaps schema 4. */
-export function encodeVectorBasemap(bounds: Bounds, featuresByLayer: Record<string, Omit<Feature, 'type'>[]>): Buffer {
+/** The keys are source layers of Protomaps schema 4. */
+type FeaturesByLayer = Record<string, Omit<Feature, 'type'>[]>;
+
+export function createVectorTileEncoder(featuresByLayer: FeaturesByLayer): (tile: TileAddress) => Uint8Array {
   const indexes = Object.entries(featuresByLayer).map(([id, items]) => {
     const features = items.map((item): Feature => ({ type: 'Feature', ...item }));
     return { id, index: new GeoJSONVT({ type: 'FeatureCollection', features }, { maxZoom: VECTOR_MAX_ZOOM }) };
   });
+  return ({ zoom, x, y }) => {
+    const layers = indexes.map(({ id, index }) => [id, index.getTile(zoom, x, y)]).filter(([, tile]) => tile);
+    return fromGeojsonVt(Object.fromEntries(layers), { version: 2, extent: 4096 });
+  };
+}
+
+export function encodeVectorBasemap(bounds: Bounds, featuresByLayer: FeaturesByLayer): Buffer {
+  const encodeTile = createVectorTileEncoder(featuresByLayer);
   const tiles: PmtilesContent['tiles'] = [];
   for (let zoom = 0; zoom <= VECTOR_MAX_ZOOM; zoom++) {
     for (const { x, y } of iterateTiles(calculateTileRange(bounds, zoom), zoom)) {
-      const layers = indexes.map(({ id, index }) => [id, index.getTile(zoom, x, y)]).filter(([, tile]) => tile);
       tiles.push({
         tileId: zxyToTileId(zoom, x, y),
         runLength: 1,
-        bytes: gzipSync(fromGeojsonVt(Object.fromEntries(layers), { version: 2, extent: 4096 })),
+        bytes: gzipSync(encodeTile({ zoom, x, y })),
       });
     }
   }
@@ -81,7 +90,7 @@ export function encodeVectorBasemap(bounds: Bounds, featuresByLayer: Record<stri
     tileCompression: Compression.Gzip,
     bounds,
     maxZoom: VECTOR_MAX_ZOOM,
-    metadata: { vector_layers: indexes.map(({ id }) => ({ id, fields: { kind: 'String' } })) },
+    metadata: { vector_layers: Object.keys(featuresByLayer).map((id) => ({ id, fields: { kind: 'String' } })) },
     tiles: tiles.sort((first, second) => first.tileId - second.tileId),
   });
 }

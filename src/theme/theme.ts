@@ -108,6 +108,9 @@ export const classColors = {
   unknown: '#BDBDBD',
 } as const;
 
+/** The font stack of the bundled map glyphs. */
+export const LABEL_FONT = 'RobotoBold';
+
 export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 export const radii = { xs: 4, sm: 8, md: 12, lg: 16, pill: 999 } as const;
 export const sizes = { touchTarget: 48, mapControl: 56, cardEdge: 4, maxContentWidth: 720 } as const;

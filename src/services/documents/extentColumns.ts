@@ -10,8 +10,12 @@ export interface Extent {
   volumeM3: number;
 }
 
-/** The area and volume columns, with the sums of `rows`. A column's cells all have the same number of decimals. */
-export function createExtentColumns(rows: readonly Extent[], unitSystem: UnitSystem): TableColumn<Extent>[] {
+/** The area and volume columns, with the same number of decimals in every cell. Rows that overlap need a `total`. */
+export function createExtentColumns(
+  rows: readonly Extent[],
+  unitSystem: UnitSystem,
+  total?: Extent,
+): TableColumn<Extent>[] {
   return (['area', 'volume'] as const).map((quantity) => {
     const isArea = quantity === 'area';
     const getValue = (row: Extent): number =>
@@ -22,7 +26,7 @@ export function createExtentColumns(rows: readonly Extent[], unitSystem: UnitSys
       heading: t(`documents:headings.${quantity}`, { unit: getUnitLabel(quantity, unitSystem) }),
       kind: 'number',
       formatCell: (row) => formatValue(getValue(row)),
-      total: formatValue(rows.reduce((sum, row) => sum + getValue(row), 0)),
+      total: formatValue(total ? getValue(total) : rows.reduce((sum, row) => sum + getValue(row), 0)),
     };
   });
 }

@@ -53,9 +53,10 @@ function formatTotalArea({ lines, snapshot }: Offer, unitSystem: UnitSystem): st
 }
 
 function renderLines(offer: Offer, unitSystem: UnitSystem): Html {
-  const { lines, currency, totalVolumeM3, totalValue, totalCost } = offer;
+  const { lines, currency, snapshot, totalVolumeM3, totalValue, totalCost } = offer;
   const rows = lines.flatMap(listLineRows);
-  const [areaColumn, volumeColumn] = createExtentColumns(rows, unitSystem);
+  const totalExtent = { areaM2: snapshot.areaM2, volumeM3: totalVolumeM3 };
+  const [areaColumn, volumeColumn] = createExtentColumns(rows, unitSystem, totalExtent);
   const omitForAssortments = (column: TableColumn<LineRow>): TableColumn<LineRow> => ({
     ...column,
     formatCell: (row) => (row.assortmentKey ? '' : column.formatCell(row)),
@@ -79,7 +80,7 @@ function renderLines(offer: Offer, unitSystem: UnitSystem): Html {
       formatCell: ({ line }) => line.plannedYear,
     }),
     omitForAssortments({ ...areaColumn, total: formatTotalArea(offer, unitSystem) }),
-    { ...volumeColumn, total: String(volumeColumn.formatCell({ areaM2: 0, volumeM3: totalVolumeM3 })) },
+    volumeColumn,
     ...createMoneyColumns(totalValue, currency, unitSystem),
   ];
   if (totalCost > 0) {

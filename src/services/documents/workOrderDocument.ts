@@ -77,8 +77,8 @@ function renderHazards(order: WorkOrder, unitSystem: UnitSystem): Html {
     <div class="notice">${entries.length > 0 ? entries : t('field:order.noHazards')}</div>`;
 }
 
-function renderSites({ sites }: WorkOrder, unitSystem: UnitSystem): HtmlValue {
-  const rows = sites.map((site) => ({
+function renderSites(order: WorkOrder, unitSystem: UnitSystem): HtmlValue {
+  const rows = order.sites.map((site) => ({
     ...site,
     volumeM3: site.action.volumeM3,
     numbers: site.ground.map(({ compartment }) => compartment.number).join(', ') || '–',
@@ -104,7 +104,7 @@ function renderSites({ sites }: WorkOrder, unitSystem: UnitSystem): HtmlValue {
           formatCell: ({ harvestSeason }) =>
             harvestSeason ? t(`compartmentRules:harvestSeasons.${harvestSeason}`) : '–',
         },
-        ...createExtentColumns(rows, unitSystem),
+        ...createExtentColumns(rows, unitSystem, order),
       ],
       rows,
     ),

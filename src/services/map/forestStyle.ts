@@ -7,9 +7,8 @@ import type {
 
 import type { Language } from '@latvus/domain/i18n/i18n.ts';
 
-import { basemapColors as palette, colors, mapColors } from '../../theme/theme.ts';
+import { basemapColors as palette, colors, LABEL_FONT, mapColors } from '../../theme/theme.ts';
 import type { OverlayLayer } from '../../types/mapView.ts';
-import { LABEL_FONT } from './glyphs.ts';
 
 /** A source layer of Protomaps schema 4, and the conditions that its features must meet. */
 type Selection = [sourceLayer: string, ...conditions: ExpressionSpecification[]];

@@ -2,10 +2,10 @@ import latinGlyphs from '../../../assets/glyphs/0-255.pbf';
 import extendedLatinGlyphs from '../../../assets/glyphs/256-511.pbf';
 import modifierGlyphs from '../../../assets/glyphs/512-767.pbf';
 import punctuationGlyphs from '../../../assets/glyphs/8192-8447.pbf';
+import { LABEL_FONT } from '../../theme/theme.ts';
 import type { FileStore } from '../../types/fileServices.ts';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop.ts';
 
-export const LABEL_FONT = 'RobotoBold';
 export const GLYPH_PATH_TEMPLATE = 'glyphs/{fontstack}/{range}.pbf';
 
 const GLYPH_ASSETS: Record<string, number | string | undefined> = {

@@ -4,8 +4,7 @@ import type {
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 
-import { LABEL_FONT } from '../../../services/map/glyphs.ts';
-import { colors, mapColors } from '../../../theme/theme.ts';
+import { colors, LABEL_FONT, mapColors } from '../../../theme/theme.ts';
 import type { OverlayLayer } from '../../../types/mapView.ts';
 
 export const POINT_FILTER: FilterSpecification = ['==', ['geometry-type'], 'Point'];

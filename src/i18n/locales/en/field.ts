@@ -87,7 +87,7 @@ export default {
     show: 'Show',
     mark: 'Mark',
     noLanding: 'No landing is marked.',
-    noBasemap: 'The map is printed without a background, because no raster basemap is downloaded here.',
+    noBasemap: 'The map is printed without a background, because no basemap is downloaded here.',
     hazards: 'Hazards and sites to protect',
     noHazards: 'None has been marked. Check the site before starting.',
     buffer: 'leave {{width}} on each side',

@@ -87,7 +87,7 @@ export default {
     show: 'Näytä',
     mark: 'Merkitse',
     noLanding: 'Varastopaikkaa ei ole merkitty.',
-    noBasemap: 'Kartta tulostuu ilman taustaa, koska alueelle ei ole ladattu rasteritaustakarttaa.',
+    noBasemap: 'Kartta tulostuu ilman taustaa, koska alueelle ei ole ladattu taustakarttaa.',
     hazards: 'Vaarat ja varottavat kohteet',
     noHazards: 'Kohteita ei ole merkitty. Tarkista työmaa ennen aloitusta.',
     buffer: 'jätä {{width}} kummallekin puolelle',

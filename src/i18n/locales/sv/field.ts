@@ -88,7 +88,7 @@ export default {
     show: 'Visa',
     mark: 'Markera',
     noLanding: 'Inget avlägg är markerat.',
-    noBasemap: 'Kartan skrivs ut utan bakgrund, eftersom ingen rasterkarta är nedladdad här.',
+    noBasemap: 'Kartan skrivs ut utan bakgrund, eftersom ingen bakgrundskarta är nedladdad här.',
     hazards: 'Risker och hänsyn',
     noHazards: 'Inget har markerats. Kontrollera trakten före start.',
     buffer: 'lämna {{width}} på varje sida',
