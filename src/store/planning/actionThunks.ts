@@ -9,7 +9,7 @@ import { createRecord } from '@latvus/domain/records/createRecord.ts';
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import { getDefaultCuttingType } from '@latvus/domain/actions/defaultCutting.ts';
 import { isPricedType, isSilviculture } from '@latvus/domain/records/priceList.ts';
-import { listAvailableTimber } from '@latvus/domain/timber/projectPlan.ts';
+import { listAvailableTimber, type PlanRecords } from '@latvus/domain/timber/projectPlan.ts';
 
 import { selectCurrentTime } from '../core/clockSelectors.ts';
 import { selectActions, selectCompartmentsByIds, selectPriceList } from './planSelectors.ts';
@@ -37,10 +37,14 @@ export function selectDefaultPrices(
 }
 
 /** The assortments, prices and cost that a new action with the type, ground and volume of `action` starts with. */
-export function selectPrefilledPricing(state: RootState, action: Action): Pricing & Pick<Action, 'cost'> {
+export function selectPrefilledPricing(
+  state: RootState,
+  action: Action,
+  records: PlanRecords = selectPlanRecords(state, action.propertyId),
+): Pricing & Pick<Action, 'cost'> {
   const { type, volumeM3 } = action;
   const priceList = selectPriceList(state);
-  const parts = listAvailableTimber(action, selectPlanRecords(state, action.propertyId), selectCurrentTime(state));
+  const parts = listAvailableTimber(action, records, selectCurrentTime(state));
   const assortments = isPricedType(type) ? estimateAssortments(volumeM3, parts) : [];
   return {
     ...selectDefaultPrices(state, type, { assortments, volumeM3 }),
@@ -60,6 +64,7 @@ function selectDefaultType(state: RootState, propertyId: string, compartmentIds:
 export function createPrefilledAction(
   state: RootState,
   fields: Pick<Action, 'id' | 'propertyId' | 'compartmentIds'> & Partial<Action>,
+  records: PlanRecords = selectPlanRecords(state, fields.propertyId),
 ): Action {
   const now = selectCurrentTime(state);
   const type = fields.type ?? selectDefaultType(state, fields.propertyId, fields.compartmentIds);
@@ -69,8 +74,8 @@ export function createPrefilledAction(
     ...fields,
     type,
   });
-  const volumeM3 = fields.volumeM3 ?? selectVolumeEstimateM3(state, action);
-  const { cost, ...pricing } = selectPrefilledPricing(state, { ...action, volumeM3 });
+  const volumeM3 = fields.volumeM3 ?? estimateActionVolumeM3(action, records, now);
+  const { cost, ...pricing } = selectPrefilledPricing(state, { ...action, volumeM3 }, records);
   return { ...action, ...changePricing(pricing, { pricePerM3: fields.pricePerM3 }), cost: fields.cost ?? cost };
 }
 

@@ -5,20 +5,31 @@ import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 import { waitForDelay } from '../../services/api/runtime.ts';
 import type { ChangeGroup, Entry } from '../../services/storage/storageFormat.ts';
 import { createChangeGroup, mergeRejectedGroups } from '../../services/sync/queue/changeGroups.ts';
-import { addChangedFields, type EditOptions, prepareEdits, type QueuedEdit } from '../../services/sync/queue/prepareEdits.ts';
+import {
+  addChangedFields,
+  type EditOptions,
+  prepareEdits,
+  type QueuedEdit,
+} from '../../services/sync/queue/prepareEdits.ts';
 import { getChangedRecord } from '../../services/sync/queue/recordKeys.ts';
+import { overlayVersions, type RecordView } from '../../services/sync/queue/recordView.ts';
 import { type AccountStorage, requireAccount } from '../../services/sync/state/accountStorage.ts';
 import { writeGroups } from '../../services/sync/writeGroups.ts';
 import { selectRecordVersion } from './recordSelectors.ts';
 import { selectUser } from '../core/sessionSelectors.ts';
 import type { AppThunk } from '../core/storeTypes.ts';
 
-const IMPORT_BATCH_SIZE = 250;
+const GROUP_BATCH_SIZE = 250;
 
 type SaveProgressListener = (savedCount: number, totalCount: number) => void;
 
-/** Validates `edits` against the visible records and returns their group, which is not yet stored. */
-function prepareGroup(account: AccountStorage, edits: readonly QueuedEdit[]): AppThunk<ChangeGroup> {
+interface SaveGroupsOptions {
+  kind?: 'import' | 'creation';
+  onProgress?: SaveProgressListener;
+}
+
+/** Validates `edits` against `view` and returns their group, which is not yet stored. */
+function prepareGroup(account: AccountStorage, edits: readonly QueuedEdit[], view: RecordView): AppThunk<ChangeGroup> {
   return (_dispatch, getState, { services, clock }) => {
     // The server assigns authorship; these values are shown until it has.
     const updatedBy = selectUser(getState())?.id ?? null;
@@ -27,18 +38,21 @@ function prepareGroup(account: AccountStorage, edits: readonly QueuedEdit[]): Ap
         'createdBy' in record ? { updatedBy, createdBy: record.createdBy ?? updatedBy } : { updatedBy };
       return { ...edit, record: { ...record, ...authorship } } as QueuedEdit;
     });
-    const prepared = prepareEdits(authoredEdits, account.getData().view, clock.now().getTime());
+    const prepared = prepareEdits(authoredEdits, view, clock.now().getTime());
     return createChangeGroup(prepared, account.allocateSequence(), services.createId);
   };
 }
 
-/** Runs `saveEdits` in the save queue, with the properties of `edits` loaded for the rules that span records. */
+function listPropertyIds(edits: readonly RecordEdit[]): string[] {
+  return [...new Set(edits.flatMap((edit) => getPropertyId(edit) ?? []))];
+}
+
+/** Runs `saveEdits` in the save queue, with `propertyIds` loaded for the rules that span records. */
 function enqueueEdits<Result>(
   account: AccountStorage,
-  edits: readonly RecordEdit[],
+  propertyIds: readonly string[],
   saveEdits: () => Promise<Result>,
 ): Promise<Result> {
-  const propertyIds = [...new Set(edits.flatMap((edit) => getPropertyId(edit) ?? []))];
   return account.enqueueSave(() => account.runWithProperties(propertyIds, saveEdits));
 }
 
@@ -65,10 +79,10 @@ export function saveRecords(
   return async (dispatch, _getState, { session, services }) => {
     if (edits.length === 0) return [];
     const account = requireAccount(session);
-    return enqueueEdits(account, edits, async () => {
+    return enqueueEdits(account, listPropertyIds(edits), async () => {
       const { view, queueIndex } = account.getData();
       const merged = mergeRejectedGroups(addChangedFields(edits, view, options), queueIndex, view);
-      const group = dispatch(prepareGroup(account, merged.edits));
+      const group = dispatch(prepareGroup(account, merged.edits, view));
       const savedEdits = group.changes.map(getChangedRecord);
       // The photos are assigned first, so that a restart never finds a saved record whose photos are not queued.
       await assignPhotos(account, savedEdits);
@@ -80,28 +94,51 @@ export function saveRecords(
   };
 }
 
-/** Saves each of `edits` as its own group. Nothing is saved unless all are valid. */
-export function saveSeparately(
-  edits: readonly RecordEdit[],
-  { kind, onProgress }: { kind?: 'import' | 'creation'; onProgress?: SaveProgressListener } = {},
-): AppThunk {
-  return async (dispatch, _getState, { session, runtime }) => {
+/**
+ * Saves each list that `createGroups` returns as one change group, and resolves to the saved versions. It is called in the
+ * save queue with `propertyIds` loaded, and may name a record once. Nothing is saved unless all groups are valid.
+ */
+export function saveGroups(
+  propertyIds: readonly string[],
+  createGroups: () => readonly (readonly RecordEdit[])[],
+  { kind, onProgress }: SaveGroupsOptions = {},
+): AppThunk<Promise<RecordEdit[][]>> {
+  return async (dispatch, _getState, { session, runtime, services }) => {
     const account = requireAccount(session);
-    await enqueueEdits(account, edits, async () => {
-      const groupBatches = [];
-      for (const batch of splitIntoBatches(edits, IMPORT_BATCH_SIZE)) {
-        const queuedEdits = addChangedFields(batch, account.getData().view, { kind });
-        groupBatches.push(queuedEdits.map((edit) => dispatch(prepareGroup(account, [edit]))));
+    const savedGroups = await enqueueEdits(account, propertyIds, async () => {
+      const { queueIndex } = account.getData();
+      let { view } = account.getData();
+      const groups: ChangeGroup[] = [];
+      const mergedGroupIds: string[] = [];
+      for (const batch of splitIntoBatches(createGroups(), GROUP_BATCH_SIZE)) {
+        for (const edits of batch) {
+          const merged = mergeRejectedGroups(addChangedFields(edits, view, { kind }), queueIndex, view);
+          const group = dispatch(prepareGroup(account, merged.edits, view));
+          // The rules must see the earlier groups: the totals of a draft follow all of its actions.
+          view = overlayVersions(view, [...group.changes.map(getChangedRecord), ...group.derivedEdits]);
+          groups.push(group);
+          mergedGroupIds.push(...merged.mergedGroupIds);
+        }
         await waitForDelay(runtime, 0);
       }
       let savedCount = 0;
-      for (const groups of groupBatches) {
-        await writeGroups(account, groups);
-        savedCount += groups.length;
-        onProgress?.(savedCount, edits.length);
+      for (const batch of splitIntoBatches(groups, GROUP_BATCH_SIZE)) {
+        await writeGroups(account, batch);
+        savedCount += batch.length;
+        onProgress?.(savedCount, groups.length);
       }
+      await account.removeEntries('groups', mergedGroupIds).catch(services.crashReporter.recordError);
+      return groups;
     });
     session.engine?.requestSend();
+    return savedGroups.map(({ changes }) => changes.map(getChangedRecord));
+  };
+}
+
+/** Saves each of `edits` as its own group. Nothing is saved unless all are valid. */
+export function saveSeparately(edits: readonly RecordEdit[], options?: SaveGroupsOptions): AppThunk {
+  return async (dispatch) => {
+    await dispatch(saveGroups(listPropertyIds(edits), () => edits.map((edit) => [edit]), options));
   };
 }
 

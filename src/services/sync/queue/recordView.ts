@@ -30,6 +30,18 @@ export function createViewReader(view: RecordView): RecordReader {
   };
 }
 
+/** `view` with `versions` in place of the visible ones. */
+export function overlayVersions(view: RecordView, versions: readonly RecordEdit[]): RecordView {
+  return versions.reduce(
+    (tables, version) =>
+      [getTableKey(version.entity), getTableKey(version.entity, getPropertyId(version))].reduce(
+        (updated, tableKey) => updated.setIn([tableKey, version.record.id], version.record),
+        tables,
+      ),
+    view,
+  );
+}
+
 /** Applies `groups`, which are in push order, on top of the server's version of one record. */
 function resolveVersion(
   { entity, record: { id } }: EntityRecord,
