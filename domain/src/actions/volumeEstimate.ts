@@ -6,17 +6,18 @@ import { getDefaultCuttingType } from './defaultCutting.ts';
 
 const REMOVAL_RATIOS: Partial<Record<ActionType, number>> = { finalFelling: 1, thinning: 0.3 };
 
-/** The volume to prefill: the type's share of what is left in the action's year, in whole m³ for each compartment. */
+/** The share of `parts` that `type` usually takes, in whole m³ for each. */
+export function estimateRemovalM3(type: ActionType, parts: readonly { volumeM3: number }[]): number {
+  return sumRoundedVolumeM3(parts.map(({ volumeM3 }) => ({ volumeM3: volumeM3 * (REMOVAL_RATIOS[type] ?? 0) })));
+}
+
+/** The volume to prefill: the type's share of what is left in the action's year. */
 export function estimateActionVolumeM3(
   action: ActionScope & Pick<Action, 'id' | 'type' | 'plannedYear'>,
   records: PlanRecords,
   now: Date,
 ): number {
-  const ratio = REMOVAL_RATIOS[action.type];
-  if (!ratio) return 0;
-  return sumRoundedVolumeM3(
-    listAvailableTimber(action, records, now).map(({ volumeM3 }) => ({ volumeM3: volumeM3 * ratio })),
-  );
+  return REMOVAL_RATIOS[action.type] ? estimateRemovalM3(action.type, listAvailableTimber(action, records, now)) : 0;
 }
 
 /** The volume of a proposal that cuts each of `timbers` this year in its default way. */

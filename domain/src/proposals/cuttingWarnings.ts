@@ -8,7 +8,7 @@ import { findOverCuts, getPlanningDate, narrowPlanRecords, type PlanRecords } fr
 import { createTimberLookup } from '../timber/standingTimber.ts';
 import { createWarnings } from './proposalWarnings.ts';
 
-function isRestricted({ cuttingRestriction }: Compartment, { type }: Action): boolean {
+export function isRestricted({ cuttingRestriction }: Compartment, { type }: Pick<Action, 'type'>): boolean {
   if (cuttingRestriction === 'noThinning') return type === 'thinning';
   return cuttingRestriction === 'noFinalFelling' ? type === 'finalFelling' : cuttingRestriction !== null;
 }

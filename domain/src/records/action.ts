@@ -14,6 +14,7 @@ import {
 import { exclusionSchema } from './siteMarker.ts';
 import { areaGeometrySchema } from '../geometry/geometrySchemas.ts';
 import { ACTION_TYPES } from './actionTypes.ts';
+import { recommendedWorkSchema } from './treeStand.ts';
 
 export { ACTION_TYPES };
 export type ActionType = (typeof ACTION_TYPES)[number];
@@ -66,6 +67,8 @@ export const actionSchema = z.object({
   damageIds: z.array(idSchema).max(MAX_SALVAGED_RECORD_COUNT).default([]),
   /** The final felling that this planting follows. */
   precedingActionId: allowEmpty(idSchema),
+  /** The imported recommendation that it was adopted from, as it was then. */
+  recommendation: allowEmpty(recommendedWorkSchema),
 });
 
 export type Action = z.output<typeof actionSchema>;

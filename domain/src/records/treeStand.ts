@@ -84,6 +84,12 @@ export const treeValuesShape = {
 
 const measurementSourceSchema = allowEmpty(z.enum(['file', 'typed', 'plots', 'merge']));
 
+export const recommendedWorkSchema = z.object({
+  type: z.enum(ACTION_TYPES),
+  method: allowEmpty(z.enum(RECOMMENDED_METHODS)),
+  year: allowEmpty(createIntegerSchema(createMessage('records:fields.plannedYear'), 1900, 2200)),
+});
+
 export const measurementShape = {
   /** Yearly. */
   growthM3Ha: createAmountSchema('growthM3Ha', 100, 'm³/ha'),
@@ -110,14 +116,7 @@ export const measurementShape = {
   includedActionIds: createListSchema(idSchema),
   /** Merged parts that keep their own share of volumeM3Ha, because an open action covers only them. */
   volumeZones: createListSchema(z.object({ geometry: areaGeometrySchema, volumeM3Ha: z.number().nonnegative() })),
-  recommendations: createListSchema(
-    z.object({
-      type: z.enum(ACTION_TYPES),
-      method: allowEmpty(z.enum(RECOMMENDED_METHODS)),
-      year: allowEmpty(createIntegerSchema(createMessage('records:fields.plannedYear'), 1900, 2200)),
-      volumeM3Ha: treeValuesShape.volumeM3Ha,
-    }),
-  ),
+  recommendations: createListSchema(recommendedWorkSchema.extend({ volumeM3Ha: treeValuesShape.volumeM3Ha })),
   /** Cuttings that the source lists as notified to the authority and not yet done. */
   notifiedCuttings: createListSchema(z.object({ type: z.enum(ACTION_TYPES), date: allowEmpty(z.iso.date()) })),
 };

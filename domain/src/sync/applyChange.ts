@@ -115,7 +115,9 @@ export function applyChange(
   const [record, history] = [state.getStored(change), state.getHistory(change)];
   const isObsolete =
     change.kind === 'link' ? record?.deleted : change.kind === 'recovery' && change.fields.length === 0;
-  if (change.kind === 'creation' && record?.deleted === false) {
+  // Deleting an adopted action declines its recommendation, which a second adoption must not undo.
+  const isDeclined = record && 'recommendation' in record && record.recommendation !== null;
+  if (change.kind === 'creation' && record && (!record.deleted || isDeclined)) {
     // The author's next edits must not conflict with the initial values, which the author would have written too.
     const changeIds = [...change.seen.changeIds, getFieldVersion(record, '*').changeId];
     noteAuthorVersion(state, { ...change, seen: { ...change.seen, changeIds } });

@@ -36,7 +36,7 @@ function sortByExecutionOrder(cuttings: Action[], currentYear: number): Action[]
 }
 
 /** Carries out the open cuttings in their years. cuttingIndex holds them as done, for calculateStandingTimber. */
-function projectPlan(
+export function projectPlan(
   { actions, compartments }: PlanRecords,
   now: Date,
 ): { cuttingIndex: CuttingIndex; overCuts: OverCut[] } {

@@ -11,6 +11,7 @@ export type PlanParams = {
     salvageDamageId?: string | string[];
     isForProposal?: boolean;
   };
+  Recommendations: { propertyId: string };
   ProposalList: { propertyId: string };
   Proposal: { propertyId: string; proposalId: string };
   ProposalActions: { propertyId: string; proposalId?: string };

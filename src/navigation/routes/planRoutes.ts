@@ -3,6 +3,7 @@ import { ActionListScreen } from '../../screens/actions/ActionList.tsx';
 import { CompartmentEditorScreen } from '../../screens/compartments/CompartmentEditorScreen.tsx';
 import { CompartmentListScreen } from '../../screens/compartments/CompartmentListScreen.tsx';
 import { HarvestListScreen } from '../../screens/harvest/HarvestList.tsx';
+import { RecommendationsScreen } from '../../screens/outlook/RecommendationsScreen.tsx';
 import { PriceListScreen } from '../../screens/proposals/PriceListScreen.tsx';
 import { ProposalActionsScreen } from '../../screens/proposals/ProposalActionsScreen.tsx';
 import { ProposalListScreen } from '../../screens/proposals/ProposalList.tsx';
@@ -18,6 +19,7 @@ export const planRoutes: RouteTable = {
   HarvestList: { component: HarvestListScreen },
   ActionList: { component: ActionListScreen },
   ActionEditor: { component: ActionEditorScreen },
+  Recommendations: { component: RecommendationsScreen },
   ProposalList: { component: ProposalListScreen },
   Proposal: { component: ProposalScreen },
   ProposalActions: { component: ProposalActionsScreen },

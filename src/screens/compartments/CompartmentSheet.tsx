@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { AppButton } from '../../components/AppButton.tsx';
 import { AppText } from '../../components/AppText.tsx';
 import { EditingHint } from '../../components/EditingHint.tsx';
 import { RepeatedNumbersNotice } from '../../components/planning/RepeatedNumbersNotice.tsx';
@@ -11,7 +10,7 @@ import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectActions } from '../../store/planning/planSelectors.ts';
 import { selectRecord } from '../../store/records/recordSelectors.ts';
 import { ActionCard } from '../../components/planning/ActionCard.tsx';
-import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
+import { ProposeButton } from '../../components/planning/ProposeButton.tsx';
 import { BoundaryDraftNotice } from './BoundaryDraftNotice.tsx';
 import { PhotoGrid } from '../photos/PhotoGrid.tsx';
 import { PlotSection } from '../plots/PlotSection.tsx';
@@ -29,7 +28,6 @@ interface CompartmentSheetProps {
 
 export function CompartmentSheet({ compartmentId, onClose }: CompartmentSheetProps): ReactElement | null {
   const getDisplayNumber = useDisplayNumber();
-  const { proposeHarvest } = useCreateProposal();
   const compartment = useAppSelector((state) => selectRecord(state, 'compartment', compartmentId));
   const actions = useAppSelector((state) => selectActions(state, compartment?.propertyId));
   const candidate = useAppSelector((state) => compartment && selectHarvestCandidate(state, compartment));
@@ -44,9 +42,7 @@ export function CompartmentSheet({ compartmentId, onClose }: CompartmentSheetPro
     <Sheet title={t('compartments:title', { number: getDisplayNumber(compartment) })} onClose={onClose}>
       <EditingHint recordId={compartmentId} />
       <CompartmentStatus compartment={compartment} candidate={candidate} />
-      {candidate?.availability === 'ready' && (
-        <AppButton label={t('proposals:create')} icon="file-sign" onPress={() => proposeHarvest([compartment])} />
-      )}
+      <ProposeButton compartment={compartment} isReady={candidate?.availability === 'ready'} />
       <CompartmentSheetActions compartment={compartment} />
       <RepeatedNumbersNotice propertyId={propertyId} compartmentIds={[compartmentId]} />
       <BoundaryDraftNotice compartment={compartment} />

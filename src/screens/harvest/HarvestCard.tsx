@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import type { HarvestCandidate } from '@latvus/domain/harvest/harvestCandidates.ts';
 
-import { AppButton } from '../../components/AppButton.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
 import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
@@ -11,7 +10,7 @@ import { useShowOnMap } from '../../hooks/useShowOnMap.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 import { formatCompartmentSummary } from '../compartments/compartmentText.ts';
-import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
+import { ProposeButton } from '../../components/planning/ProposeButton.tsx';
 import { HarvestPill } from '../../components/planning/HarvestPill.tsx';
 import { formatHarvestReasons } from './harvestText.ts';
 import { t } from '../../i18n/i18n.ts';
@@ -21,21 +20,28 @@ import { DamagePill } from '../damage/CompartmentDamage.tsx';
 interface HarvestCardProps {
   candidate: HarvestCandidate;
   hasPropertyName: boolean;
+  /** It is ready, or has a planned cutting that is in no proposal. */
+  isOfferable: boolean;
   /** Undefined unless several stands are being selected. */
   isSelected: boolean | undefined;
   onToggle: () => void;
 }
 
-export function HarvestCard({ candidate, hasPropertyName, isSelected, onToggle }: HarvestCardProps): ReactElement {
+export function HarvestCard({
+  candidate,
+  hasPropertyName,
+  isOfferable,
+  isSelected,
+  onToggle,
+}: HarvestCardProps): ReactElement {
   const { compartment, timber, availability, openCutting, totalVolumeM3 } = candidate;
   const getDisplayNumber = useDisplayNumber();
   const units = useUnits();
   const showCompartment = useShowOnMap();
-  const { proposeHarvest } = useCreateProposal();
   const propertyName = usePropertyName(compartment.propertyId);
   const isReady = availability === 'ready';
   const isSelecting = isSelected !== undefined;
-  const selectionProps = isReady ? { isChecked: isSelected, onPress: onToggle } : {};
+  const selectionProps = isOfferable ? { isChecked: isSelected, onPress: onToggle } : {};
   return (
     <ListCard
       title={joinDetails(
@@ -58,14 +64,7 @@ export function HarvestCard({ candidate, hasPropertyName, isSelected, onToggle }
       testID={`harvest:${compartment.number}`}
       {...(isSelecting ? selectionProps : { onPress: () => showCompartment(compartment) })}
     >
-      {isReady && !isSelecting && (
-        <AppButton
-          label={t('proposals:create')}
-          variant="secondary"
-          icon="file-sign"
-          onPress={() => proposeHarvest([compartment])}
-        />
-      )}
+      {isOfferable && !isSelecting && <ProposeButton compartment={compartment} isReady={isReady} variant="secondary" />}
     </ListCard>
   );
 }

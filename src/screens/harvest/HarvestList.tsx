@@ -35,13 +35,11 @@ export function HarvestList({
   const { proposeHarvest } = useCreateProposal();
   const [sortKey, setSortKey] = useState<HarvestSortKey>('totalVolumeM3');
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
-  const { filter, setFilter, candidates, readyTimber, selectedTimber, selectedCompartments } = useHarvestCandidates(
-    propertyId,
-    selectedIds,
-    initialFilter,
-  );
+  const { filter, setFilter, candidates, readyTimber, isOfferable, selectedTimber, selectedCompartments } =
+    useHarvestCandidates(propertyId, selectedIds, initialFilter);
   const selectionText = useSelectionText(propertyId, selectedTimber);
   const sortedCandidates = useMemo(() => sortHarvestCandidates(candidates, sortKey), [candidates, sortKey]);
+  const offerableIds = candidates.filter(isOfferable).map(({ compartment }) => compartment.id);
   const protectedCount = candidates.filter(({ availability }) => availability === 'protected').length;
   const sortOptions = createChipOptions({
     totalVolumeM3: t('compartments:harvest.sortByTotal'),
@@ -63,7 +61,7 @@ export function HarvestList({
   function renderFooter(): ReactNode {
     if (!selectedIds) {
       return (
-        readyTimber.length > 1 && (
+        offerableIds.length > 1 && (
           <AppButton
             label={t('compartments:harvest.selectSeveral')}
             icon="checkbox-multiple-marked-outline"
@@ -84,7 +82,7 @@ export function HarvestList({
               label={t('common:all')}
               accessibilityLabel={t('compartments:harvest.selectAll')}
               variant="secondary"
-              onPress={() => setSelectedIds(readyTimber.map(({ compartment }) => compartment.id))}
+              onPress={() => setSelectedIds(offerableIds)}
             />
           )}
           <AppButton
@@ -142,6 +140,7 @@ export function HarvestList({
           <HarvestCard
             candidate={item}
             hasPropertyName={!propertyId}
+            isOfferable={isOfferable(item)}
             isSelected={selectedIds?.includes(item.compartment.id)}
             onToggle={() => toggleCompartment(item.compartment)}
           />

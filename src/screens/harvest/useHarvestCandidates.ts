@@ -1,10 +1,11 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { type HarvestCandidate, listReadyTimber } from '@latvus/domain/harvest/harvestCandidates.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { StandingTimber } from '@latvus/domain/timber/standingTimber.ts';
 
 import { useAppSelector } from '../../store/core/hooks.ts';
+import { selectPlannedCuttings } from '../../store/planning/planSelectors.ts';
 import {
   selectHarvestCandidates,
   selectThinningCandidates,
@@ -22,7 +23,8 @@ export interface HarvestFilterControls {
 interface HarvestCandidates extends HarvestFilterControls {
   candidates: HarvestCandidate[];
   readyTimber: StandingTimber[];
-  /** Those of `selectedIds` that are still ready under either filter: a colleague may have proposed one since. */
+  isOfferable: (candidate: HarvestCandidate) => boolean;
+  /** Those of `selectedIds` that can still be offered under either filter: a colleague may have proposed one since. */
   selectedTimber: StandingTimber[];
   selectedCompartments: Compartment[];
 }
@@ -44,11 +46,26 @@ export function useHarvestCandidates(
   const filter = hasThinnings ? chosenFilter : 'ready';
   const candidates = filter === 'ready' ? harvestCandidates : thinningCandidates;
   const readyTimber = useMemo(() => listReadyTimber(candidates), [candidates]);
+  const plannedCuttings = useAppSelector((state) => selectPlannedCuttings(state, propertyId));
+  const isOfferable = useCallback(
+    ({ availability, compartment }: HarvestCandidate) =>
+      availability === 'ready' || plannedCuttings.has(compartment.id),
+    [plannedCuttings],
+  );
   const selection = useMemo(() => {
     const remainingIds = new Set(selectedIds);
-    const selectable = remainingIds.size > 0 ? listReadyTimber([...harvestCandidates, ...thinningCandidates]) : [];
-    const selectedTimber = selectable.filter(({ compartment }) => remainingIds.delete(compartment.id));
+    const selectable = remainingIds.size > 0 ? [...harvestCandidates, ...thinningCandidates].filter(isOfferable) : [];
+    const selectedTimber = selectable
+      .filter(({ compartment }) => remainingIds.delete(compartment.id))
+      .map(({ timber }) => timber);
     return { selectedTimber, selectedCompartments: selectedTimber.map(({ compartment }) => compartment) };
-  }, [harvestCandidates, thinningCandidates, selectedIds]);
-  return { filter, setFilter: hasThinnings ? setFilter : undefined, candidates, readyTimber, ...selection };
+  }, [harvestCandidates, thinningCandidates, isOfferable, selectedIds]);
+  return {
+    filter,
+    setFilter: hasThinnings ? setFilter : undefined,
+    candidates,
+    readyTimber,
+    isOfferable,
+    ...selection,
+  };
 }

@@ -16,6 +16,7 @@ import { selectPropertyRecords, selectRecord } from '../../store/records/recordS
 import { spacing, type Tone } from '../../theme/theme.ts';
 import { PropertyFigures } from './PropertyFigures.tsx';
 import { SuggestionListCard } from '../damage/SuggestionCards.tsx';
+import { RecommendationsLinkCard } from '../outlook/RecommendationsScreen.tsx';
 
 interface OverviewLink {
   routeName:
@@ -87,6 +88,7 @@ export function PropertyOverviewScreen({ route, navigation }: ScreenProps<'Prope
       <PropertyFigures property={property} />
       <View style={styles.links}>
         <SuggestionListCard propertyId={propertyId} />
+        <RecommendationsLinkCard propertyId={propertyId} />
         {LINKS.map((link) => (
           <OverviewLinkCard key={link.routeName} propertyId={propertyId} link={link} />
         ))}

@@ -1,17 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 
-import { splitCompartment } from '@latvus/domain/compartments/splitCompartment.ts';
 import { sumAreaM2 } from '@latvus/domain/geometry/area.ts';
 import { findDivergedLines } from '@latvus/domain/proposals/reservations.ts';
 import { getActionGround } from '@latvus/domain/timber/actionGround.ts';
 
 import { createRectangle } from '../../../dev/test/recordPayloads.ts';
-import { saveMergedCompartment, saveSplitEdits, selectRelinkableRecords } from '../compartments/boundaryThunks.ts';
+import { saveMergedCompartment } from '../compartments/boundaryThunks.ts';
 import { deleteCompartment } from '../compartments/compartmentThunks.ts';
 import { restoreLostValues } from '../records/noticeThunks.ts';
 import { createSortedCompartmentPayload } from '../test/offerFixture.ts';
-import { editConcurrently, SYNC_ORDERS, syncInOrder } from '../test/offlineEdits.ts';
+import { editConcurrently, splitAt, SYNC_ORDERS, syncInOrder } from '../test/offlineEdits.ts';
 import { test as teamTest } from '../test/teamFixture.ts';
 import { createPrefilledAction, saveActions } from './actionThunks.ts';
 import { selectCompartments, selectPlanLookup, selectProposals } from './planSelectors.ts';
@@ -51,14 +50,6 @@ async function restoreNotices({ device, benDevice }) {
   expect(notices).not.toEqual([]);
   await device.dispatch(restoreLostValues(notices));
   await syncInOrder([device, benDevice]);
-}
-
-function splitAt(device, { id, propertyId }, longitude: number) {
-  const line = [59.999, 60.002].map((latitude) => [longitude, latitude]);
-  const records = selectRelinkableRecords(device.state, propertyId);
-  return device.dispatch(
-    saveSplitEdits(splitCompartment(device.getRecord('compartment', id), line, records, randomUUID, new Date())),
-  );
 }
 
 async function sellAction({ device, benDevice, getAction }) {

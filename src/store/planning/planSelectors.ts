@@ -54,6 +54,20 @@ export const selectUnreservedActions = createSelector(
   },
 );
 
+/** By the id of an unprotected compartment, its next planned thinning or final felling that a proposal may take. */
+export const selectPlannedCuttings = createSelector(
+  [selectUnreservedActions, selectCompartments],
+  (actions, compartments) => {
+    // A later entry replaces an earlier one, so the next cutting is sorted last.
+    const cuttings = actions
+      .filter(({ status, type }) => status === 'planned' && (type === 'thinning' || type === 'finalFelling'))
+      .sort((first, second) => second.plannedYear - first.plannedYear);
+    const cuttingsById = new Map(cuttings.flatMap((cutting) => cutting.compartmentIds.map((id) => [id, cutting])));
+    for (const { id, isProtected } of compartments) if (isProtected) cuttingsById.delete(id);
+    return cuttingsById;
+  },
+);
+
 /** Returns a new array on every call: compare it with shallowEqual. */
 export function selectCompartmentsByIds(state: RootState, compartmentIds: readonly string[]): Compartment[] {
   return compartmentIds.flatMap((id) => selectRecord(state, 'compartment', id) ?? []);

@@ -23,7 +23,7 @@ import { saveRecords } from '../records/recordThunks.ts';
 import type { AppThunk, RootState } from '../core/storeTypes.ts';
 import { t } from '../../i18n/i18n.ts';
 import { selectOfferById } from './offerSelectors.ts';
-import { selectPriceList, selectProposalActions } from './planSelectors.ts';
+import { selectPlannedCuttings, selectPriceList, selectProposalActions } from './planSelectors.ts';
 
 /** A proposal and all its actions must fit in one change group. */
 const MAX_ACTION_COUNT = MAX_PUSH_CHANGE_COUNT - 1;
@@ -56,17 +56,15 @@ export function createProposal(actions: readonly Action[], original?: Proposal):
   };
 }
 
-/** Saves a draft with one cutting, of the recommended kind, for each of `compartments`. */
+/** Saves a draft with one cutting for each of `compartments`: the planned one, or a new one of the recommended kind. */
 export function createHarvestProposal(compartments: readonly Compartment[]): AppThunk<Promise<Proposal>> {
   return (dispatch, getState, { services }) => {
-    const cuttings = sortByNumber(compartments).map(({ id, propertyId }) =>
-      createPrefilledAction(getState(), {
-        id: services.createId(),
-        propertyId,
-        compartmentIds: [id],
-      }),
+    const cuttings = sortByNumber(compartments).map(
+      ({ id, propertyId }) =>
+        selectPlannedCuttings(getState(), propertyId).get(id) ??
+        createPrefilledAction(getState(), { id: services.createId(), propertyId, compartmentIds: [id] }),
     );
-    return dispatch(createProposal(cuttings));
+    return dispatch(createProposal([...new Set(cuttings)]));
   };
 }
 

@@ -41,6 +41,8 @@ const listUndeletedRecords = weakMapMemoize((table: RecordTable) =>
   [...table.values()].filter(({ deleted }) => !deleted),
 );
 
+const listAllRecords = weakMapMemoize((table: RecordTable) => [...table.values()]);
+
 /** Its identity changes with every record of `entity`. */
 export function selectRecordTable({ data }: DataRoot, entity: Entity): RecordTable | undefined {
   return data.view.get(getTableKey(entity));
@@ -90,14 +92,15 @@ export function selectPropertyRecords<Name extends Entity>(
   return listUndeletedRecords(table) as RecordByEntity[Name][];
 }
 
-/** Like selectPropertyRecords, but with the deleted ones. Returns a new array on every call. */
+/** Like selectPropertyRecords, but with the deleted ones. */
 export function selectPropertyVersions<Name extends Entity>(
   state: DataRoot,
   entity: Name,
   propertyId: string,
-): RecordByEntity[Name][] {
+): readonly RecordByEntity[Name][] {
   assertLoaded(state, entity, [propertyId]);
-  return [...(state.data.view.get(getTableKey(entity, propertyId))?.values() ?? [])] as RecordByEntity[Name][];
+  const table = state.data.view.get(getTableKey(entity, propertyId));
+  return table ? (listAllRecords(table) as RecordByEntity[Name][]) : NO_RECORDS;
 }
 
 const listEntityRecords = weakMapMemoize(

@@ -1,3 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
+import { splitCompartment } from '@latvus/domain/compartments/splitCompartment.ts';
+
+import { saveSplitEdits, selectRelinkableRecords } from '../compartments/boundaryThunks.ts';
+
 const MINUTE_MS = 60_000;
 
 export const SYNC_ORDERS = ['earlier', 'later'];
@@ -28,4 +34,12 @@ export async function editConcurrently({ server, device, benDevice }, firstToSyn
 /** Saves `fields` onto the version that `device` shows. */
 export function saveFields(device, entity, { id }, fields) {
   return device.saveRecord(entity, { ...device.getRecord(entity, id), ...fields });
+}
+
+export function splitAt(device, { id, propertyId }, longitude: number) {
+  const line = [59.999, 60.002].map((latitude) => [longitude, latitude]);
+  const records = selectRelinkableRecords(device.state, propertyId);
+  return device.dispatch(
+    saveSplitEdits(splitCompartment(device.getRecord('compartment', id), line, records, randomUUID, new Date())),
+  );
 }

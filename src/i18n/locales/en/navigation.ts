@@ -51,6 +51,7 @@ export default {
     PlotEditor: 'Sample plot',
     MissionPhotos: 'Remove photos',
     TakeOffPoint: 'Take-off point',
+    Recommendations: 'Recommendations',
   },
   loading: 'Loading',
 } as const;

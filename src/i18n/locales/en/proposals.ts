@@ -84,4 +84,6 @@ export default {
   deleted: 'This proposal was deleted.',
   proposalCount_one: '{{count, number}} proposal',
   proposalCount_other: '{{count, number}} proposals',
+  proposeThinning: 'Propose thinning {{year}}',
+  proposeFelling: 'Propose final felling {{year}}',
 } as const;

@@ -13,6 +13,7 @@ import map from './map.ts';
 import missions from './missions.ts';
 import navigation from './navigation.ts';
 import offers from './offers.ts';
+import outlook from './outlook.ts';
 import properties from './properties.ts';
 import proposals from './proposals.ts';
 import sync from './sync.ts';
@@ -33,6 +34,7 @@ export const fi = {
   missions,
   navigation,
   offers,
+  outlook,
   properties,
   proposals,
   sync,

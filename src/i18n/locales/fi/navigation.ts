@@ -51,6 +51,7 @@ export default {
     PlotEditor: 'Koeala',
     MissionPhotos: 'Poista kuvia',
     TakeOffPoint: 'Lähtöpaikka',
+    Recommendations: 'Suositukset',
   },
   loading: 'Ladataan',
 } as const;

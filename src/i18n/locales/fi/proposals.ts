@@ -85,4 +85,6 @@ export default {
   deleted: 'Tarjous on poistettu.',
   proposalCount_one: '{{count, number}} tarjous',
   proposalCount_other: '{{count, number}} tarjousta',
+  proposeThinning: 'Tarjoa harvennusta {{year}}',
+  proposeFelling: 'Tarjoa uudistushakkuuta {{year}}',
 } as const;

@@ -51,6 +51,7 @@ export default {
     PlotEditor: 'Provyta',
     MissionPhotos: 'Ta bort foton',
     TakeOffPoint: 'Startplats',
+    Recommendations: 'Åtgärdsförslag',
   },
   loading: 'Läser in',
 } as const;

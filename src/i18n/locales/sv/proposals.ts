@@ -86,4 +86,6 @@ export default {
   deleted: 'Offerten har tagits bort.',
   proposalCount_one: '{{count, number}} offert',
   proposalCount_other: '{{count, number}} offerter',
+  proposeThinning: 'Offerera gallring {{year}}',
+  proposeFelling: 'Offerera slutavverkning {{year}}',
 } as const;

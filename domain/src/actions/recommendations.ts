@@ -1,0 +1,130 @@
+import { SQUARE_METRES_PER_HECTARE, sumAreaM2 } from '../geometry/area.ts';
+import { estimateAssortments } from '../pricing/estimateAssortments.ts';
+import { isRestricted } from '../proposals/cuttingWarnings.ts';
+import type { Action } from '../records/action.ts';
+import { isActionOpen } from '../records/actionStatus.ts';
+import type { Compartment } from '../records/compartment.ts';
+import { createWholeScope } from '../timber/actionGround.ts';
+import { listOpenRecommendations } from '../timber/composition.ts';
+import { isCutting } from '../timber/cuttingHistory.ts';
+import { type CompartmentLookup, traceSuccession } from '../timber/layoutHistory.ts';
+import { getPlanningDate, type PlanRecords, projectPlan } from '../timber/projectPlan.ts';
+import { listGroundTimber } from '../timber/removals.ts';
+import { createTimberLookup, sumRoundedVolumeM3 } from '../timber/standingTimber.ts';
+import { groupByKey } from '../utils/groupByKey.ts';
+import { estimateRemovalM3 } from './volumeEstimate.ts';
+
+type Recommendation = Compartment['recommendations'][number];
+
+/** A newer file moves the same work by a few years, while a stand is rarely treated alike twice in this time. */
+const MAX_YEAR_SHIFT = 5;
+
+/** A recommendation that no action covers yet, with the amounts that its action would get. */
+export interface RecommendedWork extends Pick<Action, 'type' | 'plannedYear' | 'volumeM3' | 'assortments'> {
+  /** Equal on every phone, and before and after a split. The action's id is derived from it. */
+  key: string;
+  recommendation: Recommendation;
+  /** The stand, or the parts that it has been split into. */
+  compartments: Compartment[];
+  areaM2: number;
+  /** The stand is protected, or may not be cut as recommended. */
+  isRestricted: boolean;
+}
+
+/** The id of the stand that `compartment` was first a part of. */
+function findOriginId({ id, layoutChanges }: Compartment, getCompartment: CompartmentLookup): string {
+  const firstChange = layoutChanges.at(0);
+  if (firstChange?.kind !== 'splitFrom') return id;
+  const parent = getCompartment(firstChange.compartmentId);
+  return parent ? findOriginId(parent, getCompartment) : firstChange.compartmentId;
+}
+
+/** By compartment id, the open actions and the adopted ones. A deleted one was not relinked, so it is traced here. */
+function indexCoveringActions(actions: readonly Action[], getCompartment: CompartmentLookup): Map<string, Action[]> {
+  const index = new Map<string, Action[]>();
+  for (const action of actions) {
+    if (!action.recommendation && (action.deleted || !isActionOpen(action))) continue;
+    const coveredIds = action.compartmentIds.flatMap((id) => {
+      const succession = action.deleted && traceSuccession(id, action.layoutVersions[id] ?? '', getCompartment);
+      return succession ? succession.successors.map((successor) => successor.id) : id;
+    });
+    for (const id of new Set(coveredIds)) index.set(id, [...(index.get(id) ?? []), action]);
+  }
+  return index;
+}
+
+/** Each action covers at most one recommendation of its kind, the nearest in time. */
+function findCovered(recommendations: readonly Recommendation[], actions: readonly Action[]): Set<Recommendation> {
+  const pairs = actions.flatMap((action) =>
+    recommendations.flatMap((recommendation) => {
+      const source = action.recommendation ?? { type: action.type, method: null, year: action.plannedYear };
+      const isSameKind =
+        source.type === recommendation.type && (source.type !== 'other' || source.method === recommendation.method);
+      const shiftYears = source.year && recommendation.year ? Math.abs(source.year - recommendation.year) : 0;
+      const isNear = shiftYears <= MAX_YEAR_SHIFT || (!action.deleted && isActionOpen(action));
+      return isSameKind && isNear ? { action, recommendation, shiftYears } : [];
+    }),
+  );
+  const covered = new Set<Recommendation>();
+  const unusedActions = new Set(actions);
+  for (const { action, recommendation } of pairs.sort((first, second) => first.shiftYears - second.shiftYears)) {
+    if (!covered.has(recommendation) && unusedActions.delete(action)) covered.add(recommendation);
+  }
+  return covered;
+}
+
+/** The open recommendations that are not in the plan and were not deleted from it. `versions` includes deleted records. */
+export function listRecommendedWork(versions: PlanRecords, now: Date): RecommendedWork[] {
+  const compartmentsById = new Map(versions.compartments.map((compartment) => [compartment.id, compartment]));
+  const getCompartment: CompartmentLookup = (id) => compartmentsById.get(id);
+  const actions = versions.actions.filter(({ deleted }) => !deleted);
+  const compartments = versions.compartments.filter(({ deleted }) => !deleted);
+  const coveringActions = indexCoveringActions(versions.actions, getCompartment);
+  const getTimber = createTimberLookup(actions, getPlanningDate(now));
+  const entries = compartments.flatMap((compartment) => {
+    if (compartment.recommendations.length === 0) return [];
+    const open = listOpenRecommendations(getTimber(compartment));
+    const covered = findCovered(compartment.recommendations, coveringActions.get(compartment.id) ?? []);
+    const originId = findOriginId(compartment, getCompartment);
+    const isBanned = compartment.isProtected || open.some((next) => isCutting(next) && isRestricted(compartment, next));
+    return open
+      .filter((recommendation) => !covered.has(recommendation))
+      .map((recommendation) => {
+        const key = [originId, recommendation.type, recommendation.method, recommendation.year].join('/');
+        return { key, recommendation, compartment, isBanned };
+      });
+  });
+  if (entries.length === 0) return [];
+
+  const { cuttingIndex } = projectPlan({ actions, compartments }, now);
+  return [...groupByKey(entries, ({ key }) => key)].flatMap(([key, group]): RecommendedWork[] => {
+    const allowed = group.filter(({ isBanned }) => !isBanned);
+    const stands = [...new Set((allowed.length > 0 ? allowed : group).map(({ compartment }) => compartment))];
+    const [{ recommendation }] = group;
+    const { type, year, volumeM3Ha } = recommendation;
+    const plannedYear = year ?? now.getFullYear();
+    const areaM2 = sumAreaM2(stands);
+    const work = {
+      key,
+      recommendation,
+      type,
+      plannedYear,
+      compartments: stands,
+      areaM2,
+      isRestricted: !allowed.length,
+    };
+    if (!isCutting(recommendation)) return [{ ...work, volumeM3: 0, assortments: [] }];
+
+    const scope = createWholeScope(stands.map(({ id }) => id));
+    const parts = listGroundTimber(scope, stands, cuttingIndex, getPlanningDate(now, plannedYear));
+    if (parts.every(({ timber }) => timber.lastFelling && timber.volumeM3 === 0)) return [];
+    const isKnown = parts.every(({ timber }) => timber.volumeM3Ha !== null);
+    const volumeM3 = volumeM3Ha
+      ? Math.min(
+          Math.round((volumeM3Ha * areaM2) / SQUARE_METRES_PER_HECTARE),
+          isKnown ? sumRoundedVolumeM3(parts) : Infinity,
+        )
+      : estimateRemovalM3(type, parts);
+    return [{ ...work, volumeM3, assortments: estimateAssortments(volumeM3, parts) }];
+  });
+}
