@@ -20,6 +20,8 @@ export interface Change {
   /** The fields that the user changed since the base. Without it the payload wins or loses whole. */
   changedFields?: readonly string[];
   kind?: ChangeKind;
+  /** For `recovery`: the client lacks a part of the reshape behind this version, whose boundary therefore cannot apply. */
+  isPartial?: boolean;
 }
 
 export interface ChangeResult {

@@ -21,6 +21,7 @@ type InternalField =
   | 'importSnapshot'
   | 'rasterDataVersion'
   | 'flightHeight'
+  | 'reshapedWith'
   | 'rasterAcquiredAt';
 
 export type CompartmentField = Exclude<keyof Compartment, InternalField>;

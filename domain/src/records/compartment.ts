@@ -86,6 +86,8 @@ export const compartmentSchema = z.object({
   rasterAcquiredAt: allowEmpty(timestampSchema),
   /** Server-owned: mean of the newest flight's tree heights. */
   flightHeight: allowEmpty(z.object({ heightM: z.number(), flownAt: timestampSchema })),
+  /** Server-owned: by compartment id, the oldest serverUpdatedAt of that compartment which fits this boundary. */
+  reshapedWith: z.record(z.string(), z.string()).optional(),
 });
 
 export type Compartment = z.output<typeof compartmentSchema>;

@@ -40,7 +40,7 @@ export const ENTITY_DEFINITIONS = {
     compartmentLink: null,
     exportContent: 'compartments',
     internalFields: ['importSnapshot', 'layoutChanges', 'earlierMeasurements'],
-    serverOwnedFields: ['rasterHeightM', 'rasterDataVersion', 'rasterAcquiredAt', 'flightHeight'],
+    serverOwnedFields: ['rasterHeightM', 'rasterDataVersion', 'rasterAcquiredAt', 'reshapedWith', 'flightHeight'],
     computedFields: ['areaHa', 'areaM2', 'isSouthernHemisphere'],
     fieldGroups: [...MEASUREMENT_FIELD_GROUPS, ['geometry', 'layoutChanges']],
     computeFields(compartment) {

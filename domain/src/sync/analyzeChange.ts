@@ -60,10 +60,14 @@ function listRecoveredFields({ entity, record }: RecordEdit, stored: EditableRec
 
 function analyzeRecovery(change: IncomingChange, state: ConflictState): Partial<AnalyzedChange> {
   const [stored, history] = [state.getStored(change), state.getHistory(change)];
-  const changeIds = Object.values(getFieldVersions(change.record)).map(({ changeId }) => changeId);
+  const { isPartial } = change;
+  // The changes behind a part of a reshape do not count as received, since their author may still send all of them.
+  const changeIds = isPartial ? [] : Object.values(getFieldVersions(change.record)).map(({ changeId }) => changeId);
   const matchingId = findReshapeIdByShape(history, change);
-  const isKnown = findKnownVersion(history, change.record.changeId) !== undefined;
+  const known = findKnownVersion(history, change.record.changeId);
+  const isKnown = known && (isPartial || !known.isPartial);
   return {
+    isPartial,
     fields: isKnown ? [] : stored ? listRecoveredFields(change, stored, history) : change.payloadFields,
     seen: { ...NO_SEEN_WRITES, changeIds, storedAt: change.record.serverUpdatedAt ?? undefined },
     baseReshapeId: matchingId === undefined ? MISSING_RESHAPE_ID : matchingId,

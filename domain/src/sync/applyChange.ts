@@ -39,9 +39,10 @@ export function noteAuthorVersion(state: ConflictState, change: AnalyzedChange, 
     seen: { ...change.seen, changeIds },
     reshapeId: reshapeId ?? (matchingId === undefined ? change.baseReshapeId : matchingId),
     shapeKey: getShapeKey(change),
+    isPartial: change.isPartial,
   };
   const recoveredUntil =
-    change.kind === 'recovery'
+    change.kind === 'recovery' && !change.isPartial
       ? [history.recoveredUntil ?? '', change.seen.storedAt ?? ''].sort()[1]
       : history.recoveredUntil;
   state.setHistory(change, { ...addKnownVersion(history, version), recoveredUntil });

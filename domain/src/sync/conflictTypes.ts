@@ -11,6 +11,7 @@ export type IncomingChange = RecordEdit & {
   changedFields: readonly string[] | null;
   payloadFields: readonly string[];
   kind: ChangeKind | null;
+  isPartial: boolean;
 };
 
 /** An incoming change, related to the history of its record. */
@@ -26,6 +27,8 @@ export type AnalyzedChange = RecordEdit & {
   baseShapeKey?: string;
   /** Whether the change lists its fields and names the version that it edited. */
   namesBase?: boolean;
+  /** Whether the change recovers only a part of a reshape. */
+  isPartial?: boolean;
 };
 
 /** Values that gave way to `winner`, and of which their author, `record.updatedBy`, must be told. */

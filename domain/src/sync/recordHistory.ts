@@ -21,6 +21,8 @@ export interface KnownVersion {
   /** For a compartment: the reshape that gave the version its boundary. Null for none; undefined if not known. */
   reshapeId?: string | null;
   shapeKey?: string;
+  /** It was recovered without the rest of its reshape, and may yet arrive with it. */
+  isPartial?: boolean;
 }
 
 export interface RecordHistory {
@@ -87,10 +89,12 @@ export function findKnownVersion({ versions }: RecordHistory, changeId: string |
 }
 
 export function hasReceivedChange({ versions }: RecordHistory, id: string | null): boolean {
-  return versions.some(({ changeId, seen }) => changeId === id || seen.changeIds.includes(id ?? ''));
+  return versions.some(({ changeId, seen, isPartial }) => (changeId === id && !isPartial) || seen.changeIds.includes(id ?? ''));
 }
 
 export function addKnownVersion(history: RecordHistory, version: KnownVersion): RecordHistory {
-  if (findKnownVersion(history, version.changeId)) return history;
-  return { ...history, versions: [...history.versions, version].slice(-MAX_KNOWN_VERSION_COUNT) };
+  const known = findKnownVersion(history, version.changeId);
+  if (known && !known.isPartial) return history;
+  const otherVersions = history.versions.filter((other) => other !== known);
+  return { ...history, versions: [...otherVersions, version].slice(-MAX_KNOWN_VERSION_COUNT) };
 }

@@ -9,7 +9,7 @@ import { DELETION_GROUP, hasEqualValues, selectFieldGroups, SHAPE_FIELDS } from 
 import { attributeToChange, combineLosses, createLosses } from './losses.ts';
 import { findSeparableChange, findStandingReshape, listShapeParts, planReshape } from './planReshape.ts';
 import { getFieldVersion, getRecordVersion, hasReceivedChange, MISSING_RESHAPE_ID } from './recordHistory.ts';
-import { findShapeNewerThanRecovery } from './recoveredShapes.ts';
+import { findShapeBlockingRecovery } from './recoveredShapes.ts';
 import { revertReshape } from './revertReshape.ts';
 
 export interface GroupResolution {
@@ -225,15 +225,15 @@ export function resolveChangeGroup(
     return { isOverwritten: changes.map(() => false), losses: [], reinstatedIds: [] };
   }
 
-  const newerShape = findShapeNewerThanRecovery(state, analyzed);
-  if (newerShape) {
+  const blockingShape = findShapeBlockingRecovery(state, analyzed);
+  if (blockingShape) {
     // A single boundary can be restored from its notice like any edit whose base is not known.
     const separable = analyzed.map((change) =>
-      analyzed.length === 1 && change.baseReshapeId === MISSING_RESHAPE_ID
+      analyzed.length === 1 && !change.isPartial && change.baseReshapeId === MISSING_RESHAPE_ID
         ? { ...change, baseReshapeId: undefined }
         : change,
     );
-    const losses = separable.map((change) => recoverDetails(state, change, newerShape));
+    const losses = separable.map((change) => recoverDetails(state, change, blockingShape));
     return { isOverwritten: losses.map(({ length }) => length > 0), losses: losses.flat(), reinstatedIds: [] };
   }
 

@@ -1,6 +1,8 @@
 import type { RecoveryCheckRequest, RecoveryCheckResponse } from '@latvus/domain/api/sync.ts';
+import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { EntityRecord } from '@latvus/domain/records/entities.ts';
 import { getPhotoKeys } from '@latvus/domain/records/entityAccess.ts';
+import { findPartlyReshapedIds } from '@latvus/domain/sync/reshapeLinks.ts';
 
 import type { Entry, SyncCursor } from '../storage/storageFormat.ts';
 import { getPhotoPath } from '../storage/storagePaths.ts';
@@ -58,6 +60,10 @@ export async function checkServerData(
   return data.hasAllRecords && data.databaseEpoch === databaseEpoch;
 }
 
+function listCompartments(records: readonly EntityRecord[]): Compartment[] {
+  return records.flatMap(({ entity, record }) => (entity === 'compartment' ? record : []));
+}
+
 /**
  * Queues the cached versions that a restored database may lack, and then replaces the cache by `restoredRecords`.
  * Idempotent, because it is repeated if the app restarts before the new epoch is stored.
@@ -74,10 +80,11 @@ export function recoverFromRestore(
         changes.flatMap(({ kind, payload }) => (kind === 'recovery' ? payload.id + payload.changeId : [])),
       ),
     );
+    const partialIds = findPartlyReshapedIds(listCompartments([...records.values()]), listCompartments(restoredRecords));
     const lostVersions = [...records].flatMap(([recordKey, cached]): LostVersion[] => {
       if (cached.entity === 'mapLayer' || queuedVersions.has(cached.record.id + cached.record.changeId)) return [];
       const restored = restoredByKey.get(recordKey)?.record as LostVersion['restored'];
-      return restored?.changeId === cached.record.changeId ? [] : [{ ...cached, restored }];
+      return restored?.changeId === cached.record.changeId ? [] : [{ ...cached, restored, isPartial: partialIds.has(cached.record.id) }];
     });
 
     await writeGroups(account, createRecoveryGroups(lostVersions));

@@ -156,6 +156,7 @@ export function buildIncomingChange(
     record: { ...version, ...metadata },
     baseChangeId,
     kind,
+    isPartial: kind === 'recovery' && change.isPartial,
     changedFields: changedFields && editableFields.filter((field) => changedFields.includes(field)),
     payloadFields: editableFields.filter((field) => field in payload),
   } as IncomingChange;

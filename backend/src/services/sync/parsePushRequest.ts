@@ -43,6 +43,7 @@ const changeSchema = z.object({
     .nullable()
     .default(null),
   kind: z.enum(CHANGE_KINDS).nullable().catch(null),
+  isPartial: z.boolean().catch(false),
   payload: z
     .custom<Record<string, unknown>>(
       (value) => typeof value === 'object' && !Array.isArray(value),

@@ -22,6 +22,7 @@ import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import { relinkStoredActions } from './relinkStoredActions.ts';
 import { ConflictState } from '@latvus/domain/sync/ConflictState.ts';
 import type { RecordOverlay } from '@latvus/domain/sync/RecordOverlay.ts';
+import { linkReshapedCompartments } from '@latvus/domain/sync/reshapeLinks.ts';
 
 type OutcomeKey = Pick<ChangeOutcome, 'changeId' | 'recordId'>;
 
@@ -43,6 +44,7 @@ async function saveEdits(transaction: TeamTransaction, { snapshot, writes }: Pus
     [...writes.ownReshapes.values()],
     addDays(now, HISTORY_LIFETIME_DAYS),
   );
+  linkReshapedCompartments(writes, snapshot.stored, transaction.serverUpdatedAt);
   updatePropertyAreas(snapshot, overlay);
   await linkLocatedRecords(transaction, snapshot, overlay);
   await relinkStoredActions(transaction, snapshot, overlay);

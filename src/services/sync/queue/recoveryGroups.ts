@@ -1,3 +1,5 @@
+import { NIL as NIL_UUID, v5 as deriveUuid } from 'uuid';
+
 import type { Change } from '@latvus/domain/api/sync.ts';
 import { calculateBounds, doBoundsIntersect, mergeBounds } from '@latvus/domain/geometry/bounds.ts';
 import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
@@ -15,7 +17,7 @@ import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 import type { ChangeGroup } from '../../storage/storageFormat.ts';
 
 /** A cached version, and the different one that the restored database has, if any. */
-export type LostVersion = RecordEdit & { restored: RecordEdit['record'] | undefined };
+export type LostVersion = RecordEdit & { restored: RecordEdit['record'] | undefined } & Pick<Change, 'isPartial'>;
 
 export function isNewerOnServer(first: EntityRecord, second: EntityRecord): boolean {
   return (first.record.serverUpdatedAt ?? '') > (second.record.serverUpdatedAt ?? '');
@@ -34,16 +36,12 @@ function getSequence({ entity, record, restored }: LostVersion): number {
 
 /** The ids depend only on the versions, so that a repeated recovery, or a colleague's, sends nothing twice. */
 function createRecoveryGroup(versions: readonly LostVersion[]): ChangeGroup {
-  const latestUpdatedAt = versions
-    .map(({ record }) => record.serverUpdatedAt)
-    .sort()
-    .at(-1);
-  const getChangeId = ({ record }: LostVersion): string => `${record.id} ${latestUpdatedAt} ${versions.length}`;
-  const id = getChangeId(versions[0]);
+  const getVersionKey = ({ record, isPartial = false }: LostVersion): string => `${record.id} ${record.serverUpdatedAt} ${isPartial}`;
+  const id = deriveUuid(versions.map(getVersionKey).sort().join(), NIL_UUID);
   const changes = versions.map((version): Change => {
-    const { entity, record, restored } = version;
+    const { entity, record, restored, isPartial } = version;
     return {
-      id: getChangeId(version),
+      id: `${id} ${record.id}`,
       entity,
       recordId: record.id,
       op: record.deleted ? 'delete' : 'upsert',
@@ -51,6 +49,7 @@ function createRecoveryGroup(versions: readonly LostVersion[]): ChangeGroup {
       baseChangeId: restored?.changeId,
       groupId: versions.length > 1 ? id : null,
       kind: 'recovery',
+      isPartial,
     };
   });
   return { id, sequence: getSequence(versions[0]), changes, derivedEdits: [], rejectionMessage: null };
@@ -98,7 +97,7 @@ function findReshapes(versions: readonly LostVersion[]): LostVersion[][] {
 
 /** The groups that resend `versions`. Adjoining boundary changes form one group, so that none returns in part. */
 export function createRecoveryGroups(versions: readonly LostVersion[]): ChangeGroup[] {
-  const reshapes = [...groupByKey(versions, getPropertyId).values()].flatMap(findReshapes);
+  const reshapes = [...groupByKey(versions, (version) => `${getPropertyId(version)} ${version.isPartial}`).values()].flatMap(findReshapes);
   const groupedVersions = new Set(reshapes.flat());
   return [
     ...reshapes.flatMap((reshape) => splitIntoBatches(reshape, MAX_PUSH_CHANGE_COUNT)),

@@ -54,7 +54,7 @@ export async function assertNoLostValues({ server, devices, savedValues, replace
 }
 
 /** Null if `compartments`, with those that a user deleted, cover the strip exactly once; otherwise their ranges. */
-export function findLandError(compartments, deletedIds) {
+function findLandError(compartments, deletedIds) {
   const ranges = compartments
     .filter((compartment) => !compartment.deleted || (deletedIds.has(compartment.id) && !isMergedAway(compartment)))
     .map(getStepRange)
