@@ -43,6 +43,11 @@ export class ConflictState {
     return this.ownReshapes.get(id ?? '') ?? this.parent?.getReshape(id);
   }
 
+  listReshapes(): Reshape[] {
+    const inherited = this.parent?.listReshapes().filter(({ id }) => !this.ownReshapes.has(id)) ?? [];
+    return [...inherited, ...this.ownReshapes.values()];
+  }
+
   commitToParent(): void {
     this.parent?.records.setRecords(this.records.listOwnEntries());
     for (const [key, history] of this.ownHistories) this.parent?.ownHistories.set(key, history);

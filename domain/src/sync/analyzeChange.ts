@@ -87,7 +87,7 @@ function findSeenWrites(
   return { ...NO_SEEN_WRITES, changeIds: ownVersions.map(({ changeId }) => changeId) };
 }
 
-export function analyzeChange(change: IncomingChange, state: ConflictState): AnalyzedChange {
+function analyzeChange(change: IncomingChange, state: ConflictState): AnalyzedChange {
   const { entity, record, kind, baseChangeId, changedFields, payloadFields } = change;
   if (kind === 'recovery') return { entity, record, kind, ...analyzeRecovery(change, state) } as AnalyzedChange;
   const [stored, history] = [state.getStored(change), state.getHistory(change)];
@@ -115,4 +115,14 @@ export function analyzeChange(change: IncomingChange, state: ConflictState): Ana
     baseReshapeId:
       entity === 'compartment' ? (isLostPart ? MISSING_RESHAPE_ID : findBaseReshapeId(change, history)) : undefined,
   } as AnalyzedChange;
+}
+
+/** A change that only refers a record to a compartment of its group is a `link`, which no delete conflicts with. */
+export function analyzeGroup(changes: readonly IncomingChange[], state: ConflictState): AnalyzedChange[] {
+  const hasCompartment = changes.some(({ entity }) => entity === 'compartment');
+  return changes.map((change) => {
+    const analyzed = analyzeChange(change, state);
+    const isLink = hasCompartment && change.kind === null && change.changedFields?.join() === 'compartmentId';
+    return isLink ? { ...analyzed, kind: 'link' } : analyzed;
+  });
 }

@@ -46,12 +46,14 @@ export interface ReshapePart {
   parentId?: string | null;
   /** False if parentId is inferred, and not named by the change's base. */
   isParentCertain?: boolean;
-  previousAreaM2?: number;
   /** What the change replaced when it was last applied. Null if it created the record. */
   replaced?: { values: FieldValues; versions: FieldVersions } | null;
 }
 
-/** A change group that moves, splits, merges, deletes or restores compartments. It stands or is reverted whole. */
+/**
+ * A change group that moves, splits, merges, deletes or restores compartments. It stands or is reverted whole.
+ * Other groups are stored in the same form, with no part that has a parentId.
+ */
 export interface Reshape {
   id: string;
   groupId: string | null;

@@ -1,5 +1,7 @@
-import { sumAreaM2 } from '../geometry/area.ts';
+import { calculateAreaM2, sumAreaM2 } from '../geometry/area.ts';
 import { calculateBounds, mergeBounds } from '../geometry/bounds.ts';
+import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
+import { getRings } from '../geometry/polygons.ts';
 import type { Compartment } from '../records/compartment.ts';
 import type { ConflictState } from './ConflictState.ts';
 import type { AnalyzedChange, Reshape, ReshapePart } from './conflictTypes.ts';
@@ -47,12 +49,7 @@ export function listShapeChanges(state: ConflictState, changes: readonly Analyze
       (change.kind !== 'recovery' || change.fields.length > 0) &&
       (change.fields.some((field) => SHAPE_FIELDS.includes(field)) || altersShape(state, change)),
   );
-  if (
-    shapeChanges.length === 1 &&
-    shapeChanges[0].kind !== 'recovery' &&
-    editsMergedAwayDetails(state, shapeChanges[0])
-  )
-    return [];
+  if (shapeChanges.every((change) => change.kind !== 'recovery' && editsMergedAwayDetails(state, change))) return [];
   if (shapeChanges.length === 1 && deletesMergedAway(state, shapeChanges[0])) return shapeChanges;
   const hasPredecessor = (change: CompartmentChange): boolean =>
     getCompartment(state, change) !== undefined || (change.kind !== 'recovery' && Boolean(change.baseReshapeId));
@@ -113,6 +110,20 @@ function listLineage(state: ConflictState, change: CompartmentChange): ReshapePa
   return lineage;
 }
 
+/** The one of `candidates` that shares the most vertices with `edited`, and among equals is nearest in area. */
+function findLikeliestBaseIndex(edited: Compartment, candidates: readonly AreaGeometry[]): number {
+  const getVertexKeys = (geometry: AreaGeometry): Set<string> => new Set(getRings(geometry).flat().map(String));
+  const editedKeys = getVertexKeys(edited.geometry);
+  const [likeliest] = candidates
+    .map((geometry, index) => ({
+      index,
+      sharedCount: [...getVertexKeys(geometry)].filter((key) => editedKeys.has(key)).length,
+      differenceM2: Math.abs(calculateAreaM2(geometry) - edited.areaM2),
+    }))
+    .sort((first, second) => second.sharedCount - first.sharedCount || first.differenceM2 - second.differenceM2);
+  return likeliest.index;
+}
+
 function findParentId(state: ConflictState, change: CompartmentChange, shapeChangeCount: number): string | null {
   const stored = getCompartment(state, change);
   const lineage = listLineage(state, change);
@@ -122,10 +133,10 @@ function findParentId(state: ConflictState, change: CompartmentChange, shapeChan
   if (isRevival(state, change, shapeChangeCount)) return getIdBefore(lineage[0]?.change.record.deleted ? 1 : 0);
   if (change.baseReshapeId !== undefined || !stored) return change.baseReshapeId ?? null;
 
-  // Without a known base, the edit is taken to be of the boundary whose area is nearest to its own.
-  const areasM2 = [stored.areaM2, ...lineage.map(({ previousAreaM2 }) => previousAreaM2 ?? Infinity)];
-  const differencesM2 = areasM2.map((areaM2) => Math.abs(areaM2 - change.record.areaM2));
-  return getIdBefore(differencesM2.indexOf(Math.min(...differencesM2)));
+  const previousGeometries = lineage.flatMap(({ change: { record }, replaced }) =>
+    replaced ? ({ ...record, ...replaced.values } as Compartment).geometry : [],
+  );
+  return getIdBefore(findLikeliestBaseIndex(change.record, [stored.geometry, ...previousGeometries]));
 }
 
 function findSurvivorId(state: ConflictState, shapeChanges: readonly CompartmentChange[]): string | null {

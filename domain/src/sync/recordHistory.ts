@@ -89,7 +89,9 @@ export function findKnownVersion({ versions }: RecordHistory, changeId: string |
 }
 
 export function hasReceivedChange({ versions }: RecordHistory, id: string | null): boolean {
-  return versions.some(({ changeId, seen, isPartial }) => (changeId === id && !isPartial) || seen.changeIds.includes(id ?? ''));
+  return versions.some(
+    ({ changeId, seen, isPartial }) => (changeId === id && !isPartial) || seen.changeIds.includes(id ?? ''),
+  );
 }
 
 export function addKnownVersion(history: RecordHistory, version: KnownVersion): RecordHistory {

@@ -13,10 +13,11 @@ export function linkReshapedCompartments(writes: ConflictState, stored: Conflict
   });
   for (const cycle of groupByKey(reshaped, ({ propertyId }) => propertyId).values()) {
     if (cycle.length === 1) continue;
-    writes.records.setRecords(cycle.map((record, index) => {
-            const reshapedWith = { ...record.reshapedWith, [cycle[(index + 1) % cycle.length].id]: serverUpdatedAt };
-            return { entity: 'compartment', record: { ...record, reshapedWith } };
-})
+    writes.records.setRecords(
+      cycle.map((record, index) => {
+        const reshapedWith = { ...record.reshapedWith, [cycle[(index + 1) % cycle.length].id]: serverUpdatedAt };
+        return { entity: 'compartment', record: { ...record, reshapedWith } };
+      }),
     );
   }
 }

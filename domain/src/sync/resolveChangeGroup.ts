@@ -1,6 +1,7 @@
 import { findLinkedCompartmentId } from '../compartments/compartmentLink.ts';
+import { getPropertyId } from '../records/entityAccess.ts';
 import type { FieldVersion } from '../records/fieldVersion.ts';
-import { analyzeChange } from './analyzeChange.ts';
+import { analyzeGroup } from './analyzeChange.ts';
 import { applyChange, type ApplyResult, noteAuthorVersion } from './applyChange.ts';
 import { ConflictState } from './ConflictState.ts';
 import type { AnalyzedChange, IncomingChange, Loss, Reshape } from './conflictTypes.ts';
@@ -11,6 +12,7 @@ import { findSeparableChange, findStandingReshape, listShapeParts, planReshape }
 import { getFieldVersion, getRecordVersion, hasReceivedChange, MISSING_RESHAPE_ID } from './recordHistory.ts';
 import { findShapeBlockingRecovery } from './recoveredShapes.ts';
 import { revertReshape } from './revertReshape.ts';
+import { listDefeatedFields, revertDefeatedGroups, storeGroup } from './storedGroups.ts';
 
 export interface GroupResolution {
   /** For each change, whether it lost any value. */
@@ -60,10 +62,7 @@ function storeReshape(state: ConflictState, reshape: Reshape): void {
 }
 
 function applyReshape(state: ConflictState, reshape: Reshape): Attempt {
-  const parts = reshape.parts.map((part) => ({
-    ...part,
-    previousAreaM2: state.records.getRecord('compartment', part.change.record.id)?.areaM2,
-  }));
+  const { parts } = reshape;
   const results = applyInOrder(parts, ({ change, parentId, isParentCertain }) => {
     if (parentId === undefined) return applyChange(state, change, {});
     const mergedIntoId = findMergedIntoId(reshape, change);
@@ -114,7 +113,11 @@ function attemptReshape(state: ConflictState, target: Reshape): Attempt {
   return resolution;
 }
 
-function attemptChanges(state: ConflictState, changes: readonly AnalyzedChange[]): Attempt {
+function attemptChanges(
+  state: ConflictState,
+  changes: readonly AnalyzedChange[],
+  identity: Pick<Reshape, 'id' | 'groupId'>,
+): Attempt {
   const results = applyInOrder(changes, (change) => {
     const isPartOfLostSplit = !state.getStored(change) && change.baseReshapeId && change.kind !== 'recovery';
     if (!isPartOfLostSplit) return applyChange(state, change, { isGrouped: changes.length > 1 });
@@ -122,6 +125,7 @@ function attemptChanges(state: ConflictState, changes: readonly AnalyzedChange[]
       findStoredShapeVersion(state, state.getReshape(change.baseReshapeId)) ?? getRecordVersion(change.record);
     return { defeatedBy, losses: [], hasLostValues: true };
   });
+  storeGroup(state, identity, changes, results);
   return combineResults(results);
 }
 
@@ -191,16 +195,22 @@ function recordDefeat(
 /** Applies the details of a recovered compartment whose boundary gives way to `winner`. */
 function recoverDetails(state: ConflictState, change: AnalyzedChange, winner: FieldVersion): Loss[] {
   if (change.entity !== 'compartment' || !state.getStored(change)) return recordDefeat(state, [change], winner);
-  const shapeLosses = listDefeatLosses(state, selectFields(change, 'shape'), winner);
-  const { defeatedBy, losses } = applyChange(state, selectFields(change, 'details'), {});
+  // The values that a split or a merge computed are right only for its boundary.
+  const getChangeId = (name: string): string => getFieldVersion(change.record, name).changeId;
+  const detailFields = selectFieldGroups(change.entity, selectFields(change, 'details').fields)
+    .filter(([name]) => !change.fields.includes('geometry') || getChangeId(name) !== getChangeId('geometry'))
+    .flat();
+  const shapeFields = change.fields.filter((field) => !detailFields.includes(field));
+  const shapeLosses = listDefeatLosses(state, { ...change, fields: shapeFields }, winner);
+  const { defeatedBy, losses } = applyChange(state, { ...change, fields: detailFields }, {});
   return defeatedBy ? recordDefeat(state, [change], defeatedBy) : [...shapeLosses, ...losses];
 }
 
 /** The property whose reshapes, with their records, and proposals must be in `state` before resolveChangeGroup. */
 export function findContestedPropertyId(state: ConflictState, changes: readonly IncomingChange[]): string | undefined {
-  const analyzed = changes
-    .filter(({ entity }) => entity === 'compartment')
-    .map((change) => analyzeChange(change, state));
+  const analyzed = analyzeGroup(changes, state);
+  const defeatingChange = analyzed.find((change) => listDefeatedFields(state, change).length > 0);
+  if (defeatingChange) return getPropertyId(defeatingChange) ?? undefined;
   const shapeChanges = listShapeChanges(state, analyzed);
   return isBasedOnCurrentShapes(state, shapeChanges) ? undefined : shapeChanges[0].record.propertyId;
 }
@@ -214,7 +224,7 @@ export function resolveChangeGroup(
   changes: readonly IncomingChange[],
   identity: Pick<Reshape, 'id' | 'groupId'>,
 ): GroupResolution {
-  const analyzed = changes.map((change) => analyzeChange(change, state));
+  const analyzed = analyzeGroup(changes, state);
   // After a database restore, a colleague's phone may have resent the result of a change whose reply was lost.
   if (
     analyzed.some(
@@ -239,11 +249,12 @@ export function resolveChangeGroup(
 
   const reshape = createReshape(state, analyzed, identity);
   const draft = new ConflictState(state);
-  const attempt = reshape ? attemptReshape(draft, reshape) : attemptChanges(draft, analyzed);
+  const addGroupLosses = revertDefeatedGroups(draft, analyzed);
+  const attempt = reshape ? attemptReshape(draft, reshape) : attemptChanges(draft, analyzed, identity);
   if ('defeatedBy' in attempt) {
     const losses = combineLosses(recordDefeat(state, analyzed, attempt.defeatedBy, reshape));
     return { isOverwritten: changes.map(() => true), losses, reinstatedIds: [] };
   }
   draft.commitToParent();
-  return { ...attempt, losses: combineLosses(attempt.losses) };
+  return { ...attempt, losses: combineLosses(addGroupLosses(attempt.losses)) };
 }

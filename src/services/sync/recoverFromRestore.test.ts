@@ -8,15 +8,8 @@ import {
 } from '../../../dev/test/recordPayloads.ts';
 import { storePhoto } from '../../store/media/photoThunks.ts';
 import { selectNoticeGroups } from '../../store/records/syncSelectors.ts';
+import { createBackup } from '../../store/test/createBackup.ts';
 import { createPhotoFile, test } from '../../store/test/teamFixture.ts';
-
-function createBackup({ context: { repositories } }) {
-  const rollBack = repositories.createSavepoint();
-  return () => {
-    rollBack();
-    repositories.getDatabaseEpoch = async () => 'restored';
-  };
-}
 
 test('after a restore the phones resend what the backup lacks, before their unsent work', async ({
   server,
@@ -57,7 +50,7 @@ test('a photo is resent although a colleague’s phone has already resent its re
 }) => {
   const restoreBackup = createBackup(server);
   const photoKey = await device.dispatch(storePhoto(await createPhotoFile()));
-  await device.saveRecord('damageRecord', createDamagePayload(property.id, { photoKeys: [photoKey] }));
+  const damage = await device.saveRecord('damageRecord', createDamagePayload(property.id, { photoKeys: [photoKey] }));
   for (const phone of [device, benDevice]) {
     await phone.completeSync();
     phone.setConnected(false);
@@ -66,6 +59,7 @@ test('a photo is resent although a colleague’s phone has already resent its re
   restoreBackup();
   await benDevice.completeSync();
   await device.completeSync();
+  expect((await anna.findRecord('damageRecord', damage.id)).createdBy).toBe(anna.user.id);
   expect((await anna.request('GET', `/media/${photoKey}`)).status).toBe(200);
 });
 

@@ -80,11 +80,16 @@ export function recoverFromRestore(
         changes.flatMap(({ kind, payload }) => (kind === 'recovery' ? payload.id + payload.changeId : [])),
       ),
     );
-    const partialIds = findPartlyReshapedIds(listCompartments([...records.values()]), listCompartments(restoredRecords));
+    const partialIds = findPartlyReshapedIds(
+      listCompartments([...records.values()]),
+      listCompartments(restoredRecords),
+    );
     const lostVersions = [...records].flatMap(([recordKey, cached]): LostVersion[] => {
       if (cached.entity === 'mapLayer' || queuedVersions.has(cached.record.id + cached.record.changeId)) return [];
       const restored = restoredByKey.get(recordKey)?.record as LostVersion['restored'];
-      return restored?.changeId === cached.record.changeId ? [] : [{ ...cached, restored, isPartial: partialIds.has(cached.record.id) }];
+      return restored?.changeId === cached.record.changeId
+        ? []
+        : [{ ...cached, restored, isPartial: partialIds.has(cached.record.id) }];
     });
 
     await writeGroups(account, createRecoveryGroups(lostVersions));

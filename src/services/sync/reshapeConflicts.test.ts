@@ -1,77 +1,16 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
-
-import { splitCompartment } from '@latvus/domain/compartments/splitCompartment.ts';
 
 import {
   createActionPayload,
-  createCompartmentPayload,
+  createChange,
   createDamagePayload,
-  createPropertyPayload,
   createProposalPayload,
 } from '../../../dev/test/recordPayloads.ts';
-import { saveMergedCompartment, selectRelinkableRecords } from '../../store/compartments/boundaryThunks.ts';
 import { restoreLostValues, selectCanRestore } from '../../store/records/noticeThunks.ts';
-import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
-import { saveRecords } from '../../store/records/recordThunks.ts';
 import { selectNoticeGroups } from '../../store/records/syncSelectors.ts';
-import { editConcurrently, saveFields, SYNC_ORDERS, syncInOrder } from '../../store/test/offlineEdits.ts';
-import {
-  createSplitLine,
-  createStripPolygon,
-  getLongitude,
-  getStepRange,
-} from '../../store/test/simulation/landStrip.ts';
-import { test as teamTest } from '../../store/test/teamFixture.ts';
-
-const UNIT_STEPS = 1000;
-const getEdge = (units) => getLongitude(units * UNIT_STEPS);
-
-/** One phone's operations on a property whose compartments lie side by side. Edges are given in UNIT_STEPS. */
-function createEditor(device, propertyId) {
-  const listCompartments = () => selectPropertyRecords(device.state, 'compartment', propertyId);
-  const findCompartment = (number) => listCompartments().find((compartment) => compartment.number === number);
-  const getRange = (compartment) => getStepRange(compartment).map((step) => step / UNIT_STEPS);
-  return {
-    findCompartment,
-    getLayout: () =>
-      Object.fromEntries(listCompartments().map((compartment) => [compartment.number, getRange(compartment)])),
-    listNoticedNumbers: () =>
-      selectNoticeGroups(device.state).map((group) => group.map((notice) => notice.overwrittenRecord.number).sort()),
-    saveDetails: (number, fields) => saveFields(device, 'compartment', findCompartment(number), fields),
-    saveMerge: (...numbers) => device.dispatch(saveMergedCompartment(numbers.map(findCompartment))),
-    saveSplit(number, units) {
-      const records = selectRelinkableRecords(device.state, propertyId);
-      const line = createSplitLine(getEdge(units));
-      return device.dispatch(
-        saveRecords(splitCompartment(findCompartment(number), line, records, randomUUID, new Date())),
-      );
-    },
-    saveLayout(rangesByNumber) {
-      const edits = Object.entries(rangesByNumber).map(([number, range]) => ({
-        entity: 'compartment',
-        record: { ...findCompartment(number), geometry: createStripPolygon(...range.map(getEdge)) },
-      }));
-      return device.dispatch(saveRecords(edits));
-    },
-  };
-}
-
-/** Compartment 1 spans 0–40 and compartment 2 spans 40–60. */
-const test = teamTest.extend({
-  team: async ({ server, anna, device, benDevice }, provide) => {
-    const { id: propertyId } = await anna.save('property', createPropertyPayload());
-    for (const [number, range] of Object.entries({ 1: [0, 40], 2: [40, 60] })) {
-      await anna.save(
-        'compartment',
-        createCompartmentPayload(propertyId, { number, geometry: createStripPolygon(...range.map(getEdge)) }),
-      );
-    }
-    await device.completeSync();
-    const [annaEditor, benEditor] = [device, benDevice].map((phone) => createEditor(phone, propertyId));
-    await provide({ server, device, benDevice, propertyId, anna: annaEditor, ben: benEditor });
-  },
-});
+import { editConcurrently, SYNC_ORDERS, syncInOrder } from '../../store/test/offlineEdits.ts';
+import { createStripPolygon } from '../../store/test/simulation/landStrip.ts';
+import { getEdge, test } from '../../store/test/stripFixture.ts';
 
 describe.for(SYNC_ORDERS)('when the %s edit syncs first', (order) => {
   test('a merge and a later age both apply', async ({ team }) => {
@@ -222,3 +161,20 @@ test.for(['split', 'sent in a proposal'])(
     expect([anna.listNoticedNumbers(), ben.listNoticedNumbers()]).toEqual([[], [['1']]]);
   },
 );
+
+test('a boundary that is pushed without a base, and keeps a moved shared edge, does not revert it', async ({
+  team,
+  ben,
+}) => {
+  const { anna, device } = team;
+  await anna.saveLayout({ 1: [0, 42], 2: [42, 60] });
+  await device.completeSync();
+  const geometry = createStripPolygon(getEdge(3), getEdge(42));
+  const payload = { id: anna.findCompartment('1').id, geometry };
+  await ben.push([createChange('compartment', payload, { baseChangeId: null })]);
+  await device.completeSync();
+  expect([anna.getLayout()[1], anna.getLayout()[2]]).toEqual([
+    [3, 42],
+    [42, 60],
+  ]);
+});

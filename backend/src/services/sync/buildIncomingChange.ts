@@ -32,12 +32,13 @@ type FieldRule<Name extends EditableEntity> = (
 
 /** The fields that a payload cannot change. An undefined value takes the schema's default. */
 function getProtectedFields(
-  { entity, payload }: ValidChange,
+  { entity, payload, kind }: ValidChange,
   stored: FieldValues | undefined,
   { member, now }: Authorship,
 ): FieldValues {
   const { serverOwnedFields = [], creationTimeFields = [] } = getDefinition(entity);
-  const initialValues: FieldValues = { teamId: member.teamId, createdBy: member.id };
+  const createdBy = (kind === 'recovery' && idSchema.safeParse(payload.createdBy).data) || member.id;
+  const initialValues: FieldValues = { teamId: member.teamId, createdBy };
   return Object.fromEntries([
     ...serverOwnedFields.map((field) => [field, stored?.[field] ?? initialValues[field]]),
     ...creationTimeFields.map((field) => [field, stored?.[field] ?? payload[field] ?? payload.updatedAt ?? now]),

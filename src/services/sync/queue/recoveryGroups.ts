@@ -36,7 +36,8 @@ function getSequence({ entity, record, restored }: LostVersion): number {
 
 /** The ids depend only on the versions, so that a repeated recovery, or a colleague's, sends nothing twice. */
 function createRecoveryGroup(versions: readonly LostVersion[]): ChangeGroup {
-  const getVersionKey = ({ record, isPartial = false }: LostVersion): string => `${record.id} ${record.serverUpdatedAt} ${isPartial}`;
+  const getVersionKey = ({ record, isPartial = false }: LostVersion): string =>
+    `${record.id} ${record.serverUpdatedAt} ${isPartial}`;
   const id = deriveUuid(versions.map(getVersionKey).sort().join(), NIL_UUID);
   const changes = versions.map((version): Change => {
     const { entity, record, restored, isPartial } = version;
@@ -97,7 +98,9 @@ function findReshapes(versions: readonly LostVersion[]): LostVersion[][] {
 
 /** The groups that resend `versions`. Adjoining boundary changes form one group, so that none returns in part. */
 export function createRecoveryGroups(versions: readonly LostVersion[]): ChangeGroup[] {
-  const reshapes = [...groupByKey(versions, (version) => `${getPropertyId(version)} ${version.isPartial}`).values()].flatMap(findReshapes);
+  const reshapes = [
+    ...groupByKey(versions, (version) => `${getPropertyId(version)} ${version.isPartial}`).values(),
+  ].flatMap(findReshapes);
   const groupedVersions = new Set(reshapes.flat());
   return [
     ...reshapes.flatMap((reshape) => splitIntoBatches(reshape, MAX_PUSH_CHANGE_COUNT)),

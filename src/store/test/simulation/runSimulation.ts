@@ -92,9 +92,9 @@ export async function runSimulation(seed, options = {}) {
   for (let actionIndex = 0; actionIndex < ACTION_COUNT; actionIndex++) {
     if (actionIndex === backupIndex) restoreBackup = server.createBackup();
     if (actionIndex === restoreIndex) {
- restoreBackup();
- scheduler.timeMs += SETTLING_TIME_MS;
-}
+      restoreBackup();
+      scheduler.timeMs += SETTLING_TIME_MS;
+    }
     // A step of 0 ms produces ties in updatedAt.
     scheduler.timeMs += scheduler.drawInteger(3) * 1000;
     const device = scheduler.drawItem(devices);

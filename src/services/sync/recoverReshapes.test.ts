@@ -1,0 +1,47 @@
+import { describe, expect } from 'vitest';
+
+import { createBackup } from '../../store/test/createBackup.ts';
+import { syncInOrder } from '../../store/test/offlineEdits.ts';
+import { test } from '../../store/test/stripFixture.ts';
+import { mergeServerData } from './mergeServerData.ts';
+
+const ORIGINAL_LAYOUT = { 1: [0, 40], 2: [40, 60] };
+const RESHAPES = {
+  split: (editor) => editor.saveSplit('1', 30),
+  merge: (editor) => editor.saveMerge('1', '2'),
+  'shared edge': (editor) => editor.saveLayout({ 1: [0, 30], 2: [30, 60] }),
+};
+
+describe.for([
+  ['split', '1'],
+  ['split', '3'],
+  ['merge', '1'],
+  ['merge', '2'],
+  ['shared edge', '1'],
+])('a phone that has received of a %s only compartment %s', ([reshapeName, receivedNumber]) => {
+  test('recovers none of it, and a phone that has all of it still does', async ({ team, anna: client }) => {
+    const { server, anna, ben, device, benDevice, propertyId } = team;
+    await anna.saveDetails('2', { volumeM3Ha: 20 });
+    await syncInOrder([device, benDevice]);
+    benDevice.setConnected(false);
+    const restoreBackup = createBackup(server);
+    await RESHAPES[reshapeName](anna);
+    await device.completeSync();
+    device.setConnected(false);
+    const getResult = (editor) => [editor.getLayout(), editor.findCompartment('1').volumeM3Ha];
+    const expected = getResult(anna);
+    const records = (await client.pullAll()).records.filter(
+      ({ record }) => record.propertyId === propertyId && record.number === receivedNumber,
+    );
+    await benDevice.dispatch((_dispatch, _getState, { session }) =>
+      mergeServerData(session.account, { records, overwriteNotices: [] }),
+    );
+    expect(ben.getLayout()).not.toEqual(ORIGINAL_LAYOUT);
+
+    restoreBackup();
+    await benDevice.completeSync();
+    expect(getResult(ben)).toEqual([ORIGINAL_LAYOUT, 200]);
+    await syncInOrder([device, benDevice]);
+    expect(getResult(ben)).toEqual(expected);
+  });
+});
