@@ -32,7 +32,8 @@ const NO_RASTER_HEIGHT = { rasterHeightM: null, rasterDataVersion: null, rasterA
 export function noteAuthorVersion(state: ConflictState, change: AnalyzedChange, reshapeId?: string): void {
   const history = state.getHistory(change);
   const changeId = change.record.changeId ?? '';
-  const changeIds = [...new Set([...change.seen.changeIds, changeId])].slice(-MAX_SEEN_CHANGE_COUNT);
+  const ownIds = change.isPartial ? [] : [changeId];
+  const changeIds = [...new Set([...change.seen.changeIds, ...ownIds])].slice(-MAX_SEEN_CHANGE_COUNT);
   const matchingId = change.fields.includes('geometry') ? findReshapeIdByShape(history, change) : undefined;
   const version = {
     changeId,

@@ -15,9 +15,9 @@ export function createLosses(
 ): Loss[] {
   const { internalFields = [] } = getDefinition(entity);
   const visibleGroups = groups.filter(([name]) => !internalFields.includes(name) && name !== 'compartmentId');
-  const listAuthorIds = ([name]: FieldGroup): (string | null)[] => {
+  const listAuthorIds = ([name]: FieldGroup): string[] => {
     const { updatedBy, coauthorIds = [] } = getFieldVersion(record, name);
-    return [updatedBy, ...coauthorIds];
+    return updatedBy ? [updatedBy, ...coauthorIds] : coauthorIds;
   };
   return [...new Set(visibleGroups.flatMap(listAuthorIds))].map((updatedBy) => {
     const authorGroups = visibleGroups.filter((group) => listAuthorIds(group).includes(updatedBy));

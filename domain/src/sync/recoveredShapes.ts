@@ -1,28 +1,33 @@
 import type { FieldVersion } from '../records/fieldVersion.ts';
 import type { ConflictState } from './ConflictState.ts';
 import type { AnalyzedChange } from './conflictTypes.ts';
-import { type EditableRecord, getFieldVersion, getShapeKey, isMergedAway } from './recordHistory.ts';
+import { hasEqualValues, SHAPE_FIELDS } from './fieldGroups.ts';
+import { type EditableRecord, getFieldVersion, isMergedAway } from './recordHistory.ts';
 
 function getShapeVersion(record: EditableRecord): FieldVersion {
   return { ...getFieldVersion(record, record.deleted ? 'deleted' : 'geometry'), mergedIntoId: undefined };
 }
 
+/** Whether applying `change` would leave its compartment with another boundary or existence than the recovered one. */
+function keepsOtherShape(state: ConflictState, change: AnalyzedChange): boolean {
+  const record = state.records.getRecord('compartment', change.record.id);
+  if (!record) return change.fields.length === 0;
+  const differingFields = SHAPE_FIELDS.filter((field) => !hasEqualValues([field], change.record, record));
+  if (isMergedAway(record) !== isMergedAway(change.record)) differingFields.push('deleted');
+  const isReshapedSince = (state.getHistory(change).reshapedAt ?? '') > (change.seen.storedAt ?? '');
+  return differingFields.some((field) => isReshapedSince || !change.fields.includes(field));
+}
+
 /**
  * Boundaries that a phone resends after a database restore return only if the phone has all parts of their reshapes, and
- * none of their compartments has been reshaped since. Otherwise returns the version that they give way to.
+ * none of them has been reshaped or decided since. Otherwise returns the version that they give way to.
  */
 export function findShapeBlockingRecovery(
   state: ConflictState,
   changes: readonly AnalyzedChange[],
 ): FieldVersion | undefined {
-  for (const change of changes.filter(({ entity, kind }) => entity === 'compartment' && kind === 'recovery')) {
-    const record = state.records.getRecord('compartment', change.record.id);
-    if (change.isPartial) return getShapeVersion(record ?? change.record);
-    if (!record || (state.getHistory(change).reshapedAt ?? '') <= (change.seen.storedAt ?? '')) continue;
-    const isSameShape =
-      getShapeKey(change) === getShapeKey({ entity: 'compartment', record }) &&
-      isMergedAway(record) === isMergedAway(change.record);
-    if (!isSameShape) return getShapeVersion(record);
-  }
-  return undefined;
+  const blocked = changes
+    .filter(({ entity, kind }) => entity === 'compartment' && kind === 'recovery')
+    .find((change) => change.isPartial || keepsOtherShape(state, change));
+  return blocked && getShapeVersion(state.getStored(blocked) ?? blocked.record);
 }

@@ -75,6 +75,8 @@ export async function pullChanges(context: EngineContext, signal: AbortSignal): 
   let page = await fetchPage(context, { since: cursor?.since }, signal);
   const { databaseEpoch } = page;
   if (cursor && cursor.databaseEpoch !== databaseEpoch) {
+    // A push reply or a socket message of the old database may not be stored yet, and must count as cached.
+    await account.enqueuePush(() => account.enqueueMerge(() => undefined));
     const checkData = (): Promise<boolean> => checkServerData(context, cursor, databaseEpoch, signal);
     if (!(await account.runWithProperties('all', checkData))) page = await pullRestoredDatabase(context, signal);
   }

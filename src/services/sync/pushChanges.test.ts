@@ -158,6 +158,8 @@ test.for([
       const change = createChange('compartment', { id: compartment.id, siteClass: attemptCount });
       await pushChanges(server.context, anna.user, { changes: [change] });
       await waitFor(() => expect(device.getRecord('compartment', compartment.id).siteClass).toBe(attemptCount));
+      // The poll falls within these delays. If it ended after the pause, it would cause one more attempt.
+      await waitFor(() => expect(device.state.sync.tasks.pull.state).toBe('idle'));
       if (attemptCount < 6) device.advanceTime(16_000);
     }
     device.advanceTime(32_000);

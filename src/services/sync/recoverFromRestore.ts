@@ -85,7 +85,9 @@ export function recoverFromRestore(
       listCompartments(restoredRecords),
     );
     const lostVersions = [...records].flatMap(([recordKey, cached]): LostVersion[] => {
-      if (cached.entity === 'mapLayer' || queuedVersions.has(cached.record.id + cached.record.changeId)) return [];
+      // Layers, and damage suggestions that nobody has edited, are the server's own results.
+      if (cached.entity === 'mapLayer' || cached.record.updatedBy === null) return [];
+      if (queuedVersions.has(cached.record.id + cached.record.changeId)) return [];
       const restored = restoredByKey.get(recordKey)?.record as LostVersion['restored'];
       return restored?.changeId === cached.record.changeId
         ? []

@@ -7,6 +7,7 @@ import { createStatistics, runSimulation } from '../../store/test/simulation/run
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 const RUN_COUNT = Number(process.env.SIMULATION_RUN_COUNT ?? 200);
 const POSTGRES_RUN_COUNT = 10;
+const REGRESSION_SEEDS = [236, 371];
 
 async function runSeeds(runCount, options) {
   const statistics = createStatistics();
@@ -25,6 +26,8 @@ test(
     for (const count of Object.values(statistics)) expect(count).toBeGreaterThanOrEqual(Math.floor(RUN_COUNT / 2));
   },
 );
+
+test.for(REGRESSION_SEEDS)('the same holds in the rare order of events of seed %i', (seed) => runSimulation(seed));
 
 test('the same holds on PostgreSQL', async () => {
   const server = await startTestServer({ storage: 'postgres' });

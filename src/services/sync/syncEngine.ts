@@ -47,7 +47,7 @@ export function startSyncEngine(context: EngineContext): SyncEngine {
   const pushTask = createTask('push', hasPendingGroups, async (attempt) => {
     const databaseEpoch = getCursor(account)?.databaseEpoch;
     try {
-      await pushChanges(context, attempt);
+      await account.enqueuePush(() => pushChanges(context, attempt));
     } catch (error) {
       if (!isEpochError(error)) throw error;
       await requestPull();

@@ -1,7 +1,11 @@
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 
-import { createRectangle, createSuggestionPayload } from '../../../dev/test/recordPayloads.ts';
+import { reconcileSuggestions } from '@latvus/backend/services/canopy/reconcileSuggestions.ts';
+import { runTeamTransaction } from '@latvus/backend/services/teamTransaction.ts';
+
+import { createChange, createRectangle, createSuggestionPayload } from '../../../dev/test/recordPayloads.ts';
 import { selectNoticeGroups } from '../records/syncSelectors.ts';
+import { createBackup } from '../test/createBackup.ts';
 import { editConcurrently, saveFields, SYNC_ORDERS, syncInOrder } from '../test/offlineEdits.ts';
 import { test as teamTest } from '../test/teamFixture.ts';
 import { selectDamageRecords } from './damageSelectors.ts';
@@ -13,8 +17,14 @@ import {
 } from './suggestionThunks.ts';
 
 const test = teamTest.extend({
-  suggestion: async ({ anna, property }, provide) =>
-    provide(await anna.save('damageSuggestion', createSuggestionPayload(property.id))),
+  restoreBackup: async ({ server, device: _device }, provide) => provide(createBackup(server)),
+  suggestion: async ({ server, property, restoreBackup: _restoreBackup }, provide) => {
+    const [{ record }] = await runTeamTransaction(server.context, property.teamId, ({ now, saveRecords }) => {
+      const [suggestion] = reconcileSuggestions([], [createSuggestionPayload(property.id)], property.id, now);
+      return saveRecords([{ entity: 'damageSuggestion', record: suggestion }]);
+    });
+    await provide(record);
+  },
 });
 
 test.for(SYNC_ORDERS)(
@@ -95,4 +105,25 @@ test('a dismissal made offline survives a restart and reaches a colleague', asyn
   await syncInOrder([device, benDevice]);
   expect(selectOpenSuggestions(benDevice.state, suggestion.propertyId)).toEqual([]);
   expect(selectDamageRecords(benDevice.state, suggestion.propertyId)).toEqual([]);
+});
+
+test.for([false, true])(
+  'after a database restore a suggestion is resent only if it was dismissed (%s)',
+  async (isDismissed, { restoreBackup, suggestion, device }) => {
+    await device.completeSync();
+    if (isDismissed) await device.dispatch(setSuggestionDismissed(suggestion.id, true));
+    await device.completeSync();
+    device.setConnected(false);
+    restoreBackup();
+    await device.completeSync();
+    expect(device.state.data.groups.size).toBe(0);
+    expect(device.getRecord('damageSuggestion', suggestion.id)?.isDismissed).toBe(isDismissed || undefined);
+  },
+);
+
+test('overwriting a value of the server’s own makes no notice', async ({ server, anna, suggestion }) => {
+  const upsertNotices = vi.spyOn(server.context.repositories.notices, 'upsert');
+  const change = createChange('damageSuggestion', { id: suggestion.id, isDismissed: true }, { baseChangeId: null });
+  expect((await anna.push([change])).results).toMatchObject([{ record: { isDismissed: true } }]);
+  expect(upsertNotices).not.toHaveBeenCalled();
 });

@@ -152,13 +152,16 @@ export function buildIncomingChange(
       ? getRecoveredMetadata(change, version, authorship)
       : { serverUpdatedAt: authorship.serverUpdatedAt, fieldVersions: undefined };
   const editableFields = listChangedFields(entity, version);
+  // A delete needs no payload. Any other field that the payload omits has the stored value, and so is no change.
+  const isChanged = (field: string): boolean | undefined =>
+    changedFields?.includes(field) && (field in payload || field === 'deleted');
   return {
     entity,
     record: { ...version, ...metadata },
     baseChangeId,
     kind,
     isPartial: kind === 'recovery' && change.isPartial,
-    changedFields: changedFields && editableFields.filter((field) => changedFields.includes(field)),
+    changedFields: changedFields && editableFields.filter(isChanged),
     payloadFields: editableFields.filter((field) => field in payload),
   } as IncomingChange;
 }

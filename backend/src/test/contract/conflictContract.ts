@@ -3,7 +3,12 @@ import { beforeEach, expect, it } from 'vitest';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 
 import { openLiveSocket } from '../../../../dev/test/liveSocket.ts';
-import { createChange, createCompartmentPayload, createRectangle } from '../../../../dev/test/recordPayloads.ts';
+import {
+  createChange,
+  createCompartmentPayload,
+  createDamagePayload,
+  createRectangle,
+} from '../../../../dev/test/recordPayloads.ts';
 import { DAY_MS } from '../../platform/durations.ts';
 import { type ContractFixture, getTimeMinutesAgo } from './contractFixture.ts';
 
@@ -166,6 +171,49 @@ export function defineConflictContract(fixture: ContractFixture) {
     });
     expect((await ben.pullAll()).overwriteNotices).toEqual([]);
   });
+
+  it('ignores a name in changedFields that the payload omits or the server owns', async () => {
+    const { anna, ben } = fixture;
+    await ben.push([{ ...createEdit(30, { note: 'First' }), changedFields: ['note'] }]);
+    const payload = { updatedAt: getTimeMinutesAgo(10), areaM2: 1 };
+    await ben.push([{ ...createEdit(10, {}), payload, changedFields: ['note', 'areaM2'] }]);
+    const { results } = await anna.push([{ ...createEdit(20, { note: 'Second' }), changedFields: ['note'] }]);
+    expect(results).toMatchObject([{ status: 'applied', record: { note: 'Second', areaM2: original.areaM2 } }]);
+  });
+
+  it.each(['earlier', 'later'])(
+    'keeps nothing of a group that loses a geometry when the %s syncs first',
+    async (first) => {
+      const { anna, ben, property } = fixture;
+      const saveDamage = () =>
+        anna.save('damageRecord', createDamagePayload(property.id, { note: 'Old', updatedAt: getTimeMinutesAgo(60) }));
+      const [moved, other] = [await saveDamage(), await saveDamage()];
+      const createDamageEdit = (record: typeof moved, minutesAgo: number, fields: object, groupId?: string) => ({
+        ...createChange('damageRecord', { ...record, ...fields, updatedAt: getTimeMinutesAgo(minutesAgo) }),
+        changedFields: Object.keys(fields),
+        groupId,
+      });
+      const laterEdit = createDamageEdit(moved, 10, { geometry: createRectangle(2) });
+      if (first === 'later') await ben.push([laterEdit]);
+      await anna.push([
+        createDamageEdit(moved, 20, { geometry: createRectangle(1), note: 'New' }, 'group'),
+        createDamageEdit(other, 20, { note: 'New' }, 'group'),
+      ]);
+      await ben.push([laterEdit]);
+
+      expect(await anna.findRecord('damageRecord', moved.id)).toMatchObject({
+        geometry: createRectangle(2),
+        note: 'Old',
+      });
+      expect(await anna.findRecord('damageRecord', other.id)).toMatchObject({ note: 'Old' });
+      const notice = {
+        groupId: 'group',
+        overwrittenRecord: { note: 'New' },
+        lostFields: expect.arrayContaining(['note']),
+      };
+      expect((await anna.pullAll()).overwriteNotices).toMatchObject([notice, notice]);
+    },
+  );
 
   it('keeps a split when a client without a base edits one of its parts', async () => {
     const split = createSplit(20);

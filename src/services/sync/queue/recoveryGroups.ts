@@ -60,10 +60,11 @@ function differsInFields({ record, restored }: LostVersion, ...fields: string[])
   return restored !== undefined && !hasEqualValues(fields, record, restored);
 }
 
+/** Also true for a boundary that was moved and moved back, since another phone may resend the one in between. */
 function isReshaped(version: LostVersion): boolean {
   const { record, restored } = version;
   return (
-    differsInFields(version, 'geometry', 'deleted') ||
+    differsInFields(version, 'geometry', 'deleted', 'reshapedWith') ||
     (restored !== undefined && isMergedAway(restored) !== isMergedAway(record))
   );
 }

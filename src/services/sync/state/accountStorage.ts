@@ -65,6 +65,8 @@ export interface AccountStorage {
   enqueueSave: SerialQueue;
   /** Serialises the read-modify-write operations on data from the server. */
   enqueueMerge: SerialQueue;
+  /** Serialises the pushes, each with the storing of its reply. */
+  enqueuePush: SerialQueue;
   /** Resolves when the accepted writes have ended. */
   close(): Promise<void>;
 }
@@ -149,6 +151,7 @@ export async function openAccount(
     directory,
     enqueueSave: createSerialQueue(),
     enqueueMerge: createSerialQueue(),
+    enqueuePush: createSerialQueue(),
     allocateSequence: () => ++lastSequence,
     getData() {
       assertOpen();
