@@ -1,7 +1,7 @@
 import type { DamageFilter } from '@latvus/domain/damage/damageFilter.ts';
 import { sortByDamageNumber } from '@latvus/domain/damage/damageNumbers.ts';
 import type { DamageValue } from '@latvus/domain/damage/damageValue.ts';
-import { sumVolumeM3 } from '@latvus/domain/pricing/distribution.ts';
+import { sumVolumeM3 } from '@latvus/domain/units/sumVolume.ts';
 import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
 import { formatNumber, formatQuantity } from '@latvus/domain/units/format.ts';
 import type { UnitSystem } from '@latvus/domain/units/units.ts';

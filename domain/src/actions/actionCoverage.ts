@@ -1,11 +1,12 @@
 import { sumAreaM2 } from '../geometry/area.ts';
 import { changePricing } from '../pricing/assortments.ts';
+import { sumVolumeM3 } from '../units/sumVolume.ts';
 import type { Action } from '../records/action.ts';
 import { isActionOpen } from '../records/actionStatus.ts';
 import type { Compartment } from '../records/compartment.ts';
 import { partitionGeometry, uniteGeometries } from '../timber/partitionGeometry.ts';
 import { type PlanRecords, getPlanningDate } from '../timber/projectPlan.ts';
-import { listGroundTimber, sumVolumeM3 } from '../timber/removals.ts';
+import { listGroundTimber } from '../timber/removals.ts';
 import { indexDoneCuttings } from '../timber/cuttingHistory.ts';
 
 /** Moves `action` to `compartmentIds`. Its own area, if it has one, grows over an added compartment that it misses. */

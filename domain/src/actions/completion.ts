@@ -1,12 +1,13 @@
 import { groupByCompartment } from '../damage/damageTotals.ts';
 import { divideSalvage } from '../damage/salvageScope.ts';
+import { sumVolumeM3 } from '../units/sumVolume.ts';
 import type { Action } from '../records/action.ts';
 import type { DamageRecord } from '../records/damageRecord.ts';
 import { MEASUREMENT_TIME_FIELDS } from '../records/measurementGroups.ts';
 import { getActionGround, SCOPE_FIELDS } from '../timber/actionGround.ts';
 import { indexDoneCuttings, isCutting } from '../timber/cuttingHistory.ts';
 import type { PlanRecords } from '../timber/projectPlan.ts';
-import { type AvailableTimber, calculateRemovals, listGroundTimber, sumVolumeM3 } from '../timber/removals.ts';
+import { type AvailableTimber, calculateRemovals, listGroundTimber } from '../timber/removals.ts';
 
 const REMOVAL_INPUT_FIELDS = [...SCOPE_FIELDS, 'type', 'completedAt'] as const;
 

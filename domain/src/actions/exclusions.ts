@@ -2,6 +2,7 @@ import { sumAreaM2 } from '../geometry/area.ts';
 import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 import { bufferGeometry } from '../geometry/bufferGeometry.ts';
 import { createMessage } from '../i18n/messages.ts';
+import { sumVolumeM3 } from '../units/sumVolume.ts';
 import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
 import type { SiteMarker } from '../records/siteMarker.ts';
@@ -9,7 +10,6 @@ import { RuleError } from '../RuleError.ts';
 import { getActionGround } from '../timber/actionGround.ts';
 import { partitionGeometry } from '../timber/partitionGeometry.ts';
 import { listAvailableTimber, type PlanRecords } from '../timber/projectPlan.ts';
-import { sumVolumeM3 } from '../timber/removals.ts';
 import { estimateActionVolumeM3 } from './volumeEstimate.ts';
 
 export type Exclusion = Action['exclusions'][number];

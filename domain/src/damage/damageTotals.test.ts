@@ -4,7 +4,7 @@ import { expect, it } from 'vitest';
 import { calculateAreaM2, sumAreaM2 } from '../geometry/area.ts';
 import { createCompartment } from '../geometry/test/records.ts';
 import { createPosition, createRectangle, parsePath, PROPERTY_OPTIONS } from '../geometry/test/shapes.ts';
-import { sumVolumeM3 } from '../pricing/distribution.ts';
+import { sumVolumeM3 } from '../units/sumVolume.ts';
 import { createDamage } from '../proposals/test/planRecords.ts';
 import { prepareRecord } from '../records/prepareRecord.ts';
 import { uniteGeometries } from '../timber/partitionGeometry.ts';

@@ -2,7 +2,7 @@ import { findCompartmentAt } from '../compartments/findCompartmentAt.ts';
 import { sortByNumber } from '../compartments/sortByNumber.ts';
 import { calculateAreaM2, SQUARE_METRES_PER_HECTARE, sumAreaM2 } from '../geometry/area.ts';
 import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
-import { sumVolumeM3 } from '../pricing/distribution.ts';
+import { sumVolumeM3 } from '../units/sumVolume.ts';
 import type { Compartment } from '../records/compartment.ts';
 import { DAMAGE_TYPES, type DamageRecord } from '../records/damageRecord.ts';
 import type { PlanRecords } from '../timber/projectPlan.ts';

@@ -1,4 +1,5 @@
-import { distributeVolumeM3, sumVolumeM3 } from '../pricing/distribution.ts';
+import { distributeVolumeM3 } from '../pricing/distribution.ts';
+import { sumVolumeM3 } from '../units/sumVolume.ts';
 import { estimateAssortments } from '../pricing/estimateAssortments.ts';
 import { sumMoney } from '../pricing/money.ts';
 import { fillMissingPrices } from '../pricing/priceListLookup.ts';

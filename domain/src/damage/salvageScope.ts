@@ -3,7 +3,7 @@ import { bufferGeometry } from '../geometry/bufferGeometry.ts';
 import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 import { repairBoundary } from '../geometry/repairBoundary.ts';
 import { findGeometryProblem, requireValidGeometry } from '../geometry/validation.ts';
-import { sumVolumeM3 } from '../pricing/distribution.ts';
+import { sumVolumeM3 } from '../units/sumVolume.ts';
 import type { Action } from '../records/action.ts';
 import { ASSORTMENT_KINDS, getAssortmentKey } from '../records/assortment.ts';
 import type { DamageRecord } from '../records/damageRecord.ts';

@@ -1,7 +1,8 @@
 import type { Action } from '../records/action.ts';
 import { getAssortmentKey, type Assortment } from '../records/assortment.ts';
 import { isSilviculture } from '../records/priceList.ts';
-import { distributeVolumeM3, sumVolumeM3 } from './distribution.ts';
+import { distributeVolumeM3 } from './distribution.ts';
+import { sumVolumeM3 } from '../units/sumVolume.ts';
 
 export type Pricing = Pick<Action, 'assortments' | 'volumeM3' | 'pricePerM3'>;
 

@@ -11,11 +11,6 @@ export function distributeInteger(total: number, weights: readonly number[]): nu
   return shares;
 }
 
-/** Rounded to 6 decimals, which removes the binary error of the addition. */
-export function sumVolumeM3(items: readonly { volumeM3: number }[]): number {
-  return Number(items.reduce((sum, { volumeM3 }) => sum + volumeM3, 0).toFixed(6));
-}
-
 /** Divides `totalM3` into shares of whole 0.01 m³. Any finer rest goes to the largest, so that they add up. */
 export function distributeVolumeM3(totalM3: number, weights: readonly number[]): number[] {
   const totalHundredths = Math.floor(Number((totalM3 * 100).toFixed(4)));

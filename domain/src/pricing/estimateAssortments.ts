@@ -2,7 +2,8 @@ import { ASSORTMENT_KINDS, getAssortmentKey, type Assortment, type AssortmentKey
 import { calculateComposition, sumStrata, type Stratum } from '../timber/composition.ts';
 import type { AvailableTimber } from '../timber/removals.ts';
 import type { StandingTimber } from '../timber/standingTimber.ts';
-import { distributeInteger, distributeVolumeM3, sumVolumeM3 } from './distribution.ts';
+import { distributeInteger, distributeVolumeM3 } from './distribution.ts';
+import { sumVolumeM3 } from '../units/sumVolume.ts';
 import { ENERGY_WOOD_KEY } from './priceListLookup.ts';
 
 type TimberShare = Pick<Stratum, 'species' | 'volumeM3Ha' | 'sawlogM3Ha' | 'pulpwoodM3Ha'>;

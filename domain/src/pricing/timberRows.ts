@@ -2,7 +2,8 @@ import { ASSORTMENT_KINDS, getAssortmentKey, type AssortmentKey } from '../recor
 import { UNSORTED_KEY } from '../records/priceList.ts';
 import { groupByKey } from '../utils/groupByKey.ts';
 import type { Pricing } from './assortments.ts';
-import { distributeInteger, sumVolumeM3 } from './distribution.ts';
+import { distributeInteger } from './distribution.ts';
+import { sumVolumeM3 } from '../units/sumVolume.ts';
 import { convertToCents, sumMoney } from './money.ts';
 
 export type TimberKey = AssortmentKey | typeof UNSORTED_KEY;

@@ -1,5 +1,6 @@
 import { changePricing, summarizeAssortments } from '../pricing/assortments.ts';
-import { distributeVolumeM3, sumVolumeM3 } from '../pricing/distribution.ts';
+import { distributeVolumeM3 } from '../pricing/distribution.ts';
+import { sumVolumeM3 } from '../units/sumVolume.ts';
 import { calculateBalance, sumMoney, type Balance } from '../pricing/money.ts';
 import { listTimberRows, TIMBER_KEYS, type TimberRow } from '../pricing/timberRows.ts';
 import { ACTION_TYPES, type Action, type ActionType } from '../records/action.ts';

@@ -1,4 +1,4 @@
-import { sumVolumeM3 } from '../pricing/distribution.ts';
+import { sumVolumeM3 } from '../units/sumVolume.ts';
 import { convertToCents, sumMoney } from '../pricing/money.ts';
 import type { Action } from '../records/action.ts';
 import type { Proposal } from '../records/proposal.ts';

@@ -35,7 +35,9 @@ function findBaseReshapeId(change: IncomingChange, history: RecordHistory): stri
   if (!change.changedFields || !change.payloadFields.includes('geometry') || change.record.deleted)
     return base?.reshapeId;
   const shapeKey = getShapeKey(change);
-  if (base?.shapeKey === shapeKey || change.changedFields.includes('deleted')) return base?.reshapeId;
+  // A split or merge is of its base, even if a colleague's has given the same boundary.
+  const isOfBase = change.changedFields.some((field) => field === 'deleted' || field === 'layoutChanges');
+  if (base?.shapeKey === shapeKey || isOfBase) return base?.reshapeId;
   // A boundary that is changed to one from before the base is an undo, and so an edit of the base.
   const firstIndex = base && change.changedFields.includes('geometry') ? history.versions.indexOf(base) : 0;
   const matchingId = findReshapeIdByShape({ ...history, versions: history.versions.slice(firstIndex) }, change);

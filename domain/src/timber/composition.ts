@@ -1,9 +1,9 @@
+import { sumVolumeM3 } from '../units/sumVolume.ts';
 import type { ActionType } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
 import { isMeasuredBefore } from './cuttingHistory.ts';
 import { isFelledSince, roundVolume, type StandingTimber } from './standingTimber.ts';
 import { sumCells } from './timberCells.ts';
-import { sumVolumeM3 } from './removals.ts';
 import type { AppliedCutting } from './simulateCuttings.ts';
 
 export type Composition = Pick<Compartment, 'strata' | 'sawlogM3Ha' | 'pulpwoodM3Ha'>;

@@ -1,4 +1,5 @@
 import { SQUARE_METRES_PER_HECTARE } from '../geometry/area.ts';
+import { sumVolumeM3 } from '../units/sumVolume.ts';
 import type { Action } from '../records/action.ts';
 import { isActionOpen } from '../records/actionStatus.ts';
 import type { Compartment } from '../records/compartment.ts';
@@ -7,7 +8,6 @@ import { groupByKey } from '../utils/groupByKey.ts';
 import { getStandingCompartment, PER_HECTARE_FIELDS, scaleStratum, type Stratum, sumStrata } from './composition.ts';
 import { getCompletionTime } from './cuttingHistory.ts';
 import { archiveMeasurement } from './recordMeasurement.ts';
-import { sumVolumeM3 } from './removals.ts';
 import { isFelledSince, roundVolume, type StandingTimber } from './standingTimber.ts';
 
 /** What a merge does when only some parts have a volume: spread their m³ over the whole, or leave it unknown. */

@@ -1,9 +1,10 @@
+import { sumVolumeM3 } from '../units/sumVolume.ts';
 import type { Action } from '../records/action.ts';
 import { isActionOpen } from '../records/actionStatus.ts';
 import type { Compartment } from '../records/compartment.ts';
 import type { ActionScope } from './actionGround.ts';
 import { addCutting, type CuttingIndex, indexDoneCuttings, isCutting } from './cuttingHistory.ts';
-import { type AvailableTimber, calculateRemovals, listGroundTimber, sumVolumeM3 } from './removals.ts';
+import { type AvailableTimber, calculateRemovals, listGroundTimber } from './removals.ts';
 
 /** Prefilled volumes are rounded to whole m³ in each compartment, and in each damage record. */
 const ROUNDING_TOLERANCE_M3 = 1;

@@ -1,4 +1,5 @@
 import { SQUARE_METRES_PER_HECTARE, sumAreaM2 } from '../geometry/area.ts';
+import { sumVolumeM3 } from '../units/sumVolume.ts';
 import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
 import { type ActionScope, getActionGround, type GroundPart } from './actionGround.ts';
@@ -32,10 +33,6 @@ export function listGroundTimber(
     const timber = calculateStandingTimber(compartment, cuttingIndex.get(compartment.id), timberDate);
     return { compartment, areaM2, timber, volumeM3: calculateGroundVolumeM3(timber, ground) };
   });
-}
-
-export function sumVolumeM3(items: readonly { volumeM3: number }[]): number {
-  return items.reduce((sumM3, { volumeM3 }) => sumM3 + volumeM3, 0);
 }
 
 /** Every part loses the same share of its volume, so that none is emptied before the others. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { DamagePart } from '@latvus/domain/damage/damageTotals.ts';
-import { sumVolumeM3 } from '@latvus/domain/pricing/distribution.ts';
+import { sumVolumeM3 } from '@latvus/domain/units/sumVolume.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 
 import { SectionTitle } from '../../components/SectionTitle.tsx';

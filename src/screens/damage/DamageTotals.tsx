@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { divideDamage } from '@latvus/domain/damage/damageTotals.ts';
 import { calculateDamageValue } from '@latvus/domain/damage/damageValue.ts';
 import { SQUARE_METRES_PER_HECTARE, sumAreaM2 } from '@latvus/domain/geometry/area.ts';
-import { sumVolumeM3 } from '@latvus/domain/pricing/distribution.ts';
+import { sumVolumeM3 } from '@latvus/domain/units/sumVolume.ts';
 import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
 import { formatMoney } from '@latvus/domain/units/format.ts';
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { estimateHarvestVolumeM3 } from '@latvus/domain/actions/volumeEstimate.ts';
-import { sumVolumeM3 } from '@latvus/domain/timber/removals.ts';
+import { sumVolumeM3 } from '@latvus/domain/units/sumVolume.ts';
 import { type StandingTimber, sumRoundedVolumeM3 } from '@latvus/domain/timber/standingTimber.ts';
 
 import { useClock } from '../../hooks/useClock.ts';

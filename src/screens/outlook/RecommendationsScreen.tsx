@@ -4,7 +4,7 @@ import type { RecommendedWork } from '@latvus/domain/actions/recommendations.ts'
 import { roundAreaHa } from '@latvus/domain/geometry/area.ts';
 import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
 import { ACTION_TYPES, type ActionType } from '@latvus/domain/records/action.ts';
-import { sumVolumeM3 } from '@latvus/domain/timber/removals.ts';
+import { sumVolumeM3 } from '@latvus/domain/units/sumVolume.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { AppText } from '../../components/AppText.tsx';

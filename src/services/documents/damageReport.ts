@@ -4,7 +4,7 @@ import { calculateDamageValue, type DamageValue } from '@latvus/domain/damage/da
 import { getSalvageState } from '@latvus/domain/damage/salvage.ts';
 import { SQUARE_METRES_PER_HECTARE, sumAreaM2 } from '@latvus/domain/geometry/area.ts';
 import { findMarkerPosition } from '@latvus/domain/geometry/labelPosition.ts';
-import { sumVolumeM3 } from '@latvus/domain/pricing/distribution.ts';
+import { sumVolumeM3 } from '@latvus/domain/units/sumVolume.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
 import type { DamageRecord } from '@latvus/domain/records/damageRecord.ts';
 import type { PriceList } from '@latvus/domain/records/priceList.ts';

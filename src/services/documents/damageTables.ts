@@ -2,7 +2,7 @@ import { sortByNumber } from '@latvus/domain/compartments/sortByNumber.ts';
 import { type DamagePart, groupByCompartment } from '@latvus/domain/damage/damageTotals.ts';
 import type { DamageValue, ValueRow } from '@latvus/domain/damage/damageValue.ts';
 import { sumAreaM2 } from '@latvus/domain/geometry/area.ts';
-import { sumVolumeM3 } from '@latvus/domain/pricing/distribution.ts';
+import { sumVolumeM3 } from '@latvus/domain/units/sumVolume.ts';
 import { formatNumber, formatQuantityValue } from '@latvus/domain/units/format.ts';
 import { getUnitLabel, type UnitSystem } from '@latvus/domain/units/units.ts';
 import { groupByKey } from '@latvus/domain/utils/groupByKey.ts';

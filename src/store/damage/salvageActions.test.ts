@@ -4,7 +4,7 @@ import { expect } from 'vitest';
 import { divideDamage } from '@latvus/domain/damage/damageTotals.ts';
 import { calculateAreaHa } from '@latvus/domain/geometry/area.ts';
 import { createPosition, createRectangle } from '@latvus/domain/geometry/test/shapes.ts';
-import { sumVolumeM3 } from '@latvus/domain/pricing/distribution.ts';
+import { sumVolumeM3 } from '@latvus/domain/units/sumVolume.ts';
 import { findOverCuts } from '@latvus/domain/timber/projectPlan.ts';
 
 import { createCompartmentPayload, createDamagePayload } from '../../../dev/test/recordPayloads.ts';

@@ -12,6 +12,7 @@ import { restoreLostValues } from '../records/noticeThunks.ts';
 import { createSortedCompartmentPayload } from '../test/offerFixture.ts';
 import { editConcurrently, splitAt, SYNC_ORDERS, syncInOrder } from '../test/offlineEdits.ts';
 import { test as teamTest } from '../test/teamFixture.ts';
+import { assertValues, readTotals } from '../test/timber/timberTotals.ts';
 import { createPrefilledAction, saveActions } from './actionThunks.ts';
 import { selectCompartments, selectPlanLookup, selectProposals } from './planSelectors.ts';
 import { advanceProposal, createProposal } from './proposalThunks.ts';
@@ -110,6 +111,23 @@ describe.for(SYNC_ORDERS)('when the %s edit syncs first', (order) => {
     );
     const volumeM3Ha = 300 - (91 * 10_000) / scenario.neighbour.areaM2;
     expect(scenario.listVolumes()).toEqual([300, Math.round(volumeM3Ha)]);
+  });
+
+  test.for(['split', 'merge'])('the same %s on two phones counts once', async (kind, { scenario }) => {
+    const { device, benDevice, compartment, neighbour } = scenario;
+    const reshape = (phone) =>
+      kind === 'split'
+        ? splitAt(phone, compartment, 24.0004)
+        : phone.dispatch(saveMergedCompartment([compartment, neighbour]));
+    const expectedTotals = readTotals(device, compartment.propertyId);
+    await editConcurrently(
+      scenario,
+      order,
+      () => reshape(device),
+      () => reshape(benDevice),
+    );
+    expect(selectCompartments(device.state, compartment.propertyId)).toHaveLength(kind === 'split' ? 3 : 1);
+    assertValues(1, readTotals(device, compartment.propertyId), expectedTotals);
   });
 
   test.for(['split', 'merge'])('a lost %s of sold ground can be restored', async (kind, { scenario }) => {

@@ -1,7 +1,7 @@
 import { divideDamage } from '@latvus/domain/damage/damageTotals.ts';
 import { sumAreaM2 } from '@latvus/domain/geometry/area.ts';
+import { sumVolumeM3 } from '@latvus/domain/units/sumVolume.ts';
 import { getActionGround } from '@latvus/domain/timber/actionGround.ts';
-import { sumVolumeM3 } from '@latvus/domain/timber/removals.ts';
 import { sumStandingVolumeM3 } from '@latvus/domain/timber/standingTimber.ts';
 
 import { selectPlanRecords, selectTimberLookup } from '../../planning/timberSelectors.ts';
