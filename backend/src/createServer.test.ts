@@ -12,6 +12,7 @@ import { defineMediaContract } from './test/contract/mediaContract.ts';
 import { definePullContract } from './test/contract/pullContract.ts';
 import { definePushContract } from './test/contract/pushContract.ts';
 import { defineRecordRuleContract } from './test/contract/recordRuleContract.ts';
+import { defineSizeLimitContract } from './test/contract/sizeLimitContract.ts';
 import { defineTeamContract } from './test/contract/teamContract.ts';
 
 describe.each(['postgres', 'memory'] as const)('API on %s storage', (storage) => {
@@ -23,6 +24,7 @@ describe.each(['postgres', 'memory'] as const)('API on %s storage', (storage) =>
   describe('derived fields', () => defineDerivedFieldContract(fixture));
   describe('conflicts', () => defineConflictContract(fixture));
   describe('pull', () => definePullContract(fixture));
+  describe('size limits', () => defineSizeLimitContract(fixture));
   describe('live feed', () => defineLiveContract(fixture));
   describe('media', () => defineMediaContract(fixture));
   describe('team isolation', () => defineIsolationContract(fixture));

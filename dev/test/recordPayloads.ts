@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Polygon } from 'geojson';
 
+import { calculateBounds } from '@latvus/domain/geometry/bounds.ts';
 import { createBoundsPolygon } from '@latvus/domain/geometry/test/createBoundsPolygon.ts';
+import { MAX_VERTEX_COUNT } from '@latvus/domain/limits.ts';
 import type { EditableEntity } from '@latvus/domain/records/entities.ts';
 
 export type Payload = { id: string; changeId?: string | null } & Record<string, unknown>;
@@ -11,6 +13,18 @@ export function createRectangle(index = 0, widthRatio = 1): Polygon {
   const west = 24 + (index % 100) * 0.0018;
   const south = 60 + Math.floor(index / 100) * 0.0009;
   return createBoundsPolygon([west, south, west + 0.0018 * widthRatio, south + 0.0009]);
+}
+
+/** A valid polygon of about 750 kB, 2 km long from createRectangle(index). Intersecting two takes quadratic time. */
+export function createZigzag(index = 0, vertexCount = MAX_VERTEX_COUNT): Polygon {
+  const [west, south, east] = calculateBounds(createRectangle(index));
+  const north = south + 0.018;
+  const stepCount = vertexCount - 4;
+  const teeth = Array.from({ length: stepCount + 1 }, (_, step) => [
+    step % 2 === 0 ? east - 1e-5 / 3 : west + 1e-4 / 3,
+    south + ((north - south) * step) / stepCount,
+  ]);
+  return { type: 'Polygon', coordinates: [[[west, south], ...teeth, [west, north], [west, south]]] };
 }
 
 function createPayload(defaults: object, fields?: object): Payload {

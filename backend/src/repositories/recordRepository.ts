@@ -1,3 +1,4 @@
+import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 import type { Entity, EntityRecord, RecordByEntity } from '@latvus/domain/records/entities.ts';
 
 export type OwnedRecord = EntityRecord & { teamId: string };
@@ -8,9 +9,15 @@ export interface CompartmentTotals {
   areaM2: number;
 }
 
-/** The records with serverUpdatedAt > `since`. A null `propertyId` selects those in no property, and none selects all. */
+export interface SerializedRecord {
+  entity: Entity;
+  json: string;
+}
+
+/** The records with serverUpdatedAt in (`since`, `until`]. A null `propertyId` selects those in no property. */
 export interface PullRange {
   since: string;
+  until?: string;
   propertyId?: string | null;
 }
 
@@ -18,6 +25,9 @@ export interface PageLimits {
   recordCount: number;
   byteCount: number;
 }
+
+/** A pull page ends at these limits, and so does the part of a transaction that shares one serverUpdatedAt. */
+export const PAGE_LIMITS: PageLimits = { recordCount: 1_000, byteCount: 2 * 1024 * 1024 };
 
 export interface RecordRepository {
   /** Includes soft-deleted records. */
@@ -33,8 +43,16 @@ export interface RecordRepository {
     entity: Name,
     filter?: { propertyId?: string; includeDeleted?: boolean },
   ) => Promise<RecordByEntity[Name][]>;
+  /** The size of the JSON text of each of the team's records that has one of `ids`. */
+  listByteCounts: (teamId: string, ids: string[]) => Promise<{ id: string; byteCount: number }[]>;
+  /** The undeleted compartments whose bounds intersect one of `searchBounds`. */
+  listCompartmentBounds: (
+    teamId: string,
+    searchBounds: Bounds[],
+    propertyId?: string,
+  ) => Promise<{ id: string; bounds: Bounds }[]>;
   /** Records written by the transaction that was assigned `serverUpdatedAt`, unless rewritten since. */
-  listByCommit: (teamId: string, serverUpdatedAt: string) => Promise<EntityRecord[]>;
+  listByCommit: (teamId: string, serverUpdatedAt: string) => Promise<SerializedRecord[]>;
   /**
    * The records of `range` by serverUpdatedAt. `pageEnd` is the serverUpdatedAt at which one of `limits`
    * was reached, if one was; the page includes every record with that value.
@@ -43,10 +61,22 @@ export interface RecordRepository {
     teamId: string,
     range: PullRange,
     limits: PageLimits,
-  ) => Promise<{ records: { entity: Entity; json: string }[]; pageEnd?: string }>;
+  ) => Promise<{ records: SerializedRecord[]; pageEnd?: string }>;
   countRange: (teamId: string, range: PullRange) => Promise<number>;
   /** Omits deleted compartments, and properties that have no others. */
   sumCompartments: (teamId: string, propertyIds: string[]) => Promise<CompartmentTotals[]>;
   /** Services call TeamTransaction.saveRecords, which assigns serverUpdatedAt. */
   upsert: (teamId: string, records: EntityRecord[]) => Promise<void>;
+}
+
+/** Includes soft-deleted records. */
+export async function listRecordsByIds<Name extends Entity>(
+  records: RecordRepository,
+  teamId: string,
+  entity: Name,
+  ids: string[],
+): Promise<RecordByEntity[Name][]> {
+  return (await records.findAcrossTeams(ids))
+    .filter((stored) => stored.teamId === teamId && stored.entity === entity)
+    .map(({ record }) => record as RecordByEntity[Name]);
 }

@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import { z } from 'zod';
 
-import { NO_PROPERTY, type PushResponse } from '@latvus/domain/api/sync.ts';
+import { NO_PROPERTY } from '@latvus/domain/api/sync.ts';
 import { idSchema } from '@latvus/domain/records/fieldSchemas.ts';
 import { MAX_PUSH_BYTES, MAX_PUSH_CHANGE_COUNT } from '@latvus/domain/limits.ts';
 import { clampValue } from '@latvus/domain/utils/clampValue.ts';
@@ -9,12 +9,12 @@ import { clampValue } from '@latvus/domain/utils/clampValue.ts';
 import { getMember } from '../middleware/authentication.ts';
 import { compressReply } from '../middleware/compressReply.ts';
 import { createJsonBodyParser } from '../middleware/jsonBody.ts';
-import { serializeRecord, serializeWithMember } from '../repositories/recordJson.ts';
 import type { ServerContext } from '../services/serverContext.ts';
 import { checkRecovery } from '../services/sync/checkRecovery.ts';
 import { updateNoticeStates } from '../services/sync/overwriteNotices.ts';
 import { pushChanges } from '../services/sync/pushChanges.ts';
 import { readPullPage } from '../services/sync/readPullPage.ts';
+import { serializePushResponse } from '../services/sync/serializePushResponse.ts';
 
 const SINCE_MESSAGE = 'since must be a time in ISO 8601 format.';
 const MAX_TIME_MS = Date.parse('9999-01-01');
@@ -40,13 +40,6 @@ const recoveryCheckSchema = z.object({
   latestServerUpdatedAt: sinceSchema.unwrap(),
   photoKeys: z.array(z.string(), 'photoKeys must be a list of keys.'),
 });
-
-function serializePushResponse({ results, ...fields }: PushResponse): string {
-  const entries = results.map(({ record, ...result }) =>
-    serializeWithMember(result, 'record', record ? serializeRecord(record) : 'null'),
-  );
-  return serializeWithMember(fields, 'results', `[${entries.join()}]`);
-}
 
 export function createSyncRoutes(context: ServerContext): Router {
   const router = Router();

@@ -1,6 +1,7 @@
 import type { EntityRecord, RecordByEntity } from '@latvus/domain/records/entities.ts';
 import type { MapLayer } from '@latvus/domain/records/mapLayer.ts';
 
+import { listRecordsByIds } from '../repositories/recordRepository.ts';
 import type { TeamTransaction } from './teamTransaction.ts';
 
 type ServerFields<Name extends keyof RecordByEntity> = Partial<
@@ -17,13 +18,10 @@ export async function updateServerFields<Name extends 'property' | 'compartment'
   ids: string[],
   getFields: (record: RecordByEntity[Name]) => ServerFields<Name> | null,
 ): Promise<RecordByEntity[Name][]> {
-  const updates = (await repositories.records.findAcrossTeams(ids))
-    .filter((stored) => stored.teamId === teamId && stored.entity === entity)
-    .flatMap((stored) => {
-      const record = stored.record as RecordByEntity[Name];
-      const fields = getFields(record);
-      return fields ? [{ entity, record: { ...record, ...fields } } as EntityRecord] : [];
-    });
+  const updates = (await listRecordsByIds(repositories.records, teamId, entity, ids)).flatMap((record) => {
+    const fields = getFields(record);
+    return fields ? [{ entity, record: { ...record, ...fields } } as EntityRecord] : [];
+  });
   return (await saveRecords(updates)).map(({ record }) => record as RecordByEntity[Name]);
 }
 

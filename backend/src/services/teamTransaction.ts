@@ -1,24 +1,24 @@
-import pLimit, { type LimitFunction } from 'p-limit';
-
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import type { EntityRecord } from '@latvus/domain/records/entities.ts';
 
+import { createTeamLimiter } from '../platform/createTeamLimiter.ts';
 import { HttpError } from '../platform/HttpError.ts';
 import type { AddressedNotice } from '../repositories/noticeRepository.ts';
+import { CommitSequence } from './CommitSequence.ts';
 import type { StorageContext, Transaction } from './serverContext.ts';
 
 // One transaction holds a team's lock and one waits for it. More would only take connections from other requests.
 const MAX_TRANSACTIONS_PER_TEAM = 2;
 
-const limitersByTeamId = new Map<string, LimitFunction>();
+const transactionLimiter = createTeamLimiter(MAX_TRANSACTIONS_PER_TEAM, Infinity);
 
 export interface TeamTransaction extends Transaction {
   teamId: string;
   /** ISO time at which the team's lock was acquired. */
   now: string;
-  /** Greater than that of every earlier transaction of the team. */
+  /** Greater than those of every earlier transaction of the team. Writes past the size of a page get later values. */
   serverUpdatedAt: string;
-  /** Stores and returns `records` with this transaction's serverUpdatedAt. They reach the live feed on commit. */
+  /** Stores and returns `records` with their serverUpdatedAt. They reach the live feed on commit. */
   saveRecords: (records: EntityRecord[]) => Promise<EntityRecord[]>;
   saveNotices: (notices: AddressedNotice[]) => Promise<void>;
 }
@@ -43,8 +43,7 @@ export async function runWithTeamLock<Result>(
   if (previousUpdatedAt === undefined) throw new TeamNotFoundError();
   const now = clock.now();
   const serverUpdatedAt = new Date(Math.max(now.getTime(), Date.parse(previousUpdatedAt) + 1)).toISOString();
-  let hasRecords = false;
-  let hasNotices = false;
+  const sequence = new CommitSequence(serverUpdatedAt);
 
   const result = await operation({
     ...transaction,
@@ -53,20 +52,20 @@ export async function runWithTeamLock<Result>(
     serverUpdatedAt,
     async saveRecords(records) {
       const versions = records.map(
-        ({ entity, record }) => ({ entity, record: { ...record, serverUpdatedAt } }) as EntityRecord,
+        ({ entity, record }) => ({ entity, record: sequence.addRecord(record) }) as EntityRecord,
       );
-      hasRecords ||= versions.length > 0;
       await repositories.records.upsert(teamId, versions);
       return versions;
     },
     async saveNotices(notices) {
       if (notices.length === 0) return;
-      hasNotices = true;
-      await repositories.notices.upsert(notices.map((notice) => ({ ...notice, teamId, serverUpdatedAt })));
+      await repositories.notices.upsert(
+        notices.map((addressed) => ({ ...addressed, teamId, serverUpdatedAt: sequence.addNotice(addressed.notice) })),
+      );
     },
   });
 
-  if (hasRecords || hasNotices) {
+  for (const { serverUpdatedAt, hasNotices } of sequence.commits) {
     await repositories.teams.update(teamId, { serverUpdatedAt });
     await repositories.histories.insertCommit(teamId, serverUpdatedAt);
     await eventBus.publish({ type: 'commit', teamId, serverUpdatedAt, editorName: editorName ?? null, hasNotices });
@@ -81,9 +80,7 @@ export function runTeamTransaction<Result>(
   operation: TeamOperation<Result>,
   editorName?: string,
 ): Promise<Result> {
-  const limitConcurrency = limitersByTeamId.get(teamId) ?? pLimit(MAX_TRANSACTIONS_PER_TEAM);
-  limitersByTeamId.set(teamId, limitConcurrency);
-  return limitConcurrency(() =>
+  return transactionLimiter.runTask(teamId, () =>
     runTransaction((transaction) => runWithTeamLock(transaction, { clock, teamId, editorName }, operation)),
   );
 }

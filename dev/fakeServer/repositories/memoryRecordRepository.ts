@@ -1,9 +1,11 @@
 import type { PullRange, RecordRepository } from '@latvus/backend/repositories/recordRepository.ts';
+import { calculateBounds, doBoundsIntersect } from '@latvus/domain/geometry/bounds.ts';
 import type { Entity, EntityRecord, RecordByEntity } from '@latvus/domain/records/entities.ts';
 import { getPropertyId } from '@latvus/domain/records/entityAccess.ts';
 import { parseStoredRecord } from '@latvus/domain/records/storedRecord.ts';
 
 import type { MemoryTable } from './MemoryTable.ts';
+import { selectPage } from './selectPage.ts';
 
 interface RecordRow {
   teamId: string;
@@ -25,10 +27,10 @@ function parseRecord<Name extends Entity>(row: RecordRow): RecordByEntity[Name] 
 }
 
 export function createMemoryRecordRepository(table: MemoryTable<RecordRow>): RecordRepository {
-  const listRange = (teamId: string, { since, propertyId }: PullRange): RecordRow[] =>
+  const listRange = (teamId: string, { since, until, propertyId }: PullRange): RecordRow[] =>
     table
       .listRows({ teamId })
-      .filter(({ serverUpdatedAt }) => serverUpdatedAt > since)
+      .filter(({ serverUpdatedAt }) => serverUpdatedAt > since && (!until || serverUpdatedAt <= until))
       .filter((row) => propertyId === undefined || propertyId === (row.entity === 'property' ? null : row.propertyId));
   return {
     async findById(teamId, entity, id) {
@@ -45,18 +47,19 @@ export function createMemoryRecordRepository(table: MemoryTable<RecordRow>): Rec
       table
         .listRows({ teamId, entity, propertyId, deleted: includeDeleted ? undefined : false })
         .map(parseRecord<typeof entity>),
-    listByCommit: async (teamId, serverUpdatedAt) =>
-      table.listRows({ serverUpdatedAt, teamId }).map(createEntityRecord),
+    listByteCounts: async (teamId, ids) =>
+      table
+        .listRows({ teamId })
+        .flatMap(({ id, json }) => (ids.includes(id) ? { id, byteCount: Buffer.byteLength(json) } : [])),
+    listCompartmentBounds: async (teamId, searchBounds, propertyId) =>
+      table
+        .listRows({ teamId, entity: 'compartment', propertyId, deleted: false })
+        .map((row) => ({ id: row.id, bounds: calculateBounds(parseRecord<'compartment'>(row).geometry) }))
+        .filter(({ bounds }) => searchBounds.some((other) => doBoundsIntersect(bounds, other))),
+    listByCommit: async (teamId, serverUpdatedAt) => table.listRows({ serverUpdatedAt, teamId }),
     async listPage(teamId, range, limits) {
-      // An upsert appends its rows, so a team's rows are in serverUpdatedAt order.
-      const rows = listRange(teamId, range);
-      let byteCount = 0;
-      const pageEnd = rows.find(({ json }, index) => {
-        byteCount += Buffer.byteLength(json);
-        return index + 1 >= limits.recordCount || byteCount >= limits.byteCount;
-      })?.serverUpdatedAt;
-      const pageRows = pageEnd ? rows.filter(({ serverUpdatedAt }) => serverUpdatedAt <= pageEnd) : rows;
-      return { records: pageRows, pageEnd };
+      const { rows, pageEnd } = selectPage(listRange(teamId, range), limits);
+      return { records: rows, pageEnd };
     },
     countRange: async (teamId, range) => listRange(teamId, range).length,
     sumCompartments: async (teamId, propertyIds) =>

@@ -2,15 +2,23 @@ import type { NoticeRepository, StoredNotice } from '@latvus/backend/repositorie
 import type { ChangeOutcome, OutcomeRepository } from '@latvus/backend/repositories/outcomeRepository.ts';
 
 import type { MemoryTable } from './MemoryTable.ts';
+import { selectPage } from './selectPage.ts';
+
+function serializeNotice(row: StoredNotice): StoredNotice & { expiresAt: string; json: string } {
+  return { ...row, expiresAt: row.notice.expiresAt, json: JSON.stringify(row.notice) };
+}
 
 export function createMemoryNoticeRepository(notices: MemoryTable<StoredNotice>): NoticeRepository {
   return {
     listByIds: async (teamId, ids) => notices.listRows({ teamId }).filter(({ notice }) => ids.includes(notice.id)),
-    listByCommit: async (teamId, serverUpdatedAt) => notices.listRows({ teamId, serverUpdatedAt }),
-    listByUser: async (teamId, userId, since, until) =>
-      notices
+    listByCommit: async (teamId, serverUpdatedAt) => notices.listRows({ teamId, serverUpdatedAt }).map(serializeNotice),
+    async listPage(teamId, { userId, since, until }, limits) {
+      const rangeRows = notices
         .listRows({ teamId, userId })
-        .filter(({ serverUpdatedAt }) => serverUpdatedAt > since && serverUpdatedAt <= until),
+        .filter(({ serverUpdatedAt }) => serverUpdatedAt > since && serverUpdatedAt <= until);
+      const { rows, pageEnd } = selectPage(rangeRows.map(serializeNotice), limits);
+      return { notices: rows, pageEnd };
+    },
     listPhotoKeys: async (teamId) =>
       notices
         .listRows({ teamId })

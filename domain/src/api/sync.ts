@@ -85,6 +85,8 @@ export interface PushResponse {
   /** Other records that the push changed, such as the actions of an accepted proposal. Empty for repeated changes. */
   derivedRecords: EntityRecord[];
   overwriteNotices: OverwriteNotice[];
+  /** Some records or notices did not fit in the reply. The next pull delivers them. */
+  isTruncated?: boolean;
 }
 
 /** As the `propertyId` of a pull, selects the properties themselves and the other records that are in no property. */

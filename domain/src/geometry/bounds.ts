@@ -3,6 +3,8 @@ import type { Position } from 'geojson';
 import type { Bounds, DamageGeometry } from './geometrySchemas.ts';
 import { clampValue } from '../utils/clampValue.ts';
 
+export const WORLD_BOUNDS: Bounds = [-180, -90, 180, 90];
+
 const boundsCache = new WeakMap<DamageGeometry, Bounds>();
 
 function getOuterPositions(geometry: DamageGeometry): Position[] {

@@ -17,7 +17,10 @@ import type { MissionTables } from './missionTables.ts';
 
 type JsonColumn<Value> = ColumnType<Value, string, string>;
 
-interface RecordTable {
+/** Set for undeleted compartments only. */
+type BoundsColumns = Record<'west' | 'south' | 'east' | 'north', number | null>;
+
+interface RecordTable extends BoundsColumns {
   id: string;
   entity: Entity;
   teamId: string;
@@ -38,6 +41,7 @@ interface CoreTables {
   overwriteNotices: Omit<StoredNotice, 'notice'> & {
     id: string;
     expiresAt: string;
+    byteCount: number;
     notice: JsonColumn<OverwriteNotice>;
   };
   changeOutcomes: ChangeOutcome & { teamId: string; expiresAt: string };

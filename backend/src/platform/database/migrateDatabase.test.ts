@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { expect, it, onTestFinished } from 'vitest';
 
+import { calculateBounds, WORLD_BOUNDS } from '@latvus/domain/geometry/bounds.ts';
+
 import { createTemporaryDatabase, queryDatabase } from '../../../../dev/server/databases.ts';
 import { ApiClient } from '../../../../dev/test/apiClient.ts';
 import { createChange } from '../../../../dev/test/recordPayloads.ts';
@@ -54,6 +56,11 @@ it('opens a database of release 1.0.0 whole, from two servers that start at once
   ]);
   expect(await layers.listImports(teamId)).toMatchObject([{ name: 'Team map', state: 'ready' }]);
   expect(await layers.listShared()).toMatchObject([{ name: 'Shared image' }]);
+
+  const [, { id, geometry }] = listRecords('compartment');
+  expect(await servers[1].context.repositories.records.listCompartmentBounds(teamId, [WORLD_BOUNDS])).toEqual([
+    { id, bounds: calculateBounds(geometry) },
+  ]);
 
   const repeatedChange = createChange('compartment', overwriteNotices[0].overwrittenRecord, { id: 'fixture-change' });
   expect((await anna.push([repeatedChange])).results).toMatchObject([

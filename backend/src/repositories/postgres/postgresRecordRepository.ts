@@ -1,53 +1,41 @@
 import { type RawBuilder, sql } from 'kysely';
 
+import { calculateBounds } from '@latvus/domain/geometry/bounds.ts';
+import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 import type { Entity, EntityRecord, RecordByEntity } from '@latvus/domain/records/entities.ts';
 import { getPropertyId } from '@latvus/domain/records/entityAccess.ts';
 import { parseStoredRecord } from '@latvus/domain/records/storedRecord.ts';
 import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 
 import type { Database } from '../../platform/database/databaseSchema.ts';
-import { serializeRecord } from '../recordJson.ts';
-import type { CompartmentTotals, PageLimits, PullRange, RecordRepository } from '../recordRepository.ts';
-import { matchAny } from './sqlExpressions.ts';
+import { serializeCached } from '../recordJson.ts';
+import type { CompartmentTotals, PullRange, RecordRepository } from '../recordRepository.ts';
+import { findPageEnd, matchAny } from './sqlExpressions.ts';
 
 // Keeps a statement under PostgreSQL's limit of 65,535 parameters.
 const UPSERT_BATCH_SIZE = 2_000;
+const SEARCH_BATCH_SIZE = 100;
 
 function parseRow<Row extends { entity: Entity }>(row: Row): Row & EntityRecord {
   return parseStoredRecord(row as Row & EntityRecord);
 }
 
-function matchRange(teamId: string, { since, propertyId }: PullRange): RawBuilder<boolean> {
-  const isInTeam = sql<boolean>`team_id = ${teamId} and server_updated_at > ${since}`;
+function matchRange(teamId: string, { since, until = 'infinity', propertyId }: PullRange): RawBuilder<boolean> {
+  const isInTeam = sql<boolean>`team_id = ${teamId} and server_updated_at > ${since} and server_updated_at <= ${until}`;
   if (propertyId === null) return sql`${isInTeam} and (entity = 'property' or property_id is null)`;
   return propertyId ? sql`${isInTeam} and entity <> 'property' and property_id = ${propertyId}` : isInTeam;
 }
 
-/** Returns the serverUpdatedAt at which the page reaches one of `limits`, or undefined if it reaches neither. */
-async function findPageEnd(
-  database: Database,
-  teamId: string,
-  range: PullRange,
-  limits: PageLimits,
-): Promise<string | undefined> {
-  const { rows } = await sql<{ serverUpdatedAt: string }>`
-    select server_updated_at from (
-      select server_updated_at, row_number() over page as record_count, sum(byte_count) over page as byte_count
-      from records
-      where ${matchRange(teamId, range)}
-      window page as (order by server_updated_at rows unbounded preceding)
-    ) as running_totals
-    where record_count >= ${limits.recordCount} or byte_count >= ${limits.byteCount}
-    order by server_updated_at
-    limit 1
-  `.execute(database);
-  return rows.at(0)?.serverUpdatedAt;
+function matchBounds([west, south, east, north]: Bounds): RawBuilder<boolean> {
+  return sql`(west <= ${east} and east >= ${west} and south <= ${north} and north >= ${south})`;
 }
 
 async function upsertBatch(database: Database, teamId: string, records: EntityRecord[]): Promise<void> {
   const rows = records.map((entityRecord) => {
     const { entity, record } = entityRecord;
-    const json = serializeRecord(record);
+    const json = serializeCached(record);
+    const [west = null, south = null, east = null, north = null] =
+      entity === 'compartment' && !record.deleted ? calculateBounds(record.geometry) : [];
     return {
       id: record.id,
       entity,
@@ -55,6 +43,10 @@ async function upsertBatch(database: Database, teamId: string, records: EntityRe
       propertyId: getPropertyId(entityRecord),
       deleted: record.deleted,
       areaM2: entity === 'compartment' ? record.areaM2 : null,
+      west,
+      south,
+      east,
+      north,
       serverUpdatedAt: record.serverUpdatedAt as string,
       byteCount: Buffer.byteLength(json),
       record: json,
@@ -68,6 +60,10 @@ async function upsertBatch(database: Database, teamId: string, records: EntityRe
         propertyId: ref('excluded.propertyId'),
         deleted: ref('excluded.deleted'),
         areaM2: ref('excluded.areaM2'),
+        west: ref('excluded.west'),
+        south: ref('excluded.south'),
+        east: ref('excluded.east'),
+        north: ref('excluded.north'),
         serverUpdatedAt: ref('excluded.serverUpdatedAt'),
         byteCount: ref('excluded.byteCount'),
         record: ref('excluded.record'),
@@ -78,6 +74,7 @@ async function upsertBatch(database: Database, teamId: string, records: EntityRe
 
 export function createPostgresRecordRepository(database: Database): RecordRepository {
   const recordQuery = database.selectFrom('records').select(['entity', 'record']);
+  const jsonQuery = database.selectFrom('records').select(['entity', sql<string>`record::text`.as('json')]);
   return {
     async findById<Name extends Entity>(teamId: string, entity: Name, id: string) {
       const row = await recordQuery.where(({ and }) => and({ teamId, entity, id })).executeTakeFirst();
@@ -90,18 +87,33 @@ export function createPostgresRecordRepository(database: Database): RecordReposi
       const rows = await recordQuery.where(({ and }) => and({ teamId, entity, propertyId, deleted })).execute();
       return rows.map((row) => parseRow(row).record as RecordByEntity[typeof entity]);
     },
-    listByCommit: (teamId, serverUpdatedAt) =>
-      recordQuery
-        .where(({ and }) => and({ teamId, serverUpdatedAt }))
-        .$castTo<EntityRecord>()
-        .execute(),
-    async listPage(teamId, range, limits) {
-      const pageEnd = await findPageEnd(database, teamId, range, limits);
-      const records = await database
+    async listByteCounts(teamId, ids) {
+      // With the team in its condition, the query may be planned as a scan of all of the team's records.
+      const query = database
         .selectFrom('records')
-        .select(['entity', sql<string>`record::text`.as('json')])
-        .where(matchRange(teamId, range))
-        .where('serverUpdatedAt', '<=', pageEnd ?? 'infinity')
+        .select(['id', 'teamId', 'byteCount'])
+        .where('id', '=', matchAny(ids));
+      return (await query.execute()).filter((row) => row.teamId === teamId);
+    },
+    async listCompartmentBounds(teamId, searchBounds, propertyId) {
+      const rowsById = new Map<string, { id: string; bounds: Bounds }>();
+      for (const batch of splitIntoBatches(searchBounds, SEARCH_BATCH_SIZE)) {
+        const rows = await database
+          .selectFrom('records')
+          .select(['id', sql<Bounds>`array[west, south, east, north]`.as('bounds')])
+          .where(({ and }) => and({ teamId, propertyId }))
+          .where('west', 'is not', null)
+          .where(({ or }) => or(batch.map(matchBounds)))
+          .execute();
+        for (const row of rows) rowsById.set(row.id, row);
+      }
+      return [...rowsById.values()];
+    },
+    listByCommit: (teamId, serverUpdatedAt) => jsonQuery.where(({ and }) => and({ teamId, serverUpdatedAt })).execute(),
+    async listPage(teamId, range, limits) {
+      const pageEnd = await findPageEnd(database, 'records', matchRange(teamId, range), limits);
+      const records = await jsonQuery
+        .where(matchRange(teamId, { ...range, until: pageEnd ?? range.until }))
         .orderBy('serverUpdatedAt')
         .execute();
       return { records, pageEnd };

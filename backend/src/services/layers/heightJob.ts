@@ -3,7 +3,11 @@ import { z } from 'zod';
 import type { JobType } from '../../platform/jobs/jobQueue.ts';
 import type { TeamTransaction } from '../teamTransaction.ts';
 
-const payloadSchema = z.object({ teamId: z.string(), compartmentIds: z.array(z.string()).optional() });
+const payloadSchema = z.object({
+  teamId: z.string(),
+  compartmentIds: z.array(z.string()).optional(),
+  changedBounds: z.array(z.tuple([z.number(), z.number(), z.number(), z.number()])).optional(),
+});
 export type HeightRecalculation = z.output<typeof payloadSchema>;
 
 export const recalculateHeightsJob: JobType<HeightRecalculation> = {
@@ -12,12 +16,12 @@ export const recalculateHeightsJob: JobType<HeightRecalculation> = {
   maxAttempts: 10,
 };
 
-/** Without `compartmentIds`, all of the team's compartments are recalculated. */
+/** Recalculates `scope.compartmentIds`, or the compartments that intersect `scope.changedBounds`. */
 export function enqueueHeightRecalculation(
   { jobQueue, teamId }: TeamTransaction,
-  compartmentIds?: string[],
+  scope: Omit<HeightRecalculation, 'teamId'>,
 ): Promise<void> {
   // A team's jobs run serially, so a result from an older layer version never overwrites that of a newer one.
   const queueName = `heights:${teamId}`;
-  return jobQueue.enqueue(recalculateHeightsJob, { teamId, compartmentIds }, { queueName, priority: -1 });
+  return jobQueue.enqueue(recalculateHeightsJob, { teamId, ...scope }, { queueName, priority: -1 });
 }

@@ -4,7 +4,7 @@ import type { Position } from 'geojson';
 import { createSerialQueue } from '@latvus/domain/utils/createSerialQueue.ts';
 import { createMessage, translateMessage } from '@latvus/domain/i18n/messages.ts';
 import type { LayerQuestion } from '@latvus/domain/layers/layerQuestions.ts';
-import { calculateBounds } from '@latvus/domain/geometry/bounds.ts';
+import { WORLD_BOUNDS } from '@latvus/domain/geometry/bounds.ts';
 
 import { removeDirectory } from '../../platform/dataDirectories.ts';
 import type { LayerRecord } from '../../repositories/layerRepository.ts';
@@ -62,8 +62,8 @@ async function suggestTeamCrs(
   teamId: string,
   position: Position,
 ): Promise<string | null> {
-  const compartments = await repositories.records.listByEntity(teamId, 'compartment');
-  const referencePositions = compartments.map(({ geometry }) => calculateBounds(geometry).slice(0, 2));
+  const compartments = await repositories.records.listCompartmentBounds(teamId, [WORLD_BOUNDS]);
+  const referencePositions = compartments.map(({ bounds }) => bounds.slice(0, 2));
   return referencePositions.length > 0
     ? runInspection((runTask) => runTask('suggestCrs', { position, referencePositions }))
     : null;

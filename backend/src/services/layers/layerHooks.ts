@@ -15,7 +15,7 @@ export async function handleCompartmentGeometryChanges(
   // A restored compartment may still hold the height of a layer that has been removed.
   const hasHeights = compartments.some(({ rasterHeightM }) => rasterHeightM !== null);
   if (hasHeights || layers.some(({ kind }) => LAYER_KINDS[kind].hasHeights)) {
-    await enqueueHeightRecalculation(transaction, compartmentIds);
+    await enqueueHeightRecalculation(transaction, { compartmentIds });
   }
 }
 

@@ -24,10 +24,13 @@ export function createLayerRecord({ teamId, layerId, dataVersion }: LayerVersion
 
 /** Writes the team's record of a new, replaced or removed layer, and schedules the heights that depend on it. */
 export async function saveLayerRecord(transaction: TeamTransaction, layer: LayerRecord): Promise<void> {
+  const { repositories, jobQueue, teamId } = transaction;
+  const { id, kind, bounds, propertyId } = layer;
+  const previous = await repositories.records.findById(teamId, 'mapLayer', id);
   await saveMapLayer(transaction, layer);
-  const { kind, propertyId } = layer;
-  if (LAYER_KINDS[kind].hasHeights || kind === 'flightHeight') await enqueueHeightRecalculation(transaction);
-  else if (propertyId) await enqueueCanopyUpdate(transaction.jobQueue, { teamId: transaction.teamId, propertyId });
+  if (LAYER_KINDS[kind].hasHeights || kind === 'flightHeight') {
+    await enqueueHeightRecalculation(transaction, { changedBounds: previous ? [previous.bounds, bounds] : [bounds] });
+  } else if (propertyId) await enqueueCanopyUpdate(jobQueue, { teamId, propertyId });
 }
 
 /** Makes `version`, whose tiles must be complete, the current version of its layer. */

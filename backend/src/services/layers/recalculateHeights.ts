@@ -1,11 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 
-import { calculateBounds, doBoundsIntersect } from '@latvus/domain/geometry/bounds.ts';
+import { calculateBounds, doBoundsIntersect, WORLD_BOUNDS } from '@latvus/domain/geometry/bounds.ts';
 import { compareLayerAge } from '@latvus/domain/layers/layerOrder.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { MapLayer } from '@latvus/domain/records/mapLayer.ts';
+import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 
+import { listRecordsByIds } from '../../repositories/recordRepository.ts';
 import type { ServerContext } from '../serverContext.ts';
 import { updateServerFields } from '../serverWrites.ts';
 import { runTeamTransaction } from '../teamTransaction.ts';
@@ -17,8 +19,8 @@ import { type BlockCache, type HeightRaster, openHeightRaster } from '../../proc
 
 type UpdateById = Map<string, { compartment: Compartment; fields: Partial<Compartment> }>;
 
-/** A pull page never splits a transaction, so one holds at most this many compartments. */
-const MAX_UPDATE_COUNT = 250;
+/** Bounds the memory, and the time for which the team's lock is held. */
+const BATCH_SIZE = 250;
 
 function createHeightSheets({ settings }: ServerContext, teamId: string, layers: MapLayer[]): HeightSheet[] {
   const cache: BlockCache = new Map();
@@ -35,14 +37,14 @@ function createHeightSheets({ settings }: ServerContext, teamId: string, layers:
     });
 }
 
-async function listCompartments(
+/** A job of release 1.0.0 may have no scope, and then covers all compartments. */
+async function* readCompartments(
   { repositories: { records } }: ServerContext,
-  { teamId, compartmentIds }: HeightRecalculation,
-): Promise<Compartment[]> {
-  if (!compartmentIds) return records.listByEntity(teamId, 'compartment');
-  return (await records.findAcrossTeams(compartmentIds)).flatMap((stored) =>
-    stored.teamId === teamId && stored.entity === 'compartment' ? [stored.record] : [],
-  );
+  { teamId, compartmentIds, changedBounds = [WORLD_BOUNDS] }: HeightRecalculation,
+): AsyncGenerator<Compartment> {
+  const ids = compartmentIds ?? (await records.listCompartmentBounds(teamId, changedBounds)).map(({ id }) => id);
+  for (const batch of splitIntoBatches(ids, BATCH_SIZE))
+    yield* await listRecordsByIds(records, teamId, 'compartment', batch);
 }
 
 async function saveUpdates(context: ServerContext, teamId: string, updateById: UpdateById): Promise<void> {
@@ -73,7 +75,7 @@ export async function recalculateHeights(context: ServerContext, request: Height
   );
   const propertyIds = new Set<string>();
   const updateById: UpdateById = new Map();
-  for (const compartment of await listCompartments(context, request)) {
+  for await (const compartment of readCompartments(context, request)) {
     const { rasterHeightM: heightM, rasterAcquiredAt: flownAt } = calculateMeanHeight(
       compartment.geometry,
       flightSheets,
@@ -87,7 +89,7 @@ export async function recalculateHeights(context: ServerContext, request: Height
     if (isChanged || sheets.some((sheet) => doBoundsIntersect(sheet.bounds, bounds)))
       propertyIds.add(compartment.propertyId);
     if (isChanged) updateById.set(compartment.id, { compartment, fields });
-    if (updateById.size === MAX_UPDATE_COUNT) await saveUpdates(context, request.teamId, updateById);
+    if (updateById.size === BATCH_SIZE) await saveUpdates(context, request.teamId, updateById);
     // The calculation is synchronous, and the worker's heartbeat shares this thread.
     await setImmediate();
   }

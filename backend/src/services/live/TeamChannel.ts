@@ -2,8 +2,9 @@ import { EDITING_HINT_TTL_MS, SOCKET_CLOSE_CODES } from '@latvus/domain/api/sync
 import { createSerialQueue } from '@latvus/domain/utils/createSerialQueue.ts';
 
 import type { TeamEvent } from '../../platform/events/eventBus.ts';
+import { serializeWithMembers } from '../../repositories/recordJson.ts';
 import type { ServerContext } from '../serverContext.ts';
-import { type LiveConnection, requestReconnect, sendMessage } from './liveConnection.ts';
+import { type LiveConnection, requestReconnect, sendJson, sendMessage } from './liveConnection.ts';
 
 export type EditingEvent = Extract<TeamEvent, { type: 'editing' }>;
 
@@ -68,13 +69,13 @@ export class TeamChannel {
     hasNotices,
   }: Extract<TeamEvent, { type: 'commit' }>): Promise<void> {
     const { records, notices } = this.context.repositories;
-    for (const entityRecord of await records.listByCommit(this.teamId, serverUpdatedAt)) {
-      sendMessage(this.connections, { type: 'change', ...entityRecord, editorName });
+    for (const { entity, json } of await records.listByCommit(this.teamId, serverUpdatedAt)) {
+      sendJson(this.connections, serializeWithMembers({ type: 'change', entity, editorName }, { record: json }));
     }
     if (!hasNotices) return;
-    for (const { userId, notice } of await notices.listByCommit(this.teamId, serverUpdatedAt)) {
+    for (const { userId, json } of await notices.listByCommit(this.teamId, serverUpdatedAt)) {
       const recipients = [...this.connections].filter((connection) => connection.userId === userId);
-      sendMessage(recipients, { type: 'overwriteNotice', overwriteNotice: notice });
+      sendJson(recipients, serializeWithMembers({ type: 'overwriteNotice' }, { overwriteNotice: json }));
     }
   }
 

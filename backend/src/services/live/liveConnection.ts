@@ -12,13 +12,19 @@ export interface LiveConnection {
   userId: string;
 }
 
-/** Serialises `message` once. A client that has stopped reading is disconnected, and catches up by pulling. */
-export function sendMessage(connections: Iterable<Pick<LiveConnection, 'socket'>>, message: ServerMessage): void {
-  const data = Buffer.from(JSON.stringify(message));
+type Recipients = Iterable<Pick<LiveConnection, 'socket'>>;
+
+/** `json` is a ServerMessage. A client that has stopped reading is disconnected, and catches up by pulling. */
+export function sendJson(connections: Recipients, json: string): void {
+  const data = Buffer.from(json);
   for (const { socket } of connections) {
     if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
     else if (socket.readyState === socket.OPEN) socket.send(data, { binary: false });
   }
+}
+
+export function sendMessage(connections: Recipients, message: ServerMessage): void {
+  sendJson(connections, JSON.stringify(message));
 }
 
 /** Tells the client that it may have missed messages, and must reconnect and pull. */

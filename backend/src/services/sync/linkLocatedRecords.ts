@@ -1,10 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { createLinkEdit, findLinkedCompartmentId } from '@latvus/domain/compartments/compartmentLink.ts';
+import { calculateBounds } from '@latvus/domain/geometry/bounds.ts';
 import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { getLayoutVersion } from '@latvus/domain/timber/layoutHistory.ts';
+import { groupByKey } from '@latvus/domain/utils/groupByKey.ts';
 
+import { listRecordsByIds } from '../../repositories/recordRepository.ts';
 import type { TeamTransaction } from '../teamTransaction.ts';
 import type { PushSnapshot } from './loadPushSnapshot.ts';
 import { getRecordGeometry, LOCATED_ENTITIES, type LocatedRecord } from '@latvus/domain/records/entityAccess.ts';
@@ -24,13 +27,20 @@ function isLinkValid({ record }: LocatedRecord, geometry: DamageGeometry, overla
   return findLinkedCompartmentId(geometry, [compartment]) !== null;
 }
 
-/** The property's compartments once the edits in `overlay` are stored. */
-async function listCompartments(
-  { repositories, teamId }: TeamTransaction,
+/** The property's compartments that may hold one of `locations`, once the edits in `overlay` are stored. */
+async function listNearbyCompartments(
+  { repositories: { records }, teamId }: TeamTransaction,
   overlay: RecordOverlay,
   propertyId: string,
+  locations: DamageGeometry[],
 ): Promise<Compartment[]> {
-  const stored = await repositories.records.listByEntity(teamId, 'compartment', { propertyId });
+  const matches = await records.listCompartmentBounds(teamId, locations.map(calculateBounds), propertyId);
+  const stored = await listRecordsByIds(
+    records,
+    teamId,
+    'compartment',
+    matches.map(({ id }) => id),
+  );
   const versions = [...stored, ...overlay.listOwnRecords('compartment')];
   return [...new Map(versions.map((version) => [version.id, version])).values()].filter(
     (compartment) => !compartment.deleted && compartment.propertyId === propertyId,
@@ -50,7 +60,8 @@ async function listCandidates(
   const reshapedPropertyIds = new Set(snapshot.contestedPropertyIds);
   for (const compartment of overlay.listOwnRecords('compartment')) {
     const previous = snapshot.records.getRecord('compartment', compartment.id);
-    if (previous && getLayoutVersion(previous) !== getLayoutVersion(compartment)) reshapedPropertyIds.add(compartment.propertyId);
+    if (previous && getLayoutVersion(previous) !== getLayoutVersion(compartment))
+      reshapedPropertyIds.add(compartment.propertyId);
   }
   const candidatesById = new Map<string, LocatedRecord>();
   for (const entity of LOCATED_ENTITIES) {
@@ -73,15 +84,16 @@ export async function linkLocatedRecords(
   snapshot: PushSnapshot,
   overlay: RecordOverlay,
 ): Promise<void> {
-  const compartmentsByPropertyId = new Map<string, Compartment[]>();
-  for (const located of await listCandidates(transaction, snapshot, overlay)) {
-    const { propertyId, deleted } = located.record;
+  const unlinked = (await listCandidates(transaction, snapshot, overlay)).flatMap((located) => {
     const geometry = getRecordGeometry(located);
-    if (deleted || !geometry || isLinkValid(located, geometry, overlay)) continue;
-    const compartments =
-      compartmentsByPropertyId.get(propertyId) ?? (await listCompartments(transaction, overlay, propertyId));
-    compartmentsByPropertyId.set(propertyId, compartments);
-    const compartmentId = findLinkedCompartmentId(geometry, compartments);
-    if (compartmentId) overlay.setRecords([createLinkEdit(located, compartmentId)]);
+    return located.record.deleted || !geometry || isLinkValid(located, geometry, overlay) ? [] : { located, geometry };
+  });
+  for (const [propertyId, items] of groupByKey(unlinked, ({ located }) => located.record.propertyId)) {
+    const locations = items.map(({ geometry }) => geometry);
+    const compartments = await listNearbyCompartments(transaction, overlay, propertyId, locations);
+    for (const { located, geometry } of items) {
+      const compartmentId = findLinkedCompartmentId(geometry, compartments);
+      if (compartmentId) overlay.setRecords([createLinkEdit(located, compartmentId)]);
+    }
   }
 }

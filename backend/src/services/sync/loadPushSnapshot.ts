@@ -3,6 +3,7 @@ import { idSchema } from '@latvus/domain/records/fieldSchemas.ts';
 
 import type { CompartmentTotals } from '../../repositories/recordRepository.ts';
 import type { TeamTransaction } from '../teamTransaction.ts';
+import { assertPushSize } from './assertPushSize.ts';
 import type { ValidChange } from './parsePushRequest.ts';
 import { ConflictState, getHistoryKey } from '@latvus/domain/sync/ConflictState.ts';
 import type { RecordOverlay } from '@latvus/domain/sync/RecordOverlay.ts';
@@ -32,10 +33,9 @@ function listReferencedIds(records: RecordOverlay, changes: ValidChange[], field
   return [...new Set([...new Set(values)].flatMap(extractIds))];
 }
 
-export async function loadPushSnapshot(
-  { repositories, teamId }: TeamTransaction,
-  changes: ValidChange[],
-): Promise<PushSnapshot> {
+export async function loadPushSnapshot(transaction: TeamTransaction, changes: ValidChange[]): Promise<PushSnapshot> {
+  await assertPushSize(transaction, changes);
+  const { repositories, teamId } = transaction;
   const stored = new ConflictState();
   const { records } = stored;
   const foreignIds = new Set<string>();

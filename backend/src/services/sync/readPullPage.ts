@@ -1,14 +1,17 @@
 import type { PullResponse } from '@latvus/domain/api/sync.ts';
 
-import { serializeWithMember } from '../../repositories/recordJson.ts';
-import type { PageLimits, PullRange } from '../../repositories/recordRepository.ts';
+import { serializeWithMembers } from '../../repositories/recordJson.ts';
+import {
+  PAGE_LIMITS,
+  type PageLimits,
+  type PullRange,
+  type RecordRepository,
+} from '../../repositories/recordRepository.ts';
 import type { Member } from '../../repositories/userRepository.ts';
 import type { StorageContext } from '../serverContext.ts';
 import { TeamNotFoundError } from '../teamTransaction.ts';
-import { selectOpenNotices } from './overwriteNotices.ts';
 
 const INITIAL_CURSOR = new Date(0).toISOString();
-const PAGE_LIMITS: PageLimits = { recordCount: 1_000, byteCount: 2 * 1024 * 1024 };
 
 /**
  * Returns one page of the records, and of `member`'s notices, with serverUpdatedAt > `since`. The result is the JSON
@@ -24,18 +27,24 @@ export async function readPullPage(
   // The cursor is read before the records, so every commit up to it is visible to the queries that follow.
   const teamCursor = await repositories.teams.findCursor(teamId);
   if (teamCursor === undefined) throw new TeamNotFoundError();
-  const { records, pageEnd } = await repositories.records.listPage(teamId, { since, propertyId }, limits);
+  const listRecords = (until: string): ReturnType<RecordRepository['listPage']> =>
+    repositories.records.listPage(teamId, { since, until, propertyId }, limits);
+  const recordPage = await listRecords(teamCursor);
+  const noticeRange = { userId, since, until: recordPage.pageEnd ?? teamCursor };
+  const noticePage = await repositories.notices.listPage(teamId, noticeRange, limits);
+  const { records } = noticePage.pageEnd ? await listRecords(noticePage.pageEnd) : recordPage;
+  const pageEnd = noticePage.pageEnd ?? recordPage.pageEnd;
   const nextSince = pageEnd ?? teamCursor;
-  const notices = await repositories.notices.listByUser(teamId, userId, since, nextSince);
   const serverTime = clock.now().toISOString();
-  const fields: Omit<PullResponse, 'records'> = {
-    overwriteNotices: selectOpenNotices(notices, userId, serverTime),
+  const fields: Omit<PullResponse, 'records' | 'overwriteNotices'> = {
     nextSince,
     hasMore: pageEnd !== undefined,
     remainingCount: pageEnd ? await repositories.records.countRange(teamId, { since: pageEnd, propertyId }) : 0,
     serverTime,
     databaseEpoch,
   };
-  const entries = records.map(({ entity, json }) => serializeWithMember({ entity }, 'record', json));
-  return serializeWithMember(fields, 'records', `[${entries.join()}]`);
+  return serializeWithMembers(fields, {
+    records: records.map(({ entity, json }) => serializeWithMembers({ entity }, { record: json })),
+    overwriteNotices: noticePage.notices.flatMap(({ expiresAt, json }) => (expiresAt > serverTime ? json : [])),
+  });
 }

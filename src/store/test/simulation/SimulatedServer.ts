@@ -42,10 +42,11 @@ export class SimulatedServer {
 
     const cursor = await teams.findCursor(member.teamId);
     if (cursor === previousCursor) return response;
-    for (const entityRecord of await records.listByCommit(member.teamId, cursor)) {
-      for (const socket of this.sockets) socket.deliverMessage({ type: 'change', ...entityRecord });
+    for (const { entity, json } of await records.listByCommit(member.teamId, cursor)) {
+      for (const socket of this.sockets) socket.deliverMessage({ type: 'change', entity, record: JSON.parse(json) });
     }
-    for (const { userId, notice } of await notices.listByCommit(member.teamId, cursor)) {
+    for (const { userId, json } of await notices.listByCommit(member.teamId, cursor)) {
+      const notice = JSON.parse(json);
       this.issuedNotices.push({ userId, notice });
       const recipients = [...this.sockets].filter((socket) => socket.userId === userId);
       for (const socket of recipients) socket.deliverMessage({ type: 'overwriteNotice', overwriteNotice: notice });
