@@ -8,6 +8,7 @@ function sortNames(kind: string, layers: [name: string, sizeDeg: number, fields?
     name,
     kind,
     bounds: [0, 0, sizeDeg, sizeDeg],
+    maxZoom: 16,
     acquiredAt: null,
     dataVersion: `v${index}`,
     ...fields,
@@ -36,6 +37,17 @@ test('a vector map lies under raster sheets', () => {
       ['extract', 0.01, { tileFormat: 'vector' }],
     ]),
   ).toEqual(['extract', 'sheet']);
+});
+
+test('a coarse map hides no detailed one of a similar or larger extent', () => {
+  expect(
+    sortNames('basemap', [
+      ['vector map', 10, { tileFormat: 'vector', maxZoom: 15 }],
+      ['tile source', 85],
+      ['road atlas', 5, { maxZoom: 10 }],
+      ['world', 85, { maxZoom: 4 }],
+    ]),
+  ).toEqual(['world', 'road atlas', 'vector map', 'tile source']);
 });
 
 test('the newest scan is on top whatever its extent, as in the mean heights', () => {

@@ -5,6 +5,8 @@ type DatedLayer = Pick<MapLayer, 'acquiredAt' | 'dataVersion'>;
 
 /** Sheets of one series differ in extent by less than this factor. */
 const MAX_SIMILAR_EXTENT_RATIO = 4;
+/** Its pixels are about 10 m wide. A layer that ends before this zoom is a blur at the scale of a compartment. */
+const MIN_DETAIL_ZOOM = 13;
 
 /** Orders layers of one kind from the oldest scan to the newest. The map and the mean heights both prefer the last. */
 export function compareLayerAge(first: DatedLayer, second: DatedLayer): number {
@@ -17,7 +19,14 @@ function calculateExtent({ kind, bounds: [west, south, east, north] }: MapLayer)
   return LAYER_KINDS[kind].isOrderedByExtent ? (east - west) * (north - south) : 1;
 }
 
-function sortKindLayers(layers: MapLayer[]): MapLayer[] {
+/** A higher rank lies on top, whatever the extents and dates. */
+function calculateDetailRank({ kind, maxZoom, tileFormat }: MapLayer): number {
+  if (!LAYER_KINDS[kind].isOrderedByExtent) return 0;
+  // A vector tile is drawn whole, so even a small extract covers far more than its bounds.
+  return maxZoom < MIN_DETAIL_ZOOM ? maxZoom : MIN_DETAIL_ZOOM + Number(tileFormat !== 'vector');
+}
+
+function sortByExtent(layers: MapLayer[]): MapLayer[] {
   const tiers: MapLayer[][] = [];
   for (const layer of layers.sort((first, second) => calculateExtent(second) - calculateExtent(first))) {
     const tier = tiers.at(-1);
@@ -31,10 +40,9 @@ function sortKindLayers(layers: MapLayer[]): MapLayer[] {
 export function sortLayers(layers: readonly MapLayer[]): MapLayer[] {
   return LAYER_KIND_NAMES.flatMap((kind) => {
     const kindLayers = layers.filter((layer) => layer.kind === kind);
-    // A vector tile is drawn whole, so even a small extract covers far more than its bounds.
-    return [true, false].flatMap((isVector) =>
-      sortKindLayers(kindLayers.filter(({ tileFormat }) => (tileFormat === 'vector') === isVector)),
-    );
+    return [...new Set(kindLayers.map(calculateDetailRank))]
+      .sort((first, second) => first - second)
+      .flatMap((rank) => sortByExtent(kindLayers.filter((layer) => calculateDetailRank(layer) === rank)));
   });
 }
 
