@@ -162,6 +162,29 @@ describe("an operator's tile source", async () => {
     expect((await requestTile(layer, '1/1/0')).status).toBe(404);
   });
 
+  test('does not wait for a source that has timed out, until it replies again', async () => {
+    const { handleRequest, addSource } = await startUpstream();
+    const layer = await addSource('http://HOST/{z}/{x}/{y}');
+    vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(AbortSignal.abort());
+    expect((await requestTile(layer, '1/0/0')).status).toBe(502);
+
+    const heldResponse = new Promise((resolve) =>
+      handleRequest.mockImplementationOnce((_request, response) => void resolve(response)),
+    );
+    expect((await requestTile(layer, '1/0/1')).status).toBe(502);
+    (await heldResponse).end(png);
+    await layer.waitForEntry('1-0-1');
+    expect((await requestTile(layer, '1/1/1')).status).toBe(200);
+  });
+
+  test('lets no phone cache the absence of a tile', async () => {
+    const { handleRequest, addSource } = await startUpstream();
+    const layer = await addSource('http://HOST/{z}/{x}/{y}');
+    handleRequest.mockImplementation((_request, response) => void response.status(404).end());
+    const { status, headers } = await requestTile(layer, '1/0/0');
+    expect([status, headers.get('cache-control')]).toEqual([204, 'no-store']);
+  });
+
   test('keeps the cache within its limit', async () => {
     const layer = await (await startUpstream()).addSource('http://HOST/{z}/{x}/{y}', '--cache-mb=1');
     for (let y = 0; y < 40; y++) expect((await requestTile(layer, `6/0/${y}`)).status).toBe(200);

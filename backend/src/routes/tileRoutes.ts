@@ -23,7 +23,7 @@ const VECTOR_CONTENT_TYPE = 'application/vnd.mapbox-vector-tile';
 const MAX_VECTOR_TILE_BYTES = 32 * 1024 ** 2;
 const GZIP_FIRST_BYTE = 0x1f;
 const IMMUTABLE_CACHE_CONTROL = 'private, max-age=31536000, immutable';
-/** A remote source changes under one dataVersion. */
+/** A remote source changes under one dataVersion, and may lack a tile only for a while. */
 const REMOTE_CACHE_CONTROL = 'private, max-age=86400';
 
 function parseIndex(text: string): number {
@@ -62,7 +62,8 @@ export function createTileRoutes(context: ServerContext): Router {
     if (!tile) throw createLayerNotFoundError();
 
     const { type, bytes } = tile;
-    response.setHeader('Cache-Control', type === 'remote' ? REMOTE_CACHE_CONTROL : IMMUTABLE_CACHE_CONTROL);
+    const remoteCacheControl = bytes ? REMOTE_CACHE_CONTROL : 'no-store';
+    response.setHeader('Cache-Control', type === 'remote' ? remoteCacheControl : IMMUTABLE_CACHE_CONTROL);
     if (!bytes) return response.status(204).end();
     if (type !== 'vector') return response.setHeader('Content-Type', CONTENT_TYPE_BY_FIRST_BYTE[bytes[0]]).end(bytes);
     response.vary('Accept-Encoding').setHeader('Content-Type', VECTOR_CONTENT_TYPE);

@@ -11,6 +11,7 @@ export interface RemoteEndpoint {
 
 /** Its message never quotes the request or the reply, which can echo the key. */
 export class RemoteTileError extends Error {}
+export class RemoteTimeoutError extends RemoteTileError {}
 
 const TIMEOUT_MS = 15_000;
 const MAX_TILE_BYTES = 4 * 1024 ** 2;
@@ -87,6 +88,7 @@ export async function fetchRemoteTile(
     return await runLimited(() => requestTile(endpoint, tile, signal));
   } catch (error) {
     if (error instanceof RemoteTileError) throw error;
+    if (signal.aborted) throw new RemoteTimeoutError(`no reply within ${TIMEOUT_MS} ms`);
     const { name, cause } = error as Error & { cause?: NodeJS.ErrnoException };
     throw new RemoteTileError(cause?.code ?? name);
   }

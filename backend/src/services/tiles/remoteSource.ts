@@ -9,7 +9,7 @@ import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import { HttpError } from '../../platform/HttpError.ts';
 import { type TileSet, TYPICAL_TILE_BYTES } from '../../processing/raster/tiles/tileSet.ts';
 import type { ServerContext } from '../serverContext.ts';
-import { fetchRemoteTile, type RemoteEndpoint, RemoteTileError } from './fetchRemoteTile.ts';
+import { fetchRemoteTile, type RemoteEndpoint, RemoteTileError, RemoteTimeoutError } from './fetchRemoteTile.ts';
 import { openTileCache } from './tileCache.ts';
 
 interface RemoteSource extends RemoteEndpoint, Pick<TileSet, 'bounds' | 'minZoom' | 'maxZoom'> {
@@ -23,6 +23,10 @@ const CONCURRENT_REQUEST_COUNT = 8;
 const TILE_LIFETIME_MS = 30 * 24 * 3_600_000;
 /** Short, because a misconfigured server answers 404 too. */
 const EMPTY_TILE_LIFETIME_MS = 10 * 60_000;
+
+function createUnavailableError(): HttpError {
+  return new HttpError(502, 'tileSourceUnavailable', createMessage('layerRules:sourceUnavailable'));
+}
 
 /** Checks that `source` sends a tile at the centre of its bounds, and stores its settings in the new `directory`. */
 export async function storeRemoteSource(source: RemoteSource, directory: string): Promise<TileSet> {
@@ -56,12 +60,15 @@ export async function openRemoteSource(
   const cache = openTileCache(join(directory, CACHE_NAME), maxCacheBytes);
   const runLimited = pLimit(CONCURRENT_REQUEST_COUNT);
   const requestByName = new Map<string, Promise<Buffer | null>>();
+  let hasTimedOut = false;
 
   async function storeReply(name: string, request: Promise<Buffer | null>, hasCachedImage: boolean): Promise<void> {
     try {
       const bytes = await request;
+      hasTimedOut = false;
       if (bytes || !hasCachedImage) await cache.writeEntry(name, bytes ?? Buffer.alloc(0));
     } catch (error) {
+      hasTimedOut = error instanceof RemoteTimeoutError;
       logger.warn({ directory, tile: name, reason: (error as Error).message }, 'caching a remote tile failed');
     } finally {
       requestByName.delete(name);
@@ -91,10 +98,11 @@ export async function openRemoteSource(
       return entry.bytes;
     }
     if (ageMs < EMPTY_TILE_LIFETIME_MS) return null;
-    return requestTile(name, tile, false).catch((error: unknown) => {
-      throw error instanceof RemoteTileError
-        ? new HttpError(502, 'tileSourceUnavailable', createMessage('layerRules:sourceUnavailable'))
-        : error;
+    const request = requestTile(name, tile, false);
+    // A phone has few connections, so waiting for a silent source would also hold up cached tiles and other layers.
+    if (hasTimedOut) throw createUnavailableError();
+    return request.catch((error: unknown) => {
+      throw error instanceof RemoteTileError ? createUnavailableError() : error;
     });
   };
 }
