@@ -53,6 +53,7 @@ export const importLayerCommand: Command = {
     if (values['layer-id'] && groups.length > 1)
       throw new Error(`--layer-id takes one file or one laser scan, got ${groups.length}.`);
 
+    const failures: string[] = [];
     for (const [file, ...parts] of groups) {
       const { path } = file;
       const name = values.name ?? parse(path).name;
@@ -69,13 +70,15 @@ export const importLayerCommand: Command = {
         const { question } = error.cause;
         // The message of a scan with several files names the faulty one.
         const prefix = parts.length > 0 ? '' : `${path}: `;
-        throw new Error(
+        failures.push(
           `${prefix}${error.message}${question ? ` Answer with ${OPTION_BY_QUESTION[question.field]}.` : ''}`,
         );
       });
+      if (!layer) continue;
       console.log(
         `Imported "${layer.name}" for all teams as layer ${layer.id}, zooms ${layer.minZoom}-${layer.maxZoom}.`,
       );
     }
+    if (failures.length > 0) throw new Error(failures.join('\n'));
   },
 };

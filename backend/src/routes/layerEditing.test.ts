@@ -99,3 +99,16 @@ test('an operator must allow an older replacement, and can correct its date', as
   await editLayerCommand.run(server.context, [id, '--acquired-at=2021-06-01']);
   expect(await listShared()).toMatchObject([{ name: 'Scan', acquiredAt: '2021-06-01T00:00:00.000Z' }]);
 });
+
+test('a faulty sheet does not keep the later ones from being imported', async () => {
+  const log = vi.spyOn(console, 'log').mockImplementation(() => {});
+  onTestFinished(() => log.mockRestore());
+  const faultyPath = resolve(directory, 'faulty.tif');
+  writeFileSync(faultyPath, 'not a raster');
+  const path = await writeRaster(directory, () => [40, 120, 40, 255], { widthPx: 50, heightPx: 50 });
+  await expect(importLayerCommand.run(server.context, ['--kind=satellite', faultyPath, path])).rejects.toThrow(
+    'faulty.tif: ',
+  );
+  const layers = await server.context.repositories.layers.listShared();
+  expect(layers.filter(({ kind }) => kind === 'satellite')).toHaveLength(1);
+});
