@@ -58,7 +58,7 @@ function parseCellValue(value: unknown): CellValue {
 
 /** Nested values become JSON text, and an invalid geometry becomes null. */
 export function parseFeature(feature: { properties?: unknown; geometry?: unknown }): TableFeature {
-  const entries = Object.entries(isObject(feature.properties) ? feature.properties : {});
-  const properties = Object.fromEntries(entries.map(([column, value]) => [column, parseCellValue(value)]));
+  const properties = { ...(isObject(feature.properties) && feature.properties) } as TableFeature['properties'];
+  for (const column in properties) properties[column] = parseCellValue(properties[column]);
   return { type: 'Feature', properties, geometry: parseGeometry(feature.geometry) };
 }

@@ -66,7 +66,9 @@ it('reads the whole plan of a stand in the standard XML', async () => {
       <TreeStratum><TreeSpecies>2</TreeSpecies><Storey>2</Storey><Volume>5</Volume></TreeStratum>
       <TreeStandSummary><Volume>90</Volume><VolumeGrowth>4.5</VolumeGrowth><DevelopmentClass>03</DevelopmentClass></TreeStandSummary>
     </TreeStandDataDate></TreeStandData>
-    <SpecialFeatures><SpecialFeature><FeatureInfo>Liito-orava</FeatureInfo></SpecialFeature></SpecialFeatures>
+    <SpecialFeatures><SpecialFeature><FeatureInfo>Liito-orava</FeatureInfo></SpecialFeature>
+      <SpecialFeature><FeatureCode>618</FeatureCode></SpecialFeature>
+      <SpecialFeature><FeatureCode>1650</FeatureCode></SpecialFeature></SpecialFeatures>
     <Operations>
       <Operation mainType="1"><OperationType>2</OperationType><ProposalData><ProposalYear>2029</ProposalYear></ProposalData>
         <Cutting><CuttingVolume>35</CuttingVolume></Cutting></Operation>
@@ -83,7 +85,7 @@ it('reads the whole plan of a stand in the standard XML', async () => {
       harvestSeason: 'winter',
       isProtected: false,
       cuttingRestriction: 'noFinalFelling',
-      protectionReason: 'Liito-orava',
+      protectionReason: 'Liito-orava; Puro (koodi 618); Erityispiirre (koodi 1650)',
       developmentClass: 'advanced',
       growthM3Ha: 4.5,
       strata: [{ species: 'birch', volumeM3Ha: 90 }],

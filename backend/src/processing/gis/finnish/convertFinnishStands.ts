@@ -11,6 +11,7 @@ import {
   CUTTING_MAIN_TYPE,
   decodeCutting,
   decodeSilviculture,
+  describeSpecialFeature,
   HARVEST_ACCESSIBILITY_SEASONS,
   SOIL_TYPES,
 } from './finnishCodes.ts';
@@ -74,8 +75,9 @@ function convertProtection({ restrictions, specialFeatures }: FinnishStand): Col
   const codes = restrictions
     .filter(({ type }) => Number(type ?? CUTTING_MAIN_TYPE) === CUTTING_MAIN_TYPE)
     .map(({ code }) => Number(code));
-  // The reasons stay in the file's language. The standard has thousands of feature codes, and the files carry no labels for them.
-  const reasons = specialFeatures.flatMap(({ text, code }) => text ?? (code ? `Erityispiirre ${code}` : []));
+  const reasons = specialFeatures.flatMap(
+    ({ text, code }) => text ?? (code ? describeSpecialFeature(Number(code)) : []),
+  );
   const isRestricted = codes.some((code) => code > 0);
   const reasonText = [...new Set(reasons)].join('; ') || null;
   return {

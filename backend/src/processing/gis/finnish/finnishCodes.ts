@@ -34,6 +34,33 @@ export const HARVEST_ACCESSIBILITY_SEASONS: CodeTable<'harvestSeason'> = {
   6: 'winter',
 };
 
+/** Valuable habitats. The standard has thousands of other codes, and the files carry no labels. */
+const SPECIAL_FEATURE_NAMES: Record<string, string | undefined> = {
+  530: 'Jyrkänne',
+  540: 'Kallio',
+  543: 'Kallio',
+  545: 'Louhikko tai kivikko',
+  570: 'Kuiva lehto',
+  571: 'Tuore lehto',
+  572: 'Kostea lehto',
+  577: 'Letto',
+  578: 'Rehevä korpi',
+  600: 'Metsäsaareke',
+  602: 'Vähäpuustoinen suo',
+  613: 'Lampi',
+  614: 'Lähde',
+  615: 'Lähteikkö',
+  618: 'Puro',
+  620: 'Luhta',
+  623: 'Noro',
+  624: 'Tihkupinta',
+};
+
+/** In Finnish, like the texts of the file. */
+export function describeSpecialFeature(code: number): string {
+  return `${SPECIAL_FEATURE_NAMES[code] ?? 'Erityispiirre'} (koodi ${code})`;
+}
+
 export function decodeCutting(code: number): OperationKind {
   if (code === 1) return { type: 'thinning', method: 'overstoreyRemoval' };
   if (code === 2) return { type: 'thinning', method: 'firstThinning' };
