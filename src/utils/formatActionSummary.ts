@@ -5,6 +5,12 @@ import type { UnitSystem } from '@latvus/domain/units/units.ts';
 import { t } from '../i18n/i18n.ts';
 import { joinDetails } from './joinDetails.ts';
 
+/** The recommended method, such as "Soil preparation", while the action has the recommended type; otherwise the type. */
+export function formatActionName({ type, recommendation }: Pick<Action, 'type' | 'recommendation'>): string {
+  const method = recommendation?.type === type && recommendation.method;
+  return method ? t(`compartmentRules:methods.${method}`) : t(`records:actionTypes.${type}`);
+}
+
 /** "Final felling · 2027 · 302 m³". */
 export function formatActionSummary({ type, plannedYear, volumeM3 }: Action, unitSystem: UnitSystem): string {
   return joinDetails(

@@ -5,6 +5,7 @@ import { formatQuantity, formatNumber } from '@latvus/domain/units/format.ts';
 import type { UnitSystem } from '@latvus/domain/units/units.ts';
 
 import { t } from '../i18n/i18n.ts';
+import { formatActionName } from './formatActionSummary.ts';
 import { formatDate } from './formatDate.ts';
 
 /** Null when the value is unknown or empty. */
@@ -38,7 +39,7 @@ export function formatCompartmentField<Field extends CompartmentField>(
 }
 
 /** "First thinning 2028". */
-export function formatRecommendation({ type, method, year }: Compartment['recommendations'][number]): string {
-  const name = method ? t(`compartmentRules:methods.${method}`) : t(`records:actionTypes.${type}`);
-  return year === null ? name : `${name} ${year}`;
+export function formatRecommendation(recommendation: Compartment['recommendations'][number]): string {
+  const name = formatActionName({ type: recommendation.type, recommendation });
+  return recommendation.year === null ? name : `${name} ${recommendation.year}`;
 }

@@ -16,7 +16,7 @@ export interface PlanRecords {
 }
 
 /** Open cuttings of one year that together take more than stands on their ground. */
-interface OverCut {
+export interface OverCut {
   /** The last one is the cutting that finds too little. */
   actionIds: string[];
   compartmentIds: string[];

@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useCompartments } from '../../hooks/useCompartments.ts';
 import { usePropertyName } from '../../hooks/usePropertyName.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
+import { formatActionName } from '../../utils/formatActionSummary.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 import { ACTION_STATUS_TONES, ACTION_TYPE_ICONS } from './actionAppearance.ts';
 import { t } from '../../i18n/i18n.ts';
@@ -35,7 +36,7 @@ export function ActionCard({ action, hasPropertyName, isChecked, onPress }: Acti
   const amounts = joinDetails(volumeM3 > 0 && formatQuantity(volumeM3, 'volume'), value > 0 && formatMoney(value));
   return (
     <ListCard
-      title={`${t(`records:actionTypes.${type}`)} · ${action.plannedYear}`}
+      title={`${formatActionName(action)} · ${action.plannedYear}`}
       subtitle={amounts ? `${location}\n${amounts}` : location}
       icon={ACTION_TYPE_ICONS[type]}
       tone={ACTION_STATUS_TONES[status]}

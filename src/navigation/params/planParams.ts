@@ -12,6 +12,7 @@ export type PlanParams = {
     isForProposal?: boolean;
   };
   Recommendations: { propertyId: string };
+  ForestPlan: { propertyId: string };
   ProposalList: { propertyId: string };
   Proposal: { propertyId: string; proposalId: string };
   ProposalActions: { propertyId: string; proposalId?: string };

@@ -3,6 +3,7 @@ import { ActionListScreen } from '../../screens/actions/ActionList.tsx';
 import { CompartmentEditorScreen } from '../../screens/compartments/CompartmentEditorScreen.tsx';
 import { CompartmentListScreen } from '../../screens/compartments/CompartmentListScreen.tsx';
 import { HarvestListScreen } from '../../screens/harvest/HarvestList.tsx';
+import { ForestPlanScreen } from '../../screens/outlook/OutlookView.tsx';
 import { RecommendationsScreen } from '../../screens/outlook/RecommendationsScreen.tsx';
 import { PriceListScreen } from '../../screens/proposals/PriceListScreen.tsx';
 import { ProposalActionsScreen } from '../../screens/proposals/ProposalActionsScreen.tsx';
@@ -20,6 +21,7 @@ export const planRoutes: RouteTable = {
   ActionList: { component: ActionListScreen },
   ActionEditor: { component: ActionEditorScreen },
   Recommendations: { component: RecommendationsScreen },
+  ForestPlan: { component: ForestPlanScreen },
   ProposalList: { component: ProposalListScreen },
   Proposal: { component: ProposalScreen },
   ProposalActions: { component: ProposalActionsScreen },

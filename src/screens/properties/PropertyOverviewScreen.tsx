@@ -24,6 +24,7 @@ interface OverviewLink {
     | 'HarvestList'
     | 'DamageList'
     | 'ActionList'
+    | 'ForestPlan'
     | 'ProposalList'
     | 'WorkOrder'
     | 'MissionList'
@@ -41,6 +42,7 @@ const LINKS: OverviewLink[] = [
   { routeName: 'HarvestList', icon: 'pine-tree', tone: 'amber' },
   { routeName: 'DamageList', icon: 'map-marker-alert-outline', tone: 'error', countedEntity: 'damageRecord' },
   { routeName: 'ActionList', icon: 'axe', tone: 'information', countedEntity: 'action' },
+  { routeName: 'ForestPlan', icon: 'chart-timeline-variant', tone: 'green' },
   { routeName: 'ProposalList', icon: 'file-sign', tone: 'information', countedEntity: 'proposal' },
   { routeName: 'WorkOrder', icon: 'clipboard-text-outline', tone: 'amber' },
   { routeName: 'MissionList', icon: 'quadcopter', tone: 'green', countedEntity: 'flightMission' },

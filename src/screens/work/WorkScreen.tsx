@@ -5,10 +5,11 @@ import { createChipOptions, FilterChips } from '../../components/FilterChips.tsx
 import { colors, contentColumn, spacing } from '../../theme/theme.ts';
 import { ActionList } from '../actions/ActionList.tsx';
 import { HarvestList } from '../harvest/HarvestList.tsx';
+import { OutlookView } from '../outlook/OutlookView.tsx';
 import { ProposalList } from '../proposals/ProposalList.tsx';
 import { t } from '../../i18n/i18n.ts';
 
-const SECTION_LISTS = { harvest: HarvestList, actions: ActionList, proposals: ProposalList };
+const SECTION_LISTS = { harvest: HarvestList, actions: ActionList, proposals: ProposalList, outlook: OutlookView };
 
 export function WorkScreen(): ReactElement {
   const [section, setSection] = useState<keyof typeof SECTION_LISTS>('harvest');
@@ -17,6 +18,7 @@ export function WorkScreen(): ReactElement {
     harvest: t('compartments:harvest.ready'),
     actions: t('actions:title'),
     proposals: t('proposals:title'),
+    outlook: t('outlook:tenYears'),
   });
   return (
     <>

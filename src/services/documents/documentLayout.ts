@@ -60,6 +60,12 @@ export function renderFacts(valuesByCaption: Record<string, string>, variant: 'p
   return html`<div class="columns ${variant}">${facts}</div>`;
 }
 
+export function renderColorLegend(entries: readonly { label: string; color: string }[], opacity = 1): Html {
+  return html`<p class="legend">
+    ${entries.map(({ label, color }) => html`<span><i style="background: ${color}; opacity: ${opacity}"></i>${label}</span>`)}
+  </p>`;
+}
+
 /** A table of up to this many rows is kept on one page. */
 const MAX_UNBROKEN_ROW_COUNT = 5;
 

@@ -57,6 +57,31 @@ thead th { border-bottom: 1pt solid ${colors.green}; font-size: 8.5pt; letter-sp
 .signature-space svg { height: 100%; }
 .record { padding: 7pt 0; border-bottom: 0.5pt solid ${colors.separator}; break-inside: avoid; }
 .record img { max-width: 32%; max-height: 150pt; margin: 5pt 1% 0 0; border-radius: 3pt; vertical-align: top; }
+.legend i { width: 9pt; height: 9pt; border: 0.5pt solid ${colors.outline}; border-radius: 2pt; }
+.plan { font-size: 9pt; }
+.plan .tiles { gap: 8pt; margin-top: 8pt; }
+.plan .tiles strong { font-size: 13pt; }
+.plan td { padding-top: 1.5pt; padding-bottom: 1.5pt; }
+.plan figure { margin-top: 4pt; }
+.page { break-before: page; }
+.page > h2 { margin: 8pt 0 2pt; }
+.page > h2:first-child { margin-top: 0; }
+.charted { display: flex; align-items: flex-end; gap: 18pt; }
+.charted > * { flex: 1; }
+.chart .legend { justify-content: center; }
+.plot { display: flex; font-size: 8pt; text-align: center; }
+.plot > *, .grouped > * { flex: 1; }
+.bars { display: flex; height: 120pt; padding: 0 3pt; border-bottom: 0.75pt solid ${colors.outline}; }
+.stacked { flex-direction: column-reverse; height: 170pt; }
+.grouped { align-items: flex-end; }
+.entries th { white-space: pre; }
+.entries tbody { break-inside: avoid; border-bottom: 0.5pt solid ${colors.separator}; }
+.entries td { border: 0; }
+.entries td:first-child { width: 1%; font-weight: 700; }
+.entries .year, .entries .stand { background: ${colors.page}; }
+.entries .year { font-weight: 700; }
+.entries .description td { padding-top: 0; font-size: 8pt; color: ${colors.textMuted}; }
+.description b { color: ${colors.green}; }
 </style>`,
   };
 }

@@ -1,10 +1,16 @@
+import { simplify } from '@turf/turf';
 import type { Position } from 'geojson';
 
 import { calculateWorldWidthM, projectToWorld, unprojectFromWorld } from '@latvus/domain/geometry/webMercator.ts';
-import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
+import { calculateBounds } from '@latvus/domain/geometry/bounds.ts';
+import type { AreaGeometry, Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
+import { mapRings } from '@latvus/domain/geometry/polygons.ts';
 
 const PADDING = 34;
 const MIN_METRES_PER_UNIT = 0.8;
+/** In SVG units, which is below what the printed page can show. */
+const TOLERANCE_UNITS = 0.4;
+const METRES_PER_DEGREE = 111_320;
 
 /** Sizes are in SVG units, which print at about one CSS pixel each. */
 export interface MapProjection {
@@ -42,4 +48,19 @@ export function createMapProjection([west, south, east, north]: Bounds, width: n
       return [Math.round((x - left) * scale * 10) / 10, Math.round((y - top) * scale * 10) / 10];
     },
   };
+}
+
+export function projectCenter(geometry: AreaGeometry, { projectPosition }: MapProjection): [number, number] {
+  const [west, south, east, north] = calculateBounds(geometry);
+  return projectPosition([(west + east) / 2, (south + north) / 2]);
+}
+
+export function simplifyForPrint(geometry: AreaGeometry, { metresPerUnit }: MapProjection): AreaGeometry {
+  const tolerance = (TOLERANCE_UNITS * metresPerUnit) / METRES_PER_DEGREE;
+  return mapRings(geometry, (ring) => {
+    const { coordinates } = simplify({ type: 'LineString', coordinates: ring }, { tolerance, highQuality: true });
+    return (coordinates.length < 4 ? ring : coordinates).map((position) =>
+      position.map((value) => Number(value.toFixed(6))),
+    );
+  });
 }

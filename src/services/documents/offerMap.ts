@@ -1,10 +1,5 @@
-import { simplify } from '@turf/turf';
-
 import { calculateAreaM2 } from '@latvus/domain/geometry/area.ts';
-import { calculateBounds } from '@latvus/domain/geometry/bounds.ts';
 import { searchFeatures } from '@latvus/domain/geometry/features.ts';
-import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
-import { mapRings } from '@latvus/domain/geometry/polygons.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { Offer } from '@latvus/domain/records/proposal.ts';
 import { MAX_MAP_SHAPE_COUNT, type MapShape } from '@latvus/domain/records/proposalSnapshot.ts';
@@ -14,39 +9,23 @@ import { t } from '../../i18n/i18n.ts';
 import { colors } from '../../theme/theme.ts';
 import { fitDocumentMap, renderDocumentMap } from './documentMap.ts';
 import type { Html } from './html.ts';
+import { projectCenter, simplifyForPrint } from './mapProjection.ts';
 
-/** In SVG units, which is below what the printed page can show. */
-const TOLERANCE_UNITS = 0.4;
 /** At about 0.5 kB each, stored with the proposal on every phone. */
 const MAX_NEIGHBOUR_COUNT = 150;
-const METRES_PER_DEGREE = 111_320;
 
 type OfferedGround = Omit<MapShape, 'isOffered'>;
-
-function simplifyGeometry(geometry: AreaGeometry, tolerance: number): AreaGeometry {
-  return mapRings(geometry, (ring) => {
-    const { coordinates } = simplify({ type: 'LineString', coordinates: ring }, { tolerance, highQuality: true });
-    return (coordinates.length < 4 ? ring : coordinates).map((position) =>
-      position.map((value) => Number(value.toFixed(6))),
-    );
-  });
-}
 
 /** `ground` and the nearest `compartments` in view. Empty when `ground` alone has too many parts to store. */
 export function createMapShapes(ground: readonly OfferedGround[], compartments: readonly Compartment[]): MapShape[] {
   const projection = fitDocumentMap(ground);
   if (!projection || ground.length > MAX_MAP_SHAPE_COUNT) return [];
-  const tolerance = (TOLERANCE_UNITS * projection.metresPerUnit) / METRES_PER_DEGREE;
   const offeredGeometries = new Set(ground.map(({ geometry }) => geometry));
-  const projectCenter = ({ geometry }: OfferedGround): number[] => {
-    const [west, south, east, north] = calculateBounds(geometry);
-    return projection.projectPosition([(west + east) / 2, (south + north) / 2]);
-  };
-  const offeredCenters = ground.map(projectCenter);
-  function measureDistance(compartment: Compartment): number {
-    const [x, y] = projectCenter(compartment);
+  const offeredCenters = ground.map(({ geometry }) => projectCenter(geometry, projection));
+  const measureDistance = (compartment: Compartment): number => {
+    const [x, y] = projectCenter(compartment.geometry, projection);
     return Math.min(...offeredCenters.map((center) => Math.hypot(center[0] - x, center[1] - y)));
-  }
+  };
   const neighbours = searchFeatures(compartments, projection.visibleBounds)
     .filter(({ geometry }) => !offeredGeometries.has(geometry))
     .map((compartment) => ({ compartment, distance: measureDistance(compartment) }))
@@ -55,7 +34,7 @@ export function createMapShapes(ground: readonly OfferedGround[], compartments: 
     .map(({ compartment }) => compartment);
   return [...ground, ...neighbours].slice(0, MAX_MAP_SHAPE_COUNT).map(({ number, geometry, isProtected }, index) => ({
     number,
-    geometry: simplifyGeometry(geometry, tolerance),
+    geometry: simplifyForPrint(geometry, projection),
     isOffered: index < ground.length,
     isProtected,
   }));

@@ -1,4 +1,7 @@
+import { DEFAULT_CURRENCY } from '@latvus/domain/api/accounts.ts';
+import { sortByNumber } from '@latvus/domain/compartments/sortByNumber.ts';
 import { runInLanguage } from '@latvus/domain/i18n/i18n.ts';
+import { calculateOutlook } from '@latvus/domain/outlook/outlook.ts';
 import { formatProposalReference } from '@latvus/domain/proposals/proposalText.ts';
 import { calculateSettlement } from '@latvus/domain/proposals/settlement.ts';
 import type { Offer } from '@latvus/domain/records/proposal.ts';
@@ -6,17 +9,18 @@ import { RuleError } from '@latvus/domain/RuleError.ts';
 
 import { t } from '../../i18n/i18n.ts';
 import type { DocumentContext } from '../../services/documents/documentLayout.ts';
+import { renderForestPlanDocument } from '../../services/documents/forestPlanDocument.ts';
 import { renderProposalDocument } from '../../services/documents/proposalDocument.ts';
 import { renderSettlementDocument } from '../../services/documents/settlementDocument.ts';
 import { createFileName } from '../../utils/fileName.ts';
 import { selectCurrentTime } from '../core/clockSelectors.ts';
 import { selectDocumentLanguage } from '../core/language.ts';
 import { selectOfferById } from './offerSelectors.ts';
-import { selectLabeledCompartments, selectPlanLookup } from './planSelectors.ts';
+import { selectActions, selectLabeledCompartments, selectPlanLookup } from './planSelectors.ts';
 import { unitSystemPreference } from '../core/preferences.ts';
 import { selectRecord } from '../records/recordSelectors.ts';
 import { saveRecords } from '../records/recordThunks.ts';
-import { selectTeam } from '../core/sessionSelectors.ts';
+import { selectTeam, selectUser } from '../core/sessionSelectors.ts';
 import { selectStoredValue } from '../core/storedValues.ts';
 import type { AppThunk, RootState } from '../core/storeTypes.ts';
 
@@ -77,6 +81,30 @@ export function shareSettlement(proposalId: string): AppThunk {
       shareDocument(offer.propertyId, (context) => ({
         title: `${t('documents:settlement.title')} ${formatProposalReference(offer)}`,
         page: renderSettlementDocument(offer, settlement, context),
+      })),
+    );
+  };
+}
+
+export function shareForestPlan(propertyId: string): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const property = selectRecord(state, 'property', propertyId);
+    const details = {
+      ownerName: property?.ownerName ?? '',
+      registerNumber: property?.registerNumber ?? '',
+      authorName: selectUser(state)?.displayName ?? '',
+      currency: selectTeam(state)?.currency ?? DEFAULT_CURRENCY,
+    };
+    const compartments = sortByNumber(selectLabeledCompartments(state, propertyId));
+    const outlook = calculateOutlook(
+      { actions: selectActions(state, propertyId), compartments },
+      selectCurrentTime(state),
+    );
+    return dispatch(
+      shareDocument(propertyId, (context) => ({
+        title: t('navigation:titles.ForestPlan'),
+        page: renderForestPlanDocument(outlook, details, context),
       })),
     );
   };

@@ -6,6 +6,7 @@ import {
   type HarvestCandidate,
   isThinningDue,
 } from '@latvus/domain/harvest/harvestCandidates.ts';
+import { calculateOutlook } from '@latvus/domain/outlook/outlook.ts';
 import { getPlanningDate, type PlanRecords } from '@latvus/domain/timber/projectPlan.ts';
 import { createTimberLookup } from '@latvus/domain/timber/standingTimber.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
@@ -21,6 +22,10 @@ export function selectPlanningTimeMs(state: RootState): number {
 export const selectPlanRecords = createSelector(
   [selectActions, selectCompartments],
   (actions, compartments): PlanRecords => ({ actions, compartments }),
+);
+
+export const selectOutlook = createSelector([selectPlanRecords, selectPlanningTimeMs], (records, timeMs) =>
+  calculateOutlook(records, new Date(timeMs)),
 );
 
 /** What stands today. */

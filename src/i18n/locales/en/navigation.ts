@@ -52,6 +52,7 @@ export default {
     MissionPhotos: 'Remove photos',
     TakeOffPoint: 'Take-off point',
     Recommendations: 'Recommendations',
+    ForestPlan: 'Forest plan',
   },
   loading: 'Loading',
 } as const;

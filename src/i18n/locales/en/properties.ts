@@ -56,6 +56,7 @@ export default {
       Import: 'From a stand file or a table',
       Export: 'For a GIS or a spreadsheet',
       WorkOrder: 'Instruct the harvester, without prices',
+      ForestPlan: 'Ten years ahead, and a PDF for the owner',
     },
   },
   recordDeletion: {

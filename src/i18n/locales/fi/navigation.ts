@@ -52,6 +52,7 @@ export default {
     MissionPhotos: 'Poista kuvia',
     TakeOffPoint: 'Lähtöpaikka',
     Recommendations: 'Suositukset',
+    ForestPlan: 'Metsäsuunnitelma',
   },
   loading: 'Ladataan',
 } as const;

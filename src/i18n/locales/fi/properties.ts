@@ -56,6 +56,7 @@ export default {
       Import: 'Kuviotiedostosta tai taulukosta',
       Export: 'Paikkatieto- tai taulukko-ohjelmaan',
       WorkOrder: 'Ohje korjuuseen ilman hintoja',
+      ForestPlan: 'Kymmenen vuotta eteenpäin ja PDF omistajalle',
     },
   },
   recordDeletion: {

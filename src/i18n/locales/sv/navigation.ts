@@ -52,6 +52,7 @@ export default {
     MissionPhotos: 'Ta bort foton',
     TakeOffPoint: 'Startplats',
     Recommendations: 'Åtgärdsförslag',
+    ForestPlan: 'Skogsbruksplan',
   },
   loading: 'Läser in',
 } as const;

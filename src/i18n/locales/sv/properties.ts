@@ -56,6 +56,7 @@ export default {
       Import: 'Från en beståndsfil eller en tabell',
       Export: 'Till ett GIS eller ett kalkylprogram',
       WorkOrder: 'Instruktion till skördaren, utan priser',
+      ForestPlan: 'Tio år framåt och en PDF till ägaren',
     },
   },
   recordDeletion: {
