@@ -27,7 +27,7 @@ export default {
     cuttingRestriction: 'Hakkuurajoitus',
     protectionReason: 'Suojelun peruste',
     strata: 'Puusto-ositteet',
-    recommendations: 'Toimenpide-ehdotukset',
+    recommendations: 'Suositukset',
     notifiedCuttings: 'Ilmoitetut hakkuut',
   },
   internalFields: {
@@ -38,7 +38,7 @@ export default {
   },
   yearsSuffix: ' vuotta',
   protectedHint: 'Ei ehdoteta hakattavaksi.',
-  invalidSpecies: 'Puulajin on oltava mänty, kuusi, koivu, sekametsä tai muu.',
+  invalidSpecies: 'Puulajin on oltava mänty, kuusi, koivu, sekapuusto tai muu.',
   invalidProtected: 'Suojelutiedon on oltava kyllä tai ei.',
   invalidChoice: '{{label}}: valitse jokin luettelon arvoista.',
   developmentClasses: {

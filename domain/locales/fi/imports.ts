@@ -19,7 +19,7 @@ export default {
     emptyCell: '{{label}} on tiedostossa tyhjä, joten tallennettu arvo säilyy.',
     noteAppended: 'Tallennetussa muistiinpanossa on muuta tekstiä, joten tiedoston teksti lisätään sen alle.',
     conflict: '{{label}} on muuttunut myös Latvuksessa viennin jälkeen. Tiedoston arvo korvaa sen.',
-    assumedRestriction: '{{reason}} Varmuuden vuoksi se tulkitaan hakkuurajoitteeksi.',
+    assumedRestriction: '{{reason}} Varmuuden vuoksi se tulkitaan hakkuurajoitukseksi.',
   },
   rows: {
     editsKept: 'Edellisen tuonnin jälkeen Latvuksessa tehdyt muutokset säilyvät.',

@@ -3,7 +3,7 @@ export default {
     'Tiedostossa pohjoiskoordinaatti on ennen itäkoordinaattia. Koordinaatit vaihdettiin koordinaatistoon sopiviksi.',
   oldSpreadsheet: 'Tallenna taulukko XLSX-, ODS- tai CSV-muodossa ja tuo se.',
   notZipped: 'Pakkaa MapInfo-taulun tai geotietokannan kaikki tiedostot yhteen zip-pakettiin ja tuo se.',
-  openTrack: 'Reitti päättyy {{distanceM, number}} metrin päähän alustaan, joten se ei ole raja.',
+  openTrack: 'Jälki päättyy {{distanceM, number}} metrin päähän alustaan, joten se ei ole raja.',
   omittedPlanData:
     'Pois jätetään alkuperäinen inventointi, kymmenen vuoden ennuste, biomassa, ojitustiedot ja jo tehdyt työt.',
   omittedStrata_one:

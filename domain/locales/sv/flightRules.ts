@@ -49,7 +49,7 @@ export default {
   tooManyPhotos: 'En flygning kan ha högst {{maxCount, number}} bilder. Importera resten till en annan flygning.',
   tooFewPhotos: 'En flygning kräver minst {{minCount}} bilder med GPS-position. Den här har {{photoCount}}.',
   layerName: {
-    approximate: 'Ungefärlig bildmosaik',
+    approximate: 'Ungefärlig fotomosaik',
     named: 'Ortofoto: {{name}}',
     unnamed: 'Ortofoto',
     uncertainPosition: 'Ortofoto, osäkert läge',

@@ -35,7 +35,7 @@ export default {
     invalidCoordinates: 'Gränsen är ofullständig, eller så är koordinaterna inte tal.',
     deleted: 'Avdelningen togs bort eller slogs ihop efter exporten.',
     otherProperty: 'Raden exporterades från en annan fastighet.',
-    covering: 'Beståndet ligger på sparade avdelningar, så marken skulle räknas två gånger.',
+    covering: 'Avdelningen ligger på sparade avdelningar, så marken skulle räknas två gånger.',
     boundaryKept: 'Den sparade gränsen behålls: filens skulle ångra en senare ändring eller täcka en annan avdelning.',
     repaired: 'Gränsen rörde vid eller korsade sig själv och har lagats. Arealen ändras med under 1 %.',
     overlap: 'Gränsen överlappar en annan avdelning med mer än 1 %.',
@@ -87,7 +87,7 @@ export default {
     missing: 'Filen anger inte sitt koordinatsystem. Välj det som den använder.',
     mismatch: 'Koordinaterna passar inte koordinatsystemet. Välj det som filen använder.',
     unknown: 'Koordinatsystemet känns inte igen. Välj det som filen använder.',
-    mixed: 'Bestånden i filen använder olika koordinatsystem.',
+    mixed: 'Avdelningarna i filen använder olika koordinatsystem.',
   },
   server: {
     busy: 'Servern konverterar andra filer. Försök igen om en minut.',
@@ -98,7 +98,7 @@ export default {
     unwritable: 'Uppgifterna kan inte skrivas i det här formatet. Välj ett annat format.',
   },
   property: {
-    far: 'Bestånden ligger {{distanceKm, number}} km från fastigheten. Kontrollera filen och dess koordinatsystem.',
+    far: 'Avdelningarna ligger {{distanceKm, number}} km från fastigheten. Kontrollera filen och dess koordinatsystem.',
     otherExport: 'Tabellen exporterades från en annan fastighet. Öppna den fastigheten och importera där.',
     mismatch:
       'Nummer, areal eller avdelnings-id passar inte fastighetens avdelningar på {{mismatchCount, number}} av {{total, number}} rader. Tabellen kan höra till en annan fastighet.',

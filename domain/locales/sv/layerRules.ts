@@ -47,7 +47,7 @@ export default {
     noGroundPoints:
       'Ingen punkt i filen är klassad som mark, så trädhöjden kan inte mätas. Be leverantören om markklassade laserdata.',
     lazVariant: 'LAZ-filen har vågformsdata eller en mycket gammal komprimering. Konvertera den till LAS först.',
-    notLaserScan: 'Det här är ingen LAS- eller LAZ-fil. Ladda ner den igen eller utelämna den.',
+    notLaserScan: 'Det här är ingen LAS- eller LAZ-fil. Ladda ned den igen eller utelämna den.',
     scanKind: 'Det här är laserdata. Lägg till dem som ett trädhöjdslager.',
     scanInDegrees: 'Punkterna är angivna i grader. Be om laserdata i ett nationellt plansystem eller i UTM.',
     mixedSystems:

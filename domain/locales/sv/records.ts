@@ -23,7 +23,7 @@ export default {
     plannedYear: 'Planerat år',
     volume: 'Volym',
     price: 'Pris',
-    severity: 'Omfattning',
+    severity: 'Skadegrad',
     gpsAccuracy: 'GPS-noggrannhet',
     damagedVolume: 'Skadad volym',
     photoKey: 'Fotonyckel',
@@ -87,7 +87,7 @@ export default {
   proposalStatuses: {
     draft: 'Utkast',
     sent: 'Skickad',
-    accepted: 'Godkänd',
+    accepted: 'Accepterad',
     rejected: 'Avböjd',
     withdrawn: 'Återkallad',
   },

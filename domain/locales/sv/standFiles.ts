@@ -6,7 +6,7 @@ export default {
   omittedPlanData:
     'Utelämnas: den ursprungliga inventeringen, tioårsprognosen, biomassa, dikning och redan utfört arbete.',
   omittedStrata_one:
-    'Utelämnas: {{count, number}} stratum med underväxt eller naturvårdsträd, som inte ingår i avdelningens volym.',
+    'Utelämnas: {{count, number}} trädskikt med underväxt eller hänsynsträd, som inte ingår i avdelningens volym.',
   omittedStrata_other:
-    'Utelämnas: {{count, number}} stratum med underväxt eller naturvårdsträd, som inte ingår i avdelningarnas volym.',
+    'Utelämnas: {{count, number}} trädskikt med underväxt eller hänsynsträd, som inte ingår i avdelningarnas volym.',
 } as const;

@@ -34,7 +34,7 @@ function describeMerge(merged: Compartment, { formatQuantity }: Units): string {
   const attributes = [
     formatQuantity(merged.areaHa, 'area'),
     merged.species && t(`records:species.${merged.species}`).toLowerCase(),
-    ageYears !== null && t('map:merge.age', { count: ageYears }),
+    ageYears !== null && t('compartments:yearCount', { count: ageYears }),
     merged.meanHeightM !== null && formatQuantity(merged.meanHeightM, 'length'),
     merged.volumeM3Ha !== null && formatQuantity(merged.volumeM3Ha, 'volumePerArea'),
     merged.isProtected && t('map:merge.protected'),

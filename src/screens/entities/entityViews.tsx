@@ -232,7 +232,10 @@ const ENTITY_VIEWS: { [Name in EditableEntity]: EntityView<RecordByEntity[Name]>
       createField(t('sync:fields.altitude'), record.altitudeM, (altitudeM) =>
         units.formatQuantity(altitudeM, 'length'),
       ),
-      createField(t('sync:fields.overlap'), `${record.frontOverlapPct}% / ${record.sideOverlapPct}%`),
+      createField(
+        t('sync:fields.overlap'),
+        [record.frontOverlapPct, record.sideOverlapPct].map((value) => t('common:percentage', { value })).join(' / '),
+      ),
       createGeometryField(t('navigation:titles.TakeOffPoint'), record.takeOffPoint, units),
       createField(t('flights:terrain.title'), record.followsTerrain ? t('flights:terrain.follow') : null),
       createField(t('sync:fields.state'), t(`records:missionStates.${record.state}`)),

@@ -23,7 +23,7 @@ import { t } from '../../i18n/i18n.ts';
 import { LayerSwitch } from './LayerSwitch.tsx';
 
 const MAX_SWITCHED_SHEET_COUNT = 6;
-const OPACITY_OPTIONS = [0.25, 0.5, 0.75, 1].map((value) => ({ value, label: `${100 * value}%` }));
+const OPACITIES = [0.25, 0.5, 0.75, 1];
 
 interface LayerKindCardProps {
   kind: LayerKind;
@@ -63,7 +63,7 @@ export function LayerKindCard({ kind, layers, children }: LayerKindCardProps): R
           <FilterChips
             isWrapped
             label={t('layers:panel.kindOpacity', { kind: label })}
-            options={OPACITY_OPTIONS}
+            options={OPACITIES.map((value) => ({ value, label: t('common:percentage', { value: 100 * value }) }))}
             value={opacity}
             onChange={(value) => updateDisplay({ opacity: value })}
           />

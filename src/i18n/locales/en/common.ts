@@ -62,4 +62,5 @@ export default {
     needsConnection: 'Needs a connection',
   },
   invalidDate: 'Write the date as day.month.year, such as 31.3.2027.',
+  percentage: '{{value, number}}%',
 } as const;

@@ -112,8 +112,6 @@ export default {
     submit: 'Merge compartments',
     confirmTitle: 'Merge compartments {{numbers}}?',
     result: 'They become compartment {{number}}: {{attributes}}. Their actions and damage records move to it.',
-    age_one: '{{count, number}} year',
-    age_other: '{{count, number}} years',
     protected: 'protected',
   },
   measure: {

@@ -1,6 +1,5 @@
 export default {
-  progressPct: '{{value}}%',
-  summary: '{{area}} · {{altitude}} · {{frontOverlapPct}}/{{sideOverlapPct}}% overlap',
+  summary: '{{area}} · {{altitude}} · {{frontOverlapPct, number}}/{{sideOverlapPct, number}}% overlap',
   planFlight: 'Plan flight',
   emptyTitle: 'No flights yet',
   emptyMessage: 'Plan a flight, then import its photos to get an orthophoto of the forest.',

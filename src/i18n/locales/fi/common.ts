@@ -62,4 +62,5 @@ export default {
     needsConnection: 'Vaatii yhteyden',
   },
   invalidDate: 'Kirjoita päivämäärä muodossa 31.3.2027.',
+  percentage: '{{value, number}} %',
 } as const;

@@ -20,7 +20,7 @@ export default {
     scan: 'keilaus',
     entered: 'syötetty',
     more: 'Lisätiedot',
-    sourcePlan: 'Lähteen ehdotukset ja ilmoitukset',
+    sourcePlan: 'Lähteen suositukset ja ilmoitukset',
     earlierMeasurements: 'Aiemmat mittaukset',
     undated: 'Päiväämätön',
     sources: {

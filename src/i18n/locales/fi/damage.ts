@@ -114,7 +114,7 @@ export default {
     standShare: '{{percentage}} % kuvion puustosta',
     stems_one: '{{count, number}} runko × {{volume}}',
     stems_other: '{{count, number}} runkoa × {{volume}}',
-    incompleteStems: 'Anna sekä runkoluku että rungon koko.',
+    incompleteStems: 'Anna sekä runkojen määrä että rungon koko.',
   },
   stand: {
     volume: 'Tuhopuuta {{volume}}',

@@ -24,7 +24,7 @@ export default {
     area: 'Tuhoala',
     volume: 'Tuhopuun määrä',
     mapCaption: 'Punapohjaiset numerot ovat havaintoja ja muut kuvioita.',
-    byType: 'Tuholajeittain',
+    byType: 'Tuhotyypeittäin',
     byCompartment: 'Kuvioittain',
     outside: 'Kuvioiden ulkopuolella',
     footnote:

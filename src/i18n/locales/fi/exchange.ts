@@ -10,7 +10,7 @@ export default {
     boundaries: 'Kuviorajat',
     boundaryFormats: 'GeoJSON, GeoPackage, KML, GML, GPX tai pakattu Shapefile, MapInfo-taulu tai geotietokanta',
     forestCentre: 'Metsäkeskuksen metsävaratieto',
-    forestCentreFormats: 'GeoPackage tai standardin mukainen XML ositteineen ja ehdotuksineen',
+    forestCentreFormats: 'GeoPackage tai standardin mukainen XML ositteineen ja suosituksineen',
     spreadsheet: 'Taulukko',
     spreadsheetFormats: 'XLSX, ODS tai CSV päivittää nykyiset kuviot numeron perusteella',
     limits: 'Enintään {{mebibytes, number}} Mt ja {{compartments, number}} kuviota.',

@@ -95,7 +95,7 @@ export default {
     protected: 'Suojeltu kuvio',
     protectedInside: 'suojeltu, mutta työalueella: varmista ennen hakkuuta',
     protectedNearby: 'Lähellä suojeltua, älä aja alueelle: {{compartments}}',
-    deadline: 'Hakkuuaika päättyy',
+    deadline: 'Korjuuaika päättyy',
     access: 'Varastopaikat ja ajourat',
     work: 'Työt',
     compartments: 'Kuviot',

@@ -55,8 +55,8 @@ export default {
   sketch: {
     editHint: 'Siirrä pistettä vetämällä tai poista se napauttamalla.',
     addHint: {
-      area: 'Lisää kulmia napauttamalla karttaa tai tähtäimellä.',
-      line: 'Lisää pisteitä napauttamalla karttaa tai tähtäimellä.',
+      area: 'Lisää kulmia napauttamalla karttaa tai ristikolla.',
+      line: 'Lisää pisteitä napauttamalla karttaa tai ristikolla.',
     },
     locationHint: 'GPS-pisteet vaativat sijaintiluvan.',
     moveToPosition: 'Siirrä\nsijaintiini',
@@ -112,15 +112,13 @@ export default {
     submit: 'Yhdistä kuviot',
     confirmTitle: 'Yhdistetäänkö kuviot {{numbers}}?',
     result: 'Niistä tulee kuvio {{number}}: {{attributes}}. Niiden toimenpiteet ja tuhot siirtyvät siihen.',
-    age_one: '{{count, number}} vuosi',
-    age_other: '{{count, number}} vuotta',
     protected: 'suojeltu',
   },
   measure: {
     shapeLabel: 'Mitä mitataan',
     distance: 'Etäisyys',
     selfIntersection: 'Ääriviiva leikkaa itsensä, joten pinta-ala on väärä.',
-    perimeter: 'Piiri {{length}}',
+    perimeter: 'Ympärysmitta {{length}}',
     clear: 'Tyhjennä',
   },
   propertyBoundary: {

@@ -1,6 +1,5 @@
 export default {
-  progressPct: '{{value}} %',
-  summary: '{{area}} · {{altitude}} · peitto {{frontOverlapPct}}/{{sideOverlapPct}} %',
+  summary: '{{area}} · {{altitude}} · peitto {{frontOverlapPct, number}}/{{sideOverlapPct, number}} %',
   planFlight: 'Suunnittele lento',
   emptyTitle: 'Ei vielä lentoja',
   emptyMessage: 'Suunnittele lento ja tuo sen kuvat, niin saat metsästä ortokuvan.',

@@ -62,4 +62,5 @@ export default {
     needsConnection: 'Kräver anslutning',
   },
   invalidDate: 'Skriv datumet som 2027-03-31.',
+  percentage: '{{value, number}} %',
 } as const;

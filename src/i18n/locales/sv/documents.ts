@@ -29,7 +29,7 @@ export default {
     outside: 'Utanför avdelningarna',
     footnote:
       'Volymerna är uppskattningar, fördelade på avdelningarna efter virkesförrådet. Punkter och spår har ingen areal. Mark under flera skador av samma typ räknas en gång, med den högsta volymen per hektar.',
-    severity: 'omfattning {{severity}} av 3',
+    severity: 'skadegrad {{severity}} av 3',
     noVolume: 'volymen är inte uppskattad',
     observed: 'observerad {{time}}',
     omittedPhotos_one: '{{count, number}} foto ingår inte i den här kopian.',

@@ -157,7 +157,7 @@ export default {
       hint: 'De får nästa lediga nummer. Sökningen hittar fortfarande filens egna.',
     },
     shouldAllowCovering: {
-      label: 'Importera bestånd som ligger på sparade ({{total, number}})',
+      label: 'Importera avdelningar som ligger på sparade ({{total, number}})',
       hint: 'Areal och virke räknas två gånger tills du tar bort de gamla.',
     },
   },
@@ -192,7 +192,7 @@ export default {
     emptyMessage: 'Om du väntade dig ändringar, titta under Kolumner och Problem.',
   },
   picker: {
-    open: 'Välj bestånd ({{selected, number}} av {{total, number}})',
+    open: 'Välj avdelningar ({{selected, number}} av {{total, number}})',
     method: 'Urvalssätt',
     methods: {
       outline: 'Ringa in',
@@ -200,14 +200,14 @@ export default {
       column: 'Efter kolumn',
     },
     hints: {
-      outline: 'Tryck ut hörnen runt bestånden.',
+      outline: 'Tryck ut hörnen runt avdelningarna.',
       tap: 'Tryck för att lägga till eller ta bort.',
       column: 'Välj efter t.ex. fastighetsbeteckning.',
     },
-    selected_one: '{{count, number}} bestånd valt · {{area}}',
-    selected_other: '{{count, number}} bestånd valda · {{area}}',
-    standCount_one: '{{count, number}} bestånd',
-    standCount_other: '{{count, number}} bestånd',
+    selected_one: '{{count, number}} avdelning vald · {{area}}',
+    selected_other: '{{count, number}} avdelningar valda · {{area}}',
+    standCount_one: '{{count, number}} avdelning',
+    standCount_other: '{{count, number}} avdelningar',
     inProperty: 'I fastigheten',
     clear: 'Rensa',
     column: 'Kolumn',

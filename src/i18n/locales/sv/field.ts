@@ -100,7 +100,7 @@ export default {
     access: 'Avlägg och basvägar',
     work: 'Arbeten',
     compartments: 'Avdelningar',
-    total: 'Totalt',
+    total: 'Summa',
     contacts: 'Kontaktuppgifter',
     orderedBy: 'Beställare',
     owner: 'Skogsägare',

@@ -30,7 +30,7 @@ export default {
     sharedPart: 'Fil {{part}} delad',
   },
   plan: {
-    photos: 'Bilder',
+    photos: 'Foton',
     photoInterval: 'En per {{length}}',
     flightTime: 'Flygtid',
     speed: 'Vid {{length}}/s',

@@ -34,7 +34,7 @@ export default {
   },
   banner: {
     offline: 'Offline',
-    paused: 'Uppladdningen pausad',
+    paused: 'Uppladdning pausad',
     pending_one: '{{count, number}} väntar',
     pending_other: '{{count, number}} väntar',
     rejected_one: '{{count, number}} avvisad',
@@ -68,7 +68,7 @@ export default {
     snapOffMessage: 'Punkter stannar där du sätter dem.',
     deletePoint: 'Ta bort\npunkt',
     addPoint: 'Lägg till\npunkt',
-    discardTitle: 'Vill du kasta ritningen?',
+    discardTitle: 'Vill du slänga ritningen?',
     discardMessage: 'Den har inte sparats.',
     keepEditing: 'Fortsätt redigera',
   },
@@ -112,8 +112,6 @@ export default {
     submit: 'Slå ihop avdelningar',
     confirmTitle: 'Vill du slå ihop avdelningarna {{numbers}}?',
     result: 'De blir avdelning {{number}}: {{attributes}}. Deras åtgärder och skador flyttas dit.',
-    age_one: '{{count, number}} år',
-    age_other: '{{count, number}} år',
     protected: 'skyddad',
   },
   measure: {

@@ -1,6 +1,5 @@
 export default {
-  progressPct: '{{value}} %',
-  summary: '{{area}} · {{altitude}} · {{frontOverlapPct}}/{{sideOverlapPct}} % överlapp',
+  summary: '{{area}} · {{altitude}} · {{frontOverlapPct, number}}/{{sideOverlapPct, number}} % överlapp',
   planFlight: 'Planera flygning',
   emptyTitle: 'Inga flygningar ännu',
   emptyMessage: 'Planera en flygning och importera sedan dess foton för att få ett ortofoto av skogen.',
@@ -60,7 +59,7 @@ export default {
       'Latvus tar bort sina kopior av de foton som inte har laddats upp. Du behöver originalen för att fortsätta.',
     stopConfirm: 'Stoppa',
     stopCancel: 'Fortsätt ladda upp',
-    paused: 'Uppladdningen är pausad',
+    paused: 'Uppladdning pausad',
     running: 'Laddar upp foton',
     offline: 'Väntar på nätverk',
     copying: 'Fotona kopieras till telefonen. Låt kortet sitta kvar.',

@@ -38,7 +38,7 @@ export default {
     revise: 'Ändra i ett nytt utkast',
     withdraw: 'Bara återkalla',
     noOpenActions: 'Ingen av åtgärderna är öppen, så det finns inget att ändra. Återkalla offerten i stället.',
-    acceptWarning: 'Offerten är återkallad. Om den godkänns tas åtgärderna bort ur nyare utkast.',
+    acceptWarning: 'Offerten är återkallad. Om den accepteras tas åtgärderna bort ur nyare utkast.',
   },
   cancelled: {
     title_one: '{{count, number}} av åtgärderna är inställd',
@@ -50,7 +50,7 @@ export default {
   notices: {
     withdrawn: 'Återkallad {{date}}.',
     expired: 'Giltighetstiden har gått ut.',
-    superseded: 'Ägaren godkände offert {{reference}}, så dess åtgärder togs bort ur det här utkastet.',
+    superseded: 'Ägaren accepterade offert {{reference}}, så dess åtgärder togs bort ur det här utkastet.',
     cancelled: '{{compartments}}: åtgärden är inställd eller borttagen men ingår fortfarande i offerten.',
     changed: '{{compartments}}: åtgärden i planen är inte längre den som offererades.',
     competing: 'Offert {{reference}} gäller samma åtgärder. Kom överens med ägaren om vilken som gäller.',

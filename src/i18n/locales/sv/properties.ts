@@ -43,9 +43,9 @@ export default {
     subtitles: {
       CompartmentList_one: '{{count, number}} avdelning',
       CompartmentList_other: '{{count, number}} avdelningar',
-      HarvestList: 'Bestånd som uppfyller avverkningsregeln',
-      DamageList_one: '{{count, number}} registrering',
-      DamageList_other: '{{count, number}} registreringar',
+      HarvestList: 'Avdelningar som uppfyller avverkningsregeln',
+      DamageList_one: '{{count, number}} skada',
+      DamageList_other: '{{count, number}} skador',
       ActionList_one: '{{count, number}} åtgärd',
       ActionList_other: '{{count, number}} åtgärder',
       ProposalList_one: '{{count, number}} offert',

@@ -2,7 +2,7 @@ export default {
   title: 'Offerter',
   create: 'Skapa offert',
   reference: 'Nr {{reference}}',
-  tooManyActions: 'Välj högst {{maximum}} bestånd eller åtgärder till en offert.',
+  tooManyActions: 'Välj högst {{maximum}} avdelningar eller åtgärder till en offert.',
   samePrice: 'Samma pris för alla {{actionCount}} åtgärder',
   totalVolume: 'Total volym',
   totalValue: 'Totalt värde',
@@ -17,7 +17,7 @@ export default {
     statusFilter: 'Offertens status',
     awaitingReply: 'Väntar på svar',
     emptyTitle: 'Inga offerter ännu',
-    emptyMessage: 'Skapa en från ett avverkningsmoget bestånd eller från en fastighets åtgärder.',
+    emptyMessage: 'Skapa en från en avverkningsmogen avdelning eller från en fastighets åtgärder.',
     noMatches: {
       draft: 'Inga offertutkast',
       sent: 'Inga skickade offerter',
@@ -28,7 +28,7 @@ export default {
   draft: {
     deleteTitle: 'Ta bort utkastet?',
     deleteMessage:
-      'Om de föreslagna åtgärderna också tas bort blir deras bestånd lediga i listan över avverkningsmogna.',
+      'Om de föreslagna åtgärderna också tas bort blir deras avdelningar lediga i listan över avverkningsmogna.',
     deleteWithActions: 'Ta bort utkast och åtgärder',
     deleteOnly: 'Ta bara bort utkastet',
     delete: 'Ta bort utkastet',
@@ -51,7 +51,7 @@ export default {
   rejection: {
     cancelTitle_one: 'Ställa in {{count, number}} åtgärd?',
     cancelTitle_other: 'Ställa in {{count, number}} åtgärder?',
-    cancelMessage: 'Avverkningsmogna bestånd kan sedan tas med i en ny offert.',
+    cancelMessage: 'Avverkningsmogna avdelningar kan sedan tas med i en ny offert.',
     cancel: 'Ställ in åtgärderna',
     keep: 'Behåll dem',
     openCount_one: '{{count, number}} åtgärd är fortfarande öppen.',

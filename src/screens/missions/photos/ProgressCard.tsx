@@ -39,7 +39,7 @@ export function ProgressCard({ title, message, progressPct, children }: Progress
             tintColor={colors.green}
             backgroundColor={colors.separator}
           >
-            {() => <AppText variant="heading">{t('missions:progressPct', { value: wholePct })}</AppText>}
+            {() => <AppText variant="heading">{t('common:percentage', { value: wholePct })}</AppText>}
           </CircularProgress>
         </View>
         <View style={styles.text}>

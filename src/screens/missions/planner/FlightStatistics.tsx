@@ -60,7 +60,7 @@ export function FlightStatistics({ propertyId, area, plan }: FlightStatisticsPro
         />
         <FigureTile
           caption={t('flights:plan.treetopOverlap')}
-          value={`${formatNumber(treetopFrontOverlapPct)}/${formatNumber(treetopSideOverlapPct)}%`}
+          value={`${formatNumber(treetopFrontOverlapPct)}/${t('common:percentage', { value: Math.round(treetopSideOverlapPct) })}`}
           detail={t('flights:plan.frontAndSide')}
           tone={getTone('lowTreetopOverlap')}
         />
