@@ -35,7 +35,7 @@ const listOverlaps = (stands) =>
   findOverlappingPairs(stands).map(({ first, second }) => [first.id, second.id].toSorted().join());
 
 /** Stands of 1 to 3 ha, at even steps of area. The file repeats most numbers, but not theirs. */
-function selectStands(stands) {
+function selectCompartments(stands) {
   const numbers = stands.map(({ number }) => number);
   const candidates = stands
     .filter(
@@ -130,7 +130,7 @@ test('a planner imports a map sheet of stands and reshapes twenty', async ({ adm
 
   const importedCompartments = await pullSyncedCompartments();
   expect(importedCompartments).toHaveLength(standCount);
-  const [splitStand, mergedCompartment, ...draggedCompartments] = selectStands(importedCompartments);
+  const [splitCompartment, mergedCompartment, ...draggedCompartments] = selectCompartments(importedCompartments);
   const mergedNeighbour = findNeighbour(importedCompartments, mergedCompartment);
   const dropPositions = [];
 
@@ -165,14 +165,14 @@ test('a planner imports a map sheet of stands and reshapes twenty', async ({ adm
     await pressButton(page, 'Overview');
     await captureScreen(page, 'planner-overview');
     await openCard(page, 'overview:Compartments');
-    await page.getByRole('searchbox').fill(splitStand.number);
+    await page.getByRole('searchbox').fill(splitCompartment.number);
     await captureScreen(page, 'planner-search');
-    await openCard(page, `compartment:${splitStand.number}`);
+    await openCard(page, `compartment:${splitCompartment.number}`);
     await captureScreen(page, 'planner-stand');
     await pressButton(page, 'Reshape or split');
     await chooseChip(page, 'Split');
-    const [west, , east] = calculateBounds(splitStand.geometry);
-    const [, latitude] = findLabelPosition(splitStand.geometry);
+    const [west, , east] = calculateBounds(splitCompartment.geometry);
+    const [, latitude] = findLabelPosition(splitCompartment.geometry);
     await drawPath(page, [offsetPosition([west, latitude], 270, 10), offsetPosition([east, latitude], 90, 10)]);
     await captureScreen(page, 'planner-split');
     await pressButton(page, 'Split');
@@ -189,8 +189,8 @@ test('a planner imports a map sheet of stands and reshapes twenty', async ({ adm
 
   const newParts = savedCompartments.filter(({ id }) => !importedById.has(id));
   expect(newParts).not.toEqual([]);
-  expect(sumAreaM2([...findVersions(savedCompartments, splitStand), ...newParts])).toBeCloseTo(
-    sumAreaM2(findVersions(reshapedCompartments, splitStand)),
+  expect(sumAreaM2([...findVersions(savedCompartments, splitCompartment), ...newParts])).toBeCloseTo(
+    sumAreaM2(findVersions(reshapedCompartments, splitCompartment)),
     0,
   );
   expect(findVersions(savedCompartments, mergedCompartment, mergedNeighbour)).toMatchObject([
@@ -198,7 +198,7 @@ test('a planner imports a map sheet of stands and reshapes twenty', async ({ adm
   ]);
   expect(savedCompartments).toHaveLength(standCount - 1 + newParts.length);
 
-  const editedCompartments = [splitStand, mergedCompartment, ...draggedCompartments];
+  const editedCompartments = [splitCompartment, mergedCompartment, ...draggedCompartments];
   const changedCompartments = savedCompartments.filter(
     ({ id, changeId }) => changeId !== importedById.get(id)?.changeId,
   );

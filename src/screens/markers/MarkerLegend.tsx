@@ -30,7 +30,7 @@ export function MarkerLegend({ propertyId }: { propertyId: string }): ReactEleme
   const markers = useAppSelector((state) => selectPropertyRecords(state, 'siteMarker', propertyId));
   const plots = useAppSelector((state) => selectPropertyRecords(state, 'samplePlot', propertyId));
   const actions = useAppSelector((state) => selectPropertyRecords(state, 'action', propertyId));
-  const hasProtectedStand = useAppSelector((state) =>
+  const hasProtectedCompartment = useAppSelector((state) =>
     selectPropertyRecords(state, 'compartment', propertyId).some(({ isProtected }) => isProtected),
   );
   const entries = MARKER_TYPES.filter((type) => markers.some((marker) => marker.type === type)).map(
@@ -49,7 +49,7 @@ export function MarkerLegend({ propertyId }: { propertyId: string }): ReactEleme
       label: t('field:exclusion.legend'),
       symbol: <Icon name="square-opacity" color={mapColors.exclusion} />,
     });
-  if (hasProtectedStand) entries.push({ label: t('field:order.protected'), symbol: <ProtectedSymbol /> });
+  if (hasProtectedCompartment) entries.push({ label: t('field:order.protected'), symbol: <ProtectedSymbol /> });
   if (entries.length === 0) return null;
 
   return (

@@ -33,11 +33,18 @@ export function PlotSection({ compartment }: { compartment: Compartment }): Reac
   const plots = useAppSelector((state) => selectCompartmentPlots(state, compartment), shallowEqual);
   const actions = useAppSelector((state) => selectPropertyRecords(state, 'action', propertyId));
   const getTimber = useAppSelector((state) => selectTimberLookup(state, propertyId));
-  const { latest, earlier } = useMemo(() => partitionPlots(plots, actions.filter(({ compartmentIds }) => compartmentIds.includes(id))), [plots, actions, id]);
+  const { latest, earlier } = useMemo(
+    () =>
+      partitionPlots(
+        plots,
+        actions.filter(({ compartmentIds }) => compartmentIds.includes(id)),
+      ),
+    [plots, actions, id],
+  );
   const survey = useMemo(() => (latest.length > 0 ? summarizePlots(latest) : null), [latest]);
   if (!survey) return null;
 
-  async function applyFigures(appliedSurvey: PlotSurvey): Promise<void> {
+  async function applySurvey(appliedSurvey: PlotSurvey): Promise<void> {
     const undoSurvey = await dispatch(saveSurvey(compartment, appliedSurvey));
     showMessage(t('field:survey.applied'), { label: t('common:undo'), onPress: () => dispatch(undoSurvey) });
   }
@@ -52,7 +59,7 @@ export function PlotSection({ compartment }: { compartment: Compartment }): Reac
             label={t('field:survey.apply')}
             variant="secondary"
             icon="check"
-            onPress={() => applyFigures(survey)}
+            onPress={() => applySurvey(survey)}
           />
         )}
       </SurveyTable>

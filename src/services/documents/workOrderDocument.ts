@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 
 import { SQUARE_METRES_PER_HECTARE } from '@latvus/domain/geometry/area.ts';
 import { findMarkerPosition } from '@latvus/domain/geometry/labelPosition.ts';

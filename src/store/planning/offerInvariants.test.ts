@@ -59,7 +59,7 @@ function listRows(page: string, classPattern: string): string[][] {
   );
 }
 
-function checkFigures(device, proposal, page: string) {
+function checkTotals(device, proposal, page: string) {
   const message = 'the screen, the PDF and the export agree';
   expect(extractText(page), message).toContain(
     `Total volume ${formatQuantity(proposal.totalVolumeM3, 'volume', 'metric')} Total value ${formatMoney(proposal.totalValue, 'EUR')}`,
@@ -192,7 +192,7 @@ async function runScenario({ anna, property }, seed: number, deviceCount: number
 
     for (const current of selectProposals(device.state, property.id)) {
       const page = await renderDocument(device, current.id);
-      checkFigures(device, current, page);
+      checkTotals(device, current, page);
       if (current.signature) {
         expect(getTerms(current), 'a signature belongs to the shown terms').toEqual(
           termsBySigner.get(current.signature.signerName),
