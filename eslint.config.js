@@ -12,6 +12,25 @@ const DEVICE_TIME = {
 };
 const DIRECT_SAVE = { selector: 'ImportSpecifier[imported.name="saveRecords"]', message: 'Dispatch a feature thunk.' };
 
+const DIRECT_REQUEST = {
+  selector: 'CallExpression[callee.name="fetch"], NewExpression[callee.name="XMLHttpRequest"]',
+  message: 'Use the clients of src/services/api.',
+};
+const STAND_IN_MESSAGE = 'Pass a stand-in through DeviceServices from dev/index.ts.';
+const STAND_IN_BRANCH = {
+  selector: `Identifier[name='__DEV__'], Literal[value='web'], CallExpression[callee.object.name='Platform'] Property[key.name='web']`,
+  message: STAND_IN_MESSAGE,
+};
+const DYNAMIC_IMPORT = {
+  selector: 'ImportExpression[source.value=/^([.][.]|@latvus)/]',
+  message: 'Use a static import, which the layer rules check.',
+};
+const LITERAL_SENTENCE = {
+  selector: `:matches(Literal[value=/^[A-Z][a-z]+ [a-z]/], TemplateElement[value.raw=/(^|>)\\s*[A-Z][a-z]+( [a-z]|\\s*<)/]):not(NewExpression[callee.name=/^(?!Api|Geometry|Rule|Storage).*Error$/] *)`,
+  message: 'Put the text in a catalogue, and use t() or createMessage().',
+};
+const APP_SYNTAX = [DEVICE_TIME, DIRECT_REQUEST, STAND_IN_BRANCH, DYNAMIC_IMPORT];
+
 const TEXT_NAME = '/(^|[a-z-])([lL]abel|[tT]itle|[mM]essage|[hH]int|[cC]aption|[pP]laceholder|[dD]etail)$/';
 const TEXT_PARENT = `:matches(JSXAttribute[name.name=${TEXT_NAME}], Property[key.name=${TEXT_NAME}], JSXElement, JSXFragment, CallExpression[callee.name='showMessage'])`;
 const SENTENCE = '/[a-zA-Z]{2} [a-z]{2}/';
@@ -31,7 +50,11 @@ const LITERAL_TEXT = {
 };
 
 function restrictSyntax(files, restrictions) {
-  return { files, ignores: TEST_FILES, rules: { 'no-restricted-syntax': ['error', ...restrictions] } };
+  return {
+    files,
+    ignores: [...TEST_FILES, '**/locales/**'],
+    rules: { 'no-restricted-syntax': ['error', ...restrictions] },
+  };
 }
 
 export default defineConfig(
@@ -88,8 +111,10 @@ export default defineConfig(
     },
   },
   { files: ['**/locales/**'], rules: { 'max-lines': 'off' } },
-  restrictSyntax(['src/**'], [DEVICE_TIME]),
-  restrictSyntax(['src/{navigation,screens,components,hooks}/**'], [DEVICE_TIME, DIRECT_SAVE, LITERAL_TEXT]),
+  restrictSyntax(['backend/src/**'], [DYNAMIC_IMPORT]),
+  restrictSyntax(['index.ts', 'App.tsx', 'src/**', 'domain/**'], [...APP_SYNTAX, LITERAL_SENTENCE]),
+  restrictSyntax(['src/{navigation,screens,components,hooks}/**'], [...APP_SYNTAX, DIRECT_SAVE, LITERAL_TEXT]),
+  restrictSyntax(['**/*.{web,native,ios,android}.{ts,tsx}'], [{ selector: 'Program', message: STAND_IN_MESSAGE }]),
   {
     files: ['App.tsx', 'src/**', 'domain/**'],
     ignores: TEST_FILES,
