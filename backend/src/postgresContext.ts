@@ -3,7 +3,7 @@ import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
 import { createLogger } from './platform/createLogger.ts';
 import { prepareDataDirectory } from './platform/dataDirectories.ts';
-import { createDatabase } from './platform/database/createDatabase.ts';
+import { createDatabase, runWithDatabase } from './platform/database/createDatabase.ts';
 import type { Database } from './platform/database/databaseSchema.ts';
 import { migrateDatabase } from './platform/database/migrateDatabase.ts';
 import { createPostgresEventPublisher, subscribeToPostgresEvents } from './platform/events/postgresEventBus.ts';
@@ -31,12 +31,16 @@ export async function createPostgresContext(
   settings: Settings,
   logger: Logger = createLogger(settings.logLevel),
 ): Promise<PostgresContext> {
-  const { database, pool } = createDatabase(settings.databaseUrl, settings.databasePoolSize, logger);
-  await migrateDatabase(database, pool, logger).catch(async (error: unknown) => {
-    await pool.end();
+  await runWithDatabase(settings.databaseUrl, logger, (database, pool) =>
+    migrateDatabase(database, pool, logger),
+  ).catch((error: unknown) => {
     throw new Error('could not open or migrate the database that DATABASE_URL names', { cause: error });
   });
   await prepareDataDirectory(settings.dataDirectory);
+  const { database, pool } = createDatabase(settings.databaseUrl, logger, {
+    poolSize: settings.databasePoolSize,
+    timeoutMs: 1000 * settings.databaseTimeoutSeconds,
+  });
   const stores = createStores(database);
   return {
     ...stores,

@@ -17,6 +17,8 @@ export interface LocalServerOptions {
   clock?: Clock;
   hasWorker?: boolean;
   tokenLifetimeSeconds?: number;
+  /** Settings, by their variables' names. */
+  environment?: Record<string, string>;
   logger?: ServerContext['logger'];
 }
 
@@ -41,16 +43,17 @@ export function createTemporaryDataDirectory(): Promise<string> {
 }
 
 export async function createLocalSettings(
-  { tokenLifetimeSeconds }: LocalServerOptions,
+  { tokenLifetimeSeconds, environment }: LocalServerOptions,
   databaseUrl: string = DEVELOPMENT_DATABASE_URL,
 ): Promise<Settings> {
   return parseSettings({
     DATABASE_URL: databaseUrl,
     DATABASE_POOL_SIZE: '4',
     JWT_SECRET: DEVELOPMENT_JWT_SECRET,
-    DATA_DIRECTORY: await createTemporaryDataDirectory(),
+    DATA_DIRECTORY: environment?.DATA_DIRECTORY ?? (await createTemporaryDataDirectory()),
     TOKEN_LIFETIME_SECONDS: tokenLifetimeSeconds?.toString(),
     LOG_LEVEL: 'error',
+    ...environment,
   });
 }
 

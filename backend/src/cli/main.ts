@@ -2,7 +2,7 @@ import { createLogger } from '../platform/createLogger.ts';
 import { createPostgresContext } from '../postgresContext.ts';
 import { exitWithError, loadSettings } from '../platform/processLifecycle.ts';
 import { importLayerCommand } from './importLayerCommand.ts';
-import { resetPasswordCommand } from './resetPasswordCommand.ts';
+import { createAccountCommand, resetPasswordCommand } from './accountCommands.ts';
 import { listLayersCommand, removeLayerCommand, editLayerCommand } from './sharedLayerCommands.ts';
 import { addTileSourceCommand } from './addTileSourceCommand.ts';
 
@@ -12,6 +12,7 @@ const COMMANDS = [
   listLayersCommand,
   editLayerCommand,
   removeLayerCommand,
+  createAccountCommand,
   resetPasswordCommand,
 ];
 

@@ -6,53 +6,113 @@ import { createMessage, type Message } from '@latvus/domain/i18n/messages.ts';
 import { sanitizeText } from '@latvus/domain/records/fieldSchemas.ts';
 
 import { assertFreeDiskSpace, createTemporaryDirectory, removeDirectory } from '../platform/dataDirectories.ts';
+import { createReservedDirectory, measureTemporaryFiles } from '../platform/diskUsage.ts';
 import { HttpError } from '../platform/HttpError.ts';
 import type { UploadedFile } from '../platform/uploadedFile.ts';
-import { recheckAuthentication } from './authentication.ts';
+import { isWithinQuota } from '../services/layers/teamQuota.ts';
+import type { ServerContext } from '../services/serverContext.ts';
+import { getMember, recheckAuthentication } from './authentication.ts';
 
 interface UploadOptions {
-  dataDirectory: string;
+  context: ServerContext;
   maxBytes: number;
   tooLargeMessage: Message;
+  /** False for a file that is not kept. */
+  usesQuota: boolean;
 }
 
 const MAX_FIELD_COUNT = 20;
 const MAX_FIELD_BYTES = 16 * 1024;
 const MAX_FORM_OVERHEAD_BYTES = 2 * MAX_FIELD_COUNT * MAX_FIELD_BYTES;
+// A phone abandons an upload 60 s after it has passed the last byte to its send buffer.
+const REPLY_TIMEOUT_MS = 50_000;
+
+/** The caller's own reservation must exist, so that of two concurrent uploads at least one counts the other. */
+async function assertReservationsFit(context: ServerContext, teamId: string): Promise<void> {
+  const { dataDirectory, teamQuotaGibibytes: quotaGibibytes } = context.settings;
+  if (await isWithinQuota(context, teamId, await measureTemporaryFiles(dataDirectory, teamId))) return;
+  // Every release of the app keeps a photo queued after a 5xx status.
+  throw new HttpError(507, 'quotaExceeded', createMessage('layerRules:file.quotaExceeded', { quotaGibibytes }));
+}
+
+async function receiveFile(
+  request: Request,
+  response: Response,
+  { maxBytes, tooLargeMessage }: UploadOptions,
+  directory: string,
+): Promise<UploadedFile> {
+  const parseForm = multer({
+    dest: directory,
+    defParamCharset: 'utf8',
+    limits: { fileSize: maxBytes, files: 1, fields: MAX_FIELD_COUNT, fieldSize: MAX_FIELD_BYTES },
+  }).single('file');
+  try {
+    // multer would wait for ever for a request that was aborted before it started listening.
+    if (request.destroyed) throw new Error('Request aborted');
+    await promisify(parseForm)(request, response);
+  } catch (error) {
+    const { code, syscall, message } = error as NodeJS.ErrnoException;
+    if (code === 'LIMIT_FILE_SIZE') throw new HttpError(413, 'fileTooLarge', tooLargeMessage);
+    // A failed system call, such as a write to a full disk, is not the client's fault.
+    if (syscall) throw error;
+    throw new HttpError(400, 'invalidUpload', createMessage('server:unreadableUpload', { reason: message }));
+  }
+  if (!request.file) throw new HttpError(400, 'missingFile', createMessage('server:missingFile'));
+  const { path, originalname, size } = request.file;
+  return { path, fileName: sanitizeText(originalname), byteCount: size };
+}
+
+/** Rejects, and aborts the signal of `operation`, if `response` has not started after REPLY_TIMEOUT_MS. */
+function runWithReplyTimeout<Result>(
+  response: Response,
+  operation: (signal: AbortSignal) => Promise<Result>,
+): Promise<Result> {
+  const controller = new AbortController();
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      if (response.headersSent) return;
+      const error = new HttpError(503, 'unavailable', createMessage('server:unavailable'));
+      controller.abort(error);
+      reject(error);
+    }, REPLY_TIMEOUT_MS);
+    operation(controller.signal)
+      .finally(() => clearTimeout(timer))
+      .then(resolve, reject);
+  });
+}
 
 /**
  * Streams the multipart part `file` to disk, puts the text fields in `request.body` and calls `handleFile`. The file's
- * directory is removed afterwards, so `handleFile` must move a file that it keeps.
+ * directory is removed afterwards, so `handleFile` must move a file that it keeps. Once `signal` is aborted, the client
+ * has been told to try again: `handleFile` must then neither reply nor store what a second attempt would duplicate.
  */
 export async function receiveUpload<Result>(
   request: Request,
   response: Response,
-  { dataDirectory, maxBytes, tooLargeMessage }: UploadOptions,
-  handleFile: (file: UploadedFile) => Promise<Result>,
+  options: UploadOptions,
+  handleFile: (file: UploadedFile, signal: AbortSignal) => Promise<Result>,
 ): Promise<Result> {
-  const sizeError = new HttpError(413, 'fileTooLarge', tooLargeMessage);
-  const declaredBytes = Number(request.headers['content-length'] ?? 0);
-  if (declaredBytes > maxBytes + MAX_FORM_OVERHEAD_BYTES) throw sizeError;
+  const { context, maxBytes, tooLargeMessage, usesQuota } = options;
+  const { dataDirectory } = context.settings;
+  const { teamId } = getMember(request);
+  const declaredBytes = Number(request.headers['content-length'] ?? maxBytes);
+  if (declaredBytes > maxBytes + MAX_FORM_OVERHEAD_BYTES) throw new HttpError(413, 'fileTooLarge', tooLargeMessage);
   await assertFreeDiskSpace(dataDirectory, declaredBytes);
 
-  const directory = await createTemporaryDirectory(dataDirectory);
+  const directory = usesQuota
+    ? await createReservedDirectory(dataDirectory, teamId, declaredBytes)
+    : await createTemporaryDirectory(dataDirectory);
+  let file: UploadedFile;
   try {
-    const parseForm = multer({
-      dest: directory,
-      defParamCharset: 'utf8',
-      limits: { fileSize: maxBytes, files: 1, fields: MAX_FIELD_COUNT, fieldSize: MAX_FIELD_BYTES },
-    }).single('file');
-    await promisify(parseForm)(request, response).catch((error: NodeJS.ErrnoException) => {
-      if (error.code === 'LIMIT_FILE_SIZE') throw sizeError;
-      // A failed system call, such as a write to a full disk, is not the client's fault.
-      if (error.syscall) throw error;
-      throw new HttpError(400, 'invalidUpload', createMessage('server:unreadableUpload', { reason: error.message }));
-    });
-    if (!request.file) throw new HttpError(400, 'missingFile', createMessage('server:missingFile'));
-    await recheckAuthentication(request);
-    const { path, originalname, size } = request.file;
-    return await handleFile({ path, fileName: sanitizeText(originalname), byteCount: size });
-  } finally {
+    if (usesQuota) await assertReservationsFit(context, teamId);
+    file = await receiveFile(request, response, options, directory);
+  } catch (error) {
     await removeDirectory(directory);
+    throw error;
   }
+  return runWithReplyTimeout(response, (signal) =>
+    recheckAuthentication(request)
+      .then(() => handleFile(file, signal))
+      .finally(() => removeDirectory(directory)),
+  );
 }

@@ -33,10 +33,10 @@ export function getTemporaryRoot(dataDirectory: string): string {
 }
 
 /** The directory is on the file system of `dataDirectory`, so its files can be renamed into their final location. */
-export async function createTemporaryDirectory(dataDirectory: string): Promise<string> {
+export async function createTemporaryDirectory(dataDirectory: string, prefix = 'work'): Promise<string> {
   const temporaryRoot = getTemporaryRoot(dataDirectory);
   await mkdir(temporaryRoot, { recursive: true });
-  return mkdtemp(join(temporaryRoot, 'work-'));
+  return mkdtemp(join(temporaryRoot, `${prefix}-`));
 }
 
 /** A rejection handler that turns ENOENT into null. */

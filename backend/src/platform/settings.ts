@@ -19,8 +19,11 @@ const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
   TRUST_PROXY: z.string().default('loopback'),
+  SIGNUP: z.enum(['open', 'invited'], 'must be open or invited').default('open'),
+  TEAM_QUOTA_GB: z.coerce.number('must be a number').positive('must be positive').default(50),
   TOKEN_LIFETIME_SECONDS: createCountSchema(3600),
   DATABASE_POOL_SIZE: createCountSchema(10),
+  DATABASE_TIMEOUT_SECONDS: createCountSchema(30),
   WORKER_CONCURRENCY: createCountSchema(3),
   WORKER_TIMEOUT_SECONDS: createCountSchema(30),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
@@ -30,6 +33,9 @@ export interface ServerSettings {
   jwtSecret: string;
   /** Absolute path, shared by all API and worker processes. */
   dataDirectory: string;
+  /** When false, only an address with an open invitation can sign up. */
+  isSignupOpen: boolean;
+  teamQuotaGibibytes: number;
   tokenLifetimeSeconds: number;
   /** Express's `trust proxy` value: a hop count, or comma-separated addresses and subnets. */
   trustProxy: number | string;
@@ -38,6 +44,7 @@ export interface ServerSettings {
 export interface Settings extends ServerSettings {
   databaseUrl: string;
   databasePoolSize: number;
+  databaseTimeoutSeconds: number;
   host: string;
   port: number;
   workerConcurrency: number;
@@ -58,11 +65,14 @@ export function parseSettings(environment: Record<string, string | undefined>): 
   return {
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
+    databaseTimeoutSeconds: variables.DATABASE_TIMEOUT_SECONDS,
     jwtSecret: variables.JWT_SECRET,
     dataDirectory: resolve(variables.DATA_DIRECTORY),
     host: variables.HOST,
     port: variables.PORT,
     trustProxy: /^\d+$/.test(variables.TRUST_PROXY) ? Number(variables.TRUST_PROXY) : variables.TRUST_PROXY,
+    isSignupOpen: variables.SIGNUP === 'open',
+    teamQuotaGibibytes: variables.TEAM_QUOTA_GB,
     tokenLifetimeSeconds: variables.TOKEN_LIFETIME_SECONDS,
     workerConcurrency: variables.WORKER_CONCURRENCY,
     workerTimeoutSeconds: variables.WORKER_TIMEOUT_SECONDS,

@@ -20,7 +20,10 @@ export interface MediaRepository {
     content: Pick<MediaFile, 'teamId' | 'recordId' | 'fileName' | 'sha256'>,
   ) => Promise<MediaFile | undefined>;
   listByTeam: (teamId: string) => Promise<MediaFile[]>;
+  /** The size of all the team's files, or of those of `recordIds`. */
+  sumBytes: (teamId: string, recordIds?: string[]) => Promise<number>;
   insert: (media: MediaFile) => Promise<void>;
   markReferenced: (teamId: string, keys: string[], referencedAt: string) => Promise<void>;
+  deleteByRecord: (teamId: string, recordId: string) => Promise<void>;
   deleteByKeys: (teamId: string, keys: string[]) => Promise<void>;
 }

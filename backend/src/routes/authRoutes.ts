@@ -8,7 +8,7 @@ import { HttpError } from '../platform/HttpError.ts';
 import { createAuthentication, getSession } from '../middleware/authentication.ts';
 import { createJsonBodyParser } from '../middleware/jsonBody.ts';
 import type { ServerContext } from '../services/serverContext.ts';
-import { createAccount, deleteAccount } from '../services/accounts/accounts.ts';
+import { assertSignupAllowed, createAccount, deleteAccount } from '../services/accounts/accounts.ts';
 import { findUserByPassword, setPassword } from '../services/accounts/passwords.ts';
 import { consumeAttempt } from '../platform/rateLimits.ts';
 import { createSession, endSession, refreshSession } from '../services/accounts/sessions.ts';
@@ -37,6 +37,7 @@ export function createAuthRoutes(context: ServerContext): Router {
   router.post('/auth/signup', parseBody, async (request, response) => {
     const fields = signupSchema.parse(request.body);
     await consumeAttempt(context.rateLimiters.signupByAddress, getClientAddress(request));
+    await assertSignupAllowed(context, fields.email);
     response.json(await createSession(context, await createAccount(context, fields)));
   });
 

@@ -38,19 +38,22 @@ const optionsSchema = z.object({
   encoding: allowBlank(z.string(ENCODING_MESSAGE).transform(findEncodingName).pipe(z.string(ENCODING_MESSAGE))),
 });
 
-export function createImportRoutes({ settings, logger }: ServerContext): Router {
+export function createImportRoutes(context: ServerContext): Router {
+  const { logger } = context;
   const uploadOptions = {
-    dataDirectory: settings.dataDirectory,
+    context,
+    usesQuota: false,
     maxBytes: MAX_IMPORT_BYTES,
     tooLargeMessage: IMPORT_SIZE_MESSAGE,
   };
 
   return Router().post('/imports/preview', compressReply, async (request, response) => {
-    await receiveUpload(request, response, uploadOptions, async ({ path, fileName: uploadName }) => {
+    await receiveUpload(request, response, uploadOptions, async ({ path, fileName: uploadName }, signal) => {
       const { fileName = uploadName, ...options } = optionsSchema.parse(request.body);
       const outputPath = `${path}.preview.json`;
       await runGisTask({ type: 'preview', sourcePath: path, outputPath, fileName, options }, logger);
-      await sendOutputFile(response.type('json'), outputPath);
+      signal.throwIfAborted();
+      await sendOutputFile(response.type('json').writeHead(200), outputPath);
     });
   });
 }

@@ -35,17 +35,19 @@ export function createLayerRoutes(context: ServerContext): Router {
   const router = Router();
   const { layers, records } = context.repositories;
   const uploadOptions = {
-    dataDirectory: context.settings.dataDirectory,
+    context,
+    usesQuota: true,
     maxBytes: MAX_LAYER_FILE_BYTES,
     tooLargeMessage: LAYER_FILE_TOO_LARGE_MESSAGE,
   };
 
   router.post('/layers', async (request, response) => {
     const { teamId } = getAdmin(request);
-    const layerId = await receiveUpload(request, response, uploadOptions, ({ path, fileName }) =>
+    const layerId = await receiveUpload(request, response, uploadOptions, ({ path, fileName }, signal) =>
       queueLayerImport(context, teamId, {
         path,
         fileName,
+        signal,
         partIds: partIdsSchema.parse(request.body.partIds),
         fields: layerFieldsSchema.parse(request.body),
         sidecars: sidecarsSchema.parse(request.body),

@@ -29,7 +29,8 @@ const downloadQuerySchema = z.object({
 export function createMediaRoutes(context: ServerContext): Router {
   const router = Router();
   const uploadOptions = {
-    dataDirectory: context.settings.dataDirectory,
+    context,
+    usesQuota: true,
     maxBytes: MAX_PHOTO_BYTES,
     tooLargeMessage: createMessage('server:photoTooLarge', { maxMebibytes: MAX_PHOTO_MEBIBYTES }),
   };

@@ -54,6 +54,8 @@ export default {
     mixedSystems: "Its coordinate system or height unit differs from the other files'. Add it as a layer of its own.",
     scanTooWide: 'The files lie too far apart for one layer. Add each area, up to about 50 km across, on its own.',
     timeout: 'Reading the file took too long. Try again later, or split it into smaller files.',
+    quotaExceeded:
+      'Your team’s storage ({{quotaGibibytes}} GB) has no room for this. Delete old flights or map layers, or ask the server’s operator for more.',
   },
   serverFailure: 'The server could not process the file. Try again later.',
   notFound: 'This map layer has been replaced or removed.',

@@ -34,4 +34,6 @@ export default {
   notTeamMember: 'Create or join a team first.',
   apiField: '{{fieldName}}',
   diskFull: 'The server’s disk is full. Tell its operator.',
+  notInvited:
+    'New accounts on this server need an invitation. Ask your team’s admin to invite {{email}}, or sign in if you have an account.',
 } as const;

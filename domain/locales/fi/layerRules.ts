@@ -59,6 +59,8 @@ export default {
     scanTooWide:
       'Tiedostot ovat liian kaukana toisistaan yhdelle karttatasolle. Lisää kukin enintään noin 50 km leveä alue erikseen.',
     timeout: 'Tiedoston lukeminen kesti liian kauan. Yritä myöhemmin uudelleen tai jaa se pienemmiksi tiedostoiksi.',
+    quotaExceeded:
+      'Tiimin tallennustila ({{quotaGibibytes}} Gt) ei riitä. Poista vanhoja lentoja tai karttatasoja tai pyydä lisää tilaa palvelimen ylläpitäjältä.',
   },
   serverFailure: 'Palvelin ei pystynyt käsittelemään tiedostoa. Yritä myöhemmin uudelleen.',
   notFound: 'Tämä karttataso on korvattu tai poistettu.',

@@ -35,4 +35,6 @@ export default {
   notTeamMember: 'Luo ensin tiimi tai liity tiimiin.',
   apiField: 'Kenttä {{fieldName}}',
   diskFull: 'Palvelimen levy on täynnä. Kerro asiasta ylläpitäjälle.',
+  notInvited:
+    'Uusi tili vaatii tällä palvelimella kutsun. Pyydä tiimin ylläpitäjää kutsumaan {{email}} tai kirjaudu sisään, jos sinulla on jo tili.',
 } as const;

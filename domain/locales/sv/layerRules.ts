@@ -55,6 +55,8 @@ export default {
     scanTooWide:
       'Filerna ligger för långt från varandra för ett kartlager. Lägg till varje område, högst cirka 50 km brett, för sig.',
     timeout: 'Det tog för lång tid att läsa filen. Försök igen senare eller dela upp den i mindre filer.',
+    quotaExceeded:
+      'Teamets lagringsutrymme ({{quotaGibibytes}} GB) räcker inte. Ta bort gamla flygningar eller kartlager, eller be den som sköter servern om mer.',
   },
   serverFailure: 'Servern kunde inte bearbeta filen. Försök igen senare.',
   notFound: 'Kartlagret har ersatts eller tagits bort.',

@@ -36,4 +36,6 @@ export default {
   notTeamMember: 'Skapa eller gå med i ett team först.',
   apiField: 'Fältet {{fieldName}}',
   diskFull: 'Serverns disk är full. Meddela den som sköter servern.',
+  notInvited:
+    'Nya konton på den här servern kräver en inbjudan. Be teamets administratör bjuda in {{email}}, eller logga in om du redan har ett konto.',
 } as const;

@@ -25,8 +25,9 @@ import { RejectedGroupActions, RejectionActions } from './RejectionActions.tsx';
 
 function PendingPill({ taskName }: { taskName: TaskName }): ReactElement {
   const isConnected = useAppSelector(({ sync, session }) => sync.isConnected && session.phase !== 'expired');
-  const { state, failureCount } = useAppSelector(({ sync }) => sync.tasks[taskName]);
+  const { state, failureCount, lastError } = useAppSelector(({ sync }) => sync.tasks[taskName]);
   if (!isConnected) return <StatusPill tone="amber" label={t('sync:queue.waitingForConnection')} />;
+  if (lastError?.isStorageFull) return <StatusPill tone="warning" label={t('sync:queue.waitingForSpace')} />;
   if (failureCount > MAX_RETRY_COUNT)
     return <StatusPill tone="warning" label={t('sync:queue.paused', { retryCount: MAX_RETRY_COUNT })} />;
   if (failureCount > 0)

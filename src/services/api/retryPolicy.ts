@@ -18,6 +18,11 @@ export function isTransientError(error: unknown): boolean {
   return TRANSIENT_CLIENT_STATUSES.includes(error.status) || TRANSIENT_CODES.includes(error.code);
 }
 
+/** Whether the team's quota or the server's disk has no room for an upload. */
+export function isStorageFullError(error: unknown): boolean {
+  return error instanceof ApiError && ['quotaExceeded', 'diskFull'].includes(error.code);
+}
+
 /** Doubles for each failure after the first. Jitter keeps clients from retrying at the same instant. */
 export function calculateBackoffMs(failureCount: number): number {
   return Math.min(BASE_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS) * (0.5 + Math.random() / 2);

@@ -1,21 +1,21 @@
 import { hasStatus } from './ApiError.ts';
 import { getErrorMessage } from './getErrorMessage.ts';
 import type { Runtime } from './runtime.ts';
-import { calculateBackoffMs, MAX_RETRY_COUNT } from './retryPolicy.ts';
+import { calculateBackoffMs, isStorageFullError, MAX_RETRY_COUNT } from './retryPolicy.ts';
 
 export interface TaskStatus {
   state: 'idle' | 'running' | 'waiting' | 'paused';
   /** Consecutive failed attempts. */
   failureCount: number;
   /** Cleared by the next success. */
-  lastError: { message: string; isConnectionError: boolean; isAppTooOld: boolean } | null;
+  lastError: { message: string; isConnectionError: boolean; isAppTooOld: boolean; isStorageFull: boolean } | null;
 }
 
 export const IDLE_TASK_STATUS: TaskStatus = { state: 'idle', failureCount: 0, lastError: null };
 
 /** Stays true during a paused task's further attempts, until one succeeds. */
-export function isTaskPaused({ failureCount }: TaskStatus): boolean {
-  return failureCount > MAX_RETRY_COUNT;
+export function isTaskPaused({ failureCount, lastError }: Omit<TaskStatus, 'state'>): boolean {
+  return failureCount > (lastError?.isStorageFull ? 0 : MAX_RETRY_COUNT);
 }
 
 export interface TaskAttempt {
@@ -41,7 +41,7 @@ export interface RetryingTask {
   interruptRun(): void;
 }
 
-/** A background loop that retries MAX_RETRY_COUNT times with backoff and then pauses. */
+/** A background loop that retries MAX_RETRY_COUNT times with backoff and then pauses. A full server pauses it at once. */
 export function createRetryingTask({ runtime, canRun, runStep, onStatusChange }: TaskOptions): RetryingTask {
   let status = IDLE_TASK_STATUS;
   let currentRun = Promise.resolve();
@@ -62,8 +62,9 @@ export function createRetryingTask({ runtime, canRun, runStep, onStatusChange }:
       message: getErrorMessage(error),
       isConnectionError: hasStatus(error, null),
       isAppTooOld: hasStatus(error, 426),
+      isStorageFull: isStorageFullError(error),
     };
-    updateStatus({ state: failureCount > MAX_RETRY_COUNT ? 'paused' : 'waiting', failureCount, lastError });
+    updateStatus({ state: isTaskPaused({ failureCount, lastError }) ? 'paused' : 'waiting', failureCount, lastError });
     if (status.state === 'paused') return;
     cancelRetry = runtime.startTimer(calculateBackoffMs(failureCount), () => {
       currentRun = runSteps();
@@ -85,7 +86,9 @@ export function createRetryingTask({ runtime, canRun, runStep, onStatusChange }:
   }
 
   function requestRun(): Promise<void> {
-    if (status.state === 'idle' || status.state === 'paused') currentRun = runSteps();
+    // Each attempt on a full server would send whole photos, perhaps over a metered connection.
+    const canRetry = status.state === 'paused' && !status.lastError?.isStorageFull;
+    if (status.state === 'idle' || canRetry) currentRun = runSteps();
     return currentRun;
   }
 

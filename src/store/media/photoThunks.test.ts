@@ -5,6 +5,7 @@ import { writeDraft } from '../records/drafts.ts';
 import { discardRejectedPhotos, loadPhotoPath, storePhoto } from './photoThunks.ts';
 import { selectPropertySyncState } from '../records/recordSelectors.ts';
 import { selectSyncItems } from '../records/syncItemSelectors.ts';
+import { selectStorageFullMessage } from '../records/syncSelectors.ts';
 import { createPickedFile } from '../test/memoryFiles.ts';
 import { createPhotoFile, test } from '../test/teamFixture.ts';
 import { waitFor } from '../test/TestDevice.ts';
@@ -33,6 +34,31 @@ test('a record and its photos are one item, which is pending until the last phot
   await device.restartApp();
   await device.completeSync();
   expect([device.status.pendingCount, selectPropertySyncState(device.state, property.id)]).toEqual([0, 'synced']);
+});
+
+test('a full quota leaves photos queued without resending them, and records still sync', async ({
+  server,
+  anna,
+  property,
+  device,
+}) => {
+  server.context.settings.teamQuotaGibibytes = 1e-6;
+  const { photoKeys } = await saveDamageWithPhotos(device, property.id, [await createPhotoFile()]);
+  await device.completeSync();
+  expect(device.status).toMatchObject({ isPaused: true, pendingCount: 1, rejectedCount: 0 });
+  expect(selectStorageFullMessage(device.state)).toContain('Delete old flights');
+
+  const uploadFile = vi.spyOn(device.services.fileTransfer, 'uploadFile');
+  const laterDamage = await saveDamageWithPhotos(device, property.id, []);
+  device.advanceTime(60_000);
+  await waitFor(() => expect(device.status).toMatchObject({ isSyncing: false, pendingCount: 1 }));
+  expect(await anna.findRecord('damageRecord', laterDamage.id)).toBeDefined();
+  expect(uploadFile).not.toHaveBeenCalled();
+
+  server.context.settings.teamQuotaGibibytes = 1;
+  await device.completeSync();
+  expect([device.status.pendingCount, selectStorageFullMessage(device.state)]).toEqual([0, null]);
+  expect((await anna.request('GET', `/media/${photoKeys[0]}`)).status).toBe(200);
 });
 
 test('a colleague downloads a photo once, and then has it offline', async ({ property, device, benDevice }) => {

@@ -34,6 +34,25 @@ function blockCallsAfter(object, methodName, callCount) {
   );
 }
 
+test('an upload that fills the quota keeps the other photos, and sends them when there is room', async ({
+  server,
+  anna,
+  property,
+  device,
+}) => {
+  server.context.settings.teamQuotaGibibytes = (10 * photoBytes.length) / 2 ** 30;
+  const missionId = await createOfflineMission(device, property);
+  await device.dispatch(queueMissionPhotos(missionId, files));
+  await device.completeSync();
+  expect(device.status).toMatchObject({ isPaused: true, pendingCount: 1, rejectedCount: 0 });
+  expect(selectMissionUpload(device.state, missionId).queuedCount).toBeGreaterThan(10);
+
+  server.context.settings.teamQuotaGibibytes = 1;
+  await device.restartApp();
+  await device.completeSync();
+  expect(await anna.findRecord('flightMission', missionId)).toMatchObject({ uploadedPhotoCount: files.length });
+});
+
 test('an upload resumes after a restart without resending, and then requests processing', async ({
   anna,
   property,

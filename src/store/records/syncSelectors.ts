@@ -92,6 +92,12 @@ export const selectSyncStatus: (state: RootState) => SyncStatus = createSelector
   { memoize: lruMemoize },
 );
 
+/** Why the server has no room for this device's queued photos, or null. */
+export function selectStorageFullMessage({ sync }: RootState): string | null {
+  const { lastError } = sync.tasks.upload;
+  return lastError?.isStorageFull ? lastError.message : null;
+}
+
 /** The name of a colleague who is editing the record now. */
 export function selectEditorName({ sync }: RootState, recordId: string): string | undefined {
   return sync.editorNamesByRecordId[recordId];

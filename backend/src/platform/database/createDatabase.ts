@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -8,6 +8,10 @@ const CONNECTION_TIMEOUT_MS = 20_000;
 
 // Bounds the time for which an unreachable process can hold a team's lock.
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+
+// PostgreSQL cancels a slow statement itself. The client's later timeout is for a server that does not answer.
+const CANCELLATION_GRACE_MS = 1_000;
+const CONNECTION_FAILURE_SQLSTATE = '08006';
 
 /** The pool discards a broken connection and opens a new one on demand. */
 export function createPool(options: pg.PoolConfig, logger: Logger): pg.Pool {
@@ -26,21 +30,48 @@ export function createPool(options: pg.PoolConfig, logger: Logger): pg.Pool {
   return pool;
 }
 
-/** Reads timestamptz as an ISO string and bigint as a number. */
+/** pg's own errors, such as its timeouts, have no code. */
+function throwWithSqlState(error: Error): never {
+  throw error instanceof pg.DatabaseError ? error : Object.assign(error, { code: CONNECTION_FAILURE_SQLSTATE });
+}
+
+/** Closes the connection after a timeout. pg would reuse it, although its query, such as `begin`, may still run. */
+async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
+  const client = await pool.connect().catch(throwWithSqlState);
+  const runQuery = (text: string, values: unknown[]): Promise<unknown> =>
+    client.query(text, values).catch((error: Error) => {
+      if (!(error instanceof pg.DatabaseError)) void client.end();
+      throwWithSqlState(error);
+    });
+  return { query: runQuery as PostgresPoolClient['query'], release: client.release };
+}
+
+/** Reads timestamptz as an ISO string and bigint as a number. Without `timeoutMs`, a query may take any time. */
 export function createDatabase(
   databaseUrl: string,
-  poolSize: number,
   logger: Logger,
+  { poolSize, timeoutMs }: { poolSize?: number; timeoutMs?: number } = {},
 ): { database: Database; pool: pg.Pool } {
   const { INT8, TIMESTAMPTZ } = pg.types.builtins;
   const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
   const types = new pg.TypeOverrides();
   types.setTypeParser(TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());
   types.setTypeParser(INT8, Number);
-  const pool = createPool({ connectionString: databaseUrl, max: poolSize, types }, logger);
+  const timeouts = { statement_timeout: timeoutMs, query_timeout: timeoutMs && timeoutMs + CANCELLATION_GRACE_MS };
+  const pool = createPool({ connectionString: databaseUrl, max: poolSize, types, ...timeouts }, logger);
   const database = new Kysely<DatabaseSchema>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: { connect: () => acquireClient(pool), end: () => pool.end() } }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   return { database, pool };
+}
+
+/** Runs a long task, such as a migration or a backup, on connections of its own that have no query timeout. */
+export async function runWithDatabase<Result>(
+  databaseUrl: string,
+  logger: Logger,
+  operation: (database: Database, pool: pg.Pool) => Promise<Result>,
+): Promise<Result> {
+  const { database, pool } = createDatabase(databaseUrl, logger);
+  return operation(database, pool).finally(() => pool.end());
 }

@@ -5,10 +5,19 @@ import type { signupSchema, User } from '@latvus/domain/api/accounts.ts';
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
 
 import { HttpError } from '../../platform/HttpError.ts';
-import type { StorageContext } from '../serverContext.ts';
+import type { ServerContext, StorageContext } from '../serverContext.ts';
 import { endMembership } from '../teams/membership.ts';
 import { runWithTeamLock } from '../teamTransaction.ts';
 import { hashPassword } from './passwords.ts';
+
+export async function assertSignupAllowed(
+  { repositories, settings, clock }: ServerContext,
+  email: string,
+): Promise<void> {
+  if (settings.isSignupOpen) return;
+  const invitations = await repositories.invitations.listOpen({ email }, clock.now().toISOString());
+  if (invitations.length === 0) throw new HttpError(403, 'notInvited', createMessage('server:notInvited', { email }));
+}
 
 export async function createAccount(
   { repositories }: StorageContext,

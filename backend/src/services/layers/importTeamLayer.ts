@@ -7,15 +7,23 @@ import type { LayerQuestion } from '@latvus/domain/layers/layerQuestions.ts';
 import { WORLD_BOUNDS } from '@latvus/domain/geometry/bounds.ts';
 
 import { removeDirectory } from '../../platform/dataDirectories.ts';
+import { measureImmutableDirectory } from '../../platform/diskUsage.ts';
 import type { LayerRecord } from '../../repositories/layerRepository.ts';
 import type { ServerContext } from '../serverContext.ts';
 import { runTeamTransaction } from '../teamTransaction.ts';
 import { buildLayerVersion } from './buildLayerVersion.ts';
-import { isLayerFileError } from '../../processing/raster/layerFileError.ts';
-import { createLayerVersion, removeLayerFiles, removeOtherVersions } from './layerFiles.ts';
+import { createLayerFileError, isLayerFileError } from '../../processing/raster/layerFileError.ts';
+import {
+  createLayerVersion,
+  type LayerVersion,
+  removeLayerFiles,
+  removeLayerVersion,
+  removeOtherVersions,
+} from './layerFiles.ts';
 import { saveLayerRecord } from './publishLayer.ts';
 import { keepReplacedScan } from './replacedScans.ts';
 import { createLayerNotFoundError, getPartPath, getUploadPath, type LayerImportRequest } from './teamLayers.ts';
+import { isWithinQuota } from './teamQuota.ts';
 import type { TilingControl } from '../../processing/raster/tiles/tileSet.ts';
 import { runInspection } from '../../processing/raster/geoTiff/runInspection.ts';
 
@@ -41,6 +49,13 @@ function createImportControl(
       enqueueSave(saveProgress).catch((error) => logger.warn(error, 'saving progressPct failed'));
     },
   };
+}
+
+/** Removes `version` and throws unless it fits. A layer can be many times larger than its compressed upload. */
+async function enforceQuota(context: ServerContext, teamId: string, version: LayerVersion): Promise<void> {
+  if (await isWithinQuota(context, teamId, await measureImmutableDirectory(version.directory), version.layerId)) return;
+  await removeLayerVersion(version);
+  throw createLayerFileError('quotaExceeded', { quotaGibibytes: context.settings.teamQuotaGibibytes });
 }
 
 function publishImport(context: ServerContext, request: LayerImportRequest, layer: LayerRecord): Promise<void> {
@@ -106,6 +121,7 @@ export async function importTeamLayer(
       const source = { path: getUploadPath(dataDirectory, uploadId), name, parts, isTemporary: true, ...details };
       const layer = await buildLayerVersion(version, source, createImportControl(context, request, signal));
       await keepReplacedScan(version, layer, await context.repositories.records.findById(teamId, 'mapLayer', layerId));
+      await enforceQuota(context, teamId, version);
       await publishImport(context, request, layer);
       await removeOtherVersions(version);
     } catch (error) {

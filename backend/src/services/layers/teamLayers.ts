@@ -102,15 +102,17 @@ export async function queueLayerImport(
     path,
     partIds = [],
     replacedLayerId,
+    signal,
     ...details
   }: Pick<LayerImportRequest, 'fields' | 'fileName' | 'sidecars' | 'answers'> & {
     path: string;
     partIds?: string[];
     replacedLayerId?: string;
+    signal: AbortSignal;
   },
 ): Promise<string> {
   const { dataDirectory } = context.settings;
-  const uploadDirectory = await createTemporaryDirectory(dataDirectory);
+  const uploadDirectory = await createTemporaryDirectory(dataDirectory, `layer-${teamId}`);
   const upload = { teamId, layerId: replacedLayerId ?? randomUUID(), uploadId: basename(uploadDirectory) };
   try {
     await rename(path, getUploadPath(dataDirectory, upload.uploadId));
@@ -121,6 +123,7 @@ export async function queueLayerImport(
       if (replacedLayerId && (await getOwnImport(transaction, replacedLayerId)).kind !== details.fields.kind) {
         throw new HttpError(422, 'layerKindMismatch', createMessage('layerRules:kindMismatch'));
       }
+      signal.throwIfAborted();
       await enqueueImport(transaction, dataDirectory, { ...upload, ...details, partNames });
     });
   } catch (error) {

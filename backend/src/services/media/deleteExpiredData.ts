@@ -3,8 +3,11 @@ import { join } from 'node:path';
 import { getTemporaryRoot, listEntriesModifiedBefore, removeDirectory } from '../../platform/dataDirectories.ts';
 import { addDays } from '../../platform/durations.ts';
 import { HISTORY_LIFETIME_DAYS } from '../../repositories/historyRepository.ts';
+import { deleteExpiredFlights } from './deleteExpiredFlights.ts';
 import { deleteUnreferencedMedia } from './deleteUnreferencedMedia.ts';
 import type { ServerContext } from '../serverContext.ts';
+
+const FILE_RETENTION_DAYS = 30;
 
 export async function deleteExpiredData(context: ServerContext): Promise<void> {
   const { sessions, invitations, notices, outcomes, teams } = context.repositories;
@@ -17,5 +20,9 @@ export async function deleteExpiredData(context: ServerContext): Promise<void> {
     await removeDirectory(join(temporaryRoot, name));
   }
 
-  for (const teamId of await teams.listIds()) await deleteUnreferencedMedia(context, teamId);
+  const cutoff = addDays(now, -FILE_RETENTION_DAYS);
+  for (const teamId of await teams.listIds()) {
+    await deleteExpiredFlights(context, teamId, cutoff);
+    await deleteUnreferencedMedia(context, teamId, cutoff);
+  }
 }

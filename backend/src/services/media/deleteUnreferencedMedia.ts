@@ -1,11 +1,8 @@
 import { getPhotoKeys, PHOTO_ENTITIES } from '@latvus/domain/records/entityAccess.ts';
 
-import { addDays } from '../../platform/durations.ts';
 import type { MediaFile } from '../../repositories/mediaRepository.ts';
 import type { ServerContext } from '../serverContext.ts';
 import { runTeamTransaction, type TeamTransaction } from '../teamTransaction.ts';
-
-const RETENTION_DAYS = 30;
 
 /** Soft-deleted records and overwrite notices count as references, because either can be restored. */
 async function createReferenceCheck({ repositories, teamId }: TeamTransaction): Promise<(file: MediaFile) => boolean> {
@@ -20,9 +17,8 @@ async function createReferenceCheck({ repositories, teamId }: TeamTransaction): 
   return (file) => keys.has(file.key) || missionIds.has(file.recordId);
 }
 
-/** Deletes photos that have had no reference for 30 days, and equally old files whose upload never committed. */
-export async function deleteUnreferencedMedia(context: ServerContext, teamId: string): Promise<void> {
-  const cutoff = addDays(context.clock.now(), -RETENTION_DAYS);
+/** Deletes photos that have had no reference since `cutoff`, and equally old files that have no row. */
+export async function deleteUnreferencedMedia(context: ServerContext, teamId: string, cutoff: string): Promise<void> {
   const getKeys = (files: MediaFile[]): string[] => files.map(({ key }) => key);
 
   const oldFileIds = await context.mediaStore.listFileIds(teamId, cutoff);

@@ -11,6 +11,9 @@ import {
   createPropertyPayload,
 } from '../../../../dev/test/recordPayloads.ts';
 import { createTemporaryDirectory, getTeamDirectory } from '../../platform/dataDirectories.ts';
+import { listFiles } from '../../platform/diskUsage.ts';
+import { createMission } from '../../processing/orthophoto/test/missionClient.ts';
+import { createFlatPhoto, getGridPosition } from '../../processing/orthophoto/test/testPhotos.ts';
 import { cleanUpJob } from '../../services/maintenanceJobTypes.ts';
 import { createPhoto } from '../createPhoto.ts';
 import { type ContractFixture, getTimeMinutesAgo } from './contractFixture.ts';
@@ -31,7 +34,7 @@ export function defineCleanUpContract(fixture: ContractFixture) {
     const { teamId } = anna.user;
     const listKeys = async () => (await repositories.media.listByTeam(teamId)).map(({ key }) => key).sort();
     for (const key of ['current', 'deleted', 'notice', 'unused']) await uploadPhoto(anna, key);
-    const mission = createMissionPayload(property.id, { deleted: true });
+    const mission = createMissionPayload(property.id);
     await uploadPhoto(anna, 'mission', mission.id);
     await anna.save('flightMission', mission);
     await anna.save('damageRecord', createDamagePayload(property.id, { photoKeys: ['deleted'], deleted: true }));
@@ -55,6 +58,34 @@ export function defineCleanUpContract(fixture: ContractFixture) {
     expect(await listKeys()).toEqual(['current', 'deleted', 'mission']);
     expect(await mediaStore.listFileIds(teamId, '9999')).toHaveLength(3);
     expect((await ben.request('GET', '/media/deleted')).status).toBe(200);
+  });
+
+  it("keeps a deleted flight's files for 30 days from its last deletion, and then restores only its plan", async () => {
+    const { anna, server } = fixture;
+    const mission = await createMission(anna);
+    const photos = Array.from({ length: 20 }, (_, index) => createFlatPhoto(getGridPosition(index)));
+    await mission.uploadPhotos(photos);
+    const { orthophotoKey } = await mission.processPhotos();
+    await server.waitForJobs();
+    const listTeamFiles = () => listFiles(getTeamDirectory(server.context.settings.dataDirectory, anna.user.teamId));
+    const setDeleted = async (deleted: boolean) =>
+      anna.save('flightMission', { ...(await anna.findRecord('flightMission', mission.id))!, deleted });
+    const paths = await listTeamFiles();
+
+    await setDeleted(true);
+    await runCleanUp(29);
+    expect(await setDeleted(false)).toMatchObject({ state: 'ready', uploadedPhotoCount: 20 });
+    await runCleanUp(60);
+    await setDeleted(true);
+    await runCleanUp(89);
+    expect(await listTeamFiles()).toEqual(paths);
+
+    await runCleanUp(91);
+    expect(await listTeamFiles()).toEqual([]);
+    expect(await setDeleted(false)).toMatchObject({ state: 'planned', uploadedPhotoCount: 0, orthophotoKey: null });
+    expect(await anna.findRecord('mapLayer', orthophotoKey!)).toMatchObject({ deleted: true });
+    await mission.uploadPhotos(photos.slice(0, 1));
+    expect(await mission.getRecord()).toMatchObject({ state: 'uploading', uploadedPhotoCount: 1 });
   });
 
   it("deletes a team's records and files with the account of its only member", async () => {

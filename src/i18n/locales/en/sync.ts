@@ -27,6 +27,7 @@ export default {
     sending: 'Sending',
     queued: 'Waiting its turn',
     recordsTitle: '{{title}} and {{otherCount}} more',
+    waitingForSpace: 'Waiting for space',
   },
   rejection: {
     rejected: 'Rejected',

@@ -27,6 +27,7 @@ export default {
     sending: 'Lähetetään',
     queued: 'Odottaa vuoroaan',
     recordsTitle: '{{title}} (+{{otherCount}})',
+    waitingForSpace: 'Odottaa tallennustilaa',
   },
   rejection: {
     rejected: 'Hylätty',

@@ -27,6 +27,7 @@ export default {
     sending: 'Skickar',
     queued: 'Väntar på sin tur',
     recordsTitle: '{{title}} och {{otherCount}} till',
+    waitingForSpace: 'Väntar på utrymme',
   },
   rejection: {
     rejected: 'Avvisad',
