@@ -49,7 +49,6 @@ export function createMergedCompartment(
   actions: readonly Action[],
   now: Date,
   unknownVolumeRule: UnknownVolumeRule = 'spread',
-  damagedIds: readonly string[] = [],
 ): Compartment {
   const timbers = [...compartments]
     .sort((first, second) => second.areaM2 - first.areaM2)
@@ -65,7 +64,7 @@ export function createMergedCompartment(
   return prepareRecord('compartment', {
     ...parts[0],
     ...Object.fromEntries(mergedEntries),
-    ...mergeTimber(timbers, timberAreaM2, { actions, damagedIds, now, unknownVolumeRule }),
+    ...mergeTimber(timbers, timberAreaM2, now, unknownVolumeRule),
     geometry,
     inventoryYear: parts.some(({ ageYears }) => ageYears !== null) ? now.getFullYear() : null,
     photoKeys: parts.flatMap(({ photoKeys }) => photoKeys),

@@ -13,6 +13,7 @@ import {
   calculateGroundVolumeM3,
   calculateStandingTimber,
   createTimberDate,
+  listUniformAreas,
   type StandingTimber,
 } from '../timber/standingTimber.ts';
 import { type AreaDamage, isAreaDamage } from './damageOverlap.ts';
@@ -83,15 +84,12 @@ export function sumStandingM3(parts: readonly Pick<DamageGround, 'standingM3'>[]
 /** The value of the record's `stocking` field. */
 export function calculateStocking(record: DamageRecord, plan: PlanRecords): NonNullable<DamageRecord['stocking']> {
   if (!isAreaDamage(record)) return [];
-  const cells = listDamageGround(record, plan).flatMap(({ timber }) =>
-    (timber?.cells ?? [{ geometry: null, volumeM3Ha: timber?.volumeM3Ha ?? null }]).map(({ geometry, volumeM3Ha }) => ({
-      mask: geometry ?? timber?.compartment.geometry,
-      volumeM3Ha,
-    })),
+  const cells = listDamageGround(record, plan).flatMap<{ geometry: AreaGeometry | null; volumeM3Ha: number | null }>(
+    ({ timber }) => (timber ? listUniformAreas(timber) : { geometry: null, volumeM3Ha: null }),
   );
   if (cells.every(({ volumeM3Ha }) => volumeM3Ha === cells[0].volumeM3Ha)) return [];
   let rest: AreaGeometry | null = record.geometry;
-  return cells.flatMap(({ mask, volumeM3Ha }) => {
+  return cells.flatMap(({ geometry: mask, volumeM3Ha }) => {
     const { inside, outside } = rest && mask ? partitionGeometry(rest, mask) : { inside: rest, outside: null };
     rest = outside;
     return inside ? { geometry: inside, volumeM3Ha } : [];

@@ -114,7 +114,7 @@ export const measurementShape = {
   ),
   /** The cuttings that a merge has already taken out of the values. */
   includedActionIds: createListSchema(idSchema),
-  /** Merged parts that keep their own share of volumeM3Ha, because an open action covers only them. */
+  /** Merged parts that keep their own share of volumeM3Ha until it is measured again. */
   volumeZones: createListSchema(z.object({ geometry: areaGeometrySchema, volumeM3Ha: z.number().nonnegative() })),
   recommendations: createListSchema(recommendedWorkSchema.extend({ volumeM3Ha: treeValuesShape.volumeM3Ha })),
   /** Cuttings that the source lists as notified to the authority and not yet done. */

@@ -1,25 +1,15 @@
 import { SQUARE_METRES_PER_HECTARE } from '../geometry/area.ts';
 import { sumVolumeM3 } from '../units/sumVolume.ts';
-import type { Action } from '../records/action.ts';
-import { isActionOpen } from '../records/actionStatus.ts';
 import type { Compartment } from '../records/compartment.ts';
 import { MEASUREMENT_TIME_FIELDS } from '../records/measurementGroups.ts';
 import { groupByKey } from '../utils/groupByKey.ts';
 import { getStandingCompartment, PER_HECTARE_FIELDS, scaleStratum, type Stratum, sumStrata } from './composition.ts';
 import { getCompletionTime } from './cuttingHistory.ts';
 import { archiveMeasurement } from './recordMeasurement.ts';
-import { isFelledSince, roundVolume, type StandingTimber } from './standingTimber.ts';
+import { isFelledSince, listUniformAreas, roundVolume, type StandingTimber } from './standingTimber.ts';
 
 /** What a merge does when only some parts have a volume: spread their m³ over the whole, or leave it unknown. */
 export type UnknownVolumeRule = 'spread' | 'unknown';
-
-interface MergeOptions {
-  actions: readonly Action[];
-  /** Ids of the compartments under a damage area. */
-  damagedIds: readonly string[];
-  now: Date;
-  unknownVolumeRule: UnknownVolumeRule;
-}
 
 /** Sums the strata of each species. Age, height and diameter are those of its stratum with the most volume. */
 function combineStrata(strata: Stratum[]): Stratum[] {
@@ -34,31 +24,14 @@ function combineStrata(strata: Stratum[]): Stratum[] {
 }
 
 /**
- * The cells of the parts that an open action covers without the others, and of the damaged ones, so that each action and
- * damage record still finds its own timber.
+ * The cells that differ from the first, which keeps the rest of the volume. A merge then moves no timber, so an action or
+ * a damage record on one part finds its own, even if the merge was made without knowledge of it.
  */
-function createVolumeZones(
-  timbers: readonly StandingTimber[],
-  { actions, damagedIds }: MergeOptions,
-): Compartment['volumeZones'] {
-  const zoneIds = actions
-    .filter(isActionOpen)
-    .filter(
-      ({ area, exclusions, compartmentIds }) =>
-        area !== null ||
-        exclusions.length > 0 ||
-        timbers.some(({ compartment }) => !compartmentIds.includes(compartment.id)),
-    )
-    .flatMap(({ compartmentIds }) => compartmentIds)
-    .concat(damagedIds);
-  return timbers
-    .filter(({ compartment }) => zoneIds.includes(compartment.id))
-    .flatMap(({ compartment, cells, volumeM3Ha }) =>
-      (cells ?? [{ geometry: null, volumeM3Ha: volumeM3Ha ?? 0 }]).map((cell) => ({
-        geometry: cell.geometry ?? compartment.geometry,
-        volumeM3Ha: cell.volumeM3Ha,
-      })),
-    );
+function createVolumeZones(timbers: readonly StandingTimber[]): Compartment['volumeZones'] {
+  const zones = timbers
+    .flatMap(listUniformAreas)
+    .map(({ geometry, volumeM3Ha }) => ({ geometry, volumeM3Ha: roundVolume(volumeM3Ha ?? 0) }));
+  return zones.filter(({ volumeM3Ha }) => volumeM3Ha !== zones[0].volumeM3Ha);
 }
 
 /**
@@ -94,9 +67,9 @@ function mergeHistories(timbers: readonly StandingTimber[], now: Date): Partial<
 export function mergeTimber(
   timbers: readonly StandingTimber[],
   areaM2: number,
-  options: MergeOptions,
+  now: Date,
+  unknownVolumeRule: UnknownVolumeRule,
 ): Partial<Compartment> {
-  const { now, unknownVolumeRule } = options;
   const parts = timbers.map(getStandingCompartment);
   const knownCount = parts.filter(({ volumeM3Ha }) => volumeM3Ha !== null).length;
   const isKnown = unknownVolumeRule === 'spread' ? knownCount > 0 : knownCount === parts.length;
@@ -117,6 +90,6 @@ export function mergeTimber(
           parts.flatMap((part) => part.strata.map((stratum) => scaleStratum(stratum, part.areaM2 / areaM2))),
         )
       : [],
-    volumeZones: isKnown ? createVolumeZones(timbers, options) : [],
+    volumeZones: isKnown ? createVolumeZones(timbers) : [],
   };
 }

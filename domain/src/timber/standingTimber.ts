@@ -12,7 +12,7 @@ import {
 } from './cuttingHistory.ts';
 import { countGrowthSeasons } from './growthSeasons.ts';
 import { type AppliedCutting, simulateCuttings } from './simulateCuttings.ts';
-import { partitionCells, sumCells, type TimberCell } from './timberCells.ts';
+import { createMeasuredCells, partitionCells, sumCells, type TimberCell } from './timberCells.ts';
 
 /** What stands in a compartment on a date. An unknown value is null. */
 export interface StandingTimber {
@@ -28,7 +28,7 @@ export interface StandingTimber {
   /** Every cutting that is done by the date, in order of completion. */
   cuttings: readonly Action[];
   appliedCuttings: readonly AppliedCutting[];
-  /** Null when the compartment is uniform. */
+  /** Null when the compartment is uniform or has no cuttings. Volume zones alone change no total; see getCells. */
   cells: readonly TimberCell[] | null;
   /** The final felling from which on all of the compartment has been felled. */
   lastFelling: Action | null;
@@ -113,7 +113,7 @@ export function calculateStandingTimber(
     lastFelling: null,
     isOutdated: false,
   };
-  if (timber.cuttings.length > 0 || compartment.volumeZones.length > 0) {
+  if (timber.cuttings.length > 0) {
     applyCuttings(timber, timestamp);
   } else if (volumeM3Ha !== null && growthM3Ha) {
     const seasonCount = countGrowthSeasons(getVolumeDate(compartment), timestamp, compartment.isSouthernHemisphere);
@@ -141,8 +141,24 @@ export function sumRoundedVolumeM3(items: readonly { volumeM3: number }[]): numb
   return items.reduce((sumM3, { volumeM3 }) => sumM3 + Math.round(volumeM3), 0);
 }
 
-export function calculateGroundVolumeM3({ compartment, cells, volumeM3 }: StandingTimber, ground: GroundPart): number {
+/** Null when the compartment is uniform. Clipping to the volume zones is left until now, since no list needs it. */
+function getCells({ compartment, cells, cuttings, grownM3Ha }: StandingTimber): readonly TimberCell[] | null {
+  if (cuttings.length > 0 || compartment.volumeZones.length === 0 || compartment.volumeM3Ha === null) return cells;
+  return createMeasuredCells(compartment).map((cell) => ({ ...cell, volumeM3Ha: cell.volumeM3Ha + grownM3Ha }));
+}
+
+/** The parts of the compartment that each have one volume per hectare, largest first. */
+export function listUniformAreas(timber: StandingTimber): Pick<Compartment, 'geometry' | 'volumeM3Ha'>[] {
+  const cells = getCells(timber) ?? [{ geometry: null, areaRatio: 1, volumeM3Ha: timber.volumeM3Ha }];
+  return [...cells]
+    .sort((first, second) => second.areaRatio - first.areaRatio)
+    .map(({ geometry, volumeM3Ha }) => ({ geometry: geometry ?? timber.compartment.geometry, volumeM3Ha }));
+}
+
+export function calculateGroundVolumeM3(timber: StandingTimber, ground: GroundPart): number {
+  const { compartment, volumeM3 } = timber;
   if (ground.isWhole || volumeM3 === 0) return volumeM3;
+  const cells = getCells(timber);
   if (!cells) return (volumeM3 * ground.areaM2) / compartment.areaM2;
   const { inside } = partitionCells(cells, ground.geometry, compartment);
   return (volumeM3 * sumCells(inside, 'volumeM3Ha')) / sumCells(cells, 'volumeM3Ha');

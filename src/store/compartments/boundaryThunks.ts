@@ -14,8 +14,6 @@ import { relinkRecords } from '@latvus/domain/compartments/compartmentLink.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { createRecord } from '@latvus/domain/records/createRecord.ts';
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
-import { isAreaDamage } from '@latvus/domain/damage/damageOverlap.ts';
-import { divideDamage, groupByCompartment } from '@latvus/domain/damage/damageTotals.ts';
 import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 import { LOCATED_ENTITIES } from '@latvus/domain/records/entityAccess.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
@@ -95,11 +93,7 @@ export function saveMergedCompartment(
   return async (dispatch, getState, { clock }) => {
     const records = selectRelinkableRecords(getState(), parts[0].propertyId);
     const currentParts = parts.map((part) => selectRecord(getState(), 'compartment', part.id) ?? part);
-    const damageAreas = selectPropertyRecords(getState(), 'damageRecord', currentParts[0].propertyId).filter(
-      isAreaDamage,
-    );
-    const damagedIds = [...groupByCompartment(divideDamage(damageAreas, records)).keys()];
-    const merged = createMergedCompartment(currentParts, records.actions, clock.now(), unknownVolumeRule, damagedIds);
+    const merged = createMergedCompartment(currentParts, records.actions, clock.now(), unknownVolumeRule);
     await dispatch(saveRecords(createMergeEdits(merged, currentParts, records, clock.now())));
     return merged.id;
   };

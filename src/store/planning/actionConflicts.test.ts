@@ -10,7 +10,7 @@ import { saveMergedCompartment } from '../compartments/boundaryThunks.ts';
 import { deleteCompartment } from '../compartments/compartmentThunks.ts';
 import { restoreLostValues } from '../records/noticeThunks.ts';
 import { createSortedCompartmentPayload } from '../test/offerFixture.ts';
-import { editConcurrently, splitAt, SYNC_ORDERS, syncInOrder } from '../test/offlineEdits.ts';
+import { editConcurrently, saveFields, splitAt, SYNC_ORDERS, syncInOrder } from '../test/offlineEdits.ts';
 import { test as teamTest } from '../test/teamFixture.ts';
 import { assertValues, readTotals } from '../test/timber/timberTotals.ts';
 import { createPrefilledAction, saveActions } from './actionThunks.ts';
@@ -51,6 +51,17 @@ async function restoreNotices({ device, benDevice }) {
   expect(notices).not.toEqual([]);
   await device.dispatch(restoreLostValues(notices));
   await syncInOrder([device, benDevice]);
+}
+
+/** Leaves no open action, and 100 m³/ha in the neighbour. */
+async function setUnequalVolumes({ device, neighbour, editAction }) {
+  await editAction(device, { status: 'cancelled' });
+  await saveFields(device, 'compartment', neighbour, { volumeM3Ha: 100 });
+}
+
+function recordCutting(device, { id, propertyId }, type) {
+  const fields = { id: randomUUID(), propertyId, compartmentIds: [id], type, status: 'done' };
+  return device.dispatch(saveActions([createPrefilledAction(device.state, fields)]));
 }
 
 async function sellAction({ device, benDevice, getAction }) {
@@ -128,6 +139,39 @@ describe.for(SYNC_ORDERS)('when the %s edit syncs first', (order) => {
     );
     expect(selectCompartments(device.state, compartment.propertyId)).toHaveLength(kind === 'split' ? 3 : 1);
     assertValues(1, readTotals(device, compartment.propertyId), expectedTotals);
+  });
+
+  test("a felling made during a colleague's merge takes only the timber of its own part", async ({ scenario }) => {
+    const { device, benDevice, compartment, neighbour } = scenario;
+    await setUnequalVolumes(scenario);
+    await editConcurrently(
+      scenario,
+      order,
+      () => recordCutting(device, compartment, 'finalFelling'),
+      () => benDevice.dispatch(saveMergedCompartment([compartment, neighbour])),
+    );
+    assertValues(1, readTotals(benDevice, compartment.propertyId), { timber: neighbour.areaM2 / 100 });
+  });
+
+  test.for(['thinning', 'finalFelling'])('a %s on a merge that loses keeps its timber', async (type, { scenario }) => {
+    const { device, benDevice, compartment, neighbour } = scenario;
+    await setUnequalVolumes(scenario);
+    let expectedTotals;
+    await editConcurrently(
+      scenario,
+      order,
+      async () => {
+        await device.dispatch(saveMergedCompartment([compartment, neighbour]));
+        await recordCutting(device, neighbour, type);
+        expectedTotals = readTotals(device, compartment.propertyId);
+      },
+      () => splitAt(benDevice, compartment, 24.0004),
+    );
+    expect(selectCompartments(device.state, compartment.propertyId)).toHaveLength(3);
+    assertValues(1, readTotals(benDevice, compartment.propertyId), expectedTotals);
+    await restoreNotices(scenario);
+    expect(selectCompartments(device.state, compartment.propertyId)).toHaveLength(1);
+    assertValues(1, readTotals(benDevice, compartment.propertyId), expectedTotals);
   });
 
   test.for(['split', 'merge'])('a lost %s of sold ground can be restored', async (kind, { scenario }) => {

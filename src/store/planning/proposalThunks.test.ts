@@ -61,27 +61,24 @@ test('a proposal warns that it counts the timber of a deleted compartment', asyn
   expect(selectProposalWarnings(device.state, draft.propertyId, draft)).toMatchObject([{ code: 'deleted' }]);
 });
 
-test('a proposal sent without a snapshot shows all parts of a split compartment', async ({
-  device,
-  compartment,
-  draft,
-}) => {
-  const sharePdf = vi.fn();
-  device.services.documents = { sharePdf };
-  async function renderMap() {
+test.for([
+  { isPartDeleted: false, expected: { shapeCount: 2, hasChangeNotice: false } },
+  { isPartDeleted: true, expected: { shapeCount: 1, hasChangeNotice: true } },
+])(
+  'a proposal sent without a snapshot shows the $expected.shapeCount remaining parts of a split compartment',
+  async ({ isPartDeleted, expected }, { device, compartment, draft }) => {
+    await device.saveRecord('proposal', { ...device.getRecord('proposal', draft.id), status: 'sent' });
+    const line = [59.999, 60.002].map((latitude) => [24.0006, latitude]);
+    const records = selectRelinkableRecords(device.state, draft.propertyId);
+    const [, { record: newPart }] = await device.dispatch(
+      saveRecords(splitCompartment(compartment, line, records, randomUUID, new Date())),
+    );
+    if (isPartDeleted) await device.saveRecord('compartment', { ...newPart, deleted: true });
+    const sharePdf = vi.fn();
+    device.services.documents = { sharePdf };
     await device.dispatch(shareProposal(draft.id));
     const [page] = sharePdf.mock.lastCall;
     const shapeCount = /fill-opacity="0.55".*?<\/g>/s.exec(page)[0].match(/<path/g).length;
-    return { shapeCount, hasChangeNotice: page.includes('changed since') };
-  }
-  await device.saveRecord('proposal', { ...device.getRecord('proposal', draft.id), status: 'sent' });
-  const line = [59.999, 60.002].map((latitude) => [24.0006, latitude]);
-  const records = selectRelinkableRecords(device.state, draft.propertyId);
-  const [, { record: newPart }] = await device.dispatch(
-    saveRecords(splitCompartment(compartment, line, records, randomUUID, new Date())),
-  );
-  expect(await renderMap()).toEqual({ shapeCount: 2, hasChangeNotice: false });
-
-  await device.saveRecord('compartment', { ...newPart, deleted: true });
-  expect(await renderMap()).toEqual({ shapeCount: 1, hasChangeNotice: true });
-});
+    expect({ shapeCount, hasChangeNotice: page.includes('changed since') }).toEqual(expected);
+  },
+);

@@ -93,14 +93,19 @@ function shuffleDevices({ scheduler, devices }) {
   return devices.map(() => remaining.splice(scheduler.drawInteger(remaining.length), 1)[0]);
 }
 
-/** Offline, one user plans or completes a cutting while the others split and merge, which must change no total. */
+/**
+ * Offline, one user plans or completes a cutting, at times on a split or merge of their own that may lose. The others
+ * split and merge, which must change no total.
+ */
 async function runConcurrentSteps(scenario) {
   const { scheduler, devices, propertyId, stepLog } = scenario;
   const planner = scheduler.drawItem(devices);
   for (const device of devices) device.services.network.setConnected(false);
   stepLog.push('offline:');
   for (const device of shuffleDevices(scenario)) {
-    await runStep(scenario, device, device === planner ? ['plan', 'recordThinning', 'complete'] : ['split', 'merge']);
+    const reshapeCount = scheduler.drawInteger(2) + Number(device !== planner);
+    for (let index = 0; index < reshapeCount; index++) await runStep(scenario, device, ['split', 'merge']);
+    if (device === planner) await runStep(scenario, device, ['plan', 'recordThinning', 'recordFelling', 'complete']);
   }
   const expectedTotals = readTotals(planner, propertyId);
   await synchronizeDevices(scenario, shuffleDevices(scenario));

@@ -183,6 +183,7 @@ export function createSteps({ scheduler, propertyId }, device) {
       await dispatch(saveActions([{ ...thinning, status: 'done' }]));
       assertValues(3, readTotals(device, propertyId), { timber: initialTotals.timber - thinning.volumeM3 });
     },
+    recordFelling: () => dispatch(saveActions([{ ...drawCutting('finalFelling'), status: 'done' }])),
     async complete() {
       const action = scheduler.drawItem(actions.filter(isActionOpen));
       if (!action) return false;
