@@ -13,6 +13,11 @@ export function getLayoutVersion({ layoutChanges }: Pick<Compartment, 'layoutCha
   return layoutChanges.at(-1)?.changedAt ?? '';
 }
 
+/** Whether `version` is that of a split or merge which has lost a conflict. Its new parts may never have been stored. */
+export function isLayoutVersionLost(compartment: Compartment | undefined, version: string): boolean {
+  return version !== '' && !compartment?.layoutChanges.some(({ changedAt }) => changedAt === version);
+}
+
 /** `now`, or a later time if one of `compartments` has a version from a clock that runs ahead. */
 export function createLayoutVersion(compartments: readonly Compartment[], now: Date): string {
   const timesMs = compartments.map((compartment) => Date.parse(getLayoutVersion(compartment)) + 1 || 0);
@@ -69,6 +74,21 @@ export function traceSuccession(
   }
   const isChanged = succession.isMerged || versionsById.size > 1;
   return isChanged && succession.successors.length > 0 ? succession : null;
+}
+
+/** The undeleted compartments that any split or merge connects to `compartmentId`, those of `lostVersions` included. */
+export function listRelatedCompartments(
+  compartmentId: string,
+  lostVersions: readonly Compartment[],
+  getCompartment: CompartmentLookup,
+): Compartment[] {
+  const relatedIds = new Set([compartmentId]);
+  for (const id of relatedIds) {
+    const versions = [getCompartment(id), ...lostVersions.filter((version) => version.id === id)];
+    for (const change of versions.flatMap((version) => version?.layoutChanges ?? []))
+      relatedIds.add(change.compartmentId);
+  }
+  return [...relatedIds].flatMap((id) => getCompartment(id) ?? []).filter(({ deleted }) => !deleted);
 }
 
 /** The boundary that `compartment` had at `version`, found by undoing the later changes. Throws GeometryError. */

@@ -13,6 +13,8 @@ import {
 import {
   type CompartmentLookup,
   getLayoutVersion,
+  isLayoutVersionLost,
+  listRelatedCompartments,
   reconstructBoundary,
   traceSuccession,
   type Succession,
@@ -24,29 +26,27 @@ import type { PlanRecords } from './projectPlan.ts';
 
 interface Layout {
   getCompartment: CompartmentLookup;
-  /** The compartments before the change, where the caller has them. Other boundaries are reconstructed. */
-  previousCompartments?: readonly Compartment[];
-  /** Set when a conflict has reverted the last change of previousCompartments: those that may hold their ground now. */
-  restoredCompartments?: Compartment[];
+  /** The versions before the change, and those that have lost a conflict. Other boundaries are reconstructed. */
+  previousCompartments: readonly Compartment[];
 }
 
-function findSuccession(compartmentId: string, version: string, layout: Layout): Succession | null {
-  const { getCompartment, previousCompartments = [], restoredCompartments } = layout;
-  const isReverted =
-    restoredCompartments &&
-    previousCompartments.some((previous) => previous.id === compartmentId && getLayoutVersion(previous) === version);
-  return isReverted
-    ? { successors: restoredCompartments, isMerged: true }
-    : traceSuccession(compartmentId, version, getCompartment);
+function findPreviousVersion(id: string, version: string, { previousCompartments }: Layout): Compartment | undefined {
+  return previousCompartments.find((previous) => previous.id === id && getLayoutVersion(previous) === version);
+}
+
+function findSuccession(id: string, version: string, layout: Layout): Succession | null {
+  const { getCompartment, previousCompartments } = layout;
+  return isLayoutVersionLost(getCompartment(id), version) && findPreviousVersion(id, version, layout)
+    ? { successors: listRelatedCompartments(id, previousCompartments, getCompartment), isMerged: true }
+    : traceSuccession(id, version, getCompartment);
 }
 
 /** The ground that the author of `action` chose, before any exclusions. */
-function calculateOutline(action: Action, { getCompartment, previousCompartments }: Layout): AreaGeometry | null {
+function calculateOutline(action: Action, layout: Layout): AreaGeometry | null {
+  const { getCompartment } = layout;
   const parts = action.compartmentIds.flatMap((id) => {
     const version = action.layoutVersions[id] ?? '';
-    const compartment =
-      previousCompartments?.find((previous) => previous.id === id && getLayoutVersion(previous) === version) ??
-      getCompartment(id);
+    const compartment = findPreviousVersion(id, version, layout) ?? getCompartment(id);
     if (!compartment) return [];
     const boundary = reconstructBoundary(compartment, version, getCompartment);
     return (action.area ? partitionGeometry(boundary, action.area).inside : boundary) ?? [];

@@ -174,6 +174,23 @@ describe.for(SYNC_ORDERS)('when the %s edit syncs first', (order) => {
     assertValues(1, readTotals(benDevice, compartment.propertyId), expectedTotals);
   });
 
+  test.for([0, 1])('a felling of part %d of a split that loses keeps its ground', async (partIndex, { scenario }) => {
+    const { device, benDevice, compartment } = scenario;
+    let expectedTotals;
+    await editConcurrently(
+      scenario,
+      order,
+      async () => {
+        await splitAt(device, compartment, 24.0004);
+        const id = scenario.getAction(device).compartmentIds[partIndex];
+        await recordCutting(device, { ...compartment, id }, 'finalFelling');
+        expectedTotals = readTotals(device, compartment.propertyId);
+      },
+      () => splitAt(benDevice, compartment, 24.0014),
+    );
+    assertValues(1, readTotals(benDevice, compartment.propertyId), expectedTotals);
+  });
+
   test.for(['split', 'merge'])('a lost %s of sold ground can be restored', async (kind, { scenario }) => {
     const { device, benDevice, compartment, neighbour } = scenario;
     await sellAction(scenario);

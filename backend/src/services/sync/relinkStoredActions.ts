@@ -1,25 +1,29 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import { GeometryError } from '@latvus/domain/geometry/GeometryError.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { RecordOverlay } from '@latvus/domain/sync/RecordOverlay.ts';
+import { getLayoutVersion, isLayoutVersionLost } from '@latvus/domain/timber/layoutHistory.ts';
 import { relinkActions } from '@latvus/domain/timber/relinkActions.ts';
 
 import type { TeamTransaction } from '../teamTransaction.ts';
 import type { PushSnapshot } from './loadPushSnapshot.ts';
 
-/** Adds to `records` the compartments of `actions`, and those that they have been split from or merged with. */
+/** Each compartment that `action` names, with the last split or merge of it that the author had seen. */
+function listLayoutReferences({ compartmentIds, layoutVersions, removals }: Action): { id: string; version: string }[] {
+  return [
+    ...compartmentIds.map((id) => ({ id, version: layoutVersions[id] ?? '' })),
+    ...(removals ?? []).map(({ compartmentId, layoutVersion }) => ({ id: compartmentId, version: layoutVersion })),
+  ];
+}
+
+/** Adds to `records` the compartments of `compartmentIds`, and those that they have been split from or merged with. */
 async function loadLayouts(
   { repositories, teamId }: TeamTransaction,
   records: RecordOverlay,
-  actions: Action[],
+  compartmentIds: string[],
 ): Promise<void> {
   const requestedIds = new Set<string>();
-  let ids = actions.flatMap(({ compartmentIds, removals }) => [
-    ...compartmentIds,
-    ...(removals ?? []).map(({ compartmentId }) => compartmentId),
-  ]);
+  let ids = compartmentIds;
   while (ids.length > 0) {
     for (const id of ids) requestedIds.add(id);
     const missingIds = [...new Set(ids)].filter((id) => !records.getRecord('compartment', id));
@@ -30,41 +34,63 @@ async function loadLayouts(
   }
 }
 
-/** Moves each action that was saved without knowledge of a split or merge onto the compartments that hold its ground. */
+/** The compartments as each of the property's stored reshapes left them, or would have left them. Latest first. */
+async function listReshapedVersions(
+  { repositories, teamId }: TeamTransaction,
+  propertyId: string,
+): Promise<Compartment[]> {
+  return (await repositories.histories.listReshapes(teamId, propertyId))
+    .toSorted((first, second) => second.version.updatedAt.localeCompare(first.version.updatedAt))
+    .flatMap(({ parts }) => parts)
+    .flatMap(({ change }) => (change.entity === 'compartment' ? change.record : []));
+}
+
+/**
+ * Moves each action that was saved without knowledge of a split or merge, or on one that has lost a conflict, onto the
+ * compartments that hold its ground.
+ */
 export async function relinkStoredActions(
   transaction: TeamTransaction,
   snapshot: PushSnapshot,
   overlay: RecordOverlay,
 ): Promise<void> {
   const writtenCompartments = overlay.listOwnRecords('compartment');
-  const previousCompartments = writtenCompartments.flatMap(({ id, layoutChanges }) => {
-    const previous = snapshot.records.getRecord('compartment', id);
-    const lastChange = previous?.layoutChanges.at(-1);
-    const isReverted = lastChange && !layoutChanges.some((change) => isDeepStrictEqual(change, lastChange));
-    return previous && isReverted ? previous : [];
+  const writtenActions = overlay.listOwnRecords('action');
+  const revertedCompartments = writtenCompartments.flatMap((written) => {
+    const previous = snapshot.records.getRecord('compartment', written.id);
+    return previous && isLayoutVersionLost(written, getLayoutVersion(previous)) ? previous : [];
   });
-  const touchedCompartments = overlay
-    .listOwnRecords('action')
-    .flatMap(({ compartmentIds }) => compartmentIds.flatMap((id) => overlay.getRecord('compartment', id) ?? []))
-    .concat(writtenCompartments, previousCompartments);
-  const propertyIds = new Set(
-    touchedCompartments.flatMap(({ layoutChanges, propertyId }) => (layoutChanges.length > 0 ? propertyId : [])),
+  const actionsOnLostLayouts = writtenActions.filter((action) =>
+    listLayoutReferences(action).some(({ id, version }) =>
+      isLayoutVersionLost(overlay.getRecord('compartment', id), version),
+    ),
   );
+  const reshapedCompartments = writtenActions
+    .flatMap(({ compartmentIds }) => compartmentIds.flatMap((id) => overlay.getRecord('compartment', id) ?? []))
+    .concat(writtenCompartments, revertedCompartments)
+    .filter(({ layoutChanges }) => layoutChanges.length > 0);
 
-  for (const propertyId of propertyIds) {
+  for (const propertyId of new Set(
+    [...reshapedCompartments, ...actionsOnLostLayouts].map((record) => record.propertyId),
+  )) {
     const stored = await transaction.repositories.records.listByEntity(transaction.teamId, 'action', { propertyId });
-    const versionsById = new Map([...stored, ...overlay.listOwnRecords('action')].map((action) => [action.id, action]));
+    const versionsById = new Map([...stored, ...writtenActions].map((action) => [action.id, action]));
     const actions = [...versionsById.values()].filter((action) => !action.deleted && action.propertyId === propertyId);
+    const previousCompartments = actionsOnLostLayouts.some((action) => action.propertyId === propertyId)
+      ? [...revertedCompartments, ...(await listReshapedVersions(transaction, propertyId))]
+      : revertedCompartments;
     const records = new RecordOverlay(overlay);
-    await loadLayouts(transaction, records, actions);
+    const references = [...actions.flatMap(listLayoutReferences), ...writtenCompartments, ...previousCompartments];
+    await loadLayouts(
+      transaction,
+      records,
+      references.map(({ id }) => id),
+    );
     const getCompartment = (id: string): Compartment | undefined => {
       const compartment = records.getRecord('compartment', id);
       return compartment?.propertyId === propertyId ? compartment : undefined;
     };
-    const restoredCompartments = writtenCompartments.filter(
-      (written) => !written.deleted && written.propertyId === propertyId,
-    );
-    const layout = { getCompartment, previousCompartments, restoredCompartments };
+    const layout = { getCompartment, previousCompartments };
     try {
       overlay.setRecords(relinkActions(actions, layout).map((record) => ({ entity: 'action', record })));
     } catch (error) {
