@@ -17,12 +17,17 @@ import { createPropertyRoutes } from './routes/propertyRoutes.ts';
 import { createSyncRoutes } from './routes/syncRoutes.ts';
 import { createTeamRoutes } from './routes/teamRoutes.ts';
 import { createTileRoutes } from './routes/tileRoutes.ts';
+import { createRequestTaskRunner, type RequestTaskRunner } from './services/requests/requestTasks.ts';
 import type { ServerContext } from './services/serverContext.ts';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
 /** `middleware` runs before every route. */
-export function createApp(context: ServerContext, middleware: RequestHandler[] = []): Express {
+export function createApp(
+  context: ServerContext,
+  middleware: RequestHandler[] = [],
+  runTask: RequestTaskRunner = createRequestTaskRunner(context),
+): Express {
   return (
     express()
       .set('trust proxy', context.settings.trustProxy)
@@ -37,11 +42,11 @@ export function createApp(context: ServerContext, middleware: RequestHandler[] =
         requireSupportedProtocol,
         requireMember,
         createTileRoutes(context),
-        createSyncRoutes(context),
+        createSyncRoutes(context, runTask),
         createMediaRoutes(context),
         createLayerRoutes(context),
         createMissionRoutes(context),
-        createPropertyRoutes(context),
+        createPropertyRoutes(runTask),
         createImportRoutes(context),
         createExportRoutes(context),
       )

@@ -5,6 +5,7 @@ import { type AddressInfo, isIPv6 } from 'node:net';
 
 import { createApp } from './createApp.ts';
 import { startLiveFeed } from './services/live/startLiveFeed.ts';
+import type { RequestTaskRunner } from './services/requests/requestTasks.ts';
 import type { ServerContext } from './services/serverContext.ts';
 
 const INACTIVITY_TIMEOUT_MS = 300_000;
@@ -20,8 +21,12 @@ interface Server {
   close: () => Promise<void>;
 }
 
-export function createServer(context: ServerContext, middleware?: RequestHandler[]): Server {
-  const httpServer = createHttpServer(createApp(context, middleware));
+export function createServer(
+  context: ServerContext,
+  middleware?: RequestHandler[],
+  runTask?: RequestTaskRunner,
+): Server {
+  const httpServer = createHttpServer(createApp(context, middleware, runTask));
   // An upload over a slow connection may take any time, provided that it makes progress.
   httpServer.requestTimeout = 0;
   httpServer.timeout = INACTIVITY_TIMEOUT_MS;

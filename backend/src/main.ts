@@ -9,16 +9,19 @@ const ROLES = ['all', 'api', 'worker'];
 
 // The imports are dynamic, so that the worker role's supervisor loads none of them.
 async function startApi(settings: Settings, logger: Logger): Promise<() => Promise<void>> {
-  const [{ createPostgresContext }, { createServer }, { preloadGisProcess }] = await Promise.all([
-    import('./postgresContext.ts'),
-    import('./createServer.ts'),
-    import('./services/exchange/gisProcessPool.ts'),
-  ]);
+  const [{ createPostgresContext }, { createServer }, { startRequestThreads }, { preloadGisProcess }] =
+    await Promise.all([
+      import('./postgresContext.ts'),
+      import('./createServer.ts'),
+      import('./startRequestThreads.ts'),
+      import('./services/exchange/gisProcessPool.ts'),
+    ]);
   const context = await createPostgresContext(settings, logger);
-  const server = createServer(context);
+  const threads = await startRequestThreads(settings);
+  const server = createServer(context, [], threads.runTask);
   logger.info({ url: await server.listen(settings.port, settings.host) }, 'started');
   preloadGisProcess();
-  return () => server.close().then(context.close);
+  return () => server.close().then(threads.stop).then(context.close);
 }
 
 async function startRoles(role: string): Promise<Service> {

@@ -37,6 +37,11 @@ export async function createPostgresContext(
     throw new Error('could not open or migrate the database that DATABASE_URL names', { cause: error });
   });
   await prepareDataDirectory(settings.dataDirectory);
+  return connectPostgresContext(settings, logger);
+}
+
+/** For a database and a data directory that createPostgresContext has prepared. */
+export function connectPostgresContext(settings: Settings, logger: Logger): PostgresContext {
   const { database, pool } = createDatabase(settings.databaseUrl, logger, {
     poolSize: settings.databasePoolSize,
     timeoutMs: 1000 * settings.databaseTimeoutSeconds,

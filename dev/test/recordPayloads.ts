@@ -15,11 +15,21 @@ export function createRectangle(index = 0, widthRatio = 1): Polygon {
   return createBoundsPolygon([west, south, west + 0.0018 * widthRatio, south + 0.0009]);
 }
 
+/** An ellipse of about 750 kB inside createRectangle(index). */
+export function createDetailedPolygon(index = 0): Polygon {
+  const [west, south, east, north] = calculateBounds(createRectangle(index));
+  const ring = Array.from({ length: MAX_VERTEX_COUNT - 1 }, (_, step) => {
+    const angle = (2 * Math.PI * step) / MAX_VERTEX_COUNT;
+    return [west + ((east - west) * (1 + Math.cos(angle))) / 2, south + ((north - south) * (1 + Math.sin(angle))) / 2];
+  });
+  return { type: 'Polygon', coordinates: [[...ring, ring[0]]] };
+}
+
 /** A valid polygon of about 750 kB, 2 km long from createRectangle(index). Intersecting two takes quadratic time. */
-export function createZigzag(index = 0, vertexCount = MAX_VERTEX_COUNT): Polygon {
+export function createZigzag(index = 0): Polygon {
   const [west, south, east] = calculateBounds(createRectangle(index));
   const north = south + 0.018;
-  const stepCount = vertexCount - 4;
+  const stepCount = MAX_VERTEX_COUNT - 4;
   const teeth = Array.from({ length: stepCount + 1 }, (_, step) => [
     step % 2 === 0 ? east - 1e-5 / 3 : west + 1e-4 / 3,
     south + ((north - south) * step) / stepCount,

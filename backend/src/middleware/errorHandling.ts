@@ -22,7 +22,6 @@ function convertLibraryError({ status, type, limit = 0, syscall, code, message }
   if (syscall || TRANSIENT_SQLSTATE_PATTERN.test(String(code))) {
     return new HttpError(503, 'unavailable', createMessage('server:unavailable'));
   }
-  if (type === 'entity.parse.failed') return new HttpError(400, 'invalidJson', createMessage('server:invalidJson'));
   if (type === 'entity.too.large') {
     const size = limit >= 2 ** 20 ? `${Math.floor(limit / 2 ** 20)} MB` : `${Math.floor(limit / 2 ** 10)} kB`;
     return new HttpError(413, 'requestTooLarge', createMessage('server:requestTooLarge', { size }));
@@ -33,7 +32,7 @@ function convertLibraryError({ status, type, limit = 0, syscall, code, message }
   return new HttpError(500, 'internalError', createMessage('server:internalError'));
 }
 
-function convertError(error: unknown): HttpError {
+export function convertError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
   if (error instanceof RuleError) return new HttpError(422, error.code, error.detail ?? error.message);
   if (error instanceof ZodError) return new HttpError(400, 'invalidRequest', error.issues[0].message);

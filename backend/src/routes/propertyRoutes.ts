@@ -1,12 +1,10 @@
 import { Router } from 'express';
 
 import { getMember } from '../middleware/authentication.ts';
-import { getCanopyLoss } from '../services/canopy/updateCanopy.ts';
-import type { ServerContext } from '../services/serverContext.ts';
+import type { RequestTaskRunner } from '../services/requests/requestTasks.ts';
 
-export function createPropertyRoutes(context: ServerContext): Router {
+export function createPropertyRoutes(runTask: RequestTaskRunner): Router {
   return Router().get('/properties/:id/canopy-loss', async (request, response) => {
-    const key = { teamId: getMember(request).teamId, propertyId: request.params.id.toLowerCase() };
-    response.json(await getCanopyLoss(context, key));
+    response.type('json').send(await runTask('getCanopyLoss', getMember(request), request.params.id.toLowerCase()));
   });
 }

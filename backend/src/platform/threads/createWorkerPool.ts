@@ -15,6 +15,8 @@ export interface WorkerPool<Tasks> {
     input: TaskInput<Tasks[Name]>,
     signal?: AbortSignal,
   ): Promise<TaskOutput<Tasks[Name]>>;
+  /** The time that the current threads have spent running code, as opposed to waiting. */
+  measureBusyMs(): number;
   /** Terminates the threads and rejects unfinished tasks. */
   destroy(): Promise<void>;
 }
@@ -23,7 +25,11 @@ export interface WorkerPool<Tasks> {
  * Starts up to `threadCount` threads, on demand, for the TypeScript module at `moduleUrl`. They load it through tsx's
  * CommonJS hook, because tsx's ESM hook is inactive in Node 20's worker threads: the module cannot use top-level await.
  */
-export function createWorkerPool<Tasks>(moduleUrl: URL, threadCount = availableParallelism()): WorkerPool<Tasks> {
+export function createWorkerPool<Tasks>(
+  moduleUrl: URL,
+  threadCount = availableParallelism(),
+  idleTimeoutMs = 60_000,
+): WorkerPool<Tasks> {
   const filename = fileURLToPath(moduleUrl);
   const piscina = new Piscina({
     // Preloading `filename` reports its load errors, which Piscina's own require call discards.
@@ -32,7 +38,7 @@ export function createWorkerPool<Tasks>(moduleUrl: URL, threadCount = availableP
     workerData: {},
     minThreads: 0,
     maxThreads: threadCount,
-    idleTimeout: 60_000,
+    idleTimeout: idleTimeoutMs,
     recordTiming: false,
     // A thread that blocks in Atomics.wait between tasks never runs the finalizers that free native buffers.
     atomics: 'disabled',
@@ -47,6 +53,8 @@ export function createWorkerPool<Tasks>(moduleUrl: URL, threadCount = availableP
     threadCount,
     runTask: (name, input, signal) =>
       piscina.run(input, { filename, name, signal }).catch((error) => Promise.reject(threadError ?? error)),
+    measureBusyMs: () =>
+      piscina.threads.reduce((sumMs, thread) => sumMs + thread.performance.eventLoopUtilization().active, 0),
     destroy: () => piscina.destroy(),
   };
 }

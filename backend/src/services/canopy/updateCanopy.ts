@@ -1,12 +1,7 @@
-import type { Feature } from 'geojson';
-
-import { createMessage, translateMessage } from '@latvus/domain/i18n/messages.ts';
-
-import { HttpError } from '../../platform/HttpError.ts';
 import { createWorkerPool } from '../../platform/threads/createWorkerPool.ts';
 import type * as CanopyTasks from '../../processing/canopy/canopyWorker.ts';
 import type { CanopyLoss } from '../../processing/canopy/findCanopyLoss.ts';
-import { enqueueCanopyUpdate, type PropertyKey } from '../layers/canopyJob.ts';
+import type { PropertyKey } from '../layers/canopyJob.ts';
 import { findReplacedScan } from '../layers/replacedScans.ts';
 import type { ServerContext } from '../serverContext.ts';
 import { updateServerFields } from '../serverWrites.ts';
@@ -14,12 +9,6 @@ import { runTeamTransaction } from '../teamTransaction.ts';
 import { type CanopyInputs, createHeightSource, loadCanopyInputs } from './canopyInputs.ts';
 import { type CanopyRun, updateFlightCanopies } from './flightCanopies.ts';
 import { reconcileSuggestions } from './reconcileSuggestions.ts';
-
-interface CanopyLossResponse {
-  state: 'processing' | 'ready';
-  features: Feature[];
-  message: string | null;
-}
 
 async function compareSources(run: CanopyRun, propertyId: string, inputs: CanopyInputs): Promise<CanopyLoss> {
   const { context, teamId, runTask } = run;
@@ -64,27 +53,4 @@ export async function updateCanopy(
       hasUnregisteredHeights: !isRegistered,
     }));
   });
-}
-
-export async function getCanopyLoss(context: ServerContext, key: PropertyKey): Promise<CanopyLossResponse> {
-  const { records } = context.repositories;
-  const property = await records.findById(key.teamId, 'property', key.propertyId);
-  if (!property || property.deleted) throw new HttpError(404, 'notFound', createMessage('layerRules:propertyNotFound'));
-  if ((await loadCanopyInputs(context, key.teamId, property)).inputHash !== (property.canopyInputHash ?? null)) {
-    await enqueueCanopyUpdate(context.jobQueue, key);
-    return { state: 'processing', features: [], message: null };
-  }
-  const suggestions = await records.listByEntity(key.teamId, 'damageSuggestion', key);
-  return {
-    state: 'ready',
-    features: suggestions
-      .filter(({ isDismissed }) => !isDismissed)
-      .map(({ id, geometry, areaM2, earlierAt, laterAt }) => ({
-        type: 'Feature',
-        id,
-        geometry,
-        properties: { areaM2, earlierAt, laterAt },
-      })),
-    message: property.hasUnregisteredHeights ? translateMessage(createMessage('layerRules:canopyNotRegistered')) : null,
-  };
 }

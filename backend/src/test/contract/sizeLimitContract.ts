@@ -7,7 +7,7 @@ import {
   createCompartmentPayload,
   createDamagePayload,
   createRectangle,
-  createZigzag,
+  createDetailedPolygon,
 } from '../../../../dev/test/recordPayloads.ts';
 import { PAGE_LIMITS } from '../../repositories/recordRepository.ts';
 import { pushChanges } from '../../services/sync/pushChanges.ts';
@@ -15,7 +15,7 @@ import { type ContractFixture, getTimeMinutesAgo } from './contractFixture.ts';
 
 export function defineSizeLimitContract(fixture: ContractFixture) {
   const createLargePayload = (index = 0) =>
-    createCompartmentPayload(fixture.property.id, { geometry: createZigzag(index) });
+    createCompartmentPayload(fixture.property.id, { geometry: createDetailedPolygon(index) });
   const createLateEdits = (id, length) =>
     Array.from({ length }, (_, index) =>
       createChange('compartment', { id, note: `Note ${index}`, updatedAt: getTimeMinutesAgo(60) }),
