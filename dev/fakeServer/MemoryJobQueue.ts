@@ -23,10 +23,21 @@ export class MemoryJobQueue implements JobQueue {
   private wakeTimer: NodeJS.Timeout | undefined;
 
   async enqueue<Payload>({ name }: JobType<Payload>, payload: Payload, options: JobOptions = {}): Promise<void> {
-    const { jobKey } = options;
+    const { jobKey, queueName } = options;
     this.waitingJobs = this.waitingJobs.filter((job) => jobKey === undefined || job.jobKey !== jobKey);
+    const queuedPriorities = [...this.waitingJobs, ...this.runningJobs.keys()].flatMap((job) =>
+      queueName && job.queueName === queueName ? (job.priority ?? 0) : [],
+    );
+    const priority = queuedPriorities.length > 0 ? Math.max(...queuedPriorities) + 1 : options.priority;
     const runTimeMs = performance.now();
-    this.waitingJobs.push({ ...options, name, payloadJson: JSON.stringify(payload), runTimeMs, attemptCount: 0 });
+    this.waitingJobs.push({
+      ...options,
+      priority,
+      name,
+      payloadJson: JSON.stringify(payload),
+      runTimeMs,
+      attemptCount: 0,
+    });
     this.startDueJobs();
   }
 

@@ -7,6 +7,7 @@ import { EXPORT_FORMATS, SERVER_EXPORT_FORMATS } from '@latvus/domain/exports/ex
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MEBIBYTES } from '@latvus/domain/limits.ts';
 
+import { getMember } from '../middleware/authentication.ts';
 import { createTemporaryDirectory, removeDirectory } from '../platform/dataDirectories.ts';
 import { runGisTask } from '../services/exchange/gisProcessPool.ts';
 import { sendOutputFile } from '../services/exchange/sendOutputFile.ts';
@@ -39,7 +40,7 @@ export function createExportRoutes({ settings, logger }: ServerContext): Router 
     try {
       const [sourcePath, outputPath] = [join(directory, 'source'), join(directory, 'output')];
       await writeFile(sourcePath, readBodyChunks(request));
-      await runGisTask({ type: 'export', sourcePath, outputPath, format }, logger);
+      await runGisTask(getMember(request).teamId, { type: 'export', sourcePath, outputPath, format }, logger);
       await sendOutputFile(response.attachment(`latvus-export.${extension}`).type(mimeType), outputPath);
     } finally {
       await removeDirectory(directory);

@@ -6,6 +6,7 @@ import { MAX_IMPORT_BYTES } from '@latvus/domain/limits.ts';
 
 import { runGisTask } from '../services/exchange/gisProcessPool.ts';
 import { sendOutputFile } from '../services/exchange/sendOutputFile.ts';
+import { getMember } from '../middleware/authentication.ts';
 import { compressReply } from '../middleware/compressReply.ts';
 import { receiveUpload } from '../middleware/receiveUpload.ts';
 import type { ServerContext } from '../services/serverContext.ts';
@@ -51,7 +52,8 @@ export function createImportRoutes(context: ServerContext): Router {
     await receiveUpload(request, response, uploadOptions, async ({ path, fileName: uploadName }, signal) => {
       const { fileName = uploadName, ...options } = optionsSchema.parse(request.body);
       const outputPath = `${path}.preview.json`;
-      await runGisTask({ type: 'preview', sourcePath: path, outputPath, fileName, options }, logger);
+      const { teamId } = getMember(request);
+      await runGisTask(teamId, { type: 'preview', sourcePath: path, outputPath, fileName, options }, logger);
       signal.throwIfAborted();
       await sendOutputFile(response.type('json').writeHead(200), outputPath);
     });

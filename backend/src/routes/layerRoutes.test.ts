@@ -193,3 +193,20 @@ test.skipIf(!hasReferenceData)("matches GDAL's means for the Kootenay blocks, on
   const records = await Promise.all(compartments.map(({ id }) => admin.findRecord('compartment', id)));
   expect(records.map((record) => record!.rasterHeightM)).toEqual(expectedHeightsM);
 });
+
+test('a height layer reads only the compartments under its current and previous version', async () => {
+  const admin = await createTeamAdmin(server.url);
+  const [covered, distant] = await Promise.all(
+    [0, 5_000].map((index) => saveCompartment(admin, { geometry: createRectangle(index) })),
+  );
+  const spies = ['findAcrossTeams', 'listByEntity'].map((name) => vi.spyOn(server.context.repositories.records, name));
+  onTestFinished(() => void vi.restoreAllMocks());
+  const { layerId } = await importLayer(admin, firstScanPath);
+  expect((await findSettledCompartment(admin, covered.id)).rasterHeightM).toBe(15);
+  await importLayer(admin, await writeRaster(directory, () => 20, { originX: 400_000, widthPx: 32, heightPx: 32 }), {
+    layerId,
+  });
+  expect((await findSettledCompartment(admin, covered.id)).rasterHeightM).toBeNull();
+  const loadedJson = JSON.stringify(spies.map(({ mock }) => mock.settledResults));
+  expect([covered, distant].map(({ id }) => loadedJson.includes(id))).toEqual([true, false]);
+});

@@ -5,7 +5,7 @@ import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import { MAX_NAME_LENGTH, MAX_PHOTO_BYTES, MAX_PHOTO_MEBIBYTES } from '@latvus/domain/limits.ts';
 
 import { HttpError } from '../platform/HttpError.ts';
-import { createThumbnail } from '../services/media/images.ts';
+import { createThumbnail, decodeLimiter } from '../services/media/images.ts';
 import { savePhoto } from '../services/media/savePhoto.ts';
 import { getMember } from '../middleware/authentication.ts';
 import { receiveUpload } from '../middleware/receiveUpload.ts';
@@ -51,7 +51,7 @@ export function createMediaRoutes(context: ServerContext): Router {
     const path = context.mediaStore.getFilePath(media);
     const headers = { 'Cache-Control': 'private, max-age=31536000, immutable', 'Content-Type': media.contentType };
     if (width === undefined) return response.sendFile(path, { headers, dotfiles: 'allow' });
-    const thumbnail = await createThumbnail(path, width);
+    const thumbnail = await decodeLimiter.runTask(media.teamId, () => createThumbnail(path, width));
     response.set(headers).type('jpeg').send(thumbnail);
   });
 

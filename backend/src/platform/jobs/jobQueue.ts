@@ -12,8 +12,16 @@ export interface JobOptions {
   jobKey?: string;
   /** Jobs with the same queueName run one at a time, across all workers. */
   queueName?: string;
-  /** Lower values run first. Defaults to 0. */
+  /**
+   * Lower values run first. Defaults to 0. A job that joins others in its queue gets one more than the highest of theirs
+   * instead, so that a queue keeps its order and queues take turns.
+   */
   priority?: number;
+}
+
+/** All of a team's long jobs are in two queues, so that one team cannot take all of a worker's default concurrency. */
+export function getTeamQueueName(teamId: string, kind: 'flights' | 'layers' | 'heights'): string {
+  return `${kind}:${teamId}`;
 }
 
 export interface JobQueue {

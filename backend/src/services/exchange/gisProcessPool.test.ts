@@ -13,7 +13,7 @@ it('ends a task at its timeout, then runs concurrent tasks in new processes', as
     const [sourcePath, outputPath] = [join(directory, number), join(directory, `${number}.json`)];
     writeFileSync(sourcePath, `number,age\n${number},5`);
     const task = { type: 'preview', sourcePath, outputPath, fileName: 'a.csv', options: {} };
-    await runGisTask(task, pino({ enabled: false }), timeoutMs);
+    await runGisTask(`team ${number}`, task, pino({ enabled: false }), timeoutMs);
     return JSON.parse(readFileSync(outputPath, 'utf8')).features[0].properties.number;
   }
 

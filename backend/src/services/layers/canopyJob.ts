@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { JobQueue, JobType } from '../../platform/jobs/jobQueue.ts';
+import { getTeamQueueName, type JobQueue, type JobType } from '../../platform/jobs/jobQueue.ts';
 
 const payloadSchema = z.object({ teamId: z.string(), propertyId: z.string() });
 
@@ -11,6 +11,6 @@ export const updateCanopyJob: JobType<PropertyKey> = { name: 'updateCanopy', pay
 export function enqueueCanopyUpdate(jobQueue: JobQueue, key: PropertyKey): Promise<void> {
   return jobQueue.enqueue(updateCanopyJob, key, {
     jobKey: `canopy:${key.propertyId}`,
-    queueName: `canopy:${key.teamId}`,
+    queueName: getTeamQueueName(key.teamId, 'layers'),
   });
 }

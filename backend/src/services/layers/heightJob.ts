@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { JobType } from '../../platform/jobs/jobQueue.ts';
+import { getTeamQueueName, type JobType } from '../../platform/jobs/jobQueue.ts';
 import type { TeamTransaction } from '../teamTransaction.ts';
 
 const payloadSchema = z.object({
@@ -22,6 +22,6 @@ export function enqueueHeightRecalculation(
   scope: Omit<HeightRecalculation, 'teamId'>,
 ): Promise<void> {
   // A team's jobs run serially, so a result from an older layer version never overwrites that of a newer one.
-  const queueName = `heights:${teamId}`;
+  const queueName = getTeamQueueName(teamId, 'heights');
   return jobQueue.enqueue(recalculateHeightsJob, { teamId, ...scope }, { queueName, priority: -1 });
 }

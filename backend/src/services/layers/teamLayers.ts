@@ -15,7 +15,7 @@ import {
   ignoreMissingFile,
 } from '../../platform/dataDirectories.ts';
 import { HttpError } from '../../platform/HttpError.ts';
-import type { JobType } from '../../platform/jobs/jobQueue.ts';
+import { getTeamQueueName, type JobType } from '../../platform/jobs/jobQueue.ts';
 import type { LayerImport } from '../../repositories/layerRepository.ts';
 import type { ServerContext } from '../serverContext.ts';
 import { runTeamTransaction, type TeamTransaction } from '../teamTransaction.ts';
@@ -91,7 +91,7 @@ async function enqueueImport(
     ...NO_IMPORT_ERROR,
   });
   // A team's imports run serially, so that versions of a layer are published in upload order.
-  await transaction.jobQueue.enqueue(importLayerJob, request, { queueName: `layers:${teamId}` });
+  await transaction.jobQueue.enqueue(importLayerJob, request, { queueName: getTeamQueueName(teamId, 'layers') });
 }
 
 /** Takes over the file at `path`, and queues its import as a new layer or a new version. Returns the layer's id. */

@@ -12,7 +12,7 @@ import type { MediaFile } from '../../repositories/mediaRepository.ts';
 import type { Repositories } from '../../repositories/repositories.ts';
 import type { ServerContext } from '../serverContext.ts';
 import { runTeamTransaction } from '../teamTransaction.ts';
-import { assertPhotoDecodes, detectPhotoContentType } from './images.ts';
+import { assertPhotoDecodes, decodeLimiter, detectPhotoContentType } from './images.ts';
 
 interface PhotoUpload {
   teamId: string;
@@ -68,8 +68,8 @@ export async function savePhoto(context: ServerContext, upload: PhotoUpload): Pr
     sha256: await calculateSha256(file.path),
     referencedAt: context.clock.now().toISOString(),
   };
-  const inspection = isMissionPhoto ? await inspectMissionPhoto(file) : undefined;
-  if (!isMissionPhoto) await assertPhotoDecodes(file.path);
+  const inspection = isMissionPhoto ? await decodeLimiter.runTask(teamId, () => inspectMissionPhoto(file)) : undefined;
+  if (!isMissionPhoto) await decodeLimiter.runTask(teamId, () => assertPhotoDecodes(file.path));
 
   await context.mediaStore.storeFile(media, file.path);
   let isFileReferenced = false;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { JobType } from '../../platform/jobs/jobQueue.ts';
+import { getTeamQueueName, type JobType } from '../../platform/jobs/jobQueue.ts';
 import type { TeamTransaction } from '../teamTransaction.ts';
 
 const missionKeySchema = z.object({ teamId: z.string(), missionId: z.string() });
@@ -25,17 +25,13 @@ export const processMissionJob: JobType<ProcessingRequest> = {
   maxAttempts: 3,
 };
 
-/** A mission's jobs run serially, because they share its cache directory. */
-function getQueueName(missionId: string): string {
-  return `mission:${missionId}`;
-}
-
 /** Photos that arrive while a job waits share that job. */
 export function enqueueMatching({ jobQueue, teamId }: TeamTransaction, missionId: string): Promise<void> {
-  const options = { queueName: getQueueName(missionId), jobKey: `match:${missionId}` };
+  const options = { queueName: getTeamQueueName(teamId, 'flights'), jobKey: `match:${missionId}` };
   return jobQueue.enqueue(matchMissionPhotosJob, { teamId, missionId }, options);
 }
 
+/** Must be in the queue of the matching jobs, whose cache directory it shares. */
 export function enqueueProcessing({ jobQueue }: TeamTransaction, request: ProcessingRequest): Promise<void> {
-  return jobQueue.enqueue(processMissionJob, request, { queueName: getQueueName(request.missionId) });
+  return jobQueue.enqueue(processMissionJob, request, { queueName: getTeamQueueName(request.teamId, 'flights') });
 }

@@ -7,6 +7,9 @@ import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 import type { RasterSize } from '../pixelFile.ts';
 import { locatePixel, type PixelGrid } from '../pixelGrid.ts';
 
+/** Bounds the time and memory. It equals 1,000 km of boundary at 25 cm. */
+const MAX_CROSSING_COUNT = 4_000_000;
+
 /** Returns the column and row of each vertex. */
 function convertRingToPixels(ring: Position[], grid: PixelGrid): Float64Array {
   const vertices = new Float64Array(2 * ring.length);
@@ -20,6 +23,7 @@ function convertRingToPixels(ring: Position[], grid: PixelGrid): Float64Array {
 /**
  * Calls `handleSpan` for each run [startColumn, endColumn) of raster pixels whose centres lie inside `geometry`.
  * Returns the size of the whole geometry in pixels: their count or, if it extends beyond the raster, its area.
+ * A geometry with more than MAX_CROSSING_COUNT crossings of pixel rows has no pixels.
  */
 export function scanPolygon(
   geometry: AreaGeometry,
@@ -47,6 +51,7 @@ export function scanPolygon(
           const x = startX + ((row + 0.5 - startY) * (endX - startX)) / (endY - startY);
           crossings.push(row * rowStride + Math.max(0, Math.min(widthPx, Math.ceil(x - 0.5))));
         }
+        if (crossings.length > MAX_CROSSING_COUNT) return 0;
       }
       areaPx += Math.abs(signedAreaPx) * (ring === rings[0] ? 1 : -1);
     }
