@@ -1,4 +1,4 @@
-import { Logger, runOnce } from 'graphile-worker';
+import { Logger, run } from 'graphile-worker';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, it } from 'vitest';
 
@@ -23,15 +23,18 @@ const JOB_CREATORS = {
   updateCanopy: ({ user: { teamId } }) => enqueueCanopyUpdate(jobQueue, { teamId, propertyId: randomUUID() }),
 };
 
-function runJobs(concurrency, runJob) {
+async function runJobs(concurrency, runJob) {
   const taskList = Object.fromEntries(Object.keys(JOB_CREATORS).map((name) => [name, runJob]));
-  return runOnce({
+  const logger = new Logger(() => () => {});
+  const runner = await run({
     connectionString: server.databaseUrl,
     concurrency,
     taskList,
+    logger,
+    pollInterval: 20,
     noHandleSignals: true,
-    logger: new Logger(() => () => {}),
   });
+  await server.waitForJobs().finally(runner.stop);
 }
 
 it("runs a team's job while none of another team's jobs ends", async () => {

@@ -26,7 +26,7 @@ export class MemoryJobQueue implements JobQueue {
     const { jobKey, queueName } = options;
     this.waitingJobs = this.waitingJobs.filter((job) => jobKey === undefined || job.jobKey !== jobKey);
     const queuedPriorities = [...this.waitingJobs, ...this.runningJobs.keys()].flatMap((job) =>
-      queueName && job.queueName === queueName ? (job.priority ?? 0) : [],
+      queueName && job.queueName === queueName && job.name === name ? (job.priority ?? 0) : [],
     );
     const priority = queuedPriorities.length > 0 ? Math.max(...queuedPriorities) + 1 : options.priority;
     const runTimeMs = performance.now();

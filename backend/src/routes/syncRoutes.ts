@@ -15,7 +15,7 @@ export function createSyncRoutes(context: ServerContext, runTask: RequestTaskRun
   const readBody = createJsonBodyReader(MAX_PUSH_BYTES);
 
   router.post('/sync/push', readBody, compressReply, async (request, response) => {
-    response.type('json').send(await runTask('pushChanges', getMember(request), request.body));
+    response.type('json').send(await runTask('pushChanges', getMember(request), String(request.body)));
   });
 
   router.get('/sync/pull', compressReply, async (request, response) => {
@@ -28,12 +28,12 @@ export function createSyncRoutes(context: ServerContext, runTask: RequestTaskRun
   });
 
   router.post('/sync/notices', readBody, async (request, response) => {
-    await runTask('updateNoticeStates', getMember(request), request.body);
+    await runTask('updateNoticeStates', getMember(request), String(request.body));
     response.status(204).end();
   });
 
   router.post('/sync/recovery-check', readBody, async (request, response) => {
-    response.type('json').send(await runTask('checkRecovery', getMember(request), request.body));
+    response.type('json').send(await runTask('checkRecovery', getMember(request), String(request.body)));
   });
 
   return router;

@@ -13,13 +13,13 @@ export interface JobOptions {
   /** Jobs with the same queueName run one at a time, across all workers. */
   queueName?: string;
   /**
-   * Lower values run first. Defaults to 0. A job that joins others in its queue gets one more than the highest of theirs
-   * instead, so that a queue keeps its order and queues take turns.
+   * Lower values run first. Defaults to 0. A job whose queue holds others of its type gets one more than the highest of
+   * theirs instead, so that they keep their order and a backlog does not delay other teams.
    */
   priority?: number;
 }
 
-/** All of a team's long jobs are in two queues, so that one team cannot take all of a worker's default concurrency. */
+/** A team's long jobs are in `flights` and `layers`, so they take at most two of a worker's concurrent jobs. */
 export function getTeamQueueName(teamId: string, kind: 'flights' | 'layers' | 'heights'): string {
   return `${kind}:${teamId}`;
 }

@@ -16,7 +16,8 @@ export function createPostgresJobQueue(database: Database): JobQueue {
           job_key => ${jobKey}, queue_name => ${queueName},
           priority => (
             select least(coalesce(max(priority) + 1, ${priority}), ${MAX_PRIORITY}) from graphile_worker.jobs
-            where queue_name = ${queueName} and attempts < max_attempts and (key = ${jobKey}) is not true
+            where queue_name = ${queueName} and task_identifier = ${name}
+              and attempts < max_attempts and (key = ${jobKey}) is not true
           )
         )
       `.execute(database);

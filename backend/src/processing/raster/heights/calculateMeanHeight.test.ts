@@ -108,3 +108,13 @@ describe.skipIf(!hasReferenceData)('reference data', () => {
     expect(features.map(({ geometry }) => calculateMeanHeight(geometry, sheets).rasterHeightM)).toEqual(expected);
   });
 });
+
+test('gives no height to a boundary that crosses millions of pixel rows', async () => {
+  const layout = { widthPx: 100, heightPx: 300, epsgCode: 4326, originX: 0, originY: 0, pixelSize: DEGREES_PER_UNIT };
+  const sheet = await createHeightSheet(directory, await writeRaster(directory, () => 20, layout), 2020);
+  const measureZigzag = (length: number) => {
+    const teeth = Array.from({ length }, (_, index) => [5 + (90 * index) / length, index % 2 ? 280 : 5]);
+    return calculateMeanHeight(createPolygon(createRing([...teeth, [95, 290], [5, 290]])), [sheet]).rasterHeightM;
+  };
+  expect([2_000, 19_000].map(measureZigzag)).toEqual([20, null]);
+});
