@@ -9,7 +9,6 @@ import { nativeFileStore as files } from './nativeFileStore.ts';
 import { nativeFileTransfer } from './nativeFileTransfer.ts';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 jest.useFakeTimers();
 

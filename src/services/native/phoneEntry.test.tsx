@@ -8,11 +8,10 @@ import { startLocationUpdatesAsync, stopLocationUpdatesAsync, watchPositionAsync
 import { tasks } from 'expo-task-manager';
 
 import { offsetPosition } from '../../../dev/support/offsetPosition.ts';
-import { createLocation, layOutMaps, loadPhoneApp, pressButton, validateMapStyle } from './test/phoneApp.tsx';
+import { createLocation, layOutMaps, loadPhoneApp, pressButton, token, validateMapStyle } from './test/phoneApp.tsx';
 
 const team = { id: 'team-1', name: 'Metsätiimi', currency: 'EUR', createdAt: '2026-01-01T00:00:00.000Z' };
 const user = { id: 'user-1', email: 'anna@example.com', displayName: 'Anna', teamId: team.id, role: 'admin' };
-const token = `header.${btoa(JSON.stringify({ iat: 0, exp: 3600 }))}.access-token`;
 const REPLIES = {
   '/auth/login': { token, refreshToken: 'refresh-token', user },
   '/team': { team, user, members: [user], invitations: [], isInvited: false },

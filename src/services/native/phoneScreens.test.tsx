@@ -1,12 +1,10 @@
 import { afterAll, afterEach, beforeAll, expect, jest, test } from '@jest/globals';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { BaseNavigationContainer } from '@react-navigation/native';
 import '@testing-library/react-native/dont-cleanup-after-each';
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { Provider as StoreProvider } from 'react-redux';
 
-import { calculateBounds } from '@latvus/domain/geometry/bounds.ts';
 import { findLabelPosition } from '@latvus/domain/geometry/labelPosition.ts';
 
 import { offsetPosition } from '../../../dev/support/offsetPosition.ts';
@@ -14,60 +12,15 @@ import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { Sheet } from '../../components/Sheet.tsx';
 import { MAP_MODES } from '../../screens/map/mapModes.ts';
 import { sessionChanged } from '../../store/core/sessionSlice.ts';
-import { createSiteMarker } from '../../store/markers/markerThunks.ts';
-import storageFixture from '../../store/test/storageVersion1.json';
-import { nativeTokenStore } from './nativeTokenStore.ts';
 import { layOutMaps, loadPhoneApp, pressButton, validateMapStyle } from './test/phoneApp.tsx';
-
-const fixtureEntries = Object.entries(storageFixture.rows);
-
-function listFixtureValues(collection) {
-  return fixtureEntries.filter(([key]) => key.includes(`/${collection}/`)).map(([, text]) => JSON.parse(text));
-}
-
-const [{ record: compartment }] = listFixtureValues('records/compartment');
-const { propertyId, geometry } = compartment;
-const groups = listFixtureValues('groups');
-const marker = createSiteMarker('00000000-0000-4000-8000-000000000002', propertyId, {
+import {
+  compartment,
   geometry,
-  accuracyM: null,
-  observedAt: compartment.updatedAt,
-});
-/** The union of all routes' parameters. */
-const routeParams = {
-  layerId: 'vector-map',
-  kind: 'basemap',
+  otherProperty,
   propertyId,
-  compartmentId: compartment.id,
-  actionId: listFixtureValues('records/action')[0].record.id,
-  proposalId: listFixtureValues('records/proposal')[0].record.id,
-  missionId: listFixtureValues('records/flightMission')[0].record.id,
-  damageId: groups.flatMap(({ changes }) => changes).find(({ entity }) => entity === 'damageRecord').recordId,
-  groupId: groups.find(({ rejectionMessage }) => rejectionMessage !== null).id,
-  noticeId: listFixtureValues('notices')[0].id,
-  area: geometry,
-  plotId: '00000000-0000-4000-8000-000000000001',
-  newPlot: { compartmentId: compartment.id, observedAt: compartment.updatedAt },
-  markerId: marker.id,
-  uri: 'file:///mock/document/photo.jpg',
-};
-/** It has no unsent work and no route names it, so only the Work tab loads it. */
-const otherProperty = { ...listFixtureValues('records/property')[0].record, id: 'other-property', name: 'Mäntylä' };
-const otherCompartment = { ...compartment, id: 'other-compartment', propertyId: otherProperty.id };
-const basemap = {
-  id: 'basemap',
-  kind: 'basemap',
-  name: 'Topographic map',
-  url: '/tiles/basemap/1/{z}/{x}/{y}',
-  dataVersion: '1',
-  bounds: calculateBounds(geometry),
-  minZoom: 8,
-  maxZoom: 16,
-  attribution: '',
-  acquiredAt: null,
-  meanTileBytes: 10_000,
-  propertyId: null,
-};
+  routeParams,
+  writePhoneStorage,
+} from './test/phoneFixture.ts';
 
 let store;
 let navigation;
@@ -100,18 +53,7 @@ function findNavigation() {
 }
 
 beforeAll(async () => {
-  const layerKey = fixtureEntries.find(([key]) => key.includes('/records/'))[0].replace(/records\/.*/, 'records/');
-  await AsyncStorage.multiSet([
-    ...fixtureEntries,
-    ...Object.entries({ siteMarker: marker, property: otherProperty, compartment: otherCompartment }).map(
-      ([entity, record]) => [`${layerKey}${entity}/${record.id}`, JSON.stringify({ entity, record })],
-    ),
-    ...[basemap, { ...basemap, id: 'vector-map', tileFormat: 'vector' }].map((record) => [
-      `${layerKey}mapLayer/${record.id}`,
-      JSON.stringify({ entity: 'mapLayer', record }),
-    ]),
-  ]);
-  await nativeTokenStore.setItem(...Object.entries(storageFixture.tokens)[0]);
+  await writePhoneStorage();
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const App = loadPhoneApp('https://latvus.invalid');
   render(<App />);

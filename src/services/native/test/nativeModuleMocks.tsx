@@ -37,6 +37,23 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
 
+// The sheet resolves in the same way whether the user shares or cancels. Android refuses a second one while it is open.
+jest.mock('expo-sharing', () => {
+  const { File } = jest.requireActual('expo-file-system');
+  const waitForDismissal = jest.fn(async () => {});
+  let isOpen = false;
+  return {
+    waitForDismissal,
+    shareAsync: jest.fn(async (uri) => {
+      if (isOpen) throw new Error('Another share request is being processed now');
+      if (!new File(uri).exists) throw new Error(`File ${uri} is not readable`);
+      isOpen = true;
+      await waitForDismissal();
+      isOpen = false;
+    }),
+  };
+});
+
 // Behaves like a locked iPhone.
 jest.mock('expo-secure-store', () => {
   const items = new Map();

@@ -6,7 +6,9 @@ import { AppRegistry } from 'react-native';
 
 import { MapCanvas } from '../../../components/map/MapCanvas.tsx';
 
-/** Evaluates the phone's entry module. The server answers the URLs in `replies` and is otherwise unreachable. */
+export const token = `header.${btoa(JSON.stringify({ iat: 0, exp: 3600 }))}.access-token`;
+
+/** Evaluates the phone's entry module. The server is unreachable except for `replies`: bodies, or functions of the request's body, by URL. */
 export function loadPhoneApp(apiUrl, replies = {}) {
   jest.useFakeTimers();
   // The bottom sheet warns that the test renderer has no native view handles.
@@ -14,7 +16,9 @@ export function loadPhoneApp(apiUrl, replies = {}) {
   process.env.EXPO_PUBLIC_API_URL = apiUrl;
   axios.defaults.adapter = async (config) => {
     if (!(config.url in replies)) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-    return { status: 200, data: JSON.stringify(replies[config.url]), headers: {}, config };
+    const reply = replies[config.url];
+    const body = typeof reply === 'function' ? reply(JSON.parse(config.data)) : reply;
+    return { status: 200, data: JSON.stringify(body), headers: {}, config };
   };
   globalThis.WebSocket = class {
     close() {}
