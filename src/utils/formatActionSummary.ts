@@ -1,4 +1,5 @@
 import type { Action } from '@latvus/domain/records/action.ts';
+import type { COST_KEYS } from '@latvus/domain/records/priceList.ts';
 import { formatQuantity } from '@latvus/domain/units/format.ts';
 import type { UnitSystem } from '@latvus/domain/units/units.ts';
 
@@ -9,6 +10,10 @@ import { joinDetails } from './joinDetails.ts';
 export function formatActionName({ type, recommendation }: Pick<Action, 'type' | 'recommendation'>): string {
   const method = recommendation?.type === type && recommendation.method;
   return method ? t(`compartmentRules:methods.${method}`) : t(`records:actionTypes.${type}`);
+}
+
+export function formatCostKey(key: (typeof COST_KEYS)[number]): string {
+  return key === 'soilPreparation' ? t(`compartmentRules:methods.${key}`) : t(`records:actionTypes.${key}`);
 }
 
 /** "Final felling · 2027 · 302 m³". */

@@ -87,6 +87,8 @@ export default {
     overstoreyRemoval: 'Overstorey removal',
     seedTrees: 'Seed tree felling',
     shelterwood: 'Shelterwood felling',
+    siteClearing: 'Site clearing',
+    naturalRegeneration: 'Natural regeneration',
     soilPreparation: 'Soil preparation',
     sowing: 'Sowing',
     fertilization: 'Fertilisation',

@@ -87,6 +87,8 @@ export default {
     overstoreyRemoval: 'Ylispuiden poisto',
     seedTrees: 'Siemenpuuhakkuu',
     shelterwood: 'Suojuspuuhakkuu',
+    siteClearing: 'Uudistusalan raivaus',
+    naturalRegeneration: 'Luontainen uudistaminen',
     soilPreparation: 'Maanmuokkaus',
     sowing: 'Kylvö',
     fertilization: 'Lannoitus',

@@ -87,6 +87,8 @@ export default {
     overstoreyRemoval: 'Avverkning av överståndare',
     seedTrees: 'Fröträdsavverkning',
     shelterwood: 'Skärmhuggning',
+    siteClearing: 'Hyggesrensning',
+    naturalRegeneration: 'Naturlig föryngring',
     soilPreparation: 'Markberedning',
     sowing: 'Sådd',
     fertilization: 'Gödsling',

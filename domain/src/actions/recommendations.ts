@@ -91,7 +91,8 @@ export function listRecommendedWork(versions: PlanRecords, now: Date): Recommend
       .filter((recommendation) => !covered.has(recommendation))
       .map((recommendation) => {
         const key = [originId, recommendation.type, recommendation.method, recommendation.year].join('/');
-        return { key, recommendation, compartment, isBanned };
+        const followsFelling = open.slice(0, open.indexOf(recommendation)).some(({ type }) => type === 'finalFelling');
+        return { key, recommendation, compartment, isBanned, followsFelling };
       });
   });
   if (entries.length === 0) return [];
@@ -100,7 +101,7 @@ export function listRecommendedWork(versions: PlanRecords, now: Date): Recommend
   return [...groupByKey(entries, ({ key }) => key)].flatMap(([key, group]): RecommendedWork[] => {
     const allowed = group.filter(({ isBanned }) => !isBanned);
     const stands = [...new Set((allowed.length > 0 ? allowed : group).map(({ compartment }) => compartment))];
-    const [{ recommendation }] = group;
+    const [{ recommendation, followsFelling }] = group;
     const { type, year, volumeM3Ha } = recommendation;
     const plannedYear = year ?? now.getFullYear();
     const areaM2 = sumAreaM2(stands);
@@ -111,13 +112,18 @@ export function listRecommendedWork(versions: PlanRecords, now: Date): Recommend
       plannedYear,
       compartments: stands,
       areaM2,
-      isRestricted: !allowed.length,
+      isRestricted: allowed.length === 0,
+      volumeM3: 0,
+      assortments: [],
     };
-    if (!isCutting(recommendation)) return [{ ...work, volumeM3: 0, assortments: [] }];
+    if (!isCutting(recommendation)) return [work];
 
     const scope = createWholeScope(stands.map(({ id }) => id));
     const parts = listGroundTimber(scope, stands, cuttingIndex, getPlanningDate(now, plannedYear));
-    if (parts.every(({ timber }) => timber.lastFelling && timber.volumeM3 === 0)) return [];
+    if (followsFelling || parts.every(({ timber }) => timber.lastFelling && timber.volumeM3 === 0)) {
+      // Seed trees must still be removed, although a final felling leaves no volume for them.
+      return recommendation.method === 'overstoreyRemoval' ? [work] : [];
+    }
     const isKnown = parts.every(({ timber }) => timber.volumeM3Ha !== null);
     const volumeM3 = volumeM3Ha
       ? Math.min(

@@ -55,7 +55,8 @@ function lacksPrice({ action: { volumeM3, pricePerM3, assortments } }: PlannedWo
 }
 
 function lacksCost({ action }: PlannedWork): boolean {
-  return !isCutting(action) && action.volumeM3 === 0 && action.cost === 0;
+  const isFree = action.recommendation?.method === 'naturalRegeneration';
+  return !isCutting(action) && !isFree && action.volumeM3 === 0 && action.cost === 0;
 }
 
 /** A compartment with several actions counts once, by the largest. */

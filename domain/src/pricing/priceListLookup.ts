@@ -1,5 +1,5 @@
 import { roundAreaHa } from '../geometry/area.ts';
-import type { ActionType } from '../records/action.ts';
+import type { Action, ActionType } from '../records/action.ts';
 import { getAssortmentKey, type AssortmentKey, type AssortmentKind } from '../records/assortment.ts';
 import { isPricedType, UNSORTED_KEY, type PriceList } from '../records/priceList.ts';
 import { changePricing, summarizeAssortments, type Pricing } from './assortments.ts';
@@ -43,6 +43,11 @@ export function hasOwnPrices(pricing: Pricing, type: ActionType, priceList: Pric
 }
 
 /** Uses the area as it is printed, so that the owner can check the product. */
-export function calculateListCost(type: ActionType, areaM2: number, priceList: PriceList | undefined): number {
-  return convertToCents(roundAreaHa(areaM2) * (priceList?.costsPerHa[type] ?? 0)) / 100;
+export function calculateListCost(
+  { type, recommendation }: Pick<Action, 'type' | 'recommendation'>,
+  areaM2: number,
+  priceList: PriceList | undefined,
+): number {
+  const key = (type === 'other' && recommendation?.method) || type;
+  return convertToCents(roundAreaHa(areaM2) * (priceList?.costsPerHa[key] ?? 0)) / 100;
 }

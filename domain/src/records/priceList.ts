@@ -9,7 +9,10 @@ import { createRangeSchema, createTextSchema, recordMetadataShape } from './fiel
 export const PRICED_TYPES = ['finalFelling', 'thinning', 'salvageCutting'] as const satisfies ActionType[];
 export type PricedType = (typeof PRICED_TYPES)[number];
 
-export const SILVICULTURE_TYPES = ['planting', 'cleaning'] as const satisfies ActionType[];
+const SILVICULTURE_TYPES = ['planting', 'cleaning'] as const satisfies ActionType[];
+
+/** The keys of costsPerHa. Soil preparation is a recommended method, whose action has the type `other`. */
+export const COST_KEYS = [...SILVICULTURE_TYPES, 'soilPreparation'] as const;
 
 export function isPricedType(type: ActionType): type is PricedType {
   return PRICED_TYPES.some((pricedType) => pricedType === type);
@@ -36,7 +39,7 @@ export const priceListSchema = z.object({
   finalFellingPrices: amountsSchema,
   thinningPrices: amountsSchema,
   salvageCuttingPrices: amountsSchema,
-  /** By action type. */
+  /** By the members of COST_KEYS. */
   costsPerHa: amountsSchema,
   vatPct: vatSchema.default(0),
   companyDetails: contactDetailsSchema.default(''),

@@ -1,11 +1,12 @@
 import { TIMBER_KEYS } from '@latvus/domain/pricing/timberRows.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
 import { getAssortmentKey } from '@latvus/domain/records/assortment.ts';
-import { PRICED_TYPES, SILVICULTURE_TYPES, type PriceList } from '@latvus/domain/records/priceList.ts';
+import { PRICED_TYPES, COST_KEYS, type PriceList } from '@latvus/domain/records/priceList.ts';
 import type { Proposal } from '@latvus/domain/records/proposal.ts';
 
 import type { Units } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
+import { formatCostKey } from '../../utils/formatActionSummary.ts';
 import { formatDateInput } from '../../utils/forms/dateInput.ts';
 import { formatNumberInput } from '../../utils/forms/numberInput.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
@@ -45,8 +46,8 @@ export function listPriceListFields(priceList: PriceList, { formatQuantity }: Un
         ),
       ),
     ),
-    ...SILVICULTURE_TYPES.map((type) =>
-      createField(t(`records:actionTypes.${type}`), priceList.costsPerHa[type] ?? null, (cost) =>
+    ...COST_KEYS.map((key) =>
+      createField(formatCostKey(key), priceList.costsPerHa[key] ?? null, (cost) =>
         formatQuantity(cost, 'pricePerArea'),
       ),
     ),

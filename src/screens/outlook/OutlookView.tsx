@@ -24,6 +24,7 @@ import {
   formatOutlookTotals,
   listOutlookWarnings,
 } from '../../utils/outlookTexts.ts';
+import { MissingPricesButton } from './MissingPricesButton.tsx';
 import { OutlookSectionCard } from './OutlookSectionCard.tsx';
 import { RecommendationsLinkCard } from './RecommendationsScreen.tsx';
 
@@ -65,6 +66,9 @@ export function OutlookView({ propertyId }: PlanListProps): ReactElement {
         ))}
       </FigureGrid>
       {warnings.length > 0 && <InlineMessage tone="amber" message={warnings.join('\n')} />}
+      {outlook.missingAreasM2.price + outlook.missingAreasM2.cost > 0 && (
+        <MissingPricesButton propertyId={propertyId} />
+      )}
       <OutlookSectionCard section={createMoneySection(outlook, units, 0)} tone="information" />
       <OutlookSectionCard section={createTimberSection(outlook, units)} tone="green" />
       <OutlookSectionCard section={createAgeSection(outlook, units)} tone="amber" />

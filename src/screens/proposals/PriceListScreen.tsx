@@ -3,7 +3,8 @@ import { useFormState } from 'react-hook-form';
 import { NIL } from 'uuid';
 
 import { createRecord } from '@latvus/domain/records/createRecord.ts';
-import { PRICED_TYPES, SILVICULTURE_TYPES } from '@latvus/domain/records/priceList.ts';
+import { PRICED_TYPES, COST_KEYS } from '@latvus/domain/records/priceList.ts';
+import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 
 import { AppText } from '../../components/AppText.tsx';
 import { EditingHint } from '../../components/EditingHint.tsx';
@@ -20,6 +21,7 @@ import { useEditingHint } from '../../hooks/useEditingHint.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
+import { formatCostKey } from '../../utils/formatActionSummary.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectTeam } from '../../store/core/sessionSelectors.ts';
@@ -94,17 +96,19 @@ export function PriceListScreen({ navigation }: ScreenProps<'PriceList'>): React
         </FoldedSection>
       ))}
       <SectionTitle>{t('offers:priceList.costs', { unit: getUnitLabel('pricePerArea') })}</SectionTitle>
-      <FieldRow>
-        {SILVICULTURE_TYPES.map((type) => (
-          <NumberField
-            key={type}
-            control={control}
-            name={getAmountFieldName('costsPerHa', type)}
-            label={t(`records:actionTypes.${type}`)}
-            unit={currency}
-          />
-        ))}
-      </FieldRow>
+      {splitIntoBatches(COST_KEYS, 2).map((keys) => (
+        <FieldRow key={keys[0]}>
+          {keys.map((key) => (
+            <NumberField
+              key={key}
+              control={control}
+              name={getAmountFieldName('costsPerHa', key)}
+              label={formatCostKey(key)}
+              unit={currency}
+            />
+          ))}
+        </FieldRow>
+      ))}
       <SectionTitle>{t('offers:priceList.offers')}</SectionTitle>
       <NumberField control={control} name="vatPct" label={t('pricing:fields.vat')} unit="%" />
       <TextField

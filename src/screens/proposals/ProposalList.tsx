@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 
 import { getProposalState } from '@latvus/domain/proposals/proposalTransitions.ts';
 import { sumValuesByCurrency } from '@latvus/domain/proposals/totals.ts';
@@ -11,19 +11,13 @@ import { useUnits } from '../../hooks/useUnits.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectProposals } from '../../store/planning/planSelectors.ts';
+import { selectPlanningTimeMs } from '../../store/planning/timberSelectors.ts';
+import { groupProposals } from '../../utils/offerDeadlines.ts';
 import type { PlanListProps } from '../../types/planListProps.ts';
 import { PROPOSAL_APPEARANCE } from '../../components/planning/proposalAppearance.ts';
 import { ProposalCard } from '../../components/planning/ProposalCard.tsx';
 import { PlanList } from '../../components/planning/PlanList.tsx';
 import { t } from '../../i18n/i18n.ts';
-
-function sortProposals(proposals: Proposal[]): Proposal[] {
-  return proposals.sort(
-    (first, second) =>
-      PROPOSAL_STATUSES.indexOf(first.status) - PROPOSAL_STATUSES.indexOf(second.status) ||
-      Date.parse(second.createdAt) - Date.parse(first.createdAt),
-  );
-}
 
 function renderProposalCard(proposal: Proposal): ReactElement {
   return <ProposalCard proposal={proposal} />;
@@ -55,6 +49,15 @@ function StatusTile({ caption, status, proposals }: StatusTileProps): ReactEleme
 export function ProposalList({ propertyId }: PlanListProps): ReactElement {
   const navigation = useAppNavigation();
   const proposals = useAppSelector((state) => selectProposals(state, propertyId));
+  const timeMs = useAppSelector(selectPlanningTimeMs);
+  const createRows = useCallback(
+    (matches: Proposal[]) =>
+      groupProposals(matches, new Date(timeMs)).flatMap(({ group, members }) => [
+        t(`proposals:list.groups.${group}`),
+        ...members,
+      ]),
+    [timeMs],
+  );
   return (
     <PlanList
       namespace="proposals"
@@ -65,7 +68,7 @@ export function ProposalList({ propertyId }: PlanListProps): ReactElement {
         label: t(`records:proposalStatuses.${value}`),
         emptyTitle: t(`proposals:list.noMatches.${value}`),
       }))}
-      createRows={sortProposals}
+      createRows={createRows}
       renderCard={renderProposalCard}
       renderHeader={(statusFilter) => (
         <>

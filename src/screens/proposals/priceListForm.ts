@@ -5,9 +5,9 @@ import type { TimberKey } from '@latvus/domain/pricing/timberRows.ts';
 import { priceSchema } from '@latvus/domain/records/assortment.ts';
 import { SPECIES } from '@latvus/domain/records/compartment.ts';
 import {
+  COST_KEYS,
   PRICED_TYPES,
   priceListSchema,
-  SILVICULTURE_TYPES,
   UNSORTED_KEY,
   vatSchema,
   type PricedType,
@@ -36,7 +36,7 @@ const AMOUNT_FIELDS = [
   ...PRICED_TYPES.flatMap((type) =>
     PRICE_KEY_ROWS.flat().map((key) => ({ field: `${type}Prices`, key, quantity: 'pricePerVolume' }) as const),
   ),
-  ...SILVICULTURE_TYPES.map((key) => ({ field: 'costsPerHa', key, quantity: 'pricePerArea' }) as const),
+  ...COST_KEYS.map((key) => ({ field: 'costsPerHa', key, quantity: 'pricePerArea' }) as const),
 ].map((amount) => ({ ...amount, name: getAmountFieldName(amount.field, amount.key) }));
 
 export const QUANTITY_BY_FIELD = Object.fromEntries(AMOUNT_FIELDS.map(({ name, quantity }) => [name, quantity]));

@@ -1,7 +1,15 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppButton } from '../../components/AppButton.tsx';
 import { createChipOptions, FilterChips } from '../../components/FilterChips.tsx';
+import { InlineMessage } from '../../components/InlineMessage.tsx';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import type { RootState } from '../../store/core/storeTypes.ts';
+import { selectProposals } from '../../store/planning/planSelectors.ts';
+import { selectPlanningTimeMs } from '../../store/planning/timberSelectors.ts';
+import { getProposalGroup } from '../../utils/offerDeadlines.ts';
 import { colors, contentColumn, spacing } from '../../theme/theme.ts';
 import { ActionList } from '../actions/ActionList.tsx';
 import { HarvestList } from '../harvest/HarvestList.tsx';
@@ -11,8 +19,15 @@ import { t } from '../../i18n/i18n.ts';
 
 const SECTION_LISTS = { harvest: HarvestList, actions: ActionList, proposals: ProposalList, outlook: OutlookView };
 
+const selectExpiringCount = createSelector(
+  [(state: RootState) => selectProposals(state, undefined), selectPlanningTimeMs],
+  (proposals, timeMs) =>
+    proposals.filter((proposal) => getProposalGroup(proposal, new Date(timeMs)) === 'expiring').length,
+);
+
 export function WorkScreen(): ReactElement {
   const [section, setSection] = useState<keyof typeof SECTION_LISTS>('harvest');
+  const expiringCount = useAppSelector(selectExpiringCount);
   const SectionList = SECTION_LISTS[section];
   const sectionOptions = createChipOptions({
     harvest: t('compartments:harvest.ready'),
@@ -30,6 +45,15 @@ export function WorkScreen(): ReactElement {
             value={section}
             onChange={setSection}
           />
+          {expiringCount > 0 && section !== 'proposals' && (
+            <InlineMessage
+              tone="warning"
+              icon="clock-outline"
+              message={t('proposals:list.expiringCount', { count: expiringCount })}
+            >
+              <AppButton label={t('proposals:list.show')} variant="text" onPress={() => setSection('proposals')} />
+            </InlineMessage>
+          )}
         </View>
       </View>
       <SectionList />

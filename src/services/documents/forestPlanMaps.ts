@@ -20,11 +20,18 @@ import { createMapProjection, type MapProjection, projectCenter, simplifyForPrin
 /** Two maps fill a page. */
 const SHEET_HEIGHT = 400;
 const INDEX_HEIGHT = 820;
-/** In square SVG units: the mean compartment has room for its number and a year. */
+/** In square SVG units: the mean compartment has room for its number or a year. */
 const MIN_MEAN_AREA = 1300;
 /** About 1:7,500, which is not enlarged for the sake of very small compartments. */
 const FINEST_METRES_PER_UNIT = 2;
 const FILL_OPACITY = 0.6;
+const SHEET_COLORS = [
+  ...classColors.species,
+  classColors.volume[4],
+  classColors.age[1],
+  colors.information,
+  colors.error,
+];
 
 export interface PlanSheet {
   timbers: readonly StandingTimber[];
@@ -73,7 +80,7 @@ function renderSheetIndex(
   const shapes = html`<g fill-opacity="${FILL_OPACITY}" stroke="${colors.outline}" stroke-width="0.3">
     ${sheets.map(
       (sheet, index) =>
-        html`<g fill="${classColors.species[index % classColors.species.length]}"
+        html`<g fill="${SHEET_COLORS[index % SHEET_COLORS.length]}"
           >${renderAreas(
             sheet.timbers.map(({ compartment }) => compartment),
             projection,
@@ -102,7 +109,10 @@ function renderSheet(
   const { unitSystem } = context;
   const ownIds = new Set(timbers.map(({ compartment }) => compartment.id));
   const neighbours = searchFeatures(context.compartments, projection.visibleBounds).filter(({ id }) => !ownIds.has(id));
-  const background = renderAreas(neighbours, projection);
+  const backgroundId = `neighbours-${timbers[0].compartment.id}`;
+  const background = html`<g id="${backgroundId}" fill="${colors.page}" stroke="${colors.separator}" stroke-width="0.6"
+    >${renderAreas(neighbours, projection)}</g
+  >`;
   const stands = timbers.map((timber) => ({
     timber,
     shape: renderAreas([timber.compartment], projection),
@@ -118,7 +128,8 @@ function renderSheet(
     labels: MapLabel[],
     entries: Legend['entries'],
   ): Html {
-    const shapes = html`<g fill="${colors.page}" stroke="${colors.separator}" stroke-width="0.6">${background}</g>
+    // Both maps show the same neighbours, which take most of a sheet's length.
+    const shapes = html`${kind === 'standMap' ? background : html`<use href="#${backgroundId}" />`}
       <g fill-opacity="${FILL_OPACITY}" stroke="${colors.text}" stroke-width="0.6">${fills}</g>
       <pattern id="hatch" width="6" height="6" patternUnits="userSpaceOnUse" patternTransform="rotate(45)">
         <path d="M3 0v6" stroke="${colors.error}" stroke-width="0.7" />
@@ -150,7 +161,7 @@ function renderSheet(
             html`<g fill="${workColors[action.type]}">${part.isWhole ? shape : renderAreas([part], projection)}</g>`,
         ),
       ],
-      worked.map(({ label, year }) => ({ ...label, text: `${label.text}/${String(year).slice(2)}` })),
+      worked.map(({ label, year }) => ({ ...label, text: String(year) })),
       ACTION_TYPES.filter((type) => worked.some(({ action }) => action.type === type)).map((type) => ({
         label: t(`records:actionTypes.${type}`),
         color: workColors[type],

@@ -96,12 +96,12 @@ export function renderProgramme({ planYears, totals }: Outlook, format: OutlookF
   ];
   const entries = planYears.map((planYear) => {
     const { year, work } = planYear;
-    const summary = work.length > 0 ? t('actions:actionCount', { count: work.length }) : t('outlook:document.noWork');
-    const yearRow = renderRow([String(year), summary, '', ...listMoneyCells(planYear, unitSystem, 2)], 2, 'year');
     if (work.length === 0)
       return html`<tbody>
-        ${yearRow}
+        ${renderRow([String(year), t('outlook:document.noWork')], 2)}
       </tbody>`;
+    const summary = t('actions:actionCount', { count: work.length });
+    const yearRow = renderRow([String(year), summary, '', ...listMoneyCells(planYear, unitSystem, 2)], 2, 'year');
     return [...groupByKey(sortWork(work), ({ action }) => formatActionName(action))].map(([name, group], index) => {
       const ground = group.flatMap((entry) => entry.ground);
       const numbers = sortByNumber([...new Set(ground.map(({ compartment }) => compartment))]).map(

@@ -48,7 +48,7 @@ export function selectPrefilledPricing(
   const assortments = isPricedType(type) ? estimateAssortments(volumeM3, parts) : [];
   return {
     ...selectDefaultPrices(state, type, { assortments, volumeM3 }),
-    cost: calculateListCost(type, sumAreaM2(parts), priceList),
+    cost: calculateListCost(action, sumAreaM2(parts), priceList),
   };
 }
 

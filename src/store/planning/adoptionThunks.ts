@@ -48,7 +48,7 @@ function createAdoptedAction(state: RootState, work: RecommendedWork): Action {
     plannedYear,
     status: 'planned',
     ...selectDefaultPrices(state, type, work),
-    cost: calculateListCost(type, areaM2, selectPriceList(state)),
+    cost: calculateListCost(work, areaM2, selectPriceList(state)),
     note: recommendation.method ? t(`compartmentRules:methods.${recommendation.method}`) : '',
     recommendation,
     updatedAt: selectCurrentTime(state).toISOString(),

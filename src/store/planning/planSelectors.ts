@@ -61,6 +61,7 @@ export const selectPlannedCuttings = createSelector(
     // A later entry replaces an earlier one, so the next cutting is sorted last.
     const cuttings = actions
       .filter(({ status, type }) => status === 'planned' && (type === 'thinning' || type === 'finalFelling'))
+      .filter(({ volumeM3 }) => volumeM3 > 0)
       .sort((first, second) => second.plannedYear - first.plannedYear);
     const cuttingsById = new Map(cuttings.flatMap((cutting) => cutting.compartmentIds.map((id) => [id, cutting])));
     for (const { id, isProtected } of compartments) if (isProtected) cuttingsById.delete(id);

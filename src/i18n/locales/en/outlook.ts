@@ -50,7 +50,7 @@ export default {
   },
   missing: {
     volume: '{{area}} of {{totalArea}} has no volume, and counts as empty.',
-    growth: '{{area}} of {{totalArea}} has no growth value, and does not grow here.',
+    growth: '{{area}} of {{totalArea}} has no growth value, so no growth is counted there.',
     price: 'Timber on {{area}} lacks a price, so the income is too low.',
     cost: 'Work on {{area}} lacks a cost, so the costs are too low.',
   },
@@ -68,11 +68,13 @@ export default {
     standMap: 'Compartments by age',
     standMapCaption: 'Colours show today’s age in years.',
     workMap: 'Planned work',
-    workMapCaption: 'The next work in each compartment, as number/year.',
+    workMapCaption: 'The next work in each compartment, and its year.',
     standBook: 'Stand book',
     height: 'Height',
     sharedVolume: '{{volume}} from {{standCount}} compartments',
     standBookFootnote:
       'Today’s values: the last measurement, plus the growth and less the cuttings since. Growth is per year. Totals are calculated from unrounded values.',
   },
+  priced_one: '{{count, number}} action priced from the list.',
+  priced_other: '{{count, number}} actions priced from the list.',
 } as const;

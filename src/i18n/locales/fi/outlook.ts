@@ -49,10 +49,10 @@ export default {
     footnote: 'Vuosi {{year}} on suunniteltujen hakkuiden jälkeen.',
   },
   missing: {
-    volume: 'Tilavuus puuttuu alalta {{area}} / {{totalArea}}, joten se lasketaan puuttomaksi.',
-    growth: 'Kasvutieto puuttuu alalta {{area}} / {{totalArea}}, joten sille ei lasketa kasvua.',
-    price: 'Puulta puuttuu hinta alalla {{area}}, joten tulot ovat liian pienet.',
-    cost: 'Työltä puuttuu kustannus alalla {{area}}, joten menot ovat liian pienet.',
+    volume: 'Ilman tilavuustietoa on {{area}} (koko ala {{totalArea}}), ja se lasketaan puuttomaksi.',
+    growth: 'Ilman kasvutietoa on {{area}} (koko ala {{totalArea}}), eikä sille lasketa kasvua.',
+    price: 'Hakkuista {{area}} on vailla hintaa, joten tulot ovat liian pienet.',
+    cost: 'Hoitotöistä {{area}} on vailla kustannusta, joten menot ovat liian pienet.',
   },
   document: {
     volumeNow: 'Puusto nyt',
@@ -68,11 +68,13 @@ export default {
     standMap: 'Kuviot iän mukaan',
     standMapCaption: 'Värit kertovat nykyisen iän vuosina.',
     workMap: 'Suunnitellut työt',
-    workMapCaption: 'Kunkin kuvion seuraava työ: numero/vuosi.',
+    workMapCaption: 'Kunkin kuvion seuraava työ ja sen vuosi.',
     standBook: 'Kuviokirja',
     height: 'Pituus',
     sharedVolume: '{{volume}} yhteensä {{standCount}} kuviolta',
     standBookFootnote:
       'Nykyiset arvot: viimeisin mittaus, johon on lisätty kasvu ja josta on vähennetty hakkuut. Kasvu on vuotuinen. Summat on laskettu pyöristämättömistä arvoista.',
   },
+  priced_one: '{{count, number}} toimenpide hinnoiteltiin hinnastosta.',
+  priced_other: '{{count, number}} toimenpidettä hinnoiteltiin hinnastosta.',
 } as const;

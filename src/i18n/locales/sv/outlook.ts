@@ -41,7 +41,7 @@ export default {
     removal: 'Avgång',
     standing: 'Förråd',
     footnote:
-      'Förrådet vid varje års slut med dagens tillväxt. En slutavverkning tar bort hela förrådet, så avgången kan överstiga uttaget. Det nya beståndets tillväxt räknas inte.',
+      'Förrådet vid varje års slut med dagens tillväxt. En slutavverkning tar bort hela förrådet, så avgången kan överstiga uttaget. Den nya skogens tillväxt räknas inte.',
   },
   ages: {
     title: 'Areal per åldersklass',
@@ -50,7 +50,7 @@ export default {
   },
   missing: {
     volume: '{{area}} av {{totalArea}} saknar volym och räknas som kalmark.',
-    growth: '{{area}} av {{totalArea}} saknar tillväxtvärde och växer inte i kalkylen.',
+    growth: '{{area}} av {{totalArea}} saknar tillväxtvärde, så ingen tillväxt räknas där.',
     price: 'Virke på {{area}} saknar pris, så intäkterna är för låga.',
     cost: 'Åtgärder på {{area}} saknar kostnad, så kostnaderna är för låga.',
   },
@@ -68,11 +68,13 @@ export default {
     standMap: 'Avdelningar efter ålder',
     standMapCaption: 'Färgerna visar dagens ålder i år.',
     workMap: 'Planerade åtgärder',
-    workMapCaption: 'Nästa åtgärd i varje avdelning, som nummer/år.',
+    workMapCaption: 'Nästa åtgärd i varje avdelning och dess år.',
     standBook: 'Avdelningsbeskrivning',
     height: 'Höjd',
     sharedVolume: '{{volume}} från {{standCount}} avdelningar',
     standBookFootnote:
       'Dagens värden: senaste mätningen, plus tillväxt och minus avverkningar därefter. Tillväxten är per år. Summorna bygger på oavrundade värden.',
   },
+  priced_one: '{{count, number}} åtgärd prissattes från prislistan.',
+  priced_other: '{{count, number}} åtgärder prissattes från prislistan.',
 } as const;

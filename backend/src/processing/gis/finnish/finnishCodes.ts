@@ -77,7 +77,9 @@ export function decodeSilviculture(code: number): OperationKind {
   if ([10, 20].includes(code) || isInRange(200, 299) || isInRange(630, 639))
     return { type: 'planting', method: 'sowing' };
   if ([15, 25].includes(code) || isInRange(300, 399) || isInRange(600, 629)) return { type: 'planting' };
-  if ([30, 40].includes(code) || isInRange(400, 499) || isInRange(640, 799)) return { type: 'cleaning' };
+  if (code === 5 || isInRange(100, 199)) return { type: 'other', method: 'naturalRegeneration' };
+  if (code === 30 || isInRange(400, 499)) return { type: 'cleaning', method: 'siteClearing' };
+  if (code === 40 || isInRange(640, 799)) return { type: 'cleaning' };
   if (code === 35 || isInRange(501, 599)) return { type: 'other', method: 'soilPreparation' };
   if (isInRange(910, 919)) return { type: 'other', method: 'fertilization' };
   return code === 940 ? { type: 'other', method: 'ditching' } : { type: 'other' };
