@@ -1,9 +1,9 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { v5 as deriveUuid } from 'uuid';
+import { createSelector } from '@reduxjs/toolkit';
 
 import { findLinkedCompartmentId } from '@latvus/domain/compartments/compartmentLink.ts';
 import { calculateCoveredVolumeM3 } from '@latvus/domain/damage/damageEstimate.ts';
 import { calculateStocking } from '@latvus/domain/damage/damageGround.ts';
+import { filterOpenSuggestions, getConfirmedDamageId } from '@latvus/domain/damage/suggestionReview.ts';
 import { calculateBounds } from '@latvus/domain/geometry/bounds.ts';
 import type { DamageGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 import { createRecord } from '@latvus/domain/records/createRecord.ts';
@@ -19,21 +19,16 @@ import { saveRecords, saveSeparately } from '../records/recordThunks.ts';
 import { selectDamageRecords } from './damageSelectors.ts';
 import { saveDamageLocation, selectNextDamageNumber } from './damageThunks.ts';
 
-/** Every phone derives the same id, so two users who confirm a suggestion make one record. */
-const getConfirmedDamageId = weakMapMemoize(({ id }: DamageSuggestion): string => deriveUuid(id, deriveUuid.URL));
-
-/** The suggestions that are neither dismissed nor confirmed, from north to south. */
+/** From north to south. */
 export const selectOpenSuggestions = createSelector(
   [
     (state: RootState, propertyId: string) => selectPropertyRecords(state, 'damageSuggestion', propertyId),
     selectDamageRecords,
   ],
-  (suggestions, records) => {
-    const damageIds = new Set(records.map(({ id }) => id));
-    return suggestions
-      .filter((suggestion) => !suggestion.isDismissed && !damageIds.has(getConfirmedDamageId(suggestion)))
-      .sort((first, second) => calculateBounds(second.geometry)[3] - calculateBounds(first.geometry)[3]);
-  },
+  (suggestions, records) =>
+    filterOpenSuggestions(suggestions, records).sort(
+      (first, second) => calculateBounds(second.geometry)[3] - calculateBounds(first.geometry)[3],
+    ),
 );
 
 /** The record that confirming `suggestion` makes: all the timber that stood there, observed by the later source. */

@@ -28,8 +28,10 @@ export interface CanopyLossRequest {
   /** Newest first. */
   sources: HeightSource[];
   searchAreas: AreaGeometry[];
-  /** Ground whose loss is already known. With `date`, only if that lies between the two sources' dates. */
-  exclusions: { geometry: AreaGeometry; date?: string }[];
+  /** Ground whose loss is known, and the period in which it took place. It is left out where the sources span that period. */
+  exclusions: { geometry: AreaGeometry; earliestAt?: string; latestAt: string }[];
+  /** The days, as YYYY-MM-DD, of the later sources of the suggestions that nobody has reviewed. */
+  unreviewedDays: string[];
 }
 
 interface Interval {
@@ -41,6 +43,10 @@ export interface CanopyLoss {
   patches: (Interval & { geometry: AreaGeometry })[];
   /** False when two sources did not fit each other somewhere, so that nothing is suggested there. */
   isRegistered: boolean;
+}
+
+export function getDay(timestamp: string): string {
+  return timestamp.slice(0, 10);
 }
 
 function listWindows(areas: AreaGeometry[]): HeightWindow[] {
@@ -73,9 +79,11 @@ function traceLoss(
   interval: Interval,
 ): PolygonRings[] {
   const { width, height } = window;
-  const [firstDay, lastDay] = [interval.earlierAt.slice(0, 10), interval.laterAt.slice(0, 10)];
   const knownAreas = request.exclusions
-    .filter(({ date }) => !date || (date.slice(0, 10) >= firstDay && date.slice(0, 10) <= lastDay))
+    .filter(
+      ({ earliestAt = '', latestAt }) =>
+        getDay(latestAt) >= getDay(interval.earlierAt) && getDay(earliestAt) <= getDay(interval.laterAt),
+    )
     .map(({ geometry }) => geometry);
   const [isSearched, isKnown] = [request.searchAreas, knownAreas].map((allAreas) => {
     const areas = allAreas.filter((area) => doBoundsIntersect(calculateBounds(area), calculateWindowBounds(window)));
@@ -99,7 +107,10 @@ function createPatchGeometry(rings: PolygonRings): AreaGeometry | null {
   );
 }
 
-/** Compares, in each cell, the two newest sources of different dates that cover it. */
+/**
+ * Compares, in each cell, the two newest sources of different dates that cover it. A source of `unreviewedDays` is also
+ * compared with the one before it, so that a second flight does not withdraw what the first one found.
+ */
 export function findCanopyLoss(request: CanopyLossRequest): CanopyLoss {
   const readSource = createSourceReader();
   const parts: (Interval & { rings: PolygonRings })[] = [];
@@ -107,15 +118,20 @@ export function findCanopyLoss(request: CanopyLossRequest): CanopyLoss {
   for (const window of listWindows(request.searchAreas)) {
     const sources = request.sources.filter(({ bounds }) => doBoundsIntersect(bounds, calculateWindowBounds(window)));
     const heights = sources.map((source) => readSource(source, window));
-    const isCompared = new Uint8Array(window.width * window.height);
+    const hasNewerPair = new Uint8Array(window.width * window.height);
     for (const [laterIndex, { acquiredAt: laterAt }] of sources.entries()) {
+      const isCompared = request.unreviewedDays.includes(getDay(laterAt))
+        ? new Uint8Array(hasNewerPair.length)
+        : hasNewerPair;
       for (const [earlierIndex, { acquiredAt: earlierAt }] of sources.entries()) {
         if (earlierAt >= laterAt) continue;
         const earlier = heights[earlierIndex].map((heightM, index) =>
           isCompared[index] || Number.isNaN(heights[laterIndex][index]) ? NaN : heightM,
         );
         if (earlier.every(Number.isNaN)) continue;
-        earlier.forEach((heightM, index) => (isCompared[index] ||= Number(!Number.isNaN(heightM))));
+        earlier.forEach((heightM, index) => {
+          if (!Number.isNaN(heightM)) isCompared[index] = hasNewerPair[index] = 1;
+        });
         const later = registerScan({ earlier, later: heights[laterIndex], width: window.width });
         if (!areHeightsRegistered(earlier, later, window.width, calculateElapsedYears(earlierAt, laterAt))) {
           isRegistered = false;

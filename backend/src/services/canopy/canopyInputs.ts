@@ -1,8 +1,11 @@
 import { createHash } from 'node:crypto';
 
+import { isAreaDamage } from '@latvus/domain/damage/damageOverlap.ts';
+import { filterOpenSuggestions } from '@latvus/domain/damage/suggestionReview.ts';
 import { calculateBounds, doBoundsIntersect } from '@latvus/domain/geometry/bounds.ts';
 import { LAYER_KINDS } from '@latvus/domain/layers/layerKinds.ts';
 import { compareLayerAge } from '@latvus/domain/layers/layerOrder.ts';
+import type { DamageSuggestion } from '@latvus/domain/records/damageSuggestion.ts';
 import type { MapLayer } from '@latvus/domain/records/mapLayer.ts';
 import type { Property } from '@latvus/domain/records/property.ts';
 import { getActionGround } from '@latvus/domain/timber/actionGround.ts';
@@ -14,7 +17,8 @@ import type { LayerRecord } from '../../repositories/layerRepository.ts';
 import { getVersionDirectory } from '../layers/layerFiles.ts';
 import type { ServerContext } from '../serverContext.ts';
 
-export interface CanopyInputs extends Omit<CanopyLossRequest, 'sources'> {
+export interface CanopyInputs extends Pick<CanopyLossRequest, 'searchAreas' | 'exclusions'> {
+  openSuggestions: DamageSuggestion[];
   /** The tree height layers over the property, newest first. */
   scans: MapLayer[];
   /** The orthophotos of its flights that have a surface, and the canopy layers made from them so far. */
@@ -44,6 +48,7 @@ export async function loadCanopyInputs(
   const missions = await records.listByEntity(teamId, 'flightMission', { propertyId });
   const actions = await records.listByEntity(teamId, 'action', { propertyId });
   const damageRecords = await records.listByEntity(teamId, 'damageRecord', { propertyId });
+  const suggestions = await records.listByEntity(teamId, 'damageSuggestion', { propertyId });
 
   const searchAreas = [...(boundary ? [boundary] : []), ...compartments.map(({ geometry }) => geometry)];
   const scans = layers
@@ -56,22 +61,26 @@ export async function loadCanopyInputs(
     missions.some(({ orthophotoKey, processingReport }) => orthophotoKey === id && processingReport?.hasSurface),
   );
   const canopies = layers.filter((layer) => layer.kind === 'flightHeight' && layer.propertyId === propertyId);
-  const exclusions = [
-    ...damageRecords.flatMap(({ geometry }) =>
-      geometry.type === 'Polygon' || geometry.type === 'MultiPolygon' ? { geometry } : [],
-    ),
+  const recordedLosses = [
+    ...damageRecords.filter(isAreaDamage).map(({ geometry, observedAt }) => ({ geometry, latestAt: observedAt })),
     ...actions
       .filter((action) => action.status === 'done' && isCutting(action))
-      .flatMap((action) =>
-        getActionGround(action, compartments).map(({ geometry }) => ({ geometry, date: getCompletionTime(action) })),
-      ),
+      .flatMap((action) => {
+        const period = { earliestAt: getCompletionTime(action), latestAt: getCompletionTime(action) };
+        return getActionGround(action, compartments).map(({ geometry }) => ({ geometry, ...period }));
+      }),
   ];
+  const openSuggestions = filterOpenSuggestions(suggestions, damageRecords);
+  const reviewedLosses = suggestions
+    .filter((suggestion) => !openSuggestions.includes(suggestion))
+    .map(({ geometry, laterAt }) => ({ geometry, latestAt: laterAt }));
+  const exclusions = [...recordedLosses, ...reviewedLosses];
 
   const versions = [...scans, ...orthophotos].map(({ dataVersion, acquiredAt }) => [dataVersion, acquiredAt]);
-  const inputTexts = [...versions, ...searchAreas.map(calculateBounds), ...exclusions].map((input) =>
+  const inputTexts = [...versions, ...searchAreas.map(calculateBounds), ...recordedLosses].map((input) =>
     JSON.stringify(input),
   );
   const inputHash =
     scans.length === 0 ? null : createHash('sha256').update(inputTexts.sort().join()).digest('base64url');
-  return { scans, orthophotos, canopies, searchAreas, exclusions, inputHash };
+  return { scans, orthophotos, canopies, searchAreas, exclusions, openSuggestions, inputHash };
 }

@@ -17,21 +17,19 @@ export async function getCanopyLoss(context: ServerContext, key: PropertyKey): P
   const { records } = context.repositories;
   const property = await records.findById(key.teamId, 'property', key.propertyId);
   if (!property || property.deleted) throw new HttpError(404, 'notFound', createMessage('layerRules:propertyNotFound'));
-  if ((await loadCanopyInputs(context, key.teamId, property)).inputHash !== (property.canopyInputHash ?? null)) {
+  const { inputHash, openSuggestions } = await loadCanopyInputs(context, key.teamId, property);
+  if (inputHash !== (property.canopyInputHash ?? null)) {
     await enqueueCanopyUpdate(context.jobQueue, key);
     return { state: 'processing', features: [], message: null };
   }
-  const suggestions = await records.listByEntity(key.teamId, 'damageSuggestion', key);
   return {
     state: 'ready',
-    features: suggestions
-      .filter(({ isDismissed }) => !isDismissed)
-      .map(({ id, geometry, areaM2, earlierAt, laterAt }) => ({
-        type: 'Feature',
-        id,
-        geometry,
-        properties: { areaM2, earlierAt, laterAt },
-      })),
+    features: openSuggestions.map(({ id, geometry, areaM2, earlierAt, laterAt }) => ({
+      type: 'Feature',
+      id,
+      geometry,
+      properties: { areaM2, earlierAt, laterAt },
+    })),
     message: property.hasUnregisteredHeights ? translateMessage(createMessage('layerRules:canopyNotRegistered')) : null,
   };
 }

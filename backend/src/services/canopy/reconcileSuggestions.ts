@@ -1,44 +1,61 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 
-import { calculateAreaM2 } from '@latvus/domain/geometry/area.ts';
 import { calculateIntersectionAreaM2 } from '@latvus/domain/geometry/intersectionArea.ts';
 import type { DamageSuggestion } from '@latvus/domain/records/damageSuggestion.ts';
 import { prepareRecord } from '@latvus/domain/records/prepareRecord.ts';
 
 import type { CanopyLoss } from '../../processing/canopy/findCanopyLoss.ts';
 
-/**
- * The versions to save so that the undismissed `suggestions` match `patches`. A patch of a comparison that has already
- * been offered changes nothing, so a user's reshaping stays, and a phone that is offline still knows the id.
- */
-export function reconcileSuggestions(
-  suggestions: DamageSuggestion[],
-  patches: CanopyLoss['patches'],
+/** A scan's day is stored as midnight UTC, which is the previous day west of Greenwich. */
+function convertToMidday(timestamp: string): string {
+  return timestamp.replace('T00:00:00.000Z', 'T12:00:00.000Z');
+}
+
+export function createSuggestion(
+  { geometry, earlierAt, laterAt }: CanopyLoss['patches'][number],
   propertyId: string,
   now: string,
-): DamageSuggestion[] {
-  const unmatched = new Set(suggestions.filter(({ isDismissed }) => !isDismissed));
-  const newPatches = patches.filter(({ geometry, laterAt }) => {
-    const matches = suggestions.filter(
-      (suggestion) =>
-        !suggestion.isDismissed &&
-        suggestion.laterAt === laterAt &&
-        calculateIntersectionAreaM2(suggestion.geometry, geometry) >
-          Math.min(suggestion.areaM2, calculateAreaM2(geometry)) / 2,
-    );
-    for (const match of matches) unmatched.delete(match);
-    return matches.length === 0;
+): DamageSuggestion {
+  return prepareRecord('damageSuggestion', {
+    id: randomUUID(),
+    changeId: randomUUID(),
+    propertyId,
+    geometry,
+    earlierAt: convertToMidday(earlierAt),
+    laterAt: convertToMidday(laterAt),
+    updatedAt: now,
   });
-  return [
-    ...newPatches.map((patch) =>
-      prepareRecord('damageSuggestion', {
-        ...patch,
-        id: randomUUID(),
-        changeId: randomUUID(),
-        propertyId,
-        updatedAt: now,
-      }),
-    ),
-    ...[...unmatched].map((suggestion) => ({ ...suggestion, deleted: true })),
-  ];
+}
+
+function sortByArea(suggestions: DamageSuggestion[]): DamageSuggestion[] {
+  return suggestions.toSorted((first, second) => second.areaM2 - first.areaM2);
+}
+
+/**
+ * The versions to save so that the open suggestions are those `found`. Ground that was open when the comparison began,
+ * in `previous`, keeps its id, which an offline phone knows. What a user has reviewed since, and so is not in both
+ * `previous` and `current`, is left as it is.
+ */
+export function reconcileSuggestions({
+  previous,
+  current,
+  found,
+}: Record<'previous' | 'current' | 'found', DamageSuggestion[]>): DamageSuggestion[] {
+  function updateSuggestion({ id }: DamageSuggestion, fields: Partial<DamageSuggestion>): DamageSuggestion[] {
+    const stored = current.find((suggestion) => suggestion.id === id);
+    return stored && !isDeepStrictEqual(stored, { ...stored, ...fields }) ? [{ ...stored, ...fields }] : [];
+  }
+
+  const unmatched = new Set(sortByArea(previous));
+  const versions = sortByArea(found).flatMap((suggestion) => {
+    const { geometry, areaM2, earlierAt, laterAt } = suggestion;
+    const match = [...unmatched].find(
+      (other) => calculateIntersectionAreaM2(other.geometry, geometry) > Math.min(other.areaM2, areaM2) / 2,
+    );
+    if (!match) return suggestion;
+    unmatched.delete(match);
+    return updateSuggestion(match, { geometry, areaM2, earlierAt, laterAt });
+  });
+  return [...versions, ...[...unmatched].flatMap((suggestion) => updateSuggestion(suggestion, { deleted: true }))];
 }

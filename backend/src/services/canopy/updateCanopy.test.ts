@@ -1,5 +1,9 @@
 import { afterAll, expect, it } from 'vitest';
 
+import { getConfirmedDamageId } from '@latvus/domain/damage/suggestionReview.ts';
+import { calculateBounds } from '@latvus/domain/geometry/bounds.ts';
+import { createBoundsPolygon } from '@latvus/domain/geometry/test/createBoundsPolygon.ts';
+
 import { createTeamAdmin } from '../../../../dev/test/apiClient.ts';
 import { importLayer, writeRaster } from '../../../../dev/test/layerFixtures.ts';
 import {
@@ -10,7 +14,6 @@ import {
 } from '../../../../dev/test/recordPayloads.ts';
 import { createTestDirectory } from '../../../../dev/test/scratchDirectories.ts';
 import { startTestServer } from '../../../../dev/test/testServer.ts';
-import { createBoundsPolygon } from '@latvus/domain/geometry/test/createBoundsPolygon.ts';
 
 const server = await startTestServer({ hasWorker: true });
 afterAll(() => server.stop());
@@ -22,9 +25,9 @@ const SQUARES = [
 ];
 const getCanopyM = (column, row) => 18 + 5 * Math.sin(column * 1.3 + Math.sin(row * 0.4) * 3) * Math.cos(row * 0.9);
 
+/** A team with a scan of 2020. */
 async function createForest() {
   const admin = await createTeamAdmin(server.url);
-  const { id } = await admin.save('property', createPropertyPayload());
   async function addScan(acquiredAt, squares, { getHeightM = getCanopyM, ...fields } = {}) {
     const path = await writeRaster(createTestDirectory(), (column, row) =>
       squares.some(
@@ -37,6 +40,13 @@ async function createForest() {
     expect(result.state).toBe('ready');
     return result.layerId;
   }
+  return { admin, addScan, layerId: await addScan('2020-06-15', []) };
+}
+
+async function addProperty({ admin, layerId }) {
+  const { id } = await admin.save('property', createPropertyPayload());
+  const geometry = createBoundsPolygon((await admin.findRecord('mapLayer', layerId)).bounds);
+  const compartment = await admin.save('compartment', createCompartmentPayload(id, { geometry }));
   async function getLoss() {
     await server.waitForJobs();
     const reply = await admin.requestBody('GET', `/properties/${id}/canopy-loss`);
@@ -44,14 +54,15 @@ async function createForest() {
     reply.features.sort((first, second) => first.properties.areaM2 - second.properties.areaM2);
     return { ...reply, areasHa: reply.features.map(({ properties }) => Math.round(properties.areaM2 / 1000) / 10) };
   }
-  const layerId = await addScan('2020-06-15', []);
-  const geometry = createBoundsPolygon((await admin.findRecord('mapLayer', layerId)).bounds);
-  const compartment = await admin.save('compartment', createCompartmentPayload(id, { geometry }));
-  return { admin, id, layerId, compartment, addScan, getLoss };
+  return { admin, id, compartment, getLoss };
 }
 
+const stormForest = await createForest();
+await stormForest.addScan('2025-06-15', SQUARES);
+
 it('finds each loss once from a replaced scan, despite growth and a shift, also after a correction', async () => {
-  const { layerId, addScan, getLoss } = await createForest();
+  const { admin, layerId, addScan } = await createForest();
+  const { getLoss } = await addProperty({ admin, layerId });
   expect(await getLoss()).toMatchObject({ features: [], message: null });
   await addScan('2025-06-15', [], { layerId, getHeightM: (column, row) => 1.5 + getCanopyM(column + 1, row) });
   expect((await getLoss()).areasHa).toEqual([]);
@@ -60,8 +71,7 @@ it('finds each loss once from a replaced scan, despite growth and a shift, also 
 });
 
 it('keeps ids, and leaves out dismissed ground, recorded damage and cuttings between the dates', async () => {
-  const { admin, id, compartment, addScan, getLoss } = await createForest();
-  await addScan('2025-06-15', SQUARES);
+  const { admin, id, compartment, getLoss } = await addProperty(stormForest);
   const [small, large] = (await getLoss()).features;
   const cutting = createActionPayload(id, {
     compartmentIds: [compartment.id],
@@ -84,8 +94,53 @@ it('keeps ids, and leaves out dismissed ground, recorded damage and cuttings bet
 });
 
 it('says so, and suggests nothing, when the scans show different ground', async () => {
-  const { addScan, getLoss } = await createForest();
-  await addScan('2024-06-15', [{ left: 0, top: 0, sizePx: 150 }]);
+  const { admin, layerId, addScan } = await createForest();
+  const { getLoss } = await addProperty({ admin, layerId });
+  await addScan('2020-06-15', [{ left: 0, top: 0, sizePx: 150 }], { layerId });
   await addScan('2025-06-15', [{ left: 300, top: 200, sizePx: 150 }]);
   expect(await getLoss()).toMatchObject({ features: [], message: expect.stringContaining('does not line up') });
+});
+
+function cropWidth(geometry, firstFraction, lastFraction) {
+  const [west, south, east, north] = calculateBounds(geometry);
+  const [first, last] = [firstFraction, lastFraction].map((fraction) => west + fraction * (east - west));
+  return createBoundsPolygon([first, south, last, north]);
+}
+
+it('shrinks and divides a suggestion when a cutting across it is recorded, and joins it when that is undone', async () => {
+  const { admin, id, compartment, getLoss } = await addProperty(stormForest);
+  const [small, large] = (await getLoss()).features;
+  const fields = { compartmentIds: [compartment.id], status: 'done', completedAt: '2023-01-01T00:00:00Z' };
+  const area = cropWidth(large.geometry, 0.2, 0.7);
+  const cutting = await admin.save('action', createActionPayload(id, { ...fields, area }));
+  expect(await getLoss()).toMatchObject({ areasHa: [0.4, 0.7, 1.2], features: [small, {}, { id: large.id }] });
+  await admin.save('action', { ...cutting, status: 'planned', completedAt: null });
+  expect((await getLoss()).features).toEqual([small, large]);
+});
+
+it('keeps a confirmed suggestion, and does not offer the ground that the user trimmed from it', async () => {
+  const { admin, id, getLoss } = await addProperty(stormForest);
+  const [small, large] = (await getLoss()).features;
+  const fields = { id: getConfirmedDamageId(large), geometry: cropWidth(large.geometry, 0.3, 0.7) };
+  const damage = await admin.save('damageRecord', createDamagePayload(id, fields));
+  expect((await getLoss()).features).toEqual([small]);
+  await admin.save('damageRecord', { ...damage, deleted: true });
+  expect((await getLoss()).features).toEqual([small, large]);
+});
+
+it('suggests the loss of trees that still stood after damage was recorded there', async () => {
+  const { admin, id, compartment, getLoss } = await addProperty(stormForest);
+  const fields = { geometry: compartment.geometry, severity: 1, observedAt: '2019-08-01T00:00:00.000Z' };
+  await admin.save('damageRecord', createDamagePayload(id, fields));
+  expect((await getLoss()).areasHa).toEqual([0.4, 4]);
+});
+
+it('keeps unreviewed suggestions when a newer scan arrives', async () => {
+  const forest = await createForest();
+  await forest.addScan('2025-06-15', [SQUARES[0]]);
+  const { getLoss } = await addProperty(forest);
+  const [small] = (await getLoss()).features;
+  expect(small.properties).toMatchObject({ earlierAt: '2020-06-15T12:00:00.000Z' });
+  await forest.addScan('2025-06-20', SQUARES);
+  expect(await getLoss()).toMatchObject({ areasHa: [0.4, 4], features: [small, {}] });
 });

@@ -1,6 +1,8 @@
+import { filterOpenSuggestions } from '@latvus/domain/damage/suggestionReview.ts';
+
 import { createWorkerPool } from '../../platform/threads/createWorkerPool.ts';
 import type * as CanopyTasks from '../../processing/canopy/canopyWorker.ts';
-import type { CanopyLoss } from '../../processing/canopy/findCanopyLoss.ts';
+import { type CanopyLoss, getDay } from '../../processing/canopy/findCanopyLoss.ts';
 import type { PropertyKey } from '../layers/canopyJob.ts';
 import { findReplacedScan } from '../layers/replacedScans.ts';
 import type { ServerContext } from '../serverContext.ts';
@@ -8,21 +10,21 @@ import { updateServerFields } from '../serverWrites.ts';
 import { runTeamTransaction } from '../teamTransaction.ts';
 import { type CanopyInputs, createHeightSource, loadCanopyInputs } from './canopyInputs.ts';
 import { type CanopyRun, updateFlightCanopies } from './flightCanopies.ts';
-import { reconcileSuggestions } from './reconcileSuggestions.ts';
+import { createSuggestion, reconcileSuggestions } from './reconcileSuggestions.ts';
 
-async function compareSources(run: CanopyRun, propertyId: string, inputs: CanopyInputs): Promise<CanopyLoss> {
+async function compareSources(run: CanopyRun, inputs: CanopyInputs): Promise<CanopyLoss> {
   const { context, teamId, runTask } = run;
+  const { searchAreas, exclusions, openSuggestions } = inputs;
   const canopies = await updateFlightCanopies(run, inputs);
   const sources = [...inputs.scans, ...canopies.filter((layer) => layer !== null)]
     .map((layer) => createHeightSource(context, teamId, layer))
     .flatMap((source) => [source, findReplacedScan(source.directory) ?? []].flat())
     .sort((first, second) => second.acquiredAt.localeCompare(first.acquiredAt));
   const isRegistered = !canopies.includes(null);
-  if (sources.at(0)?.acquiredAt === sources.at(-1)?.acquiredAt || inputs.searchAreas.length === 0)
+  if (sources.at(0)?.acquiredAt === sources.at(-1)?.acquiredAt || searchAreas.length === 0)
     return { patches: [], isRegistered };
-  const suggestions = await context.repositories.records.listByEntity(teamId, 'damageSuggestion', { propertyId });
-  const exclusions = [...inputs.exclusions, ...suggestions.filter(({ isDismissed }) => isDismissed)];
-  const loss = await runTask('findCanopyLoss', { sources, searchAreas: inputs.searchAreas, exclusions });
+  const unreviewedDays = openSuggestions.map(({ laterAt }) => getDay(laterAt));
+  const loss = await runTask('findCanopyLoss', { sources, searchAreas, exclusions, unreviewedDays });
   return { ...loss, isRegistered: isRegistered && loss.isRegistered };
 }
 
@@ -43,10 +45,17 @@ export async function updateCanopy(
     1,
   );
   const run: CanopyRun = { context, teamId, runTask: (name, input) => pool.runTask(name, input, signal) };
-  const { patches, isRegistered } = await compareSources(run, propertyId, inputs).finally(pool.destroy);
+  const { patches, isRegistered } = await compareSources(run, inputs).finally(pool.destroy);
   await runTeamTransaction(context, teamId, async (transaction) => {
-    const suggestions = await transaction.repositories.records.listByEntity(teamId, 'damageSuggestion', { propertyId });
-    const versions = reconcileSuggestions(suggestions, patches, propertyId, transaction.now);
+    const { records } = transaction.repositories;
+    const versions = reconcileSuggestions({
+      previous: inputs.openSuggestions,
+      current: filterOpenSuggestions(
+        await records.listByEntity(teamId, 'damageSuggestion', { propertyId }),
+        await records.listByEntity(teamId, 'damageRecord', { propertyId }),
+      ),
+      found: patches.map((patch) => createSuggestion(patch, propertyId, transaction.now)),
+    });
     await transaction.saveRecords(versions.map((record) => ({ entity: 'damageSuggestion', record })));
     await updateServerFields(transaction, 'property', [propertyId], () => ({
       canopyInputHash: inputs.inputHash,
