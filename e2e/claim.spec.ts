@@ -128,7 +128,10 @@ test('suggestions are dismissed, reshaped and confirmed one by one', async ({ ad
   await expect(getByTestId(page, 'result-card')).toContainText('1 possible damage area, 0.06 ha');
 });
 
-test('saved damage shows on its stand, is salvaged once, and can be moved', async ({ admin, openDevice }) => {
+test('saved damage shows on its stand, is salvaged once, and can be moved and reshaped', async ({
+  admin,
+  openDevice,
+}) => {
   const propertyId = await seedStands(admin, [300, 0]);
   const windthrow = { geometry: createRectangle(72, 0, 142, 100), severity: 3, damagedVolumeM3: 84 };
   await admin.save('damageRecord', createDamagePayload(propertyId, windthrow));
@@ -162,6 +165,13 @@ test('saved damage shows on its stand, is salvaged once, and can be moved', asyn
     .toEqual(['1', '2']);
 
   await tapMap(page, createPosition(107, 50));
+  await pressButton(page, 'Reshape');
+  await waitForMap(page);
+  await dragOnMap(page, createPosition(72, 0), createPosition(86, 0));
+  await pressButton(page, 'Save');
+  await expect(getByTestId(page, 'figure:Damaged volume')).toContainText(/6[2-4] m³/);
+  await pressButton(page, 'Undo');
+  await expect(getByTestId(page, 'figure:Damaged volume')).toContainText('84 m³');
   await pressButton(page, 'Create salvage action');
   await pressButton(page, 'Save');
   await expect(getButton(page, 'Create salvage action')).toBeHidden();

@@ -43,8 +43,4 @@ export interface ImportPreview {
   rowErrorDetails: Record<number, Message>;
 }
 
-/** Error codes that the client resolves by repeating the request with `crs` or `encoding`. */
-export const CRS_REQUIRED_CODE = 'crsRequired';
-export const ENCODING_REQUIRED_CODE = 'encodingRequired';
-
 export const IMPORT_SIZE_MESSAGE = createMessage('imports:files.tooLarge', { limit: MAX_IMPORT_MEBIBYTES });

@@ -1,11 +1,7 @@
 import { z } from 'zod';
 
-import { METRES_PER_FOOT } from '../units/units.ts';
 import { createSchemaError } from '../i18n/messages.ts';
-
-export const HEIGHT_UNITS = ['m', 'dm', 'cm', 'ft'] as const;
-export type HeightUnit = (typeof HEIGHT_UNITS)[number];
-export const METRES_PER_HEIGHT_UNIT: Record<HeightUnit, number> = { m: 1, dm: 0.1, cm: 0.01, ft: METRES_PER_FOOT };
+import { HEIGHT_UNITS } from './heightUnits.ts';
 
 export const ZERO_MEANINGS = ['ground', 'noData'] as const;
 

@@ -7,7 +7,7 @@ import { StatusPill } from '../../components/StatusPill.tsx';
 import { useShowOnMap } from '../../hooks/useShowOnMap.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
-import { formatDateTime } from '../../utils/formatDate.ts';
+import { formatDate, formatDateTime } from '../../utils/formatDate.ts';
 import { DAMAGE_ICONS, formatSeverity, SEVERITY_TONES } from './damageLabels.ts';
 import { SalvagePill } from './SalvagePill.tsx';
 import { useDamageExtent } from './useDamageExtent.ts';
@@ -26,6 +26,8 @@ export function DamageCard({ damage, isSelected, onToggle }: DamageCardProps): R
   const { formatQuantity } = useUnits();
   const extentText = useDamageExtent(damage);
   const { title, salvageState } = useDamageStatus(damage);
+  // Height data has no time of day.
+  const timeText = (damage.intactAt ? formatDate : formatDateTime)(damage.observedAt);
   const selectionProps = salvageState === 'none' ? { isChecked: isSelected, onPress: onToggle } : {};
   return (
     <ListCard
@@ -33,7 +35,7 @@ export function DamageCard({ damage, isSelected, onToggle }: DamageCardProps): R
       tone={SEVERITY_TONES[severity]}
       isMuted={salvageState === 'done'}
       title={title}
-      subtitle={`${extentText}\n${formatDateTime(damage.observedAt)}`}
+      subtitle={`${extentText}\n${timeText}`}
       pills={
         <>
           <StatusPill label={formatSeverity(severity)} tone={SEVERITY_TONES[severity]} />

@@ -24,7 +24,7 @@ import { DamageCard } from './DamageCard.tsx';
 import { listSeverityOptions, listTypeOptions } from './damageLabels.ts';
 import { DamageTotals } from './DamageTotals.tsx';
 import { SalvageSelectionBar } from './SalvageSelectionBar.tsx';
-import { SuggestionListCard, UnregisteredHeightsNotice } from './SuggestionCards.tsx';
+import { CanopyLossSummary } from './SuggestionCards.tsx';
 import { useClaimForm } from './useClaimForm.ts';
 
 export function DamageListScreen({ route }: ScreenProps<'DamageList'>): ReactElement {
@@ -54,8 +54,7 @@ export function DamageListScreen({ route }: ScreenProps<'DamageList'>): ReactEle
   if (records.length === 0) {
     return (
       <Screen>
-        <UnregisteredHeightsNotice propertyId={propertyId} />
-        <SuggestionListCard propertyId={propertyId} />
+        <CanopyLossSummary propertyId={propertyId} />
         <EmptyState
           icon="map-marker-alert-outline"
           title={t('damage:list.emptyTitle')}
@@ -109,8 +108,7 @@ export function DamageListScreen({ route }: ScreenProps<'DamageList'>): ReactEle
           <>
             {!selectedIds && (
               <>
-                <UnregisteredHeightsNotice propertyId={propertyId} />
-                <SuggestionListCard propertyId={propertyId} />
+                <CanopyLossSummary propertyId={propertyId} />
                 <DamageTotals propertyId={propertyId} records={matches} />
               </>
             )}

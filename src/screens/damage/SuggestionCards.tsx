@@ -32,21 +32,22 @@ export function SuggestionMapCard({ propertyId }: { propertyId: string }): React
   );
 }
 
-export function UnregisteredHeightsNotice({ propertyId }: { propertyId: string }): ReactElement | null {
-  const isShown = useAppSelector((state) => selectRecord(state, 'property', propertyId)?.hasUnregisteredHeights);
-  return isShown ? <InlineMessage tone="amber" message={t('layerRules:canopyNotRegistered')} /> : null;
-}
-
-export function SuggestionListCard({ propertyId }: { propertyId: string }): ReactElement | null {
+/** The result of comparing the property's height data, if there is any to tell. */
+export function CanopyLossSummary({ propertyId }: { propertyId: string }): ReactElement {
   const openMap = useOpenMap();
   const { suggestions, summary } = useSuggestions(propertyId);
-  if (suggestions.length === 0) return null;
+  const property = useAppSelector((state) => selectRecord(state, 'property', propertyId));
   return (
-    <ListCard
-      title={summary}
-      icon="radar"
-      tone="warning"
-      onPress={() => openMap({ propertyId, mode: 'reviewDamage' })}
-    />
+    <>
+      {property?.hasUnregisteredHeights && <InlineMessage tone="amber" message={t('layerRules:canopyNotRegistered')} />}
+      {suggestions.length > 0 && (
+        <ListCard
+          title={summary}
+          icon="radar"
+          tone="warning"
+          onPress={() => openMap({ propertyId, mode: 'reviewDamage' })}
+        />
+      )}
+    </>
   );
 }

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 
-import {
-  CRS_REQUIRED_CODE,
-  ENCODING_REQUIRED_CODE,
-  type PreviewOptions,
-} from '@latvus/domain/imports/importPreview.ts';
+import { CRS_REQUIRED_CODE, ENCODING_REQUIRED_CODE } from '@latvus/domain/imports/importErrorCodes.ts';
+import type { PreviewOptions } from '@latvus/domain/imports/importPreview.ts';
 
 import { MissingRecord } from '../../components/MissingRecord.tsx';
 import { useServices } from '../../hooks/useServices.ts';

@@ -1,12 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import { COORDINATE_SYSTEMS } from '@latvus/domain/geometry/coordinateSystems.ts';
-import {
-  HEIGHT_UNITS,
-  layerAnswersSchema,
-  type LayerQuestion,
-  ZERO_MEANINGS,
-} from '@latvus/domain/layers/layerQuestions.ts';
+import { HEIGHT_UNITS } from '@latvus/domain/layers/heightUnits.ts';
+import { layerAnswersSchema, type LayerQuestion, ZERO_MEANINGS } from '@latvus/domain/layers/layerQuestions.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { type ChipOption, FilterChips } from '../../components/FilterChips.tsx';

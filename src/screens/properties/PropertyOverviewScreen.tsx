@@ -15,7 +15,7 @@ import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectPropertyRecords, selectRecord } from '../../store/records/recordSelectors.ts';
 import { spacing, type Tone } from '../../theme/theme.ts';
 import { PropertyFigures } from './PropertyFigures.tsx';
-import { SuggestionListCard } from '../damage/SuggestionCards.tsx';
+import { CanopyLossSummary } from '../damage/SuggestionCards.tsx';
 import { RecommendationsLinkCard } from '../outlook/RecommendationsScreen.tsx';
 
 interface OverviewLink {
@@ -89,7 +89,7 @@ export function PropertyOverviewScreen({ route, navigation }: ScreenProps<'Prope
       />
       <PropertyFigures property={property} />
       <View style={styles.links}>
-        <SuggestionListCard propertyId={propertyId} />
+        <CanopyLossSummary propertyId={propertyId} />
         <RecommendationsLinkCard propertyId={propertyId} />
         {LINKS.map((link) => (
           <OverviewLinkCard key={link.routeName} propertyId={propertyId} link={link} />

@@ -2,7 +2,7 @@ import type { Position } from 'geojson';
 import { LRUCache } from 'lru-cache';
 
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
-import { CRS_REQUIRED_CODE } from '@latvus/domain/imports/importPreview.ts';
+import { CRS_REQUIRED_CODE } from '@latvus/domain/imports/importErrorCodes.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
 import { callGdal, type Gdal, loadGdal } from './gdal.ts';

@@ -12,9 +12,10 @@ import {
   createDamagePayload,
   createPropertyPayload,
 } from '../../../../dev/test/recordPayloads.ts';
-import { createTestDirectory } from '../../../../dev/test/scratchDirectories.ts';
+import { createSuiteDirectory } from '../../../../dev/test/scratchDirectories.ts';
 import { startTestServer } from '../../../../dev/test/testServer.ts';
 
+const directory = createSuiteDirectory();
 const server = await startTestServer({ hasWorker: true });
 afterAll(() => server.stop());
 
@@ -29,7 +30,7 @@ const getCanopyM = (column, row) => 18 + 5 * Math.sin(column * 1.3 + Math.sin(ro
 async function createForest() {
   const admin = await createTeamAdmin(server.url);
   async function addScan(acquiredAt, squares, { getHeightM = getCanopyM, ...fields } = {}) {
-    const path = await writeRaster(createTestDirectory(), (column, row) =>
+    const path = await writeRaster(directory, (column, row) =>
       squares.some(
         ({ left, top, sizePx }) => column >= left && column < left + sizePx && row >= top && row < top + sizePx,
       )

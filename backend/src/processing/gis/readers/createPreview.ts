@@ -1,12 +1,8 @@
 import type { Position } from 'geojson';
 
 import { describeGeometryProblem } from '@latvus/domain/geometry/validation.ts';
-import {
-  CRS_REQUIRED_CODE,
-  type ImportPreview,
-  type PreviewOptions,
-  type TableFeature,
-} from '@latvus/domain/imports/importPreview.ts';
+import { CRS_REQUIRED_CODE } from '@latvus/domain/imports/importErrorCodes.ts';
+import type { ImportPreview, PreviewOptions, TableFeature } from '@latvus/domain/imports/importPreview.ts';
 import { suggestColumnMapping } from '@latvus/domain/imports/suggestColumnMapping.ts';
 import { MAX_VERTEX_COUNT } from '@latvus/domain/limits.ts';
 import { isWgs84Position } from '@latvus/domain/geometry/geometrySchemas.ts';

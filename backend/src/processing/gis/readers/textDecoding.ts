@@ -3,7 +3,7 @@ import { stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
-import { ENCODING_REQUIRED_CODE } from '@latvus/domain/imports/importPreview.ts';
+import { ENCODING_REQUIRED_CODE } from '@latvus/domain/imports/importErrorCodes.ts';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MEBIBYTES } from '@latvus/domain/limits.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 

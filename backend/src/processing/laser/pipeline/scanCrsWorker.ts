@@ -1,7 +1,8 @@
 import type { Position } from 'geojson';
 
 import { calculateDistanceM } from '@latvus/domain/geometry/distance.ts';
-import { type LayerAnswers, METRES_PER_HEIGHT_UNIT } from '@latvus/domain/layers/layerQuestions.ts';
+import { METRES_PER_HEIGHT_UNIT } from '@latvus/domain/layers/heightUnits.ts';
+import type { LayerAnswers } from '@latvus/domain/layers/layerQuestions.ts';
 import { METRES_PER_FOOT } from '@latvus/domain/units/units.ts';
 
 import { loadGdal } from '../../gis/gdal.ts';

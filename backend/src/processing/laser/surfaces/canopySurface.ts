@@ -33,7 +33,10 @@ function addTopReturns(
     const fractionX = column - (column | 0);
     const upperM = groundM[upper] + (groundM[upper + 1] - groundM[upper]) * fractionX;
     const lowerM = groundM[lower] + (groundM[lower + 1] - groundM[lower]) * fractionX;
-    const heightM = Math.max(0, batch[offset + 2] * metresPerHeightUnit - upperM - (lowerM - upperM) * (row - (row | 0)));
+    const heightM = Math.max(
+      0,
+      batch[offset + 2] * metresPerHeightUnit - upperM - (lowerM - upperM) * (row - (row | 0)),
+    );
     const index = ((row + 0.5) | 0) * cellCount + ((column + 0.5) | 0);
     if (!(heightM > secondM[index] && heightM <= maxHeightM)) continue;
     secondM[index] = Math.min(heightM, highestM[index]);

@@ -18,7 +18,12 @@ type GroundPoints = Float64Array;
 const coarsePointsByBucket = new LRUCache<string, GroundPoints>({ max: 1000 });
 
 /** Keeps in `points` the one that is nearest to the centre of each cell. */
-function addNearestPoints(batch: Float64Array, { west, north, cellSize, cellCount }: CellWindow, points: GroundPoints, squaredDistances: Float32Array): void {
+function addNearestPoints(
+  batch: Float64Array,
+  { west, north, cellSize, cellCount }: CellWindow,
+  points: GroundPoints,
+  squaredDistances: Float32Array,
+): void {
   for (let offset = 0; offset < batch.length; offset += 3) {
     const column = (batch[offset] - west) / cellSize;
     const row = (north - batch[offset + 1]) / cellSize;

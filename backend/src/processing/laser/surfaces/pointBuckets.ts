@@ -133,7 +133,11 @@ function decodePoints(bucket: BucketAddress, pointCount: number, [minX, minY, ma
 }
 
 /** Yields the x, y and z of the points of `group` in `extent`, in batches. Each batch overwrites the previous one. */
-export function* iterateStoredPoints(directory: string, extent: Extent, group: PointGroup | 'all'): Generator<Float64Array> {
+export function* iterateStoredPoints(
+  directory: string,
+  extent: Extent,
+  group: PointGroup | 'all',
+): Generator<Float64Array> {
   for (const bucket of listBuckets(extent)) {
     const bucketDirectory = getBucketDirectory(directory, bucket);
     const names = existsSync(bucketDirectory) ? readdirSync(bucketDirectory) : [];
@@ -141,7 +145,7 @@ export function* iterateStoredPoints(directory: string, extent: Extent, group: P
       const descriptor = openSync(join(bucketDirectory, name), 'r');
       try {
         const readOptions = { length: DECODED_POINT_COUNT * POINT_BYTES };
-        for (let byteCount; (byteCount = readSync(descriptor, words, readOptions)) > 0; )
+        for (let byteCount; (byteCount = readSync(descriptor, words, readOptions)) > 0;)
           yield decodePoints(bucket, byteCount / POINT_BYTES, extent);
       } finally {
         closeSync(descriptor);

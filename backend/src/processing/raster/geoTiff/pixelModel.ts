@@ -1,5 +1,6 @@
 import { METRES_PER_FOOT } from '@latvus/domain/units/units.ts';
-import { type LayerAnswers, METRES_PER_HEIGHT_UNIT } from '@latvus/domain/layers/layerQuestions.ts';
+import { METRES_PER_HEIGHT_UNIT } from '@latvus/domain/layers/heightUnits.ts';
+import type { LayerAnswers } from '@latvus/domain/layers/layerQuestions.ts';
 
 import { createLayerFileError } from '../layerFileError.ts';
 import { packPixel } from '../packedPixels.ts';

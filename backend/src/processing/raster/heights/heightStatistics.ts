@@ -1,4 +1,4 @@
-import type { HeightUnit } from '@latvus/domain/layers/layerQuestions.ts';
+import type { HeightUnit } from '@latvus/domain/layers/heightUnits.ts';
 
 import { createLayerFileError } from '../layerFileError.ts';
 
