@@ -28,6 +28,10 @@ export function removeStrips(mask: Uint8Array, width: number): Uint8Array {
   return spreadValue(spreadValue(mask, width, OPENING_RADIUS_CELLS, 0), width, OPENING_RADIUS_CELLS, 1);
 }
 
+export function isLost(heightM: number, dropM: number, minDropM = MIN_DROP_M): boolean {
+  return heightM >= MIN_TREE_HEIGHT_M && dropM >= Math.max(heightM / 2, minDropM);
+}
+
 /** 1 where trees of at least 8 m in `before` are lower in `after` by half and by `minDropM`, in patches 5 m wide. */
 export function findLostCells(
   before: Float32Array,
@@ -36,10 +40,8 @@ export function findLostCells(
   minDropM = MIN_DROP_M,
 ): Uint8Array {
   const lost = new Uint8Array(before.length);
-  for (let index = 0; index < lost.length; index++) {
-    const heightM = before[index];
-    lost[index] = Number(heightM >= MIN_TREE_HEIGHT_M && heightM - after[index] >= Math.max(heightM / 2, minDropM));
-  }
+  for (let index = 0; index < lost.length; index++)
+    lost[index] = Number(isLost(before[index], before[index] - after[index], minDropM));
   // Gaps that lay between the fallen crowns belong to the patch. Crown edges are removed first, or they would enclose gaps too.
   const cores = spreadValue(lost, width, 1, 0);
   const closed = spreadValue(spreadValue(cores, width, OPENING_RADIUS_CELLS + 1, 1), width, OPENING_RADIUS_CELLS, 0);

@@ -1,14 +1,14 @@
 import { calculateMedian } from '../orthophoto/math/statistics.ts';
-import { factorizeMatrix3, substituteBackward, substituteForward } from '../orthophoto/math/vector3.ts';
+import { type BiasPlane, evaluatePlane, type HeightChange, refinePlane, searchPlane } from './biasPlane.ts';
+import { isLost } from './findLostCells.ts';
 
 const MAX_SHIFT_CELLS = 7;
 const MAX_SAMPLE_COUNT = 15_000;
+const MAX_SEARCH_SAMPLE_COUNT = 1000;
 /** A larger difference is a change in the forest, and says nothing about the registration. */
 const MAX_RESIDUAL_M = 4;
 /** Each cell of shift must earn this much, so that a featureless canopy stays where it is. */
 const SHIFT_COST_M = 0.005;
-/** The robust plane fit narrows through these scales. */
-const LOSS_SCALES_M = [100, 20, 10, 6, 4, 3, 2, 2, 1, 1];
 const MAX_OPEN_GROUND_HEIGHT_M = 1;
 const MIN_OPEN_GROUND_SAMPLE_COUNT = 50;
 
@@ -16,6 +16,11 @@ interface HeightPair {
   earlier: Float32Array;
   later: Float32Array;
   width: number;
+}
+
+function thinSamples(samples: number[], maxCount: number): number[] {
+  const stride = Math.ceil(samples.length / maxCount);
+  return samples.filter((_, rank) => rank % stride === 0);
 }
 
 /** Cells with both heights, evenly spread, that stay inside the window under every shift. */
@@ -26,8 +31,7 @@ function selectSamples({ earlier, later, width }: HeightPair): number[] {
     if (column >= MAX_SHIFT_CELLS && column < width - MAX_SHIFT_CELLS && !Number.isNaN(earlier[index] + later[index]))
       indices.push(index);
   }
-  const stride = Math.ceil(indices.length / MAX_SAMPLE_COUNT);
-  return indices.filter((_, rank) => rank % stride === 0);
+  return thinSamples(indices, MAX_SAMPLE_COUNT);
 }
 
 /** The index offset into `later` that best matches `earlier`, once `getBiasM` is subtracted. */
@@ -55,30 +59,26 @@ function findShift(
   return best.offset;
 }
 
-/** Fits a plane to the differences by iteratively reweighted least squares, and returns its value at a cell. */
-function fitPlane({ earlier, later, width }: HeightPair, samples: number[], offset: number): (index: number) => number {
-  let plane = new Float64Array(3);
-  const evaluatePlane = (index: number): number =>
-    plane[0] + plane[1] * (index % width) + plane[2] * Math.floor(index / width);
-  for (const scaleM of LOSS_SCALES_M) {
-    // The small diagonal keeps the system regular when the samples lie on one line.
-    const [matrix, vector] = [Float64Array.of(1e-9, 0, 1, 0, 0, 1), new Float64Array(3)];
-    for (const index of samples) {
-      const differenceM = later[index + offset] - earlier[index];
-      if (Number.isNaN(differenceM)) continue;
-      const weight = 1 / (1 + ((differenceM - evaluatePlane(index)) / scaleM) ** 2);
-      const terms = [1, index % width, Math.floor(index / width)];
-      for (let row = 0, entry = 0; row < 3; row++) {
-        vector[row] += weight * terms[row] * differenceM;
-        for (let column = 0; column <= row; column++) matrix[entry++] += weight * terms[row] * terms[column];
+/** The means within `radius` cells of each of `samples`, with `later` read at the index offset `offset`. */
+function measureChanges(
+  { earlier, later, width }: HeightPair,
+  samples: number[],
+  { offset = 0, radius = 0 },
+): HeightChange[] {
+  return samples.flatMap((sample) => {
+    let [earlierSumM, differenceSumM, count] = [0, 0, 0];
+    for (let centre = sample - radius * width; centre <= sample + radius * width; centre += width) {
+      for (let index = centre - radius; index <= centre + radius; index++) {
+        const differenceM = later[index + offset] - earlier[index];
+        if (Number.isNaN(differenceM)) continue;
+        earlierSumM += earlier[index];
+        differenceSumM += differenceM;
+        count++;
       }
     }
-    factorizeMatrix3(matrix);
-    substituteForward(matrix, vector, 0);
-    substituteBackward(matrix, vector, 0);
-    plane = vector;
-  }
-  return evaluatePlane;
+    const [x, y] = [sample % width, Math.floor(sample / width)];
+    return count > 0 ? { x, y, earlierM: earlierSumM / count, differenceM: differenceSumM / count } : [];
+  });
 }
 
 function shiftHeights({ later, width }: HeightPair, offset: number): Float32Array {
@@ -92,27 +92,38 @@ function shiftHeights({ later, width }: HeightPair, offset: number): Float32Arra
 /** The later tree heights, moved horizontally onto the earlier ones. */
 export function registerScan(pair: HeightPair): Float32Array {
   const samples = selectSamples(pair);
-  const growthM = calculateMedian(samples.map((index) => pair.later[index] - pair.earlier[index]));
+  const growthM = calculateMedian(
+    measureChanges(pair, samples, {})
+      .filter(({ earlierM, differenceM }) => !isLost(earlierM, -differenceM))
+      .map(({ differenceM }) => differenceM),
+  );
   return shiftHeights(
     pair,
     findShift(pair, samples, () => growthM),
   );
 }
 
-/** Tree heights from a flight's heights above the terrain, whose altitude can be tens of metres off, and tilted. */
-export function registerFlight(pair: HeightPair): Float32Array {
+/** Tree heights from `later`, a flight's heights above the terrain, whose altitude can be tens of metres off, and tilted. */
+export function registerFlight(pair: HeightPair, isOlderThanScan = false): Float32Array {
   const { earlier, width } = pair;
   const samples = selectSamples(pair);
-  const offset = findShift(pair, samples, fitPlane(pair, samples, 0));
-  const getBiasM = fitPlane(pair, samples, offset);
-  const heightsM = shiftHeights(pair, offset).map((heightM, index) => heightM - getBiasM(index));
+  const getBiasM = (plane: BiasPlane, index: number): number =>
+    evaluatePlane(plane, index % width, Math.floor(index / width));
+  // Means over several crowns hardly depend on the shift, which is not yet known.
+  const initialPlane = searchPlane(
+    measureChanges(pair, thinSamples(samples, MAX_SEARCH_SAMPLE_COUNT), { radius: MAX_SHIFT_CELLS }),
+    isOlderThanScan,
+  );
+  const offset = findShift(pair, samples, (index) => getBiasM(initialPlane, index));
+  const plane = refinePlane(initialPlane, measureChanges(pair, samples, { offset }));
+  const heightsM = shiftHeights(pair, offset).map((heightM, index) => heightM - getBiasM(plane, index));
   // The plane has also absorbed the trees' growth, which ground that is open for 3 m around reveals.
   const groundErrorsM = samples
     .filter((index) =>
       [0, -3, 3, -3 * width, 3 * width].every((step) => earlier[index + step] < MAX_OPEN_GROUND_HEIGHT_M),
     )
     .map((index) => heightsM[index] - earlier[index])
-    .filter(Number.isFinite);
+    .filter((errorM) => errorM < MAX_RESIDUAL_M);
   const groundErrorM = groundErrorsM.length < MIN_OPEN_GROUND_SAMPLE_COUNT ? 0 : calculateMedian(groundErrorsM);
   return heightsM.map((heightM) => Math.max(0, heightM - groundErrorM));
 }

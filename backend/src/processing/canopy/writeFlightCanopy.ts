@@ -63,8 +63,9 @@ export async function writeFlightCanopy({
   const later = elevationsM.map((elevationM, index) => elevationM - groundM[index]);
   if (later.filter((heightM, index) => !Number.isNaN(heightM + earlier[index])).length < MIN_SHARED_CELL_COUNT)
     return false;
-  const heightsM = registerFlight({ earlier, later, width });
-  const [first, second] = scans[0].acquiredAt < flownAt ? [earlier, heightsM] : [heightsM, earlier];
+  const isOlderThanScan = flownAt <= scans[0].acquiredAt;
+  const heightsM = registerFlight({ earlier, later, width }, isOlderThanScan);
+  const [first, second] = isOlderThanScan ? [heightsM, earlier] : [earlier, heightsM];
   if (!areHeightsRegistered(first, second, width, calculateElapsedYears(scans[0].acquiredAt, flownAt))) return false;
   const placement = {
     left: left * cellSize,
