@@ -112,9 +112,9 @@ it('shrinks and divides a suggestion when a cutting across it is recorded, and j
   const { admin, id, compartment, getLoss } = await addProperty(stormForest);
   const [small, large] = (await getLoss()).features;
   const fields = { compartmentIds: [compartment.id], status: 'done', completedAt: '2023-01-01T00:00:00Z' };
-  const area = cropWidth(large.geometry, 0.2, 0.7);
+  const area = cropWidth(large.geometry, 0.17, 0.72);
   const cutting = await admin.save('action', createActionPayload(id, { ...fields, area }));
-  expect(await getLoss()).toMatchObject({ areasHa: [0.4, 0.8, 1.2], features: [small, {}, { id: large.id }] });
+  expect(await getLoss()).toMatchObject({ areasHa: [0.4, 0.6, 1.1], features: [small, {}, { id: large.id }] });
   await admin.save('action', { ...cutting, status: 'planned', completedAt: null });
   expect((await getLoss()).features).toEqual([small, large]);
 });
