@@ -3,28 +3,26 @@ import { interpolateLanes } from './lanes';
 /** f32 source (x, y), blend weight, one unused lane, and weight × gain for each RGBA channel. */
 const VERTEX_BYTES = 32;
 
-function convertLowPixel(bytes: v128): v128 {
-  return f32x4.convert_i32x4_s(
-    i8x16.swizzle(bytes, i8x16(0, -1, -1, -1, 1, -1, -1, -1, 2, -1, -1, -1, -1, -1, -1, -1)),
-  );
+/** Adding this to a float below 2^22 rounds it to an integer in the low bits, faster than a saturating conversion. */
+const ROUNDING_OFFSET: f32 = 12_582_912;
+const FRACTION_BITS = 7;
+
+function roundLanes(vector: v128): v128 {
+  const offset = f32x4.splat(ROUNDING_OFFSET);
+  return i32x4.sub(f32x4.add(vector, offset), offset);
 }
 
-function interpolatePixelPair(pixel: usize, fraction: v128): v128 {
-  const bytes = v128.load64_zero(pixel);
-  return interpolateLanes(convertLowPixel(bytes), convertLowPixel(i64x2.shr_u(bytes, 24)), fraction);
-}
-
-/** Bilinear RGB sample at lanes 0 and 1 of `position`, with an alpha of 255. */
-function samplePixel(source: usize, width: i32, position: v128): v128 {
-  const corner = f32x4.floor(position);
-  const fractions = f32x4.sub(position, corner);
-  const indices = i32x4.trunc_sat_f32x4_s(corner);
-  const pixel = source + 3 * (i32x4.extract_lane(indices, 1) * width + i32x4.extract_lane(indices, 0));
-  const fractionX = v128.shuffle<f32>(fractions, fractions, 0, 0, 0, 0);
-  const upper = inline.always(interpolatePixelPair(pixel, fractionX));
-  const lower = inline.always(interpolatePixelPair(pixel + 3 * width, fractionX));
-  const color = interpolateLanes(upper, lower, v128.shuffle<f32>(fractions, fractions, 1, 1, 1, 1));
-  return f32x4.replace_lane(color, 3, 255);
+/** Bilinear RGB sample at the fixed-point (x, y), with an alpha of 255. */
+function samplePixel(source: usize, width: i32, x: i32, y: i32): v128 {
+  const one = 1 << FRACTION_BITS;
+  const pixel = source + 3 * ((y >> FRACTION_BITS) * width + (x >> FRACTION_BITS));
+  const upper = v128.load8x8_u(pixel);
+  const step = i16x8.mul(i16x8.sub(v128.load8x8_u(pixel + 3 * width), upper), i16x8.splat(i16(y & (one - 1))));
+  const pair = i16x8.add(i16x8.shl(upper, FRACTION_BITS), step);
+  const weights = i32x4.splat((x & (one - 1)) * 0xffff + one);
+  const sums = i32x4.dot_i16x8_s(v128.shuffle<i16>(pair, pair, 0, 3, 1, 4, 2, 5, 6, 7), weights);
+  const color = f32x4.convert_i32x4_s(i32x4.replace_lane(sums, 3, 255 * one * one));
+  return f32x4.mul(color, f32x4.splat(1 / f32(one * one)));
 }
 
 /** A gain multiplies color / (white − color), so highlights are compressed and not clipped. Alpha is just scaled. */
@@ -76,7 +74,9 @@ export function accumulateWarpedImage(
         for (let x = 0; x < cellSize; x++, pixel += 4) {
           const fractionX = f32x4.splat((f32(x) + 0.5) * step);
           const position = interpolateLanes(leftPosition, rightPosition, fractionX);
-          const color = samplePixel(source, width, f32x4.pmin(f32x4.pmax(position, f32x4.splat(0)), maxPosition));
+          const clamped = f32x4.pmin(f32x4.pmax(f32x4.splat(0), position), maxPosition);
+          const point = roundLanes(f32x4.mul(clamped, f32x4.splat(f32(1 << FRACTION_BITS))));
+          const color = samplePixel(source, width, i32x4.extract_lane(point, 0), i32x4.extract_lane(point, 1));
           const weight = v128.shuffle<f32>(position, position, 2, 2, 2, 2);
           const weighted = applyGains(
             color,
@@ -84,7 +84,7 @@ export function accumulateWarpedImage(
             interpolateLanes(leftFactors, rightFactors, fractionX),
             inverseWhite,
           );
-          const integers = i32x4.trunc_sat_f32x4_s(f32x4.nearest(weighted));
+          const integers = roundLanes(weighted);
           const words = i16x8.narrow_i32x4_s(integers, integers);
           v128.store32_lane(pixel, i8x16.add_sat_u(v128.load32_zero(pixel), i8x16.narrow_i16x8_u(words, words)), 0);
         }

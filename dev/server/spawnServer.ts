@@ -14,6 +14,8 @@ export interface SpawnOptions {
   dataDirectory: string;
   role?: 'all' | 'api' | 'worker';
   port?: number;
+  /** The checkout whose server runs. */
+  projectDirectory?: string;
   environment?: Record<string, string | undefined>;
   /** Receives every log line. By default, warnings and errors are printed. */
   handleLogLine?: (line: string) => void;
@@ -40,7 +42,7 @@ export interface ServerProcess {
 export async function spawnServer(options: SpawnOptions): Promise<ServerProcess> {
   const { databaseUrl, dataDirectory, role = 'all', port = 0, environment, handleLogLine } = options;
   const child = spawn(process.execPath, ['--import', 'tsx', 'backend/src/main.ts', role], {
-    cwd: REPOSITORY_ROOT,
+    cwd: options.projectDirectory ?? REPOSITORY_ROOT,
     stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
     env: {
       ...process.env,

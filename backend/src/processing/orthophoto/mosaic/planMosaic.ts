@@ -12,7 +12,11 @@ const MAX_ZOOM = 24;
 /** Bounds the GeoTIFF's tile index when a few photos are spread over kilometres. */
 const MAX_EXTENT_TILE_COUNT = 2 ** 22;
 /** Each block decodes its photos again, so large photos get large blocks. */
-const LARGE_PHOTO_PIXEL_COUNT = 6e6;
+const BLOCK_SIZES = [
+  { minPixelCount: 11e6, sizeTiles: 16 },
+  { minPixelCount: 4e6, sizeTiles: 8 },
+  { minPixelCount: 0, sizeTiles: 4 },
+];
 
 /** A square of `sizeTiles` tiles a side whose top left tile is (x, y). Its scene has only the views that reach it. */
 export interface Block {
@@ -50,7 +54,7 @@ export function planMosaic(scene: Scene): MosaicPlan {
   const tileBounds = calculateTileBounds(scene, extent, zoom);
 
   const pixelCount = calculateMedian(views.map(({ photo }) => photo.widthPx * photo.heightPx));
-  const sizeTiles = pixelCount > LARGE_PHOTO_PIXEL_COUNT ? 8 : 4;
+  const [{ sizeTiles }] = BLOCK_SIZES.filter(({ minPixelCount }) => pixelCount >= minPixelCount);
   const blocks = new Map<string, Block>();
   for (const view of views) {
     const [left, top, right, bottom] = calculateTileBounds(scene, view.footprint, zoom);
@@ -63,5 +67,9 @@ export function planMosaic(scene: Scene): MosaicPlan {
     }
   }
   const resolutionM = Math.max(photoResolutionM, worldWidthM / (TILE_SIZE_PX * 2 ** zoom));
-  return { zoom, tileBounds, resolutionM, blocks: [...blocks.values()] };
+  // The slowest blocks come first, so that the threads finish together.
+  const sortedBlocks = [...blocks.values()].sort(
+    (first, second) => second.scene.views.length - first.scene.views.length,
+  );
+  return { zoom, tileBounds, resolutionM, blocks: sortedBlocks };
 }

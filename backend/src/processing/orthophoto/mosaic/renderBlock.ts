@@ -95,13 +95,17 @@ function findSourceRegion(warpVertices: Float32Array, vertexIndices: number[], s
   return { left, top, width, height };
 }
 
-/** Renders `block` as RGBA, with one photo in memory at a time. */
+/**
+ * Renders `block` as RGBA, with one photo in memory at a time. The pixels lie in the thread's kernel memory, so nothing
+ * else may use a kernel until they have been read.
+ */
 export async function renderBlock(block: Block): Promise<Uint8Array> {
   const { views, flightHeightM } = block.scene;
   const mesh = createMesh(block);
   const marginM = 2 * mesh.cellSizePx * mesh.pixelSizeM;
   const { viewWeights, edgeDistancesM } = calculateBlendWeights(block.scene, mesh.vertices, marginM);
-  const pixels = new Uint8Array(4 * (block.sizeTiles * TILE_SIZE_PX) ** 2);
+  const allocatePixels = (): Uint8Array => allocateArray(Uint8Array, 4 * (block.sizeTiles * TILE_SIZE_PX) ** 2);
+  const pixels = runWithKernelMemory(allocatePixels).fill(0);
 
   for (const [index, view] of views.entries()) {
     if (viewWeights[index].weights.length === 0) continue;
@@ -111,8 +115,7 @@ export async function renderBlock(block: Block): Promise<Uint8Array> {
     const region = findSourceRegion(warpVertices, viewWeights[index].vertexIndices, size);
     const source = await decodePhoto(view.photo.filePath, size, region);
     runWithKernelMemory(() => {
-      const output = allocateArray(Uint8Array, pixels.length);
-      output.set(pixels);
+      const output = allocatePixels();
       getKernels().accumulateWarpedImage(
         copyToKernelMemory(source.pixels, 3 * region.width),
         region.left,
@@ -125,7 +128,6 @@ export async function renderBlock(block: Block): Promise<Uint8Array> {
         WHITE_LEVEL,
         output.byteOffset,
       );
-      pixels.set(output);
     });
   }
   return pixels;

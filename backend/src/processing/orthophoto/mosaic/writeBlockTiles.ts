@@ -8,19 +8,19 @@ import type { Block } from './planMosaic.ts';
 import { renderBlock } from './renderBlock.ts';
 
 const TILE_ROW_BYTES = 4 * TILE_SIZE_PX;
+const tilePixels = new Uint8Array(TILE_SIZE_PX * TILE_ROW_BYTES);
 
 interface GeoTiffTile extends TileAddress {
   bytes: Uint8Array;
 }
 
-/** Returns null for a transparent tile. */
+/** Returns a reused buffer, or null for a transparent tile. */
 function extractTile(block: Block, blockPixels: Uint8Array, tile: TileAddress): Uint8Array | null {
-  const pixels = new Uint8Array(TILE_SIZE_PX * TILE_ROW_BYTES);
   for (let row = 0; row < TILE_SIZE_PX; row++) {
     const offset = (((tile.y - block.y) * TILE_SIZE_PX + row) * block.sizeTiles + tile.x - block.x) * TILE_ROW_BYTES;
-    pixels.set(blockPixels.subarray(offset, offset + TILE_ROW_BYTES), row * TILE_ROW_BYTES);
+    tilePixels.set(blockPixels.subarray(offset, offset + TILE_ROW_BYTES), row * TILE_ROW_BYTES);
   }
-  return isTransparent(pixels) ? null : pixels;
+  return isTransparent(tilePixels) ? null : tilePixels;
 }
 
 /**
@@ -38,12 +38,13 @@ export async function writeBlockTiles({
   const root = { zoom: zoom - Math.log2(sizeTiles), x: x / sizeTiles, y: y / sizeTiles };
   const blockPixels = await renderBlock(block);
   const geoTiffTiles: GeoTiffTile[] = [];
-  await buildTileTree({ directory, root, leafZoom: zoom }, async (tile) => {
+  const writeLeaf = async (tile: TileAddress): Promise<Int32Array | null> => {
     const pixels = extractTile(block, blockPixels, tile);
     if (!pixels) return null;
     geoTiffTiles.push({ ...tile, bytes: encodeGeoTiffTile(pixels) });
     await writePhotoTile(directory, tile, pixels);
     return new Int32Array(pixels.buffer);
-  });
+  };
+  await buildTileTree({ directory, root, leafZoom: zoom }, writeLeaf, writePhotoTile);
   return geoTiffTiles;
 }

@@ -12,20 +12,23 @@ type GeoTiffTileWriter = (column: number, row: number, encodedTile: Uint8Array) 
 
 export const TILE_ROW_BYTES = GEOTIFF_TILE_SIZE_PX * 4;
 const TILE_BYTES = GEOTIFF_TILE_SIZE_PX * TILE_ROW_BYTES;
+const HIGH_BITS = 0x80808080 | 0;
 // Under the 2^32 limit of classic offsets, with room for the directory and for incompressible tiles.
 const MAX_CLASSIC_PIXEL_BYTES = 4e9;
 
 /** Compresses one 256 × 256 tile. It is separate from the writer so that worker threads can call it. */
 export function encodeGeoTiffTile(pixels: Pixels): Uint8Array {
   if (pixels instanceof Float32Array) return deflateSync(pixels, { level: 1 });
-  const differences = new Uint8Array(pixels);
-  for (let rowOffset = 0; rowOffset < TILE_BYTES; rowOffset += TILE_ROW_BYTES) {
-    for (let offset = rowOffset + 4; offset < rowOffset + TILE_ROW_BYTES; offset++) {
-      differences[offset] -= pixels[offset - 4];
-    }
+  const differences = new Int32Array(new Uint8Array(pixels).buffer);
+  for (let index = 0, previous = 0; index < differences.length; index++) {
+    if (index % GEOTIFF_TILE_SIZE_PX === 0) previous = 0;
+    const pixel = differences[index];
+    // Subtracts the four bytes at once, with no borrow between them.
+    differences[index] = ((pixel | HIGH_BITS) - (previous & ~HIGH_BITS)) ^ ((pixel ^ ~previous) & HIGH_BITS);
+    previous = pixel;
   }
   // Differenced photographs contain few repeated strings, so searching for them only costs time.
-  return deflateSync(differences, { strategy: constants.Z_RLE, chunkSize: TILE_BYTES });
+  return deflateSync(differences, { strategy: constants.Z_HUFFMAN_ONLY, chunkSize: TILE_BYTES });
 }
 
 export function createEmptyTile({ pixelFormat, noDataValue = 0 }: GeoTiffLayout): Pixels {

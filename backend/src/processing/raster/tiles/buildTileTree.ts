@@ -46,6 +46,7 @@ function downsampleTile(child: Int32Array, parent: Int32Array, quadrantX: number
 export async function buildTileTree(
   { directory, root, leafZoom }: TileTree,
   loadLeaf: (tile: TileAddress) => Promise<Int32Array | null>,
+  writeParent = writeTile,
 ): Promise<Int32Array | null> {
   if (root.zoom === leafZoom) return loadLeaf(root);
   const getBuffer = (bufferByDepth[leafZoom - root.zoom] ??= createPixelBuffer());
@@ -53,11 +54,11 @@ export async function buildTileTree(
   for (let quadrant = 0; quadrant < 4; quadrant++) {
     const [quadrantX, quadrantY] = [quadrant & 1, quadrant >> 1];
     const child = { zoom: root.zoom + 1, x: 2 * root.x + quadrantX, y: 2 * root.y + quadrantY };
-    const childPixels = await buildTileTree({ directory, root: child, leafZoom }, loadLeaf);
+    const childPixels = await buildTileTree({ directory, root: child, leafZoom }, loadLeaf, writeParent);
     if (!childPixels) continue;
     pixels ??= getBuffer(TILE_SIZE_PX * TILE_SIZE_PX);
     downsampleTile(childPixels, pixels, quadrantX, quadrantY);
   }
-  if (pixels) await writeTile(directory, root, new Uint8Array(pixels.buffer));
+  if (pixels) await writeParent(directory, root, new Uint8Array(pixels.buffer));
   return pixels;
 }
