@@ -31,7 +31,8 @@ const config: ExpoConfig = {
   slug: 'latvus',
   version: '1.0.0',
   platforms: ['android', 'ios'],
-  orientation: 'portrait',
+  // RootNavigator holds phones in portrait. A lock here would hold Android tablets too.
+  orientation: 'default',
   icon: './assets/images/icon.png',
   primaryColor: FOREST_GREEN,
   locales: { en: './assets/locales/en.json', fi: './assets/locales/fi.json', sv: './assets/locales/sv.json' },

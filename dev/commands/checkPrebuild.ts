@@ -59,6 +59,7 @@ export async function checkPrebuild(directory: string, hasCrashlytics: boolean):
   const manifest = await readOutput('android/app/src/main/AndroidManifest.xml');
   const permissions = [...manifest.matchAll(/<uses-permission android:name="[\w.]*\.(\w+)"(?![^>]*"remove")/g)];
   assert.deepEqual(permissions.map(([, name]) => name).sort(), EXPECTED_ANDROID_PERMISSIONS);
+  assert.match(manifest, /android:screenOrientation="unspecified"/);
   assert.match(await readOutput('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=\d{4}$/m);
 
   const infoPlist = await readOutput('ios/Latvus/Info.plist');
@@ -70,6 +71,7 @@ export async function checkPrebuild(directory: string, hasCrashlytics: boolean):
     for (const name of EXPECTED_IOS_USAGES)
       assert.ok(texts.includes(`NS${name}UsageDescription`), `${language} lacks ${name}`);
   }
+  assert.match(infoPlist, /~ipad<\/key>\s*<array>(\s*<string>UIInterfaceOrientation\w+<\/string>){4}/);
   assert.match(infoPlist, /UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/);
   for (const mode of ['location', 'processing'])
     assert.ok(infoPlist.includes(`<string>${mode}</string>`), `UIBackgroundModes lacks ${mode}`);

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from 'react-native-paper';
 
 import { colors, radii, sizes, typography } from '../theme/theme.ts';
+import { toggleItem } from '../utils/toggleItem.ts';
 import { MaxFontScaleContext } from './AppText.tsx';
 import { Icon, type IconName } from './Icon.tsx';
 import { Touchable } from './Touchable.tsx';
@@ -30,20 +31,26 @@ export function createChipOptions<Value extends string>(labels: Record<Value, st
   return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
 }
 
-interface RadioChipProps {
+interface OptionChipProps {
+  role: 'radio' | 'checkbox';
   option: ChipOption<unknown>;
   isSelected: boolean;
   onPress: () => void;
 }
 
-// Paper's Chip reports no checked state, so the radio role and the press are on a view around it.
-function RadioChip({ option: { label, icon, symbol, isDisabled }, isSelected, onPress }: RadioChipProps): ReactElement {
+// Paper's Chip reports no checked state, so the role and the press are on a view around it.
+function OptionChip({
+  role,
+  option: { label, icon, symbol, isDisabled },
+  isSelected,
+  onPress,
+}: OptionChipProps): ReactElement {
   const maxFontScale = useContext(MaxFontScaleContext);
   const color = isSelected ? colors.textInverse : colors.text;
   const leading = symbol ?? (icon && <Icon name={icon} size={20} color={color} />);
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-label={label}
       aria-checked={isSelected}
       disabled={isDisabled}
@@ -75,8 +82,9 @@ export function FilterChips<Value>({
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.row, isWrapped && styles.wrapped]}>
       {options.map((option) => (
-        <RadioChip
+        <OptionChip
           key={String(option.value)}
+          role="radio"
           option={option}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
@@ -94,6 +102,27 @@ export function FilterChips<Value>({
     >
       {chips}
     </ScrollView>
+  );
+}
+
+interface CheckboxChipsProps<Value> extends Pick<FilterChipsProps<Value>, 'label' | 'options'> {
+  values: readonly Value[];
+  onChange: (values: Value[]) => void;
+}
+
+export function CheckboxChips<Value>({ label, options, values, onChange }: CheckboxChipsProps<Value>): ReactElement {
+  return (
+    <View role="group" aria-label={label} style={[styles.row, styles.wrapped]}>
+      {options.map((option) => (
+        <OptionChip
+          key={String(option.value)}
+          role="checkbox"
+          option={option}
+          isSelected={values.includes(option.value)}
+          onPress={() => onChange(toggleItem(values, option.value))}
+        />
+      ))}
+    </View>
   );
 }
 

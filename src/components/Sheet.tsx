@@ -1,19 +1,17 @@
 import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { t } from '../i18n/i18n.ts';
+import { MapContext, useMap } from '../hooks/map/useMap.ts';
+import { useIsWideLayout } from '../hooks/useIsWideLayout.ts';
 import { colors, radii, shadows, sizes, spacing, zIndices } from '../theme/theme.ts';
-import { AppText } from './AppText.tsx';
-import { IconButton } from './IconButton.tsx';
+import { PanelHeader, type PanelHeaderProps } from './PanelHeader.tsx';
 
 const MAX_HEIGHT_FRACTION = 0.54;
 
-interface SheetProps {
-  title: string;
-  subtitle?: string;
-  /** The parent unmounts the sheet in response. */
-  onClose: () => void;
+interface SheetProps extends PanelHeaderProps {
   children: ReactNode;
 }
 
@@ -30,11 +28,13 @@ function SheetHandle(): ReactElement {
   );
 }
 
+/** How much of the map's height a sheet can cover. */
 export function useMaxSheetHeight(): number {
-  return useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+  const { height } = useWindowDimensions();
+  return useIsWideLayout() ? 0 : height * MAX_HEIGHT_FRACTION;
 }
 
-export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactElement {
+function BottomPanel({ children, ...headerProps }: SheetProps): ReactElement {
   const { width } = useWindowDimensions();
   const maxHeight = useMaxSheetHeight();
   return (
@@ -49,25 +49,46 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       containerStyle={{ zIndex: zIndices.sheet, marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2) }}
-      onClose={onClose}
+      onClose={headerProps.onClose}
     >
       <BottomSheetScrollView contentContainerStyle={styles.content} testID="sheet">
-        <View style={styles.header}>
-          <View style={styles.titleColumn}>
-            <AppText variant="title" role="heading">
-              {title}
-            </AppText>
-            {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
-          </View>
-          <IconButton icon="close" label={t('common:close')} color={colors.textMuted} onPress={onClose} />
-        </View>
+        <PanelHeader {...headerProps} />
         {children}
       </BottomSheetScrollView>
     </BottomSheet>
   );
 }
 
+/** Lies at the right edge of the nearest Portal.Host, which is outside the map. */
+function SidePanel({ children, ...headerProps }: SheetProps): ReactElement {
+  const { top, right, bottom } = useSafeAreaInsets();
+  return (
+    <Portal>
+      <MapContext value={useMap()}>
+        <View style={[styles.sidePanel, { paddingTop: top + spacing.xs, paddingRight: right, paddingBottom: bottom }]}>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled" testID="sheet">
+            <PanelHeader {...headerProps} />
+            {children}
+          </ScrollView>
+        </View>
+      </MapContext>
+    </Portal>
+  );
+}
+
+/** A map's bottom sheet, or its side panel on a tablet. */
+export function Sheet(props: SheetProps): ReactElement {
+  return useIsWideLayout() ? <SidePanel {...props} /> : <BottomPanel {...props} />;
+}
+
 const styles = StyleSheet.create({
+  sidePanel: {
+    flex: 1,
+    width: sizes.sidePanelWidth,
+    alignSelf: 'flex-end',
+    backgroundColor: colors.page,
+    ...shadows.high,
+  },
   background: {
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
@@ -78,6 +99,4 @@ const styles = StyleSheet.create({
   handleArea: { alignItems: 'center', paddingVertical: spacing.sm },
   handle: { width: 40, height: 4, borderRadius: radii.pill, backgroundColor: colors.outline },
   content: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  titleColumn: { flex: 1 },
 });

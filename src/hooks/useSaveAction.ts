@@ -1,16 +1,10 @@
-import {
-  findExceedingCuttings,
-  findFelledPartition,
-  findFollowUpActions,
-  findUnplantedCompartmentIds,
-} from '@latvus/domain/actions/followUps.ts';
+import { findExceedingCuttings, findFelledPartition, findFollowUpActions } from '@latvus/domain/actions/followUps.ts';
 import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
-import { pickActionScope } from '@latvus/domain/timber/actionGround.ts';
 
 import { t } from '../i18n/i18n.ts';
 import { useAppDispatch, useAppStore } from '../store/core/hooks.ts';
-import { createPrefilledAction, saveActions } from '../store/planning/actionThunks.ts';
+import { createFollowingPlanting, saveActions } from '../store/planning/actionThunks.ts';
 import { splitOffFelledParts, updateOpenActions } from '../store/planning/completionThunks.ts';
 import { selectActions, selectCompartmentsByIds } from '../store/planning/planSelectors.ts';
 import { selectPlanRecords } from '../store/planning/timberSelectors.ts';
@@ -82,25 +76,14 @@ export function useSaveAction(): (...actions: Action[]) => Promise<boolean> {
   }
 
   async function offerPlanting(fellings: Action[]): Promise<void> {
-    const plannedYear = new Date(fellings[0].completedAt ?? clock.now()).getFullYear() + 1;
-    const plantings = fellings.flatMap((felling) => {
-      const { id: precedingActionId, propertyId } = felling;
-      const compartmentIds = findUnplantedCompartmentIds(felling, selectActions(store.getState(), propertyId));
-      const fields = {
-        ...pickActionScope(felling),
-        id: createId(),
-        propertyId,
-        compartmentIds,
-        plannedYear,
-        precedingActionId,
-      };
-      return compartmentIds.length > 0 ? createPrefilledAction(store.getState(), { ...fields, type: 'planting' }) : [];
-    });
+    const plantings = fellings.flatMap(
+      (felling) => createFollowingPlanting(store.getState(), felling, createId()) ?? [],
+    );
     const plantedIds = plantings.flatMap(({ compartmentIds }) => compartmentIds);
     const numbers = selectCompartmentsByIds(store.getState(), plantedIds).map(getDisplayNumber);
-    if (numbers.length === 0 || plannedYear < clock.now().getFullYear()) return;
+    if (numbers.length === 0) return;
     const isConfirmed = await requestConfirmation({
-      title: t('actions:planting.title', { year: plannedYear }),
+      title: t('actions:planting.title', { year: plantings[0].plannedYear }),
       message: t('actions:planting.message', { compartments: formatCompartmentNumbers(numbers) }),
       confirmLabel: t('actions:planting.add'),
       cancelLabel: t('actions:notNow'),

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator, type NativeStackHeaderProps } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useEffect } from 'react';
 
+import { useIsTablet } from '../hooks/useIsTablet.ts';
 import { useServices } from '../hooks/useServices.ts';
 import { t } from '../i18n/i18n.ts';
 import { SyncAlerts } from '../screens/sync/SyncAlerts.tsx';
@@ -59,6 +60,7 @@ export function RootNavigator(): ReactElement {
   const status = useAppSelector(selectSessionStatus);
   const dispatch = useAppDispatch();
   const { appLifecycle } = useServices();
+  const isTablet = useIsTablet();
   useSignInReminder();
 
   // Android lets the location service start only while the app is visible, so createApp cannot do this.
@@ -74,7 +76,7 @@ export function RootNavigator(): ReactElement {
   return (
     <TranslatedNavigationContainer>
       <Stack.Navigator
-        screenOptions={{ header: renderHeader }}
+        screenOptions={{ header: renderHeader, orientation: isTablet ? 'default' : 'portrait_up' }}
         screenLayout={({ route, children }) => <RouteGate route={route}>{children}</RouteGate>}
       >
         {Object.entries(ROUTES_BY_STATUS[status]).map(([name, { component, ...options }]) => (

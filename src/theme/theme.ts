@@ -113,7 +113,16 @@ export const LABEL_FONT = 'RobotoBold';
 
 export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 export const radii = { xs: 4, sm: 8, md: 12, lg: 16, pill: 999 } as const;
-export const sizes = { touchTarget: 48, mapControl: 56, cardEdge: 4, maxContentWidth: 720 } as const;
+export const sizes = {
+  touchTarget: 48,
+  mapControl: 56,
+  cardEdge: 4,
+  maxContentWidth: 720,
+  minTabletWidth: 600,
+  minWideLayoutWidth: 900,
+  sidePanelWidth: 380,
+  tableRow: 44,
+} as const;
 
 /** Above the map's vertex handles, which are at 0. */
 export const zIndices = { mapControl: 1, mapCard: 2, sheet: 3 } as const;

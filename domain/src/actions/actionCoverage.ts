@@ -24,25 +24,27 @@ export function setActionCompartments(
 }
 
 /**
- * The new versions of the open actions in a compartment that is about to be deleted. One that has no other compartment
- * is cancelled; the others lose the compartment and its share of their volume and cost.
+ * `action` without the compartments that are about to be deleted, and without their share of its volume and cost. One that
+ * has no other compartment is cancelled.
  */
+export function detachAction(action: Action, deletedIds: ReadonlySet<string>, records: PlanRecords, now: Date): Action {
+  const date = getPlanningDate(now, action.plannedYear);
+  const parts = listGroundTimber(action, records.compartments, indexDoneCuttings(records.actions), date);
+  const keptParts = parts.filter(({ compartment }) => !deletedIds.has(compartment.id));
+  if (keptParts.length === 0) return { ...action, status: 'cancelled' };
+  const areaRatio = sumAreaM2(keptParts) / sumAreaM2(parts);
+  const volumeRatio = sumVolumeM3(parts) > 0 ? sumVolumeM3(keptParts) / sumVolumeM3(parts) : areaRatio;
+  return {
+    ...action,
+    ...changePricing(action, { volumeM3: Math.round(action.volumeM3 * volumeRatio) }),
+    compartmentIds: action.compartmentIds.filter((id) => !deletedIds.has(id)),
+    cost: Math.round(action.cost * areaRatio),
+  };
+}
+
+/** The new versions of the open actions in a compartment that is about to be deleted. */
 export function detachOpenActions(compartmentId: string, records: PlanRecords, now: Date): Action[] {
-  const cuttingIndex = indexDoneCuttings(records.actions);
   return records.actions
     .filter((action) => isActionOpen(action) && action.compartmentIds.includes(compartmentId))
-    .map((action) => {
-      const date = getPlanningDate(now, action.plannedYear);
-      const parts = listGroundTimber(action, records.compartments, cuttingIndex, date);
-      const keptParts = parts.filter(({ compartment }) => compartment.id !== compartmentId);
-      if (keptParts.length === 0) return { ...action, status: 'cancelled' };
-      const areaRatio = sumAreaM2(keptParts) / sumAreaM2(parts);
-      const volumeRatio = sumVolumeM3(parts) > 0 ? sumVolumeM3(keptParts) / sumVolumeM3(parts) : areaRatio;
-      return {
-        ...action,
-        ...changePricing(action, { volumeM3: Math.round(action.volumeM3 * volumeRatio) }),
-        compartmentIds: action.compartmentIds.filter((id) => id !== compartmentId),
-        cost: Math.round(action.cost * areaRatio),
-      };
-    });
+    .map((action) => detachAction(action, new Set([compartmentId]), records, now));
 }

@@ -8,8 +8,16 @@ import { getActionGround, SCOPE_FIELDS } from '../timber/actionGround.ts';
 import { indexDoneCuttings, isCutting } from '../timber/cuttingHistory.ts';
 import type { PlanRecords } from '../timber/projectPlan.ts';
 import { type AvailableTimber, calculateRemovals, listGroundTimber } from '../timber/removals.ts';
+import { parseMeasurementTime } from '../timber/recordMeasurement.ts';
 
 const REMOVAL_INPUT_FIELDS = [...SCOPE_FIELDS, 'type', 'completedAt'] as const;
+const MAX_OVERDUE_YEARS = 5;
+
+/** An overdue action is done today, but one that is entered with a past year, or a very old one, records history. */
+export function getDefaultCompletionDate(plannedYear: number, isNew: boolean, now: Date): Date | null {
+  const isHistory = plannedYear < now.getFullYear() - (isNew ? 0 : MAX_OVERDUE_YEARS);
+  return isHistory ? parseMeasurementTime(`${plannedYear}-12-31`) : null;
+}
 
 /** `now`, or just after a measurement that the user has seen, if that came from a clock that runs ahead. */
 function getDefaultCompletionTime(action: Action, { compartments }: PlanRecords, now: Date): string {

@@ -25,6 +25,20 @@ export function normalizeNumber(number: string): string {
   return number.trim().toLowerCase().replaceAll(',', '.');
 }
 
+/** The first `count` numbers from `firstNumber` on that none of `compartments` has. */
+export function listFreeNumbers(
+  compartments: readonly NumberedCompartment[],
+  firstNumber: number,
+  count: number,
+): string[] {
+  const usedNumbers = new Set(compartments.map(({ number }) => normalizeNumber(number)));
+  const numbers = [];
+  for (let number = firstNumber; numbers.length < count; number++) {
+    if (!usedNumbers.has(String(number))) numbers.push(String(number));
+  }
+  return numbers;
+}
+
 /** Throws RuleError when `number` is new for `compartment`, and another of `propertyCompartments` has it. */
 export function assertNumberAvailable(
   compartment: NumberedCompartment,

@@ -1,8 +1,8 @@
 import { roundAreaHa } from '../geometry/area.ts';
 import type { Action, ActionType } from '../records/action.ts';
 import { getAssortmentKey, type AssortmentKey, type AssortmentKind } from '../records/assortment.ts';
-import { isPricedType, UNSORTED_KEY, type PriceList } from '../records/priceList.ts';
-import { changePricing, summarizeAssortments, type Pricing } from './assortments.ts';
+import { isPricedType, isSilviculture, UNSORTED_KEY, type PriceList } from '../records/priceList.ts';
+import { changePricing, hasSinglePrice, keepSavedPrices, summarizeAssortments, type Pricing } from './assortments.ts';
 import { convertToCents } from './money.ts';
 
 /** One price covers the energy wood of every species. */
@@ -40,6 +40,17 @@ export function applyListPrices(pricing: Pricing, type: ActionType, priceList: P
 export function hasOwnPrices(pricing: Pricing, type: ActionType, priceList: PriceList | undefined): boolean {
   const difference = pricing.pricePerM3 - applyListPrices(pricing, type, priceList).pricePerM3;
   return pricing.pricePerM3 > 0 && convertToCents(difference) !== 0;
+}
+
+/** `prefill`, which is for `type`, at the prices of `saved`. Another kind of cutting takes only a single typed price. */
+export function applySavedPrices(
+  prefill: Pricing,
+  type: ActionType,
+  saved: Action,
+  priceList: PriceList | undefined,
+): Pricing {
+  const isKept = type === saved.type || (hasSinglePrice(saved) && hasOwnPrices(saved, saved.type, priceList));
+  return isKept && !isSilviculture(type) ? keepSavedPrices(prefill, saved) : prefill;
 }
 
 /** Uses the area as it is printed, so that the owner can check the product. */

@@ -30,7 +30,7 @@ export function getPlanningDate(now: Date, year: number = now.getFullYear()): Da
 }
 
 /** Within a year, a final felling takes what the other cuttings leave. */
-function sortByExecutionOrder(cuttings: Action[], currentYear: number): Action[] {
+export function sortByExecutionOrder(cuttings: Action[], currentYear: number): Action[] {
   const getRank = ({ plannedYear, type }: Action): number =>
     2 * Math.max(plannedYear, currentYear) + Number(type === 'finalFelling');
   return cuttings.sort((first, second) => getRank(first) - getRank(second) || (first.id < second.id ? -1 : 1));

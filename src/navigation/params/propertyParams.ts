@@ -10,6 +10,7 @@ export type MapMode =
   | 'planFlight'
   | 'harvestFilter'
   | 'measure'
+  | 'select'
   | 'goTo'
   | 'markSite'
   | 'relocate'

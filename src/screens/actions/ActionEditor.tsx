@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { getDefaultCompletionDate } from '@latvus/domain/actions/completion.ts';
 import { hasTimber, resolvePricing } from '@latvus/domain/pricing/assortments.ts';
 import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
 import { isProposalActive } from '@latvus/domain/proposals/proposalLines.ts';
@@ -26,13 +27,7 @@ import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectProposals } from '../../store/planning/planSelectors.ts';
 import { ProposalCard } from '../../components/planning/ProposalCard.tsx';
 import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
-import {
-  type ActionFields,
-  createActionFormSchema,
-  createActionFormValues,
-  applyFormScope,
-  getDefaultCompletionDate,
-} from './actionForm.ts';
+import { type ActionFields, createActionFormSchema, createActionFormValues, applyFormScope } from './actionForm.ts';
 import { ActionFormFields } from './ActionFormFields.tsx';
 import { useSaveAction } from '../../hooks/useSaveAction.ts';
 import { t } from '../../i18n/i18n.ts';

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 
 import { estimateActionVolumeM3 } from '@latvus/domain/actions/volumeEstimate.ts';
+import { applySavedPrices } from '@latvus/domain/pricing/priceListLookup.ts';
 import { ACTION_STATUSES, ACTION_TYPES, type Action } from '@latvus/domain/records/action.ts';
 import type { ProposalStatus } from '@latvus/domain/records/proposal.ts';
 import type { PlanRecords } from '@latvus/domain/timber/projectPlan.ts';
@@ -22,13 +23,7 @@ import { t } from '../../i18n/i18n.ts';
 import { useClock } from '../../hooks/useClock.ts';
 import { ActionWarnings, CompletionPreview } from './ActionNotices.tsx';
 import { PricingFields } from './PricingFields.tsx';
-import {
-  applySavedPrices,
-  createPricingFormValues,
-  followListPrices,
-  followPrefill,
-  type PricingFormValues,
-} from './pricingForm.ts';
+import { createPricingFormValues, followListPrices, followPrefill, type PricingFormValues } from './pricingForm.ts';
 
 type ScopeValues = Pick<ActionFormValues, 'type' | 'compartmentIds' | 'plannedYear'>;
 

@@ -1,72 +1,118 @@
-import { type ReactElement, useState, useCallback } from 'react';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { calculateTotals } from '@latvus/domain/proposals/totals.ts';
-import { type Action, ACTION_STATUSES } from '@latvus/domain/records/action.ts';
-import { groupByKey } from '@latvus/domain/utils/groupByKey.ts';
+import { ACTION_STATUSES } from '@latvus/domain/records/action.ts';
 
+import { AppButton } from '../../components/AppButton.tsx';
+import { FilterChips } from '../../components/FilterChips.tsx';
+import { Screen } from '../../components/Screen.tsx';
+import { ListControls, SelectionFooter } from '../../components/table/SelectionControls.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
-import { type Units, useUnits } from '../../hooks/useUnits.ts';
-import type { ScreenProps } from '../../navigation/types.ts';
-import { useAppSelector } from '../../store/core/hooks.ts';
-import { selectActions } from '../../store/planning/planSelectors.ts';
-import type { PlanListProps } from '../../types/planListProps.ts';
-import { ActionCard } from '../../components/planning/ActionCard.tsx';
-import { VolumeChart } from './VolumeChart.tsx';
-import { joinDetails } from '../../utils/joinDetails.ts';
-import { PlanList } from '../../components/planning/PlanList.tsx';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout.ts';
+import { type RecordTable, useSelection } from '../../hooks/useRecordTable.ts';
+import { useSelectedRecords } from '../../hooks/useSelectedRecords.ts';
 import { t } from '../../i18n/i18n.ts';
+import type { ScreenProps } from '../../navigation/types.ts';
+import { spacing } from '../../theme/theme.ts';
+import type { PlanListProps } from '../../types/planListProps.ts';
+import { type ColumnFilters, filterRows } from '../../utils/table/tableQuery.ts';
+import { ActionBulkTools } from './ActionBulkTools.tsx';
+import { ActionCardList } from './ActionCardList.tsx';
+import type { ActionRow } from './actionRows.ts';
+import { ActionTable } from './ActionTable.tsx';
+import { useActionTable } from './useActionTable.ts';
+import { VolumeChart } from './VolumeChart.tsx';
 
-/** Each year's heading, followed by its actions in descending order of volume. */
-function createYearRows(actions: Action[], selectedYear: number | null, units: Units): (string | Action)[] {
-  actions.sort((first, second) => first.plannedYear - second.plannedYear || second.volumeM3 - first.volumeM3);
-  // The year filter applies only while its bar is in the chart, where it can be cleared.
-  const isYearCharted = actions.some(
-    ({ plannedYear, status }) => plannedYear === selectedYear && status !== 'cancelled',
+type TableProps = { table: RecordTable<ActionRow> };
+
+function setFilters({ query, setQuery }: RecordTable<ActionRow>, filters: ColumnFilters): void {
+  setQuery({ ...query, filters: { ...query.filters, ...filters } });
+}
+
+function StatusFilter({ table }: TableProps): ReactElement {
+  return (
+    <FilterChips
+      label={t('actions:list.statusFilter')}
+      options={[
+        { value: '', label: t('common:all') },
+        ...ACTION_STATUSES.map((value) => ({ value, label: t(`records:actionStatuses.${value}`) })),
+      ]}
+      value={table.query.filters.status?.values?.join() ?? ''}
+      onChange={(status) => setFilters(table, { status: { values: status ? [status] : [] } })}
+    />
   );
-  const listedActions = isYearCharted ? actions.filter(({ plannedYear }) => plannedYear === selectedYear) : actions;
-  return [...groupByKey(listedActions, ({ plannedYear }) => String(plannedYear))].flatMap(([year, yearActions]) => {
-    const { totalVolumeM3 } = calculateTotals(yearActions.filter(({ status }) => status !== 'cancelled'));
-    const count = t('actions:actionCount', { count: yearActions.length });
-    return [joinDetails(year, count, units.formatQuantity(totalVolumeM3, 'volume')), ...yearActions];
-  });
+}
+
+function YearFilter({ table }: TableProps): ReactElement {
+  const {
+    rows,
+    columns,
+    query: { filters },
+  } = table;
+  const { minimum, maximum } = filters.year ?? {};
+  return (
+    <VolumeChart
+      actions={useMemo(
+        () => filterRows(rows, columns, { ...filters, year: {} }).map(({ action }) => action),
+        [rows, columns, filters],
+      )}
+      selectedYear={minimum && minimum === maximum ? Number(minimum) : null}
+      onSelectYear={(year) => setFilters(table, { year: year ? { minimum: String(year), maximum: String(year) } : {} })}
+    />
+  );
 }
 
 export function ActionList({ propertyId }: PlanListProps): ReactElement {
-  const units = useUnits();
   const navigation = useAppNavigation();
-  const [selectedYear, setSelectedYear] = useState<number | null>(null);
-  const actions = useAppSelector((state) => selectActions(state, propertyId));
-  const createRows = useCallback(
-    (matches: Action[]) => createYearRows(matches, selectedYear, units),
-    [selectedYear, units],
-  );
-  const renderCard = useCallback(
-    (action: Action) => <ActionCard action={action} hasPropertyName={!propertyId} />,
-    [propertyId],
+  const isWide = useIsWideLayout();
+  const table = useActionTable(propertyId);
+  const selection = useSelection();
+  const { ids, summary } = useSelectedRecords('action', propertyId, selection.selectedIds);
+  const footer = selection.selectedIds ? (
+    <SelectionFooter selection={selection} summary={summary}>
+      <ActionBulkTools ids={ids} />
+    </SelectionFooter>
+  ) : (
+    propertyId && (
+      <AppButton
+        label={t('actions:list.create')}
+        icon="plus"
+        onPress={() => navigation.navigate('ActionEditor', { propertyId })}
+      />
+    )
   );
   return (
-    <PlanList
-      namespace="actions"
-      icon="axe"
-      records={actions}
-      statusOptions={ACTION_STATUSES.map((value) => ({
-        value,
-        label: t(`records:actionStatuses.${value}`),
-        emptyTitle: t(`actions:list.noMatches.${value}`),
-      }))}
-      createRows={createRows}
-      renderCard={renderCard}
-      renderHeader={(statusFilter, matches) => (
-        <>
-          {statusFilter}
-          <VolumeChart actions={matches} selectedYear={selectedYear} onSelectYear={setSelectedYear} />
-        </>
+    <Screen isScrollable={false} footer={footer}>
+      {isWide ? (
+        <View style={styles.columns}>
+          <ActionTable table={table} selection={selection} toolbar={<StatusFilter table={table} />} />
+          <View style={styles.chartColumn}>
+            <YearFilter table={table} />
+          </View>
+        </View>
+      ) : (
+        <ActionCardList
+          table={table}
+          selection={selection}
+          hasPropertyNames={!propertyId}
+          header={
+            <>
+              <StatusFilter table={table} />
+              <YearFilter table={table} />
+              <ListControls table={table} selection={selection} />
+            </>
+          }
+        />
       )}
-      onCreate={propertyId ? () => navigation.navigate('ActionEditor', { propertyId }) : undefined}
-    />
+    </Screen>
   );
 }
 
 export function ActionListScreen({ route }: ScreenProps<'ActionList'>): ReactElement {
   return <ActionList propertyId={route.params.propertyId} />;
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  chartColumn: { width: '30%', padding: spacing.sm },
+});

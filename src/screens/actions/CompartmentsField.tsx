@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ComponentProps, type ReactElement, useState } from 'react';
 
 import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
 import { type ActionScope, getActionGround } from '@latvus/domain/timber/actionGround.ts';
@@ -12,6 +12,7 @@ import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { toggleItem } from '../../utils/toggleItem.ts';
 import { CompartmentSearchList } from '../compartments/CompartmentSearchList.tsx';
+import { useCompartmentTable } from '../compartments/useCompartmentTable.ts';
 import { formatCompartmentTotals } from '../harvest/harvestText.ts';
 import { t } from '../../i18n/i18n.ts';
 import { useTimberLookup } from '../../hooks/useTimberLookup.ts';
@@ -21,6 +22,10 @@ interface CompartmentsFieldProps {
   scope: ActionScope;
   errorMessage: string | undefined;
   onChange: (compartmentIds: string[]) => void;
+}
+
+function CompartmentPicker(props: Omit<ComponentProps<typeof CompartmentSearchList>, 'table'>): ReactElement {
+  return <CompartmentSearchList {...props} table={useCompartmentTable(props.propertyId)} />;
 }
 
 export function CompartmentsField({ propertyId, scope, errorMessage, onChange }: CompartmentsFieldProps): ReactElement {
@@ -62,9 +67,9 @@ export function CompartmentsField({ propertyId, scope, errorMessage, onChange }:
           onConfirm={closePicker}
           onClose={closePicker}
         >
-          <CompartmentSearchList
+          <CompartmentPicker
             propertyId={propertyId}
-            selectedIds={compartmentIds}
+            selectedIds={new Set(compartmentIds)}
             onPress={({ id }) => onChange(toggleItem(existingIds, id))}
           />
         </SelectionModal>

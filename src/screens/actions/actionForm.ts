@@ -21,16 +21,9 @@ export type ActionFields = Pick<Action, 'type' | 'status' | 'compartmentIds' | '
 export type ActionFormValues = Omit<ActionFields, TypedFieldName> & Record<TypedFieldName, string>;
 
 const { shape } = actionSchema;
-const MAX_OVERDUE_YEARS = 5;
 
 export function formatDayInput(date: Date): string {
   return formatDateInput(format(date, 'yyyy-MM-dd'));
-}
-
-/** An overdue action is done today, but one that is entered with a past year, or a very old one, records history. */
-export function getDefaultCompletionDate(plannedYear: number, isNew: boolean, now: Date): Date | null {
-  const isHistory = plannedYear < now.getFullYear() - (isNew ? 0 : MAX_OVERDUE_YEARS);
-  return isHistory ? parseMeasurementTime(`${plannedYear}-12-31`) : null;
 }
 
 /** A past day or year means its end, and today means now. Empty text is null. */

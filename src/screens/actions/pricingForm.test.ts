@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
 
+import { applySavedPrices } from '@latvus/domain/pricing/priceListLookup.ts';
 import { summarizeAssortments } from '@latvus/domain/pricing/assortments.ts';
 
-import { applySavedPrices, applyTypedTotals, createPricingFormValues, followListPrices } from './pricingForm.ts';
+import { applyTypedTotals, createPricingFormValues, followListPrices } from './pricingForm.ts';
 
 const PRICE_LIST = {
   finalFellingPrices: { 'spruce-sawlog': 80, 'spruce-pulpwood': 30, unsorted: 50 },

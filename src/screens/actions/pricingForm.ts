@@ -1,14 +1,13 @@
 import {
   changePricing,
   hasSinglePrice,
-  keepSavedPrices,
   summarizeAssortments,
   type Pricing,
 } from '@latvus/domain/pricing/assortments.ts';
 import { sumMoney } from '@latvus/domain/pricing/money.ts';
 import { applyListPrices, hasOwnPrices } from '@latvus/domain/pricing/priceListLookup.ts';
 import type { Action, ActionType } from '@latvus/domain/records/action.ts';
-import { isSilviculture, type PriceList } from '@latvus/domain/records/priceList.ts';
+import type { PriceList } from '@latvus/domain/records/priceList.ts';
 import type { Assortment } from '@latvus/domain/records/assortment.ts';
 import type { UnitSystem } from '@latvus/domain/units/units.ts';
 
@@ -69,17 +68,6 @@ export function followPrefill(
   const hasOwnAssortments = typedNames.includes('assortments') && values.assortments.length > 0;
   const keptNames = hasOwnAssortments ? [...typedNames, 'volumeM3', 'pricePerM3'] : typedNames;
   return Object.fromEntries(Object.entries(nextPrefill).filter(([name]) => !keptNames.includes(name)));
-}
-
-/** `prefill`, which is for `type`, at the prices of `saved`. Another kind of cutting takes only a single typed price. */
-export function applySavedPrices(
-  prefill: Pricing,
-  type: ActionType,
-  saved: Action,
-  priceList: PriceList | undefined,
-): Pricing {
-  const isKept = type === saved.type || (hasSinglePrice(saved) && hasOwnPrices(saved, saved.type, priceList));
-  return isKept && !isSilviculture(type) ? keepSavedPrices(prefill, saved) : prefill;
 }
 
 /** Assortments at the list prices of `type` keep their volumes, and take the list prices of `nextType`. */

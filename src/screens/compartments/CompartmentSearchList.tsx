@@ -1,117 +1,93 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 
 import { CardList } from '../../components/CardList.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
+import { ProtectedPill } from '../../components/planning/HarvestPill.tsx';
 import { RepeatedNumbersNotice } from '../../components/planning/RepeatedNumbersNotice.tsx';
 import { SearchField } from '../../components/SearchField.tsx';
-import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
-import { useAppSelector } from '../../store/core/hooks.ts';
-import { selectSortedCompartments } from '../../store/planning/planSelectors.ts';
-import { ProtectedPill } from '../../components/planning/HarvestPill.tsx';
-import { formatCompartmentSummary } from './compartmentText.ts';
 import { t } from '../../i18n/i18n.ts';
-import { useTimberLookup } from '../../hooks/useTimberLookup.ts';
+import { type CompartmentRow, listSourceMatches } from './compartmentRows.ts';
+import { formatCompartmentSummary } from './compartmentText.ts';
+import type { SearchableTable } from './useCompartmentTable.ts';
 
 interface CompartmentSearchListProps {
   propertyId: string;
-  /** When defined, the rows are checkboxes. */
-  selectedIds?: readonly string[];
+  table: SearchableTable;
+  /** Unless null, the rows are checkboxes. */
+  selectedIds: ReadonlySet<string> | null;
+  /** Shown below the search field. */
+  controls?: ReactNode;
   onPress: (compartment: Compartment) => void;
-  /** Buttons for a property without compartments. */
-  emptyStateButtons?: ReactNode;
 }
 
-function normalizeSearchText(text: string): string {
-  return text.trim().toLowerCase().replaceAll(',', '.');
-}
-
-function filterMatches(texts: readonly unknown[], searchText: string): string[] {
-  return [...new Set(texts)].filter(
-    (text): text is string => typeof text === 'string' && normalizeSearchText(text).includes(searchText),
+/** `children` are the buttons for a property without compartments. */
+export function CompartmentEmptyState({
+  table,
+  children,
+}: {
+  table: SearchableTable;
+  children?: ReactNode;
+}): ReactElement {
+  if (table.hasCompartments) {
+    const message = t(table.rows.length > 0 ? 'bulk:query.noMatchMessage' : 'compartments:list.noMatchMessage');
+    return <EmptyState icon="magnify" title={t('compartments:list.noMatchTitle')} message={message} />;
+  }
+  return (
+    <EmptyState
+      icon="vector-polygon"
+      title={t('compartments:list.emptyTitle')}
+      message={t('compartments:list.emptyMessage')}
+    >
+      {children}
+    </EmptyState>
   );
-}
-
-function listSourceIdentifiers({ sourceNumber, sourceId, importSnapshot }: Compartment): unknown[] {
-  return [sourceNumber, importSnapshot?.values.number, sourceId];
 }
 
 export function CompartmentSearchList({
   propertyId,
+  table,
   selectedIds,
+  controls,
   onPress,
-  emptyStateButtons,
 }: CompartmentSearchListProps): ReactElement {
-  const getTimber = useTimberLookup(propertyId);
   const units = useUnits();
-  const [query, setQuery] = useState('');
-  const compartments = useAppSelector((state) => selectSortedCompartments(state, propertyId));
-  const getDisplayNumber = useDisplayNumber();
-  const searchText = normalizeSearchText(query);
-  const matches = useMemo(() => {
-    const hasExactNumber = (compartment: Compartment): boolean =>
-      [compartment.number, getDisplayNumber(compartment)].map(normalizeSearchText).includes(searchText);
-    return compartments
-      .filter((compartment) => {
-        const { species, note } = compartment;
-        const texts = [
-          getDisplayNumber(compartment),
-          species && t(`records:species.${species}`),
-          note,
-          ...listSourceIdentifiers(compartment),
-        ];
-        return filterMatches(texts, searchText).length > 0;
-      })
-      .sort((first, second) => Number(hasExactNumber(second)) - Number(hasExactNumber(first)));
-  }, [compartments, getDisplayNumber, searchText]);
 
-  /** Also names the source file's number or id where only that explains the match. */
-  function formatSubtitle(compartment: Compartment): string {
-    const summary = formatCompartmentSummary(getTimber(compartment), units);
-    const identifiers = filterMatches(listSourceIdentifiers(compartment), searchText).join(', ');
-    const isNumberMatch = filterMatches([getDisplayNumber(compartment)], searchText).length > 0;
-    return identifiers && !isNumberMatch ? `${summary}\n${t('map:numbers.source', { identifiers })}` : summary;
+  function formatSubtitle(row: CompartmentRow): string {
+    const summary = formatCompartmentSummary(row.timber, units);
+    const identifiers = listSourceMatches(row, table.searchText).join(', ');
+    return identifiers ? `${summary}\n${t('map:numbers.source', { identifiers })}` : summary;
   }
 
-  if (compartments.length === 0) {
-    return (
-      <EmptyState
-        icon="vector-polygon"
-        title={t('compartments:list.emptyTitle')}
-        message={t('compartments:list.emptyMessage')}
-      >
-        {emptyStateButtons}
-      </EmptyState>
-    );
-  }
   return (
     <CardList
-      data={matches}
+      data={table.matches}
       keyExtractor={({ id }) => id}
       header={
-        <>
-          <SearchField label={t('compartments:list.search')} value={query} onChange={setQuery} />
-          <RepeatedNumbersNotice propertyId={propertyId} />
-        </>
+        table.hasCompartments && (
+          <>
+            <SearchField
+              label={t('compartments:list.search')}
+              value={table.searchText}
+              onChange={table.setSearchText}
+            />
+            {controls}
+            <RepeatedNumbersNotice propertyId={propertyId} />
+          </>
+        )
       }
-      emptyState={
-        <EmptyState
-          icon="magnify"
-          title={t('compartments:list.noMatchTitle')}
-          message={t('compartments:list.noMatchMessage')}
-        />
-      }
-      renderItem={({ item }) => (
+      emptyState={<CompartmentEmptyState table={table} />}
+      renderItem={({ item: row }) => (
         <ListCard
-          title={t('compartments:title', { number: getDisplayNumber(item) })}
-          subtitle={formatSubtitle(item)}
-          pills={item.isProtected && <ProtectedPill />}
-          isChecked={selectedIds?.includes(item.id)}
-          onPress={() => onPress(item)}
-          testID={`compartment:${getDisplayNumber(item)}`}
+          title={t('compartments:title', { number: row.displayNumber })}
+          subtitle={formatSubtitle(row)}
+          pills={row.compartment.isProtected && <ProtectedPill />}
+          isChecked={selectedIds?.has(row.id)}
+          onPress={() => onPress(row.compartment)}
+          testID={`compartment:${row.displayNumber}`}
         />
       )}
     />

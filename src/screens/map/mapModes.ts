@@ -15,6 +15,7 @@ import { HarvestFilterMode } from '../harvest/HarvestFilterMode.tsx';
 import { ActionAreaMode } from '../markers/ActionAreaMode.tsx';
 import { PlanFlightMode } from '../missions/PlanFlightMode.tsx';
 import { GoToMode } from './GoToMode.tsx';
+import { SelectMode } from './SelectMode.tsx';
 
 /** Where the user starts a mode: in the strip below the map, from the map's tool control, or from a record's sheet. */
 type ModeLauncher = 'strip' | 'control' | 'sheet';
@@ -38,6 +39,7 @@ export const MAP_MODES: Record<MapMode, MapModeDefinition> = {
   relocate: { Component: RelocateMode, icon: 'vector-square-edit', launcher: 'sheet' },
   reviewDamage: { Component: ReviewDamageMode, icon: 'radar', launcher: 'sheet' },
   measure: { Component: MeasureMode, icon: 'ruler', launcher: 'control' },
+  select: { Component: SelectMode, icon: 'checkbox-multiple-marked-outline', launcher: 'control' },
   goTo: { Component: GoToMode, icon: 'navigation-variant-outline', launcher: 'sheet' },
 };
 

@@ -1,4 +1,5 @@
 import { resolveCompletion } from '@latvus/domain/actions/completion.ts';
+import { findUnplantedCompartmentIds } from '@latvus/domain/actions/followUps.ts';
 import { estimateActionVolumeM3 } from '@latvus/domain/actions/volumeEstimate.ts';
 import { sumAreaM2 } from '@latvus/domain/geometry/area.ts';
 import { changePricing, hasSinglePrice, type Pricing } from '@latvus/domain/pricing/assortments.ts';
@@ -9,6 +10,7 @@ import { createRecord } from '@latvus/domain/records/createRecord.ts';
 import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import { getDefaultCuttingType } from '@latvus/domain/actions/defaultCutting.ts';
 import { isPricedType, isSilviculture } from '@latvus/domain/records/priceList.ts';
+import { pickActionScope } from '@latvus/domain/timber/actionGround.ts';
 import { listAvailableTimber, type PlanRecords } from '@latvus/domain/timber/projectPlan.ts';
 
 import { selectCurrentTime } from '../core/clockSelectors.ts';
@@ -87,6 +89,32 @@ export function changeActionScope(state: RootState, action: Action, changes: Par
     : { ...changed, ...changePricing(changed, { volumeM3: selectVolumeEstimateM3(state, changed) }) };
 }
 
+/** An unsaved planting for the year after the done `felling`, unless that year is past or one is already planned. */
+export function createFollowingPlanting(
+  state: RootState,
+  felling: Action,
+  id: string,
+  records: PlanRecords = selectPlanRecords(state, felling.propertyId),
+): Action | undefined {
+  const now = selectCurrentTime(state);
+  const plannedYear = new Date(felling.completedAt ?? now).getFullYear() + 1;
+  const compartmentIds = findUnplantedCompartmentIds(felling, records.actions);
+  if (compartmentIds.length === 0 || plannedYear < now.getFullYear()) return undefined;
+  const { id: precedingActionId, propertyId } = felling;
+  const fields = { ...pickActionScope(felling), id, propertyId, compartmentIds, plannedYear, precedingActionId };
+  return createPrefilledAction(state, { ...fields, type: 'planting' }, records);
+}
+
+/** `action` with its date and removals, if it is done. */
+export function selectCompletedAction(
+  state: RootState,
+  action: Action,
+  now: Date,
+  records: PlanRecords = selectPlanRecords(state, action.propertyId),
+): Action {
+  return resolveCompletion(action, records, now, selectPropertyRecords(state, 'damageRecord', action.propertyId));
+}
+
 export function createActionEdit(record: Action): RecordEdit {
   return { entity: 'action', record };
 }
@@ -100,14 +128,7 @@ export function saveActions(actions: readonly Action[], otherEdits: readonly Rec
         ({ id, pricePerM3 }) => pricePerM3 > 0 && pricePerM3 !== selectRecord(getState(), 'action', id)?.pricePerM3,
       )
       .map(({ type, pricePerM3 }) => [type, pricePerM3] as const);
-    const resolvedActions = actions.map((action) =>
-      resolveCompletion(
-        action,
-        selectPlanRecords(getState(), action.propertyId),
-        clock.now(),
-        selectPropertyRecords(getState(), 'damageRecord', action.propertyId),
-      ),
-    );
+    const resolvedActions = actions.map((action) => selectCompletedAction(getState(), action, clock.now()));
     await dispatch(saveRecords([...resolvedActions.map(createActionEdit), ...otherEdits]));
     if (changedPrices.length === 0) return;
     await dispatch(setStoredValue(rememberedPrices, (prices) => ({ ...prices, ...Object.fromEntries(changedPrices) })));

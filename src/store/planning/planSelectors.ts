@@ -45,13 +45,22 @@ export const selectPlanLookup = createSelector(
   },
 );
 
+/** The status of the active proposal that holds each action. */
+export const selectProposalStatusByActionId = createSelector(
+  [selectProposals],
+  (proposals): ReadonlyMap<string, Proposal['status']> =>
+    new Map(proposals.filter(isProposalActive).flatMap(({ actionIds, status }) => actionIds.map((id) => [id, status]))),
+);
+
+export function selectIsActionOffered(state: RootState, { id, propertyId }: Action): boolean {
+  return (selectProposalStatusByActionId(state, propertyId).get(id) ?? 'draft') !== 'draft';
+}
+
 /** The open actions that a proposal may still take. */
 export const selectUnreservedActions = createSelector(
-  [selectActions, selectProposals],
-  (actions, proposals): Action[] => {
-    const reservedIds = new Set(proposals.filter(isProposalActive).flatMap(({ actionIds }) => actionIds));
-    return actions.filter((action) => isActionOpen(action) && !reservedIds.has(action.id));
-  },
+  [selectActions, selectProposalStatusByActionId],
+  (actions, statusByActionId): Action[] =>
+    actions.filter((action) => isActionOpen(action) && !statusByActionId.has(action.id)),
 );
 
 /** By the id of an unprotected compartment, its next planned thinning or final felling that a proposal may take. */

@@ -20,6 +20,10 @@ export default {
       done: 'No done actions',
       cancelled: 'No cancelled actions',
     },
+    chosenYears: 'Chosen years',
+    noMatchTitle: 'No action matches',
+    cancelledCount_one: '{{count, number}} cancelled',
+    cancelledCount_other: '{{count, number}} cancelled',
   },
   editor: {
     title: 'Edit action',
@@ -77,4 +81,5 @@ export default {
     keep: 'Keep the figures',
     subtract: 'Subtract it',
   },
+  overdue: 'Overdue',
 } as const;

@@ -14,6 +14,7 @@ export default {
     actionArea: 'Action area',
     relocate: 'Reshape',
     reviewDamage: 'Possible damage',
+    select: 'Select several',
   },
   controls: {
     layers: 'Layers',

@@ -20,6 +20,10 @@ export default {
       done: 'Ei tehtyjä toimenpiteitä',
       cancelled: 'Ei peruttuja toimenpiteitä',
     },
+    chosenYears: 'Valitut vuodet',
+    noMatchTitle: 'Ei vastaavia toimenpiteitä',
+    cancelledCount_one: '{{count, number}} peruttu',
+    cancelledCount_other: '{{count, number}} peruttua',
   },
   editor: {
     title: 'Muokkaa toimenpidettä',
@@ -76,4 +80,5 @@ export default {
     keep: 'Säilytä puustotiedot',
     subtract: 'Vähennä',
   },
+  overdue: 'Myöhässä',
 } as const;

@@ -14,6 +14,7 @@ export default {
     actionArea: 'Toimenpidealue',
     relocate: 'Muotoile',
     reviewDamage: 'Mahdollinen tuho',
+    select: 'Valitse useita',
   },
   controls: {
     layers: 'Karttatasot',

@@ -20,6 +20,10 @@ export default {
       done: 'Inga utförda åtgärder',
       cancelled: 'Inga inställda åtgärder',
     },
+    chosenYears: 'Valda år',
+    noMatchTitle: 'Ingen åtgärd matchar',
+    cancelledCount_one: '{{count, number}} inställd',
+    cancelledCount_other: '{{count, number}} inställda',
   },
   editor: {
     title: 'Redigera åtgärd',
@@ -76,4 +80,5 @@ export default {
     keep: 'Behåll uppgifterna',
     subtract: 'Dra av',
   },
+  overdue: 'Försenad',
 } as const;

@@ -1,5 +1,6 @@
 import accounts from './accounts.ts';
 import actions from './actions.ts';
+import bulk from './bulk.ts';
 import common from './common.ts';
 import compartments from './compartments.ts';
 import damage from './damage.ts';
@@ -21,6 +22,7 @@ import sync from './sync.ts';
 export const sv = {
   accounts,
   actions,
+  bulk,
   common,
   compartments,
   damage,

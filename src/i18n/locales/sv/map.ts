@@ -14,6 +14,7 @@ export default {
     actionArea: 'Åtgärdsområde',
     relocate: 'Omforma',
     reviewDamage: 'Möjlig skada',
+    select: 'Välj flera',
   },
   controls: {
     layers: 'Kartlager',
