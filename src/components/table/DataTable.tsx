@@ -89,6 +89,8 @@ export function DataTable<Row extends { id: string }>({
   );
   const activeIndex = activeId ? listedRows.findIndex(({ id }) => id === activeId) : -1;
 
+  useEffect(() => listRef.current?.scrollToTop(), [table.query]);
+
   useEffect(() => {
     // computeVisibleIndices throws before the first layout.
     if (activeIndex < 0 || !isLoaded || !listRef.current) return;

@@ -14,6 +14,7 @@ import { deleteCompartments, selectDeletionPlan } from '../../store/bulk/compart
 import { useAppStore } from '../../store/core/hooks.ts';
 import { selectCompartmentsByIds } from '../../store/planning/planSelectors.ts';
 import { selectRecord } from '../../store/records/recordSelectors.ts';
+import { formatActionSummary } from '../../utils/formatActionSummary.ts';
 import { CompartmentFieldForm, PlanActionForm, RenumberForm } from './CompartmentBulkForms.tsx';
 
 const MAX_NAMED_ACTION_COUNT = 5;
