@@ -24,6 +24,15 @@ const YEAR = new Date().getFullYear();
 
 const toggleCheckbox = (page, name) => page.getByRole('checkbox', { name, exact: true }).click();
 
+/** FlashList recycles its rows, so their order in the document is not that on the screen. */
+function listTestIdsFromTop(locator) {
+  return locator.evaluateAll((elements) =>
+    elements
+      .sort((first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top)
+      .map(({ dataset }) => dataset.testid),
+  );
+}
+
 test('a phone filters compartments, and changes those selected in the list or on the map', async ({
   admin,
   openDevice,
@@ -53,7 +62,7 @@ test('a phone filters compartments, and changes those selected in the list or on
   await toggleCheckbox(page, 'Pine');
   await checkScreen(page, 'bulk-filter');
   await pressButton(page, 'Show 2');
-  await expect(cards).toHaveText([/Compartment 3/, /Compartment 2/]);
+  await expect.poll(() => listTestIdsFromTop(cards)).toEqual(['compartment:3', 'compartment:2']);
   await pressButton(page, 'Select');
   await pressButton(page, 'Select all');
   await pressButton(page, 'Set a field');
@@ -68,7 +77,7 @@ test('a phone filters compartments, and changes those selected in the list or on
   await pressButton(page, 'Renumber');
   await fillFields(page, { 'First number': '10' });
   await pressButton(page, 'Save');
-  await expect(cards).toHaveText([/Compartment 11/, /Compartment 10/]);
+  await expect.poll(() => listTestIdsFromTop(cards)).toEqual(['compartment:11', 'compartment:10']);
   await pressButton(page, 'Delete');
   await expect(page.getByRole('dialog')).toContainText(/Compartments 10, 11[^]*This is cancelled: Thinning/);
   await checkScreen(page, 'bulk-delete');

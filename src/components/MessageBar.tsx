@@ -18,7 +18,9 @@ export interface Message {
 }
 
 export function calculateDurationMs({ text, action }: Message): number {
-  return BASE_DURATION_MS + text.length * DURATION_PER_CHARACTER_MS + (action ? ACTION_DURATION_MS : 0);
+  return (
+    BASE_DURATION_MS + text.length * DURATION_PER_CHARACTER_MS + (action ? (action.timeoutMs ?? ACTION_DURATION_MS) : 0)
+  );
 }
 
 interface MessageBarProps {

@@ -5,6 +5,9 @@ import type { BulkThunk } from '../store/bulk/bulkThunks.ts';
 import { useAppDispatch } from '../store/core/hooks.ts';
 import { useFeedback } from './useFeedback.ts';
 
+/** Long enough to look through the changed rows. */
+const UNDO_TIMEOUT_MS = 30_000;
+
 /** Returns a function that runs a bulk change, says what it changed and what it left, and offers Undo. */
 export function useBulkChange(): (thunk: BulkThunk, verb?: 'changed' | 'planned' | 'deleted') => Promise<void> {
   const dispatch = useAppDispatch();
@@ -18,6 +21,7 @@ export function useBulkChange(): (thunk: BulkThunk, verb?: 'changed' | 'planned'
     if (changedCount === 0) return showMessage([t('bulk:result.nothing'), ...skipTexts].join(' '));
     showMessage([t(`bulk:result.${verb}`, { count: changedCount }), ...skipTexts].join(' '), {
       label: t('common:undo'),
+      timeoutMs: UNDO_TIMEOUT_MS,
       async onPress() {
         const count = await dispatch(undoChange);
         showMessage(count > 0 ? t('bulk:result.kept', { count }) : t('bulk:result.undone'));

@@ -27,6 +27,8 @@ interface ConfirmationRequest {
 export interface MessageAction {
   label: string;
   onPress: () => unknown;
+  /** Replaces the default time that the action stays available once the text has been read. */
+  timeoutMs?: number;
 }
 
 export interface Feedback {

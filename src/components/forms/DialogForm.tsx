@@ -27,7 +27,7 @@ export function DialogForm({ footer, children, ...headerProps }: DialogFormProps
 
 const styles = StyleSheet.create({
   form: { flexShrink: 1 },
-  header: { padding: spacing.sm, paddingLeft: spacing.md },
+  header: { paddingVertical: 12, paddingLeft: spacing.md, paddingRight: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   footer: { gap: spacing.sm, padding: spacing.md, borderTopWidth: 1, borderTopColor: colors.separator },
 });

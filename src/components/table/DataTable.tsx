@@ -53,7 +53,11 @@ function HeaderCell<Row>({
   const arrow = query.isDescending ? '↓' : '↑';
   return (
     <Touchable
-      aria-label={joinDetails(t('bulk:query.sortByColumn', { label: column.label }), isSorted && direction)}
+      aria-label={joinDetails(
+        t('bulk:query.sortByColumn', { label: column.label }),
+        column.unit,
+        isSorted && direction,
+      )}
       onPress={() => setQuery({ ...query, sortKey: column.key, isDescending: isSorted && !query.isDescending })}
       style={getCellStyle(column)}
     >

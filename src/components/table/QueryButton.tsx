@@ -41,6 +41,7 @@ function QueryForm<Row>({ table, onClose }: { table: RecordTable<Row>; onClose: 
     >
       <FieldFrame label={t('bulk:query.sortBy')}>
         <FilterChips
+          isWrapped
           label={t('bulk:query.sortBy')}
           options={columns.map(({ key, label }) => ({ value: key, label }))}
           value={query.sortKey}

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { sortByNumber } from '@latvus/domain/compartments/sortByNumber.ts';
 import { isActionOverdue } from '@latvus/domain/records/actionStatus.ts';
 
 import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
@@ -8,11 +9,11 @@ import { useUnits } from '../../hooks/useUnits.ts';
 import { selectCurrentYear } from '../../store/core/clockSelectors.ts';
 import { useAppSelector, useAppStore } from '../../store/core/hooks.ts';
 import { selectActions, selectCompartmentsByIds } from '../../store/planning/planSelectors.ts';
-import { selectRecords } from '../../store/records/recordSelectors.ts';
+import { selectRecord, selectRecords } from '../../store/records/recordSelectors.ts';
 import { NUMBER_SEPARATOR } from '../../utils/table/tableQuery.ts';
 import { type ActionRow, createActionColumns } from './actionRows.ts';
 
-/** The actions of one property, or of all. Among equal values, the largest volume comes first. */
+/** The actions of one property, or of all. Among equal values, the largest volume and then the lowest number come first. */
 export function useActionTable(propertyId: string | undefined): RecordTable<ActionRow> {
   const units = useUnits();
   const store = useAppStore();
@@ -22,7 +23,12 @@ export function useActionTable(propertyId: string | undefined): RecordTable<Acti
   const currentYear = useAppSelector(selectCurrentYear);
   const rows = useMemo(() => {
     const namesById = new Map(properties.map(({ id, name }) => [id, name]));
-    return [...actions]
+    const numberedActions = actions.map((action) => ({
+      action,
+      number: selectRecord(store.getState(), 'compartment', action.compartmentIds[0])?.number ?? '',
+    }));
+    return sortByNumber(numberedActions)
+      .map(({ action }) => action)
       .sort((first, second) => second.volumeM3 - first.volumeM3)
       .map((action) => ({
         id: action.id,
