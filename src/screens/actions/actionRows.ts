@@ -6,6 +6,7 @@ import { groupByKey } from '@latvus/domain/utils/groupByKey.ts';
 import type { RecordTable } from '../../hooks/useRecordTable.ts';
 import type { Units } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
+import { formatActionName } from '../../utils/formatActionSummary.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 import { type Column, filterRows, isFilterActive, sortRows } from '../../utils/table/tableQuery.ts';
 
@@ -25,8 +26,13 @@ export interface ActionSection {
 
 export function createActionColumns(
   { unitSystem, currency, getUnitLabel }: Units,
+  actions: readonly Action[],
   hasProperty: boolean,
 ): Column<ActionRow>[] {
+  const names = new Set([
+    ...ACTION_TYPES.map((type) => t(`records:actionTypes.${type}`)),
+    ...actions.filter(({ recommendation }) => recommendation).map(formatActionName),
+  ]);
   const moneyColumn = { kind: 'amount', fractionDigits: 0, unit: currency, minWidthDp: 72 } as const;
   const columns: Column<ActionRow>[] = [
     {
@@ -48,8 +54,8 @@ export function createActionColumns(
       kind: 'choice',
       label: t('common:type'),
       minWidthDp: 130,
-      options: ACTION_TYPES.map((value) => ({ value, label: t(`records:actionTypes.${value}`) })),
-      getValue: ({ action }) => action.type,
+      options: Array.from(names, (name) => ({ value: name, label: name })),
+      getValue: ({ action }) => formatActionName(action),
     },
     {
       key: 'year',

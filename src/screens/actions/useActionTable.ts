@@ -43,6 +43,6 @@ export function useActionTable(propertyId: string | undefined): RecordTable<Acti
         isOverdue: isActionOverdue(action, currentYear),
       }));
   }, [actions, properties, currentYear, store, getDisplayNumber]);
-  const columns = useMemo(() => createActionColumns(units, !propertyId), [units, propertyId]);
+  const columns = useMemo(() => createActionColumns(units, actions, !propertyId), [units, actions, propertyId]);
   return useRecordTable(rows, columns, 'year');
 }
