@@ -6,7 +6,7 @@ const fieldVersionSchema = z.object({
   updatedBy: z.guid().nullable(),
   /** Other users who saved the same value without having seen this write. */
   coauthorIds: z.array(z.guid()).optional(),
-  /** serverUpdatedAt of the commit that first stored the value. It survives the recovery from a database restore. */
+  /** serverUpdatedAt of the commit that stored the value or its last coauthor. Recovery from a restore keeps it. */
   storedAt: z.iso.datetime(),
   /** Position of the write among those of its record. */
   sequence: z.number(),

@@ -134,7 +134,13 @@ function noteEqualValue(merge: Merge, name: string): void {
   const [incoming, current] = [createVersion(merge, name), getFieldVersion(merge.stored.record, name)];
   if (merge.change.winsWhole !== undefined || isSeen(merge, name) || !incoming.updatedBy) return;
   const coauthorIds = [...new Set([...(current.coauthorIds ?? []), incoming.updatedBy])];
-  merge.versions[name] = { ...current, coauthorIds, updatedAt: [current.updatedAt, incoming.updatedAt].sort()[1] };
+  const getLaterTime = (key: 'updatedAt' | 'storedAt'): string => [current[key], incoming[key]].sort()[1];
+  merge.versions[name] = {
+    ...current,
+    coauthorIds,
+    updatedAt: getLaterTime('updatedAt'),
+    storedAt: getLaterTime('storedAt'),
+  };
 }
 
 /** Returns the stored version that defeats the change, if one does. */
