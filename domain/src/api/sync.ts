@@ -48,6 +48,8 @@ export interface OverwriteNotice {
   isRestored?: boolean;
   /** Shared by the notices of a change group that lost as a whole. */
   groupId: string | null;
+  /** The number of this user's notices with the same groupId and createdAt, which may arrive separately. */
+  groupSize?: number;
   /** Author of the version that won. */
   editorName: string;
   createdAt: string;

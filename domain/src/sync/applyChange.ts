@@ -7,15 +7,17 @@ import { findReshapeIdByShape } from './analyzeChange.ts';
 import { applyCrossRecordRules } from './applyCrossRecordRules.ts';
 import type { ConflictState } from './ConflictState.ts';
 import type { AnalyzedChange, ReshapePart } from './conflictTypes.ts';
-import { hasEqualValues, pickFields } from './fieldGroups.ts';
+import { DELETION_GROUP, hasEqualValues, listFieldGroups, pickFields } from './fieldGroups.ts';
 import { mergeChange, type MergeOptions, type MergeResult } from './mergeChange.ts';
 import {
+  addCoauthor,
   addKnownVersion,
   createStoredVersion,
   getFieldVersion,
   getFieldVersions,
   getRecordVersion,
   getShapeKey,
+  hasReceivedChange,
 } from './recordHistory.ts';
 
 export type ApplyResult = Pick<MergeResult, 'defeatedBy' | 'losses' | 'hasLostValues'> & Pick<ReshapePart, 'replaced'>;
@@ -47,6 +49,21 @@ export function noteAuthorVersion(state: ConflictState, change: AnalyzedChange, 
       ? [history.recoveredUntil ?? '', change.seen.storedAt ?? ''].sort()[1]
       : history.recoveredUntil;
   state.setHistory(change, { ...addKnownVersion(history, version), recoveredUntil });
+}
+
+/** A recovered value that somebody has saved again since the restore needs no write, but has one more author. */
+export function noteRecoveredCoauthors(state: ConflictState, change: AnalyzedChange): void {
+  const [stored, history] = [state.getStored(change), state.getHistory(change)];
+  if (!stored) return;
+  const entries = [...listFieldGroups(change.entity), DELETION_GROUP].flatMap((group) => {
+    const [recovered, current] = [change.record.fieldVersions?.[group[0]], getFieldVersion(stored, group[0])];
+    const isLost =
+      recovered && recovered.changeId !== current.changeId && !hasReceivedChange(history, recovered.changeId);
+    return isLost && hasEqualValues(group, change.record, stored) ? [[group[0], addCoauthor(current, recovered)]] : [];
+  });
+  if (entries.length === 0) return;
+  const fieldVersions = { ...getFieldVersions(stored), ...Object.fromEntries(entries) };
+  state.records.setRecords([{ entity: change.entity, record: { ...stored, fieldVersions } } as RecordEdit]);
 }
 
 /**

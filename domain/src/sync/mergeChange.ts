@@ -16,6 +16,7 @@ import {
 } from './fieldGroups.ts';
 import { attributeToChange, createLosses, listAuthoredGroups } from './losses.ts';
 import {
+  addCoauthor,
   type EditableRecord,
   getFieldVersion,
   getFieldVersions,
@@ -132,15 +133,8 @@ function mergeDeletion(merge: Merge): FieldVersion | undefined {
 /** Two users who save the same value have no conflict, and are both told if a third replaces it. */
 function noteEqualValue(merge: Merge, name: string): void {
   const [incoming, current] = [createVersion(merge, name), getFieldVersion(merge.stored.record, name)];
-  if (merge.change.winsWhole !== undefined || isSeen(merge, name) || !incoming.updatedBy) return;
-  const coauthorIds = [...new Set([...(current.coauthorIds ?? []), incoming.updatedBy])];
-  const getLaterTime = (key: 'updatedAt' | 'storedAt'): string => [current[key], incoming[key]].sort()[1];
-  merge.versions[name] = {
-    ...current,
-    coauthorIds,
-    updatedAt: getLaterTime('updatedAt'),
-    storedAt: getLaterTime('storedAt'),
-  };
+  if (merge.change.winsWhole !== undefined || isSeen(merge, name)) return;
+  merge.versions[name] = addCoauthor(current, incoming);
 }
 
 /** Returns the stored version that defeats the change, if one does. */

@@ -62,6 +62,18 @@ export function getFieldVersion(record: EditableRecord, groupName: string): Fiel
   return record.fieldVersions?.[groupName] ?? record.fieldVersions?.['*'] ?? getRecordVersion(record);
 }
 
+/** `current`, after `incoming` has saved the same value without having seen it. */
+export function addCoauthor(current: FieldVersion, incoming: FieldVersion): FieldVersion {
+  const authorIds = [current.coauthorIds ?? [], incoming.coauthorIds ?? [], incoming.updatedBy ?? []].flat();
+  const getLaterTime = (key: 'updatedAt' | 'storedAt'): string => [current[key], incoming[key]].sort()[1];
+  return {
+    ...current,
+    coauthorIds: [...new Set(authorIds)],
+    updatedAt: getLaterTime('updatedAt'),
+    storedAt: getLaterTime('storedAt'),
+  };
+}
+
 /** Whether the record is a compartment that was deleted because its land went to another one. */
 export function isMergedAway(record: EditableRecord): boolean {
   return record.deleted && getFieldVersion(record, 'deleted').mergedIntoId !== undefined;

@@ -2,7 +2,7 @@ import { findLinkedCompartmentId } from '../compartments/compartmentLink.ts';
 import { getPropertyId } from '../records/entityAccess.ts';
 import type { FieldVersion } from '../records/fieldVersion.ts';
 import { analyzeGroup } from './analyzeChange.ts';
-import { applyChange, type ApplyResult, noteAuthorVersion } from './applyChange.ts';
+import { applyChange, type ApplyResult, noteAuthorVersion, noteRecoveredCoauthors } from './applyChange.ts';
 import { ConflictState } from './ConflictState.ts';
 import type { AnalyzedChange, IncomingChange, Loss, Reshape } from './conflictTypes.ts';
 import { createReshape, isBasedOnCurrentShapes, listShapeChanges } from './createReshape.ts';
@@ -48,8 +48,8 @@ function findMergedIntoId({ parts }: Reshape, change: AnalyzedChange): string | 
 }
 
 /** Narrows each change to the fields that reinstating the reshape must write. */
-function storeReshape(state: ConflictState, reshape: Reshape): void {
-  const separableChange = findSeparableChange(reshape);
+function storeReshape(state: ConflictState, reshape: Reshape, areDetailsApplied = true): void {
+  const separableChange = areDetailsApplied ? findSeparableChange(reshape) : undefined;
   const parts = reshape.parts.map((part) => {
     const { change, replaced } = part;
     // A created compartment keeps its details while it is reverted, and so does one whose boundary alone was moved.
@@ -176,7 +176,8 @@ function recordDefeat(
     return analyzed.flatMap((change) => listDefeatLosses(state, change, winner));
   }
   const { id, groupId, parts } = reshape;
-  storeReshape(state, reshape);
+  const details = separateDetails(state, reshape);
+  storeReshape(state, reshape, details !== undefined);
   for (const { change, parentId, isParentCertain } of parts) {
     noteAuthorVersion(
       state,
@@ -185,7 +186,6 @@ function recordDefeat(
     );
   }
   const changes = parts.map(({ change }) => change);
-  const details = separateDetails(state, reshape);
   const losses = (details ? [{ ...details, fields: ['geometry'] }] : changes)
     .flatMap((change) => listDefeatLosses(state, change, winner))
     .map((loss) => ({ ...loss, reshape: { id, groupId } }));
@@ -235,6 +235,7 @@ export function resolveChangeGroup(
     return { isOverwritten: changes.map(() => false), losses: [], reinstatedIds: [] };
   }
 
+  for (const change of analyzed.filter(({ kind }) => kind === 'recovery')) noteRecoveredCoauthors(state, change);
   const blockingShape = findShapeBlockingRecovery(state, analyzed);
   if (blockingShape) {
     // A single boundary can be restored from its notice like any edit whose base is not known.

@@ -8,7 +8,7 @@ import {
 } from '../../../dev/test/recordPayloads.ts';
 import { restoreLostValues, selectCanRestore } from '../../store/records/noticeThunks.ts';
 import { selectNoticeGroups } from '../../store/records/syncSelectors.ts';
-import { editConcurrently, SYNC_ORDERS, syncInOrder } from '../../store/test/offlineEdits.ts';
+import { advanceClocks, editConcurrently, SYNC_ORDERS, syncInOrder } from '../../store/test/offlineEdits.ts';
 import { createStripPolygon } from '../../store/test/simulation/landStrip.ts';
 import { getEdge, test } from '../../store/test/stripFixture.ts';
 
@@ -177,4 +177,35 @@ test('a boundary that is pushed without a base, and keeps a moved shared edge, d
     [3, 42],
     [42, 60],
   ]);
+});
+
+test('Restore is refused until all notices of a lost shared edge have arrived', async ({ team }) => {
+  const { anna, ben, device } = team;
+  await editConcurrently(
+    team,
+    'earlier',
+    () => anna.saveLayout({ 1: [0, 30], 2: [30, 60] }),
+    () => ben.saveLayout({ 1: [5, 40] }),
+  );
+  const [notices] = selectNoticeGroups(device.state);
+  await expect(device.dispatch(restoreLostValues(notices.slice(1)))).rejects.toMatchObject({ code: 'noticesMissing' });
+  await device.dispatch(restoreLostValues(notices));
+  expect(anna.getLayout()).toEqual({ 1: [0, 30], 2: [30, 60] });
+});
+
+test('a boundary that lost to a merge returns with the details that were saved with it', async ({ team }) => {
+  const { server, anna, ben, device, benDevice } = team;
+  await benDevice.completeSync();
+  benDevice.setConnected(false);
+  const edits = [
+    () => ben.saveDetails('2', { note: 'Wet', geometry: createStripPolygon(getEdge(40), getEdge(70)) }),
+    () => anna.saveMerge('1', '2'),
+    () => ben.saveLayout({ 2: [40, 80] }),
+  ];
+  for (const saveEdit of edits) {
+    await saveEdit();
+    advanceClocks(server, [device, benDevice], 60_000);
+  }
+  await syncInOrder([device, benDevice]);
+  expect([anna.getLayout(), anna.findCompartment('2').note]).toEqual([{ 1: [0, 40], 2: [40, 80] }, 'Wet']);
 });

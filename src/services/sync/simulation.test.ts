@@ -7,7 +7,7 @@ import { createStatistics, runSimulation } from '../../store/test/simulation/run
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 const RUN_COUNT = Number(process.env.SIMULATION_RUN_COUNT ?? 200);
 const POSTGRES_RUN_COUNT = 10;
-const REGRESSION_SEEDS = [236, 371];
+const REGRESSION_SEEDS = [236, 371, 915];
 
 async function runSeeds(runCount, options) {
   const statistics = createStatistics();

@@ -1,8 +1,10 @@
 import { alignActionAmounts } from '@latvus/domain/actions/alignActionAmounts.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
 import { type FieldValues, getPropertyId } from '@latvus/domain/records/entityAccess.ts';
+import { RuleError } from '@latvus/domain/RuleError.ts';
 import { listChangedFields, pickFields, selectFieldGroups } from '@latvus/domain/sync/fieldGroups.ts';
 
+import { t } from '../../i18n/i18n.ts';
 import type { StoredNotice } from '../../services/storage/storageFormat.ts';
 import type { QueuedEdit } from '../../services/sync/queue/prepareEdits.ts';
 import { getOverwrittenRecord } from '../../services/sync/queue/recordKeys.ts';
@@ -69,11 +71,14 @@ export function selectCanRestore(state: RootState, notices: readonly StoredNotic
   });
 }
 
-/** Saves the lost values of one change group as a new edit. */
+/** Saves the lost values of one change group as a new edit. Throws RuleError if some of its notices are missing. */
 export function restoreLostValues(notices: readonly StoredNotice[]): AppThunk {
   const propertyIds = notices.flatMap((notice) => getPropertyId(getOverwrittenRecord(notice)) ?? []);
   // A record that is not loaded would pass for a missing one, and be written whole.
   return runWithProperties(propertyIds, async (dispatch, getState) => {
+    if (notices.some(({ groupSize = 1 }) => groupSize > notices.length)) {
+      throw new RuleError('noticesMissing', t('sync:errors.noticesMissing'));
+    }
     const edits = notices.map((notice) => createRestoringEdit(getState(), notice));
     const changedFieldsById = Object.fromEntries(edits.map(({ record, changedFields }) => [record.id, changedFields]));
     await dispatch(saveRecords(edits, { changedFieldsById }));

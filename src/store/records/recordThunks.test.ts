@@ -82,23 +82,47 @@ test('lists keep their identity through changes elsewhere and repeated deliverie
 });
 
 test.for([
-  ['deleteRecord', (record) => async (dispatch) => {
-    await dispatch(deleteRecord({ entity: 'compartment', record }));
-    return restoreRecord('compartment', record.id);
-  }],
+  [
+    'deleteRecord',
+    (record) => async (dispatch) => {
+      await dispatch(deleteRecord({ entity: 'compartment', record }));
+      return restoreRecord('compartment', record.id);
+    },
+  ],
   ['deleteCompartment', deleteCompartment],
-])('undoing %s keeps an edit that arrived during its confirmation', async ([, deleteVersion], { server, ben, compartment, device, benDevice }) => {
-  await saveFields(benDevice, 'compartment', compartment, { note: 'Nest' });
-  await syncInOrder([benDevice, device]);
-  advanceClocks(server, [device], 60_000);
-  await device.dispatch(await device.dispatch(deleteVersion(compartment)));
-  await device.completeSync();
-  expect(await ben.findRecord('compartment', compartment.id)).toMatchObject({ note: 'Nest', deleted: false });
-});
+])(
+  'undoing %s keeps an edit that arrived during its confirmation',
+  async ([, deleteVersion], { server, ben, compartment, device, benDevice }) => {
+    await saveFields(benDevice, 'compartment', compartment, { note: 'Nest' });
+    await syncInOrder([benDevice, device]);
+    advanceClocks(server, [device], 60_000);
+    await device.dispatch(await device.dispatch(deleteVersion(compartment)));
+    await device.completeSync();
+    expect(await ben.findRecord('compartment', compartment.id)).toMatchObject({ note: 'Nest', deleted: false });
+  },
+);
 
 test('a changedFields member of an edit does not hide what the edit changes', async ({ anna, compartment, device }) => {
   const record = { ...compartment, note: 'Nest' };
   await device.dispatch(saveRecords([{ entity: 'compartment', record, changedFields: ['ageYears'] }]));
   await device.completeSync();
   expect(await anna.findRecord('compartment', compartment.id)).toMatchObject({ note: 'Nest' });
+});
+
+test('a colleague’s value that arrives while a save waits in the queue is not changed back', async ({
+  compartment,
+  device,
+  benDevice,
+}) => {
+  let releaseQueue;
+  device.dispatch((_dispatch, _getState, { session }) =>
+    session.account.enqueueSave(() => new Promise((resolve) => (releaseQueue = resolve))),
+  );
+  const save = saveFields(device, 'compartment', compartment, { note: 'Wet' });
+  await saveFields(benDevice, 'compartment', compartment, { siteClass: 3 });
+  await syncInOrder([benDevice, device]);
+  releaseQueue();
+  await save;
+  await syncInOrder([device, benDevice]);
+  expect(benDevice.getRecord('compartment', compartment.id)).toMatchObject({ note: 'Wet', siteClass: 3 });
 });

@@ -76,12 +76,18 @@ export function saveRecords(
   edits: readonly RecordEdit[],
   options: EditOptions<'sideEffect'> = {},
 ): AppThunk<Promise<RecordEdit[]>> {
-  return async (dispatch, _getState, { session, services }) => {
+  return async (dispatch, getState, { session, services }) => {
     if (edits.length === 0) return [];
     const account = requireAccount(session);
+    // A colleague's values may arrive while the save waits in the queue, and must not count as changed back.
+    const seenVersions = edits.flatMap(({ entity, record: { id } }) => {
+      const record = selectRecordVersion(getState(), entity, id);
+      return record ? ({ entity, record } as RecordEdit) : [];
+    });
     return enqueueEdits(account, listPropertyIds(edits), async () => {
       const { view, queueIndex } = account.getData();
-      const merged = mergeRejectedGroups(addChangedFields(edits, view, options), queueIndex, view);
+      const queuedEdits = addChangedFields(edits, overlayVersions(view, seenVersions), options);
+      const merged = mergeRejectedGroups(queuedEdits, queueIndex, view);
       const group = dispatch(prepareGroup(account, merged.edits, view));
       const savedEdits = group.changes.map(getChangedRecord);
       // The photos are assigned first, so that a restart never finds a saved record whose photos are not queued.

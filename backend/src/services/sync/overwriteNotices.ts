@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { NoticeStates, OverwriteNotice } from '@latvus/domain/api/sync.ts';
 import type { Loss } from '@latvus/domain/sync/conflictTypes.ts';
+import { groupByKey } from '@latvus/domain/utils/groupByKey.ts';
 
 import { addDays } from '../../platform/durations.ts';
 import type { AddressedNotice } from '../../repositories/noticeRepository.ts';
@@ -33,6 +34,8 @@ export async function saveOverwriteNotices(
     const user = await repositories.users.findById(userId);
     if (user?.teamId === teamId) namesByUserId.set(userId, user.displayName);
   }
+  const getGroupKey = ({ groupId, record }: GroupedLoss): string => `${groupId} ${record.updatedBy}`;
+  const lossesByGroup = groupByKey(losses, getGroupKey);
   const notices: AddressedNotice[] = [];
   for (const loss of losses) {
     const { entity, record, groupId, lostFields, winner, isSideEffect } = loss;
@@ -42,6 +45,7 @@ export async function saveOverwriteNotices(
       entity,
       recordId: record.id,
       groupId,
+      ...(groupId && { groupSize: lossesByGroup.get(getGroupKey(loss))?.length }),
       overwrittenRecord: record,
       lostFields,
       ...(mergedInto && { mergedInto }),

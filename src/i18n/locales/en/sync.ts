@@ -130,5 +130,6 @@ export default {
     signedOut: 'You are no longer signed in to this team.',
     importInterrupted: 'The import stopped before all photos were read. Pick them again; none is sent twice.',
     tooManyChanges: 'At most {{maxCount}} records can be changed at once, and this changes {{changeCount}}.',
+    noticesMissing: 'Only part of your version has reached this phone. Sync and try again.',
   },
 } as const;

@@ -131,5 +131,6 @@ export default {
     importInterrupted:
       'Tuonti keskeytyi ennen kuin kaikki kuvat oli luettu. Valitse ne uudelleen; mitään ei lähetetä kahdesti.',
     tooManyChanges: 'Kerralla voi muuttaa enintään {{maxCount}} tietuetta, ja tämä muuttaa {{changeCount}}.',
+    noticesMissing: 'Vain osa versiostasi on saapunut tähän puhelimeen. Synkronoi ja yritä uudelleen.',
   },
 } as const;

@@ -1,5 +1,6 @@
 import { createMergedCompartment, createMergeEdits } from '@latvus/domain/compartments/mergeCompartments.ts';
 import { splitCompartment } from '@latvus/domain/compartments/splitCompartment.ts';
+import { hasEqualValues, selectFieldGroups } from '@latvus/domain/sync/fieldGroups.ts';
 
 import { selectRelinkableRecords } from '../../compartments/boundaryThunks.ts';
 import { createRestoringEdit, restoreLostValues, selectCanRestore } from '../../records/noticeThunks.ts';
@@ -28,7 +29,14 @@ export function getValueKey(record, field) {
 }
 
 /** Notes each value that `save` writes, and each that its author had in `seenVersions` and so replaces knowingly. */
-function logSave({ savedValues, replacedValueKeys, statistics }, device, counterName, records, seenVersions, save) {
+function logSave(
+  { server, savedValues, replacedValueKeys, statistics },
+  device,
+  counterName,
+  records,
+  seenVersions,
+  save,
+) {
   const values = records.flatMap((record) =>
     [...DETAIL_FIELDS, 'geometry', 'deleted'].flatMap((field) => {
       const seen = seenVersions.find(({ id }) => id === record.id);
@@ -37,13 +45,22 @@ function logSave({ savedValues, replacedValueKeys, statistics }, device, counter
       // Restore must tell the authors whom it overwrites.
       if (seen && (isChanged || record.deleted) && counterName !== 'restores')
         replacedValueKeys.add(getValueKey(seen, field));
-      return isChanged ? { key, userId: device.member.id } : [];
+      // A merge can save the value that it saw with a new date, and so takes the place of that value's author.
+      const [group = [field]] = selectFieldGroups('compartment', [field]);
+      const isRedated =
+        counterName === 'merges' && !isChanged && !record.deleted && !hasEqualValues(group, record, seen);
+      for (const { id } of isRedated ? server.members : [])
+        if (id !== device.member.id) replacedValueKeys.add(id + key);
+      return isChanged || isRedated ? { key, userId: device.member.id } : [];
     }),
   );
-  device.store.dispatch(save).then(() => {
-    savedValues.push(...values);
-    statistics[counterName]++;
-  });
+  device.store.dispatch(save).then(
+    () => {
+      savedValues.push(...values);
+      statistics[counterName]++;
+    },
+    (error) => error.code === 'noticesMissing' || device.recordedErrors.push(error),
+  );
 }
 
 function saveCompartments(simulation, device, counterName, records, seenVersions = listVisibleVersions(device)) {
