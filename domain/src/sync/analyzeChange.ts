@@ -3,7 +3,7 @@ import type { RecordEdit } from '../records/entities.ts';
 import type { Proposal } from '../records/proposal.ts';
 import type { ConflictState } from './ConflictState.ts';
 import type { AnalyzedChange, IncomingChange } from './conflictTypes.ts';
-import { DELETION_GROUP, hasEqualValues, listFieldGroups, selectFieldGroups } from './fieldGroups.ts';
+import { DELETION_GROUP, hasEqualValues, listFieldGroups, selectFieldGroups, SHAPE_FIELDS } from './fieldGroups.ts';
 import {
   type EditableRecord,
   findKnownVersion,
@@ -34,15 +34,11 @@ function findBaseReshapeId(change: IncomingChange, history: RecordHistory): stri
   const base = findKnownVersion(history, change.baseChangeId);
   if (!change.changedFields || !change.payloadFields.includes('geometry') || change.record.deleted)
     return base?.reshapeId;
-  const shapeKey = getShapeKey(change);
-  // A split or merge is of its base, even if a colleague's has given the same boundary.
-  const isOfBase = change.changedFields.some((field) => field === 'deleted' || field === 'layoutChanges');
-  if (base?.shapeKey === shapeKey || isOfBase) return base?.reshapeId;
-  // A boundary that is changed to one from before the base is an undo, and so an edit of the base.
-  const firstIndex = base && change.changedFields.includes('geometry') ? history.versions.indexOf(base) : 0;
-  const matchingId = findReshapeIdByShape({ ...history, versions: history.versions.slice(firstIndex) }, change);
-  if (matchingId !== undefined) return matchingId;
-  return base && !change.changedFields.includes('geometry') ? MISSING_RESHAPE_ID : base?.reshapeId;
+  // A changed boundary is an edit of the base, even if it equals an earlier one or a colleague's.
+  const isOfBase = change.changedFields.some((field) => SHAPE_FIELDS.includes(field));
+  if (isOfBase || base?.shapeKey === getShapeKey(change)) return base?.reshapeId;
+  const matchingId = findReshapeIdByShape(history, change);
+  return base && matchingId === undefined ? MISSING_RESHAPE_ID : matchingId;
 }
 
 /** The fields in which a version that a phone resends after a database restore has something that the server lacks. */

@@ -18,6 +18,8 @@ import {
   getRecordVersion,
   getShapeKey,
   hasReceivedChange,
+  MISSING_RESHAPE_ID,
+  type RecordHistory,
 } from './recordHistory.ts';
 
 export type ApplyResult = Pick<MergeResult, 'defeatedBy' | 'losses' | 'hasLostValues'> & Pick<ReshapePart, 'replaced'>;
@@ -26,6 +28,18 @@ const MAX_SEEN_CHANGE_COUNT = 50;
 // Leaves room for a suffix within the length that baseChangeId may have.
 const MAX_CHANGE_ID_PREFIX_LENGTH = 150;
 const NO_RASTER_HEIGHT = { rasterHeightM: null, rasterDataVersion: null, rasterAcquiredAt: null, flightHeight: null };
+
+/** The reshape that produced the boundary of `change`, which is no part of a reshape itself. */
+function findSourceReshapeId(history: RecordHistory, change: AnalyzedChange): string | null | undefined {
+  const { baseReshapeId, fields, record } = change;
+  const [shapeKey, matchingId] = [getShapeKey(change), findReshapeIdByShape(history, change)];
+  if (fields.includes('geometry') && matchingId !== undefined) return matchingId;
+  const hasBaseShape = history.versions.some(
+    (known) => known.reshapeId === baseReshapeId && known.shapeKey === shapeKey,
+  );
+  if (hasBaseShape || baseReshapeId === undefined || record.deleted) return baseReshapeId;
+  return matchingId === undefined ? MISSING_RESHAPE_ID : matchingId;
+}
 
 /**
  * Notes the author's own version, on which their next change may be based whether or not this one applied.
@@ -36,11 +50,10 @@ export function noteAuthorVersion(state: ConflictState, change: AnalyzedChange, 
   const changeId = change.record.changeId ?? '';
   const ownIds = change.isPartial ? [] : [changeId];
   const changeIds = [...new Set([...change.seen.changeIds, ...ownIds])].slice(-MAX_SEEN_CHANGE_COUNT);
-  const matchingId = change.fields.includes('geometry') ? findReshapeIdByShape(history, change) : undefined;
   const version = {
     changeId,
     seen: { ...change.seen, changeIds },
-    reshapeId: reshapeId ?? (matchingId === undefined ? change.baseReshapeId : matchingId),
+    reshapeId: reshapeId ?? findSourceReshapeId(history, change),
     shapeKey: getShapeKey(change),
     isPartial: change.isPartial,
   };
@@ -57,9 +70,12 @@ export function noteRecoveredCoauthors(state: ConflictState, change: AnalyzedCha
   if (!stored) return;
   const entries = [...listFieldGroups(change.entity), DELETION_GROUP].flatMap((group) => {
     const [recovered, current] = [change.record.fieldVersions?.[group[0]], getFieldVersion(stored, group[0])];
-    const isLost =
-      recovered && recovered.changeId !== current.changeId && !hasReceivedChange(history, recovered.changeId);
-    return isLost && hasEqualValues(group, change.record, stored) ? [[group[0], addCoauthor(current, recovered)]] : [];
+    if (!recovered || !hasEqualValues(group, change.record, stored)) return [];
+    const hasLostAuthor =
+      recovered.changeId === current.changeId
+        ? recovered.coauthorIds?.some((id) => !current.coauthorIds?.includes(id))
+        : !hasReceivedChange(history, recovered.changeId);
+    return hasLostAuthor ? [[group[0], addCoauthor(current, recovered)]] : [];
   });
   if (entries.length === 0) return;
   const fieldVersions = { ...getFieldVersions(stored), ...Object.fromEntries(entries) };

@@ -3,7 +3,7 @@ import type { FieldVersion } from '../records/fieldVersion.ts';
 import { createNextVersion } from './applyChange.ts';
 import type { ConflictState } from './ConflictState.ts';
 import type { Loss, Reshape, ReshapePart } from './conflictTypes.ts';
-import { DELETION_GROUP, pickFields, selectFieldGroups, SHAPE_FIELDS } from './fieldGroups.ts';
+import { DELETION_GROUP, hasEqualValues, pickFields, selectFieldGroups, SHAPE_FIELDS } from './fieldGroups.ts';
 import { attributeToChange, createLosses, listAuthoredGroups } from './losses.ts';
 import { findSeparableChange, listShapeParts } from './planReshape.ts';
 import { getFieldVersion, getFieldVersions } from './recordHistory.ts';
@@ -32,7 +32,9 @@ function revertPart(state: ConflictState, reshape: Reshape, part: ReshapePart, w
   const values = pickFields(previousValues, groups.flat());
   const versions = getFieldVersions(record);
   for (const [name] of groups) versions[name] = replaced?.versions[name] ?? versions['*'];
-  const sharedFields = parentId !== undefined && !record.deleted ? ['geometry'] : [];
+  // An edit that only brought a compartment back may have been made on another boundary, which Restore must not move.
+  const isOwnBoundary = parentId !== undefined && hasEqualValues(['geometry'], change.record, record);
+  const sharedFields = isOwnBoundary && !record.deleted ? ['geometry'] : [];
   const { id, groupId } = reshape;
   const initialGroups = values.deleted ? listAuthoredGroups(stored, (_version, name) => isOwnValue(name)) : [];
   const losses: Loss[] = attributeToChange(

@@ -2,6 +2,7 @@ import { expect, vi } from 'vitest';
 
 import {
   createActionPayload,
+  createChange,
   createDamagePayload,
   createPropertyPayload,
   createProposalPayload,
@@ -10,6 +11,7 @@ import { storePhoto } from '../../store/media/photoThunks.ts';
 import { selectNoticeGroups } from '../../store/records/syncSelectors.ts';
 import { createBackup } from '../../store/test/createBackup.ts';
 import { createPhotoFile, test } from '../../store/test/teamFixture.ts';
+import { waitFor } from '../../store/test/TestDevice.ts';
 
 test('after a restore the phones resend what the backup lacks, before their unsent work', async ({
   server,
@@ -203,4 +205,56 @@ test('the records of a property that is not loaded are resent too', async ({ ser
     ageYears: 90,
     geometry: compartment.geometry,
   });
+});
+
+test('a push reply that is still being stored when the restore is noticed is recovered too', async ({
+  server,
+  anna,
+  property,
+  device,
+}) => {
+  const restoreBackup = createBackup(server);
+  let releaseStorage;
+  device.dispatch((_dispatch, _getState, { session }) =>
+    session.account.enqueueMerge(() => new Promise((resolve) => (releaseStorage = resolve))),
+  );
+  const damage = await device.saveRecord('damageRecord', createDamagePayload(property.id));
+  await waitFor(async () => expect(await anna.findRecord('damageRecord', damage.id)).toBeDefined());
+
+  restoreBackup();
+  device.services.appLifecycle.enterForeground();
+  // The phone's pull and recovery check would each end within one of these round trips.
+  for (let requestCount = 0; requestCount < 5; requestCount++) await anna.pullAll();
+  releaseStorage();
+  await device.completeSync();
+  expect(await anna.findRecord('damageRecord', damage.id)).toBeDefined();
+});
+
+test('the author of a recovered value that a colleague has saved again is told when it is replaced', async ({
+  server,
+  ben,
+  compartment,
+  device,
+}) => {
+  const pushNote = (note) =>
+    ben.push([
+      createChange(
+        'compartment',
+        { id: compartment.id, note },
+        { baseChangeId: compartment.changeId, changedFields: ['note'] },
+      ),
+    ]);
+  const restoreBackup = createBackup(server);
+  await device.saveRecord('compartment', { ...compartment, note: 'Wet' });
+  await device.completeSync();
+  device.setConnected(false);
+
+  restoreBackup();
+  await pushNote('Wet');
+  await device.completeSync();
+  await pushNote('Dry');
+  await device.completeSync();
+  expect(selectNoticeGroups(device.state)).toMatchObject([
+    [{ lostFields: ['note'], overwrittenRecord: { note: 'Wet' } }],
+  ]);
 });

@@ -4,6 +4,7 @@ import { createBackup } from '../../store/test/createBackup.ts';
 import { syncInOrder } from '../../store/test/offlineEdits.ts';
 import { test } from '../../store/test/stripFixture.ts';
 import { mergeServerData } from './mergeServerData.ts';
+import { createRecoveryGroups } from './queue/recoveryGroups.ts';
 
 const ORIGINAL_LAYOUT = { 1: [0, 40], 2: [40, 60] };
 const RESHAPES = {
@@ -44,4 +45,18 @@ describe.for([
     await syncInOrder([device, benDevice]);
     expect(getResult(ben)).toEqual(expected);
   });
+});
+
+test('a boundary that was moved and moved back is resent together with its neighbour', async ({ team }) => {
+  const { anna, device } = team;
+  const restored = ['1', '2'].map(anna.findCompartment);
+  await anna.saveLayout({ 1: [0, 30], 2: [30, 60] });
+  await anna.saveLayout({ 1: [0, 40], 2: [40, 70] });
+  await device.completeSync();
+  const versions = restored.map((version) => ({
+    entity: 'compartment',
+    record: anna.findCompartment(version.number),
+    restored: version,
+  }));
+  expect(createRecoveryGroups(versions)).toHaveLength(1);
 });

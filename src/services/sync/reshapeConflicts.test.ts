@@ -7,6 +7,7 @@ import {
   createProposalPayload,
 } from '../../../dev/test/recordPayloads.ts';
 import { restoreLostValues, selectCanRestore } from '../../store/records/noticeThunks.ts';
+import { selectRecordVersion } from '../../store/records/recordSelectors.ts';
 import { selectNoticeGroups } from '../../store/records/syncSelectors.ts';
 import { advanceClocks, editConcurrently, SYNC_ORDERS, syncInOrder } from '../../store/test/offlineEdits.ts';
 import { createStripPolygon } from '../../store/test/simulation/landStrip.ts';
@@ -208,4 +209,20 @@ test('a boundary that lost to a merge returns with the details that were saved w
   }
   await syncInOrder([device, benDevice]);
   expect([anna.getLayout(), anna.findCompartment('2').note]).toEqual([{ 1: [0, 40], 2: [40, 80] }, 'Wet']);
+});
+
+test('a split after a form has revived a merged-away compartment builds on the boundary that it shows', async ({
+  team,
+}) => {
+  const { anna, device } = team;
+  const opened = anna.findCompartment('2');
+  await anna.saveLayout({ 1: [0, 50], 2: [50, 60] });
+  await anna.saveMerge('1', '2');
+  await device.completeSync();
+  device.setConnected(false);
+  const current = selectRecordVersion(device.state, 'compartment', opened.id);
+  await device.saveRecord('compartment', { ...current, deleted: false, note: 'Wet', changeId: opened.changeId });
+  await anna.saveSplit('2', 56);
+  await device.completeSync();
+  expect(anna.getLayout()).toEqual({ 1: [0, 50], 2: [50, 56], 3: [56, 60] });
 });

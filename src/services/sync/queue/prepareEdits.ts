@@ -24,7 +24,11 @@ export interface EditOptions<Kind extends ChangeKind = ChangeKind> {
 }
 
 /** By default, an edit changes the fields in which it differs from the visible version. */
-export function addChangedFields(edits: readonly RecordEdit[], view: RecordView, { kind, changedFieldsById }: EditOptions): QueuedEdit[] {
+export function addChangedFields(
+  edits: readonly RecordEdit[],
+  view: RecordView,
+  { kind, changedFieldsById }: EditOptions,
+): QueuedEdit[] {
   const { getRecord } = createViewReader(view);
   const queuedEdits = edits.map(({ entity, record }) => {
     const fields = changedFieldsById?.[record.id] ?? listChangedFields(entity, record, getRecord(entity, record.id));
@@ -36,6 +40,7 @@ export function addChangedFields(edits: readonly RecordEdit[], view: RecordView,
     compartmentEdits.some(({ changedFields }) => changedFields.some((field) => SHAPE_FIELDS.includes(field)));
   // A boundary that equals the visible one may still differ from its older base, and so be a part of the reshape.
   for (const edit of isReshape ? compartmentEdits : []) {
+    if (changedFieldsById?.[edit.record.id]) continue;
     if (edit.record.changeId === getRecord('compartment', edit.record.id)?.changeId) continue;
     edit.changedFields = [...new Set([...edit.changedFields, ...(edit.record.deleted ? SHAPE_FIELDS : ['geometry'])])];
   }

@@ -78,10 +78,12 @@ function findEastNeighbour(device, compartment) {
   );
 }
 
-/** Undefined if the range is too narrow for two compartments. */
+/** Undefined if the range is too narrow for two compartments. One in three is the middle, so that users draw equal edges. */
 function drawLongitude({ scheduler }, westStep, eastStep) {
   const stepCount = eastStep - westStep - 2 * MIN_WIDTH_STEPS;
-  return stepCount > 0 ? getLongitude(westStep + MIN_WIDTH_STEPS + scheduler.drawInteger(stepCount)) : undefined;
+  if (stepCount <= 0) return undefined;
+  const offset = scheduler.drawInteger(stepCount);
+  return getLongitude(westStep + MIN_WIDTH_STEPS + (offset % 3 === 0 ? Math.floor(stepCount / 2) : offset));
 }
 
 /** A value for one field that no other edit has. */
