@@ -30,7 +30,7 @@ export function SalvageSelectionBar({
 
   return (
     <>
-      <AppText variant="label">{t('actions:selectedCount', { count: damageIds.length })}</AppText>
+      <AppText variant="label">{t('common:selectedCount', { count: damageIds.length })}</AppText>
       <ButtonRow>
         <AppButton label={t('common:cancel')} variant="text" onPress={() => onChange(null)} />
         <AppButton label={t('damage:salvage.selectAll')} variant="secondary" onPress={() => onChange(selectableIds)} />

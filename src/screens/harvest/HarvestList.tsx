@@ -73,7 +73,7 @@ export function HarvestList({
     return (
       <>
         <AppText variant="label">
-          {joinDetails(t('actions:selectedCount', { count: selectedCompartments.length }), selectionText)}
+          {joinDetails(t('common:selectedCount', { count: selectedCompartments.length }), selectionText)}
         </AppText>
         <ButtonRow>
           <AppButton label={t('common:cancel')} variant="text" onPress={() => setSelectedIds(null)} />

@@ -45,7 +45,7 @@ export function ProposalActionsScreen({ route, navigation }: ScreenProps<'Propos
       footer={
         <>
           <DetailRow
-            label={t('actions:selectedCount', { count: selectedActions.length })}
+            label={t('common:selectedCount', { count: selectedActions.length })}
             value={joinDetails(formatQuantity(totalVolumeM3, 'volume'), formatMoney(totalValue))}
           />
           <AppButton

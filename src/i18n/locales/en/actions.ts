@@ -2,8 +2,6 @@ export default {
   title: 'Actions',
   actionCount_one: '{{count, number}} action',
   actionCount_other: '{{count, number}} actions',
-  selectedCount_one: '{{count}} selected',
-  selectedCount_other: '{{count}} selected',
   value: 'Value',
   price: 'Price',
   priceWithUnit: 'Price {{unit}}',

@@ -2,8 +2,6 @@ export default {
   title: 'Toimenpiteet',
   actionCount_one: '{{count, number}} toimenpide',
   actionCount_other: '{{count, number}} toimenpidettä',
-  selectedCount_one: '{{count}} valittu',
-  selectedCount_other: '{{count}} valittu',
   value: 'Arvo',
   price: 'Hinta',
   priceWithUnit: 'Hinta {{unit}}',

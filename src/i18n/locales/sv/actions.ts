@@ -2,8 +2,6 @@ export default {
   title: 'Åtgärder',
   actionCount_one: '{{count, number}} åtgärd',
   actionCount_other: '{{count, number}} åtgärder',
-  selectedCount_one: '{{count}} vald',
-  selectedCount_other: '{{count}} valda',
   value: 'Värde',
   price: 'Pris',
   priceWithUnit: 'Pris {{unit}}',
