@@ -1,4 +1,6 @@
 import { execFile } from 'node:child_process';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
@@ -8,10 +10,12 @@ import { spawnServer } from '../../dev/server/spawnServer.ts';
 import { type ApiClient, createTeamAdmin } from '../../dev/test/apiClient.ts';
 import { openLiveSocket } from '../../dev/test/liveSocket.ts';
 import { createChange, createDamagePayload, createPropertyPayload } from '../../dev/test/recordPayloads.ts';
+import { createSuiteDirectory } from '../../dev/test/scratchDirectories.ts';
 import { startTestServer, type TestServer } from '../../dev/test/testServer.ts';
 
 const POLL_OPTIONS = { timeout: 60_000, interval: 100 };
 
+const workingDirectory = createSuiteDirectory();
 let server: TestServer;
 beforeAll(async () => {
   server = await startTestServer();
@@ -69,13 +73,27 @@ describe('the server process', () => {
   });
 });
 
+function runAdminCommand(commandArguments: string[], dataDirectory = server.context.settings.dataDirectory) {
+  const env = { DATABASE_URL: server.databaseUrl, JWT_SECRET: 'unused'.repeat(6), DATA_DIRECTORY: dataDirectory };
+  const nodeArguments = ['--import', import.meta.resolve('tsx'), join(import.meta.dirname, 'cli/main.ts')];
+  const options = { env: { ...process.env, ...env }, cwd: workingDirectory };
+  return promisify(execFile)(process.execPath, [...nodeArguments, ...commandArguments], options);
+}
+
 describe('the admin command', () => {
+  it('writes nothing when DATA_DIRECTORY is unset or wrong', async () => {
+    const commandArguments = ['import-layer', '--kind=basemap', 'map.tif'];
+    await expect(runAdminCommand(commandArguments, '')).rejects.toThrow('DATA_DIRECTORY is not set');
+    await expect(runAdminCommand(commandArguments, 'other')).rejects.toThrow(
+      `which was ${server.context.settings.dataDirectory}`,
+    );
+    expect(readdirSync(workingDirectory)).toEqual([]);
+  });
+
   it('resets a password and signs the user out', async () => {
     const client = await createTeamAdmin(server.url);
     const { email } = client.user;
-    const commandArguments = ['--import', 'tsx', 'backend/src/cli/main.ts', 'reset-password', email.toUpperCase()];
-    const env = { ...process.env, DATABASE_URL: server.databaseUrl, JWT_SECRET: 'unused'.repeat(6) };
-    const { stdout } = await promisify(execFile)(process.execPath, commandArguments, { env });
+    const { stdout } = await runAdminCommand(['reset-password', email.toUpperCase()]);
     const password = stdout.trim().split(' ').at(-1);
     expect((await client.request('GET', '/team')).status).toBe(401);
     expect((await client.request('POST', '/auth/login', { email, password: client.password })).status).toBe(401);

@@ -1,11 +1,10 @@
 import type { Logger } from 'pino';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
+import { prepareInstallation } from './installation/directoryBinding.ts';
 import { createLogger } from './platform/createLogger.ts';
-import { prepareDataDirectory } from './platform/dataDirectories.ts';
-import { createDatabase, runWithDatabase } from './platform/database/createDatabase.ts';
+import { createDatabase } from './platform/database/createDatabase.ts';
 import type { Database } from './platform/database/databaseSchema.ts';
-import { migrateDatabase } from './platform/database/migrateDatabase.ts';
 import { createPostgresEventPublisher, subscribeToPostgresEvents } from './platform/events/postgresEventBus.ts';
 import { createPostgresJobQueue } from './platform/jobs/postgresJobQueue.ts';
 import { createDiskMediaStore } from './platform/mediaStore.ts';
@@ -26,17 +25,12 @@ function createStores(database: Database): Transaction {
   };
 }
 
-/** Connects to the database and applies pending migrations. */
+/** Connects to the database and applies pending migrations. Throws if the data directory is not the database's. */
 export async function createPostgresContext(
   settings: Settings,
   logger: Logger = createLogger(settings.logLevel),
 ): Promise<PostgresContext> {
-  await runWithDatabase(settings.databaseUrl, logger, (database, pool) =>
-    migrateDatabase(database, pool, logger),
-  ).catch((error: unknown) => {
-    throw new Error('could not open or migrate the database that DATABASE_URL names', { cause: error });
-  });
-  await prepareDataDirectory(settings.dataDirectory);
+  await prepareInstallation(settings, logger);
   return connectPostgresContext(settings, logger);
 }
 

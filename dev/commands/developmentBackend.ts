@@ -1,3 +1,6 @@
+import { prepareInstallation } from '@latvus/backend/installation/directoryBinding.ts';
+import { createLogger } from '@latvus/backend/platform/createLogger.ts';
+
 import { createDatabaseIfMissing } from '../server/databases.ts';
 import { DEVELOPMENT_DATABASE_URL } from '../server/developmentSettings.ts';
 import { spawnServer } from '../server/spawnServer.ts';
@@ -25,5 +28,8 @@ export async function startBackend({
     return startFakeServer({ port, hasWorker: true });
   }
   await createDatabaseIfMissing(DEVELOPMENT_DATABASE_URL).catch(exitWithDatabaseError);
-  return spawnServer({ databaseUrl: DEVELOPMENT_DATABASE_URL, dataDirectory, port });
+  const location = { databaseUrl: DEVELOPMENT_DATABASE_URL, dataDirectory };
+  // Clones share the development database, and either it or the directory may have been deleted.
+  await prepareInstallation(location, createLogger('warn'), { isForced: true });
+  return spawnServer({ ...location, port });
 }

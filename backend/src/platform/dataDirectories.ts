@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { chmod, mkdir, mkdtemp, readdir, rm, stat, statfs } from 'node:fs/promises';
+import { chmod, mkdir, mkdtemp, open, readdir, rm, stat, statfs } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
@@ -43,6 +43,11 @@ export async function createTemporaryDirectory(dataDirectory: string, prefix = '
 export function ignoreMissingFile(error: NodeJS.ErrnoException): null {
   if (error.code !== 'ENOENT') throw error;
   return null;
+}
+
+export async function flushPath(path: string, flags: string): Promise<void> {
+  const handle = await open(path, flags);
+  await handle.sync().finally(() => handle.close());
 }
 
 export function removeDirectory(directory: string): Promise<void> {

@@ -1,7 +1,7 @@
-import { access, mkdir, open, rename, rm } from 'node:fs/promises';
+import { access, mkdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { getTeamDirectory, listEntriesModifiedBefore } from './dataDirectories.ts';
+import { flushPath, getTeamDirectory, listEntriesModifiedBefore } from './dataDirectories.ts';
 
 interface FileLocation {
   teamId: string;
@@ -16,11 +16,6 @@ export interface MediaStore {
   deleteFile: (location: FileLocation) => Promise<void>;
   /** Lists the team's files that were written before the ISO time `cutoff`. */
   listFileIds: (teamId: string, cutoff: string) => Promise<string[]>;
-}
-
-async function flushPath(path: string, flags: string): Promise<void> {
-  const handle = await open(path, flags);
-  await handle.sync().finally(() => handle.close());
 }
 
 export function createDiskMediaStore(dataDirectory: string): MediaStore {

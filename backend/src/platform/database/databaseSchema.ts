@@ -49,6 +49,7 @@ interface CoreTables {
   reshapes: { id: string; teamId: string; propertyId: string; expiresAt: string; reshape: JsonColumn<Reshape> };
   teamCommits: { teamId: string; serverUpdatedAt: string };
   media: MediaFile;
+  installation: { id: string; dataDirectory: string | null };
 }
 
 export type DatabaseSchema = CoreTables & LayerTables & MissionTables;

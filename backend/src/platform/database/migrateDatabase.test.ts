@@ -1,9 +1,11 @@
-import { readFile } from 'node:fs/promises';
+import { mkdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { calculateBounds, WORLD_BOUNDS } from '@latvus/domain/geometry/bounds.ts';
 
 import { createTemporaryDatabase, queryDatabase } from '../../../../dev/server/databases.ts';
+import { createTemporaryDataDirectory } from '../../../../dev/server/localServer.ts';
 import { ApiClient } from '../../../../dev/test/apiClient.ts';
 import { createChange } from '../../../../dev/test/recordPayloads.ts';
 import { startTestServer } from '../../../../dev/test/testServer.ts';
@@ -13,7 +15,11 @@ it('opens a database of release 1.0.0 whole, from two servers that start at once
   const dump = await readFile(new URL('../../test/fixtures/database-1.0.0.sql', import.meta.url), 'utf8');
   await queryDatabase(database.databaseUrl, dump);
   const [{ dumpTime }] = await queryDatabase(database.databaseUrl, 'select server_updated_at as "dumpTime" from teams');
-  const options = { database: { ...database, drop: async () => {} }, clock: { now: () => dumpTime } };
+  const environment = { DATA_DIRECTORY: await createTemporaryDataDirectory() };
+  // This dump has no files, and a directory must have one of those that it lists.
+  const [photo] = await queryDatabase(database.databaseUrl, 'select team_id, file_id from media');
+  await mkdir(join(environment.DATA_DIRECTORY, 'teams', photo.team_id, 'media', photo.file_id), { recursive: true });
+  const options = { environment, database: { ...database, drop: async () => {} }, clock: { now: () => dumpTime } };
   onTestFinished(database.drop);
   const servers = await Promise.all([startTestServer(options), startTestServer(options)]);
   for (const { stop } of servers) onTestFinished(stop);

@@ -11,6 +11,7 @@ import * as missions from '../../migrations/004-missions.ts';
 import * as operations from '../../migrations/005-operations.ts';
 import * as conflicts from '../../migrations/006-conflicts.ts';
 import * as layerSources from '../../migrations/007-layer-sources.ts';
+import * as installation from '../../migrations/008-installation.ts';
 import * as sizeAndBounds from '../../migrations/009-size-and-bounds.ts';
 import type { Database } from './databaseSchema.ts';
 
@@ -22,6 +23,7 @@ const MIGRATIONS = {
   '005-operations': operations,
   '006-conflicts': conflicts,
   '007-layer-sources': layerSources,
+  '008-installation': installation,
   '009-size-and-bounds': sizeAndBounds,
 };
 

@@ -1,10 +1,9 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
+import { randomUUID } from 'node:crypto';
 
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
 import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 
+import { calculateSha256 } from '../../platform/calculateSha256.ts';
 import { HttpError } from '../../platform/HttpError.ts';
 import type { UploadedFile } from '../../platform/uploadedFile.ts';
 import { inspectMissionPhoto, registerMissionPhoto } from '../missions/missionPhotoHooks.ts';
@@ -19,12 +18,6 @@ interface PhotoUpload {
   recordId: string;
   key?: string;
   file: UploadedFile;
-}
-
-async function calculateSha256(path: string): Promise<string> {
-  const hash = createHash('sha256');
-  await pipeline(createReadStream(path), hash);
-  return hash.digest('hex');
 }
 
 /** Returns undefined for any other recordId, because a photo may be uploaded before its record is pushed. */

@@ -17,8 +17,8 @@ interface RemoteSource extends RemoteEndpoint, Pick<TileSet, 'bounds' | 'minZoom
 }
 
 export const REMOTE_SOURCE_NAME = 'source.json';
+export const REMOTE_CACHE_NAME = 'cache';
 
-const CACHE_NAME = 'cache';
 const CONCURRENT_REQUEST_COUNT = 8;
 const TILE_LIFETIME_MS = 30 * 24 * 3_600_000;
 /** Short, because a misconfigured server answers 404 too. */
@@ -42,7 +42,7 @@ export async function storeRemoteSource(source: RemoteSource, directory: string)
       `The source did not send tile ${minZoom}/${tile.x}/${tile.y}: ${failure}. Check --url, the key, --bounds and --min-zoom.`,
     );
   }
-  await mkdir(join(directory, CACHE_NAME), { recursive: true });
+  await mkdir(join(directory, REMOTE_CACHE_NAME), { recursive: true });
   await writeFile(join(directory, REMOTE_SOURCE_NAME), JSON.stringify(source), { mode: 0o600 });
   return { bounds, minZoom, maxZoom, meanTileBytes: TYPICAL_TILE_BYTES };
 }
@@ -55,9 +55,9 @@ export async function openRemoteSource(
   const readSource = async (): Promise<RemoteSource> =>
     JSON.parse(await readFile(join(directory, REMOTE_SOURCE_NAME), 'utf8'));
   const { bounds, minZoom, maxZoom, maxCacheBytes } = await readSource();
-  // A backup may leave the cache out.
-  await mkdir(join(directory, CACHE_NAME), { recursive: true });
-  const cache = openTileCache(join(directory, CACHE_NAME), maxCacheBytes);
+  // A backup leaves the cache out.
+  await mkdir(join(directory, REMOTE_CACHE_NAME), { recursive: true });
+  const cache = openTileCache(join(directory, REMOTE_CACHE_NAME), maxCacheBytes);
   const runLimited = pLimit(CONCURRENT_REQUEST_COUNT);
   const requestByName = new Map<string, Promise<Buffer | null>>();
   let hasTimedOut = false;
