@@ -20,7 +20,7 @@ export default {
     basalAreaM2Ha: 'Grundyta',
     meanDiameterCm: 'Medeldiameter',
     stemsPerHa: 'Stamantal',
-    developmentClass: 'Huggningsklass',
+    developmentClass: 'Utvecklingsklass',
     fertilityClass: 'Ståndortstyp',
     soilType: 'Jordart',
     harvestSeason: 'Drivningssäsong',

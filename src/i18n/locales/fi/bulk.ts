@@ -37,7 +37,7 @@ export default {
   },
   tools: {
     shiftYear: 'Siirrä vuotta',
-    setStatus: 'Vaihda tila',
+    setStatus: 'Tilanne',
     setField: 'Aseta tieto',
     planAction: 'Suunnittele',
     renumber: 'Numeroi',

@@ -35,7 +35,7 @@ export default {
     draw: 'Rita avdelning',
     import: 'Importera avdelningar',
     emptyTitle: 'Inga avdelningar ännu',
-    emptyMessage: 'Rita en på kartan eller importera en beståndsfil.',
+    emptyMessage: 'Rita en på kartan eller importera en avdelningsfil.',
     search: 'Sök på nummer, trädslag eller text',
     noMatchTitle: 'Ingen avdelning matchar',
     noMatchMessage: 'Prova ett annat nummer eller ord.',

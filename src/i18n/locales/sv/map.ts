@@ -43,7 +43,7 @@ export default {
   },
   empty: {
     title: 'Inga avdelningar ännu',
-    message: 'Rita den första med verktyget nedan eller importera en beståndsfil.',
+    message: 'Rita den första med verktyget nedan eller importera en avdelningsfil.',
     import: 'Importera avdelningar',
   },
   legend: {

@@ -53,7 +53,7 @@ export default {
       MissionList_one: '{{count, number}} flygning',
       MissionList_other: '{{count, number}} flygningar',
       OfflineMap: 'Ta med kartlagren ut i skogen',
-      Import: 'Från en beståndsfil eller en tabell',
+      Import: 'Från en avdelningsfil eller en tabell',
       Export: 'Till ett GIS eller ett kalkylprogram',
       WorkOrder: 'Instruktion till skördaren, utan priser',
       ForestPlan: 'Tio år framåt och en PDF till ägaren',

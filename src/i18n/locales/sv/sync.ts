@@ -130,6 +130,6 @@ export default {
     signedOut: 'Du är inte längre inloggad i det här teamet.',
     importInterrupted: 'Importen avbröts innan alla foton hade lästs. Välj dem igen; inget skickas två gånger.',
     tooManyChanges: 'Högst {{maxCount}} poster kan ändras på en gång, och detta ändrar {{changeCount}}.',
-    noticesMissing: 'Bara en del av din version har nått den här telefonen. Synkronisera och försök igen.',
+    noticesMissing: 'Bara en del av din version har nått den här telefonen. Synka och försök igen.',
   },
 } as const;
