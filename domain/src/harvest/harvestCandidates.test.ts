@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import type { FeatureCollection } from 'geojson';
 import Papa from 'papaparse';
@@ -55,6 +56,22 @@ it('sorts by total volume or by volume per hectare', () => {
     1000, 300,
   ]);
   expect(sortHarvestCandidates(candidates, 'volumeM3Ha').map(({ volumeM3Ha }) => volumeM3Ha)).toEqual([300, 200]);
+});
+
+it('sorts like a stable comparison sort', () => {
+  const volumeArbitrary = fc.oneof(
+    fc.nat(3),
+    fc.nat(),
+    fc.nat().map((litres) => litres / 1000),
+  );
+  fc.assert(
+    fc.property(fc.array(volumeArbitrary, { maxLength: 300, size: 'max' }), (volumes) => {
+      const candidates = volumes.map((totalVolumeM3, index) => ({ totalVolumeM3, index }));
+      const expected = [...candidates].sort((first, second) => second.totalVolumeM3 - first.totalVolumeM3);
+      expect(sortHarvestCandidates(candidates, 'totalVolumeM3')).toEqual(expected);
+    }),
+    { seed: 1, examples: [[[]], [[5]]] },
+  );
 });
 
 describe('a felled compartment', () => {

@@ -11,6 +11,10 @@ export function createWholeScope(compartmentIds: string[]): ActionScope {
   return { compartmentIds, area: null, exclusions: [] };
 }
 
+export function isWholeScope({ area, exclusions }: ActionScope): boolean {
+  return !area && exclusions.length === 0;
+}
+
 export interface GroundPart {
   compartment: Compartment;
   readonly geometry: AreaGeometry;
@@ -20,7 +24,7 @@ export interface GroundPart {
 
 /** The part of `compartment` that `action` covers; null when it covers none. */
 export function getGroundPart(action: ActionScope, compartment: Compartment): GroundPart | null {
-  if (!action.area && action.exclusions.length === 0) {
+  if (isWholeScope(action)) {
     return {
       compartment,
       // A stored boundary is parsed on first access, and most callers need only areaM2.

@@ -1,7 +1,7 @@
 import { SQUARE_METRES_PER_HECTARE } from '../geometry/area.ts';
 import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
-import { getGroundPart } from './actionGround.ts';
+import { getGroundPart, isWholeScope } from './actionGround.ts';
 import { getCompletionTime, isMeasuredBefore } from './cuttingHistory.ts';
 import { countGrowthSeasons } from './growthSeasons.ts';
 import { createMeasuredCells, partitionCells, sumCells, type TimberCell } from './timberCells.ts';
@@ -45,12 +45,12 @@ export function simulateCuttings(compartment: Compartment, cuttings: readonly Ac
   }
 
   for (const action of cuttings) {
-    const ground = action.removals && getGroundPart(action, compartment);
-    if (!ground) continue;
+    if (!action.removals) continue;
+    const part = isWholeScope(action) ? undefined : getGroundPart(action, compartment);
+    if (part === null) continue;
     applyGrowth(getCompletionTime(action));
-    const { inside, outside } = ground.isWhole
-      ? { inside: cells, outside: [] }
-      : partitionCells(cells, ground.geometry, compartment);
+    const { inside, outside } =
+      part && !part.isWhole ? partitionCells(cells, part.geometry, compartment) : { inside: cells, outside: [] };
     cells = [...inside, ...outside];
     const standingM3Ha = sumCells(cells, 'volumeM3Ha');
     const isSubtracted = isMeasuredBefore(compartment, 'volumeEnteredAt', action);
@@ -62,7 +62,7 @@ export function simulateCuttings(compartment: Compartment, cuttings: readonly Ac
           Object.assign(cell, { volumeM3Ha: 0, growthStart: getCompletionTime(action), seasonCount: 0 });
       }
     } else if (isSubtracted) {
-      const removalM3Ha = getRemovalM3Ha(action, compartment.id) * (ground.areaM2 / compartment.areaM2);
+      const removalM3Ha = getRemovalM3Ha(action, compartment.id) * ((part ?? compartment).areaM2 / compartment.areaM2);
       const availableM3Ha = sumCells(inside, 'volumeM3Ha');
       const remainingRatio = removalM3Ha < availableM3Ha ? 1 - removalM3Ha / availableM3Ha : 0;
       for (const cell of inside) cell.volumeM3Ha *= remainingRatio;

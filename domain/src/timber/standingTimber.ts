@@ -61,10 +61,12 @@ export function isFelledSince({ compartment, lastFelling }: StandingTimber, time
 }
 
 function findLastFelling(cells: readonly TimberCell[], fellingsWithoutRemovals: readonly Action[]): Action | null {
-  const cellFellings = cells.flatMap(({ lastFelling }) => lastFelling ?? []).sort(compareCompletionTimes);
   const fellings = fellingsWithoutRemovals.filter(({ area }) => area === null);
-  if (cellFellings.length === cells.length) fellings.push(cellFellings[0]);
-  return fellings.sort(compareCompletionTimes).at(-1) ?? null;
+  const cellFellings = cells.map(({ lastFelling }) => lastFelling);
+  if (cellFellings.every((felling) => felling !== null)) {
+    fellings.push(cellFellings.reduce((first, other) => (compareCompletionTimes(other, first) < 0 ? other : first)));
+  }
+  return fellings.length > 1 ? fellings.sort(compareCompletionTimes)[fellings.length - 1] : (fellings[0] ?? null);
 }
 
 function applyCuttings(timber: StandingTimber, timestamp: string): void {
