@@ -4,6 +4,7 @@ import { RuleError } from '../RuleError.ts';
 import { dissolveSpikes } from './dissolveSpikes.ts';
 import { calculateLocalScale } from './ellipsoid.ts';
 import { type AreaFeature, type FeatureSearch, mergeChanges, overlayChanges } from './features.ts';
+import { findDropPosition } from './findDropPosition.ts';
 import { calculateLocalDistanceM, projectOntoSegment } from './localPlane.ts';
 import { normalizePositions } from './normalization.ts';
 import { getEdges } from './planarGraph.ts';
@@ -24,6 +25,8 @@ export interface VertexMove<Value> {
   /** The features that the move changes, which are therefore no snap targets. */
   movingIds: string[];
   moveTo: (position: Position) => Value;
+  /** Like moveTo, for the end of a drag, which is accurate only to `toleranceM`. */
+  dropAt?: (position: Position, toleranceM: number) => Value;
 }
 
 /** The edits of one shape. `radiusM` is the distance within which vertices are too close to tell apart on screen. */
@@ -82,9 +85,12 @@ export function createAreaOperations<Value>(
     );
     const vertex =
       repairs.length > 0 ? findSharedVertex(origin, overlayChanges(searchLinked, repairs), radiusM) : storedVertex;
+    const moveVertex = (position: Position): AreaFeature[] => mergeChanges(repairs, moveSharedVertex(vertex, position));
     return {
       movingIds: [...repairs, ...vertex.members.map(({ feature }) => feature)].map(({ id }) => id),
-      moveTo: (position) => applyChanges(mergeChanges(repairs, moveSharedVertex(vertex, position))),
+      moveTo: (position) => applyChanges(moveVertex(position)),
+      dropAt: (position, toleranceM) =>
+        applyChanges(moveVertex(findDropPosition(origin, position, toleranceM, moveVertex))),
     };
   };
   return {

@@ -13,7 +13,7 @@ import type { VertexEditor } from './useVertexEditor.ts';
 
 interface ActiveTouch<Value> {
   handle: VertexHandle;
-  moveTo?: (position: Position) => Value;
+  moveTo?: (position: Position, isDropped: boolean) => Value;
   frameRequest?: number;
 }
 
@@ -27,11 +27,11 @@ export function useHandleDrag<Value>(
   const [draggedHandle, setDraggedHandle] = useState<VertexHandle | null>(null);
   useEffect(() => () => map.isPanEnabled.setValue(true), [map]);
 
-  function calculateValue(touch: ActiveTouch<Value>, translation: ScreenPoint): Value {
+  function calculateValue(touch: ActiveTouch<Value>, translation: ScreenPoint, isDropped = false): Value {
     const viewport = map.viewport.getValue();
     const { x, y } = projectToScreen(viewport, touch.handle.position);
     touch.moveTo ??= editor.startDrag(touch.handle);
-    return touch.moveTo(unprojectFromScreen(viewport, { x: x + translation.x, y: y + translation.y }));
+    return touch.moveTo(unprojectFromScreen(viewport, { x: x + translation.x, y: y + translation.y }), isDropped);
   }
 
   const onTouchStart = useLatestCallback((point: ScreenPoint) => {
@@ -60,7 +60,7 @@ export function useHandleDrag<Value>(
     map.isPanEnabled.setValue(true);
     setDraggedHandle(null);
     editor.previewValue(undefined);
-    if (touch && isCompleted) editor.commitValue(calculateValue(touch, translation));
+    if (touch && isCompleted) editor.commitValue(calculateValue(touch, translation, true));
     else if (touch && touch.frameRequest === undefined) editor.pressHandle(touch.handle);
   });
 

@@ -38,7 +38,7 @@ export interface VertexEditor<Value> extends EditHistory<Value> {
   /** Toggles the selection of a vertex, or turns a midpoint into one. */
   pressHandle: (handle: VertexHandle) => void;
   /** Returns the function that gives the value for each position of the drag. */
-  startDrag: (handle: VertexHandle) => (position: Position) => Value;
+  startDrag: (handle: VertexHandle) => (position: Position, isDropped: boolean) => Value;
 }
 
 /** Adds selection, snapping and problem marks to `history`. `unsavedChanges` replace their saved snap targets. */
@@ -96,6 +96,15 @@ export function useVertexEditor<Value>(
       else
         setMarks({ value, problem, selectedHandle: handle.position === selectedHandle?.position ? undefined : handle });
     },
-    startDrag: (handle) => addSnapping(startMove(handle)),
+    startDrag: (handle) => {
+      const move = startMove(handle);
+      const { dropAt = move.moveTo } = move;
+      const dragTo = addSnapping(move);
+      const dropTo = addSnapping({
+        ...move,
+        moveTo: (position) => dropAt(position, convertDpToMetres(SNAP_TOLERANCE_DP)),
+      });
+      return (position, isDropped) => (isDropped ? dropTo : dragTo)(position);
+    },
   };
 }
