@@ -3,6 +3,7 @@ import { calculateBounds, mergeBounds } from '../geometry/bounds.ts';
 import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 import { getRings } from '../geometry/polygons.ts';
 import type { Compartment } from '../records/compartment.ts';
+import { getLayoutVersion, hasLayoutVersion } from '../timber/layoutHistory.ts';
 import type { ConflictState } from './ConflictState.ts';
 import type { AnalyzedChange, Reshape, ReshapePart } from './conflictTypes.ts';
 import { hasEqualValues, SHAPE_FIELDS } from './fieldGroups.ts';
@@ -95,6 +96,8 @@ export function isBasedOnCurrentShapes(state: ConflictState, shapeChanges: reado
     if (isRevival(state, change, shapeChanges.length)) return false;
     if (!record) return !change.baseReshapeId;
     if (change.baseReshapeId === reshapeId) return true;
+    // A split that was merged back has left the boundary as it was, but not the timber's values.
+    if (!hasLayoutVersion(change.record, getLayoutVersion(record))) return false;
     return !record.deleted && change.baseShapeKey === getShapeKey({ entity: 'compartment', record });
   });
 }

@@ -13,9 +13,9 @@ export function getLayoutVersion({ layoutChanges }: Pick<Compartment, 'layoutCha
   return layoutChanges.at(-1)?.changedAt ?? '';
 }
 
-/** Whether `version` is that of a split or merge which has lost a conflict. Its new parts may never have been stored. */
-export function isLayoutVersionLost(compartment: Compartment | undefined, version: string): boolean {
-  return version !== '' && !compartment?.layoutChanges.some(({ changedAt }) => changedAt === version);
+/** Whether `compartment` has been through the split or merge of `version`. One that has lost a conflict is in none. */
+export function hasLayoutVersion(compartment: Compartment | undefined, version: string): boolean {
+  return version === '' || (compartment?.layoutChanges ?? []).some(({ changedAt }) => changedAt === version);
 }
 
 /** `now`, or a later time if one of `compartments` has a version from a clock that runs ahead. */

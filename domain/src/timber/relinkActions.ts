@@ -13,7 +13,7 @@ import {
 import {
   type CompartmentLookup,
   getLayoutVersion,
-  isLayoutVersionLost,
+  hasLayoutVersion,
   listRelatedCompartments,
   reconstructBoundary,
   traceSuccession,
@@ -36,7 +36,7 @@ function findPreviousVersion(id: string, version: string, { previousCompartments
 
 function findSuccession(id: string, version: string, layout: Layout): Succession | null {
   const { getCompartment, previousCompartments } = layout;
-  return isLayoutVersionLost(getCompartment(id), version) && findPreviousVersion(id, version, layout)
+  return !hasLayoutVersion(getCompartment(id), version) && findPreviousVersion(id, version, layout)
     ? { successors: listRelatedCompartments(id, previousCompartments, getCompartment), isMerged: true }
     : traceSuccession(id, version, getCompartment);
 }

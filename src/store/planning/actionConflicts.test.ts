@@ -139,6 +139,28 @@ describe.for(SYNC_ORDERS)('when the %s edit syncs first', (order) => {
     );
     expect(selectCompartments(device.state, compartment.propertyId)).toHaveLength(kind === 'split' ? 3 : 1);
     assertValues(1, readTotals(device, compartment.propertyId), expectedTotals);
+    await restoreNotices(scenario);
+    assertValues(1, readTotals(device, compartment.propertyId), expectedTotals);
+  });
+
+  test('a merge conflicts whole with a split that was merged back', async ({ scenario }) => {
+    const { device, benDevice, compartment, neighbour } = scenario;
+    await setUnequalVolumes(scenario);
+    const expectedTotals = readTotals(device, compartment.propertyId);
+    await editConcurrently(
+      scenario,
+      order,
+      () => device.dispatch(saveMergedCompartment([compartment, neighbour])),
+      async () => {
+        await splitAt(benDevice, neighbour, 24.003);
+        const parts = selectCompartments(benDevice.state, neighbour.propertyId).filter(
+          ({ id }) => id !== compartment.id,
+        );
+        await benDevice.dispatch(saveMergedCompartment(parts));
+        await saveFields(benDevice, 'compartment', neighbour, { geometry: neighbour.geometry });
+      },
+    );
+    assertValues(1, readTotals(device, compartment.propertyId), expectedTotals);
   });
 
   test("a felling made during a colleague's merge takes only the timber of its own part", async ({ scenario }) => {

@@ -2,7 +2,7 @@ import { GeometryError } from '@latvus/domain/geometry/GeometryError.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { RecordOverlay } from '@latvus/domain/sync/RecordOverlay.ts';
-import { getLayoutVersion, isLayoutVersionLost } from '@latvus/domain/timber/layoutHistory.ts';
+import { getLayoutVersion, hasLayoutVersion } from '@latvus/domain/timber/layoutHistory.ts';
 import { relinkActions } from '@latvus/domain/timber/relinkActions.ts';
 
 import type { TeamTransaction } from '../teamTransaction.ts';
@@ -58,11 +58,11 @@ export async function relinkStoredActions(
   const writtenActions = overlay.listOwnRecords('action');
   const revertedCompartments = writtenCompartments.flatMap((written) => {
     const previous = snapshot.records.getRecord('compartment', written.id);
-    return previous && isLayoutVersionLost(written, getLayoutVersion(previous)) ? previous : [];
+    return previous && !hasLayoutVersion(written, getLayoutVersion(previous)) ? previous : [];
   });
   const actionsOnLostLayouts = writtenActions.filter((action) =>
-    listLayoutReferences(action).some(({ id, version }) =>
-      isLayoutVersionLost(overlay.getRecord('compartment', id), version),
+    listLayoutReferences(action).some(
+      ({ id, version }) => !hasLayoutVersion(overlay.getRecord('compartment', id), version),
     ),
   );
   const reshapedCompartments = writtenActions
