@@ -9,7 +9,7 @@ import type { SiteMarker } from '../records/siteMarker.ts';
 import { RuleError } from '../RuleError.ts';
 import { getActionGround } from '../timber/actionGround.ts';
 import { partitionGeometry } from '../timber/partitionGeometry.ts';
-import { listAvailableTimber, type PlanRecords } from '../timber/projectPlan.ts';
+import { listAvailableTimber, type PlanRecords, sortByExecutionOrder } from '../timber/projectPlan.ts';
 import { estimateActionVolumeM3 } from './volumeEstimate.ts';
 
 export type Exclusion = Action['exclusions'][number];
@@ -92,4 +92,28 @@ export function addExclusion(action: Action, exclusion: Exclusion, records: Plan
   if (!doesZoneOverlap({ ...base, exclusions: [] }, exclusion.geometry, records.compartments)) return base;
   const exclusions = [...base.exclusions, { ...exclusion, previousVolumeM3: base.volumeM3, previousCost: base.cost }];
   return changeActionGround(base, { exclusions }, records, now);
+}
+
+/**
+ * The changed ones of `actions`, each with the exclusion of `markerId` that `getExclusion` gives it, or none. A zone is
+ * valued as the earlier cuttings would leave it, so all lose the old zone, in order, before any gets the new one.
+ */
+export function replaceExclusions(
+  actions: readonly Action[],
+  markerId: string,
+  getExclusion: (action: Action) => Exclusion | null,
+  records: PlanRecords,
+  now: Date,
+): Action[] {
+  const restoredById = new Map<string, Action>();
+  const getRestored = (action: Action): Action => restoredById.get(action.id) ?? action;
+  const getRecords = (): PlanRecords => ({ ...records, actions: records.actions.map(getRestored) });
+  for (const action of sortByExecutionOrder([...actions], now.getFullYear())) {
+    restoredById.set(action.id, removeExclusion(action, markerId, getRecords(), now));
+  }
+  return actions.flatMap((action) => {
+    const exclusion = getExclusion(action);
+    const changed = exclusion ? addExclusion(getRestored(action), exclusion, getRecords(), now) : getRestored(action);
+    return changed === action ? [] : changed;
+  });
 }

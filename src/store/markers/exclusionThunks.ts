@@ -1,11 +1,10 @@
 import {
-  addExclusion,
   changeActionGround,
   createExclusion,
   doesZoneOverlap,
   type Exclusion,
   findExclusion,
-  removeExclusion,
+  replaceExclusions,
 } from '@latvus/domain/actions/exclusions.ts';
 import type { AreaGeometry } from '@latvus/domain/geometry/geometrySchemas.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
@@ -41,37 +40,27 @@ export function selectIsExclusionSuggested(state: RootState, marker: SiteMarker)
   );
 }
 
-/** Saves the changed `actions` as one group. Each change sees the ones before it, and a final felling comes last. */
-function changeActions(
-  actions: readonly Action[],
-  applyChange: (action: Action, records: PlanRecords, now: Date) => Action,
-): AppThunk {
+function saveReplacedExclusions(actions: readonly Action[], markerId: string, exclusion: Exclusion | null): AppThunk {
   return async (dispatch, getState, { clock }) => {
-    const changed = new Map<Action, Action>();
-    for (const action of [...actions].sort(
-      (first, second) => Number(first.type === 'finalFelling') - Number(second.type === 'finalFelling'),
-    )) {
-      const records = selectPlanRecords(getState(), action.propertyId);
-      const result = applyChange(
-        action,
-        { ...records, actions: records.actions.map((other) => changed.get(other) ?? other) },
-        clock.now(),
-      );
-      if (result !== action) changed.set(action, result);
-    }
-    if (changed.size > 0) await dispatch(saveActions([...changed.values()]));
+    if (actions.length === 0) return;
+    const records = selectPlanRecords(getState(), actions[0].propertyId);
+    const changed = replaceExclusions(actions, markerId, () => exclusion, records, clock.now());
+    if (changed.length > 0) await dispatch(saveActions(changed));
   };
 }
 
 export function saveExclusion(actions: readonly Action[], exclusion: Exclusion): AppThunk {
-  return changeActions(actions, (action, records, now) => addExclusion(action, exclusion, records, now));
+  return saveReplacedExclusions(actions, exclusion.markerId, exclusion);
 }
 
 export function deleteExclusion(actions: readonly Action[], markerId: string): AppThunk {
-  return changeActions(actions, (action, records, now) => removeExclusion(action, markerId, records, now));
+  return saveReplacedExclusions(actions, markerId, null);
 }
 
 /** A null `area` gives the action its whole compartments. */
 export function saveActionArea(action: Action, area: AreaGeometry | null): AppThunk {
-  return changeActions([action], (current, records, now) => changeActionGround(current, { area }, records, now));
+  return async (dispatch, getState, { clock }) => {
+    const records = selectPlanRecords(getState(), action.propertyId);
+    await dispatch(saveActions([changeActionGround(action, { area }, records, clock.now())]));
+  };
 }

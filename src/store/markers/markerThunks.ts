@@ -1,4 +1,10 @@
-import { addExclusion, createExclusion, findExclusion } from '@latvus/domain/actions/exclusions.ts';
+import {
+  createExclusion,
+  type Exclusion,
+  findExclusion,
+  replaceExclusions,
+} from '@latvus/domain/actions/exclusions.ts';
+import type { Action } from '@latvus/domain/records/action.ts';
 import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
 import { createRecord } from '@latvus/domain/records/createRecord.ts';
 import type { MarkerType, SiteMarker } from '@latvus/domain/records/siteMarker.ts';
@@ -47,10 +53,14 @@ export function saveMarkerLocation(marker: SiteMarker, location: RecordLocation)
 
     function saveWithZones(record: SiteMarker): Promise<void> {
       const plan = selectPlanRecords(getState(), propertyId);
-      const actions = plan.actions.filter(isActionOpen).flatMap((action) => {
+      const getExclusion = (action: Action): Exclusion | null => {
         const bufferM = buffersByActionId.get(action.id);
-        return bufferM === undefined ? [] : addExclusion(action, createExclusion(record, bufferM), plan, clock.now());
-      });
+        return bufferM === undefined ? null : createExclusion(record, bufferM);
+      };
+      const zonedActions = plan.actions.filter(
+        (action) => isActionOpen(action) && buffersByActionId.get(action.id) !== undefined,
+      );
+      const actions = replaceExclusions(zonedActions, id, getExclusion, plan, clock.now());
       return dispatch(saveActions(actions, [{ entity: 'siteMarker', record }]));
     }
 
