@@ -56,3 +56,21 @@ test('an unsaved action is restored only for the same compartments', async ({ ad
   await startAction([1, 2]);
   await expect(getField(page, 'Note')).toHaveValue('First draft');
 });
+
+test('an unsaved flight is restored only for the same area', async ({ admin, openDevice }) => {
+  await seedCompartments(admin, [{}, {}]);
+  const page = await openDevice({ account: admin });
+  await openProperty(page, 'Kuusela');
+  await pressButton(page, 'Plan flight');
+  await chooseChip(page, 'Compartments');
+  await tapCompartment(page, 1);
+  await pressButton(page, 'Next');
+  const defaultAltitude = await getField(page, 'Altitude').inputValue();
+  await fillFields(page, { Altitude: '45' });
+  for (const expectedAltitude of [defaultAltitude, '45']) {
+    await pressButton(page, 'Back');
+    await tapCompartment(page, 2);
+    await pressButton(page, 'Next');
+    await expect(getField(page, 'Altitude')).toHaveValue(expectedAltitude);
+  }
+});

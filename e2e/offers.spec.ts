@@ -25,7 +25,14 @@ import {
 } from './support/appActions.ts';
 import { expect, test } from './support/fixtures.ts';
 import { tapMap } from './support/mapActions.ts';
-import { drawSignature, openCard, openFirstProposal, seedCompartments, seedDraft } from './support/planActions.ts';
+import {
+  drawSignature,
+  openCard,
+  openFirstProposal,
+  seedCompartments,
+  seedDraft,
+  tapCompartment,
+} from './support/planActions.ts';
 import { pullRecords } from './support/pullRecords.ts';
 import { captureScreen, checkScreen } from './support/screenCheck.ts';
 import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
@@ -217,4 +224,46 @@ test('an unpriced draft warns, takes the price list and assortments, and is revi
   await pressButton(page, /Withdrawn/);
   await expect(getText(page, /Withdrawn on/)).toBeVisible();
   await captureScreen(page, 'offer-withdrawn');
+});
+
+test('in imperial units, a new action follows its prefill and saves the exact list prices', async ({
+  admin,
+  openDevice,
+}) => {
+  await admin.save('priceList', {
+    ...createDemoPriceList(admin.user.teamId),
+    finalFellingPrices: { 'spruce-sawlog': 80, 'spruce-pulpwood': 30, unsorted: 50 },
+    thinningPrices: { 'spruce-sawlog': 70, 'spruce-pulpwood': 20, unsorted: 35 },
+    costsPerHa: { planting: 1200 },
+  });
+  await seedCompartments(admin, [{ volumeM3Ha: 300 }, SORTED_TIMBER]);
+  const page = await openDevice({ account: admin });
+  await openTab(page, 'Settings');
+  await chooseChip(page, /Imperial/);
+  await openTab(page, 'Properties');
+  await openProperty(page, 'Kuusela');
+  for (const number of [1, 2]) {
+    await pressButton(page, 'New action');
+    await tapCompartment(page, number);
+    await pressButton(page, 'Continue');
+    await expect(getField(page, 'Estimated volume')).toHaveValue('10665.03');
+    await chooseChip(page, 'Planting');
+    await expect(getField(page, 'Cost to the owner')).toHaveValue('1212');
+    await chooseChip(page, 'Thinning');
+    await expect(getField(page, 'Estimated volume')).toHaveValue('3213.63');
+    await pressButton(page, 'Save');
+  }
+  await expect.poll(() => pullRecords(admin, 'action')).toHaveLength(2);
+  const actions = await pullRecords(admin, 'action');
+  expect(actions.sort((first, second) => first.assortments.length - second.assortments.length)).toMatchObject([
+    { volumeM3: 91, pricePerM3: 35, cost: 0 },
+    {
+      volumeM3: 91,
+      assortments: [
+        { volumeM3: 61, pricePerM3: 70 },
+        { volumeM3: 30, pricePerM3: 20 },
+      ],
+      cost: 0,
+    },
+  ]);
 });

@@ -23,12 +23,14 @@ import { useDraftForm } from '../../hooks/forms/useDraftForm.ts';
 import { useEditingHint } from '../../hooks/useEditingHint.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
-import { useAppSelector } from '../../store/core/hooks.ts';
+import { useAppSelector, useAppStore } from '../../store/core/hooks.ts';
 import { selectProposals } from '../../store/planning/planSelectors.ts';
 import { ProposalCard } from '../../components/planning/ProposalCard.tsx';
 import { useCreateProposal } from '../../hooks/useCreateProposal.ts';
 import { type ActionFields, createActionFormSchema, createActionFormValues, applyFormScope } from './actionForm.ts';
 import { ActionFormFields } from './ActionFormFields.tsx';
+import { selectFormPrefill } from './formPrefill.ts';
+import { pickUntouchedTotals } from './pricingForm.ts';
 import { useSaveAction } from '../../hooks/useSaveAction.ts';
 import { t } from '../../i18n/i18n.ts';
 import { useOpenMap } from '../../hooks/useAppNavigation.ts';
@@ -56,6 +58,7 @@ export function ActionEditor({ action, isNew, isForProposal, draftKey, onClose }
       (candidate) => isProposalActive(candidate) && candidate.actionIds.includes(action.id),
     ),
   );
+  const store = useAppStore();
   const clock = useClock();
   const records = useAppSelector((state) => selectPlanRecords(state, action.propertyId));
   const schema = createActionFormSchema(unitSystem, clock);
@@ -70,7 +73,9 @@ export function ActionEditor({ action, isNew, isForProposal, draftKey, onClose }
   const validFields = schema.safeParse(useWatch({ control: form.control })).data;
   useEditingHint('action', isNew ? null : action.id);
 
-  function applyFields(fields: ActionFields): Action {
+  function applyFields(parsedFields: ActionFields): Action {
+    const prefill = selectFormPrefill(store.getState(), action, form.getValues());
+    const fields = { ...parsedFields, ...pickUntouchedTotals(form.getValues(), prefill, unitSystem) };
     // A new action takes every field, because its prefill may have changed since a restored draft was begun.
     const edited = isNew ? { ...action, ...fields } : applyChanges(action, fields);
     const { area } = setActionCompartments(action, edited.compartmentIds, records.compartments);

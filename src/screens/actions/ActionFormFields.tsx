@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 
-import { estimateActionVolumeM3 } from '@latvus/domain/actions/volumeEstimate.ts';
-import { applySavedPrices } from '@latvus/domain/pricing/priceListLookup.ts';
 import { ACTION_STATUSES, ACTION_TYPES, type Action } from '@latvus/domain/records/action.ts';
 import type { ProposalStatus } from '@latvus/domain/records/proposal.ts';
 import type { PlanRecords } from '@latvus/domain/timber/projectPlan.ts';
@@ -15,13 +13,13 @@ import { NumberField, TextField } from '../../components/forms/TextField.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { useAppSelector, useAppStore } from '../../store/core/hooks.ts';
-import { selectPrefilledPricing } from '../../store/planning/actionThunks.ts';
 import { selectPriceList } from '../../store/planning/planSelectors.ts';
-import { applyFormScope, formatDayInput, type ActionFormValues } from './actionForm.ts';
+import { formatDayInput, type ActionFormValues } from './actionForm.ts';
 import { CompartmentsField } from './CompartmentsField.tsx';
 import { t } from '../../i18n/i18n.ts';
 import { useClock } from '../../hooks/useClock.ts';
 import { ActionWarnings, CompletionPreview } from './ActionNotices.tsx';
+import { selectFormPrefill } from './formPrefill.ts';
 import { PricingFields } from './PricingFields.tsx';
 import { createPricingFormValues, followListPrices, followPrefill, type PricingFormValues } from './pricingForm.ts';
 
@@ -49,10 +47,8 @@ export function ActionFormFields<Output>({
   const store = useAppStore();
   const clock = useClock();
   const priceList = useAppSelector(selectPriceList);
-  const savedAction = records.actions.find(({ id }) => id === action.id);
   const [type, compartmentIds, plannedYear] = useWatch({ control, name: ['type', 'compartmentIds', 'plannedYear'] });
   const isOffered = proposalStatus !== 'draft';
-  const damagedVolumeM3 = action.damageIds.length > 0 ? action.volumeM3 : 0;
   const isDone = editedAction.status === 'done';
   const { errors, isSubmitted } = useFormState({ control });
   const statusOptions = ACTION_STATUSES.map((value) => ({
@@ -63,14 +59,7 @@ export function ActionFormFields<Output>({
 
   function getPrefill(scope: Partial<ScopeValues>): PricingFormValues {
     const values = { ...form.getValues(), type, compartmentIds, plannedYear, ...scope };
-    const scopedAction = applyFormScope(action, values, records.compartments);
-    const volumeM3 =
-      values.type === 'salvageCutting' ? damagedVolumeM3 : estimateActionVolumeM3(scopedAction, records, clock.now());
-    const prefill = selectPrefilledPricing(store.getState(), { ...scopedAction, volumeM3 });
-    return createPricingFormValues(
-      { ...prefill, ...(savedAction && applySavedPrices(prefill, values.type, savedAction, priceList)) },
-      unitSystem,
-    );
+    return createPricingFormValues(selectFormPrefill(store.getState(), action, values), unitSystem);
   }
 
   /** A field that still holds its prefilled text follows the new scope; typed text and a saved price are kept. */

@@ -35,6 +35,17 @@ export function createPricingFormValues(
   };
 }
 
+/** The totals of `prefill` that `values` still show. Their text is rounded, in ft³ enough to change the value. */
+export function pickUntouchedTotals(
+  values: PricingFormValues,
+  prefill: Pricing,
+  unitSystem: UnitSystem,
+): Partial<Pricing> {
+  const texts = createPricingFormValues({ ...prefill, cost: 0 }, unitSystem);
+  const names = (['volumeM3', 'pricePerM3'] as const).filter((name) => values[name] === texts[name]);
+  return Object.fromEntries(names.map((name) => [name, prefill[name]]));
+}
+
 /**
  * The form's assortments with its typed totals applied. The form keeps them unscaled, so that typing a total digit by
  * digit loses none of their proportions. A total that reads as the assortments' own was not typed.
