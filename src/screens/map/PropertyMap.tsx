@@ -67,9 +67,9 @@ export function PropertyMap({ property, mode, recordId, focusBounds, onChangeMod
         <BeforeAfterControl propertyId={property.id} />
         <MapFontScale>
           <MessageSlot style={styles.message} />
+          <SyncBanner propertyId={property.id} />
+          <MapCoverageNotice propertyId={property.id} />
         </MapFontScale>
-        <SyncBanner propertyId={property.id} />
-        <MapCoverageNotice propertyId={property.id} />
       </View>
       <MapControls
         onOpenLayers={() => setIsLayerPanelOpen(!isLayerPanelOpen)}

@@ -44,7 +44,9 @@ export function StemCounter({ counts, onCount }: StemCounterProps): ReactElement
           style={[styles.button, counts[species] > 0 && styles.countedButton]}
         >
           <View style={styles.textColumn}>
-            <AppText variant="heading">{t(`records:species.${species}`)}</AppText>
+            <AppText variant="heading" maxFontSizeMultiplier={1.5}>
+              {t(`records:species.${species}`)}
+            </AppText>
             <AppText variant="title" color={colors.green} maxFontSizeMultiplier={1.25} style={styles.count}>
               {formatNumber(counts[species])}
             </AppText>

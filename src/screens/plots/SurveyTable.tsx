@@ -7,6 +7,7 @@ import { formatQuantityValue } from '@latvus/domain/units/format.ts';
 import type { Quantity } from '@latvus/domain/units/units.ts';
 
 import { AppText } from '../../components/AppText.tsx';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
 import { colors, spacing } from '../../theme/theme.ts';
@@ -14,9 +15,10 @@ import { colors, spacing } from '../../theme/theme.ts';
 const EMPTY_TEXT = '–';
 
 function ComparisonRow({ label, measured, current }: Record<'label' | 'measured' | 'current', string>): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <View accessible style={styles.row} testID={`survey:${label}`}>
-      <AppText variant="secondary" style={styles.label}>
+      <AppText variant="secondary" style={isTextLarge ? styles.stackedLabel : styles.label}>
         {label}
       </AppText>
       <AppText variant="label" color={colors.green} style={styles.value}>
@@ -40,6 +42,7 @@ export function SurveyTable({
   children: ReactNode;
 }): ReactElement {
   const { formatQuantity, unitSystem } = useUnits();
+  const isTextLarge = useIsTextLarge();
   const { mean } = survey;
   const isSeedlingStand = mean.volumeM3Ha === 0 && mean.stemsPerHa > 0;
   const formatSpecies = (species?: Compartment['species']): string =>
@@ -68,7 +71,7 @@ export function SurveyTable({
   return (
     <View style={styles.table}>
       <View style={styles.row}>
-        <View style={styles.label} />
+        {!isTextLarge && <View style={styles.label} />}
         <AppText variant="caption" style={styles.value}>
           {t('field:survey.plotCount', { count: survey.plotCount })}
         </AppText>
@@ -103,7 +106,8 @@ export function SurveyTable({
 
 const styles = StyleSheet.create({
   table: { gap: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', gap: spacing.xs },
   label: { flex: 1.1 },
+  stackedLabel: { width: '100%' },
   value: { flex: 1, textAlign: 'right' },
 });
