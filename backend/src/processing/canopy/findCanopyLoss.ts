@@ -21,8 +21,8 @@ const BLOCK_SIZE_CELLS = 1000;
 /** Covers the largest shift and the filters, so that the blocks' results overlap. */
 const BLOCK_MARGIN_CELLS = 20;
 const MIN_PATCH_AREA_M2 = 200;
-/** About half a metre. */
-const SIMPLIFICATION_DEG = 7e-6;
+/** One to two metres, so that an outline loses its steps and has few enough corners to reshape by hand. */
+const SIMPLIFICATION_DEG = 2e-5;
 
 export interface CanopyLossRequest {
   /** Newest first. */

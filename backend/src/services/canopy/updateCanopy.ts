@@ -3,7 +3,7 @@ import { filterOpenSuggestions } from '@latvus/domain/damage/suggestionReview.ts
 import { createWorkerPool } from '../../platform/threads/createWorkerPool.ts';
 import type * as CanopyTasks from '../../processing/canopy/canopyWorker.ts';
 import { type CanopyLoss, getDay } from '../../processing/canopy/findCanopyLoss.ts';
-import type { PropertyKey } from '../layers/canopyJob.ts';
+import { enqueueCanopyUpdate, type PropertyKey } from '../layers/canopyJob.ts';
 import { findReplacedScan } from '../layers/replacedScans.ts';
 import type { ServerContext } from '../serverContext.ts';
 import { updateServerFields } from '../serverWrites.ts';
@@ -62,4 +62,7 @@ export async function updateCanopy(
       hasUnregisteredHeights: !isRegistered,
     }));
   });
+  // A push schedules a comparison only once canopyInputHash is set, so one during the first comparison has not.
+  if (!property.canopyInputHash && (await loadCanopyInputs(context, teamId, property)).inputHash !== inputs.inputHash)
+    await enqueueCanopyUpdate(context.jobQueue, { teamId, propertyId });
 }
