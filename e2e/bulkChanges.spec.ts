@@ -63,7 +63,6 @@ test('a phone filters compartments, and changes those selected in the list or on
   await checkScreen(page, 'bulk-filter');
   await pressButton(page, 'Show 2');
   await expect.poll(() => listTestIdsFromTop(cards)).toEqual(['compartment:3', 'compartment:2']);
-  await pressButton(page, 'Select');
   await pressButton(page, 'Select all');
   await pressButton(page, 'Set a field');
   await captureScreen(page, 'bulk-fields');
@@ -101,12 +100,12 @@ test('overdue actions stay first in any year, and a sent proposal keeps its acti
   const page = await openDevice({ account: admin, viewport: SMALL_PHONE_VIEWPORT });
   await openTab(page, 'Work');
   await chooseChip(page, 'Actions');
+  await pressButton(page, 'Select');
   await toggleCheckbox(page, `${YEAR + 1}: 200 m³`);
   const yearHeading = `${YEAR + 1} · 2 actions · 200 m³ · 1 cancelled`;
   await expect(page.getByRole('heading', { name: 'm³' })).toHaveText(['Overdue · 1 action · 100 m³', yearHeading]);
   await checkScreen(page, 'bulk-overdue');
 
-  await pressButton(page, 'Select');
   await toggleCheckbox(page, yearHeading);
   await pressButton(page, 'Set a field');
   await chooseChip(page, 'Price');

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { findLabelPosition } from '@latvus/domain/geometry/labelPosition.ts';
 import { createCell, createFeatures } from '@latvus/domain/imports/test/importFixtures.ts';
 
 import { createPropertyPayload } from '../dev/test/recordPayloads.ts';
@@ -19,30 +18,11 @@ import {
 import { expect, test } from './support/fixtures.ts';
 import { setMapCamera, tapMap } from './support/mapActions.ts';
 import { captureScreen, checkScreen } from './support/screenCheck.ts';
-import { createUpload, getMapSheetFile } from './support/standFiles.ts';
+import { createUpload, findEstateSquare, getMapSheetFile } from './support/standFiles.ts';
 import { SMALL_PHONE_VIEWPORT } from './support/viewports.ts';
 
-const ESTATE_STAND_COUNT = 30;
 /** The pinch on the map and the tap in the system's file picker, which the page does not receive. */
 const UNOBSERVED_GESTURE_COUNT = 2;
-
-/** A square round the centres of ESTATE_STAND_COUNT stands, with the widest margin to the next stand. */
-function findEstateSquare(features) {
-  const positions = features.map(({ geometry }) => findLabelPosition(geometry));
-  const squares = positions.slice(0, 200).map(([x, y]) => {
-    const distances = positions.map((other) => Math.max(Math.abs(other[0] - x) / 2, Math.abs(other[1] - y)));
-    const [inner, outer] = distances.sort((first, second) => first - second).slice(ESTATE_STAND_COUNT - 1);
-    const radius = (inner + outer) / 2;
-    const corners = [
-      [-2, -1],
-      [2, -1],
-      [2, 1],
-      [-2, 1],
-    ].map(([dx, dy]) => [x + dx * radius, y + dy * radius]);
-    return { center: [x, y], corners, zoom: Math.log2(35 / radius), margin: outer / inner };
-  });
-  return squares.sort((first, second) => second.margin - first.margin)[0];
-}
 
 function createGeoJson(name, rows) {
   return createUpload(name, JSON.stringify({ type: 'FeatureCollection', features: createFeatures(rows) }));

@@ -2,6 +2,7 @@ import { test } from '@playwright/test';
 import { readFile, writeFile } from 'node:fs/promises';
 
 import { calculateAreaM2 } from '@latvus/domain/geometry/area.ts';
+import { findLabelPosition } from '@latvus/domain/geometry/labelPosition.ts';
 
 import { convertToPosition, SCENE_ORIGIN } from '../../dev/demoForest/scene/coordinates.ts';
 import { STANDS, traceOutline } from '../../dev/demoForest/scene/stands.ts';
@@ -9,6 +10,8 @@ import { writeRaster } from '../../dev/test/layerFixtures.ts';
 import { getReferencePath, hasReferenceData } from '../../dev/test/referenceData.ts';
 
 // The scenarios read the Nuuksio files when REFERENCE_DATA_DIRECTORY is set, and generated ones otherwise.
+
+const ESTATE_STAND_COUNT = 30;
 
 const measureDistanceM = ({ site }) => Math.max(...site.map(Math.abs));
 
@@ -73,4 +76,22 @@ export async function getMapSheetFile() {
     recommendations: [{ type: 'thinning', year: 2030 }],
   }));
   return { ...file, standCount: 600, problemText: /Site class.*60 rows/ };
+}
+
+/** A square round the centres of ESTATE_STAND_COUNT stands, with the widest margin to the next stand. */
+export function findEstateSquare(features) {
+  const positions = features.map(({ geometry }) => findLabelPosition(geometry));
+  const squares = positions.slice(0, 200).map(([x, y]) => {
+    const distances = positions.map((other) => Math.max(Math.abs(other[0] - x) / 2, Math.abs(other[1] - y)));
+    const [inner, outer] = distances.sort((first, second) => first - second).slice(ESTATE_STAND_COUNT - 1);
+    const radius = (inner + outer) / 2;
+    const corners = [
+      [-2, -1],
+      [2, -1],
+      [2, 1],
+      [-2, 1],
+    ].map(([dx, dy]) => [x + dx * radius, y + dy * radius]);
+    return { center: [x, y], corners, zoom: Math.log2(35 / radius), margin: outer / inner };
+  });
+  return squares.sort((first, second) => second.margin - first.margin)[0];
 }

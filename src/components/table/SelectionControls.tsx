@@ -36,7 +36,7 @@ export function SelectionCheckbox({ label, selection, items, style }: SelectionC
   );
 }
 
-/** The buttons above a list of cards. */
+/** The buttons above a list of cards. Selecting in a filtered list starts with all of its matches. */
 export function ListControls<Row extends { id: string }>({
   table,
   selection,
@@ -44,17 +44,16 @@ export function ListControls<Row extends { id: string }>({
   table: RecordTable<Row>;
   selection: Selection;
 }): ReactElement {
+  const isToggle = selection.selectedIds !== null || table.matches.length < table.rows.length;
   const toggleLabel = t(areAllSelected(selection, table.matches) ? 'bulk:selectNone' : 'bulk:selectAll');
   return (
     <ButtonRow>
       <QueryButton table={table} />
       <AppButton
-        label={selection.selectedIds ? toggleLabel : t('bulk:select')}
+        label={isToggle ? toggleLabel : t('bulk:select')}
         icon="checkbox-multiple-marked-outline"
         variant="secondary"
-        onPress={() =>
-          selection.selectedIds ? toggleSelected(selection, table.matches) : selection.setSelectedIds(new Set())
-        }
+        onPress={() => (isToggle ? toggleSelected(selection, table.matches) : selection.setSelectedIds(new Set()))}
       />
     </ButtonRow>
   );

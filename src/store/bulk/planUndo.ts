@@ -75,12 +75,17 @@ export function planUndo(
     ),
   );
 
+  const isBlocked = (record: RecordEdit['record']): boolean => {
+    const previousAction = selectRecordVersion(previousState, 'action', record.id);
+    return [record.id, ...(previousAction?.compartmentIds ?? [])].some((id) => blockedIds.has(id));
+  };
+
   const groups: RecordEdit[][] = [];
   let keptCount = 0;
   for (const reversals of reversalGroups) {
-    if (reversals.some(({ current, isComplete }) => !isComplete || blockedIds.has(current.id))) keptCount++;
+    if (reversals.some(({ current, isComplete }) => !isComplete || isBlocked(current))) keptCount++;
     const [subjectEdit, ...dependentEdits] = reversals.map(({ entity, current, values }) =>
-      blockedIds.has(current.id) || Object.keys(values).length === 0
+      isBlocked(current) || Object.keys(values).length === 0
         ? null
         : ({ entity, record: { ...current, ...values } } as RecordEdit),
     );

@@ -47,7 +47,7 @@ export default {
   yearsLater_other: '{{count}} years later',
   yearsEarlier_one: '{{count}} year earlier',
   yearsEarlier_other: '{{count}} years earlier',
-  yearHint: 'An estimated volume follows the year. A typed one stays.',
+  yearHint: 'An estimated volume follows the year. A typed or imported one stays.',
   typeHint: 'The volume is estimated again, and list prices follow the type.',
   replaceHint: 'Replaces the value in each. Leaving it empty clears them.',
   numbering: {

@@ -47,7 +47,7 @@ export default {
   yearsLater_other: '{{count}} vuotta myöhemmäksi',
   yearsEarlier_one: '{{count}} vuosi aiemmaksi',
   yearsEarlier_other: '{{count}} vuotta aiemmaksi',
-  yearHint: 'Arvioitu hakkuumäärä muuttuu vuoden mukana. Itse annettu säilyy.',
+  yearHint: 'Arvioitu hakkuumäärä muuttuu vuoden mukana. Itse annettu tai tuotu säilyy.',
   typeHint: 'Hakkuumäärä arvioidaan uudelleen, ja hinnaston hinnat vaihtuvat lajin mukaan.',
   replaceHint: 'Korvaa tiedon jokaisessa. Tyhjä kenttä poistaa tiedon.',
   numbering: {

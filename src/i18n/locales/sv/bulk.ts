@@ -47,7 +47,7 @@ export default {
   yearsLater_other: '{{count}} år senare',
   yearsEarlier_one: '{{count}} år tidigare',
   yearsEarlier_other: '{{count}} år tidigare',
-  yearHint: 'En beräknad volym följer året. En inskriven behålls.',
+  yearHint: 'En beräknad volym följer året. En inskriven eller importerad behålls.',
   typeHint: 'Volymen beräknas på nytt, och listpriserna följer typen.',
   replaceHint: 'Ersätter uppgiften i alla. Ett tomt fält tar bort den.',
   numbering: {
