@@ -123,7 +123,7 @@ test('overdue actions stay first in any year, and a sent proposal keeps its acti
 
 test('a tablet shows a sortable table beside the map, with one selection', async ({ admin, openDevice }) => {
   await seedEstate(admin, [{ name: 'Kuusela' }]);
-  const stands = await pullRecords(admin, 'compartment');
+  const stands = (await pullRecords(admin, 'compartment')).sort((first, second) => second.areaM2 - first.areaM2);
   await admin.push(
     stands
       .slice(0, 30)
@@ -136,7 +136,7 @@ test('a tablet shows a sortable table beside the map, with one selection', async
   );
   const page = await openDevice({ account: admin, viewport: { width: 1280, height: 800 } });
   const rows = getByTestId(page, 'table-row');
-  const [largest, second] = stands.toSorted((first, other) => other.areaM2 - first.areaM2);
+  const [largest, second] = stands;
   await openProperty(page, 'Kuusela');
   const countRowsInView = () =>
     rows.evaluateAll((elements) => elements.filter((row) => row.getBoundingClientRect().bottom <= innerHeight).length);
@@ -168,6 +168,17 @@ test('a tablet shows a sortable table beside the map, with one selection', async
 
   await page.setViewportSize({ width: 1280, height: 800 });
   await chooseChip(page, 'Actions');
+  await pressButton(page, 'Sort, filter');
+  await page.getByRole('textbox', { name: 'Compartment' }).fill(largest.number);
+  await pressButton(page, 'Show 1');
+  for (const { geometry } of [second, largest]) {
+    await setMapCamera(page, findLabelPosition(geometry), 14.5);
+    await tapMap(page, findLabelPosition(geometry));
+  }
+  await expect(rows.getByRole('checkbox')).toBeChecked();
+  await expect(getResultCard(page)).toContainText('1 selected');
+  await pressButton(page, 'Sort, filter (1)');
+  await pressButton(page, 'Clear filters');
   await toggleCheckbox(page, 'Select all');
   await expect.poll(countRowsInView).toBeGreaterThanOrEqual(15);
   await checkScreen(page, 'tablet-actions');

@@ -37,7 +37,11 @@ export function ActionCard({ action, hasPropertyName, isChecked, onPress }: Acti
   const isOverdue = useAppSelector((state) => isActionOverdue(action, selectCurrentYear(state)));
   const value = calculateActionValue(action);
   const location = joinDetails(hasPropertyName && propertyName, formatCompartmentNumbers(numbers));
-  const amounts = joinDetails(volumeM3 > 0 && formatQuantity(volumeM3, 'volume'), value > 0 && formatMoney(value));
+  const amounts = joinDetails(
+    volumeM3 > 0 && formatQuantity(volumeM3, 'volume'),
+    value > 0 && formatMoney(value),
+    action.cost > 0 && `${t('bulk:columns.cost')} ${formatMoney(action.cost)}`,
+  );
   return (
     <ListCard
       title={`${formatActionName(action)} · ${action.plannedYear}`}

@@ -32,7 +32,7 @@ export function EntityChips({ selection }: { selection: MapSelection }): ReactEl
   );
 }
 
-/** A tap selects a compartment, or its open actions. */
+/** A tap selects a compartment, or those of its open actions that pass the table's filters. */
 export function SelectMode({ propertyId, onExit }: MapModeProps): ReactElement {
   const selection = useRequiredContext(MapSelectionContext, 'MapScreen');
   const { entity } = selection;
@@ -43,7 +43,9 @@ export function SelectMode({ propertyId, onExit }: MapModeProps): ReactElement {
     toggleSelected(
       selection,
       entity === 'action'
-        ? actions.filter((action) => isActionOpen(action) && action.compartmentIds.includes(compartment.id))
+        ? actions
+            .filter((action) => isActionOpen(action) && action.compartmentIds.includes(compartment.id))
+            .filter(({ id }) => selection.tableRef.current?.isActionListed(id) ?? true)
         : [compartment],
     ),
   );

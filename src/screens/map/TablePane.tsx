@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useImperativeHandle } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '../../theme/theme.ts';
+import { createActionSections } from '../actions/actionRows.ts';
 import { ActionTable } from '../actions/ActionTable.tsx';
 import { useActionTable } from '../actions/useActionTable.ts';
 import { CompartmentTable } from '../compartments/CompartmentTable.tsx';
@@ -30,6 +31,9 @@ export function TablePane({
   const { top, right, bottom } = useSafeAreaInsets();
   const compartmentTable = useCompartmentTable(propertyId);
   const actionTable = useActionTable(propertyId);
+  useImperativeHandle(selection.tableRef, () => ({
+    isActionListed: (id) => createActionSections(actionTable).some(({ rows }) => rows.some((row) => row.id === id)),
+  }));
   if (isHidden) return null;
   const sharedProps = { selection, toolbar: <EntityChips selection={selection} /> };
   return (

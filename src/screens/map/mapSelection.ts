@@ -1,4 +1,4 @@
-import { createContext, useState } from 'react';
+import { createContext, type RefObject, useRef, useState } from 'react';
 
 import type { BulkEntity } from '../../store/bulk/bulkThunks.ts';
 import type { Selection } from '../../utils/table/selection.ts';
@@ -7,6 +7,8 @@ import type { Selection } from '../../utils/table/selection.ts';
 export interface MapSelection extends Selection {
   entity: BulkEntity;
   setEntity: (entity: BulkEntity) => void;
+  /** Empty without a table. */
+  tableRef: RefObject<{ isActionListed: (id: string) => boolean } | null>;
 }
 
 const NO_IDS: ReadonlySet<string> = new Set();
@@ -16,6 +18,7 @@ export const MapSelectionContext = createContext<MapSelection | null>(null);
 /** The selection lasts while the map is in its select mode, which selecting a row starts. */
 export function useMapSelection(isSelecting: boolean, setIsSelecting: (isSelecting: boolean) => void): MapSelection {
   const [entity, setEntity] = useState<BulkEntity>('compartment');
+  const tableRef: MapSelection['tableRef'] = useRef(null);
   const [ids, setIds] = useState(NO_IDS);
   const [wasSelecting, setWasSelecting] = useState(isSelecting);
   if (isSelecting !== wasSelecting) {
@@ -24,6 +27,7 @@ export function useMapSelection(isSelecting: boolean, setIsSelecting: (isSelecti
   }
   return {
     entity,
+    tableRef,
     selectedIds: isSelecting ? ids : null,
     setEntity(nextEntity) {
       setEntity(nextEntity);

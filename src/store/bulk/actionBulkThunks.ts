@@ -6,6 +6,7 @@ import { applySavedPrices } from '@latvus/domain/pricing/priceListLookup.ts';
 import type { Action, ActionStatus } from '@latvus/domain/records/action.ts';
 import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
 import { listChangedFields } from '@latvus/domain/sync/fieldGroups.ts';
+import { isCutting } from '@latvus/domain/timber/cuttingHistory.ts';
 import { PlanIndex } from '@latvus/domain/timber/PlanIndex.ts';
 import { type PlanRecords, sortByExecutionOrder } from '@latvus/domain/timber/projectPlan.ts';
 
@@ -148,7 +149,8 @@ function createStatusPlanner(status: ActionStatus, hasFollowUps: boolean): BulkP
       const completedAt = getDefaultCompletionDate(action.plannedYear, false, now)?.toISOString() ?? null;
       const next = selectCompletedAction(state, { ...action, status, completedAt }, now, records);
       const versions = [next, ...(hasFollowUps ? listFollowUpVersions(action, next, records) : [])];
-      for (const version of versions) index.setAction(version);
+      // A planting that is marked done in the same step still counts as that of its felling.
+      for (const version of isCutting(next) ? versions : []) index.setAction(version);
       return versions.map(createActionEdit);
     });
   };

@@ -9,7 +9,13 @@ import { createPrefilledAction, saveActions } from '../planning/actionThunks.ts'
 import { selectActions, selectCompartments } from '../planning/planSelectors.ts';
 import { selectTimberLookup } from '../planning/timberSelectors.ts';
 import { test as teamTest } from '../test/teamFixture.ts';
-import { deleteActions, setActionField, setActionStatus, shiftActionYears } from './actionBulkThunks.ts';
+import {
+  countFollowUps,
+  deleteActions,
+  setActionField,
+  setActionStatus,
+  shiftActionYears,
+} from './actionBulkThunks.ts';
 import {
   deleteCompartments,
   planActionForEach,
@@ -141,6 +147,15 @@ test('done writes removals and plans planting, and reopening takes both back', a
   await device.dispatch(setActionStatus(listIds(actions), 'planned', true));
   expect(plan.listVolumes()).toEqual([300, 300, 300, 300]);
   expect(plan.listActions()).toHaveLength(3);
+});
+
+test('a felling that is marked done together with its planting gets no second one', async ({ device, plan }) => {
+  const actions = [
+    await plan.addAction([0]),
+    await plan.addAction([0], { type: 'planting' }),
+    await plan.addAction([1]),
+  ];
+  expect(device.dispatch(countFollowUps(listIds(actions), 'done'))).toBe(1);
 });
 
 test('a set volume is a measurement that postdates a done thinning', async ({ device, plan }) => {
