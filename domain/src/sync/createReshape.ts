@@ -6,7 +6,7 @@ import type { Compartment } from '../records/compartment.ts';
 import { getLayoutVersion, hasLayoutVersion } from '../timber/layoutHistory.ts';
 import type { ConflictState } from './ConflictState.ts';
 import type { AnalyzedChange, Reshape, ReshapePart } from './conflictTypes.ts';
-import { hasEqualValues, SHAPE_FIELDS } from './fieldGroups.ts';
+import { hasEqualValues, selectFieldGroups, SHAPE_FIELDS } from './fieldGroups.ts';
 import { getFieldVersion, getShapeKey, hasSeenWrite, isMergedAway, MISSING_RESHAPE_ID } from './recordHistory.ts';
 import { isLaterVersion } from './resolveConflict.ts';
 
@@ -23,7 +23,9 @@ function altersShape(state: ConflictState, change: CompartmentChange): boolean {
   if (!stored || (change.kind === 'recovery' && change.fields.includes('deleted'))) return true;
   if (stored.deleted !== change.record.deleted)
     return change.fields.includes('deleted') || (stored.deleted && change.kind === null);
-  return change.fields.includes('geometry') && !hasEqualValues(['geometry'], change.record, stored);
+  // Two users' equal merges differ in layoutChanges, to which their relinked actions refer.
+  const [geometryGroup] = selectFieldGroups('compartment', ['geometry']);
+  return change.fields.includes('geometry') && !hasEqualValues(geometryGroup, change.record, stored);
 }
 
 /** An edit of the details of a compartment whose land now belongs to another one cannot bring it back. */

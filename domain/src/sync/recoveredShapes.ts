@@ -15,6 +15,11 @@ function keepsOtherShape(state: ConflictState, change: AnalyzedChange): boolean 
   const differingFields = SHAPE_FIELDS.filter((field) => !hasEqualValues([field], change.record, record));
   if (isMergedAway(record) !== isMergedAway(change.record)) differingFields.push('deleted');
   const isReshapedSince = (state.getHistory(change).reshapedAt ?? '') > (change.seen.storedAt ?? '');
+  // The same split, made again since the restore, has an equal boundary but other new parts.
+  const [recoveredId, currentId] = [change.record, record].map(
+    (version) => getFieldVersion(version, 'geometry').changeId,
+  );
+  if (isReshapedSince && recoveredId !== currentId) return true;
   return differingFields.some((field) => isReshapedSince || !change.fields.includes(field));
 }
 

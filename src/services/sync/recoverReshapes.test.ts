@@ -1,5 +1,6 @@
 import { describe, expect } from 'vitest';
 
+import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
 import { createBackup } from '../../store/test/createBackup.ts';
 import { syncInOrder } from '../../store/test/offlineEdits.ts';
 import { test } from '../../store/test/stripFixture.ts';
@@ -59,4 +60,19 @@ test('a boundary that was moved and moved back is resent together with its neigh
     restored: version,
   }));
   expect(createRecoveryGroups(versions)).toHaveLength(1);
+});
+
+test('a lost split does not return beside the same split that was made after the restore', async ({ team }) => {
+  const { server, anna, ben, device, benDevice } = team;
+  await benDevice.completeSync();
+  benDevice.setConnected(false);
+  const restoreBackup = createBackup(server);
+  await RESHAPES.split(anna);
+  await device.completeSync();
+  device.setConnected(false);
+
+  restoreBackup();
+  await RESHAPES.split(ben);
+  await syncInOrder([benDevice, device]);
+  expect(selectPropertyRecords(device.state, 'compartment', team.propertyId)).toHaveLength(3);
 });

@@ -14,6 +14,22 @@ import { createStripPolygon } from '../../store/test/simulation/landStrip.ts';
 import { getEdge, test } from '../../store/test/stripFixture.ts';
 
 describe.for(SYNC_ORDERS)('when the %s edit syncs first', (order) => {
+  test('of two equal merges the earlier loses whole', async ({ team }) => {
+    const { anna, ben, device } = team;
+    await editConcurrently(
+      team,
+      order,
+      () => anna.saveMerge('1', '2'),
+      () => ben.saveMerge('1', '2'),
+    );
+    expect([anna.getLayout(), anna.listNoticedNumbers(), ben.listNoticedNumbers()]).toEqual([
+      { 1: [0, 60] },
+      [['1', '2']],
+      [],
+    ]);
+    expect(selectNoticeGroups(device.state)[0].flatMap(({ lostFields }) => lostFields)).toContain('deleted');
+  });
+
   test('a merge and a later age both apply', async ({ team }) => {
     const { anna, ben } = team;
     await editConcurrently(
