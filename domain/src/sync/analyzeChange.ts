@@ -61,7 +61,11 @@ function analyzeRecovery(change: IncomingChange, state: ConflictState): Partial<
   const { isPartial } = change;
   // The changes behind a part of a reshape do not count as received, since their author may still send all of them.
   const changeIds = isPartial ? [] : Object.values(getFieldVersions(change.record)).map(({ changeId }) => changeId);
-  const matchingId = findReshapeIdByShape(history, change);
+  // A user's delete is of the boundary that the compartment had until then.
+  const undeleted = { ...change, record: { ...change.record, deleted: isMergedAway(change.record) } } as RecordEdit;
+  const matchingId = [change, undeleted]
+    .map((edit) => findReshapeIdByShape(history, edit))
+    .find((id) => id !== undefined);
   const known = findKnownVersion(history, change.record.changeId);
   const isKnown = known && (isPartial || !known.isPartial);
   return {

@@ -1,6 +1,8 @@
 import { describe, expect } from 'vitest';
 
+import { restoreLostValues } from '../../store/records/noticeThunks.ts';
 import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
+import { selectNoticeGroups } from '../../store/records/syncSelectors.ts';
 import { createBackup } from '../../store/test/createBackup.ts';
 import { syncInOrder } from '../../store/test/offlineEdits.ts';
 import { test } from '../../store/test/stripFixture.ts';
@@ -75,4 +77,24 @@ test('a lost split does not return beside the same split that was made after the
   await RESHAPES.split(ben);
   await syncInOrder([benDevice, device]);
   expect(selectPropertyRecords(device.state, 'compartment', team.propertyId)).toHaveLength(3);
+});
+
+test('Restore of a lost delete removes only the land that its author deleted', async ({ team }) => {
+  const { server, anna, ben, device, benDevice } = team;
+  await benDevice.completeSync();
+  benDevice.setConnected(false);
+  await RESHAPES['shared edge'](anna);
+  await device.completeSync();
+  const restoreBackup = createBackup(server);
+  await anna.saveDetails('1', { deleted: true });
+  await device.completeSync();
+  device.setConnected(false);
+
+  restoreBackup();
+  await ben.saveLayout({ 2: [40, 70] });
+  await syncInOrder([benDevice, device]);
+  const deletionNotices = selectNoticeGroups(device.state).find(([notice]) => notice.overwrittenRecord.deleted);
+  await device.dispatch(restoreLostValues(deletionNotices));
+  await device.completeSync();
+  expect(anna.getLayout()).toEqual({ 2: [30, 60] });
 });
