@@ -1,6 +1,6 @@
 import { expect, vi } from 'vitest';
 
-import { reconcileSuggestions } from '@latvus/backend/services/canopy/reconcileSuggestions.ts';
+import { createSuggestion } from '@latvus/backend/services/canopy/reconcileSuggestions.ts';
 import { runTeamTransaction } from '@latvus/backend/services/teamTransaction.ts';
 
 import { createChange, createRectangle, createSuggestionPayload } from '../../../dev/test/recordPayloads.ts';
@@ -20,7 +20,7 @@ const test = teamTest.extend({
   restoreBackup: async ({ server, device: _device }, provide) => provide(createBackup(server)),
   suggestion: async ({ server, property, restoreBackup: _restoreBackup }, provide) => {
     const [{ record }] = await runTeamTransaction(server.context, property.teamId, ({ now, saveRecords }) => {
-      const [suggestion] = reconcileSuggestions([], [createSuggestionPayload(property.id)], property.id, now);
+      const suggestion = createSuggestion(createSuggestionPayload(property.id), property.id, now);
       return saveRecords([{ entity: 'damageSuggestion', record: suggestion }]);
     });
     await provide(record);
