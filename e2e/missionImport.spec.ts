@@ -265,3 +265,25 @@ test('a failed mission gives its reason, and Retry processes it again', async ({
     await server.stop();
   }
 });
+
+test('a full quota pauses the upload with its reason, and Resume continues when there is room', async ({
+  openDevice,
+}) => {
+  const server = await startFakeServer({ hasWorker: false, environment: { TEAM_QUOTA_GB: '0.0003' } });
+  try {
+    const admin = await createTeamAdmin(server.url);
+    await createMission(admin);
+    const page = await openDevice({ account: admin, apiUrl: server.url, viewport: SMALL_PHONE_VIEWPORT });
+    await openImport(page);
+    await pickFiles(page, 'Photo library', await createUnrelatedPhotos(20));
+    await pressButton(page, 'Upload 20 photos');
+    await expect(getText(page, 'Delete old flights or map layers')).toBeVisible();
+    await checkScreen(page, 'mission-quota');
+
+    server.context.settings.teamQuotaGibibytes = 1;
+    await pressButton(page, 'Resume');
+    await expect(getText(page, 'Processing 20 photos')).toBeVisible();
+  } finally {
+    await server.stop();
+  }
+});

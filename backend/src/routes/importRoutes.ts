@@ -53,7 +53,9 @@ export function createImportRoutes(context: ServerContext): Router {
       const { fileName = uploadName, ...options } = optionsSchema.parse(request.body);
       const outputPath = `${path}.preview.json`;
       const { teamId } = getMember(request);
-      await runGisTask(teamId, { type: 'preview', sourcePath: path, outputPath, fileName, options }, logger);
+      await runGisTask(teamId, { type: 'preview', sourcePath: path, outputPath, fileName, options }, logger, {
+        signal,
+      });
       signal.throwIfAborted();
       await sendOutputFile(response.type('json').writeHead(200), outputPath);
     });

@@ -22,17 +22,18 @@ export function preloadGisProcess(): void {
   if (idleProcesses.length === 0 && busyProcessCount < MAX_PROCESS_COUNT) idleProcesses.push(startGisProcess(true));
 }
 
-/** Resolves when `task.outputPath` is written. Throws HttpError. */
+/** Resolves when `task.outputPath` is written. Throws HttpError. `signal` cancels a task that has not started. */
 export async function runGisTask(
   teamId: string,
   task: GisTask,
   logger: Logger,
-  timeoutMs = TASK_TIMEOUT_MS,
+  { timeoutMs = TASK_TIMEOUT_MS, signal }: { timeoutMs?: number; signal?: AbortSignal } = {},
 ): Promise<void> {
   if (limiter.countTasks(teamId) >= MAX_TASK_COUNT_PER_TEAM) {
     throw new HttpError(503, 'unavailable', createMessage('imports:server.busy'));
   }
   await limiter.runTask(teamId, async () => {
+    signal?.throwIfAborted();
     const idleProcess = idleProcesses.pop();
     const child = idleProcess?.connected ? idleProcess : startGisProcess(false);
     busyProcessCount++;
