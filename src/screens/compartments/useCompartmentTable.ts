@@ -6,7 +6,7 @@ import { type RecordTable, useRecordTable } from '../../hooks/useRecordTable.ts'
 import { useTimberLookup } from '../../hooks/useTimberLookup.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
-import { selectCompartments } from '../../store/planning/planSelectors.ts';
+import { selectSortedCompartments } from '../../store/planning/planSelectors.ts';
 import { type CompartmentRow, createCompartmentColumns, hasExactNumber, isSearchMatch } from './compartmentRows.ts';
 
 /** Its `rows` are those that match `searchText`. */
@@ -19,7 +19,7 @@ export interface SearchableTable extends RecordTable<CompartmentRow> {
 export function useCompartmentTable(propertyId: string): SearchableTable {
   const { unitSystem } = useUnits();
   const getTimber = useTimberLookup(propertyId);
-  const compartments = useAppSelector((state) => selectCompartments(state, propertyId));
+  const compartments = useAppSelector((state) => selectSortedCompartments(state, propertyId));
   const [searchText, setSearchText] = useState('');
   const allRows = useMemo(
     () =>
