@@ -22,7 +22,12 @@ interface RequestThreads {
   stop: () => Promise<unknown>;
 }
 
-/** Waiting for the database does not count toward `maxBusyMs`, since the app does not repeat a refused change. */
+function measureProcessCpuMs(): number {
+  const { user, system } = process.cpuUsage();
+  return (user + system) / 1000;
+}
+
+/** Waiting for the database or for a processor does not count, since the app does not repeat a refused change by itself. */
 async function runWithTimeLimit(
   { pool, readiness }: RequestThread,
   task: Parameters<RequestTaskRunner>,
@@ -30,8 +35,11 @@ async function runWithTimeLimit(
 ): Promise<WorkerTasks.TaskOutcome> {
   await readiness;
   const busyLimitMs = pool.measureBusyMs() + maxBusyMs;
+  const cpuLimitMs = measureProcessCpuMs() + maxBusyMs;
   const controller = new AbortController();
-  const timer = setInterval(() => pool.measureBusyMs() > busyLimitMs && controller.abort(), POLL_INTERVAL_MS);
+  const timer = setInterval(() => {
+    if (pool.measureBusyMs() > busyLimitMs && measureProcessCpuMs() > cpuLimitMs) controller.abort();
+  }, POLL_INTERVAL_MS);
   try {
     return await pool.runTask('runRequestTask', task, controller.signal);
   } catch (error) {

@@ -1,6 +1,6 @@
 import { expect, vi } from 'vitest';
 
-import { createSuggestion } from '@latvus/backend/services/canopy/reconcileSuggestions.ts';
+import { createSuggestion } from '@latvus/backend/processing/canopy/reconcileSuggestions.ts';
 import { runTeamTransaction } from '@latvus/backend/services/teamTransaction.ts';
 
 import { createChange, createRectangle, createSuggestionPayload } from '../../../dev/test/recordPayloads.ts';

@@ -1,2 +1,4 @@
 export { findCanopyLoss } from './findCanopyLoss.ts';
+export { listCutAreas } from './listCutAreas.ts';
+export { reconcileSuggestions } from './reconcileSuggestions.ts';
 export { writeFlightCanopy } from './writeFlightCanopy.ts';

@@ -8,16 +8,19 @@ import { compareLayerAge } from '@latvus/domain/layers/layerOrder.ts';
 import type { DamageSuggestion } from '@latvus/domain/records/damageSuggestion.ts';
 import type { MapLayer } from '@latvus/domain/records/mapLayer.ts';
 import type { Property } from '@latvus/domain/records/property.ts';
-import { getActionGround } from '@latvus/domain/timber/actionGround.ts';
+import { pickActionScope } from '@latvus/domain/timber/actionGround.ts';
 import { getCompletionTime, isCutting } from '@latvus/domain/timber/cuttingHistory.ts';
 
 import type { CanopyLossRequest } from '../../processing/canopy/findCanopyLoss.ts';
 import type { HeightSource } from '../../processing/canopy/heightSource.ts';
+import type { DoneCutting } from '../../processing/canopy/listCutAreas.ts';
 import type { LayerRecord } from '../../repositories/layerRepository.ts';
 import { getVersionDirectory } from '../layers/layerFiles.ts';
 import type { ServerContext } from '../serverContext.ts';
 
 export interface CanopyInputs extends Pick<CanopyLossRequest, 'searchAreas' | 'exclusions'> {
+  /** Their ground is excluded too. Clipping it can take long, so that is left to a thread. */
+  cuttings: DoneCutting[];
   openSuggestions: DamageSuggestion[];
   /** The tree height layers over the property, newest first. */
   scans: MapLayer[];
@@ -61,15 +64,22 @@ export async function loadCanopyInputs(
     missions.some(({ orthophotoKey, processingReport }) => orthophotoKey === id && processingReport?.hasSurface),
   );
   const canopies = layers.filter((layer) => layer.kind === 'flightHeight' && layer.propertyId === propertyId);
-  const recordedLosses = [
-    ...damageRecords.filter(isAreaDamage).map(({ geometry, observedAt }) => ({ geometry, latestAt: observedAt })),
-    ...actions
-      .filter((action) => action.status === 'done' && isCutting(action))
-      .flatMap((action) => {
-        const period = { earliestAt: getCompletionTime(action), latestAt: getCompletionTime(action) };
-        return getActionGround(action, compartments).map(({ geometry }) => ({ geometry, ...period }));
-      }),
-  ];
+  const recordedLosses = damageRecords
+    .filter(isAreaDamage)
+    .map(({ geometry, observedAt }) => ({ geometry, latestAt: observedAt }));
+  const compartmentsById = new Map(compartments.map((compartment) => [compartment.id, compartment]));
+  const cuttings = actions
+    .filter((action) => action.status === 'done' && isCutting(action))
+    .map((action) => ({
+      action,
+      compartments: action.compartmentIds.flatMap((id) => compartmentsById.get(id) ?? []),
+      doneAt: getCompletionTime(action),
+    }));
+  const cuttingKeys = cuttings.map(({ action, compartments, doneAt }) => [
+    pickActionScope(action),
+    compartments.map(({ areaM2 }) => areaM2),
+    doneAt,
+  ]);
   const openSuggestions = filterOpenSuggestions(suggestions, damageRecords);
   const reviewedLosses = suggestions
     .filter((suggestion) => !openSuggestions.includes(suggestion))
@@ -77,10 +87,10 @@ export async function loadCanopyInputs(
   const exclusions = [...recordedLosses, ...reviewedLosses];
 
   const versions = [...scans, ...orthophotos].map(({ dataVersion, acquiredAt }) => [dataVersion, acquiredAt]);
-  const inputTexts = [...versions, ...searchAreas.map(calculateBounds), ...recordedLosses].map((input) =>
-    JSON.stringify(input),
+  const inputTexts = [...versions, ...searchAreas.map(calculateBounds), ...recordedLosses, ...cuttingKeys].map(
+    (input) => JSON.stringify(input),
   );
   const inputHash =
     scans.length === 0 ? null : createHash('sha256').update(inputTexts.sort().join()).digest('base64url');
-  return { scans, orthophotos, canopies, searchAreas, exclusions, openSuggestions, inputHash };
+  return { scans, orthophotos, canopies, searchAreas, exclusions, cuttings, openSuggestions, inputHash };
 }

@@ -7,7 +7,8 @@ import type { TeamTransaction } from '../teamTransaction.ts';
 import type { ValidChange } from './parsePushRequest.ts';
 
 const MAX_STORED_BYTES = 6 * MAX_PUSH_BYTES;
-const MAX_REPEATED_BYTES = MAX_PUSH_BYTES;
+/** What further changes of the same records copy without carrying it in their payloads. */
+const MAX_REPEATED_BYTES = MAX_PUSH_BYTES / 4;
 
 /**
  * Every change builds, and may store, a whole version of its record, however small its payload. Throws 413 before any
@@ -24,10 +25,12 @@ export async function assertPushSize({ repositories, teamId }: TeamTransaction, 
   for (const [id, recordChanges] of changesById) {
     let versionBytes = (rowsById.get(id) ?? []).reduce((sum, { byteCount }) => sum + byteCount, 0);
     storedBytes += versionBytes;
-    for (const { payload } of recordChanges.slice(0, -1)) {
-      versionBytes = Math.max(versionBytes, JSON.stringify(payload).length);
-      repeatedBytes += versionBytes;
-    }
+    if (recordChanges.length === 1) continue;
+    recordChanges.forEach(({ payload }, index) => {
+      const payloadBytes = Buffer.byteLength(JSON.stringify(payload));
+      versionBytes = Math.max(versionBytes, payloadBytes);
+      if (index > 0) repeatedBytes += versionBytes - payloadBytes;
+    });
   }
   if (storedBytes > MAX_STORED_BYTES || repeatedBytes > MAX_REPEATED_BYTES) {
     throw new HttpError(413, 'requestTooLarge', createMessage('syncRules:pushTooLarge'));

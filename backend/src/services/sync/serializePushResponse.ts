@@ -4,7 +4,7 @@ import { MAX_PUSH_BYTES } from '@latvus/domain/limits.ts';
 import { serializeCached, serializeWithMembers } from '../../repositories/recordJson.ts';
 
 /** Holds the records of the largest push, with the fields that the server adds. */
-export const MAX_REPLY_BYTES = 1.25 * MAX_PUSH_BYTES;
+const MAX_REPLY_BYTES = 1.25 * MAX_PUSH_BYTES;
 
 /** Records and notices past MAX_REPLY_BYTES are left to the next pull. */
 export function serializePushResponse({ results, derivedRecords, overwriteNotices }: PushResponse): string {

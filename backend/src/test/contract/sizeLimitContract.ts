@@ -38,7 +38,7 @@ export function defineSizeLimitContract(fixture: ContractFixture) {
     }
     expect(await ben.pullAll(stored.serverUpdatedAt)).toMatchObject({ records: [], overwriteNotices: [] });
 
-    await ben.push(changes.slice(0, 12));
+    for (const start of [0, 4, 8]) await ben.push(changes.slice(start, start + 4));
     const damage = await ben.save('damageRecord', createDamagePayload(fixture.property.id));
     const pages = await pullBoundedPages(ben, stored.serverUpdatedAt);
     const notes = pages.flatMap((page) => page.overwriteNotices.map(({ overwrittenRecord }) => overwrittenRecord.note));

@@ -5,7 +5,7 @@ import { calculateIntersectionAreaM2 } from '@latvus/domain/geometry/intersectio
 import type { DamageSuggestion } from '@latvus/domain/records/damageSuggestion.ts';
 import { prepareRecord } from '@latvus/domain/records/prepareRecord.ts';
 
-import type { CanopyLoss } from '../../processing/canopy/findCanopyLoss.ts';
+import type { CanopyLoss } from './findCanopyLoss.ts';
 
 /** A scan's day is stored as midnight UTC, which is the previous day west of Greenwich. */
 function convertToMidday(timestamp: string): string {
