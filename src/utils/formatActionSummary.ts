@@ -7,7 +7,10 @@ import { t } from '../i18n/i18n.ts';
 import { joinDetails } from './joinDetails.ts';
 
 /** The recommended method, such as "Soil preparation", while the action has the recommended type; otherwise the type. */
-export function formatActionName({ type, recommendation }: Pick<Action, 'type' | 'recommendation'>): string {
+export function formatActionName({
+  type,
+  recommendation,
+}: Pick<Action, 'type'> & { recommendation: Omit<NonNullable<Action['recommendation']>, 'originId'> | null }): string {
   const method = recommendation?.type === type && recommendation.method;
   return method ? t(`compartmentRules:methods.${method}`) : t(`records:actionTypes.${type}`);
 }

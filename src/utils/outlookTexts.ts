@@ -50,19 +50,23 @@ export function formatUnitHeading(label: string, quantity: Quantity, unitSystem:
   return `${label}, ${getUnitLabel(quantity, unitSystem)}`;
 }
 
-export function listMoneyHeadings({ unitSystem, currency }: OutlookFormat): string[] {
+type MoneyPrecision = 'cents' | 'units' | 'thousands';
+
+export function listMoneyHeadings({ unitSystem, currency }: OutlookFormat, precision: MoneyPrecision): string[] {
+  const unit = precision === 'thousands' ? `${formatNumber(1000)} ${currency}` : currency;
   return [
     formatUnitHeading(t('outlook:cut'), 'volume', unitSystem),
-    ...(['income', 'cost', 'net'] as const).map((key) => `${t(`outlook:${key}`)}, ${currency}`),
+    ...(['income', 'cost', 'net'] as const).map((key) => `${t(`outlook:${key}`)}, ${unit}`),
   ];
 }
 
 /** In the order of listMoneyHeadings. */
-export function listMoneyCells(totals: PlanTotals, unitSystem: UnitSystem, fractionDigits: number): string[] {
+export function listMoneyCells(totals: PlanTotals, unitSystem: UnitSystem, precision: MoneyPrecision): string[] {
+  const fractionDigits = precision === 'cents' ? 2 : 0;
   return [
     formatQuantityValue(totals.totalVolumeM3, 'volume', unitSystem),
     ...[totals.totalValue, totals.totalCost, totals.netValue].map((value) =>
-      formatNumber(value, fractionDigits, fractionDigits),
+      formatNumber(precision === 'thousands' ? value / 1000 : value, fractionDigits, fractionDigits),
     ),
   ];
 }
@@ -81,7 +85,7 @@ export function formatOutlookTotals(
   };
 }
 
-export function createMoneySection(outlook: Outlook, format: OutlookFormat, fractionDigits: number): OutlookSection {
+export function createMoneySection(outlook: Outlook, format: OutlookFormat, precision: MoneyPrecision): OutlookSection {
   const { planYears, firstYear, lastYear, laterActionCount } = outlook;
   const overdueCount = planYears[0].work.filter(({ action }) => action.plannedYear < firstYear).length;
   const footnotes = [
@@ -91,12 +95,12 @@ export function createMoneySection(outlook: Outlook, format: OutlookFormat, frac
   ];
   return {
     title: t('outlook:money.title'),
-    headings: [t('outlook:year'), ...listMoneyHeadings(format)],
+    headings: [t('outlook:year'), ...listMoneyHeadings(format, precision)],
     rows: planYears.map((planYear) => [
       String(planYear.year),
-      ...listMoneyCells(planYear, format.unitSystem, fractionDigits),
+      ...listMoneyCells(planYear, format.unitSystem, precision),
     ]),
-    totals: [t('outlook:total'), ...listMoneyCells(outlook.totals, format.unitSystem, fractionDigits)],
+    totals: [t('outlook:total'), ...listMoneyCells(outlook.totals, format.unitSystem, precision)],
     footnote: footnotes.filter(Boolean).join(' '),
   };
 }
@@ -116,7 +120,7 @@ export function createTimberSection(
     chart: {
       series: [
         { label: standing, color: colors.green },
-        { label: t('outlook:timber.growthShare'), color: classColors.age[2] },
+        { label: growth, color: classColors.age[2] },
         { label: removal, color: colors.amber },
       ],
       columns: timberYears.map(({ year, volumeM3, growthM3, removalM3 }) => ({

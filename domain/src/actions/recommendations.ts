@@ -23,12 +23,16 @@ const MAX_YEAR_SHIFT = 5;
 export interface RecommendedWork extends Pick<Action, 'type' | 'plannedYear' | 'volumeM3' | 'assortments'> {
   /** Equal on every phone, and before and after a split. The action's id is derived from it. */
   key: string;
-  recommendation: Recommendation;
+  recommendation: Recommendation & { originId: string };
   /** The stand, or the parts that it has been split into. */
   compartments: Compartment[];
   areaM2: number;
   /** The stand is protected, or may not be cut as recommended. */
   isRestricted: boolean;
+}
+
+function getRecommendationKey({ originId, type, method, year }: NonNullable<Action['recommendation']>): string {
+  return [originId, type, method, year].join('/');
 }
 
 /** The id of the stand that `compartment` was first a part of. */
@@ -80,6 +84,10 @@ export function listRecommendedWork(versions: PlanRecords, now: Date): Recommend
   const actions = versions.actions.filter(({ deleted }) => !deleted);
   const compartments = versions.compartments.filter(({ deleted }) => !deleted);
   const coveringActions = indexCoveringActions(versions.actions, getCompartment);
+  // An action keeps its recommendation when it is deleted or moved to another stand, and loses it by Undo alone.
+  const adoptedKeys = new Set(
+    versions.actions.flatMap(({ recommendation }) => recommendation ?? []).map(getRecommendationKey),
+  );
   const getTimber = createTimberLookup(actions, getPlanningDate(now));
   const entries = compartments.flatMap((compartment) => {
     if (compartment.recommendations.length === 0) return [];
@@ -89,10 +97,11 @@ export function listRecommendedWork(versions: PlanRecords, now: Date): Recommend
     const isBanned = compartment.isProtected || open.some((next) => isCutting(next) && isRestricted(compartment, next));
     return open
       .filter((recommendation) => !covered.has(recommendation))
-      .map((recommendation) => {
-        const key = [originId, recommendation.type, recommendation.method, recommendation.year].join('/');
-        const followsFelling = open.slice(0, open.indexOf(recommendation)).some(({ type }) => type === 'finalFelling');
-        return { key, recommendation, compartment, isBanned, followsFelling };
+      .flatMap((entry) => {
+        const recommendation = { ...entry, originId };
+        const key = getRecommendationKey(recommendation);
+        const followsFelling = open.slice(0, open.indexOf(entry)).some(({ type }) => type === 'finalFelling');
+        return adoptedKeys.has(key) ? [] : { key, recommendation, compartment, isBanned, followsFelling };
       });
   });
   if (entries.length === 0) return [];

@@ -4,7 +4,8 @@ import type { EditableEntity, EntityRecord, RecordByEntity } from '../records/en
 /**
  * A `sideEffect` applies only to the values that it was made on. An `import` never brings a deleted record back.
  * A `recovery` resends a version of the server that a database restore lost. A `creation` is ignored, without a
- * notice, when an undeleted record, or a deleted action with a `recommendation`, has its id.
+ * notice, when an undeleted record, or a deleted action with a `recommendation`, has its id. A deleted
+ * `creation` undoes one, unless a colleague has made or edited the record.
  */
 export const CHANGE_KINDS = ['sideEffect', 'import', 'recovery', 'creation'] as const;
 export type ChangeKind = (typeof CHANGE_KINDS)[number];

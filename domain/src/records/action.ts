@@ -67,8 +67,8 @@ export const actionSchema = z.object({
   damageIds: z.array(idSchema).max(MAX_SALVAGED_RECORD_COUNT).default([]),
   /** The final felling that this planting follows. */
   precedingActionId: allowEmpty(idSchema),
-  /** The imported recommendation that it was adopted from, as it was then. */
-  recommendation: allowEmpty(recommendedWorkSchema),
+  /** The imported recommendation that it was adopted from, as it was then, and its stand before any split. */
+  recommendation: allowEmpty(recommendedWorkSchema.extend({ originId: idSchema })),
 });
 
 export type Action = z.output<typeof actionSchema>;

@@ -21,6 +21,7 @@ import {
   MISSING_RESHAPE_ID,
   type RecordHistory,
 } from './recordHistory.ts';
+import { resolveCreation } from './resolveCreation.ts';
 
 export type ApplyResult = Pick<MergeResult, 'defeatedBy' | 'losses' | 'hasLostValues'> & Pick<ReshapePart, 'replaced'>;
 
@@ -140,19 +141,19 @@ function createStoredRecord(state: ConflictState, change: AnalyzedChange, reshap
   } as RecordEdit);
 }
 
-/** Writes what applies of `change` to `state`, unless it is defeated. Throws RuleError. */
+/** Writes what applies of `incoming` to `state`, unless it is defeated. Throws RuleError. */
 export function applyChange(
   state: ConflictState,
-  change: AnalyzedChange,
+  incoming: AnalyzedChange,
   options: MergeOptions,
   reshapeId?: string,
 ): ApplyResult {
-  const [record, history] = [state.getStored(change), state.getHistory(change)];
+  const [record, history] = [state.getStored(incoming), state.getHistory(incoming)];
+  const resolved = incoming.kind === 'creation' && record ? resolveCreation(incoming, record, history) : incoming;
+  const change = resolved ?? incoming;
   const isObsolete =
     change.kind === 'link' ? record?.deleted : change.kind === 'recovery' && change.fields.length === 0;
-  // Deleting an adopted action declines its recommendation, which a second adoption must not undo.
-  const isDeclined = record && 'recommendation' in record && record.recommendation !== null;
-  if (change.kind === 'creation' && record && (!record.deleted || isDeclined)) {
+  if (record && !resolved) {
     // The author's next edits must not conflict with the initial values, which the author would have written too.
     const changeIds = [...change.seen.changeIds, getFieldVersion(record, '*').changeId];
     noteAuthorVersion(state, { ...change, seen: { ...change.seen, changeIds } });

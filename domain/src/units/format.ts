@@ -26,7 +26,8 @@ function getFormatter(
 // Hermes on iOS formats a tie to the even digit. The epsilon keeps 1.005, whose product falls just below 100.5, a tie.
 export function roundHalfAwayFromZero(value: number, fractionDigits: number): number {
   const scale = 10 ** fractionDigits;
-  return (Math.sign(value) * Math.round(Math.abs(value) * scale * (1 + Number.EPSILON))) / scale;
+  // Adding 0 turns -0, which Intl prints with its sign, into 0.
+  return (Math.sign(value) * Math.round(Math.abs(value) * scale * (1 + Number.EPSILON))) / scale + 0;
 }
 
 /** Minimum and maximum fraction digits. */

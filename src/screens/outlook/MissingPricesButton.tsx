@@ -5,7 +5,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { t } from '../../i18n/i18n.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
-import { fillPlanPrices, selectRepricedActions } from '../../store/planning/pricingThunks.ts';
+import { fillPlanPrices, selectRepricedActions } from '../../store/bulk/planPricingThunks.ts';
 import type { PlanListProps } from '../../types/planListProps.ts';
 
 /** Fills the missing prices and costs that the price list has, or else opens the list. */
@@ -16,8 +16,11 @@ export function MissingPricesButton({ propertyId }: PlanListProps): ReactElement
   const count = useAppSelector((state) => selectRepricedActions(state, propertyId).length);
 
   async function fillPrices(): Promise<void> {
-    await dispatch(fillPlanPrices(propertyId));
-    showMessage(t('outlook:priced', { count }));
+    const { changedCount, undoChange } = await dispatch(fillPlanPrices(propertyId));
+    showMessage(t('outlook:priced', { count: changedCount }), {
+      label: t('common:undo'),
+      onPress: () => dispatch(undoChange),
+    });
   }
 
   return (

@@ -9,7 +9,13 @@ import { colors, spacing, type Tone, typography } from '../../theme/theme.ts';
 import type { OutlookChart, OutlookSection } from '../../utils/outlookTexts.ts';
 
 const CHART_HEIGHT = 110;
-const CHARACTER_WIDTH = 0.56 * typography.label.fontSize;
+const CHARACTER_WIDTH = 0.6 * typography.label.fontSize;
+const CELL_GAP = 5;
+
+/** A separator is half as wide as a digit. */
+function estimateTextWidth(text: string): number {
+  return (CHARACTER_WIDTH * (text.length + text.replace(/[\s,.]/g, '').length)) / 2;
+}
 
 /** Hidden from screen readers, which get the same values from the table. */
 function ColumnChart({ series, columns, isStacked, maxValue }: OutlookChart): ReactElement {
@@ -64,8 +70,8 @@ function FigureTable({ title, headings, rows, totals }: OutlookSection): ReactEl
   const { fontScale } = useWindowDimensions();
   const allRows = [headings.map((heading) => heading.replace(', ', '\n')), ...rows, totals];
   const widths = headings.map((_heading, index) => {
-    const lengths = allRows.flatMap((cells) => cells[index].split('\n')).map(({ length }) => length);
-    return (Math.max(...lengths) * CHARACTER_WIDTH + spacing.xs) * fontScale;
+    const lines = allRows.flatMap((cells) => cells[index].split('\n'));
+    return (Math.max(...lines.map(estimateTextWidth)) + CELL_GAP) * fontScale;
   });
   return (
     <ScrollView horizontal persistentScrollbar tabIndex={0} contentContainerStyle={styles.grow}>

@@ -38,14 +38,14 @@ interface WorkCardProps {
 function WorkCard({ work, isChecked, onToggle }: WorkCardProps): ReactElement {
   const { formatQuantity } = useUnits();
   const getDisplayNumber = useDisplayNumber();
+  const amounts = joinDetails(
+    formatQuantity(roundAreaHa(work.areaM2), 'area'),
+    work.volumeM3 > 0 && formatQuantity(work.volumeM3, 'volume'),
+  );
   return (
     <ListCard
       title={formatRecommendation(work.recommendation)}
-      subtitle={joinDetails(
-        formatCompartmentNumbers(work.compartments.map(getDisplayNumber)),
-        formatQuantity(roundAreaHa(work.areaM2), 'area'),
-        work.volumeM3 > 0 && formatQuantity(work.volumeM3, 'volume'),
-      )}
+      subtitle={`${formatCompartmentNumbers(work.compartments.map(getDisplayNumber))}\n${amounts}`}
       icon={ACTION_TYPE_ICONS[work.type]}
       tone="information"
       pills={

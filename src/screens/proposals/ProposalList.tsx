@@ -1,11 +1,17 @@
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { getProposalState } from '@latvus/domain/proposals/proposalTransitions.ts';
 import { sumValuesByCurrency } from '@latvus/domain/proposals/totals.ts';
 import { type Proposal, PROPOSAL_STATUSES, type ProposalStatus } from '@latvus/domain/records/proposal.ts';
 import { formatMoney } from '@latvus/domain/units/format.ts';
 
+import { AppButton } from '../../components/AppButton.tsx';
+import { CardList } from '../../components/CardList.tsx';
+import { EmptyState } from '../../components/EmptyState.tsx';
 import { FigureGrid, FigureTile } from '../../components/FigureTile.tsx';
+import { FilterChips } from '../../components/FilterChips.tsx';
+import { Screen } from '../../components/Screen.tsx';
+import { SectionTitle } from '../../components/SectionTitle.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
@@ -16,11 +22,13 @@ import { groupProposals } from '../../utils/offerDeadlines.ts';
 import type { PlanListProps } from '../../types/planListProps.ts';
 import { PROPOSAL_APPEARANCE } from '../../components/planning/proposalAppearance.ts';
 import { ProposalCard } from '../../components/planning/ProposalCard.tsx';
-import { PlanList } from '../../components/planning/PlanList.tsx';
 import { t } from '../../i18n/i18n.ts';
 
-function renderProposalCard(proposal: Proposal): ReactElement {
-  return <ProposalCard proposal={proposal} />;
+/** A string is a heading. */
+type Row = Proposal | string;
+
+function renderRow({ item }: { item: Row }): ReactElement {
+  return typeof item === 'string' ? <SectionTitle>{item}</SectionTitle> : <ProposalCard proposal={item} />;
 }
 
 interface StatusTileProps {
@@ -50,37 +58,54 @@ export function ProposalList({ propertyId }: PlanListProps): ReactElement {
   const navigation = useAppNavigation();
   const proposals = useAppSelector((state) => selectProposals(state, propertyId));
   const timeMs = useAppSelector(selectPlanningTimeMs);
-  const createRows = useCallback(
-    (matches: Proposal[]) =>
-      groupProposals(matches, new Date(timeMs)).flatMap(({ group, members }) => [
-        t(`proposals:list.groups.${group}`),
-        ...members,
-      ]),
-    [timeMs],
+  const [status, setStatus] = useState<ProposalStatus | null>(null);
+  const matches = proposals.filter((proposal) => !status || proposal.status === status);
+  const rows = groupProposals(matches, new Date(timeMs)).flatMap(({ group, members }): Row[] => [
+    t(`proposals:list.groups.${group}`),
+    ...members,
+  ]);
+  const statusOptions = PROPOSAL_STATUSES.map((value) => ({ value, label: t(`records:proposalStatuses.${value}`) }));
+  const footer = propertyId && (
+    <AppButton
+      label={t('proposals:list.create')}
+      icon="plus"
+      onPress={() => navigation.navigate('ProposalActions', { propertyId })}
+    />
   );
   return (
-    <PlanList
-      namespace="proposals"
-      icon="file-sign"
-      records={proposals}
-      statusOptions={PROPOSAL_STATUSES.map((value) => ({
-        value,
-        label: t(`records:proposalStatuses.${value}`),
-        emptyTitle: t(`proposals:list.noMatches.${value}`),
-      }))}
-      createRows={createRows}
-      renderCard={renderProposalCard}
-      renderHeader={(statusFilter) => (
-        <>
-          <FigureGrid>
-            <StatusTile caption={t('proposals:list.awaitingReply')} status="sent" proposals={proposals} />
-            <StatusTile caption={t('records:proposalStatuses.accepted')} status="accepted" proposals={proposals} />
-          </FigureGrid>
-          {statusFilter}
-        </>
-      )}
-      onCreate={propertyId ? () => navigation.navigate('ProposalActions', { propertyId }) : undefined}
-    />
+    <Screen isScrollable={false} footer={footer}>
+      <CardList
+        data={rows}
+        keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+        getItemType={(row) => typeof row}
+        header={
+          proposals.length > 0 && (
+            <>
+              <FigureGrid>
+                <StatusTile caption={t('proposals:list.awaitingReply')} status="sent" proposals={proposals} />
+                <StatusTile caption={t('records:proposalStatuses.accepted')} status="accepted" proposals={proposals} />
+              </FigureGrid>
+              <FilterChips
+                label={t('proposals:list.statusFilter')}
+                options={[{ value: null, label: t('common:all') }, ...statusOptions]}
+                value={status}
+                onChange={setStatus}
+              />
+            </>
+          )
+        }
+        emptyState={
+          <EmptyState
+            icon="file-sign"
+            title={t(
+              status && proposals.length > 0 ? `proposals:list.noMatches.${status}` : 'proposals:list.emptyTitle',
+            )}
+            message={t('proposals:list.emptyMessage')}
+          />
+        }
+        renderItem={renderRow}
+      />
+    </Screen>
   );
 }
 

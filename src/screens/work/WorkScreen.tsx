@@ -63,5 +63,5 @@ export function WorkScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   sectionBar: { borderBottomWidth: 1, borderBottomColor: colors.separator, backgroundColor: colors.card },
-  sections: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, ...contentColumn },
+  sections: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm, ...contentColumn },
 });

@@ -98,7 +98,7 @@ export function renderForestPlanDocument(outlook: Outlook, details: PlanDetails,
       ${renderFacts(parties, 'plain')} ${renderFacts(forestFigures, 'tiles')}
       ${renderFacts(formatOutlookTotals(outlook, format), 'tiles')}
       ${warnings.length > 0 && html`<p class="notice note">${warnings.join('\n')}</p>`}
-      ${[createMoneySection(outlook, format, 2), createTimberSection(outlook, format), createAgeSection(outlook, format)].map(renderSection)}
+      ${[createMoneySection(outlook, format, 'cents'), createTimberSection(outlook, format), createAgeSection(outlook, format)].map(renderSection)}
       ${renderProgramme(outlook, format)} ${renderPlanMaps(sheets, outlook, workIndex, context)}
       <section class="page">
         ${renderStandBook(outlook, workIndex, sheets.length > 1 ? sheetNumbers : null, unitSystem)}

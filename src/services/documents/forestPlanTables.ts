@@ -92,7 +92,7 @@ export function renderProgramme({ planYears, totals }: Outlook, format: OutlookF
     t('outlook:year'),
     t('outlook:document.work'),
     formatUnitHeading(t('common:area'), 'area', unitSystem),
-    ...listMoneyHeadings(format),
+    ...listMoneyHeadings(format, 'cents'),
   ];
   const entries = planYears.map((planYear) => {
     const { year, work } = planYear;
@@ -101,7 +101,7 @@ export function renderProgramme({ planYears, totals }: Outlook, format: OutlookF
         ${renderRow([String(year), t('outlook:document.noWork')], 2)}
       </tbody>`;
     const summary = t('actions:actionCount', { count: work.length });
-    const yearRow = renderRow([String(year), summary, '', ...listMoneyCells(planYear, unitSystem, 2)], 2, 'year');
+    const yearRow = renderRow([String(year), summary, '', ...listMoneyCells(planYear, unitSystem, 'cents')], 2, 'year');
     return [...groupByKey(sortWork(work), ({ action }) => formatActionName(action))].map(([name, group], index) => {
       const ground = group.flatMap((entry) => entry.ground);
       const numbers = sortByNumber([...new Set(ground.map(({ compartment }) => compartment))]).map(
@@ -111,7 +111,7 @@ export function renderProgramme({ planYears, totals }: Outlook, format: OutlookF
       return renderEntry(
         [
           index === 0 && yearRow,
-          renderRow(['', name, area, ...listMoneyCells(calculatePlanTotals(group), unitSystem, 2)], 2),
+          renderRow(['', name, area, ...listMoneyCells(calculatePlanTotals(group), unitSystem, 'cents')], 2),
         ],
         headings.length,
         numbers.length > 0 && t('planning:compartments', { numbers: numbers.join(', '), count: numbers.length }),
@@ -122,7 +122,7 @@ export function renderProgramme({ planYears, totals }: Outlook, format: OutlookF
     t('documents:total'),
     '',
     '',
-    ...listMoneyCells(totals, unitSystem, 2),
+    ...listMoneyCells(totals, unitSystem, 'cents'),
   ]);
 }
 

@@ -117,15 +117,41 @@ test('Undo frees the recommendations, and keeps actions that were edited or offe
   expect(device.state.data.notices.size).toBe(0);
 });
 
-test('a proposal from the stand takes its planned cutting', async ({ scenario, device, compartment }) => {
+test('a proposal from the stand takes its planned cutting, for this year if it is overdue', async ({
+  scenario,
+  device,
+  compartment,
+}) => {
   await scenario.adoptAll(device);
+  await saveFields(device, 'action', scenario.listActions(device)[0], { plannedYear: YEAR - 1 });
   await splitAt(device, compartment, SPLIT_LONGITUDE);
   const proposal = await device.dispatch(
     createHarvestProposal(selectCompartments(device.state, compartment.propertyId)),
   );
   const [thinning, ...others] = scenario.listActions(device);
-  expect(proposal.actionIds).toEqual([thinning.id]);
+  expect([proposal.actionIds, thinning.plannedYear]).toEqual([[thinning.id], YEAR]);
   expect(others).toHaveLength(2);
+});
+
+test('an adoption that is undone offline stays undone', async ({ scenario, device, benDevice }) => {
+  device.setConnected(false);
+  for (let count = 0; count < 2; count++) await device.dispatch((await scenario.adoptAll(device)).undoThunk);
+  await syncInOrder([device, benDevice]);
+  expect(scenario.listActions(benDevice)).toEqual([]);
+  expect(scenario.listOpen(benDevice)).toHaveLength(3);
+});
+
+test('the removal of seed trees gets no volume, since their felling leaves none', async ({
+  scenario,
+  device,
+  compartment,
+}) => {
+  const recommendations = [
+    { type: 'finalFelling', method: 'seedTrees', year: YEAR, volumeM3Ha: 260 },
+    { type: 'thinning', method: 'overstoreyRemoval', year: YEAR + 6, volumeM3Ha: 40 },
+  ];
+  await saveFields(device, 'compartment', compartment, { recommendations });
+  expect(scenario.listOpen(device).map(({ volumeM3 }) => volumeM3)).toEqual([262, 0]);
 });
 
 test('a newer file that moves the years adds only the new work', async ({ scenario, device, compartment }) => {
@@ -174,6 +200,29 @@ describe.for(SYNC_ORDERS)('when the %s adoption syncs first', (order) => {
       expect([phone.state.data.notices.size, phone.status.rejectedCount, scenario.listOpen(phone)]).toEqual([0, 0, []]);
     }
   });
+
+  test.for(['earlier', 'later'])(
+    'undoing the %s adoption leaves the other one',
+    async (undone, { scenario, device, benDevice }) => {
+      async function adoptOn(phone, isUndone) {
+        const { undoThunk } = await scenario.adoptAll(phone);
+        if (isUndone) await phone.dispatch(undoThunk);
+        else await saveFields(phone, 'action', scenario.listActions(phone)[2], { plannedYear: YEAR + 6 });
+      }
+      await editConcurrently(
+        scenario,
+        order,
+        () => adoptOn(device, undone === 'earlier'),
+        () => adoptOn(benDevice, undone === 'later'),
+      );
+      for (const phone of [device, benDevice]) {
+        expect(
+          scenario.listActions(phone).map(({ plannedYear, recommendation }) => plannedYear - recommendation.year),
+        ).toEqual([0, 0, 3]);
+        expect(phone.state.data.notices.size).toBe(0);
+      }
+    },
+  );
 
   test('a stand that one phone has split is planned once', async ({ scenario, device, benDevice, compartment }) => {
     const splitAndAdopt = () => splitAt(device, compartment, SPLIT_LONGITUDE).then(() => scenario.adoptAll(device));

@@ -5,40 +5,31 @@ import { listRecommendedWork, type RecommendedWork } from '@latvus/domain/action
 import { calculateListCost } from '@latvus/domain/pricing/priceListLookup.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
 import { createRecord } from '@latvus/domain/records/createRecord.ts';
+import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import { listChangedFields } from '@latvus/domain/sync/fieldGroups.ts';
 
 import { t } from '../../i18n/i18n.ts';
 import { selectCurrentTime } from '../core/clockSelectors.ts';
 import type { AppThunk, RootState } from '../core/storeTypes.ts';
 import { selectPropertyVersions, selectRecord, selectRecordVersion } from '../records/recordSelectors.ts';
-import { saveSeparately } from '../records/recordThunks.ts';
+import { saveGroups, saveSeparately } from '../records/recordThunks.ts';
 import { createActionEdit, selectDefaultPrices } from './actionThunks.ts';
 import { selectPriceList, selectUnreservedActions } from './planSelectors.ts';
 import { selectPlanningTimeMs } from './timberSelectors.ts';
 
-/** Every phone derives the same id, so two users who adopt a recommendation make one action. */
-function deriveActionId({ key }: RecommendedWork): string {
-  return deriveUuid(key, deriveUuid.URL);
-}
-
-/** An action keeps its `recommendation` when it is deleted or moved to another stand, and loses it by Undo alone. */
 export const selectRecommendedWork = createSelector(
   [
     (state: RootState, propertyId: string) => selectPropertyVersions(state, 'action', propertyId),
     (state: RootState, propertyId: string) => selectPropertyVersions(state, 'compartment', propertyId),
     selectPlanningTimeMs,
   ],
-  (actions, compartments, timeMs) => {
-    const takenIds = new Set(actions.filter((action) => action.recommendation || !action.deleted).map(({ id }) => id));
-    return listRecommendedWork({ actions, compartments }, new Date(timeMs)).filter(
-      (work) => takenIds.size === 0 || !takenIds.has(deriveActionId(work)),
-    );
-  },
+  (actions, compartments, timeMs) => listRecommendedWork({ actions, compartments }, new Date(timeMs)),
 );
 
 function createAdoptedAction(state: RootState, work: RecommendedWork): Action {
   const { type, plannedYear, recommendation, compartments, areaM2 } = work;
-  const id = deriveActionId(work);
+  // Every phone derives the same id, so two users who adopt a recommendation make one action.
+  const id = deriveUuid(work.key, deriveUuid.URL);
   return createRecord('action', {
     id,
     changeId: selectRecordVersion(state, 'action', id)?.changeId,
@@ -65,7 +56,7 @@ function undoAdoption(propertyId: string, adopted: readonly Action[]): AppThunk 
           adoptedById.has(action.id) && listChangedFields('action', action, adoptedById.get(action.id)).length === 0,
       )
       .map((action) => createActionEdit({ ...action, deleted: true, recommendation: null }));
-    return dispatch(saveSeparately(edits));
+    return dispatch(saveSeparately(edits, { kind: 'creation' }));
   };
 }
 
@@ -76,11 +67,14 @@ export function adoptRecommendations(
 ): AppThunk<Promise<{ actionCount: number; undoThunk: AppThunk }>> {
   return async (dispatch, getState) => {
     const chosenKeys = new Set(keys);
-    const actions = selectRecommendedWork(getState(), propertyId)
-      .filter(({ key }) => chosenKeys.has(key))
-      .map((work) => createAdoptedAction(getState(), work));
-    await dispatch(saveSeparately(actions.map(createActionEdit), { kind: 'creation' }));
-    const savedActions = actions.flatMap(({ id }) => selectRecord(getState(), 'action', id) ?? []);
-    return { actionCount: actions.length, undoThunk: undoAdoption(propertyId, savedActions) };
+    const createGroups = (): RecordEdit[][] =>
+      selectRecommendedWork(getState(), propertyId)
+        .filter(({ key }) => chosenKeys.has(key))
+        .map((work) => createAdoptedAction(getState(), work))
+        .filter(({ id }) => !selectRecord(getState(), 'action', id))
+        .map((action) => [createActionEdit(action)]);
+    const groups = await dispatch(saveGroups([propertyId], createGroups, { kind: 'creation' }));
+    const adopted = groups.flat().flatMap((edit) => (edit.entity === 'action' ? edit.record : []));
+    return { actionCount: adopted.length, undoThunk: undoAdoption(propertyId, adopted) };
   };
 }

@@ -16,7 +16,7 @@ import { saveActions } from './actionThunks.ts';
 import { adoptRecommendations, selectRecommendedWork } from './adoptionThunks.ts';
 import { shareForestPlan } from './documentThunks.ts';
 import { selectActions, selectCompartments } from './planSelectors.ts';
-import { fillPlanPrices } from './pricingThunks.ts';
+import { fillPlanPrices } from '../bulk/planPricingThunks.ts';
 import { selectOutlook, selectTimberLookup } from './timberSelectors.ts';
 
 const YEAR = new Date().getFullYear();

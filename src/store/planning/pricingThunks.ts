@@ -1,19 +1,14 @@
-import { createSelector } from '@reduxjs/toolkit';
-
-import { sumAreaM2 } from '@latvus/domain/geometry/area.ts';
-import { calculateListCost, fillMissingPrices } from '@latvus/domain/pricing/priceListLookup.ts';
 import { calculateSettlement, settleActions } from '@latvus/domain/proposals/settlement.ts';
 import type { Action, ActionType } from '@latvus/domain/records/action.ts';
 import type { PriceList } from '@latvus/domain/records/priceList.ts';
 import type { Proposal } from '@latvus/domain/records/proposal.ts';
-import { getActionGround } from '@latvus/domain/timber/actionGround.ts';
 
 import type { AppThunk } from '../core/storeTypes.ts';
 import { selectRecordVersion } from '../records/recordSelectors.ts';
-import { saveRecords, saveSeparately } from '../records/recordThunks.ts';
-import { changeActionScope, createActionEdit, saveActions, selectPrefilledPricing } from './actionThunks.ts';
+import { saveRecords } from '../records/recordThunks.ts';
+import { changeActionScope, saveActions, selectPrefilledPricing } from './actionThunks.ts';
 import { updateOpenActions } from './completionThunks.ts';
-import { selectPlanLookup, selectPriceList, selectUnreservedActions } from './planSelectors.ts';
+import { selectPlanLookup } from './planSelectors.ts';
 
 /** Makes `action` another kind of cutting, with that kind's estimated volume and prices. */
 export function switchCuttingType(action: Action, type: ActionType): AppThunk {
@@ -55,22 +50,4 @@ export function savePriceList(record: PriceList): AppThunk {
   return async (dispatch) => {
     await dispatch(saveRecords([{ entity: 'priceList', record }]));
   };
-}
-
-/** The open actions outside proposals to which the price list adds a missing price or cost, with those added. */
-export const selectRepricedActions = createSelector(
-  [selectUnreservedActions, selectPlanLookup, selectPriceList],
-  (actions, { getCompartment }, priceList) =>
-    actions.flatMap((action): Action[] => {
-      const pricing = fillMissingPrices(action, action.type, priceList);
-      const compartments = action.compartmentIds.flatMap((id) => getCompartment(id) ?? []);
-      const cost =
-        action.cost || calculateListCost(action, sumAreaM2(getActionGround(action, compartments)), priceList);
-      return pricing.pricePerM3 === action.pricePerM3 && cost === action.cost ? [] : [{ ...action, ...pricing, cost }];
-    }),
-);
-
-export function fillPlanPrices(propertyId: string | undefined): AppThunk {
-  return (dispatch, getState) =>
-    dispatch(saveSeparately(selectRepricedActions(getState(), propertyId).map(createActionEdit)));
 }

@@ -16,7 +16,7 @@ import {
 } from '@latvus/domain/records/proposal.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
-import { selectCurrentTime } from '../core/clockSelectors.ts';
+import { selectCurrentTime, selectCurrentYear } from '../core/clockSelectors.ts';
 import { createActionEdit, createPrefilledAction, saveActions } from './actionThunks.ts';
 import { selectRecord } from '../records/recordSelectors.ts';
 import { saveRecords } from '../records/recordThunks.ts';
@@ -58,13 +58,18 @@ export function createProposal(actions: readonly Action[], original?: Proposal):
 
 /** Saves a draft with one cutting for each of `compartments`: the planned one, or a new one of the recommended kind. */
 export function createHarvestProposal(compartments: readonly Compartment[]): AppThunk<Promise<Proposal>> {
-  return (dispatch, getState, { services }) => {
+  return async (dispatch, getState, { services }) => {
     const cuttings = sortByNumber(compartments).map(
       ({ id, propertyId }) =>
         selectPlannedCuttings(getState(), propertyId).get(id) ??
         createPrefilledAction(getState(), { id: services.createId(), propertyId, compartmentIds: [id] }),
     );
-    return dispatch(createProposal([...new Set(cuttings)]));
+    const proposal = await dispatch(createProposal([...new Set(cuttings)]));
+    // An overdue cutting is offered for this year.
+    const plannedYear = selectCurrentYear(getState());
+    const overdue = selectProposalActions(getState(), proposal).filter((action) => action.plannedYear < plannedYear);
+    await dispatch(saveRecords(overdue.map((action) => createActionEdit({ ...action, plannedYear }))));
+    return proposal;
   };
 }
 

@@ -37,7 +37,6 @@ export default {
   timber: {
     title: 'Standing volume and growth',
     growth: 'Growth',
-    growthShare: 'The year’s growth',
     removal: 'Removal',
     standing: 'Standing',
     footnote:

@@ -37,7 +37,6 @@ export default {
   timber: {
     title: 'Puusto ja kasvu',
     growth: 'Kasvu',
-    growthShare: 'Vuoden kasvu',
     removal: 'Poistuma',
     standing: 'Puusto',
     footnote:

@@ -37,7 +37,6 @@ export default {
   timber: {
     title: 'Virkesförråd och tillväxt',
     growth: 'Tillväxt',
-    growthShare: 'Årets tillväxt',
     removal: 'Avgång',
     standing: 'Förråd',
     footnote:
