@@ -12,6 +12,7 @@ import { startTestServer } from '../../../dev/test/testServer.ts';
 import { addTileSourceCommand } from '../cli/addTileSourceCommand.ts';
 import { removeLayerCommand } from '../cli/sharedLayerCommands.ts';
 import { createSolidPng } from '../processing/raster/test/archiveFiles.ts';
+import { VECTOR_ARCHIVE_NAME } from '../processing/raster/archives/vectorArchive.ts';
 import { getVersionDirectory } from '../services/layers/layerFiles.ts';
 
 const directory = createSuiteDirectory();
@@ -36,9 +37,8 @@ test('a vector basemap is served from its file, to its team, until it is removed
     teamId: admin.user.teamId,
   });
   expect(layer).toMatchObject({ tileFormat: 'vector', maxZoom: 15, bounds: [23.95, 59.98, 24.05, 60.02] });
-  expect(
-    readdirSync(layerDirectory).map((name) => readFileSync(join(layerDirectory, name)).equals(readFileSync(path))),
-  ).toEqual([true]);
+  expect(readdirSync(layerDirectory).sort()).toEqual(['byte-count', VECTOR_ARCHIVE_NAME]);
+  expect(readFileSync(join(layerDirectory, VECTOR_ARCHIVE_NAME)).equals(readFileSync(path))).toBe(true);
 
   const address = '10/580/297';
   for (const encoding of ['gzip', 'identity']) {
