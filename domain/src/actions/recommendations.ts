@@ -15,6 +15,7 @@ import { groupByKey } from '../utils/groupByKey.ts';
 import { estimateRemovalM3 } from './volumeEstimate.ts';
 
 type Recommendation = Compartment['recommendations'][number];
+type AdoptedRecommendation = NonNullable<Action['recommendation']>;
 
 /** A newer file moves the same work by a few years, while a stand is rarely treated alike twice in this time. */
 const MAX_YEAR_SHIFT = 5;
@@ -26,12 +27,14 @@ export interface RecommendedWork extends Pick<Action, 'type' | 'plannedYear' | '
   recommendation: Recommendation & { originId: string };
   /** The stand, or the parts that it has been split into. */
   compartments: Compartment[];
+  /** The same work in the stands that were merged into these, which a phone without the merge would adopt apart. */
+  absorbedRecommendations: AdoptedRecommendation[];
   areaM2: number;
   /** The stand is protected, or may not be cut as recommended. */
   isRestricted: boolean;
 }
 
-function getRecommendationKey({ originId, type, method, year }: NonNullable<Action['recommendation']>): string {
+export function getRecommendationKey({ originId, type, method, year }: AdoptedRecommendation): string {
   return [originId, type, method, year].join('/');
 }
 
@@ -41,6 +44,28 @@ function findOriginId({ id, layoutChanges }: Compartment, getCompartment: Compar
   if (firstChange?.kind !== 'splitFrom') return id;
   const parent = getCompartment(firstChange.compartmentId);
   return parent ? findOriginId(parent, getCompartment) : firstChange.compartmentId;
+}
+
+function listAbsorbedRecommendations(
+  { layoutChanges }: Compartment,
+  getCompartment: CompartmentLookup,
+): AdoptedRecommendation[] {
+  return layoutChanges.flatMap(({ kind, compartmentId }) => {
+    const absorbed = kind === 'absorbed' ? getCompartment(compartmentId) : undefined;
+    if (!absorbed?.deleted) return [];
+    const originId = findOriginId(absorbed, getCompartment);
+    return [
+      ...absorbed.recommendations.map((entry) => ({ ...entry, originId })),
+      ...listAbsorbedRecommendations(absorbed, getCompartment),
+    ];
+  });
+}
+
+function isSameWork(
+  first: Pick<Recommendation, 'type' | 'method'>,
+  second: Pick<Recommendation, 'type' | 'method'>,
+): boolean {
+  return first.type === second.type && (first.type !== 'other' || first.method === second.method);
 }
 
 /** By compartment id, the open actions and the adopted ones. A deleted one was not relinked, so it is traced here. */
@@ -62,11 +87,9 @@ function findCovered(recommendations: readonly Recommendation[], actions: readon
   const pairs = actions.flatMap((action) =>
     recommendations.flatMap((recommendation) => {
       const source = action.recommendation ?? { type: action.type, method: null, year: action.plannedYear };
-      const isSameKind =
-        source.type === recommendation.type && (source.type !== 'other' || source.method === recommendation.method);
       const shiftYears = source.year && recommendation.year ? Math.abs(source.year - recommendation.year) : 0;
       const isNear = shiftYears <= MAX_YEAR_SHIFT || (!action.deleted && isActionOpen(action));
-      return isSameKind && isNear ? { action, recommendation, shiftYears } : [];
+      return isSameWork(source, recommendation) && isNear ? { action, recommendation, shiftYears } : [];
     }),
   );
   const covered = new Set<Recommendation>();
@@ -106,6 +129,7 @@ export function listRecommendedWork(versions: PlanRecords, now: Date): Recommend
   });
   if (entries.length === 0) return [];
 
+  const remainingOriginIds = new Set(compartments.map((compartment) => findOriginId(compartment, getCompartment)));
   const { cuttingIndex } = projectPlan({ actions, compartments }, now);
   return [...groupByKey(entries, ({ key }) => key)].flatMap(([key, group]): RecommendedWork[] => {
     const allowed = group.filter(({ isBanned }) => !isBanned);
@@ -120,6 +144,10 @@ export function listRecommendedWork(versions: PlanRecords, now: Date): Recommend
       type,
       plannedYear,
       compartments: stands,
+      absorbedRecommendations: stands
+        .flatMap((stand) => listAbsorbedRecommendations(stand, getCompartment))
+        .filter((other) => isSameWork(other, recommendation) && !remainingOriginIds.has(other.originId))
+        .filter((other) => !adoptedKeys.has(getRecommendationKey(other))),
       areaM2,
       isRestricted: allowed.length === 0,
       volumeM3: 0,

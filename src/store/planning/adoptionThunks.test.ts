@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 
+import { sumAreaM2 } from '@latvus/domain/geometry/area.ts';
+import { getActionGround } from '@latvus/domain/timber/actionGround.ts';
+
 import { createRectangle } from '../../../dev/test/recordPayloads.ts';
 import { saveMergedCompartment } from '../compartments/boundaryThunks.ts';
 import { selectTeam } from '../core/sessionSelectors.ts';
@@ -220,6 +223,27 @@ describe.for(SYNC_ORDERS)('when the %s adoption syncs first', (order) => {
           scenario.listActions(phone).map(({ plannedYear, recommendation }) => plannedYear - recommendation.year),
         ).toEqual([0, 0, 3]);
         expect(phone.state.data.notices.size).toBe(0);
+      }
+    },
+  );
+
+  test.for([false, true])(
+    'stands that one phone has merged are planned once (undone there: %s)',
+    async (isUndone, { scenario, anna, device, benDevice, compartment: { propertyId } }) => {
+      const payload = { ...createSortedCompartmentPayload(propertyId, 1), geometry: createRectangle(1, 2) };
+      await anna.save('compartment', { ...payload, recommendations: RECOMMENDATIONS });
+      async function mergeAndAdopt() {
+        await device.dispatch(saveMergedCompartment(selectCompartments(device.state, propertyId)));
+        const { undoThunk, actionCount } = await scenario.adoptAll(device);
+        expect(actionCount).toBe(3);
+        if (isUndone) await device.dispatch(undoThunk);
+      }
+      await editConcurrently(scenario, order, mergeAndAdopt, () => scenario.adoptAll(benDevice));
+      for (const phone of [device, benDevice]) {
+        const compartments = selectCompartments(phone.state, propertyId);
+        const ground = scenario.listActions(phone).flatMap((action) => getActionGround(action, compartments));
+        expect(sumAreaM2(ground) / sumAreaM2(compartments)).toBeCloseTo(RECOMMENDATIONS.length);
+        expect([compartments.length, phone.state.data.notices.size, phone.status.rejectedCount]).toEqual([1, 0, 0]);
       }
     },
   );

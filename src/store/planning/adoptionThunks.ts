@@ -1,7 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { v5 as deriveUuid } from 'uuid';
 
-import { listRecommendedWork, type RecommendedWork } from '@latvus/domain/actions/recommendations.ts';
+import {
+  getRecommendationKey,
+  listRecommendedWork,
+  type RecommendedWork,
+} from '@latvus/domain/actions/recommendations.ts';
 import { calculateListCost } from '@latvus/domain/pricing/priceListLookup.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
 import { createRecord } from '@latvus/domain/records/createRecord.ts';
@@ -26,13 +30,17 @@ export const selectRecommendedWork = createSelector(
   (actions, compartments, timeMs) => listRecommendedWork({ actions, compartments }, new Date(timeMs)),
 );
 
-function createAdoptedAction(state: RootState, work: RecommendedWork): Action {
+/** Every phone derives the same id, so two users who adopt a recommendation make one action. */
+function deriveIdentity(state: RootState, key: string): Pick<Action, 'id' | 'changeId'> {
+  const id = deriveUuid(key, deriveUuid.URL);
+  return { id, changeId: selectRecordVersion(state, 'action', id)?.changeId ?? null };
+}
+
+/** The action, then a deleted one for each absorbed recommendation, so that the server ignores its adoption. */
+function createAdoptedActions(state: RootState, work: RecommendedWork): Action[] {
   const { type, plannedYear, recommendation, compartments, areaM2 } = work;
-  // Every phone derives the same id, so two users who adopt a recommendation make one action.
-  const id = deriveUuid(work.key, deriveUuid.URL);
-  return createRecord('action', {
-    id,
-    changeId: selectRecordVersion(state, 'action', id)?.changeId,
+  const action = createRecord('action', {
+    ...deriveIdentity(state, work.key),
     propertyId: compartments[0].propertyId,
     compartmentIds: compartments.map((compartment) => compartment.id),
     type,
@@ -44,6 +52,14 @@ function createAdoptedAction(state: RootState, work: RecommendedWork): Action {
     recommendation,
     updatedAt: selectCurrentTime(state).toISOString(),
   });
+  const declinedActions = work.absorbedRecommendations.map((absorbed) => ({
+    ...action,
+    ...deriveIdentity(state, getRecommendationKey(absorbed)),
+    compartmentIds: [],
+    recommendation: absorbed,
+    deleted: true,
+  }));
+  return [action, ...declinedActions];
 }
 
 /** Deletes those of `adopted` that nobody has edited or offered since, and frees their recommendations. */
@@ -54,6 +70,11 @@ function undoAdoption(propertyId: string, adopted: readonly Action[]): AppThunk 
       .filter(
         (action) =>
           adoptedById.has(action.id) && listChangedFields('action', action, adoptedById.get(action.id)).length === 0,
+      )
+      .concat(
+        adopted
+          .flatMap(({ id, deleted }) => (deleted && selectRecordVersion(getState(), 'action', id)) || [])
+          .filter(({ deleted }) => deleted),
       )
       .map((action) => createActionEdit({ ...action, deleted: true, recommendation: null }));
     return dispatch(saveSeparately(edits, { kind: 'creation' }));
@@ -67,14 +88,18 @@ export function adoptRecommendations(
 ): AppThunk<Promise<{ actionCount: number; undoThunk: AppThunk }>> {
   return async (dispatch, getState) => {
     const chosenKeys = new Set(keys);
-    const createGroups = (): RecordEdit[][] =>
-      selectRecommendedWork(getState(), propertyId)
+    function createGroups(): RecordEdit[][] {
+      const actions = selectRecommendedWork(getState(), propertyId)
         .filter(({ key }) => chosenKeys.has(key))
-        .map((work) => createAdoptedAction(getState(), work))
-        .filter(({ id }) => !selectRecord(getState(), 'action', id))
-        .map((action) => [createActionEdit(action)]);
+        .flatMap((work) => createAdoptedActions(getState(), work))
+        .filter(({ id }) => !selectRecord(getState(), 'action', id));
+      return [...new Map(actions.map((action) => [action.id, [createActionEdit(action)]])).values()];
+    }
     const groups = await dispatch(saveGroups([propertyId], createGroups, { kind: 'creation' }));
     const adopted = groups.flat().flatMap((edit) => (edit.entity === 'action' ? edit.record : []));
-    return { actionCount: adopted.length, undoThunk: undoAdoption(propertyId, adopted) };
+    return {
+      actionCount: adopted.filter(({ deleted }) => !deleted).length,
+      undoThunk: undoAdoption(propertyId, adopted),
+    };
   };
 }
