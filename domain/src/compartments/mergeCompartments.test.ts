@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { createCompartment, createTestRecord } from '../geometry/test/records.ts';
 import { createRectangle } from '../geometry/test/shapes.ts';
 import { findHarvestCandidates } from '../harvest/harvestCandidates.ts';
+import { splitTimber } from '../timber/splitTimber.ts';
 import { createMergedCompartment, createMergeEdits } from './mergeCompartments.ts';
 
 const NOW = new Date('2027-01-01T12:00:00Z');
@@ -60,6 +61,18 @@ test('a part of unknown volume adds no timber, and its unknown height does not c
   expect(merged.meanHeightM).toBe(24);
   expect(findHarvestCandidates([merged], [], NOW)).toEqual([]);
   expect(createMergedCompartment(parts, [], NOW, 'unknown').volumeM3Ha).toBeNull();
+});
+
+test('a merged part that is split off again has its own volume and growth', () => {
+  const parts = [
+    { ...small, growthM3Ha: 9 },
+    { ...large, growthM3Ha: 3 },
+  ];
+  const merged = createMergedCompartment(parts, [], NOW);
+  expect(parts.map(({ geometry }) => splitTimber(merged, geometry))).toMatchObject([
+    { volumeM3Ha: expect.closeTo(100 + 7 * 9), growthM3Ha: expect.closeTo(9), volumeZones: [] },
+    { volumeM3Ha: expect.closeTo(300 + 7 * 3), growthM3Ha: expect.closeTo(3), volumeZones: [] },
+  ]);
 });
 
 test('deletes the smaller part and relinks its actions and damage', () => {

@@ -117,7 +117,14 @@ export const measurementShape = {
   /** The cuttings that a merge has already taken out of the values. */
   includedActionIds: createListSchema(idSchema),
   /** Merged parts that keep their own share of volumeM3Ha until it is measured again. */
-  volumeZones: createListSchema(z.object({ geometry: areaGeometrySchema, volumeM3Ha: z.number().nonnegative() })),
+  volumeZones: createListSchema(
+    z.object({
+      geometry: areaGeometrySchema,
+      volumeM3Ha: z.number().nonnegative(),
+      /** Its growth as a multiple of growthM3Ha. */
+      growthRatio: z.number().nonnegative().default(1),
+    }),
+  ),
   recommendations: createListSchema(recommendedWorkSchema.extend({ volumeM3Ha: treeValuesShape.volumeM3Ha })),
   /** Cuttings that the source lists as notified to the authority and not yet done. */
   notifiedCuttings: createListSchema(z.object({ type: z.enum(ACTION_TYPES), date: allowEmpty(z.iso.date()) })),

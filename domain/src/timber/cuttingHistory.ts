@@ -51,13 +51,21 @@ export function getVolumeDate({ measuredAt, volumeEnteredAt, inventoryYear }: Co
   return measuredAt ?? volumeEnteredAt ?? (inventoryYear === null ? null : `${inventoryYear}-01-01T12:00:00.000Z`);
 }
 
+/** A felling that is done again after the merge applies again: it may have gained ground, and cannot fell twice. */
+function isIncludedInMerge({ includedActionIds, measuredAt }: Compartment, cutting: Action): boolean {
+  if (!includedActionIds.includes(cutting.id)) return false;
+  return (
+    cutting.type !== 'finalFelling' || !cutting.removals || !measuredAt || getCompletionTime(cutting) <= measuredAt
+  );
+}
+
 /**
  * Whether the values dated by `timeField` describe the stand before `cutting`. For undated values the inventory year
  * alone cannot rule out a final felling, because importing an old, undated file sets it to the current year, so the
  * age must also fit the time since the felling.
  */
 export function isMeasuredBefore(compartment: Compartment, timeField: MeasurementTimeField, cutting: Action): boolean {
-  if (compartment.includedActionIds.includes(cutting.id)) return false;
+  if (isIncludedInMerge(compartment, cutting)) return false;
   const completedAt = getCompletionTime(cutting);
   const enteredAt = compartment[timeField];
   if (enteredAt !== null) return enteredAt < completedAt;

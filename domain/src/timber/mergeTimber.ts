@@ -27,11 +27,15 @@ function combineStrata(strata: Stratum[]): Stratum[] {
  * The cells that differ from the first, which keeps the rest of the volume. A merge then moves no timber, so an action or
  * a damage record on one part finds its own, even if the merge was made without knowledge of it.
  */
-function createVolumeZones(timbers: readonly StandingTimber[]): Compartment['volumeZones'] {
+function createVolumeZones(timbers: readonly StandingTimber[], meanGrowthM3Ha: number): Compartment['volumeZones'] {
   const zones = timbers
     .flatMap(listUniformAreas)
-    .map(({ geometry, volumeM3Ha }) => ({ geometry, volumeM3Ha: roundVolume(volumeM3Ha ?? 0) }));
-  return zones.filter(({ volumeM3Ha }) => volumeM3Ha !== zones[0].volumeM3Ha);
+    .map(({ geometry, volumeM3Ha, growthM3Ha }) => ({
+      geometry,
+      volumeM3Ha: roundVolume(volumeM3Ha ?? 0),
+      growthRatio: meanGrowthM3Ha > 0 ? roundVolume((growthM3Ha ?? 0) / meanGrowthM3Ha) : 1,
+    }));
+  return zones.filter((zone) => zone.volumeM3Ha !== zones[0].volumeM3Ha || zone.growthRatio !== zones[0].growthRatio);
 }
 
 /**
@@ -90,6 +94,6 @@ export function mergeTimber(
           parts.flatMap((part) => part.strata.map((stratum) => scaleStratum(stratum, part.areaM2 / areaM2))),
         )
       : [],
-    volumeZones: isKnown ? createVolumeZones(timbers) : [],
+    volumeZones: isKnown ? createVolumeZones(timbers, sumField('growthM3Ha')) : [],
   };
 }

@@ -9,13 +9,16 @@ import { createMeasuredCells, partitionCells, sumCells } from './timberCells.ts'
 export function splitTimber(compartment: Compartment, geometry: AreaGeometry): Partial<Compartment> {
   if (compartment.volumeZones.length === 0 || compartment.volumeM3Ha === null) return {};
   const { inside } = partitionCells(createMeasuredCells(compartment), geometry, compartment);
-  const volumeM3Ha = roundVolume(
-    sumCells(inside, 'volumeM3Ha') / inside.reduce((sum, { areaRatio }) => sum + areaRatio, 0),
-  );
+  const insideRatio = inside.reduce((sum, { areaRatio }) => sum + areaRatio, 0);
+  const volumeM3Ha = roundVolume(sumCells(inside, 'volumeM3Ha') / insideRatio);
+  const growthM3Ha = compartment.growthM3Ha && roundVolume(sumCells(inside, 'growthM3Ha') / insideRatio);
+  const growthScale = growthM3Ha ? (compartment.growthM3Ha ?? 0) / growthM3Ha : 1;
   const zones = compartment.volumeZones.filter((zone) => partitionGeometry(geometry, zone.geometry).inside);
   return {
     ...scaleComposition(compartment, compartment.volumeM3Ha, volumeM3Ha),
     volumeM3Ha,
-    volumeZones: inside.length > 1 ? zones : [],
+    growthM3Ha,
+    volumeZones:
+      inside.length > 1 ? zones.map((zone) => ({ ...zone, growthRatio: zone.growthRatio * growthScale })) : [],
   };
 }

@@ -149,12 +149,25 @@ function getCells({ compartment, cells, cuttings, grownM3Ha }: StandingTimber): 
   return createMeasuredCells(compartment).map((cell) => ({ ...cell, volumeM3Ha: cell.volumeM3Ha + grownM3Ha }));
 }
 
-/** The parts of the compartment that each have one volume per hectare, largest first. */
-export function listUniformAreas(timber: StandingTimber): Pick<Compartment, 'geometry' | 'volumeM3Ha'>[] {
-  const cells = getCells(timber) ?? [{ geometry: null, areaRatio: 1, volumeM3Ha: timber.volumeM3Ha }];
+/** The parts of the compartment that each have one volume and growth per hectare, largest first. */
+export function listUniformAreas(
+  timber: StandingTimber,
+): Pick<Compartment, 'geometry' | 'volumeM3Ha' | 'growthM3Ha'>[] {
+  const cells = getCells(timber) ?? [
+    {
+      geometry: null,
+      areaRatio: 1,
+      volumeM3Ha: timber.volumeM3Ha,
+      growthM3Ha: isFelledSince(timber, 'structureEnteredAt') ? 0 : timber.compartment.growthM3Ha,
+    },
+  ];
   return [...cells]
     .sort((first, second) => second.areaRatio - first.areaRatio)
-    .map(({ geometry, volumeM3Ha }) => ({ geometry: geometry ?? timber.compartment.geometry, volumeM3Ha }));
+    .map(({ geometry, volumeM3Ha, growthM3Ha }) => ({
+      geometry: geometry ?? timber.compartment.geometry,
+      volumeM3Ha,
+      growthM3Ha,
+    }));
 }
 
 export function calculateGroundVolumeM3(timber: StandingTimber, ground: GroundPart): number {

@@ -37,13 +37,12 @@ export function partitionCells(
   return result;
 }
 
-/** The cells at the time of the measurement. Their volume sums to the compartment's, whatever its zones hold. */
+/** The cells at the time of the measurement. Their volume and growth sum to the compartment's, whatever its zones hold. */
 export function createMeasuredCells(compartment: Compartment): TimberCell[] {
-  const volumeM3Ha = compartment.volumeM3Ha ?? 0;
   const wholeCell: TimberCell = {
     geometry: null,
     areaRatio: 1,
-    volumeM3Ha,
+    volumeM3Ha: compartment.volumeM3Ha ?? 0,
     growthM3Ha: compartment.growthM3Ha ?? 0,
     growthStart: getVolumeDate(compartment),
     seasonCount: 0,
@@ -53,13 +52,22 @@ export function createMeasuredCells(compartment: Compartment): TimberCell[] {
   let remainder = [wholeCell];
   for (const zone of compartment.volumeZones) {
     const { inside, outside } = partitionCells(remainder, zone.geometry, compartment);
-    cells.push(...inside.map((cell) => ({ ...cell, volumeM3Ha: zone.volumeM3Ha })));
+    cells.push(
+      ...inside.map((cell) => ({
+        ...cell,
+        volumeM3Ha: zone.volumeM3Ha,
+        growthM3Ha: cell.growthM3Ha * zone.growthRatio,
+      })),
+    );
     remainder = outside;
   }
   if (cells.length === 0) return [wholeCell];
-  const remainderM3Ha = Math.max(0, volumeM3Ha - sumCells(cells, 'volumeM3Ha'));
-  cells.push(...remainder.map((cell) => ({ ...cell, volumeM3Ha: remainderM3Ha / cell.areaRatio })));
-  const sumM3Ha = sumCells(cells, 'volumeM3Ha');
-  if (sumM3Ha === 0) return [wholeCell];
-  return cells.map((cell) => ({ ...cell, volumeM3Ha: (cell.volumeM3Ha * volumeM3Ha) / sumM3Ha }));
+  const allCells = [...cells, ...remainder];
+  for (const field of ['volumeM3Ha', 'growthM3Ha'] as const) {
+    const meanM3Ha = wholeCell[field];
+    for (const cell of remainder) cell[field] = Math.max(0, meanM3Ha - sumCells(cells, field)) / cell.areaRatio;
+    const sumM3Ha = sumCells(allCells, field);
+    for (const cell of allCells) cell[field] = sumM3Ha > 0 ? (cell[field] * meanM3Ha) / sumM3Ha : meanM3Ha;
+  }
+  return allCells;
 }

@@ -103,6 +103,21 @@ test('a felling planned before a merge cuts only its own part', async ({ plan, d
   expect(device.getRecord('action', felling.id)).toMatchObject({ compartmentIds: [felled.compartment.id], area: null });
 });
 
+test('a felling that is reopened after a merge cuts its new ground', async ({ plan, device, compartment }) => {
+  const felling = await plan.addAction({ status: 'done' });
+  const fields = { number: '2', geometry: createRectangle(1, 2), volumeM3Ha: 100 };
+  const larger = await device.saveRecord('compartment', createCompartmentPayload(compartment.propertyId, fields));
+  await device.dispatch(saveMergedCompartment([compartment, larger]));
+  for (const [changes, expectedM3] of [
+    [{}, larger.areaM2 / 100],
+    [{ area: null }, 0],
+  ]) {
+    await plan.updateAction(felling, { status: 'planned', ...changes });
+    await plan.updateAction(felling, { status: 'done' });
+    expect(plan.listTimber()).toMatchObject([{ volumeM3: expect.closeTo(expectedM3) }]);
+  }
+});
+
 test('deleting a compartment takes its timber out of the plan, until undone', async ({ plan, device, compartment }) => {
   const fields = { number: '2', geometry: createRectangle(1), volumeM3Ha: 100 };
   const other = await device.saveRecord('compartment', createCompartmentPayload(compartment.propertyId, fields));
