@@ -1,4 +1,4 @@
-import { SQUARE_METRES_PER_HECTARE } from '../geometry/area.ts';
+import { SQUARE_METRES_PER_HECTARE, sumAreaM2 } from '../geometry/area.ts';
 import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
@@ -86,14 +86,18 @@ function relinkRemovals(action: Action, cuttingIndex: CuttingIndex, layout: Layo
 
   const divided = removals.flatMap((removal, index) => {
     const successors = successions[index]?.successors ?? [];
-    const parts = listGroundTimber(action, successors, cuttingIndex, new Date(getCompletionTime(action)));
+    const { compartmentId, layoutVersion } = removal;
+    const origin = { ...action, compartmentIds: [compartmentId], layoutVersions: { [compartmentId]: layoutVersion } };
+    const area = successions[index]?.isMerged ? calculateOutline(origin, layout) : action.area;
+    const parts = listGroundTimber({ ...action, area }, successors, cuttingIndex, new Date(getCompletionTime(action)));
     if (parts.length === 0) return [removal];
     return divideRemoval((removal.volumeM3Ha * removal.areaM2) / SQUARE_METRES_PER_HECTARE, parts);
   });
-  const combined = [...groupByKey(divided, ({ compartmentId }) => compartmentId).values()].map((group) => ({
-    ...group[0],
-    volumeM3Ha: group.reduce((sum, { volumeM3Ha, areaM2 }) => sum + (volumeM3Ha * areaM2) / group[0].areaM2, 0),
-  }));
+  const combined = [...groupByKey(divided, ({ compartmentId }) => compartmentId).values()].map((group) => {
+    const areaM2 = sumAreaM2(group);
+    const volumeM3Ha = group.reduce((sum, removal) => sum + (removal.volumeM3Ha * removal.areaM2) / areaM2, 0);
+    return { ...group[0], areaM2, volumeM3Ha };
+  });
   return { ...action, removals: combined };
 }
 

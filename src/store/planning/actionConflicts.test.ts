@@ -143,6 +143,18 @@ describe.for(SYNC_ORDERS)('when the %s edit syncs first', (order) => {
     assertValues(1, readTotals(device, compartment.propertyId), expectedTotals);
   });
 
+  test('a felling on a merge that a colleague made too keeps its ground', async ({ scenario }) => {
+    const { device, benDevice, compartment, neighbour } = scenario;
+    const mergeParts = (phone) => phone.dispatch(saveMergedCompartment([compartment, neighbour]));
+    await editConcurrently(
+      scenario,
+      order,
+      () => mergeParts(device).then(() => recordCutting(device, neighbour, 'finalFelling')),
+      () => mergeParts(benDevice),
+    );
+    assertValues(1, readTotals(benDevice, compartment.propertyId), { timber: 0 });
+  });
+
   test('a merge conflicts whole with a split that was merged back', async ({ scenario }) => {
     const { device, benDevice, compartment, neighbour } = scenario;
     await setUnequalVolumes(scenario);
