@@ -31,7 +31,7 @@ function resolveRemovals(action: Action, getCompartment: CompartmentLookup): Act
 
   const hasChangedLayout = removals.some(({ compartmentId, layoutVersion }) => {
     const compartment = getCompartment(compartmentId);
-    return compartment && (compartment.deleted || getLayoutVersion(compartment) !== layoutVersion);
+    return !compartment || compartment.deleted || getLayoutVersion(compartment) !== layoutVersion;
   });
   const compartments = compartmentIds.flatMap((id) => getCompartment(id) ?? []);
   const parts = listGroundTimber(action, compartments, new Map(), new Date(updatedAt));

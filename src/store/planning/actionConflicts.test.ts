@@ -268,3 +268,15 @@ test('deleting a split-off part of sold ground can be undone', async ({ scenario
   assertSoldGroundKept(scenario);
   expect(scenario.getAction(benDevice)).toMatchObject({ assortments, cost });
 });
+
+test("a done thinning leaves a deleted compartment's share with it", async ({ scenario, device, benDevice }) => {
+  const { compartment, neighbour, editAction } = scenario;
+  await editAction(device, { compartmentIds: [compartment.id, neighbour.id], status: 'done' });
+  await device.dispatch(deleteCompartment(neighbour));
+  const expectedTotals = readTotals(device, compartment.propertyId);
+  await splitAt(device, compartment, 24.0004);
+  await device.completeSync();
+  await editAction(device, { note: 'Invoiced' });
+  await syncInOrder([device, benDevice]);
+  assertValues(1, readTotals(benDevice, compartment.propertyId), expectedTotals);
+});
