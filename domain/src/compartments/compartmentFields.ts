@@ -15,6 +15,7 @@ type InternalField =
   | 'measurementSource'
   | 'earlierMeasurements'
   | 'includedActionIds'
+  | 'includedAreas'
   | 'volumeZones'
   | 'layoutChanges'
   | 'photoKeys'

@@ -64,7 +64,7 @@ export function createMergedCompartment(
   return prepareRecord('compartment', {
     ...parts[0],
     ...Object.fromEntries(mergedEntries),
-    ...mergeTimber(timbers, timberAreaM2, now, unknownVolumeRule),
+    ...mergeTimber(timbers, timberAreaM2, actions, now, unknownVolumeRule),
     geometry,
     inventoryYear: parts.some(({ ageYears }) => ageYears !== null) ? now.getFullYear() : null,
     photoKeys: parts.flatMap(({ photoKeys }) => photoKeys),

@@ -24,6 +24,7 @@ const VOLUME_METADATA_FIELDS = [
   'measurementSource',
   'earlierMeasurements',
   'includedActionIds',
+  'includedAreas',
   'volumeZones',
 ] as const;
 

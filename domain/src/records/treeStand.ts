@@ -116,6 +116,8 @@ export const measurementShape = {
   ),
   /** The cuttings that a merge has already taken out of the values. */
   includedActionIds: createListSchema(idSchema),
+  /** The same for reopened cuttings that were taken out of only some of the merged parts. */
+  includedAreas: createListSchema(z.object({ actionId: idSchema, geometry: areaGeometrySchema })),
   /** Merged parts that keep their own share of volumeM3Ha until it is measured again. */
   volumeZones: createListSchema(
     z.object({

@@ -1,5 +1,6 @@
 import { SQUARE_METRES_PER_HECTARE } from '../geometry/area.ts';
 import { sumVolumeM3 } from '../units/sumVolume.ts';
+import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
 import { MEASUREMENT_TIME_FIELDS } from '../records/measurementGroups.ts';
 import { groupByKey } from '../utils/groupByKey.ts';
@@ -28,21 +29,33 @@ function combineStrata(strata: Stratum[]): Stratum[] {
  * a damage record on one part finds its own, even if the merge was made without knowledge of it.
  */
 function createVolumeZones(timbers: readonly StandingTimber[], meanGrowthM3Ha: number): Compartment['volumeZones'] {
-  const zones = timbers
-    .flatMap(listUniformAreas)
-    .map(({ geometry, volumeM3Ha, growthM3Ha }) => ({
-      geometry,
-      volumeM3Ha: roundVolume(volumeM3Ha ?? 0),
-      growthRatio: meanGrowthM3Ha > 0 ? roundVolume((growthM3Ha ?? 0) / meanGrowthM3Ha) : 1,
-    }));
+  const zones = timbers.flatMap(listUniformAreas).map(({ geometry, volumeM3Ha, growthM3Ha }) => ({
+    geometry,
+    volumeM3Ha: roundVolume(volumeM3Ha ?? 0),
+    growthRatio: meanGrowthM3Ha > 0 ? roundVolume((growthM3Ha ?? 0) / meanGrowthM3Ha) : 1,
+  }));
   return zones.filter((zone) => zone.volumeM3Ha !== zones[0].volumeM3Ha || zone.growthRatio !== zones[0].growthRatio);
+}
+
+/** The parts that include a reopened cutting which has yet to be subtracted from another part. */
+function listIncludedAreas(parts: readonly Compartment[], actions: readonly Action[]): Compartment['includedAreas'] {
+  return actions.flatMap(({ id, status, compartmentIds }) => {
+    const including = parts.filter(({ includedActionIds }) => includedActionIds.includes(id));
+    const isPending =
+      status !== 'done' && parts.some((part) => !including.includes(part) && compartmentIds.includes(part.id));
+    return isPending ? including.map(({ geometry }) => ({ actionId: id, geometry })) : [];
+  });
 }
 
 /**
  * A merge measures nothing in the forest, so it keeps the parts' latest times and lists the cuttings that it includes.
  * A cutting that a colleague has recorded meanwhile is then still subtracted.
  */
-function mergeHistories(timbers: readonly StandingTimber[], now: Date): Partial<Compartment> {
+function mergeHistories(
+  timbers: readonly StandingTimber[],
+  actions: readonly Action[],
+  now: Date,
+): Partial<Compartment> {
   const timeEntries = MEASUREMENT_TIME_FIELDS.map((field): [string, string | null] => {
     const times = timbers.flatMap((timber) =>
       timber.lastFelling && isFelledSince(timber, field)
@@ -57,13 +70,16 @@ function mergeHistories(timbers: readonly StandingTimber[], now: Date): Partial<
     ...compartment.includedActionIds,
     ...cuttings.map(({ id }) => id),
   ]);
+  const parts = timbers.map(({ compartment }) => compartment);
+  const includedAreas = listIncludedAreas(parts, actions);
   return {
     ...Object.fromEntries(timeEntries),
     ...(currentTimbers.length < timbers.length && { volumeEnteredAt: null }),
     measuredAt: now.toISOString(),
     measurementSource: 'merge',
     earlierMeasurements: archiveMeasurement(timbers[0].compartment),
-    includedActionIds: [...new Set(includedIds)],
+    includedActionIds: [...new Set(includedIds)].filter((id) => includedAreas.every(({ actionId }) => actionId !== id)),
+    includedAreas: [...parts.flatMap((part) => part.includedAreas), ...includedAreas],
   };
 }
 
@@ -71,6 +87,7 @@ function mergeHistories(timbers: readonly StandingTimber[], now: Date): Partial<
 export function mergeTimber(
   timbers: readonly StandingTimber[],
   areaM2: number,
+  actions: readonly Action[],
   now: Date,
   unknownVolumeRule: UnknownVolumeRule,
 ): Partial<Compartment> {
@@ -84,7 +101,7 @@ export function mergeTimber(
     stockedParts.length > 0 && stockedParts.every((part) => part[field] !== null) ? sumField(field) : null;
   const hasStrata = isKnown && stockedParts.every(({ strata }) => strata.length > 0);
   return {
-    ...mergeHistories(timbers, now),
+    ...mergeHistories(timbers, actions, now),
     volumeM3Ha: isKnown ? roundVolume((sumVolumeM3(timbers) * SQUARE_METRES_PER_HECTARE) / areaM2) : null,
     sawlogM3Ha: sumGrade('sawlogM3Ha'),
     pulpwoodM3Ha: sumGrade('pulpwoodM3Ha'),

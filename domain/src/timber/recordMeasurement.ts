@@ -70,6 +70,7 @@ export function recordMeasurement(
       measurementSource: source,
       earlierMeasurements: archiveMeasurement(compartment),
       includedActionIds: compartment.includedActionIds.filter((id) => !reopenedIds.includes(id)),
+      includedAreas: [],
       volumeZones: [],
     };
   }

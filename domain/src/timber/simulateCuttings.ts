@@ -65,7 +65,14 @@ export function simulateCuttings(compartment: Compartment, cuttings: readonly Ac
       const removalM3Ha = getRemovalM3Ha(action, compartment.id) * ((part ?? compartment).areaM2 / compartment.areaM2);
       const availableM3Ha = sumCells(inside, 'volumeM3Ha');
       const remainingRatio = removalM3Ha < availableM3Ha ? 1 - removalM3Ha / availableM3Ha : 0;
-      for (const cell of inside) cell.volumeM3Ha *= remainingRatio;
+      let uncutCells = inside;
+      for (const { geometry } of compartment.includedAreas.filter(({ actionId }) => actionId === action.id)) {
+        const partition = partitionCells(uncutCells, geometry, compartment);
+        outside.push(...partition.inside);
+        uncutCells = partition.outside;
+        cells = [...uncutCells, ...outside];
+      }
+      for (const cell of uncutCells) cell.volumeM3Ha *= remainingRatio;
     }
     if (isSubtracted)
       appliedCuttings.push({ action, standingM3Ha, removedM3Ha: standingM3Ha - sumCells(cells, 'volumeM3Ha') });

@@ -118,6 +118,35 @@ test('a felling that is reopened after a merge cuts its new ground', async ({ pl
   }
 });
 
+test('a thinning that is done again is subtracted only where no merge includes it', async ({
+  plan,
+  device,
+  compartment,
+}) => {
+  const addCompartment = (index) =>
+    device.saveRecord(
+      'compartment',
+      createCompartmentPayload(compartment.propertyId, {
+        number: String(index + 1),
+        geometry: createRectangle(index),
+        volumeM3Ha: 300,
+      }),
+    );
+  const [second, third] = [await addCompartment(1), await addCompartment(2)];
+  const thinning = await plan.addAction({
+    type: 'thinning',
+    compartmentIds: [compartment.id, third.id],
+    status: 'done',
+  });
+  await device.dispatch(saveMergedCompartment([compartment, second]));
+  await plan.updateAction(thinning, { status: 'planned' });
+  await device.dispatch(saveMergedCompartment(plan.getRecords().compartments));
+  const [{ volumeM3 }] = plan.listTimber();
+  await plan.updateAction(thinning, { status: 'done' });
+  // The third compartment holds 302 of the 513 m³ on the thinning's ground.
+  expect(volumeM3 - plan.listTimber()[0].volumeM3).toBeCloseTo((182 * 302) / 513, 0);
+});
+
 test('deleting a compartment takes its timber out of the plan, until undone', async ({ plan, device, compartment }) => {
   const fields = { number: '2', geometry: createRectangle(1), volumeM3Ha: 100 };
   const other = await device.saveRecord('compartment', createCompartmentPayload(compartment.propertyId, fields));
