@@ -146,7 +146,11 @@ export function sumRoundedVolumeM3(items: readonly { volumeM3: number }[]): numb
 /** Null when the compartment is uniform. Clipping to the volume zones is left until now, since no list needs it. */
 function getCells({ compartment, cells, cuttings, grownM3Ha }: StandingTimber): readonly TimberCell[] | null {
   if (cuttings.length > 0 || compartment.volumeZones.length === 0 || compartment.volumeM3Ha === null) return cells;
-  return createMeasuredCells(compartment).map((cell) => ({ ...cell, volumeM3Ha: cell.volumeM3Ha + grownM3Ha }));
+  const seasonCount = compartment.growthM3Ha ? grownM3Ha / compartment.growthM3Ha : 0;
+  return createMeasuredCells(compartment).map((cell) => ({
+    ...cell,
+    volumeM3Ha: cell.volumeM3Ha + cell.growthM3Ha * seasonCount,
+  }));
 }
 
 /** The parts of the compartment that each have one volume and growth per hectare, largest first. */
