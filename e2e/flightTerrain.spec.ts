@@ -3,6 +3,7 @@ import { getScanPosition, writeLaserScan } from '../dev/test/laserFixtures.ts';
 import { createCompartmentPayload, createMissionPayload, createPropertyPayload } from '../dev/test/recordPayloads.ts';
 import {
   chooseChip,
+  getButton,
   getByTestId,
   getText,
   goOffline,
@@ -46,10 +47,16 @@ test('offline, a take-off point reveals a hill, and the exported route follows i
   await expect(getByTestId(page, 'figure:Least clearance')).toContainText(/\D([7-9]|1[01])(\.0)? m/);
   await expect(getText(page, 'Risk of collision')).toBeVisible();
   await checkScreen(page, 'flight-profile-level');
+  await pressButton(page, 'Share waypoint file');
+  await expect(getButton(page, 'Share anyway')).toBeVisible();
+  await captureScreen(page, 'flight-low-clearance');
+  await pressButton(page, 'Cancel');
 
   await page.getByRole('switch', { name: 'Follow terrain' }).click();
   await expect(getByTestId(page, 'figure:Least clearance')).toContainText(/5[3-9](\.0)? m/);
   await captureScreen(page, 'flight-profile-following');
+  await getText(page, 'altitude limit').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'flight-altitude-limit');
   await chooseChip(page, 'DJI Fly');
   await expect(getText(page, 'has not been test-flown')).toBeVisible();
   await getText(page, 'to suit the timer').scrollIntoViewIfNeeded();

@@ -1,6 +1,6 @@
 import { calculateDistanceM } from '../../geometry/distance.ts';
 import { MIN_CLEARANCE_M, MIN_TREE_HEIGHT_M } from '../assessFlight.ts';
-import type { RouteSample } from './routeSamples.ts';
+import type { Elevation, RouteSample } from './routeSamples.ts';
 
 /** Heights are above the take-off point. */
 export interface ProfilePoint {
@@ -13,17 +13,23 @@ export interface ProfilePoint {
 export interface FlightProfile {
   /** The samples whose ground is known, in flight order. */
   points: ProfilePoint[];
+  /** True when some ground under the route or a return is unknown. */
   hasGaps: boolean;
   /** Where the route is closest to the treetops. */
   closestPoint: ProfilePoint;
   minClearanceM: number;
   maxHeightAboveGroundM: number;
-  /** The lowest height that clears every treetop under the route by MIN_CLEARANCE_M. */
+  maxRouteHeightM: number;
+  /** The lowest height that clears every treetop under the route and the returns by MIN_CLEARANCE_M. */
   safeHeightM: number;
 }
 
 /** The ground of at least one of `samples` must be known. */
-export function createFlightProfile(samples: RouteSample[], takeOffElevationM: number): FlightProfile {
+export function createFlightProfile(
+  samples: RouteSample[],
+  returnElevations: Elevation[],
+  takeOffElevationM: number,
+): FlightProfile {
   let distanceM = 0;
   const points = samples.flatMap(({ position, heightM, groundElevationM, treeHeightM }, index) => {
     if (index > 0) distanceM += calculateDistanceM(samples[index - 1].position, position);
@@ -35,12 +41,19 @@ export function createFlightProfile(samples: RouteSample[], takeOffElevationM: n
     points.reduce((best, point) => (getValue(point) > getValue(best) ? point : best));
   const closestPoint = findMaximum(({ routeM, treetopM }) => treetopM - routeM);
   const highestPoint = findMaximum(({ routeM, groundM }) => routeM - groundM);
+  const elevations = [...samples, ...returnElevations];
+  const treetopElevationM = elevations.reduce(
+    (highestM, { groundElevationM, treeHeightM }) =>
+      Math.max(highestM, (groundElevationM ?? -Infinity) + (treeHeightM ?? MIN_TREE_HEIGHT_M)),
+    -Infinity,
+  );
   return {
     points,
-    hasGaps: points.length < samples.length,
+    hasGaps: elevations.some(({ groundElevationM }) => groundElevationM === null),
     closestPoint,
     minClearanceM: closestPoint.routeM - closestPoint.treetopM,
     maxHeightAboveGroundM: highestPoint.routeM - highestPoint.groundM,
-    safeHeightM: findMaximum(({ treetopM }) => treetopM).treetopM + MIN_CLEARANCE_M,
+    maxRouteHeightM: findMaximum(({ routeM }) => routeM).routeM,
+    safeHeightM: treetopElevationM - takeOffElevationM + MIN_CLEARANCE_M,
   };
 }

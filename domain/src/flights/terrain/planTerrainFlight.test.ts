@@ -67,9 +67,35 @@ test('a level flight’s least clearance and return height include a ridge on th
   expect(routes).toEqual([createLevelWaypoints(planFlight(area, TYPICAL_SETTINGS))]);
 });
 
-test('crosses a pond, but does not follow ground that the scan lacks', async () => {
-  const { profile } = await planOver((x, y) => (Math.hypot(x, y) < 60 ? null : 100));
-  expect(profile).toMatchObject({ minClearanceM: 60, hasGaps: false });
+test.each([true, false])(
+  'the return height clears a hill that only an early return crosses (followsTerrain: %s)',
+  async (followsTerrain) => {
+    const getGroundM = (x: number, y: number) => (Math.hypot(x + 900, y - 120) < 20 ? 200 : 100);
+    const { profile, returnHeightM } = await planOver(getGroundM, { takeOff: [-1200, 0], followsTerrain });
+    expect(profile.minClearanceM).toBe(60);
+    expect(returnHeightM).toBe(145);
+  },
+);
+
+test('over 5 m cells that hold their highest ground, a route on 50% slopes stays under 120 m and near its profile', async () => {
+  const getCellMaxM = (x: number, y: number) =>
+    Math.max(
+      ...[0, 1, 2, 3].map((corner) =>
+        getHillsM(5 * (Math.floor(x / 5) + (corner & 1)), 5 * (Math.floor(y / 5) + (corner >> 1))),
+      ),
+    );
+  const { routes, profile } = await planOver(getCellMaxM, { altitudeM: 120, takeOff: [-518, 0] });
+  const heightsM = divideLegs(routes[0], 2).map(
+    ({ position, heightM }) => getHillsM(-518, 0) + heightM - getHillsM(...plane.project(position)),
+  );
+  expect(Math.max(...heightsM)).toBeLessThanOrEqual(120);
+  expect(Math.min(...heightsM) - 20).toBeGreaterThan(profile.minClearanceM - 3);
+  expect(profile.maxRouteHeightM).toBe(Math.max(...routes[0].map(({ heightM }) => heightM)));
+});
+
+test('does not follow ground that the scan lacks', async () => {
+  const getCroppedGroundM = (x: number, y: number) => (Math.abs(x - y) < 20 && Math.abs(x) < 300 ? null : 100);
+  await expect(planOver(getCroppedGroundM)).rejects.toMatchObject({ code: 'routeOutsideTerrain' });
 
   const getHalfGroundM = (x: number) => (x > 0 ? null : 100);
   await expect(planOver(getHalfGroundM)).rejects.toMatchObject({ code: 'routeOutsideTerrain' });

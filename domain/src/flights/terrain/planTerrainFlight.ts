@@ -15,6 +15,7 @@ import {
 } from '../waypointFiles/waypoints.ts';
 import { createFlightProfile, type FlightProfile } from './flightProfile.ts';
 import { followTerrain } from './followTerrain.ts';
+import { listReturnPositions } from './returnPaths.ts';
 import { type ElevationReader, sampleRoute } from './routeSamples.ts';
 
 const MAX_TAKE_OFF_DISTANCE_M = 2000;
@@ -92,6 +93,11 @@ export async function planTerrainFlight(request: TerrainRequest): Promise<Terrai
   const takeOff = { position: takeOffPosition, heightM: plan.altitudeM, isCapturing: false };
   const flownWaypoints = routes.flatMap((route) => (followsTerrain ? route : [takeOff, ...route, takeOff]));
   const samples = await sampleRoute(flownWaypoints, readElevations);
-  const profile = createFlightProfile(samples, takeOffElevationM);
+  // After signal loss or on a low battery, the drone returns straight from wherever it is.
+  const returnPositions = listReturnPositions(
+    takeOffPosition,
+    samples.map(({ position }) => position),
+  );
+  const profile = createFlightProfile(samples, await readElevations(returnPositions), takeOffElevationM);
   return { routes, profile, returnHeightM: Math.ceil(Math.max(levelFlight.returnHeightM, profile.safeHeightM)) };
 }

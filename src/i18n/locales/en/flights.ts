@@ -71,7 +71,7 @@ export default {
     replace:
       '3. Replace that file with this one, under the same name. Open the flight in DJI Fly, but do not save it again.',
     timer:
-      '4. Set the return height. Start Timed Shot at {{periodS}} s and 12 MP, then start the flight. The file itself takes no photos.',
+      '4. Set the return height, and choose Timed Shot at {{periodS}} s and 12 MP. Press the shutter at the first photo line, and again after the last. The file itself takes no photos.',
     speed: 'The drone flies at {{speed}}/s to suit the timer: about {{duration}}.',
   },
   takeOff: {
@@ -104,6 +104,10 @@ export default {
       'These heights hold only from this take-off point, and leave out masts and wires. Set the return height to {{height}}.',
     notDownloaded:
       'The heights of this route are not on this phone. Connect to a network, and download the property’s map for offline use.',
+    altitudeLimit:
+      'Set the drone’s altitude limit to at least {{height}}, or it may stop climbing and hit the trees. If it cannot be raised, take off from higher ground.',
+    lowClearanceTitle: 'Least clearance {{height}}',
+    shareAnyway: 'Share anyway',
   },
   imagery: {
     before: 'Before',

@@ -71,7 +71,7 @@ export default {
       '2. Etsi sen tiedosto tietokoneella USB:n kautta polun Android/data/dji.go.v5/files/waypoint uusimmasta kansiosta. Avaa iPhonessa Tiedostot, DJI Fly, wayline_mission.',
     replace: '3. Korvaa tiedosto tällä ja säilytä sen nimi. Avaa lento DJI Flyssa, mutta älä tallenna sitä uudelleen.',
     timer:
-      '4. Aseta paluukorkeus. Käynnistä Timed Shot ({{periodS}} s, 12 MP) ja aloita lento. Tiedosto ei itse ota kuvia.',
+      '4. Aseta paluukorkeus ja valitse Timed Shot ({{periodS}} s, 12 MP). Paina laukaisinta ensimmäisen kuvauslinjan alussa ja uudelleen viimeisen jälkeen. Tiedosto ei itse ota kuvia.',
     speed: 'Drooni lentää ajastimeen sopivalla nopeudella {{speed}}/s: noin {{duration}}.',
   },
   takeOff: {
@@ -104,6 +104,10 @@ export default {
       'Korkeudet pätevät vain tästä lähtöpaikasta, eikä niissä ole mastoja eikä johtoja. Aseta paluukorkeudeksi {{height}}.',
     notDownloaded:
       'Reitin korkeustietoja ei ole tässä puhelimessa. Yhdistä verkkoon ja lataa tilan kartta offline-käyttöön.',
+    altitudeLimit:
+      'Aseta droonin korkeusrajaksi vähintään {{height}}, tai se voi lakata nousemasta ja osua puihin. Jos rajaa ei voi nostaa, nouse korkeammalta paikalta.',
+    lowClearanceTitle: 'Pienin turvaväli {{height}}',
+    shareAnyway: 'Jaa silti',
   },
   imagery: {
     before: 'Ennen',

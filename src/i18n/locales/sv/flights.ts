@@ -70,7 +70,7 @@ export default {
       '2. Hitta dess fil i den senaste mappen i Android/data/dji.go.v5/files/waypoint, från en dator via USB. På iPhone öppnar du Filer, DJI Fly, wayline_mission.',
     replace: '3. Ersätt filen med den här, under samma namn. Öppna flygningen i DJI Fly, men spara den inte igen.',
     timer:
-      '4. Ställ in returhöjden. Starta Timed Shot med {{periodS}} s och 12 MP, och starta sedan flygningen. Filen tar inga foton själv.',
+      '4. Ställ in returhöjden och välj Timed Shot med {{periodS}} s och 12 MP. Tryck på avtryckaren vid första fotostråket och igen efter det sista. Filen tar inga foton själv.',
     speed: 'Drönaren flyger i {{speed}}/s för att passa timern: cirka {{duration}}.',
   },
   takeOff: {
@@ -103,6 +103,10 @@ export default {
       'Höjderna gäller bara från den här startplatsen och omfattar inte master och ledningar. Ställ in returhöjden på {{height}}.',
     notDownloaded:
       'Ruttens höjddata finns inte i telefonen. Anslut till ett nätverk och ladda ned fastighetens karta för offlinebruk.',
+    altitudeLimit:
+      'Ställ in drönarens höjdgräns på minst {{height}}, annars kan den sluta stiga och träffa träden. Om gränsen inte kan höjas, starta från högre mark.',
+    lowClearanceTitle: 'Minsta marginal {{height}}',
+    shareAnyway: 'Dela ändå',
   },
   imagery: {
     before: 'Före',

@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { z } from 'zod';
 
+import { MIN_CLEARANCE_M } from '@latvus/domain/flights/assessFlight.ts';
 import {
   createWaypointFiles,
   WAYPOINT_FORMATS,
@@ -16,7 +17,9 @@ import { FieldFrame } from '../../../components/forms/FieldFrame.tsx';
 import { InlineMessage } from '../../../components/InlineMessage.tsx';
 import { Screen } from '../../../components/Screen.tsx';
 import { useAppNavigation } from '../../../hooks/useAppNavigation.ts';
+import { useFeedback } from '../../../hooks/useFeedback.ts';
 import { useStoredValue } from '../../../hooks/useStoredValue.ts';
+import { useUnits } from '../../../hooks/useUnits.ts';
 import { useAppDispatch } from '../../../store/core/hooks.ts';
 import { shareWaypointFile } from '../../../store/missions/missionThunks.ts';
 import { defineStoredValue } from '../../../store/core/storedValues.ts';
@@ -43,21 +46,37 @@ function listOptions<Id extends string>(itemsById: Record<Id, { label: string }>
 export function FlightExportScreen({ mission }: MissionProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const { requestConfirmation } = useFeedback();
+  const { formatQuantity } = useUnits();
   const [target, setTarget] = useStoredValue(waypointTargetPreference);
   const [sharedFileKeys, setSharedFileKeys] = useState<string[]>([]);
   const { value: plan, errorMessage } = useFlightPlan(mission.area, mission);
   const terrain = useTerrainFlight(mission, plan, WAYPOINT_FORMATS[target.formatId].limits);
   const terrainFlight = terrain?.value ?? undefined;
   const isLevel = !mission.followsTerrain || mission.takeOffPoint === null;
-  // A level route must never be shared in place of one that follows the terrain.
+  // Without a terrain flight, a level route is shared only if none is expected: it must never replace a following one.
+  const canShare = terrainFlight !== undefined || (isLevel && (!terrain || !mission.takeOffPoint || !!terrain.error));
   const files = useMemo(
-    () => (plan && (isLevel || terrainFlight) ? createWaypointFiles(plan, target, terrainFlight) : []),
-    [plan, target, isLevel, terrainFlight],
+    () => (plan && canShare ? createWaypointFiles(plan, target, terrainFlight) : []),
+    [plan, target, canShare, terrainFlight],
   );
   const exportKey = JSON.stringify(target) + getRouteKey(mission);
   const isShared = ({ partLabel }: WaypointFile): boolean => sharedFileKeys.includes(partLabel + exportKey);
 
+  /** The share button stays in view when the clearance has scrolled out of it. */
+  async function confirmClearance(): Promise<boolean> {
+    const clearanceM = terrainFlight?.profile.minClearanceM ?? Infinity;
+    if (clearanceM >= MIN_CLEARANCE_M || files.some(isShared)) return true;
+    return requestConfirmation({
+      title: t('flights:terrain.lowClearanceTitle', { height: formatQuantity(Math.floor(clearanceM), 'length') }),
+      message: t(`flights:terrain.tooLow.${isLevel ? 'level' : 'following'}`),
+      confirmLabel: t('flights:terrain.shareAnyway'),
+      isDestructive: true,
+    });
+  }
+
   async function shareFile(file: WaypointFile): Promise<void> {
+    if (!(await confirmClearance())) return;
     await dispatch(shareWaypointFile(mission, file));
     if (files.length === 1) navigation.goBack();
     else setSharedFileKeys((previousKeys) => [...previousKeys, file.partLabel + exportKey]);

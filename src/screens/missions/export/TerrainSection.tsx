@@ -20,11 +20,15 @@ import { reportFailure } from '../../../store/core/reportFailure.ts';
 import { saveFlightPlan } from '../../../store/missions/missionThunks.ts';
 import { ProfileChart } from './ProfileChart.tsx';
 
+/** Above the take-off point. It is the default of DJI's controllers, and fixed in drones of class C0. */
+const ALTITUDE_LIMIT_M = 120;
+
 function TerrainFigures({ mission, flight }: MissionProps & { flight: TerrainFlight }): ReactElement {
-  const { minClearanceM, maxHeightAboveGroundM, hasGaps } = flight.profile;
+  const { minClearanceM, maxHeightAboveGroundM, maxRouteHeightM, hasGaps } = flight.profile;
   const { formatQuantity } = useUnits();
   const isTooLow = minClearanceM < MIN_CLEARANCE_M;
   const isTooHigh = maxHeightAboveGroundM > MAX_HEIGHT_ABOVE_GROUND_M;
+  const requiredLimitM = Math.ceil(Math.max(maxRouteHeightM, flight.returnHeightM));
   return (
     <>
       {isTooLow && (
@@ -51,6 +55,12 @@ function TerrainFigures({ mission, flight }: MissionProps & { flight: TerrainFli
         <InlineMessage
           tone="warning"
           message={t('flights:terrain.tooHigh', { height: formatQuantity(MAX_HEIGHT_ABOVE_GROUND_M, 'length') })}
+        />
+      )}
+      {requiredLimitM > ALTITUDE_LIMIT_M && (
+        <InlineMessage
+          tone="warning"
+          message={t('flights:terrain.altitudeLimit', { height: formatQuantity(requiredLimitM, 'length') })}
         />
       )}
       {hasGaps && <InlineMessage tone="warning" message={t('flights:terrain.gaps')} />}
