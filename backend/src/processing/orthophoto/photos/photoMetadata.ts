@@ -1,5 +1,8 @@
 import type { ImageSize } from './decodePhoto.ts';
 
+/** A camera that is tilted further from straight down is oblique. */
+export const MAX_TILT_DEG = 40;
+
 /** The size is that of the upright photo. Optional tags are null when absent or implausible. */
 export interface PhotoMetadata extends ImageSize {
   longitude: number;

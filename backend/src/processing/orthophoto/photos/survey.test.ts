@@ -16,3 +16,13 @@ test('sorts by file number, and excludes an isolated photo and a distant group',
   const { photos } = createSurvey([...strayPhotos, ...[10, 9, 8, 11].map((index) => createPhoto(index))]);
   expect(photos.map(({ id }) => id)).toEqual(['8', '9', '10', '11']);
 });
+
+test('excludes what a timer took on the ground and in transit, but keeps a flight that is oblique throughout', () => {
+  const createLine = (fields: (index: number) => object) =>
+    Array.from({ length: 20 }, (_, index) =>
+      createPhoto(index, { longitude: 24, latitude: 60 + 0.0002 * Math.max(4, index), ...fields(index) }),
+    );
+  const timedPhotos = createLine((index) => ({ pitchDeg: index >= 4 && index < 8 ? 85 : null }));
+  expect(createSurvey(timedPhotos).photos).toEqual(timedPhotos.slice(8));
+  expect(createSurvey(createLine(() => ({ pitchDeg: 60 }))).photos).toHaveLength(20);
+});

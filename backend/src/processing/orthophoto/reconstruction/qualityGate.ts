@@ -5,6 +5,7 @@ import { calculateMedian } from '../math/statistics.ts';
 import type { Camera } from '../cameras/camera.ts';
 import type { CameraPrior } from '../cameras/cameraPriors.ts';
 import type { Tracks } from '../matching/tracks.ts';
+import { MAX_TILT_DEG } from '../photos/photoMetadata.ts';
 
 export type AlignmentFailure =
   'tooFewMatches' | 'inconsistentGeometry' | 'inconsistentGps' | 'obliquePhotos' | 'unreliableAltitudes';
@@ -17,7 +18,7 @@ const MIN_USABLE_PHOTO_FRACTION = 0.75;
 const MAX_GPS_RESIDUAL_M = 10;
 /** Beyond this ratio of GPS error to survey radius, GPS fixes neither the scale nor the rotation of the block. */
 const MAX_RELATIVE_GPS_RESIDUAL = 0.2;
-const MIN_TILT_COSINE = Math.cos(40 * RADIANS_PER_DEGREE);
+const MIN_TILT_COSINE = Math.cos(MAX_TILT_DEG * RADIANS_PER_DEGREE);
 
 interface Assessment {
   failure: AlignmentFailure | null;
