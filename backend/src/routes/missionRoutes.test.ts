@@ -117,6 +117,15 @@ describe.each(['postgres', 'memory'] as const)('missions on %s storage', (storag
     expect(await mission.getLayer()).toMatchObject({ deleted: false });
   });
 
+  test('a flight stays ready when all of its photos are removed', async () => {
+    const mission = await createUploadedMission();
+    const { orthophotoKey } = await mission.processPhotos();
+    const keys = (await client.requestBody('GET', `${mission.path}/photos`)).photos.map(({ key }) => key);
+    const record = await client.requestBody('POST', `${mission.path}/photos/remove`, { keys });
+    expect(record).toMatchObject({ state: 'ready', uploadedPhotoCount: 0, orthophotoKey });
+    expect((await client.request('GET', `${mission.path}/orthophoto`)).status).toBe(200);
+  });
+
   test('a flight that failed on two sites succeeds after the other site’s photos are removed', async () => {
     const mission = await createUploadedMission();
     const otherMission = await createMission(client);

@@ -7,6 +7,7 @@ function createResult({ bounds = [0, 0, 1, 1], ...fields } = {}) {
 }
 
 const APPROXIMATE = { quality: 'approximate', gpsResidualM: null };
+const FEWER_PHOTOS = { photoCount: 20, usedPhotoCount: 19 };
 
 test.each([
   ['more photos', {}, { photoCount: 30, usedPhotoCount: 30, bounds: [0, 0, 2, 1] }, null],
@@ -15,8 +16,10 @@ test.each([
   ['a mosaic placed by GPS after a coherent one', { quality: 'approximate' }, APPROXIMATE, 'quality'],
   ['an aligned image of other ground', {}, { photoCount: 61, usedPhotoCount: 36, bounds: [2, 2, 4, 4] }, 'coverage'],
   ['half of the photos left out', {}, { photoCount: 26, usedPhotoCount: 13 }, 'coverage'],
-  ['less ground after a removal', {}, { photoCount: 20, usedPhotoCount: 19, bounds: [0, 0, 0.5, 1] }, null],
+  ['fewer photos without the ground beside the plan', { bounds: [0, 0, 3, 1] }, FEWER_PHOTOS, null],
+  ['fewer photos of the plan after an image of other ground', { bounds: [2, 2, 4, 4] }, FEWER_PHOTOS, null],
+  ['fewer photos without half of the plan', {}, { ...FEWER_PHOTOS, bounds: [0, 0, 0.5, 1] }, 'coverage'],
   ['a smaller aligned image after a mosaic placed by GPS', APPROXIMATE, { bounds: [0, 0, 0.5, 1] }, null],
 ])('%s', (_name, current, next, expected) => {
-  expect(findResultRegression(createResult(current), createResult(next))).toBe(expected);
+  expect(findResultRegression(createResult(current), createResult(next), [0, 0, 1, 1])).toBe(expected);
 });

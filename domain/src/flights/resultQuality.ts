@@ -14,22 +14,32 @@ export function getResultQuality({ quality, gpsResidualM }: ProcessingReport): (
   return quality === 'approximate' && gpsResidualM !== null ? 'uncertainPosition' : quality;
 }
 
-function calculateCoveredFraction([west, south, east, north]: Bounds, cover: Bounds): number {
-  const width = Math.max(0, Math.min(east, cover[2]) - Math.max(west, cover[0]));
-  const height = Math.max(0, Math.min(north, cover[3]) - Math.max(south, cover[1]));
-  return (width * height) / ((east - west) * (north - south));
+/** The area that all of `boundsList` share, in square degrees. */
+function calculateSharedArea(...boundsList: Bounds[]): number {
+  const [width, height] = [0, 1].map(
+    (axis) =>
+      Math.min(...boundsList.map((bounds) => bounds[axis + 2])) - Math.max(...boundsList.map((bounds) => bounds[axis])),
+  );
+  return Math.max(0, width) * Math.max(0, height);
 }
 
-/** What `next` would lose by replacing `current`, or null. Less ground is no loss after photos were removed. */
-export function findResultRegression(current: FlightResult, next: FlightResult): 'quality' | 'coverage' | null {
+/** What `next` would lose by replacing `current`, or null. With fewer photos, ground outside `plannedBounds` is no loss. */
+export function findResultRegression(
+  current: FlightResult,
+  next: FlightResult,
+  plannedBounds: Bounds,
+): 'quality' | 'coverage' | null {
   const [currentRank, nextRank] = [current, next].map(({ report }) =>
     RESULT_QUALITIES.indexOf(getResultQuality(report)),
   );
   if (nextRank < currentRank) return 'quality';
-  if (currentRank === 0 || next.report.photoCount < current.report.photoCount) return null;
+  if (currentRank === 0) return null;
+  const hasFewerPhotos = next.report.photoCount < current.report.photoCount;
+  const requiredBounds = hasFewerPhotos ? [current.bounds, plannedBounds] : [current.bounds];
+  const requiredArea = calculateSharedArea(...requiredBounds);
   const retainedFraction = Math.min(
-    next.report.usedPhotoCount / current.report.usedPhotoCount,
-    calculateCoveredFraction(current.bounds, next.bounds),
+    hasFewerPhotos ? 1 : next.report.usedPhotoCount / current.report.usedPhotoCount,
+    requiredArea === 0 ? 1 : calculateSharedArea(...requiredBounds, next.bounds) / requiredArea,
   );
   return retainedFraction < MIN_RETAINED_FRACTION ? 'coverage' : null;
 }

@@ -22,6 +22,7 @@ import { describeMission } from '../../components/missions/missionLabels.ts';
 import { StoppedUploadCard } from '../../components/missions/StoppedUploadCard.tsx';
 import { useMissionStatus } from '../../components/missions/useMissionStatus.ts';
 import { MissionProgress } from './photos/MissionProgress.tsx';
+import { OrthophotoReport } from './photos/OrthophotoReport.tsx';
 import { RejectedFiles } from './photos/RejectedFiles.tsx';
 import { RemovePhotosButton } from './photos/RemovePhotosButton.tsx';
 import { UploadCard } from './photos/UploadCard.tsx';
@@ -91,6 +92,7 @@ export function MissionScreen({ mission }: MissionProps): ReactElement {
       {upload?.errorMessage && !isStopped ? <InlineMessage tone="error" message={upload.errorMessage} /> : null}
       {isUploading && !isStopped && <UploadCard mission={mission} upload={upload} />}
       {!isUploading && <MissionProgress mission={mission} />}
+      {isIdle && <OrthophotoReport mission={mission} />}
       {upload && <RejectedFiles files={upload.refusedFiles} />}
       {upload?.isFinished && !isStopped && (
         <AppButton

@@ -27,7 +27,7 @@ export interface MissionUploadProgress {
   errorMessage: string | null;
 }
 
-/** The mission for which this device last queued photos. */
+/** The mission for which this device last queued or removed photos. */
 export const lastUploadMissionId = defineStoredValue('lastUploadMissionId', '');
 
 /** Undefined when the mission has no upload on this device, or its upload ended with nothing to report. */

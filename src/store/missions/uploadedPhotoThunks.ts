@@ -4,8 +4,10 @@ import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 import { splitIntoBatches } from '@latvus/domain/utils/splitIntoBatches.ts';
 
 import { requireAccount } from '../../services/sync/state/accountStorage.ts';
+import { setStoredValue } from '../core/storedValues.ts';
 import type { AppThunk } from '../core/storeTypes.ts';
 import { processMission, refreshMission } from './missionThunks.ts';
+import { lastUploadMissionId } from './missionUploadSelectors.ts';
 
 export function fetchUploadedPhotos(missionId: string): AppThunk<Promise<UploadedPhoto[]>> {
   return async (_dispatch, _getState, { apiClient }) =>
@@ -17,6 +19,7 @@ export function removeUploadedPhotos(mission: FlightMission, photoKeys: string[]
   return async (dispatch, _getState, { apiClient, session }) => {
     // A photo that is still listed as uploaded would be skipped when it is picked again.
     await requireAccount(session).removeEntries('missionPhotos', photoKeys);
+    await dispatch(setStoredValue(lastUploadMissionId, mission.id));
     for (const keys of splitIntoBatches(photoKeys, MAX_REMOVED_PHOTO_COUNT)) {
       await apiClient.post(`/missions/${mission.id}/photos/remove`, { keys });
     }

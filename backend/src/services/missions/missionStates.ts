@@ -34,14 +34,15 @@ export function assertNotProcessing({ state }: FlightMission): void {
   if (state === 'processing') throw new HttpError(409, 'missionProcessing', createMessage('flightRules:processing'));
 }
 
-/** A ready or failed mission returns to `uploading`, and keeps its layer until the next one replaces it. */
+/** A mission with photos returns to `uploading`. It keeps its layer until the next one replaces it, also without photos. */
 export function updatePhotoCount(
   transaction: TeamTransaction,
   mission: FlightMission,
   uploadedPhotoCount: number,
 ): Promise<FlightMission> {
+  const stateWithoutPhotos = mission.orthophotoKey === null ? 'planned' : 'ready';
   return updateMission(transaction, mission.id, {
-    state: uploadedPhotoCount === 0 && mission.orthophotoKey === null ? 'planned' : 'uploading',
+    state: uploadedPhotoCount > 0 ? 'uploading' : stateWithoutPhotos,
     uploadedPhotoCount,
     progressPct: 0,
     errorMessage: null,

@@ -1,4 +1,5 @@
 import { findResultRegression } from '@latvus/domain/flights/resultQuality.ts';
+import { calculateBounds } from '@latvus/domain/geometry/bounds.ts';
 import { createMessage, translateMessage } from '@latvus/domain/i18n/messages.ts';
 import type { FlightMission } from '@latvus/domain/records/flightMission.ts';
 
@@ -20,6 +21,7 @@ export async function withholdWorseResult(
   const regression = findResultRegression(
     { report: mission.processingReport, bounds: layer.bounds },
     { report, bounds: tileSet.bounds },
+    calculateBounds(mission.area),
   );
   if (!regression) return false;
   const errorDetail = createMessage(`flightRules:worseResult.${regression}`);

@@ -14,7 +14,6 @@ import { useAppDispatch } from '../../../store/core/hooks.ts';
 import { processMission } from '../../../store/missions/missionThunks.ts';
 import { lastUploadMissionId } from '../../../store/missions/missionUploadSelectors.ts';
 import type { MissionProps } from '../../../components/missions/createMissionScreen.tsx';
-import { OrthophotoReport } from './OrthophotoReport.tsx';
 import { ProcessingCard } from './ProcessingCard.tsx';
 import { RemovePhotosButton } from './RemovePhotosButton.tsx';
 
@@ -54,19 +53,14 @@ export function MissionProgress({ mission }: MissionProps): ReactElement | null 
     case 'processing':
       return <ProcessingCard mission={mission} />;
     case 'ready':
-      return (
-        <>
-          {hasWithheldResult(mission) && (
-            <Card tone="warning">
-              <AppText variant="heading">{t('missions:processing.withheld')}</AppText>
-              <AppText>{errorMessage}</AppText>
-              <RemovePhotosButton mission={mission} variant="secondary" />
-              <AppButton label={t('missions:processing.replace')} variant="text" onPress={replaceResult} />
-            </Card>
-          )}
-          <OrthophotoReport mission={mission} />
-        </>
-      );
+      return hasWithheldResult(mission) ? (
+        <Card tone="warning">
+          <AppText variant="heading">{t('missions:processing.withheld')}</AppText>
+          <AppText>{errorMessage}</AppText>
+          <RemovePhotosButton mission={mission} variant="secondary" />
+          <AppButton label={t('missions:processing.replace')} variant="text" onPress={replaceResult} />
+        </Card>
+      ) : null;
     case 'failed':
       return (
         <Card tone="error">

@@ -16,7 +16,7 @@ export function useRevealFinishedOrthophoto(mission: FlightMission, hasNotice: b
 
   useEffect(() => {
     if (mission.state !== 'ready') isAwaitingRef.current = true;
-    if (!isAwaitingRef.current || !showOrthophoto) return;
+    if (mission.state !== 'ready' || !isAwaitingRef.current || !showOrthophoto) return;
     isAwaitingRef.current = false;
     if (hasNotice || !navigation.isFocused()) return;
     showOrthophoto();

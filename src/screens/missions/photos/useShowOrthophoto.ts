@@ -7,15 +7,11 @@ import { selectRecord } from '../../../store/records/recordSelectors.ts';
 import { reportFailure } from '../../../store/core/reportFailure.ts';
 
 /** Returns a function that opens the Map on the mission's orthophoto, or null while there is none. */
-export function useShowOrthophoto({
-  propertyId,
-  orthophotoKey,
-  state: missionState,
-}: FlightMission): (() => void) | null {
+export function useShowOrthophoto({ propertyId, orthophotoKey }: FlightMission): (() => void) | null {
   const dispatch = useAppDispatch();
   const openMap = useOpenMap();
   const layer = useAppSelector((state) => selectRecord(state, 'mapLayer', orthophotoKey ?? ''));
-  if (!layer || missionState !== 'ready') return null;
+  if (!layer) return null;
   return () => {
     void dispatch(reportFailure(showLayer(layer.id)));
     // The Map moves its camera when the identity of focusBounds changes.
