@@ -7,6 +7,8 @@ import { registerTaskAsync } from 'expo-background-task';
 import { startLocationUpdatesAsync, stopLocationUpdatesAsync, watchPositionAsync } from 'expo-location';
 import { tasks } from 'expo-task-manager';
 
+import { LANGUAGES } from '@latvus/domain/i18n/i18n.ts';
+
 import { offsetPosition } from '../../../dev/support/offsetPosition.ts';
 import { createLocation, layOutMaps, loadPhoneApp, pressButton, token, validateMapStyle } from './test/phoneApp.tsx';
 
@@ -23,6 +25,7 @@ test('the phone entry mounts on the native adapters, and field work is saved wit
   // A background launch mounts no view, so both tasks must exist by now.
   expect([...tasks.keys()].sort()).toEqual(['latvus-sync', 'latvus-track']);
   expect(registerTaskAsync).toHaveBeenCalledWith('latvus-sync', { minimumInterval: 15 });
+  for (const language of LANGUAGES) expect(new Intl.PluralRules(language).select(1)).toBe('one');
   expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
 
   render(<App />);

@@ -2,6 +2,7 @@ import { expect, vi } from 'vitest';
 
 import { createDamagePayload } from '../../../dev/test/recordPayloads.ts';
 import { storePhoto } from '../media/photoThunks.ts';
+import { shareDocument } from '../planning/documentThunks.ts';
 import { createPhotoFile, test } from '../test/teamFixture.ts';
 import { shareDamageReport } from './reportThunks.ts';
 
@@ -21,6 +22,11 @@ test('a damage report leaves out the photos that would make its page too long to
 
   expect(await device.dispatch(shareDamageReport(property.id, EMPTY_CLAIM))).toEqual({ omittedPhotoCount: 3 });
   expect(device.services.documents.sharePdf.mock.lastCall[0].length).toBeLessThan(9e6);
+});
+
+test('any document that is too long to print is refused with the cause', async ({ device, property }) => {
+  const sharing = device.dispatch(shareDocument(property.id, () => ({ title: 'Plan', page: 'A'.repeat(15e6) })));
+  await expect(sharing).rejects.toMatchObject({ code: 'documentTooLarge' });
 });
 
 test('a claim holds the filtered records under their map numbers, with their loss', async ({

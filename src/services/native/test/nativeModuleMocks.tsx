@@ -2,6 +2,11 @@ import { jest } from '@jest/globals';
 
 // Each mock enforces a limit that the module has on a phone and not in Node.
 
+// Hermes has only these members of Intl.
+for (const name of Object.getOwnPropertyNames(Intl)) {
+  if (!['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'].includes(name)) delete Intl[name];
+}
+
 // Hermes has no global crypto.
 delete globalThis.crypto;
 jest.mock('expo-crypto', () => {
