@@ -8,7 +8,7 @@ import { createStripPolygon, getLongitude, STEP_COUNT } from './landStrip.ts';
 import { Scheduler } from './Scheduler.ts';
 import { SimulatedDevice } from './SimulatedDevice.ts';
 import { SimulatedServer } from './SimulatedServer.ts';
-import { listGroupIds, runUserAction } from './userActions.ts';
+import { listGroupIds, restoreNotice, runUserAction } from './userActions.ts';
 
 const COMPARTMENT_COUNT = 4;
 const ACTION_COUNT = 36;
@@ -80,6 +80,12 @@ async function runUntilQuiescent({ scheduler, devices }) {
   }
 }
 
+async function assertGuaranteesAfterSync(simulation) {
+  await runUntilQuiescent(simulation);
+  await assertLandIsIntact(simulation);
+  await assertNoLostValues(simulation);
+}
+
 /** Runs one scenario, which `seed` determines, and throws if an invariant is violated. */
 export async function runSimulation(seed, options = {}) {
   const simulation = await createSimulation(seed, options);
@@ -104,9 +110,9 @@ export async function runSimulation(seed, options = {}) {
   }
 
   try {
-    await runUntilQuiescent(simulation);
-    await assertLandIsIntact(simulation);
-    await assertNoLostValues(simulation);
+    await assertGuaranteesAfterSync(simulation);
+    restoreNotice(simulation, scheduler.drawItem(devices));
+    await assertGuaranteesAfterSync(simulation);
     for (const device of devices) await device.store.dispatch(discardRejectedGroups(listGroupIds(device)));
     await assertConvergence(simulation);
   } catch (error) {

@@ -160,7 +160,7 @@ function deleteCompartment(simulation, device, compartment) {
   saveCompartments(simulation, device, 'deletes', [{ ...compartment, deleted: true }]);
 }
 
-function restoreNotice(simulation, device) {
+export function restoreNotice(simulation, device) {
   const state = device.store.getState();
   const groups = selectNoticeGroups(state).filter((group) => !group[0].isRestored && selectCanRestore(state, group));
   // Notice ids are not seeded, so the order must not depend on them.
