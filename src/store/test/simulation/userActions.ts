@@ -41,7 +41,7 @@ function logSave(
     [...DETAIL_FIELDS, 'geometry', 'deleted'].flatMap((field) => {
       const seen = seenVersions.find(({ id }) => id === record.id);
       const key = getValueKey(record, field);
-      const isChanged = seen ? key !== getValueKey(seen, field) : field === 'geometry';
+      const isChanged = seen ? key !== getValueKey(seen, field) : field === 'geometry' && !record.deleted;
       // Restore must tell the authors whom it overwrites.
       if (seen && (isChanged || record.deleted) && counterName !== 'restores')
         replacedValueKeys.add(getValueKey(seen, field));
