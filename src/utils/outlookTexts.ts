@@ -53,7 +53,7 @@ export function formatUnitHeading(label: string, quantity: Quantity, unitSystem:
 type MoneyPrecision = 'cents' | 'units' | 'thousands';
 
 export function listMoneyHeadings({ unitSystem, currency }: OutlookFormat, precision: MoneyPrecision): string[] {
-  const unit = precision === 'thousands' ? `${formatNumber(1000)} ${currency}` : currency;
+  const unit = precision === 'thousands' ? `k${currency}` : currency;
   return [
     formatUnitHeading(t('outlook:cut'), 'volume', unitSystem),
     ...(['income', 'cost', 'net'] as const).map((key) => `${t(`outlook:${key}`)}, ${unit}`),

@@ -9,7 +9,7 @@ import { colors, spacing, type Tone, typography } from '../../theme/theme.ts';
 import type { OutlookChart, OutlookSection } from '../../utils/outlookTexts.ts';
 
 const CHART_HEIGHT = 110;
-const CHARACTER_WIDTH = 0.6 * typography.label.fontSize;
+const CHARACTER_WIDTH = 0.58 * typography.label.fontSize;
 const CELL_GAP = 5;
 
 /** A separator is half as wide as a digit. */

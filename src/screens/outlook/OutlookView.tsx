@@ -29,7 +29,7 @@ import { OutlookSectionCard } from './OutlookSectionCard.tsx';
 import { RecommendationsLinkCard } from './RecommendationsScreen.tsx';
 
 /** Larger amounts do not fit the table on a phone. */
-const MAX_UNSCALED_AMOUNT = 5_000_000;
+const MAX_UNSCALED_AMOUNT = 999_999;
 const TILE_TONES: Tone[] = ['amber', 'information', 'neutral', 'green'];
 
 /** Ten years ahead for a property or, without `propertyId`, for the team. */
@@ -44,7 +44,8 @@ export function OutlookView({ propertyId }: PlanListProps): ReactElement {
     );
 
   const warnings = listOutlookWarnings(outlook, units.unitSystem, getDisplayNumber);
-  const precision = outlook.totals.totalValue + outlook.totals.totalCost > MAX_UNSCALED_AMOUNT ? 'thousands' : 'units';
+  const precision =
+    Math.max(outlook.totals.totalValue, outlook.totals.totalCost) > MAX_UNSCALED_AMOUNT ? 'thousands' : 'units';
   const footer = propertyId && (
     <DocumentLanguageRow propertyId={propertyId}>
       <AppButton
