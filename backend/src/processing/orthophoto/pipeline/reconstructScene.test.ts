@@ -140,3 +140,10 @@ describe('the quality gate refuses', () => {
     expect(reconstructFlight(flight).failure).toBe('obliquePhotos');
   });
 });
+
+test('the surface keeps the median datum of altitude tags that drift', () => {
+  const flight = simulateFlight({ tiltRangeRad: 0.02 });
+  flight.survey.photos.forEach((photo, index) => (photo.altitudeM = 290 + index));
+  const { scene } = reconstructFlight(flight);
+  expect(getTerrainZ(60, 60) - sampleGrid(scene.surface, 60, 60)).toBeCloseTo(200, -1);
+});

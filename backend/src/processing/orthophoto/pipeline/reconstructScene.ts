@@ -73,8 +73,15 @@ export function reconstructScene(
   const tracks = buildTracks(featurePoints, pairs);
   const taggedBundle = alignCameras(initialCameras, priors, tracks, flightHeightM);
   const levelPriors = removeDriftingAltitudes(taggedBundle.cameras, priors);
+  const datumZ = calculateMedian(taggedBundle.cameras.map(({ center }) => center[2]));
   const bundle = levelPriors
-    ? alignCameras(initializeCameras(levelPriors, pairs, flightHeightM), levelPriors, tracks, flightHeightM, true)
+    ? alignCameras(
+        initializeCameras(levelPriors, pairs, flightHeightM, datumZ),
+        levelPriors,
+        tracks,
+        flightHeightM,
+        true,
+      )
     : taggedBundle;
   const { failure, registeredIndices, gpsResidualM } = assessAlignment(bundle, tracks, bundle.priors);
   if (failure && failure !== 'inconsistentGps') return createApproximateResult(failure);

@@ -49,8 +49,14 @@ function estimateHeadingOffset(pairs: PairMotion[], priors: CameraPrior[], headi
 /**
  * Places all cameras at their GPS positions, looking straight down. Headings and altitudes are chained along the
  * maximum spanning forest of `pairs`, which are sorted strongest first, and then each tree is fitted to GPS.
+ * A tree without altitudes is placed at `defaultZ`.
  */
-export function initializeCameras(priors: CameraPrior[], pairs: PairMotion[], flightHeightM: number): Camera[] {
+export function initializeCameras(
+  priors: CameraPrior[],
+  pairs: PairMotion[],
+  flightHeightM: number,
+  defaultZ = 0,
+): Camera[] {
   const headings = priors.map((prior) => prior.headingRad);
   const depths = priors.map(() => 0);
   const components = priors.map((_, index) => [index]);
@@ -80,7 +86,7 @@ export function initializeCameras(priors: CameraPrior[], pairs: PairMotion[], fl
     shiftComponent(
       component,
       estimateHeadingOffset(componentPairs, priors, headings),
-      calculateMedian(depthErrors) || 0,
+      calculateMedian(depthErrors.length > 0 ? depthErrors : component.map((index) => defaultZ - depths[index])),
     );
   }
 
