@@ -49,20 +49,21 @@ test('offline, a take-off point reveals a hill, and the exported route follows i
   await checkScreen(page, 'flight-profile-level');
   await pressButton(page, 'Share waypoint file');
   await expect(getButton(page, 'Share anyway')).toBeVisible();
-  await captureScreen(page, 'flight-low-clearance');
   await pressButton(page, 'Cancel');
 
   await page.getByRole('switch', { name: 'Follow terrain' }).click();
   await expect(getByTestId(page, 'figure:Least clearance')).toContainText(/5[3-9](\.0)? m/);
   await captureScreen(page, 'flight-profile-following');
-  await getText(page, 'altitude limit').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'flight-altitude-limit');
   await chooseChip(page, 'DJI Fly');
   await expect(getText(page, 'has not been test-flown')).toBeVisible();
   await getText(page, 'to suit the timer').scrollIntoViewIfNeeded();
   await captureScreen(page, 'flight-export-dji-fly');
   await chooseChip(page, 'Litchi');
-  const { bytes } = await receiveSharedFile(page, 'Share waypoint file');
+  await expect(getText(page, 'altitude limit to at least 13')).toBeVisible();
+  await pressButton(page, 'Share waypoint file');
+  await expect(getButton(page, 'Share anyway')).toBeVisible();
+  await captureScreen(page, 'flight-hazards');
+  const { bytes } = await receiveSharedFile(page, 'Share anyway');
   const rows = bytes.toString().trim().split('\n').slice(1);
   const heightsM = rows.map((row) => Number(row.split(',')[2]));
   expect([heightsM[0], Math.max(...heightsM), heightsM.at(-1)]).toEqual([80, expect.closeTo(130, -0.5), 80]);

@@ -51,7 +51,14 @@ function MissionActions({ mission }: MissionProps): ReactElement {
         variant={isImportNext ? 'primary' : 'secondary'}
         onPress={() => navigation.navigate('MissionImport', params)}
       />
-      {showOrthophoto && <AppButton label={t('missions:showOnMap')} icon="map-outline" onPress={showOrthophoto} />}
+      {showOrthophoto && (
+        <AppButton
+          label={t('missions:showOnMap')}
+          icon="map-outline"
+          variant={mission.state === 'ready' ? 'primary' : 'secondary'}
+          onPress={showOrthophoto}
+        />
+      )}
     </ButtonRow>
   );
 }

@@ -106,8 +106,8 @@ export default {
       'The heights of this route are not on this phone. Connect to a network, and download the property’s map for offline use.',
     altitudeLimit:
       'Set the drone’s altitude limit to at least {{height}}, or it may stop climbing and hit the trees. If it cannot be raised, take off from higher ground.',
-    lowClearanceTitle: 'Least clearance {{height}}',
     shareAnyway: 'Share anyway',
+    hazardTitle: 'Check before you fly',
   },
   imagery: {
     before: 'Before',

@@ -106,8 +106,8 @@ export default {
       'Reitin korkeustietoja ei ole tässä puhelimessa. Yhdistä verkkoon ja lataa tilan kartta offline-käyttöön.',
     altitudeLimit:
       'Aseta droonin korkeusrajaksi vähintään {{height}}, tai se voi lakata nousemasta ja osua puihin. Jos rajaa ei voi nostaa, nouse korkeammalta paikalta.',
-    lowClearanceTitle: 'Pienin turvaväli {{height}}',
     shareAnyway: 'Jaa silti',
+    hazardTitle: 'Tarkista ennen lentoa',
   },
   imagery: {
     before: 'Ennen',

@@ -105,8 +105,8 @@ export default {
       'Ruttens höjddata finns inte i telefonen. Anslut till ett nätverk och ladda ned fastighetens karta för offlinebruk.',
     altitudeLimit:
       'Ställ in drönarens höjdgräns på minst {{height}}, annars kan den sluta stiga och träffa träden. Om gränsen inte kan höjas, starta från högre mark.',
-    lowClearanceTitle: 'Minsta marginal {{height}}',
     shareAnyway: 'Dela ändå',
+    hazardTitle: 'Kontrollera före flygningen',
   },
   imagery: {
     before: 'Före',

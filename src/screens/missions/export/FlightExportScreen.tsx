@@ -1,7 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { z } from 'zod';
 
-import { MIN_CLEARANCE_M } from '@latvus/domain/flights/assessFlight.ts';
 import {
   createWaypointFiles,
   WAYPOINT_FORMATS,
@@ -19,7 +18,6 @@ import { Screen } from '../../../components/Screen.tsx';
 import { useAppNavigation } from '../../../hooks/useAppNavigation.ts';
 import { useFeedback } from '../../../hooks/useFeedback.ts';
 import { useStoredValue } from '../../../hooks/useStoredValue.ts';
-import { useUnits } from '../../../hooks/useUnits.ts';
 import { useAppDispatch } from '../../../store/core/hooks.ts';
 import { shareWaypointFile } from '../../../store/missions/missionThunks.ts';
 import { defineStoredValue } from '../../../store/core/storedValues.ts';
@@ -27,6 +25,7 @@ import type { MissionProps } from '../../../components/missions/createMissionScr
 import { useFlightPlan } from '../planner/useFlightPlan.ts';
 import { LoadingInstructions } from './LoadingInstructions.tsx';
 import { TerrainSection } from './TerrainSection.tsx';
+import { useRouteHazards } from './useRouteHazards.ts';
 import { useTerrainFlight } from './useTerrainFlight.ts';
 import { t } from '../../../i18n/i18n.ts';
 
@@ -47,12 +46,12 @@ export function FlightExportScreen({ mission }: MissionProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { requestConfirmation } = useFeedback();
-  const { formatQuantity } = useUnits();
   const [target, setTarget] = useStoredValue(waypointTargetPreference);
   const [sharedFileKeys, setSharedFileKeys] = useState<string[]>([]);
   const { value: plan, errorMessage } = useFlightPlan(mission.area, mission);
   const terrain = useTerrainFlight(mission, plan, WAYPOINT_FORMATS[target.formatId].limits);
   const terrainFlight = terrain?.value ?? undefined;
+  const hazardMessages = Object.values(useRouteHazards(terrainFlight, mission.followsTerrain));
   const isLevel = !mission.followsTerrain || mission.takeOffPoint === null;
   // Without a terrain flight, a level route is shared only if none is expected: it must never replace a following one.
   const canShare = terrainFlight !== undefined || (isLevel && (!terrain || !mission.takeOffPoint || !!terrain.error));
@@ -63,20 +62,19 @@ export function FlightExportScreen({ mission }: MissionProps): ReactElement {
   const exportKey = JSON.stringify(target) + getRouteKey(mission);
   const isShared = ({ partLabel }: WaypointFile): boolean => sharedFileKeys.includes(partLabel + exportKey);
 
-  /** The share button stays in view when the clearance has scrolled out of it. */
-  async function confirmClearance(): Promise<boolean> {
-    const clearanceM = terrainFlight?.profile.minClearanceM ?? Infinity;
-    if (clearanceM >= MIN_CLEARANCE_M || files.some(isShared)) return true;
+  /** The share button stays in view when the hazards have scrolled out of it. */
+  async function confirmHazards(): Promise<boolean> {
+    if (hazardMessages.length === 0 || files.some(isShared)) return true;
     return requestConfirmation({
-      title: t('flights:terrain.lowClearanceTitle', { height: formatQuantity(Math.floor(clearanceM), 'length') }),
-      message: t(`flights:terrain.tooLow.${isLevel ? 'level' : 'following'}`),
+      title: t('flights:terrain.hazardTitle'),
+      message: hazardMessages.join('\n\n'),
       confirmLabel: t('flights:terrain.shareAnyway'),
       isDestructive: true,
     });
   }
 
   async function shareFile(file: WaypointFile): Promise<void> {
-    if (!(await confirmClearance())) return;
+    if (!(await confirmHazards())) return;
     await dispatch(shareWaypointFile(mission, file));
     if (files.length === 1) navigation.goBack();
     else setSharedFileKeys((previousKeys) => [...previousKeys, file.partLabel + exportKey]);

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { MIN_CLEARANCE_M } from '@latvus/domain/flights/assessFlight.ts';
-import { MAX_HEIGHT_ABOVE_GROUND_M } from '@latvus/domain/flights/terrain/followTerrain.ts';
 import type { TerrainFlight } from '@latvus/domain/flights/terrain/planTerrainFlight.ts';
 
 import { AppButton } from '../../../components/AppButton.tsx';
@@ -19,51 +17,32 @@ import { useAppDispatch } from '../../../store/core/hooks.ts';
 import { reportFailure } from '../../../store/core/reportFailure.ts';
 import { saveFlightPlan } from '../../../store/missions/missionThunks.ts';
 import { ProfileChart } from './ProfileChart.tsx';
-
-/** Above the take-off point. It is the default of DJI's controllers, and fixed in drones of class C0. */
-const ALTITUDE_LIMIT_M = 120;
+import { useRouteHazards } from './useRouteHazards.ts';
 
 function TerrainFigures({ mission, flight }: MissionProps & { flight: TerrainFlight }): ReactElement {
-  const { minClearanceM, maxHeightAboveGroundM, maxRouteHeightM, hasGaps } = flight.profile;
+  const { minClearanceM, maxHeightAboveGroundM } = flight.profile;
   const { formatQuantity } = useUnits();
-  const isTooLow = minClearanceM < MIN_CLEARANCE_M;
-  const isTooHigh = maxHeightAboveGroundM > MAX_HEIGHT_ABOVE_GROUND_M;
-  const requiredLimitM = Math.ceil(Math.max(maxRouteHeightM, flight.returnHeightM));
+  const { tooLow, ...warnings } = useRouteHazards(flight, mission.followsTerrain);
   return (
     <>
-      {isTooLow && (
-        <InlineMessage
-          tone="error"
-          message={t(`flights:terrain.tooLow.${mission.followsTerrain ? 'following' : 'level'}`)}
-        />
-      )}
+      {tooLow ? <InlineMessage tone="error" message={tooLow} /> : null}
       <FigureGrid>
         <FigureTile
           caption={t('flights:terrain.clearance')}
           value={formatQuantity(Math.floor(minClearanceM), 'length')}
           detail={t('flights:terrain.overTreetops')}
-          tone={isTooLow ? 'error' : 'green'}
+          tone={tooLow ? 'error' : 'green'}
         />
         <FigureTile
           caption={t('flights:terrain.maxHeight')}
           value={formatQuantity(Math.ceil(maxHeightAboveGroundM), 'length')}
           detail={t('flights:terrain.overGround')}
-          tone={isTooHigh ? 'warning' : 'green'}
+          tone={warnings.tooHigh ? 'warning' : 'green'}
         />
       </FigureGrid>
-      {isTooHigh && (
-        <InlineMessage
-          tone="warning"
-          message={t('flights:terrain.tooHigh', { height: formatQuantity(MAX_HEIGHT_ABOVE_GROUND_M, 'length') })}
-        />
-      )}
-      {requiredLimitM > ALTITUDE_LIMIT_M && (
-        <InlineMessage
-          tone="warning"
-          message={t('flights:terrain.altitudeLimit', { height: formatQuantity(requiredLimitM, 'length') })}
-        />
-      )}
-      {hasGaps && <InlineMessage tone="warning" message={t('flights:terrain.gaps')} />}
+      {Object.values(warnings).map((message) => (
+        <InlineMessage key={message} tone="warning" message={message} />
+      ))}
       <InlineMessage
         tone="warning"
         message={t('flights:terrain.takeOffWarning', { height: formatQuantity(flight.returnHeightM, 'length') })}
