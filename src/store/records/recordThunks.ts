@@ -11,6 +11,7 @@ import {
   prepareEdits,
   type QueuedEdit,
 } from '../../services/sync/queue/prepareEdits.ts';
+import { getAffectedRecords } from '../../services/sync/queue/queueIndex.ts';
 import { getChangedRecord } from '../../services/sync/queue/recordKeys.ts';
 import { overlayVersions, type RecordView } from '../../services/sync/queue/recordView.ts';
 import { type AccountStorage, requireAccount } from '../../services/sync/state/accountStorage.ts';
@@ -121,7 +122,7 @@ export function saveGroups(
           const merged = mergeRejectedGroups(addChangedFields(edits, view, { kind }), queueIndex, view);
           const group = dispatch(prepareGroup(account, merged.edits, view));
           // The rules must see the earlier groups: the totals of a draft follow all of its actions.
-          view = overlayVersions(view, [...group.changes.map(getChangedRecord), ...group.derivedEdits]);
+          view = overlayVersions(view, getAffectedRecords(group));
           groups.push(group);
           mergedGroupIds.push(...merged.mergedGroupIds);
         }
