@@ -62,7 +62,7 @@ export function listShapeChanges(state: ConflictState, changes: readonly Analyze
 }
 
 /** Whether `change` only brings back a compartment that was deleted without its author's knowledge. */
-export function isRevival(state: ConflictState, change: AnalyzedChange, shapeChangeCount: number): boolean {
+function isRevival(state: ConflictState, change: AnalyzedChange, shapeChangeCount: number): boolean {
   const stored = state.getStored(change);
   if (!stored?.deleted || change.record.deleted || change.fields.includes('geometry') || shapeChangeCount > 1)
     return false;

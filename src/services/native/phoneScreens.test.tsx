@@ -42,8 +42,8 @@ async function openRoute(name, params) {
   if (screen.UNSAFE_queryByType('Map')) validateMapStyle();
 }
 
-async function openAllRoutes() {
-  const { routeNames } = navigation.getRootState();
+async function openAllRoutes(excludedName) {
+  const routeNames = navigation.getRootState().routeNames.filter((name) => name !== excludedName);
   for (const name of routeNames) await openRoute(name, routeParams);
   return routeNames;
 }
@@ -71,9 +71,12 @@ afterEach(() => {
 
 afterAll(cleanup);
 
-test('every screen of a team member mounts', async () => {
-  expect(await openAllRoutes()).toEqual(expect.arrayContaining(['Map', 'Proposal', 'MissionImport']));
+test('every screen of a team member mounts, and loads only the properties that it shows', async () => {
+  expect(await openAllRoutes('OfflineMaps')).toEqual(expect.arrayContaining(['Map', 'Proposal', 'MissionImport']));
   expect([...store.getState().data.unloadedPropertyIds]).toEqual([otherProperty.id]);
+  // Each visible row needs its property's records for the size of the download.
+  await openRoute('OfflineMaps');
+  expect([...store.getState().data.unloadedPropertyIds]).toEqual([]);
 });
 
 test.each(['Properties', 'Work', 'Team', 'Settings'])('the %s tab mounts', (name) =>

@@ -38,7 +38,7 @@ export const routeParams = {
   markerId: marker.id,
   uri: 'file:///mock/document/photo.jpg',
 };
-/** It has no unsent work and no route names it, so only the Work tab loads it. */
+/** It has no unsent work and no route names it, so it starts unloaded. */
 export const otherProperty = {
   ...listFixtureValues('records/property')[0].record,
   id: 'other-property',
