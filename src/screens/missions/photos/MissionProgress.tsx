@@ -66,7 +66,9 @@ export function MissionProgress({ mission }: MissionProps): ReactElement | null 
         <Card tone="error">
           <AppText variant="heading">{t('missions:processing.failed')}</AppText>
           <AppText>{errorMessage}</AppText>
-          <AppButton label={t('missions:processing.retry')} icon="refresh" onPress={startProcessing} />
+          {mission.errorDetail?.key !== 'flightRules:separateSites' && (
+            <AppButton label={t('missions:processing.retry')} icon="refresh" onPress={startProcessing} />
+          )}
           <RemovePhotosButton mission={mission} variant="secondary" />
         </Card>
       );

@@ -8,6 +8,7 @@ import { AppButton } from '../../../components/AppButton.tsx';
 import { ButtonRow } from '../../../components/ButtonRow.tsx';
 import { FigureGrid, FigureTile } from '../../../components/FigureTile.tsx';
 import { InlineMessage } from '../../../components/InlineMessage.tsx';
+import { SectionTitle } from '../../../components/SectionTitle.tsx';
 import { useAppNavigation } from '../../../hooks/useAppNavigation.ts';
 import { useUnits } from '../../../hooks/useUnits.ts';
 import { t } from '../../../i18n/i18n.ts';
@@ -32,6 +33,7 @@ export function OrthophotoReport({ mission }: MissionProps): ReactElement | null
     mission.processingReport;
   return (
     <>
+      {mission.state !== 'ready' && <SectionTitle>{t('missions:processing.withheld')}</SectionTitle>}
       {qualityMessage !== null && (
         <InlineMessage tone="warning" message={translateServerMessage(qualityDetail, qualityMessage)} />
       )}
