@@ -29,7 +29,11 @@ const LITERAL_SENTENCE = {
   selector: `:matches(Literal[value=/^[A-Z][a-z]+ [a-z]/], TemplateElement[value.raw=/(^|>)\\s*[A-Z][a-z]+( [a-z]|\\s*<)/]):not(NewExpression[callee.name=/^(?!Api|Geometry|Rule|Storage).*Error$/] *)`,
   message: 'Put the text in a catalogue, and use t() or createMessage().',
 };
-const APP_SYNTAX = [DEVICE_TIME, DIRECT_REQUEST, STAND_IN_BRANCH, DYNAMIC_IMPORT];
+const MODULE_TRANSLATION = {
+  selector: "CallExpression:matches([callee.name='t'], [callee.property.name='t']):not(:function *)",
+  message: 'Call t() inside a function: a module is loaded before the language is set.',
+};
+const APP_SYNTAX = [DEVICE_TIME, DIRECT_REQUEST, STAND_IN_BRANCH, DYNAMIC_IMPORT, MODULE_TRANSLATION];
 
 const TEXT_NAME = '/(^|[a-z-])([lL]abel|[tT]itle|[mM]essage|[hH]int|[cC]aption|[pP]laceholder|[dD]etail)$/';
 const TEXT_PARENT = `:matches(JSXAttribute[name.name=${TEXT_NAME}], Property[key.name=${TEXT_NAME}], JSXElement, JSXFragment, CallExpression[callee.name='showMessage'])`;

@@ -27,6 +27,7 @@ test.each([
   ['src/screens/a.tsx', "import { Switch } from 'react-native';"],
   ['src/screens/a.tsx', "import { saveRecords } from '../store/a.ts';"],
   ['src/screens/a.tsx', '<AppText>Save</AppText>;'],
+  ['src/screens/a.tsx', "const TITLE = t('common:save');"],
   ['src/services/documents/a.ts', 'html`<p>Total value</p>`;'],
   ['src/store/a/a.ts', "throw new RuleError('empty', 'The draft is empty.');"],
   ['src/store/a/a.ts', 'fetch(url);'],

@@ -20,13 +20,12 @@ import { FlightPathLayer } from './FlightPathLayer.tsx';
 import { useFlightArea } from './useFlightArea.ts';
 import { t } from '../../../i18n/i18n.ts';
 
-const TITLE = t('flights:area.title');
-
 export function NewFlightTools({ propertyId, recordId, onExit }: MapModeProps): ReactElement {
   const navigation = useAppNavigation();
   const units = useUnits();
   const draftKey = `flightArea/${propertyId}`;
-  const sketch = useSketch({ propertyId, shape: 'area', draft: { key: draftKey, title: TITLE } });
+  const title = t('flights:area.title');
+  const sketch = useSketch({ propertyId, shape: 'area', draft: { key: draftKey, title } });
   const {
     source,
     sourceOptions,
@@ -66,7 +65,7 @@ export function NewFlightTools({ propertyId, recordId, onExit }: MapModeProps): 
       {source === 'sketch' ? (
         <>
           <SketchLayer sketch={sketch} />
-          <SketchCard sketch={sketch} title={TITLE} message={message} onExit={onExit}>
+          <SketchCard sketch={sketch} title={title} message={message} onExit={onExit}>
             {sourceChips}
           </SketchCard>
           <SketchToolbar sketch={sketch}>{nextButton}</SketchToolbar>
@@ -75,7 +74,7 @@ export function NewFlightTools({ propertyId, recordId, onExit }: MapModeProps): 
         <>
           {area && <FlightAreaLayer area={area} />}
           <MapResultCard
-            title={area ? `${TITLE} · ${formatFlightArea(area, units)}` : TITLE}
+            title={area ? `${title} · ${formatFlightArea(area, units)}` : title}
             message={message ?? t('flights:area.tapCompartments')}
             tone={errorMessage ? 'error' : 'amber'}
             onClose={onExit}
