@@ -169,7 +169,7 @@ test('saved damage shows on its stand, is salvaged once, and can be moved and re
   await waitForMap(page);
   await dragOnMap(page, createPosition(72, 0), createPosition(86, 0));
   await pressButton(page, 'Save');
-  await expect(getByTestId(page, 'figure:Damaged volume')).toContainText(/6[2-4] m³/);
+  await expect(getByTestId(page, 'figure:Damaged volume')).toContainText(/6[2-4]\sm³/);
   await pressButton(page, 'Undo');
   await expect(getByTestId(page, 'figure:Damaged volume')).toContainText('84 m³');
   await pressButton(page, 'Create salvage action');
@@ -181,6 +181,6 @@ test('saved damage shows on its stand, is salvaged once, and can be moved and re
   await pressButton(page, 'Save');
   await expect(getText(page, 'Compartment 1 · Salvaged')).toBeVisible();
   await openOverviewEntry(page, 'Harvest-ready');
-  await expect(getByTestId(page, 'harvest:1')).toContainText(/216 m³.*6 m³ damaged/s);
+  await expect(getByTestId(page, 'harvest:1')).toContainText(/216\sm³.*6\sm³ damaged/s);
   await captureScreen(page, 'claim-harvest');
 });

@@ -113,9 +113,9 @@ test('measures, then draws, edits and removes the property boundary', async ({ a
   await openMode(page, 'Field tools');
   await pressButton(page, 'Measure');
   await drawPath(page, parsePath('0,0 100,0 100,100'));
-  await expect(getResultCard(page)).toContainText(/(199\.\d|200(\.\d)?) m/);
+  await expect(getResultCard(page)).toContainText(/(199\.\d|200(\.\d)?)\sm/);
   await chooseChip(page, 'Area');
-  await expect(getResultCard(page)).toContainText(/0\.50 ha.*Perimeter 341/);
+  await expect(getResultCard(page)).toContainText(/0\.50\sha.*Perimeter 341/);
   await checkScreen(page, 'measure');
 
   await pressButton(page, 'Edit boundary');

@@ -109,7 +109,7 @@ test('takes the property boundary from a file, imports the stands inside it and 
   await captureScreen(page, 'estate-tap');
   await pressButton(page, 'Done');
   await chooseChip(page, 'Changes');
-  await expect(getByTestId(page, 'import-change')).toHaveText([/9\.4 m/, /9\.3 m/]);
+  await expect(getByTestId(page, 'import-change')).toHaveText([/9\.4\sm/, /9\.3\sm/]);
   await pressButton(page, 'Import 2 compartments');
 
   await openOverviewEntry(page, 'Compartments');
@@ -132,5 +132,5 @@ test('takes the property boundary from a file, imports the stands inside it and 
   await checkScreen(page, 'estate-column');
   await pressButton(page, 'Done');
   await pressButton(page, 'Import 4 compartments');
-  await expect(getButton(page, /2:45.*1\.17 ha/)).toBeVisible();
+  await expect(getButton(page, /2:45.*1\.17\sha/)).toBeVisible();
 });

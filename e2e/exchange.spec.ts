@@ -60,7 +60,7 @@ test('imports a stand file with corrected mappings, imports it again and updates
   await chooseChip(page, /ETRS-TM35FIN/);
   await checkScreen(page, 'import-crs');
   await pressButton(page, 'Continue');
-  await expect(getByTestId(page, 'figure:New')).toHaveText(/3\s*3\.00 ha/);
+  await expect(getByTestId(page, 'figure:New')).toHaveText(/3\s*3\.00\sha/);
   await checkScreen(page, 'import-preview');
   await fillFields(page, { 'Inventory year': '2015' });
 
@@ -72,7 +72,7 @@ test('imports a stand file with corrected mappings, imports it again and updates
   await pressButton(page, /RaKo.*Keep in the note/);
   await chooseChip(page, 'Birch');
   await chooseChip(page, 'Problems (2)');
-  await expect(getByTestId(page, 'import-problem')).toHaveText([/0\.01 ha.*Left out.*Row 4/, /Protected.*Row 2/]);
+  await expect(getByTestId(page, 'import-problem')).toHaveText([/0\.01\sha.*Left out.*Row 4/, /Protected.*Row 2/]);
   await checkScreen(page, 'import-problems');
 
   await pressButton(page, 'Import 3 compartments');

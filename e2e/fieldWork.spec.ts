@@ -64,7 +64,7 @@ test("an action's hectares and volume follow its drawn area, and return", async 
   ])
     await tapMap(page, corner);
   await pressButton(page, 'Save');
-  await expect(getByTestId(page, 'result-card')).toContainText(/0\.5[01] ha · 10[01] m³/);
+  await expect(getByTestId(page, 'result-card')).toContainText(/0\.5[01]\sha · 10[01]\sm³/);
   await pressButton(page, 'Include again');
   await pressButton(page, 'The ground outside the drawn area');
   await expect(getByTestId(page, 'result-card')).toContainText('1.01 ha · 201 m³');

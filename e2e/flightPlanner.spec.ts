@@ -38,7 +38,7 @@ test('acceptance check 8: 150 m is refused, and 80 m over 10 ha shows the path a
   await setMapCamera(page, CENTER, 14.3);
   await pressButton(page, 'Plan flight');
   await drawPath(page, listSquareCorners(10));
-  await expect(getByTestId(page, 'result-card')).toContainText(/(9\.[89]|10\.[01])\d ha/);
+  await expect(getByTestId(page, 'result-card')).toContainText(/(9\.[89]|10\.[01])\d\sha/);
   await expect.poll(() => getRenderedFeatures(page, 'flight-path-line')).not.toEqual([]);
   await checkScreen(page, 'plan-flight');
 
@@ -71,7 +71,7 @@ test('acceptance check 8: 150 m is refused, and 80 m over 10 ha shows the path a
   await pressButton(page, 'Edit plan');
   await fillFields(page, { Altitude: '100' });
   await pressButton(page, 'Save');
-  await expect(getByTestId(page, 'mission-summary')).toContainText(/100 m.*Planned/);
+  await expect(getByTestId(page, 'mission-summary')).toContainText(/100\sm.*Planned/);
   await pressButton(page, 'Path on map');
   await expect(getByTestId(page, 'result-card')).toContainText('Storm survey');
   await checkScreen(page, 'saved-flight');

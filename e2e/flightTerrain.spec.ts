@@ -44,7 +44,7 @@ test('offline, a take-off point reveals a hill, and the exported route follows i
   await expect.poll(() => getRenderedFeatures(page, 'flight-points-label')).toEqual([{ label: 'Start' }]);
   await checkScreen(page, 'take-off-point');
   await pressButton(page, 'At my position');
-  await expect(getByTestId(page, 'figure:Least clearance')).toContainText(/\D([7-9]|1[01])(\.0)? m/);
+  await expect(getByTestId(page, 'figure:Least clearance')).toContainText(/\D([7-9]|1[01])(\.0)?\sm/);
   await expect(getText(page, 'Risk of collision')).toBeVisible();
   await checkScreen(page, 'flight-profile-level');
   await pressButton(page, 'Share waypoint file');
@@ -52,7 +52,7 @@ test('offline, a take-off point reveals a hill, and the exported route follows i
   await pressButton(page, 'Cancel');
 
   await page.getByRole('switch', { name: 'Follow terrain' }).click();
-  await expect(getByTestId(page, 'figure:Least clearance')).toContainText(/5[3-9](\.0)? m/);
+  await expect(getByTestId(page, 'figure:Least clearance')).toContainText(/5[3-9](\.0)?\sm/);
   await captureScreen(page, 'flight-profile-following');
   await chooseChip(page, 'DJI Fly');
   await expect(getText(page, 'has not been test-flown')).toBeVisible();

@@ -78,7 +78,7 @@ test('a newer raster changes the mean height and the harvest list, with no confl
   await pressButton(page, 'Close');
   await expectMapColor(page, SAMPLE_POSITION, HEIGHT_RAMP[5].rgb);
   await openOverviewEntry(page, 'Harvest-ready');
-  await expect(getByTestId(page, 'harvest:1')).toContainText(/25(\.0)? m/);
+  await expect(getByTestId(page, 'harvest:1')).toContainText(/25(\.0)?\sm/);
   await expect(getText(page, /overwritten/i)).toBeHidden();
   expect((await admin.pullAll()).overwriteNotices).toEqual([]);
 });

@@ -2,6 +2,7 @@ import { createContext, type ReactElement, useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { typography } from '../theme/theme.ts';
+import { preventUnitBreaks } from '../utils/preventUnitBreaks.ts';
 
 /** The default maxFontSizeMultiplier of the AppText elements below it. */
 export const MaxFontScaleContext = createContext<number | undefined>(undefined);
@@ -11,13 +12,15 @@ interface AppTextProps extends TextProps {
   color?: string;
 }
 
-export function AppText({ variant = 'body', color, style, ...textProps }: AppTextProps): ReactElement {
+export function AppText({ variant = 'body', color, style, children, ...textProps }: AppTextProps): ReactElement {
   const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
       maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[typography[variant], color !== undefined && { color }, style]}
-    />
+    >
+      {typeof children === 'string' ? preventUnitBreaks(children) : children}
+    </Text>
   );
 }
