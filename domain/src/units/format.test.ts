@@ -1,6 +1,6 @@
 import { expect, it, vi } from 'vitest';
 
-import { formatMoney, formatNumber, formatQuantity } from './format.ts';
+import { formatMoney, formatNumber, formatQuantity, formatUnitPrice } from './format.ts';
 import { convertFromDisplay, convertToDisplay } from './units.ts';
 
 it.each([
@@ -17,6 +17,10 @@ it.each([
 
 it('formats money', () => {
   expect([formatMoney(13_000, 'EUR'), formatMoney(12.5, 'USD')]).toEqual(['€13,000', '$12.50']);
+});
+
+it('formats a unit price like money, with the digits that a cubic foot needs', () => {
+  expect([formatUnitPrice(50, 'EUR', 'metric'), formatUnitPrice(50, 'EUR', 'imperial')]).toEqual(['€50.00', '€1.4158']);
 });
 
 it('rounds a tie away from zero where Intl rounds it to even, as on iOS', () => {

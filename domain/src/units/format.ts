@@ -58,6 +58,13 @@ export function formatQuantity(value: number, quantity: Quantity, unitSystem: Un
   return `${formatQuantityValue(value, quantity, unitSystem)} ${getUnitLabel(quantity, unitSystem)}`;
 }
 
+/** Formats the price of `unitSystem`'s unit of volume, without that unit: "€50.00", "€1.4158". */
+export function formatUnitPrice(pricePerM3: number, currency: string, unitSystem: UnitSystem): string {
+  const [minFractionDigits, maxFractionDigits] = FRACTION_DIGITS.pricePerVolume;
+  const price = roundHalfAwayFromZero(convertToDisplay(pricePerM3, 'pricePerVolume', unitSystem), maxFractionDigits);
+  return getFormatter(minFractionDigits, maxFractionDigits, currency).format(price);
+}
+
 /** `currency` is an ISO 4217 code. By default whole amounts have no cents: "€13,000", "€12.50". */
 export function formatMoney(
   value: number,

@@ -5,7 +5,7 @@ import { hasTimber } from '@latvus/domain/pricing/assortments.ts';
 import { listTimberRows } from '@latvus/domain/pricing/timberRows.ts';
 import { calculateActionValue } from '@latvus/domain/proposals/totals.ts';
 import type { ProposalLine } from '@latvus/domain/records/proposal.ts';
-import { formatMoney, formatQuantityValue } from '@latvus/domain/units/format.ts';
+import { formatMoney, formatUnitPrice } from '@latvus/domain/units/format.ts';
 
 import { AppText } from '../../components/AppText.tsx';
 import { DetailRow } from '../../components/DetailRow.tsx';
@@ -21,11 +21,11 @@ interface LineDetailsProps {
 
 /** The volume, unit price and value of each assortment of `line`, and its cost. */
 export function LineDetails({ line, currency, isValueHidden }: LineDetailsProps): ReactElement {
-  const { unitSystem, formatQuantity } = useUnits();
+  const { unitSystem, formatQuantity, getUnitLabel } = useUnits();
   const valueLabel =
     line.assortments.length > 0
       ? t('actions:value')
-      : `${currency} ${formatQuantity(line.pricePerM3, 'pricePerVolume')}`;
+      : `${formatUnitPrice(line.pricePerM3, currency, unitSystem)} ${getUnitLabel('pricePerVolume')}`;
   return (
     <View>
       {line.assortments.length > 0 &&
@@ -37,7 +37,7 @@ export function LineDetails({ line, currency, isValueHidden }: LineDetailsProps)
             <AppText variant="secondary">
               {t('offers:volumeAtPrice', {
                 volume: formatQuantity(row.volumeM3, 'volume'),
-                price: `${formatQuantityValue(row.pricePerM3, 'pricePerVolume', unitSystem)} ${currency}`,
+                price: formatUnitPrice(row.pricePerM3, currency, unitSystem),
               })}
             </AppText>
           </View>

@@ -6,7 +6,7 @@ import type { PlanLookup } from '@latvus/domain/proposals/proposalLines.ts';
 import { calculateSettlement, type Settlement } from '@latvus/domain/proposals/settlement.ts';
 import { volumeSchema } from '@latvus/domain/records/assortment.ts';
 import type { Proposal } from '@latvus/domain/records/proposal.ts';
-import { formatMoney } from '@latvus/domain/units/format.ts';
+import { formatMoney, formatUnitPrice } from '@latvus/domain/units/format.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
 import { DocumentLanguageRow } from '../../components/DocumentLanguageRow.tsx';
@@ -123,7 +123,7 @@ function SettlementForm({
             unit={units.getUnitLabel('volume')}
             hint={joinDetails(
               t('offers:settlement.estimate', { value: units.formatQuantity(estimatedM3, 'volume') }),
-              `${currency} ${units.formatQuantity(pricePerM3, 'pricePerVolume')}`,
+              `${formatUnitPrice(pricePerM3, currency, units.unitSystem)} ${units.getUnitLabel('pricePerVolume')}`,
             )}
           />
         </Fragment>
