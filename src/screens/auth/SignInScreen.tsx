@@ -45,12 +45,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           onPress={() => dispatch(sessionChanged({ isSignInDeferred: true }))}
         />
       )}
-      <AppText variant="secondary">{t('accounts:signIn.forgottenPassword')}</AppText>
       <AppButton
         label={t('accounts:signIn.createAccount')}
         variant="text"
         onPress={() => navigation.navigate('SignUp')}
       />
+      <AppText variant="secondary">{t('accounts:signIn.forgottenPassword')}</AppText>
     </AuthLayout>
   );
 }

@@ -4,6 +4,7 @@ import { AppButton } from '../../components/AppButton.tsx';
 import { ButtonRow } from '../../components/ButtonRow.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { createChipOptions, FilterChips } from '../../components/FilterChips.tsx';
+import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { t } from '../../i18n/i18n.ts';
@@ -15,7 +16,7 @@ import type { SessionState } from '../../store/core/sessionSlice.ts';
 import { signOut } from '../../store/session/sessionThunks.ts';
 import { createTeam } from '../../store/session/teamThunks.ts';
 import { JoinTeamForm } from './JoinTeamForm.tsx';
-import { TeamForm } from './TeamForm.tsx';
+import { TeamFields, useTeamForm } from './TeamFields.tsx';
 
 const INVITATION_POLL_INTERVAL_MS = 4000;
 
@@ -31,6 +32,7 @@ export function TeamSetupScreen({ navigation }: ScreenProps<'TeamSetup'>): React
   const formerTeam = useAppSelector(({ session }) => session.formerTeam);
   const [chosenMode, setChosenMode] = useState<'create' | 'join'>();
   const mode = chosenMode ?? (isInvited ? 'join' : 'create');
+  const form = useTeamForm(null);
 
   // Without a team there is no socket that would announce an invitation. Offline, the cached answer stands.
   useEffect(() => {
@@ -46,18 +48,11 @@ export function TeamSetupScreen({ navigation }: ScreenProps<'TeamSetup'>): React
   }, [dispatch]);
 
   const modeOptions = createChipOptions({ create: t('accounts:setup.create'), join: t('accounts:setup.join') });
-  const footer = (
-    <ButtonRow>
-      <AppButton label={t('accounts:signOut.label')} variant="text" onPress={() => dispatch(signOut())} />
-      <AppButton
-        label={t('navigation:titles.DeleteAccount')}
-        variant="text"
-        onPress={() => navigation.navigate('DeleteAccount')}
-      />
-    </ButtonRow>
+  const createButton = (
+    <SubmitButton form={form} label={t('accounts:setup.submit')} onSubmit={(values) => dispatch(createTeam(values))} />
   );
   return (
-    <Screen footer={footer}>
+    <Screen footer={mode === 'create' && createButton}>
       <EmptyState icon="account-group" title={t('accounts:setup.title')} message={t('accounts:setup.message')} />
       {formerTeam && <InlineMessage tone="amber" message={describeFormerTeam(formerTeam)} />}
       {isInvited && <InlineMessage tone="information" icon="email-outline" message={t('accounts:setup.invited')} />}
@@ -68,15 +63,15 @@ export function TeamSetupScreen({ navigation }: ScreenProps<'TeamSetup'>): React
         value={mode}
         onChange={setChosenMode}
       />
-      {mode === 'join' ? (
-        <JoinTeamForm />
-      ) : (
-        <TeamForm
-          team={null}
-          submitLabel={t('accounts:setup.submit')}
-          onSubmit={(values) => dispatch(createTeam(values))}
+      {mode === 'join' ? <JoinTeamForm /> : <TeamFields form={form} currencyHint={t('accounts:team.currencyHint')} />}
+      <ButtonRow>
+        <AppButton label={t('accounts:signOut.label')} variant="text" onPress={() => dispatch(signOut())} />
+        <AppButton
+          label={t('navigation:titles.DeleteAccount')}
+          variant="text"
+          onPress={() => navigation.navigate('DeleteAccount')}
         />
-      )}
+      </ButtonRow>
     </Screen>
   );
 }

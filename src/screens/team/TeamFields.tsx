@@ -1,26 +1,24 @@
 import { type ReactElement, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { DEFAULT_CURRENCY, type Team, teamSchema } from '@latvus/domain/api/accounts.ts';
 
 import { FilterChips } from '../../components/FilterChips.tsx';
 import { FieldFrame } from '../../components/forms/FieldFrame.tsx';
-import { SubmitButton } from '../../components/forms/SubmitButton.tsx';
 import { TextField } from '../../components/forms/TextField.tsx';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm.ts';
 import { t } from '../../i18n/i18n.ts';
 
 const LISTED_CURRENCIES = ['EUR', 'SEK', 'NOK', 'DKK', 'GBP', 'USD', 'CAD'];
 
-interface TeamFormProps {
-  team: Team | null;
-  submitLabel: string;
-  onSubmit: (values: z.output<typeof teamSchema>) => Promise<void>;
+type TeamForm = UseFormReturn<z.input<typeof teamSchema>, unknown, z.output<typeof teamSchema>>;
+
+export function useTeamForm(team: Team | null): TeamForm {
+  return useSchemaForm(teamSchema, { name: team?.name ?? '', currency: team?.currency ?? DEFAULT_CURRENCY });
 }
 
-export function TeamForm({ team, submitLabel, onSubmit }: TeamFormProps): ReactElement {
-  const form = useSchemaForm(teamSchema, { name: team?.name ?? '', currency: team?.currency ?? DEFAULT_CURRENCY });
-  const currencyHint = team ? t('accounts:team.currencyChangeHint') : t('accounts:team.currencyHint');
+export function TeamFields({ form, currencyHint }: { form: TeamForm; currencyHint: string }): ReactElement {
   const [listedCurrency, setListedCurrency] = useState(
     () => LISTED_CURRENCIES.find((code) => code === form.getValues('currency')) ?? '',
   );
@@ -55,7 +53,6 @@ export function TeamForm({ team, submitLabel, onSubmit }: TeamFormProps): ReactE
           autoCorrect={false}
         />
       )}
-      <SubmitButton form={form} label={submitLabel} onSubmit={onSubmit} />
     </>
   );
 }
