@@ -11,7 +11,7 @@ import type { ClaimForm } from './useClaimForm.ts';
 export function ClaimFields({ form: { control }, periodText }: { form: ClaimForm; periodText: string }): ReactElement {
   const { errors } = useFormState({ control });
   const [claimNumber, eventDay] = useWatch({ control, name: ['claimNumber', 'eventDay'] });
-  const placeholder = t('damage:period.placeholder');
+  const placeholder = t('common:datePlaceholder');
   return (
     <FoldedSection
       title={t('damage:claim.title')}

@@ -22,7 +22,7 @@ export function LayerDetailFields({ control, isNameHidden }: LayerDetailFieldsPr
         control={control}
         name="acquiredAt"
         label={hasHeights ? t('layers:editor.scanDate') : t('layers:editor.optionalDate')}
-        placeholder={t('layers:editor.datePlaceholder')}
+        placeholder={t('common:datePlaceholder')}
         keyboardType="numbers-and-punctuation"
         hint={hasHeights ? t('layers:editor.scanDateHint') : undefined}
       />

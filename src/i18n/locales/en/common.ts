@@ -63,4 +63,5 @@ export default {
   },
   invalidDate: 'Write the date as day.month.year, such as 31.3.2027.',
   percentage: '{{value, number}}%',
+  datePlaceholder: 'd.m.yyyy',
 } as const;

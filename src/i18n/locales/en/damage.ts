@@ -129,7 +129,6 @@ export default {
   period: {
     firstDay: 'Observed from',
     lastDay: 'Observed until',
-    placeholder: 'd.m.yyyy',
     between: 'Observed {{first}} – {{last}}',
     since: 'Observed from {{first}}',
     until: 'Observed until {{last}}',

@@ -60,7 +60,6 @@ export default {
     chooseFile: 'Choose a file',
     scanDate: 'Scan date',
     optionalDate: 'Date (optional)',
-    datePlaceholder: 'YYYY-MM-DD',
     scanDateHint: 'A scan from before a final felling is not used for that compartment.',
     attribution: 'Attribution (optional)',
     attributionHint: "The credit that the data's licence asks for. Shown on the map.",

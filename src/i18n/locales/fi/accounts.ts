@@ -26,9 +26,9 @@ export default {
     shareText:
       'Liity tiimiin {{teamName}} Latvuksessa: rekisteröidy osoitteella {{email}} ja anna kutsukoodi {{invitationCode}} viimeistään {{date}}.',
     revokeMessage: '{{email}} ei voi enää liittyä tällä koodilla.',
-    revokeTitle: 'Perutaanko kutsu?',
-    revokeConfirm: 'Peru kutsu',
-    revoke: 'Peru kutsu',
+    revokeTitle: 'Mitätöidäänkö kutsu?',
+    revokeConfirm: 'Mitätöi kutsu',
+    revoke: 'Mitätöi kutsu',
     validUntil: 'Koodi on voimassa {{date}} asti',
     invited: 'Kutsuttu',
     shareCode: 'Jaa koodi',

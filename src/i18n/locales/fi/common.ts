@@ -63,4 +63,5 @@ export default {
   },
   invalidDate: 'Kirjoita päivämäärä muodossa 31.3.2027.',
   percentage: '{{value, number}} %',
+  datePlaceholder: 'p.k.vvvv',
 } as const;

@@ -131,7 +131,6 @@ export default {
   period: {
     firstDay: 'Havaittu alkaen',
     lastDay: 'Havaittu viimeistään',
-    placeholder: 'p.k.vvvv',
     between: 'Havaittu {{first}}–{{last}}',
     since: 'Havaittu {{first}} alkaen',
     until: 'Havaittu viimeistään {{last}}',

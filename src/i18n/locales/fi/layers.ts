@@ -60,7 +60,6 @@ export default {
     chooseFile: 'Valitse tiedosto',
     scanDate: 'Keilauspäivä',
     optionalDate: 'Päivämäärä (valinnainen)',
-    datePlaceholder: 'PP.KK.VVVV',
     scanDateHint: 'Uudistushakkuuta vanhempaa keilausta ei käytetä sillä kuviolla.',
     attribution: 'Lähdemaininta (valinnainen)',
     attributionHint: 'Aineiston lisenssin vaatima maininta. Näkyy kartalla.',

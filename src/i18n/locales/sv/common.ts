@@ -63,4 +63,5 @@ export default {
   },
   invalidDate: 'Skriv datumet som 2027-03-31.',
   percentage: '{{value, number}} %',
+  datePlaceholder: 'åååå-mm-dd',
 } as const;

@@ -131,7 +131,6 @@ export default {
   period: {
     firstDay: 'Observerad från',
     lastDay: 'Observerad till',
-    placeholder: 'åååå-mm-dd',
     between: 'Observerad {{first}} – {{last}}',
     since: 'Observerad från {{first}}',
     until: 'Observerad till {{last}}',

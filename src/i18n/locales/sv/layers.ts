@@ -60,7 +60,6 @@ export default {
     chooseFile: 'Välj en fil',
     scanDate: 'Skanningsdatum',
     optionalDate: 'Datum (valfritt)',
-    datePlaceholder: 'ÅÅÅÅ-MM-DD',
     scanDateHint: 'En skanning från före en slutavverkning används inte för den avdelningen.',
     attribution: 'Källangivelse (valfri)',
     attributionHint: 'Den källa som datalicensen kräver. Visas på kartan.',
