@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Appbar } from 'react-native-paper';
 
+import { useMaxBarFontScale } from '../hooks/useMaxBarFontScale.ts';
 import { t } from '../i18n/i18n.ts';
 import { AppText } from './AppText.tsx';
 import { IconButton } from './IconButton.tsx';
@@ -15,9 +16,8 @@ interface AppHeaderProps {
   children?: ReactNode;
 }
 
-const MAX_FONT_SCALE = 1.25;
-
 export function AppHeader({ title, subtitle, onBack, children }: AppHeaderProps): ReactElement {
+  const maxFontScale = useMaxBarFontScale();
   return (
     <Appbar.Header style={styles.header}>
       {onBack && <IconButton icon="arrow-left" label={t('common:back')} color={colors.text} onPress={onBack} />}
@@ -26,13 +26,13 @@ export function AppHeader({ title, subtitle, onBack, children }: AppHeaderProps)
           variant="heading"
           role="heading"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
           style={styles.title}
         >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText variant="secondary" numberOfLines={1} maxFontSizeMultiplier={maxFontScale}>
             {subtitle}
           </AppText>
         ) : null}

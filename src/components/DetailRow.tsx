@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/theme.ts';
 import { AppText } from './AppText.tsx';
 
+/** A value that does not fit beside its label goes below it. */
 export function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
   return (
     <View accessible style={styles.row} testID={`detail:${label}`}>
@@ -16,7 +17,7 @@ export function DetailRow({ label, value }: { label: string; value: string }): R
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
-  label: { maxWidth: '55%' },
-  value: { flex: 1, fontWeight: '500', textAlign: 'right' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.md },
+  label: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, fontWeight: '500', textAlign: 'right' },
 });

@@ -1,8 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing, type Tone, tones } from '../theme/theme.ts';
-import { AppText } from './AppText.tsx';
+import { AppText, MaxFontScaleContext } from './AppText.tsx';
 import { Card } from './Card.tsx';
 
 const MIN_TILE_WIDTH = 140;
@@ -15,7 +15,9 @@ interface FigureTileProps {
 }
 
 export function FigureTile({ caption, value, detail, tone = 'green' }: FigureTileProps): ReactElement {
-  const width = MIN_TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+  const { fontScale } = useWindowDimensions();
+  // A map card limits the font scale, and would cover the map if its tiles were stacked.
+  const width = MIN_TILE_WIDTH * (useContext(MaxFontScaleContext) ? 1 : Math.max(1, fontScale));
   return (
     <Card accessible tone={tone} style={[styles.tile, { width }]} testID={`figure:${caption}`}>
       <AppText variant="caption">{caption}</AppText>

@@ -47,7 +47,7 @@ export function ListCard({
   const isCheckbox = isChecked !== undefined;
   const rowContent = (
     <>
-      {leading}
+      {!isTextLarge && leading}
       {icon && !isTextLarge && (
         <View style={[styles.iconBox, { backgroundColor: tones[cardTone].fill }]}>
           <Icon name={icon} color={tones[cardTone].text} />

@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: 10,
     paddingVertical: 2,
-    borderRadius: radii.pill,
+    borderRadius: radii.lg,
   },
   label: { flexShrink: 1 },
 });

@@ -29,7 +29,7 @@ export function SwitchRow({ label, hint, icon, value, onChange, isDisabled }: Sw
         style={[styles.row, styles.textColumn]}
       >
         {icon && <Icon name={icon} color={colors.green} />}
-        <View style={styles.textColumn}>
+        <View style={[styles.textColumn, styles.texts]}>
           <AppText>{label}</AppText>
           {hint ? <AppText variant="secondary">{hint}</AppText> : null}
         </View>
@@ -42,4 +42,5 @@ export function SwitchRow({ label, hint, icon, value, onChange, isDisabled }: Sw
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   textColumn: { flex: 1 },
+  texts: { paddingVertical: 3 },
 });

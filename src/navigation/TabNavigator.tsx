@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/Icon.tsx';
+import { useMaxBarFontScale } from '../hooks/useMaxBarFontScale.ts';
 import { t } from '../i18n/i18n.ts';
 import { PropertiesScreen } from '../screens/properties/PropertiesScreen.tsx';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.tsx';
@@ -20,8 +21,6 @@ import type { TabParams } from './types.ts';
 const Tabs = createBottomTabNavigator<TabParams>();
 
 const TAB_BAR_HEIGHT = 60;
-/** A larger label does not fit under its icon in TAB_BAR_HEIGHT. */
-const MAX_LABEL_SCALE = 1.25;
 
 const TAB_ICONS: Record<keyof TabParams, { active: IconName; inactive: IconName }> = {
   Properties: { active: 'pine-tree-variant', inactive: 'pine-tree-variant-outline' },
@@ -33,7 +32,7 @@ const TAB_ICONS: Record<keyof TabParams, { active: IconName; inactive: IconName 
 export function TabNavigator(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const isInvited = useAppSelector(selectIsInvited);
-  const fontSize = 13 * Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
+  const fontSize = Math.floor(13 * Math.min(useWindowDimensions().fontScale, useMaxBarFontScale()));
   return (
     <Tabs.Navigator
       screenOptions={({ route }) => ({

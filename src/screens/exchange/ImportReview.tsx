@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { ImportPreview } from '@latvus/domain/imports/importPreview.ts';
 import { groupProblems } from '@latvus/domain/imports/plan/importProblems.ts';
@@ -8,9 +8,10 @@ import type { Property } from '@latvus/domain/records/property.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 
 import { AppButton } from '../../components/AppButton.tsx';
-import { createChipOptions, FilterChips } from '../../components/FilterChips.tsx';
+import { createChipOptions } from '../../components/FilterChips.tsx';
 import { LabeledInput } from '../../components/forms/LabeledInput.tsx';
 import { Screen } from '../../components/Screen.tsx';
+import { SectionTabs } from '../../components/SectionTabs.tsx';
 import { t } from '../../i18n/i18n.ts';
 import { contentColumn, spacing } from '../../theme/theme.ts';
 import { ChangeList } from './ChangeList.tsx';
@@ -89,14 +90,7 @@ export function ImportReview({ property, preview, source }: ImportReviewProps): 
 
   return (
     <Screen isScrollable={false} footer={footer}>
-      <View style={styles.sections}>
-        <FilterChips
-          label={t('exchange:review.label')}
-          options={sectionOptions}
-          value={section}
-          onChange={setSection}
-        />
-      </View>
+      <SectionTabs label={t('exchange:review.label')} options={sectionOptions} value={section} onChange={setSection} />
       {section === 'problems' && <ProblemList groups={problemGroups} />}
       {section === 'changes' && <ChangeList plan={plan} />}
       {section === 'columns' && (
@@ -143,6 +137,5 @@ export function ImportReview({ property, preview, source }: ImportReviewProps): 
 }
 
 const styles = StyleSheet.create({
-  sections: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, ...contentColumn },
-  content: { gap: spacing.md, padding: spacing.md, paddingTop: spacing.xs, ...contentColumn },
+  content: { gap: spacing.md, padding: spacing.md, ...contentColumn },
 });

@@ -55,7 +55,13 @@ export function LayerKindCard({ kind, layers, children }: LayerKindCardProps): R
         value={isVisible}
         onChange={(value) => updateDisplay({ isVisible: value })}
       />
-      {isDrawn && switchedLayers.map((layer) => <LayerSwitch key={layer.id} layer={layer} />)}
+      {isDrawn && (
+        <View style={styles.layers}>
+          {switchedLayers.map((layer) => (
+            <LayerSwitch key={layer.id} layer={layer} />
+          ))}
+        </View>
+      )}
       {isDrawn && hasOpacityControl && (
         <View style={styles.details}>
           {children}
@@ -75,5 +81,6 @@ export function LayerKindCard({ kind, layers, children }: LayerKindCardProps): R
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.xs },
+  layers: { paddingLeft: spacing.xl },
   details: { gap: spacing.xs, paddingVertical: spacing.sm },
 });

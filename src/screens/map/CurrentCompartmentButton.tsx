@@ -12,6 +12,7 @@ import { t } from '../../i18n/i18n.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectPropertyRecords } from '../../store/records/recordSelectors.ts';
 import { radii, shadows, spacing } from '../../theme/theme.ts';
+import { MAP_PADDING } from './mapPadding.ts';
 
 interface CurrentCompartmentButtonProps {
   propertyId: string;
@@ -39,5 +40,12 @@ export function CurrentCompartmentButton({ propertyId, onPress }: CurrentCompart
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'center', margin: spacing.sm, borderRadius: radii.pill, ...shadows.medium },
+  button: {
+    alignSelf: 'center',
+    margin: spacing.sm,
+    marginRight: MAP_PADDING.right,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.pill,
+    ...shadows.medium,
+  },
 });

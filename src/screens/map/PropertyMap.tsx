@@ -47,7 +47,7 @@ export function PropertyMap({ property, mode, recordId, focusBounds, onChangeMod
   const contentBounds = useAppSelector((state) => selectContentBounds(state, property.id), shallowEqual);
   const lastCenter = selectStoredValue(store.getState(), lastCameraPreference)?.center ?? DEFAULT_CENTER;
   const isSheetOpen = useSheetRecord(recordId) !== undefined && !mode;
-  const sheetPadding = getSheetPadding(useMaxSheetHeight());
+  const maxSheetHeight = useMaxSheetHeight();
   const selectFeature = (selectedRecordId?: string): void => onChangeMode(undefined, selectedRecordId);
   const closeLayerPanel = (): void => setIsLayerPanelOpen(false);
   const ActiveMode = mode && MAP_MODES[mode].Component;
@@ -57,13 +57,13 @@ export function PropertyMap({ property, mode, recordId, focusBounds, onChangeMod
     <MapCanvas
       initialView={focusBounds ?? contentBounds ?? { center: lastCenter, zoom: DRAWING_ZOOM }}
       padding={MAP_PADDING}
-      initialPadding={isSheetOpen && focusBounds ? sheetPadding : MAP_PADDING}
+      initialPadding={isSheetOpen && focusBounds ? getSheetPadding(maxSheetHeight) : MAP_PADDING}
     >
       <PropertyLayers property={property} />
       <CameraTracker contentBounds={contentBounds} focusBounds={focusBounds} />
       <View style={styles.statusColumn}>
         {/* A short screen has little map left above a sheet. */}
-        {!isSheetOpen && <CoordinatesCard />}
+        {!(isSheetOpen && maxSheetHeight > 0) && <CoordinatesCard />}
         <BeforeAfterControl propertyId={property.id} />
         <MapFontScale>
           <MessageSlot style={styles.message} />

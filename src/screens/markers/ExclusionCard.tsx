@@ -49,6 +49,7 @@ export function ExclusionCard({ marker }: { marker: SiteMarker }): ReactElement 
     widthM === 0 ? 'area' : geometry.type !== 'LineString' ? 'around' : type === 'stream' ? 'stream' : 'line';
   return (
     <Card tone={savedWidthM === undefined ? 'amber' : 'green'} testID="exclusion">
+      <AppText variant="label">{t('field:exclusion.width')}</AppText>
       <FilterChips
         isWrapped
         label={t('field:exclusion.width')}

@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     columnGap: 12,
     rowGap: spacing.xs,
     margin: spacing.sm,
+    marginRight: sizes.mapControl + spacing.md,
     padding: 10,
     borderRadius: radii.sm,
     backgroundColor: colors.card,

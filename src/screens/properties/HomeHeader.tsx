@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText.tsx';
 import { Avatar } from '../../components/Avatar.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.ts';
 import { t } from '../../i18n/i18n.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectTeam, selectUser } from '../../store/core/sessionSelectors.ts';
@@ -17,12 +18,13 @@ export function HomeHeader(): ReactElement | null {
   const isFocused = useIsFocused();
   const user = useAppSelector(selectUser);
   const team = useAppSelector(selectTeam);
+  const isTextLarge = useIsTextLarge();
   if (!user) return null;
   return (
     <View style={[styles.header, { paddingTop: top }]}>
       {isFocused && <StatusBar style="light" />}
       <View style={styles.row}>
-        <Avatar name={user.displayName} size={52} />
+        {!isTextLarge && <Avatar name={user.displayName} size={52} />}
         <View style={styles.names}>
           <AppText variant="title" role="heading" color={colors.textInverse} numberOfLines={1}>
             {user.displayName}
@@ -31,9 +33,11 @@ export function HomeHeader(): ReactElement | null {
             {team?.name}
           </AppText>
         </View>
-        <View>
-          <StatusPill label={t(`accounts:roles.${user.role ?? 'member'}`)} tone="green" />
-        </View>
+        {!isTextLarge && (
+          <View>
+            <StatusPill label={t(`accounts:roles.${user.role ?? 'member'}`)} tone="green" />
+          </View>
+        )}
       </View>
     </View>
   );

@@ -7,6 +7,7 @@ import { PROPOSAL_STATUSES, type ProposalStatus } from '@latvus/domain/records/p
 import { AppText } from '../../components/AppText.tsx';
 import { Icon } from '../../components/Icon.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.ts';
 import { usePressHandler } from '../../hooks/usePressHandler.ts';
 import { colors, radii, sizes, spacing, tones } from '../../theme/theme.ts';
 import { PROPOSAL_APPEARANCE } from '../../components/planning/proposalAppearance.ts';
@@ -22,6 +23,7 @@ function StatusButton({
   currentStatus,
   onChange,
 }: StatusButtonsProps & { status: ProposalStatus }): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const isCurrent = status === currentStatus;
   const isReachable = status !== 'draft' && isStatusAdvance({ status: currentStatus }, { status });
   const { handlePress } = usePressHandler(() => isReachable && onChange(status));
@@ -33,7 +35,11 @@ function StatusButton({
       aria-label={isCurrent ? t('proposals:status.current', { label }) : label}
       disabled={!isCurrent && !isReachable}
       onPress={handlePress}
-      style={[styles.button, isCurrent && { borderColor: tones[tone].text, backgroundColor: tones[tone].text }]}
+      style={[
+        styles.button,
+        isTextLarge && styles.halfWidth,
+        isCurrent && { borderColor: tones[tone].text, backgroundColor: tones[tone].text },
+      ]}
     >
       <Icon name={icon} size={20} color={color} />
       <AppText variant="label" color={color}>
@@ -67,4 +73,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
     backgroundColor: colors.card,
   },
+  halfWidth: { minWidth: '45%' },
 });

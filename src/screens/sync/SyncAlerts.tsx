@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppButton } from '../../components/AppButton.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
 import { ListCard } from '../../components/ListCard.tsx';
+import { MapFontScale } from '../../components/map/MapFontScale.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { t } from '../../i18n/i18n.ts';
@@ -39,23 +40,25 @@ export function SyncAlerts(): ReactElement | null {
   return (
     <View style={[styles.wrapper, { paddingBottom: bottom + spacing.sm }]}>
       <View role="alert" aria-live="polite" style={styles.alert}>
-        <ListCard
-          testID="overwrite-notice"
-          icon="history"
-          tone="warning"
-          title={t(notices[0].isSideEffect ? 'sync:notice.exportTitle' : 'sync:notice.title')}
-          subtitle={sentences.join(' ')}
-          trailing={
-            <IconButton
-              icon="close"
-              label={t('sync:notice.dismiss')}
-              color={colors.textMuted}
-              onPress={() => dispatch(markNoticesRead(unreadGroups.flat()))}
-            />
-          }
-        >
-          <AppButton label={getViewLabel(notices[0])} onPress={() => viewNotice(notices[0].id)} />
-        </ListCard>
+        <MapFontScale>
+          <ListCard
+            testID="overwrite-notice"
+            icon="history"
+            tone="warning"
+            title={t(notices[0].isSideEffect ? 'sync:notice.exportTitle' : 'sync:notice.title')}
+            subtitle={sentences.join(' ')}
+            trailing={
+              <IconButton
+                icon="close"
+                label={t('sync:notice.dismiss')}
+                color={colors.textMuted}
+                onPress={() => dispatch(markNoticesRead(unreadGroups.flat()))}
+              />
+            }
+          >
+            <AppButton label={getViewLabel(notices[0])} onPress={() => viewNotice(notices[0].id)} />
+          </ListCard>
+        </MapFontScale>
       </View>
     </View>
   );

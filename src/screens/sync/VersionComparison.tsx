@@ -6,6 +6,7 @@ import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import { AppText } from '../../components/AppText.tsx';
 import { Card } from '../../components/Card.tsx';
 import { SectionTitle } from '../../components/SectionTitle.tsx';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.ts';
 import { type Units, useUnits } from '../../hooks/useUnits.ts';
 import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { t } from '../../i18n/i18n.ts';
@@ -27,6 +28,7 @@ function listFields(version: RecordEdit | undefined, units: Units): DisplayField
 function DifferenceCard({ own, current }: { own: RecordEdit; current: RecordEdit | undefined }): ReactElement {
   const units = useUnits();
   const getDisplayNumber = useDisplayNumber();
+  const isStacked = useIsTextLarge();
   const differences = findVersionDifferences(listFields(own, units), listFields(current, units));
   return (
     <Card tone={differences.length > 0 ? 'warning' : 'neutral'}>
@@ -35,7 +37,7 @@ function DifferenceCard({ own, current }: { own: RecordEdit; current: RecordEdit
         <AppText variant="secondary">{t('sync:comparison.same')}</AppText>
       ) : (
         <View style={styles.row} aria-hidden>
-          <View style={styles.labelCell} />
+          {!isStacked && <View style={styles.labelCell} />}
           <AppText variant="label" color={tones.warning.text} style={styles.valueCell}>
             {t('sync:comparison.own')}
           </AppText>
@@ -52,7 +54,7 @@ function DifferenceCard({ own, current }: { own: RecordEdit; current: RecordEdit
           aria-label={t('sync:comparison.rowLabel', { label, ownText, currentText })}
           style={[styles.row, styles.fieldRow]}
         >
-          <AppText variant="secondary" style={styles.labelCell}>
+          <AppText variant="secondary" style={isStacked ? styles.stackedLabel : styles.labelCell}>
             {label}
           </AppText>
           <AppText selectable style={styles.valueCell}>
@@ -89,8 +91,9 @@ export function VersionComparison({ ownVersions, currentVersions }: VersionCompa
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   fieldRow: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.separator },
-  labelCell: { flex: 2 },
-  valueCell: { flex: 3 },
+  labelCell: { width: '38%' },
+  stackedLabel: { width: '100%' },
+  valueCell: { flexGrow: 1, width: '25%' },
 });

@@ -3,14 +3,15 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '../../components/AppButton.tsx';
-import { createChipOptions, FilterChips } from '../../components/FilterChips.tsx';
+import { createChipOptions } from '../../components/FilterChips.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
+import { SectionTabs } from '../../components/SectionTabs.tsx';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import type { RootState } from '../../store/core/storeTypes.ts';
 import { selectProposals } from '../../store/planning/planSelectors.ts';
 import { selectPlanningTimeMs } from '../../store/planning/timberSelectors.ts';
 import { getProposalGroup } from '../../utils/offerDeadlines.ts';
-import { colors, contentColumn, spacing } from '../../theme/theme.ts';
+import { contentColumn, spacing } from '../../theme/theme.ts';
 import { ActionList } from '../actions/ActionList.tsx';
 import { HarvestList } from '../harvest/HarvestList.tsx';
 import { OutlookView } from '../outlook/OutlookView.tsx';
@@ -37,31 +38,23 @@ export function WorkScreen(): ReactElement {
   });
   return (
     <>
-      <View style={styles.sectionBar}>
-        <View style={styles.sections}>
-          <FilterChips
-            label={t('actions:workSection')}
-            options={sectionOptions}
-            value={section}
-            onChange={setSection}
-          />
-          {expiringCount > 0 && section !== 'proposals' && (
-            <InlineMessage
-              tone="warning"
-              icon="clock-outline"
-              message={t('proposals:list.expiringCount', { count: expiringCount })}
-            >
-              <AppButton label={t('proposals:list.show')} variant="text" onPress={() => setSection('proposals')} />
-            </InlineMessage>
-          )}
+      <SectionTabs label={t('actions:workSection')} options={sectionOptions} value={section} onChange={setSection} />
+      {expiringCount > 0 && section !== 'proposals' && (
+        <View style={styles.notice}>
+          <InlineMessage
+            tone="warning"
+            icon="clock-outline"
+            message={t('proposals:list.expiringCount', { count: expiringCount })}
+          >
+            <AppButton label={t('proposals:list.show')} variant="text" onPress={() => setSection('proposals')} />
+          </InlineMessage>
         </View>
-      </View>
+      )}
       <SectionList />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  sectionBar: { borderBottomWidth: 1, borderBottomColor: colors.separator, backgroundColor: colors.card },
-  sections: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm, ...contentColumn },
+  notice: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, ...contentColumn },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useMaxBarFontScale } from '../../../hooks/useMaxBarFontScale.ts';
 import { usePressHandler } from '../../../hooks/usePressHandler.ts';
 import { colors, radii, sizes } from '../../../theme/theme.ts';
 import { AppText } from '../../AppText.tsx';
@@ -30,7 +31,7 @@ export function ToolButton({ icon, label, onPress, isActive, isPrimary, isDisabl
       style={[styles.button, isActive && styles.activeButton, isPrimary && styles.primaryButton]}
     >
       <Icon name={icon} color={isPrimary ? color : colors.green} />
-      <AppText color={color} maxFontSizeMultiplier={1.3} style={styles.label}>
+      <AppText color={color} maxFontSizeMultiplier={useMaxBarFontScale()} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
