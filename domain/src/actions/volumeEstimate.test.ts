@@ -19,10 +19,10 @@ it.each([
   expect(estimateActionVolumeM3(action, { actions: [], compartments }, NOW)).toBe(expected);
 });
 
-it('prefills a later year from the volume that has grown by then', () => {
+it('prefills a later year from the volume that has grown by its start', () => {
   const compartment = createCompartment({ growthM3Ha: 8, measuredAt: '2026-07-31T12:00:00Z' });
   const action = createAction({ plannedYear: 2036, compartmentIds: [compartment.id] });
-  expect(estimateActionVolumeM3(action, { actions: [], compartments: [compartment] }, NOW)).toBe(280);
+  expect(estimateActionVolumeM3(action, { actions: [], compartments: [compartment] }, NOW)).toBe(272);
 });
 
 it('prefills a second cutting with what is left, and warns both beyond that', () => {

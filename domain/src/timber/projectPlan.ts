@@ -24,9 +24,13 @@ export interface OverCut {
   excessM3: number;
 }
 
-/** The end of today, moved to `year` if that lies ahead. It follows every completion, even one from a fast clock. */
+/**
+ * The end of today, which follows every completion, even one from a fast clock. For a `year` that lies ahead it is the
+ * end of 1 January, so that no later day finds less timber in that year than a volume was estimated from.
+ */
 export function getPlanningDate(now: Date, year: number = now.getFullYear()): Date {
-  return new Date(Math.max(year, now.getFullYear()), now.getMonth(), now.getDate(), 23, 59, 59, 999);
+  const day = year > now.getFullYear() ? new Date(year, 0, 1) : now;
+  return new Date(day.getFullYear(), day.getMonth(), day.getDate(), 23, 59, 59, 999);
 }
 
 /** Within a year, a final felling takes what the other cuttings leave. */
@@ -34,6 +38,16 @@ export function sortByExecutionOrder(cuttings: Action[], currentYear: number): A
   const getRank = ({ plannedYear, type }: Action): number =>
     2 * Math.max(plannedYear, currentYear) + Number(type === 'finalFelling');
   return cuttings.sort((first, second) => getRank(first) - getRank(second) || (first.id < second.id ? -1 : 1));
+}
+
+/** Adds `action` to `index` as done on `date`, when its ground holds `parts`. */
+export function addPlannedCutting(
+  index: CuttingIndex,
+  action: Action,
+  parts: readonly AvailableTimber[],
+  date: Date,
+): void {
+  addCutting(index, { ...action, completedAt: date.toISOString(), removals: calculateRemovals(action, parts) });
 }
 
 /** Carries out the open cuttings in their years. cuttingIndex holds them as done, for calculateStandingTimber. */
@@ -47,7 +61,6 @@ export function projectPlan(
   const openCuttings = actions.filter((action) => !action.deleted && isActionOpen(action) && isCutting(action));
   for (const action of sortByExecutionOrder(openCuttings, now.getFullYear())) {
     const date = getPlanningDate(now, action.plannedYear);
-    const completedAt = date.toISOString();
     const covered = action.compartmentIds.flatMap((id) => compartmentsById.get(id) ?? []);
     const parts = listGroundTimber(action, covered, cuttingIndex, date);
     const excessM3 = action.volumeM3 - sumVolumeM3(parts);
@@ -55,7 +68,7 @@ export function projectPlan(
     if (isKnown && excessM3 > ROUNDING_TOLERANCE_M3 * Math.max(parts.length, action.damageIds.length)) {
       const sameYearIds = parts
         .flatMap(({ timber }) => timber.cuttings)
-        .filter((cutting) => cutting.completedAt === completedAt)
+        .filter((cutting) => cutting.completedAt === date.toISOString())
         .map(({ id }) => id);
       const compartmentIds = parts.map(({ compartment }) => compartment.id);
       overCuts.push({
@@ -65,7 +78,7 @@ export function projectPlan(
         excessM3,
       });
     }
-    addCutting(cuttingIndex, { ...action, completedAt, removals: calculateRemovals(action, parts) });
+    addPlannedCutting(cuttingIndex, action, parts, date);
   }
   return { cuttingIndex, overCuts };
 }
