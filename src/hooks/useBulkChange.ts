@@ -8,8 +8,10 @@ import { useFeedback } from './useFeedback.ts';
 /** Long enough to look through the changed rows. */
 const UNDO_TIMEOUT_MS = 30_000;
 
+type ResultVerb = 'changed' | 'planned' | 'adopted' | 'priced' | 'deleted';
+
 /** Returns a function that runs a bulk change, says what it changed and what it left, and offers Undo. */
-export function useBulkChange(): (thunk: BulkThunk, verb?: 'changed' | 'planned' | 'deleted') => Promise<void> {
+export function useBulkChange(): (thunk: BulkThunk, verb?: ResultVerb) => Promise<void> {
   const dispatch = useAppDispatch();
   const { showMessage } = useFeedback();
 

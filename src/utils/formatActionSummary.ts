@@ -1,28 +1,32 @@
-import type { Action } from '@latvus/domain/records/action.ts';
-import type { COST_KEYS } from '@latvus/domain/records/priceList.ts';
+import {
+  type Action,
+  ACTION_TYPES,
+  type ActionMethod,
+  type ActionType,
+  getActionMethod,
+  type WorkKind,
+} from '@latvus/domain/records/action.ts';
 import { formatQuantity } from '@latvus/domain/units/format.ts';
 import type { UnitSystem } from '@latvus/domain/units/units.ts';
 
 import { t } from '../i18n/i18n.ts';
 import { joinDetails } from './joinDetails.ts';
 
-/** The recommended method, such as "Soil preparation", while the action has the recommended type; otherwise the type. */
-export function formatActionName({
-  type,
-  recommendation,
-}: Pick<Action, 'type'> & { recommendation: Omit<NonNullable<Action['recommendation']>, 'originId'> | null }): string {
-  const method = recommendation?.type === type && recommendation.method;
-  return method ? t(`compartmentRules:methods.${method}`) : t(`records:actionTypes.${type}`);
+export function formatWorkName(key: ActionType | ActionMethod): string {
+  const type = ACTION_TYPES.find((actionType) => actionType === key);
+  return type ? t(`records:actionTypes.${type}`) : t(`compartmentRules:methods.${key as ActionMethod}`);
 }
 
-export function formatCostKey(key: (typeof COST_KEYS)[number]): string {
-  return key === 'soilPreparation' ? t(`compartmentRules:methods.${key}`) : t(`records:actionTypes.${key}`);
+/** The method, such as "Soil preparation", or else the type. */
+export function formatActionName(action: WorkKind): string {
+  return formatWorkName(getActionMethod(action) ?? action.type);
 }
 
 /** "Final felling · 2027 · 302 m³". */
-export function formatActionSummary({ type, plannedYear, volumeM3 }: Action, unitSystem: UnitSystem): string {
+export function formatActionSummary(action: Action, unitSystem: UnitSystem): string {
+  const { plannedYear, volumeM3 } = action;
   return joinDetails(
-    t(`records:actionTypes.${type}`),
+    formatActionName(action),
     String(plannedYear),
     volumeM3 > 0 && formatQuantity(volumeM3, 'volume', unitSystem),
   );

@@ -1,3 +1,4 @@
+import { sortByNumber } from '@latvus/domain/compartments/sortByNumber.ts';
 import { roundAreaHa, sumAreaM2 } from '@latvus/domain/geometry/area.ts';
 import type { Outlook, PlanTotals } from '@latvus/domain/outlook/outlook.ts';
 import {
@@ -6,7 +7,7 @@ import {
   OLDEST_AGE_CLASS_YEARS,
   type TimberYear,
 } from '@latvus/domain/outlook/timberForecast.ts';
-import { formatCuttingWarning } from '@latvus/domain/proposals/proposalText.ts';
+import { formatCompartmentNumbers, formatCuttingWarning } from '@latvus/domain/proposals/proposalText.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import {
   formatMoney,
@@ -177,9 +178,9 @@ export function createAgeSection(
   };
 }
 
-/** What the figures leave out, and where the plan takes more than stands. */
+/** What the figures leave out, and where the plan cannot be carried out. */
 export function listOutlookWarnings(
-  { missingAreasM2, timbers, overCuts }: Outlook,
+  { missingAreasM2, timbers, overCuts, conflictingIds }: Outlook,
   unitSystem: UnitSystem,
   getDisplayNumber: (compartment: Compartment) => string,
 ): string[] {
@@ -189,13 +190,21 @@ export function listOutlookWarnings(
     .map((key) =>
       t(`outlook:missing.${key}`, { area: formatArea(missingAreasM2[key]), totalArea: formatArea(sumAreaM2(timbers)) }),
     );
+  function listNumbers(compartmentIds: readonly string[]): string[] {
+    const ids = new Set(compartmentIds);
+    return sortByNumber(timbers.map(({ compartment }) => compartment).filter(({ id }) => ids.has(id))).map(
+      getDisplayNumber,
+    );
+  }
+  const conflictTexts = (['protected', 'restricted', 'plantedEarly'] as const)
+    .filter((code) => conflictingIds[code].length > 0)
+    .map((code) =>
+      t(`planning:warnings.${code}`, { compartments: formatCompartmentNumbers(listNumbers(conflictingIds[code])) }),
+    );
   const overCutTexts = [...groupByKey(overCuts, ({ year }) => String(year)).values()].map((group) => {
-    const ids = new Set(group.flatMap(({ compartmentIds }) => compartmentIds));
-    const compartmentNumbers = timbers
-      .filter(({ compartment }) => ids.has(compartment.id))
-      .map(({ compartment }) => getDisplayNumber(compartment));
+    const compartmentNumbers = listNumbers(group.flatMap(({ compartmentIds }) => compartmentIds));
     const excessM3 = group.reduce((sumM3, overCut) => sumM3 + Math.round(overCut.excessM3), 0);
     return formatCuttingWarning({ code: 'overCut', compartmentNumbers, year: group[0].year, excessM3 }, unitSystem);
   });
-  return [...missingTexts, ...overCutTexts];
+  return [...missingTexts, ...conflictTexts, ...overCutTexts];
 }

@@ -27,5 +27,6 @@ export default {
     restricted: '{{compartments}}: this kind of cutting is restricted.',
     notified: '{{compartments}}: a cutting is already notified. Check that the timber still stands and is unsold.',
     reshaped: '{{compartments}}: changed since this proposal was sent. The table gives the areas that it covers.',
+    plantedEarly: '{{compartments}}: planting is planned before the final felling.',
   },
 } as const;

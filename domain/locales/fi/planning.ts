@@ -28,5 +28,6 @@ export default {
     notified:
       '{{compartments}}: hakkuusta on jo tehty metsänkäyttöilmoitus. Tarkista, että puusto on pystyssä ja myymättä.',
     reshaped: '{{compartments}}: muuttunut tarjouksen lähettämisen jälkeen. Tarjouksen pinta-alat ovat taulukossa.',
+    plantedEarly: '{{compartments}}: istutus on suunniteltu ennen uudistushakkuuta.',
   },
 } as const;

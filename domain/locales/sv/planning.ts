@@ -27,5 +27,6 @@ export default {
     restricted: '{{compartments}}: denna typ av avverkning är begränsad.',
     notified: '{{compartments}}: en avverkning är redan anmäld. Kontrollera att virket står kvar och är osålt.',
     reshaped: '{{compartments}}: har ändrats sedan offerten skickades. Tabellen anger de arealer som den omfattar.',
+    plantedEarly: '{{compartments}}: planteringen är planerad före slutavverkningen.',
   },
 } as const;

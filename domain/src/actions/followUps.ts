@@ -1,7 +1,7 @@
 import { calculateAreaM2 } from '../geometry/area.ts';
 import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 import { MIN_AREA_M2 } from '../geometry/validation.ts';
-import type { Action } from '../records/action.ts';
+import { type Action, getActionMethod } from '../records/action.ts';
 import { isActionOpen } from '../records/actionStatus.ts';
 import type { Compartment } from '../records/compartment.ts';
 import { getActionGround, getGroundPart } from '../timber/actionGround.ts';
@@ -10,11 +10,13 @@ import { partitionGeometry } from '../timber/partitionGeometry.ts';
 import { findOverCuts, narrowPlanRecords, type PlanRecords } from '../timber/projectPlan.ts';
 import { estimateActionVolumeM3 } from './volumeEstimate.ts';
 
-/** Ids of the compartments that `action` clears and that no open planting in `actions` covers. */
+/** Ids of the compartments that `action` clears and that no open planting or natural regeneration in `actions` covers. */
 export function findUnplantedCompartmentIds(action: Action, actions: readonly Action[]): string[] {
   if (action.type !== 'finalFelling') return [];
-  const plantings = actions.filter((other) => other.type === 'planting' && !other.deleted && isActionOpen(other));
-  const coveredIds = new Set(plantings.flatMap(({ compartmentIds }) => compartmentIds));
+  const regenerations = actions
+    .filter((other) => other.type === 'planting' || getActionMethod(other) === 'naturalRegeneration')
+    .filter((other) => !other.deleted && isActionOpen(other));
+  const coveredIds = new Set(regenerations.flatMap(({ compartmentIds }) => compartmentIds));
   return action.compartmentIds.filter((id) => !coveredIds.has(id));
 }
 

@@ -1,14 +1,15 @@
 import { SQUARE_METRES_PER_HECTARE, sumAreaM2 } from '../geometry/area.ts';
 import { estimateAssortments } from '../pricing/estimateAssortments.ts';
-import { isRestricted } from '../proposals/cuttingWarnings.ts';
+import { isCuttingBanned } from '../proposals/cuttingWarnings.ts';
 import type { Action } from '../records/action.ts';
 import { isActionOpen } from '../records/actionStatus.ts';
 import type { Compartment } from '../records/compartment.ts';
+import { createRecord } from '../records/createRecord.ts';
 import { createWholeScope } from '../timber/actionGround.ts';
 import { listOpenRecommendations } from '../timber/composition.ts';
-import { isCutting } from '../timber/cuttingHistory.ts';
+import { isCutting, isMeasuredBefore } from '../timber/cuttingHistory.ts';
 import { type CompartmentLookup, traceSuccession } from '../timber/layoutHistory.ts';
-import { getPlanningDate, type PlanRecords, projectPlan } from '../timber/projectPlan.ts';
+import { addPlannedCutting, getPlanningDate, type PlanRecords, projectPlan } from '../timber/projectPlan.ts';
 import { listGroundTimber } from '../timber/removals.ts';
 import { createTimberLookup, sumRoundedVolumeM3 } from '../timber/standingTimber.ts';
 import { groupByKey } from '../utils/groupByKey.ts';
@@ -68,11 +69,19 @@ function isSameWork(
   return first.type === second.type && (first.type !== 'other' || first.method === second.method);
 }
 
-/** By compartment id, the open actions and the adopted ones. A deleted one was not relinked, so it is traced here. */
-function indexCoveringActions(actions: readonly Action[], getCompartment: CompartmentLookup): Map<string, Action[]> {
+/** Adopted, open, or done since the recommendations were entered. listOpenRecommendations handles a done cutting. */
+function canCoverRecommendation(action: Action, compartment: Compartment): boolean {
+  if (action.recommendation || isActionOpen(action)) return true;
+  return (
+    action.status === 'done' && !isCutting(action) && isMeasuredBefore(compartment, 'recommendationsEnteredAt', action)
+  );
+}
+
+/** By compartment id, the undeleted actions and the adopted ones. A deleted one was not relinked, so it is traced here. */
+function indexActions(actions: readonly Action[], getCompartment: CompartmentLookup): Map<string, Action[]> {
   const index = new Map<string, Action[]>();
   for (const action of actions) {
-    if (!action.recommendation && (action.deleted || !isActionOpen(action))) continue;
+    if (action.deleted && !action.recommendation) continue;
     const coveredIds = action.compartmentIds.flatMap((id) => {
       const succession = action.deleted && traceSuccession(id, action.layoutVersions[id] ?? '', getCompartment);
       return succession ? succession.successors.map((successor) => successor.id) : id;
@@ -106,7 +115,7 @@ export function listRecommendedWork(versions: PlanRecords, now: Date): Recommend
   const getCompartment: CompartmentLookup = (id) => compartmentsById.get(id);
   const actions = versions.actions.filter(({ deleted }) => !deleted);
   const compartments = versions.compartments.filter(({ deleted }) => !deleted);
-  const coveringActions = indexCoveringActions(versions.actions, getCompartment);
+  const actionIndex = indexActions(versions.actions, getCompartment);
   // An action keeps its recommendation when it is deleted or moved to another stand, and loses it by Undo alone.
   const adoptedKeys = new Set(
     versions.actions.flatMap(({ recommendation }) => recommendation ?? []).map(getRecommendationKey),
@@ -115,16 +124,22 @@ export function listRecommendedWork(versions: PlanRecords, now: Date): Recommend
   const entries = compartments.flatMap((compartment) => {
     if (compartment.recommendations.length === 0) return [];
     const open = listOpenRecommendations(getTimber(compartment));
-    const covered = findCovered(compartment.recommendations, coveringActions.get(compartment.id) ?? []);
+    const coveringActions = actionIndex
+      .get(compartment.id)
+      ?.filter((action) => canCoverRecommendation(action, compartment));
+    const covered = findCovered(compartment.recommendations, coveringActions ?? []);
     const originId = findOriginId(compartment, getCompartment);
-    const isBanned = compartment.isProtected || open.some((next) => isCutting(next) && isRestricted(compartment, next));
+    const isBanned = compartment.isProtected || open.some((next) => isCuttingBanned(compartment, next));
     return open
       .filter((recommendation) => !covered.has(recommendation))
       .flatMap((entry) => {
         const recommendation = { ...entry, originId };
         const key = getRecommendationKey(recommendation);
         const followsFelling = open.slice(0, open.indexOf(entry)).some(({ type }) => type === 'finalFelling');
-        return adoptedKeys.has(key) ? [] : { key, recommendation, compartment, isBanned, followsFelling };
+        const precedesCutting = open.slice(open.indexOf(entry) + 1).some(isCutting);
+        return adoptedKeys.has(key)
+          ? []
+          : { key, recommendation, compartment, isBanned, followsFelling, precedesCutting };
       });
   });
   if (entries.length === 0) return [];
@@ -134,7 +149,7 @@ export function listRecommendedWork(versions: PlanRecords, now: Date): Recommend
   return [...groupByKey(entries, ({ key }) => key)].flatMap(([key, group]): RecommendedWork[] => {
     const allowed = group.filter(({ isBanned }) => !isBanned);
     const stands = [...new Set((allowed.length > 0 ? allowed : group).map(({ compartment }) => compartment))];
-    const [{ recommendation, followsFelling }] = group;
+    const [{ recommendation, followsFelling, precedesCutting }] = group;
     const { type, year, volumeM3Ha } = recommendation;
     const plannedYear = year ?? now.getFullYear();
     const areaM2 = sumAreaM2(stands);
@@ -156,7 +171,8 @@ export function listRecommendedWork(versions: PlanRecords, now: Date): Recommend
     if (!isCutting(recommendation)) return [work];
 
     const scope = createWholeScope(stands.map(({ id }) => id));
-    const parts = listGroundTimber(scope, stands, cuttingIndex, getPlanningDate(now, plannedYear));
+    const date = getPlanningDate(now, plannedYear);
+    const parts = listGroundTimber(scope, stands, cuttingIndex, date);
     if (followsFelling || parts.every(({ timber }) => timber.lastFelling && timber.volumeM3 === 0)) {
       // Seed trees must still be removed, although a final felling leaves no volume for them.
       return recommendation.method === 'overstoreyRemoval' ? [work] : [];
@@ -168,6 +184,12 @@ export function listRecommendedWork(versions: PlanRecords, now: Date): Recommend
           isKnown ? sumRoundedVolumeM3(parts) : Infinity,
         )
       : estimateRemovalM3(type, parts);
+    if (precedesCutting) {
+      // The next cutting takes what this one leaves, in whichever order the two are adopted.
+      const { id, propertyId, updatedAt } = stands[0];
+      const cutting = createRecord('action', { ...scope, id, propertyId, updatedAt, type, plannedYear });
+      addPlannedCutting(cuttingIndex, { ...cutting, volumeM3 }, parts, date);
+    }
     return [{ ...work, volumeM3, assortments: estimateAssortments(volumeM3, parts) }];
   });
 }

@@ -39,6 +39,30 @@ it('grows each stand, cuts it in its year, and lists the years without work too'
   });
 });
 
+it('finds no over-cut on any later day in a final felling that was prefilled after the growing season', () => {
+  const compartments = [createCompartment({ ...MEASUREMENT, growthM3Ha: 10 })];
+  const felling = createAction({ plannedYear: 2029, compartmentIds: [compartments[0].id] });
+  const volumeM3 = estimateActionVolumeM3(felling, { actions: [], compartments }, new Date(2027, 8, 15));
+  const records = { actions: [{ ...felling, volumeM3 }], compartments };
+  for (let month = 8; month < 48; month++)
+    expect(calculateOutlook(records, new Date(2027, month, 15)).overCuts).toEqual([]);
+});
+
+it('names the stands that are cut despite a ban, or planted before their felling', () => {
+  const compartments = [{ isProtected: true }, { cuttingRestriction: 'noFinalFelling' }, {}, {}].map(createCompartment);
+  const ids = compartments.map(({ id }) => id);
+  const actions = [
+    { plannedYear: 2030, compartmentIds: ids },
+    { type: 'planting', plannedYear: 2029, compartmentIds: [ids[2]] },
+    { type: 'planting', plannedYear: 2030, compartmentIds: [ids[3]] },
+  ].map(createAction);
+  expect(calculateOutlook({ actions, compartments }, NOW).conflictingIds).toEqual({
+    protected: [ids[0]],
+    restricted: [ids[1]],
+    plantedEarly: [ids[2]],
+  });
+});
+
 it('removes exactly what the prefilled cuttings of later years take', () => {
   const standArbitrary = fc.record({
     volumeM3Ha: fc.nat(500),

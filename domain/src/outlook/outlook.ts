@@ -1,12 +1,16 @@
 import { sumAreaM2 } from '../geometry/area.ts';
 import { sumMoney } from '../pricing/money.ts';
+import { isRestricted } from '../proposals/cuttingWarnings.ts';
+import { calculateCoveredAreaM2 } from '../proposals/offeredGround.ts';
 import { calculateTotals } from '../proposals/totals.ts';
-import type { Action } from '../records/action.ts';
+import { type Action, getActionMethod } from '../records/action.ts';
 import { isActionOpen } from '../records/actionStatus.ts';
+import type { Compartment } from '../records/compartment.ts';
 import { getActionGround, type GroundPart } from '../timber/actionGround.ts';
 import { isCutting } from '../timber/cuttingHistory.ts';
 import { getPlanningDate, type OverCut, type PlanRecords, projectPlan } from '../timber/projectPlan.ts';
 import { createTimberLookup, isFelledSince, type StandingTimber } from '../timber/standingTimber.ts';
+import { groupByKey } from '../utils/groupByKey.ts';
 import { forecastTimber, type TimberForecast } from './timberForecast.ts';
 
 const YEAR_COUNT = 10;
@@ -35,6 +39,8 @@ export interface Outlook extends TimberForecast {
   /** Today's, in the order of the compartments. */
   timbers: StandingTimber[];
   overCuts: OverCut[];
+  /** The compartments that are cut although protected or restricted, and those planted before their final felling. */
+  conflictingIds: Record<'protected' | 'restricted' | 'plantedEarly', string[]>;
   /** Open actions after lastYear. */
   laterActionCount: number;
   /** The area on which each value is missing. */
@@ -55,17 +61,37 @@ function lacksPrice({ action: { volumeM3, pricePerM3, assortments } }: PlannedWo
 }
 
 function lacksCost({ action }: PlannedWork): boolean {
-  const isFree = action.recommendation?.method === 'naturalRegeneration';
+  const isFree = getActionMethod(action) === 'naturalRegeneration';
   return !isCutting(action) && !isFree && action.volumeM3 === 0 && action.cost === 0;
 }
 
-/** A compartment with several actions counts once, by the largest. */
-function sumWorkAreaM2(work: readonly PlannedWork[]): number {
-  const largestParts = new Map<string, GroundPart>();
-  for (const part of work.flatMap(({ ground }) => ground)) {
-    if (part.areaM2 > (largestParts.get(part.compartment.id)?.areaM2 ?? 0)) largestParts.set(part.compartment.id, part);
+/** Ground under several actions counts once. */
+export function sumWorkAreaM2(work: readonly PlannedWork[]): number {
+  const partGroups = groupByKey(
+    work.flatMap(({ ground }) => ground),
+    ({ compartment }) => compartment.id,
+  );
+  return [...partGroups.values()].reduce((sumM2, parts) => sumM2 + calculateCoveredAreaM2(parts), 0);
+}
+
+function findConflictingIds(work: readonly PlannedWork[], firstYear: number): Outlook['conflictingIds'] {
+  const listIds = (isMatch: (action: Action, part: GroundPart) => boolean): string[] =>
+    work
+      .flatMap(({ action, ground }) => ground.filter((part) => isMatch(action, part)))
+      .map(({ compartment }) => compartment.id);
+  const fellingYears = new Map<Compartment, number>();
+  for (const { action, ground } of work) {
+    if (action.type !== 'finalFelling' || action.plannedYear <= firstYear) continue;
+    for (const { compartment, isWhole } of ground) if (isWhole) fellingYears.set(compartment, action.plannedYear);
   }
-  return sumAreaM2([...largestParts.values()]);
+  return {
+    protected: listIds((action, { compartment }) => isCutting(action) && compartment.isProtected),
+    restricted: listIds((action, { compartment }) => isCutting(action) && isRestricted(compartment, action)),
+    plantedEarly: listIds(
+      ({ type, plannedYear }, { compartment }) =>
+        type === 'planting' && plannedYear < (fellingYears.get(compartment) ?? 0),
+    ),
+  };
 }
 
 /** This year and the next nine, if every open action is carried out in its year. */
@@ -93,6 +119,7 @@ export function calculateOutlook(records: PlanRecords, now: Date): Outlook {
     totals: calculatePlanTotals(allWork),
     timbers,
     overCuts: overCuts.filter(({ year }) => years.includes(year)),
+    conflictingIds: findConflictingIds(allWork, firstYear),
     laterActionCount: openActions.length - allWork.length,
     missingAreasM2: {
       volume: sumAreaM2(timbers.filter(({ volumeM3Ha }) => volumeM3Ha === null)),

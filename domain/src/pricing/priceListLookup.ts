@@ -1,5 +1,5 @@
 import { roundAreaHa } from '../geometry/area.ts';
-import type { Action, ActionType } from '../records/action.ts';
+import { type Action, type ActionType, getActionMethod, type WorkKind } from '../records/action.ts';
 import { getAssortmentKey, type AssortmentKey, type AssortmentKind } from '../records/assortment.ts';
 import { isPricedType, isSilviculture, UNSORTED_KEY, type PriceList } from '../records/priceList.ts';
 import { changePricing, hasSinglePrice, keepSavedPrices, summarizeAssortments, type Pricing } from './assortments.ts';
@@ -54,11 +54,8 @@ export function applySavedPrices(
 }
 
 /** Uses the area as it is printed, so that the owner can check the product. */
-export function calculateListCost(
-  { type, recommendation }: Pick<Action, 'type' | 'recommendation'>,
-  areaM2: number,
-  priceList: PriceList | undefined,
-): number {
-  const key = (type === 'other' && recommendation?.method) || type;
-  return convertToCents(roundAreaHa(areaM2) * (priceList?.costsPerHa[key] ?? 0)) / 100;
+export function calculateListCost(action: WorkKind, areaM2: number, priceList: PriceList | undefined): number {
+  const costs = priceList?.costsPerHa ?? {};
+  const costPerHa = costs[getActionMethod(action) ?? action.type] ?? costs[action.type] ?? 0;
+  return convertToCents(roundAreaHa(areaM2) * costPerHa) / 100;
 }

@@ -13,6 +13,10 @@ export function isRestricted({ cuttingRestriction }: Compartment, { type }: Pick
   return cuttingRestriction === 'noFinalFelling' ? type === 'finalFelling' : cuttingRestriction !== null;
 }
 
+export function isCuttingBanned(compartment: Compartment, action: Pick<Action, 'type'>): boolean {
+  return isCutting(action) && (compartment.isProtected || isRestricted(compartment, action));
+}
+
 /** Warnings about the open cuttings among `actionIds` that take more than stands, are restricted, or are notified. */
 export function findCuttingWarnings(actionIds: readonly string[], records: PlanRecords, now: Date): CuttingWarning[] {
   const ids = new Set(actionIds);

@@ -72,3 +72,11 @@ export const actionSchema = z.object({
 });
 
 export type Action = z.output<typeof actionSchema>;
+
+export type WorkKind = Pick<Action, 'type'> & { recommendation: z.output<typeof recommendedWorkSchema> | null };
+export type ActionMethod = NonNullable<z.output<typeof recommendedWorkSchema>['method']>;
+
+/** The recommended method, for as long as the action has the recommended type. */
+export function getActionMethod({ type, recommendation }: WorkKind): ActionMethod | null {
+  return recommendation?.type === type ? recommendation.method : null;
+}

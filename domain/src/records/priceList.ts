@@ -11,8 +11,8 @@ export type PricedType = (typeof PRICED_TYPES)[number];
 
 const SILVICULTURE_TYPES = ['planting', 'cleaning'] as const satisfies ActionType[];
 
-/** The keys of costsPerHa. Soil preparation is a recommended method, whose action has the type `other`. */
-export const COST_KEYS = [...SILVICULTURE_TYPES, 'soilPreparation'] as const;
+/** The keys of costsPerHa. A recommended method without a cost of its own has that of its action's type. */
+export const COST_KEYS = [...SILVICULTURE_TYPES, 'soilPreparation', 'sowing', 'ditching', 'fertilization'] as const;
 
 export function isPricedType(type: ActionType): type is PricedType {
   return PRICED_TYPES.some((pricedType) => pricedType === type);

@@ -6,7 +6,7 @@ import type { Proposal } from '@latvus/domain/records/proposal.ts';
 
 import type { Units } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
-import { formatCostKey } from '../../utils/formatActionSummary.ts';
+import { formatWorkName } from '../../utils/formatActionSummary.ts';
 import { formatDateInput } from '../../utils/forms/dateInput.ts';
 import { formatNumberInput } from '../../utils/forms/numberInput.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
@@ -47,7 +47,7 @@ export function listPriceListFields(priceList: PriceList, { formatQuantity }: Un
       ),
     ),
     ...COST_KEYS.map((key) =>
-      createField(formatCostKey(key), priceList.costsPerHa[key] ?? null, (cost) =>
+      createField(formatWorkName(key), priceList.costsPerHa[key] ?? null, (cost) =>
         formatQuantity(cost, 'pricePerArea'),
       ),
     ),

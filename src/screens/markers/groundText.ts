@@ -7,7 +7,7 @@ import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { getActionGround } from '@latvus/domain/timber/actionGround.ts';
 
 import type { Units } from '../../hooks/useUnits.ts';
-import { t } from '../../i18n/i18n.ts';
+import { formatActionName } from '../../utils/formatActionSummary.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 
 /** For example "Final felling · Compartment 16" and "1.62 ha · 486 m³ · €29,160". */
@@ -20,7 +20,7 @@ export function describeGround(
   const numbers = ground.map(({ compartment }) => getDisplayNumber(compartment, compartments));
   const value = calculateActionValue(action);
   return {
-    title: joinDetails(t(`records:actionTypes.${action.type}`), formatCompartmentNumbers(numbers)),
+    title: joinDetails(formatActionName(action), formatCompartmentNumbers(numbers)),
     amounts: joinDetails(
       formatQuantity(roundAreaHa(sumAreaM2(ground)), 'area'),
       action.volumeM3 > 0 && formatQuantity(action.volumeM3, 'volume'),

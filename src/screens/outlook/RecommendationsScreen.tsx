@@ -17,13 +17,13 @@ import { ACTION_TYPE_ICONS } from '../../components/planning/actionAppearance.ts
 import { Screen } from '../../components/Screen.tsx';
 import { StatusPill } from '../../components/StatusPill.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { useBulkChange } from '../../hooks/useBulkChange.ts';
 import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
-import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
-import { adoptRecommendations, selectRecommendedWork } from '../../store/planning/adoptionThunks.ts';
+import { useAppSelector } from '../../store/core/hooks.ts';
+import { adoptRecommendations, selectRecommendedWork } from '../../store/bulk/adoptionThunks.ts';
 import { selectSortedCompartments } from '../../store/planning/planSelectors.ts';
 import { formatRecommendation } from '../../utils/formatCompartmentField.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
@@ -75,8 +75,7 @@ function useSortedWork(propertyId: string): RecommendedWork[] {
 
 export function RecommendationsScreen({ route, navigation }: ScreenProps<'Recommendations'>): ReactElement {
   const { propertyId } = route.params;
-  const dispatch = useAppDispatch();
-  const { showMessage } = useFeedback();
+  const runBulkChange = useBulkChange();
   const { formatQuantity } = useUnits();
   const workItems = useSortedWork(propertyId);
   const [type, setType] = useState<ActionType | null>(null);
@@ -98,18 +97,10 @@ export function RecommendationsScreen({ route, navigation }: ScreenProps<'Recomm
     .map((value) => ({ value, label: t('outlook:adoption.untilYear', { year: value }) }));
 
   async function adoptSelection(): Promise<void> {
-    const { actionCount, undoThunk } = await dispatch(
-      adoptRecommendations(
-        propertyId,
-        selected.map(({ key }) => key),
-      ),
-    );
+    const keys = selected.map(({ key }) => key);
+    await runBulkChange(adoptRecommendations(propertyId, keys), 'adopted');
     setType(null);
     setLastYear(null);
-    showMessage(t('outlook:adoption.done', { count: actionCount }), {
-      label: t('common:undo'),
-      onPress: () => dispatch(undoThunk),
-    });
   }
 
   const footer =

@@ -21,7 +21,7 @@ import { useEditingHint } from '../../hooks/useEditingHint.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
-import { formatCostKey } from '../../utils/formatActionSummary.ts';
+import { formatWorkName } from '../../utils/formatActionSummary.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectTeam } from '../../store/core/sessionSelectors.ts';
@@ -103,7 +103,7 @@ export function PriceListScreen({ navigation }: ScreenProps<'PriceList'>): React
               key={key}
               control={control}
               name={getAmountFieldName('costsPerHa', key)}
-              label={formatCostKey(key)}
+              label={formatWorkName(key)}
               unit={currency}
             />
           ))}

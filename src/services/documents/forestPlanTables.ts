@@ -1,14 +1,14 @@
 import type { CompartmentField } from '@latvus/domain/compartments/compartmentFields.ts';
 import { sortByNumber } from '@latvus/domain/compartments/sortByNumber.ts';
 import { roundAreaHa, sumAreaM2 } from '@latvus/domain/geometry/area.ts';
-import { calculatePlanTotals, type Outlook, type PlannedWork } from '@latvus/domain/outlook/outlook.ts';
-import type { Action, ActionType } from '@latvus/domain/records/action.ts';
+import { calculatePlanTotals, type Outlook, type PlannedWork, sumWorkAreaM2 } from '@latvus/domain/outlook/outlook.ts';
+import { type Action, type ActionMethod, type ActionType, getActionMethod } from '@latvus/domain/records/action.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import type { GroundPart } from '@latvus/domain/timber/actionGround.ts';
 import { getStandingCompartment, sumStrata } from '@latvus/domain/timber/composition.ts';
 import type { StandingTimber } from '@latvus/domain/timber/standingTimber.ts';
-import { formatQuantity, formatQuantityValue } from '@latvus/domain/units/format.ts';
-import { getUnitLabel, type Quantity, type UnitSystem } from '@latvus/domain/units/units.ts';
+import { formatNumber, formatQuantity, formatQuantityValue } from '@latvus/domain/units/format.ts';
+import { convertToDisplay, getUnitLabel, type Quantity, type UnitSystem } from '@latvus/domain/units/units.ts';
 import { groupByKey } from '@latvus/domain/utils/groupByKey.ts';
 
 import { t } from '../../i18n/i18n.ts';
@@ -19,8 +19,18 @@ import { formatUnitHeading, listMoneyCells, listMoneyHeadings, type OutlookForma
 import { html, type Html, type HtmlValue } from './html.ts';
 
 const EMPTY_CELL = '–';
-/** The order of work within a year: the ground is cut, then cleared and prepared, then planted. */
-const WORK_ORDER: ActionType[] = ['salvageCutting', 'finalFelling', 'thinning', 'cleaning', 'other', 'planting'];
+/** The order of work within a year. A method that is not listed goes with its type. */
+const WORK_ORDER: (ActionType | ActionMethod)[] = [
+  'salvageCutting',
+  'thinning',
+  'finalFelling',
+  'overstoreyRemoval',
+  'siteClearing',
+  'soilPreparation',
+  'other',
+  'planting',
+  'cleaning',
+];
 
 interface StandWork {
   action: Action;
@@ -31,10 +41,13 @@ interface StandWork {
 /** By compartment id, in the order in which the work is done. */
 export type StandWorkIndex = Map<string, StandWork[]>;
 
+function getWorkRank({ action }: PlannedWork): number {
+  const method = getActionMethod(action);
+  return WORK_ORDER.indexOf(method && WORK_ORDER.includes(method) ? method : action.type);
+}
+
 function sortWork(work: readonly PlannedWork[]): PlannedWork[] {
-  return [...work].sort(
-    (first, second) => WORK_ORDER.indexOf(first.action.type) - WORK_ORDER.indexOf(second.action.type),
-  );
+  return [...work].sort((first, second) => getWorkRank(first) - getWorkRank(second));
 }
 
 export function indexStandWork({ planYears }: Outlook): StandWorkIndex {
@@ -107,7 +120,7 @@ export function renderProgramme({ planYears, totals }: Outlook, format: OutlookF
       const numbers = sortByNumber([...new Set(ground.map(({ compartment }) => compartment))]).map(
         ({ number }) => number,
       );
-      const area = formatQuantityValue(roundAreaHa(sumAreaM2(ground)), 'area', unitSystem);
+      const area = formatQuantityValue(roundAreaHa(sumWorkAreaM2(group)), 'area', unitSystem);
       return renderEntry(
         [
           index === 0 && yearRow,
@@ -168,6 +181,9 @@ export function renderStandBook(
 ): Html {
   const formatValue = (value: number | null, quantity: Quantity): string =>
     value === null ? EMPTY_CELL : formatQuantityValue(value, quantity, unitSystem);
+  // A fixed fraction keeps the digits of a column aligned.
+  const formatTenths = (value: number | null, quantity: Quantity): string =>
+    value === null ? EMPTY_CELL : formatNumber(convertToDisplay(value, quantity, unitSystem), 1, 1);
   const headings = [
     t('documents:compartment'),
     t('compartmentRules:fields.species'),
@@ -187,9 +203,9 @@ export function renderStandBook(
       formatCompartmentField(standing, 'species', unitSystem) ?? EMPTY_CELL,
       formatValue(standing.areaHa, 'area'),
       String(standing.ageYears ?? EMPTY_CELL),
-      formatValue(standing.meanHeightM, 'length'),
-      formatValue(standing.growthM3Ha, 'volumePerArea'),
-      formatValue(standing.volumeM3Ha, 'volumePerArea'),
+      formatTenths(standing.meanHeightM, 'length'),
+      formatTenths(standing.growthM3Ha, 'volumePerArea'),
+      formatTenths(standing.volumeM3Ha, 'volumePerArea'),
       formatValue(standing.volumeM3Ha && Math.round(timber.volumeM3), 'volume'),
       ...(sheetNumbers ? [String(sheetNumbers.get(standing.id))] : []),
     ];

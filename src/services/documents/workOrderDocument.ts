@@ -10,6 +10,7 @@ import { MARKER_ROLES } from '@latvus/domain/workOrders/markerRoles.ts';
 import type { OrderMarker, WorkOrder } from '@latvus/domain/workOrders/workOrder.ts';
 
 import { t } from '../../i18n/i18n.ts';
+import { formatActionName } from '../../utils/formatActionSummary.ts';
 import { formatDate } from '../../utils/formatDate.ts';
 import { formatPosition } from '../../utils/formatPosition.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
@@ -96,7 +97,7 @@ function renderSites(order: WorkOrder, unitSystem: UnitSystem): HtmlValue {
         {
           heading: t('common:type'),
           kind: 'unbroken',
-          formatCell: ({ action }) => `${t(`records:actionTypes.${action.type}`)} ${action.plannedYear}`,
+          formatCell: ({ action }) => `${formatActionName(action)} ${action.plannedYear}`,
         },
         {
           heading: t('compartmentRules:fields.harvestSeason'),

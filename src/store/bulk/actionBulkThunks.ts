@@ -3,6 +3,7 @@ import { findFollowUpActions } from '@latvus/domain/actions/followUps.ts';
 import { estimateActionVolumeM3 } from '@latvus/domain/actions/volumeEstimate.ts';
 import { changePricing, hasTimber } from '@latvus/domain/pricing/assortments.ts';
 import { applySavedPrices } from '@latvus/domain/pricing/priceListLookup.ts';
+import { isCuttingBanned } from '@latvus/domain/proposals/cuttingWarnings.ts';
 import type { Action, ActionStatus } from '@latvus/domain/records/action.ts';
 import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
 import { listChangedFields } from '@latvus/domain/sync/fieldGroups.ts';
@@ -17,7 +18,7 @@ import {
   selectCompletedAction,
   selectPrefilledPricing,
 } from '../planning/actionThunks.ts';
-import { selectPriceList, selectIsActionOffered } from '../planning/planSelectors.ts';
+import { selectCompartmentsByIds, selectIsActionOffered, selectPriceList } from '../planning/planSelectors.ts';
 import { selectPlanRecords } from '../planning/timberSelectors.ts';
 import {
   type BulkContext,
@@ -42,6 +43,14 @@ function findLockReason(state: RootState, action: Action): SkipReason | undefine
   return selectIsActionOffered(state, action) ? 'offered' : undefined;
 }
 
+function findScopeSkipReason(state: RootState, previous: Action, next: Action): SkipReason | undefined {
+  if (next.type === previous.type && next.plannedYear === previous.plannedYear) return 'unchanged';
+  const isBanned =
+    next.type !== previous.type &&
+    selectCompartmentsByIds(state, next.compartmentIds).some((compartment) => isCuttingBanned(compartment, next));
+  return findLockReason(state, previous) ?? (isBanned ? 'restricted' : undefined);
+}
+
 function createOutcome(previous: Action, next: Action): BulkOutcome {
   return listChangedFields('action', next, previous).length > 0 ? [createActionEdit(next)] : 'unchanged';
 }
@@ -60,8 +69,7 @@ function changeScopes(
     const outcomes: BulkOutcome[] = [];
     for (const action of actions) {
       const scoped = { ...action, ...getScope(action) };
-      const isUnchanged = scoped.type === action.type && scoped.plannedYear === action.plannedYear;
-      const skipReason = isUnchanged ? 'unchanged' : findLockReason(state, action);
+      const skipReason = findScopeSkipReason(state, action, scoped);
       if (skipReason) {
         outcomes.push(skipReason);
         continue;

@@ -92,6 +92,21 @@ test('postponing grows an estimated volume, keeps a typed one, and queues one gr
   expect([...device.state.data.groups.values()].map(({ changes }) => changes.length)).toEqual([1, 1]);
 });
 
+test('a change of type plans no cutting in a protected stand', async ({ device, plan }) => {
+  const actions = [await plan.addAction([0], { type: 'cleaning' }), await plan.addAction([1], { type: 'cleaning' })];
+  await device.dispatch(setCompartmentField([plan.standIds[0]], { isProtected: true }));
+  const { skipReasons } = await device.dispatch(setActionField(listIds(actions), { type: 'finalFelling' }));
+  expect(skipReasons).toEqual(['restricted']);
+  expect(actions.map(plan.getAction)).toMatchObject([{ type: 'cleaning' }, { type: 'finalFelling' }]);
+});
+
+test('a felling whose stand is to regenerate naturally is offered no planting', async ({ device, plan }) => {
+  const fellings = [await plan.addAction([0]), await plan.addAction([1])];
+  const recommendation = { type: 'other', method: 'naturalRegeneration', originId: plan.standIds[0] };
+  await plan.addAction([0], { type: 'other', recommendation });
+  expect(device.dispatch(countFollowUps(listIds(fellings), 'done'))).toBe(1);
+});
+
 test('an invalid value in one record saves none', async ({ device, plan }) => {
   const actions = [await plan.addAction([0]), await plan.addAction([1], { plannedYear: 2200 })];
   await expect(device.dispatch(shiftActionYears(listIds(actions), 1))).rejects.toThrow(/year/i);

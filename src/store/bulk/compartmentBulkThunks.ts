@@ -3,13 +3,12 @@ import { applyEnteredAttributes, type EnteredAttributes } from '@latvus/domain/c
 import { listFreeNumbers } from '@latvus/domain/compartments/numbering.ts';
 import { sortByNumber } from '@latvus/domain/compartments/sortByNumber.ts';
 import { calculateBounds } from '@latvus/domain/geometry/bounds.ts';
-import { isRestricted } from '@latvus/domain/proposals/cuttingWarnings.ts';
+import { isCuttingBanned } from '@latvus/domain/proposals/cuttingWarnings.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
 import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { listChangedFields } from '@latvus/domain/sync/fieldGroups.ts';
 import { getStandingCompartment } from '@latvus/domain/timber/composition.ts';
-import { isCutting } from '@latvus/domain/timber/cuttingHistory.ts';
 import { PlanIndex } from '@latvus/domain/timber/PlanIndex.ts';
 import { groupByKey } from '@latvus/domain/utils/groupByKey.ts';
 
@@ -67,7 +66,7 @@ export function planActionForEach(
   return saveBulkChange('compartment', ids, (compartments, { state, propertyId, createId }) => {
     const index = new PlanIndex(selectPlanRecords(state, propertyId));
     return compartments.map((compartment) => {
-      if (isCutting(fields) && (compartment.isProtected || isRestricted(compartment, fields))) return 'restricted';
+      if (isCuttingBanned(compartment, fields)) return 'restricted';
       if (index.listActions(compartment.id).some(isSameWork)) return 'alreadyPlanned';
       const compartmentIds = [compartment.id];
       const actionFields = { ...fields, id: createId(), propertyId, compartmentIds };

@@ -13,7 +13,7 @@ import { createSortedCompartmentPayload, extractText, PRICES, renderDocument } f
 import { saveFields } from '../test/offlineEdits.ts';
 import { test as teamTest } from '../test/teamFixture.ts';
 import { saveActions } from './actionThunks.ts';
-import { adoptRecommendations, selectRecommendedWork } from './adoptionThunks.ts';
+import { adoptRecommendations, selectRecommendedWork } from '../bulk/adoptionThunks.ts';
 import { shareForestPlan } from './documentThunks.ts';
 import { selectActions, selectCompartments } from './planSelectors.ts';
 import { fillPlanPrices } from '../bulk/planPricingThunks.ts';
@@ -92,7 +92,7 @@ test('the PDF, the screens and the export have the same totals', async ({ device
   for (const { number, areaHa, currentAgeYears, currentVolumeM3Ha } of listRows('compartments'))
     expect(text).toMatch(
       new RegExp(
-        ` ${number} Spruce ${formatValue(areaHa, 2)} ${currentAgeYears} \\S+ \\S+ ${Number(currentVolumeM3Ha.toFixed(1))} `,
+        ` ${number} Spruce ${formatValue(areaHa, 2)} ${currentAgeYears} \\S+ \\S+ ${formatValue(currentVolumeM3Ha, 1)} `,
       ),
     );
   for (const { rows } of [createTimberSection(outlook, FORMAT), createAgeSection(outlook, FORMAT)])

@@ -91,6 +91,10 @@ export default {
     nothing: 'Nothing changed.',
     undone: 'The change was undone.',
     kept: 'Undone, except for {{count, number}} that later work depends on.',
+    adopted_one: '{{count, number}} action added to the plan.',
+    adopted_other: '{{count, number}} actions added to the plan.',
+    priced_one: '{{count, number}} action priced from the list.',
+    priced_other: '{{count, number}} actions priced from the list.',
   },
   skipped: {
     offered: 'Locked by a sent proposal: {{count, number}}.',

@@ -7,8 +7,6 @@ export default {
     untilYear: 'By {{year}}',
     restricted: 'Protected or restricted',
     adopt: 'Add to plan',
-    done_one: '{{count, number}} action added to the plan.',
-    done_other: '{{count, number}} actions added to the plan.',
     showActions: 'Show actions',
     emptyTitle: 'No open recommendations',
     emptyMessage: 'Each one is in the plan, done, or was deleted from it. A newer stand file may bring more.',
@@ -74,6 +72,4 @@ export default {
     standBookFootnote:
       'Today’s values: the last measurement, plus the growth and less the cuttings since. Growth is per year. Totals are calculated from unrounded values.',
   },
-  priced_one: '{{count, number}} action priced from the list.',
-  priced_other: '{{count, number}} actions priced from the list.',
 } as const;

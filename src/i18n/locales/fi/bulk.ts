@@ -91,6 +91,10 @@ export default {
     nothing: 'Mikään ei muuttunut.',
     undone: 'Muutos kumottiin.',
     kept: 'Kumottu. Myöhempien muutosten vuoksi kumoamatta jäi {{count, number}}.',
+    adopted_one: '{{count, number}} toimenpide lisättiin suunnitelmaan.',
+    adopted_other: '{{count, number}} toimenpidettä lisättiin suunnitelmaan.',
+    priced_one: '{{count, number}} toimenpide hinnoiteltiin hinnastosta.',
+    priced_other: '{{count, number}} toimenpidettä hinnoiteltiin hinnastosta.',
   },
   skipped: {
     offered: 'Lähetetyn tarjouksen lukitsemia: {{count, number}}.',

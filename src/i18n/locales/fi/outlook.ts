@@ -7,8 +7,6 @@ export default {
     untilYear: '{{year}} mennessä',
     restricted: 'Suojeltu tai rajoitettu',
     adopt: 'Lisää suunnitelmaan',
-    done_one: '{{count, number}} toimenpide lisättiin suunnitelmaan.',
-    done_other: '{{count, number}} toimenpidettä lisättiin suunnitelmaan.',
     showActions: 'Näytä toimenpiteet',
     emptyTitle: 'Ei avoimia suosituksia',
     emptyMessage: 'Jokainen on suunnitelmassa, tehty tai poistettu siitä. Uudempi kuviotiedosto voi tuoda lisää.',
@@ -74,6 +72,4 @@ export default {
     standBookFootnote:
       'Nykyiset arvot: viimeisin mittaus, johon on lisätty kasvu ja josta on vähennetty hakkuut. Kasvu on vuotuinen. Summat on laskettu pyöristämättömistä arvoista.',
   },
-  priced_one: '{{count, number}} toimenpide hinnoiteltiin hinnastosta.',
-  priced_other: '{{count, number}} toimenpidettä hinnoiteltiin hinnastosta.',
 } as const;

@@ -91,6 +91,10 @@ export default {
     nothing: 'Inget ändrades.',
     undone: 'Ändringen ångrades.',
     kept: 'Ångrat, utom {{count, number}} som senare arbete bygger på.',
+    adopted_one: '{{count, number}} åtgärd lades till i planen.',
+    adopted_other: '{{count, number}} åtgärder lades till i planen.',
+    priced_one: '{{count, number}} åtgärd prissattes från prislistan.',
+    priced_other: '{{count, number}} åtgärder prissattes från prislistan.',
   },
   skipped: {
     offered: 'Låsta av en skickad offert: {{count, number}}.',

@@ -7,8 +7,6 @@ export default {
     untilYear: 'Senast {{year}}',
     restricted: 'Skyddad eller begränsad',
     adopt: 'Lägg till i planen',
-    done_one: '{{count, number}} åtgärd lades till i planen.',
-    done_other: '{{count, number}} åtgärder lades till i planen.',
     showActions: 'Visa åtgärder',
     emptyTitle: 'Inga öppna åtgärdsförslag',
     emptyMessage: 'Alla finns i planen, är utförda eller har tagits bort ur den. En nyare avdelningsfil kan ge fler.',
@@ -74,6 +72,4 @@ export default {
     standBookFootnote:
       'Dagens värden: senaste mätningen, plus tillväxt och minus avverkningar därefter. Tillväxten är per år. Summorna bygger på oavrundade värden.',
   },
-  priced_one: '{{count, number}} åtgärd prissattes från prislistan.',
-  priced_other: '{{count, number}} åtgärder prissattes från prislistan.',
 } as const;

@@ -11,10 +11,10 @@ import { deleteRecord } from '../records/recordThunks.ts';
 import { createSortedCompartmentPayload, PRICES } from '../test/offerFixture.ts';
 import { editConcurrently, saveFields, splitAt, SYNC_ORDERS, syncInOrder } from '../test/offlineEdits.ts';
 import { test as teamTest } from '../test/teamFixture.ts';
-import { createPrefilledAction, saveActions } from './actionThunks.ts';
+import { createPrefilledAction, saveActions } from '../planning/actionThunks.ts';
 import { adoptRecommendations, selectRecommendedWork } from './adoptionThunks.ts';
-import { selectActions, selectCompartments } from './planSelectors.ts';
-import { createHarvestProposal, createProposal } from './proposalThunks.ts';
+import { selectActions, selectCompartments } from '../planning/planSelectors.ts';
+import { createHarvestProposal, createProposal } from '../planning/proposalThunks.ts';
 
 const YEAR = new Date().getFullYear();
 const SPLIT_LONGITUDE = 24.0004;
@@ -66,7 +66,7 @@ test('plans each recommendation once, with its year, volume, price and cost', as
   });
   const keys = scenario.listOpen(device).map(({ key }) => key);
   await device.dispatch(adoptRecommendations(compartment.propertyId, keys.slice(0, 1)));
-  expect(await device.dispatch(adoptRecommendations(compartment.propertyId, keys))).toMatchObject({ actionCount: 2 });
+  expect(await device.dispatch(adoptRecommendations(compartment.propertyId, keys))).toMatchObject({ changedCount: 2 });
   expect(scenario.listActions(device)).toMatchObject([
     {
       type: 'thinning',
@@ -99,18 +99,48 @@ test.for(['thinning', 'finalFelling'])(
   },
 );
 
+test('a planting by hand still replaces the recommended one when it is done', async ({
+  scenario,
+  device,
+  compartment: { id, propertyId },
+}) => {
+  const fields = { id: randomUUID(), propertyId, compartmentIds: [id], type: 'planting', status: 'done' };
+  await device.dispatch(saveActions([createPrefilledAction(device.state, fields)]));
+  expect(scenario.listOpen(device).map((work) => work.type)).toEqual(['thinning', 'other']);
+});
+
+test.for([[[0, 1]], [[0], [1]], [[1], [0]]])(
+  'a final felling takes what the recommended thinning leaves, when %j is adopted first',
+  async (steps, { scenario, device, compartment }) => {
+    const recommendations = [
+      { type: 'thinning', year: YEAR },
+      { type: 'finalFelling', year: YEAR + 8 },
+    ];
+    await saveFields(device, 'compartment', compartment, { recommendations });
+    const keys = scenario.listOpen(device).map(({ key }) => key);
+    for (const indexes of steps)
+      await device.dispatch(
+        adoptRecommendations(
+          compartment.propertyId,
+          indexes.map((index) => keys[index]),
+        ),
+      );
+    expect(scenario.listActions(device).map(({ volumeM3 }) => volumeM3)).toEqual([91, 211]);
+  },
+);
+
 test('Undo frees the recommendations, and keeps actions that were edited or offered', async ({
   scenario,
   device,
   benDevice,
 }) => {
-  const { undoThunk } = await scenario.adoptAll(device);
+  const { undoChange } = await scenario.adoptAll(device);
   await syncInOrder([device, benDevice]);
   const [thinning, preparation] = scenario.listActions(benDevice);
   await benDevice.dispatch(createProposal([thinning]));
   await saveFields(benDevice, 'action', preparation, { cost: 400 });
   await syncInOrder([benDevice, device]);
-  await device.dispatch(undoThunk);
+  expect(await device.dispatch(undoChange)).toBe(2);
   await syncInOrder([device, benDevice]);
   expect(scenario.listOpen(benDevice).map(({ type }) => type)).toEqual(['planting']);
   await scenario.adoptAll(benDevice);
@@ -138,7 +168,7 @@ test('a proposal from the stand takes its planned cutting, for this year if it i
 
 test('an adoption that is undone offline stays undone', async ({ scenario, device, benDevice }) => {
   device.setConnected(false);
-  for (let count = 0; count < 2; count++) await device.dispatch((await scenario.adoptAll(device)).undoThunk);
+  for (let count = 0; count < 2; count++) await device.dispatch((await scenario.adoptAll(device)).undoChange);
   await syncInOrder([device, benDevice]);
   expect(scenario.listActions(benDevice)).toEqual([]);
   expect(scenario.listOpen(benDevice)).toHaveLength(3);
@@ -208,8 +238,8 @@ describe.for(SYNC_ORDERS)('when the %s adoption syncs first', (order) => {
     'undoing the %s adoption leaves the other one',
     async (undone, { scenario, device, benDevice }) => {
       async function adoptOn(phone, isUndone) {
-        const { undoThunk } = await scenario.adoptAll(phone);
-        if (isUndone) await phone.dispatch(undoThunk);
+        const { undoChange } = await scenario.adoptAll(phone);
+        if (isUndone) await phone.dispatch(undoChange);
         else await saveFields(phone, 'action', scenario.listActions(phone)[2], { plannedYear: YEAR + 6 });
       }
       await editConcurrently(
@@ -234,9 +264,9 @@ describe.for(SYNC_ORDERS)('when the %s adoption syncs first', (order) => {
       await anna.save('compartment', { ...payload, recommendations: RECOMMENDATIONS });
       async function mergeAndAdopt() {
         await device.dispatch(saveMergedCompartment(selectCompartments(device.state, propertyId)));
-        const { undoThunk, actionCount } = await scenario.adoptAll(device);
-        expect(actionCount).toBe(3);
-        if (isUndone) await device.dispatch(undoThunk);
+        const { undoChange, changedCount } = await scenario.adoptAll(device);
+        expect(changedCount).toBe(3);
+        if (isUndone) await device.dispatch(undoChange);
       }
       await editConcurrently(scenario, order, mergeAndAdopt, () => scenario.adoptAll(benDevice));
       for (const phone of [device, benDevice]) {

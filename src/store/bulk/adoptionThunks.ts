@@ -13,13 +13,14 @@ import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import { listChangedFields } from '@latvus/domain/sync/fieldGroups.ts';
 
 import { t } from '../../i18n/i18n.ts';
+import type { BulkResult, BulkThunk } from './bulkThunks.ts';
 import { selectCurrentTime } from '../core/clockSelectors.ts';
-import type { AppThunk, RootState } from '../core/storeTypes.ts';
+import type { RootState } from '../core/storeTypes.ts';
 import { selectPropertyVersions, selectRecord, selectRecordVersion } from '../records/recordSelectors.ts';
 import { saveGroups, saveSeparately } from '../records/recordThunks.ts';
-import { createActionEdit, selectDefaultPrices } from './actionThunks.ts';
-import { selectPriceList, selectUnreservedActions } from './planSelectors.ts';
-import { selectPlanningTimeMs } from './timberSelectors.ts';
+import { createActionEdit, selectDefaultPrices } from '../planning/actionThunks.ts';
+import { selectPriceList, selectUnreservedActions } from '../planning/planSelectors.ts';
+import { selectPlanningTimeMs } from '../planning/timberSelectors.ts';
 
 export const selectRecommendedWork = createSelector(
   [
@@ -63,8 +64,8 @@ function createAdoptedActions(state: RootState, work: RecommendedWork): Action[]
 }
 
 /** Deletes those of `adopted` that nobody has edited or offered since, and frees their recommendations. */
-function undoAdoption(propertyId: string, adopted: readonly Action[]): AppThunk {
-  return (dispatch, getState) => {
+function undoAdoption(propertyId: string, adopted: readonly Action[]): BulkResult['undoChange'] {
+  return async (dispatch, getState) => {
     const adoptedById = new Map(adopted.map((action) => [action.id, action]));
     const edits = selectUnreservedActions(getState(), propertyId)
       .filter(
@@ -77,15 +78,13 @@ function undoAdoption(propertyId: string, adopted: readonly Action[]): AppThunk 
           .filter(({ deleted }) => deleted),
       )
       .map((action) => createActionEdit({ ...action, deleted: true, recommendation: null }));
-    return dispatch(saveSeparately(edits, { kind: 'creation' }));
+    await dispatch(saveSeparately(edits, { kind: 'creation' }));
+    return adopted.filter(({ id, deleted }) => !deleted && selectRecord(getState(), 'action', id)).length;
   };
 }
 
-/** Saves a planned action for each recommendation of `keys` that is still open. Resolves to the thunk that undoes it. */
-export function adoptRecommendations(
-  propertyId: string,
-  keys: readonly string[],
-): AppThunk<Promise<{ actionCount: number; undoThunk: AppThunk }>> {
+/** Saves a planned action for each recommendation of `keys` that is still open. */
+export function adoptRecommendations(propertyId: string, keys: readonly string[]): BulkThunk {
   return async (dispatch, getState) => {
     const chosenKeys = new Set(keys);
     function createGroups(): RecordEdit[][] {
@@ -98,8 +97,9 @@ export function adoptRecommendations(
     const groups = await dispatch(saveGroups([propertyId], createGroups, { kind: 'creation' }));
     const adopted = groups.flat().flatMap((edit) => (edit.entity === 'action' ? edit.record : []));
     return {
-      actionCount: adopted.filter(({ deleted }) => !deleted).length,
-      undoThunk: undoAdoption(propertyId, adopted),
+      changedCount: adopted.filter(({ deleted }) => !deleted).length,
+      skipReasons: [],
+      undoChange: undoAdoption(propertyId, adopted),
     };
   };
 }
