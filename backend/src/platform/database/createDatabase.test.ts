@@ -15,7 +15,9 @@ async function startProxiedServer() {
   const { databaseUrl, drop } = await createTemporaryDatabase();
   const { hostname, port } = new URL(databaseUrl);
   const sockets: Socket[] = [];
+  const startupMessages: string[] = [];
   const proxy = createServer((client) => {
+    client.once('data', (bytes) => startupMessages.push(String(bytes)));
     const upstream = connect(Number(port || 5432), hostname);
     for (const socket of [client, upstream]) sockets.push(socket.on('error', () => {}));
     client.pipe(upstream).pipe(client);
@@ -34,7 +36,7 @@ async function startProxiedServer() {
     proxy.close();
   });
   const suspendConnections = () => sockets.forEach((socket) => socket.unpipe());
-  return { ...server, databaseUrl, suspendConnections, anna: await createTeamAdmin(server.url) };
+  return { ...server, databaseUrl, startupMessages, suspendConnections, anna: await createTeamAdmin(server.url) };
 }
 
 it('answers 503 when a connection stops answering, and never uses that connection again', async () => {
@@ -58,4 +60,10 @@ it('cancels a statement that waits too long, and applies the repeated push', asy
   await lockHolder.end();
   expect(await queryDatabase(databaseUrl, 'select id from records')).toEqual([]);
   expect((await anna.push(changes)).results).toMatchObject([{ status: 'applied' }]);
+});
+
+it('sends no timeout as a startup parameter, which a connection pooler would refuse', async () => {
+  const { startupMessages } = await startProxiedServer();
+  expect(startupMessages.at(-1)).toContain('database');
+  expect(startupMessages.join()).not.toContain('timeout');
 });

@@ -14,10 +14,15 @@ const CANCELLATION_GRACE_MS = 1_000;
 const CONNECTION_FAILURE_SQLSTATE = '08006';
 
 /** The pool discards a broken connection and opens a new one on demand. */
-export function createPool(options: pg.PoolConfig, logger: Logger): pg.Pool {
+export function createPool({ statement_timeout = 0, ...options }: pg.PoolConfig, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // A connection pooler refuses these as startup parameters. The 'connect' event comes only after this query.
+    onConnect: (client) =>
+      client.on('error', () => {}).query(`
+        set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS};
+        set statement_timeout = ${statement_timeout};
+      `),
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     ...options,
