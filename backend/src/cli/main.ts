@@ -1,4 +1,4 @@
-import { readDirectoryId } from '../installation/directoryBinding.ts';
+import { assertDirectoryOwner, readDirectoryId } from '../installation/directoryBinding.ts';
 import { createLogger } from '../platform/createLogger.ts';
 import { createPostgresContext } from '../postgresContext.ts';
 import { exitWithError, loadSettings } from '../platform/processLifecycle.ts';
@@ -31,6 +31,7 @@ async function runCommand([commandName = '--help', ...commandArguments]: string[
     throw new Error(`DATA_DIRECTORY is not set, and no server uses its default, ${settings.dataDirectory}.`);
   const logger = createLogger('warn');
   if ('runOnStorage' in command) return command.runOnStorage(settings, commandArguments, logger);
+  await assertDirectoryOwner(settings.dataDirectory);
   const context = await createPostgresContext(settings, logger);
   await command.run(context, commandArguments).finally(context.close);
 }

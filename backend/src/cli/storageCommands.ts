@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 
 import { createBackup } from '../installation/createBackup.ts';
-import { prepareInstallation } from '../installation/directoryBinding.ts';
+import { assertDirectoryOwner, prepareInstallation } from '../installation/directoryBinding.ts';
 import { restoreBackup } from '../installation/restoreBackup.ts';
 import type { StorageCommand } from './command.ts';
 
@@ -39,6 +39,7 @@ export const adoptDirectoryCommand: StorageCommand = {
   usage: 'adopt-directory',
   async runOnStorage(location, commandArguments, logger) {
     if (commandArguments.length > 0) throw new Error('adopt-directory takes no arguments. Set DATA_DIRECTORY.');
+    await assertDirectoryOwner(location.dataDirectory);
     await prepareInstallation(location, logger, { isForced: true });
     console.log(`${location.dataDirectory} is now this database's data directory.`);
   },

@@ -1,17 +1,17 @@
 import { sql } from 'kysely';
 import { existsSync } from 'node:fs';
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFile, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Logger } from 'pino';
 
 import { runWithDatabase } from '../platform/database/createDatabase.ts';
 import type { Database, DatabaseSchema } from '../platform/database/databaseSchema.ts';
 import { migrateDatabase } from '../platform/database/migrateDatabase.ts';
-import { ignoreMissingFile, prepareDataDirectory } from '../platform/dataDirectories.ts';
+import { getTemporaryRoot, ignoreMissingFile, prepareDataDirectory } from '../platform/dataDirectories.ts';
 import type { Settings } from '../platform/settings.ts';
 import { listReferencedPaths } from './referencedPaths.ts';
 
-// A database and its data directory hold the same random id, so no process can pair either with a wrong counterpart.
+// A database and its data directory hold the same id, so no process can pair either with a wrong counterpart.
 
 export const ID_FILE_NAME = 'installation-id';
 
@@ -20,6 +20,13 @@ export type StorageLocation = Pick<Settings, 'databaseUrl' | 'dataDirectory'>;
 /** Returns '' for a directory that no database has been bound to. */
 export async function readDirectoryId(dataDirectory: string): Promise<string> {
   return (await readFile(join(dataDirectory, ID_FILE_NAME), 'utf8').catch(ignoreMissingFile))?.trim() ?? '';
+}
+
+/** Files are private to their owner, so the server could not read what another account, such as root, writes. */
+export async function assertDirectoryOwner(dataDirectory: string): Promise<void> {
+  const stats = await stat(getTemporaryRoot(dataDirectory)).catch(ignoreMissingFile);
+  if (stats && process.getuid && stats.uid !== process.getuid())
+    throw new Error(`Run this command as the server's account, which has user id ${stats.uid} in ${dataDirectory}.`);
 }
 
 /** Returns undefined for a database of release 1.0.0 that has not been migrated. */
