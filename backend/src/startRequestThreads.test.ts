@@ -1,6 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, expect, it } from 'vitest';
 
+import { MAX_PUSH_BYTES } from '@latvus/domain/limits.ts';
+
 import {
   createChange,
   createCompartmentPayload,
@@ -57,6 +59,22 @@ it('does not count the wait for the database toward the time limit', async () =>
     await sleep(1.5 * MAX_BUSY_MS);
   });
   expect(await save).toMatchObject({ name: 'Kuusela' });
+});
+
+it('tells a team to repeat the large pushes that do not fit its queue', async () => {
+  const [anna, outsider] = await Promise.all([createClient(), createClient()]);
+  const body = '{"changes":[]}'.padEnd(MAX_PUSH_BYTES);
+  const pushBody = ({ user }) =>
+    threads.runTask('pushChanges', user, body).then(
+      () => 200,
+      ({ status }) => status,
+    );
+  expect(await Promise.all([...Array(9).fill(anna), outsider].map(pushBody))).toEqual([
+    ...Array(8).fill(200),
+    503,
+    200,
+  ]);
+  expect(await pushBody(anna)).toBe(200);
 });
 
 it.each([

@@ -1,4 +1,5 @@
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
+import { MAX_PUSH_BYTES } from '@latvus/domain/limits.ts';
 
 import { createTeamLimiter } from './platform/createTeamLimiter.ts';
 import { HttpError } from './platform/HttpError.ts';
@@ -11,6 +12,8 @@ const THREAD_COUNT = 3;
 /** Half of the time for which the app waits for a reply. */
 const MAX_BUSY_MS = 15_000;
 const POLL_INTERVAL_MS = 250;
+/** Bounds the memory of the request bodies that one team has waiting. */
+const MAX_QUEUED_LENGTH = 8 * MAX_PUSH_BYTES;
 
 interface RequestThread {
   pool: WorkerPool<typeof WorkerTasks>;
@@ -82,7 +85,9 @@ export async function startRequestThreads(settings: Settings, maxBusyMs = MAX_BU
 
   return {
     async runTask(name, member, input) {
-      const outcome = await limiter.runTask(member.teamId, () => runInIdleThread([name, member, input]));
+      if (limiter.sumTaskSizes(member.teamId) + input.length > MAX_QUEUED_LENGTH)
+        throw new HttpError(503, 'unavailable', createMessage('server:unavailable'));
+      const outcome = await limiter.runTask(member.teamId, () => runInIdleThread([name, member, input]), input.length);
       if ('errorParameters' in outcome) throw new HttpError(...outcome.errorParameters);
       return outcome.body;
     },
