@@ -145,3 +145,14 @@ it('keeps unreviewed suggestions when a newer scan arrives', async () => {
   await forest.addScan('2025-06-20', SQUARES);
   expect(await getLoss()).toMatchObject({ areasHa: [0.4, 4], features: [small, {}] });
 });
+
+it('compares again when only the boundary of a property is drawn or changed', async () => {
+  const { admin, layerId } = stormForest;
+  const boundary = createBoundsPolygon((await admin.findRecord('mapLayer', layerId)).bounds);
+  const property = await admin.save('property', createPropertyPayload({ boundary }));
+  const getLoss = () =>
+    server.waitForJobs().then(() => admin.requestBody('GET', `/properties/${property.id}/canopy-loss`));
+  expect(await getLoss()).toMatchObject({ state: 'ready', features: [{}, {}] });
+  await admin.save('property', { ...property, boundary: cropWidth(boundary, 0, 0.1) });
+  expect(await getLoss()).toMatchObject({ state: 'ready', features: [] });
+});

@@ -2,6 +2,7 @@ import type { Compartment } from '@latvus/domain/records/compartment.ts';
 import { LAYER_KINDS } from '@latvus/domain/layers/layerKinds.ts';
 
 import type { TeamTransaction } from '../teamTransaction.ts';
+import { enqueueCanopyUpdate } from './canopyJob.ts';
 import { enqueueHeightRecalculation } from './heightJob.ts';
 
 /** Runs in the push transaction that created, restored or reshaped `compartments`. */
@@ -17,6 +18,17 @@ export async function handleCompartmentGeometryChanges(
   if (hasHeights || layers.some(({ kind }) => LAYER_KINDS[kind].hasHeights)) {
     await enqueueHeightRecalculation(transaction, { compartmentIds });
   }
+}
+
+/** Runs in the push transaction that restored the properties or changed their boundaries. */
+export async function handlePropertyBoundaryChanges(
+  { repositories, jobQueue, teamId }: TeamTransaction,
+  propertyIds: string[],
+): Promise<void> {
+  if (propertyIds.length === 0) return;
+  const layers = await repositories.records.listByEntity(teamId, 'mapLayer');
+  if (!layers.some(({ kind }) => LAYER_KINDS[kind].hasHeights)) return;
+  for (const propertyId of propertyIds) await enqueueCanopyUpdate(jobQueue, { teamId, propertyId });
 }
 
 /** Runs in the transaction that creates the team. */

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { type ChangeResult, EPOCH_CHANGED_CODE, type PushResponse } from '@latvus/domain/api/sync.ts';
 
 import { addDays } from '../../platform/durations.ts';
@@ -5,7 +7,7 @@ import { HttpError } from '../../platform/HttpError.ts';
 import { HISTORY_LIFETIME_DAYS } from '../../repositories/historyRepository.ts';
 import { updateMissionLayers } from '../missions/missionLayer.ts';
 import { enqueueCanopyUpdate } from '../layers/canopyJob.ts';
-import { handleCompartmentGeometryChanges } from '../layers/layerHooks.ts';
+import { handleCompartmentGeometryChanges, handlePropertyBoundaryChanges } from '../layers/layerHooks.ts';
 import type { ChangeOutcome } from '../../repositories/outcomeRepository.ts';
 import type { Member } from '../../repositories/userRepository.ts';
 import type { StorageContext } from '../serverContext.ts';
@@ -56,6 +58,11 @@ async function saveEdits(transaction: TeamTransaction, { snapshot, writes }: Pus
     return !hasSameGeometry(compartment, stored) || compartment.rasterDataVersion !== stored.rasterDataVersion;
   });
   if (reshapedCompartments.length > 0) await handleCompartmentGeometryChanges(transaction, reshapedCompartments);
+  const reshapedPropertyIds = overlay.listOwnRecords('property').flatMap(({ id, deleted, boundary }) => {
+    const stored = snapshot.records.getRecord('property', id);
+    return !deleted && (stored?.deleted || !isDeepStrictEqual(boundary, stored?.boundary ?? null)) ? id : [];
+  });
+  await handlePropertyBoundaryChanges(transaction, reshapedPropertyIds);
   // Recorded damage and done cuttings are left out of the damage suggestions.
   const knownLosses = [
     ...overlay.listOwnRecords('damageRecord').filter(({ areaM2 }) => areaM2 > 0),
