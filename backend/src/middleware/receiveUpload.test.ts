@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { readdirSync } from 'node:fs';
+import { readdirSync, utimesSync } from 'node:fs';
+import { statfs } from 'node:fs/promises';
 import { request } from 'node:http';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
@@ -9,12 +10,14 @@ import { createPropertyPayload } from '../../../dev/test/recordPayloads.ts';
 import { createSuiteDirectory } from '../../../dev/test/scratchDirectories.ts';
 import { seedTeamClients } from '../../../dev/test/seedTeamClients.ts';
 import { startTestServer, type TestServer } from '../../../dev/test/testServer.ts';
-import { getTemporaryRoot } from '../platform/dataDirectories.ts';
+import { getTemporaryRoot, removeDirectory } from '../platform/dataDirectories.ts';
+import { createReservedDirectory } from '../platform/diskUsage.ts';
 import { createMission } from '../processing/orthophoto/test/missionClient.ts';
 import { createFlatPhoto, getGridPosition } from '../processing/orthophoto/test/testPhotos.ts';
 import { recheckAuthentication } from './authentication.ts';
 
 vi.mock('./authentication.ts', { spy: true });
+vi.mock('node:fs/promises', { spy: true });
 
 const PHOTO_BYTES = 100_000;
 const QUOTA_BYTES = 3.5 * PHOTO_BYTES;
@@ -23,6 +26,17 @@ const directory = createSuiteDirectory();
 const photo = Buffer.concat([await createFlatPhoto(getGridPosition(0))], PHOTO_BYTES);
 const uploadPhoto = (client: ApiClient) => client.upload('/media', { recordId: randomUUID() }, { bytes: photo });
 const writeHeights = (sizePx: number) => writeRaster(directory, () => 20, { widthPx: sizePx, heightPx: sizePx });
+
+/** Sends no Content-Length. */
+async function uploadChunks({ url, token }: ApiClient, path: string, bytes: Buffer) {
+  const form = new FormData();
+  form.append('recordId', randomUUID());
+  form.append('file', new Blob([bytes]), 'upload');
+  const { body, headers } = new Response(form);
+  headers.set('Authorization', `Bearer ${token}`);
+  const response = await fetch(url + path, { method: 'POST', body, headers, duplex: 'half' });
+  return { status: response.status, code: (await response.json()).code };
+}
 
 async function countAcceptedUploads(upload: () => Promise<{ status: number }>) {
   let count = 0;
@@ -70,6 +84,42 @@ describe.each(['postgres', 'memory'] as const)('uploads on %s storage', (storage
     upload.destroy();
     await expect.poll(listTemporaryFiles, { timeout: 30_000 }).toEqual([]);
     expect((await uploadPhoto(anna)).status).toBe(200);
+  });
+
+  it('counts a chunked upload at its actual size', async () => {
+    expect(await countAcceptedUploads(() => uploadChunks(anna, '/media', photo))).toBe(3);
+    expect(await uploadChunks(anna, '/layers/parts', Buffer.alloc(9e6))).toEqual({
+      status: 507,
+      code: 'quotaExceeded',
+    });
+    expect(listTemporaryFiles()).toEqual([]);
+  });
+
+  it('stops a chunked upload during which the disk fills, and accepts one that fits', async () => {
+    onTestFinished(() => void vi.mocked(statfs).mockReset());
+    const smallDisk = { bavail: 300, bsize: 2 ** 20 };
+    vi.mocked(statfs)
+      .mockResolvedValueOnce(smallDisk)
+      .mockResolvedValue({ ...smallDisk, bavail: 257 });
+    expect(await uploadChunks(anna, '/imports/preview', Buffer.alloc(9e6))).toEqual({ status: 503, code: 'diskFull' });
+    expect(listTemporaryFiles()).toEqual([]);
+    expect((await uploadChunks(anna, '/media', photo)).status).toBe(200);
+  });
+
+  it('stops counting the reservation of a killed process after a few minutes', async () => {
+    const path = await createReservedDirectory(server.context.settings.dataDirectory, anna.user.teamId, QUOTA_BYTES);
+    onTestFinished(() => removeDirectory(path));
+    expect((await uploadPhoto(anna)).status).toBe(507);
+    utimesSync(path, new Date(), new Date(Date.now() - 180_000));
+    expect((await uploadPhoto(anna)).status).toBe(200);
+  });
+
+  it("makes room when a flight's property is deleted, and keeps the flight's photos", async () => {
+    const mission = await createMission(anna);
+    expect(await countAcceptedUploads(() => mission.uploadPhoto(photo))).toBe(3);
+    await anna.push([{ entity: 'property', recordId: (await mission.getRecord()).propertyId, op: 'delete' }]);
+    expect(await countAcceptedUploads(() => uploadPhoto(anna))).toBe(3);
+    expect((await anna.requestBody('GET', `${mission.path}/photos`)).photos).toHaveLength(3);
   });
 
   it('makes room when a flight is deleted, for at most twice the quota', async () => {

@@ -1,12 +1,18 @@
 import type { Request, Response } from 'express';
 import multer from 'multer';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 
 import { createMessage, type Message } from '@latvus/domain/i18n/messages.ts';
 import { sanitizeText } from '@latvus/domain/records/fieldSchemas.ts';
 
 import { assertFreeDiskSpace, createTemporaryDirectory, removeDirectory } from '../platform/dataDirectories.ts';
-import { createReservedDirectory, measureTemporaryFiles } from '../platform/diskUsage.ts';
+import {
+  createReservedDirectory,
+  measureTemporaryFiles,
+  renewReservation,
+  writeRequestFile,
+} from '../platform/diskUsage.ts';
 import { HttpError } from '../platform/HttpError.ts';
 import type { UploadedFile } from '../platform/uploadedFile.ts';
 import { isWithinQuota } from '../services/layers/teamQuota.ts';
@@ -35,14 +41,26 @@ async function assertReservationsFit(context: ServerContext, teamId: string): Pr
   throw new HttpError(507, 'quotaExceeded', createMessage('layerRules:file.quotaExceeded', { quotaGibibytes }));
 }
 
+function createFileStorage(path: string, assertQuota?: () => Promise<void>): multer.StorageEngine {
+  return {
+    _handleFile(_request, { stream }, callback) {
+      // multer would report the AbortError of a destroyed stream instead of the cause.
+      const chunks = stream.iterator({ destroyOnReturn: false });
+      writeRequestFile(path, chunks, assertQuota).then((size) => callback(null, { path, size }), callback);
+    },
+    // receiveUpload removes the file's directory.
+    _removeFile: (_request, _file, callback) => callback(null),
+  };
+}
+
 async function receiveFile(
   request: Request,
   response: Response,
   { maxBytes, tooLargeMessage }: UploadOptions,
-  directory: string,
+  storage: multer.StorageEngine,
 ): Promise<UploadedFile> {
   const parseForm = multer({
-    dest: directory,
+    storage,
     defParamCharset: 'utf8',
     limits: { fileSize: maxBytes, files: 1, fields: MAX_FIELD_COUNT, fieldSize: MAX_FIELD_BYTES },
   }).single('file');
@@ -54,7 +72,7 @@ async function receiveFile(
     const { code, syscall, message } = error as NodeJS.ErrnoException;
     if (code === 'LIMIT_FILE_SIZE') throw new HttpError(413, 'fileTooLarge', tooLargeMessage);
     // A failed system call, such as a write to a full disk, is not the client's fault.
-    if (syscall) throw error;
+    if (syscall || error instanceof HttpError) throw error;
     throw new HttpError(400, 'invalidUpload', createMessage('server:unreadableUpload', { reason: message }));
   }
   if (!request.file) throw new HttpError(400, 'missingFile', createMessage('server:missingFile'));
@@ -95,7 +113,7 @@ export async function receiveUpload<Result>(
   const { context, maxBytes, tooLargeMessage, usesQuota } = options;
   const { dataDirectory } = context.settings;
   const { teamId } = getMember(request);
-  const declaredBytes = Number(request.headers['content-length'] ?? maxBytes);
+  const declaredBytes = Number(request.headers['content-length'] ?? 0);
   if (declaredBytes > maxBytes + MAX_FORM_OVERHEAD_BYTES) throw new HttpError(413, 'fileTooLarge', tooLargeMessage);
   await assertFreeDiskSpace(dataDirectory, declaredBytes);
 
@@ -105,7 +123,10 @@ export async function receiveUpload<Result>(
   let file: UploadedFile;
   try {
     if (usesQuota) await assertReservationsFit(context, teamId);
-    file = await receiveFile(request, response, options, directory);
+    // A chunked upload declares no size, so it is counted as it arrives.
+    const assertQuota = usesQuota && declaredBytes === 0 ? () => assertReservationsFit(context, teamId) : undefined;
+    const storage = createFileStorage(join(directory, 'upload'), assertQuota);
+    file = await renewReservation(directory, receiveFile(request, response, options, storage));
   } catch (error) {
     await removeDirectory(directory);
     throw error;

@@ -1,13 +1,21 @@
-import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readdir, readFile, rm, stat, utimes, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 
 import { runConcurrently } from '@latvus/domain/utils/runConcurrently.ts';
 
-import { createTemporaryDirectory, getTemporaryRoot, ignoreMissingFile } from './dataDirectories.ts';
+import {
+  assertFreeDiskSpace,
+  createTemporaryDirectory,
+  getTemporaryRoot,
+  ignoreMissingFile,
+} from './dataDirectories.ts';
 
 const CONCURRENT_STAT_COUNT = 2;
 const SIZE_FILE_NAME = 'byte-count';
 const RESERVATION_PATTERN = /^reserved-(\d+)-/;
+const RESERVATION_LIFETIME_MS = 120_000;
+const RENEWAL_INTERVAL_MS = 10_000;
+const CHECK_INTERVAL_BYTES = 4 * 2 ** 20;
 
 /** Returns the paths of all files under `directory`, which may not exist. */
 export async function listFiles(directory: string): Promise<string[]> {
@@ -34,9 +42,21 @@ export async function measureImmutableDirectory(directory: string): Promise<numb
   return byteCount;
 }
 
-/** Creates a temporary directory that all processes count as `byteCount` bytes of the team's, until it is removed. */
+/** Creates a temporary directory that all processes count as `byteCount` bytes of the team's, or for 0 at its size. */
 export function createReservedDirectory(dataDirectory: string, teamId: string, byteCount: number): Promise<string> {
   return createTemporaryDirectory(dataDirectory, `reserved-${byteCount}-${teamId}`);
+}
+
+/** Renews the reservation until `operation` settles. That of a killed process expires. */
+export function renewReservation<Result>(directory: string, operation: Promise<Result>): Promise<Result> {
+  const timer = setInterval(() => utimes(directory, new Date(), new Date()).catch(() => {}), RENEWAL_INTERVAL_MS);
+  return operation.finally(() => clearInterval(timer));
+}
+
+async function measureReservation(directory: string, reservedBytes: number): Promise<number> {
+  const stats = await stat(directory).catch(ignoreMissingFile);
+  if (!stats || Date.now() - stats.mtimeMs > RESERVATION_LIFETIME_MS) return 0;
+  return reservedBytes || measureDirectory(directory);
 }
 
 /** Returns the bytes of the temporary directories that have `teamId` in their name. */
@@ -45,7 +65,39 @@ export async function measureTemporaryFiles(dataDirectory: string, teamId: strin
   let byteCount = 0;
   for (const name of await readdir(root)) {
     if (!name.includes(teamId)) continue;
-    byteCount += Number(RESERVATION_PATTERN.exec(name)?.[1] ?? (await measureDirectory(join(root, name))));
+    const [directory, match] = [join(root, name), RESERVATION_PATTERN.exec(name)];
+    byteCount += await (match ? measureReservation(directory, Number(match[1])) : measureDirectory(directory));
+  }
+  return byteCount;
+}
+
+/**
+ * Writes `chunks` to `path` and returns their bytes. Concurrent requests share the free space, so it is checked, and
+ * `assertQuota` called, after every CHECK_INTERVAL_BYTES. A failure removes the file.
+ */
+export async function writeRequestFile(
+  path: string,
+  chunks: AsyncIterable<Buffer>,
+  assertQuota?: () => Promise<void>,
+): Promise<number> {
+  let byteCount = 0;
+  async function* readCheckedChunks(): AsyncGenerator<Buffer> {
+    let checkedBytes = 0;
+    for await (const chunk of chunks) {
+      yield chunk;
+      byteCount += chunk.length;
+      if (byteCount - checkedBytes < CHECK_INTERVAL_BYTES) continue;
+      checkedBytes = byteCount;
+      await assertFreeDiskSpace(dirname(path), CHECK_INTERVAL_BYTES);
+      await assertQuota?.();
+    }
+    await assertQuota?.();
+  }
+  try {
+    await writeFile(path, readCheckedChunks());
+  } catch (error) {
+    await rm(path, { force: true });
+    throw error;
   }
   return byteCount;
 }

@@ -1,5 +1,4 @@
 import { type Request, Router } from 'express';
-import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { z } from 'zod';
 
@@ -9,6 +8,7 @@ import { MAX_IMPORT_BYTES, MAX_IMPORT_MEBIBYTES } from '@latvus/domain/limits.ts
 
 import { getMember } from '../middleware/authentication.ts';
 import { createTemporaryDirectory, removeDirectory } from '../platform/dataDirectories.ts';
+import { writeRequestFile } from '../platform/diskUsage.ts';
 import { runGisTask } from '../services/exchange/gisProcessPool.ts';
 import { sendOutputFile } from '../services/exchange/sendOutputFile.ts';
 import { HttpError } from '../platform/HttpError.ts';
@@ -39,7 +39,7 @@ export function createExportRoutes({ settings, logger }: ServerContext): Router 
     const directory = await createTemporaryDirectory(settings.dataDirectory);
     try {
       const [sourcePath, outputPath] = [join(directory, 'source'), join(directory, 'output')];
-      await writeFile(sourcePath, readBodyChunks(request));
+      await writeRequestFile(sourcePath, readBodyChunks(request));
       await runGisTask(getMember(request).teamId, { type: 'export', sourcePath, outputPath, format }, logger);
       await sendOutputFile(response.attachment(`latvus-export.${extension}`).type(mimeType), outputPath);
     } finally {

@@ -16,8 +16,9 @@ async function measureLayers({ settings }: ServerContext, teamId: string, layers
 }
 
 /**
- * Whether the team's photos and layers, without `replacedLayerId`, leave room for `addedBytes`. Deleted flights have
- * an allowance as large as the quota: deleting one makes room at once, and the files kept for its restore are bounded.
+ * Whether the team's photos and layers, without `replacedLayerId`, leave room for `addedBytes`. Deleted flights, and
+ * those of deleted properties, have an allowance as large as the quota: a deletion makes room at once, and the files
+ * kept for its restore are bounded.
  */
 export async function isWithinQuota(
   context: ServerContext,
@@ -34,8 +35,11 @@ export async function isWithinQuota(
   if (totalBytes <= quotaBytes) return true;
 
   const missions = await records.listByEntity(teamId, 'flightMission', { includeDeleted: true });
-  const deletedIds = missions.filter(({ deleted }) => deleted).map(({ id }) => id);
-  const deletedLayers = layers.filter(({ deleted }) => deleted);
+  const propertyIds = new Set((await records.listByEntity(teamId, 'property')).map(({ id }) => id));
+  const isDeleted = ({ deleted, propertyId }: Pick<MapLayer, 'deleted' | 'propertyId'>): boolean =>
+    deleted || (propertyId !== null && !propertyIds.has(propertyId));
+  const deletedIds = missions.filter(isDeleted).map(({ id }) => id);
+  const deletedLayers = layers.filter(isDeleted);
   const deletedBytes =
     (await media.sumBytes(teamId, deletedIds)) + (await measureLayers(context, teamId, deletedLayers));
   return totalBytes - Math.min(deletedBytes, quotaBytes) <= quotaBytes;
