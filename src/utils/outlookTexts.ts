@@ -51,13 +51,12 @@ export function formatUnitHeading(label: string, quantity: Quantity, unitSystem:
   return `${label}, ${getUnitLabel(quantity, unitSystem)}`;
 }
 
-type MoneyPrecision = 'cents' | 'units' | 'thousands';
+type MoneyPrecision = 'cents' | 'units';
 
-export function listMoneyHeadings({ unitSystem, currency }: OutlookFormat, precision: MoneyPrecision): string[] {
-  const unit = precision === 'thousands' ? `k${currency}` : currency;
+export function listMoneyHeadings({ unitSystem, currency }: OutlookFormat): string[] {
   return [
     formatUnitHeading(t('outlook:cut'), 'volume', unitSystem),
-    ...(['income', 'cost', 'net'] as const).map((key) => `${t(`outlook:${key}`)}, ${unit}`),
+    ...(['income', 'cost', 'net'] as const).map((key) => `${t(`outlook:${key}`)}, ${currency}`),
   ];
 }
 
@@ -67,7 +66,7 @@ export function listMoneyCells(totals: PlanTotals, unitSystem: UnitSystem, preci
   return [
     formatQuantityValue(totals.totalVolumeM3, 'volume', unitSystem),
     ...[totals.totalValue, totals.totalCost, totals.netValue].map((value) =>
-      formatNumber(precision === 'thousands' ? value / 1000 : value, fractionDigits, fractionDigits),
+      formatNumber(value, fractionDigits, fractionDigits),
     ),
   ];
 }
@@ -91,12 +90,13 @@ export function createMoneySection(outlook: Outlook, format: OutlookFormat, prec
   const overdueCount = planYears[0].work.filter(({ action }) => action.plannedYear < firstYear).length;
   const footnotes = [
     t('outlook:money.footnote'),
+    precision === 'units' && t('outlook:money.rounded'),
     overdueCount > 0 && t('outlook:money.overdue', { count: overdueCount, year: firstYear }),
     laterActionCount > 0 && t('outlook:money.later', { count: laterActionCount, year: lastYear }),
   ];
   return {
     title: t('outlook:money.title'),
-    headings: [t('outlook:year'), ...listMoneyHeadings(format, precision)],
+    headings: [t('outlook:year'), ...listMoneyHeadings(format)],
     rows: planYears.map((planYear) => [
       String(planYear.year),
       ...listMoneyCells(planYear, format.unitSystem, precision),

@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ACTION_STATUSES } from '@latvus/domain/records/action.ts';
 
@@ -13,7 +13,7 @@ import { type RecordTable, useSelection } from '../../hooks/useRecordTable.ts';
 import { useSelectedRecords } from '../../hooks/useSelectedRecords.ts';
 import { t } from '../../i18n/i18n.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { spacing } from '../../theme/theme.ts';
+import { colors, spacing } from '../../theme/theme.ts';
 import type { PlanListProps } from '../../types/planListProps.ts';
 import { type ColumnFilters, filterRows } from '../../utils/table/tableQuery.ts';
 import { ActionBulkTools } from './ActionBulkTools.tsx';
@@ -81,29 +81,35 @@ export function ActionList({ propertyId }: PlanListProps): ReactElement {
       />
     )
   );
-  return (
-    <Screen isScrollable={false} footer={footer}>
-      {isWide ? (
+  if (isWide) {
+    return (
+      <Screen isScrollable={false}>
         <View style={styles.columns}>
           <ActionTable table={table} selection={selection} toolbar={<StatusFilter table={table} />} />
-          <View style={styles.chartColumn}>
-            <YearFilter table={table} />
+          <View style={styles.sideColumn}>
+            <ScrollView contentContainerStyle={styles.sideContent}>
+              <YearFilter table={table} />
+            </ScrollView>
+            {footer ? <View style={[styles.sideContent, styles.sideFooter]}>{footer}</View> : null}
           </View>
         </View>
-      ) : (
-        <ActionCardList
-          table={table}
-          selection={selection}
-          hasPropertyNames={!propertyId}
-          header={
-            <>
-              <StatusFilter table={table} />
-              <YearFilter table={table} />
-              <ListControls table={table} selection={selection} />
-            </>
-          }
-        />
-      )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen isScrollable={false} footer={footer}>
+      <ActionCardList
+        table={table}
+        selection={selection}
+        hasPropertyNames={!propertyId}
+        header={
+          <>
+            <StatusFilter table={table} />
+            <YearFilter table={table} />
+            <ListControls table={table} selection={selection} />
+          </>
+        }
+      />
     </Screen>
   );
 }
@@ -114,5 +120,7 @@ export function ActionListScreen({ route }: ScreenProps<'ActionList'>): ReactEle
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  chartColumn: { width: '30%', padding: spacing.sm },
+  sideColumn: { width: '30%', borderLeftWidth: 1, borderLeftColor: colors.separator },
+  sideContent: { padding: spacing.sm },
+  sideFooter: { borderTopWidth: 1, borderTopColor: colors.separator, backgroundColor: colors.card },
 });

@@ -10,6 +10,7 @@ import { AppText } from '../../components/AppText.tsx';
 import { Card } from '../../components/Card.tsx';
 import { Icon } from '../../components/Icon.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { colors, radii, sizes, spacing, tones } from '../../theme/theme.ts';
 import { ACTION_STATUS_TONES } from '../../components/planning/actionAppearance.ts';
@@ -25,13 +26,18 @@ interface VolumeChartProps {
 
 export function VolumeChart({ actions, selectedYear, onSelectYear }: VolumeChartProps): ReactElement | null {
   const { unitSystem, getUnitLabel, formatQuantity } = useUnits();
+  const isWide = useIsWideLayout();
   const volumes = calculateYearlyVolumes(actions);
   if (volumes.length === 0) return null;
   const heightPerM3 = MAX_BAR_HEIGHT / Math.max(1, ...volumes.map(({ totalVolumeM3 }) => totalVolumeM3));
   return (
     <Card tone="information">
       <AppText variant="label">{t('actions:volumeByYear', { unit: getUnitLabel('volume') })}</AppText>
-      <ScrollView horizontal contentContainerStyle={styles.columns}>
+      <ScrollView
+        horizontal
+        persistentScrollbar
+        contentContainerStyle={isWide ? styles.wrappedColumns : styles.columns}
+      >
         {volumes.map(({ year, totalVolumeM3, volumeM3ByStatus }) => (
           <Touchable
             key={year}
@@ -39,7 +45,7 @@ export function VolumeChart({ actions, selectedYear, onSelectYear }: VolumeChart
             aria-label={`${year}: ${formatQuantity(totalVolumeM3, 'volume')}`}
             aria-checked={year === selectedYear}
             onPress={() => onSelectYear(year === selectedYear ? null : year)}
-            style={[styles.column, year === selectedYear && styles.selectedColumn]}
+            style={[styles.column, isWide && styles.wrappedColumn, year === selectedYear && styles.selectedColumn]}
           >
             <AppText variant="secondary">{formatNumber(convertToDisplay(totalVolumeM3, 'volume', unitSystem))}</AppText>
             <View style={styles.bar}>
@@ -71,6 +77,7 @@ export function VolumeChart({ actions, selectedYear, onSelectYear }: VolumeChart
 
 const styles = StyleSheet.create({
   columns: { flexGrow: 1 },
+  wrappedColumns: { width: '100%', flexWrap: 'wrap' },
   column: {
     flexGrow: 1,
     minWidth: sizes.touchTarget,
@@ -82,6 +89,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: radii.sm,
   },
+  wrappedColumn: { flexGrow: 0, minWidth: '20%' },
   selectedColumn: { borderColor: colors.green, backgroundColor: colors.tint },
   bar: {
     width: 36,

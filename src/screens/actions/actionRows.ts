@@ -1,5 +1,5 @@
 import { calculateActionValue, calculateTotals } from '@latvus/domain/proposals/totals.ts';
-import { type Action, ACTION_STATUSES, ACTION_TYPES } from '@latvus/domain/records/action.ts';
+import { type Action, ACTION_STATUSES, ACTION_TYPES, getActionMethod } from '@latvus/domain/records/action.ts';
 import { convertToDisplay } from '@latvus/domain/units/units.ts';
 import { groupByKey } from '@latvus/domain/utils/groupByKey.ts';
 
@@ -29,9 +29,11 @@ export function createActionColumns(
   actions: readonly Action[],
   hasProperty: boolean,
 ): Column<ActionRow>[] {
-  const names = new Set([
-    ...ACTION_TYPES.map((type) => t(`records:actionTypes.${type}`)),
-    ...actions.filter(({ recommendation }) => recommendation).map(formatActionName),
+  const adoptedByType = groupByKey(actions.filter(getActionMethod), ({ type }) => type);
+  // Each type is followed by its methods, as a thinning by a first thinning.
+  const names = ACTION_TYPES.flatMap((type) => [
+    t(`records:actionTypes.${type}`),
+    ...[...new Set(adoptedByType.get(type)?.map(formatActionName))].sort(),
   ]);
   const moneyColumn = { kind: 'amount', fractionDigits: 0, unit: currency, minWidthDp: 72 } as const;
   const columns: Column<ActionRow>[] = [
@@ -54,7 +56,7 @@ export function createActionColumns(
       kind: 'choice',
       label: t('common:type'),
       minWidthDp: 130,
-      options: Array.from(names, (name) => ({ value: name, label: name })),
+      options: names.map((name) => ({ value: name, label: name })),
       getValue: ({ action }) => formatActionName(action),
     },
     {

@@ -17,7 +17,7 @@ import { selectRecord } from '../../store/records/recordSelectors.ts';
 import { formatActionSummary } from '../../utils/formatActionSummary.ts';
 import { CompartmentFieldForm, PlanActionForm, RenumberForm } from './CompartmentBulkForms.tsx';
 
-const MAX_NAMED_ACTION_COUNT = 5;
+const MAX_NAMED_ACTION_COUNT = 2;
 
 export function CompartmentBulkTools({
   propertyId,
@@ -37,16 +37,23 @@ export function CompartmentBulkTools({
     const state = store.getState();
     const compartments = sortByNumber(selectCompartmentsByIds(state, ids));
     const { deletedIds, detachedActions } = selectDeletionPlan(state, propertyId, compartments, clock.now());
-    const unnamedCount = detachedActions.length - MAX_NAMED_ACTION_COUNT;
+    const actionLines =
+      detachedActions.length > MAX_NAMED_ACTION_COUNT
+        ? [t('bulk:deletion.openActions', { count: detachedActions.length })]
+        : detachedActions.map((detached) =>
+            t(
+              detached.status === 'cancelled'
+                ? 'compartments:editor.cancelsAction'
+                : 'compartments:editor.reducesAction',
+              {
+                action: formatActionSummary(selectRecord(state, 'action', detached.id) ?? detached, unitSystem),
+              },
+            ),
+          );
     const lines = [
       formatCompartmentNumbers(compartments.filter(({ id }) => deletedIds.has(id)).map(getDisplayNumber)),
       t('bulk:deletion.message'),
-      ...detachedActions.slice(0, MAX_NAMED_ACTION_COUNT).map((detached) =>
-        t(detached.status === 'cancelled' ? 'compartments:editor.cancelsAction' : 'compartments:editor.reducesAction', {
-          action: formatActionSummary(selectRecord(state, 'action', detached.id) ?? detached, unitSystem),
-        }),
-      ),
-      unnamedCount > 0 && t('bulk:deletion.moreActions', { count: unnamedCount }),
+      ...actionLines,
     ];
     const recordLabel = t('common:compartmentCount', { count: deletedIds.size });
     // With nothing to delete there is nothing to confirm, and the result names the reason.

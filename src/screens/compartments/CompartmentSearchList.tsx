@@ -9,6 +9,7 @@ import { ProtectedPill } from '../../components/planning/HarvestPill.tsx';
 import { RepeatedNumbersNotice } from '../../components/planning/RepeatedNumbersNotice.tsx';
 import { SearchField } from '../../components/SearchField.tsx';
 import { useUnits } from '../../hooks/useUnits.ts';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.ts';
 import { t } from '../../i18n/i18n.ts';
 import { type CompartmentRow, listSourceMatches } from './compartmentRows.ts';
 import { formatCompartmentSummary } from './compartmentText.ts';
@@ -62,6 +63,7 @@ export function CompartmentSearchList({
     return identifiers ? `${summary}\n${t('map:numbers.source', { identifiers })}` : summary;
   }
 
+  const isTextLarge = useIsTextLarge();
   return (
     <CardList
       data={table.matches}
@@ -70,7 +72,7 @@ export function CompartmentSearchList({
         table.hasCompartments && (
           <>
             <SearchField
-              label={t('compartments:list.search')}
+              label={t(isTextLarge ? 'common:search' : 'compartments:list.search')}
               value={table.searchText}
               onChange={table.setSearchText}
             />

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText.tsx';
 import { Card } from '../../components/Card.tsx';
@@ -7,14 +7,16 @@ import { Icon } from '../../components/Icon.tsx';
 import { useIsTextLarge } from '../../hooks/useIsTextLarge.ts';
 import { colors, spacing, type Tone, typography } from '../../theme/theme.ts';
 import type { OutlookChart, OutlookSection } from '../../utils/outlookTexts.ts';
+import { splitColumns } from '../../utils/table/splitColumns.ts';
 
 const CHART_HEIGHT = 110;
 const CHARACTER_WIDTH = 0.58 * typography.label.fontSize;
-const CELL_GAP = 5;
+/** Clearly wider than the space that groups digits. */
+const CELL_GAP = 10;
 
-/** A separator is half as wide as a digit. */
+/** A separator or a narrow letter is half as wide as a digit. */
 function estimateTextWidth(text: string): number {
-  return (CHARACTER_WIDTH * (text.length + text.replace(/[\s,.]/g, '').length)) / 2;
+  return (CHARACTER_WIDTH * (text.length + text.replace(/[\s,.Iilrt]/g, '').length)) / 2;
 }
 
 /** Hidden from screen readers, which get the same values from the table. */
@@ -65,20 +67,22 @@ function ColumnChart({ series, columns, isStacked, maxValue }: OutlookChart): Re
   );
 }
 
-/** Scrolls sideways when its figures do not fit. */
-function FigureTable({ title, headings, rows, totals }: OutlookSection): ReactElement {
-  const { fontScale } = useWindowDimensions();
+/** Columns that do not fit continue in another table below. */
+function FigureTables({ title, headings, rows, totals }: OutlookSection): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const [availableWidth, setAvailableWidth] = useState(width);
   const allRows = [headings.map((heading) => heading.replace(', ', '\n')), ...rows, totals];
   const widths = headings.map((_heading, index) => {
     const lines = allRows.flatMap((cells) => cells[index].split('\n'));
     return (Math.max(...lines.map(estimateTextWidth)) + CELL_GAP) * fontScale;
   });
-  return (
-    <ScrollView horizontal persistentScrollbar tabIndex={0} contentContainerStyle={styles.grow}>
-      <View role="table" aria-label={title} style={styles.grow}>
-        {allRows.map((cells, rowIndex) => (
+  const renderTable = (indices: number[]): ReactElement => (
+    <View key={indices[1]} role="table" aria-label={title}>
+      {allRows
+        .filter((cells) => indices.slice(1).some((index) => cells[index]))
+        .map((cells, rowIndex) => (
           <View key={cells[0]} accessible role="row" style={[styles.row, cells === totals && styles.totalRow]}>
-            {cells.map((text, index) => (
+            {indices.map((index) => (
               <AppText
                 key={index}
                 role={rowIndex === 0 ? 'columnheader' : 'cell'}
@@ -86,13 +90,17 @@ function FigureTable({ title, headings, rows, totals }: OutlookSection): ReactEl
                 color={rowIndex === 0 ? colors.textMuted : colors.text}
                 style={[{ width: widths[index] }, index > 0 && styles.numberCell]}
               >
-                {text}
+                {cells[index]}
               </AppText>
             ))}
           </View>
         ))}
-      </View>
-    </ScrollView>
+    </View>
+  );
+  return (
+    <View style={styles.tables} onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}>
+      {splitColumns(widths, availableWidth).map(renderTable)}
+    </View>
   );
 }
 
@@ -101,7 +109,7 @@ export function OutlookSectionCard({ section, tone }: { section: OutlookSection;
     <Card tone={tone} style={styles.card}>
       <AppText variant="heading">{section.title}</AppText>
       {section.chart && <ColumnChart {...section.chart} />}
-      <FigureTable {...section} />
+      <FigureTables {...section} />
       <AppText variant="secondary">{section.footnote}</AppText>
     </Card>
   );
@@ -116,8 +124,8 @@ const styles = StyleSheet.create({
   groupedBars: { flexDirection: 'row', alignItems: 'flex-end' },
   axis: { flexDirection: 'row' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.md },
-  grow: { flexGrow: 1 },
+  tables: { gap: spacing.md },
   row: { flexDirection: 'row', paddingVertical: spacing.xs, borderBottomWidth: 1, borderBottomColor: colors.separator },
   totalRow: { backgroundColor: colors.tint },
-  numberCell: { flexGrow: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  numberCell: { flexGrow: 1, flexShrink: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

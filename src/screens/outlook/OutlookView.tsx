@@ -28,8 +28,6 @@ import { MissingPricesButton } from './MissingPricesButton.tsx';
 import { OutlookSectionCard } from './OutlookSectionCard.tsx';
 import { RecommendationsLinkCard } from './RecommendationsScreen.tsx';
 
-/** Larger amounts do not fit the table on a phone. */
-const MAX_UNSCALED_AMOUNT = 999_999;
 const TILE_TONES: Tone[] = ['amber', 'information', 'neutral', 'green'];
 
 /** Ten years ahead for a property or, without `propertyId`, for the team. */
@@ -44,8 +42,6 @@ export function OutlookView({ propertyId }: PlanListProps): ReactElement {
     );
 
   const warnings = listOutlookWarnings(outlook, units.unitSystem, getDisplayNumber);
-  const precision =
-    Math.max(outlook.totals.totalValue, outlook.totals.totalCost) > MAX_UNSCALED_AMOUNT ? 'thousands' : 'units';
   const footer = propertyId && (
     <DocumentLanguageRow propertyId={propertyId}>
       <AppButton
@@ -73,7 +69,7 @@ export function OutlookView({ propertyId }: PlanListProps): ReactElement {
       {outlook.missingAreasM2.price + outlook.missingAreasM2.cost > 0 && (
         <MissingPricesButton propertyId={propertyId} />
       )}
-      <OutlookSectionCard section={createMoneySection(outlook, units, precision)} tone="information" />
+      <OutlookSectionCard section={createMoneySection(outlook, units, 'units')} tone="information" />
       <OutlookSectionCard section={createTimberSection(outlook, units)} tone="green" />
       <OutlookSectionCard section={createAgeSection(outlook, units)} tone="amber" />
     </Screen>

@@ -3,9 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '../../components/AppButton.tsx';
+import { MaxFontScaleContext } from '../../components/AppText.tsx';
 import { createChipOptions } from '../../components/FilterChips.tsx';
 import { InlineMessage } from '../../components/InlineMessage.tsx';
 import { SectionTabs } from '../../components/SectionTabs.tsx';
+import { useMaxBarFontScale } from '../../hooks/useMaxBarFontScale.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import type { RootState } from '../../store/core/storeTypes.ts';
 import { selectProposals } from '../../store/planning/planSelectors.ts';
@@ -29,6 +31,7 @@ const selectExpiringCount = createSelector(
 export function WorkScreen(): ReactElement {
   const [section, setSection] = useState<keyof typeof SECTION_LISTS>('harvest');
   const expiringCount = useAppSelector(selectExpiringCount);
+  const maxFontScale = useMaxBarFontScale();
   const SectionList = SECTION_LISTS[section];
   const sectionOptions = createChipOptions({
     harvest: t('compartments:harvest.ready'),
@@ -41,13 +44,15 @@ export function WorkScreen(): ReactElement {
       <SectionTabs label={t('actions:workSection')} options={sectionOptions} value={section} onChange={setSection} />
       {expiringCount > 0 && section !== 'proposals' && (
         <View style={styles.notice}>
-          <InlineMessage
-            tone="warning"
-            icon="clock-outline"
-            message={t('proposals:list.expiringCount', { count: expiringCount })}
-          >
-            <AppButton label={t('proposals:list.show')} variant="text" onPress={() => setSection('proposals')} />
-          </InlineMessage>
+          <MaxFontScaleContext value={maxFontScale}>
+            <InlineMessage
+              tone="warning"
+              icon="clock-outline"
+              message={t('proposals:list.expiringCount', { count: expiringCount })}
+            >
+              <AppButton label={t('proposals:list.show')} variant="text" onPress={() => setSection('proposals')} />
+            </InlineMessage>
+          </MaxFontScaleContext>
         </View>
       )}
       <SectionList />
@@ -56,5 +61,5 @@ export function WorkScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, ...contentColumn },
+  notice: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, ...contentColumn },
 });

@@ -105,7 +105,7 @@ export function renderProgramme({ planYears, totals }: Outlook, format: OutlookF
     t('outlook:year'),
     t('outlook:document.work'),
     formatUnitHeading(t('common:area'), 'area', unitSystem),
-    ...listMoneyHeadings(format, 'cents'),
+    ...listMoneyHeadings(format),
   ];
   const entries = planYears.map((planYear) => {
     const { year, work } = planYear;

@@ -99,6 +99,36 @@ test('the PDF, the screens and the export have the same totals', async ({ device
     expect(text).toContain(rows.flat().filter(Boolean).join(' '));
 });
 
+test('lists the work of one year in the order in which it is done, each at the cost of its method', async ({
+  device,
+  propertyId,
+  compartment,
+}) => {
+  const costsPerHa = { cleaning: 400, planting: 1200, sowing: 300, ditching: 200 };
+  await device.saveRecord('priceList', {
+    id: selectTeam(device.state).id,
+    costsPerHa,
+    updatedAt: compartment.updatedAt,
+  });
+  const recommendations = [
+    { type: 'cleaning' },
+    { type: 'planting', method: 'sowing' },
+    { type: 'other', method: 'ditching' },
+    { type: 'cleaning', method: 'siteClearing' },
+  ].map((entry) => ({ ...entry, year: YEAR }));
+  await saveFields(device, 'compartment', compartment, { recommendations });
+  const keys = selectRecommendedWork(device.state, propertyId).map(({ key }) => key);
+  await device.dispatch(adoptRecommendations(propertyId, keys));
+
+  const actions = selectActions(device.state, propertyId).filter(
+    (action) => action.compartmentIds[0] === compartment.id,
+  );
+  expect(actions.map(({ cost }) => Math.round(cost / compartment.areaHa)).toSorted()).toEqual([200, 300, 400, 400]);
+  expect(extractText(await renderDocument(device, propertyId, shareForestPlan))).toContain(
+    ['Site clearing', 'Ditch maintenance', 'Sowing', 'Cleaning'].map((name) => `${name} ${YEAR}`).join(' · '),
+  );
+});
+
 test('numbers every stand on a map, and warns of an over-cut, in the chosen language', async ({
   device,
   propertyId,

@@ -80,8 +80,8 @@ export default {
     drafted_other: '{{count, number}} actions leave their draft proposals.',
     done_one: 'The timber of {{count, number}} done cutting counts as standing again.',
     done_other: 'The timber of {{count, number}} done cuttings counts as standing again.',
-    moreActions_one: '{{count, number}} more action is cancelled or reduced.',
-    moreActions_other: '{{count, number}} more actions are cancelled or reduced.',
+    openActions_one: '{{count, number}} open action is cancelled or reduced.',
+    openActions_other: '{{count, number}} open actions are cancelled or reduced.',
   },
   result: {
     changed: 'Changed {{count, number}}.',

@@ -31,6 +31,7 @@ export default {
     overdue_other: '{{year}} includes {{count, number}} overdue actions.',
     later_one: '{{count, number}} action after {{year}} is left out.',
     later_other: '{{count, number}} actions after {{year}} are left out.',
+    rounded: 'Each amount is rounded separately.',
   },
   timber: {
     title: 'Standing volume and growth',

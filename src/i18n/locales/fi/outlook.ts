@@ -14,7 +14,7 @@ export default {
     noMatchesMessage: 'Valitse toinen tyyppi tai myöhempi vuosi.',
   },
   tenYears: '10 vuotta',
-  share: 'Jaa metsäsuunnitelma',
+  share: 'Jaa suunnitelma',
   emptyTitle: 'Ei vielä suunniteltavaa',
   emptyMessage: 'Tuo tai piirrä kuvioita, niin näet kymmenen vuotta eteenpäin.',
   year: 'Vuosi',
@@ -31,6 +31,7 @@ export default {
     overdue_other: 'Vuosi {{year}} sisältää {{count, number}} myöhässä olevaa toimenpidettä.',
     later_one: 'Vuoden {{year}} jälkeinen {{count, number}} toimenpide ei ole mukana.',
     later_other: 'Vuoden {{year}} jälkeiset {{count, number}} toimenpidettä eivät ole mukana.',
+    rounded: 'Kukin summa on pyöristetty erikseen.',
   },
   timber: {
     title: 'Puusto ja kasvu',

@@ -14,7 +14,7 @@ export default {
     noMatchesMessage: 'Välj en annan typ eller ett senare år.',
   },
   tenYears: '10 år',
-  share: 'Dela skogsbruksplanen',
+  share: 'Dela planen',
   emptyTitle: 'Inget att planera ännu',
   emptyMessage: 'Importera eller rita avdelningar för att se tio år framåt.',
   year: 'År',
@@ -27,10 +27,11 @@ export default {
   money: {
     title: 'Avverkning och ekonomi per år',
     footnote: 'Föreslagna och planerade åtgärder till sparade priser, före skatt.',
-    overdue_one: 'I {{year}} ingår {{count, number}} försenad åtgärd.',
-    overdue_other: 'I {{year}} ingår {{count, number}} försenade åtgärder.',
+    overdue_one: 'År {{year}} omfattar {{count, number}} försenad åtgärd.',
+    overdue_other: 'År {{year}} omfattar {{count, number}} försenade åtgärder.',
     later_one: '{{count, number}} åtgärd efter {{year}} ingår inte.',
     later_other: '{{count, number}} åtgärder efter {{year}} ingår inte.',
+    rounded: 'Varje belopp är avrundat för sig.',
   },
   timber: {
     title: 'Virkesförråd och tillväxt',
