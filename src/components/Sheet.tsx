@@ -65,7 +65,7 @@ function SidePanel({ children, ...headerProps }: SheetProps): ReactElement {
   return (
     <Portal>
       <MapContext value={useMap()}>
-        <View style={[styles.sidePanel, { paddingTop: top + spacing.xs, paddingRight: right, paddingBottom: bottom }]}>
+        <View style={[styles.sidePanel, { paddingTop: top + spacing.sm, paddingRight: right, paddingBottom: bottom }]}>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled" testID="sheet">
             <PanelHeader {...headerProps} />
             {children}

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     maxWidth: 440,
     gap: spacing.md,
     padding: spacing.lg,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.md,
     borderRadius: radii.lg,
     backgroundColor: colors.card,
     ...shadows.high,

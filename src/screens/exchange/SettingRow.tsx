@@ -28,7 +28,7 @@ export function SettingRow({ label, detail, valueLabel, isUnset, onPress }: Sett
         <AppText>{label}</AppText>
         {isStacked && value}
         {detail ? (
-          <AppText variant="secondary" numberOfLines={1}>
+          <AppText variant="secondary" numberOfLines={2}>
             {detail}
           </AppText>
         ) : null}

@@ -29,15 +29,13 @@ export function HomeHeader(): ReactElement | null {
           <AppText variant="title" role="heading" color={colors.textInverse} numberOfLines={1}>
             {user.displayName}
           </AppText>
-          <AppText variant="secondary" color={colors.tint} numberOfLines={1}>
-            {team?.name}
-          </AppText>
-        </View>
-        {!isTextLarge && (
-          <View>
-            <StatusPill label={t(`accounts:roles.${user.role ?? 'member'}`)} tone="green" />
+          <View style={styles.teamRow}>
+            <AppText variant="secondary" color={colors.tint} numberOfLines={1} style={styles.teamName}>
+              {team?.name}
+            </AppText>
+            {!isTextLarge && <StatusPill label={t(`accounts:roles.${user.role ?? 'member'}`)} tone="green" />}
           </View>
-        )}
+        </View>
       </View>
     </View>
   );
@@ -47,4 +45,6 @@ const styles = StyleSheet.create({
   header: { backgroundColor: colors.green },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: spacing.md, ...contentColumn },
   names: { flex: 1 },
+  teamRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  teamName: { flexShrink: 1 },
 });

@@ -6,7 +6,6 @@ import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import { AppText } from '../../components/AppText.tsx';
 import { Card } from '../../components/Card.tsx';
 import { SectionTitle } from '../../components/SectionTitle.tsx';
-import { useIsTextLarge } from '../../hooks/useIsTextLarge.ts';
 import { type Units, useUnits } from '../../hooks/useUnits.ts';
 import { useDisplayNumber } from '../../hooks/useDisplayNumber.ts';
 import { t } from '../../i18n/i18n.ts';
@@ -28,7 +27,6 @@ function listFields(version: RecordEdit | undefined, units: Units): DisplayField
 function DifferenceCard({ own, current }: { own: RecordEdit; current: RecordEdit | undefined }): ReactElement {
   const units = useUnits();
   const getDisplayNumber = useDisplayNumber();
-  const isStacked = useIsTextLarge();
   const differences = findVersionDifferences(listFields(own, units), listFields(current, units));
   return (
     <Card tone={differences.length > 0 ? 'warning' : 'neutral'}>
@@ -37,7 +35,6 @@ function DifferenceCard({ own, current }: { own: RecordEdit; current: RecordEdit
         <AppText variant="secondary">{t('sync:comparison.same')}</AppText>
       ) : (
         <View style={styles.row} aria-hidden>
-          {!isStacked && <View style={styles.labelCell} />}
           <AppText variant="label" color={tones.warning.text} style={styles.valueCell}>
             {t('sync:comparison.own')}
           </AppText>
@@ -54,7 +51,7 @@ function DifferenceCard({ own, current }: { own: RecordEdit; current: RecordEdit
           aria-label={t('sync:comparison.rowLabel', { label, ownText, currentText })}
           style={[styles.row, styles.fieldRow]}
         >
-          <AppText variant="secondary" style={isStacked ? styles.stackedLabel : styles.labelCell}>
+          <AppText variant="secondary" style={styles.label}>
             {label}
           </AppText>
           <AppText selectable style={styles.valueCell}>
@@ -93,7 +90,6 @@ export function VersionComparison({ ownVersions, currentVersions }: VersionCompa
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   fieldRow: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.separator },
-  labelCell: { width: '38%' },
-  stackedLabel: { width: '100%' },
-  valueCell: { flexGrow: 1, width: '25%' },
+  label: { width: '100%' },
+  valueCell: { flexGrow: 1, width: '45%' },
 });

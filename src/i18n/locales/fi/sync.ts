@@ -87,7 +87,7 @@ export default {
     changed: '{{text}} (muuttunut)',
     deleted: 'Poistettu',
     saved: 'Tallennettu',
-    notReceived: 'Ei vastaanotettu',
+    notReceived: 'Ei saapunut',
   },
   fields: {
     record: 'Tietue',
