@@ -29,7 +29,7 @@ export function createDemoPriceList(teamId: string): PriceList {
     finalFellingPrices: FINAL_FELLING_PRICES,
     thinningPrices: reducePrices(7.5),
     salvageCuttingPrices: reducePrices(10),
-    costsPerHa: { planting: 1200, cleaning: 480, soilPreparation: 450 },
+    costsPerHa: { planting: 1200, cleaning: 480, soilPreparation: 450, sowing: 320, ditching: 250, fertilization: 420 },
     vatPct: 25.5,
     companyDetails: 'Demo Timber Oy\nEsimerkkitie 1, 00000 Mallila\ntimber@example.com',
     defaultTerms: 'Volumes are estimates; payment follows the harvester’s measurement.',

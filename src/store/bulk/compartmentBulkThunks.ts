@@ -59,11 +59,12 @@ export function planActionForEach(
   ids: readonly string[],
   fields: Pick<Action, 'type' | 'plannedYear' | 'status'>,
 ): BulkThunk {
-  const isSameWork = (action: Action): boolean =>
-    isActionOpen(action) &&
-    action.type === fields.type &&
-    (action.plannedYear === fields.plannedYear || action.type === 'finalFelling');
-  return saveBulkChange('compartment', ids, (compartments, { state, propertyId, createId }) => {
+  return saveBulkChange('compartment', ids, (compartments, { state, propertyId, now, createId }) => {
+    const getDueYear = ({ plannedYear }: typeof fields): number => Math.max(plannedYear, now.getFullYear());
+    const isSameWork = (action: Action): boolean =>
+      isActionOpen(action) &&
+      action.type === fields.type &&
+      (getDueYear(action) === getDueYear(fields) || action.type === 'finalFelling');
     const index = new PlanIndex(selectPlanRecords(state, propertyId));
     return compartments.map((compartment) => {
       if (isCuttingBanned(compartment, fields)) return 'restricted';

@@ -61,8 +61,8 @@ export default {
   },
   recordDeletion: {
     message: 'Posten försvinner för hela teamet.',
-    title: 'Radera {{recordLabel}}?',
-    done: 'Raderade {{recordLabel}}',
+    title: 'Ta bort {{recordLabel}}?',
+    done: 'Tog bort {{recordLabel}}',
   },
   firstSync: {
     progress: '{{percentage}} % av teamets data finns i telefonen',
