@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { findLabelPosition } from '@latvus/domain/geometry/labelPosition.ts';
 import { createCell, createFeatures } from '@latvus/domain/imports/test/importFixtures.ts';
 
 import { createPropertyPayload } from '../dev/test/recordPayloads.ts';

@@ -103,7 +103,7 @@ test('an overwritten version is announced, compared and restored', async ({ admi
   expect((await colleague.pullAll()).overwriteNotices).not.toEqual([]);
 
   await openSyncScreen(page);
-  await expect(getByTestId(page, 'sync-item')).toContainText('Restored');
+  await expect(getByTestId(page, 'sync-item')).toHaveText([/Restored/]);
   await captureScreen(page, 'sync-restored');
 });
 
