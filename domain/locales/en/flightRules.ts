@@ -1,7 +1,6 @@
 export default {
   warnings: {
-    nearTreetops:
-      'Risk of collision: the drone flies close to the treetops and does not follow rising ground. Fly higher.',
+    nearTreetops: 'Risk of collision: the drone flies close to the treetops. Fly higher.',
     belowTreetops: 'Risk of collision: the drone flies below the treetops. Fly higher.',
     lowTreetopOverlap:
       'Photos of closed forest may not align under {{frontPct}}% front and {{sidePct}}% side overlap at the treetops. Fly higher or raise the overlaps.',

@@ -1,6 +1,6 @@
 export default {
   warnings: {
-    nearTreetops: 'Törmäysvaara: drooni lentää lähellä latvoja eikä seuraa nousevaa maastoa. Lennä korkeammalla.',
+    nearTreetops: 'Törmäysvaara: drooni lentää lähellä latvoja. Lennä korkeammalla.',
     belowTreetops: 'Törmäysvaara: drooni lentää latvojen alapuolella. Lennä korkeammalla.',
     lowTreetopOverlap:
       'Sulkeutuneen metsän kuvat eivät ehkä kohdistu, jos pituuspeitto latvoissa on alle {{frontPct}} % tai sivupeitto alle {{sidePct}} %. Lennä korkeammalla tai lisää peittoa.',

@@ -1,6 +1,6 @@
 export default {
   warnings: {
-    nearTreetops: 'Kollisionsrisk: drönaren flyger nära trädtopparna och följer inte stigande mark. Flyg högre.',
+    nearTreetops: 'Kollisionsrisk: drönaren flyger nära trädtopparna. Flyg högre.',
     belowTreetops: 'Kollisionsrisk: drönaren flyger under trädtopparna. Flyg högre.',
     lowTreetopOverlap:
       'Bilder av sluten skog går kanske inte att passa ihop under {{frontPct}} % längsöverlapp och {{sidePct}} % sidoöverlapp vid trädtopparna. Flyg högre eller öka överlappen.',

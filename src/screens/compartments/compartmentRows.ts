@@ -46,7 +46,7 @@ export function createCompartmentColumns(unitSystem: UnitSystem): Column<Compart
       key: 'species',
       kind: 'choice',
       label: t('bulk:columns.species'),
-      minWidthDp: 78,
+      minWidthDp: 90,
       options: SPECIES.map((value) => ({ value, label: t(`records:species.${value}`) })),
       getValue: ({ compartment }) => compartment.species,
     },
