@@ -1,7 +1,9 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
-import { availableParallelism, constants, getPriority, setPriority } from 'node:os';
+import { availableParallelism } from 'node:os';
 import type { Logger } from 'pino';
+
+import { lowerPriority } from '../lowerPriority.ts';
 
 const RESTART_DELAY_MS = 1_000;
 const NICENESS_INCREMENT = 10;
@@ -24,9 +26,8 @@ export function superviseWorkerProcess(logger: Logger): () => Promise<void> {
     // sharp runs on libuv's thread pool, which has 4 threads by default.
     const env = { UV_THREADPOOL_SIZE: String(availableParallelism() + 2), ...process.env };
     child = fork(new URL('../../workerMain.ts', import.meta.url), { env }).once('exit', scheduleRestart);
-    // Jobs use every core. Threads inherit the priority, so it is lowered before the child has started any.
-    if (child.pid)
-      setPriority(child.pid, Math.min(getPriority() + NICENESS_INCREMENT, constants.priority.PRIORITY_LOW));
+    // Jobs use every core.
+    lowerPriority(child, NICENESS_INCREMENT);
   }
 
   startChild();

@@ -3,9 +3,12 @@ import { join } from 'node:path';
 
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
 
+import { lowerPriority } from '../../platform/lowerPriority.ts';
 import type { GisReply, GisTask } from './gisMessages.ts';
 
 const MAX_HEAP_MEBIBYTES = 1536;
+/** Below the API, and above the worker. */
+const NICENESS_INCREMENT = 5;
 
 const ABORTED_ERROR = {
   status: 422,
@@ -23,6 +26,7 @@ export function startGisProcess(shouldPreload: boolean): ChildProcess {
   });
   // sendTask reports the errors that concern a task. Without a listener, one in an idle process would be thrown.
   child.on('error', () => {});
+  lowerPriority(child, NICENESS_INCREMENT);
   child.unref();
   child.channel?.unref();
   return child;
