@@ -182,6 +182,7 @@ const styles = StyleSheet.create({
   table: { flex: 1, backgroundColor: colors.card },
   toolbar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,

@@ -42,4 +42,4 @@ export function CompartmentTable({ toolbar, onOpen, ...tableProps }: Compartment
   );
 }
 
-const styles = StyleSheet.create({ search: { flex: 1 } });
+const styles = StyleSheet.create({ search: { flex: 1, minWidth: 120 } });

@@ -77,7 +77,7 @@ function FigureTables({ title, headings, rows, totals }: OutlookSection): ReactE
     return (Math.max(...lines.map(estimateTextWidth)) + CELL_GAP) * fontScale;
   });
   const renderTable = (indices: number[]): ReactElement => (
-    <View key={indices[1]} role="table" aria-label={title}>
+    <View key={indices[1]} role="table" aria-label={title} tabIndex={0}>
       {allRows
         .filter((cells) => indices.slice(1).some((index) => cells[index]))
         .map((cells, rowIndex) => (
