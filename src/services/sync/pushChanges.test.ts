@@ -10,7 +10,7 @@ import {
   createPropertyPayload,
   createRectangle,
 } from '../../../dev/test/recordPayloads.ts';
-import { selectPropertySyncState } from '../../store/records/recordSelectors.ts';
+import { selectPropertySyncState, selectRecord } from '../../store/records/recordSelectors.ts';
 import { saveRecords } from '../../store/records/recordThunks.ts';
 import { selectSyncItems } from '../../store/records/syncItemSelectors.ts';
 import { discardRejectedGroups, retryRejectedGroups, syncImmediately } from '../../store/records/syncThunks.ts';
@@ -180,4 +180,23 @@ test('time without a network uses up no retries', async ({ property, device }) =
   }
   expect(device.state.sync.tasks.push.failureCount).toBe(0);
   expect(device.status).toMatchObject({ isOnline: false, isPaused: false, pendingCount: 1 });
+});
+
+test('a geometry keeps its identity through a push and a pull, until it changes', async ({
+  anna,
+  property,
+  device,
+}) => {
+  const { id, geometry } = await device.saveRecord('compartment', createCompartmentPayload(property.id));
+  async function receiveEdit(fields) {
+    await device.completeSync();
+    await anna.save('compartment', { ...(await anna.findRecord('compartment', id)), ...fields });
+    await device.completeSync();
+    return selectRecord(device.state, 'compartment', id);
+  }
+
+  const renumbered = await receiveEdit({ number: '7' });
+  expect(renumbered.number).toBe('7');
+  expect(renumbered.geometry).toBe(geometry);
+  expect((await receiveEdit({ geometry: createRectangle(3) })).geometry).toEqual(createRectangle(3));
 });

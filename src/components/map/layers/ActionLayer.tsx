@@ -7,10 +7,10 @@ import { useCompartments } from '../../../hooks/useCompartments.ts';
 import { useAppSelector } from '../../../store/core/hooks.ts';
 import { selectActions } from '../../../store/planning/planSelectors.ts';
 import { mapColors } from '../../../theme/theme.ts';
-import { createFeatureCollection } from '../../../utils/map/geoJson.ts';
 import { GeometryLayer } from './GeometryLayer.tsx';
 import { createFillLayer } from './layerStyles.ts';
 import { GeoJsonOverlay } from './MapOverlay.tsx';
+import { useGeometryFeatures } from './useGeometryFeatures.ts';
 
 const EXCLUSION_LAYERS = [createFillLayer('exclusions', mapColors.exclusion, 0.4)];
 
@@ -23,7 +23,7 @@ export function ActionLayer({ propertyId }: { propertyId: string }): ReactElemen
     [openActions],
   );
   const compartments = useCompartments(compartmentIds);
-  const [ground, excludedParts] = useMemo(() => {
+  const [groundGeometries, excludedGeometries] = useMemo(() => {
     const compartmentsById = new Map(compartments.map((compartment) => [compartment.id, compartment]));
     return [getActionGround, listExcludedParts].map((listParts) => {
       const geometries = openActions.flatMap((action) =>
@@ -32,9 +32,11 @@ export function ActionLayer({ propertyId }: { propertyId: string }): ReactElemen
           action.compartmentIds.flatMap((id) => compartmentsById.get(id) ?? []),
         ).map(({ geometry }) => geometry),
       );
-      return createFeatureCollection([...new Set(geometries)].map((geometry) => ({ geometry })));
+      return [...new Set(geometries)];
     });
   }, [openActions, compartments]);
+  const ground = useGeometryFeatures(groundGeometries);
+  const excludedParts = useGeometryFeatures(excludedGeometries);
   return (
     <>
       <GeoJsonOverlay id="exclusions" slot="actions" data={excludedParts} layers={EXCLUSION_LAYERS} />

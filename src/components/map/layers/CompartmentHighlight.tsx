@@ -1,19 +1,15 @@
-import { type ComponentProps, type ReactElement, useMemo } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
 import type { Compartment } from '@latvus/domain/records/compartment.ts';
 
-import { createFeatureCollection } from '../../../utils/map/geoJson.ts';
 import { GeometryLayer } from './GeometryLayer.tsx';
+import { useGeometryFeatures } from './useGeometryFeatures.ts';
 
 interface CompartmentHighlightProps extends Omit<ComponentProps<typeof GeometryLayer>, 'data'> {
-  /** Compared by identity. */
   compartments: readonly Compartment[];
 }
 
 export function CompartmentHighlight({ compartments, ...layerProps }: CompartmentHighlightProps): ReactElement {
-  const data = useMemo(
-    () => createFeatureCollection(compartments.map(({ geometry }) => ({ geometry }))),
-    [compartments],
-  );
+  const data = useGeometryFeatures(compartments.map(({ geometry }) => geometry));
   return <GeometryLayer {...layerProps} data={data} />;
 }

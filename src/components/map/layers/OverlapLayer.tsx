@@ -14,6 +14,7 @@ import { colors, tones } from '../../../theme/theme.ts';
 import { createFeatureCollection } from '../../../utils/map/geoJson.ts';
 import { createFillLayer, createLabelLayer, createLineLayers } from './layerStyles.ts';
 import { GeoJsonOverlay } from './MapOverlay.tsx';
+import { useGeometryFeatures } from './useGeometryFeatures.ts';
 
 /** The search starts after the map has drawn, and yields often enough for touches to be handled. */
 const START_DELAY_MS = 300;
@@ -57,7 +58,7 @@ function useOverlapGeometries(propertyId: string): AreaGeometry[] {
 /** Flags overlaps beyond 1%, which arrive by import or from two offline edits. */
 export function OverlapLayer({ propertyId }: { propertyId: string }): ReactElement {
   const geometries = useOverlapGeometries(propertyId);
-  const areas = useMemo(() => createFeatureCollection(geometries.map((geometry) => ({ geometry }))), [geometries]);
+  const areas = useGeometryFeatures(geometries);
   const labels = useMemo(
     () =>
       createFeatureCollection(

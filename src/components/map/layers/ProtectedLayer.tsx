@@ -1,12 +1,12 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { useAppSelector } from '../../../store/core/hooks.ts';
 import { selectPropertyRecords } from '../../../store/records/recordSelectors.ts';
 import { mapColors } from '../../../theme/theme.ts';
 import type { OverlayLayer } from '../../../types/mapView.ts';
-import { createFeatureCollection } from '../../../utils/map/geoJson.ts';
 import { GeoJsonOverlay } from './MapOverlay.tsx';
+import { useGeometryFeatures } from './useGeometryFeatures.ts';
 
 /** Ticks along the inside of the boundary, as topographic maps mark a reserve. They leave any fill colour visible. */
 const LAYERS = [
@@ -31,6 +31,6 @@ export function ProtectedLayer({ propertyId }: { propertyId: string }): ReactEle
         .map(({ geometry }) => geometry),
     shallowEqual,
   );
-  const data = useMemo(() => createFeatureCollection(geometries.map((geometry) => ({ geometry }))), [geometries]);
+  const data = useGeometryFeatures(geometries);
   return <GeoJsonOverlay id="protected" slot="highlight" data={data} layers={LAYERS} />;
 }

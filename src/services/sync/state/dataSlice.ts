@@ -4,6 +4,7 @@ import { Map as ImmutableMap, Set as ImmutableSet } from 'immutable';
 import type { EntityRecord } from '@latvus/domain/records/entities.ts';
 import { PROPERTY_ENTITIES } from '@latvus/domain/records/entityAccess.ts';
 import { parseStoredRecord } from '@latvus/domain/records/storedRecord.ts';
+import { hasEqualValues } from '@latvus/domain/sync/fieldGroups.ts';
 
 import {
   type ChangeGroup,
@@ -66,6 +67,15 @@ export function isPropertyLoaded({ unloadedPropertyIds }: DataState, propertyId:
   return !unloadedPropertyIds.has(propertyId);
 }
 
+/** The map's sources and the geometry caches compare by identity, so an unchanged geometry keeps its visible object. */
+function reuseGeometry(view: RecordView, item: EntityRecord): EntityRecord {
+  const { entity, record } = item;
+  const visible = view.get(getTableKey(entity))?.get(record.id);
+  return visible && 'geometry' in visible && 'geometry' in record && hasEqualValues(['geometry'], visible, record)
+    ? ({ ...item, record: { ...record, geometry: visible.geometry } } as EntityRecord)
+    : item;
+}
+
 function applyEntryChanges(state: DataState, { collection, entries }: EntryChanges): DataState {
   const previousTable: ImmutableMap<string, unknown> = state[collection];
   const removedValues: unknown[] = [];
@@ -73,7 +83,9 @@ function applyEntryChanges(state: DataState, { collection, entries }: EntryChang
   const table = previousTable.withMutations((mutableTable) => {
     for (const [id, storedValue] of entries) {
       const value =
-        collection === 'records' && storedValue ? parseStoredRecord(storedValue as EntityRecord) : storedValue;
+        collection === 'records' && storedValue
+          ? reuseGeometry(state.view, parseStoredRecord(storedValue as EntityRecord))
+          : storedValue;
       const previousValue = previousTable.get(id);
       if (previousValue !== undefined) removedValues.push(previousValue);
       if (value !== undefined) addedValues.push(value);

@@ -11,7 +11,7 @@ import {
   salvageProperty,
   stageChanges,
 } from '../../storage/propertyChunks.ts';
-import { type PropertyManifest, PULL_CURSOR_ID } from '../../storage/storageFormat.ts';
+import { type Entry, type PropertyManifest, PULL_CURSOR_ID } from '../../storage/storageFormat.ts';
 import { type DataState, entriesChanged, isPropertyLoaded, propertiesChanged } from './dataSlice.ts';
 
 export interface StorageContext {
@@ -66,10 +66,15 @@ export function createPropertyRecordStore(context: StorageContext): PropertyReco
 
     async loadProperties(propertyIds) {
       const loadedIds = propertyIds.filter((propertyId) => !isPropertyLoaded(getData(), propertyId));
+      const readRecords = (propertyId: string): Promise<Entry<'records'>[]> =>
+        readPropertyRecords(blobStore, getManifest(propertyId));
+      // The storage reads one property while another is parsed. Repairs write, so they run one at a time.
+      const results = await Promise.allSettled(loadedIds.map(readRecords));
       const recordLists = [];
-      for (const propertyId of loadedIds) {
+      for (const [index, result] of results.entries()) {
+        const propertyId = loadedIds[index];
         recordLists.push(
-          await runWithRepair(propertyId, () => readPropertyRecords(blobStore, getManifest(propertyId))),
+          result.status === 'fulfilled' ? result.value : await runWithRepair(propertyId, () => readRecords(propertyId)),
         );
       }
       if (loadedIds.length > 0) dispatch(propertiesChanged({ loadedIds, records: recordLists.flat() }));
