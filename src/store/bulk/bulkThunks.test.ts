@@ -5,9 +5,10 @@ import { listChangedFields } from '@latvus/domain/sync/fieldGroups.ts';
 
 import { createCompartmentPayload, createProposalPayload, createRectangle } from '../../../dev/test/recordPayloads.ts';
 import { saveCompartmentAttributes } from '../compartments/compartmentThunks.ts';
-import { createPrefilledAction, saveActions } from '../planning/actionThunks.ts';
+import { createActionEdit, createPrefilledAction, saveActions } from '../planning/actionThunks.ts';
 import { selectActions, selectCompartments } from '../planning/planSelectors.ts';
 import { selectTimberLookup } from '../planning/timberSelectors.ts';
+import { saveSeparately } from '../records/recordThunks.ts';
 import { test as teamTest } from '../test/teamFixture.ts';
 import {
   countFollowUps,
@@ -105,6 +106,28 @@ test('a felling whose stand is to regenerate naturally is offered no planting', 
   const recommendation = { type: 'other', method: 'naturalRegeneration', originId: plan.standIds[0] };
   await plan.addAction([0], { type: 'other', recommendation });
   expect(device.dispatch(countFollowUps(listIds(fellings), 'done'))).toBe(1);
+});
+
+test('a disk that fills up during a step leaves a count of the unsaved records, and an Undo', async ({
+  device,
+  plan,
+}) => {
+  device.setConnected(false);
+  const template = await plan.addAction([0], { type: 'cleaning' });
+  const actions = Array.from({ length: 260 }, () => ({ ...template, id: randomUUID() }));
+  await device.dispatch(saveSeparately(actions.map(createActionEdit)));
+  const countShifted = () => plan.listActions().filter(({ plannedYear }) => plannedYear > YEAR).length;
+  const unsubscribe = device.store.subscribe(() => {
+    if (countShifted() > 0) device.writeError = new Error('database or disk is full');
+  });
+
+  const { changedCount, skipReasons, undoChange } = await device.dispatch(shiftActionYears(listIds(actions), 1));
+  expect([changedCount, countShifted(), skipReasons]).toEqual([250, 250, Array(10).fill('unsaved')]);
+  await expect(device.dispatch(shiftActionYears(listIds(actions), 1))).rejects.toMatchObject({ name: 'StorageError' });
+  unsubscribe();
+  device.writeError = null;
+  await device.dispatch(undoChange);
+  expect(countShifted()).toBe(0);
 });
 
 test('an invalid value in one record saves none', async ({ device, plan }) => {

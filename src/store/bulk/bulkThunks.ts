@@ -8,7 +8,7 @@ import { planUndo } from './planUndo.ts';
 
 export type BulkEntity = 'compartment' | 'action';
 
-export type SkipReason = 'offered' | 'closed' | 'restricted' | 'alreadyPlanned' | 'noTimber' | 'unchanged';
+export type SkipReason = 'offered' | 'closed' | 'restricted' | 'alreadyPlanned' | 'noTimber' | 'unchanged' | 'unsaved';
 
 /** What a step does with one selected record: its change group, whose first edit is its subject, or why it has none. */
 export type BulkOutcome = RecordEdit[] | SkipReason;
@@ -70,11 +70,15 @@ export function saveBulkChange<Name extends BulkEntity>(
     let outcomes: BulkOutcome[] = [];
     const propertyIds = [...groupByProperty(previousState, entity, ids).keys()];
     const savedGroups = await dispatch(
-      saveGroups(propertyIds, () => {
-        previousState = getState();
-        outcomes = dispatch(planBulkChange(entity, ids, planner));
-        return outcomes.filter((outcome) => typeof outcome !== 'string');
-      }),
+      saveGroups(
+        propertyIds,
+        () => {
+          previousState = getState();
+          outcomes = dispatch(planBulkChange(entity, ids, planner));
+          return outcomes.filter((outcome) => typeof outcome !== 'string');
+        },
+        { isPartialAllowed: true },
+      ),
     );
 
     async function undoChange(): Promise<number> {
@@ -90,6 +94,7 @@ export function saveBulkChange<Name extends BulkEntity>(
     }
 
     const skipReasons = outcomes.filter((outcome) => typeof outcome === 'string');
-    return { changedCount: savedGroups.length, skipReasons, undoChange };
+    const unsavedReasons = Array<SkipReason>(outcomes.length - skipReasons.length - savedGroups.length).fill('unsaved');
+    return { changedCount: savedGroups.length, skipReasons: [...unsavedReasons, ...skipReasons], undoChange };
   };
 }

@@ -27,6 +27,8 @@ type SaveProgressListener = (savedCount: number, totalCount: number) => void;
 interface SaveGroupsOptions {
   kind?: 'import' | 'creation';
   onProgress?: SaveProgressListener;
+  /** When a write fails after others have succeeded, resolves to the groups of those instead of rejecting. */
+  isPartialAllowed?: boolean;
 }
 
 /** Validates `edits` against `view` and returns their group, which is not yet stored. */
@@ -108,7 +110,7 @@ export function saveRecords(
 export function saveGroups(
   propertyIds: readonly string[],
   createGroups: () => readonly (readonly RecordEdit[])[],
-  { kind, onProgress }: SaveGroupsOptions = {},
+  { kind, onProgress, isPartialAllowed }: SaveGroupsOptions = {},
 ): AppThunk<Promise<RecordEdit[][]>> {
   return async (dispatch, _getState, { session, runtime, services }) => {
     const account = requireAccount(session);
@@ -116,7 +118,7 @@ export function saveGroups(
       const { queueIndex } = account.getData();
       let { view } = account.getData();
       const groups: ChangeGroup[] = [];
-      const mergedGroupIds: string[] = [];
+      const mergedIdsByGroup: (readonly string[])[] = [];
       for (const batch of splitIntoBatches(createGroups(), GROUP_BATCH_SIZE)) {
         for (const edits of batch) {
           const merged = mergeRejectedGroups(addChangedFields(edits, view, { kind }), queueIndex, view);
@@ -124,18 +126,25 @@ export function saveGroups(
           // The rules must see the earlier groups: the totals of a draft follow all of its actions.
           view = overlayVersions(view, getAffectedRecords(group));
           groups.push(group);
-          mergedGroupIds.push(...merged.mergedGroupIds);
+          mergedIdsByGroup.push(merged.mergedGroupIds);
         }
         await waitForDelay(runtime, 0);
       }
       let savedCount = 0;
       for (const batch of splitIntoBatches(groups, GROUP_BATCH_SIZE)) {
-        await writeGroups(account, batch);
+        try {
+          await writeGroups(account, batch);
+        } catch (error) {
+          if (!isPartialAllowed || savedCount === 0) throw error;
+          services.crashReporter.recordError(error);
+          break;
+        }
         savedCount += batch.length;
         onProgress?.(savedCount, groups.length);
       }
+      const mergedGroupIds = mergedIdsByGroup.slice(0, savedCount).flat();
       await account.removeEntries('groups', mergedGroupIds).catch(services.crashReporter.recordError);
-      return groups;
+      return groups.slice(0, savedCount);
     });
     session.engine?.requestSend();
     return savedGroups.map(({ changes }) => changes.map(getChangedRecord));

@@ -103,5 +103,6 @@ export default {
     alreadyPlanned: 'Already in the plan: {{count, number}}.',
     noTimber: 'No timber to price: {{count, number}}.',
     unchanged: 'Already had that value: {{count, number}}.',
+    unsaved: 'Could not be saved: {{count, number}}. Check the phone’s free space.',
   },
 } as const;

@@ -103,5 +103,6 @@ export default {
     alreadyPlanned: 'Jo suunnitelmassa: {{count, number}}.',
     noTimber: 'Ei hinnoiteltavaa puuta: {{count, number}}.',
     unchanged: 'Tieto oli jo sama: {{count, number}}.',
+    unsaved: 'Tallentamatta jäi {{count, number}}. Tarkista puhelimen vapaa tila.',
   },
 } as const;

@@ -103,5 +103,6 @@ export default {
     alreadyPlanned: 'Redan i planen: {{count, number}}.',
     noTimber: 'Inget virke att prissätta: {{count, number}}.',
     unchanged: 'Hade redan det värdet: {{count, number}}.',
+    unsaved: 'Kunde inte sparas: {{count, number}}. Kontrollera telefonens lediga utrymme.',
   },
 } as const;
