@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 
 import { listChangedFields } from '@latvus/domain/sync/fieldGroups.ts';
 
@@ -117,17 +117,31 @@ test('a disk that fills up during a step leaves a count of the unsaved records, 
   const actions = Array.from({ length: 260 }, () => ({ ...template, id: randomUUID() }));
   await device.dispatch(saveSeparately(actions.map(createActionEdit)));
   const countShifted = () => plan.listActions().filter(({ plannedYear }) => plannedYear > YEAR).length;
-  const unsubscribe = device.store.subscribe(() => {
-    if (countShifted() > 0) device.writeError = new Error('database or disk is full');
+  const { keyValueStore } = device.services;
+  const { multiSet } = keyValueStore;
+  vi.spyOn(keyValueStore, 'multiSet').mockImplementationOnce(async (rows) => {
+    await multiSet(rows);
+    device.writeError = new Error('database or disk is full');
   });
 
   const { changedCount, skipReasons, undoChange } = await device.dispatch(shiftActionYears(listIds(actions), 1));
   expect([changedCount, countShifted(), skipReasons]).toEqual([250, 250, Array(10).fill('unsaved')]);
   await expect(device.dispatch(shiftActionYears(listIds(actions), 1))).rejects.toMatchObject({ name: 'StorageError' });
-  unsubscribe();
   device.writeError = null;
   await device.dispatch(undoChange);
   expect(countShifted()).toBe(0);
+});
+
+test('a step of several storage calls changes the state once', async ({ device, plan }) => {
+  device.setConnected(false);
+  const template = await plan.addAction([0], { type: 'cleaning' });
+  const actionCounts = new Set([1]);
+  device.store.subscribe(() => actionCounts.add(plan.listActions().length));
+
+  await device.dispatch(
+    saveSeparately(Array.from({ length: 510 }, () => createActionEdit({ ...template, id: randomUUID() }))),
+  );
+  expect([...actionCounts]).toEqual([1, 511]);
 });
 
 test('an invalid value in one record saves none', async ({ device, plan }) => {

@@ -112,7 +112,7 @@ export function saveGroups(
   createGroups: () => readonly (readonly RecordEdit[])[],
   { kind, onProgress, isPartialAllowed }: SaveGroupsOptions = {},
 ): AppThunk<Promise<RecordEdit[][]>> {
-  return async (dispatch, _getState, { session, runtime, services }) => {
+  return async (dispatch, getState, { session, runtime, services }) => {
     const account = requireAccount(session);
     const savedGroups = await enqueueEdits(account, propertyIds, async () => {
       const { queueIndex } = account.getData();
@@ -131,10 +131,11 @@ export function saveGroups(
         await waitForDelay(runtime, 0);
       }
       let savedCount = 0;
-      for (const batch of splitIntoBatches(groups, GROUP_BATCH_SIZE)) {
+      for (const batch of splitIntoBatches(groups, onProgress ? GROUP_BATCH_SIZE : Infinity)) {
         try {
           await writeGroups(account, batch);
         } catch (error) {
+          savedCount += batch.filter(({ id }) => getState().data.groups.has(id)).length;
           if (!isPartialAllowed || savedCount === 0) throw error;
           services.crashReporter.recordError(error);
           break;

@@ -31,6 +31,7 @@ import { readAccount } from './readAccount.ts';
 
 // A save waits for at most one batch of a large pull.
 const WRITE_BATCH_SIZE = 500;
+const STORAGE_CALL_ENTRY_COUNT = 250;
 const LOAD_BATCH_PROPERTY_COUNT = 5;
 
 /**
@@ -109,11 +110,19 @@ export async function openAccount(
     allEntries: readonly (readonly [string, unknown])[],
     writeBatch: (keyedValues: [string, unknown][]) => Promise<void>,
   ): Promise<void> {
-    for (const entries of splitIntoBatches(allEntries, WRITE_BATCH_SIZE)) {
+    // Each state change recomputes the open lists and the map, so all groups of a call make one.
+    for (const entries of splitIntoBatches(allEntries, collection === 'groups' ? Infinity : WRITE_BATCH_SIZE)) {
       assertOpen();
       await enqueueWrite(async () => {
-        await writeBatch(entries.map(([id, value]) => [`${collection}/${id}`, value])).catch(throwWriteError);
-        dispatch(entriesChanged({ collection, entries }));
+        let writtenCount = 0;
+        try {
+          for (const batch of splitIntoBatches(entries, STORAGE_CALL_ENTRY_COUNT)) {
+            await writeBatch(batch.map(([id, value]) => [`${collection}/${id}`, value])).catch(throwWriteError);
+            writtenCount += batch.length;
+          }
+        } finally {
+          if (writtenCount > 0) dispatch(entriesChanged({ collection, entries: entries.slice(0, writtenCount) }));
+        }
       });
     }
   }
