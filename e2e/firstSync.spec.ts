@@ -14,7 +14,8 @@ test('a first sync can be retried, shows its progress, and opens a property befo
       createChange('compartment', createCompartmentPayload(id, { number: `${index + 1}` }));
     await admin.push(Array.from({ length: name === 'Aho' ? 1 : 400 }, createStand));
   }
-  const page = await openDevice({ viewport: SMALL_PHONE_VIEWPORT });
+  // A route that is set while a service worker takes control of the page can miss its requests.
+  const page = await openDevice({ viewport: SMALL_PHONE_VIEWPORT, serviceWorkers: 'block' });
   let blockedPattern = /pull/;
   await page.route('**/sync/pull*', (route) =>
     blockedPattern.test(route.request().url()) ? route.abort() : route.continue(),
