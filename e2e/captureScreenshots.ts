@@ -8,6 +8,7 @@ import { DEMO_PROPERTIES, createStandCollection } from '../dev/demoForest/demoPr
 import { TEST_LOGINS } from '../dev/demoForest/testLogins.ts';
 import {
   chooseChip,
+  getButton,
   getByTestId,
   openOverviewEntry,
   openProperty,
@@ -80,8 +81,8 @@ await pressButton(page, 'Close');
 await openOverviewEntry(page, 'Harvest-ready');
 await saveScreenshot('harvest-list');
 await pressButtons('Back', 'Back');
-await openOverviewEntry(page, 'Offline map');
-await saveScreenshot('offline-map');
+await openOverviewEntry(page, 'Forest plan');
+await saveScreenshot('forest-plan');
 await pressButtons('Back', 'Back');
 await openOverviewEntry(page, 'Proposals');
 await openCard(page, 'proposal');
@@ -97,4 +98,18 @@ await pressButton(page, /Regeneration check/);
 await saveScreenshot('mission');
 await pressButton(page, 'Show on map');
 await saveScreenshot('orthophoto');
+
+await page.reload();
+await page.setViewportSize({ width: 1280, height: 800 });
+await openProperty(page, property.name);
+await saveScreenshot('tablet');
+
+await page.setViewportSize(PHONE_CONTEXT_OPTIONS.viewport);
+await page.reload();
+await openProperty(page, property.name);
+await tapMap(page, compartmentPosition);
+await pressButton(page, 'Measure plot');
+await getButton(page, 'Spruce, 0 stems').click({ clickCount: 18 });
+await getButton(page, 'Birch, 0 stems').click({ clickCount: 5 });
+await saveScreenshot('plot');
 await browser.close();
