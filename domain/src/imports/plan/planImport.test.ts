@@ -152,6 +152,13 @@ describe('CSV import', () => {
     ]);
   });
 
+  it('recognises a saved note whose letters the file has decomposed', () => {
+    const preview = createCsvPreview('number,note\n1,Märkä'.normalize('NFD'));
+    expect(applyImport(preview, createCompartments([{ note: 'Märkä' }])).compartments).toMatchObject([
+      { note: 'Märkä' },
+    ]);
+  });
+
   it('reports an empty cell and a note that it adds below the saved one', () => {
     const plan = applyImport(
       createCsvPreview('number,age,note\n1,,Dry'),

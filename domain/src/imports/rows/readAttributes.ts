@@ -44,7 +44,7 @@ function validateCell(parsed: ParsedCell, field: ImportField): ParsedCell | { er
   if ('error' in parsed || parsed.value === undefined) return parsed;
   const { kind } = getFieldDefinition(field);
   // A long note is shortened later, when it has been joined with the saved one.
-  if (field === 'note') return { value: sanitizeText(String(parsed.value)) };
+  if (field === 'note') return { value: sanitizeText(String(parsed.value).normalize()) };
   const result = compartmentSchema.shape[field].safeParse(parsed.value);
   if (result.success) return { ...parsed, value: result.data };
   return kind === 'list'
