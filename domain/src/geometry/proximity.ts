@@ -27,8 +27,9 @@ function areEdgesWithinDistance(first: Edge, second: Edge, distanceM: number, sc
     [second, first],
   ];
   return (
-    pairs.some(([edge, other]) => other.some((end) => projectOntoSegment(end, ...edge, scale).distanceM <= distanceM)) ||
-    pairs.every(([edge, [start, end]]) => calculateSide(...edge, start) * calculateSide(...edge, end) < 0)
+    pairs.some(([edge, other]) =>
+      other.some((end) => projectOntoSegment(end, ...edge, scale).distanceM <= distanceM),
+    ) || pairs.every(([edge, [start, end]]) => calculateSide(...edge, start) * calculateSide(...edge, end) < 0)
   );
 }
 

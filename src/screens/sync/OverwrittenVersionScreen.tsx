@@ -21,7 +21,11 @@ import { summarizeNotices } from './noticeText.ts';
 import { describeRecords } from './recordDescriptions.ts';
 import { VersionComparison } from './VersionComparison.tsx';
 
-function explainNotices(notices: readonly StoredNotice[], canRestore: boolean, getDisplayNumber: DisplayNumberLookup): string {
+function explainNotices(
+  notices: readonly StoredNotice[],
+  canRestore: boolean,
+  getDisplayNumber: DisplayNumberLookup,
+): string {
   const [{ editorName, createdAt, expiresAt, isRestored, isSideEffect, mergedInto }] = notices;
   if (isRestored) return t('sync:notice.restored');
   if (canRestore) {

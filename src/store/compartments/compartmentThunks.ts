@@ -41,10 +41,13 @@ export function deleteCompartment(compartment: Compartment): AppThunk<Promise<Ap
     const detachedActions = detachOpenActions(compartment.id, records, clock.now());
     const saveVersions = (record: Compartment, actions: Action[]): Promise<unknown> =>
       dispatch(
-        saveRecords([
-          { entity: 'compartment', record },
-          ...actions.map((action) => ({ entity: 'action' as const, record: action })),
-        ], { changedFieldsById: { [record.id]: ['deleted'] } }),
+        saveRecords(
+          [
+            { entity: 'compartment', record },
+            ...actions.map((action) => ({ entity: 'action' as const, record: action })),
+          ],
+          { changedFieldsById: { [record.id]: ['deleted'] } },
+        ),
       );
     await saveVersions({ ...compartment, deleted: true }, detachedActions);
 

@@ -22,7 +22,12 @@ const test = teamTest.extend({
   action: async ({ anna, property }, provide) => {
     const geometry = createRectangle(0, 0, 100, 100);
     const { id } = await anna.save('compartment', createCompartmentPayload(property.id, { number: '9', geometry }));
-    const assortments = ['sawlog', 'pulpwood'].map((grade) => ({ species: 'pine', grade, volumeM3: 100, pricePerM3: 50 }));
+    const assortments = ['sawlog', 'pulpwood'].map((grade) => ({
+      species: 'pine',
+      grade,
+      volumeM3: 100,
+      pricePerM3: 50,
+    }));
     const payload = createActionPayload(property.id, { compartmentIds: [id], assortments, cost: 100 });
     await provide(await anna.save('action', payload));
   },

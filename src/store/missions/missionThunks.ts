@@ -43,7 +43,10 @@ export function shareWaypointFile(mission: FlightMission, file: WaypointFile): A
     // Based on the version in the file, so that the server tells the user if that plan is no longer current.
     const record = { ...mission, state: 'exported' as const };
     await dispatch(
-      saveRecords([{ entity: 'flightMission', record }], { kind: 'sideEffect', changedFieldsById: { [record.id]: ['state'] } }),
+      saveRecords([{ entity: 'flightMission', record }], {
+        kind: 'sideEffect',
+        changedFieldsById: { [record.id]: ['state'] },
+      }),
     );
   };
 }

@@ -54,8 +54,15 @@ test('undoing "Use these figures" restores the measurement, and keeps a later no
 describe.for(SYNC_ORDERS)('when the %s edit syncs first', (order) => {
   test("plots follow a colleague's offline split and merge", async ({ server, anna, property, device, benDevice }) => {
     const saveStand = (number, westM, eastM) =>
-      anna.save('compartment', createCompartmentPayload(property.id, { number, geometry: createRectangle(westM, 0, eastM, 100) }));
-    const [large, small, divided] = [await saveStand('7', 0, 200), await saveStand('8', 200, 300), await saveStand('9', 300, 600)];
+      anna.save(
+        'compartment',
+        createCompartmentPayload(property.id, { number, geometry: createRectangle(westM, 0, eastM, 100) }),
+      );
+    const [large, small, divided] = [
+      await saveStand('7', 0, 200),
+      await saveStand('8', 200, 300),
+      await saveStand('9', 300, 600),
+    ];
     const savePlot = (stand, note, eastM?) =>
       device.saveRecord('samplePlot', {
         ...createPlotPayload(stand),
@@ -66,13 +73,16 @@ describe.for(SYNC_ORDERS)('when the %s edit syncs first', (order) => {
     await editConcurrently(
       { server, device, benDevice },
       order,
-      () => Promise.all([savePlot(small, 'located', 250), savePlot(small, 'unlocated'), savePlot(divided, 'east', 550)]),
+      () =>
+        Promise.all([savePlot(small, 'located', 250), savePlot(small, 'unlocated'), savePlot(divided, 'east', 550)]),
       async () => {
         const getStand = ({ id }) => benDevice.getRecord('compartment', id);
         await benDevice.dispatch(saveMergedCompartment([large, small].map(getStand)));
         const records = selectRelinkableRecords(benDevice.state, property.id);
         const line = parsePath('500,-10 500,110');
-        await benDevice.dispatch(saveSplitEdits(splitCompartment(getStand(divided), line, records, randomUUID, new Date())));
+        await benDevice.dispatch(
+          saveSplitEdits(splitCompartment(getStand(divided), line, records, randomUUID, new Date())),
+        );
       },
     );
     const placements = selectPropertyRecords(device.state, 'compartment', property.id).flatMap((stand) =>

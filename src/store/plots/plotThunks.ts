@@ -33,7 +33,8 @@ export function createSamplePlot(
 function selectPlotCompartmentId(state: RootState, { propertyId, compartmentId, geometry }: SamplePlot): string | null {
   const linked = selectRecord(state, 'compartment', compartmentId ?? '');
   if (linked && (!geometry || containsPosition(linked.geometry, geometry.coordinates))) return linked.id;
-  const containingId = geometry && findLinkedCompartmentId(geometry, selectPropertyRecords(state, 'compartment', propertyId));
+  const containingId =
+    geometry && findLinkedCompartmentId(geometry, selectPropertyRecords(state, 'compartment', propertyId));
   if (containingId || linked || !compartmentId) return containingId ?? compartmentId;
   const getCompartment: CompartmentLookup = (id) => selectRecordVersion(state, 'compartment', id);
   const version = getLayoutVersion(getCompartment(compartmentId) ?? { layoutChanges: [] });
@@ -42,7 +43,9 @@ function selectPlotCompartmentId(state: RootState, { propertyId, compartmentId, 
 
 /** Returns a new array on every call. */
 export function selectCompartmentPlots(state: RootState, { id, propertyId }: Compartment): SamplePlot[] {
-  return selectPropertyRecords(state, 'samplePlot', propertyId).filter((plot) => selectPlotCompartmentId(state, plot) === id);
+  return selectPropertyRecords(state, 'samplePlot', propertyId).filter(
+    (plot) => selectPlotCompartmentId(state, plot) === id,
+  );
 }
 
 export function saveSamplePlot(plot: SamplePlot, isNew: boolean): AppThunk {

@@ -5,7 +5,11 @@ import { expect } from 'vitest';
 import { importRows } from '@latvus/domain/imports/test/importFixtures.ts';
 import { PHOTO_ENTITIES } from '@latvus/domain/records/entityAccess.ts';
 
-import { createCompartmentPayload, createDamagePayload, createSuggestionPayload } from '../../../dev/test/recordPayloads.ts';
+import {
+  createCompartmentPayload,
+  createDamagePayload,
+  createSuggestionPayload,
+} from '../../../dev/test/recordPayloads.ts';
 import { selectOpenSuggestions } from '../damage/suggestionThunks.ts';
 import { countUndoEdits, saveImport, undoLastImport } from '../exchange/importHistory.ts';
 import { storePhoto } from '../media/photoThunks.ts';
@@ -42,7 +46,11 @@ test.for(PHOTO_ENTITIES)(
   },
 );
 
-test('a suggestion that arrives for a property that is not loaded is there offline', async ({ anna, device, property }) => {
+test('a suggestion that arrives for a property that is not loaded is there offline', async ({
+  anna,
+  device,
+  property,
+}) => {
   await device.restartOnPropertyList();
   const { id } = await anna.save('damageSuggestion', createSuggestionPayload(property.id));
   await device.completeSync();

@@ -133,7 +133,15 @@ test('storage format 2 opens whole, and is left unchanged', async () => {
 
   await device.dispatch(loadProperties('all'));
   const { state } = device;
-  const recordCounts = { property: 2, compartment: 2, damageSuggestion: 1, samplePlot: 1, siteMarker: 1, action: 1, priceList: 1 };
+  const recordCounts = {
+    property: 2,
+    compartment: 2,
+    damageSuggestion: 1,
+    samplePlot: 1,
+    siteMarker: 1,
+    action: 1,
+    priceList: 1,
+  };
   for (const [entity, recordCount] of Object.entries(recordCounts)) {
     const records = selectRecords(state, entity);
     expect(records).toHaveLength(recordCount);

@@ -150,7 +150,10 @@ test.for(['manifests', 'records'])(
   async (collection, { device, property, compartment }) => {
     const { rows } = device.deviceState;
     device.setConnected(false);
-    rows.set([...rows.keys()].find((key) => key.includes(`/${collection}/`)), '{');
+    rows.set(
+      [...rows.keys()].find((key) => key.includes(`/${collection}/`)),
+      '{',
+    );
     await device.restartOnPropertyList();
     expect([device.services.crashReporter.recordedErrors.length, device.status.lastSyncedAt]).toEqual([1, null]);
 
