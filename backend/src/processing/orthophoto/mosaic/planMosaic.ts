@@ -11,12 +11,8 @@ const MIN_ZOOM = 18;
 const MAX_ZOOM = 24;
 /** Bounds the GeoTIFF's tile index when a few photos are spread over kilometres. */
 const MAX_EXTENT_TILE_COUNT = 2 ** 22;
-/** Each block decodes its photos again, so large photos get large blocks. */
-const BLOCK_SIZES = [
-  { minPixelCount: 11e6, sizeTiles: 16 },
-  { minPixelCount: 4e6, sizeTiles: 8 },
-  { minPixelCount: 0, sizeTiles: 4 },
-];
+/** Each block decodes its photos again, so large photos get large blocks. With 16 tiles a side, four threads exceed 2 GiB. */
+const LARGE_PHOTO_PIXEL_COUNT = 6e6;
 
 /** A square of `sizeTiles` tiles a side whose top left tile is (x, y). Its scene has only the views that reach it. */
 export interface Block {
@@ -54,7 +50,7 @@ export function planMosaic(scene: Scene): MosaicPlan {
   const tileBounds = calculateTileBounds(scene, extent, zoom);
 
   const pixelCount = calculateMedian(views.map(({ photo }) => photo.widthPx * photo.heightPx));
-  const [{ sizeTiles }] = BLOCK_SIZES.filter(({ minPixelCount }) => pixelCount >= minPixelCount);
+  const sizeTiles = pixelCount > LARGE_PHOTO_PIXEL_COUNT ? 8 : 4;
   const blocks = new Map<string, Block>();
   for (const view of views) {
     const [left, top, right, bottom] = calculateTileBounds(scene, view.footprint, zoom);
