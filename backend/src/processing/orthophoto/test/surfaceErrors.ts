@@ -3,7 +3,7 @@ import proj4 from 'proj4';
 
 import { calculateMedian } from '../math/statistics.ts';
 
-/** The surface GeoTIFF's signed error at each of `points`, after removing the median error. */
+/** The surface GeoTIFF's signed error at each of `points`, after removing the median error; -Infinity where it has no data. */
 export async function measureSurfaceErrorsM(geoTiffBytes: Uint8Array, points) {
   const image = await (await fromArrayBuffer(Uint8Array.from(geoTiffBytes).buffer)).getImage();
   const [elevationsM] = await image.readRasters();
@@ -11,7 +11,8 @@ export async function measureSurfaceErrorsM(geoTiffBytes: Uint8Array, points) {
     const [column, row] = proj4('EPSG:3857', [longitude, latitude]).map((value, axis) =>
       Math.floor((value - image.getOrigin()[axis]) / image.getResolution()[axis]),
     );
-    return elevationsM[row * image.getWidth() + column] - elevationM;
+    const measuredM = elevationsM[row * image.getWidth() + column];
+    return measuredM === image.getGDALNoData() ? -Infinity : measuredM - elevationM;
   });
   const offsetM = calculateMedian(errorsM);
   return errorsM.map((errorM) => errorM - offsetM);
