@@ -1,4 +1,5 @@
 // Entry point of the WebAssembly module. The caller owns all memory above the static data; nothing here allocates.
+export { deflateColorTile } from './deflate';
 export { describeKeypoint } from './descriptor';
 export { detectExtrema } from './extrema';
 export { calculateSignatures, searchBySignature, searchByWindow, widenBytes } from './matching';
@@ -6,4 +7,4 @@ export { findOrientations } from './orientation';
 export { blurImage, convertToLuminance, downsampleImage } from './scaleSpace';
 export { factorizeSkyline } from './skyline';
 export { matchSemiGlobally, transformCensus } from './stereo';
-export { accumulateWarpedImage } from './warp';
+export { accumulateCells, warpCells } from './warp';

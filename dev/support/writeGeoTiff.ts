@@ -1,5 +1,7 @@
+import { buildKernels } from '@latvus/backend/processing/orthophoto/kernels/buildKernels.ts';
 import { GEOTIFF_TILE_SIZE_PX, type GeoTiffLayout } from '@latvus/backend/processing/raster/geoTiff/geoTiffFields.ts';
 import {
+  appendGeoTiffTile,
   createEmptyTile,
   encodeGeoTiffTile,
   type Pixels,
@@ -8,9 +10,10 @@ import {
 } from '@latvus/backend/processing/raster/geoTiff/geoTiffWriter.ts';
 
 /** Writes a raster that is wholly in memory. */
-export function writeGeoTiff(filePath: string, layout: GeoTiffLayout, pixels: Pixels): Promise<void> {
+export async function writeGeoTiff(filePath: string, layout: GeoTiffLayout, pixels: Pixels): Promise<void> {
+  await buildKernels();
   const bytes = new Uint8Array(pixels.buffer, pixels.byteOffset, pixels.byteLength);
-  return streamGeoTiff(filePath, layout, async (writeTile) => {
+  return streamGeoTiff(filePath, layout, (output) => {
     for (let top = 0; top < layout.heightPx; top += GEOTIFF_TILE_SIZE_PX) {
       for (let left = 0; left < layout.widthPx; left += GEOTIFF_TILE_SIZE_PX) {
         const tile = createEmptyTile(layout);
@@ -20,7 +23,7 @@ export function writeGeoTiff(filePath: string, layout: GeoTiffLayout, pixels: Pi
           const offset = ((top + row) * layout.widthPx + left) * 4;
           tileBytes.set(bytes.subarray(offset, offset + rowBytes), row * TILE_ROW_BYTES);
         }
-        await writeTile(left / GEOTIFF_TILE_SIZE_PX, top / GEOTIFF_TILE_SIZE_PX, encodeGeoTiffTile(tile));
+        appendGeoTiffTile(output, left / GEOTIFF_TILE_SIZE_PX, top / GEOTIFF_TILE_SIZE_PX, encodeGeoTiffTile(tile));
       }
     }
   });

@@ -3,10 +3,11 @@ import { readFileSync } from 'node:fs';
 import { getKernelsPath } from './buildKernels.ts';
 
 type KernelName =
-  | 'accumulateWarpedImage'
+  | 'accumulateCells'
   | 'blurImage'
   | 'calculateSignatures'
   | 'convertToLuminance'
+  | 'deflateColorTile'
   | 'describeKeypoint'
   | 'detectExtrema'
   | 'downsampleImage'
@@ -16,6 +17,7 @@ type KernelName =
   | 'searchBySignature'
   | 'searchByWindow'
   | 'transformCensus'
+  | 'warpCells'
   | 'widenBytes';
 
 /** backend/assembly documents the parameters. A pointer is the `byteOffset` of an array from `allocateArray`. */

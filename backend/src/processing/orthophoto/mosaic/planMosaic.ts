@@ -11,7 +11,7 @@ const MIN_ZOOM = 18;
 const MAX_ZOOM = 24;
 /** Bounds the GeoTIFF's tile index when a few photos are spread over kilometres. */
 const MAX_EXTENT_TILE_COUNT = 2 ** 22;
-/** Each block decodes its photos again, so large photos get large blocks. With 16 tiles a side, four threads exceed 2 GiB. */
+/** Large photos get large blocks, which makes a few blocks for each photo at any size. */
 const LARGE_PHOTO_PIXEL_COUNT = 6e6;
 
 /** A square of `sizeTiles` tiles a side whose top left tile is (x, y). Its scene has only the views that reach it. */

@@ -1,50 +1,70 @@
+import { closeSync, openSync, readSync, unlinkSync } from 'node:fs';
+
+import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 import { TILE_SIZE_PX } from '@latvus/domain/geometry/webMercator.ts';
 import type { TileAddress } from '@latvus/domain/layers/tileAddress.ts';
 
-import { encodeGeoTiffTile } from '../../raster/geoTiff/geoTiffWriter.ts';
+import { appendGeoTiffTile, encodeGeoTiffTile, type GeoTiffOutput } from '../../raster/geoTiff/geoTiffWriter.ts';
 import { buildTileTree } from '../../raster/tiles/buildTileTree.ts';
 import { isTransparent, writePhotoTile } from '../../raster/tiles/tileFiles.ts';
+import { allocateArray, getKernels, runWithKernelMemory } from '../kernels/kernels.ts';
+import { type Fragment, getWarpedCellBytes } from './fragment.ts';
 import type { Block } from './planMosaic.ts';
-import { renderBlock } from './renderBlock.ts';
 
-const TILE_ROW_BYTES = 4 * TILE_SIZE_PX;
-const tilePixels = new Uint8Array(TILE_SIZE_PX * TILE_ROW_BYTES);
-
-interface GeoTiffTile extends TileAddress {
-  bytes: Uint8Array;
-}
-
-/** Returns a reused buffer, or null for a transparent tile. */
-function extractTile(block: Block, blockPixels: Uint8Array, tile: TileAddress): Uint8Array | null {
-  for (let row = 0; row < TILE_SIZE_PX; row++) {
-    const offset = (((tile.y - block.y) * TILE_SIZE_PX + row) * block.sizeTiles + tile.x - block.x) * TILE_ROW_BYTES;
-    tilePixels.set(blockPixels.subarray(offset, offset + TILE_ROW_BYTES), row * TILE_ROW_BYTES);
-  }
-  return isTransparent(tilePixels) ? null : tilePixels;
-}
-
-/**
- * Renders `block` and writes its map tiles to `directory`, down to the zoom at which it is one tile.
- * Returns the top zoom's tiles encoded for the GeoTIFF.
- */
-export async function writeBlockTiles({
-  directory,
-  block,
-}: {
+export interface MosaicOutput {
+  /** Receives the map tiles. */
   directory: string;
+  geoTiff: GeoTiffOutput;
+  /** The extent of `geoTiff`, in tile units at the top zoom. */
+  tileBounds: Bounds;
+}
+
+const tilePixels = new Uint8Array(4 * TILE_SIZE_PX ** 2);
+
+/** Writes the sum of the cells that `fragments` have in the block's tile `tileIndex` to `output`. */
+function composeTile(fragments: Fragment[], tileIndex: number, output: Uint8Array): void {
+  runWithKernelMemory(() => {
+    const tile = allocateArray(Uint8Array, output.length).fill(0);
+    for (const fragment of fragments) {
+      const startCell = fragment.tileStartCells[tileIndex];
+      const cellCount = fragment.tileStartCells[tileIndex + 1] - startCell;
+      if (cellCount === 0) continue;
+      const cells = allocateArray(Uint8Array, cellCount * getWarpedCellBytes(fragment));
+      const descriptor = openSync(fragment.pixelPath, 'r');
+      try {
+        readSync(descriptor, cells, { position: startCell * getWarpedCellBytes(fragment) });
+      } finally {
+        closeSync(descriptor);
+      }
+      getKernels().accumulateCells(cells.byteOffset, cellCount, fragment.cellSizePx, tile.byteOffset);
+    }
+    output.set(tile);
+  });
+}
+
+interface BlockInput {
+  output: MosaicOutput;
   block: Block;
-}): Promise<GeoTiffTile[]> {
+  fragments: Fragment[];
+}
+
+/** Writes the tiles of `block`, down to the zoom at which it is one tile, and deletes its warped `fragments`. */
+export async function writeBlockTiles({ output, block, fragments }: BlockInput): Promise<void> {
+  const {
+    directory,
+    geoTiff,
+    tileBounds: [left, top, right, bottom],
+  } = output;
   const { zoom, x, y, sizeTiles } = block;
   const root = { zoom: zoom - Math.log2(sizeTiles), x: x / sizeTiles, y: y / sizeTiles };
-  const blockPixels = await renderBlock(block);
-  const geoTiffTiles: GeoTiffTile[] = [];
   const writeLeaf = async (tile: TileAddress): Promise<Int32Array | null> => {
-    const pixels = extractTile(block, blockPixels, tile);
-    if (!pixels) return null;
-    geoTiffTiles.push({ ...tile, bytes: encodeGeoTiffTile(pixels) });
-    await writePhotoTile(directory, tile, pixels);
-    return new Int32Array(pixels.buffer);
+    if (tile.x < left || tile.x >= right || tile.y < top || tile.y >= bottom) return null;
+    composeTile(fragments, (tile.y - y) * sizeTiles + tile.x - x, tilePixels);
+    if (isTransparent(tilePixels)) return null;
+    appendGeoTiffTile(geoTiff, tile.x - left, tile.y - top, encodeGeoTiffTile(tilePixels));
+    await writePhotoTile(directory, tile, tilePixels);
+    return new Int32Array(tilePixels.buffer);
   };
   await buildTileTree({ directory, root, leafZoom: zoom }, writeLeaf, writePhotoTile);
-  return geoTiffTiles;
+  for (const { pixelPath } of fragments) unlinkSync(pixelPath);
 }

@@ -19,6 +19,8 @@ import { type Reconstruction, reconstructScene } from './reconstructScene.ts';
 import { readCacheEntry, writeCacheEntry } from './stageCache.ts';
 
 export { downsampleTileTree } from '../../raster/tiles/downsampleTileTree.ts';
+export { createFragments } from '../mosaic/createFragments.ts';
+export { warpFragments } from '../mosaic/warpFragments.ts';
 export { writeBlockTiles } from '../mosaic/writeBlockTiles.ts';
 
 // libvips would keep decoded photos and their files open for reuse, which never happens here.

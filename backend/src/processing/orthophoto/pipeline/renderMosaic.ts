@@ -1,17 +1,27 @@
+import { mkdtemp } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { EQUATOR_LENGTH_M, TILE_SIZE_PX, unprojectFromWorld } from '@latvus/domain/geometry/webMercator.ts';
 import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 
+import { removeDirectory } from '../../../platform/dataDirectories.ts';
 import type { GeoTiffLayout } from '../../raster/geoTiff/geoTiffFields.ts';
 import { streamGeoTiff } from '../../raster/geoTiff/geoTiffWriter.ts';
 import { buildMissingZooms } from '../../raster/pipeline/buildTilePyramid.ts';
 import type { TileSet } from '../../raster/tiles/tileSet.ts';
 import { GEOTIFF_FILE_NAME } from '../outputFiles.ts';
-import type { MosaicPlan } from '../mosaic/planMosaic.ts';
+import type { Fragment } from '../mosaic/fragment.ts';
+import { type Batch, planBatches } from '../mosaic/planBatches.ts';
+import type { Block, MosaicPlan } from '../mosaic/planMosaic.ts';
 import type { Scene } from '../mosaic/scene.ts';
+import type { MosaicOutput } from '../mosaic/writeBlockTiles.ts';
 import { convertLocalToWorld } from '../photos/localFrame.ts';
 import { getOrthophotoPool, type PipelineContext, runStage } from './pipelineContext.ts';
+
+const START_PCT = 70;
+const END_PCT = 95;
+/** A larger batch keeps more fragments on disk, and a smaller one leaves threads idle more often. */
+const BATCH_VIEWS_PER_THREAD = 16;
 
 function createGeoTiffLayout({ zoom, tileBounds: [left, top, right, bottom] }: MosaicPlan): GeoTiffLayout {
   const tileSize = EQUATOR_LENGTH_M / 2 ** zoom;
@@ -32,6 +42,34 @@ function calculateGeographicBounds({ frame, extent: [minX, minY, maxX, maxY] }: 
   return [west, south, east, north];
 }
 
+async function renderBlocks(
+  context: PipelineContext,
+  batches: Batch[],
+  fragmentDirectory: string,
+  output: MosaicOutput,
+): Promise<void> {
+  const pool = getOrthophotoPool();
+  const fragmentsByBlock = new Map<Block, Fragment[]>();
+  const stagePct = (END_PCT - START_PCT) / (3 * batches.length);
+  let progressPct = START_PCT;
+  const advanceProgress = (): [number, number] => [progressPct, (progressPct += stagePct)];
+
+  for (const { startedBlocks, photos, completedBlocks } of batches) {
+    await runStage(context, advanceProgress(), startedBlocks, async (block) => {
+      fragmentsByBlock.set(block, await pool.runTask('createFragments', { fragmentDirectory, block }));
+    });
+    const pendingFragments = [...fragmentsByBlock.values()].flat();
+    await runStage(context, advanceProgress(), photos, async ({ id, filePath }) => {
+      const fragments = pendingFragments.filter(({ photoId }) => photoId === id);
+      if (fragments.length > 0) await pool.runTask('warpFragments', { filePath, fragments });
+    });
+    await runStage(context, advanceProgress(), completedBlocks, async (block) => {
+      await pool.runTask('writeBlockTiles', { output, block, fragments: fragmentsByBlock.get(block) ?? [] });
+      fragmentsByBlock.delete(block);
+    });
+  }
+}
+
 /** Writes the tiles of every zoom and the GeoTIFF to `directory`. */
 export async function renderMosaic(
   context: PipelineContext,
@@ -39,14 +77,15 @@ export async function renderMosaic(
   plan: MosaicPlan,
   directory: string,
 ): Promise<TileSet> {
-  const [left, top, right, bottom] = plan.tileBounds;
-  await streamGeoTiff(join(directory, GEOTIFF_FILE_NAME), createGeoTiffLayout(plan), (writeTile) =>
-    runStage(context, [70, 95], plan.blocks, async (block) => {
-      for (const { x, y, bytes } of await getOrthophotoPool().runTask('writeBlockTiles', { directory, block })) {
-        if (x >= left && x < right && y >= top && y < bottom) await writeTile(x - left, y - top, bytes);
-      }
-    }),
-  );
+  const batches = planBatches(scene, plan.blocks, BATCH_VIEWS_PER_THREAD * getOrthophotoPool().threadCount);
+  const fragmentDirectory = await mkdtemp(join(context.cacheDirectory, 'fragments-'));
+  try {
+    await streamGeoTiff(join(directory, GEOTIFF_FILE_NAME), createGeoTiffLayout(plan), (geoTiff) =>
+      renderBlocks(context, batches, fragmentDirectory, { directory, geoTiff, tileBounds: plan.tileBounds }),
+    );
+  } finally {
+    await removeDirectory(fragmentDirectory);
+  }
   return buildMissingZooms(getOrthophotoPool(), directory, {
     bounds: calculateGeographicBounds(scene),
     maxZoom: plan.zoom,

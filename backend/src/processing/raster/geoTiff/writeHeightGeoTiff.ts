@@ -2,7 +2,7 @@ import { EQUATOR_LENGTH_M } from '@latvus/domain/geometry/webMercator.ts';
 
 import type { PixelWindow } from '../pixelFile.ts';
 import { GEOTIFF_TILE_SIZE_PX, type GeoTiffLayout } from './geoTiffFields.ts';
-import { encodeGeoTiffTile, streamGeoTiff } from './geoTiffWriter.ts';
+import { appendGeoTiffTile, encodeGeoTiffTile, streamGeoTiff } from './geoTiffWriter.ts';
 
 export const HEIGHT_NO_DATA_VALUE = -9999;
 
@@ -23,7 +23,7 @@ export function writeHeightGeoTiff(
     noDataValue: HEIGHT_NO_DATA_VALUE,
   };
   const size = GEOTIFF_TILE_SIZE_PX;
-  return streamGeoTiff(filePath, layout, async (writeTile) => {
+  return streamGeoTiff(filePath, layout, (output) => {
     for (let tileTop = 0; tileTop < heightPx; tileTop += size) {
       for (let tileLeft = 0; tileLeft < widthPx; tileLeft += size) {
         const tile = new Float32Array(size * size).fill(HEIGHT_NO_DATA_VALUE);
@@ -33,7 +33,7 @@ export function writeHeightGeoTiff(
             if (!Number.isNaN(heightM)) tile[row * size + column] = heightM;
           }
         }
-        await writeTile(tileLeft / size, tileTop / size, encodeGeoTiffTile(tile));
+        appendGeoTiffTile(output, tileLeft / size, tileTop / size, encodeGeoTiffTile(tile));
       }
     }
   });

@@ -1,0 +1,151 @@
+import { appendFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
+import { TILE_SIZE_PX } from '@latvus/domain/geometry/webMercator.ts';
+
+import { projectPoint } from '../cameras/camera.ts';
+import { sampleGrid } from '../math/grid.ts';
+import type { Point } from '../math/pointIndex.ts';
+import { type ImageSize, limitSize } from '../photos/decodePhoto.ts';
+import { calculateBlendWeights } from './blendWeights.ts';
+import { createBlockMesh, type Mesh } from './blockMesh.ts';
+import { CELL_LENGTH, type Fragment, VERTEX_LENGTH } from './fragment.ts';
+import type { Block } from './planMosaic.ts';
+import { calculatePhotoResolutionM, type View } from './scene.ts';
+
+/** A photo with more pixels than this across one output pixel is reduced while it is decoded. */
+const MAX_MINIFICATION = 1.6;
+
+/** Returns, for each tile of the block, the top left vertices of the cells that have one of `vertexIndices` as a corner. */
+function listCellsByTile({ cellCount, cellSizePx }: Mesh, vertexIndices: number[]): number[][] {
+  const tileShift = Math.log2(TILE_SIZE_PX / cellSizePx);
+  const sizeTiles = cellCount >> tileShift;
+  const cellsByTile = Array.from({ length: sizeTiles ** 2 }, (): number[] => []);
+  const isListed = new Uint8Array((cellCount + 1) ** 2);
+  for (const vertex of vertexIndices) {
+    const vertexRow = Math.floor(vertex / (cellCount + 1));
+    const vertexColumn = vertex - vertexRow * (cellCount + 1);
+    for (let row = Math.max(0, vertexRow - 1); row <= vertexRow && row < cellCount; row++) {
+      for (let column = Math.max(0, vertexColumn - 1); column <= vertexColumn && column < cellCount; column++) {
+        const topLeft = row * (cellCount + 1) + column;
+        if (isListed[topLeft]) continue;
+        isListed[topLeft] = 1;
+        cellsByTile[(row >> tileShift) * sizeTiles + (column >> tileShift)].push(topLeft);
+      }
+    }
+  }
+  return cellsByTile;
+}
+
+interface Submesh {
+  cells: Int32Array;
+  tileStartCells: number[];
+  /** The index in the block's mesh of each vertex that `cells` refer to. */
+  meshIndices: number[];
+}
+
+/** Selects the cells around `vertexIndices`, which become the submesh's first vertices. */
+function selectSubmesh(mesh: Mesh, vertexIndices: number[]): Submesh {
+  const rowLength = mesh.cellCount + 1;
+  const meshIndices: number[] = [];
+  const submeshIndices = new Int32Array(rowLength ** 2).fill(-1);
+  const addVertex = (vertex: number): number => {
+    if (submeshIndices[vertex] < 0) submeshIndices[vertex] = meshIndices.push(vertex) - 1;
+    return submeshIndices[vertex];
+  };
+  vertexIndices.forEach(addVertex);
+
+  const cellsByTile = listCellsByTile(mesh, vertexIndices);
+  const tileStartCells = [0];
+  cellsByTile.forEach(({ length }, tileIndex) => tileStartCells.push(tileStartCells[tileIndex] + length));
+  const cells = new Int32Array(CELL_LENGTH * tileStartCells[cellsByTile.length]);
+  let offset = 0;
+  for (const tileCells of cellsByTile) {
+    for (const topLeft of tileCells) {
+      const row = Math.floor(topLeft / rowLength);
+      const x = ((topLeft - row * rowLength) * mesh.cellSizePx) % TILE_SIZE_PX;
+      const y = (row * mesh.cellSizePx) % TILE_SIZE_PX;
+      cells[offset++] = 4 * (y * TILE_SIZE_PX + x);
+      cells[offset++] = addVertex(topLeft);
+      cells[offset++] = addVertex(topLeft + 1);
+      cells[offset++] = addVertex(topLeft + rowLength);
+      cells[offset++] = addVertex(topLeft + rowLength + 1);
+    }
+  }
+  return { cells, tileStartCells, meshIndices };
+}
+
+/** Returns the kernel's vertices, with no weight, for `view` decoded at `size`. */
+function projectVertices(
+  { vertices }: Mesh,
+  meshIndices: number[],
+  { camera, gains }: View,
+  size: ImageSize,
+): Float32Array {
+  const projected = new Float32Array(VERTEX_LENGTH * meshIndices.length);
+  const point: Point = [NaN, NaN];
+  for (let index = 0, offset = 0; index < meshIndices.length; index++, offset += VERTEX_LENGTH) {
+    const vertex = meshIndices[index];
+    projectPoint(camera, vertices[3 * vertex], vertices[3 * vertex + 1], vertices[3 * vertex + 2], point);
+    projected[offset] = (point[0] / camera.widthPx + 0.5) * size.widthPx - 0.5;
+    projected[offset + 1] = (point[1] / camera.heightPx + 0.5) * size.heightPx - 0.5;
+    for (let channel = 0; channel < 3; channel++) {
+      projected[offset + 4 + channel] = gains ? sampleGrid(gains[channel], point[0], point[1]) : 1;
+    }
+  }
+  return projected;
+}
+
+function calculateSourceBounds(vertices: Float32Array): Bounds {
+  const bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
+  for (let offset = 0; offset < vertices.length; offset += VERTEX_LENGTH) {
+    for (let axis = 0; axis < 2; axis++) {
+      bounds[axis] = Math.min(bounds[axis], vertices[offset + axis]);
+      bounds[axis + 2] = Math.max(bounds[axis + 2], vertices[offset + axis]);
+    }
+  }
+  return bounds;
+}
+
+/** Divides `block` between its photos, and writes the mesh of each one's fragment to `fragmentDirectory`. */
+export function createFragments({ fragmentDirectory, block }: { fragmentDirectory: string; block: Block }): Fragment[] {
+  const { views, flightHeightM } = block.scene;
+  const mesh = createBlockMesh(block);
+  const { cellSizePx, pixelSizeM } = mesh;
+  const { viewWeights, edgeDistancesM } = calculateBlendWeights(
+    block.scene,
+    mesh.vertices,
+    2 * cellSizePx * pixelSizeM,
+  );
+
+  return views.flatMap((view, viewIndex) => {
+    const { vertexIndices, weights } = viewWeights[viewIndex];
+    if (weights.length === 0) return [];
+    const sideM = Math.max(view.photo.widthPx, view.photo.heightPx) * calculatePhotoResolutionM(view, flightHeightM);
+    const sourceSize = limitSize(view.photo, (MAX_MINIFICATION * sideM) / pixelSizeM);
+    const { cells, tileStartCells, meshIndices } = selectSubmesh(mesh, vertexIndices);
+    const vertices = projectVertices(mesh, meshIndices, view, sourceSize);
+    weights.forEach((weight, index) => {
+      // Alpha saturates one pixel inside the mosaic, which antialiases its edge.
+      const alpha = 255 * Math.min(edgeDistancesM[vertexIndices[index]] / pixelSizeM, 2 * cellSizePx);
+      vertices[VERTEX_LENGTH * index + 2] = weight;
+      vertices[VERTEX_LENGTH * index + 3] = weight * alpha;
+    });
+
+    const basePath = join(fragmentDirectory, `${block.x}-${block.y}-${viewIndex}`);
+    const fragment: Fragment = {
+      photoId: view.photo.id,
+      sourceSize,
+      sourceBounds: calculateSourceBounds(vertices),
+      cellSizePx,
+      cellCount: cells.length / CELL_LENGTH,
+      tileStartCells,
+      meshPath: `${basePath}.mesh`,
+      pixelPath: `${basePath}.pixels`,
+    };
+    writeFileSync(fragment.meshPath, cells);
+    appendFileSync(fragment.meshPath, new Uint8Array(vertices.buffer));
+    return fragment;
+  });
+}

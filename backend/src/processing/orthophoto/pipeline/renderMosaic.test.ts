@@ -1,0 +1,79 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import sharp, { type Sharp } from 'sharp';
+import { beforeAll, expect, test } from 'vitest';
+
+import { createTestDirectory } from '../../../../../dev/test/scratchDirectories.ts';
+import { type Camera, createNadirRotation } from '../cameras/camera.ts';
+import { buildKernels } from '../kernels/buildKernels.ts';
+import type { Point } from '../math/pointIndex.ts';
+import { createApproximateScene } from '../mosaic/approximateScene.ts';
+import { planMosaic } from '../mosaic/planMosaic.ts';
+import type { Scene } from '../mosaic/scene.ts';
+import { GEOTIFF_FILE_NAME } from '../outputFiles.ts';
+import { convertLocalToWorld } from '../photos/localFrame.ts';
+import { createCamera, createExactSurvey } from '../test/simulatedFlight.ts';
+import { createFlatImage } from '../test/testPhotos.ts';
+import { renderMosaic } from './renderMosaic.ts';
+
+beforeAll(buildKernels);
+
+async function createScene(cameras: Camera[], image: Sharp) {
+  const filePath = join(createTestDirectory(), 'photo.png');
+  await image.removeAlpha().toFile(filePath);
+  const survey = createExactSurvey(cameras);
+  for (const photo of survey.photos) photo.filePath = filePath;
+  return createApproximateScene(survey, cameras, 100);
+}
+
+/** Returns a function that reads the RGBA of the GeoTIFF at a point of the local frame. */
+async function renderScene(scene: Scene, cacheDirectory = createTestDirectory()) {
+  const directory = createTestDirectory();
+  const plan = planMosaic(scene);
+  await renderMosaic({ cacheDirectory }, scene, plan, directory);
+  const { data, info } = await sharp(join(directory, GEOTIFF_FILE_NAME)).raw().toBuffer({ resolveWithObject: true });
+  return (point: Point) => {
+    const [x, y] = convertLocalToWorld(scene.frame, point).map((coordinate, axis) =>
+      Math.floor(256 * (coordinate * 2 ** plan.zoom - plan.tileBounds[axis])),
+    );
+    return [...data.subarray(4 * (y * info.width + x)).subarray(0, 4)];
+  };
+}
+
+test('draws a treetop above its stem and nothing outside the photo, and applies gains without clipping', async () => {
+  // The top edge faces east. At 75 m below the camera, 448 px above the image centre is 30 m east.
+  const cameras = [createCamera([0, 0, -100], { rotation: createNadirRotation(Math.PI / 2) })];
+  const treetop = { input: await createFlatImage(4, 4, '#f00').png().toBuffer(), left: 798, top: 150 };
+  const scene = await createScene(cameras, createFlatImage(1600, 1200).composite([treetop]));
+  scene.surface.values.fill(-25);
+
+  const readPixel = await renderScene(scene);
+  expect(readPixel([30, 0])).toEqual([255, 0, 0, 255]);
+  expect(readPixel([30.4, 0])).toEqual([60, 120, 60, 255]);
+  expect(readPixel([41, 0])[3]).toBe(0);
+
+  scene.views[0].gains = [2, 4, 0.5].map((gain) => ({ ...scene.surface, values: new Float32Array(4).fill(gain) }));
+  expect((await renderScene(scene))([0, 0])).toEqual([98, 206, 34, 255]);
+});
+
+test('leaves no seam between photos, tiles or blocks, and no fragment on disk', async () => {
+  const cameras = [0, 1, 2, 3].map((index) =>
+    createCamera([40 * index, 30 * index, -100], { rotation: createNadirRotation(index) }),
+  );
+  const cacheDirectory = createTestDirectory();
+  const readPixel = await renderScene(await createScene(cameras, createFlatImage(1600, 1200)), cacheDirectory);
+
+  const errors = Array.from({ length: 3000 }, (_, step) => readPixel([0.04 * step, 0.03 * step])).flatMap((pixel) =>
+    [60, 120, 60, 255].map((expected, channel) => Math.abs(pixel[channel] - expected)),
+  );
+  expect(Math.max(...errors)).toBeLessThanOrEqual(1);
+  expect(readdirSync(cacheDirectory)).toEqual([]);
+});
+
+test('deletes the fragments when a photo cannot be decoded', async () => {
+  const scene = await createScene([createCamera([0, 0, -100])], createFlatImage());
+  scene.views[0].photo.filePath += '.missing';
+  const cacheDirectory = createTestDirectory();
+  await expect(renderScene(scene, cacheDirectory)).rejects.toThrow('photo.png.missing');
+  expect(readdirSync(cacheDirectory)).toEqual([]);
+});
