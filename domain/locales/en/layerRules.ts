@@ -73,7 +73,7 @@ export default {
   sourceUnavailable: 'The map service behind this layer does not answer. Try again later.',
   processing: 'This layer is being replaced. Change it when the new version is ready.',
   canopyNotRegistered:
-    'The newest scan or flight does not line up with the earlier scan, so no damage is suggested there.',
+    'The newest scan or flight does not line up with the one before it: too little of the forest is the same in both, as after a severe storm. No damage is suggested there, so check the area yourself.',
   propertyNotFound: 'The property was not found.',
   partExpired: "The server no longer has all of the scan's files. Upload them again.",
 } as const;

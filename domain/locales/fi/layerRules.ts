@@ -78,7 +78,7 @@ export default {
   sourceUnavailable: 'Tämän karttatason karttapalvelu ei vastaa. Yritä myöhemmin uudelleen.',
   processing: 'Karttatasoa korvataan parhaillaan. Muuta sitä, kun uusi versio on valmis.',
   canopyNotRegistered:
-    'Uusin keilaus tai lento ei osu kohdakkain aiemman keilauksen kanssa, joten sieltä ei ehdoteta tuhoja.',
+    'Uusin keilaus tai lento ei osu kohdakkain edellisen kanssa: liian pieni osa metsästä on molemmissa samanlainen, kuten kovan myrskyn jälkeen. Sieltä ei ehdoteta tuhoja, joten tarkista alue itse.',
   propertyNotFound: 'Tilaa ei löytynyt.',
   partExpired: 'Palvelimella ei enää ole kaikkia keilauksen tiedostoja. Lähetä ne uudelleen.',
 } as const;

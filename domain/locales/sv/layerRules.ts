@@ -74,7 +74,7 @@ export default {
   sourceUnavailable: 'Karttjänsten bakom kartlagret svarar inte. Försök igen senare.',
   processing: 'Kartlagret håller på att ersättas. Ändra det när den nya versionen är klar.',
   canopyNotRegistered:
-    'Den senaste skanningen eller flygningen stämmer inte överens med den tidigare skanningen, så inga skador föreslås där.',
+    'Den senaste skanningen eller flygningen stämmer inte överens med den föregående: för lite av skogen är likadan i båda, som efter en svår storm. Inga skador föreslås där, så kontrollera området själv.',
   propertyNotFound: 'Fastigheten hittades inte.',
   partExpired: 'Servern har inte längre alla skanningens filer. Ladda upp dem igen.',
 } as const;

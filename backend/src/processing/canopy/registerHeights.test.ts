@@ -6,16 +6,30 @@ import { registerFlight } from './registerHeights.ts';
 const width = 200;
 const getRandom = createRandom(3);
 const crownHeightsM = Array.from({ length: 2500 }, () => 14 + 10 * getRandom());
-const getIntactM = (x, y) => (x > 90 && x < 110 ? 0 : crownHeightsM[50 * (y >> 2) + (x >> 2)]);
+const debrisHeightsM = Array.from({ length: 10_000 }, () => 2.5 * getRandom() ** 2);
+const getCrownM = (x, y) => crownHeightsM[50 * (y >> 2) + (x >> 2)];
+const getDebrisM = (x, y) => debrisHeightsM[100 * (y >> 1) + (x >> 1)];
+const getIntactM = (x, y) => (x > 90 && x < 110 ? 0 : getCrownM(x, y));
+
+const SEVERE_STORMS = [
+  ['80% of a closed forest', (x) => x < 160, getCrownM],
+  ['95% of a closed forest', (x, y) => x + y < 335, getCrownM],
+  ['all of a closed forest', () => true, getCrownM],
+  ['90% of a forest with a road', (x) => x < 180, getIntactM],
+];
 
 function createHeights(getHeightM) {
   return Float32Array.from({ length: width ** 2 }, (_, index) => getHeightM(index % width, Math.floor(index / width)));
 }
 
 /** The flight is shifted, tilted and 120 m off. */
-function measureLargestErrorM(getScanM, getFlightM, isOlderThanScan) {
+function registerHeights(getScanM, getFlightM, isOlderThanScan) {
   const later = createHeights((x, y) => getFlightM(x - 3, y + 2) + 120 + 0.04 * x - 0.02 * y);
-  const heightsM = registerFlight({ earlier: createHeights(getScanM), later, width }, isOlderThanScan);
+  return registerFlight({ earlier: createHeights(getScanM), later, width }, isOlderThanScan);
+}
+
+function measureLargestErrorM(getScanM, getFlightM, isOlderThanScan) {
+  const heightsM = registerHeights(getScanM, getFlightM, isOlderThanScan);
   const cells = [20, 100, 170].flatMap((x) => [20, 100, 180].map((y) => [x, y]));
   return Math.max(...cells.map(([x, y]) => Math.abs(heightsM[y * width + x] - getFlightM(x, y))));
 }
@@ -33,4 +47,24 @@ it.each([
 
 it('recovers the heights of a flight from before the storm that the scan shows', () => {
   expect(measureLargestErrorM((x, y) => (x < 80 ? 0 : getIntactM(x, y)), getIntactM, true)).toBeLessThan(0.5);
+});
+
+it.each(SEVERE_STORMS)('levels a flight on the terrain when %s is down', (_, isFallen, getScanM) => {
+  const getFlightM = (x, y) => Math.min(getScanM(x, y), isFallen(x, y) ? getDebrisM(x, y) : Infinity);
+  expect(measureLargestErrorM(getScanM, getFlightM, false)).toBeLessThan(3);
+});
+
+it.each(SEVERE_STORMS)('returns null for a flight from before %s fell', (_, isFallen, getFlightM) => {
+  const getScanM = (x, y) => Math.min(getFlightM(x, y), isFallen(x, y) ? getDebrisM(x, y) : Infinity);
+  expect(registerHeights(getScanM, getFlightM, true)).toBeNull();
+});
+
+it('does not take the smoothed surface of a standing forest for the ground', () => {
+  const steps = [-4, -2, 0, 2, 4];
+  const getFlightM = (x, y) =>
+    steps
+      .flatMap((stepX) => steps.map((stepY) => getCrownM(x + stepX, y + stepY)))
+      .reduce((sum, heightM) => sum + heightM) /
+    steps.length ** 2;
+  expect(measureLargestErrorM(getCrownM, getFlightM, false)).toBeLessThan(2);
 });

@@ -1,6 +1,7 @@
 import { calculateMedian } from '../orthophoto/math/statistics.ts';
-import { type BiasPlane, evaluatePlane, type HeightChange, refinePlane, searchPlane } from './biasPlane.ts';
+import { type BiasPlane, calculateUnchangedFraction, evaluatePlane, refinePlane, searchPlane } from './biasPlane.ts';
 import { isLost } from './findLostCells.ts';
+import { type HeightChange, type HeightPair, measureChanges } from './heightChanges.ts';
 
 const MAX_SHIFT_CELLS = 7;
 const MAX_SAMPLE_COUNT = 15_000;
@@ -9,14 +10,9 @@ const MAX_SEARCH_SAMPLE_COUNT = 1000;
 const MAX_RESIDUAL_M = 4;
 /** Each cell of shift must earn this much, so that a featureless canopy stays where it is. */
 const SHIFT_COST_M = 0.005;
+const MIN_UNCHANGED_FRACTION = 1 / 3;
 const MAX_OPEN_GROUND_HEIGHT_M = 1;
 const MIN_OPEN_GROUND_SAMPLE_COUNT = 50;
-
-interface HeightPair {
-  earlier: Float32Array;
-  later: Float32Array;
-  width: number;
-}
 
 function thinSamples(samples: number[], maxCount: number): number[] {
   const stride = Math.ceil(samples.length / maxCount);
@@ -59,28 +55,6 @@ function findShift(
   return best.offset;
 }
 
-/** The means within `radius` cells of each of `samples`, with `later` read at the index offset `offset`. */
-function measureChanges(
-  { earlier, later, width }: HeightPair,
-  samples: number[],
-  { offset = 0, radius = 0 },
-): HeightChange[] {
-  return samples.flatMap((sample) => {
-    let [earlierSumM, differenceSumM, count] = [0, 0, 0];
-    for (let centre = sample - radius * width; centre <= sample + radius * width; centre += width) {
-      for (let index = centre - radius; index <= centre + radius; index++) {
-        const differenceM = later[index + offset] - earlier[index];
-        if (Number.isNaN(differenceM)) continue;
-        earlierSumM += earlier[index];
-        differenceSumM += differenceM;
-        count++;
-      }
-    }
-    const [x, y] = [sample % width, Math.floor(sample / width)];
-    return count > 0 ? { x, y, earlierM: earlierSumM / count, differenceM: differenceSumM / count } : [];
-  });
-}
-
 function shiftHeights({ later, width }: HeightPair, offset: number): Float32Array {
   const columnOffset = offset - width * Math.round(offset / width);
   return later.map((_, index) => {
@@ -103,18 +77,28 @@ export function registerScan(pair: HeightPair): Float32Array {
   );
 }
 
-/** Tree heights from `later`, a flight's heights above the terrain, whose altitude can be tens of metres off, and tilted. */
-export function registerFlight(pair: HeightPair, isOlderThanScan = false): Float32Array {
+/**
+ * Tree heights from `later`, a flight's heights above the terrain, whose altitude can be tens of metres off, and tilted.
+ * Null when the flight predates a storm that has left too little of its forest to level it on.
+ */
+export function registerFlight(pair: HeightPair, isOlderThanScan = false): Float32Array | null {
   const { earlier, width } = pair;
   const samples = selectSamples(pair);
   const getBiasM = (plane: BiasPlane, index: number): number =>
     evaluatePlane(plane, index % width, Math.floor(index / width));
-  // Means over several crowns hardly depend on the shift, which is not yet known.
-  const initialPlane = searchPlane(
-    measureChanges(pair, thinSamples(samples, MAX_SEARCH_SAMPLE_COUNT), { radius: MAX_SHIFT_CELLS }),
-    isOlderThanScan,
-  );
-  const offset = findShift(pair, samples, (index) => getBiasM(initialPlane, index));
+  const findOffset = (plane: BiasPlane): number => findShift(pair, samples, (index) => getBiasM(plane, index));
+  const measureWindows = (offset: number): HeightChange[] =>
+    measureChanges(pair, thinSamples(samples, MAX_SEARCH_SAMPLE_COUNT), {
+      offset,
+      radius: MAX_SHIFT_CELLS,
+      isReversed: isOlderThanScan,
+    });
+  // Means over several crowns hardly depend on the shift. The relief does, so it counts only once that is estimated.
+  const meanChanges = measureWindows(0).map((change) => ({ ...change, isFlattened: false }));
+  const changes = measureWindows(findOffset(searchPlane(meanChanges, isOlderThanScan)));
+  const initialPlane = searchPlane(changes, isOlderThanScan);
+  if (isOlderThanScan && calculateUnchangedFraction(initialPlane, changes) < MIN_UNCHANGED_FRACTION) return null;
+  const offset = findOffset(initialPlane);
   const plane = refinePlane(initialPlane, measureChanges(pair, samples, { offset }));
   const heightsM = shiftHeights(pair, offset).map((heightM, index) => heightM - getBiasM(plane, index));
   // The plane has also absorbed the trees' growth, which ground that is open for 3 m around reveals.

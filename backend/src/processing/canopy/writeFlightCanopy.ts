@@ -65,6 +65,7 @@ export async function writeFlightCanopy({
     return false;
   const isOlderThanScan = flownAt <= scans[0].acquiredAt;
   const heightsM = registerFlight({ earlier, later, width }, isOlderThanScan);
+  if (!heightsM) return false;
   const [first, second] = isOlderThanScan ? [heightsM, earlier] : [earlier, heightsM];
   if (!areHeightsRegistered(first, second, width, calculateElapsedYears(scans[0].acquiredAt, flownAt))) return false;
   const placement = {
