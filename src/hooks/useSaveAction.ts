@@ -1,4 +1,9 @@
-import { findExceedingCuttings, findFelledPartition, findFollowUpActions } from '@latvus/domain/actions/followUps.ts';
+import {
+  findExceedingCuttings,
+  findFelledPartition,
+  findFollowUpActions,
+  getAdjustedValues,
+} from '@latvus/domain/actions/followUps.ts';
 import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
 
@@ -9,12 +14,11 @@ import { splitOffFelledParts, updateOpenActions } from '../store/planning/comple
 import { selectActions, selectCompartmentsByIds } from '../store/planning/planSelectors.ts';
 import { selectPlanRecords } from '../store/planning/timberSelectors.ts';
 import { selectRecordVersion } from '../store/records/recordSelectors.ts';
-import { formatActionSummary } from '../utils/formatActionSummary.ts';
+import { useAdjustmentRequest } from './useAdjustmentRequest.ts';
 import { useClock } from './useClock.ts';
 import { useDisplayNumber } from './useDisplayNumber.ts';
 import { useFeedback } from './useFeedback.ts';
 import { useServices } from './useServices.ts';
-import { useUnits } from './useUnits.ts';
 
 /**
  * Returns a function that saves actions of one property and, when they become done or are reopened, offers the changes
@@ -22,7 +26,7 @@ import { useUnits } from './useUnits.ts';
  */
 export function useSaveAction(): (...actions: Action[]) => Promise<boolean> {
   const getDisplayNumber = useDisplayNumber();
-  const { unitSystem, formatQuantity } = useUnits();
+  const requestAdjustment = useAdjustmentRequest();
   const store = useAppStore();
   const clock = useClock();
   const dispatch = useAppDispatch();
@@ -33,26 +37,9 @@ export function useSaveAction(): (...actions: Action[]) => Promise<boolean> {
     const records = selectPlanRecords(store.getState(), cuttings[0].propertyId);
     const matches = cuttings.flatMap((cutting) => findExceedingCuttings(cutting, records, clock.now()));
     const exceeding = [...new Map(matches.map((match) => [match.action.id, match])).values()];
-    if (exceeding.length === 0) return;
-    const count = exceeding.length;
-    const lines = exceeding.map(
-      ({ action, availableM3 }) =>
-        `${formatActionSummary(action, unitSystem)} → ${formatQuantity(availableM3, 'volume')}`,
-    );
-    const canAdjust = exceeding.some(({ availableM3 }) => availableM3 > 0);
-    const choice = await requestChoice({
-      title: t('actions:adjustment.title', { count }),
-      message: lines.join('\n'),
-      choices: [
-        ...(canAdjust ? [{ value: 'adjust', label: t('actions:adjustment.adjust') }] : []),
-        { value: 'cancel', label: t('actions:adjustment.cancel', { count }), isDestructive: true },
-      ],
-      cancelLabel: t('actions:notNow'),
-    });
-    if (choice === null) return;
-    const changes = exceeding.map(({ action: { id }, availableM3 }) =>
-      choice === 'adjust' && availableM3 > 0 ? { id, volumeM3: availableM3 } : { id, status: 'cancelled' as const },
-    );
+    const adjustment = await requestAdjustment(exceeding);
+    if (adjustment === null) return;
+    const changes = exceeding.map((cutting) => ({ id: cutting.action.id, ...getAdjustedValues(cutting, adjustment) }));
     await dispatch(updateOpenActions(changes));
   }
 

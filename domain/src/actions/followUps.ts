@@ -25,15 +25,18 @@ export function findFollowUpActions(action: Action, actions: readonly Action[]):
   return actions.filter((other) => other.precedingActionId === action.id && isActionOpen(other));
 }
 
+export interface ExceedingCutting {
+  action: Action;
+  availableM3: number;
+}
+
+export type Adjustment = 'adjust' | 'cancel';
+
 /**
  * The open cuttings in the compartments of the done `cutting` that may still count its timber, with the whole m³ left
  * for each: those that find too little, and this year's other thinnings, which may be the same work.
  */
-export function findExceedingCuttings(
-  cutting: Action,
-  records: PlanRecords,
-  now: Date,
-): { action: Action; availableM3: number }[] {
+export function findExceedingCuttings(cutting: Action, records: PlanRecords, now: Date): ExceedingCutting[] {
   if (!isCutting(cutting)) return [];
   const relatedRecords = narrowPlanRecords(records, cutting.compartmentIds);
   const overCuts = findOverCuts(relatedRecords, now);
@@ -47,6 +50,11 @@ export function findExceedingCuttings(
       const availableM3 = isRepeat ? estimateActionVolumeM3(action, relatedRecords, now) : Infinity;
       return availableM3 < action.volumeM3 ? { action, availableM3 } : [];
     });
+}
+
+/** A cutting for which nothing is left is cancelled under either `adjustment`. */
+export function getAdjustedValues({ availableM3 }: ExceedingCutting, adjustment: Adjustment): Partial<Action> {
+  return adjustment === 'adjust' && availableM3 > 0 ? { volumeM3: availableM3 } : { status: 'cancelled' };
 }
 
 /** The compartments whose volume the done `cutting` does not change, and which undoing it therefore leaves as they are. */

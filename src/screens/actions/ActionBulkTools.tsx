@@ -3,10 +3,17 @@ import type { ReactElement } from 'react';
 import { ACTION_STATUSES, type ActionStatus } from '@latvus/domain/records/action.ts';
 
 import { BulkToolbar } from '../../components/table/BulkToolbar.tsx';
+import { useAdjustmentRequest } from '../../hooks/useAdjustmentRequest.ts';
 import { useBulkChange } from '../../hooks/useBulkChange.ts';
 import { useFeedback } from '../../hooks/useFeedback.ts';
 import { t } from '../../i18n/i18n.ts';
-import { countFollowUps, deleteActions, setActionStatus, shiftActionYears } from '../../store/bulk/actionBulkThunks.ts';
+import {
+  countFollowUps,
+  deleteActions,
+  listExceedingCuttings,
+  setActionStatus,
+  shiftActionYears,
+} from '../../store/bulk/actionBulkThunks.ts';
 import { useAppDispatch, useAppStore } from '../../store/core/hooks.ts';
 import { selectProposalStatusByActionId } from '../../store/planning/planSelectors.ts';
 import { selectRecord } from '../../store/records/recordSelectors.ts';
@@ -25,6 +32,7 @@ export function ActionBulkTools({ ids }: { ids: readonly string[] }): ReactEleme
   const store = useAppStore();
   const dispatch = useAppDispatch();
   const runBulkChange = useBulkChange();
+  const requestAdjustment = useAdjustmentRequest();
   const { requestChoice, requestConfirmation } = useFeedback();
   const countText = t('actions:actionCount', { count: ids.length });
 
@@ -62,7 +70,9 @@ export function ActionBulkTools({ ids }: { ids: readonly string[] }): ReactEleme
             message: t(`${textKey}.message`, { count }),
             choices: (['include', 'omit'] as const).map((value) => ({ value, label: t(`${textKey}.${value}`) })),
           });
-    if (followUpChoice) await runBulkChange(setActionStatus(ids, status, followUpChoice === 'include'));
+    if (!followUpChoice) return;
+    const adjustment = await requestAdjustment(dispatch(listExceedingCuttings(ids, status)));
+    await runBulkChange(setActionStatus(ids, status, followUpChoice === 'include', adjustment));
   }
 
   async function confirmDeletion(): Promise<void> {

@@ -1,11 +1,18 @@
 import { getDefaultCompletionDate } from '@latvus/domain/actions/completion.ts';
-import { findFollowUpActions } from '@latvus/domain/actions/followUps.ts';
+import {
+  type Adjustment,
+  type ExceedingCutting,
+  findExceedingCuttings,
+  findFollowUpActions,
+  getAdjustedValues,
+} from '@latvus/domain/actions/followUps.ts';
 import { estimateActionVolumeM3 } from '@latvus/domain/actions/volumeEstimate.ts';
 import { changePricing, hasTimber } from '@latvus/domain/pricing/assortments.ts';
 import { applySavedPrices } from '@latvus/domain/pricing/priceListLookup.ts';
 import { isCuttingBanned } from '@latvus/domain/proposals/cuttingWarnings.ts';
 import type { Action, ActionStatus } from '@latvus/domain/records/action.ts';
 import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
+import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import { listChangedFields } from '@latvus/domain/sync/fieldGroups.ts';
 import { isCutting } from '@latvus/domain/timber/cuttingHistory.ts';
 import { PlanIndex } from '@latvus/domain/timber/PlanIndex.ts';
@@ -133,6 +140,27 @@ export function setActionField(ids: readonly string[], values: BulkActionValues)
   );
 }
 
+/** The open cuttings that exceed what the done ones of `outcomes` leave, each with the last outcome that takes its timber. */
+function findExceedingByOutcome(
+  outcomes: readonly BulkOutcome[],
+  { state, propertyId, now }: BulkContext,
+): (ExceedingCutting & { outcome: RecordEdit[] })[] {
+  const index = new PlanIndex(selectPlanRecords(state, propertyId));
+  const subjects = outcomes.flatMap((outcome) =>
+    typeof outcome !== 'string' && outcome[0].entity === 'action' ? { outcome, action: outcome[0].record } : [],
+  );
+  for (const { action } of subjects) index.setAction(action);
+  const matches = subjects
+    .filter(({ action }) => action.status === 'done')
+    .flatMap(({ outcome, action }) =>
+      findExceedingCuttings(action, index.narrowRecords(action.compartmentIds), now).map((match) => ({
+        ...match,
+        outcome,
+      })),
+    );
+  return [...new Map(matches.map((match) => [match.action.id, match])).values()];
+}
+
 /**
  * An offered action can only be marked done. With `hasFollowUps`, a final felling that becomes done gets its planting, and
  * one that is no longer done loses it.
@@ -172,8 +200,27 @@ export function countFollowUps(ids: readonly string[], status: ActionStatus): Ap
     ).length;
 }
 
-export function setActionStatus(ids: readonly string[], status: ActionStatus, hasFollowUps = false): BulkThunk {
-  return saveBulkChange('action', ids, createStatusPlanner(status, hasFollowUps));
+/** The other open cuttings that would still count the timber that setActionStatus marks as cut. */
+export function listExceedingCuttings(ids: readonly string[], status: ActionStatus): AppThunk<ExceedingCutting[]> {
+  return planBulkChange('action', ids, (actions, context) =>
+    findExceedingByOutcome(createStatusPlanner(status, false)(actions, context), context),
+  );
+}
+
+/** `adjustment` applies to the cuttings of listExceedingCuttings, in the same step. */
+export function setActionStatus(
+  ids: readonly string[],
+  status: ActionStatus,
+  hasFollowUps = false,
+  adjustment: Adjustment | null = null,
+): BulkThunk {
+  return saveBulkChange('action', ids, (actions, context) => {
+    const outcomes = createStatusPlanner(status, hasFollowUps)(actions, context);
+    if (adjustment === null) return outcomes;
+    for (const cutting of findExceedingByOutcome(outcomes, context))
+      cutting.outcome.push(createActionEdit({ ...cutting.action, ...getAdjustedValues(cutting, adjustment) }));
+    return outcomes;
+  });
 }
 
 export function deleteActions(ids: readonly string[]): BulkThunk {

@@ -13,6 +13,7 @@ import { test as teamTest } from '../test/teamFixture.ts';
 import {
   countFollowUps,
   deleteActions,
+  listExceedingCuttings,
   setActionField,
   setActionStatus,
   shiftActionYears,
@@ -199,6 +200,28 @@ test('done writes removals and plans planting, and reopening takes both back', a
   await device.dispatch(setActionStatus(listIds(actions), 'planned', true));
   expect(plan.listVolumes()).toEqual([300, 300, 300, 300]);
   expect(plan.listActions()).toHaveLength(3);
+});
+
+test('done adjusts the other cuttings of its stands, and undo restores them', async ({ device, plan }) => {
+  const others = [await plan.addAction([0], { pricePerM3: 50 }), await plan.addAction([1])];
+  const ids = listIds([
+    await plan.addAction([0], { type: 'thinning', volumeM3: 60 }),
+    await plan.addAction([0], { type: 'thinning', volumeM3: 40 }),
+    await plan.addAction([1], { volumeM3: 300 }),
+  ]);
+  const remainderM3 = others[0].volumeM3 - 100;
+  const exceeding = device.dispatch(listExceedingCuttings(ids, 'done'));
+  expect(exceeding.map(({ availableM3 }) => availableM3)).toEqual([remainderM3, 0]);
+
+  const { changedCount, undoChange } = await device.dispatch(setActionStatus(ids, 'done', false, 'adjust'));
+  await device.completeSync();
+  expect(changedCount).toBe(3);
+  expect(others.map(plan.getAction)).toMatchObject([
+    { volumeM3: remainderM3, pricePerM3: 50 },
+    { status: 'cancelled' },
+  ]);
+  expect(await device.dispatch(undoChange)).toBe(0);
+  expect(others.map((other) => listChangedFields('action', plan.getAction(other), other))).toEqual([[], []]);
 });
 
 test('a felling that is marked done together with its planting gets no second one', async ({ device, plan }) => {

@@ -31,10 +31,10 @@ export interface BulkContext {
 }
 
 /** Gets one property's selected records at a time. */
-export type BulkPlanner<Name extends BulkEntity> = (
+export type BulkPlanner<Name extends BulkEntity, Outcome = BulkOutcome> = (
   records: RecordByEntity[Name][],
   context: BulkContext,
-) => BulkOutcome[];
+) => Outcome[];
 
 function groupByProperty<Name extends BulkEntity>(
   state: RootState,
@@ -46,11 +46,11 @@ function groupByProperty<Name extends BulkEntity>(
 }
 
 /** The outcomes for the current versions of `ids`. Saves nothing. */
-export function planBulkChange<Name extends BulkEntity>(
+export function planBulkChange<Name extends BulkEntity, Outcome>(
   entity: Name,
   ids: readonly string[],
-  planner: BulkPlanner<Name>,
-): AppThunk<BulkOutcome[]> {
+  planner: BulkPlanner<Name, Outcome>,
+): AppThunk<Outcome[]> {
   return (_dispatch, getState, { clock, services }) => {
     const context = { state: getState(), now: clock.now(), createId: services.createId };
     return [...groupByProperty(context.state, entity, ids)].flatMap(([propertyId, records]) =>
