@@ -33,8 +33,8 @@ function weighByDamage(
   parts: AvailableTimber[],
   records: PlanRecords,
   damageRecords: readonly DamageRecord[],
-): AvailableTimber[] {
-  if (action.type !== 'salvageCutting') return parts;
+): number[] | undefined {
+  if (action.type !== 'salvageCutting') return undefined;
   const damageParts = groupByCompartment(
     divideSalvage(
       damageRecords.filter(({ id }) => action.damageIds.includes(id)),
@@ -47,8 +47,8 @@ function weighByDamage(
   // What was cut beyond the damage came from the undamaged timber.
   const spareRatio = spareM3 > 0 ? Math.max(0, action.volumeM3 - sumVolumeM3(damaged)) / spareM3 : 0;
   return sumVolumeM3(damaged) === 0
-    ? parts
-    : damaged.map((part, index) => ({ ...part, volumeM3: part.volumeM3 + spareVolumesM3[index] * spareRatio }));
+    ? undefined
+    : damaged.map((part, index) => part.volumeM3 + spareVolumesM3[index] * spareRatio);
 }
 
 /** Gives a done `action` its date and removals. They are calculated once, and again only when their inputs change. */
@@ -72,5 +72,8 @@ export function resolveCompletion(
   }
   const cuttingIndex = indexDoneCuttings(records.actions.filter(({ id }) => id !== action.id));
   const parts = listGroundTimber(action, records.compartments, cuttingIndex, new Date(completedAt));
-  return { ...completed, removals: calculateRemovals(action, weighByDamage(action, parts, records, damageRecords)) };
+  return {
+    ...completed,
+    removals: calculateRemovals(action, parts, weighByDamage(action, parts, records, damageRecords)),
+  };
 }

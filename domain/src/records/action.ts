@@ -33,6 +33,8 @@ const removalSchema = z.object({
   volumeM3Ha: z.number().min(0).max(1e12),
   areaM2: z.number().positive().max(1e15),
   layoutVersion: layoutVersionSchema.default(''),
+  /** Its ratio to the volume that stood on that ground, which a merge or a new measurement makes unknowable. */
+  standingRatio: allowEmpty(z.number().min(0)),
 });
 
 export const actionSchema = z.object({

@@ -1,4 +1,4 @@
-import { SQUARE_METRES_PER_HECTARE, sumAreaM2 } from '../geometry/area.ts';
+import { sumAreaM2 } from '../geometry/area.ts';
 import type { AreaGeometry } from '../geometry/geometrySchemas.ts';
 import type { Action } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
@@ -20,7 +20,7 @@ import {
   type Succession,
 } from './layoutHistory.ts';
 import { partitionGeometry, uniteGeometries } from './partitionGeometry.ts';
-import { divideRemoval, listGroundTimber } from './removals.ts';
+import { listGroundTimber, redivideRemoval } from './removals.ts';
 import type { RecordEdit } from '../records/entities.ts';
 import type { PlanRecords } from './projectPlan.ts';
 
@@ -91,12 +91,14 @@ function relinkRemovals(action: Action, cuttingIndex: CuttingIndex, layout: Layo
     const area = successions[index]?.isMerged ? calculateOutline(origin, layout) : action.area;
     const parts = listGroundTimber({ ...action, area }, successors, cuttingIndex, new Date(getCompletionTime(action)));
     if (parts.length === 0) return [removal];
-    return divideRemoval((removal.volumeM3Ha * removal.areaM2) / SQUARE_METRES_PER_HECTARE, parts);
+    return redivideRemoval(removal, action, parts);
   });
   const combined = [...groupByKey(divided, ({ compartmentId }) => compartmentId).values()].map((group) => {
     const areaM2 = sumAreaM2(group);
     const volumeM3Ha = group.reduce((sum, removal) => sum + (removal.volumeM3Ha * removal.areaM2) / areaM2, 0);
-    return { ...group[0], areaM2, volumeM3Ha };
+    const ratios = group.flatMap(({ standingRatio }) => standingRatio ?? []);
+    const standingRatio = ratios.find((ratio) => ratios.every((other) => Math.abs(other - ratio) < 1e-6)) ?? null;
+    return { ...group[0], areaM2, volumeM3Ha, standingRatio };
   });
   return { ...action, removals: combined };
 }

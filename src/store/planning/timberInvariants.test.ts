@@ -31,6 +31,12 @@ test.for([1, 3])('the timber invariants hold on %d devices', { timeout: 0 }, asy
   expect(Object.keys(stepCounts).filter((stepName) => stepCounts[stepName] === 0)).toEqual([]);
 });
 
+test.for([
+  ['the timber left on its ground is a rounding error', 56],
+  ['a part of its compartment is split off and merged', 88],
+  ['a merge with an already merged compartment is reverted', 93],
+] as const)('a removal keeps its volume when %s', { timeout: 0 }, ([, seed]) => runTimberScenario(seed, 3, {}));
+
 const PLANTED_BUGS = [
   ['a merge keeps the volume of its largest part', 1, 1, mergeTimber, () => ({})],
   ['the server relinks no action', 1, 3, relinkActions, () => []],
