@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
+import type { Compartment } from '../records/compartment.ts';
 import type { RecordEdit } from '../records/entities.ts';
 import { type FieldValues, getDefinition, getPhotoKeys } from '../records/entityAccess.ts';
 import type { FieldVersion, FieldVersions } from '../records/fieldVersion.ts';
+import { hasAbsorbedSince } from '../timber/layoutHistory.ts';
 import { hasPrecedence } from './analyzeChange.ts';
 import type { AnalyzedChange, Loss } from './conflictTypes.ts';
 import {
@@ -68,6 +70,14 @@ function createVersion({ change: { record, kind }, sequence }: Merge, name: stri
 
 function doesWin({ change, stored }: Merge, incoming: FieldVersion, current: FieldVersion): boolean {
   return change.winsWhole ?? (hasPrecedence(change, stored.record) || isLaterVersion(incoming, current));
+}
+
+/** A volume of only one part loses to that of a merge, whatever the times. Undefined for any other conflict. */
+function doesWinByMerge({ change, stored }: Merge, name: string): boolean | undefined {
+  if (change.entity !== 'compartment' || name !== 'volumeM3Ha' || change.winsWhole !== undefined) return undefined;
+  const current = stored.record as Compartment;
+  if (change.fields.includes('geometry')) return hasAbsorbedSince(change.record, current) || undefined;
+  return hasAbsorbedSince(current, change.record) ? false : undefined;
 }
 
 function writeValues(merge: Merge, name: string, values: FieldValues, version: FieldVersion): void {
@@ -176,7 +186,7 @@ function mergeFieldGroup(merge: Merge, group: FieldGroup): FieldVersion | undefi
     noteEqualValue(merge, name);
   } else if (isConflict && !isWhole && name === 'photoKeys' && unitePhotos(merge, incoming)) {
     return undefined;
-  } else if (isConflict && !doesWin(merge, incoming, current)) {
+  } else if (isConflict && !(doesWinByMerge(merge, name) ?? doesWin(merge, incoming, current))) {
     if (merge.isGrouped && group.includes(getDefinition(stored.entity).geometryField ?? '')) return current;
     merge.losses.push(...attributeToChange(createLosses(change, [group], current), change));
     merge.hasLostValues = true;

@@ -18,6 +18,11 @@ export function hasLayoutVersion(compartment: Compartment | undefined, version: 
   return version === '' || (compartment?.layoutChanges ?? []).some(({ changedAt }) => changedAt === version);
 }
 
+/** Whether `compartment` has absorbed ground in a merge that its other version `other` has not been through. */
+export function hasAbsorbedSince({ layoutChanges }: Compartment, other: Compartment): boolean {
+  return !hasLayoutVersion(other, layoutChanges.filter(({ kind }) => kind === 'absorbed').at(-1)?.changedAt ?? '');
+}
+
 /** `now`, or a later time if one of `compartments` has a version from a clock that runs ahead. */
 export function createLayoutVersion(compartments: readonly Compartment[], now: Date): string {
   const timesMs = compartments.map((compartment) => Date.parse(getLayoutVersion(compartment)) + 1 || 0);

@@ -42,6 +42,21 @@ describe.for(SYNC_ORDERS)('when the %s edit syncs first', (order) => {
     expect(anna.findCompartment('1').ageYears).toBe(90);
   });
 
+  test('a later volume of the largest part goes to a notice, not to the whole of a merge', async ({ team }) => {
+    const { anna, ben, benDevice } = team;
+    await anna.saveDetails('1', { volumeM3Ha: 300 });
+    await anna.saveDetails('2', { volumeM3Ha: 0 });
+    await editConcurrently(
+      team,
+      order,
+      () => anna.saveMerge('1', '2'),
+      () => ben.saveDetails('1', { volumeM3Ha: 330, note: 'Wet' }),
+    );
+    expect(ben.findCompartment('1')).toMatchObject({ volumeM3Ha: expect.closeTo(200), note: 'Wet' });
+    expect(selectNoticeGroups(benDevice.state)).toMatchObject([[{ overwrittenRecord: { volumeM3Ha: 330 } }]]);
+    expect(anna.listNoticedNumbers()).toEqual([]);
+  });
+
   test('a split and a later age both apply, and nobody is told', async ({ team }) => {
     const { anna, ben } = team;
     await editConcurrently(
