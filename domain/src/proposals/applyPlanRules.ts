@@ -27,6 +27,15 @@ export function applyPlanRules(edit: PlanEdit, state: PlanState): PlanOutcome {
   return edit.entity === 'action' ? applyActionRules(edit.record, state) : applyProposalRules(edit.record, state);
 }
 
+/** Returns `proposal` with the totals of its lines, unless it already has them. */
+export function deriveTotalEdits(proposal: Proposal, lookup: PlanLookup): PlanEdit[] {
+  const totals = calculateTotals(getProposalLines(proposal, lookup));
+  const isUnchanged = (['totalVolumeM3', 'totalValue', 'totalCost'] as const).every(
+    (name) => totals[name] === proposal[name],
+  );
+  return isUnchanged ? [] : [{ entity: 'proposal', record: { ...proposal, ...totals } }];
+}
+
 function applyActionRules(edited: Action, state: PlanState): PlanOutcome {
   const previous = state.getAction(edited.id);
   const proposals = state.proposals.filter(
@@ -47,13 +56,7 @@ function applyActionRules(edited: Action, state: PlanState): PlanOutcome {
 
   const getAction: PlanLookup['getAction'] = (id) => (id === action.id ? action : state.getAction(id));
   const derivedEdits = proposals.flatMap((proposal): PlanEdit[] => {
-    if (proposal.lines === null) {
-      const totals = calculateTotals(getProposalLines(proposal, { ...state, getAction }));
-      const isUnchanged = (['totalVolumeM3', 'totalValue', 'totalCost'] as const).every(
-        (name) => totals[name] === proposal[name],
-      );
-      return isUnchanged ? [] : [{ entity: 'proposal', record: { ...proposal, ...totals } }];
-    }
+    if (proposal.lines === null) return deriveTotalEdits(proposal, { ...state, getAction });
     if (previous || proposal.lines.some(({ actionId }) => actionId === action.id)) return [];
     // The proposal was frozen before this action arrived, so the action's first version supplies the missing line.
     const lines = [...proposal.lines, ...createActionLines(action, state.getCompartment)];

@@ -1,6 +1,7 @@
 import type { RecordEdit } from '../records/entities.ts';
 import type { FieldVersion } from '../records/fieldVersion.ts';
 import { createNextVersion } from './applyChange.ts';
+import { deriveDraftEdits } from './applyCrossRecordRules.ts';
 import type { ConflictState } from './ConflictState.ts';
 import type { Loss, Reshape, ReshapePart } from './conflictTypes.ts';
 import { DELETION_GROUP, hasEqualValues, pickFields, selectFieldGroups, SHAPE_FIELDS } from './fieldGroups.ts';
@@ -65,5 +66,8 @@ export function revertReshape(state: ConflictState, reshape: Reshape, winner: Fi
   for (const { change, parentId = null } of listShapeParts(reshape)) {
     state.setHistory(change, { ...state.getHistory(change), reshapeId: parentId });
   }
-  return reshape.parts.flatMap((part) => revertPart(state, reshape, part, winner));
+  const losses = reshape.parts.flatMap((part) => revertPart(state, reshape, part, winner));
+  const changes = reshape.parts.map(({ change }) => change);
+  state.records.setRecords(deriveDraftEdits(state.records, changes));
+  return losses;
 }

@@ -1,8 +1,11 @@
 import { describe, expect } from 'vitest';
 
-import { createDamagePayload } from '../../../dev/test/recordPayloads.ts';
+import { sumVolumeM3 } from '@latvus/domain/units/sumVolume.ts';
+
+import { createActionPayload, createDamagePayload } from '../../../dev/test/recordPayloads.ts';
 import { saveNewCompartment } from '../../store/compartments/boundaryThunks.ts';
 import { saveNumbers } from '../../store/compartments/compartmentNumbers.ts';
+import { saveActions } from '../../store/planning/actionThunks.ts';
 import { createHarvestProposal, deleteDraftProposal, saveDraftTerms } from '../../store/planning/proposalThunks.ts';
 import { restoreLostValues } from '../../store/records/noticeThunks.ts';
 import { selectNoticeGroups } from '../../store/records/syncSelectors.ts';
@@ -54,6 +57,28 @@ describe.for(SYNC_ORDERS)('when the %s edit syncs first', (order) => {
     expect(device.getRecord('action', kept.id).pricePerM3).toBe(kept.pricePerM3);
     expect(device.getRecord('proposal', draft.id).totalValue).toBe(kept.pricePerM3 * kept.volumeM3);
     expect(listNoticedEntities(device)).toEqual([['action', 'action']]);
+  });
+
+  test('the totals of a draft follow its action when a delete outside the draft defeats its group', async ({
+    team,
+  }) => {
+    const { device, benDevice, propertyId } = team;
+    const draft = await createDraft(team);
+    const drafted = device.getRecord('action', draft.actionIds[0]);
+    const other = await device.saveRecord('action', createActionPayload(propertyId));
+    await editConcurrently(
+      team,
+      order,
+      () =>
+        device.dispatch(
+          saveActions([drafted, other].map(({ id }) => ({ ...device.getRecord('action', id), volumeM3: 7 }))),
+        ),
+      () => saveFields(benDevice, 'action', other, { deleted: true }),
+    );
+    expect(device.getRecord('action', drafted.id).volumeM3).toBe(drafted.volumeM3);
+    expect(device.getRecord('proposal', draft.id).totalVolumeM3).toBe(
+      sumVolumeM3(draft.actionIds.map((id) => device.getRecord('action', id))),
+    );
   });
 
   test('a renumbering of compartments that were merged away loses whole, and the merge stands', async ({ team }) => {

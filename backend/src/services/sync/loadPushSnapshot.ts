@@ -106,4 +106,7 @@ export async function loadReshapes(
   }
   const proposals = await records.listByEntity(teamId, 'proposal', { propertyId });
   stored.records.setRecords(proposals.map((record) => ({ entity: 'proposal', record })));
+  // A draft's totals need all of its actions, and reverting the draft can give it any.
+  const actions = await records.listByEntity(teamId, 'action', { propertyId });
+  stored.records.setRecords(actions.map((record) => ({ entity: 'action', record })));
 }
