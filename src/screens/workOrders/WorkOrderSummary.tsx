@@ -1,6 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { roundAreaHa } from '@latvus/domain/geometry/area.ts';
 import { listMapExtents } from '@latvus/domain/workOrders/mapExtents.ts';
 import { MARKER_ROLES } from '@latvus/domain/workOrders/markerRoles.ts';
 import type { WorkOrder } from '@latvus/domain/workOrders/workOrder.ts';
@@ -13,12 +12,13 @@ import { useUnits } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
 import { useAppSelector } from '../../store/core/hooks.ts';
 import { selectPrintableRegions } from '../../store/workOrders/basemapTiles.ts';
+import { sumOrderAreaHa } from '../../utils/printedTotals.ts';
 
 /** The order's totals, and what a crew would miss in it. */
 export function WorkOrderSummary({ propertyId, order }: { propertyId: string; order: WorkOrder }): ReactElement {
   const { sites, markers } = order;
   const openMap = useOpenMap();
-  const { formatQuantity } = useUnits();
+  const { formatQuantity, unitSystem } = useUnits();
   const extents = useMemo(() => listMapExtents(order), [order]);
   const hasBasemap = useAppSelector((state) =>
     extents.every((extent) => selectPrintableRegions(state, propertyId, extent).length > 0),
@@ -26,7 +26,7 @@ export function WorkOrderSummary({ propertyId, order }: { propertyId: string; or
   return (
     <>
       <FigureGrid>
-        <FigureTile caption={t('common:area')} value={formatQuantity(roundAreaHa(order.areaM2), 'area')} />
+        <FigureTile caption={t('common:area')} value={formatQuantity(sumOrderAreaHa(order, unitSystem), 'area')} />
         <FigureTile caption={t('common:volume')} value={formatQuantity(order.volumeM3, 'volume')} tone="information" />
       </FigureGrid>
       {sites.length === 0 && <InlineMessage tone="information" message={t('field:order.chooseHint')} />}

@@ -1,13 +1,14 @@
 import { sortByNumber } from '@latvus/domain/compartments/sortByNumber.ts';
 import { type DamagePart, groupByCompartment } from '@latvus/domain/damage/damageTotals.ts';
 import type { DamageValue, ValueRow } from '@latvus/domain/damage/damageValue.ts';
-import { sumAreaM2 } from '@latvus/domain/geometry/area.ts';
+import { SQUARE_METRES_PER_HECTARE, sumAreaM2 } from '@latvus/domain/geometry/area.ts';
 import { sumVolumeM3 } from '@latvus/domain/units/sumVolume.ts';
 import { formatNumber, formatQuantityValue } from '@latvus/domain/units/format.ts';
 import { getUnitLabel, type UnitSystem } from '@latvus/domain/units/units.ts';
 import { groupByKey } from '@latvus/domain/utils/groupByKey.ts';
 
 import { t } from '../../i18n/i18n.ts';
+import { dividePrintedTotal } from '../../utils/printedTotals.ts';
 import { type DocumentContext, renderTable, type TableColumn } from './documentLayout.ts';
 import { createExtentColumns, type Extent } from './extentColumns.ts';
 import { html, type Html, type HtmlValue } from './html.ts';
@@ -24,6 +25,19 @@ function sumByType(parts: readonly DamagePart[]): TypeRow[] {
   );
 }
 
+/** Rounds `rows` so that they add up to the totals of `parts`, which must not depend on the compartments. */
+function roundToTotals<Row extends Extent>(rows: Row[], parts: readonly DamagePart[], unitSystem: UnitSystem): Row[] {
+  const listWeights = (field: keyof Extent): number[] => rows.map((row) => row[field]);
+  const totalAreaHa = sumAreaM2(parts) / SQUARE_METRES_PER_HECTARE;
+  const areasHa = dividePrintedTotal(totalAreaHa, listWeights('areaM2'), 'area', unitSystem);
+  const volumesM3 = dividePrintedTotal(sumVolumeM3(parts), listWeights('volumeM3'), 'volume', unitSystem);
+  return rows.map((row, index) => ({
+    ...row,
+    areaM2: areasHa[index] * SQUARE_METRES_PER_HECTARE,
+    volumeM3: volumesM3[index],
+  }));
+}
+
 export function renderExtentTables(
   parts: readonly DamagePart[],
   { compartments, unitSystem }: DocumentContext,
@@ -34,14 +48,15 @@ export function renderExtentTables(
     kind: 'text',
     formatCell: (row) => row.typeName,
   };
-  const typeRows = sumByType(parts);
+  const typeRows = roundToTotals(sumByType(parts), parts, unitSystem);
   const numbersById = new Map(compartments.map(({ id, number }) => [id, number]));
-  const compartmentRows = [...groupByCompartment(parts)].flatMap(([id, compartmentParts]) =>
+  const compartmentSums = [...groupByCompartment(parts)].flatMap(([id, compartmentParts]) =>
     sumByType(compartmentParts).map((row) => ({
       ...row,
       number: numbersById.get(id) ?? t('documents:damage.outside'),
     })),
   );
+  const compartmentRows = roundToTotals(sortByNumber(compartmentSums), parts, unitSystem);
   return [
     typeRows.length > 1 &&
       renderTable(
@@ -56,7 +71,7 @@ export function renderExtentTables(
         typeColumn,
         ...createExtentColumns(compartmentRows, unitSystem),
       ],
-      sortByNumber(compartmentRows),
+      compartmentRows,
     ),
     html`<p class="muted footnote">${t('documents:damage.footnote')}</p>`,
   ];

@@ -1,17 +1,17 @@
-import { SQUARE_METRES_PER_HECTARE, sumAreaM2 } from '@latvus/domain/geometry/area.ts';
 import { calculateBalance, sumMoney } from '@latvus/domain/pricing/money.ts';
 import { listTimberRows, sumTimberRows, type TimberKey } from '@latvus/domain/pricing/timberRows.ts';
 import { formatCuttingWarning, formatProposalReference } from '@latvus/domain/proposals/proposalText.ts';
 import { getProposalState } from '@latvus/domain/proposals/proposalTransitions.ts';
 import { calculateActionValue } from '@latvus/domain/proposals/totals.ts';
 import { SIGNATURE_SIZE, type Offer, type ProposalLine } from '@latvus/domain/records/proposal.ts';
-import { formatMoney, formatNumber, formatQuantity, roundHalfAwayFromZero } from '@latvus/domain/units/format.ts';
-import { convertToDisplay, type UnitSystem } from '@latvus/domain/units/units.ts';
+import { formatMoney, formatNumber, formatQuantity, formatQuantityValue } from '@latvus/domain/units/format.ts';
+import type { UnitSystem } from '@latvus/domain/units/units.ts';
 
 import { t } from '../../i18n/i18n.ts';
 import { colors } from '../../theme/theme.ts';
 import { formatDateTime } from '../../utils/formatDate.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
+import { sumPrintedAreaHa } from '../../utils/printedTotals.ts';
 import { listTermRows } from '../../utils/proposalTexts.ts';
 import {
   renderDocumentPage,
@@ -43,19 +43,11 @@ function listLineRows(line: ProposalLine): LineRow[] {
   ];
 }
 
-/** Adds the areas as they are printed, so that the column adds up. Ground under several lines counts once. */
-function formatTotalArea({ lines, snapshot }: Offer, unitSystem: UnitSystem): string {
-  const roundArea = (areaM2: number): number =>
-    roundHalfAwayFromZero(convertToDisplay(areaM2 / SQUARE_METRES_PER_HECTARE, 'area', unitSystem), 2);
-  const distinctLines = [...new Map(lines.map((line) => [[line.compartmentIds, line.areaM2].join(), line])).values()];
-  const repeatedArea = roundArea(sumAreaM2(distinctLines) - snapshot.areaM2);
-  return formatAmount(distinctLines.reduce((sum, { areaM2 }) => sum + roundArea(areaM2), 0) - repeatedArea);
-}
-
 function renderLines(offer: Offer, unitSystem: UnitSystem): Html {
   const { lines, currency, snapshot, totalVolumeM3, totalValue, totalCost } = offer;
   const rows = lines.flatMap(listLineRows);
   const totalExtent = { areaM2: snapshot.areaM2, volumeM3: totalVolumeM3 };
+  const totalAreaHa = sumPrintedAreaHa(lines, snapshot.areaM2, unitSystem);
   const [areaColumn, volumeColumn] = createExtentColumns(rows, unitSystem, totalExtent);
   const omitForAssortments = (column: TableColumn<LineRow>): TableColumn<LineRow> => ({
     ...column,
@@ -79,7 +71,7 @@ function renderLines(offer: Offer, unitSystem: UnitSystem): Html {
       kind: 'unbroken',
       formatCell: ({ line }) => line.plannedYear,
     }),
-    omitForAssortments({ ...areaColumn, total: formatTotalArea(offer, unitSystem) }),
+    omitForAssortments({ ...areaColumn, total: formatQuantityValue(totalAreaHa, 'area', unitSystem) }),
     volumeColumn,
     ...createMoneyColumns(totalValue, currency, unitSystem),
   ];

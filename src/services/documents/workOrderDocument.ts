@@ -14,6 +14,7 @@ import { formatActionName } from '../../utils/formatActionSummary.ts';
 import { formatDate } from '../../utils/formatDate.ts';
 import { formatPosition } from '../../utils/formatPosition.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
+import { sumOrderAreaHa } from '../../utils/printedTotals.ts';
 import { type DocumentContext, renderDocumentPage, renderFacts, renderTable } from './documentLayout.ts';
 import { createExtentColumns } from './extentColumns.ts';
 import { html, type Html, type HtmlValue } from './html.ts';
@@ -84,6 +85,7 @@ function renderSites(order: WorkOrder, unitSystem: UnitSystem): HtmlValue {
     volumeM3: site.action.volumeM3,
     numbers: site.ground.map(({ compartment }) => compartment.number).join(', ') || '–',
   }));
+  const total = { areaM2: sumOrderAreaHa(order, unitSystem) * SQUARE_METRES_PER_HECTARE, volumeM3: order.volumeM3 };
   return [
     renderTable<(typeof rows)[number]>(
       t('field:order.work'),
@@ -105,7 +107,7 @@ function renderSites(order: WorkOrder, unitSystem: UnitSystem): HtmlValue {
           formatCell: ({ harvestSeason }) =>
             harvestSeason ? t(`compartmentRules:harvestSeasons.${harvestSeason}`) : '–',
         },
-        ...createExtentColumns(rows, unitSystem, order),
+        ...createExtentColumns(rows, unitSystem, total),
       ],
       rows,
     ),
@@ -151,7 +153,7 @@ export function renderWorkOrderDocument(order: WorkOrder, details: WorkOrderDeta
   const { sheets, instructions, fellingDeadline } = details;
   const otherMarkers = renderMarkers(order, ['other'], unitSystem);
   const tiles = {
-    [t('common:area')]: formatQuantity(order.areaM2 / SQUARE_METRES_PER_HECTARE, 'area', unitSystem),
+    [t('common:area')]: formatQuantity(sumOrderAreaHa(order, unitSystem), 'area', unitSystem),
     [t('common:volume')]: formatQuantity(order.volumeM3, 'volume', unitSystem),
     ...(fellingDeadline && { [t('field:order.deadline')]: formatDate(parseISO(fellingDeadline).getTime()) }),
   };
