@@ -6,6 +6,7 @@ import {
   getActionMethod,
   type WorkKind,
 } from '@latvus/domain/records/action.ts';
+import type { ProposalLine } from '@latvus/domain/records/proposal.ts';
 import { formatQuantity } from '@latvus/domain/units/format.ts';
 import type { UnitSystem } from '@latvus/domain/units/units.ts';
 
@@ -20,6 +21,10 @@ export function formatWorkName(key: ActionType | ActionMethod): string {
 /** The method, such as "Soil preparation", or else the type. */
 export function formatActionName(action: WorkKind): string {
   return formatWorkName(getActionMethod(action) ?? action.type);
+}
+
+export function formatLineName({ type, method }: ProposalLine): string {
+  return formatWorkName(method ?? type);
 }
 
 /** "Final felling · 2027 · 302 m³". */

@@ -1,5 +1,5 @@
 import { sumAreaM2 } from '../geometry/area.ts';
-import type { Action } from '../records/action.ts';
+import { type Action, getActionMethod } from '../records/action.ts';
 import type { Compartment } from '../records/compartment.ts';
 import type { Proposal, ProposalLine } from '../records/proposal.ts';
 import { createWholeScope, getActionGround, type ActionScope } from '../timber/actionGround.ts';
@@ -22,6 +22,7 @@ export function createActionLines(action: Action, getCompartment: PlanLookup['ge
     {
       actionId,
       type,
+      method: getActionMethod(action),
       plannedYear,
       volumeM3,
       pricePerM3,

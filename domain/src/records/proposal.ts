@@ -14,6 +14,7 @@ import {
 } from './fieldSchemas.ts';
 import { vatSchema } from './priceList.ts';
 import { compartmentNumbersSchema, proposalSnapshotSchema } from './proposalSnapshot.ts';
+import { recommendedWorkSchema } from './treeStand.ts';
 
 export const PROPOSAL_STATUSES = ['draft', 'sent', 'accepted', 'rejected'] as const;
 export type ProposalStatus = (typeof PROPOSAL_STATUSES)[number];
@@ -48,6 +49,7 @@ const proposalLineSchema = actionSchema
   })
   .extend({
     actionId: idSchema,
+    method: recommendedWorkSchema.shape.method,
     /** In the order of compartmentIds. */
     compartmentNumbers: compartmentNumbersSchema,
     areaM2: z.number().nonnegative(),

@@ -3,6 +3,7 @@ import { calculateAreaHa, roundAreaHa } from '../geometry/area.ts';
 import type { DamageGeometry } from '../geometry/geometrySchemas.ts';
 import { createMessage, translateMessage } from '../i18n/messages.ts';
 import type { CellValue, TableFeature } from '../imports/importPreview.ts';
+import { getActionMethod } from '../records/action.ts';
 import type { Assortment } from '../records/assortment.ts';
 import type { MarkerType } from '../records/siteMarker.ts';
 import { uniteGeometries } from '../timber/partitionGeometry.ts';
@@ -28,8 +29,10 @@ function getMarkerName(type: MarkerType): string {
 
 function createSiteFeature({ action, ground, areaM2, harvestSeason }: WorkSite): TableFeature {
   const numbers = ground.map(({ compartment }) => compartment.number).join(', ');
+  const method = getActionMethod(action);
+  const workName = createMessage(method ? `compartmentRules:methods.${method}` : `records:actionTypes.${action.type}`);
   return createFeature('workArea', ground.length > 0 ? uniteGeometries(ground.map(({ geometry }) => geometry)) : null, {
-    name: `${translateMessage(createMessage(`records:actionTypes.${action.type}`))} ${numbers}`,
+    name: `${translateMessage(workName)} ${numbers}`,
     type: action.type,
     numbers,
     areaHa: roundAreaHa(areaM2),

@@ -4,6 +4,7 @@ import type { HarvestCandidate } from '@latvus/domain/harvest/harvestCandidates.
 
 import { StatusPill } from '../StatusPill.tsx';
 import { t } from '../../i18n/i18n.ts';
+import { formatActionName } from '../../utils/formatActionSummary.ts';
 
 export function ProtectedPill(): ReactElement {
   return <StatusPill label={t('compartmentRules:fields.isProtected')} tone="warning" icon="shield-outline" />;
@@ -15,13 +16,7 @@ export function HarvestPill({ candidate }: { candidate: HarvestCandidate }): Rea
   if (openCutting) {
     const key =
       openCutting.status === 'planned' ? 'compartments:harvest.cuttingPlanned' : 'compartments:harvest.cuttingProposed';
-    return (
-      <StatusPill
-        label={t(key, { cutting: t(`records:actionTypes.${openCutting.type}`) })}
-        tone="information"
-        icon="axe"
-      />
-    );
+    return <StatusPill label={t(key, { cutting: formatActionName(openCutting) })} tone="information" icon="axe" />;
   }
   const label = t(
     qualifyingAge || qualifyingHeight ? 'compartments:harvest.ready' : 'compartments:harvest.thinningDue',

@@ -16,6 +16,7 @@ import type { Units } from '../../hooks/useUnits.ts';
 import { t } from '../../i18n/i18n.ts';
 import type { StackParams } from '../../navigation/types.ts';
 import { describeEstimate } from '../../utils/damageTexts.ts';
+import { formatActionName } from '../../utils/formatActionSummary.ts';
 import { formatCompartmentField } from '../../utils/formatCompartmentField.ts';
 import { formatDate } from '../../utils/formatDate.ts';
 import { CompartmentSheet } from '../compartments/CompartmentSheet.tsx';
@@ -163,7 +164,7 @@ const ENTITY_VIEWS: { [Name in EditableEntity]: EntityView<RecordByEntity[Name]>
 
   action: {
     icon: 'axe',
-    getTitle: ({ type, plannedYear }) => `${t(`records:actionTypes.${type}`)} ${plannedYear}`,
+    getTitle: (record) => `${formatActionName(record)} ${record.plannedYear}`,
     getEditorRoute: ({ id, propertyId }) => ['ActionEditor', { propertyId, actionId: id }],
     layer: {
       visibilityKey: 'actions',

@@ -21,6 +21,7 @@ import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { updateProposal } from '../../store/planning/proposalThunks.ts';
 import { selectRecord } from '../../store/records/recordSelectors.ts';
 import { spacing } from '../../theme/theme.ts';
+import { formatLineName } from '../../utils/formatActionSummary.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 import { ACTION_STATUS_TONES, ACTION_TYPE_ICONS } from '../../components/planning/actionAppearance.ts';
 import { CuttingTypeSwitch } from './CuttingTypeSwitch.tsx';
@@ -65,7 +66,7 @@ export function ProposalLineCard({ proposal, line, inputs }: ProposalLineCardPro
     <ListCard
       title={formatCompartmentNumbers(line.compartmentNumbers)}
       subtitle={joinDetails(
-        t(`records:actionTypes.${line.type}`),
+        formatLineName(line),
         String(line.plannedYear),
         hasTimber(line) && units.formatQuantity(line.volumeM3, 'volume'),
       )}

@@ -22,6 +22,7 @@ import { useUnits } from '../../hooks/useUnits.ts';
 import { useAppDispatch, useAppSelector } from '../../store/core/hooks.ts';
 import { selectOffer } from '../../store/planning/offerSelectors.ts';
 import { signProposal } from '../../store/planning/proposalThunks.ts';
+import { formatLineName } from '../../utils/formatActionSummary.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 import { listTermRows } from '../../utils/proposalTexts.ts';
 import { createProposalScreen } from './createProposalScreen.tsx';
@@ -65,7 +66,7 @@ function SignatureForm({ offer, hasChanged }: { offer: Offer; hasChanged: boolea
           key={line.actionId}
           title={formatCompartmentNumbers(line.compartmentNumbers)}
           subtitle={joinDetails(
-            t(`records:actionTypes.${line.type}`),
+            formatLineName(line),
             String(line.plannedYear),
             line.areaM2 > 0 && formatQuantity(line.areaM2 / SQUARE_METRES_PER_HECTARE, 'area'),
             hasTimber(line) && formatQuantity(line.volumeM3, 'volume'),

@@ -9,6 +9,7 @@ import type { UnitSystem } from '@latvus/domain/units/units.ts';
 
 import { t } from '../../i18n/i18n.ts';
 import { colors } from '../../theme/theme.ts';
+import { formatLineName } from '../../utils/formatActionSummary.ts';
 import { formatDateTime } from '../../utils/formatDate.ts';
 import { joinDetails } from '../../utils/joinDetails.ts';
 import { sumPrintedAreaHa } from '../../utils/printedTotals.ts';
@@ -64,7 +65,7 @@ function renderLines(offer: Offer, unitSystem: UnitSystem): Html {
       heading: t('documents:proposal.action'),
       kind: 'unbroken',
       formatCell: ({ line, assortmentKey }) =>
-        assortmentKey ? t(`pricing:timber.${assortmentKey}`) : t(`records:actionTypes.${line.type}`),
+        assortmentKey ? t(`pricing:timber.${assortmentKey}`) : formatLineName(line),
     },
     omitForAssortments({
       heading: t('documents:proposal.year'),

@@ -6,6 +6,7 @@ import { convertToDisplay, getUnitLabel } from '@latvus/domain/units/units.ts';
 import { groupByKey } from '@latvus/domain/utils/groupByKey.ts';
 
 import { t } from '../../i18n/i18n.ts';
+import { formatLineName } from '../../utils/formatActionSummary.ts';
 import {
   renderDocumentPage,
   renderFacts,
@@ -53,9 +54,9 @@ export function renderSettlementDocument(
     },
     ...createMoneyColumns(totalValue, currency, unitSystem),
   ];
-  const workDone = [...groupByKey(lines, ({ type }) => type).values()].map((typeLines) => {
-    const numbers = new Set(typeLines.flatMap(({ compartmentNumbers }) => compartmentNumbers));
-    return html`<p>${t(`records:actionTypes.${typeLines[0].type}`)}: ${[...numbers].join(', ') || '–'}</p>`;
+  const workDone = [...groupByKey(lines, formatLineName)].map(([name, workLines]) => {
+    const numbers = new Set(workLines.flatMap(({ compartmentNumbers }) => compartmentNumbers));
+    return html`<p>${name}: ${[...numbers].join(', ') || '–'}</p>`;
   });
   const omittedCount = offer.lines.length - lines.length;
   return renderDocumentPage({

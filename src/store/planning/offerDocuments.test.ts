@@ -36,6 +36,20 @@ test('the printed areas add up to their total, in which planted ground counts on
   expect(extractText(await renderDocument(device, draft.id))).toContain('Total 4.04 1,208');
 });
 
+test('a seed tree felling has that name in the draft and in the sent proposal', async ({
+  device,
+  benDevice,
+  draft,
+}) => {
+  const [action] = selectProposalActions(device.state, draft);
+  const recommendation = { type: 'finalFelling', method: 'seedTrees', year: null, originId: action.compartmentIds[0] };
+  await saveFields(device, 'action', action, { recommendation });
+  expect(extractText(await renderDocument(device, draft.id))).toContain('Seed tree felling');
+  await device.dispatch(advanceProposal(draft.id, 'sent'));
+  await syncInOrder([device, benDevice]);
+  expect(extractText(await renderDocument(benDevice, draft.id))).toContain('Seed tree felling');
+});
+
 test('a price per ft³ is the same in the lines and in the totals', async ({ device, draft }) => {
   await device.dispatch(setStoredValue(unitSystemPreference, 'imperial'));
   const actions = selectProposalActions(device.state, draft);
