@@ -18,7 +18,13 @@ export function createHealthRoutes({ repositories, logger, settings }: ServerCon
       logger.warn({ err: error }, 'health check failed');
       throw new HttpError(503, 'unavailable', createMessage('server:databaseUnavailable'));
     });
-    await assertFreeDiskSpace(settings.dataDirectory);
-    response.json({ status: 'ok' });
+    try {
+      await assertFreeDiskSpace(settings.dataDirectory);
+      response.json({ status: 'ok' });
+    } catch (error) {
+      // Records sync without the data directory, so a load balancer must keep this process in service.
+      logger.warn({ err: error }, 'the data directory accepts no files');
+      response.json({ status: 'degraded', code: error instanceof HttpError ? error.code : 'diskUnavailable' });
+    }
   });
 }
