@@ -64,7 +64,7 @@ export default {
   kindMismatch: 'A layer can only be replaced by one of the same kind.',
   fileTooLarge: 'A layer file can be at most 4 GB. Split it into sheets and add each one.',
   invalidKind: 'The kind must be basemap, satellite or treeHeight.',
-  invalidDate: 'Write the date as year-month-day, such as 2024-06-15.',
+  invalidDate: 'Write the date as 15.6.2024, or as year-month-day: 2024-06-15.',
   futureDate: 'The date cannot be in the future.',
   missingScanDate: 'A tree height layer needs the date of its scan.',
   attribution: 'Attribution',
