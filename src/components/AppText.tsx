@@ -20,7 +20,8 @@ export function AppText({ variant = 'body', color, style, children, ...textProps
       {...textProps}
       style={[typography[variant], color !== undefined && { color }, style]}
     >
-      {typeof children === 'string' ? preventUnitBreaks(children) : children}
+      {/* Selectable text is copied, and must keep its own spaces. */}
+      {typeof children === 'string' && !textProps.selectable ? preventUnitBreaks(children) : children}
     </Text>
   );
 }
