@@ -6,13 +6,12 @@ import {
   getButton,
   getByTestId,
   getText,
-  goOffline,
-  openOverviewEntry,
   openProperty,
   pressButton,
   receiveSharedFile,
 } from './support/appActions.ts';
 import { expect, test } from './support/fixtures.ts';
+import { downloadMapAndGoOffline } from './support/layerActions.ts';
 import { getRenderedFeatures } from './support/mapActions.ts';
 import { openMission } from './support/missionActions.ts';
 import { captureScreen, checkScreen } from './support/screenCheck.ts';
@@ -32,11 +31,7 @@ test('offline, a take-off point reveals a hill, and the exported route follows i
   // Routing disables the HTTP cache, so that offline heights can only come from the download.
   await page.route('**/tiles/**', (route) => route.fallback());
   await openProperty(page, 'Kuusela');
-  await openOverviewEntry(page, 'Offline map');
-  await pressButton(page, 'Download map for this property');
-  await expect(getText(page, 'Ready offline')).toBeVisible();
-  await goOffline(page);
-  await page.reload();
+  await downloadMapAndGoOffline(page);
 
   await openMission(page);
   await pressButton(page, 'Export');

@@ -11,7 +11,6 @@ import {
   getByTestId,
   getField,
   getText,
-  goOffline,
   goOnline,
   openOverviewEntry,
   openProperty,
@@ -21,6 +20,7 @@ import {
 import { pullCompartments } from './support/boundaryActions.ts';
 import { setGpsPosition } from './support/damageActions.ts';
 import { expect, test } from './support/fixtures.ts';
+import { downloadMapAndGoOffline } from './support/layerActions.ts';
 import { getRenderedFeatures, setMapCamera, tapMap } from './support/mapActions.ts';
 import { pullRecords } from './support/pullRecords.ts';
 import { captureScreen, checkScreen } from './support/screenCheck.ts';
@@ -88,11 +88,7 @@ test('a buyer measures a stand offline, marks it out and instructs the harvester
   });
   const page = await openDevice({ account: admin, position: locate(180, 600) });
   await openProperty(page, 'Haukkalampi');
-  await openOverviewEntry(page, 'Offline map');
-  await pressButton(page, 'Download map for this property');
-  await expect(getText(page, 'Ready offline')).toBeVisible();
-  await goOffline(page);
-  await page.reload();
+  await downloadMapAndGoOffline(page);
   await openProperty(page, 'Haukkalampi');
 
   await test.step('goes to the stand', async () => {

@@ -1,17 +1,10 @@
 import { offsetPosition } from '../dev/support/offsetPosition.ts';
 import { importLayer, writeVectorBasemap } from '../dev/test/layerFixtures.ts';
 import { createRectangle } from '../dev/test/recordPayloads.ts';
-import {
-  getByTestId,
-  getText,
-  goOffline,
-  openOverviewEntry,
-  openProperty,
-  pressButton,
-  receiveDocument,
-} from './support/appActions.ts';
+import { getByTestId, getText, openProperty, pressButton, receiveDocument } from './support/appActions.ts';
 import { setGpsPosition } from './support/damageActions.ts';
 import { expect, test } from './support/fixtures.ts';
+import { downloadMapAndGoOffline } from './support/layerActions.ts';
 import { openFirstProposal, seedDraft } from './support/planActions.ts';
 import { captureScreen } from './support/screenCheck.ts';
 
@@ -42,11 +35,7 @@ test('an accepted proposal gives a work order with a walked road, and a vector m
   await expect(getByTestId(page, 'record-location')).toContainText('60 m');
   await pressButton(page, 'Save');
   await captureScreen(page, 'walked-marker');
-  await openOverviewEntry(page, 'Offline map');
-  await pressButton(page, 'Download map for this property');
-  await expect(getText(page, 'Ready offline')).toBeVisible();
-  await goOffline(page);
-  await page.reload();
+  await downloadMapAndGoOffline(page);
 
   await openFirstProposal(page);
   await pressButton(page, 'Work order');

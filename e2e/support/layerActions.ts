@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import { getText, goOffline, openOverviewEntry, pressButton } from './appActions.ts';
 import { projectPosition } from './mapActions.ts';
 
 /** Lossy tiles and the compartments' tint change a channel by up to this much. */
@@ -21,4 +22,13 @@ export async function expectMapColor(page: Page, position: number[], expectedRgb
 
 export async function toggleLayer(page: Page, name: string) {
   await page.getByRole('switch', { name, exact: true }).click();
+}
+
+/** Downloads the open property's map, and restarts the app offline. */
+export async function downloadMapAndGoOffline(page: Page) {
+  await openOverviewEntry(page, 'Offline map');
+  await pressButton(page, 'Download map for this property');
+  await expect(getText(page, 'Ready offline')).toBeVisible();
+  await goOffline(page);
+  await page.reload();
 }
