@@ -2,6 +2,7 @@
 export { deflateColorTile } from './deflate';
 export { describeKeypoint } from './descriptor';
 export { detectExtrema } from './extrema';
+export { encodeJpegScan, isTileOpaque } from './jpeg';
 export { calculateSignatures, searchBySignature, searchByWindow, widenBytes } from './matching';
 export { findOrientations } from './orientation';
 export { blurImage, convertToLuminance, downsampleImage } from './scaleSpace';

@@ -6,10 +6,11 @@ import type { TileAddress } from '@latvus/domain/layers/tileAddress.ts';
 
 import { appendGeoTiffTile, encodeGeoTiffTile, type GeoTiffOutput } from '../../raster/geoTiff/geoTiffWriter.ts';
 import { buildTileTree } from '../../raster/tiles/buildTileTree.ts';
-import { isTransparent, writePhotoTile } from '../../raster/tiles/tileFiles.ts';
+import { isTransparent } from '../../raster/tiles/tileFiles.ts';
 import { allocateArray, getKernels, runWithKernelMemory } from '../kernels/kernels.ts';
 import { type Fragment, getWarpedCellBytes } from './fragment.ts';
 import type { Block } from './planMosaic.ts';
+import { writePhotoTile } from './writePhotoTile.ts';
 
 export interface MosaicOutput {
   /** Receives the map tiles. */

@@ -7,8 +7,6 @@ import type { TileAddress } from '@latvus/domain/layers/tileAddress.ts';
 
 const RAW_TILE = { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 4 } as const;
 const WEBP_OPTIONS = { quality: 85, effort: 2 };
-// Optimised Huffman tables would double the time to save 4% of the bytes.
-const JPEG_OPTIONS = { quality: 85, optimiseCoding: false };
 
 export function getTilePath(directory: string, { zoom, x, y }: TileAddress): string {
   return join(directory, `${zoom}/${x}/${y}`);
@@ -20,25 +18,15 @@ export function writeEncodedTile(directory: string, tile: TileAddress, imageByte
   writeFileSync(path, imageBytes);
 }
 
-function hasUniformAlpha(rgba: Uint8Array, alpha: number): boolean {
-  for (let index = 3; index < rgba.length; index += 4) if (rgba[index] !== alpha) return false;
-  return true;
-}
-
 export function isTransparent(rgba: Uint8Array): boolean {
-  return hasUniformAlpha(rgba, 0);
+  for (let index = 3; index < rgba.length; index += 4) if (rgba[index] !== 0) return false;
+  return true;
 }
 
 /** Stores `rgba`, which has straight alpha, as WebP. A fully transparent tile gets no file. */
 export async function writeTile(directory: string, tile: TileAddress, rgba: Uint8Array): Promise<void> {
   if (isTransparent(rgba)) return;
   writeEncodedTile(directory, tile, await sharp(rgba, { raw: RAW_TILE }).webp(WEBP_OPTIONS).toBuffer());
-}
-
-/** Like `writeTile`, but stores an opaque tile as JPEG, which encodes several times faster. */
-export async function writePhotoTile(directory: string, tile: TileAddress, rgba: Uint8Array): Promise<void> {
-  if (!hasUniformAlpha(rgba, 255)) return writeTile(directory, tile, rgba);
-  writeEncodedTile(directory, tile, await sharp(rgba, { raw: RAW_TILE }).removeAlpha().jpeg(JPEG_OPTIONS).toBuffer());
 }
 
 /** Omits the entries that are not named by a zoom, column or row, such as the pixel file. */
