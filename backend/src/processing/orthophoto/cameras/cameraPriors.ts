@@ -7,6 +7,8 @@ import type { Survey } from '../photos/survey.ts';
 /** A 25 mm equivalent lens. In vertical photos an error in this value scales heights, not positions. */
 const DEFAULT_FOCAL_RATIO = 0.7;
 const MAX_LENS_COUNT = 16;
+/** Longer than a turn between flight lines, and shorter than a battery change. */
+const MAX_SORTIE_GAP_MS = 60_000;
 
 /** What the tags say about a camera. The size is in feature pixels. */
 export interface CameraPrior extends ImageSize {
@@ -19,6 +21,8 @@ export interface CameraPrior extends ImageSize {
   focalPx: number;
   /** Cameras with the same index share their focal length correction and distortion. */
   lensIndex: number;
+  /** Increases after each pause in which the drone may have landed, and so reset its barometer. */
+  sortieIndex: number;
 }
 
 /** Direction of the straighter of the legs before and after the photo, so that line ends ignore the turn. */
@@ -33,7 +37,10 @@ function calculateFlightHeading({ positions }: Survey, index: number): number {
 
 export function createCameraPriors(survey: Survey): CameraPrior[] {
   const lensIndices = new Map<string, number>();
+  const timesMs = survey.photos.map(({ takenAt }) => (takenAt ? Date.parse(`${takenAt}Z`) : NaN));
+  let sortieIndex = 0;
   return survey.photos.map((photo, index) => {
+    if (timesMs[index] - timesMs[index - 1] > MAX_SORTIE_GAP_MS) sortieIndex++;
     const size = limitSize(photo, FEATURE_IMAGE_SIDE_PX);
     const lensKey = `${photo.cameraModel} ${photo.focalRatio}`;
     const lensIndex = lensIndices.get(lensKey) ?? Math.min(lensIndices.size, MAX_LENS_COUNT - 1);
@@ -48,6 +55,7 @@ export function createCameraPriors(survey: Survey): CameraPrior[] {
       pitchRad: (photo.pitchDeg ?? 0) * RADIANS_PER_DEGREE,
       focalPx: (photo.focalRatio ?? DEFAULT_FOCAL_RATIO) * Math.max(size.widthPx, size.heightPx),
       lensIndex,
+      sortieIndex,
     };
   });
 }

@@ -1,5 +1,6 @@
 import { RADIANS_PER_DEGREE } from '@latvus/domain/geometry/ellipsoid.ts';
 
+import { calculateDotProduct, fitGradient, sumOuterProducts } from '../math/matrix2.ts';
 import type { Point } from '../math/pointIndex.ts';
 import { calculateMean, calculateMedian } from '../math/statistics.ts';
 import type { Camera } from './camera.ts';
@@ -18,6 +19,10 @@ interface TiltModel {
   meanTilt: Point;
   /** Beyond the pitch in the tags. */
   pitchRad: number;
+  /** Median angle from a camera's direction to the model's. */
+  scatterRad: number;
+  /** Length of the mean heading vector: 0 when opposite headings are equally frequent, and 1 for a single heading. */
+  headingImbalance: number;
   hasFixedHeading: boolean;
   hasGimbal: boolean;
 }
@@ -30,8 +35,14 @@ function subtractPoint(first: Point, second: Point, factor = 1): Point {
   return [first[0] - factor * second[0], first[1] - factor * second[1]];
 }
 
-function calculateDotProduct(first: Point, second: Point): number {
-  return first[0] * second[0] + first[1] * second[1];
+export function calculateCentroid(cameras: Camera[]): number[] {
+  return [0, 1, 2].map((axis) => calculateMean(cameras.map(({ center }) => center[axis])));
+}
+
+/** From the centroid of `cameras` to each of them. */
+export function listHorizontalOffsets(cameras: Camera[]): Point[] {
+  const [x, y] = calculateCentroid(cameras);
+  return cameras.map(({ center }) => [center[0] - x, center[1] - y]);
 }
 
 export function fitTiltModel(cameras: Camera[], priors: CameraPrior[]): TiltModel {
@@ -50,28 +61,24 @@ export function fitTiltModel(cameras: Camera[], priors: CameraPrior[]): TiltMode
   const errorsRad = tilts.map((tilt, index) =>
     Math.hypot(...subtractPoint(subtractPoint(tilt, blockTilt), headings[index], pitchRad)),
   );
+  const scatterRad = calculateMedian(errorsRad);
   return {
     blockTilt,
     meanTilt,
     pitchRad,
+    scatterRad,
+    headingImbalance: Math.hypot(...meanHeading),
     hasFixedHeading,
-    hasGimbal: calculateMedian(errorsRad) < MAX_GIMBAL_SCATTER_RAD,
+    hasGimbal: scatterRad < MAX_GIMBAL_SCATTER_RAD,
   };
 }
 
 /** The downward normal of the plane through the cameras. A single flight line gives no tilt across it. */
 function fitFlightTilt(cameras: Camera[]): Point {
-  const means = [0, 1, 2].map((axis) => calculateMean(cameras.map(({ center }) => center[axis])));
-  const calculateCovariance = (first: number, second: number): number =>
-    calculateMean(cameras.map(({ center }) => (center[first] - means[first]) * (center[second] - means[second])));
-  const ridge = 0.01 * (calculateCovariance(0, 0) + calculateCovariance(1, 1));
-  const [xx, xy, yy] = [
-    calculateCovariance(0, 0) + ridge,
-    calculateCovariance(0, 1),
-    calculateCovariance(1, 1) + ridge,
-  ];
-  const [xz, yz] = [calculateCovariance(0, 2), calculateCovariance(1, 2)];
-  return [(xy * yz - yy * xz) / (xx * yy - xy * xy), (xy * xz - xx * yz) / (xx * yy - xy * xy)];
+  const offsets = listHorizontalOffsets(cameras);
+  const [xx, , yy] = sumOuterProducts(offsets);
+  const altitudesM = cameras.map(({ center }) => -center[2]);
+  return fitGradient(offsets, altitudesM, 0.01 * (xx + yy));
 }
 
 /**

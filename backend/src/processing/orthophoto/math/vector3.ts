@@ -16,6 +16,12 @@ export function rotateMatrix(rotation: number[], angles: Vector3): number[] {
   );
 }
 
+/** Multiplies the row-major 3 × 3 `matrix` by a vector. */
+export function transformVector(matrix: number[], [x, y, z]: number[]): Vector3 {
+  const multiplyRow = (start: number): number => matrix[start] * x + matrix[start + 1] * y + matrix[start + 2] * z;
+  return [multiplyRow(0), multiplyRow(3), multiplyRow(6)];
+}
+
 /** Replaces the packed lower triangle (xx, yx, yy, zx, zy, zz) of a 3 × 3 matrix with its Cholesky factor L. */
 export function factorizeMatrix3(matrix: Float64Array): void {
   matrix[0] = Math.sqrt(matrix[0]);

@@ -7,6 +7,7 @@ import type { CameraPrior } from '../cameras/cameraPriors.ts';
 import { selectTracks } from '../tiePoints/selectTracks.ts';
 import { listObservations, type Tracks } from '../matching/tracks.ts';
 import { type TiePoints, triangulateTracks } from '../tiePoints/triangulation.ts';
+import { estimateBlockTilt, removeBlockTilt } from './altitudeHold.ts';
 
 /** An unknown tilt of 5° moves image points by 100 px. */
 const INITIAL_LOSS_SCALE_PX = 50;
@@ -65,5 +66,10 @@ export function alignCameras(
   const fineTracks = selectTracks(tracks, priors, FINE_OBSERVATIONS_PER_CELL);
   const sigmas = estimatePriorSigmas(cameras, priors, isLevel);
   adjustCameras(triangulateTracks(cameras, fineTracks, 3 * COARSE_LOSS_SCALE_PX), FINE_LOSS_SCALE_PX, sigmas);
+  const isLinked = (_: unknown, index: number): boolean => linkedIndices.has(index);
+  // A barometer that made the tags drift also made the drone climb or sink.
+  if (!isLevel) {
+    cameras = removeBlockTilt(cameras, estimateBlockTilt(cameras.filter(isLinked), priors.filter(isLinked), sigmas));
+  }
   return { ...triangulateTracks(cameras, tracks, MAX_REPROJECTION_ERROR_PX), cameras, priors };
 }

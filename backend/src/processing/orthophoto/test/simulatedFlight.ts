@@ -54,6 +54,32 @@ function observeTerrain(camera: Camera, getRandom: () => number) {
   return { featureIndices, points: new Float32Array(points) };
 }
 
+/** The exact tags, features and matches that `cameras` give. */
+export function observeFlight(cameras: Camera[], getRandom: () => number) {
+  const survey = createExactSurvey(cameras);
+  const features = cameras.map((camera) => observeTerrain(camera, getRandom));
+  const pairs = selectPairs(survey.positions).flatMap(([firstIndex, secondIndex]) => {
+    const [first, second] = [features[firstIndex], features[secondIndex]];
+    const matches = [...first.featureIndices]
+      .map(([key, index]) => ({
+        firstIndex: index,
+        secondIndex: second.featureIndices.get(key) ?? -1,
+        distanceRatio: 0,
+      }))
+      .filter((match) => match.secondIndex >= 0);
+    if (matches.length < 20) return [];
+    const featureIndices = new Uint16Array(matches.flatMap((match) => [match.firstIndex, match.secondIndex]));
+    return {
+      firstIndex,
+      secondIndex,
+      matches,
+      featureIndices,
+      similarity: fitSimilarity(matches, first.points, second.points),
+    };
+  });
+  return { cameras, survey, pairs, featurePoints: features.map(({ points }) => points) };
+}
+
 /** The true cameras, features and matches of a lawnmower flight at 100 m, without any images. */
 export function simulateFlight({
   lineCount = 4,
@@ -78,26 +104,5 @@ export function simulateFlight({
       k1: -0.03,
     });
   });
-  const survey = createExactSurvey(cameras);
-  const features = cameras.map((camera) => observeTerrain(camera, getRandom));
-  const pairs = selectPairs(survey.positions).flatMap(([firstIndex, secondIndex]) => {
-    const [first, second] = [features[firstIndex], features[secondIndex]];
-    const matches = [...first.featureIndices]
-      .map(([key, index]) => ({
-        firstIndex: index,
-        secondIndex: second.featureIndices.get(key) ?? -1,
-        distanceRatio: 0,
-      }))
-      .filter((match) => match.secondIndex >= 0);
-    if (matches.length < 20) return [];
-    const featureIndices = new Uint16Array(matches.flatMap((match) => [match.firstIndex, match.secondIndex]));
-    return {
-      firstIndex,
-      secondIndex,
-      matches,
-      featureIndices,
-      similarity: fitSimilarity(matches, first.points, second.points),
-    };
-  });
-  return { cameras, survey, pairs, featurePoints: features.map(({ points }) => points) };
+  return observeFlight(cameras, getRandom);
 }
