@@ -6,6 +6,8 @@ export { encodeJpegScan, isTileOpaque } from './jpeg';
 export { calculateSignatures, searchBySignature, searchByWindow, widenBytes } from './matching';
 export { findOrientations } from './orientation';
 export { blurImage, convertToLuminance, downsampleImage } from './scaleSpace';
+export { calculateReprojectionCost } from './reprojection';
+export { addReprojectionErrors, applyPointStep } from './schurComplement';
 export { factorizeSkyline } from './skyline';
 export { matchSemiGlobally, transformCensus } from './stereo';
 export { accumulateCells, warpCells } from './warp';

@@ -1,13 +1,18 @@
 import { runWithKernelMemory } from '../kernels/kernels.ts';
-import type { Point } from '../math/pointIndex.ts';
-import { allocateSkylineMatrix, solveSkylineSystem } from '../math/skylineMatrix.ts';
-import { projectPoint } from '../cameras/camera.ts';
+import { solveSkylineSystem } from '../math/skylineMatrix.ts';
 import type { CameraPrior } from '../cameras/cameraPriors.ts';
 import { calculateCauchyCost, calculateCauchyWeight } from './cauchyLoss.ts';
 import { applyCameraStep, createParameterLayout } from './parameters.ts';
 import { listPriorResiduals, type PriorModel } from './priorResiduals.ts';
 import type { PriorSigmas } from './priorSigmas.ts';
-import { addReprojectionErrors, applyPointStep, type Bundle, type CameraSystem } from './schurComplement.ts';
+import {
+  addReprojectionErrors,
+  allocateCameraSystem,
+  applyPointStep,
+  type Bundle,
+  calculateReprojectionCost,
+  type CameraSystem,
+} from './schurComplement.ts';
 
 const MAX_ITERATION_COUNT = 15;
 /** GPS constrains the block about 10⁻⁶ as strongly as the photos do, so more damping would hide it. */
@@ -20,22 +25,11 @@ interface Problem extends CameraSystem, PriorModel {
   priorWeight: number;
 }
 
-function calculateCost(problem: Problem, { cameras, tracks, positions }: Bundle): number {
+function calculateCost(problem: Problem, bundle: Bundle): number {
   const { lossScalePx, priorWeight } = problem;
-  const projection: Point = [NaN, NaN];
-  let cost = 0;
-  for (let track = 0; track < tracks.offsets.length - 1; track++) {
-    for (let observation = tracks.offsets[track]; observation < tracks.offsets[track + 1]; observation++) {
-      const camera = cameras[tracks.cameraIndices[observation]];
-      projectPoint(camera, positions[3 * track], positions[3 * track + 1], positions[3 * track + 2], projection);
-      const errorX = projection[0] - tracks.imagePoints[2 * observation];
-      const errorY = projection[1] - tracks.imagePoints[2 * observation + 1];
-      cost += calculateCauchyCost(errorX * errorX + errorY * errorY, lossScalePx);
-    }
-  }
-  return listPriorResiduals(problem, cameras).reduce(
+  return listPriorResiduals(problem, bundle.cameras).reduce(
     (sum, [, error, sigma, lossScale]) => sum + priorWeight * calculateCauchyCost((error / sigma) ** 2, lossScale),
-    cost,
+    calculateReprojectionCost(problem, bundle, lossScalePx),
   );
 }
 
@@ -67,10 +61,8 @@ export function adjustBundle(
   lossScalePx: number,
 ): Bundle {
   return runWithKernelMemory(() => {
-    const layout = createParameterLayout(priors, initialBundle.tracks);
-    const matrix = allocateSkylineMatrix(layout.firstColumns);
-    const vector = new Float64Array(layout.firstColumns.length);
-    const problem = { priors, sigmas, layout, matrix, vector, lossScalePx, priorWeight: lossScalePx ** 2 };
+    const system = allocateCameraSystem(createParameterLayout(priors, initialBundle.tracks));
+    const problem = { ...system, priors, sigmas, lossScalePx, priorWeight: lossScalePx ** 2 };
     let bundle = initialBundle;
     let cost = calculateCost(problem, bundle);
     let damping = MIN_DAMPING;

@@ -1,6 +1,6 @@
 import type { Camera } from '../cameras/camera.ts';
 import type { CameraPrior } from '../cameras/cameraPriors.ts';
-import { getParameterOffsets, type ParameterLayout } from './parameters.ts';
+import type { ParameterLayout } from './parameters.ts';
 import type { PriorSigmas } from './priorSigmas.ts';
 
 const GPS_HORIZONTAL_SIGMA_M = 2;
@@ -27,7 +27,7 @@ export function listPriorResiduals({ priors, sigmas, layout }: PriorModel, camer
   const visitedLenses = new Set<number>();
   cameras.forEach(({ center, rotation, focalPx, k1, k2 }, index) => {
     const prior = priors[index];
-    const { pose, lens } = getParameterOffsets(layout, index);
+    const [pose, lens] = [layout.poseOffsets[index], layout.lensOffsets[index]];
     residuals.push(
       [pose, Math.sin(prior.pitchRad) - rotation[5], sigmas.tiltRad, QUADRATIC_LOSS_SCALE],
       [pose + 1, rotation[2], sigmas.tiltRad, QUADRATIC_LOSS_SCALE],

@@ -15,10 +15,14 @@ export interface Camera extends ImageSize {
 
 export const MIN_DEPTH_M = 1;
 
-/** Radial factor at a squared normalised radius. It is constant beyond the corners, where the polynomial folds back. */
-export function calculateDistortion(camera: Camera, squaredRadius: number): number {
-  const { widthPx, heightPx, focalPx } = camera;
-  const limited = Math.min(squaredRadius, (0.3 * (widthPx * widthPx + heightPx * heightPx)) / (focalPx * focalPx));
+/** The distortion polynomial folds back beyond the corners, so it is held constant from this squared normalised radius. */
+export function calculateMaxSquaredRadius({ widthPx, heightPx, focalPx }: Camera): number {
+  return (0.3 * (widthPx * widthPx + heightPx * heightPx)) / (focalPx * focalPx);
+}
+
+/** Radial factor at a squared normalised radius. */
+function calculateDistortion(camera: Camera, squaredRadius: number): number {
+  const limited = Math.min(squaredRadius, calculateMaxSquaredRadius(camera));
   return 1 + limited * (camera.k1 + limited * camera.k2);
 }
 

@@ -4,7 +4,10 @@ import { getKernelsPath } from './buildKernels.ts';
 
 type KernelName =
   | 'accumulateCells'
+  | 'addReprojectionErrors'
+  | 'applyPointStep'
   | 'blurImage'
+  | 'calculateReprojectionCost'
   | 'calculateSignatures'
   | 'convertToLuminance'
   | 'deflateColorTile'

@@ -10,12 +10,16 @@ export interface SkylineMatrix {
   values: Float64Array;
 }
 
-/** The matrix is zero, and valid until the enclosing `runWithKernelMemory` returns. */
-export function allocateSkylineMatrix(firstColumns: Int32Array): SkylineMatrix {
+/**
+ * The matrix is zero, and valid until the enclosing `runWithKernelMemory` returns. Each row is followed by `rowPadding`
+ * unused entries, which SIMD loops may overrun into.
+ */
+export function allocateSkylineMatrix(firstColumns: Int32Array, rowPadding = 0): SkylineMatrix {
   let valueCount = 0;
   const rowOffsets = firstColumns.map((firstColumn, row) => {
-    valueCount += row + 1 - firstColumn;
-    return valueCount - row - 1;
+    const rowOffset = valueCount - firstColumn;
+    valueCount = rowOffset + row + 1 + rowPadding;
+    return rowOffset;
   });
   return { firstColumns, rowOffsets, values: allocateArray(Float64Array, valueCount).fill(0) };
 }
