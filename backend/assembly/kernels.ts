@@ -8,6 +8,6 @@ export { findOrientations } from './orientation';
 export { blurImage, convertToLuminance, downsampleImage } from './scaleSpace';
 export { calculateReprojectionCost } from './reprojection';
 export { addReprojectionErrors, applyPointStep } from './schurComplement';
-export { factorizeSkyline } from './skyline';
+export { solveSkyline } from './skyline';
 export { matchSemiGlobally, transformCensus } from './stereo';
 export { accumulateCells, warpCells } from './warp';

@@ -15,7 +15,7 @@ function multiplyRows(first: usize, second: usize, length: i32): f64 {
  * In-place Cholesky factorisation. Entry (row, column) is the f64 at index rowOffsets[row] + column, for columns
  * from firstColumns[row] to row. Returns false when the matrix is not positive definite.
  */
-export function factorizeSkyline(values: usize, rowOffsets: usize, firstColumns: usize, size: i32): bool {
+function factorizeSkyline(values: usize, rowOffsets: usize, firstColumns: usize, size: i32): bool {
   for (let row = 0; row < size; row++) {
     const rowValues = values + (load<i32>(rowOffsets + (row << 2)) << 3);
     const firstColumn = load<i32>(firstColumns + (row << 2));
@@ -27,6 +27,26 @@ export function factorizeSkyline(values: usize, rowOffsets: usize, firstColumns:
       if (column === row && !(remainder > 0)) return false;
       const entry = column === row ? sqrt(remainder) : remainder / load<f64>(columnValues + (column << 3));
       store<f64>(rowValues + (column << 3), entry);
+    }
+  }
+  return true;
+}
+
+/** Replaces the matrix with its factor and the f64 `vector` with the solution. Returns false as factorizeSkyline does. */
+export function solveSkyline(values: usize, rowOffsets: usize, firstColumns: usize, size: i32, vector: usize): bool {
+  if (!factorizeSkyline(values, rowOffsets, firstColumns, size)) return false;
+  for (let row = 0; row < size; row++) {
+    const rowValues = values + (load<i32>(rowOffsets + (row << 2)) << 3);
+    const start = load<i32>(firstColumns + (row << 2));
+    const product = multiplyRows(rowValues + (start << 3), vector + (start << 3), row - start);
+    store<f64>(vector + (row << 3), (load<f64>(vector + (row << 3)) - product) / load<f64>(rowValues + (row << 3)));
+  }
+  for (let row = size - 1; row >= 0; row--) {
+    const rowValues = values + (load<i32>(rowOffsets + (row << 2)) << 3);
+    const solution = load<f64>(vector + (row << 3)) / load<f64>(rowValues + (row << 3));
+    store<f64>(vector + (row << 3), solution);
+    for (let offset = load<i32>(firstColumns + (row << 2)) << 3; offset < row << 3; offset += 8) {
+      store<f64>(vector + offset, load<f64>(vector + offset) - load<f64>(rowValues + offset) * solution);
     }
   }
   return true;

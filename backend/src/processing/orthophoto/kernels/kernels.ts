@@ -15,12 +15,12 @@ type KernelName =
   | 'detectExtrema'
   | 'downsampleImage'
   | 'encodeJpegScan'
-  | 'factorizeSkyline'
   | 'findOrientations'
   | 'isTileOpaque'
   | 'matchSemiGlobally'
   | 'searchBySignature'
   | 'searchByWindow'
+  | 'solveSkyline'
   | 'transformCensus'
   | 'warpCells'
   | 'widenBytes';

@@ -55,29 +55,24 @@ export function buildTracks(featurePoints: Float32Array[], pairs: MatchedPair[])
   return { offsets: new Int32Array(offsets), cameraIndices, imagePoints };
 }
 
-export function listObservations({ offsets }: Tracks, trackIndex: number): number[] {
-  const observations: number[] = [];
-  for (let index = offsets[trackIndex]; index < offsets[trackIndex + 1]; index++) observations.push(index);
-  return observations;
-}
-
-/** Keeps the observations that `selectObservations` returns for each track, and the tracks that keep any. */
-export function filterTracks(tracks: Tracks, selectObservations: (trackIndex: number) => number[]): Tracks {
-  const offsets = [0];
+/** Keeps the observations whose entry in `isKept` is not 0, and the tracks that keep any. */
+export function filterTracks(tracks: Tracks, isKept: Uint8Array): Tracks {
+  const offsets = new Int32Array(tracks.offsets.length);
   const cameraIndices = new Uint16Array(tracks.cameraIndices.length);
   const imagePoints = new Float32Array(tracks.imagePoints.length);
+  let trackCount = 0;
   let count = 0;
   for (let trackIndex = 0; trackIndex < tracks.offsets.length - 1; trackIndex++) {
-    const observations = selectObservations(trackIndex);
-    for (const observation of observations) {
+    for (let observation = tracks.offsets[trackIndex]; observation < tracks.offsets[trackIndex + 1]; observation++) {
+      if (!isKept[observation]) continue;
       imagePoints[2 * count] = tracks.imagePoints[2 * observation];
       imagePoints[2 * count + 1] = tracks.imagePoints[2 * observation + 1];
       cameraIndices[count++] = tracks.cameraIndices[observation];
     }
-    if (observations.length > 0) offsets.push(count);
+    if (count > offsets[trackCount]) offsets[++trackCount] = count;
   }
   return {
-    offsets: new Int32Array(offsets),
+    offsets: offsets.subarray(0, trackCount + 1),
     cameraIndices: cameraIndices.subarray(0, count),
     imagePoints: imagePoints.subarray(0, 2 * count),
   };

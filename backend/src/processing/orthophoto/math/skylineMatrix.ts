@@ -26,27 +26,17 @@ export function allocateSkylineMatrix(firstColumns: Int32Array, rowPadding = 0):
 
 /** Replaces `vector` with the solution and `matrix` with its factor. Returns false unless it is positive definite. */
 export function solveSkylineSystem({ firstColumns, rowOffsets, values }: SkylineMatrix, vector: Float64Array): boolean {
-  const size = firstColumns.length;
-  const isPositiveDefinite = runWithKernelMemory(() =>
-    getKernels().factorizeSkyline(
+  return runWithKernelMemory(() => {
+    const solution = allocateArray(Float64Array, vector.length);
+    solution.set(vector);
+    const isPositiveDefinite = getKernels().solveSkyline(
       values.byteOffset,
       copyToKernelMemory(rowOffsets),
       copyToKernelMemory(firstColumns),
-      size,
-    ),
-  );
-  if (!isPositiveDefinite) return false;
-  for (let row = 0; row < size; row++) {
-    for (let column = firstColumns[row]; column < row; column++) {
-      vector[row] -= values[rowOffsets[row] + column] * vector[column];
-    }
-    vector[row] /= values[rowOffsets[row] + row];
-  }
-  for (let row = size - 1; row >= 0; row--) {
-    vector[row] /= values[rowOffsets[row] + row];
-    for (let column = firstColumns[row]; column < row; column++) {
-      vector[column] -= values[rowOffsets[row] + column] * vector[row];
-    }
-  }
-  return true;
+      firstColumns.length,
+      solution.byteOffset,
+    );
+    vector.set(solution);
+    return Boolean(isPositiveDefinite);
+  });
 }

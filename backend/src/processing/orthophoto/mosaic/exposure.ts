@@ -17,16 +17,19 @@ function calculateConsensus(
   samples: ColorSamples[],
   nodeCount: number,
   channel: number,
-  offsets: number[],
+  offsets: Float64Array,
 ): Float64Array {
   const sums = new Float64Array(nodeCount);
   const weightSums = new Float64Array(nodeCount);
-  samples.forEach(({ nodeIndices, weights, channels }, viewIndex) => {
+  for (let viewIndex = 0; viewIndex < samples.length; viewIndex++) {
+    const { nodeIndices, weights, channels } = samples[viewIndex];
+    const values = channels[channel];
+    const offset = offsets[viewIndex];
     for (let index = 0; index < nodeIndices.length; index++) {
-      sums[nodeIndices[index]] += weights[index] * (channels[channel][index] + offsets[viewIndex]);
+      sums[nodeIndices[index]] += weights[index] * (values[index] + offset);
       weightSums[nodeIndices[index]] += weights[index];
     }
-  });
+  }
   for (let node = 0; node < nodeCount; node++) sums[node] /= weightSums[node];
   return sums;
 }
@@ -36,10 +39,11 @@ function calculateOffset(
   channel: number,
   consensus: Float64Array,
 ): number {
+  const values = channels[channel];
   let sum = 0;
   let weightSum = Number.EPSILON;
   for (let index = 0; index < nodeIndices.length; index++) {
-    sum += weights[index] * (consensus[nodeIndices[index]] - channels[channel][index]);
+    sum += weights[index] * (consensus[nodeIndices[index]] - values[index]);
     weightSum += weights[index];
   }
   return (OFFSET_RETENTION * sum) / weightSum;
@@ -73,10 +77,10 @@ function createGainGrid(
 export function compensateExposure(scene: Scene, thumbnails: RgbImage[]): View[] {
   const { samples, nodeCount } = sampleColors(scene, thumbnails);
   const gainsByChannel = [0, 1, 2].map((channel) => {
-    let offsets = samples.map(() => 0);
+    let offsets = new Float64Array(samples.length);
     let consensus = calculateConsensus(samples, nodeCount, channel, offsets);
     for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-      offsets = samples.map((viewSamples) => calculateOffset(viewSamples, channel, consensus));
+      offsets = Float64Array.from(samples, (viewSamples) => calculateOffset(viewSamples, channel, consensus));
       consensus = calculateConsensus(samples, nodeCount, channel, offsets);
     }
     return scene.views.map(({ camera }, index) =>

@@ -54,7 +54,12 @@ export async function createOrthophoto(
   if (reconstruction.gpsResidualM !== null) {
     const denseSurface = await measureDenseSurface(context, scene);
     const filePath = join(outputDirectory, SURFACE_FILE_NAME);
-    scene = await getOrthophotoPool().runTask('finishSurface', { scene, denseSurface, filePath });
+    // Each of these tasks occupies one thread.
+    const [finishedScene, views] = await Promise.all([
+      getOrthophotoPool().runTask('finishSurface', { scene, denseSurface, filePath }),
+      getOrthophotoPool().runTask('equalizeExposure', { cacheDirectory: context.cacheDirectory, scene }),
+    ]);
+    scene = { ...finishedScene, views };
   }
   const plan = planMosaic(scene);
   return {

@@ -69,13 +69,14 @@ export function reconstructSurvey({
   const featurePoints = photos.map((photo) => readCacheEntry(cacheDirectory, 'summary', [photo]).points);
   const reconstruction = reconstructScene(survey, featurePoints, matchedPairs, plannedAltitudeM);
   const { scene } = reconstruction;
-  if (reconstruction.gpsResidualM !== null) {
-    const thumbnails = scene.views.map(({ photo }) => readCacheEntry(cacheDirectory, 'summary', [photo]).thumbnail);
-    scene.views = compensateExposure(scene, thumbnails);
-  }
-
   scene.surface = shareGrid(scene.surface);
   return reconstruction;
+}
+
+/** Returns the scene's views with their exposure gains. */
+export function equalizeExposure({ cacheDirectory, scene }: { cacheDirectory: string; scene: Scene }): View[] {
+  const thumbnails = scene.views.map(({ photo }) => readCacheEntry(cacheDirectory, 'summary', [photo]).thumbnail);
+  return compensateExposure(scene, thumbnails);
 }
 
 interface PatchInput {

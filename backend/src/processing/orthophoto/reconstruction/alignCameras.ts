@@ -5,7 +5,7 @@ import { removeAltitudeJumps } from '../cameras/altitudeJumps.ts';
 import { type Camera, intersectGround } from '../cameras/camera.ts';
 import type { CameraPrior } from '../cameras/cameraPriors.ts';
 import { selectTracks } from '../tiePoints/selectTracks.ts';
-import { listObservations, type Tracks } from '../matching/tracks.ts';
+import type { Tracks } from '../matching/tracks.ts';
 import { type TiePoints, triangulateTracks } from '../tiePoints/triangulation.ts';
 import { estimateBlockTilt, removeBlockTilt } from './altitudeHold.ts';
 
@@ -22,15 +22,15 @@ function initializePointsOnGround(cameras: Camera[], tracks: Tracks, flightHeigh
   const { offsets, cameraIndices, imagePoints } = tracks;
   const positions = new Float64Array(3 * (offsets.length - 1));
   for (let trackIndex = 0; trackIndex < offsets.length - 1; trackIndex++) {
-    const observations = listObservations(tracks, trackIndex);
-    for (const index of observations) {
+    const observationCount = offsets[trackIndex + 1] - offsets[trackIndex];
+    for (let index = offsets[trackIndex]; index < offsets[trackIndex + 1]; index++) {
       const point = intersectGround(
         cameras[cameraIndices[index]],
         imagePoints[2 * index],
         imagePoints[2 * index + 1],
         flightHeightM,
       );
-      for (let axis = 0; axis < 3; axis++) positions[3 * trackIndex + axis] += point[axis] / observations.length;
+      for (let axis = 0; axis < 3; axis++) positions[3 * trackIndex + axis] += point[axis] / observationCount;
     }
   }
   return { tracks, positions };

@@ -1,5 +1,5 @@
 import { calculateQuantile } from '../math/statistics.ts';
-import { filterTracks, listObservations } from '../matching/tracks.ts';
+import { filterTracks } from '../matching/tracks.ts';
 import type { TiePoints } from '../tiePoints/triangulation.ts';
 
 /** A lone tree of this height on open ground still passes the filter. */
@@ -11,7 +11,7 @@ const TRACK_STRIDE = 4;
 export function sampleHeightsByCamera({ tracks, positions }: TiePoints, cameraCount: number): number[][] {
   const samples = Array.from({ length: cameraCount }, (): number[] => []);
   for (let trackIndex = 0; 3 * trackIndex < positions.length; trackIndex += TRACK_STRIDE) {
-    for (const index of listObservations(tracks, trackIndex)) {
+    for (let index = tracks.offsets[trackIndex]; index < tracks.offsets[trackIndex + 1]; index++) {
       samples[tracks.cameraIndices[index]].push(positions[3 * trackIndex + 2]);
     }
   }
@@ -29,15 +29,17 @@ export function removeImplausibleHeights({ tracks, positions }: TiePoints, camer
   });
 
   const keptPositions = new Float64Array(positions.length);
+  const isKept = new Uint8Array(tracks.cameraIndices.length).fill(1);
   let length = 0;
-  const keptTracks = filterTracks(tracks, (trackIndex) => {
-    const observations = listObservations(tracks, trackIndex);
-    for (const index of observations) {
+  for (let trackIndex = 0; 3 * trackIndex < positions.length; trackIndex++) {
+    const start = tracks.offsets[trackIndex];
+    const end = tracks.offsets[trackIndex + 1];
+    for (let index = start; index < end; index++) {
       const { center, radius } = ranges[tracks.cameraIndices[index]];
-      if (Math.abs(positions[3 * trackIndex + 2] - center) > radius) return [];
+      if (Math.abs(positions[3 * trackIndex + 2] - center) > radius) isKept.fill(0, start, end);
     }
+    if (!isKept[start]) continue;
     for (let axis = 0; axis < 3; axis++) keptPositions[length++] = positions[3 * trackIndex + axis];
-    return observations;
-  });
-  return { tracks: keptTracks, positions: keptPositions.subarray(0, length) };
+  }
+  return { tracks: filterTracks(tracks, isKept), positions: keptPositions.subarray(0, length) };
 }

@@ -19,11 +19,12 @@ export interface SurfacePoint {
 }
 
 export function triangulatePoints(points: SurfacePoint[]): Delaunator<ArrayLike<number>> {
-  return Delaunator.from(
-    points,
-    (point) => point.x,
-    (point) => point.y,
-  );
+  const coordinates = new Float64Array(2 * points.length);
+  points.forEach(({ x, y }, index) => {
+    coordinates[2 * index] = x;
+    coordinates[2 * index + 1] = y;
+  });
+  return new Delaunator(coordinates);
 }
 
 /** Keeps, for each node of `grid`, the tie point that most photos see. */
