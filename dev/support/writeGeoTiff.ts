@@ -3,7 +3,6 @@ import { GEOTIFF_TILE_SIZE_PX, type GeoTiffLayout } from '@latvus/backend/proces
 import {
   appendGeoTiffTile,
   createEmptyTile,
-  encodeGeoTiffTile,
   type Pixels,
   streamGeoTiff,
   TILE_ROW_BYTES,
@@ -23,7 +22,7 @@ export async function writeGeoTiff(filePath: string, layout: GeoTiffLayout, pixe
           const offset = ((top + row) * layout.widthPx + left) * 4;
           tileBytes.set(bytes.subarray(offset, offset + rowBytes), row * TILE_ROW_BYTES);
         }
-        appendGeoTiffTile(output, left / GEOTIFF_TILE_SIZE_PX, top / GEOTIFF_TILE_SIZE_PX, encodeGeoTiffTile(tile));
+        appendGeoTiffTile(output, left / GEOTIFF_TILE_SIZE_PX, top / GEOTIFF_TILE_SIZE_PX, tile);
       }
     }
   });

@@ -2,7 +2,6 @@ import { appendFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
-import { TILE_SIZE_PX } from '@latvus/domain/geometry/webMercator.ts';
 
 import { projectPoint } from '../cameras/camera.ts';
 import { sampleGrid } from '../math/grid.ts';
@@ -13,68 +12,10 @@ import { createBlockMesh, type Mesh } from './blockMesh.ts';
 import { CELL_LENGTH, type Fragment, VERTEX_LENGTH } from './fragment.ts';
 import type { Block } from './planMosaic.ts';
 import { calculatePhotoResolutionM, type View } from './scene.ts';
+import { selectSubmesh } from './selectSubmesh.ts';
 
 /** A photo with more pixels than this across one output pixel is reduced while it is decoded. */
 const MAX_MINIFICATION = 1.6;
-
-/** Returns, for each tile of the block, the top left vertices of the cells that have one of `vertexIndices` as a corner. */
-function listCellsByTile({ cellCount, cellSizePx }: Mesh, vertexIndices: number[]): number[][] {
-  const tileShift = Math.log2(TILE_SIZE_PX / cellSizePx);
-  const sizeTiles = cellCount >> tileShift;
-  const cellsByTile = Array.from({ length: sizeTiles ** 2 }, (): number[] => []);
-  const isListed = new Uint8Array((cellCount + 1) ** 2);
-  for (const vertex of vertexIndices) {
-    const vertexRow = Math.floor(vertex / (cellCount + 1));
-    const vertexColumn = vertex - vertexRow * (cellCount + 1);
-    for (let row = Math.max(0, vertexRow - 1); row <= vertexRow && row < cellCount; row++) {
-      for (let column = Math.max(0, vertexColumn - 1); column <= vertexColumn && column < cellCount; column++) {
-        const topLeft = row * (cellCount + 1) + column;
-        if (isListed[topLeft]) continue;
-        isListed[topLeft] = 1;
-        cellsByTile[(row >> tileShift) * sizeTiles + (column >> tileShift)].push(topLeft);
-      }
-    }
-  }
-  return cellsByTile;
-}
-
-interface Submesh {
-  cells: Int32Array;
-  tileStartCells: number[];
-  /** The index in the block's mesh of each vertex that `cells` refer to. */
-  meshIndices: number[];
-}
-
-/** Selects the cells around `vertexIndices`, which become the submesh's first vertices. */
-function selectSubmesh(mesh: Mesh, vertexIndices: number[]): Submesh {
-  const rowLength = mesh.cellCount + 1;
-  const meshIndices: number[] = [];
-  const submeshIndices = new Int32Array(rowLength ** 2).fill(-1);
-  const addVertex = (vertex: number): number => {
-    if (submeshIndices[vertex] < 0) submeshIndices[vertex] = meshIndices.push(vertex) - 1;
-    return submeshIndices[vertex];
-  };
-  vertexIndices.forEach(addVertex);
-
-  const cellsByTile = listCellsByTile(mesh, vertexIndices);
-  const tileStartCells = [0];
-  cellsByTile.forEach(({ length }, tileIndex) => tileStartCells.push(tileStartCells[tileIndex] + length));
-  const cells = new Int32Array(CELL_LENGTH * tileStartCells[cellsByTile.length]);
-  let offset = 0;
-  for (const tileCells of cellsByTile) {
-    for (const topLeft of tileCells) {
-      const row = Math.floor(topLeft / rowLength);
-      const x = ((topLeft - row * rowLength) * mesh.cellSizePx) % TILE_SIZE_PX;
-      const y = (row * mesh.cellSizePx) % TILE_SIZE_PX;
-      cells[offset++] = 4 * (y * TILE_SIZE_PX + x);
-      cells[offset++] = addVertex(topLeft);
-      cells[offset++] = addVertex(topLeft + 1);
-      cells[offset++] = addVertex(topLeft + rowLength);
-      cells[offset++] = addVertex(topLeft + rowLength + 1);
-    }
-  }
-  return { cells, tileStartCells, meshIndices };
-}
 
 /** Returns the kernel's vertices, with no weight, for `view` decoded at `size`. */
 function projectVertices(

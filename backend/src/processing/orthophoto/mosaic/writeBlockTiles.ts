@@ -1,15 +1,16 @@
-import { closeSync, openSync, readSync, unlinkSync } from 'node:fs';
+import { unlinkSync } from 'node:fs';
 
 import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 import { TILE_SIZE_PX } from '@latvus/domain/geometry/webMercator.ts';
 import type { TileAddress } from '@latvus/domain/layers/tileAddress.ts';
 
-import { appendGeoTiffTile, encodeGeoTiffTile, type GeoTiffOutput } from '../../raster/geoTiff/geoTiffWriter.ts';
+import { appendGeoTiffTile, type GeoTiffOutput } from '../../raster/geoTiff/geoTiffWriter.ts';
 import { buildTileTree } from '../../raster/tiles/buildTileTree.ts';
 import { isTransparent } from '../../raster/tiles/tileFiles.ts';
 import { allocateArray, getKernels, runWithKernelMemory } from '../kernels/kernels.ts';
 import { type Fragment, getWarpedCellBytes } from './fragment.ts';
 import type { Block } from './planMosaic.ts';
+import { readToKernelMemory } from './readToKernelMemory.ts';
 import { writePhotoTile } from './writePhotoTile.ts';
 
 export interface MosaicOutput {
@@ -30,14 +31,9 @@ function composeTile(fragments: Fragment[], tileIndex: number, output: Uint8Arra
       const startCell = fragment.tileStartCells[tileIndex];
       const cellCount = fragment.tileStartCells[tileIndex + 1] - startCell;
       if (cellCount === 0) continue;
-      const cells = allocateArray(Uint8Array, cellCount * getWarpedCellBytes(fragment));
-      const descriptor = openSync(fragment.pixelPath, 'r');
-      try {
-        readSync(descriptor, cells, { position: startCell * getWarpedCellBytes(fragment) });
-      } finally {
-        closeSync(descriptor);
-      }
-      getKernels().accumulateCells(cells.byteOffset, cellCount, fragment.cellSizePx, tile.byteOffset);
+      const cellBytes = getWarpedCellBytes(fragment);
+      const cells = readToKernelMemory(fragment.pixelPath, startCell * cellBytes, cellCount * cellBytes);
+      getKernels().accumulateCells(cells, cellCount, fragment.cellSizePx, tile.byteOffset);
     }
     output.set(tile);
   });
@@ -62,7 +58,7 @@ export async function writeBlockTiles({ output, block, fragments }: BlockInput):
     if (tile.x < left || tile.x >= right || tile.y < top || tile.y >= bottom) return null;
     composeTile(fragments, (tile.y - y) * sizeTiles + tile.x - x, tilePixels);
     if (isTransparent(tilePixels)) return null;
-    appendGeoTiffTile(geoTiff, tile.x - left, tile.y - top, encodeGeoTiffTile(tilePixels));
+    appendGeoTiffTile(geoTiff, tile.x - left, tile.y - top, tilePixels);
     await writePhotoTile(directory, tile, tilePixels);
     return new Int32Array(tilePixels.buffer);
   };

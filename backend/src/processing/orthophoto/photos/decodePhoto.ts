@@ -1,4 +1,4 @@
-import sharp, { type Region } from 'sharp';
+import sharp, { type Region, type Sharp } from 'sharp';
 
 export interface ImageSize {
   widthPx: number;
@@ -19,13 +19,29 @@ export function limitSize({ widthPx, heightPx }: ImageSize, maxSidePx: number): 
   return { widthPx: Math.max(1, Math.round(widthPx * scale)), heightPx: Math.max(1, Math.round(heightPx * scale)) };
 }
 
-/** Decodes the upright photo at `size`, or only its `region` at that size. */
-export async function decodePhoto(filePath: string, size: ImageSize, region?: Region): Promise<RgbImage> {
-  const resized = sharp(filePath, { autoOrient: true, failOn: 'error' }).resize(size.widthPx, size.heightPx, {
-    fit: 'fill',
-  });
-  const { data, info } = await (region ? resized.extract(region) : resized).raw().toBuffer({ resolveWithObject: true });
+function openPhoto(filePath: string, { widthPx, heightPx }: ImageSize): Sharp {
+  return sharp(filePath, { autoOrient: true, failOn: 'error' }).resize(widthPx, heightPx, { fit: 'fill' });
+}
+
+/** Decodes the upright photo at `size`. */
+export async function decodePhoto(filePath: string, size: ImageSize): Promise<RgbImage> {
+  const { data, info } = await openPhoto(filePath, size).raw().toBuffer({ resolveWithObject: true });
   return { widthPx: info.width, heightPx: info.height, pixels: data };
+}
+
+/**
+ * Streams `region` of the upright photo at `size` to a file named after `basePath`, which takes no memory that must wait
+ * for garbage collection. In libvips' own format, the RGB rows follow a header of 64 bytes.
+ */
+export async function decodePhotoToFile(
+  filePath: string,
+  size: ImageSize,
+  region: Region,
+  basePath: string,
+): Promise<{ decodedPath: string; pixelOffset: number }> {
+  const decodedPath = `${basePath}.v`;
+  await openPhoto(filePath, size).extract(region).toFile(decodedPath);
+  return { decodedPath, pixelOffset: 64 };
 }
 
 export async function resizeImage(image: RgbImage, size: ImageSize): Promise<RgbImage> {

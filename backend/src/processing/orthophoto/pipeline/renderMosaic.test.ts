@@ -19,7 +19,7 @@ import { renderMosaic } from './renderMosaic.ts';
 beforeAll(buildKernels);
 
 async function createScene(cameras: Camera[], image: Sharp) {
-  const filePath = join(createTestDirectory(), 'photo.png');
+  const filePath = join(createTestDirectory(), 'photo');
   await image.removeAlpha().toFile(filePath);
   const survey = createExactSurvey(cameras);
   for (const photo of survey.photos) photo.filePath = filePath;
@@ -44,7 +44,7 @@ test('draws a treetop above its stem and nothing outside the photo, and applies 
   // The top edge faces east. At 75 m below the camera, 448 px above the image centre is 30 m east.
   const cameras = [createCamera([0, 0, -100], { rotation: createNadirRotation(Math.PI / 2) })];
   const treetop = { input: await createFlatImage(4, 4, '#f00').png().toBuffer(), left: 798, top: 150 };
-  const scene = await createScene(cameras, createFlatImage(1600, 1200).composite([treetop]));
+  const scene = await createScene(cameras, createFlatImage(1600, 1200).composite([treetop]).png());
   scene.surface.values.fill(-25);
 
   const readPixel = await renderScene(scene);
@@ -56,12 +56,31 @@ test('draws a treetop above its stem and nothing outside the photo, and applies 
   expect((await renderScene(scene))([0, 0])).toEqual([98, 206, 34, 255]);
 });
 
+test.each<[string, (image: Sharp) => Sharp]>([
+  ['that its EXIF orientation rotates', (image) => image.withMetadata({ orientation: 6 })],
+  ['in grayscale', (image) => image.rotate(90).toColourspace('b-w')],
+  ['in CMYK', (image) => image.rotate(90).toColourspace('cmyk')],
+])('draws a JPEG %s', async (_, convertImage) => {
+  const corner = { input: await createFlatImage(150, 200, '#fff').png().toBuffer(), left: 0, top: 0 };
+  const stored = await createFlatImage(300, 400, '#000').composite([corner]).png().toBuffer();
+  const image = convertImage(sharp(stored)).jpeg();
+  const readPixel = await renderScene(await createScene([createCamera([0, 0, -100])], image));
+
+  const quadrants: Point[] = [
+    [-20, -20],
+    [20, -20],
+    [-20, 20],
+    [20, 20],
+  ];
+  expect(quadrants.map((point) => readPixel(point).every((value) => value > 200))).toEqual([false, true, false, false]);
+});
+
 test('leaves no seam between photos, tiles or blocks, and no fragment on disk', async () => {
   const cameras = [0, 1, 2, 3].map((index) =>
     createCamera([40 * index, 30 * index, -100], { rotation: createNadirRotation(index) }),
   );
   const cacheDirectory = createTestDirectory();
-  const readPixel = await renderScene(await createScene(cameras, createFlatImage(1600, 1200)), cacheDirectory);
+  const readPixel = await renderScene(await createScene(cameras, createFlatImage(1600, 1200).png()), cacheDirectory);
 
   const errors = Array.from({ length: 3000 }, (_, step) => readPixel([0.04 * step, 0.03 * step])).flatMap((pixel) =>
     [60, 120, 60, 255].map((expected, channel) => Math.abs(pixel[channel] - expected)),
@@ -71,9 +90,9 @@ test('leaves no seam between photos, tiles or blocks, and no fragment on disk', 
 });
 
 test('deletes the fragments when a photo cannot be decoded', async () => {
-  const scene = await createScene([createCamera([0, 0, -100])], createFlatImage());
+  const scene = await createScene([createCamera([0, 0, -100])], createFlatImage().png());
   scene.views[0].photo.filePath += '.missing';
   const cacheDirectory = createTestDirectory();
-  await expect(renderScene(scene, cacheDirectory)).rejects.toThrow('photo.png.missing');
+  await expect(renderScene(scene, cacheDirectory)).rejects.toThrow('photo.missing');
   expect(readdirSync(cacheDirectory)).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { inflateSync } from 'node:zlib';
 import { fromFile } from 'geotiff';
@@ -7,7 +8,7 @@ import { writeGeoTiff } from '../../../../../dev/support/writeGeoTiff.ts';
 import { createSuiteDirectory } from '../../../../../dev/test/scratchDirectories.ts';
 import { buildKernels } from '../../orthophoto/kernels/buildKernels.ts';
 import { createRandom } from '../../orthophoto/math/createRandom.ts';
-import { appendGeoTiffTile, encodeGeoTiffTile, streamGeoTiff } from './geoTiffWriter.ts';
+import { appendGeoTiffTile, streamGeoTiff } from './geoTiffWriter.ts';
 
 const directory = createSuiteDirectory();
 
@@ -17,17 +18,26 @@ const getRandom = createRandom();
 
 beforeAll(buildKernels);
 
+async function encodeTile(pixels: Uint8Array) {
+  let encodedTile = Buffer.alloc(0);
+  await streamGeoTiff(join(directory, 'tile.tif'), { ...grid, pixelFormat: 'rgba' }, (output) => {
+    appendGeoTiffTile(output, 0, 0, pixels);
+    encodedTile = readFileSync(output.filePath).subarray(output.tileOffsets[0]);
+  });
+  return encodedTile;
+}
+
 test.each([
   ['one value', () => 0, 1.05],
   ['noise', () => 256 * getRandom(), 8.05],
   ['small differences', () => Math.round(3 * Math.log(getRandom() / getRandom())), 4.15],
   ['values that the sampled pixels lack', (index: number) => ((index >> 2) % 17 ? 256 * getRandom() : 0), 14],
-])('deflates an RGBA tile with %s losslessly', (_, getDifference, maxBitsPerByte) => {
+])('deflates an RGBA tile with %s losslessly', async (_, getDifference, maxBitsPerByte) => {
   const differences = Uint8Array.from({ length: 4 * 256 ** 2 }, (_value, index) => getDifference(index));
   const pixels = differences.slice();
   for (let index = 0; index < pixels.length; index++) if (index % 1024 >= 4) pixels[index] += pixels[index - 4];
 
-  const encodedTile = encodeGeoTiffTile(pixels);
+  const encodedTile = await encodeTile(pixels);
   expect(inflateSync(encodedTile).equals(differences)).toBe(true);
   expect((8 * encodedTile.length) / pixels.length).toBeLessThan(maxBitsPerByte);
 });
@@ -61,7 +71,7 @@ test('round-trips a float band with its nodata value', async () => {
 test('uses BigTIFF above 4 GB of pixels and leaves omitted tiles transparent', async () => {
   const filePath = join(directory, 'big.tif');
   await streamGeoTiff(filePath, { ...grid, widthPx: 40_000, heightPx: 40_000, pixelFormat: 'rgba' }, (output) =>
-    appendGeoTiffTile(output, 100, 150, encodeGeoTiffTile(new Uint8Array(256 * 256 * 4).fill(200))),
+    appendGeoTiffTile(output, 100, 150, new Uint8Array(256 * 256 * 4).fill(200)),
   );
 
   const tiff = await fromFile(filePath);

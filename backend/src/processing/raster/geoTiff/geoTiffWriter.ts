@@ -7,7 +7,6 @@ import {
   getKernels,
   runWithKernelMemory,
 } from '../../orthophoto/kernels/kernels.ts';
-import { copyToSharedMemory } from '../copyToSharedMemory.ts';
 import { createGeoTiffFields, GEOTIFF_TILE_SIZE_PX, type GeoTiffLayout } from './geoTiffFields.ts';
 import { encodeTiffDirectory, encodeTiffHeader, TIFF_HEADER_BYTES } from './tiffDirectory.ts';
 
@@ -19,7 +18,7 @@ export interface GeoTiffOutput {
   filePath: string;
   columnCount: number;
   tileOffsets: Float64Array;
-  tileByteCounts: Float64Array;
+  tileByteCounts: Uint32Array;
   /** Its one element is the first byte offset that no tile has reserved. */
   endOffset: BigInt64Array;
 }
@@ -29,19 +28,12 @@ const TILE_BYTES = GEOTIFF_TILE_SIZE_PX * TILE_ROW_BYTES;
 // Under the 2^32 limit of classic offsets, with room for the directory and for incompressible tiles.
 const MAX_CLASSIC_PIXEL_BYTES = 4e9;
 
-/** Compresses one 256 × 256 tile. For RGBA, `buildKernels` must have completed. */
-export function encodeGeoTiffTile(pixels: Pixels): Uint8Array {
+/** The result for RGBA is in kernel memory. */
+function encodeTile(pixels: Pixels): Uint8Array {
   if (pixels instanceof Float32Array) return deflateSync(pixels, { level: 1 });
-  return runWithKernelMemory(() => {
-    const differences = allocateArray(Uint8Array, TILE_BYTES);
-    const output = allocateArray(Uint8Array, 2 * TILE_BYTES);
-    const byteCount = getKernels().deflateColorTile(
-      copyToKernelMemory(pixels),
-      differences.byteOffset,
-      output.byteOffset,
-    );
-    return output.slice(0, byteCount);
-  });
+  const differences = allocateArray(Uint8Array, TILE_BYTES).byteOffset;
+  const output = allocateArray(Uint8Array, 2 * TILE_BYTES);
+  return output.subarray(0, getKernels().deflateColorTile(copyToKernelMemory(pixels), differences, output.byteOffset));
 }
 
 export function createEmptyTile({ pixelFormat, noDataValue = 0 }: GeoTiffLayout): Pixels {
@@ -59,12 +51,18 @@ function writeBytes(filePath: string, bytes: Uint8Array, offset: number): void {
   }
 }
 
-/** Appends a result of `encodeGeoTiffTile`. Tiles may come in any order, and from several threads at once. */
-export function appendGeoTiffTile(output: GeoTiffOutput, column: number, row: number, encodedTile: Uint8Array): void {
+/**
+ * Compresses and appends one 256 × 256 tile. Tiles may come in any order, and from several threads at once. For RGBA,
+ * `buildKernels` must have completed.
+ */
+export function appendGeoTiffTile(output: GeoTiffOutput, column: number, row: number, pixels: Pixels): void {
   const tileIndex = row * output.columnCount + column;
-  output.tileOffsets[tileIndex] = Number(Atomics.add(output.endOffset, 0, BigInt(encodedTile.length)));
-  output.tileByteCounts[tileIndex] = encodedTile.length;
-  writeBytes(output.filePath, encodedTile, output.tileOffsets[tileIndex]);
+  runWithKernelMemory(() => {
+    const bytes = encodeTile(pixels);
+    output.tileOffsets[tileIndex] = Number(Atomics.add(output.endOffset, 0, BigInt(bytes.length)));
+    output.tileByteCounts[tileIndex] = bytes.length;
+    writeBytes(output.filePath, bytes, output.tileOffsets[tileIndex]);
+  });
 }
 
 /** Streams a tiled GeoTIFF to `filePath`. Tiles that `appendTiles` omits are transparent or `noDataValue`. */
@@ -76,13 +74,16 @@ export async function streamGeoTiff(
   const columnCount = Math.ceil(layout.widthPx / GEOTIFF_TILE_SIZE_PX);
   const tileCount = columnCount * Math.ceil(layout.heightPx / GEOTIFF_TILE_SIZE_PX);
   const isBigTiff = tileCount * TILE_BYTES > MAX_CLASSIC_PIXEL_BYTES;
-  const emptyTile = encodeGeoTiffTile(createEmptyTile(layout));
-  const tileOffsets = copyToSharedMemory(new Uint32Array(tileCount).fill(TIFF_HEADER_BYTES));
-  const tileByteCounts = copyToSharedMemory(new Uint32Array(tileCount).fill(emptyTile.length));
-  const endOffset = new BigInt64Array(new SharedArrayBuffer(8)).fill(BigInt(TIFF_HEADER_BYTES + emptyTile.length));
+  const tileOffsets = new Float64Array(new SharedArrayBuffer(8 * tileCount));
+  const tileByteCounts = new Uint32Array(new SharedArrayBuffer(4 * tileCount));
+  const endOffset = new BigInt64Array(new SharedArrayBuffer(8)).fill(BigInt(TIFF_HEADER_BYTES));
+  const output = { filePath, columnCount, tileOffsets, tileByteCounts, endOffset };
 
-  writeFileSync(filePath, Buffer.concat([new Uint8Array(TIFF_HEADER_BYTES), emptyTile]));
-  await appendTiles({ filePath, columnCount, tileOffsets, tileByteCounts, endOffset });
+  writeFileSync(filePath, '');
+  appendGeoTiffTile(output, 0, 0, createEmptyTile(layout));
+  tileOffsets.fill(tileOffsets[0]);
+  tileByteCounts.fill(tileByteCounts[0]);
+  await appendTiles(output);
   const directoryOffset = 2 * Math.ceil(Number(endOffset[0]) / 2);
   const fields = createGeoTiffFields(layout, tileOffsets, tileByteCounts, isBigTiff);
   writeBytes(filePath, encodeTiffDirectory(fields, directoryOffset, isBigTiff), directoryOffset);

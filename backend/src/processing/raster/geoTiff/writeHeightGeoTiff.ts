@@ -2,7 +2,7 @@ import { EQUATOR_LENGTH_M } from '@latvus/domain/geometry/webMercator.ts';
 
 import type { PixelWindow } from '../pixelFile.ts';
 import { GEOTIFF_TILE_SIZE_PX, type GeoTiffLayout } from './geoTiffFields.ts';
-import { appendGeoTiffTile, encodeGeoTiffTile, streamGeoTiff } from './geoTiffWriter.ts';
+import { appendGeoTiffTile, streamGeoTiff } from './geoTiffWriter.ts';
 
 export const HEIGHT_NO_DATA_VALUE = -9999;
 
@@ -33,7 +33,7 @@ export function writeHeightGeoTiff(
             if (!Number.isNaN(heightM)) tile[row * size + column] = heightM;
           }
         }
-        appendGeoTiffTile(output, tileLeft / size, tileTop / size, encodeGeoTiffTile(tile));
+        appendGeoTiffTile(output, tileLeft / size, tileTop / size, tile);
       }
     }
   });
