@@ -7,6 +7,7 @@ import type { ServerContext } from './services/serverContext.ts';
 import type { Settings } from './platform/settings.ts';
 import { createJobHandlers } from './createJobHandlers.ts';
 import { createGraphileLogger } from './platform/graphileLogger.ts';
+import { fetchJobsAfterCompletion } from './platform/jobs/fetchJobsAfterCompletion.ts';
 import type { JobHandler } from './platform/jobs/jobHandler.ts';
 import { cleanUpJob } from './services/maintenanceJobTypes.ts';
 import { startWorkerHeartbeat } from './platform/jobs/workerHeartbeat.ts';
@@ -36,6 +37,8 @@ export async function startPostgresWorker(context: ServerContext, settings: Sett
   events.once('pool:create', ({ workerPool }) => {
     stopHeartbeat = startWorkerHeartbeat(pool, workerPool.id, settings.workerTimeoutSeconds, logger);
   });
+
+  fetchJobsAfterCompletion(events);
 
   const runner = await run({
     pgPool: pool,
