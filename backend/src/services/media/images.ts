@@ -3,11 +3,14 @@ import sharp from 'sharp';
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
 
 import { createTeamLimiter } from '../../platform/createTeamLimiter.ts';
+import { disableUltraHdrLoader } from '../../platform/disableUltraHdrLoader.ts';
 import { HttpError } from '../../platform/HttpError.ts';
 
 const PHOTO_FORMATS = new Set(['jpeg', 'png', 'webp']);
 const MAX_THUMBNAIL_SIZE_PX = 2048;
 const DECODE_CHECK_SIZE_PX = 64;
+
+disableUltraHdrLoader();
 
 /** sharp decodes on libuv's four threads, which token checks, files and compression also need. */
 export const decodeLimiter = createTeamLimiter(2, 3);

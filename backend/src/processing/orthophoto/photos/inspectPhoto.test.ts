@@ -4,9 +4,11 @@ import { expect, test } from 'vitest';
 
 import { getReferencePath, hasReferenceData } from '../../../../../dev/test/referenceData.ts';
 import { createTestDirectory } from '../../../../../dev/test/scratchDirectories.ts';
+import { createRandom } from '../math/createRandom.ts';
 import { createGpsTags, createTexture } from '../test/testPhotos.ts';
-import { decodePhoto } from './decodePhoto.ts';
+import { decodePhoto, limitSize } from './decodePhoto.ts';
 import { inspectPhoto } from './inspectPhoto.ts';
+import { isCompleteBaselineJpeg } from './isCompleteBaselineJpeg.ts';
 
 const gpsTags = createGpsTags(-70.5, -33.25);
 const createImage = () => createTexture(1).withExif(gpsTags);
@@ -58,6 +60,33 @@ test.each([
 ])('rejects a truncated file (progressive: %s, share: %d)', async (progressive, share) => {
   const bytes = await createImage().jpeg({ progressive }).toBuffer();
   await expect(inspectPhoto(await writePhoto(bytes.subarray(0, share * bytes.length)))).rejects.toThrow('truncated');
+});
+
+test('accepts a complete scan that is followed by a truncated preview, and rejects the reverse', async () => {
+  const bytes = await createImage().jpeg().toBuffer();
+  const half = bytes.subarray(0, bytes.length / 2);
+  expect(isCompleteBaselineJpeg(Buffer.concat([bytes, half]))).toBe(true);
+  expect(isCompleteBaselineJpeg(Buffer.concat([half, bytes]))).toBe(false);
+  await expect(inspectPhoto(await writePhoto(Buffer.concat([half], bytes.length)))).rejects.toThrow('truncated');
+});
+
+test('accepts a damaged photo only if the pipeline can decode it', async () => {
+  const original = await createImage().jpeg().toBuffer();
+  const tablesOffset = original.lastIndexOf('ffdb', undefined, 'hex');
+  const getRandom = createRandom();
+  let acceptedCount = 0;
+  for (let index = 0; index < 200; index++) {
+    const bytes = Buffer.from(original);
+    const rangeBytes = index % 2 ? 400 : bytes.length - tablesOffset - 2;
+    bytes.set([index % 3 ? 256 * getRandom() : 255, 256 * getRandom()], tablesOffset + rangeBytes * getRandom());
+    const filePath = await writePhoto(bytes);
+    const metadata = await inspectPhoto(filePath).catch(() => null);
+    if (!metadata) continue;
+    await decodePhoto(filePath, limitSize(metadata, 480));
+    acceptedCount++;
+  }
+  expect(acceptedCount).toBeGreaterThan(50);
+  expect(acceptedCount).toBeLessThan(190);
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import exifr from 'exifr';
+import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { z } from 'zod';
 
@@ -8,6 +9,7 @@ import { RuleError } from '@latvus/domain/RuleError.ts';
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
 
 import { decodePhoto, type ImageSize, limitSize } from './decodePhoto.ts';
+import { isCompleteBaselineJpeg } from './isCompleteBaselineJpeg.ts';
 import type { PhotoMetadata } from './photoMetadata.ts';
 
 const MAX_MEGAPIXELS = 120;
@@ -37,6 +39,16 @@ function rejectDamagedPhoto(): never {
   throw new RuleError('damagedPhoto', createMessage('flightRules:photo.damaged'));
 }
 
+async function assertDecodable(filePath: string, size: ImageSize): Promise<void> {
+  if (isCompleteBaselineJpeg(await readFile(filePath))) {
+    // libjpeg recovers from any damage within a complete scan, so only the tables can fail, and one pixel tests them.
+    await sharp(filePath, { failOn: 'error' }).extract({ left: 0, top: 0, width: 1, height: 1 }).raw().toBuffer();
+  } else {
+    // The small size lets libjpeg skip all but the entropy decoding.
+    await decodePhoto(filePath, limitSize(size, 64));
+  }
+}
+
 async function readVerifiedSize(filePath: string): Promise<ImageSize> {
   const { format, autoOrient } = await sharp(filePath).metadata().catch(rejectDamagedPhoto);
   if (format !== 'jpeg') throw new RuleError('unsupportedPhoto', createMessage('flightRules:photo.notJpeg'));
@@ -47,8 +59,7 @@ async function readVerifiedSize(filePath: string): Promise<ImageSize> {
       createMessage('flightRules:photo.tooManyPixels', { maxMegapixels: MAX_MEGAPIXELS }),
     );
   }
-  // Only decoding finds a truncated scan. The small size lets libjpeg skip most of the work.
-  await decodePhoto(filePath, limitSize(size, 64)).catch(rejectDamagedPhoto);
+  await assertDecodable(filePath, size).catch(rejectDamagedPhoto);
   return size;
 }
 
