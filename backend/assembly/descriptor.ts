@@ -1,95 +1,117 @@
-import { interpolateLanes, multiplyAdd, sumFloatLanes } from './lanes';
+import { multiplyAdd, roundLanes, sumFloatLanes } from './lanes';
 
-// 4 × 4 cells with a pitch of 4 samples. Each cell pools 8 × 8 samples, which makes 20 gradients a side.
-const GRADIENT_SIZE = 20;
-const PATCH_SIZE = GRADIENT_SIZE + 2;
-const PATCH_ROW_BYTES = 24 * 4;
-const SAMPLE_STEP_SIGMAS: f32 = 0.75;
-/** 8 orientation bins of f32. */
-const BINS_BYTES = 32;
-const CELLS_BYTES = 16 * BINS_BYTES;
+// 4 × 4 cells with a pitch of 3 samples, which are one sigma apart. Each cell pools 6 × 6 gradients, which lie between
+// the samples. Samples, gradients and their bins are i16.
+const PATCH_SIZE = 16;
+const CELL_PITCH = 3;
+const ROW_BYTES = PATCH_SIZE * 2;
+const BIN_COUNT = 8;
+const BIN_ROWS_BYTES = BIN_COUNT * ROW_BYTES;
+/** 128 values of f32. */
+const CELLS_BYTES = 512;
 const MAX_NORMALIZED_BIN: f32 = 0.2;
+/** Outer cells suffer more from parallax and scale error. */
+const OUTER_CELL_WEIGHT: f32 = 0.8;
 
-const patch = memory.data(PATCH_SIZE * PATCH_ROW_BYTES, 16);
-const sampleBins = memory.data(GRADIENT_SIZE * BINS_BYTES, 16);
-const rowBins = memory.data(GRADIENT_SIZE * 4 * BINS_BYTES, 16);
+const addresses = memory.data(PATCH_SIZE * PATCH_SIZE * 4, 16);
+const patch = memory.data(PATCH_SIZE * ROW_BYTES + 16, 16);
+const gradientBins = memory.data((PATCH_SIZE - 1) * BIN_ROWS_BYTES, 16);
+const pooledBins = memory.data(4 * BIN_ROWS_BYTES + 16, 16);
 const cellBins = memory.data(CELLS_BYTES, 16);
 
-/** Interpolates between the floats at each lane of `addresses` and their right neighbours. */
-function interpolateRow(addresses: v128, fractions: v128): v128 {
-  const low = v128.load64_lane(i32x4.extract_lane(addresses, 1), v128.load64_zero(i32x4.extract_lane(addresses, 0)), 1);
-  const high = v128.load64_lane(
-    i32x4.extract_lane(addresses, 3),
-    v128.load64_zero(i32x4.extract_lane(addresses, 2)),
-    1,
-  );
-  return interpolateLanes(
-    v128.shuffle<f32>(low, high, 0, 2, 4, 6),
-    v128.shuffle<f32>(low, high, 1, 3, 5, 7),
-    fractions,
-  );
+function roundCoordinates(coordinates: v128, size: i32): v128 {
+  return i32x4.min_s(i32x4.max_s(roundLanes(coordinates), i32x4.splat(0)), i32x4.splat(size - 1));
 }
 
-function clampCoordinates(coordinates: v128, size: i32): v128 {
-  return f32x4.pmin(f32x4.pmax(coordinates, f32x4.splat(0)), f32x4.splat(f32(size) - 1.01));
-}
-
+/** Takes the nearest pixels, since the image is smooth at the distance between samples. */
 function samplePatch(image: usize, width: i32, height: i32, centerX: f32, centerY: f32, stepX: f32, stepY: f32): void {
   const halfSize = f32(PATCH_SIZE - 1) / 2;
-  for (let row = 0; row < PATCH_SIZE; row++) {
-    const rowX = f32x4.splat(centerX - (f32(row) - halfSize) * stepY);
-    const rowY = f32x4.splat(centerY + (f32(row) - halfSize) * stepX);
-    for (let column = 0; column < PATCH_SIZE; column += 4) {
-      const offsets = f32x4.add(f32x4.splat(f32(column) - halfSize), f32x4(0, 1, 2, 3));
-      const x = clampCoordinates(multiplyAdd(offsets, f32x4.splat(stepX), rowX), width);
-      const y = clampCoordinates(multiplyAdd(offsets, f32x4.splat(stepY), rowY), height);
-      const left = f32x4.floor(x);
-      const top = f32x4.floor(y);
-      const indices = i32x4.trunc_sat_f32x4_s(multiplyAdd(top, f32x4.splat(f32(width)), left));
-      const addresses = i32x4.add(i32x4.shl(indices, 2), i32x4.splat(i32(image)));
-      const upper = inline.always(interpolateRow(addresses, f32x4.sub(x, left)));
-      const lower = inline.always(interpolateRow(i32x4.add(addresses, i32x4.splat(width << 2)), f32x4.sub(x, left)));
-      v128.store(patch + row * PATCH_ROW_BYTES + (column << 2), interpolateLanes(upper, lower, f32x4.sub(y, top)));
+  for (let column = 0; column < PATCH_SIZE; column += 4) {
+    const offsets = f32x4.add(f32x4.splat(f32(column) - halfSize), f32x4(0, 1, 2, 3));
+    let x = multiplyAdd(offsets, f32x4.splat(stepX), f32x4.splat(centerX + halfSize * stepY));
+    let y = multiplyAdd(offsets, f32x4.splat(stepY), f32x4.splat(centerY - halfSize * stepX));
+    for (let row = 0; row < PATCH_SIZE; row++) {
+      const rowStarts = i32x4.mul(inline.always(roundCoordinates(y, height)), i32x4.splat(width));
+      const indices = i32x4.add(rowStarts, inline.always(roundCoordinates(x, width)));
+      v128.store(
+        addresses + ((row * PATCH_SIZE + column) << 2),
+        i32x4.add(i32x4.shl(indices, 1), i32x4.splat(i32(image))),
+      );
+      x = f32x4.sub(x, f32x4.splat(stepY));
+      y = f32x4.add(y, f32x4.splat(stepX));
     }
+  }
+  for (let index = 0; index < PATCH_SIZE * PATCH_SIZE; index++) {
+    store<u16>(patch + (index << 1), load<u16>(load<usize>(addresses + (index << 2))));
   }
 }
 
 /**
- * Splits each gradient of a patch row between its two nearest bins. A bin's share is the gradient's component
- * along the bin minus the absolute component across it, which falls to 0 at 45° and needs no arctangent.
+ * Stores the shares of two opposite bins. A bin's share is the gradient's component along the bin minus the absolute
+ * component across it, which falls to 0 at 45° and needs no arctangent.
  */
-function binGradients(row: i32): void {
-  const cosines = f32x4(1, 0.70710678, 0, -0.70710678);
-  const sines = f32x4(0, 0.70710678, 1, 0.70710678);
-  const zero = f32x4.splat(0);
-  for (let column = 0; column < GRADIENT_SIZE; column++) {
-    const sample = patch + (row + 1) * PATCH_ROW_BYTES + ((column + 1) << 2);
-    const x = f32x4.splat(load<f32>(sample + 4) - load<f32>(sample - 4));
-    const y = f32x4.splat(load<f32>(sample + PATCH_ROW_BYTES) - load<f32>(sample - PATCH_ROW_BYTES));
-    const along = multiplyAdd(x, cosines, f32x4.mul(y, sines));
-    const across = f32x4.abs(f32x4.sub(f32x4.mul(y, cosines), f32x4.mul(x, sines)));
-    v128.store(sampleBins + column * BINS_BYTES, f32x4.pmax(f32x4.sub(along, across), zero));
-    v128.store(sampleBins + column * BINS_BYTES, f32x4.pmax(f32x4.sub(f32x4.sub(zero, along), across), zero), 16);
+function storeOppositeBins(output: usize, along: v128, across: v128): void {
+  const shares = i16x8.sub_sat_u(i16x8.abs(along), i16x8.abs(across));
+  const isNegative = i16x8.shr_s(along, 15);
+  v128.store(output, v128.andnot(shares, isNegative));
+  v128.store(output, v128.and(shares, isNegative), ROW_BYTES);
+}
+
+/** Splits each gradient between its two nearest bins. The four diagonal bins come last, and lack a factor of √2. */
+function binGradients(): void {
+  for (let row = 0; row < PATCH_SIZE - 1; row++) {
+    for (let offset = 0; offset < ROW_BYTES; offset += 16) {
+      const sample = patch + row * ROW_BYTES + offset;
+      const falling = i16x8.sub(v128.load(sample, ROW_BYTES + 2), v128.load(sample));
+      const rising = i16x8.sub(v128.load(sample, 2), v128.load(sample, ROW_BYTES));
+      const x = i16x8.add_sat_s(falling, rising);
+      const y = i16x8.sub_sat_s(falling, rising);
+      const output = gradientBins + row * BIN_ROWS_BYTES + offset;
+      inline.always(storeOppositeBins(output, x, y));
+      inline.always(storeOppositeBins(output + 2 * ROW_BYTES, y, x));
+      inline.always(storeOppositeBins(output + 4 * ROW_BYTES, falling, rising));
+      inline.always(storeOppositeBins(output + 6 * ROW_BYTES, rising, falling));
+    }
   }
 }
 
-function addSymmetricTaps(source: usize, strideBytes: i32, tap: i32): v128 {
-  return f32x4.add(v128.load(source + tap * strideBytes), v128.load(source + (7 - tap) * strideBytes));
+function averageSymmetricRows(start: usize, row: i32): v128 {
+  return i16x8.avgr_u(v128.load(start + row * BIN_ROWS_BYTES), v128.load(start + (5 - row) * BIN_ROWS_BYTES));
 }
 
-/** Pools 20 records of `strideBytes` into 4 with triangular weights. */
-function poolBins(source: usize, output: usize, strideBytes: i32): void {
+/** Pools the 15 rows into 4, with the weights 1, 3, 4, 4, 3, 1. */
+function poolRows(): void {
   for (let cell = 0; cell < 4; cell++) {
-    // Outer cells suffer more from parallax and scale error.
-    const cellWeight = f32x4.splat(cell === 0 || cell === 3 ? 0.8 : 1);
-    for (let offset = 0; offset < strideBytes; offset += 16) {
-      const start = source + 4 * cell * strideBytes + offset;
-      let sum = addSymmetricTaps(start, strideBytes, 0);
-      sum = multiplyAdd(addSymmetricTaps(start, strideBytes, 1), f32x4.splat(3), sum);
-      sum = multiplyAdd(addSymmetricTaps(start, strideBytes, 2), f32x4.splat(5), sum);
-      sum = multiplyAdd(addSymmetricTaps(start, strideBytes, 3), f32x4.splat(7), sum);
-      v128.store(output + cell * strideBytes + offset, f32x4.mul(sum, cellWeight));
+    for (let offset = 0; offset < BIN_ROWS_BYTES; offset += 16) {
+      const start = gradientBins + CELL_PITCH * cell * BIN_ROWS_BYTES + offset;
+      const middle = inline.always(averageSymmetricRows(start, 1));
+      const outer = i16x8.avgr_u(middle, i16x8.avgr_u(middle, inline.always(averageSymmetricRows(start, 0))));
+      const mean = i16x8.avgr_u(outer, inline.always(averageSymmetricRows(start, 2)));
+      v128.store(pooledBins + cell * BIN_ROWS_BYTES + offset, mean);
     }
+  }
+}
+
+function weighColumns(row: usize, cell: i32): v128 {
+  return i32x4.dot_i16x8_s(v128.load(row + 2 * CELL_PITCH * cell), i16x8(1, 3, 4, 4, 3, 1, 0, 0));
+}
+
+function addAdjacentLanes(first: v128, second: v128): v128 {
+  return i32x4.add(v128.shuffle<i32>(first, second, 0, 2, 4, 6), v128.shuffle<i32>(first, second, 1, 3, 5, 7));
+}
+
+/** Pools the 15 columns of each pooled row and bin into 4. */
+function poolColumns(): void {
+  for (let index = 0; index < 4 * BIN_COUNT; index++) {
+    const row = pooledBins + index * ROW_BYTES;
+    const sums = addAdjacentLanes(
+      addAdjacentLanes(weighColumns(row, 0), weighColumns(row, 1)),
+      addAdjacentLanes(weighColumns(row, 2), weighColumns(row, 3)),
+    );
+    const rowWeight: f32 = index < BIN_COUNT || index >= 3 * BIN_COUNT ? OUTER_CELL_WEIGHT : 1;
+    const binWeight: f32 = index % BIN_COUNT < 4 ? 1 : Mathf.SQRT2;
+    const weights = f32x4.mul(f32x4(OUTER_CELL_WEIGHT, 1, 1, OUTER_CELL_WEIGHT), f32x4.splat(rowWeight * binWeight));
+    v128.store(cellBins + (index << 4), f32x4.mul(f32x4.convert_i32x4_s(sums), weights));
   }
 }
 
@@ -106,7 +128,7 @@ function storeRootDescriptor(output: usize): void {
   const scale = f32x4.splat(f32(512 * 512) / sumFloatLanes(sums));
   for (let offset = 0; offset < CELLS_BYTES; offset += 16) {
     const roots = f32x4.sqrt(f32x4.mul(f32x4.pmin(v128.load(cellBins + offset), limit), scale));
-    const integers = i32x4.trunc_sat_f32x4_s(f32x4.nearest(roots));
+    const integers = roundLanes(roots);
     const words = i16x8.narrow_i32x4_s(integers, integers);
     v128.store32_lane(output + (offset >> 2), i8x16.narrow_i16x8_u(words, words), 0);
   }
@@ -123,12 +145,9 @@ export function describeKeypoint(
   angle: f32,
   output: usize,
 ): void {
-  const step = SAMPLE_STEP_SIGMAS * sigma;
-  samplePatch(image, width, height, x, y, step * Mathf.cos(angle), step * Mathf.sin(angle));
-  for (let row = 0; row < GRADIENT_SIZE; row++) {
-    binGradients(row);
-    inline.always(poolBins(sampleBins, rowBins + row * 4 * BINS_BYTES, BINS_BYTES));
-  }
-  poolBins(rowBins, cellBins, 4 * BINS_BYTES);
+  samplePatch(image, width, height, x, y, sigma * Mathf.cos(angle), sigma * Mathf.sin(angle));
+  binGradients();
+  poolRows();
+  poolColumns();
   storeRootDescriptor(output);
 }

@@ -1,35 +1,29 @@
-import { multiplyAdd } from './lanes';
-
-/** 128 values of i16. */
-const DESCRIPTOR_BYTES = 256;
+const DESCRIPTOR_BYTES = 128;
+const SIGNATURE_BYTES = 16;
 /** i32 best index, best dot product and second-best dot product. */
 const RESULT_BYTES = 12;
 const MAX_MEAN_SAMPLE_COUNT = 512;
-const means = memory.data(128, 16);
-
-export function widenBytes(source: usize, output: usize, byteCount: i32): void {
-  for (let index = 0; index < byteCount; index += 8) v128.store(output + (index << 1), v128.load8x8_u(source + index));
-}
+const means = memory.data(DESCRIPTOR_BYTES, 16);
 
 /** Partial dot products of 32 values. */
 function multiplyQuarter(first: usize, second: usize): v128 {
   return i32x4.add(
     i32x4.add(
-      i32x4.dot_i16x8_s(v128.load(first), v128.load(second)),
-      i32x4.dot_i16x8_s(v128.load(first, 16), v128.load(second, 16)),
+      i32x4.dot_i16x8_s(v128.load8x8_u(first), v128.load8x8_u(second)),
+      i32x4.dot_i16x8_s(v128.load8x8_u(first, 8), v128.load8x8_u(second, 8)),
     ),
     i32x4.add(
-      i32x4.dot_i16x8_s(v128.load(first, 32), v128.load(second, 32)),
-      i32x4.dot_i16x8_s(v128.load(first, 48), v128.load(second, 48)),
+      i32x4.dot_i16x8_s(v128.load8x8_u(first, 16), v128.load8x8_u(second, 16)),
+      i32x4.dot_i16x8_s(v128.load8x8_u(first, 24), v128.load8x8_u(second, 24)),
     ),
   );
 }
 
 function calculateDotProduct(first: usize, second: usize): i32 {
   let sums = inline.always(multiplyQuarter(first, second));
+  sums = i32x4.add(sums, inline.always(multiplyQuarter(first + 32, second + 32)));
   sums = i32x4.add(sums, inline.always(multiplyQuarter(first + 64, second + 64)));
-  sums = i32x4.add(sums, inline.always(multiplyQuarter(first + 128, second + 128)));
-  sums = i32x4.add(sums, inline.always(multiplyQuarter(first + 192, second + 192)));
+  sums = i32x4.add(sums, inline.always(multiplyQuarter(first + 96, second + 96)));
   sums = i32x4.add(sums, v128.shuffle<i32>(sums, sums, 2, 3, 0, 1));
   return i32x4.extract_lane(sums, 0) + i32x4.extract_lane(sums, 1);
 }
@@ -51,13 +45,16 @@ function rankCandidates(query: usize, descriptors: usize, candidates: usize, can
   store<i32>(result, secondBest, 8);
 }
 
-/** Writes a 128-bit signature for each byte descriptor: bit i is set when value i exceeds its mean. */
+/** Writes a 128-bit signature for each descriptor: bit i is set when value i exceeds its mean. */
 export function calculateSignatures(descriptors: usize, count: i32, output: usize): void {
   const sampleCount = min(count, MAX_MEAN_SAMPLE_COUNT);
-  for (let dimension = 0; dimension < 128; dimension++) {
+  if (sampleCount === 0) return;
+  const sampleBytes = (count / sampleCount) * DESCRIPTOR_BYTES;
+  for (let dimension = 0; dimension < DESCRIPTOR_BYTES; dimension++) {
     let sum = 0;
-    for (let index = 0; index < sampleCount; index++) sum += i32(load<u8>(descriptors + (index << 7) + dimension));
-    store<u8>(means + dimension, sum / max(sampleCount, 1));
+    for (let index = 0; index < sampleCount; index++)
+      sum += i32(load<u8>(descriptors + index * sampleBytes + dimension));
+    store<u8>(means + dimension, sum / sampleCount);
   }
   for (let index = 0; index < count * 8; index++) {
     const isAbove = i8x16.gt_u(v128.load(descriptors + (index << 4)), v128.load(means + ((index & 7) << 4)));
@@ -65,79 +62,97 @@ export function calculateSignatures(descriptors: usize, count: i32, output: usiz
   }
 }
 
-/** Ranks, for each query, the targets whose signatures differ from its own in at most `maxBitCount` bits. */
+function countDifferentBits(low: u64, high: u64, signature: usize): i32 {
+  return i32(popcnt(low ^ load<u64>(signature)) + popcnt(high ^ load<u64>(signature, 8)));
+}
+
+/**
+ * Ranks, for each query at the i32 `queryIndices`, those targets at `targetIndices` whose signatures differ from its own
+ * in at most `maxBitCount` bits. `buffer` holds 20 bytes for each target.
+ */
 export function searchBySignature(
   queries: usize,
   querySignatures: usize,
+  queryIndices: usize,
   queryCount: i32,
   targets: usize,
   targetSignatures: usize,
+  targetIndices: usize,
   targetCount: i32,
+  maxBitCount: i32,
+  buffer: usize,
+  results: usize,
+): void {
+  const candidates = buffer + targetCount * SIGNATURE_BYTES;
+  for (let target = 0; target < targetCount; target++) {
+    const signature = targetSignatures + load<i32>(targetIndices + (target << 2)) * SIGNATURE_BYTES;
+    v128.store(buffer + target * SIGNATURE_BYTES, v128.load(signature));
+  }
+  for (let query = 0; query < queryCount; query++) {
+    const index = load<i32>(queryIndices + (query << 2));
+    const low = load<u64>(querySignatures + index * SIGNATURE_BYTES);
+    const high = load<u64>(querySignatures + index * SIGNATURE_BYTES, 8);
+    let count = 0;
+    for (let signature = buffer; signature < candidates; signature += SIGNATURE_BYTES) {
+      if (inline.always(countDifferentBits(low, high, signature)) > maxBitCount) continue;
+      store<i32>(candidates + (count++ << 2), load<i32>(targetIndices + ((signature - buffer) >> 2)));
+    }
+    rankCandidates(queries + index * DESCRIPTOR_BYTES, targets, candidates, count, results + index * RESULT_BYTES);
+  }
+}
+
+/** Bit mask of the 16 targets within the regular octagon of `radii` around (x, y). `diagonalLimits` are √2 × `radii`. */
+function findNearTargets(targetX: usize, targetY: usize, x: v128, y: v128, radii: v128, diagonalLimits: v128): u64 {
+  const offsetX = i8x16.abs(i8x16.sub_sat_s(v128.load(targetX), x));
+  const offsetY = i8x16.abs(i8x16.sub_sat_s(v128.load(targetY), y));
+  const isWithinSquare = i8x16.le_u(i8x16.max_u(offsetX, offsetY), radii);
+  return u64(i8x16.bitmask(v128.and(isWithinSquare, i8x16.le_u(i8x16.add_sat_u(offsetX, offsetY), diagonalLimits))));
+}
+
+/**
+ * Ranks the targets in each window, of those whose signatures differ from its query's in at most `maxBitCount` bits.
+ * A window is i32 (queryIndex, x, y, start, end): it selects the targets within `radius` of (x, y) from a range of the
+ * lists `targetIndices` (i32), `targetX` and `targetY` (i8).
+ */
+export function searchByWindow(
+  queries: usize,
+  querySignatures: usize,
+  windows: usize,
+  windowCount: i32,
+  targets: usize,
+  targetSignatures: usize,
+  targetIndices: usize,
+  targetX: usize,
+  targetY: usize,
+  radius: i32,
   maxBitCount: i32,
   candidates: usize,
   results: usize,
 ): void {
-  for (let query = 0; query < queryCount; query++) {
-    const low = load<u64>(querySignatures + (query << 4));
-    const high = load<u64>(querySignatures + (query << 4), 8);
-    let candidateCount = 0;
-    for (let target = 0, signature = targetSignatures; target < targetCount; target++, signature += 16) {
-      const bitCount = i32(popcnt(low ^ load<u64>(signature)) + popcnt(high ^ load<u64>(signature, 8)));
-      if (bitCount <= maxBitCount) store<i32>(candidates + (candidateCount++ << 2), target);
-    }
-    rankCandidates(
-      queries + query * DESCRIPTOR_BYTES,
-      targets,
-      candidates,
-      candidateCount,
-      results + query * RESULT_BYTES,
-    );
-  }
-}
-
-/**
- * Ranks, for each query, the targets in its window: f32 (x, y, startIndex, endIndex) selects those of an index range
- * within `radius` of (x, y). Ranges are cyclic, so `targetX` and `targetY` hold their `targetCount` values twice.
- */
-export function searchByWindow(
-  queries: usize,
-  windows: usize,
-  queryCount: i32,
-  targets: usize,
-  targetX: usize,
-  targetY: usize,
-  targetCount: i32,
-  radius: f32,
-  candidates: usize,
-  results: usize,
-): void {
-  const squaredRadius = f32x4.splat(radius * radius);
-  for (let query = 0; query < queryCount; query++, windows += 16) {
-    const x = v128.load32_splat(windows);
-    const y = v128.load32_splat(windows, 4);
-    const endIndex = i32(load<f32>(windows, 12));
-    let candidateCount = 0;
+  const radii = i8x16.splat(i8(radius));
+  const diagonalLimits = i8x16.splat(i8(f32(radius) * Mathf.SQRT2));
+  for (; windowCount > 0; windowCount--, windows += 20) {
+    const index = load<i32>(windows);
+    const x = v128.load8_splat(windows, 4);
+    const y = v128.load8_splat(windows, 8);
+    const end = load<i32>(windows, 16);
+    const low = load<u64>(querySignatures + index * SIGNATURE_BYTES);
+    const high = load<u64>(querySignatures + index * SIGNATURE_BYTES, 8);
+    let count = 0;
     // Masks of 64 targets keep branch mispredictions rare.
-    for (let start = i32(load<f32>(windows, 8)); start < endIndex; start += 64) {
-      const length = min(64, endIndex - start);
+    for (let start = load<i32>(windows, 12); start < end; start += 64) {
       let mask: u64 = 0;
-      for (let bit = 0; bit < length; bit += 4) {
-        const offsetX = f32x4.sub(v128.load(targetX + ((start + bit) << 2)), x);
-        const offsetY = f32x4.sub(v128.load(targetY + ((start + bit) << 2)), y);
-        const isInside = f32x4.lt(multiplyAdd(offsetX, offsetX, f32x4.mul(offsetY, offsetY)), squaredRadius);
-        mask |= u64(i32x4.bitmask(isInside)) << bit;
+      for (let bit = 0; bit < 64; bit += 16) {
+        const offset = start + bit;
+        mask |= inline.always(findNearTargets(targetX + offset, targetY + offset, x, y, radii, diagonalLimits)) << bit;
       }
-      for (mask &= u64.MAX_VALUE >> (64 - length); mask; mask &= mask - 1) {
-        const index = start + i32(ctz(mask));
-        store<i32>(candidates + (candidateCount++ << 2), select(index, index - targetCount, index < targetCount));
+      for (mask &= u64.MAX_VALUE >> max(0, start + 64 - end); mask; mask &= mask - 1) {
+        const target = load<i32>(targetIndices + ((start + i32(ctz(mask))) << 2));
+        const bitCount = inline.always(countDifferentBits(low, high, targetSignatures + target * SIGNATURE_BYTES));
+        store<i32>(candidates + (count << 2), target);
+        count += i32(bitCount <= maxBitCount);
       }
     }
-    rankCandidates(
-      queries + query * DESCRIPTOR_BYTES,
-      targets,
-      candidates,
-      candidateCount,
-      results + query * RESULT_BYTES,
-    );
+    rankCandidates(queries + index * DESCRIPTOR_BYTES, targets, candidates, count, results + index * RESULT_BYTES);
   }
 }

@@ -1,4 +1,4 @@
-import { multiplyAdd } from './lanes';
+import { multiplyAdd, roundLanes } from './lanes';
 
 const BIN_COUNT = 32;
 const MIN_SECOND_PEAK_RATIO: f32 = 0.8;
@@ -26,25 +26,31 @@ function approximateAngles(x: v128, y: v128): v128 {
   return v128.xor(angles, v128.xor(y, absoluteY));
 }
 
+/** The f32 differences between every second of the eight i16 pixels at `first` and at `second`. */
+function subtractEvenPixels(first: usize, second: usize): v128 {
+  return f32x4.convert_i32x4_s(i32x4.shr_s(i32x4.shl(i16x8.sub(v128.load(first), v128.load(second)), 16), 16));
+}
+
+/** Samples every second pixel of every second row, which suffices for an image with a sigma of 1.6 px or more. */
 function accumulateGradients(image: usize, width: i32, height: i32, centerX: f32, centerY: f32, radius: f32): void {
-  const rowBytes = width << 2;
+  const rowBytes = width << 1;
   const falloff = f32x4.splat(-1 / (radius * radius));
   const minX = max(1, i32(centerX - radius) + 1);
-  const maxX = min(width - 5, i32(centerX + radius));
+  const maxX = min(width - 8, i32(centerX + radius));
   const maxY = min(height - 2, i32(centerY + radius));
-  for (let y = max(1, i32(centerY - radius) + 1); y <= maxY; y++) {
+  for (let y = max(1, i32(centerY - radius) + 1); y <= maxY; y += 2) {
     const squaredOffsetY = f32x4.splat((f32(y) - centerY) * (f32(y) - centerY));
-    for (let x = minX; x <= maxX; x += 4) {
-      const pixel = image + y * rowBytes + (x << 2);
-      const gradientX = f32x4.sub(v128.load(pixel + 4), v128.load(pixel - 4));
-      const gradientY = f32x4.sub(v128.load(pixel + rowBytes), v128.load(pixel - rowBytes));
-      const offsetX = f32x4.add(f32x4.splat(f32(x) - centerX), f32x4(0, 1, 2, 3));
+    for (let x = minX; x <= maxX; x += 8) {
+      const pixel = image + y * rowBytes + (x << 1);
+      const gradientX = subtractEvenPixels(pixel + 2, pixel - 2);
+      const gradientY = subtractEvenPixels(pixel + rowBytes, pixel - rowBytes);
+      const offsetX = f32x4.add(f32x4.splat(f32(x) - centerX), f32x4(0, 2, 4, 6));
       const parabola = multiplyAdd(multiplyAdd(offsetX, offsetX, squaredOffsetY), falloff, f32x4.splat(1));
       const window = f32x4.pmax(parabola, f32x4.splat(0));
       const magnitudes = f32x4.sqrt(multiplyAdd(gradientX, gradientX, f32x4.mul(gradientY, gradientY)));
       const weights = f32x4.mul(f32x4.mul(magnitudes, window), f32x4.mul(window, window));
       const angles = approximateAngles(gradientX, gradientY);
-      const bins = i32x4.trunc_sat_f32x4_s(f32x4.nearest(f32x4.mul(angles, f32x4.splat(f32(BIN_COUNT)))));
+      const bins = roundLanes(f32x4.mul(angles, f32x4.splat(f32(BIN_COUNT))));
       addToBin(i32x4.extract_lane(bins, 0), f32x4.extract_lane(weights, 0));
       addToBin(i32x4.extract_lane(bins, 1), f32x4.extract_lane(weights, 1));
       addToBin(i32x4.extract_lane(bins, 2), f32x4.extract_lane(weights, 2));

@@ -9,6 +9,7 @@ type KernelName =
   | 'blurImage'
   | 'calculateReprojectionCost'
   | 'calculateSignatures'
+  | 'convertToFixedPoint'
   | 'convertToLuminance'
   | 'deflateColorTile'
   | 'describeKeypoint'
@@ -17,13 +18,14 @@ type KernelName =
   | 'encodeJpegScan'
   | 'findOrientations'
   | 'isTileOpaque'
+  | 'listEpipolarInliers'
   | 'matchSemiGlobally'
   | 'searchBySignature'
   | 'searchByWindow'
   | 'solveSkyline'
+  | 'sumEpipolarEquations'
   | 'transformCensus'
-  | 'warpCells'
-  | 'widenBytes';
+  | 'warpCells';
 
 /** backend/assembly documents the parameters. A pointer is the `byteOffset` of an array from `allocateArray`. */
 type Kernels = Record<KernelName, (...parameters: number[]) => number> & { memory: { buffer: ArrayBuffer } };

@@ -2,6 +2,7 @@ import sharp, { type Sharp } from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 
 import { extractFeatures } from '../features/extractFeatures.ts';
+import { convertToGray } from '../features/grayImage.ts';
 import { buildKernels } from '../kernels/buildKernels.ts';
 import { createFlatImage, createTexture } from '../test/testPhotos.ts';
 import { matchPair } from './matchPair.ts';
@@ -10,7 +11,7 @@ beforeAll(buildKernels);
 
 async function extractImageFeatures(image: Sharp) {
   const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
-  return extractFeatures({ widthPx: info.width, heightPx: info.height, pixels: data });
+  return extractFeatures(convertToGray({ widthPx: info.width, heightPx: info.height, pixels: data }));
 }
 
 test.each([0, 37, 180, 290])('recovers a shift, a rotation of %i° and an exposure change', async (angleDeg) => {

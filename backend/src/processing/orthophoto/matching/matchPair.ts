@@ -1,12 +1,13 @@
 import type { Features } from '../features/extractFeatures.ts';
+import { runWithKernelMemory } from '../kernels/kernels.ts';
 import { findEpipolarInliers } from './epipolarGeometry.ts';
-import { matchNearPrediction, matchStrongestFeatures } from './matchDescriptors.ts';
+import { type LoadedFeatures, loadFeatures, matchNearPrediction, matchStrongestFeatures } from './matchDescriptors.ts';
 import { estimateSimilarity, fitSimilarity, type Similarity } from './similarity.ts';
 
 /** Keypoints in the coarse search. Only pairs that fail with the first count pay for the second. */
-const COARSE_KEYPOINT_COUNTS = [1000, 2500];
+const COARSE_KEYPOINT_COUNTS = [700, 2000];
 const MIN_INLIER_COUNT = 20;
-const MIN_INLIER_FRACTION = 0.3;
+const MIN_INLIER_FRACTION = 0.25;
 
 export interface PairMatches {
   /** (first, second) feature indices of each match. */
@@ -14,8 +15,7 @@ export interface PairMatches {
   similarity: Similarity;
 }
 
-/** Returns the geometrically verified matches of two photos, or null when they share too few. */
-export function matchPair(first: Features, second: Features): PairMatches | null {
+function matchLoadedFeatures(first: LoadedFeatures, second: LoadedFeatures): PairMatches | null {
   for (const keypointCount of COARSE_KEYPOINT_COUNTS) {
     const prediction = estimateSimilarity(matchStrongestFeatures(first, second, keypointCount), first, second);
     if (!prediction) continue;
@@ -32,4 +32,9 @@ export function matchPair(first: Features, second: Features): PairMatches | null
     return { featureIndices, similarity: fitSimilarity(inliers, first.points, second.points) };
   }
   return null;
+}
+
+/** Returns the geometrically verified matches of two photos, or null when they share too few. */
+export function matchPair(first: Features, second: Features): PairMatches | null {
+  return runWithKernelMemory(() => matchLoadedFeatures(loadFeatures(first), loadFeatures(second)));
 }

@@ -49,12 +49,3 @@ export async function resizeImage(image: RgbImage, size: ImageSize): Promise<Rgb
   const resized = sharp(image.pixels, { raw }).resize(size.widthPx, size.heightPx, { fit: 'fill', kernel: 'linear' });
   return { ...size, pixels: await resized.raw().toBuffer() };
 }
-
-/** Weights green, which carries most of a forest's detail, twice as much as red and blue. */
-export function convertToGray({ widthPx, heightPx, pixels }: RgbImage): GrayImage {
-  const grays = new Uint8Array(widthPx * heightPx);
-  for (let index = 0; index < grays.length; index++) {
-    grays[index] = (pixels[3 * index] + 2 * pixels[3 * index + 1] + pixels[3 * index + 2] + 2) >> 2;
-  }
-  return { widthPx, heightPx, pixels: grays };
-}

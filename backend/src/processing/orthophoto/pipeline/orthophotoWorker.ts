@@ -2,7 +2,9 @@ import sharp from 'sharp';
 
 import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 
+import { disableUltraHdrLoader } from '../../../platform/disableUltraHdrLoader.ts';
 import { extractFeatures, FEATURE_IMAGE_SIDE_PX } from '../features/extractFeatures.ts';
+import { convertToGray } from '../features/grayImage.ts';
 import { matchPair } from '../matching/matchPair.ts';
 import { getGridBounds, type Grid, shareGrid } from '../math/grid.ts';
 import type { Scene, View } from '../mosaic/scene.ts';
@@ -12,7 +14,7 @@ import { combineSurfaces } from '../surface/combineSurfaces.ts';
 import { writeSurfaceFile } from './writeSurfaceFile.ts';
 import { THUMBNAIL_SIDE_PX } from '../mosaic/colorSamples.ts';
 import { compensateExposure } from '../mosaic/exposure.ts';
-import { convertToGray, decodePhoto, limitSize, resizeImage } from '../photos/decodePhoto.ts';
+import { decodePhoto, limitSize, resizeImage } from '../photos/decodePhoto.ts';
 import type { Photo } from '../photos/photoMetadata.ts';
 import type { Survey } from '../photos/survey.ts';
 import { type Reconstruction, reconstructScene } from './reconstructScene.ts';
@@ -25,6 +27,7 @@ export { writeBlockTiles } from '../mosaic/writeBlockTiles.ts';
 
 // libvips would keep decoded photos and their files open for reuse, which never happens here.
 sharp.cache(false);
+disableUltraHdrLoader();
 
 export async function cacheFeatures({
   cacheDirectory,
@@ -36,7 +39,7 @@ export async function cacheFeatures({
   const image = await decodePhoto(photo.filePath, limitSize(photo, FEATURE_IMAGE_SIDE_PX));
   const stereoImage = await resizeImage(image, limitSize(image, STEREO_IMAGE_SIDE_PX));
   const thumbnail = await resizeImage(stereoImage, limitSize(image, THUMBNAIL_SIDE_PX));
-  const features = extractFeatures(image);
+  const features = extractFeatures(convertToGray(image));
   writeCacheEntry(cacheDirectory, 'summary', [photo], { points: features.points, thumbnail });
   writeCacheEntry(cacheDirectory, 'features', [photo], features);
   // This entry comes last, because it marks the photo as cached.

@@ -9,6 +9,9 @@ import type { Grid } from '../math/grid.ts';
 import type { GrayImage, RgbImage } from '../photos/decodePhoto.ts';
 import type { Photo } from '../photos/photoMetadata.ts';
 
+/** Increase it when a release changes the features, so that an upload in progress does not mix old and new entries. */
+const FORMAT_VERSION = 2;
+
 interface StageOutputs {
   features: Features;
   /** What reconstruction needs of a photo, without its megabyte of descriptors. */
@@ -20,7 +23,7 @@ interface StageOutputs {
 }
 
 export function getCacheFileName(stage: keyof StageOutputs, photos: Photo[]): string {
-  return `${photos.map((photo) => photo.id).join('+')}.${stage}`;
+  return `${photos.map((photo) => photo.id).join('+')}.v${FORMAT_VERSION}.${stage}`;
 }
 
 export function readCacheEntry<Stage extends keyof StageOutputs>(
