@@ -8,8 +8,8 @@ import {
 } from './parameterBlock';
 import { Bundle, evaluateObservation, lensJacobian, pointJacobian, poseJacobian } from './reprojection';
 
-/** In px²/m². It limits the step of a point whose rays are nearly parallel. */
-const POINT_DAMPING: f64 = 1e-4;
+/** In px²/m². It keeps a point with parallel rays regular. Its sum over all points must stay far below GPS's weight. */
+const POINT_DAMPING: f64 = 1e-6;
 /** Stops a false match from jumping behind its cameras. */
 const MAX_POINT_STEP_M: f64 = 15;
 

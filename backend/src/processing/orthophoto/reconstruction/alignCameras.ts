@@ -1,3 +1,5 @@
+import { clampValue } from '@latvus/domain/utils/clampValue.ts';
+
 import { adjustBundle } from '../adjustment/adjustBundle.ts';
 import { estimatePriorSigmas, getInitialPriorSigmas } from '../adjustment/priorSigmas.ts';
 import type { Bundle } from '../adjustment/schurComplement.ts';
@@ -6,7 +8,7 @@ import { type Camera, intersectGround } from '../cameras/camera.ts';
 import type { CameraPrior } from '../cameras/cameraPriors.ts';
 import { selectTracks } from '../tiePoints/selectTracks.ts';
 import type { Tracks } from '../matching/tracks.ts';
-import { type TiePoints, triangulateTracks } from '../tiePoints/triangulation.ts';
+import { calculateMedianErrorPx, type TiePoints, triangulateTracks } from '../tiePoints/triangulation.ts';
 import { estimateBlockTilt, removeBlockTilt } from './altitudeHold.ts';
 
 /** An unknown tilt of 5° moves image points by 100 px. */
@@ -16,6 +18,8 @@ const FINE_LOSS_SCALE_PX = 1;
 const COARSE_OBSERVATIONS_PER_CELL = 2;
 const FINE_OBSERVATIONS_PER_CELL = 6;
 const MAX_REPROJECTION_ERROR_PX = 2;
+/** Three standard deviations. Larger errors are rarely random, and bend the block even under the Cauchy loss. */
+const OUTLIER_TO_MEDIAN_RATIO = 2.5;
 
 /** Triangulation is unreliable while tilts are unknown, so the first estimate of each point is on level ground. */
 function initializePointsOnGround(cameras: Camera[], tracks: Tracks, flightHeightM: number): TiePoints {
@@ -52,8 +56,10 @@ export function alignCameras(
     { tracks, positions }: TiePoints,
     lossScalePx: number,
     sigmas = getInitialPriorSigmas(cameras.length, isLevel),
-  ): void => {
-    cameras = adjustBundle({ tracks, positions, cameras }, priors, sigmas, lossScalePx).cameras;
+  ): Bundle => {
+    const bundle = adjustBundle({ tracks, positions, cameras }, priors, sigmas, lossScalePx);
+    cameras = bundle.cameras;
+    return bundle;
   };
   const coarseTracks = selectTracks(tracks, priors, COARSE_OBSERVATIONS_PER_CELL);
   const linkedIndices = new Set(coarseTracks.cameraIndices);
@@ -61,11 +67,16 @@ export function alignCameras(
   priors = removeAltitudeJumps(priors, cameras, linkedIndices);
   adjustCameras(initializePointsOnGround(cameras, coarseTracks, flightHeightM), INITIAL_LOSS_SCALE_PX);
   priors = removeAltitudeJumps(priors, cameras, linkedIndices);
-  adjustCameras(triangulateTracks(cameras, coarseTracks, INITIAL_LOSS_SCALE_PX), COARSE_LOSS_SCALE_PX);
+  const coarseBundle = adjustCameras(
+    triangulateTracks(cameras, coarseTracks, INITIAL_LOSS_SCALE_PX),
+    COARSE_LOSS_SCALE_PX,
+  );
 
   const fineTracks = selectTracks(tracks, priors, FINE_OBSERVATIONS_PER_CELL);
   const sigmas = estimatePriorSigmas(cameras, priors, isLevel);
-  adjustCameras(triangulateTracks(cameras, fineTracks, 3 * COARSE_LOSS_SCALE_PX), FINE_LOSS_SCALE_PX, sigmas);
+  const outlierErrorPx = OUTLIER_TO_MEDIAN_RATIO * calculateMedianErrorPx(cameras, coarseBundle);
+  const maxErrorPx = clampValue(outlierErrorPx || Infinity, FINE_LOSS_SCALE_PX, 3 * COARSE_LOSS_SCALE_PX);
+  adjustCameras(triangulateTracks(cameras, fineTracks, maxErrorPx), FINE_LOSS_SCALE_PX, sigmas);
   const isLinked = (_: unknown, index: number): boolean => linkedIndices.has(index);
   // A barometer that made the tags drift also made the drone climb or sink.
   if (!isLevel) {

@@ -61,3 +61,8 @@ test.each<FlightOptions>([{}, { hasFixedHeading: true }, { attitudeSigmaDeg: 4 }
     expect(calculateMean(offsetsM)).toBeLessThan(0.4);
   },
 );
+
+test('a gimbal fixes the roll of a single line despite noisy altitude tags', () => {
+  const flights = SEEDS.map((seed) => simulateNoisyFlight(seed, { lineCount: 1, photosPerLine: 15 }));
+  expect(Math.max(...flights.map(measureBlockOffsetM))).toBeLessThan(2);
+});

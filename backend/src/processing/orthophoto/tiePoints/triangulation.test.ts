@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import type { Point } from '../math/pointIndex.ts';
 import { createCamera } from '../test/simulatedFlight.ts';
 import { projectPoint } from '../cameras/camera.ts';
-import { triangulateTracks } from './triangulation.ts';
+import { calculateMedianErrorPx, triangulateTracks } from './triangulation.ts';
 
 function observePoint(cameraXs: number[]) {
   const cameras = cameraXs.map((x) => createCamera([x, 0, -100], { k1: -0.1 }));
@@ -31,4 +31,10 @@ test('recovers a point through lens distortion and drops its false observation',
 test('drops a track without parallax', () => {
   const { cameras, tracks } = observePoint([0, 0.5]);
   expect(triangulateTracks(cameras, tracks, 2).positions).toHaveLength(0);
+});
+
+test('the median reprojection error ignores a false observation', () => {
+  const { cameras, tracks } = observePoint([0, 20, 40]);
+  [0.2, 0.5, 30].forEach((errorPx, index) => (tracks.imagePoints[2 * index] += errorPx));
+  expect(calculateMedianErrorPx(cameras, { tracks, positions: Float64Array.of(30, 40, -12) })).toBeCloseTo(0.5);
 });

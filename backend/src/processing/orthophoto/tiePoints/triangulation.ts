@@ -1,6 +1,7 @@
 import { RADIANS_PER_DEGREE } from '@latvus/domain/geometry/ellipsoid.ts';
 
 import type { Point } from '../math/pointIndex.ts';
+import { calculateMedian } from '../math/statistics.ts';
 import { factorizeMatrix3, substituteBackward, substituteForward, type Vector3 } from '../math/vector3.ts';
 import { calculateRay, type Camera, projectPoint } from '../cameras/camera.ts';
 import { filterTracks, type Tracks } from '../matching/tracks.ts';
@@ -50,18 +51,23 @@ function intersectRays(rays: Ray[]): void {
   substituteBackward(normalMatrix, position, 0);
 }
 
+/** Squared distance in pixels from the projection of `position` to `observation`. */
+function calculateSquaredError(camera: Camera, imagePoints: Float32Array, observation: number): number {
+  projectPoint(camera, position[0], position[1], position[2], projection);
+  const errorX = projection[0] - imagePoints[2 * observation];
+  const errorY = projection[1] - imagePoints[2 * observation + 1];
+  return errorX * errorX + errorY * errorY;
+}
+
 /** Index of the ray with the largest reprojection error at `position`, or -1 when none exceeds `maxErrorPx`. */
 function findOutlier(rays: Ray[], imagePoints: Float32Array, maxErrorPx: number): number {
   let worstIndex = -1;
   let worstError = maxErrorPx * maxErrorPx;
   for (let index = 0; index < rays.length; index++) {
-    const { camera, observation } = rays[index];
-    projectPoint(camera, position[0], position[1], position[2], projection);
-    const errorX = projection[0] - imagePoints[2 * observation];
-    const errorY = projection[1] - imagePoints[2 * observation + 1];
-    if (errorX * errorX + errorY * errorY <= worstError) continue;
+    const squaredError = calculateSquaredError(rays[index].camera, imagePoints, rays[index].observation);
+    if (squaredError <= worstError) continue;
     worstIndex = index;
-    worstError = errorX * errorX + errorY * errorY;
+    worstError = squaredError;
   }
   return worstIndex;
 }
@@ -96,4 +102,17 @@ export function triangulateTracks(cameras: Camera[], tracks: Tracks, maxErrorPx:
     for (let axis = 0; axis < 3; axis++) positions[length++] = position[axis];
   }
   return { tracks: filterTracks(tracks, isInlier), positions: positions.subarray(0, length) };
+}
+
+/** Median reprojection error; NaN without observations. */
+export function calculateMedianErrorPx(cameras: Camera[], { tracks, positions }: TiePoints): number {
+  const { offsets, cameraIndices, imagePoints } = tracks;
+  const squaredErrors = new Float64Array(cameraIndices.length);
+  for (let trackIndex = 0; trackIndex < offsets.length - 1; trackIndex++) {
+    for (let axis = 0; axis < 3; axis++) position[axis] = positions[3 * trackIndex + axis];
+    for (let observation = offsets[trackIndex]; observation < offsets[trackIndex + 1]; observation++) {
+      squaredErrors[observation] = calculateSquaredError(cameras[cameraIndices[observation]], imagePoints, observation);
+    }
+  }
+  return Math.sqrt(calculateMedian(squaredErrors));
 }
