@@ -12,6 +12,11 @@ import { WHITE_LEVEL } from './scene.ts';
 /** At most 2 MB of warped cells are in memory at a time. */
 const CHUNK_CELL_COUNT = 2000;
 
+export interface WarpInput {
+  filePath: string;
+  fragments: Fragment[];
+}
+
 function findSourceRegion(fragments: Fragment[], size: ImageSize): Region {
   const [[left, width], [top, height]] = [size.widthPx, size.heightPx].map((sizePx, axis) => {
     const coordinates = fragments.flatMap(({ sourceBounds }) => [sourceBounds[axis], sourceBounds[axis + 2]]);
@@ -38,13 +43,7 @@ function warpFragment(fragment: Fragment, source: number, { left, top, width, he
 }
 
 /** Decodes the photo at `filePath`, and replaces the mesh file of each of its `fragments` with the pixel file. */
-export async function warpFragments({
-  filePath,
-  fragments,
-}: {
-  filePath: string;
-  fragments: Fragment[];
-}): Promise<void> {
+export async function warpFragments({ filePath, fragments }: WarpInput): Promise<void> {
   const { sourceSize, meshPath } = fragments[0];
   const region = findSourceRegion(fragments, sourceSize);
   const { decodedPath, pixelOffset } = await decodePhotoToFile(filePath, sourceSize, region, meshPath);

@@ -14,6 +14,7 @@ import { GEOTIFF_FILE_NAME } from '../outputFiles.ts';
 import { convertLocalToWorld } from '../photos/localFrame.ts';
 import { createCamera, createExactSurvey } from '../test/simulatedFlight.ts';
 import { createFlatImage } from '../test/testPhotos.ts';
+import { getOrthophotoPool } from './pipelineContext.ts';
 import { renderMosaic } from './renderMosaic.ts';
 
 beforeAll(buildKernels);
@@ -75,16 +76,21 @@ test.each<[string, (image: Sharp) => Sharp]>([
   expect(quadrants.map((point) => readPixel(point).every((value) => value > 200))).toEqual([false, true, false, false]);
 });
 
-test('leaves no seam between photos, tiles or blocks, and no fragment on disk', async () => {
-  const cameras = [0, 1, 2, 3].map((index) =>
-    createCamera([40 * index, 30 * index, -100], { rotation: createNadirRotation(index) }),
+test.each([
+  ['photos, tiles or blocks', 4, 1600],
+  ['batches', 20 * getOrthophotoPool().threadCount, 64],
+])('leaves no seam between %s, and no fragment on disk', async (_, photoCount, widthPx) => {
+  const getPoint = (photoIndex: number): Point => [40 * photoIndex, 30 * Math.sin(photoIndex)];
+  const cameras = Array.from({ length: photoCount }, (_value, index) =>
+    createCamera([...getPoint(index), -100], { rotation: createNadirRotation(index) }),
   );
   const cacheDirectory = createTestDirectory();
-  const readPixel = await renderScene(await createScene(cameras, createFlatImage(1600, 1200).png()), cacheDirectory);
+  const scene = await createScene(cameras, createFlatImage(widthPx, 0.75 * widthPx).png());
+  const readPixel = await renderScene(scene, cacheDirectory);
 
-  const errors = Array.from({ length: 3000 }, (_, step) => readPixel([0.04 * step, 0.03 * step])).flatMap((pixel) =>
-    [60, 120, 60, 255].map((expected, channel) => Math.abs(pixel[channel] - expected)),
-  );
+  const errors = Array.from({ length: 3000 }, (_value, index) =>
+    readPixel(getPoint((index / 3000) * (photoCount - 1))),
+  ).flatMap((pixel) => [60, 120, 60, 255].map((expected, channel) => Math.abs(pixel[channel] - expected)));
   expect(Math.max(...errors)).toBeLessThanOrEqual(1);
   expect(readdirSync(cacheDirectory)).toEqual([]);
 });

@@ -10,12 +10,14 @@ import { streamGeoTiff } from '../../raster/geoTiff/geoTiffWriter.ts';
 import { buildMissingZooms } from '../../raster/pipeline/buildTilePyramid.ts';
 import type { TileSet } from '../../raster/tiles/tileSet.ts';
 import { GEOTIFF_FILE_NAME } from '../outputFiles.ts';
-import type { Fragment } from '../mosaic/fragment.ts';
+import { type Fragment, getWarpedCellBytes } from '../mosaic/fragment.ts';
 import { type Batch, planBatches } from '../mosaic/planBatches.ts';
 import type { Block, MosaicPlan } from '../mosaic/planMosaic.ts';
 import type { Scene } from '../mosaic/scene.ts';
+import type { WarpInput } from '../mosaic/warpFragments.ts';
 import type { MosaicOutput } from '../mosaic/writeBlockTiles.ts';
 import { convertLocalToWorld } from '../photos/localFrame.ts';
+import type { Photo } from '../photos/photoMetadata.ts';
 import { getOrthophotoPool, type PipelineContext, runStage } from './pipelineContext.ts';
 
 const START_PCT = 70;
@@ -42,6 +44,16 @@ function calculateGeographicBounds({ frame, extent: [minX, minY, maxX, maxY] }: 
   return [west, south, east, north];
 }
 
+/** The photos that draw most come first, so that the threads finish together. Those that draw nothing are omitted. */
+function listWarpInputs(photos: Photo[], fragments: Fragment[]): WarpInput[] {
+  const countBytes = (input: WarpInput): number =>
+    input.fragments.reduce((sum, fragment) => sum + fragment.cellCount * getWarpedCellBytes(fragment), 0);
+  return photos
+    .map(({ id, filePath }) => ({ filePath, fragments: fragments.filter(({ photoId }) => photoId === id) }))
+    .filter((input) => input.fragments.length > 0)
+    .sort((first, second) => countBytes(second) - countBytes(first));
+}
+
 async function renderBlocks(
   context: PipelineContext,
   batches: Batch[],
@@ -58,11 +70,8 @@ async function renderBlocks(
     await runStage(context, advanceProgress(), startedBlocks, async (block) => {
       fragmentsByBlock.set(block, await pool.runTask('createFragments', { fragmentDirectory, block }));
     });
-    const pendingFragments = [...fragmentsByBlock.values()].flat();
-    await runStage(context, advanceProgress(), photos, async ({ id, filePath }) => {
-      const fragments = pendingFragments.filter(({ photoId }) => photoId === id);
-      if (fragments.length > 0) await pool.runTask('warpFragments', { filePath, fragments });
-    });
+    const warpInputs = listWarpInputs(photos, [...fragmentsByBlock.values()].flat());
+    await runStage(context, advanceProgress(), warpInputs, (input) => pool.runTask('warpFragments', input));
     await runStage(context, advanceProgress(), completedBlocks, async (block) => {
       await pool.runTask('writeBlockTiles', { output, block, fragments: fragmentsByBlock.get(block) ?? [] });
       fragmentsByBlock.delete(block);
