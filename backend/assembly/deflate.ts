@@ -68,7 +68,7 @@ function getCode(symbol: u32): u32 {
   return load<u32>(4 * symbol, CODES);
 }
 
-/** Starts from Shannon's lengths, and shortens the codes that gain most until the code is complete, as zlib requires. */
+/** Starts from Shannon's lengths, and shortens those that gain most until the code is complete, as zlib requires. */
 function chooseCodeLengths(totalCount: i32): void {
   const capacity = 1 << MAX_CODE_LENGTH;
   let unusedCapacity = capacity;

@@ -7,8 +7,8 @@ const BLOCK_BYTES = 128;
 const END_OF_BLOCK = 0x00;
 const SIXTEEN_ZEROS = 0xf0;
 
-// A component's tables are a block of 2^11 / quantisation step, and the DC and the AC Huffman table. A Huffman table has
-// an i16 code and an i16 length for each of 256 symbols.
+// A component's tables are a block of 2^11 / quantisation step, and the DC and the AC Huffman table. A Huffman table
+// has an i16 code and an i16 length for each of 256 symbols.
 const DC_TABLE = BLOCK_BYTES;
 const AC_TABLE = DC_TABLE + 1024;
 const COMPONENT_TABLES_BYTES = AC_TABLE + 1024;

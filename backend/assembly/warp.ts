@@ -1,6 +1,6 @@
 import { interpolateLanes, multiplyAdd } from './lanes';
 
-// A vertex is 8 f32: source (x, y), blend weight, weighted alpha, the red, green and blue gains, and one unused lane.
+// A vertex is 8 f32: source (x, y), blend weight, weight × alpha (255 is opaque), RGB gains, and one unused lane.
 // A cell is 5 i32: the byte offset of its first pixel in its RGBA tile, and the indices of its top left, top right,
 // bottom left and bottom right vertices. A warped cell is that offset followed by the cell's RGBA rows.
 const VERTEX_BYTES = 32;
@@ -11,8 +11,8 @@ const TILE_ROW_BYTES = 1024;
 const ROUNDING_OFFSET: f32 = 8_388_608;
 const FRACTION_BITS = 7;
 
-// A cell of 4, 8 or 16 pixels a side is warped in short passes, whose values fit in registers. They exchange planes with
-// 4 bytes for each pixel, of which the first four correspond to a vertex's first lanes.
+// A cell of 4, 8 or 16 pixels a side is warped in short passes, whose values fit in registers. They exchange planes
+// with 4 bytes for each pixel, of which the first four correspond to a vertex's first lanes.
 const PLANE_BYTES = 4 * 16 * 16;
 const PLANES = memory.data(8 * PLANE_BYTES, 16);
 const X = 0;

@@ -7,8 +7,8 @@ export const VERTEX_LENGTH = 8;
 export const CELL_LENGTH = 5;
 
 /**
- * The mesh cells that one photo draws in one block. Their data is on disk, so that each photo is decoded once for all of
- * its blocks, and memory does not grow with the survey.
+ * The mesh cells that one photo draws in one block. Their data is on disk, so that each photo is decoded once for all
+ * of its blocks, and memory does not grow with the survey.
  */
 export interface Fragment {
   photoId: string;

@@ -10,7 +10,7 @@ export interface Batch {
   completedBlocks: Block[];
 }
 
-/** Orders the photos along the longer side of `extent`, so that only a narrow band of blocks is incomplete at a time. */
+/** Orders the photos along the longer side of `extent`, so that only a band of blocks is incomplete at a time. */
 export function planBatches({ views, extent }: Scene, blocks: Block[], maxPhotoCount: number): Batch[] {
   const axis = extent[2] - extent[0] > extent[3] - extent[1] ? 0 : 1;
   const sortedViews = [...views].sort((first, second) => first.camera.center[axis] - second.camera.center[axis]);

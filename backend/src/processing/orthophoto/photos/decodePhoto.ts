@@ -30,8 +30,8 @@ export async function decodePhoto(filePath: string, size: ImageSize): Promise<Rg
 }
 
 /**
- * Streams `region` of the upright photo at `size` to a file named after `basePath`, which takes no memory that must wait
- * for garbage collection. In libvips' own format, the RGB rows follow a header of 64 bytes.
+ * Streams `region` of the upright photo at `size` to a file named after `basePath`, which leaves no large buffer
+ * to the garbage collector. In libvips' own format, the RGB rows follow a header of 64 bytes.
  */
 export async function decodePhotoToFile(
   filePath: string,

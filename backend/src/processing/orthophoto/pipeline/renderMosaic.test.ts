@@ -86,6 +86,7 @@ test.each([
   );
   const cacheDirectory = createTestDirectory();
   const scene = await createScene(cameras, createFlatImage(widthPx, 0.75 * widthPx).png());
+  for (const { photo } of scene.views) Object.assign(photo, { widthPx, heightPx: 0.75 * widthPx });
   const readPixel = await renderScene(scene, cacheDirectory);
 
   const errors = Array.from({ length: 3000 }, (_value, index) =>
