@@ -2,6 +2,7 @@ import { mkdir, readdir } from 'node:fs/promises';
 
 import { buildKernels } from '../kernels/buildKernels.ts';
 import { selectPairs } from '../matching/selectPairs.ts';
+import type { Photo } from '../photos/photoMetadata.ts';
 import type { Survey } from '../photos/survey.ts';
 import { getOrthophotoPool, type PipelineContext, runStage } from './pipelineContext.ts';
 import { getCacheFileName } from './stageCache.ts';
@@ -21,13 +22,29 @@ export async function matchSurvey(
   await mkdir(cacheDirectory, { recursive: true });
   const cachedNames = new Set(await readdir(cacheDirectory));
 
-  const newPhotos = photos.filter((photo) => !cachedNames.has(getCacheFileName('gray', [photo])));
-  await runStage(context, [0, 30], newPhotos, (photo) => pool.runTask('cacheFeatures', { cacheDirectory, photo }));
+  const extractions = new Map<Photo, Promise<void>>();
+  const extractionTasks = photos
+    .filter((photo) => !cachedNames.has(getCacheFileName('gray', [photo])))
+    .map((photo) => () => {
+      const extraction = pool.runTask('cacheFeatures', { cacheDirectory, photo });
+      extractions.set(photo, extraction);
+      return extraction;
+    });
 
   const pairs = selectPairs(positions);
-  const newPairs = pairs
-    .map((indices) => indices.map((index) => photos[index]))
-    .filter((pair) => !cachedNames.has(getCacheFileName('matches', pair)));
-  await runStage(context, [30, 50], newPairs, (pair) => pool.runTask('cacheMatches', { cacheDirectory, pair }));
+  const groups = photos.map((photo) => ({ photo, neighbours: [] as Photo[] }));
+  for (const [firstIndex, secondIndex] of pairs) {
+    const isCached = cachedNames.has(getCacheFileName('matches', [photos[firstIndex], photos[secondIndex]]));
+    if (!isCached) groups[firstIndex].neighbours.push(photos[secondIndex]);
+  }
+  const matchingTasks = groups
+    .filter(({ neighbours }) => neighbours.length > 0)
+    .map((group) => async () => {
+      // The tasks start in order, so every extraction has started, and only the last few are still running.
+      await Promise.all([group.photo, ...group.neighbours].map((photo) => extractions.get(photo)));
+      await pool.runTask('cacheMatches', { cacheDirectory, ...group });
+    });
+
+  await runStage(context, [0, 50], [...extractionTasks, ...matchingTasks], (runTask) => runTask());
   return pairs;
 }

@@ -46,9 +46,18 @@ export async function cacheFeatures({
   writeCacheEntry(cacheDirectory, 'gray', [photo], convertToGray(stereoImage));
 }
 
-export function cacheMatches({ cacheDirectory, pair }: { cacheDirectory: string; pair: Photo[] }): void {
-  const [first, second] = pair.map((photo) => readCacheEntry(cacheDirectory, 'features', [photo]));
-  writeCacheEntry(cacheDirectory, 'matches', pair, matchPair(first, second));
+interface MatchingInput {
+  cacheDirectory: string;
+  photo: Photo;
+  neighbours: Photo[];
+}
+
+export function cacheMatches({ cacheDirectory, photo, neighbours }: MatchingInput): void {
+  const features = readCacheEntry(cacheDirectory, 'features', [photo]);
+  for (const neighbour of neighbours) {
+    const matches = matchPair(features, readCacheEntry(cacheDirectory, 'features', [neighbour]));
+    writeCacheEntry(cacheDirectory, 'matches', [photo, neighbour], matches);
+  }
 }
 
 interface ReconstructionInput {

@@ -29,10 +29,14 @@ export async function runStage<Item>(
   processItem: (item: Item) => Promise<void>,
 ): Promise<void> {
   let completedCount = 0;
+  const reports: (Promise<void> | undefined)[] = [];
   await runConcurrently(items, getOrthophotoPool().threadCount, async (item) => {
     signal?.throwIfAborted();
     await processItem(item);
-    await reportProgress?.(startPct + (++completedCount / items.length) * (endPct - startPct));
-  });
+    // The thread gets its next item while the progress is being stored. A failure is thrown at the end of the stage.
+    const report = reportProgress?.(startPct + (++completedCount / items.length) * (endPct - startPct));
+    report?.catch(() => {});
+    reports.push(report);
+  }).finally(() => Promise.all(reports));
   if (items.length === 0) await reportProgress?.(endPct);
 }
