@@ -5,7 +5,8 @@ import type { Match } from './similarity.ts';
 
 /** Dividing pixel coordinates by this keeps the normal equations well conditioned. */
 const COORDINATE_SCALE_PX = 1000;
-const MAX_SAMPSON_ERROR_PX = 2;
+/** A fundamental matrix ignores lens distortion, so a lower limit drops the matches that measure it. */
+const MAX_SAMPSON_ERROR_PX = 3;
 /** Multiples of MAX_SAMPSON_ERROR_PX at which a promising model is fitted to its inliers again. */
 const REFINEMENT_FACTORS = [4, 3, 2, 1.5, 1];
 const SAMPLE_SIZE = 8;

@@ -3,7 +3,7 @@ import { allocateArray, copyToKernelMemory, getKernels, runWithKernelMemory } fr
 import { ANGLE_TOLERANCE_RAD, type Match, type Similarity } from './similarity.ts';
 
 const SQUARED_DESCRIPTOR_NORM = 512 ** 2;
-const MIN_DESCRIPTOR_COSINE = 0.86;
+const MIN_DESCRIPTOR_COSINE = 0.87;
 const MAX_COARSE_RATIO = 0.88;
 const MAX_WINDOW_RATIO = 0.84;
 /** Descriptors are compared only if their signatures differ in at most this many bits. */
