@@ -1,5 +1,6 @@
-import { readdir, readFile, rm, stat, utimes, writeFile } from 'node:fs/promises';
+import { open, readdir, readFile, rm, stat, utimes, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 
 import { runConcurrently } from '@latvus/domain/utils/runConcurrently.ts';
 
@@ -16,6 +17,8 @@ const RESERVATION_PATTERN = /^reserved-(\d+)-/;
 const RESERVATION_LIFETIME_MS = 120_000;
 const RENEWAL_INTERVAL_MS = 10_000;
 const CHECK_INTERVAL_BYTES = 4 * 2 ** 20;
+/** The chunks that arrive during a write go into the next one together. */
+const WRITE_BUFFER_BYTES = 2 ** 20;
 
 /** Returns the paths of all files under `directory`, which may not exist. */
 export async function listFiles(directory: string): Promise<string[]> {
@@ -94,7 +97,8 @@ export async function writeRequestFile(
     await assertQuota?.();
   }
   try {
-    await writeFile(path, readCheckedChunks());
+    const file = await open(path, 'w');
+    await pipeline(readCheckedChunks, file.createWriteStream({ highWaterMark: WRITE_BUFFER_BYTES }));
   } catch (error) {
     await rm(path, { force: true });
     throw error;

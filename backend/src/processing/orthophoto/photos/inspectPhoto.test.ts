@@ -65,9 +65,17 @@ test.each([
 test('accepts a complete scan that is followed by a truncated preview, and rejects the reverse', async () => {
   const bytes = await createImage().jpeg().toBuffer();
   const half = bytes.subarray(0, bytes.length / 2);
-  expect(isCompleteBaselineJpeg(Buffer.concat([bytes, half]))).toBe(true);
-  expect(isCompleteBaselineJpeg(Buffer.concat([half, bytes]))).toBe(false);
+  expect(await isCompleteBaselineJpeg(await writePhoto(Buffer.concat([bytes, half])))).toBe(true);
+  expect(await isCompleteBaselineJpeg(await writePhoto(Buffer.concat([half, bytes])))).toBe(false);
   await expect(inspectPhoto(await writePhoto(Buffer.concat([half], bytes.length)))).rejects.toThrow('truncated');
+});
+
+test.each([0, 1])('finds the end of a scan whose markers span read chunks (shift: %i)', async (shiftBytes) => {
+  const bytes = await createImage().jpeg().toBuffer();
+  const parts = [bytes.subarray(0, -2), Buffer.alloc(shiftBytes), Buffer.alloc(1e6, 'ff00', 'hex'), bytes.subarray(-2)];
+  expect(await isCompleteBaselineJpeg(await writePhoto(Buffer.concat(parts)))).toBe(true);
+  const padded = Buffer.concat([parts[0]], 2 ** 20 - shiftBytes);
+  expect(await isCompleteBaselineJpeg(await writePhoto(Buffer.concat([padded, parts[3]])))).toBe(true);
 });
 
 test('accepts a damaged photo only if the pipeline can decode it', async () => {

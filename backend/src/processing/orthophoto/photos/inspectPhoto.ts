@@ -1,5 +1,4 @@
 import exifr from 'exifr';
-import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { z } from 'zod';
 
@@ -40,7 +39,7 @@ function rejectDamagedPhoto(): never {
 }
 
 async function assertDecodable(filePath: string, size: ImageSize): Promise<void> {
-  if (isCompleteBaselineJpeg(await readFile(filePath))) {
+  if (await isCompleteBaselineJpeg(filePath)) {
     // libjpeg recovers from any damage within a complete scan, so only the tables can fail, and one pixel tests them.
     await sharp(filePath, { failOn: 'error' }).extract({ left: 0, top: 0, width: 1, height: 1 }).raw().toBuffer();
   } else {
