@@ -15,6 +15,8 @@ export interface WorkerPool<Tasks> {
     input: TaskInput<Tasks[Name]>,
     signal?: AbortSignal,
   ): Promise<TaskOutput<Tasks[Name]>>;
+  /** Includes the threads that are still starting. */
+  countStartedThreads(): number;
   /** The time that the current threads have spent running code, as opposed to waiting. */
   measureBusyMs(): number;
   /** Terminates the threads and rejects unfinished tasks. */
@@ -53,6 +55,7 @@ export function createWorkerPool<Tasks>(
     threadCount,
     runTask: (name, input, signal) =>
       piscina.run(input, { filename, name, signal }).catch((error) => Promise.reject(threadError ?? error)),
+    countStartedThreads: () => piscina.threads.length,
     measureBusyMs: () =>
       piscina.threads.reduce((sumMs, thread) => sumMs + thread.performance.eventLoopUtilization().active, 0),
     destroy: () => piscina.destroy(),

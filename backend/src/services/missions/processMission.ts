@@ -15,6 +15,7 @@ import type { Photo } from '../../processing/orthophoto/photos/photoMetadata.ts'
 import { createSurvey } from '../../processing/orthophoto/photos/survey.ts';
 import { createOrthophoto, type Orthophoto } from '../../processing/orthophoto/pipeline/createOrthophoto.ts';
 import { matchSurvey } from '../../processing/orthophoto/pipeline/matchSurvey.ts';
+import { preloadOrthophotoThreads } from '../../processing/orthophoto/pipeline/pipelineContext.ts';
 import { getCacheDirectory } from './missionFiles.ts';
 import type { MissionKey, ProcessingRequest } from './missionJobTypes.ts';
 import { updateMissionLayers } from './missionLayer.ts';
@@ -64,6 +65,7 @@ function publishOrthophoto(
 export async function matchMissionPhotos(context: ServerContext, key: MissionKey, signal: AbortSignal): Promise<void> {
   const mission = await context.repositories.records.findById(key.teamId, 'flightMission', key.missionId);
   if (mission?.state !== 'uploading') return;
+  preloadOrthophotoThreads();
   const cacheDirectory = getCacheDirectory(context.settings.dataDirectory, mission.id);
   await matchSurvey({ cacheDirectory, signal }, createSurvey(await listPhotos(context, key)));
 }

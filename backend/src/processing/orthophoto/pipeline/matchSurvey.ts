@@ -41,7 +41,7 @@ export async function matchSurvey(
     .filter(({ neighbours }) => neighbours.length > 0)
     .map((group) => async () => {
       // The tasks start in order, so every extraction has started, and only the last few are still running.
-      await Promise.all([group.photo, ...group.neighbours].map((photo) => extractions.get(photo)));
+      for (const photo of [group.photo, ...group.neighbours]) await extractions.get(photo);
       await pool.runTask('cacheMatches', { cacheDirectory, ...group });
     });
 

@@ -29,6 +29,9 @@ export { writeBlockTiles } from '../mosaic/writeBlockTiles.ts';
 sharp.cache(false);
 disableUltraHdrLoader();
 
+/** An empty task, for which the pool starts a thread. */
+export function startThread(): void {}
+
 export async function cacheFeatures({
   cacheDirectory,
   photo,

@@ -10,6 +10,9 @@ export interface PipelineContext {
   reportProgress?: (progressPct: number) => Promise<void>;
 }
 
+/** One upload seldom keeps more threads busy. */
+const MAX_PRELOADED_THREAD_COUNT = 4;
+
 let pool: WorkerPool<typeof OrthophotoTasks> | undefined;
 
 /**
@@ -21,22 +24,31 @@ export function getOrthophotoPool(): WorkerPool<typeof OrthophotoTasks> {
   return pool;
 }
 
+/** Starts threads ahead of the photos that will need them. Their first real tasks report a failure to start. */
+export function preloadOrthophotoThreads(): void {
+  const { countStartedThreads, runTask, threadCount } = getOrthophotoPool();
+  if (countStartedThreads() > 0) return;
+  for (let count = 0; count < Math.min(threadCount, MAX_PRELOADED_THREAD_COUNT); count++) {
+    runTask('startThread', undefined).catch(() => {});
+  }
+}
+
 /** Processes `items` on all threads while the progress goes from `startPct` to `endPct`. */
 export async function runStage<Item>(
-  { signal, reportProgress }: PipelineContext,
+  { signal, reportProgress = async () => {} }: PipelineContext,
   [startPct, endPct]: [number, number],
   items: Item[],
   processItem: (item: Item) => Promise<void>,
 ): Promise<void> {
   let completedCount = 0;
-  const reports: (Promise<void> | undefined)[] = [];
+  const reports: Promise<void>[] = [];
   await runConcurrently(items, getOrthophotoPool().threadCount, async (item) => {
     signal?.throwIfAborted();
     await processItem(item);
     // The thread gets its next item while the progress is being stored. A failure is thrown at the end of the stage.
-    const report = reportProgress?.(startPct + (++completedCount / items.length) * (endPct - startPct));
-    report?.catch(() => {});
+    const report = reportProgress(startPct + (++completedCount / items.length) * (endPct - startPct));
+    report.catch(() => {});
     reports.push(report);
   }).finally(() => Promise.all(reports));
-  if (items.length === 0) await reportProgress?.(endPct);
+  if (items.length === 0) await reportProgress(endPct);
 }
