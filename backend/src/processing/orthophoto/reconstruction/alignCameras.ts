@@ -18,8 +18,8 @@ const FINE_LOSS_SCALE_PX = 1;
 const COARSE_OBSERVATIONS_PER_CELL = 2;
 const FINE_OBSERVATIONS_PER_CELL = 6;
 const MAX_REPROJECTION_ERROR_PX = 2;
-/** Three standard deviations. Larger errors are rarely random, and bend the block even under the Cauchy loss. */
-const OUTLIER_TO_MEDIAN_RATIO = 2.5;
+/** Larger errors are rarely random, and bend the block even under the Cauchy loss. */
+const OUTLIER_TO_MEDIAN_RATIO = 4;
 
 /** Triangulation is unreliable while tilts are unknown, so the first estimate of each point is on level ground. */
 function initializePointsOnGround(cameras: Camera[], tracks: Tracks, flightHeightM: number): TiePoints {
