@@ -7,7 +7,7 @@ import type { Tracks } from '../matching/tracks.ts';
 /** Rotation around the camera's axes, then its centre. */
 export const POSE_SIZE = 6;
 /** Logarithm of the focal length, k1 and k2. */
-export const LENS_SIZE = 3;
+const LENS_SIZE = 3;
 
 export interface ParameterLayout {
   /** Index in the camera system of each camera's first pose parameter. */

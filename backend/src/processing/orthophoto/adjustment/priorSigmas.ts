@@ -6,6 +6,7 @@ import {
   calculateSquaredDistance,
   invertMatrix,
   type Matrix2,
+  scaleMatrix,
   sumOuterProducts,
 } from '../math/matrix2.ts';
 import { calculateMedian } from '../math/statistics.ts';
@@ -27,6 +28,8 @@ const MOUNTING_SIGMA_RAD = 0.4 * RADIANS_PER_DEGREE;
 const UNKNOWN_TILT_SIGMA_RAD = 1;
 /** Even without a gimbal, the cameras' mean direction fixes the roll of a single flight line this well. */
 const MAX_BLOCK_SIGMA_RAD = 3 * RADIANS_PER_DEGREE;
+/** A tilt within this many standard deviations may come from the noise of the altitude tags. */
+const MAX_TAG_DEVIATIONS = 2;
 /** 1.5 converts a median residual to a standard deviation; the rest allows for drift, which residuals do not show. */
 const ALTITUDE_RESIDUAL_FACTOR = 2.5;
 
@@ -45,7 +48,8 @@ export function calculateAltitudeResidualM(cameras: Camera[], priors: CameraPrio
 export function calculateTiltCovariance(cameras: Camera[], priors: CameraPrior[], sigmas: PriorSigmas): Matrix2 {
   const taggedOffsets = listHorizontalOffsets(cameras.filter((_, index) => priors[index].z !== null));
   const directionInformation = Math.max(cameras.length / sigmas.tiltRad ** 2, 1 / MAX_BLOCK_SIGMA_RAD ** 2);
-  return invertMatrix(addToDiagonal(sumOuterProducts(taggedOffsets, 1 / sigmas.altitudeM ** 2), directionInformation));
+  const tagInformation = scaleMatrix(sumOuterProducts(taggedOffsets), 1 / sigmas.altitudeM ** 2);
+  return invertMatrix(addToDiagonal(tagInformation, directionInformation));
 }
 
 /** Estimates from adjusted `cameras` how precise the altitude tags are, and how well a gimbal held the camera level. */
@@ -54,7 +58,7 @@ export function estimatePriorSigmas(cameras: Camera[], priors: CameraPrior[], is
   const altitudeM = clampValue(ALTITUDE_RESIDUAL_FACTOR * (calculateAltitudeResidualM(cameras, priors) ?? 0), 0.5, 5);
   // In a small or narrow survey, the noise of the tags alone can tilt level cameras beyond MAX_BLOCK_TILT_RAD.
   const tagCovariance = calculateTiltCovariance(cameras, priors, { altitudeM, tiltRad: UNKNOWN_TILT_SIGMA_RAD });
-  const tolerance = addToDiagonal(tagCovariance, MAX_BLOCK_TILT_RAD ** 2);
+  const tolerance = addToDiagonal(scaleMatrix(tagCovariance, MAX_TAG_DEVIATIONS ** 2), MAX_BLOCK_TILT_RAD ** 2);
   const isLevel = isAssumedLevel || (hasGimbal && calculateSquaredDistance(tolerance, meanTilt) < 1);
   // The adjustment treats the cameras as independent, so an error that all of them share counts √n times for each.
   const sharedErrorRad = Math.hypot(GIMBAL_SIGMA_RAD, headingImbalance * MOUNTING_SIGMA_RAD);

@@ -7,16 +7,17 @@ export function calculateDotProduct(first: Point, second: Point): number {
   return first[0] * second[0] + first[1] * second[1];
 }
 
-/** The sum of the outer products of `points` with themselves, multiplied by `factor`. */
-export function sumOuterProducts(points: Point[], factor = 1): Matrix2 {
-  return points.reduce<Matrix2>(
-    (sum, [x, y]) => addMatrices(sum, [factor * x * x, factor * x * y, factor * y * y]),
-    [0, 0, 0],
-  );
+/** The sum of the outer products of `points` with themselves. */
+export function sumOuterProducts(points: Point[]): Matrix2 {
+  return points.reduce<Matrix2>((sum, [x, y]) => addMatrices(sum, [x * x, x * y, y * y]), [0, 0, 0]);
 }
 
 export function addMatrices(first: Matrix2, second: Matrix2): Matrix2 {
   return [first[0] + second[0], first[1] + second[1], first[2] + second[2]];
+}
+
+export function scaleMatrix([xx, xy, yy]: Matrix2, factor: number): Matrix2 {
+  return [factor * xx, factor * xy, factor * yy];
 }
 
 export function addToDiagonal(matrix: Matrix2, value: number): Matrix2 {

@@ -15,6 +15,7 @@ import {
   invertMatrix,
   type Matrix2,
   multiplyPoint,
+  scaleMatrix,
   sumOuterProducts,
 } from '../math/matrix2.ts';
 import type { Point } from '../math/pointIndex.ts';
@@ -73,8 +74,8 @@ function fitFlightPlane(sorties: Camera[][]): FlightPlane | null {
   return {
     slope,
     covariance: addMatrices(
-      invertMatrix(addToDiagonal(sumOuterProducts(offsets, 1 / variance), RIDGE_M2 / variance)),
-      sumOuterProducts([driftSlope], BAROMETER_DRIFT_RATE ** 2),
+      scaleMatrix(invertMatrix(addToDiagonal(sumOuterProducts(offsets), RIDGE_M2)), variance),
+      scaleMatrix(sumOuterProducts([driftSlope]), BAROMETER_DRIFT_RATE ** 2),
     ),
     medianResidualM: calculateMedian(residualsM.map(Math.abs)),
   };
