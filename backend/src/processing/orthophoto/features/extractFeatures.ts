@@ -42,22 +42,23 @@ function describeKeypoints({ extrema, octaveIndices }: Keypoints, ranks: Uint16A
   const keypointIndices = allocateArray(Uint32Array, MAX_ANGLES_PER_KEYPOINT * MAX_KEYPOINT_COUNT);
   const angles = allocateArray(Float32Array, keypointIndices.length);
   const descriptors = allocateArray(Uint8Array, keypointIndices.length * DESCRIPTOR_LENGTH);
+  const [anglesPointer, descriptorsPointer] = [angles.byteOffset, descriptors.byteOffset];
   let count = 0;
-  for (let index = 0; index < ranks.length; index++) {
-    if (ranks[index] >= MAX_KEYPOINT_COUNT) continue;
+  ranks.forEach((rank, index) => {
+    if (rank >= MAX_KEYPOINT_COUNT) return;
     const octave = octaves[octaveIndices[index]];
     const { widthPx, heightPx } = octave;
     const x = extrema[4 * index];
     const y = extrema[4 * index + 1];
     const image = getLevelPointer(octave, Math.round(extrema[4 * index + 2]));
     const sigma = calculateSigma(extrema[4 * index + 2]);
-    const endCount = count + findOrientations(image, widthPx, heightPx, x, y, sigma, angles.byteOffset + 4 * count);
+    const endCount = count + findOrientations(image, widthPx, heightPx, x, y, sigma, anglesPointer + 4 * count);
     for (; count < endCount; count++) {
-      const output = descriptors.byteOffset + count * DESCRIPTOR_LENGTH;
+      const output = descriptorsPointer + count * DESCRIPTOR_LENGTH;
       describeKeypoint(image, widthPx, heightPx, x, y, sigma, angles[count], output);
       keypointIndices[count] = index;
     }
-  }
+  });
   return { keypointIndices: keypointIndices.subarray(0, count), angles, descriptors };
 }
 
