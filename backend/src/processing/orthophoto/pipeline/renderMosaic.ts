@@ -1,4 +1,5 @@
-import { mkdtemp } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { EQUATOR_LENGTH_M, TILE_SIZE_PX, unprojectFromWorld } from '@latvus/domain/geometry/webMercator.ts';
@@ -87,7 +88,11 @@ export async function renderMosaic(
   directory: string,
 ): Promise<TileSet> {
   const batches = planBatches(scene, plan.blocks, BATCH_VIEWS_PER_THREAD * getOrthophotoPool().threadCount);
-  const fragmentDirectory = await mkdtemp(join(context.cacheDirectory, 'fragments-'));
+  // A killed attempt leaves its fragments, and one that timed out may still be appending to them.
+  const fragmentRoot = join(context.cacheDirectory, 'fragments');
+  const fragmentDirectory = join(fragmentRoot, randomUUID());
+  await removeDirectory(fragmentRoot);
+  await mkdir(fragmentDirectory, { recursive: true });
   try {
     await streamGeoTiff(join(directory, GEOTIFF_FILE_NAME), createGeoTiffLayout(plan), (geoTiff) =>
       renderBlocks(context, batches, fragmentDirectory, { directory, geoTiff, tileBounds: plan.tileBounds }),
