@@ -1,8 +1,8 @@
 // Compresses an RGBA tile for a TIFF with horizontal differencing, as a zlib stream (RFC 1950) of one dynamic Huffman
 // block (RFC 1951). Differenced photographs contain few repeated strings, so the block has only literals.
 
-const ROW_BYTES = 1024;
-const TILE_BYTES = 256 * ROW_BYTES;
+import { ROW_BYTES, TILE_BYTES } from './tile';
+
 const END_OF_BLOCK = 256;
 const SYMBOL_COUNT = 257;
 /** A pixel's four codes and 7 pending bits then fit in 64 bits. */

@@ -1,7 +1,7 @@
 // Encodes an opaque 256 × 256 RGBA tile as the scan of a baseline JPEG (ITU-T T.81) in YCbCr with 4:2:0 subsampling.
 
-const ROW_BYTES = 1024;
-const TILE_BYTES = 256 * ROW_BYTES;
+import { ROW_BYTES, TILE_BYTES } from './tile';
+
 /** A block is 8 × 8 i16, row by row. Samples and coefficients have 4 fraction bits. */
 const BLOCK_BYTES = 128;
 const END_OF_BLOCK = 0x00;

@@ -1,11 +1,11 @@
-import { interpolateLanes, multiplyAdd } from './lanes';
+import { interpolateLanes, multiplyAdd, roundLanes } from './lanes';
+import { ROW_BYTES } from './tile';
 
 // A vertex is 8 f32: source (x, y), blend weight, weight × alpha (255 is opaque), RGB gains, and one unused lane.
 // A cell is 5 i32: the byte offset of its first pixel in its RGBA tile, and the indices of its top left, top right,
 // bottom left and bottom right vertices. A warped cell is that offset followed by the cell's RGBA rows.
 const VERTEX_BYTES = 32;
 const CELL_BYTES = 20;
-const TILE_ROW_BYTES = 1024;
 
 /** Adding 2^23 to a smaller positive float rounds it to an integer in the low bits, faster than a conversion. */
 const ROUNDING_OFFSET: f32 = 8_388_608;
@@ -128,8 +128,7 @@ function applyGain(samples: v128, slope: v128, intercept: v128): v128 {
 }
 
 function roundToWords(low: v128, high: v128): v128 {
-  const offset = f32x4.splat(ROUNDING_OFFSET);
-  return i16x8.narrow_i32x4_s(i32x4.sub(f32x4.add(low, offset), offset), i32x4.sub(f32x4.add(high, offset), offset));
+  return i16x8.narrow_i32x4_s(roundLanes(low), roundLanes(high));
 }
 
 /** Writes the planes as RGBA, with `gains` and the weights applied. */
@@ -199,7 +198,7 @@ export function accumulateCells(cells: usize, cellCount: i32, cellSize: i32, til
   for (let index = 0; index < cellCount; index++) {
     let rowStart = tile + load<i32>(cells);
     cells += 4;
-    for (let row = 0; row < cellSize; row++, rowStart += TILE_ROW_BYTES) {
+    for (let row = 0; row < cellSize; row++, rowStart += ROW_BYTES) {
       for (let pixel = rowStart; pixel < rowStart + 4 * cellSize; pixel += 16, cells += 16) {
         v128.store(pixel, i8x16.add_sat_u(v128.load(pixel), v128.load(cells)));
       }
