@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import fc from 'fast-check';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 
@@ -27,6 +28,10 @@ async function encodeTile(rgba: Uint8Array) {
   return readFileSync(getTilePath(directory, tile));
 }
 
+function encodeReference(rgba: Uint8Array) {
+  return sharp(rgba, { raw }).removeAlpha().jpeg({ quality: 85, optimiseCoding: false }).toBuffer();
+}
+
 async function measureRmsError(encodedTile: Buffer, rgba: Uint8Array) {
   const decoded = await sharp(encodedTile, { failOn: 'warning' }).ensureAlpha().raw().toBuffer();
   return Math.sqrt(decoded.reduce((sum, value, index) => sum + (value - rgba[index]) ** 2, 0) / rgba.length);
@@ -41,11 +46,28 @@ test.each<[string, Parameters<typeof createTile>[0]]>([
 ])('encodes %s as accurately and compactly as sharp', async (_, getValue) => {
   const rgba = createTile(getValue);
   const encodedTile = await encodeTile(rgba);
-  const reference = await sharp(rgba, { raw }).removeAlpha().jpeg({ quality: 85, optimiseCoding: false }).toBuffer();
+  const reference = await encodeReference(rgba);
 
   expect((await sharp(encodedTile).metadata()).format).toBe('jpeg');
   expect(await measureRmsError(encodedTile, rgba)).toBeLessThan((await measureRmsError(reference, rgba)) + 0.1);
   expect(encodedTile.length).toBeLessThan(1.02 * reference.length);
+});
+
+test('encodes each frequency at full amplitude without overflow', async () => {
+  const isPositive = (position: number, frequency: number) =>
+    Math.cos(((2 * position + 1) * frequency * Math.PI) / 16) > 0;
+  await fc.assert(
+    fc.asyncProperty(fc.nat(7), fc.nat(7), fc.nat(7), async (frequencyX, frequencyY, colorBits) => {
+      const rgba = createTile((x, y, channel) => {
+        const bits = isPositive(x, frequencyX) === isPositive(y, frequencyY) ? colorBits : ~colorBits;
+        return 255 * ((bits >> channel) & 1);
+      });
+      const referenceError = await measureRmsError(await encodeReference(rgba), rgba);
+      // The reciprocals of the quantisation steps are rounded, by up to 1%.
+      expect(await measureRmsError(await encodeTile(rgba), rgba)).toBeLessThan(referenceError + 3);
+    }),
+    { seed: 1, numRuns: 20 },
+  );
 });
 
 test('keeps the alpha of a tile with one translucent pixel', async () => {

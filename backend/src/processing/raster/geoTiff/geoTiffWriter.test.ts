@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { inflateSync } from 'node:zlib';
+import fc from 'fast-check';
 import { fromFile } from 'geotiff';
 import { beforeAll, expect, test } from 'vitest';
 
@@ -18,28 +19,39 @@ const getRandom = createRandom();
 
 beforeAll(buildKernels);
 
-async function encodeTile(pixels: Uint8Array) {
+/** Returns the compressed size in bits for each byte. */
+async function assertLossless(getDifference: (index: number) => number) {
+  const differences = new Uint8Array(4 * 256 ** 2).map((_, index) => getDifference(index));
+  const pixels = differences.slice();
+  for (let index = 0; index < pixels.length; index++) if (index % 1024 >= 4) pixels[index] += pixels[index - 4];
+
   let encodedTile = Buffer.alloc(0);
   await streamGeoTiff(join(directory, 'tile.tif'), { ...grid, pixelFormat: 'rgba' }, (output) => {
     appendGeoTiffTile(output, 0, 0, pixels);
     encodedTile = readFileSync(output.filePath).subarray(output.tileOffsets[0]);
   });
-  return encodedTile;
+  expect(inflateSync(encodedTile).equals(differences)).toBe(true);
+  return (8 * encodedTile.length) / pixels.length;
 }
 
 test.each([
   ['one value', () => 0, 1.05],
+  ['the largest checksum terms', () => 255, 1.05],
   ['noise', () => 256 * getRandom(), 8.05],
   ['small differences', () => Math.round(3 * Math.log(getRandom() / getRandom())), 4.15],
   ['values that the sampled pixels lack', (index: number) => ((index >> 2) % 17 ? 256 * getRandom() : 0), 14],
 ])('deflates an RGBA tile with %s losslessly', async (_, getDifference, maxBitsPerByte) => {
-  const differences = Uint8Array.from({ length: 4 * 256 ** 2 }, (_value, index) => getDifference(index));
-  const pixels = differences.slice();
-  for (let index = 0; index < pixels.length; index++) if (index % 1024 >= 4) pixels[index] += pixels[index - 4];
+  expect(await assertLossless(getDifference)).toBeLessThan(maxBitsPerByte);
+});
 
-  const encodedTile = await encodeTile(pixels);
-  expect(inflateSync(encodedTile).equals(differences)).toBe(true);
-  expect((8 * encodedTile.length) / pixels.length).toBeLessThan(maxBitsPerByte);
+test('deflates geometric distributions, whose rare symbols reach the code length limit', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.nat(255), fc.integer({ min: 1, max: 99 }), async (mode, ratioPct) => {
+      const getSample = createRandom(ratioPct);
+      await assertLossless(() => mode + Math.log(getSample()) / Math.log(ratioPct / 100));
+    }),
+    { seed: 1, numRuns: 30 },
+  );
 });
 
 test('round-trips RGBA pixels and georeferencing across partial tiles', async () => {
