@@ -71,8 +71,10 @@ export function ActionBulkTools({ ids }: { ids: readonly string[] }): ReactEleme
             choices: (['include', 'omit'] as const).map((value) => ({ value, label: t(`${textKey}.${value}`) })),
           });
     if (!followUpChoice) return;
-    const adjustment = await requestAdjustment(dispatch(listExceedingCuttings(ids, status)));
-    await runBulkChange(setActionStatus(ids, status, followUpChoice === 'include', adjustment));
+    const exceeding = dispatch(listExceedingCuttings(ids, status));
+    const adjustment = await requestAdjustment(exceeding);
+    const adjustmentsById = adjustment && new Map(exceeding.map(({ action }) => [action.id, adjustment]));
+    await runBulkChange(setActionStatus(ids, status, followUpChoice === 'include', adjustmentsById));
   }
 
   async function confirmDeletion(): Promise<void> {

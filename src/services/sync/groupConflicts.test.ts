@@ -3,6 +3,7 @@ import { describe, expect } from 'vitest';
 import { sumVolumeM3 } from '@latvus/domain/units/sumVolume.ts';
 
 import { createActionPayload, createDamagePayload } from '../../../dev/test/recordPayloads.ts';
+import { setActionStatus } from '../../store/bulk/actionBulkThunks.ts';
 import { saveNewCompartment } from '../../store/compartments/boundaryThunks.ts';
 import { saveNumbers } from '../../store/compartments/compartmentNumbers.ts';
 import { saveActions } from '../../store/planning/actionThunks.ts';
@@ -79,6 +80,26 @@ describe.for(SYNC_ORDERS)('when the %s edit syncs first', (order) => {
     expect(device.getRecord('proposal', draft.id).totalVolumeM3).toBe(
       sumVolumeM3(draft.actionIds.map((id) => device.getRecord('action', id))),
     );
+  });
+
+  test('a bulk Done stands when a colleague deletes the cutting that it adjusted', async ({ team }) => {
+    const { anna, device, benDevice, propertyId } = team;
+    await anna.saveDetails('1', { volumeM3Ha: 300 });
+    const saveCutting = (fields) =>
+      device.saveRecord(
+        'action',
+        createActionPayload(propertyId, { compartmentIds: [anna.findCompartment('1').id], ...fields }),
+      );
+    const felling = await saveCutting({ volumeM3: 10_000 });
+    const thinning = await saveCutting({ type: 'thinning', volumeM3: 10 });
+    await editConcurrently(
+      team,
+      order,
+      () => device.dispatch(setActionStatus([thinning.id], 'done', false, new Map([[felling.id, 'adjust']]))),
+      () => saveFields(benDevice, 'action', felling, { deleted: true }),
+    );
+    expect(benDevice.getRecord('action', thinning.id).status).toBe('done');
+    expect(listNoticedEntities(device)).toEqual([['action']]);
   });
 
   test('a renumbering of compartments that were merged away loses whole, and the merge stands', async ({ team }) => {

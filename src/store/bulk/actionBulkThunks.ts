@@ -12,7 +12,6 @@ import { applySavedPrices } from '@latvus/domain/pricing/priceListLookup.ts';
 import { isCuttingBanned } from '@latvus/domain/proposals/cuttingWarnings.ts';
 import type { Action, ActionStatus } from '@latvus/domain/records/action.ts';
 import { isActionOpen } from '@latvus/domain/records/actionStatus.ts';
-import type { RecordEdit } from '@latvus/domain/records/entities.ts';
 import { listChangedFields } from '@latvus/domain/sync/fieldGroups.ts';
 import { isCutting } from '@latvus/domain/timber/cuttingHistory.ts';
 import { PlanIndex } from '@latvus/domain/timber/PlanIndex.ts';
@@ -140,24 +139,19 @@ export function setActionField(ids: readonly string[], values: BulkActionValues)
   );
 }
 
-/** The open cuttings that exceed what the done ones of `outcomes` leave, each with the last outcome that takes its timber. */
-function findExceedingByOutcome(
+/** The open cuttings that exceed what the done ones of `outcomes` leave, except those that a sent proposal locks. */
+function findAdjustableCuttings(
   outcomes: readonly BulkOutcome[],
   { state, propertyId, now }: BulkContext,
-): (ExceedingCutting & { outcome: RecordEdit[] })[] {
+): ExceedingCutting[] {
   const index = new PlanIndex(selectPlanRecords(state, propertyId));
-  const subjects = outcomes.flatMap((outcome) =>
-    typeof outcome !== 'string' && outcome[0].entity === 'action' ? { outcome, action: outcome[0].record } : [],
-  );
-  for (const { action } of subjects) index.setAction(action);
-  const matches = subjects
-    .filter(({ action }) => action.status === 'done')
-    .flatMap(({ outcome, action }) =>
-      findExceedingCuttings(action, index.narrowRecords(action.compartmentIds), now).map((match) => ({
-        ...match,
-        outcome,
-      })),
-    );
+  const doneActions = outcomes
+    .flatMap((outcome) => (typeof outcome !== 'string' && outcome[0].entity === 'action' ? outcome[0].record : []))
+    .filter(({ status }) => status === 'done');
+  for (const action of doneActions) index.setAction(action);
+  const matches = doneActions
+    .flatMap((action) => findExceedingCuttings(action, index.narrowRecords(action.compartmentIds), now))
+    .filter(({ action }) => !selectIsActionOffered(state, action));
   return [...new Map(matches.map((match) => [match.action.id, match])).values()];
 }
 
@@ -203,22 +197,28 @@ export function countFollowUps(ids: readonly string[], status: ActionStatus): Ap
 /** The other open cuttings that would still count the timber that setActionStatus marks as cut. */
 export function listExceedingCuttings(ids: readonly string[], status: ActionStatus): AppThunk<ExceedingCutting[]> {
   return planBulkChange('action', ids, (actions, context) =>
-    findExceedingByOutcome(createStatusPlanner(status, false)(actions, context), context),
+    findAdjustableCuttings(createStatusPlanner(status, false)(actions, context), context),
   );
 }
 
-/** `adjustment` applies to the cuttings of listExceedingCuttings, in the same step. */
+/**
+ * `adjustmentsById` is the user's answer for the cuttings of listExceedingCuttings. Each is saved as its own group, so that
+ * a conflict over it cannot revert a completion.
+ */
 export function setActionStatus(
   ids: readonly string[],
   status: ActionStatus,
   hasFollowUps = false,
-  adjustment: Adjustment | null = null,
+  adjustmentsById?: ReadonlyMap<string, Adjustment> | null,
 ): BulkThunk {
   return saveBulkChange('action', ids, (actions, context) => {
     const outcomes = createStatusPlanner(status, hasFollowUps)(actions, context);
-    if (adjustment === null) return outcomes;
-    for (const cutting of findExceedingByOutcome(outcomes, context))
-      cutting.outcome.push(createActionEdit({ ...cutting.action, ...getAdjustedValues(cutting, adjustment) }));
+    if (!adjustmentsById) return outcomes;
+    for (const cutting of findAdjustableCuttings(outcomes, context)) {
+      const adjustment = adjustmentsById.get(cutting.action.id);
+      if (adjustment)
+        outcomes.push([createActionEdit({ ...cutting.action, ...getAdjustedValues(cutting, adjustment) })]);
+    }
     return outcomes;
   });
 }

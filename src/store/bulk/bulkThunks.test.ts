@@ -213,15 +213,29 @@ test('done adjusts the other cuttings of its stands, and undo restores them', as
   const exceeding = device.dispatch(listExceedingCuttings(ids, 'done'));
   expect(exceeding.map(({ availableM3 }) => availableM3)).toEqual([remainderM3, 0]);
 
-  const { changedCount, undoChange } = await device.dispatch(setActionStatus(ids, 'done', false, 'adjust'));
+  const adjustmentsById = new Map(others.map(({ id }) => [id, 'adjust' as const]));
+  const { changedCount, undoChange } = await device.dispatch(setActionStatus(ids, 'done', false, adjustmentsById));
   await device.completeSync();
-  expect(changedCount).toBe(3);
+  expect(changedCount).toBe(ids.length + others.length);
   expect(others.map(plan.getAction)).toMatchObject([
     { volumeM3: remainderM3, pricePerM3: 50 },
     { status: 'cancelled' },
   ]);
   expect(await device.dispatch(undoChange)).toBe(0);
   expect(others.map((other) => listChangedFields('action', plan.getAction(other), other))).toEqual([[], []]);
+});
+
+test('done cancels neither an offered cutting nor one that was added after the question', async ({ device, plan }) => {
+  const [listed, offered] = [await plan.addAction([0]), await plan.addAction([1])];
+  await plan.addProposal([offered], 'sent');
+  const ids = listIds([await plan.addAction([0, 1, 2], { type: 'thinning', volumeM3: 180 })]);
+  const exceedingIds = device.dispatch(listExceedingCuttings(ids, 'done')).map(({ action }) => action.id);
+  expect(exceedingIds).toEqual([listed.id]);
+
+  const unlisted = await plan.addAction([2], { volumeM3: 300 });
+  await device.dispatch(setActionStatus(ids, 'done', false, new Map(exceedingIds.map((id) => [id, 'cancel']))));
+  const statuses = [listed, offered, unlisted].map((action) => plan.getAction(action).status);
+  expect(statuses).toEqual(['cancelled', 'proposed', 'proposed']);
 });
 
 test('a felling that is marked done together with its planting gets no second one', async ({ device, plan }) => {
