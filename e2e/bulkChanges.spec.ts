@@ -94,6 +94,7 @@ test('overdue actions stay first in any year, and a sent proposal keeps its acti
     { plannedYear: YEAR + 1 },
     { plannedYear: YEAR + 1 },
     { plannedYear: YEAR + 1, status: 'cancelled' },
+    { plannedYear: YEAR + 5, type: 'thinning', compartmentIds: [compartmentIds[3]] },
   ].map((fields, index) => createActionPayload(propertyId, { compartmentIds: [compartmentIds[index]], ...fields }));
   await admin.push(actions.map((action) => createChange('action', action)));
   await admin.save('proposal', createProposalPayload(propertyId, { actionIds: [actions[2].id], status: 'sent' }));
@@ -116,9 +117,17 @@ test('overdue actions stay first in any year, and a sent proposal keeps its acti
   await pressButton(page, 'Set status');
   await pressButton(page, 'Done');
   await pressButton(page, 'Add planting');
+  await expect(page.getByRole('dialog')).toContainText(`Compartment 4: Thinning · ${YEAR + 5} · 100 m³ → 0 m³`);
+  await checkScreen(page, 'bulk-adjustment');
+  await pressButton(page, 'Cancel that cutting');
   const countPlantings = async () =>
     (await pullRecords(admin, 'action')).filter(({ type }) => type === 'planting').length;
+  const pullThinningStatus = async () =>
+    (await pullRecords(admin, 'action')).find(({ type }) => type === 'thinning').status;
   await expect.poll(countPlantings).toBe(2);
+  await expect.poll(pullThinningStatus).toBe('cancelled');
+  await pressButton(page, 'Undo');
+  await expect.poll(pullThinningStatus).toBe('proposed');
 });
 
 test('a tablet shows a sortable table beside the map, with one selection', async ({ admin, openDevice }) => {
