@@ -1,5 +1,5 @@
 import { SQUARE_METRES_PER_HECTARE, sumAreaM2 } from '@latvus/domain/geometry/area.ts';
-import { distributeInteger } from '@latvus/domain/pricing/distribution.ts';
+import { roundToSum } from '@latvus/domain/pricing/distribution.ts';
 import type { ProposalLine } from '@latvus/domain/records/proposal.ts';
 import { roundHalfAwayFromZero } from '@latvus/domain/units/format.ts';
 import { convertFromDisplay, convertToDisplay, type UnitSystem } from '@latvus/domain/units/units.ts';
@@ -31,14 +31,15 @@ export function sumOrderAreaHa({ sites, areaM2 }: WorkOrder, unitSystem: UnitSys
   return sumPrintedAreaHa(lines, areaM2, unitSystem);
 }
 
-/** Divides the metric `total` in proportion to `weights`, so that the printed shares add up to the printed total. */
-export function dividePrintedTotal(
+/** Rounds the metric `values` so that, as printed, they add up to the printed `total`. */
+export function roundToPrintedTotal(
   total: number,
-  weights: readonly number[],
+  values: readonly number[],
   quantity: TotalQuantity,
   unitSystem: UnitSystem,
 ): number[] {
-  return distributeInteger(convertToHundredths(total, quantity, unitSystem), weights).map((share) =>
-    convertFromDisplay(share / 100, quantity, unitSystem),
+  const quotas = values.map((value) => convertToDisplay(value, quantity, unitSystem) * 100);
+  return roundToSum(convertToHundredths(total, quantity, unitSystem), quotas).map((hundredths) =>
+    convertFromDisplay(hundredths / 100, quantity, unitSystem),
   );
 }

@@ -1,7 +1,5 @@
-/** Divides the integer `total` in proportion to `weights`, by largest remainder. Weights that are all 0 count as equal. */
-export function distributeInteger(total: number, weights: readonly number[]): number[] {
-  const weightSum = weights.reduce((sum, weight) => sum + weight, 0);
-  const quotas = weights.map((weight) => total * (weightSum > 0 ? weight / weightSum : 1 / weights.length));
+/** Rounds each of `quotas` up or down, by largest remainder, so that they add up to `total`, their rounded sum. */
+export function roundToSum(total: number, quotas: readonly number[]): number[] {
   const shares = quotas.map(Math.floor);
   const remainder = total - shares.reduce((sum, share) => sum + share, 0);
   const indices = [...quotas.keys()].sort(
@@ -9,6 +7,13 @@ export function distributeInteger(total: number, weights: readonly number[]): nu
   );
   for (const index of indices.slice(0, remainder)) shares[index]++;
   return shares;
+}
+
+/** Divides the integer `total` in proportion to `weights`. Weights that are all 0 count as equal. */
+export function distributeInteger(total: number, weights: readonly number[]): number[] {
+  const weightSum = weights.reduce((sum, weight) => sum + weight, 0);
+  const quotas = weights.map((weight) => total * (weightSum > 0 ? weight / weightSum : 1 / weights.length));
+  return roundToSum(total, quotas);
 }
 
 /** Divides `totalM3` into shares of whole 0.01 m³. Any finer rest goes to the largest, so that they add up. */

@@ -8,29 +8,23 @@ import { getUnitLabel, type UnitSystem } from '@latvus/domain/units/units.ts';
 import { groupByKey } from '@latvus/domain/utils/groupByKey.ts';
 
 import { t } from '../../i18n/i18n.ts';
-import { dividePrintedTotal } from '../../utils/printedTotals.ts';
+import { roundToPrintedTotal } from '../../utils/printedTotals.ts';
 import { type DocumentContext, renderTable, type TableColumn } from './documentLayout.ts';
 import { createExtentColumns, type Extent } from './extentColumns.ts';
 import { html, type Html, type HtmlValue } from './html.ts';
 
 type TypeRow = Extent & { typeName: string };
 
-function sumByType(parts: readonly DamagePart[]): TypeRow[] {
-  return [...groupByKey(parts, ({ record }) => t(`records:damageTypes.${record.type}`))].map(
-    ([typeName, typeParts]) => ({
-      typeName,
-      areaM2: sumAreaM2(typeParts),
-      volumeM3: sumVolumeM3(typeParts),
-    }),
-  );
+function sumExtents(parts: readonly DamagePart[]): Extent {
+  return { areaM2: sumAreaM2(parts), volumeM3: sumVolumeM3(parts) };
 }
 
-/** Rounds `rows` so that they add up to the totals of `parts`, which must not depend on the compartments. */
-function roundToTotals<Row extends Extent>(rows: Row[], parts: readonly DamagePart[], unitSystem: UnitSystem): Row[] {
-  const listWeights = (field: keyof Extent): number[] => rows.map((row) => row[field]);
-  const totalAreaHa = sumAreaM2(parts) / SQUARE_METRES_PER_HECTARE;
-  const areasHa = dividePrintedTotal(totalAreaHa, listWeights('areaM2'), 'area', unitSystem);
-  const volumesM3 = dividePrintedTotal(sumVolumeM3(parts), listWeights('volumeM3'), 'volume', unitSystem);
+/** Rounds `rows` so that they add up to `total`, which must not depend on the compartments. */
+function roundToTotal<Row extends Extent>(rows: Row[], total: Extent, unitSystem: UnitSystem): Row[] {
+  const getAreaHa = ({ areaM2 }: Extent): number => areaM2 / SQUARE_METRES_PER_HECTARE;
+  const getVolumeM3 = ({ volumeM3 }: Extent): number => volumeM3;
+  const areasHa = roundToPrintedTotal(getAreaHa(total), rows.map(getAreaHa), 'area', unitSystem);
+  const volumesM3 = roundToPrintedTotal(getVolumeM3(total), rows.map(getVolumeM3), 'volume', unitSystem);
   return rows.map((row, index) => ({
     ...row,
     areaM2: areasHa[index] * SQUARE_METRES_PER_HECTARE,
@@ -48,15 +42,19 @@ export function renderExtentTables(
     kind: 'text',
     formatCell: (row) => row.typeName,
   };
-  const typeRows = roundToTotals(sumByType(parts), parts, unitSystem);
-  const numbersById = new Map(compartments.map(({ id, number }) => [id, number]));
-  const compartmentSums = [...groupByCompartment(parts)].flatMap(([id, compartmentParts]) =>
-    sumByType(compartmentParts).map((row) => ({
-      ...row,
-      number: numbersById.get(id) ?? t('documents:damage.outside'),
-    })),
+  const typeSums = [...groupByKey(parts, ({ record }) => t(`records:damageTypes.${record.type}`))].map(
+    ([typeName, typeParts]) => ({ typeName, typeParts, ...sumExtents(typeParts) }),
   );
-  const compartmentRows = roundToTotals(sortByNumber(compartmentSums), parts, unitSystem);
+  const typeRows = roundToTotal(typeSums, sumExtents(parts), unitSystem);
+  const numbersById = new Map(compartments.map(({ id, number }) => [id, number]));
+  const compartmentRows = typeRows.flatMap(({ typeName, typeParts, ...typeTotal }) => {
+    const compartmentSums = [...groupByCompartment(typeParts)].map(([id, compartmentParts]) => ({
+      typeName,
+      number: numbersById.get(id) ?? t('documents:damage.outside'),
+      ...sumExtents(compartmentParts),
+    }));
+    return roundToTotal(sortByNumber(compartmentSums), typeTotal, unitSystem);
+  });
   return [
     typeRows.length > 1 &&
       renderTable(
@@ -71,7 +69,7 @@ export function renderExtentTables(
         typeColumn,
         ...createExtentColumns(compartmentRows, unitSystem),
       ],
-      compartmentRows,
+      sortByNumber(compartmentRows),
     ),
     html`<p class="muted footnote">${t('documents:damage.footnote')}</p>`,
   ];

@@ -44,3 +44,20 @@ test.for([
     expect(sums).toEqual(totals);
   },
 );
+
+test.for([
+  ['keeps a row that needs no rounding', ['storm', 'storm', 'storm'], [840, 1.003, 1.003], / \d Storm [\d.]+ 840\.00 /],
+  [
+    'gives a type the same volume in both tables',
+    ['insect', 'storm', 'storm'],
+    [10.004, 10.003, 10.003],
+    /Insect [\d.]+ 10\.00 .* \d Insect [\d.]+ 10\.00 /,
+  ],
+] as const)('a damage report %s', async ([, types, volumesM3, expectedPattern], { device, property, compartments }) => {
+  for (const [index, { geometry }] of compartments.entries()) {
+    const fields = { geometry, type: types[index], damagedVolumeM3: volumesM3[index] };
+    await device.saveRecord('damageRecord', createDamagePayload(property.id, fields));
+  }
+  const text = extractText(await renderDocument(device, property.id, (id) => shareDamageReport(id, CLAIM)));
+  expect(text).toMatch(expectedPattern);
+});
