@@ -9,9 +9,11 @@ import type { TileAddress } from '@latvus/domain/layers/tileAddress.ts';
 import type { ActionType } from '@latvus/domain/records/action.ts';
 import type { MarkerType } from '@latvus/domain/records/siteMarker.ts';
 import type { WorkOrder } from '@latvus/domain/workOrders/workOrder.ts';
+import { groupByKey } from '@latvus/domain/utils/groupByKey.ts';
 
 import { t } from '../../i18n/i18n.ts';
 import { colors, mapColors, markerColors, workColors } from '../../theme/theme.ts';
+import { formatActionName } from '../../utils/formatActionSummary.ts';
 import { createMarkerSvg } from '../../utils/map/markerSymbols.ts';
 import type { DocumentContext } from './documentLayout.ts';
 import { listBackgroundLabels, MAP_WIDTH, renderMapFigure, renderShapes } from './documentMap.ts';
@@ -74,8 +76,12 @@ function renderLegend({ sites, markers, protectedCompartments }: WorkOrder): Htm
   const renderEntry = (symbol: Html, label: string): Html => html`<span>${symbol}${label}</span>`;
   const renderAreaEntry = (paint: Html, label: string): Html =>
     renderEntry(html`<svg width="24" height="${SYMBOL_SIZE}">${paint}</svg>`, label);
+  const workEntries = [...groupByKey(sites, ({ action }) => action.type).values()].map((typeSites) => {
+    const names = new Set(typeSites.map(({ action }) => formatActionName(action)));
+    return renderAreaEntry(paintWorkArea(typeSites[0].action.type, swatch), [...names].join(' / '));
+  });
   return html`<p class="legend">
-    ${[...new Set(sites.map(({ action }) => action.type))].map((type) => renderAreaEntry(paintWorkArea(type, swatch), t(`records:actionTypes.${type}`)))}
+    ${workEntries}
     ${sites.some(({ excludedParts }) => excludedParts.length > 0) && renderAreaEntry(paintHatched('excluded', swatch), t('field:exclusion.legend'))}
     ${protectedCompartments.length > 0 && renderAreaEntry(paintHatched('protected', swatch), t('field:order.protected'))}
     ${[...new Set(markers.map(({ type }) => type))].map((type) => renderEntry(renderMarkerSymbol(type), t(`fieldRules:markerTypes.${type}`)))}

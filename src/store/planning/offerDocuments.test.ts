@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 
+import { createWorkOrder } from '@latvus/domain/workOrders/workOrder.ts';
+
 import { unitSystemPreference } from '../core/preferences.ts';
 import { setStoredValue } from '../core/storedValues.ts';
 import { createSortedCompartmentPayload, extractText, renderDocument } from '../test/offerFixture.ts';
 import { editConcurrently, saveFields, SYNC_ORDERS, syncInOrder } from '../test/offlineEdits.ts';
 import { test as teamTest } from '../test/teamFixture.ts';
+import { shareWorkOrderDocument } from '../workOrders/workOrderThunks.ts';
 import { createPrefilledAction, saveActions } from './actionThunks.ts';
 import { selectProposalActions } from './planSelectors.ts';
 import { saveSettlement } from './pricingThunks.ts';
@@ -48,6 +51,15 @@ test('a seed tree felling has that name in the draft and in the sent proposal', 
   await device.dispatch(advanceProposal(draft.id, 'sent'));
   await syncInOrder([device, benDevice]);
   expect(extractText(await renderDocument(benDevice, draft.id))).toContain('Seed tree felling');
+});
+
+test("a work order's map legend names a seed tree felling as its table does", async ({ device, draft }) => {
+  const [action] = selectProposalActions(device.state, draft);
+  const compartment = device.getRecord('compartment', action.compartmentIds[0]);
+  const recommendation = { type: 'finalFelling', method: 'seedTrees', year: null, originId: compartment.id };
+  const order = createWorkOrder([await saveFields(device, 'action', action, { recommendation })], [compartment], []);
+  const text = extractText(await renderDocument(device, draft.propertyId, (id) => shareWorkOrderDocument(id, order)));
+  expect(text.match(/(Seed tree|Final) felling/g)).toEqual(['Seed tree felling', 'Seed tree felling']);
 });
 
 test('a price per ft³ is the same in the lines and in the totals', async ({ device, draft }) => {
