@@ -55,6 +55,10 @@ describe.for(SYNC_ORDERS)('when the %s edit syncs first', (order) => {
     expect(ben.findCompartment('1')).toMatchObject({ volumeM3Ha: expect.closeTo(200), note: 'Wet' });
     expect(selectNoticeGroups(benDevice.state)).toMatchObject([[{ overwrittenRecord: { volumeM3Ha: 330 } }]]);
     expect(anna.listNoticedNumbers()).toEqual([]);
+
+    await benDevice.dispatch(restoreLostValues(selectNoticeGroups(benDevice.state)[0]));
+    await syncInOrder([benDevice, team.device]);
+    expect([anna.getLayout(), anna.findCompartment('1').volumeM3Ha]).toEqual([{ 1: [0, 60] }, 330]);
   });
 
   test('a split and a later age both apply, and nobody is told', async ({ team }) => {
