@@ -11,4 +11,5 @@ export { calculateReprojectionCost } from './reprojection';
 export { addReprojectionErrors, applyPointStep } from './schurComplement';
 export { solveSkyline } from './skyline';
 export { matchSemiGlobally, transformCensus } from './stereo';
+export { lowerViewCosts } from './viewCosts';
 export { accumulateCells, warpCells } from './warp';

@@ -97,6 +97,22 @@ function selectLabel(sums: usize, labelCount: i32, minMargin: i32): f32 {
   return f32(best) + (lower - upper) / (2 * (max(lower, upper) - center) + 0.01);
 }
 
+/** Of the pixels in a row that match one pixel of the second image at distant labels, keeps that with the least sum. */
+function removeSharedMatches(sums: usize, labels: usize, width: i32, labelCount: i32, workspace: usize): void {
+  memory.fill(workspace, 255, 2 * (width + labelCount));
+  for (let pass = 0; pass < 2; pass++) {
+    for (let x = 0; x < width; x++) {
+      const value = load<f32>(labels + 4 * x);
+      if (isNaN(value)) continue;
+      const label = i32(value + 0.5);
+      const match = workspace + 2 * (x + label);
+      if (pass === 0)
+        store<u16>(match, min(i32(load<u16>(match)), (i32(load<u8>(sums + x * labelCount + label)) << 8) | label));
+      else if (abs(i32(load<u8>(match)) - label) > 2) store<f32>(labels + 4 * x, NaN);
+    }
+  }
+}
+
 /**
  * Writes an f32 label for each pixel of the first census image. Both have rows of `stride` bytes, which must be at least
  * `width` + `labelCount`. `workspace` takes 2 × `width` × `height` × `labelCount` + (`width` + 1) × (`labelCount` + 32) bytes.
@@ -144,5 +160,6 @@ export function matchSemiGlobally(
       inline.always(advancePath(rowPath + (x + 1) * pathBytes, costs, costs + volumeBytes, labelCount));
       store<f32>(labels + 4 * (y * width + x), inline.always(selectLabel(costs + volumeBytes, labelCount, minMargin)));
     }
+    removeSharedMatches(costs + volumeBytes, labels + 4 * y * width, width, labelCount, costs);
   }
 }

@@ -19,6 +19,7 @@ type KernelName =
   | 'findOrientations'
   | 'isTileOpaque'
   | 'listEpipolarInliers'
+  | 'lowerViewCosts'
   | 'matchSemiGlobally'
   | 'searchBySignature'
   | 'searchByWindow'

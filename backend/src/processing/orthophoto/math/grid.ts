@@ -22,6 +22,19 @@ export function findNearestNode({ minX, minY, spacing, columnCount }: Grid, x: n
   return Math.round((y - minY) / spacing) * columnCount + Math.round((x - minX) / spacing);
 }
 
+/** NaN beyond the grid. */
+export function sampleNearestNode(
+  { minX, minY, spacing, columnCount, rowCount, values }: Grid,
+  x: number,
+  y: number,
+): number {
+  const column = (x - minX) / spacing + 0.5;
+  const row = (y - minY) / spacing + 0.5;
+  return column >= 0 && row >= 0 && column < columnCount && row < rowCount
+    ? values[(row | 0) * columnCount + (column | 0)]
+    : NaN;
+}
+
 /** Bilinear interpolation. The border values extend outwards. */
 export function sampleGrid({ minX, minY, spacing, columnCount, rowCount, values }: Grid, x: number, y: number): number {
   const column = Math.max(0, Math.min(columnCount - 1.000001, (x - minX) / spacing));
@@ -31,6 +44,18 @@ export function sampleGrid({ minX, minY, spacing, columnCount, rowCount, values 
   const upper = values[index] * (1 - fraction) + values[index + 1] * fraction;
   const lower = values[index + columnCount] * (1 - fraction) + values[index + columnCount + 1] * fraction;
   return upper + (lower - upper) * (row - Math.floor(row));
+}
+
+/** Interpolates `source` at the nodes of `target`. */
+export function resampleGrid(source: Grid, target: Grid): Grid {
+  const { minX, minY, spacing, columnCount, rowCount } = target;
+  const values = new Float32Array(columnCount * rowCount);
+  for (let row = 0, node = 0; row < rowCount; row++) {
+    for (let column = 0; column < columnCount; column++, node++) {
+      values[node] = sampleGrid(source, minX + column * spacing, minY + row * spacing);
+    }
+  }
+  return { minX, minY, spacing, columnCount, rowCount, values };
 }
 
 /** Applies a 3 × 3 binomial filter in place. */
@@ -45,6 +70,39 @@ export function smoothGrid({ columnCount, rowCount, values }: Grid): void {
   };
   for (let row = 0; row < rowCount; row++) smoothLine(row * columnCount, 1, columnCount);
   for (let column = 0; column < columnCount; column++) smoothLine(column, columnCount, rowCount);
+}
+
+/** Applies a box filter that reaches `radiusNodes` in place. Values beyond the grid count as 0. */
+export function blurGrid({ columnCount, rowCount, values }: Grid, radiusNodes: number): void {
+  const sums = new Float64Array(Math.max(columnCount, rowCount) + 1);
+  const blurLine = (start: number, stride: number, count: number): void => {
+    for (let index = 0; index < count; index++) sums[index + 1] = sums[index] + values[start + index * stride];
+    for (let index = 0; index < count; index++) {
+      const sum = sums[Math.min(count, index + radiusNodes + 1)] - sums[Math.max(0, index - radiusNodes)];
+      values[start + index * stride] = sum / (2 * radiusNodes + 1);
+    }
+  };
+  for (let row = 0; row < rowCount; row++) blurLine(row * columnCount, 1, columnCount);
+  for (let column = 0; column < columnCount; column++) blurLine(column, columnCount, rowCount);
+}
+
+/** Chamfer sweeps: raises values until none is lower than a neighbour by more than its `getMaxStep` for each cell. */
+export function dilateGrid({ columnCount, rowCount, values }: Grid, getMaxStep: (node: number) => number): void {
+  for (const direction of [1, -1]) {
+    for (let row = 1; row < rowCount; row++) {
+      for (let column = 1; column < columnCount - 1; column++) {
+        const index = row * columnCount + column;
+        const node = direction > 0 ? index : values.length - 1 - index;
+        const previousRowNode = node - direction * columnCount;
+        const step = getMaxStep(node);
+        values[node] = Math.max(
+          values[node],
+          Math.max(values[node - direction], values[previousRowNode]) - step,
+          Math.max(values[previousRowNode - 1], values[previousRowNode + 1]) - Math.SQRT2 * step,
+        );
+      }
+    }
+  }
 }
 
 /** Replaces NaN values by pull-push interpolation: each gap takes its values from a grid of half the resolution. */
@@ -71,11 +129,15 @@ export function fillGridGaps({ columnCount, rowCount, values }: Grid): void {
   }
 }
 
-/** A copy that worker threads receive, and can write to, without copying it again. */
+/** A zero grid with the nodes of `grid`, which worker threads receive, and can write to, without copying it. */
+export function createSharedGrid(grid: Grid): Grid {
+  return { ...grid, values: new Float32Array(new SharedArrayBuffer(grid.values.byteLength)) };
+}
+
 export function shareGrid(grid: Grid): Grid {
-  const values = new Float32Array(new SharedArrayBuffer(grid.values.byteLength));
-  values.set(grid.values);
-  return { ...grid, values };
+  const copy = createSharedGrid(grid);
+  copy.values.set(grid.values);
+  return copy;
 }
 
 export function getGridBounds({ minX, minY, spacing, columnCount, rowCount }: Grid): Bounds {

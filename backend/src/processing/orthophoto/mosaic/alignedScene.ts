@@ -17,6 +17,8 @@ const SURFACE_MARGIN = 1.2;
 const CROP_MARGIN = 0.05;
 const DEPTH_MARGIN = 0.04;
 const RELIEF = 0.5;
+/** Lone trees on open ground have too few tie points to show in a quantile. */
+const MIN_SEARCHED_RELIEF = 0.22;
 
 function measureFlightHeightM({ cameras, tracks, positions }: Bundle): number {
   const heightsM = new Float32Array(positions.length / 3);
@@ -25,6 +27,12 @@ function measureFlightHeightM({ cameras, tracks, positions }: Bundle): number {
       (_, index) => positions[3 * index + 2] - cameras[tracks.cameraIndices[tracks.offsets[index]]].center[2],
     ),
   );
+}
+
+function calculateZRange(zSamples: number[], flightHeightM: number): number[] {
+  const [topZ, bottomZ] = [0.005, 0.995].map((fraction) => calculateQuantile(zSamples, fraction));
+  const marginM = DEPTH_MARGIN * flightHeightM;
+  return [Math.min(topZ, bottomZ - MIN_SEARCHED_RELIEF * flightHeightM) - marginM, bottomZ + marginM];
 }
 
 /** The scene is cropped to the tie points and the ground below the cameras: further out, heights are unknown. */
@@ -46,10 +54,8 @@ export function createAlignedScene({ frame, photos }: Survey, bundle: Bundle, re
     const [x, y, z] = camera.center;
     const heightM = clampValue(sampleGrid(surface, x, y) - z, flightHeightM / 3, 3 * flightHeightM);
     const footprint = calculateFootprint(camera, [heightM - RELIEF * flightHeightM, heightM + RELIEF * flightHeightM]);
-    const zRange = [-1, 1].map(
-      (sign) => calculateQuantile(zSamples[index], 0.5 + sign * 0.495) + sign * DEPTH_MARGIN * flightHeightM,
-    );
-    return { photo: photos[index], camera, footprint, zRange, gains: null };
+    const zRange = calculateZRange(zSamples[index], flightHeightM);
+    return { photo: photos[index], photoIndex: index, camera, footprint, zRange, gains: null };
   });
   const outline = expandPoints([...hull, ...nadirs], CROP_MARGIN * flightHeightM);
   return {

@@ -10,7 +10,14 @@ export function createApproximateScene({ frame, photos }: Survey, cameras: Camer
   const views = photos.map((photo, index): View => {
     const [x, y] = cameras[index].center;
     const camera: Camera = { ...cameras[index], center: [x, y, -flightHeightM] };
-    return { photo, camera, footprint: calculateFootprint(camera, [flightHeightM]), zRange: [0, 0], gains: null };
+    return {
+      photo,
+      photoIndex: index,
+      camera,
+      footprint: calculateFootprint(camera, [flightHeightM]),
+      zRange: [0, 0],
+      gains: null,
+    };
   });
   const extent = calculatePointBounds(
     views.flatMap(({ footprint: [minX, minY, maxX, maxY] }): Point[] => [

@@ -1,7 +1,6 @@
 import { TILE_SIZE_PX } from '@latvus/domain/geometry/webMercator.ts';
 import { clampValue } from '@latvus/domain/utils/clampValue.ts';
 
-import { sampleGrid } from '../math/grid.ts';
 import { convertWorldToLocal } from '../photos/localFrame.ts';
 import type { Block } from './planMosaic.ts';
 import { hasDenseSurface } from './scene.ts';
@@ -14,7 +13,7 @@ export interface Mesh {
   cellSizePx: number;
   cellCount: number;
   pixelSizeM: number;
-  /** (x, y, z) on the surface, row by row. */
+  /** (x, y) in the local frame, row by row. */
   vertices: Float64Array;
 }
 
@@ -28,12 +27,11 @@ export function createBlockMesh({ scene, zoom, x, y, sizeTiles }: Block): Mesh {
   const cellSizeM = isDense ? scene.surface.spacing : SMOOTH_CELL_SIZE * scene.flightHeightM;
   const cellSizePx = 2 ** clampValue(Math.round(Math.log2(cellSizeM / pixelWidthM)), 2, 4);
   const cellCount = (sizeTiles * TILE_SIZE_PX) / cellSizePx;
-  const vertices = new Float64Array(3 * (cellCount + 1) ** 2);
+  const vertices = new Float64Array(2 * (cellCount + 1) ** 2);
   for (let row = 0, offset = 0; row <= cellCount; row++) {
-    for (let column = 0; column <= cellCount; column++, offset += 3) {
+    for (let column = 0; column <= cellCount; column++, offset += 2) {
       vertices[offset] = left + column * cellSizePx * pixelWidthM;
       vertices[offset + 1] = top + row * cellSizePx * pixelHeightM;
-      vertices[offset + 2] = sampleGrid(scene.surface, vertices[offset], vertices[offset + 1]);
     }
   }
   return { cellSizePx, cellCount, pixelSizeM: pixelWidthM, vertices };

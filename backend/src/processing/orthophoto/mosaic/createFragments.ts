@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 
 import { projectPoint } from '../cameras/camera.ts';
-import { sampleGrid } from '../math/grid.ts';
+import { type Grid, sampleGrid } from '../math/grid.ts';
 import type { Point } from '../math/pointIndex.ts';
 import { type ImageSize, limitSize } from '../photos/decodePhoto.ts';
 import { calculateBlendWeights } from './blendWeights.ts';
@@ -22,13 +22,15 @@ function projectVertices(
   { vertices }: Mesh,
   meshIndices: number[],
   { camera, gains }: View,
+  surface: Grid,
   size: ImageSize,
 ): Float32Array {
   const projected = new Float32Array(VERTEX_LENGTH * meshIndices.length);
   const point: Point = [NaN, NaN];
   for (let index = 0, offset = 0; index < meshIndices.length; index++, offset += VERTEX_LENGTH) {
-    const vertex = meshIndices[index];
-    projectPoint(camera, vertices[3 * vertex], vertices[3 * vertex + 1], vertices[3 * vertex + 2], point);
+    const x = vertices[2 * meshIndices[index]];
+    const y = vertices[2 * meshIndices[index] + 1];
+    projectPoint(camera, x, y, sampleGrid(surface, x, y), point);
     projected[offset] = (point[0] / camera.widthPx + 0.5) * size.widthPx - 0.5;
     projected[offset + 1] = (point[1] / camera.heightPx + 0.5) * size.heightPx - 0.5;
     for (let channel = 0; channel < 3; channel++) {
@@ -51,7 +53,7 @@ function calculateSourceBounds(vertices: Float32Array): Bounds {
 
 /** Divides `block` between its photos, and writes the mesh of each one's fragment to `fragmentDirectory`. */
 export function createFragments({ fragmentDirectory, block }: { fragmentDirectory: string; block: Block }): Fragment[] {
-  const { views, flightHeightM } = block.scene;
+  const { flightHeightM } = block.scene;
   const mesh = createBlockMesh(block);
   const { cellSizePx, pixelSizeM } = mesh;
   const { viewWeights, edgeDistancesM } = calculateBlendWeights(
@@ -60,13 +62,12 @@ export function createFragments({ fragmentDirectory, block }: { fragmentDirector
     2 * cellSizePx * pixelSizeM,
   );
 
-  return views.flatMap((view, viewIndex) => {
-    const { vertexIndices, weights } = viewWeights[viewIndex];
+  return viewWeights.flatMap(({ view, surface, vertexIndices, weights }, fragmentIndex) => {
     if (weights.length === 0) return [];
     const sideM = Math.max(view.photo.widthPx, view.photo.heightPx) * calculatePhotoResolutionM(view, flightHeightM);
     const sourceSize = limitSize(view.photo, (MAX_MINIFICATION * sideM) / pixelSizeM);
     const { cells, tileStartCells, meshIndices } = selectSubmesh(mesh, vertexIndices);
-    const vertices = projectVertices(mesh, meshIndices, view, sourceSize);
+    const vertices = projectVertices(mesh, meshIndices, view, surface, sourceSize);
     weights.forEach((weight, index) => {
       // Alpha saturates one pixel inside the mosaic, which antialiases its edge.
       const alpha = 255 * Math.min(edgeDistancesM[vertexIndices[index]] / pixelSizeM, 2 * cellSizePx);
@@ -74,7 +75,7 @@ export function createFragments({ fragmentDirectory, block }: { fragmentDirector
       vertices[VERTEX_LENGTH * index + 3] = weight * alpha;
     });
 
-    const basePath = join(fragmentDirectory, `${block.x}-${block.y}-${viewIndex}`);
+    const basePath = join(fragmentDirectory, `${block.x}-${block.y}-${fragmentIndex}`);
     const fragment: Fragment = {
       photoId: view.photo.id,
       sourceSize,

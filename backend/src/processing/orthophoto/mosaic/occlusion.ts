@@ -3,9 +3,11 @@ import type { Vector3 } from '../math/vector3.ts';
 
 /** A ray is followed until it is this far above its point. */
 const MAX_OBSTACLE_HEIGHT_M = 35;
+/** Matching rounds a crown's steep rim, so a ray passes through this many node spacings of the surface. */
+export const RIM_DEPTH_NODES = 2;
 
-/** How far `surface` rises above the line from (x, y, z) to `cameraCenter`; 0 when the camera sees the point. */
-export function measureOcclusionM(
+/** The node of `surface` that a camera at `cameraCenter` sees instead of (x, y, z); −1 when it sees that point. */
+export function findOccludingNode(
   { minX, minY, spacing, columnCount, rowCount, values }: Grid,
   x: number,
   y: number,
@@ -16,13 +18,15 @@ export function measureOcclusionM(
   const stepX = (cameraCenter[0] - x) / distanceM;
   const stepY = (cameraCenter[1] - y) / distanceM;
   const riseM = (spacing * (z - cameraCenter[2])) / distanceM;
-  const stepCount = Math.min(distanceM / spacing, MAX_OBSTACLE_HEIGHT_M / riseM);
-  let occlusionM = 0;
-  for (let step = 1; step < stepCount; step++) {
-    const column = Math.round((x - minX) / spacing + step * stepX);
-    const row = Math.round((y - minY) / spacing + step * stepY);
-    if (column < 0 || row < 0 || column >= columnCount || row >= rowCount) break;
-    occlusionM = Math.max(occlusionM, z - step * riseM - values[row * columnCount + column]);
+  const startColumn = (x - minX) / spacing + 0.5;
+  const startRow = (y - minY) / spacing + 0.5;
+  const startZ = z - RIM_DEPTH_NODES * spacing;
+  for (let step = Math.min(distanceM / spacing, MAX_OBSTACLE_HEIGHT_M / riseM) | 0; step > 0; step--) {
+    const column = startColumn + step * stepX;
+    const row = startRow + step * stepY;
+    if (column < 0 || row < 0 || column >= columnCount || row >= rowCount) continue;
+    const node = (row | 0) * columnCount + (column | 0);
+    if (values[node] < startZ - step * riseM) return node;
   }
-  return occlusionM;
+  return -1;
 }

@@ -12,6 +12,8 @@ export const WHITE_LEVEL = 270;
 
 export interface View {
   photo: Photo;
+  /** In the survey. */
+  photoIndex: number;
   camera: Camera;
   /** Encloses the ground that the photo shows, in the local frame. */
   footprint: Bounds;
@@ -21,19 +23,32 @@ export interface View {
   gains: Grid[] | null;
 }
 
+/** What dense matching adds to a scene. */
+interface SurfaceDetail {
+  /** The dense surface's share in the scene's. */
+  weights: Grid;
+  /** z of the ground under the crowns. */
+  ground: Grid;
+  /** In the gaps between crowns, the `photoIndex` of the view that shows `ground`; NaN elsewhere. */
+  gapPhotoIndices: Grid;
+}
+
 /** Everything that rendering needs. */
 export interface Scene {
   frame: LocalFrame;
   views: View[];
   /** z of the visible surface. */
   surface: Grid;
-  /** Positive where `surface` has the steep detail of dense matching. */
-  denseWeights?: Grid;
+  detail?: SurfaceDetail;
   /** The mosaic is cropped to `boundary`, and lies within `extent`. */
   boundary: ConvexPolygon;
   extent: Bounds;
   /** Typical height of the cameras above the surface. */
   flightHeightM: number;
+}
+
+export function listNadirs({ views }: Scene): Point[] {
+  return views.map(({ camera: { center } }) => [center[0], center[1]]);
 }
 
 /** Bounds of what `camera` sees of any surface between the smallest and the largest of `heightsM` below it. */
@@ -48,6 +63,6 @@ export function calculatePhotoResolutionM({ photo, camera }: View, flightHeightM
   return (flightHeightM / camera.focalPx) * (camera.widthPx / photo.widthPx);
 }
 
-export function hasDenseSurface({ denseWeights }: Scene, x: number, y: number): boolean {
-  return denseWeights !== undefined && sampleGrid(denseWeights, x, y) > 0.2;
+export function hasDenseSurface({ detail }: Scene, x: number, y: number): boolean {
+  return detail !== undefined && sampleGrid(detail.weights, x, y) > 0.2;
 }

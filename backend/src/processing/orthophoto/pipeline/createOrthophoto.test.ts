@@ -1,13 +1,16 @@
-import { readdir } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fromFile } from 'geotiff';
 import proj4 from 'proj4';
 import type { Sharp } from 'sharp';
 import { expect, test } from 'vitest';
 
+import { generateSurvey } from '../../../../../dev/demoForest/survey/generateSurvey.ts';
 import { getReferencePath, hasReferenceData } from '../../../../../dev/test/referenceData.ts';
 import { createTestDirectory } from '../../../../../dev/test/scratchDirectories.ts';
+import { calculateMedian } from '../math/statistics.ts';
 import { inspectPhoto } from '../photos/inspectPhoto.ts';
+import { measureSurfaceErrorsM } from '../test/surfaceErrors.ts';
 import { createFlatImage, createGpsTags, createPhoto, createTexture, getGridPosition } from '../test/testPhotos.ts';
 import { createOrthophoto } from './createOrthophoto.ts';
 
@@ -94,4 +97,20 @@ test.skipIf(!hasReferenceData)('aligns the Brighton Beach survey', async () => {
   const { report } = await processDirectory(getReferencePath('drone/brighton-beach'));
   expect(report).toMatchObject({ quality: 'aligned', usedPhotoCount: 18 });
   expect(report.gpsResidualM).toBeLessThan(1);
+});
+
+test('measures the retention trees on a clearing', { timeout: 200_000 }, async () => {
+  const photoDirectory = createTestDirectory();
+  const isFallen = (x: number, y: number) => Math.floor(Math.abs(977 * x + 131 * y)) % 150 > 0;
+  const { surfacePoints } = await generateSurvey({
+    outputDirectory: photoDirectory,
+    photoCount: 12,
+    center: [300, -250],
+    isFallen,
+  });
+  const { outputDirectory } = await processDirectory(photoDirectory);
+  const errorsM = await measureSurfaceErrorsM(await readFile(join(outputDirectory, 'surface.tif')), surfacePoints);
+  const crownErrorsM = errorsM.filter((_, index) => !surfacePoints[index].isOnGround).map(Math.abs);
+  expect(crownErrorsM.length).toBeGreaterThan(5);
+  expect(calculateMedian(crownErrorsM)).toBeLessThan(2);
 });

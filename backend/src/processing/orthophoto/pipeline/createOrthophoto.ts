@@ -52,14 +52,18 @@ export async function createOrthophoto(
   await mkdir(outputDirectory, { recursive: true });
   let { scene } = reconstruction;
   if (reconstruction.gpsResidualM !== null) {
-    const denseSurface = await measureDenseSurface(context, scene);
+    const combination = await measureDenseSurface(context, scene);
     const filePath = join(outputDirectory, SURFACE_FILE_NAME);
     // Each of these tasks occupies one thread.
-    const [finishedScene, views] = await Promise.all([
-      getOrthophotoPool().runTask('finishSurface', { scene, denseSurface, filePath }),
+    const [views] = await Promise.all([
       getOrthophotoPool().runTask('equalizeExposure', { cacheDirectory: context.cacheDirectory, scene }),
+      getOrthophotoPool().runTask('writeSurfaceFile', {
+        filePath,
+        surface: combination.measuredSurface,
+        frame: scene.frame,
+      }),
     ]);
-    scene = { ...finishedScene, views };
+    scene = { ...combination.scene, views };
   }
   const plan = planMosaic(scene);
   return {

@@ -24,7 +24,7 @@ export async function matchSurvey(
 
   const extractions = new Map<Photo, Promise<void>>();
   const extractionTasks = photos
-    .filter((photo) => !cachedNames.has(getCacheFileName('gray', [photo])))
+    .filter((photo) => !cachedNames.has(getCacheFileName('stereoImage', [photo])))
     .map((photo) => () => {
       const extraction = pool.runTask('cacheFeatures', { cacheDirectory, photo });
       extractions.set(photo, extraction);

@@ -1,51 +1,45 @@
 import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 import { doBoundsIntersect } from '@latvus/domain/geometry/bounds.ts';
 
-import { createGrid, type Grid, shareGrid } from '../math/grid.ts';
+import { getWindowBounds, listGridWindows } from '../math/gridWindow.ts';
 import type { Scene } from '../mosaic/scene.ts';
 import { selectStereoPairs } from '../stereo/selectStereoPairs.ts';
+import type { SurfaceCombination } from '../surface/combineSurfaces.ts';
+import { createDenseSurface } from '../surface/denseSurface.ts';
 import { getOrthophotoPool, type PipelineContext, runStage } from './pipelineContext.ts';
 
-/** As a share of the flight height. */
-const CELL_SIZE = 0.004;
-const MAX_NODE_COUNT = 16e6;
-const FUSION_TILE_NODES = 384;
+const WINDOW_NODES = 256;
 
-/** The z of the top surface over the scene's extent, from stereo pairs. It is NaN where no two pairs agree. */
-export async function measureDenseSurface(context: PipelineContext, scene: Scene): Promise<Grid> {
+/** Measures the top surface over the extent of `scene` from stereo pairs, and combines it with its tie-point surface. */
+export async function measureDenseSurface(context: PipelineContext, scene: Scene): Promise<SurfaceCombination> {
   const { cacheDirectory } = context;
-  const { extent, flightHeightM } = scene;
   const pool = getOrthophotoPool();
-  const areaM2 = (extent[2] - extent[0]) * (extent[3] - extent[1]);
-  const spacingM = Math.max(CELL_SIZE * flightHeightM, Math.sqrt(areaM2 / MAX_NODE_COUNT));
-  const surface = shareGrid(
-    createGrid(extent.map((value) => spacingM * Math.round(value / spacingM)) as Bounds, spacingM),
-  );
+  const dense = createDenseSurface(scene);
 
   const pairs = selectStereoPairs(scene).map((indices) => indices.map((index) => scene.views[index]));
   const patchBounds: (Bounds | null)[] = [];
-  await runStage(context, [55, 68], [...pairs.keys()], async (index) => {
-    patchBounds[index] = await pool.runTask('cachePatch', { cacheDirectory, views: pairs[index], spacingM });
+  await runStage(context, [55, 66], [...pairs.entries()], async ([index, views]) => {
+    patchBounds[index] = await pool.runTask('cachePatch', { cacheDirectory, views, spacingM: dense.top.spacing });
   });
 
-  const corners: number[][] = [];
-  for (let top = 0; top < surface.rowCount; top += FUSION_TILE_NODES) {
-    for (let left = 0; left < surface.columnCount; left += FUSION_TILE_NODES) corners.push([left, top]);
-  }
-  await runStage(context, [68, 70], corners, ([left, top]) => {
-    const [x, y] = [surface.minX + left * spacingM, surface.minY + top * spacingM];
-    const tileBounds: Bounds = [x, y, x + FUSION_TILE_NODES * spacingM, y + FUSION_TILE_NODES * spacingM];
+  const windows = listGridWindows(dense.top, WINDOW_NODES);
+  await runStage(context, [66, 68], windows, (window) => {
+    const bounds = getWindowBounds(dense.top, window);
     const photoPairs = pairs
-      .filter((_, index) => patchBounds[index] && doBoundsIntersect(patchBounds[index], tileBounds))
+      .filter((_, index) => patchBounds[index] && doBoundsIntersect(patchBounds[index], bounds))
       .map((views) => views.map(({ photo }) => photo));
-    return pool.runTask('fuseSurfaceTile', {
+    return pool.runTask('fuseSurfaceWindow', { cacheDirectory, photoPairs, dense, window });
+  });
+
+  const combination = await pool.runTask('prepareSurfaceCombination', { scene, dense });
+  await runStage(context, [68, 70], windows, (window) => {
+    const bounds = getWindowBounds(dense.top, window);
+    const views = scene.views.filter(({ footprint }) => doBoundsIntersect(footprint, bounds));
+    return pool.runTask('combineSurfaceWindow', {
       cacheDirectory,
-      photoPairs,
-      surface,
-      left,
-      top,
-      sizeNodes: FUSION_TILE_NODES,
+      combination: { ...combination, scene: { ...combination.scene, views } },
+      window,
     });
   });
-  return surface;
+  return combination;
 }

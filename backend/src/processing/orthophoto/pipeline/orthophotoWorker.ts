@@ -1,17 +1,12 @@
 import sharp from 'sharp';
 
-import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
-
 import { disableUltraHdrLoader } from '../../../platform/disableUltraHdrLoader.ts';
 import { extractFeatures, FEATURE_IMAGE_SIDE_PX } from '../features/extractFeatures.ts';
 import { convertToGray } from '../features/grayImage.ts';
 import { matchPair } from '../matching/matchPair.ts';
-import { getGridBounds, type Grid, shareGrid } from '../math/grid.ts';
+import { shareGrid } from '../math/grid.ts';
 import type { Scene, View } from '../mosaic/scene.ts';
-import { fusePatches } from '../stereo/fusePatches.ts';
-import { matchStereoPair, STEREO_IMAGE_SIDE_PX } from '../stereo/matchStereoPair.ts';
-import { combineSurfaces } from '../surface/combineSurfaces.ts';
-import { writeSurfaceFile } from './writeSurfaceFile.ts';
+import { createStereoImage, STEREO_IMAGE_SIDE_PX } from '../stereo/stereoImage.ts';
 import { THUMBNAIL_SIDE_PX } from '../mosaic/colorSamples.ts';
 import { compensateExposure } from '../mosaic/exposure.ts';
 import { decodePhoto, limitSize, resizeImage } from '../photos/decodePhoto.ts';
@@ -24,6 +19,9 @@ export { downsampleTileTree } from '../../raster/tiles/downsampleTileTree.ts';
 export { createFragments } from '../mosaic/createFragments.ts';
 export { warpFragments } from '../mosaic/warpFragments.ts';
 export { writeBlockTiles } from '../mosaic/writeBlockTiles.ts';
+export { prepareSurfaceCombination } from '../surface/combineSurfaces.ts';
+export { cachePatch, combineSurfaceWindow, fuseSurfaceWindow } from './surfaceTasks.ts';
+export { writeSurfaceFile } from './writeSurfaceFile.ts';
 
 // libvips would keep decoded photos and their files open for reuse, which never happens here.
 sharp.cache(false);
@@ -46,7 +44,7 @@ export async function cacheFeatures({
   writeCacheEntry(cacheDirectory, 'summary', [photo], { points: features.points, thumbnail });
   writeCacheEntry(cacheDirectory, 'features', [photo], features);
   // This entry comes last, because it marks the photo as cached.
-  writeCacheEntry(cacheDirectory, 'gray', [photo], convertToGray(stereoImage));
+  writeCacheEntry(cacheDirectory, 'stereoImage', [photo], createStereoImage(stereoImage));
 }
 
 interface MatchingInput {
@@ -92,55 +90,4 @@ export function reconstructSurvey({
 export function equalizeExposure({ cacheDirectory, scene }: { cacheDirectory: string; scene: Scene }): View[] {
   const thumbnails = scene.views.map(({ photo }) => readCacheEntry(cacheDirectory, 'summary', [photo]).thumbnail);
   return compensateExposure(scene, thumbnails);
-}
-
-interface PatchInput {
-  cacheDirectory: string;
-  views: View[];
-  spacingM: number;
-}
-
-/** Returns the bounds of the cached patch, or null when `views` do not overlap. */
-export function cachePatch({ cacheDirectory, views, spacingM }: PatchInput): Bounds | null {
-  const photos = views.map(({ photo }) => photo);
-  const images = photos.map((photo) => readCacheEntry(cacheDirectory, 'gray', [photo]));
-  const patch = matchStereoPair(views, images, spacingM);
-  if (patch) writeCacheEntry(cacheDirectory, 'patch', photos, patch);
-  return patch && getGridBounds(patch);
-}
-
-interface FusionInput {
-  cacheDirectory: string;
-  photoPairs: Photo[][];
-  /** In shared memory. */
-  surface: Grid;
-  left: number;
-  top: number;
-  sizeNodes: number;
-}
-
-export function fuseSurfaceTile({ cacheDirectory, photoPairs, surface, left, top, sizeNodes }: FusionInput): void {
-  function* readPatches(): Generator<Grid> {
-    for (const photos of photoPairs) yield readCacheEntry(cacheDirectory, 'patch', photos);
-  }
-  fusePatches(readPatches(), surface, left, top, sizeNodes);
-}
-
-interface SurfaceInput {
-  scene: Scene;
-  denseSurface: Grid;
-  filePath: string;
-}
-
-/** Writes the measured surface to `filePath`, and returns the scene with the surface on which the photos are drawn. */
-export async function finishSurface({ scene, denseSurface, filePath }: SurfaceInput): Promise<Scene> {
-  const nadirs = scene.views.map(({ camera: { center } }): [number, number] => [center[0], center[1]]);
-  const { measuredSurface, drawnSurface, denseWeights } = combineSurfaces(
-    denseSurface,
-    scene.surface,
-    nadirs,
-    scene.flightHeightM,
-  );
-  await writeSurfaceFile(filePath, measuredSurface, scene.frame);
-  return { ...scene, surface: drawnSurface, denseWeights };
 }

@@ -6,8 +6,9 @@ import { deserialize, serialize } from 'node:v8';
 import type { Features } from '../features/extractFeatures.ts';
 import type { PairMatches } from '../matching/matchPair.ts';
 import type { Grid } from '../math/grid.ts';
-import type { GrayImage, RgbImage } from '../photos/decodePhoto.ts';
+import type { RgbImage } from '../photos/decodePhoto.ts';
 import type { Photo } from '../photos/photoMetadata.ts';
+import type { StereoImage } from '../stereo/stereoImage.ts';
 
 /** Increase it when a release changes the features, so that an upload in progress does not mix old and new entries. */
 const FORMAT_VERSION = 2;
@@ -16,7 +17,7 @@ interface StageOutputs {
   features: Features;
   /** What reconstruction needs of a photo, without its megabyte of descriptors. */
   summary: { points: Float32Array; thumbnail: RgbImage };
-  gray: GrayImage;
+  stereoImage: StereoImage;
   /** A stereo pair's heights. It depends on the adjusted cameras, so each run overwrites it. */
   patch: Grid;
   matches: PairMatches | null;

@@ -3,7 +3,15 @@ import type { Grid } from '../math/grid.ts';
 import { convertLocalToWorld, type LocalFrame } from '../photos/localFrame.ts';
 
 /** Writes `surface` as elevations, whose datum is that of the photos' altitude tags. */
-export function writeSurfaceFile(filePath: string, surface: Grid, frame: LocalFrame): Promise<void> {
+export function writeSurfaceFile({
+  filePath,
+  surface,
+  frame,
+}: {
+  filePath: string;
+  surface: Grid;
+  frame: LocalFrame;
+}): Promise<void> {
   const { minX, minY, spacing, columnCount, rowCount, values } = surface;
   const [left, top] = convertLocalToWorld(frame, [minX - spacing / 2, minY - spacing / 2]);
   const [scaleX, scaleY] = frame.metresPerWorldUnit;

@@ -1,19 +1,21 @@
 import type { Grid } from '../math/grid.ts';
+import { visitSharedRows } from '../math/gridWindow.ts';
+import { findLowestLevelZ } from './lowestLevel.ts';
 
 const MAX_SAMPLE_COUNT = 24;
 /** Heights agree when they differ by less than this many grid cells. */
 const AGREEMENT_CELLS = 4;
-/** Matching widens crowns, so a lower surface wins unless a higher one has this many times its samples. */
-const MIN_TOP_SUPPORT_RATIO = 1.5;
+/** A crown with this many samples hides the ground, however many pairs see that ground under it. */
+const CERTAIN_SAMPLE_COUNT = 3;
 
-/** The z on which most of the ascending `samples` from `start` to `end` agree. */
-function selectHeight(samples: Float32Array, start: number, end: number, toleranceM: number): number {
+/** The highest certain z of the ascending `samples` from `start` to `end`, or else that on which most agree. */
+function selectTopZ(samples: Float32Array, start: number, end: number, toleranceM: number): number {
   let bestZ = NaN;
-  let bestCount = 0;
+  let bestCount = 1;
   for (let first = start, last = start; first < end; first++) {
     while (last < end && samples[last] - samples[first] < toleranceM) last++;
-    const isSameSurface = samples[first] - bestZ < toleranceM / 2;
-    if (last - first < 2 || (last - first) * (isSameSurface ? 1 : MIN_TOP_SUPPORT_RATIO) <= bestCount) continue;
+    if (bestCount >= CERTAIN_SAMPLE_COUNT && samples[first] - bestZ > toleranceM) break;
+    if (last - first <= bestCount) continue;
     bestCount = last - first;
     bestZ = (samples[(first + last - 1) >> 1] + samples[(first + last) >> 1]) / 2;
   }
@@ -21,46 +23,28 @@ function selectHeight(samples: Float32Array, start: number, end: number, toleran
 }
 
 /**
- * Writes, to the square of `surface` that has `sizeNodes` nodes a side from (`left`, `top`), the z on which at least two
- * of `patches` agree, or NaN. The patches' nodes coincide with those of `surface`.
+ * Writes to `top` the z on which most of `patches` agree, and returns the lowest surface on which any two agree, which
+ * is the ground where they see under the crowns. Both are NaN where no two agree.
  */
-export function fusePatches(
-  patches: Iterable<Grid>,
-  surface: Grid,
-  left: number,
-  top: number,
-  sizeNodes: number,
-): void {
-  const [width, height] = [
-    Math.min(sizeNodes, surface.columnCount - left),
-    Math.min(sizeNodes, surface.rowCount - top),
-  ];
-  const samples = new Float32Array(MAX_SAMPLE_COUNT * width * height);
-  const counts = new Uint8Array(width * height);
-  for (const { minX, minY, spacing, columnCount, rowCount, values } of patches) {
-    const columnOffset = Math.round((minX - surface.minX) / spacing) - left;
-    const rowOffset = Math.round((minY - surface.minY) / spacing) - top;
-    const endColumn = Math.min(width, columnOffset + columnCount);
-    for (let row = Math.max(0, rowOffset); row < Math.min(height, rowOffset + rowCount); row++) {
-      for (let column = Math.max(0, columnOffset); column < endColumn; column++) {
-        const z = values[(row - rowOffset) * columnCount + column - columnOffset];
-        const node = row * width + column;
+export function fusePatches(patches: Iterable<Grid>, top: Grid): Grid {
+  const samples = new Float32Array(MAX_SAMPLE_COUNT * top.values.length);
+  const counts = new Uint8Array(top.values.length);
+  for (const patch of patches) {
+    visitSharedRows(patch, top, (patchNode, node, length) => {
+      for (const endNode = node + length; node < endNode; node++) {
+        const z = patch.values[patchNode++];
         if (Number.isNaN(z) || counts[node] === MAX_SAMPLE_COUNT) continue;
         let index = node * MAX_SAMPLE_COUNT + counts[node]++;
         for (; index > node * MAX_SAMPLE_COUNT && samples[index - 1] > z; index--) samples[index] = samples[index - 1];
         samples[index] = z;
       }
-    }
+    });
   }
-  for (let row = 0, node = 0; row < height; row++) {
-    for (let column = 0; column < width; column++, node++) {
-      const start = node * MAX_SAMPLE_COUNT;
-      surface.values[(top + row) * surface.columnCount + left + column] = selectHeight(
-        samples,
-        start,
-        start + counts[node],
-        AGREEMENT_CELLS * surface.spacing,
-      );
-    }
+  const toleranceM = AGREEMENT_CELLS * top.spacing;
+  const bottom = { ...top, values: new Float32Array(counts.length) };
+  for (let node = 0, start = 0; node < counts.length; node++, start += MAX_SAMPLE_COUNT) {
+    top.values[node] = selectTopZ(samples, start, start + counts[node], toleranceM);
+    bottom.values[node] = findLowestLevelZ(samples, start, start + counts[node], 2, top.spacing);
   }
+  return bottom;
 }

@@ -6,13 +6,13 @@ import { calculateFootprint, type View } from '../mosaic/scene.ts';
 import type { GrayImage } from '../photos/decodePhoto.ts';
 import { type RectifiedPair, rectifyCameras, rectifyImage } from './rectification.ts';
 
-/** Photos are reduced to this longer side for dense matching. */
-export const STEREO_IMAGE_SIDE_PX = 800;
 /** Least lead of a pixel's best label over any distant one, in the sum of its four path costs. */
 const MIN_COST_MARGIN = 10;
 /** A real surface is continuous: a pixel needs this many of its four neighbours, two pixels away, at a similar label. */
 const MIN_SIMILAR_NEIGHBOUR_COUNT = 3;
 const MAX_LABEL_DIFFERENCE = 2;
+/** Points of one node that differ by less lie on the same crown. */
+const CROWN_SLOPE_RISE_M = 3;
 
 function isSupported(labels: Float32Array, index: number, widthPx: number): boolean {
   const label = labels[index];
@@ -24,7 +24,7 @@ function isSupported(labels: Float32Array, index: number, widthPx: number): bool
   return similarCount >= MIN_SIMILAR_NEIGHBOUR_COUNT;
 }
 
-/** Keeps the highest matched point at each node of `patch`. */
+/** Keeps the highest crown at each node of `patch`, but its lowest point there, because matching widens crowns. */
 function projectLabels(
   pair: RectifiedPair,
   center: number[],
@@ -57,7 +57,8 @@ function projectLabels(
       if (!(scale > 0 && x >= 0 && x < columnCount && y >= 0 && y < rowCount)) continue;
       const z = center[2] + scale * (u * along[2] + focalPx * down[2]);
       const node = (y | 0) * columnCount + (x | 0);
-      if (!(values[node] < z)) values[node] = z;
+      const riseM = values[node] - z;
+      if (!(riseM < CROWN_SLOPE_RISE_M) || (riseM < 0 && riseM > -CROWN_SLOPE_RISE_M)) values[node] = z;
     }
   }
 }

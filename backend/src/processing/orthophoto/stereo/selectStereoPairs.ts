@@ -1,5 +1,5 @@
-import { createPointIndex, type Point } from '../math/pointIndex.ts';
-import type { Scene } from '../mosaic/scene.ts';
+import { createPointIndex } from '../math/pointIndex.ts';
+import { listNadirs, type Scene } from '../mosaic/scene.ts';
 
 // Baselines as shares of the flight height. A shorter one gives coarse heights, and a longer one sees another side of a crown.
 const MIN_BASELINE = 0.08;
@@ -8,8 +8,9 @@ const CANDIDATE_COUNT = 24;
 const MAX_DIRECTION_COSINE = Math.cos((70 * Math.PI) / 180);
 
 /** Pairs each view with its nearest usable neighbour in each direction. Returns view indices, the lower first. */
-export function selectStereoPairs({ views, flightHeightM }: Scene): number[][] {
-  const nadirs = views.map(({ camera: { center } }): Point => [center[0], center[1]]);
+export function selectStereoPairs(scene: Scene): number[][] {
+  const { flightHeightM } = scene;
+  const nadirs = listNadirs(scene);
   const pointIndex = createPointIndex(nadirs);
   const pairs = new Map<string, number[]>();
   nadirs.forEach(([x, y], index) => {

@@ -1,27 +1,8 @@
-import { findNearestNode, type Grid } from '../math/grid.ts';
+import { dilateGrid, findNearestNode, type Grid } from '../math/grid.ts';
 import type { Point } from '../math/pointIndex.ts';
 
 /** A slope s seen at θ from the vertical stretches the photo by 1 / (1 − s·tan θ). This bounds s·tan θ. */
 const MAX_SLOPE_PARALLAX = 0.5;
-
-/** Chamfer sweeps: raises values until none is lower than a neighbour by more than its `getMaxStep` for each cell. */
-function dilateGrid({ columnCount, rowCount, values }: Grid, getMaxStep: (node: number) => number): void {
-  for (const direction of [1, -1]) {
-    for (let row = 1; row < rowCount; row++) {
-      for (let column = 1; column < columnCount - 1; column++) {
-        const index = row * columnCount + column;
-        const node = direction > 0 ? index : values.length - 1 - index;
-        const previousRowNode = node - direction * columnCount;
-        const step = getMaxStep(node);
-        values[node] = Math.max(
-          values[node],
-          Math.max(values[node - direction], values[previousRowNode]) - step,
-          Math.max(values[previousRowNode - 1], values[previousRowNode + 1]) - Math.SQRT2 * step,
-        );
-      }
-    }
-  }
-}
 
 /**
  * Lowers the upper side of each slope that is too steep for the nearest camera to see without smearing. Below the

@@ -4,8 +4,6 @@ import sharp from 'sharp';
 
 import { calculateWorldWidthM, projectToWorld, TILE_SIZE_PX } from '@latvus/domain/geometry/webMercator.ts';
 
-import type { Survey } from '../../../../../dev/demoForest/survey/generateSurvey.ts';
-
 export interface Checkpoint {
   longitude: number;
   latitude: number;
@@ -67,17 +65,4 @@ export async function measureMarkerErrorsM(readTile: TileReader, checkpoints: Ch
   const errorsM = [];
   for (const checkpoint of checkpoints) errorsM.push(await measureMarkerErrorM(readTile, checkpoint));
   return errorsM;
-}
-
-/** A disc is painted only where no crown hides it, so it can be measured only if the nearest two photos show it. */
-export function selectVisibleCheckpoints({ checkpoints, cameras }: Survey) {
-  return checkpoints.filter(({ longitude, latitude, projections }) => {
-    const [x, y] = projectToWorld([longitude, latitude]);
-    return cameras
-      .map(({ image, longitude, latitude }) => ({ image, point: projectToWorld([longitude, latitude]) }))
-      .map(({ image, point }) => ({ image, distance: Math.hypot(point[0] - x, point[1] - y) }))
-      .sort((first, second) => first.distance - second.distance)
-      .slice(0, 2)
-      .every(({ image }) => projections.some((projection) => projection.image === image));
-  });
 }

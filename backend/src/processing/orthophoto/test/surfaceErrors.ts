@@ -1,7 +1,10 @@
 import { fromArrayBuffer } from 'geotiff';
 import proj4 from 'proj4';
 
-import { calculateMedian } from '../math/statistics.ts';
+import { sampleGrid } from '../../../../../dev/demoForest/scene/grid.ts';
+import { findStand } from '../../../../../dev/demoForest/scene/stands.ts';
+import { getTerrain } from '../../../../../dev/demoForest/scene/terrain.ts';
+import { calculateMean, calculateMedian } from '../math/statistics.ts';
 
 /** The surface GeoTIFF's signed error at each of `points`, after removing the median error; -Infinity where it has no data. */
 export async function measureSurfaceErrorsM(geoTiffBytes: Uint8Array, points) {
@@ -16,4 +19,13 @@ export async function measureSurfaceErrorsM(geoTiffBytes: Uint8Array, points) {
   });
   const offsetM = calculateMedian(errorsM);
   return errorsM.map((errorM) => errorM - offsetM);
+}
+
+/** The mean of the finite `errorsM` in each generated stand that contains some of `points`. */
+export function calculateStandErrorsM(errorsM: number[], points) {
+  const { layoutU, layoutV } = getTerrain();
+  const standIndices = points.map(({ x, y }) => findStand(sampleGrid(layoutU, x, y), sampleGrid(layoutV, x, y)).index);
+  return [...new Set(standIndices)].map((standIndex) =>
+    calculateMean(errorsM.filter((errorM, index) => standIndices[index] === standIndex && Number.isFinite(errorM))),
+  );
 }

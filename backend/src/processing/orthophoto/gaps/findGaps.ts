@@ -1,0 +1,109 @@
+import { type Grid, resampleGrid } from '../math/grid.ts';
+import { expandWindow, getWindowColumn, getWindowRow, type GridWindow, readGridWindow } from '../math/gridWindow.ts';
+import { findOccludingNode } from '../mosaic/occlusion.ts';
+import type { View } from '../mosaic/scene.ts';
+import { type CostField, getCostIndex, getViewCost, listViewCosts, SQUARE_NODES } from './costField.ts';
+import { calculateGapScores, type GapScores, MIN_GAP_DEPTH_M } from './gapScores.ts';
+
+/** Rays to the ground in a window pass through the top surface around it. */
+const MARGIN_NODES = SQUARE_NODES;
+/** The cost of a photo that is taken 45° from the vertical. */
+const OBLIQUE_VIEW_COST = 20;
+/** A greater gap score adds no certainty. A ray that meets no crown has this score. */
+const CERTAIN_GAP_SCORE = 20;
+/** Down to this gap score, a photo can still prove that a node lies in a gap. */
+const MIN_DRAWN_GAP_SCORE = -5;
+/** The cost that a view has by chance, on a surface that it does not show. */
+const CHANCE_COST = 80;
+/** A photo with a greater cost too often shows a crown, and a piece of crown in a gap looks worse than displaced ground. */
+const MAX_GROUND_PHOTO_COST = 40;
+/** A photo with less cost is not compared with more oblique ones. */
+const SUFFICIENT_GROUND_PHOTO_COST = 20;
+/** Open ground further from crowns keeps its nearest photo, so that a moving object stays whole. */
+const MIN_CROWN_AGREEMENT = 2;
+/** The top surface is open ground within this distance of the ground. */
+const OPEN_GROUND_TOLERANCE_M = 1;
+/** With a greater cost on open ground, the nearest photo shows a crown in front of it. */
+const HIDDEN_GROUND_COST = 50;
+const MAX_GROUND_PHOTO_TANGENT = 0.65;
+
+interface Gaps {
+  /** The top surface, lowered to the ground in the gaps. */
+  surface: Grid;
+  /** The `photoIndex` of a view that shows the ground in a gap or beside a crown; otherwise NaN. */
+  photoIndices: Grid;
+}
+
+/** The grids cover `window` of the field. */
+interface ScoredWindow extends GapScores {
+  field: CostField;
+  window: GridWindow;
+  top: Grid;
+  depthsM: Grid;
+}
+
+/** How certainly the picture is wrong at `node` unless the ground is drawn there. */
+function calculateDrawingScore(
+  { field, window, depthsM, scores, crownAgreements }: ScoredWindow,
+  node: number,
+): number {
+  if (depthsM.values[node] > MIN_GAP_DEPTH_M) return scores.values[node];
+  const isOpenGround = Math.abs(depthsM.values[node]) < OPEN_GROUND_TOLERANCE_M;
+  if (!isOpenGround || crownAgreements.values[node] < MIN_CROWN_AGREEMENT) return -Infinity;
+  const column = getWindowColumn(window, node);
+  const row = getWindowRow(window, node);
+  return (listViewCosts(field, column, row)[0]?.topCosts[getCostIndex(column, row)] ?? 0) - HIDDEN_GROUND_COST;
+}
+
+/** How certainly `view` sees through `node` of the top surface: a gap lies there, or only this photo has its colour. */
+function calculateRayScore({ field, window, scores }: ScoredWindow, view: View, node: number): number {
+  const column = getWindowColumn(window, node);
+  const row = getWindowRow(window, node);
+  return scores.values[node] + Math.max(0, getViewCost(field, view, 'topCosts', column, row) - CHANCE_COST);
+}
+
+/** The `photoIndex` of the view that most probably shows the ground under `node`, or NaN if none costs under `maxCost`. */
+function selectGroundPhoto(scored: ScoredWindow, node: number, maxCost: number): number {
+  const { field, window, top, depthsM } = scored;
+  const column = getWindowColumn(window, node);
+  const row = getWindowRow(window, node);
+  const x = field.top.minX + column * top.spacing;
+  const y = field.top.minY + row * top.spacing;
+  const costIndex = getCostIndex(column, row);
+  let photoIndex = NaN;
+  for (const { view, tangent, groundCosts } of listViewCosts(field, column, row)) {
+    if (tangent > MAX_GROUND_PHOTO_TANGENT || maxCost < SUFFICIENT_GROUND_PHOTO_COST) break;
+    const occludingNode = findOccludingNode(top, x, y, top.values[node] + depthsM.values[node], view.camera.center);
+    const rayScore = occludingNode < 0 ? CERTAIN_GAP_SCORE : calculateRayScore(scored, view, occludingNode);
+    const cost = groundCosts[costIndex] + OBLIQUE_VIEW_COST * tangent - rayScore;
+    if (rayScore <= 0 || cost >= maxCost) continue;
+    photoIndex = view.photoIndex;
+    maxCost = cost;
+  }
+  return photoIndex;
+}
+
+/** Finds the gaps between crowns in `window` of the field's top surface, where `searchMask` is over 0.5. */
+export function findGaps(field: CostField, window: GridWindow, searchMask: Grid): Gaps {
+  const outerWindow = expandWindow(window, MARGIN_NODES);
+  const top = readGridWindow(field.top, outerWindow);
+  const [depthsM, mask] = [field.ground, searchMask].map((grid) => resampleGrid(grid, top));
+  for (let node = 0; node < top.values.length; node++) {
+    depthsM.values[node] -= mask.values[node] > 0.5 ? top.values[node] : NaN;
+  }
+  const scored = { field, window: outerWindow, top, depthsM, ...calculateGapScores(field, outerWindow, depthsM) };
+
+  const surface = readGridWindow(field.top, window);
+  const photoIndices = { ...surface, values: new Float32Array(surface.values.length).fill(NaN) };
+  for (let row = 0, node = 0; row < window.sizeNodes; row++) {
+    for (let column = 0; column < window.sizeNodes; column++, node++) {
+      const outerNode = (row + MARGIN_NODES) * outerWindow.sizeNodes + column + MARGIN_NODES;
+      const depthM = depthsM.values[outerNode];
+      if (depthM > MIN_GAP_DEPTH_M && scored.scores.values[outerNode] > 0) surface.values[node] += depthM;
+      const score = Math.min(calculateDrawingScore(scored, outerNode), CERTAIN_GAP_SCORE);
+      if (score >= MIN_DRAWN_GAP_SCORE)
+        photoIndices.values[node] = selectGroundPhoto(scored, outerNode, MAX_GROUND_PHOTO_COST + score);
+    }
+  }
+  return { surface, photoIndices };
+}

@@ -1,0 +1,55 @@
+import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
+
+import { getGridBounds, type Grid } from '../math/grid.ts';
+import type { GridWindow } from '../math/gridWindow.ts';
+import type { View } from '../mosaic/scene.ts';
+import type { Photo } from '../photos/photoMetadata.ts';
+import { matchStereoPair } from '../stereo/matchStereoPair.ts';
+import type { StereoImage } from '../stereo/stereoImage.ts';
+import { combineSurfaces, type SurfaceCombination } from '../surface/combineSurfaces.ts';
+import { type DenseSurface, fillDenseSurface } from '../surface/denseSurface.ts';
+import { readCacheEntry, writeCacheEntry } from './stageCache.ts';
+
+interface PatchInput {
+  cacheDirectory: string;
+  views: View[];
+  spacingM: number;
+}
+
+/** Returns the bounds of the cached patch, or null when `views` do not overlap. */
+export function cachePatch({ cacheDirectory, views, spacingM }: PatchInput): Bounds | null {
+  const photos = views.map(({ photo }) => photo);
+  const images = photos.map((photo) => readCacheEntry(cacheDirectory, 'stereoImage', [photo]));
+  const patch = matchStereoPair(views, images, spacingM);
+  if (patch) writeCacheEntry(cacheDirectory, 'patch', photos, patch);
+  return patch && getGridBounds(patch);
+}
+
+interface FusionInput {
+  cacheDirectory: string;
+  photoPairs: Photo[][];
+  dense: DenseSurface;
+  window: GridWindow;
+}
+
+export function fuseSurfaceWindow({ cacheDirectory, photoPairs, dense, window }: FusionInput): void {
+  function* readPatches(): Generator<Grid> {
+    for (const photos of photoPairs) yield readCacheEntry(cacheDirectory, 'patch', photos);
+  }
+  fillDenseSurface(dense, window, readPatches());
+}
+
+interface CombinationInput {
+  cacheDirectory: string;
+  combination: SurfaceCombination;
+  window: GridWindow;
+}
+
+export function combineSurfaceWindow({ cacheDirectory, combination, window }: CombinationInput): void {
+  const images: StereoImage[] = [];
+  combineSurfaces(
+    combination,
+    window,
+    ({ photo, photoIndex }) => (images[photoIndex] ??= readCacheEntry(cacheDirectory, 'stereoImage', [photo])),
+  );
+}
