@@ -87,6 +87,7 @@ export async function processMission(
       {
         photos: await listPhotos(context, request),
         plannedAltitudeM: mission.altitudeM,
+        followsTerrain: mission.followsTerrain,
         outputDirectory: version.directory,
       },
     );

@@ -15,6 +15,8 @@ export interface CameraPrior extends ImageSize {
   x: number;
   y: number;
   z: number | null;
+  /** Barometric height above the take-off point. */
+  relativeAltitudeM: number | null;
   headingRad: number;
   /** From straight down towards the top edge. */
   pitchRad: number;
@@ -50,6 +52,7 @@ export function createCameraPriors(survey: Survey): CameraPrior[] {
       x: survey.positions[index][0],
       y: survey.positions[index][1],
       z: photo.altitudeM === null ? null : -photo.altitudeM,
+      relativeAltitudeM: photo.relativeAltitudeM,
       headingRad:
         photo.headingDeg === null ? calculateFlightHeading(survey, index) : photo.headingDeg * RADIANS_PER_DEGREE,
       pitchRad: (photo.pitchDeg ?? 0) * RADIANS_PER_DEGREE,

@@ -20,6 +20,7 @@ interface OrthophotoRequest {
   photos: Photo[];
   /** Scales an approximate mosaic when neither the matches nor the tags give the flight height. */
   plannedAltitudeM: number;
+  followsTerrain?: boolean;
   outputDirectory: string;
 }
 
@@ -33,7 +34,7 @@ export interface Orthophoto {
 /** Runs the whole pipeline. Throws a RuleError when the photos are not of one site. */
 export async function createOrthophoto(
   context: PipelineContext,
-  { photos, plannedAltitudeM, outputDirectory }: OrthophotoRequest,
+  { photos, plannedAltitudeM, followsTerrain = false, outputDirectory }: OrthophotoRequest,
 ): Promise<Orthophoto> {
   const [mainCount, ...otherCounts] = countPhotosBySite(photos);
   if (otherCounts.length > 0) {
@@ -45,7 +46,7 @@ export async function createOrthophoto(
     throw new RuleError('scatteredPhotos', createMessage('flightRules:scatteredPositions'));
   }
   const pairs = await matchSurvey(context, survey);
-  const input = { cacheDirectory: context.cacheDirectory, survey, pairs, plannedAltitudeM };
+  const input = { cacheDirectory: context.cacheDirectory, survey, pairs, plannedAltitudeM, followsTerrain };
   const reconstruction = await getOrthophotoPool().runTask('reconstructSurvey', input, context.signal);
   await context.reportProgress?.(55);
 

@@ -66,6 +66,7 @@ interface ReconstructionInput {
   survey: Survey;
   pairs: [number, number][];
   plannedAltitudeM: number;
+  followsTerrain: boolean;
 }
 
 export function reconstructSurvey({
@@ -73,6 +74,7 @@ export function reconstructSurvey({
   survey,
   pairs,
   plannedAltitudeM,
+  followsTerrain,
 }: ReconstructionInput): Reconstruction {
   const { photos } = survey;
   const matchedPairs = pairs.flatMap(([firstIndex, secondIndex]) => {
@@ -80,7 +82,7 @@ export function reconstructSurvey({
     return matches ? { ...matches, firstIndex, secondIndex } : [];
   });
   const featurePoints = photos.map((photo) => readCacheEntry(cacheDirectory, 'summary', [photo]).points);
-  const reconstruction = reconstructScene(survey, featurePoints, matchedPairs, plannedAltitudeM);
+  const reconstruction = reconstructScene(survey, featurePoints, matchedPairs, plannedAltitudeM, followsTerrain);
   const { scene } = reconstruction;
   scene.surface = shareGrid(scene.surface);
   return reconstruction;

@@ -13,7 +13,7 @@ type Flight = ReturnType<typeof simulateFlight>;
 beforeAll(buildKernels);
 
 function reconstructFlight({ survey, featurePoints, pairs }: Flight) {
-  return reconstructScene(survey, featurePoints, pairs, 60);
+  return reconstructScene(survey, featurePoints, pairs, 60, false);
 }
 
 /** Largest ground distance between the pixel that would be drawn near each photo’s centre and the correct one. */

@@ -45,6 +45,7 @@ export function reconstructScene(
   featurePoints: Float32Array[],
   matchedPairs: MatchedPair[],
   plannedAltitudeM: number,
+  followsTerrain: boolean,
 ): Reconstruction {
   const priors = createCameraPriors(survey);
   const getHeightM = (pair: MatchedPair): number => estimateFlightHeight(pair, priors);
@@ -71,7 +72,7 @@ export function reconstructScene(
   }
 
   const tracks = buildTracks(featurePoints, pairs);
-  const taggedBundle = alignCameras(initialCameras, priors, tracks, flightHeightM);
+  const taggedBundle = alignCameras(initialCameras, priors, tracks, flightHeightM, { holdsAltitude: !followsTerrain });
   const levelPriors = removeDriftingAltitudes(taggedBundle.cameras, priors);
   const datumZ = calculateMedian(taggedBundle.cameras.map(({ center }) => center[2]));
   const bundle = levelPriors
@@ -80,7 +81,8 @@ export function reconstructScene(
         levelPriors,
         tracks,
         flightHeightM,
-        true,
+        // A barometer that made the tags drift also made the drone climb or sink.
+        { isLevel: true, holdsAltitude: false },
       )
     : taggedBundle;
   const { failure, registeredIndices, gpsResidualM } = assessAlignment(bundle, tracks, bundle.priors);

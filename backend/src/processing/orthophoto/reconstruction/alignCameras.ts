@@ -21,6 +21,13 @@ const MAX_REPROJECTION_ERROR_PX = 2;
 /** Larger errors are rarely random, and bend the block even under the Cauchy loss. */
 const OUTLIER_TO_MEDIAN_RATIO = 4;
 
+interface FlightAssumptions {
+  /** The cameras' mean direction is down. */
+  isLevel?: boolean;
+  /** The flight was planned at one altitude. */
+  holdsAltitude: boolean;
+}
+
 /** Triangulation is unreliable while tilts are unknown, so the first estimate of each point is on level ground. */
 function initializePointsOnGround(cameras: Camera[], tracks: Tracks, flightHeightM: number): TiePoints {
   const { offsets, cameraIndices, imagePoints } = tracks;
@@ -42,14 +49,14 @@ function initializePointsOnGround(cameras: Camera[], tracks: Tracks, flightHeigh
 
 /**
  * Adjusts the cameras from coarse to fine on subsets of `tracks`, then triangulates all tracks that agree.
- * The returned priors lack the altitudes that were found to be wrong. With `isLevel`, the cameras' mean direction is down.
+ * The returned priors lack the altitudes that were found to be wrong.
  */
 export function alignCameras(
   initialCameras: Camera[],
   taggedPriors: CameraPrior[],
   tracks: Tracks,
   flightHeightM: number,
-  isLevel = false,
+  { isLevel = false, holdsAltitude }: FlightAssumptions,
 ): Bundle & { priors: CameraPrior[] } {
   let [cameras, priors] = [initialCameras, taggedPriors];
   const adjustCameras = (
@@ -78,8 +85,7 @@ export function alignCameras(
   const maxErrorPx = clampValue(outlierErrorPx || Infinity, FINE_LOSS_SCALE_PX, 3 * COARSE_LOSS_SCALE_PX);
   adjustCameras(triangulateTracks(cameras, fineTracks, maxErrorPx), FINE_LOSS_SCALE_PX, sigmas);
   const isLinked = (_: unknown, index: number): boolean => linkedIndices.has(index);
-  // A barometer that made the tags drift also made the drone climb or sink.
-  if (!isLevel) {
+  if (holdsAltitude) {
     cameras = removeBlockTilt(cameras, estimateBlockTilt(cameras.filter(isLinked), priors.filter(isLinked), sigmas));
   }
   return { ...triangulateTracks(cameras, tracks, MAX_REPROJECTION_ERROR_PX), cameras, priors };

@@ -1,5 +1,7 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 
+import { RADIANS_PER_DEGREE } from '@latvus/domain/geometry/ellipsoid.ts';
+
 import { createCameraPriors } from '../cameras/cameraPriors.ts';
 import { buildKernels } from '../kernels/buildKernels.ts';
 import { calculateMean } from '../math/statistics.ts';
@@ -62,7 +64,31 @@ test.each<FlightOptions>([{}, { hasFixedHeading: true }, { attitudeSigmaDeg: 4 }
   },
 );
 
+describe('a real slope of the flight is not taken for a tilt', () => {
+  function simulateSlopedFlights(slopeDeg: number, options?: FlightOptions) {
+    const getClimbM = (x: number) => slopeDeg * RADIANS_PER_DEGREE * x;
+    return SEEDS.map((seed) => simulateNoisyFlight(seed, { ...options, getClimbM }));
+  }
+
+  test.each([0.1, 0.3])('when the altitude tags are precise to %d m', (altitudeTagSigmaM) => {
+    expect(measureDetectedFraction({ altitudeTagSigmaM, holdSigmaM: altitudeTagSigmaM / 3 })).toBe(0);
+  });
+
+  test('when the relative altitude tags record it', () => {
+    const flights = simulateSlopedFlights(0.6);
+    for (const { cameras, survey } of flights) {
+      survey.photos.forEach((photo, index) => (photo.relativeAltitudeM = -cameras[index].center[2]));
+    }
+    expect(calculateMean(flights.map((flight) => measureBlockOffsetM(flight)))).toBeLessThan(0.4);
+  });
+
+  test('when the mission follows the terrain', () => {
+    const offsetsM = simulateSlopedFlights(0.6).map((flight) => measureBlockOffsetM(flight, true));
+    expect(calculateMean(offsetsM)).toBeLessThan(0.45);
+  });
+});
+
 test('a gimbal fixes the roll of a single line despite noisy altitude tags', () => {
   const flights = SEEDS.map((seed) => simulateNoisyFlight(seed, { lineCount: 1, photosPerLine: 15 }));
-  expect(Math.max(...flights.map(measureBlockOffsetM))).toBeLessThan(2);
+  expect(Math.max(...flights.map((flight) => measureBlockOffsetM(flight)))).toBeLessThan(2);
 });

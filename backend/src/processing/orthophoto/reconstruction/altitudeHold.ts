@@ -28,6 +28,8 @@ const BAROMETER_DRIFT_RATE = 3e-4;
 const SLOPED_FLIGHT_SIGMA_RAD = 1.5 * RADIANS_PER_DEGREE;
 /** Tags that scatter little more than the cameras may come from the barometer, which would then count twice. */
 const MAX_SCATTER_RATIO = 0.7;
+/** Tags with a smaller median residual come from RTK or a barometer, and level the block without any assumption. */
+const MIN_TAG_RESIDUAL_M = 0.35;
 /** Fewer residuals say too little about the scatter. */
 const MIN_DEGREES_OF_FREEDOM = 6;
 const MIN_SCATTER_M = 0.05;
@@ -81,6 +83,12 @@ function fitFlightPlane(sorties: Camera[][]): FlightPlane | null {
   };
 }
 
+/** Removes the climb that the barometer recorded, so that a flight that follows the terrain becomes level too. */
+function subtractRelativeAltitude(camera: Camera, { relativeAltitudeM }: CameraPrior): Camera {
+  const [x, y, z] = camera.center;
+  return { ...camera, center: [x, y, z + (relativeAltitudeM ?? 0)] };
+}
+
 /**
  * A mapping drone holds its barometric altitude more exactly than GPS measures it, so a slope of the adjusted `cameras`
  * can be a tilt of the whole block. Returns the posterior mean of that tilt as a gradient of z. It is near 0 when the
@@ -89,13 +97,16 @@ function fitFlightPlane(sorties: Camera[][]): FlightPlane | null {
 export function estimateBlockTilt(cameras: Camera[], priors: CameraPrior[], sigmas: PriorSigmas): Point {
   const indicesBySortie = groupByKey([...cameras.keys()], (index) => String(priors[index].sortieIndex));
   const plane = fitFlightPlane(
-    Array.from(indicesBySortie.values(), (indices) => indices.map((index) => cameras[index])),
+    Array.from(indicesBySortie.values(), (indices) =>
+      indices.map((index) => subtractRelativeAltitude(cameras[index], priors[index])),
+    ),
   );
   if (!plane) return [0, 0];
   const tagResidualsM = [cameras, removeBlockTilt(cameras, plane.slope)].map(
     (candidates) => calculateAltitudeResidualM(candidates, priors) ?? Infinity,
   );
-  if (plane.medianResidualM > MAX_SCATTER_RATIO * Math.min(...tagResidualsM)) return [0, 0];
+  const tagResidualM = Math.min(...tagResidualsM);
+  if (tagResidualM < MIN_TAG_RESIDUAL_M || plane.medianResidualM > MAX_SCATTER_RATIO * tagResidualM) return [0, 0];
 
   const tiltCovariance = calculateTiltCovariance(cameras, priors, sigmas);
   const levelCovariance = addMatrices(tiltCovariance, plane.covariance);

@@ -52,8 +52,11 @@ export function simulateNoisyFlight(
 }
 
 /** Mean horizontal displacement, in the reconstruction of `flight`, of the points 100 m in front of the cameras. */
-export function measureBlockOffsetM({ cameras, survey, featurePoints, pairs }: ReturnType<typeof observeFlight>) {
-  const { views } = reconstructScene(survey, featurePoints, pairs, 100).scene;
+export function measureBlockOffsetM(
+  { cameras, survey, featurePoints, pairs }: ReturnType<typeof observeFlight>,
+  followsTerrain = false,
+) {
+  const { views } = reconstructScene(survey, featurePoints, pairs, 100, followsTerrain).scene;
   const offsetsM = [0, 1].map((axis) => {
     const getCoordinate = ({ center, rotation }: Camera) => center[axis] + 100 * rotation[6 + axis];
     return calculateMean(
