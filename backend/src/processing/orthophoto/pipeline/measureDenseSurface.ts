@@ -4,8 +4,8 @@ import { doBoundsIntersect } from '@latvus/domain/geometry/bounds.ts';
 import { getWindowBounds, listGridWindows } from '../math/gridWindow.ts';
 import type { Scene } from '../mosaic/scene.ts';
 import { selectStereoPairs } from '../stereo/selectStereoPairs.ts';
-import type { SurfaceCombination } from '../surface/combineSurfaces.ts';
-import { createDenseSurface } from '../surface/denseSurface.ts';
+import type { SurfaceCombination } from '../denseSurface/combineSurfaces.ts';
+import { createDenseSurface } from '../denseSurface/denseSurface.ts';
 import { getOrthophotoPool, type PipelineContext, runStage } from './pipelineContext.ts';
 
 const WINDOW_NODES = 256;

@@ -19,7 +19,7 @@ export { downsampleTileTree } from '../../raster/tiles/downsampleTileTree.ts';
 export { createFragments } from '../mosaic/createFragments.ts';
 export { warpFragments } from '../mosaic/warpFragments.ts';
 export { writeBlockTiles } from '../mosaic/writeBlockTiles.ts';
-export { prepareSurfaceCombination } from '../surface/combineSurfaces.ts';
+export { prepareSurfaceCombination } from '../denseSurface/combineSurfaces.ts';
 export { cachePatch, combineSurfaceWindow, fuseSurfaceWindow } from './surfaceTasks.ts';
 export { writeSurfaceFile } from './writeSurfaceFile.ts';
 

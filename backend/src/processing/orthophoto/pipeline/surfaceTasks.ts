@@ -6,8 +6,8 @@ import type { View } from '../mosaic/scene.ts';
 import type { Photo } from '../photos/photoMetadata.ts';
 import { matchStereoPair } from '../stereo/matchStereoPair.ts';
 import type { StereoImage } from '../stereo/stereoImage.ts';
-import { combineSurfaces, type SurfaceCombination } from '../surface/combineSurfaces.ts';
-import { type DenseSurface, fillDenseSurface } from '../surface/denseSurface.ts';
+import { combineSurfaces, type SurfaceCombination } from '../denseSurface/combineSurfaces.ts';
+import { type DenseSurface, fillDenseSurface } from '../denseSurface/denseSurface.ts';
 import { readCacheEntry, writeCacheEntry } from './stageCache.ts';
 
 interface PatchInput {

@@ -3,7 +3,7 @@ import { clampValue } from '@latvus/domain/utils/clampValue.ts';
 import { type Grid, resampleGrid, smoothGrid } from '../math/grid.ts';
 import { createPointIndex } from '../math/pointIndex.ts';
 import { listNadirs, type Scene } from '../mosaic/scene.ts';
-import { limitSlopes } from './limitSlopes.ts';
+import { limitSlopes } from '../surface/limitSlopes.ts';
 
 // A noisy surface makes a worse picture than a smooth one, so the photos are drawn on a blend of the dense surface and a smooth one.
 
