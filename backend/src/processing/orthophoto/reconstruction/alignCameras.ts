@@ -17,6 +17,9 @@ const COARSE_LOSS_SCALE_PX = 3;
 const FINE_LOSS_SCALE_PX = 1;
 const COARSE_OBSERVATIONS_PER_CELL = 2;
 const FINE_OBSERVATIONS_PER_CELL = 6;
+/** Most tracks of a sparsely matched survey join only two photos, so it needs more of them to be as stiff. */
+const SPARSE_OBSERVATIONS_PER_CELL = 16;
+const MAX_SPARSE_OBSERVATIONS_PER_PHOTO = 2000;
 const MAX_REPROJECTION_ERROR_PX = 2;
 /** Larger errors are rarely random, and bend the block even under the Cauchy loss. */
 const OUTLIER_TO_MEDIAN_RATIO = 4;
@@ -79,7 +82,8 @@ export function alignCameras(
     COARSE_LOSS_SCALE_PX,
   );
 
-  const fineTracks = selectTracks(tracks, priors, FINE_OBSERVATIONS_PER_CELL);
+  const isSparse = tracks.cameraIndices.length < MAX_SPARSE_OBSERVATIONS_PER_PHOTO * cameras.length;
+  const fineTracks = selectTracks(tracks, priors, isSparse ? SPARSE_OBSERVATIONS_PER_CELL : FINE_OBSERVATIONS_PER_CELL);
   const sigmas = estimatePriorSigmas(cameras, priors, isLevel);
   const outlierErrorPx = OUTLIER_TO_MEDIAN_RATIO * calculateMedianErrorPx(cameras, coarseBundle);
   const maxErrorPx = clampValue(outlierErrorPx || Infinity, FINE_LOSS_SCALE_PX, 3 * COARSE_LOSS_SCALE_PX);
