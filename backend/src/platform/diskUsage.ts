@@ -94,11 +94,11 @@ export async function writeRequestFile(
       await assertFreeDiskSpace(dirname(path), CHECK_INTERVAL_BYTES);
       await assertQuota?.();
     }
-    await assertQuota?.();
   }
   try {
     const file = await open(path, 'w');
     await pipeline(readCheckedChunks, file.createWriteStream({ highWaterMark: WRITE_BUFFER_BYTES }));
+    await assertQuota?.();
   } catch (error) {
     await rm(path, { force: true });
     throw error;
