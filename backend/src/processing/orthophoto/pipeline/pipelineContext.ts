@@ -42,13 +42,15 @@ export async function runStage<Item>(
 ): Promise<void> {
   let completedCount = 0;
   const reports: Promise<void>[] = [];
+  const reportFailure = new AbortController();
   await runConcurrently(items, getOrthophotoPool().threadCount, async (item) => {
     signal?.throwIfAborted();
+    reportFailure.signal.throwIfAborted();
     await processItem(item);
-    // The thread gets its next item while the progress is being stored. A failure is thrown at the end of the stage.
+    // The thread gets its next item while the progress is being stored.
     const report = reportProgress(startPct + (++completedCount / items.length) * (endPct - startPct));
-    report.catch(() => {});
-    reports.push(report);
+    reports.push(report.catch((error) => reportFailure.abort(error)));
   }).finally(() => Promise.all(reports));
+  reportFailure.signal.throwIfAborted();
   if (items.length === 0) await reportProgress(endPct);
 }
