@@ -1,6 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
 
 import { buildKernels } from '../kernels/buildKernels.ts';
+import { matchPair } from '../matching/matchPair.ts';
 import { createTexture } from '../test/testPhotos.ts';
 import { extractFeatures } from './extractFeatures.ts';
 import { convertToGray } from './grayImage.ts';
@@ -48,4 +49,12 @@ test.each([
 ])('finds nothing in a flat %i × %i image', (widthPx, heightPx) => {
   const pixels = new Uint8Array(widthPx * heightPx).fill(90);
   expect(extractFeatures({ widthPx, heightPx, pixels }).points).toHaveLength(0);
+});
+
+test('finds the same features at full and at half contrast', async () => {
+  const image = await createGrayTexture();
+  const [full, half] = [255, 127].map((white) =>
+    extractFeatures({ ...image, pixels: image.pixels.map((gray) => (gray > 127 ? white : 0)) }),
+  );
+  expect(matchPair(full, half)?.featureIndices.length).toBeGreaterThan(0.9 * full.points.length);
 });
