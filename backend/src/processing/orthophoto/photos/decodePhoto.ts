@@ -1,4 +1,7 @@
-import sharp, { type Region, type Sharp } from 'sharp';
+import sharp, { type Region, type Sharp, type SharpOptions } from 'sharp';
+
+/** Without `unlimited`, libvips fails at libjpeg's hundredth warning, which a damaged scan can reach in any row. */
+const TOLERANT_OPTIONS: SharpOptions = { failOn: 'error', unlimited: true };
 
 export interface ImageSize {
   widthPx: number;
@@ -19,14 +22,19 @@ export function limitSize({ widthPx, heightPx }: ImageSize, maxSidePx: number): 
   return { widthPx: Math.max(1, Math.round(widthPx * scale)), heightPx: Math.max(1, Math.round(heightPx * scale)) };
 }
 
-function openPhoto(filePath: string, { widthPx, heightPx }: ImageSize): Sharp {
-  return sharp(filePath, { autoOrient: true, failOn: 'error' }).resize(widthPx, heightPx, { fit: 'fill' });
+function openPhoto(filePath: string, { widthPx, heightPx }: ImageSize, options = TOLERANT_OPTIONS): Sharp {
+  return sharp(filePath, { autoOrient: true, ...options }).resize(widthPx, heightPx, { fit: 'fill' });
 }
 
-/** Decodes the upright photo at `size`. */
-export async function decodePhoto(filePath: string, size: ImageSize): Promise<RgbImage> {
-  const { data, info } = await openPhoto(filePath, size).raw().toBuffer({ resolveWithObject: true });
+/** Decodes the upright photo at `size`. The default `options` suit only a file that `inspectPhoto` has accepted. */
+export async function decodePhoto(filePath: string, size: ImageSize, options?: SharpOptions): Promise<RgbImage> {
+  const { data, info } = await openPhoto(filePath, size, options).raw().toBuffer({ resolveWithObject: true });
   return { widthPx: info.width, heightPx: info.height, pixels: data };
+}
+
+/** Reads only the headers and the first rows of a baseline JPEG. */
+export function decodeFirstPixel(filePath: string, options: SharpOptions): Promise<Uint8Array> {
+  return sharp(filePath, options).extract({ left: 0, top: 0, width: 1, height: 1 }).raw().toBuffer();
 }
 
 /**

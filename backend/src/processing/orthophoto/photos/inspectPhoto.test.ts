@@ -8,7 +8,7 @@ import { createRandom } from '../math/createRandom.ts';
 import { createGpsTags, createTexture } from '../test/testPhotos.ts';
 import { decodePhoto, limitSize } from './decodePhoto.ts';
 import { inspectPhoto } from './inspectPhoto.ts';
-import { isCompleteBaselineJpeg } from './isCompleteBaselineJpeg.ts';
+import { isCompleteBaselineJpeg } from './jpegScan.ts';
 
 const gpsTags = createGpsTags(-70.5, -33.25);
 const createImage = () => createTexture(1).withExif(gpsTags);

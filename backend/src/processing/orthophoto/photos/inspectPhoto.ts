@@ -7,8 +7,8 @@ import { checkPhotoLocation } from '@latvus/domain/flights/photoLocation.ts';
 import { RuleError } from '@latvus/domain/RuleError.ts';
 import { createMessage } from '@latvus/domain/i18n/messages.ts';
 
-import { decodePhoto, type ImageSize, limitSize } from './decodePhoto.ts';
-import { isCompleteBaselineJpeg } from './isCompleteBaselineJpeg.ts';
+import { decodeFirstPixel, decodePhoto, type ImageSize, limitSize } from './decodePhoto.ts';
+import { isCompleteBaselineJpeg } from './jpegScan.ts';
 import type { PhotoMetadata } from './photoMetadata.ts';
 
 const MAX_MEGAPIXELS = 120;
@@ -41,10 +41,10 @@ function rejectDamagedPhoto(): never {
 async function assertDecodable(filePath: string, size: ImageSize): Promise<void> {
   if (await isCompleteBaselineJpeg(filePath)) {
     // libjpeg recovers from any damage within a complete scan, so only the tables can fail, and one pixel tests them.
-    await sharp(filePath, { failOn: 'error' }).extract({ left: 0, top: 0, width: 1, height: 1 }).raw().toBuffer();
+    await decodeFirstPixel(filePath, { failOn: 'error' });
   } else {
     // The small size lets libjpeg skip all but the entropy decoding.
-    await decodePhoto(filePath, limitSize(size, 64));
+    await decodePhoto(filePath, limitSize(size, 64), { failOn: 'error' });
   }
 }
 

@@ -1,4 +1,4 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fromFile } from 'geotiff';
 import proj4 from 'proj4';
@@ -11,7 +11,14 @@ import { createTestDirectory } from '../../../../../dev/test/scratchDirectories.
 import { calculateMedian } from '../math/statistics.ts';
 import { inspectPhoto } from '../photos/inspectPhoto.ts';
 import { measureSurfaceErrorsM } from '../test/surfaceErrors.ts';
-import { createFlatImage, createGpsTags, createPhoto, createTexture, getGridPosition } from '../test/testPhotos.ts';
+import {
+  corruptSecondHalf,
+  createFlatImage,
+  createGpsTags,
+  createPhoto,
+  createTexture,
+  getGridPosition,
+} from '../test/testPhotos.ts';
 import { createOrthophoto } from './createOrthophoto.ts';
 
 async function processDirectory(photoDirectory: string) {
@@ -66,6 +73,19 @@ test('shows each photo at its position in the GeoTIFF, and omits one that is far
   expect(tileSet.bounds).toEqual([24.5, 60.3, 24.5, 60.3].map((degrees) => expect.closeTo(degrees)));
   expect(await readGeoTiffPixel(outputDirectory, getGridPosition(12))).toEqual([255, 255, 255, 255]);
   expect(await readGeoTiffPixel(outputDirectory, getGridPosition(13))).toEqual([0, 0, 0, 255]);
+});
+
+test.each([
+  [2, 8],
+  [10, 10],
+])('completes with %i of 10 scans damaged, and uses %i photos', async (damagedCount, usedPhotoCount) => {
+  const directory = createTestDirectory();
+  for (let index = 0; index < 10; index++) {
+    const image = createTexture(index).withExif(createGpsTags(...getGridPosition(index)));
+    const bytes = await image.jpeg().toBuffer();
+    await writeFile(join(directory, `${index}.jpg`), index < damagedCount ? corruptSecondHalf(bytes) : bytes);
+  }
+  expect((await processDirectory(directory)).report).toMatchObject({ photoCount: 10, usedPhotoCount });
 });
 
 test('renders photos that share one position', async () => {

@@ -12,7 +12,7 @@ import { countPhotosBySite, createSurvey } from '../photos/survey.ts';
 import { createReport } from './createReport.ts';
 import { SURFACE_FILE_NAME } from '../outputFiles.ts';
 import { measureDenseSurface } from './measureDenseSurface.ts';
-import { matchSurvey } from './matchSurvey.ts';
+import { matchIntactPhotos } from './matchSurvey.ts';
 import { getOrthophotoPool, type PipelineContext } from './pipelineContext.ts';
 import { renderMosaic } from './renderMosaic.ts';
 
@@ -45,8 +45,8 @@ export async function createOrthophoto(
   if (survey.photos.length <= photos.length / 2) {
     throw new RuleError('scatteredPhotos', createMessage('flightRules:scatteredPositions'));
   }
-  const pairs = await matchSurvey(context, survey);
-  const input = { cacheDirectory: context.cacheDirectory, survey, pairs, plannedAltitudeM, followsTerrain };
+  const matching = await matchIntactPhotos(context, survey);
+  const input = { cacheDirectory: context.cacheDirectory, ...matching, plannedAltitudeM, followsTerrain };
   const reconstruction = await getOrthophotoPool().runTask('reconstructSurvey', input, context.signal);
   await context.reportProgress?.(55);
 

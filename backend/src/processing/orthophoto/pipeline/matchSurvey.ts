@@ -48,3 +48,20 @@ export async function matchSurvey(
   await runStage(context, [0, 50], [...extractionTasks, ...matchingTasks], (runTask) => runTask());
   return pairs;
 }
+
+/**
+ * Matches `survey`, and returns it without its damaged photos. If at least half seem damaged, all are kept: the likelier
+ * cause is then a camera that deviates from the standard.
+ */
+export async function matchIntactPhotos(
+  context: PipelineContext,
+  survey: Survey,
+): Promise<{ survey: Survey; pairs: [number, number][] }> {
+  const pairs = await matchSurvey(context, survey);
+  const cachedNames = new Set(await readdir(context.cacheDirectory));
+  const isIntact = survey.photos.map((photo) => !cachedNames.has(getCacheFileName('damage', [photo])));
+  const photos = survey.photos.filter((_, index) => isIntact[index]);
+  if (photos.length === isIntact.length || photos.length <= isIntact.length / 2) return { survey, pairs };
+  const intactSurvey = { ...survey, photos, positions: survey.positions.filter((_, index) => isIntact[index]) };
+  return { survey: intactSurvey, pairs: await matchSurvey(context, intactSurvey) };
+}

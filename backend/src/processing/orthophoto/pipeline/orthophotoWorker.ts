@@ -9,7 +9,8 @@ import type { Scene, View } from '../mosaic/scene.ts';
 import { createStereoImage, STEREO_IMAGE_SIDE_PX } from '../stereo/stereoImage.ts';
 import { THUMBNAIL_SIDE_PX } from '../mosaic/colorSamples.ts';
 import { compensateExposure } from '../mosaic/exposure.ts';
-import { decodePhoto, limitSize, resizeImage } from '../photos/decodePhoto.ts';
+import { decodeCheckedPhoto } from '../photos/decodeCheckedPhoto.ts';
+import { limitSize, resizeImage } from '../photos/decodePhoto.ts';
 import type { Photo } from '../photos/photoMetadata.ts';
 import type { Survey } from '../photos/survey.ts';
 import { type Reconstruction, reconstructScene } from './reconstructScene.ts';
@@ -37,7 +38,8 @@ export async function cacheFeatures({
   cacheDirectory: string;
   photo: Photo;
 }): Promise<void> {
-  const image = await decodePhoto(photo.filePath, limitSize(photo, FEATURE_IMAGE_SIDE_PX));
+  const { image, isDamaged } = await decodeCheckedPhoto(photo.filePath, limitSize(photo, FEATURE_IMAGE_SIDE_PX));
+  if (isDamaged) writeCacheEntry(cacheDirectory, 'damage', [photo], true);
   const stereoImage = await resizeImage(image, limitSize(image, STEREO_IMAGE_SIDE_PX));
   const thumbnail = await resizeImage(stereoImage, limitSize(image, THUMBNAIL_SIDE_PX));
   const features = extractFeatures(convertToGray(image));

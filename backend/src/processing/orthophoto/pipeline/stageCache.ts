@@ -14,6 +14,8 @@ import type { StereoImage } from '../stereo/stereoImage.ts';
 const FORMAT_VERSION = 2;
 
 interface StageOutputs {
+  /** Exists only for a photo whose scan is damaged. */
+  damage: true;
   features: Features;
   /** What reconstruction needs of a photo, without its megabyte of descriptors. */
   summary: { points: Float32Array; thumbnail: RgbImage };

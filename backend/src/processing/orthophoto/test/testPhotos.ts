@@ -34,6 +34,11 @@ export function createFlatPhoto(position: [number, number], width?: number, heig
     .toBuffer();
 }
 
+/** Replaces the second half of `jpeg` with invalid Huffman codes and an end marker. */
+export function corruptSecondHalf(jpeg: Buffer): Buffer {
+  return Buffer.concat([jpeg.subarray(0, jpeg.length / 2), Buffer.from(`00${'ff00'.repeat(1000)}ffd9`, 'hex')]);
+}
+
 /** Metadata of a photo at a grid position that has no other tags. */
 export function createPhoto(index: number, fields?: Partial<Photo>): Photo {
   const [longitude, latitude] = getGridPosition(index);
