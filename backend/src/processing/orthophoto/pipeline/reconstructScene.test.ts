@@ -98,6 +98,19 @@ describe.each([5, 10, 20, -10])('altitude tags that drift by %i m', (driftM) => 
   });
 });
 
+test('keeps the adjusted cameras level when altitudes drift by 114 m and positions are up to 20 m wrong', () => {
+  const flight = simulateFlight();
+  const getRandom = createRandom(5);
+  flight.survey.positions = flight.survey.positions.map(([x, y]) => [x + 40 * getRandom(), y + 40 * getRandom()]);
+  flight.survey.photos.forEach((photo, index) => (photo.altitudeM += 6 * index));
+  const { failure, gpsResidualM, scene } = reconstructFlight(flight);
+  expect([failure, gpsResidualM, scene.views.length]).toEqual(['inconsistentGps', expect.any(Number), 20]);
+  for (const { camera, photoIndex } of scene.views) {
+    const { rotation } = flight.cameras[photoIndex];
+    expect(Math.hypot(camera.rotation[6] - rotation[6], camera.rotation[7] - rotation[7])).toBeLessThan(0.05);
+  }
+});
+
 describe('the quality gate refuses', () => {
   test('a survey in which half of the photos have no matches', () => {
     const flight = simulateFlight();
