@@ -56,8 +56,8 @@ test.skipIf(!hasReferenceData)('agrees with the reference model of the zoo surve
   const result = await processSurvey(photoPaths, checkpoints);
   expect(result).toMatchObject({ quality: 'aligned', layer: { maxZoom: 20, acquiredAt: '2016-10-25T12:00:00.000Z' } });
   expect(result.usedPhotoCount).toBeGreaterThanOrEqual(34);
-  expect(result.medianErrorM).toBeLessThanOrEqual(0.75);
-  expect(result.p90ErrorM).toBeLessThanOrEqual(1.75);
+  expect(result.medianErrorM).toBeLessThanOrEqual(0.4);
+  expect(result.p90ErrorM).toBeLessThanOrEqual(0.9);
 });
 
 test.skipIf(!hasReferenceData)('labels the Garfield survey as approximate', async () => {

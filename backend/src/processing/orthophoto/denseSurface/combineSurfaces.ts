@@ -8,7 +8,7 @@ import { calculateDenseWeights, createSmoothSurface } from './drawnSurface.ts';
 import { estimateGround } from './groundSurface.ts';
 
 /** Where less is measured, the holes are too wide to interpolate. */
-const MIN_EXPORT_COVERAGE = 0.4;
+const MIN_EXPORT_COVERAGE = 0.35;
 /** Where less is measured, the photos disagree on the crowns too. */
 const MIN_GAP_SEARCH_COVERAGE = 0.6;
 /** With less of the dense surface in the drawn one, the crowns lean away from their gaps. */

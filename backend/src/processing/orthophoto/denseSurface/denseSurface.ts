@@ -1,7 +1,7 @@
 import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 
 import { createGrid, createSharedGrid, fillGridGaps, getGridBounds, type Grid, shareGrid } from '../math/grid.ts';
-import { copySharedNodes, type GridWindow, readGridWindow } from '../math/gridWindow.ts';
+import { copySharedNodes, expandWindow, type GridWindow, readGridWindow } from '../math/gridWindow.ts';
 import type { Scene } from '../mosaic/scene.ts';
 import { fusePatches } from '../stereo/fusePatches.ts';
 import { findLowestLevelZ } from '../stereo/lowestLevel.ts';
@@ -69,17 +69,22 @@ function findGroundLevelZ(topZ: Float32Array, bottomZ: Float32Array, spacingM: n
 export function fillDenseSurface(dense: DenseSurface, window: GridWindow, patches: Iterable<Grid>): void {
   const { coverage, groundLevels } = dense;
   const { sizeNodes } = window;
-  const top = readGridWindow(dense.top, window);
+  // With the margin, a hole on the window's border is interpolated from both of its sides.
+  const top = readGridWindow(dense.top, expandWindow(window, CELL_NODES));
   const bottom = fusePatches(patches, top);
   for (let row = 0; row < Math.min(sizeNodes, dense.top.rowCount - window.top); row += CELL_NODES) {
     for (let column = 0; column < Math.min(sizeNodes, dense.top.columnCount - window.left); column += CELL_NODES) {
-      const topZ = selectMeasuredZ(top, column, row);
+      const topZ = selectMeasuredZ(top, column + CELL_NODES, row + CELL_NODES);
       if (topZ.length === 0) continue;
       const cell = ((window.top + row) * coverage.columnCount + window.left + column) / CELL_NODES;
       coverage.values[cell] = topZ.length / CELL_NODES ** 2;
-      groundLevels.values[cell] = findGroundLevelZ(topZ, selectMeasuredZ(bottom, column, row), top.spacing);
+      groundLevels.values[cell] = findGroundLevelZ(
+        topZ,
+        selectMeasuredZ(bottom, column + CELL_NODES, row + CELL_NODES),
+        top.spacing,
+      );
     }
   }
   fillGridGaps(top);
-  copySharedNodes(top, dense.top);
+  copySharedNodes(readGridWindow(top, { left: CELL_NODES, top: CELL_NODES, sizeNodes }), dense.top);
 }

@@ -13,8 +13,10 @@ function estimateFromLevels(getLevelZ: (x: number, y: number) => number) {
   return (x: number) => (isGroundKnown(findNearestNode(ground, x, 45)) ? sampleGrid(ground, x, 45) : null);
 }
 
-test('interpolates a slope under crowns, and ignores a lone false level', () => {
-  const getGroundZ = estimateFromLevels((x, y) => x / 20 + (x > 90 && x < 130 ? -15 : x === 210 && y === 45 ? 30 : 0));
+test('interpolates a slope under crowns, and ignores a few false levels', () => {
+  const getGroundZ = estimateFromLevels(
+    (x, y) => x / 20 + (x > 90 && x < 130 ? -15 : [210, 213].includes(x) && [45, 48].includes(y) ? 30 : 0),
+  );
   for (const x of [30, 110, 210]) expect(Math.abs(getGroundZ(x) - x / 20)).toBeLessThan(0.5);
 });
 

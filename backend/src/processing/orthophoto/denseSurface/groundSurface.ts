@@ -1,9 +1,9 @@
 import { dilateGrid, fillGridGaps, type Grid, smoothGrid } from '../math/grid.ts';
 
 /** A level that rises more steeply than this from a lower one is a crown or a roof. */
-const MAX_GROUND_SLOPE = 0.3;
+const MAX_GROUND_SLOPE = 0.5;
 /** False matches give lone levels, so a level needs this many of its eight neighbours on the same slope. */
-const MIN_NEIGHBOUR_COUNT = 3;
+const MIN_NEIGHBOUR_COUNT = 4;
 /** Interpolation over a longer distance can miss a hill. */
 const MAX_INTERPOLATION_DISTANCE_M = 40;
 const RELAXATION_PASS_COUNT = 60;

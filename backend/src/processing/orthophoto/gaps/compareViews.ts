@@ -7,6 +7,8 @@ import type { StereoImage } from '../stereo/stereoImage.ts';
 import { estimateGains, removeGain, sampleView } from './viewSamples.ts';
 
 const MAX_VIEW_COUNT = 12;
+/** As a share of the camera's height. Photos with a shorter baseline agree on every surface. */
+const MIN_BASELINE = 0.04;
 // Photos that differ by this much show different objects, however much more they differ. A cost of 10 is 1% of brightness.
 const MAX_BRIGHTNESS_COST = 100;
 const MAX_GREENNESS_COST = 150;
@@ -32,15 +34,22 @@ export interface ViewCosts extends NearView {
 
 function selectNearViews(views: View[], x: number, y: number, z: number): NearView[] {
   const point: Point = [NaN, NaN];
-  return views
+  const candidates = views
     .flatMap((view) => {
       const { center } = view.camera;
       projectPoint(view.camera, x, y, z, point);
       if (!(calculateEdgeDistance(view.camera, point) > 0)) return [];
       return { view, tangent: Math.hypot(x - center[0], y - center[1]) / (z - center[2]) };
     })
-    .sort((first, second) => first.tangent - second.tangent)
-    .slice(0, MAX_VIEW_COUNT);
+    .sort((first, second) => first.tangent - second.tangent);
+  const nearViews: NearView[] = [];
+  for (const candidate of candidates) {
+    const [cameraX, cameraY, cameraZ] = candidate.view.camera.center;
+    const hasBaseline = ({ view: { camera } }: NearView): boolean =>
+      Math.hypot(camera.center[0] - cameraX, camera.center[1] - cameraY) >= MIN_BASELINE * (z - cameraZ);
+    if (nearViews.length < MAX_VIEW_COUNT && nearViews.every(hasBaseline)) nearViews.push(candidate);
+  }
+  return nearViews;
 }
 
 function calculateCosts(viewSamples: Int16Array[], { columnCount, values: { length } }: Grid): Int16Array[] {

@@ -1,9 +1,9 @@
-import { type Grid, resampleGrid } from '../math/grid.ts';
+import { blurGrid, type Grid, resampleGrid } from '../math/grid.ts';
 import { expandWindow, getWindowColumn, getWindowRow, type GridWindow, readGridWindow } from '../math/gridWindow.ts';
 import { findOccludingNode } from '../mosaic/occlusion.ts';
 import type { View } from '../mosaic/scene.ts';
 import { type CostField, getCostIndex, getViewCost, listViewCosts, SQUARE_NODES } from './costField.ts';
-import { calculateGapScores, type GapScores, MIN_GAP_DEPTH_M } from './gapScores.ts';
+import { calculateGapScores, MIN_GAP_DEPTH_M } from './gapScores.ts';
 
 /** Rays to the ground in a window pass through the top surface around it. */
 const MARGIN_NODES = SQUARE_NODES;
@@ -19,8 +19,9 @@ const CHANCE_COST = 80;
 const MAX_GROUND_PHOTO_COST = 40;
 /** A photo with less cost is not compared with more oblique ones. */
 const SUFFICIENT_GROUND_PHOTO_COST = 20;
-/** Open ground further from crowns keeps its nearest photo, so that a moving object stays whole. */
-const MIN_CROWN_AGREEMENT = 2;
+/** Open ground with less canopy cover around it keeps its nearest photo, so that a lone tree or a moving object stays whole. */
+const MIN_CANOPY_COVER = 0.25;
+const CANOPY_COVER_RADIUS_NODES = 24;
 /** The top surface is open ground within this distance of the ground. */
 const OPEN_GROUND_TOLERANCE_M = 1;
 /** With a greater cost on open ground, the nearest photo shows a crown in front of it. */
@@ -35,21 +36,20 @@ interface Gaps {
 }
 
 /** The grids cover `window` of the field. */
-interface ScoredWindow extends GapScores {
+interface ScoredWindow {
   field: CostField;
   window: GridWindow;
   top: Grid;
   depthsM: Grid;
+  scores: Grid;
+  canopyCover: Grid;
 }
 
 /** How certainly the picture is wrong at `node` unless the ground is drawn there. */
-function calculateDrawingScore(
-  { field, window, depthsM, scores, crownAgreements }: ScoredWindow,
-  node: number,
-): number {
+function calculateDrawingScore({ field, window, depthsM, scores, canopyCover }: ScoredWindow, node: number): number {
   if (depthsM.values[node] > MIN_GAP_DEPTH_M) return scores.values[node];
   const isOpenGround = Math.abs(depthsM.values[node]) < OPEN_GROUND_TOLERANCE_M;
-  if (!isOpenGround || crownAgreements.values[node] < MIN_CROWN_AGREEMENT) return -Infinity;
+  if (!isOpenGround || canopyCover.values[node] < MIN_CANOPY_COVER) return -Infinity;
   const column = getWindowColumn(window, node);
   const row = getWindowRow(window, node);
   return (listViewCosts(field, column, row)[0]?.topCosts[getCostIndex(column, row)] ?? 0) - HIDDEN_GROUND_COST;
@@ -88,10 +88,14 @@ export function findGaps(field: CostField, window: GridWindow, searchMask: Grid)
   const outerWindow = expandWindow(window, MARGIN_NODES);
   const top = readGridWindow(field.top, outerWindow);
   const [depthsM, mask] = [field.ground, searchMask].map((grid) => resampleGrid(grid, top));
+  const canopyCover = { ...top, values: new Float32Array(top.values.length) };
   for (let node = 0; node < top.values.length; node++) {
     depthsM.values[node] -= mask.values[node] > 0.5 ? top.values[node] : NaN;
+    canopyCover.values[node] = Number(depthsM.values[node] > MIN_GAP_DEPTH_M);
   }
-  const scored = { field, window: outerWindow, top, depthsM, ...calculateGapScores(field, outerWindow, depthsM) };
+  blurGrid(canopyCover, CANOPY_COVER_RADIUS_NODES);
+  const scores = calculateGapScores(field, outerWindow, depthsM);
+  const scored = { field, window: outerWindow, top, depthsM, scores, canopyCover };
 
   const surface = readGridWindow(field.top, window);
   const photoIndices = { ...surface, values: new Float32Array(surface.values.length).fill(NaN) };

@@ -15,13 +15,6 @@ const MIN_GROUND_ADVANTAGE = 5;
 const CROWN_AGREEMENT_SHARE = 0.5;
 const CROWN_RADIUS_NODES = 8;
 
-export interface GapScores {
-  /** Positive in a gap. */
-  scores: Grid;
-  /** By how much the photos agree better on the top surface than on the ground, around each node. */
-  crownAgreements: Grid;
-}
-
 /** By how much the photos agree better on the ground that they would see through a node of the top surface than on the node. */
 function measureGroundAdvantage(field: CostField, column: number, row: number, depthM: number): number {
   const { minX, minY, spacing, columnCount, values } = field.top;
@@ -49,8 +42,9 @@ function measureGroundAdvantage(field: CostField, column: number, row: number, d
 /**
  * Two photos seldom see the same ground between crowns, so stereo matching spans such gaps. Comparing many photos finds
  * them. `depthsM` is the top surface's height above the ground in `window`, and NaN where no gaps are searched for.
+ * A score is positive in a gap.
  */
-export function calculateGapScores(field: CostField, { left, top, sizeNodes }: GridWindow, depthsM: Grid): GapScores {
+export function calculateGapScores(field: CostField, { left, top, sizeNodes }: GridWindow, depthsM: Grid): Grid {
   const scores = { ...depthsM, values: new Float32Array(depthsM.values.length) };
   for (let row = 0, node = 0; row < sizeNodes; row++) {
     for (let column = 0; column < sizeNodes; column++, node++) {
@@ -67,5 +61,5 @@ export function calculateGapScores(field: CostField, { left, top, sizeNodes }: G
   for (let node = 0; node < scores.values.length; node++) {
     scores.values[node] += CROWN_AGREEMENT_SHARE * crownAgreements.values[node] - MIN_GROUND_ADVANTAGE;
   }
-  return { scores, crownAgreements };
+  return scores;
 }

@@ -17,8 +17,9 @@ const SURFACE_MARGIN = 1.2;
 const CROP_MARGIN = 0.05;
 const DEPTH_MARGIN = 0.04;
 const RELIEF = 0.5;
-/** Lone trees on open ground have too few tie points to show in a quantile. */
-const MIN_SEARCHED_RELIEF = 0.22;
+const MAX_SEARCHED_RELIEF = 0.4;
+/** Lone trees on open ground have too few tie points to show in a quantile, so this height is always searched. */
+const LONE_TREE_HEIGHT_M = 24;
 
 function measureFlightHeightM({ cameras, tracks, positions }: Bundle): number {
   const heightsM = new Float32Array(positions.length / 3);
@@ -32,7 +33,8 @@ function measureFlightHeightM({ cameras, tracks, positions }: Bundle): number {
 function calculateZRange(zSamples: number[], flightHeightM: number): number[] {
   const [topZ, bottomZ] = [0.005, 0.995].map((fraction) => calculateQuantile(zSamples, fraction));
   const marginM = DEPTH_MARGIN * flightHeightM;
-  return [Math.min(topZ, bottomZ - MIN_SEARCHED_RELIEF * flightHeightM) - marginM, bottomZ + marginM];
+  const reliefM = Math.min(LONE_TREE_HEIGHT_M, MAX_SEARCHED_RELIEF * flightHeightM);
+  return [Math.min(topZ, bottomZ - reliefM) - marginM, bottomZ + marginM];
 }
 
 /** The scene is cropped to the tie points and the ground below the cameras: further out, heights are unknown. */

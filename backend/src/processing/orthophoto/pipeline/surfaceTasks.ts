@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache';
+
 import type { Bounds } from '@latvus/domain/geometry/geometrySchemas.ts';
 
 import { getGridBounds, type Grid } from '../math/grid.ts';
@@ -9,6 +11,9 @@ import type { StereoImage } from '../stereo/stereoImage.ts';
 import { combineSurfaces, type SurfaceCombination } from '../denseSurface/combineSurfaces.ts';
 import { type DenseSurface, fillDenseSurface } from '../denseSurface/denseSurface.ts';
 import { readCacheEntry, writeCacheEntry } from './stageCache.ts';
+
+/** Each takes about 1 MB, and a window of a survey with 90% overlap needs over 200. */
+const MAX_CACHED_IMAGE_COUNT = 80;
 
 interface PatchInput {
   cacheDirectory: string;
@@ -46,10 +51,9 @@ interface CombinationInput {
 }
 
 export function combineSurfaceWindow({ cacheDirectory, combination, window }: CombinationInput): void {
-  const images: StereoImage[] = [];
-  combineSurfaces(
-    combination,
-    window,
-    ({ photo, photoIndex }) => (images[photoIndex] ??= readCacheEntry(cacheDirectory, 'stereoImage', [photo])),
-  );
+  const images = new LRUCache<Photo, StereoImage>({
+    max: MAX_CACHED_IMAGE_COUNT,
+    memoMethod: (photo) => readCacheEntry(cacheDirectory, 'stereoImage', [photo]),
+  });
+  combineSurfaces(combination, window, ({ photo }) => images.memo(photo));
 }

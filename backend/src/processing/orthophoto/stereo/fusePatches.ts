@@ -23,7 +23,7 @@ function selectTopZ(samples: Float32Array, start: number, end: number, tolerance
 }
 
 /**
- * Writes to `top` the z on which most of `patches` agree, and returns the lowest surface on which any two agree, which
+ * Writes the top surface of `patches` to `top`, and returns the lowest surface on which any two agree, which
  * is the ground where they see under the crowns. Both are NaN where no two agree.
  */
 export function fusePatches(patches: Iterable<Grid>, top: Grid): Grid {
