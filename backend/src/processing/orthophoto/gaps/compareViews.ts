@@ -6,6 +6,8 @@ import type { View } from '../mosaic/scene.ts';
 import type { StereoImage } from '../stereo/stereoImage.ts';
 import { estimateGains, removeGain, sampleView } from './viewSamples.ts';
 
+/** Fewer photos agree on the ground by chance as often as on a real crown. */
+const MIN_VIEW_COUNT = 5;
 const MAX_VIEW_COUNT = 12;
 /** As a share of the camera's height. Photos with a shorter baseline agree on every surface. */
 const MIN_BASELINE = 0.04;
@@ -76,12 +78,12 @@ function calculateCosts(viewSamples: Int16Array[], { columnCount, values: { leng
 
 /**
  * Compares the photos that show a small square most nearly from above, on two surfaces with the same nodes. The most
- * vertical comes first. Costs are undefined on the square's border.
+ * vertical comes first; too few give no result. Costs are undefined on the square's border.
  */
 export function compareViews(views: View[], readImage: ImageReader, top: Grid, ground: Grid): ViewCosts[] {
   const [x, y] = [top.minX, top.minY].map((start) => start + (top.spacing * top.columnCount) / 2);
   const nearViews = selectNearViews(views, x, y, sampleGrid(top, x, y));
-  if (nearViews.length < 2) return [];
+  if (nearViews.length < MIN_VIEW_COUNT) return [];
   return runWithKernelMemory(() => {
     const surfaceSamples = [top, ground].map((surface) =>
       nearViews.map(({ view }, index) =>
