@@ -24,7 +24,7 @@ export interface WorkerPool<Tasks> {
 }
 
 /**
- * Starts up to `threadCount` threads, on demand, for the TypeScript module at `moduleUrl`. They load it through tsx's
+ * Starts up to `threadCount` threads, on demand, for the module at `moduleUrl`. They load TypeScript through tsx's
  * CommonJS hook, because tsx's ESM hook is inactive in Node 20's worker threads: the module cannot use top-level await.
  */
 export function createWorkerPool<Tasks>(
@@ -33,9 +33,12 @@ export function createWorkerPool<Tasks>(
   idleTimeoutMs = 60_000,
 ): WorkerPool<Tasks> {
   const filename = fileURLToPath(moduleUrl);
+  const hookArguments = filename.endsWith('.ts')
+    ? ['--require', createRequire(import.meta.url).resolve('tsx/cjs')]
+    : [];
   const piscina = new Piscina({
     // Preloading `filename` reports its load errors, which Piscina's own require call discards.
-    execArgv: ['--require', createRequire(import.meta.url).resolve('tsx/cjs'), '--require', filename],
+    execArgv: [...hookArguments, '--require', filename],
     // geotiff's web-worker dependency destructures workerData when it loads in a thread.
     workerData: {},
     minThreads: 0,

@@ -8,6 +8,7 @@ import { promisify } from 'node:util';
 
 const BACKEND_DIRECTORY = join(import.meta.dirname, '../../../..');
 const SOURCE_DIRECTORY = join(BACKEND_DIRECTORY, 'assembly');
+export const BUILD_DIRECTORY = join(BACKEND_DIRECTORY, 'build');
 // 8,192 pages are 512 MiB of address space, of which only touched pages are resident. The memory never grows, so
 // typed array views stay valid. Warning 112 concerns v128 parameters, which no exported kernel has.
 const COMPILER_OPTIONS = '-O3 --noAssert --runtime stub --enable simd --initialMemory 8192 --disableWarning 112';
@@ -16,7 +17,7 @@ const COMPILER_OPTIONS = '-O3 --noAssert --runtime stub --enable simd --initialM
 export function getKernelsPath(): string {
   const hash = createHash('sha256').update(COMPILER_OPTIONS);
   for (const name of readdirSync(SOURCE_DIRECTORY).sort()) hash.update(readFileSync(join(SOURCE_DIRECTORY, name)));
-  return join(BACKEND_DIRECTORY, 'build', `kernels-${hash.digest('hex').slice(0, 16)}.wasm`);
+  return join(BUILD_DIRECTORY, `kernels-${hash.digest('hex').slice(0, 16)}.wasm`);
 }
 
 /** Compiles backend/assembly unless the current source is already built. Concurrent calls are safe. */

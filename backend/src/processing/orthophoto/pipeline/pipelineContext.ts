@@ -1,6 +1,7 @@
 import { runConcurrently } from '@latvus/domain/utils/runConcurrently.ts';
 
 import { createWorkerPool, type WorkerPool } from '../../../platform/threads/createWorkerPool.ts';
+import { bundleOrthophotoWorker } from './bundleOrthophotoWorker.ts';
 import type * as OrthophotoTasks from './orthophotoWorker.ts';
 
 export interface PipelineContext {
@@ -20,7 +21,7 @@ let pool: WorkerPool<typeof OrthophotoTasks> | undefined;
  * photos of an upload. Idle threads exit by themselves and do not keep the process alive.
  */
 export function getOrthophotoPool(): WorkerPool<typeof OrthophotoTasks> {
-  pool ??= createWorkerPool(new URL('./orthophotoWorker.ts', import.meta.url));
+  pool ??= createWorkerPool(bundleOrthophotoWorker());
   return pool;
 }
 

@@ -1,3 +1,0 @@
-import { buildKernels } from './buildKernels.ts';
-
-await buildKernels();
