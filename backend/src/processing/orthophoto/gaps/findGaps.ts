@@ -1,5 +1,12 @@
-import { blurGrid, type Grid, resampleGrid } from '../math/grid.ts';
-import { expandWindow, getWindowColumn, getWindowRow, type GridWindow, readGridWindow } from '../math/gridWindow.ts';
+import { blurGrid, createGrid, type Grid, mapGrid, resampleGrid } from '../math/grid.ts';
+import {
+  expandWindow,
+  getWindowBounds,
+  getWindowColumn,
+  getWindowRow,
+  type GridWindow,
+  readGridWindow,
+} from '../math/gridWindow.ts';
 import { findOccludingNode } from '../mosaic/occlusion.ts';
 import type { View } from '../mosaic/scene.ts';
 import { type CostField, getCostIndex, getViewCost, listViewCosts, SQUARE_NODES } from './costField.ts';
@@ -85,29 +92,34 @@ function selectGroundPhoto(scored: ScoredWindow, node: number, maxCost: number):
 
 /** Finds the gaps between crowns in `window` of the field's top surface, where `searchMask` is over 0.5. */
 export function findGaps(field: CostField, window: GridWindow, searchMask: Grid): Gaps {
+  if (
+    !resampleGrid(searchMask, createGrid(getWindowBounds(field.top, window), searchMask.spacing)).values.some(Boolean)
+  ) {
+    const surface = readGridWindow(field.top, window);
+    return { surface, photoIndices: { ...surface, values: surface.values.slice().fill(NaN) } };
+  }
   const outerWindow = expandWindow(window, MARGIN_NODES);
   const top = readGridWindow(field.top, outerWindow);
-  const [depthsM, mask] = [field.ground, searchMask].map((grid) => resampleGrid(grid, top));
-  const canopyCover = { ...top, values: new Float32Array(top.values.length) };
-  for (let node = 0; node < top.values.length; node++) {
-    depthsM.values[node] -= mask.values[node] > 0.5 ? top.values[node] : NaN;
-    canopyCover.values[node] = Number(depthsM.values[node] > MIN_GAP_DEPTH_M);
-  }
+  const innerWindow = { left: MARGIN_NODES, top: MARGIN_NODES, sizeNodes: window.sizeNodes };
+  const mask = resampleGrid(searchMask, top).values;
+  const groundZ = resampleGrid(field.ground, top).values;
+  const depthsM = mapGrid(top, (z, node) => (mask[node] > 0.5 ? groundZ[node] - z : NaN));
+  const canopyCover = mapGrid(depthsM, (depthM) => (depthM > MIN_GAP_DEPTH_M ? 1 : 0));
   blurGrid(canopyCover, CANOPY_COVER_RADIUS_NODES);
   const scores = calculateGapScores(field, outerWindow, depthsM);
   const scored = { field, window: outerWindow, top, depthsM, scores, canopyCover };
 
-  const surface = readGridWindow(field.top, window);
-  const photoIndices = { ...surface, values: new Float32Array(surface.values.length).fill(NaN) };
-  for (let row = 0, node = 0; row < window.sizeNodes; row++) {
-    for (let column = 0; column < window.sizeNodes; column++, node++) {
-      const outerNode = (row + MARGIN_NODES) * outerWindow.sizeNodes + column + MARGIN_NODES;
-      const depthM = depthsM.values[outerNode];
-      if (depthM > MIN_GAP_DEPTH_M && scored.scores.values[outerNode] > 0) surface.values[node] += depthM;
-      const score = Math.min(calculateDrawingScore(scored, outerNode), CERTAIN_GAP_SCORE);
-      if (score >= MIN_DRAWN_GAP_SCORE)
-        photoIndices.values[node] = selectGroundPhoto(scored, outerNode, MAX_GROUND_PHOTO_COST + score);
-    }
-  }
+  const innerTop = readGridWindow(top, innerWindow);
+  const getOuterNode = (node: number): number =>
+    getWindowRow(innerWindow, node) * top.columnCount + getWindowColumn(innerWindow, node);
+  const surface = mapGrid(innerTop, (z, innerNode) => {
+    const node = getOuterNode(innerNode);
+    return depthsM.values[node] > MIN_GAP_DEPTH_M && scores.values[node] > 0 ? groundZ[node] : z;
+  });
+  const photoIndices = mapGrid(innerTop, (_, innerNode) => {
+    const node = getOuterNode(innerNode);
+    const score = Math.min(calculateDrawingScore(scored, node), CERTAIN_GAP_SCORE);
+    return score >= MIN_DRAWN_GAP_SCORE ? selectGroundPhoto(scored, node, MAX_GROUND_PHOTO_COST + score) : NaN;
+  });
   return { surface, photoIndices };
 }

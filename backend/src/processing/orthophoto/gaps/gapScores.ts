@@ -1,5 +1,5 @@
-import { blurGrid, type Grid, sampleGrid, smoothGrid } from '../math/grid.ts';
-import type { GridWindow } from '../math/gridWindow.ts';
+import { blurGrid, type Grid, mapGrid, sampleGrid, smoothGrid } from '../math/grid.ts';
+import { getWindowColumn, getWindowRow, type GridWindow } from '../math/gridWindow.ts';
 import { RIM_DEPTH_NODES } from '../mosaic/occlusion.ts';
 import { MAX_COST } from './compareViews.ts';
 import { type CostField, getCostIndex, getViewCost, listViewCosts } from './costField.ts';
@@ -44,22 +44,17 @@ function measureGroundAdvantage(field: CostField, column: number, row: number, d
  * them. `depthsM` is the top surface's height above the ground in `window`, and NaN where no gaps are searched for.
  * A score is positive in a gap.
  */
-export function calculateGapScores(field: CostField, { left, top, sizeNodes }: GridWindow, depthsM: Grid): Grid {
-  const scores = { ...depthsM, values: new Float32Array(depthsM.values.length) };
-  for (let row = 0, node = 0; row < sizeNodes; row++) {
-    for (let column = 0; column < sizeNodes; column++, node++) {
-      const depthM = depthsM.values[node];
-      if (depthM > MIN_GAP_DEPTH_M)
-        scores.values[node] = measureGroundAdvantage(field, left + column, top + row, depthM);
-    }
-  }
-  smoothGrid(scores);
-  const crownAgreements = { ...scores, values: new Float32Array(scores.values.length) };
-  for (let node = 0; node < scores.values.length; node++)
-    crownAgreements.values[node] = Math.max(0, -scores.values[node]);
+export function calculateGapScores(field: CostField, window: GridWindow, depthsM: Grid): Grid {
+  const advantages = mapGrid(depthsM, (depthM, node) =>
+    depthM > MIN_GAP_DEPTH_M
+      ? measureGroundAdvantage(field, getWindowColumn(window, node), getWindowRow(window, node), depthM)
+      : 0,
+  );
+  smoothGrid(advantages);
+  const crownAgreements = mapGrid(advantages, (advantage) => Math.max(0, -advantage));
   blurGrid(crownAgreements, CROWN_RADIUS_NODES);
-  for (let node = 0; node < scores.values.length; node++) {
-    scores.values[node] += CROWN_AGREEMENT_SHARE * crownAgreements.values[node] - MIN_GROUND_ADVANTAGE;
-  }
-  return scores;
+  return mapGrid(
+    advantages,
+    (advantage, node) => advantage + CROWN_AGREEMENT_SHARE * crownAgreements.values[node] - MIN_GROUND_ADVANTAGE,
+  );
 }

@@ -46,6 +46,10 @@ export function sampleGrid({ minX, minY, spacing, columnCount, rowCount, values 
   return upper + (lower - upper) * (row - Math.floor(row));
 }
 
+export function mapGrid(grid: Grid, getValue: (value: number, node: number) => number): Grid {
+  return { ...grid, values: grid.values.map(getValue) };
+}
+
 /** Interpolates `source` at the nodes of `target`. */
 export function resampleGrid(source: Grid, target: Grid): Grid {
   const { minX, minY, spacing, columnCount, rowCount } = target;
@@ -105,28 +109,37 @@ export function dilateGrid({ columnCount, rowCount, values }: Grid, getMaxStep: 
   }
 }
 
+/** The means of the known values at half the resolution, in node units of `grid`. */
+function halveGrid({ columnCount, rowCount, values }: Grid): Grid {
+  const coarse = createGrid([0.5, 0.5, columnCount - 1.5, rowCount - 1.5], 2);
+  const counts = new Uint8Array(coarse.values.fill(NaN).length);
+  for (let index = 0; index < values.length; index++) {
+    if (Number.isNaN(values[index])) continue;
+    const node = ((index / columnCount) >> 1) * coarse.columnCount + ((index % columnCount) >> 1);
+    const mean = counts[node] === 0 ? 0 : coarse.values[node];
+    coarse.values[node] = mean + (values[index] - mean) / ++counts[node];
+  }
+  return coarse;
+}
+
+function fillFromHalvedGrid({ columnCount, values }: Grid, coarse: Grid): void {
+  for (let index = 0; index < values.length; index++) {
+    if (Number.isNaN(values[index])) values[index] = sampleGrid(coarse, index % columnCount, (index / columnCount) | 0);
+  }
+}
+
 /** Replaces NaN values by pull-push interpolation: each gap takes its values from a grid of half the resolution. */
-export function fillGridGaps({ columnCount, rowCount, values }: Grid): void {
+export function fillGridGaps(grid: Grid): void {
+  const { columnCount, rowCount, values } = grid;
   if (!values.includes(NaN)) return;
   if (columnCount <= 2 && rowCount <= 2) {
     const knownValue = values.find((value) => !Number.isNaN(value)) ?? 0;
     values.set(values.map((value) => (Number.isNaN(value) ? knownValue : value)));
     return;
   }
-  const coarse = createGrid([0.5, 0.5, columnCount - 1.5, rowCount - 1.5], 2);
-  const counts = new Uint8Array(coarse.values.length);
-  for (let index = 0; index < values.length; index++) {
-    if (Number.isNaN(values[index])) continue;
-    const node = findNearestNode(coarse, index % columnCount, Math.floor(index / columnCount));
-    coarse.values[node] += values[index];
-    counts[node]++;
-  }
-  for (let node = 0; node < counts.length; node++) coarse.values[node] /= counts[node];
+  const coarse = halveGrid(grid);
   fillGridGaps(coarse);
-  for (let index = 0; index < values.length; index++) {
-    if (Number.isNaN(values[index]))
-      values[index] = sampleGrid(coarse, index % columnCount, Math.floor(index / columnCount));
-  }
+  fillFromHalvedGrid(grid, coarse);
 }
 
 /** A zero grid with the nodes of `grid`, which worker threads receive, and can write to, without copying it. */
