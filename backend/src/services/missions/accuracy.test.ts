@@ -8,7 +8,7 @@ import { createTestDirectory } from '../../../../dev/test/scratchDirectories.ts'
 import { startTestServer, type TestServer } from '../../../../dev/test/testServer.ts';
 import { calculateQuantile } from '../../processing/orthophoto/math/statistics.ts';
 import { measureMarkerErrorsM, paintMarkers } from '../../processing/orthophoto/test/markers.ts';
-import { calculateStandErrorsM, measureSurfaceErrorsM } from '../../processing/orthophoto/test/surfaceErrors.ts';
+import { calculateStandErrors, measureSurfaceErrorsM } from '../../processing/orthophoto/test/surfaceErrors.ts';
 import { createMission } from '../../processing/orthophoto/test/missionClient.ts';
 import { listReferencePhotos, readZooCheckpoints } from '../../processing/orthophoto/test/referenceSurveys.ts';
 
@@ -45,7 +45,9 @@ test('matches the truth of the generated survey, with one photo rotated by EXIF 
   const heightErrorsM = await measureSurfaceErrorsM(result.surfaceReply.bytes, survey.surfacePoints);
   expect(calculateQuantile(heightErrorsM.map(Math.abs), 0.5)).toBeLessThanOrEqual(0.75);
   expect(calculateQuantile(heightErrorsM.map(Math.abs), 0.9)).toBeLessThanOrEqual(4);
-  expect(Math.max(...calculateStandErrorsM(heightErrorsM, survey.surfacePoints).map(Math.abs))).toBeLessThanOrEqual(1);
+  expect(
+    Math.max(...calculateStandErrors(heightErrorsM, survey.surfacePoints).map(({ errorM }) => errorM)),
+  ).toBeLessThanOrEqual(1);
   expect(result.medianErrorM).toBeLessThanOrEqual(1);
   expect(result.p90ErrorM).toBeLessThanOrEqual(2.5);
 });

@@ -21,11 +21,14 @@ export async function measureSurfaceErrorsM(geoTiffBytes: Uint8Array, points) {
   return errorsM.map((errorM) => errorM - offsetM);
 }
 
-/** The mean of the finite `errorsM` in each generated stand that contains some of `points`. */
-export function calculateStandErrorsM(errorsM: number[], points) {
+/** The absolute mean of the finite `errorsM` in each generated stand that contains some of `points`. */
+export function calculateStandErrors(errorsM: number[], points) {
   const { layoutU, layoutV } = getTerrain();
   const standIndices = points.map(({ x, y }) => findStand(sampleGrid(layoutU, x, y), sampleGrid(layoutV, x, y)).index);
-  return [...new Set(standIndices)].map((standIndex) =>
-    calculateMean(errorsM.filter((errorM, index) => standIndices[index] === standIndex && Number.isFinite(errorM))),
-  );
+  return [...new Set(standIndices)].map((standIndex) => {
+    const standErrorsM = errorsM.filter(
+      (errorM, index) => standIndices[index] === standIndex && Number.isFinite(errorM),
+    );
+    return { errorM: Math.abs(calculateMean(standErrorsM)), pointCount: standErrorsM.length };
+  });
 }
