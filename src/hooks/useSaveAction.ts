@@ -1,18 +1,12 @@
-import {
-  findExceedingCuttings,
-  findFelledPartition,
-  findFollowUpActions,
-  getAdjustedValues,
-} from '@latvus/domain/actions/followUps.ts';
+import { findFelledPartition, findFollowUpActions, getAdjustedValues } from '@latvus/domain/actions/followUps.ts';
 import { formatCompartmentNumbers } from '@latvus/domain/proposals/proposalText.ts';
 import type { Action } from '@latvus/domain/records/action.ts';
 
 import { t } from '../i18n/i18n.ts';
 import { useAppDispatch, useAppStore } from '../store/core/hooks.ts';
 import { createFollowingPlanting, saveActions } from '../store/planning/actionThunks.ts';
-import { splitOffFelledParts, updateOpenActions } from '../store/planning/completionThunks.ts';
-import { selectActions, selectCompartmentsByIds } from '../store/planning/planSelectors.ts';
-import { selectPlanRecords } from '../store/planning/timberSelectors.ts';
+import { findAdjustableCuttings, splitOffFelledParts, updateOpenActions } from '../store/planning/completionThunks.ts';
+import { selectActions, selectCompartmentsByIds, selectIsActionOffered } from '../store/planning/planSelectors.ts';
 import { selectRecordVersion } from '../store/records/recordSelectors.ts';
 import { useAdjustmentRequest } from './useAdjustmentRequest.ts';
 import { useClock } from './useClock.ts';
@@ -34,9 +28,7 @@ export function useSaveAction(): (...actions: Action[]) => Promise<boolean> {
   const { requestChoice, requestConfirmation } = useFeedback();
 
   async function offerAdjustment(cuttings: Action[]): Promise<void> {
-    const records = selectPlanRecords(store.getState(), cuttings[0].propertyId);
-    const matches = cuttings.flatMap((cutting) => findExceedingCuttings(cutting, records, clock.now()));
-    const exceeding = [...new Map(matches.map((match) => [match.action.id, match])).values()];
+    const exceeding = findAdjustableCuttings(store.getState(), cuttings, clock.now());
     const adjustment = await requestAdjustment(exceeding);
     if (adjustment === null) return;
     const changes = exceeding.map((cutting) => ({ id: cutting.action.id, ...getAdjustedValues(cutting, adjustment) }));
@@ -79,7 +71,9 @@ export function useSaveAction(): (...actions: Action[]) => Promise<boolean> {
   }
 
   async function offerFollowUpRemoval(action: Action): Promise<void> {
-    const followUps = findFollowUpActions(action, selectActions(store.getState(), action.propertyId));
+    const followUps = findFollowUpActions(action, selectActions(store.getState(), action.propertyId)).filter(
+      (followUp) => !selectIsActionOffered(store.getState(), followUp),
+    );
     if (followUps.length === 0) return;
     const isConfirmed = await requestConfirmation({
       title: t('actions:planting.removeTitle'),

@@ -2,7 +2,6 @@ import { getDefaultCompletionDate } from '@latvus/domain/actions/completion.ts';
 import {
   type Adjustment,
   type ExceedingCutting,
-  findExceedingCuttings,
   findFollowUpActions,
   getAdjustedValues,
 } from '@latvus/domain/actions/followUps.ts';
@@ -24,6 +23,7 @@ import {
   selectCompletedAction,
   selectPrefilledPricing,
 } from '../planning/actionThunks.ts';
+import { findAdjustableCuttings } from '../planning/completionThunks.ts';
 import { selectCompartmentsByIds, selectIsActionOffered, selectPriceList } from '../planning/planSelectors.ts';
 import { selectPlanRecords } from '../planning/timberSelectors.ts';
 import {
@@ -140,19 +140,14 @@ export function setActionField(ids: readonly string[], values: BulkActionValues)
 }
 
 /** The open cuttings that exceed what the done ones of `outcomes` leave, except those that a sent proposal locks. */
-function findAdjustableCuttings(
+function findOutcomeAdjustments(
   outcomes: readonly BulkOutcome[],
   { state, propertyId, now }: BulkContext,
 ): ExceedingCutting[] {
-  const index = new PlanIndex(selectPlanRecords(state, propertyId));
   const doneActions = outcomes
     .flatMap((outcome) => (typeof outcome !== 'string' && outcome[0].entity === 'action' ? outcome[0].record : []))
     .filter(({ status }) => status === 'done');
-  for (const action of doneActions) index.setAction(action);
-  const matches = doneActions
-    .flatMap((action) => findExceedingCuttings(action, index.narrowRecords(action.compartmentIds), now))
-    .filter(({ action }) => !selectIsActionOffered(state, action));
-  return [...new Map(matches.map((match) => [match.action.id, match])).values()];
+  return findAdjustableCuttings(state, doneActions, now);
 }
 
 /**
@@ -197,7 +192,7 @@ export function countFollowUps(ids: readonly string[], status: ActionStatus): Ap
 /** The other open cuttings that would still count the timber that setActionStatus marks as cut. */
 export function listExceedingCuttings(ids: readonly string[], status: ActionStatus): AppThunk<ExceedingCutting[]> {
   return planBulkChange('action', ids, (actions, context) =>
-    findAdjustableCuttings(createStatusPlanner(status, false)(actions, context), context),
+    findOutcomeAdjustments(createStatusPlanner(status, false)(actions, context), context),
   );
 }
 
@@ -214,7 +209,7 @@ export function setActionStatus(
   return saveBulkChange('action', ids, (actions, context) => {
     const outcomes = createStatusPlanner(status, hasFollowUps)(actions, context);
     if (!adjustmentsById) return outcomes;
-    for (const cutting of findAdjustableCuttings(outcomes, context)) {
+    for (const cutting of findOutcomeAdjustments(outcomes, context)) {
       const adjustment = adjustmentsById.get(cutting.action.id);
       if (adjustment)
         outcomes.push([createActionEdit({ ...cutting.action, ...getAdjustedValues(cutting, adjustment) })]);

@@ -6,6 +6,7 @@ import { listChangedFields } from '@latvus/domain/sync/fieldGroups.ts';
 import { createCompartmentPayload, createProposalPayload, createRectangle } from '../../../dev/test/recordPayloads.ts';
 import { saveCompartmentAttributes } from '../compartments/compartmentThunks.ts';
 import { createActionEdit, createPrefilledAction, saveActions } from '../planning/actionThunks.ts';
+import { updateOpenActions } from '../planning/completionThunks.ts';
 import { selectActions, selectCompartments } from '../planning/planSelectors.ts';
 import { selectTimberLookup } from '../planning/timberSelectors.ts';
 import { saveSeparately } from '../records/recordThunks.ts';
@@ -236,6 +237,13 @@ test('done cancels neither an offered cutting nor one that was added after the q
   await device.dispatch(setActionStatus(ids, 'done', false, new Map(exceedingIds.map((id) => [id, 'cancel']))));
   const statuses = [listed, offered, unlisted].map((action) => plan.getAction(action).status);
   expect(statuses).toEqual(['cancelled', 'proposed', 'proposed']);
+});
+
+test('the adjustment after a single done spares a cutting that was offered meanwhile', async ({ device, plan }) => {
+  const cuttings = [await plan.addAction([0]), await plan.addAction([1])];
+  await plan.addProposal([cuttings[1]], 'sent');
+  await device.dispatch(updateOpenActions(cuttings.map(({ id }) => ({ id, status: 'cancelled' }))));
+  expect(cuttings.map((action) => plan.getAction(action).status)).toEqual(['cancelled', 'proposed']);
 });
 
 test('a felling that is marked done together with its planting gets no second one', async ({ device, plan }) => {
