@@ -21,7 +21,11 @@ export function bundleOrthophotoWorker(): URL {
     platform: 'node',
     external: ['sharp'],
     // Of the bundled modules, only buildKernels.ts refers to its own location, and threads need only its directory.
-    define: { 'import.meta': JSON.stringify({ dirname: join(import.meta.dirname, '../kernels') }) },
+    // The path is relative, so that a copied installation needs no new bundle.
+    define: { 'import.meta': 'importMeta' },
+    banner: {
+      js: `'use strict'; const importMeta = { dirname: __dirname + '/../src/processing/orthophoto/kernels' };`,
+    },
     write: false,
   }).outputFiles;
   if (!existsSync(path)) {
