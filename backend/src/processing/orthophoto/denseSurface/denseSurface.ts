@@ -65,12 +65,16 @@ function findGroundLevelZ(topZ: Float32Array, bottomZ: Float32Array, spacingM: n
   return isOpen || depthSumM >= MIN_HIDDEN_LEVEL_DEPTH_M * topZ.length ? levelZ : NaN;
 }
 
+/** With the margin, a hole on the border of `window` is interpolated from both of its sides. */
+export function getFusedWindow(window: GridWindow): GridWindow {
+  return expandWindow(window, CELL_NODES);
+}
+
 /** Fills `window` of `dense` from the stereo pairs' `patches`. The window must consist of whole cells. */
 export function fillDenseSurface(dense: DenseSurface, window: GridWindow, patches: Iterable<Grid>): void {
   const { coverage, groundLevels } = dense;
   const { sizeNodes } = window;
-  // With the margin, a hole on the window's border is interpolated from both of its sides.
-  const top = readGridWindow(dense.top, expandWindow(window, CELL_NODES));
+  const top = readGridWindow(dense.top, getFusedWindow(window));
   const bottom = fusePatches(patches, top);
   for (let row = 0; row < Math.min(sizeNodes, dense.top.rowCount - window.top); row += CELL_NODES) {
     for (let column = 0; column < Math.min(sizeNodes, dense.top.columnCount - window.left); column += CELL_NODES) {

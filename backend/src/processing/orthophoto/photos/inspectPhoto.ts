@@ -40,7 +40,7 @@ function rejectDamagedPhoto(): never {
 
 async function assertDecodable(filePath: string, size: ImageSize): Promise<void> {
   if (await isCompleteBaselineJpeg(filePath)) {
-    // libjpeg recovers from any damage within a complete scan, so only the tables can fail, and one pixel tests them.
+    // One pixel tests the tables. Damage within the scan fails no later decoding, and `decodeCheckedPhoto` reports it.
     await decodeFirstPixel(filePath, { failOn: 'error' });
   } else {
     // The small size lets libjpeg skip all but the entropy decoding.

@@ -5,7 +5,7 @@ import { getWindowBounds, listGridWindows } from '../math/gridWindow.ts';
 import type { Scene } from '../mosaic/scene.ts';
 import { selectStereoPairs } from '../stereo/selectStereoPairs.ts';
 import type { SurfaceCombination } from '../denseSurface/combineSurfaces.ts';
-import { createDenseSurface } from '../denseSurface/denseSurface.ts';
+import { createDenseSurface, getFusedWindow } from '../denseSurface/denseSurface.ts';
 import { getOrthophotoPool, type PipelineContext, runStage } from './pipelineContext.ts';
 
 const WINDOW_NODES = 256;
@@ -24,7 +24,7 @@ export async function measureDenseSurface(context: PipelineContext, scene: Scene
 
   const windows = listGridWindows(dense.top, WINDOW_NODES);
   await runStage(context, [66, 68], windows, (window) => {
-    const bounds = getWindowBounds(dense.top, window);
+    const bounds = getWindowBounds(dense.top, getFusedWindow(window));
     const photoPairs = pairs
       .filter((_, index) => patchBounds[index] && doBoundsIntersect(patchBounds[index], bounds))
       .map((views) => views.map(({ photo }) => photo));
