@@ -140,10 +140,7 @@ export function setActionField(ids: readonly string[], values: BulkActionValues)
 }
 
 /** The open cuttings that exceed what the done ones of `outcomes` leave, except those that a sent proposal locks. */
-function findOutcomeAdjustments(
-  outcomes: readonly BulkOutcome[],
-  { state, propertyId, now }: BulkContext,
-): ExceedingCutting[] {
+function findOutcomeAdjustments(outcomes: readonly BulkOutcome[], { state, now }: BulkContext): ExceedingCutting[] {
   const doneActions = outcomes
     .flatMap((outcome) => (typeof outcome !== 'string' && outcome[0].entity === 'action' ? outcome[0].record : []))
     .filter(({ status }) => status === 'done');

@@ -1,7 +1,6 @@
 import { buildSync } from 'esbuild';
 import { randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, renameSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { BUILD_DIRECTORY } from '../kernels/buildKernels.ts';
