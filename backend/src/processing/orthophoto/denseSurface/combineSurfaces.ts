@@ -1,4 +1,4 @@
-import { createSharedGrid, type Grid, resampleGrid, shareGrid, smoothGrid } from '../math/grid.ts';
+import { createSharedGrid, type Grid, mapGrid, resampleGrid, shareGrid, smoothGrid } from '../math/grid.ts';
 import { copySharedNodes, type GridWindow, readGridWindow } from '../math/gridWindow.ts';
 import type { Scene } from '../mosaic/scene.ts';
 import type { ImageReader } from '../gaps/compareViews.ts';
@@ -31,7 +31,7 @@ export function prepareSurfaceCombination({ scene, dense }: { scene: Scene; dens
   const coverage = shareGrid(dense.coverage);
   smoothGrid(coverage);
   const { ground, isGroundKnown } = estimateGround(dense.groundLevels);
-  const maskValues = coverage.values.map((share, node) =>
+  const gapSearchMask = mapGrid(coverage, (share, node) =>
     Number(share >= MIN_GAP_SEARCH_COVERAGE && isGroundKnown(node)),
   );
   const detail = {
@@ -42,7 +42,7 @@ export function prepareSurfaceCombination({ scene, dense }: { scene: Scene; dens
   return {
     dense: { ...dense, coverage },
     smoothSurface: shareGrid(createSmoothSurface(scene, dense.top, coverage)),
-    gapSearchMask: shareGrid({ ...coverage, values: maskValues }),
+    gapSearchMask: shareGrid(gapSearchMask),
     measuredSurface: createSharedGrid(dense.top),
     scene: { ...scene, surface: createSharedGrid(dense.top), detail },
   };

@@ -1,4 +1,4 @@
-import { dilateGrid, fillGridGaps, type Grid, smoothGrid } from '../math/grid.ts';
+import { dilateGrid, fillGridGaps, type Grid, mapGrid, smoothGrid } from '../math/grid.ts';
 
 /** A level that rises more steeply than this from a lower one is a crown or a roof. */
 const MAX_GROUND_SLOPE = 0.5;
@@ -37,8 +37,8 @@ export function estimateGround(groundLevels: Grid): { ground: Grid; isGroundKnow
   const levels = removeLoneLevels(groundLevels);
   const envelope = { ...groundLevels, values: levels.slice() };
   dilateGrid(envelope, () => MAX_GROUND_SLOPE * envelope.spacing);
-  const ground = { ...groundLevels, values: levels.map((z, node) => (z - envelope.values[node] === 0 ? z : NaN)) };
-  const negatedDistancesM = { ...ground, values: ground.values.map((z) => (Number.isNaN(z) ? -Infinity : 0)) };
+  const ground = mapGrid(envelope, (z, node) => (Number.isFinite(z) && z === levels[node] ? z : NaN));
+  const negatedDistancesM = mapGrid(ground, (z) => (Number.isNaN(z) ? -Infinity : 0));
   dilateGrid(negatedDistancesM, () => ground.spacing);
   interpolateGround(ground);
   return { ground, isGroundKnown: (node) => -negatedDistancesM.values[node] <= MAX_INTERPOLATION_DISTANCE_M };
