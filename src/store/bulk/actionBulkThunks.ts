@@ -140,7 +140,7 @@ export function setActionField(ids: readonly string[], values: BulkActionValues)
 }
 
 /** The open cuttings that exceed what the done ones of `outcomes` leave, except those that a sent proposal locks. */
-function findOutcomeAdjustments(outcomes: readonly BulkOutcome[], { state, now }: BulkContext): ExceedingCutting[] {
+function findCuttingsToAdjust(outcomes: readonly BulkOutcome[], { state, now }: BulkContext): ExceedingCutting[] {
   const doneActions = outcomes
     .flatMap((outcome) => (typeof outcome !== 'string' && outcome[0].entity === 'action' ? outcome[0].record : []))
     .filter(({ status }) => status === 'done');
@@ -189,7 +189,7 @@ export function countFollowUps(ids: readonly string[], status: ActionStatus): Ap
 /** The other open cuttings that would still count the timber that setActionStatus marks as cut. */
 export function listExceedingCuttings(ids: readonly string[], status: ActionStatus): AppThunk<ExceedingCutting[]> {
   return planBulkChange('action', ids, (actions, context) =>
-    findOutcomeAdjustments(createStatusPlanner(status, false)(actions, context), context),
+    findCuttingsToAdjust(createStatusPlanner(status, false)(actions, context), context),
   );
 }
 
@@ -206,7 +206,7 @@ export function setActionStatus(
   return saveBulkChange('action', ids, (actions, context) => {
     const outcomes = createStatusPlanner(status, hasFollowUps)(actions, context);
     if (!adjustmentsById) return outcomes;
-    for (const cutting of findOutcomeAdjustments(outcomes, context)) {
+    for (const cutting of findCuttingsToAdjust(outcomes, context)) {
       const adjustment = adjustmentsById.get(cutting.action.id);
       if (adjustment)
         outcomes.push([createActionEdit({ ...cutting.action, ...getAdjustedValues(cutting, adjustment) })]);
